@@ -1,0 +1,73 @@
+import { existsSync, readdirSync } from 'node:fs'
+import js from '@eslint/js'
+import { createNodeResolver, importX } from 'eslint-plugin-import-x'
+import jest from 'eslint-plugin-jest'
+import reactHooks from 'eslint-plugin-react-hooks'
+import { defineConfig, globalIgnores } from 'eslint/config'
+import globals from 'globals'
+import typescript from 'typescript-eslint'
+
+const features = existsSync('src/screens') ? readdirSync('src/screens') : []
+
+const importZones = [
+  ...features.map((feature) => ({
+    target: `src/screens/${feature}`,
+    from: 'src/screens',
+    except: [`./${feature}`],
+    message: 'A feature imports no other feature. Move shared code out of src/screens.',
+  })),
+  {
+    target: 'src/!(screens|navigation)/**',
+    from: 'src/screens/**',
+    message: 'Only src/navigation imports screens.',
+  },
+  {
+    target: ['src', 'index.js'],
+    from: ['dev', 'e2e'],
+    message: 'The app must build without dev/ and e2e/.',
+  },
+  {
+    target: ['src/!(platform)/**', 'src/*', 'src/platform/*', 'dev/**'],
+    from: 'src/platform/native/**',
+    message: 'Only index.js imports native services. Use PlatformServices.',
+  },
+]
+
+export default defineConfig(
+  globalIgnores(['android', 'build', 'coverage', 'ios', 'server', 'src/api/generated.ts']),
+  js.configs.recommended,
+  {
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/resolver-next': [createNodeResolver({ extensions: ['.ts', '.tsx', '.js'] })],
+    },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'import-x/no-restricted-paths': ['error', { zones: importZones }],
+    },
+  },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    extends: [typescript.configs.recommended],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+    },
+  },
+  {
+    files: ['**/*.test.{ts,tsx}'],
+    extends: [jest.configs['flat/recommended']],
+    rules: { 'jest/expect-expect': 'error', 'jest/no-disabled-tests': 'error' },
+  },
+)

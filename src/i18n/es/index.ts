@@ -1,0 +1,51 @@
+import attendance from './attendance.json'
+import classes from './classes.json'
+import common from './common.json'
+import events from './events.json'
+import family from './family.json'
+import financials from './financials.json'
+import home from './home.json'
+import incidents from './incidents.json'
+import memberCards from './memberCards.json'
+import navigation from './navigation.json'
+import notifications from './notifications.json'
+import payment from './payment.json'
+import programs from './programs.json'
+import registrations from './registrations.json'
+import rentals from './rentals.json'
+import requests from './requests.json'
+import scanner from './scanner.json'
+import schedule from './schedule.json'
+import settings from './settings.json'
+import tasks from './tasks.json'
+import tickets from './tickets.json'
+import updates from './updates.json'
+import welcome from './welcome.json'
+import wizard from './wizard.json'
+
+export const es = {
+  attendance,
+  classes,
+  common,
+  events,
+  family,
+  financials,
+  home,
+  incidents,
+  memberCards,
+  navigation,
+  notifications,
+  payment,
+  programs,
+  registrations,
+  rentals,
+  requests,
+  scanner,
+  schedule,
+  settings,
+  tasks,
+  tickets,
+  updates,
+  welcome,
+  wizard,
+}

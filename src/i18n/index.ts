@@ -1,0 +1,35 @@
+// Hermes has no Intl.PluralRules, which i18next needs for plural keys.
+import 'intl-pluralrules'
+import i18n from 'i18next'
+import moment from 'moment'
+import 'moment/locale/es-us'
+import { initReactI18next } from 'react-i18next'
+import { en } from './en'
+import { es } from './es'
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common'
+    resources: typeof en
+  }
+}
+
+export type Language = 'en' | 'es'
+
+export function getSystemLanguage(): Language {
+  return Intl.DateTimeFormat().resolvedOptions().locale.startsWith('es') ? 'es' : 'en'
+}
+
+export { i18n }
+
+// Registered before init, so that moment changes locale before any component renders again.
+i18n.on('languageChanged', (language) => moment.locale(language === 'es' ? 'es-us' : 'en'))
+
+i18n.use(initReactI18next).init({
+  defaultNS: 'common',
+  fallbackLng: 'en',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+  lng: getSystemLanguage(),
+  resources: { en, es },
+})

@@ -1,0 +1,13 @@
+import { configure } from '@testing-library/react-native'
+import { i18n } from '../i18n'
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'))
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'))
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+)
+
+configure({ asyncUtilTimeout: 20_000 })
+
+beforeEach(() => i18n.changeLanguage('en'))
