@@ -1,0 +1,62 @@
+import { createEventChannel } from '../src/platform/createEventChannel'
+import type {
+  PermissionStatus,
+  PushMessage,
+  PushService,
+  Reminder,
+} from '../src/platform/PlatformServices'
+
+export const CANNED_MESSAGES: PushMessage[] = [
+  {
+    id: 'canned-waitlist-promotion',
+    title: "You're in!",
+    body: 'A spot opened in Power Cycle, and it is yours.',
+    target: 'registrations',
+  },
+  {
+    id: 'canned-payment-receipt',
+    title: 'Payment received',
+    body: 'Thank you. We received your payment of $45.00.',
+    target: 'financials',
+  },
+]
+
+/** Keeps notifications in memory and lets a test or the browser console play the device's part. */
+export class FakePushService implements PushService {
+  permissionStatus: PermissionStatus = 'undetermined'
+  displayedMessages: PushMessage[] = []
+  reminders: Reminder[] = []
+
+  private readonly messages = createEventChannel<PushMessage>()
+  private readonly presses = createEventChannel<string>()
+
+  onMessage = this.messages.subscribe
+  emitMessage = this.messages.emit
+  onNotificationPress = this.presses.subscribe
+  pressNotification = this.presses.emit
+
+  emitCannedMessages = () => CANNED_MESSAGES.forEach(this.emitMessage)
+
+  register = async () => {
+    if (this.permissionStatus === 'denied') {
+      return null
+    }
+    this.permissionStatus = 'granted'
+    return 'fake-device-token'
+  }
+
+  getPermissionStatus = async () => this.permissionStatus
+
+  showNotification = async (message: PushMessage) => {
+    this.displayedMessages.push(message)
+  }
+
+  replaceReminders = async (reminders: Reminder[]) => {
+    this.reminders = reminders.filter((reminder) => reminder.triggerAt.getTime() > Date.now())
+  }
+
+  clearNotifications = async () => {
+    this.displayedMessages = []
+    this.reminders = []
+  }
+}

@@ -1,0 +1,14 @@
+import type { Connectivity } from '../../src/platform/PlatformServices'
+
+export const connectivity: Connectivity = {
+  subscribe(listener) {
+    const reportState = () => listener(navigator.onLine)
+    window.addEventListener('online', reportState)
+    window.addEventListener('offline', reportState)
+    reportState()
+    return () => {
+      window.removeEventListener('online', reportState)
+      window.removeEventListener('offline', reportState)
+    }
+  },
+}

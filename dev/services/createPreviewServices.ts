@@ -1,0 +1,47 @@
+import type { PlatformServices } from '../../src/platform/PlatformServices'
+import { authBrowser } from './authBrowser'
+import { connectivity } from './connectivity'
+import { createImagePicker, documentPicker } from './filePickers'
+import { createLinks } from './links'
+import { PreviewDateTimePicker } from './PreviewDateTimePicker'
+import { createPreviewDevice } from './previewDevice'
+import { PreviewScannerView } from './PreviewScannerView'
+import { createLocalStorage, tokenStorage } from './storage'
+
+export function createPreviewServices(): PlatformServices {
+  const device = createPreviewDevice()
+  window.previewDevice = device
+
+  return {
+    // The preview server proxies the API, so both share one origin.
+    apiUrl: window.location.origin,
+    oauthRedirectUri: `${window.location.origin}/preview-callback.html`,
+    tokenStorage,
+    keyValueStorage: createLocalStorage('asyncStorage'),
+    encryptedStorage: createLocalStorage('encryptedStorage'),
+    connectivity,
+    authBrowser,
+    pushService: device.pushService,
+    imagePicker: createImagePicker(device),
+    documentPicker,
+    fileViewer: {
+      openPdf: async ({ content }) => window.open(URL.createObjectURL(content)) !== null,
+      clearFiles: async () => undefined,
+    },
+    DateTimePicker: PreviewDateTimePicker,
+    brightness: {
+      async maximizeBrightness() {
+        device.isBrightnessMaximized = true
+      },
+      async restoreBrightness() {
+        device.isBrightnessMaximized = false
+      },
+    },
+    codeScanner: {
+      requestCameraPermission: async () => device.cameraPermission,
+      ScannerView: PreviewScannerView,
+    },
+    links: createLinks(device),
+    getDeviceLanguage: () => navigator.language,
+  }
+}

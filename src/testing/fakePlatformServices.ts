@@ -1,0 +1,146 @@
+import { createElement } from 'react'
+import { TextInput } from 'react-native'
+
+import { createEventChannel } from '../platform/createEventChannel'
+import type {
+  AuthBrowserResult,
+  DateTimePickerProps,
+  KeyValueStorage,
+  PermissionStatus,
+  PickedFile,
+  PickResult,
+  PlatformServices,
+  PushMessage,
+  Reminder,
+  ScannerViewProps,
+  Tokens,
+  TokenStorage,
+} from '../platform/PlatformServices'
+
+export type FakePlatformServices = ReturnType<typeof createFakePlatformServices>
+
+/** Storage is in memory. Dialogs are Jest mocks that report a cancellation unless overridden. */
+export function createFakePlatformServices() {
+  return {
+    apiUrl: 'https://api.fieldhouse.test',
+    oauthRedirectUri: 'fieldhouse://auth/callback',
+    tokenStorage: createFakeTokenStorage(),
+    keyValueStorage: createFakeStorage(),
+    encryptedStorage: createFakeStorage(),
+    connectivity: createFakeConnectivity(),
+    authBrowser: {
+      openAuthSession: mockAsync<AuthBrowserResult, [string]>({ status: 'cancelled' }),
+    },
+    pushService: createMockPushService(),
+    imagePicker: { takePhoto: mockPicker(), pickPhoto: mockPicker() },
+    documentPicker: { pickDocument: mockPicker(), pickImageFile: mockPicker() },
+    fileViewer: { openPdf: mockAsync(true), clearFiles: mockAsync(undefined) },
+    DateTimePicker: FakeDateTimePicker,
+    brightness: {
+      maximizeBrightness: mockAsync(undefined),
+      restoreBrightness: mockAsync(undefined),
+    },
+    codeScanner: {
+      requestCameraPermission: mockAsync<'granted' | 'denied'>('granted'),
+      ScannerView: FakeScannerView,
+    },
+    links: {
+      openUrl: mockAsync(true),
+      openMap: mockAsync(true),
+      openAppSettings: mockAsync(true),
+      shareUrl: mockAsync(true),
+    },
+    getDeviceLanguage: jest.fn(() => 'en-US'),
+  } satisfies PlatformServices
+}
+
+export function createPickedFile(overrides: Partial<PickedFile> = {}): PickedFile {
+  return {
+    uri: 'file:///cache/photo.jpg',
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    sizeBytes: 2048,
+    formDataPart: 'file content',
+    ...overrides,
+  }
+}
+
+export function createFakeStorage(): KeyValueStorage & { items: Map<string, string> } {
+  const items = new Map<string, string>()
+  return {
+    items,
+    getItem: async (key) => items.get(key) ?? null,
+    async setItem(key, value) {
+      items.set(key, value)
+    },
+    async removeItem(key) {
+      items.delete(key)
+    },
+    clear: async () => items.clear(),
+  }
+}
+
+function createFakeTokenStorage(): TokenStorage {
+  let storedTokens: Tokens | null = null
+  return {
+    getTokens: async () => storedTokens,
+    async setTokens(tokens) {
+      storedTokens = tokens
+    },
+    async clearTokens() {
+      storedTokens = null
+    },
+  }
+}
+
+function createFakeConnectivity() {
+  const changes = createEventChannel<boolean>()
+  let isOnline = true
+  return {
+    subscribe(listener: (isOnline: boolean) => void) {
+      listener(isOnline)
+      return changes.subscribe(listener)
+    },
+    setOnline(value: boolean) {
+      isOnline = value
+      changes.emit(value)
+    },
+  }
+}
+
+function createMockPushService() {
+  const messages = createEventChannel<PushMessage>()
+  const presses = createEventChannel<string>()
+  return {
+    register: mockAsync<string | null>('device-token'),
+    getPermissionStatus: mockAsync<PermissionStatus>('undetermined'),
+    onMessage: messages.subscribe,
+    emitMessage: messages.emit,
+    showNotification: mockAsync<void, [PushMessage]>(undefined),
+    replaceReminders: mockAsync<void, [Reminder[]]>(undefined),
+    onNotificationPress: presses.subscribe,
+    pressNotification: presses.emit,
+    clearNotifications: mockAsync(undefined),
+  }
+}
+
+/** Confirm a value with `fireEvent.changeText(getByTestId('date-time-input'), '2016-03-09T00:00')`. */
+function FakeDateTimePicker({ onConfirm }: DateTimePickerProps) {
+  return createElement(TextInput, {
+    testID: 'date-time-input',
+    onChangeText: (text: string) => onConfirm(new Date(text)),
+  })
+}
+
+/** Scan with `fireEvent.changeText(getByLabelText('Simulated scan'), code)`. */
+function FakeScannerView({ onScan }: ScannerViewProps) {
+  return createElement(TextInput, { 'aria-label': 'Simulated scan', onChangeText: onScan })
+}
+
+function mockPicker() {
+  return mockAsync<PickResult>({ status: 'cancelled' })
+}
+
+function mockAsync<Result, Arguments extends unknown[] = unknown[]>(result: Result) {
+  return jest.fn<Promise<Result>, Arguments>(async () => result)
+}
