@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules, which i18next needs for plural keys.
-import 'intl-pluralrules'
 import i18n from 'i18next'
 import moment from 'moment'
 import 'moment/locale/es-us'
@@ -16,8 +14,9 @@ declare module 'i18next' {
 
 export type Language = 'en' | 'es'
 
-export function getSystemLanguage(): Language {
-  return Intl.DateTimeFormat().resolvedOptions().locale.startsWith('es') ? 'es' : 'en'
+/** Returns the supported language for a BCP 47 tag such as `es-MX`. */
+export function matchLanguage(languageTag: string): Language {
+  return languageTag.split('-')[0] === 'es' ? 'es' : 'en'
 }
 
 export { i18n }
@@ -30,6 +29,6 @@ i18n.use(initReactI18next).init({
   fallbackLng: 'en',
   initAsync: false,
   interpolation: { escapeValue: false },
-  lng: getSystemLanguage(),
+  lng: 'en',
   resources: { en, es },
 })

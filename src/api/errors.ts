@@ -1,0 +1,55 @@
+import { AxiosError, isAxiosError } from 'axios'
+import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form'
+
+import { i18n } from '../i18n'
+
+type ErrorResponse = { code: string; message: string; fieldErrors?: Record<string, string> | null }
+
+/** The server answered with a reason, written for the member. */
+export type Refusal = ErrorResponse & { kind: 'refused'; status: number }
+
+export type ApiError = Refusal | { kind: 'offline' | 'timeout' | 'busy' | 'unexpected' }
+
+export function isApiError(error: unknown): error is ApiError {
+  return typeof error === 'object' && error !== null && 'kind' in error
+}
+
+/** With `code`, matches only a refusal that has that code. */
+export function isRefusal(error: unknown, code?: string): error is Refusal {
+  return isApiError(error) && error.kind === 'refused' && (!code || error.code === code)
+}
+
+export function convertToApiError(error: unknown): ApiError {
+  if (!isAxiosError<ErrorResponse | undefined>(error)) return { kind: 'unexpected' }
+  if (error.code === AxiosError.ETIMEDOUT) return { kind: 'timeout' }
+  if (error.code === AxiosError.ERR_CANCELED) return { kind: 'unexpected' }
+  if (!error.response?.status) return { kind: 'offline' }
+
+  const { data, headers, status } = error.response
+  if (status === 503 && headers['retry-after']) return { kind: 'busy' }
+  return data?.code && data.message ? { ...data, kind: 'refused', status } : { kind: 'unexpected' }
+}
+
+/** Returns text for the member, for anything that a request can throw. */
+export function getErrorMessage(error: unknown): string {
+  if (!isApiError(error)) return i18n.t('unexpected', { ns: 'requests' })
+  return error.kind === 'refused' ? error.message : i18n.t(error.kind, { ns: 'requests' })
+}
+
+/**
+ * Shows each of the error's `fieldErrors` on the form field of that name and focuses the first.
+ * Returns false when none matches a field, in which case the caller must show the error itself.
+ */
+export function applyFieldErrors<Values extends FieldValues>(
+  error: unknown,
+  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
+): boolean {
+  if (!isRefusal(error)) return false
+  const fieldErrors = Object.entries(error.fieldErrors ?? {}).filter(
+    ([name]) => get(form.getValues(), name) !== undefined,
+  )
+  fieldErrors.forEach(([name, message], index) =>
+    form.setError(name as Path<Values>, { type: 'server', message }, { shouldFocus: index === 0 }),
+  )
+  return fieldErrors.length > 0
+}
