@@ -1,0 +1,58 @@
+"""Creation and removal of development and test databases on the server at DATABASE_URL."""
+
+import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
+
+import psycopg
+from psycopg import sql
+from sqlalchemy import make_url
+
+DEFAULT_DATABASE_URL = "postgresql://127.0.0.1:5432/fieldhouse"
+
+
+def get_database_url() -> str:
+    return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+
+
+def get_database_name(database_url: str) -> str:
+    database_name = make_url(database_url).database
+    if not database_name:
+        raise ValueError("database_url must end with a database name")
+    return database_name
+
+
+def replace_database_name(database_url: str, database_name: str) -> str:
+    return make_url(database_url).set(database=database_name).render_as_string(hide_password=False)
+
+
+def create_database(database_url: str) -> None:
+    """Create the database that `database_url` names unless it exists."""
+    name = get_database_name(database_url)
+    with _connect_to_server(database_url) as connection:
+        if connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount == 0:
+            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+
+
+def drop_database(database_url: str) -> None:
+    name = sql.Identifier(get_database_name(database_url))
+    with _connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new empty database, and drop the database afterwards."""
+    database_url = replace_database_name(get_database_url(), f"fieldhouse_test_{uuid4().hex[:12]}")
+    create_database(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)
+
+
+def _connect_to_server(database_url: str) -> psycopg.Connection:
+    return psycopg.connect(
+        replace_database_name(database_url, "postgres"), autocommit=True, connect_timeout=5
+    )

@@ -1,0 +1,1 @@
+"""The Fieldhouse server: API, sign-in service, background jobs and back office."""

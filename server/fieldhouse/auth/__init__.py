@@ -1,0 +1,1 @@
+"""User accounts, sign-in and request authentication."""

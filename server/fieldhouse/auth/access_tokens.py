@@ -1,0 +1,38 @@
+"""Access tokens: short-lived JWTs that identify the user and carry no permissions."""
+
+from datetime import timedelta
+
+import jwt
+
+from fieldhouse.clock import get_current_time
+from fieldhouse.config import Settings
+from fieldhouse.errors import UnauthenticatedError
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+_ALGORITHM = "HS256"
+_AUDIENCE = "fieldhouse-api"
+
+
+def create_access_token(settings: Settings, auth_subject: str) -> str:
+    expires_at = get_current_time() + ACCESS_TOKEN_LIFETIME
+    claims = {"sub": auth_subject, "aud": _AUDIENCE, "exp": expires_at}
+    return jwt.encode(claims, _load_signing_key(settings), _ALGORITHM)
+
+
+def verify_access_token(settings: Settings, access_token: str) -> str:
+    """Return the token's subject, or raise UnauthenticatedError."""
+    try:
+        claims = jwt.decode(
+            access_token,
+            _load_signing_key(settings),
+            algorithms=[_ALGORITHM],
+            audience=_AUDIENCE,
+            options={"require": ["exp", "sub"]},
+        )
+    except jwt.InvalidTokenError:
+        raise UnauthenticatedError from None
+    return str(claims["sub"])
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), _ALGORITHM)

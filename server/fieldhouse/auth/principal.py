@@ -1,0 +1,91 @@
+"""The authenticated caller, read on every request so that a changed role applies at once."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from fieldhouse.auth.models import Role, User
+from fieldhouse.branches.models import Branch
+from fieldhouse.clock import get_current_date
+from fieldhouse.errors import UnauthenticatedError
+from fieldhouse.households.ages import is_minor
+from fieldhouse.households.models import Household, Person
+
+
+@dataclass(frozen=True)
+class Principal:
+    user_id: UUID
+    person_id: UUID
+    household_id: UUID
+    roles: frozenset[Role]
+    home_branch_id: UUID
+    staff_branch_id: UUID | None
+    # The time zone of the household's branch.
+    timezone: str
+    is_household_head: bool
+    # The people whom the caller may see and book for: the whole household for its head; for
+    # another adult, themselves and, when permitted, the household's minors.
+    managed_person_ids: frozenset[UUID]
+
+
+_member = aliased(Person)
+
+# One row for each current member of the user's household.
+_SELECT_PRINCIPAL = (
+    select(
+        User.id,
+        User.person_id,
+        User.roles,
+        User.home_branch_id,
+        User.staff_branch_id,
+        User.can_book_for_dependents,
+        Person.household_id,
+        Household.primary_person_id,
+        Branch.timezone,
+        _member.id.label("member_id"),
+        _member.date_of_birth.label("member_date_of_birth"),
+    )
+    .join(User.person)
+    .join(Person.household)
+    .join(Household.branch)
+    .join(_member, _member.household_id == Household.id)
+    .where(
+        User.auth_subject == bindparam("auth_subject"),
+        User.is_active,
+        Person.removed_at.is_(None),
+        _member.removed_at.is_(None),
+    )
+)
+
+
+async def load_principal(session: AsyncSession, auth_subject: str) -> Principal:
+    """Return the principal of an active user, or raise UnauthenticatedError."""
+    rows = (await session.execute(_SELECT_PRINCIPAL, {"auth_subject": auth_subject})).all()
+    if not rows:
+        raise UnauthenticatedError
+    user = rows[0]
+    is_household_head = user.person_id == user.primary_person_id
+
+    managed_person_ids = {user.person_id}
+    if is_household_head:
+        managed_person_ids.update(row.member_id for row in rows)
+    elif user.can_book_for_dependents:
+        today = get_current_date(user.timezone)
+        managed_person_ids.update(
+            row.member_id for row in rows if is_minor(row.member_date_of_birth, today)
+        )
+
+    return Principal(
+        user_id=user.id,
+        person_id=user.person_id,
+        household_id=user.household_id,
+        roles=frozenset(user.roles),
+        home_branch_id=user.home_branch_id,
+        staff_branch_id=user.staff_branch_id,
+        timezone=user.timezone,
+        is_household_head=is_household_head,
+        managed_person_ids=frozenset(managed_person_ids),
+    )

@@ -1,0 +1,58 @@
+from fastapi import APIRouter
+from sqlalchemy.orm import joinedload
+
+from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.auth.features import list_features
+from fieldhouse.auth.models import User
+from fieldhouse.auth.schemas import UserResponse, UserUpdate
+from fieldhouse.branches.models import Branch
+from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.errors import NotFoundError
+from fieldhouse.households.queries import list_persons
+
+router = APIRouter(tags=["me"])
+
+
+@router.get("/me")
+async def get_me(principal: CurrentPrincipal, session: DatabaseSession) -> UserResponse:
+    user = await session.get_one(
+        User,
+        principal.user_id,
+        options=[joinedload(User.home_branch), joinedload(User.staff_branch)],
+    )
+    members = await list_persons(session, principal.managed_person_ids)
+    person = next(member for member in members if member.id == user.person_id)
+    household = person.household
+    return UserResponse(
+        id=user.id,
+        auth_subject=user.auth_subject,
+        person_id=person.id,
+        first_name=person.first_name,
+        last_name=person.last_name,
+        email=user.email,
+        language=user.language,
+        roles=user.roles,
+        features=list_features(user, household.membership_type),
+        household_id=household.id,
+        is_household_head=principal.is_household_head,
+        can_book_for_dependents=principal.is_household_head or user.can_book_for_dependents,
+        membership_type=household.membership_type.name,
+        membership_status=household.membership_status,
+        home_branch_id=user.home_branch_id,
+        home_branch=user.home_branch,
+        staff_branch=user.staff_branch,
+        household_members=members,
+    )
+
+
+@router.patch("/me", status_code=204)
+async def update_me(
+    body: UserUpdate, principal: CurrentPrincipal, session: DatabaseSession
+) -> None:
+    user = await session.get_one(User, principal.user_id)
+    if body.home_branch_id is not None:
+        if await session.get(Branch, body.home_branch_id) is None:
+            raise NotFoundError
+        user.home_branch_id = body.home_branch_id
+    if body.language is not None:
+        user.language = body.language

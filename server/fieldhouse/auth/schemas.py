@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from fieldhouse.auth.models import Role
+from fieldhouse.branches.features import Feature
+from fieldhouse.branches.schemas import BranchResponse
+from fieldhouse.households.models import MembershipStatus, Relationship
+from fieldhouse.households.schemas import PersonSummary
+from fieldhouse.i18n import Language
+from fieldhouse.schemas import RequestModel, ResponseModel
+
+
+class HouseholdMember(PersonSummary):
+    member_number: str
+    relationship: Relationship
+
+
+class UserResponse(ResponseModel):
+    id: UUID
+    auth_subject: str
+    person_id: UUID
+    first_name: str
+    last_name: str
+    email: str
+    language: Language
+    roles: list[Role]
+    features: list[Feature]
+    household_id: UUID
+    is_household_head: bool
+    can_book_for_dependents: bool
+    membership_type: str
+    membership_status: MembershipStatus
+    home_branch_id: UUID
+    home_branch: BranchResponse
+    staff_branch: BranchResponse | None
+    # The people whom the user may see and book for, themselves included.
+    household_members: list[HouseholdMember]
+
+
+class UserUpdate(RequestModel):
+    home_branch_id: UUID | None = None
+    language: Language | None = None

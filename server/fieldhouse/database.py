@@ -1,0 +1,69 @@
+"""The declarative base, the engine and the session factory."""
+
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+def create_enum_type(enum_class: type[StrEnum]) -> Enum:
+    """Store `enum_class` by value in a VARCHAR, so that a new member needs no migration."""
+    return Enum(
+        enum_class,
+        native_enum=False,
+        length=40,
+        values_callable=lambda members: [member.value for member in members],
+    )
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    registry = registry(
+        metadata=metadata,
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            StrEnum: create_enum_type(StrEnum),
+        },
+    )
+
+
+class Entity(Base):
+    """A table with a UUID primary key."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+
+
+def create_engine(database_url: str, **pool_options: Any) -> AsyncEngine:
+    """Create an asyncpg engine from a plain `postgresql://` URL."""
+    return create_async_engine(
+        make_url(database_url).set(drivername="postgresql+asyncpg"),
+        # Statement parameters hold personal data and must not appear in logged exceptions.
+        hide_parameters=True,
+        **pool_options,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)

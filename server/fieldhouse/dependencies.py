@@ -1,0 +1,31 @@
+"""FastAPI dependencies that every domain uses."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends, Header
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.config import Settings
+
+
+async def get_settings(connection: HTTPConnection) -> Settings:
+    settings: Settings = connection.app.state.settings
+    return settings
+
+
+async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    """Yield the request's session; commit on success and roll back on an exception."""
+    async with connection.app.state.session_factory() as session:
+        yield session
+        await session.commit()
+
+
+CurrentSettings = Annotated[Settings, Depends(get_settings)]
+
+# scope="function" commits before the response is sent, so a failed commit is never reported as 2xx.
+DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]
+
+# The key is stored on the row that the request creates; a repeated request returns that row.
+IdempotencyKey = Annotated[str, Header(alias="Idempotency-Key", pattern=r"^[A-Za-z0-9_-]{1,64}$")]

@@ -1,0 +1,93 @@
+"""Conversion of every exception to the `{code, message, fieldErrors?}` body."""
+
+from collections.abc import Mapping
+from http import HTTPStatus
+from typing import Any
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+
+from fieldhouse.errors import ApplicationError, InvalidInputError, NotFoundError
+from fieldhouse.i18n import LazyText, _
+from fieldhouse.schemas import ErrorResponse, InvalidValueError
+
+
+def create_error_response(
+    status_code: int,
+    code: str,
+    message: LazyText,
+    *,
+    field_errors: Mapping[str, LazyText] | None = None,
+    headers: Mapping[str, str] | None = None,
+) -> JSONResponse:
+    body = ErrorResponse(code=code, message=str(message))
+    if field_errors:
+        body.field_errors = {path: str(text) for path, text in field_errors.items()}
+    return JSONResponse(body.model_dump(by_alias=True, exclude_none=True), status_code, headers)
+
+
+def describe_validation_error(error: Mapping[str, Any]) -> LazyText:
+    """Describe one Pydantic error. Pydantic's own message can echo the input, so it is not used."""
+    context = error.get("ctx", {})
+    cause = context.get("error")
+    if isinstance(cause, InvalidValueError):
+        return cause.message
+    match error["type"]:
+        case "missing":
+            return _("This is required.")
+        case "string_too_short" | "too_short" if context["min_length"] == 1:
+            return _("This is required.")
+        case "string_too_long":
+            return _("Use {limit} characters or fewer.", limit=context["max_length"])
+        case "too_long":
+            return _("Add no more than {limit}.", limit=context["max_length"])
+        case "greater_than_equal":
+            return _("Enter {limit} or more.", limit=context["ge"])
+        case "less_than_equal":
+            return _("Enter {limit} or less.", limit=context["le"])
+        case _:
+            return _("This isn't a valid value.")
+
+
+async def handle_application_error(_request: Request, error: ApplicationError) -> JSONResponse:
+    return create_error_response(
+        error.status_code,
+        error.code,
+        error.message,
+        field_errors=error.field_errors,
+        headers=error.headers,
+    )
+
+
+async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
+    field_errors = {
+        ".".join(map(str, item["loc"][1:] or item["loc"])): describe_validation_error(item)
+        for item in error.errors()
+    }
+    return await handle_application_error(request, InvalidInputError(field_errors))
+
+
+async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
+    if error.status_code == HTTPStatus.NOT_FOUND:
+        return await handle_application_error(request, NotFoundError())
+    return create_error_response(
+        error.status_code,
+        "invalid_request",
+        _("We couldn't process that request."),
+        headers=error.headers,
+    )
+
+
+async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+    return create_error_response(
+        500, "server_error", _("Something went wrong on our side. Please try again.")
+    )
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    app.exception_handler(ApplicationError)(handle_application_error)
+    app.exception_handler(RequestValidationError)(handle_validation_error)
+    app.exception_handler(HTTPException)(handle_http_exception)
+    app.exception_handler(Exception)(handle_unexpected_error)

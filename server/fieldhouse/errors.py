@@ -1,0 +1,64 @@
+"""Refusals that services raise. `code` is stable; `message` is written for the member."""
+
+from collections.abc import Mapping
+from typing import ClassVar
+
+from fieldhouse.i18n import LazyText, _
+
+
+class ApplicationError(Exception):
+    status_code: ClassVar[int]
+
+    def __init__(
+        self,
+        code: str,
+        message: LazyText,
+        *,
+        field_errors: Mapping[str, LazyText] | None = None,
+        headers: Mapping[str, str] | None = None,
+    ) -> None:
+        super().__init__(code)
+        self.code = code
+        self.message = message
+        self.field_errors = field_errors
+        self.headers = headers
+
+
+class UnauthenticatedError(ApplicationError):
+    status_code = 401
+
+    def __init__(self) -> None:
+        super().__init__(
+            "unauthenticated", _("Please sign in again."), headers={"WWW-Authenticate": "Bearer"}
+        )
+
+
+class ForbiddenError(ApplicationError):
+    status_code = 403
+
+    def __init__(self, message: LazyText | None = None) -> None:
+        super().__init__("forbidden", message or _("Your account doesn't have access to this."))
+
+
+class NotFoundError(ApplicationError):
+    """The record does not exist or belongs to someone else; the response is the same for both."""
+
+    status_code = 404
+
+    def __init__(self) -> None:
+        super().__init__("not_found", _("We couldn't find that. It may have been removed."))
+
+
+class ConflictError(ApplicationError):
+    status_code = 409
+
+
+class InvalidInputError(ApplicationError):
+    """`field_errors` is keyed by dotted camelCase path, such as `medications.0.name`."""
+
+    status_code = 422
+
+    def __init__(self, field_errors: Mapping[str, LazyText]) -> None:
+        messages = list(field_errors.values())
+        summary = messages[0] if len(messages) == 1 else _("Please check the marked fields.")
+        super().__init__("invalid_input", summary, field_errors=field_errors)

@@ -1,0 +1,39 @@
+"""Queueing of mail in the caller's transaction, so that a rolled-back change sends nothing."""
+
+from dataclasses import dataclass
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.i18n import Language, LazyText, use_language
+from fieldhouse.mail.models import OutboxMessage
+
+
+@dataclass(frozen=True)
+class MailAction:
+    """The link that a mail shows as its button."""
+
+    label: LazyText
+    url: str
+
+
+def enqueue_mail(
+    session: AsyncSession,
+    *,
+    recipient: str,
+    language: Language,
+    subject: LazyText,
+    body: LazyText,
+    action: MailAction | None = None,
+) -> None:
+    with use_language(language):
+        session.add(
+            OutboxMessage(
+                recipient=recipient,
+                language=language,
+                # A header cannot hold a line break, and a subject can include users' text.
+                subject=" ".join(str(subject).split()),
+                body=str(body),
+                action_label=str(action.label) if action else None,
+                action_url=action.url if action else None,
+            )
+        )

@@ -1,0 +1,61 @@
+"""The application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import APIRouter, Depends, FastAPI
+from pydantic.alias_generators import to_camel
+
+from fieldhouse.auth.dependencies import authenticate_request
+from fieldhouse.auth.routers.profile import router as profile_router
+from fieldhouse.branches.router import router as branches_router
+from fieldhouse.config import Settings
+from fieldhouse.database import create_engine, create_session_factory
+from fieldhouse.error_handlers import register_error_handlers
+from fieldhouse.healthz import router as healthz_router
+from fieldhouse.middleware.language import LanguageMiddleware
+from fieldhouse.notifications.router import router as notifications_router
+from fieldhouse.schemas import ErrorResponse
+
+PUBLIC_ROUTERS: list[APIRouter] = [
+    healthz_router,
+]
+
+AUTHENTICATED_ROUTERS: list[APIRouter] = [
+    profile_router,
+    branches_router,
+    notifications_router,
+]
+
+
+def create_app(settings: Settings) -> FastAPI:
+    engine = create_engine(
+        str(settings.database_url), pool_size=settings.database_pool_size, max_overflow=0
+    )
+
+    @asynccontextmanager
+    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await engine.dispose()
+
+    app = FastAPI(
+        title="Fieldhouse",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        # The interactive documentation loads its assets from a CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.settings = settings
+    app.state.engine = engine
+    app.state.session_factory = create_session_factory(engine)
+
+    register_error_handlers(app)
+    app.add_middleware(LanguageMiddleware)
+    for router in PUBLIC_ROUTERS:
+        app.include_router(router)
+    for router in AUTHENTICATED_ROUTERS:
+        app.include_router(router, dependencies=[Depends(authenticate_request)])
+    return app

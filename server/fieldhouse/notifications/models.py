@@ -1,0 +1,36 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from fieldhouse.clock import get_current_time
+from fieldhouse.database import Base, Entity
+from fieldhouse.notifications.types import NotificationCategory, NotificationType
+
+
+class Notification(Entity):
+    __tablename__ = "notifications"
+    __table_args__ = (Index(None, "user_id", "created_at", "id"),)
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    type: Mapped[NotificationType]
+    title: Mapped[str]
+    body: Mapped[str]
+    # The path of the app's deep link to open, such as registrations/<id>.
+    target: Mapped[str]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    read_at: Mapped[datetime | None]
+
+
+class NotificationPreference(Base):
+    """A user's toggles for one category. Without a row, both are on."""
+
+    __tablename__ = "notification_preferences"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    category: Mapped[NotificationCategory] = mapped_column(primary_key=True)
+    is_alert_enabled: Mapped[bool] = mapped_column(default=True)
+    is_mail_enabled: Mapped[bool] = mapped_column(default=True)

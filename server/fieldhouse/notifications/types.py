@@ -1,0 +1,67 @@
+"""The kinds of notification and how each is delivered."""
+
+from enum import StrEnum
+
+
+class NotificationCategory(StrEnum):
+    """A group of types that shares one pair of toggles in Settings."""
+
+    BOOKINGS = "bookings"
+    REGISTRATIONS = "registrations"
+    ACCOUNT = "account"
+
+
+class NotificationType(StrEnum):
+    BOOKING_CONFIRMED = "booking_confirmed"
+    WAITLIST_PROMOTED = "waitlist_promoted"
+    SCHEDULE_CHANGED = "schedule_changed"
+    RENTAL_APPROVED = "rental_approved"
+    RENTAL_DECLINED = "rental_declined"
+    REGISTRATION_CONFIRMED = "registration_confirmed"
+    REGISTRATION_CANCELLED = "registration_cancelled"
+    CANCELLED_BY_BRANCH = "cancelled_by_branch"
+    HOLD_EXPIRED = "hold_expired"
+    WAITLIST_OFFERED = "waitlist_offered"
+    WAITLIST_OFFER_EXPIRED = "waitlist_offer_expired"
+    CHILD_PICKED_UP = "child_picked_up"
+    INVOICE_ISSUED = "invoice_issued"
+    PAYMENT_SUCCEEDED = "payment_succeeded"
+    PAYMENT_FAILED = "payment_failed"
+    PAYMENT_REFUNDED = "payment_refunded"
+    TASK_ASSIGNED = "task_assigned"
+
+
+CATEGORY_BY_TYPE = {
+    NotificationType.BOOKING_CONFIRMED: NotificationCategory.BOOKINGS,
+    NotificationType.WAITLIST_PROMOTED: NotificationCategory.BOOKINGS,
+    NotificationType.SCHEDULE_CHANGED: NotificationCategory.BOOKINGS,
+    NotificationType.RENTAL_APPROVED: NotificationCategory.BOOKINGS,
+    NotificationType.RENTAL_DECLINED: NotificationCategory.BOOKINGS,
+    NotificationType.REGISTRATION_CONFIRMED: NotificationCategory.REGISTRATIONS,
+    NotificationType.REGISTRATION_CANCELLED: NotificationCategory.REGISTRATIONS,
+    NotificationType.CANCELLED_BY_BRANCH: NotificationCategory.REGISTRATIONS,
+    NotificationType.HOLD_EXPIRED: NotificationCategory.REGISTRATIONS,
+    NotificationType.WAITLIST_OFFERED: NotificationCategory.REGISTRATIONS,
+    NotificationType.WAITLIST_OFFER_EXPIRED: NotificationCategory.REGISTRATIONS,
+    NotificationType.CHILD_PICKED_UP: NotificationCategory.REGISTRATIONS,
+    NotificationType.INVOICE_ISSUED: NotificationCategory.ACCOUNT,
+    NotificationType.PAYMENT_SUCCEEDED: NotificationCategory.ACCOUNT,
+    NotificationType.PAYMENT_FAILED: NotificationCategory.ACCOUNT,
+    NotificationType.PAYMENT_REFUNDED: NotificationCategory.ACCOUNT,
+    NotificationType.TASK_ASSIGNED: NotificationCategory.ACCOUNT,
+}
+
+# A closed app receives no push, so these types are mailed too.
+MAILED_TYPES = frozenset(
+    {
+        NotificationType.WAITLIST_PROMOTED,
+        NotificationType.WAITLIST_OFFERED,
+        NotificationType.SCHEDULE_CHANGED,
+        NotificationType.CANCELLED_BY_BRANCH,
+        NotificationType.RENTAL_APPROVED,
+        NotificationType.RENTAL_DECLINED,
+        NotificationType.PAYMENT_SUCCEEDED,
+        NotificationType.PAYMENT_FAILED,
+        NotificationType.PAYMENT_REFUNDED,
+    }
+)

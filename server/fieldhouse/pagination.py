@@ -1,0 +1,92 @@
+"""Keyset pagination with opaque cursors."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, datetime
+from typing import Annotated, Any, Generic, TypeVar
+from uuid import UUID
+
+from pydantic import Field, TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import Row, Select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from fieldhouse.errors import InvalidInputError
+from fieldhouse.i18n import _
+from fieldhouse.schemas import BoundedDate, BoundedDatetime, RequestModel, ResponseModel, Text
+
+ItemT = TypeVar("ItemT")
+SortKey = Sequence[InstrumentedAttribute[Any]]
+
+_CURSOR_ADAPTER = TypeAdapter(list[str | int])
+_KEY_ADAPTERS: dict[type, TypeAdapter[Any]] = {
+    UUID: TypeAdapter(UUID),
+    date: TypeAdapter(BoundedDate),
+    datetime: TypeAdapter(BoundedDatetime),
+    int: TypeAdapter(Annotated[int, Field(ge=0, lt=2**31)]),
+    str: TypeAdapter(Text),
+}
+
+
+class PageQuery(RequestModel):
+    """Query parameters of a paginated list. A list with filters subclasses it."""
+
+    cursor: Annotated[str, Field(max_length=1000)] | None = None
+    limit: Annotated[int, Field(ge=1, le=200)] = 50
+
+
+class Page(ResponseModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class RowPage:
+    rows: Sequence[Row[*tuple[Any, ...]]]
+    next_cursor: str | None
+
+    @property
+    def entities(self) -> list[Any]:
+        """The first column of each row."""
+        return [row[0] for row in self.rows]
+
+
+async def fetch_page(
+    session: AsyncSession,
+    statement: Select[*tuple[Any, ...]],
+    *,
+    query: PageQuery,
+    sort_key: SortKey,
+    descending: bool = False,
+) -> RowPage:
+    """Return one page of `statement`, with the columns of `sort_key` appended to each row.
+
+    `sort_key` must be unique and not null, so it usually ends with the id.
+    """
+    if query.cursor:
+        key, last_key = tuple_(*sort_key), _decode_cursor(query.cursor, sort_key)
+        statement = statement.where(key < last_key if descending else key > last_key)
+    result = await session.execute(
+        statement.add_columns(*(column.label(None) for column in sort_key))
+        .order_by(*(column.desc() if descending else column for column in sort_key))
+        .limit(query.limit + 1)
+    )
+    rows = result.all()
+    if len(rows) <= query.limit:
+        return RowPage(rows, None)
+    last_row = rows[query.limit - 1]
+    cursor = urlsafe_b64encode(to_json(last_row[-len(sort_key) :])).decode()
+    return RowPage(rows[: query.limit], cursor)
+
+
+def _decode_cursor(cursor: str, sort_key: SortKey) -> tuple[Any, ...]:
+    try:
+        values = _CURSOR_ADAPTER.validate_json(urlsafe_b64decode(cursor))
+        return tuple(
+            _KEY_ADAPTERS[column.type.python_type].validate_python(value)
+            for column, value in zip(sort_key, values, strict=True)
+        )
+    except ValueError:
+        raise InvalidInputError({"cursor": _("This isn't a valid value.")}) from None

@@ -1,0 +1,144 @@
+"""Fixtures for every test: a migrated database, the app, API clients and a frozen clock."""
+
+import asyncio
+from contextlib import AsyncExitStack, contextmanager
+from datetime import UTC, datetime
+
+import pytest
+import time_machine
+from httpx import ASGITransport, AsyncClient
+from sqlalchemy import event, text
+
+from dev.databases import create_temporary_database
+from dev.factories.branches import create_branch
+from dev.factories.users import create_household_head
+from dev.settings import create_development_settings
+from fieldhouse.auth.access_tokens import create_access_token
+from fieldhouse.database import Base, create_engine, create_session_factory
+from fieldhouse.main import create_app
+from fieldhouse.migrations.runner import migrate_database
+
+# Tuesday, 9:00 AM in the factories' time zone, America/Chicago.
+FROZEN_TIME = datetime(2027, 1, 12, 15, 0, tzinfo=UTC)
+
+
+@pytest.fixture(autouse=True)
+def clock():
+    """Freeze time; a test advances it with `clock.shift(...)` or `clock.move_to(...)`."""
+    with time_machine.travel(FROZEN_TIME, tick=False) as traveller:
+        yield traveller
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        migrate_database(url)
+        yield url
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, tmp_path_factory):
+    return create_development_settings(
+        database_url=database_url, upload_directory=tmp_path_factory.mktemp("uploads")
+    )
+
+
+@pytest.fixture(scope="session")
+async def session_factory(database_url):
+    engine = create_engine(database_url, pool_size=2, max_overflow=6)
+    yield create_session_factory(engine)
+    await engine.dispose()
+
+
+@pytest.fixture
+async def session(session_factory):
+    """The test's own session. Every table is emptied afterwards."""
+    async with session_factory() as session:
+        yield session
+    # One statement satisfies the foreign keys in any table order and is much faster than TRUNCATE.
+    deletions = ", ".join(
+        f'deleted_{name} AS (DELETE FROM "{name}")' for name in Base.metadata.tables
+    )
+    async with session_factory.begin() as cleanup_session:
+        await cleanup_session.execute(text(f"WITH {deletions} SELECT"))
+
+
+@pytest.fixture(scope="session")
+async def app(settings):
+    app = create_app(settings)
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture
+async def create_client(app, settings, session):
+    """Return a function that creates an API client, signed in as `user` when one is given.
+
+    Each request first commits `session`, so that the app sees the test's records, and carries a
+    new access token, so that moving the clock does not sign the client out.
+    """
+    async with AsyncExitStack() as exit_stack:
+        commit_lock = asyncio.Lock()
+
+        def create_client(user=None, *, app=app):
+            auth_subject = user and user.auth_subject
+
+            async def prepare_request(request):
+                async with commit_lock:
+                    await session.commit()
+                if auth_subject:
+                    access_token = create_access_token(settings, auth_subject)
+                    request.headers["Authorization"] = f"Bearer {access_token}"
+
+            client = AsyncClient(
+                transport=ASGITransport(app),
+                base_url=settings.public_url,
+                event_hooks={"request": [prepare_request]},
+            )
+            exit_stack.push_async_callback(client.aclose)
+            return client
+
+        yield create_client
+
+
+@pytest.fixture
+async def branch(session):
+    return await create_branch(session, name="Riverside")
+
+
+@pytest.fixture
+async def head(session, branch):
+    """The user who heads `household`."""
+    return await create_household_head(session, branch)
+
+
+@pytest.fixture
+def household(head):
+    return head.person.household
+
+
+@pytest.fixture
+def client(create_client, head):
+    """An API client signed in as `head`."""
+    return create_client(head)
+
+
+@pytest.fixture
+def record_statements(app):
+    """Return a context manager that yields the list of SQL statements that the app executes."""
+
+    @contextmanager
+    def record_statements():
+        statements = []
+
+        def append_statement(_connection, _cursor, statement, *_arguments):
+            statements.append(statement)
+
+        engine = app.state.engine.sync_engine
+        event.listen(engine, "before_cursor_execute", append_statement)
+        try:
+            yield statements
+        finally:
+            event.remove(engine, "before_cursor_execute", append_statement)
+
+    return record_statements

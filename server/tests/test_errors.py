@@ -1,0 +1,39 @@
+import pytest
+from pydantic import TypeAdapter, ValidationError
+
+from fieldhouse.schemas import BoundedDate, Name
+
+
+async def test_unknown_path_returns_the_error_body(client):
+    response = await client.get("/unknown")
+
+    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+
+
+async def test_validation_error_names_the_field_without_echoing_input(client):
+    response = await client.patch("/me", json={"homeBranchId": "4242424242424242"})
+
+    assert response.status_code == 422
+    assert response.json() == {
+        "code": "invalid_input",
+        "message": "This isn't a valid value.",
+        "fieldErrors": {"homeBranchId": "This isn't a valid value."},
+    }
+
+
+async def test_error_message_follows_accept_language(create_client):
+    response = await create_client().get("/me", headers={"Accept-Language": "es-MX"})
+
+    assert response.json()["message"] == "Vuelve a iniciar sesión."
+
+
+@pytest.mark.parametrize("value", ["a\x00b", "a\ud800b", "   ", "x" * 101], ids=ascii)
+def test_name_rejects_unstorable_text(value):
+    with pytest.raises(ValidationError):
+        TypeAdapter(Name).validate_python(value)
+
+
+@pytest.mark.parametrize("value", ["0001-01-01", "9999-12-31"])
+def test_bounded_date_rejects_extreme_years(value):
+    with pytest.raises(ValidationError):
+        TypeAdapter(BoundedDate).validate_python(value)
