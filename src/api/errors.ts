@@ -2,8 +2,7 @@ import { AxiosError, isAxiosError } from 'axios'
 import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form'
 
 import { i18n } from '../i18n'
-
-type ErrorResponse = { code: string; message: string; fieldErrors?: Record<string, string> | null }
+import type { ErrorResponse } from './generated'
 
 /** The server answered with a reason, written for the member. */
 export type Refusal = ErrorResponse & { kind: 'refused'; status: number }

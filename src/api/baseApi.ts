@@ -1,0 +1,37 @@
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react'
+import type { AxiosRequestConfig } from 'axios'
+import { REHYDRATE } from 'redux-persist'
+
+import type { ApiClient } from './ApiClient'
+import type { ApiError } from './errors'
+import type { ApiState } from './offlineCache'
+
+export type ApiRequest = Pick<AxiosRequestConfig, 'headers' | 'method' | 'params' | 'url'> & {
+  body?: unknown
+}
+
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
+  { body, ...config },
+  { extra, signal },
+) => {
+  const { apiClient } = extra as { apiClient: ApiClient }
+  try {
+    return { data: await apiClient.sendRequest({ ...config, data: body, signal }) }
+  } catch (error) {
+    return { error: error as ApiError }
+  }
+}
+
+/** `generated.ts` adds the endpoints. Their cache tags are the routes' OpenAPI tags. */
+export const baseApi = createApi({
+  baseQuery,
+  endpoints: () => ({}),
+  extractRehydrationInfo: (action) =>
+    action.type === REHYDRATE ? (action.payload as { api?: ApiState } | undefined)?.api : undefined,
+  // The default would let one slow request delay the refresh of every list after a write.
+  invalidationBehavior: 'immediately',
+  keepUnusedDataFor: 600,
+  refetchOnFocus: true,
+  refetchOnMountOrArgChange: true,
+  refetchOnReconnect: true,
+})

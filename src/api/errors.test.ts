@@ -1,0 +1,32 @@
+import { act, renderHook } from '@testing-library/react-native'
+import { useForm } from 'react-hook-form'
+
+import { applyFieldErrors, getErrorMessage, type Refusal } from './errors'
+
+function createRefusal(fieldErrors?: Record<string, string>): Refusal {
+  return { kind: 'refused', status: 422, code: 'invalid', message: 'Check the form.', fieldErrors }
+}
+
+function renderForm() {
+  return renderHook(() => useForm({ defaultValues: { phone: '' } })).result.current
+}
+
+test.each([
+  [createRefusal(), 'Check the form.'],
+  [{ kind: 'timeout' }, 'This is taking longer than usual. Please try again.'],
+  [new TypeError('x is undefined'), 'Something went wrong on our side. Please try again.'],
+])('the message for %p is written for the member', (error, expected) => {
+  expect(getErrorMessage(error)).toBe(expected)
+})
+
+test('a field error is set on the field of that name', () => {
+  const form = renderForm()
+
+  act(() => void applyFieldErrors(createRefusal({ phone: 'Enter a phone number.' }), form))
+
+  expect(form.getFieldState('phone').error?.message).toBe('Enter a phone number.')
+})
+
+test('an error for a field that the form lacks is left to the caller', () => {
+  expect(applyFieldErrors(createRefusal({ personId: 'Required.' }), renderForm())).toBe(false)
+})

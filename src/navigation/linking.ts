@@ -1,0 +1,29 @@
+import type { LinkingOptions } from '@react-navigation/native'
+
+import type { DrawerParams } from './params'
+
+/** Maps the path of a `fieldhouse://` link, a notification or a menu entry to its screen. */
+export const linking: LinkingOptions<DrawerParams> = {
+  prefixes: ['fieldhouse://'],
+  // The auth browser consumes the sign-in redirect.
+  filter: (url) => !url.startsWith('fieldhouse://auth/'),
+  config: {
+    screens: {
+      Main: {
+        // Keeps the tabs under a screen that a cold start opens, so that Back leads to Home.
+        initialRouteName: 'Tabs',
+        screens: {
+          Tabs: {
+            screens: {
+              HomeTab: { screens: { Home: '' } },
+              ScheduleTab: { screens: { Schedule: 'schedule/:segment?' } },
+              BookTab: { screens: { Book: 'book/:segment?' } },
+            },
+          },
+          ClassDetail: 'classes/:classId',
+          RegistrationDetail: 'registrations/:registrationId',
+        },
+      },
+    },
+  },
+}

@@ -1,0 +1,35 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
+
+/** Screens that cover the tab bar. Any screen can open them. */
+export type RootStackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined
+  ClassDetail: { classId: string }
+  RegistrationDetail: { registrationId: string }
+}
+
+/** Screens that keep the tab bar. Open one from its own tab, or a tab's first with `useOpenTab`. */
+export type TabStackParams = {
+  Home: undefined
+  Schedule: { segment: ScheduleSegment } | undefined
+  Book: { segment: BookSegment } | undefined
+  Family: undefined
+  Financials: undefined
+}
+
+export type BookSegment = 'classes' | 'programs' | 'events' | 'rentals'
+export type ScheduleSegment = 'schedule' | 'registrations'
+
+export type TabName = 'Home' | 'Schedule' | 'Book' | 'Family' | 'Financials'
+export type TabParams = Record<`${TabName}Tab`, NavigatorScreenParams<TabStackParams> | undefined>
+
+export type DrawerParams = { Main: NavigatorScreenParams<RootStackParams> | undefined }
+
+export type ScreenParams = DrawerParams & RootStackParams & TabStackParams
+
+export type ScreenProps<Name extends keyof ScreenParams> = { route: RouteProp<ScreenParams, Name> }
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends ScreenParams {}
+  }
+}

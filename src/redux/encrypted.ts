@@ -1,0 +1,25 @@
+import { combineReducers, createReducer, type UnknownAction } from '@reduxjs/toolkit'
+
+import { api } from '../api/generated'
+import { sessionEnded } from './session'
+
+const isProfileLoaded = api.endpoints.getMe.matchFulfilled
+
+/** Every slice listed here is kept in encrypted storage. */
+const combinedReducer = combineReducers({
+  ownerId: createReducer<string | null>(null, (builder) =>
+    builder.addMatcher(isProfileLoaded, (_ownerId, action) => action.payload.id),
+  ),
+})
+
+type EncryptedState = ReturnType<typeof combinedReducer>
+
+/** Keeps the state through an expired session; erases it on sign-out or for another user. */
+export function encryptedReducer(
+  state: EncryptedState | undefined,
+  action: UnknownAction,
+): EncryptedState {
+  const isSignOut = sessionEnded.match(action) && action.payload === 'signedOut'
+  const isOtherUser = isProfileLoaded(action) && action.payload.id !== state?.ownerId
+  return combinedReducer(isSignOut || isOtherUser ? undefined : state, action)
+}

@@ -1,0 +1,8 @@
+import type { MigrationManifest } from 'redux-persist'
+
+// Stored state starts at version 1. When a stored slice or an API response that is kept offline
+// changes shape, add a function under the next version number that converts the previous version.
+
+export const rootMigrations: MigrationManifest = {}
+
+export const encryptedMigrations: MigrationManifest = {}

@@ -1,0 +1,24 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+
+import type { Language } from '../i18n'
+
+/** Belongs to the device, so it outlives a sign-out. */
+export type Preferences = {
+  appearance: 'system' | 'light' | 'dark'
+  language: 'system' | Language
+}
+
+const initialState: Preferences = { appearance: 'system', language: 'system' }
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesChanged: (state, action: PayloadAction<Partial<Preferences>>) => ({
+      ...state,
+      ...action.payload,
+    }),
+  },
+})
+
+export const { preferencesChanged } = preferencesSlice.actions

@@ -1,0 +1,47 @@
+import { combineReducers } from '@reduxjs/toolkit'
+import { createMigrate, persistReducer, type MigrationManifest } from 'redux-persist'
+
+import { api } from '../api/generated'
+import { offlineCacheTransform } from '../api/offlineCache'
+import type { KeyValueStorage, PlatformServices } from '../platform/PlatformServices'
+import { connectivitySlice } from './connectivity'
+import { encryptedReducer } from './encrypted'
+import { encryptedMigrations, rootMigrations } from './migrations'
+import { preferencesSlice } from './preferences'
+import { sessionSlice } from './session'
+
+/** Stored unencrypted, so none of these may hold health, billing or card data. */
+const PERSISTED_SLICES = ['api', 'preferences']
+
+export function createRootReducer({ encryptedStorage, keyValueStorage }: PlatformServices) {
+  const reducer = combineReducers({
+    api: api.reducer,
+    connectivity: connectivitySlice.reducer,
+    encrypted: persistReducer(
+      createPersistConfig('encrypted', encryptedStorage, encryptedMigrations),
+      encryptedReducer,
+    ),
+    preferences: preferencesSlice.reducer,
+    session: sessionSlice.reducer,
+  })
+
+  return persistReducer<ReturnType<typeof reducer>>(
+    {
+      ...createPersistConfig('root', keyValueStorage, rootMigrations),
+      transforms: [offlineCacheTransform],
+      whitelist: PERSISTED_SLICES,
+    },
+    reducer,
+  )
+}
+
+function createPersistConfig(key: string, storage: KeyValueStorage, migrations: MigrationManifest) {
+  return {
+    key,
+    migrate: createMigrate(migrations),
+    storage,
+    // After a timeout, redux-persist would overwrite slow storage with the initial state.
+    timeout: 0,
+    version: Math.max(1, ...Object.keys(migrations).map(Number)),
+  }
+}

@@ -1,0 +1,3 @@
+export function createPage<Item>(items: Item[], nextCursor: string | null = null) {
+  return { items, nextCursor }
+}

@@ -1,0 +1,78 @@
+import { http, HttpResponse, type JsonBodyType } from 'msw'
+import { setupServer } from 'msw/native'
+
+import type { ErrorResponse } from '../api/generated'
+import { createPage } from './factories/pages'
+import { createMe } from './factories/users'
+
+const API_URL = 'https://api.fieldhouse.test'
+
+/** A method and a path pattern, such as `POST /registrations/:id/cancel`. */
+type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`
+
+export type RecordedRequest = { url: URL; headers: Headers; body: unknown }
+
+type Responder = (request: RecordedRequest) => Response | Promise<Response>
+
+let isReachable = true
+
+export const mockServer = setupServer()
+
+beforeAll(() => mockServer.listen({ onUnhandledRequest: 'error' }))
+afterAll(() => mockServer.close())
+
+beforeEach(() => {
+  isReachable = true
+  // A route without a mock gets a server error, because a network error would mean "offline".
+  mockServer.resetHandlers(
+    http.all('*', () =>
+      isReachable ? new HttpResponse(null, { status: 501 }) : HttpResponse.error(),
+    ),
+  )
+  mockResponse('GET /healthz', {})
+  mockResponse('GET /me', createMe())
+  mockResponse('GET /registrations', createPage([]))
+  mockResponse('GET /schedule', createPage([]))
+})
+
+/** Answers `route` through `respond`. Returns a list that grows with the requests received. */
+export function mockRoute(route: Route, respond: Responder): RecordedRequest[] {
+  const [method, path] = route.split(' ')
+  const requests: RecordedRequest[] = []
+  mockServer.use(
+    http[method.toLowerCase() as keyof typeof http](API_URL + path, async ({ request }) => {
+      if (!isReachable) return HttpResponse.error()
+      const text = await request.text()
+      const isJson = text !== '' && request.headers.get('Content-Type') === 'application/json'
+      const recordedRequest = {
+        url: new URL(request.url),
+        headers: request.headers,
+        body: isJson ? JSON.parse(text) : text,
+      }
+      requests.push(recordedRequest)
+      return respond(recordedRequest)
+    }),
+  )
+  return requests
+}
+
+export function mockResponse(route: Route, body: JsonBodyType = null): RecordedRequest[] {
+  return mockRoute(route, () => HttpResponse.json(body))
+}
+
+export function mockRefusal(route: Route, status: number, error: ErrorResponse): RecordedRequest[] {
+  return mockRoute(route, () => HttpResponse.json(error, { status }))
+}
+
+/** Holds every response to `route` until `respond` is called. */
+export function mockPendingResponse(route: Route) {
+  let respond!: (body: JsonBodyType) => void
+  const body = new Promise<JsonBodyType>((resolve) => (respond = resolve))
+  const requests = mockRoute(route, async () => HttpResponse.json(await body))
+  return { requests, respond }
+}
+
+/** While false, every request fails with a network error. */
+export function setApiReachable(value: boolean): void {
+  isReachable = value
+}
