@@ -21,6 +21,7 @@ export const lightColors = {
   accent: brand.orange,
   onAccent: brand.ink,
   link: '#B93C0B',
+  neutralContainer: '#EDEEF0',
   success: '#1E6B2F',
   successContainer: '#E3F3E6',
   warning: '#7A4B00',
@@ -46,6 +47,7 @@ export const darkColors: Colors = {
   separator: '#2F3438',
   outline: '#4A5157',
   link: '#FF8A57',
+  neutralContainer: '#33383D',
   success: '#8FD9A0',
   successContainer: '#17331E',
   warning: '#F5C56B',
@@ -75,7 +77,7 @@ export function getPersonColor(colorIndex: number): string {
 
 /** Foreground and background token pairs for tags, notices and banners. */
 export const tones = {
-  neutral: { foreground: 'text', background: 'surface' },
+  neutral: { foreground: 'text', background: 'neutralContainer' },
   strong: { foreground: 'onPrimary', background: 'primary' },
   success: { foreground: 'success', background: 'successContainer' },
   warning: { foreground: 'warning', background: 'warningContainer' },

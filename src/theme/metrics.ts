@@ -4,7 +4,7 @@ export const radii = { control: 4, card: 6, sheet: 20, pill: 999 }
 
 export const shadows = {
   card: '0 2px 8px rgba(0, 0, 0, 0.14)',
-  footer: '0 -2px 8px rgba(0, 0, 0, 0.08)',
+  footer: '0 -6px 8px -4px rgba(0, 0, 0, 0.08)',
 }
 
 export const MIN_TOUCH_TARGET = 44

@@ -3,12 +3,13 @@ import Svg, { G, Path } from 'react-native-svg'
 import { useTheme } from '../../theme'
 
 type Props = {
-  /** `full` fills the top of a whole screen; `corner` fills the right side of a header. */
+  /** `full` suits a screen, `corner` a header; `fitted` ends at the parent's lower edge. */
   variant?: keyof typeof LAYOUTS
 }
 
 const LAYOUTS = {
   full: { viewBox: '0 0 390 844', alignment: 'xMaxYMin meet', center: '280 220' },
+  fitted: { viewBox: '0 0 390 456', alignment: 'xMaxYMax slice', center: '280 220' },
   corner: { viewBox: '0 0 390 224', alignment: 'xMaxYMax slice', center: '410 254' },
 }
 const LANE_RADII = [60, 84, 108, 132, 156, 180, 204, 228]

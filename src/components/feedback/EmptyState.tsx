@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { radii, spacing, useStyles, type Theme } from '../../theme'
+import { Button, type Action } from '../core/Button'
+import { Icon, type IconName } from '../core/Icon'
+import { Text } from '../core/Text'
+
+type Props = { icon: IconName; title?: string; message: string; action?: Action }
+
+export function EmptyState({ icon, title, message, action }: Props) {
+  const { t } = useTranslation('common')
+  const styles = useStyles(createStyles)
+  return (
+    <View style={styles.container}>
+      <View style={styles.ring}>
+        <View style={styles.disc}>
+          <Icon name={icon} size={48} />
+        </View>
+      </View>
+      <Text role="heading" variant="headline" align="center">
+        {title ?? t('empty.title')}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  )
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    container: { gap: spacing.sm, paddingHorizontal: 40, paddingVertical: 48 },
+    ring: {
+      alignSelf: 'center',
+      marginBottom: spacing.sm,
+      padding: spacing.sm,
+      borderWidth: 2,
+      borderColor: colors.accent,
+      borderRadius: radii.pill,
+    },
+    disc: {
+      width: 112,
+      height: 112,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.pill,
+      backgroundColor: colors.surface,
+    },
+    action: { marginTop: spacing.lg },
+  })
+}

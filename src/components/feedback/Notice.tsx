@@ -1,0 +1,69 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+import { MIN_TOUCH_TARGET, radii, spacing, tones, useTheme } from '../../theme'
+import type { Action } from '../core/Button'
+import { Icon, type IconName } from '../core/Icon'
+import { Text } from '../core/Text'
+import { Touchable } from '../core/Touchable'
+import { useAnnouncement } from './useAnnouncement'
+
+const DEFAULT_ICONS = {
+  neutral: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  error: 'alert-circle-outline',
+} as const
+
+type Props = {
+  message: string
+  title?: string
+  tone?: keyof typeof DEFAULT_ICONS
+  icon?: IconName
+  action?: Action
+  style?: StyleProp<ViewStyle>
+}
+
+export function Notice({ message, title, tone = 'neutral', icon, action, style }: Props) {
+  const { colors } = useTheme()
+  const { foreground, background } = tones[tone]
+  useAnnouncement(tone === 'error' ? message : undefined)
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={foreground} />
+      <View accessible role={tone === 'error' ? 'alert' : undefined} style={styles.content}>
+        {title ? (
+          <Text variant="buttonSmall" color={foreground}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="bodySmall" color={foreground}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="buttonSmall" color={foreground} align="right" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+  },
+  content: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
+  action: {
+    maxWidth: '35%',
+    minWidth: MIN_TOUCH_TARGET,
+    minHeight: MIN_TOUCH_TARGET,
+    justifyContent: 'center',
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+})

@@ -1,0 +1,40 @@
+import { useState, type ComponentRef, type Ref } from 'react'
+import { TextInput, type TextInputProps } from 'react-native'
+import { useStyles, useTheme } from '../../theme'
+import { createInputStyles } from './inputStyles'
+
+type Props = TextInputProps & {
+  ref?: Ref<ComponentRef<typeof TextInput>>
+  'aria-label': string
+  invalid?: boolean
+}
+
+/** A themed TextInput. Forms use TextField, which adds the label and validation. */
+export function Input({ invalid, style, onFocus, onBlur, ...inputProps }: Props) {
+  const { colors, isDark } = useTheme()
+  const styles = useStyles(createInputStyles)
+  const [isFocused, setIsFocused] = useState(false)
+  return (
+    <TextInput
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      placeholderTextColor={colors.textSecondary}
+      {...inputProps}
+      onFocus={(event) => {
+        setIsFocused(true)
+        onFocus?.(event)
+      }}
+      onBlur={(event) => {
+        setIsFocused(false)
+        onBlur?.(event)
+      }}
+      style={[
+        styles.box,
+        styles.text,
+        inputProps.multiline && styles.multiline,
+        isFocused && styles.focused,
+        invalid && styles.invalid,
+        style,
+      ]}
+    />
+  )
+}

@@ -1,0 +1,32 @@
+import { Switch } from 'react-native-paper'
+import { useTheme } from '../../theme'
+import { ListRow, type ListRowProps } from '../content/ListRow'
+
+type Props = Pick<ListRowProps, 'icon' | 'flush'> & {
+  label: string
+  description?: string
+  value: boolean
+  onChange: (value: boolean) => void
+  disabled?: boolean
+}
+
+export function SwitchRow({ label, description, value, onChange, disabled, ...rowProps }: Props) {
+  const { colors } = useTheme()
+  return (
+    <ListRow
+      {...rowProps}
+      title={label}
+      subtitle={description}
+      disabled={disabled}
+      trailing={
+        <Switch
+          aria-label={label}
+          color={colors.accent}
+          disabled={disabled}
+          value={value}
+          onValueChange={onChange}
+        />
+      }
+    />
+  )
+}

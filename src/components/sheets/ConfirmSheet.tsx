@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../core/Button'
+import { Text } from '../core/Text'
+import { ErrorNotice } from '../feedback/ErrorNotice'
+import { BottomSheet } from './BottomSheet'
+
+type Props = {
+  visible: boolean
+  title: string
+  subtitle?: string
+  message: string
+  confirmLabel: string
+  cancelLabel?: string
+  destructive?: boolean
+  loading?: boolean
+  disabledReason?: string
+  /** The error of the confirmed request, shown above the buttons. */
+  error?: unknown
+  onConfirm: () => void
+  onClose: () => void
+  children?: ReactNode
+}
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  loading,
+  disabledReason,
+  error,
+  onConfirm,
+  children,
+  ...sheetProps
+}: Props) {
+  const { t } = useTranslation('common')
+  return (
+    <BottomSheet
+      {...sheetProps}
+      padded
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'destructive' : 'primary'}
+            loading={loading}
+            disabledReason={disabledReason}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel ?? t('cancel')}
+            variant="outline"
+            onPress={sheetProps.onClose}
+          />
+        </>
+      }>
+      <Text>{message}</Text>
+      {children}
+    </BottomSheet>
+  )
+}

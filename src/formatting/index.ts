@@ -1,0 +1,6 @@
+export * from './ages'
+export * from './currency'
+export * from './dates'
+export * from './lists'
+export * from './names'
+export * from './phoneNumbers'
