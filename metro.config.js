@@ -1,11 +1,12 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config')
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname)
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(defaultConfig, {
+  // Babel inlines FIELDHOUSE_API_URL, so cached transforms are valid for one value only.
+  cacheVersion: `api-url:${process.env.FIELDHOUSE_API_URL ?? ''}`,
+  resolver: {
+    // Watching the Python environment and the uploads would exhaust file watchers.
+    blockList: [defaultConfig.resolver.blockList, /[/\\]server[/\\](\.venv|var)[/\\]/].flat(),
+  },
+})

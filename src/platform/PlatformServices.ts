@@ -119,7 +119,7 @@ export type FileViewer = {
    * (`responseType: 'blob'`), so token refresh and timeouts apply. Returns false on failure.
    */
   openPdf(file: { name: string; content: Blob }): Promise<boolean>
-  /** Deletes the temporary copies that `openPdf` wrote. */
+  /** Deletes the local copies of every viewed and picked file. */
   clearFiles(): Promise<void>
 }
 

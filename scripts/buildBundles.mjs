@@ -1,0 +1,75 @@
+// Builds the release bundle of each platform, compiles it to Hermes bytecode and checks the result.
+import { execFileSync } from 'node:child_process'
+import { mkdirSync, readFileSync, statSync } from 'node:fs'
+import path from 'node:path'
+
+const OUTPUT_DIRECTORY = 'build'
+const MAX_BYTECODE_BYTES = 7_500_000
+const FORBIDDEN_SOURCE = /^(dev|e2e|src\/testing)\/|node_modules\/(react-native-web|react-dom)\//
+// These bundles are inspected, never installed, so any HTTPS address will do.
+const API_URL = process.env.FIELDHOUSE_API_URL ?? 'https://fieldhouse.invalid'
+
+const HERMESC_BINARIES = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+}
+const HERMESC = path.join(
+  'node_modules/hermes-compiler/hermesc',
+  HERMESC_BINARIES[process.platform],
+)
+
+function buildBundle(platform, bundlePath) {
+  execFileSync(
+    process.execPath,
+    [
+      'node_modules/react-native/cli.js',
+      'bundle',
+      '--entry-file=index.js',
+      `--platform=${platform}`,
+      '--dev=false',
+      // Xcode and Gradle also leave minification to hermesc.
+      '--minify=false',
+      '--max-workers=2',
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${bundlePath}.map`,
+    ],
+    {
+      env: { ...process.env, FIELDHOUSE_API_URL: API_URL },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  )
+}
+
+function checkSources(sourceMapPath) {
+  const forbiddenSources = JSON.parse(readFileSync(sourceMapPath, 'utf8'))
+    .sources.map((source) => path.relative('.', source).replaceAll(path.sep, '/'))
+    .filter((source) => FORBIDDEN_SOURCE.test(source))
+  if (forbiddenSources.length > 0) {
+    throw new Error(`${sourceMapPath} lists development code:\n${forbiddenSources.join('\n')}`)
+  }
+}
+
+function compileBytecode(bundlePath, bytecodePath) {
+  // As in a Gradle build, -output-source-map moves debug information out of the bytecode.
+  const flags = ['-emit-binary', '-O', '-w', '-output-source-map']
+  execFileSync(HERMESC, [...flags, '-out', bytecodePath, bundlePath], { stdio: 'inherit' })
+}
+
+function checkSize(bytecodePath) {
+  const { size } = statSync(bytecodePath)
+  console.log(`${bytecodePath}: ${(size / 1e6).toFixed(2)} MB`)
+  if (size >= MAX_BYTECODE_BYTES) {
+    throw new Error(`${bytecodePath} must be under ${MAX_BYTECODE_BYTES} bytes, got ${size}`)
+  }
+}
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true })
+for (const platform of ['ios', 'android']) {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.jsbundle`)
+  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`)
+  buildBundle(platform, bundlePath)
+  checkSources(`${bundlePath}.map`)
+  compileBytecode(bundlePath, bytecodePath)
+  checkSize(bytecodePath)
+}

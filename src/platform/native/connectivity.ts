@@ -1,0 +1,33 @@
+import NetInfo from '@react-native-community/netinfo'
+import { AppState } from 'react-native'
+
+import type { Connectivity } from '../PlatformServices'
+
+export function createConnectivity(apiUrl: string): Connectivity {
+  // NetInfo probes a Google address by default. "Online" here means that the API answers.
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/healthz`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async (response) => response.status === 200,
+    useNativeReachability: false,
+  })
+
+  return {
+    subscribe(listener) {
+      // Both fields are null until the first probe ends, which must not count as offline.
+      const unsubscribeNetInfo = NetInfo.addEventListener((state) =>
+        listener(state.isConnected !== false && state.isInternetReachable !== false),
+      )
+      // iOS reports no network changes to a suspended app.
+      const appStateSubscription = AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') {
+          NetInfo.refresh()
+        }
+      })
+      return () => {
+        unsubscribeNetInfo()
+        appStateSubscription.remove()
+      }
+    },
+  }
+}

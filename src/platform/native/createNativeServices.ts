@@ -1,0 +1,46 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage'
+import { Platform } from 'react-native'
+import { getLocales } from 'react-native-localize'
+
+import type { PlatformServices } from '../PlatformServices'
+import { AndroidDateTimePicker } from './AndroidDateTimePicker'
+import { API_URL } from './apiUrl'
+import { authBrowser, OAUTH_REDIRECT_URI } from './authBrowser'
+import { createBrightness } from './brightness'
+import { requestCameraPermission } from './cameraPermission'
+import { createConnectivity } from './connectivity'
+import { documentPicker } from './documentPicker'
+import { createEncryptedStorage } from './encryptedStorage'
+import { fileViewer } from './fileViewer'
+import { imagePicker } from './imagePicker'
+import { IosDateTimePicker } from './IosDateTimePicker'
+import { createKeychain } from './keychain'
+import { links } from './links'
+import { createPushService } from './pushService'
+import { ScannerView } from './ScannerView'
+import { createTokenStorage } from './tokenStorage'
+
+export function createNativeServices(): PlatformServices {
+  // A separate database, because its entries must survive keyValueStorage.clear() at sign-out.
+  const installationStorage = createAsyncStorage('installation')
+  const keychain = createKeychain(installationStorage)
+
+  return {
+    apiUrl: API_URL,
+    oauthRedirectUri: OAUTH_REDIRECT_URI,
+    tokenStorage: createTokenStorage(keychain),
+    keyValueStorage: createAsyncStorage('app'),
+    encryptedStorage: createEncryptedStorage(keychain),
+    connectivity: createConnectivity(API_URL),
+    authBrowser,
+    pushService: createPushService(installationStorage),
+    imagePicker,
+    documentPicker,
+    fileViewer,
+    DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+    brightness: createBrightness(),
+    codeScanner: { requestCameraPermission, ScannerView },
+    links,
+    getDeviceLanguage: () => getLocales()[0].languageTag,
+  }
+}

@@ -1,0 +1,16 @@
+import type { TokenStorage } from '../PlatformServices'
+import type { Keychain } from './keychain'
+
+const SERVICE = 'org.fieldhouse.app.tokens'
+
+export function createTokenStorage(keychain: Keychain): TokenStorage {
+  return {
+    async getTokens() {
+      // Android cannot decrypt the entry after a keystore reset. Signing in again replaces it.
+      const json = await keychain.getSecret(SERVICE).catch(() => null)
+      return json === null ? null : JSON.parse(json)
+    },
+    setTokens: (tokens) => keychain.setSecret(SERVICE, JSON.stringify(tokens)),
+    clearTokens: () => keychain.removeSecret(SERVICE),
+  }
+}

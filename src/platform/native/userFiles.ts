@@ -1,0 +1,45 @@
+import { Dirs, FileSystem } from 'react-native-file-access'
+import { v4 as generateUuid } from 'uuid'
+
+import type { PickedFile } from '../PlatformServices'
+
+// Picked and viewed files can hold health data. They share one directory that sign-out deletes.
+const USER_FILES_DIRECTORY = `${Dirs.CacheDir}/user-files`
+
+const EXTENSIONS: Record<string, string> = {
+  'application/pdf': '.pdf',
+  'image/jpeg': '.jpg',
+  'image/png': '.png',
+}
+
+/** Moves a picker's temporary file at `file.uri` into the user files directory. */
+export async function storePickedFile(file: Omit<PickedFile, 'formDataPart'>): Promise<PickedFile> {
+  const path = await createFilePath(file.mimeType)
+  await FileSystem.mv(file.uri, path)
+  const uri = toFileUri(path)
+  return { ...file, uri, formDataPart: { uri, name: file.name, type: file.mimeType } }
+}
+
+/** Returns the URI of the new file. */
+export async function writeUserFile(base64Content: string, mimeType: string): Promise<string> {
+  const path = await createFilePath(mimeType)
+  await FileSystem.writeFile(path, base64Content, 'base64')
+  return toFileUri(path)
+}
+
+export async function clearUserFiles(): Promise<void> {
+  if (await FileSystem.exists(USER_FILES_DIRECTORY)) {
+    await FileSystem.unlink(USER_FILES_DIRECTORY)
+  }
+}
+
+async function createFilePath(mimeType: string): Promise<string> {
+  if (!(await FileSystem.exists(USER_FILES_DIRECTORY))) {
+    await FileSystem.mkdir(USER_FILES_DIRECTORY)
+  }
+  return `${USER_FILES_DIRECTORY}/${generateUuid()}${EXTENSIONS[mimeType] ?? ''}`
+}
+
+function toFileUri(path: string): string {
+  return encodeURI(`file://${path}`)
+}
