@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#FF8A57</color>
+</resources>
