@@ -1,3 +1,4 @@
+import { Platform } from 'react-native'
 import notifee, {
   AlarmType,
   AndroidImportance,
@@ -53,12 +54,13 @@ function scheduleReminder(reminder: Reminder): Promise<string> {
   })
 }
 
-function toNotification({ id, title, body, target }: PushMessage): Notification {
+function toNotification(message: PushMessage): Notification {
+  const body = escapeText(message.body)
   return {
-    id,
-    title,
+    id: message.id,
+    title: escapeText(message.title),
     body,
-    data: { target },
+    data: { target: message.target },
     android: {
       channelId: ANDROID_CHANNEL.id,
       smallIcon: 'ic_notification',
@@ -68,4 +70,11 @@ function toNotification({ id, title, body, target }: PushMessage): Notification 
     },
     ios: { sound: 'default' },
   }
+}
+
+/** On Android the library parses notification text as HTML. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>')
+    : text
 }

@@ -1,0 +1,60 @@
+import { viewDocument } from '@react-native-documents/viewer'
+import { FileSystem } from 'react-native-file-access'
+
+import { fileViewer } from './fileViewer'
+
+jest.mock('react-native-file-access', () => jest.requireActual('../../testing/fakeFileAccess'))
+jest.mock('@react-native-documents/viewer', () => ({ viewDocument: jest.fn() }))
+
+const PDF = { name: 'Vaccines.pdf', content: new Blob(['%PDF']) }
+const PDF_BASE64 = 'JVBERg=='
+
+// Node has no FileReader.
+class FakeFileReader {
+  result = `data:application/pdf;base64,${PDF_BASE64}`
+  onload = () => undefined
+  readAsDataURL = () => this.onload()
+}
+
+beforeAll(() => {
+  Object.assign(globalThis, { FileReader: FakeFileReader })
+})
+
+beforeEach(() => jest.clearAllMocks())
+
+it('shows the file that it wrote', async () => {
+  await fileViewer.openPdf(PDF)
+
+  const [path] = jest.mocked(FileSystem.writeFile).mock.calls[0]
+  expect(viewDocument).toHaveBeenCalledWith({
+    uri: `file://${path}`,
+    mimeType: 'application/pdf',
+    headerTitle: 'Vaccines.pdf',
+  })
+})
+
+it('writes the content without the data URL prefix', async () => {
+  await fileViewer.openPdf(PDF)
+
+  expect(FileSystem.writeFile).toHaveBeenCalledWith(expect.any(String), PDF_BASE64, 'base64')
+})
+
+it('returns false when the device has no PDF viewer', async () => {
+  jest.mocked(viewDocument).mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' })
+
+  expect(await fileViewer.openPdf(PDF)).toBe(false)
+})
+
+it('deletes the user files directory on clearFiles', async () => {
+  await fileViewer.clearFiles()
+
+  expect(FileSystem.unlink).toHaveBeenCalledWith('/cache/user-files')
+})
+
+it('skips the deletion when no file was ever stored', async () => {
+  jest.mocked(FileSystem.exists).mockResolvedValueOnce(false)
+
+  await fileViewer.clearFiles()
+
+  expect(FileSystem.unlink).not.toHaveBeenCalled()
+})

@@ -1,0 +1,136 @@
+import { waitFor } from '@testing-library/react-native'
+import { Platform } from 'react-native'
+import notifee, {
+  AuthorizationStatus,
+  EventType,
+  type NotificationSettings,
+} from 'react-native-notify-kit'
+
+import { createFakeStorage } from '../../testing/fakePlatformServices'
+import { createPushService } from './pushService'
+
+jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'))
+
+const TARGET = 'registrations/7'
+const NOTIFICATION = { data: { target: TARGET } }
+const PRESS_EVENT = { type: EventType.PRESS, detail: { notification: NOTIFICATION } }
+
+/** Follows Android: the status is DENIED until the user answers the prompt. */
+function mockPromptAnswer(answer: AuthorizationStatus) {
+  const settings = { authorizationStatus: AuthorizationStatus.DENIED } as NotificationSettings
+  jest.mocked(notifee.getNotificationSettings).mockResolvedValue(settings)
+  jest
+    .mocked(notifee.requestPermission)
+    .mockImplementation(async () => Object.assign(settings, { authorizationStatus: answer }))
+}
+
+beforeEach(() => {
+  jest.clearAllMocks()
+  jest.replaceProperty(Platform, 'OS', 'android')
+  jest.mocked(notifee.getInitialNotification).mockResolvedValue(null)
+})
+
+describe('permission', () => {
+  it('returns the same device token after a restart', async () => {
+    mockPromptAnswer(AuthorizationStatus.AUTHORIZED)
+    const installationStorage = createFakeStorage()
+    const firstToken = await createPushService(installationStorage).register()
+
+    const secondToken = await createPushService(installationStorage).register()
+
+    expect(firstToken).toHaveLength(36)
+    expect(secondToken).toBe(firstToken)
+  })
+
+  it('returns no token when the user refuses', async () => {
+    mockPromptAnswer(AuthorizationStatus.DENIED)
+
+    expect(await createPushService(createFakeStorage()).register()).toBeNull()
+  })
+
+  it('is undetermined before the first prompt', async () => {
+    mockPromptAnswer(AuthorizationStatus.DENIED)
+
+    expect(await createPushService(createFakeStorage()).getPermissionStatus()).toBe('undetermined')
+  })
+
+  it('does not prompt again after a refusal', async () => {
+    mockPromptAnswer(AuthorizationStatus.DENIED)
+    const pushService = createPushService(createFakeStorage())
+    await pushService.register()
+
+    await pushService.register()
+
+    expect(notifee.requestPermission).toHaveBeenCalledTimes(1)
+  })
+})
+
+describe('onMessage', () => {
+  const message = { id: '1', title: 'Booked', body: 'Aqua Fit', target: TARGET }
+
+  it('receives an emitted message', () => {
+    const pushService = createPushService(createFakeStorage())
+    const listener = jest.fn()
+    pushService.onMessage(listener)
+
+    pushService.emitMessage(message)
+
+    expect(listener).toHaveBeenCalledWith(message)
+  })
+
+  it('receives nothing after unsubscribing', () => {
+    const pushService = createPushService(createFakeStorage())
+    const listener = jest.fn()
+    const unsubscribe = pushService.onMessage(listener)
+
+    unsubscribe()
+    pushService.emitMessage(message)
+
+    expect(listener).not.toHaveBeenCalled()
+  })
+})
+
+describe('onNotificationPress', () => {
+  const listener = jest.fn()
+
+  it.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
+    'receives the target of a press from %s',
+    (source) => {
+      createPushService(createFakeStorage()).onNotificationPress(listener)
+
+      jest.mocked(notifee[source]).mock.lastCall?.[0](PRESS_EVENT)
+
+      expect(listener).toHaveBeenCalledWith(TARGET)
+    },
+  )
+
+  it('ignores a dismissed notification', () => {
+    createPushService(createFakeStorage()).onNotificationPress(listener)
+
+    jest
+      .mocked(notifee.onForegroundEvent)
+      .mock.lastCall?.[0]({ ...PRESS_EVENT, type: EventType.DISMISSED })
+
+    expect(listener).not.toHaveBeenCalled()
+  })
+
+  it('delivers a press made before any subscription exactly once', () => {
+    const pushService = createPushService(createFakeStorage())
+    jest.mocked(notifee.onBackgroundEvent).mock.lastCall?.[0](PRESS_EVENT)
+
+    pushService.onNotificationPress(listener)
+    pushService.onNotificationPress(listener)
+
+    expect(listener.mock.calls).toEqual([[TARGET]])
+  })
+
+  it('receives the target of the notification that launched the app', async () => {
+    jest
+      .mocked(notifee.getInitialNotification)
+      .mockResolvedValue({ notification: NOTIFICATION, pressAction: { id: 'default' } })
+
+    createPushService(createFakeStorage()).onNotificationPress(listener)
+
+    await waitFor(() => expect(listener).toHaveBeenCalledWith(TARGET))
+  })
+})
