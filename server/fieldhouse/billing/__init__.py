@@ -1,0 +1,1 @@
+"""Invoices, payments, refunds, saved cards and the payment gateway protocol."""

@@ -1,0 +1,219 @@
+import datetime as dt
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import (
+    CheckConstraint,
+    Computed,
+    ForeignKey,
+    Identity,
+    Index,
+    UniqueConstraint,
+    text,
+)
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from fieldhouse.billing.gateway import CardBrand, FailureReason
+from fieldhouse.branches.models import Branch
+from fieldhouse.clock import get_current_date, get_current_time
+from fieldhouse.database import Base, Entity
+from fieldhouse.households.models import Household
+
+
+class InvoiceStatus(StrEnum):
+    # A purchase that is not confirmed yet. It is in neither the balance nor the invoice list.
+    DRAFT = "draft"
+    OPEN = "open"
+    PAID = "paid"
+    VOID = "void"
+
+
+class PaymentMethod(StrEnum):
+    CARD = "card"
+    CASH = "cash"
+    CHECK = "check"
+
+
+class PaymentStatus(StrEnum):
+    PENDING = "pending"
+    SUCCEEDED = "succeeded"
+    FAILED = "failed"
+
+
+class RefundStatus(StrEnum):
+    # To a card, through the gateway.
+    PENDING = "pending"
+    SUCCEEDED = "succeeded"
+    # At the front desk.
+    DUE = "due"
+    PAID_OUT = "paid_out"
+
+
+class Invoice(Entity):
+    __tablename__ = "invoices"
+    __table_args__ = (
+        CheckConstraint("paid_cents BETWEEN 0 AND total_cents", name="paid_within_total"),
+        Index(None, "household_id", "issued_at", "serial_number"),
+        Index(None, "branch_id", "serial_number"),
+    )
+
+    serial_number: Mapped[int] = mapped_column(Identity(start=1001))
+    number: Mapped[str] = mapped_column(
+        Computed("'INV-' || serial_number::text", persisted=True), unique=True
+    )
+    household_id: Mapped[UUID] = mapped_column(ForeignKey("households.id"))
+    branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
+    # The purchaser. When null, only the head of the household sees the invoice.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    description: Mapped[str]
+    status: Mapped[InvoiceStatus]
+    issued_at: Mapped[dt.date]
+    due_date: Mapped[dt.date]
+    # The sum of the lines, credits included.
+    total_cents: Mapped[int]
+    # Successful payments less refunds. A refund counts from its creation, whatever its status.
+    paid_cents: Mapped[int] = mapped_column(default=0)
+    refunded_cents: Mapped[int] = mapped_column(default=0)
+    # While true, the invoice accepts no other payment.
+    has_pending_payment: Mapped[bool] = mapped_column(default=False)
+
+    household: Mapped[Household] = relationship(lazy="raise")
+    branch: Mapped[Branch] = relationship(lazy="raise")
+    lines: Mapped[list["InvoiceLine"]] = relationship(order_by="InvoiceLine.id", lazy="raise")
+
+    @property
+    def balance_cents(self) -> int:
+        return 0 if self.status is InvoiceStatus.VOID else self.total_cents - self.paid_cents
+
+    @property
+    def currency(self) -> str:
+        return self.branch.currency
+
+    @property
+    def is_overdue(self) -> bool:
+        today = get_current_date(self.branch.timezone)
+        return self.status is InvoiceStatus.OPEN and self.due_date < today
+
+    def __str__(self) -> str:
+        return self.number
+
+
+class InvoiceLine(Base):
+    __tablename__ = "invoice_lines"
+
+    # Sequential, so that lines keep the order in which they were added.
+    id: Mapped[int] = mapped_column(Identity(), primary_key=True)
+    invoice_id: Mapped[UUID] = mapped_column(ForeignKey("invoices.id"), index=True)
+    description: Mapped[str]
+    # Negative for a credit.
+    amount_cents: Mapped[int]
+    date: Mapped[dt.date]
+
+    def __str__(self) -> str:
+        return self.description
+
+
+class Payment(Entity):
+    """One card charge or desk payment. Its id is the charge's reference at the gateway."""
+
+    __tablename__ = "payments"
+    __table_args__ = (
+        CheckConstraint("amount_cents > 0", name="positive_amount"),
+        UniqueConstraint("user_id", "idempotency_key"),
+        Index(None, "household_id", "created_at", "id"),
+        Index(None, "status", "created_at"),
+    )
+
+    household_id: Mapped[UUID] = mapped_column(ForeignKey("households.id"))
+    # The card's owner, or for a desk payment the invoice's purchaser.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    idempotency_key: Mapped[str | None]
+    method: Mapped[PaymentMethod]
+    status: Mapped[PaymentStatus]
+    amount_cents: Mapped[int]
+    currency: Mapped[str]
+    card_brand: Mapped[CardBrand | None]
+    card_last4: Mapped[str | None]
+    gateway_charge_id: Mapped[str | None]
+    failure_reason: Mapped[FailureReason | None]
+    # The front desk's remark, such as a check number. Members do not see it.
+    note: Mapped[str] = mapped_column(default="")
+    created_at: Mapped[dt.datetime] = mapped_column(default=get_current_time, index=True)
+
+    household: Mapped[Household] = relationship(lazy="raise")
+    allocations: Mapped[list["PaymentAllocation"]] = relationship(
+        back_populates="payment", lazy="raise"
+    )
+    refunds: Mapped[list["Refund"]] = relationship(
+        order_by="Refund.created_at", viewonly=True, lazy="raise"
+    )
+
+    def __str__(self) -> str:
+        return f"{self.method.capitalize()} payment, {self.amount_cents / 100:.2f} {self.currency}"
+
+
+class PaymentAllocation(Base):
+    """The part of a payment that applies to one invoice."""
+
+    __tablename__ = "payment_allocations"
+    __table_args__ = (
+        CheckConstraint("refunded_cents BETWEEN 0 AND amount_cents", name="refund_within_amount"),
+    )
+
+    payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), primary_key=True)
+    invoice_id: Mapped[UUID] = mapped_column(
+        ForeignKey("invoices.id"), primary_key=True, index=True
+    )
+    amount_cents: Mapped[int]
+    refunded_cents: Mapped[int] = mapped_column(default=0)
+
+    payment: Mapped[Payment] = relationship(back_populates="allocations", lazy="raise")
+    invoice: Mapped[Invoice] = relationship(lazy="raise")
+
+
+class Refund(Entity):
+    """Money returned from one payment for one invoice. Its id is its reference at the gateway."""
+
+    __tablename__ = "refunds"
+    __table_args__ = (
+        CheckConstraint("amount_cents > 0", name="positive_amount"),
+        Index(None, "status", "created_at"),
+    )
+
+    payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), index=True)
+    invoice_id: Mapped[UUID] = mapped_column(ForeignKey("invoices.id"), index=True)
+    amount_cents: Mapped[int]
+    status: Mapped[RefundStatus]
+    created_at: Mapped[dt.datetime] = mapped_column(default=get_current_time)
+    completed_at: Mapped[dt.datetime | None]
+
+    payment: Mapped[Payment] = relationship(lazy="raise")
+    invoice: Mapped[Invoice] = relationship(lazy="raise")
+
+    def __str__(self) -> str:
+        return f"Refund of {self.amount_cents / 100:.2f}"
+
+
+class Card(Entity):
+    """A gateway token. The card number and the security code are never stored."""
+
+    __tablename__ = "cards"
+    __table_args__ = (
+        Index(None, "usable_until", postgresql_where=text("usable_until IS NOT NULL")),
+    )
+
+    # SET NULL keeps the row until purge_cards has deleted its token at the gateway.
+    user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    provider_token: Mapped[str]
+    brand: Mapped[CardBrand]
+    last4: Mapped[str]
+    exp_month: Mapped[int]
+    exp_year: Mapped[int]
+    created_at: Mapped[dt.datetime] = mapped_column(default=get_current_time)
+    # Null for a saved card. A single-use or removed card cannot be charged from this time on.
+    usable_until: Mapped[dt.datetime | None]
+
+    def __str__(self) -> str:
+        return f"Card ending in {self.last4}"
