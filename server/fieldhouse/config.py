@@ -1,26 +1,79 @@
 """Settings, read from the environment."""
 
+from enum import StrEnum
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, TypeVar
 
-from pydantic import Field, PostgresDsn, SecretStr, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from authlib.common.security import is_secure_transport
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    EmailStr,
+    Field,
+    PostgresDsn,
+    SecretStr,
+    ValidationError,
+)
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+APP_REDIRECT_URI = "fieldhouse://auth/callback"
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 
-class Settings(BaseSettings):
+def normalize_public_url(url: str) -> str:
+    if not is_secure_transport(url):
+        raise ValueError("must start with https://, or with http://localhost:PORT")
+    return url.rstrip("/")
+
+
+def split_comma_separated(value: object) -> object:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+class EnvironmentSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
+
+class DatabaseSettings(EnvironmentSettings):
     database_url: PostgresDsn
+
+
+class Settings(DatabaseSettings):
     database_pool_size: Annotated[int, Field(ge=1)] = 10
     secret_key: Annotated[SecretStr, Field(min_length=32)]
-    public_url: str
+    public_url: Annotated[str, AfterValidator(normalize_public_url)]
     upload_directory: Path
+    broker_url: str | None = None
+    oauth_redirect_uris: Annotated[
+        tuple[str, ...], NoDecode, BeforeValidator(split_comma_separated)
+    ] = (APP_REDIRECT_URI,)
 
 
-def load_settings() -> Settings:
+class MailSecurity(StrEnum):
+    STARTTLS = "starttls"
+    TLS = "tls"
+    NONE = "none"
+
+
+class MailSettings(EnvironmentSettings):
+    mail_server: str
+    mail_port: Annotated[int, Field(ge=1, le=65535)] = 587
+    mail_security: MailSecurity = MailSecurity.STARTTLS
+    mail_username: str = ""
+    mail_password: SecretStr = SecretStr("")
+    mail_from: EmailStr
+    mail_from_name: str = "Fieldhouse"
+
+
+class WorkerSettings(MailSettings, Settings):
+    """Only the worker connects to the mail server."""
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     """Return the settings, or exit with one line for each missing or invalid variable."""
     try:
-        return Settings()
+        return settings_class()
     except ValidationError as error:
         problems = [f"  {str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         raise SystemExit("\n".join(["Invalid or missing settings:", *problems])) from None

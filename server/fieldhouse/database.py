@@ -1,11 +1,13 @@
 """The declarative base, the engine and the session factory."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import DateTime, Enum, MetaData, NullPool, Text, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -67,3 +69,13 @@ def create_engine(database_url: str, **pool_options: Any) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+@asynccontextmanager
+async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactory]:
+    """Yield a session factory without a pool, for a job or command with its own event loop."""
+    engine = create_engine(database_url, poolclass=NullPool)
+    try:
+        yield create_session_factory(engine)
+    finally:
+        await engine.dispose()

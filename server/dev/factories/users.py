@@ -1,5 +1,7 @@
+from functools import cache
 from typing import Any
 
+from passlib.context import CryptContext
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.factories.households import create_household, create_person
@@ -8,11 +10,20 @@ from fieldhouse.auth.models import Role, User
 from fieldhouse.branches.models import Branch
 from fieldhouse.households.models import Person
 
+DEFAULT_PASSWORD = "factory-password"
+
+
+@cache
+def create_password_hash(password: str) -> str:
+    """Hash `password` at bcrypt's lowest cost, so that tests sign in quickly."""
+    return CryptContext(["bcrypt_sha256"], bcrypt_sha256__rounds=4).hash(password)
+
 
 async def create_user(session: AsyncSession, person: Person, **overrides: Any) -> User:
     defaults = {
         "person": person,
         "email": person.email or f"member{generate_unique_suffix()}@example.org",
+        "password_hash": create_password_hash(DEFAULT_PASSWORD),
         "home_branch_id": person.household.branch_id,
     }
     return await insert_record(session, User, defaults | overrides)

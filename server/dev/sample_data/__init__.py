@@ -1,0 +1,1 @@
+"""A three-branch center for development, dated relative to today."""

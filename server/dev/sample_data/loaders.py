@@ -1,0 +1,16 @@
+from collections.abc import Awaitable, Callable
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.sample_data.center import SampleCenter
+from dev.sample_data.members import create_sample_center
+from fieldhouse.config import Settings
+
+# Run in order, so a loader can query what an earlier one created.
+LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = []
+
+
+async def load_sample_data(session: AsyncSession, settings: Settings) -> None:
+    center = await create_sample_center(session, settings)
+    for load_feature_data in LOADERS:
+        await load_feature_data(session, center)

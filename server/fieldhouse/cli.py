@@ -1,0 +1,46 @@
+"""The commands of `python -m fieldhouse`."""
+
+import click
+import uvicorn
+
+from fieldhouse.config import DatabaseSettings, Settings, load_settings
+from fieldhouse.migrations.runner import migrate_database
+from fieldhouse.production import create_production_worker
+
+
+@click.group()
+def cli() -> None:
+    """Run and administer the Fieldhouse server. Settings come from the environment."""
+
+
+@cli.command("migrate")
+def run_migrations() -> None:
+    """Bring the database schema up to date."""
+    migrate_database(str(load_settings(DatabaseSettings).database_url))
+    click.echo("The database schema is up to date.")
+
+
+@cli.command("serve")
+@click.option("--host", default="127.0.0.1", show_default=True)
+@click.option("--port", type=click.IntRange(1, 65535), default=8000, show_default=True)
+@click.option("--workers", "worker_count", type=click.IntRange(1), default=2, show_default=True)
+def serve_api(host: str, port: int, worker_count: int) -> None:
+    """Serve the API, the sign-in pages and the back office."""
+    # Checked here so that a missing setting is reported once and not by each child process.
+    load_settings(Settings)
+    uvicorn.run(
+        "fieldhouse.production:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=worker_count,
+        # The URLs of invitation and password reset pages contain secrets.
+        access_log=False,
+    )
+
+
+@cli.command("worker")
+@click.option("--concurrency", type=click.IntRange(1), default=4, show_default=True)
+def run_worker(concurrency: int) -> None:
+    """Run the background jobs and their scheduler."""
+    create_production_worker().worker_main(["worker", "--beat", f"--concurrency={concurrency}"])

@@ -1,0 +1,53 @@
+"""The periodic jobs. Each is an idempotent sweep, so a lost or repeated message does no harm."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import timedelta
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.broker import delete_consumed_messages
+from fieldhouse.config import Settings
+from fieldhouse.database import SessionFactory
+from fieldhouse.mail.delivery import deliver_mail
+from fieldhouse.mail.sender import MailSender
+
+
+@dataclass(frozen=True, kw_only=True)
+class JobContext:
+    settings: Settings
+    session_factory: SessionFactory
+    mail_sender: MailSender
+
+
+JobFunction = Callable[[JobContext], Awaitable[object]]
+
+
+@dataclass(frozen=True)
+class Job:
+    name: str
+    # Counted from the start of beat. Keep it to an hour or less, so restarts cannot starve the job.
+    interval: timedelta
+    run: JobFunction
+
+
+def wrap_in_transaction(service: Callable[[AsyncSession], Awaitable[object]]) -> JobFunction:
+    """Adapt a service function that takes only a session."""
+
+    async def run_service(context: JobContext) -> None:
+        async with context.session_factory.begin() as session:
+            await service(session)
+
+    return run_service
+
+
+async def run_mail_delivery(context: JobContext) -> None:
+    await deliver_mail(
+        context.session_factory, sender=context.mail_sender, public_url=context.settings.public_url
+    )
+
+
+JOBS = [
+    Job("deliver_mail", timedelta(seconds=5), run_mail_delivery),
+    Job("clean_up_broker", timedelta(minutes=10), wrap_in_transaction(delete_consumed_messages)),
+]

@@ -1,0 +1,14 @@
+from fieldhouse.i18n import use_language
+from fieldhouse.mail.models import OutboxMessage
+from fieldhouse.mail.sender import RenderedMail
+from fieldhouse.templating import render_template
+
+
+def render_mail(message: OutboxMessage, *, public_url: str) -> RenderedMail:
+    with use_language(message.language):
+        return RenderedMail(
+            recipient=message.recipient,
+            subject=message.subject,
+            text=render_template("mail/message.txt", message=message),
+            html=render_template("mail/message.html", message=message, public_url=public_url),
+        )

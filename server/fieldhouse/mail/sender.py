@@ -1,0 +1,21 @@
+"""The interface between the outbox and a mail transport."""
+
+from dataclasses import dataclass
+from typing import Protocol
+
+
+@dataclass(frozen=True)
+class RenderedMail:
+    recipient: str
+    subject: str
+    text: str
+    html: str
+
+
+class MailServerUnavailableError(Exception):
+    """The connection or login failed, so no mail can be sent at present."""
+
+
+class MailSender(Protocol):
+    async def send_mail(self, mail: RenderedMail) -> None:
+        """Send `mail`. Any exception but MailServerUnavailableError concerns this mail only."""

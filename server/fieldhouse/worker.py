@@ -1,0 +1,47 @@
+"""The Celery application factory, with one task and one beat entry for each job."""
+
+import asyncio
+
+from celery import Celery
+
+from fieldhouse.broker import get_broker_url
+from fieldhouse.config import Settings
+from fieldhouse.database import open_session_factory
+from fieldhouse.jobs import JOBS, Job, JobContext
+from fieldhouse.mail.sender import MailSender
+
+
+def create_worker(settings: Settings, *, mail_sender: MailSender) -> Celery:
+    worker = Celery("fieldhouse", broker=get_broker_url(settings))
+    worker.conf.update(
+        task_ignore_result=True,
+        broker_connection_max_retries=None,
+        worker_prefetch_multiplier=1,
+        # The in-memory scheduler needs no state file.
+        beat_scheduler="celery.beat:Scheduler",
+    )
+
+    async def run_job(job: Job) -> None:
+        async with open_session_factory(str(settings.database_url)) as session_factory:
+            context = JobContext(
+                settings=settings,
+                session_factory=session_factory,
+                mail_sender=mail_sender,
+            )
+            await job.run(context)
+
+    def register_job(job: Job) -> None:
+        @worker.task(name=job.name, shared=False)
+        def run_task() -> None:
+            asyncio.run(run_job(job))
+
+        worker.conf.beat_schedule[job.name] = {
+            "task": job.name,
+            "schedule": job.interval,
+            # The next message supersedes this one, so downtime leaves no backlog to run.
+            "options": {"expires": job.interval.total_seconds()},
+        }
+
+    for job in JOBS:
+        register_job(job)
+    return worker
