@@ -9,12 +9,16 @@ from pydantic.alias_generators import to_camel
 from fieldhouse.auth.dependencies import authenticate_request
 from fieldhouse.auth.routers.profile import router as profile_router
 from fieldhouse.branches.router import router as branches_router
+from fieldhouse.checkout.router import router as checkout_router
 from fieldhouse.config import Settings
 from fieldhouse.database import create_engine, create_session_factory
 from fieldhouse.error_handlers import register_error_handlers
 from fieldhouse.healthz import router as healthz_router
 from fieldhouse.middleware.language import LanguageMiddleware
 from fieldhouse.notifications.router import router as notifications_router
+from fieldhouse.registrations.routers.classes import router as classes_router
+from fieldhouse.registrations.routers.eligibility import router as eligibility_router
+from fieldhouse.registrations.routers.registrations import router as registrations_router
 from fieldhouse.schemas import ErrorResponse
 
 PUBLIC_ROUTERS: list[APIRouter] = [
@@ -25,6 +29,10 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     profile_router,
     branches_router,
     notifications_router,
+    classes_router,
+    eligibility_router,
+    registrations_router,
+    checkout_router,
 ]
 
 

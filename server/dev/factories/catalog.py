@@ -1,0 +1,92 @@
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from typing import Any
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.factories.records import generate_unique_suffix, insert_record
+from fieldhouse.auth.models import User
+from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.models import (
+    Category,
+    Occurrence,
+    Offering,
+    OfferingKind,
+    Space,
+    SpaceType,
+    StaffAssignment,
+)
+from fieldhouse.clock import get_current_time
+
+
+async def create_space(session: AsyncSession, branch: Branch, **overrides: Any) -> Space:
+    defaults = {
+        "branch": branch,
+        "type": SpaceType.ROOM,
+        "name": f"Room {generate_unique_suffix()}",
+    }
+    return await insert_record(session, Space, defaults | overrides)
+
+
+async def create_offering(
+    session: AsyncSession,
+    branch: Branch,
+    *,
+    starts_in: timedelta = timedelta(days=1),
+    start_times: Sequence[datetime] = (),
+    duration: timedelta = timedelta(hours=1),
+    space: Space | None = None,
+    instructor: str | None = None,
+    **overrides: Any,
+) -> Offering:
+    """Create an offering that meets at each of `start_times`, or once, `starts_in` from now."""
+    occurrences = [
+        Occurrence(starts_at=start, ends_at=start + duration, space=space, instructor=instructor)
+        for start in sorted(start_times) or [get_current_time() + starts_in]
+    ]
+    defaults = {
+        "branch": branch,
+        "capacity": 20,
+        "occurrences": occurrences,
+        "starts_at": occurrences[0].starts_at,
+        "ends_at": occurrences[-1].ends_at,
+    }
+    return await insert_record(session, Offering, defaults | overrides)
+
+
+async def create_class(session: AsyncSession, branch: Branch, **overrides: Any) -> Offering:
+    defaults: dict[str, Any] = {
+        "kind": OfferingKind.CLASS,
+        "title": "Power Cycle",
+        "category": Category.CYCLING,
+        "instructor": "Jamal King",
+    }
+    return await create_offering(session, branch, **(defaults | overrides))
+
+
+async def create_program(session: AsyncSession, branch: Branch, **overrides: Any) -> Offering:
+    defaults: dict[str, Any] = {
+        "kind": OfferingKind.PROGRAM,
+        "title": "Winter Basketball",
+        "category": Category.SPORTS,
+        "price_cents": 4000,
+        "starts_in": timedelta(days=14),
+    }
+    return await create_offering(session, branch, **(defaults | overrides))
+
+
+async def create_event(session: AsyncSession, branch: Branch, **overrides: Any) -> Offering:
+    defaults: dict[str, Any] = {
+        "kind": OfferingKind.EVENT,
+        "title": "Family Movie Night",
+        "category": Category.COMMUNITY,
+        "starts_in": timedelta(days=3),
+    }
+    return await create_offering(session, branch, **(defaults | overrides))
+
+
+async def create_staff_assignment(
+    session: AsyncSession, occurrence: Occurrence, user: User
+) -> StaffAssignment:
+    values = {"occurrence_id": occurrence.id, "user_id": user.id}
+    return await insert_record(session, StaffAssignment, values)

@@ -1,0 +1,1 @@
+"""What a branch offers: spaces, offerings and their dated occurrences."""

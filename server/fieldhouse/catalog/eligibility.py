@@ -1,0 +1,101 @@
+"""Who may take part in an offering, and when it accepts registrations."""
+
+from dataclasses import dataclass
+
+from fieldhouse.branches.features import Feature
+from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.clock import get_current_time, get_local_date
+from fieldhouse.errors import ConflictError
+from fieldhouse.formatting import format_date_time, format_day
+from fieldhouse.households.ages import ADULT_AGE, calculate_age
+from fieldhouse.households.models import Household, MembershipStatus, Person
+from fieldhouse.i18n import LazyText, _
+
+_FEATURE_BY_KIND = {
+    OfferingKind.CLASS: Feature.CLASSES,
+    OfferingKind.PROGRAM: Feature.PROGRAMS,
+    OfferingKind.EVENT: Feature.EVENTS,
+    OfferingKind.RENTAL: Feature.RENTALS,
+}
+
+
+@dataclass(frozen=True)
+class RuleViolation:
+    """Why an action is not allowed. A read shows `message`; a write raises it."""
+
+    code: str
+    message: LazyText
+
+
+def raise_violation(violation: RuleViolation | None) -> None:
+    """Raise ConflictError for `violation` unless it is None."""
+    if violation is not None:
+        raise ConflictError(violation.code, violation.message)
+
+
+def check_registration_window(offering: Offering) -> RuleViolation | None:
+    """`offering.branch` must be loaded, here and in the other checks of this module."""
+    now = get_current_time()
+    if offering.cancelled_at is not None:
+        return RuleViolation("offering_cancelled", _("The branch has cancelled this."))
+    if offering.starts_at <= now:
+        return RuleViolation("already_started", _("This has already started."))
+    if offering.registration_opens_at is not None and now < offering.registration_opens_at:
+        opening_time = format_date_time(offering.registration_opens_at, offering.branch.timezone)
+        return RuleViolation(
+            "registration_not_open", _("Registration opens {time}.", time=opening_time)
+        )
+    return None
+
+
+def check_membership(offering: Offering, household: Household) -> RuleViolation | None:
+    """`household.membership_type` must be loaded."""
+    feature = _FEATURE_BY_KIND[offering.kind]
+    membership_type = household.membership_type
+    if household.membership_status is not MembershipStatus.ACTIVE:
+        return RuleViolation(
+            "membership_inactive", _("Your membership isn't active. Please contact your branch.")
+        )
+    if feature not in offering.branch.features:
+        return RuleViolation("feature_unavailable", _("This branch doesn't take these bookings."))
+    allowed_type_ids = offering.membership_type_ids
+    is_type_allowed = not allowed_type_ids or membership_type.id in allowed_type_ids
+    if feature not in membership_type.features or not is_type_allowed:
+        return RuleViolation(
+            "membership_type_excluded",
+            _("This isn't included in your {type} membership.", type=membership_type.name),
+        )
+    return None
+
+
+def check_age(offering: Offering, person: Person) -> RuleViolation | None:
+    start_date = get_local_date(offering.starts_at, offering.branch.timezone)
+    age = calculate_age(person.date_of_birth, start_date)
+    is_too_young = offering.min_age is not None and age < offering.min_age
+    is_too_old = offering.max_age is not None and age > offering.max_age
+    if not (is_too_young or is_too_old):
+        return None
+    message = _describe_age_limits(offering)
+    if offering.kind is OfferingKind.PROGRAM and age < ADULT_AGE:
+        # A program starts weeks ahead, so a parent needs to see which age was judged.
+        message = _(
+            "Will be {age} on {day}. {limits}", age=age, day=format_day(start_date), limits=message
+        )
+    return RuleViolation("age_ineligible", message)
+
+
+def check_eligibility(offering: Offering, person: Person) -> RuleViolation | None:
+    """`person.household.membership_type` must be loaded."""
+    if person.removed_at is not None:
+        return RuleViolation("person_removed", _("This person is no longer in the household."))
+    return check_membership(offering, person.household) or check_age(offering, person)
+
+
+def _describe_age_limits(offering: Offering) -> LazyText:
+    if offering.max_age is None:
+        return _("This is for ages {min_age} and up.", min_age=offering.min_age)
+    if offering.min_age is None:
+        return _("This is for ages {max_age} and under.", max_age=offering.max_age)
+    return _(
+        "This is for ages {min_age}–{max_age}.", min_age=offering.min_age, max_age=offering.max_age
+    )

@@ -1,0 +1,135 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY, ExcludeConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from fieldhouse.branches.models import Branch
+from fieldhouse.database import Base, Entity
+
+
+class SpaceType(StrEnum):
+    GYM = "gym"
+    POOL = "pool"
+    COURT = "court"
+    ROOM = "room"
+
+
+class OfferingKind(StrEnum):
+    PROGRAM = "program"
+    CLASS = "class"
+    EVENT = "event"
+    RENTAL = "rental"
+
+
+class Category(StrEnum):
+    """The subject of an offering, which also selects its artwork in the app."""
+
+    AQUATICS = "aquatics"
+    SPORTS = "sports"
+    FITNESS = "fitness"
+    MIND_BODY = "mind_body"
+    CYCLING = "cycling"
+    DANCE = "dance"
+    CAMPS = "camps"
+    ARTS = "arts"
+    COMMUNITY = "community"
+
+
+class Space(Entity):
+    __tablename__ = "spaces"
+    __table_args__ = (UniqueConstraint("branch_id", "name"),)
+
+    branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
+    type: Mapped[SpaceType]
+    name: Mapped[str]
+
+    branch: Mapped[Branch] = relationship(lazy="raise")
+
+    def __str__(self) -> str:
+        return self.name
+
+
+class Offering(Entity):
+    """Something to register for: a program, one date of a class, an event or a rental."""
+
+    __tablename__ = "offerings"
+    __table_args__ = (
+        CheckConstraint("capacity >= 0", name="non_negative_capacity"),
+        CheckConstraint("price_cents >= 0", name="non_negative_price"),
+        CheckConstraint("min_age <= max_age", name="ordered_ages"),
+        Index(None, "kind", "branch_id", "starts_at"),
+        Index(None, "kind", "starts_at"),
+    )
+
+    kind: Mapped[OfferingKind]
+    branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
+    # Shared by the dates of one weekly class.
+    series_id: Mapped[UUID | None] = mapped_column(index=True)
+    title: Mapped[str]
+    description: Mapped[str] = mapped_column(default="")
+    category: Mapped[Category]
+    what_to_bring: Mapped[str] = mapped_column(default="")
+    capacity: Mapped[int]
+    # The price of one spot.
+    price_cents: Mapped[int] = mapped_column(default=0)
+    min_age: Mapped[int | None]
+    max_age: Mapped[int | None]
+    # An empty list admits every membership type.
+    membership_type_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    registration_opens_at: Mapped[datetime | None]
+    # Null selects the kind's default; see registrations.cancellation.get_cancel_deadline.
+    cancel_deadline: Mapped[datetime | None]
+    # The span of the occurrences, kept here for filtering and sorting.
+    starts_at: Mapped[datetime]
+    ends_at: Mapped[datetime]
+    cancelled_at: Mapped[datetime | None]
+
+    branch: Mapped[Branch] = relationship(lazy="raise")
+    occurrences: Mapped[list["Occurrence"]] = relationship(
+        back_populates="offering", order_by="Occurrence.starts_at", lazy="raise"
+    )
+
+    def __str__(self) -> str:
+        return self.title
+
+
+class Occurrence(Entity):
+    """One dated meeting of an offering. The API calls it a session."""
+
+    __tablename__ = "occurrences"
+    __table_args__ = (
+        CheckConstraint("starts_at < ends_at", name="positive_duration"),
+        ExcludeConstraint(
+            ("space_id", "="),
+            (text("tstzrange(starts_at, ends_at)"), "&&"),
+            name="ex_occurrences_space_overlap",
+            where=text("cancelled_at IS NULL"),
+        ),
+    )
+
+    offering_id: Mapped[UUID] = mapped_column(ForeignKey("offerings.id"), index=True)
+    starts_at: Mapped[datetime] = mapped_column(index=True)
+    ends_at: Mapped[datetime]
+    space_id: Mapped[UUID | None] = mapped_column(ForeignKey("spaces.id"))
+    instructor: Mapped[str | None]
+    # A cancelled occurrence frees its space.
+    cancelled_at: Mapped[datetime | None]
+
+    offering: Mapped[Offering] = relationship(back_populates="occurrences", lazy="raise")
+    space: Mapped[Space | None] = relationship(lazy="raise")
+
+
+class StaffAssignment(Base):
+    """A staff member or volunteer who works an occurrence."""
+
+    __tablename__ = "staff_assignments"
+
+    occurrence_id: Mapped[UUID] = mapped_column(
+        ForeignKey("occurrences.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )

@@ -1,0 +1,94 @@
+"""Placement of occurrences in spaces."""
+
+from collections.abc import Collection, Sequence
+from datetime import UTC, date, datetime, time
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.models import Occurrence, Offering, Space
+from fieldhouse.errors import ConflictError
+from fieldhouse.formatting import format_date_time
+from fieldhouse.i18n import _
+
+
+def convert_local_time(day: date, local_time: time, timezone: str) -> datetime:
+    """Return the UTC instant at which clocks in `timezone` show `local_time` on `day`."""
+    return datetime.combine(day, local_time, ZoneInfo(timezone)).astimezone(UTC)
+
+
+def build_space_use_condition(
+    space_id: UUID, starts_at: datetime, ends_at: datetime
+) -> ColumnElement[bool]:
+    """Match occurrences that use the space in the range, in the exclusion index's terms."""
+    occurrence_range = func.tstzrange(Occurrence.starts_at, Occurrence.ends_at)
+    return and_(
+        Occurrence.space_id == space_id,
+        Occurrence.cancelled_at.is_(None),
+        occurrence_range.bool_op("&&")(func.tstzrange(starts_at, ends_at)),
+    )
+
+
+async def lock_spaces(session: AsyncSession, space_ids: Collection[UUID]) -> None:
+    """Lock spaces before any other row: bare inserts deadlock on the exclusion constraint."""
+    await session.execute(
+        select(Space.id)
+        .where(Space.id.in_(space_ids))
+        .order_by(Space.id)
+        .with_for_update(key_share=True)
+    )
+
+
+async def ensure_spaces_are_free(session: AsyncSession, occurrences: Sequence[Occurrence]) -> None:
+    """Raise ConflictError if another occurrence uses a space at the time of one of `occurrences`.
+
+    The spaces must be locked. `occurrences` may be new, or changed and not yet flushed.
+    """
+    conditions = [
+        build_space_use_condition(occurrence.space_id, occurrence.starts_at, occurrence.ends_at)
+        for occurrence in occurrences
+        if occurrence.space_id is not None
+    ]
+    if not conditions:
+        return
+    stored_ids = [occurrence.id for occurrence in occurrences if occurrence.id]
+    result = await session.execute(
+        select(Space.name, Offering.title, Occurrence.starts_at, Branch.timezone)
+        .join_from(Occurrence, Space)
+        .join(Occurrence.offering)
+        .join(Offering.branch)
+        .where(or_(*conditions), Occurrence.id.not_in(stored_ids))
+        .execution_options(autoflush=False)
+    )
+    conflict = min(result, key=lambda row: row.starts_at, default=None)
+    if conflict is not None:
+        raise ConflictError(
+            "space_unavailable",
+            _(
+                "{space} is already in use for {title} ({time}).",
+                space=conflict.name,
+                title=conflict.title,
+                time=format_date_time(conflict.starts_at, conflict.timezone),
+            ),
+        )
+
+
+def update_offering_span(offering: Offering) -> None:
+    """Set the offering's start and end from its loaded occurrences that are not cancelled."""
+    scheduled = [item for item in offering.occurrences if item.cancelled_at is None]
+    offering.starts_at = min(occurrence.starts_at for occurrence in scheduled)
+    offering.ends_at = max(occurrence.ends_at for occurrence in scheduled)
+
+
+async def schedule_offerings(session: AsyncSession, offerings: Sequence[Offering]) -> None:
+    """Insert new offerings with their occurrences, unless one of their spaces is in use."""
+    occurrences = [occurrence for offering in offerings for occurrence in offering.occurrences]
+    await lock_spaces(session, {item.space_id for item in occurrences if item.space_id})
+    await ensure_spaces_are_free(session, occurrences)
+    for offering in offerings:
+        update_offering_span(offering)
+    session.add_all(offerings)
+    await session.flush()

@@ -1,0 +1,1 @@
+"""Workflows that span registrations, billing and tickets: register, pay, cancel and refund."""

@@ -1,0 +1,39 @@
+"""The sweep that releases expired holds and offers and promotes waitlists."""
+
+from sqlalchemy import select, true, union
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.catalog.models import Offering
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.occupancy import (
+    CURRENT_TIME,
+    HAS_EXPIRED_HOLD,
+    HAS_EXPIRED_OFFER,
+    OFFERING_OCCUPANCY,
+)
+from fieldhouse.registrations.reconciliation import lock_offering, reconcile_offering
+
+_SELECT_WAITLISTED_OFFERING_IDS = select(Registration.offering_id).where(
+    Registration.waitlist_sequence.is_not(None)
+)
+
+_SELECT_STALE_OFFERING_IDS = union(
+    select(Registration.offering_id).where(HAS_EXPIRED_HOLD),
+    _SELECT_WAITLISTED_OFFERING_IDS.where(HAS_EXPIRED_OFFER),
+    # A skipped entry can become eligible without any write to its offering, for example when its
+    # conflicting booking is cancelled.
+    select(Offering.id)
+    .join(OFFERING_OCCUPANCY, true())
+    .where(
+        Offering.id.in_(_SELECT_WAITLISTED_OFFERING_IDS),
+        Offering.starts_at > CURRENT_TIME,
+        OFFERING_OCCUPANCY.c.taken_spot_count < Offering.capacity,
+    ),
+)
+
+
+async def reconcile_stale_offerings(session: AsyncSession) -> None:
+    """Reconcile each offering in its own transaction, so that no lock outlasts one offering."""
+    for offering_id in (await session.scalars(_SELECT_STALE_OFFERING_IDS)).all():
+        await reconcile_offering(session, await lock_offering(session, offering_id))
+        await session.commit()

@@ -1,0 +1,1 @@
+"""Registrations, with the capacity, waitlist and overlap rules of every kind of offering."""

@@ -1,0 +1,24 @@
+from enum import StrEnum
+
+from fieldhouse.catalog.eligibility import check_registration_window
+from fieldhouse.catalog.models import Offering
+
+
+class Availability(StrEnum):
+    """What registering would do. Each value but `open` is the code of the matching 409."""
+
+    OPEN = "open"
+    FULL = "full"
+    NOT_OPEN = "registration_not_open"
+    STARTED = "already_started"
+    CANCELLED = "offering_cancelled"
+
+
+def calculate_spots_left(offering: Offering, taken_spot_count: int) -> int:
+    return max(offering.capacity - taken_spot_count, 0)
+
+
+def get_availability(offering: Offering, taken_spot_count: int) -> Availability:
+    if violation := check_registration_window(offering):
+        return Availability(violation.code)
+    return Availability.OPEN if taken_spot_count < offering.capacity else Availability.FULL

@@ -1,0 +1,47 @@
+"""When a member may cancel. The registration's offering and its branch must be loaded."""
+
+from datetime import datetime, timedelta
+
+from fieldhouse.catalog.eligibility import RuleViolation
+from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.clock import get_current_time
+from fieldhouse.i18n import _
+from fieldhouse.registrations.models import Registration, RegistrationStatus
+
+CLASS_CANCEL_CUTOFF = timedelta(hours=2)
+
+
+def get_cancel_deadline(offering: Offering) -> datetime:
+    if offering.kind is OfferingKind.CLASS:
+        return offering.starts_at - CLASS_CANCEL_CUTOFF
+    return offering.cancel_deadline or offering.starts_at
+
+
+def check_no_charge_in_flight(registration: Registration) -> RuleViolation | None:
+    is_held = registration.status is RegistrationStatus.PENDING_PAYMENT
+    if is_held and registration.hold_expires_at is None:
+        return RuleViolation(
+            "payment_pending", _("We're still confirming your payment. Please check back shortly.")
+        )
+    return None
+
+
+def check_cancel_deadline(registration: Registration) -> RuleViolation | None:
+    """A draft, a hold, a waitlist entry and a rental request have no deadline."""
+    offering = registration.offering
+    is_final = registration.status in {RegistrationStatus.CONFIRMED, RegistrationStatus.APPROVED}
+    if not is_final or get_current_time() <= get_cancel_deadline(offering):
+        return None
+    if offering.kind is OfferingKind.CLASS:
+        message = _("A class can be cancelled up to 2 hours before it starts.")
+    else:
+        message = _(
+            "The cancellation deadline has passed. Please call {branch} at {phone}.",
+            branch=offering.branch.name,
+            phone=offering.branch.phone,
+        )
+    return RuleViolation("cancel_deadline_passed", message)
+
+
+def check_member_cancellation(registration: Registration) -> RuleViolation | None:
+    return check_no_charge_in_flight(registration) or check_cancel_deadline(registration)

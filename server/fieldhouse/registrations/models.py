@@ -1,0 +1,90 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from fieldhouse.catalog.models import Offering
+from fieldhouse.clock import get_current_time
+from fieldhouse.database import Base, Entity
+from fieldhouse.households.models import Household, Person
+
+
+class RegistrationStatus(StrEnum):
+    DRAFT = "draft"
+    PENDING_PAYMENT = "pending_payment"
+    CONFIRMED = "confirmed"
+    WAITLISTED = "waitlisted"
+    REQUESTED = "requested"
+    APPROVED = "approved"
+    DECLINED = "declined"
+    CANCELLED = "cancelled"
+
+
+class Registration(Entity):
+    """Change a registration only under its offering's lock, and its status with set_status."""
+
+    __tablename__ = "registrations"
+    __table_args__ = (
+        CheckConstraint("spot_count > 0", name="positive_spot_count"),
+        Index(None, "offering_id", "status", "waitlist_sequence"),
+        Index(None, "hold_expires_at", postgresql_where=text("hold_expires_at IS NOT NULL")),
+        Index(
+            "ix_registrations_waitlisted",
+            "offering_id",
+            postgresql_where=text("waitlist_sequence IS NOT NULL"),
+        ),
+    )
+
+    offering_id: Mapped[UUID] = mapped_column(ForeignKey("offerings.id"))
+    household_id: Mapped[UUID] = mapped_column(ForeignKey("households.id"), index=True)
+    # Null for a registration made at the front desk.
+    created_by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    idempotency_key: Mapped[str | None]
+    status: Mapped[RegistrationStatus]
+    # The sum of the participants' quantities.
+    spot_count: Mapped[int]
+    # Null on a pending_payment registration means that a charge is in flight and suspends expiry.
+    hold_expires_at: Mapped[datetime | None]
+    # Orders the offering's waitlist; positions are derived from it.
+    waitlist_sequence: Mapped[int | None]
+    waitlist_offer_expires_at: Mapped[datetime | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    # Resolves without a query once the session has loaded or locked the offering.
+    offering: Mapped[Offering] = relationship(lazy="raise_on_sql")
+    household: Mapped[Household] = relationship(lazy="raise")
+    participants: Mapped[list["Participant"]] = relationship(
+        cascade="all, delete-orphan", lazy="raise"
+    )
+
+    @property
+    def person_ids(self) -> set[UUID]:
+        return {participant.person_id for participant in self.participants}
+
+
+class Participant(Base):
+    __tablename__ = "participants"
+    __table_args__ = (
+        CheckConstraint("quantity > 0", name="positive_quantity"),
+        Index(
+            "uq_participants_active_person",
+            "offering_id",
+            "person_id",
+            unique=True,
+            postgresql_where=text("is_active"),
+        ),
+    )
+
+    registration_id: Mapped[UUID] = mapped_column(
+        ForeignKey("registrations.id", ondelete="CASCADE"), primary_key=True
+    )
+    person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"), primary_key=True, index=True)
+    # The number of tickets for an event, otherwise 1.
+    quantity: Mapped[int]
+    # Both repeat facts of the registration, so that the unique index can enforce them.
+    offering_id: Mapped[UUID] = mapped_column(ForeignKey("offerings.id"))
+    is_active: Mapped[bool]
+
+    person: Mapped[Person] = relationship(lazy="raise")

@@ -1,0 +1,56 @@
+"""SQL expressions that define which registrations take spots and which are waiting."""
+
+from sqlalchemy import DateTime, and_, bindparam, case, func, or_, select
+from sqlalchemy.orm import aliased
+
+from fieldhouse.catalog.models import Offering
+from fieldhouse.clock import get_current_time
+from fieldhouse.registrations.models import Registration, RegistrationStatus
+
+# Bound at each execution, so the expressions below are built once.
+CURRENT_TIME = bindparam("current_time", callable_=get_current_time, type_=DateTime(timezone=True))
+
+IS_CONFIRMED_OR_HELD = or_(
+    Registration.status == RegistrationStatus.CONFIRMED,
+    and_(
+        Registration.status == RegistrationStatus.PENDING_PAYMENT,
+        or_(Registration.hold_expires_at.is_(None), Registration.hold_expires_at > CURRENT_TIME),
+    ),
+)
+HAS_OPEN_OFFER = Registration.waitlist_offer_expires_at > CURRENT_TIME
+HAS_EXPIRED_OFFER = Registration.waitlist_offer_expires_at <= CURRENT_TIME
+HAS_EXPIRED_HOLD = Registration.hold_expires_at <= CURRENT_TIME
+IS_EXPIRED = or_(HAS_EXPIRED_HOLD, HAS_EXPIRED_OFFER)
+TAKES_SPOTS = or_(IS_CONFIRMED_OR_HELD, HAS_OPEN_OFFER)
+IS_WAITING = and_(
+    Registration.status == RegistrationStatus.WAITLISTED,
+    Registration.waitlist_offer_expires_at.is_(None),
+)
+
+# Aggregates over one offering's registrations.
+TAKEN_SPOT_SUM = func.coalesce(func.sum(Registration.spot_count).filter(TAKES_SPOTS), 0)
+WAITING_COUNT = func.count().filter(IS_WAITING)
+
+# Join to Offering with `.join(OFFERING_OCCUPANCY, true())`.
+OFFERING_OCCUPANCY = (
+    select(TAKEN_SPOT_SUM.label("taken_spot_count"), WAITING_COUNT.label("waitlist_count"))
+    .where(Registration.offering_id == Offering.id)
+    .correlate(Offering)
+    .lateral("occupancy")
+)
+
+_entry = aliased(Registration)
+_entries_up_to_this_one = (
+    select(func.count())
+    .where(
+        _entry.offering_id == Registration.offering_id,
+        _entry.status == RegistrationStatus.WAITLISTED,
+        _entry.waitlist_offer_expires_at.is_(None),
+        _entry.waitlist_sequence <= Registration.waitlist_sequence,
+    )
+    .correlate(Registration)
+    .scalar_subquery()
+)
+
+# A column for a query on Registration: the 1-based position, or null unless IS_WAITING holds.
+WAITLIST_POSITION = case((IS_WAITING, _entries_up_to_this_one)).label("waitlist_position")

@@ -1,0 +1,129 @@
+"""Whether a person can take part: eligibility, an existing registration and overlapping times."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased, joinedload
+
+from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.eligibility import RuleViolation, check_eligibility
+from fieldhouse.catalog.models import Occurrence, Offering
+from fieldhouse.errors import ConflictError
+from fieldhouse.formatting import format_date_time
+from fieldhouse.households.models import Person
+from fieldhouse.i18n import _
+from fieldhouse.registrations.lifecycle import INACTIVE_STATUSES, get_effective_status
+from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
+from fieldhouse.registrations.occupancy import IS_CONFIRMED_OR_HELD
+
+_requested = aliased(Occurrence)
+
+# Rentals never match: they are requested or approved, not confirmed or held.
+_SELECT_OVERLAPS = (
+    select(Participant.person_id, Offering.title, Occurrence.starts_at, Branch.timezone)
+    .join_from(Participant, Registration)
+    .join(Occurrence, Occurrence.offering_id == Participant.offering_id)
+    .join(Occurrence.offering)
+    .join(Offering.branch)
+    .join(
+        _requested,
+        and_(_requested.starts_at < Occurrence.ends_at, Occurrence.starts_at < _requested.ends_at),
+    )
+    .where(
+        Participant.person_id.in_(bindparam("person_ids")),
+        Participant.offering_id != bindparam("offering_id"),
+        IS_CONFIRMED_OR_HELD,
+        Occurrence.cancelled_at.is_(None),
+        _requested.offering_id == bindparam("offering_id"),
+        _requested.cancelled_at.is_(None),
+    )
+    .order_by(Occurrence.starts_at)
+)
+
+_SELECT_HOUSEHOLD_REGISTRATIONS = (
+    select(Registration)
+    .options(joinedload(Registration.participants))
+    .where(
+        Registration.offering_id == bindparam("offering_id"),
+        Registration.household_id == bindparam("household_id"),
+    )
+)
+
+
+async def list_household_registrations(
+    session: AsyncSession, *, offering_id: UUID, household_id: UUID
+) -> list[Registration]:
+    """Return the household's registrations for one offering, in any status, with participants."""
+    registrations = await session.scalars(
+        _SELECT_HOUSEHOLD_REGISTRATIONS, {"offering_id": offering_id, "household_id": household_id}
+    )
+    return list(registrations.unique())
+
+
+async def check_participation(
+    session: AsyncSession,
+    offering: Offering,
+    persons: Collection[Person],
+    *,
+    existing_registrations: Sequence[Registration] = (),
+) -> dict[UUID, RuleViolation]:
+    """Return the first violation of each person who cannot take part, by person id."""
+    overlaps = await _check_overlaps(session, offering, [person.id for person in persons])
+    violations = {}
+    for person in persons:
+        violation = (
+            _check_not_registered(person, existing_registrations)
+            or check_eligibility(offering, person)
+            or overlaps.get(person.id)
+        )
+        if violation is not None:
+            violations[person.id] = violation
+    return violations
+
+
+async def ensure_participation(
+    session: AsyncSession,
+    offering: Offering,
+    persons: Collection[Person],
+    *,
+    existing_registrations: Sequence[Registration] = (),
+) -> None:
+    """Raise ConflictError naming the first of the locked `persons` who cannot take part."""
+    violations = await check_participation(
+        session, offering, persons, existing_registrations=existing_registrations
+    )
+    for person in persons:
+        if violation := violations.get(person.id):
+            raise ConflictError(
+                violation.code,
+                _("{name}: {reason}", name=person.first_name, reason=violation.message),
+            )
+
+
+def _check_not_registered(
+    person: Person, registrations: Sequence[Registration]
+) -> RuleViolation | None:
+    statuses = {
+        get_effective_status(item) for item in registrations if person.id in item.person_ids
+    }
+    if RegistrationStatus.WAITLISTED in statuses:
+        return RuleViolation("already_waitlisted", _("Already on the waitlist."))
+    if statuses - INACTIVE_STATUSES:
+        return RuleViolation("already_registered", _("Already signed up."))
+    return None
+
+
+async def _check_overlaps(
+    session: AsyncSession, offering: Offering, person_ids: Sequence[UUID]
+) -> dict[UUID, RuleViolation]:
+    rows = await session.execute(
+        _SELECT_OVERLAPS, {"offering_id": offering.id, "person_ids": person_ids}
+    )
+    violations: dict[UUID, RuleViolation] = {}
+    for row in rows:
+        start_time = format_date_time(row.starts_at, row.timezone)
+        message = _("This overlaps with {title} ({time}).", title=row.title, time=start_time)
+        violations.setdefault(row.person_id, RuleViolation("schedule_conflict", message))
+    return violations

@@ -1,0 +1,102 @@
+from datetime import timedelta
+from typing import Annotated, Any
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+from sqlalchemy import ColumnElement, Row
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.auth.principal import Principal
+from fieldhouse.catalog.models import Offering
+from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.errors import NotFoundError
+from fieldhouse.registrations.availability import calculate_spots_left, get_availability
+from fieldhouse.registrations.cancellation import check_member_cancellation, get_cancel_deadline
+from fieldhouse.registrations.class_search import (
+    SELECT_CLASSES,
+    BookingRow,
+    ClassFilters,
+    build_class_conditions,
+    list_bookings_by_offering,
+    list_filter_values,
+)
+from fieldhouse.registrations.schemas.classes import ClassBooking, ClassFilterOptions, ClassSession
+
+router = APIRouter(tags=["catalog"])
+
+
+@router.get("/classes")
+async def list_classes(
+    filters: Annotated[ClassFilters, Query()], principal: CurrentPrincipal, session: DatabaseSession
+) -> list[ClassSession]:
+    return await _load_class_sessions(session, principal, *build_class_conditions(filters))
+
+
+@router.get("/classes/{id}")
+async def get_class(
+    id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+) -> ClassSession:
+    class_sessions = await _load_class_sessions(session, principal, Offering.id == id)
+    if not class_sessions:
+        raise NotFoundError
+    return class_sessions[0]
+
+
+@router.get("/class-filters")
+async def get_class_filter_options(
+    session: DatabaseSession,
+    branch_ids: Annotated[list[UUID], Query(alias="branchId", max_length=50, default_factory=list)],
+) -> ClassFilterOptions:
+    categories, instructors = await list_filter_values(session, branch_ids)
+    return ClassFilterOptions(categories=categories, instructors=instructors)
+
+
+async def _load_class_sessions(
+    session: AsyncSession, principal: Principal, *conditions: ColumnElement[bool]
+) -> list[ClassSession]:
+    rows = (await session.execute(SELECT_CLASSES.where(*conditions))).all()
+    offering_ids = [row.Offering.id for row in rows]
+    bookings = await list_bookings_by_offering(session, principal, offering_ids)
+    return [_build_class_session(row, bookings.get(row.Offering.id, [])) for row in rows]
+
+
+def _build_class_session(row: Row[*tuple[Any, ...]], bookings: list[BookingRow]) -> ClassSession:
+    offering: Offering = row.Offering
+    return ClassSession(
+        id=offering.id,
+        branch_id=offering.branch_id,
+        branch=offering.branch,
+        title=offering.title,
+        description=offering.description,
+        category=offering.category,
+        what_to_bring=offering.what_to_bring,
+        instructor=row.instructor,
+        room=row.room,
+        starts_at=offering.starts_at,
+        ends_at=offering.ends_at,
+        duration_min=(offering.ends_at - offering.starts_at) // timedelta(minutes=1),
+        min_age=offering.min_age,
+        max_age=offering.max_age,
+        capacity=offering.capacity,
+        booked=row.taken_spot_count,
+        spots_left=calculate_spots_left(offering, row.taken_spot_count),
+        waitlist_count=row.waitlist_count,
+        availability=get_availability(offering, row.taken_spot_count),
+        registration_opens_at=offering.registration_opens_at,
+        cancel_deadline=get_cancel_deadline(offering),
+        bookings=[_build_class_booking(booking) for booking in bookings],
+    )
+
+
+def _build_class_booking(row: BookingRow) -> ClassBooking:
+    registration, person, waitlist_position = row
+    violation = check_member_cancellation(registration)
+    return ClassBooking(
+        registration_id=registration.id,
+        person=person,
+        status=registration.status,
+        waitlist_position=waitlist_position,
+        can_cancel=violation is None,
+        cancel_disabled_reason=str(violation.message) if violation else None,
+    )

@@ -1,0 +1,56 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+from sqlalchemy.orm import joinedload
+
+from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.catalog.eligibility import RuleViolation
+from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.clock import get_local_date
+from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.errors import NotFoundError
+from fieldhouse.households.ages import calculate_age
+from fieldhouse.households.models import Person
+from fieldhouse.households.queries import list_persons
+from fieldhouse.registrations.participation import (
+    check_participation,
+    list_household_registrations,
+)
+from fieldhouse.registrations.schemas.registrations import PersonEligibility
+
+router = APIRouter(tags=["catalog", "family"])
+
+
+@router.get("/offerings/{id}/eligibility")
+async def list_eligibility(
+    id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+) -> list[PersonEligibility]:
+    """Tell for each person whom the caller manages whether they can take part, or why not."""
+    offering = await session.get(Offering, id, options=[joinedload(Offering.branch)])
+    if offering is None or offering.kind is OfferingKind.RENTAL:
+        raise NotFoundError
+    persons = await list_persons(session, principal.managed_person_ids)
+    registrations = await list_household_registrations(
+        session, offering_id=offering.id, household_id=principal.household_id
+    )
+    violations = await check_participation(
+        session, offering, persons, existing_registrations=registrations
+    )
+    return [_build_eligibility(offering, person, violations.get(person.id)) for person in persons]
+
+
+def _build_eligibility(
+    offering: Offering, person: Person, violation: RuleViolation | None
+) -> PersonEligibility:
+    start_date = get_local_date(offering.starts_at, offering.branch.timezone)
+    return PersonEligibility(
+        id=person.id,
+        first_name=person.first_name,
+        last_name=person.last_name,
+        color_index=person.color_index,
+        relationship=person.relationship,
+        age=calculate_age(person.date_of_birth, start_date),
+        is_eligible=violation is None,
+        reason_code=violation.code if violation else None,
+        reason=str(violation.message) if violation else None,
+    )

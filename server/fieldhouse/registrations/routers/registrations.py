@@ -1,0 +1,63 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.catalog.models import Occurrence
+from fieldhouse.clock import get_current_time
+from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.pagination import Page, PageQuery, fetch_page
+from fieldhouse.registrations.agenda import select_agenda
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.queries import fetch_registration_page
+from fieldhouse.registrations.responses import (
+    build_registration_response,
+    build_schedule_item,
+    load_registration_response,
+)
+from fieldhouse.registrations.schemas.registrations import (
+    RegistrationListQuery,
+    RegistrationResponse,
+    ScheduleItem,
+)
+
+router = APIRouter(tags=["registrations"])
+
+
+@router.get("/registrations")
+async def list_registrations(
+    query: Annotated[RegistrationListQuery, Query()],
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+) -> Page[RegistrationResponse]:
+    page = await fetch_registration_page(session, principal, period=query.period, query=query)
+    items = [
+        build_registration_response(principal, row.Registration, row.waitlist_position)
+        for row in page.rows
+    ]
+    return Page[RegistrationResponse](items=items, next_cursor=page.next_cursor)
+
+
+@router.get("/registrations/{id}")
+async def get_registration(
+    id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+) -> RegistrationResponse:
+    return await load_registration_response(session, principal, id)
+
+
+@router.get("/schedule")
+async def list_schedule(
+    query: Annotated[PageQuery, Query()], principal: CurrentPrincipal, session: DatabaseSession
+) -> Page[ScheduleItem]:
+    page = await fetch_page(
+        session,
+        select_agenda(principal, ends_after=get_current_time()),
+        query=query,
+        sort_key=(Occurrence.starts_at, Occurrence.id, Registration.id),
+    )
+    items = [
+        build_schedule_item(row.Registration, row.Occurrence, row.waitlist_position)
+        for row in page.rows
+    ]
+    return Page[ScheduleItem](items=items, next_cursor=page.next_cursor)

@@ -1,0 +1,49 @@
+from datetime import datetime
+from uuid import UUID
+
+from fieldhouse.branches.schemas import BranchSummary
+from fieldhouse.catalog.models import Category
+from fieldhouse.households.schemas import PersonSummary
+from fieldhouse.registrations.availability import Availability
+from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.schemas import ResponseModel
+
+
+class ClassBooking(ResponseModel):
+    registration_id: UUID
+    person: PersonSummary
+    status: RegistrationStatus
+    waitlist_position: int | None
+    can_cancel: bool
+    cancel_disabled_reason: str | None
+
+
+class ClassSession(ResponseModel):
+    id: UUID
+    branch_id: UUID
+    branch: BranchSummary
+    title: str
+    description: str
+    category: Category
+    what_to_bring: str
+    instructor: str | None
+    room: str | None
+    starts_at: datetime
+    ends_at: datetime
+    duration_min: int
+    min_age: int | None
+    max_age: int | None
+    capacity: int
+    booked: int
+    spots_left: int
+    waitlist_count: int
+    availability: Availability
+    registration_opens_at: datetime | None
+    cancel_deadline: datetime
+    # The active bookings of the people whom the caller manages.
+    bookings: list[ClassBooking]
+
+
+class ClassFilterOptions(ResponseModel):
+    categories: list[Category]
+    instructors: list[str]

@@ -1,0 +1,83 @@
+from datetime import datetime
+from uuid import UUID
+
+from fieldhouse.branches.schemas import BranchResponse, BranchSummary
+from fieldhouse.catalog.models import Category, OfferingKind
+from fieldhouse.households.models import Relationship
+from fieldhouse.households.schemas import PersonSummary
+from fieldhouse.pagination import PageQuery
+from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.queries import Period
+from fieldhouse.schemas import ResponseModel
+
+
+class RegistrationListQuery(PageQuery):
+    period: Period = Period.UPCOMING
+
+
+class ParticipantResponse(PersonSummary):
+    quantity: int
+
+
+class Meeting(ResponseModel):
+    id: UUID
+    starts_at: datetime
+    ends_at: datetime
+    room: str | None
+    instructor: str | None
+
+
+class RegistrationResponse(ResponseModel):
+    id: UUID
+    household_id: UUID
+    kind: OfferingKind
+    # The id of the program, class, event or rental.
+    ref_id: UUID
+    status: RegistrationStatus
+    title: str
+    category: Category
+    branch: BranchResponse
+    starts_at: datetime
+    ends_at: datetime
+    meetings: list[Meeting]
+    what_to_bring: str
+    participant_ids: list[UUID]
+    participants: list[ParticipantResponse]
+    waitlist_position: int | None
+    waitlist_offer_expires_at: datetime | None
+    hold_expires_at: datetime | None
+    cancel_deadline: datetime
+    can_cancel: bool
+    # Null when the registration can be cancelled or has already ended.
+    cancel_disabled_reason: str | None
+    is_cancelled_by_branch: bool
+    created_at: datetime
+
+
+class ScheduleItem(ResponseModel):
+    """One meeting of one registration; the pair of ids is its key."""
+
+    registration_id: UUID
+    session_id: UUID
+    kind: OfferingKind
+    ref_id: UUID
+    status: RegistrationStatus
+    title: str
+    category: Category
+    branch: BranchSummary
+    starts_at: datetime
+    ends_at: datetime
+    room: str | None
+    participants: list[ParticipantResponse]
+    spot_count: int
+    waitlist_position: int | None
+    waitlist_offer_expires_at: datetime | None
+
+
+class PersonEligibility(PersonSummary):
+    relationship: Relationship
+    # The age on the offering's start date.
+    age: int
+    is_eligible: bool
+    reason_code: str | None
+    reason: str | None

@@ -1,0 +1,128 @@
+"""Races on separate connections, below the in-process queue. Each has a control with no lock."""
+
+import asyncio
+from contextlib import suppress
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import event, func, select
+
+from dev.factories.catalog import create_class
+from dev.factories.households import create_child, create_person
+from dev.factories.users import create_household_head, create_user
+from fieldhouse.errors import ConflictError
+from fieldhouse.registrations.allocation import allocate_spots
+from fieldhouse.registrations.lifecycle import RegistrationRequest
+from fieldhouse.registrations.models import Registration, RegistrationStatus
+from tests.support.registrations import post_registration
+
+
+def build_request(offering, user, person):
+    return RegistrationRequest(
+        offering_id=offering.id,
+        household_id=person.household_id,
+        user_id=user.id,
+        idempotency_key=str(uuid4()),
+        quantities={person.id: 1},
+    )
+
+
+async def count_confirmed(session):
+    is_confirmed = Registration.status == RegistrationStatus.CONFIRMED
+    return await session.scalar(select(func.count()).where(is_confirmed))
+
+
+async def run_interleaved(session_factory, first_request, second_request):
+    """Start the second allocation while the first is uncommitted, then let both finish."""
+    async with session_factory() as first_session, session_factory() as second_session:
+        second_pid = await second_session.scalar(select(func.pg_backend_pid()))
+        await allocate_spots(first_session, first_request)
+        second_allocation = asyncio.create_task(allocate_spots(second_session, second_request))
+        is_blocked = False
+        while not (is_blocked or second_allocation.done()):
+            is_blocked = await first_session.scalar(select(func.pg_blocking_pids(second_pid)))
+        await first_session.commit()
+        with suppress(ConflictError):
+            await second_allocation
+            await second_session.commit()
+
+
+@pytest.fixture
+def remove_lock(session_factory):
+    """Return a function that strips one table's locking clause from every later statement."""
+    clauses = []
+
+    def strip_clauses(_connection, _cursor, statement, parameters, _context, _executemany):
+        for clause in clauses:
+            statement = statement.replace(clause, "")
+        return statement, parameters
+
+    engine = session_factory.kw["bind"].sync_engine
+    event.listen(engine, "before_cursor_execute", strip_clauses, retval=True)
+    yield lambda table_name: clauses.append(f"FOR NO KEY UPDATE OF {table_name}")
+    event.remove(engine, "before_cursor_execute", strip_clauses)
+
+
+@pytest.fixture
+async def last_spot_requests(session, branch):
+    offering = await create_class(session, branch, capacity=1)
+    users = [await create_household_head(session, branch) for _ in range(2)]
+    await session.commit()
+    return [build_request(offering, user, user.person) for user in users]
+
+
+@pytest.fixture
+async def overlapping_requests(session, branch, head, household):
+    spouse = await create_user(session, await create_person(session, household))
+    child = await create_child(session, household)
+    requests = [
+        build_request(await create_class(session, branch), user, child) for user in (head, spouse)
+    ]
+    await session.commit()
+    return requests
+
+
+async def test_fifty_requests_for_one_spot_confirm_exactly_one(create_client, session, branch):
+    offering = await create_class(session, branch, capacity=1)
+    users = [await create_household_head(session, branch) for _ in range(50)]
+
+    responses = await asyncio.gather(
+        *(post_registration(create_client(user), offering, [user.person]) for user in users)
+    )
+
+    assert sorted(response.status_code for response in responses) == [201] + [409] * 49
+    assert await count_confirmed(session) == 1
+
+
+async def test_offering_lock_prevents_overselling(session, session_factory, last_spot_requests):
+    await run_interleaved(session_factory, *last_spot_requests)
+
+    assert await count_confirmed(session) == 1
+
+
+async def test_last_spot_is_oversold_without_the_offering_lock(
+    session, session_factory, last_spot_requests, remove_lock
+):
+    remove_lock("offerings")
+
+    await run_interleaved(session_factory, *last_spot_requests)
+
+    assert await count_confirmed(session) == 2
+
+
+async def test_two_adults_booking_one_child_into_overlapping_classes_confirm_one(
+    session, session_factory, overlapping_requests
+):
+    await run_interleaved(session_factory, *overlapping_requests)
+
+    assert await count_confirmed(session) == 1
+
+
+async def test_child_is_double_booked_without_the_person_lock(
+    session, session_factory, overlapping_requests, remove_lock
+):
+    remove_lock("persons")
+
+    await run_interleaved(session_factory, *overlapping_requests)
+
+    assert await count_confirmed(session) == 2
