@@ -15,6 +15,7 @@ const packagesToTransform = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
+  resolver: '<rootDir>/jest.resolver.js',
   roots: ['<rootDir>/src'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],

@@ -1,0 +1,31 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <link rel="icon" href="data:," />
+    <title>Fieldhouse preview</title>
+    <style>
+      html {
+        height: 100%;
+        background: #2b2f33;
+      }
+      /* The transform keeps fixed-position sheets and dialogs inside the phone-sized frame. */
+      body {
+        max-width: 430px;
+        height: 100%;
+        margin: 0 auto;
+        transform: translateZ(0);
+      }
+      #root {
+        display: flex;
+        height: 100%;
+        overflow: clip;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="/main.tsx"></script>
+  </body>
+</html>

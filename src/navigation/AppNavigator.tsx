@@ -1,0 +1,36 @@
+import { createDrawerNavigator } from '@react-navigation/drawer'
+import { NavigationContainer } from '@react-navigation/native'
+import { useState } from 'react'
+
+import { createNavigationTheme, useTheme } from '../theme'
+import { linking } from './linking'
+import { Menu } from './Menu'
+import type { DrawerParams } from './params'
+import { RootStack } from './RootStack'
+import { SessionEffects } from './SessionEffects'
+
+const Drawer = createDrawerNavigator<DrawerParams>()
+
+export function AppNavigator() {
+  const theme = useTheme()
+  const [isReady, setIsReady] = useState(false)
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={createNavigationTheme(theme)}
+      onReady={() => setIsReady(true)}>
+      <Drawer.Navigator
+        drawerContent={(props) => <Menu {...props} />}
+        screenOptions={{
+          drawerStyle: { width: '100%', backgroundColor: theme.colors.header },
+          drawerType: 'front',
+          headerShown: false,
+          // A swipe from the edge belongs to the stacks' back gesture.
+          swipeEdgeWidth: 0,
+        }}>
+        <Drawer.Screen name="Main" component={RootStack} />
+      </Drawer.Navigator>
+      {isReady && <SessionEffects />}
+    </NavigationContainer>
+  )
+}

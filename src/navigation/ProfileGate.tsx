@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator } from 'react-native'
+
+import { getErrorMessage } from '../api/errors'
+import { useGetMeQuery } from '../api/generated'
+import { MeContext } from '../api/MeContext'
+import { Button, Text } from '../components'
+import { useAppDispatch } from '../redux/hooks'
+import { endSession } from '../redux/session'
+import { brand } from '../theme'
+import { LaunchScreen } from './LaunchScreen'
+
+type Props = { children: ReactNode }
+
+/** Provides the profile. It is stored, so only the first load after a sign-in can wait or fail. */
+export function ProfileGate({ children }: Props) {
+  const { t } = useTranslation(['navigation', 'common'])
+  const dispatch = useAppDispatch()
+  const { data: me, error, isError, refetch } = useGetMeQuery()
+
+  if (me) return <MeContext value={me}>{children}</MeContext>
+
+  if (!isError) {
+    return (
+      <LaunchScreen>
+        <ActivityIndicator aria-label={t('loadingAccount')} color={brand.white} />
+      </LaunchScreen>
+    )
+  }
+
+  return (
+    <LaunchScreen>
+      <Text role="alert" align="center">
+        {getErrorMessage(error)}
+      </Text>
+      <Button label={t('common:retry')} onPress={refetch} />
+      {/* Unlike `signOut`, this keeps unsynced work, which its owner has not been warned about. */}
+      <Button
+        variant="link"
+        label={t('signOut')}
+        onPress={() => dispatch(endSession('notStored'))}
+      />
+    </LaunchScreen>
+  )
+}

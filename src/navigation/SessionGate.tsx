@@ -1,0 +1,20 @@
+import { useAppSelector } from '../redux/hooks'
+import { OfflineSync } from '../redux/OfflineSync'
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen'
+import { AppNavigator } from './AppNavigator'
+import { LaunchScreen } from './LaunchScreen'
+import { ProfileGate } from './ProfileGate'
+
+export function SessionGate() {
+  const status = useAppSelector((state) => state.session.status)
+  if (status === 'restoring') return <LaunchScreen />
+  if (status !== 'active') return <WelcomeScreen hasSessionExpired={status === 'expired'} />
+  return (
+    <>
+      <OfflineSync />
+      <ProfileGate>
+        <AppNavigator />
+      </ProfileGate>
+    </>
+  )
+}

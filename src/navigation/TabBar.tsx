@@ -1,0 +1,39 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import type { Route } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
+
+import { spacing, useStyles, type Theme } from '../theme'
+import type { TabName } from './params'
+import { TabBarButton } from './TabBarButton'
+
+type Props = BottomTabBarProps & { tabNames: TabName[] }
+
+export function TabBar({ insets, navigation, state, tabNames }: Props) {
+  const styles = useStyles(createStyles)
+
+  function selectTab(route: Route<string>) {
+    // On this event, a tab that is already selected returns to its first screen.
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true })
+    const isSelected = route.key === state.routes[state.index].key
+    if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name)
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => (
+        <TabBarButton
+          key={route.key}
+          name={tabNames[index]}
+          isSelected={index === state.index}
+          onPress={() => selectTab(route)}
+        />
+      ))}
+    </View>
+  )
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    bar: { flexDirection: 'row', paddingHorizontal: spacing.xs, backgroundColor: colors.surface },
+  })
+}

@@ -1,0 +1,11 @@
+import type { ComponentType } from 'react'
+
+import type { FeatureGate } from './features'
+import type { BookSegment, ScheduleSegment } from './params'
+
+/** `component` is a whole screen that uses `SegmentHeader` as its header. */
+export type Segment = FeatureGate & { key: BookSegment | ScheduleSegment; component: ComponentType }
+
+export const bookSegments: Segment[] = []
+
+export const scheduleSegments: Segment[] = []

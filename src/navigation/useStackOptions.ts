@@ -1,0 +1,12 @@
+import type { StackNavigationOptions } from '@react-navigation/stack'
+
+import { useReduceMotion } from '../theme'
+
+export function useStackOptions(): StackNavigationOptions {
+  const reduceMotion = useReduceMotion()
+  return {
+    animation: reduceMotion ? 'none' : undefined,
+    cardStyle: { flex: 1 },
+    headerShown: false,
+  }
+}

@@ -1,0 +1,95 @@
+import { sha256 } from '@noble/hashes/sha2'
+import { base64urlnopad } from '@scure/base'
+import { screen, userEvent } from '@testing-library/react-native'
+import { HttpResponse } from 'msw'
+import qs from 'qs'
+
+import { createFakePlatformServices } from '../../testing/fakePlatformServices'
+import { mockResponse, mockRoute, setApiReachable } from '../../testing/mockApi'
+import { renderApp } from '../../testing/renderApp'
+
+const TOKEN_RESPONSE = { access_token: 'access-1', refresh_token: 'refresh-1' }
+
+function parseQuery(url: string) {
+  return qs.parse(url.split('?')[1])
+}
+
+/** Signs in through a browser that redirects with the request's state and `redirectParams`. */
+async function signInWithRedirect(redirectParams: object) {
+  const { services } = await renderApp({ storeTokens: false })
+  services.authBrowser.openAuthSession.mockImplementation(async (url) => {
+    const query = qs.stringify({ state: parseQuery(url).state, ...redirectParams })
+    return { status: 'redirected', url: `${services.oauthRedirectUri}?${query}` }
+  })
+  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }))
+  return services.authBrowser.openAuthSession
+}
+
+test('signing in opens Home with the name of the member', async () => {
+  mockResponse('POST /auth/token', TOKEN_RESPONSE)
+
+  await signInWithRedirect({ code: 'code-1' })
+
+  expect(await screen.findByText(/Welcome back,\sDana/)).toBeOnTheScreen()
+})
+
+test('the code is exchanged with the verifier of the S256 challenge', async () => {
+  const tokenRequests = mockResponse('POST /auth/token', TOKEN_RESPONSE)
+
+  const openAuthSession = await signInWithRedirect({ code: 'code-1' })
+  await screen.findByText(/Welcome back/)
+
+  const verifier = String(qs.parse(String(tokenRequests[0].body)).code_verifier)
+  expect(parseQuery(openAuthSession.mock.calls[0][0])).toMatchObject({
+    code_challenge: base64urlnopad.encode(sha256(verifier)),
+    code_challenge_method: 'S256',
+  })
+})
+
+test('closing the browser shows no error', async () => {
+  await renderApp({ storeTokens: false })
+
+  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }))
+  await screen.findByRole('button', { name: 'Sign in', busy: false })
+
+  expect(screen.queryByText(/contact your branch/)).not.toBeOnTheScreen()
+})
+
+test('an unreachable server offers a retry', async () => {
+  await renderApp({ storeTokens: false })
+  setApiReachable(false)
+
+  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }))
+
+  expect(await screen.findByText(/can't reach Fieldhouse/)).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled()
+})
+
+test('a refused code refers the member to their branch', async () => {
+  mockRoute('POST /auth/token', () => new HttpResponse(null, { status: 400 }))
+
+  await signInWithRedirect({ code: 'code-1' })
+
+  expect(await screen.findByText(/couldn't sign you in.*contact your branch/)).toBeOnTheScreen()
+})
+
+test.each([
+  ['an error', { error: 'access_denied' }],
+  ['another state', { code: 'code-1', state: 'other-state' }],
+])('a redirect with %s is not exchanged', async (_name, redirectParams) => {
+  const tokenRequests = mockResponse('POST /auth/token', TOKEN_RESPONSE)
+
+  await signInWithRedirect(redirectParams)
+  await screen.findByText(/couldn't sign you in/)
+
+  expect(tokenRequests).toEqual([])
+})
+
+test('follows the language of the phone', async () => {
+  const services = createFakePlatformServices()
+  services.getDeviceLanguage.mockReturnValue('es-MX')
+
+  await renderApp({ services, storeTokens: false })
+
+  expect(await screen.findByRole('button', { name: 'Iniciar sesión' })).toBeOnTheScreen()
+})

@@ -1,0 +1,71 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+
+import { Logo } from '../../assets/artwork/Logo'
+import { TrackArtwork } from '../../assets/artwork/TrackArtwork'
+import { Button, Notice, Text } from '../../components'
+import { useAppDispatch } from '../../redux/hooks'
+import { signIn, type SignInResult } from '../../redux/session'
+import { InverseTheme, spacing, useStyles, type Theme } from '../../theme'
+
+type Props = { hasSessionExpired: boolean }
+
+export function WelcomeScreen({ hasSessionExpired }: Props) {
+  const { t } = useTranslation('welcome')
+  const styles = useStyles(createStyles)
+  const dispatch = useAppDispatch()
+  const [status, setStatus] = useState<'idle' | 'pending' | SignInResult>('idle')
+  const hasFailed = status === 'refused' || status === 'unreachable'
+
+  async function startSignIn() {
+    setStatus('pending')
+    setStatus(await dispatch(signIn()))
+  }
+
+  return (
+    <View style={styles.screen}>
+      <TrackArtwork />
+      <InverseTheme>
+        <SafeAreaView style={styles.safeArea}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <Logo size={50} />
+            <Text role="heading" variant="display" maxFontSizeMultiplier={1} style={styles.name}>
+              {t('appName')}
+            </Text>
+            <Text color="textSecondary" style={styles.tagline}>
+              {t('tagline')}
+            </Text>
+            <View style={styles.actions}>
+              {hasSessionExpired && status === 'idle' && (
+                <Notice tone="warning" message={t('expired')} />
+              )}
+              {hasFailed && <Notice tone="error" message={t(status)} />}
+              <Button
+                variant="inverse"
+                label={t(hasFailed ? 'retry' : 'signIn')}
+                loading={status === 'pending'}
+                onPress={startSignIn}
+              />
+              <Text variant="bodySmall" color="textSecondary" align="center">
+                {t('noAccount')}
+              </Text>
+            </View>
+          </ScrollView>
+        </SafeAreaView>
+      </InverseTheme>
+    </View>
+  )
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.header },
+    safeArea: { flex: 1 },
+    content: { flexGrow: 1, justifyContent: 'flex-end', padding: spacing.xl },
+    name: { marginTop: spacing.gutter, textTransform: 'uppercase' },
+    tagline: { marginTop: spacing.sm, fontSize: 18, lineHeight: 25 },
+    actions: { marginTop: spacing.xxl, gap: spacing.lg },
+  })
+}
