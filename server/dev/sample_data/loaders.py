@@ -3,11 +3,16 @@ from collections.abc import Awaitable, Callable
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.sample_data.center import SampleCenter
+from dev.sample_data.classes import load_classes
 from dev.sample_data.members import create_sample_center
+from dev.sample_data.spaces import load_spaces
 from fieldhouse.config import Settings
 
 # Run in order, so a loader can query what an earlier one created.
-LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = []
+LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = [
+    load_spaces,
+    load_classes,
+]
 
 
 async def load_sample_data(session: AsyncSession, settings: Settings) -> None:

@@ -1,0 +1,96 @@
+from datetime import timedelta
+from random import Random
+from uuid import uuid4
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.factories.catalog import create_class, create_staff_assignment
+from dev.factories.registrations import create_registration
+from dev.sample_data.center import SampleCenter
+from dev.sample_data.class_timetable import TIMETABLE, WeeklyClass
+from dev.sample_data.spaces import get_space
+from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.models import Offering
+from fieldhouse.clock import get_current_time
+from fieldhouse.registrations.models import RegistrationStatus
+
+DAY_OFFSETS = range(-3, 21)
+BOOKED_DAY_COUNT = 5
+
+
+async def load_classes(session: AsyncSession, center: SampleCenter) -> None:
+    for branch, timetable in [
+        (center.northgate, TIMETABLE[::2]),
+        (center.lakeview, TIMETABLE[1::2]),
+    ]:
+        for weekly_class in timetable:
+            await _create_series(session, center, branch, weekly_class)
+
+    series_by_title = {}
+    for weekly_class in TIMETABLE:
+        series = await _create_series(session, center, center.riverside, weekly_class)
+        await _create_bookings(session, center, weekly_class, series)
+        series_by_title[weekly_class.title] = series
+
+    aqua_fit = series_by_title["Aqua Fit"]
+    for offering in aqua_fit:
+        await create_staff_assignment(session, offering.occurrences[0], center.staff)
+    for offering in (aqua_fit[0], _get_next_date(aqua_fit)):
+        await create_registration(session, offering, [center.dana.person])
+    await create_registration(
+        session,
+        _get_next_date(series_by_title["Strength Circuit"]),
+        [center.marcus.person],
+        status=RegistrationStatus.WAITLISTED,
+    )
+
+
+def _get_next_date(series: list[Offering]) -> Offering:
+    return next(offering for offering in series if offering.starts_at > get_current_time())
+
+
+async def _create_series(
+    session: AsyncSession, center: SampleCenter, branch: Branch, weekly_class: WeeklyClass
+) -> list[Offering]:
+    series_id = uuid4()
+    space = await get_space(session, branch, weekly_class.room)
+    start_time = weekly_class.start_time
+    daily_start_times = [
+        center.get_local_time(offset, start_time.hour, start_time.minute) for offset in DAY_OFFSETS
+    ]
+    return [
+        await create_class(
+            session,
+            branch,
+            series_id=series_id,
+            title=weekly_class.title,
+            category=weekly_class.category,
+            description=weekly_class.description,
+            what_to_bring=weekly_class.what_to_bring,
+            instructor=weekly_class.instructor,
+            space=space,
+            start_times=[starts_at],
+            duration=timedelta(minutes=weekly_class.duration_minutes),
+            capacity=weekly_class.capacity,
+            min_age=weekly_class.min_age,
+        )
+        for starts_at in daily_start_times
+        if starts_at.weekday() in weekly_class.weekdays
+    ]
+
+
+async def _create_bookings(
+    session: AsyncSession, center: SampleCenter, weekly_class: WeeklyClass, series: list[Offering]
+) -> None:
+    adults = [adult for household in center.households for adult in household.adults]
+    attendees = Random(weekly_class.title).sample(adults, weekly_class.request_count)
+    first_time, last_time = center.get_local_time(0, 0), center.get_local_time(BOOKED_DAY_COUNT, 0)
+    for offering in series:
+        if not first_time <= offering.starts_at < last_time:
+            continue
+        for person in attendees[: offering.capacity]:
+            await create_registration(session, offering, [person])
+        for person in attendees[offering.capacity :]:
+            await create_registration(
+                session, offering, [person], status=RegistrationStatus.WAITLISTED
+            )
