@@ -7,6 +7,7 @@ from datetime import timedelta
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.broker import delete_consumed_messages
+from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.config import Settings
 from fieldhouse.database import SessionFactory
 from fieldhouse.mail.delivery import deliver_mail
@@ -47,7 +48,13 @@ async def run_mail_delivery(context: JobContext) -> None:
     )
 
 
+async def run_offering_reconciliation(context: JobContext) -> None:
+    async with context.session_factory() as session:
+        await reconcile_stale_offerings(session)
+
+
 JOBS = [
+    Job("reconcile_offerings", timedelta(seconds=15), run_offering_reconciliation),
     Job("deliver_mail", timedelta(seconds=5), run_mail_delivery),
     Job("clean_up_broker", timedelta(minutes=10), wrap_in_transaction(delete_consumed_messages)),
 ]

@@ -14,6 +14,7 @@ from fieldhouse.config import Settings
 from fieldhouse.database import create_engine, create_session_factory
 from fieldhouse.error_handlers import register_error_handlers
 from fieldhouse.healthz import router as healthz_router
+from fieldhouse.middleware.default_headers import DefaultHeadersMiddleware
 from fieldhouse.middleware.language import LanguageMiddleware
 from fieldhouse.notifications.router import router as notifications_router
 from fieldhouse.registrations.routers.classes import router as classes_router
@@ -62,6 +63,7 @@ def create_app(settings: Settings) -> FastAPI:
 
     register_error_handlers(app)
     app.add_middleware(LanguageMiddleware)
+    app.add_middleware(DefaultHeadersMiddleware)
     for router in PUBLIC_ROUTERS:
         app.include_router(router)
     for router in AUTHENTICATED_ROUTERS:
