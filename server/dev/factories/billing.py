@@ -1,0 +1,67 @@
+from typing import Any
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.factories.records import insert_record
+from dev.fake_payment_gateway import CardNumber, tokenize_number
+from fieldhouse.auth.models import User
+from fieldhouse.billing.card_payments import create_payment_intent, record_charge_result
+from fieldhouse.billing.gateway import PaymentGateway
+from fieldhouse.billing.gateway_calls import request_charge
+from fieldhouse.billing.invoices import LineItem, create_invoice
+from fieldhouse.billing.models import Card, Invoice, Payment
+from fieldhouse.clock import get_current_time
+
+
+async def create_card(
+    session: AsyncSession, user: User, *, number: str = CardNumber.SUCCESS, **overrides: Any
+) -> Card:
+    """Save a card that FakePaymentGateway can charge."""
+    tokenized_card = tokenize_number(number)
+    defaults = {
+        "user_id": user.id,
+        "provider_token": tokenized_card.token,
+        "brand": tokenized_card.brand,
+        "last4": number[-4:],
+        "exp_month": 8,
+        "exp_year": get_current_time().year + 2,
+    }
+    return await insert_record(session, Card, defaults | overrides)
+
+
+async def create_open_invoice(
+    session: AsyncSession,
+    user: User,
+    *,
+    amount_cents: int = 4500,
+    description: str = "Swim Lessons 3",
+    **overrides: Any,
+) -> Invoice:
+    """Create an invoice purchased by `user`. `overrides` are arguments of `create_invoice`."""
+    household = user.person.household
+    defaults: dict[str, Any] = {
+        "household_id": household.id,
+        "branch": household.branch,
+        "user_id": user.id,
+        "description": description,
+        "line_items": [LineItem(description, amount_cents)],
+    }
+    return await create_invoice(session, **(defaults | overrides))
+
+
+async def create_card_payment(
+    session: AsyncSession,
+    gateway: PaymentGateway,
+    invoice: Invoice,
+    card: Card,
+    *,
+    amount_cents: int | None = None,
+) -> Payment:
+    """Charge `card` for `invoice`, by default for its whole balance."""
+    payment = await create_payment_intent(
+        session, invoices=[invoice], card=card, amount_cents=amount_cents or invoice.balance_cents
+    )
+    if result := await request_charge(gateway, payment=payment, card=card):
+        await record_charge_result(session, payment=payment, result=result)
+    await session.flush()
+    return payment

@@ -1,0 +1,124 @@
+"""A PaymentGateway that moves no money, for development, tests and benchmarks."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from enum import StrEnum
+from pathlib import Path
+from uuid import uuid4
+
+from dev.gateway_ledger import GatewayLedger, LedgerCharge
+from fieldhouse.billing.gateway import (
+    CardBrand,
+    CardDetails,
+    CardRejectedError,
+    ChargeResult,
+    FailedCharge,
+    FailureReason,
+    RefundResult,
+    SuccessfulCharge,
+    TokenizedCard,
+)
+
+
+class CardNumber(StrEnum):
+    """Numbers with a fixed behavior. Any other number succeeds."""
+
+    SUCCESS = "4242424242424242"
+    DECLINED = "4000000000000002"
+    INSUFFICIENT_FUNDS = "4000000000009995"
+    # The charge succeeds, but the call raises TimeoutError.
+    TIMEOUT = "4000000000000119"
+    # Tokenization raises CardRejectedError.
+    REJECTED = "4000000000000127"
+
+
+class Outage(StrEnum):
+    # Every call raises before it has an effect.
+    UNREACHABLE = "unreachable"
+    # Every call has its effect and then raises.
+    RESPONSE_LOST = "response_lost"
+
+
+_BRAND_BY_FIRST_DIGIT = {
+    "2": CardBrand.MASTERCARD,
+    "3": CardBrand.AMEX,
+    "4": CardBrand.VISA,
+    "5": CardBrand.MASTERCARD,
+    "6": CardBrand.DISCOVER,
+}
+_FAILURE_REASONS = {
+    CardNumber.DECLINED: FailureReason.DECLINED,
+    CardNumber.INSUFFICIENT_FUNDS: FailureReason.INSUFFICIENT_FUNDS,
+}
+
+
+def tokenize_number(number: str) -> TokenizedCard:
+    """Return a token that names the card's behavior, so that no card number is stored."""
+    behavior = CardNumber(number) if number in list(CardNumber) else CardNumber.SUCCESS
+    return TokenizedCard(
+        token=f"{behavior.name}:{uuid4().hex}",
+        brand=_BRAND_BY_FIRST_DIGIT.get(number[0], CardBrand.OTHER),
+    )
+
+
+class FakePaymentGateway:
+    def __init__(self, ledger_path: Path, *, latency_seconds: float = 0) -> None:
+        self.ledger = GatewayLedger(ledger_path)
+        self.latency_seconds = latency_seconds
+
+    def set_outage(self, outage: Outage | None) -> None:
+        """Start or end an outage for every process that shares the ledger."""
+        self.ledger.set_option("outage", outage)
+
+    async def tokenize_card(self, card: CardDetails) -> TokenizedCard:
+        async with self._simulate_network():
+            if card.number == CardNumber.REJECTED:
+                raise CardRejectedError
+            return tokenize_number(card.number)
+
+    async def charge_card(
+        self, *, reference: str, token: str, amount_cents: int, currency: str
+    ) -> ChargeResult:
+        behavior = CardNumber[token.partition(":")[0]]
+        async with self._simulate_network():
+            is_deleted = self.ledger.is_token_deleted(token)
+            reason = FailureReason.DECLINED if is_deleted else _FAILURE_REASONS.get(behavior)
+            charge = self.ledger.insert_charge(reference, amount_cents, reason)
+        if behavior is CardNumber.TIMEOUT:
+            raise TimeoutError(f"simulated timeout for reference {reference}")
+        return _convert_charge(charge)
+
+    async def find_charge(self, reference: str) -> ChargeResult | None:
+        async with self._simulate_network():
+            charge = self.ledger.find_charge(reference)
+            return _convert_charge(charge) if charge else None
+
+    async def refund_charge(
+        self, *, reference: str, charge_id: str, amount_cents: int
+    ) -> RefundResult:
+        async with self._simulate_network():
+            is_stored = self.ledger.insert_refund(reference, charge_id, amount_cents)
+            return RefundResult.SUCCEEDED if is_stored else RefundResult.REJECTED
+
+    async def delete_token(self, token: str) -> None:
+        async with self._simulate_network():
+            self.ledger.delete_token(token)
+
+    @asynccontextmanager
+    async def _simulate_network(self) -> AsyncIterator[None]:
+        """Apply half of the latency before the call's effect and half after it."""
+        outage = self.ledger.get_option("outage")
+        await asyncio.sleep(self.latency_seconds / 2)
+        if outage == Outage.UNREACHABLE:
+            raise ConnectionError("simulated outage: the request was not delivered")
+        yield
+        await asyncio.sleep(self.latency_seconds / 2)
+        if outage == Outage.RESPONSE_LOST:
+            raise TimeoutError("simulated outage: the response was lost")
+
+
+def _convert_charge(charge: LedgerCharge) -> ChargeResult:
+    if charge.failure_reason:
+        return FailedCharge(FailureReason(charge.failure_reason))
+    return SuccessfulCharge(charge_id=charge.reference)

@@ -1,0 +1,108 @@
+"""The state of FakePaymentGateway, in a SQLite file that several processes share."""
+
+import sqlite3
+from collections.abc import Sequence
+from dataclasses import dataclass
+from pathlib import Path
+from contextlib import closing
+from typing import Any
+
+from fieldhouse.billing.gateway import FailureReason
+
+_SCHEMA = """
+PRAGMA journal_mode = WAL;
+CREATE TABLE IF NOT EXISTS charges (
+    reference TEXT PRIMARY KEY, amount_cents INTEGER NOT NULL, failure_reason TEXT
+);
+CREATE TABLE IF NOT EXISTS refunds (
+    reference TEXT PRIMARY KEY, charge_reference TEXT NOT NULL, amount_cents INTEGER NOT NULL
+);
+CREATE INDEX IF NOT EXISTS refunds_by_charge ON refunds (charge_reference);
+CREATE TABLE IF NOT EXISTS deleted_tokens (token TEXT PRIMARY KEY);
+CREATE TABLE IF NOT EXISTS options (name TEXT PRIMARY KEY, value TEXT);
+CREATE VIEW IF NOT EXISTS charge_totals AS
+    SELECT reference, amount_cents, failure_reason, (
+        SELECT coalesce(sum(amount_cents), 0) FROM refunds
+        WHERE charge_reference = charges.reference
+    ) AS refunded_cents
+    FROM charges ORDER BY rowid;
+"""
+
+
+@dataclass(frozen=True)
+class LedgerCharge:
+    # The id of the Payment.
+    reference: str
+    amount_cents: int
+    failure_reason: str | None
+    refunded_cents: int
+
+
+class GatewayLedger:
+    def __init__(self, path: Path) -> None:
+        self._path = path
+        path.parent.mkdir(parents=True, exist_ok=True)
+        with closing(self._connect()) as connection:
+            connection.executescript(_SCHEMA)
+
+    def list_charges(self) -> list[LedgerCharge]:
+        """Return the successful charges, oldest first."""
+        rows = self._execute("SELECT * FROM charge_totals WHERE failure_reason IS NULL")
+        return [LedgerCharge(*row) for row in rows]
+
+    def calculate_net_cents(self) -> int:
+        return sum(charge.amount_cents - charge.refunded_cents for charge in self.list_charges())
+
+    def find_charge(self, reference: str) -> LedgerCharge | None:
+        rows = self._execute("SELECT * FROM charge_totals WHERE reference = ?", [reference])
+        return LedgerCharge(*rows[0]) if rows else None
+
+    def insert_charge(
+        self, reference: str, amount_cents: int, failure_reason: FailureReason | None
+    ) -> LedgerCharge:
+        """Insert a charge unless `reference` exists, and return the stored one."""
+        self._execute(
+            "INSERT OR IGNORE INTO charges VALUES (?, ?, ?)",
+            [reference, amount_cents, failure_reason],
+        )
+        [row] = self._execute("SELECT * FROM charge_totals WHERE reference = ?", [reference])
+        return LedgerCharge(*row)
+
+    def insert_refund(self, reference: str, charge_reference: str, amount_cents: int) -> bool:
+        """Insert a refund if the charge covers it, and return whether `reference` is stored."""
+        self._execute(
+            """
+            INSERT OR IGNORE INTO refunds SELECT ?, reference, ? FROM charge_totals
+            WHERE reference = ? AND failure_reason IS NULL AND amount_cents - refunded_cents >= ?
+            """,
+            [reference, amount_cents, charge_reference, amount_cents],
+        )
+        return bool(self._execute("SELECT 1 FROM refunds WHERE reference = ?", [reference]))
+
+    def delete_token(self, token: str) -> None:
+        self._execute("INSERT OR IGNORE INTO deleted_tokens VALUES (?)", [token])
+
+    def is_token_deleted(self, token: str) -> bool:
+        return bool(self._execute("SELECT 1 FROM deleted_tokens WHERE token = ?", [token]))
+
+    def set_option(self, name: str, value: str | None) -> None:
+        self._execute("REPLACE INTO options VALUES (?, ?)", [name, value])
+
+    def get_option(self, name: str) -> str | None:
+        rows = self._execute("SELECT value FROM options WHERE name = ?", [name])
+        return rows[0][0] if rows else None
+
+    def clear(self) -> None:
+        with closing(self._connect()) as connection:
+            for table in ("charges", "refunds", "deleted_tokens", "options"):
+                connection.execute(f"DELETE FROM {table}")
+
+    def _connect(self) -> sqlite3.Connection:
+        # A connection per statement stays valid across Celery's forks and across threads.
+        connection = sqlite3.connect(self._path, timeout=30, isolation_level=None)
+        connection.execute("PRAGMA synchronous = OFF")
+        return connection
+
+    def _execute(self, statement: str, parameters: Sequence[object] = ()) -> list[Any]:
+        with closing(self._connect()) as connection:
+            return connection.execute(statement, parameters).fetchall()

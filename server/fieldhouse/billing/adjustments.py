@@ -1,0 +1,81 @@
+"""Changes to a locked invoice. The caller passes the returned refunds to `send_refunds`."""
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.billing.invoices import LineItem, update_invoice_status, validate_total
+from fieldhouse.billing.models import Invoice, InvoiceLine, InvoiceStatus, Refund
+from fieldhouse.billing.refunds import create_refunds
+from fieldhouse.clock import get_current_date
+from fieldhouse.errors import ConflictError
+from fieldhouse.formatting import format_currency
+from fieldhouse.i18n import _
+
+
+def add_charge(session: AsyncSession, *, invoice: Invoice, line_item: LineItem) -> None:
+    if line_item.amount_cents <= 0:
+        raise ValueError(f"amount_cents must be positive, got {line_item.amount_cents}")
+    _require_not_void(invoice)
+    validate_total(invoice.total_cents + line_item.amount_cents, invoice.currency)
+    _add_line(session, invoice, line_item)
+
+
+async def credit_invoice(
+    session: AsyncSession, *, invoice: Invoice, description: str, amount_cents: int
+) -> list[Refund]:
+    """Reduce the total. The credit covers the unpaid balance first; the rest is refunded."""
+    _validate_reduction(invoice, amount_cents, limit_cents=invoice.total_cents)
+    overpaid_cents = max(amount_cents - invoice.balance_cents, 0)
+    refunds = await create_refunds(session, invoice=invoice, amount_cents=overpaid_cents)
+    _add_line(session, invoice, LineItem(description, -amount_cents))
+    return refunds
+
+
+async def refund_invoice(
+    session: AsyncSession, *, invoice: Invoice, description: str, amount_cents: int
+) -> list[Refund]:
+    """Refund `amount_cents` and credit the same amount, which leaves the balance unchanged."""
+    _validate_reduction(invoice, amount_cents, limit_cents=invoice.paid_cents)
+    refunds = await create_refunds(session, invoice=invoice, amount_cents=amount_cents)
+    _add_line(session, invoice, LineItem(description, -amount_cents))
+    return refunds
+
+
+async def void_invoice(session: AsyncSession, *, invoice: Invoice) -> list[Refund]:
+    """Cancel the invoice and refund what was paid. A pending payment is refunded if it succeeds."""
+    if invoice.status is InvoiceStatus.DRAFT and not invoice.has_pending_payment:
+        # The member never saw this invoice, so it stays out of the list.
+        return []
+    invoice.status = InvoiceStatus.VOID
+    return await create_refunds(session, invoice=invoice, amount_cents=invoice.paid_cents)
+
+
+def _add_line(session: AsyncSession, invoice: Invoice, line_item: LineItem) -> None:
+    session.add(
+        InvoiceLine(
+            invoice_id=invoice.id,
+            description=line_item.description,
+            amount_cents=line_item.amount_cents,
+            date=line_item.date or get_current_date(invoice.branch.timezone),
+        )
+    )
+    invoice.total_cents += line_item.amount_cents
+    update_invoice_status(invoice)
+
+
+def _validate_reduction(invoice: Invoice, amount_cents: int, *, limit_cents: int) -> None:
+    if amount_cents < 0:
+        raise ValueError(f"amount_cents must not be negative, got {amount_cents}")
+    _require_not_void(invoice)
+    if amount_cents > limit_cents:
+        raise ConflictError(
+            "amount_too_large",
+            _(
+                "The amount can't be more than {limit}.",
+                limit=format_currency(limit_cents, invoice.currency),
+            ),
+        )
+
+
+def _require_not_void(invoice: Invoice) -> None:
+    if invoice.status is InvoiceStatus.VOID:
+        raise ConflictError("invoice_void", _("This invoice was cancelled and can't be changed."))

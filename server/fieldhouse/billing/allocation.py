@@ -1,0 +1,51 @@
+"""Distribution of a payment over locked invoices."""
+
+from collections.abc import Sequence
+
+from fieldhouse.billing.invoices import issue_invoice, update_invoice_status
+from fieldhouse.billing.models import Invoice, PaymentAllocation
+from fieldhouse.errors import ConflictError
+from fieldhouse.formatting import format_currency
+from fieldhouse.i18n import _
+
+
+def allocate_amount(invoices: Sequence[Invoice], amount_cents: int) -> list[PaymentAllocation]:
+    """Split `amount_cents` over the balances of `invoices`, earliest due date first."""
+    _validate_amount(invoices, amount_cents)
+    allocations = []
+    remaining_cents = amount_cents
+    for invoice in sorted(invoices, key=lambda invoice: (invoice.due_date, invoice.serial_number)):
+        share_cents = min(remaining_cents, invoice.balance_cents)
+        if share_cents:
+            allocations.append(
+                PaymentAllocation(invoice=invoice, amount_cents=share_cents, refunded_cents=0)
+            )
+            remaining_cents -= share_cents
+    return allocations
+
+
+def apply_amount(invoice: Invoice, amount_cents: int) -> None:
+    invoice.paid_cents += amount_cents
+    issue_invoice(invoice)
+    update_invoice_status(invoice)
+
+
+def _validate_amount(invoices: Sequence[Invoice], amount_cents: int) -> None:
+    if any(invoice.has_pending_payment for invoice in invoices):
+        raise ConflictError(
+            "payment_in_progress",
+            _("A payment for this is already being processed. You won't be charged twice."),
+        )
+    balance_cents = sum(invoice.balance_cents for invoice in invoices)
+    if balance_cents == 0:
+        raise ConflictError("nothing_due", _("There is nothing left to pay."))
+    if amount_cents <= 0:
+        raise ValueError(f"amount_cents must be positive, got {amount_cents}")
+    if amount_cents > balance_cents:
+        raise ConflictError(
+            "amount_exceeds_balance",
+            _(
+                "Only {balance} is left to pay.",
+                balance=format_currency(balance_cents, invoices[0].currency),
+            ),
+        )

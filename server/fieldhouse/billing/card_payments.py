@@ -1,0 +1,176 @@
+"""A card payment in three steps: commit the intent, call the gateway, record the result."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import selectinload
+
+from fieldhouse.billing.allocation import allocate_amount, apply_amount
+from fieldhouse.billing.cards import get_chargeable_card
+from fieldhouse.billing.gateway import ChargeResult, PaymentGateway, SuccessfulCharge
+from fieldhouse.billing.gateway_calls import look_up_charge, request_charge
+from fieldhouse.billing.invoices import lock_invoices
+from fieldhouse.billing.models import (
+    Card,
+    Invoice,
+    Payment,
+    PaymentAllocation,
+    PaymentMethod,
+    PaymentStatus,
+)
+from fieldhouse.billing.notifications import notify_payment_failed, notify_payment_succeeded
+from fieldhouse.billing.refunds import create_allocation_refund
+from fieldhouse.errors import ConflictError
+from fieldhouse.i18n import _
+
+
+async def find_payment_by_idempotency_key(
+    session: AsyncSession, *, user_id: UUID, idempotency_key: str
+) -> Payment | None:
+    """Return the payment of an earlier request. Call it under the lock that serializes repeats."""
+    return await session.scalar(
+        select(Payment)
+        .where(Payment.user_id == user_id, Payment.idempotency_key == idempotency_key)
+        .options(selectinload(Payment.allocations))
+    )
+
+
+async def create_payment_intent(
+    session: AsyncSession,
+    *,
+    invoices: Sequence[Invoice],
+    card: Card,
+    amount_cents: int,
+    idempotency_key: str | None = None,
+) -> Payment:
+    """Create a pending payment for the locked `invoices`, which belong to one household."""
+    payment = Payment(
+        household_id=invoices[0].household_id,
+        user_id=card.user_id,
+        idempotency_key=idempotency_key,
+        method=PaymentMethod.CARD,
+        status=PaymentStatus.PENDING,
+        amount_cents=amount_cents,
+        currency=invoices[0].currency,
+        card_brand=card.brand,
+        card_last4=card.last4,
+        allocations=allocate_amount(invoices, amount_cents),
+    )
+    for allocation in payment.allocations:
+        allocation.invoice.has_pending_payment = True
+    session.add(payment)
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        if "uq_payments_user_id_idempotency_key" not in str(error.orig):
+            raise
+        # A concurrent request used the same key for other invoices, so no lock serialized the two.
+        raise ConflictError(
+            "idempotency_key_reused", _("This payment was already submitted.")
+        ) from None
+    return payment
+
+
+async def record_charge_result(
+    session: AsyncSession,
+    *,
+    payment: Payment,
+    result: ChargeResult,
+    failure_target: str | None = None,
+) -> bool:
+    """Apply `result` to `payment` and its invoices, and notify the payer.
+
+    Return False when another caller has already recorded the result; `payment.status` is current
+    either way. `failure_target` is the deep link for a failure, in place of a draft invoice's.
+    """
+    allocation_by_invoice_id = {item.invoice_id: item for item in payment.allocations}
+    invoices = await lock_invoices(session, allocation_by_invoice_id.keys())
+    if not await _update_pending_payment(session, payment, result):
+        await session.refresh(payment, ["status", "gateway_charge_id", "failure_reason"])
+        return False
+
+    for invoice in invoices:
+        invoice.has_pending_payment = False
+    if isinstance(result, SuccessfulCharge):
+        for invoice in invoices:
+            _apply_allocation(session, payment, allocation_by_invoice_id[invoice.id], invoice)
+        await notify_payment_succeeded(session, payment=payment, invoices=invoices)
+    else:
+        await notify_payment_failed(
+            session, payment=payment, invoice=invoices[0], target=failure_target
+        )
+    return True
+
+
+async def pay_invoices(
+    session: AsyncSession,
+    gateway: PaymentGateway,
+    *,
+    invoice_ids: Collection[UUID],
+    user_id: UUID,
+    card_id: UUID,
+    amount_cents: int,
+    idempotency_key: str,
+) -> Payment:
+    """Pay with one charge. A repeated `idempotency_key` returns the first payment."""
+    invoices = await lock_invoices(session, invoice_ids)
+    payment = await find_payment_by_idempotency_key(
+        session, user_id=user_id, idempotency_key=idempotency_key
+    )
+    if payment is None:
+        card = await get_chargeable_card(session, user_id=user_id, card_id=card_id)
+        payment = await create_payment_intent(
+            session,
+            invoices=invoices,
+            card=card,
+            amount_cents=amount_cents,
+            idempotency_key=idempotency_key,
+        )
+        await session.commit()
+        result = await request_charge(gateway, payment=payment, card=card)
+    elif payment.status is PaymentStatus.PENDING:
+        await session.commit()
+        result = await look_up_charge(gateway, payment=payment)
+    else:
+        return payment
+
+    if result is not None:
+        await record_charge_result(session, payment=payment, result=result)
+    return payment
+
+
+async def _update_pending_payment(
+    session: AsyncSession, payment: Payment, result: ChargeResult
+) -> bool:
+    statement = update(Payment).where(
+        Payment.id == payment.id, Payment.status == PaymentStatus.PENDING
+    )
+    if isinstance(result, SuccessfulCharge):
+        statement = statement.values(
+            status=PaymentStatus.SUCCEEDED, gateway_charge_id=result.charge_id
+        )
+    else:
+        statement = statement.values(status=PaymentStatus.FAILED, failure_reason=result.reason)
+    updated_id = await session.scalar(
+        statement.returning(Payment.id).execution_options(synchronize_session="fetch")
+    )
+    return updated_id is not None
+
+
+def _apply_allocation(
+    session: AsyncSession, payment: Payment, allocation: PaymentAllocation, invoice: Invoice
+) -> None:
+    applied_cents = min(allocation.amount_cents, invoice.balance_cents)
+    apply_amount(invoice, applied_cents)
+    # An excess means that the invoice was credited or voided while the charge was pending.
+    if excess_cents := allocation.amount_cents - applied_cents:
+        create_allocation_refund(
+            session,
+            payment=payment,
+            allocation=allocation,
+            invoice=invoice,
+            amount_cents=excess_cents,
+        )

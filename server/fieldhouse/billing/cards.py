@@ -1,0 +1,126 @@
+"""Saved and single-use cards. Each belongs to the user who entered it."""
+
+from collections.abc import Collection
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import or_, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.billing.gateway import CardDetails, CardRejectedError, PaymentGateway
+from fieldhouse.billing.gateway_calls import call_gateway
+from fieldhouse.billing.models import Card
+from fieldhouse.clock import get_current_date, get_current_time
+from fieldhouse.errors import ConflictError, InvalidInputError, NotFoundError
+from fieldhouse.i18n import _
+
+MAX_SAVED_CARDS = 10
+SINGLE_USE_CARD_LIFETIME = timedelta(hours=1)
+# UTC-12, the last zone in which a month ends, so that no card is refused early.
+_EXPIRY_TIMEZONE = "Etc/GMT+12"
+
+
+def is_card_expired(exp_year: int, exp_month: int) -> bool:
+    today = get_current_date(_EXPIRY_TIMEZONE)
+    return (exp_year, exp_month) < (today.year, today.month)
+
+
+async def list_saved_cards(session: AsyncSession, *, user_id: UUID) -> list[Card]:
+    result = await session.scalars(
+        select(Card)
+        .where(Card.user_id == user_id, Card.usable_until.is_(None))
+        .order_by(Card.created_at.desc(), Card.id)
+    )
+    return list(result)
+
+
+async def get_chargeable_card(session: AsyncSession, *, user_id: UUID, card_id: UUID) -> Card:
+    """Raise NotFoundError for a removed or another user's card, and ConflictError if expired."""
+    card = await session.scalar(
+        select(Card).where(
+            Card.id == card_id,
+            Card.user_id == user_id,
+            or_(Card.usable_until.is_(None), Card.usable_until > get_current_time()),
+        )
+    )
+    if card is None:
+        raise NotFoundError
+    if is_card_expired(card.exp_year, card.exp_month):
+        raise ConflictError("card_expired", _("This card has expired."))
+    return card
+
+
+async def add_card(
+    session: AsyncSession,
+    gateway: PaymentGateway,
+    *,
+    user_id: UUID,
+    details: CardDetails,
+    should_save: bool,
+) -> Card:
+    """Tokenize a card. Without `should_save` it is unlisted and usable for a short time only."""
+    if is_card_expired(details.exp_year, details.exp_month):
+        raise InvalidInputError({"expMonth": _("This card has expired.")})
+    saved_cards = await list_saved_cards(session, user_id=user_id) if should_save else []
+    if len(saved_cards) >= MAX_SAVED_CARDS:
+        raise ConflictError(
+            "too_many_cards",
+            _("You can save up to {limit} cards. Remove one first.", limit=MAX_SAVED_CARDS),
+        )
+    # Return the connection to the pool for the duration of the gateway call.
+    await session.commit()
+    try:
+        tokenized_card = await call_gateway("tokenize_card", gateway.tokenize_card(details))
+    except CardRejectedError:
+        raise InvalidInputError(
+            {"number": _("This card wasn't accepted. Check the details or use another card.")}
+        ) from None
+
+    card = Card(
+        user_id=user_id,
+        provider_token=tokenized_card.token,
+        brand=tokenized_card.brand,
+        last4=details.number[-4:],
+        exp_month=details.exp_month,
+        exp_year=details.exp_year,
+        usable_until=None if should_save else get_current_time() + SINGLE_USE_CARD_LIFETIME,
+    )
+    session.add(card)
+    saved_card = next((other for other in saved_cards if _is_same_card(other, card)), None)
+    if saved_card:
+        # The saved row keeps its id and takes the new token; purge_cards deletes the old token.
+        saved_card.provider_token, card.provider_token = (
+            card.provider_token,
+            saved_card.provider_token,
+        )
+        card.usable_until = get_current_time()
+    await session.flush()
+    return saved_card or card
+
+
+async def remove_card(session: AsyncSession, *, user_id: UUID, card_id: UUID) -> None:
+    """Make a saved card unusable at once; `purge_cards` deletes its token afterwards."""
+    removed_id = await session.scalar(
+        update(Card)
+        .where(Card.id == card_id, Card.user_id == user_id, Card.usable_until.is_(None))
+        .values(usable_until=get_current_time())
+        .returning(Card.id)
+    )
+    if removed_id is None:
+        raise NotFoundError
+
+
+async def remove_user_cards(session: AsyncSession, *, user_ids: Collection[UUID]) -> None:
+    await session.execute(
+        update(Card)
+        .where(Card.user_id.in_(user_ids))
+        .values(user_id=None, usable_until=get_current_time())
+    )
+
+
+def _is_same_card(first: Card, second: Card) -> bool:
+    return (
+        first.brand == second.brand
+        and first.last4 == second.last4
+        and (first.exp_year, first.exp_month) == (second.exp_year, second.exp_month)
+    )

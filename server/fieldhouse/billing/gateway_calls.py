@@ -1,0 +1,99 @@
+"""Calls to the gateway. None of them uses the database, so no lock or connection is held."""
+
+import asyncio
+import logging
+from collections.abc import Awaitable
+from datetime import timedelta
+from typing import TypeVar
+
+from fieldhouse.billing.gateway import (
+    CardRejectedError,
+    ChargeResult,
+    FailedCharge,
+    FailureReason,
+    PaymentGateway,
+    RefundResult,
+)
+from fieldhouse.billing.models import Card, Payment, Refund
+from fieldhouse.clock import get_current_time
+from fieldhouse.errors import ApplicationError
+from fieldhouse.i18n import _
+
+logger = logging.getLogger(__name__)
+
+ResultT = TypeVar("ResultT")
+
+# Shorter than the app's 20-second request timeout, so that the app receives the pending status.
+GATEWAY_TIMEOUT = timedelta(seconds=15)
+# A charge call starts within this time of its intent or not at all.
+CHARGE_START_WINDOW = timedelta(minutes=1)
+# Exceeds the two durations above by enough for the processor to finish a request already sent.
+MISSING_CHARGE_GRACE_PERIOD = timedelta(minutes=5)
+# The batch size of a sweep or a bulk refund, which keeps within a processor's rate limit.
+MAX_CONCURRENT_CALLS = 20
+
+
+class GatewayUnavailableError(ApplicationError):
+    status_code = 502
+
+    def __init__(self) -> None:
+        super().__init__(
+            "gateway_unavailable", _("We couldn't reach the card processor. Please try again.")
+        )
+
+
+async def call_gateway(operation: str, call: Awaitable[ResultT]) -> ResultT:
+    """Await `call`; a timeout or an undeclared exception raises GatewayUnavailableError."""
+    try:
+        return await asyncio.wait_for(call, GATEWAY_TIMEOUT.total_seconds())
+    except CardRejectedError:
+        raise
+    except Exception as error:
+        # An adapter's exception can quote its request, so only the exception's type is logged.
+        logger.warning("Gateway operation %s raised %s", operation, type(error).__name__)
+        raise GatewayUnavailableError from None
+
+
+async def request_charge(
+    gateway: PaymentGateway, *, payment: Payment, card: Card
+) -> ChargeResult | None:
+    """Charge `card` for the committed intent `payment`. Return None for an unknown outcome."""
+    if get_current_time() > payment.created_at + CHARGE_START_WINDOW:
+        return FailedCharge(FailureReason.NOT_PROCESSED)
+    call = gateway.charge_card(
+        reference=str(payment.id),
+        token=card.provider_token,
+        amount_cents=payment.amount_cents,
+        currency=payment.currency,
+    )
+    try:
+        return await call_gateway("charge_card", call)
+    except GatewayUnavailableError:
+        return None
+
+
+async def look_up_charge(gateway: PaymentGateway, *, payment: Payment) -> ChargeResult | None:
+    """Return the outcome of a pending payment, or None while it is still unknown."""
+    # Read before the call: only a lookup that starts after the grace period proves an absence.
+    is_conclusive = get_current_time() >= payment.created_at + MISSING_CHARGE_GRACE_PERIOD
+    try:
+        result = await call_gateway("find_charge", gateway.find_charge(str(payment.id)))
+    except GatewayUnavailableError:
+        return None
+    if result is None and is_conclusive:
+        return FailedCharge(FailureReason.NOT_PROCESSED)
+    return result
+
+
+async def request_refund(gateway: PaymentGateway, *, refund: Refund) -> RefundResult | None:
+    """Send the committed `refund`. Return None for an unknown outcome; a repeat is safe."""
+    charge_id = refund.payment.gateway_charge_id
+    if charge_id is None:
+        raise ValueError(f"payment {refund.payment_id} has no gateway_charge_id")
+    call = gateway.refund_charge(
+        reference=str(refund.id), charge_id=charge_id, amount_cents=refund.amount_cents
+    )
+    try:
+        return await call_gateway("refund_charge", call)
+    except GatewayUnavailableError:
+        return None

@@ -1,0 +1,115 @@
+"""Creation and locking of invoices. A function that takes an invoice expects it to be locked."""
+
+import datetime as dt
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from fieldhouse.billing.models import Invoice, InvoiceLine, InvoiceStatus
+from fieldhouse.branches.models import Branch
+from fieldhouse.clock import get_current_date
+from fieldhouse.errors import ConflictError, NotFoundError
+from fieldhouse.formatting import format_currency
+from fieldhouse.i18n import _
+
+MAX_AMOUNT_CENTS = 100_000_000
+
+
+@dataclass(frozen=True)
+class LineItem:
+    description: str
+    amount_cents: int
+    # The date of the service; today when omitted.
+    date: dt.date | None = None
+
+
+async def create_invoice(
+    session: AsyncSession,
+    *,
+    household_id: UUID,
+    branch: Branch,
+    user_id: UUID | None,
+    description: str,
+    line_items: Sequence[LineItem],
+    due_date: dt.date | None = None,
+    is_draft: bool = False,
+) -> Invoice:
+    """Create an invoice, due today by default. A successful payment issues a draft."""
+    total_cents = sum(item.amount_cents for item in line_items)
+    validate_total(total_cents, branch.currency)
+    today = get_current_date(branch.timezone)
+    invoice = Invoice(
+        household_id=household_id,
+        branch=branch,
+        user_id=user_id,
+        description=description,
+        status=InvoiceStatus.DRAFT,
+        issued_at=today,
+        due_date=due_date or today,
+        total_cents=total_cents,
+        paid_cents=0,
+        lines=[
+            InvoiceLine(
+                description=item.description,
+                amount_cents=item.amount_cents,
+                date=item.date or today,
+            )
+            for item in line_items
+        ],
+    )
+    if not is_draft:
+        issue_invoice(invoice)
+    session.add(invoice)
+    await session.flush()
+    return invoice
+
+
+def issue_invoice(invoice: Invoice) -> None:
+    """Make a draft part of the household's balance. Any other invoice is left unchanged."""
+    if invoice.status is InvoiceStatus.DRAFT:
+        invoice.issued_at = get_current_date(invoice.branch.timezone)
+        invoice.due_date = max(invoice.due_date, invoice.issued_at)
+        invoice.status = InvoiceStatus.OPEN
+        update_invoice_status(invoice)
+
+
+def update_invoice_status(invoice: Invoice) -> None:
+    """Set an issued invoice to open or paid after a change to its amounts."""
+    if invoice.status in (InvoiceStatus.OPEN, InvoiceStatus.PAID):
+        invoice.status = InvoiceStatus.OPEN if invoice.balance_cents else InvoiceStatus.PAID
+
+
+def validate_total(total_cents: int, currency: str) -> None:
+    if total_cents > MAX_AMOUNT_CENTS:
+        raise ConflictError(
+            "invoice_total_too_large",
+            _(
+                "An invoice can't be more than {limit}.",
+                limit=format_currency(MAX_AMOUNT_CENTS, currency),
+            ),
+        )
+
+
+async def lock_invoices(session: AsyncSession, invoice_ids: Collection[UUID]) -> list[Invoice]:
+    """Lock the invoices in id order and return their current state, with each branch loaded."""
+    result = await session.scalars(
+        select(Invoice)
+        .where(Invoice.id.in_(invoice_ids))
+        .options(joinedload(Invoice.branch, innerjoin=True))
+        .order_by(Invoice.id)
+        .with_for_update(of=Invoice, key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    invoices = list(result)
+    if len(invoices) != len(set(invoice_ids)):
+        raise NotFoundError
+    return invoices
+
+
+async def lock_invoice(session: AsyncSession, invoice_id: UUID) -> Invoice:
+    [invoice] = await lock_invoices(session, [invoice_id])
+    return invoice

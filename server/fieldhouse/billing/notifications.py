@@ -1,0 +1,154 @@
+"""Receipts and other account notifications. They go to the payer and the household's head."""
+
+from collections.abc import Sequence
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.billing.gateway import CardBrand, FailureReason
+from fieldhouse.billing.models import Invoice, Payment, PaymentMethod, Refund, RefundStatus
+from fieldhouse.formatting import format_currency, format_date_time, format_day
+from fieldhouse.i18n import LazyText, _
+from fieldhouse.notifications.sending import NotificationContent, notify_household
+from fieldhouse.notifications.types import NotificationType
+
+_BRAND_NAMES: dict[CardBrand | None, str] = {
+    CardBrand.VISA: "Visa",
+    CardBrand.MASTERCARD: "Mastercard",
+    CardBrand.AMEX: "American Express",
+    CardBrand.DISCOVER: "Discover",
+}
+
+
+def describe_payment_method(payment: Payment) -> LazyText:
+    match payment.method:
+        case PaymentMethod.CASH:
+            return _("Cash")
+        case PaymentMethod.CHECK:
+            return _("Check")
+        case PaymentMethod.CARD:
+            brand = _BRAND_NAMES.get(payment.card_brand) or _("Card")
+            return _("{brand} ending in {last4}", brand=brand, last4=payment.card_last4)
+
+
+def describe_failure(reason: FailureReason | None) -> LazyText:
+    match reason:
+        case FailureReason.INSUFFICIENT_FUNDS:
+            return _("Your card has insufficient funds. Please use another card.")
+        case FailureReason.EXPIRED_CARD:
+            return _("This card has expired.")
+        case FailureReason.NOT_PROCESSED:
+            return _("The payment didn't reach your bank. Please try again.")
+        case _:
+            return _("Your card was declined. Use another card or contact your bank.")
+
+
+async def notify_invoice_issued(session: AsyncSession, *, invoice: Invoice) -> None:
+    """Announce an amount due that the member did not initiate, such as a front desk charge."""
+    content = NotificationContent(
+        type=NotificationType.INVOICE_ISSUED,
+        title=_("New charge: {description}", description=invoice.description),
+        body=_(
+            "{balance} is due by {day}.",
+            balance=format_currency(invoice.balance_cents, invoice.currency),
+            day=format_day(invoice.due_date),
+        ),
+        target=_get_target(invoice),
+    )
+    await notify_household(
+        session, content, household_id=invoice.household_id, user_id=invoice.user_id
+    )
+
+
+async def notify_payment_succeeded(
+    session: AsyncSession, *, payment: Payment, invoices: Sequence[Invoice]
+) -> None:
+    content = NotificationContent(
+        type=NotificationType.PAYMENT_SUCCEEDED,
+        title=_(
+            "Payment received: {amount}",
+            amount=format_currency(payment.amount_cents, payment.currency),
+        ),
+        body=_(
+            "Thank you for your payment for {description}.",
+            description=", ".join(invoice.description for invoice in invoices),
+        ),
+        mail_body=_format_receipt(payment, invoices),
+        target=_get_target(invoices[0]),
+    )
+    await _notify_payer(session, payment, content)
+
+
+async def notify_payment_failed(
+    session: AsyncSession, *, payment: Payment, invoice: Invoice, target: str | None
+) -> None:
+    content = NotificationContent(
+        type=NotificationType.PAYMENT_FAILED,
+        title=_("Payment failed: {description}", description=invoice.description),
+        body=_(
+            "{amount} was not charged to {method}. {reason}",
+            amount=format_currency(payment.amount_cents, payment.currency),
+            method=describe_payment_method(payment),
+            reason=describe_failure(payment.failure_reason),
+        ),
+        target=target or _get_target(invoice),
+    )
+    await _notify_payer(session, payment, content)
+
+
+async def notify_refund(session: AsyncSession, *, refund: Refund) -> None:
+    payment, invoice = refund.payment, refund.invoice
+    amount = format_currency(refund.amount_cents, payment.currency)
+    if refund.status is RefundStatus.DUE:
+        body = _("{amount} is ready for you to collect at the front desk.", amount=amount)
+    else:
+        body = _(
+            "We refunded {amount} to {method}. It can take a few days to appear.",
+            amount=amount,
+            method=describe_payment_method(payment),
+        )
+    content = NotificationContent(
+        type=NotificationType.PAYMENT_REFUNDED,
+        title=_("Refund: {description}", description=invoice.description),
+        body=body,
+        target=_get_target(invoice),
+    )
+    await _notify_payer(session, payment, content)
+
+
+def _format_receipt(payment: Payment, invoices: Sequence[Invoice]) -> LazyText:
+    amount_by_invoice_id = {item.invoice_id: item.amount_cents for item in payment.allocations}
+    lines = [
+        _(
+            "{description} ({number}): {amount} paid, {balance} left to pay",
+            description=invoice.description,
+            number=invoice.number,
+            amount=format_currency(amount_by_invoice_id[invoice.id], payment.currency),
+            balance=format_currency(invoice.balance_cents, payment.currency),
+        )
+        for invoice in invoices
+    ]
+    branch = invoices[0].branch
+    return _(
+        "Thank you. This is your receipt.\n\n"
+        "Amount: {amount}\nPaid with: {method}\nDate: {date}\n\n"
+        "{lines}\n\n"
+        "Questions? Call {branch} at {phone}.",
+        amount=format_currency(payment.amount_cents, payment.currency),
+        method=describe_payment_method(payment),
+        date=format_date_time(payment.created_at, branch.timezone),
+        lines=LazyText(lambda: "\n".join(map(str, lines))),
+        branch=branch.name,
+        phone=branch.phone,
+    )
+
+
+def _get_target(invoice: Invoice) -> str:
+    return f"invoices/{invoice.id}"
+
+
+async def _notify_payer(
+    session: AsyncSession, payment: Payment, content: NotificationContent
+) -> None:
+    await notify_household(
+        session, content, household_id=payment.household_id, user_id=payment.user_id
+    )

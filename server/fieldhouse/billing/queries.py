@@ -1,0 +1,91 @@
+"""Reads scoped to the caller: the head sees the household's records, another adult their own."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import Select, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload, selectinload
+
+from fieldhouse.auth.principal import Principal
+from fieldhouse.billing.models import Invoice, InvoiceStatus, Payment, PaymentAllocation
+from fieldhouse.errors import NotFoundError
+
+MAX_INVOICES_PER_PAYMENT = 100
+
+
+@dataclass(frozen=True)
+class Balance:
+    balance_cents: int
+    # The first MAX_INVOICES_PER_PAYMENT by due date; balance_cents covers every open invoice.
+    open_invoices: list[Invoice]
+
+
+def select_invoices(principal: Principal) -> Select[Invoice]:
+    statement = (
+        select(Invoice)
+        .where(
+            Invoice.household_id == principal.household_id, Invoice.status != InvoiceStatus.DRAFT
+        )
+        .options(joinedload(Invoice.branch, innerjoin=True))
+    )
+    if principal.is_household_head:
+        return statement
+    return statement.where(Invoice.user_id == principal.user_id)
+
+
+def select_payments(principal: Principal) -> Select[Payment]:
+    statement = (
+        select(Payment)
+        .where(Payment.household_id == principal.household_id)
+        .options(
+            selectinload(Payment.allocations).joinedload(PaymentAllocation.invoice),
+            selectinload(Payment.refunds),
+        )
+    )
+    if principal.is_household_head:
+        return statement
+    return statement.where(Payment.user_id == principal.user_id)
+
+
+async def get_invoice(session: AsyncSession, principal: Principal, invoice_id: UUID) -> Invoice:
+    invoice = await session.scalar(
+        select_invoices(principal)
+        .where(Invoice.id == invoice_id)
+        .options(selectinload(Invoice.lines))
+    )
+    if invoice is None:
+        raise NotFoundError
+    return invoice
+
+
+async def get_payment(session: AsyncSession, principal: Principal, payment_id: UUID) -> Payment:
+    payment = await session.scalar(
+        select_payments(principal)
+        .where(Payment.id == payment_id)
+        .execution_options(populate_existing=True)
+    )
+    if payment is None:
+        raise NotFoundError
+    return payment
+
+
+async def require_invoice_access(
+    session: AsyncSession, principal: Principal, invoice_ids: Collection[UUID]
+) -> None:
+    invoices = await session.scalars(select_invoices(principal).where(Invoice.id.in_(invoice_ids)))
+    if {invoice.id for invoice in invoices} != set(invoice_ids):
+        raise NotFoundError
+
+
+async def calculate_balance(session: AsyncSession, principal: Principal) -> Balance:
+    result = await session.execute(
+        select_invoices(principal)
+        .add_columns(func.sum(Invoice.total_cents - Invoice.paid_cents).over().label("total"))
+        .where(Invoice.status == InvoiceStatus.OPEN)
+        .order_by(Invoice.due_date, Invoice.serial_number)
+        .limit(MAX_INVOICES_PER_PAYMENT)
+    )
+    rows = result.all()
+    return Balance(rows[0].total if rows else 0, [row.Invoice for row in rows])

@@ -1,0 +1,137 @@
+"""Refunds in three steps: commit the intent, call the gateway, record the result.
+
+The intent already changes the invoice, so recording the result needs no invoice lock.
+"""
+
+import asyncio
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager
+
+from fieldhouse.billing.gateway import PaymentGateway, RefundResult
+from fieldhouse.billing.gateway_calls import MAX_CONCURRENT_CALLS, request_refund
+from fieldhouse.billing.models import (
+    Invoice,
+    Payment,
+    PaymentAllocation,
+    PaymentMethod,
+    PaymentStatus,
+    Refund,
+    RefundStatus,
+)
+from fieldhouse.billing.notifications import notify_refund
+from fieldhouse.clock import get_current_time
+from fieldhouse.errors import ConflictError
+from fieldhouse.i18n import _
+
+
+async def create_refunds(
+    session: AsyncSession, *, invoice: Invoice, amount_cents: int
+) -> list[Refund]:
+    """Return `amount_cents` of the locked `invoice` to its payments, newest payment first."""
+    if amount_cents == 0:
+        return []
+    allocations = await session.scalars(
+        select(PaymentAllocation)
+        .join(PaymentAllocation.payment)
+        .where(
+            PaymentAllocation.invoice_id == invoice.id, Payment.status == PaymentStatus.SUCCEEDED
+        )
+        .options(contains_eager(PaymentAllocation.payment))
+        .order_by(Payment.created_at.desc(), Payment.id)
+        .execution_options(populate_existing=True)
+    )
+    refunds = []
+    remaining_cents = amount_cents
+    for allocation in allocations:
+        share_cents = min(remaining_cents, allocation.amount_cents - allocation.refunded_cents)
+        if share_cents:
+            refund = create_allocation_refund(
+                session,
+                payment=allocation.payment,
+                allocation=allocation,
+                invoice=invoice,
+                amount_cents=share_cents,
+            )
+            refunds.append(refund)
+            remaining_cents -= share_cents
+    invoice.paid_cents -= amount_cents
+    for refund in refunds:
+        if refund.status is RefundStatus.DUE:
+            await notify_refund(session, refund=refund)
+    return refunds
+
+
+def create_allocation_refund(
+    session: AsyncSession,
+    *,
+    payment: Payment,
+    allocation: PaymentAllocation,
+    invoice: Invoice,
+    amount_cents: int,
+) -> Refund:
+    allocation.refunded_cents += amount_cents
+    invoice.refunded_cents += amount_cents
+    refund = Refund(
+        payment=payment,
+        invoice=invoice,
+        amount_cents=amount_cents,
+        status=RefundStatus.PENDING if payment.method is PaymentMethod.CARD else RefundStatus.DUE,
+    )
+    session.add(refund)
+    return refund
+
+
+async def record_refund_result(
+    session: AsyncSession, *, refund: Refund, result: RefundResult
+) -> None:
+    """Record `result` once. A refund that the processor rejects becomes due at the front desk."""
+    statement = update(Refund).where(Refund.id == refund.id, Refund.status == RefundStatus.PENDING)
+    if result is RefundResult.SUCCEEDED:
+        statement = statement.values(status=RefundStatus.SUCCEEDED, completed_at=get_current_time())
+    else:
+        statement = statement.values(status=RefundStatus.DUE)
+    updated_id = await session.scalar(
+        statement.returning(Refund.id).execution_options(synchronize_session="fetch")
+    )
+    if updated_id is not None:
+        await notify_refund(session, refund=refund)
+
+
+async def send_refunds(
+    session: AsyncSession, gateway: PaymentGateway | None, *, refunds: Sequence[Refund]
+) -> None:
+    """Commit the transaction, then send the card refunds among `refunds`.
+
+    A refund with an unknown outcome, or beyond the first MAX_CONCURRENT_CALLS, stays pending for
+    `send_pending_refunds`. Without a gateway, each becomes due at the front desk.
+    """
+    pending_refunds = [refund for refund in refunds if refund.status is RefundStatus.PENDING]
+    await session.commit()
+    if gateway is None:
+        for refund in pending_refunds:
+            await record_refund_result(session, refund=refund, result=RefundResult.REJECTED)
+        return
+
+    batch = pending_refunds[:MAX_CONCURRENT_CALLS]
+    results = await asyncio.gather(*(request_refund(gateway, refund=refund) for refund in batch))
+    for refund, result in zip(batch, results, strict=True):
+        if result is not None:
+            await record_refund_result(session, refund=refund, result=result)
+            # One row lock at a time prevents a deadlock with a concurrent sweep.
+            await session.commit()
+
+
+async def mark_refund_paid_out(session: AsyncSession, *, refund_id: UUID) -> None:
+    """Record that the front desk has paid a refund that was due."""
+    updated_id = await session.scalar(
+        update(Refund)
+        .where(Refund.id == refund_id, Refund.status == RefundStatus.DUE)
+        .values(status=RefundStatus.PAID_OUT, completed_at=get_current_time())
+        .returning(Refund.id)
+    )
+    if updated_id is None:
+        raise ConflictError("refund_not_due", _("This refund isn't waiting to be paid out."))

@@ -1,0 +1,60 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.billing import queries
+from fieldhouse.billing.card_payments import pay_invoices
+from fieldhouse.billing.dependencies import RequiredGateway
+from fieldhouse.billing.models import Payment
+from fieldhouse.billing.responses import build_payment_response
+from fieldhouse.billing.schemas.payments import PaymentCreate, PaymentResponse
+from fieldhouse.dependencies import DatabaseSession, IdempotencyKey
+from fieldhouse.pagination import Page, PageQuery, fetch_page
+
+router = APIRouter(tags=["billing"])
+
+
+@router.get("/payments")
+async def list_payments(
+    query: Annotated[PageQuery, Query()], principal: CurrentPrincipal, session: DatabaseSession
+) -> Page[PaymentResponse]:
+    page = await fetch_page(
+        session,
+        queries.select_payments(principal),
+        query=query,
+        sort_key=(Payment.created_at, Payment.id),
+        descending=True,
+    )
+    items = [build_payment_response(payment) for payment in page.entities]
+    return Page[PaymentResponse](items=items, next_cursor=page.next_cursor)
+
+
+@router.get("/payments/{payment_id}")
+async def get_payment(
+    payment_id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+) -> PaymentResponse:
+    return build_payment_response(await queries.get_payment(session, principal, payment_id))
+
+
+@router.post("/payments", status_code=201, tags=["registrations", "notifications"])
+async def create_payment(
+    body: PaymentCreate,
+    idempotency_key: IdempotencyKey,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    gateway: RequiredGateway,
+) -> PaymentResponse:
+    """Pay invoices with one charge. A declined card gives a payment with the status `failed`."""
+    await queries.require_invoice_access(session, principal, body.invoice_ids)
+    payment = await pay_invoices(
+        session,
+        gateway,
+        invoice_ids=body.invoice_ids,
+        user_id=principal.user_id,
+        card_id=body.card_id,
+        amount_cents=body.amount_cents,
+        idempotency_key=idempotency_key,
+    )
+    return build_payment_response(await queries.get_payment(session, principal, payment.id))

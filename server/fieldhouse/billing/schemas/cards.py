@@ -1,0 +1,30 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, computed_field
+
+from fieldhouse.billing.cards import is_card_expired
+from fieldhouse.billing.gateway import CardBrand
+from fieldhouse.schemas import MAX_YEAR, MIN_YEAR, RequestModel, ResponseModel, Text
+
+
+class CardCreate(RequestModel):
+    number: Annotated[str, Field(pattern=r"^[0-9]{12,19}$", repr=False)]
+    exp_month: Annotated[int, Field(ge=1, le=12)]
+    exp_year: Annotated[int, Field(ge=MIN_YEAR, le=MAX_YEAR)]
+    security_code: Annotated[str, Field(pattern=r"^[0-9]{3,4}$", repr=False)]
+    postal_code: Annotated[Text, Field(max_length=12)] | None = None
+    should_save: bool
+
+
+class CardResponse(ResponseModel):
+    id: UUID
+    brand: CardBrand
+    last4: str
+    exp_month: int
+    exp_year: int
+    provider_token: str
+
+    @computed_field
+    def is_expired(self) -> bool:
+        return is_card_expired(self.exp_year, self.exp_month)
