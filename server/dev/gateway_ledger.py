@@ -1,16 +1,17 @@
 """The state of FakePaymentGateway, in a SQLite file that several processes share."""
 
+import os
 import sqlite3
 from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
-from contextlib import closing
 from typing import Any
 
 from fieldhouse.billing.gateway import FailureReason
 
 _SCHEMA = """
 PRAGMA journal_mode = WAL;
+PRAGMA synchronous = OFF;
 CREATE TABLE IF NOT EXISTS charges (
     reference TEXT PRIMARY KEY, amount_cents INTEGER NOT NULL, failure_reason TEXT
 );
@@ -41,9 +42,8 @@ class LedgerCharge:
 class GatewayLedger:
     def __init__(self, path: Path) -> None:
         self._path = path
-        path.parent.mkdir(parents=True, exist_ok=True)
-        with closing(self._connect()) as connection:
-            connection.executescript(_SCHEMA)
+        # A SQLite connection must not cross a fork, and Celery forks its workers.
+        self._connection_by_process_id: dict[int, sqlite3.Connection] = {}
 
     def list_charges(self) -> list[LedgerCharge]:
         """Return the successful charges, oldest first."""
@@ -93,16 +93,19 @@ class GatewayLedger:
         return rows[0][0] if rows else None
 
     def clear(self) -> None:
-        with closing(self._connect()) as connection:
-            for table in ("charges", "refunds", "deleted_tokens", "options"):
-                connection.execute(f"DELETE FROM {table}")
-
-    def _connect(self) -> sqlite3.Connection:
-        # A connection per statement stays valid across Celery's forks and across threads.
-        connection = sqlite3.connect(self._path, timeout=30, isolation_level=None)
-        connection.execute("PRAGMA synchronous = OFF")
-        return connection
+        for table in ("charges", "refunds", "deleted_tokens", "options"):
+            self._execute(f"DELETE FROM {table}")
 
     def _execute(self, statement: str, parameters: Sequence[object] = ()) -> list[Any]:
-        with closing(self._connect()) as connection:
-            return connection.execute(statement, parameters).fetchall()
+        process_id = os.getpid()
+        if process_id not in self._connection_by_process_id:
+            self._connection_by_process_id[process_id] = self._open_connection()
+        return self._connection_by_process_id[process_id].execute(statement, parameters).fetchall()
+
+    def _open_connection(self) -> sqlite3.Connection:
+        self._path.parent.mkdir(parents=True, exist_ok=True)
+        connection = sqlite3.connect(
+            self._path, timeout=30, isolation_level=None, check_same_thread=False
+        )
+        connection.executescript(_SCHEMA)
+        return connection

@@ -1,0 +1,17 @@
+from pkgutil import resolve_name
+
+from fieldhouse.billing.gateway import PaymentGateway
+
+
+def load_payment_gateway(import_path: str | None) -> PaymentGateway | None:
+    """Call the class or factory at `import_path` (`module:name`), or exit when it is invalid."""
+    if import_path is None:
+        return None
+    try:
+        create_gateway = resolve_name(import_path)
+    except (ImportError, AttributeError, ValueError) as error:
+        raise SystemExit(f"PAYMENT_GATEWAY: cannot import {import_path!r}: {error}") from None
+    gateway = create_gateway() if callable(create_gateway) else None
+    if not isinstance(gateway, PaymentGateway):
+        raise SystemExit(f"PAYMENT_GATEWAY: {import_path!r} does not create a PaymentGateway")
+    return gateway

@@ -1,0 +1,172 @@
+import logging
+from types import SimpleNamespace
+
+import pytest
+from sqlalchemy import func, select, text
+
+from dev.factories.billing import create_card
+from dev.fake_payment_gateway import CardNumber, Outage
+from fieldhouse.billing import cards
+from fieldhouse.billing.models import Card
+from fieldhouse.billing.sweeps import purge_cards
+from fieldhouse.database import Base
+
+CARD_NUMBER = "5555555555554444"
+
+
+async def post_card(client, **overrides):
+    defaults = {
+        "number": CARD_NUMBER,
+        "expMonth": 8,
+        "expYear": 2029,
+        "securityCode": "123",
+        "shouldSave": True,
+    }
+    return await client.post("/cards", json=defaults | overrides)
+
+
+async def dump_database(session):
+    statement = " UNION ALL ".join(
+        f'SELECT record::text FROM "{name}" AS record' for name in Base.metadata.tables
+    )
+    return "\n".join(await session.scalars(text(statement)))
+
+
+async def test_saved_card_is_listed_with_brand_and_last4(client):
+    await post_card(client)
+
+    [card] = (await client.get("/cards")).json()
+
+    assert (card["brand"], card["last4"]) == ("mastercard", "4444")
+
+
+async def test_saving_same_card_twice_lists_it_once(client):
+    first_card = (await post_card(client)).json()
+
+    await post_card(client)
+
+    assert [card["id"] for card in (await client.get("/cards")).json()] == [first_card["id"]]
+
+
+async def test_single_use_card_is_not_listed(client):
+    await post_card(client, shouldSave=False)
+
+    assert (await client.get("/cards")).json() == []
+
+
+async def test_single_use_card_is_chargeable(client, invoice, post_payment):
+    card = SimpleNamespace(**(await post_card(client, shouldSave=False)).json())
+
+    assert (await post_payment(client, [invoice], card)).json()["status"] == "succeeded"
+
+
+@pytest.mark.parametrize(
+    ("exp_year", "exp_month", "expected"), [(2026, 12, True), (2027, 1, False)]
+)
+async def test_card_expires_after_its_month(session, client, head, exp_year, exp_month, expected):
+    await create_card(session, head, exp_year=exp_year, exp_month=exp_month)
+
+    assert (await client.get("/cards")).json()[0]["isExpired"] is expected
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_field"),
+    [
+        ({"number": "4242"}, "number"),
+        ({"number": CardNumber.REJECTED}, "number"),
+        ({"expYear": 2026}, "expMonth"),
+        ({"expMonth": 13}, "expMonth"),
+        ({"securityCode": "1"}, "securityCode"),
+    ],
+)
+async def test_invalid_card_returns_field_error(client, overrides, expected_field):
+    response = await post_card(client, **overrides)
+
+    assert list(response.json()["fieldErrors"]) == [expected_field]
+
+
+async def test_card_above_limit_is_refused(client, card, monkeypatch):
+    monkeypatch.setattr(cards, "MAX_SAVED_CARDS", 1)
+
+    assert (await post_card(client)).json()["code"] == "too_many_cards"
+
+
+async def test_gateway_outage_returns_502(client, gateway):
+    gateway.set_outage(Outage.UNREACHABLE)
+
+    assert (await post_card(client)).status_code == 502
+
+
+async def test_adding_card_without_gateway_is_refused(client_without_gateway):
+    assert (await post_card(client_without_gateway)).json()["code"] == "card_payments_unavailable"
+
+
+async def test_removed_card_is_not_listed(client, card):
+    await client.delete(f"/cards/{card.id}")
+
+    assert (await client.get("/cards")).json() == []
+
+
+async def test_removed_card_is_not_chargeable(client, invoice, card, post_payment):
+    await client.delete(f"/cards/{card.id}")
+
+    assert (await post_payment(client, [invoice], card)).status_code == 404
+
+
+async def test_purge_deletes_token_of_removed_card(session, client, gateway, card):
+    await client.delete(f"/cards/{card.id}")
+
+    await purge_cards(session, gateway)
+
+    assert gateway.ledger.is_token_deleted(card.provider_token)
+
+
+async def test_purge_keeps_only_saved_cards(session, clock, client, gateway, card):
+    await post_card(client, shouldSave=False)
+    clock.shift(cards.SINGLE_USE_CARD_LIFETIME)
+
+    await purge_cards(session, gateway)
+
+    assert list(await session.scalars(select(Card.id))) == [card.id]
+
+
+async def test_purge_keeps_token_for_retry_during_outage(session, gateway, head, card):
+    await cards.remove_user_cards(session, user_ids=[head.id])
+    gateway.set_outage(Outage.UNREACHABLE)
+
+    await purge_cards(session, gateway)
+
+    assert await session.scalar(select(func.count(Card.id))) == 1
+
+
+async def test_card_number_is_not_stored(session, client, invoice, post_payment):
+    card = SimpleNamespace(**(await post_card(client)).json())
+    await post_payment(client, [invoice], card)
+
+    database_dump = await dump_database(session)
+
+    assert card.providerToken in database_dump
+    assert CARD_NUMBER not in database_dump
+
+
+async def test_card_number_in_adapter_exception_is_not_logged(client, gateway, monkeypatch, caplog):
+    async def raise_with_number(card):
+        raise RuntimeError(f"bad request: {card.number}")
+
+    monkeypatch.setattr(gateway, "tokenize_card", raise_with_number)
+    caplog.set_level(logging.DEBUG)
+
+    await post_card(client)
+
+    assert "tokenize_card raised RuntimeError" in caplog.text
+    assert CARD_NUMBER not in caplog.text
+
+
+@pytest.mark.parametrize(
+    "overrides", [{"number": f"{CARD_NUMBER}x"}, {"expMonth": CARD_NUMBER}, {"shouldSave": None}]
+)
+async def test_card_number_is_not_echoed_in_error_body(client, overrides):
+    response = await post_card(client, **overrides)
+
+    assert response.status_code == 422
+    assert CARD_NUMBER not in response.text
