@@ -8,6 +8,7 @@ from pathlib import Path
 from uuid import uuid4
 
 from dev.gateway_ledger import GatewayLedger, LedgerCharge
+from dev.settings import DATA_DIRECTORY
 from fieldhouse.billing.gateway import (
     CardBrand,
     CardDetails,
@@ -122,3 +123,8 @@ def _convert_charge(charge: LedgerCharge) -> ChargeResult:
     if charge.failure_reason:
         return FailedCharge(FailureReason(charge.failure_reason))
     return SuccessfulCharge(charge_id=charge.reference)
+
+
+def create_development_gateway() -> FakePaymentGateway:
+    """Return a fake on the ledger that the development API, worker and sample data share."""
+    return FakePaymentGateway(DATA_DIRECTORY / "gateway.sqlite3")
