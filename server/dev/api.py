@@ -5,13 +5,16 @@ import os
 import uvicorn
 from fastapi import FastAPI
 
+from dev.fake_payment_gateway import create_development_gateway
 from dev.settings import API_PORT, create_development_settings
 from fieldhouse.config import Settings
 from fieldhouse.main import create_app
 
 
 def create_development_app(settings: Settings | None = None) -> FastAPI:
-    return create_app(settings or create_development_settings())
+    return create_app(
+        settings or create_development_settings(), payment_gateway=create_development_gateway()
+    )
 
 
 if __name__ == "__main__":

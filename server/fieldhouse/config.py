@@ -45,6 +45,8 @@ class Settings(DatabaseSettings):
     public_url: Annotated[str, AfterValidator(normalize_public_url)]
     upload_directory: Path
     broker_url: str | None = None
+    # The import path, as `module:name`, of the operator's PaymentGateway class or factory.
+    payment_gateway: str | None = None
     oauth_redirect_uris: Annotated[
         tuple[str, ...], NoDecode, BeforeValidator(split_comma_separated)
     ] = (APP_REDIRECT_URI,)

@@ -6,6 +6,8 @@ from datetime import timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.billing.gateway import PaymentGateway
+from fieldhouse.billing.sweeps import purge_cards, resolve_pending_payments, send_pending_refunds
 from fieldhouse.broker import delete_consumed_messages
 from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.config import Settings
@@ -19,6 +21,7 @@ class JobContext:
     settings: Settings
     session_factory: SessionFactory
     mail_sender: MailSender
+    payment_gateway: PaymentGateway | None = None
 
 
 JobFunction = Callable[[JobContext], Awaitable[object]]
@@ -42,6 +45,19 @@ def wrap_in_transaction(service: Callable[[AsyncSession], Awaitable[object]]) ->
     return run_service
 
 
+def wrap_with_gateway(
+    sweep: Callable[[AsyncSession, PaymentGateway], Awaitable[None]],
+) -> JobFunction:
+    """Adapt a sweep that commits around its gateway calls. Without a gateway it does not run."""
+
+    async def run_sweep(context: JobContext) -> None:
+        if context.payment_gateway is not None:
+            async with context.session_factory() as session:
+                await sweep(session, context.payment_gateway)
+
+    return run_sweep
+
+
 async def run_mail_delivery(context: JobContext) -> None:
     await deliver_mail(
         context.session_factory, sender=context.mail_sender, public_url=context.settings.public_url
@@ -55,6 +71,9 @@ async def run_offering_reconciliation(context: JobContext) -> None:
 
 JOBS = [
     Job("reconcile_offerings", timedelta(seconds=15), run_offering_reconciliation),
+    Job("resolve_payments", timedelta(seconds=15), wrap_with_gateway(resolve_pending_payments)),
+    Job("send_refunds", timedelta(seconds=30), wrap_with_gateway(send_pending_refunds)),
+    Job("purge_cards", timedelta(minutes=5), wrap_with_gateway(purge_cards)),
     Job("deliver_mail", timedelta(seconds=5), run_mail_delivery),
     Job("clean_up_broker", timedelta(minutes=10), wrap_in_transaction(delete_consumed_messages)),
 ]

@@ -8,6 +8,10 @@ from pydantic.alias_generators import to_camel
 
 from fieldhouse.auth.dependencies import authenticate_request
 from fieldhouse.auth.routers.profile import router as profile_router
+from fieldhouse.billing.gateway import PaymentGateway
+from fieldhouse.billing.routers.cards import router as cards_router
+from fieldhouse.billing.routers.invoices import router as invoices_router
+from fieldhouse.billing.routers.payments import router as payments_router
 from fieldhouse.branches.router import router as branches_router
 from fieldhouse.checkout.router import router as checkout_router
 from fieldhouse.config import Settings
@@ -34,10 +38,13 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     eligibility_router,
     registrations_router,
     checkout_router,
+    invoices_router,
+    payments_router,
+    cards_router,
 ]
 
 
-def create_app(settings: Settings) -> FastAPI:
+def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = None) -> FastAPI:
     engine = create_engine(
         str(settings.database_url), pool_size=settings.database_pool_size, max_overflow=0
     )
@@ -58,6 +65,7 @@ def create_app(settings: Settings) -> FastAPI:
         redoc_url=None,
     )
     app.state.settings = settings
+    app.state.payment_gateway = payment_gateway
     app.state.engine = engine
     app.state.session_factory = create_session_factory(engine)
 

@@ -3,6 +3,7 @@
 from celery import Celery
 from fastapi import FastAPI
 
+from fieldhouse.billing.gateway_loading import load_payment_gateway
 from fieldhouse.config import Settings, WorkerSettings, load_settings
 from fieldhouse.mail.smtp import SmtpMailSender
 from fieldhouse.main import create_app
@@ -10,9 +11,14 @@ from fieldhouse.worker import create_worker
 
 
 def create_production_app() -> FastAPI:
-    return create_app(load_settings(Settings))
+    settings = load_settings(Settings)
+    return create_app(settings, payment_gateway=load_payment_gateway(settings.payment_gateway))
 
 
 def create_production_worker() -> Celery:
     settings = load_settings(WorkerSettings)
-    return create_worker(settings, mail_sender=SmtpMailSender(settings))
+    return create_worker(
+        settings,
+        mail_sender=SmtpMailSender(settings),
+        payment_gateway=load_payment_gateway(settings.payment_gateway),
+    )

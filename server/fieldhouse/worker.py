@@ -4,6 +4,7 @@ import asyncio
 
 from celery import Celery
 
+from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.broker import get_broker_url
 from fieldhouse.config import Settings
 from fieldhouse.database import open_session_factory
@@ -11,7 +12,9 @@ from fieldhouse.jobs import JOBS, Job, JobContext
 from fieldhouse.mail.sender import MailSender
 
 
-def create_worker(settings: Settings, *, mail_sender: MailSender) -> Celery:
+def create_worker(
+    settings: Settings, *, mail_sender: MailSender, payment_gateway: PaymentGateway | None = None
+) -> Celery:
     worker = Celery("fieldhouse", broker=get_broker_url(settings))
     worker.conf.update(
         task_ignore_result=True,
@@ -27,6 +30,7 @@ def create_worker(settings: Settings, *, mail_sender: MailSender) -> Celery:
                 settings=settings,
                 session_factory=session_factory,
                 mail_sender=mail_sender,
+                payment_gateway=payment_gateway,
             )
             await job.run(context)
 

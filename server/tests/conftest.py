@@ -12,6 +12,7 @@ from sqlalchemy import event, text
 from dev.databases import create_temporary_database
 from dev.factories.branches import create_branch
 from dev.factories.users import create_household_head
+from dev.fake_payment_gateway import FakePaymentGateway
 from dev.settings import create_development_settings
 from fieldhouse.auth.access_tokens import create_access_token
 from fieldhouse.database import Base, create_engine, create_session_factory
@@ -64,7 +65,27 @@ async def session(session_factory):
 
 
 @pytest.fixture(scope="session")
-async def app(settings):
+def shared_gateway(tmp_path_factory):
+    return FakePaymentGateway(tmp_path_factory.mktemp("gateway") / "ledger.sqlite3")
+
+
+@pytest.fixture(autouse=True)
+def gateway(shared_gateway):
+    """The gateway of `app`, with an empty ledger, no latency and no outage."""
+    shared_gateway.ledger.clear()
+    shared_gateway.latency_seconds = 0
+    return shared_gateway
+
+
+@pytest.fixture(scope="session")
+async def app(settings, shared_gateway):
+    app = create_app(settings, payment_gateway=shared_gateway)
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture(scope="session")
+async def app_without_gateway(settings):
     app = create_app(settings)
     async with app.router.lifespan_context(app):
         yield app
@@ -121,6 +142,12 @@ def household(head):
 def client(create_client, head):
     """An API client signed in as `head`."""
     return create_client(head)
+
+
+@pytest.fixture
+def client_without_gateway(create_client, head, app_without_gateway):
+    """Like `client`, for a server that has no payment gateway."""
+    return create_client(head, app=app_without_gateway)
 
 
 @pytest.fixture

@@ -1,5 +1,7 @@
 import datetime as dt
+from collections.abc import Mapping
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -56,6 +58,8 @@ class Invoice(Entity):
         Index(None, "household_id", "issued_at", "serial_number"),
         Index(None, "branch_id", "serial_number"),
     )
+    # Without eager defaults, every UPDATE would expire the computed `number`.
+    __mapper_args__: Mapping[str, Any] = {"eager_defaults": True}
 
     serial_number: Mapped[int] = mapped_column(Identity(start=1001))
     number: Mapped[str] = mapped_column(

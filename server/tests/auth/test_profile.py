@@ -29,7 +29,7 @@ async def test_features_require_both_branch_and_membership_type(client, branch, 
 
     response = await client.get("/me")
 
-    assert response.json()["features"] == ["classes"]
+    assert response.json()["features"] == ["classes", "card_payments"]
 
 
 async def test_volunteer_features_exclude_staff_only_tools(create_client, session, branch):
@@ -38,7 +38,7 @@ async def test_volunteer_features_exclude_staff_only_tools(create_client, sessio
 
     response = await create_client(volunteer).get("/me")
 
-    assert response.json()["features"] == ["attendance", "incidents", "tasks"]
+    assert response.json()["features"] == ["card_payments", "attendance", "incidents", "tasks"]
 
 
 async def test_head_sees_every_household_member(client, session, household):

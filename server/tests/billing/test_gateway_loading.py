@@ -15,7 +15,8 @@ def test_factory_at_import_path_is_called():
 
 
 @pytest.mark.parametrize(
-    "import_path", ["missing_module:Gateway", "decimal:Missing", "decimal:Decimal", "decimal", "a b"]
+    "import_path",
+    ["missing_module:Gateway", "decimal:Missing", "decimal:Decimal", "decimal", "a b"],
 )
 def test_invalid_import_path_exits_with_setting_name(import_path):
     with pytest.raises(SystemExit, match="PAYMENT_GATEWAY"):

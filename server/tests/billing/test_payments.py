@@ -152,7 +152,9 @@ async def test_history_uses_fixed_statement_count(
 
 
 async def test_desk_payment_pays_invoice(session, invoice):
-    await record_desk_payment(session, invoice=invoice, method=PaymentMethod.CASH, amount_cents=4500)
+    await record_desk_payment(
+        session, invoice=invoice, method=PaymentMethod.CASH, amount_cents=4500
+    )
 
     assert invoice.status is InvoiceStatus.PAID
 

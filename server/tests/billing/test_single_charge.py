@@ -67,7 +67,9 @@ async def test_retry_after_timeout_charges_once(
 async def test_new_payment_is_refused_while_one_is_pending(
     session, client, gateway, head, invoice, card, post_payment
 ):
-    await post_payment(client, [invoice], await create_card(session, head, number=CardNumber.TIMEOUT))
+    await post_payment(
+        client, [invoice], await create_card(session, head, number=CardNumber.TIMEOUT)
+    )
 
     response = await post_payment(client, [invoice], card)
 

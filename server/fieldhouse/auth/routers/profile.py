@@ -5,6 +5,7 @@ from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.features import list_features
 from fieldhouse.auth.models import User
 from fieldhouse.auth.schemas import UserResponse, UserUpdate
+from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.branches.models import Branch
 from fieldhouse.dependencies import DatabaseSession
 from fieldhouse.errors import NotFoundError
@@ -14,7 +15,9 @@ router = APIRouter(tags=["me"])
 
 
 @router.get("/me")
-async def get_me(principal: CurrentPrincipal, session: DatabaseSession) -> UserResponse:
+async def get_me(
+    principal: CurrentPrincipal, session: DatabaseSession, gateway: OptionalGateway
+) -> UserResponse:
     user = await session.get_one(
         User,
         principal.user_id,
@@ -32,7 +35,9 @@ async def get_me(principal: CurrentPrincipal, session: DatabaseSession) -> UserR
         email=user.email,
         language=user.language,
         roles=user.roles,
-        features=list_features(user, household.membership_type),
+        features=list_features(
+            user, household.membership_type, has_payment_gateway=gateway is not None
+        ),
         household_id=household.id,
         is_household_head=principal.is_household_head,
         can_book_for_dependents=principal.is_household_head or user.can_book_for_dependents,
