@@ -1,4 +1,8 @@
+import { useEffect } from 'react'
+
 import { useGetMeQuery } from '../api/generated'
+import { useRegistrations, useSchedule } from '../api/storedQueries'
+import type { useInfiniteList } from '../api/useInfiniteList'
 import { useRefetchTriggers } from './useRefetchTriggers'
 
 /**
@@ -7,6 +11,15 @@ import { useRefetchTriggers } from './useRefetchTriggers'
  */
 export function OfflineSync() {
   useGetMeQuery()
+  useAllPages(useSchedule())
+  useAllPages(useRegistrations('upcoming'))
+  useRegistrations('past')
   useRefetchTriggers()
   return null
+}
+
+function useAllPages({ data, fetchNextPage, isError }: ReturnType<typeof useInfiniteList>) {
+  useEffect(() => {
+    if (data && !isError) fetchNextPage()
+  }, [data, fetchNextPage, isError])
 }

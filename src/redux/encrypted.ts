@@ -8,7 +8,7 @@ const isProfileLoaded = api.endpoints.getMe.matchFulfilled
 /** Every slice listed here is kept in encrypted storage. */
 const combinedReducer = combineReducers({
   ownerId: createReducer<string | null>(null, (builder) =>
-    builder.addMatcher(isProfileLoaded, (_ownerId, action) => action.payload.id),
+    builder.addMatcher(isProfileLoaded, (ownerId, action) => ownerId ?? action.payload.id),
   ),
 })
 

@@ -1,16 +1,20 @@
 import { useTranslation } from 'react-i18next'
 
 import { useMe } from '../../api/MeContext'
+import { useSchedule } from '../../api/storedQueries'
 import { Logo } from '../../assets/artwork/Logo'
 import { TrackArtwork } from '../../assets/artwork/TrackArtwork'
-import { Header, Screen, SectionHeader, Text } from '../../components'
+import { Header, Screen, Text } from '../../components'
+import { UpNext } from './UpNext'
 
 export function HomeScreen() {
   const { t } = useTranslation('home')
   const me = useMe()
+  const schedule = useSchedule()
   return (
     <Screen
       scrollable
+      onRefresh={schedule.refetch}
       header={
         <Header title={<Logo />} leading="menu" background={<TrackArtwork variant="corner" />}>
           <Text role="heading" variant="headline">
@@ -18,7 +22,7 @@ export function HomeScreen() {
           </Text>
         </Header>
       }>
-      <SectionHeader large title={t('upNext')} />
+      <UpNext schedule={schedule} />
     </Screen>
   )
 }

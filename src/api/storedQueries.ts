@@ -1,0 +1,36 @@
+import { api, useGetRegistrationQuery, type Period } from './generated'
+import { useInfiniteList } from './useInfiniteList'
+
+// Screens read offline data through these hooks, because only these arguments are kept stored.
+
+export function useSchedule() {
+  return useInfiniteList(api.endpoints.listSchedule, { limit: 200 })
+}
+
+export function useRegistrations(period: Period) {
+  return useInfiniteList(api.endpoints.listRegistrations, { period })
+}
+
+/** Returns the registration from its own request or from a stored list, whichever is newer. */
+export function useRegistration(id: string) {
+  const detail = useGetRegistrationQuery({ id })
+  const lists = [useRegistrations('upcoming'), useRegistrations('past')]
+
+  const listedResults = lists.map(({ data, fulfilledTimeStamp }) => ({
+    currentData: data?.find((registration) => registration.id === id),
+    fulfilledTimeStamp,
+  }))
+  const newestResult = [detail, ...listedResults]
+    .filter((result) => result.currentData !== undefined)
+    .sort((first, second) => (second.fulfilledTimeStamp ?? 0) - (first.fulfilledTimeStamp ?? 0))
+    .at(0)
+
+  return {
+    data: newestResult?.currentData,
+    currentData: newestResult?.currentData,
+    error: detail.error,
+    fulfilledTimeStamp: newestResult?.fulfilledTimeStamp,
+    isFetching: detail.isFetching,
+    refetch: detail.refetch,
+  }
+}

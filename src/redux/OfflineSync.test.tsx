@@ -1,0 +1,113 @@
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native'
+import { Provider } from 'react-redux'
+
+import { api } from '../api/generated'
+import { useRegistration } from '../api/storedQueries'
+import { emitAppState } from '../testing/emitAppState'
+import { createPage } from '../testing/factories/pages'
+import { createRegistration, createScheduleItem } from '../testing/factories/registrations'
+import { mockPendingResponse, mockResponse, mockRoute, setApiReachable } from '../testing/mockApi'
+import { renderApp, restartApp } from '../testing/renderApp'
+import { startRuntime, stopRuntime, type TestRuntime } from '../testing/runtime'
+
+async function renderAppWithBooking() {
+  mockResponse('GET /schedule', createPage([createScheduleItem({ title: 'Power Cycle' })]))
+  const app = await renderApp()
+  await screen.findByText('Power Cycle')
+  return app
+}
+
+function readStoredText({ services }: TestRuntime) {
+  return services.keyValueStorage.items.get('persist:root')
+}
+
+test('a restart without a network shows the stored schedule', async () => {
+  const app = await renderAppWithBooking()
+  app.setOnline(false)
+
+  await restartApp(app)
+
+  expect(screen.getByText('Power Cycle')).toBeOnTheScreen()
+})
+
+test('failed requests do not erase the stored schedule', async () => {
+  const app = await renderAppWithBooking()
+  setApiReachable(false)
+  const offlineApp = await restartApp(app)
+  await screen.findByText(/offline/i)
+
+  await restartApp(offlineApp)
+
+  expect(screen.getByText('Power Cycle')).toBeOnTheScreen()
+})
+
+test('stored content shows before a slow server answers', async () => {
+  const app = await renderAppWithBooking()
+  mockPendingResponse('GET /me')
+  mockPendingResponse('GET /schedule')
+
+  await restartApp(app)
+
+  expect(screen.getByText('Power Cycle')).toBeOnTheScreen()
+})
+
+test('a registration on a later page is readable offline without having been opened', async () => {
+  const registration = createRegistration({ id: 'registration-2' })
+  mockRoute('GET /registrations', ({ url }) =>
+    Response.json(
+      url.searchParams.has('cursor') ? createPage([registration]) : createPage([], 'page-2'),
+    ),
+  )
+  const app = await renderApp()
+  await waitFor(() => expect(readStoredText(app)).toContain(registration.id))
+  await stopRuntime()
+  setApiReachable(false)
+
+  const { store } = await startRuntime({ services: app.services })
+  const { result } = renderHook(() => useRegistration(registration.id), {
+    wrapper: ({ children }) => <Provider store={store}>{children}</Provider>,
+  })
+  await waitFor(() => expect(result.current.error).toEqual({ kind: 'offline' }))
+
+  expect(result.current.data).toEqual(registration)
+})
+
+test('a response outside the allowlist is not stored', async () => {
+  mockResponse('GET /branches', [{ name: 'Northgate' }])
+  const app = await startRuntime()
+
+  await app.store.dispatch(api.endpoints.listBranches.initiate())
+  await stopRuntime()
+
+  expect(readStoredText(app)).not.toContain('Northgate')
+})
+
+test('a booking cancelled on another phone disappears on reconnection', async () => {
+  const app = await renderAppWithBooking()
+  app.setOnline(false)
+  mockResponse('GET /schedule', createPage([]))
+
+  app.setOnline(true)
+
+  await waitFor(() => expect(screen.queryByText('Power Cycle')).not.toBeOnTheScreen())
+})
+
+test('returning to the foreground refreshes the schedule', async () => {
+  await renderAppWithBooking()
+  mockResponse('GET /schedule', createPage([createScheduleItem({ title: 'Aqua Fit' })]))
+
+  act(() => emitAppState('active'))
+
+  expect(await screen.findByText('Aqua Fit')).toBeOnTheScreen()
+})
+
+test('an outage that the device did not report ends when the server answers again', async () => {
+  const app = await renderAppWithBooking()
+  setApiReachable(false)
+  await restartApp(app)
+  await screen.findByText(/offline/i)
+
+  setApiReachable(true)
+
+  await waitFor(() => expect(screen.queryByText(/offline/i)).not.toBeOnTheScreen())
+})

@@ -1,0 +1,49 @@
+import type { RegistrationResponse, ScheduleItem } from '../../api/generated'
+import { createBranch, createPerson } from './users'
+
+/** Far enough ahead to be upcoming whenever the tests run. */
+const MEETING_TIMES = { startsAt: '2099-01-13T18:00:00Z', endsAt: '2099-01-13T18:45:00Z' }
+
+const BOOKING = {
+  ...MEETING_TIMES,
+  kind: 'class',
+  refId: 'class-1',
+  status: 'confirmed',
+  title: 'Power Cycle',
+  category: 'cycling',
+  branch: createBranch(),
+  participants: [{ ...createPerson(), quantity: 1 }],
+  waitlistPosition: null,
+  waitlistOfferExpiresAt: null,
+} satisfies Partial<RegistrationResponse>
+
+export function createRegistration(
+  overrides: Partial<RegistrationResponse> = {},
+): RegistrationResponse {
+  return {
+    ...BOOKING,
+    id: 'registration-1',
+    householdId: 'household-whitfield',
+    meetings: [{ ...MEETING_TIMES, id: 'session-1', room: 'Studio B', instructor: 'Jamal King' }],
+    whatToBring: '',
+    participantIds: BOOKING.participants.map(({ id }) => id),
+    holdExpiresAt: null,
+    cancelDeadline: '2099-01-13T16:00:00Z',
+    canCancel: true,
+    cancelDisabledReason: null,
+    isCancelledByBranch: false,
+    createdAt: '2027-01-04T15:00:00Z',
+    ...overrides,
+  }
+}
+
+export function createScheduleItem(overrides: Partial<ScheduleItem> = {}): ScheduleItem {
+  return {
+    ...BOOKING,
+    registrationId: 'registration-1',
+    sessionId: 'session-1',
+    room: 'Studio B',
+    spotCount: 1,
+    ...overrides,
+  }
+}
