@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test'
+
+import { goOffline, goOnline, restartApp, waitUntilStored } from './support/device'
+import { expect, test } from './support/fixtures'
+import type { Family, TestData } from './support/TestData'
+
+async function bookClass(data: TestData, family: Family, title: string) {
+  const offering = await data.createRecord('create_class', { branch: family.branch, title })
+  await data.createRecord('create_registration', { offering, persons: [family.dana] })
+}
+
+async function replaceTokens(app: Page, replacements: object) {
+  await app.evaluate((values) => {
+    const tokens = JSON.parse(localStorage['keychain:tokens'])
+    localStorage['keychain:tokens'] = JSON.stringify({ ...tokens, ...values })
+  }, replacements)
+}
+
+test('the app restarts offline with an expired access token', async ({ data, family, openApp }) => {
+  await bookClass(data, family, 'Aqua Fit')
+  const app = await openApp(family.head)
+  await waitUntilStored(app, family.head.email)
+  await waitUntilStored(app, 'sessionId')
+  await goOffline(app)
+  await replaceTokens(app, { accessToken: 'expired' })
+
+  await restartApp(app)
+
+  await expect(app.getByRole('button', { name: /Aqua Fit/ })).toBeVisible()
+})
+
+test('reconnecting renews an expired access token and syncs', async ({ data, family, openApp }) => {
+  const app = await openApp(family.head)
+  await waitUntilStored(app, family.head.email)
+  await goOffline(app)
+  await replaceTokens(app, { accessToken: 'expired' })
+  await restartApp(app)
+  await bookClass(data, family, 'Aqua Fit')
+
+  await goOnline(app)
+
+  await expect(app.getByRole('button', { name: /Aqua Fit/ })).toBeVisible()
+})
+
+test('a refused refresh token returns to sign-in', async ({ family, openApp }) => {
+  const app = await openApp(family.head)
+  await waitUntilStored(app, family.head.email)
+  await replaceTokens(app, { accessToken: 'expired', refreshToken: 'revoked' })
+
+  await restartApp(app)
+
+  await expect(app.getByText('Your session has ended')).toBeVisible()
+})

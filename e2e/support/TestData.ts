@@ -1,0 +1,57 @@
+import type { APIRequestContext } from '@playwright/test'
+
+import type { Tokens } from '../../src/platform/PlatformServices'
+
+/** The columns of a database record, in camelCase. */
+export type DatabaseRecord = { id: string; [column: string]: unknown }
+
+export type User = DatabaseRecord & { email: string }
+
+export type Family = Record<'head' | 'adult', User> &
+  Record<'branch' | 'household' | 'dana' | 'marcus' | 'ava' | 'theo', DatabaseRecord> & {
+    password: string
+  }
+
+type FamilyOptions = { branchId?: string; role?: 'member' | 'staff' | 'volunteer' }
+
+/** Sets up and inspects server state without going through the app. */
+export class TestData {
+  constructor(private readonly request: APIRequestContext) {}
+
+  /** Creates Dana (`head`), Marcus (`adult`), Ava (9) and Theo (5), by default in a new branch. */
+  createFamily(options: FamilyOptions = {}): Promise<Family> {
+    return this.sendRequest('POST /dev/families', options)
+  }
+
+  /** Calls a function of server/dev/factories. An argument can be a record from an earlier call. */
+  createRecord(factoryName: `create_${string}`, args: object): Promise<DatabaseRecord> {
+    return this.sendRequest(`POST /dev/factories/${factoryName}`, args)
+  }
+
+  async createTokens(user: DatabaseRecord): Promise<Tokens> {
+    const tokens = await this.sendRequest<Record<string, string>>('POST /dev/tokens', {
+      userId: user.id,
+    })
+    return { accessToken: tokens.access_token, refreshToken: tokens.refresh_token }
+  }
+
+  /** Calls the API as `user`. `route` is a method and a path, such as `GET /notifications`. */
+  async sendAs<Result>(user: DatabaseRecord, route: string, data?: object): Promise<Result> {
+    const { accessToken } = await this.createTokens(user)
+    return this.sendRequest(route, data, {
+      Authorization: `Bearer ${accessToken}`,
+      'Idempotency-Key': crypto.randomUUID(),
+    })
+  }
+
+  private async sendRequest<Result>(route: string, data?: object, headers = {}): Promise<Result> {
+    const [method, path] = route.split(' ')
+    const response = await this.request.fetch(path, {
+      method,
+      data,
+      headers,
+      failOnStatusCode: true,
+    })
+    return JSON.parse((await response.text()) || 'null')
+  }
+}
