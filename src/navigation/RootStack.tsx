@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack'
 
+import { RegistrationDetailScreen } from '../screens/registrations/RegistrationDetailScreen'
 import type { RootStackParams } from './params'
 import { TabNavigator } from './TabNavigator'
 import { useStackOptions } from './useStackOptions'
@@ -10,6 +11,7 @@ export function RootStack() {
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="RegistrationDetail" component={RegistrationDetailScreen} />
     </Stack.Navigator>
   )
 }

@@ -4,7 +4,9 @@ import type { FeatureGate } from './features'
 /** `target` is a path from linking.ts. */
 export type MenuEntry = FeatureGate & { key: keyof typeof navigationText.menu; target: string }
 
-export const memberEntries: MenuEntry[] = []
+export const memberEntries: MenuEntry[] = [
+  { key: 'registrations', target: 'schedule/registrations' },
+]
 
 export const staffEntries: MenuEntry[] = []
 

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react'
 
+import { RegistrationListScreen } from '../screens/registrations/RegistrationListScreen'
 import type { FeatureGate } from './features'
 import type { BookSegment, ScheduleSegment } from './params'
 
@@ -8,4 +9,6 @@ export type Segment = FeatureGate & { key: BookSegment | ScheduleSegment; compon
 
 export const bookSegments: Segment[] = []
 
-export const scheduleSegments: Segment[] = []
+export const scheduleSegments: Segment[] = [
+  { key: 'registrations', component: RegistrationListScreen },
+]

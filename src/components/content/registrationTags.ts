@@ -1,0 +1,46 @@
+import type { RegistrationResponse, RegistrationStatus } from '../../api/generated'
+import { i18n } from '../../i18n'
+import type { Tone } from '../../theme'
+import type { TagProps } from './Tag'
+
+/** The fields that a registration and a schedule item share. */
+type TaggedRegistration = Pick<
+  RegistrationResponse,
+  'kind' | 'status' | 'participants' | 'waitlistPosition' | 'waitlistOfferExpiresAt'
+>
+
+const STATUS_TONES: Record<RegistrationStatus, Tone> = {
+  draft: 'neutral',
+  pending_payment: 'warning',
+  confirmed: 'success',
+  waitlisted: 'warning',
+  requested: 'warning',
+  approved: 'success',
+  declined: 'error',
+  cancelled: 'neutral',
+}
+
+const t = i18n.getFixedT(null, 'registrations')
+
+export function getStatusTag(registration: TaggedRegistration): TagProps {
+  const { status, waitlistPosition, waitlistOfferExpiresAt } = registration
+  if (status === 'waitlisted' && waitlistOfferExpiresAt) {
+    return { label: t('spotOffered'), tone: 'strong' }
+  }
+  if (status === 'waitlisted' && waitlistPosition) {
+    return { label: t('waitlistPosition', { position: waitlistPosition }), tone: 'warning' }
+  }
+  return { label: t(`status.${status}`), tone: STATUS_TONES[status] }
+}
+
+/** Returns the tags of a list row, where the usual status, `confirmed`, is not shown. */
+export function listRegistrationTags(registration: TaggedRegistration): TagProps[] {
+  if (registration.status !== 'confirmed') {
+    return [getStatusTag(registration)]
+  }
+  if (registration.kind !== 'event') {
+    return []
+  }
+  const count = registration.participants.reduce((sum, { quantity }) => sum + quantity, 0)
+  return [{ label: t('ticketCount', { count }), icon: 'qrcode' }]
+}

@@ -1,0 +1,77 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { useCancelRegistrationMutation, type RegistrationResponse } from '../../api/generated'
+import { Button, ConfirmSheet, Text, useOfflineReason, useSnackbar } from '../../components'
+import { formatDateTime, formatList } from '../../formatting'
+import { spacing } from '../../theme'
+
+type Props = { registration: RegistrationResponse }
+
+export function CancellationSection({ registration }: Props) {
+  const { t } = useTranslation('registrations')
+  const showSnackbar = useSnackbar()
+  const offlineReason = useOfflineReason()
+  const [cancelRegistration, cancellation] = useCancelRegistrationMutation()
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const { id, status, title, branch, canCancel, cancelDeadline, cancelDisabledReason } =
+    registration
+  const variant = getCancellationVariant(registration)
+  const hasDeadline = status === 'confirmed' || status === 'approved'
+  const names = formatList(registration.participants.map(({ firstName }) => firstName))
+
+  function closeSheet() {
+    setIsSheetOpen(false)
+    cancellation.reset()
+  }
+
+  async function confirmCancellation() {
+    const { error } = await cancelRegistration({ id })
+    if (error) return
+    closeSheet()
+    showSnackbar(t(`cancel.${variant}.success`))
+  }
+
+  if (!canCancel && !cancelDisabledReason) return null
+  return (
+    <View style={styles.section}>
+      <Button
+        variant="outline"
+        label={t(`cancel.${variant}.action`)}
+        disabledReason={cancelDisabledReason ?? offlineReason}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {canCancel && hasDeadline && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('cancel.deadline', { deadline: formatDateTime(cancelDeadline, branch.timezone) })}
+        </Text>
+      )}
+      <ConfirmSheet
+        destructive
+        visible={isSheetOpen}
+        title={t(`cancel.${variant}.title`)}
+        subtitle={title}
+        message={t(`cancel.${variant}.message`, { names })}
+        confirmLabel={t(`cancel.${variant}.confirm`)}
+        cancelLabel={t('cancel.dismiss')}
+        loading={cancellation.isLoading}
+        error={cancellation.error}
+        disabledReason={offlineReason}
+        onConfirm={confirmCancellation}
+        onClose={closeSheet}
+      />
+    </View>
+  )
+}
+
+/** One request ends a registration in any status; only its wording differs. */
+function getCancellationVariant({ kind, status, waitlistOfferExpiresAt }: RegistrationResponse) {
+  if (status === 'draft' || status === 'pending_payment') return 'draft'
+  if (status === 'waitlisted') return waitlistOfferExpiresAt ? 'offer' : 'waitlist'
+  return status === 'requested' ? 'request' : kind
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: 'auto', gap: spacing.sm, padding: spacing.gutter, paddingTop: spacing.xl },
+})

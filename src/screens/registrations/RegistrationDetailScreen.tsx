@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next'
+
+import { useRegistration } from '../../api/storedQueries'
+import {
+  DetailSkeleton,
+  Header,
+  ListRow,
+  QueryView,
+  Screen,
+  ScrollContent,
+  SectionHeader,
+} from '../../components'
+import type { ScreenProps } from '../../navigation/params'
+import { CancellationSection } from './CancellationSection'
+import { MeetingList } from './MeetingList'
+import { ParticipantList } from './ParticipantList'
+import { RegistrationHeading } from './RegistrationHeading'
+import { TimeAndLocation } from './TimeAndLocation'
+
+export function RegistrationDetailScreen({ route }: ScreenProps<'RegistrationDetail'>) {
+  const { t } = useTranslation('registrations')
+  const query = useRegistration(route.params.registrationId)
+  return (
+    <Screen header={<Header title={t('detail.title')} />}>
+      <QueryView query={query} skeleton={<DetailSkeleton hasArtwork />}>
+        {(registration) => (
+          <ScrollContent onRefresh={query.refetch}>
+            <RegistrationHeading registration={registration} />
+            <TimeAndLocation registration={registration} />
+            <ParticipantList registration={registration} />
+            {registration.whatToBring !== '' && (
+              <>
+                <SectionHeader title={t('detail.whatToBring')} />
+                <ListRow
+                  icon="bag-personal-outline"
+                  title={registration.whatToBring}
+                  titleVariant="body"
+                />
+              </>
+            )}
+            {registration.meetings.length > 1 && <MeetingList registration={registration} />}
+            <CancellationSection registration={registration} />
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  )
+}

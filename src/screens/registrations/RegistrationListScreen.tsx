@@ -1,0 +1,64 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { Period, RegistrationResponse } from '../../api/generated'
+import { useRegistrations } from '../../api/storedQueries'
+import { Chip, ChipRow, EmptyState, ListSkeleton, QueryList, Screen } from '../../components'
+import { formatDate } from '../../formatting'
+import { SegmentHeader } from '../../navigation/SegmentHeader'
+import { useOpenTab } from '../../navigation/useOpenTab'
+import { RegistrationRow } from './RegistrationRow'
+
+const PERIODS: Period[] = ['upcoming', 'past']
+
+export function RegistrationListScreen() {
+  const { t } = useTranslation('registrations')
+  const openTab = useOpenTab()
+  const [period, setPeriod] = useState<Period>('upcoming')
+  const registrations = useRegistrations(period)
+
+  const needsAction = (registration: RegistrationResponse) =>
+    period === 'upcoming' && isUnfinished(registration)
+
+  return (
+    <Screen header={<SegmentHeader />}>
+      <ChipRow>
+        {PERIODS.map((value) => (
+          <Chip
+            key={value}
+            label={t(`periods.${value}`)}
+            selected={value === period}
+            onPress={() => setPeriod(value)}
+          />
+        ))}
+      </ChipRow>
+      <QueryList
+        key={period}
+        query={registrations}
+        getItems={(items) => [
+          ...items.filter(needsAction),
+          ...items.filter((item) => !needsAction(item)),
+        ]}
+        getKey={({ id }) => id}
+        getSectionTitle={(item) =>
+          needsAction(item)
+            ? t('needsAction')
+            : formatDate(item.startsAt, item.branch.timezone, 'month')
+        }
+        renderItem={(item) => <RegistrationRow registration={item} />}
+        skeleton={<ListSkeleton leading="badge" />}
+        empty={
+          <EmptyState
+            icon="clipboard-text-outline"
+            message={t(`empty.${period}`)}
+            action={{ label: t('empty.action'), onPress: () => openTab('Book') }}
+          />
+        }
+      />
+    </Screen>
+  )
+}
+
+function isUnfinished({ status, waitlistOfferExpiresAt }: RegistrationResponse): boolean {
+  return status === 'draft' || status === 'pending_payment' || waitlistOfferExpiresAt !== null
+}
