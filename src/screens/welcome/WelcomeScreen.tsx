@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { SafeAreaView } from 'react-native-safe-area-context'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Logo } from '../../assets/artwork/Logo'
 import { TrackArtwork } from '../../assets/artwork/TrackArtwork'
@@ -15,6 +15,7 @@ type Props = { hasSessionExpired: boolean }
 export function WelcomeScreen({ hasSessionExpired }: Props) {
   const { t } = useTranslation('welcome')
   const styles = useStyles(createStyles)
+  const insets = useSafeAreaInsets()
   const dispatch = useAppDispatch()
   const [status, setStatus] = useState<'idle' | 'pending' | SignInResult>('idle')
   const hasFailed = status === 'refused' || status === 'unreachable'
@@ -25,45 +26,53 @@ export function WelcomeScreen({ hasSessionExpired }: Props) {
   }
 
   return (
-    <View style={styles.screen}>
-      <TrackArtwork />
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.screen}
+      contentContainerStyle={[styles.scrollContent, { paddingBottom: insets.bottom }]}>
+      <View style={[styles.spacer, { minHeight: insets.top }]}>
+        <View style={styles.artwork}>
+          <TrackArtwork />
+        </View>
+      </View>
       <InverseTheme>
-        <SafeAreaView style={styles.safeArea}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <Logo size={50} />
-            <Text role="heading" variant="display" maxFontSizeMultiplier={1} style={styles.name}>
-              {t('appName')}
+        <View style={styles.content}>
+          <Logo size={50} />
+          <Text role="heading" variant="display" maxFontSizeMultiplier={1} style={styles.name}>
+            {t('appName')}
+          </Text>
+          <Text color="textSecondary" style={styles.tagline}>
+            {t('tagline')}
+          </Text>
+          <View style={styles.actions}>
+            {hasSessionExpired && status === 'idle' && (
+              <Notice tone="warning" message={t('expired')} />
+            )}
+            {hasFailed && <Notice tone="error" message={t(status)} />}
+            <Button
+              variant="inverse"
+              label={t(hasFailed ? 'retry' : 'signIn')}
+              loading={status === 'pending'}
+              onPress={startSignIn}
+            />
+            <Text variant="bodySmall" color="textSecondary" align="center">
+              {t('noAccount')}
             </Text>
-            <Text color="textSecondary" style={styles.tagline}>
-              {t('tagline')}
-            </Text>
-            <View style={styles.actions}>
-              {hasSessionExpired && status === 'idle' && (
-                <Notice tone="warning" message={t('expired')} />
-              )}
-              {hasFailed && <Notice tone="error" message={t(status)} />}
-              <Button
-                variant="inverse"
-                label={t(hasFailed ? 'retry' : 'signIn')}
-                loading={status === 'pending'}
-                onPress={startSignIn}
-              />
-              <Text variant="bodySmall" color="textSecondary" align="center">
-                {t('noAccount')}
-              </Text>
-            </View>
-          </ScrollView>
-        </SafeAreaView>
+          </View>
+        </View>
       </InverseTheme>
-    </View>
+    </ScrollView>
   )
 }
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.header },
-    safeArea: { flex: 1 },
-    content: { flexGrow: 1, justifyContent: 'flex-end', padding: spacing.xl },
+    scrollContent: { flexGrow: 1 },
+    spacer: { flexGrow: 1 },
+    // The lanes fill the upper part of the artwork, so at this height they end above the logo.
+    artwork: { position: 'absolute', width: '100%', height: '170%' },
+    content: { padding: spacing.xl },
     name: { marginTop: spacing.gutter, textTransform: 'uppercase' },
     tagline: { marginTop: spacing.sm, fontSize: 18, lineHeight: 25 },
     actions: { marginTop: spacing.xxl, gap: spacing.lg },
