@@ -1,4 +1,4 @@
-"""The development API. API_HOST=0.0.0.0 makes it reachable from a phone on the same network."""
+"""The development API. UVICORN_HOST=0.0.0.0 opens it to a phone on the same network."""
 
 import os
 
@@ -21,7 +21,7 @@ if __name__ == "__main__":
     uvicorn.run(
         "dev.api:create_development_app",
         factory=True,
-        host=os.environ.get("API_HOST") or "127.0.0.1",
+        host=os.environ.get("UVICORN_HOST") or "127.0.0.1",
         port=API_PORT,
         reload=True,
         reload_dirs=["fieldhouse", "dev"],

@@ -6,6 +6,7 @@ from datetime import timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.revocation import delete_expired_credentials
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.sweeps import purge_cards, resolve_pending_payments, send_pending_refunds
 from fieldhouse.broker import delete_consumed_messages
@@ -75,5 +76,6 @@ JOBS = [
     Job("send_refunds", timedelta(seconds=30), wrap_with_gateway(send_pending_refunds)),
     Job("purge_cards", timedelta(minutes=5), wrap_with_gateway(purge_cards)),
     Job("deliver_mail", timedelta(seconds=5), run_mail_delivery),
+    Job("clean_up_tokens", timedelta(hours=1), wrap_in_transaction(delete_expired_credentials)),
     Job("clean_up_broker", timedelta(minutes=10), wrap_in_transaction(delete_consumed_messages)),
 ]

@@ -4,10 +4,14 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, Depends, FastAPI
+from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
 from fieldhouse.auth.dependencies import authenticate_request
+from fieldhouse.auth.routers.passwords import router as passwords_router
 from fieldhouse.auth.routers.profile import router as profile_router
+from fieldhouse.auth.routers.sign_in import router as sign_in_router
+from fieldhouse.auth.routers.tokens import router as tokens_router
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.routers.cards import router as cards_router
 from fieldhouse.billing.routers.invoices import router as invoices_router
@@ -28,6 +32,9 @@ from fieldhouse.schemas import ErrorResponse
 
 PUBLIC_ROUTERS: list[APIRouter] = [
     healthz_router,
+    sign_in_router,
+    tokens_router,
+    passwords_router,
 ]
 
 AUTHENTICATED_ROUTERS: list[APIRouter] = [
@@ -76,4 +83,5 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
         app.include_router(router)
     for router in AUTHENTICATED_ROUTERS:
         app.include_router(router, dependencies=[Depends(authenticate_request)])
+    app.mount("/static", StaticFiles(packages=[("fieldhouse", "static")]), name="static")
     return app

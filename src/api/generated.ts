@@ -15,6 +15,26 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      issueTokens: build.mutation<IssueTokensApiResponse, IssueTokensApiArg>({
+        query: (queryArg) => ({ url: `/auth/token`, method: 'POST', body: queryArg.tokenRequest }),
+        invalidatesTags: [],
+      }),
+      refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/refresh`,
+          method: 'POST',
+          body: queryArg.refreshRequest,
+        }),
+        invalidatesTags: [],
+      }),
+      revokeToken: build.mutation<RevokeTokenApiResponse, RevokeTokenApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/revoke`,
+          method: 'POST',
+          body: queryArg.revocationRequest,
+        }),
+        invalidatesTags: [],
+      }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ['me'],
@@ -185,6 +205,18 @@ const injectedRtkApi = api
     overrideExisting: false,
   })
 export { injectedRtkApi as api }
+export type IssueTokensApiResponse = /** status 200 Successful Response */ TokenResponse
+export type IssueTokensApiArg = {
+  tokenRequest: TokenRequest
+}
+export type RefreshTokensApiResponse = /** status 200 Successful Response */ TokenResponse
+export type RefreshTokensApiArg = {
+  refreshRequest: RefreshRequest
+}
+export type RevokeTokenApiResponse = /** status 200 Successful Response */ unknown
+export type RevokeTokenApiArg = {
+  revocationRequest: RevocationRequest
+}
 export type GetMeApiResponse = /** status 200 Successful Response */ UserResponse
 export type GetMeApiArg = void
 export type UpdateMeApiResponse = unknown
@@ -283,6 +315,45 @@ export type DeleteCardApiResponse = unknown
 export type DeleteCardApiArg = {
   cardId: string
 }
+export type TokenResponse = {
+  token_type: 'Bearer'
+  access_token: string
+  expires_in: number
+  refresh_token: string
+}
+export type OAuthErrorResponse = {
+  code: string
+  message: string
+  fieldErrors?: {
+    [key: string]: string
+  } | null
+  error: string
+}
+export type ErrorResponse = {
+  code: string
+  message: string
+  fieldErrors?: {
+    [key: string]: string
+  } | null
+}
+export type TokenRequest = {
+  client_id?: string
+  grant_type: string
+  code?: string | null
+  code_verifier?: string | null
+  redirect_uri?: string | null
+  refresh_token?: string | null
+}
+export type RefreshRequest = {
+  client_id?: string
+  grant_type?: 'refresh_token'
+  refresh_token: string
+}
+export type RevocationRequest = {
+  client_id?: string
+  token: string
+  token_type_hint?: string | null
+}
 export type Language = 'en' | 'es'
 export type Role = 'member' | 'staff' | 'volunteer'
 export type Feature =
@@ -334,13 +405,6 @@ export type UserResponse = {
   homeBranch: BranchResponse
   staffBranch: BranchResponse | null
   householdMembers: HouseholdMember[]
-}
-export type ErrorResponse = {
-  code: string
-  message: string
-  fieldErrors?: {
-    [key: string]: string
-  } | null
 }
 export type UserUpdate = {
   homeBranchId?: string | null
@@ -659,6 +723,9 @@ export type CardCreate = {
   shouldSave: boolean
 }
 export const {
+  useIssueTokensMutation,
+  useRefreshTokensMutation,
+  useRevokeTokenMutation,
   useGetMeQuery,
   useUpdateMeMutation,
   useListBranchesQuery,

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from fieldhouse.auth.access_tokens import verify_access_token
@@ -41,3 +41,11 @@ async def require_staff_or_volunteer(principal: CurrentPrincipal) -> Principal:
 
 StaffPrincipal = Annotated[Principal, Depends(require_staff)]
 StaffOrVolunteerPrincipal = Annotated[Principal, Depends(require_staff_or_volunteer)]
+
+
+async def get_client_address(request: Request) -> str:
+    """Uvicorn takes the address from X-Forwarded-For if the peer is in FORWARDED_ALLOW_IPS."""
+    return request.client.host if request.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]

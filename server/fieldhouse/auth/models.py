@@ -1,12 +1,14 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
+from authlib.oauth2.rfc6749 import AuthorizationCodeMixin, TokenMixin
 from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.branches.models import Branch
-from fieldhouse.database import Entity, create_enum_type
+from fieldhouse.database import Base, Entity, create_enum_type
 from fieldhouse.households.models import Person
 from fieldhouse.i18n import Language
 
@@ -23,7 +25,7 @@ class User(Entity):
     __tablename__ = "users"
     __table_args__ = (CheckConstraint("email = lower(btrim(email))", name="normalized_email"),)
 
-    # The `sub` claim of the user's access tokens.
+    # The `sub` claim of the user's access tokens. Replacing it revokes them.
     auth_subject: Mapped[str] = mapped_column(unique=True, default=lambda: str(uuid4()))
     person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"), unique=True)
     email: Mapped[str] = mapped_column(unique=True)
@@ -46,3 +48,83 @@ class User(Entity):
 
     def __str__(self) -> str:
         return self.email
+
+
+class HashedToken(Base):
+    """A table of expiring secrets, of which only the SHA-256 digest is stored."""
+
+    __abstract__ = True
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True, sort_order=-1)
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class AuthorizationCode(HashedToken, AuthorizationCodeMixin):
+    __tablename__ = "authorization_codes"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    redirect_uri: Mapped[str]
+    code_challenge: Mapped[str]
+
+    def get_redirect_uri(self) -> str:
+        return self.redirect_uri
+
+    def get_scope(self) -> None:
+        return None
+
+
+class RefreshTokenFamily(Entity):
+    """The refresh tokens that descend from one sign-in. Deleting the row revokes them all."""
+
+    __tablename__ = "refresh_token_families"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    # Null until the first refresh.
+    last_used_token_hash: Mapped[str | None]
+
+
+class RefreshToken(HashedToken, TokenMixin):
+    __tablename__ = "refresh_tokens"
+
+    family_id: Mapped[UUID] = mapped_column(
+        ForeignKey("refresh_token_families.id", ondelete="CASCADE"), index=True
+    )
+    # The token that was exchanged for this one; null for the first of a family.
+    parent_token_hash: Mapped[str | None]
+
+    family: Mapped[RefreshTokenFamily] = relationship(lazy="raise")
+
+    def check_client(self, client: object) -> bool:
+        """Every token belongs to the app, which is the only client."""
+        return True
+
+    def get_scope(self) -> None:
+        return None
+
+
+class PasswordLinkPurpose(StrEnum):
+    INVITATION = "invitation"
+    RESET = "reset"
+
+
+class PasswordLink(HashedToken):
+    """A mailed link with which a user sets a password once."""
+
+    __tablename__ = "password_links"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    purpose: Mapped[PasswordLinkPurpose]
+    # The link is valid only while this is still the user's address.
+    recipient: Mapped[str]
+
+    user: Mapped[User] = relationship(lazy="raise")
+
+
+class ThrottleCounter(Base):
+    """The number of attempts in a fixed window that ends at `expires_at`."""
+
+    __tablename__ = "throttle_counters"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]

@@ -1,0 +1,27 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from fieldhouse.auth.models import User
+from fieldhouse.auth.oauth.schemas import TokenResponse
+from fieldhouse.auth.oauth.server import OAuthServer
+from fieldhouse.auth.refresh_tokens import store_refresh_token
+from fieldhouse.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.schemas import RequestModel
+
+router = APIRouter()
+
+
+class TokenOptions(RequestModel):
+    user_id: UUID
+
+
+@router.post("/tokens")
+async def create_tokens(
+    options: TokenOptions, settings: CurrentSettings, session: DatabaseSession
+) -> TokenResponse:
+    """Issue tokens for a test that starts signed in."""
+    user = await session.get_one(User, options.user_id)
+    tokens = OAuthServer(session.sync_session, settings).create_token_pair(user=user)
+    await session.run_sync(store_refresh_token, token=tokens["refresh_token"], user=user)
+    return TokenResponse(**tokens)

@@ -1,0 +1,56 @@
+"""The hosted sign-in page, which is the OAuth authorization endpoint."""
+
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import APIRouter, Form, Request, Response
+from fastapi.responses import RedirectResponse
+
+from fieldhouse.auth.dependencies import ClientAddress
+from fieldhouse.auth.oauth.server import OAuthResponse, authorize_user, find_authorization_error
+from fieldhouse.auth.pages import Pages
+from fieldhouse.auth.sign_in import verify_credentials
+from fieldhouse.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.errors import ApplicationError
+
+router = APIRouter(prefix="/auth", include_in_schema=False)
+
+
+@router.get("/authorize")
+async def show_sign_in_form(
+    request: Request, pages: Pages, settings: CurrentSettings, session: DatabaseSession
+) -> Response:
+    if refusal := await session.run_sync(find_authorization_error, settings, request.query_params):
+        return redirect_to_client(pages, refusal)
+    return pages.render_page("sign_in", email="")
+
+
+@router.post("/authorize")
+async def submit_sign_in_form(
+    request: Request,
+    pages: Pages,
+    settings: CurrentSettings,
+    session: DatabaseSession,
+    client_address: ClientAddress,
+    email: Annotated[str, Form()] = "",
+    password: Annotated[str, Form()] = "",
+) -> Response:
+    if refusal := await session.run_sync(find_authorization_error, settings, request.query_params):
+        return redirect_to_client(pages, refusal)
+    try:
+        user = await verify_credentials(
+            session, email=email, password=password, client_address=client_address
+        )
+    except ApplicationError as error:
+        return pages.render_page("sign_in", error=error, email=email)
+    response = await session.run_sync(authorize_user, settings, request.query_params, user.id)
+    return redirect_to_client(pages, response)
+
+
+def redirect_to_client(pages: Pages, response: OAuthResponse) -> Response:
+    """Redirect to the app, or show an error page if the client or redirect URI is unknown."""
+    if response.location is not None:
+        return RedirectResponse(response.location, HTTPStatus.SEE_OTHER, pages.security_headers)
+    page = pages.render_page("invalid_request")
+    page.status_code = HTTPStatus.BAD_REQUEST
+    return page
