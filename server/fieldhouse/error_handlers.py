@@ -9,7 +9,12 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from fieldhouse.errors import ApplicationError, InvalidInputError, NotFoundError
+from fieldhouse.errors import (
+    ApplicationError,
+    InvalidInputError,
+    NotFoundError,
+    RequestTooLargeError,
+)
 from fieldhouse.i18n import LazyText, _
 from fieldhouse.schemas import ErrorResponse, InvalidValueError
 
@@ -72,6 +77,8 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
 async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
     if error.status_code == HTTPStatus.NOT_FOUND:
         return await handle_application_error(request, NotFoundError())
+    if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+        return await handle_application_error(request, RequestTooLargeError())
     return create_error_response(
         error.status_code,
         "invalid_request",

@@ -53,6 +53,13 @@ class ConflictError(ApplicationError):
     status_code = 409
 
 
+class RequestTooLargeError(ApplicationError):
+    status_code = 413
+
+    def __init__(self) -> None:
+        super().__init__("request_too_large", _("That is too much to send at once."))
+
+
 class InvalidInputError(ApplicationError):
     """`field_errors` is keyed by dotted camelCase path, such as `medications.0.name`."""
 

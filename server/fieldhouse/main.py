@@ -21,7 +21,12 @@ from fieldhouse.checkout.router import router as checkout_router
 from fieldhouse.config import Settings
 from fieldhouse.database import create_engine, create_session_factory
 from fieldhouse.error_handlers import register_error_handlers
+from fieldhouse.health.routers.contacts import router as contacts_router
+from fieldhouse.health.routers.immunizations import router as immunizations_router
+from fieldhouse.health.routers.records import router as health_records_router
 from fieldhouse.healthz import router as healthz_router
+from fieldhouse.households.router import router as households_router
+from fieldhouse.middleware.body_limit import BodyLimitMiddleware
 from fieldhouse.middleware.default_headers import DefaultHeadersMiddleware
 from fieldhouse.middleware.language import LanguageMiddleware
 from fieldhouse.notifications.router import router as notifications_router
@@ -29,6 +34,7 @@ from fieldhouse.registrations.routers.classes import router as classes_router
 from fieldhouse.registrations.routers.eligibility import router as eligibility_router
 from fieldhouse.registrations.routers.registrations import router as registrations_router
 from fieldhouse.schemas import ErrorResponse
+from fieldhouse.uploads.router import router as uploads_router
 
 PUBLIC_ROUTERS: list[APIRouter] = [
     healthz_router,
@@ -40,7 +46,12 @@ PUBLIC_ROUTERS: list[APIRouter] = [
 AUTHENTICATED_ROUTERS: list[APIRouter] = [
     profile_router,
     branches_router,
+    households_router,
     notifications_router,
+    uploads_router,
+    health_records_router,
+    contacts_router,
+    immunizations_router,
     classes_router,
     eligibility_router,
     registrations_router,
@@ -77,6 +88,7 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
     app.state.session_factory = create_session_factory(engine)
 
     register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(LanguageMiddleware)
     app.add_middleware(DefaultHeadersMiddleware)
     for router in PUBLIC_ROUTERS:

@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from fieldhouse.errors import NotFoundError
 from fieldhouse.households.models import Household, Person
 
 _SELECT_PERSONS_WITH_MEMBERSHIP = select(Person).options(
@@ -36,3 +37,25 @@ async def lock_persons(session: AsyncSession, person_ids: Collection[UUID]) -> d
         .execution_options(populate_existing=True)
     )
     return {person.id: person for person in persons}
+
+
+async def lock_current_persons(session: AsyncSession, person_ids: Collection[UUID]) -> None:
+    """Lock the persons, or raise NotFoundError if one has been removed from the household."""
+    persons = await lock_persons(session, person_ids)
+    if any(person.removed_at for person in persons.values()):
+        raise NotFoundError
+
+
+async def lock_household(session: AsyncSession, household_id: UUID) -> Household:
+    """Lock the household and return it, with branch and membership type loaded."""
+    households = await session.scalars(
+        select(Household)
+        .options(
+            joinedload(Household.branch, innerjoin=True),
+            joinedload(Household.membership_type, innerjoin=True),
+        )
+        .where(Household.id == household_id)
+        .with_for_update(of=Household, key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return households.one()

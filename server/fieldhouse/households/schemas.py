@@ -1,6 +1,10 @@
+from datetime import date
 from uuid import UUID
 
-from fieldhouse.schemas import ResponseModel
+from fieldhouse.branches.schemas import BranchResponse
+from fieldhouse.health.schemas import ContactResponse, HealthRecordResponse, ImmunizationResponse
+from fieldhouse.households.models import MembershipStatus, Relationship
+from fieldhouse.schemas import BoundedDate, Name, RequestModel, ResponseModel
 
 
 class PersonSummary(ResponseModel):
@@ -8,3 +12,50 @@ class PersonSummary(ResponseModel):
     first_name: str
     last_name: str
     color_index: int
+
+
+class PersonResponse(PersonSummary):
+    household_id: UUID
+    member_number: str
+    date_of_birth: date
+    age: int
+    is_minor: bool
+    relationship: Relationship
+    gender: str | None
+    has_emergency_contact: bool
+
+
+class PersonDetailResponse(PersonResponse):
+    # Null unless the caller can set it: for another adult with a login, as the head.
+    can_book_for_dependents: bool | None
+    can_edit: bool
+    can_remove: bool
+    health: HealthRecordResponse
+    contacts: list[ContactResponse]
+    immunizations: list[ImmunizationResponse]
+
+
+class HouseholdResponse(ResponseModel):
+    id: UUID
+    number: str
+    name: str
+    primary_person_id: UUID | None
+    branch: BranchResponse
+    membership_type: str
+    membership_status: MembershipStatus
+    max_size: int
+    can_add_person: bool
+    # The people whom the caller may see.
+    persons: list[PersonResponse]
+
+
+class PersonInput(RequestModel):
+    first_name: Name
+    last_name: Name
+    date_of_birth: BoundedDate
+    relationship: Relationship
+    gender: Name | None = None
+
+
+class PermissionsInput(RequestModel):
+    can_book_for_dependents: bool

@@ -1,0 +1,33 @@
+"""FastAPI dependencies that limit a route to the people whom the caller manages."""
+
+from collections.abc import Iterable
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+
+from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.auth.principal import Principal
+from fieldhouse.errors import ForbiddenError, NotFoundError
+from fieldhouse.i18n import _
+
+
+def check_manages_persons(principal: Principal, person_ids: Iterable[UUID]) -> None:
+    if not principal.managed_person_ids.issuperset(person_ids):
+        raise NotFoundError
+
+
+async def get_managed_person_id(person_id: UUID, principal: CurrentPrincipal) -> UUID:
+    check_manages_persons(principal, [person_id])
+    return person_id
+
+
+async def require_household_head(principal: CurrentPrincipal) -> Principal:
+    if not principal.is_household_head:
+        raise ForbiddenError(_("Only the head of your household can change this."))
+    return principal
+
+
+# The route's `person_id` path parameter.
+ManagedPersonId = Annotated[UUID, Depends(get_managed_person_id)]
+HouseholdHeadPrincipal = Annotated[Principal, Depends(require_household_head)]

@@ -1,0 +1,1 @@
+"""Health records, immunizations, emergency contacts and authorized pickups."""

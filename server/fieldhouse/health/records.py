@@ -1,0 +1,47 @@
+"""Allergies, medications and conditions."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.clock import get_current_time
+from fieldhouse.health.models import HealthRecord, Medication
+from fieldhouse.households.queries import lock_current_persons
+
+
+async def get_health_records(
+    session: AsyncSession, person_ids: Collection[UUID]
+) -> dict[UUID, HealthRecord]:
+    """Return a record for each of `person_ids`; it is empty and unsaved where none is stored."""
+    empty_records = {
+        person_id: HealthRecord(person_id=person_id, allergies=[], medications=[], conditions="")
+        for person_id in person_ids
+    }
+    stored_records = await session.scalars(
+        select(HealthRecord).where(HealthRecord.person_id.in_(person_ids))
+    )
+    return empty_records | {record.person_id: record for record in stored_records}
+
+
+async def update_health_record(
+    session: AsyncSession,
+    *,
+    person_id: UUID,
+    allergies: list[str] | None = None,
+    medications: list[Medication] | None = None,
+    conditions: str | None = None,
+) -> HealthRecord:
+    """Replace the parts of the record that are not None."""
+    await lock_current_persons(session, [person_id])
+    record = (await get_health_records(session, [person_id]))[person_id]
+    if allergies is not None:
+        record.allergies = allergies
+    if medications is not None:
+        record.medications = medications
+    if conditions is not None:
+        record.conditions = conditions
+    record.updated_at = get_current_time()
+    session.add(record)
+    return record

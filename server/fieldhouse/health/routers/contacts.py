@@ -1,0 +1,69 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.auth.household_access import ManagedPersonId, check_manages_persons
+from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.health import contacts
+from fieldhouse.health.contacts import ContactDetails
+from fieldhouse.health.schemas import ContactInput, ContactScope, ContactSummary
+from fieldhouse.households.phones import normalize_phone
+
+router = APIRouter(tags=["family"])
+
+
+def _parse_details(body: ContactInput, timezone: str) -> ContactDetails:
+    return ContactDetails(
+        name=body.name,
+        phone=normalize_phone(body.phone, timezone=timezone),
+        relationship=body.relationship,
+        is_emergency=body.is_emergency,
+        is_pickup=body.is_pickup,
+    )
+
+
+@router.post("/persons/{person_id}/contacts", status_code=201)
+async def create_contact(
+    person_id: ManagedPersonId,
+    body: ContactInput,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+) -> ContactSummary:
+    check_manages_persons(principal, body.other_person_ids)
+    contact = await contacts.add_contact(
+        session,
+        person_id=person_id,
+        details=_parse_details(body, principal.timezone),
+        other_person_ids=body.other_person_ids,
+    )
+    return ContactSummary.model_validate(contact)
+
+
+@router.put("/contacts/{contact_id}", status_code=204)
+async def update_contact(
+    contact_id: UUID, body: ContactInput, principal: CurrentPrincipal, session: DatabaseSession
+) -> None:
+    check_manages_persons(principal, body.other_person_ids)
+    await contacts.update_contact(
+        session,
+        contact=await contacts.get_contact(session, principal, contact_id),
+        details=_parse_details(body, principal.timezone),
+        other_person_ids=body.other_person_ids,
+    )
+
+
+@router.delete("/contacts/{contact_id}", status_code=204)
+async def delete_contact(
+    contact_id: UUID,
+    scope: Annotated[ContactScope, Query()],
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+) -> None:
+    check_manages_persons(principal, scope.other_person_ids)
+    await contacts.delete_contact(
+        session,
+        contact=await contacts.get_contact(session, principal, contact_id),
+        other_person_ids=scope.other_person_ids,
+    )

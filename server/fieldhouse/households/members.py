@@ -1,0 +1,116 @@
+"""Creation of households, and changes to the people in them."""
+
+from dataclasses import asdict, dataclass
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.clock import get_current_date
+from fieldhouse.errors import ConflictError, InvalidInputError
+from fieldhouse.households.models import Household, MembershipStatus, Person, Relationship
+from fieldhouse.households.numbers import generate_household_number, generate_member_number
+from fieldhouse.households.queries import lock_household
+from fieldhouse.i18n import _
+
+
+@dataclass(frozen=True, kw_only=True)
+class PersonDetails:
+    first_name: str
+    last_name: str
+    date_of_birth: date
+    relationship: Relationship
+    gender: str | None = None
+
+
+async def create_household(
+    session: AsyncSession,
+    *,
+    name: str,
+    branch_id: UUID,
+    membership_type_id: UUID,
+    membership_status: MembershipStatus = MembershipStatus.ACTIVE,
+    number: str | None = None,
+) -> Household:
+    """Create an empty household. Its first person must be the head (Relationship.SELF)."""
+    household = Household(
+        number=number or await generate_household_number(session),
+        name=name,
+        branch_id=branch_id,
+        membership_type_id=membership_type_id,
+        membership_status=membership_status,
+    )
+    session.add(household)
+    await session.flush()
+    return household
+
+
+def _validate_details(details: PersonDetails, household: Household, *, is_head: bool) -> None:
+    if details.date_of_birth > get_current_date(household.branch.timezone):
+        raise InvalidInputError({"dateOfBirth": _("A date of birth can't be in the future.")})
+    if is_head != (details.relationship == Relationship.SELF):
+        raise InvalidInputError({"relationship": _("A household has exactly one head.")})
+
+
+def _check_not_duplicate(details: PersonDetails, members: list[Person]) -> None:
+    full_name = f"{details.first_name} {details.last_name}".casefold()
+    if any(
+        member.full_name.casefold() == full_name and member.date_of_birth == details.date_of_birth
+        for member in members
+    ):
+        raise ConflictError(
+            "duplicate_person",
+            _("Someone with this name and date of birth is already in the household."),
+        )
+
+
+def _check_size_limit(household: Household, member_count: int) -> None:
+    membership_type = household.membership_type
+    if member_count >= membership_type.max_household_size:
+        raise ConflictError(
+            "household_full",
+            _(
+                "The {membership} membership has reached its limit of {limit}. "
+                "Contact the branch to change it.",
+                membership=membership_type.name,
+                limit=membership_type.max_household_size,
+            ),
+        )
+
+
+async def add_person(
+    session: AsyncSession,
+    *,
+    household_id: UUID,
+    details: PersonDetails,
+    member_number: str | None = None,
+) -> Person:
+    """Add a person within the membership type's size limit. The first one becomes the head."""
+    household = await lock_household(session, household_id)
+    is_head = household.primary_person_id is None
+    _validate_details(details, household, is_head=is_head)
+    persons = list(await session.scalars(select(Person).where(Person.household_id == household_id)))
+    members = [person for person in persons if person.removed_at is None]
+    _check_not_duplicate(details, members)
+    _check_size_limit(household, len(members))
+
+    person = Person(
+        household=household,
+        member_number=member_number or await generate_member_number(session),
+        # Removed people keep their index, because past registrations still show their color.
+        color_index=max((person.color_index for person in persons), default=-1) + 1,
+        **asdict(details),
+    )
+    session.add(person)
+    await session.flush()
+    if is_head:
+        household.primary_person_id = person.id
+    return person
+
+
+async def update_person(session: AsyncSession, *, person: Person, details: PersonDetails) -> None:
+    household = await lock_household(session, person.household_id)
+    _validate_details(details, household, is_head=person.id == household.primary_person_id)
+    for name, value in asdict(details).items():
+        setattr(person, name, value)

@@ -1,0 +1,28 @@
+"""Member and household numbers for records that arrive without one."""
+
+import secrets
+
+from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from fieldhouse.households.models import Household, Person
+
+
+async def _generate_unused_number(
+    session: AsyncSession, column: InstrumentedAttribute[str], *, prefix: str, digit_count: int
+) -> str:
+    # Random, because a sequence would run into the center's own numbers in a later import.
+    lowest = 10 ** (digit_count - 1)
+    while True:
+        number = f"{prefix}{lowest + secrets.randbelow(9 * lowest)}"
+        if not await session.scalar(select(exists().where(column == number))):
+            return number
+
+
+async def generate_member_number(session: AsyncSession) -> str:
+    return await _generate_unused_number(session, Person.member_number, prefix="", digit_count=10)
+
+
+async def generate_household_number(session: AsyncSession) -> str:
+    return await _generate_unused_number(session, Household.number, prefix="H-", digit_count=8)

@@ -1,0 +1,89 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.auth.models import User
+from fieldhouse.auth.principal import Principal
+from fieldhouse.branches.models import Branch
+from fieldhouse.clock import get_current_date
+from fieldhouse.health.contacts import list_contacts
+from fieldhouse.health.immunizations import list_immunizations
+from fieldhouse.health.models import Contact
+from fieldhouse.health.records import get_health_records
+from fieldhouse.health.responses import build_contact_response
+from fieldhouse.households.ages import calculate_age, is_minor
+from fieldhouse.households.models import Person
+from fieldhouse.households.queries import list_persons
+from fieldhouse.households.schemas import HouseholdResponse, PersonDetailResponse, PersonResponse
+
+
+def _build_person_response(
+    person: Person, household_contacts: list[Contact], timezone: str
+) -> PersonResponse:
+    today = get_current_date(timezone)
+    return PersonResponse(
+        id=person.id,
+        first_name=person.first_name,
+        last_name=person.last_name,
+        color_index=person.color_index,
+        household_id=person.household_id,
+        member_number=person.member_number,
+        date_of_birth=person.date_of_birth,
+        age=calculate_age(person.date_of_birth, today),
+        is_minor=is_minor(person.date_of_birth, today),
+        relationship=person.relationship,
+        gender=person.gender,
+        has_emergency_contact=any(
+            contact.person_id == person.id and contact.is_emergency
+            for contact in household_contacts
+        ),
+    )
+
+
+async def build_household_response(
+    session: AsyncSession, principal: Principal
+) -> HouseholdResponse:
+    persons = await list_persons(session, principal.managed_person_ids)
+    contacts = await list_contacts(session, principal.managed_person_ids)
+    household = persons[0].household
+    max_size = household.membership_type.max_household_size
+    return HouseholdResponse(
+        id=household.id,
+        number=household.number,
+        name=household.name,
+        primary_person_id=household.primary_person_id,
+        branch=await session.get_one(Branch, household.branch_id),
+        membership_type=household.membership_type.name,
+        membership_status=household.membership_status,
+        max_size=max_size,
+        can_add_person=principal.is_household_head and len(persons) < max_size,
+        persons=[
+            _build_person_response(person, contacts, principal.timezone) for person in persons
+        ],
+    )
+
+
+async def build_person_detail_response(
+    session: AsyncSession, principal: Principal, person_id: UUID
+) -> PersonDetailResponse:
+    person = await session.get_one(Person, person_id)
+    contacts = await list_contacts(session, principal.managed_person_ids)
+    health_records = await get_health_records(session, [person_id])
+    can_book_for_dependents = await session.scalar(
+        select(User.can_book_for_dependents).where(User.person_id == person_id)
+    )
+    is_head_viewing_other = principal.is_household_head and person_id != principal.person_id
+    return PersonDetailResponse(
+        **dict(_build_person_response(person, contacts, principal.timezone)),
+        can_book_for_dependents=can_book_for_dependents if is_head_viewing_other else None,
+        can_edit=principal.is_household_head,
+        can_remove=is_head_viewing_other,
+        health=health_records[person_id],
+        contacts=[
+            build_contact_response(contact, contacts)
+            for contact in contacts
+            if contact.person_id == person_id
+        ],
+        immunizations=await list_immunizations(session, person_id),
+    )

@@ -1,0 +1,71 @@
+from fastapi import APIRouter
+from sqlalchemy import select
+
+from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.auth.household_access import HouseholdHeadPrincipal, ManagedPersonId
+from fieldhouse.auth.models import User
+from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.errors import ConflictError
+from fieldhouse.households import members
+from fieldhouse.households.members import PersonDetails
+from fieldhouse.households.models import Person
+from fieldhouse.households.responses import build_household_response, build_person_detail_response
+from fieldhouse.households.schemas import (
+    HouseholdResponse,
+    PermissionsInput,
+    PersonDetailResponse,
+    PersonInput,
+)
+from fieldhouse.i18n import _
+
+router = APIRouter(tags=["family"])
+
+
+@router.get("/household")
+async def get_household(principal: CurrentPrincipal, session: DatabaseSession) -> HouseholdResponse:
+    return await build_household_response(session, principal)
+
+
+@router.post("/persons", status_code=201, tags=["me", "catalog"])
+async def create_person(
+    body: PersonInput, principal: HouseholdHeadPrincipal, session: DatabaseSession
+) -> PersonDetailResponse:
+    person = await members.add_person(
+        session, household_id=principal.household_id, details=PersonDetails(**dict(body))
+    )
+    return await build_person_detail_response(session, principal, person.id)
+
+
+@router.get("/persons/{person_id}")
+async def get_person(
+    person_id: ManagedPersonId, principal: CurrentPrincipal, session: DatabaseSession
+) -> PersonDetailResponse:
+    return await build_person_detail_response(session, principal, person_id)
+
+
+@router.put("/persons/{person_id}", tags=["me", "catalog", "registrations"])
+async def update_person(
+    person_id: ManagedPersonId,
+    body: PersonInput,
+    principal: HouseholdHeadPrincipal,
+    session: DatabaseSession,
+) -> PersonDetailResponse:
+    person = await session.get_one(Person, person_id)
+    await members.update_person(session, person=person, details=PersonDetails(**dict(body)))
+    return await build_person_detail_response(session, principal, person_id)
+
+
+@router.put("/persons/{person_id}/permissions", status_code=204)
+async def update_person_permissions(
+    person_id: ManagedPersonId,
+    body: PermissionsInput,
+    principal: HouseholdHeadPrincipal,
+    session: DatabaseSession,
+) -> None:
+    user = await session.scalar(select(User).where(User.person_id == person_id))
+    if user is None or user.id == principal.user_id:
+        raise ConflictError(
+            "permissions_not_applicable",
+            _("This can only be set for another adult who has their own sign-in."),
+        )
+    user.can_book_for_dependents = body.can_book_for_dependents

@@ -1,0 +1,45 @@
+"""Deletion of files that no record holds."""
+
+from contextlib import suppress
+from datetime import timedelta
+
+import aiofiles.os
+from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.clock import get_current_time
+from fieldhouse.config import Settings
+from fieldhouse.database import Base
+from fieldhouse.uploads.models import Upload
+from fieldhouse.uploads.storage import get_upload_path
+
+# The time that a member has between uploading a file and saving its form.
+ATTACHMENT_GRACE_PERIOD = timedelta(days=1)
+
+
+def _build_unreferenced_conditions() -> list[ColumnElement[bool]]:
+    return [
+        ~exists().where(foreign_key.parent == Upload.id)
+        for table in Base.metadata.tables.values()
+        for foreign_key in table.foreign_keys
+        if foreign_key.target_fullname == "uploads.id"
+    ]
+
+
+async def delete_unattached_uploads(session: AsyncSession, settings: Settings) -> None:
+    """Delete each upload past the grace period to which no foreign key refers, with its file."""
+    unattached_ids = (
+        select(Upload.id)
+        .where(
+            Upload.created_at < get_current_time() - ATTACHMENT_GRACE_PERIOD,
+            *_build_unreferenced_conditions(),
+        )
+        .with_for_update(skip_locked=True)
+    )
+    uploads = await session.scalars(
+        delete(Upload).where(Upload.id.in_(unattached_ids)).returning(Upload)
+    )
+    for upload in uploads:
+        # An earlier run can have removed the file and then failed to commit.
+        with suppress(FileNotFoundError):
+            await aiofiles.os.remove(get_upload_path(settings, upload))

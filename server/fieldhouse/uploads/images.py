@@ -1,0 +1,66 @@
+"""Removal of location and other metadata from images."""
+
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+from typing import IO
+
+from PIL import ExifTags, Image
+
+from fieldhouse.i18n import _
+from fieldhouse.uploads.limits import (
+    MAX_IMAGE_MEGAPIXELS,
+    ImageTooLargeError,
+    UnsupportedFileError,
+)
+from fieldhouse.uploads.models import MediaType
+
+JPEG_QUALITY = 88
+# A JPEG is decoded at 1/2, 1/4 or 1/8 scale when both sides then keep this many pixels.
+MIN_SCALED_SIDE = 2000
+
+# One thread, so that a process holds one decoded image however many uploads are in flight.
+_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="images")
+
+
+def _decode_image(source: IO[bytes], media_type: MediaType) -> Image.Image:
+    try:
+        image = Image.open(source, formats=[media_type.name])
+        if image.width * image.height > MAX_IMAGE_MEGAPIXELS * 1_000_000:
+            raise ImageTooLargeError
+        image.draft(None, (MIN_SCALED_SIDE, MIN_SCALED_SIDE))
+        image.load()
+        # Parsed here, and cached by Pillow, so that damaged EXIF data is refused too.
+        image.getexif()
+    except Image.DecompressionBombError:
+        raise ImageTooLargeError from None
+    except (OSError, SyntaxError, ValueError):
+        raise UnsupportedFileError(
+            "damaged_image", _("That photo is damaged and can't be opened. Try another one.")
+        ) from None
+    return image
+
+
+def _reencode_image(source: IO[bytes], destination: IO[bytes], media_type: MediaType) -> None:
+    image = _decode_image(source, media_type)
+    exif = Image.Exif()
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    if orientation in range(2, 9):
+        exif[ExifTags.Base.Orientation] = int(orientation)
+    icc_profile = image.info.get("icc_profile")
+    # Pillow would copy a comment from `info` into the new file.
+    image.info.pop("comment", None)
+    image.save(
+        destination,
+        media_type.name,
+        exif=exif,
+        icc_profile=icc_profile,
+        quality=JPEG_QUALITY,
+        compress_level=3,
+    )
+
+
+async def strip_metadata(source: IO[bytes], destination: IO[bytes], media_type: MediaType) -> None:
+    """Write only the pixels, color profile and orientation of `source` to `destination`."""
+    await asyncio.get_running_loop().run_in_executor(
+        _executor, _reencode_image, source, destination, media_type
+    )

@@ -1,0 +1,77 @@
+"""Writing a file to the upload directory and serving it from there."""
+
+import os
+from pathlib import Path
+from tempfile import TemporaryFile
+from typing import IO
+from uuid import UUID, uuid4
+
+import aiofiles
+import aiofiles.os
+from sqlalchemy.ext.asyncio import AsyncSession
+from starlette.responses import FileResponse
+
+from fieldhouse.config import Settings
+from fieldhouse.i18n import _
+from fieldhouse.uploads.images import strip_metadata
+from fieldhouse.uploads.limits import MAX_FILE_BYTES, FileTooLargeError, UnsupportedFileError
+from fieldhouse.uploads.models import MediaType, Upload
+
+_CHUNK_BYTES = 256 * 1024
+_SIGNATURES = {
+    MediaType.JPEG: b"\xff\xd8\xff",
+    MediaType.PNG: b"\x89PNG\r\n\x1a\n",
+    MediaType.PDF: b"%PDF-",
+}
+
+
+def get_upload_path(settings: Settings, upload: Upload) -> Path:
+    return settings.upload_directory / upload.filename
+
+
+def _detect_media_type(file: IO[bytes]) -> MediaType:
+    file.seek(0)
+    header = file.read(max(map(len, _SIGNATURES.values())))
+    for media_type, signature in _SIGNATURES.items():
+        if header.startswith(signature):
+            return media_type
+    raise UnsupportedFileError("unsupported_file_type", _("Choose a JPEG, PNG or PDF file."))
+
+
+async def _write_file(source: IO[bytes], path: Path) -> None:
+    source.seek(0)
+    await aiofiles.os.makedirs(path.parent, mode=0o700, exist_ok=True)
+    async with aiofiles.open(path, "wb") as destination:
+        while chunk := source.read(_CHUNK_BYTES):
+            await destination.write(chunk)
+
+
+async def store_upload(
+    session: AsyncSession, settings: Settings, *, file: IO[bytes], uploader_id: UUID | None
+) -> Upload:
+    """Validate and store `file`. It is deleted after a day unless a record holds it by then."""
+    if file.seek(0, os.SEEK_END) > MAX_FILE_BYTES:
+        raise FileTooLargeError
+    upload = Upload(id=uuid4(), uploader_id=uploader_id, media_type=_detect_media_type(file))
+    path = get_upload_path(settings, upload)
+    if upload.media_type == MediaType.PDF:
+        await _write_file(file, path)
+    else:
+        with TemporaryFile() as stripped_file:
+            await strip_metadata(file, stripped_file, upload.media_type)
+            await _write_file(stripped_file, path)
+    session.add(upload)
+    await session.flush()
+    return upload
+
+
+def serve_upload(settings: Settings, upload: Upload) -> FileResponse:
+    """Return the file. The caller has checked access to the record that holds `upload`."""
+    return FileResponse(
+        get_upload_path(settings, upload),
+        media_type=upload.media_type,
+        filename=upload.filename,
+        content_disposition_type="inline",
+        # no-store keeps health records out of the phone's unencrypted HTTP cache.
+        headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
+    )

@@ -1,0 +1,80 @@
+from dev.factories.health import create_immunization
+from dev.factories.households import create_person
+from dev.factories.uploads import create_file_content, create_upload
+from dev.factories.users import create_household_head, create_user
+
+MMR = {"vaccine": "MMR", "date": "2022-05-09"}
+
+
+async def test_uploaded_pdf_is_served_by_its_immunization(client, child):
+    content = create_file_content("PDF")
+    upload = (await client.post("/uploads", files={"file": content})).json()
+    created = await client.post(
+        f"/persons/{child.id}/immunizations", json=MMR | {"fileUrl": upload["url"]}
+    )
+
+    response = await client.get(created.json()["fileUrl"])
+
+    assert (response.headers["content-type"], response.content) == ("application/pdf", content)
+
+
+async def test_upload_of_another_user_cannot_be_attached(client, session, settings, branch, child):
+    upload = await create_upload(session, settings, await create_household_head(session, branch))
+
+    response = await client.post(
+        f"/persons/{child.id}/immunizations", json=MMR | {"fileUrl": f"/uploads/{upload.id}"}
+    )
+
+    assert response.status_code == 404
+
+
+async def test_immunization_serves_no_other_upload(client, session, settings, head, child):
+    immunization = await create_immunization(
+        session, child, upload=await create_upload(session, settings, head)
+    )
+    other_upload = await create_upload(session, settings, head)
+
+    response = await client.get(f"/immunizations/{immunization.id}/files/{other_upload.id}")
+
+    assert response.status_code == 404
+
+
+async def test_update_keeps_a_file_that_another_adult_uploaded(
+    client, session, settings, household, child
+):
+    spouse = await create_user(session, await create_person(session, household))
+    immunization = await create_immunization(
+        session, child, upload=await create_upload(session, settings, spouse)
+    )
+
+    response = await client.put(
+        f"/immunizations/{immunization.id}", json=MMR | {"fileUrl": immunization.file_url}
+    )
+
+    assert response.json()["fileUrl"] == immunization.file_url
+
+
+async def test_detached_file_is_no_longer_served(client, session, settings, head, child):
+    immunization = await create_immunization(
+        session, child, upload=await create_upload(session, settings, head)
+    )
+
+    await client.put(f"/immunizations/{immunization.id}", json=MMR | {"fileUrl": None})
+
+    assert (await client.get(immunization.file_url)).status_code == 404
+
+
+async def test_future_date_gives_a_field_error(client, child):
+    response = await client.post(
+        f"/persons/{child.id}/immunizations", json=MMR | {"date": "2027-01-13"}
+    )
+
+    assert response.json()["fieldErrors"] == {"date": "The date can't be in the future."}
+
+
+async def test_deleted_immunization_is_not_listed(client, session, child):
+    immunization = await create_immunization(session, child)
+
+    await client.delete(f"/immunizations/{immunization.id}")
+
+    assert (await client.get(f"/persons/{child.id}")).json()["immunizations"] == []

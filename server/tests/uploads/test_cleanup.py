@@ -1,0 +1,33 @@
+from datetime import timedelta
+
+import pytest
+
+from dev.factories.health import create_immunization
+from dev.factories.uploads import create_upload
+from fieldhouse.uploads.cleanup import delete_unattached_uploads
+from fieldhouse.uploads.storage import get_upload_path
+
+
+@pytest.fixture
+async def upload(session, settings, head):
+    return await create_upload(session, settings, head)
+
+
+@pytest.mark.parametrize(("age_hours", "is_kept"), [(23, True), (25, False)])
+async def test_unattached_file_is_kept_for_a_day(
+    session, settings, clock, upload, age_hours, is_kept
+):
+    clock.shift(timedelta(hours=age_hours))
+
+    await delete_unattached_uploads(session, settings)
+
+    assert get_upload_path(settings, upload).exists() == is_kept
+
+
+async def test_attached_file_is_kept(session, settings, clock, head, upload):
+    await create_immunization(session, head.person, upload=upload)
+    clock.shift(timedelta(days=400))
+
+    await delete_unattached_uploads(session, settings)
+
+    assert get_upload_path(settings, upload).exists()
