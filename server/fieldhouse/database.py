@@ -4,6 +4,8 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
+from importlib import import_module
+from pathlib import Path
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -55,6 +57,12 @@ class Entity(Base):
     __abstract__ = True
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+
+
+def import_models() -> None:
+    """Register every domain's tables in `Base.metadata`."""
+    for path in Path(__file__).parent.glob("*/models.py"):
+        import_module(f"fieldhouse.{path.parent.name}.models")
 
 
 def create_engine(database_url: str, **pool_options: Any) -> AsyncEngine:

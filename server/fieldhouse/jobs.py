@@ -15,6 +15,7 @@ from fieldhouse.config import Settings
 from fieldhouse.database import SessionFactory
 from fieldhouse.mail.delivery import deliver_mail
 from fieldhouse.mail.sender import MailSender
+from fieldhouse.uploads.cleanup import delete_unattached_uploads
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -70,6 +71,11 @@ async def run_offering_reconciliation(context: JobContext) -> None:
         await reconcile_stale_offerings(session)
 
 
+async def run_upload_cleanup(context: JobContext) -> None:
+    async with context.session_factory.begin() as session:
+        await delete_unattached_uploads(session, context.settings)
+
+
 JOBS = [
     Job("reconcile_offerings", timedelta(seconds=15), run_offering_reconciliation),
     Job("resolve_payments", timedelta(seconds=15), wrap_with_gateway(resolve_pending_payments)),
@@ -77,5 +83,6 @@ JOBS = [
     Job("purge_cards", timedelta(minutes=5), wrap_with_gateway(purge_cards)),
     Job("deliver_mail", timedelta(seconds=5), run_mail_delivery),
     Job("clean_up_tokens", timedelta(hours=1), wrap_in_transaction(delete_expired_credentials)),
+    Job("clean_up_uploads", timedelta(hours=1), run_upload_cleanup),
     Job("clean_up_broker", timedelta(minutes=10), wrap_in_transaction(delete_consumed_messages)),
 ]

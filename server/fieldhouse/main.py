@@ -30,6 +30,7 @@ from fieldhouse.middleware.body_limit import BodyLimitMiddleware
 from fieldhouse.middleware.default_headers import DefaultHeadersMiddleware
 from fieldhouse.middleware.language import LanguageMiddleware
 from fieldhouse.notifications.router import router as notifications_router
+from fieldhouse.privacy.router import router as privacy_router
 from fieldhouse.registrations.routers.classes import router as classes_router
 from fieldhouse.registrations.routers.eligibility import router as eligibility_router
 from fieldhouse.registrations.routers.registrations import router as registrations_router
@@ -52,6 +53,7 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     health_records_router,
     contacts_router,
     immunizations_router,
+    privacy_router,
     classes_router,
     eligibility_router,
     registrations_router,

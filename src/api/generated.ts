@@ -2,10 +2,10 @@ import { baseApi as api } from './baseApi'
 export const addTagTypes = [
   'me',
   'branches',
-  'notifications',
-  'catalog',
   'family',
+  'catalog',
   'registrations',
+  'notifications',
   'billing',
   'cards',
 ] as const
@@ -47,6 +47,44 @@ const injectedRtkApi = api
         query: () => ({ url: `/branches` }),
         providesTags: ['branches'],
       }),
+      getHousehold: build.query<GetHouseholdApiResponse, GetHouseholdApiArg>({
+        query: () => ({ url: `/household` }),
+        providesTags: ['family'],
+      }),
+      createPerson: build.mutation<CreatePersonApiResponse, CreatePersonApiArg>({
+        query: (queryArg) => ({ url: `/persons`, method: 'POST', body: queryArg.personInput }),
+        invalidatesTags: ['family', 'me', 'catalog'],
+      }),
+      getPerson: build.query<GetPersonApiResponse, GetPersonApiArg>({
+        query: (queryArg) => ({ url: `/persons/${encodeURIComponent(String(queryArg.personId))}` }),
+        providesTags: ['family'],
+      }),
+      updatePerson: build.mutation<UpdatePersonApiResponse, UpdatePersonApiArg>({
+        query: (queryArg) => ({
+          url: `/persons/${encodeURIComponent(String(queryArg.personId))}`,
+          method: 'PUT',
+          body: queryArg.personInput,
+        }),
+        invalidatesTags: ['family', 'me', 'catalog', 'registrations'],
+      }),
+      removePerson: build.mutation<RemovePersonApiResponse, RemovePersonApiArg>({
+        query: (queryArg) => ({
+          url: `/persons/${encodeURIComponent(String(queryArg.personId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['family', 'me', 'catalog'],
+      }),
+      updatePersonPermissions: build.mutation<
+        UpdatePersonPermissionsApiResponse,
+        UpdatePersonPermissionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/persons/${encodeURIComponent(String(queryArg.personId))}/permissions`,
+          method: 'PUT',
+          body: queryArg.permissionsInput,
+        }),
+        invalidatesTags: ['family'],
+      }),
       listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
         query: (queryArg) => ({
           url: `/notifications`,
@@ -56,6 +94,82 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['notifications'],
+      }),
+      uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
+        query: (queryArg) => ({ url: `/uploads`, method: 'POST', body: queryArg.bodyUploadFile }),
+        invalidatesTags: [],
+      }),
+      getHealthRecord: build.query<GetHealthRecordApiResponse, GetHealthRecordApiArg>({
+        query: (queryArg) => ({
+          url: `/persons/${encodeURIComponent(String(queryArg.personId))}/health`,
+        }),
+        providesTags: ['family'],
+      }),
+      updateHealthRecord: build.mutation<UpdateHealthRecordApiResponse, UpdateHealthRecordApiArg>({
+        query: (queryArg) => ({
+          url: `/persons/${encodeURIComponent(String(queryArg.personId))}/health`,
+          method: 'PATCH',
+          body: queryArg.healthRecordUpdate,
+        }),
+        invalidatesTags: ['family'],
+      }),
+      createContact: build.mutation<CreateContactApiResponse, CreateContactApiArg>({
+        query: (queryArg) => ({
+          url: `/persons/${encodeURIComponent(String(queryArg.personId))}/contacts`,
+          method: 'POST',
+          body: queryArg.contactInput,
+        }),
+        invalidatesTags: ['family'],
+      }),
+      updateContact: build.mutation<UpdateContactApiResponse, UpdateContactApiArg>({
+        query: (queryArg) => ({
+          url: `/contacts/${encodeURIComponent(String(queryArg.contactId))}`,
+          method: 'PUT',
+          body: queryArg.contactInput,
+        }),
+        invalidatesTags: ['family'],
+      }),
+      deleteContact: build.mutation<DeleteContactApiResponse, DeleteContactApiArg>({
+        query: (queryArg) => ({
+          url: `/contacts/${encodeURIComponent(String(queryArg.contactId))}`,
+          method: 'DELETE',
+          params: {
+            otherPersonIds: queryArg.otherPersonIds,
+          },
+        }),
+        invalidatesTags: ['family'],
+      }),
+      createImmunization: build.mutation<CreateImmunizationApiResponse, CreateImmunizationApiArg>({
+        query: (queryArg) => ({
+          url: `/persons/${encodeURIComponent(String(queryArg.personId))}/immunizations`,
+          method: 'POST',
+          body: queryArg.immunizationInput,
+        }),
+        invalidatesTags: ['family'],
+      }),
+      updateImmunization: build.mutation<UpdateImmunizationApiResponse, UpdateImmunizationApiArg>({
+        query: (queryArg) => ({
+          url: `/immunizations/${encodeURIComponent(String(queryArg.immunizationId))}`,
+          method: 'PUT',
+          body: queryArg.immunizationInput,
+        }),
+        invalidatesTags: ['family'],
+      }),
+      deleteImmunization: build.mutation<DeleteImmunizationApiResponse, DeleteImmunizationApiArg>({
+        query: (queryArg) => ({
+          url: `/immunizations/${encodeURIComponent(String(queryArg.immunizationId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['family'],
+      }),
+      downloadImmunizationFile: build.query<
+        DownloadImmunizationFileApiResponse,
+        DownloadImmunizationFileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/immunizations/${encodeURIComponent(String(queryArg.immunizationId))}/files/${encodeURIComponent(String(queryArg.uploadId))}`,
+        }),
+        providesTags: ['family'],
       }),
       listClasses: build.query<ListClassesApiResponse, ListClassesApiArg>({
         query: (queryArg) => ({
@@ -225,11 +339,85 @@ export type UpdateMeApiArg = {
 }
 export type ListBranchesApiResponse = /** status 200 Successful Response */ BranchResponse[]
 export type ListBranchesApiArg = void
+export type GetHouseholdApiResponse = /** status 200 Successful Response */ HouseholdResponse
+export type GetHouseholdApiArg = void
+export type CreatePersonApiResponse = /** status 201 Successful Response */ PersonDetailResponse
+export type CreatePersonApiArg = {
+  personInput: PersonInput
+}
+export type GetPersonApiResponse = /** status 200 Successful Response */ PersonDetailResponse
+export type GetPersonApiArg = {
+  personId: string
+}
+export type UpdatePersonApiResponse = /** status 200 Successful Response */ PersonDetailResponse
+export type UpdatePersonApiArg = {
+  personId: string
+  personInput: PersonInput
+}
+export type RemovePersonApiResponse = unknown
+export type RemovePersonApiArg = {
+  personId: string
+}
+export type UpdatePersonPermissionsApiResponse = unknown
+export type UpdatePersonPermissionsApiArg = {
+  personId: string
+  permissionsInput: PermissionsInput
+}
 export type ListNotificationsApiResponse =
   /** status 200 Successful Response */ PageNotificationResponse
 export type ListNotificationsApiArg = {
   cursor?: string | null
   limit?: number
+}
+export type UploadFileApiResponse = /** status 201 Successful Response */ UploadResponse
+export type UploadFileApiArg = {
+  bodyUploadFile: BodyUploadFile
+}
+export type GetHealthRecordApiResponse = /** status 200 Successful Response */ HealthRecordResponse
+export type GetHealthRecordApiArg = {
+  personId: string
+}
+export type UpdateHealthRecordApiResponse =
+  /** status 200 Successful Response */ HealthRecordResponse
+export type UpdateHealthRecordApiArg = {
+  personId: string
+  healthRecordUpdate: HealthRecordUpdate
+}
+export type CreateContactApiResponse = /** status 201 Successful Response */ ContactSummary
+export type CreateContactApiArg = {
+  personId: string
+  contactInput: ContactInput
+}
+export type UpdateContactApiResponse = unknown
+export type UpdateContactApiArg = {
+  contactId: string
+  contactInput: ContactInput
+}
+export type DeleteContactApiResponse = unknown
+export type DeleteContactApiArg = {
+  contactId: string
+  otherPersonIds?: string[]
+}
+export type CreateImmunizationApiResponse =
+  /** status 201 Successful Response */ ImmunizationResponse
+export type CreateImmunizationApiArg = {
+  personId: string
+  immunizationInput: ImmunizationInput
+}
+export type UpdateImmunizationApiResponse =
+  /** status 200 Successful Response */ ImmunizationResponse
+export type UpdateImmunizationApiArg = {
+  immunizationId: string
+  immunizationInput: ImmunizationInput
+}
+export type DeleteImmunizationApiResponse = unknown
+export type DeleteImmunizationApiArg = {
+  immunizationId: string
+}
+export type DownloadImmunizationFileApiResponse = /** status 200 Successful Response */ Blob
+export type DownloadImmunizationFileApiArg = {
+  immunizationId: string
+  uploadId: string
 }
 export type ListClassesApiResponse = /** status 200 Successful Response */ ClassSession[]
 export type ListClassesApiArg = {
@@ -410,6 +598,92 @@ export type UserUpdate = {
   homeBranchId?: string | null
   language?: Language | null
 }
+export type PersonResponse = {
+  id: string
+  firstName: string
+  lastName: string
+  colorIndex: number
+  householdId: string
+  memberNumber: string
+  dateOfBirth: string
+  age: number
+  isMinor: boolean
+  relationship: Relationship
+  gender: string | null
+  hasEmergencyContact: boolean
+}
+export type HouseholdResponse = {
+  id: string
+  number: string
+  name: string
+  primaryPersonId: string | null
+  branch: BranchResponse
+  membershipType: string
+  membershipStatus: MembershipStatus
+  maxSize: number
+  canAddPerson: boolean
+  persons: PersonResponse[]
+}
+export type MedicationResponse = {
+  name: string
+  dose: string
+}
+export type HealthRecordResponse = {
+  personId: string
+  allergies: string[]
+  medications: MedicationResponse[]
+  conditions: string
+  updatedAt: string | null
+}
+export type ContactResponse = {
+  id: string
+  personId: string
+  name: string
+  phone: string
+  relationship: string
+  isEmergency: boolean
+  isPickup: boolean
+  otherPersonIds: string[]
+}
+export type MediaType = 'image/jpeg' | 'image/png' | 'application/pdf'
+export type ImmunizationResponse = {
+  id: string
+  personId: string
+  vaccine: string
+  date: string
+  fileUrl: string | null
+  fileMediaType: MediaType | null
+}
+export type PersonDetailResponse = {
+  id: string
+  firstName: string
+  lastName: string
+  colorIndex: number
+  householdId: string
+  memberNumber: string
+  dateOfBirth: string
+  age: number
+  isMinor: boolean
+  relationship: Relationship
+  gender: string | null
+  hasEmergencyContact: boolean
+  canBookForDependents: boolean | null
+  canEdit: boolean
+  canRemove: boolean
+  health: HealthRecordResponse
+  contacts: ContactResponse[]
+  immunizations: ImmunizationResponse[]
+}
+export type PersonInput = {
+  firstName: string
+  lastName: string
+  dateOfBirth: string
+  relationship: Relationship
+  gender?: string | null
+}
+export type PermissionsInput = {
+  canBookForDependents: boolean
+}
 export type NotificationType =
   | 'booking_confirmed'
   | 'waitlist_promoted'
@@ -441,6 +715,43 @@ export type NotificationResponse = {
 export type PageNotificationResponse = {
   items: NotificationResponse[]
   nextCursor: string | null
+}
+export type UploadResponse = {
+  url: string
+}
+export type BodyUploadFile = {
+  file: Blob
+}
+export type MedicationInput = {
+  name: string
+  dose: string
+}
+export type HealthRecordUpdate = {
+  allergies?: string[] | null
+  medications?: MedicationInput[] | null
+  conditions?: string | null
+}
+export type ContactSummary = {
+  id: string
+  personId: string
+  name: string
+  phone: string
+  relationship: string
+  isEmergency: boolean
+  isPickup: boolean
+}
+export type ContactInput = {
+  otherPersonIds?: string[]
+  name: string
+  phone: string
+  relationship: string
+  isEmergency: boolean
+  isPickup: boolean
+}
+export type ImmunizationInput = {
+  vaccine: string
+  date: string
+  fileUrl?: string | null
 }
 export type BranchSummary = {
   id: string
@@ -729,7 +1040,23 @@ export const {
   useGetMeQuery,
   useUpdateMeMutation,
   useListBranchesQuery,
+  useGetHouseholdQuery,
+  useCreatePersonMutation,
+  useGetPersonQuery,
+  useUpdatePersonMutation,
+  useRemovePersonMutation,
+  useUpdatePersonPermissionsMutation,
   useListNotificationsQuery,
+  useUploadFileMutation,
+  useGetHealthRecordQuery,
+  useUpdateHealthRecordMutation,
+  useCreateContactMutation,
+  useUpdateContactMutation,
+  useDeleteContactMutation,
+  useCreateImmunizationMutation,
+  useUpdateImmunizationMutation,
+  useDeleteImmunizationMutation,
+  useDownloadImmunizationFileQuery,
   useListClassesQuery,
   useGetClassQuery,
   useGetClassFilterOptionsQuery,

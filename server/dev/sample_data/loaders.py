@@ -5,12 +5,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.sample_data.billing import load_billing
 from dev.sample_data.center import SampleCenter
 from dev.sample_data.classes import load_classes
+from dev.sample_data.health import load_health_data
 from dev.sample_data.members import create_sample_center
 from dev.sample_data.spaces import load_spaces
 from fieldhouse.config import Settings
 
 # Run in order, so a loader can query what an earlier one created.
 LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = [
+    load_health_data,
     load_billing,
     load_spaces,
     load_classes,

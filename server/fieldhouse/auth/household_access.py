@@ -12,13 +12,13 @@ from fieldhouse.errors import ForbiddenError, NotFoundError
 from fieldhouse.i18n import _
 
 
-def check_manages_persons(principal: Principal, person_ids: Iterable[UUID]) -> None:
+def ensure_persons_are_managed(principal: Principal, person_ids: Iterable[UUID]) -> None:
     if not principal.managed_person_ids.issuperset(person_ids):
         raise NotFoundError
 
 
 async def get_managed_person_id(person_id: UUID, principal: CurrentPrincipal) -> UUID:
-    check_manages_persons(principal, [person_id])
+    ensure_persons_are_managed(principal, [person_id])
     return person_id
 
 

@@ -1,19 +1,11 @@
 """Alembic's environment. The database is the `database_url` attribute, or DATABASE_URL."""
 
 import os
-from importlib import import_module
-from pathlib import Path
 
 from alembic import context
 from sqlalchemy import NullPool, create_engine, make_url
 
-import fieldhouse
-from fieldhouse.database import Base
-
-
-def import_models() -> None:
-    for path in Path(fieldhouse.__file__).parent.glob("*/models.py"):
-        import_module(f"fieldhouse.{path.parent.name}.models")
+from fieldhouse.database import Base, import_models
 
 
 def is_application_object(name: str | None, *_details: object) -> bool:

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.clock import get_current_time
 from fieldhouse.config import Settings
-from fieldhouse.database import Base
+from fieldhouse.database import Base, import_models
 from fieldhouse.uploads.models import Upload
 from fieldhouse.uploads.storage import get_upload_path
 
@@ -18,6 +18,7 @@ ATTACHMENT_GRACE_PERIOD = timedelta(days=1)
 
 
 def _build_unreferenced_conditions() -> list[ColumnElement[bool]]:
+    import_models()
     return [
         ~exists().where(foreign_key.parent == Upload.id)
         for table in Base.metadata.tables.values()

@@ -37,6 +37,7 @@ async def records(session, settings, head, household):
     [
         ("GET", "/persons/{person.id}"),
         ("PUT", "/persons/{person.id}"),
+        ("DELETE", "/persons/{person.id}"),
         ("PUT", "/persons/{person.id}/permissions"),
         ("GET", "/persons/{person.id}/health"),
         ("PATCH", "/persons/{person.id}/health"),

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.auth.household_access import ManagedPersonId, check_manages_persons
+from fieldhouse.auth.household_access import ManagedPersonId, ensure_persons_are_managed
 from fieldhouse.dependencies import DatabaseSession
 from fieldhouse.health import contacts
 from fieldhouse.health.contacts import ContactDetails
@@ -31,7 +31,7 @@ async def create_contact(
     principal: CurrentPrincipal,
     session: DatabaseSession,
 ) -> ContactSummary:
-    check_manages_persons(principal, body.other_person_ids)
+    ensure_persons_are_managed(principal, body.other_person_ids)
     contact = await contacts.add_contact(
         session,
         person_id=person_id,
@@ -45,7 +45,7 @@ async def create_contact(
 async def update_contact(
     contact_id: UUID, body: ContactInput, principal: CurrentPrincipal, session: DatabaseSession
 ) -> None:
-    check_manages_persons(principal, body.other_person_ids)
+    ensure_persons_are_managed(principal, body.other_person_ids)
     await contacts.update_contact(
         session,
         contact=await contacts.get_contact(session, principal, contact_id),
@@ -61,7 +61,7 @@ async def delete_contact(
     principal: CurrentPrincipal,
     session: DatabaseSession,
 ) -> None:
-    check_manages_persons(principal, scope.other_person_ids)
+    ensure_persons_are_managed(principal, scope.other_person_ids)
     await contacts.delete_contact(
         session,
         contact=await contacts.get_contact(session, principal, contact_id),

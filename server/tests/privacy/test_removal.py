@@ -1,0 +1,89 @@
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import func, select
+
+from dev.factories.catalog import create_class, create_program
+from dev.factories.health import create_contact, create_health_record, create_immunization
+from dev.factories.households import create_child, create_person
+from dev.factories.registrations import create_registration
+from dev.factories.users import create_user
+from fieldhouse.registrations.models import RegistrationStatus
+
+
+@pytest.fixture
+async def child(session, household):
+    return await create_child(session, household)
+
+
+async def test_removed_person_returns_404(client, child):
+    await client.delete(f"/persons/{child.id}")
+
+    assert (await client.get(f"/persons/{child.id}")).status_code == 404
+
+
+@pytest.mark.parametrize("status", ["confirmed", "waitlisted", "pending_payment", "requested"])
+async def test_upcoming_registration_refuses_removal(client, session, branch, child, status):
+    program = await create_program(session, branch, title="Swim Lessons 3")
+    await create_registration(session, program, [child], status=RegistrationStatus(status))
+
+    response = await client.delete(f"/persons/{child.id}")
+
+    assert (response.status_code, response.json()["message"]) == (
+        409,
+        "Ava is still signed up for Swim Lessons 3. Cancel their upcoming registrations first.",
+    )
+
+
+@pytest.mark.parametrize(
+    ("status", "elapsed"),
+    [
+        pytest.param(RegistrationStatus.CONFIRMED, timedelta(days=2), id="past"),
+        pytest.param(RegistrationStatus.CANCELLED, timedelta(), id="cancelled"),
+        pytest.param(RegistrationStatus.PENDING_PAYMENT, timedelta(minutes=16), id="expired hold"),
+    ],
+)
+async def test_finished_registration_allows_removal(
+    client, session, branch, clock, child, status, elapsed
+):
+    await create_registration(session, await create_class(session, branch), [child], status=status)
+    clock.shift(elapsed)
+
+    response = await client.delete(f"/persons/{child.id}")
+
+    assert response.status_code == 204
+
+
+async def test_head_cannot_be_removed(client, head):
+    response = await client.delete(f"/persons/{head.person_id}")
+
+    assert (response.status_code, response.json()["code"]) == (409, "is_household_head")
+
+
+async def test_another_adult_cannot_remove_a_dependent(create_client, session, household, child):
+    spouse = await create_user(
+        session, await create_person(session, household), can_book_for_dependents=True
+    )
+
+    response = await create_client(spouse).delete(f"/persons/{child.id}")
+
+    assert response.status_code == 403
+
+
+async def test_removed_adult_is_signed_out(client, create_client, session, household):
+    spouse = await create_user(session, await create_person(session, household))
+
+    await client.delete(f"/persons/{spouse.person_id}")
+
+    assert (await create_client(spouse).get("/me")).status_code == 401
+
+
+@pytest.mark.parametrize(
+    "create_record", [create_health_record, create_contact, create_immunization]
+)
+async def test_removal_deletes_health_data(client, session, child, create_record):
+    record = await create_record(session, child)
+
+    await client.delete(f"/persons/{child.id}")
+
+    assert await session.scalar(select(func.count()).select_from(type(record))) == 0
