@@ -1,0 +1,185 @@
+"""Delivery from the outbox through fastapi-mail to a local SMTP server."""
+
+import asyncio
+from datetime import timedelta
+from email import message_from_bytes, policy
+from functools import partial
+from types import SimpleNamespace
+
+import pytest
+from aiosmtpd.smtp import SMTP
+from sqlalchemy import select
+
+from fieldhouse.config import MailSettings
+from fieldhouse.i18n import Language, _
+from fieldhouse.mail import delivery
+from fieldhouse.mail.models import OutboxMessage
+from fieldhouse.mail.outbox import enqueue_mail
+from fieldhouse.mail.smtp import SmtpMailSender
+
+REFUSED_RECIPIENT = "refused@example.org"
+
+
+class SmtpServer:
+    def __init__(self):
+        self.port = 0
+        self.messages = []
+
+    @property
+    def recipients(self):
+        return [message["To"].addresses[0].addr_spec for message in self.messages]
+
+    async def start_listening(self):
+        handler = SimpleNamespace(handle_DATA=self.handle_message)
+        self._server = await asyncio.get_running_loop().create_server(
+            lambda: SMTP(handler, hostname="localhost"), "127.0.0.1", self.port
+        )
+        self.port = self._server.sockets[0].getsockname()[1]
+
+    def stop_listening(self):
+        self._server.close()
+
+    async def handle_message(self, _server, _session, envelope):
+        if REFUSED_RECIPIENT in envelope.rcpt_tos:
+            return "550 No such user"
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"
+
+
+@pytest.fixture
+async def smtp_server():
+    server = SmtpServer()
+    await server.start_listening()
+    yield server
+    server.stop_listening()
+
+
+@pytest.fixture
+def deliver_mail(session_factory, settings, smtp_server):
+    mail_settings = MailSettings(
+        mail_server="127.0.0.1",
+        mail_port=smtp_server.port,
+        mail_security="none",
+        mail_username="",
+        mail_from="desk@example.org",
+    )
+    sender = SmtpMailSender(mail_settings)
+    return partial(
+        delivery.deliver_mail, session_factory, sender=sender, public_url=settings.public_url
+    )
+
+
+@pytest.fixture
+def queue_mail(session, clock):
+    async def queue_mail(recipient):
+        text = _("Reset your Fieldhouse password")
+        enqueue_mail(
+            session, recipient=recipient, language=Language.SPANISH, subject=text, body=text
+        )
+        await session.commit()
+        # Distinct timestamps make the delivery order the order of these calls.
+        clock.shift(timedelta(seconds=1))
+
+    return queue_mail
+
+
+async def list_attempt_counts(session):
+    return (await session.scalars(select(OutboxMessage.attempt_count))).all()
+
+
+async def test_mail_is_sent_once(smtp_server, queue_mail, deliver_mail):
+    await queue_mail("dana@example.org")
+
+    await deliver_mail()
+    await deliver_mail()
+
+    assert smtp_server.recipients == ["dana@example.org"]
+
+
+async def test_mail_has_a_text_part_before_its_html_part(smtp_server, queue_mail, deliver_mail):
+    await queue_mail("dana@example.org")
+
+    await deliver_mail()
+
+    content_types = [part.get_content_type() for part in smtp_server.messages[0].walk()]
+    assert content_types[-3:] == ["multipart/alternative", "text/plain", "text/html"]
+
+
+async def test_subject_keeps_its_accents(smtp_server, queue_mail, deliver_mail):
+    await queue_mail("dana@example.org")
+
+    await deliver_mail()
+
+    assert smtp_server.messages[0]["Subject"] == "Restablece tu contraseña de Fieldhouse"
+
+
+@pytest.mark.parametrize("recipient", [REFUSED_RECIPIENT, "not an address"])
+async def test_bad_address_does_not_block_later_mail(
+    smtp_server, queue_mail, deliver_mail, recipient
+):
+    await queue_mail(recipient)
+    await queue_mail("dana@example.org")
+
+    await deliver_mail()
+
+    assert smtp_server.recipients == ["dana@example.org"]
+
+
+async def test_mail_locked_by_another_worker_is_skipped(
+    session, smtp_server, queue_mail, deliver_mail
+):
+    await queue_mail("locked@example.org")
+    await queue_mail("dana@example.org")
+    await session.execute(
+        select(OutboxMessage).filter_by(recipient="locked@example.org").with_for_update()
+    )
+
+    await deliver_mail()
+
+    assert smtp_server.recipients == ["dana@example.org"]
+
+
+@pytest.mark.parametrize(("elapsed_seconds", "expected"), [(119, 2), (120, 3)])
+async def test_retry_delay_doubles(
+    session, clock, queue_mail, deliver_mail, elapsed_seconds, expected
+):
+    await queue_mail(REFUSED_RECIPIENT)
+    await deliver_mail()
+    clock.shift(timedelta(seconds=60))
+    await deliver_mail()
+    clock.shift(timedelta(seconds=elapsed_seconds))
+
+    await deliver_mail()
+
+    assert await list_attempt_counts(session) == [expected]
+
+
+async def test_mail_is_discarded_after_the_last_attempt(
+    session, queue_mail, deliver_mail, monkeypatch
+):
+    monkeypatch.setattr(delivery, "MAX_ATTEMPT_COUNT", 1)
+    await queue_mail(REFUSED_RECIPIENT)
+
+    await deliver_mail()
+
+    assert await list_attempt_counts(session) == []
+
+
+async def test_outage_does_not_count_as_an_attempt(session, smtp_server, queue_mail, deliver_mail):
+    await queue_mail("dana@example.org")
+    smtp_server.stop_listening()
+
+    await deliver_mail()
+
+    assert await list_attempt_counts(session) == [0]
+
+
+async def test_mail_is_sent_when_the_server_is_back(smtp_server, queue_mail, deliver_mail):
+    await queue_mail("dana@example.org")
+    smtp_server.stop_listening()
+    await deliver_mail()
+    await smtp_server.start_listening()
+
+    await deliver_mail()
+
+    assert smtp_server.recipients == ["dana@example.org"]

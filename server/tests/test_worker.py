@@ -1,0 +1,70 @@
+import asyncio
+
+import pytest
+from kombu import Connection
+from sqlalchemy import text
+
+from dev.mail_capture import CapturingMailSender
+from dev.settings import create_development_settings
+from fieldhouse.broker import delete_consumed_messages, get_broker_url
+from fieldhouse.i18n import Language, _
+from fieldhouse.jobs import JOBS
+from fieldhouse.mail.outbox import enqueue_mail
+from fieldhouse.worker import create_worker
+
+
+@pytest.fixture
+def worker(settings, tmp_path):
+    return create_worker(settings, mail_sender=CapturingMailSender(tmp_path), payment_gateway=None)
+
+
+async def test_task_runs_its_job_with_the_given_mail_sender(session, worker, tmp_path):
+    subject = _("Password saved")
+    enqueue_mail(
+        session,
+        recipient="dana@example.org",
+        language=Language.ENGLISH,
+        subject=subject,
+        body=subject,
+    )
+    await session.commit()
+
+    await asyncio.to_thread(worker.tasks["deliver_mail"])
+
+    (mail_path,) = tmp_path.iterdir()
+    assert "Password saved" in mail_path.read_text()
+
+
+def test_every_job_message_expires_after_one_interval(worker):
+    schedule = worker.conf.beat_schedule
+
+    actual = {name: entry["options"]["expires"] for name, entry in schedule.items()}
+
+    assert actual == {job.name: job.interval.total_seconds() for job in JOBS}
+
+
+@pytest.mark.parametrize(
+    ("broker_url", "expected"),
+    [(None, "sqla+postgresql+psycopg://user:secret@db/center"), ("redis://cache", "redis://cache")],
+)
+def test_broker_is_the_database_unless_broker_url_is_set(broker_url, expected):
+    settings = create_development_settings(
+        database_url="postgresql://user:secret@db/center", broker_url=broker_url
+    )
+
+    assert get_broker_url(settings) == expected
+
+
+async def test_broker_cleanup_deletes_only_consumed_messages(session, database_url):
+    settings = create_development_settings(database_url=database_url, broker_url=None)
+    with (
+        Connection(get_broker_url(settings)) as connection,
+        connection.SimpleQueue("test") as queue,
+    ):
+        queue.put("consumed")
+        queue.put("pending")
+        queue.get_nowait().ack()
+
+    await delete_consumed_messages(session)
+
+    assert (await session.scalars(text("SELECT visible FROM kombu_message"))).all() == [True]
