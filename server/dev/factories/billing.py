@@ -1,6 +1,8 @@
 from typing import Any
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
 from dev.factories.records import insert_record
 from dev.fake_payment_gateway import CardNumber, tokenize_number
@@ -11,6 +13,7 @@ from fieldhouse.billing.gateway_calls import request_charge
 from fieldhouse.billing.invoices import LineItem, create_invoice
 from fieldhouse.billing.models import Card, Invoice, Payment
 from fieldhouse.clock import get_current_time
+from fieldhouse.households.models import Household, Person
 
 
 async def create_card(
@@ -38,7 +41,14 @@ async def create_open_invoice(
     **overrides: Any,
 ) -> Invoice:
     """Create an invoice purchased by `user`. `overrides` are arguments of `create_invoice`."""
-    household = user.person.household
+    household = (
+        await session.scalars(
+            select(Household)
+            .join(Person, Person.household_id == Household.id)
+            .where(Person.id == user.person_id)
+            .options(joinedload(Household.branch))
+        )
+    ).one()
     defaults: dict[str, Any] = {
         "household_id": household.id,
         "branch": household.branch,

@@ -7,22 +7,16 @@ from uuid import UUID
 from sqlalchemy import or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.billing.card_expiry import is_card_expired
 from fieldhouse.billing.gateway import CardDetails, CardRejectedError, PaymentGateway
 from fieldhouse.billing.gateway_calls import call_gateway
 from fieldhouse.billing.models import Card
-from fieldhouse.clock import get_current_date, get_current_time
+from fieldhouse.clock import get_current_time
 from fieldhouse.errors import ConflictError, InvalidInputError, NotFoundError
 from fieldhouse.i18n import _
 
 MAX_SAVED_CARDS = 10
 SINGLE_USE_CARD_LIFETIME = timedelta(hours=1)
-# UTC-12, the last zone in which a month ends, so that no card is refused early.
-_EXPIRY_TIMEZONE = "Etc/GMT+12"
-
-
-def is_card_expired(exp_year: int, exp_month: int) -> bool:
-    today = get_current_date(_EXPIRY_TIMEZONE)
-    return (exp_year, exp_month) < (today.year, today.month)
 
 
 async def list_saved_cards(session: AsyncSession, *, user_id: UUID) -> list[Card]:
@@ -45,7 +39,7 @@ async def get_chargeable_card(session: AsyncSession, *, user_id: UUID, card_id: 
     )
     if card is None:
         raise NotFoundError
-    if is_card_expired(card.exp_year, card.exp_month):
+    if card.is_expired:
         raise ConflictError("card_expired", _("This card has expired."))
     return card
 

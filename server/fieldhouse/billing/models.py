@@ -15,6 +15,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from fieldhouse.billing.card_expiry import is_card_expired
 from fieldhouse.billing.gateway import CardBrand, FailureReason
 from fieldhouse.branches.models import Branch
 from fieldhouse.clock import get_current_date, get_current_time
@@ -218,6 +219,10 @@ class Card(Entity):
     created_at: Mapped[dt.datetime] = mapped_column(default=get_current_time)
     # Null for a saved card. A single-use or removed card cannot be charged from this time on.
     usable_until: Mapped[dt.datetime | None]
+
+    @property
+    def is_expired(self) -> bool:
+        return is_card_expired(self.exp_year, self.exp_month)
 
     def __str__(self) -> str:
         return f"Card ending in {self.last4}"

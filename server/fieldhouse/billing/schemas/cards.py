@@ -1,9 +1,8 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, computed_field
+from pydantic import Field
 
-from fieldhouse.billing.cards import is_card_expired
 from fieldhouse.billing.gateway import CardBrand
 from fieldhouse.schemas import MAX_YEAR, MIN_YEAR, RequestModel, ResponseModel, Text
 
@@ -24,7 +23,4 @@ class CardResponse(ResponseModel):
     exp_month: int
     exp_year: int
     provider_token: str
-
-    @computed_field
-    def is_expired(self) -> bool:
-        return is_card_expired(self.exp_year, self.exp_month)
+    is_expired: bool

@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { PaymentSummary } from '../api/generated'
+import { BottomSheet, Button, DiscardChangesSheet, Notice, useOfflineReason } from '../components'
+import { formatCurrency } from '../formatting'
+import { PaymentMethodPicker } from './PaymentMethodPicker'
+import { PaymentOutcome } from './PaymentOutcome'
+import { useCardPayment, type SendPayment } from './useCardPayment'
+
+type Props = {
+  title: string
+  subtitle?: string
+  /** Null while the member has not entered a valid amount. */
+  amountCents: number | null
+  currency: string
+  sendPayment: SendPayment
+  /** Validates the fields among `children`; false cancels the submission. */
+  validateFields?: () => Promise<boolean>
+  onSuccess?: (payment: PaymentSummary) => void
+  onClose: () => void
+  /** Shown above the cards, such as an order summary. */
+  children?: ReactNode
+}
+
+/** Render it only while it is open, so that closing it discards the card number. */
+export function PaymentSheet({
+  title,
+  subtitle,
+  amountCents,
+  currency,
+  sendPayment,
+  validateFields,
+  onSuccess,
+  onClose,
+  children,
+}: Props) {
+  const { t } = useTranslation(['payment', 'common'])
+  const offlineReason = useOfflineReason()
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
+  const { paymentMethod, submitPayment, isSubmitting, payment, errorMessage } = useCardPayment({
+    sendPayment,
+    onSuccess,
+  })
+
+  async function validateAndSubmit() {
+    if (!validateFields || (await validateFields())) await submitPayment()
+  }
+
+  function requestClose() {
+    // Closing during the request would hide its outcome.
+    if (isSubmitting) return
+    if (!payment && paymentMethod.hasUnsavedInput) setIsConfirmingDiscard(true)
+    else onClose()
+  }
+
+  const payLabel = amountCents
+    ? t('payAmount', { amount: formatCurrency(amountCents, currency) })
+    : t('pay')
+  const footer = payment ? (
+    <Button label={t('common:done')} onPress={onClose} />
+  ) : (
+    <>
+      {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+      <Button
+        label={payLabel}
+        icon="lock-outline"
+        loading={isSubmitting}
+        disabled={!paymentMethod.isReady}
+        disabledReason={offlineReason}
+        onPress={validateAndSubmit}
+      />
+    </>
+  )
+
+  return (
+    <BottomSheet visible title={title} subtitle={subtitle} footer={footer} onClose={requestClose}>
+      {payment ? (
+        <PaymentOutcome payment={payment} />
+      ) : (
+        <>
+          {children}
+          <PaymentMethodPicker paymentMethod={paymentMethod} />
+        </>
+      )}
+      <DiscardChangesSheet
+        visible={isConfirmingDiscard}
+        onDiscard={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    </BottomSheet>
+  )
+}

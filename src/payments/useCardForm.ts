@@ -1,0 +1,53 @@
+import { useForm } from 'react-hook-form'
+
+import { useApiClient } from '../api/ApiClientContext'
+import { applyFieldErrors } from '../api/errors'
+import { api, type CardCreate, type CardResponse } from '../api/generated'
+import { useAppDispatch } from '../redux/hooks'
+import { extractDigits, parseExpiry } from './cardInput'
+
+export type CardFormValues = {
+  number: string
+  expiry: string
+  securityCode: string
+  postalCode: string
+  shouldSave: boolean
+}
+
+/** The state behind CardFields. `shouldSave` is the initial value of that field. */
+export function useCardForm({ shouldSave }: { shouldSave: boolean }) {
+  const apiClient = useApiClient()
+  const dispatch = useAppDispatch()
+  const form = useForm<CardFormValues>({
+    defaultValues: { number: '', expiry: '', securityCode: '', postalCode: '', shouldSave },
+  })
+
+  // An RTK Query mutation would put the card number in an action, so this calls the client itself.
+  async function sendCard(values: CardFormValues): Promise<CardResponse> {
+    const data: CardCreate = {
+      ...parseExpiry(values.expiry),
+      number: extractDigits(values.number),
+      securityCode: values.securityCode,
+      postalCode: values.postalCode.trim() || null,
+      shouldSave: values.shouldSave,
+    }
+    const card = await apiClient.sendRequest<CardResponse>({ method: 'POST', url: '/cards', data })
+    if (values.shouldSave) dispatch(api.util.invalidateTags(['cards']))
+    return card
+  }
+
+  /** Tokenizes the card. Resolves to null when a field shows an error, and rejects on any other. */
+  async function submitCard(): Promise<CardResponse | null> {
+    let card: CardResponse | null = null
+    try {
+      await form.handleSubmit(async (values) => {
+        card = await sendCard(values)
+      })()
+    } catch (error) {
+      if (!applyFieldErrors(error, form)) throw error
+    }
+    return card
+  }
+
+  return { control: form.control, isDirty: form.formState.isDirty, submitCard }
+}

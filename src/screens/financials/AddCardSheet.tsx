@@ -1,0 +1,60 @@
+import { useState } from 'react'
+import { useFormState } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import {
+  BottomSheet,
+  Button,
+  DiscardChangesSheet,
+  ErrorNotice,
+  useOfflineReason,
+  useSnackbar,
+} from '../../components'
+import { CardFields, useCardForm } from '../../payments'
+
+type Props = { onClose: () => void }
+
+export function AddCardSheet({ onClose }: Props) {
+  const { t } = useTranslation('financials')
+  const showSnackbar = useSnackbar()
+  const offlineReason = useOfflineReason()
+  const { control, isDirty, submitCard } = useCardForm({ shouldSave: true })
+  const { isSubmitting } = useFormState({ control })
+  const [requestError, setRequestError] = useState<unknown>()
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
+
+  async function saveCard() {
+    setRequestError(undefined)
+    const card = await submitCard().catch(setRequestError)
+    if (card) {
+      onClose()
+      showSnackbar(t('cards.saved'))
+    }
+  }
+
+  return (
+    <BottomSheet
+      visible
+      padded
+      title={t('cards.add')}
+      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      footer={
+        <>
+          <ErrorNotice error={requestError} />
+          <Button
+            label={t('cards.save')}
+            loading={isSubmitting}
+            disabledReason={offlineReason}
+            onPress={saveCard}
+          />
+        </>
+      }>
+      <CardFields control={control} />
+      <DiscardChangesSheet
+        visible={isConfirmingDiscard}
+        onDiscard={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    </BottomSheet>
+  )
+}

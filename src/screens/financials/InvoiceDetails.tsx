@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import type { InvoiceResponse } from '../../api/generated'
+import { ListRow, Notice, SectionHeader, Tag, Text } from '../../components'
+import { formatCalendarDate, formatPhoneNumber, getPhoneUri, joinDetails } from '../../formatting'
+import { PayAtDeskNotice, useCanPayByCard } from '../../payments'
+import { usePlatformServices } from '../../platform/PlatformServicesContext'
+import { spacing } from '../../theme'
+import { AmountRow } from './AmountRow'
+import { InvoiceTotals } from './InvoiceTotals'
+import { PaymentRows } from './PaymentRows'
+import { getInvoiceTag } from './statusTags'
+
+type Props = { invoice: InvoiceResponse }
+
+export function InvoiceDetails({ invoice }: Props) {
+  const { t } = useTranslation('financials')
+  const { links } = usePlatformServices()
+  const canPayByCard = useCanPayByCard()
+  const { branch } = invoice
+  const isOpen = invoice.status === 'open'
+  const issued = t('invoice.issued', { date: formatCalendarDate(invoice.issuedAt, 'medium') })
+  const due = t('invoices.due', { date: formatCalendarDate(invoice.dueDate, 'medium') })
+  return (
+    <>
+      <View style={styles.heading}>
+        <View style={styles.numberRow}>
+          <Text variant="label" color="link">
+            {invoice.number}
+          </Text>
+          <Tag {...getInvoiceTag(invoice)} />
+        </View>
+        <Text role="heading" variant="headline">
+          {invoice.description}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {isOpen ? joinDetails(issued, due) : issued}
+        </Text>
+        {invoice.hasPendingPayment && (
+          <Notice
+            tone="warning"
+            icon="clock-outline"
+            message={t('balance.pending')}
+            style={styles.notice}
+          />
+        )}
+        {isOpen && !canPayByCard && <PayAtDeskNotice style={styles.notice} />}
+      </View>
+
+      <SectionHeader title={t('invoice.charges')} />
+      {invoice.lines.map((line) => (
+        <AmountRow
+          key={line.id}
+          title={line.description}
+          subtitle={formatCalendarDate(line.date, 'medium')}
+          amountCents={line.amountCents}
+          currency={invoice.currency}
+        />
+      ))}
+      <InvoiceTotals invoice={invoice} />
+
+      {invoice.payments.length > 0 && <SectionHeader title={t('sections.payments')} />}
+      {invoice.payments.map((payment) => (
+        <PaymentRows
+          key={payment.id}
+          payment={payment}
+          title={t(payment.method === 'card' ? 'payments.cardPayment' : 'payments.deskPayment')}
+          timeZone={branch.timezone}
+        />
+      ))}
+
+      <SectionHeader title={t('invoice.questions')} />
+      <ListRow
+        chevron
+        icon="phone-outline"
+        title={t('invoice.call', { branch: branch.name })}
+        subtitle={formatPhoneNumber(branch.phone)}
+        onPress={() => links.openUrl(getPhoneUri(branch.phone))}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.gutter },
+  numberRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  notice: { marginTop: spacing.md },
+})

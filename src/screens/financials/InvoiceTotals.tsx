@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import type { InvoiceSummary } from '../../api/generated'
+import { Text } from '../../components'
+import { formatCurrency } from '../../formatting'
+import { radii, spacing, useStyles, type Theme } from '../../theme'
+
+type Props = { invoice: InvoiceSummary }
+
+export function InvoiceTotals({ invoice }: Props) {
+  const { t } = useTranslation('financials')
+  const styles = useStyles(createStyles)
+  const { currency, totalCents, paidCents, refundedCents } = invoice
+  // The total and these adjustments add up to the balance. `paidCents` is net of refunds.
+  const adjustments = [
+    { label: t('status.void'), amountCents: invoice.status === 'void' ? -totalCents : 0 },
+    { label: t('sections.payments'), amountCents: -(paidCents + refundedCents) },
+    { label: t('invoice.refunds'), amountCents: refundedCents },
+  ].filter((row) => row.amountCents !== 0)
+  const rows = [{ label: t('invoice.total'), amountCents: totalCents }, ...adjustments]
+  return (
+    <View style={styles.totals}>
+      {rows.map(({ label, amountCents }) => (
+        <View accessible key={label} style={styles.row}>
+          <Text color="textSecondary">{label}</Text>
+          <Text variant="bodyMedium">{formatCurrency(amountCents, currency)}</Text>
+        </View>
+      ))}
+      <View accessible style={[styles.row, styles.balanceRow]}>
+        <Text variant="heading">{t('balance.due')}</Text>
+        <Text variant="title">{formatCurrency(invoice.balanceCents, currency)}</Text>
+      </View>
+    </View>
+  )
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    totals: {
+      gap: spacing.sm,
+      marginHorizontal: spacing.gutter,
+      marginTop: spacing.lg,
+      padding: spacing.lg,
+      borderRadius: radii.card,
+      backgroundColor: colors.surface,
+    },
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: spacing.md,
+    },
+    balanceRow: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.outline },
+  })
+}

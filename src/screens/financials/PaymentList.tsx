@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import { api, type PaymentResponse } from '../../api/generated'
+import { useMe } from '../../api/MeContext'
+import { useInfiniteList } from '../../api/useInfiniteList'
+import { QueryList } from '../../components'
+import { formatDate, formatList } from '../../formatting'
+import { BrowseEmptyState } from './BrowseEmptyState'
+import { PaymentRows } from './PaymentRows'
+import { useRefetchWithBalance } from './useRefetchWithBalance'
+
+export function PaymentList() {
+  const { t } = useTranslation('financials')
+  const navigation = useNavigation()
+  const { timezone } = useMe().homeBranch
+  const query = useInfiniteList(api.endpoints.listPayments, {})
+  const refetch = useRefetchWithBalance(query.refetch)
+
+  function renderPayment(payment: PaymentResponse) {
+    const { invoiceId, allocations } = payment
+    return (
+      <PaymentRows
+        payment={payment}
+        title={formatList(allocations.map((allocation) => allocation.description))}
+        timeZone={timezone}
+        onPress={invoiceId ? () => navigation.navigate('InvoiceDetail', { invoiceId }) : undefined}
+      />
+    )
+  }
+
+  return (
+    <QueryList
+      query={{ ...query, refetch }}
+      getItems={(payments) => payments}
+      getKey={(payment) => payment.id}
+      getSectionTitle={(payment) => formatDate(payment.at, timezone, 'month')}
+      renderItem={renderPayment}
+      empty={<BrowseEmptyState icon="cash-multiple" message={t('payments.empty')} />}
+    />
+  )
+}

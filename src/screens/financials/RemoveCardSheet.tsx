@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next'
+
+import { useDeleteCardMutation, type CardResponse } from '../../api/generated'
+import { ConfirmSheet, useOfflineReason, useSnackbar } from '../../components'
+import { describeCard } from '../../payments'
+
+type Props = { card: CardResponse; onClose: () => void }
+
+export function RemoveCardSheet({ card, onClose }: Props) {
+  const { t } = useTranslation('financials')
+  const showSnackbar = useSnackbar()
+  const offlineReason = useOfflineReason()
+  const [deleteCard, { isLoading, error }] = useDeleteCardMutation()
+
+  async function removeCard() {
+    const result = await deleteCard({ cardId: card.id })
+    if (!result.error) {
+      onClose()
+      showSnackbar(t('cards.removed'))
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      visible
+      destructive
+      title={t('cards.removeTitle')}
+      subtitle={describeCard(card.brand, card.last4)}
+      message={t('cards.removeMessage')}
+      confirmLabel={t('cards.remove')}
+      cancelLabel={t('cards.keep')}
+      loading={isLoading}
+      error={error}
+      disabledReason={offlineReason}
+      onConfirm={removeCard}
+      onClose={onClose}
+    />
+  )
+}

@@ -1,0 +1,46 @@
+import type { InvoiceSummary, PaymentSummary, RefundResponse } from '../../api/generated'
+import type { TagProps } from '../../components/content/Tag'
+import { i18n } from '../../i18n'
+
+const TONES = {
+  open: 'warning',
+  overdue: 'error',
+  processing: 'warning',
+  paid: 'success',
+  failed: 'error',
+  refunded: 'neutral',
+  refundDue: 'warning',
+  void: 'neutral',
+} as const
+
+const PAYMENT_LABELS = {
+  pending: 'processing',
+  succeeded: 'paid',
+  failed: 'failed',
+  refunded: 'refunded',
+} as const
+
+function createTag(label: keyof typeof TONES): TagProps {
+  return { label: i18n.t(`status.${label}`, { ns: 'financials' }), tone: TONES[label] }
+}
+
+export function isFullyRefunded(invoice: InvoiceSummary): boolean {
+  return invoice.status !== 'open' && invoice.refundedCents > 0 && invoice.paidCents === 0
+}
+
+export function getInvoiceTag(invoice: InvoiceSummary): TagProps {
+  if (invoice.hasPendingPayment) return createTag('processing')
+  if (isFullyRefunded(invoice)) return createTag('refunded')
+  if (invoice.status === 'open') return createTag(invoice.isOverdue ? 'overdue' : 'open')
+  return createTag(invoice.paidCents > 0 ? 'paid' : 'void')
+}
+
+export function getPaymentTag(payment: PaymentSummary): TagProps {
+  return createTag(PAYMENT_LABELS[payment.status])
+}
+
+/** Returns undefined for a completed refund. */
+export function getRefundTag(refund: RefundResponse): TagProps | undefined {
+  if (refund.status === 'pending') return createTag('processing')
+  if (refund.status === 'due') return createTag('refundDue')
+}
