@@ -493,9 +493,9 @@ export type GetPaymentApiResponse = /** status 200 Successful Response */ Paymen
 export type GetPaymentApiArg = {
   paymentId: string
 }
-export type ListCardsApiResponse = /** status 200 Successful Response */ CardResponseRead[]
+export type ListCardsApiResponse = /** status 200 Successful Response */ CardResponse[]
 export type ListCardsApiArg = void
-export type CreateCardApiResponse = /** status 201 Successful Response */ CardResponseRead
+export type CreateCardApiResponse = /** status 201 Successful Response */ CardResponse
 export type CreateCardApiArg = {
   cardCreate: CardCreate
 }
@@ -1009,14 +1009,6 @@ export type PaymentCreate = {
   cardId: string
 }
 export type CardResponse = {
-  id: string
-  brand: CardBrand
-  last4: string
-  expMonth: number
-  expYear: number
-  providerToken: string
-}
-export type CardResponseRead = {
   id: string
   brand: CardBrand
   last4: string

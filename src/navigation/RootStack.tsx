@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack'
 
+import { InvoiceDetailScreen } from '../screens/financials/InvoiceDetailScreen'
 import { RegistrationDetailScreen } from '../screens/registrations/RegistrationDetailScreen'
 import type { RootStackParams } from './params'
 import { TabNavigator } from './TabNavigator'
@@ -12,6 +13,7 @@ export function RootStack() {
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="RegistrationDetail" component={RegistrationDetailScreen} />
+      <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
     </Stack.Navigator>
   )
 }

@@ -4,6 +4,7 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined
   ClassDetail: { classId: string }
+  InvoiceDetail: { invoiceId: string }
   RegistrationDetail: { registrationId: string }
 }
 

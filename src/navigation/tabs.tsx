@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack'
 import type { ReactElement } from 'react'
 
 import type { Feature } from '../api/generated'
+import { FinancialsScreen } from '../screens/financials/FinancialsScreen'
 import { HomeScreen } from '../screens/home/HomeScreen'
 import { filterByFeature, type FeatureGate } from './features'
 import type { TabName, TabStackParams } from './params'
@@ -27,6 +28,10 @@ const tabs: Tab[] = [
     name: 'Book',
     screens: <TabStack.Screen name="Book" component={SegmentedScreen} />,
     segments: bookSegments,
+  },
+  {
+    name: 'Financials',
+    screens: <TabStack.Screen name="Financials" component={FinancialsScreen} />,
   },
 ]
 

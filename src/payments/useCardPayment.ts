@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react'
 import { getErrorMessage } from '../api/errors'
 import { api, useGetPaymentQuery, type PaymentSummary } from '../api/generated'
 import { useIdempotencyKey } from '../api/useIdempotencyKey'
-import { useLatestCallback } from '../components/core/useLatestCallback'
+import { useLatestCallback } from '../components'
 import { useAppDispatch } from '../redux/hooks'
 import { usePaymentMethod } from './usePaymentMethod'
 

@@ -1,6 +1,4 @@
-import { ListRow, Tag } from '../../components'
-import type { ListRowProps } from '../../components/content/ListRow'
-import type { TagProps } from '../../components/content/Tag'
+import { ListRow, Tag, type ListRowProps, type TagProps } from '../../components'
 import { formatCurrency } from '../../formatting'
 import { useIsCompactLayout } from '../../theme'
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { EmptyState } from '../../components'
-import type { IconName } from '../../components/core/Icon'
+import { EmptyState, type IconName } from '../../components'
 import { useOpenTab } from '../../navigation/useOpenTab'
 
 type Props = { icon: IconName; message: string }

@@ -60,7 +60,7 @@ export function InvoiceDetails({ invoice }: Props) {
       ))}
       <InvoiceTotals invoice={invoice} />
 
-      {invoice.payments.length > 0 && <SectionHeader title={t('sections.payments')} />}
+      {invoice.payments.length > 0 && <SectionHeader title={t('invoice.payments')} />}
       {invoice.payments.map((payment) => (
         <PaymentRows
           key={payment.id}

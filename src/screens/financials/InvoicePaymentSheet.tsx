@@ -8,6 +8,7 @@ import { useMe } from '../../api/MeContext'
 import { OptionGroup, TextField } from '../../components'
 import { formatCurrency, joinDetails } from '../../formatting'
 import { PaymentSheet } from '../../payments'
+import { spacing } from '../../theme'
 import { parseAmountCents } from './parseAmountCents'
 
 type Props = {

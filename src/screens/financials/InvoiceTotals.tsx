@@ -15,7 +15,7 @@ export function InvoiceTotals({ invoice }: Props) {
   // The total and these adjustments add up to the balance. `paidCents` is net of refunds.
   const adjustments = [
     { label: t('status.void'), amountCents: invoice.status === 'void' ? -totalCents : 0 },
-    { label: t('sections.payments'), amountCents: -(paidCents + refundedCents) },
+    { label: t('invoice.payments'), amountCents: -(paidCents + refundedCents) },
     { label: t('invoice.refunds'), amountCents: refundedCents },
   ].filter((row) => row.amountCents !== 0)
   const rows = [{ label: t('invoice.total'), amountCents: totalCents }, ...adjustments]

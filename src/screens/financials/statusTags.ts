@@ -1,5 +1,5 @@
 import type { InvoiceSummary, PaymentSummary, RefundResponse } from '../../api/generated'
-import type { TagProps } from '../../components/content/Tag'
+import type { TagProps } from '../../components'
 import { i18n } from '../../i18n'
 
 const TONES = {
