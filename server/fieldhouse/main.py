@@ -17,6 +17,8 @@ from fieldhouse.billing.routers.cards import router as cards_router
 from fieldhouse.billing.routers.invoices import router as invoices_router
 from fieldhouse.billing.routers.payments import router as payments_router
 from fieldhouse.branches.router import router as branches_router
+from fieldhouse.calendars.routers.feed import router as calendar_feed_router
+from fieldhouse.calendars.routers.subscription import router as calendar_subscription_router
 from fieldhouse.checkout.router import router as checkout_router
 from fieldhouse.config import Settings
 from fieldhouse.database import create_engine, create_session_factory
@@ -39,6 +41,7 @@ from fieldhouse.uploads.router import router as uploads_router
 
 PUBLIC_ROUTERS: list[APIRouter] = [
     healthz_router,
+    calendar_feed_router,
     sign_in_router,
     tokens_router,
     passwords_router,
@@ -57,6 +60,7 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     classes_router,
     eligibility_router,
     registrations_router,
+    calendar_subscription_router,
     checkout_router,
     invoices_router,
     payments_router,

@@ -6,6 +6,7 @@ export const addTagTypes = [
   'catalog',
   'registrations',
   'notifications',
+  'calendar',
   'billing',
   'cards',
 ] as const
@@ -246,6 +247,27 @@ const injectedRtkApi = api
         }),
         providesTags: ['registrations'],
       }),
+      getCalendarSubscription: build.query<
+        GetCalendarSubscriptionApiResponse,
+        GetCalendarSubscriptionApiArg
+      >({
+        query: () => ({ url: `/calendar-subscription` }),
+        providesTags: ['calendar'],
+      }),
+      createCalendarSubscription: build.mutation<
+        CreateCalendarSubscriptionApiResponse,
+        CreateCalendarSubscriptionApiArg
+      >({
+        query: () => ({ url: `/calendar-subscription`, method: 'PUT' }),
+        invalidatesTags: ['calendar'],
+      }),
+      revokeCalendarSubscription: build.mutation<
+        RevokeCalendarSubscriptionApiResponse,
+        RevokeCalendarSubscriptionApiArg
+      >({
+        query: () => ({ url: `/calendar-subscription`, method: 'DELETE' }),
+        invalidatesTags: ['calendar'],
+      }),
       cancelRegistration: build.mutation<CancelRegistrationApiResponse, CancelRegistrationApiArg>({
         query: (queryArg) => ({
           url: `/registrations/${encodeURIComponent(String(queryArg.id))}/cancel`,
@@ -463,6 +485,13 @@ export type ListScheduleApiArg = {
   cursor?: string | null
   limit?: number
 }
+export type GetCalendarSubscriptionApiResponse =
+  /** status 200 Successful Response */ CalendarSubscriptionResponse
+export type GetCalendarSubscriptionApiArg = void
+export type CreateCalendarSubscriptionApiResponse = unknown
+export type CreateCalendarSubscriptionApiArg = void
+export type RevokeCalendarSubscriptionApiResponse = unknown
+export type RevokeCalendarSubscriptionApiArg = void
 export type CancelRegistrationApiResponse =
   /** status 200 Successful Response */ RegistrationResponse
 export type CancelRegistrationApiArg = {
@@ -908,6 +937,9 @@ export type PageScheduleItem = {
   items: ScheduleItem[]
   nextCursor: string | null
 }
+export type CalendarSubscriptionResponse = {
+  url: string | null
+}
 export type InvoiceStatus = 'draft' | 'open' | 'paid' | 'void'
 export type InvoiceSummary = {
   id: string
@@ -1057,6 +1089,9 @@ export const {
   useCreateRegistrationsMutation,
   useGetRegistrationQuery,
   useListScheduleQuery,
+  useGetCalendarSubscriptionQuery,
+  useCreateCalendarSubscriptionMutation,
+  useRevokeCalendarSubscriptionMutation,
   useCancelRegistrationMutation,
   useGetBalanceQuery,
   useListInvoicesQuery,

@@ -1,0 +1,63 @@
+"""A user's schedule as an iCalendar (RFC 5545) document."""
+
+from datetime import timedelta
+
+from icalendar import Calendar, Event
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.auth.principal import Principal
+from fieldhouse.catalog.models import Occurrence
+from fieldhouse.clock import get_current_time
+from fieldhouse.i18n import _
+from fieldhouse.registrations.agenda import select_agenda
+from fieldhouse.registrations.models import Registration, RegistrationStatus
+
+# A calendar deletes every event that leaves the feed, so recent meetings stay in it.
+HISTORY_DURATION = timedelta(days=60)
+REFRESH_INTERVAL = timedelta(hours=1)
+
+_TENTATIVE_LABELS = {
+    RegistrationStatus.WAITLISTED: _("Waitlisted"),
+    RegistrationStatus.REQUESTED: _("Requested"),
+}
+
+
+async def render_feed(session: AsyncSession, principal: Principal) -> bytes:
+    agenda = select_agenda(principal, ends_after=get_current_time() - HISTORY_DURATION)
+    rows = await session.execute(agenda.order_by(Occurrence.starts_at))
+
+    calendar = Calendar()
+    calendar.add("prodid", "-//Fieldhouse//Schedule//EN")
+    calendar.add("version", "2.0")
+    calendar.calendar_name = "Fieldhouse"
+    calendar.add("refresh-interval", REFRESH_INTERVAL, parameters={"VALUE": "DURATION"})
+    for row in rows:
+        calendar.add_component(_build_event(row.Registration, row.Occurrence))
+    content: bytes = calendar.to_ical()
+    return content
+
+
+def _build_event(registration: Registration, occurrence: Occurrence) -> Event:
+    offering = registration.offering
+    room = occurrence.space.name if occurrence.space else None
+    event = Event()
+    event.add("uid", f"{registration.id}-{occurrence.id}")
+    event.add("dtstamp", get_current_time())
+    event.add("dtstart", occurrence.starts_at)
+    event.add("dtend", occurrence.ends_at)
+    event.add("summary", _build_summary(registration))
+    event.add("status", "TENTATIVE" if registration.status in _TENTATIVE_LABELS else "CONFIRMED")
+    event.add(
+        "location", ", ".join(filter(None, [room, offering.branch.name, offering.branch.address]))
+    )
+    if offering.what_to_bring:
+        event.add("description", str(_("What to bring: {items}", items=offering.what_to_bring)))
+    return event
+
+
+def _build_summary(registration: Registration) -> str:
+    names = sorted(participant.person.first_name for participant in registration.participants)
+    summary = f"{registration.offering.title} ({', '.join(names)})"
+    # Several calendar apps do not display STATUS.
+    label = _TENTATIVE_LABELS.get(registration.status)
+    return f"{label}: {summary}" if label else summary

@@ -1,0 +1,6 @@
+from fieldhouse.schemas import ResponseModel
+
+
+class CalendarSubscriptionResponse(ResponseModel):
+    # Null while the user has no subscription.
+    url: str | None
