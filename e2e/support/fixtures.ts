@@ -16,13 +16,13 @@ export const test = baseTest.extend<Fixtures>({
 
   family: async ({ data }, provide) => provide(await data.createFamily()),
 
-  async openApp({ baseURL = '', browser, data }, provide) {
+  async openApp({ baseURL, browser, data }, provide) {
     const contexts: BrowserContext[] = []
     await provide(async (user, target = '') => {
       const tokens = await data.createTokens(user)
       const localStorage = [{ name: 'keychain:tokens', value: JSON.stringify(tokens) }]
       const context = await browser.newContext({
-        storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
+        storageState: { cookies: [], origins: [{ origin: baseURL!, localStorage }] },
       })
       contexts.push(context)
       const page = await context.newPage()
