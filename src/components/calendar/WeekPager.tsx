@@ -44,6 +44,7 @@ export function WeekPager() {
           dayComponent={WeekDayCell}
           firstDay={FIRST_WEEKDAY}
           hideDayNames
+          testID="week-calendar"
           theme={calendarTheme}
         />
       </CalendarProvider>

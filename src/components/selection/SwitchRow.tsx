@@ -22,6 +22,7 @@ export function SwitchRow({ label, description, value, onChange, disabled, ...ro
         <Switch
           aria-label={label}
           color={colors.accent}
+          trackColor={{ false: colors.outline, true: colors.link }}
           disabled={disabled}
           value={value}
           onValueChange={onChange}

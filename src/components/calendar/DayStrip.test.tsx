@@ -1,0 +1,85 @@
+import { fireEvent, render, screen } from '@testing-library/react-native'
+import { Dimensions } from 'react-native'
+import { DayStrip } from '..'
+import { layOutDayStrip } from '../../testing/layOutDayStrip'
+
+/** WeekCalendar puts the initial week in the middle of 101 pages. */
+const INITIAL_PAGE_INDEX = 50
+
+async function renderDayStrip() {
+  const onSelectDate = jest.fn()
+  render(
+    <DayStrip
+      selectedDate="2027-01-13"
+      minDate="2027-01-12"
+      marks={{ dates: ['2027-01-15'], label: 'Free slots' }}
+      onSelectDate={onSelectDate}
+    />,
+  )
+  await layOutDayStrip()
+  return onSelectDate
+}
+
+function swipeWeeks(weekCount: number) {
+  const { width } = Dimensions.get('window')
+  const selectedDay = screen.getByRole('radio', { checked: true })
+  const scrollToPage = (pageIndex: number) =>
+    fireEvent.scroll(selectedDay, {
+      nativeEvent: { contentOffset: { x: pageIndex * width, y: 0 } },
+    })
+  scrollToPage(INITIAL_PAGE_INDEX)
+  fireEvent(selectedDay, 'scrollBeginDrag')
+  scrollToPage(INITIAL_PAGE_INDEX + weekCount)
+}
+
+test('pressing a day selects it', async () => {
+  const onSelectDate = await renderDayStrip()
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Thursday, January 14, 2027' }))
+
+  expect(onSelectDate).toHaveBeenCalledWith('2027-01-14')
+})
+
+test('swiping to the next week selects its Monday', async () => {
+  const onSelectDate = await renderDayStrip()
+
+  swipeWeeks(1)
+
+  expect(onSelectDate).toHaveBeenCalledWith('2027-01-18')
+})
+
+test('swiping to a week before minDate selects minDate', async () => {
+  const onSelectDate = await renderDayStrip()
+
+  swipeWeeks(-1)
+
+  expect(onSelectDate).toHaveBeenCalledWith('2027-01-12')
+})
+
+test('a day before minDate is disabled', async () => {
+  await renderDayStrip()
+
+  expect(screen.getByRole('radio', { name: 'Monday, January 11, 2027' })).toBeDisabled()
+})
+
+test('screen readers reach only the week in view', async () => {
+  await renderDayStrip()
+
+  expect(screen.getAllByRole('radio')).toHaveLength(7)
+})
+
+test("a marked day's label says what the mark means", async () => {
+  await renderDayStrip()
+
+  expect(screen.getByLabelText('Friday, January 15, 2027, Free slots')).toBeOnTheScreen()
+})
+
+test('the month grid selects a day of a later month', async () => {
+  const onSelectDate = await renderDayStrip()
+
+  fireEvent.press(screen.getByRole('button', { name: /show month/ }))
+  fireEvent.press(screen.getByRole('button', { name: 'Next month' }))
+  fireEvent.press(screen.getByRole('radio', { name: 'Saturday, February 20, 2027' }))
+
+  expect(onSelectDate).toHaveBeenCalledWith('2027-02-20')
+})
