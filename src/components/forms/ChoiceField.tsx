@@ -1,5 +1,5 @@
 import type { FieldPath, FieldPathValue, FieldValues } from 'react-hook-form'
-import { OptionChips, type Option } from '../selection/OptionChips'
+import { OptionGroup, type Option } from '../selection/OptionGroup'
 import { FieldFrame } from './FieldFrame'
 import { useFieldController, type FieldProps } from './useFieldController'
 
@@ -17,7 +17,13 @@ export function ChoiceField<Values extends FieldValues, Name extends FieldPath<V
   const { field, error, containerRef } = useFieldController(props)
   return (
     <FieldFrame ref={containerRef} label={label} hint={hint} error={error}>
-      <OptionChips label={label} options={options} value={field.value} onChange={field.onChange} />
+      <OptionGroup
+        hideLabel
+        label={label}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </FieldFrame>
   )
 }

@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 import { Icon } from '../core/Icon'
 import { MemberRow, type MemberOption } from './MemberRow'
+import { toggleValue } from './toggleValue'
 
 type Props<Id> = {
   members: readonly MemberOption<Id>[]
@@ -13,14 +14,6 @@ export function MemberPicker<Id extends string | number>({
   selectedIds,
   onChange,
 }: Props<Id>) {
-  function toggleMember(memberId: Id) {
-    onChange(
-      selectedIds.includes(memberId)
-        ? selectedIds.filter((id) => id !== memberId)
-        : [...selectedIds, memberId],
-    )
-  }
-
   return (
     <View>
       {members.map((member) => {
@@ -31,7 +24,7 @@ export function MemberPicker<Id extends string | number>({
             member={member}
             role="checkbox"
             aria-checked={isSelected}
-            onPress={() => toggleMember(member.id)}
+            onPress={() => onChange(toggleValue(selectedIds, member.id))}
             trailing={<Icon name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'} />}
           />
         )

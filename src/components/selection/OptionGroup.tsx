@@ -1,20 +1,28 @@
-import { StyleSheet, View } from 'react-native'
-import { spacing } from '../../theme'
-import { Text } from '../core/Text'
-import { OptionChips, type OptionChipsProps } from './OptionChips'
+import { Chip } from './Chip'
+import { ChipGroup } from './ChipGroup'
 
-/** A titled single choice in a FilterSheet. */
-export function OptionGroup<Value>(props: OptionChipsProps<Value>) {
-  return (
-    <View style={styles.group}>
-      <Text role="heading" variant="label" color="textSecondary">
-        {props.label}
-      </Text>
-      <OptionChips {...props} />
-    </View>
-  )
+export type Option<Value> = { value: Value; label: string }
+
+type Props<Value> = {
+  label: string
+  hideLabel?: boolean
+  options: readonly Option<Value>[]
+  value: Value
+  onChange: (value: Value) => void
 }
 
-const styles = StyleSheet.create({
-  group: { gap: spacing.xs },
-})
+/** A single choice among chips. */
+export function OptionGroup<Value>({ options, value, onChange, ...groupProps }: Props<Value>) {
+  return (
+    <ChipGroup {...groupProps} role="radiogroup">
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipGroup>
+  )
+}
