@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack'
 
+import { ClassDetailScreen } from '../screens/classes/ClassDetailScreen'
 import { InvoiceDetailScreen } from '../screens/financials/InvoiceDetailScreen'
 import { RegistrationDetailScreen } from '../screens/registrations/RegistrationDetailScreen'
 import type { RootStackParams } from './params'
@@ -12,6 +13,7 @@ export function RootStack() {
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
       <Stack.Screen name="RegistrationDetail" component={RegistrationDetailScreen} />
       <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
     </Stack.Navigator>

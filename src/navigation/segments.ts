@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react'
 
+import { ClassScheduleScreen } from '../screens/classes/ClassScheduleScreen'
 import { RegistrationListScreen } from '../screens/registrations/RegistrationListScreen'
 import type { FeatureGate } from './features'
 import type { BookSegment, ScheduleSegment } from './params'
@@ -7,7 +8,9 @@ import type { BookSegment, ScheduleSegment } from './params'
 /** `component` is a whole screen that uses `SegmentHeader` as its header. */
 export type Segment = FeatureGate & { key: BookSegment | ScheduleSegment; component: ComponentType }
 
-export const bookSegments: Segment[] = []
+export const bookSegments: Segment[] = [
+  { key: 'classes', feature: 'classes', component: ClassScheduleScreen },
+]
 
 export const scheduleSegments: Segment[] = [
   { key: 'registrations', component: RegistrationListScreen },

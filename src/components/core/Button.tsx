@@ -13,7 +13,9 @@ type Props = Action & {
   small?: boolean
   icon?: IconName
   loading?: boolean
-  /** Disables the button and is shown under it. */
+  /** Shown under the button. */
+  caption?: string
+  /** Disables the button and replaces `caption`. */
   disabledReason?: string | null
   /** Disables the button where the reason is already visible elsewhere on the screen. */
   disabled?: boolean
@@ -45,6 +47,7 @@ export function Button({
   small = false,
   icon,
   loading = false,
+  caption,
   disabledReason,
   disabled = false,
   'aria-label': ariaLabel = label,
@@ -52,6 +55,7 @@ export function Button({
 }: Props) {
   const { colors } = useTheme()
   const isDisabled = disabled || Boolean(disabledReason)
+  const visibleCaption = disabledReason || caption
   const isLink = variant === 'link'
   const { foreground, background, border } = getButtonColors(variant, isDisabled)
   const labelVariant = small ? 'buttonSmall' : 'button'
@@ -60,7 +64,7 @@ export function Button({
       <Touchable
         aria-label={ariaLabel}
         aria-busy={loading}
-        accessibilityHint={disabledReason ?? undefined}
+        accessibilityHint={visibleCaption}
         disabled={isDisabled || loading}
         onPress={() => onPress()}
         style={[
@@ -82,9 +86,9 @@ export function Button({
           {label}
         </Text>
       </Touchable>
-      {disabledReason ? (
+      {visibleCaption ? (
         <Text variant="caption" color="textSecondary" align="center">
-          {disabledReason}
+          {visibleCaption}
         </Text>
       ) : null}
     </View>

@@ -1,0 +1,123 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import {
+  useCreateRegistrationsMutation,
+  useListEligibilityQuery,
+  type ClassSession,
+  type PersonEligibility,
+} from '../../api/generated'
+import { useMe } from '../../api/MeContext'
+import { useIdempotencyKey } from '../../api/useIdempotencyKey'
+import {
+  BottomSheet,
+  Button,
+  ErrorNotice,
+  ListSkeleton,
+  MemberPicker,
+  Notice,
+  QueryView,
+  useOfflineReason,
+  useSnackbar,
+} from '../../components'
+import { describeBookingResult } from './describeBookingResult'
+
+type Props = { classSession: ClassSession; subtitle: string; onClose: () => void }
+
+export function BookingSheet({ classSession, subtitle, onClose }: Props) {
+  const { t } = useTranslation(['classes', 'common'])
+  const me = useMe()
+  const showSnackbar = useSnackbar()
+  const offlineReason = useOfflineReason()
+  const withIdempotencyKey = useIdempotencyKey()
+  const eligibilityQuery = useListEligibilityQuery({ id: classSession.id })
+  const [createRegistrations, { error, isLoading }] = useCreateRegistrationsMutation()
+  const [checkedIds, setCheckedIds] = useState<string[] | null>(null)
+
+  const eligiblePeople = eligibilityQuery.currentData?.filter((person) => person.isEligible) ?? []
+  const defaultId = eligiblePeople.length === 1 ? eligiblePeople[0].id : me.personId
+  const selectedPeople = eligiblePeople.filter(({ id }) => (checkedIds ?? [defaultId]).includes(id))
+  const { spotsLeft } = classSession
+  const needsWaitlist = selectedPeople.length > spotsLeft
+
+  function submitBooking() {
+    const registrationCreate = {
+      refId: classSession.id,
+      participants: selectedPeople.map(({ id }) => ({ personId: id })),
+      joinWaitlist: needsWaitlist,
+    }
+    withIdempotencyKey((key) =>
+      createRegistrations({ 'Idempotency-Key': key, registrationCreate }).unwrap(),
+    ).then(
+      (registrations) => {
+        onClose()
+        showSnackbar(describeBookingResult(registrations, classSession.title))
+      },
+      // ErrorNotice shows the mutation's error.
+      () => undefined,
+    )
+  }
+
+  function getSubmitLabel(): string {
+    if (selectedPeople.length === 0) return spotsLeft === 0 ? t('joinWaitlist') : t('book')
+    if (needsWaitlist && spotsLeft > 0) return t('booking.bookAndWaitlist')
+    const action = needsWaitlist ? 'waitlist' : 'book'
+    return selectedPeople.length === 1
+      ? t(`booking.${action}Person`, { name: selectedPeople[0].firstName })
+      : t(`booking.${action}People`, { count: selectedPeople.length })
+  }
+
+  function describePerson({ id, relationship, age }: PersonEligibility): string {
+    if (id === me.personId) return t('common:you')
+    return relationship === 'spouse' ? t('booking.spouse') : t('common:ages.exact', { age })
+  }
+
+  const hasNobodyEligible = eligibilityQuery.isSuccess && eligiblePeople.length === 0
+  const emptySelectionReason = hasNobodyEligible ? t('booking.nobodyEligible') : t('choosePerson')
+
+  return (
+    <BottomSheet
+      visible
+      title={t('booking.title')}
+      subtitle={subtitle}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          {needsWaitlist && !error && (
+            <Notice
+              message={
+                spotsLeft === 0
+                  ? t('booking.waitlistNotice')
+                  : t('booking.partialNotice', { count: spotsLeft })
+              }
+            />
+          )}
+          <Button
+            label={getSubmitLabel()}
+            loading={isLoading}
+            disabledReason={
+              offlineReason ?? (selectedPeople.length === 0 ? emptySelectionReason : undefined)
+            }
+            onPress={submitBooking}
+          />
+        </>
+      }>
+      <QueryView
+        query={eligibilityQuery}
+        skeleton={<ListSkeleton leading="avatar" rowCount={me.householdMembers.length} />}>
+        {(people) => (
+          <MemberPicker
+            members={people.map((person) => ({
+              ...person,
+              description: describePerson(person),
+              disabledReason: person.reason,
+            }))}
+            selectedIds={selectedPeople.map(({ id }) => id)}
+            onChange={setCheckedIds}
+          />
+        )}
+      </QueryView>
+    </BottomSheet>
+  )
+}

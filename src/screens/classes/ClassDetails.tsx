@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import type { ClassSession } from '../../api/generated'
+import { CategoryArtwork } from '../../assets/artwork/CategoryArtwork'
+import { Avatar, CategoryLabel, ListRow, SectionHeader, Tag, TagList, Text } from '../../components'
+import {
+  formatAgeRange,
+  formatDate,
+  formatDateTime,
+  formatTimeRange,
+  joinDetails,
+} from '../../formatting'
+import { spacing } from '../../theme'
+import { getAvailabilityTag, getBookingTag } from './classTags'
+
+type Props = { classSession: ClassSession }
+
+export function ClassDetails({ classSession }: Props) {
+  const { t } = useTranslation('classes')
+  const {
+    availability,
+    bookings,
+    branch,
+    category,
+    description,
+    instructor,
+    startsAt,
+    endsAt,
+    waitlistCount,
+    whatToBring,
+  } = classSession
+  const { timezone } = branch
+  const waitlistTags =
+    availability === 'full' && waitlistCount > 0
+      ? [{ label: t('waiting', { count: waitlistCount }) }]
+      : []
+
+  return (
+    <>
+      <CategoryArtwork category={category} />
+      <View style={styles.heading}>
+        <CategoryLabel
+          category={category}
+          detail={formatAgeRange(classSession.minAge, classSession.maxAge)}
+        />
+        <Text role="heading" variant="headline">
+          {classSession.title}
+        </Text>
+        {description ? <Text color="textSecondary">{description}</Text> : null}
+        <TagList tags={[getAvailabilityTag(classSession), ...waitlistTags]} />
+      </View>
+
+      {bookings.length > 0 && <SectionHeader title={t('detail.bookings')} />}
+      {bookings.map((booking) => (
+        <ListRow
+          key={booking.registrationId}
+          title={booking.person.firstName}
+          leading={
+            <Avatar
+              name={booking.person.firstName}
+              colorIndex={booking.person.colorIndex}
+              size={24}
+            />
+          }
+          trailing={<Tag {...getBookingTag(booking)} />}
+        />
+      ))}
+
+      <SectionHeader title={t('detail.details')} />
+      <ListRow
+        icon="calendar-blank-outline"
+        title={formatDate(startsAt, timezone, 'full')}
+        subtitle={joinDetails(
+          formatTimeRange(startsAt, endsAt, timezone),
+          t('detail.duration', { minutes: classSession.durationMin }),
+        )}
+      />
+      <ListRow icon="map-marker-outline" title={branch.name} subtitle={classSession.room} />
+      {instructor ? (
+        <ListRow icon="whistle-outline" title={instructor} subtitle={t('instructor')} />
+      ) : null}
+      {whatToBring ? (
+        <ListRow
+          icon="bag-personal-outline"
+          title={t('detail.whatToBring')}
+          subtitle={whatToBring}
+        />
+      ) : null}
+      {availability !== 'offering_cancelled' && (
+        <ListRow
+          icon="calendar-remove-outline"
+          title={t('detail.cancelDeadline')}
+          subtitle={formatDateTime(classSession.cancelDeadline, timezone)}
+        />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.gutter },
+})

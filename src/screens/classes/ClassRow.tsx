@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
+
+import type { ClassSession } from '../../api/generated'
+import { Avatar, Row, TagList, Text, Touchable } from '../../components'
+import { abbreviateName, formatTimeRange, joinDetails } from '../../formatting'
+import { spacing, useIsCompactLayout } from '../../theme'
+import { ClassRowButton } from './ClassRowButton'
+import type { ClassAction } from './ClassActionSheet'
+import { listRowTags } from './classTags'
+
+type Props = {
+  classSession: ClassSession
+  showBranch: boolean
+  onAction: (action: ClassAction) => void
+}
+
+export function ClassRow({ classSession, showBranch, onAction }: Props) {
+  const navigation = useNavigation()
+  const isCompact = useIsCompactLayout()
+  const { id, title, instructor, room, branch, startsAt, endsAt } = classSession
+  return (
+    <Row>
+      <Touchable
+        onPress={() => navigation.navigate('ClassDetail', { classId: id })}
+        style={styles.summary}>
+        {!isCompact && <Avatar name={instructor ?? title} />}
+        <View style={styles.details}>
+          <Text variant="bodySmallMedium">
+            {formatTimeRange(startsAt, endsAt, branch.timezone)}
+          </Text>
+          <Text variant="heading">{title}</Text>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(instructor && abbreviateName(instructor), room, showBranch && branch.name)}
+          </Text>
+          <TagList tags={listRowTags(classSession)} />
+        </View>
+      </Touchable>
+      <View style={styles.action}>
+        <ClassRowButton classSession={classSession} onAction={onAction} />
+      </View>
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  details: { flex: 1 },
+  action: { maxWidth: '42%' },
+})

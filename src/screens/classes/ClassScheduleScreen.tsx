@@ -1,0 +1,145 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useListClassesQuery, type ClassSession } from '../../api/generated'
+import { useMe } from '../../api/MeContext'
+import {
+  DayStrip,
+  EmptyState,
+  FilterButton,
+  ListSkeleton,
+  QueryList,
+  Screen,
+  useDebouncedValue,
+  useNow,
+} from '../../components'
+import { addDays, getCalendarDate } from '../../formatting'
+import { SegmentHeader } from '../../navigation/SegmentHeader'
+import { ClassActionSheet, type ClassAction } from './ClassActionSheet'
+import {
+  buildFilterParams,
+  countActiveFilters,
+  createDefaultFilters,
+  type ClassFilters,
+} from './classFilters'
+import { ClassFilterSheet } from './ClassFilterSheet'
+import { ClassRow } from './ClassRow'
+import { EarlierClassesToggle } from './EarlierClassesToggle'
+import { useRefetchAtDeadlines } from './useRefetchAtDeadlines'
+
+export function ClassScheduleScreen() {
+  const { t } = useTranslation(['classes', 'common'])
+  const { homeBranch } = useMe()
+  const today = getCalendarDate(useNow(60_000), homeBranch.timezone)
+  const [requestedDate, setRequestedDate] = useState(today)
+  const [searchText, setSearchText] = useState('')
+  const [customFilters, setCustomFilters] = useState<ClassFilters | null>(null)
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false)
+  const [showsStarted, setShowsStarted] = useState(false)
+  const [openSheet, setOpenSheet] = useState<{ action: ClassAction; classId: string } | null>(null)
+
+  // The screen can stay mounted past midnight.
+  const date = requestedDate < today ? today : requestedDate
+  const filters = customFilters ?? createDefaultFilters(homeBranch.id)
+  const activeFilterCount = countActiveFilters(filters, homeBranch.id)
+  const search = useDebouncedValue(searchText.trim())
+  const query = useListClassesQuery({ date, search, ...buildFilterParams(filters) })
+  const classSessions = query.currentData ?? []
+  useRefetchAtDeadlines(classSessions, query.refetch)
+
+  const upcomingClasses = classSessions.filter(
+    ({ availability }) => availability !== 'already_started',
+  )
+  const startedCount = classSessions.length - upcomingClasses.length
+  const visibleClasses = showsStarted ? classSessions : upcomingClasses
+  const sheetClass = classSessions.find(({ id }) => id === openSheet?.classId)
+
+  function clearFilters() {
+    setCustomFilters(null)
+    setSearchText('')
+  }
+
+  function renderClass(classSession: ClassSession) {
+    return (
+      <ClassRow
+        classSession={classSession}
+        showBranch={filters.branchId !== homeBranch.id}
+        onAction={(action) => setOpenSheet({ action, classId: classSession.id })}
+      />
+    )
+  }
+
+  const emptyState =
+    activeFilterCount > 0 || search !== '' ? (
+      <EmptyState
+        icon="magnify"
+        message={t('empty.filtered')}
+        action={{ label: t('common:filters.clear'), onPress: clearFilters }}
+      />
+    ) : (
+      <EmptyState
+        icon="dumbbell"
+        message={date === today ? t('empty.today') : t('empty.day')}
+        action={{ label: t('empty.nextDay'), onPress: () => setRequestedDate(addDays(date, 1)) }}
+      />
+    )
+
+  return (
+    <Screen
+      header={
+        <SegmentHeader
+          search={{
+            value: searchText,
+            onChangeText: setSearchText,
+            placeholder: t('searchPlaceholder'),
+          }}
+        />
+      }>
+      <DayStrip
+        selectedDate={date}
+        minDate={today}
+        onSelectDate={setRequestedDate}
+        trailing={
+          <FilterButton
+            activeCount={activeFilterCount}
+            onPress={() => setIsFilterSheetOpen(true)}
+          />
+        }
+      />
+      <QueryList
+        key={date}
+        query={query}
+        getItems={() => visibleClasses}
+        getKey={({ id }) => id}
+        renderItem={renderClass}
+        header={
+          startedCount > 0 && (
+            <EarlierClassesToggle
+              count={startedCount}
+              expanded={showsStarted}
+              onChange={setShowsStarted}
+            />
+          )
+        }
+        empty={emptyState}
+        skeleton={<ListSkeleton leading="avatar" hasButton />}
+      />
+      {isFilterSheetOpen && (
+        <ClassFilterSheet
+          filters={filters}
+          resultCount={query.currentData && visibleClasses.length}
+          onChange={setCustomFilters}
+          onClear={activeFilterCount > 0 ? clearFilters : undefined}
+          onClose={() => setIsFilterSheetOpen(false)}
+        />
+      )}
+      {openSheet && sheetClass && (
+        <ClassActionSheet
+          action={openSheet.action}
+          classSession={sheetClass}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,48 @@
+import type { ClassBooking, ClassSession } from '../../api/generated'
+import { getSpotsTag, type TagProps } from '../../components'
+import { i18n } from '../../i18n'
+
+const t = i18n.getFixedT(null, 'classes')
+
+export function isWaitlisted(booking: Pick<ClassBooking, 'status'>): boolean {
+  return booking.status === 'waitlisted'
+}
+
+export function getBookingTag(booking: ClassBooking): TagProps {
+  return isWaitlisted(booking)
+    ? { label: t('status.waitlisted', { position: booking.waitlistPosition }), tone: 'warning' }
+    : { label: t('status.booked'), tone: 'success' }
+}
+
+export function getAvailabilityTag({ availability, spotsLeft }: ClassSession): TagProps {
+  switch (availability) {
+    case 'offering_cancelled':
+      return { label: t('status.cancelled'), tone: 'error' }
+    case 'already_started':
+      return { label: t('status.started') }
+    case 'registration_not_open':
+      return { label: t('status.notOpen') }
+    default:
+      return getSpotsTag(spotsLeft)
+  }
+}
+
+/** Returns the household's bookings if it has any, and the class's availability otherwise. */
+export function listRowTags(classSession: ClassSession): TagProps[] {
+  const { availability, bookings } = classSession
+  if (bookings.length === 0) {
+    const isShownByButton = availability === 'full' || availability === 'registration_not_open'
+    return isShownByButton ? [] : [getAvailabilityTag(classSession)]
+  }
+  const tags = bookings.filter(isWaitlisted).map<TagProps>(({ person, waitlistPosition }) => ({
+    label: t('row.waitlisted', { name: person.firstName, position: waitlistPosition }),
+    tone: 'warning',
+  }))
+  const bookedNames = bookings
+    .filter((booking) => !isWaitlisted(booking))
+    .map(({ person }) => person.firstName)
+  if (bookedNames.length > 0) {
+    tags.unshift({ label: t('row.booked', { names: bookedNames.join(', ') }), tone: 'success' })
+  }
+  return tags
+}
