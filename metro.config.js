@@ -1,10 +1,12 @@
+const { readFileSync } = require('node:fs')
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config')
 
 const defaultConfig = getDefaultConfig(__dirname)
+const babelConfigSource = readFileSync(require.resolve('./babel.config.js'), 'utf8')
 
 module.exports = mergeConfig(defaultConfig, {
-  // Babel inlines FIELDHOUSE_API_URL, so cached transforms are valid for one value only.
-  cacheVersion: `api-url:${process.env.FIELDHOUSE_API_URL ?? ''}`,
+  // Metro's cache key covers neither the Babel configuration nor the variable that it inlines.
+  cacheVersion: `${process.env.FIELDHOUSE_API_URL ?? ''}\n${babelConfigSource}`,
   resolver: {
     // Watching the Python environment and the uploads would exhaust file watchers.
     blockList: [defaultConfig.resolver.blockList, /[/\\]server[/\\](\.venv|var)[/\\]/].flat(),

@@ -11,7 +11,7 @@ export const CANNED_MESSAGES: PushMessage[] = [
     id: 'canned-waitlist-promotion',
     title: "You're in!",
     body: 'A spot opened in Power Cycle, and it is yours.',
-    target: 'registrations',
+    target: 'schedule/registrations',
   },
   {
     id: 'canned-payment-receipt',

@@ -32,6 +32,7 @@ function buildBundle(platform, bundlePath) {
       '--minify=false',
       '--max-workers=2',
       `--bundle-output=${bundlePath}`,
+      `--assets-dest=${path.join(OUTPUT_DIRECTORY, `${platform}-assets`)}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],
     {
@@ -42,8 +43,11 @@ function buildBundle(platform, bundlePath) {
 }
 
 function checkSources(sourceMapPath) {
-  const forbiddenSources = JSON.parse(readFileSync(sourceMapPath, 'utf8'))
-    .sources.map((source) => path.relative('.', source).replaceAll(path.sep, '/'))
+  // Metro writes an index map with one section per module.
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8'))
+  const forbiddenSources = sections
+    .flatMap((section) => section.map.sources)
+    .map((source) => path.relative('.', source).replaceAll(path.sep, '/'))
     .filter((source) => FORBIDDEN_SOURCE.test(source))
   if (forbiddenSources.length > 0) {
     throw new Error(`${sourceMapPath} lists development code:\n${forbiddenSources.join('\n')}`)
