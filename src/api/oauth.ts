@@ -5,11 +5,9 @@ import qs from 'qs'
 import { v4 as createUuid } from 'uuid'
 
 import type { Tokens } from '../platform/PlatformServices'
+import type { TokenResponse } from './generated'
 
 const CLIENT_ID = 'fieldhouse-app'
-
-/** RFC 6749, section 5.1. */
-type TokenResponse = { access_token: string; refresh_token: string }
 
 export type AuthorizationRequest = {
   url: string

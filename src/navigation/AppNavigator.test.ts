@@ -1,0 +1,53 @@
+import { screen, userEvent } from '@testing-library/react-native'
+
+import { createRegistration } from '../testing/factories/registrations'
+import { createMe } from '../testing/factories/users'
+import { mockRefusal, mockResponse } from '../testing/mockApi'
+import { renderApp } from '../testing/renderApp'
+
+test('a link opens its screen on a cold start', async () => {
+  mockResponse('GET /registrations/registration-7', createRegistration({ title: 'Aqua Fit' }))
+
+  await renderApp({ target: 'registrations/registration-7' })
+
+  expect(await screen.findByText('Aqua Fit')).toBeOnTheScreen()
+})
+
+test('Back from a linked screen leads to Home', async () => {
+  await renderApp({ target: 'registrations/registration-7' })
+
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }))
+
+  expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen()
+})
+
+test.each(['unknown/path', 'auth/callback?code=1'])('the link %s opens Home', async (target) => {
+  await renderApp({ target })
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected()
+})
+
+test('a menu entry opens its screen', async () => {
+  await renderApp()
+  await userEvent.press(screen.getByRole('button', { name: 'Open menu' }))
+
+  await userEvent.press(await screen.findByRole('button', { name: 'My registrations' }))
+
+  expect(await screen.findByRole('tab', { name: 'Schedule', selected: true })).toBeOnTheScreen()
+})
+
+test('a membership with nothing to book has no Book tab', async () => {
+  await renderApp({ me: createMe({ features: [] }) })
+
+  expect(screen.queryByRole('tab', { name: 'Book' })).not.toBeOnTheScreen()
+})
+
+test('a profile that failed to load can be retried', async () => {
+  mockRefusal('GET /me', 500, { code: 'internal_error', message: 'Something went wrong.' })
+  await renderApp()
+  mockResponse('GET /me', createMe())
+
+  await userEvent.press(screen.getByRole('button', { name: 'Retry' }))
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen()
+})
