@@ -8,8 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.revocation import delete_expired_credentials
 from fieldhouse.billing.gateway import PaymentGateway
-from fieldhouse.billing.sweeps import purge_cards, resolve_pending_payments, send_pending_refunds
+from fieldhouse.billing.sweeps import purge_cards, send_pending_refunds
 from fieldhouse.broker import delete_consumed_messages
+from fieldhouse.checkout.charge_results import resolve_payments
 from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.config import Settings
 from fieldhouse.database import SessionFactory
@@ -78,7 +79,7 @@ async def run_upload_cleanup(context: JobContext) -> None:
 
 JOBS = [
     Job("reconcile_offerings", timedelta(seconds=15), run_offering_reconciliation),
-    Job("resolve_payments", timedelta(seconds=15), wrap_with_gateway(resolve_pending_payments)),
+    Job("resolve_payments", timedelta(seconds=15), wrap_with_gateway(resolve_payments)),
     Job("send_refunds", timedelta(seconds=30), wrap_with_gateway(send_pending_refunds)),
     Job("purge_cards", timedelta(minutes=5), wrap_with_gateway(purge_cards)),
     Job("deliver_mail", timedelta(seconds=5), run_mail_delivery),

@@ -19,6 +19,7 @@ from fieldhouse.billing.routers.payments import router as payments_router
 from fieldhouse.branches.router import router as branches_router
 from fieldhouse.calendars.routers.feed import router as calendar_feed_router
 from fieldhouse.calendars.routers.subscription import router as calendar_subscription_router
+from fieldhouse.catalog.router import router as catalog_router
 from fieldhouse.checkout.router import router as checkout_router
 from fieldhouse.config import Settings
 from fieldhouse.database import create_engine, create_session_factory
@@ -57,6 +58,7 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     contacts_router,
     immunizations_router,
     privacy_router,
+    catalog_router,
     classes_router,
     eligibility_router,
     registrations_router,

@@ -27,6 +27,9 @@ class RuleViolation:
     message: LazyText
 
 
+_OFFERING_CANCELLED = RuleViolation("offering_cancelled", _("The branch has cancelled this."))
+
+
 def raise_violation(violation: RuleViolation | None) -> None:
     """Raise ConflictError for `violation` unless it is None."""
     if violation is not None:
@@ -37,7 +40,7 @@ def check_registration_window(offering: Offering) -> RuleViolation | None:
     """`offering.branch` must be loaded, here and in the other checks of this module."""
     now = get_current_time()
     if offering.cancelled_at is not None:
-        return RuleViolation("offering_cancelled", _("The branch has cancelled this."))
+        return _OFFERING_CANCELLED
     if offering.starts_at <= now:
         return RuleViolation("already_started", _("This has already started."))
     if offering.registration_opens_at is not None and now < offering.registration_opens_at:
@@ -45,6 +48,15 @@ def check_registration_window(offering: Offering) -> RuleViolation | None:
         return RuleViolation(
             "registration_not_open", _("Registration opens {time}.", time=opening_time)
         )
+    return None
+
+
+def check_front_desk_window(offering: Offering) -> RuleViolation | None:
+    """The front desk may also register before the opening time and after the start."""
+    if offering.cancelled_at is not None:
+        return _OFFERING_CANCELLED
+    if offering.ends_at <= get_current_time():
+        return RuleViolation("already_ended", _("This has already ended."))
     return None
 
 

@@ -1,13 +1,16 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, Uuid, text
-from sqlalchemy.dialects.postgresql import ARRAY, ExcludeConstraint
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.branches.models import Branch
+from fieldhouse.clock import get_current_time
 from fieldhouse.database import Base, Entity
+from fieldhouse.uploads.models import Upload
 
 
 class SpaceType(StrEnum):
@@ -72,6 +75,7 @@ class Offering(Entity):
     description: Mapped[str] = mapped_column(default="")
     category: Mapped[Category]
     what_to_bring: Mapped[str] = mapped_column(default="")
+    photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("uploads.id"), index=True)
     capacity: Mapped[int]
     # The price of one spot.
     price_cents: Mapped[int] = mapped_column(default=0)
@@ -88,6 +92,9 @@ class Offering(Entity):
     cancelled_at: Mapped[datetime | None]
 
     branch: Mapped[Branch] = relationship(lazy="raise")
+    photo: Mapped[Upload | None] = relationship(lazy="raise")
+    # The forms that each participant of a program must sign.
+    forms: Mapped[list["Form"]] = relationship(secondary="offering_forms", lazy="raise")
     occurrences: Mapped[list["Occurrence"]] = relationship(
         back_populates="offering", order_by="Occurrence.starts_at", lazy="raise"
     )
@@ -133,3 +140,63 @@ class StaffAssignment(Base):
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
+
+
+class QuestionType(StrEnum):
+    TEXT = "text"
+    YES_NO = "yes_no"
+    CHOICE = "choice"
+
+
+class Question(TypedDict):
+    # Unique within a form version, and the key of the answer. It contains no dot.
+    id: str
+    type: QuestionType
+    label: str
+    is_required: bool
+    # Empty unless the type is CHOICE.
+    options: list[str]
+
+
+class Form(Entity):
+    """A waiver or questionnaire. Its text is in FormVersion; see publish_form_version."""
+
+    __tablename__ = "forms"
+
+    branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"), index=True)
+    title: Mapped[str]
+    # Whether a signature also covers the person's other registrations for a year.
+    is_annual: Mapped[bool] = mapped_column(default=False)
+    # The current version, or 0 before the first is published.
+    version: Mapped[int] = mapped_column(default=0)
+
+    branch: Mapped[Branch] = relationship(lazy="raise")
+
+    def __str__(self) -> str:
+        return self.title
+
+
+class FormVersion(Entity):
+    __tablename__ = "form_versions"
+    __table_args__ = (UniqueConstraint("form_id", "version"),)
+
+    form_id: Mapped[UUID] = mapped_column(ForeignKey("forms.id", ondelete="CASCADE"))
+    version: Mapped[int]
+    # Plain text with a blank line between paragraphs.
+    body: Mapped[str]
+    questions: Mapped[list[Question]] = mapped_column(JSONB)
+    published_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    form: Mapped[Form] = relationship(lazy="raise")
+
+    def __str__(self) -> str:
+        return f"Version {self.version}"
+
+
+class OfferingForm(Base):
+    __tablename__ = "offering_forms"
+
+    offering_id: Mapped[UUID] = mapped_column(
+        ForeignKey("offerings.id", ondelete="CASCADE"), primary_key=True
+    )
+    form_id: Mapped[UUID] = mapped_column(ForeignKey("forms.id"), primary_key=True, index=True)

@@ -5,11 +5,12 @@ from datetime import UTC, date, datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy import ColumnElement, and_, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, Space
+from fieldhouse.clock import get_current_time
 from fieldhouse.errors import ConflictError
 from fieldhouse.formatting import format_date_time
 from fieldhouse.i18n import _
@@ -92,3 +93,17 @@ async def schedule_offerings(session: AsyncSession, offerings: Sequence[Offering
         update_offering_span(offering)
     session.add_all(offerings)
     await session.flush()
+
+
+async def cancel_remaining_occurrences(session: AsyncSession, offering_id: UUID) -> None:
+    """Free the spaces of the offering's occurrences that have not ended."""
+    now = get_current_time()
+    await session.execute(
+        update(Occurrence)
+        .where(
+            Occurrence.offering_id == offering_id,
+            Occurrence.cancelled_at.is_(None),
+            Occurrence.ends_at > now,
+        )
+        .values(cancelled_at=now)
+    )

@@ -1,21 +1,129 @@
-"""Cancellation of registrations."""
+"""Cancellation of a registration and withdrawal of one participant.
+
+Each function returns refund intents, which the caller passes to `send_refunds`.
+"""
 
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.billing.adjustments import credit_invoice, void_invoice
+from fieldhouse.billing.invoices import lock_invoice
+from fieldhouse.billing.models import Refund
 from fieldhouse.catalog.eligibility import raise_violation
-from fieldhouse.registrations.cancellation import check_member_cancellation
-from fieldhouse.registrations.lifecycle import ENDED_STATUSES, set_status
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.catalog.models import OfferingKind
+from fieldhouse.catalog.scheduling import cancel_remaining_occurrences
+from fieldhouse.households.models import Person
+from fieldhouse.i18n import _
+from fieldhouse.registrations import notifications
+from fieldhouse.registrations.cancellation import (
+    check_member_cancellation,
+    check_no_charge_in_flight,
+)
+from fieldhouse.registrations.lifecycle import (
+    ENDED_STATUSES,
+    FINAL_STATUSES,
+    set_participants,
+    set_status,
+)
+from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.pricing import calculate_withdrawal_credit_cents
 from fieldhouse.registrations.reconciliation import lock_registration, reconcile_offering
+from fieldhouse.tickets.issuing import synchronize_tickets
+from fieldhouse.tickets.validity import check_tickets_unused, list_valid_tickets
 
 
-async def cancel_as_member(session: AsyncSession, registration_id: UUID) -> None:
-    """Cancel within the deadline and promote the waitlist. A repeated call changes nothing."""
+async def cancel_as_member(
+    session: AsyncSession, registration_id: UUID, *, person_id: UUID | None = None
+) -> list[Refund]:
+    """Cancel within the deadline, for everyone or only for `person_id`. A repeat does nothing."""
     registration = await lock_registration(session, registration_id)
-    if registration.status in ENDED_STATUSES:
-        return
-    raise_violation(check_member_cancellation(registration))
+    if _is_already_cancelled(registration, person_id):
+        return []
+    tickets = (await list_valid_tickets(session, [registration]))[registration.id]
+    raise_violation(check_member_cancellation(registration) or check_tickets_unused(tickets))
+    withdrawn_person = await _find_withdrawn_person(session, registration, person_id)
+    is_class = registration.offering.kind is OfferingKind.CLASS
+    if registration.status in FINAL_STATUSES and not is_class:
+        await notifications.notify_cancelled_by_member(session, registration, withdrawn_person)
+    return await _release_spots(session, registration, withdrawn_person, should_refund=True)
+
+
+async def cancel_for_member(
+    session: AsyncSession,
+    registration_id: UUID,
+    *,
+    person_id: UUID | None = None,
+    should_refund: bool = True,
+) -> list[Refund]:
+    """Cancel at the front desk, with no deadline. Without `should_refund` the invoice stands."""
+    registration = await lock_registration(session, registration_id)
+    if _is_already_cancelled(registration, person_id):
+        return []
+    raise_violation(check_no_charge_in_flight(registration))
+    withdrawn_person = await _find_withdrawn_person(session, registration, person_id)
+    if registration.status is not RegistrationStatus.DRAFT:
+        await notifications.notify_cancelled_at_desk(session, registration, withdrawn_person)
+    return await _release_spots(
+        session, registration, withdrawn_person, should_refund=should_refund
+    )
+
+
+def _is_already_cancelled(registration: Registration, person_id: UUID | None) -> bool:
+    is_withdrawn = person_id is not None and person_id not in registration.person_ids
+    return is_withdrawn or registration.status in ENDED_STATUSES
+
+
+async def _find_withdrawn_person(
+    session: AsyncSession, registration: Registration, person_id: UUID | None
+) -> Person | None:
+    """Return None when the whole registration ends, as it does with its last participant."""
+    if person_id is None or len(registration.participants) == 1:
+        return None
+    return await session.get_one(Person, person_id)
+
+
+async def _release_spots(
+    session: AsyncSession,
+    registration: Registration,
+    withdrawn_person: Person | None,
+    *,
+    should_refund: bool,
+) -> list[Refund]:
+    invoice_id = registration.invoice_id if should_refund else None
+    if withdrawn_person is None:
+        return await _cancel_registration(session, registration, invoice_id)
+    return await _withdraw_participant(session, registration, withdrawn_person, invoice_id)
+
+
+async def _cancel_registration(
+    session: AsyncSession, registration: Registration, invoice_id: UUID | None
+) -> list[Refund]:
     set_status(registration, RegistrationStatus.CANCELLED)
+    if registration.offering.kind is OfferingKind.RENTAL:
+        await cancel_remaining_occurrences(session, registration.offering_id)
+    else:
+        await reconcile_offering(session, registration.offering)
+    if invoice_id is None:
+        return []
+    return await void_invoice(session, invoice=await lock_invoice(session, invoice_id))
+
+
+async def _withdraw_participant(
+    session: AsyncSession, registration: Registration, person: Person, invoice_id: UUID | None
+) -> list[Refund]:
+    remaining = {item.person_id: item for item in registration.participants}
+    participant = remaining.pop(person.id)
+    set_participants(registration, {item.person_id: item.quantity for item in remaining.values()})
+    await synchronize_tickets(session, registration)
     await reconcile_offering(session, registration.offering)
+    if invoice_id is None:
+        return []
+    invoice = await lock_invoice(session, invoice_id)
+    credit_cents = calculate_withdrawal_credit_cents(registration, participant, invoice)
+    if credit_cents == 0:
+        return []
+    description = str(_("Withdrawal – {name}", name=person.first_name))
+    return await credit_invoice(
+        session, invoice=invoice, description=description, amount_cents=credit_cents
+    )

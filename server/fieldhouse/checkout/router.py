@@ -3,23 +3,40 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.auth.household_access import ManagedPersonId, ensure_persons_are_managed
+from fieldhouse.billing.dependencies import OptionalGateway
+from fieldhouse.billing.refunds import send_refunds
+from fieldhouse.billing.responses import build_payment_summary
 from fieldhouse.checkout.cancellation import cancel_as_member
 from fieldhouse.checkout.offering_queue import begin_offering_transaction
-from fieldhouse.checkout.schemas import RegistrationCreate
+from fieldhouse.checkout.purchase import PurchaseRequest, purchase_registration
+from fieldhouse.checkout.registering import register_participants
+from fieldhouse.checkout.responses import load_checkout_state
+from fieldhouse.checkout.schemas import (
+    CheckoutRequest,
+    CheckoutResult,
+    CheckoutState,
+    FormResponsesCreate,
+    HealthConfirmationInput,
+    ParticipantsUpdate,
+    RegistrationCreate,
+)
 from fieldhouse.dependencies import DatabaseSession, IdempotencyKey
-from fieldhouse.registrations.allocation import allocate_spots
+from fieldhouse.health.records import update_health_record
 from fieldhouse.registrations.lifecycle import RegistrationRequest
-from fieldhouse.registrations.queries import ensure_persons_are_managed, get_managed_registration
+from fieldhouse.registrations.queries import get_managed_registration
+from fieldhouse.registrations.requirements import record_health_confirmations
 from fieldhouse.registrations.responses import (
     load_registration_response,
     load_registration_responses,
 )
 from fieldhouse.registrations.schemas.registrations import RegistrationResponse
+from fieldhouse.registrations.signing import FormSubmission, record_signatures
 
-router = APIRouter(tags=["registrations", "catalog"])
+router = APIRouter(tags=["registrations"])
 
 
-@router.post("/registrations", status_code=201)
+@router.post("/registrations", status_code=201, tags=["catalog", "notifications"])
 async def create_registrations(
     body: RegistrationCreate,
     idempotency_key: IdempotencyKey,
@@ -27,27 +44,131 @@ async def create_registrations(
     session: DatabaseSession,
 ) -> list[RegistrationResponse]:
     """Create one registration per person for a class, and one for all of them otherwise."""
+    ensure_persons_are_managed(principal, body.quantities)
     request = RegistrationRequest(
         offering_id=body.ref_id,
         household_id=principal.household_id,
         user_id=principal.user_id,
-        idempotency_key=idempotency_key,
-        quantities={item.person_id: item.quantity for item in body.participants},
+        quantities=body.quantities,
         join_waitlist=body.join_waitlist,
+        idempotency_key=idempotency_key,
     )
-    ensure_persons_are_managed(principal, request.quantities)
     async with begin_offering_transaction(session, request.offering_id):
-        registrations = await allocate_spots(session, request)
+        registrations = await register_participants(
+            session, request, requester_person_id=principal.person_id
+        )
     return await load_registration_responses(
         session, principal, [registration.id for registration in registrations]
     )
 
 
-@router.post("/registrations/{id}/cancel")
-async def cancel_registration(
-    id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+@router.put("/registrations/{id}/participants", tags=["catalog"])
+async def update_participants(
+    id: UUID, body: ParticipantsUpdate, principal: CurrentPrincipal, session: DatabaseSession
 ) -> RegistrationResponse:
+    """Resume a draft, accept a waitlist offer, or change a hold without extending it."""
+    ensure_persons_are_managed(principal, body.quantities)
+    registration = await get_managed_registration(session, principal, id)
+    request = RegistrationRequest(
+        offering_id=registration.offering_id,
+        household_id=principal.household_id,
+        user_id=principal.user_id,
+        quantities=body.quantities,
+        join_waitlist=body.join_waitlist,
+        registration_id=id,
+    )
+    async with begin_offering_transaction(session, request.offering_id):
+        await register_participants(session, request, requester_person_id=principal.person_id)
+    return await load_registration_response(session, principal, id)
+
+
+@router.get("/registrations/{id}/checkout")
+async def get_checkout(
+    id: UUID, principal: CurrentPrincipal, session: DatabaseSession, gateway: OptionalGateway
+) -> CheckoutState:
+    """Return the whole state of the registration wizard."""
+    return await load_checkout_state(session, principal, id, has_gateway=gateway is not None)
+
+
+@router.post("/registrations/{id}/form-responses", status_code=204)
+async def sign_forms(
+    id: UUID, body: FormResponsesCreate, principal: CurrentPrincipal, session: DatabaseSession
+) -> None:
+    """Sign some or all of the forms. It also works after the hold has expired."""
+    await record_signatures(
+        session,
+        registration=await get_managed_registration(session, principal, id),
+        user_id=principal.user_id,
+        submissions=[FormSubmission(**dict(response)) for response in body.responses],
+    )
+
+
+@router.put("/registrations/{id}/health", status_code=204, tags=["family"])
+async def confirm_health(
+    id: UUID, body: HealthConfirmationInput, principal: CurrentPrincipal, session: DatabaseSession
+) -> None:
+    """Confirm health details and save them to each profile."""
+    await record_health_confirmations(
+        session,
+        registration=await get_managed_registration(session, principal, id),
+        person_ids=[participant.person_id for participant in body.participants],
+    )
+    # Each update locks its person, and persons are locked in id order.
+    for participant in sorted(body.participants, key=lambda item: item.person_id):
+        await update_health_record(session, **participant.model_dump())
+
+
+@router.post("/registrations/{id}/checkout", tags=["catalog", "billing", "notifications"])
+async def complete_checkout(
+    id: UUID,
+    body: CheckoutRequest,
+    idempotency_key: IdempotencyKey,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    gateway: OptionalGateway,
+) -> CheckoutResult:
+    """Pay for a hold and confirm it. A declined card gives a payment with the status `failed`."""
+    request = PurchaseRequest(
+        user_id=principal.user_id,
+        idempotency_key=idempotency_key,
+        expected_total_cents=body.expected_total_cents,
+        card_id=body.card_id,
+    )
+    registration = await get_managed_registration(session, principal, id)
+    payment = await purchase_registration(
+        session, gateway, registration=registration, request=request
+    )
+    return CheckoutResult(
+        registration=await load_registration_response(session, principal, id),
+        payment=build_payment_summary(payment) if payment else None,
+    )
+
+
+@router.post("/registrations/{id}/cancel", tags=["catalog", "billing", "notifications"])
+async def cancel_registration(
+    id: UUID, principal: CurrentPrincipal, session: DatabaseSession, gateway: OptionalGateway
+) -> RegistrationResponse:
+    """Cancel a registration of any kind and refund what was paid."""
     registration = await get_managed_registration(session, principal, id)
     async with begin_offering_transaction(session, registration.offering_id):
-        await cancel_as_member(session, id)
+        refunds = await cancel_as_member(session, id)
+    await send_refunds(session, gateway, refunds=refunds)
+    return await load_registration_response(session, principal, id)
+
+
+@router.delete(
+    "/registrations/{id}/participants/{person_id}", tags=["catalog", "billing", "notifications"]
+)
+async def withdraw_participant(
+    id: UUID,
+    person_id: ManagedPersonId,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    gateway: OptionalGateway,
+) -> RegistrationResponse:
+    """Cancel for one person and refund their share. The others keep their spots."""
+    registration = await get_managed_registration(session, principal, id)
+    async with begin_offering_transaction(session, registration.offering_id):
+        refunds = await cancel_as_member(session, id, person_id=person_id)
+    await send_refunds(session, gateway, refunds=refunds)
     return await load_registration_response(session, principal, id)

@@ -1,28 +1,156 @@
+from datetime import datetime
+from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, field_validator
+from pydantic import AfterValidator, Field, StrictBool, StringConstraints
 
+from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
+from fieldhouse.billing.schemas.payments import PaymentSummary
+from fieldhouse.catalog.models import QuestionType
+from fieldhouse.health.schemas import HealthRecordResponse, HealthRecordUpdate
 from fieldhouse.i18n import _
-from fieldhouse.schemas import InvalidValueError, RequestModel
+from fieldhouse.registrations.schemas.registrations import ParticipantResponse, RegistrationResponse
+from fieldhouse.schemas import InvalidValueError, Name, RequestModel, ResponseModel, Text
 
+MAX_PARTICIPANTS = 20
 MAX_TICKETS_PER_PERSON = 10
+MAX_ANSWER_LENGTH = 500
+
+Answer = Annotated[Text, StringConstraints(max_length=MAX_ANSWER_LENGTH)] | StrictBool
 
 
-class ParticipantRequest(RequestModel):
+class PersonReference(RequestModel):
     person_id: UUID
+
+
+def _reject_duplicate_persons(items: list[PersonReference]) -> list[PersonReference]:
+    if len({item.person_id for item in items}) < len(items):
+        raise InvalidValueError(_("Choose each person only once."))
+    return items
+
+
+class ParticipantRequest(PersonReference):
     quantity: Annotated[int, Field(ge=1, le=MAX_TICKETS_PER_PERSON)] = 1
 
 
-class RegistrationCreate(RequestModel):
-    # The id of the class, program or event.
-    ref_id: UUID
-    participants: Annotated[list[ParticipantRequest], Field(min_length=1, max_length=20)]
+class ParticipantsUpdate(RequestModel):
+    participants: Annotated[
+        list[ParticipantRequest],
+        Field(min_length=1, max_length=MAX_PARTICIPANTS),
+        AfterValidator(_reject_duplicate_persons),
+    ]
     join_waitlist: bool = False
 
-    @field_validator("participants")
-    @classmethod
-    def reject_duplicates(cls, participants: list[ParticipantRequest]) -> list[ParticipantRequest]:
-        if len({participant.person_id for participant in participants}) < len(participants):
-            raise InvalidValueError(_("Choose each person only once."))
-        return participants
+    @property
+    def quantities(self) -> dict[UUID, int]:
+        return {item.person_id: item.quantity for item in self.participants}
+
+
+class RegistrationCreate(ParticipantsUpdate):
+    # The id of the class, program or event.
+    ref_id: UUID
+
+
+class FormResponseInput(PersonReference):
+    form_id: UUID
+    version: Annotated[int, Field(ge=1, le=1_000_000)]
+    # By question id: a boolean for yes_no, otherwise the text or the chosen option.
+    answers: Annotated[dict[str, Answer], Field(max_length=100)]
+    signed_name: Name
+
+
+class FormResponsesCreate(RequestModel):
+    responses: Annotated[list[FormResponseInput], Field(min_length=1, max_length=100)]
+
+
+class ParticipantHealthInput(PersonReference, HealthRecordUpdate):
+    """An omitted part is confirmed as it is stored."""
+
+
+class HealthConfirmationInput(RequestModel):
+    participants: Annotated[
+        list[ParticipantHealthInput],
+        Field(min_length=1, max_length=MAX_PARTICIPANTS),
+        AfterValidator(_reject_duplicate_persons),
+    ]
+
+
+class CheckoutRequest(RequestModel):
+    # The total that the member saw. A higher total is refused with `price_changed`.
+    expected_total_cents: Annotated[int, Field(ge=0, le=MAX_AMOUNT_CENTS)]
+    card_id: UUID | None = None
+
+
+class CheckoutResult(ResponseModel):
+    registration: RegistrationResponse
+    # Null when no card was charged.
+    payment: PaymentSummary | None
+
+
+class CheckoutStep(StrEnum):
+    """The first step that is not done, or the outcome when none is left."""
+
+    PARTICIPANTS = "participants"
+    FORMS = "forms"
+    HEALTH = "health"
+    REVIEW = "review"
+    PROCESSING = "processing"
+    CONFIRMED = "confirmed"
+    WAITLISTED = "waitlisted"
+    ENDED = "ended"
+
+
+class PaymentMode(StrEnum):
+    FREE = "free"
+    CARD = "card"
+    FRONT_DESK = "front_desk"
+
+
+class FormQuestion(ResponseModel):
+    id: str
+    type: QuestionType
+    label: str
+    is_required: bool
+    options: list[str]
+
+
+class SignatureResponse(ResponseModel):
+    id: UUID
+    # An earlier registration's id when the signature of an annual form is reused.
+    registration_id: UUID
+    answers: dict[str, str | bool]
+    signed_name: str
+    signed_at: datetime
+
+
+class ParticipantForm(ResponseModel):
+    form_id: UUID
+    version: int
+    title: str
+    body: str
+    is_annual: bool
+    questions: list[FormQuestion]
+    # Null while the form is owed.
+    signature: SignatureResponse | None
+
+
+class CheckoutParticipant(ParticipantResponse):
+    # The price of the participant's spots.
+    amount_cents: int
+    forms: list[ParticipantForm]
+    # Null for an event, which asks for no health details.
+    health: HealthRecordResponse | None
+    is_health_confirmed: bool
+
+
+class CheckoutState(ResponseModel):
+    registration: RegistrationResponse
+    step: CheckoutStep
+    participants: list[CheckoutParticipant]
+    unit_price_cents: int
+    total_cents: int
+    payment_mode: PaymentMode
+    hold_expires_at: datetime | None
+    # Lets the app count down correctly on a phone whose clock is wrong.
+    server_time: datetime

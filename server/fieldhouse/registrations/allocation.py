@@ -1,18 +1,24 @@
 """Allocation of an offering's spots to new and resumed registrations."""
 
-from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import timedelta
-from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.catalog.eligibility import check_registration_window, raise_violation
+from fieldhouse.catalog.eligibility import (
+    check_front_desk_window,
+    check_registration_window,
+    raise_violation,
+)
 from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.clock import get_current_time
 from fieldhouse.errors import ConflictError, InvalidInputError, NotFoundError
+from fieldhouse.households.models import Person
 from fieldhouse.i18n import _
 from fieldhouse.registrations.lifecycle import (
+    INACTIVE_STATUSES,
     RegistrationRequest,
+    attach_persons,
     build_draft,
     set_participants,
     set_status,
@@ -28,44 +34,59 @@ from fieldhouse.registrations.reconciliation import (
     reconcile_offering,
     requires_checkout,
 )
+from fieldhouse.registrations.resumption import find_resumed_registration
 
 HOLD_DURATION = timedelta(minutes=15)
 
 
-async def allocate_spots(session: AsyncSession, request: RegistrationRequest) -> list[Registration]:
+@dataclass(frozen=True)
+class Allocation:
+    registrations: list[Registration]
+    # Whether an earlier request with the same idempotency key created `registrations`.
+    is_repeat: bool
+
+
+async def allocate_spots(session: AsyncSession, request: RegistrationRequest) -> Allocation:
     """Confirm, hold or waitlist the requested people, or refuse all of them.
 
-    A class gets one registration for each person, a program or event one for all. A repeated
-    `idempotency_key` returns the registrations of its first use.
+    A class gets one registration for each person, a program or event one for all. A request that
+    continues a hold or an offer starts from the spots that it already has.
     """
     offering = await lock_offering(session, request.offering_id)
     _validate_request(offering, request)
-    state = await reconcile_offering(session, offering, person_ids=request.quantities)
-
     existing = await list_household_registrations(
         session, offering_id=offering.id, household_id=request.household_id
     )
-    if repeated := [item for item in existing if item.idempotency_key == request.idempotency_key]:
-        return repeated
+    repeated = [item for item in existing if item.idempotency_key == request.idempotency_key]
+    if request.idempotency_key is not None and repeated:
+        return Allocation(repeated, is_repeat=True)
 
-    raise_violation(check_registration_window(offering))
-    persons = [state.locked_persons[person_id] for person_id in request.quantities]
+    if request.is_from_front_desk:
+        raise_violation(check_front_desk_window(offering))
+    else:
+        raise_violation(check_registration_window(offering))
+    resumed = find_resumed_registration(existing, request)
+    if resumed is not None:
+        existing.remove(resumed)
+        # Release surplus spots first, so that the reconciliation offers them to the waitlist.
+        resumed.spot_count = min(resumed.spot_count, request.spot_count)
+    state = await reconcile_offering(session, offering, person_ids=request.quantities)
+
+    persons = _get_requested_persons(state, request)
     await ensure_participation(session, offering, persons, existing_registrations=existing)
-    if sum(request.quantities.values()) > state.free_spot_count and not request.join_waitlist:
-        raise _create_full_error(state)
+    if resumed is not None and resumed.status not in INACTIVE_STATUSES:
+        _continue_with_reserved_spots(state, resumed, request)
+        registrations = [resumed]
+    else:
+        registrations = _allocate_free_spots(state, resumed, request)
 
-    registrations = _prepare_drafts(offering, request, existing)
     for registration in registrations:
-        _take_spots_or_waitlist(state, registration)
+        registration.offering = offering
+        registration.idempotency_key = request.idempotency_key or registration.idempotency_key
+        attach_persons(registration, state.locked_persons)
     session.add_all(registrations)
     await session.flush()
-    return registrations
-
-
-def find_draft(registrations: Sequence[Registration], user_id: UUID | None) -> Registration | None:
-    """Return the user's draft; a user has at most one for an offering."""
-    drafts = (item for item in registrations if item.status is RegistrationStatus.DRAFT)
-    return next((draft for draft in drafts if draft.created_by_user_id == user_id), None)
+    return Allocation(registrations, is_repeat=False)
 
 
 def _validate_request(offering: Offering, request: RegistrationRequest) -> None:
@@ -75,15 +96,50 @@ def _validate_request(offering: Offering, request: RegistrationRequest) -> None:
         raise InvalidInputError({"participants": _("Each person can take only one spot.")})
 
 
+def _get_requested_persons(state: OfferingState, request: RegistrationRequest) -> list[Person]:
+    members = {
+        person.id: person
+        for person in state.locked_persons.values()
+        if person.household_id == request.household_id
+    }
+    if not request.quantities.keys() <= members.keys():
+        raise NotFoundError
+    return [members[person_id] for person_id in request.quantities]
+
+
+def _continue_with_reserved_spots(
+    state: OfferingState, registration: Registration, request: RegistrationRequest
+) -> None:
+    """Change the participants of a running hold, or turn an offer into a hold."""
+    if request.spot_count - registration.spot_count > max(state.free_spot_count, 0):
+        raise ConflictError(
+            "not_enough_spots",
+            _("There aren't enough spots left to add more. You still have the ones we're holding."),
+        )
+    set_participants(registration, request.quantities)
+    # A running hold keeps its expiry.
+    if registration.status is not RegistrationStatus.PENDING_PAYMENT:
+        _hold_or_confirm(state.offering, registration)
+
+
+def _allocate_free_spots(
+    state: OfferingState, draft: Registration | None, request: RegistrationRequest
+) -> list[Registration]:
+    if request.spot_count > state.free_spot_count and not request.join_waitlist:
+        raise _create_full_error(state)
+    registrations = _prepare_drafts(state.offering, draft, request)
+    for registration in registrations:
+        _take_spots_or_waitlist(state, registration)
+    return registrations
+
+
 def _prepare_drafts(
-    offering: Offering, request: RegistrationRequest, existing: Sequence[Registration]
+    offering: Offering, draft: Registration | None, request: RegistrationRequest
 ) -> list[Registration]:
     if offering.kind is OfferingKind.CLASS:
         return [build_draft(offering, request, {person_id: 1}) for person_id in request.quantities]
-    draft = find_draft(existing, request.user_id)
     if draft is None:
         return [build_draft(offering, request, request.quantities)]
-    draft.idempotency_key = request.idempotency_key
     set_participants(draft, request.quantities)
     return [draft]
 
@@ -95,7 +151,11 @@ def _take_spots_or_waitlist(state: OfferingState, registration: Registration) ->
         registration.waitlist_sequence = state.last_waitlist_sequence
         return
     state.free_spot_count -= registration.spot_count
-    if requires_checkout(state.offering):
+    _hold_or_confirm(state.offering, registration)
+
+
+def _hold_or_confirm(offering: Offering, registration: Registration) -> None:
+    if requires_checkout(offering):
         set_status(registration, RegistrationStatus.PENDING_PAYMENT)
         registration.hold_expires_at = get_current_time() + HOLD_DURATION
     else:

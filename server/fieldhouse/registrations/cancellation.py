@@ -6,6 +6,7 @@ from fieldhouse.catalog.eligibility import RuleViolation
 from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.clock import get_current_time
 from fieldhouse.i18n import _
+from fieldhouse.registrations.lifecycle import FINAL_STATUSES
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 
 CLASS_CANCEL_CUTOFF = timedelta(hours=2)
@@ -29,7 +30,7 @@ def check_no_charge_in_flight(registration: Registration) -> RuleViolation | Non
 def check_cancel_deadline(registration: Registration) -> RuleViolation | None:
     """A draft, a hold, a waitlist entry and a rental request have no deadline."""
     offering = registration.offering
-    is_final = registration.status in {RegistrationStatus.CONFIRMED, RegistrationStatus.APPROVED}
+    is_final = registration.status in FINAL_STATUSES
     if not is_final or get_current_time() <= get_cancel_deadline(offering):
         return None
     if offering.kind is OfferingKind.CLASS:

@@ -4,10 +4,14 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
+from sqlalchemy.orm.attributes import set_committed_value
+
 from fieldhouse.catalog.models import Offering
 from fieldhouse.clock import get_current_time
+from fieldhouse.households.models import Person
 from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
 
+FINAL_STATUSES = frozenset({RegistrationStatus.CONFIRMED, RegistrationStatus.APPROVED})
 ENDED_STATUSES = frozenset({RegistrationStatus.CANCELLED, RegistrationStatus.DECLINED})
 INACTIVE_STATUSES = ENDED_STATUSES | {RegistrationStatus.DRAFT}
 
@@ -20,11 +24,21 @@ class RegistrationRequest:
     household_id: UUID
     # None for the front desk.
     user_id: UUID | None
-    idempotency_key: str
     # The number of spots by person id, in order of priority.
     quantities: Mapping[UUID, int]
     # Whether to join the waitlist, rather than be refused, when too few spots are free.
     join_waitlist: bool = False
+    idempotency_key: str | None = None
+    # The draft, hold or waitlist offer to continue.
+    registration_id: UUID | None = None
+
+    @property
+    def is_from_front_desk(self) -> bool:
+        return self.user_id is None
+
+    @property
+    def spot_count(self) -> int:
+        return sum(self.quantities.values())
 
 
 def build_draft(
@@ -57,14 +71,34 @@ def set_participants(registration: Registration, quantities: Mapping[UUID, int])
     registration.spot_count = sum(quantities.values())
 
 
+def attach_persons(registration: Registration, persons: Mapping[UUID, Person]) -> None:
+    """Load each participant's `person` from `persons`, without a query."""
+    for participant in registration.participants:
+        set_committed_value(participant, "person", persons[participant.person_id])
+
+
 def set_status(registration: Registration, status: RegistrationStatus) -> None:
     """Set `status` and clear the fields of the previous one. Participants must be loaded."""
     registration.status = status
     registration.hold_expires_at = None
+    registration.suspended_hold_expires_at = None
     registration.waitlist_sequence = None
     registration.waitlist_offer_expires_at = None
     for participant in registration.participants:
         participant.is_active = status not in INACTIVE_STATUSES
+
+
+def suspend_hold(registration: Registration) -> None:
+    """Keep the spots, past the hold's expiry too, until the charge's result is recorded."""
+    registration.suspended_hold_expires_at = registration.hold_expires_at
+    registration.hold_expires_at = None
+
+
+def restore_hold(registration: Registration) -> None:
+    """Return a suspended hold to its state before checkout, with its original expiry."""
+    registration.hold_expires_at = registration.suspended_hold_expires_at
+    registration.suspended_hold_expires_at = None
+    registration.agreed_price_cents = None
 
 
 def get_effective_status(registration: Registration) -> RegistrationStatus:

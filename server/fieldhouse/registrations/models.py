@@ -2,10 +2,13 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from fieldhouse.catalog.models import Offering
+from fieldhouse.auth.models import User
+from fieldhouse.billing.models import Invoice
+from fieldhouse.catalog.models import FormVersion, Offering
 from fieldhouse.clock import get_current_time
 from fieldhouse.database import Base, Entity
 from fieldhouse.households.models import Household, Person
@@ -23,7 +26,7 @@ class RegistrationStatus(StrEnum):
 
 
 class Registration(Entity):
-    """Change a registration only under its offering's lock, and its status with set_status."""
+    """Take and free spots only under the offering's lock. Change the status with set_status."""
 
     __tablename__ = "registrations"
     __table_args__ = (
@@ -47,14 +50,21 @@ class Registration(Entity):
     spot_count: Mapped[int]
     # Null on a pending_payment registration means that a charge is in flight and suspends expiry.
     hold_expires_at: Mapped[datetime | None]
+    # The expiry that a declined charge restores. Set only while a charge is in flight.
+    suspended_hold_expires_at: Mapped[datetime | None]
     # Orders the offering's waitlist; positions are derived from it.
     waitlist_sequence: Mapped[int | None]
     waitlist_offer_expires_at: Mapped[datetime | None]
+    # The price of one spot at checkout, which a withdrawal credits.
+    agreed_price_cents: Mapped[int | None]
+    # A draft invoice until the purchase is confirmed.
+    invoice_id: Mapped[UUID | None] = mapped_column(ForeignKey("invoices.id"), index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     # Resolves without a query once the session has loaded or locked the offering.
     offering: Mapped[Offering] = relationship(lazy="raise_on_sql")
     household: Mapped[Household] = relationship(lazy="raise")
+    invoice: Mapped[Invoice | None] = relationship(lazy="raise")
     participants: Mapped[list["Participant"]] = relationship(
         cascade="all, delete-orphan", lazy="raise"
     )
@@ -62,6 +72,11 @@ class Registration(Entity):
     @property
     def person_ids(self) -> set[UUID]:
         return {participant.person_id for participant in self.participants}
+
+    @property
+    def sorted_participants(self) -> list["Participant"]:
+        """The participants in household order. Their persons must be loaded."""
+        return sorted(self.participants, key=lambda participant: participant.person.color_index)
 
 
 class Participant(Base):
@@ -88,3 +103,42 @@ class Participant(Base):
     is_active: Mapped[bool]
 
     person: Mapped[Person] = relationship(lazy="raise")
+
+
+class FormSignature(Entity):
+    """A signed form with its answers. It is never updated: a correction is a new row."""
+
+    __tablename__ = "form_signatures"
+
+    # Orders the signatures of one person and form version; the highest applies.
+    sequence: Mapped[int] = mapped_column(Identity())
+    registration_id: Mapped[UUID] = mapped_column(ForeignKey("registrations.id"), index=True)
+    person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"), index=True)
+    form_version_id: Mapped[UUID] = mapped_column(ForeignKey("form_versions.id"), index=True)
+    # By question id.
+    answers: Mapped[dict[str, str | bool]] = mapped_column(JSONB)
+    signed_name: Mapped[str]
+    signed_by_user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL")
+    )
+    signed_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    registration: Mapped[Registration] = relationship(lazy="raise")
+    person: Mapped[Person] = relationship(lazy="raise")
+    form_version: Mapped[FormVersion] = relationship(lazy="raise")
+    signed_by_user: Mapped[User | None] = relationship(lazy="raise")
+
+    def __str__(self) -> str:
+        return f"Signed by {self.signed_name}"
+
+
+class HealthConfirmation(Base):
+    """Records that a participant's health details were reviewed for a registration."""
+
+    __tablename__ = "health_confirmations"
+
+    registration_id: Mapped[UUID] = mapped_column(
+        ForeignKey("registrations.id", ondelete="CASCADE"), primary_key=True
+    )
+    person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"), primary_key=True)
+    confirmed_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -18,6 +18,9 @@ from fieldhouse.registrations.lifecycle import INACTIVE_STATUSES, get_effective_
 from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
 from fieldhouse.registrations.occupancy import IS_CONFIRMED_OR_HELD
 
+ALREADY_WAITLISTED = RuleViolation("already_waitlisted", _("Already on the waitlist."))
+ALREADY_REGISTERED = RuleViolation("already_registered", _("Already signed up."))
+
 _requested = aliased(Occurrence)
 
 # Rentals never match: they are requested or approved, not confirmed or held.
@@ -49,6 +52,7 @@ _SELECT_HOUSEHOLD_REGISTRATIONS = (
         Registration.offering_id == bindparam("offering_id"),
         Registration.household_id == bindparam("household_id"),
     )
+    .execution_options(populate_existing=True)
 )
 
 
@@ -95,11 +99,15 @@ async def ensure_participation(
         session, offering, persons, existing_registrations=existing_registrations
     )
     for person in persons:
-        if violation := violations.get(person.id):
-            raise ConflictError(
-                violation.code,
-                _("{name}: {reason}", name=person.first_name, reason=violation.message),
-            )
+        raise_person_violation(person, violations.get(person.id))
+
+
+def raise_person_violation(person: Person, violation: RuleViolation | None) -> None:
+    """Raise ConflictError that names `person`, unless `violation` is None."""
+    if violation is not None:
+        raise ConflictError(
+            violation.code, _("{name}: {reason}", name=person.first_name, reason=violation.message)
+        )
 
 
 def _check_not_registered(
@@ -109,9 +117,9 @@ def _check_not_registered(
         get_effective_status(item) for item in registrations if person.id in item.person_ids
     }
     if RegistrationStatus.WAITLISTED in statuses:
-        return RuleViolation("already_waitlisted", _("Already on the waitlist."))
+        return ALREADY_WAITLISTED
     if statuses - INACTIVE_STATUSES:
-        return RuleViolation("already_registered", _("Already signed up."))
+        return ALREADY_REGISTERED
     return None
 
 

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager, selectinload
+from sqlalchemy.orm import contains_eager, joinedload, selectinload
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence, Offering
@@ -43,19 +43,24 @@ def ensure_persons_are_managed(principal: Principal, person_ids: Collection[UUID
         raise NotFoundError
 
 
+def ensure_registration_is_managed(principal: Principal, registration: Registration) -> None:
+    if not can_manage_registration(principal, registration):
+        raise ForbiddenError(NOT_MANAGED_MESSAGE)
+
+
 async def get_managed_registration(
     session: AsyncSession, principal: Principal, registration_id: UUID
 ) -> Registration:
-    """Return a registration that `principal` may change, unlocked, with its participants."""
-    registration = await session.scalar(
+    """Return a registration that `principal` may change, with offering and participants."""
+    registrations = await session.scalars(
         select(Registration)
-        .options(selectinload(Registration.participants))
+        .options(joinedload(Registration.offering), joinedload(Registration.participants))
         .where(Registration.id == registration_id, build_visibility_condition(principal))
     )
+    registration = registrations.unique().one_or_none()
     if registration is None:
         raise NotFoundError
-    if not can_manage_registration(principal, registration):
-        raise ForbiddenError(NOT_MANAGED_MESSAGE)
+    ensure_registration_is_managed(principal, registration)
     return registration
 
 
@@ -71,6 +76,7 @@ def select_registration_details(principal: Principal) -> Select[Registration, in
                 selectinload(Offering.occurrences).joinedload(Occurrence.space),
             ),
             selectinload(Registration.participants).joinedload(Participant.person, innerjoin=True),
+            joinedload(Registration.invoice),
         )
         .where(build_visibility_condition(principal))
         .execution_options(populate_existing=True)

@@ -1,28 +1,39 @@
 """Responses built from the rows of select_registration_details and select_agenda."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Row
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
+from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.clock import get_current_time
 from fieldhouse.errors import NotFoundError
 from fieldhouse.registrations.cancellation import check_member_cancellation, get_cancel_deadline
 from fieldhouse.registrations.lifecycle import ENDED_STATUSES, get_effective_status
-from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.models import Participant, Registration
+from fieldhouse.registrations.pricing import (
+    calculate_total_cents,
+    calculate_withdrawal_refund_cents,
+)
 from fieldhouse.registrations.queries import (
     NOT_MANAGED_MESSAGE,
     can_manage_registration,
     select_registration_details,
 )
+from fieldhouse.registrations.resumption import can_accept_offer, can_resume
 from fieldhouse.registrations.schemas.registrations import (
     Meeting,
     ParticipantResponse,
+    RegistrationParticipant,
     RegistrationResponse,
     ScheduleItem,
 )
+from fieldhouse.tickets.models import Ticket
+from fieldhouse.tickets.validity import check_tickets_unused, list_valid_tickets
 
 
 async def load_registration_responses(
@@ -32,10 +43,7 @@ async def load_registration_responses(
     rows = await session.execute(
         select_registration_details(principal).where(Registration.id.in_(registration_ids))
     )
-    responses = [
-        build_registration_response(principal, registration, waitlist_position)
-        for registration, waitlist_position in rows
-    ]
+    responses = await build_registration_responses(session, principal, rows.all())
     if not responses:
         raise NotFoundError
     return sorted(responses, key=lambda response: response.participants[0].color_index)
@@ -48,15 +56,32 @@ async def load_registration_response(
     return response
 
 
-def build_registration_response(
-    principal: Principal, registration: Registration, waitlist_position: int | None
+async def build_registration_responses(
+    session: AsyncSession, principal: Principal, rows: Sequence[Row[*tuple[Any, ...]]]
+) -> list[RegistrationResponse]:
+    tickets = await list_valid_tickets(session, [row.Registration for row in rows])
+    return [
+        _build_registration_response(
+            principal, row.Registration, row.waitlist_position, tickets[row.Registration.id]
+        )
+        for row in rows
+    ]
+
+
+def _build_registration_response(
+    principal: Principal,
+    registration: Registration,
+    waitlist_position: int | None,
+    tickets: Sequence[Ticket],
 ) -> RegistrationResponse:
     offering = registration.offering
     status = get_effective_status(registration)
     is_expired = status is not registration.status
     has_ended = status in ENDED_STATUSES or offering.ends_at <= get_current_time()
-    cancel_disabled_reason = _get_cancel_disabled_reason(principal, registration)
-    participants = _build_participants(registration)
+    cancel_disabled_reason = _get_cancel_disabled_reason(principal, registration, tickets)
+    can_cancel = not has_ended and cancel_disabled_reason is None
+    invoice = _get_issued_invoice(registration)
+    participants = _build_registration_participants(registration, invoice)
     return RegistrationResponse(
         id=registration.id,
         household_id=registration.household_id,
@@ -72,12 +97,21 @@ def build_registration_response(
         what_to_bring=offering.what_to_bring,
         participant_ids=[participant.id for participant in participants],
         participants=participants,
+        tickets=[ticket for ticket in tickets if ticket.person_id in principal.managed_person_ids],
+        invoice_id=invoice.id if invoice and _can_open_invoice(principal, invoice) else None,
+        total_cents=invoice.total_cents if invoice else calculate_total_cents(registration),
+        paid_cents=invoice.paid_cents if invoice else 0,
+        balance_cents=invoice.balance_cents if invoice else 0,
         waitlist_position=waitlist_position,
         waitlist_offer_expires_at=None if is_expired else registration.waitlist_offer_expires_at,
         hold_expires_at=None if is_expired else registration.hold_expires_at,
         cancel_deadline=get_cancel_deadline(offering),
-        can_cancel=not has_ended and cancel_disabled_reason is None,
+        can_cancel=can_cancel,
         cancel_disabled_reason=None if has_ended else cancel_disabled_reason,
+        cancel_refund_cents=invoice.paid_cents if invoice and can_cancel else 0,
+        can_withdraw=can_cancel and len(participants) > 1,
+        can_resume=can_resume(principal, registration),
+        can_accept_offer=can_accept_offer(principal, registration),
         is_cancelled_by_branch=offering.cancelled_at is not None,
         created_at=registration.created_at,
     )
@@ -99,7 +133,7 @@ def build_schedule_item(
         starts_at=occurrence.starts_at,
         ends_at=occurrence.ends_at,
         room=occurrence.space.name if occurrence.space else None,
-        participants=_build_participants(registration),
+        participants=build_participants(registration),
         spot_count=registration.spot_count,
         waitlist_position=waitlist_position,
         waitlist_offer_expires_at=registration.waitlist_offer_expires_at,
@@ -121,23 +155,47 @@ def build_meetings(offering: Offering) -> list[Meeting]:
     ]
 
 
-def _get_cancel_disabled_reason(principal: Principal, registration: Registration) -> str | None:
+def build_participant(participant: Participant) -> ParticipantResponse:
+    return ParticipantResponse(
+        id=participant.person_id,
+        first_name=participant.person.first_name,
+        last_name=participant.person.last_name,
+        color_index=participant.person.color_index,
+        quantity=participant.quantity,
+    )
+
+
+def build_participants(registration: Registration) -> list[ParticipantResponse]:
+    return [build_participant(participant) for participant in registration.sorted_participants]
+
+
+def _build_registration_participants(
+    registration: Registration, invoice: Invoice | None
+) -> list[RegistrationParticipant]:
+    return [
+        RegistrationParticipant(
+            **dict(build_participant(item)),
+            withdrawal_refund_cents=(
+                calculate_withdrawal_refund_cents(registration, item, invoice) if invoice else 0
+            ),
+        )
+        for item in registration.sorted_participants
+    ]
+
+
+def _get_issued_invoice(registration: Registration) -> Invoice | None:
+    invoice = registration.invoice
+    return invoice if invoice and invoice.status is not InvoiceStatus.DRAFT else None
+
+
+def _can_open_invoice(principal: Principal, invoice: Invoice) -> bool:
+    return principal.is_household_head or invoice.user_id == principal.user_id
+
+
+def _get_cancel_disabled_reason(
+    principal: Principal, registration: Registration, tickets: Sequence[Ticket]
+) -> str | None:
     if not can_manage_registration(principal, registration):
         return str(NOT_MANAGED_MESSAGE)
-    violation = check_member_cancellation(registration)
+    violation = check_member_cancellation(registration) or check_tickets_unused(tickets)
     return str(violation.message) if violation else None
-
-
-def _build_participants(registration: Registration) -> list[ParticipantResponse]:
-    return [
-        ParticipantResponse(
-            id=participant.person_id,
-            first_name=participant.person.first_name,
-            last_name=participant.person.last_name,
-            color_index=participant.person.color_index,
-            quantity=participant.quantity,
-        )
-        for participant in sorted(
-            registration.participants, key=lambda item: item.person.color_index
-        )
-    ]

@@ -16,6 +16,8 @@ from fieldhouse.registrations.participation import (
     check_participation,
     list_household_registrations,
 )
+from fieldhouse.registrations.queries import can_manage_registration
+from fieldhouse.registrations.resumption import is_unfinished
 from fieldhouse.registrations.schemas.registrations import PersonEligibility
 
 router = APIRouter(tags=["catalog", "family"])
@@ -33,8 +35,14 @@ async def list_eligibility(
     registrations = await list_household_registrations(
         session, offering_id=offering.id, household_id=principal.household_id
     )
+    # The caller can continue an unfinished registration, so its people stay selectable.
+    blocking_registrations = [
+        item
+        for item in registrations
+        if not (is_unfinished(item) and can_manage_registration(principal, item))
+    ]
     violations = await check_participation(
-        session, offering, persons, existing_registrations=registrations
+        session, offering, persons, existing_registrations=blocking_registrations
     )
     return [_build_eligibility(offering, person, violations.get(person.id)) for person in persons]
 

@@ -12,7 +12,7 @@ from fieldhouse.registrations.agenda import select_agenda
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.queries import fetch_registration_page
 from fieldhouse.registrations.responses import (
-    build_registration_response,
+    build_registration_responses,
     build_schedule_item,
     load_registration_response,
 )
@@ -32,10 +32,7 @@ async def list_registrations(
     session: DatabaseSession,
 ) -> Page[RegistrationResponse]:
     page = await fetch_registration_page(session, principal, period=query.period, query=query)
-    items = [
-        build_registration_response(principal, row.Registration, row.waitlist_position)
-        for row in page.rows
-    ]
+    items = await build_registration_responses(session, principal, page.rows)
     return Page[RegistrationResponse](items=items, next_cursor=page.next_cursor)
 
 

@@ -19,6 +19,18 @@ class ParticipantResponse(PersonSummary):
     quantity: int
 
 
+class RegistrationParticipant(ParticipantResponse):
+    # What withdrawing only this person would refund.
+    withdrawal_refund_cents: int
+
+
+class TicketResponse(ResponseModel):
+    id: UUID
+    person_id: UUID
+    code: str
+    scanned_at: datetime | None
+
+
 class Meeting(ResponseModel):
     id: UUID
     starts_at: datetime
@@ -42,7 +54,14 @@ class RegistrationResponse(ResponseModel):
     meetings: list[Meeting]
     what_to_bring: str
     participant_ids: list[UUID]
-    participants: list[ParticipantResponse]
+    participants: list[RegistrationParticipant]
+    # The valid tickets of the people whom the caller manages.
+    tickets: list[TicketResponse]
+    # Null when there is no invoice that the caller can open.
+    invoice_id: UUID | None
+    total_cents: int
+    paid_cents: int
+    balance_cents: int
     waitlist_position: int | None
     waitlist_offer_expires_at: datetime | None
     hold_expires_at: datetime | None
@@ -50,6 +69,12 @@ class RegistrationResponse(ResponseModel):
     can_cancel: bool
     # Null when the registration can be cancelled or has already ended.
     cancel_disabled_reason: str | None
+    # What cancelling now would refund.
+    cancel_refund_cents: int
+    can_withdraw: bool
+    # Whether this is a draft or a hold that the caller can continue.
+    can_resume: bool
+    can_accept_offer: bool
     is_cancelled_by_branch: bool
     created_at: datetime
 

@@ -1,0 +1,70 @@
+"""Forms and their versions. A version never changes, because signatures refer to it."""
+
+from collections.abc import Mapping, Sequence
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager
+
+from fieldhouse.catalog.models import Form, FormVersion, OfferingForm, Question, QuestionType
+from fieldhouse.i18n import LazyText, _
+
+_SELECT_CURRENT_VERSIONS = (
+    select(FormVersion)
+    .join(Form, and_(Form.id == FormVersion.form_id, Form.version == FormVersion.version))
+    .options(contains_eager(FormVersion.form))
+)
+
+_SELECT_REQUIRED_VERSIONS = (
+    _SELECT_CURRENT_VERSIONS.join(OfferingForm, OfferingForm.form_id == Form.id)
+    .where(OfferingForm.offering_id == bindparam("offering_id"))
+    .order_by(Form.is_annual.desc(), Form.title, Form.id)
+)
+
+
+async def list_required_form_versions(
+    session: AsyncSession, offering_id: UUID
+) -> list[FormVersion]:
+    """Return the current version of each form that the offering requires, with its form."""
+    return list(await session.scalars(_SELECT_REQUIRED_VERSIONS, {"offering_id": offering_id}))
+
+
+async def find_current_form_version(session: AsyncSession, form_id: UUID) -> FormVersion | None:
+    return await session.scalar(_SELECT_CURRENT_VERSIONS.where(Form.id == form_id))
+
+
+async def publish_form_version(
+    session: AsyncSession, *, form_id: UUID, body: str, questions: Sequence[Question]
+) -> FormVersion:
+    """Publish the form's next version, which everyone must sign again, unless nothing changed."""
+    form = await session.get_one(
+        Form, form_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    current = await find_current_form_version(session, form_id)
+    if current is not None and current.body == body and current.questions == list(questions):
+        return current
+    form.version += 1
+    version = FormVersion(form=form, version=form.version, body=body, questions=list(questions))
+    session.add(version)
+    await session.flush()
+    return version
+
+
+def check_answers(version: FormVersion, answers: Mapping[str, str | bool]) -> dict[str, LazyText]:
+    """Return an error for each missing or invalid answer, by question id."""
+    return {
+        question["id"]: error
+        for question in version.questions
+        if (error := _check_answer(question, answers.get(question["id"], "")))
+    }
+
+
+def _check_answer(question: Question, answer: str | bool) -> LazyText | None:
+    if answer == "":
+        return _("Please answer this question.") if question["is_required"] else None
+    if question["type"] == QuestionType.YES_NO:
+        return None if isinstance(answer, bool) else _("Answer yes or no.")
+    if question["type"] == QuestionType.CHOICE:
+        return None if answer in question["options"] else _("Choose one of the listed answers.")
+    return None if isinstance(answer, str) else _("Type your answer.")

@@ -1,0 +1,120 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+from fastapi.responses import FileResponse
+from sqlalchemy import select
+from sqlalchemy.orm import selectinload
+
+from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.auth.household_access import ensure_persons_are_managed
+from fieldhouse.catalog.forms import list_required_form_versions
+from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
+from fieldhouse.catalog.responses import load_events, load_programs
+from fieldhouse.catalog.schemas import EventPage, EventResponse, ProgramDetail, ProgramPage
+from fieldhouse.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.errors import NotFoundError
+from fieldhouse.pagination import fetch_page
+from fieldhouse.registrations.offering_search import (
+    SELECT_OFFERINGS,
+    SELECT_OFFERINGS_WITH_RESTRICTIONS,
+    EventFilters,
+    ProgramFilters,
+    build_event_conditions,
+    build_program_conditions,
+    count_offerings,
+)
+from fieldhouse.registrations.responses import build_meetings
+from fieldhouse.uploads.models import Upload
+from fieldhouse.uploads.schemas import FILE_RESPONSES
+from fieldhouse.uploads.storage import serve_upload
+
+router = APIRouter(tags=["catalog"])
+
+_SORT_KEY = (Offering.starts_at, Offering.id)
+
+
+@router.get("/programs")
+async def list_programs(
+    filters: Annotated[ProgramFilters, Query()],
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+) -> ProgramPage:
+    """List the programs that have not started, soonest first."""
+    if filters.person_id is not None:
+        ensure_persons_are_managed(principal, [filters.person_id])
+    conditions = build_program_conditions(filters)
+    statement = SELECT_OFFERINGS_WITH_RESTRICTIONS.where(*conditions)
+    page = await fetch_page(session, statement, query=filters, sort_key=_SORT_KEY)
+    return ProgramPage(
+        items=await load_programs(session, principal, page.rows),
+        next_cursor=page.next_cursor,
+        total_count=await count_offerings(session, *conditions),
+    )
+
+
+@router.get("/programs/{id}")
+async def get_program(
+    id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+) -> ProgramDetail:
+    result = await session.execute(
+        SELECT_OFFERINGS_WITH_RESTRICTIONS.where(
+            Offering.id == id, Offering.kind == OfferingKind.PROGRAM
+        ).options(selectinload(Offering.occurrences).joinedload(Occurrence.space))
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise NotFoundError
+    [program] = await load_programs(session, principal, [row])
+    form_versions = await list_required_form_versions(session, id)
+    return ProgramDetail(
+        **dict(program),
+        meetings=build_meetings(row.Offering),
+        form_titles=[version.form.title for version in form_versions],
+    )
+
+
+@router.get(
+    "/programs/{id}/photos/{upload_id}", response_class=FileResponse, responses=FILE_RESPONSES
+)
+async def download_program_photo(
+    id: UUID, upload_id: UUID, session: DatabaseSession, settings: CurrentSettings
+) -> FileResponse:
+    upload = await session.scalar(
+        select(Upload).join(Offering).where(Offering.id == id, Upload.id == upload_id)
+    )
+    if upload is None:
+        raise NotFoundError
+    response = serve_upload(settings, upload)
+    # A new photo has a new URL.
+    response.headers["Cache-Control"] = "private, max-age=31536000, immutable"
+    return response
+
+
+@router.get("/events")
+async def list_events(
+    filters: Annotated[EventFilters, Query()], principal: CurrentPrincipal, session: DatabaseSession
+) -> EventPage:
+    """List the events that have not started, soonest first."""
+    conditions = build_event_conditions(filters)
+    statement = SELECT_OFFERINGS.where(*conditions)
+    page = await fetch_page(session, statement, query=filters, sort_key=_SORT_KEY)
+    return EventPage(
+        items=await load_events(session, principal, page.rows),
+        next_cursor=page.next_cursor,
+        total_count=await count_offerings(session, *conditions),
+    )
+
+
+@router.get("/events/{id}")
+async def get_event(
+    id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+) -> EventResponse:
+    result = await session.execute(
+        SELECT_OFFERINGS.where(Offering.id == id, Offering.kind == OfferingKind.EVENT)
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise NotFoundError
+    [event] = await load_events(session, principal, [row])
+    return event

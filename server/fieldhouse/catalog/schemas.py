@@ -1,0 +1,86 @@
+from datetime import date, datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from fieldhouse.branches.schemas import BranchResponse
+from fieldhouse.catalog.models import Category
+from fieldhouse.pagination import Page
+from fieldhouse.registrations.availability import Availability
+from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.schemas.registrations import Meeting, ParticipantResponse
+from fieldhouse.schemas import ResponseModel
+
+LocalTime = Annotated[str, Field(description="HH:mm in the branch's time zone.")]
+
+
+class MeetingPattern(ResponseModel):
+    weekdays: Annotated[list[int], Field(description="ISO numbers: Monday is 1.")]
+    start_time: LocalTime
+    end_time: LocalTime
+
+
+class OfferingRegistration(ResponseModel):
+    id: UUID
+    status: RegistrationStatus
+    participants: list[ParticipantResponse]
+    waitlist_position: int | None
+    can_resume: bool
+    can_accept_offer: bool
+
+
+class OfferingSummary(ResponseModel):
+    """The fields that programs and events share."""
+
+    id: UUID
+    branch_id: UUID
+    branch: BranchResponse
+    category: Category
+    description: str
+    what_to_bring: str
+    room: str | None
+    starts_at: datetime
+    ends_at: datetime
+    meeting_count: int
+    meeting_patterns: list[MeetingPattern]
+    min_age: int | None
+    max_age: int | None
+    price_cents: int
+    capacity: int
+    spots_left: int
+    waitlist_count: int
+    availability: Availability
+    registration_opens_at: datetime | None
+    cancel_deadline: datetime
+    # The caller's registrations that have not ended. Siblings can be in separate ones.
+    registrations: list[OfferingRegistration]
+
+
+class Program(OfferingSummary):
+    name: str
+    start_date: date
+    end_date: date
+    enrolled: int
+    form_ids: list[UUID]
+    # Names. An empty list admits every membership type.
+    membership_types_allowed: list[str]
+    photo_url: str | None
+
+
+class ProgramDetail(Program):
+    meetings: list[Meeting]
+    form_titles: list[str]
+
+
+class ProgramPage(Page[Program]):
+    total_count: int
+
+
+class EventResponse(OfferingSummary):
+    title: str
+    sold: int
+
+
+class EventPage(Page[EventResponse]):
+    total_count: int

@@ -1,0 +1,84 @@
+"""The effect of a charge's result on the hold that the charge suspended."""
+
+from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from fieldhouse.billing.card_payments import record_charge_result
+from fieldhouse.billing.gateway import ChargeResult, FailedCharge, PaymentGateway, SuccessfulCharge
+from fieldhouse.billing.models import Payment
+from fieldhouse.billing.sweeps import resolve_pending_payments
+from fieldhouse.catalog.models import Offering
+from fieldhouse.checkout.offering_queue import begin_offering_transaction
+from fieldhouse.registrations.lifecycle import restore_hold, set_status
+from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
+from fieldhouse.registrations.notifications import get_notification_target, notify_confirmed
+from fieldhouse.registrations.reconciliation import lock_offering, reconcile_offering
+
+
+async def record_checkout_result(
+    session: AsyncSession, *, payment: Payment, result: ChargeResult
+) -> None:
+    """Record `result` once, and confirm or restore the hold that `payment` suspended, if any."""
+    if isinstance(result, SuccessfulCharge):
+        await _record_success(session, payment, result)
+    else:
+        await _record_failure(session, payment, result)
+
+
+async def resolve_payments(session: AsyncSession, gateway: PaymentGateway) -> None:
+    """Resolve every pending payment, including those that belong to no checkout."""
+    await resolve_pending_payments(session, gateway, record_result=record_checkout_result)
+
+
+async def _record_success(
+    session: AsyncSession, payment: Payment, result: SuccessfulCharge
+) -> None:
+    # Confirming a suspended hold takes and frees no spot, so it needs no offering lock.
+    registration = await _lock_suspended_registration(session, payment)
+    await record_charge_result(session, payment=payment, result=result)
+    if registration is not None:
+        set_status(registration, RegistrationStatus.CONFIRMED)
+        await notify_confirmed(session, registration)
+
+
+async def _record_failure(session: AsyncSession, payment: Payment, result: FailedCharge) -> None:
+    offering_id = await session.scalar(
+        select(Registration.offering_id).where(_build_suspension_condition(payment))
+    )
+    if offering_id is None:
+        await record_charge_result(session, payment=payment, result=result)
+        return
+    async with begin_offering_transaction(session, offering_id):
+        offering = await lock_offering(session, offering_id)
+        target = None
+        if registration := await _lock_suspended_registration(session, payment):
+            target = get_notification_target(registration)
+            restore_hold(registration)
+            # The restored hold can already be past its expiry.
+            await reconcile_offering(session, offering)
+        await record_charge_result(session, payment=payment, result=result, failure_target=target)
+
+
+async def _lock_suspended_registration(
+    session: AsyncSession, payment: Payment
+) -> Registration | None:
+    """Return None when the registration was cancelled or another caller recorded the result."""
+    registrations = await session.scalars(
+        select(Registration)
+        .options(
+            joinedload(Registration.offering).joinedload(Offering.branch),
+            joinedload(Registration.participants).joinedload(Participant.person),
+        )
+        .where(_build_suspension_condition(payment))
+        .with_for_update(of=Registration, key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return registrations.unique().one_or_none()
+
+
+def _build_suspension_condition(payment: Payment) -> ColumnElement[bool]:
+    return and_(
+        Registration.invoice_id.in_([allocation.invoice_id for allocation in payment.allocations]),
+        Registration.suspended_hold_expires_at.is_not(None),
+    )

@@ -1,0 +1,65 @@
+"""Changes that the branch makes to an offering and that affect its registrations."""
+
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.billing.adjustments import void_invoice
+from fieldhouse.billing.invoices import lock_invoices
+from fieldhouse.billing.models import Refund
+from fieldhouse.catalog.scheduling import cancel_remaining_occurrences
+from fieldhouse.clock import get_current_time
+from fieldhouse.errors import ConflictError
+from fieldhouse.i18n import _
+from fieldhouse.registrations.lifecycle import ENDED_STATUSES, set_status
+from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.notifications import notify_offering_cancelled
+from fieldhouse.registrations.reconciliation import (
+    list_offering_registrations,
+    lock_offering,
+    reconcile_offering,
+)
+
+
+async def change_capacity(session: AsyncSession, *, offering_id: UUID, capacity: int) -> None:
+    """Set the capacity and promote the waitlist. A capacity below the spots taken is refused."""
+    if capacity < 0:
+        raise ValueError(f"capacity must not be negative, got {capacity}")
+    offering = await lock_offering(session, offering_id)
+    offering.capacity = capacity
+    state = await reconcile_offering(session, offering)
+    if state.free_spot_count < 0:
+        raise ConflictError(
+            "capacity_too_low",
+            _(
+                "The capacity can't be lower than the spots already taken ({count}).",
+                count=capacity - state.free_spot_count,
+            ),
+        )
+
+
+async def cancel_offering(
+    session: AsyncSession, *, offering_id: UUID, reason: str = ""
+) -> list[Refund]:
+    """Cancel the offering and every registration. Pass the returned refunds to `send_refunds`."""
+    offering = await lock_offering(session, offering_id)
+    if offering.cancelled_at is not None:
+        return []
+    offering.cancelled_at = get_current_time()
+    await cancel_remaining_occurrences(session, offering_id)
+
+    registrations = await list_offering_registrations(
+        session, offering, Registration.status.not_in(ENDED_STATUSES)
+    )
+    for registration in registrations:
+        if registration.status is not RegistrationStatus.DRAFT:
+            await notify_offering_cancelled(session, registration, reason)
+        set_status(registration, RegistrationStatus.CANCELLED)
+    # Write the registrations before locking their invoices, the order of record_checkout_result.
+    await session.flush()
+
+    refunds = []
+    invoice_ids = [item.invoice_id for item in registrations if item.invoice_id is not None]
+    for invoice in await lock_invoices(session, invoice_ids):
+        refunds += await void_invoice(session, invoice=invoice)
+    return refunds

@@ -1,0 +1,59 @@
+"""Registration by a member and by the front desk."""
+
+from collections.abc import Mapping
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.catalog.models import OfferingKind
+from fieldhouse.checkout.confirmation import confirm_without_payment
+from fieldhouse.registrations.allocation import allocate_spots
+from fieldhouse.registrations.lifecycle import RegistrationRequest
+from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.notifications import notify_class_booked, notify_confirmed
+from fieldhouse.tickets.issuing import synchronize_tickets
+
+
+async def register_participants(
+    session: AsyncSession, request: RegistrationRequest, *, requester_person_id: UUID | None
+) -> list[Registration]:
+    """Allocate spots, create an event's tickets and announce what is confirmed at once."""
+    allocation = await allocate_spots(session, request)
+    if allocation.is_repeat:
+        return allocation.registrations
+    for registration in allocation.registrations:
+        await synchronize_tickets(session, registration)
+        if registration.status is not RegistrationStatus.CONFIRMED:
+            continue
+        if registration.offering.kind is not OfferingKind.CLASS:
+            await notify_confirmed(session, registration)
+        elif requester_person_id not in registration.person_ids:
+            await notify_class_booked(session, registration)
+    return allocation.registrations
+
+
+async def register_for_member(
+    session: AsyncSession,
+    *,
+    offering_id: UUID,
+    household_id: UUID,
+    quantities: Mapping[UUID, int],
+    join_waitlist: bool = False,
+) -> list[Registration]:
+    """Register at the front desk, with an open invoice for any price.
+
+    The registration window and unsigned forms do not block it; capacity, eligibility and
+    overlapping times do.
+    """
+    request = RegistrationRequest(
+        offering_id=offering_id,
+        household_id=household_id,
+        user_id=None,
+        quantities=quantities,
+        join_waitlist=join_waitlist,
+    )
+    registrations = await register_participants(session, request, requester_person_id=None)
+    for registration in registrations:
+        if registration.status is RegistrationStatus.PENDING_PAYMENT:
+            await confirm_without_payment(session, registration, user_id=None)
+    return registrations

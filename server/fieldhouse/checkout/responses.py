@@ -1,0 +1,119 @@
+"""The registration wizard's state."""
+
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.auth.principal import Principal
+from fieldhouse.checkout.schemas import (
+    CheckoutParticipant,
+    CheckoutState,
+    CheckoutStep,
+    ParticipantForm,
+    PaymentMode,
+)
+from fieldhouse.clock import get_current_time
+from fieldhouse.errors import NotFoundError
+from fieldhouse.health.records import get_health_records
+from fieldhouse.registrations.cancellation import check_no_charge_in_flight
+from fieldhouse.registrations.lifecycle import ENDED_STATUSES, get_effective_status
+from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.pricing import (
+    calculate_line_cents,
+    calculate_total_cents,
+    get_unit_price_cents,
+)
+from fieldhouse.registrations.queries import (
+    ensure_registration_is_managed,
+    select_registration_details,
+)
+from fieldhouse.registrations.requirements import RequiredForms, Requirements, load_requirements
+from fieldhouse.registrations.responses import build_participant, build_registration_responses
+from fieldhouse.registrations.resumption import has_open_offer
+
+
+async def load_checkout_state(
+    session: AsyncSession, principal: Principal, registration_id: UUID, *, has_gateway: bool
+) -> CheckoutState:
+    result = await session.execute(
+        select_registration_details(principal).where(Registration.id == registration_id)
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise NotFoundError
+    registration: Registration = row.Registration
+    ensure_registration_is_managed(principal, registration)
+    requirements = await load_requirements(session, registration)
+    participants = await _load_participants(session, registration, requirements)
+    [response] = await build_registration_responses(session, principal, [row])
+    total_cents = calculate_total_cents(registration)
+    return CheckoutState(
+        registration=response,
+        step=_get_step(registration, requirements),
+        participants=participants,
+        unit_price_cents=get_unit_price_cents(registration),
+        total_cents=total_cents,
+        payment_mode=_get_payment_mode(total_cents, has_gateway=has_gateway),
+        hold_expires_at=response.hold_expires_at,
+        server_time=get_current_time(),
+    )
+
+
+async def _load_participants(
+    session: AsyncSession, registration: Registration, requirements: Requirements
+) -> list[CheckoutParticipant]:
+    health_records = {}
+    if requirements.is_health_required:
+        health_records = await get_health_records(session, registration.person_ids)
+    return [
+        CheckoutParticipant(
+            **dict(build_participant(participant)),
+            amount_cents=calculate_line_cents(registration, participant),
+            forms=_build_forms(requirements.forms, participant.person_id),
+            health=health_records.get(participant.person_id),
+            is_health_confirmed=participant.person_id in requirements.health_confirmed_person_ids,
+        )
+        for participant in registration.sorted_participants
+    ]
+
+
+def _build_forms(forms: RequiredForms, person_id: UUID) -> list[ParticipantForm]:
+    return [
+        ParticipantForm(
+            form_id=version.form_id,
+            version=version.version,
+            title=version.form.title,
+            body=version.body,
+            is_annual=version.form.is_annual,
+            questions=version.questions,
+            signature=forms.signatures.get((person_id, version.id)),
+        )
+        for version in forms.versions
+    ]
+
+
+def _get_step(registration: Registration, requirements: Requirements) -> CheckoutStep:
+    status = get_effective_status(registration)
+    if status is RegistrationStatus.DRAFT or has_open_offer(registration):
+        return CheckoutStep.PARTICIPANTS
+    if status is RegistrationStatus.PENDING_PAYMENT:
+        return _get_hold_step(registration, requirements)
+    if status is RegistrationStatus.WAITLISTED:
+        return CheckoutStep.WAITLISTED
+    return CheckoutStep.ENDED if status in ENDED_STATUSES else CheckoutStep.CONFIRMED
+
+
+def _get_hold_step(registration: Registration, requirements: Requirements) -> CheckoutStep:
+    if check_no_charge_in_flight(registration):
+        return CheckoutStep.PROCESSING
+    if requirements.check_forms(registration.person_ids):
+        return CheckoutStep.FORMS
+    if requirements.check_health(registration.person_ids):
+        return CheckoutStep.HEALTH
+    return CheckoutStep.REVIEW
+
+
+def _get_payment_mode(total_cents: int, *, has_gateway: bool) -> PaymentMode:
+    if total_cents == 0:
+        return PaymentMode.FREE
+    return PaymentMode.CARD if has_gateway else PaymentMode.FRONT_DESK

@@ -1,0 +1,145 @@
+"""The program and event lists: filters, occupancy and the caller's registrations."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+from sqlalchemy import ColumnElement, Row, any_, func, or_, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager, joinedload
+
+from fieldhouse.auth.principal import Principal
+from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
+from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.models import Category, Offering, OfferingForm, OfferingKind
+from fieldhouse.households.models import MembershipType, Person
+from fieldhouse.pagination import PageQuery
+from fieldhouse.registrations.lifecycle import ENDED_STATUSES
+from fieldhouse.registrations.models import Participant, Registration
+from fieldhouse.registrations.occupancy import (
+    CURRENT_TIME,
+    HAS_EXPIRED_OFFER,
+    OFFERING_OCCUPANCY,
+    WAITLIST_POSITION,
+)
+from fieldhouse.registrations.queries import build_visibility_condition
+from fieldhouse.schemas import BoundedDate, SearchText
+
+RegistrationRow = Row[Registration, int | None]
+PriceCents = Annotated[int, Field(ge=0, le=MAX_AMOUNT_CENTS)]
+
+
+class OfferingFilters(PageQuery):
+    """An empty list matches everything. Dates are local to each branch and match any overlap."""
+
+    branch_id: list[UUID] = Field(default=[], max_length=50)
+    category: list[Category] = Field(default=[], max_length=50)
+    date_from: BoundedDate | None = None
+    date_to: BoundedDate | None = None
+    search: SearchText = ""
+
+
+class ProgramFilters(OfferingFilters):
+    age: Annotated[int, Field(ge=0, le=120)] | None = None
+    # Matches by this person's age on each program's start date.
+    person_id: UUID | None = None
+
+
+class EventFilters(OfferingFilters):
+    """A `max_price_cents` of 0 selects the free events."""
+
+    min_price_cents: PriceCents | None = None
+    max_price_cents: PriceCents | None = None
+
+
+_start_date = func.date(func.timezone(Branch.timezone, Offering.starts_at))
+_end_date = func.date(func.timezone(Branch.timezone, Offering.ends_at))
+
+SELECT_OFFERINGS = (
+    select(Offering, OFFERING_OCCUPANCY.c.taken_spot_count, OFFERING_OCCUPANCY.c.waitlist_count)
+    .join(Offering.branch)
+    .join(OFFERING_OCCUPANCY, true())
+    .options(contains_eager(Offering.branch))
+)
+
+# Each added column is null instead of an empty array.
+SELECT_OFFERINGS_WITH_RESTRICTIONS = SELECT_OFFERINGS.add_columns(
+    select(func.array_agg(OfferingForm.form_id))
+    .where(OfferingForm.offering_id == Offering.id)
+    .label("form_ids"),
+    select(func.array_agg(MembershipType.name))
+    .where(MembershipType.id == any_(Offering.membership_type_ids))
+    .label("membership_type_names"),
+)
+
+
+def build_program_conditions(filters: ProgramFilters) -> list[ColumnElement[bool]]:
+    conditions = [Offering.kind == OfferingKind.PROGRAM, *_build_shared_conditions(filters)]
+    if filters.age is not None:
+        conditions += _build_age_conditions(filters.age)
+    if filters.person_id is not None:
+        date_of_birth = select(Person.date_of_birth).where(Person.id == filters.person_id)
+        age_at_start = func.extract("year", func.age(_start_date, date_of_birth.scalar_subquery()))
+        conditions += _build_age_conditions(age_at_start)
+    return conditions
+
+
+def build_event_conditions(filters: EventFilters) -> list[ColumnElement[bool]]:
+    conditions = [Offering.kind == OfferingKind.EVENT, *_build_shared_conditions(filters)]
+    if filters.min_price_cents is not None:
+        conditions.append(Offering.price_cents >= filters.min_price_cents)
+    if filters.max_price_cents is not None:
+        conditions.append(Offering.price_cents <= filters.max_price_cents)
+    return conditions
+
+
+async def count_offerings(session: AsyncSession, *conditions: ColumnElement[bool]) -> int:
+    statement = select(func.count()).join_from(Offering, Branch).where(*conditions)
+    return (await session.execute(statement)).scalar_one()
+
+
+async def list_registrations_by_offering(
+    session: AsyncSession, principal: Principal, offering_ids: Collection[UUID]
+) -> defaultdict[UUID, list[RegistrationRow]]:
+    """Return the caller's visible registrations that have not ended, by offering id."""
+    rows = await session.execute(
+        select(Registration, WAITLIST_POSITION)
+        .options(joinedload(Registration.participants).joinedload(Participant.person))
+        .where(
+            build_visibility_condition(principal),
+            Registration.offering_id.in_(offering_ids),
+            Registration.status.not_in(ENDED_STATUSES),
+            HAS_EXPIRED_OFFER.is_not(True),
+        )
+        .order_by(Registration.created_at, Registration.id)
+    )
+    registrations = defaultdict(list)
+    for row in rows.unique():
+        registrations[row.Registration.offering_id].append(row)
+    return registrations
+
+
+def _build_shared_conditions(filters: OfferingFilters) -> list[ColumnElement[bool]]:
+    conditions = [Offering.starts_at > CURRENT_TIME, Offering.cancelled_at.is_(None)]
+    if filters.branch_id:
+        conditions.append(Offering.branch_id.in_(filters.branch_id))
+    if filters.category:
+        conditions.append(Offering.category.in_(filters.category))
+    if filters.date_from:
+        conditions.append(_end_date >= filters.date_from)
+    if filters.date_to:
+        conditions.append(_start_date <= filters.date_to)
+    searched_text = Offering.title + " " + Offering.description
+    conditions += [
+        searched_text.icontains(word, autoescape=True) for word in filters.search.split()
+    ]
+    return conditions
+
+
+def _build_age_conditions(age: int | ColumnElement[int]) -> list[ColumnElement[bool]]:
+    return [
+        or_(Offering.min_age.is_(None), Offering.min_age <= age),
+        or_(Offering.max_age.is_(None), Offering.max_age >= age),
+    ]

@@ -1,0 +1,39 @@
+"""What a registration costs. Its offering must be loaded."""
+
+from fieldhouse.billing.models import Invoice, InvoiceStatus
+from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
+
+
+def get_unit_price_cents(registration: Registration) -> int:
+    """Return the price of one spot: the offering's until checkout, then the one agreed there."""
+    if registration.agreed_price_cents is not None:
+        return registration.agreed_price_cents
+    # Only a free offering is confirmed without an agreed price.
+    if registration.status is RegistrationStatus.CONFIRMED:
+        return 0
+    return registration.offering.price_cents
+
+
+def calculate_line_cents(registration: Registration, participant: Participant) -> int:
+    return get_unit_price_cents(registration) * participant.quantity
+
+
+def calculate_total_cents(registration: Registration) -> int:
+    return get_unit_price_cents(registration) * registration.spot_count
+
+
+def calculate_withdrawal_credit_cents(
+    registration: Registration, participant: Participant, invoice: Invoice
+) -> int:
+    """Return the participant's price, limited to what front desk credits left of `invoice`."""
+    if invoice.status not in (InvoiceStatus.OPEN, InvoiceStatus.PAID):
+        return 0
+    return min(calculate_line_cents(registration, participant), invoice.total_cents)
+
+
+def calculate_withdrawal_refund_cents(
+    registration: Registration, participant: Participant, invoice: Invoice
+) -> int:
+    """Return the part of the withdrawal's credit that exceeds the unpaid balance."""
+    credit_cents = calculate_withdrawal_credit_cents(registration, participant, invoice)
+    return max(credit_cents - invoice.balance_cents, 0)

@@ -1,0 +1,1 @@
+"""Event tickets: one opaque code for each unit of a registration's quantity."""

@@ -1,0 +1,49 @@
+"""Which tickets admit their holder."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy import and_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.catalog.eligibility import RuleViolation
+from fieldhouse.catalog.models import OfferingKind
+from fieldhouse.households.models import Person
+from fieldhouse.i18n import _
+from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.tickets.models import Ticket
+
+# For a query that joins Ticket.registration.
+IS_TICKET_VALID = and_(
+    Ticket.cancelled_at.is_(None), Registration.status == RegistrationStatus.CONFIRMED
+)
+
+
+async def list_valid_tickets(
+    session: AsyncSession, registrations: Iterable[Registration]
+) -> defaultdict[UUID, list[Ticket]]:
+    """Return the valid tickets in household order, by registration id."""
+    tickets_by_registration: defaultdict[UUID, list[Ticket]] = defaultdict(list)
+    registration_ids = [
+        item.id for item in registrations if item.offering.kind is OfferingKind.EVENT
+    ]
+    if not registration_ids:
+        return tickets_by_registration
+    tickets = await session.scalars(
+        select(Ticket)
+        .join(Ticket.registration)
+        .join(Ticket.person)
+        .where(Ticket.registration_id.in_(registration_ids), IS_TICKET_VALID)
+        .order_by(Person.color_index, Ticket.id)
+    )
+    for ticket in tickets:
+        tickets_by_registration[ticket.registration_id].append(ticket)
+    return tickets_by_registration
+
+
+def check_tickets_unused(tickets: Iterable[Ticket]) -> RuleViolation | None:
+    """Doors can open before the cancellation deadline, and an admitted ticket is not refunded."""
+    if any(ticket.scanned_at for ticket in tickets):
+        return RuleViolation("ticket_used", _("One of these tickets has already been used."))
+    return None
