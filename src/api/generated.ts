@@ -172,6 +172,57 @@ const injectedRtkApi = api
         }),
         providesTags: ['family'],
       }),
+      listPrograms: build.query<ListProgramsApiResponse, ListProgramsApiArg>({
+        query: (queryArg) => ({
+          url: `/programs`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            branchId: queryArg.branchId,
+            category: queryArg.category,
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+            search: queryArg.search,
+            age: queryArg.age,
+            personId: queryArg.personId,
+          },
+        }),
+        providesTags: ['catalog'],
+      }),
+      getProgram: build.query<GetProgramApiResponse, GetProgramApiArg>({
+        query: (queryArg) => ({ url: `/programs/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['catalog'],
+      }),
+      downloadProgramPhoto: build.query<
+        DownloadProgramPhotoApiResponse,
+        DownloadProgramPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/programs/${encodeURIComponent(String(queryArg.id))}/photos/${encodeURIComponent(String(queryArg.uploadId))}`,
+        }),
+        providesTags: ['catalog'],
+      }),
+      listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
+        query: (queryArg) => ({
+          url: `/events`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            branchId: queryArg.branchId,
+            category: queryArg.category,
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+            search: queryArg.search,
+            minPriceCents: queryArg.minPriceCents,
+            maxPriceCents: queryArg.maxPriceCents,
+          },
+        }),
+        providesTags: ['catalog'],
+      }),
+      getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
+        query: (queryArg) => ({ url: `/events/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['catalog'],
+      }),
       listClasses: build.query<ListClassesApiResponse, ListClassesApiArg>({
         query: (queryArg) => ({
           url: `/classes`,
@@ -231,7 +282,7 @@ const injectedRtkApi = api
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ['registrations', 'catalog'],
+        invalidatesTags: ['registrations', 'catalog', 'notifications'],
       }),
       getRegistration: build.query<GetRegistrationApiResponse, GetRegistrationApiArg>({
         query: (queryArg) => ({ url: `/registrations/${encodeURIComponent(String(queryArg.id))}` }),
@@ -268,12 +319,63 @@ const injectedRtkApi = api
         query: () => ({ url: `/calendar-subscription`, method: 'DELETE' }),
         invalidatesTags: ['calendar'],
       }),
+      updateParticipants: build.mutation<UpdateParticipantsApiResponse, UpdateParticipantsApiArg>({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.id))}/participants`,
+          method: 'PUT',
+          body: queryArg.participantsUpdate,
+        }),
+        invalidatesTags: ['registrations', 'catalog'],
+      }),
+      getCheckout: build.query<GetCheckoutApiResponse, GetCheckoutApiArg>({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.id))}/checkout`,
+        }),
+        providesTags: ['registrations'],
+      }),
+      completeCheckout: build.mutation<CompleteCheckoutApiResponse, CompleteCheckoutApiArg>({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.id))}/checkout`,
+          method: 'POST',
+          body: queryArg.checkoutRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['registrations', 'catalog', 'billing', 'notifications'],
+      }),
+      signForms: build.mutation<SignFormsApiResponse, SignFormsApiArg>({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.id))}/form-responses`,
+          method: 'POST',
+          body: queryArg.formResponsesCreate,
+        }),
+        invalidatesTags: ['registrations'],
+      }),
+      confirmHealth: build.mutation<ConfirmHealthApiResponse, ConfirmHealthApiArg>({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.id))}/health`,
+          method: 'PUT',
+          body: queryArg.healthConfirmationInput,
+        }),
+        invalidatesTags: ['registrations', 'family'],
+      }),
       cancelRegistration: build.mutation<CancelRegistrationApiResponse, CancelRegistrationApiArg>({
         query: (queryArg) => ({
           url: `/registrations/${encodeURIComponent(String(queryArg.id))}/cancel`,
           method: 'POST',
         }),
-        invalidatesTags: ['registrations', 'catalog'],
+        invalidatesTags: ['registrations', 'catalog', 'billing', 'notifications'],
+      }),
+      withdrawParticipant: build.mutation<
+        WithdrawParticipantApiResponse,
+        WithdrawParticipantApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.id))}/participants/${encodeURIComponent(String(queryArg.personId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['registrations', 'catalog', 'billing', 'notifications'],
       }),
       getBalance: build.query<GetBalanceApiResponse, GetBalanceApiArg>({
         query: () => ({ url: `/balance` }),
@@ -441,6 +543,43 @@ export type DownloadImmunizationFileApiArg = {
   immunizationId: string
   uploadId: string
 }
+export type ListProgramsApiResponse = /** status 200 Successful Response */ ProgramPage
+export type ListProgramsApiArg = {
+  cursor?: string | null
+  limit?: number
+  branchId?: string[]
+  category?: Category[]
+  dateFrom?: string | null
+  dateTo?: string | null
+  search?: string
+  age?: number | null
+  personId?: string | null
+}
+export type GetProgramApiResponse = /** status 200 Successful Response */ ProgramDetail
+export type GetProgramApiArg = {
+  id: string
+}
+export type DownloadProgramPhotoApiResponse = /** status 200 Successful Response */ Blob
+export type DownloadProgramPhotoApiArg = {
+  id: string
+  uploadId: string
+}
+export type ListEventsApiResponse = /** status 200 Successful Response */ EventPage
+export type ListEventsApiArg = {
+  cursor?: string | null
+  limit?: number
+  branchId?: string[]
+  category?: Category[]
+  dateFrom?: string | null
+  dateTo?: string | null
+  search?: string
+  minPriceCents?: number | null
+  maxPriceCents?: number | null
+}
+export type GetEventApiResponse = /** status 200 Successful Response */ EventResponse
+export type GetEventApiArg = {
+  id: string
+}
 export type ListClassesApiResponse = /** status 200 Successful Response */ ClassSession[]
 export type ListClassesApiArg = {
   date: string
@@ -492,10 +631,42 @@ export type CreateCalendarSubscriptionApiResponse = unknown
 export type CreateCalendarSubscriptionApiArg = void
 export type RevokeCalendarSubscriptionApiResponse = unknown
 export type RevokeCalendarSubscriptionApiArg = void
+export type UpdateParticipantsApiResponse =
+  /** status 200 Successful Response */ RegistrationResponse
+export type UpdateParticipantsApiArg = {
+  id: string
+  participantsUpdate: ParticipantsUpdate
+}
+export type GetCheckoutApiResponse = /** status 200 Successful Response */ CheckoutState
+export type GetCheckoutApiArg = {
+  id: string
+}
+export type CompleteCheckoutApiResponse = /** status 200 Successful Response */ CheckoutResult
+export type CompleteCheckoutApiArg = {
+  id: string
+  'Idempotency-Key': string
+  checkoutRequest: CheckoutRequest
+}
+export type SignFormsApiResponse = unknown
+export type SignFormsApiArg = {
+  id: string
+  formResponsesCreate: FormResponsesCreate
+}
+export type ConfirmHealthApiResponse = unknown
+export type ConfirmHealthApiArg = {
+  id: string
+  healthConfirmationInput: HealthConfirmationInput
+}
 export type CancelRegistrationApiResponse =
   /** status 200 Successful Response */ RegistrationResponse
 export type CancelRegistrationApiArg = {
   id: string
+}
+export type WithdrawParticipantApiResponse =
+  /** status 200 Successful Response */ RegistrationResponse
+export type WithdrawParticipantApiArg = {
+  id: string
+  personId: string
 }
 export type GetBalanceApiResponse = /** status 200 Successful Response */ BalanceResponse
 export type GetBalanceApiArg = void
@@ -782,12 +953,6 @@ export type ImmunizationInput = {
   date: string
   fileUrl?: string | null
 }
-export type BranchSummary = {
-  id: string
-  name: string
-  timezone: string
-  currency: string
-}
 export type Category =
   | 'aquatics'
   | 'sports'
@@ -798,14 +963,16 @@ export type Category =
   | 'camps'
   | 'arts'
   | 'community'
+export type MeetingPattern = {
+  /** ISO numbers: Monday is 1. */
+  weekdays: number[]
+  /** HH:mm in the branch's time zone. */
+  startTime: string
+  /** HH:mm in the branch's time zone. */
+  endTime: string
+}
 export type Availability =
   'open' | 'full' | 'registration_not_open' | 'already_started' | 'offering_cancelled'
-export type PersonSummary = {
-  id: string
-  firstName: string
-  lastName: string
-  colorIndex: number
-}
 export type RegistrationStatus =
   | 'draft'
   | 'pending_payment'
@@ -815,6 +982,137 @@ export type RegistrationStatus =
   | 'approved'
   | 'declined'
   | 'cancelled'
+export type ParticipantResponse = {
+  id: string
+  firstName: string
+  lastName: string
+  colorIndex: number
+  quantity: number
+}
+export type OfferingRegistration = {
+  id: string
+  status: RegistrationStatus
+  participants: ParticipantResponse[]
+  waitlistPosition: number | null
+  canResume: boolean
+  canAcceptOffer: boolean
+}
+export type Program = {
+  id: string
+  branchId: string
+  branch: BranchResponse
+  category: Category
+  description: string
+  whatToBring: string
+  room: string | null
+  startsAt: string
+  endsAt: string
+  meetingCount: number
+  meetingPatterns: MeetingPattern[]
+  minAge: number | null
+  maxAge: number | null
+  priceCents: number
+  capacity: number
+  spotsLeft: number
+  waitlistCount: number
+  availability: Availability
+  registrationOpensAt: string | null
+  cancelDeadline: string
+  registrations: OfferingRegistration[]
+  name: string
+  startDate: string
+  endDate: string
+  enrolled: number
+  formIds: string[]
+  membershipTypesAllowed: string[]
+  photoUrl: string | null
+}
+export type ProgramPage = {
+  items: Program[]
+  nextCursor: string | null
+  totalCount: number
+}
+export type Meeting = {
+  id: string
+  startsAt: string
+  endsAt: string
+  room: string | null
+  instructor: string | null
+}
+export type ProgramDetail = {
+  id: string
+  branchId: string
+  branch: BranchResponse
+  category: Category
+  description: string
+  whatToBring: string
+  room: string | null
+  startsAt: string
+  endsAt: string
+  meetingCount: number
+  meetingPatterns: MeetingPattern[]
+  minAge: number | null
+  maxAge: number | null
+  priceCents: number
+  capacity: number
+  spotsLeft: number
+  waitlistCount: number
+  availability: Availability
+  registrationOpensAt: string | null
+  cancelDeadline: string
+  registrations: OfferingRegistration[]
+  name: string
+  startDate: string
+  endDate: string
+  enrolled: number
+  formIds: string[]
+  membershipTypesAllowed: string[]
+  photoUrl: string | null
+  meetings: Meeting[]
+  formTitles: string[]
+}
+export type EventResponse = {
+  id: string
+  branchId: string
+  branch: BranchResponse
+  category: Category
+  description: string
+  whatToBring: string
+  room: string | null
+  startsAt: string
+  endsAt: string
+  meetingCount: number
+  meetingPatterns: MeetingPattern[]
+  minAge: number | null
+  maxAge: number | null
+  priceCents: number
+  capacity: number
+  spotsLeft: number
+  waitlistCount: number
+  availability: Availability
+  registrationOpensAt: string | null
+  cancelDeadline: string
+  registrations: OfferingRegistration[]
+  title: string
+  sold: number
+}
+export type EventPage = {
+  items: EventResponse[]
+  nextCursor: string | null
+  totalCount: number
+}
+export type BranchSummary = {
+  id: string
+  name: string
+  timezone: string
+  currency: string
+}
+export type PersonSummary = {
+  id: string
+  firstName: string
+  lastName: string
+  colorIndex: number
+}
 export type ClassBooking = {
   registrationId: string
   person: PersonSummary
@@ -864,19 +1162,19 @@ export type PersonEligibility = {
   reason: string | null
 }
 export type OfferingKind = 'program' | 'class' | 'event' | 'rental'
-export type Meeting = {
-  id: string
-  startsAt: string
-  endsAt: string
-  room: string | null
-  instructor: string | null
-}
-export type ParticipantResponse = {
+export type RegistrationParticipant = {
   id: string
   firstName: string
   lastName: string
   colorIndex: number
   quantity: number
+  withdrawalRefundCents: number
+}
+export type TicketResponse = {
+  id: string
+  personId: string
+  code: string
+  scannedAt: string | null
 }
 export type RegistrationResponse = {
   id: string
@@ -892,13 +1190,22 @@ export type RegistrationResponse = {
   meetings: Meeting[]
   whatToBring: string
   participantIds: string[]
-  participants: ParticipantResponse[]
+  participants: RegistrationParticipant[]
+  tickets: TicketResponse[]
+  invoiceId: string | null
+  totalCents: number
+  paidCents: number
+  balanceCents: number
   waitlistPosition: number | null
   waitlistOfferExpiresAt: string | null
   holdExpiresAt: string | null
   cancelDeadline: string
   canCancel: boolean
   cancelDisabledReason: string | null
+  cancelRefundCents: number
+  canWithdraw: boolean
+  canResume: boolean
+  canAcceptOffer: boolean
   isCancelledByBranch: boolean
   createdAt: string
 }
@@ -912,9 +1219,9 @@ export type ParticipantRequest = {
   quantity?: number
 }
 export type RegistrationCreate = {
-  refId: string
   participants: ParticipantRequest[]
   joinWaitlist?: boolean
+  refId: string
 }
 export type ScheduleItem = {
   registrationId: string
@@ -939,6 +1246,118 @@ export type PageScheduleItem = {
 }
 export type CalendarSubscriptionResponse = {
   url: string | null
+}
+export type ParticipantsUpdate = {
+  participants: ParticipantRequest[]
+  joinWaitlist?: boolean
+}
+export type CheckoutStep =
+  | 'participants'
+  | 'forms'
+  | 'health'
+  | 'review'
+  | 'processing'
+  | 'confirmed'
+  | 'waitlisted'
+  | 'ended'
+export type QuestionType = 'text' | 'yes_no' | 'choice'
+export type FormQuestion = {
+  id: string
+  type: QuestionType
+  label: string
+  isRequired: boolean
+  options: string[]
+}
+export type SignatureResponse = {
+  id: string
+  registrationId: string
+  answers: {
+    [key: string]: string | boolean
+  }
+  signedName: string
+  signedAt: string
+}
+export type ParticipantForm = {
+  formId: string
+  version: number
+  title: string
+  body: string
+  isAnnual: boolean
+  questions: FormQuestion[]
+  signature: SignatureResponse | null
+}
+export type CheckoutParticipant = {
+  id: string
+  firstName: string
+  lastName: string
+  colorIndex: number
+  quantity: number
+  amountCents: number
+  forms: ParticipantForm[]
+  health: HealthRecordResponse | null
+  isHealthConfirmed: boolean
+}
+export type PaymentMode = 'free' | 'card' | 'front_desk'
+export type CheckoutState = {
+  registration: RegistrationResponse
+  step: CheckoutStep
+  participants: CheckoutParticipant[]
+  unitPriceCents: number
+  totalCents: number
+  paymentMode: PaymentMode
+  holdExpiresAt: string | null
+  serverTime: string
+}
+export type PaymentStatus = 'pending' | 'succeeded' | 'failed'
+export type PaymentMethod = 'card' | 'cash' | 'check'
+export type CardBrand = 'visa' | 'mastercard' | 'amex' | 'discover' | 'other'
+export type RefundStatus = 'pending' | 'succeeded' | 'due' | 'paid_out'
+export type RefundResponse = {
+  id: string
+  amountCents: number
+  status: RefundStatus
+  createdAt: string
+}
+export type PaymentSummary = {
+  id: string
+  status: PaymentStatus | 'refunded'
+  method: PaymentMethod
+  amountCents: number
+  currency: string
+  at: string
+  cardBrand: CardBrand | null
+  cardLast4: string | null
+  failureMessage: string | null
+  refunds: RefundResponse[]
+}
+export type CheckoutResult = {
+  registration: RegistrationResponse
+  payment: PaymentSummary | null
+}
+export type CheckoutRequest = {
+  expectedTotalCents: number
+  cardId?: string | null
+}
+export type FormResponseInput = {
+  personId: string
+  formId: string
+  version: number
+  answers: {
+    [key: string]: string | boolean
+  }
+  signedName: string
+}
+export type FormResponsesCreate = {
+  responses: FormResponseInput[]
+}
+export type ParticipantHealthInput = {
+  allergies?: string[] | null
+  medications?: MedicationInput[] | null
+  conditions?: string | null
+  personId: string
+}
+export type HealthConfirmationInput = {
+  participants: ParticipantHealthInput[]
 }
 export type InvoiceStatus = 'draft' | 'open' | 'paid' | 'void'
 export type InvoiceSummary = {
@@ -970,28 +1389,6 @@ export type InvoiceLineResponse = {
   description: string
   amountCents: number
   date: string
-}
-export type PaymentStatus = 'pending' | 'succeeded' | 'failed'
-export type PaymentMethod = 'card' | 'cash' | 'check'
-export type CardBrand = 'visa' | 'mastercard' | 'amex' | 'discover' | 'other'
-export type RefundStatus = 'pending' | 'succeeded' | 'due' | 'paid_out'
-export type RefundResponse = {
-  id: string
-  amountCents: number
-  status: RefundStatus
-  createdAt: string
-}
-export type PaymentSummary = {
-  id: string
-  status: PaymentStatus | 'refunded'
-  method: PaymentMethod
-  amountCents: number
-  currency: string
-  at: string
-  cardBrand: CardBrand | null
-  cardLast4: string | null
-  failureMessage: string | null
-  refunds: RefundResponse[]
 }
 export type InvoiceResponse = {
   id: string
@@ -1081,6 +1478,11 @@ export const {
   useUpdateImmunizationMutation,
   useDeleteImmunizationMutation,
   useDownloadImmunizationFileQuery,
+  useListProgramsQuery,
+  useGetProgramQuery,
+  useDownloadProgramPhotoQuery,
+  useListEventsQuery,
+  useGetEventQuery,
   useListClassesQuery,
   useGetClassQuery,
   useGetClassFilterOptionsQuery,
@@ -1092,7 +1494,13 @@ export const {
   useGetCalendarSubscriptionQuery,
   useCreateCalendarSubscriptionMutation,
   useRevokeCalendarSubscriptionMutation,
+  useUpdateParticipantsMutation,
+  useGetCheckoutQuery,
+  useCompleteCheckoutMutation,
+  useSignFormsMutation,
+  useConfirmHealthMutation,
   useCancelRegistrationMutation,
+  useWithdrawParticipantMutation,
   useGetBalanceQuery,
   useListInvoicesQuery,
   useGetInvoiceQuery,
