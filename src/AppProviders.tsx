@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
@@ -6,7 +6,7 @@ import { Provider as StoreProvider } from 'react-redux'
 
 import { ApiClientContext } from './api/ApiClientContext'
 import { SnackbarProvider } from './components'
-import { PlatformServicesContext } from './platform/PlatformServicesContext'
+import { PlatformServicesContext, usePlatformServices } from './platform/PlatformServicesContext'
 import { useAppSelector } from './redux/hooks'
 import type { AppRuntime } from './redux/store'
 import { useLanguagePreference } from './redux/useLanguagePreference'
@@ -35,6 +35,10 @@ export function AppProviders({ runtime, children }: Props) {
 function PreferencesProvider({ children }: Pick<Props, 'children'>) {
   useLanguagePreference()
   const appearance = useAppSelector((state) => state.preferences.appearance)
+  const { setColorScheme } = usePlatformServices()
+  useEffect(() => {
+    setColorScheme(appearance)
+  }, [appearance, setColorScheme])
   return <ThemeProvider appearance={appearance}>{children}</ThemeProvider>
 }
 

@@ -43,5 +43,8 @@ export function createPreviewServices(): PlatformServices {
     },
     links: createLinks(device),
     getDeviceLanguage: () => navigator.language,
+    setColorScheme(scheme) {
+      document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme
+    },
   }
 }

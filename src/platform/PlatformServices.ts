@@ -22,6 +22,8 @@ export type PlatformServices = {
   links: Links
   /** Returns a BCP 47 tag such as `es-MX`. */
   getDeviceLanguage(): string
+  /** Applies the appearance preference to system dialogs, pickers and the keyboard. */
+  setColorScheme(scheme: 'light' | 'dark' | 'system'): void
 }
 
 export type Unsubscribe = () => void

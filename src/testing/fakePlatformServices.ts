@@ -51,6 +51,7 @@ export function createFakePlatformServices() {
       shareUrl: mockAsync(true),
     },
     getDeviceLanguage: jest.fn(() => 'en-US'),
+    setColorScheme: jest.fn(),
   } satisfies PlatformServices
 }
 

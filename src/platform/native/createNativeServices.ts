@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
-import { Platform } from 'react-native'
+import { Appearance, Platform } from 'react-native'
 import { getLocales } from 'react-native-localize'
 
 import type { PlatformServices } from '../PlatformServices'
@@ -42,5 +42,6 @@ export function createNativeServices(): PlatformServices {
     codeScanner: { requestCameraPermission, ScannerView },
     links,
     getDeviceLanguage: () => getLocales()[0].languageTag,
+    setColorScheme: (scheme) => Appearance.setColorScheme(scheme === 'system' ? 'auto' : scheme),
   }
 }
