@@ -3,6 +3,8 @@
 import asyncio
 
 from celery import Celery
+from celery.beat import ScheduleEntry, Scheduler
+from kombu import Producer
 
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.broker import get_broker_url
@@ -10,6 +12,17 @@ from fieldhouse.config import Settings
 from fieldhouse.database import open_session_factory
 from fieldhouse.jobs import JOBS, Job, JobContext
 from fieldhouse.mail.sender import MailSender
+
+
+class ReconnectingScheduler(Scheduler):
+    """An in-memory scheduler that publishes each message on a new broker connection.
+
+    Beat's own long-lived producer stays disconnected for good after a PostgreSQL outage.
+    """
+
+    def apply_entry(self, entry: ScheduleEntry, producer: Producer | None = None) -> None:
+        with self.app.connection_for_write() as connection:
+            super().apply_entry(entry, Producer(connection, auto_declare=False))
 
 
 def create_worker(
@@ -20,8 +33,7 @@ def create_worker(
         task_ignore_result=True,
         broker_connection_max_retries=None,
         worker_prefetch_multiplier=1,
-        # The in-memory scheduler needs no state file.
-        beat_scheduler="celery.beat:Scheduler",
+        beat_scheduler="fieldhouse.worker:ReconnectingScheduler",
     )
 
     async def run_job(job: Job) -> None:

@@ -1,7 +1,9 @@
 import asyncio
+from unittest.mock import Mock
 
 import pytest
-from kombu import Connection
+from celery.beat import Service
+from kombu import Connection, Producer
 from sqlalchemy import text
 
 from dev.mail_capture import CapturingMailSender
@@ -41,6 +43,17 @@ def test_every_job_message_expires_after_one_interval(worker):
     actual = {name: entry["options"]["expires"] for name, entry in schedule.items()}
 
     assert actual == {job.name: job.interval.total_seconds() for job in JOBS}
+
+
+def test_beat_publishes_although_its_first_producer_is_disconnected(worker):
+    worker.conf.broker_url = "memory://"
+    scheduler = Service(worker, scheduler_cls=worker.conf.beat_scheduler).scheduler
+    disconnected_producer = Mock(Producer, publish=Mock(side_effect=ConnectionError))
+
+    scheduler.apply_entry(scheduler.schedule["deliver_mail"], disconnected_producer)
+
+    with worker.connection_for_read() as connection, connection.SimpleQueue("celery") as queue:
+        assert queue.get_nowait().headers["task"] == "deliver_mail"
 
 
 @pytest.mark.parametrize(
