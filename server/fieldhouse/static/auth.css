@@ -35,7 +35,7 @@ header {
 
 h1 {
   /* Keeps the text clear of the artwork's orange lane. */
-  padding-right: 56px;
+  padding-right: 80px;
   font-size: 1.5rem;
   line-height: 1.25;
 }
