@@ -2,7 +2,9 @@ import { createStackNavigator } from '@react-navigation/stack'
 
 import { ClassDetailScreen } from '../screens/classes/ClassDetailScreen'
 import { InvoiceDetailScreen } from '../screens/financials/InvoiceDetailScreen'
+import { MemberCardsScreen } from '../screens/memberCards/MemberCardsScreen'
 import { RegistrationDetailScreen } from '../screens/registrations/RegistrationDetailScreen'
+import { CalendarSubscriptionScreen } from '../screens/schedule/CalendarSubscriptionScreen'
 import type { RootStackParams } from './params'
 import { TabNavigator } from './TabNavigator'
 import { useStackOptions } from './useStackOptions'
@@ -16,6 +18,8 @@ export function RootStack() {
       <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
       <Stack.Screen name="RegistrationDetail" component={RegistrationDetailScreen} />
       <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+      <Stack.Screen name="MemberCards" component={MemberCardsScreen} />
+      <Stack.Screen name="CalendarSubscription" component={CalendarSubscriptionScreen} />
     </Stack.Navigator>
   )
 }

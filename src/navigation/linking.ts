@@ -24,6 +24,8 @@ export const linking: LinkingOptions<DrawerParams> = {
           ClassDetail: 'classes/:classId',
           InvoiceDetail: 'invoices/:invoiceId',
           RegistrationDetail: 'registrations/:registrationId',
+          MemberCards: 'member-cards',
+          CalendarSubscription: 'calendar-sync',
         },
       },
     },

@@ -6,6 +6,8 @@ export type RootStackParams = {
   ClassDetail: { classId: string }
   InvoiceDetail: { invoiceId: string }
   RegistrationDetail: { registrationId: string }
+  MemberCards: undefined
+  CalendarSubscription: undefined
 }
 
 /** Screens that keep the tab bar. Open one from its own tab, or a tab's first with `useOpenTab`. */

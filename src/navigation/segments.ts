@@ -2,6 +2,7 @@ import type { ComponentType } from 'react'
 
 import { ClassScheduleScreen } from '../screens/classes/ClassScheduleScreen'
 import { RegistrationListScreen } from '../screens/registrations/RegistrationListScreen'
+import { ScheduleScreen } from '../screens/schedule/ScheduleScreen'
 import type { FeatureGate } from './features'
 import type { BookSegment, ScheduleSegment } from './params'
 
@@ -13,5 +14,6 @@ export const bookSegments: Segment[] = [
 ]
 
 export const scheduleSegments: Segment[] = [
+  { key: 'schedule', component: ScheduleScreen },
   { key: 'registrations', component: RegistrationListScreen },
 ]

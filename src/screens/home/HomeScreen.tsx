@@ -1,28 +1,70 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
+import { useGetMeQuery } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
-import { useSchedule } from '../../api/storedQueries'
+import { useRegistrations, useSchedule } from '../../api/storedQueries'
 import { Logo } from '../../assets/artwork/Logo'
-import { TrackArtwork } from '../../assets/artwork/TrackArtwork'
-import { Header, Screen, Text } from '../../components'
+import { Header, OfflineBanner, Screen, Text } from '../../components'
+import { useIsOnline } from '../../redux/connectivity'
+import { radii, spacing, useStyles, type Theme } from '../../theme'
+import { ActionNotices } from './ActionNotices'
+import { FloatingCards } from './FloatingCards'
+import { HeroBackground } from './HeroBackground'
+import { TileRow } from './TileRow'
+import { memberTiles, staffTiles } from './tiles'
 import { UpNext } from './UpNext'
 
 export function HomeScreen() {
   const { t } = useTranslation('home')
-  const me = useMe()
+  const styles = useStyles(createStyles)
+  const isOnline = useIsOnline()
+  const { firstName } = useMe()
+  const profile = useGetMeQuery()
   const schedule = useSchedule()
+  const registrations = useRegistrations('upcoming')
+
+  const refetchQueries = () =>
+    Promise.all([profile, schedule, registrations].map((query) => query.refetch()))
+
   return (
     <Screen
       scrollable
-      onRefresh={schedule.refetch}
-      header={
-        <Header title={<Logo />} leading="menu" background={<TrackArtwork variant="corner" />}>
-          <Text role="heading" variant="headline">
-            {t('greeting', { name: me.firstName })}
-          </Text>
-        </Header>
-      }>
-      <UpNext schedule={schedule} />
+      onRefresh={refetchQueries}
+      offlineMessage={null}
+      header={<Header title={<Logo />} leading="menu" background={<HeroBackground />} />}>
+      <Text role="heading" variant="headline" color="onHeader" style={styles.greeting}>
+        {t('greeting', { name: firstName })}
+      </Text>
+      <FloatingCards />
+      <View style={styles.body}>
+        <View style={styles.shortcuts}>
+          {!isOnline && (
+            <View style={styles.banner}>
+              <OfflineBanner updatedAt={schedule.fulfilledTimeStamp} />
+            </View>
+          )}
+          <ActionNotices registrations={registrations.data ?? []} />
+          <TileRow tiles={memberTiles} />
+          <TileRow tiles={staffTiles} title={t('staffTools')} />
+        </View>
+        <UpNext schedule={schedule} />
+      </View>
     </Screen>
   )
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    greeting: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+    // The overlap closes the seam through which HeroBackground would show at a fractional offset.
+    body: {
+      flexGrow: 1,
+      marginTop: -1,
+      paddingBottom: spacing.xl,
+      backgroundColor: colors.background,
+    },
+    shortcuts: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
+    banner: { overflow: 'hidden', borderRadius: radii.card },
+  })
 }

@@ -1,20 +1,27 @@
-import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import type { ScheduleItem } from '../../api/generated'
-import type { useSchedule } from '../../api/storedQueries'
-import { AgendaRow, EmptyState, QueryView, SectionHeader, useNow } from '../../components'
-import { formatTime, joinDetails } from '../../formatting'
+import {
+  getScheduleItemKey,
+  ListSkeleton,
+  Notice,
+  QueryView,
+  ScheduleItemRow,
+  SectionHeader,
+  useNow,
+  type QueryResult,
+} from '../../components'
 import { useOpenTab } from '../../navigation/useOpenTab'
+import { spacing } from '../../theme'
 
-type Props = { schedule: ReturnType<typeof useSchedule> }
+type Props = { schedule: QueryResult<ScheduleItem[]> }
 
 const ITEM_COUNT = 3
 const CLOCK_INTERVAL_MS = 60_000
 
 export function UpNext({ schedule }: Props) {
-  const { t } = useTranslation('home')
-  const navigation = useNavigation()
+  const { t } = useTranslation(['home', 'common'])
   const openTab = useOpenTab()
   const now = useNow(CLOCK_INTERVAL_MS)
 
@@ -24,35 +31,37 @@ export function UpNext({ schedule }: Props) {
 
   return (
     <>
-      <SectionHeader large title={t('upNext')} />
+      <SectionHeader
+        large
+        title={t('upNext')}
+        action={{
+          label: t('common:viewAll'),
+          onPress: () => openTab('Schedule', { segment: 'schedule' }),
+        }}
+      />
       <QueryView
         query={schedule}
+        skeleton={<ListSkeleton leading="badge" rowCount={ITEM_COUNT} />}
         isEmpty={(items) => selectNextItems(items).length === 0}
         empty={
-          <EmptyState
+          <Notice
             icon="calendar-blank-outline"
+            title={t('common:empty.title')}
             message={t('nothingScheduled')}
-            action={{
-              label: t('browseClasses'),
-              onPress: () => openTab('Book', { segment: 'classes' }),
-            }}
+            action={{ label: t('browse'), onPress: () => openTab('Book') }}
+            style={styles.empty}
           />
         }>
         {(items) =>
-          selectNextItems(items).map(({ registrationId, waitlistPosition: position, ...item }) => (
-            <AgendaRow
-              key={`${registrationId}/${item.sessionId}`}
-              title={item.title}
-              subtitle={joinDetails(formatTime(item.startsAt, item.branch.timezone), item.room)}
-              tags={position ? [{ label: t('waitlisted', { position }), tone: 'warning' }] : []}
-              startsAt={item.startsAt}
-              timeZone={item.branch.timezone}
-              people={item.participants}
-              onPress={() => navigation.navigate('RegistrationDetail', { registrationId })}
-            />
+          selectNextItems(items).map((item) => (
+            <ScheduleItemRow key={getScheduleItemKey(item)} item={item} />
           ))
         }
       </QueryView>
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  empty: { marginHorizontal: spacing.gutter, marginTop: spacing.sm },
+})

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import type { RegistrationResponse } from '../../api/generated'
+import { useMe } from '../../api/MeContext'
+import { Notice, useNow } from '../../components'
+import { formatDateTime, formatPhoneNumber, formatTime, getPhoneUri } from '../../formatting'
+import { usePlatformServices } from '../../platform/PlatformServicesContext'
+
+type Props = { registrations: RegistrationResponse[] }
+
+/** An inactive membership, and each waitlist offer or hold that has not expired. */
+export function ActionNotices({ registrations }: Props) {
+  const { t } = useTranslation('home')
+  const navigation = useNavigation()
+  const { links } = usePlatformServices()
+  const { membershipStatus, homeBranch } = useMe()
+  const now = useNow(10_000)
+
+  function renderExpiryNotice(registration: RegistrationResponse) {
+    const { id, title, branch, holdExpiresAt, waitlistOfferExpiresAt } = registration
+    const expiresAt = holdExpiresAt ?? waitlistOfferExpiresAt
+    if (!expiresAt || Date.parse(expiresAt) <= now) return null
+    const type = holdExpiresAt ? 'hold' : 'offer'
+    const formatDeadline = holdExpiresAt ? formatTime : formatDateTime
+    return (
+      <Notice
+        key={id}
+        tone={holdExpiresAt ? 'warning' : 'success'}
+        icon="timer-outline"
+        title={t(`${type}.title`, { title })}
+        message={t(`${type}.message`, { deadline: formatDeadline(expiresAt, branch.timezone) })}
+        action={{
+          label: t(`${type}.action`),
+          onPress: () => navigation.navigate('RegistrationDetail', { registrationId: id }),
+        }}
+      />
+    )
+  }
+
+  return (
+    <>
+      {membershipStatus !== 'active' && (
+        <Notice
+          tone="warning"
+          title={t(`membership.${membershipStatus}`)}
+          message={t('membership.message', {
+            branch: homeBranch.name,
+            phone: formatPhoneNumber(homeBranch.phone),
+          })}
+          action={{
+            label: t('membership.action'),
+            onPress: () => links.openUrl(getPhoneUri(homeBranch.phone)),
+          }}
+        />
+      )}
+      {registrations.map(renderExpiryNotice)}
+    </>
+  )
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { useMe } from '../../api/MeContext'
+import { Icon, SectionHeader, Text, Touchable } from '../../components'
+import { filterByFeature } from '../../navigation/features'
+import { useOpenTarget } from '../../navigation/useOpenTarget'
+import { radii, spacing, useIsCompactLayout, useStyles, type Theme } from '../../theme'
+import type { Tile } from './tiles'
+
+type Props = { tiles: Tile[]; title?: string }
+
+const COMPACT_TILE_MIN_WIDTH = 120
+
+export function TileRow({ tiles, title }: Props) {
+  const { t } = useTranslation('home')
+  const styles = useStyles(createStyles)
+  const openTarget = useOpenTarget()
+  const { fontScale } = useWindowDimensions()
+  const isCompact = useIsCompactLayout()
+  const visibleTiles = filterByFeature(tiles, useMe().features)
+  const compactStyle = [styles.compactTile, { flexBasis: COMPACT_TILE_MIN_WIDTH * fontScale }]
+
+  if (visibleTiles.length === 0) return null
+  return (
+    <View style={styles.section}>
+      {title ? <SectionHeader flush title={title} /> : null}
+      <View style={styles.row}>
+        {visibleTiles.map(({ feature, icon, target }) => (
+          <Touchable
+            key={feature}
+            onPress={() => openTarget(target)}
+            style={[styles.tile, isCompact && compactStyle]}>
+            <Icon name={icon} />
+            <Text variant="bodySmallMedium" align="center" style={styles.label}>
+              {t(`tiles.${feature}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  )
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    section: { gap: spacing.xs },
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    tile: {
+      flexBasis: 0,
+      flexGrow: 1,
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingVertical: spacing.md,
+      borderRadius: radii.card,
+      backgroundColor: colors.surface,
+    },
+    compactTile: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
+    label: { fontSize: 13, lineHeight: 18 },
+  })
+}

@@ -1,0 +1,44 @@
+import JsBarcode from 'jsbarcode'
+import { View } from 'react-native'
+import Svg, { Rect } from 'react-native-svg'
+
+import { brand } from '../../theme'
+
+type Props = { value: string; label: string }
+
+/** Code 128 requires at least 10 blank modules on each side. */
+const QUIET_ZONE_MODULE_COUNT = 12
+const HEIGHT = 112
+
+/** Returns one digit per module, `1` for black, or nothing if Code 128 cannot encode `value`. */
+function encodeCode128(value: string): string {
+  const result: { encodings?: { data: string }[] } = {}
+  // With a `valid` callback, JsBarcode reports an invalid value instead of throwing.
+  JsBarcode(result, value, { format: 'CODE128', valid: () => undefined })
+  return result.encodings?.[0].data ?? ''
+}
+
+export function Barcode({ value, label }: Props) {
+  const modules = encodeCode128(value)
+  if (modules === '') return null
+  const width = modules.length + 2 * QUIET_ZONE_MODULE_COUNT
+  return (
+    <View accessible role="img" aria-label={label}>
+      <Svg
+        width="100%"
+        height={HEIGHT}
+        viewBox={`${-QUIET_ZONE_MODULE_COUNT} 0 ${width} ${HEIGHT}`}
+        preserveAspectRatio="none">
+        {Array.from(modules.matchAll(/1+/g), (bar) => (
+          <Rect
+            key={bar.index}
+            x={bar.index}
+            width={bar[0].length}
+            height={HEIGHT}
+            fill={brand.ink}
+          />
+        ))}
+      </Svg>
+    </View>
+  )
+}

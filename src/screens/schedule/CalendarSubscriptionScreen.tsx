@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next'
+
+import {
+  useCreateCalendarSubscriptionMutation,
+  useGetCalendarSubscriptionQuery,
+} from '../../api/generated'
+import {
+  Button,
+  DetailSkeleton,
+  ErrorNotice,
+  Header,
+  ListRow,
+  QueryView,
+  Screen,
+  ScreenFooter,
+  ScrollContent,
+  Text,
+  useOfflineReason,
+} from '../../components'
+import { CalendarLinkActions } from './CalendarLinkActions'
+import { CalendarLinkStatus } from './CalendarLinkStatus'
+
+const DESCRIPTIONS = [
+  { key: 'contents', icon: 'account-multiple-outline' },
+  { key: 'updates', icon: 'sync' },
+  { key: 'privacy', icon: 'lock-outline' },
+] as const
+
+export function CalendarSubscriptionScreen() {
+  const { t } = useTranslation('schedule')
+  const offlineReason = useOfflineReason()
+  const subscription = useGetCalendarSubscriptionQuery()
+  const [createSubscription, creation] = useCreateCalendarSubscriptionMutation()
+  return (
+    <Screen header={<Header title={t('subscription.title')} />}>
+      <QueryView query={subscription} skeleton={<DetailSkeleton />}>
+        {({ url }) => (
+          <>
+            <ScrollContent padded>
+              <Text role="heading" variant="headline">
+                {t('subscription.headline')}
+              </Text>
+              {DESCRIPTIONS.map(({ key, icon }) => (
+                <ListRow
+                  key={key}
+                  flush
+                  icon={icon}
+                  title={t(`subscription.${key}.title`)}
+                  subtitle={t(`subscription.${key}.description`)}
+                />
+              ))}
+              {url ? <CalendarLinkStatus /> : null}
+            </ScrollContent>
+            <ScreenFooter>
+              {url ? (
+                <CalendarLinkActions url={url} />
+              ) : (
+                <>
+                  <ErrorNotice error={creation.error} />
+                  <Button
+                    label={t('subscription.create')}
+                    loading={creation.isLoading || subscription.isFetching}
+                    disabledReason={offlineReason}
+                    onPress={createSubscription}
+                  />
+                </>
+              )}
+            </ScreenFooter>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  )
+}

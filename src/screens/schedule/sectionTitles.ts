@@ -1,0 +1,11 @@
+import { addDays, formatDate, getCalendarDate, getWeekStart, type Instant } from '../../formatting'
+import { i18n } from '../../i18n'
+
+/** "This week", "Next week" or, after that, the month. */
+export function getSectionTitle(startsAt: Instant, timeZone: string, now: Instant): string {
+  const date = getCalendarDate(startsAt, timeZone)
+  const weekStart = getWeekStart(getCalendarDate(now, timeZone))
+  if (date < addDays(weekStart, 7)) return i18n.t('thisWeek', { ns: 'schedule' })
+  if (date < addDays(weekStart, 14)) return i18n.t('nextWeek', { ns: 'schedule' })
+  return formatDate(startsAt, timeZone, 'month')
+}
