@@ -46,5 +46,5 @@ export function ClassRow({ classSession, showBranch, onAction }: Props) {
 const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1 },
-  action: { maxWidth: '42%' },
+  action: { maxWidth: '45%' },
 })

@@ -44,7 +44,7 @@ export function ClassRowButton({ classSession, onAction }: Props) {
     }
     if (availability === 'full') {
       const caption = joinDetails(
-        t('common:spots.full'),
+        t('row.full'),
         waitlistCount > 0 && t('waiting', { count: waitlistCount }),
       )
       return { action: 'book', label: t('joinWaitlist'), variant: 'outline', caption }

@@ -1,0 +1,99 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { HttpResponse } from 'msw'
+
+import type { ClassSession } from '../../api/generated'
+import { createClassSession, createEligibility } from '../../testing/factories/classes'
+import { createRegistration } from '../../testing/factories/registrations'
+import { mockRefusal, mockResponse, mockRoute } from '../../testing/mockApi'
+import { renderWithProviders } from '../../testing/renderWithProviders'
+import { ClassScheduleScreen } from './ClassScheduleScreen'
+
+const FULL_CLASS = { availability: 'full', spotsLeft: 0 } as const
+
+const dana = createEligibility()
+const marcus = createEligibility({ id: 'person-marcus', firstName: 'Marcus' })
+
+async function openBookingSheet(overrides: Partial<ClassSession> = {}, people = [dana, marcus]) {
+  mockResponse('GET /classes', [createClassSession(overrides)])
+  mockResponse('GET /offerings/:id/eligibility', people)
+  await renderWithProviders(<ClassScheduleScreen />)
+  fireEvent.press(await screen.findByLabelText(/: Power Cycle/))
+  await screen.findByText('Dana')
+}
+
+test('books the signed-in member by default', async () => {
+  const requests = mockResponse('POST /registrations', [createRegistration()])
+  await openBookingSheet()
+
+  fireEvent.press(screen.getByText('Book for Dana'))
+
+  await screen.findByText('Dana is booked for Power Cycle.')
+  expect(requests[0].body).toEqual({
+    refId: 'class-1',
+    participants: [{ personId: 'person-dana' }],
+    joinWaitlist: false,
+  })
+})
+
+test('selects the only eligible person by default', async () => {
+  await openBookingSheet({}, [{ ...dana, isEligible: false, reason: 'Already signed up.' }, marcus])
+
+  expect(screen.getByLabelText('Book for Marcus')).toBeEnabled()
+})
+
+test('asks for a person when nobody is selected', async () => {
+  await openBookingSheet()
+
+  fireEvent.press(screen.getByText('Dana'))
+
+  expect(screen.getByHintText('Choose at least one person.')).toBeDisabled()
+})
+
+test('joins the waitlist of a full class', async () => {
+  const requests = mockResponse('POST /registrations', [
+    createRegistration({ status: 'waitlisted', waitlistPosition: 4 }),
+  ])
+  await openBookingSheet(FULL_CLASS)
+
+  fireEvent.press(screen.getByText('Join waitlist for Dana'))
+
+  await screen.findByText('Dana is #4 on the waitlist.')
+  expect(requests[0].body).toMatchObject({ joinWaitlist: true })
+})
+
+test('warns when more people are selected than spots are left', async () => {
+  await openBookingSheet({ spotsLeft: 1 })
+
+  fireEvent.press(screen.getByText('Marcus'))
+
+  expect(screen.getByText(/^Only 1 spot is left/)).toBeOnTheScreen()
+})
+
+test('offers the waitlist when the class fills while the sheet is open', async () => {
+  await openBookingSheet()
+  mockResponse('GET /classes', [createClassSession(FULL_CLASS)])
+  mockRefusal('POST /registrations', 409, { code: 'full', message: 'This class is full.' })
+
+  fireEvent.press(screen.getByText('Book for Dana'))
+
+  expect(await screen.findByLabelText('Join waitlist for Dana')).toBeEnabled()
+  expect(screen.getByText('This class is full.')).toBeOnTheScreen()
+})
+
+test('a retry after an unknown outcome repeats the idempotency key', async () => {
+  const failedRequests = mockRoute(
+    'POST /registrations',
+    () => new HttpResponse(null, { status: 504 }),
+  )
+  await openBookingSheet()
+  fireEvent.press(screen.getByText('Book for Dana'))
+  await screen.findByRole('alert')
+  const retries = mockResponse('POST /registrations', [createRegistration()])
+
+  fireEvent.press(screen.getByText('Book for Dana'))
+
+  await screen.findByText('Dana is booked for Power Cycle.')
+  expect(retries[0].headers.get('Idempotency-Key')).toBe(
+    failedRequests[0].headers.get('Idempotency-Key'),
+  )
+})

@@ -1,0 +1,83 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import type { ClassSession } from '../../api/generated'
+import { createClassBooking, createClassSession } from '../../testing/factories/classes'
+import { createMe, createPerson } from '../../testing/factories/users'
+import { mockRefusal, mockResponse } from '../../testing/mockApi'
+import { renderWithProviders } from '../../testing/renderWithProviders'
+import { ClassDetailScreen } from './ClassDetailScreen'
+
+const dana = createPerson()
+const marcus = createPerson({ id: 'person-marcus', firstName: 'Marcus' })
+
+async function renderDetail(overrides: Partial<ClassSession>, householdMembers = [dana, marcus]) {
+  mockResponse('GET /classes/class-1', createClassSession(overrides))
+  await renderWithProviders(
+    <ClassDetailScreen
+      route={{ key: 'detail', name: 'ClassDetail', params: { classId: 'class-1' } }}
+    />,
+    { me: createMe({ householdMembers }) },
+  )
+  await screen.findByText('Power Cycle')
+}
+
+test.each([
+  ['already_started', 'This class has already started.'],
+  ['offering_cancelled', 'The branch has cancelled this class.'],
+  ['registration_not_open', 'Booking opens Jan 10 at 9:00 AM.'],
+] as const)('Book is disabled with the reason for %s', async (availability, expectedReason) => {
+  await renderDetail({ availability, registrationOpensAt: '2099-01-10T15:00:00Z' })
+
+  expect(screen.getByHintText(expectedReason)).toBeDisabled()
+})
+
+test('a booked member can add another household member', async () => {
+  await renderDetail({ bookings: [createClassBooking()] })
+
+  expect(screen.getByLabelText('Add someone else')).toBeEnabled()
+})
+
+test('a booked member who lives alone is not offered to add someone', async () => {
+  await renderDetail({ bookings: [createClassBooking()] }, [dana])
+
+  expect(screen.queryByText('Add someone else')).toBeNull()
+})
+
+test('cancels a waitlist entry before a confirmed booking', async () => {
+  const requests = mockResponse('POST /registrations/:id/cancel', {})
+  await renderDetail({
+    bookings: [
+      createClassBooking({ registrationId: 'confirmed' }),
+      createClassBooking({
+        registrationId: 'waitlisted',
+        person: marcus,
+        status: 'waitlisted',
+        waitlistPosition: 1,
+      }),
+    ],
+  })
+
+  fireEvent.press(screen.getByText('Cancel booking'))
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Dana/ }))
+  fireEvent.press(screen.getByRole('checkbox', { name: /Marcus/ }))
+  fireEvent.press(screen.getByText('Cancel for Dana and Marcus'))
+
+  await screen.findByText('Cancelled Power Cycle for Dana and Marcus.')
+  expect(requests.map(({ url }) => url.pathname)).toEqual([
+    '/registrations/waitlisted/cancel',
+    '/registrations/confirmed/cancel',
+  ])
+})
+
+test("a refused cancellation shows the server's message", async () => {
+  mockRefusal('POST /registrations/:id/cancel', 409, {
+    code: 'cancel_deadline_passed',
+    message: 'The deadline has passed.',
+  })
+  await renderDetail({ bookings: [createClassBooking()] })
+
+  fireEvent.press(screen.getByText('Cancel booking'))
+  fireEvent.press(await screen.findByText('Cancel for Dana'))
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('The deadline has passed.')
+})

@@ -1,0 +1,120 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { HttpResponse } from 'msw'
+
+import type { ClassSession } from '../../api/generated'
+import { addDays } from '../../formatting'
+import { createClassBooking, createClassSession } from '../../testing/factories/classes'
+import { createBranch } from '../../testing/factories/users'
+import { mockResponse, mockRoute } from '../../testing/mockApi'
+import { renderWithProviders } from '../../testing/renderWithProviders'
+import { ClassScheduleScreen } from './ClassScheduleScreen'
+
+const powerCycle = createClassSession()
+const aquaFit = createClassSession({ id: 'class-2', title: 'Aqua Fit' })
+
+async function renderSchedule(overrides: Partial<ClassSession> = {}) {
+  mockResponse('GET /classes', [createClassSession(overrides)])
+  return renderWithProviders(<ClassScheduleScreen />)
+}
+
+/** Responds with `matches` when the query has `name=value`, and with two classes otherwise. */
+function mockClassesMatching(name: string, value: string, matches: ClassSession[]) {
+  mockRoute('GET /classes', ({ url }) =>
+    HttpResponse.json(url.searchParams.get(name) === value ? matches : [powerCycle, aquaFit]),
+  )
+}
+
+function searchClasses(text: string) {
+  fireEvent.press(screen.getByLabelText('Search'))
+  fireEvent.changeText(screen.getByLabelText('Class, instructor or room'), text)
+}
+
+test.each<[string, Partial<ClassSession>]>([
+  ['12:00 – 12:45 PM', {}],
+  ['2 spots left', {}],
+  ['Full · 3 waiting', { availability: 'full', spotsLeft: 0, waitlistCount: 3 }],
+  ['Booked: Dana', { bookings: [createClassBooking()] }],
+  [
+    'Dana: waitlisted #2',
+    { bookings: [createClassBooking({ status: 'waitlisted', waitlistPosition: 2 })] },
+  ],
+  ['Cancelled by the branch', { availability: 'offering_cancelled' }],
+])('a row shows "%s"', async (expected, overrides) => {
+  await renderSchedule(overrides)
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen()
+})
+
+test('Cancel is disabled with the reason after the cutoff', async () => {
+  await renderSchedule({ bookings: [createClassBooking({ canCancel: false })] })
+
+  expect(await screen.findByLabelText(/^Cancel: Power Cycle/)).toBeDisabled()
+  expect(screen.getByText('Starts in under 2 h')).toBeOnTheScreen()
+})
+
+test('Book is disabled with the opening time before registration opens', async () => {
+  await renderSchedule({
+    availability: 'registration_not_open',
+    registrationOpensAt: '2099-01-10T15:00:00Z',
+  })
+
+  expect(await screen.findByLabelText(/^Book: Power Cycle/)).toBeDisabled()
+  expect(screen.getByText('Opens Jan 10 at 9:00 AM')).toBeOnTheScreen()
+})
+
+test('Book is disabled offline', async () => {
+  const { setOnline } = await renderSchedule()
+  await screen.findByText('Power Cycle')
+
+  setOnline(false)
+
+  expect(screen.getByLabelText(/^Book: Power Cycle/)).toBeDisabled()
+})
+
+test('a started class is listed only on request', async () => {
+  await renderSchedule({ availability: 'already_started' })
+  const toggle = await screen.findByText('Show 1 earlier class')
+  expect(screen.queryByText('Power Cycle')).toBeNull()
+
+  fireEvent.press(toggle)
+
+  expect(screen.getByText('Power Cycle')).toBeOnTheScreen()
+})
+
+test('an empty day links to the next day', async () => {
+  const requests = mockResponse('GET /classes', [])
+  await renderWithProviders(<ClassScheduleScreen />)
+
+  fireEvent.press(await screen.findByText('See the next day'))
+
+  await waitFor(() => expect(requests).toHaveLength(2))
+  const [firstDate, secondDate] = requests.map(({ url }) => url.searchParams.get('date') ?? '')
+  expect(secondDate).toBe(addDays(firstDate, 1))
+})
+
+test.each([
+  ['Northside', 'branchId', 'branch-northside'],
+  ['Aquatics', 'category', 'aquatics'],
+  ['Rosa Ortega', 'instructor', 'Rosa Ortega'],
+  ['Evening', 'timeOfDay', 'evening'],
+])('the %s filter updates the result count', async (label, name, value) => {
+  mockResponse('GET /branches', [createBranch({ id: 'branch-northside', name: 'Northside' })])
+  mockResponse('GET /class-filters', { categories: ['aquatics'], instructors: ['Rosa Ortega'] })
+  mockClassesMatching(name, value, [aquaFit])
+  await renderWithProviders(<ClassScheduleScreen />)
+
+  fireEvent.press(screen.getByLabelText('Filters'))
+  fireEvent.press(await screen.findByLabelText(label))
+
+  expect(await screen.findByText('Show 1 class')).toBeOnTheScreen()
+})
+
+test('a search without matches can be cleared', async () => {
+  mockClassesMatching('search', 'fencing', [])
+  await renderWithProviders(<ClassScheduleScreen />)
+  searchClasses(' fencing ')
+
+  fireEvent.press(await screen.findByText('Clear filters'))
+
+  expect(await screen.findByText('Power Cycle')).toBeOnTheScreen()
+})

@@ -1,0 +1,54 @@
+import type { ClassBooking, ClassSession, PersonEligibility } from '../../api/generated'
+import { createBranch, createPerson } from './users'
+
+export function createClassSession(overrides: Partial<ClassSession> = {}): ClassSession {
+  const branch = createBranch()
+  return {
+    id: 'class-1',
+    branchId: branch.id,
+    branch,
+    title: 'Power Cycle',
+    description: 'Climbs and sprints set to music.',
+    category: 'cycling',
+    whatToBring: 'Water and a towel',
+    instructor: 'Jamal King',
+    room: 'Studio B',
+    startsAt: '2099-01-13T18:00:00Z',
+    endsAt: '2099-01-13T18:45:00Z',
+    durationMin: 45,
+    minAge: 14,
+    maxAge: null,
+    capacity: 20,
+    booked: 18,
+    spotsLeft: 2,
+    waitlistCount: 0,
+    availability: 'open',
+    registrationOpensAt: null,
+    cancelDeadline: '2099-01-13T16:00:00Z',
+    bookings: [],
+    ...overrides,
+  }
+}
+
+export function createClassBooking(overrides: Partial<ClassBooking> = {}): ClassBooking {
+  return {
+    registrationId: 'registration-1',
+    person: createPerson(),
+    status: 'confirmed',
+    waitlistPosition: null,
+    canCancel: true,
+    cancelDisabledReason: null,
+    ...overrides,
+  }
+}
+
+export function createEligibility(overrides: Partial<PersonEligibility> = {}): PersonEligibility {
+  return {
+    ...createPerson(),
+    age: 38,
+    isEligible: true,
+    reasonCode: null,
+    reason: null,
+    ...overrides,
+  }
+}
