@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { radii, spacing, useStyles, type Theme } from '../../theme'
+import { radii, spacing, useIsCompactLayout, useStyles, type Theme } from '../../theme'
 import { Button, type Action } from '../core/Button'
 import { Icon, type IconName } from '../core/Icon'
 import { Text } from '../core/Text'
@@ -10,14 +10,15 @@ type Props = { icon: IconName; title?: string; message: string; action?: Action 
 export function EmptyState({ icon, title, message, action }: Props) {
   const { t } = useTranslation('common')
   const styles = useStyles(createStyles)
+  const isCompact = useIsCompactLayout()
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       <View style={styles.ring}>
-        <View style={styles.disc}>
-          <Icon name={icon} size={48} />
+        <View style={[styles.disc, isCompact && styles.compactDisc]}>
+          <Icon name={icon} size={isCompact ? 32 : 48} />
         </View>
       </View>
-      <Text role="heading" variant="headline" align="center">
+      <Text role="heading" variant={isCompact ? 'title' : 'headline'} align="center">
         {title ?? t('empty.title')}
       </Text>
       <Text color="textSecondary" align="center">
@@ -31,6 +32,7 @@ export function EmptyState({ icon, title, message, action }: Props) {
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     container: { gap: spacing.sm, paddingHorizontal: 40, paddingVertical: 48 },
+    compactContainer: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xl },
     ring: {
       alignSelf: 'center',
       marginBottom: spacing.sm,
@@ -47,6 +49,7 @@ function createStyles({ colors }: Theme) {
       borderRadius: radii.pill,
       backgroundColor: colors.surface,
     },
+    compactDisc: { width: 64, height: 64 },
     action: { marginTop: spacing.lg },
   })
 }
