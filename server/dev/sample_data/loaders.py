@@ -5,8 +5,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.sample_data.billing import load_billing
 from dev.sample_data.center import SampleCenter
 from dev.sample_data.classes import load_classes
+from dev.sample_data.events import load_events
 from dev.sample_data.health import load_health_data
 from dev.sample_data.members import create_sample_center
+from dev.sample_data.programs import load_programs
 from dev.sample_data.spaces import load_spaces
 from fieldhouse.config import Settings
 
@@ -16,6 +18,8 @@ LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = [
     load_billing,
     load_spaces,
     load_classes,
+    load_programs,
+    load_events,
 ]
 
 

@@ -123,7 +123,7 @@ async def _withdraw_participant(
     credit_cents = calculate_withdrawal_credit_cents(registration, participant, invoice)
     if credit_cents == 0:
         return []
-    description = str(_("Withdrawal – {name}", name=person.first_name))
+    description = str(_("Withdrawal: {name}", name=person.first_name))
     return await credit_invoice(
         session, invoice=invoice, description=description, amount_cents=credit_cents
     )

@@ -53,5 +53,5 @@ async def confirm_without_payment(
 
 
 def _describe_line(registration: Registration, participant: Participant) -> str:
-    description = f"{registration.offering.title} – {participant.person.first_name}"
+    description = f"{registration.offering.title}: {participant.person.first_name}"
     return description if participant.quantity == 1 else f"{description} × {participant.quantity}"

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, StrictBool, StringConstraints
+from pydantic import AfterValidator, Field, PlainValidator, StringConstraints, TypeAdapter
 
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
 from fieldhouse.billing.schemas.payments import PaymentSummary
@@ -17,7 +17,18 @@ MAX_PARTICIPANTS = 20
 MAX_TICKETS_PER_PERSON = 10
 MAX_ANSWER_LENGTH = 500
 
-Answer = Annotated[Text, StringConstraints(max_length=MAX_ANSWER_LENGTH)] | StrictBool
+AnswerText = Annotated[Text, StringConstraints(max_length=MAX_ANSWER_LENGTH)]
+_ANSWER_TEXT_ADAPTER = TypeAdapter(AnswerText)
+
+
+def _validate_answer(value: object) -> str | bool:
+    return value if isinstance(value, bool) else _ANSWER_TEXT_ADAPTER.validate_python(value)
+
+
+# Validated as a plain union, an error's path would end in a member type, not the question id.
+Answer = Annotated[
+    str | bool, PlainValidator(_validate_answer, json_schema_input_type=AnswerText | bool)
+]
 
 
 class PersonReference(RequestModel):

@@ -37,8 +37,8 @@ async def test_invoice_has_a_line_for_each_participant(client, hold, card):
 
     invoice = (await client.get(f"/invoices/{result['registration']['invoiceId']}")).json()
     assert [(line["description"], line["amountCents"]) for line in invoice["lines"]] == [
-        ("Winter Basketball – Ava", 4000),
-        ("Winter Basketball – Theo", 4000),
+        ("Winter Basketball: Ava", 4000),
+        ("Winter Basketball: Theo", 4000),
     ]
 
 
