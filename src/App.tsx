@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { weakMapMemoize } from '@reduxjs/toolkit'
 import { StatusBar } from 'react-native'
 
 import { AppProviders } from './AppProviders'
@@ -9,9 +9,12 @@ import { createAppRuntime, type AppRuntime } from './redux/store'
 
 type Props = { services: PlatformServices }
 
+// Android remounts the app when it recreates the activity, without restarting JavaScript.
+// A second store and API client would compete with the first for the storage and the tokens.
+const getRuntime = weakMapMemoize(createAppRuntime)
+
 export function App({ services }: Props) {
-  const [runtime] = useState(() => createAppRuntime(services))
-  return <AppRoot runtime={runtime} />
+  return <AppRoot runtime={getRuntime(services)} />
 }
 
 export function AppRoot({ runtime }: { runtime: AppRuntime }) {
