@@ -5,7 +5,11 @@ import { expect, test } from './support/fixtures'
 import type { Family, TestData } from './support/TestData'
 
 async function bookClass(data: TestData, family: Family, title: string) {
-  const offering = await data.createRecord('create_class', { branch: family.branch, title })
+  const offering = await data.createRecord('create_class', {
+    branch: family.branch,
+    startsIn: 'PT3H',
+    title,
+  })
   await data.createRecord('create_registration', { offering, persons: [family.dana] })
 }
 

@@ -48,10 +48,12 @@ def discover_factories() -> dict[str, Factory]:
 
 def get_argument_type(factory: Factory, name: str) -> Any:
     """Return the type of the parameter `name` or, for an override, of the model's attribute."""
-    parameter_types = get_type_hints(factory)
-    if name in parameter_types:
-        return parameter_types[name]
-    (attribute_type,) = get_args(get_type_hints(parameter_types["return"])[name])
+    model = get_type_hints(factory)["return"]
+    # A factory can forward its overrides to another factory of the same model.
+    for parameter_types in map(get_type_hints, [factory, *discover_factories().values()]):
+        if parameter_types.get("return") is model and name in parameter_types:
+            return parameter_types[name]
+    (attribute_type,) = get_args(get_type_hints(model)[name])
     return attribute_type
 
 
