@@ -24,6 +24,8 @@ export const linking: LinkingOptions<DrawerParams> = {
           ClassDetail: 'classes/:classId',
           InvoiceDetail: 'invoices/:invoiceId',
           RegistrationDetail: 'registrations/:registrationId',
+          Tickets: 'registrations/:registrationId/tickets',
+          UpcomingTickets: 'tickets',
           MemberCards: 'member-cards',
           CalendarSubscription: 'calendar-sync',
         },

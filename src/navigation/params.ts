@@ -6,6 +6,8 @@ export type RootStackParams = {
   ClassDetail: { classId: string }
   InvoiceDetail: { invoiceId: string }
   RegistrationDetail: { registrationId: string }
+  Tickets: { registrationId: string }
+  UpcomingTickets: undefined
   MemberCards: undefined
   CalendarSubscription: undefined
 }

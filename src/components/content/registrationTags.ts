@@ -1,11 +1,11 @@
-import type { RegistrationResponse, RegistrationStatus } from '../../api/generated'
+import type { RegistrationStatus, ScheduleItem } from '../../api/generated'
 import { i18n } from '../../i18n'
 import type { Tone } from '../../theme'
 import type { TagProps } from './Tag'
 
 /** The fields that a registration and a schedule item share. */
 type TaggedRegistration = Pick<
-  RegistrationResponse,
+  ScheduleItem,
   'kind' | 'status' | 'participants' | 'waitlistPosition' | 'waitlistOfferExpiresAt'
 >
 

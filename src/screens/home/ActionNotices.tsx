@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next'
 
 import type { RegistrationResponse } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
-import { Notice, useNow } from '../../components'
-import { formatDateTime, formatPhoneNumber, formatTime, getPhoneUri } from '../../formatting'
-import { usePlatformServices } from '../../platform/PlatformServicesContext'
+import { Notice, useExternalApps, useNow } from '../../components'
+import { formatDateTime, formatPhoneNumber, formatTime } from '../../formatting'
 
 type Props = { registrations: RegistrationResponse[] }
 
@@ -13,7 +12,7 @@ type Props = { registrations: RegistrationResponse[] }
 export function ActionNotices({ registrations }: Props) {
   const { t } = useTranslation('home')
   const navigation = useNavigation()
-  const { links } = usePlatformServices()
+  const { callPhone } = useExternalApps()
   const { membershipStatus, homeBranch } = useMe()
   const now = useNow(10_000)
 
@@ -50,7 +49,7 @@ export function ActionNotices({ registrations }: Props) {
           })}
           action={{
             label: t('membership.action'),
-            onPress: () => links.openUrl(getPhoneUri(homeBranch.phone)),
+            onPress: () => callPhone(homeBranch.phone),
           }}
         />
       )}

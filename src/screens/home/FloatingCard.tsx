@@ -23,7 +23,9 @@ export function FloatingCard({ title, subtitle, icon, actionLabel, onPress }: Pr
       contentStyle={styles.content}>
       {icon && !isCompact && <Icon name={icon} size={28} />}
       <View style={styles.text}>
-        <Text variant="heading">{title}</Text>
+        <Text variant={icon ? 'heading' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </Text>
         <Text variant="caption" color="textSecondary">
           {subtitle}
         </Text>

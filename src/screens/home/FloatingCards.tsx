@@ -2,13 +2,20 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import type { BalanceResponse, RegistrationResponse } from '../../api/generated'
+import { useIsOnline } from '../../redux/connectivity'
 import { spacing, useStyles, type Theme } from '../../theme'
+import { BalanceCard } from './BalanceCard'
 import { FloatingCard } from './FloatingCard'
+import { TicketsCard } from './TicketsCard'
 
-export function FloatingCards() {
+type Props = { balance?: BalanceResponse; registrations: RegistrationResponse[] }
+
+export function FloatingCards({ balance, registrations }: Props) {
   const { t } = useTranslation('home')
   const navigation = useNavigation()
   const styles = useStyles(createStyles)
+  const isOnline = useIsOnline()
   return (
     <View style={styles.row}>
       <View style={styles.pageBackground} />
@@ -18,6 +25,11 @@ export function FloatingCards() {
         subtitle={t('cards.memberCards')}
         onPress={() => navigation.navigate('MemberCards')}
       />
+      {isOnline && balance && balance.balanceCents > 0 ? (
+        <BalanceCard balance={balance} />
+      ) : (
+        <TicketsCard registrations={registrations} />
+      )}
     </View>
   )
 }

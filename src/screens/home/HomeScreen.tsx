@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { useGetMeQuery } from '../../api/generated'
+import { useGetBalanceQuery, useGetMeQuery } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { useRegistrations, useSchedule } from '../../api/storedQueries'
 import { Logo } from '../../assets/artwork/Logo'
@@ -21,11 +21,12 @@ export function HomeScreen() {
   const isOnline = useIsOnline()
   const { firstName } = useMe()
   const profile = useGetMeQuery()
+  const balance = useGetBalanceQuery()
   const schedule = useSchedule()
   const registrations = useRegistrations('upcoming')
 
   const refetchQueries = () =>
-    Promise.all([profile, schedule, registrations].map((query) => query.refetch()))
+    Promise.all([profile, balance, schedule, registrations].map((query) => query.refetch()))
 
   return (
     <Screen
@@ -36,7 +37,7 @@ export function HomeScreen() {
       <Text role="heading" variant="headline" color="onHeader" style={styles.greeting}>
         {t('greeting', { name: firstName })}
       </Text>
-      <FloatingCards />
+      <FloatingCards balance={balance.data} registrations={registrations.data ?? []} />
       <View style={styles.body}>
         <View style={styles.shortcuts}>
           {!isOnline && (

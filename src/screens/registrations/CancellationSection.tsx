@@ -3,9 +3,17 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { useCancelRegistrationMutation, type RegistrationResponse } from '../../api/generated'
-import { Button, ConfirmSheet, Text, useOfflineReason, useSnackbar } from '../../components'
+import {
+  Button,
+  ConfirmSheet,
+  Text,
+  useExternalApps,
+  useOfflineReason,
+  useSnackbar,
+} from '../../components'
 import { formatDateTime, formatList } from '../../formatting'
 import { spacing } from '../../theme'
+import { RefundNotice } from './RefundNotice'
 
 type Props = { registration: RegistrationResponse }
 
@@ -13,6 +21,7 @@ export function CancellationSection({ registration }: Props) {
   const { t } = useTranslation('registrations')
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
+  const { callPhone } = useExternalApps()
   const [cancelRegistration, cancellation] = useCancelRegistrationMutation()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { id, status, title, branch, canCancel, cancelDeadline, cancelDisabledReason } =
@@ -47,6 +56,14 @@ export function CancellationSection({ registration }: Props) {
           {t('cancel.deadline', { deadline: formatDateTime(cancelDeadline, branch.timezone) })}
         </Text>
       )}
+      {!canCancel && hasDeadline && (
+        <Button
+          variant="link"
+          icon="phone-outline"
+          label={t('cancel.callBranch', { branch: branch.name })}
+          onPress={() => callPhone(branch.phone)}
+        />
+      )}
       <ConfirmSheet
         destructive
         visible={isSheetOpen}
@@ -59,8 +76,9 @@ export function CancellationSection({ registration }: Props) {
         error={cancellation.error}
         disabledReason={offlineReason}
         onConfirm={confirmCancellation}
-        onClose={closeSheet}
-      />
+        onClose={closeSheet}>
+        <RefundNotice amountCents={registration.cancelRefundCents} currency={branch.currency} />
+      </ConfirmSheet>
     </View>
   )
 }

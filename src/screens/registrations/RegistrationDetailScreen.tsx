@@ -12,9 +12,12 @@ import {
 } from '../../components'
 import type { ScreenProps } from '../../navigation/params'
 import { CancellationSection } from './CancellationSection'
+import { InvoiceSection } from './InvoiceSection'
 import { MeetingList } from './MeetingList'
 import { ParticipantList } from './ParticipantList'
+import { RegistrationFooter } from './RegistrationFooter'
 import { RegistrationHeading } from './RegistrationHeading'
+import { StatusNotice } from './StatusNotice'
 import { TimeAndLocation } from './TimeAndLocation'
 
 export function RegistrationDetailScreen({ route }: ScreenProps<'RegistrationDetail'>) {
@@ -24,23 +27,28 @@ export function RegistrationDetailScreen({ route }: ScreenProps<'RegistrationDet
     <Screen header={<Header title={t('detail.title')} />}>
       <QueryView query={query} skeleton={<DetailSkeleton hasArtwork />}>
         {(registration) => (
-          <ScrollContent onRefresh={query.refetch}>
-            <RegistrationHeading registration={registration} />
-            <TimeAndLocation registration={registration} />
-            <ParticipantList registration={registration} />
-            {registration.whatToBring !== '' && (
-              <>
-                <SectionHeader title={t('detail.whatToBring')} />
-                <ListRow
-                  icon="bag-personal-outline"
-                  title={registration.whatToBring}
-                  titleVariant="body"
-                />
-              </>
-            )}
-            {registration.meetings.length > 1 && <MeetingList registration={registration} />}
-            <CancellationSection registration={registration} />
-          </ScrollContent>
+          <>
+            <ScrollContent onRefresh={query.refetch}>
+              <RegistrationHeading registration={registration} />
+              <StatusNotice registration={registration} />
+              <TimeAndLocation registration={registration} />
+              <ParticipantList registration={registration} />
+              {registration.whatToBring !== '' && (
+                <>
+                  <SectionHeader title={t('detail.whatToBring')} />
+                  <ListRow
+                    icon="bag-personal-outline"
+                    title={registration.whatToBring}
+                    titleVariant="body"
+                  />
+                </>
+              )}
+              {registration.meetings.length > 1 && <MeetingList registration={registration} />}
+              <InvoiceSection registration={registration} />
+              <CancellationSection registration={registration} />
+            </ScrollContent>
+            <RegistrationFooter registration={registration} />
+          </>
         )}
       </QueryView>
     </Screen>

@@ -1,22 +1,16 @@
 import { useTranslation } from 'react-i18next'
 
 import type { RegistrationResponse } from '../../api/generated'
-import { ListRow, useSnackbar } from '../../components'
+import { ListRow, useExternalApps } from '../../components'
 import { formatDate, formatDateRange, formatTimeRange, joinDetails } from '../../formatting'
-import { usePlatformServices } from '../../platform/PlatformServicesContext'
 
 type Props = { registration: RegistrationResponse }
 
 export function TimeAndLocation({ registration }: Props) {
   const { t } = useTranslation('registrations')
-  const { links } = usePlatformServices()
-  const showSnackbar = useSnackbar()
+  const { openMap } = useExternalApps()
   const { startsAt, endsAt, meetings, branch } = registration
   const { room, instructor } = meetings[0]
-
-  async function openMap() {
-    if (!(await links.openMap(branch.address))) showSnackbar(t('detail.noMapApp'))
-  }
 
   return (
     <>
@@ -39,7 +33,7 @@ export function TimeAndLocation({ registration }: Props) {
         icon="map-marker-outline"
         title={joinDetails(room, branch.name)}
         subtitle={branch.address}
-        onPress={openMap}
+        onPress={() => openMap(branch.address)}
       />
       {instructor ? (
         <ListRow icon="whistle-outline" title={instructor} subtitle={t('detail.instructor')} />

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import type { RegistrationResponse } from '../../api/generated'
+import { Notice } from '../../components'
+import { formatDateTime } from '../../formatting'
+import { spacing } from '../../theme'
+
+type Props = { registration: RegistrationResponse }
+
+const NOTICE_PROPS = {
+  cancelledByBranch: { tone: 'warning' },
+  draft: { icon: 'content-save-outline' },
+  hold: { tone: 'warning', icon: 'timer-outline' },
+  offer: { tone: 'success', icon: 'timer-outline' },
+  classWaitlist: { icon: 'bell-outline' },
+  waitlist: { icon: 'bell-outline' },
+  requested: { icon: 'clock-outline' },
+  declined: { tone: 'warning' },
+} as const
+
+/** Explains what happens next, for each status that leaves it open. */
+export function StatusNotice({ registration }: Props) {
+  const { t } = useTranslation('registrations')
+  const { branch, holdExpiresAt, waitlistOfferExpiresAt } = registration
+  const expiresAt = holdExpiresAt ?? waitlistOfferExpiresAt
+  const deadline = expiresAt && formatDateTime(expiresAt, branch.timezone)
+  const type = getNoticeType(registration)
+  if (!type) return null
+  return (
+    <Notice
+      {...NOTICE_PROPS[type]}
+      message={t(`notices.${type}`, { branch: branch.name, deadline })}
+      style={styles.notice}
+    />
+  )
+}
+
+function getNoticeType(registration: RegistrationResponse): keyof typeof NOTICE_PROPS | null {
+  const { kind, status } = registration
+  if (status === 'requested' || status === 'declined') return status
+  if (registration.isCancelledByBranch) return 'cancelledByBranch'
+  if (status === 'draft' && registration.canResume) return 'draft'
+  if (registration.holdExpiresAt) return 'hold'
+  if (registration.waitlistOfferExpiresAt) return 'offer'
+  if (status === 'waitlisted' && registration.canCancel) {
+    return kind === 'class' ? 'classWaitlist' : 'waitlist'
+  }
+  return null
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+})

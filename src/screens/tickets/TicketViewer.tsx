@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next'
+
+import type { RegistrationResponse } from '../../api/generated'
+import {
+  EmptyState,
+  PassPager,
+  PassScreen,
+  QueryView,
+  ScrollContent,
+  Skeleton,
+  SkeletonBlock,
+  type QueryResult,
+} from '../../components'
+import { useOpenTab } from '../../navigation/useOpenTab'
+import { TicketCard } from './TicketCard'
+import { listTicketPasses } from './ticketPasses'
+
+type Props<Data> = {
+  query: QueryResult<Data>
+  getRegistrations: (data: Data) => RegistrationResponse[]
+}
+
+export function TicketViewer<Data>({ query, getRegistrations }: Props<Data>) {
+  const { t } = useTranslation('tickets')
+  const openTab = useOpenTab()
+  const listPasses = (data: Data) => getRegistrations(data).flatMap(listTicketPasses)
+  return (
+    <PassScreen title={t('title')} offlineMessage={t('offline')}>
+      <QueryView
+        query={query}
+        skeleton={
+          <ScrollContent padded>
+            <Skeleton>
+              <SkeletonBlock width="100%" height={480} />
+            </Skeleton>
+          </ScrollContent>
+        }
+        isEmpty={(data) => listPasses(data).length === 0}
+        empty={
+          <ScrollContent>
+            <EmptyState
+              icon="ticket-outline"
+              message={t('empty.message')}
+              action={{
+                label: t('empty.action'),
+                onPress: () => openTab('Book', { segment: 'events' }),
+              }}
+            />
+          </ScrollContent>
+        }>
+        {(data) => (
+          <PassPager
+            passes={listPasses(data)}
+            renderPass={(pass) => <TicketCard pass={pass} />}
+            getCaption={({ registration }) => registration.whatToBring}
+          />
+        )}
+      </QueryView>
+    </PassScreen>
+  )
+}
