@@ -824,6 +824,12 @@ export type HouseholdResponse = {
   canAddPerson: boolean
   persons: PersonResponse[]
 }
+export type PersonSummary = {
+  id: string
+  firstName: string
+  lastName: string
+  colorIndex: number
+}
 export type MedicationResponse = {
   name: string
   dose: string
@@ -870,6 +876,7 @@ export type PersonDetailResponse = {
   canBookForDependents: boolean | null
   canEdit: boolean
   canRemove: boolean
+  siblings: PersonSummary[]
   health: HealthRecordResponse
   contacts: ContactResponse[]
   immunizations: ImmunizationResponse[]
@@ -1106,12 +1113,6 @@ export type BranchSummary = {
   name: string
   timezone: string
   currency: string
-}
-export type PersonSummary = {
-  id: string
-  firstName: string
-  lastName: string
-  colorIndex: number
 }
 export type ClassBooking = {
   registrationId: string

@@ -1,6 +1,10 @@
 import { createStackNavigator } from '@react-navigation/stack'
 
 import { ClassDetailScreen } from '../screens/classes/ClassDetailScreen'
+import { ContactFormScreen } from '../screens/family/contacts/ContactFormScreen'
+import { HealthFormScreen } from '../screens/family/health/HealthFormScreen'
+import { ImmunizationFormScreen } from '../screens/family/immunizations/ImmunizationFormScreen'
+import { PersonFormScreen } from '../screens/family/PersonFormScreen'
 import { InvoiceDetailScreen } from '../screens/financials/InvoiceDetailScreen'
 import { MemberCardsScreen } from '../screens/memberCards/MemberCardsScreen'
 import { RegistrationDetailScreen } from '../screens/registrations/RegistrationDetailScreen'
@@ -19,6 +23,10 @@ export function RootStack() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
       <Stack.Screen name="RegistrationDetail" component={RegistrationDetailScreen} />
+      <Stack.Screen name="PersonForm" component={PersonFormScreen} />
+      <Stack.Screen name="HealthForm" component={HealthFormScreen} />
+      <Stack.Screen name="ContactForm" component={ContactFormScreen} />
+      <Stack.Screen name="ImmunizationForm" component={ImmunizationFormScreen} />
       <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
       <Stack.Screen name="Tickets" component={TicketsScreen} />
       <Stack.Screen name="UpcomingTickets" component={UpcomingTicketsScreen} />

@@ -18,6 +18,10 @@ export const linking: LinkingOptions<DrawerParams> = {
               HomeTab: { screens: { Home: '' } },
               ScheduleTab: { screens: { Schedule: 'schedule/:segment?' } },
               BookTab: { screens: { Book: 'book/:segment?' } },
+              FamilyTab: {
+                initialRouteName: 'Family',
+                screens: { Family: 'family', Person: 'family/:personId' },
+              },
               FinancialsTab: { screens: { Financials: 'financials' } },
             },
           },

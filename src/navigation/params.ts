@@ -4,7 +4,11 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined
   ClassDetail: { classId: string }
+  ContactForm: { personId: string; role: ContactRole; contactId?: string }
+  HealthForm: { personId: string; section: 'allergies' | 'medications' | 'conditions' }
+  ImmunizationForm: { personId: string; immunizationId?: string }
   InvoiceDetail: { invoiceId: string }
+  PersonForm: { personId?: string }
   RegistrationDetail: { registrationId: string }
   Tickets: { registrationId: string }
   UpcomingTickets: undefined
@@ -18,10 +22,14 @@ export type TabStackParams = {
   Schedule: { segment: ScheduleSegment } | undefined
   Book: { segment: BookSegment } | undefined
   Family: undefined
+  Person: { personId: string }
+  Contacts: { personId: string; role: ContactRole }
+  Immunizations: { personId: string }
   Financials: undefined
 }
 
 export type BookSegment = 'classes' | 'programs' | 'events' | 'rentals'
+export type ContactRole = 'emergency' | 'pickup'
 export type ScheduleSegment = 'schedule' | 'registrations'
 
 export type TabName = 'Home' | 'Schedule' | 'Book' | 'Family' | 'Financials'

@@ -2,6 +2,10 @@ import { createStackNavigator } from '@react-navigation/stack'
 import type { ReactElement } from 'react'
 
 import type { Feature } from '../api/generated'
+import { ContactsScreen } from '../screens/family/contacts/ContactsScreen'
+import { FamilyScreen } from '../screens/family/FamilyScreen'
+import { ImmunizationsScreen } from '../screens/family/immunizations/ImmunizationsScreen'
+import { PersonScreen } from '../screens/family/PersonScreen'
 import { FinancialsScreen } from '../screens/financials/FinancialsScreen'
 import { HomeScreen } from '../screens/home/HomeScreen'
 import { filterByFeature, type FeatureGate } from './features'
@@ -28,6 +32,17 @@ const tabs: Tab[] = [
     name: 'Book',
     screens: <TabStack.Screen name="Book" component={SegmentedScreen} />,
     segments: bookSegments,
+  },
+  {
+    name: 'Family',
+    screens: (
+      <>
+        <TabStack.Screen name="Family" component={FamilyScreen} />
+        <TabStack.Screen name="Person" component={PersonScreen} />
+        <TabStack.Screen name="Contacts" component={ContactsScreen} />
+        <TabStack.Screen name="Immunizations" component={ImmunizationsScreen} />
+      </>
+    ),
   },
   {
     name: 'Financials',

@@ -3,13 +3,11 @@ from fieldhouse.health.models import Contact
 from fieldhouse.health.schemas import ContactResponse, ContactSummary
 
 
-def build_contact_response(contact: Contact, household_contacts: list[Contact]) -> ContactResponse:
+def build_contact_response(contact: Contact, sibling_contacts: list[Contact]) -> ContactResponse:
     return ContactResponse(
         **dict(ContactSummary.model_validate(contact)),
         other_person_ids=[
-            other.person_id
-            for other in household_contacts
-            if other is not contact and _is_identical(other, contact)
+            other.person_id for other in sibling_contacts if _is_identical(other, contact)
         ],
     )
 

@@ -67,7 +67,7 @@ class ContactSummary(ResponseModel):
 
 
 class ContactResponse(ContactSummary):
-    # The caller's other people who have an identical contact. The app preselects them in an edit.
+    # The siblings who have an identical contact. The app preselects them in an edit.
     other_person_ids: list[UUID]
 
 

@@ -19,7 +19,7 @@ from fieldhouse.households.schemas import HouseholdResponse, PersonDetailRespons
 
 
 def _build_person_response(
-    person: Person, household_contacts: list[Contact], timezone: str
+    person: Person, contacts: list[Contact], timezone: str
 ) -> PersonResponse:
     today = get_current_date(timezone)
     return PersonResponse(
@@ -35,8 +35,7 @@ def _build_person_response(
         relationship=person.relationship,
         gender=person.gender,
         has_emergency_contact=any(
-            contact.person_id == person.id and contact.is_emergency
-            for contact in household_contacts
+            contact.person_id == person.id and contact.is_emergency for contact in contacts
         ),
     )
 
@@ -64,11 +63,23 @@ async def build_household_response(
     )
 
 
+async def _list_siblings(
+    session: AsyncSession, principal: Principal, person: Person
+) -> list[Person]:
+    today = get_current_date(principal.timezone)
+    if not is_minor(person.date_of_birth, today):
+        return []
+    others = await list_persons(session, principal.managed_person_ids - {person.id})
+    return [other for other in others if is_minor(other.date_of_birth, today)]
+
+
 async def build_person_detail_response(
     session: AsyncSession, principal: Principal, person_id: UUID
 ) -> PersonDetailResponse:
     person = await session.get_one(Person, person_id)
-    contacts = await list_contacts(session, principal.managed_person_ids)
+    siblings = await _list_siblings(session, principal, person)
+    contacts = await list_contacts(session, [person_id])
+    sibling_contacts = await list_contacts(session, [sibling.id for sibling in siblings])
     health_records = await get_health_records(session, [person_id])
     can_book_for_dependents = await session.scalar(
         select(User.can_book_for_dependents).where(User.person_id == person_id)
@@ -79,11 +90,8 @@ async def build_person_detail_response(
         can_book_for_dependents=can_book_for_dependents if is_head_viewing_other else None,
         can_edit=principal.is_household_head,
         can_remove=is_head_viewing_other,
+        siblings=siblings,
         health=health_records[person_id],
-        contacts=[
-            build_contact_response(contact, contacts)
-            for contact in contacts
-            if contact.person_id == person_id
-        ],
+        contacts=[build_contact_response(contact, sibling_contacts) for contact in contacts],
         immunizations=await list_immunizations(session, person_id),
     )

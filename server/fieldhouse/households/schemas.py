@@ -30,6 +30,8 @@ class PersonDetailResponse(PersonResponse):
     can_book_for_dependents: bool | None
     can_edit: bool
     can_remove: bool
+    # For a minor, the other minors whom the caller manages.
+    siblings: list[PersonSummary]
     health: HealthRecordResponse
     contacts: list[ContactResponse]
     immunizations: list[ImmunizationResponse]

@@ -93,6 +93,15 @@ async def test_updated_date_of_birth_reads_back_unchanged(client, session, house
     assert (person["dateOfBirth"], person["age"]) == ("2021-03-04", 5)
 
 
+async def test_siblings_are_the_other_minors(client, session, household, spouse):
+    child = await create_child(session, household)
+    await create_child(session, household, first_name="Theo")
+
+    response = await client.get(f"/persons/{child.id}")
+
+    assert [sibling["firstName"] for sibling in response.json()["siblings"]] == ["Theo"]
+
+
 async def test_another_adult_cannot_create_a_person(create_client, spouse):
     response = await create_client(spouse).post("/persons", json=THEO)
 

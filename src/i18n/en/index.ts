@@ -1,9 +1,11 @@
+import attachments from './attachments.json'
 import attendance from './attendance.json'
 import classes from './classes.json'
 import common from './common.json'
 import events from './events.json'
 import family from './family.json'
 import financials from './financials.json'
+import health from './health.json'
 import home from './home.json'
 import incidents from './incidents.json'
 import memberCards from './memberCards.json'
@@ -24,12 +26,14 @@ import welcome from './welcome.json'
 import wizard from './wizard.json'
 
 export const en = {
+  attachments,
   attendance,
   classes,
   common,
   events,
   family,
   financials,
+  health,
   home,
   incidents,
   memberCards,

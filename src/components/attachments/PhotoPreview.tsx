@@ -1,0 +1,61 @@
+import { useState } from 'react'
+import { Image, Modal, ScrollView, StyleSheet } from 'react-native'
+
+import { InverseTheme } from '../../theme'
+import { Icon } from '../core/Icon'
+import { ErrorState } from '../feedback/ErrorState'
+import { Header } from '../layout/Header'
+import { Screen } from '../layout/Screen'
+import { PreviewButton, type PreviewProps } from './PreviewButton'
+import { useImageUri } from './useImageUri'
+
+/** A thumbnail that opens the photo full screen. */
+export function PhotoPreview({ attachment, ...buttonProps }: PreviewProps) {
+  const { name } = buttonProps
+  const { uri, error, retry } = useImageUri(attachment)
+  const [isOpen, setIsOpen] = useState(false)
+  const closeViewer = () => setIsOpen(false)
+
+  return (
+    <>
+      <PreviewButton {...buttonProps} isLoading={!uri && !error} onPress={() => setIsOpen(true)}>
+        {uri ? (
+          <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+        ) : (
+          <Icon name="image-off-outline" color="textSecondary" />
+        )}
+      </PreviewButton>
+      {isOpen && (
+        <Modal
+          statusBarTranslucent
+          navigationBarTranslucent
+          animationType="fade"
+          aria-label={name}
+          onRequestClose={closeViewer}>
+          <InverseTheme>
+            <Screen
+              offlineMessage={null}
+              header={<Header title={name} leading="close" onLeadingPress={closeViewer} />}>
+              <ScrollView maximumZoomScale={4} contentContainerStyle={styles.fill}>
+                {error ? <ErrorState error={error} onRetry={retry} /> : null}
+                {uri ? (
+                  <Image
+                    accessible
+                    aria-label={name}
+                    source={{ uri }}
+                    resizeMode="contain"
+                    style={styles.fill}
+                  />
+                ) : null}
+              </ScrollView>
+            </Screen>
+          </InverseTheme>
+        </Modal>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+})

@@ -1,0 +1,66 @@
+import { useEffect, useRef, useState } from 'react'
+
+import { useApiClient } from '../../api/ApiClientContext'
+import type { UploadResponse } from '../../api/generated'
+import type { PickedFile } from '../../platform/PlatformServices'
+import { isStoredFile, type Attachment } from './Attachment'
+
+// 10 MB take longer than the default timeout on a slow connection.
+const UPLOAD_TIMEOUT_MS = 180_000
+
+/** The fraction sent, from 0 to 1, by attachment key. */
+export type UploadProgress = Record<string, number | undefined>
+
+/** Uploads a form's attachments. A retry sends only the files that have not been uploaded yet. */
+export function useAttachmentUpload() {
+  const apiClient = useApiClient()
+  const [progress, setProgress] = useState<UploadProgress>({})
+  const uploadedUrlsRef = useRef<Record<string, string>>({})
+  const abortControllerRef = useRef<AbortController>(null)
+
+  useEffect(() => {
+    const abortController = new AbortController()
+    abortControllerRef.current = abortController
+    return () => abortController.abort()
+  }, [])
+
+  async function uploadFile(file: PickedFile): Promise<string> {
+    const setFileProgress = (fraction: number | undefined) =>
+      setProgress((current) => ({ ...current, [file.uri]: fraction }))
+    const data = new FormData()
+    data.append('file', file.formDataPart as Blob)
+
+    setFileProgress(0)
+    try {
+      const { url } = await apiClient.sendRequest<UploadResponse>({
+        method: 'POST',
+        url: '/uploads',
+        data,
+        // Without this header, axios sends a URL-encoded content type that Android rejects.
+        headers: { 'Content-Type': 'multipart/form-data' },
+        onUploadProgress: (event) => setFileProgress(event.progress ?? 0),
+        signal: abortControllerRef.current?.signal,
+        timeout: UPLOAD_TIMEOUT_MS,
+      })
+      return url
+    } finally {
+      setFileProgress(undefined)
+    }
+  }
+
+  /** Returns the URL of each attachment for the record's request, or throws an `ApiError`. */
+  async function uploadAttachments(attachments: readonly Attachment[]): Promise<string[]> {
+    const urls: string[] = []
+    for (const attachment of attachments) {
+      if (isStoredFile(attachment)) {
+        urls.push(attachment.url)
+      } else {
+        uploadedUrlsRef.current[attachment.uri] ??= await uploadFile(attachment)
+        urls.push(uploadedUrlsRef.current[attachment.uri])
+      }
+    }
+    return urls
+  }
+
+  return { uploadAttachments, progress }
+}

@@ -1,0 +1,47 @@
+import { useEffect, useState } from 'react'
+
+import { useApiClient } from '../../api/ApiClientContext'
+import { isStoredFile, type Attachment } from './Attachment'
+
+type ImageState = { uri?: string; error?: unknown }
+
+function readDataUri(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader()
+    reader.onload = () => resolve(String(reader.result))
+    reader.onerror = () => reject(reader.error)
+    reader.readAsDataURL(blob)
+  })
+}
+
+/**
+ * Returns a URI that `Image` can display. A stored file is downloaded through the API client,
+ * which refreshes the access token and keeps the file out of the image cache on disk.
+ */
+export function useImageUri(attachment: Attachment): ImageState & { retry(): void } {
+  const apiClient = useApiClient()
+  const url = isStoredFile(attachment) ? attachment.url : null
+  const [download, setDownload] = useState<ImageState>({})
+  const [attemptIndex, setAttemptIndex] = useState(0)
+
+  useEffect(() => {
+    if (url === null) {
+      return
+    }
+    let isCurrent = true
+    apiClient
+      .sendRequest<Blob>({ url, responseType: 'blob' })
+      .then(readDataUri)
+      .then(
+        (uri) => isCurrent && setDownload({ uri }),
+        (error: unknown) => isCurrent && setDownload({ error }),
+      )
+    return () => {
+      isCurrent = false
+      setDownload({})
+    }
+  }, [apiClient, attemptIndex, url])
+
+  const retry = () => setAttemptIndex((index) => index + 1)
+  return isStoredFile(attachment) ? { ...download, retry } : { uri: attachment.uri, retry }
+}

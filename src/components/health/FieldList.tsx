@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { spacing } from '../../theme'
+import { Button } from '../core/Button'
+import { IconButton } from '../core/IconButton'
+
+type Props = {
+  rows: readonly { id: string }[]
+  maxCount: number
+  addLabel: string
+  getRemoveLabel: (index: number) => string
+  renderRow: (index: number) => ReactNode
+  onAdd: () => void
+  onRemove: (index: number) => void
+}
+
+/** The rows of a field array, with buttons to add and remove one. */
+export function FieldList(props: Props) {
+  const { rows, maxCount, addLabel, getRemoveLabel, renderRow, onAdd, onRemove } = props
+  return (
+    <View style={styles.list}>
+      {rows.map((row, index) => (
+        <View key={row.id} style={styles.row}>
+          <View style={styles.fields}>{renderRow(index)}</View>
+          <IconButton
+            icon="trash-can-outline"
+            color="textSecondary"
+            label={getRemoveLabel(index)}
+            onPress={() => onRemove(index)}
+            style={styles.removeButton}
+          />
+        </View>
+      ))}
+      {rows.length < maxCount && (
+        <Button
+          small
+          variant="outline"
+          icon="plus"
+          label={addLabel}
+          onPress={onAdd}
+          style={styles.addButton}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.gutter },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  fields: { flex: 1, gap: spacing.sm },
+  // Level with the row's first input, which is below its label.
+  removeButton: { marginTop: 28, marginRight: -spacing.md },
+  addButton: { alignSelf: 'flex-start', maxWidth: '100%' },
+})

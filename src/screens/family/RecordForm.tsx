@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState, type ReactNode } from 'react'
+import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { applyFieldErrors, isRefusal } from '../../api/errors'
+import {
+  Button,
+  ErrorNotice,
+  ScreenFooter,
+  ScrollContent,
+  useDiscardGuard,
+  useOfflineReason,
+  useSnackbar,
+} from '../../components'
+import { RemoveButton, type Removal } from './RemoveButton'
+
+type Props<Values extends FieldValues> = {
+  form: UseFormReturn<Values>
+  onSave: (values: Values) => Promise<unknown>
+  removal?: Removal
+  /** Replaces going back after a removal. */
+  navigateAfterRemoval?: () => void
+  children: ReactNode
+}
+
+/** The body of an edit screen: saves and goes back, or keeps the values and shows the error. */
+export function RecordForm<Values extends FieldValues>(props: Props<Values>) {
+  const { form, onSave, removal, navigateAfterRemoval, children } = props
+  const { t } = useTranslation(['family', 'common'])
+  const navigation = useNavigation()
+  const showSnackbar = useSnackbar()
+  const offlineReason = useOfflineReason()
+  const { isDirty, isSubmitting } = form.formState
+  const { discardSheet, disableGuard } = useDiscardGuard(isDirty)
+  const [error, setError] = useState<unknown>()
+
+  function closeScreen(message: string, navigate = navigation.goBack) {
+    showSnackbar(message)
+    // The member can leave while the request is in flight.
+    if (navigation.isFocused()) {
+      disableGuard()
+      navigate()
+    }
+  }
+
+  async function saveRecord(values: Values) {
+    setError(undefined)
+    try {
+      await onSave(values)
+      closeScreen(t('saved'))
+    } catch (saveError) {
+      if (!applyFieldErrors(saveError, form)) {
+        setError(saveError)
+      }
+    }
+  }
+
+  return (
+    <FormProvider {...form}>
+      <ScrollContent padded>
+        {children}
+        {removal && (
+          <RemoveButton
+            {...removal}
+            onRemoved={() => closeScreen(t('removed'), navigateAfterRemoval)}
+          />
+        )}
+      </ScrollContent>
+      <ScreenFooter>
+        <ErrorNotice error={error} />
+        <Button
+          label={error && !isRefusal(error) ? t('common:retry') : t('common:save')}
+          loading={isSubmitting}
+          disabledReason={offlineReason}
+          onPress={form.handleSubmit(saveRecord)}
+        />
+      </ScreenFooter>
+      {discardSheet}
+    </FormProvider>
+  )
+}

@@ -1,0 +1,46 @@
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { useUpdateHealthRecordMutation, type PersonDetailResponse } from '../../../api/generated'
+import {
+  AllergyFields,
+  ConditionsField,
+  createHealthFormValues,
+  createHealthRecordUpdate,
+  MedicationFields,
+  type HealthFormValues,
+} from '../../../components'
+import { PersonIntro } from '../PersonIntro'
+import { RecordForm } from '../RecordForm'
+
+const SECTION_FIELDS = {
+  allergies: AllergyFields,
+  medications: MedicationFields,
+  conditions: ConditionsField,
+}
+
+type Props = { person: PersonDetailResponse; section: keyof HealthFormValues }
+
+export function HealthForm({ person, section }: Props) {
+  const { t } = useTranslation('family')
+  const [updateHealthRecord] = useUpdateHealthRecordMutation()
+  const form = useForm({ defaultValues: { health: createHealthFormValues(person.health) } })
+  const Fields = SECTION_FIELDS[section]
+
+  // Only this section is sent, so another adult's change to a different one is kept.
+  function saveSection({ health }: { health: HealthFormValues }) {
+    const healthRecordUpdate = { [section]: createHealthRecordUpdate(health)[section] }
+    return updateHealthRecord({ personId: person.id, healthRecordUpdate }).unwrap()
+  }
+
+  return (
+    <RecordForm form={form} onSave={saveSection}>
+      <PersonIntro
+        flush
+        person={person}
+        description={t('health.description', { name: person.firstName })}
+      />
+      <Fields name="health" />
+    </RecordForm>
+  )
+}

@@ -1,0 +1,121 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { HttpResponse } from 'msw'
+
+import { createImmunization } from '../../../testing/factories/family'
+import { createPickedFile, type FakePlatformServices } from '../../../testing/fakePlatformServices'
+import { mockPendingResponse, mockRefusal, mockResponse, mockRoute } from '../../../testing/mockApi'
+import { fillField, openPerson, pickDate, pressButton } from '../../../testing/familyScreens'
+
+const UPLOAD = { url: '/uploads/upload-1' }
+
+describe('a new record', () => {
+  let services: FakePlatformServices
+
+  async function attachPhoto() {
+    services.imagePicker.takePhoto.mockResolvedValue({ status: 'picked', file: createPickedFile() })
+    await pressButton('Camera')
+    await screen.findByText('photo.jpg')
+  }
+
+  beforeEach(async () => {
+    services = (await openPerson()).services
+    await pressButton(/^Immunizations/)
+    await pressButton('Add a record')
+    await fillField('Vaccine', 'MMR')
+    await pickDate(/^Date given/, '2022-05-09')
+  })
+
+  it('falls back to the file picker when the camera is denied', async () => {
+    const file = createPickedFile({ name: 'card.pdf', mimeType: 'application/pdf' })
+    services.imagePicker.takePhoto.mockResolvedValue({ status: 'denied' })
+    services.documentPicker.pickDocument.mockResolvedValue({ status: 'picked', file })
+
+    await pressButton('Camera')
+
+    expect(await screen.findByText('card.pdf')).toBeOnTheScreen()
+  })
+
+  it('refuses a file over 10 MB when it is picked', async () => {
+    const file = createPickedFile({ sizeBytes: 10 * 1024 * 1024 + 1 })
+    services.documentPicker.pickDocument.mockResolvedValue({ status: 'picked', file })
+
+    await pressButton('Files')
+
+    expect(await screen.findByText(/That file is too large/)).toBeOnTheScreen()
+  })
+
+  it('shows progress while the file uploads', async () => {
+    mockPendingResponse('POST /uploads')
+    await attachPhoto()
+
+    await pressButton('Save')
+
+    expect(await screen.findByRole('progressbar', { name: /^Uploading/ })).toBeOnTheScreen()
+  })
+
+  it('shows the reason when the server refuses the file', async () => {
+    const message = 'Choose a JPEG, PNG or PDF file.'
+    mockRefusal('POST /uploads', 415, { code: 'unsupported_file_type', message })
+    await attachPhoto()
+
+    await pressButton('Save')
+
+    expect(await screen.findByText(message)).toBeOnTheScreen()
+  })
+
+  it('keeps the form for a retry after a failed upload', async () => {
+    const requests = mockResponse('POST /persons/:id/immunizations', createImmunization())
+    await attachPhoto()
+    await pressButton('Save')
+    await screen.findByRole('button', { name: 'Retry', busy: false })
+    mockResponse('POST /uploads', UPLOAD)
+
+    await pressButton('Retry')
+
+    await screen.findByText('Saved')
+    expect(requests[0].body).toEqual({ vaccine: 'MMR', date: '2022-05-09', fileUrl: UPLOAD.url })
+  })
+
+  it('does not upload the file again when only saving the record failed', async () => {
+    const uploads = mockResponse('POST /uploads', UPLOAD)
+    await attachPhoto()
+    await pressButton('Save')
+    await screen.findByRole('button', { name: 'Retry', busy: false })
+    mockResponse('POST /persons/:id/immunizations', createImmunization())
+
+    await pressButton('Retry')
+
+    await screen.findByText('Saved')
+    expect(uploads).toHaveLength(1)
+  })
+})
+
+describe('a record with a stored PDF', () => {
+  const fileUrl = '/immunizations/immunization-mmr/files/upload-1'
+  let services: FakePlatformServices
+
+  beforeEach(async () => {
+    const immunizations = [createImmunization({ fileUrl, fileMediaType: 'application/pdf' })]
+    services = (await openPerson({ immunizations })).services
+    await pressButton(/^Immunizations/)
+    await pressButton(/^MMR/)
+  })
+
+  it('downloads the file and opens it in the viewer', async () => {
+    const downloads = mockRoute(`GET ${fileUrl}`, () => HttpResponse.text('%PDF-'))
+
+    await pressButton('View PDF document')
+
+    await waitFor(() => expect(services.fileViewer.openPdf).toHaveBeenCalled())
+    expect(downloads).toHaveLength(1)
+  })
+
+  it('keeps the file when it is saved', async () => {
+    const requests = mockResponse('PUT /immunizations/:id', createImmunization())
+
+    await pressButton('Save')
+
+    await screen.findByText('Saved')
+    expect(requests[0].body).toMatchObject({ fileUrl })
+  })
+})

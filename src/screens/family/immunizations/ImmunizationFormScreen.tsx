@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next'
+
+import type { ScreenProps } from '../../../navigation/params'
+import { PersonFrame } from '../PersonFrame'
+import { ImmunizationForm } from './ImmunizationForm'
+
+export function ImmunizationFormScreen({ route }: ScreenProps<'ImmunizationForm'>) {
+  const { personId, immunizationId } = route.params
+  const { t } = useTranslation('family')
+  return (
+    <PersonFrame personId={personId} title={t('immunizations.formTitle')}>
+      {(person) => (
+        <ImmunizationForm
+          person={person}
+          immunization={person.immunizations.find(({ id }) => id === immunizationId)}
+        />
+      )}
+    </PersonFrame>
+  )
+}
