@@ -32,7 +32,11 @@ from fieldhouse.households.router import router as households_router
 from fieldhouse.middleware.body_limit import BodyLimitMiddleware
 from fieldhouse.middleware.default_headers import DefaultHeadersMiddleware
 from fieldhouse.middleware.language import LanguageMiddleware
-from fieldhouse.notifications.router import router as notifications_router
+from fieldhouse.notifications.events import EventListener
+from fieldhouse.notifications.routers.devices import router as devices_router
+from fieldhouse.notifications.routers.live import router as live_router
+from fieldhouse.notifications.routers.notifications import router as notifications_router
+from fieldhouse.notifications.routers.preferences import router as preferences_router
 from fieldhouse.privacy.router import router as privacy_router
 from fieldhouse.registrations.routers.classes import router as classes_router
 from fieldhouse.registrations.routers.eligibility import router as eligibility_router
@@ -46,6 +50,8 @@ PUBLIC_ROUTERS: list[APIRouter] = [
     sign_in_router,
     tokens_router,
     passwords_router,
+    # The WebSocket authenticates with its first message.
+    live_router,
 ]
 
 AUTHENTICATED_ROUTERS: list[APIRouter] = [
@@ -53,6 +59,8 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     branches_router,
     households_router,
     notifications_router,
+    preferences_router,
+    devices_router,
     uploads_router,
     health_records_router,
     contacts_router,
@@ -74,10 +82,12 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
     engine = create_engine(
         str(settings.database_url), pool_size=settings.database_pool_size, max_overflow=0
     )
+    event_listener = EventListener(str(settings.database_url))
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with event_listener.run_in_background():
+            yield
         await engine.dispose()
 
     app = FastAPI(
@@ -93,6 +103,7 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
     app.state.settings = settings
     app.state.payment_gateway = payment_gateway
     app.state.engine = engine
+    app.state.event_listener = event_listener
     app.state.session_factory = create_session_factory(engine)
 
     register_error_handlers(app)

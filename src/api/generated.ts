@@ -1,11 +1,15 @@
 import { baseApi as api } from './baseApi'
 export const addTagTypes = [
+  'notifications',
   'me',
+  'updates',
+  'catalog',
   'branches',
   'family',
-  'catalog',
   'registrations',
-  'notifications',
+  'notificationPreferences',
+  'devices',
+  'privacy',
   'calendar',
   'billing',
   'cards',
@@ -36,17 +40,35 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      openLiveConnection: build.query<OpenLiveConnectionApiResponse, OpenLiveConnectionApiArg>({
+        query: () => ({ url: `/notifications/live` }),
+        providesTags: ['notifications'],
+      }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ['me'],
       }),
       updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
         query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.userUpdate }),
-        invalidatesTags: ['me'],
+        invalidatesTags: ['me', 'updates', 'catalog'],
       }),
       listBranches: build.query<ListBranchesApiResponse, ListBranchesApiArg>({
         query: () => ({ url: `/branches` }),
         providesTags: ['branches'],
+      }),
+      listBranchUpdates: build.query<ListBranchUpdatesApiResponse, ListBranchUpdatesApiArg>({
+        query: (queryArg) => ({
+          url: `/updates`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['updates'],
+      }),
+      getBranchUpdate: build.query<GetBranchUpdateApiResponse, GetBranchUpdateApiArg>({
+        query: (queryArg) => ({ url: `/updates/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['updates'],
       }),
       getHousehold: build.query<GetHouseholdApiResponse, GetHouseholdApiArg>({
         query: () => ({ url: `/household` }),
@@ -95,6 +117,53 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['notifications'],
+      }),
+      getUnreadCount: build.query<GetUnreadCountApiResponse, GetUnreadCountApiArg>({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ['notifications'],
+      }),
+      markAllNotificationsRead: build.mutation<
+        MarkAllNotificationsReadApiResponse,
+        MarkAllNotificationsReadApiArg
+      >({
+        query: () => ({ url: `/notifications/read`, method: 'POST' }),
+        invalidatesTags: ['notifications'],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${encodeURIComponent(String(queryArg.id))}/read`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['notifications'],
+      }),
+      listNotificationPreferences: build.query<
+        ListNotificationPreferencesApiResponse,
+        ListNotificationPreferencesApiArg
+      >({
+        query: () => ({ url: `/notification-preferences` }),
+        providesTags: ['notificationPreferences'],
+      }),
+      updateNotificationPreference: build.mutation<
+        UpdateNotificationPreferenceApiResponse,
+        UpdateNotificationPreferenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notification-preferences/${encodeURIComponent(String(queryArg.category))}`,
+          method: 'PATCH',
+          body: queryArg.notificationPreferenceUpdate,
+        }),
+        invalidatesTags: ['notificationPreferences'],
+      }),
+      registerDevice: build.mutation<RegisterDeviceApiResponse, RegisterDeviceApiArg>({
+        query: (queryArg) => ({
+          url: `/devices`,
+          method: 'POST',
+          body: queryArg.deviceRegistration,
+        }),
+        invalidatesTags: ['devices'],
       }),
       uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
         query: (queryArg) => ({ url: `/uploads`, method: 'POST', body: queryArg.bodyUploadFile }),
@@ -171,6 +240,21 @@ const injectedRtkApi = api
           url: `/immunizations/${encodeURIComponent(String(queryArg.immunizationId))}/files/${encodeURIComponent(String(queryArg.uploadId))}`,
         }),
         providesTags: ['family'],
+      }),
+      getDeletionStatus: build.query<GetDeletionStatusApiResponse, GetDeletionStatusApiArg>({
+        query: () => ({ url: `/me/deletion-request` }),
+        providesTags: ['privacy'],
+      }),
+      requestDeletion: build.mutation<RequestDeletionApiResponse, RequestDeletionApiArg>({
+        query: () => ({ url: `/me/deletion-request`, method: 'PUT' }),
+        invalidatesTags: ['privacy'],
+      }),
+      withdrawDeletionRequest: build.mutation<
+        WithdrawDeletionRequestApiResponse,
+        WithdrawDeletionRequestApiArg
+      >({
+        query: () => ({ url: `/me/deletion-request`, method: 'DELETE' }),
+        invalidatesTags: ['privacy'],
       }),
       listPrograms: build.query<ListProgramsApiResponse, ListProgramsApiArg>({
         query: (queryArg) => ({
@@ -455,6 +539,8 @@ export type RevokeTokenApiResponse = /** status 200 Successful Response */ unkno
 export type RevokeTokenApiArg = {
   revocationRequest: RevocationRequest
 }
+export type OpenLiveConnectionApiResponse = unknown
+export type OpenLiveConnectionApiArg = void
 export type GetMeApiResponse = /** status 200 Successful Response */ UserResponse
 export type GetMeApiArg = void
 export type UpdateMeApiResponse = unknown
@@ -463,6 +549,16 @@ export type UpdateMeApiArg = {
 }
 export type ListBranchesApiResponse = /** status 200 Successful Response */ BranchResponse[]
 export type ListBranchesApiArg = void
+export type ListBranchUpdatesApiResponse =
+  /** status 200 Successful Response */ PageBranchUpdateResponse
+export type ListBranchUpdatesApiArg = {
+  cursor?: string | null
+  limit?: number
+}
+export type GetBranchUpdateApiResponse = /** status 200 Successful Response */ BranchUpdateResponse
+export type GetBranchUpdateApiArg = {
+  id: string
+}
 export type GetHouseholdApiResponse = /** status 200 Successful Response */ HouseholdResponse
 export type GetHouseholdApiArg = void
 export type CreatePersonApiResponse = /** status 201 Successful Response */ PersonDetailResponse
@@ -492,6 +588,26 @@ export type ListNotificationsApiResponse =
 export type ListNotificationsApiArg = {
   cursor?: string | null
   limit?: number
+}
+export type GetUnreadCountApiResponse = /** status 200 Successful Response */ UnreadCountResponse
+export type GetUnreadCountApiArg = void
+export type MarkAllNotificationsReadApiResponse = unknown
+export type MarkAllNotificationsReadApiArg = void
+export type MarkNotificationReadApiResponse = unknown
+export type MarkNotificationReadApiArg = {
+  id: string
+}
+export type ListNotificationPreferencesApiResponse =
+  /** status 200 Successful Response */ NotificationPreferenceResponse[]
+export type ListNotificationPreferencesApiArg = void
+export type UpdateNotificationPreferenceApiResponse = unknown
+export type UpdateNotificationPreferenceApiArg = {
+  category: NotificationCategory
+  notificationPreferenceUpdate: NotificationPreferenceUpdate
+}
+export type RegisterDeviceApiResponse = unknown
+export type RegisterDeviceApiArg = {
+  deviceRegistration: DeviceRegistration
 }
 export type UploadFileApiResponse = /** status 201 Successful Response */ UploadResponse
 export type UploadFileApiArg = {
@@ -543,6 +659,13 @@ export type DownloadImmunizationFileApiArg = {
   immunizationId: string
   uploadId: string
 }
+export type GetDeletionStatusApiResponse =
+  /** status 200 Successful Response */ DeletionStatusResponse
+export type GetDeletionStatusApiArg = void
+export type RequestDeletionApiResponse = unknown
+export type RequestDeletionApiArg = void
+export type WithdrawDeletionRequestApiResponse = unknown
+export type WithdrawDeletionRequestApiArg = void
 export type ListProgramsApiResponse = /** status 200 Successful Response */ ProgramPage
 export type ListProgramsApiArg = {
   cursor?: string | null
@@ -742,6 +865,39 @@ export type RevocationRequest = {
   token: string
   token_type_hint?: string | null
 }
+export type NotificationType =
+  | 'booking_confirmed'
+  | 'waitlist_promoted'
+  | 'schedule_changed'
+  | 'rental_approved'
+  | 'rental_declined'
+  | 'registration_confirmed'
+  | 'registration_cancelled'
+  | 'cancelled_by_branch'
+  | 'hold_expired'
+  | 'waitlist_offered'
+  | 'waitlist_offer_expired'
+  | 'child_picked_up'
+  | 'invoice_issued'
+  | 'payment_succeeded'
+  | 'payment_failed'
+  | 'payment_refunded'
+  | 'task_assigned'
+export type NotificationResponse = {
+  id: string
+  userId: string
+  type: NotificationType
+  title: string
+  body: string
+  target: string
+  createdAt: string
+  readAt: string | null
+}
+export type LiveMessage = {
+  type: 'ready' | 'notification_created' | 'notifications_read'
+  notification: NotificationResponse | null
+  shouldAlert: boolean
+}
 export type Language = 'en' | 'es'
 export type Role = 'member' | 'staff' | 'volunteer'
 export type Feature =
@@ -797,6 +953,25 @@ export type UserResponse = {
 export type UserUpdate = {
   homeBranchId?: string | null
   language?: Language | null
+}
+export type BranchSummary = {
+  id: string
+  name: string
+  timezone: string
+  currency: string
+}
+export type BranchUpdateResponse = {
+  id: string
+  branchId: string
+  branch: BranchSummary
+  title: string
+  summary: string
+  body: string
+  postedAt: string
+}
+export type PageBranchUpdateResponse = {
+  items: BranchUpdateResponse[]
+  nextCursor: string | null
 }
 export type PersonResponse = {
   id: string
@@ -891,37 +1066,25 @@ export type PersonInput = {
 export type PermissionsInput = {
   canBookForDependents: boolean
 }
-export type NotificationType =
-  | 'booking_confirmed'
-  | 'waitlist_promoted'
-  | 'schedule_changed'
-  | 'rental_approved'
-  | 'rental_declined'
-  | 'registration_confirmed'
-  | 'registration_cancelled'
-  | 'cancelled_by_branch'
-  | 'hold_expired'
-  | 'waitlist_offered'
-  | 'waitlist_offer_expired'
-  | 'child_picked_up'
-  | 'invoice_issued'
-  | 'payment_succeeded'
-  | 'payment_failed'
-  | 'payment_refunded'
-  | 'task_assigned'
-export type NotificationResponse = {
-  id: string
-  userId: string
-  type: NotificationType
-  title: string
-  body: string
-  target: string
-  createdAt: string
-  readAt: string | null
-}
 export type PageNotificationResponse = {
   items: NotificationResponse[]
   nextCursor: string | null
+}
+export type UnreadCountResponse = {
+  unreadCount: number
+}
+export type NotificationCategory = 'bookings' | 'registrations' | 'account'
+export type NotificationPreferenceResponse = {
+  category: NotificationCategory
+  isAlertEnabled: boolean
+  isMailEnabled: boolean
+}
+export type NotificationPreferenceUpdate = {
+  isAlertEnabled?: boolean | null
+  isMailEnabled?: boolean | null
+}
+export type DeviceRegistration = {
+  token: string
 }
 export type UploadResponse = {
   url: string
@@ -959,6 +1122,13 @@ export type ImmunizationInput = {
   vaccine: string
   date: string
   fileUrl?: string | null
+}
+export type DeletionRequestResponse = {
+  branch: BranchSummary
+  requestedAt: string
+}
+export type DeletionStatusResponse = {
+  pendingRequest: DeletionRequestResponse | null
 }
 export type Category =
   | 'aquatics'
@@ -1107,12 +1277,6 @@ export type EventPage = {
   items: EventResponse[]
   nextCursor: string | null
   totalCount: number
-}
-export type BranchSummary = {
-  id: string
-  name: string
-  timezone: string
-  currency: string
 }
 export type ClassBooking = {
   registrationId: string
@@ -1459,9 +1623,12 @@ export const {
   useIssueTokensMutation,
   useRefreshTokensMutation,
   useRevokeTokenMutation,
+  useOpenLiveConnectionQuery,
   useGetMeQuery,
   useUpdateMeMutation,
   useListBranchesQuery,
+  useListBranchUpdatesQuery,
+  useGetBranchUpdateQuery,
   useGetHouseholdQuery,
   useCreatePersonMutation,
   useGetPersonQuery,
@@ -1469,6 +1636,12 @@ export const {
   useRemovePersonMutation,
   useUpdatePersonPermissionsMutation,
   useListNotificationsQuery,
+  useGetUnreadCountQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
+  useListNotificationPreferencesQuery,
+  useUpdateNotificationPreferenceMutation,
+  useRegisterDeviceMutation,
   useUploadFileMutation,
   useGetHealthRecordQuery,
   useUpdateHealthRecordMutation,
@@ -1479,6 +1652,9 @@ export const {
   useUpdateImmunizationMutation,
   useDeleteImmunizationMutation,
   useDownloadImmunizationFileQuery,
+  useGetDeletionStatusQuery,
+  useRequestDeletionMutation,
+  useWithdrawDeletionRequestMutation,
   useListProgramsQuery,
   useGetProgramQuery,
   useDownloadProgramPhotoQuery,

@@ -3,6 +3,7 @@ from collections.abc import Awaitable, Callable
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.sample_data.billing import load_billing
+from dev.sample_data.branch_updates import load_branch_updates
 from dev.sample_data.center import SampleCenter
 from dev.sample_data.classes import load_classes
 from dev.sample_data.events import load_events
@@ -15,6 +16,7 @@ from fieldhouse.config import Settings
 # Run in order, so a loader can query what an earlier one created.
 LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = [
     load_health_data,
+    load_branch_updates,
     load_billing,
     load_spaces,
     load_classes,

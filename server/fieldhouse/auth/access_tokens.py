@@ -1,6 +1,7 @@
 """Access tokens: short-lived JWTs that identify the user and carry no permissions."""
 
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
+from typing import Any
 
 import jwt
 
@@ -21,8 +22,16 @@ def create_access_token(settings: Settings, auth_subject: str) -> str:
 
 def verify_access_token(settings: Settings, access_token: str) -> str:
     """Return the token's subject, or raise UnauthenticatedError."""
+    return str(_decode_claims(settings, access_token)["sub"])
+
+
+def get_access_token_expiry(settings: Settings, access_token: str) -> datetime:
+    return datetime.fromtimestamp(_decode_claims(settings, access_token)["exp"], UTC)
+
+
+def _decode_claims(settings: Settings, access_token: str) -> dict[str, Any]:
     try:
-        claims = jwt.decode(
+        return jwt.decode(
             access_token,
             _load_signing_key(settings),
             algorithms=[_ALGORITHM],
@@ -31,7 +40,6 @@ def verify_access_token(settings: Settings, access_token: str) -> str:
         )
     except jwt.InvalidTokenError:
         raise UnauthenticatedError from None
-    return str(claims["sub"])
 
 
 def _load_signing_key(settings: Settings) -> jwt.Key:

@@ -1,7 +1,12 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.branches.features import BOOKING_FEATURES, Feature
+from fieldhouse.clock import get_current_time
 from fieldhouse.database import Entity, create_enum_type
 
 
@@ -23,3 +28,24 @@ class Branch(Entity):
 
     def __str__(self) -> str:
         return self.name
+
+
+class BranchUpdate(Entity):
+    __tablename__ = "branch_updates"
+    __table_args__ = (Index(None, "branch_id", "posted_at", "id"),)
+
+    branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
+    title: Mapped[str]
+    body: Mapped[str]
+    # An update with a future posted_at is hidden until then.
+    posted_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    branch: Mapped[Branch] = relationship(lazy="raise")
+
+    @property
+    def summary(self) -> str:
+        """The first line of `body`."""
+        return self.body.strip().partition("\n")[0].strip()
+
+    def __str__(self) -> str:
+        return self.title

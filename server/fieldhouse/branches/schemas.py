@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from fieldhouse.schemas import ResponseModel
@@ -14,3 +15,13 @@ class BranchResponse(BranchSummary):
     address: str
     phone: str
     hours: str
+
+
+class BranchUpdateResponse(ResponseModel):
+    id: UUID
+    branch_id: UUID
+    branch: BranchSummary
+    title: str
+    summary: str
+    body: str
+    posted_at: datetime

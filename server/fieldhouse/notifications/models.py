@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fieldhouse.clock import get_current_time
@@ -10,8 +10,13 @@ from fieldhouse.notifications.types import NotificationCategory, NotificationTyp
 
 
 class Notification(Entity):
+    """Triggers publish each insert and each change of `read_at`; see events.py."""
+
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "user_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
+    )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     type: Mapped[NotificationType]
@@ -34,3 +39,13 @@ class NotificationPreference(Base):
     category: Mapped[NotificationCategory] = mapped_column(primary_key=True)
     is_alert_enabled: Mapped[bool] = mapped_column(default=True)
     is_mail_enabled: Mapped[bool] = mapped_column(default=True)
+
+
+class Device(Base):
+    """An installation of the app that may show notifications."""
+
+    __tablename__ = "devices"
+
+    token: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    registered_at: Mapped[datetime]

@@ -1,8 +1,11 @@
 from datetime import datetime
+from typing import Annotated, Literal
 from uuid import UUID
 
-from fieldhouse.notifications.types import NotificationType
-from fieldhouse.schemas import ResponseModel
+from pydantic import StringConstraints
+
+from fieldhouse.notifications.types import NotificationCategory, NotificationType
+from fieldhouse.schemas import RequestModel, ResponseModel, Text
 
 
 class NotificationResponse(ResponseModel):
@@ -14,3 +17,31 @@ class NotificationResponse(ResponseModel):
     target: str
     created_at: datetime
     read_at: datetime | None
+
+
+class UnreadCountResponse(ResponseModel):
+    unread_count: int
+
+
+class NotificationPreferenceResponse(ResponseModel):
+    category: NotificationCategory
+    is_alert_enabled: bool
+    is_mail_enabled: bool
+
+
+class NotificationPreferenceUpdate(RequestModel):
+    is_alert_enabled: bool | None = None
+    is_mail_enabled: bool | None = None
+
+
+class DeviceRegistration(RequestModel):
+    token: Annotated[Text, StringConstraints(min_length=1, max_length=500)]
+
+
+class LiveMessage(ResponseModel):
+    """A WebSocket message. Changes made before `ready` are not sent, so clients refetch then."""
+
+    type: Literal["ready", "notification_created", "notifications_read"]
+    notification: NotificationResponse | None = None
+    # Whether the user's toggles allow a device alert for `notification`.
+    should_alert: bool = False

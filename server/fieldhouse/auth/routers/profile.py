@@ -50,7 +50,7 @@ async def get_me(
     )
 
 
-@router.patch("/me", status_code=204)
+@router.patch("/me", status_code=204, tags=["updates", "catalog"])
 async def update_me(
     body: UserUpdate, principal: CurrentPrincipal, session: DatabaseSession
 ) -> None:

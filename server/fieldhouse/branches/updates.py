@@ -1,0 +1,26 @@
+"""Queries of the branch updates that members may read."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from fieldhouse.branches.models import BranchUpdate
+from fieldhouse.clock import get_current_time
+from fieldhouse.errors import NotFoundError
+
+
+def select_posted_updates() -> Select[BranchUpdate]:
+    return (
+        select(BranchUpdate)
+        .options(joinedload(BranchUpdate.branch))
+        .where(BranchUpdate.posted_at <= get_current_time())
+    )
+
+
+async def get_posted_update(session: AsyncSession, update_id: UUID) -> BranchUpdate:
+    update = await session.scalar(select_posted_updates().where(BranchUpdate.id == update_id))
+    if update is None:
+        raise NotFoundError
+    return update

@@ -1,0 +1,19 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.notifications.events import EventType, UserEvent
+from fieldhouse.notifications.models import Notification
+from fieldhouse.notifications.preferences import get_preferences
+from fieldhouse.notifications.schemas import LiveMessage
+from fieldhouse.notifications.types import CATEGORY_BY_TYPE
+
+
+async def build_live_message(session: AsyncSession, event: UserEvent) -> LiveMessage:
+    if event.type is EventType.NOTIFICATIONS_READ:
+        return LiveMessage(type="notifications_read")
+    notification = await session.get_one(Notification, event.notification_id)
+    preferences = await get_preferences(session, user_id=event.user_id)
+    return LiveMessage(
+        type="notification_created",
+        notification=notification,
+        should_alert=preferences[CATEGORY_BY_TYPE[notification.type]].is_alert_enabled,
+    )

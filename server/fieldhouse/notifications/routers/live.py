@@ -1,0 +1,111 @@
+"""The WebSocket that tells a connected app about its user's notifications."""
+
+import asyncio
+from contextlib import suppress
+from uuid import UUID
+
+from fastapi import APIRouter, HTTPException, WebSocket, WebSocketDisconnect, status
+
+from fieldhouse.auth.access_tokens import get_access_token_expiry, verify_access_token
+from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.auth.principal import load_principal
+from fieldhouse.clock import get_current_time
+from fieldhouse.database import SessionFactory
+from fieldhouse.errors import UnauthenticatedError
+from fieldhouse.notifications.events import EventListener, EventType
+from fieldhouse.notifications.responses import build_live_message
+from fieldhouse.notifications.schemas import LiveMessage
+from fieldhouse.schemas import ErrorResponse
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+CLOSE_CODE_UNAUTHENTICATED = 4401
+
+router = APIRouter(tags=["notifications"])
+
+
+# OpenAPI omits WebSocket routes, so this route documents the protocol and its message type.
+@router.get(
+    "/notifications/live",
+    status_code=426,
+    response_model=ErrorResponse,
+    responses={"1XX": {"model": LiveMessage}},
+)
+async def open_live_connection(_principal: CurrentPrincipal) -> None:
+    """Upgrade to a WebSocket, then send an access token as the first and only text message.
+
+    The server closes with code 4401 when the token is invalid, expires or is revoked, and with
+    1013 when it may have missed a change. Reconnect after either.
+    """
+    raise HTTPException(status.HTTP_426_UPGRADE_REQUIRED, headers={"Upgrade": "websocket"})
+
+
+@router.websocket("/notifications/live")
+async def serve_live_connection(websocket: WebSocket) -> None:
+    await websocket.accept()
+    with suppress(WebSocketDisconnect):
+        try:
+            await _stream_until_closed(websocket, await _receive_access_token(websocket))
+        except UnauthenticatedError:
+            await websocket.close(CLOSE_CODE_UNAUTHENTICATED)
+        except (ConnectionError, TimeoutError):
+            await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
+
+
+async def _receive_access_token(websocket: WebSocket) -> str:
+    try:
+        return await asyncio.wait_for(websocket.receive_text(), AUTHENTICATION_TIMEOUT_SECONDS)
+    # Starlette raises KeyError for a binary message.
+    except (KeyError, TimeoutError):
+        raise UnauthenticatedError from None
+
+
+async def _stream_until_closed(websocket: WebSocket, access_token: str) -> None:
+    """Return when the client disconnects; raise UnauthenticatedError when the token expires."""
+    settings = websocket.app.state.settings
+    expires_at = get_access_token_expiry(settings, access_token)
+    auth_subject = verify_access_token(settings, access_token)
+
+    receive_task = asyncio.create_task(websocket.receive())
+    forward_task = asyncio.create_task(_forward_events(websocket, auth_subject))
+    try:
+        finished_tasks, _ = await asyncio.wait(
+            [receive_task, forward_task],
+            timeout=(expires_at - get_current_time()).total_seconds(),
+            return_when=asyncio.FIRST_COMPLETED,
+        )
+    finally:
+        receive_task.cancel()
+        forward_task.cancel()
+        await asyncio.gather(receive_task, forward_task, return_exceptions=True)
+    if not finished_tasks:
+        raise UnauthenticatedError
+    if receive_task not in finished_tasks:
+        forward_task.result()
+
+
+async def _forward_events(websocket: WebSocket, auth_subject: str) -> None:
+    """Send the user's events. A pool connection is held only while a message is being built."""
+    session_factory: SessionFactory = websocket.app.state.session_factory
+    event_listener: EventListener = websocket.app.state.event_listener
+
+    user_id = await _authenticate_user(session_factory, auth_subject)
+    async with event_listener.subscribe(user_id) as events:
+        # A revocation between the first check and the subscription is not in `events`.
+        await _authenticate_user(session_factory, auth_subject)
+        await _send_message(websocket, LiveMessage(type="ready"))
+        while event := await events.get():
+            if event.type is EventType.ACCESS_REVOKED:
+                raise UnauthenticatedError
+            async with session_factory() as session:
+                message = await build_live_message(session, event)
+            await _send_message(websocket, message)
+    raise ConnectionError("The connection that listens for events was lost")
+
+
+async def _authenticate_user(session_factory: SessionFactory, auth_subject: str) -> UUID:
+    async with session_factory() as session:
+        return (await load_principal(session, auth_subject)).user_id
+
+
+async def _send_message(websocket: WebSocket, message: LiveMessage) -> None:
+    await websocket.send_text(message.model_dump_json(by_alias=True))

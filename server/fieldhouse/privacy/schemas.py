@@ -1,0 +1,13 @@
+from datetime import datetime
+
+from fieldhouse.branches.schemas import BranchSummary
+from fieldhouse.schemas import ResponseModel
+
+
+class DeletionRequestResponse(ResponseModel):
+    branch: BranchSummary
+    requested_at: datetime
+
+
+class DeletionStatusResponse(ResponseModel):
+    pending_request: DeletionRequestResponse | None
