@@ -29,7 +29,7 @@ export function CardFields({ control, hasSaveOption }: Props) {
         control={control}
         name="number"
         label={t('form.number')}
-        hint={cardType?.niceType}
+        hint={cardType?.niceType ?? t('form.numberHint')}
         required={t('form.numberRequired')}
         rules={{ validate: (number) => isValidCardNumber(number) || t('form.numberInvalid') }}
         formatText={formatCardNumber}

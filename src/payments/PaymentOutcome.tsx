@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
-import type { PaymentSummary } from '../api/generated'
 import { Icon, Text, useAnnouncement } from '../components'
 import { formatCurrency } from '../formatting'
 import { radii, spacing, useTheme } from '../theme'
 import { describeCard } from './cardLabels'
+import type { AcceptedPayment } from './useCardPayment'
 
-type Props = { payment: PaymentSummary }
+type Props = { payment: AcceptedPayment }
 
 /** Replaces the payment form once a payment is pending or has succeeded. */
 export function PaymentOutcome({ payment }: Props) {
   const { t } = useTranslation('payment')
   const { colors } = useTheme()
   const isPending = payment.status === 'pending'
-  const outcome = isPending ? 'pending' : 'succeeded'
-  const title = t(`outcome.${outcome}.title`)
+  const title = t(`outcome.${payment.status}.title`)
   useAnnouncement(title)
   return (
     <View style={styles.container}>
@@ -40,7 +39,7 @@ export function PaymentOutcome({ payment }: Props) {
         {describeCard(payment.cardBrand, payment.cardLast4)}
       </Text>
       <Text variant="bodySmall" color="textSecondary" align="center" style={styles.message}>
-        {t(`outcome.${outcome}.message`)}
+        {t(`outcome.${payment.status}.message`)}
       </Text>
     </View>
   )

@@ -13,6 +13,8 @@ const POLLING_INTERVAL_MS = 3000
 /** Sends the request that charges `cardId`. It rejects on failure, as a mutation's `unwrap()` does. */
 export type SendPayment = (cardId: string, idempotencyKey: string) => Promise<PaymentSummary>
 
+export type AcceptedPayment = PaymentSummary & { status: 'pending' | 'succeeded' | 'refunded' }
+
 type Options = { sendPayment: SendPayment; onSuccess?: (payment: PaymentSummary) => void }
 
 /** Takes a card payment from the choice of card to its outcome, polling while it is pending. */
@@ -21,13 +23,14 @@ export function useCardPayment({ sendPayment, onSuccess }: Options) {
   const paymentMethod = usePaymentMethod()
   const withIdempotencyKey = useIdempotencyKey()
   const [isSubmitting, setIsSubmitting] = useState(false)
-  const [payment, setPayment] = useState<PaymentSummary | null>(null)
+  const [payment, setPayment] = useState<AcceptedPayment | null>(null)
   const [errorMessage, setErrorMessage] = useState<string | null>(null)
 
   const applyOutcome = useLatestCallback((outcome: PaymentSummary) => {
-    setPayment(outcome.status === 'failed' ? null : outcome)
+    const { status } = outcome
+    setPayment(status === 'failed' ? null : { ...outcome, status })
     setErrorMessage(outcome.failureMessage)
-    if (outcome.status === 'succeeded') onSuccess?.(outcome)
+    if (status === 'succeeded') onSuccess?.(outcome)
   })
 
   const { currentData: polledPayment } = useGetPaymentQuery(

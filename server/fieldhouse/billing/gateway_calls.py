@@ -97,3 +97,12 @@ async def request_refund(gateway: PaymentGateway, *, refund: Refund) -> RefundRe
         return await call_gateway("refund_charge", call)
     except GatewayUnavailableError:
         return None
+
+
+async def request_token_deletion(gateway: PaymentGateway, *, card: Card) -> bool:
+    """Return whether the gateway confirmed the deletion of the card's token."""
+    try:
+        await call_gateway("delete_token", gateway.delete_token(card.provider_token))
+    except GatewayUnavailableError:
+        return False
+    return True

@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator, Sequence
+from itertools import compress
 from typing import Protocol, TypeVar
 
 from sqlalchemy import Select, delete, select
@@ -12,15 +13,14 @@ from fieldhouse.billing.card_payments import record_charge_result
 from fieldhouse.billing.gateway import ChargeResult, PaymentGateway
 from fieldhouse.billing.gateway_calls import (
     MAX_CONCURRENT_CALLS,
-    GatewayUnavailableError,
-    call_gateway,
     look_up_charge,
+    request_token_deletion,
 )
 from fieldhouse.billing.models import Card, Payment, PaymentStatus, Refund, RefundStatus
 from fieldhouse.billing.refunds import send_refunds
 from fieldhouse.clock import get_current_time
 
-RecordT = TypeVar("RecordT", Payment, Refund)
+RecordT = TypeVar("RecordT", Card, Payment, Refund)
 
 
 class ChargeRecorder(Protocol):
@@ -65,15 +65,14 @@ async def send_pending_refunds(session: AsyncSession, gateway: PaymentGateway) -
 
 async def purge_cards(session: AsyncSession, gateway: PaymentGateway) -> None:
     """Delete removed and lapsed single-use cards, first at the gateway and then here."""
-    cards = list(await session.scalars(select(Card).where(Card.usable_until <= get_current_time())))
-    await session.commit()
-    for card in cards:
-        try:
-            await call_gateway("delete_token", gateway.delete_token(card.provider_token))
-        except GatewayUnavailableError:
-            # The next run retries.
-            return
-        await session.execute(delete(Card).where(Card.id == card.id))
+    statement = select(Card).where(Card.usable_until <= get_current_time())
+    async for cards in _iterate_batches(session, Card, statement):
+        results = await asyncio.gather(
+            *(request_token_deletion(gateway, card=card) for card in cards)
+        )
+        await session.execute(
+            delete(Card).where(Card.id.in_([card.id for card in compress(cards, results)]))
+        )
         await session.commit()
 
 

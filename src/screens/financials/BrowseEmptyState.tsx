@@ -12,7 +12,7 @@ export function BrowseEmptyState({ icon, message }: Props) {
     <EmptyState
       icon={icon}
       message={message}
-      action={{ label: t('browse'), onPress: () => openTab('Book', { segment: 'programs' }) }}
+      action={{ label: t('browse'), onPress: () => openTab('Book') }}
     />
   )
 }

@@ -1,0 +1,58 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { createCard } from '../../testing/factories/billing'
+import { fillCardForm } from '../../testing/fillCardForm'
+import { mockRefusal, mockResponse } from '../../testing/mockApi'
+import { renderWithProviders } from '../../testing/renderWithProviders'
+import { CardList } from './CardList'
+
+async function renderList(cards = [createCard()]) {
+  mockResponse('GET /cards', cards)
+  await renderWithProviders(<CardList />)
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }))
+}
+
+test('marks an expired card', async () => {
+  await renderList([createCard({ isExpired: true, expYear: 2025 })])
+
+  expect(await screen.findByText('Expired 08/25')).toBeOnTheScreen()
+})
+
+test('lists a card after saving it', async () => {
+  await renderList([])
+  await pressButton('Add a card')
+  await fillCardForm()
+  const card = createCard({ brand: 'mastercard', last4: '4444' })
+  mockResponse('POST /cards', card)
+  mockResponse('GET /cards', [card])
+
+  await pressButton('Save card')
+
+  expect(await screen.findByText('Mastercard ending in 4444')).toBeOnTheScreen()
+})
+
+test('keeps the form when saving fails', async () => {
+  mockRefusal('POST /cards', 502, { code: 'gateway_unavailable', message: 'Try again.' })
+  await renderList([])
+  await pressButton('Add a card')
+  await fillCardForm()
+
+  await pressButton('Save card')
+
+  await screen.findByText('Try again.')
+  expect(screen.getByLabelText('Card number')).toHaveDisplayValue('5555 5555 5555 4444')
+})
+
+test('removes a card after confirmation', async () => {
+  const requests = mockResponse('DELETE /cards/card-visa')
+  await renderList()
+  await pressButton('Remove Visa ending in 4242')
+
+  await pressButton('Remove card')
+
+  await screen.findByText('Card removed')
+  expect(requests).toHaveLength(1)
+})
