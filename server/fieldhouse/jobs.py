@@ -12,6 +12,7 @@ from fieldhouse.billing.sweeps import purge_cards, send_pending_refunds
 from fieldhouse.broker import delete_consumed_messages
 from fieldhouse.checkout.charge_results import resolve_payments
 from fieldhouse.checkout.expiry import reconcile_stale_offerings
+from fieldhouse.checkout.rental_decisions import decline_unanswered_rentals
 from fieldhouse.config import Settings
 from fieldhouse.database import SessionFactory
 from fieldhouse.mail.delivery import deliver_mail
@@ -79,6 +80,7 @@ async def run_upload_cleanup(context: JobContext) -> None:
 
 JOBS = [
     Job("reconcile_offerings", timedelta(seconds=15), run_offering_reconciliation),
+    Job("decline_rentals", timedelta(minutes=1), wrap_in_transaction(decline_unanswered_rentals)),
     Job("resolve_payments", timedelta(seconds=15), wrap_with_gateway(resolve_payments)),
     Job("send_refunds", timedelta(seconds=30), wrap_with_gateway(send_pending_refunds)),
     Job("purge_cards", timedelta(minutes=5), wrap_with_gateway(purge_cards)),

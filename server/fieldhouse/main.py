@@ -41,6 +41,7 @@ from fieldhouse.privacy.router import router as privacy_router
 from fieldhouse.registrations.routers.classes import router as classes_router
 from fieldhouse.registrations.routers.eligibility import router as eligibility_router
 from fieldhouse.registrations.routers.registrations import router as registrations_router
+from fieldhouse.rentals.router import router as rentals_router
 from fieldhouse.schemas import ErrorResponse
 from fieldhouse.uploads.router import router as uploads_router
 
@@ -72,6 +73,7 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     registrations_router,
     calendar_subscription_router,
     checkout_router,
+    rentals_router,
     invoices_router,
     payments_router,
     cards_router,

@@ -461,6 +461,57 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['registrations', 'catalog', 'billing', 'notifications'],
       }),
+      listSpaces: build.query<ListSpacesApiResponse, ListSpacesApiArg>({
+        query: (queryArg) => ({
+          url: `/spaces`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            branchId: queryArg.branchId,
+            type: queryArg['type'],
+          },
+        }),
+        providesTags: ['catalog'],
+      }),
+      getSpace: build.query<GetSpaceApiResponse, GetSpaceApiArg>({
+        query: (queryArg) => ({ url: `/spaces/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['catalog'],
+      }),
+      listSpaceAvailability: build.query<
+        ListSpaceAvailabilityApiResponse,
+        ListSpaceAvailabilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/spaces/${encodeURIComponent(String(queryArg.id))}/availability`,
+          params: {
+            dateFrom: queryArg.dateFrom,
+            dayCount: queryArg.dayCount,
+          },
+        }),
+        providesTags: ['catalog'],
+      }),
+      getRentalQuote: build.query<GetRentalQuoteApiResponse, GetRentalQuoteApiArg>({
+        query: (queryArg) => ({
+          url: `/spaces/${encodeURIComponent(String(queryArg.id))}/quote`,
+          params: {
+            startsAt: queryArg.startsAt,
+            hourCount: queryArg.hourCount,
+            extraIds: queryArg.extraIds,
+          },
+        }),
+        providesTags: ['catalog'],
+      }),
+      createRental: build.mutation<CreateRentalApiResponse, CreateRentalApiArg>({
+        query: (queryArg) => ({
+          url: `/rentals`,
+          method: 'POST',
+          body: queryArg.rentalCreate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['catalog', 'registrations'],
+      }),
       getBalance: build.query<GetBalanceApiResponse, GetBalanceApiArg>({
         query: () => ({ url: `/balance` }),
         providesTags: ['billing'],
@@ -790,6 +841,35 @@ export type WithdrawParticipantApiResponse =
 export type WithdrawParticipantApiArg = {
   id: string
   personId: string
+}
+export type ListSpacesApiResponse = /** status 200 Successful Response */ PageSpaceResponse
+export type ListSpacesApiArg = {
+  cursor?: string | null
+  limit?: number
+  branchId?: string | null
+  type?: SpaceType | null
+}
+export type GetSpaceApiResponse = /** status 200 Successful Response */ SpaceDetail
+export type GetSpaceApiArg = {
+  id: string
+}
+export type ListSpaceAvailabilityApiResponse = /** status 200 Successful Response */ RentalDay[]
+export type ListSpaceAvailabilityApiArg = {
+  id: string
+  dateFrom: string
+  dayCount?: number
+}
+export type GetRentalQuoteApiResponse = /** status 200 Successful Response */ RentalQuote
+export type GetRentalQuoteApiArg = {
+  id: string
+  startsAt: string
+  hourCount: number
+  extraIds?: string[]
+}
+export type CreateRentalApiResponse = /** status 201 Successful Response */ RegistrationResponse
+export type CreateRentalApiArg = {
+  'Idempotency-Key': string
+  rentalCreate: RentalCreate
 }
 export type GetBalanceApiResponse = /** status 200 Successful Response */ BalanceResponse
 export type GetBalanceApiArg = void
@@ -1341,6 +1421,23 @@ export type TicketResponse = {
   code: string
   scannedAt: string | null
 }
+export type RentalExtra = {
+  name: string
+  priceCents: number
+}
+export type PaymentOption = 'deposit' | 'full'
+export type RentalDetails = {
+  purpose: string
+  headcount: number
+  hourCount: number
+  hourlyCents: number
+  spaceCents: number
+  extras: RentalExtra[]
+  priceCents: number
+  paymentOption: PaymentOption
+  dueOnApprovalCents: number
+  declineReason: string | null
+}
 export type RegistrationResponse = {
   id: string
   householdId: string
@@ -1357,6 +1454,7 @@ export type RegistrationResponse = {
   participantIds: string[]
   participants: RegistrationParticipant[]
   tickets: TicketResponse[]
+  rental: RentalDetails | null
   invoiceId: string | null
   totalCents: number
   paidCents: number
@@ -1524,6 +1622,76 @@ export type ParticipantHealthInput = {
 export type HealthConfirmationInput = {
   participants: ParticipantHealthInput[]
 }
+export type SpaceType = 'gym' | 'pool' | 'court' | 'room'
+export type SpaceExtra = {
+  name: string
+  priceCents: number
+  id: string
+}
+export type SpaceResponse = {
+  id: string
+  branchId: string
+  branch: BranchSummary
+  type: SpaceType
+  category: Category
+  name: string
+  description: string
+  hourlyCents: number
+  maxHeadcount: number
+  extras: SpaceExtra[]
+}
+export type PageSpaceResponse = {
+  items: SpaceResponse[]
+  nextCursor: string | null
+}
+export type SpaceDetail = {
+  id: string
+  branchId: string
+  branch: BranchSummary
+  type: SpaceType
+  category: Category
+  name: string
+  description: string
+  hourlyCents: number
+  maxHeadcount: number
+  extras: SpaceExtra[]
+  lastRentalDate: string
+  requestDisabledReason: string | null
+}
+export type RentalSlot = {
+  startsAt: string
+  endsAt: string
+  isFree: boolean
+}
+export type RentalDay = {
+  date: string
+  slots: RentalSlot[]
+  closureReasons: string[]
+}
+export type RentalQuote = {
+  startsAt: string
+  endsAt: string
+  hourCount: number
+  hourlyCents: number
+  spaceCents: number
+  extras: SpaceExtra[]
+  totalCents: number
+  depositPercent: number
+  depositCents: number
+  remainderCents: number
+  cancelDeadline: string
+}
+export type RentalCreate = {
+  startsAt: string
+  hourCount: number
+  extraIds?: string[]
+  spaceId: string
+  purpose: string
+  headcount: number
+  paymentOption: PaymentOption
+  expectedTotalCents: number
+  cardId?: string | null
+}
 export type InvoiceStatus = 'draft' | 'open' | 'paid' | 'void'
 export type InvoiceSummary = {
   id: string
@@ -1678,6 +1846,11 @@ export const {
   useConfirmHealthMutation,
   useCancelRegistrationMutation,
   useWithdrawParticipantMutation,
+  useListSpacesQuery,
+  useGetSpaceQuery,
+  useListSpaceAvailabilityQuery,
+  useGetRentalQuoteQuery,
+  useCreateRentalMutation,
   useGetBalanceQuery,
   useListInvoicesQuery,
   useGetInvoiceQuery,

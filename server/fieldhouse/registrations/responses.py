@@ -32,6 +32,9 @@ from fieldhouse.registrations.schemas.registrations import (
     RegistrationResponse,
     ScheduleItem,
 )
+from fieldhouse.rentals.models import Rental
+from fieldhouse.rentals.queries import list_rentals
+from fieldhouse.rentals.responses import build_rental_details
 from fieldhouse.tickets.models import Ticket
 from fieldhouse.tickets.validity import check_tickets_unused, list_valid_tickets
 
@@ -59,10 +62,16 @@ async def load_registration_response(
 async def build_registration_responses(
     session: AsyncSession, principal: Principal, rows: Sequence[Row[*tuple[Any, ...]]]
 ) -> list[RegistrationResponse]:
-    tickets = await list_valid_tickets(session, [row.Registration for row in rows])
+    registrations = [row.Registration for row in rows]
+    tickets = await list_valid_tickets(session, registrations)
+    rentals = await list_rentals(session, registrations)
     return [
         _build_registration_response(
-            principal, row.Registration, row.waitlist_position, tickets[row.Registration.id]
+            principal,
+            row.Registration,
+            row.waitlist_position,
+            tickets[row.Registration.id],
+            rentals.get(row.Registration.id),
         )
         for row in rows
     ]
@@ -73,6 +82,7 @@ def _build_registration_response(
     registration: Registration,
     waitlist_position: int | None,
     tickets: Sequence[Ticket],
+    rental: Rental | None,
 ) -> RegistrationResponse:
     offering = registration.offering
     status = get_effective_status(registration)
@@ -98,6 +108,7 @@ def _build_registration_response(
         participant_ids=[participant.id for participant in participants],
         participants=participants,
         tickets=[ticket for ticket in tickets if ticket.person_id in principal.managed_person_ids],
+        rental=build_rental_details(registration, rental) if rental else None,
         invoice_id=invoice.id if invoice and _can_open_invoice(principal, invoice) else None,
         total_cents=invoice.total_cents if invoice else calculate_total_cents(registration),
         paid_cents=invoice.paid_cents if invoice else 0,

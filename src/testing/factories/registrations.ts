@@ -28,6 +28,7 @@ export function createRegistration(
     whatToBring: '',
     participantIds: BOOKING.participants.map(({ id }) => id),
     tickets: [],
+    rental: null,
     invoiceId: null,
     totalCents: 0,
     paidCents: 0,

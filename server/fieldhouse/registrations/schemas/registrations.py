@@ -8,6 +8,7 @@ from fieldhouse.households.schemas import PersonSummary
 from fieldhouse.pagination import PageQuery
 from fieldhouse.registrations.models import RegistrationStatus
 from fieldhouse.registrations.queries import Period
+from fieldhouse.rentals.schemas import RentalDetails
 from fieldhouse.schemas import ResponseModel
 
 
@@ -57,6 +58,8 @@ class RegistrationResponse(ResponseModel):
     participants: list[RegistrationParticipant]
     # The valid tickets of the people whom the caller manages.
     tickets: list[TicketResponse]
+    # Null for every other kind.
+    rental: RentalDetails | None
     # Null when there is no invoice that the caller can open.
     invoice_id: UUID | None
     total_cents: int

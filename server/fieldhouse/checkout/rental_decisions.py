@@ -1,0 +1,167 @@
+"""The branch's answer to a rental request, and the sweep that declines unanswered ones."""
+
+from enum import StrEnum
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.billing.card_payments import create_payment_intent, record_charge_result
+from fieldhouse.billing.gateway import PaymentGateway
+from fieldhouse.billing.gateway_calls import request_charge
+from fieldhouse.billing.invoices import issue_invoice, lock_invoice
+from fieldhouse.billing.models import Card, Invoice, PaymentStatus
+from fieldhouse.catalog.models import Offering
+from fieldhouse.catalog.scheduling import cancel_remaining_occurrences
+from fieldhouse.clock import get_current_time
+from fieldhouse.errors import ConflictError, InvalidInputError, NotFoundError
+from fieldhouse.formatting import format_currency
+from fieldhouse.i18n import _
+from fieldhouse.registrations.lifecycle import set_status
+from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.reconciliation import lock_registration
+from fieldhouse.rentals.models import Rental
+from fieldhouse.rentals.notifications import notify_rental_approved, notify_rental_declined
+
+
+class ApprovalOutcome(StrEnum):
+    """What happened to the amount due on approval. The rental is approved in every case."""
+
+    ALREADY_APPROVED = "already_approved"
+    NOTHING_DUE = "nothing_due"
+    DUE_AT_DESK = "due_at_desk"
+    CARD_UNAVAILABLE = "card_unavailable"
+    CHARGED = "charged"
+    CHARGE_PENDING = "charge_pending"
+    CHARGE_FAILED = "charge_failed"
+
+
+_OUTCOME_BY_PAYMENT_STATUS = {
+    PaymentStatus.SUCCEEDED: ApprovalOutcome.CHARGED,
+    PaymentStatus.PENDING: ApprovalOutcome.CHARGE_PENDING,
+    PaymentStatus.FAILED: ApprovalOutcome.CHARGE_FAILED,
+}
+
+
+async def approve_rental(
+    session: AsyncSession, gateway: PaymentGateway | None, *, registration_id: UUID
+) -> ApprovalOutcome:
+    """Approve a request, issue its invoice and charge the member's card. A repeat does nothing.
+
+    It commits before it calls the gateway; the caller commits afterwards.
+    """
+    registration, rental = await _lock_rental(session, registration_id)
+    if registration.status is RegistrationStatus.APPROVED:
+        return ApprovalOutcome.ALREADY_APPROVED
+    _ensure_requested(registration)
+    if registration.offering.starts_at <= get_current_time():
+        raise ConflictError("request_expired", _("This request's start time has passed."))
+    set_status(registration, RegistrationStatus.APPROVED)
+    return await _collect_approval_payment(session, gateway, registration, rental)
+
+
+async def decline_rental(session: AsyncSession, *, registration_id: UUID, reason: str) -> None:
+    """Decline a request and free its slots. The member reads `reason`. A repeat does nothing."""
+    if not reason.strip():
+        raise InvalidInputError({"reason": _("This is required.")})
+    registration, rental = await _lock_rental(session, registration_id)
+    if registration.status is RegistrationStatus.DECLINED:
+        return
+    _ensure_requested(registration)
+    rental.decline_reason = reason.strip()
+    await _decline_request(session, registration, rental)
+
+
+async def decline_unanswered_rentals(session: AsyncSession) -> None:
+    """Decline every request whose start time has passed."""
+    registration_ids = await session.scalars(
+        select(Registration.id)
+        .join(Registration.offering)
+        .where(
+            Registration.status == RegistrationStatus.REQUESTED,
+            Offering.starts_at <= get_current_time(),
+        )
+        # Offerings are locked in id order.
+        .order_by(Offering.id)
+    )
+    for registration_id in registration_ids.all():
+        registration, rental = await _lock_rental(session, registration_id)
+        if registration.status is RegistrationStatus.REQUESTED:
+            await _decline_request(session, registration, rental)
+
+
+async def _lock_rental(session: AsyncSession, registration_id: UUID) -> tuple[Registration, Rental]:
+    registration = await lock_registration(session, registration_id)
+    rental = await session.get(Rental, registration_id, populate_existing=True)
+    if rental is None:
+        raise NotFoundError
+    return registration, rental
+
+
+def _ensure_requested(registration: Registration) -> None:
+    if registration.status is not RegistrationStatus.REQUESTED:
+        raise ConflictError(
+            "request_closed", _("This request has already been answered or withdrawn.")
+        )
+
+
+async def _decline_request(
+    session: AsyncSession, registration: Registration, rental: Rental
+) -> None:
+    # The invoice stays a draft, which the member never sees.
+    set_status(registration, RegistrationStatus.DECLINED)
+    await cancel_remaining_occurrences(session, registration.offering_id)
+    await notify_rental_declined(session, registration, rental)
+
+
+async def _collect_approval_payment(
+    session: AsyncSession,
+    gateway: PaymentGateway | None,
+    registration: Registration,
+    rental: Rental,
+) -> ApprovalOutcome:
+    """Issue the invoice, tell the member how the amount due is paid, and charge it if possible."""
+    invoice = await _issue_rental_invoice(session, registration)
+    card = await _find_chargeable_card(session, rental)
+    amount = format_currency(rental.due_on_approval_cents, registration.offering.branch.currency)
+    notify_member = partial(notify_rental_approved, session, registration)
+
+    if invoice is None or rental.due_on_approval_cents == 0:
+        await notify_member(_("There is nothing to pay now."))
+        return ApprovalOutcome.NOTHING_DUE
+    if gateway is None:
+        await notify_member(_("Please pay {amount} at the front desk.", amount=amount))
+        return ApprovalOutcome.DUE_AT_DESK
+    if card is None:
+        await notify_member(
+            _("We have no valid card to charge. Please pay {amount} in Financials.", amount=amount)
+        )
+        return ApprovalOutcome.CARD_UNAVAILABLE
+
+    await notify_member(_("We're charging {amount} to your card.", amount=amount))
+    payment = await create_payment_intent(
+        session, invoices=[invoice], card=card, amount_cents=rental.due_on_approval_cents
+    )
+    # The approval and the intent commit together, so a second approval cannot charge again.
+    await session.commit()
+    if result := await request_charge(gateway, payment=payment, card=card):
+        await record_charge_result(session, payment=payment, result=result)
+    return _OUTCOME_BY_PAYMENT_STATUS[payment.status]
+
+
+async def _issue_rental_invoice(
+    session: AsyncSession, registration: Registration
+) -> Invoice | None:
+    """Lock and issue the draft invoice. A free rental has none."""
+    if registration.invoice_id is None:
+        return None
+    invoice = await lock_invoice(session, registration.invoice_id)
+    issue_invoice(invoice)
+    return invoice
+
+
+async def _find_chargeable_card(session: AsyncSession, rental: Rental) -> Card | None:
+    """Return None when the card was removed or has expired since the request."""
+    card = await session.scalar(select(Card).filter_by(id=rental.card_id, usable_until=None))
+    return card if card is not None and not card.is_expired else None

@@ -1,0 +1,1 @@
+"""Spaces for rent: their terms, free slots, quotes and rental requests."""

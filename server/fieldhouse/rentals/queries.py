@@ -1,0 +1,54 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import and_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager, selectinload
+
+from fieldhouse.billing.models import Invoice, InvoiceStatus
+from fieldhouse.branches.features import Feature
+from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.models import OfferingKind, Space
+from fieldhouse.errors import NotFoundError
+from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.rentals.models import Rental, RentalTerms
+
+SELECT_LISTED_TERMS = (
+    select(RentalTerms)
+    .join(RentalTerms.space)
+    .join(Space.branch)
+    .options(
+        contains_eager(RentalTerms.space).contains_eager(Space.branch),
+        selectinload(RentalTerms.extras),
+    )
+    .where(RentalTerms.is_listed, Branch.features.contains([Feature.RENTALS]))
+    .execution_options(populate_existing=True)
+)
+
+# An approved rental whose amount due on approval was not collected, for the branch to follow up.
+# The statement must join Rental, Registration and Invoice.
+IS_APPROVAL_UNPAID = and_(
+    Registration.status == RegistrationStatus.APPROVED,
+    Invoice.status == InvoiceStatus.OPEN,
+    ~Invoice.has_pending_payment,
+    Invoice.paid_cents + Invoice.refunded_cents < Rental.due_on_approval_cents,
+)
+
+
+async def get_listed_terms(session: AsyncSession, space_id: UUID) -> RentalTerms:
+    """Return the terms of a space that is for rent, with its space, branch and extras loaded."""
+    terms = await session.scalar(SELECT_LISTED_TERMS.where(RentalTerms.space_id == space_id))
+    if terms is None:
+        raise NotFoundError
+    return terms
+
+
+async def list_rentals(
+    session: AsyncSession, registrations: Sequence[Registration]
+) -> dict[UUID, Rental]:
+    """Return the rentals among `registrations`, by registration id, in at most one statement."""
+    rental_ids = [item.id for item in registrations if item.offering.kind is OfferingKind.RENTAL]
+    if not rental_ids:
+        return {}
+    rentals = await session.scalars(select(Rental).where(Rental.registration_id.in_(rental_ids)))
+    return {rental.registration_id: rental for rental in rentals}

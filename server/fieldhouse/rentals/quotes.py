@@ -1,0 +1,64 @@
+"""The price of a rental: hours × the hourly price + extras."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from decimal import ROUND_HALF_UP, Decimal
+from uuid import UUID
+
+from fieldhouse.errors import ConflictError
+from fieldhouse.i18n import _
+from fieldhouse.rentals.models import Extra, PaymentOption, RentalTerms
+from fieldhouse.rentals.slots import SLOT_DURATION
+
+
+@dataclass(frozen=True, kw_only=True)
+class Quote:
+    starts_at: datetime
+    ends_at: datetime
+    hour_count: int
+    hourly_cents: int
+    # The price of the hours alone.
+    space_cents: int
+    extras: list[Extra]
+    total_cents: int
+    deposit_percent: int
+    deposit_cents: int
+    cancel_deadline: datetime
+
+    @property
+    def remainder_cents(self) -> int:
+        return self.total_cents - self.deposit_cents
+
+    def get_due_on_approval_cents(self, payment_option: PaymentOption) -> int:
+        return self.deposit_cents if payment_option is PaymentOption.DEPOSIT else self.total_cents
+
+
+def calculate_quote(
+    terms: RentalTerms, *, starts_at: datetime, hour_count: int, extra_ids: Collection[UUID]
+) -> Quote:
+    """Price a rental without checking that its time is free. `terms.extras` must be loaded."""
+    extras = [extra for extra in terms.extras if extra.id in extra_ids]
+    if len(extras) != len(set(extra_ids)):
+        raise ConflictError(
+            "extra_unavailable", _("One of these extras is no longer offered. Please review them.")
+        )
+    space_cents = hour_count * terms.hourly_cents
+    total_cents = space_cents + sum(extra.price_cents for extra in extras)
+    return Quote(
+        starts_at=starts_at,
+        ends_at=starts_at + hour_count * SLOT_DURATION,
+        hour_count=hour_count,
+        hourly_cents=terms.hourly_cents,
+        space_cents=space_cents,
+        extras=extras,
+        total_cents=total_cents,
+        deposit_percent=terms.deposit_percent,
+        deposit_cents=calculate_deposit_cents(total_cents, terms.deposit_percent),
+        cancel_deadline=starts_at - timedelta(hours=terms.cancel_cutoff_hours),
+    )
+
+
+def calculate_deposit_cents(total_cents: int, deposit_percent: int) -> int:
+    exact_cents = Decimal(total_cents * deposit_percent) / 100
+    return int(exact_cents.to_integral_value(ROUND_HALF_UP))

@@ -1,0 +1,199 @@
+"""A member's rental request, which reserves its slots and charges nothing."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.billing.cards import get_chargeable_card
+from fieldhouse.billing.invoices import LineItem, create_invoice
+from fieldhouse.billing.models import Invoice
+from fieldhouse.catalog.eligibility import RuleViolation, check_membership, raise_violation
+from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
+from fieldhouse.catalog.scheduling import lock_spaces, update_offering_span
+from fieldhouse.clock import get_local_date
+from fieldhouse.errors import ConflictError, InvalidInputError
+from fieldhouse.formatting import format_currency
+from fieldhouse.households.models import Person
+from fieldhouse.households.queries import lock_persons
+from fieldhouse.i18n import _
+from fieldhouse.registrations.lifecycle import RegistrationRequest, build_draft, set_status
+from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.rentals.models import ExtraSnapshot, PaymentOption, Rental, RentalTerms
+from fieldhouse.rentals.queries import get_listed_terms
+from fieldhouse.rentals.quotes import Quote, calculate_quote
+from fieldhouse.rentals.slots import ensure_slots_are_free
+
+
+@dataclass(frozen=True, kw_only=True)
+class RentalRequest:
+    user_id: UUID
+    # The user's person, who is the renter.
+    person_id: UUID
+    idempotency_key: str
+    space_id: UUID
+    # With a fixed UTC offset, so that adding hours to it gives elapsed time.
+    starts_at: datetime
+    hour_count: int
+    purpose: str
+    headcount: int
+    extra_ids: Collection[UUID]
+    payment_option: PaymentOption
+    # The total that the member saw. A higher total is refused.
+    expected_total_cents: int
+    # None when nothing is due on approval or no gateway is configured.
+    card_id: UUID | None
+
+
+async def request_rental(
+    session: AsyncSession, request: RentalRequest, *, has_gateway: bool
+) -> Rental:
+    """Create a requested rental. A repeated idempotency key returns the first rental."""
+    await lock_spaces(session, [request.space_id])
+    # The renter's lock also serializes repeats of one idempotency key.
+    renter = (await lock_persons(session, [request.person_id]))[request.person_id]
+    if repeated_rental := await _find_repeated_rental(session, request, renter):
+        return repeated_rental
+
+    terms = await get_listed_terms(session, request.space_id)
+    raise_violation(check_rental_eligibility(terms, renter))
+    await ensure_slots_are_free(
+        session, terms.space, starts_at=request.starts_at, hour_count=request.hour_count
+    )
+    quote = calculate_quote(
+        terms,
+        starts_at=request.starts_at,
+        hour_count=request.hour_count,
+        extra_ids=request.extra_ids,
+    )
+    _validate_request(request, terms, quote)
+
+    rental = _build_rental(request, quote)
+    if has_gateway and rental.due_on_approval_cents > 0:
+        rental.card_id = await _get_saved_card_id(session, request)
+    offering = await _create_offering(session, terms, quote)
+    rental.registration = _build_registration(offering, request, renter)
+    if quote.total_cents > 0:
+        rental.registration.invoice = await _create_invoice(session, rental.registration, quote)
+    session.add(rental)
+    await session.flush()
+    return rental
+
+
+def check_rental_eligibility(terms: RentalTerms, renter: Person) -> RuleViolation | None:
+    """`renter.household.membership_type` must be loaded."""
+    return check_membership(_build_unscheduled_offering(terms), renter.household)
+
+
+async def _find_repeated_rental(
+    session: AsyncSession, request: RentalRequest, renter: Person
+) -> Rental | None:
+    return await session.scalar(
+        select(Rental)
+        .join(Rental.registration)
+        .where(
+            Registration.household_id == renter.household_id,
+            Registration.created_by_user_id == request.user_id,
+            Registration.idempotency_key == request.idempotency_key,
+        )
+    )
+
+
+def _validate_request(request: RentalRequest, terms: RentalTerms, quote: Quote) -> None:
+    if request.headcount > terms.max_headcount:
+        raise InvalidInputError(
+            {"headcount": _("This space holds up to {limit} people.", limit=terms.max_headcount)}
+        )
+    if quote.total_cents > request.expected_total_cents:
+        raise ConflictError(
+            "price_changed",
+            _(
+                "The total is now {total}. Please review it and send your request again.",
+                total=format_currency(quote.total_cents, terms.space.branch.currency),
+            ),
+        )
+
+
+async def _get_saved_card_id(session: AsyncSession, request: RentalRequest) -> UUID:
+    if request.card_id is not None:
+        card = await get_chargeable_card(session, user_id=request.user_id, card_id=request.card_id)
+        # A single-use card would lapse before the branch answers.
+        if card.usable_until is None:
+            return card.id
+    raise InvalidInputError({"cardId": _("Choose a saved card for us to charge on approval.")})
+
+
+def _build_rental(request: RentalRequest, quote: Quote) -> Rental:
+    return Rental(
+        purpose=request.purpose,
+        headcount=request.headcount,
+        hour_count=quote.hour_count,
+        hourly_cents=quote.hourly_cents,
+        extras=[
+            ExtraSnapshot(name=extra.name, price_cents=extra.price_cents) for extra in quote.extras
+        ],
+        payment_option=request.payment_option,
+        due_on_approval_cents=quote.get_due_on_approval_cents(request.payment_option),
+    )
+
+
+def _build_unscheduled_offering(terms: RentalTerms) -> Offering:
+    return Offering(
+        kind=OfferingKind.RENTAL,
+        branch=terms.space.branch,
+        title=terms.space.name,
+        category=terms.category,
+        capacity=1,
+        membership_type_ids=[],
+    )
+
+
+async def _create_offering(session: AsyncSession, terms: RentalTerms, quote: Quote) -> Offering:
+    offering = _build_unscheduled_offering(terms)
+    offering.price_cents = quote.total_cents
+    offering.cancel_deadline = quote.cancel_deadline
+    offering.occurrences = [
+        Occurrence(space_id=terms.space_id, starts_at=quote.starts_at, ends_at=quote.ends_at)
+    ]
+    update_offering_span(offering)
+    session.add(offering)
+    await session.flush()
+    return offering
+
+
+def _build_registration(offering: Offering, request: RentalRequest, renter: Person) -> Registration:
+    registration_request = RegistrationRequest(
+        offering_id=offering.id,
+        household_id=renter.household_id,
+        user_id=request.user_id,
+        quantities={renter.id: 1},
+        idempotency_key=request.idempotency_key,
+    )
+    registration = build_draft(offering, registration_request, registration_request.quantities)
+    set_status(registration, RegistrationStatus.REQUESTED)
+    return registration
+
+
+async def _create_invoice(
+    session: AsyncSession, registration: Registration, quote: Quote
+) -> Invoice:
+    """Create a draft in the member's language, due on the rental date. Approval issues it."""
+    offering = registration.offering
+    rental_date = get_local_date(offering.starts_at, offering.branch.timezone)
+    description = str(_("{space} rental", space=offering.title))
+    return await create_invoice(
+        session,
+        household_id=registration.household_id,
+        branch=offering.branch,
+        user_id=registration.created_by_user_id,
+        description=description,
+        line_items=[
+            LineItem(f"{description} – {quote.hour_count} h", quote.space_cents, rental_date),
+            *(LineItem(extra.name, extra.price_cents, rental_date) for extra in quote.extras),
+        ],
+        due_date=rental_date,
+        is_draft=True,
+    )

@@ -1,0 +1,48 @@
+from fieldhouse.households.models import Person
+from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.rentals.models import Rental, RentalTerms
+from fieldhouse.rentals.notifications import describe_decline_reason
+from fieldhouse.rentals.requesting import check_rental_eligibility
+from fieldhouse.rentals.schemas import RentalDetails, SpaceDetail, SpaceResponse
+from fieldhouse.rentals.slots import get_last_rental_date
+
+
+def build_space_response(terms: RentalTerms) -> SpaceResponse:
+    space = terms.space
+    return SpaceResponse(
+        id=space.id,
+        branch_id=space.branch_id,
+        branch=space.branch,
+        type=space.type,
+        category=terms.category,
+        name=space.name,
+        description=terms.description,
+        hourly_cents=terms.hourly_cents,
+        max_headcount=terms.max_headcount,
+        extras=terms.extras,
+    )
+
+
+def build_space_detail(terms: RentalTerms, renter: Person) -> SpaceDetail:
+    violation = check_rental_eligibility(terms, renter)
+    return SpaceDetail(
+        **dict(build_space_response(terms)),
+        last_rental_date=get_last_rental_date(terms.space.branch.timezone),
+        request_disabled_reason=str(violation.message) if violation else None,
+    )
+
+
+def build_rental_details(registration: Registration, rental: Rental) -> RentalDetails:
+    is_declined = registration.status is RegistrationStatus.DECLINED
+    return RentalDetails(
+        purpose=rental.purpose,
+        headcount=rental.headcount,
+        hour_count=rental.hour_count,
+        hourly_cents=rental.hourly_cents,
+        space_cents=rental.hour_count * rental.hourly_cents,
+        extras=rental.extras,
+        price_cents=registration.offering.price_cents,
+        payment_option=rental.payment_option,
+        due_on_approval_cents=rental.due_on_approval_cents,
+        decline_reason=str(describe_decline_reason(rental)) if is_declined else None,
+    )

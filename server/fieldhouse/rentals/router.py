@@ -1,0 +1,93 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.billing.dependencies import OptionalGateway
+from fieldhouse.catalog.models import Space
+from fieldhouse.dependencies import DatabaseSession, IdempotencyKey
+from fieldhouse.households.queries import list_persons
+from fieldhouse.pagination import Page, fetch_page
+from fieldhouse.registrations.responses import load_registration_response
+from fieldhouse.registrations.schemas.registrations import RegistrationResponse
+from fieldhouse.rentals.queries import SELECT_LISTED_TERMS, get_listed_terms
+from fieldhouse.rentals.quotes import calculate_quote
+from fieldhouse.rentals.requesting import RentalRequest, request_rental
+from fieldhouse.rentals.responses import build_space_detail, build_space_response
+from fieldhouse.rentals.schemas import (
+    AvailabilityQuery,
+    RentalCreate,
+    RentalDay,
+    RentalQuote,
+    RentalSelection,
+    SpaceDetail,
+    SpaceFilters,
+    SpaceResponse,
+)
+from fieldhouse.rentals.slots import list_availability
+
+router = APIRouter(tags=["catalog"])
+
+
+@router.get("/spaces")
+async def list_spaces(
+    filters: Annotated[SpaceFilters, Query()], session: DatabaseSession
+) -> Page[SpaceResponse]:
+    """List the spaces that are for rent, by name."""
+    statement = SELECT_LISTED_TERMS
+    if filters.branch_id is not None:
+        statement = statement.where(Space.branch_id == filters.branch_id)
+    if filters.type is not None:
+        statement = statement.where(Space.type == filters.type)
+    page = await fetch_page(session, statement, query=filters, sort_key=(Space.name, Space.id))
+    return Page(
+        items=[build_space_response(terms) for terms in page.entities], next_cursor=page.next_cursor
+    )
+
+
+@router.get("/spaces/{id}")
+async def get_space(id: UUID, principal: CurrentPrincipal, session: DatabaseSession) -> SpaceDetail:
+    terms = await get_listed_terms(session, id)
+    [renter] = await list_persons(session, [principal.person_id])
+    return build_space_detail(terms, renter)
+
+
+@router.get("/spaces/{id}/availability")
+async def list_space_availability(
+    id: UUID, query: Annotated[AvailabilityQuery, Query()], session: DatabaseSession
+) -> list[RentalDay]:
+    """List the hourly slots of consecutive days in the branch's time zone."""
+    terms = await get_listed_terms(session, id)
+    days = await list_availability(
+        session, terms.space, first_date=query.date_from, day_count=query.day_count
+    )
+    return [RentalDay.model_validate(day) for day in days]
+
+
+@router.get("/spaces/{id}/quote")
+async def get_rental_quote(
+    id: UUID, selection: Annotated[RentalSelection, Query()], session: DatabaseSession
+) -> RentalQuote:
+    """Price a rental. A quote neither checks nor reserves its time."""
+    terms = await get_listed_terms(session, id)
+    return RentalQuote.model_validate(calculate_quote(terms, **dict(selection)))
+
+
+@router.post("/rentals", status_code=201, tags=["registrations"])
+async def create_rental(
+    body: RentalCreate,
+    idempotency_key: IdempotencyKey,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    gateway: OptionalGateway,
+) -> RegistrationResponse:
+    """Request a rental for the caller. Nothing is charged until the branch approves it."""
+    request = RentalRequest(
+        user_id=principal.user_id,
+        person_id=principal.person_id,
+        idempotency_key=idempotency_key,
+        **dict(body),
+    )
+    rental = await request_rental(session, request, has_gateway=gateway is not None)
+    return await load_registration_response(session, principal, rental.registration_id)
