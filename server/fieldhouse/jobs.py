@@ -6,6 +6,7 @@ from datetime import timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.attendance.marks import delete_old_processed_marks
 from fieldhouse.auth.revocation import delete_expired_credentials
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.sweeps import purge_cards, send_pending_refunds
@@ -88,4 +89,9 @@ JOBS = [
     Job("clean_up_tokens", timedelta(hours=1), wrap_in_transaction(delete_expired_credentials)),
     Job("clean_up_uploads", timedelta(hours=1), run_upload_cleanup),
     Job("clean_up_broker", timedelta(minutes=10), wrap_in_transaction(delete_consumed_messages)),
+    Job(
+        "delete_processed_marks",
+        timedelta(hours=1),
+        wrap_in_transaction(delete_old_processed_marks),
+    ),
 ]

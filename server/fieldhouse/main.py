@@ -7,6 +7,7 @@ from fastapi import APIRouter, Depends, FastAPI
 from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
+from fieldhouse.attendance.router import router as attendance_router
 from fieldhouse.auth.dependencies import authenticate_request
 from fieldhouse.auth.routers.passwords import router as passwords_router
 from fieldhouse.auth.routers.profile import router as profile_router
@@ -77,6 +78,7 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     invoices_router,
     payments_router,
     cards_router,
+    attendance_router,
 ]
 
 

@@ -13,6 +13,7 @@ export const addTagTypes = [
   'calendar',
   'billing',
   'cards',
+  'sessions',
 ] as const
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -574,6 +575,34 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['cards'],
       }),
+      listSessions: build.query<ListSessionsApiResponse, ListSessionsApiArg>({
+        query: () => ({ url: `/sessions` }),
+        providesTags: ['sessions'],
+      }),
+      getRoster: build.query<GetRosterApiResponse, GetRosterApiArg>({
+        query: (queryArg) => ({
+          url: `/sessions/${encodeURIComponent(String(queryArg.id))}/roster`,
+        }),
+        providesTags: ['sessions'],
+      }),
+      getSafetySheets: build.query<GetSafetySheetsApiResponse, GetSafetySheetsApiArg>({
+        query: (queryArg) => ({
+          url: `/sessions/${encodeURIComponent(String(queryArg.id))}/safety-sheets`,
+        }),
+        providesTags: [],
+      }),
+      submitRoster: build.mutation<SubmitRosterApiResponse, SubmitRosterApiArg>({
+        query: (queryArg) => ({
+          url: `/sessions/${encodeURIComponent(String(queryArg.id))}/submission`,
+          method: 'PUT',
+          body: queryArg.submissionInput,
+        }),
+        invalidatesTags: ['sessions'],
+      }),
+      syncMarks: build.mutation<SyncMarksApiResponse, SyncMarksApiArg>({
+        query: (queryArg) => ({ url: `/attendance`, method: 'POST', body: queryArg.markBatch }),
+        invalidatesTags: [],
+      }),
     }),
     overrideExisting: false,
   })
@@ -905,6 +934,26 @@ export type CreateCardApiArg = {
 export type DeleteCardApiResponse = unknown
 export type DeleteCardApiArg = {
   cardId: string
+}
+export type ListSessionsApiResponse = /** status 200 Successful Response */ SessionResponse[]
+export type ListSessionsApiArg = void
+export type GetRosterApiResponse = /** status 200 Successful Response */ RosterResponse
+export type GetRosterApiArg = {
+  id: string
+}
+export type GetSafetySheetsApiResponse =
+  /** status 200 Successful Response */ SafetySheetSetResponse
+export type GetSafetySheetsApiArg = {
+  id: string
+}
+export type SubmitRosterApiResponse = /** status 200 Successful Response */ SessionResponse
+export type SubmitRosterApiArg = {
+  id: string
+  submissionInput: SubmissionInput
+}
+export type SyncMarksApiResponse = /** status 200 Successful Response */ MarkBatchResponse
+export type SyncMarksApiArg = {
+  markBatch: MarkBatch
 }
 export type TokenResponse = {
   token_type: 'Bearer'
@@ -1787,6 +1836,91 @@ export type CardCreate = {
   postalCode?: string | null
   shouldSave: boolean
 }
+export type AccessWindowResponse = {
+  opensAt: string
+  closesAt: string
+}
+export type SessionResponse = {
+  id: string
+  title: string
+  room: string | null
+  startsAt: string
+  endsAt: string
+  timezone: string
+  isAssigned: boolean
+  participantCount: number
+  markedCount: number
+  submittedAt: string | null
+  editDeadline: string
+  safetySheetWindow: AccessWindowResponse | null
+}
+export type RosterPerson = {
+  id: string
+  firstName: string
+  lastName: string
+}
+export type Mark = 'present' | 'late' | 'absent'
+export type PickupResponse = {
+  adultName: string | null
+  pickedUpAt: string
+  releasedByName: string
+}
+export type AttendanceResponse = {
+  sessionId: string
+  personId: string
+  mark: Mark
+  takenBy: string
+  takenAt: string
+  pickup: PickupResponse | null
+}
+export type RosterResponse = {
+  session: SessionResponse
+  persons: RosterPerson[]
+  attendance: AttendanceResponse[]
+}
+export type PickupAdultResponse = {
+  id: string
+  name: string
+  phone: string | null
+  relationship: string | null
+}
+export type SafetySheetResponse = {
+  personId: string
+  age: number
+  hasHealthAlert: boolean
+  allergies: string[]
+  medications: MedicationResponse[]
+  conditions: string
+  emergencyContacts: ContactSummary[]
+  pickupAdults: PickupAdultResponse[]
+}
+export type SafetySheetSetResponse = {
+  sheets: SafetySheetResponse[]
+  expiresAt: string
+}
+export type SubmissionInput = {
+  submittedAt: string
+}
+export type MarkRejection = {
+  clientId: string
+  code: string
+  message: string
+}
+export type MarkBatchResponse = {
+  attendance: AttendanceResponse[]
+  rejections: MarkRejection[]
+}
+export type MarkInput = {
+  clientId: string
+  sessionId: string
+  personId: string
+  mark: Mark
+  takenAt: string
+  pickupAdultId?: string | null
+}
+export type MarkBatch = {
+  marks: MarkInput[]
+}
 export const {
   useIssueTokensMutation,
   useRefreshTokensMutation,
@@ -1860,4 +1994,9 @@ export const {
   useListCardsQuery,
   useCreateCardMutation,
   useDeleteCardMutation,
+  useListSessionsQuery,
+  useGetRosterQuery,
+  useGetSafetySheetsQuery,
+  useSubmitRosterMutation,
+  useSyncMarksMutation,
 } = injectedRtkApi

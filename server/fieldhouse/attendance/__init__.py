@@ -1,0 +1,1 @@
+"""Rosters, attendance marks, pickups and safety sheets."""

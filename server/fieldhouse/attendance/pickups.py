@@ -1,0 +1,85 @@
+"""Who may collect a child, and the notification that someone did."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.attendance.rosters import RosterEntry
+from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.models import Offering
+from fieldhouse.clock import get_current_date
+from fieldhouse.formatting import format_date_time
+from fieldhouse.health.contacts import list_contacts
+from fieldhouse.households.ages import is_minor
+from fieldhouse.households.models import Household, Person
+from fieldhouse.i18n import _
+from fieldhouse.notifications.sending import NotificationContent, notify_household
+from fieldhouse.notifications.types import NotificationType
+from fieldhouse.registrations.notifications import get_notification_target
+
+
+@dataclass(frozen=True)
+class PickupAdult:
+    # A contact's id, or the person id of the household's head.
+    id: UUID
+    name: str
+    phone: str | None
+    # None for the household's head.
+    relationship: str | None
+
+
+async def get_pickup_adults(
+    session: AsyncSession, persons: Collection[Person]
+) -> dict[UUID, list[PickupAdult]]:
+    """Return, by person id, the authorized pickups and, for a minor, the household's head."""
+    adults: dict[UUID, list[PickupAdult]] = {person.id: [] for person in persons}
+    for contact in await list_contacts(session, adults.keys()):
+        if contact.is_pickup:
+            adults[contact.person_id].append(
+                PickupAdult(contact.id, contact.name, contact.phone, contact.relationship)
+            )
+
+    rows = await session.execute(
+        select(Person, Branch.timezone)
+        .join(Household, Household.primary_person_id == Person.id)
+        .join(Household.branch)
+        .where(Household.id.in_({person.household_id for person in persons}))
+    )
+    heads = {head.household_id: (head, timezone) for head, timezone in rows}
+    for person in persons:
+        head, timezone = heads[person.household_id]
+        listed_names = {adult.name.casefold() for adult in adults[person.id]}
+        is_head_listed = head.full_name.casefold() in listed_names
+        if is_minor(person.date_of_birth, get_current_date(timezone)) and not is_head_listed:
+            adults[person.id].insert(0, PickupAdult(head.id, head.full_name, head.phone, None))
+    return adults
+
+
+async def notify_pickup(
+    session: AsyncSession,
+    *,
+    entry: RosterEntry,
+    offering: Offering,
+    adult: PickupAdult,
+    picked_up_at: datetime,
+) -> None:
+    content = NotificationContent(
+        type=NotificationType.CHILD_PICKED_UP,
+        title=_("{adult} picked up {child}", adult=adult.name, child=entry.person.first_name),
+        body=_(
+            "Signed out of {title} ({time}).",
+            title=offering.title,
+            time=format_date_time(picked_up_at, offering.branch.timezone),
+        ),
+        target=get_notification_target(entry.registration),
+    )
+    await notify_household(
+        session,
+        content,
+        household_id=entry.person.household_id,
+        user_id=entry.registration.created_by_user_id,
+    )

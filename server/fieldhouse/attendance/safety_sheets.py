@@ -1,0 +1,97 @@
+"""Health details and contacts of a roster, for the people who are assigned to its session."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.attendance.models import SafetySheetDownload
+from fieldhouse.attendance.pickups import PickupAdult, get_pickup_adults
+from fieldhouse.attendance.rosters import list_roster_entries
+from fieldhouse.attendance.sessions import StaffSession
+from fieldhouse.clock import get_current_time, get_local_date
+from fieldhouse.errors import ForbiddenError
+from fieldhouse.health.contacts import list_contacts
+from fieldhouse.health.models import Contact, Medication
+from fieldhouse.health.records import get_health_records
+from fieldhouse.households.ages import calculate_age
+from fieldhouse.i18n import _
+
+ACCESS_MARGIN = timedelta(days=1)
+
+
+@dataclass(frozen=True)
+class AccessWindow:
+    opens_at: datetime
+    closes_at: datetime
+
+
+@dataclass(frozen=True, kw_only=True)
+class SafetySheet:
+    person_id: UUID
+    age: int
+    allergies: list[str]
+    medications: list[Medication]
+    conditions: str
+    emergency_contacts: list[Contact]
+    pickup_adults: list[PickupAdult]
+
+    @property
+    def has_health_alert(self) -> bool:
+        return bool(self.allergies or self.medications or self.conditions)
+
+
+@dataclass(frozen=True)
+class SafetySheetSet:
+    sheets: list[SafetySheet]
+    expires_at: datetime
+
+
+def get_access_window(staff_session: StaffSession) -> AccessWindow | None:
+    """Return when the caller may read the safety sheets, or None without an assignment."""
+    if not staff_session.is_assigned:
+        return None
+    occurrence = staff_session.occurrence
+    return AccessWindow(occurrence.starts_at - ACCESS_MARGIN, occurrence.ends_at + ACCESS_MARGIN)
+
+
+async def download_safety_sheets(
+    session: AsyncSession, *, staff_session: StaffSession, user_id: UUID
+) -> SafetySheetSet:
+    """Return the roster's sheets and log the download, or raise ForbiddenError."""
+    window = get_access_window(staff_session)
+    if window is None:
+        raise ForbiddenError(_("Only people assigned to this session can open its safety sheets."))
+    if not window.opens_at <= get_current_time() < window.closes_at:
+        raise ForbiddenError(
+            _("Safety sheets are available from a day before the session until a day after it.")
+        )
+    session.add(SafetySheetDownload(occurrence_id=staff_session.occurrence.id, user_id=user_id))
+    return SafetySheetSet(await _load_sheets(session, staff_session), window.closes_at)
+
+
+async def _load_sheets(session: AsyncSession, staff_session: StaffSession) -> list[SafetySheet]:
+    occurrence = staff_session.occurrence
+    session_date = get_local_date(occurrence.starts_at, occurrence.offering.branch.timezone)
+    entries = await list_roster_entries(session, [occurrence.offering_id])
+    persons = [entry.person for entry in entries]
+    person_ids = [person.id for person in persons]
+    health_records = await get_health_records(session, person_ids)
+    pickup_adults = await get_pickup_adults(session, persons)
+    emergency_contacts: dict[UUID, list[Contact]] = {person_id: [] for person_id in person_ids}
+    for contact in await list_contacts(session, person_ids):
+        if contact.is_emergency:
+            emergency_contacts[contact.person_id].append(contact)
+    return [
+        SafetySheet(
+            person_id=person.id,
+            age=calculate_age(person.date_of_birth, session_date),
+            allergies=health_records[person.id].allergies,
+            medications=health_records[person.id].medications,
+            conditions=health_records[person.id].conditions,
+            emergency_contacts=emergency_contacts[person.id],
+            pickup_adults=pickup_adults[person.id],
+        )
+        for person in persons
+    ]

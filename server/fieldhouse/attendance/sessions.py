@@ -1,0 +1,119 @@
+"""The occurrences that a staff member or volunteer may work. The API calls them sessions."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager, joinedload
+
+from fieldhouse.attendance.models import AttendanceRecord, RosterSubmission
+from fieldhouse.attendance.rosters import IS_ON_ROSTER
+from fieldhouse.auth.models import Role
+from fieldhouse.auth.principal import Principal
+from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind, StaffAssignment
+from fieldhouse.clock import get_current_time
+from fieldhouse.errors import NotFoundError
+from fieldhouse.registrations.models import Participant, Registration
+
+# How far the session list reaches into the past and into the future.
+ASSIGNED_LIST_RANGE = timedelta(days=8)
+BRANCH_LIST_RANGE = timedelta(days=2)
+
+_PARTICIPANT_COUNT = (
+    select(func.count())
+    .join_from(Participant, Registration)
+    .where(Participant.offering_id == Occurrence.offering_id, IS_ON_ROSTER)
+    .correlate(Occurrence)
+)
+_MARKED_COUNT = _PARTICIPANT_COUNT.join(
+    AttendanceRecord, AttendanceRecord.person_id == Participant.person_id
+).where(AttendanceRecord.occurrence_id == Occurrence.id)
+
+
+@dataclass(frozen=True)
+class StaffSession:
+    """A class or program meeting, with its space, offering and branch loaded."""
+
+    occurrence: Occurrence
+    is_assigned: bool
+    participant_count: int
+    marked_count: int
+    submitted_at: datetime | None
+
+
+def build_assignment_condition(principal: Principal) -> ColumnElement[bool]:
+    return exists().where(
+        StaffAssignment.occurrence_id == Occurrence.id, StaffAssignment.user_id == principal.user_id
+    )
+
+
+def build_scope_condition(principal: Principal) -> ColumnElement[bool]:
+    """Match the occurrences, of any kind, that `principal` may see. Join Occurrence.offering."""
+    is_assigned = build_assignment_condition(principal)
+    if Role.STAFF in principal.roles:
+        return or_(is_assigned, Offering.branch_id == principal.staff_branch_id)
+    return is_assigned
+
+
+async def list_current_sessions(session: AsyncSession, principal: Principal) -> list[StaffSession]:
+    """Return the sessions around the current time, the assigned ones first."""
+    return await _load_sessions(
+        session,
+        principal,
+        _build_range_condition(ASSIGNED_LIST_RANGE),
+        or_(build_assignment_condition(principal), _build_range_condition(BRANCH_LIST_RANGE)),
+    )
+
+
+async def find_staff_sessions(
+    session: AsyncSession, principal: Principal, occurrence_ids: Collection[UUID]
+) -> dict[UUID, StaffSession]:
+    """Return those of `occurrence_ids` that `principal` may see."""
+    staff_sessions = await _load_sessions(session, principal, Occurrence.id.in_(occurrence_ids))
+    return {staff_session.occurrence.id: staff_session for staff_session in staff_sessions}
+
+
+async def get_staff_session(
+    session: AsyncSession, principal: Principal, occurrence_id: UUID
+) -> StaffSession:
+    staff_sessions = await find_staff_sessions(session, principal, [occurrence_id])
+    if not staff_sessions:
+        raise NotFoundError
+    return staff_sessions[occurrence_id]
+
+
+def _build_range_condition(distance: timedelta) -> ColumnElement[bool]:
+    now = get_current_time()
+    return Occurrence.starts_at.between(now - distance, now + distance)
+
+
+async def _load_sessions(
+    session: AsyncSession, principal: Principal, *conditions: ColumnElement[bool]
+) -> list[StaffSession]:
+    is_assigned = build_assignment_condition(principal).label("is_assigned")
+    rows = await session.execute(
+        select(
+            Occurrence,
+            is_assigned,
+            _PARTICIPANT_COUNT.scalar_subquery(),
+            _MARKED_COUNT.scalar_subquery(),
+            RosterSubmission.submitted_at,
+        )
+        .join(Occurrence.offering)
+        .outerjoin(RosterSubmission, RosterSubmission.occurrence_id == Occurrence.id)
+        .where(
+            Offering.kind.in_([OfferingKind.CLASS, OfferingKind.PROGRAM]),
+            Occurrence.cancelled_at.is_(None),
+            build_scope_condition(principal),
+            *conditions,
+        )
+        .options(
+            contains_eager(Occurrence.offering).joinedload(Offering.branch),
+            joinedload(Occurrence.space),
+        )
+        .order_by(is_assigned.desc(), Occurrence.starts_at, Offering.title, Occurrence.id)
+    )
+    return [StaffSession(*row) for row in rows]

@@ -1,0 +1,70 @@
+import pytest
+
+from fieldhouse.auth.models import Role
+from fieldhouse.clock import get_current_time
+from tests.support.attendance import build_mark, list_rejection_codes, sync_marks
+from tests.support.roles import create_caller, parametrize_role_matrix
+
+
+@parametrize_role_matrix(
+    {
+        "GET /sessions": (403, 200, 200, 200, 200),
+        "GET /sessions/{id}/roster": (403, 404, 200, 200, 404),
+        "GET /sessions/{id}/safety-sheets": (403, 404, 200, 403, 404),
+        "PUT /sessions/{id}/submission": (403, 404, 200, 200, 404),
+        "POST /attendance": (403, 200, 200, 200, 200),
+    }
+)
+async def test_route_status_by_role(
+    session, create_client, occurrence, ava, route, caller, expected_status
+):
+    client = create_client(await create_caller(session, caller, occurrence))
+    method, path = route.format(id=occurrence.id).split()
+    bodies = {
+        "PUT": {"submittedAt": get_current_time().isoformat()},
+        "POST": {"marks": [build_mark(occurrence, ava)]},
+    }
+
+    response = await client.request(method, path, json=bodies.get(method))
+
+    assert response.status_code == expected_status
+
+
+@pytest.mark.parametrize(
+    ("caller", "expected_codes"),
+    [
+        ("unassigned_volunteer", ["session_unavailable"]),
+        ("assigned_volunteer", []),
+        ("branch_staff", []),
+        ("other_branch_staff", ["session_unavailable"]),
+    ],
+)
+async def test_mark_is_rejected_outside_the_callers_scope(
+    session, create_client, occurrence, ava, caller, expected_codes
+):
+    client = create_client(await create_caller(session, caller, occurrence))
+
+    result = await sync_marks(client, build_mark(occurrence, ava))
+
+    assert list_rejection_codes(result) == expected_codes
+
+
+async def test_sync_reveals_no_record_outside_the_callers_scope(
+    session, create_client, volunteer_client, occurrence, ava
+):
+    await sync_marks(volunteer_client, build_mark(occurrence, ava))
+    other_client = create_client(await create_caller(session, "other_branch_staff", occurrence))
+
+    result = await sync_marks(other_client, build_mark(occurrence, ava))
+
+    assert result["attendance"] == []
+
+
+async def test_assignment_grants_nothing_after_the_role_is_removed(
+    volunteer_client, volunteer, occurrence
+):
+    volunteer.roles = [Role.MEMBER]
+
+    response = await volunteer_client.get(f"/sessions/{occurrence.id}/safety-sheets")
+
+    assert response.status_code == 403
