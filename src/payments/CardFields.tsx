@@ -2,6 +2,7 @@ import { useWatch, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { requestLimits } from '../api/generatedLimits'
 import { CheckboxField, Icon, Text, TextField } from '../components'
 import { spacing, useIsCompactLayout } from '../theme'
 import {
@@ -14,8 +15,6 @@ import {
   isValidSecurityCode,
 } from './cardInput'
 import type { CardFormValues } from './useCardForm'
-
-const MAX_POSTAL_CODE_LENGTH = 12
 
 type Props = { control: Control<CardFormValues>; hasSaveOption?: boolean }
 
@@ -71,7 +70,7 @@ export function CardFields({ control, hasSaveOption }: Props) {
         control={control}
         name="postalCode"
         label={t('form.postalCode')}
-        maxLength={MAX_POSTAL_CODE_LENGTH}
+        maxLength={requestLimits.CardCreate.postalCode.maxLength}
         autoCapitalize="characters"
         autoComplete="postal-code"
         autoCorrect={false}
