@@ -82,7 +82,7 @@ async def update_participants(
     return await load_registration_response(session, principal, id)
 
 
-@router.get("/registrations/{id}/checkout")
+@router.get("/registrations/{id}/checkout", tags=["family"])
 async def get_checkout(
     id: UUID, principal: CurrentPrincipal, session: DatabaseSession, gateway: OptionalGateway
 ) -> CheckoutState:

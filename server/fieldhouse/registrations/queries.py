@@ -14,8 +14,14 @@ from fieldhouse.errors import ForbiddenError, NotFoundError
 from fieldhouse.i18n import _
 from fieldhouse.pagination import PageQuery, RowPage, fetch_page
 from fieldhouse.registrations.lifecycle import ENDED_STATUSES
-from fieldhouse.registrations.models import Participant, Registration
-from fieldhouse.registrations.occupancy import CURRENT_TIME, HAS_EXPIRED_OFFER, WAITLIST_POSITION
+from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
+from fieldhouse.registrations.occupancy import (
+    CURRENT_TIME,
+    HAS_EXPIRED_HOLD,
+    HAS_EXPIRED_OFFER,
+    IS_WAITING,
+    WAITLIST_POSITION,
+)
 
 NOT_MANAGED_MESSAGE = _("Only the head of your household can change this registration.")
 
@@ -86,7 +92,12 @@ def select_registration_details(principal: Principal) -> Select[Registration, in
 async def fetch_registration_page(
     session: AsyncSession, principal: Principal, *, period: Period, query: PageQuery
 ) -> RowPage:
+    # After the start, a draft cannot be resumed and nobody is promoted.
+    has_no_spot = or_(
+        Registration.status == RegistrationStatus.DRAFT, HAS_EXPIRED_HOLD.is_(True), IS_WAITING
+    )
     is_past = or_(
+        and_(Offering.starts_at <= CURRENT_TIME, has_no_spot),
         Offering.ends_at <= CURRENT_TIME,
         Registration.status.in_(ENDED_STATUSES),
         HAS_EXPIRED_OFFER.is_(True),

@@ -169,6 +169,13 @@ async def test_two_adults_paying_at_once_are_charged_once(
     assert list_charged_amounts(gateway) == [8000]
 
 
+async def test_successful_checkout_locks_the_offering_once(client, hold, card, record_statements):
+    with record_statements() as statements:
+        await post_checkout(client, hold, card, total_cents=8000)
+
+    assert sum("UPDATE OF offerings" in statement for statement in statements) == 1
+
+
 async def test_checkout_of_a_confirmed_registration_charges_nothing(
     client, gateway, paid_registration, card
 ):

@@ -1,0 +1,41 @@
+import pytest
+
+from dev.factories.catalog import create_class
+from dev.factories.households import create_person
+from dev.factories.users import create_user
+from fieldhouse.notifications.types import NotificationType
+from tests.support.checkout import list_notification_bodies
+from tests.support.registrations import post_registration
+
+
+@pytest.fixture
+async def offering(session, branch):
+    return await create_class(session, branch)
+
+
+async def test_booking_for_another_adult_notifies_them_once(client, session, household, offering):
+    spouse = await create_user(session, await create_person(session, household))
+
+    await post_registration(client, offering, [spouse.person], idempotency_key="key")
+    await post_registration(client, offering, [spouse.person], idempotency_key="key")
+
+    bodies = await list_notification_bodies(session, spouse, NotificationType.BOOKING_CONFIRMED)
+    assert bodies == ["A spot was booked for you (Wed, Jan 13 at 9:00 AM)."]
+
+
+async def test_booking_for_oneself_sends_no_notification(client, session, head, offering):
+    await post_registration(client, offering, [head.person])
+
+    assert await list_notification_bodies(session, head, NotificationType.BOOKING_CONFIRMED) == []
+
+
+async def test_booking_for_a_child_executes_no_additional_statement(
+    client, head, ava, offering, record_statements
+):
+    with record_statements() as own_statements:
+        await post_registration(client, offering, [head.person])
+
+    with record_statements() as child_statements:
+        await post_registration(client, offering, [ava])
+
+    assert len(child_statements) == len(own_statements)

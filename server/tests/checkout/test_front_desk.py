@@ -1,0 +1,137 @@
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import select
+
+from dev.factories.billing import create_card
+from dev.factories.checkout import create_paid_registration
+from dev.factories.forms import create_required_form
+from fieldhouse.billing.refunds import send_refunds
+from fieldhouse.catalog.models import Occurrence
+from fieldhouse.checkout.cancellation import cancel_for_member
+from fieldhouse.checkout.offering_changes import cancel_offering, change_capacity
+from fieldhouse.checkout.registering import register_for_member
+from fieldhouse.clock import get_current_time
+from fieldhouse.errors import ConflictError, NotFoundError
+from fieldhouse.notifications.types import NotificationType
+from fieldhouse.registrations.models import RegistrationStatus
+from tests.support.checkout import get_registration, list_notification_bodies
+
+
+async def register_at_desk(session, offering, household, persons):
+    [registration] = await register_for_member(
+        session,
+        offering_id=offering.id,
+        household_id=household.id,
+        quantities={person.id: 1 for person in persons},
+    )
+    return registration
+
+
+async def test_registration_with_unsigned_forms_confirms_with_an_open_invoice(
+    client, session, program, household, ava
+):
+    await create_required_form(session, program)
+
+    registration = await register_at_desk(session, program, household, [ava])
+
+    response = await get_registration(client, registration)
+    assert (response["status"], response["balanceCents"]) == ("confirmed", 4000)
+
+
+async def test_registration_is_allowed_after_the_start(session, clock, program, household, ava):
+    clock.move_to(program.starts_at + timedelta(minutes=1))
+
+    registration = await register_at_desk(session, program, household, [ava])
+
+    assert registration.status is RegistrationStatus.CONFIRMED
+
+
+async def test_registration_is_refused_after_the_end(session, clock, program, household, ava):
+    clock.move_to(program.ends_at)
+
+    with pytest.raises(ConflictError, match="already_ended"):
+        await register_at_desk(session, program, household, [ava])
+
+
+async def test_registration_respects_the_capacity(session, program, household, head, hold):
+    with pytest.raises(ConflictError, match="full"):
+        await register_at_desk(session, program, household, [head.person])
+
+
+async def test_registration_completes_the_members_hold(
+    session, program, household, hold, ava, theo
+):
+    registration = await register_at_desk(session, program, household, [ava, theo])
+
+    assert (registration.id, registration.status) == (hold.id, RegistrationStatus.CONFIRMED)
+
+
+async def test_registration_refuses_a_person_of_another_household(
+    session, program, household, other_head
+):
+    with pytest.raises(NotFoundError):
+        await register_at_desk(session, program, household, [other_head.person])
+
+
+@pytest.mark.parametrize(("should_refund", "expected_net_cents"), [(True, 0), (False, 8000)])
+async def test_cancellation_ignores_the_deadline(
+    session, gateway, program, paid_registration, should_refund, expected_net_cents
+):
+    program.cancel_deadline = get_current_time() - timedelta(days=1)
+
+    refunds = await cancel_for_member(session, paid_registration.id, should_refund=should_refund)
+    await send_refunds(session, gateway, refunds=refunds)
+
+    assert paid_registration.status is RegistrationStatus.CANCELLED
+    assert gateway.ledger.calculate_net_cents() == expected_net_cents
+
+
+async def test_cancellation_notifies_the_member(session, head, paid_registration):
+    await cancel_for_member(session, paid_registration.id)
+
+    [body] = await list_notification_bodies(session, head, NotificationType.CANCELLED_BY_BRANCH)
+    assert body.startswith("The front desk made this change.")
+
+
+async def test_cancelled_offering_refunds_everyone(
+    session, gateway, program, card, ava, other_head
+):
+    other_card = await create_card(session, other_head)
+    await create_paid_registration(session, gateway, program, card, [ava])
+    await create_paid_registration(session, gateway, program, other_card, [other_head.person])
+
+    refunds = await cancel_offering(session, offering_id=program.id)
+    await send_refunds(session, gateway, refunds=refunds)
+
+    assert [charge.refunded_cents for charge in gateway.ledger.list_charges()] == [4000, 4000]
+
+
+async def test_cancelled_offering_notifies_participants_and_the_waitlist(
+    session, program, head, other_head, paid_registration, waitlist_entry
+):
+    await cancel_offering(session, offering_id=program.id, reason="The gym is closed.")
+
+    notification_type = NotificationType.CANCELLED_BY_BRANCH
+    [body] = await list_notification_bodies(session, head, notification_type)
+    assert body.endswith("Winter Basketball (Tue, Jan 26 at 9:00 AM). The gym is closed.")
+    assert await list_notification_bodies(session, other_head, notification_type) == [body]
+
+
+async def test_cancelled_offering_cancels_its_occurrences(session, program):
+    await cancel_offering(session, offering_id=program.id)
+
+    assert await session.scalar(select(Occurrence.cancelled_at)) == get_current_time()
+
+
+async def test_raised_capacity_promotes_the_waitlist(
+    other_client, session, program, hold, waitlist_entry
+):
+    await change_capacity(session, offering_id=program.id, capacity=3)
+
+    assert (await get_registration(other_client, waitlist_entry))["canAcceptOffer"]
+
+
+async def test_capacity_below_the_spots_taken_is_refused(session, program, hold):
+    with pytest.raises(ConflictError, match="capacity_too_low"):
+        await change_capacity(session, offering_id=program.id, capacity=1)
