@@ -33,10 +33,13 @@ from fieldhouse.checkout.registering import register_participants
 from fieldhouse.clock import get_current_time
 from fieldhouse.errors import ConflictError
 from fieldhouse.registrations.lifecycle import RegistrationRequest
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
 
 PRICE_CENTS = 4000
 HOUSEHOLD_COUNT = 4
+OCCUPYING_STATES = ("confirmed", "pending_payment", "offered")
+ACTIVE_STATES = (*OCCUPYING_STATES, "waitlisted")
+UNFINISHED_STATES = ("draft", "pending_payment", "offered", "expired")
 
 household_indexes = strategies.integers(0, HOUSEHOLD_COUNT - 1)
 child_index_sets = strategies.sets(strategies.integers(0, 2), min_size=1)
@@ -67,7 +70,7 @@ class RegistrationMachine(RuleBasedStateMachine):
     async def create_records(self, session, branch):
         branch = await session.merge(branch)
         self.program = await create_program(
-            session, branch, capacity=4, price_cents=PRICE_CENTS, starts_in=timedelta(days=90)
+            session, branch, capacity=6, price_cents=PRICE_CENTS, starts_in=timedelta(days=90)
         )
         self.heads = [await create_household_head(session, branch) for _ in range(HOUSEHOLD_COUNT)]
         self.children = [
@@ -108,7 +111,7 @@ class RegistrationMachine(RuleBasedStateMachine):
 
     def count_free_spots(self):
         capacity = next(iter(self.registrations.values())).offering.capacity
-        occupants = self.list_registrations("confirmed", "pending_payment", "offered")
+        occupants = self.list_registrations(*OCCUPYING_STATES)
         return capacity - sum(len(item.participants) for item in occupants)
 
     async def submit_request(self, session, household_index, child_indexes, **options):
@@ -123,9 +126,31 @@ class RegistrationMachine(RuleBasedStateMachine):
         [registration] = await register_participants(session, request, requester_person_id=None)
         await complete_requirements(session, registration, head)
 
+    async def pay_by_card(self, session, registration, household_index, card_number):
+        card = await create_card(session, self.heads[household_index], number=card_number)
+        request = PurchaseRequest(
+            user_id=card.user_id,
+            idempotency_key=str(uuid4()),
+            expected_total_cents=PRICE_CENTS * len(registration.participants),
+            card_id=card.id,
+        )
+        await purchase_registration(
+            session, self.gateway, registration=registration, request=request
+        )
+
+    async def cancel_and_refund(self, session, registration, person_id=None):
+        refunds = await cancel_as_member(session, registration.id, person_id=person_id)
+        await send_refunds(session, self.gateway, refunds=refunds)
+
     @initialize(child_indexes=child_index_sets)
-    def register_first_household(self, child_indexes):
-        self.run_transaction(self.submit_request, 0, child_indexes)
+    def fill_program(self, child_indexes):
+        """Start with a purchase, a hold and a waitlist, which random steps seldom all reach."""
+        self.run_transaction(self.submit_request, 0, {0, 1, 2})
+        [hold] = self.registrations.values()
+        self.run_transaction(self.pay_by_card, hold, 0, CardNumber.SUCCESS)
+        self.run_transaction(self.submit_request, 1, {0, 1, 2})
+        self.run_transaction(self.submit_request, 2, child_indexes, join_waitlist=True)
+        self.run_transaction(self.submit_request, 3, {0}, join_waitlist=True)
 
     @rule(household_index=household_indexes, child_indexes=child_index_sets)
     def register_children(self, household_index, child_indexes):
@@ -133,10 +158,10 @@ class RegistrationMachine(RuleBasedStateMachine):
             self.submit_request, household_index, child_indexes, join_waitlist=True
         )
 
-    @precondition(lambda self: self.list_registrations("draft", "offered", "expired"))
+    @precondition(lambda self: self.list_registrations(*UNFINISHED_STATES))
     @rule(data=strategies.data(), child_indexes=child_index_sets)
     def resume_registration(self, data, child_indexes):
-        registration, index = self.draw_registration(data, "draft", "offered", "expired")
+        registration, index = self.draw_registration(data, *UNFINISHED_STATES)
         self.run_transaction(
             self.submit_request, index, child_indexes, registration_id=registration.id
         )
@@ -145,35 +170,22 @@ class RegistrationMachine(RuleBasedStateMachine):
     @rule(data=strategies.data(), card_number=card_numbers)
     def pay_registration(self, data, card_number):
         registration, index = self.draw_registration(data, "pending_payment", "expired")
+        self.run_transaction(self.pay_by_card, registration, index, card_number)
 
-        async def pay_by_card(session):
-            card = await create_card(session, self.heads[index], number=card_number)
-            request = PurchaseRequest(
-                user_id=card.user_id,
-                idempotency_key=str(uuid4()),
-                expected_total_cents=PRICE_CENTS * len(registration.participants),
-                card_id=card.id,
-            )
-            await purchase_registration(
-                session, self.gateway, registration=registration, request=request
-            )
+    @precondition(lambda self: self.list_registrations(*ACTIVE_STATES))
+    @rule(data=strategies.data())
+    def cancel_registration(self, data):
+        registration, _index = self.draw_registration(data, *ACTIVE_STATES)
+        self.run_transaction(self.cancel_and_refund, registration)
 
-        self.run_transaction(pay_by_card)
+    @precondition(lambda self: self.list_registrations(*ACTIVE_STATES))
+    @rule(data=strategies.data())
+    def withdraw_child(self, data):
+        registration, index = self.draw_registration(data, *ACTIVE_STATES)
+        child = next(item for item in self.children[index] if item.id in registration.person_ids)
+        self.run_transaction(self.cancel_and_refund, registration, child.id)
 
-    @rule(data=strategies.data(), child_index=strategies.none() | strategies.integers(0, 2))
-    def cancel_registration(self, data, child_index):
-        registration, index = self.draw_registration(
-            data, *RegistrationStatus, "offered", "expired"
-        )
-        person_id = None if child_index is None else self.children[index][child_index].id
-
-        async def cancel_and_refund(session):
-            refunds = await cancel_as_member(session, registration.id, person_id=person_id)
-            await send_refunds(session, self.gateway, refunds=refunds)
-
-        self.run_transaction(cancel_and_refund)
-
-    @rule(capacity=strategies.integers(0, 7))
+    @rule(capacity=strategies.integers(0, 9))
     def set_capacity(self, capacity):
         self.run_transaction(change_capacity, offering_id=self.program.id, capacity=capacity)
 
