@@ -416,7 +416,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/registrations/${encodeURIComponent(String(queryArg.id))}/checkout`,
         }),
-        providesTags: ['registrations'],
+        providesTags: ['registrations', 'family'],
       }),
       completeCheckout: build.mutation<CompleteCheckoutApiResponse, CompleteCheckoutApiArg>({
         query: (queryArg) => ({

@@ -1,6 +1,5 @@
 """Reads of registrations, scoped to the caller."""
 
-from collections.abc import Collection
 from enum import StrEnum
 from uuid import UUID
 
@@ -42,11 +41,6 @@ def build_visibility_condition(principal: Principal) -> ColumnElement[bool]:
 
 def can_manage_registration(principal: Principal, registration: Registration) -> bool:
     return principal.is_household_head or registration.person_ids <= principal.managed_person_ids
-
-
-def ensure_persons_are_managed(principal: Principal, person_ids: Collection[UUID]) -> None:
-    if not principal.managed_person_ids.issuperset(person_ids):
-        raise NotFoundError
 
 
 def ensure_registration_is_managed(principal: Principal, registration: Registration) -> None:
