@@ -8,6 +8,8 @@ import { PersonFormScreen } from '../screens/family/PersonFormScreen'
 import { InvoiceDetailScreen } from '../screens/financials/InvoiceDetailScreen'
 import { MemberCardsScreen } from '../screens/memberCards/MemberCardsScreen'
 import { RegistrationDetailScreen } from '../screens/registrations/RegistrationDetailScreen'
+import { RentalRequestScreen } from '../screens/rentals/RentalRequestScreen'
+import { SpaceScreen } from '../screens/rentals/SpaceScreen'
 import { CalendarSubscriptionScreen } from '../screens/schedule/CalendarSubscriptionScreen'
 import { TicketsScreen } from '../screens/tickets/TicketsScreen'
 import { UpcomingTicketsScreen } from '../screens/tickets/UpcomingTicketsScreen'
@@ -22,6 +24,8 @@ export function RootStack() {
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
+      <Stack.Screen name="Space" component={SpaceScreen} />
+      <Stack.Screen name="RentalRequest" component={RentalRequestScreen} />
       <Stack.Screen name="RegistrationDetail" component={RegistrationDetailScreen} />
       <Stack.Screen name="PersonForm" component={PersonFormScreen} />
       <Stack.Screen name="HealthForm" component={HealthFormScreen} />

@@ -26,6 +26,7 @@ export const linking: LinkingOptions<DrawerParams> = {
             },
           },
           ClassDetail: 'classes/:classId',
+          Space: 'spaces/:spaceId',
           InvoiceDetail: 'invoices/:invoiceId',
           RegistrationDetail: 'registrations/:registrationId',
           Tickets: 'registrations/:registrationId/tickets',

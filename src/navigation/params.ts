@@ -10,6 +10,8 @@ export type RootStackParams = {
   InvoiceDetail: { invoiceId: string }
   PersonForm: { personId?: string }
   RegistrationDetail: { registrationId: string }
+  Space: { spaceId: string }
+  RentalRequest: { spaceId: string; startsAt: string; hourCount: number }
   Tickets: { registrationId: string }
   UpcomingTickets: undefined
   MemberCards: undefined

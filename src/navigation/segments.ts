@@ -2,6 +2,7 @@ import type { ComponentType } from 'react'
 
 import { ClassScheduleScreen } from '../screens/classes/ClassScheduleScreen'
 import { RegistrationListScreen } from '../screens/registrations/RegistrationListScreen'
+import { SpaceListScreen } from '../screens/rentals/SpaceListScreen'
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen'
 import type { FeatureGate } from './features'
 import type { BookSegment, ScheduleSegment } from './params'
@@ -11,6 +12,7 @@ export type Segment = FeatureGate & { key: BookSegment | ScheduleSegment; compon
 
 export const bookSegments: Segment[] = [
   { key: 'classes', feature: 'classes', component: ClassScheduleScreen },
+  { key: 'rentals', feature: 'rentals', component: SpaceListScreen },
 ]
 
 export const scheduleSegments: Segment[] = [

@@ -10,6 +10,7 @@ from dev.sample_data.events import load_events
 from dev.sample_data.health import load_health_data
 from dev.sample_data.members import create_sample_center
 from dev.sample_data.programs import load_programs
+from dev.sample_data.rentals import load_rentals
 from dev.sample_data.spaces import load_spaces
 from fieldhouse.config import Settings
 
@@ -22,6 +23,7 @@ LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = [
     load_classes,
     load_programs,
     load_events,
+    load_rentals,
 ]
 
 

@@ -1,0 +1,109 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { getErrorMessage, isRefusal } from '../../api/errors'
+import {
+  Button,
+  DetailSkeleton,
+  Notice,
+  QueryView,
+  ScreenFooter,
+  ScrollContent,
+  useDiscardGuard,
+  useOfflineReason,
+} from '../../components'
+import { formatCurrency } from '../../formatting'
+import { PaymentMethodPicker } from '../../payments'
+import { spacing } from '../../theme'
+import { ChangeTimeSheet } from './ChangeTimeSheet'
+import { PaymentOptionField } from './PaymentOptionField'
+import { QuoteSummary } from './QuoteSummary'
+import { RentalFields } from './RentalFields'
+import { RentalPolicy } from './RentalPolicy'
+import type { RentalTime } from './rentalTime'
+import { RentalTimeRow } from './RentalTimeRow'
+import { useRentalRequest, type RentalRequestOptions } from './useRentalRequest'
+
+export function RentalForm(props: RentalRequestOptions) {
+  const { t } = useTranslation('rentals')
+  const { space } = props
+  const { currency, timezone } = space.branch
+  const request = useRentalRequest(props)
+  const { discardSheet } = useDiscardGuard(request.hasChanges)
+  const offlineReason = useOfflineReason()
+  const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false)
+  const changeTimeAction = { label: t('form.changeTime'), onPress: () => setIsTimeSheetOpen(true) }
+  const amountDue = formatCurrency(request.dueOnApprovalCents ?? 0, currency)
+
+  function selectTime(time: RentalTime) {
+    request.changeTime(time)
+    setIsTimeSheetOpen(false)
+  }
+
+  return (
+    <>
+      <QueryView query={request.quoteQuery} skeleton={<DetailSkeleton />}>
+        {(quote) => (
+          <>
+            <ScrollContent>
+              <RentalTimeRow
+                title={space.name}
+                branch={space.branch}
+                startsAt={quote.startsAt}
+                endsAt={quote.endsAt}
+                trailing={
+                  <Button
+                    variant="link"
+                    label={t('form.change')}
+                    aria-label={changeTimeAction.label}
+                    onPress={changeTimeAction.onPress}
+                  />
+                }
+              />
+              <RentalFields control={request.control} space={space} />
+              <QuoteSummary quote={quote} currency={currency} />
+              <PaymentOptionField control={request.control} quote={quote} branch={space.branch} />
+              {request.paymentMethod && (
+                <PaymentMethodPicker paymentMethod={request.paymentMethod} />
+              )}
+              <RentalPolicy quote={quote} timeZone={timezone} />
+            </ScrollContent>
+            {request.submitError !== undefined && (
+              <Notice
+                tone="error"
+                message={getErrorMessage(request.submitError)}
+                action={
+                  isRefusal(request.submitError, 'slot_unavailable') ? changeTimeAction : undefined
+                }
+                style={styles.error}
+              />
+            )}
+            <ScreenFooter summary={{ label: t('price.dueOnApproval'), value: amountDue }}>
+              <Button
+                label={t('form.submit')}
+                loading={request.isSubmitting}
+                disabled={!request.canSubmit}
+                disabledReason={space.requestDisabledReason ?? offlineReason}
+                onPress={request.submitRequest}
+              />
+            </ScreenFooter>
+          </>
+        )}
+      </QueryView>
+      {isTimeSheetOpen && (
+        <ChangeTimeSheet
+          space={space}
+          initialTime={request.time}
+          onSelect={selectTime}
+          onClose={() => setIsTimeSheetOpen(false)}
+        />
+      )}
+      {discardSheet}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  error: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
+})

@@ -1,0 +1,38 @@
+import type { RentalCreate, RentalSlot } from '../../api/generated'
+import { formatTimeRange } from '../../formatting'
+
+/** A run of consecutive slots. */
+export type RentalTime = Pick<RentalCreate, 'startsAt' | 'hourCount'>
+
+/** Returns the slots that `time` covers, or none unless all of them are among the free `slots`. */
+export function findSelectedSlots(slots: RentalSlot[], time: RentalTime | null): RentalSlot[] {
+  const firstIndex = slots.findIndex(({ startsAt }) => startsAt === time?.startsAt)
+  if (!time || firstIndex === -1) return []
+  const freeSlots = slots
+    .slice(firstIndex, firstIndex + time.hourCount)
+    .filter(({ isFree }) => isFree)
+  return freeSlots.length === time.hourCount ? freeSlots : []
+}
+
+/**
+ * Returns the run after a press on `slot`. An adjacent slot extends it, a selected slot shortens
+ * it, and any other slot starts a new one.
+ */
+export function toggleSlot(selectedSlots: RentalSlot[], slot: RentalSlot): RentalSlot[] {
+  const selectedIndex = selectedSlots.indexOf(slot)
+  if (selectedIndex === 0) return selectedSlots.slice(1)
+  if (selectedIndex > 0) return selectedSlots.slice(0, selectedIndex)
+  if (slot.endsAt === selectedSlots.at(0)?.startsAt) return [slot, ...selectedSlots]
+  if (slot.startsAt === selectedSlots.at(-1)?.endsAt) return [...selectedSlots, slot]
+  return [slot]
+}
+
+export function convertToRentalTime(slots: RentalSlot[]): RentalTime | null {
+  return slots.length > 0 ? { startsAt: slots[0].startsAt, hourCount: slots.length } : null
+}
+
+/** "2:00 – 4:00 PM", or null for no slots. */
+export function formatSlotRange(slots: RentalSlot[], timeZone: string): string | null {
+  const lastSlot = slots.at(-1)
+  return lastSlot ? formatTimeRange(slots[0].startsAt, lastSlot.endsAt, timeZone) : null
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react'
+import { useForm, useWatch } from 'react-hook-form'
+
+import { applyFieldErrors } from '../../api/errors'
+import {
+  useCreateRentalMutation,
+  useGetRentalQuoteQuery,
+  type PaymentOption,
+  type RegistrationResponse,
+  type SpaceDetail,
+} from '../../api/generated'
+import { useIdempotencyKey } from '../../api/useIdempotencyKey'
+import { useCanPayByCard, usePaymentMethod } from '../../payments'
+import type { RentalTime } from './rentalTime'
+
+export type RentalFormValues = {
+  purpose: string
+  headcount: string
+  extraIds: string[]
+  paymentOption: PaymentOption
+}
+
+export type RentalRequestOptions = {
+  space: SpaceDetail
+  initialTime: RentalTime
+  onSuccess: (registration: RegistrationResponse) => void
+}
+
+/** The state behind RentalForm: its values, their quote, the card and the submission. */
+export function useRentalRequest({ space, initialTime, onSuccess }: RentalRequestOptions) {
+  const [createRental] = useCreateRentalMutation()
+  const withIdempotencyKey = useIdempotencyKey()
+  const canPayByCard = useCanPayByCard()
+  const paymentMethod = usePaymentMethod({ mustSaveCard: true })
+  const [time, setTime] = useState(initialTime)
+  const [submitError, setSubmitError] = useState<unknown>()
+  const form = useForm<RentalFormValues>({
+    defaultValues: { purpose: '', headcount: '', extraIds: [], paymentOption: 'deposit' },
+  })
+  const [checkedExtraIds, paymentOption] = useWatch({
+    control: form.control,
+    name: ['extraIds', 'paymentOption'],
+  })
+
+  // The branch can remove an extra while the form is open.
+  const extraIds = space.extras.map(({ id }) => id).filter((id) => checkedExtraIds.includes(id))
+  const quoteQuery = useGetRentalQuoteQuery({ id: space.id, ...time, extraIds })
+  // The previous quote stays visible while the next one loads, but only a current one is sent.
+  const { data: visibleQuote, currentData: currentQuote } = quoteQuery
+  const dueOnApprovalCents =
+    paymentOption === 'deposit' ? visibleQuote?.depositCents : visibleQuote?.totalCents
+  const requiresCard = canPayByCard && Boolean(dueOnApprovalCents)
+
+  function changeTime(nextTime: RentalTime) {
+    setTime(nextTime)
+    setSubmitError(undefined)
+  }
+
+  async function sendRequest(values: RentalFormValues) {
+    if (!currentQuote) return
+    setSubmitError(undefined)
+    try {
+      const cardId = requiresCard ? await paymentMethod.resolveCardId() : null
+      if (requiresCard && cardId === null) return
+      const rentalCreate = {
+        ...values,
+        ...time,
+        spaceId: space.id,
+        headcount: Number(values.headcount),
+        extraIds,
+        expectedTotalCents: currentQuote.totalCents,
+        cardId,
+      }
+      onSuccess(
+        await withIdempotencyKey((key) =>
+          createRental({ 'Idempotency-Key': key, rentalCreate }).unwrap(),
+        ),
+      )
+    } catch (error) {
+      if (!applyFieldErrors(error, form)) setSubmitError(error)
+    }
+  }
+
+  return {
+    control: form.control,
+    time,
+    changeTime,
+    quoteQuery: { ...quoteQuery, currentData: visibleQuote },
+    dueOnApprovalCents,
+    paymentMethod: requiresCard ? paymentMethod : null,
+    hasChanges: form.formState.isDirty || paymentMethod.hasUnsavedInput,
+    canSubmit: currentQuote !== undefined && (!requiresCard || paymentMethod.isReady),
+    isSubmitting: form.formState.isSubmitting,
+    submitError,
+    submitRequest: form.handleSubmit(sendRequest),
+  }
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react'
+
+import {
+  useListSpaceAvailabilityQuery,
+  type RentalDay,
+  type RentalSlot,
+  type SpaceDetail,
+} from '../../api/generated'
+import { useNow } from '../../components'
+import { getCalendarDate, getMonthStart, getWeekStart, type CalendarDate } from '../../formatting'
+import {
+  convertToRentalTime,
+  findSelectedSlots,
+  formatSlotRange,
+  toggleSlot,
+  type RentalTime,
+} from './rentalTime'
+
+/** Six weeks, which cover every week that touches a month. */
+const MONTH_DAY_COUNT = 42
+
+export type SlotSelection = ReturnType<typeof useSlotSelection>
+
+function useMonthAvailability(spaceId: string, date: CalendarDate) {
+  return useListSpaceAvailabilityQuery({
+    id: spaceId,
+    dateFrom: getWeekStart(getMonthStart(date)),
+    dayCount: MONTH_DAY_COUNT,
+  })
+}
+
+function listFreeDates(days: RentalDay[] = []): CalendarDate[] {
+  return days.filter(({ slots }) => slots.some(({ isFree }) => isFree)).map(({ date }) => date)
+}
+
+/** The state behind SlotPicker. `time` becomes null when one of its slots is no longer free. */
+export function useSlotSelection(space: SpaceDetail, initialTime: RentalTime | null = null) {
+  const { timezone } = space.branch
+  const now = useNow(60_000)
+  const today = getCalendarDate(now, timezone)
+  const [requestedDate, setRequestedDate] = useState(
+    getCalendarDate(initialTime?.startsAt ?? now, timezone),
+  )
+  const [visibleMonth, setVisibleMonth] = useState(requestedDate)
+  const [requestedTime, setRequestedTime] = useState(initialTime)
+
+  // The screen can stay mounted past midnight.
+  const date = requestedDate < today ? today : requestedDate
+  const selectedMonthQuery = useMonthAvailability(space.id, date)
+  const visibleMonthQuery = useMonthAvailability(space.id, visibleMonth)
+  const day = selectedMonthQuery.currentData?.find((item) => item.date === date)
+  const selectedSlots = findSelectedSlots(day?.slots ?? [], requestedTime)
+
+  function selectDate(nextDate: CalendarDate) {
+    setRequestedDate(nextDate)
+    setVisibleMonth(nextDate)
+  }
+
+  function pressSlot(slot: RentalSlot) {
+    setRequestedTime(convertToRentalTime(toggleSlot(selectedSlots, slot)))
+  }
+
+  return {
+    today,
+    date,
+    dayQuery: { ...selectedMonthQuery, currentData: day },
+    freeDates: listFreeDates(visibleMonthQuery.currentData),
+    nextFreeDate: listFreeDates(selectedMonthQuery.currentData).find((item) => item > date),
+    selectedSlots,
+    time: convertToRentalTime(selectedSlots),
+    timeLabel: formatSlotRange(selectedSlots, timezone),
+    selectDate,
+    setVisibleMonth,
+    pressSlot,
+  }
+}
