@@ -1,5 +1,6 @@
 import { createEventChannel } from '../src/platform/createEventChannel'
 import type {
+  NotificationPress,
   PermissionStatus,
   PushMessage,
   PushService,
@@ -28,7 +29,7 @@ export class FakePushService implements PushService {
   reminders: Reminder[] = []
 
   private readonly messages = createEventChannel<PushMessage>()
-  private readonly presses = createEventChannel<string>()
+  private readonly presses = createEventChannel<NotificationPress>()
 
   onMessage = this.messages.subscribe
   emitMessage = this.messages.emit

@@ -7,12 +7,19 @@ import { ImmunizationFormScreen } from '../screens/family/immunizations/Immuniza
 import { PersonFormScreen } from '../screens/family/PersonFormScreen'
 import { InvoiceDetailScreen } from '../screens/financials/InvoiceDetailScreen'
 import { MemberCardsScreen } from '../screens/memberCards/MemberCardsScreen'
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen'
 import { RegistrationDetailScreen } from '../screens/registrations/RegistrationDetailScreen'
 import { RentalRequestScreen } from '../screens/rentals/RentalRequestScreen'
 import { SpaceScreen } from '../screens/rentals/SpaceScreen'
 import { CalendarSubscriptionScreen } from '../screens/schedule/CalendarSubscriptionScreen'
+import { DataDeletionScreen } from '../screens/settings/DataDeletionScreen'
+import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen'
+import { SettingsScreen } from '../screens/settings/SettingsScreen'
 import { TicketsScreen } from '../screens/tickets/TicketsScreen'
 import { UpcomingTicketsScreen } from '../screens/tickets/UpcomingTicketsScreen'
+import { BranchUpdateScreen } from '../screens/updates/BranchUpdateScreen'
+import { BranchUpdatesScreen } from '../screens/updates/BranchUpdatesScreen'
+import { ContactBranchScreen } from '../screens/updates/ContactBranchScreen'
 import type { RootStackParams } from './params'
 import { TabNavigator } from './TabNavigator'
 import { useStackOptions } from './useStackOptions'
@@ -36,6 +43,13 @@ export function RootStack() {
       <Stack.Screen name="UpcomingTickets" component={UpcomingTicketsScreen} />
       <Stack.Screen name="MemberCards" component={MemberCardsScreen} />
       <Stack.Screen name="CalendarSubscription" component={CalendarSubscriptionScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="BranchUpdates" component={BranchUpdatesScreen} />
+      <Stack.Screen name="BranchUpdate" component={BranchUpdateScreen} />
+      <Stack.Screen name="ContactBranch" component={ContactBranchScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
     </Stack.Navigator>
   )
 }

@@ -7,8 +7,13 @@ export type MenuEntry = FeatureGate & { key: keyof typeof navigationText.menu; t
 export const memberEntries: MenuEntry[] = [
   { key: 'registrations', target: 'schedule/registrations' },
   { key: 'memberCards', target: 'member-cards' },
+  { key: 'notifications', target: 'notifications' },
+  { key: 'updates', target: 'updates' },
 ]
 
 export const staffEntries: MenuEntry[] = []
 
-export const footerEntries: MenuEntry[] = []
+export const footerEntries: MenuEntry[] = [
+  { key: 'settings', target: 'settings' },
+  { key: 'contact', target: 'contact' },
+]

@@ -8,6 +8,13 @@ export type RootStackParams = {
   HealthForm: { personId: string; section: 'allergies' | 'medications' | 'conditions' }
   ImmunizationForm: { personId: string; immunizationId?: string }
   InvoiceDetail: { invoiceId: string }
+  Notifications: undefined
+  BranchUpdates: undefined
+  BranchUpdate: { updateId: string }
+  ContactBranch: undefined
+  Settings: undefined
+  NotificationSettings: undefined
+  DataDeletion: undefined
   PersonForm: { personId?: string }
   RegistrationDetail: { registrationId: string }
   Space: { spaceId: string }

@@ -67,6 +67,8 @@ export type PushMessage = {
   target: string
 }
 
+export type NotificationPress = Pick<PushMessage, 'id' | 'target'>
+
 export type Reminder = PushMessage & { triggerAt: Date }
 
 export type PushService = {
@@ -81,7 +83,7 @@ export type PushService = {
   /** Makes `reminders` the only scheduled notifications. Those in the past are skipped. */
   replaceReminders(reminders: Reminder[]): Promise<void>
   /** A tap made before any listener exists, as on a cold start, goes to the first listener. */
-  onNotificationPress(listener: (target: string) => void): Unsubscribe
+  onNotificationPress(listener: (press: NotificationPress) => void): Unsubscribe
   /** Removes every displayed and scheduled notification. */
   clearNotifications(): Promise<void>
 }

@@ -11,6 +11,7 @@ export const connectivitySlice = createSlice({
     /** True from the start of an outage until the queries have been refetched after it. */
     needsRefetch: false,
     busyRetryCount: 0,
+    foregroundCount: 0,
   },
   reducers: {
     connectivityChanged(state, { payload: isOnline }: PayloadAction<boolean>) {
@@ -22,10 +23,14 @@ export const connectivitySlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(baseApi.internalActions.onOnline, (state) => {
-      state.isOnline = true
-      state.needsRefetch = false
-    }),
+    builder
+      .addCase(baseApi.internalActions.onOnline, (state) => {
+        state.isOnline = true
+        state.needsRefetch = false
+      })
+      .addCase(baseApi.internalActions.onFocus, (state) => {
+        state.foregroundCount += 1
+      }),
 })
 
 export const { busyRetryScheduled, connectivityChanged } = connectivitySlice.actions
@@ -39,4 +44,9 @@ export function reportDeviceConnectivity(isOnline: boolean): AppThunk {
 
 export function useIsOnline(): boolean {
   return useAppSelector((state) => state.connectivity.isOnline)
+}
+
+/** Increases on each return to the foreground, so an effect that depends on it runs again. */
+export function useForegroundCount(): number {
+  return useAppSelector((state) => state.connectivity.foregroundCount)
 }

@@ -6,9 +6,14 @@ import type { Language } from '../i18n'
 export type Preferences = {
   appearance: 'system' | 'light' | 'dark'
   language: 'system' | Language
+  areRemindersEnabled: boolean
 }
 
-const initialState: Preferences = { appearance: 'system', language: 'system' }
+const initialState: Preferences = {
+  appearance: 'system',
+  language: 'system',
+  areRemindersEnabled: true,
+}
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

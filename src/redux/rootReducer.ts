@@ -8,6 +8,7 @@ import { connectivitySlice } from './connectivity'
 import { encryptedReducer } from './encrypted'
 import { encryptedMigrations, rootMigrations } from './migrations'
 import { preferencesSlice } from './preferences'
+import { pushSlice } from './push'
 import { sessionSlice } from './session'
 
 /** Stored unencrypted, so none of these may hold health, billing or card data. */
@@ -22,6 +23,7 @@ export function createRootReducer({ encryptedStorage, keyValueStorage }: Platfor
       encryptedReducer,
     ),
     preferences: preferencesSlice.reducer,
+    push: pushSlice.reducer,
     session: sessionSlice.reducer,
   })
 

@@ -6,6 +6,7 @@ import type {
   AuthBrowserResult,
   DateTimePickerProps,
   KeyValueStorage,
+  NotificationPress,
   PermissionStatus,
   PickedFile,
   PickResult,
@@ -111,7 +112,7 @@ function createFakeConnectivity() {
 
 function createMockPushService() {
   const messages = createEventChannel<PushMessage>()
-  const presses = createEventChannel<string>()
+  const presses = createEventChannel<NotificationPress>()
   return {
     register: mockAsync<string | null>('device-token'),
     getPermissionStatus: mockAsync<PermissionStatus>('undetermined'),

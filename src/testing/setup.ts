@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native'
 import { i18n } from '../i18n'
+import { FakeWebSocket } from './FakeWebSocket'
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'))
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'))
@@ -11,3 +12,8 @@ jest.mock(
 configure({ asyncUtilTimeout: 20_000 })
 
 beforeEach(() => i18n.changeLanguage('en'))
+
+Object.assign(globalThis, { WebSocket: FakeWebSocket })
+beforeEach(() => {
+  FakeWebSocket.instances = []
+})

@@ -2,22 +2,23 @@ import { Platform } from 'react-native'
 import notifee, { type Event, EventType, type Notification } from 'react-native-notify-kit'
 
 import { createEventChannel } from '../createEventChannel'
-import type { PushService } from '../PlatformServices'
+import type { NotificationPress, PushService } from '../PlatformServices'
 
 /** Must run at startup: Android delivers a background press before any component mounts. */
 export function listenForNotificationPresses(): PushService['onNotificationPress'] {
-  const presses = createEventChannel<string>()
-  let pendingTarget: string | null = null
+  const presses = createEventChannel<NotificationPress>()
+  let pendingPress: NotificationPress | null = null
 
   function handlePress(notification: Notification | undefined) {
+    const id = notification?.id
     const target = notification?.data?.target
-    if (typeof target !== 'string') {
+    if (id === undefined || typeof target !== 'string') {
       return
     }
     if (presses.hasListeners()) {
-      presses.emit(target)
+      presses.emit({ id, target })
     } else {
-      pendingTarget = target
+      pendingPress = { id, target }
     }
   }
 
@@ -35,9 +36,9 @@ export function listenForNotificationPresses(): PushService['onNotificationPress
   }
 
   return (listener) => {
-    if (pendingTarget !== null) {
-      listener(pendingTarget)
-      pendingTarget = null
+    if (pendingPress !== null) {
+      listener(pendingPress)
+      pendingPress = null
     }
     return presses.subscribe(listener)
   }

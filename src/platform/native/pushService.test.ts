@@ -11,8 +11,8 @@ import { createPushService } from './pushService'
 
 jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'))
 
-const TARGET = 'registrations/7'
-const NOTIFICATION = { data: { target: TARGET } }
+const PRESS = { id: 'notification-1', target: 'registrations/7' }
+const NOTIFICATION = { id: PRESS.id, data: { target: PRESS.target } }
 const PRESS_EVENT = { type: EventType.PRESS, detail: { notification: NOTIFICATION } }
 
 /** Follows Android: the status is DENIED until the user answers the prompt. */
@@ -66,7 +66,7 @@ describe('permission', () => {
 })
 
 describe('onMessage', () => {
-  const message = { id: '1', title: 'Booked', body: 'Aqua Fit', target: TARGET }
+  const message = { id: '1', title: 'Booked', body: 'Aqua Fit', target: PRESS.target }
 
   it('receives an emitted message', () => {
     const pushService = createPushService(createFakeStorage())
@@ -94,13 +94,13 @@ describe('onNotificationPress', () => {
   const listener = jest.fn()
 
   it.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
-    'receives the target of a press from %s',
+    'receives the id and target of a press from %s',
     (source) => {
       createPushService(createFakeStorage()).onNotificationPress(listener)
 
       jest.mocked(notifee[source]).mock.lastCall?.[0](PRESS_EVENT)
 
-      expect(listener).toHaveBeenCalledWith(TARGET)
+      expect(listener).toHaveBeenCalledWith(PRESS)
     },
   )
 
@@ -121,16 +121,16 @@ describe('onNotificationPress', () => {
     pushService.onNotificationPress(listener)
     pushService.onNotificationPress(listener)
 
-    expect(listener.mock.calls).toEqual([[TARGET]])
+    expect(listener.mock.calls).toEqual([[PRESS]])
   })
 
-  it('receives the target of the notification that launched the app', async () => {
+  it('receives the id and target of the notification that launched the app', async () => {
     jest
       .mocked(notifee.getInitialNotification)
       .mockResolvedValue({ notification: NOTIFICATION, pressAction: { id: 'default' } })
 
     createPushService(createFakeStorage()).onNotificationPress(listener)
 
-    await waitFor(() => expect(listener).toHaveBeenCalledWith(TARGET))
+    await waitFor(() => expect(listener).toHaveBeenCalledWith(PRESS))
   })
 })

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { getErrorMessage } from '../../api/errors'
+import { useGetUnreadCountQuery, useMarkAllNotificationsReadMutation } from '../../api/generated'
+import { Button, Row, Text, useOfflineReason, useSnackbar } from '../../components'
+import { spacing } from '../../theme'
+
+export function UnreadSummary() {
+  const { t } = useTranslation('notifications')
+  const showSnackbar = useSnackbar()
+  const offlineReason = useOfflineReason()
+  const unreadCount = useGetUnreadCountQuery().data?.unreadCount ?? 0
+  const [sendMarkAllRead, { isLoading }] = useMarkAllNotificationsReadMutation()
+
+  async function markAllRead() {
+    const { error } = await sendMarkAllRead()
+    showSnackbar(error ? getErrorMessage(error) : t('allRead'))
+  }
+
+  if (unreadCount === 0) return null
+  return (
+    <Row style={styles.row}>
+      <Text variant="heading">{t('unreadCount', { count: unreadCount })}</Text>
+      <Button
+        variant="link"
+        label={t('markAllRead')}
+        loading={isLoading}
+        disabledReason={offlineReason}
+        onPress={markAllRead}
+      />
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: 0,
+    paddingVertical: spacing.xs,
+  },
+})

@@ -1,0 +1,53 @@
+import { useEffect } from 'react'
+
+import { useApiClient } from '../../api/ApiClientContext'
+import { addTagTypes, api, type LiveMessage } from '../../api/generated'
+import { usePlatformServices } from '../../platform/PlatformServicesContext'
+import { useForegroundCount, useIsOnline } from '../../redux/connectivity'
+import { useAppDispatch } from '../../redux/hooks'
+import type { AppThunk } from '../../redux/store'
+import { openLiveConnection } from './liveConnection'
+
+type CacheTag = (typeof addTagTypes)[number]
+
+const BOOKING_TAGS: CacheTag[] = ['notifications', 'registrations', 'catalog', 'billing']
+const BOOKING_TARGET_PATTERN = /^(registrations|invoices)\//
+
+/** Receives notifications while the device is online, and refreshes the data that they concern. */
+export function useLiveNotifications(): void {
+  const apiClient = useApiClient()
+  const dispatch = useAppDispatch()
+  const { apiUrl } = usePlatformServices()
+  const isOnline = useIsOnline()
+  // The system can drop a suspended app's socket without a close event, so each return reconnects.
+  const foregroundCount = useForegroundCount()
+
+  useEffect(() => {
+    if (!isOnline) return
+    return openLiveConnection({
+      apiUrl,
+      getAccessToken: () => apiClient.getAccessToken(),
+      onMessage: (message) => dispatch(handleMessage(message)),
+      // Refetching the profile renews an expired token, and ends a revoked session.
+      onTokenRejected: () => dispatch(api.util.invalidateTags(['me'])),
+    })
+  }, [apiClient, apiUrl, dispatch, foregroundCount, isOnline])
+}
+
+function handleMessage(message: LiveMessage): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    if (message.notification && message.shouldAlert) {
+      services.pushService.emitMessage(message.notification)
+    }
+    // RTK Query does not restart a running query, whose response may predate the change.
+    await Promise.all(dispatch(api.util.getRunningQueriesThunk()))
+    dispatch(api.util.invalidateTags(getStaleTags(message)))
+  }
+}
+
+function getStaleTags({ type, notification }: LiveMessage): CacheTag[] {
+  if (type === 'notifications_read') return ['notifications']
+  if (notification && BOOKING_TARGET_PATTERN.test(notification.target)) return BOOKING_TAGS
+  // Anything can have changed before `ready`, or with a notification of another kind.
+  return [...addTagTypes]
+}

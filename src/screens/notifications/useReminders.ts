@@ -1,0 +1,25 @@
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useSchedule } from '../../api/storedQueries'
+import { usePlatformServices } from '../../platform/PlatformServicesContext'
+import { useForegroundCount } from '../../redux/connectivity'
+import { useAppSelector } from '../../redux/hooks'
+import { useNotificationPermission } from '../../redux/push'
+import { buildReminders } from './reminders'
+
+/** Keeps the device's scheduled reminders equal to the household's schedule. */
+export function useReminders(): void {
+  const { t } = useTranslation('notifications')
+  const { pushService } = usePlatformServices()
+  const { data: schedule } = useSchedule()
+  const isEnabled = useAppSelector((state) => state.preferences.areRemindersEnabled)
+  const isPermitted = useNotificationPermission() === 'granted'
+  // The device holds a limited number of reminders, so each return schedules the next ones.
+  const foregroundCount = useForegroundCount()
+
+  useEffect(() => {
+    if (!isEnabled) pushService.replaceReminders([])
+    else if (isPermitted && schedule) pushService.replaceReminders(buildReminders(schedule, t))
+  }, [foregroundCount, isEnabled, isPermitted, pushService, schedule, t])
+}

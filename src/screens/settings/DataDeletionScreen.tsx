@@ -1,0 +1,90 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { getErrorMessage } from '../../api/errors'
+import { useGetDeletionStatusQuery, useWithdrawDeletionRequestMutation } from '../../api/generated'
+import {
+  Button,
+  DetailSkeleton,
+  Header,
+  ListRow,
+  Notice,
+  QueryView,
+  Screen,
+  ScreenFooter,
+  ScrollContent,
+  Text,
+  useOfflineReason,
+  useSnackbar,
+} from '../../components'
+import { formatDate } from '../../formatting'
+import { RequestDeletionSheet } from './RequestDeletionSheet'
+
+const CONSEQUENCES = [
+  { key: 'deleted', icon: 'delete-outline' },
+  { key: 'kept', icon: 'receipt-text-outline' },
+  { key: 'account', icon: 'account-off-outline' },
+] as const
+
+export function DataDeletionScreen() {
+  const { t } = useTranslation('settings')
+  const showSnackbar = useSnackbar()
+  const offlineReason = useOfflineReason()
+  const query = useGetDeletionStatusQuery()
+  const [withdrawDeletionRequest, { isLoading }] = useWithdrawDeletionRequestMutation()
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+
+  async function withdrawRequest() {
+    const { error } = await withdrawDeletionRequest()
+    showSnackbar(error ? getErrorMessage(error) : t('deletion.withdrawn'))
+  }
+
+  return (
+    <Screen header={<Header title={t('deletion.title')} />}>
+      <QueryView query={query} skeleton={<DetailSkeleton hasArtwork={false} />}>
+        {({ pendingRequest }) => (
+          <>
+            <ScrollContent padded onRefresh={query.refetch}>
+              {pendingRequest ? (
+                <Notice
+                  tone="warning"
+                  icon="timer-sand"
+                  title={t('deletion.pendingTitle')}
+                  message={t('deletion.pendingMessage', {
+                    branch: pendingRequest.branch.name,
+                    date: formatDate(
+                      pendingRequest.requestedAt,
+                      pendingRequest.branch.timezone,
+                      'medium',
+                    ),
+                  })}
+                />
+              ) : (
+                <Text>{t('deletion.introduction')}</Text>
+              )}
+              {CONSEQUENCES.map(({ key, icon }) => (
+                <ListRow
+                  key={key}
+                  flush
+                  icon={icon}
+                  title={t(`deletion.consequences.${key}.title`)}
+                  subtitle={t(`deletion.consequences.${key}.message`)}
+                />
+              ))}
+            </ScrollContent>
+            <ScreenFooter>
+              <Button
+                variant={pendingRequest ? 'primary' : 'destructive'}
+                label={t(pendingRequest ? 'deletion.withdraw' : 'deletion.request')}
+                loading={isLoading}
+                disabledReason={offlineReason}
+                onPress={pendingRequest ? withdrawRequest : () => setIsSheetOpen(true)}
+              />
+            </ScreenFooter>
+          </>
+        )}
+      </QueryView>
+      {isSheetOpen && <RequestDeletionSheet onClose={() => setIsSheetOpen(false)} />}
+    </Screen>
+  )
+}

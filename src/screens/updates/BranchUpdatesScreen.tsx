@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import { api } from '../../api/generated'
+import { useMe } from '../../api/MeContext'
+import { useInfiniteList } from '../../api/useInfiniteList'
+import {
+  BranchUpdateRow,
+  EmptyState,
+  Header,
+  QueryList,
+  Screen,
+  SectionHeader,
+} from '../../components'
+import { useOpenTab } from '../../navigation/useOpenTab'
+
+export function BranchUpdatesScreen() {
+  const { t } = useTranslation('updates')
+  const navigation = useNavigation()
+  const openTab = useOpenTab()
+  const branch = useMe().homeBranch.name
+  const query = useInfiniteList(api.endpoints.listBranchUpdates, {})
+  return (
+    <Screen header={<Header title={t('feed.title')} />}>
+      <QueryList
+        query={query}
+        getItems={(updates) => updates}
+        getKey={(update) => update.id}
+        header={
+          <SectionHeader
+            large
+            title={t('feed.heading', { branch })}
+            action={{
+              label: t('feed.contact'),
+              onPress: () => navigation.navigate('ContactBranch'),
+            }}
+          />
+        }
+        renderItem={(update) => (
+          <BranchUpdateRow
+            update={update}
+            onPress={() => navigation.navigate('BranchUpdate', { updateId: update.id })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="bullhorn-outline"
+            message={t('feed.empty', { branch })}
+            action={{ label: t('feed.browse'), onPress: () => openTab('Book') }}
+          />
+        }
+      />
+    </Screen>
+  )
+}
