@@ -4,7 +4,7 @@ import { useCallback, useMemo } from 'react'
 import type { ApiRequest } from './baseApi'
 import { api, type addTagTypes } from './generated'
 
-type Page<Item> = { items: Item[]; nextCursor: string | null }
+type Page<Item> = { items: Item[]; nextCursor: string | null; totalCount?: number }
 
 type ListEndpoint<Args, Item> = { name: string; Types: { QueryArg: Args; ResultType: Page<Item> } }
 
@@ -61,6 +61,7 @@ export function useInfiniteList<Args extends { cursor?: string | null }, Item>(
   return {
     data: items,
     currentData: items,
+    totalCount: currentData?.pages[0].totalCount,
     error: query.error,
     fulfilledTimeStamp: query.fulfilledTimeStamp,
     hasNextPage,

@@ -1,11 +1,12 @@
-import { Image, StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { brand } from '../../theme'
+import { CoverPhoto } from './CoverPhoto'
 import { getMotif } from './motifs'
 
 type Props = {
   category: string
-  /** An absolute URL. The photo covers the motif once it has loaded. */
+  /** An API path. The photo covers the motif once it has loaded. */
   photoUrl?: string | null
   height?: number
 }
@@ -34,7 +35,7 @@ export function CategoryArtwork({ category, photoUrl, height = 120 }: Props) {
         )}
         {marker && <Path d={marker} fill={brand.white} />}
       </Svg>
-      {photoUrl ? <Image source={{ uri: photoUrl }} style={StyleSheet.absoluteFill} /> : null}
+      {photoUrl ? <CoverPhoto url={photoUrl} /> : null}
     </View>
   )
 }

@@ -11,6 +11,7 @@ import incidents from './incidents.json'
 import memberCards from './memberCards.json'
 import navigation from './navigation.json'
 import notifications from './notifications.json'
+import offerings from './offerings.json'
 import payment from './payment.json'
 import programs from './programs.json'
 import registrations from './registrations.json'
@@ -39,6 +40,7 @@ export const en = {
   memberCards,
   navigation,
   notifications,
+  offerings,
   payment,
   programs,
   registrations,

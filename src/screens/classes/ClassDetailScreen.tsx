@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next'
 import { useGetClassQuery } from '../../api/generated'
 import { DetailSkeleton, Header, QueryView, Screen, ScrollContent } from '../../components'
 import type { ScreenProps } from '../../navigation/params'
+import { useRefetchAtDeadlines } from '../../offerings/useRefetchAtDeadlines'
 import { ClassActionSheet, type ClassAction } from './ClassActionSheet'
 import { ClassDetailFooter } from './ClassDetailFooter'
 import { ClassDetails } from './ClassDetails'
-import { useRefetchAtDeadlines } from './useRefetchAtDeadlines'
 
 export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>) {
   const { t } = useTranslation('classes')

@@ -15,6 +15,7 @@ import {
 } from '../../components'
 import { addDays, getCalendarDate } from '../../formatting'
 import { SegmentHeader } from '../../navigation/SegmentHeader'
+import { useRefetchAtDeadlines } from '../../offerings/useRefetchAtDeadlines'
 import { ClassActionSheet, type ClassAction } from './ClassActionSheet'
 import {
   buildFilterParams,
@@ -25,7 +26,6 @@ import {
 import { ClassFilterSheet } from './ClassFilterSheet'
 import { ClassRow } from './ClassRow'
 import { EarlierClassesToggle } from './EarlierClassesToggle'
-import { useRefetchAtDeadlines } from './useRefetchAtDeadlines'
 
 export function ClassScheduleScreen() {
   const { t } = useTranslation(['classes', 'common'])

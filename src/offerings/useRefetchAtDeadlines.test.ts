@@ -1,6 +1,6 @@
 import { renderHook } from '@testing-library/react-native'
 
-import { createClassSession } from '../../testing/factories/classes'
+import { createClassSession } from '../testing/factories/classes'
 import { useRefetchAtDeadlines } from './useRefetchAtDeadlines'
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-12T08:59:00Z') }))
@@ -21,3 +21,16 @@ test.each([
     expect(refetch).toHaveBeenCalledTimes(expected)
   },
 )
+
+test('polls while the server reports an opening time that has passed on the device', () => {
+  const refetch = jest.fn()
+  const classSession = createClassSession({
+    availability: 'registration_not_open',
+    registrationOpensAt: '2027-01-12T08:58:59Z',
+  })
+  renderHook(() => useRefetchAtDeadlines([classSession], refetch))
+
+  jest.advanceTimersByTime(6000)
+
+  expect(refetch).toHaveBeenCalledTimes(2)
+})
