@@ -1,0 +1,203 @@
+"""Sockets connect to a second app instance, which shares only the database with `client`."""
+
+import asyncio
+import json
+import socket
+from contextlib import AsyncExitStack
+from datetime import timedelta
+
+import pytest
+import uvicorn
+from sqlalchemy import text
+from websockets.asyncio.client import connect
+
+from dev.factories.notifications import create_notification
+from dev.factories.users import create_household_head
+from fieldhouse.auth.access_tokens import ACCESS_TOKEN_LIFETIME, create_access_token
+from fieldhouse.auth.revocation import revoke_credentials
+from fieldhouse.main import create_app
+from fieldhouse.notifications.events import APPLICATION_NAME
+from fieldhouse.notifications.routers import live
+
+TIMEOUT_SECONDS = 30
+
+
+@pytest.fixture(scope="module")
+def second_app(settings):
+    return create_app(settings)
+
+
+@pytest.fixture(scope="module")
+async def socket_url(second_app):
+    server = uvicorn.Server(uvicorn.Config(second_app, log_config=None))
+    with socket.create_server(("127.0.0.1", 0)) as server_socket:
+        serve_task = asyncio.create_task(server.serve([server_socket]))
+        yield f"ws://127.0.0.1:{server_socket.getsockname()[1]}/notifications/live"
+        server.should_exit = True
+        await serve_task
+
+
+@pytest.fixture
+async def open_socket(socket_url, session):
+    async with AsyncExitStack() as exit_stack:
+
+        async def open_socket():
+            await session.commit()
+            return await exit_stack.enter_async_context(connect(socket_url, proxy=None))
+
+        yield open_socket
+
+
+@pytest.fixture
+def connect_user(open_socket, settings):
+    async def connect_user(user):
+        websocket = await open_socket()
+        await websocket.send(create_access_token(settings, user.auth_subject))
+        assert (await receive_message(websocket))["type"] == "ready"
+        return websocket
+
+    return connect_user
+
+
+@pytest.fixture
+async def websocket(connect_user, head):
+    return await connect_user(head)
+
+
+async def receive_message(websocket):
+    return json.loads(await asyncio.wait_for(websocket.recv(), TIMEOUT_SECONDS))
+
+
+async def receive_title(websocket):
+    return (await receive_message(websocket))["notification"]["title"]
+
+
+async def wait_for_close_code(websocket):
+    await asyncio.wait_for(websocket.wait_closed(), TIMEOUT_SECONDS)
+    return websocket.close_code
+
+
+async def commit_notification(session, user, title="You're in"):
+    await create_notification(session, user, title=title)
+    await session.commit()
+
+
+async def terminate_listening_connections(session):
+    await session.execute(
+        text(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+            "WHERE datname = current_database() AND application_name = :name"
+        ),
+        {"name": APPLICATION_NAME},
+    )
+
+
+async def test_notification_reaches_every_socket_of_its_user(
+    websocket, connect_user, session, head
+):
+    second_websocket = await connect_user(head)
+
+    await commit_notification(session, head, "You're in")
+
+    assert await receive_title(websocket) == "You're in"
+    assert await receive_title(second_websocket) == "You're in"
+
+
+async def test_notification_of_another_user_is_not_sent(websocket, session, head, branch):
+    await commit_notification(session, await create_household_head(session, branch), "Other")
+    await commit_notification(session, head, "Own")
+
+    assert await receive_title(websocket) == "Own"
+
+
+async def test_rolled_back_notification_is_not_sent(websocket, session, head):
+    savepoint = await session.begin_nested()
+    await create_notification(session, head, title="Rolled back")
+    await savepoint.rollback()
+    await commit_notification(session, head, "Committed")
+
+    assert await receive_title(websocket) == "Committed"
+
+
+async def test_read_state_change_crosses_app_instances(websocket, client, session, head):
+    await commit_notification(session, head)
+    await receive_message(websocket)
+
+    await client.post("/notifications/read")
+
+    assert (await receive_message(websocket))["type"] == "notifications_read"
+
+
+@pytest.mark.parametrize(("muted_category", "expected"), [("bookings", False), ("account", True)])
+async def test_should_alert_follows_the_toggle_of_the_category(
+    websocket, client, session, head, muted_category, expected
+):
+    await client.patch(
+        f"/notification-preferences/{muted_category}", json={"isAlertEnabled": False}
+    )
+
+    await commit_notification(session, head)
+
+    assert (await receive_message(websocket))["shouldAlert"] is expected
+
+
+async def test_open_socket_holds_no_pool_connection(websocket, second_app, session, head):
+    await commit_notification(session, head)
+    await receive_message(websocket)
+
+    assert second_app.state.engine.pool.checkedout() == 0
+
+
+@pytest.mark.parametrize("message", ["", "not-a-token", b"binary"])
+async def test_invalid_token_closes_the_socket(open_socket, message):
+    websocket = await open_socket()
+
+    await websocket.send(message)
+
+    assert await wait_for_close_code(websocket) == 4401
+
+
+async def test_missing_token_closes_the_socket_after_a_timeout(open_socket, monkeypatch):
+    monkeypatch.setattr(live, "AUTHENTICATION_TIMEOUT_SECONDS", 0)
+
+    assert await wait_for_close_code(await open_socket()) == 4401
+
+
+async def test_socket_closes_when_its_token_expires(open_socket, settings, head, clock):
+    access_token = create_access_token(settings, head.auth_subject)
+    clock.shift(ACCESS_TOKEN_LIFETIME - timedelta(milliseconds=100))
+    websocket = await open_socket()
+
+    await websocket.send(access_token)
+
+    assert await wait_for_close_code(websocket) == 4401
+
+
+async def test_socket_closes_when_the_account_is_disabled(websocket, session, head):
+    head.is_active = False
+    await session.commit()
+
+    assert await wait_for_close_code(websocket) == 4401
+
+
+async def test_socket_closes_when_the_credentials_are_revoked(websocket, session, head):
+    await revoke_credentials(session, user_id=head.id)
+    await session.commit()
+
+    assert await wait_for_close_code(websocket) == 4401
+
+
+async def test_socket_closes_when_the_listening_connection_is_lost(websocket, session):
+    await terminate_listening_connections(session)
+
+    assert await wait_for_close_code(websocket) == 1013
+
+
+async def test_listener_reconnects_after_a_lost_connection(websocket, connect_user, session, head):
+    await terminate_listening_connections(session)
+    await wait_for_close_code(websocket)
+    new_websocket = await connect_user(head)
+
+    await commit_notification(session, head, "After the outage")
+
+    assert await receive_title(new_websocket) == "After the outage"
