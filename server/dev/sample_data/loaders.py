@@ -9,6 +9,7 @@ from dev.sample_data.classes import load_classes
 from dev.sample_data.events import load_events
 from dev.sample_data.health import load_health_data
 from dev.sample_data.members import create_sample_center
+from dev.sample_data.notifications import load_notifications
 from dev.sample_data.programs import load_programs
 from dev.sample_data.rentals import load_rentals
 from dev.sample_data.spaces import load_spaces
@@ -24,6 +25,7 @@ LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = [
     load_programs,
     load_events,
     load_rentals,
+    load_notifications,
 ]
 
 

@@ -71,7 +71,9 @@ class EventListener:
     @asynccontextmanager
     async def subscribe(self, user_id: UUID) -> AsyncIterator[EventQueue]:
         """Yield a queue of the user's events. Raise TimeoutError while the database is down."""
-        await asyncio.wait_for(self._is_listening.wait(), DATABASE_TIMEOUT_SECONDS)
+        async with asyncio.timeout(DATABASE_TIMEOUT_SECONDS):
+            while not self._is_listening.is_set():
+                await self._is_listening.wait()
         queue = EventQueue()
         queues = self._queues_by_user_id[user_id]
         queues.add(queue)
