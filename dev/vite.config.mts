@@ -9,7 +9,7 @@ const moduleTypes = { '.js': 'jsx' } as const
 
 /** The API has no path prefix, so it gets every path that is not one of the preview's files. */
 const API_PATH = '^/(?!assets/|node_modules/|[^?]*\\.(tsx?|html)(\\?|$))[a-z]'
-const SERVER_PAGE_PATH = /^\/(admin|auth|calendar|dev|docs|healthz)\b/
+const SERVER_PAGE_PATH = /^\/(admin|auth|calendars|dev|docs|healthz)\b/
 
 const apiProxy: ProxyOptions = {
   target: `http://127.0.0.1:${apiPort}`,

@@ -24,3 +24,10 @@ export async function waitUntilStored(page: Page, text: string): Promise<void> {
     text,
   )
 }
+
+export async function replaceTokens(page: Page, replacements: object): Promise<void> {
+  await page.evaluate((values) => {
+    const tokens = JSON.parse(localStorage['keychain:tokens'])
+    localStorage['keychain:tokens'] = JSON.stringify({ ...tokens, ...values })
+  }, replacements)
+}

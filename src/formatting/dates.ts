@@ -120,6 +120,11 @@ export function formatDateTime(instant: Instant, timeZone: string): string {
   return `${formatDate(instant, timeZone, 'weekdayShort')} · ${formatTime(instant, timeZone)}`
 }
 
+/** "Jan 15, 6:30 PM", for use inside a sentence. */
+export function formatDeadline(instant: Instant, timeZone: string): string {
+  return `${formatDate(instant, timeZone)}, ${formatTime(instant, timeZone)}`
+}
+
 /** "just now", "5 min ago", "2 h ago" or "3 days ago". */
 export function formatTimeAgo(instant: Instant, now: Instant = Date.now()): string {
   const minutes = moment(now).diff(instant, 'minutes')

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { RegistrationResponse } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { Notice, useExternalApps, useNow } from '../../components'
-import { formatDateTime, formatPhoneNumber, formatTime } from '../../formatting'
+import { formatDeadline, formatPhoneNumber, formatTime } from '../../formatting'
 
 type Props = { registrations: RegistrationResponse[] }
 
@@ -21,14 +21,14 @@ export function ActionNotices({ registrations }: Props) {
     const expiresAt = holdExpiresAt ?? waitlistOfferExpiresAt
     if (!expiresAt || Date.parse(expiresAt) <= now) return null
     const type = holdExpiresAt ? 'hold' : 'offer'
-    const formatDeadline = holdExpiresAt ? formatTime : formatDateTime
+    const formatExpiry = holdExpiresAt ? formatTime : formatDeadline
     return (
       <Notice
         key={id}
         tone={holdExpiresAt ? 'warning' : 'success'}
         icon="timer-outline"
         title={t(`${type}.title`, { title })}
-        message={t(`${type}.message`, { deadline: formatDeadline(expiresAt, branch.timezone) })}
+        message={t(`${type}.message`, { deadline: formatExpiry(expiresAt, branch.timezone) })}
         action={{
           label: t(`${type}.action`),
           onPress: () => navigation.navigate('RegistrationDetail', { registrationId: id }),

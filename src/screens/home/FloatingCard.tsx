@@ -26,15 +26,17 @@ export function FloatingCard({ title, subtitle, icon, actionLabel, onPress }: Pr
         <Text variant={icon ? 'heading' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {subtitle}
-        </Text>
+        <View style={styles.details}>
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+          {actionLabel ? (
+            <Text variant="buttonSmall" color="link">
+              {actionLabel}
+            </Text>
+          ) : null}
+        </View>
       </View>
-      {actionLabel ? (
-        <Text variant="bodySmallMedium" color="link">
-          {actionLabel}
-        </Text>
-      ) : null}
     </Card>
   )
 }
@@ -48,4 +50,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   text: { flex: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 })

@@ -15,7 +15,7 @@ function encodeCode128(value: string): string {
   const result: { encodings?: { data: string }[] } = {}
   // With a `valid` callback, JsBarcode reports an invalid value instead of throwing.
   JsBarcode(result, value, { format: 'CODE128', valid: () => undefined })
-  return result.encodings?.[0].data ?? ''
+  return result.encodings?.at(0)?.data ?? ''
 }
 
 export function Barcode({ value, label }: Props) {

@@ -11,7 +11,7 @@ import {
   useOfflineReason,
   useSnackbar,
 } from '../../components'
-import { formatDateTime, formatList } from '../../formatting'
+import { formatDeadline, formatList } from '../../formatting'
 import { spacing } from '../../theme'
 import { RefundNotice } from './RefundNotice'
 
@@ -53,7 +53,7 @@ export function CancellationSection({ registration }: Props) {
       />
       {canCancel && hasDeadline && (
         <Text variant="caption" color="textSecondary" align="center">
-          {t('cancel.deadline', { deadline: formatDateTime(cancelDeadline, branch.timezone) })}
+          {t('cancel.deadline', { deadline: formatDeadline(cancelDeadline, branch.timezone) })}
         </Text>
       )}
       {!canCancel && hasDeadline && (

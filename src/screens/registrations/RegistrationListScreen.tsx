@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next'
 
 import type { Period, RegistrationResponse } from '../../api/generated'
 import { useRegistrations } from '../../api/storedQueries'
-import { Chip, ChipRow, EmptyState, ListSkeleton, QueryList, Screen } from '../../components'
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  ListSkeleton,
+  QueryList,
+  Screen,
+  useNow,
+} from '../../components'
 import { formatDate } from '../../formatting'
 import { SegmentHeader } from '../../navigation/SegmentHeader'
 import { useOpenTab } from '../../navigation/useOpenTab'
@@ -14,11 +22,18 @@ const PERIODS: Period[] = ['upcoming', 'past']
 export function RegistrationListScreen() {
   const { t } = useTranslation('registrations')
   const openTab = useOpenTab()
+  const now = useNow(60_000)
   const [period, setPeriod] = useState<Period>('upcoming')
   const registrations = useRegistrations(period)
 
   const needsAction = (registration: RegistrationResponse) =>
     period === 'upcoming' && isUnfinished(registration)
+
+  function getSectionTitle(registration: RegistrationResponse): string {
+    if (needsAction(registration)) return t('needsAction')
+    if (period === 'upcoming' && Date.parse(registration.startsAt) <= now) return t('inProgress')
+    return formatDate(registration.startsAt, registration.branch.timezone, 'month')
+  }
 
   return (
     <Screen header={<SegmentHeader />}>
@@ -40,12 +55,8 @@ export function RegistrationListScreen() {
           ...items.filter((item) => !needsAction(item)),
         ]}
         getKey={({ id }) => id}
-        getSectionTitle={(item) =>
-          needsAction(item)
-            ? t('needsAction')
-            : formatDate(item.startsAt, item.branch.timezone, 'month')
-        }
-        renderItem={(item) => <RegistrationRow registration={item} />}
+        getSectionTitle={getSectionTitle}
+        renderItem={(item) => <RegistrationRow registration={item} now={now} />}
         skeleton={<ListSkeleton leading="badge" />}
         empty={
           <EmptyState

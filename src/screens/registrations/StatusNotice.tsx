@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 
 import type { RegistrationResponse } from '../../api/generated'
 import { Notice } from '../../components'
-import { formatDateTime } from '../../formatting'
+import { formatDeadline } from '../../formatting'
 import { spacing } from '../../theme'
 
 type Props = { registration: RegistrationResponse }
@@ -24,7 +24,7 @@ export function StatusNotice({ registration }: Props) {
   const { t } = useTranslation('registrations')
   const { branch, holdExpiresAt, waitlistOfferExpiresAt } = registration
   const expiresAt = holdExpiresAt ?? waitlistOfferExpiresAt
-  const deadline = expiresAt && formatDateTime(expiresAt, branch.timezone)
+  const deadline = expiresAt && formatDeadline(expiresAt, branch.timezone)
   const type = getNoticeType(registration)
   if (!type) return null
   return (

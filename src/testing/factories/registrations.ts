@@ -1,4 +1,9 @@
-import type { RegistrationResponse, ScheduleItem } from '../../api/generated'
+import type {
+  RegistrationParticipant,
+  RegistrationResponse,
+  ScheduleItem,
+  TicketResponse,
+} from '../../api/generated'
 import { createBranch, createPerson } from './users'
 
 /** Far enough ahead to be upcoming whenever the tests run. */
@@ -12,7 +17,7 @@ const BOOKING = {
   title: 'Power Cycle',
   category: 'cycling',
   branch: createBranch(),
-  participants: [{ ...createPerson(), quantity: 1, withdrawalRefundCents: 0 }],
+  participants: [createParticipant()],
   waitlistPosition: null,
   waitlistOfferExpiresAt: null,
 } satisfies Partial<RegistrationResponse>
@@ -56,4 +61,34 @@ export function createScheduleItem(overrides: Partial<ScheduleItem> = {}): Sched
     spotCount: 1,
     ...overrides,
   }
+}
+
+export function createParticipant(
+  overrides: Partial<RegistrationParticipant> = {},
+): RegistrationParticipant {
+  return { ...createPerson(), quantity: 1, withdrawalRefundCents: 0, ...overrides }
+}
+
+export function createTicket(overrides: Partial<TicketResponse> = {}): TicketResponse {
+  return {
+    id: 'ticket-1',
+    personId: 'person-dana',
+    code: 'q3Zt8mVb1LxK0pRw7YcN2A',
+    scannedAt: null,
+    ...overrides,
+  }
+}
+
+/** Returns a confirmed event with one ticket for Dana and one for Ava. */
+export function createEventRegistration(
+  overrides: Partial<RegistrationResponse> = {},
+): RegistrationResponse {
+  const ava = createParticipant({ id: 'person-ava', firstName: 'Ava', colorIndex: 2 })
+  return createRegistration({
+    kind: 'event',
+    title: 'Family Movie Night',
+    participants: [createParticipant(), ava],
+    tickets: [createTicket(), createTicket({ id: 'ticket-2', personId: ava.id })],
+    ...overrides,
+  })
 }

@@ -1,0 +1,193 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import type { RegistrationResponse } from '../../api/generated'
+import { createParticipant, createRegistration } from '../../testing/factories/registrations'
+import { mockPendingResponse, mockRefusal, mockResponse } from '../../testing/mockApi'
+import { renderWithProviders } from '../../testing/renderWithProviders'
+import { RegistrationDetailScreen } from './RegistrationDetailScreen'
+
+type Overrides = Partial<RegistrationResponse>
+
+const OFFER = { status: 'waitlisted', waitlistOfferExpiresAt: '2099-01-10T18:00:00Z' } as const
+
+function renderScreen() {
+  const params = { registrationId: 'registration-1' }
+  return renderWithProviders(
+    <RegistrationDetailScreen route={{ key: 'detail', name: 'RegistrationDetail', params }} />,
+  )
+}
+
+async function renderDetail(overrides: Overrides = {}) {
+  mockResponse('GET /registrations/:id', createRegistration(overrides))
+  const app = await renderScreen()
+  await screen.findByText('Power Cycle')
+  return app
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }))
+}
+
+describe('content', () => {
+  test('shows the date, location, participants and what to bring', async () => {
+    await renderDetail({ whatToBring: 'A towel' })
+
+    expect(screen.getByText('Tuesday, January 13, 2099')).toBeOnTheScreen()
+    expect(screen.getByText('Studio B · Riverside')).toBeOnTheScreen()
+    expect(screen.getByText('Dana Whitfield')).toBeOnTheScreen()
+    expect(screen.getByText('A towel')).toBeOnTheScreen()
+  })
+
+  test.each<[string, Overrides]>([
+    ['Accept by Jan 10, 12:00 PM', OFFER],
+    ['Your answers are saved', { status: 'draft', canResume: true }],
+    ['held for you until', { status: 'pending_payment', holdExpiresAt: '2099-01-10T18:00:00Z' }],
+    ["we'll book it for you", { status: 'waitlisted' }],
+    ['Riverside is reviewing your request', { kind: 'rental', status: 'requested' }],
+    ["Riverside couldn't approve", { kind: 'rental', status: 'declined' }],
+    ['Riverside had to cancel', { status: 'cancelled', isCancelledByBranch: true }],
+  ])('explains the status: %s', async (expectedText, overrides) => {
+    await renderDetail(overrides)
+
+    expect(screen.getByText(expectedText, { exact: false })).toBeOnTheScreen()
+  })
+
+  test("View all lists the rest of a program's meetings", async () => {
+    const meetings = [10, 11, 12, 13].map((day) => ({
+      ...createRegistration().meetings[0],
+      id: `session-${day}`,
+      startsAt: `2099-01-${day}T18:00:00Z`,
+    }))
+    await renderDetail({ kind: 'program', meetings })
+
+    await pressButton('View all: Upcoming sessions')
+
+    expect(screen.getByText('Tuesday, Jan 13')).toBeOnTheScreen()
+  })
+
+  test('the invoice row shows the amount due', async () => {
+    await renderDetail({ invoiceId: 'invoice-1', totalCents: 7000, balanceCents: 5250 })
+
+    expect(screen.getByRole('button', { name: /Invoice/ })).toHaveTextContent(/\$52\.50 due/)
+  })
+
+  test('a device without a maps app says so', async () => {
+    const { services } = await renderDetail()
+    services.links.openMap.mockResolvedValue(false)
+
+    fireEvent.press(screen.getByRole('link', { name: /Riverside/ }))
+
+    expect(await screen.findByText(/no maps app/)).toBeOnTheScreen()
+  })
+
+  test('a skeleton shows while loading', async () => {
+    mockPendingResponse('GET /registrations/:id')
+
+    await renderScreen()
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen()
+  })
+
+  test("an unknown id shows the server's message", async () => {
+    mockRefusal('GET /registrations/:id', 404, { code: 'not_found', message: 'Not found.' })
+
+    await renderScreen()
+
+    expect(await screen.findByText('Not found.')).toBeOnTheScreen()
+  })
+})
+
+describe('cancellation', () => {
+  test.each<[string, string, Overrides]>([
+    ['Cancel booking', 'Booking cancelled', {}],
+    ['Leave waitlist', 'You left the waitlist', { status: 'waitlisted' }],
+    ['Decline offer', 'Offer declined', OFFER],
+    ['Discard registration', 'Registration discarded', { status: 'draft' }],
+    ['Withdraw request', 'Request withdrawn', { kind: 'rental', status: 'requested' }],
+  ])('"%s" cancels the registration once confirmed', async (label, expectedMessage, overrides) => {
+    const requests = mockResponse('POST /registrations/registration-1/cancel', {})
+    await renderDetail(overrides)
+
+    await pressButton(label)
+    await pressButton(/^Yes/)
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen()
+    expect(requests).toHaveLength(1)
+  })
+
+  test('the confirmation names the refund', async () => {
+    await renderDetail({ kind: 'program', cancelRefundCents: 8000 })
+
+    await pressButton('Cancel registration')
+
+    expect(await screen.findByText("You'll be refunded $80.00")).toBeOnTheScreen()
+  })
+
+  test('a refusal shows in the sheet', async () => {
+    const error = { code: 'cancel_deadline_passed', message: 'The deadline has passed.' }
+    mockRefusal('POST /registrations/:id/cancel', 409, error)
+    await renderDetail()
+
+    await pressButton('Cancel booking')
+    await pressButton('Yes, cancel')
+
+    expect(await screen.findByText(error.message)).toBeOnTheScreen()
+  })
+
+  test("Cancel is disabled with the server's reason", async () => {
+    await renderDetail({ canCancel: false, cancelDisabledReason: 'It starts in under 2 hours.' })
+
+    expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeDisabled()
+    expect(screen.getByText('It starts in under 2 hours.')).toBeOnTheScreen()
+  })
+
+  test('the member can call the branch after the deadline', async () => {
+    const { services } = await renderDetail({ canCancel: false, cancelDisabledReason: 'Too late.' })
+
+    await pressButton('Call Riverside')
+
+    expect(services.links.openUrl).toHaveBeenCalledWith('tel:+13125550100')
+  })
+
+  test('Cancel is disabled offline', async () => {
+    const app = await renderDetail()
+
+    app.setOnline(false)
+
+    expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeDisabled()
+  })
+
+  test('a cancelled registration has no Cancel button', async () => {
+    await renderDetail({ status: 'cancelled', canCancel: false })
+
+    expect(screen.queryByRole('button', { name: /Cancel/ })).not.toBeOnTheScreen()
+  })
+})
+
+describe('withdrawal', () => {
+  const ava = createParticipant({ id: 'person-ava', firstName: 'Ava', withdrawalRefundCents: 4000 })
+  const program: Overrides = {
+    kind: 'program',
+    canWithdraw: true,
+    participants: [createParticipant(), ava],
+  }
+
+  test("the confirmation names that participant's refund", async () => {
+    await renderDetail(program)
+
+    await pressButton('Withdraw Ava')
+
+    expect(await screen.findByText("You'll be refunded $40.00")).toBeOnTheScreen()
+  })
+
+  test('confirming withdraws that participant', async () => {
+    const requests = mockResponse('DELETE /registrations/:id/participants/person-ava', {})
+    await renderDetail(program)
+
+    await pressButton('Withdraw Ava')
+    await pressButton('Yes, withdraw')
+
+    expect(await screen.findByText('Ava was withdrawn')).toBeOnTheScreen()
+    expect(requests).toHaveLength(1)
+  })
+})
