@@ -9,18 +9,19 @@ type Props = { value: string; label: string }
 /** Code 128 requires at least 10 blank modules on each side. */
 const QUIET_ZONE_MODULE_COUNT = 12
 const HEIGHT = 112
+const PRINTABLE_ASCII = /^[ -~]+$/
 
-/** Returns one digit per module, `1` for black, or nothing if Code 128 cannot encode `value`. */
+/** Returns one digit per module, `1` for black. */
 function encodeCode128(value: string): string {
-  const result: { encodings?: { data: string }[] } = {}
-  // With a `valid` callback, JsBarcode reports an invalid value instead of throwing.
-  JsBarcode(result, value, { format: 'CODE128', valid: () => undefined })
-  return result.encodings?.at(0)?.data ?? ''
+  const result: { encodings: { data: string }[] } = { encodings: [] }
+  JsBarcode(result, value, { format: 'CODE128' })
+  return result.encodings[0].data
 }
 
+/** Renders nothing for a `value` that Code 128 cannot encode. */
 export function Barcode({ value, label }: Props) {
+  if (!PRINTABLE_ASCII.test(value)) return null
   const modules = encodeCode128(value)
-  if (modules === '') return null
   const width = modules.length + 2 * QUIET_ZONE_MODULE_COUNT
   return (
     <View accessible role="img" aria-label={label}>

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import type { RegistrationResponse } from '../../api/generated'
+import type { RegistrationResponse, RentalDetails } from '../../api/generated'
 import { createParticipant, createRegistration } from '../../testing/factories/registrations'
 import { mockPendingResponse, mockRefusal, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
@@ -189,5 +189,42 @@ describe('withdrawal', () => {
 
     expect(await screen.findByText('Ava was withdrawn')).toBeOnTheScreen()
     expect(requests).toHaveLength(1)
+  })
+})
+
+describe('rental', () => {
+  const rental: RentalDetails = {
+    purpose: "Ava's birthday",
+    headcount: 14,
+    hourCount: 2,
+    hourlyCents: 3500,
+    spaceCents: 7000,
+    extras: [{ name: 'Party host', priceCents: 3000 }],
+    priceCents: 10000,
+    paymentOption: 'deposit',
+    dueOnApprovalCents: 2500,
+    declineReason: null,
+  }
+
+  test('a rental shows its purpose, extras and total', async () => {
+    await renderDetail({ kind: 'rental', status: 'approved', rental })
+
+    expect(screen.getByText("Ava's birthday")).toBeOnTheScreen()
+    expect(screen.getByText('Party host')).toBeOnTheScreen()
+    expect(screen.getByText('$100.00')).toBeOnTheScreen()
+  })
+
+  test('a request names the amount due on approval', async () => {
+    await renderDetail({ kind: 'rental', status: 'requested', rental })
+
+    expect(screen.getByText('$25.00 deposit due on approval')).toBeOnTheScreen()
+  })
+
+  test("a declined request shows the branch's reason", async () => {
+    const declineReason = 'The floor is being refinished.'
+
+    await renderDetail({ kind: 'rental', status: 'declined', rental: { ...rental, declineReason } })
+
+    expect(screen.getByText(declineReason)).toBeOnTheScreen()
   })
 })

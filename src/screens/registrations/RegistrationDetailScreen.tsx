@@ -17,6 +17,7 @@ import { MeetingList } from './MeetingList'
 import { ParticipantList } from './ParticipantList'
 import { RegistrationFooter } from './RegistrationFooter'
 import { RegistrationHeading } from './RegistrationHeading'
+import { RentalSection } from './RentalSection'
 import { StatusNotice } from './StatusNotice'
 import { TimeAndLocation } from './TimeAndLocation'
 
@@ -44,6 +45,7 @@ export function RegistrationDetailScreen({ route }: ScreenProps<'RegistrationDet
                 </>
               )}
               {registration.meetings.length > 1 && <MeetingList registration={registration} />}
+              <RentalSection registration={registration} />
               <InvoiceSection registration={registration} />
               <CancellationSection registration={registration} />
             </ScrollContent>

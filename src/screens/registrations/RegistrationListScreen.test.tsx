@@ -91,3 +91,10 @@ test('the list stays visible offline, with its age', async () => {
   expect(screen.getByText(/You're offline. Last updated/)).toBeOnTheScreen()
   expect(screen.getByText('Power Cycle')).toBeOnTheScreen()
 })
+
+test('a program that has started is in progress, dated by its next meeting', async () => {
+  await renderList(createRegistration({ kind: 'program', startsAt: '2020-01-01T18:00:00Z' }))
+
+  expect(await screen.findByText('In progress')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Tuesday, Jan 13')).toBeOnTheScreen()
+})

@@ -30,6 +30,7 @@ export function StatusNotice({ registration }: Props) {
   return (
     <Notice
       {...NOTICE_PROPS[type]}
+      title={registration.rental?.declineReason ?? undefined}
       message={t(`notices.${type}`, { branch: branch.name, deadline })}
       style={styles.notice}
     />
