@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from fieldhouse.auth.models import User
 from fieldhouse.database import Entity
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.models import Registration
@@ -27,11 +28,15 @@ class Ticket(Entity):
     person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"))
     code: Mapped[str] = mapped_column(unique=True, default=generate_ticket_code)
     scanned_at: Mapped[datetime | None]
+    scanned_by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # Identifies the scan that admitted the ticket, so that its retry is not reported as a reuse.
+    scan_idempotency_key: Mapped[str | None]
     # Set when the registration continues without this ticket.
     cancelled_at: Mapped[datetime | None]
 
     registration: Mapped[Registration] = relationship(lazy="raise")
     person: Mapped[Person] = relationship(lazy="raise")
+    scanned_by_user: Mapped[User | None] = relationship(lazy="raise")
 
     def __str__(self) -> str:
         return "Ticket"

@@ -1,0 +1,1 @@
+"""Incident reports by staff and volunteers, with their photos and follow-up."""

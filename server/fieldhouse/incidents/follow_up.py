@@ -1,0 +1,37 @@
+"""Notes and status changes on an incident."""
+
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.incidents.models import Incident, IncidentNote, IncidentStatus
+
+
+async def record_follow_up(
+    session: AsyncSession,
+    *,
+    incident: Incident,
+    author_id: UUID | None,
+    author_name: str,
+    text: str = "",
+    status: IncidentStatus | None = None,
+    idempotency_key: str | None = None,
+) -> None:
+    """Append `text`, change the status, or both. With neither to record, do nothing."""
+    await session.refresh(incident, ["status"], with_for_update={"key_share": True})
+    await session.refresh(incident, ["notes"])
+    if idempotency_key and any(note.idempotency_key == idempotency_key for note in incident.notes):
+        return
+    new_status = None if status == incident.status else status
+    if new_status is None and not text:
+        return
+    incident.status = new_status or incident.status
+    incident.notes.append(
+        IncidentNote(
+            author_id=author_id,
+            author_name=author_name,
+            text=text,
+            new_status=new_status,
+            idempotency_key=idempotency_key,
+        )
+    )

@@ -1,0 +1,101 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from fieldhouse.auth.models import User
+from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.models import Occurrence
+from fieldhouse.clock import get_current_time
+from fieldhouse.database import Base, Entity
+from fieldhouse.uploads.models import Upload
+
+
+class IncidentType(StrEnum):
+    INJURY = "injury"
+    ILLNESS = "illness"
+    BEHAVIOR = "behavior"
+    HAZARD = "hazard"
+    PROPERTY = "property"
+    OTHER = "other"
+
+
+class IncidentStatus(StrEnum):
+    OPEN = "open"
+    IN_REVIEW = "in_review"
+    CLOSED = "closed"
+
+
+class Incident(Entity):
+    """A report as it was submitted. Only its status changes afterwards."""
+
+    __tablename__ = "incidents"
+    __table_args__ = (
+        UniqueConstraint("reporter_id", "idempotency_key"),
+        Index(None, "branch_id", "occurred_at", "id"),
+        Index(None, "branch_id", "status", "occurred_at", "id"),
+    )
+
+    branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
+    reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # Null for an incident outside any session.
+    occurrence_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("occurrences.id", ondelete="SET NULL"), index=True
+    )
+    type: Mapped[IncidentType]
+    occurred_at: Mapped[datetime]
+    location: Mapped[str]
+    people_involved: Mapped[str]
+    description: Mapped[str]
+    status: Mapped[IncidentStatus] = mapped_column(default=IncidentStatus.OPEN)
+    reported_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    idempotency_key: Mapped[str]
+
+    branch: Mapped[Branch] = relationship(lazy="raise")
+    reporter: Mapped[User] = relationship(lazy="raise")
+    occurrence: Mapped[Occurrence | None] = relationship(lazy="raise")
+    photos: Mapped[list["IncidentPhoto"]] = relationship(
+        order_by="IncidentPhoto.index", cascade="all, delete-orphan", lazy="raise"
+    )
+    notes: Mapped[list["IncidentNote"]] = relationship(
+        order_by="IncidentNote.id", cascade="all, delete-orphan", lazy="raise"
+    )
+
+    def __str__(self) -> str:
+        return f"{self.type.capitalize()}, {self.location}"
+
+
+class IncidentPhoto(Base):
+    __tablename__ = "incident_photos"
+
+    incident_id: Mapped[UUID] = mapped_column(
+        ForeignKey("incidents.id", ondelete="CASCADE"), primary_key=True
+    )
+    upload_id: Mapped[UUID] = mapped_column(ForeignKey("uploads.id"), primary_key=True, index=True)
+    index: Mapped[int]
+
+    upload: Mapped[Upload] = relationship(lazy="raise")
+
+
+class IncidentNote(Base):
+    """An append-only follow-up entry: a note, a status change, or both."""
+
+    __tablename__ = "incident_notes"
+    __table_args__ = (UniqueConstraint("incident_id", "idempotency_key"),)
+
+    # Sequential, so that it orders entries with equal timestamps.
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    incident_id: Mapped[UUID] = mapped_column(ForeignKey("incidents.id", ondelete="CASCADE"))
+    # Null for an entry written in the back office.
+    author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    author_name: Mapped[str]
+    text: Mapped[str]
+    # Null when the entry left the status unchanged.
+    new_status: Mapped[IncidentStatus | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    idempotency_key: Mapped[str | None]
+
+    def __str__(self) -> str:
+        return f"Note by {self.author_name}"

@@ -1,0 +1,58 @@
+"""Reads of incidents, scoped to the caller."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload, selectinload
+
+from fieldhouse.auth.models import Role, User
+from fieldhouse.auth.principal import Principal
+from fieldhouse.catalog.models import Occurrence
+from fieldhouse.errors import NotFoundError
+from fieldhouse.incidents.models import Incident, IncidentPhoto, IncidentStatus
+from fieldhouse.pagination import PageQuery, RowPage, fetch_page
+
+
+def can_follow_up(principal: Principal, incident: Incident) -> bool:
+    """Whether `principal` may read and write the notes of `incident` and change its status."""
+    return Role.STAFF in principal.roles and incident.branch_id == principal.staff_branch_id
+
+
+async def fetch_incident_page(
+    session: AsyncSession, principal: Principal, *, status: IncidentStatus | None, query: PageQuery
+) -> RowPage:
+    statement = _select_visible_incidents(principal)
+    if status is not None:
+        statement = statement.where(Incident.status == status)
+    sort_key = (Incident.occurred_at, Incident.id)
+    return await fetch_page(session, statement, query=query, sort_key=sort_key, descending=True)
+
+
+async def get_incident(session: AsyncSession, principal: Principal, incident_id: UUID) -> Incident:
+    """Return the incident with all its relationships loaded."""
+    incident = await session.scalar(
+        _select_visible_incidents(principal)
+        .where(Incident.id == incident_id)
+        .options(
+            joinedload(Incident.occurrence).joinedload(Occurrence.offering),
+            selectinload(Incident.photos).joinedload(IncidentPhoto.upload),
+            selectinload(Incident.notes),
+        )
+        .execution_options(populate_existing=True)
+    )
+    if incident is None:
+        raise NotFoundError
+    return incident
+
+
+def _select_visible_incidents(principal: Principal) -> Select[Incident]:
+    """Select the caller's own reports and, for staff, all those of their branch."""
+    is_visible = Incident.reporter_id == principal.user_id
+    if Role.STAFF in principal.roles:
+        is_visible = or_(is_visible, Incident.branch_id == principal.staff_branch_id)
+    return (
+        select(Incident)
+        .where(is_visible)
+        .options(joinedload(Incident.branch), joinedload(Incident.reporter).joinedload(User.person))
+    )

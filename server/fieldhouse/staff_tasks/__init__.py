@@ -1,0 +1,1 @@
+"""Tasks that a branch assigns to its staff and volunteers."""

@@ -1,0 +1,90 @@
+"""Creation and editing of tasks by a branch."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.auth.models import Role, User
+from fieldhouse.branches.models import Branch
+from fieldhouse.errors import InvalidInputError
+from fieldhouse.formatting import format_date_time
+from fieldhouse.i18n import _
+from fieldhouse.notifications.sending import NotificationContent, notify_users
+from fieldhouse.notifications.types import NotificationType
+from fieldhouse.staff_tasks.models import Task, TaskItem
+
+MAX_ITEM_COUNT = 50
+
+
+@dataclass(frozen=True, kw_only=True)
+class TaskDetails:
+    assignee_id: UUID
+    title: str
+    due_at: datetime
+    description: str = ""
+    item_texts: Sequence[str] = ()
+
+
+async def assign_task(session: AsyncSession, *, details: TaskDetails) -> Task:
+    """Create a task in its assignee's staff branch and notify the assignee."""
+    task = Task(items=[])
+    await _apply_details(session, task, details)
+    return task
+
+
+async def update_task(session: AsyncSession, *, task: Task, details: TaskDetails) -> None:
+    """Edit `task`. Items with unchanged text keep their state, and a new assignee is notified."""
+    await session.refresh(task, ["items"])
+    await _apply_details(session, task, details)
+
+
+async def _apply_details(session: AsyncSession, task: Task, details: TaskDetails) -> None:
+    if len(details.item_texts) > MAX_ITEM_COUNT:
+        raise InvalidInputError(
+            {"items": _("A task can have up to {count} to-do items.", count=MAX_ITEM_COUNT)}
+        )
+    branch = await _get_assignee_branch(session, details.assignee_id)
+    has_new_assignee = task.assignee_id != details.assignee_id
+    task.branch = branch
+    task.assignee_id = details.assignee_id
+    task.title = details.title
+    task.description = details.description
+    task.due_at = details.due_at
+    task.items = _merge_items(task.items, details.item_texts)
+    session.add(task)
+    await session.flush()
+    if has_new_assignee:
+        await _notify_assignee(session, task)
+
+
+async def _get_assignee_branch(session: AsyncSession, assignee_id: UUID) -> Branch:
+    branch = await session.scalar(
+        select(Branch)
+        .join(User, User.staff_branch_id == Branch.id)
+        .where(User.id == assignee_id, User.roles.overlap([Role.STAFF, Role.VOLUNTEER]))
+    )
+    if branch is None:
+        raise InvalidInputError({"assigneeId": _("Choose a staff member or a volunteer.")})
+    return branch
+
+
+def _merge_items(current_items: Sequence[TaskItem], texts: Sequence[str]) -> list[TaskItem]:
+    unused_items = {item.text: item for item in current_items}
+    items = [unused_items.pop(text, TaskItem(text=text)) for text in texts]
+    for index, item in enumerate(items):
+        item.index = index
+    return items
+
+
+async def _notify_assignee(session: AsyncSession, task: Task) -> None:
+    content = NotificationContent(
+        type=NotificationType.TASK_ASSIGNED,
+        title=_("New task: {title}", title=task.title),
+        body=_("Due {time}", time=format_date_time(task.due_at, task.branch.timezone)),
+        target=f"tasks/{task.id}",
+    )
+    await notify_users(session, content, user_ids=[task.assignee_id])
