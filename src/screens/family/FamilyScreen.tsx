@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { useGetHouseholdQuery } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import {
-  Button,
   Header,
   ListSkeleton,
   Notice,
@@ -16,6 +15,7 @@ import {
 } from '../../components'
 import { useIsOnline } from '../../redux/connectivity'
 import { spacing } from '../../theme'
+import { AddButton } from './AddButton'
 import { MembershipSection } from './MembershipSection'
 import { PersonRow } from './PersonRow'
 
@@ -48,18 +48,17 @@ export function FamilyScreen() {
             {household.persons.map((person) => (
               <PersonRow key={person.id} person={person} />
             ))}
-            <View style={styles.addPerson}>
-              {household.canAddPerson ? (
-                <Button
-                  variant="outline"
-                  icon="plus"
-                  label={t('person.add')}
-                  onPress={() => navigation.navigate('PersonForm', {})}
-                />
-              ) : (
-                <Notice message={me.isHouseholdHead ? t('membership.full') : t('managedByHead')} />
-              )}
-            </View>
+            {household.canAddPerson ? (
+              <AddButton
+                label={t('person.add')}
+                onPress={() => navigation.navigate('PersonForm', {})}
+              />
+            ) : (
+              <Notice
+                style={styles.notice}
+                message={me.isHouseholdHead ? t('membership.full') : t('managedByHead')}
+              />
+            )}
             <MembershipSection household={household} />
           </ScrollContent>
         )}
@@ -69,9 +68,5 @@ export function FamilyScreen() {
 }
 
 const styles = StyleSheet.create({
-  addPerson: {
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
+  notice: { marginHorizontal: spacing.gutter, marginTop: spacing.lg },
 })

@@ -1,17 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import {
-  Button,
-  CallButton,
-  EmptyState,
-  IconButton,
-  ListRow,
-  ScreenFooter,
-  ScrollContent,
-} from '../../../components'
-import { joinDetails } from '../../../formatting'
+import type { ContactResponse } from '../../../api/generated'
+import { CallButton, EmptyState, IconButton, ListRow, ScrollContent } from '../../../components'
 import type { ScreenProps } from '../../../navigation/params'
+import { AddButton } from '../AddButton'
 import { PersonFrame } from '../PersonFrame'
 import { PersonIntro } from '../PersonIntro'
 import { listContacts, ROLE_ICONS } from './contactRoles'
@@ -22,45 +15,52 @@ export function ContactsScreen({ route }: ScreenProps<'Contacts'>) {
   const navigation = useNavigation()
   const openForm = (contactId?: string) =>
     navigation.navigate('ContactForm', { personId, role, contactId })
+  const addAction = { label: t('contacts.add'), onPress: () => openForm() }
+
+  function renderContact({ id, name, phone, relationship }: ContactResponse) {
+    return (
+      <ListRow
+        key={id}
+        title={name}
+        subtitle={`${relationship}\n${phone}`}
+        trailing={
+          <>
+            <IconButton
+              icon="pencil-outline"
+              label={t('contacts.editNamed', { name })}
+              onPress={() => openForm(id)}
+            />
+            <CallButton name={name} phone={phone} />
+          </>
+        }
+      />
+    )
+  }
 
   return (
     <PersonFrame personId={personId} title={t(`contacts.${role}.title`)}>
-      {(person, refetch) => (
-        <>
+      {(person, refetch) => {
+        const contacts = listContacts(person, role)
+        const name = person.firstName
+        return (
           <ScrollContent onRefresh={refetch}>
             <PersonIntro
               person={person}
-              description={t(`contacts.${role}.description`, { name: person.firstName })}
+              description={t(`contacts.${role}.description`, { name })}
             />
-            {listContacts(person, role).map(({ id, name, phone, relationship }) => (
-              <ListRow
-                key={id}
-                title={name}
-                subtitle={joinDetails(relationship, phone)}
-                trailing={
-                  <>
-                    <IconButton
-                      icon="pencil-outline"
-                      label={t('contacts.editNamed', { name })}
-                      onPress={() => openForm(id)}
-                    />
-                    <CallButton name={name} phone={phone} />
-                  </>
-                }
-              />
-            ))}
-            {listContacts(person, role).length === 0 && (
+            {contacts.map(renderContact)}
+            {contacts.length > 0 ? (
+              <AddButton {...addAction} />
+            ) : (
               <EmptyState
                 icon={ROLE_ICONS[role]}
-                message={t(`contacts.${role}.empty`, { name: person.firstName })}
+                message={t(`contacts.${role}.empty`, { name })}
+                action={addAction}
               />
             )}
           </ScrollContent>
-          <ScreenFooter>
-            <Button icon="plus" label={t('contacts.add')} onPress={() => openForm()} />
-          </ScreenFooter>
-        </>
-      )}
+        )
+      }}
     </PersonFrame>
   )
 }
