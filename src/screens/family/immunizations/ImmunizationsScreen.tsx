@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { Button, EmptyState, ListRow, ScrollContent, Tag } from '../../../components'
+import { EmptyState, ListRow, ScrollContent, Tag } from '../../../components'
 import { formatCalendarDate } from '../../../formatting'
 import type { ScreenProps } from '../../../navigation/params'
 import { AddButton } from '../AddButton'
