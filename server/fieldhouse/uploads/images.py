@@ -1,7 +1,9 @@
 """Removal of location and other metadata from images."""
 
 import asyncio
+import struct
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
 from typing import IO
 
 from PIL import ExifTags, Image
@@ -15,6 +17,8 @@ from fieldhouse.uploads.limits import (
 from fieldhouse.uploads.models import MediaType
 
 JPEG_QUALITY = 88
+PNG_COMPRESSION_LEVEL = 3
+EXIF_ORIENTATIONS = range(1, 9)
 # A JPEG is decoded at 1/2, 1/4 or 1/8 scale when both sides then keep this many pixels.
 MIN_SCALED_SIDE = 2000
 
@@ -29,8 +33,6 @@ def _decode_image(source: IO[bytes], media_type: MediaType) -> Image.Image:
             raise ImageTooLargeError
         image.draft(None, (MIN_SCALED_SIDE, MIN_SCALED_SIDE))
         image.load()
-        # Parsed here, and cached by Pillow, so that damaged EXIF data is refused too.
-        image.getexif()
     except Image.DecompressionBombError:
         raise ImageTooLargeError from None
     except (OSError, SyntaxError, ValueError):
@@ -40,22 +42,27 @@ def _decode_image(source: IO[bytes], media_type: MediaType) -> Image.Image:
     return image
 
 
+def _extract_orientation(image: Image.Image) -> Image.Exif:
+    """Return EXIF data with only the orientation of `image`, or none if its own is damaged."""
+    exif = Image.Exif()
+    with suppress(LookupError, SyntaxError, ValueError, struct.error):
+        orientation = image.getexif()[ExifTags.Base.Orientation]
+        if orientation in EXIF_ORIENTATIONS:
+            exif[ExifTags.Base.Orientation] = int(orientation)
+    return exif
+
+
 def _reencode_image(source: IO[bytes], destination: IO[bytes], media_type: MediaType) -> None:
     image = _decode_image(source, media_type)
-    exif = Image.Exif()
-    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
-    if orientation in range(2, 9):
-        exif[ExifTags.Base.Orientation] = int(orientation)
-    icc_profile = image.info.get("icc_profile")
     # Pillow would copy a comment from `info` into the new file.
     image.info.pop("comment", None)
     image.save(
         destination,
         media_type.name,
-        exif=exif,
-        icc_profile=icc_profile,
+        exif=_extract_orientation(image),
+        icc_profile=image.info.get("icc_profile"),
         quality=JPEG_QUALITY,
-        compress_level=3,
+        compress_level=PNG_COMPRESSION_LEVEL,
     )
 
 

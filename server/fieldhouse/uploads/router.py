@@ -3,10 +3,13 @@ from typing import Annotated
 from fastapi import APIRouter, File, UploadFile
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.auth.throttling import Throttle
 from fieldhouse.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.uploads.limits import MAX_FILE_BYTES
 from fieldhouse.uploads.schemas import UploadResponse
 from fieldhouse.uploads.storage import store_upload
+
+UPLOAD_THROTTLE = Throttle("upload", max_attempt_count=100)
 
 router = APIRouter()
 
@@ -18,7 +21,9 @@ async def upload_file(
     session: DatabaseSession,
     settings: CurrentSettings,
 ) -> UploadResponse:
-    # Return the connection used for authentication to the pool while the image is queued.
-    await session.rollback()
+    await UPLOAD_THROTTLE.check_limit(session, str(principal.user_id))
+    await UPLOAD_THROTTLE.record_attempt(session, str(principal.user_id))
+    # The commit returns the connection to the pool while the image waits to be processed.
+    await session.commit()
     upload = await store_upload(session, settings, file=file.file, uploader_id=principal.user_id)
     return UploadResponse(url=f"/uploads/{upload.id}")

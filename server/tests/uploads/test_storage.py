@@ -2,6 +2,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from dev.factories.uploads import create_file_content, create_upload
+from fieldhouse.auth.throttling import Throttle
 from fieldhouse.uploads.limits import MAX_FILE_BYTES
 from fieldhouse.uploads.storage import get_upload_path
 
@@ -59,6 +60,32 @@ async def test_image_over_the_pixel_limit_returns_413(client, tmp_path):
     response = await client.post("/uploads", files={"file": path.read_bytes()})
 
     assert (response.status_code, response.json()["code"]) == (413, "image_too_large")
+
+
+async def test_upload_past_the_rate_limit_returns_429(client, monkeypatch):
+    monkeypatch.setattr("fieldhouse.uploads.router.UPLOAD_THROTTLE", Throttle("upload", 1))
+    await client.post("/uploads", files={"file": create_file_content()})
+
+    response = await client.post("/uploads", files={"file": create_file_content()})
+
+    assert response.status_code == 429
+
+
+@pytest.mark.parametrize("file_format", ["JPEG", "PNG"])
+@pytest.mark.parametrize(
+    "tiff_hex",
+    [
+        pytest.param("0000000000000000", id="no header"),
+        pytest.param("4d4d002a00", id="truncated header"),
+        pytest.param("4d4d002a00000008 0001 0112 0003 00000000 00060000 00000000", id="empty tag"),
+    ],
+)
+async def test_photo_with_damaged_exif_is_accepted(client, file_format, tiff_hex):
+    content = create_file_content(file_format, exif=b"Exif\0\0" + bytes.fromhex(tiff_hex))
+
+    response = await client.post("/uploads", files={"file": content})
+
+    assert response.status_code == 201
 
 
 async def test_upload_url_serves_nothing(client):
