@@ -3,6 +3,7 @@
 import click
 import uvicorn
 
+from fieldhouse.admin.accounts.commands import create_admin, reset_admin_password
 from fieldhouse.config import DatabaseSettings, Settings, load_settings
 from fieldhouse.migrations.runner import migrate_database
 from fieldhouse.production import create_production_worker
@@ -11,6 +12,10 @@ from fieldhouse.production import create_production_worker
 @click.group()
 def cli() -> None:
     """Run and administer the Fieldhouse server. Settings come from the environment."""
+
+
+cli.add_command(create_admin)
+cli.add_command(reset_admin_password)
 
 
 @cli.command("migrate")

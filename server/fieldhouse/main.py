@@ -7,6 +7,7 @@ from fastapi import APIRouter, Depends, FastAPI
 from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
+from fieldhouse.admin.application import mount_back_office
 from fieldhouse.attendance.router import router as attendance_router
 from fieldhouse.auth.dependencies import authenticate_request
 from fieldhouse.auth.routers.passwords import router as passwords_router
@@ -119,4 +120,5 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
     for router in AUTHENTICATED_ROUTERS:
         app.include_router(router, dependencies=[Depends(authenticate_request)])
     app.mount("/static", StaticFiles(packages=[("fieldhouse", "static")]), name="static")
+    mount_back_office(app)
     return app

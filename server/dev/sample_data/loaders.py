@@ -2,6 +2,7 @@ from collections.abc import Awaitable, Callable
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.sample_data.admins import load_admins
 from dev.sample_data.billing import load_billing
 from dev.sample_data.branch_updates import load_branch_updates
 from dev.sample_data.center import SampleCenter
@@ -17,6 +18,7 @@ from fieldhouse.config import Settings
 
 # Run in order, so a loader can query what an earlier one created.
 LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = [
+    load_admins,
     load_health_data,
     load_branch_updates,
     load_billing,

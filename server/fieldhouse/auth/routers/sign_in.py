@@ -7,9 +7,10 @@ from fastapi import APIRouter, Form, Request, Response
 from fastapi.responses import RedirectResponse
 
 from fieldhouse.auth.dependencies import ClientAddress
+from fieldhouse.auth.models import User
 from fieldhouse.auth.oauth.server import OAuthResponse, authorize_user, find_authorization_error
 from fieldhouse.auth.pages import Pages
-from fieldhouse.auth.sign_in import verify_credentials
+from fieldhouse.auth.sign_in import ACCOUNT_THROTTLE, verify_credentials
 from fieldhouse.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.errors import ApplicationError
 
@@ -39,7 +40,12 @@ async def submit_sign_in_form(
         return redirect_to_client(pages, refusal)
     try:
         user = await verify_credentials(
-            session, email=email, password=password, client_address=client_address
+            session,
+            User,
+            email=email,
+            password=password,
+            client_address=client_address,
+            account_throttle=ACCOUNT_THROTTLE,
         )
     except ApplicationError as error:
         return pages.render_page("sign_in", error=error, email=email)

@@ -1,0 +1,54 @@
+"""The signed-in admin's own password and sign-out."""
+
+from sqladmin import expose
+from starlette.requests import Request
+from starlette.responses import Response
+
+from fieldhouse.admin.accounts.forms import OwnPasswordForm
+from fieldhouse.admin.accounts.management import set_admin_password
+from fieldhouse.admin.core.authentication import ADMIN_THROTTLE
+from fieldhouse.admin.core.context import get_context
+from fieldhouse.admin.core.form_page import FormPage
+from fieldhouse.admin.core.rendering import redirect_to
+from fieldhouse.admin.core.sessions import end_session, start_session
+from fieldhouse.admin.core.urls import SIGN_IN_URL
+from fieldhouse.admin.core.views import PageView
+from fieldhouse.auth.passwords import verify_password
+from fieldhouse.errors import InvalidInputError
+from fieldhouse.i18n import _
+
+
+class ChangeOwnPassword(FormPage[OwnPasswordForm]):
+    label = "Change password"
+    form_class = OwnPasswordForm
+    success_message = "Password changed."
+
+    def get_description(self) -> str:
+        return "You stay signed in here and are signed out everywhere else."
+
+    async def submit(self, form: OwnPasswordForm) -> None:
+        account = self.context.account
+        await ADMIN_THROTTLE.check_limit(self.session, account.email)
+        if not await verify_password(form.current_password.data, account.password_hash):
+            # The failed attempt is committed without the audit entry.
+            await self.roll_back()
+            await ADMIN_THROTTLE.record_attempt(self.session, account.email)
+            await self.session.commit()
+            raise InvalidInputError({"current_password": _("That isn't your current password.")})
+        await set_admin_password(self.session, account=account, password=form.password.data)
+        await start_session(self.session, self.context.request, account_id=account.id)
+
+
+class OwnAccountView(PageView):
+    slug = "account"
+
+    @expose("/account/password", methods=["GET", "POST"])
+    async def change_password(self, request: Request) -> Response:
+        return await ChangeOwnPassword(get_context(request)).handle_request()
+
+    @expose("/account/sign-out", methods=["POST"])
+    async def sign_out(self, request: Request) -> Response:
+        session = get_context(request).session
+        await end_session(session, request)
+        await session.commit()
+        return redirect_to(SIGN_IN_URL)

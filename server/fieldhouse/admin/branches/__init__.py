@@ -1,0 +1,1 @@
+"""Branches, their updates and membership types."""

@@ -1,0 +1,65 @@
+"""Membership types. Every branch shares them, so only an admin of all branches changes them."""
+
+from sqlalchemy import ColumnElement, true
+from wtforms import Form
+
+from fieldhouse.admin.branches.features import create_features_field
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.fields import IntegerField, TextField
+from fieldhouse.admin.core.record_pages import CreatePage, EditAction
+from fieldhouse.admin.core.uniqueness import ensure_unique
+from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.households.models import MembershipType
+
+
+class MembershipTypeForm(Form):
+    name = TextField("Name")
+    max_household_size = IntegerField(
+        "Most people in a household",
+        minimum=1,
+        maximum=20,
+        description="A household that is already larger keeps its people but can't add more.",
+    )
+    features = create_features_field("Members can book")
+
+
+class AddMembershipType(CreatePage[MembershipType, MembershipTypeForm]):
+    label = "Add membership type"
+    form_class = MembershipTypeForm
+    success_message = "Membership type added."
+
+    def is_available(self) -> bool:
+        return self.context.account.has_all_branches
+
+    async def create_record(self, form: MembershipTypeForm) -> MembershipType:
+        await ensure_unique(self.session, MembershipType.name, form.name.data)
+        return MembershipType(**form.data)
+
+
+class EditMembershipType(EditAction[MembershipType, MembershipTypeForm]):
+    label = "Edit membership type"
+    form_class = MembershipTypeForm
+
+    def is_available(self) -> bool:
+        return self.context.account.has_all_branches
+
+    async def submit(self, form: MembershipTypeForm) -> None:
+        await ensure_unique(
+            self.session, MembershipType.name, form.name.data, excluded_id=self.record.id
+        )
+        await super().submit(form)
+
+
+class MembershipTypeView(RecordView[MembershipType], model=MembershipType):
+    slug = "membership-types"
+    name_plural = "Membership types"
+    category = Section.SETUP
+    icon = "id-badge-2"
+    list_template = "branches/membership_type_list.html"
+    details_template = "branches/membership_type_details.html"
+    ordering = (MembershipType.name,)
+    pages = (AddMembershipType,)
+    actions = (EditMembershipType,)
+
+    def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
+        return true()

@@ -1,0 +1,85 @@
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import ColumnElement
+from sqlalchemy.orm import joinedload
+from wtforms import Form
+
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.fields import (
+    LocalDateTimeField,
+    MultilineField,
+    TextField,
+    convert_to_local,
+)
+from fieldhouse.admin.core.filters import BranchFilter
+from fieldhouse.admin.core.record_pages import CreatePage, DeleteAction, EditAction
+from fieldhouse.admin.core.scoped_fields import BranchField
+from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.branches.models import BranchUpdate
+from fieldhouse.clock import get_current_time
+
+
+class BranchUpdateForm(Form):
+    branch_id = BranchField()
+    title = TextField("Title", max_length=120)
+    body = MultilineField(
+        "Message", max_length=5000, description="The first line is the preview in the app."
+    )
+    posted_at = LocalDateTimeField(
+        "Post at", is_required=False, description="Branch time. Leave it empty to post now."
+    )
+
+    def get_posted_at(self, timezone: str) -> datetime:
+        return self.posted_at.get_instant(timezone) if self.posted_at.data else get_current_time()
+
+
+def _apply_form(context: AdminContext, form: BranchUpdateForm, update: BranchUpdate) -> None:
+    branch = context.get_branch(form.branch_id.data)
+    form.populate_obj(update)
+    update.posted_at = form.get_posted_at(branch.timezone)
+
+
+class PostUpdate(CreatePage[BranchUpdate, BranchUpdateForm]):
+    label = "Post update"
+    form_class = BranchUpdateForm
+    success_message = "Update saved."
+
+    async def create_record(self, form: BranchUpdateForm) -> BranchUpdate:
+        update = BranchUpdate()
+        _apply_form(self.context, form, update)
+        return update
+
+
+class EditUpdate(EditAction[BranchUpdate, BranchUpdateForm]):
+    label = "Edit update"
+    form_class = BranchUpdateForm
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        posted_at = convert_to_local(self.record.posted_at, self.record.branch.timezone)
+        return await super().get_initial_data() | {"posted_at": posted_at}
+
+    async def submit(self, form: BranchUpdateForm) -> None:
+        _apply_form(self.context, form, self.record)
+
+
+class DeleteUpdate(DeleteAction[BranchUpdate]):
+    label = "Delete update"
+
+
+class BranchUpdateView(RecordView[BranchUpdate], model=BranchUpdate):
+    slug = "updates"
+    name_plural = "Updates"
+    category = Section.BRANCH
+    icon = "speakerphone"
+    list_template = "branches/update_list.html"
+    details_template = "branches/update_details.html"
+    load_options = (joinedload(BranchUpdate.branch),)
+    ordering = (BranchUpdate.posted_at.desc(), BranchUpdate.id.desc())
+    search_columns = (BranchUpdate.title,)
+    column_filters = (BranchFilter(BranchUpdate.branch_id),)
+    pages = (PostUpdate,)
+    actions = (EditUpdate, DeleteUpdate)
+
+    def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
+        return context.match_branch(BranchUpdate.branch_id)

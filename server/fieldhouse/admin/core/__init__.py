@@ -1,0 +1,1 @@
+"""Authentication, branch scoping, forms and rendering for every back office page."""

@@ -1,0 +1,70 @@
+"""The signed-in admin and the resources of their request."""
+
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import with_parent
+from starlette.requests import Request
+
+from fieldhouse.admin.models import AdminAccount
+from fieldhouse.billing.gateway import PaymentGateway
+from fieldhouse.branches.models import Branch
+from fieldhouse.config import Settings
+from fieldhouse.errors import NotFoundError
+
+
+@dataclass(kw_only=True)
+class AdminContext:
+    request: Request
+    # Rolled back at the end of the request unless the page commits it.
+    session: AsyncSession
+    settings: Settings
+    payment_gateway: PaymentGateway | None
+    account: AdminAccount
+    # The branches that the admin manages, by name. Empty in a new installation.
+    branches: list[Branch] = field(default_factory=list)
+
+    @property
+    def currency(self) -> str:
+        return self.branches[0].currency if self.branches else "USD"
+
+    @property
+    def default_timezone(self) -> str:
+        """The zone for a time that belongs to no branch."""
+        return self.branches[0].timezone if self.branches else "UTC"
+
+    def match_branch(self, branch_id: SQLColumnExpression[UUID | None]) -> ColumnElement[bool]:
+        """Return the condition that the column `branch_id` is one of the admin's branches."""
+        if self.account.has_all_branches:
+            return true()
+        return branch_id.in_([branch.id for branch in self.branches])
+
+    def has_branch(self, branch_id: UUID | None) -> bool:
+        return any(branch.id == branch_id for branch in self.branches)
+
+    def get_branch(self, branch_id: UUID) -> Branch:
+        """Return one of the admin's branches, or raise NotFoundError."""
+        for branch in self.branches:
+            if branch.id == branch_id:
+                return branch
+        raise NotFoundError
+
+    async def load_branches(self) -> None:
+        statement = select(Branch).order_by(Branch.name)
+        if not self.account.has_all_branches:
+            statement = statement.where(with_parent(self.account, AdminAccount.branches))
+        self.branches = list(await self.session.scalars(statement))
+
+    async def roll_back(self) -> None:
+        """Discard the changes, and reload the account and branches, which a rollback expires."""
+        await self.session.rollback()
+        await self.session.refresh(self.account)
+        await self.load_branches()
+
+
+def get_context(request: Request) -> AdminContext:
+    """Return the context of an authenticated request."""
+    context: AdminContext = request.state.admin_context
+    return context

@@ -1,0 +1,143 @@
+"""The base class of every page that changes data."""
+
+from abc import ABC, abstractmethod
+from http import HTTPStatus
+from typing import Any, ClassVar, Generic, TypeVar
+from uuid import uuid4, uuid5
+
+from pydantic.alias_generators import to_snake
+from sqladmin import Flash
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import IntegrityError
+from starlette.datastructures import FormData
+from starlette.responses import Response
+from wtforms import Form
+
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.rendering import redirect_to, render_page
+from fieldhouse.admin.core.scoped_fields import load_scoped_fields
+from fieldhouse.admin.core.urls import START_URL
+from fieldhouse.admin.models import AuditEntry
+from fieldhouse.errors import ApplicationError, ForbiddenError
+from fieldhouse.i18n import _
+
+FormT = TypeVar("FormT", bound=Form)
+
+
+def add_error_to_form(form: Form, error: ApplicationError) -> None:
+    """Show each message under its field, or above the form when no field has that name."""
+    for path, message in (error.field_errors or {"": error.message}).items():
+        name = to_snake(path)
+        if name in form:
+            form[name].errors = [str(message)]
+        else:
+            form.form_errors.append(str(message))
+
+
+class FormPage(ABC, Generic[FormT]):
+    """A form that is validated, submitted, audited and committed in one transaction.
+
+    An instance serves one request, so `submit` may assign `success_message` and `return_url`.
+    """
+
+    form_class: type[FormT]
+    # The page's title, the text of links to it and the audit entry's action.
+    label: str
+    # Defaults to `label`.
+    submit_label = ""
+    success_message = "Saved."
+    is_destructive: ClassVar[bool] = False
+    template: ClassVar[str] = "form.html"
+    # Inserted before `submit`, so a service that commits around a gateway call commits it too.
+    audit_entry: AuditEntry
+
+    def __init__(self, context: AdminContext) -> None:
+        self.context = context
+        self.session = context.session
+        self.return_url = START_URL
+        self.return_label = "Today"
+
+    def is_available(self) -> bool:
+        """Return whether the page is linked and served."""
+        return True
+
+    def get_description(self) -> str:
+        """Return the text above the form, which says what submitting it does."""
+        return ""
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        return {}
+
+    async def create_form(self, form_data: FormData | None) -> FormT:
+        return self.form_class(form_data, data=await self.get_initial_data())
+
+    async def prepare_form(self, form: FormT) -> None:
+        """Set choices and remove fields, before validation and rendering."""
+
+    async def load_template_values(self) -> dict[str, Any]:
+        return {}
+
+    def get_audit_values(self, form: FormT) -> dict[str, Any]:
+        """Return further columns of the audit entry."""
+        return {}
+
+    @abstractmethod
+    async def submit(self, form: FormT) -> None:
+        """Make the change. An ApplicationError rolls it back and is shown on the form."""
+
+    async def roll_back(self) -> None:
+        await self.context.roll_back()
+
+    async def handle_request(self) -> Response:
+        if not self.is_available():
+            raise ForbiddenError(_("That isn't available for this record or for your account."))
+        request = self.context.request
+        form_data = await request.form() if request.method == "POST" else None
+        form = await self.create_form(form_data)
+        await load_scoped_fields(form, self.context)
+        await self.prepare_form(form)
+        if form_data is not None and form.validate() and await self._save_form(form, form_data):
+            return redirect_to(self.return_url)
+        return await render_page(
+            request,
+            self.template,
+            HTTPStatus.OK if form_data is None else HTTPStatus.UNPROCESSABLE_ENTITY,
+            page=self,
+            form=form,
+            submission_key=uuid4(),
+            **await self.load_template_values(),
+        )
+
+    async def _save_form(self, form: FormT, form_data: FormData) -> bool:
+        """Return whether the change is stored; otherwise `form` holds the reason."""
+        audit_entry = await self._insert_audit_entry(form, form_data)
+        if audit_entry is None:
+            Flash.warning(self.context.request, "That form was already submitted.")
+            return True
+        self.audit_entry = audit_entry
+        try:
+            await self.submit(form)
+            await self.session.commit()
+        except ApplicationError as error:
+            add_error_to_form(form, error)
+        except IntegrityError:
+            form.form_errors.append("That conflicts with another record. Check it and try again.")
+        else:
+            if self.success_message:
+                Flash.success(self.context.request, self.success_message)
+            return True
+        await self.roll_back()
+        return False
+
+    async def _insert_audit_entry(self, form: FormT, form_data: FormData) -> AuditEntry | None:
+        """Return None for a repeated submission, whose key yields the id of the first entry."""
+        account_id = self.context.account.id
+        entry_id = uuid5(account_id, str(form_data.get("submission_key") or uuid4()))
+        return await self.session.scalar(
+            insert(AuditEntry)
+            .values(
+                id=entry_id, account_id=account_id, action=self.label, **self.get_audit_values(form)
+            )
+            .on_conflict_do_nothing()
+            .returning(AuditEntry)
+        )

@@ -1,0 +1,33 @@
+from starlette.datastructures import MutableHeaders
+from starlette.requests import HTTPConnection
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from fieldhouse.database import SessionFactory
+from fieldhouse.i18n import Language, use_language
+
+SECURITY_HEADERS = {
+    "Content-Security-Policy": (
+        "default-src 'self'; base-uri 'none'; frame-ancestors 'none'; form-action 'self'"
+    ),
+    "Referrer-Policy": "same-origin",
+    "Strict-Transport-Security": "max-age=31536000",
+}
+
+
+class AdminRequestMiddleware:
+    """Give each request a database session, English messages and the security headers."""
+
+    def __init__(self, app: ASGIApp, session_factory: SessionFactory) -> None:
+        self.app = app
+        self.session_factory = session_factory
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_headers(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).update(SECURITY_HEADERS)
+            await send(message)
+
+        async with self.session_factory() as session:
+            HTTPConnection(scope).state.database_session = session
+            with use_language(Language.ENGLISH):
+                await self.app(scope, receive, send_with_headers)

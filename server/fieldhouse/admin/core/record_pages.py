@@ -1,0 +1,121 @@
+"""Form pages that belong to a RecordView: creating a record, and acting on one."""
+
+from abc import abstractmethod
+from typing import TYPE_CHECKING, Any, ClassVar, Generic, TypeVar
+
+from wtforms import Form
+
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.form_page import FormPage, FormT
+from fieldhouse.admin.core.urls import build_record_url
+from fieldhouse.database import Entity
+
+if TYPE_CHECKING:
+    from fieldhouse.admin.core.views import RecordView
+
+RecordT = TypeVar("RecordT", bound=Entity)
+
+
+def _identify_record(view: "RecordView[RecordT]", record: RecordT) -> dict[str, Any]:
+    """Return the audit entry's columns that refer to `record`."""
+    return {
+        "view_slug": view.slug,
+        "record_id": record.id,
+        "record_label": str(record),
+        "branch_id": view.get_branch_id(record),
+    }
+
+
+class CreatePage(FormPage[FormT], Generic[RecordT, FormT]):
+    """A page at `/<view>/<slug>`, linked from the list, that leads to the new record."""
+
+    slug: ClassVar[str] = "new"
+
+    def __init__(self, context: AdminContext, view: "RecordView[RecordT]") -> None:
+        super().__init__(context)
+        self.view = view
+        self.return_url = view.url
+        self.return_label = view.name_plural
+
+    @abstractmethod
+    async def create_record(self, form: FormT) -> RecordT:
+        """Return the new record, which need not be in the session yet."""
+
+    def get_success_url(self, record: RecordT) -> str:
+        return build_record_url(self.view.slug, record.id)
+
+    async def submit(self, form: FormT) -> None:
+        record = await self.create_record(form)
+        self.session.add(record)
+        await self.session.flush()
+        for name, value in _identify_record(self.view, record).items():
+            setattr(self.audit_entry, name, value)
+        self.return_url = self.get_success_url(record)
+
+
+class RecordAction(FormPage[FormT], Generic[RecordT, FormT]):
+    """A page at `/<view>/<id>/<slug>`, linked from the details of a record in the admin's scope.
+
+    With `form_class = Form`, which has no fields, it is a confirmation page.
+    """
+
+    slug: ClassVar[str]
+    # False for an action that the details template links itself, beside the data it changes.
+    is_in_header: ClassVar[bool] = True
+
+    def __init__(self, context: AdminContext, view: "RecordView[RecordT]", record: RecordT) -> None:
+        super().__init__(context)
+        self.view = view
+        self.record = record
+        self.return_url = build_record_url(view.slug, record.id)
+        self.return_label = str(record)
+
+    def describe_change(self, form: FormT) -> str:
+        """Return the audit entry's details, without personal data, health data or secrets."""
+        return ""
+
+    def get_audit_values(self, form: FormT) -> dict[str, Any]:
+        return {"details": self.describe_change(form), **_identify_record(self.view, self.record)}
+
+    async def roll_back(self) -> None:
+        await super().roll_back()
+        self.record = await self.view.get_record(self.context.request)
+
+
+class EditAction(RecordAction[RecordT, FormT]):
+    """Edits the attributes that are named like the form's fields."""
+
+    slug = "edit"
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        names = (field.name for field in self.form_class())
+        return {name: getattr(self.record, name) for name in names if hasattr(self.record, name)}
+
+    def describe_change(self, form: FormT) -> str:
+        labels = [
+            str(field.label.text)
+            for field in form
+            # None and an empty value are the same input.
+            if (field.data or None) != (field.object_data or None)
+        ]
+        return f"Changed: {', '.join(labels)}" if labels else ""
+
+    async def submit(self, form: FormT) -> None:
+        form.populate_obj(self.record)
+
+
+class DeleteAction(RecordAction[RecordT, Form]):
+    slug = "delete"
+    form_class = Form
+    success_message = "Deleted."
+    is_destructive = True
+
+    def get_description(self) -> str:
+        return f"Delete “{self.record}”? This can't be undone."
+
+    async def submit(self, form: Form) -> None:
+        await self.session.delete(self.record)
+        await self.session.flush()
+        self.return_url = self.view.url

@@ -1,0 +1,77 @@
+"""HTML responses, and the filters and globals of the templates."""
+
+from datetime import date, datetime
+from http import HTTPStatus
+from zoneinfo import ZoneInfo
+
+from babel import dates
+from jinja2 import Environment, StrictUndefined, pass_context
+from jinja2.runtime import Context
+from sqladmin.templating import Jinja2Templates
+from starlette.requests import Request
+from starlette.responses import RedirectResponse, Response
+
+from fieldhouse.admin.core.context import get_context
+from fieldhouse.admin.core.csrf import get_csrf_token
+from fieldhouse.admin.core.urls import build_record_url, build_view_url
+from fieldhouse.clock import get_current_time, get_local_date
+from fieldhouse.formatting import format_currency
+
+LOCALE = "en_US"
+
+
+async def render_page(
+    request: Request, template_name: str, status_code: int = HTTPStatus.OK, /, **values: object
+) -> Response:
+    templates: Jinja2Templates = request.app.state.templates
+    return await templates.TemplateResponse(request, template_name, values, status_code)
+
+
+def redirect_to(url: str) -> Response:
+    return RedirectResponse(url, HTTPStatus.SEE_OTHER)
+
+
+def format_date(day: date) -> str:
+    return dates.format_date(day, "MMM d, y", LOCALE)
+
+
+def format_local_date(instant: datetime, timezone: str) -> str:
+    return format_date(get_local_date(instant, timezone))
+
+
+def format_local_time(instant: datetime, timezone: str) -> str:
+    return dates.format_datetime(instant, "h:mm a", ZoneInfo(timezone), LOCALE)
+
+
+def format_local_datetime(instant: datetime, timezone: str) -> str:
+    return f"{format_local_date(instant, timezone)}, {format_local_time(instant, timezone)}"
+
+
+def format_label(value: str) -> str:
+    """Format an enum value such as `on_hold` as "On hold"."""
+    return value.replace("_", " ").capitalize()
+
+
+@pass_context
+def _format_money(template_context: Context, amount_cents: int) -> str:
+    return str(format_currency(amount_cents, get_context(template_context["request"]).currency))
+
+
+def configure_templates(environment: Environment) -> None:
+    environment.undefined = StrictUndefined
+    environment.trim_blocks = environment.lstrip_blocks = True
+    environment.filters.update(
+        date=format_date,
+        label=format_label,
+        local_date=format_local_date,
+        local_datetime=format_local_datetime,
+        local_time=format_local_time,
+        money=_format_money,
+    )
+    environment.globals.update(
+        build_record_url=build_record_url,
+        build_view_url=build_view_url,
+        get_context=get_context,
+        get_csrf_token=get_csrf_token,
+        get_current_time=get_current_time,
+    )

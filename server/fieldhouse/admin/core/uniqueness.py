@@ -1,0 +1,23 @@
+from uuid import UUID
+
+from sqlalchemy import exists, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from fieldhouse.errors import InvalidInputError
+from fieldhouse.i18n import _
+
+
+async def ensure_unique(
+    session: AsyncSession,
+    column: InstrumentedAttribute[str],
+    value: str,
+    *,
+    excluded_id: UUID | None = None,
+) -> None:
+    """Raise InvalidInputError for the field named like `column` if `value` exists in any case."""
+    is_taken = exists().where(
+        func.lower(column) == func.lower(value), column.class_.id != excluded_id
+    )
+    if await session.scalar(select(is_taken)):
+        raise InvalidInputError({column.key: _("This is already in use.")})

@@ -1,0 +1,86 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Column, ForeignKey, Index, Table
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from fieldhouse.admin.core.search import (
+    HOUSEHOLD_SEARCH_COLUMNS,
+    PERSON_SEARCH_COLUMNS,
+    create_search_index,
+)
+from fieldhouse.auth.models import HashedToken
+from fieldhouse.branches.models import Branch
+from fieldhouse.clock import get_current_time
+from fieldhouse.database import Base, Entity
+from fieldhouse.households.models import Household, Person
+
+admin_account_branches = Table(
+    "admin_account_branches",
+    Base.metadata,
+    Column("account_id", ForeignKey("admin_accounts.id", ondelete="CASCADE"), primary_key=True),
+    Column("branch_id", ForeignKey("branches.id", ondelete="CASCADE"), primary_key=True),
+)
+
+
+class AdminAccount(Entity):
+    """A login for the back office. It needs no household, so an empty database can have one."""
+
+    __tablename__ = "admin_accounts"
+    __table_args__ = (CheckConstraint("email = lower(btrim(email))", name="normalized_email"),)
+
+    name: Mapped[str]
+    email: Mapped[str] = mapped_column(unique=True)
+    password_hash: Mapped[str]
+    is_active: Mapped[bool] = mapped_column(default=True)
+    # Covers future branches and the records that belong to no branch; `branches` is then ignored.
+    has_all_branches: Mapped[bool] = mapped_column(default=False)
+
+    branches: Mapped[list[Branch]] = relationship(
+        secondary=admin_account_branches, order_by=Branch.name, lazy="raise"
+    )
+
+    def __str__(self) -> str:
+        return self.name
+
+
+class AdminSession(HashedToken):
+    __tablename__ = "admin_sessions"
+
+    account_id: Mapped[UUID] = mapped_column(
+        ForeignKey("admin_accounts.id", ondelete="CASCADE"), index=True
+    )
+
+
+class AuditEntry(Entity):
+    """One change made in the back office. It names the changed fields, never their values."""
+
+    __tablename__ = "audit_entries"
+    __table_args__ = (Index(None, "created_at", "id"), Index(None, "branch_id", "created_at"))
+
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    account_id: Mapped[UUID] = mapped_column(ForeignKey("admin_accounts.id"))
+    # When null, only admins of all branches see the entry.
+    branch_id: Mapped[UUID | None] = mapped_column(ForeignKey("branches.id"))
+    action: Mapped[str]
+    details: Mapped[str] = mapped_column(default="")
+    # The slug of the view that shows the record.
+    view_slug: Mapped[str | None]
+    record_id: Mapped[UUID | None] = mapped_column(index=True)
+    record_label: Mapped[str] = mapped_column(default="")
+
+    account: Mapped[AdminAccount] = relationship(lazy="raise")
+    branch: Mapped[Branch | None] = relationship(lazy="raise")
+
+    def __str__(self) -> str:
+        return self.action
+
+
+AUDIT_SEARCH_COLUMNS = (AuditEntry.action, AuditEntry.record_label)
+create_search_index("ix_audit_entries_search", AUDIT_SEARCH_COLUMNS)
+
+# Only the back office searches and sorts these tables by name.
+create_search_index("ix_households_search", HOUSEHOLD_SEARCH_COLUMNS)
+create_search_index("ix_persons_search", PERSON_SEARCH_COLUMNS)
+Index(None, Household.name, Household.id)
+Index(None, Person.last_name, Person.first_name, Person.id)

@@ -1,0 +1,3 @@
+{% extends "layout.html" %}
+
+{% block title %}Today{% endblock %}

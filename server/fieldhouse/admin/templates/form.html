@@ -1,0 +1,26 @@
+{% extends "layout.html" %}
+{% import "fields.html" as fields %}
+
+{% block title %}{{ page.label }}{% endblock %}
+{% block back_link %}{{ ui.back_link(page.return_label, page.return_url) }}{% endblock %}
+
+{% block content %}
+<form class="form" method="post" enctype="multipart/form-data" novalidate>
+  {{ ui.csrf_input(request) }}
+  <input type="hidden" name="submission_key" value="{{ submission_key }}">
+  {% for error in form.form_errors %}
+    {{ ui.notice(error, "danger") }}
+  {% else %}
+    {% if form.errors %}{{ ui.notice("Nothing was saved. Please check the marked fields.", "danger") }}{% endif %}
+  {% endfor %}
+  {% if page.get_description() %}<p class="prose">{{ page.get_description() }}</p>{% endif %}
+  {% block summary %}{% endblock %}
+  <div class="fields">
+    {%- block form_fields %}{% for field in form %}{{ fields.render(field) }}{% endfor %}{% endblock -%}
+  </div>
+  <div class="buttons">
+    <button class="button primary {{ 'destructive' if page.is_destructive else '' }}">{{ page.submit_label or page.label }}</button>
+    {{ ui.button_link("Go back", page.return_url) }}
+  </div>
+</form>
+{% endblock %}
