@@ -1,5 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack'
 
+import { RosterScreen } from '../screens/attendance/roster/RosterScreen'
+import { SafetySheetScreen } from '../screens/attendance/safety/SafetySheetScreen'
+import { SessionListScreen } from '../screens/attendance/SessionListScreen'
 import { ClassDetailScreen } from '../screens/classes/ClassDetailScreen'
 import { ContactFormScreen } from '../screens/family/contacts/ContactFormScreen'
 import { HealthFormScreen } from '../screens/family/health/HealthFormScreen'
@@ -50,6 +53,9 @@ export function RootStack() {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
+      <Stack.Screen name="Attendance" component={SessionListScreen} />
+      <Stack.Screen name="Roster" component={RosterScreen} />
+      <Stack.Screen name="SafetySheet" component={SafetySheetScreen} />
     </Stack.Navigator>
   )
 }

@@ -1,3 +1,6 @@
+import { useAttendanceSync } from '../screens/attendance/sync/useAttendanceSync'
+import { useRejectionAlert } from '../screens/attendance/sync/useRejectionAlert'
+import { useRosterPrefetch } from '../screens/attendance/sync/useRosterPrefetch'
 import { useDeviceAlerts } from '../screens/notifications/useDeviceAlerts'
 import { useLiveNotifications } from '../screens/notifications/useLiveNotifications'
 import { usePushRegistration } from '../screens/notifications/usePushRegistration'
@@ -13,5 +16,8 @@ export function SessionEffects() {
   usePushRegistration()
   useReminders()
   useLanguageSync()
+  useAttendanceSync()
+  useRejectionAlert()
+  useRosterPrefetch()
   return null
 }

@@ -11,7 +11,9 @@ export const memberEntries: MenuEntry[] = [
   { key: 'updates', target: 'updates' },
 ]
 
-export const staffEntries: MenuEntry[] = []
+export const staffEntries: MenuEntry[] = [
+  { key: 'attendance', feature: 'attendance', target: 'attendance' },
+]
 
 export const footerEntries: MenuEntry[] = [
   { key: 'settings', target: 'settings' },

@@ -23,6 +23,9 @@ export type RootStackParams = {
   UpcomingTickets: undefined
   MemberCards: undefined
   CalendarSubscription: undefined
+  Attendance: undefined
+  Roster: { sessionId: string }
+  SafetySheet: { sessionId: string; personId: string }
 }
 
 /** Screens that keep the tab bar. Open one from its own tab, or a tab's first with `useOpenTab`. */

@@ -1,6 +1,9 @@
 import { combineReducers, createReducer, type UnknownAction } from '@reduxjs/toolkit'
 
 import { api } from '../api/generated'
+import { attendanceQueueSlice } from './attendance/queue'
+import { rostersReducer } from './attendance/rosters'
+import { safetySheetsSlice } from './attendance/safetySheets'
 import { sessionEnded } from './session'
 
 const isProfileLoaded = api.endpoints.getMe.matchFulfilled
@@ -10,6 +13,9 @@ const combinedReducer = combineReducers({
   ownerId: createReducer<string | null>(null, (builder) =>
     builder.addMatcher(isProfileLoaded, (ownerId, action) => ownerId ?? action.payload.id),
   ),
+  attendanceQueue: attendanceQueueSlice.reducer,
+  rosters: rostersReducer,
+  safetySheets: safetySheetsSlice.reducer,
 })
 
 type EncryptedState = ReturnType<typeof combinedReducer>

@@ -1,0 +1,60 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { shallowEqual } from 'react-redux'
+
+import type { SessionResponse } from '../../../api/generated'
+import { Button, ConfirmSheet, Notice, Text, useAnnouncement } from '../../../components'
+import { formatFullName, formatList } from '../../../formatting'
+import { markPersons, submitAttendance } from '../../../redux/attendance/actions'
+import {
+  selectIsSubmissionQueued,
+  selectUnmarkedPersons,
+} from '../../../redux/attendance/selectors'
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks'
+
+type Props = { session: SessionResponse }
+
+/** Declares the roster complete, after which it shows the state of that submission. */
+export function SubmitButton({ session }: Props) {
+  const { t } = useTranslation('attendance')
+  const dispatch = useAppDispatch()
+  const [isConfirming, setIsConfirming] = useState(false)
+  const { id, submittedAt } = session
+  const isQueued = useAppSelector((state) => selectIsSubmissionQueued(state, id))
+  const unmarkedPersons = useAppSelector((state) => selectUnmarkedPersons(state, id), shallowEqual)
+  useAnnouncement(submittedAt ? t('submit.done') : undefined)
+
+  function submitRoster() {
+    setIsConfirming(false)
+    dispatch(markPersons(session, unmarkedPersons, 'absent'))
+    dispatch(submitAttendance(session))
+  }
+
+  if (submittedAt) {
+    return <Notice tone="success" title={t('submit.done')} message={t('submit.stillEditable')} />
+  }
+  if (isQueued) {
+    return (
+      <Notice icon="cloud-sync-outline" title={t('submit.queued')} message={t('submit.willSync')} />
+    )
+  }
+  return (
+    <>
+      <Button
+        label={t('submit.label')}
+        onPress={unmarkedPersons.length > 0 ? () => setIsConfirming(true) : submitRoster}
+      />
+      <ConfirmSheet
+        visible={isConfirming}
+        title={t('submit.label')}
+        subtitle={session.title}
+        message={t('submit.unmarked', { count: unmarkedPersons.length })}
+        confirmLabel={t('submit.confirm')}
+        cancelLabel={t('submit.cancel')}
+        onConfirm={submitRoster}
+        onClose={() => setIsConfirming(false)}>
+        <Text variant="bodyMedium">{formatList(unmarkedPersons.map(formatFullName))}</Text>
+      </ConfirmSheet>
+    </>
+  )
+}
