@@ -5,7 +5,13 @@ export type ApiState = CombinedState<EndpointDefinitions, never, 'api'>
 type CacheEntry = NonNullable<ApiState['queries'][string]>
 
 /** Stored unencrypted, so none of these may return health, billing or card data. */
-const STORED_ENDPOINTS = ['getMe', 'listRegistrations', 'listSchedule']
+const STORED_ENDPOINTS = [
+  'getMe',
+  'getUnreadCount',
+  'listBranchUpdates',
+  'listRegistrations',
+  'listSchedule',
+]
 
 /** Reduces the API cache to the last successful results of `STORED_ENDPOINTS` and their age. */
 export const offlineCacheTransform = createTransform(selectStoredState, null, {

@@ -2,6 +2,7 @@ import { http, HttpResponse, type JsonBodyType } from 'msw'
 import { setupServer } from 'msw/native'
 
 import type { ErrorResponse } from '../api/generated'
+import { createBalance } from './factories/billing'
 import { createPage } from './factories/pages'
 import { createMe } from './factories/users'
 
@@ -33,6 +34,9 @@ beforeEach(() => {
   mockResponse('GET /me', createMe())
   mockResponse('GET /registrations', createPage([]))
   mockResponse('GET /schedule', createPage([]))
+  mockResponse('GET /balance', createBalance())
+  mockResponse('GET /notifications/unread-count', { unreadCount: 0 })
+  mockResponse('GET /updates', createPage([]))
 })
 
 /** Answers `route` through `respond`. Returns a list that grows with the requests received. */

@@ -1,8 +1,16 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
+import { createBalance, createInvoice } from '../../testing/factories/billing'
 import { createPage } from '../../testing/factories/pages'
-import { createScheduleItem } from '../../testing/factories/registrations'
-import { mockResponse } from '../../testing/mockApi'
+import {
+  createEventRegistration,
+  createRegistration,
+  createScheduleItem,
+} from '../../testing/factories/registrations'
+import { createBranchUpdate } from '../../testing/factories/updates'
+import { createMe } from '../../testing/factories/users'
+import { mockPendingResponse, mockResponse, mockRoute } from '../../testing/mockApi'
+import { renderApp } from '../../testing/renderApp'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { HomeScreen } from './HomeScreen'
 
@@ -23,4 +31,127 @@ test('leaves out an item that has ended', async () => {
   await renderWithProviders(<HomeScreen />)
 
   expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen()
+})
+
+test('shows a skeleton while the schedule loads', async () => {
+  mockPendingResponse('GET /schedule')
+
+  await renderWithProviders(<HomeScreen />)
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen()
+})
+
+test('offers Retry when the schedule fails to load', async () => {
+  mockRoute('GET /schedule', () => new Response(null, { status: 500 }))
+
+  await renderWithProviders(<HomeScreen />)
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen()
+})
+
+test('the bell names the unread count and opens Notifications', async () => {
+  mockResponse('GET /notifications/unread-count', { unreadCount: 3 })
+  await renderApp()
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Notifications, 3 unread' }))
+
+  expect(await screen.findByRole('heading', { name: 'Notifications' })).toBeOnTheScreen()
+})
+
+test('a branch update opens its full text', async () => {
+  const update = createBranchUpdate()
+  mockResponse('GET /updates', createPage([update]))
+  mockResponse('GET /updates/:id', update)
+  await renderApp()
+
+  fireEvent.press(await screen.findByText(update.title))
+
+  expect(await screen.findByText(/The other four open/)).toBeOnTheScreen()
+})
+
+describe('tiles', () => {
+  test('only the features of GET /me have a tile', async () => {
+    await renderWithProviders(<HomeScreen />, { me: createMe({ features: ['classes', 'tasks'] }) })
+
+    const labels = screen.getAllByText(/^(Classes|Rentals|Tasks|Incidents)$/)
+
+    expect(labels.map((label) => label.props.children)).toEqual(['Classes', 'Tasks'])
+  })
+
+  test('a member has no staff section', async () => {
+    await renderWithProviders(<HomeScreen />)
+
+    expect(screen.queryByText('Staff tools')).not.toBeOnTheScreen()
+  })
+
+  test('Classes opens the Book tab', async () => {
+    await renderApp()
+
+    fireEvent.press(screen.getByRole('button', { name: 'Classes' }))
+
+    expect(await screen.findByRole('heading', { name: 'Book' })).toBeOnTheScreen()
+  })
+})
+
+describe('second floating card', () => {
+  test('shows the balance with its earliest due date', async () => {
+    const invoices = [
+      createInvoice({ dueDate: '2027-02-01' }),
+      createInvoice({ dueDate: '2027-01-20' }),
+    ]
+    mockResponse('GET /balance', createBalance(invoices))
+
+    await renderWithProviders(<HomeScreen />)
+
+    expect(await screen.findByRole('button', { name: /\$90\.00/ })).toHaveTextContent(/Due Jan 20/)
+  })
+
+  test('counts the tickets when nothing is due', async () => {
+    mockResponse('GET /registrations', createPage([createEventRegistration()]))
+
+    await renderWithProviders(<HomeScreen />)
+
+    expect(await screen.findByText('2 upcoming')).toBeOnTheScreen()
+  })
+
+  test('offers the tickets offline although a balance is due', async () => {
+    mockResponse('GET /balance', createBalance([createInvoice()]))
+    const app = await renderWithProviders(<HomeScreen />)
+    await screen.findByText('$45.00')
+
+    app.setOnline(false)
+
+    expect(screen.getByRole('button', { name: /^Tickets/ })).toBeOnTheScreen()
+  })
+})
+
+describe('notices', () => {
+  test.each([
+    ['A spot opened in Power Cycle', { waitlistOfferExpiresAt: '2099-01-10T18:00:00Z' }],
+    ['Finish signing up for Power Cycle', { holdExpiresAt: '2099-01-10T18:00:00Z' }],
+  ])('shows "%s"', async (expectedTitle, overrides) => {
+    mockResponse('GET /registrations', createPage([createRegistration(overrides)]))
+
+    await renderWithProviders(<HomeScreen />)
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen()
+  })
+
+  test('a hold that has expired since the last sync has no notice', async () => {
+    const holds = [
+      createRegistration({ id: 'expired', holdExpiresAt: '2020-01-10T18:00:00Z' }),
+      createRegistration({ id: 'running', holdExpiresAt: '2099-01-10T18:00:00Z' }),
+    ]
+    mockResponse('GET /registrations', createPage(holds))
+
+    await renderWithProviders(<HomeScreen />)
+
+    expect(await screen.findAllByText(/Finish signing up/)).toHaveLength(1)
+  })
+
+  test('an inactive membership has a notice', async () => {
+    await renderWithProviders(<HomeScreen />, { me: createMe({ membershipStatus: 'on_hold' }) })
+
+    expect(screen.getByText('Your membership is on hold')).toBeOnTheScreen()
+  })
 })

@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { useGetBalanceQuery, useGetMeQuery } from '../../api/generated'
+import {
+  useGetBalanceQuery,
+  useGetMeQuery,
+  useGetUnreadCountQuery,
+  useListBranchUpdatesQuery,
+} from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { useRegistrations, useSchedule } from '../../api/storedQueries'
 import { Logo } from '../../assets/artwork/Logo'
@@ -11,6 +16,8 @@ import { radii, spacing, useStyles, type Theme } from '../../theme'
 import { ActionNotices } from './ActionNotices'
 import { FloatingCards } from './FloatingCards'
 import { HeroBackground } from './HeroBackground'
+import { LatestUpdates } from './LatestUpdates'
+import { NotificationsButton } from './NotificationsButton'
 import { TileRow } from './TileRow'
 import { memberTiles, staffTiles } from './tiles'
 import { UpNext } from './UpNext'
@@ -24,16 +31,27 @@ export function HomeScreen() {
   const balance = useGetBalanceQuery()
   const schedule = useSchedule()
   const registrations = useRegistrations('upcoming')
+  const unread = useGetUnreadCountQuery()
+  const updates = useListBranchUpdatesQuery({ limit: 3 })
 
   const refetchQueries = () =>
-    Promise.all([profile, balance, schedule, registrations].map((query) => query.refetch()))
+    Promise.all(
+      [profile, balance, schedule, registrations, unread, updates].map((query) => query.refetch()),
+    )
 
   return (
     <Screen
       scrollable
       onRefresh={refetchQueries}
       offlineMessage={null}
-      header={<Header title={<Logo />} leading="menu" background={<HeroBackground />} />}>
+      header={
+        <Header
+          title={<Logo />}
+          leading="menu"
+          trailing={<NotificationsButton unreadCount={unread.data?.unreadCount ?? 0} />}
+          background={<HeroBackground />}
+        />
+      }>
       <Text role="heading" variant="headline" color="onHeader" style={styles.greeting}>
         {t('greeting', { name: firstName })}
       </Text>
@@ -50,6 +68,7 @@ export function HomeScreen() {
           <TileRow tiles={staffTiles} title={t('staffTools')} />
         </View>
         <UpNext schedule={schedule} />
+        <LatestUpdates updates={updates.data?.items ?? []} />
       </View>
     </Screen>
   )
