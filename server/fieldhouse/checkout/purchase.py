@@ -14,14 +14,13 @@ from fieldhouse.catalog.eligibility import RuleViolation, check_eligibility, rai
 from fieldhouse.checkout.charge_results import record_checkout_result
 from fieldhouse.checkout.confirmation import confirm_without_payment, invoice_registration
 from fieldhouse.checkout.offering_queue import begin_offering_transaction
-from fieldhouse.errors import ConflictError, InvalidInputError
-from fieldhouse.formatting import format_currency
+from fieldhouse.errors import InvalidInputError
 from fieldhouse.households.queries import lock_persons
 from fieldhouse.i18n import _
 from fieldhouse.registrations.lifecycle import attach_persons, get_effective_status, suspend_hold
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.participation import raise_person_violation
-from fieldhouse.registrations.pricing import calculate_total_cents
+from fieldhouse.registrations.pricing import calculate_total_cents, ensure_expected_total
 from fieldhouse.registrations.reconciliation import lock_registration
 from fieldhouse.registrations.requirements import Requirements, load_requirements
 from fieldhouse.registrations.resumption import check_unfinished
@@ -65,7 +64,9 @@ async def purchase_registration(
         charge = await _find_earlier_charge(session, registration, request)
         if charge is None and registration.status is not RegistrationStatus.CONFIRMED:
             await _ensure_purchasable(session, registration, requirements)
-            total_cents = _validate_total(registration, request.expected_total_cents)
+            total_cents = calculate_total_cents(registration)
+            currency = registration.offering.branch.currency
+            ensure_expected_total(total_cents, request.expected_total_cents, currency)
             if gateway is None or total_cents == 0:
                 await confirm_without_payment(session, registration, user_id=request.user_id)
             else:
@@ -112,19 +113,6 @@ def _check_hold(registration: Registration) -> RuleViolation | None:
     return RuleViolation(
         "hold_expired", _("Your spots aren't on hold right now. Continue to hold them again.")
     )
-
-
-def _validate_total(registration: Registration, expected_total_cents: int) -> int:
-    total_cents = calculate_total_cents(registration)
-    if total_cents > expected_total_cents:
-        raise ConflictError(
-            "price_changed",
-            _(
-                "The total is now {total}. Please review it again. You haven't been charged.",
-                total=format_currency(total_cents, registration.offering.branch.currency),
-            ),
-        )
-    return total_cents
 
 
 async def _create_charge(

@@ -1,6 +1,9 @@
 """What a registration costs. Its offering must be loaded."""
 
 from fieldhouse.billing.models import Invoice, InvoiceStatus
+from fieldhouse.errors import ConflictError
+from fieldhouse.formatting import format_currency
+from fieldhouse.i18n import _
 from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
 
 
@@ -20,6 +23,18 @@ def calculate_line_cents(registration: Registration, participant: Participant) -
 
 def calculate_total_cents(registration: Registration) -> int:
     return get_unit_price_cents(registration) * registration.spot_count
+
+
+def ensure_expected_total(total_cents: int, expected_total_cents: int, currency: str) -> None:
+    """Raise ConflictError if the total is higher than the one that the member saw."""
+    if total_cents > expected_total_cents:
+        raise ConflictError(
+            "price_changed",
+            _(
+                "The total is now {total}. Please review it again. You haven't been charged.",
+                total=format_currency(total_cents, currency),
+            ),
+        )
 
 
 def calculate_withdrawal_credit_cents(

@@ -15,13 +15,13 @@ from fieldhouse.catalog.eligibility import RuleViolation, check_membership, rais
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.scheduling import lock_spaces, update_offering_span
 from fieldhouse.clock import get_local_date
-from fieldhouse.errors import ConflictError, InvalidInputError
-from fieldhouse.formatting import format_currency
+from fieldhouse.errors import InvalidInputError
 from fieldhouse.households.models import Person
 from fieldhouse.households.queries import lock_persons
 from fieldhouse.i18n import _
 from fieldhouse.registrations.lifecycle import RegistrationRequest, build_draft, set_status
 from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.pricing import ensure_expected_total
 from fieldhouse.rentals.models import ExtraSnapshot, PaymentOption, Rental, RentalTerms
 from fieldhouse.rentals.queries import get_listed_terms
 from fieldhouse.rentals.quotes import Quote, calculate_quote
@@ -107,14 +107,8 @@ def _validate_request(request: RentalRequest, terms: RentalTerms, quote: Quote) 
         raise InvalidInputError(
             {"headcount": _("This space holds up to {limit} people.", limit=terms.max_headcount)}
         )
-    if quote.total_cents > request.expected_total_cents:
-        raise ConflictError(
-            "price_changed",
-            _(
-                "The total is now {total}. Please review it and send your request again.",
-                total=format_currency(quote.total_cents, terms.space.branch.currency),
-            ),
-        )
+    currency = terms.space.branch.currency
+    ensure_expected_total(quote.total_cents, request.expected_total_cents, currency)
 
 
 async def _get_saved_card_id(session: AsyncSession, request: RentalRequest) -> UUID:

@@ -2,6 +2,7 @@
 
 import asyncio
 from contextlib import suppress
+from functools import partial
 from uuid import uuid4
 
 import pytest
@@ -14,6 +15,7 @@ from fieldhouse.errors import ConflictError
 from fieldhouse.registrations.allocation import allocate_spots
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.models import Registration, RegistrationStatus
+from tests.support.races import run_interleaved
 from tests.support.registrations import post_registration
 
 
@@ -32,19 +34,10 @@ async def count_confirmed(session):
     return await session.scalar(select(func.count()).where(is_confirmed))
 
 
-async def run_interleaved(session_factory, first_request, second_request):
-    """Start the second allocation while the first is uncommitted, then let both finish."""
-    async with session_factory() as first_session, session_factory() as second_session:
-        second_pid = await second_session.scalar(select(func.pg_backend_pid()))
-        await allocate_spots(first_session, first_request)
-        second_allocation = asyncio.create_task(allocate_spots(second_session, second_request))
-        is_blocked = False
-        while not (is_blocked or second_allocation.done()):
-            is_blocked = await first_session.scalar(select(func.pg_blocking_pids(second_pid)))
-        await first_session.commit()
-        with suppress(ConflictError):
-            await second_allocation
-            await second_session.commit()
+async def allocate_interleaved(session_factory, *requests):
+    allocations = [partial(allocate_spots, request=request) for request in requests]
+    with suppress(ConflictError):
+        await run_interleaved(session_factory, *allocations)
 
 
 @pytest.fixture
@@ -95,7 +88,7 @@ async def test_fifty_requests_for_one_spot_confirm_exactly_one(create_client, se
 
 
 async def test_offering_lock_prevents_overselling(session, session_factory, last_spot_requests):
-    await run_interleaved(session_factory, *last_spot_requests)
+    await allocate_interleaved(session_factory, *last_spot_requests)
 
     assert await count_confirmed(session) == 1
 
@@ -105,7 +98,7 @@ async def test_last_spot_is_oversold_without_the_offering_lock(
 ):
     remove_lock("offerings")
 
-    await run_interleaved(session_factory, *last_spot_requests)
+    await allocate_interleaved(session_factory, *last_spot_requests)
 
     assert await count_confirmed(session) == 2
 
@@ -113,7 +106,7 @@ async def test_last_spot_is_oversold_without_the_offering_lock(
 async def test_two_adults_booking_one_child_into_overlapping_classes_confirm_one(
     session, session_factory, overlapping_requests
 ):
-    await run_interleaved(session_factory, *overlapping_requests)
+    await allocate_interleaved(session_factory, *overlapping_requests)
 
     assert await count_confirmed(session) == 1
 
@@ -123,6 +116,6 @@ async def test_child_is_double_booked_without_the_person_lock(
 ):
     remove_lock("persons")
 
-    await run_interleaved(session_factory, *overlapping_requests)
+    await allocate_interleaved(session_factory, *overlapping_requests)
 
     assert await count_confirmed(session) == 2

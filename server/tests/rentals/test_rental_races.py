@@ -5,7 +5,6 @@ from functools import partial
 from unittest.mock import AsyncMock
 
 import pytest
-from sqlalchemy import func, select
 from sqlalchemy.exc import IntegrityError
 
 from dev.factories.rentals import create_rental_request
@@ -14,21 +13,8 @@ from fieldhouse.checkout.rental_decisions import approve_rental, decline_unanswe
 from fieldhouse.errors import ConflictError
 from fieldhouse.notifications.types import NotificationType
 from tests.support.checkout import list_charged_amounts, list_notification_bodies
+from tests.support.races import run_interleaved
 from tests.support.rentals import get_local_time, post_rental
-
-
-async def run_interleaved(session_factory, first_operation, second_operation):
-    """Start the second operation while the first is uncommitted, then commit both."""
-    async with session_factory() as first_session, session_factory() as second_session:
-        second_pid = await second_session.scalar(select(func.pg_backend_pid()))
-        await first_operation(first_session)
-        second_task = asyncio.create_task(second_operation(second_session))
-        is_blocked = False
-        while not (is_blocked or second_task.done()):
-            is_blocked = await first_session.scalar(select(func.pg_blocking_pids(second_pid)))
-        await first_session.commit()
-        await second_task
-        await second_session.commit()
 
 
 @pytest.fixture
