@@ -36,6 +36,9 @@ export const pushSlice = createSlice({
       })
       .addMatcher(api.endpoints.completeCheckout.matchFulfilled, (state, { payload }) => {
         state.hasBooked ||= isBooked(payload.registration)
+      })
+      .addMatcher(api.endpoints.createRental.matchFulfilled, (state) => {
+        state.hasBooked = true
       }),
 })
 

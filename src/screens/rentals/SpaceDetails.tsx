@@ -7,7 +7,7 @@ import { useGetRentalQuoteQuery, type SpaceDetail } from '../../api/generated'
 import { CategoryArtwork } from '../../assets/artwork/CategoryArtwork'
 import { Button, ScreenFooter, ScrollContent, Text, useOfflineReason } from '../../components'
 import { formatPrice } from '../../formatting'
-import { spacing } from '../../theme'
+import { spacing, useIsCompactLayout } from '../../theme'
 import { ChargeNote } from './ChargeNote'
 import { SlotPicker } from './SlotPicker'
 import { SpaceSummary } from './SpaceSummary'
@@ -19,17 +19,20 @@ export function SpaceDetails({ space, onRefresh }: Props) {
   const { t } = useTranslation(['rentals', 'common'])
   const navigation = useNavigation()
   const offlineReason = useOfflineReason()
+  const isCompact = useIsCompactLayout()
   const selection = useSlotSelection(space)
   const { time, timeLabel } = selection
   const { currentData: quote } = useGetRentalQuoteQuery(
     time ? { id: space.id, ...time } : skipToken,
   )
-  const price = quote ? formatPrice(quote.totalCents, space.branch.currency) : '…'
+  const summaryValue = quote
+    ? formatPrice(quote.totalCents, space.branch.currency)
+    : t('hourCount', { count: selection.selectedSlots.length })
 
   return (
     <>
       <ScrollContent onRefresh={() => Promise.all([onRefresh(), selection.dayQuery.refetch()])}>
-        <CategoryArtwork category={space.category} />
+        <CategoryArtwork category={space.category} height={isCompact ? 64 : 120} />
         <View style={styles.summary}>
           <SpaceSummary space={space} />
           {space.description !== '' && <Text variant="bodySmall">{space.description}</Text>}
@@ -37,7 +40,7 @@ export function SpaceDetails({ space, onRefresh }: Props) {
         <SlotPicker space={space} selection={selection} />
         <View style={styles.note}>{space.hourlyCents > 0 && <ChargeNote />}</View>
       </ScrollContent>
-      <ScreenFooter summary={timeLabel ? { label: timeLabel, value: price } : undefined}>
+      <ScreenFooter summary={timeLabel ? { label: timeLabel, value: summaryValue } : undefined}>
         <Button
           label={time ? t('common:continue') : t('slots.chooseTime')}
           disabled={!time}
