@@ -31,6 +31,7 @@ from fieldhouse.health.routers.immunizations import router as immunizations_rout
 from fieldhouse.health.routers.records import router as health_records_router
 from fieldhouse.healthz import router as healthz_router
 from fieldhouse.households.router import router as households_router
+from fieldhouse.incidents.router import router as incidents_router
 from fieldhouse.middleware.body_limit import BodyLimitMiddleware
 from fieldhouse.middleware.default_headers import DefaultHeadersMiddleware
 from fieldhouse.middleware.language import LanguageMiddleware
@@ -45,6 +46,8 @@ from fieldhouse.registrations.routers.eligibility import router as eligibility_r
 from fieldhouse.registrations.routers.registrations import router as registrations_router
 from fieldhouse.rentals.router import router as rentals_router
 from fieldhouse.schemas import ErrorResponse
+from fieldhouse.staff_tasks.router import router as tasks_router
+from fieldhouse.tickets.router import router as scanner_router
 from fieldhouse.uploads.router import router as uploads_router
 
 PUBLIC_ROUTERS: list[APIRouter] = [
@@ -80,6 +83,9 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     payments_router,
     cards_router,
     attendance_router,
+    incidents_router,
+    tasks_router,
+    scanner_router,
 ]
 
 

@@ -11,10 +11,11 @@ from sqlalchemy import event, text
 
 from dev.databases import create_temporary_database
 from dev.factories.branches import create_branch
-from dev.factories.users import create_household_head
+from dev.factories.users import create_household_head, create_staff_user
 from dev.fake_payment_gateway import FakePaymentGateway
 from dev.settings import create_development_settings
 from fieldhouse.auth.access_tokens import create_access_token
+from fieldhouse.auth.models import Role
 from fieldhouse.database import Base, create_engine, create_session_factory
 from fieldhouse.main import create_app
 from fieldhouse.migrations.runner import migrate_database
@@ -148,6 +149,28 @@ def client(create_client, head):
 def client_without_gateway(create_client, head, app_without_gateway):
     """Like `client`, for a server that has no payment gateway."""
     return create_client(head, app=app_without_gateway)
+
+
+@pytest.fixture
+async def volunteer(session, branch):
+    user = await create_staff_user(session, branch, role=Role.VOLUNTEER)
+    user.person.first_name, user.person.last_name = "Sam", "Lindqvist"
+    return user
+
+
+@pytest.fixture
+def volunteer_client(create_client, volunteer):
+    return create_client(volunteer)
+
+
+@pytest.fixture
+async def staff(session, branch):
+    return await create_staff_user(session, branch)
+
+
+@pytest.fixture
+def staff_client(create_client, staff):
+    return create_client(staff)
 
 
 @pytest.fixture

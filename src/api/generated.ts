@@ -14,6 +14,10 @@ export const addTagTypes = [
   'billing',
   'cards',
   'sessions',
+  'incidents',
+  'tasks',
+  'task',
+  'scanner',
 ] as const
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -603,6 +607,115 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/attendance`, method: 'POST', body: queryArg.markBatch }),
         invalidatesTags: [],
       }),
+      listIncidents: build.query<ListIncidentsApiResponse, ListIncidentsApiArg>({
+        query: (queryArg) => ({
+          url: `/incidents`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ['incidents'],
+      }),
+      createIncident: build.mutation<CreateIncidentApiResponse, CreateIncidentApiArg>({
+        query: (queryArg) => ({
+          url: `/incidents`,
+          method: 'POST',
+          body: queryArg.incidentInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['incidents'],
+      }),
+      getIncident: build.query<GetIncidentApiResponse, GetIncidentApiArg>({
+        query: (queryArg) => ({ url: `/incidents/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['incidents'],
+      }),
+      createIncidentNote: build.mutation<CreateIncidentNoteApiResponse, CreateIncidentNoteApiArg>({
+        query: (queryArg) => ({
+          url: `/incidents/${encodeURIComponent(String(queryArg.id))}/notes`,
+          method: 'POST',
+          body: queryArg.followUpInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['incidents'],
+      }),
+      downloadIncidentPhoto: build.query<
+        DownloadIncidentPhotoApiResponse,
+        DownloadIncidentPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/incidents/${encodeURIComponent(String(queryArg.id))}/photos/${encodeURIComponent(String(queryArg.uploadId))}`,
+        }),
+        providesTags: ['incidents'],
+      }),
+      listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ['tasks'],
+      }),
+      getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
+        query: (queryArg) => ({ url: `/tasks/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['task'],
+      }),
+      updateTask: build.mutation<UpdateTaskApiResponse, UpdateTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.taskUpdate,
+        }),
+        invalidatesTags: ['task', 'tasks'],
+      }),
+      updateTaskItem: build.mutation<UpdateTaskItemApiResponse, UpdateTaskItemApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.id))}/items/${encodeURIComponent(String(queryArg.itemId))}`,
+          method: 'PATCH',
+          body: queryArg.taskItemUpdate,
+        }),
+        invalidatesTags: ['tasks'],
+      }),
+      listScannerEvents: build.query<ListScannerEventsApiResponse, ListScannerEventsApiArg>({
+        query: () => ({ url: `/scanner/events` }),
+        providesTags: ['scanner'],
+      }),
+      getScannerEvent: build.query<GetScannerEventApiResponse, GetScannerEventApiArg>({
+        query: (queryArg) => ({
+          url: `/scanner/events/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['scanner'],
+      }),
+      listScannerTickets: build.query<ListScannerTicketsApiResponse, ListScannerTicketsApiArg>({
+        query: (queryArg) => ({
+          url: `/scanner/events/${encodeURIComponent(String(queryArg.id))}/tickets`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ['scanner'],
+      }),
+      scanTicket: build.mutation<ScanTicketApiResponse, ScanTicketApiArg>({
+        query: (queryArg) => ({
+          url: `/scanner/events/${encodeURIComponent(String(queryArg.id))}/scans`,
+          method: 'POST',
+          body: queryArg.scanInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['scanner'],
+      }),
     }),
     overrideExisting: false,
   })
@@ -954,6 +1067,73 @@ export type SubmitRosterApiArg = {
 export type SyncMarksApiResponse = /** status 200 Successful Response */ MarkBatchResponse
 export type SyncMarksApiArg = {
   markBatch: MarkBatch
+}
+export type ListIncidentsApiResponse = /** status 200 Successful Response */ PageIncidentSummary
+export type ListIncidentsApiArg = {
+  cursor?: string | null
+  limit?: number
+  status?: IncidentStatus | null
+}
+export type CreateIncidentApiResponse = /** status 201 Successful Response */ IncidentResponse
+export type CreateIncidentApiArg = {
+  'Idempotency-Key': string
+  incidentInput: IncidentInput
+}
+export type GetIncidentApiResponse = /** status 200 Successful Response */ IncidentResponse
+export type GetIncidentApiArg = {
+  id: string
+}
+export type CreateIncidentNoteApiResponse = /** status 200 Successful Response */ IncidentResponse
+export type CreateIncidentNoteApiArg = {
+  id: string
+  'Idempotency-Key': string
+  followUpInput: FollowUpInput
+}
+export type DownloadIncidentPhotoApiResponse = /** status 200 Successful Response */ Blob
+export type DownloadIncidentPhotoApiArg = {
+  id: string
+  uploadId: string
+}
+export type ListTasksApiResponse = /** status 200 Successful Response */ PageTaskResponse
+export type ListTasksApiArg = {
+  cursor?: string | null
+  limit?: number
+  status?: TaskStatus
+}
+export type GetTaskApiResponse = /** status 200 Successful Response */ TaskResponse
+export type GetTaskApiArg = {
+  id: string
+}
+export type UpdateTaskApiResponse = /** status 200 Successful Response */ TaskResponse
+export type UpdateTaskApiArg = {
+  id: string
+  taskUpdate: TaskUpdate
+}
+export type UpdateTaskItemApiResponse = /** status 200 Successful Response */ TaskResponse
+export type UpdateTaskItemApiArg = {
+  id: string
+  itemId: string
+  taskItemUpdate: TaskItemUpdate
+}
+export type ListScannerEventsApiResponse =
+  /** status 200 Successful Response */ ScannerEventResponse[]
+export type ListScannerEventsApiArg = void
+export type GetScannerEventApiResponse = /** status 200 Successful Response */ ScannerEventResponse
+export type GetScannerEventApiArg = {
+  id: string
+}
+export type ListScannerTicketsApiResponse = /** status 200 Successful Response */ PageScannerTicket
+export type ListScannerTicketsApiArg = {
+  id: string
+  cursor?: string | null
+  limit?: number
+  search?: string
+}
+export type ScanTicketApiResponse = /** status 200 Successful Response */ ScanResponse
+export type ScanTicketApiArg = {
+  id: string
+  'Idempotency-Key': string
+  scanInput: ScanInput
 }
 export type TokenResponse = {
   token_type: 'Bearer'
@@ -1921,6 +2101,134 @@ export type MarkInput = {
 export type MarkBatch = {
   marks: MarkInput[]
 }
+export type IncidentType = 'injury' | 'illness' | 'behavior' | 'hazard' | 'property' | 'other'
+export type IncidentStatus = 'open' | 'in_review' | 'closed'
+export type IncidentSummary = {
+  id: string
+  branchId: string
+  timezone: string
+  reporterId: string
+  reporterName: string
+  type: IncidentType
+  occurredAt: string
+  location: string
+  description: string
+  status: IncidentStatus
+}
+export type PageIncidentSummary = {
+  items: IncidentSummary[]
+  nextCursor: string | null
+}
+export type IncidentNoteResponse = {
+  id: number
+  authorId: string | null
+  authorName: string
+  text: string
+  newStatus: IncidentStatus | null
+  at: string
+}
+export type IncidentResponse = {
+  id: string
+  branchId: string
+  timezone: string
+  reporterId: string
+  reporterName: string
+  type: IncidentType
+  occurredAt: string
+  location: string
+  description: string
+  status: IncidentStatus
+  sessionId: string | null
+  sessionTitle: string | null
+  peopleInvolved: string
+  photoUrls: string[]
+  reportedAt: string
+  canFollowUp: boolean
+  notes: IncidentNoteResponse[]
+}
+export type IncidentInput = {
+  sessionId?: string | null
+  type: IncidentType
+  occurredAt: string
+  location: string
+  peopleInvolved?: string
+  description: string
+  photoUrls?: string[]
+}
+export type FollowUpInput = {
+  text?: string
+  status?: IncidentStatus | null
+}
+export type TaskStatus = 'open' | 'done'
+export type TaskItemResponse = {
+  id: string
+  text: string
+  done: boolean
+}
+export type TaskResponse = {
+  id: string
+  assigneeId: string
+  title: string
+  description: string
+  dueAt: string
+  timezone: string
+  status: TaskStatus
+  isOverdue: boolean
+  completedAt: string | null
+  items: TaskItemResponse[]
+}
+export type PageTaskResponse = {
+  items: TaskResponse[]
+  nextCursor: string | null
+}
+export type TaskUpdate = {
+  status: TaskStatus
+}
+export type TaskItemUpdate = {
+  done: boolean
+}
+export type ScannerEventResponse = {
+  id: string
+  title: string
+  category: Category
+  room: string | null
+  startsAt: string
+  endsAt: string
+  timezone: string
+  ticketCount: number
+  admittedCount: number
+}
+export type ScannerTicket = {
+  id: string
+  code: string
+  holderName: string
+  scannedAt: string | null
+}
+export type PageScannerTicket = {
+  items: ScannerTicket[]
+  nextCursor: string | null
+}
+export type ScanOutcome =
+  'admitted' | 'already_scanned' | 'cancelled' | 'wrong_event' | 'unknown_code'
+export type ScannedTicket = {
+  holderName: string
+  eventTitle: string
+  eventStartsAt: string
+  branchName: string
+  timezone: string
+}
+export type PreviousScan = {
+  scannedAt: string
+  scannedByName: string | null
+}
+export type ScanResponse = {
+  outcome: ScanOutcome
+  ticket: ScannedTicket | null
+  previousScan: PreviousScan | null
+}
+export type ScanInput = {
+  code: string
+}
 export const {
   useIssueTokensMutation,
   useRefreshTokensMutation,
@@ -1999,4 +2307,17 @@ export const {
   useGetSafetySheetsQuery,
   useSubmitRosterMutation,
   useSyncMarksMutation,
+  useListIncidentsQuery,
+  useCreateIncidentMutation,
+  useGetIncidentQuery,
+  useCreateIncidentNoteMutation,
+  useDownloadIncidentPhotoQuery,
+  useListTasksQuery,
+  useGetTaskQuery,
+  useUpdateTaskMutation,
+  useUpdateTaskItemMutation,
+  useListScannerEventsQuery,
+  useGetScannerEventQuery,
+  useListScannerTicketsQuery,
+  useScanTicketMutation,
 } = injectedRtkApi

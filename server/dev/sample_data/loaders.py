@@ -9,11 +9,13 @@ from dev.sample_data.center import SampleCenter
 from dev.sample_data.classes import load_classes
 from dev.sample_data.events import load_events
 from dev.sample_data.health import load_health_data
+from dev.sample_data.incidents import load_incidents
 from dev.sample_data.members import create_sample_center
 from dev.sample_data.notifications import load_notifications
 from dev.sample_data.programs import load_programs
 from dev.sample_data.rentals import load_rentals
 from dev.sample_data.spaces import load_spaces
+from dev.sample_data.staff_tasks import load_tasks
 from fieldhouse.config import Settings
 
 # Run in order, so a loader can query what an earlier one created.
@@ -28,6 +30,8 @@ LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = [
     load_events,
     load_rentals,
     load_notifications,
+    load_incidents,
+    load_tasks,
 ]
 
 

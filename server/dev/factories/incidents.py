@@ -1,0 +1,34 @@
+from typing import Any
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.factories.records import generate_unique_suffix, insert_record
+from fieldhouse.auth.models import User
+from fieldhouse.clock import get_current_time
+from fieldhouse.incidents.models import Incident, IncidentNote, IncidentType
+
+
+async def create_incident(session: AsyncSession, reporter: User, **overrides: Any) -> Incident:
+    defaults = {
+        "branch_id": reporter.staff_branch_id,
+        "reporter_id": reporter.id,
+        "type": IncidentType.INJURY,
+        "occurred_at": get_current_time(),
+        "location": "Teaching Pool",
+        "people_involved": "Ben Castillo",
+        "description": "Ben slipped on the deck and scraped his left knee.",
+        "idempotency_key": generate_unique_suffix(),
+    }
+    return await insert_record(session, Incident, defaults | overrides)
+
+
+async def create_incident_note(
+    session: AsyncSession, incident: Incident, author: User, **overrides: Any
+) -> IncidentNote:
+    defaults = {
+        "incident_id": incident.id,
+        "author_id": author.id,
+        "author_name": author.person.full_name,
+        "text": "Called his father.",
+    }
+    return await insert_record(session, IncidentNote, defaults | overrides)

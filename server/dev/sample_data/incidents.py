@@ -1,0 +1,91 @@
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.factories.incidents import create_incident, create_incident_note
+from dev.sample_data.center import SampleCenter
+from fieldhouse.catalog.models import Occurrence, StaffAssignment
+from fieldhouse.incidents.models import IncidentStatus, IncidentType
+
+
+async def load_incidents(session: AsyncSession, center: SampleCenter) -> None:
+    await _create_open_incident(session, center)
+    await _create_incident_in_review(session, center)
+    await _create_closed_incident(session, center)
+
+
+async def _create_open_incident(session: AsyncSession, center: SampleCenter) -> None:
+    await create_incident(
+        session,
+        center.staff,
+        type=IncidentType.HAZARD,
+        occurred_at=center.get_local_time(-1, 19, 10),
+        reported_at=center.get_local_time(-1, 19, 25),
+        location="Main Gym",
+        people_involved="",
+        description=(
+            "The roof is dripping near the east basket and the floor is slick. "
+            "I put out cones and a bucket and closed that half of the court."
+        ),
+    )
+
+
+async def _create_incident_in_review(session: AsyncSession, center: SampleCenter) -> None:
+    lessons = await session.scalars(
+        select(Occurrence)
+        .join(StaffAssignment)
+        .where(StaffAssignment.user_id == center.volunteer.id)
+        .order_by(Occurrence.starts_at)
+        .limit(1)
+    )
+    first_lesson = lessons.one()
+    incident = await create_incident(
+        session,
+        center.volunteer,
+        occurrence_id=first_lesson.id,
+        occurred_at=first_lesson.starts_at,
+        reported_at=first_lesson.ends_at,
+        location="Teaching Pool",
+        people_involved="Ben Castillo (8); lifeguard Priya Nair gave first aid",
+        description=(
+            "Ben slipped on the deck by the steps and scraped his left knee. He did not hit his "
+            "head. We cleaned and bandaged the knee, and he watched the lesson from the bench."
+        ),
+        status=IncidentStatus.IN_REVIEW,
+    )
+    await create_incident_note(
+        session,
+        incident,
+        center.staff,
+        text="Called Ben's father. The knee is healing well.",
+        new_status=IncidentStatus.IN_REVIEW,
+        created_at=center.get_local_time(-1, 17, 30),
+    )
+    await create_incident_note(
+        session,
+        incident,
+        center.staff,
+        text="The mat by the steps is worn smooth. Facilities has ordered a new one.",
+        created_at=center.get_local_time(-1, 18, 5),
+    )
+
+
+async def _create_closed_incident(session: AsyncSession, center: SampleCenter) -> None:
+    incident = await create_incident(
+        session,
+        center.staff,
+        type=IncidentType.ILLNESS,
+        occurred_at=center.get_local_time(-9, 9, 40),
+        reported_at=center.get_local_time(-9, 10, 15),
+        location="Studio A",
+        people_involved="Helen Brandt",
+        description="Helen felt dizzy during class. She rested, had water and got a ride home.",
+        status=IncidentStatus.CLOSED,
+    )
+    await create_incident_note(
+        session,
+        incident,
+        center.staff,
+        text="Helen saw her doctor and is cleared to come back.",
+        new_status=IncidentStatus.CLOSED,
+        created_at=center.get_local_time(-7, 11),
+    )

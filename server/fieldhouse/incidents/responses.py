@@ -1,0 +1,35 @@
+from fieldhouse.auth.principal import Principal
+from fieldhouse.incidents.models import Incident
+from fieldhouse.incidents.queries import can_follow_up
+from fieldhouse.incidents.schemas import IncidentResponse, IncidentSummary
+
+
+def build_incident_summary(incident: Incident) -> IncidentSummary:
+    return IncidentSummary(
+        id=incident.id,
+        branch_id=incident.branch_id,
+        timezone=incident.branch.timezone,
+        reporter_id=incident.reporter_id,
+        reporter_name=incident.reporter.person.full_name,
+        type=incident.type,
+        occurred_at=incident.occurred_at,
+        location=incident.location,
+        description=incident.description,
+        status=incident.status,
+    )
+
+
+def build_incident_response(incident: Incident, principal: Principal) -> IncidentResponse:
+    has_follow_up_access = can_follow_up(principal, incident)
+    return IncidentResponse(
+        **dict(build_incident_summary(incident)),
+        session_id=incident.occurrence_id,
+        session_title=incident.occurrence.offering.title if incident.occurrence else None,
+        people_involved=incident.people_involved,
+        photo_urls=[
+            f"/incidents/{incident.id}/photos/{photo.upload_id}" for photo in incident.photos
+        ],
+        reported_at=incident.reported_at,
+        can_follow_up=has_follow_up_access,
+        notes=incident.notes if has_follow_up_access else [],
+    )

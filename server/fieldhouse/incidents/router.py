@@ -1,0 +1,100 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+from fastapi.responses import FileResponse
+
+from fieldhouse.auth.dependencies import StaffOrVolunteerPrincipal, StaffPrincipal
+from fieldhouse.dependencies import CurrentSettings, DatabaseSession, IdempotencyKey
+from fieldhouse.errors import ForbiddenError, NotFoundError
+from fieldhouse.households.models import Person
+from fieldhouse.incidents import queries
+from fieldhouse.incidents.follow_up import record_follow_up
+from fieldhouse.incidents.reporting import IncidentReport, report_incident
+from fieldhouse.incidents.responses import build_incident_response, build_incident_summary
+from fieldhouse.incidents.schemas import (
+    FollowUpInput,
+    IncidentInput,
+    IncidentQuery,
+    IncidentResponse,
+    IncidentSummary,
+)
+from fieldhouse.pagination import Page
+from fieldhouse.uploads.schemas import FILE_RESPONSES
+from fieldhouse.uploads.storage import serve_upload
+
+router = APIRouter(prefix="/incidents", tags=["incidents"])
+
+
+@router.get("")
+async def list_incidents(
+    query: Annotated[IncidentQuery, Query()],
+    principal: StaffOrVolunteerPrincipal,
+    session: DatabaseSession,
+) -> Page[IncidentSummary]:
+    """The caller's own reports and, for staff, those of their branch, newest first."""
+    page = await queries.fetch_incident_page(session, principal, status=query.status, query=query)
+    return Page(
+        items=[build_incident_summary(incident) for incident in page.entities],
+        next_cursor=page.next_cursor,
+    )
+
+
+@router.post("", status_code=201)
+async def create_incident(
+    body: IncidentInput,
+    idempotency_key: IdempotencyKey,
+    principal: StaffOrVolunteerPrincipal,
+    session: DatabaseSession,
+) -> IncidentResponse:
+    incident = await report_incident(
+        session, principal, report=IncidentReport(**dict(body)), idempotency_key=idempotency_key
+    )
+    return await get_incident(incident.id, principal, session)
+
+
+@router.get("/{id}")
+async def get_incident(
+    id: UUID, principal: StaffOrVolunteerPrincipal, session: DatabaseSession
+) -> IncidentResponse:
+    return build_incident_response(await queries.get_incident(session, principal, id), principal)
+
+
+@router.post("/{id}/notes")
+async def create_incident_note(
+    id: UUID,
+    body: FollowUpInput,
+    idempotency_key: IdempotencyKey,
+    principal: StaffPrincipal,
+    session: DatabaseSession,
+) -> IncidentResponse:
+    """Add a note, change the status, or both."""
+    incident = await queries.get_incident(session, principal, id)
+    if not queries.can_follow_up(principal, incident):
+        raise ForbiddenError
+    author = await session.get_one(Person, principal.person_id)
+    await record_follow_up(
+        session,
+        incident=incident,
+        author_id=principal.user_id,
+        author_name=author.full_name,
+        text=body.text,
+        status=body.status,
+        idempotency_key=idempotency_key,
+    )
+    return await get_incident(id, principal, session)
+
+
+@router.get("/{id}/photos/{upload_id}", response_class=FileResponse, responses=FILE_RESPONSES)
+async def download_incident_photo(
+    id: UUID,
+    upload_id: UUID,
+    principal: StaffOrVolunteerPrincipal,
+    session: DatabaseSession,
+    settings: CurrentSettings,
+) -> FileResponse:
+    incident = await queries.get_incident(session, principal, id)
+    uploads = {photo.upload_id: photo.upload for photo in incident.photos}
+    if upload_id not in uploads:
+        raise NotFoundError
+    return serve_upload(settings, uploads[upload_id])

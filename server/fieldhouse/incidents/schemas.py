@@ -1,0 +1,65 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from fieldhouse.incidents.models import IncidentStatus, IncidentType
+from fieldhouse.pagination import PageQuery
+from fieldhouse.schemas import BoundedDatetime, Name, RequestModel, ResponseModel, Text
+from fieldhouse.uploads.schemas import UploadIdFromUrl
+
+MAX_PHOTO_COUNT = 5
+
+
+class IncidentQuery(PageQuery):
+    status: IncidentStatus | None = None
+
+
+class IncidentInput(RequestModel):
+    # Required of a volunteer.
+    occurrence_id: UUID | None = Field(None, alias="sessionId")
+    type: IncidentType
+    occurred_at: BoundedDatetime
+    location: Name
+    people_involved: Annotated[Text, StringConstraints(max_length=500)] = ""
+    description: Annotated[Text, StringConstraints(min_length=1, max_length=500)]
+    upload_ids: list[UploadIdFromUrl] = Field([], alias="photoUrls", max_length=MAX_PHOTO_COUNT)
+
+
+class FollowUpInput(RequestModel):
+    text: Annotated[Text, StringConstraints(max_length=500)] = ""
+    status: IncidentStatus | None = None
+
+
+class IncidentSummary(ResponseModel):
+    id: UUID
+    branch_id: UUID
+    timezone: str
+    reporter_id: UUID
+    reporter_name: str
+    type: IncidentType
+    occurred_at: datetime
+    location: str
+    description: str
+    status: IncidentStatus
+
+
+class IncidentNoteResponse(ResponseModel):
+    id: int
+    author_id: UUID | None
+    author_name: str
+    text: str
+    new_status: IncidentStatus | None
+    created_at: datetime = Field(alias="at")
+
+
+class IncidentResponse(IncidentSummary):
+    session_id: UUID | None
+    session_title: str | None
+    people_involved: str
+    photo_urls: list[str]
+    reported_at: datetime
+    can_follow_up: bool
+    # Empty unless can_follow_up is true.
+    notes: list[IncidentNoteResponse]

@@ -1,0 +1,39 @@
+"""Reads of the caller's own tasks."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload, selectinload
+
+from fieldhouse.auth.principal import Principal
+from fieldhouse.errors import NotFoundError
+from fieldhouse.pagination import PageQuery, RowPage, fetch_page
+from fieldhouse.staff_tasks.models import Task, TaskStatus
+
+
+async def fetch_task_page(
+    session: AsyncSession, principal: Principal, *, status: TaskStatus, query: PageQuery
+) -> RowPage:
+    return await fetch_page(
+        session,
+        _select_own_tasks(principal).where(Task.status == status),
+        query=query,
+        sort_key=(Task.due_at, Task.id),
+        descending=status is TaskStatus.DONE,
+    )
+
+
+async def get_own_task(session: AsyncSession, principal: Principal, task_id: UUID) -> Task:
+    task = await session.scalar(_select_own_tasks(principal).where(Task.id == task_id))
+    if task is None:
+        raise NotFoundError
+    return task
+
+
+def _select_own_tasks(principal: Principal) -> Select[Task]:
+    return (
+        select(Task)
+        .where(Task.assignee_id == principal.user_id)
+        .options(joinedload(Task.branch), selectinload(Task.items))
+    )

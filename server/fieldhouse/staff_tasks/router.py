@@ -1,0 +1,58 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from fieldhouse.auth.dependencies import StaffOrVolunteerPrincipal
+from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.pagination import Page
+from fieldhouse.staff_tasks.progress import set_item_done, set_task_status
+from fieldhouse.staff_tasks.queries import fetch_task_page, get_own_task
+from fieldhouse.staff_tasks.schemas import TaskItemUpdate, TaskQuery, TaskResponse, TaskUpdate
+
+router = APIRouter(prefix="/tasks")
+
+
+@router.get("", tags=["tasks"])
+async def list_tasks(
+    query: Annotated[TaskQuery, Query()],
+    principal: StaffOrVolunteerPrincipal,
+    session: DatabaseSession,
+) -> Page[TaskResponse]:
+    """The caller's tasks by due date: open ones ascending, done ones descending."""
+    page = await fetch_task_page(session, principal, status=query.status, query=query)
+    return Page(
+        items=[TaskResponse.model_validate(task) for task in page.entities],
+        next_cursor=page.next_cursor,
+    )
+
+
+# A separate cache tag: the app updates items optimistically, and a refetch after one item's
+# update would revert the next one while it is in flight.
+@router.get("/{id}", tags=["task"])
+async def get_task(
+    id: UUID, principal: StaffOrVolunteerPrincipal, session: DatabaseSession
+) -> TaskResponse:
+    return TaskResponse.model_validate(await get_own_task(session, principal, id))
+
+
+@router.patch("/{id}", tags=["task", "tasks"])
+async def update_task(
+    id: UUID, body: TaskUpdate, principal: StaffOrVolunteerPrincipal, session: DatabaseSession
+) -> TaskResponse:
+    task = await get_own_task(session, principal, id)
+    set_task_status(task, body.status)
+    return TaskResponse.model_validate(task)
+
+
+@router.patch("/{id}/items/{item_id}", tags=["tasks"])
+async def update_task_item(
+    id: UUID,
+    item_id: UUID,
+    body: TaskItemUpdate,
+    principal: StaffOrVolunteerPrincipal,
+    session: DatabaseSession,
+) -> TaskResponse:
+    task = await get_own_task(session, principal, id)
+    set_item_done(task, item_id=item_id, is_done=body.is_done)
+    return TaskResponse.model_validate(task)

@@ -1,0 +1,39 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import AliasPath, Field
+
+from fieldhouse.pagination import PageQuery
+from fieldhouse.schemas import RequestModel, ResponseModel
+from fieldhouse.staff_tasks.models import TaskStatus
+
+
+class TaskQuery(PageQuery):
+    status: TaskStatus = TaskStatus.OPEN
+
+
+class TaskUpdate(RequestModel):
+    status: TaskStatus
+
+
+class TaskItemUpdate(RequestModel):
+    is_done: bool = Field(alias="done")
+
+
+class TaskItemResponse(ResponseModel):
+    id: UUID
+    text: str
+    is_done: bool = Field(alias="done")
+
+
+class TaskResponse(ResponseModel):
+    id: UUID
+    assignee_id: UUID
+    title: str
+    description: str
+    due_at: datetime
+    timezone: str = Field(validation_alias=AliasPath("branch", "timezone"))
+    status: TaskStatus
+    is_overdue: bool
+    completed_at: datetime | None
+    items: list[TaskItemResponse]

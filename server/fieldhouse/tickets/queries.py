@@ -1,0 +1,104 @@
+"""Today's events and their ticket holders. `scope` matches the occurrences a caller may work."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager, joinedload
+
+from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
+from fieldhouse.clock import get_current_date, get_current_time, get_local_date
+from fieldhouse.errors import NotFoundError
+from fieldhouse.households.models import Person
+from fieldhouse.pagination import PageQuery, RowPage, fetch_page
+from fieldhouse.registrations.models import Registration
+from fieldhouse.tickets.models import Ticket
+from fieldhouse.tickets.validity import IS_TICKET_VALID
+
+# The day on which daylight saving time ends has 25 hours.
+MAX_DAY_LENGTH = timedelta(hours=25)
+
+_TICKET_COUNT = (
+    select(func.count())
+    .join_from(Ticket, Registration)
+    .where(Registration.offering_id == Occurrence.offering_id, IS_TICKET_VALID)
+    .correlate(Occurrence)
+)
+_ADMITTED_COUNT = _TICKET_COUNT.where(Ticket.scanned_at.is_not(None))
+
+
+@dataclass(frozen=True)
+class ScannerEvent:
+    """An event's occurrence, with its space, offering and branch loaded."""
+
+    occurrence: Occurrence
+    ticket_count: int
+    admitted_count: int
+
+
+async def list_todays_events(
+    session: AsyncSession, *, scope: ColumnElement[bool]
+) -> list[ScannerEvent]:
+    """Return the events that take place on the current date of their branch."""
+    now = get_current_time()
+    rows = await session.execute(
+        select(Occurrence, _TICKET_COUNT.scalar_subquery(), _ADMITTED_COUNT.scalar_subquery())
+        .join(Occurrence.offering)
+        .where(
+            scope,
+            Offering.kind == OfferingKind.EVENT,
+            Occurrence.cancelled_at.is_(None),
+            Occurrence.starts_at < now + MAX_DAY_LENGTH,
+            Occurrence.ends_at > now - MAX_DAY_LENGTH,
+        )
+        .options(
+            contains_eager(Occurrence.offering).joinedload(Offering.branch),
+            joinedload(Occurrence.space),
+        )
+        .order_by(Occurrence.starts_at, Offering.title)
+    )
+    events = [ScannerEvent(*row) for row in rows]
+    return [event for event in events if _is_today(event.occurrence)]
+
+
+async def get_todays_event(
+    session: AsyncSession, event_id: UUID, *, scope: ColumnElement[bool]
+) -> ScannerEvent:
+    events = await list_todays_events(session, scope=scope & (Offering.id == event_id))
+    if not events:
+        raise NotFoundError
+    return events[0]
+
+
+async def fetch_ticket_page(
+    session: AsyncSession, *, event_id: UUID, search: str, query: PageQuery
+) -> RowPage:
+    """Return the event's valid tickets whose holder's name contains every word of `search`."""
+    name = _normalize_text(Person.first_name + " " + Person.last_name)
+    statement = (
+        select(Ticket)
+        .join(Ticket.registration)
+        .join(Ticket.person)
+        .where(
+            Registration.offering_id == event_id,
+            IS_TICKET_VALID,
+            *(func.strpos(name, _normalize_text(word)) > 0 for word in search.split()),
+        )
+        .options(contains_eager(Ticket.person))
+    )
+    sort_key = (Person.last_name, Person.first_name, Ticket.id)
+    return await fetch_page(session, statement, query=query, sort_key=sort_key)
+
+
+def _is_today(occurrence: Occurrence) -> bool:
+    timezone = occurrence.offering.branch.timezone
+    start_date = get_local_date(occurrence.starts_at, timezone)
+    end_date = get_local_date(occurrence.ends_at, timezone)
+    return start_date <= get_current_date(timezone) <= end_date
+
+
+def _normalize_text(text: SQLColumnExpression[str] | str) -> ColumnElement[str]:
+    """Remove letter case and accents, and straighten the apostrophe that an iPhone types."""
+    return func.lower(func.unaccent(text))

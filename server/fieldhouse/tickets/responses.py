@@ -1,0 +1,42 @@
+from fieldhouse.tickets.queries import ScannerEvent
+from fieldhouse.tickets.scanning import ScanOutcome, ScanResult
+from fieldhouse.tickets.schemas import (
+    PreviousScan,
+    ScannedTicket,
+    ScannerEventResponse,
+    ScanResponse,
+)
+
+
+def build_event_response(event: ScannerEvent) -> ScannerEventResponse:
+    occurrence, offering = event.occurrence, event.occurrence.offering
+    return ScannerEventResponse(
+        id=offering.id,
+        title=offering.title,
+        category=offering.category,
+        room=occurrence.space.name if occurrence.space else None,
+        starts_at=occurrence.starts_at,
+        ends_at=occurrence.ends_at,
+        timezone=offering.branch.timezone,
+        ticket_count=event.ticket_count,
+        admitted_count=event.admitted_count,
+    )
+
+
+def build_scan_response(result: ScanResult) -> ScanResponse:
+    ticket = result.ticket
+    if ticket is None:
+        return ScanResponse(outcome=result.outcome)
+    offering = ticket.registration.offering
+    is_already_scanned = result.outcome is ScanOutcome.ALREADY_SCANNED
+    return ScanResponse(
+        outcome=result.outcome,
+        ticket=ScannedTicket(
+            holder_name=ticket.person.full_name,
+            event_title=offering.title,
+            event_starts_at=offering.starts_at,
+            branch_name=offering.branch.name,
+            timezone=offering.branch.timezone,
+        ),
+        previous_scan=PreviousScan.model_validate(ticket) if is_already_scanned else None,
+    )

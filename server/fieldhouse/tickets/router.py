@@ -1,0 +1,79 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Query
+
+from fieldhouse.attendance.sessions import build_scope_condition
+from fieldhouse.auth.dependencies import StaffPrincipal
+from fieldhouse.dependencies import DatabaseSession, IdempotencyKey
+from fieldhouse.pagination import Page
+from fieldhouse.tickets.queries import (
+    ScannerEvent,
+    fetch_ticket_page,
+    get_todays_event,
+    list_todays_events,
+)
+from fieldhouse.tickets.responses import build_event_response, build_scan_response
+from fieldhouse.tickets.scanning import admit_ticket
+from fieldhouse.tickets.schemas import (
+    ScanInput,
+    ScannerEventResponse,
+    ScannerTicket,
+    ScannerTicketQuery,
+    ScanResponse,
+)
+
+router = APIRouter(prefix="/scanner/events", tags=["scanner"])
+
+
+async def load_event(id: UUID, principal: StaffPrincipal, session: DatabaseSession) -> ScannerEvent:
+    return await get_todays_event(session, id, scope=build_scope_condition(principal))
+
+
+CurrentEvent = Annotated[ScannerEvent, Depends(load_event)]
+
+
+@router.get("")
+async def list_scanner_events(
+    principal: StaffPrincipal, session: DatabaseSession
+) -> list[ScannerEventResponse]:
+    """Today's events at the caller's branch, and those elsewhere to which they are assigned."""
+    events = await list_todays_events(session, scope=build_scope_condition(principal))
+    return [build_event_response(event) for event in events]
+
+
+@router.get("/{id}")
+async def get_scanner_event(event: CurrentEvent) -> ScannerEventResponse:
+    return build_event_response(event)
+
+
+@router.get("/{id}/tickets")
+async def list_scanner_tickets(
+    event: CurrentEvent, query: Annotated[ScannerTicketQuery, Query()], session: DatabaseSession
+) -> Page[ScannerTicket]:
+    page = await fetch_ticket_page(
+        session, event_id=event.occurrence.offering_id, search=query.search, query=query
+    )
+    return Page(
+        items=[ScannerTicket.model_validate(ticket) for ticket in page.entities],
+        next_cursor=page.next_cursor,
+    )
+
+
+@router.post("/{id}/scans")
+async def scan_ticket(
+    event: CurrentEvent,
+    body: ScanInput,
+    idempotency_key: IdempotencyKey,
+    principal: StaffPrincipal,
+    session: DatabaseSession,
+) -> ScanResponse:
+    """A refused ticket is a 200 response whose outcome gives the reason."""
+    result = await admit_ticket(
+        session,
+        event_id=event.occurrence.offering_id,
+        code=body.code,
+        user_id=principal.user_id,
+        idempotency_key=idempotency_key,
+    )
+    return build_scan_response(result)

@@ -1,0 +1,123 @@
+"""The status of every staff route for each kind of caller."""
+
+from datetime import timedelta
+
+import pytest
+
+from dev.factories.attendance import create_staffed_occurrence
+from dev.factories.catalog import create_event
+from dev.factories.incidents import create_incident
+from dev.factories.staff_tasks import create_task
+from dev.factories.uploads import create_upload
+from fieldhouse.auth.dependencies import require_staff, require_staff_or_volunteer
+from fieldhouse.clock import get_current_time
+from fieldhouse.incidents.models import IncidentPhoto
+from fieldhouse.main import AUTHENTICATED_ROUTERS
+from tests.support.attendance import build_mark
+from tests.support.incidents import build_report
+from tests.support.roles import CALLERS, create_caller
+
+# Columns: member, unassigned volunteer, assigned volunteer, staff of the branch, staff of another.
+# The assigned volunteer works the session, reported the incident and owns the task.
+ROLE_MATRIX = {
+    "GET /sessions": (403, 200, 200, 200, 200),
+    "GET /sessions/{id}/roster": (403, 404, 200, 200, 404),
+    "GET /sessions/{id}/safety-sheets": (403, 404, 200, 403, 404),
+    "PUT /sessions/{id}/submission": (403, 404, 200, 200, 404),
+    "POST /attendance": (403, 200, 200, 200, 200),
+    "GET /incidents": (403, 200, 200, 200, 200),
+    "POST /incidents": (403, 422, 201, 201, 422),
+    "GET /incidents/{id}": (403, 404, 200, 200, 404),
+    "GET /incidents/{id}/photos/{upload_id}": (403, 404, 200, 200, 404),
+    "POST /incidents/{id}/notes": (403, 403, 403, 200, 404),
+    "GET /tasks": (403, 200, 200, 200, 200),
+    "GET /tasks/{id}": (403, 404, 200, 404, 404),
+    "PATCH /tasks/{id}": (403, 404, 200, 404, 404),
+    "PATCH /tasks/{id}/items/{item_id}": (403, 404, 200, 404, 404),
+    "GET /scanner/events": (403, 403, 403, 200, 200),
+    "GET /scanner/events/{id}": (403, 403, 403, 200, 404),
+    "GET /scanner/events/{id}/tickets": (403, 403, 403, 200, 404),
+    "POST /scanner/events/{id}/scans": (403, 403, 403, 200, 404),
+}
+
+
+def has_role_check(dependant):
+    return dependant.call in (require_staff, require_staff_or_volunteer) or any(
+        has_role_check(dependency) for dependency in dependant.dependencies
+    )
+
+
+def list_staff_routes():
+    """Return all routes of each router that checks a role, including one that omits the check."""
+    return {
+        f"{method} {route.path}"
+        for router in AUTHENTICATED_ROUTERS
+        if any(has_role_check(route.dependant) for route in router.routes)
+        for route in router.routes
+        for method in route.methods
+    }
+
+
+@pytest.fixture
+async def occurrence(session, branch, head):
+    return await create_staffed_occurrence(session, branch, persons=[head.person])
+
+
+@pytest.fixture
+async def users(session, occurrence):
+    return {caller: await create_caller(session, caller, occurrence) for caller in CALLERS}
+
+
+@pytest.fixture
+async def path_parameters(session, settings, branch, occurrence, users):
+    """The parameters of each path, by its first segment."""
+    owner = users["assigned_volunteer"]
+    upload = await create_upload(session, settings, owner)
+    incident = await create_incident(session, owner, photos=[IncidentPhoto(upload=upload, index=0)])
+    task = await create_task(session, owner, item_texts=["Front desk"])
+    event = await create_event(session, branch, starts_in=timedelta(hours=1))
+    return {
+        "sessions": {"id": occurrence.id},
+        "attendance": {},
+        "incidents": {"id": incident.id, "upload_id": upload.id},
+        "tasks": {"id": task.id, "item_id": task.items[0].id},
+        "scanner": {"id": event.id},
+    }
+
+
+@pytest.fixture
+def bodies(occurrence, head):
+    return {
+        "PUT /sessions/{id}/submission": {"submittedAt": get_current_time().isoformat()},
+        "POST /attendance": {"marks": [build_mark(occurrence, head.person)]},
+        "POST /incidents": build_report(sessionId=str(occurrence.id)),
+        "POST /incidents/{id}/notes": {"text": "Called his father."},
+        "PATCH /tasks/{id}": {"status": "done"},
+        "PATCH /tasks/{id}/items/{item_id}": {"done": True},
+        "POST /scanner/events/{id}/scans": {"code": "ticket-code"},
+    }
+
+
+def test_matrix_lists_every_staff_route():
+    assert set(ROLE_MATRIX) == list_staff_routes()
+
+
+@pytest.mark.parametrize(
+    ("route", "caller", "expected_status"),
+    [
+        (route, caller, status)
+        for route, statuses in ROLE_MATRIX.items()
+        for caller, status in zip(CALLERS, statuses, strict=True)
+    ],
+)
+async def test_route_status_by_role(
+    create_client, users, path_parameters, bodies, route, caller, expected_status
+):
+    method, path_template = route.split()
+    path = path_template.format_map(path_parameters[path_template.split("/")[1]])
+
+    response = await create_client(users[caller]).request(
+        method, path, json=bodies.get(route), headers={"Idempotency-Key": "request-1"}
+    )
+
+    assert response.status_code == expected_status
