@@ -5,6 +5,7 @@ import uvicorn
 
 from fieldhouse.admin.accounts.commands import create_admin, reset_admin_password
 from fieldhouse.config import DatabaseSettings, Settings, load_settings
+from fieldhouse.member_import.commands import import_members
 from fieldhouse.migrations.runner import migrate_database
 from fieldhouse.production import create_production_worker
 
@@ -16,6 +17,7 @@ def cli() -> None:
 
 cli.add_command(create_admin)
 cli.add_command(reset_admin_password)
+cli.add_command(import_members)
 
 
 @cli.command("migrate")

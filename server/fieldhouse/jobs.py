@@ -18,6 +18,8 @@ from fieldhouse.config import Settings
 from fieldhouse.database import SessionFactory
 from fieldhouse.mail.delivery import deliver_mail
 from fieldhouse.mail.sender import MailSender
+from fieldhouse.member_import.invitations import send_invitation_batch
+from fieldhouse.member_import.processing import delete_unfinished_imports, process_next_import
 from fieldhouse.uploads.cleanup import delete_unattached_uploads
 
 
@@ -79,6 +81,15 @@ async def run_upload_cleanup(context: JobContext) -> None:
         await delete_unattached_uploads(session, context.settings)
 
 
+async def run_member_import(context: JobContext) -> None:
+    await process_next_import(context.session_factory)
+
+
+async def run_import_invitations(context: JobContext) -> None:
+    async with context.session_factory.begin() as session:
+        await send_invitation_batch(session, public_url=context.settings.public_url)
+
+
 JOBS = [
     Job("reconcile_offerings", timedelta(seconds=15), run_offering_reconciliation),
     Job("decline_rentals", timedelta(minutes=1), wrap_in_transaction(decline_unanswered_rentals)),
@@ -86,6 +97,9 @@ JOBS = [
     Job("send_refunds", timedelta(seconds=30), wrap_with_gateway(send_pending_refunds)),
     Job("purge_cards", timedelta(minutes=5), wrap_with_gateway(purge_cards)),
     Job("deliver_mail", timedelta(seconds=5), run_mail_delivery),
+    Job("import_members", timedelta(seconds=3), run_member_import),
+    Job("invite_imported_members", timedelta(seconds=5), run_import_invitations),
+    Job("clean_up_imports", timedelta(hours=1), wrap_in_transaction(delete_unfinished_imports)),
     Job("clean_up_tokens", timedelta(hours=1), wrap_in_transaction(delete_expired_credentials)),
     Job("clean_up_uploads", timedelta(hours=1), run_upload_cleanup),
     Job("clean_up_broker", timedelta(minutes=10), wrap_in_transaction(delete_consumed_messages)),

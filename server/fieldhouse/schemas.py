@@ -10,6 +10,7 @@ from fieldhouse.i18n import LazyText, _
 
 MIN_YEAR = 1900
 MAX_YEAR = 2100
+MAX_NAME_LENGTH = 100
 
 DateT = TypeVar("DateT", bound=date)
 
@@ -33,7 +34,7 @@ def validate_year(value: DateT) -> DateT:
 # Every string input builds on Text: PostgreSQL stores neither NUL nor a lone surrogate, and a
 # constrained Pydantic string rejects the latter.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
-Name = Annotated[Text, StringConstraints(min_length=1, max_length=100)]
+Name = Annotated[Text, StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH)]
 SearchText = Annotated[Text, StringConstraints(max_length=100)]
 
 # The year is bounded so that date arithmetic on an input cannot overflow.

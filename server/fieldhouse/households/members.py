@@ -1,5 +1,6 @@
 """Creation of households, and changes to the people in them."""
 
+from collections.abc import Iterable
 from dataclasses import asdict, dataclass
 from datetime import date
 from uuid import UUID
@@ -22,6 +23,10 @@ class PersonDetails:
     date_of_birth: date
     relationship: Relationship
     gender: str | None = None
+
+    @property
+    def full_name(self) -> str:
+        return f"{self.first_name} {self.last_name}"
 
 
 async def create_household(
@@ -46,15 +51,19 @@ async def create_household(
     return household
 
 
-def _validate_details(details: PersonDetails, household: Household, *, is_head: bool) -> None:
-    if details.date_of_birth > get_current_date(household.branch.timezone):
+def validate_date_of_birth(date_of_birth: date, *, timezone: str) -> None:
+    if date_of_birth > get_current_date(timezone):
         raise InvalidInputError({"dateOfBirth": _("A date of birth can't be in the future.")})
+
+
+def _validate_details(details: PersonDetails, household: Household, *, is_head: bool) -> None:
+    validate_date_of_birth(details.date_of_birth, timezone=household.branch.timezone)
     if is_head != (details.relationship == Relationship.SELF):
         raise InvalidInputError({"relationship": _("A household has exactly one head.")})
 
 
-def _check_not_duplicate(details: PersonDetails, members: list[Person]) -> None:
-    full_name = f"{details.first_name} {details.last_name}".casefold()
+def check_not_duplicate(details: PersonDetails, members: Iterable[Person | PersonDetails]) -> None:
+    full_name = details.full_name.casefold()
     if any(
         member.full_name.casefold() == full_name and member.date_of_birth == details.date_of_birth
         for member in members
@@ -79,6 +88,11 @@ def _check_size_limit(household: Household, member_count: int) -> None:
         )
 
 
+def get_next_color_index(persons: Iterable[Person]) -> int:
+    """`persons` includes removed people, because past registrations still show their color."""
+    return max((person.color_index for person in persons), default=-1) + 1
+
+
 async def add_person(
     session: AsyncSession,
     *,
@@ -92,14 +106,13 @@ async def add_person(
     _validate_details(details, household, is_head=is_head)
     persons = list(await session.scalars(select(Person).where(Person.household_id == household_id)))
     members = [person for person in persons if person.removed_at is None]
-    _check_not_duplicate(details, members)
+    check_not_duplicate(details, members)
     _check_size_limit(household, len(members))
 
     person = Person(
         household=household,
         member_number=member_number or await generate_member_number(session),
-        # Removed people keep their index, because past registrations still show their color.
-        color_index=max((person.color_index for person in persons), default=-1) + 1,
+        color_index=get_next_color_index(persons),
         **asdict(details),
     )
     session.add(person)

@@ -1,0 +1,96 @@
+"""Parsers for single cells. Each raises InvalidCellError."""
+
+import re
+import unicodedata
+
+from email_validator import EmailNotValidError, validate_email
+from openpyxl.cell.cell import ERROR_CODES
+
+from fieldhouse.auth.users import normalize_email
+from fieldhouse.errors import InvalidInputError
+from fieldhouse.households.models import Relationship
+from fieldhouse.member_import.columns import normalize_label
+from fieldhouse.member_import.problems import InvalidCellError, quote_value
+from fieldhouse.member_import.tables import Cell
+from fieldhouse.schemas import MAX_NAME_LENGTH
+
+MAX_NUMBER_LENGTH = 30
+
+# Undoes a word processor's punctuation and removes invisible padding.
+_CHARACTER_REPLACEMENTS = str.maketrans("\u2018\u2019\u2011\u2013\u2014", "''---", "\0\u200b\ufeff")
+_UNREADABLE_CHARACTER = re.compile("[\x00-\x1f\x7f-\x9f\ufffd]")
+_EMPTY_VALUE_LABELS = {"", "na", "none", "null"}
+_RELATIONSHIPS_BY_LABEL = {
+    **dict.fromkeys(["self", "head", "headofhousehold", "primary"], Relationship.SELF),
+    **dict.fromkeys(["spouse", "partner", "husband", "wife"], Relationship.SPOUSE),
+    **dict.fromkeys(["child", "son", "daughter"], Relationship.CHILD),
+    "other": Relationship.OTHER,
+}
+
+
+def parse_text(cell: Cell) -> str:
+    text = unicodedata.normalize("NFC", str(cell)).translate(_CHARACTER_REPLACEMENTS)
+    text = " ".join(text.split())
+    if match := _UNREADABLE_CHARACTER.search(text):
+        raise InvalidCellError(
+            f"The cell has an unreadable character (U+{ord(match[0]):04X}). Type it again."
+        )
+    if text in ERROR_CODES:
+        raise InvalidCellError(f"The cell holds the formula error {text}.")
+    return text
+
+
+def parse_required_text(cell: Cell) -> str:
+    if text := parse_text(cell):
+        return text
+    raise InvalidCellError("This is required.")
+
+
+def parse_optional_text(cell: Cell) -> str | None:
+    """Return None for an empty cell and for a placeholder such as N/A or a dash."""
+    text = parse_text(cell)
+    return None if normalize_label(text) in _EMPTY_VALUE_LABELS else text
+
+
+def parse_name(cell: Cell) -> str:
+    name = parse_required_text(cell)
+    if len(name) > MAX_NAME_LENGTH:
+        raise InvalidCellError(f"Use {MAX_NAME_LENGTH} characters or fewer.")
+    return name
+
+
+def parse_number(cell: Cell) -> str:
+    """Parse a member or household number, which stays text to keep its leading zeros."""
+    # Exports write '0040117 or ="0040117" to stop a spreadsheet program from dropping the zeros.
+    number = parse_required_text(cell).removeprefix("'").removeprefix('="').removesuffix('"')
+    if re.fullmatch(r"[\d.,]+e\+\d+", number, re.IGNORECASE):
+        raise InvalidCellError(
+            f"A spreadsheet program rounded this number to {quote_value(number)}. "
+            "Export the file again with this column formatted as text."
+        )
+    if len(number) > MAX_NUMBER_LENGTH or not re.fullmatch(r"\w[\w ./-]*", number, re.ASCII):
+        raise InvalidCellError(
+            f"{quote_value(number)} isn't valid. Use up to {MAX_NUMBER_LENGTH} digits, "
+            "letters from A to Z and hyphens."
+        )
+    return number
+
+
+def parse_relationship(cell: Cell) -> Relationship:
+    label = parse_required_text(cell)
+    if relationship := _RELATIONSHIPS_BY_LABEL.get(normalize_label(label)):
+        return relationship
+    raise InvalidCellError(f"{quote_value(label)} isn't one of: {', '.join(Relationship)}.")
+
+
+def parse_email(cell: Cell) -> str | None:
+    text = parse_optional_text(cell)
+    if text is None:
+        return None
+    try:
+        address = validate_email(text, check_deliverability=False, allow_display_name=True)
+        return normalize_email(address.normalized)
+    except (EmailNotValidError, InvalidInputError):
+        raise InvalidCellError(
+            f"{quote_value(text)} isn't one email address, like name@example.com."
+        ) from None

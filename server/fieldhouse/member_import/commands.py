@@ -1,0 +1,62 @@
+"""`python -m fieldhouse import-members`."""
+
+import asyncio
+from pathlib import Path
+
+import click
+
+from fieldhouse.config import DatabaseSettings, load_settings
+from fieldhouse.database import open_session_factory
+from fieldhouse.member_import.changes import ImportPlan, PersonChange
+from fieldhouse.member_import.importing import apply_import, preview_import
+from fieldhouse.member_import.models import MemberImport
+from fieldhouse.member_import.problems import InvalidFileError
+from fieldhouse.uploads.limits import MAX_FILE_BYTES
+
+
+async def _run_import(
+    database_url: str, member_import: MemberImport, *, dry_run: bool
+) -> ImportPlan:
+    async with (
+        open_session_factory(database_url) as session_factory,
+        session_factory.begin() as session,
+    ):
+        if dry_run:
+            return await preview_import(session, member_import)
+        plan = await apply_import(session, member_import)
+        # Stored so that the back office can send the invitations.
+        session.add(member_import)
+        return plan
+
+
+def _format_change(change: PersonChange) -> str:
+    number, details = change.row.member_number, change.row.details
+    line = f"{number}  {details.full_name}  {details.date_of_birth}  {change.outcome}"
+    description = change.describe_outcome()
+    return f"{line} ({description})" if description else line
+
+
+@click.command("import-members")
+@click.argument("file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
+@click.option("--dry-run", is_flag=True, help="Check the file and list its people; save nothing.")
+def import_members(file: Path, dry_run: bool) -> None:
+    """Add or update households and people from a CSV or xlsx FILE. Nobody is invited."""
+    database_url = str(load_settings(DatabaseSettings).database_url)
+    with file.open("rb") as stream:
+        # One byte over the limit is enough for the refusal.
+        content = stream.read(MAX_FILE_BYTES + 1)
+    member_import = MemberImport(
+        file_name=click.format_filename(file.name), content=content, branch_ids=None
+    )
+    try:
+        plan = asyncio.run(_run_import(database_url, member_import, dry_run=dry_run))
+    except InvalidFileError as error:
+        click.echo("\n".join(map(str, error.problems)), err=True)
+        raise click.ClickException("Nothing was imported.") from None
+
+    click.echo("\n".join(map(_format_change, plan.persons)))
+    counts = ", ".join(f"{count:,} {outcome}" for outcome, count in plan.count_outcomes().items())
+    if dry_run:
+        click.echo(f"Dry run, nothing was saved: {counts}.", err=True)
+    else:
+        click.echo(f"Imported: {counts}. Send invitations from /admin, Member import.", err=True)

@@ -1,0 +1,148 @@
+"""Validation of one household's rows against the stored records and the household rules."""
+
+from typing import Any
+from uuid import uuid4
+
+from fieldhouse.households.members import (
+    PersonDetails,
+    check_not_duplicate,
+    get_next_color_index,
+    validate_date_of_birth,
+)
+from fieldhouse.households.models import Household, Person
+from fieldhouse.households.phones import normalize_phone
+from fieldhouse.member_import.changes import HouseholdChange, Outcome, PersonChange
+from fieldhouse.member_import.columns import Column
+from fieldhouse.member_import.household_matching import HouseholdMatch
+from fieldhouse.member_import.problems import create_cell_error, locate_errors
+from fieldhouse.member_import.rows import MemberRow
+
+
+def plan_household(match: HouseholdMatch) -> tuple[HouseholdChange, list[PersonChange]]:
+    """Return the changes, or raise InvalidFileError with the household's first problem."""
+    _check_head(match)
+    _check_size(match)
+    _check_duplicates(match)
+
+    household_id = match.stored_household.id if match.stored_household else uuid4()
+    household_values = _get_household_values(match)
+    color_index = get_next_color_index(match.stored_persons)
+    new_head_id = None
+    changes = []
+    for row, person in match.persons_by_row.items():
+        if person is None:
+            values = _get_person_values(match, row)
+            values |= {"household_id": household_id, "color_index": color_index}
+            change = PersonChange(id=uuid4(), row=row, outcome=Outcome.NEW, values=values)
+            color_index += 1
+            if row.is_head:
+                new_head_id = change.id
+        else:
+            change = _plan_stored_person(match, row, person, household_values)
+        changes.append(change)
+    household_change = HouseholdChange(
+        id=household_id,
+        is_new=match.stored_household is None,
+        values=household_values,
+        new_head_id=new_head_id,
+    )
+    return household_change, changes
+
+
+def _check_head(match: HouseholdMatch) -> None:
+    stored_head_id = match.stored_household and match.stored_household.primary_person_id
+    if stored_head_id:
+        for row, person in match.persons_by_row.items():
+            if row.is_head != (person is not None and person.id == stored_head_id):
+                message = "The household already has a head (self), and an import can't change it."
+                raise create_cell_error(row.row_number, Column.RELATIONSHIP, message)
+        return
+    head_rows = [row for row in match.rows if row.is_head]
+    if not head_rows:
+        message = "The household has no head. Give one of its people the relationship self."
+        raise create_cell_error(match.rows[0].row_number, Column.RELATIONSHIP, message)
+    if len(head_rows) > 1:
+        message = f"Row {head_rows[0].row_number} is already the head (self) of this household."
+        raise create_cell_error(head_rows[1].row_number, Column.RELATIONSHIP, message)
+
+
+def _check_size(match: HouseholdMatch) -> None:
+    membership_type = match.membership_type
+    # A household may be over a limit that was lowered later; it then only must not grow.
+    is_unaffected = (
+        match.stored_household is not None
+        and match.stored_household.membership_type_id == membership_type.id
+        and all(match.persons_by_row.values())
+    )
+    size = len(match.rows) + len(match.unlisted_persons)
+    if size > membership_type.max_household_size and not is_unaffected:
+        message = (
+            f"The household would have {size:,} people, and the {membership_type.name} "
+            f"membership allows {membership_type.max_household_size}."
+        )
+        raise create_cell_error(match.rows[0].row_number, Column.MEMBERSHIP_TYPE, message)
+
+
+def _check_duplicates(match: HouseholdMatch) -> None:
+    members: list[Person | PersonDetails] = [*match.unlisted_persons]
+    for row in match.rows:
+        with locate_errors(row.row_number, Column.MEMBER_NUMBER):
+            check_not_duplicate(row.details, members)
+        members.append(row.details)
+
+
+def _select_changed_values(record: Household | Person, values: dict[str, Any]) -> dict[str, Any]:
+    """Return the values that differ from the record's. An empty cell erases nothing."""
+    return {
+        name: value for name, value in values.items() if value not in (None, getattr(record, name))
+    }
+
+
+def _get_household_values(match: HouseholdMatch) -> dict[str, Any]:
+    values = {"branch_id": match.branch.id, "membership_type_id": match.membership_type.id}
+    if match.stored_household is not None:
+        return _select_changed_values(match.stored_household, values)
+    head_row = next(row for row in match.rows if row.is_head)
+    return {"number": head_row.household_number, "name": head_row.details.last_name, **values}
+
+
+def _get_person_values(match: HouseholdMatch, row: MemberRow) -> dict[str, Any]:
+    timezone = match.branch.timezone
+    with locate_errors(row.row_number, Column.DATE_OF_BIRTH):
+        validate_date_of_birth(row.details.date_of_birth, timezone=timezone)
+    with locate_errors(row.row_number, Column.PHONE):
+        phone = normalize_phone(row.phone, timezone=timezone) if row.phone else None
+    return {
+        "member_number": row.member_number,
+        "first_name": row.details.first_name,
+        "last_name": row.details.last_name,
+        "date_of_birth": row.details.date_of_birth,
+        "relationship": row.details.relationship,
+        "email": row.email,
+        "phone": phone,
+    }
+
+
+def _plan_stored_person(
+    match: HouseholdMatch, row: MemberRow, person: Person, household_values: dict[str, Any]
+) -> PersonChange:
+    # Of two spellings of one number, the longer one has kept its leading zeros.
+    member_number = max(person.member_number, row.member_number, key=len)
+    values = _select_changed_values(
+        person, _get_person_values(match, row) | {"member_number": member_number}
+    )
+    if {"first_name", "date_of_birth"} <= values.keys():
+        # Overwriting would give one person's health records and login to another.
+        message = (
+            "This number belongs to someone with another first name and date of birth. "
+            "Check the number, or correct that person in the back office first."
+        )
+        raise create_cell_error(row.row_number, Column.MEMBER_NUMBER, message)
+    changed_attributes = (*values, *household_values)
+    return PersonChange(
+        id=person.id,
+        row=row,
+        outcome=Outcome.UPDATED if changed_attributes else Outcome.UNCHANGED,
+        values=values,
+        changed_attributes=changed_attributes,
+    )

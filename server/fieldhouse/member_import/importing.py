@@ -1,0 +1,67 @@
+"""The two steps of an import, shared by the command line and the worker."""
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.member_import.changes import ImportPlan, Outcome
+from fieldhouse.member_import.invitations import filter_invitee_ids
+from fieldhouse.member_import.models import ImportStatus, MemberImport
+from fieldhouse.member_import.planning import plan_import
+from fieldhouse.member_import.writing import ProgressCallback, write_plan
+
+MAX_PREVIEW_ROW_COUNT = 200
+# The key of the advisory lock under which one import runs at a time.
+IMPORT_LOCK_KEY = func.hashtext("member_import")
+# Overwritten records need the admin's attention most.
+_PREVIEW_ORDER = [Outcome.UPDATED, Outcome.SKIPPED, Outcome.NEW, Outcome.UNCHANGED]
+
+
+async def preview_import(session: AsyncSession, member_import: MemberImport) -> ImportPlan:
+    """Record what the file would change and make it READY, or raise InvalidFileError."""
+    plan = await plan_import(session, member_import, lock=False)
+    changes = sorted(plan.persons, key=lambda change: _PREVIEW_ORDER.index(change.outcome))
+    member_import.preview_rows = [
+        {
+            "row_number": change.row.row_number,
+            "name": change.row.details.full_name,
+            "date_of_birth": change.row.details.date_of_birth.isoformat(),
+            "member_number": change.row.member_number,
+            "household_number": change.row.household_number,
+            "outcome": change.outcome,
+            "description": change.describe_outcome(),
+        }
+        for change in changes[:MAX_PREVIEW_ROW_COUNT]
+    ]
+    member_import.outcome_counts = plan.count_outcomes()
+    member_import.status = ImportStatus.READY
+    return plan
+
+
+async def apply_import(
+    session: AsyncSession,
+    member_import: MemberImport,
+    *,
+    report_progress: ProgressCallback | None = None,
+) -> ImportPlan:
+    """Write the file's people and make it IMPORTED, or raise InvalidFileError before any write.
+
+    The file is validated again, because the stored records may have changed since its preview.
+    """
+    await session.execute(select(func.pg_advisory_xact_lock(IMPORT_LOCK_KEY)))
+    plan = await plan_import(session, member_import, lock=True)
+    await write_plan(session, plan, report_progress=report_progress)
+    invitee_ids = await filter_invitee_ids(
+        session, [change.id for change in plan.persons], branch_ids=member_import.branch_ids
+    )
+    member_import.pending_invitee_ids = invitee_ids
+    member_import.invitee_count = len(invitee_ids)
+    member_import.outcome_counts = plan.count_outcomes()
+    finish_import(member_import, ImportStatus.IMPORTED)
+    return plan
+
+
+def finish_import(member_import: MemberImport, status: ImportStatus) -> None:
+    """Set `status` and drop the copies of personal data."""
+    member_import.status = status
+    member_import.content = b""
+    member_import.preview_rows = []

@@ -1,0 +1,77 @@
+"""Invitation of an import's adults, which an admin starts separately from the import."""
+
+from contextlib import suppress
+from uuid import UUID
+
+from sqlalchemy import Uuid, exists, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import undefer
+
+from fieldhouse.auth.invitations import invite_person
+from fieldhouse.auth.models import User
+from fieldhouse.branches.models import Branch
+from fieldhouse.clock import get_current_date
+from fieldhouse.errors import ApplicationError
+from fieldhouse.households.ages import is_minor
+from fieldhouse.households.models import Household, Person, Relationship
+from fieldhouse.member_import.models import ImportStatus, MemberImport
+
+# Half of what deliver_mail sends in one run, so that other mail does not wait behind invitations.
+BATCH_SIZE = 50
+
+
+async def filter_invitee_ids(
+    session: AsyncSession, person_ids: list[UUID], *, branch_ids: list[UUID] | None
+) -> list[UUID]:
+    """Return the adults of `person_ids` who have an email address and no login.
+
+    Heads come first, so that an address which a couple shares goes to the head.
+    """
+    statement = (
+        select(Person.id, Person.date_of_birth, Branch.timezone)
+        .join(Person.household)
+        .join(Household.branch)
+        .where(
+            Person.id.in_(select(func.unnest(literal(person_ids, ARRAY(Uuid))))),
+            Person.removed_at.is_(None),
+            Person.email.is_not(None),
+            ~exists().where(User.person_id == Person.id),
+        )
+        .order_by(Person.relationship != Relationship.SELF, Person.member_number)
+    )
+    if branch_ids is not None:
+        statement = statement.where(Branch.id.in_(branch_ids))
+    return [
+        person_id
+        for person_id, date_of_birth, timezone in await session.execute(statement)
+        if not is_minor(date_of_birth, get_current_date(timezone))
+    ]
+
+
+async def send_invitation_batch(session: AsyncSession, *, public_url: str) -> None:
+    """Invite the next BATCH_SIZE persons of the oldest import that is INVITING."""
+    member_import = await session.scalar(
+        select(MemberImport)
+        .where(MemberImport.status == ImportStatus.INVITING)
+        .options(undefer(MemberImport.pending_invitee_ids))
+        .order_by(MemberImport.created_at)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    if member_import is None:
+        return
+    batch = member_import.pending_invitee_ids[:BATCH_SIZE]
+    for person_id in await filter_invitee_ids(session, batch, branch_ids=member_import.branch_ids):
+        # A refusal, such as for an address that another login uses, skips only this person.
+        with suppress(ApplicationError):
+            await invite_person(session, person_id=person_id, public_url=public_url)
+            member_import.invitation_count += 1
+
+    remaining_ids = member_import.pending_invitee_ids[BATCH_SIZE:]
+    member_import.pending_invitee_ids = remaining_ids
+    if remaining_ids:
+        processed_count = member_import.invitee_count - len(remaining_ids)
+        member_import.progress_percent = 100 * processed_count // member_import.invitee_count
+    else:
+        member_import.status = ImportStatus.INVITED

@@ -1,0 +1,55 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Index, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from fieldhouse.clock import get_current_time
+from fieldhouse.database import Entity
+
+
+class ImportStatus(StrEnum):
+    """The worker acts on CHECKING, IMPORTING and INVITING; an admin on READY and IMPORTED."""
+
+    CHECKING = "checking"
+    READY = "ready"
+    IMPORTING = "importing"
+    IMPORTED = "imported"
+    INVITING = "inviting"
+    INVITED = "invited"
+    FAILED = "failed"
+
+
+class MemberImport(Entity):
+    """One member file, from its upload to its invitations."""
+
+    __tablename__ = "member_imports"
+    __table_args__ = (Index(None, "created_at", "id"),)
+
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    file_name: Mapped[str]
+    # Emptied once the file is imported or refused.
+    content: Mapped[bytes] = mapped_column(deferred=True, deferred_raiseload=True)
+    # The branches of the admin who uploaded the file. Null means all branches.
+    branch_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
+    status: Mapped[ImportStatus] = mapped_column(default=ImportStatus.CHECKING)
+    # Of the current step. Null while the amount of work is unknown.
+    progress_percent: Mapped[int | None]
+    # The number of rows for each Outcome.
+    outcome_counts: Mapped[dict[str, int]] = mapped_column(JSONB, default=dict)
+    preview_rows: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
+    # The first of problem_count problems.
+    problems: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
+    problem_count: Mapped[int] = mapped_column(default=0)
+    # Of invitee_count persons, those whom the worker has not tried to invite yet.
+    pending_invitee_ids: Mapped[list[UUID]] = mapped_column(
+        ARRAY(Uuid), default=list, deferred=True, deferred_raiseload=True
+    )
+    invitee_count: Mapped[int] = mapped_column(default=0)
+    invitation_count: Mapped[int] = mapped_column(default=0)
+
+    def __str__(self) -> str:
+        return self.file_name

@@ -1,0 +1,111 @@
+"""The worker's jobs for uploaded files, and the admin's requests that start them."""
+
+import logging
+from dataclasses import asdict
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import undefer
+
+from fieldhouse.clock import get_current_time
+from fieldhouse.database import SessionFactory
+from fieldhouse.member_import.importing import (
+    IMPORT_LOCK_KEY,
+    apply_import,
+    finish_import,
+    preview_import,
+)
+from fieldhouse.member_import.models import ImportStatus, MemberImport
+from fieldhouse.member_import.problems import InvalidFileError, Problem
+
+MAX_STORED_PROBLEM_COUNT = 500
+UNFINISHED_IMPORT_LIFETIME = timedelta(days=7)
+
+logger = logging.getLogger(__name__)
+
+
+async def _advance_status(
+    session: AsyncSession, import_id: UUID, *, source: ImportStatus, target: ImportStatus
+) -> None:
+    """Do nothing unless the status is `source`, so that a repeated request starts no second run."""
+    await session.execute(
+        update(MemberImport)
+        .where(MemberImport.id == import_id, MemberImport.status == source)
+        .values(status=target, progress_percent=None)
+    )
+
+
+async def request_import(session: AsyncSession, *, import_id: UUID) -> None:
+    await _advance_status(
+        session, import_id, source=ImportStatus.READY, target=ImportStatus.IMPORTING
+    )
+
+
+async def request_invitations(session: AsyncSession, *, import_id: UUID) -> None:
+    await _advance_status(
+        session, import_id, source=ImportStatus.IMPORTED, target=ImportStatus.INVITING
+    )
+
+
+async def process_next_import(session_factory: SessionFactory) -> None:
+    """Preview or apply the oldest waiting file.
+
+    The new status commits with the people, so the next run repeats a run that was killed.
+    """
+    async with session_factory.begin() as session:
+        # A row lock would block the progress updates, which commit on another connection.
+        if not await session.scalar(select(func.pg_try_advisory_xact_lock(IMPORT_LOCK_KEY))):
+            return
+        member_import = await session.scalar(
+            select(MemberImport)
+            .where(MemberImport.status.in_([ImportStatus.CHECKING, ImportStatus.IMPORTING]))
+            .options(undefer(MemberImport.content))
+            .order_by(MemberImport.created_at)
+            .limit(1)
+        )
+        if member_import is not None:
+            await _run_step(session, member_import, session_factory)
+
+
+async def _run_step(
+    session: AsyncSession, member_import: MemberImport, session_factory: SessionFactory
+) -> None:
+    import_id = member_import.id
+
+    async def report_progress(percent: int) -> None:
+        async with session_factory.begin() as progress_session:
+            await progress_session.execute(
+                update(MemberImport).filter_by(id=import_id).values(progress_percent=percent)
+            )
+
+    try:
+        async with session.begin_nested():
+            if member_import.status == ImportStatus.CHECKING:
+                await preview_import(session, member_import)
+            else:
+                await apply_import(session, member_import, report_progress=report_progress)
+    except InvalidFileError as error:
+        _record_failure(member_import, error.problems)
+    except Exception:
+        # Left waiting, the file would fail on every run and hold up the files behind it.
+        logger.exception("Member import %s failed", import_id)
+        problem = Problem("Something went wrong on our side. Please upload the file again.")
+        _record_failure(member_import, [problem])
+
+
+def _record_failure(member_import: MemberImport, problems: list[Problem]) -> None:
+    member_import.problems = [asdict(problem) for problem in problems[:MAX_STORED_PROBLEM_COUNT]]
+    member_import.problem_count = len(problems)
+    finish_import(member_import, ImportStatus.FAILED)
+
+
+async def delete_unfinished_imports(session: AsyncSession) -> None:
+    """Delete old refused and unconfirmed imports, which hold values from their files."""
+    await session.execute(
+        delete(MemberImport).where(
+            MemberImport.status.in_([ImportStatus.READY, ImportStatus.FAILED]),
+            MemberImport.created_at < get_current_time() - UNFINISHED_IMPORT_LIFETIME,
+        )
+    )

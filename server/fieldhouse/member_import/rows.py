@@ -1,0 +1,89 @@
+"""Conversion of table rows to typed values, without the database."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import date
+from typing import Any
+
+from fieldhouse.households.members import PersonDetails
+from fieldhouse.households.models import Relationship
+from fieldhouse.member_import import cells
+from fieldhouse.member_import.birth_dates import BirthDateParser
+from fieldhouse.member_import.columns import Column
+from fieldhouse.member_import.problems import InvalidCellError, InvalidFileError, Problem
+from fieldhouse.member_import.tables import Cell, TableRow
+
+
+@dataclass(frozen=True, kw_only=True)
+class MemberRow:
+    row_number: int
+    household_number: str
+    member_number: str
+    details: PersonDetails
+    email: str | None
+    phone: str | None
+    # These two may be empty when another row of the household has them.
+    membership_type_name: str
+    branch_name: str
+
+    @property
+    def is_head(self) -> bool:
+        return self.details.relationship == Relationship.SELF
+
+
+def _create_parsers(rows: list[TableRow]) -> dict[Column, Callable[[Cell], object]]:
+    date_parser = BirthDateParser([row.cells[Column.DATE_OF_BIRTH] for row in rows])
+
+    def parse_birth_date(cell: Cell) -> date:
+        is_date_cell = isinstance(cell, date)
+        return date_parser.parse_cell(cell if is_date_cell else cells.parse_required_text(cell))
+
+    return {
+        Column.HOUSEHOLD_ID: cells.parse_number,
+        Column.MEMBER_NUMBER: cells.parse_number,
+        Column.FIRST_NAME: cells.parse_name,
+        Column.LAST_NAME: cells.parse_name,
+        Column.DATE_OF_BIRTH: parse_birth_date,
+        Column.RELATIONSHIP: cells.parse_relationship,
+        Column.EMAIL: cells.parse_email,
+        Column.PHONE: cells.parse_optional_text,
+        Column.MEMBERSHIP_TYPE: cells.parse_text,
+        Column.HOME_BRANCH: cells.parse_text,
+    }
+
+
+def _create_member_row(row_number: int, values: dict[Column, Any]) -> MemberRow:
+    return MemberRow(
+        row_number=row_number,
+        household_number=values[Column.HOUSEHOLD_ID],
+        member_number=values[Column.MEMBER_NUMBER],
+        details=PersonDetails(
+            first_name=values[Column.FIRST_NAME],
+            last_name=values[Column.LAST_NAME],
+            date_of_birth=values[Column.DATE_OF_BIRTH],
+            relationship=values[Column.RELATIONSHIP],
+        ),
+        email=values[Column.EMAIL],
+        phone=values[Column.PHONE],
+        membership_type_name=values[Column.MEMBERSHIP_TYPE],
+        branch_name=values[Column.HOME_BRANCH],
+    )
+
+
+def parse_rows(rows: list[TableRow]) -> list[MemberRow]:
+    """Return the parsed rows, or raise InvalidFileError with a problem for each invalid cell."""
+    parsers = _create_parsers(rows)
+    member_rows = []
+    problems = []
+    for row in rows:
+        values = {}
+        for column, parse_cell in parsers.items():
+            try:
+                values[column] = parse_cell(row.cells[column])
+            except InvalidCellError as error:
+                problems.append(Problem(str(error), row.number, column))
+        if not problems:
+            member_rows.append(_create_member_row(row.number, values))
+    if problems:
+        raise InvalidFileError(problems)
+    return member_rows
