@@ -36,7 +36,13 @@ export const rostersReducer = createReducer(initialState, (builder) =>
       }
     })
     .addMatcher(getRoster.matchFulfilled, (state, { meta, payload }) => {
-      const { session, persons, attendance } = payload
+      const { persons, attendance } = payload
+      // A submission is final, so a response without it is older than the stored copy.
+      const storedSubmittedAt = state.bySessionId[payload.session.id]?.session.submittedAt
+      const session = {
+        ...payload.session,
+        submittedAt: storedSubmittedAt ?? payload.session.submittedAt,
+      }
       state.bySessionId[session.id] = { session, persons, fetchedAt: meta.fulfilledTimeStamp }
       mergeRecords(state, attendance)
     })

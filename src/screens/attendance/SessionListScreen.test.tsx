@@ -1,0 +1,60 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import type { SessionResponse } from '../../api/generated'
+import { createRoster, createSession, createVolunteer } from '../../testing/factories/attendance'
+import { mockResponse } from '../../testing/mockApi'
+import { renderApp } from '../../testing/renderApp'
+import { renderWithProviders } from '../../testing/renderWithProviders'
+import { SessionListScreen } from './SessionListScreen'
+
+// Noon in the branch's time zone.
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-12T18:00Z'), advanceTimers: true }))
+afterAll(() => jest.useRealTimers())
+
+function createSessions(): SessionResponse[] {
+  return [
+    createSession({ id: 'sunday', title: 'Sunday camp', startsInHours: -48 }),
+    createSession({ id: 'monday', title: 'Monday camp', startsInHours: -24 }),
+    createSession({ id: 'today', title: 'Evening camp', startsInHours: 9 }),
+    createSession({ id: 'tomorrow', title: 'Wednesday camp', startsInHours: 30 }),
+    createSession({ id: 'thursday', title: 'Thursday camp', startsInHours: 48 }),
+    createSession({ id: 'unassigned', title: 'Branch camp', isAssigned: false }),
+  ]
+}
+
+test.each([
+  ['Today', ['Evening camp', 'Branch camp']],
+  ['Upcoming', ['Wednesday camp', 'Thursday camp']],
+  ['Past', ['Monday camp', 'Sunday camp']],
+])('the %s tab lists %j', async (tab, expectedTitles) => {
+  mockResponse('GET /sessions', createSessions())
+  await renderWithProviders(<SessionListScreen />, { me: createVolunteer() })
+
+  fireEvent.press(screen.getByRole('tab', { name: tab }))
+
+  const titles = await screen.findAllByText(/ camp$/)
+  expect(titles.map(({ props }) => props.children)).toEqual(expectedTitles)
+})
+
+test('the assigned rosters of today and tomorrow download from Home', async () => {
+  mockResponse('GET /sessions', createSessions())
+  const requests = mockResponse('GET /sessions/:id/roster', createRoster())
+
+  const { store } = await renderApp({ me: createVolunteer() })
+
+  await waitFor(() => expect(store.getState().encrypted.rosters.bySessionId).not.toEqual({}))
+  expect(requests.map(({ url }) => url.pathname)).toEqual([
+    '/sessions/today/roster',
+    '/sessions/tomorrow/roster',
+  ])
+})
+
+test('a failed list can be retried', async () => {
+  await renderWithProviders(<SessionListScreen />, { me: createVolunteer() })
+  const retryButton = await screen.findByText('Retry')
+  mockResponse('GET /sessions', [])
+
+  fireEvent.press(retryButton)
+
+  expect(await screen.findByText(/no classes or program meetings today/)).toBeOnTheScreen()
+})

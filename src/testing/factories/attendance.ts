@@ -1,0 +1,101 @@
+import type {
+  AttendanceResponse,
+  RosterPerson,
+  RosterResponse,
+  SafetySheetResponse,
+  SessionResponse,
+  UserResponse,
+} from '../../api/generated'
+import type { QueuedMark } from '../../redux/attendance/queue'
+import { createBranch, createMe } from './users'
+
+const HOUR_MS = 3_600_000
+
+export function createVolunteer(overrides: Partial<UserResponse> = {}): UserResponse {
+  return createMe({
+    roles: ['member', 'volunteer'],
+    features: ['classes', 'attendance', 'incidents', 'tasks'],
+    staffBranch: createBranch(),
+    ...overrides,
+  })
+}
+
+/** Creates an assigned one-hour session that starts `startsInHours` from now. */
+export function createSession({
+  startsInHours = 0,
+  ...overrides
+}: Partial<SessionResponse> & { startsInHours?: number } = {}): SessionResponse {
+  const getTime = (hours: number) =>
+    new Date(Date.now() + (startsInHours + hours) * HOUR_MS).toISOString()
+  return {
+    id: 'session-1',
+    title: 'Swim Lessons 3',
+    room: 'Teaching Pool',
+    startsAt: getTime(0),
+    endsAt: getTime(1),
+    timezone: 'America/Chicago',
+    isAssigned: true,
+    participantCount: 3,
+    markedCount: 0,
+    submittedAt: null,
+    editDeadline: getTime(25),
+    safetySheetWindow: { opensAt: getTime(-24), closesAt: getTime(25) },
+    ...overrides,
+  }
+}
+
+export function createRosterPerson(firstName: string, lastName: string): RosterPerson {
+  return { id: `person-${firstName.toLowerCase()}`, firstName, lastName }
+}
+
+export function createRoster(overrides: Partial<RosterResponse> = {}): RosterResponse {
+  return {
+    session: createSession(),
+    persons: [
+      createRosterPerson('Ava', 'Whitfield'),
+      createRosterPerson('Ben', 'Castillo'),
+      createRosterPerson('Chloe', 'Núñez'),
+    ],
+    attendance: [],
+    ...overrides,
+  }
+}
+
+export function createAttendance(overrides: Partial<AttendanceResponse> = {}): AttendanceResponse {
+  return {
+    sessionId: 'session-1',
+    personId: 'person-ava',
+    mark: 'present',
+    takenBy: 'user-dana',
+    takenAt: new Date().toISOString(),
+    pickup: null,
+    ...overrides,
+  }
+}
+
+export function createSafetySheet(
+  overrides: Partial<SafetySheetResponse> = {},
+): SafetySheetResponse {
+  return {
+    personId: 'person-ava',
+    age: 9,
+    hasHealthAlert: true,
+    allergies: ['Peanuts'],
+    medications: [],
+    conditions: '',
+    emergencyContacts: [],
+    pickupAdults: [
+      { id: 'contact-june', name: 'June Okafor', phone: '(312) 555-0142', relationship: 'Aunt' },
+    ],
+    ...overrides,
+  }
+}
+
+export function createQueuedMark(): QueuedMark {
+  const { sessionId, personId, mark, takenAt } = createAttendance()
+  return {
+    input: { clientId: 'client-1', sessionId, personId, mark, takenAt },
+    sessionTitle: 'Swim Lessons 3',
+    personName: 'Ava Whitfield',
+  }
+}
