@@ -3,6 +3,7 @@ from collections.abc import Awaitable, Callable
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.sample_data.admins import load_admins
+from dev.sample_data.attendance import load_attendance
 from dev.sample_data.billing import load_billing
 from dev.sample_data.branch_updates import load_branch_updates
 from dev.sample_data.center import SampleCenter
@@ -28,6 +29,7 @@ LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = [
     load_classes,
     load_programs,
     load_events,
+    load_attendance,
     load_rentals,
     load_notifications,
     load_incidents,
