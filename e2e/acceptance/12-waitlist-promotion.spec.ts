@@ -1,5 +1,6 @@
 import { createFamilyAtNoon } from '../support/classes'
 import { expect, test } from '../support/fixtures'
+import { openWithLiveConnection } from '../support/liveConnection'
 
 test('a cancellation confirms and notifies the waitlisted member', async ({ data, openApp }) => {
   const { branch, dana, head } = await createFamilyAtNoon(data)
@@ -10,21 +11,20 @@ test('a cancellation confirms and notifies the waitlisted member', async ({ data
     startsIn: 'PT4H',
   })
   await data.createRecord('create_registration', { offering, persons: [dana] })
-  const waitlistEntry = await data.createRecord('create_registration', {
+  await data.createRecord('create_registration', {
     offering,
     persons: [waitlistedFamily.dana],
     status: 'waitlisted',
   })
+  const waitlistedApp = await openApp(waitlistedFamily.head)
+  await openWithLiveConnection(waitlistedApp, 'notifications')
+  await waitlistedApp.getByText(/^News about your bookings/).waitFor()
   const app = await openApp(head, 'book/classes')
 
   await app.getByRole('button', { name: 'Cancel: Power Cycle' }).click()
   await app.getByRole('button', { name: 'Cancel for Dana' }).click()
-  await app.getByText('Cancelled Power Cycle for Dana.').waitFor()
 
-  const target = `registrations/${waitlistEntry.id}`
-  expect(await data.sendAs(waitlistedFamily.head, 'GET /notifications')).toMatchObject({
-    items: [{ type: 'waitlist_promoted', target }],
-  })
-  const waitlistedApp = await openApp(waitlistedFamily.head, target)
+  await expect(waitlistedApp.getByText('1 unread')).toBeVisible()
+  await waitlistedApp.getByRole('button', { name: "Unread. You're in: Power Cycle" }).click()
   await expect(waitlistedApp.getByText('Confirmed', { exact: true })).toBeVisible()
 })

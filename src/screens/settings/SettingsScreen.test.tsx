@@ -1,0 +1,82 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+
+import { createBranch } from '../../testing/factories/users'
+import { mockRefusal, mockResponse } from '../../testing/mockApi'
+import { renderApp } from '../../testing/renderApp'
+import { renderWithProviders } from '../../testing/renderWithProviders'
+import { SettingsScreen } from './SettingsScreen'
+
+async function selectOption(rowName: RegExp, optionName: RegExp) {
+  fireEvent.press(screen.getByRole('button', { name: rowName }))
+  fireEvent.press(await screen.findByRole('radio', { name: optionName }))
+}
+
+beforeEach(() => {
+  mockResponse('GET /branches', [createBranch(), createBranch({ id: 'north', name: 'Northgate' })])
+})
+
+test('saves the selected home branch', async () => {
+  const requests = mockResponse('PATCH /me')
+  await renderWithProviders(<SettingsScreen />)
+  await selectOption(/Home branch/, /Northgate/)
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }))
+
+  expect(await screen.findByText('Northgate is now your home branch.')).toBeOnTheScreen()
+  expect(requests).toMatchObject([{ body: { homeBranchId: 'north' } }])
+})
+
+test('keeps the selected branch when saving fails', async () => {
+  mockRefusal('PATCH /me', 404, { code: 'not_found', message: 'It may have been removed.' })
+  await renderWithProviders(<SettingsScreen />)
+  await selectOption(/Home branch/, /Northgate/)
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }))
+
+  expect(await screen.findByText('It may have been removed.')).toBeOnTheScreen()
+  expect(screen.getByRole('radio', { name: /Northgate/ })).toBeChecked()
+})
+
+test('disables saving the home branch while offline', async () => {
+  const app = await renderWithProviders(<SettingsScreen />)
+  await selectOption(/Home branch/, /Northgate/)
+
+  app.setOnline(false)
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled()
+})
+
+test('applies the selected language', async () => {
+  await renderWithProviders(<SettingsScreen />)
+
+  await selectOption(/Language/, /Español/)
+
+  expect(await screen.findByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen()
+})
+
+test('applies the selected appearance', async () => {
+  const { services } = await renderWithProviders(<SettingsScreen />)
+
+  await selectOption(/Appearance/, /Dark/)
+
+  await waitFor(() => expect(services.setColorScheme).toHaveBeenLastCalledWith('dark'))
+})
+
+test('shows that a deletion request is pending', async () => {
+  const pendingRequest = { branch: createBranch(), requestedAt: '2027-01-04T15:00:00Z' }
+  mockResponse('GET /me/deletion-request', { pendingRequest })
+
+  await renderWithProviders(<SettingsScreen />)
+
+  expect(await screen.findByText('Request pending')).toBeOnTheScreen()
+})
+
+test('signs out after a confirmation', async () => {
+  await renderApp({ target: 'settings' })
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }))
+  const sheet = within(await screen.findByLabelText('Sign out?'))
+
+  fireEvent.press(sheet.getByRole('button', { name: 'Sign out' }))
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen()
+})
