@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit'
 
 import { api, type RegistrationResponse } from '../api/generated'
 import type { PermissionStatus } from '../platform/PlatformServices'
@@ -14,6 +14,12 @@ type PushState = {
 }
 
 const initialState: PushState = { permissionStatus: null, hasBooked: false }
+
+// The checkout is polled while its payment is pending.
+const isCheckoutResponse = isAnyOf(
+  api.endpoints.completeCheckout.matchFulfilled,
+  api.endpoints.getCheckout.matchFulfilled,
+)
 
 /** A hold does not count, so that the permission prompt never interrupts a checkout. */
 function isBooked({ status }: RegistrationResponse): boolean {
@@ -34,7 +40,7 @@ export const pushSlice = createSlice({
       .addMatcher(api.endpoints.createRegistrations.matchFulfilled, (state, { payload }) => {
         state.hasBooked ||= payload.some(isBooked)
       })
-      .addMatcher(api.endpoints.completeCheckout.matchFulfilled, (state, { payload }) => {
+      .addMatcher(isCheckoutResponse, (state, { payload }) => {
         state.hasBooked ||= isBooked(payload.registration)
       })
       .addMatcher(api.endpoints.createRental.matchFulfilled, (state) => {

@@ -26,9 +26,14 @@ export function UnreadSummary() {
         variant="link"
         label={t('markAllRead')}
         loading={isLoading}
-        disabledReason={offlineReason}
+        disabled={offlineReason !== undefined}
         onPress={markAllRead}
       />
+      {offlineReason && (
+        <Text variant="caption" color="textSecondary" style={styles.reason}>
+          {offlineReason}
+        </Text>
+      )}
     </Row>
   )
 }
@@ -40,4 +45,5 @@ const styles = StyleSheet.create({
     rowGap: 0,
     paddingVertical: spacing.xs,
   },
+  reason: { width: '100%', paddingBottom: spacing.sm },
 })

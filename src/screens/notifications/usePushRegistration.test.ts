@@ -42,6 +42,27 @@ test('asks for permission after a checkout', async () => {
   await waitFor(() => expect(services.pushService.register).toHaveBeenCalled())
 })
 
+test('asks for permission after a rental request', async () => {
+  const { services, store } = await renderSessionHook(usePushRegistration)
+  mockResponse('POST /rentals', createRegistration({ kind: 'rental', status: 'requested' }))
+  const request = api.endpoints.createRental.initiate({
+    'Idempotency-Key': 'key-1',
+    rentalCreate: {
+      spaceId: 'space-1',
+      startsAt: '2099-01-13T18:00:00Z',
+      hourCount: 1,
+      purpose: 'Team practice',
+      headcount: 10,
+      paymentOption: 'full',
+      expectedTotalCents: 3500,
+    },
+  })
+
+  await act(async () => store.dispatch(request))
+
+  await waitFor(() => expect(services.pushService.register).toHaveBeenCalled())
+})
+
 test('asks neither at launch nor during a hold', async () => {
   const app = await renderSessionHook(usePushRegistration)
 

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 
+import { submissionQueued } from '../../redux/attendance/queue'
 import { createBranch } from '../../testing/factories/users'
 import { mockRefusal, mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
@@ -79,4 +80,18 @@ test('signs out after a confirmation', async () => {
   fireEvent.press(sheet.getByRole('button', { name: 'Sign out' }))
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen()
+})
+
+test('warns before signing out with unsynced attendance', async () => {
+  const { store } = await renderWithProviders(<SettingsScreen />)
+  const submission = {
+    sessionId: 'session-1',
+    sessionTitle: 'Aqua Fit',
+    submittedAt: '2027-01-04T15:00:00Z',
+  }
+  await act(async () => store.dispatch(submissionQueued(submission)))
+
+  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }))
+
+  expect(await screen.findByText("1 attendance change hasn't synced")).toBeOnTheScreen()
 })

@@ -1,13 +1,16 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ConfirmSheet, ListRow } from '../../components'
-import { useAppDispatch } from '../../redux/hooks'
+import { ConfirmSheet, ListRow, Notice } from '../../components'
+import { selectUnsyncedCount } from '../../redux/attendance/selectors'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { signOut } from '../../redux/session'
 
 export function SignOutRow() {
   const { t } = useTranslation('settings')
   const dispatch = useAppDispatch()
+  const unsyncedCount = useAppSelector(selectUnsyncedCount)
+  const hasUnsyncedChanges = unsyncedCount > 0
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   return (
     <>
@@ -21,11 +24,19 @@ export function SignOutRow() {
         visible={isSheetOpen}
         title={t('signOut.title')}
         message={t('signOut.message')}
-        confirmLabel={t('signOut.action')}
+        destructive={hasUnsyncedChanges}
+        confirmLabel={t(hasUnsyncedChanges ? 'signOut.discard' : 'signOut.action')}
         cancelLabel={t('signOut.cancel')}
         onConfirm={() => dispatch(signOut())}
-        onClose={() => setIsSheetOpen(false)}
-      />
+        onClose={() => setIsSheetOpen(false)}>
+        {hasUnsyncedChanges && (
+          <Notice
+            tone="warning"
+            title={t('signOut.unsyncedTitle', { count: unsyncedCount })}
+            message={t('signOut.unsyncedMessage')}
+          />
+        )}
+      </ConfirmSheet>
     </>
   )
 }
