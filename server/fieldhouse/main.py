@@ -93,7 +93,8 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
     engine = create_engine(
         str(settings.database_url), pool_size=settings.database_pool_size, max_overflow=0
     )
-    event_listener = EventListener(str(settings.database_url))
+    # A database restart closes the pooled connections too, and the listener detects it first.
+    event_listener = EventListener(str(settings.database_url), on_disconnect=engine.dispose)
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:

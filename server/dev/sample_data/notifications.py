@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 import time_machine
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, selectinload
 
@@ -11,18 +11,13 @@ from fieldhouse.catalog.models import Offering
 from fieldhouse.clock import get_current_time
 from fieldhouse.households.models import Person
 from fieldhouse.mail.models import OutboxMessage
-from fieldhouse.notifications.models import Notification
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.notifications import get_notification_target, notify_promoted
 
 
 async def load_notifications(session: AsyncSession, center: SampleCenter) -> None:
-    """Give the household head three unread notifications."""
     now, dana = get_current_time(), center.dana
-    await session.execute(
-        update(Notification).filter_by(user_id=dana.id).values(read_at=Notification.created_at)
-    )
 
     aqua_fit = await _get_latest_registration(session, dana.person, "Aqua Fit")
     with time_machine.travel(now - timedelta(minutes=25)):
@@ -39,15 +34,7 @@ async def load_notifications(session: AsyncSession, center: SampleCenter) -> Non
         body="Rosa Ortega will teach Ava's next lesson. The time and pool stay the same.",
         target=get_notification_target(swim_lessons),
         created_at=now - timedelta(hours=19),
-    )
-    await create_notification(
-        session,
-        dana,
-        type=NotificationType.INVOICE_ISSUED,
-        title="New charge: Private swim lesson",
-        body="$45.00 was added to your balance.",
-        target="financials",
-        created_at=center.get_local_time(-2, 10, 20),
+        read_at=now - timedelta(hours=18),
     )
 
 

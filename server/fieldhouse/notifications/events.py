@@ -7,7 +7,7 @@ event is thus sent on commit by whichever process made the change, and costs no 
 import asyncio
 import logging
 from collections import defaultdict
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager, suppress
 from enum import StrEnum
 from typing import Any
@@ -46,7 +46,8 @@ EventQueue = asyncio.Queue[UserEvent | None]
 class EventListener:
     """Holds the process's one listening connection, outside the pool, and routes its events."""
 
-    def __init__(self, database_url: str) -> None:
+    def __init__(self, database_url: str, *, on_disconnect: Callable[[], Awaitable[None]]) -> None:
+        self._on_disconnect = on_disconnect
         self._engine = create_engine(
             database_url,
             poolclass=NullPool,
@@ -90,7 +91,9 @@ class EventListener:
                 await self._listen_until_disconnected()
             except Exception as error:
                 logger.warning("LISTEN %s failed and will be retried: %r", CHANNEL, error)
-            self._end_subscriptions()
+            if self._is_listening.is_set():
+                self._end_subscriptions()
+                await self._on_disconnect()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen_until_disconnected(self) -> None:

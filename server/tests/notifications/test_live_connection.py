@@ -8,7 +8,7 @@ from datetime import timedelta
 
 import pytest
 import uvicorn
-from sqlalchemy import text
+from sqlalchemy import event, text
 from websockets.asyncio.client import connect
 
 from dev.factories.notifications import create_notification
@@ -201,3 +201,17 @@ async def test_listener_reconnects_after_a_lost_connection(websocket, connect_us
     await commit_notification(session, head, "After the outage")
 
     assert await receive_title(new_websocket) == "After the outage"
+
+
+async def test_lost_listening_connection_discards_pooled_connections(
+    websocket, second_app, session
+):
+    is_disposed = asyncio.Event()
+    event.listen(
+        second_app.state.engine.sync_engine, "engine_disposed", lambda _: is_disposed.set()
+    )
+
+    await terminate_listening_connections(session)
+    await asyncio.wait_for(is_disposed.wait(), TIMEOUT_SECONDS)
+
+    assert second_app.state.engine.pool.checkedin() == 0

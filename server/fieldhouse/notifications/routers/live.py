@@ -5,6 +5,7 @@ from contextlib import suppress
 from uuid import UUID
 
 from fastapi import APIRouter, HTTPException, WebSocket, WebSocketDisconnect, status
+from sqlalchemy.exc import InterfaceError, OperationalError
 
 from fieldhouse.auth.access_tokens import get_access_token_expiry, verify_access_token
 from fieldhouse.auth.dependencies import CurrentPrincipal
@@ -19,6 +20,8 @@ from fieldhouse.schemas import ErrorResponse
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 CLOSE_CODE_UNAUTHENTICATED = 4401
+# OSError includes ConnectionError and TimeoutError.
+DATABASE_OUTAGE_ERRORS = (InterfaceError, OperationalError, OSError)
 
 router = APIRouter(tags=["notifications"])
 
@@ -47,7 +50,7 @@ async def serve_live_connection(websocket: WebSocket) -> None:
             await _stream_until_closed(websocket, await _receive_access_token(websocket))
         except UnauthenticatedError:
             await websocket.close(CLOSE_CODE_UNAUTHENTICATED)
-        except (ConnectionError, TimeoutError):
+        except DATABASE_OUTAGE_ERRORS:
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 
