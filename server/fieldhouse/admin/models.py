@@ -10,10 +10,12 @@ from fieldhouse.admin.core.search import (
     create_search_index,
 )
 from fieldhouse.auth.models import HashedToken
-from fieldhouse.branches.models import Branch
+from fieldhouse.branches.models import Branch, BranchUpdate
 from fieldhouse.clock import get_current_time
 from fieldhouse.database import Base, Entity
 from fieldhouse.households.models import Household, Person
+from fieldhouse.incidents.models import Incident
+from fieldhouse.staff_tasks.models import Task
 
 admin_account_branches = Table(
     "admin_account_branches",
@@ -79,8 +81,11 @@ class AuditEntry(Entity):
 AUDIT_SEARCH_COLUMNS = (AuditEntry.action, AuditEntry.record_label)
 create_search_index("ix_audit_entries_search", AUDIT_SEARCH_COLUMNS)
 
-# Only the back office searches and sorts these tables by name.
+# Only the back office searches and sorts these tables in these ways.
 create_search_index("ix_households_search", HOUSEHOLD_SEARCH_COLUMNS)
 create_search_index("ix_persons_search", PERSON_SEARCH_COLUMNS)
 Index(None, Household.name, Household.id)
 Index(None, Person.last_name, Person.first_name, Person.id)
+Index(None, BranchUpdate.posted_at)
+Index(None, Incident.status, Incident.occurred_at)
+Index(None, Task.status, Task.completed_at)

@@ -9,9 +9,21 @@ from fieldhouse.admin.branches.branches import BranchView
 from fieldhouse.admin.branches.membership_types import MembershipTypeView
 from fieldhouse.admin.branches.updates import BranchUpdateView
 from fieldhouse.admin.core.views import PageView, RecordView
+from fieldhouse.admin.members.deletion_requests import DeletionRequestView
+from fieldhouse.admin.members.households import HouseholdView
+from fieldhouse.admin.members.logins import LoginView
+from fieldhouse.admin.members.people import PersonView
+from fieldhouse.admin.staff.incidents import IncidentView
+from fieldhouse.admin.staff.tasks import TaskView
 
 VIEWS: list[type[RecordView[Any]] | type[PageView]] = [
+    HouseholdView,
+    PersonView,
+    LoginView,
+    DeletionRequestView,
     BranchUpdateView,
+    TaskView,
+    IncidentView,
     BranchView,
     MembershipTypeView,
     AdminAccountView,

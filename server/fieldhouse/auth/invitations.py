@@ -40,7 +40,7 @@ async def invite_person(
         raise ConflictError("account_disabled", _("This person's account is disabled."))
     elif user.password_hash is not None:
         raise ConflictError("invitation_accepted", _("This person has already set a password."))
-    user.email = await _get_available_email(session, person)
+    user.email = await get_available_email(session, person)
     if language is not None:
         user.language = language
     session.add(user)
@@ -49,7 +49,7 @@ async def invite_person(
     return user
 
 
-async def _get_available_email(session: AsyncSession, person: Person) -> str:
+async def get_available_email(session: AsyncSession, person: Person) -> str:
     if not person.email:
         raise ConflictError("email_missing", _("Add an email address for this person first."))
     email = normalize_email(person.email)

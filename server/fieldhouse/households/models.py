@@ -55,6 +55,14 @@ class Household(Entity):
 
     branch: Mapped[Branch] = orm.relationship(lazy="raise")
     membership_type: Mapped[MembershipType] = orm.relationship(lazy="raise")
+    head: Mapped["Person | None"] = orm.relationship(
+        foreign_keys=primary_person_id, viewonly=True, lazy="raise"
+    )
+
+    @property
+    def is_closed(self) -> bool:
+        """Whether a deletion request has erased the household. Nothing else removes a head."""
+        return self.head is not None and self.head.removed_at is not None
 
     def __str__(self) -> str:
         return f"{self.name} ({self.number})"

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
@@ -42,4 +42,14 @@ async def request_deletion(session: AsyncSession, *, user_id: UUID) -> None:
 async def withdraw_request(session: AsyncSession, *, user_id: UUID) -> None:
     await session.execute(
         delete(DeletionRequest).where(DeletionRequest.user_id == user_id, IS_PENDING)
+    )
+
+
+async def transfer_pending_requests(session: AsyncSession, *, household: Household) -> None:
+    """Assign the household's pending requests to its current branch."""
+    user_ids = select(User.id).join(User.person).where(Person.household_id == household.id)
+    await session.execute(
+        update(DeletionRequest)
+        .where(DeletionRequest.user_id.in_(user_ids), IS_PENDING)
+        .values(branch_id=household.branch_id)
     )

@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.administration import disable_user
 from fieldhouse.auth.models import User
-from fieldhouse.auth.revocation import revoke_credentials
 from fieldhouse.catalog.models import Offering
 from fieldhouse.clock import get_current_time
 from fieldhouse.errors import ConflictError
@@ -62,5 +62,4 @@ async def remove_person(session: AsyncSession, *, person_id: UUID) -> None:
     await delete_health_data(session, [person_id])
     user = await session.scalar(select(User).where(User.person_id == person_id))
     if user is not None:
-        user.is_active = False
-        await revoke_credentials(session, user_id=user.id)
+        await disable_user(session, user=user)

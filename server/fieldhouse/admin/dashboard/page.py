@@ -1,8 +1,72 @@
+from collections.abc import Sequence
+from datetime import datetime, time, timedelta
+from typing import Any
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, and_, exists, false, or_, select, true
+from sqlalchemy.orm import contains_eager, joinedload
 from starlette.responses import Response
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.rendering import render_page
+from fieldhouse.admin.dashboard.queues import load_queues
+from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
+from fieldhouse.clock import get_current_date, get_current_time
+from fieldhouse.households.models import Household, MembershipType
+from fieldhouse.registrations.occupancy import OFFERING_OCCUPANCY
+
+MAX_SESSION_COUNT = 30
 
 
 async def render_dashboard(context: AdminContext) -> Response:
-    return await render_page(context.request, "dashboard/page.html")
+    result = await context.session.execute(select(exists(MembershipType.id), exists(Household.id)))
+    has_membership_types, has_households = result.one()
+    if not has_households:
+        return await render_page(
+            context.request, "dashboard/setup.html", has_membership_types=has_membership_types
+        )
+    return await render_page(
+        context.request,
+        "dashboard/page.html",
+        queues=await load_queues(context),
+        sessions=await _list_todays_sessions(context),
+        max_session_count=MAX_SESSION_COUNT,
+    )
+
+
+def _match_today(branch: Branch) -> ColumnElement[bool]:
+    today = get_current_date(branch.timezone)
+    day_start = datetime.combine(today, time.min, ZoneInfo(branch.timezone))
+    return and_(
+        Offering.branch_id == branch.id,
+        Occurrence.starts_at >= day_start,
+        Occurrence.starts_at < day_start + timedelta(days=1),
+    )
+
+
+async def _list_todays_sessions(context: AdminContext) -> Sequence[Any]:
+    """Return rows of occurrence, taken spot count and waitlist count, with ended sessions last."""
+    ordering = (Occurrence.ends_at <= get_current_time(), Occurrence.starts_at, Occurrence.id)
+    # Limited first, so that occupancy is counted only for the sessions that are shown.
+    occurrence_ids = (
+        select(Occurrence.id)
+        .join(Occurrence.offering)
+        .where(
+            or_(false(), *map(_match_today, context.branches)),
+            Occurrence.cancelled_at.is_(None),
+            Offering.kind != OfferingKind.RENTAL,
+        )
+        .order_by(*ordering)
+        .limit(MAX_SESSION_COUNT)
+        .correlate(None)
+    )
+    rows = await context.session.execute(
+        select(Occurrence, *OFFERING_OCCUPANCY.c)
+        .join(Occurrence.offering)
+        .join(OFFERING_OCCUPANCY, true())
+        .options(contains_eager(Occurrence.offering), joinedload(Occurrence.space))
+        .where(Occurrence.id.in_(occurrence_ids))
+        .order_by(*ordering)
+    )
+    return rows.all()

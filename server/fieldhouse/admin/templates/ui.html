@@ -6,7 +6,7 @@
 
 {# A tag for any status enum, so that a status has the same tone on every page. #}
 {% macro status_tag(status) %}
-  {% if status in ("active", "approved", "confirmed", "done", "paid", "paid_out", "succeeded") %}
+  {% if status in ("active", "approved", "completed", "confirmed", "done", "paid", "paid_out", "succeeded") %}
     {{ tag(status | label, "success") }}
   {% elif status in ("due", "on_hold", "open", "pending", "pending_payment", "requested", "waitlisted") %}
     {{ tag(status | label, "warning") }}

@@ -1,0 +1,123 @@
+"""The records that wait for an admin."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import Any
+
+from sqlalchemy import Select, func, select
+from sqlalchemy.orm import contains_eager, joinedload
+
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.staff.incidents import IS_UNRESOLVED
+from fieldhouse.auth.models import User
+from fieldhouse.billing.models import (
+    Invoice,
+    InvoiceStatus,
+    Payment,
+    PaymentAllocation,
+    PaymentStatus,
+    Refund,
+    RefundStatus,
+)
+from fieldhouse.catalog.models import Offering
+from fieldhouse.clock import get_current_time
+from fieldhouse.incidents.models import Incident
+from fieldhouse.privacy.deletion_requests import IS_PENDING
+from fieldhouse.privacy.models import DeletionRequest
+from fieldhouse.registrations.models import Registration, RegistrationStatus
+
+PREVIEW_COUNT = 4
+MAX_COUNT = 99
+FAILED_PAYMENT_WINDOW = timedelta(days=14)
+
+
+@dataclass(frozen=True)
+class Queue:
+    first_records: Sequence[Any]
+    # Counted up to MAX_COUNT + 1.
+    count: int
+
+    @property
+    def count_label(self) -> str:
+        return f"{MAX_COUNT}+" if self.count > MAX_COUNT else str(self.count)
+
+
+async def load_queues(context: AdminContext) -> dict[str, Queue]:
+    statements: dict[str, Select[Any]] = {
+        "rentals": _select_rental_requests(context),
+        "incidents": _select_open_incidents(context),
+        "failed_payments": _select_invoices_with_failed_payment(context),
+        "refunds": _select_due_refunds(context),
+        "deletion_requests": _select_deletion_requests(context),
+    }
+    return {name: await _load_queue(context, statement) for name, statement in statements.items()}
+
+
+async def _load_queue(context: AdminContext, statement: Select[Any]) -> Queue:
+    counted_rows = statement.order_by(None).limit(MAX_COUNT + 1).subquery()
+    counts = await context.session.scalars(select(func.count()).select_from(counted_rows))
+    records = await context.session.scalars(statement.limit(PREVIEW_COUNT))
+    return Queue(records.all(), counts.one())
+
+
+def _select_rental_requests(context: AdminContext) -> Select[Registration]:
+    return (
+        select(Registration)
+        .join(Registration.offering)
+        .options(contains_eager(Registration.offering), joinedload(Registration.household))
+        .where(
+            Registration.status == RegistrationStatus.REQUESTED,
+            context.match_branch(Offering.branch_id),
+        )
+        .order_by(Offering.starts_at)
+    )
+
+
+def _select_open_incidents(context: AdminContext) -> Select[Incident]:
+    return (
+        select(Incident)
+        .where(IS_UNRESOLVED, context.match_branch(Incident.branch_id))
+        .order_by(Incident.occurred_at.desc())
+    )
+
+
+def _select_invoices_with_failed_payment(context: AdminContext) -> Select[Invoice]:
+    """Select invoices that are still open, because a failure that was made good needs nothing."""
+    invoice_ids = (
+        select(PaymentAllocation.invoice_id)
+        .join(PaymentAllocation.payment)
+        .where(
+            Payment.status == PaymentStatus.FAILED,
+            Payment.created_at > get_current_time() - FAILED_PAYMENT_WINDOW,
+        )
+    )
+    return (
+        select(Invoice)
+        .options(joinedload(Invoice.household))
+        .where(
+            Invoice.id.in_(invoice_ids),
+            Invoice.status == InvoiceStatus.OPEN,
+            context.match_branch(Invoice.branch_id),
+        )
+        .order_by(Invoice.due_date)
+    )
+
+
+def _select_due_refunds(context: AdminContext) -> Select[Refund]:
+    return (
+        select(Refund)
+        .join(Refund.invoice)
+        .options(contains_eager(Refund.invoice).joinedload(Invoice.household))
+        .where(Refund.status == RefundStatus.DUE, context.match_branch(Invoice.branch_id))
+        .order_by(Refund.created_at)
+    )
+
+
+def _select_deletion_requests(context: AdminContext) -> Select[DeletionRequest]:
+    return (
+        select(DeletionRequest)
+        .options(joinedload(DeletionRequest.user).joinedload(User.person))
+        .where(IS_PENDING, context.match_branch(DeletionRequest.branch_id))
+        .order_by(DeletionRequest.requested_at)
+    )

@@ -1,0 +1,1 @@
+"""Households, people, their logins and their deletion requests."""

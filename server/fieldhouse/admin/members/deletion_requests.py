@@ -1,0 +1,73 @@
+from typing import Any
+
+from sqlalchemy import ColumnElement, update
+from sqlalchemy.orm import joinedload
+from wtforms import BooleanField, Form
+from wtforms.validators import DataRequired
+
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
+from fieldhouse.admin.core.record_pages import RecordAction
+from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.models import AuditEntry
+from fieldhouse.auth.models import User
+from fieldhouse.households.models import Person
+from fieldhouse.privacy.completion import complete_deletion_request, list_covered_persons
+from fieldhouse.privacy.deletion_requests import IS_PENDING
+from fieldhouse.privacy.models import DeletionRequest
+from fieldhouse.privacy.redaction import ANONYMOUS_NAME
+
+
+class CompletionForm(Form):
+    is_confirmed = BooleanField(
+        "I understand that this can't be undone", [DataRequired("Tick the box to continue.")]
+    )
+
+
+class CompleteRequest(RecordAction[DeletionRequest, CompletionForm]):
+    slug = "complete"
+    label = "Delete their data"
+    form_class = CompletionForm
+    template = "members/deletion_form.html"
+    success_message = "Their data has been deleted."
+    is_destructive = True
+
+    def is_available(self) -> bool:
+        return self.record.completed_at is None
+
+    async def load_template_values(self) -> dict[str, Any]:
+        return await self.view.load_details(self.context, self.record)
+
+    async def submit(self, form: CompletionForm) -> None:
+        erased_ids = await complete_deletion_request(self.session, request_id=self.record.id)
+        await self.session.execute(
+            update(AuditEntry)
+            .where(AuditEntry.record_id.in_(erased_ids))
+            .values(record_label=ANONYMOUS_NAME)
+        )
+
+
+class DeletionRequestView(RecordView[DeletionRequest], model=DeletionRequest):
+    slug = "deletion-requests"
+    name_plural = "Deletion requests"
+    category = Section.MEMBERS
+    icon = "user-x"
+    list_template = "members/deletion_list.html"
+    details_template = "members/deletion_details.html"
+    load_options = (
+        joinedload(DeletionRequest.branch),
+        joinedload(DeletionRequest.user).joinedload(User.person).joinedload(Person.household),
+    )
+    ordering = (DeletionRequest.requested_at, DeletionRequest.id)
+    column_filters = (
+        ConditionFilter("Status", {"Pending": IS_PENDING, "Completed": ~IS_PENDING}),
+        BranchFilter(DeletionRequest.branch_id),
+    )
+    actions = (CompleteRequest,)
+
+    def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
+        return context.match_branch(DeletionRequest.branch_id)
+
+    async def load_details(self, context: AdminContext, record: DeletionRequest) -> dict[str, Any]:
+        persons = await list_covered_persons(context.session, requester=record.user.person)
+        return {"persons": persons}

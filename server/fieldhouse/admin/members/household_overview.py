@@ -1,0 +1,75 @@
+"""The sections of a household's page. Registrations and invoices of other branches are left out."""
+
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import contains_eager, joinedload, selectinload
+
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.auth.models import User
+from fieldhouse.billing.models import Invoice, InvoiceStatus
+from fieldhouse.catalog.models import Offering
+from fieldhouse.clock import get_current_time
+from fieldhouse.households.models import Household, Person
+from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
+from fieldhouse.registrations.occupancy import IS_EXPIRED
+
+MAX_REGISTRATION_COUNT = 25
+MAX_INVOICE_COUNT = 10
+
+
+async def load_household_overview(context: AdminContext, household: Household) -> dict[str, Any]:
+    members = await context.session.execute(
+        select(Person, User)
+        .outerjoin(User, User.person_id == Person.id)
+        .where(Person.household_id == household.id, Person.removed_at.is_(None))
+        .order_by(Person.color_index)
+    )
+    is_visible_invoice = (
+        (Invoice.household_id == household.id)
+        & (Invoice.status != InvoiceStatus.DRAFT)
+        & context.match_branch(Invoice.branch_id)
+    )
+    is_open = Invoice.status == InvoiceStatus.OPEN
+    invoices = await context.session.scalars(
+        select(Invoice)
+        .options(joinedload(Invoice.branch))
+        .where(is_visible_invoice)
+        .order_by(is_open.desc(), Invoice.issued_at.desc(), Invoice.serial_number.desc())
+        .limit(MAX_INVOICE_COUNT)
+    )
+    balance_cents = await context.session.scalar(
+        select(func.sum(Invoice.total_cents - Invoice.paid_cents)).where(
+            is_visible_invoice, is_open
+        )
+    )
+    return {
+        "members": members.all(),
+        "registrations": await _list_upcoming_registrations(context, household),
+        "invoices": invoices.all(),
+        "balance_cents": balance_cents or 0,
+    }
+
+
+async def _list_upcoming_registrations(
+    context: AdminContext, household: Household
+) -> Sequence[Registration]:
+    registrations = await context.session.scalars(
+        select(Registration)
+        .join(Registration.offering)
+        .options(
+            contains_eager(Registration.offering).joinedload(Offering.branch),
+            selectinload(Registration.participants).joinedload(Participant.person),
+        )
+        .where(
+            Registration.household_id == household.id,
+            Registration.status.not_in([RegistrationStatus.DRAFT, RegistrationStatus.CANCELLED]),
+            IS_EXPIRED.is_not(True),
+            Offering.ends_at > get_current_time(),
+            context.match_branch(Offering.branch_id),
+        )
+        .order_by(Offering.starts_at, Registration.id)
+        .limit(MAX_REGISTRATION_COUNT)
+    )
+    return registrations.all()

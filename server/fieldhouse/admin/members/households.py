@@ -1,0 +1,137 @@
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload, selectinload
+
+from fieldhouse.admin.core.choice_fields import create_record_choices
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
+from fieldhouse.admin.core.lookups import match_household_search
+from fieldhouse.admin.core.record_pages import CreatePage, EditAction, RecordAction
+from fieldhouse.admin.core.uniqueness import ensure_unique
+from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.members.forms import HouseholdForm, NewHouseholdForm, PersonForm
+from fieldhouse.admin.members.household_overview import load_household_overview
+from fieldhouse.admin.members.person_input import add_person_from_form
+from fieldhouse.households.members import create_household
+from fieldhouse.households.membership import change_membership_type
+from fieldhouse.households.models import Household, MembershipStatus, MembershipType
+from fieldhouse.privacy.deletion_requests import transfer_pending_requests
+
+
+async def _load_membership_types(session: AsyncSession, form: HouseholdForm) -> None:
+    membership_types = await session.scalars(select(MembershipType).order_by(MembershipType.name))
+    form.membership_type_id.set_choices(create_record_choices(membership_types))
+
+
+class AddHousehold(CreatePage[Household, NewHouseholdForm]):
+    label = "Add household"
+    form_class = NewHouseholdForm
+    template = "members/household_form.html"
+    success_message = "Household added. Add its other people, and invite the adults to the app."
+
+    async def prepare_form(self, form: NewHouseholdForm) -> None:
+        del form.relationship
+        await _load_membership_types(self.session, form)
+
+    async def create_record(self, form: NewHouseholdForm) -> Household:
+        if form.number.data:
+            await ensure_unique(self.session, Household.number, form.number.data)
+        household = await create_household(
+            self.session,
+            name=form.name.data,
+            branch_id=form.branch_id.data,
+            membership_type_id=form.membership_type_id.data,
+            membership_status=form.membership_status.data,
+            number=form.number.data,
+        )
+        await add_person_from_form(self.session, form, household)
+        return household
+
+
+class EditHousehold(EditAction[Household, HouseholdForm]):
+    label = "Edit household"
+    form_class = HouseholdForm
+    is_in_header = False
+
+    def is_available(self) -> bool:
+        return not self.record.is_closed
+
+    async def prepare_form(self, form: HouseholdForm) -> None:
+        form.number.description = ""
+        await _load_membership_types(self.session, form)
+
+    async def submit(self, form: HouseholdForm) -> None:
+        session, household = self.session, self.record
+        await change_membership_type(
+            session, household_id=household.id, membership_type_id=form.membership_type_id.data
+        )
+        number = form.number.data
+        if number not in ("", household.number):
+            await ensure_unique(session, Household.number, number, excluded_id=household.id)
+            household.number = number
+        household.name = form.name.data
+        household.membership_status = form.membership_status.data
+        household.branch_id = form.branch_id.data
+        await transfer_pending_requests(session, household=household)
+
+
+class AddPerson(RecordAction[Household, PersonForm]):
+    slug = "add-person"
+    label = "Add person"
+    form_class = PersonForm
+    is_in_header = False
+
+    def is_available(self) -> bool:
+        return not self.record.is_closed
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        return {"last_name": self.record.head.last_name} if self.record.head else {}
+
+    async def prepare_form(self, form: PersonForm) -> None:
+        if self.record.head is None:
+            del form.relationship
+
+    async def submit(self, form: PersonForm) -> None:
+        person = await add_person_from_form(self.session, form, self.record)
+        self.success_message = f"{person} added."
+
+
+class HouseholdView(RecordView[Household], model=Household):
+    slug = "households"
+    name_plural = "Households"
+    category = Section.MEMBERS
+    icon = "users-group"
+    list_template = "members/household_list.html"
+    details_template = "members/household_details.html"
+    load_options = (
+        joinedload(Household.branch),
+        joinedload(Household.membership_type),
+        selectinload(Household.head),
+    )
+    ordering = (Household.name, Household.id)
+    search_columns = (Household.name, Household.number)
+    column_filters = (
+        ConditionFilter(
+            "Status",
+            {
+                "All": true(),
+                "Active": Household.membership_status == MembershipStatus.ACTIVE,
+                "On hold": Household.membership_status == MembershipStatus.ON_HOLD,
+                "Expired": Household.membership_status == MembershipStatus.EXPIRED,
+            },
+        ),
+        BranchFilter(Household.branch_id),
+    )
+    pages = (AddHousehold,)
+    actions = (EditHousehold, AddPerson)
+
+    def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
+        return context.match_branch(Household.branch_id)
+
+    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
+        return stmt.where(match_household_search(term))
+
+    async def load_details(self, context: AdminContext, record: Household) -> dict[str, Any]:
+        return await load_household_overview(context, record)

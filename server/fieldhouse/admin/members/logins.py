@@ -1,0 +1,163 @@
+"""Members' logins for the app, with their roles."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, true
+from sqlalchemy.orm import contains_eager, joinedload
+from wtforms import Form
+
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
+from fieldhouse.admin.core.form_page import FormT
+from fieldhouse.admin.core.record_pages import RecordAction
+from fieldhouse.admin.core.search import PERSON_SEARCH_COLUMNS
+from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.members.forms import RoleForm, SignInEmailForm
+from fieldhouse.auth.administration import assign_role, change_sign_in_email, disable_user
+from fieldhouse.auth.models import Role, User
+from fieldhouse.auth.password_reset import RESET_ACCOUNT_THROTTLE, send_password_reset
+from fieldhouse.households.models import Household, Person
+from fieldhouse.i18n import use_language
+
+
+def can_manage_login(context: AdminContext, user: User) -> bool:
+    """Return False for another branch's staff, whose login opens that branch's rosters."""
+    return user.staff_branch_id is None or context.has_branch(user.staff_branch_id)
+
+
+class LoginAction(RecordAction[User, FormT]):
+    def is_available(self) -> bool:
+        return self.record.is_active and can_manage_login(self.context, self.record)
+
+
+class ChangeRole(LoginAction[RoleForm]):
+    slug = "role"
+    label = "Change role"
+    form_class = RoleForm
+    success_message = "Role changed."
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        user = self.record
+        return {
+            "role": next((role for role in user.roles if role is not Role.MEMBER), Role.MEMBER),
+            "staff_branch_id": user.staff_branch_id or user.person.household.branch_id,
+        }
+
+    def describe_change(self, form: RoleForm) -> str:
+        return f"New role: {form.role.data}"
+
+    async def submit(self, form: RoleForm) -> None:
+        assign_role(self.record, role=form.role.data, staff_branch_id=form.staff_branch_id.data)
+
+
+class ChangeEmail(LoginAction[SignInEmailForm]):
+    slug = "email"
+    label = "Change email"
+    form_class = SignInEmailForm
+    success_message = "Email changed."
+
+    def get_description(self) -> str:
+        return (
+            f"Check that you are speaking with {self.record.person}. They will be signed out"
+            " everywhere and sign in with the new address."
+        )
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        return {"email": self.record.email}
+
+    async def submit(self, form: SignInEmailForm) -> None:
+        await change_sign_in_email(self.session, user=self.record, email=form.email.data)
+
+
+class SendPasswordReset(LoginAction[Form]):
+    slug = "password-reset"
+    label = "Send password reset"
+    form_class = Form
+    success_message = "Password reset sent."
+
+    def is_available(self) -> bool:
+        return super().is_available() and self.record.password_hash is not None
+
+    def get_description(self) -> str:
+        return f"{self.record.email} will get a link to choose a new password."
+
+    async def submit(self, form: Form) -> None:
+        email, public_url = self.record.email, self.context.settings.public_url
+        # send_password_reset is silent about its limit, because the public page must be.
+        await RESET_ACCOUNT_THROTTLE.check_limit(self.session, email)
+        with use_language(self.record.language):
+            await send_password_reset(self.session, email=email, public_url=public_url)
+
+
+class DisableLogin(LoginAction[Form]):
+    slug = "disable"
+    label = "Disable login"
+    form_class = Form
+    success_message = "Login disabled."
+    is_destructive = True
+
+    def get_description(self) -> str:
+        return (
+            f"{self.record.person} will be signed out of the app at once and can't sign in until"
+            " you enable the login again. Their registrations stay."
+        )
+
+    async def submit(self, form: Form) -> None:
+        await disable_user(self.session, user=self.record)
+
+
+class EnableLogin(RecordAction[User, Form]):
+    slug = "enable"
+    label = "Enable login"
+    form_class = Form
+    success_message = "Login enabled."
+
+    def is_available(self) -> bool:
+        return not self.record.is_active and can_manage_login(self.context, self.record)
+
+    def get_description(self) -> str:
+        return f"{self.record.person} will be able to sign in to the app again."
+
+    async def submit(self, form: Form) -> None:
+        self.record.is_active = True
+
+
+class LoginView(RecordView[User], model=User):
+    slug = "logins"
+    name_plural = "Logins and roles"
+    category = Section.MEMBERS
+    icon = "key"
+    list_template = "members/login_list.html"
+    details_template = "members/login_details.html"
+    load_options = (
+        contains_eager(User.person).contains_eager(Person.household),
+        joinedload(User.staff_branch),
+    )
+    ordering = (Person.last_name, Person.first_name, Person.id)
+    search_columns = PERSON_SEARCH_COLUMNS
+    column_filters = (
+        ConditionFilter(
+            "Show",
+            {
+                "All": true(),
+                "Staff and volunteers": User.staff_branch_id.is_not(None),
+                "Invited": User.is_active & User.password_hash.is_(None),
+                "Disabled": ~User.is_active,
+            },
+        ),
+        BranchFilter(Household.branch_id),
+    )
+    actions = (ChangeRole, ChangeEmail, SendPasswordReset, DisableLogin, EnableLogin)
+
+    def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
+        return context.match_branch(Household.branch_id) & Person.removed_at.is_(None)
+
+    def select_records(self, context: AdminContext) -> Select[Any]:
+        return super().select_records(context).join(User.person).join(Person.household)
+
+    def get_branch_id(self, record: User) -> UUID:
+        return record.person.household.branch_id
+
+    async def load_details(self, context: AdminContext, record: User) -> dict[str, Any]:
+        return {"can_manage": can_manage_login(context, record)}

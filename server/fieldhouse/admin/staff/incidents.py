@@ -1,0 +1,100 @@
+from typing import Any
+
+from sqladmin import expose
+from sqlalchemy import ColumnElement
+from sqlalchemy.orm import joinedload
+from starlette.requests import Request
+from starlette.responses import Response
+from wtforms import Form
+
+from fieldhouse.admin.core.choice_fields import EnumField
+from fieldhouse.admin.core.context import AdminContext, get_context
+from fieldhouse.admin.core.fields import MultilineField
+from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
+from fieldhouse.admin.core.record_pages import RecordAction
+from fieldhouse.admin.core.rendering import format_label
+from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.auth.models import User
+from fieldhouse.catalog.models import Occurrence
+from fieldhouse.errors import InvalidInputError, NotFoundError
+from fieldhouse.i18n import _
+from fieldhouse.incidents.follow_up import record_follow_up
+from fieldhouse.incidents.models import Incident, IncidentPhoto, IncidentStatus
+from fieldhouse.uploads.storage import serve_upload
+
+IS_UNRESOLVED = Incident.status.in_([IncidentStatus.OPEN, IncidentStatus.IN_REVIEW])
+
+
+class FollowUpForm(Form):
+    status = EnumField("Status", IncidentStatus)
+    text = MultilineField(
+        "Note", is_required=False, description="The branch's staff can read it in the app."
+    )
+
+
+class FollowUp(RecordAction[Incident, FollowUpForm]):
+    slug = "follow-up"
+    label = "Follow up"
+    submit_label = "Save follow-up"
+    form_class = FollowUpForm
+    success_message = "Follow-up saved."
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        return {"status": self.record.status}
+
+    def describe_change(self, form: FollowUpForm) -> str:
+        return f"Status: {format_label(form.status.data)}"
+
+    async def submit(self, form: FollowUpForm) -> None:
+        if form.status.data is self.record.status and not form.text.data:
+            raise InvalidInputError({"text": _("Write a note or change the status.")})
+        await record_follow_up(
+            self.session,
+            incident=self.record,
+            author_id=None,
+            author_name=self.context.account.name,
+            text=form.text.data,
+            status=form.status.data,
+        )
+
+
+class IncidentView(RecordView[Incident], model=Incident):
+    slug = "incidents"
+    name_plural = "Incidents"
+    category = Section.BRANCH
+    icon = "alert-triangle"
+    list_template = "staff/incident_list.html"
+    details_template = "staff/incident_details.html"
+    load_options = (
+        joinedload(Incident.branch),
+        joinedload(Incident.reporter).joinedload(User.person),
+        joinedload(Incident.occurrence).joinedload(Occurrence.offering),
+    )
+    ordering = (Incident.occurred_at.desc(), Incident.id.desc())
+    column_filters = (
+        ConditionFilter(
+            "Status", {"Open": IS_UNRESOLVED, "Closed": Incident.status == IncidentStatus.CLOSED}
+        ),
+        BranchFilter(Incident.branch_id),
+    )
+    actions = (FollowUp,)
+
+    def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
+        return context.match_branch(Incident.branch_id)
+
+    async def load_details(self, context: AdminContext, record: Incident) -> dict[str, Any]:
+        await context.session.refresh(record, ["notes", "photos"])
+        return {}
+
+    @expose("/{pk:uuid}/photos/{upload_id:uuid}")
+    async def serve_photo(self, request: Request) -> Response:
+        context = get_context(request)
+        incident = await self.get_record(request)
+        photo = await context.session.get(
+            IncidentPhoto,
+            (incident.id, request.path_params["upload_id"]),
+            options=[joinedload(IncidentPhoto.upload)],
+        )
+        if photo is None:
+            raise NotFoundError
+        return serve_upload(context.settings, photo.upload)

@@ -1,0 +1,125 @@
+from typing import Any
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import contains_eager, joinedload, selectinload
+from wtforms import Form
+
+from fieldhouse.admin.core.choice_fields import RecordField
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.fields import (
+    LocalDateTimeField,
+    MultilineField,
+    TextField,
+    convert_to_local,
+)
+from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
+from fieldhouse.admin.core.record_pages import CreatePage, DeleteAction, EditAction
+from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.auth.models import User
+from fieldhouse.branches.models import Branch
+from fieldhouse.households.models import Person
+from fieldhouse.staff_tasks.assignment import TaskDetails, assign_task, update_task
+from fieldhouse.staff_tasks.models import Task, TaskStatus
+
+
+class TaskForm(Form):
+    title = TextField("Title", max_length=120)
+    assignee_id = RecordField(
+        "Assign to", description="Staff and volunteers. They are notified in the app."
+    )
+    due_at = LocalDateTimeField("Due", description="Branch time.")
+    description = MultilineField("Description", is_required=False)
+    items = MultilineField(
+        "To-do items", max_length=5000, is_required=False, description="One on each line."
+    )
+
+
+async def _load_assignees(context: AdminContext, form: TaskForm) -> None:
+    users = await context.session.scalars(
+        select(User)
+        .join(User.person)
+        .join(User.staff_branch)
+        .options(contains_eager(User.person), contains_eager(User.staff_branch))
+        .where(User.is_active, User.staff_branch_id.in_(branch.id for branch in context.branches))
+        .order_by(Person.first_name, Person.last_name)
+    )
+    form.assignee_id.set_choices(
+        [(user.id, f"{user.person} ({user.staff_branch})") for user in users]
+    )
+
+
+async def _read_details(context: AdminContext, form: TaskForm) -> TaskDetails:
+    timezones = await context.session.scalars(
+        select(Branch.timezone)
+        .join(User, User.staff_branch_id == Branch.id)
+        .where(User.id == form.assignee_id.data)
+    )
+    return TaskDetails(
+        assignee_id=form.assignee_id.data,
+        title=form.title.data,
+        due_at=form.due_at.get_instant(timezones.one()),
+        description=form.description.data,
+        item_texts=[line.strip() for line in form.items.data.splitlines() if line.strip()],
+    )
+
+
+class AssignTask(CreatePage[Task, TaskForm]):
+    label = "Assign task"
+    form_class = TaskForm
+    success_message = "Task assigned."
+
+    async def prepare_form(self, form: TaskForm) -> None:
+        await _load_assignees(self.context, form)
+
+    async def create_record(self, form: TaskForm) -> Task:
+        return await assign_task(self.session, details=await _read_details(self.context, form))
+
+
+class EditTask(EditAction[Task, TaskForm]):
+    label = "Edit task"
+    form_class = TaskForm
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        return await super().get_initial_data() | {
+            "due_at": convert_to_local(self.record.due_at, self.record.branch.timezone),
+            "items": "\n".join(item.text for item in self.record.items),
+        }
+
+    async def prepare_form(self, form: TaskForm) -> None:
+        await _load_assignees(self.context, form)
+
+    async def submit(self, form: TaskForm) -> None:
+        details = await _read_details(self.context, form)
+        await update_task(self.session, task=self.record, details=details)
+
+
+class DeleteTask(DeleteAction[Task]):
+    label = "Delete task"
+
+
+class TaskView(RecordView[Task], model=Task):
+    slug = "tasks"
+    name_plural = "Tasks"
+    category = Section.BRANCH
+    icon = "list-check"
+    list_template = "staff/task_list.html"
+    details_template = "staff/task_details.html"
+    load_options = (
+        joinedload(Task.branch),
+        joinedload(Task.assignee).joinedload(User.person),
+        selectinload(Task.items),
+    )
+    # Open tasks have no completed_at, so they are ordered by due date alone.
+    ordering = (Task.completed_at.desc(), Task.due_at, Task.id)
+    column_filters = (
+        ConditionFilter(
+            "Status",
+            {"Open": Task.status == TaskStatus.OPEN, "Done": Task.status == TaskStatus.DONE},
+        ),
+        BranchFilter(Task.branch_id),
+    )
+    pages = (AssignTask,)
+    actions = (EditTask, DeleteTask)
+
+    def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
+        return context.match_branch(Task.branch_id)

@@ -1,0 +1,35 @@
+{% extends "details.html" %}
+{% import "members/macros.html" as member %}
+
+{% block back_link %}{{ ui.back_link(record.household, build_record_url("households", record.household_id)) }}{% endblock %}
+{% block subtitle %}{{ member.relationship(record) }} · {{ record.household.branch }}{% endblock %}
+
+{% block content %}
+{% set invitation_url = build_record_url("people", record.id, "invite") %}
+<div class="columns">
+  {% call ui.section("Details") %}
+    {{ ui.detail_list([
+      ("Member number", record.member_number),
+      ("Date of birth", record.date_of_birth | date),
+      ("Gender", record.gender),
+      ("Email", record.email),
+      ("Phone", record.phone),
+    ]) }}
+  {% endcall %}
+
+  {% call ui.section("App login", [("Manage login", build_record_url("logins", user.id))] if user else []) %}
+    {% if user %}
+      {{ ui.detail_list([("Status", member.login_tag(user)), ("Role", member.role(user))]) }}
+      {% if user.email != record.email %}{{ ui.notice("Their login still uses " ~ user.email ~ ".", "warning") }}{% endif %}
+      {% if user.is_active and not user.password_hash %}
+      <div class="buttons">{{ ui.button_link("Resend invitation", invitation_url) }}</div>
+      {% endif %}
+    {% elif record.email %}
+      <p class="empty-text">Not invited yet.</p>
+      {{ ui.button_link("Send invitation", invitation_url) }}
+    {% else %}
+      <p class="empty-text">An invitation needs an email address. Children don't need a login.</p>
+    {% endif %}
+  {% endcall %}
+</div>
+{% endblock %}

@@ -1,0 +1,45 @@
+"""Changes to a household that only its branch makes."""
+
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.clock import get_current_date
+from fieldhouse.errors import ConflictError, InvalidInputError
+from fieldhouse.households.ages import is_minor
+from fieldhouse.households.models import MembershipType, Person, Relationship
+from fieldhouse.households.queries import lock_current_persons, lock_household
+from fieldhouse.i18n import _
+
+
+async def change_membership_type(
+    session: AsyncSession, *, household_id: UUID, membership_type_id: UUID
+) -> None:
+    household = await lock_household(session, household_id)
+    if household.membership_type_id == membership_type_id:
+        return
+    membership_type = await session.get_one(MembershipType, membership_type_id)
+    member_counts = await session.scalars(
+        select(func.count()).where(Person.household_id == household_id, Person.removed_at.is_(None))
+    )
+    if member_counts.one() > membership_type.max_household_size:
+        message = _(
+            "This household has more people than the {membership} membership allows.",
+            membership=membership_type.name,
+        )
+        raise InvalidInputError({"membershipTypeId": message})
+    household.membership_type = membership_type
+
+
+async def change_household_head(session: AsyncSession, *, person: Person) -> None:
+    """Make the adult `person` the head. The former head becomes their spouse or "other"."""
+    household = await lock_household(session, person.household_id)
+    if is_minor(person.date_of_birth, get_current_date(household.branch.timezone)):
+        raise ConflictError("head_is_minor", _("The head of a household must be an adult."))
+    await lock_current_persons(session, [person.id])
+    former_head = await session.get_one(Person, household.primary_person_id)
+    is_spouse = person.relationship is Relationship.SPOUSE
+    former_head.relationship = Relationship.SPOUSE if is_spouse else Relationship.OTHER
+    person.relationship = Relationship.SELF
+    household.primary_person_id = person.id
