@@ -25,6 +25,9 @@ def describe_payment_method(payment: Payment) -> LazyText:
             return _("Cash")
         case PaymentMethod.CHECK:
             return _("Check")
+        # A deletion request erases the card details.
+        case PaymentMethod.CARD if payment.card_last4 is None:
+            return _("Card")
         case PaymentMethod.CARD:
             brand = _BRAND_NAMES.get(payment.card_brand) or _("Card")
             return _("{brand} ending in {last4}", brand=brand, last4=payment.card_last4)
