@@ -9,6 +9,7 @@ from fieldhouse.admin.branches.branches import BranchView
 from fieldhouse.admin.branches.membership_types import MembershipTypeView
 from fieldhouse.admin.branches.updates import BranchUpdateView
 from fieldhouse.admin.core.views import PageView, RecordView
+from fieldhouse.admin.member_import.views import MemberImportView
 from fieldhouse.admin.members.deletion_requests import DeletionRequestView
 from fieldhouse.admin.members.households import HouseholdView
 from fieldhouse.admin.members.logins import LoginView
@@ -21,6 +22,7 @@ VIEWS: list[type[RecordView[Any]] | type[PageView]] = [
     PersonView,
     LoginView,
     DeletionRequestView,
+    MemberImportView,
     BranchUpdateView,
     TaskView,
     IncidentView,

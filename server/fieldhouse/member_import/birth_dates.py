@@ -2,8 +2,11 @@
 
 import calendar
 import re
+import string
+from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date
+from enum import Enum, auto
 
 from fieldhouse.member_import.problems import InvalidCellError, quote_value
 from fieldhouse.member_import.tables import Cell
@@ -25,6 +28,23 @@ _UNAMBIGUOUS_PATTERNS = [
     re.compile(r"(?P<day>\d\d?) ?(?P<month>[a-z]+) ?(?P<year>\d{4})"),
     re.compile(r"(?P<month>[a-z]+) (?P<day>\d\d?) (?P<year>\d{4})"),
 ]
+
+
+class DateOrder(Enum):
+    DAY_FIRST = auto()
+    MONTH_FIRST = auto()
+
+
+def _find_only_order(first: int, second: int) -> DateOrder | None:
+    if second <= 12 < first <= 31:
+        return DateOrder.DAY_FIRST
+    if first <= 12 < second <= 31:
+        return DateOrder.MONTH_FIRST
+    return None
+
+
+def _get_separator(text: str) -> str:
+    return text.lstrip(string.digits)[0]
 
 
 def _normalize_date_text(text: str) -> str:
@@ -52,13 +72,18 @@ class BirthDateParser:
     """Parses the cells of one column, whose values together determine the day and month order."""
 
     def __init__(self, cells: Sequence[Cell]) -> None:
-        texts = (_normalize_date_text(cell) for cell in cells if isinstance(cell, str))
-        matches = [match for text in texts if (match := _YEAR_LAST.fullmatch(text))]
-        self._has_day_first = any(int(match[1]) > 12 for match in matches)
-        self._has_month_first = any(int(match[2]) > 12 for match in matches)
+        # Dates with different separators come from different sources, so each has its own order.
+        self._orders_by_separator: dict[str, set[DateOrder]] = defaultdict(set)
+        for cell in cells:
+            if isinstance(cell, str) and (
+                match := _YEAR_LAST.fullmatch(_normalize_date_text(cell))
+            ):
+                order = _find_only_order(int(match[1]), int(match[2]))
+                if order is not None:
+                    self._orders_by_separator[_get_separator(cell)].add(order)
         # A spreadsheet program that expects the other order converts only the values with a day
         # up to 12, swapping day and month, and leaves the others as text.
-        self._may_have_swapped_cells = (self._has_day_first or self._has_month_first) and all(
+        self._may_have_swapped_cells = bool(self._orders_by_separator) and all(
             cell.day <= 12 for cell in cells if isinstance(cell, date)
         )
 
@@ -83,20 +108,19 @@ class BirthDateParser:
                 return _create_date(text, **match.groupdict())
         if match := _YEAR_LAST.fullmatch(normalized_text):
             first, second, year = match.groups()
-            if self._is_day_first(text, int(first), int(second)):
+            if self._get_order(text, int(first), int(second)) == DateOrder.DAY_FIRST:
                 return _create_date(text, year=year, month=second, day=first)
             return _create_date(text, year=year, month=first, day=second)
         raise InvalidCellError(f"{quote_value(text)} {_describe_unknown_format(normalized_text)}")
 
-    def _is_day_first(self, text: str, first: int, second: int) -> bool:
+    def _get_order(self, text: str, first: int, second: int) -> DateOrder:
         if first > 12 or second > 12 or first == second:
-            return first > 12
-        if self._has_day_first == self._has_month_first:
-            cause = (
-                "the file uses both orders" if self._has_day_first else "no other row settles it"
-            )
+            return DateOrder.DAY_FIRST if first > 12 else DateOrder.MONTH_FIRST
+        orders = self._orders_by_separator[_get_separator(text)]
+        if len(orders) != 1:
+            cause = "the file uses both orders" if orders else "no other row settles it"
             raise InvalidCellError(
                 f"{quote_value(text)} is ambiguous: it could be day first or month first, "
                 f"and {cause}. {_ADVICE}"
             )
-        return self._has_day_first
+        return next(iter(orders))

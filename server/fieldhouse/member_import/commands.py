@@ -55,7 +55,7 @@ def import_members(file: Path, dry_run: bool) -> None:
         raise click.ClickException("Nothing was imported.") from None
 
     click.echo("\n".join(map(_format_change, plan.persons)))
-    counts = ", ".join(f"{count:,} {outcome}" for outcome, count in plan.count_outcomes().items())
+    counts = member_import.describe_outcomes()
     if dry_run:
         click.echo(f"Dry run, nothing was saved: {counts}.", err=True)
     else:

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from fieldhouse.clock import get_current_time
 from fieldhouse.database import Entity
+from fieldhouse.member_import.changes import Outcome
 
 
 class ImportStatus(StrEnum):
@@ -50,6 +51,12 @@ class MemberImport(Entity):
     )
     invitee_count: Mapped[int] = mapped_column(default=0)
     invitation_count: Mapped[int] = mapped_column(default=0)
+
+    def describe_outcomes(self) -> str:
+        counts = self.outcome_counts
+        return ", ".join(
+            f"{counts[outcome]:,} {outcome}" for outcome in Outcome if counts.get(outcome)
+        )
 
     def __str__(self) -> str:
         return self.file_name

@@ -98,6 +98,7 @@ async def _run_step(
 def _record_failure(member_import: MemberImport, problems: list[Problem]) -> None:
     member_import.problems = [asdict(problem) for problem in problems[:MAX_STORED_PROBLEM_COUNT]]
     member_import.problem_count = len(problems)
+    member_import.outcome_counts = {}
     finish_import(member_import, ImportStatus.FAILED)
 
 

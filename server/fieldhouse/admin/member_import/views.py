@@ -1,0 +1,49 @@
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from sqladmin import expose
+from sqlalchemy import ColumnElement, true
+from starlette.requests import Request
+from starlette.responses import Response
+
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.csv_export import create_csv_response
+from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.member_import.pages import (
+    ConfirmImport,
+    DiscardImport,
+    InviteImportedAdults,
+    UploadMemberFile,
+)
+from fieldhouse.member_import.columns import Column
+from fieldhouse.member_import.models import MemberImport
+
+
+class MemberImportView(RecordView[MemberImport], model=MemberImport):
+    slug = "member-import"
+    name_plural = "Member import"
+    category = Section.MEMBERS
+    icon = "file-import"
+    list_template = "member_import/list.html"
+    details_template = "member_import/details.html"
+    ordering = (MemberImport.created_at.desc(), MemberImport.id.desc())
+    pages = (UploadMemberFile,)
+    actions = (ConfirmImport, InviteImportedAdults, DiscardImport)
+
+    def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
+        if context.account.has_all_branches:
+            return true()
+        branch_ids = [branch.id for branch in context.branches]
+        is_in_scope: ColumnElement[bool] = MemberImport.branch_ids.contained_by(branch_ids)
+        return is_in_scope
+
+    def get_branch_id(self, record: MemberImport) -> UUID | None:
+        return record.branch_ids[0] if record.branch_ids else None
+
+    async def load_details(self, context: AdminContext, record: MemberImport) -> dict[str, Any]:
+        return {"parse_date": date.fromisoformat}
+
+    @expose("/exports/template")
+    async def download_template(self, request: Request) -> Response:
+        return create_csv_response("members", list(Column), [])

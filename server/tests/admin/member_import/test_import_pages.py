@@ -1,0 +1,130 @@
+import csv
+
+import pytest
+from sqlalchemy import select, update
+
+from dev.factories.households import create_membership_type
+from fieldhouse.member_import.models import ImportStatus, MemberImport
+from fieldhouse.member_import.processing import process_next_import
+from tests.support.admin import read_errors, read_text
+from tests.support.member_import import CHILD, HEAD, HEADINGS, create_csv
+
+BASE_PATH = "/admin/member-import"
+
+
+@pytest.fixture
+async def upload_file(session, session_factory, branch):
+    """Return a function that uploads a file, runs the worker's job and returns the import's id."""
+    await create_membership_type(session, name="Family")
+
+    async def upload_file(client, *persons):
+        files = {"file": ("members.csv", create_csv(*persons))}
+        await client.submit_form(f"{BASE_PATH}/new", files=files)
+        await process_next_import(session_factory)
+        return await session.scalar(select(MemberImport.id))
+
+    return upload_file
+
+
+async def read_details(client, import_id):
+    return read_text(await client.get(f"{BASE_PATH}/details/{import_id}"))
+
+
+async def test_preview_spells_out_the_date_of_birth(admin_client, upload_file):
+    import_id = await upload_file(admin_client, HEAD, CHILD)
+
+    assert "Lena D'Amico Feb 9, 2016 00503 H-77 New" in await read_details(admin_client, import_id)
+
+
+async def test_markup_in_a_name_stays_text(admin_client, upload_file):
+    import_id = await upload_file(admin_client, HEAD | {"first_name": "<b>Zoë</b>"})
+
+    assert "<b>Zoë</b>" in await read_details(admin_client, import_id)
+
+
+async def test_upload_without_a_file_is_refused(admin_client):
+    response = await admin_client.submit_form(f"{BASE_PATH}/new")
+
+    assert read_errors(response) == ["Choose a file."]
+
+
+async def test_confirmed_file_is_imported_by_the_worker(admin_client, upload_file, session_factory):
+    import_id = await upload_file(admin_client, HEAD, CHILD)
+
+    await admin_client.submit_form(f"{BASE_PATH}/{import_id}/confirm")
+    await process_next_import(session_factory)
+
+    assert "2 new Imported" in read_text(await admin_client.get(f"{BASE_PATH}/list"))
+
+
+async def test_running_import_shows_its_progress(session, admin_client, upload_file):
+    import_id = await upload_file(admin_client, HEAD)
+
+    await session.execute(
+        update(MemberImport).values(status=ImportStatus.IMPORTING, progress_percent=40)
+    )
+
+    assert "Importing members: 40%" in await read_details(admin_client, import_id)
+
+
+async def test_invitations_start_on_request(session, session_factory, admin_client, upload_file):
+    import_id = await upload_file(admin_client, HEAD)
+    await admin_client.submit_form(f"{BASE_PATH}/{import_id}/confirm")
+    await process_next_import(session_factory)
+
+    await admin_client.submit_form(f"{BASE_PATH}/{import_id}/invite")
+
+    assert await session.scalar(select(MemberImport.status)) == ImportStatus.INVITING
+
+
+async def test_invitations_are_unavailable_before_the_import(admin_client, upload_file):
+    import_id = await upload_file(admin_client, HEAD)
+
+    response = await admin_client.submit_form(f"{BASE_PATH}/{import_id}/invite")
+
+    assert response.status_code == 403
+
+
+async def test_refused_file_cannot_be_confirmed(admin_client, upload_file):
+    import_id = await upload_file(admin_client, CHILD)
+
+    response = await admin_client.submit_form(f"{BASE_PATH}/{import_id}/confirm")
+
+    assert response.status_code == 403
+
+
+async def test_branch_admin_cannot_import_into_another_branch(
+    admin_client, upload_file, other_branch
+):
+    import_id = await upload_file(admin_client, HEAD | {"home_branch": other_branch.name})
+
+    text = await read_details(admin_client, import_id)
+
+    assert "2 Home Branch “Northgate” isn't one of: Riverside." in text
+
+
+async def test_branch_admin_cannot_read_an_import_for_all_branches(
+    admin_client, global_admin_client, upload_file
+):
+    import_id = await upload_file(global_admin_client, HEAD)
+
+    response = await admin_client.get(f"{BASE_PATH}/details/{import_id}")
+
+    assert response.status_code == 404
+
+
+async def test_branch_admin_cannot_confirm_another_branchs_import(
+    session, admin_client, upload_file, other_branch
+):
+    import_id = await upload_file(admin_client, HEAD)
+    await session.execute(update(MemberImport).values(branch_ids=[other_branch.id]))
+
+    response = await admin_client.submit_form(f"{BASE_PATH}/{import_id}/confirm")
+
+    assert response.status_code == 404
+
+
+async def test_blank_file_has_the_column_names(admin_client):
+    response = await admin_client.get(f"{BASE_PATH}/exports/template")
+
+    assert list(csv.reader(response.content.decode("utf-8-sig").splitlines())) == [HEADINGS]
