@@ -4,6 +4,7 @@ import { RosterScreen } from '../screens/attendance/roster/RosterScreen'
 import { SafetySheetScreen } from '../screens/attendance/safety/SafetySheetScreen'
 import { SessionListScreen } from '../screens/attendance/SessionListScreen'
 import { ClassDetailScreen } from '../screens/classes/ClassDetailScreen'
+import { EventDetailScreen } from '../screens/events/EventDetailScreen'
 import { ContactFormScreen } from '../screens/family/contacts/ContactFormScreen'
 import { HealthFormScreen } from '../screens/family/health/HealthFormScreen'
 import { ImmunizationFormScreen } from '../screens/family/immunizations/ImmunizationFormScreen'
@@ -11,6 +12,7 @@ import { PersonFormScreen } from '../screens/family/PersonFormScreen'
 import { InvoiceDetailScreen } from '../screens/financials/InvoiceDetailScreen'
 import { MemberCardsScreen } from '../screens/memberCards/MemberCardsScreen'
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen'
+import { ProgramDetailScreen } from '../screens/programs/ProgramDetailScreen'
 import { RegistrationDetailScreen } from '../screens/registrations/RegistrationDetailScreen'
 import { RentalRequestScreen } from '../screens/rentals/RentalRequestScreen'
 import { SpaceScreen } from '../screens/rentals/SpaceScreen'
@@ -23,6 +25,8 @@ import { UpcomingTicketsScreen } from '../screens/tickets/UpcomingTicketsScreen'
 import { BranchUpdateScreen } from '../screens/updates/BranchUpdateScreen'
 import { BranchUpdatesScreen } from '../screens/updates/BranchUpdatesScreen'
 import { ContactBranchScreen } from '../screens/updates/ContactBranchScreen'
+import { CheckoutScreen } from '../screens/wizard/CheckoutScreen'
+import { CheckoutStartScreen } from '../screens/wizard/CheckoutStartScreen'
 import type { RootStackParams } from './params'
 import { TabNavigator } from './TabNavigator'
 import { useStackOptions } from './useStackOptions'
@@ -34,6 +38,10 @@ export function RootStack() {
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
+      <Stack.Screen name="ProgramDetail" component={ProgramDetailScreen} />
+      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="CheckoutStart" component={CheckoutStartScreen} />
+      <Stack.Screen name="Checkout" component={CheckoutScreen} />
       <Stack.Screen name="Space" component={SpaceScreen} />
       <Stack.Screen name="RentalRequest" component={RentalRequestScreen} />
       <Stack.Screen name="RegistrationDetail" component={RegistrationDetailScreen} />

@@ -3,7 +3,11 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 /** Screens that cover the tab bar. Any screen can open them. */
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined
+  Checkout: { registrationId: string; isNew?: boolean }
+  CheckoutStart: { kind: 'program' | 'event'; offeringId: string }
   ClassDetail: { classId: string }
+  EventDetail: { eventId: string }
+  ProgramDetail: { programId: string }
   ContactForm: { personId: string; role: ContactRole; contactId?: string }
   HealthForm: { personId: string; section: 'allergies' | 'medications' | 'conditions' }
   ImmunizationForm: { personId: string; immunizationId?: string }

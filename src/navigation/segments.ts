@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react'
 
 import { ClassScheduleScreen } from '../screens/classes/ClassScheduleScreen'
+import { EventListScreen } from '../screens/events/EventListScreen'
+import { ProgramListScreen } from '../screens/programs/ProgramListScreen'
 import { RegistrationListScreen } from '../screens/registrations/RegistrationListScreen'
 import { SpaceListScreen } from '../screens/rentals/SpaceListScreen'
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen'
@@ -12,6 +14,8 @@ export type Segment = FeatureGate & { key: BookSegment | ScheduleSegment; compon
 
 export const bookSegments: Segment[] = [
   { key: 'classes', feature: 'classes', component: ClassScheduleScreen },
+  { key: 'programs', feature: 'programs', component: ProgramListScreen },
+  { key: 'events', feature: 'events', component: EventListScreen },
   { key: 'rentals', feature: 'rentals', component: SpaceListScreen },
 ]
 

@@ -10,8 +10,11 @@ import { usePaymentMethod } from './usePaymentMethod'
 
 const POLLING_INTERVAL_MS = 3000
 
-/** Sends the request that charges `cardId`. It rejects on failure, as a mutation's `unwrap()` does. */
-export type SendPayment = (cardId: string, idempotencyKey: string) => Promise<PaymentSummary>
+/**
+ * Sends the request that charges `cardId`. It rejects on failure, as a mutation's `unwrap()` does,
+ * and resolves to null when nothing was left to charge.
+ */
+export type SendPayment = (cardId: string, idempotencyKey: string) => Promise<PaymentSummary | null>
 
 export type AcceptedPayment = PaymentSummary & { status: 'pending' | 'succeeded' | 'refunded' }
 
@@ -49,7 +52,9 @@ export function useCardPayment({ sendPayment, onSuccess }: Options) {
     setErrorMessage(null)
     try {
       const cardId = await paymentMethod.resolveCardId()
-      if (cardId) applyOutcome(await withIdempotencyKey((key) => sendPayment(cardId, key)))
+      if (!cardId) return
+      const outcome = await withIdempotencyKey((key) => sendPayment(cardId, key))
+      if (outcome) applyOutcome(outcome)
     } catch (error) {
       setErrorMessage(getErrorMessage(error))
     } finally {

@@ -5,7 +5,6 @@ import {
   useCreateRegistrationsMutation,
   useListEligibilityQuery,
   type ClassSession,
-  type PersonEligibility,
 } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { useIdempotencyKey } from '../../api/useIdempotencyKey'
@@ -20,12 +19,13 @@ import {
   useOfflineReason,
   useSnackbar,
 } from '../../components'
+import { createMemberOption } from '../../offerings/memberOptions'
 import { describeBookingResult } from './describeBookingResult'
 
 type Props = { classSession: ClassSession; subtitle: string; onClose: () => void }
 
 export function BookingSheet({ classSession, subtitle, onClose }: Props) {
-  const { t } = useTranslation(['classes', 'common'])
+  const { t } = useTranslation('classes')
   const me = useMe()
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
@@ -67,11 +67,6 @@ export function BookingSheet({ classSession, subtitle, onClose }: Props) {
       : t(`booking.${action}People`, { count: selectedPeople.length })
   }
 
-  function describePerson({ id, relationship, age }: PersonEligibility): string {
-    if (id === me.personId) return t('common:you')
-    return relationship === 'spouse' ? t('booking.spouse') : t('common:ages.exact', { age })
-  }
-
   const hasNobodyEligible = eligibilityQuery.isSuccess && eligiblePeople.length === 0
   const emptySelectionReason = hasNobodyEligible ? t('booking.nobodyEligible') : t('choosePerson')
 
@@ -108,11 +103,7 @@ export function BookingSheet({ classSession, subtitle, onClose }: Props) {
         skeleton={<ListSkeleton leading="avatar" rowCount={me.householdMembers.length} />}>
         {(people) => (
           <MemberPicker
-            members={people.map((person) => ({
-              ...person,
-              description: describePerson(person),
-              disabledReason: person.reason,
-            }))}
+            members={people.map((person) => createMemberOption(person, me.personId))}
             selectedIds={selectedPeople.map(({ id }) => id)}
             onChange={setCheckedIds}
           />

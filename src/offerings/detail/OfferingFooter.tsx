@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import { useMe } from '../../api/MeContext'
+import { Button, ScreenFooter, useOfflineReason } from '../../components'
+import type { Offering } from '../Offering'
+import { findUnfinishedRegistration } from '../offeringTags'
+import { getClosedReason } from '../scheduleText'
+import { RegisterButton } from './RegisterButton'
+
+type Props = { offering: Offering }
+
+export function OfferingFooter({ offering }: Props) {
+  const { t } = useTranslation('offerings')
+  const navigation = useNavigation()
+  const { householdMembers } = useMe()
+  const offlineReason = useOfflineReason()
+  const { kind, registrations } = offering
+
+  const unfinishedRegistration = findUnfinishedRegistration(offering)
+  if (unfinishedRegistration) {
+    const { id, canAcceptOffer } = unfinishedRegistration
+    return (
+      <ScreenFooter>
+        <Button
+          label={canAcceptOffer ? t('actions.acceptOffer') : t(`${kind}.resume`)}
+          disabledReason={offlineReason}
+          onPress={() => navigation.navigate('Checkout', { registrationId: id })}
+        />
+      </ScreenFooter>
+    )
+  }
+
+  const confirmedRegistration = registrations.find(({ status }) => status === 'confirmed')
+  const hasTickets = kind === 'event' && confirmedRegistration !== undefined
+  const registeredCount = registrations.flatMap(({ participants }) => participants).length
+  const canAddPerson = !getClosedReason(offering) && registeredCount < householdMembers.length
+  const hasRegisterButton = registeredCount === 0 || canAddPerson
+
+  if (!hasTickets && !hasRegisterButton) return null
+  return (
+    <ScreenFooter>
+      {hasTickets && (
+        <Button
+          icon="qrcode"
+          label={t('actions.showTickets')}
+          onPress={() =>
+            navigation.navigate('Tickets', { registrationId: confirmedRegistration.id })
+          }
+        />
+      )}
+      {hasRegisterButton && <RegisterButton offering={offering} />}
+    </ScreenFooter>
+  )
+}

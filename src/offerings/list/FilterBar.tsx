@@ -1,0 +1,38 @@
+import { useState } from 'react'
+
+import { Chip, ChipRow, FilterSheet } from '../../components'
+import type { Filter } from './Filter'
+
+type Props = { filters: Filter[]; resultLabel: string | undefined }
+
+export function FilterBar({ filters, resultLabel }: Props) {
+  const [openIndex, setOpenIndex] = useState<number | null>(null)
+  const openFilter = openIndex === null ? null : filters[openIndex]
+
+  return (
+    <>
+      <ChipRow>
+        {filters.map(({ title, valueLabel }, index) => (
+          <Chip
+            key={title}
+            role="button"
+            label={valueLabel ?? title}
+            aria-label={valueLabel ? `${title}: ${valueLabel}` : title}
+            selected={valueLabel !== undefined}
+            onPress={() => setOpenIndex(index)}
+          />
+        ))}
+      </ChipRow>
+      {openFilter && (
+        <FilterSheet
+          visible
+          title={openFilter.title}
+          resultLabel={resultLabel}
+          onClear={openFilter.isDefault ? undefined : openFilter.resetValue}
+          onClose={() => setOpenIndex(null)}>
+          {openFilter.controls}
+        </FilterSheet>
+      )}
+    </>
+  )
+}

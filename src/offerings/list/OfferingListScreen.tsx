@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next'
+
+import { useMe } from '../../api/MeContext'
+import {
+  CardSkeleton,
+  EmptyState,
+  OfferingCard,
+  QueryList,
+  Screen,
+  type QueryResult,
+} from '../../components'
+import { formatAgeRange, formatPrice, joinDetails } from '../../formatting'
+import { SegmentHeader } from '../../navigation/SegmentHeader'
+import { useOpenTab } from '../../navigation/useOpenTab'
+import type { Offering } from '../Offering'
+import { getCardTag } from '../offeringTags'
+import { formatSchedule } from '../scheduleText'
+import { useRefetchAtDeadlines } from '../useRefetchAtDeadlines'
+import { FilterBar } from './FilterBar'
+import type { OfferingSearch } from './useOfferingSearch'
+
+type Props<Item> = {
+  kind: Offering['kind']
+  search: OfferingSearch
+  query: QueryResult<Item[]> & { totalCount: number | undefined }
+  convertItem: (item: Item) => Offering
+  onOpen: (offeringId: string) => void
+}
+
+export function OfferingListScreen<Item>(props: Props<Item>) {
+  const { kind, search, query, convertItem, onOpen } = props
+  const { t } = useTranslation(['offerings', 'common'])
+  const { homeBranchId } = useMe()
+  const openTab = useOpenTab()
+  const offerings = query.currentData?.map(convertItem) ?? []
+  const count = query.totalCount
+  useRefetchAtDeadlines(offerings, query.refetch)
+
+  function renderCard(offering: Offering) {
+    const { branch } = offering
+    return (
+      <OfferingCard
+        category={offering.category}
+        categoryDetail={formatAgeRange(offering.minAge, offering.maxAge)}
+        photoUrl={offering.photoUrl}
+        title={offering.title}
+        subtitle={joinDetails(formatSchedule(offering), branch.id !== homeBranchId && branch.name)}
+        price={formatPrice(offering.priceCents, branch.currency)}
+        tag={getCardTag(offering)}
+        onPress={() => onOpen(offering.id)}
+      />
+    )
+  }
+
+  const emptyState = search.isDefault ? (
+    <EmptyState
+      icon={kind === 'program' ? 'whistle-outline' : 'ticket-outline'}
+      message={t(`${kind}.empty`)}
+      action={{ label: t('browseClasses'), onPress: () => openTab('Book', { segment: 'classes' }) }}
+    />
+  ) : (
+    <EmptyState
+      icon="magnify"
+      message={t(`${kind}.noMatch`)}
+      action={{ label: t('common:filters.clear'), onPress: search.resetSearch }}
+    />
+  )
+
+  return (
+    <Screen
+      header={
+        <SegmentHeader
+          search={{
+            value: search.searchText,
+            onChangeText: search.setSearchText,
+            placeholder: t(`${kind}.search`),
+          }}
+        />
+      }>
+      <FilterBar
+        filters={search.filters}
+        resultLabel={count === undefined ? undefined : t(`${kind}.show`, { count })}
+      />
+      <QueryList
+        layout="cards"
+        query={query}
+        getItems={() => offerings}
+        getKey={({ id }) => id}
+        renderItem={renderCard}
+        empty={emptyState}
+        skeleton={<CardSkeleton />}
+      />
+    </Screen>
+  )
+}

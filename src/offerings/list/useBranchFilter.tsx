@@ -1,0 +1,41 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useListBranchesQuery } from '../../api/generated'
+import { useMe } from '../../api/MeContext'
+import { ErrorNotice, OptionGroup } from '../../components'
+import type { Filter } from './Filter'
+
+const ALL_BRANCHES = 'all'
+
+export function useBranchFilter(): Filter<{ branchId: string[] }> {
+  const { t } = useTranslation('offerings')
+  const { homeBranch } = useMe()
+  const { data: branches = [homeBranch], error } = useListBranchesQuery()
+  const [selectedId, setSelectedId] = useState<string>()
+  const branchId = selectedId ?? homeBranch.id
+  const options = [
+    ...branches.map(({ id, name }) => ({ value: id, label: name })),
+    { value: ALL_BRANCHES, label: t('filters.allBranches') },
+  ]
+
+  return {
+    title: t('filters.branch'),
+    valueLabel: options.find(({ value }) => value === branchId)?.label,
+    isDefault: branchId === homeBranch.id,
+    params: { branchId: branchId === ALL_BRANCHES ? [] : [branchId] },
+    resetValue: () => setSelectedId(undefined),
+    controls: (
+      <>
+        <ErrorNotice error={error} />
+        <OptionGroup
+          hideLabel
+          label={t('filters.branch')}
+          options={options}
+          value={branchId}
+          onChange={setSelectedId}
+        />
+      </>
+    ),
+  }
+}

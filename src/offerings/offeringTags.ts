@@ -1,0 +1,39 @@
+import type { OfferingRegistration } from '../api/generated'
+import { getSpotsTag, getStatusTag, type TagProps } from '../components'
+import { formatDate } from '../formatting'
+import { i18n } from '../i18n'
+import type { Offering } from './Offering'
+
+const t = i18n.getFixedT(null, ['offerings', 'registrations'])
+
+export function getAvailabilityTag(offering: Offering): TagProps {
+  const { availability, registrationOpensAt, spotsLeft, branch } = offering
+  if (availability === 'offering_cancelled') return { label: t('tags.cancelled'), tone: 'error' }
+  if (availability === 'already_started') return { label: t('tags.started') }
+  if (availability === 'full') return { label: t('tags.full'), tone: 'warning' }
+  if (availability === 'registration_not_open' && registrationOpensAt) {
+    const date = formatDate(registrationOpensAt, branch.timezone)
+    return { label: t('tags.opens', { date }), icon: 'clock-outline' }
+  }
+  return getSpotsTag(spotsLeft)
+}
+
+export function getRegistrationTag(
+  { kind }: Offering,
+  registration: OfferingRegistration,
+): TagProps {
+  return registration.canAcceptOffer
+    ? { label: t('registrations:spotOffered'), tone: 'strong' }
+    : getStatusTag({ ...registration, kind, waitlistOfferExpiresAt: null })
+}
+
+/** Returns the household's draft, hold or waitlist offer that the caller can continue. */
+export function findUnfinishedRegistration(offering: Offering): OfferingRegistration | undefined {
+  return offering.registrations.find(({ canResume, canAcceptOffer }) => canResume || canAcceptOffer)
+}
+
+/** Returns the status of the household's registration if it has one, or else the availability. */
+export function getCardTag(offering: Offering): TagProps {
+  const registration = findUnfinishedRegistration(offering) ?? offering.registrations[0]
+  return registration ? getRegistrationTag(offering, registration) : getAvailabilityTag(offering)
+}

@@ -1,0 +1,75 @@
+import moment from 'moment'
+
+import type { MeetingPattern } from '../api/generated'
+import {
+  CALENDAR_DATE_FORMAT,
+  formatCalendarDate,
+  formatClockTime,
+  formatDate,
+  formatDateRange,
+  formatDateTime,
+  formatTime,
+  joinDetails,
+} from '../formatting'
+import { i18n } from '../i18n'
+import type { Offering } from './Offering'
+
+const WEEKDAY_KEYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const
+
+const t = i18n.getFixedT(null, 'offerings')
+
+/** "Saturdays", "Mon, Wed" or "Mon–Fri". `weekdays` holds ascending ISO numbers. */
+export function formatWeekdays(weekdays: number[]): string {
+  if (weekdays.length === 1) return t(`weekly.${WEEKDAY_KEYS[weekdays[0] - 1]}`)
+  const names = weekdays.map((weekday) =>
+    formatCalendarDate(moment.utc().isoWeekday(weekday).format(CALENDAR_DATE_FORMAT), 'weekday'),
+  )
+  const isRange = weekdays.length > 2 && weekdays.every((day, index) => day === weekdays[0] + index)
+  return isRange ? `${names[0]}–${names[names.length - 1]}` : names.join(', ')
+}
+
+/** "Mon, Wed · 5:30 PM – 6:15 PM". */
+export function formatMeetingPattern({ weekdays, startTime, endTime }: MeetingPattern): string {
+  const timeRange = `${formatClockTime(startTime)} – ${formatClockTime(endTime)}`
+  return joinDetails(formatWeekdays(weekdays), timeRange)
+}
+
+/** "Feb 1 – Feb 24 · Mon, Wed 5:30 PM", or "Fri, Jan 15 · 6:30 PM" for a single meeting. */
+export function formatSchedule(offering: Offering): string {
+  const { startsAt, endsAt, meetingCount, meetingPatterns, branch } = offering
+  if (meetingCount === 1) return formatDateTime(startsAt, branch.timezone)
+  return joinDetails(
+    formatDateRange(startsAt, endsAt, branch.timezone),
+    ...meetingPatterns.map(
+      ({ weekdays, startTime }) => `${formatWeekdays(weekdays)} ${formatClockTime(startTime)}`,
+    ),
+  )
+}
+
+/** "12:41". A negative `remainingMs` gives "0:00". */
+export function formatCountdown(remainingMs: number): string {
+  const seconds = Math.max(0, Math.floor(remainingMs / 1000))
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
+}
+
+/** Returns why `offering` takes no registrations, or undefined while it does. */
+export function getClosedReason(offering: Offering): string | undefined {
+  const { kind, availability, registrationOpensAt, branch } = offering
+  if (availability === 'offering_cancelled') return t(`${kind}.cancelled`)
+  if (availability === 'already_started') return t(`${kind}.started`)
+  if (availability === 'registration_not_open' && registrationOpensAt) {
+    return t('detail.opens', {
+      date: formatDate(registrationOpensAt, branch.timezone),
+      time: formatTime(registrationOpensAt, branch.timezone),
+    })
+  }
+  return undefined
+}
+
+export function describeCancelDeadline({ cancelDeadline, priceCents, branch }: Offering): string {
+  if (Date.parse(cancelDeadline) <= Date.now()) return t('cancellation.passed')
+  return t(priceCents > 0 ? 'cancellation.refund' : 'cancellation.free', {
+    date: formatDate(cancelDeadline, branch.timezone),
+    time: formatTime(cancelDeadline, branch.timezone),
+  })
+}

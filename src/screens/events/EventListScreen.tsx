@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native'
+
+import { api } from '../../api/generated'
+import { useInfiniteList } from '../../api/useInfiniteList'
+import { OfferingListScreen } from '../../offerings/list/OfferingListScreen'
+import { useOfferingSearch } from '../../offerings/list/useOfferingSearch'
+import { convertEventToOffering } from '../../offerings/Offering'
+import { usePriceFilter } from './usePriceFilter'
+
+export function EventListScreen() {
+  const navigation = useNavigation()
+  const search = useOfferingSearch(usePriceFilter())
+  const query = useInfiniteList(api.endpoints.listEvents, search.params)
+  return (
+    <OfferingListScreen
+      kind="event"
+      search={search}
+      query={query}
+      convertItem={convertEventToOffering}
+      onOpen={(eventId) => navigation.navigate('EventDetail', { eventId })}
+    />
+  )
+}

@@ -1,0 +1,109 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import type { ProgramDetail } from '../../api/generated'
+import { createCheckout } from '../../testing/factories/checkout'
+import { createOfferingRegistration, createProgram } from '../../testing/factories/offerings'
+import { createMe, createPerson } from '../../testing/factories/users'
+import { mockResponse } from '../../testing/mockApi'
+import { renderApp } from '../../testing/renderApp'
+import { mockCheckout } from '../../testing/wizardScreens'
+
+async function renderDetail(overrides: Partial<ProgramDetail> = {}, me = createMe()) {
+  mockResponse('GET /programs/program-1', createProgram(overrides))
+  const app = await renderApp({ me, target: 'programs/program-1' })
+  await screen.findByText('Winter Basketball')
+  return app
+}
+
+function renderOpeningIn(delayMs: number) {
+  const registrationOpensAt = new Date(Date.now() + delayMs).toISOString()
+  return renderDetail({ availability: 'registration_not_open', registrationOpensAt })
+}
+
+test('shows the meeting times, what to bring and the cancellation deadline', async () => {
+  await renderDetail({ whatToBring: 'Court shoes' })
+
+  expect(screen.getByText('Saturdays · 9:00 AM – 10:00 AM')).toBeOnTheScreen()
+  expect(screen.getByText('Court shoes')).toBeOnTheScreen()
+  expect(screen.getByText('Cancel by Jan 17 at 9:00 AM for a full refund.')).toBeOnTheScreen()
+})
+
+test("requests the branch's photo with the access token", async () => {
+  const requests = mockResponse('GET /programs/program-1/photo/1')
+
+  await renderDetail({ photoUrl: '/programs/program-1/photo/1' })
+
+  await waitFor(() => expect(requests[0].headers.get('Authorization')).toBe('Bearer access-1'))
+})
+
+test.each([
+  ['already_started', 'This program has already started.'],
+  ['offering_cancelled', 'The branch has cancelled this program.'],
+  ['registration_not_open', 'Registration opens Jan 10 at 9:00 AM.'],
+] as const)('Register is disabled with the reason for %s', async (availability, expectedReason) => {
+  await renderDetail({ availability, registrationOpensAt: '2099-01-10T15:00:00Z' })
+
+  expect(screen.getByHintText(expectedReason)).toBeDisabled()
+})
+
+test('counts down in the hour before registration opens', async () => {
+  await renderOpeningIn(30 * 60_000)
+
+  expect(screen.getByLabelText(/^Opens in 2\d:\d\d$/)).toBeDisabled()
+})
+
+test('Register enables itself when registration opens', async () => {
+  await renderOpeningIn(500)
+
+  mockResponse('GET /programs/program-1', createProgram())
+
+  expect(await screen.findByLabelText('Register')).toBeEnabled()
+})
+
+test('a full program offers its waitlist', async () => {
+  await renderDetail({ availability: 'full', spotsLeft: 0 })
+
+  expect(screen.getByLabelText('Join waitlist')).toBeEnabled()
+})
+
+test('Register is disabled offline', async () => {
+  const app = await renderDetail()
+
+  app.setOnline(false)
+
+  expect(await screen.findByHintText(/You're offline/)).toBeDisabled()
+})
+
+test("shows the household's waitlist position", async () => {
+  const registration = createOfferingRegistration({ status: 'waitlisted', waitlistPosition: 3 })
+
+  await renderDetail({ registrations: [registration] })
+
+  expect(screen.getByText(/waitlisted #3/i)).toBeOnTheScreen()
+})
+
+test('a registered household can add another of its members', async () => {
+  const me = createMe({ householdMembers: [createPerson(), createPerson({ id: 'person-ava' })] })
+
+  await renderDetail({ registrations: [createOfferingRegistration()] }, me)
+
+  expect(screen.getByLabelText('Add someone else')).toBeEnabled()
+})
+
+test('a registered member who lives alone is not offered to add someone', async () => {
+  await renderDetail({ registrations: [createOfferingRegistration()] })
+
+  expect(screen.queryByLabelText('Add someone else')).toBeNull()
+})
+
+test.each([
+  ['Continue registration', createOfferingRegistration({ status: 'draft', canResume: true })],
+  ['Accept offer', createOfferingRegistration({ status: 'waitlisted', canAcceptOffer: true })],
+])('%s opens the saved registration', async (label, registration) => {
+  mockCheckout(createCheckout())
+  await renderDetail({ registrations: [registration] })
+
+  fireEvent.press(screen.getByLabelText(label))
+
+  expect(await screen.findByText('Draft saved')).toBeOnTheScreen()
+})

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native'
+
+import { api } from '../../api/generated'
+import { useInfiniteList } from '../../api/useInfiniteList'
+import { OfferingListScreen } from '../../offerings/list/OfferingListScreen'
+import { useOfferingSearch } from '../../offerings/list/useOfferingSearch'
+import { convertProgramToOffering } from '../../offerings/Offering'
+import { useAgeFilter } from './useAgeFilter'
+
+export function ProgramListScreen() {
+  const navigation = useNavigation()
+  const search = useOfferingSearch(useAgeFilter())
+  const query = useInfiniteList(api.endpoints.listPrograms, search.params)
+  return (
+    <OfferingListScreen
+      kind="program"
+      search={search}
+      query={query}
+      convertItem={convertProgramToOffering}
+      onOpen={(programId) => navigation.navigate('ProgramDetail', { programId })}
+    />
+  )
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next'
+
+import type { RegistrationResponse } from '../../api/generated'
+import { EmptyState, Header, Screen } from '../../components'
+import { useOpenTab } from '../../navigation/useOpenTab'
+
+type Props = { registration: RegistrationResponse }
+
+export function CheckoutEnded({ registration }: Props) {
+  const { t } = useTranslation('wizard')
+  const openTab = useOpenTab()
+  const { kind, title, branch, isCancelledByBranch } = registration
+  const segment = kind === 'event' ? 'events' : 'programs'
+  return (
+    <Screen scrollable header={<Header title={t('title')} leading="close" />}>
+      <EmptyState
+        icon="calendar-remove-outline"
+        title={t('ended.title')}
+        message={
+          isCancelledByBranch
+            ? t('ended.cancelledByBranch', { title, branch: branch.name })
+            : t('ended.message', { title })
+        }
+        action={{ label: t(`ended.${segment}`), onPress: () => openTab('Book', { segment }) }}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,20 @@
+import type { ScreenProps } from '../../navigation/params'
+import { CheckoutConfirmation } from './CheckoutConfirmation'
+import { CheckoutEnded } from './CheckoutEnded'
+import { CheckoutSteps } from './CheckoutSteps'
+import { useCheckoutQuery } from './useCheckoutQuery'
+import { WizardFallback } from './WizardFallback'
+
+/** Continues a draft, a hold or a waitlist offer of a program or an event, up to its result. */
+export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {
+  const { registrationId, isNew = false } = route.params
+  const { query, hold } = useCheckoutQuery(registrationId)
+  const checkout = query.currentData
+
+  if (!checkout) return <WizardFallback query={query} />
+  if (checkout.step === 'ended') return <CheckoutEnded registration={checkout.registration} />
+  if (checkout.step === 'confirmed' || checkout.step === 'waitlisted') {
+    return <CheckoutConfirmation registration={checkout.registration} />
+  }
+  return <CheckoutSteps checkout={checkout} hold={hold} isNew={isNew} onReload={query.refetch} />
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react'
+
+import {
+  useUpdateParticipantsMutation,
+  type CheckoutState,
+  type ParticipantsUpdate,
+} from '../../api/generated'
+import { FormsStep } from './forms/FormsStep'
+import { HealthStep } from './health/HealthStep'
+import { ParticipantsStep } from './participants/ParticipantsStep'
+import { CardPaymentStep } from './payment/CardPaymentStep'
+import { DeskPaymentStep } from './payment/DeskPaymentStep'
+import { ReviewStep } from './payment/ReviewStep'
+import { getResumeStep, listCheckoutSteps, resolveStep } from './steps'
+import { useOfferingQuery } from './useOfferingQuery'
+import type { Hold, SavedWizard } from './Wizard'
+import { WizardFallback } from './WizardFallback'
+
+type Props = {
+  checkout: CheckoutState
+  hold: Hold | null
+  /** True when the member has just completed the first step. */
+  isNew: boolean
+  onReload: () => Promise<unknown>
+}
+
+export function CheckoutSteps({ checkout, hold, isNew, onReload }: Props) {
+  const { id, kind, refId } = checkout.registration
+  const steps = listCheckoutSteps(checkout)
+  const [requestedStep, setRequestedStep] = useState(
+    isNew ? steps[1] : getResumeStep(checkout.step),
+  )
+  const [updateParticipants] = useUpdateParticipantsMutation()
+  const offeringQuery = useOfferingQuery(kind, refId)
+  const offering = offeringQuery.currentData
+  if (!offering) return <WizardFallback query={offeringQuery} />
+
+  const step = resolveStep(requestedStep, checkout.step)
+  const stepIndex = steps.indexOf(step)
+  const canStepBack = stepIndex > 0 && checkout.step !== 'processing'
+
+  function openNextStep() {
+    setRequestedStep(steps[stepIndex + 1] ?? step)
+  }
+
+  async function saveParticipants(participantsUpdate: ParticipantsUpdate) {
+    await updateParticipants({ id, participantsUpdate }).unwrap()
+    await onReload()
+    openNextStep()
+  }
+
+  const wizard: SavedWizard = {
+    offering,
+    checkout,
+    hold,
+    steps,
+    step,
+    openPreviousStep: canStepBack ? () => setRequestedStep(steps[stepIndex - 1]) : undefined,
+    openNextStep,
+    reloadCheckout: onReload,
+  }
+
+  switch (step) {
+    case 'participants':
+      return <ParticipantsStep wizard={wizard} onSave={saveParticipants} />
+    case 'forms':
+      return <FormsStep wizard={wizard} />
+    case 'health':
+      return <HealthStep wizard={wizard} />
+    case 'review':
+      return <ReviewStep wizard={wizard} />
+    case 'payment':
+      return checkout.paymentMode === 'card' ? (
+        <CardPaymentStep wizard={wizard} />
+      ) : (
+        <DeskPaymentStep wizard={wizard} />
+      )
+  }
+}

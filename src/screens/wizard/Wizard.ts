@@ -1,0 +1,28 @@
+import type { CheckoutState } from '../../api/generated'
+import type { Offering } from '../../offerings/Offering'
+import type { Step } from './steps'
+
+export type Hold = {
+  /** Milliseconds since the epoch by the device's clock, which can differ from the server's. */
+  expiresAt: number
+  spotCount: number
+}
+
+/** The state that every step receives. `checkout` is null until the first step is saved. */
+export type Wizard = {
+  offering: Offering
+  checkout: CheckoutState | null
+  hold: Hold | null
+  steps: Step[]
+  step: Step
+  /** Undefined when there is no step to return to. */
+  openPreviousStep?: () => void
+}
+
+/** The wizard of a registration that exists on the server. */
+export type SavedWizard = Wizard & {
+  checkout: CheckoutState
+  openNextStep: () => void
+  /** Await it after a write, so that the next screen shows the write's result. */
+  reloadCheckout: () => Promise<unknown>
+}

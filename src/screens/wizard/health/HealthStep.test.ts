@@ -1,0 +1,63 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { createCheckout, createCheckoutParticipant } from '../../../testing/factories/checkout'
+import { mockResponse } from '../../../testing/mockApi'
+import { mockCheckout, pressControl, renderCheckout } from '../../../testing/wizardScreens'
+
+async function editAllergy(text: string) {
+  const participants = [
+    createCheckoutParticipant(),
+    createCheckoutParticipant({ id: 'person-theo', firstName: 'Theo' }),
+  ]
+  await renderCheckout(createCheckout({ step: 'health', participants }), 'Health details')
+  await pressControl('Edit health details for Ava')
+  fireEvent.changeText(screen.getByLabelText('Allergy 1'), text)
+}
+
+test("shows the details from the participant's profile", async () => {
+  await renderCheckout(createCheckout({ step: 'health' }), 'Health details')
+
+  expect(screen.getByText('Peanuts')).toBeOnTheScreen()
+})
+
+test('saves an edited record and only confirms the others', async () => {
+  const requests = mockResponse('PUT /registrations/:id/health')
+  await editAllergy('Bee stings')
+  mockCheckout(createCheckout())
+
+  await pressControl('Confirm')
+
+  await screen.findByText('Review')
+  expect(requests[0].body).toEqual({
+    participants: [
+      { personId: 'person-ava', allergies: ['Bee stings'], medications: [], conditions: '' },
+      { personId: 'person-theo' },
+    ],
+  })
+})
+
+test('an allergy of 501 characters shows the limit', async () => {
+  await editAllergy('a'.repeat(501))
+
+  expect(await screen.findByText('Use 500 characters or fewer.')).toBeOnTheScreen()
+})
+
+test('a failed save keeps what was typed', async () => {
+  await editAllergy('Bee stings')
+
+  await pressControl('Confirm')
+
+  await screen.findByRole('alert')
+  expect(screen.getByLabelText('Allergy 1')).toHaveDisplayValue('Bee stings')
+})
+
+test.each(['Back', 'Close and finish later'])(
+  '%s asks before discarding an edit',
+  async (label) => {
+    await editAllergy('Bee stings')
+
+    await pressControl(label)
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen()
+  },
+)

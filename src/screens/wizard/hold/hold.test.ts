@@ -1,0 +1,71 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { emitAppState } from '../../../testing/emitAppState'
+import {
+  createCheckout,
+  createDraftCheckout,
+  createWaitlistedCheckout,
+} from '../../../testing/factories/checkout'
+import { mockRefusal, mockResponse } from '../../../testing/mockApi'
+import { mockCheckout, pressControl, renderCheckout } from '../../../testing/wizardScreens'
+
+async function expireHoldInBackground() {
+  mockCheckout(createDraftCheckout())
+  emitAppState('active')
+  await screen.findByText('Your hold ran out')
+}
+
+test("the countdown follows the server's clock, not the device's", async () => {
+  const checkout = createCheckout({
+    serverTime: '2020-01-01T00:00:00Z',
+    holdExpiresAt: '2020-01-01T00:12:55Z',
+  })
+
+  await renderCheckout(checkout, 'Review')
+
+  expect(screen.getByText(/^We're holding 1 spot for 12:\d\d$/)).toBeOnTheScreen()
+})
+
+test('reports the expiry when the countdown ends', async () => {
+  const checkout = createCheckout({
+    serverTime: '2020-01-01T00:00:00Z',
+    holdExpiresAt: '2020-01-01T00:00:01Z',
+  })
+  await renderCheckout(checkout, 'Review')
+
+  mockCheckout(createDraftCheckout())
+
+  expect(await screen.findByText('Your hold ran out')).toBeOnTheScreen()
+})
+
+test('renewing an expired hold keeps what was typed', async () => {
+  mockResponse('PUT /registrations/:id/participants', {})
+  await renderCheckout(createCheckout({ step: 'health' }), 'Health details')
+  await pressControl('Edit health details for Ava')
+  fireEvent.changeText(screen.getByLabelText('Allergy 1'), 'Bee stings')
+  await expireHoldInBackground()
+  mockCheckout(createCheckout({ step: 'health' }))
+
+  await pressControl('Hold again and continue')
+
+  await screen.findByText('Spot held for')
+  expect(screen.getByLabelText('Allergy 1')).toHaveDisplayValue('Bee stings')
+})
+
+test('joins the waitlist when the spots were taken after the expiry', async () => {
+  mockRefusal('PUT /registrations/:id/participants', 409, {
+    code: 'full',
+    message: 'This is full.',
+  })
+  await renderCheckout(createCheckout(), 'Review')
+  await expireHoldInBackground()
+  await pressControl('Hold again and continue')
+  await screen.findByText('This is full.')
+  const requests = mockResponse('PUT /registrations/:id/participants', {})
+
+  await pressControl('Join waitlist')
+  mockCheckout(createWaitlistedCheckout(1))
+
+  expect(await screen.findByText("You're #1 on the waitlist")).toBeOnTheScreen()
+  expect(requests[0].body).toMatchObject({ joinWaitlist: true })
+})

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next'
+
+import { Notice } from '../../../components'
+import { formatDateTime } from '../../../formatting'
+import { HoldNotice } from '../hold/HoldNotice'
+import type { Wizard } from '../Wizard'
+
+type Props = { wizard: Wizard; needsWaitlist: boolean }
+
+/** Says which spots the household has, or what it gets by continuing. */
+export function AvailabilityNotice({ wizard: { offering, checkout, hold }, needsWaitlist }: Props) {
+  const { t } = useTranslation(['wizard', 'registrations'])
+  const offerExpiresAt = checkout?.registration.waitlistOfferExpiresAt
+  const count = offering.spotsLeft
+
+  if (hold) return <HoldNotice hold={hold} />
+  if (offerExpiresAt) {
+    const deadline = formatDateTime(offerExpiresAt, offering.branch.timezone)
+    return <Notice tone="success" message={t('registrations:notices.offer', { deadline })} />
+  }
+  if (needsWaitlist) {
+    return (
+      <Notice
+        tone="warning"
+        title={count === 0 ? t('waitlist.full') : t('waitlist.notEnoughSpots', { count })}
+        message={t('waitlist.explanation')}
+      />
+    )
+  }
+  return (
+    checkout && <Notice icon="content-save-outline" message={t('registrations:notices.draft')} />
+  )
+}

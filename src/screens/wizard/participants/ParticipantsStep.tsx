@@ -1,0 +1,122 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { isRefusal } from '../../../api/errors'
+import { useListEligibilityQuery, type ParticipantsUpdate } from '../../../api/generated'
+import { useMe } from '../../../api/MeContext'
+import {
+  Button,
+  ListSkeleton,
+  QueryView,
+  ScreenFooter,
+  useOfflineReason,
+} from '../../../components'
+import { formatAgeRange, formatDate, formatPrice, joinDetails } from '../../../formatting'
+import { formatSchedule, getClosedReason } from '../../../offerings/scheduleText'
+import { FooterError } from '../FooterError'
+import { StepLayout } from '../StepLayout'
+import { StepSection } from '../StepSection'
+import type { Wizard } from '../Wizard'
+import { AvailabilityNotice } from './AvailabilityNotice'
+import { ParticipantPicker } from './ParticipantPicker'
+import { getDefaultQuantities, listParticipants, type Quantities } from './selection'
+
+type Props = { wizard: Wizard; onSave: (update: ParticipantsUpdate) => Promise<void> }
+
+export function ParticipantsStep({ wizard, onSave }: Props) {
+  const { offering, checkout, hold, steps } = wizard
+  const { kind, branch } = offering
+  const { t } = useTranslation(['wizard', 'offerings', 'common'])
+  const { householdMembers } = useMe()
+  const offlineReason = useOfflineReason()
+  const eligibilityQuery = useListEligibilityQuery({ id: offering.id })
+  const [editedQuantities, setEditedQuantities] = useState<Quantities>()
+  const [isSaving, setIsSaving] = useState(false)
+  const [error, setError] = useState<unknown>()
+
+  const people = eligibilityQuery.currentData ?? []
+  const quantities = editedQuantities ?? getDefaultQuantities(people, checkout)
+  const participants = listParticipants(people, quantities)
+  const spotCount = participants.reduce((sum, { quantity }) => sum + quantity, 0)
+  const totalCents = spotCount * (checkout?.unitPriceCents ?? offering.priceCents)
+  const isOffer = checkout?.registration.canAcceptOffer ?? false
+  const lacksSpots = spotCount > offering.spotsLeft || offering.availability === 'full'
+  const needsWaitlist = !hold && !isOffer && (lacksSpots || isRefusal(error, 'full'))
+
+  function changeQuantities(nextQuantities: Quantities) {
+    setEditedQuantities(nextQuantities)
+    setError(undefined)
+  }
+
+  function saveParticipants() {
+    setIsSaving(true)
+    setError(undefined)
+    onSave({ participants, joinWaitlist: needsWaitlist })
+      .catch(setError)
+      .finally(() => setIsSaving(false))
+  }
+
+  function getSubtitle(): string {
+    if (kind === 'event') return joinDetails(offering.title, formatSchedule(offering))
+    return joinDetails(
+      offering.title,
+      formatAgeRange(offering.minAge, offering.maxAge),
+      t('participants.starts', { date: formatDate(offering.startsAt, branch.timezone) }),
+    )
+  }
+
+  function getSubmitLabel(): string {
+    if (isOffer) return t('offerings:actions.acceptOffer')
+    if (needsWaitlist) return t('offerings:actions.joinWaitlist')
+    return steps.length === 1 ? t('participants.confirmRsvp') : t('common:next')
+  }
+
+  function getSelectionReason(): string | undefined {
+    if (spotCount > 0 || people.length === 0) return undefined
+    const isAnyoneEligible = people.some(({ isEligible }) => isEligible)
+    return isAnyoneEligible ? t(`${kind}.emptySelection`) : t('participants.nobodyEligible')
+  }
+
+  const summary = {
+    label: t(`${kind}.spotCount`, { count: spotCount }),
+    value: formatPrice(totalCents, branch.currency),
+  }
+  const footer = (
+    <>
+      <FooterError error={error} />
+      <ScreenFooter summary={spotCount > 0 ? summary : undefined}>
+        <Button
+          label={getSubmitLabel()}
+          loading={isSaving}
+          disabled={spotCount === 0}
+          disabledReason={offlineReason ?? getClosedReason(offering) ?? getSelectionReason()}
+          onPress={saveParticipants}
+        />
+      </ScreenFooter>
+    </>
+  )
+
+  return (
+    <StepLayout
+      wizard={wizard}
+      title={t(`${kind}.participantsTitle`)}
+      subtitle={getSubtitle()}
+      footer={footer}>
+      <QueryView
+        query={eligibilityQuery}
+        skeleton={<ListSkeleton leading="avatar" rowCount={householdMembers.length} />}>
+        {() => (
+          <ParticipantPicker
+            offering={offering}
+            people={people}
+            quantities={quantities}
+            onChange={changeQuantities}
+          />
+        )}
+      </QueryView>
+      <StepSection>
+        <AvailabilityNotice wizard={wizard} needsWaitlist={needsWaitlist} />
+      </StepSection>
+    </StepLayout>
+  )
+}

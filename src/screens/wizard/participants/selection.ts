@@ -1,0 +1,27 @@
+import type { CheckoutState, ParticipantRequest, PersonEligibility } from '../../../api/generated'
+
+/** The number of spots for each person id. */
+export type Quantities = Partial<Record<string, number>>
+
+/** Returns the saved participants, or else the one person who is eligible, if only one is. */
+export function getDefaultQuantities(
+  people: PersonEligibility[],
+  checkout: CheckoutState | null,
+): Quantities {
+  if (checkout) {
+    return Object.fromEntries(checkout.participants.map(({ id, quantity }) => [id, quantity]))
+  }
+  const eligiblePeople = people.filter(({ isEligible }) => isEligible)
+  return eligiblePeople.length === 1 ? { [eligiblePeople[0].id]: 1 } : {}
+}
+
+/** Leaves out anyone in a draft who has become ineligible since. */
+export function listParticipants(
+  people: PersonEligibility[],
+  quantities: Quantities,
+): Required<ParticipantRequest>[] {
+  return people
+    .filter(({ isEligible }) => isEligible)
+    .map(({ id }) => ({ personId: id, quantity: quantities[id] ?? 0 }))
+    .filter(({ quantity }) => quantity > 0)
+}
