@@ -1,10 +1,14 @@
 """The commands of `python -m fieldhouse`."""
 
+from logging.config import dictConfig
+
 import click
 import uvicorn
+from celery.signals import setup_logging
 
 from fieldhouse.admin.accounts.commands import create_admin, reset_admin_password
 from fieldhouse.config import DatabaseSettings, Settings, load_settings
+from fieldhouse.logging_config import LOGGING_CONFIG
 from fieldhouse.member_import.commands import import_members
 from fieldhouse.migrations.runner import migrate_database
 from fieldhouse.production import create_production_worker
@@ -41,13 +45,19 @@ def serve_api(host: str, port: int, worker_count: int) -> None:
         host=host,
         port=port,
         workers=worker_count,
-        # The URLs of invitation and password reset pages contain secrets.
+        log_config=LOGGING_CONFIG,
+        # RequestLogMiddleware replaces this log, which has client addresses and whole URLs.
         access_log=False,
     )
+
+
+def configure_worker_logging(**_signal_arguments: object) -> None:
+    dictConfig(LOGGING_CONFIG)
 
 
 @cli.command("worker")
 @click.option("--concurrency", type=click.IntRange(1), default=4, show_default=True)
 def run_worker(concurrency: int) -> None:
     """Run the background jobs and their scheduler."""
+    setup_logging.connect(configure_worker_logging)
     create_production_worker().worker_main(["worker", "--beat", f"--concurrency={concurrency}"])

@@ -16,6 +16,7 @@ from fieldhouse.errors import (
     RequestTooLargeError,
 )
 from fieldhouse.i18n import LazyText, _
+from fieldhouse.logging_config import REQUEST_ID_HEADER, get_request_id
 from fieldhouse.schemas import ErrorResponse, InvalidValueError
 
 
@@ -89,7 +90,11 @@ async def handle_http_exception(request: Request, error: HTTPException) -> JSONR
 
 async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
     return create_error_response(
-        500, "server_error", _("Something went wrong on our side. Please try again.")
+        500,
+        "server_error",
+        _("Something went wrong on our side. Please try again."),
+        # This response is sent from outside the middleware that adds the header to the others.
+        headers={REQUEST_ID_HEADER: get_request_id()},
     )
 
 

@@ -35,6 +35,7 @@ from fieldhouse.incidents.router import router as incidents_router
 from fieldhouse.middleware.body_limit import BodyLimitMiddleware
 from fieldhouse.middleware.default_headers import DefaultHeadersMiddleware
 from fieldhouse.middleware.language import LanguageMiddleware
+from fieldhouse.middleware.request_log import RequestLogMiddleware
 from fieldhouse.notifications.events import EventListener
 from fieldhouse.notifications.routers.devices import router as devices_router
 from fieldhouse.notifications.routers.live import router as live_router
@@ -122,6 +123,7 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(LanguageMiddleware)
     app.add_middleware(DefaultHeadersMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     for router in PUBLIC_ROUTERS:
         app.include_router(router)
     for router in AUTHENTICATED_ROUTERS:

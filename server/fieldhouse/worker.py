@@ -1,6 +1,7 @@
 """The Celery application factory, with one task and one beat entry for each job."""
 
 import asyncio
+import logging
 
 from celery import Celery
 from celery.beat import ScheduleEntry, Scheduler
@@ -11,7 +12,10 @@ from fieldhouse.broker import get_broker_url
 from fieldhouse.config import Settings
 from fieldhouse.database import open_session_factory
 from fieldhouse.jobs import JOBS, Job, JobContext
+from fieldhouse.logging_config import assign_request_id
 from fieldhouse.mail.sender import MailSender
+
+logger = logging.getLogger(__name__)
 
 
 class ReconnectingScheduler(Scheduler):
@@ -49,7 +53,12 @@ def create_worker(
     def register_job(job: Job) -> None:
         @worker.task(name=job.name, shared=False)
         def run_task() -> None:
-            asyncio.run(run_job(job))
+            assign_request_id()
+            try:
+                asyncio.run(run_job(job))
+            except Exception:
+                # Celery's own log line would include the exception's message.
+                logger.exception("Job %s failed", job.name)
 
         worker.conf.beat_schedule[job.name] = {
             "task": job.name,
