@@ -16,7 +16,7 @@
 <ol class="item-list">
   {{ step("1. Add a branch", build_view_url("branches"), "Its name, address, time zone and currency.", context.branches) }}
   {{ step("2. Add membership types", build_view_url("membership-types"), "Such as Family, Adult and Senior.", has_membership_types) }}
-  {{ step("3. Bring in your members", "/admin/member-import", "From a spreadsheet. You can also add households one at a time.", false) }}
+  {{ step("3. Bring in your members", build_view_url("member-import", "new"), "From a spreadsheet. You can also add households one at a time.", false) }}
 </ol>
 {% endcall %}
 {% endblock %}
