@@ -11,11 +11,18 @@ import {
 import { mockResponse, mockRoute, type RecordedRequest } from './mockApi'
 import { renderApp } from './renderApp'
 
+/** Of the roster's people, only Ava has a health alert. */
 export function mockRoster(roster: RosterResponse = createRoster()) {
   mockResponse('GET /sessions', [roster.session])
   mockResponse('GET /sessions/:id/roster', roster)
   mockResponse('GET /sessions/:id/safety-sheets', {
-    sheets: [createSafetySheet()],
+    sheets: roster.persons.map(({ id: personId }) =>
+      createSafetySheet(
+        personId === 'person-ava'
+          ? { personId, allergies: ['Peanuts'], hasHealthAlert: true }
+          : { personId },
+      ),
+    ),
     expiresAt: roster.session.safetySheetWindow?.closesAt,
   })
 }
@@ -27,13 +34,11 @@ export function mockMarkSync(rejectedPersonId?: string): RecordedRequest[] {
     const marks = listSentMarks([request])
     return HttpResponse.json({
       attendance: marks.filter((mark) => !isRejected(mark)).map(createAttendance),
-      rejections: marks
-        .filter(isRejected)
-        .map(({ clientId }) => ({
-          clientId,
-          code: 'not_on_roster',
-          message: 'Not on the roster.',
-        })),
+      rejections: marks.filter(isRejected).map(({ clientId }) => ({
+        clientId,
+        code: 'not_on_roster',
+        message: 'Not on the roster.',
+      })),
     })
   })
 }

@@ -22,6 +22,8 @@ export function AttendanceFrame({ header, footer, children }: Props) {
       header={header}
       footer={footer}
       offlineMessage={marks.length > 0 ? t('sync.offline', { count: marks.length }) : undefined}>
+      {children}
+      {/* Below the content, so that a new notice moves no row that is about to be tapped. */}
       {isOnline && failureCount > 0 && unsyncedCount > 0 && (
         <Notice
           tone="warning"
@@ -31,11 +33,10 @@ export function AttendanceFrame({ header, footer, children }: Props) {
         />
       )}
       <RejectionNotice style={styles.notice} />
-      {children}
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.gutter, marginTop: spacing.md },
+  notice: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
 })

@@ -79,8 +79,8 @@ export function createSafetySheet(
   return {
     personId: 'person-ava',
     age: 9,
-    hasHealthAlert: true,
-    allergies: ['Peanuts'],
+    hasHealthAlert: false,
+    allergies: [],
     medications: [],
     conditions: '',
     emergencyContacts: [],

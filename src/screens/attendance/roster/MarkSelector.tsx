@@ -47,7 +47,7 @@ export function MarkSelector({ personName, value, disabled, onChange }: Props) {
                 backgroundColor: colors[tone.background],
               },
             ]}>
-            {isSelected && <Icon name="check" size={16} color={tone.foreground} />}
+            {isSelected && <Icon name="check" size={14} color={tone.foreground} />}
             <Text
               variant={isSelected ? 'buttonSmall' : 'bodySmallMedium'}
               color={isSelected ? tone.foreground : unselectedColor}>
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: spacing.xxs,
     borderWidth: 1,
     borderRadius: radii.control,
   },

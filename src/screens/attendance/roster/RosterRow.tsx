@@ -49,17 +49,19 @@ export const RosterRow = memo(function RosterRow({ session, person, isReadOnly }
         style={styles.person}>
         <Avatar name={name} size={28} />
         <View style={styles.details}>
-          <View style={styles.name}>
-            <Text variant="heading">{name}</Text>
-            {pickupSummary ? (
-              <Text variant="caption" color="textSecondary">
-                {pickupSummary}
-              </Text>
-            ) : null}
+          <View style={styles.heading}>
+            <Text variant="heading" style={styles.name}>
+              {name}
+            </Text>
+            {hasHealthAlert && (
+              <Tag tone="error" icon="alert-circle-outline" label={t('safety.healthAlert')} />
+            )}
           </View>
-          {hasHealthAlert && (
-            <Tag tone="error" icon="alert-circle-outline" label={t('safety.healthAlert')} />
-          )}
+          {pickupSummary ? (
+            <Text variant="caption" color="textSecondary">
+              {pickupSummary}
+            </Text>
+          ) : null}
         </View>
         <Icon
           name={isQueued ? 'cloud-sync-outline' : 'chevron-right'}
@@ -92,8 +94,8 @@ function createStyles({ colors }: Theme) {
       gap: spacing.sm,
       paddingVertical: spacing.sm,
     },
-    details: {
-      flex: 1,
+    details: { flex: 1 },
+    heading: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',

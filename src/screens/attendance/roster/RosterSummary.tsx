@@ -13,10 +13,11 @@ import { MissingSheetsNotice } from '../safety/MissingSheetsNotice'
 
 type Props = { roster: StoredRoster; isFiltered: boolean; isReadOnly: boolean }
 
-export function RosterSummary({ roster: { session, persons }, isFiltered, isReadOnly }: Props) {
+export function RosterSummary({ roster, isFiltered, isReadOnly }: Props) {
   const { t } = useTranslation('attendance')
   const dispatch = useAppDispatch()
   const showSnackbar = useSnackbar()
+  const { session, persons } = roster
   const { id, title, startsAt, timezone } = session
   const unmarkedPersons = useAppSelector((state) => selectUnmarkedPersons(state, id), shallowEqual)
   const totalCount = persons.length
@@ -35,7 +36,8 @@ export function RosterSummary({ roster: { session, persons }, isFiltered, isRead
         </Text>
         <Text variant="caption" color="textSecondary">
           {joinDetails(
-            `${formatRelativeDay(startsAt, timezone)} ${formatTime(startsAt, timezone)}`,
+            formatRelativeDay(startsAt, timezone),
+            formatTime(startsAt, timezone),
             totalCount > 0 && t('roster.progress', { markedCount, totalCount }),
           )}
         </Text>
@@ -46,7 +48,7 @@ export function RosterSummary({ roster: { session, persons }, isFiltered, isRead
       {isReadOnly ? (
         <Notice icon="lock-outline" message={t('roster.readOnly')} style={styles.notice} />
       ) : (
-        totalCount > 0 && <MissingSheetsNotice session={session} style={styles.notice} />
+        totalCount > 0 && <MissingSheetsNotice roster={roster} style={styles.notice} />
       )}
     </Row>
   )

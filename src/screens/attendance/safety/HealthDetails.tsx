@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import type { SafetySheetResponse } from '../../../api/generated'
+import type { MedicationResponse, SafetySheetResponse } from '../../../api/generated'
 import { Icon, Notice, Text } from '../../../components'
-import { joinDetails } from '../../../formatting'
 import { radii, spacing, tones, useTheme } from '../../../theme'
 
 const SECTIONS = [
@@ -19,7 +18,7 @@ export function HealthDetails({ sheet }: Props) {
   const { colors } = useTheme()
   const details = {
     allergies: sheet.allergies.join('\n'),
-    medications: sheet.medications.map(({ name, dose }) => joinDetails(name, dose)).join('\n'),
+    medications: sheet.medications.map(formatMedication).join('\n\n'),
     conditions: sheet.conditions,
   }
   return (
@@ -43,6 +42,10 @@ export function HealthDetails({ sheet }: Props) {
       ))}
     </View>
   )
+}
+
+function formatMedication({ name, dose }: MedicationResponse): string {
+  return `${name}\n${dose}`.trim()
 }
 
 const styles = StyleSheet.create({

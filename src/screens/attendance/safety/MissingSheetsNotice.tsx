@@ -1,24 +1,24 @@
 import { useTranslation } from 'react-i18next'
 import type { StyleProp, ViewStyle } from 'react-native'
 
-import type { SessionResponse } from '../../../api/generated'
 import { Notice } from '../../../components'
+import type { StoredRoster } from '../../../redux/attendance/rosters'
 import { useIsOnline } from '../../../redux/connectivity'
 import { useSafetySheets } from './useSafetySheets'
 
-type Props = { session: SessionResponse; style: StyleProp<ViewStyle> }
+type Props = { roster: StoredRoster; style: StyleProp<ViewStyle> }
 
 /** Says why a roster shows no health alerts, which could otherwise be read as there being none. */
-export function MissingSheetsNotice({ session, style }: Props) {
+export function MissingSheetsNotice({ roster, style }: Props) {
   const { t } = useTranslation(['attendance', 'common'])
   const isOnline = useIsOnline()
-  const { access, query } = useSafetySheets(session)
-  const isLoading = isOnline && query.error === undefined
+  const { access, isComplete, query } = useSafetySheets(roster)
+  const isLoading = isOnline && query.isFetching
 
   if (access !== 'open') {
     return <Notice icon="shield-lock-outline" message={t(`safety.${access}`)} style={style} />
   }
-  if (query.currentData || isLoading) return null
+  if (isComplete || isLoading) return null
   return (
     <Notice
       tone="warning"

@@ -19,9 +19,10 @@ import { useSafetySheets } from './useSafetySheets'
 
 type Props = { roster: StoredRoster; personId: string }
 
-export function SafetySheet({ roster: { session, persons }, personId }: Props) {
+export function SafetySheet({ roster, personId }: Props) {
   const { t } = useTranslation(['attendance', 'common'])
-  const { access, query } = useSafetySheets(session)
+  const { session, persons } = roster
+  const { access, query } = useSafetySheets(roster)
   const person = persons.find(({ id }) => id === personId)
   const sheet = query.currentData?.find((candidate) => candidate.personId === personId)
 

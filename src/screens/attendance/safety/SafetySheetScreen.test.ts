@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
+import { api } from '../../../api/generated'
 import {
   listSentMarks,
   mockMarkSync,
@@ -76,11 +77,24 @@ test.each([
   expect(screen.queryByText('Peanuts')).toBeNull()
 })
 
+test('a person who joins the open roster gets their health alert', async () => {
+  const [, ...otherPersons] = createRoster().persons
+  const { store } = await openRoster(createRoster({ persons: otherPersons }))
+  await waitFor(() => expect(store.getState().encrypted.safetySheets).toHaveLength(1))
+
+  mockRoster()
+  act(() => {
+    store.dispatch(api.util.invalidateTags(['sessions']))
+  })
+
+  expect(await screen.findByLabelText('Ava Whitfield · Health alert')).toBeOnTheScreen()
+})
+
 test('the roster warns when its health alerts could not be downloaded', async () => {
   mockRoster()
   mockRefusal('GET /sessions/:id/safety-sheets', 500, { code: 'server_error', message: 'Sorry.' })
 
   await renderApp({ me: createVolunteer(), target: 'attendance/session-1' })
 
-  expect(await screen.findByText(/health alerts aren't shown/)).toBeOnTheScreen()
+  expect(await screen.findByText(/health alerts may be missing/)).toBeOnTheScreen()
 })

@@ -22,14 +22,14 @@ function readStorage({ items }: { items: Map<string, string> }): string {
   return [...items.values()].join()
 }
 
-async function storeSheet() {
-  const app = await openRosterWithSheets()
-  await waitFor(() => expect(readStorage(app.services.encryptedStorage)).toContain('Peanuts'))
-  return app
+function isSheetStored({ services }: TestRuntime): boolean {
+  return readStorage(services.encryptedStorage).includes('Peanuts')
 }
 
-function expectSheetToBeErased({ services }: TestRuntime) {
-  return waitFor(() => expect(readStorage(services.encryptedStorage)).not.toContain('Peanuts'))
+async function storeSheet() {
+  const app = await openRosterWithSheets()
+  await waitFor(() => expect(isSheetStored(app)).toBe(true))
+  return app
 }
 
 test('neither a sheet nor a roster reaches unencrypted storage', async () => {
@@ -46,7 +46,7 @@ test('a sheet is erased when its window closes while the app is offline', async 
 
   moveClockPastWindow()
 
-  await expectSheetToBeErased(app)
+  await waitFor(() => expect(isSheetStored(app)).toBe(false))
 })
 
 test('a sheet is erased at launch when its window closed while the app was not running', async () => {
@@ -57,7 +57,7 @@ test('a sheet is erased at launch when its window closed while the app was not r
 
   await restartApp(app)
 
-  await expectSheetToBeErased(app)
+  await waitFor(() => expect(isSheetStored(app)).toBe(false))
 })
 
 test('a sheet is erased when its window closes after the session has expired', async () => {
@@ -66,7 +66,7 @@ test('a sheet is erased when its window closes after the session has expired', a
 
   moveClockPastWindow()
 
-  await expectSheetToBeErased(app)
+  await waitFor(() => expect(isSheetStored(app)).toBe(false))
 })
 
 test('a sheet is erased when the role is removed', async () => {
@@ -76,7 +76,7 @@ test('a sheet is erased when the role is removed', async () => {
 
   await restartApp(app)
 
-  await expectSheetToBeErased(app)
+  await waitFor(() => expect(isSheetStored(app)).toBe(false))
 })
 
 test('a sheet is erased when the assignment is removed', async () => {
@@ -85,5 +85,5 @@ test('a sheet is erased when the assignment is removed', async () => {
 
   await restartApp(app)
 
-  await expectSheetToBeErased(app)
+  await waitFor(() => expect(isSheetStored(app)).toBe(false))
 })

@@ -1,5 +1,8 @@
-import { useGetSafetySheetsQuery, type SessionResponse } from '../../../api/generated'
+import { useEffect } from 'react'
+
+import { useGetSafetySheetsQuery } from '../../../api/generated'
 import { useNow } from '../../../components'
+import type { StoredRoster } from '../../../redux/attendance/rosters'
 import { selectSheetSet } from '../../../redux/attendance/selectors'
 import { useAppSelector } from '../../../redux/hooks'
 import { getSheetAccess } from './getSheetAccess'
@@ -8,13 +11,22 @@ const ACCESS_CHECK_INTERVAL_MS = 10_000
 const MAX_AGE_SECONDS = 60
 
 /** Returns the stored sheets, which are readable offline, and refreshes them while permitted. */
-export function useSafetySheets(session: SessionResponse) {
+export function useSafetySheets({ session, persons }: StoredRoster) {
   const access = getSheetAccess(session, useNow(ACCESS_CHECK_INTERVAL_MS))
   const { error, isFetching, refetch } = useGetSafetySheetsQuery(
     { id: session.id },
     { refetchOnMountOrArgChange: MAX_AGE_SECONDS, skip: access !== 'open' },
   )
   const sheetSet = useAppSelector((state) => selectSheetSet(state, session.id))
+  const sheetPersonIds = new Set(sheetSet?.sheets.map(({ personId }) => personId))
+  const missingCount = persons.filter(({ id }) => !sheetPersonIds.has(id)).length
+  const canRefetch = access === 'open' && sheetSet !== undefined
+
+  // Someone who joined the roster after the download has no sheet yet.
+  useEffect(() => {
+    if (canRefetch && missingCount > 0) refetch()
+  }, [canRefetch, missingCount, refetch])
+
   const query = {
     currentData: sheetSet?.sheets,
     fulfilledTimeStamp: sheetSet?.fetchedAt,
@@ -22,5 +34,5 @@ export function useSafetySheets(session: SessionResponse) {
     isFetching,
     refetch,
   }
-  return { access, query }
+  return { access, isComplete: missingCount === 0, query }
 }
