@@ -35,6 +35,15 @@ def format_date_time(instant: datetime, timezone: str) -> LazyText:
     )
 
 
+def format_time(instant: datetime, timezone: str) -> LazyText:
+    """Format `instant` in `timezone` as in "10:30 AM"."""
+    return LazyText(
+        lambda: dates.format_datetime(
+            instant, "h:mm a", tzinfo=ZoneInfo(timezone), locale=_LOCALES[get_language()]
+        )
+    )
+
+
 def format_currency(amount_cents: int, currency: str) -> LazyText:
     """Format `amount_cents` as in "$45.00"."""
     return LazyText(

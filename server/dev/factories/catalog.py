@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import datetime, time, timedelta
 from typing import Any
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -9,6 +9,7 @@ from fieldhouse.auth.models import User
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import (
     Category,
+    ClassSeries,
     Occurrence,
     Offering,
     OfferingKind,
@@ -16,7 +17,7 @@ from fieldhouse.catalog.models import (
     SpaceType,
     StaffAssignment,
 )
-from fieldhouse.clock import get_current_time
+from fieldhouse.clock import get_current_date, get_current_time
 
 
 async def create_space(session: AsyncSession, branch: Branch, **overrides: Any) -> Space:
@@ -62,6 +63,23 @@ async def create_class(session: AsyncSession, branch: Branch, **overrides: Any) 
         "instructor": "Jamal King",
     }
     return await create_offering(session, branch, **(defaults | overrides))
+
+
+async def create_empty_series(
+    session: AsyncSession, branch: Branch, **overrides: Any
+) -> ClassSeries:
+    """Create a class series without dates. Pass its id to `create_class` as `series_id`."""
+    defaults: dict[str, Any] = {
+        "branch": branch,
+        "title": "Power Cycle",
+        "category": Category.CYCLING,
+        "capacity": 20,
+        "weekdays": [3],
+        "start_time": time(9),
+        "end_time": time(10),
+        "last_date": get_current_date(branch.timezone),
+    }
+    return await insert_record(session, ClassSeries, defaults | overrides)
 
 
 async def create_program(session: AsyncSession, branch: Branch, **overrides: Any) -> Offering:

@@ -1,17 +1,16 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from random import Random
-from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.factories.catalog import create_class, create_staff_assignment
+from dev.factories.catalog import create_class, create_empty_series, create_staff_assignment
 from dev.factories.registrations import create_registration
 from dev.sample_data.center import SampleCenter
 from dev.sample_data.class_timetable import TIMETABLE, WeeklyClass
 from dev.sample_data.spaces import get_space
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Offering
-from fieldhouse.clock import get_current_time
+from fieldhouse.clock import get_current_time, get_local_date
 from fieldhouse.registrations.models import RegistrationStatus
 
 DAY_OFFSETS = range(-3, 21)
@@ -52,27 +51,39 @@ def _get_next_date(series: list[Offering]) -> Offering:
 async def _create_series(
     session: AsyncSession, center: SampleCenter, branch: Branch, weekly_class: WeeklyClass
 ) -> list[Offering]:
-    series_id = uuid4()
-    space = await get_space(session, branch, weekly_class.room)
     start_time = weekly_class.start_time
+    duration = timedelta(minutes=weekly_class.duration_minutes)
     daily_start_times = [
         center.get_local_time(offset, start_time.hour, start_time.minute) for offset in DAY_OFFSETS
     ]
+    last_date = get_local_date(daily_start_times[-1], branch.timezone)
+    shared_values = {
+        "title": weekly_class.title,
+        "category": weekly_class.category,
+        "description": weekly_class.description,
+        "what_to_bring": weekly_class.what_to_bring,
+        "instructor": weekly_class.instructor,
+        "space": await get_space(session, branch, weekly_class.room),
+        "capacity": weekly_class.capacity,
+        "min_age": weekly_class.min_age,
+    }
+    series = await create_empty_series(
+        session,
+        branch,
+        weekdays=sorted(weekday + 1 for weekday in weekly_class.weekdays),
+        start_time=start_time,
+        end_time=(datetime.combine(last_date, start_time) + duration).time(),
+        last_date=last_date,
+        **shared_values,
+    )
     return [
         await create_class(
             session,
             branch,
-            series_id=series_id,
-            title=weekly_class.title,
-            category=weekly_class.category,
-            description=weekly_class.description,
-            what_to_bring=weekly_class.what_to_bring,
-            instructor=weekly_class.instructor,
-            space=space,
+            series_id=series.id,
             start_times=[starts_at],
-            duration=timedelta(minutes=weekly_class.duration_minutes),
-            capacity=weekly_class.capacity,
-            min_age=weekly_class.min_age,
+            duration=duration,
+            **shared_values,
         )
         for starts_at in daily_start_times
         if starts_at.weekday() in weekly_class.weekdays

@@ -16,6 +16,12 @@ from fieldhouse.admin.members.logins import LoginView
 from fieldhouse.admin.members.people import PersonView
 from fieldhouse.admin.staff.incidents import IncidentView
 from fieldhouse.admin.staff.tasks import TaskView
+from fieldhouse.admin.timetable.classes import ClassView
+from fieldhouse.admin.timetable.events import EventView
+from fieldhouse.admin.timetable.forms import FormView
+from fieldhouse.admin.timetable.programs import ProgramView
+from fieldhouse.admin.timetable.sessions import SessionView
+from fieldhouse.admin.timetable.spaces import SpaceView
 
 VIEWS: list[type[RecordView[Any]] | type[PageView]] = [
     HouseholdView,
@@ -23,9 +29,15 @@ VIEWS: list[type[RecordView[Any]] | type[PageView]] = [
     LoginView,
     DeletionRequestView,
     MemberImportView,
+    SessionView,
+    ClassView,
+    ProgramView,
+    EventView,
     BranchUpdateView,
     TaskView,
     IncidentView,
+    SpaceView,
+    FormView,
     BranchView,
     MembershipTypeView,
     AdminAccountView,

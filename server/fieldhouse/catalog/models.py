@@ -1,9 +1,9 @@
-from datetime import datetime
+from datetime import date, datetime, time
 from enum import StrEnum
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, Uuid, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, UniqueConstraint, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -55,7 +55,49 @@ class Space(Entity):
         return self.name
 
 
-class Offering(Entity):
+class Listing(Entity):
+    """The columns that a class series passes on to the offering of each of its dates."""
+
+    __abstract__ = True
+
+    title: Mapped[str]
+    description: Mapped[str] = mapped_column(default="")
+    category: Mapped[Category]
+    what_to_bring: Mapped[str] = mapped_column(default="")
+    capacity: Mapped[int]
+    min_age: Mapped[int | None]
+    max_age: Mapped[int | None]
+    # An empty list admits every membership type.
+    membership_type_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+
+    def __str__(self) -> str:
+        return self.title
+
+
+class ClassSeries(Listing):
+    """A weekly class. It holds the usual values, from which a single date can differ."""
+
+    __tablename__ = "class_series"
+
+    branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"), index=True)
+    # ISO numbers in ascending order: Monday is 1.
+    weekdays: Mapped[list[int]] = mapped_column(ARRAY(Integer))
+    # Wall-clock times at the branch, so they hold across daylight saving changes.
+    start_time: Mapped[time]
+    end_time: Mapped[time]
+    # An extension starts on the day after this one.
+    last_date: Mapped[date]
+    space_id: Mapped[UUID | None] = mapped_column(ForeignKey("spaces.id", ondelete="SET NULL"))
+    instructor: Mapped[str | None]
+    staff_user_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    # Booking opens this many days before each date. Null opens it at once.
+    booking_window_days: Mapped[int | None]
+
+    branch: Mapped[Branch] = relationship(lazy="raise")
+    space: Mapped[Space | None] = relationship(lazy="raise")
+
+
+class Offering(Listing):
     """Something to register for: a program, one date of a class, an event or a rental."""
 
     __tablename__ = "offerings"
@@ -69,20 +111,10 @@ class Offering(Entity):
 
     kind: Mapped[OfferingKind]
     branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
-    # Shared by the dates of one weekly class.
-    series_id: Mapped[UUID | None] = mapped_column(index=True)
-    title: Mapped[str]
-    description: Mapped[str] = mapped_column(default="")
-    category: Mapped[Category]
-    what_to_bring: Mapped[str] = mapped_column(default="")
+    series_id: Mapped[UUID | None] = mapped_column(ForeignKey("class_series.id"), index=True)
     photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("uploads.id"), index=True)
-    capacity: Mapped[int]
     # The price of one spot.
     price_cents: Mapped[int] = mapped_column(default=0)
-    min_age: Mapped[int | None]
-    max_age: Mapped[int | None]
-    # An empty list admits every membership type.
-    membership_type_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     registration_opens_at: Mapped[datetime | None]
     # Null selects the kind's default; see registrations.cancellation.get_cancel_deadline.
     cancel_deadline: Mapped[datetime | None]
@@ -98,9 +130,6 @@ class Offering(Entity):
     occurrences: Mapped[list["Occurrence"]] = relationship(
         back_populates="offering", order_by="Occurrence.starts_at", lazy="raise"
     )
-
-    def __str__(self) -> str:
-        return self.title
 
 
 class Occurrence(Entity):
@@ -127,6 +156,9 @@ class Occurrence(Entity):
 
     offering: Mapped[Offering] = relationship(back_populates="occurrences", lazy="raise")
     space: Mapped[Space | None] = relationship(lazy="raise")
+
+    def __str__(self) -> str:
+        return self.offering.title
 
 
 class StaffAssignment(Base):

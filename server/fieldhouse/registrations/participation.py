@@ -74,7 +74,7 @@ async def check_participation(
     existing_registrations: Sequence[Registration] = (),
 ) -> dict[UUID, RuleViolation]:
     """Return the first violation of each person who cannot take part, by person id."""
-    overlaps = await _check_overlaps(session, offering, [person.id for person in persons])
+    overlaps = await check_overlaps(session, offering, [person.id for person in persons])
     violations = {}
     for person in persons:
         violation = (
@@ -123,7 +123,7 @@ def _check_not_registered(
     return None
 
 
-async def _check_overlaps(
+async def check_overlaps(
     session: AsyncSession, offering: Offering, person_ids: Sequence[UUID]
 ) -> dict[UUID, RuleViolation]:
     rows = await session.execute(

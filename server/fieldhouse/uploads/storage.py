@@ -29,13 +29,13 @@ def get_upload_path(settings: Settings, upload: Upload) -> Path:
     return settings.upload_directory / upload.filename
 
 
-def _detect_media_type(file: IO[bytes]) -> MediaType:
+def _detect_media_type(file: IO[bytes]) -> MediaType | None:
     file.seek(0)
     header = file.read(max(map(len, _SIGNATURES.values())))
     for media_type, signature in _SIGNATURES.items():
         if header.startswith(signature):
             return media_type
-    raise UnsupportedFileError("unsupported_file_type", _("Choose a JPEG, PNG or PDF file."))
+    return None
 
 
 async def _write_file(source: IO[bytes], path: Path) -> None:
@@ -52,7 +52,10 @@ async def store_upload(
     """Validate and store `file`. It is deleted after a day unless a record holds it by then."""
     if file.seek(0, os.SEEK_END) > MAX_FILE_BYTES:
         raise FileTooLargeError
-    upload = Upload(id=uuid4(), uploader_id=uploader_id, media_type=_detect_media_type(file))
+    media_type = _detect_media_type(file)
+    if media_type is None:
+        raise UnsupportedFileError("unsupported_file_type", _("Choose a JPEG, PNG or PDF file."))
+    upload = Upload(id=uuid4(), uploader_id=uploader_id, media_type=media_type)
     path = get_upload_path(settings, upload)
     if upload.media_type == MediaType.PDF:
         await _write_file(file, path)
@@ -63,6 +66,13 @@ async def store_upload(
     session.add(upload)
     await session.flush()
     return upload
+
+
+async def store_photo(session: AsyncSession, settings: Settings, *, file: IO[bytes]) -> Upload:
+    """Store an image that the branch uploads, which therefore has no uploader."""
+    if _detect_media_type(file) not in (MediaType.JPEG, MediaType.PNG):
+        raise UnsupportedFileError("unsupported_file_type", _("Choose a JPEG or PNG photo."))
+    return await store_upload(session, settings, file=file, uploader_id=None)
 
 
 def serve_upload(settings: Settings, upload: Upload) -> FileResponse:

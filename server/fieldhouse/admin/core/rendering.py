@@ -1,6 +1,7 @@
 """HTML responses, and the filters and globals of the templates."""
 
-from datetime import date, datetime
+from collections.abc import Sequence
+from datetime import date, datetime, time
 from http import HTTPStatus
 from zoneinfo import ZoneInfo
 
@@ -18,6 +19,10 @@ from fieldhouse.clock import get_current_time, get_local_date
 from fieldhouse.formatting import format_currency
 
 LOCALE = "en_US"
+# By ISO number.
+WEEKDAY_NAMES = {1: "Mon", 2: "Tue", 3: "Wed", 4: "Thu", 5: "Fri", 6: "Sat", 7: "Sun"}
+
+_IRREGULAR_LABELS = {"mind_body": "Mind & body"}
 
 
 async def render_page(
@@ -35,6 +40,18 @@ def format_date(day: date) -> str:
     return dates.format_date(day, "MMM d, y", LOCALE)
 
 
+def format_time(local_time: time | str) -> str:
+    """Format a wall-clock time, or its ISO text, as in "5:30 PM"."""
+    return dates.format_time(time.fromisoformat(str(local_time)), "h:mm a", locale=LOCALE)
+
+
+def format_weekdays(weekdays: Sequence[int]) -> str:
+    """Format ascending ISO numbers as in "Mon, Wed", or four or more in a row as in "Mon–Fri"."""
+    names = [WEEKDAY_NAMES[weekday] for weekday in weekdays]
+    is_range = len(weekdays) > 3 and weekdays[-1] - weekdays[0] == len(weekdays) - 1
+    return f"{names[0]}–{names[-1]}" if is_range else ", ".join(names)
+
+
 def format_local_date(instant: datetime, timezone: str) -> str:
     return format_date(get_local_date(instant, timezone))
 
@@ -49,7 +66,7 @@ def format_local_datetime(instant: datetime, timezone: str) -> str:
 
 def format_label(value: str) -> str:
     """Format an enum value such as `on_hold` as "On hold"."""
-    return value.replace("_", " ").capitalize()
+    return _IRREGULAR_LABELS.get(value, value.replace("_", " ").capitalize())
 
 
 @pass_context
@@ -67,6 +84,8 @@ def configure_templates(environment: Environment) -> None:
         local_datetime=format_local_datetime,
         local_time=format_local_time,
         money=_format_money,
+        time=format_time,
+        weekdays=format_weekdays,
     )
     environment.globals.update(
         build_record_url=build_record_url,
@@ -74,4 +93,5 @@ def configure_templates(environment: Environment) -> None:
         get_context=get_context,
         get_csrf_token=get_csrf_token,
         get_current_time=get_current_time,
+        get_local_date=get_local_date,
     )

@@ -75,6 +75,10 @@ class RecordView(ModelView, Generic[RecordT]):
     def select_records(self, context: AdminContext) -> Select[Any]:
         return select(self.model).where(self.get_scope(context)).options(*self.load_options)
 
+    async def load_rows(self, context: AdminContext, records: Sequence[RecordT]) -> Sequence[Any]:
+        """Return a page's `records` with further values. A `list_template` calls it if needed."""
+        return records
+
     async def load_details(self, context: AdminContext, record: RecordT) -> dict[str, Any]:
         """Return further values for `details_template`."""
         return {}

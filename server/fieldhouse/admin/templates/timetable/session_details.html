@@ -1,0 +1,33 @@
+{% extends "details.html" %}
+{% import "timetable/parts.html" as parts %}
+{% set offering = record.offering %}
+
+{% block subtitle %}{{ parts.session_tag(record) }}{{ offering.kind | label }} · {{ offering.branch }}{% endblock %}
+
+{% block content %}
+{% set parent_link %}
+  {% if offering.kind == "program" %}{{ ui.record_link("programs", offering) }}
+  {% elif offering.kind == "event" %}{{ ui.record_link("events", offering) }}
+  {% elif offering.series_id %}<a class="record-link" href="{{ build_record_url('classes', offering.series_id) }}">{{ offering }}, all dates</a>
+  {% elif rental_registration_id %}<a class="record-link" href="{{ build_record_url('rentals', rental_registration_id) }}">Rental request</a>
+  {% else %}{{ offering }}
+  {% endif %}
+{% endset %}
+<div class="columns">
+  <div class="stack">
+    {% call ui.section("Details") %}
+      {{ ui.detail_list([
+        ("Date", parts.session_day(record)),
+        ("Time", parts.time_range(record)),
+        ("Room", ui.record_link("spaces", record.space) if record.space else none),
+        ("Instructor", record.instructor),
+        ("Staff and volunteers", row.staff | join(", ")),
+        (offering.kind | label, parent_link),
+      ]) }}
+    {% endcall %}
+  </div>
+  <div class="stack">
+    {% if offering.kind != "rental" %}{{ parts.spots_section(row.occupancy, offering) }}{% endif %}
+  </div>
+</div>
+{% endblock %}

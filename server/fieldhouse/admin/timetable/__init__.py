@@ -1,0 +1,1 @@
+"""Programs, classes, events, sessions, forms and spaces."""

@@ -1,0 +1,171 @@
+"""Groups of fields that the program, class, event and session forms combine."""
+
+from dataclasses import fields
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from wtforms import Form, validators
+
+from fieldhouse.admin.core.choice_fields import (
+    CheckboxesField,
+    EnumField,
+    RecordField,
+    coerce_id,
+    create_record_choices,
+)
+from fieldhouse.admin.core.fields import (
+    DateField,
+    IntegerField,
+    MultilineField,
+    RowsField,
+    TextField,
+    TimeField,
+)
+from fieldhouse.admin.core.rendering import WEEKDAY_NAMES
+from fieldhouse.auth.models import Role, User
+from fieldhouse.catalog.models import Category, Space
+from fieldhouse.households.models import MembershipType
+from fieldhouse.timetable.listings import ListingDetails
+from fieldhouse.timetable.patterns import DatePattern, MeetingDetails, Schedule
+from fieldhouse.timetable.staffing import list_assignable_users
+
+MAX_AGE = 120
+MAX_CAPACITY = 10_000
+
+
+def create_capacity_field() -> IntegerField:
+    description = "New spots go to the waitlist first."
+    return IntegerField("Capacity", minimum=1, maximum=MAX_CAPACITY, description=description)
+
+
+def create_weekdays_field(label: str) -> CheckboxesField:
+    presence = validators.InputRequired("Choose at least one day.")
+    return CheckboxesField(label, [presence], coerce=int, choices=list(WEEKDAY_NAMES.items()))
+
+
+class SkippedDateRow(Form):
+    day = DateField("Date")
+
+
+class SkippedDatesField(RowsField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(
+            "Holidays and other days off",
+            SkippedDateRow,
+            max_row_count=60,
+            add_label="Skip a date",
+            **kwargs,
+        )
+
+    def get_dates(self) -> list[date]:
+        return [row["day"] for row in self.data]
+
+
+class BranchForm(Form):
+    """A form with choices that depend on the branch. Each group extends `load_choices`."""
+
+    async def load_choices(self, session: AsyncSession, branch_id: UUID) -> None:
+        pass
+
+
+class ListingFields(BranchForm):
+    title = TextField("Title", max_length=120)
+    category = EnumField("Category", Category)
+    description = MultilineField("Description", is_required=False)
+    what_to_bring = TextField("What to bring", max_length=500, is_required=False)
+    min_age = IntegerField("Youngest age", maximum=MAX_AGE, is_required=False)
+    max_age = IntegerField("Oldest age", maximum=MAX_AGE, is_required=False)
+    membership_type_ids = CheckboxesField(
+        "Membership types", coerce=coerce_id, description="Leave all unchecked to admit every type."
+    )
+
+    async def load_choices(self, session: AsyncSession, branch_id: UUID) -> None:
+        await super().load_choices(session, branch_id)
+        types = await session.scalars(select(MembershipType).order_by(MembershipType.name))
+        self.membership_type_ids.set_choices(create_record_choices(types))
+
+    def get_listing(self) -> ListingDetails:
+        names = (field.name for field in fields(ListingDetails))
+        return ListingDetails(**{name: self[name].data for name in names})
+
+
+class MeetingFields(BranchForm):
+    start_time = TimeField("Starts")
+    end_time = TimeField("Ends")
+    space_id = RecordField("Room", is_required=False, blank_label="No room")
+    instructor = TextField("Instructor", is_required=False, description="The name members see.")
+
+    async def load_choices(self, session: AsyncSession, branch_id: UUID) -> None:
+        await super().load_choices(session, branch_id)
+        statement = select(Space).filter_by(branch_id=branch_id).order_by(Space.name)
+        self.space_id.set_choices(create_record_choices(await session.scalars(statement)))
+
+    def get_meeting(self) -> MeetingDetails:
+        return MeetingDetails(
+            start_time=self.start_time.data,
+            end_time=self.end_time.data,
+            space_id=self.space_id.data,
+            instructor=self.instructor.data or None,
+        )
+
+
+def _format_staff_name(user: User) -> str:
+    return user.person.full_name + ("" if Role.STAFF in user.roles else " (volunteer)")
+
+
+class StaffFields(BranchForm):
+    staff_user_ids = CheckboxesField(
+        "Staff and volunteers",
+        coerce=coerce_id,
+        description="They take attendance or scan tickets, and can read the safety sheets.",
+    )
+
+    async def load_choices(self, session: AsyncSession, branch_id: UUID) -> None:
+        await super().load_choices(session, branch_id)
+        users = await list_assignable_users(session, branch_id)
+        self.staff_user_ids.set_choices([(user.id, _format_staff_name(user)) for user in users])
+        if not users:
+            self.staff_user_ids.description = "None yet. Give someone a role under People."
+
+
+class ScheduleFields(MeetingFields, StaffFields):
+    """The schedule of something that meets once."""
+
+    first_date = DateField("Date")
+
+    def get_dates(self) -> DatePattern:
+        return DatePattern(first_date=self.first_date.data, last_date=self.first_date.data)
+
+    def get_schedule(self) -> Schedule:
+        return Schedule(
+            dates=self.get_dates(),
+            meeting=self.get_meeting(),
+            staff_user_ids=self.staff_user_ids.data,
+        )
+
+
+class WeeklyScheduleFields(ScheduleFields):
+    first_date = DateField("First date")
+    last_date = DateField("Last date")
+    weekdays = create_weekdays_field("Meets on")
+    skipped_dates = SkippedDatesField()
+
+    def get_dates(self) -> DatePattern:
+        return DatePattern(
+            first_date=self.first_date.data,
+            last_date=self.last_date.data,
+            weekdays=self.weekdays.data,
+            skipped_dates=self.skipped_dates.get_dates(),
+        )
+
+
+class CancellationForm(Form):
+    reason = MultilineField(
+        "Message to members",
+        max_length=500,
+        is_required=False,
+        description="Added to the notification and the email.",
+    )

@@ -1,0 +1,160 @@
+"""The actions that set a space's rental terms, hours, extras and closures."""
+
+from collections import defaultdict
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from wtforms import BooleanField, Form
+
+from fieldhouse.admin.core.fields import (
+    IntegerField,
+    LocalDateTimeField,
+    MoneyField,
+    MultilineField,
+    RowsField,
+    TextField,
+    TimeField,
+)
+from fieldhouse.admin.core.record_pages import EditAction, RecordAction
+from fieldhouse.admin.timetable.field_groups import MAX_CAPACITY, create_weekdays_field
+from fieldhouse.catalog.models import Space
+from fieldhouse.rentals.models import Extra, OpeningHours, RentalTerms
+from fieldhouse.timetable.spaces import (
+    OpeningPeriod,
+    add_closure,
+    replace_extras,
+    replace_opening_hours,
+)
+
+
+async def list_opening_rows(session: AsyncSession, space_id: UUID) -> list[dict[str, Any]]:
+    """Return the space's hours as values of OpeningRow, with equal hours in one row."""
+    periods = await session.scalars(
+        select(OpeningHours)
+        .filter_by(space_id=space_id)
+        .order_by(OpeningHours.weekday, OpeningHours.opens_at)
+    )
+    weekdays_by_times = defaultdict(list)
+    for period in periods:
+        weekdays_by_times[period.opens_at, period.closes_at].append(period.weekday)
+    return [
+        {"weekdays": weekdays, "opens_at": opens_at, "closes_at": closes_at}
+        for (opens_at, closes_at), weekdays in weekdays_by_times.items()
+    ]
+
+
+async def list_extra_rows(session: AsyncSession, space_id: UUID) -> list[dict[str, Any]]:
+    extras = await session.scalars(select(Extra).filter_by(space_id=space_id).order_by(Extra.name))
+    return [{"name": extra.name, "price_cents": extra.price_cents} for extra in extras]
+
+
+class RentalTermsForm(Form):
+    is_listed = BooleanField("Members can request it in the app", default=True)
+    description = MultilineField("Description", is_required=False)
+    hourly_cents = MoneyField("Price per hour")
+    max_headcount = IntegerField("Most people", minimum=1, maximum=MAX_CAPACITY)
+    deposit_percent = IntegerField("Deposit (percent)", maximum=100, default=25)
+    cancel_cutoff_hours = IntegerField(
+        "Cancellation deadline (hours before)", maximum=24 * 180, default=48
+    )
+
+
+class EditRentalTerms(EditAction[Space, RentalTermsForm]):
+    slug = "rental-terms"
+    label = "Edit rental terms"
+    form_class = RentalTermsForm
+    is_in_header = False
+
+    def get_description(self) -> str:
+        return "Rentals that are already requested or approved keep their terms."
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        return RentalTermsForm(obj=await self.session.get(RentalTerms, self.record.id)).data
+
+    async def submit(self, form: RentalTermsForm) -> None:
+        await self.session.merge(RentalTerms(space_id=self.record.id, **form.data))
+
+
+class OpeningRow(Form):
+    weekdays = create_weekdays_field("Days")
+    opens_at = TimeField("From")
+    closes_at = TimeField("Until")
+
+
+class OpeningHoursForm(Form):
+    periods = RowsField("Hours", OpeningRow, max_row_count=28, add_label="Add hours")
+
+
+class EditOpeningHours(EditAction[Space, OpeningHoursForm]):
+    slug = "hours"
+    label = "Edit rental hours"
+    form_class = OpeningHoursForm
+    is_in_header = False
+
+    def get_description(self) -> str:
+        return "Members can request any free time within these hours. For midnight, enter 12:00 AM."
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        return {"periods": await list_opening_rows(self.session, self.record.id)}
+
+    async def submit(self, form: OpeningHoursForm) -> None:
+        periods = [
+            OpeningPeriod(weekday, row["opens_at"], row["closes_at"])
+            for row in form.periods.data
+            for weekday in row["weekdays"]
+        ]
+        await replace_opening_hours(self.session, space_id=self.record.id, periods=periods)
+
+
+class ExtraRow(Form):
+    name = TextField("Name")
+    price_cents = MoneyField("Price per rental")
+
+
+class ExtrasForm(Form):
+    extras = RowsField("Extras", ExtraRow, max_row_count=30, add_label="Add extra")
+
+
+class EditExtras(EditAction[Space, ExtrasForm]):
+    slug = "extras"
+    label = "Edit extras"
+    form_class = ExtrasForm
+    is_in_header = False
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        return {"extras": await list_extra_rows(self.session, self.record.id)}
+
+    async def submit(self, form: ExtrasForm) -> None:
+        await replace_extras(self.session, space_id=self.record.id, extras=form.extras.data)
+
+
+class ClosureForm(Form):
+    starts_at = LocalDateTimeField("Closed from")
+    ends_at = LocalDateTimeField("Closed until")
+    reason = TextField("Reason", max_length=200, is_required=False, description="Members see it.")
+
+
+class AddClosure(RecordAction[Space, ClosureForm]):
+    slug = "add-closure"
+    label = "Add closure"
+    form_class = ClosureForm
+    success_message = "Closure added."
+    is_in_header = False
+
+    def get_description(self) -> str:
+        return (
+            "Members can't request the space while it's closed. Nothing is cancelled: the space's "
+            "page lists the sessions that you need to move or cancel."
+        )
+
+    async def submit(self, form: ClosureForm) -> None:
+        timezone = self.record.branch.timezone
+        await add_closure(
+            self.session,
+            space_id=self.record.id,
+            starts_at=form.starts_at.get_instant(timezone),
+            ends_at=form.ends_at.get_instant(timezone),
+            reason=form.reason.data,
+        )

@@ -1,0 +1,168 @@
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy.orm import joinedload
+from wtforms import Form
+
+from fieldhouse.admin.core.choice_fields import EnumField, RecordField
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.fields import TextField
+from fieldhouse.admin.core.filters import BranchFilter
+from fieldhouse.admin.core.record_pages import CreatePage, DeleteAction, EditAction, RecordAction
+from fieldhouse.admin.core.rendering import format_local_datetime
+from fieldhouse.admin.core.scoped_fields import BranchField
+from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.timetable.queries import list_session_rows
+from fieldhouse.admin.timetable.rental_setup import (
+    AddClosure,
+    EditExtras,
+    EditOpeningHours,
+    EditRentalTerms,
+    list_extra_rows,
+    list_opening_rows,
+)
+from fieldhouse.catalog.models import Occurrence, Space, SpaceType
+from fieldhouse.registrations.occupancy import CURRENT_TIME
+from fieldhouse.rentals.models import Closure, RentalTerms
+from fieldhouse.timetable.spaces import delete_space, ensure_space_name_is_unused
+
+NEXT_SESSION_COUNT = 8
+
+_IS_DURING_CLOSURE = exists().where(
+    Closure.space_id == Occurrence.space_id,
+    Closure.starts_at < Occurrence.ends_at,
+    Closure.ends_at > Occurrence.starts_at,
+)
+
+
+async def _list_upcoming_closures(context: AdminContext, space: Space) -> list[Closure]:
+    closures = await context.session.scalars(
+        select(Closure)
+        .where(Closure.space_id == space.id, Closure.ends_at > CURRENT_TIME)
+        .order_by(Closure.starts_at)
+    )
+    return list(closures)
+
+
+class SpaceForm(Form):
+    branch_id = BranchField()
+    name = TextField("Name")
+    type = EnumField("Type", SpaceType)
+
+
+class AddSpace(CreatePage[Space, SpaceForm]):
+    label = "Add space"
+    form_class = SpaceForm
+    success_message = "Space added. To rent it out, set its rental terms and hours."
+
+    async def create_record(self, form: SpaceForm) -> Space:
+        await ensure_space_name_is_unused(
+            self.session, branch_id=form.branch_id.data, name=form.name.data
+        )
+        return Space(**form.data)
+
+
+class EditSpace(EditAction[Space, SpaceForm]):
+    label = "Edit space"
+    form_class = SpaceForm
+
+    async def prepare_form(self, form: SpaceForm) -> None:
+        del form["branch_id"]
+
+    async def submit(self, form: SpaceForm) -> None:
+        space = self.record
+        await ensure_space_name_is_unused(
+            self.session, branch_id=space.branch_id, name=form.name.data, excluded_id=space.id
+        )
+        await super().submit(form)
+
+
+class DeleteSpace(DeleteAction[Space]):
+    label = "Delete space"
+
+    async def submit(self, form: Form) -> None:
+        await delete_space(self.session, space_id=self.record.id)
+        self.return_url = self.view.url
+
+
+class ClosureRemovalForm(Form):
+    closure_id = RecordField("Closure")
+
+
+class RemoveClosure(RecordAction[Space, ClosureRemovalForm]):
+    slug = "remove-closure"
+    label = "Remove closure"
+    form_class = ClosureRemovalForm
+    success_message = "Closure removed."
+    is_destructive = True
+    is_in_header = False
+
+    def get_description(self) -> str:
+        return "Members will be able to request the space for that time again."
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        return {"closure_id": self.context.request.query_params.get("closure")}
+
+    async def prepare_form(self, form: ClosureRemovalForm) -> None:
+        timezone = self.record.branch.timezone
+        form.closure_id.set_choices(
+            [
+                (closure.id, f"{closure} ({format_local_datetime(closure.starts_at, timezone)})")
+                for closure in await _list_upcoming_closures(self.context, self.record)
+            ]
+        )
+
+    async def submit(self, form: ClosureRemovalForm) -> None:
+        await self.session.execute(delete(Closure).filter_by(id=form.closure_id.data))
+
+
+class SpaceView(RecordView[Space], model=Space):
+    slug = "spaces"
+    name_plural = "Spaces"
+    category = Section.SETUP
+    icon = "door"
+    list_template = "timetable/space_list.html"
+    details_template = "timetable/space_details.html"
+    load_options = (joinedload(Space.branch),)
+    ordering = (Space.name, Space.id)
+    search_columns = (Space.name,)
+    column_filters = (BranchFilter(Space.branch_id),)
+    pages = (AddSpace,)
+    actions = (
+        EditSpace,
+        EditRentalTerms,
+        EditOpeningHours,
+        EditExtras,
+        AddClosure,
+        RemoveClosure,
+        DeleteSpace,
+    )
+
+    def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
+        return context.match_branch(Space.branch_id)
+
+    async def load_rows(
+        self, context: AdminContext, records: Sequence[Space]
+    ) -> Sequence[tuple[Space, RentalTerms | None]]:
+        rental_terms = await context.session.scalars(
+            select(RentalTerms).where(RentalTerms.space_id.in_(space.id for space in records))
+        )
+        terms_by_space_id = {terms.space_id: terms for terms in rental_terms}
+        return [(space, terms_by_space_id.get(space.id)) for space in records]
+
+    async def load_details(self, context: AdminContext, record: Space) -> dict[str, Any]:
+        session = context.session
+        conditions = (
+            Occurrence.space_id == record.id,
+            Occurrence.cancelled_at.is_(None),
+            Occurrence.ends_at > CURRENT_TIME,
+        )
+        return {
+            "terms": await session.get(RentalTerms, record.id),
+            "opening_rows": await list_opening_rows(session, record.id),
+            "extras": await list_extra_rows(session, record.id),
+            "closures": await _list_upcoming_closures(context, record),
+            "next_rows": await list_session_rows(session, *conditions, limit=NEXT_SESSION_COUNT),
+            "closed_rows": await list_session_rows(session, *conditions, _IS_DURING_CLOSURE),
+        }

@@ -1,0 +1,1 @@
+"""Creation and change of what a branch offers: programs, classes, events and spaces."""

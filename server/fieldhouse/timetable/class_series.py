@@ -1,0 +1,139 @@
+"""Weekly classes. Each date is its own offering, generated from the series."""
+
+from collections.abc import Collection
+from dataclasses import asdict
+from datetime import UTC, date, datetime, timedelta
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.models import ClassSeries, Offering, OfferingKind
+from fieldhouse.catalog.scheduling import schedule_offerings
+from fieldhouse.clock import get_current_date
+from fieldhouse.errors import InvalidInputError
+from fieldhouse.formatting import format_day
+from fieldhouse.i18n import _
+from fieldhouse.registrations.reconciliation import reconcile_offering
+from fieldhouse.timetable.listings import ListingDetails, get_listing_details, set_listing_details
+from fieldhouse.timetable.locking import (
+    lock_branch_spaces,
+    lock_participants,
+    lock_remaining_class_dates,
+    lock_series,
+)
+from fieldhouse.timetable.patterns import DatePattern, MeetingDetails, Schedule, build_occurrences
+from fieldhouse.timetable.staffing import replace_assignments
+
+
+async def create_class_series(
+    session: AsyncSession,
+    *,
+    branch: Branch,
+    listing: ListingDetails,
+    schedule: Schedule,
+    capacity: int,
+    booking_window_days: int | None = None,
+) -> ClassSeries:
+    series = ClassSeries(
+        branch_id=branch.id,
+        capacity=capacity,
+        booking_window_days=booking_window_days,
+        weekdays=sorted(set(schedule.dates.weekdays)),
+        last_date=schedule.dates.last_date,
+        staff_user_ids=list(schedule.staff_user_ids),
+        **asdict(schedule.meeting),
+    )
+    set_listing_details(series, listing)
+    session.add(series)
+    await session.flush()
+    await _schedule_dates(session, series, schedule.dates, branch.timezone)
+    return series
+
+
+async def extend_class_series(
+    session: AsyncSession, *, series_id: UUID, last_date: date, skipped_dates: Collection[date] = ()
+) -> None:
+    """Add the dates after the series' current end. Changes to single dates are not repeated."""
+    series = await session.get_one(ClassSeries, series_id)
+    branch = await session.get_one(Branch, series.branch_id)
+    await lock_branch_spaces(session, branch.id)
+    series = await lock_series(session, series_id)
+
+    first_date = max(series.last_date + timedelta(days=1), get_current_date(branch.timezone))
+    if last_date < first_date:
+        message = _("Choose {date} or a later date.", date=format_day(first_date))
+        raise InvalidInputError({"lastDate": message})
+    dates = DatePattern(
+        first_date=first_date,
+        last_date=last_date,
+        weekdays=series.weekdays,
+        skipped_dates=skipped_dates,
+    )
+    await _schedule_dates(session, series, dates, branch.timezone)
+    series.last_date = last_date
+
+
+async def update_class_series(
+    session: AsyncSession,
+    *,
+    series_id: UUID,
+    listing: ListingDetails,
+    booking_window_days: int | None,
+) -> None:
+    """Edit the series and its dates that have not ended. Existing bookings stay."""
+    series = await lock_series(session, series_id)
+    offerings = await lock_remaining_class_dates(session, series_id)
+    await lock_participants(session, offerings)
+    set_listing_details(series, listing)
+    series.booking_window_days = booking_window_days
+    for offering in offerings:
+        set_listing_details(offering, listing)
+        offering.registration_opens_at = calculate_opening_time(
+            series, offering.starts_at, offering.branch.timezone
+        )
+    for offering in offerings:
+        await reconcile_offering(session, offering)
+
+
+def calculate_opening_time(
+    series: ClassSeries, starts_at: datetime, timezone: str
+) -> datetime | None:
+    """Return when booking opens for the date at `starts_at`: the same local time, days earlier."""
+    if series.booking_window_days is None:
+        return None
+    local_start = starts_at.astimezone(ZoneInfo(timezone))
+    return (local_start - timedelta(days=series.booking_window_days)).astimezone(UTC)
+
+
+def get_usual_meeting(series: ClassSeries) -> MeetingDetails:
+    return MeetingDetails(
+        start_time=series.start_time,
+        end_time=series.end_time,
+        space_id=series.space_id,
+        instructor=series.instructor,
+    )
+
+
+async def _schedule_dates(
+    session: AsyncSession, series: ClassSeries, dates: DatePattern, timezone: str
+) -> None:
+    schedule = Schedule(dates=dates, meeting=get_usual_meeting(series))
+    occurrences = build_occurrences(schedule, timezone)
+    offerings = []
+    for occurrence in occurrences:
+        offering = Offering(
+            kind=OfferingKind.CLASS,
+            branch_id=series.branch_id,
+            series_id=series.id,
+            capacity=series.capacity,
+            registration_opens_at=calculate_opening_time(series, occurrence.starts_at, timezone),
+            occurrences=[occurrence],
+        )
+        set_listing_details(offering, get_listing_details(series))
+        offerings.append(offering)
+    await schedule_offerings(session, offerings)
+    await replace_assignments(
+        session, occurrences, branch_id=series.branch_id, user_ids=series.staff_user_ids
+    )

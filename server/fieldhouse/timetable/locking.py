@@ -1,0 +1,116 @@
+"""Locks for a change to the timetable, in the order spaces, class series, offerings, persons."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm.attributes import set_committed_value
+
+from fieldhouse.catalog.models import ClassSeries, Occurrence, Offering, Space
+from fieldhouse.catalog.scheduling import lock_spaces
+from fieldhouse.clock import get_current_time
+from fieldhouse.errors import ConflictError
+from fieldhouse.households.queries import lock_persons
+from fieldhouse.i18n import _
+from fieldhouse.registrations.models import Participant
+
+
+@dataclass(frozen=True)
+class MeetingSelection:
+    # In order of time, starting with the selected one. Each has its offering and branch loaded.
+    occurrences: list[Occurrence]
+    # Set when the selection is the rest of a class series, whose later dates inherit the change.
+    series: ClassSeries | None
+
+    @property
+    def offerings(self) -> list[Offering]:
+        return list(dict.fromkeys(occurrence.offering for occurrence in self.occurrences))
+
+    @property
+    def timezone(self) -> str:
+        return self.occurrences[0].offering.branch.timezone
+
+
+async def lock_branch_spaces(session: AsyncSession, branch_id: UUID) -> None:
+    """Lock all of them, because the ones in use are known only after the offerings are locked."""
+    space_ids = await session.scalars(select(Space.id).filter_by(branch_id=branch_id))
+    await lock_spaces(session, space_ids.all())
+
+
+async def lock_series(session: AsyncSession, series_id: UUID) -> ClassSeries:
+    return await session.get_one(
+        ClassSeries, series_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+async def lock_offerings(session: AsyncSession, condition: ColumnElement[bool]) -> list[Offering]:
+    """Lock the matching offerings and return them with branch, forms and occurrences loaded."""
+    result = await session.scalars(
+        select(Offering)
+        .where(condition)
+        .options(
+            joinedload(Offering.branch, innerjoin=True),
+            selectinload(Offering.forms),
+            selectinload(Offering.occurrences),
+        )
+        .order_by(Offering.id)
+        .with_for_update(of=Offering, key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    offerings = list(result)
+    for offering in offerings:
+        for occurrence in offering.occurrences:
+            set_committed_value(occurrence, "offering", offering)
+    return offerings
+
+
+async def lock_remaining_class_dates(session: AsyncSession, series_id: UUID) -> list[Offering]:
+    return await lock_offerings(
+        session, and_(Offering.series_id == series_id, Offering.ends_at > get_current_time())
+    )
+
+
+async def lock_participants(session: AsyncSession, offerings: Collection[Offering]) -> None:
+    """Lock everyone registered or waiting at once, so that reconciling each offering adds none."""
+    person_ids = await session.scalars(
+        select(Participant.person_id).where(
+            Participant.offering_id.in_(offering.id for offering in offerings),
+            Participant.is_active,
+        )
+    )
+    await lock_persons(session, set(person_ids))
+
+
+def is_changeable(record: Occurrence | Offering) -> bool:
+    return record.cancelled_at is None and record.ends_at > get_current_time()
+
+
+async def lock_meetings(
+    session: AsyncSession, occurrence_id: UUID, *, include_following: bool
+) -> MeetingSelection:
+    """Lock a meeting and optionally the later ones of its class series or program."""
+    offering = (
+        await session.scalars(
+            select(Offering).join(Offering.occurrences).where(Occurrence.id == occurrence_id)
+        )
+    ).one()
+    await lock_branch_spaces(session, offering.branch_id)
+    if include_following and offering.series_id is not None:
+        series = await lock_series(session, offering.series_id)
+        offerings = await lock_remaining_class_dates(session, offering.series_id)
+    else:
+        series = None
+        offerings = await lock_offerings(session, Offering.id == offering.id)
+
+    occurrences = sorted(
+        (item for offering in offerings for item in offering.occurrences if is_changeable(item)),
+        key=lambda occurrence: occurrence.starts_at,
+    )
+    occurrence_ids = [occurrence.id for occurrence in occurrences]
+    if occurrence_id not in occurrence_ids:
+        raise ConflictError("session_closed", _("This session has ended or was cancelled."))
+    remaining = occurrences[occurrence_ids.index(occurrence_id) :]
+    return MeetingSelection(remaining if include_following else remaining[:1], series)

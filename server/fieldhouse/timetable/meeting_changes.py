@@ -1,0 +1,130 @@
+"""A change to one meeting, or to it and all that follow in its class series or program."""
+
+from dataclasses import replace
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.catalog.models import ClassSeries, Occurrence, Offering
+from fieldhouse.catalog.scheduling import ensure_spaces_are_free, update_offering_span
+from fieldhouse.checkout.offering_changes import change_capacity
+from fieldhouse.clock import get_current_time, get_local_date
+from fieldhouse.errors import ConflictError, InvalidInputError
+from fieldhouse.formatting import format_date_time
+from fieldhouse.i18n import _
+from fieldhouse.timetable.class_series import calculate_opening_time
+from fieldhouse.timetable.locking import MeetingSelection, lock_meetings, lock_participants
+from fieldhouse.timetable.notifications import MeetingChange, notify_meetings_changed
+from fieldhouse.timetable.patterns import MeetingDetails, get_meeting_details, place_occurrence
+from fieldhouse.timetable.validation import (
+    ensure_meetings_are_disjoint,
+    ensure_participants_are_free,
+    validate_registration_period,
+)
+
+
+async def change_meetings(
+    session: AsyncSession,
+    *,
+    occurrence_id: UUID,
+    meeting: MeetingDetails,
+    day: date | None = None,
+    capacity: int | None = None,
+    include_following: bool = False,
+) -> None:
+    """Change the meeting and notify its registrants. A `day` or `capacity` of None is unchanged.
+
+    Following meetings receive only the values that differ from this meeting's current ones, so a
+    new room keeps a substitute who was arranged for a later date.
+    """
+    selection = await lock_meetings(session, occurrence_id, include_following=include_following)
+    await lock_participants(session, selection.offerings)
+    selected, timezone = selection.occurrences[0], selection.timezone
+    new_day = None if day == get_local_date(selected.starts_at, timezone) else day
+    if new_day is not None and include_following:
+        raise InvalidInputError({"day": _("Only one session at a time can move to another date.")})
+
+    new_values = _find_new_values(get_meeting_details(selected, timezone), meeting)
+    changes = [_apply_values(item, new_values, new_day) for item in selection.occurrences]
+    for offering in selection.offerings:
+        ensure_meetings_are_disjoint(offering.occurrences, timezone)
+    await ensure_spaces_are_free(session, selection.occurrences)
+    if selection.series is not None:
+        for name, value in new_values.items():
+            setattr(selection.series, name, value)
+
+    for offering, offering_changes in _group_by_offering(changes).items():
+        if any(change.has_new_time for change in offering_changes):
+            await _reschedule_offering(session, offering)
+        await notify_meetings_changed(session, offering, offering_changes)
+    if capacity is not None and capacity != selected.offering.capacity:
+        await _change_capacities(session, selection, capacity)
+
+
+def _find_new_values(current: MeetingDetails, requested: MeetingDetails) -> dict[str, Any]:
+    values: dict[str, Any] = {}
+    # The times change as a pair, or a meeting that was moved before could end before its start.
+    if (requested.start_time, requested.end_time) != (current.start_time, current.end_time):
+        values.update(start_time=requested.start_time, end_time=requested.end_time)
+    if requested.space_id != current.space_id:
+        values.update(space_id=requested.space_id)
+    if requested.instructor != current.instructor:
+        values.update(instructor=requested.instructor)
+    return values
+
+
+def _apply_values(
+    occurrence: Occurrence, new_values: dict[str, Any], new_day: date | None
+) -> MeetingChange:
+    timezone = occurrence.offering.branch.timezone
+    previous_starts_at = occurrence.starts_at
+    previous = get_meeting_details(occurrence, timezone)
+    meeting = replace(previous, **new_values)
+    day = new_day or get_local_date(previous_starts_at, timezone)
+    place_occurrence(occurrence, day, meeting, timezone)
+
+    has_new_start = new_day is not None or meeting.start_time != previous.start_time
+    if has_new_start and occurrence.starts_at <= get_current_time():
+        raise InvalidInputError({"startTime": _("That date and time have already passed.")})
+    return MeetingChange(
+        occurrence=occurrence,
+        previous_starts_at=previous_starts_at,
+        has_new_time=has_new_start or meeting.end_time != previous.end_time,
+        has_new_space=meeting.space_id != previous.space_id,
+        has_new_instructor=meeting.instructor != previous.instructor,
+    )
+
+
+def _group_by_offering(changes: list[MeetingChange]) -> dict[Offering, list[MeetingChange]]:
+    changes_by_offering: dict[Offering, list[MeetingChange]] = {}
+    for change in changes:
+        if not change.is_empty:
+            changes_by_offering.setdefault(change.occurrence.offering, []).append(change)
+    return changes_by_offering
+
+
+async def _reschedule_offering(session: AsyncSession, offering: Offering) -> None:
+    update_offering_span(offering)
+    if offering.series_id is not None:
+        series = await session.get_one(ClassSeries, offering.series_id)
+        offering.registration_opens_at = calculate_opening_time(
+            series, offering.starts_at, offering.branch.timezone
+        )
+    validate_registration_period(offering)
+    await ensure_participants_are_free(session, offering)
+
+
+async def _change_capacities(
+    session: AsyncSession, selection: MeetingSelection, capacity: int
+) -> None:
+    if selection.series is not None:
+        selection.series.capacity = capacity
+    for offering in selection.offerings:
+        try:
+            await change_capacity(session, offering_id=offering.id, capacity=capacity)
+        except ConflictError as error:
+            start_time = format_date_time(offering.starts_at, offering.branch.timezone)
+            message = _("{time}: {reason}", time=start_time, reason=error.message)
+            raise InvalidInputError({"capacity": message}) from error

@@ -1,0 +1,117 @@
+"""Notifications to everyone who is registered or waiting when meetings change."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.catalog.models import Occurrence, Offering, Space
+from fieldhouse.formatting import format_date_time, format_time
+from fieldhouse.i18n import LazyText, _
+from fieldhouse.notifications.types import NotificationType
+from fieldhouse.registrations.lifecycle import INACTIVE_STATUSES
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.notifications import notify_registrants
+from fieldhouse.registrations.reconciliation import list_offering_registrations
+
+
+@dataclass(frozen=True, kw_only=True)
+class MeetingChange:
+    """How `occurrence`, which holds the new values, differs from its previous state."""
+
+    occurrence: Occurrence
+    previous_starts_at: datetime
+    has_new_time: bool
+    has_new_space: bool
+    has_new_instructor: bool
+
+    @property
+    def is_empty(self) -> bool:
+        return not (self.has_new_time or self.has_new_space or self.has_new_instructor)
+
+
+async def notify_meetings_changed(
+    session: AsyncSession, offering: Offering, changes: Sequence[MeetingChange]
+) -> None:
+    """Send one notification for each registration, which describes the first of `changes`."""
+    previous_time = format_date_time(changes[0].previous_starts_at, offering.branch.timezone)
+    if len(changes) == 1:
+        introduction = _("There's a change for {time}.", time=previous_time)
+    else:
+        introduction = _("There's a change for {time} and the dates after it.", time=previous_time)
+    await _notify_active_registrations(
+        session,
+        offering,
+        NotificationType.SCHEDULE_CHANGED,
+        title=_("Schedule change: {title}", title=offering.title),
+        sentences=[introduction, *await _describe_change(session, offering, changes[0])],
+    )
+
+
+async def notify_meetings_added(
+    session: AsyncSession, offering: Offering, occurrences: Sequence[Occurrence]
+) -> None:
+    first_time = format_date_time(occurrences[0].starts_at, offering.branch.timezone)
+    if len(occurrences) == 1:
+        sentence = _("We added a meeting: {time}.", time=first_time)
+    else:
+        sentence = _(
+            "We added {count} meetings, starting {time}.", count=len(occurrences), time=first_time
+        )
+    await _notify_active_registrations(
+        session,
+        offering,
+        NotificationType.SCHEDULE_CHANGED,
+        title=_("Schedule change: {title}", title=offering.title),
+        sentences=[sentence],
+    )
+
+
+async def notify_meeting_cancelled(
+    session: AsyncSession, occurrence: Occurrence, reason: str
+) -> None:
+    offering = occurrence.offering
+    sentence = _(
+        "The meeting on {time} is cancelled. The other dates are unchanged.",
+        time=format_date_time(occurrence.starts_at, offering.branch.timezone),
+    )
+    await _notify_active_registrations(
+        session,
+        offering,
+        NotificationType.CANCELLED_BY_BRANCH,
+        title=_("One meeting cancelled: {title}", title=offering.title),
+        sentences=[sentence, reason],
+    )
+
+
+async def _describe_change(
+    session: AsyncSession, offering: Offering, change: MeetingChange
+) -> list[LazyText]:
+    occurrence = change.occurrence
+    unannounced = _("to be announced")
+    sentences = []
+    if change.has_new_time:
+        start = format_date_time(occurrence.starts_at, offering.branch.timezone)
+        end = format_time(occurrence.ends_at, offering.branch.timezone)
+        sentences.append(_("New time: {start} to {end}.", start=start, end=end))
+    if change.has_new_space:
+        space = await session.get(Space, occurrence.space_id) if occurrence.space_id else None
+        sentences.append(_("New room: {room}.", room=space.name if space else unannounced))
+    if change.has_new_instructor:
+        sentences.append(_("Instructor: {name}.", name=occurrence.instructor or unannounced))
+    return sentences
+
+
+async def _notify_active_registrations(
+    session: AsyncSession,
+    offering: Offering,
+    notification_type: NotificationType,
+    *,
+    title: LazyText,
+    sentences: Sequence[LazyText | str],
+) -> None:
+    body = LazyText(lambda: " ".join(map(str, sentences)).strip())
+    is_active = Registration.status.not_in(INACTIVE_STATUSES)
+    for registration in await list_offering_registrations(session, offering, is_active):
+        await notify_registrants(session, registration, notification_type, title=title, body=body)

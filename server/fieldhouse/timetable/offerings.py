@@ -1,0 +1,106 @@
+"""Creation and editing of programs and events."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.eligibility import check_front_desk_window
+from fieldhouse.catalog.models import Form, Offering, OfferingKind
+from fieldhouse.catalog.scheduling import (
+    ensure_spaces_are_free,
+    schedule_offerings,
+    update_offering_span,
+)
+from fieldhouse.checkout.offering_changes import change_capacity
+from fieldhouse.errors import ConflictError
+from fieldhouse.timetable.listings import ListingDetails, set_listing_details
+from fieldhouse.timetable.locking import lock_branch_spaces, lock_offerings, lock_participants
+from fieldhouse.timetable.notifications import notify_meetings_added
+from fieldhouse.timetable.patterns import Schedule, build_occurrences
+from fieldhouse.timetable.staffing import replace_assignments
+from fieldhouse.timetable.validation import (
+    ensure_meetings_are_disjoint,
+    ensure_participants_are_free,
+    validate_registration_period,
+)
+
+
+@dataclass(frozen=True, kw_only=True)
+class OfferingDetails:
+    listing: ListingDetails
+    capacity: int
+    price_cents: int = 0
+    registration_opens_at: datetime | None = None
+    cancel_deadline: datetime | None = None
+    form_ids: Collection[UUID] = ()
+
+
+async def create_offering(
+    session: AsyncSession,
+    *,
+    kind: OfferingKind,
+    branch: Branch,
+    details: OfferingDetails,
+    schedule: Schedule,
+) -> Offering:
+    occurrences = build_occurrences(schedule, branch.timezone)
+    offering = Offering(
+        kind=kind, branch_id=branch.id, capacity=details.capacity, occurrences=occurrences
+    )
+    update_offering_span(offering)
+    await _apply_details(session, offering, details)
+    await schedule_offerings(session, [offering])
+    await replace_assignments(
+        session, occurrences, branch_id=branch.id, user_ids=schedule.staff_user_ids
+    )
+    return offering
+
+
+async def update_offering(
+    session: AsyncSession, *, offering_id: UUID, details: OfferingDetails
+) -> None:
+    """Confirmed registrations keep their spots and price. Free spots go to the waitlist."""
+    [offering] = await lock_offerings(session, Offering.id == offering_id)
+    await _apply_details(session, offering, details)
+    await change_capacity(session, offering_id=offering_id, capacity=details.capacity)
+
+
+async def add_meetings(session: AsyncSession, *, offering_id: UUID, schedule: Schedule) -> None:
+    offering = await session.get_one(Offering, offering_id)
+    await lock_branch_spaces(session, offering.branch_id)
+    [offering] = await lock_offerings(session, Offering.id == offering_id)
+    if violation := check_front_desk_window(offering):
+        raise ConflictError(violation.code, violation.message)
+    await lock_participants(session, [offering])
+
+    occurrences = build_occurrences(schedule, offering.branch.timezone)
+    ensure_meetings_are_disjoint([*offering.occurrences, *occurrences], offering.branch.timezone)
+    await ensure_spaces_are_free(session, occurrences)
+    offering.occurrences.extend(occurrences)
+    update_offering_span(offering)
+    validate_registration_period(offering)
+    await session.flush()
+    await ensure_participants_are_free(session, offering)
+    await replace_assignments(
+        session, occurrences, branch_id=offering.branch_id, user_ids=schedule.staff_user_ids
+    )
+    await notify_meetings_added(session, offering, occurrences)
+
+
+async def _apply_details(
+    session: AsyncSession, offering: Offering, details: OfferingDetails
+) -> None:
+    forms = await session.scalars(
+        select(Form).where(Form.id.in_(details.form_ids), Form.branch_id == offering.branch_id)
+    )
+    set_listing_details(offering, details.listing)
+    offering.forms = list(forms)
+    offering.price_cents = details.price_cents
+    offering.registration_opens_at = details.registration_opens_at
+    offering.cancel_deadline = details.cancel_deadline
+    validate_registration_period(offering)

@@ -1,0 +1,107 @@
+"""Meeting dates and wall-clock times, and their conversion to occurrences."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import date, datetime, time, timedelta
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from fieldhouse.catalog.models import Occurrence
+from fieldhouse.catalog.scheduling import convert_local_time
+from fieldhouse.clock import get_current_date
+from fieldhouse.errors import InvalidInputError
+from fieldhouse.i18n import _
+
+MAX_PATTERN_DAY_COUNT = 366
+# An end time with AM and PM swapped always exceeds this, so it is refused as a typing error.
+MAX_OVERNIGHT_DURATION = timedelta(hours=12)
+
+
+@dataclass(frozen=True, kw_only=True)
+class MeetingDetails:
+    """Times are branch-local. An `end_time` before `start_time` is on the next day."""
+
+    start_time: time
+    end_time: time
+    space_id: UUID | None = None
+    instructor: str | None = None
+
+
+@dataclass(frozen=True, kw_only=True)
+class DatePattern:
+    first_date: date
+    last_date: date
+    # ISO numbers: Monday is 1.
+    weekdays: Collection[int] = range(1, 8)
+    skipped_dates: Collection[date] = ()
+
+
+@dataclass(frozen=True, kw_only=True)
+class Schedule:
+    dates: DatePattern
+    meeting: MeetingDetails
+    staff_user_ids: Collection[UUID] = ()
+
+
+def list_dates(pattern: DatePattern, timezone: str) -> list[date]:
+    """Return at least one date, or raise InvalidInputError."""
+    day_count = (pattern.last_date - pattern.first_date).days + 1
+    if pattern.first_date < get_current_date(timezone):
+        raise InvalidInputError({"firstDate": _("Choose today or a later date.")})
+    if day_count < 1:
+        raise InvalidInputError({"lastDate": _("The last date can't be before the first.")})
+    if day_count > MAX_PATTERN_DAY_COUNT:
+        raise InvalidInputError({"lastDate": _("Schedule up to a year at a time.")})
+
+    days = (pattern.first_date + timedelta(days=offset) for offset in range(day_count))
+    dates = [
+        day
+        for day in days
+        if day.isoweekday() in pattern.weekdays and day not in pattern.skipped_dates
+    ]
+    if not dates:
+        raise InvalidInputError({"lastDate": _("None of the meeting days falls in these dates.")})
+    return dates
+
+
+def calculate_time_range(
+    day: date, meeting: MeetingDetails, timezone: str
+) -> tuple[datetime, datetime]:
+    """Return the start and end in UTC, by the zone's offset on `day`."""
+    is_overnight = meeting.end_time < meeting.start_time
+    end_day = day + timedelta(days=1) if is_overnight else day
+    starts_at = convert_local_time(day, meeting.start_time, timezone)
+    ends_at = convert_local_time(end_day, meeting.end_time, timezone)
+    if ends_at <= starts_at or (is_overnight and ends_at - starts_at > MAX_OVERNIGHT_DURATION):
+        raise InvalidInputError({"endTime": _("The end must be after the start.")})
+    return starts_at, ends_at
+
+
+def place_occurrence(
+    occurrence: Occurrence, day: date, meeting: MeetingDetails, timezone: str
+) -> None:
+    occurrence.starts_at, occurrence.ends_at = calculate_time_range(day, meeting, timezone)
+    occurrence.space_id = meeting.space_id
+    occurrence.instructor = meeting.instructor
+
+
+def build_occurrences(schedule: Schedule, timezone: str) -> list[Occurrence]:
+    occurrences = []
+    for day in list_dates(schedule.dates, timezone):
+        occurrence = Occurrence()
+        place_occurrence(occurrence, day, schedule.meeting, timezone)
+        occurrences.append(occurrence)
+    return occurrences
+
+
+def get_meeting_details(occurrence: Occurrence, timezone: str) -> MeetingDetails:
+    return MeetingDetails(
+        start_time=_get_local_time(occurrence.starts_at, timezone),
+        end_time=_get_local_time(occurrence.ends_at, timezone),
+        space_id=occurrence.space_id,
+        instructor=occurrence.instructor,
+    )
+
+
+def _get_local_time(instant: datetime, timezone: str) -> time:
+    return instant.astimezone(ZoneInfo(timezone)).time().replace(second=0, microsecond=0)

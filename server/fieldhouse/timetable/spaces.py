@@ -1,0 +1,94 @@
+"""A space and what renting it needs. Existing rentals keep their time and prices."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import asdict, dataclass
+from datetime import datetime, time
+from itertools import pairwise
+from uuid import UUID
+
+from sqlalchemy import delete, exists, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.catalog.models import Occurrence, Space
+from fieldhouse.catalog.scheduling import lock_spaces
+from fieldhouse.clock import get_current_time
+from fieldhouse.errors import ConflictError, InvalidInputError
+from fieldhouse.i18n import _
+from fieldhouse.rentals.models import Closure, Extra, ExtraSnapshot, OpeningHours
+
+
+@dataclass(frozen=True, order=True)
+class OpeningPeriod:
+    weekday: int
+    opens_at: time
+    closes_at: time
+
+    @property
+    def end_time(self) -> time:
+        """`closes_at` for comparisons, in which 00:00 is the end of the day."""
+        return time.max if self.closes_at == time.min else self.closes_at
+
+
+async def ensure_space_name_is_unused(
+    session: AsyncSession, *, branch_id: UUID, name: str, excluded_id: UUID | None = None
+) -> None:
+    is_used = exists().where(
+        Space.branch_id == branch_id,
+        func.lower(Space.name) == func.lower(name),
+        Space.id != excluded_id,
+    )
+    if await session.scalar(select(is_used)):
+        raise InvalidInputError({"name": _("This branch already has a space with that name.")})
+
+
+async def delete_space(session: AsyncSession, *, space_id: UUID) -> None:
+    await lock_spaces(session, [space_id])
+    if await session.scalar(select(exists().where(Occurrence.space_id == space_id))):
+        raise ConflictError(
+            "space_in_use", _("A space with past or upcoming sessions can't be deleted.")
+        )
+    await session.execute(delete(Space).filter_by(id=space_id))
+
+
+async def replace_opening_hours(
+    session: AsyncSession, *, space_id: UUID, periods: Collection[OpeningPeriod]
+) -> None:
+    if any(period.end_time <= period.opens_at for period in periods):
+        raise InvalidInputError({"periods": _("The end must be after the start.")})
+    for earlier, later in pairwise(sorted(periods)):
+        if earlier.weekday == later.weekday and later.opens_at < earlier.end_time:
+            raise InvalidInputError({"periods": _("Two sets of hours overlap on the same day.")})
+
+    await lock_spaces(session, [space_id])
+    await session.execute(delete(OpeningHours).filter_by(space_id=space_id))
+    session.add_all(OpeningHours(space_id=space_id, **asdict(period)) for period in periods)
+
+
+async def replace_extras(
+    session: AsyncSession, *, space_id: UUID, extras: Sequence[ExtraSnapshot]
+) -> None:
+    """An extra with an unchanged name keeps its id, which a member's open form refers to."""
+    if len({extra["name"].casefold() for extra in extras}) < len(extras):
+        raise InvalidInputError({"extras": _("Give each extra a different name.")})
+
+    await lock_spaces(session, [space_id])
+    stored_extras = await session.scalars(select(Extra).filter_by(space_id=space_id))
+    unused_extras = {extra.name: extra for extra in stored_extras}
+    for values in extras:
+        extra = unused_extras.pop(values["name"], Extra(space_id=space_id, name=values["name"]))
+        extra.price_cents = values["price_cents"]
+        session.add(extra)
+    for extra in unused_extras.values():
+        await session.delete(extra)
+
+
+async def add_closure(
+    session: AsyncSession, *, space_id: UUID, starts_at: datetime, ends_at: datetime, reason: str
+) -> None:
+    """Refuse rental requests for the period. What is already scheduled in it stays."""
+    if ends_at <= starts_at:
+        raise InvalidInputError({"endsAt": _("The end must be after the start.")})
+    if ends_at <= get_current_time():
+        raise InvalidInputError({"endsAt": _("That date and time have already passed.")})
+    await lock_spaces(session, [space_id])
+    session.add(Closure(space_id=space_id, starts_at=starts_at, ends_at=ends_at, reason=reason))

@@ -1,0 +1,56 @@
+"""Rules that must still hold after an offering's dates change."""
+
+from collections.abc import Iterable
+from itertools import pairwise
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.catalog.models import Occurrence, Offering
+from fieldhouse.errors import ConflictError, InvalidInputError
+from fieldhouse.formatting import format_date_time
+from fieldhouse.households.queries import list_persons
+from fieldhouse.i18n import _
+from fieldhouse.registrations.models import Participant, Registration
+from fieldhouse.registrations.occupancy import IS_CONFIRMED_OR_HELD
+from fieldhouse.registrations.participation import check_overlaps
+
+
+def validate_registration_period(offering: Offering) -> None:
+    if offering.registration_opens_at and offering.registration_opens_at >= offering.starts_at:
+        message = _("Registration must open before the first meeting starts.")
+        raise InvalidInputError({"registrationOpensAt": message})
+    if offering.cancel_deadline and offering.cancel_deadline > offering.ends_at:
+        message = _("The cancellation deadline can't be after the last meeting.")
+        raise InvalidInputError({"cancelDeadline": message})
+
+
+def ensure_meetings_are_disjoint(occurrences: Iterable[Occurrence], timezone: str) -> None:
+    scheduled = [occurrence for occurrence in occurrences if occurrence.cancelled_at is None]
+    for earlier, later in pairwise(sorted(scheduled, key=lambda item: item.starts_at)):
+        if later.starts_at < earlier.ends_at:
+            start_time = format_date_time(later.starts_at, timezone)
+            raise ConflictError(
+                "meetings_overlap", _("Two meetings would overlap ({time}).", time=start_time)
+            )
+
+
+async def ensure_participants_are_free(session: AsyncSession, offering: Offering) -> None:
+    """Raise ConflictError if a meeting overlaps another booking of a locked participant."""
+    person_ids = await session.scalars(
+        select(Participant.person_id)
+        .join_from(Participant, Registration)
+        .where(Registration.offering_id == offering.id, IS_CONFIRMED_OR_HELD)
+    )
+    overlaps = await check_overlaps(session, offering, person_ids.all())
+    if overlaps:
+        # The other booking is not named, because it can belong to another branch.
+        persons = await list_persons(session, overlaps.keys())
+        raise ConflictError(
+            "schedule_conflict",
+            _(
+                "That time overlaps another booking of {names}. "
+                "Choose another time, or cancel one of the two bookings first.",
+                names=", ".join(person.full_name for person in persons),
+            ),
+        )

@@ -1,0 +1,47 @@
+"""Form data for the timetable's pages, and queries for what a change stored."""
+
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+
+from fieldhouse.catalog.models import Occurrence
+from fieldhouse.notifications.models import Notification
+
+# Three Wednesdays. The tests' clock is at Tuesday, January 12.
+CLASS_FORM = {
+    "title": "Aqua Fit",
+    "category": "aquatics",
+    "capacity": "12",
+    "first_date": "2027-01-13",
+    "last_date": "2027-01-27",
+    "weekdays": ["3"],
+    "start_time": "09:00",
+    "end_time": "10:00",
+}
+PROGRAM_FORM = CLASS_FORM | {"title": "Swim Lessons", "price_cents": "45.50"}
+
+
+def get_record_id(response):
+    """Return the id of the record to whose details `response` redirects."""
+    return response.headers["location"].rpartition("/")[2]
+
+
+async def list_session_values(session, column):
+    """Return an Occurrence or Offering column for each scheduled occurrence, in order of time."""
+    values = await session.scalars(
+        select(column)
+        .select_from(Occurrence)
+        .join(Occurrence.offering)
+        .where(Occurrence.cancelled_at.is_(None))
+        .order_by(Occurrence.starts_at)
+    )
+    return list(values)
+
+
+async def list_local_times(session, branch, column=Occurrence.starts_at):
+    instants = await list_session_values(session, column)
+    return [f"{instant.astimezone(ZoneInfo(branch.timezone)):%m-%d %H:%M}" for instant in instants]
+
+
+async def list_notification_bodies(session, user):
+    return sorted(await session.scalars(select(Notification.body).filter_by(user_id=user.id)))
