@@ -16,6 +16,11 @@ export function ActionNotices({ registrations }: Props) {
   const { membershipStatus, homeBranch } = useMe()
   const now = useNow(10_000)
 
+  function openRegistration({ id, canResume }: RegistrationResponse) {
+    if (canResume) navigation.navigate('Checkout', { registrationId: id })
+    else navigation.navigate('RegistrationDetail', { registrationId: id })
+  }
+
   function renderExpiryNotice(registration: RegistrationResponse) {
     const { id, title, branch, holdExpiresAt, waitlistOfferExpiresAt } = registration
     const expiresAt = holdExpiresAt ?? waitlistOfferExpiresAt
@@ -31,7 +36,7 @@ export function ActionNotices({ registrations }: Props) {
         message={t(`${type}.message`, { deadline: formatExpiry(expiresAt, branch.timezone) })}
         action={{
           label: t(`${type}.action`),
-          onPress: () => navigation.navigate('RegistrationDetail', { registrationId: id }),
+          onPress: () => openRegistration(registration),
         }}
       />
     )

@@ -2,15 +2,27 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import type { RegistrationResponse } from '../../api/generated'
-import { Button, ScreenFooter } from '../../components'
+import { Button, ScreenFooter, useOfflineReason } from '../../components'
 
 type Props = { registration: RegistrationResponse }
 
 export function RegistrationFooter({ registration }: Props) {
   const { t } = useTranslation('registrations')
   const navigation = useNavigation()
-  const { id, tickets } = registration
+  const offlineReason = useOfflineReason()
+  const { id, tickets, canResume, canAcceptOffer } = registration
 
+  if (canResume || canAcceptOffer) {
+    return (
+      <ScreenFooter>
+        <Button
+          label={t(canAcceptOffer ? 'detail.acceptOffer' : 'detail.resume')}
+          disabledReason={offlineReason}
+          onPress={() => navigation.navigate('Checkout', { registrationId: id })}
+        />
+      </ScreenFooter>
+    )
+  }
   if (tickets.length === 0) return null
   return (
     <ScreenFooter>
