@@ -11,9 +11,9 @@ import {
   SectionHeader,
 } from '../../components'
 import type { ScreenProps } from '../../navigation/params'
+import { MeetingList } from '../../offerings/MeetingList'
 import { CancellationSection } from './CancellationSection'
 import { InvoiceSection } from './InvoiceSection'
-import { MeetingList } from './MeetingList'
 import { ParticipantList } from './ParticipantList'
 import { RegistrationFooter } from './RegistrationFooter'
 import { RegistrationHeading } from './RegistrationHeading'
@@ -44,7 +44,12 @@ export function RegistrationDetailScreen({ route }: ScreenProps<'RegistrationDet
                   />
                 </>
               )}
-              {registration.meetings.length > 1 && <MeetingList registration={registration} />}
+              {registration.meetings.length > 1 && (
+                <MeetingList
+                  meetings={registration.meetings}
+                  timeZone={registration.branch.timezone}
+                />
+              )}
               <RentalSection registration={registration} />
               <InvoiceSection registration={registration} />
               <CancellationSection registration={registration} />
