@@ -12,6 +12,14 @@ test('a double tap sends the same key', async () => {
   expect(secondKey).toBe(firstKey)
 })
 
+test('each scope has its own key', async () => {
+  const withKey = renderHook(useIdempotencyKey).result.current
+
+  const keys = await Promise.all([withKey(returnKey, 'first'), withKey(returnKey, 'second')])
+
+  expect(keys[1]).not.toBe(keys[0])
+})
+
 test('a success renews the key', async () => {
   const withKey = renderHook(useIdempotencyKey).result.current
   const firstKey = await withKey(returnKey)

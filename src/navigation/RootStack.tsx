@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack'
 
+import { useMe } from '../api/MeContext'
 import { RosterScreen } from '../screens/attendance/roster/RosterScreen'
 import { SafetySheetScreen } from '../screens/attendance/safety/SafetySheetScreen'
 import { SessionListScreen } from '../screens/attendance/SessionListScreen'
@@ -10,16 +11,23 @@ import { HealthFormScreen } from '../screens/family/health/HealthFormScreen'
 import { ImmunizationFormScreen } from '../screens/family/immunizations/ImmunizationFormScreen'
 import { PersonFormScreen } from '../screens/family/PersonFormScreen'
 import { InvoiceDetailScreen } from '../screens/financials/InvoiceDetailScreen'
+import { IncidentDetailScreen } from '../screens/incidents/IncidentDetailScreen'
+import { IncidentListScreen } from '../screens/incidents/IncidentListScreen'
+import { IncidentReportScreen } from '../screens/incidents/report/IncidentReportScreen'
 import { MemberCardsScreen } from '../screens/memberCards/MemberCardsScreen'
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen'
 import { ProgramDetailScreen } from '../screens/programs/ProgramDetailScreen'
 import { RegistrationDetailScreen } from '../screens/registrations/RegistrationDetailScreen'
 import { RentalRequestScreen } from '../screens/rentals/RentalRequestScreen'
 import { SpaceScreen } from '../screens/rentals/SpaceScreen'
+import { ScannerEventListScreen } from '../screens/scanner/ScannerEventListScreen'
+import { ScannerScreen } from '../screens/scanner/ScannerScreen'
 import { CalendarSubscriptionScreen } from '../screens/schedule/CalendarSubscriptionScreen'
 import { DataDeletionScreen } from '../screens/settings/DataDeletionScreen'
 import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen'
 import { SettingsScreen } from '../screens/settings/SettingsScreen'
+import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen'
+import { TaskListScreen } from '../screens/tasks/TaskListScreen'
 import { TicketsScreen } from '../screens/tickets/TicketsScreen'
 import { UpcomingTicketsScreen } from '../screens/tickets/UpcomingTicketsScreen'
 import { BranchUpdateScreen } from '../screens/updates/BranchUpdateScreen'
@@ -34,6 +42,7 @@ import { useStackOptions } from './useStackOptions'
 const Stack = createStackNavigator<RootStackParams>()
 
 export function RootStack() {
+  const { features } = useMe()
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -61,9 +70,32 @@ export function RootStack() {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
-      <Stack.Screen name="Attendance" component={SessionListScreen} />
-      <Stack.Screen name="Roster" component={RosterScreen} />
-      <Stack.Screen name="SafetySheet" component={SafetySheetScreen} />
+      {features.includes('attendance') && (
+        <>
+          <Stack.Screen name="Attendance" component={SessionListScreen} />
+          <Stack.Screen name="Roster" component={RosterScreen} />
+          <Stack.Screen name="SafetySheet" component={SafetySheetScreen} />
+        </>
+      )}
+      {features.includes('incidents') && (
+        <>
+          <Stack.Screen name="Incidents" component={IncidentListScreen} />
+          <Stack.Screen name="IncidentReport" component={IncidentReportScreen} />
+          <Stack.Screen name="IncidentDetail" component={IncidentDetailScreen} />
+        </>
+      )}
+      {features.includes('tasks') && (
+        <>
+          <Stack.Screen name="Tasks" component={TaskListScreen} />
+          <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+        </>
+      )}
+      {features.includes('ticket_scanning') && (
+        <>
+          <Stack.Screen name="ScannerEvents" component={ScannerEventListScreen} />
+          <Stack.Screen name="Scanner" component={ScannerScreen} />
+        </>
+      )}
     </Stack.Navigator>
   )
 }

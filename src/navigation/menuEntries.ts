@@ -13,6 +13,9 @@ export const memberEntries: MenuEntry[] = [
 
 export const staffEntries: MenuEntry[] = [
   { key: 'attendance', feature: 'attendance', target: 'attendance' },
+  { key: 'incidents', feature: 'incidents', target: 'incidents' },
+  { key: 'tasks', feature: 'tasks', target: 'tasks' },
+  { key: 'scanner', feature: 'ticket_scanning', target: 'scanner' },
 ]
 
 export const footerEntries: MenuEntry[] = [

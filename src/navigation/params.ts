@@ -30,6 +30,13 @@ export type RootStackParams = {
   Attendance: undefined
   Roster: { sessionId: string }
   SafetySheet: { sessionId: string; personId: string }
+  Incidents: undefined
+  IncidentReport: undefined
+  IncidentDetail: { incidentId: string }
+  Tasks: undefined
+  TaskDetail: { taskId: string }
+  ScannerEvents: undefined
+  Scanner: { eventId: string }
 }
 
 /** Screens that keep the tab bar. Open one from its own tab, or a tab's first with `useOpenTab`. */

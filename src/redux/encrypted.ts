@@ -4,6 +4,7 @@ import { api } from '../api/generated'
 import { attendanceQueueSlice } from './attendance/queue'
 import { rostersReducer } from './attendance/rosters'
 import { safetySheetsSlice } from './attendance/safetySheets'
+import { incidentDraftSlice } from './incidentDraft'
 import { sessionEnded } from './session'
 
 const isProfileLoaded = api.endpoints.getMe.matchFulfilled
@@ -14,6 +15,7 @@ const combinedReducer = combineReducers({
     builder.addMatcher(isProfileLoaded, (ownerId, action) => ownerId ?? action.payload.id),
   ),
   attendanceQueue: attendanceQueueSlice.reducer,
+  incidentDraft: incidentDraftSlice.reducer,
   rosters: rostersReducer,
   safetySheets: safetySheetsSlice.reducer,
 })

@@ -10,6 +10,7 @@ from fieldhouse.schemas import BoundedDatetime, Name, RequestModel, ResponseMode
 from fieldhouse.uploads.schemas import UploadIdFromUrl
 
 MAX_PHOTO_COUNT = 5
+MAX_TEXT_LENGTH = 500
 
 
 class IncidentQuery(PageQuery):
@@ -22,13 +23,13 @@ class IncidentInput(RequestModel):
     type: IncidentType
     occurred_at: BoundedDatetime
     location: Name
-    people_involved: Annotated[Text, StringConstraints(max_length=500)] = ""
-    description: Annotated[Text, StringConstraints(min_length=1, max_length=500)]
+    people_involved: Annotated[Text, StringConstraints(max_length=MAX_TEXT_LENGTH)] = ""
+    description: Annotated[Text, StringConstraints(min_length=1, max_length=MAX_TEXT_LENGTH)]
     upload_ids: list[UploadIdFromUrl] = Field([], alias="photoUrls", max_length=MAX_PHOTO_COUNT)
 
 
 class FollowUpInput(RequestModel):
-    text: Annotated[Text, StringConstraints(max_length=500)] = ""
+    text: Annotated[Text, StringConstraints(max_length=MAX_TEXT_LENGTH)] = ""
     status: IncidentStatus | None = None
 
 

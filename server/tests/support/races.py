@@ -7,11 +7,12 @@ async def run_interleaved(session_factory, first_operation, second_operation):
     """Start the second operation while the first is uncommitted, then commit both."""
     async with session_factory() as first_session, session_factory() as second_session:
         second_pid = await second_session.scalar(select(func.pg_backend_pid()))
-        await first_operation(first_session)
+        first_result = await first_operation(first_session)
         second_task = asyncio.create_task(second_operation(second_session))
         is_blocked = False
         while not (is_blocked or second_task.done()):
             is_blocked = await first_session.scalar(select(func.pg_blocking_pids(second_pid)))
         await first_session.commit()
-        await second_task
+        second_result = await second_task
         await second_session.commit()
+    return first_result, second_result

@@ -2,7 +2,7 @@ import moment from 'moment'
 import { useState } from 'react'
 import type { FieldPath, FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import {
   CALENDAR_DATE_FORMAT,
   CLOCK_TIME_FORMAT,
@@ -11,13 +11,10 @@ import {
   type CalendarDate,
 } from '../../formatting'
 import { usePlatformServices } from '../../platform/PlatformServicesContext'
-import { spacing, useStyles } from '../../theme'
-import { Icon } from '../core/Icon'
+import { spacing } from '../../theme'
 import { IconButton } from '../core/IconButton'
-import { Text } from '../core/Text'
-import { Touchable } from '../core/Touchable'
 import { FieldFrame } from './FieldFrame'
-import { createInputStyles } from './inputStyles'
+import { PickerButton } from './PickerButton'
 import { useFieldController, type FieldProps } from './useFieldController'
 
 const MODES = {
@@ -51,17 +48,10 @@ export function DateTimeField<Values extends FieldValues, Name extends FieldPath
   const { mode, label, hint, required, minDate, maxDate } = props
   const { t } = useTranslation('common')
   const { DateTimePicker } = usePlatformServices()
-  const inputStyles = useStyles(createInputStyles)
   const { field, error, containerRef } = useFieldController(props)
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const { valueFormat, formatValue, icon, placeholderKey } = MODES[mode]
   const value: string = field.value ?? ''
-  const displayText = value ? formatValue(value) : t(placeholderKey)
-
-  function openPicker() {
-    Keyboard.dismiss()
-    setIsPickerOpen(true)
-  }
 
   function confirmValue(date: Date) {
     setIsPickerOpen(false)
@@ -71,20 +61,14 @@ export function DateTimeField<Values extends FieldValues, Name extends FieldPath
   return (
     <FieldFrame ref={containerRef} label={label} hint={hint} error={error}>
       <View style={styles.row}>
-        <Touchable
-          aria-label={`${label}, ${displayText}`}
-          onPress={openPicker}
-          style={[
-            inputStyles.box,
-            styles.row,
-            styles.fill,
-            error !== undefined && inputStyles.invalid,
-          ]}>
-          <Text color={value ? 'text' : 'textSecondary'} style={styles.fill}>
-            {displayText}
-          </Text>
-          <Icon name={icon} size={20} color="textSecondary" />
-        </Touchable>
+        <PickerButton
+          label={label}
+          value={value && formatValue(value)}
+          placeholder={t(placeholderKey)}
+          icon={icon}
+          invalid={error !== undefined}
+          onPress={() => setIsPickerOpen(true)}
+        />
         {!required && value !== '' && (
           <IconButton
             icon="close"
@@ -112,5 +96,4 @@ export function DateTimeField<Values extends FieldValues, Name extends FieldPath
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  fill: { flex: 1 },
 })

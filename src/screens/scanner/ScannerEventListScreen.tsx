@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import { useListScannerEventsQuery } from '../../api/generated'
+import { CardSkeleton, EmptyState, Header, OfferingCard, QueryList, Screen } from '../../components'
+import { formatTimeRange, joinDetails } from '../../formatting'
+import { useOpenTab } from '../../navigation/useOpenTab'
+
+export function ScannerEventListScreen() {
+  const { t } = useTranslation('scanner')
+  const navigation = useNavigation()
+  const openTab = useOpenTab()
+  const query = useListScannerEventsQuery()
+  return (
+    <Screen header={<Header title={t('title')} />}>
+      <QueryList
+        layout="cards"
+        query={query}
+        getItems={(events) => events}
+        getKey={(event) => event.id}
+        getSectionTitle={() => t('events.today')}
+        skeleton={<CardSkeleton />}
+        renderItem={(event) => (
+          <OfferingCard
+            category={event.category}
+            title={event.title}
+            subtitle={joinDetails(
+              formatTimeRange(event.startsAt, event.endsAt, event.timezone),
+              event.room,
+            )}
+            tag={{ label: t('count', { admitted: event.admittedCount, total: event.ticketCount }) }}
+            onPress={() => navigation.navigate('Scanner', { eventId: event.id })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="qrcode-scan"
+            message={t('events.empty')}
+            action={{
+              label: t('events.browse'),
+              onPress: () => openTab('Book', { segment: 'events' }),
+            }}
+          />
+        }
+      />
+    </Screen>
+  )
+}
