@@ -4,6 +4,7 @@ from dev.accounts import load_account
 from dev.factories.admin import create_admin, create_branch_admin
 from dev.factories.users import create_password_hash
 from dev.sample_data.center import SampleCenter
+from fieldhouse.privacy.deletion_requests import request_deletion
 
 
 async def load_admins(session: AsyncSession, center: SampleCenter) -> None:
@@ -17,3 +18,4 @@ async def load_admins(session: AsyncSession, center: SampleCenter) -> None:
     await create_branch_admin(
         session, center.lakeview, name="Curtis Bell", email="curtis.bell@example.org"
     )
+    await request_deletion(session, user_id=center.households[-1].head.id)

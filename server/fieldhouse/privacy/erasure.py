@@ -22,10 +22,12 @@ from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.notifications.models import Device, Notification, NotificationPreference
 from fieldhouse.privacy.redaction import ANONYMOUS_NAME, redact_household_text, redact_mentions
 from fieldhouse.privacy.removal import delete_health_data
-from fieldhouse.registrations.models import FormSignature, HealthConfirmation
+from fieldhouse.registrations.models import FormSignature, HealthConfirmation, Participant
+from fieldhouse.rentals.models import Rental
 
 ANONYMOUS_HOUSEHOLD_NAME = "Deleted household"
 ANONYMOUS_DATE_OF_BIRTH = date(1900, 1, 1)
+DELETED_TEXT = "Deleted"
 
 
 async def erase_persons(
@@ -39,6 +41,7 @@ async def erase_persons(
     await delete_health_data(session, person_ids)
     for model in (FormSignature, HealthConfirmation, AttendanceRecord):
         await session.execute(delete(model).where(model.person_id.in_(person_ids)))
+    await _anonymize_rentals(session, person_ids)
     await _erase_users(session, users)
     for person in persons:
         await _anonymize_person(session, person)
@@ -70,6 +73,17 @@ async def _anonymize_person(session: AsyncSession, person: Person) -> None:
 async def _anonymize_payments(session: AsyncSession, condition: ColumnElement[bool]) -> None:
     await session.execute(
         update(Payment).where(condition).values(card_brand=None, card_last4=None, note="")
+    )
+
+
+async def _anonymize_rentals(session: AsyncSession, person_ids: Collection[UUID]) -> None:
+    registration_ids = select(Participant.registration_id).where(
+        Participant.person_id.in_(person_ids)
+    )
+    update_rentals = update(Rental).where(Rental.registration_id.in_(registration_ids))
+    await session.execute(update_rentals.values(purpose=DELETED_TEXT))
+    await session.execute(
+        update_rentals.where(Rental.decline_reason.is_not(None)).values(decline_reason=DELETED_TEXT)
     )
 
 

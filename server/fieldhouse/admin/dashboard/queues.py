@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import Select, func, select
 from sqlalchemy.orm import contains_eager, joinedload
@@ -26,6 +27,8 @@ from fieldhouse.incidents.models import Incident
 from fieldhouse.privacy.deletion_requests import IS_PENDING
 from fieldhouse.privacy.models import DeletionRequest
 from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.rentals.models import Rental
+from fieldhouse.rentals.queries import IS_APPROVAL_UNPAID
 
 PREVIEW_COUNT = 4
 MAX_COUNT = 99
@@ -48,6 +51,7 @@ async def load_queues(context: AdminContext) -> dict[str, Queue]:
         "rentals": _select_rental_requests(context),
         "incidents": _select_open_incidents(context),
         "failed_payments": _select_invoices_with_failed_payment(context),
+        "unpaid_rentals": _select_invoices_of_unpaid_rentals(context),
         "refunds": _select_due_refunds(context),
         "deletion_requests": _select_deletion_requests(context),
     }
@@ -83,7 +87,7 @@ def _select_open_incidents(context: AdminContext) -> Select[Incident]:
 
 
 def _select_invoices_with_failed_payment(context: AdminContext) -> Select[Invoice]:
-    """Select invoices that are still open, because a failure that was made good needs nothing."""
+    """Select only open invoices, because a failure followed by a payment needs no action."""
     invoice_ids = (
         select(PaymentAllocation.invoice_id)
         .join(PaymentAllocation.payment)
@@ -92,6 +96,22 @@ def _select_invoices_with_failed_payment(context: AdminContext) -> Select[Invoic
             Payment.created_at > get_current_time() - FAILED_PAYMENT_WINDOW,
         )
     )
+    return _select_open_invoices(context, invoice_ids)
+
+
+def _select_invoices_of_unpaid_rentals(context: AdminContext) -> Select[Invoice]:
+    invoice_ids = (
+        select(Invoice.id)
+        .select_from(Rental)
+        .join(Rental.registration)
+        .join(Registration.invoice)
+        .where(IS_APPROVAL_UNPAID)
+        .correlate(None)
+    )
+    return _select_open_invoices(context, invoice_ids)
+
+
+def _select_open_invoices(context: AdminContext, invoice_ids: Select[UUID]) -> Select[Invoice]:
     return (
         select(Invoice)
         .options(joinedload(Invoice.household))

@@ -17,6 +17,11 @@ from fieldhouse.registrations.occupancy import IS_EXPIRED
 
 MAX_REGISTRATION_COUNT = 25
 MAX_INVOICE_COUNT = 10
+INACTIVE_STATUSES = (
+    RegistrationStatus.DRAFT,
+    RegistrationStatus.DECLINED,
+    RegistrationStatus.CANCELLED,
+)
 
 
 async def load_household_overview(context: AdminContext, household: Household) -> dict[str, Any]:
@@ -64,7 +69,7 @@ async def _list_upcoming_registrations(
         )
         .where(
             Registration.household_id == household.id,
-            Registration.status.not_in([RegistrationStatus.DRAFT, RegistrationStatus.CANCELLED]),
+            Registration.status.not_in(INACTIVE_STATUSES),
             IS_EXPIRED.is_not(True),
             Offering.ends_at > get_current_time(),
             context.match_branch(Offering.branch_id),

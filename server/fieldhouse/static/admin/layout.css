@@ -260,7 +260,11 @@ body:has(.card-page) {
   }
 }
 
-@media (width >= 800px) {
+@media screen and (width >= 800px) {
+  body:has(.sidebar) {
+    background: linear-gradient(to right, var(--header) 232px, var(--background) 0);
+  }
+
   .sidebar {
     position: sticky;
     top: 0;

@@ -26,6 +26,7 @@ from fieldhouse.database import Base
 from fieldhouse.health.models import HealthRecord
 from fieldhouse.incidents.follow_up import record_follow_up
 from fieldhouse.privacy.models import DeletionRequest
+from fieldhouse.rentals.models import Rental
 from fieldhouse.uploads.cleanup import delete_unattached_uploads
 from fieldhouse.uploads.storage import get_upload_path
 from tests.support.admin import read_errors, read_text
@@ -152,6 +153,14 @@ async def test_invoices_keep_their_amounts(session, head, create_history, comple
 
     assert response.status_code == 303
     assert (await session.execute(statement)).all() == expected != []
+
+
+async def test_rental_purpose_is_erased(session, spouse, create_history, complete_deletion):
+    await create_history(spouse)
+
+    await complete_deletion(spouse)
+
+    assert await session.scalar(select(Rental.purpose)) == "Deleted"
 
 
 async def test_card_data_is_removed(session, gateway, spouse, create_history, complete_deletion):

@@ -1,7 +1,7 @@
 {% extends "layout.html" %}
 
-{% macro tile(title, queue, url) %}
-<a class="tile {{ 'has-work' if queue.count else '' }}" href="{{ url }}"><strong>{{ queue.count_label }}</strong> {{ title }}</a>
+{% macro tile(singular, plural, queue, url) %}
+<a class="tile {{ 'has-work' if queue.count else '' }}" href="{{ url }}"><strong>{{ queue.count_label }}</strong> {{ singular if queue.count == 1 else plural }}</a>
 {% endmacro %}
 
 {% macro preview(title, queue) %}
@@ -27,11 +27,11 @@
 
 {% block content %}
 <nav class="tiles" aria-label="Needs attention">
-  {{ tile("Rental requests", queues.rentals, build_view_url("rentals")) }}
-  {{ tile("Open incidents", queues.incidents, build_view_url("incidents")) }}
-  {{ tile("Failed payments", queues.failed_payments, build_view_url("payments", status="failed")) }}
-  {{ tile("Refunds due", queues.refunds, build_view_url("refunds")) }}
-  {{ tile("Deletion requests", queues.deletion_requests, build_view_url("deletion-requests")) }}
+  {{ tile("Rental request", "Rental requests", queues.rentals, build_view_url("rentals")) }}
+  {{ tile("Open incident", "Open incidents", queues.incidents, build_view_url("incidents")) }}
+  {{ tile("Failed payment", "Failed payments", queues.failed_payments, build_view_url("payments", status="failed")) }}
+  {{ tile("Refund due", "Refunds due", queues.refunds, build_view_url("refunds")) }}
+  {{ tile("Deletion request", "Deletion requests", queues.deletion_requests, build_view_url("deletion-requests")) }}
 </nav>
 
 <div class="columns">
@@ -71,6 +71,10 @@
     {% call(invoice) preview("Failed payments", queues.failed_payments) %}
       {{ ui.record_link("invoices", invoice, invoice.description) }}
       <small>{{ invoice.household.name }} · {{ invoice.balance_cents | money }} still due</small>
+    {% endcall %}
+    {% call(invoice) preview("Approved rentals not yet paid", queues.unpaid_rentals) %}
+      {{ ui.record_link("invoices", invoice, invoice.description) }}
+      <small>{{ invoice.household.name }} · {{ invoice.balance_cents | money }} balance</small>
     {% endcall %}
     {% call(refund) preview("Refunds due", queues.refunds) %}
       {{ ui.record_link("invoices", refund.invoice, refund.invoice.description) }}
