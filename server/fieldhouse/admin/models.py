@@ -10,11 +10,13 @@ from fieldhouse.admin.core.search import (
     create_search_index,
 )
 from fieldhouse.auth.models import HashedToken
+from fieldhouse.billing.models import Invoice, Refund
 from fieldhouse.branches.models import Branch, BranchUpdate
 from fieldhouse.clock import get_current_time
 from fieldhouse.database import Base, Entity
 from fieldhouse.households.models import Household, Person
 from fieldhouse.incidents.models import Incident
+from fieldhouse.registrations.models import Registration
 from fieldhouse.staff_tasks.models import Task
 
 admin_account_branches = Table(
@@ -89,3 +91,10 @@ Index(None, Person.last_name, Person.first_name, Person.id)
 Index(None, BranchUpdate.posted_at)
 Index(None, Incident.status, Incident.occurred_at)
 Index(None, Task.status, Task.completed_at)
+Index(None, Registration.created_at, Registration.id)
+Index(None, Invoice.serial_number)
+Index(None, Invoice.status, Invoice.serial_number)
+Index(None, Refund.created_at, Refund.id)
+Index(None, Refund.completed_at)
+INVOICE_SEARCH_COLUMNS = (Invoice.number, Invoice.description)
+create_search_index("ix_invoices_search", INVOICE_SEARCH_COLUMNS)

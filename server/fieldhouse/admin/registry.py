@@ -5,6 +5,9 @@ from typing import Any
 from fieldhouse.admin.accounts.own_account import OwnAccountView
 from fieldhouse.admin.accounts.views import AdminAccountView
 from fieldhouse.admin.audit_log.views import AuditLogView
+from fieldhouse.admin.billing.invoices import InvoiceView
+from fieldhouse.admin.billing.payments import PaymentView
+from fieldhouse.admin.billing.refunds import RefundView
 from fieldhouse.admin.branches.branches import BranchView
 from fieldhouse.admin.branches.membership_types import MembershipTypeView
 from fieldhouse.admin.branches.updates import BranchUpdateView
@@ -24,6 +27,9 @@ from fieldhouse.admin.timetable.sessions import SessionView
 from fieldhouse.admin.timetable.spaces import SpaceView
 
 VIEWS: list[type[RecordView[Any]] | type[PageView]] = [
+    InvoiceView,
+    PaymentView,
+    RefundView,
     HouseholdView,
     PersonView,
     LoginView,

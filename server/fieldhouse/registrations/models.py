@@ -78,6 +78,9 @@ class Registration(Entity):
         """The participants in household order. Their persons must be loaded."""
         return sorted(self.participants, key=lambda participant: participant.person.color_index)
 
+    def __str__(self) -> str:
+        return self.offering.title
+
 
 class Participant(Base):
     __tablename__ = "participants"

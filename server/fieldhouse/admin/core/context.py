@@ -13,6 +13,7 @@ from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.branches.models import Branch
 from fieldhouse.config import Settings
 from fieldhouse.errors import NotFoundError
+from fieldhouse.formatting import format_currency
 
 
 @dataclass(kw_only=True)
@@ -34,6 +35,9 @@ class AdminContext:
     def default_timezone(self) -> str:
         """The zone for a time that belongs to no branch."""
         return self.branches[0].timezone if self.branches else "UTC"
+
+    def format_money(self, amount_cents: int) -> str:
+        return str(format_currency(amount_cents, self.currency))
 
     def match_branch(self, branch_id: SQLColumnExpression[UUID | None]) -> ColumnElement[bool]:
         """Return the condition that the column `branch_id` is one of the admin's branches."""

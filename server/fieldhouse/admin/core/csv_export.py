@@ -3,16 +3,26 @@
 import csv
 import re
 from collections.abc import Iterable, Sequence
+from decimal import Decimal
 from io import StringIO
 
 from starlette.responses import Response
 
 FORMULA_PREFIXES = ("=", "+", "-", "@")
+# Digits whose leading zeros a spreadsheet drops, or that it shows in scientific notation.
+_LOSSY_NUMBER_PATTERN = re.compile(r"0\d+|\d{12,}|\d+[eE]\d+")
+
+
+def convert_cents(amount_cents: int) -> Decimal:
+    """Return the amount with two decimals, which a spreadsheet reads as a number."""
+    return Decimal(amount_cents).scaleb(-2)
 
 
 def _escape_cell(value: object) -> object:
-    """Prefix text that a spreadsheet would evaluate. Numbers, negative ones too, stay numbers."""
-    if isinstance(value, str) and value.lstrip().startswith(FORMULA_PREFIXES):
+    """Prefix text that a spreadsheet would evaluate or alter. Numbers stay numbers."""
+    if not isinstance(value, str):
+        return value
+    if value.lstrip().startswith(FORMULA_PREFIXES) or _LOSSY_NUMBER_PATTERN.fullmatch(value):
         return f"'{value}"
     return value
 

@@ -3,7 +3,7 @@
 from abc import ABC, abstractmethod
 from http import HTTPStatus
 from typing import Any, ClassVar, Generic, TypeVar
-from uuid import uuid4, uuid5
+from uuid import UUID, uuid4, uuid5
 
 from pydantic.alias_generators import to_snake
 from sqladmin import Flash
@@ -22,6 +22,8 @@ from fieldhouse.errors import ApplicationError, ForbiddenError
 from fieldhouse.i18n import _
 
 FormT = TypeVar("FormT", bound=Form)
+
+ALREADY_SUBMITTED_MESSAGE = "That form was already submitted."
 
 
 def add_error_to_form(form: Form, error: ApplicationError) -> None:
@@ -89,10 +91,14 @@ class FormPage(ABC, Generic[FormT]):
         await self.context.roll_back()
 
     async def handle_request(self) -> Response:
-        if not self.is_available():
-            raise ForbiddenError(_("That isn't available for this record or for your account."))
         request = self.context.request
         form_data = await request.form() if request.method == "POST" else None
+        # Checked first, because the first submission can make the page unavailable.
+        if form_data is not None and await self._is_already_submitted(form_data):
+            Flash.warning(request, ALREADY_SUBMITTED_MESSAGE)
+            return redirect_to(self.return_url)
+        if not self.is_available():
+            raise ForbiddenError(_("That isn't available for this record or for your account."))
         form = await self.create_form(form_data)
         await load_scoped_fields(form, self.context)
         await self.prepare_form(form)
@@ -112,7 +118,7 @@ class FormPage(ABC, Generic[FormT]):
         """Return whether the change is stored; otherwise `form` holds the reason."""
         audit_entry = await self._insert_audit_entry(form, form_data)
         if audit_entry is None:
-            Flash.warning(self.context.request, "That form was already submitted.")
+            Flash.warning(self.context.request, ALREADY_SUBMITTED_MESSAGE)
             return True
         self.audit_entry = audit_entry
         try:
@@ -129,10 +135,17 @@ class FormPage(ABC, Generic[FormT]):
         await self.roll_back()
         return False
 
+    async def _is_already_submitted(self, form_data: FormData) -> bool:
+        return await self.session.get(AuditEntry, self._get_entry_id(form_data)) is not None
+
+    def _get_entry_id(self, form_data: FormData) -> UUID:
+        """Return the audit entry's id, which is the same for each submission of one form."""
+        return uuid5(self.context.account.id, str(form_data.get("submission_key") or uuid4()))
+
     async def _insert_audit_entry(self, form: FormT, form_data: FormData) -> AuditEntry | None:
-        """Return None for a repeated submission, whose key yields the id of the first entry."""
+        """Return None if a concurrent submission of the same form has committed."""
         account_id = self.context.account.id
-        entry_id = uuid5(account_id, str(form_data.get("submission_key") or uuid4()))
+        entry_id = self._get_entry_id(form_data)
         return await self.session.scalar(
             insert(AuditEntry)
             .values(

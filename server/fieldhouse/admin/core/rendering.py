@@ -15,8 +15,9 @@ from starlette.responses import RedirectResponse, Response
 from fieldhouse.admin.core.context import get_context
 from fieldhouse.admin.core.csrf import get_csrf_token
 from fieldhouse.admin.core.urls import build_record_url, build_view_url
+from fieldhouse.billing.notifications import describe_payment_method
 from fieldhouse.clock import get_current_time, get_local_date
-from fieldhouse.formatting import format_currency
+from fieldhouse.registrations.lifecycle import get_effective_status
 
 LOCALE = "en_US"
 # By ISO number.
@@ -71,7 +72,7 @@ def format_label(value: str) -> str:
 
 @pass_context
 def _format_money(template_context: Context, amount_cents: int) -> str:
-    return str(format_currency(amount_cents, get_context(template_context["request"]).currency))
+    return get_context(template_context["request"]).format_money(amount_cents)
 
 
 def configure_templates(environment: Environment) -> None:
@@ -79,11 +80,13 @@ def configure_templates(environment: Environment) -> None:
     environment.trim_blocks = environment.lstrip_blocks = True
     environment.filters.update(
         date=format_date,
+        effective_status=get_effective_status,
         label=format_label,
         local_date=format_local_date,
         local_datetime=format_local_datetime,
         local_time=format_local_time,
         money=_format_money,
+        payment_method=describe_payment_method,
         time=format_time,
         weekdays=format_weekdays,
     )

@@ -4,6 +4,7 @@ from sqlalchemy import ColumnElement, Select, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
+from fieldhouse.admin.billing.charges import ChargeHousehold
 from fieldhouse.admin.core.choice_fields import create_record_choices
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
@@ -125,7 +126,7 @@ class HouseholdView(RecordView[Household], model=Household):
         BranchFilter(Household.branch_id),
     )
     pages = (AddHousehold,)
-    actions = (EditHousehold, AddPerson)
+    actions = (EditHousehold, AddPerson, ChargeHousehold)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(Household.branch_id)

@@ -1,10 +1,16 @@
 {% extends "details.html" %}
+{% import "billing/macros.html" as billing %}
 {% import "members/macros.html" as member %}
 
 {% block title %}{{ record.name }}{% endblock %}
 {% block subtitle %}{{ ui.status_tag(record.membership_status) }} {{ record.membership_type }} membership · {{ record.branch }}{% endblock %}
 
-{% block actions %}{% if not record.is_closed %}{{ super() }}{% endif %}{% endblock %}
+{% block actions %}
+  {% if not record.is_closed %}
+    {{ ui.button_link("Register", build_view_url("rosters", household=record.number), "primary") }}
+    {{ ui.button_link("Add charge", build_record_url("households", record.id, "add-charge")) }}
+  {% endif %}
+{% endblock %}
 
 {% block content %}
 {% if record.is_closed %}{{ ui.notice("This household's data was deleted at its request. Only anonymized invoices are kept.") }}{% endif %}
@@ -43,7 +49,10 @@
     {% call ui.section("Recent invoices", [("All invoices", build_view_url("invoices", search=record.number, status="all"))]) %}
       {% call(invoice) ui.table(["Invoice", "Status", "Total", "Balance"], invoices, "No invoices yet.", numeric=["Total", "Balance"]) %}
         <td>{{ ui.record_link("invoices", invoice, invoice.description) }}<small>{{ invoice.number }} · {{ invoice.issued_at | date }}</small></td>
-        <td>{{ ui.status_tag("overdue" if invoice.is_overdue else invoice.status) }}</td>
+        <td class="nowrap">
+          {{ billing.invoice_tag(invoice) }}
+          {% if invoice.status == "open" %}{{ ui.button_link("Record payment", build_record_url("invoices", invoice.id, "record-payment")) }}{% endif %}
+        </td>
         <td class="numeric">{{ invoice.total_cents | money }}</td>
         <td class="numeric">{{ invoice.balance_cents | money }}</td>
       {% endcall %}

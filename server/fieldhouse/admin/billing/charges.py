@@ -1,0 +1,49 @@
+from typing import Any
+
+from fieldhouse.admin.billing.forms import ChargeForm
+from fieldhouse.admin.core.record_pages import RecordAction
+from fieldhouse.admin.core.urls import build_record_url
+from fieldhouse.billing.invoices import LineItem, create_invoice
+from fieldhouse.billing.notifications import notify_invoice_issued
+from fieldhouse.clock import get_current_date
+from fieldhouse.errors import InvalidInputError
+from fieldhouse.households.models import Household
+from fieldhouse.i18n import _
+
+
+class ChargeHousehold(RecordAction[Household, ChargeForm]):
+    slug = "add-charge"
+    label = "Add charge"
+    form_class = ChargeForm
+    success_message = "Charge added."
+    is_in_header = False
+
+    def is_available(self) -> bool:
+        return not self.record.is_closed
+
+    def get_description(self) -> str:
+        return "This creates an invoice and tells the head of the household. No card is charged."
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        branch = self.record.branch
+        return {"branch_id": branch.id, "due_date": get_current_date(branch.timezone)}
+
+    def describe_change(self, form: ChargeForm) -> str:
+        return self.context.format_money(form.amount.data)
+
+    async def submit(self, form: ChargeForm) -> None:
+        branch = self.context.get_branch(form.branch_id.data)
+        if form.due_date.data < get_current_date(branch.timezone):
+            raise InvalidInputError({"due_date": _("Choose today or a later date.")})
+        invoice = await create_invoice(
+            self.session,
+            household_id=self.record.id,
+            branch=branch,
+            user_id=None,
+            description=form.description.data,
+            line_items=[LineItem(form.description.data, form.amount.data)],
+            due_date=form.due_date.data,
+        )
+        await notify_invoice_issued(self.session, invoice=invoice)
+        self.audit_entry.branch_id = branch.id
+        self.return_url = build_record_url("invoices", invoice.id)

@@ -1,0 +1,46 @@
+from wtforms import Form, HiddenField, RadioField
+
+from fieldhouse.admin.core.choice_fields import create_enum_choices
+from fieldhouse.admin.core.fields import DateField, MoneyField, TextField
+from fieldhouse.admin.core.scoped_fields import BranchField
+from fieldhouse.billing.models import PaymentMethod
+
+SHOWN_ON_INVOICE = "The member sees this on the invoice."
+
+
+class InvoiceForm(Form):
+    # The invoice's amounts at the time that the form was rendered.
+    revision = HiddenField()
+
+
+class PaymentForm(InvoiceForm):
+    amount = MoneyField("Amount", minimum_cents=1)
+    method = RadioField(
+        "Paid with",
+        choices=create_enum_choices([PaymentMethod.CASH, PaymentMethod.CHECK]),
+        coerce=PaymentMethod,
+        default=PaymentMethod.CASH,
+    )
+    note = TextField(
+        "Note",
+        max_length=200,
+        is_required=False,
+        description="Such as the check number. Members don't see it.",
+    )
+
+
+class LineForm(InvoiceForm):
+    description = TextField("What it's for", description=SHOWN_ON_INVOICE)
+    amount = MoneyField("Amount", minimum_cents=1)
+
+
+class RefundForm(InvoiceForm):
+    amount = MoneyField("Amount", minimum_cents=1)
+    reason = TextField("Reason", description=SHOWN_ON_INVOICE)
+
+
+class ChargeForm(Form):
+    description = TextField("What it's for", description=SHOWN_ON_INVOICE)
+    amount = MoneyField("Amount", minimum_cents=1)
+    due_date = DateField("Due date")
+    branch_id = BranchField()

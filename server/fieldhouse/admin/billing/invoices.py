@@ -1,0 +1,99 @@
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, func, select, true
+from sqlalchemy.orm import contains_eager, joinedload
+
+from fieldhouse.admin.billing.invoice_actions import (
+    AddLine,
+    RecordPayment,
+    RefundInvoice,
+    VoidInvoice,
+)
+from fieldhouse.admin.billing.search import match_invoice_search
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
+from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.models import INVOICE_SEARCH_COLUMNS
+from fieldhouse.billing.models import (
+    Invoice,
+    InvoiceLine,
+    InvoiceStatus,
+    Payment,
+    PaymentAllocation,
+    Refund,
+)
+from fieldhouse.branches.models import Branch
+from fieldhouse.households.models import Household
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.occupancy import CURRENT_TIME
+
+_IS_OPEN = Invoice.status == InvoiceStatus.OPEN
+_BRANCH_DATE = func.date(func.timezone(Branch.timezone, CURRENT_TIME))
+
+
+class InvoiceView(RecordView[Invoice], model=Invoice):
+    slug = "invoices"
+    name_plural = "Invoices"
+    category = Section.FRONT_DESK
+    icon = "receipt"
+    list_template = "billing/invoice_list.html"
+    details_template = "billing/invoice_details.html"
+    load_options = (
+        contains_eager(Invoice.branch),
+        joinedload(Invoice.household).joinedload(Household.head),
+    )
+    ordering = (Invoice.serial_number.desc(),)
+    search_columns = INVOICE_SEARCH_COLUMNS
+    column_filters = (
+        ConditionFilter(
+            "Status",
+            {
+                "Open": _IS_OPEN,
+                "Overdue": _IS_OPEN & (Invoice.due_date < _BRANCH_DATE),
+                "Paid": Invoice.status == InvoiceStatus.PAID,
+                "Void": Invoice.status == InvoiceStatus.VOID,
+                "All": true(),
+            },
+        ),
+        BranchFilter(Invoice.branch_id),
+    )
+    actions = (RecordPayment, AddLine, RefundInvoice, VoidInvoice)
+
+    def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
+        return context.match_branch(Invoice.branch_id) & (Invoice.status != InvoiceStatus.DRAFT)
+
+    def select_records(self, context: AdminContext) -> Select[Any]:
+        return super().select_records(context).join(Invoice.branch)
+
+    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
+        return stmt.where(match_invoice_search(term))
+
+    async def load_details(self, context: AdminContext, record: Invoice) -> dict[str, Any]:
+        session = context.session
+        lines = await session.scalars(
+            select(InvoiceLine).filter_by(invoice_id=record.id).order_by(InvoiceLine.id)
+        )
+        allocations = await session.scalars(
+            select(PaymentAllocation)
+            .filter_by(invoice_id=record.id)
+            .join(PaymentAllocation.payment)
+            .options(contains_eager(PaymentAllocation.payment))
+            .order_by(Payment.created_at)
+        )
+        refunds = await session.scalars(
+            select(Refund)
+            .filter_by(invoice_id=record.id)
+            .options(joinedload(Refund.payment))
+            .order_by(Refund.created_at)
+        )
+        registration = await session.scalar(
+            select(Registration)
+            .filter_by(invoice_id=record.id)
+            .options(joinedload(Registration.offering))
+        )
+        return {
+            "lines": lines.all(),
+            "allocations": allocations.all(),
+            "refunds": refunds.all(),
+            "registration": registration,
+        }

@@ -1,0 +1,17 @@
+from sqlalchemy import ColumnElement, select, union_all
+
+from fieldhouse.admin.core.lookups import match_household_search
+from fieldhouse.admin.core.search import match_search
+from fieldhouse.admin.models import INVOICE_SEARCH_COLUMNS
+from fieldhouse.billing.models import Invoice
+
+
+def match_invoice_search(term: str) -> ColumnElement[bool]:
+    """Return the condition that an invoice, its household or a person in it matches `term`."""
+    invoice_ids = select(Invoice.id).correlate(None)
+    return Invoice.id.in_(
+        union_all(
+            invoice_ids.where(match_search(INVOICE_SEARCH_COLUMNS, term)),
+            invoice_ids.join(Invoice.household).where(match_household_search(term)),
+        )
+    )

@@ -1,0 +1,16 @@
+{% extends "form.html" %}
+{% set invoice = page.record %}
+
+{% block subtitle %}{{ invoice.description }} · {{ invoice.household }}{% endblock %}
+
+{% block summary %}
+{{ ui.detail_list([
+  ("Total", invoice.total_cents | money),
+  ("Net paid", invoice.paid_cents | money),
+  ("Balance due", invoice.balance_cents | money),
+]) }}
+{# After a refusal the summary shows the current amounts, so the revision must be current too. #}
+{{ form.revision(value=page.revision) }}
+{% endblock %}
+
+{% block form_fields %}{% for field in form if not field.flags.hidden %}{{ fields.render(field) }}{% endfor %}{% endblock %}

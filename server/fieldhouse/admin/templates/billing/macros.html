@@ -1,0 +1,27 @@
+{% import "ui.html" as ui %}
+
+{% macro invoice_tag(invoice) -%}
+{{ ui.status_tag("overdue" if invoice.is_overdue else invoice.status) }}
+{%- endmacro %}
+
+{# A draft belongs to an unfinished checkout and has no page. #}
+{% macro invoice_link(invoice) -%}
+{% if invoice.status == "draft" %}
+{{ invoice.description }}<small>Checkout not completed</small>
+{%- else %}
+{{ ui.record_link("invoices", invoice, invoice.description) }}<small>{{ invoice.number }}</small>
+{%- endif %}
+{%- endmacro %}
+
+{% macro payment_tag(payment) -%}
+{{ ui.status_tag(payment.status) | trim }}{% if payment.failure_reason %}<small>{{ payment.failure_reason | label }}</small>{% endif %}
+{%- endmacro %}
+
+{% macro refund_destination(refund) -%}
+{{ "At the front desk" if refund.status in ("due", "paid_out") else refund.payment | payment_method }}
+{%- endmacro %}
+
+{% macro refund_status(refund) %}
+{{ ui.status_tag(refund.status) }}
+{% if refund.status == "due" %}{{ ui.button_link("Pay out", build_record_url("refunds", refund.id, "pay-out")) }}{% endif %}
+{% endmacro %}

@@ -1,0 +1,16 @@
+{% extends "layout.html" %}
+{% import "fields.html" as fields %}
+
+{% block title %}Export payments{% endblock %}
+{% block back_link %}{{ ui.back_link("Payments", build_view_url("payments")) }}{% endblock %}
+
+{% block content %}
+<form class="form" novalidate>
+  <p class="prose">The file lists successful payments and completed refunds, by invoice. Refunds are negative, so the amounts add up to what the branch took.</p>
+  <div class="fields">{% for field in form %}{{ fields.render(field) }}{% endfor %}</div>
+  <div class="buttons">
+    <button class="button primary">Download CSV</button>
+    {{ ui.button_link("Go back", build_view_url("payments")) }}
+  </div>
+</form>
+{% endblock %}
