@@ -25,6 +25,7 @@ from fieldhouse.timetable.locking import (
 )
 from fieldhouse.timetable.patterns import DatePattern, MeetingDetails, Schedule, build_occurrences
 from fieldhouse.timetable.staffing import replace_assignments
+from fieldhouse.timetable.validation import ensure_spaces_are_open
 
 
 async def create_class_series(
@@ -121,6 +122,7 @@ async def _schedule_dates(
 ) -> None:
     schedule = Schedule(dates=dates, meeting=get_usual_meeting(series))
     occurrences = build_occurrences(schedule, timezone)
+    await ensure_spaces_are_open(session, occurrences, timezone)
     offerings = []
     for occurrence in occurrences:
         offering = Offering(

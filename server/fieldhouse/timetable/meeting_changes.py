@@ -5,6 +5,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.models import ClassSeries, Occurrence, Offering
@@ -14,6 +15,7 @@ from fieldhouse.clock import get_current_time, get_local_date
 from fieldhouse.errors import ConflictError, InvalidInputError
 from fieldhouse.formatting import format_date_time
 from fieldhouse.i18n import _
+from fieldhouse.registrations.models import Registration
 from fieldhouse.timetable.class_series import calculate_opening_time
 from fieldhouse.timetable.locking import MeetingSelection, lock_meetings, lock_participants
 from fieldhouse.timetable.notifications import MeetingChange, notify_meetings_changed
@@ -21,6 +23,7 @@ from fieldhouse.timetable.patterns import MeetingDetails, get_meeting_details, p
 from fieldhouse.timetable.validation import (
     ensure_meetings_are_disjoint,
     ensure_participants_are_free,
+    ensure_spaces_are_open,
     validate_registration_period,
 )
 
@@ -50,7 +53,9 @@ async def change_meetings(
     changes = [_apply_values(item, new_values, new_day) for item in selection.occurrences]
     for offering in selection.offerings:
         ensure_meetings_are_disjoint(offering.occurrences, timezone)
-    await ensure_spaces_are_free(session, selection.occurrences)
+    moved_occurrences = [item.occurrence for item in changes if item.is_move]
+    await ensure_spaces_are_open(session, moved_occurrences, timezone)
+    await ensure_spaces_are_free(session, moved_occurrences)
     if selection.series is not None:
         for name, value in new_values.items():
             setattr(selection.series, name, value)
@@ -100,7 +105,7 @@ def _apply_values(
 def _group_by_offering(changes: list[MeetingChange]) -> dict[Offering, list[MeetingChange]]:
     changes_by_offering: dict[Offering, list[MeetingChange]] = {}
     for change in changes:
-        if not change.is_empty:
+        if change.is_move or change.has_new_instructor:
             changes_by_offering.setdefault(change.occurrence.offering, []).append(change)
     return changes_by_offering
 
@@ -114,6 +119,15 @@ async def _reschedule_offering(session: AsyncSession, offering: Offering) -> Non
         )
     validate_registration_period(offering)
     await ensure_participants_are_free(session, offering)
+    # A waitlist offer lasts until the start at most.
+    await session.execute(
+        update(Registration)
+        .where(
+            Registration.offering_id == offering.id,
+            Registration.waitlist_offer_expires_at > offering.starts_at,
+        )
+        .values(waitlist_offer_expires_at=offering.starts_at)
+    )
 
 
 async def _change_capacities(

@@ -27,8 +27,8 @@ class MeetingChange:
     has_new_instructor: bool
 
     @property
-    def is_empty(self) -> bool:
-        return not (self.has_new_time or self.has_new_space or self.has_new_instructor)
+    def is_move(self) -> bool:
+        return self.has_new_time or self.has_new_space
 
 
 async def notify_meetings_changed(

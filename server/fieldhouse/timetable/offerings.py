@@ -26,6 +26,7 @@ from fieldhouse.timetable.staffing import replace_assignments
 from fieldhouse.timetable.validation import (
     ensure_meetings_are_disjoint,
     ensure_participants_are_free,
+    ensure_spaces_are_open,
     validate_registration_period,
 )
 
@@ -49,6 +50,7 @@ async def create_offering(
     schedule: Schedule,
 ) -> Offering:
     occurrences = build_occurrences(schedule, branch.timezone)
+    await ensure_spaces_are_open(session, occurrences, branch.timezone)
     offering = Offering(
         kind=kind, branch_id=branch.id, capacity=details.capacity, occurrences=occurrences
     )
@@ -80,6 +82,7 @@ async def add_meetings(session: AsyncSession, *, offering_id: UUID, schedule: Sc
 
     occurrences = build_occurrences(schedule, offering.branch.timezone)
     ensure_meetings_are_disjoint([*offering.occurrences, *occurrences], offering.branch.timezone)
+    await ensure_spaces_are_open(session, occurrences, offering.branch.timezone)
     await ensure_spaces_are_free(session, occurrences)
     offering.occurrences.extend(occurrences)
     update_offering_span(offering)

@@ -1,12 +1,14 @@
 """Rules that must still hold after an offering's dates change."""
 
-from collections.abc import Iterable
-from itertools import pairwise
+from collections.abc import Collection, Iterable
+from itertools import pairwise, product
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
 from fieldhouse.catalog.models import Occurrence, Offering
+from fieldhouse.clock import get_current_time
 from fieldhouse.errors import ConflictError, InvalidInputError
 from fieldhouse.formatting import format_date_time
 from fieldhouse.households.queries import list_persons
@@ -14,6 +16,7 @@ from fieldhouse.i18n import _
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import IS_CONFIRMED_OR_HELD
 from fieldhouse.registrations.participation import check_overlaps
+from fieldhouse.rentals.models import Closure
 
 
 def validate_registration_period(offering: Offering) -> None:
@@ -32,6 +35,26 @@ def ensure_meetings_are_disjoint(occurrences: Iterable[Occurrence], timezone: st
             start_time = format_date_time(later.starts_at, timezone)
             raise ConflictError(
                 "meetings_overlap", _("Two meetings would overlap ({time}).", time=start_time)
+            )
+
+
+async def ensure_spaces_are_open(
+    session: AsyncSession, occurrences: Collection[Occurrence], timezone: str
+) -> None:
+    """Raise ConflictError if one of `occurrences`, which may be unflushed, is in a closure."""
+    space_ids = {occurrence.space_id for occurrence in occurrences}
+    closures = await session.scalars(
+        select(Closure)
+        .options(joinedload(Closure.space))
+        .where(Closure.space_id.in_(space_ids), Closure.ends_at > get_current_time())
+        .execution_options(autoflush=False)
+    )
+    for occurrence, closure in product(occurrences, closures):
+        if closure.starts_at < occurrence.ends_at and occurrence.starts_at < closure.ends_at:
+            start_time = format_date_time(occurrence.starts_at, timezone)
+            raise ConflictError(
+                "space_closed",
+                _("{space} is closed on {time}.", space=closure.space.name, time=start_time),
             )
 
 

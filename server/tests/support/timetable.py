@@ -1,11 +1,15 @@
-"""Form data for the timetable's pages, and queries for what a change stored."""
+"""Input for the timetable's pages and services, and queries for what a change stored."""
 
+from datetime import date
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
-from fieldhouse.catalog.models import Occurrence
+from fieldhouse.catalog.models import Category, Occurrence
 from fieldhouse.notifications.models import Notification
+from fieldhouse.timetable.class_series import create_class_series
+from fieldhouse.timetable.listings import ListingDetails
+from fieldhouse.timetable.patterns import DatePattern, Schedule
 
 # Three Wednesdays. The tests' clock is at Tuesday, January 12.
 CLASS_FORM = {
@@ -19,6 +23,7 @@ CLASS_FORM = {
     "end_time": "10:00",
 }
 PROGRAM_FORM = CLASS_FORM | {"title": "Swim Lessons", "price_cents": "45.50"}
+LISTING = ListingDetails(title="Aqua Fit", category=Category.AQUATICS)
 
 
 def get_record_id(response):
@@ -45,3 +50,17 @@ async def list_local_times(session, branch, column=Occurrence.starts_at):
 
 async def list_notification_bodies(session, user):
     return sorted(await session.scalars(select(Notification.body).filter_by(user_id=user.id)))
+
+
+def build_schedule(meeting, *, staff_user_ids=(), **date_overrides):
+    """Return a schedule on the dates of CLASS_FORM."""
+    dates = {"first_date": date(2027, 1, 13), "last_date": date(2027, 1, 27), "weekdays": [3]}
+    return Schedule(
+        dates=DatePattern(**dates | date_overrides), meeting=meeting, staff_user_ids=staff_user_ids
+    )
+
+
+async def create_series(session, branch, schedule, **options):
+    return await create_class_series(
+        session, branch=branch, listing=LISTING, schedule=schedule, capacity=1, **options
+    )

@@ -48,6 +48,8 @@ def format_time(local_time: time | str) -> str:
 
 def format_weekdays(weekdays: Sequence[int]) -> str:
     """Format ascending ISO numbers as in "Mon, Wed", or four or more in a row as in "Mon–Fri"."""
+    if len(weekdays) == len(WEEKDAY_NAMES):
+        return "Every day"
     names = [WEEKDAY_NAMES[weekday] for weekday in weekdays]
     is_range = len(weekdays) > 3 and weekdays[-1] - weekdays[0] == len(weekdays) - 1
     return f"{names[0]}–{names[-1]}" if is_range else ", ".join(names)

@@ -128,7 +128,7 @@ class StaffFields(BranchForm):
         users = await list_assignable_users(session, branch_id)
         self.staff_user_ids.set_choices([(user.id, _format_staff_name(user)) for user in users])
         if not users:
-            self.staff_user_ids.description = "None yet. Give someone a role under People."
+            self.staff_user_ids.description = "None yet. Add them under Logins and roles."
 
 
 class ScheduleFields(MeetingFields, StaffFields):

@@ -31,7 +31,6 @@ QUESTION_TYPE_LABELS = {
 
 
 class QuestionRow(wtforms.Form):
-    # FormField has its own `label` and `type` attributes, so the fields use other names.
     text = TextField("Question", max_length=300)
     answer_type = EnumField("Answer", QuestionType, choices=list(QUESTION_TYPE_LABELS.items()))
     options = MultilineField("Choices", is_required=False, description="One on each line.")

@@ -28,7 +28,12 @@
   align-items: center;
 }
 
-/* Only a choice question has choices. */
+.row .options {
+  column-gap: 12px;
+}
+
+/* Only a choice question has choices, and there they are not optional. */
+[for^='questions-'][for$='-options'] + .hint,
 .row:not(:has([value='choice']:checked)) .field:has(> [name^='questions-'][name$='-options']) {
   display: none;
 }
@@ -37,5 +42,9 @@
   /* The start begins a line, so that the end is beside it. */
   .form .fields > .field:has(> [name='start_time']) {
     grid-column: 1;
+  }
+
+  .row .field:has(> [name^='extras-']) {
+    grid-column: auto;
   }
 }

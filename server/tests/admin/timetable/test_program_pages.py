@@ -4,8 +4,8 @@ import pytest
 from sqlalchemy import select
 
 from dev.factories.billing import create_card
-from dev.factories.catalog import create_class, create_program, create_space
-from dev.factories.checkout import create_paid_registration
+from dev.factories.catalog import create_class, create_event, create_program, create_space
+from dev.factories.checkout import create_hold, create_paid_registration
 from dev.factories.forms import create_form
 from dev.factories.registrations import create_registration
 from dev.factories.uploads import create_file_content
@@ -218,3 +218,13 @@ async def test_removed_photo_leaves_the_app(admin_client, client, program):
     await admin_client.submit_form(f"/admin/programs/{program.id}/remove-photo")
 
     assert (await client.get(f"/programs/{program.id}")).json()["photoUrl"] is None
+
+
+async def test_new_price_leaves_a_free_ticket_free(session, admin_client, client, branch, head):
+    event = await create_event(session, branch)
+    registration = await create_hold(session, event, head, [head.person])
+
+    await admin_client.submit_form(f"/admin/events/{event.id}/edit", PROGRAM_FORM)
+
+    assert await list_session_values(session, Offering.price_cents) == [4550]
+    assert (await client.get(f"/registrations/{registration.id}")).json()["totalCents"] == 0
