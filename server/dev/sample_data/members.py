@@ -85,7 +85,7 @@ async def _create_sample_household(
         person.date_of_birth += timedelta(days=birthday_offsets.randint(0, 150))
     head = adults[0]
     head.email = f"member{number}@example.org"
-    head.phone = f"+1312555{100 + number % 100:04}"
+    head.phone = f"(312) 555-{100 + number % 100:04}"
     user = await create_user(session, head, password_hash=None)
     return SampleHousehold(household, user, adults, children)
 

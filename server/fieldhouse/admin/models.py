@@ -9,7 +9,7 @@ from fieldhouse.admin.core.search import (
     PERSON_SEARCH_COLUMNS,
     create_search_index,
 )
-from fieldhouse.auth.models import HashedToken
+from fieldhouse.auth.models import HashedToken, User
 from fieldhouse.billing.models import Invoice, Refund
 from fieldhouse.branches.models import Branch, BranchUpdate
 from fieldhouse.clock import get_current_time
@@ -88,6 +88,9 @@ create_search_index("ix_households_search", HOUSEHOLD_SEARCH_COLUMNS)
 create_search_index("ix_persons_search", PERSON_SEARCH_COLUMNS)
 Index(None, Household.name, Household.id)
 Index(None, Person.last_name, Person.first_name, Person.id)
+Index(None, Household.membership_status, Household.name, Household.id)
+Index("ix_users_disabled", User.person_id, postgresql_where=~User.is_active)
+Index("ix_users_invited", User.person_id, postgresql_where=User.password_hash.is_(None))
 Index(None, BranchUpdate.posted_at)
 Index(None, Incident.status, Incident.occurred_at)
 Index(None, Task.status, Task.completed_at)

@@ -1,8 +1,10 @@
 """Search for a household or person of the admin's branches, for the look-up fields."""
 
+from uuid import UUID
+
 from sqladmin import BaseView, expose
-from sqlalchemy import ColumnElement, Select, select, union_all
-from sqlalchemy.orm import contains_eager
+from sqlalchemy import ColumnElement, Select, SelectBase, any_, func, select, union_all
+from sqlalchemy.orm import InstrumentedAttribute, contains_eager
 from starlette.requests import Request
 from starlette.responses import JSONResponse, Response
 
@@ -31,11 +33,22 @@ def select_persons(context: AdminContext) -> Select[Person]:
     )
 
 
+def _match_ids(column: InstrumentedAttribute[UUID], ids: SelectBase) -> ColumnElement[bool]:
+    """Like IN, but evaluated first, so the planner cannot skip the search index to avoid a sort."""
+    return column == any_(func.array(ids.scalar_subquery()))
+
+
+def match_person_search(term: str) -> ColumnElement[bool]:
+    person_ids = select(Person.id).where(match_search(PERSON_SEARCH_COLUMNS, term))
+    return _match_ids(Person.id, person_ids.correlate(None))
+
+
 def match_household_search(term: str) -> ColumnElement[bool]:
     """Return the condition that a household, or a person in it, matches `term`."""
     by_household = select(Household.id).where(match_search(HOUSEHOLD_SEARCH_COLUMNS, term))
     by_person = select(Person.household_id).where(match_search(PERSON_SEARCH_COLUMNS, term))
-    return Household.id.in_(union_all(by_household.correlate(None), by_person.correlate(None)))
+    household_ids = union_all(by_household.correlate(None), by_person.correlate(None))
+    return _match_ids(Household.id, household_ids)
 
 
 class LookupView(BaseView):
@@ -61,7 +74,7 @@ class LookupView(BaseView):
         context = get_context(request)
         persons = await context.session.scalars(
             select_persons(context)
-            .where(match_search(PERSON_SEARCH_COLUMNS, request.query_params.get("search", "")))
+            .where(match_person_search(request.query_params.get("search", "")))
             .order_by(Person.last_name, Person.first_name, Person.id)
             .limit(MAX_SUGGESTION_COUNT)
         )

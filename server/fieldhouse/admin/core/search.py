@@ -14,6 +14,7 @@ from fieldhouse.households.models import Household, Person
 SearchColumns = Sequence[InstrumentedAttribute[Any]]
 
 MAX_SEARCH_LENGTH = 100
+TRIGRAM_LENGTH = 3
 HOUSEHOLD_SEARCH_COLUMNS = (Household.name, Household.number)
 PERSON_SEARCH_COLUMNS = (Person.first_name, Person.last_name, Person.member_number, Person.email)
 
@@ -37,5 +38,7 @@ def match_search(columns: SearchColumns, term: str) -> ColumnElement[bool]:
 
 
 def _match_word(columns: SearchColumns, word: str) -> ColumnElement[bool]:
-    pattern = func.fold_text(f"%{word.translate(_LIKE_ESCAPES)}%")
+    # The index can find a word shorter than a trigram only as a prefix.
+    prefix = "%" if len(word) >= TRIGRAM_LENGTH else ""
+    pattern = func.fold_text(f"{prefix}{word.translate(_LIKE_ESCAPES)}%")
     return or_(*(func.fold_text(column, type_=Text).like(pattern) for column in columns))

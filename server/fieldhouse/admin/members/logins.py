@@ -10,6 +10,7 @@ from wtforms import Form
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.form_page import FormT
+from fieldhouse.admin.core.lookups import match_person_search
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.search import PERSON_SEARCH_COLUMNS
 from fieldhouse.admin.core.views import RecordView, Section
@@ -155,6 +156,9 @@ class LoginView(RecordView[User], model=User):
 
     def select_records(self, context: AdminContext) -> Select[Any]:
         return super().select_records(context).join(User.person).join(Person.household)
+
+    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
+        return stmt.where(match_person_search(term))
 
     def get_branch_id(self, record: User) -> UUID:
         return record.person.household.branch_id

@@ -7,7 +7,7 @@ from wtforms import Form, SelectField
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter
-from fieldhouse.admin.core.lookups import select_persons
+from fieldhouse.admin.core.lookups import match_person_search, select_persons
 from fieldhouse.admin.core.record_pages import EditAction, RecordAction
 from fieldhouse.admin.core.search import PERSON_SEARCH_COLUMNS
 from fieldhouse.admin.core.urls import build_record_url
@@ -132,6 +132,9 @@ class PersonView(RecordView[Person], model=Person):
     def select_records(self, context: AdminContext) -> Select[Any]:
         load_branch = contains_eager(Person.household).joinedload(Household.branch)
         return select_persons(context).options(load_branch)
+
+    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
+        return stmt.where(match_person_search(term))
 
     def get_branch_id(self, record: Person) -> UUID:
         return record.household.branch_id

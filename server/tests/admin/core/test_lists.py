@@ -15,6 +15,8 @@ from tests.support.admin import read_text
         ("GARCÍA, José", True),
         ("arci", True),
         ("007", True),
+        ("jo g", True),
+        ("os", False),
         ("jose whitfield", False),
         ("%", False),
         ("j_se", False),
