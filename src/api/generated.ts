@@ -2041,7 +2041,7 @@ export type RosterPerson = {
 }
 export type Mark = 'present' | 'late' | 'absent'
 export type PickupResponse = {
-  adultName: string | null
+  adultName: string
   pickedUpAt: string
   releasedByName: string
 }

@@ -51,8 +51,7 @@ class SessionResponse(ResponseModel):
 
 
 class PickupResponse(ResponseModel):
-    # Null after the household's data was deleted.
-    adult_name: str | None
+    adult_name: str
     picked_up_at: datetime
     released_by_name: str
 

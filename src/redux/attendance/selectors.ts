@@ -6,7 +6,7 @@ import { getChangeTime } from './rosters'
 export type PersonAttendance = {
   mark?: Mark
   pickedUpAt?: string
-  pickupAdultName?: string | null
+  pickupAdultName?: string
   /** Unset while the pickup is queued. */
   releasedByName?: string
   isQueued: boolean
