@@ -17,6 +17,9 @@ from fieldhouse.admin.members.deletion_requests import DeletionRequestView
 from fieldhouse.admin.members.households import HouseholdView
 from fieldhouse.admin.members.logins import LoginView
 from fieldhouse.admin.members.people import PersonView
+from fieldhouse.admin.registrations.rosters import RosterView
+from fieldhouse.admin.registrations.signed_forms import SignedFormView
+from fieldhouse.admin.registrations.views import RegistrationView, RentalView
 from fieldhouse.admin.staff.incidents import IncidentView
 from fieldhouse.admin.staff.tasks import TaskView
 from fieldhouse.admin.timetable.classes import ClassView
@@ -27,6 +30,10 @@ from fieldhouse.admin.timetable.sessions import SessionView
 from fieldhouse.admin.timetable.spaces import SpaceView
 
 VIEWS: list[type[RecordView[Any]] | type[PageView]] = [
+    RentalView,
+    RegistrationView,
+    RosterView,
+    SignedFormView,
     InvoiceView,
     PaymentView,
     RefundView,

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, or_, select
+from sqlalchemy import Select, and_, bindparam, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,20 +15,38 @@ from fieldhouse.catalog.models import FormVersion, OfferingKind
 from fieldhouse.clock import get_current_time
 from fieldhouse.errors import NotFoundError
 from fieldhouse.i18n import _
-from fieldhouse.registrations.models import FormSignature, HealthConfirmation, Registration
+from fieldhouse.registrations.models import (
+    FormSignature,
+    HealthConfirmation,
+    Participant,
+    Registration,
+)
 
 ANNUAL_SIGNATURE_VALIDITY = timedelta(days=365)
 
-_SELECT_SIGNATURES = (
+_IS_VALID_ANNUAL_SIGNATURE = and_(
+    FormSignature.form_version_id.in_(bindparam("annual_version_ids")),
+    FormSignature.signed_at > bindparam("signed_after"),
+)
+_SELECT_REGISTRATION_SIGNATURES = (
     select(FormSignature)
     .where(
         FormSignature.person_id.in_(bindparam("person_ids")),
         or_(
             FormSignature.registration_id == bindparam("registration_id"),
-            and_(
-                FormSignature.form_version_id.in_(bindparam("annual_version_ids")),
-                FormSignature.signed_at > bindparam("signed_after"),
-            ),
+            _IS_VALID_ANNUAL_SIGNATURE,
+        ),
+    )
+    .order_by(FormSignature.sequence)
+)
+_SELECT_ROSTER_SIGNATURES = (
+    select(FormSignature)
+    .join(Participant, Participant.person_id == FormSignature.person_id)
+    .where(
+        Participant.offering_id == bindparam("offering_id"),
+        Participant.is_active,
+        or_(
+            FormSignature.registration_id == Participant.registration_id, _IS_VALID_ANNUAL_SIGNATURE
         ),
     )
     .order_by(FormSignature.sequence)
@@ -67,14 +85,31 @@ class Requirements:
 
 
 async def load_required_forms(session: AsyncSession, registration: Registration) -> RequiredForms:
-    versions = await list_required_form_versions(session, registration.offering_id)
+    return await _load_forms(
+        session,
+        _SELECT_REGISTRATION_SIGNATURES,
+        registration.offering_id,
+        person_ids=list(registration.person_ids),
+        registration_id=registration.id,
+    )
+
+
+async def load_roster_forms(session: AsyncSession, offering_id: UUID) -> RequiredForms:
+    """Like load_required_forms, for every active participant of the offering."""
+    return await _load_forms(session, _SELECT_ROSTER_SIGNATURES, offering_id)
+
+
+async def _load_forms(
+    session: AsyncSession, statement: Select[FormSignature], offering_id: UUID, **parameters: object
+) -> RequiredForms:
+    versions = await list_required_form_versions(session, offering_id)
     if not versions:
         return RequiredForms([], {})
     signatures = await session.scalars(
-        _SELECT_SIGNATURES,
+        statement,
         {
-            "person_ids": list(registration.person_ids),
-            "registration_id": registration.id,
+            **parameters,
+            "offering_id": offering_id,
             "annual_version_ids": [version.id for version in versions if version.form.is_annual],
             "signed_after": get_current_time() - ANNUAL_SIGNATURE_VALIDITY,
         },

@@ -25,3 +25,16 @@
 {{ ui.status_tag(refund.status) }}
 {% if refund.status == "due" %}{{ ui.button_link("Pay out", build_record_url("refunds", refund.id, "pay-out")) }}{% endif %}
 {% endmacro %}
+
+{# Needs an import with context, for the money filter. #}
+{% macro invoice_table(invoices) %}
+{% call(invoice) ui.table(["Invoice", "Status", "Total", "Balance"], invoices, "No invoices yet.", numeric=["Total", "Balance"]) %}
+  <td>{{ ui.record_link("invoices", invoice, invoice.description) }}<small>{{ invoice.number }} · {{ invoice.issued_at | date }}</small></td>
+  <td class="nowrap">
+    {{ invoice_tag(invoice) }}
+    {% if invoice.status == "open" %}{{ ui.button_link("Record payment", build_record_url("invoices", invoice.id, "record-payment")) }}{% endif %}
+  </td>
+  <td class="numeric">{{ invoice.total_cents | money }}</td>
+  <td class="numeric">{{ invoice.balance_cents | money }}</td>
+{% endcall %}
+{% endmacro %}

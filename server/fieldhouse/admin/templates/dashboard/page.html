@@ -60,7 +60,7 @@
   <div class="stack">
     {% call(registration) preview("Rental requests", queues.rentals) %}
       {% set offering = registration.offering %}
-      {{ ui.record_link("registrations", registration, offering.title) }}
+      {{ ui.record_link("rentals", registration, offering.title) }}
       <small>{{ registration.household.name }} · {{ offering.starts_at | local_datetime(context.get_branch(offering.branch_id).timezone) }}</small>
     {% endcall %}
     {% call(incident) preview("Open incidents", queues.incidents) %}

@@ -1,5 +1,5 @@
 {% extends "details.html" %}
-{% import "billing/macros.html" as billing %}
+{% import "billing/macros.html" as billing with context %}
 {% import "members/macros.html" as member %}
 
 {% block title %}{{ record.name }}{% endblock %}
@@ -47,15 +47,7 @@
     {% endcall %}
 
     {% call ui.section("Recent invoices", [("All invoices", build_view_url("invoices", search=record.number, status="all"))]) %}
-      {% call(invoice) ui.table(["Invoice", "Status", "Total", "Balance"], invoices, "No invoices yet.", numeric=["Total", "Balance"]) %}
-        <td>{{ ui.record_link("invoices", invoice, invoice.description) }}<small>{{ invoice.number }} · {{ invoice.issued_at | date }}</small></td>
-        <td class="nowrap">
-          {{ billing.invoice_tag(invoice) }}
-          {% if invoice.status == "open" %}{{ ui.button_link("Record payment", build_record_url("invoices", invoice.id, "record-payment")) }}{% endif %}
-        </td>
-        <td class="numeric">{{ invoice.total_cents | money }}</td>
-        <td class="numeric">{{ invoice.balance_cents | money }}</td>
-      {% endcall %}
+      {{ billing.invoice_table(invoices) }}
     {% endcall %}
   </div>
 

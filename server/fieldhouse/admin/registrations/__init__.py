@@ -1,0 +1,1 @@
+"""Registrations, rental requests, rosters and signed forms."""

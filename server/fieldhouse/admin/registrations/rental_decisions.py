@@ -1,0 +1,84 @@
+from typing import Any
+
+from sqladmin import Flash
+from wtforms import Form
+
+from fieldhouse.admin.core.fields import MultilineField
+from fieldhouse.admin.core.form_page import FormT
+from fieldhouse.admin.core.record_pages import RecordAction
+from fieldhouse.admin.core.rendering import format_label
+from fieldhouse.checkout.rental_decisions import ApprovalOutcome, approve_rental, decline_rental
+from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.rentals.models import Rental
+
+_REPORT_BY_OUTCOME = {
+    ApprovalOutcome.CHARGED: (
+        Flash.success,
+        "Approved. {amount} was charged to the member's card.",
+    ),
+    ApprovalOutcome.NOTHING_DUE: (Flash.success, "Approved. There is nothing to pay now."),
+    ApprovalOutcome.DUE_AT_DESK: (Flash.success, "Approved. The member pays {amount} at the desk."),
+    ApprovalOutcome.ALREADY_APPROVED: (Flash.warning, "This rental was already approved."),
+    ApprovalOutcome.CHARGE_PENDING: (
+        Flash.warning,
+        "Approved. The card processor hasn't confirmed the charge of {amount} yet.",
+    ),
+    ApprovalOutcome.CHARGE_FAILED: (
+        Flash.error,
+        "Approved, but the charge of {amount} failed. The member has been told.",
+    ),
+    ApprovalOutcome.CARD_UNAVAILABLE: (
+        Flash.error,
+        "Approved, but the card was removed or has expired. The member was asked to pay {amount}.",
+    ),
+}
+
+
+class DeclineForm(Form):
+    reason = MultilineField("Reason", max_length=500, description="The member reads this.")
+
+
+class RentalDecision(RecordAction[Registration, FormT]):
+    template = "registrations/rental_form.html"
+
+    def is_available(self) -> bool:
+        return self.record.status is RegistrationStatus.REQUESTED
+
+    async def load_template_values(self) -> dict[str, Any]:
+        return {"rental": await self.session.get_one(Rental, self.record.id)}
+
+
+class ApproveRental(RentalDecision[Form]):
+    slug = "approve"
+    label = "Approve rental"
+    form_class = Form
+    success_message = ""
+
+    def get_description(self) -> str:
+        if self.context.payment_gateway is None:
+            return "The member is told, and pays what is due on approval at the front desk."
+        return "The member is told, and their card is charged what is due on approval."
+
+    async def submit(self, form: Form) -> None:
+        outcome = await approve_rental(
+            self.session, self.context.payment_gateway, registration_id=self.record.id
+        )
+        rental = await self.session.get_one(Rental, self.record.id)
+        amount = self.context.format_money(rental.due_on_approval_cents)
+        self.audit_entry.details = f"{format_label(outcome)}: {amount}"
+        flash_message, message = _REPORT_BY_OUTCOME[outcome]
+        flash_message(self.context.request, message.format(amount=amount))
+
+
+class DeclineRental(RentalDecision[DeclineForm]):
+    slug = "decline"
+    label = "Decline rental"
+    form_class = DeclineForm
+    success_message = "Declined. The member has been told."
+    is_destructive = True
+
+    def get_description(self) -> str:
+        return "Nothing is charged, and the time becomes free for others."
+
+    async def submit(self, form: DeclineForm) -> None:
+        await decline_rental(self.session, registration_id=self.record.id, reason=form.reason.data)

@@ -1,0 +1,35 @@
+{# Imported with context, which the money filter needs. #}
+{% import "ui.html" as ui %}
+{% import "timetable/parts.html" as timetable %}
+
+{% macro schedule(offering) -%}
+{% set timezone = offering.branch.timezone %}
+{{ timetable.date_range(offering) }}
+{%- if offering.kind != "program" %}, {{ offering.starts_at | local_time(timezone) }} – {{ offering.ends_at | local_time(timezone) }}{% endif %}
+{%- endmacro %}
+
+{% macro status_tag(registration) -%}
+{% set status = registration | effective_status %}
+{% if status != registration.status %}{{ ui.tag("Expired") }}
+{%- elif registration.waitlist_offer_expires_at %}{{ ui.tag("Spot offered", "warning") }}
+{%- elif status == "pending_payment" %}{{ ui.tag("Checking out", "warning") }}
+{%- else %}{{ ui.status_tag(status) | trim }}
+{%- endif %}
+{%- endmacro %}
+
+{% macro rental_summary(registration, rental) %}
+{% set extras %}
+{% for extra in rental.extras %}
+{{ extra.name }}, {{ extra.price_cents | money }}
+{% endfor %}
+{% endset %}
+{{ ui.detail_list([
+  ("Requested by", registration.sorted_participants | map(attribute="person") | join(", ")),
+  ("What it's for", rental.purpose),
+  ("People", rental.headcount),
+  ("Hours", rental.hour_count ~ " × " ~ rental.hourly_cents | money),
+  ("Extras", extras),
+  ("Total", registration.offering.price_cents | money),
+  ("Due on approval", rental.due_on_approval_cents | money ~ (" deposit" if rental.payment_option == "deposit" else "")),
+]) }}
+{% endmacro %}

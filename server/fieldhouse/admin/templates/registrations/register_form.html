@@ -1,0 +1,26 @@
+{% extends "form.html" %}
+{% import "registrations/macros.html" as parts with context %}
+{% set offering = page.record %}
+
+{% block subtitle %}{{ parts.schedule(offering) }} · {{ household }}{% endblock %}
+
+{% block summary %}
+<p class="prose">
+  {{- offering.price_cents | money ~ " each. The household gets an invoice; no card is charged." if offering.price_cents else "There is no charge." -}}
+</p>
+{% endblock %}
+
+{% block form_fields %}
+<fieldset class="field" aria-describedby="person_ids-messages">
+  <legend>{{ form.person_ids.label.text }}</legend>
+  {% for option in form.person_ids %}
+    {% set violation = violations.get(option.data) %}
+    <label class="option">
+      {{ option(required=false, disabled=violation is not none and not option.checked) }}
+      <span>{{ option.label.text }}{% if violation %}<small>{{ violation.message }}</small>{% endif %}</span>
+    </label>
+  {% endfor %}
+  {{ fields.messages(form.person_ids) }}
+</fieldset>
+{% for field in form if field.name != "person_ids" %}{{ fields.render(field) }}{% endfor %}
+{% endblock %}

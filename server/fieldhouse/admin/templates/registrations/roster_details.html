@@ -1,0 +1,65 @@
+{% extends "details.html" %}
+{% import "registrations/macros.html" as parts with context %}
+{% import "timetable/parts.html" as timetable %}
+{% set timezone = record.branch.timezone %}
+{% set confirmed_rows = roster.rows | selectattr("is_confirmed") | list %}
+{% set waitlist_rows = roster.rows | selectattr("is_waitlisted") | list %}
+{% set tone_by_mark = {"present": "success", "late": "warning", "absent": "danger"} %}
+
+{% macro person_cells(row) %}
+<td>{{ ui.record_link("registrations", row.registration, row.person) }}<small>Age {{ row.age }} · {{ row.person.member_number }}</small></td>
+<td>{{ row.contact }}<small>{{ row.contact.phone or row.contact.email or "" }}</small></td>
+{% endmacro %}
+
+{% block subtitle %}{{ timetable.offering_tag(record) }} {{ record.kind | label }} · {{ parts.schedule(record) }} · {{ record.branch }}{% endblock %}
+
+{% block actions %}
+  {{ super() }}
+  {{ ui.button_link("Export CSV", build_record_url("rosters", record.id, "exports/roster")) }}
+  {{ ui.button_link("View " ~ record.kind, offering_url) }}
+{% endblock %}
+
+{% block content %}
+<div class="stack">
+  {% call ui.section("Signed up: " ~ roster.taken_spot_count ~ " of " ~ record.capacity) %}
+    {% set headings = ["Name", "Contact", "Status"] + (["Checked in"] if record.kind == "event" else []) %}
+    {% call(row) ui.table(headings, roster.rows | rejectattr("is_waitlisted") | list, "Nobody has signed up yet.") %}
+      {{ person_cells(row) }}
+      <td>
+        {{ parts.status_tag(row.registration) }}
+        {% if row.is_payment_due %}{{ ui.tag("Payment due", "warning") }}{% endif %}
+        {% if row.is_confirmed and not row.has_signed_forms %}{{ ui.tag("Forms missing", "warning") }}{% endif %}
+      </td>
+      {% if record.kind == "event" %}<td>{{ row.scanned_ticket_count }} of {{ row.quantity }}</td>{% endif %}
+    {% endcall %}
+  {% endcall %}
+
+  {% if waitlist_rows %}
+    {% call ui.section("Waitlist") %}
+      {% call(row) ui.table(["Name", "Contact", "Position", "Joined"], waitlist_rows) %}
+        {{ person_cells(row) }}
+        <td>{{ row.waitlist_position or parts.status_tag(row.registration) }}</td>
+        <td class="nowrap">{{ row.registration.created_at | local_datetime(timezone) }}</td>
+      {% endcall %}
+    {% endcall %}
+  {% endif %}
+
+  {% if confirmed_rows and roster.attendance_occurrences %}
+    {% set occurrences = roster.attendance_occurrences | reverse | list %}
+    {% call ui.section("Attendance") %}
+      {% call(row) ui.table(["Name"] + occurrences | map(attribute="starts_at") | map("local_date", timezone) | list, confirmed_rows) %}
+        <td class="nowrap">{{ row.person }}</td>
+        {% for occurrence in occurrences %}
+          {% set attendance = row.attendance.get(occurrence.id) %}
+          <td>
+            {{ ui.tag(attendance, tone_by_mark[attendance.mark]) if attendance else "—" }}
+            {% if attendance and attendance.picked_up_at %}
+              <small>Left with {{ attendance.pickup_adult_name }}, {{ attendance.picked_up_at | local_time(timezone) }}</small>
+            {% endif %}
+          </td>
+        {% endfor %}
+      {% endcall %}
+    {% endcall %}
+  {% endif %}
+</div>
+{% endblock %}

@@ -1,0 +1,132 @@
+from datetime import timedelta
+
+import pytest
+
+from dev.factories.attendance import create_attendance_record, create_staffed_occurrence
+from dev.factories.catalog import create_event, create_program
+from dev.factories.checkout import create_hold, create_ticket
+from dev.factories.forms import create_required_form
+from dev.factories.records import insert_record
+from dev.factories.registrations import create_registration
+from fieldhouse.attendance.models import Mark
+from fieldhouse.catalog.models import OfferingForm
+from fieldhouse.clock import get_current_time
+from fieldhouse.registrations.models import RegistrationStatus
+from tests.support.admin import read_text
+from tests.support.desk import read_csv_rows
+
+
+async def export_roster(client, offering_id):
+    return read_csv_rows(await client.get(f"/admin/rosters/{offering_id}/exports/roster"))
+
+
+@pytest.fixture
+async def marked_occurrence(session, branch, staff, ava, theo):
+    occurrence = await create_staffed_occurrence(session, branch, persons=[ava, theo])
+    await create_attendance_record(session, occurrence, ava, staff, mark=Mark.LATE)
+    return occurrence
+
+
+async def test_waitlist_follows_the_participants_in_its_order(
+    session, admin_client, program, head, ava, theo
+):
+    await create_registration(session, program, [theo], status=RegistrationStatus.WAITLISTED)
+    await create_registration(session, program, [ava], status=RegistrationStatus.WAITLISTED)
+    await create_registration(session, program, [head.person])
+
+    rows = await export_roster(admin_client, program.id)
+
+    assert [(row["First name"], row["Waitlist position"]) for row in rows] == [
+        ("Dana", ""),
+        ("Theo", "1"),
+        ("Ava", "2"),
+    ]
+
+
+async def test_cancelled_registration_is_left_out(session, admin_client, program, ava):
+    await create_registration(session, program, [ava], status=RegistrationStatus.CANCELLED)
+
+    assert await export_roster(admin_client, program.id) == []
+
+
+async def test_expired_hold_is_left_out(session, admin_client, clock, program, head, ava):
+    await create_hold(session, program, head, [ava])
+    clock.shift(timedelta(minutes=15))
+
+    assert await export_roster(admin_client, program.id) == []
+
+
+async def test_page_shows_attendance_by_date(admin_client, marked_occurrence):
+    response = await admin_client.get(f"/admin/rosters/details/{marked_occurrence.offering_id}")
+
+    assert "Name Jan 12, 2027 Ava Whitfield Late Theo Whitfield —" in read_text(response)
+
+
+async def test_export_has_a_column_for_each_session(admin_client, marked_occurrence):
+    rows = await export_roster(admin_client, marked_occurrence.offering_id)
+
+    assert [row["Jan 12, 2027, 8:30 AM"] for row in rows] == ["Late", ""]
+
+
+async def test_event_roster_counts_scanned_tickets(session, admin_client, branch, ava, theo):
+    event = await create_event(session, branch)
+    registration = await create_registration(session, event, [ava, theo])
+    await create_ticket(session, registration, theo)
+    ticket = await create_ticket(session, registration, ava)
+    ticket.scanned_at = get_current_time()
+
+    rows = await export_roster(admin_client, event.id)
+
+    assert [row["Checked in"] for row in rows] == ["1", "0"]
+
+
+async def test_roster_marks_missing_forms(session, admin_client, program, head, ava, theo):
+    await create_required_form(session, program)
+    await create_hold(session, program, head, [ava])
+    await create_registration(session, program, [theo])
+
+    rows = await export_roster(admin_client, program.id)
+
+    assert [row["Forms missing"] for row in rows] == ["No", "Yes"]
+
+
+@pytest.mark.parametrize(("is_annual", "expected_cell"), [(True, "No"), (False, "Yes")])
+async def test_signature_for_another_program_counts_only_for_an_annual_form(
+    session, admin_client, branch, program, head, ava, is_annual, expected_cell
+):
+    other_program = await create_program(session, branch)
+    form = await create_required_form(session, other_program, is_annual=is_annual)
+    await create_hold(session, other_program, head, [ava])
+    await insert_record(session, OfferingForm, {"offering_id": program.id, "form_id": form.id})
+    await create_registration(session, program, [ava])
+
+    [row] = await export_roster(admin_client, program.id)
+
+    assert row["Forms missing"] == expected_cell
+
+
+async def test_text_stays_text_in_a_spreadsheet(session, admin_client, program, ava):
+    ava.first_name, ava.last_name, ava.member_number = "Zoë", "=1+1", "0042"
+    await create_registration(session, program, [ava])
+
+    [row] = await export_roster(admin_client, program.id)
+
+    assert (row["First name"], row["Last name"], row["Member number"]) == ("Zoë", "'=1+1", "'0042")
+
+
+@pytest.mark.parametrize("path", ["rosters/details/{id}", "rosters/list", "registrations/list"])
+async def test_statement_count_does_not_grow_with_the_rows(
+    session, admin_client, record_statements, branch, program, path
+):
+    url = f"/admin/{path.format(id=program.id)}"
+    await create_required_form(session, program)
+    await create_registration(session, program)
+    with record_statements() as initial_statements:
+        await admin_client.get(url)
+    await create_registration(session, program)
+    await create_registration(session, await create_event(session, branch))
+
+    with record_statements() as statements:
+        await admin_client.get(url)
+
+    assert len(statements) == len(initial_statements)
