@@ -13,7 +13,7 @@ class Outcome(StrEnum):
     NEW = "new"
     UPDATED = "updated"
     UNCHANGED = "unchanged"
-    # The person was removed from the household, possibly at their own request, and stays removed.
+    # The person was removed from the household and stays removed.
     SKIPPED = "skipped"
 
 

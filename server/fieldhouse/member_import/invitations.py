@@ -11,13 +11,13 @@ from sqlalchemy.orm import undefer
 from fieldhouse.auth.invitations import invite_person
 from fieldhouse.auth.models import User
 from fieldhouse.branches.models import Branch
-from fieldhouse.clock import get_current_date
+from fieldhouse.clock import get_current_date, get_current_time
 from fieldhouse.errors import ApplicationError
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Household, Person, Relationship
+from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.member_import.models import ImportStatus, MemberImport
 
-# Half of what deliver_mail sends in one run, so that other mail does not wait behind invitations.
 BATCH_SIZE = 50
 
 
@@ -51,6 +51,12 @@ async def filter_invitee_ids(
 
 async def send_invitation_batch(session: AsyncSession, *, public_url: str) -> None:
     """Invite the next BATCH_SIZE persons of the oldest import that is INVITING."""
+    due_mail_count = await session.scalar(
+        select(func.count()).where(OutboxMessage.next_attempt_at <= get_current_time())
+    )
+    # Keeps the outbox short, so that a password reset does not wait behind thousands of mails.
+    if due_mail_count and due_mail_count >= BATCH_SIZE:
+        return
     member_import = await session.scalar(
         select(MemberImport)
         .where(MemberImport.status == ImportStatus.INVITING)

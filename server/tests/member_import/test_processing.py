@@ -3,7 +3,7 @@ from datetime import timedelta
 from unittest.mock import AsyncMock
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 
 from fieldhouse.auth.invitations import invite_person
 from fieldhouse.auth.models import User
@@ -159,7 +159,18 @@ async def test_invitations_continue_over_several_batches(session, monkeypatch):
     monkeypatch.setattr(invitations, "BATCH_SIZE", 1)
     member_import = await import_persons(session, HEAD, SPOUSE)
     await send_invitations(session, member_import)
+    await session.execute(delete(OutboxMessage))
 
     await send_invitation_batch(session, public_url=PUBLIC_URL)
 
     assert (member_import.status, member_import.invitation_count) == (ImportStatus.INVITED, 2)
+
+
+async def test_next_batch_waits_until_the_outbox_is_short(session, monkeypatch):
+    monkeypatch.setattr(invitations, "BATCH_SIZE", 1)
+    member_import = await import_persons(session, HEAD, SPOUSE)
+    await send_invitations(session, member_import)
+
+    await send_invitation_batch(session, public_url=PUBLIC_URL)
+
+    assert member_import.invitation_count == 1

@@ -6,7 +6,12 @@
   "inviting": "Sending invitations",
 }.get(record.status) %}
 
-{% block head %}{% if progress_title %}<meta http-equiv="refresh" content="2">{% endif %}{% endblock %}
+{% block head %}
+{% if progress_title %}
+  <meta http-equiv="refresh" content="2">
+  <link rel="stylesheet" href="/static/admin/member-import.css">
+{% endif %}
+{% endblock %}
 
 {% block subtitle %}
 Uploaded {{ record.created_at | local_datetime(context.default_timezone) }} {{ status_tag(record) }}
@@ -23,10 +28,11 @@ Uploaded {{ record.created_at | local_datetime(context.default_timezone) }} {{ s
 
 {% block content %}
 {% if progress_title %}
-  {% call ui.section(progress_title ~ (": %d%%" % record.progress_percent if record.progress_percent else "…")) %}
+  <section class="import-progress">
+    <h2>{{ progress_title }}{{ ": %d%%" % record.progress_percent if record.progress_percent else "…" }}</h2>
     <progress max="100" aria-label="{{ progress_title }}" {% if record.progress_percent %}value="{{ record.progress_percent }}"{% endif %}></progress>
-    <p class="empty-text">This page updates by itself, and the work continues if you leave. If nothing changes for a few minutes, ask whoever runs your server to check its worker.</p>
-  {% endcall %}
+    <p class="hint">This page updates by itself, and the work continues if you leave. If nothing changes for a few minutes, ask whoever runs your server to check its worker.</p>
+  </section>
 {% elif record.status == "ready" %}
   {% include "member_import/preview.html" %}
 {% elif record.status == "failed" %}
