@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date
 from itertools import islice
 
-from fieldhouse.member_import.columns import Column, find_column
+from fieldhouse.member_import.columns import Column, find_column, normalize_label
 from fieldhouse.member_import.problems import InvalidFileError, Problem
 
 MAX_ROW_COUNT = 100_000
@@ -59,7 +59,7 @@ def _validate_header(header: Header) -> None:
 
 
 def extract_rows(grid: Grid, header: Header) -> list[TableRow]:
-    """Return the rows below `header` that are not empty."""
+    """Return the rows below `header` that have a letter or digit, unlike empty or divider rows."""
     _validate_header(header)
     rows: list[TableRow] = []
     for row_number, values in islice(enumerate(grid, start=1), header.row_number, None):
@@ -67,7 +67,7 @@ def extract_rows(grid: Grid, header: Header) -> list[TableRow]:
         cells |= {
             column: cell for column, cell in zip(header.columns, values, strict=False) if column
         }
-        if any(str(cell).strip() for cell in cells.values()):
+        if any(normalize_label(str(cell)) for cell in cells.values()):
             rows.append(TableRow(row_number, cells))
         if len(rows) > MAX_ROW_COUNT:
             message = f"The file has more than {MAX_ROW_COUNT:,} people. Split it by household."

@@ -32,6 +32,7 @@ CSV_VARIANTS = {
     "carriage returns": format_csv(GRID, lineterminator="\r"),
     "title rows": b"Members, January\n\n" + CSV,
     "empty rows": format_csv([*GRID[:2], [], [" "], GRID[2], [""] * 10]),
+    "divider row": format_csv([GRID[0], ["-----"] * 10, *GRID[1:]]),
     "heading case": CSV.replace(b"First Name", b" FIRST_NAME ").replace(b"Email", b"e-mail"),
     "heading alias": CSV.replace(b"Date of Birth", b"DOB"),
     "column order": format_csv(row[::-1] for row in GRID),
