@@ -1,6 +1,6 @@
 """The offering lock, and the expiry and promotion that every write performs under it.
 
-The lock order is spaces, offerings, persons, invoices, each by id.
+The lock order is spaces, class series, offerings, persons, invoices, each by id.
 """
 
 from collections.abc import Collection
