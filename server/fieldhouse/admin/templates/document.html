@@ -17,6 +17,7 @@
   <link rel="stylesheet" href="/static/admin/timetable.css">
   <script type="module" src="/static/admin/forms.js"></script>
   <script type="module" src="/static/admin/lookup.js"></script>
+  <script type="module" src="/static/admin/sidebar.js"></script>
   {% block head %}{% endblock %}
 </head>
 <body>

@@ -271,3 +271,9 @@ progress::-webkit-progress-value {
 progress::-moz-progress-bar {
   background: currentcolor;
 }
+
+@media (width < 600px) {
+  .occupancy progress {
+    display: none;
+  }
+}

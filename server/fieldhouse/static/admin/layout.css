@@ -83,7 +83,7 @@ main {
 }
 
 .skip-link:not(:focus) {
-  translate: 0 -100%;
+  translate: 0 -120%;
 }
 
 .brand {
