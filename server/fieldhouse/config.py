@@ -41,6 +41,8 @@ class DatabaseSettings(EnvironmentSettings):
 
 class Settings(DatabaseSettings):
     database_pool_size: Annotated[int, Field(ge=1)] = 10
+    # For each API process, like the pool.
+    max_requests_in_flight: Annotated[int, Field(ge=1)] = 1200
     secret_key: Annotated[SecretStr, Field(min_length=32)]
     public_url: Annotated[str, AfterValidator(normalize_public_url)]
     upload_directory: Path

@@ -9,7 +9,9 @@ from pathlib import Path
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, MetaData, NullPool, Text, make_url
+from sqlalchemy import DateTime, Dialect, Enum, MetaData, NullPool, Text, event, make_url
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -19,6 +21,12 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 SessionFactory = async_sessionmaker[AsyncSession]
+
+# Shorter than the app's 20-second request timeout, so that the app receives the 503.
+POOL_TIMEOUT_SECONDS = 15
+
+# A connection exception, too many connections, and a server that is stopping or starting.
+_OUTAGE_SQLSTATE_PREFIXES = ("08", "53300", "57P")
 
 
 def create_enum_type(enum_class: type[StrEnum]) -> Enum:
@@ -67,12 +75,32 @@ def import_models() -> None:
 
 def create_engine(database_url: str, **pool_options: Any) -> AsyncEngine:
     """Create an asyncpg engine from a plain `postgresql://` URL."""
-    return create_async_engine(
+    engine = create_async_engine(
         make_url(database_url).set(drivername="postgresql+asyncpg"),
         # Statement parameters hold personal data and must not appear in logged exceptions.
         hide_parameters=True,
         **pool_options,
     )
+    event.listen(engine.sync_engine, "do_connect", _open_connection)
+    return engine
+
+
+def _open_connection(
+    dialect: Dialect, _record: object, arguments: list[Any], options: dict[str, Any]
+) -> object:
+    """Raise ConnectionError where asyncpg raises an OSError that could as well be a file's."""
+    try:
+        return dialect.connect(*arguments, **options)
+    except OSError as error:
+        raise ConnectionError(f"cannot connect to PostgreSQL: {error}") from error
+
+
+def is_database_unavailable(error: Exception) -> bool:
+    """Return whether `error` reports a refused or lost connection, or an exhausted pool."""
+    if isinstance(error, DBAPIError):
+        sqlstate: str = getattr(error.orig, "sqlstate", None) or ""
+        return error.connection_invalidated or sqlstate.startswith(_OUTAGE_SQLSTATE_PREFIXES)
+    return isinstance(error, ConnectionError | PoolTimeoutError)
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

@@ -69,3 +69,16 @@ class InvalidInputError(ApplicationError):
         messages = list(field_errors.values())
         summary = messages[0] if len(messages) == 1 else _("Please check the marked fields.")
         super().__init__("invalid_input", summary, field_errors=field_errors)
+
+
+class ServerBusyError(ApplicationError):
+    """The app repeats the request after Retry-After seconds, with the same idempotency key."""
+
+    status_code = 503
+
+    def __init__(self) -> None:
+        super().__init__(
+            "server_busy",
+            _("Fieldhouse is busy right now. Please try again in a moment."),
+            headers={"Retry-After": "1"},
+        )

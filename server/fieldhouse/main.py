@@ -24,7 +24,7 @@ from fieldhouse.calendars.routers.subscription import router as calendar_subscri
 from fieldhouse.catalog.router import router as catalog_router
 from fieldhouse.checkout.router import router as checkout_router
 from fieldhouse.config import Settings
-from fieldhouse.database import create_engine, create_session_factory
+from fieldhouse.database import POOL_TIMEOUT_SECONDS, create_engine, create_session_factory
 from fieldhouse.error_handlers import register_error_handlers
 from fieldhouse.health.routers.contacts import router as contacts_router
 from fieldhouse.health.routers.immunizations import router as immunizations_router
@@ -35,6 +35,7 @@ from fieldhouse.incidents.router import router as incidents_router
 from fieldhouse.middleware.body_limit import BodyLimitMiddleware
 from fieldhouse.middleware.default_headers import DefaultHeadersMiddleware
 from fieldhouse.middleware.language import LanguageMiddleware
+from fieldhouse.middleware.overload import DatabaseOutageMiddleware, RequestLimitMiddleware
 from fieldhouse.middleware.request_log import RequestLogMiddleware
 from fieldhouse.notifications.events import EventListener
 from fieldhouse.notifications.routers.devices import router as devices_router
@@ -92,7 +93,10 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
 
 def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = None) -> FastAPI:
     engine = create_engine(
-        str(settings.database_url), pool_size=settings.database_pool_size, max_overflow=0
+        str(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
     )
     # A database restart closes the pooled connections too, and the listener detects it first.
     event_listener = EventListener(str(settings.database_url), on_disconnect=engine.dispose)
@@ -121,6 +125,8 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(DatabaseOutageMiddleware)
+    app.add_middleware(RequestLimitMiddleware, max_request_count=settings.max_requests_in_flight)
     app.add_middleware(LanguageMiddleware)
     app.add_middleware(DefaultHeadersMiddleware)
     app.add_middleware(RequestLogMiddleware)

@@ -19,8 +19,8 @@ from fieldhouse.admin.core.urls import BASE_PATH
 from fieldhouse.admin.core.views import Section
 from fieldhouse.admin.dashboard.page import render_dashboard
 from fieldhouse.admin.registry import VIEWS
-from fieldhouse.database import create_session_factory
-from fieldhouse.errors import ApplicationError
+from fieldhouse.database import create_session_factory, is_database_unavailable
+from fieldhouse.errors import ApplicationError, ServerBusyError
 
 
 class BackOffice(Admin):
@@ -32,6 +32,8 @@ class BackOffice(Admin):
 async def render_error(request: Request, error: Exception) -> Response:
     status_code: int = HTTPStatus.INTERNAL_SERVER_ERROR
     message = "Something went wrong on our side. Please try again."
+    if is_database_unavailable(error):
+        error = ServerBusyError()
     if isinstance(error, ApplicationError):
         status_code, message = error.status_code, str(error.message)
     return await render_page(

@@ -5,13 +5,12 @@ from contextlib import suppress
 from uuid import UUID
 
 from fastapi import APIRouter, HTTPException, WebSocket, WebSocketDisconnect, status
-from sqlalchemy.exc import InterfaceError, OperationalError
 
 from fieldhouse.auth.access_tokens import get_access_token_expiry, verify_access_token
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.principal import load_principal
 from fieldhouse.clock import get_current_time
-from fieldhouse.database import SessionFactory
+from fieldhouse.database import SessionFactory, is_database_unavailable
 from fieldhouse.errors import UnauthenticatedError
 from fieldhouse.notifications.events import EventListener, EventType
 from fieldhouse.notifications.responses import build_live_message
@@ -20,8 +19,6 @@ from fieldhouse.schemas import ErrorResponse
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 CLOSE_CODE_UNAUTHENTICATED = 4401
-# OSError includes ConnectionError and TimeoutError.
-DATABASE_OUTAGE_ERRORS = (InterfaceError, OperationalError, OSError)
 
 router = APIRouter(tags=["notifications"])
 
@@ -50,7 +47,9 @@ async def serve_live_connection(websocket: WebSocket) -> None:
             await _stream_until_closed(websocket, await _receive_access_token(websocket))
         except UnauthenticatedError:
             await websocket.close(CLOSE_CODE_UNAUTHENTICATED)
-        except DATABASE_OUTAGE_ERRORS:
+        except Exception as error:
+            if not (isinstance(error, TimeoutError) or is_database_unavailable(error)):
+                raise
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 

@@ -1,0 +1,86 @@
+"""The two causes of a 503: too many requests in flight, and an unavailable database."""
+
+import logging
+
+from sqlalchemy.exc import DBAPIError
+from starlette.requests import Request
+from starlette.responses import Response
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from fieldhouse.auth.pages import PageRenderer
+from fieldhouse.database import is_database_unavailable
+from fieldhouse.error_handlers import handle_application_error
+from fieldhouse.errors import ServerBusyError
+
+# The app goes offline when /healthz is refused, and the busy page needs its stylesheet.
+UNLIMITED_PATH_PREFIXES = ("/healthz", "/static/")
+
+logger = logging.getLogger(__name__)
+
+
+async def _create_busy_response(request: Request) -> Response:
+    if "text/html" in request.headers.get("accept", ""):
+        pages = PageRenderer(request, request.app.state.settings)
+        return pages.render_page("busy", error=ServerBusyError())
+    return await handle_application_error(request, ServerBusyError())
+
+
+def _is_safe_to_repeat(request: Request, error: Exception) -> bool:
+    """A POST whose COMMIT got no reply may be stored, so it needs an idempotency key."""
+    is_commit_unconfirmed = (
+        isinstance(error, DBAPIError) and error.connection_invalidated and error.statement is None
+    )
+    is_idempotent = request.method != "POST" or "idempotency-key" in request.headers
+    return is_idempotent or not is_commit_unconfirmed
+
+
+class RequestLimitMiddleware:
+    """Answer 503 at once while `max_request_count` requests are in flight in this process."""
+
+    def __init__(self, app: ASGIApp, max_request_count: int) -> None:
+        self.app = app
+        self.max_request_count = max_request_count
+        self.request_count = 0
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http" or scope["path"].startswith(UNLIMITED_PATH_PREFIXES):
+            await self.app(scope, receive, send)
+        elif self.request_count >= self.max_request_count:
+            response = await _create_busy_response(Request(scope))
+            await response(scope, receive, send)
+        else:
+            self.request_count += 1
+            try:
+                await self.app(scope, receive, send)
+            finally:
+                self.request_count -= 1
+
+
+class DatabaseOutageMiddleware:
+    """Answer 503 when a request gets no database connection or loses it."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+
+        has_response_started = False
+
+        async def send_and_track(message: Message) -> None:
+            nonlocal has_response_started
+            has_response_started = True
+            await send(message)
+
+        try:
+            await self.app(scope, receive, send_and_track)
+        except Exception as error:
+            request = Request(scope)
+            can_retry = is_database_unavailable(error) and _is_safe_to_repeat(request, error)
+            if has_response_started or not can_retry:
+                raise
+            logger.warning("Database unavailable: %s", type(error).__name__)
+            response = await _create_busy_response(request)
+            await response(scope, receive, send)
