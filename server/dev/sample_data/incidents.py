@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -45,9 +47,9 @@ async def _create_incident_in_review(session: AsyncSession, center: SampleCenter
         occurred_at=first_lesson.starts_at,
         reported_at=first_lesson.ends_at,
         location="Teaching Pool",
-        people_involved="Ben Castillo (8); lifeguard Priya Nair gave first aid",
+        people_involved="Leo Castillo (8); lifeguard Priya Nair gave first aid",
         description=(
-            "Ben slipped on the deck by the steps and scraped his left knee. He did not hit his "
+            "Leo slipped on the deck by the steps and scraped his left knee. He did not hit his "
             "head. We cleaned and bandaged the knee, and he watched the lesson from the bench."
         ),
         status=IncidentStatus.IN_REVIEW,
@@ -56,9 +58,9 @@ async def _create_incident_in_review(session: AsyncSession, center: SampleCenter
         session,
         incident,
         center.staff,
-        text="Called Ben's father. The knee is healing well.",
+        text="Called Leo's father. The knee is healing well.",
         new_status=IncidentStatus.IN_REVIEW,
-        created_at=center.get_local_time(-1, 17, 30),
+        created_at=first_lesson.ends_at + timedelta(days=1),
     )
     await create_incident_note(
         session,

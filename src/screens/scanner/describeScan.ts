@@ -23,11 +23,8 @@ function describeResponse({ outcome, ticket, previousScan }: ScanResponse, t: Tr
   if (!ticket) return t('details.unknownCode')
   if (previousScan) {
     const { scannedAt, scannedByName } = previousScan
-    const time = formatTime(scannedAt, ticket.timezone)
-    return joinDetails(
-      t('details.alreadyScanned', { time, age: formatTimeAgo(scannedAt) }),
-      scannedByName,
-    )
+    const summary = t('details.alreadyScanned', { age: formatTimeAgo(scannedAt) })
+    return `${summary}\n${joinDetails(formatTime(scannedAt, ticket.timezone), scannedByName)}`
   }
   if (outcome === 'wrong_event') {
     const time = formatDateTime(ticket.eventStartsAt, ticket.timezone)

@@ -8,6 +8,7 @@ import {
   getCalendarDate,
   getToday,
   joinDetails,
+  type CalendarDate,
 } from '../../../formatting'
 
 type Props = {
@@ -55,13 +56,13 @@ export function SessionSheet({ visible, query, selectedId, isOptional, onSelect,
   )
 }
 
-/** Returns today's and earlier sessions: assigned ones first, each group newest first. */
+function getSessionDate({ startsAt, timezone }: SessionResponse): CalendarDate {
+  return getCalendarDate(startsAt, timezone)
+}
+
+/** Returns today's sessions, then earlier days'. Within a day, the server's order is kept. */
 function listReportableSessions(sessions: SessionResponse[]): SessionResponse[] {
   return sessions
-    .filter(({ startsAt, timezone }) => getCalendarDate(startsAt, timezone) <= getToday(timezone))
-    .sort(
-      (first, second) =>
-        Number(second.isAssigned) - Number(first.isAssigned) ||
-        Date.parse(second.startsAt) - Date.parse(first.startsAt),
-    )
+    .filter((session) => getSessionDate(session) <= getToday(session.timezone))
+    .sort((first, second) => Date.parse(getSessionDate(second)) - Date.parse(getSessionDate(first)))
 }

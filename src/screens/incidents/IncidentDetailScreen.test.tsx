@@ -1,0 +1,97 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import type { IncidentResponse } from '../../api/generated'
+import { createIncident, createIncidentNote } from '../../testing/factories/staff'
+import { fillField, pressButton } from '../../testing/familyScreens'
+import { mockResponse } from '../../testing/mockApi'
+import { renderWithProviders } from '../../testing/renderWithProviders'
+import { IncidentDetailScreen } from './IncidentDetailScreen'
+
+const FOLLOW_UP_LABEL = 'Add note or change status'
+
+async function renderIncident(overrides: Partial<IncidentResponse> = {}) {
+  mockResponse('GET /incidents/:id', createIncident(overrides))
+  const route = {
+    key: 'key',
+    name: 'IncidentDetail',
+    params: { incidentId: 'incident-1' },
+  } as const
+  const app = await renderWithProviders(<IncidentDetailScreen route={route} />)
+  await screen.findByText('Ben scraped his knee.')
+  return app
+}
+
+test('follow-up is hidden from a reporter who may not follow up', async () => {
+  await renderIncident({ canFollowUp: false })
+
+  expect(screen.queryByText(/Follow-up|Add note/)).toBeNull()
+})
+
+test('follow-up is disabled offline', async () => {
+  const app = await renderIncident()
+
+  app.setOnline(false)
+
+  expect(screen.getByRole('button', { name: FOLLOW_UP_LABEL })).toBeDisabled()
+})
+
+describe('the follow-up sheet', () => {
+  beforeEach(async () => {
+    await renderIncident()
+    await pressButton(FOLLOW_UP_LABEL)
+  })
+
+  it('sends a note without the unchanged status', async () => {
+    const requests = mockResponse('POST /incidents/:id/notes', createIncident())
+    await fillField('Note', 'Called his father.')
+
+    await pressButton('Save')
+
+    await screen.findByText('Follow-up saved')
+    expect(requests[0].body).toEqual({ text: 'Called his father.', status: null })
+  })
+
+  it('sends a status change without a note', async () => {
+    const requests = mockResponse('POST /incidents/:id/notes', createIncident())
+    fireEvent.press(await screen.findByRole('radio', { name: 'Closed' }))
+
+    await pressButton('Save')
+
+    await screen.findByText('Follow-up saved')
+    expect(requests[0].body).toEqual({ text: '', status: 'closed' })
+  })
+
+  it('adds the saved note to the timeline', async () => {
+    const incident = createIncident({ notes: [createIncidentNote()] })
+    mockResponse('POST /incidents/:id/notes', incident)
+    mockResponse('GET /incidents/:id', incident)
+    await fillField('Note', 'Called his father.')
+
+    await pressButton('Save')
+
+    expect(await screen.findByText('Rosa Ortega')).toBeOnTheScreen()
+  })
+
+  it('asks for a note or a new status', async () => {
+    await pressButton('Save')
+
+    expect(await screen.findByText('Write a note or choose a new status.')).toBeOnTheScreen()
+  })
+
+  it('keeps the note after a failed save', async () => {
+    await fillField('Note', 'Called his father.')
+
+    await pressButton('Save')
+
+    await screen.findByText(/Something went wrong/)
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Called his father.')
+  })
+
+  it('asks before discarding a typed note', async () => {
+    await fillField('Note', 'Called his father.')
+
+    await pressButton('Close')
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen()
+  })
+})

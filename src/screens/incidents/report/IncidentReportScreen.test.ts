@@ -1,0 +1,193 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { HttpResponse } from 'msw'
+
+import { createSession, createVolunteer } from '../../../testing/factories/attendance'
+import { createIncident, createStaffMember } from '../../../testing/factories/staff'
+import { createPickedFile } from '../../../testing/fakePlatformServices'
+import { fillField, pickDate, pressButton } from '../../../testing/familyScreens'
+import { mockRefusal, mockResponse, mockRoute } from '../../../testing/mockApi'
+import { renderApp, restartApp } from '../../../testing/renderApp'
+import type { TestRuntime } from '../../../testing/runtime'
+
+const DESCRIPTION = 'Ben scraped his knee.'
+
+describe('a completed form', () => {
+  let app: TestRuntime
+
+  async function attachPhoto() {
+    const file = createPickedFile()
+    app.services.imagePicker.takePhoto.mockResolvedValue({ status: 'picked', file })
+    await pressButton('Camera')
+    await screen.findByText(file.name)
+  }
+
+  async function submitSuccessfully() {
+    const requests = mockResponse('POST /incidents', createIncident())
+    await pressButton('Submit report')
+    await screen.findByText('Report sent')
+    return requests[0]
+  }
+
+  async function submitWithFailure() {
+    const requests = mockRoute('POST /incidents', () => new HttpResponse(null, { status: 500 }))
+    await pressButton('Submit report')
+    await screen.findByText(/Something went wrong/)
+    return requests[0]
+  }
+
+  beforeEach(async () => {
+    mockResponse('GET /incidents/:id', createIncident())
+    app = await renderApp({ me: createStaffMember(), target: 'incidents/new' })
+    fireEvent.press(await screen.findByText('Injury'))
+    await fillField('Location', 'Teaching Pool')
+    await fillField('What happened', DESCRIPTION)
+  })
+
+  it("sends the time in the branch's zone", async () => {
+    await pickDate(/^Date/, '2026-07-01')
+    await pressButton(/^Time/)
+    fireEvent.changeText(screen.getByTestId('date-time-input'), '2026-07-01T16:20')
+
+    const { body } = await submitSuccessfully()
+
+    expect(body).toMatchObject({ occurredAt: '2026-07-01T21:20:00.000Z' })
+  })
+
+  it('sends the URLs of its uploaded photos', async () => {
+    mockResponse('POST /uploads', { url: '/uploads/upload-1' })
+    await attachPhoto()
+
+    const { body } = await submitSuccessfully()
+
+    expect(body).toMatchObject({ photoUrls: ['/uploads/upload-1'] })
+  })
+
+  it('explains a failed upload', async () => {
+    await attachPhoto()
+
+    await pressButton('Submit report')
+
+    expect(await screen.findByText(/A photo couldn't be sent/)).toBeOnTheScreen()
+  })
+
+  it("shows the server's field error", async () => {
+    const fieldErrors = { occurredAt: "The time can't be in the future." }
+    mockRefusal('POST /incidents', 422, { code: 'invalid_input', message: 'Invalid.', fieldErrors })
+
+    await pressButton('Submit report')
+
+    expect(await screen.findByText(fieldErrors.occurredAt)).toBeOnTheScreen()
+  })
+
+  it('cannot be submitted offline', () => {
+    app.setOnline(false)
+
+    expect(screen.getByRole('button', { name: 'Submit report' })).toBeDisabled()
+  })
+
+  it('is restored with its photo after a restart', async () => {
+    await attachPhoto()
+
+    await restartApp(app, 'incidents')
+    await pressButton('Continue your report')
+
+    expect(await screen.findByLabelText('What happened')).toHaveDisplayValue(DESCRIPTION)
+    expect(screen.getByText('photo.jpg')).toBeOnTheScreen()
+  })
+
+  it('is stored only in encrypted storage', async () => {
+    await app.persistor.flush()
+
+    const { encryptedStorage, keyValueStorage } = app.services
+    expect([...encryptedStorage.items.values()].join()).toContain(DESCRIPTION)
+    expect([...keyValueStorage.items.values()].join()).not.toContain(DESCRIPTION)
+  })
+
+  it('repeats its idempotency key after a restart', async () => {
+    const firstRequest = await submitWithFailure()
+    await restartApp(app, 'incidents/new')
+
+    const { headers } = await submitSuccessfully()
+
+    expect(headers.get('Idempotency-Key')).toBe(firstRequest.headers.get('Idempotency-Key'))
+  })
+
+  it('renews its idempotency key after an edit', async () => {
+    const firstRequest = await submitWithFailure()
+    await fillField('What happened', 'Ben also hit his head.')
+
+    const { headers } = await submitSuccessfully()
+
+    expect(headers.get('Idempotency-Key')).not.toBe(firstRequest.headers.get('Idempotency-Key'))
+  })
+
+  it('leaves no draft once it is sent', async () => {
+    await submitSuccessfully()
+
+    await restartApp(app, 'incidents')
+
+    expect(await screen.findByText('Report an incident')).toBeOnTheScreen()
+  })
+
+  it('leaves no draft once it is discarded', async () => {
+    await pressButton('Discard report')
+    await pressButton('Discard')
+
+    await restartApp(app, 'incidents')
+
+    expect(await screen.findByText('Report an incident')).toBeOnTheScreen()
+  })
+})
+
+describe("a volunteer's session field", () => {
+  async function openForm(sessions = [createSession()]) {
+    mockResponse('GET /sessions', sessions)
+    await renderApp({ me: createVolunteer(), target: 'incidents/new' })
+  }
+
+  async function selectSession() {
+    await pressButton(/^Session/)
+    fireEvent.press(await screen.findByText('Swim Lessons 3'))
+  }
+
+  it('is required', async () => {
+    await openForm()
+
+    await pressButton('Submit report')
+
+    expect(await screen.findByText('Choose the session where it happened.')).toBeOnTheScreen()
+  })
+
+  it("fills an empty location with the session's room", async () => {
+    await openForm()
+
+    await selectSession()
+
+    expect(await screen.findByLabelText('Location')).toHaveDisplayValue('Teaching Pool')
+  })
+
+  it('keeps a typed location', async () => {
+    await openForm()
+    await fillField('Location', 'Locker room')
+
+    await selectSession()
+
+    expect(await screen.findByLabelText('Location')).toHaveDisplayValue('Locker room')
+  })
+
+  it("moves the date to an earlier session's day", async () => {
+    await openForm([createSession({ startsAt: '2026-07-01T21:00:00Z' })])
+
+    await selectSession()
+
+    expect(await screen.findByLabelText('Date, Jul 1, 2026')).toBeOnTheScreen()
+  })
+
+  it('offers no session of a later day', async () => {
+    await openForm([createSession({ startsInHours: 48 })])
+
+    await pressButton(/^Session/)
+
+    expect(await screen.findByText(/For anything else, tell a staff member/)).toBeOnTheScreen()
+  })
+})

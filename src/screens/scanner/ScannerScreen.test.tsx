@@ -1,0 +1,171 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { HttpResponse } from 'msw'
+
+import type { ScannerTicket, ScanResponse } from '../../api/generated'
+import { emitAppState } from '../../testing/emitAppState'
+import { createPage } from '../../testing/factories/pages'
+import {
+  createScannerEvent,
+  createScannerTicket,
+  createScanResponse,
+} from '../../testing/factories/staff'
+import { createFakePlatformServices } from '../../testing/fakePlatformServices'
+import { fillField, pressButton } from '../../testing/familyScreens'
+import { mockPendingResponse, mockResponse, mockRoute } from '../../testing/mockApi'
+import { renderWithProviders } from '../../testing/renderWithProviders'
+import { ScannerScreen } from './ScannerScreen'
+
+const SCAN_ROUTE = 'POST /scanner/events/event-1/scans'
+const TICKETS_ROUTE = 'GET /scanner/events/event-1/tickets'
+
+async function renderScanner(firstPermission: 'granted' | 'denied' = 'granted') {
+  mockResponse('GET /scanner/events/:id', createScannerEvent())
+  const services = createFakePlatformServices()
+  services.codeScanner.requestCameraPermission.mockResolvedValueOnce(firstPermission)
+  const route = { key: 'key', name: 'Scanner', params: { eventId: 'event-1' } } as const
+  const app = await renderWithProviders(<ScannerScreen route={route} />, { services })
+  await screen.findByText('4 of 21 admitted')
+  return app
+}
+
+function scanCode(code = 'code-1') {
+  return fillField('Simulated scan', code)
+}
+
+describe('the camera', () => {
+  const previousScan = { scannedAt: '2027-01-06T00:04:00Z', scannedByName: 'Rosa Ortega' }
+
+  it.each<[string, Partial<ScanResponse>, RegExp]>([
+    ['Admitted', { outcome: 'admitted' }, /Ava Whitfield/],
+    ['Already scanned', { outcome: 'already_scanned', previousScan }, /6:04 PM · Rosa Ortega/],
+    ['Cancelled', { outcome: 'cancelled' }, /no longer valid/],
+    ['Wrong event', { outcome: 'wrong_event' }, /For Family Movie Night at Riverside Fri, Jan 8/],
+    ['Not a ticket', { outcome: 'unknown_code', ticket: null }, /or find them by name/],
+  ])('shows "%s" with its details', async (title, response, expectedDetails) => {
+    mockResponse(SCAN_ROUTE, createScanResponse(response))
+    await renderScanner()
+
+    await scanCode()
+
+    await screen.findByText(title)
+    expect(screen.getByText(expectedDetails)).toBeOnTheScreen()
+  })
+
+  it('updates the count after an admission', async () => {
+    mockResponse(SCAN_ROUTE, createScanResponse())
+    await renderScanner()
+    mockResponse('GET /scanner/events/:id', createScannerEvent({ admittedCount: 5 }))
+
+    await scanCode()
+
+    expect(await screen.findByText('5 of 21 admitted')).toBeOnTheScreen()
+  })
+
+  it('sends a repeatedly reported code once', async () => {
+    const requests = mockResponse(SCAN_ROUTE, createScanResponse())
+    await renderScanner()
+    const camera = await screen.findByLabelText('Simulated scan')
+
+    fireEvent.changeText(camera, 'code-1')
+    fireEvent.changeText(camera, 'code-1')
+
+    await screen.findByText('Admitted')
+    expect(requests).toHaveLength(1)
+  })
+
+  it('removes the previous result while the next ticket is checked', async () => {
+    mockResponse(SCAN_ROUTE, createScanResponse())
+    await renderScanner()
+    await scanCode()
+    await screen.findByText('Admitted')
+    mockPendingResponse(SCAN_ROUTE)
+
+    await scanCode('code-2')
+
+    await screen.findByText('Checking')
+    expect(screen.queryByText('Admitted')).toBeNull()
+  })
+
+  it('retries a failed scan with the same idempotency key', async () => {
+    const failedRequests = mockRoute(SCAN_ROUTE, () => new HttpResponse(null, { status: 500 }))
+    await renderScanner()
+    await scanCode()
+    await screen.findByText('Not checked')
+    const retries = mockResponse(SCAN_ROUTE, createScanResponse())
+
+    await pressButton('Check again')
+
+    await screen.findByText('Admitted')
+    const expectedKey = failedRequests[0].headers.get('Idempotency-Key')
+    expect(retries[0].headers.get('Idempotency-Key')).toBe(expectedKey)
+  })
+
+  it('is paused offline', async () => {
+    const app = await renderScanner()
+
+    app.setOnline(false)
+
+    await screen.findByText('Scanning is paused')
+    expect(screen.queryByLabelText('Simulated scan')).toBeNull()
+  })
+
+  it('starts after its permission is granted in the system settings', async () => {
+    await renderScanner('denied')
+    await pressButton('Open settings')
+
+    act(() => emitAppState('active'))
+
+    expect(await screen.findByLabelText('Simulated scan')).toBeOnTheScreen()
+  })
+})
+
+describe('the search by name', () => {
+  async function openSearch(tickets: ScannerTicket[]) {
+    const requests = mockResponse(TICKETS_ROUTE, createPage(tickets))
+    const app = await renderScanner()
+    fireEvent.press(screen.getByRole('tab', { name: 'Find by name' }))
+    return { app, requests }
+  }
+
+  it('admits a person when the camera is denied', async () => {
+    const requests = mockResponse(SCAN_ROUTE, createScanResponse())
+    mockResponse(TICKETS_ROUTE, createPage([createScannerTicket()]))
+    await renderScanner('denied')
+
+    await pressButton('Admit Ava Whitfield')
+
+    await screen.findByText('Admitted')
+    expect(requests[0].body).toEqual({ code: 'code-1' })
+  })
+
+  it('sends the typed name', async () => {
+    const { requests } = await openSearch([])
+
+    await fillField("Ticket holder's name", ' Núñez ')
+
+    await screen.findByText('No ticket found')
+    expect(requests.at(-1)?.url.searchParams.get('search')).toBe('Núñez')
+  })
+
+  it('shows the admission time instead of the button for a used ticket', async () => {
+    await openSearch([createScannerTicket({ scannedAt: '2027-01-06T00:04:00Z' })])
+
+    await screen.findByText('Admitted 6:04 PM')
+    expect(screen.queryByText('Admit')).toBeNull()
+  })
+
+  it('says so when the event has no tickets', async () => {
+    await openSearch([])
+
+    expect(await screen.findByText('No one has a ticket for this event.')).toBeOnTheScreen()
+  })
+
+  it('cannot admit offline', async () => {
+    const { app } = await openSearch([createScannerTicket()])
+    const button = await screen.findByRole('button', { name: 'Admit Ava Whitfield' })
+
+    app.setOnline(false)
+
+    expect(button).toBeDisabled()
+  })
+})

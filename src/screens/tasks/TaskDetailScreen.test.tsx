@@ -1,0 +1,92 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import type { TaskResponse } from '../../api/generated'
+import { createTask } from '../../testing/factories/staff'
+import { pressButton } from '../../testing/familyScreens'
+import { mockPendingResponse, mockResponse } from '../../testing/mockApi'
+import { renderWithProviders } from '../../testing/renderWithProviders'
+import { TaskDetailScreen } from './TaskDetailScreen'
+
+const COMPLETION = { status: 'done', completedAt: '2027-01-05T20:00:00Z' } as const
+
+async function renderTask(overrides: Partial<TaskResponse> = {}) {
+  mockResponse('GET /tasks/:id', createTask(overrides))
+  const route = { key: 'key', name: 'TaskDetail', params: { taskId: 'task-1' } } as const
+  const app = await renderWithProviders(<TaskDetailScreen route={route} />)
+  await screen.findByText('Restock the first aid kits')
+  return app
+}
+
+function getSecondItem() {
+  return screen.getByRole('checkbox', { name: /Pool office/ })
+}
+
+test('an item is checked before the server answers', async () => {
+  const { requests } = mockPendingResponse('PATCH /tasks/task-1/items/item-2')
+  await renderTask()
+
+  fireEvent.press(getSecondItem())
+
+  await waitFor(() => expect(requests[0].body).toEqual({ done: true }))
+  expect(getSecondItem()).toBeChecked()
+})
+
+test('a failed item update is reverted', async () => {
+  await renderTask()
+
+  fireEvent.press(getSecondItem())
+
+  await screen.findByText(/Something went wrong/)
+  expect(getSecondItem()).not.toBeChecked()
+})
+
+test('a completed task shows its completion time', async () => {
+  await renderTask({ items: [] })
+  mockResponse('PATCH /tasks/:id', createTask(COMPLETION))
+  mockResponse('GET /tasks/:id', createTask(COMPLETION))
+
+  await pressButton('Mark complete')
+
+  expect(await screen.findByText(/^Completed Jan 5.* 2:00 PM/)).toBeOnTheScreen()
+})
+
+test('completing with an unchecked item asks first', async () => {
+  await renderTask()
+
+  await pressButton('Mark complete')
+
+  expect(await screen.findByText("1 item on the checklist isn't checked yet.")).toBeOnTheScreen()
+})
+
+test('a failed completion shows the error', async () => {
+  await renderTask({ items: [] })
+
+  await pressButton('Mark complete')
+
+  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen()
+})
+
+test('a completed task can be reopened', async () => {
+  const requests = mockResponse('PATCH /tasks/:id', createTask())
+  await renderTask(COMPLETION)
+
+  await pressButton('Reopen task')
+
+  await screen.findByText('Task reopened')
+  expect(requests[0].body).toEqual({ status: 'open' })
+})
+
+test('the items of a completed task are disabled', async () => {
+  await renderTask(COMPLETION)
+
+  expect(getSecondItem()).toBeDisabled()
+})
+
+test('every change is disabled offline', async () => {
+  const app = await renderTask()
+
+  app.setOnline(false)
+
+  expect(getSecondItem()).toBeDisabled()
+  expect(screen.getByRole('button', { name: 'Mark complete' })).toBeDisabled()
+})
