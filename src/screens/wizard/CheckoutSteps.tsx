@@ -35,7 +35,7 @@ export function CheckoutSteps({ checkout, hold, isNew, onReload }: Props) {
   const offering = offeringQuery.currentData
   if (!offering) return <WizardFallback query={offeringQuery} />
 
-  const step = resolveStep(requestedStep, checkout.step)
+  const step = resolveStep(requestedStep, checkout)
   const stepIndex = steps.indexOf(step)
   const canStepBack = stepIndex > 0 && checkout.step !== 'processing'
 

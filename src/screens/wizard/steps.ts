@@ -37,10 +37,13 @@ export function getResumeStep(serverStep: CheckoutStep): Step {
   return STEP_ORDER.find((step) => step === serverStep) ?? 'participants'
 }
 
-/** Returns `requestedStep` unless the server is charging or reports an earlier step unfinished. */
-export function resolveStep(requestedStep: Step, serverStep: CheckoutStep): Step {
-  if (serverStep === 'processing') return 'payment'
-  if (serverStep !== 'forms' && serverStep !== 'health') return requestedStep
-  const isAhead = STEP_ORDER.indexOf(requestedStep) > STEP_ORDER.indexOf(serverStep)
-  return isAhead ? serverStep : requestedStep
+/** Returns `requestedStep` unless it is gone, an earlier one is unfinished or a charge runs. */
+export function resolveStep(requestedStep: Step, checkout: CheckoutState): Step {
+  const steps = listCheckoutSteps(checkout)
+  const resumeStep = getResumeStep(checkout.step)
+  if (checkout.step === 'processing' || !steps.includes(requestedStep)) return resumeStep
+  // An expired hold also reports `participants`, but it is renewed without leaving the step.
+  const isBlocking = resumeStep === 'forms' || resumeStep === 'health'
+  const isAhead = steps.indexOf(requestedStep) > steps.indexOf(resumeStep)
+  return isBlocking && isAhead ? resumeStep : requestedStep
 }
