@@ -58,6 +58,9 @@ async def create_payment_intent(
         card_brand=card.brand,
         card_last4=card.last4,
         allocations=allocate_amount(invoices, amount_cents),
+        # The UPDATE that records the result synchronizes only attributes that have been set.
+        gateway_charge_id=None,
+        failure_reason=None,
     )
     for allocation in payment.allocations:
         allocation.invoice.has_pending_payment = True

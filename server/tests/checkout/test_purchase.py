@@ -93,6 +93,12 @@ async def test_decline_keeps_the_hold_and_its_expiry(client, clock, hold, declin
     assert (state["step"], state["holdExpiresAt"]) == ("review", "2027-01-12T15:15:00Z")
 
 
+async def test_decline_returns_its_reason(client, hold, declined_card):
+    response = await post_checkout(client, hold, declined_card, total_cents=8000)
+
+    assert "declined" in response.json()["payment"]["failureMessage"]
+
+
 async def test_unpaid_hold_is_not_in_the_invoice_list(client, hold, declined_card):
     result = (await post_checkout(client, hold, declined_card, total_cents=8000)).json()
 
