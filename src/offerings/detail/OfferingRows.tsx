@@ -1,44 +1,20 @@
 import { useTranslation } from 'react-i18next'
 
-import { ListRow, SectionHeader, useExternalApps } from '../../components'
-import { formatDate, formatDateRange, formatTimeRange, joinDetails } from '../../formatting'
+import { ListRow, SectionHeader } from '../../components'
 import type { Offering } from '../Offering'
-import { describeCancelDeadline, formatMeetingPattern } from '../scheduleText'
+import { describeCancelDeadline } from '../scheduleText'
+import { TimeAndLocation } from '../TimeAndLocation'
 
 type Props = { offering: Offering }
 
 export function OfferingRows({ offering }: Props) {
   const { t } = useTranslation(['offerings', 'registrations'])
-  const { openMap } = useExternalApps()
-  const { startsAt, endsAt, meetingCount, whatToBring, branch } = offering
+  const { whatToBring } = offering
 
   return (
     <>
       <SectionHeader title={t('detail.details')} />
-      {meetingCount > 1 ? (
-        <ListRow
-          icon="calendar-blank-outline"
-          title={joinDetails(
-            formatDateRange(startsAt, endsAt, branch.timezone),
-            t('registrations:detail.meetingCount', { count: meetingCount }),
-          )}
-          subtitle={offering.meetingPatterns.map(formatMeetingPattern).join('\n')}
-        />
-      ) : (
-        <ListRow
-          icon="calendar-blank-outline"
-          title={formatDate(startsAt, branch.timezone, 'full')}
-          subtitle={formatTimeRange(startsAt, endsAt, branch.timezone)}
-        />
-      )}
-      <ListRow
-        chevron
-        role="link"
-        icon="map-marker-outline"
-        title={joinDetails(offering.room, branch.name)}
-        subtitle={branch.address}
-        onPress={() => openMap(branch.address)}
-      />
+      <TimeAndLocation {...offering} />
       {whatToBring ? (
         <ListRow
           icon="bag-personal-outline"

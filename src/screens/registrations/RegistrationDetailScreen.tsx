@@ -17,9 +17,9 @@ import { InvoiceSection } from './InvoiceSection'
 import { ParticipantList } from './ParticipantList'
 import { RegistrationFooter } from './RegistrationFooter'
 import { RegistrationHeading } from './RegistrationHeading'
+import { RegistrationSchedule } from './RegistrationSchedule'
 import { RentalSection } from './RentalSection'
 import { StatusNotice } from './StatusNotice'
-import { TimeAndLocation } from './TimeAndLocation'
 
 export function RegistrationDetailScreen({ route }: ScreenProps<'RegistrationDetail'>) {
   const { t } = useTranslation('registrations')
@@ -32,7 +32,7 @@ export function RegistrationDetailScreen({ route }: ScreenProps<'RegistrationDet
             <ScrollContent onRefresh={query.refetch}>
               <RegistrationHeading registration={registration} />
               <StatusNotice registration={registration} />
-              <TimeAndLocation registration={registration} />
+              <RegistrationSchedule registration={registration} />
               <ParticipantList registration={registration} />
               {registration.whatToBring !== '' && (
                 <>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { emitAppState } from '../../../testing/emitAppState'
 import {
@@ -11,7 +11,7 @@ import { mockCheckout, pressControl, renderCheckout } from '../../../testing/wiz
 
 async function expireHoldInBackground() {
   mockCheckout(createDraftCheckout())
-  emitAppState('active')
+  act(() => emitAppState('active'))
   await screen.findByText('Your hold ran out')
 }
 
