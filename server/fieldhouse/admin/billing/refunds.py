@@ -11,6 +11,7 @@ from fieldhouse.admin.billing.search import match_invoice_search
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.record_pages import RecordAction
+from fieldhouse.admin.core.urls import build_record_url
 from fieldhouse.admin.core.views import RecordView, Section
 from fieldhouse.admin.models import INVOICE_SEARCH_COLUMNS
 from fieldhouse.billing.models import Invoice, Refund, RefundStatus
@@ -36,10 +37,15 @@ async def send_and_report_refunds(context: AdminContext, refunds: Sequence[Refun
 
 class PayOutRefund(RecordAction[Refund, Form]):
     slug = "pay-out"
-    label = "Pay out"
+    label = "Pay out refund"
     submit_label = "Mark as paid out"
     form_class = Form
     success_message = "Refund paid out."
+
+    def __init__(self, context: AdminContext, view: RecordView[Refund], record: Refund) -> None:
+        super().__init__(context, view, record)
+        self.return_url = build_record_url("invoices", record.invoice_id)
+        self.return_label = str(record.invoice)
 
     def is_available(self) -> bool:
         return self.record.status is RefundStatus.DUE

@@ -46,6 +46,9 @@ class CancellationAction(RecordAction[Registration, CancellationFormT]):
         if invoice is None or invoice.status in (InvoiceStatus.DRAFT, InvoiceStatus.VOID):
             del form.charge
 
+    def describe_change(self, form: CancellationFormT) -> str:
+        return "" if form.should_refund else "Charge kept"
+
     async def release_spots(self, form: CancellationFormT, *, person_id: UUID | None) -> None:
         refunds = await cancel_for_member(
             self.session, self.record.id, person_id=person_id, should_refund=form.should_refund

@@ -17,6 +17,7 @@ from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.rendering import render_page
 from fieldhouse.admin.core.scoped_fields import HouseholdField, load_scoped_fields
 from fieldhouse.admin.core.urls import build_record_url
+from fieldhouse.admin.timetable.queries import load_occupancies
 from fieldhouse.catalog.eligibility import check_front_desk_window
 from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.checkout.registering import register_for_member
@@ -90,7 +91,8 @@ class RegisterMember(RecordAction[Offering, RegistrationForm]):
             existing_registrations=[item for item in registrations if not is_unfinished(item)],
         )
         household = await self.session.get_one(Household, self.household_id)
-        return {"household": household, "violations": violations}
+        [occupancy] = (await load_occupancies(self.session, [self.record.id])).values()
+        return {"household": household, "occupancy": occupancy, "violations": violations}
 
     async def submit(self, form: RegistrationForm) -> None:
         quantities = dict.fromkeys(form.person_ids.data, 1)

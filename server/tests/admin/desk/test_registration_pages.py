@@ -62,7 +62,7 @@ async def test_form_says_why_a_person_cannot_take_part(admin_client, program, th
 
     text = read_text(await admin_client.get(register_path))
 
-    assert "Theo Whitfield Will be 5 on Jan 26. This is for ages 8 and up." in text
+    assert "Theo Whitfield · Will be 5 on Jan 26. This is for ages 8 and up." in text
 
 
 async def test_registration_requires_a_person(admin_client, register_path):

@@ -4,8 +4,12 @@
 
 {% macro schedule(offering) -%}
 {% set timezone = offering.branch.timezone %}
+{% if offering.kind == "program" %}
 {{ timetable.date_range(offering) }}
-{%- if offering.kind != "program" %}, {{ offering.starts_at | local_time(timezone) }} – {{ offering.ends_at | local_time(timezone) }}{% endif %}
+{%- else %}
+{% set weekday = [get_local_date(offering.starts_at, timezone).isoweekday()] | weekdays %}
+{{ weekday }}, {{ offering.starts_at | local_datetime(timezone) }} – {{ offering.ends_at | local_time(timezone) }}
+{%- endif %}
 {%- endmacro %}
 
 {% macro status_tag(registration) -%}

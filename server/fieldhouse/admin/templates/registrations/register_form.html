@@ -1,13 +1,16 @@
 {% extends "form.html" %}
 {% import "registrations/macros.html" as parts with context %}
+{% import "timetable/parts.html" as timetable %}
 {% set offering = page.record %}
 
-{% block subtitle %}{{ parts.schedule(offering) }} · {{ household }}{% endblock %}
+{% block subtitle %}{{ parts.schedule(offering) }}{% endblock %}
 
 {% block summary %}
-<p class="prose">
-  {{- offering.price_cents | money ~ " each. The household gets an invoice; no card is charged." if offering.price_cents else "There is no charge." -}}
-</p>
+{{ ui.detail_list([
+  ("Household", household),
+  ("Signed up", timetable.spots(occupancy, offering)),
+  ("Price", offering.price_cents | money ~ " each, on an invoice. No card is charged." if offering.price_cents else "Free"),
+]) }}
 {% endblock %}
 
 {% block form_fields %}
@@ -17,7 +20,7 @@
     {% set violation = violations.get(option.data) %}
     <label class="option">
       {{ option(required=false, disabled=violation is not none and not option.checked) }}
-      <span>{{ option.label.text }}{% if violation %}<small>{{ violation.message }}</small>{% endif %}</span>
+      <span>{{ option.label.text }} {% if violation %}<span class="hint">· {{ violation.message }}</span>{% endif %}</span>
     </label>
   {% endfor %}
   {{ fields.messages(form.person_ids) }}

@@ -9,7 +9,7 @@
 {% block empty_text %}Each program, class and event that you schedule gets a roster.{% endblock %}
 
 {% block table %}
-{% call(row) ui.table(["Title", "When", "Signed up", "Price", "Desk"], model_view.load_rows(context, records), numeric=["Price", "Desk"]) %}
+{% call(row) ui.table(["Title", "When", "Signed up", "Price", "Action"], model_view.load_rows(context, records), numeric=["Price", "Action"]) %}
   {% set offering, occupancy = row %}
   <td>{{ ui.record_link("rosters", offering) }}<small>{{ offering.kind | label }} · {{ offering.branch }} · {{ timetable.ages(offering) }}</small></td>
   <td>{{ parts.schedule(offering) }}</td>
