@@ -24,6 +24,7 @@ async def load_billing(session: AsyncSession, center: SampleCenter) -> None:
     gateway = create_development_gateway()
     await _load_whitfield_account(session, center, gateway)
     await _load_membership_dues(session, center, gateway)
+    await _load_due_refund(session, center)
     # Past receipts are neither mailed again nor shown as unread.
     await session.execute(delete(OutboxMessage))
     await session.execute(
@@ -109,6 +110,19 @@ async def _load_membership_dues(
                 session, household.head, description="Monthly membership", amount_cents=7900
             )
             await create_card_payment(session, gateway, invoice, card)
+
+
+async def _load_due_refund(session: AsyncSession, center: SampleCenter) -> None:
+    with _travel_to_day(center, -4):
+        invoice = await create_open_invoice(
+            session, center.households[3].head, description="Locker rental", amount_cents=3000
+        )
+        await record_desk_payment(
+            session, invoice=invoice, method=PaymentMethod.CASH, amount_cents=3000
+        )
+    with _travel_to_day(center, -1):
+        await void_invoice(session, invoice=invoice)
+        await session.flush()
 
 
 def _travel_to_day(center: SampleCenter, day_offset: int) -> AbstractContextManager[object]:

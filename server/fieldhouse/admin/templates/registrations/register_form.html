@@ -1,6 +1,5 @@
 {% extends "form.html" %}
 {% import "registrations/macros.html" as parts with context %}
-{% import "timetable/parts.html" as timetable %}
 {% set offering = page.record %}
 
 {% block subtitle %}{{ parts.schedule(offering) }}{% endblock %}
@@ -8,7 +7,8 @@
 {% block summary %}
 {{ ui.detail_list([
   ("Household", household),
-  ("Signed up", timetable.spots(occupancy, offering)),
+  ("Signed up", ui.occupancy(occupancy.taken_spot_count, offering.capacity)),
+  ("Waitlist", occupancy.waitlist_count or "Empty"),
   ("Price", offering.price_cents | money ~ " each, on an invoice. No card is charged." if offering.price_cents else "Free"),
 ]) }}
 {% endblock %}
