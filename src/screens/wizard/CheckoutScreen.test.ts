@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import {
   createCheckout,
@@ -7,7 +7,9 @@ import {
   createDraftCheckout,
 } from '../../testing/factories/checkout'
 import { createProgram } from '../../testing/factories/offerings'
-import { mockResponse } from '../../testing/mockApi'
+import { createPage } from '../../testing/factories/pages'
+import { mockPendingResponse, mockResponse } from '../../testing/mockApi'
+import { renderApp } from '../../testing/renderApp'
 import { mockCheckout, pressControl, renderCheckout } from '../../testing/wizardScreens'
 
 test.each([
@@ -18,6 +20,16 @@ test.each([
   await renderCheckout(createCheckout({ step }), heading)
 
   expect(screen.getByText(expectedProgress)).toBeOnTheScreen()
+})
+
+test('requests the program without waiting for the checkout', async () => {
+  mockResponse('GET /registrations', createPage([createCheckout().registration]))
+  mockPendingResponse('GET /registrations/:id/checkout')
+  const requests = mockResponse('GET /programs/program-1', createProgram())
+
+  await renderApp({ target: 'registrations/registration-1/checkout' })
+
+  await waitFor(() => expect(requests).toHaveLength(1))
 })
 
 test('a draft resumes with its participants selected', async () => {

@@ -1,8 +1,10 @@
+import { useRegistrations } from '../../api/storedQueries'
 import type { ScreenProps } from '../../navigation/params'
 import { CheckoutConfirmation } from './CheckoutConfirmation'
 import { CheckoutEnded } from './CheckoutEnded'
 import { CheckoutSteps } from './CheckoutSteps'
 import { useCheckoutQuery } from './useCheckoutQuery'
+import { useOfferingQuery } from './useOfferingQuery'
 import { WizardFallback } from './WizardFallback'
 
 /** Continues a draft, a hold or a waitlist offer of a program or an event, up to its result. */
@@ -10,11 +12,26 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {
   const { registrationId, isNew = false } = route.params
   const { query, hold } = useCheckoutQuery(registrationId)
   const checkout = query.currentData
+  // The stored list names the offering, so its request need not wait for the checkout's.
+  const storedRegistration = useRegistrations('upcoming').data?.find(
+    ({ id }) => id === registrationId,
+  )
+  const offeringQuery = useOfferingQuery(checkout?.registration ?? storedRegistration)
+  const offering = offeringQuery.currentData
 
   if (!checkout) return <WizardFallback query={query} />
   if (checkout.step === 'ended') return <CheckoutEnded registration={checkout.registration} />
   if (checkout.step === 'confirmed' || checkout.step === 'waitlisted') {
     return <CheckoutConfirmation registration={checkout.registration} />
   }
-  return <CheckoutSteps checkout={checkout} hold={hold} isNew={isNew} onReload={query.refetch} />
+  if (!offering) return <WizardFallback query={offeringQuery} />
+  return (
+    <CheckoutSteps
+      offering={offering}
+      checkout={checkout}
+      hold={hold}
+      isNew={isNew}
+      onReload={query.refetch}
+    />
+  )
 }

@@ -14,7 +14,7 @@ export function CheckoutStartScreen({ route }: ScreenProps<'CheckoutStart'>) {
   const navigation = useNavigation()
   const withIdempotencyKey = useIdempotencyKey()
   const [createRegistrations] = useCreateRegistrationsMutation()
-  const offeringQuery = useOfferingQuery(kind, offeringId)
+  const offeringQuery = useOfferingQuery({ kind, refId: offeringId })
   const offering = offeringQuery.currentData
 
   async function createRegistration(participantsUpdate: ParticipantsUpdate) {

@@ -5,6 +5,7 @@ import {
   type CheckoutState,
   type ParticipantsUpdate,
 } from '../../api/generated'
+import type { Offering } from '../../offerings/Offering'
 import { FormsStep } from './forms/FormsStep'
 import { HealthStep } from './health/HealthStep'
 import { ParticipantsStep } from './participants/ParticipantsStep'
@@ -12,11 +13,10 @@ import { CardPaymentStep } from './payment/CardPaymentStep'
 import { DeskPaymentStep } from './payment/DeskPaymentStep'
 import { ReviewStep } from './payment/ReviewStep'
 import { getResumeStep, listCheckoutSteps, resolveStep } from './steps'
-import { useOfferingQuery } from './useOfferingQuery'
 import type { Hold, SavedWizard } from './Wizard'
-import { WizardFallback } from './WizardFallback'
 
 type Props = {
+  offering: Offering
   checkout: CheckoutState
   hold: Hold | null
   /** True when the member has just completed the first step. */
@@ -24,16 +24,13 @@ type Props = {
   onReload: () => Promise<unknown>
 }
 
-export function CheckoutSteps({ checkout, hold, isNew, onReload }: Props) {
-  const { id, kind, refId } = checkout.registration
+export function CheckoutSteps({ offering, checkout, hold, isNew, onReload }: Props) {
+  const { id } = checkout.registration
   const steps = listCheckoutSteps(checkout)
   const [requestedStep, setRequestedStep] = useState(
     isNew ? steps[1] : getResumeStep(checkout.step),
   )
   const [updateParticipants] = useUpdateParticipantsMutation()
-  const offeringQuery = useOfferingQuery(kind, refId)
-  const offering = offeringQuery.currentData
-  if (!offering) return <WizardFallback query={offeringQuery} />
 
   const step = resolveStep(requestedStep, checkout)
   const stepIndex = steps.indexOf(step)

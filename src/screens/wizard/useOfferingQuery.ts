@@ -1,4 +1,10 @@
-import { useGetEventQuery, useGetProgramQuery, type OfferingKind } from '../../api/generated'
+import { skipToken } from '@reduxjs/toolkit/query'
+
+import {
+  useGetEventQuery,
+  useGetProgramQuery,
+  type RegistrationResponse,
+} from '../../api/generated'
 import type { QueryResult } from '../../components'
 import {
   convertEventToOffering,
@@ -6,12 +12,17 @@ import {
   type Offering,
 } from '../../offerings/Offering'
 
-export function useOfferingQuery(kind: OfferingKind, id: string): QueryResult<Offering> {
-  const programQuery = useGetProgramQuery({ id }, { skip: kind === 'event' })
-  const eventQuery = useGetEventQuery({ id }, { skip: kind !== 'event' })
+type OfferingReference = Pick<RegistrationResponse, 'kind' | 'refId'>
+
+/** Sends no request while `reference` is undefined. */
+export function useOfferingQuery(reference: OfferingReference | undefined): QueryResult<Offering> {
+  const args = reference ? { id: reference.refId } : skipToken
+  const isEvent = reference?.kind === 'event'
+  const programQuery = useGetProgramQuery(args, { skip: isEvent })
+  const eventQuery = useGetEventQuery(args, { skip: !isEvent })
   const program = programQuery.currentData
   const event = eventQuery.currentData
-  return kind === 'event'
+  return isEvent
     ? { ...eventQuery, currentData: event && convertEventToOffering(event) }
     : { ...programQuery, currentData: program && convertProgramToOffering(program) }
 }
