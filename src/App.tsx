@@ -4,6 +4,7 @@ import { StatusBar } from 'react-native'
 import { AppProviders } from './AppProviders'
 import { ErrorBoundary } from './navigation/ErrorBoundary'
 import { SessionGate } from './navigation/SessionGate'
+import { useLinkingOptions } from './navigation/useLinkingOptions'
 import type { PlatformServices } from './platform/PlatformServices'
 import { createAppRuntime, type AppRuntime } from './redux/store'
 
@@ -18,11 +19,12 @@ export function App({ services }: Props) {
 }
 
 export function AppRoot({ runtime }: { runtime: AppRuntime }) {
+  const linking = useLinkingOptions()
   return (
     <AppProviders runtime={runtime}>
       <StatusBar barStyle="light-content" />
       <ErrorBoundary>
-        <SessionGate />
+        <SessionGate linking={linking} />
       </ErrorBoundary>
     </AppProviders>
   )

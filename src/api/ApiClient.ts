@@ -48,12 +48,13 @@ export class ApiClient {
   }
 
   async endSession(): Promise<void> {
-    if (this.session) {
-      // Sign-out must work offline, so it neither waits for the revocation nor fails with it.
-      revokeRefreshToken(this.http, this.session.tokens.refreshToken).catch(() => undefined)
-    }
     this.session = null
     await this.tokenStorage.clearTokens()
+  }
+
+  /** Needs no session. */
+  revokeRefreshToken(refreshToken: string): Promise<void> {
+    return revokeRefreshToken(this.http, refreshToken)
   }
 
   /** Rejects when the server cannot be reached. Needs no session. */
@@ -64,6 +65,10 @@ export class ApiClient {
   /** For the WebSocket. The token may have expired; any `sendRequest` renews it. */
   getAccessToken(): string | null {
     return this.session?.tokens.accessToken ?? null
+  }
+
+  getRefreshToken(): string | null {
+    return this.session?.tokens.refreshToken ?? null
   }
 
   /** Returns the response body, or throws an `ApiError`. */

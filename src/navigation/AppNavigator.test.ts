@@ -1,9 +1,22 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { act, screen, userEvent } from '@testing-library/react-native'
+import { Linking } from 'react-native'
 
+import { restoreSession, signOut } from '../redux/session'
 import { createRegistration } from '../testing/factories/registrations'
 import { createMe } from '../testing/factories/users'
 import { mockRefusal, mockResponse } from '../testing/mockApi'
 import { renderApp } from '../testing/renderApp'
+import { STORED_TOKENS, type TestRuntime } from '../testing/runtime'
+
+async function startSession({ services, store }: TestRuntime) {
+  await services.tokenStorage.setTokens(STORED_TOKENS)
+  await act(() => store.dispatch(restoreSession()))
+}
+
+function emitLink(url: string) {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!
+  act(() => void listener({ url }))
+}
 
 test('a link opens its screen on a cold start', async () => {
   mockResponse('GET /registrations/registration-7', createRegistration({ title: 'Aqua Fit' }))
@@ -25,6 +38,41 @@ test.each(['unknown/path', 'auth/callback?code=1'])('the link %s opens Home', as
   await renderApp({ target })
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected()
+})
+
+test('a link opens its screen while the app is running', async () => {
+  await renderApp()
+
+  emitLink('fieldhouse://schedule')
+
+  expect(await screen.findByRole('tab', { name: 'Schedule', selected: true })).toBeOnTheScreen()
+})
+
+test('the launch link opens after the first sign-in', async () => {
+  const app = await renderApp({ storeTokens: false, target: 'schedule' })
+
+  await startSession(app)
+
+  expect(await screen.findByRole('tab', { name: 'Schedule' })).toBeSelected()
+})
+
+test('the launch link does not reopen after a later sign-in', async () => {
+  const app = await renderApp({ target: 'schedule' })
+  await act(() => app.store.dispatch(signOut()))
+
+  await startSession(app)
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected()
+})
+
+test('a link received while signed out opens after the sign-in redirect', async () => {
+  const app = await renderApp({ storeTokens: false })
+  emitLink('fieldhouse://schedule')
+  emitLink('fieldhouse://auth/callback?code=1')
+
+  await startSession(app)
+
+  expect(await screen.findByRole('tab', { name: 'Schedule' })).toBeSelected()
 })
 
 test('a menu entry opens its screen', async () => {

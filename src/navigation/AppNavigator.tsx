@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native'
 import { useState } from 'react'
 
 import { createNavigationTheme, useTheme } from '../theme'
-import { linking } from './linking'
+import type { AppLinkingOptions } from './linking'
 import { Menu } from './Menu'
 import type { DrawerParams } from './params'
 import { RootStack } from './RootStack'
@@ -11,7 +11,9 @@ import { SessionEffects } from './SessionEffects'
 
 const Drawer = createDrawerNavigator<DrawerParams>()
 
-export function AppNavigator() {
+type Props = { linking: AppLinkingOptions }
+
+export function AppNavigator({ linking }: Props) {
   const theme = useTheme()
   const [isReady, setIsReady] = useState(false)
   return (

@@ -1,22 +1,27 @@
 import { useAppSelector } from '../redux/hooks'
 import { OfflineSync } from '../redux/OfflineSync'
+import { useTokenRevocation } from '../redux/useTokenRevocation'
 import { useSafetySheetExpiry } from '../screens/attendance/safety/useSafetySheetExpiry'
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen'
 import { AppNavigator } from './AppNavigator'
 import { LaunchScreen } from './LaunchScreen'
+import type { AppLinkingOptions } from './linking'
 import { ProfileGate } from './ProfileGate'
 
-export function SessionGate() {
+type Props = { linking: AppLinkingOptions }
+
+export function SessionGate({ linking }: Props) {
   const status = useAppSelector((state) => state.session.status)
   // Encrypted data outlives an expired session, so this runs without one too.
   useSafetySheetExpiry()
+  useTokenRevocation()
   if (status === 'restoring') return <LaunchScreen />
   if (status !== 'active') return <WelcomeScreen hasSessionExpired={status === 'expired'} />
   return (
     <>
       <OfflineSync />
       <ProfileGate>
-        <AppNavigator />
+        <AppNavigator linking={linking} />
       </ProfileGate>
     </>
   )

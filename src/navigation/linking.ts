@@ -2,8 +2,10 @@ import type { LinkingOptions } from '@react-navigation/native'
 
 import type { DrawerParams } from './params'
 
+export type AppLinkingOptions = LinkingOptions<DrawerParams>
+
 /** Maps the path of a `fieldhouse://` link, a notification or a menu entry to its screen. */
-export const linking: LinkingOptions<DrawerParams> = {
+export const linking: AppLinkingOptions = {
   prefixes: ['fieldhouse://'],
   // The auth browser consumes the sign-in redirect.
   filter: (url) => !url.startsWith('fieldhouse://auth/'),

@@ -6,3 +6,5 @@ import type { MigrationManifest } from 'redux-persist'
 export const rootMigrations: MigrationManifest = {}
 
 export const encryptedMigrations: MigrationManifest = {}
+
+export const revocationMigrations: MigrationManifest = {}

@@ -6,9 +6,10 @@ import { offlineCacheTransform } from '../api/offlineCache'
 import type { KeyValueStorage, PlatformServices } from '../platform/PlatformServices'
 import { connectivitySlice } from './connectivity'
 import { encryptedReducer } from './encrypted'
-import { encryptedMigrations, rootMigrations } from './migrations'
+import { encryptedMigrations, revocationMigrations, rootMigrations } from './migrations'
 import { preferencesSlice } from './preferences'
 import { pushSlice } from './push'
+import { revocationsSlice } from './revocations'
 import { sessionSlice } from './session'
 
 /** Stored unencrypted, so none of these may hold health, billing or card data. */
@@ -24,6 +25,11 @@ export function createRootReducer({ encryptedStorage, keyValueStorage }: Platfor
     ),
     preferences: preferencesSlice.reducer,
     push: pushSlice.reducer,
+    // Separate from `encrypted`, which is erased at sign-out.
+    revocations: persistReducer(
+      createPersistConfig('revocations', encryptedStorage, revocationMigrations),
+      revocationsSlice.reducer,
+    ),
     session: sessionSlice.reducer,
   })
 

@@ -63,6 +63,39 @@ test('sign-out works offline', async () => {
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen()
 })
 
+test('an offline sign-out revokes the refresh token on reconnection', async () => {
+  const requests = mockResponse('POST /auth/revoke')
+  const app = await renderApp()
+  app.setOnline(false)
+  await act(() => app.store.dispatch(signOut()))
+
+  app.setOnline(true)
+
+  await waitFor(() => expect(requests[0].body).toContain(`token=${STORED_TOKENS.refreshToken}`))
+})
+
+test('a failed revocation is retried on the next launch', async () => {
+  const failedRequests = mockRoute('POST /auth/revoke', () => HttpResponse.error())
+  const app = await renderApp()
+  await act(() => app.store.dispatch(signOut()))
+  await waitFor(() => expect(failedRequests).toHaveLength(1))
+  const requests = mockResponse('POST /auth/revoke')
+
+  await restartApp(app)
+
+  await waitFor(() => expect(requests[0].body).toContain(`token=${STORED_TOKENS.refreshToken}`))
+})
+
+test('a revoked refresh token is erased from storage', async () => {
+  const revocation = mockPendingResponse('POST /auth/revoke')
+  const app = await renderApp()
+  await act(() => app.store.dispatch(signOut()))
+
+  revocation.respond({})
+
+  await waitFor(() => expect(readStoredText(app)).not.toContain(STORED_TOKENS.refreshToken))
+})
+
 test('sign-out removes reminders and downloaded files', async () => {
   const { services, store } = await renderApp()
 

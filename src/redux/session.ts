@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 import { baseApi } from '../api/baseApi'
 import { createAuthorizationRequest, isGrantRefused, parseAuthorizationCode } from '../api/oauth'
+import { revocationQueued } from './revocations'
 import type { AppThunk } from './store'
 
 type EndReason = 'signedOut' | 'expired' | 'notStored'
@@ -63,6 +64,9 @@ export function signOut(): AppThunk<Promise<void>> {
 
 export function endSession(reason: EndReason): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { apiClient }) => {
+    // Queued instead of sent, because sign-out must work offline.
+    const refreshToken = apiClient.getRefreshToken()
+    if (refreshToken !== null) dispatch(revocationQueued(refreshToken))
     await Promise.all([apiClient.endSession(), dispatch(eraseSessionData(reason))])
   }
 }
