@@ -25,7 +25,7 @@ if (!runPython(['-c', 'import fastapi'], 'ignore')) {
   console.error("The server's packages are missing: install them with the command in README.md.")
   process.exit(1)
 }
-if (!runPython(['-m', 'dev.prepare'], 'inherit')) process.exit(1)
+if (!runPython(['-m', 'dev.prepare', ...process.argv.slice(2)], 'inherit')) process.exit(1)
 
 printAddressesAndLogins()
 

@@ -3,17 +3,23 @@
 import os
 from collections.abc import Iterator
 from contextlib import contextmanager
+from pathlib import Path
 from uuid import uuid4
 
 import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
 
-DEFAULT_DATABASE_URL = "postgresql://127.0.0.1:5432/fieldhouse"
+LINUX_SOCKET_PATH = Path("/var/run/postgresql/.s.PGSQL.5432")
 
 
 def get_database_url() -> str:
-    return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+    if database_url := os.environ.get("DATABASE_URL"):
+        return database_url
+    # Linux packages accept the operating system's user on the socket, but need a password on TCP.
+    if LINUX_SOCKET_PATH.exists():
+        return f"postgresql:///fieldhouse?host={LINUX_SOCKET_PATH.parent}"
+    return "postgresql://127.0.0.1:5432/fieldhouse"
 
 
 def get_database_name(database_url: str) -> str:
@@ -39,6 +45,28 @@ def drop_database(database_url: str) -> None:
     name = sql.Identifier(get_database_name(database_url))
     with _connect_to_server(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+def rename_database(database_url: str, new_name: str) -> None:
+    names = sql.Identifier(get_database_name(database_url)), sql.Identifier(new_name)
+    with _connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("ALTER DATABASE {} RENAME TO {}").format(*names))
+
+
+def get_database_comment(database_url: str) -> str:
+    """Return an empty string if the database has no comment or does not exist."""
+    with _connect_to_server(database_url) as connection:
+        row = connection.execute(
+            "SELECT shobj_description(oid, 'pg_database') FROM pg_database WHERE datname = %s",
+            [get_database_name(database_url)],
+        ).fetchone()
+    return str(row[0]) if row and row[0] else ""
+
+
+def set_database_comment(database_url: str, comment: str) -> None:
+    name = sql.Identifier(get_database_name(database_url))
+    with _connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("COMMENT ON DATABASE {} IS {}").format(name, comment))
 
 
 @contextmanager

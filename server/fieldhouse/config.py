@@ -7,11 +7,12 @@ from typing import Annotated, TypeVar
 from authlib.common.security import is_secure_transport
 from pydantic import (
     AfterValidator,
+    AnyUrl,
     BeforeValidator,
     EmailStr,
     Field,
-    PostgresDsn,
     SecretStr,
+    UrlConstraints,
     ValidationError,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
@@ -36,7 +37,8 @@ class EnvironmentSettings(BaseSettings):
 
 
 class DatabaseSettings(EnvironmentSettings):
-    database_url: PostgresDsn
+    # Not PostgresDsn, which rejects the empty host of a Unix socket URL.
+    database_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["postgresql", "postgres"])]
 
 
 class Settings(DatabaseSettings):
