@@ -2,14 +2,23 @@ import { defineConfig } from '@playwright/test'
 
 import { findChromium } from './e2e/support/findChromium'
 
-const apiPort = process.env.E2E_API_PORT ?? '8100'
+export const apiPort = process.env.E2E_API_PORT ?? '8100'
 const previewPort = process.env.E2E_PREVIEW_PORT ?? '5273'
 const env = { API_PORT: apiPort, PREVIEW_PORT: previewPort }
 const viteOptions = '--config dev/vite.config.mts --logLevel error'
 
+export const previewServer = {
+  command: `npx vite build ${viteOptions} && npx vite preview ${viteOptions}`,
+  env,
+  url: `http://localhost:${previewPort}`,
+  timeout: 300_000,
+}
+
 // The timeouts allow for a slow CI machine.
 export default defineConfig({
   testDir: 'e2e',
+  // That directory has its own configuration, in which another API takes apiPort.
+  testIgnore: '**/e2e/production/**',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   workers: 2,
@@ -34,11 +43,6 @@ export default defineConfig({
       url: `http://127.0.0.1:${apiPort}/healthz`,
       timeout: 300_000,
     },
-    {
-      command: `npx vite build ${viteOptions} && npx vite preview ${viteOptions}`,
-      env,
-      url: `http://localhost:${previewPort}`,
-      timeout: 300_000,
-    },
+    previewServer,
   ],
 })
