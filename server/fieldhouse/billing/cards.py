@@ -7,6 +7,8 @@ from uuid import UUID
 from sqlalchemy import or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.models import User
+from fieldhouse.auth.throttling import Throttle
 from fieldhouse.billing.card_expiry import is_card_expired
 from fieldhouse.billing.gateway import CardDetails, CardRejectedError, PaymentGateway
 from fieldhouse.billing.gateway_calls import call_gateway
@@ -17,6 +19,8 @@ from fieldhouse.i18n import _
 
 MAX_SAVED_CARDS = 10
 SINGLE_USE_CARD_LIFETIME = timedelta(hours=1)
+# Limits card testing: each attempt reveals whether the processor accepts a number.
+CARD_ENTRY_THROTTLE = Throttle("card_entry", max_attempt_count=20)
 
 
 async def list_saved_cards(session: AsyncSession, *, user_id: UUID) -> list[Card]:
@@ -55,12 +59,8 @@ async def add_card(
     """Tokenize a card. Without `should_save` it is unlisted and usable for a short time only."""
     if is_card_expired(details.exp_year, details.exp_month):
         raise InvalidInputError({"expMonth": _("This card has expired.")})
-    saved_cards = await list_saved_cards(session, user_id=user_id) if should_save else []
-    if len(saved_cards) >= MAX_SAVED_CARDS:
-        raise ConflictError(
-            "too_many_cards",
-            _("You can save up to {limit} cards. Remove one first.", limit=MAX_SAVED_CARDS),
-        )
+    await CARD_ENTRY_THROTTLE.check_limit(session, str(user_id))
+    await CARD_ENTRY_THROTTLE.record_attempt(session, str(user_id))
     # Return the connection to the pool for the duration of the gateway call.
     await session.commit()
     try:
@@ -77,9 +77,19 @@ async def add_card(
         last4=details.number[-4:],
         exp_month=details.exp_month,
         exp_year=details.exp_year,
-        usable_until=None if should_save else get_current_time() + SINGLE_USE_CARD_LIFETIME,
+        usable_until=get_current_time() + SINGLE_USE_CARD_LIFETIME,
     )
     session.add(card)
+    # Committed as single-use first, so that purge_cards deletes the token if saving is refused.
+    await session.commit()
+    return await _save_card(session, user_id=user_id, card=card) if should_save else card
+
+
+async def _save_card(session: AsyncSession, *, user_id: UUID, card: Card) -> Card:
+    """Save the single-use `card`, or move its token to the saved card that it repeats."""
+    # The lock serializes a retry with an original request that is still running.
+    await session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+    saved_cards = await list_saved_cards(session, user_id=user_id)
     saved_card = next((other for other in saved_cards if _is_same_card(other, card)), None)
     if saved_card:
         # The saved row keeps its id and takes the new token; purge_cards deletes the old token.
@@ -87,9 +97,14 @@ async def add_card(
             card.provider_token,
             saved_card.provider_token,
         )
-        card.usable_until = get_current_time()
-    await session.flush()
-    return saved_card or card
+        return saved_card
+    if len(saved_cards) >= MAX_SAVED_CARDS:
+        raise ConflictError(
+            "too_many_cards",
+            _("You can save up to {limit} cards. Remove one first.", limit=MAX_SAVED_CARDS),
+        )
+    card.usable_until = None
+    return card
 
 
 async def remove_card(session: AsyncSession, *, user_id: UUID, card_id: UUID) -> None:

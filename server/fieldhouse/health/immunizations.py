@@ -2,7 +2,7 @@ import datetime
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -24,6 +24,12 @@ class ImmunizationDetails:
     vaccine: str
     date: datetime.date
     upload_id: UUID | None
+
+
+def _get_details(immunization: Immunization) -> ImmunizationDetails:
+    return ImmunizationDetails(
+        vaccine=immunization.vaccine, date=immunization.date, upload_id=immunization.upload_id
+    )
 
 
 async def list_immunizations(session: AsyncSession, person_id: UUID) -> list[Immunization]:
@@ -79,9 +85,13 @@ async def add_immunization(
     author_id: UUID,
     timezone: str,
 ) -> Immunization:
+    """Add a record. An identical one is returned instead, so that a retry creates no duplicate."""
     await lock_current_persons(session, [person_id])
-    counts = await session.scalars(select(func.count()).where(Immunization.person_id == person_id))
-    if counts.one() >= MAX_IMMUNIZATIONS_PER_PERSON:
+    immunizations = await list_immunizations(session, person_id)
+    for immunization in immunizations:
+        if _get_details(immunization) == details:
+            return immunization
+    if len(immunizations) >= MAX_IMMUNIZATIONS_PER_PERSON:
         raise ConflictError(
             "too_many_immunizations",
             _(

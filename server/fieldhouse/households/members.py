@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.clock import get_current_date
 from fieldhouse.errors import ConflictError, InvalidInputError
+from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Household, MembershipStatus, Person, Relationship
 from fieldhouse.households.numbers import generate_household_number, generate_member_number
 from fieldhouse.households.queries import lock_household
@@ -62,6 +63,13 @@ def _validate_details(details: PersonDetails, household: Household, *, is_head: 
         raise InvalidInputError({"relationship": _("A household has exactly one head.")})
 
 
+def _check_head_stays_adult(head: Person, details: PersonDetails, *, timezone: str) -> None:
+    """A minor is a dependent, whose records the household's other adults can be allowed to read."""
+    today = get_current_date(timezone)
+    if is_minor(details.date_of_birth, today) and not is_minor(head.date_of_birth, today):
+        raise InvalidInputError({"dateOfBirth": _("The head of a household must be an adult.")})
+
+
 def check_not_duplicate(details: PersonDetails, members: Iterable[Person | PersonDetails]) -> None:
     full_name = details.full_name.casefold()
     if any(
@@ -93,6 +101,23 @@ def get_next_color_index(persons: Iterable[Person]) -> int:
     return max((person.color_index for person in persons), default=-1) + 1
 
 
+def _get_details(person: Person) -> PersonDetails:
+    return PersonDetails(
+        first_name=person.first_name,
+        last_name=person.last_name,
+        date_of_birth=person.date_of_birth,
+        relationship=person.relationship,
+        gender=person.gender,
+    )
+
+
+async def _list_members(session: AsyncSession, household_id: UUID) -> list[Person]:
+    members = await session.scalars(
+        select(Person).where(Person.household_id == household_id, Person.removed_at.is_(None))
+    )
+    return list(members)
+
+
 async def add_person(
     session: AsyncSession,
     *,
@@ -122,8 +147,24 @@ async def add_person(
     return person
 
 
+async def get_or_add_person(
+    session: AsyncSession, *, household_id: UUID, details: PersonDetails
+) -> Person:
+    """Return the member with exactly these `details`, or add one, so that a retry succeeds."""
+    await lock_household(session, household_id)
+    for member in await _list_members(session, household_id):
+        if _get_details(member) == details:
+            return member
+    return await add_person(session, household_id=household_id, details=details)
+
+
 async def update_person(session: AsyncSession, *, person: Person, details: PersonDetails) -> None:
     household = await lock_household(session, person.household_id)
-    _validate_details(details, household, is_head=person.id == household.primary_person_id)
+    is_head = person.id == household.primary_person_id
+    _validate_details(details, household, is_head=is_head)
+    if is_head:
+        _check_head_stays_adult(person, details, timezone=household.branch.timezone)
+    members = await _list_members(session, household.id)
+    check_not_duplicate(details, [member for member in members if member.id != person.id])
     for name, value in asdict(details).items():
         setattr(person, name, value)

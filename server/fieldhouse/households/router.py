@@ -30,7 +30,7 @@ async def get_household(principal: CurrentPrincipal, session: DatabaseSession) -
 async def create_person(
     body: PersonInput, principal: HouseholdHeadPrincipal, session: DatabaseSession
 ) -> PersonDetailResponse:
-    person = await members.add_person(
+    person = await members.get_or_add_person(
         session, household_id=principal.household_id, details=PersonDetails(**dict(body))
     )
     return await build_person_detail_response(session, principal, person.id)

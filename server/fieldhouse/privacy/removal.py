@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.administration import disable_user
 from fieldhouse.auth.models import User
+from fieldhouse.billing.cards import remove_user_cards
 from fieldhouse.catalog.models import Offering
 from fieldhouse.clock import get_current_time
 from fieldhouse.errors import ConflictError
@@ -52,7 +53,7 @@ async def delete_health_data(session: AsyncSession, person_ids: Collection[UUID]
 
 
 async def remove_person(session: AsyncSession, *, person_id: UUID) -> None:
-    """Remove the person, delete their health data and disable their login."""
+    """Remove the person, delete their health data and cards, and disable their login."""
     person = (await lock_persons(session, [person_id]))[person_id]
     if person.id == person.household.primary_person_id:
         raise ConflictError("is_household_head", _("The head of a household can't be removed."))
@@ -63,3 +64,4 @@ async def remove_person(session: AsyncSession, *, person_id: UUID) -> None:
     user = await session.scalar(select(User).where(User.person_id == person_id))
     if user is not None:
         await disable_user(session, user=user)
+        await remove_user_cards(session, user_ids=[user.id])

@@ -1,3 +1,4 @@
+import asyncio
 import logging
 from types import SimpleNamespace
 
@@ -6,6 +7,7 @@ from sqlalchemy import func, select, text
 
 from dev.factories.billing import create_card
 from dev.fake_payment_gateway import CardNumber, Outage
+from fieldhouse.auth.throttling import Throttle
 from fieldhouse.billing import cards
 from fieldhouse.billing.models import Card
 from fieldhouse.billing.sweeps import purge_cards
@@ -46,6 +48,14 @@ async def test_saving_same_card_twice_lists_it_once(client):
     await post_card(client)
 
     assert [card["id"] for card in (await client.get("/cards")).json()] == [first_card["id"]]
+
+
+async def test_concurrent_saves_of_one_card_list_it_once(client, gateway):
+    gateway.latency_seconds = 0.2
+
+    await asyncio.gather(post_card(client), post_card(client))
+
+    assert len((await client.get("/cards")).json()) == 1
 
 
 async def test_single_use_card_is_not_listed(client):
@@ -89,6 +99,20 @@ async def test_card_above_limit_is_refused(client, card, monkeypatch):
     monkeypatch.setattr(cards, "MAX_SAVED_CARDS", 1)
 
     assert (await post_card(client)).json()["code"] == "too_many_cards"
+
+
+async def test_repeated_save_at_limit_is_accepted(client, monkeypatch):
+    monkeypatch.setattr(cards, "MAX_SAVED_CARDS", 1)
+    await post_card(client)
+
+    assert (await post_card(client)).status_code == 201
+
+
+async def test_rejected_card_counts_toward_rate_limit(client, monkeypatch):
+    monkeypatch.setattr(cards, "CARD_ENTRY_THROTTLE", Throttle("card_entry", max_attempt_count=1))
+    await post_card(client, number=CardNumber.REJECTED)
+
+    assert (await post_card(client)).status_code == 429
 
 
 async def test_gateway_outage_returns_502(client, gateway):

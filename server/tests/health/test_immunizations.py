@@ -1,3 +1,5 @@
+import asyncio
+
 from dev.factories.health import create_immunization
 from dev.factories.households import create_person
 from dev.factories.uploads import create_file_content, create_upload
@@ -78,3 +80,21 @@ async def test_deleted_immunization_is_not_listed(client, session, child):
     await client.delete(f"/immunizations/{immunization.id}")
 
     assert (await client.get(f"/persons/{child.id}")).json()["immunizations"] == []
+
+
+async def test_repeated_create_returns_the_same_record(client, child):
+    path = f"/persons/{child.id}/immunizations"
+
+    first, second = await asyncio.gather(client.post(path, json=MMR), client.post(path, json=MMR))
+
+    assert first.json()["id"] == second.json()["id"]
+
+
+async def test_same_dose_with_another_file_is_a_new_record(client, session, settings, head, child):
+    path = f"/persons/{child.id}/immunizations"
+    upload = await create_upload(session, settings, head)
+    first = await client.post(path, json=MMR)
+
+    second = await client.post(path, json=MMR | {"fileUrl": f"/uploads/{upload.id}"})
+
+    assert first.json()["id"] != second.json()["id"]

@@ -47,10 +47,18 @@ async def test_color_index_of_a_removed_person_is_not_reused(client, session, ho
     assert response.json()["colorIndex"] == 2
 
 
-async def test_repeated_create_returns_409(client):
+async def test_repeated_create_returns_the_same_person(client):
+    first = await client.post("/persons", json=THEO)
+
+    second = await client.post("/persons", json=THEO)
+
+    assert second.json()["id"] == first.json()["id"]
+
+
+async def test_create_with_the_name_and_birth_date_of_a_member_returns_409(client):
     await client.post("/persons", json=THEO)
 
-    response = await client.post("/persons", json=THEO)
+    response = await client.post("/persons", json=THEO | {"relationship": "other"})
 
     assert (response.status_code, response.json()["code"]) == (409, "duplicate_person")
 
@@ -91,6 +99,21 @@ async def test_updated_date_of_birth_reads_back_unchanged(client, session, house
 
     person = (await client.get(f"/persons/{child.id}")).json()
     assert (person["dateOfBirth"], person["age"]) == ("2021-03-04", 5)
+
+
+async def test_update_into_a_duplicate_returns_409(client, session, household):
+    child = await create_child(session, household)
+    await client.post("/persons", json=THEO)
+
+    response = await client.put(f"/persons/{child.id}", json=THEO)
+
+    assert (response.status_code, response.json()["code"]) == (409, "duplicate_person")
+
+
+async def test_head_cannot_become_a_minor(client, head):
+    response = await client.put(f"/persons/{head.person_id}", json=THEO | {"relationship": "self"})
+
+    assert list(response.json()["fieldErrors"]) == ["dateOfBirth"]
 
 
 async def test_siblings_are_the_other_minors(client, session, household, spouse):

@@ -3,11 +3,13 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import func, select
 
+from dev.factories.billing import create_card
 from dev.factories.catalog import create_class, create_program
 from dev.factories.health import create_contact, create_health_record, create_immunization
 from dev.factories.households import create_child, create_person
 from dev.factories.registrations import create_registration
 from dev.factories.users import create_user
+from fieldhouse.billing.cards import list_saved_cards
 from fieldhouse.registrations.models import RegistrationStatus
 
 
@@ -87,3 +89,12 @@ async def test_removal_deletes_health_data(client, session, child, create_record
     await client.delete(f"/persons/{child.id}")
 
     assert await session.scalar(select(func.count()).select_from(type(record))) == 0
+
+
+async def test_removal_deletes_saved_cards(client, session, household):
+    spouse = await create_user(session, await create_person(session, household))
+    await create_card(session, spouse)
+
+    await client.delete(f"/persons/{spouse.person_id}")
+
+    assert await list_saved_cards(session, user_id=spouse.id) == []
