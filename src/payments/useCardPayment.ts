@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query'
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 
 import { getErrorMessage } from '../api/errors'
 import { api, useGetPaymentQuery, type PaymentSummary } from '../api/generated'
@@ -25,6 +25,7 @@ export function useCardPayment({ sendPayment, onSuccess }: Options) {
   const dispatch = useAppDispatch()
   const paymentMethod = usePaymentMethod()
   const withIdempotencyKey = useIdempotencyKey()
+  const isSubmittingRef = useRef(false)
   const [isSubmitting, setIsSubmitting] = useState(false)
   const [payment, setPayment] = useState<AcceptedPayment | null>(null)
   const [errorMessage, setErrorMessage] = useState<string | null>(null)
@@ -48,6 +49,9 @@ export function useCardPayment({ sendPayment, onSuccess }: Options) {
   }, [applyOutcome, dispatch, polledPayment])
 
   async function submitPayment(): Promise<void> {
+    // A second tap can arrive before the render that disables the button.
+    if (isSubmittingRef.current) return
+    isSubmittingRef.current = true
     setIsSubmitting(true)
     setErrorMessage(null)
     try {
@@ -58,6 +62,7 @@ export function useCardPayment({ sendPayment, onSuccess }: Options) {
     } catch (error) {
       setErrorMessage(getErrorMessage(error))
     } finally {
+      isSubmittingRef.current = false
       setIsSubmitting(false)
     }
   }

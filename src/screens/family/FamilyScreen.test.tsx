@@ -80,6 +80,14 @@ describe('removing a person', () => {
     expect(await screen.findByRole('button', { name: 'Add a person' })).toBeOnTheScreen()
   })
 
+  it('reports success when the person was already removed', async () => {
+    mockRefusal('DELETE /persons/:id', 404, { code: 'not_found', message: 'Not found.' })
+
+    await pressButton('Remove')
+
+    expect(await screen.findByText('Removed')).toBeOnTheScreen()
+  })
+
   it('shows the reason for a refusal', async () => {
     const message = 'Ava is still signed up for Swim Lessons 3.'
     mockRefusal('DELETE /persons/:id', 409, { code: 'has_upcoming_registrations', message })

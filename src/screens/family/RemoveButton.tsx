@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { ignoreNotFound } from '../../api/ignoreNotFound'
 import { ConfirmSheet, ListRow, useOfflineReason } from '../../components'
 
 export type Removal = {
@@ -28,7 +29,7 @@ export function RemoveButton({ label, title, message, onRemove, onRemoved }: Pro
     setError(undefined)
     setIsRemoving(true)
     try {
-      await onRemove()
+      await onRemove().catch(ignoreNotFound)
       closeSheet()
       onRemoved()
     } catch (removalError) {

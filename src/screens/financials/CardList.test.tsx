@@ -56,3 +56,13 @@ test('removes a card after confirmation', async () => {
   await screen.findByText('Card removed')
   expect(requests).toHaveLength(1)
 })
+
+test('reports success when the card was already removed', async () => {
+  mockRefusal('DELETE /cards/card-visa', 404, { code: 'not_found', message: 'Not found.' })
+  await renderList()
+  await pressButton('Remove Visa ending in 4242')
+
+  await pressButton('Remove card')
+
+  expect(await screen.findByText('Card removed')).toBeOnTheScreen()
+})

@@ -107,6 +107,20 @@ describe('paying the balance', () => {
     expect(requests[0].body).toMatchObject({ amountCents: 2050 })
   })
 
+  test('sends one partial payment for a double tap', async () => {
+    const requests = mockResponse('POST /payments', createPayment())
+    await renderScreen()
+    await openPaymentSheet()
+    enterAmount('20')
+    const payButton = screen.getByRole('button', { name: 'Pay $20.00' })
+
+    fireEvent.press(payButton)
+    fireEvent.press(payButton)
+
+    await screen.findByText('Payment received')
+    expect(requests).toHaveLength(1)
+  })
+
   test('rejects an amount above the balance', async () => {
     await renderScreen()
     await openPaymentSheet()

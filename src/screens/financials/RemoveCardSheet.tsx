@@ -1,6 +1,8 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useDeleteCardMutation, type CardResponse } from '../../api/generated'
+import { ignoreNotFound } from '../../api/ignoreNotFound'
 import { ConfirmSheet, useOfflineReason, useSnackbar } from '../../components'
 import { describeCard } from '../../payments'
 
@@ -10,13 +12,17 @@ export function RemoveCardSheet({ card, onClose }: Props) {
   const { t } = useTranslation('financials')
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const [deleteCard, { isLoading, error }] = useDeleteCardMutation()
+  const [deleteCard, { isLoading }] = useDeleteCardMutation()
+  const [error, setError] = useState<unknown>()
 
   async function removeCard() {
-    const result = await deleteCard({ cardId: card.id })
-    if (!result.error) {
+    setError(undefined)
+    try {
+      await deleteCard({ cardId: card.id }).unwrap().catch(ignoreNotFound)
       onClose()
       showSnackbar(t('cards.removed'))
+    } catch (removalError) {
+      setError(removalError)
     }
   }
 
