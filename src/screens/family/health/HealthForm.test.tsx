@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { createHealthRecord } from '../../../testing/factories/family'
+import { createHealthRecord, createPersonDetail } from '../../../testing/factories/family'
 import { mockResponse, type RecordedRequest } from '../../../testing/mockApi'
 import { fillField, openPerson, pressButton } from '../../../testing/familyScreens'
 
@@ -43,6 +43,17 @@ it('sends the list without removed and blank rows', async () => {
 
   await screen.findByText('Saved')
   expect(requests[0].body).toEqual({ allergies: ['Bee stings'] })
+})
+
+it('shows an allergy that was added after the person was loaded', async () => {
+  await openPerson()
+  await screen.findByText('Allergies')
+  const health = createHealthRecord({ allergies: ['Penicillin'] })
+  mockResponse('GET /persons/:id', createPersonDetail({ health }))
+
+  await pressButton(/^Allergies/)
+
+  expect(await screen.findByDisplayValue('Penicillin')).toBeOnTheScreen()
 })
 
 it('requires the name of a medication that has a dose', async () => {

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -25,7 +26,17 @@ export function HealthForm({ person, section }: Props) {
   const { t } = useTranslation('family')
   const [updateHealthRecord] = useUpdateHealthRecordMutation()
   const form = useForm({ defaultValues: { health: createHealthFormValues(person.health) } })
+  const { isDirty } = form.formState
+  const loadedRecordRef = useRef(person.health)
   const Fields = SECTION_FIELDS[section]
+
+  // The form opens on the cached record. Saving that would erase another adult's later entries.
+  useEffect(() => {
+    if (person.health !== loadedRecordRef.current && !isDirty) {
+      loadedRecordRef.current = person.health
+      form.reset({ health: createHealthFormValues(person.health) })
+    }
+  }, [form, isDirty, person.health])
 
   // Only this section is sent, so another adult's change to a different one is kept.
   function saveSection({ health }: { health: HealthFormValues }) {
