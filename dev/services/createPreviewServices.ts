@@ -26,6 +26,7 @@ export function createPreviewServices(): PlatformServices {
     documentPicker,
     fileViewer: {
       openPdf: async ({ content }) => window.open(URL.createObjectURL(content)) !== null,
+      deleteFile: async ({ uri }) => URL.revokeObjectURL(uri),
       clearFiles: async () => undefined,
     },
     DateTimePicker: PreviewDateTimePicker,

@@ -123,6 +123,8 @@ export type FileViewer = {
    * (`responseType: 'blob'`), so token refresh and timeouts apply. Returns false on failure.
    */
   openPdf(file: { name: string; content: Blob }): Promise<boolean>
+  /** Deletes the local copy of a picked file. Never rejects. */
+  deleteFile(file: PickedFile): Promise<void>
   /** Deletes the local copies of every viewed and picked file. */
   clearFiles(): Promise<void>
 }

@@ -35,7 +35,11 @@ export function createFakePlatformServices() {
     pushService: createMockPushService(),
     imagePicker: { takePhoto: mockPicker(), pickPhoto: mockPicker() },
     documentPicker: { pickDocument: mockPicker(), pickImageFile: mockPicker() },
-    fileViewer: { openPdf: mockAsync(true), clearFiles: mockAsync(undefined) },
+    fileViewer: {
+      openPdf: mockAsync(true),
+      deleteFile: mockAsync(undefined),
+      clearFiles: mockAsync(undefined),
+    },
     DateTimePicker: FakeDateTimePicker,
     brightness: {
       maximizeBrightness: mockAsync(undefined),

@@ -16,6 +16,7 @@ import {
   type AttachmentSource,
 } from './useAttachmentPicker'
 import type { UploadProgress } from './useAttachmentUpload'
+import { useDeletePickedFiles } from './useDeletePickedFiles'
 
 const SOURCES = [
   { source: 'camera', icon: 'camera-outline' },
@@ -42,6 +43,7 @@ export function AttachmentField<Values extends FieldValues, Name extends FieldPa
   const { colors } = useTheme()
   const { field, error, containerRef } = useFieldController(props)
   const { pickFile, pickerError } = useAttachmentPicker(imagesOnly)
+  const deletePickedFiles = useDeletePickedFiles()
   const attachments: Attachment[] = field.value
   const defaultHint = t(imagesOnly ? 'imageHint' : 'fileHint', { megabytes: MAX_FILE_MEGABYTES })
 
@@ -50,6 +52,11 @@ export function AttachmentField<Values extends FieldValues, Name extends FieldPa
     if (file) {
       field.onChange([...attachments, file])
     }
+  }
+
+  function removeAttachment(attachment: Attachment) {
+    field.onChange(attachments.filter((other) => other !== attachment))
+    deletePickedFiles([attachment])
   }
 
   return (
@@ -63,7 +70,7 @@ export function AttachmentField<Values extends FieldValues, Name extends FieldPa
           key={getAttachmentKey(attachment)}
           attachment={attachment}
           progress={progress[getAttachmentKey(attachment)]}
-          onRemove={() => field.onChange(attachments.filter((other) => other !== attachment))}
+          onRemove={() => removeAttachment(attachment)}
         />
       ))}
       {attachments.length < maxCount && (

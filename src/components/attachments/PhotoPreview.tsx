@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { Image, Modal, ScrollView, StyleSheet } from 'react-native'
+import { Image, Modal, StyleSheet } from 'react-native'
 
 import { InverseTheme } from '../../theme'
 import { Icon } from '../core/Icon'
@@ -8,6 +8,7 @@ import { Header } from '../layout/Header'
 import { Screen } from '../layout/Screen'
 import { PreviewButton, type PreviewProps } from './PreviewButton'
 import { useImageUri } from './useImageUri'
+import { ZoomableImage } from './ZoomableImage'
 
 /** A thumbnail that opens the photo full screen. */
 export function PhotoPreview({ attachment, ...buttonProps }: PreviewProps) {
@@ -36,18 +37,8 @@ export function PhotoPreview({ attachment, ...buttonProps }: PreviewProps) {
             <Screen
               offlineMessage={null}
               header={<Header title={name} leading="close" onLeadingPress={closeViewer} />}>
-              <ScrollView maximumZoomScale={4} contentContainerStyle={styles.fill}>
-                {error ? <ErrorState error={error} onRetry={retry} /> : null}
-                {uri ? (
-                  <Image
-                    accessible
-                    aria-label={name}
-                    source={{ uri }}
-                    resizeMode="contain"
-                    style={styles.fill}
-                  />
-                ) : null}
-              </ScrollView>
+              {error ? <ErrorState error={error} onRetry={retry} /> : null}
+              {uri ? <ZoomableImage uri={uri} name={name} /> : null}
             </Screen>
           </InverseTheme>
         </Modal>
@@ -55,7 +46,3 @@ export function PhotoPreview({ attachment, ...buttonProps }: PreviewProps) {
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  fill: { flexGrow: 1 },
-})

@@ -12,7 +12,7 @@ export const MAX_FILE_MEGABYTES = MAX_FILE_BYTES / 1024 / 1024
 
 export function useAttachmentPicker(imagesOnly: boolean) {
   const { t } = useTranslation('attachments')
-  const { imagePicker, documentPicker } = usePlatformServices()
+  const { imagePicker, documentPicker, fileViewer } = usePlatformServices()
   const [pickerError, setPickerError] = useState<string>()
 
   function openPicker(source: AttachmentSource): Promise<PickResult> {
@@ -42,6 +42,7 @@ export function useAttachmentPicker(imagesOnly: boolean) {
       return null
     }
     if ((result.file.sizeBytes ?? 0) > MAX_FILE_BYTES) {
+      fileViewer.deleteFile(result.file)
       setPickerError(t('errors.tooLarge', { megabytes: MAX_FILE_MEGABYTES }))
       return null
     }

@@ -1,6 +1,7 @@
 import { viewDocument } from '@react-native-documents/viewer'
 import { FileSystem } from 'react-native-file-access'
 
+import { createPickedFile } from '../../testing/fakePlatformServices'
 import { fileViewer } from './fileViewer'
 
 jest.mock('react-native-file-access', () => jest.requireActual('../../testing/fakeFileAccess'))
@@ -43,6 +44,18 @@ it('returns false when the device has no PDF viewer', async () => {
   jest.mocked(viewDocument).mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' })
 
   expect(await fileViewer.openPdf(PDF)).toBe(false)
+})
+
+it('deletes a picked file by its decoded path', async () => {
+  await fileViewer.deleteFile(createPickedFile({ uri: 'file:///app%20cache/photo.jpg' }))
+
+  expect(FileSystem.unlink).toHaveBeenCalledWith('/app cache/photo.jpg')
+})
+
+it('ignores a picked file that no longer exists', async () => {
+  jest.mocked(FileSystem.unlink).mockRejectedValueOnce(new Error('ENOENT'))
+
+  await expect(fileViewer.deleteFile(createPickedFile())).resolves.toBeUndefined()
 })
 
 it('deletes the user files directory on clearFiles', async () => {

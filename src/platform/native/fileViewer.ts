@@ -1,7 +1,7 @@
 import { viewDocument } from '@react-native-documents/viewer'
 
 import type { FileViewer } from '../PlatformServices'
-import { clearUserFiles, writeUserFile } from './userFiles'
+import { clearUserFiles, deleteUserFile, writeUserFile } from './userFiles'
 
 const PDF_MIME_TYPE = 'application/pdf'
 
@@ -15,6 +15,8 @@ export const fileViewer: FileViewer = {
       return false
     }
   },
+  // The system can have evicted the file from the cache directory already.
+  deleteFile: ({ uri }) => deleteUserFile(uri).catch(() => undefined),
   clearFiles: clearUserFiles,
 }
 

@@ -27,6 +27,10 @@ export async function writeUserFile(base64Content: string, mimeType: string): Pr
   return toFileUri(path)
 }
 
+export async function deleteUserFile(uri: string): Promise<void> {
+  await FileSystem.unlink(toFilePath(uri))
+}
+
 export async function clearUserFiles(): Promise<void> {
   if (await FileSystem.exists(USER_FILES_DIRECTORY)) {
     await FileSystem.unlink(USER_FILES_DIRECTORY)
@@ -42,4 +46,8 @@ async function createFilePath(mimeType: string): Promise<string> {
 
 function toFileUri(path: string): string {
   return encodeURI(`file://${path}`)
+}
+
+function toFilePath(uri: string): string {
+  return decodeURI(uri).replace('file://', '')
 }

@@ -76,6 +76,43 @@ describe('a new record', () => {
     expect(requests[0].body).toEqual({ vaccine: 'MMR', date: '2022-05-09', fileUrl: UPLOAD.url })
   })
 
+  it('deletes the picked file after saving', async () => {
+    mockResponse('POST /uploads', UPLOAD)
+    mockResponse('POST /persons/:id/immunizations', createImmunization())
+    await attachPhoto()
+
+    await pressButton('Save')
+
+    await waitFor(() =>
+      expect(services.fileViewer.deleteFile).toHaveBeenCalledWith(createPickedFile()),
+    )
+  })
+
+  it('keeps the picked file after a failed save', async () => {
+    await attachPhoto()
+
+    await pressButton('Save')
+
+    await screen.findByRole('button', { name: 'Retry', busy: false })
+    expect(services.fileViewer.deleteFile).not.toHaveBeenCalled()
+  })
+
+  it('deletes a picked file that is removed from the form', async () => {
+    await attachPhoto()
+
+    await pressButton('Remove photo.jpg')
+
+    expect(services.fileViewer.deleteFile).toHaveBeenCalledWith(createPickedFile())
+  })
+
+  it('opens the picked photo full screen', async () => {
+    await attachPhoto()
+
+    await pressButton('View photo.jpg')
+
+    expect(await screen.findByRole('img', { name: 'photo.jpg' })).toBeOnTheScreen()
+  })
+
   it('does not upload the file again when only saving the record failed', async () => {
     const uploads = mockResponse('POST /uploads', UPLOAD)
     await attachPhoto()

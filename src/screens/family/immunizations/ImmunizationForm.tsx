@@ -1,3 +1,4 @@
+import { useEffect } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -15,6 +16,7 @@ import {
   DateTimeField,
   TextField,
   useAttachmentUpload,
+  useDeletePickedFiles,
   type Attachment,
 } from '../../../components'
 import { getToday } from '../../../formatting'
@@ -34,6 +36,7 @@ export function ImmunizationForm({ person, immunization }: Props) {
   const { t } = useTranslation('family')
   const me = useMe()
   const { uploadAttachments, progress } = useAttachmentUpload()
+  const deletePickedFiles = useDeletePickedFiles()
   const [createImmunization] = useCreateImmunizationMutation()
   const [updateImmunization] = useUpdateImmunizationMutation()
   const [deleteImmunization] = useDeleteImmunizationMutation()
@@ -42,7 +45,11 @@ export function ImmunizationForm({ person, immunization }: Props) {
       ? createValues(immunization)
       : { vaccine: '', date: '', attachments: [] },
   })
-  const { control } = form
+  const { control, getValues } = form
+
+  useEffect(() => {
+    return () => deletePickedFiles(getValues('attachments'))
+  }, [deletePickedFiles, getValues])
 
   async function saveImmunization({ vaccine, date, attachments }: Values) {
     const [fileUrl = null] = await uploadAttachments(attachments)
