@@ -1257,6 +1257,7 @@ export type UserResponse = {
   homeBranchId: string
   homeBranch: BranchResponse
   staffBranch: BranchResponse | null
+  phoneRegion: string | null
   householdMembers: HouseholdMember[]
 }
 export type UserUpdate = {

@@ -57,9 +57,12 @@ test.each([
   ['+525512345678', '+52 55 1234 5678'],
   ['555', '555'],
 ])('the phone number %s reads %s', (text, expected) => {
-  expect(formatPhoneNumber(text)).toBe(expected)
+  expect(formatPhoneNumber(text, 'US')).toBe(expected)
 })
 
-test('a phone URI has the calling code', () => {
-  expect(getPhoneUri('(312) 555-0142')).toBe('tel:+13125550142')
+test.each([
+  ['US', '(312) 555-0142', 'tel:+13125550142'],
+  ['MX', '55 1234 5678', 'tel:+525512345678'],
+])('a phone URI has the calling code of the region %s', (region, text, expected) => {
+  expect(getPhoneUri(text, region)).toBe(expected)
 })

@@ -1,23 +1,26 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js'
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js'
 
-/** The country of a number that is typed without a calling code. */
-const DEFAULT_COUNTRY = 'US'
+/** The profile's `phoneRegion`: the country of a number that has no calling code. */
+type PhoneRegion = string | null
 
-export function isValidPhoneNumber(text: string): boolean {
-  return parsePhoneNumberFromString(text, DEFAULT_COUNTRY)?.isValid() ?? false
+function parsePhoneNumber(text: string, region: PhoneRegion) {
+  return parsePhoneNumberFromString(text, region && isSupportedCountry(region) ? region : undefined)
 }
 
-/** "(312) 555-0142", or the international format abroad. Invalid input is returned unchanged. */
-export function formatPhoneNumber(text: string): string {
-  const phoneNumber = parsePhoneNumberFromString(text, DEFAULT_COUNTRY)
+/** Checks only the length, as the server does, so that a new area code is accepted. */
+export function isPossiblePhoneNumber(text: string, region: PhoneRegion): boolean {
+  return parsePhoneNumber(text, region)?.isPossible() ?? false
+}
+
+/** Formats typed text; the API's numbers are already formatted. Invalid text is unchanged. */
+export function formatPhoneNumber(text: string, region: PhoneRegion): string {
+  const phoneNumber = parsePhoneNumber(text, region)
   if (!phoneNumber?.isValid()) {
     return text
   }
-  return phoneNumber.format(phoneNumber.country === DEFAULT_COUNTRY ? 'NATIONAL' : 'INTERNATIONAL')
+  return phoneNumber.format(phoneNumber.country === region ? 'NATIONAL' : 'INTERNATIONAL')
 }
 
-export function getPhoneUri(text: string): string {
-  return (
-    parsePhoneNumberFromString(text, DEFAULT_COUNTRY)?.getURI() ?? `tel:${encodeURIComponent(text)}`
-  )
+export function getPhoneUri(text: string, region: PhoneRegion): string {
+  return parsePhoneNumber(text, region)?.getURI() ?? `tel:${encodeURIComponent(text)}`
 }

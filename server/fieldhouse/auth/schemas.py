@@ -32,6 +32,8 @@ class UserResponse(ResponseModel):
     home_branch_id: UUID
     home_branch: BranchResponse
     staff_branch: BranchResponse | None
+    # The ISO 3166 country of a phone number that has no calling code.
+    phone_region: str | None
     # The people whom the user may see and book for, themselves included.
     household_members: list[HouseholdMember]
 

@@ -6,9 +6,11 @@ from fieldhouse.errors import InvalidInputError
 from fieldhouse.i18n import _
 
 
-def _get_region(timezone: str) -> str | None:
+def get_phone_region(timezone: str) -> str | None:
+    """Return the ISO 3166 code of the country of `timezone`, or None for a zone such as UTC."""
     canonical_timezone = get_global("zone_aliases").get(timezone, timezone)
-    return get_global("zone_territories").get(canonical_timezone)
+    region = get_global("zone_territories").get(canonical_timezone)
+    return region if region in phonenumbers.SUPPORTED_REGIONS else None
 
 
 def normalize_phone(phone: str, *, timezone: str) -> str:
@@ -16,7 +18,7 @@ def normalize_phone(phone: str, *, timezone: str) -> str:
     invalid_phone_error = InvalidInputError(
         {"phone": _("Enter a full phone number, with its area code.")}
     )
-    region = _get_region(timezone)
+    region = get_phone_region(timezone)
     try:
         number = phonenumbers.parse(phone, region)
     except phonenumbers.NumberParseException:

@@ -23,3 +23,10 @@ def test_normalize_phone_formats_for_the_branch_country(phone, timezone, expecte
 def test_normalize_phone_rejects_an_impossible_number(phone):
     with pytest.raises(InvalidInputError):
         normalize_phone(phone, timezone="America/Chicago")
+
+
+@pytest.mark.parametrize(("timezone", "expected"), [("America/Mexico_City", "MX"), ("UTC", None)])
+async def test_profile_has_the_phone_region_of_the_branch(client, branch, timezone, expected):
+    branch.timezone = timezone
+
+    assert (await client.get("/me")).json()["phoneRegion"] == expected

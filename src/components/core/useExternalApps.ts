@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next'
 
-import { formatPhoneNumber, getPhoneUri } from '../../formatting'
+import { useMe } from '../../api/MeContext'
+import { getPhoneUri } from '../../formatting'
 import { usePlatformServices } from '../../platform/PlatformServicesContext'
 import { useSnackbar } from '../feedback/SnackbarProvider'
 
 /** Opens the dialer or the maps app, and reports it when the device has none. */
 export function useExternalApps() {
   const { t } = useTranslation('common')
+  const { phoneRegion } = useMe()
   const { links } = usePlatformServices()
   const showSnackbar = useSnackbar()
 
   async function callPhone(phone: string) {
-    const isOpened = await links.openUrl(getPhoneUri(phone))
-    if (!isOpened) showSnackbar(t('externalApps.noDialer', { phone: formatPhoneNumber(phone) }))
+    const isOpened = await links.openUrl(getPhoneUri(phone, phoneRegion))
+    if (!isOpened) showSnackbar(t('externalApps.noDialer', { phone }))
   }
 
   async function openMap(address: string) {

@@ -1,6 +1,7 @@
 import type { FieldPath, FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { formatPhoneNumber, isValidPhoneNumber } from '../../formatting'
+import { useMe } from '../../api/MeContext'
+import { formatPhoneNumber, isPossiblePhoneNumber } from '../../formatting'
 import { FieldFrame } from './FieldFrame'
 import { Input } from './Input'
 import { useFieldController, type FieldProps } from './useFieldController'
@@ -9,14 +10,15 @@ export function PhoneField<Values extends FieldValues, Name extends FieldPath<Va
   props: FieldProps<Values, Name>,
 ) {
   const { t } = useTranslation('common')
+  const { phoneRegion } = useMe()
   const { field, error, containerRef, inputRef } = useFieldController(props, (value) =>
-    isValidPhoneNumber(String(value)) ? undefined : t('form.invalidPhone'),
+    isPossiblePhoneNumber(String(value), phoneRegion) ? undefined : t('form.invalidPhone'),
   )
   const text: string = field.value ?? ''
 
   // Formatting while typing would move the caret during an edit in the middle of the number.
   function formatOnBlur() {
-    field.onChange(formatPhoneNumber(text))
+    field.onChange(formatPhoneNumber(text, phoneRegion))
     field.onBlur()
   }
 

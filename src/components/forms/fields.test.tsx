@@ -2,11 +2,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import type { ReactNode } from 'react'
 import { useForm, type Control } from 'react-hook-form'
 import { Button, CheckboxField, ChoiceField, DateTimeField, PhoneField, TextField } from '..'
+import { createMe } from '../../testing/factories/users'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 
 type RenderField = (fieldProps: { control: Control; name: string; label: string }) => ReactNode
 
-async function renderForm(renderField: RenderField) {
+async function renderForm(renderField: RenderField, me = createMe()) {
   const onSubmit = jest.fn()
   function Form() {
     const { control, handleSubmit } = useForm()
@@ -17,7 +18,7 @@ async function renderForm(renderField: RenderField) {
       </>
     )
   }
-  await renderWithProviders(<Form />)
+  await renderWithProviders(<Form />, { me })
   return onSubmit
 }
 
@@ -66,6 +67,16 @@ test('a phone field rejects a number without an area code', async () => {
   submitForm()
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/valid phone number/)
+})
+
+test('a phone field accepts a national number of the branch region', async () => {
+  const me = createMe({ phoneRegion: 'ES' })
+  const onSubmit = await renderForm((props) => <PhoneField {...props} />, me)
+
+  fireEvent.changeText(screen.getByLabelText('Answer'), '612 34 56 78')
+  submitForm()
+
+  await waitFor(() => expect(onSubmit).toHaveBeenCalledWith('612 34 56 78'))
 })
 
 test('a required choice accepts the answer false', async () => {

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { InvoiceResponse } from '../../api/generated'
-import { ListRow, Notice, SectionHeader, Tag, Text } from '../../components'
-import { formatCalendarDate, formatPhoneNumber, getPhoneUri, joinDetails } from '../../formatting'
+import { ListRow, Notice, SectionHeader, Tag, Text, useExternalApps } from '../../components'
+import { formatCalendarDate, joinDetails } from '../../formatting'
 import { PayAtDeskNotice, useCanPayByCard } from '../../payments'
-import { usePlatformServices } from '../../platform/PlatformServicesContext'
 import { spacing } from '../../theme'
 import { AmountRow } from './AmountRow'
 import { InvoiceTotals } from './InvoiceTotals'
@@ -16,7 +15,7 @@ type Props = { invoice: InvoiceResponse }
 
 export function InvoiceDetails({ invoice }: Props) {
   const { t } = useTranslation('financials')
-  const { links } = usePlatformServices()
+  const { callPhone } = useExternalApps()
   const canPayByCard = useCanPayByCard()
   const { branch } = invoice
   const isOpen = invoice.status === 'open'
@@ -75,8 +74,8 @@ export function InvoiceDetails({ invoice }: Props) {
         chevron
         icon="phone-outline"
         title={t('invoice.call', { branch: branch.name })}
-        subtitle={formatPhoneNumber(branch.phone)}
-        onPress={() => links.openUrl(getPhoneUri(branch.phone))}
+        subtitle={branch.phone}
+        onPress={() => callPhone(branch.phone)}
       />
     </>
   )

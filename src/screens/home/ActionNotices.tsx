@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { RegistrationResponse } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { Notice, useExternalApps, useNow } from '../../components'
-import { formatDeadline, formatPhoneNumber, formatTime } from '../../formatting'
+import { formatDeadline, formatTime } from '../../formatting'
 
 type Props = { registrations: RegistrationResponse[] }
 
@@ -50,7 +50,7 @@ export function ActionNotices({ registrations }: Props) {
           title={t(`membership.${membershipStatus}`)}
           message={t('membership.message', {
             branch: homeBranch.name,
-            phone: formatPhoneNumber(homeBranch.phone),
+            phone: homeBranch.phone,
           })}
           action={{
             label: t('membership.action'),

@@ -12,7 +12,6 @@ import {
   Text,
   useExternalApps,
 } from '../../components'
-import { formatPhoneNumber } from '../../formatting'
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../theme'
 
 /** Reads only the stored profile, so it needs no network. */
@@ -37,7 +36,7 @@ export function ContactBranchScreen() {
       <ListRow
         chevron
         icon="phone-outline"
-        title={formatPhoneNumber(phone)}
+        title={phone}
         subtitle={t('contact.frontDesk')}
         onPress={() => callPhone(phone)}
       />

@@ -39,6 +39,7 @@ export function createMe(overrides: Partial<UserResponse> = {}): UserResponse {
     roles: ['member'],
     features: ['classes', 'programs', 'events', 'rentals', 'card_payments'],
     householdId: 'household-whitfield',
+    phoneRegion: 'US',
     isHouseholdHead: true,
     canBookForDependents: true,
     membershipType: 'Family',

@@ -9,6 +9,7 @@ from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.branches.models import Branch
 from fieldhouse.dependencies import DatabaseSession
 from fieldhouse.errors import NotFoundError
+from fieldhouse.households.phones import get_phone_region
 from fieldhouse.households.queries import list_persons
 
 router = APIRouter(tags=["me"])
@@ -46,6 +47,7 @@ async def get_me(
         home_branch_id=user.home_branch_id,
         home_branch=user.home_branch,
         staff_branch=user.staff_branch,
+        phone_region=get_phone_region(principal.timezone),
         household_members=members,
     )
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { PickupAdultResponse } from '../../../api/generated'
 import { CallButton, ListRow, SectionHeader } from '../../../components'
-import { formatPhoneNumber, joinDetails } from '../../../formatting'
+import { joinDetails } from '../../../formatting'
 
 type Props = { title: string; contacts: PickupAdultResponse[] }
 
@@ -18,10 +18,7 @@ export function ContactSection({ title, contacts }: Props) {
         <ListRow
           key={id}
           title={name}
-          subtitle={joinDetails(
-            relationship ?? t('pickup.householdHead'),
-            phone && formatPhoneNumber(phone),
-          )}
+          subtitle={joinDetails(relationship ?? t('pickup.householdHead'), phone)}
           trailing={phone ? <CallButton name={name} phone={phone} /> : null}
         />
       ))}
