@@ -28,7 +28,12 @@ export class FakeWebSocket {
 
   emitMessage(message: Pick<LiveMessage, 'type'> & Partial<LiveMessage>) {
     this.onmessage?.({
-      data: JSON.stringify({ notification: null, shouldAlert: false, ...message }),
+      data: JSON.stringify({
+        notification: null,
+        shouldAlert: false,
+        lastNotificationAgeSeconds: null,
+        ...message,
+      }),
     })
   }
 

@@ -1,10 +1,22 @@
+from uuid import UUID
+
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.clock import get_current_time
 from fieldhouse.notifications.events import EventType, UserEvent
 from fieldhouse.notifications.models import Notification
 from fieldhouse.notifications.preferences import get_preferences
 from fieldhouse.notifications.schemas import LiveMessage
 from fieldhouse.notifications.types import CATEGORY_BY_TYPE
+
+
+async def build_ready_message(session: AsyncSession, *, user_id: UUID) -> LiveMessage:
+    created_at = await session.scalar(
+        select(func.max(Notification.created_at)).where(Notification.user_id == user_id)
+    )
+    age_seconds = (get_current_time() - created_at).total_seconds() if created_at else None
+    return LiveMessage(type="ready", last_notification_age_seconds=age_seconds)
 
 
 async def build_live_message(session: AsyncSession, event: UserEvent) -> LiveMessage:

@@ -39,9 +39,12 @@ class DeviceRegistration(RequestModel):
 
 
 class LiveMessage(ResponseModel):
-    """A WebSocket message. Changes made before `ready` are not sent, so clients refetch then."""
+    """A WebSocket message. Changes made before `ready` are not sent."""
 
     type: Literal["ready", "notification_created", "notifications_read"]
     notification: NotificationResponse | None = None
     # Whether the user's toggles allow a device alert for `notification`.
     should_alert: bool = False
+    # Set on `ready`, so that a client can tell whether it missed a notification. An age, unlike a
+    # timestamp, does not depend on the client's clock.
+    last_notification_age_seconds: float | None = None

@@ -15,6 +15,7 @@ from dev.factories.notifications import create_notification
 from dev.factories.users import create_household_head
 from fieldhouse.auth.access_tokens import ACCESS_TOKEN_LIFETIME, create_access_token
 from fieldhouse.auth.revocation import revoke_credentials
+from fieldhouse.clock import get_current_time
 from fieldhouse.main import create_app
 from fieldhouse.notifications.events import APPLICATION_NAME
 from fieldhouse.notifications.routers import live
@@ -90,6 +91,20 @@ async def terminate_listening_connections(session):
         ),
         {"name": APPLICATION_NAME},
     )
+
+
+async def test_ready_message_has_the_age_of_the_users_last_notification(
+    open_socket, settings, session, head, branch
+):
+    now = get_current_time()
+    await create_notification(session, head, created_at=now - timedelta(days=1))
+    await create_notification(session, head, created_at=now - timedelta(seconds=90))
+    await create_notification(session, await create_household_head(session, branch))
+    websocket = await open_socket()
+
+    await websocket.send(create_access_token(settings, head.auth_subject))
+
+    assert (await receive_message(websocket))["lastNotificationAgeSeconds"] == 90
 
 
 async def test_notification_reaches_every_socket_of_its_user(

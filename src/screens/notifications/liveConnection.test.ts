@@ -6,6 +6,7 @@ function openConnection() {
     apiUrl: 'https://api.fieldhouse.test',
     getAccessToken: jest.fn(() => 'access-1'),
     onMessage: jest.fn(),
+    onNotificationMissed: jest.fn(),
     onTokenRejected: jest.fn(),
   }
   return { ...options, closeConnection: openLiveConnection(options) }
@@ -76,3 +77,21 @@ test('closing the connection cancels a scheduled retry', () => {
 
   expect(FakeWebSocket.instances).toHaveLength(1)
 })
+
+test.each([
+  [null, 0],
+  [600, 0],
+  [200, 1],
+])(
+  'after a 5-minute outage, a notification age of %s seconds reports %i missed',
+  (lastNotificationAgeSeconds, expectedCount) => {
+    const { onNotificationMissed } = openConnection()
+    jest.advanceTimersByTime(3_600_000)
+    FakeWebSocket.getLatest().emitMessage({ type: 'notifications_read' })
+    dropSocketAndAdvance(300_000)
+
+    FakeWebSocket.getLatest().emitMessage({ type: 'ready', lastNotificationAgeSeconds })
+
+    expect(onNotificationMissed).toHaveBeenCalledTimes(expectedCount)
+  },
+)

@@ -4,6 +4,8 @@ type Options = {
   apiUrl: string
   getAccessToken(): string | null
   onMessage(message: LiveMessage): void
+  /** Called after connecting, when a notification may have been created while disconnected. */
+  onNotificationMissed(): void
   /** Called when the server rejects the access token. It must be renewed for the next attempt. */
   onTokenRejected(): void
 }
@@ -11,22 +13,30 @@ type Options = {
 const CLOSE_CODE_UNAUTHENTICATED = 4401
 const BASE_RETRY_DELAY_MS = 1_000
 const MAX_RETRY_DELAY_MS = 30_000
+/** Covers requests that started before the socket, and transactions that were slow to commit. */
+const SYNC_MARGIN_MS = 30_000
 
 /** Keeps a WebSocket open, reconnecting with backoff. Returns a function that closes it. */
 export function openLiveConnection(options: Options): () => void {
   const url = `${options.apiUrl.replace(/^http/, 'ws')}/notifications/live`
   let socket: WebSocket
+  // The caller's queries refetch whenever it opens a connection.
+  let syncedAt = Date.now()
   let retryCount = 0
   let retryTimer: ReturnType<typeof setTimeout> | undefined
+
+  function handleMessage(message: LiveMessage) {
+    if (hasNotificationSince(message, syncedAt - SYNC_MARGIN_MS)) options.onNotificationMissed()
+    syncedAt = Date.now()
+    retryCount = 0
+    options.onMessage(message)
+  }
 
   function openSocket() {
     socket = new WebSocket(url)
     // A token in the URL would be written to proxy logs.
     socket.onopen = () => socket.send(options.getAccessToken() ?? '')
-    socket.onmessage = ({ data }) => {
-      retryCount = 0
-      options.onMessage(JSON.parse(String(data)))
-    }
+    socket.onmessage = ({ data }) => handleMessage(JSON.parse(String(data)))
     socket.onclose = ({ code }) => {
       if (code === CLOSE_CODE_UNAUTHENTICATED) options.onTokenRejected()
       retryTimer = setTimeout(openSocket, calculateRetryDelay(retryCount))
@@ -42,6 +52,11 @@ export function openLiveConnection(options: Options): () => void {
     socket.onclose = null
     socket.close()
   }
+}
+
+function hasNotificationSince(message: LiveMessage, timestamp: number): boolean {
+  const ageSeconds = message.lastNotificationAgeSeconds
+  return ageSeconds !== null && Date.now() - ageSeconds * 1_000 >= timestamp
 }
 
 /** Jitter keeps the clients of a restarted server from returning together. */

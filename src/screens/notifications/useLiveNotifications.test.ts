@@ -1,34 +1,67 @@
 import { act, waitFor } from '@testing-library/react-native'
 
+import { useGetUnreadCountQuery } from '../../api/generated'
 import { useSchedule } from '../../api/storedQueries'
 import { signOut } from '../../redux/session'
 import { emitAppState } from '../../testing/emitAppState'
 import { createNotification } from '../../testing/factories/notifications'
 import { createPage } from '../../testing/factories/pages'
 import { FakeWebSocket } from '../../testing/FakeWebSocket'
-import { mockRefusal, mockResponse } from '../../testing/mockApi'
+import { mockPendingResponse, mockRefusal, mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 import { renderSessionHook } from '../../testing/renderSessionHook'
 import { useLiveNotifications } from './useLiveNotifications'
 
 const notification = createNotification()
 
-function useLiveSchedule() {
+function useLiveQueries() {
   useSchedule()
+  useGetUnreadCountQuery()
   useLiveNotifications()
 }
 
-test.each([{ type: 'notification_created', notification }, { type: 'ready' }] as const)(
-  'a $type message refetches the schedule',
-  async (message) => {
-    const requests = mockResponse('GET /schedule', createPage([]))
-    await renderSessionHook(useLiveSchedule)
+test.each([
+  { type: 'notification_created', notification },
+  { type: 'ready', lastNotificationAgeSeconds: 1 },
+] as const)('a $type message about a new notification refetches the schedule', async (message) => {
+  const requests = mockResponse('GET /schedule', createPage([]))
+  await renderSessionHook(useLiveQueries)
 
-    FakeWebSocket.getLatest().emitMessage(message)
+  FakeWebSocket.getLatest().emitMessage(message)
 
-    await waitFor(() => expect(requests).toHaveLength(2))
-  },
-)
+  await waitFor(() => expect(requests).toHaveLength(2))
+})
+
+test('connecting without a missed notification refetches only the unread count', async () => {
+  const scheduleRequests = mockResponse('GET /schedule', createPage([]))
+  const countRequests = mockResponse('GET /notifications/unread-count', { unreadCount: 0 })
+  await renderSessionHook(useLiveQueries)
+
+  FakeWebSocket.getLatest().emitMessage({ type: 'ready', lastNotificationAgeSeconds: 3_600 })
+
+  await waitFor(() => expect(countRequests).toHaveLength(2))
+  expect(scheduleRequests).toHaveLength(1)
+})
+
+test('a request that started before a notification is repeated', async () => {
+  const schedule = mockPendingResponse('GET /schedule')
+  await renderSessionHook(useLiveQueries)
+
+  FakeWebSocket.getLatest().emitMessage({ type: 'notification_created', notification })
+  schedule.respond(createPage([]))
+
+  await waitFor(() => expect(schedule.requests).toHaveLength(2))
+})
+
+test('a slow request does not delay the other refetches', async () => {
+  mockPendingResponse('GET /schedule')
+  const requests = mockResponse('GET /notifications/unread-count', { unreadCount: 0 })
+  await renderSessionHook(useLiveQueries)
+
+  FakeWebSocket.getLatest().emitMessage({ type: 'notification_created', notification })
+
+  await waitFor(() => expect(requests).toHaveLength(2))
+})
 
 test.each([
   [true, 1],

@@ -28,26 +28,23 @@ export function useLiveNotifications(): void {
       apiUrl,
       getAccessToken: () => apiClient.getAccessToken(),
       onMessage: (message) => dispatch(handleMessage(message)),
+      onNotificationMissed: () => dispatch(api.util.invalidateTags([...addTagTypes])),
       // Refetching the profile renews an expired token, and ends a revoked session.
       onTokenRejected: () => dispatch(api.util.invalidateTags(['me'])),
     })
   }, [apiClient, apiUrl, dispatch, foregroundCount, isOnline])
 }
 
-function handleMessage(message: LiveMessage): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
+function handleMessage(message: LiveMessage): AppThunk {
+  return (dispatch, _getState, { services }) => {
     if (message.notification && message.shouldAlert) {
       services.pushService.emitMessage(message.notification)
     }
-    // RTK Query does not restart a running query, whose response may predate the change.
-    await Promise.all(dispatch(api.util.getRunningQueriesThunk()))
     dispatch(api.util.invalidateTags(getStaleTags(message)))
   }
 }
 
-function getStaleTags({ type, notification }: LiveMessage): CacheTag[] {
-  if (type === 'notifications_read') return ['notifications']
-  if (notification && BOOKING_TARGET_PATTERN.test(notification.target)) return BOOKING_TAGS
-  // Anything can have changed before `ready`, or with a notification of another kind.
-  return [...addTagTypes]
+function getStaleTags({ notification }: LiveMessage): CacheTag[] {
+  if (!notification) return ['notifications']
+  return BOOKING_TARGET_PATTERN.test(notification.target) ? BOOKING_TAGS : [...addTagTypes]
 }

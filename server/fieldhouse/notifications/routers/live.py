@@ -2,7 +2,6 @@
 
 import asyncio
 from contextlib import suppress
-from uuid import UUID
 
 from fastapi import APIRouter, HTTPException, WebSocket, WebSocketDisconnect, status
 
@@ -13,7 +12,7 @@ from fieldhouse.clock import get_current_time
 from fieldhouse.database import SessionFactory, is_database_unavailable
 from fieldhouse.errors import UnauthenticatedError
 from fieldhouse.notifications.events import EventListener, EventType
-from fieldhouse.notifications.responses import build_live_message
+from fieldhouse.notifications.responses import build_live_message, build_ready_message
 from fieldhouse.notifications.schemas import LiveMessage
 from fieldhouse.schemas import ErrorResponse
 
@@ -90,11 +89,14 @@ async def _forward_events(websocket: WebSocket, auth_subject: str) -> None:
     session_factory: SessionFactory = websocket.app.state.session_factory
     event_listener: EventListener = websocket.app.state.event_listener
 
-    user_id = await _authenticate_user(session_factory, auth_subject)
+    async with session_factory() as session:
+        user_id = (await load_principal(session, auth_subject)).user_id
     async with event_listener.subscribe(user_id) as events:
-        # A revocation between the first check and the subscription is not in `events`.
-        await _authenticate_user(session_factory, auth_subject)
-        await _send_message(websocket, LiveMessage(type="ready"))
+        async with session_factory() as session:
+            # A revocation between the first check and the subscription is not in `events`.
+            await load_principal(session, auth_subject)
+            message = await build_ready_message(session, user_id=user_id)
+        await _send_message(websocket, message)
         while event := await events.get():
             if event.type is EventType.ACCESS_REVOKED:
                 raise UnauthenticatedError
@@ -102,11 +104,6 @@ async def _forward_events(websocket: WebSocket, auth_subject: str) -> None:
                 message = await build_live_message(session, event)
             await _send_message(websocket, message)
     raise ConnectionError("The connection that listens for events was lost")
-
-
-async def _authenticate_user(session_factory: SessionFactory, auth_subject: str) -> UUID:
-    async with session_factory() as session:
-        return (await load_principal(session, auth_subject)).user_id
 
 
 async def _send_message(websocket: WebSocket, message: LiveMessage) -> None:
