@@ -1,7 +1,16 @@
-import { api, useGetRegistrationQuery, type Period } from './generated'
+import { isRefusal } from './errors'
+import {
+  api,
+  useGetBranchUpdateQuery,
+  useGetRegistrationQuery,
+  useListBranchUpdatesQuery,
+  type Period,
+} from './generated'
 import { useInfiniteList } from './useInfiniteList'
 
 // Screens read offline data through these hooks, because only these arguments are kept stored.
+
+const LATEST_UPDATES_ARGS = { limit: 3 }
 
 export function useSchedule() {
   return useInfiniteList(api.endpoints.listSchedule, { limit: 200 })
@@ -33,4 +42,17 @@ export function useRegistration(id: string) {
     isFetching: detail.isFetching,
     refetch: detail.refetch,
   }
+}
+
+export function useLatestUpdates() {
+  return useListBranchUpdatesQuery(LATEST_UPDATES_ARGS)
+}
+
+/** Returns the update from its own request or, until that succeeds, from the latest updates. */
+export function useBranchUpdate(id: string) {
+  const detail = useGetBranchUpdateQuery({ id })
+  const list = api.endpoints.listBranchUpdates.useQueryState(LATEST_UPDATES_ARGS)
+  const listedUpdate = list.currentData?.items.find((update) => update.id === id)
+  if (detail.currentData || !listedUpdate || isRefusal(detail.error, 'not_found')) return detail
+  return { ...detail, currentData: listedUpdate, fulfilledTimeStamp: list.fulfilledTimeStamp }
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { BalanceResponse, RegistrationResponse } from '../../api/generated'
+import { useNow } from '../../components'
 import { useIsOnline } from '../../redux/connectivity'
 import { spacing, useStyles, type Theme } from '../../theme'
 import { BalanceCard } from './BalanceCard'
@@ -11,11 +12,21 @@ import { TicketsCard } from './TicketsCard'
 
 type Props = { balance?: BalanceResponse; registrations: RegistrationResponse[] }
 
+/** From this long before an event, its tickets take priority over the balance. */
+const TICKET_PRIORITY_MS = 3 * 3_600_000
+
 export function FloatingCards({ balance, registrations }: Props) {
   const { t } = useTranslation('home')
   const navigation = useNavigation()
   const styles = useStyles(createStyles)
   const isOnline = useIsOnline()
+  const now = useNow(60_000)
+  const events = registrations.filter(
+    ({ endsAt, tickets }) => tickets.length > 0 && Date.parse(endsAt) > now,
+  )
+  const isEventImminent = events.some(
+    ({ startsAt }) => Date.parse(startsAt) - now < TICKET_PRIORITY_MS,
+  )
   return (
     <View style={styles.row}>
       <View style={styles.pageBackground} />
@@ -25,10 +36,10 @@ export function FloatingCards({ balance, registrations }: Props) {
         subtitle={t('cards.memberCards')}
         onPress={() => navigation.navigate('MemberCards')}
       />
-      {isOnline && balance && balance.balanceCents > 0 ? (
+      {isOnline && !isEventImminent && balance && balance.balanceCents > 0 ? (
         <BalanceCard balance={balance} />
       ) : (
-        <TicketsCard registrations={registrations} />
+        <TicketsCard count={events.flatMap(({ tickets }) => tickets).length} />
       )}
     </View>
   )

@@ -69,6 +69,18 @@ test('a branch update opens its full text', async () => {
   expect(await screen.findByText(/The other four open/)).toBeOnTheScreen()
 })
 
+test('Retry loads the branch updates after a failure', async () => {
+  const update = createBranchUpdate()
+  mockRoute('GET /updates', () => new Response(null, { status: 500 }))
+  await renderWithProviders(<HomeScreen />)
+  await screen.findByText("We couldn't load the latest news.")
+  mockResponse('GET /updates', createPage([update]))
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }))
+
+  expect(await screen.findByText(update.title)).toBeOnTheScreen()
+})
+
 describe('tiles', () => {
   test('only the features of GET /me have a tile', async () => {
     await renderWithProviders(<HomeScreen />, { me: createMe({ features: ['classes', 'tasks'] }) })
@@ -110,6 +122,18 @@ describe('second floating card', () => {
     mockResponse('GET /registrations', createPage([createEventRegistration()]))
 
     await renderWithProviders(<HomeScreen />)
+
+    expect(await screen.findByText('2 upcoming')).toBeOnTheScreen()
+  })
+
+  test('offers the tickets an hour before the event although a balance is due', async () => {
+    const startsAt = new Date(Date.now() + 3_600_000).toISOString()
+    const registrations = mockPendingResponse('GET /registrations')
+    mockResponse('GET /balance', createBalance([createInvoice()]))
+    await renderWithProviders(<HomeScreen />)
+    await screen.findByText('$45.00')
+
+    registrations.respond(createPage([createEventRegistration({ startsAt })]))
 
     expect(await screen.findByText('2 upcoming')).toBeOnTheScreen()
   })

@@ -1,14 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import {
-  useGetBalanceQuery,
-  useGetMeQuery,
-  useGetUnreadCountQuery,
-  useListBranchUpdatesQuery,
-} from '../../api/generated'
+import { useGetBalanceQuery, useGetMeQuery, useGetUnreadCountQuery } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
-import { useRegistrations, useSchedule } from '../../api/storedQueries'
+import { useLatestUpdates, useRegistrations, useSchedule } from '../../api/storedQueries'
 import { Logo } from '../../assets/artwork/Logo'
 import { Header, OfflineBanner, Screen, Text } from '../../components'
 import { useIsOnline } from '../../redux/connectivity'
@@ -32,7 +27,7 @@ export function HomeScreen() {
   const schedule = useSchedule()
   const registrations = useRegistrations('upcoming')
   const unread = useGetUnreadCountQuery()
-  const updates = useListBranchUpdatesQuery({ limit: 3 })
+  const updates = useLatestUpdates()
 
   const refetchQueries = () =>
     Promise.all(
@@ -68,7 +63,7 @@ export function HomeScreen() {
           <TileRow tiles={staffTiles} title={t('staffTools')} />
         </View>
         <UpNext schedule={schedule} />
-        <LatestUpdates updates={updates.data?.items ?? []} />
+        <LatestUpdates query={updates} />
       </View>
     </Screen>
   )

@@ -1,19 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import type { RegistrationResponse } from '../../api/generated'
-import { useNow } from '../../components'
 import { FloatingCard } from './FloatingCard'
 
-type Props = { registrations: RegistrationResponse[] }
+type Props = { count: number }
 
-export function TicketsCard({ registrations }: Props) {
+export function TicketsCard({ count }: Props) {
   const { t } = useTranslation('home')
   const navigation = useNavigation()
-  const now = useNow(60_000)
-  const count = registrations
-    .filter(({ endsAt }) => Date.parse(endsAt) > now)
-    .flatMap(({ tickets }) => tickets).length
   return (
     <FloatingCard
       icon="qrcode"

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { useGetBranchUpdateQuery } from '../../api/generated'
+import { useBranchUpdate } from '../../api/storedQueries'
 import { DetailSkeleton, Header, QueryView, Screen, ScrollContent, Text } from '../../components'
 import { formatDateTime } from '../../formatting'
 import type { ScreenProps } from '../../navigation/params'
@@ -10,7 +10,7 @@ import { spacing, useStyles, type Theme } from '../../theme'
 export function BranchUpdateScreen({ route }: ScreenProps<'BranchUpdate'>) {
   const { t } = useTranslation('updates')
   const styles = useStyles(createStyles)
-  const query = useGetBranchUpdateQuery({ id: route.params.updateId })
+  const query = useBranchUpdate(route.params.updateId)
   return (
     <Screen header={<Header title={t('detail.title')} />}>
       <QueryView query={query} skeleton={<DetailSkeleton hasArtwork={false} />}>

@@ -61,3 +61,14 @@ test('a link to a removed update shows the reason', async () => {
 
   expect(await screen.findByText('It may have been removed.')).toBeOnTheScreen()
 })
+
+test('an update listed on Home opens offline', async () => {
+  mockResponse('GET /updates', createPage([update]))
+  const app = await renderApp()
+  await screen.findByText(update.title)
+  app.setOnline(false)
+
+  fireEvent.press(screen.getByText(update.title))
+
+  expect(await screen.findByText(/The other four open at 7:00 AM/)).toBeOnTheScreen()
+})
