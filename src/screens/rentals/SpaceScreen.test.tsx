@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { HttpResponse } from 'msw'
 
 import type { RentalDay } from '../../api/generated'
@@ -38,6 +38,15 @@ test('two adjacent slots show their time and the quoted price', async () => {
   expect(await screen.findByText('$70.00')).toBeOnTheScreen()
   expect(screen.getByText('2:00 – 4:00 PM')).toBeOnTheScreen()
   expect(requests.at(-1)?.url.searchParams.get('hourCount')).toBe('2')
+})
+
+test('the availability is requested without waiting for the space', async () => {
+  mockPendingResponse('GET /spaces/:id')
+  const requests = mockResponse('GET /spaces/:id/availability', [createRentalDay(TODAY)])
+
+  await renderSpace()
+
+  await waitFor(() => expect(requests).toHaveLength(1))
 })
 
 test('a taken slot is disabled', async () => {

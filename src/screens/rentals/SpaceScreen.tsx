@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next'
 
 import { useGetSpaceQuery } from '../../api/generated'
+import { useMe } from '../../api/MeContext'
 import { DetailSkeleton, Header, QueryView, Screen } from '../../components'
+import { getToday } from '../../formatting'
 import type { ScreenProps } from '../../navigation/params'
 import { SpaceDetails } from './SpaceDetails'
+import { useMonthAvailability } from './useSlotSelection'
 
 export function SpaceScreen({ route }: ScreenProps<'Space'>) {
   const { t } = useTranslation('rentals')
   const query = useGetSpaceQuery({ id: route.params.spaceId })
+  // Starts the request of SpaceDetails in parallel. The space's own time zone is not known yet.
+  useMonthAvailability(route.params.spaceId, getToday(useMe().homeBranch.timezone))
   return (
     <Screen header={<Header title={query.currentData?.name ?? t('title')} leading="back" />}>
       <QueryView query={query} skeleton={<DetailSkeleton hasArtwork />}>

@@ -21,7 +21,7 @@ const MONTH_DAY_COUNT = 42
 
 export type SlotSelection = ReturnType<typeof useSlotSelection>
 
-function useMonthAvailability(spaceId: string, date: CalendarDate) {
+export function useMonthAvailability(spaceId: string, date: CalendarDate) {
   return useListSpaceAvailabilityQuery({
     id: spaceId,
     dateFrom: getWeekStart(getMonthStart(date)),
