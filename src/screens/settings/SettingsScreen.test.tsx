@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 
 import { submissionQueued } from '../../redux/attendance/queue'
+import { incidentDraftChanged } from '../../redux/incidentDraft'
 import { createBranch } from '../../testing/factories/users'
 import { mockRefusal, mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
@@ -94,4 +95,23 @@ test('warns before signing out with unsynced attendance', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Sign out' }))
 
   expect(await screen.findByText("1 attendance change hasn't synced")).toBeOnTheScreen()
+})
+
+test('warns before signing out with an incident draft', async () => {
+  const { store } = await renderWithProviders(<SettingsScreen />)
+  const draftAction = incidentDraftChanged({
+    type: 'injury',
+    sessionId: null,
+    occurredOn: '2027-01-05',
+    occurredAt: '16:20',
+    location: '',
+    peopleInvolved: '',
+    description: 'Ben scraped his knee.',
+    photos: [],
+  })
+  await act(async () => store.dispatch(draftAction))
+
+  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }))
+
+  expect(await screen.findByText("An incident report hasn't been sent")).toBeOnTheScreen()
 })

@@ -10,7 +10,8 @@ export function SignOutRow() {
   const { t } = useTranslation('settings')
   const dispatch = useAppDispatch()
   const unsyncedCount = useAppSelector(selectUnsyncedCount)
-  const hasUnsyncedChanges = unsyncedCount > 0
+  const hasIncidentDraft = useAppSelector((state) => state.encrypted.incidentDraft !== null)
+  const hasUnsyncedChanges = unsyncedCount > 0 || hasIncidentDraft
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   return (
     <>
@@ -29,11 +30,18 @@ export function SignOutRow() {
         cancelLabel={t('signOut.cancel')}
         onConfirm={() => dispatch(signOut())}
         onClose={() => setIsSheetOpen(false)}>
-        {hasUnsyncedChanges && (
+        {unsyncedCount > 0 && (
           <Notice
             tone="warning"
             title={t('signOut.unsyncedTitle', { count: unsyncedCount })}
             message={t('signOut.unsyncedMessage')}
+          />
+        )}
+        {hasIncidentDraft && (
+          <Notice
+            tone="warning"
+            title={t('signOut.draftTitle')}
+            message={t('signOut.draftMessage')}
           />
         )}
       </ConfirmSheet>
