@@ -17,7 +17,7 @@ test('the app restarts offline with an expired access token', async ({ data, fam
   await waitUntilStored(app, family.head.email)
   await waitUntilStored(app, 'sessionId')
   await goOffline(app)
-  await replaceTokens(app, { accessToken: 'expired' })
+  await replaceTokens(app, { accessToken: await data.createExpiredAccessToken(family.head) })
 
   await restartApp(app)
 
@@ -28,7 +28,7 @@ test('reconnecting renews an expired access token and syncs', async ({ data, fam
   const app = await openApp(family.head)
   await waitUntilStored(app, family.head.email)
   await goOffline(app)
-  await replaceTokens(app, { accessToken: 'expired' })
+  await replaceTokens(app, { accessToken: await data.createExpiredAccessToken(family.head) })
   await restartApp(app)
   await bookClass(data, family, 'Aqua Fit')
 
@@ -40,7 +40,10 @@ test('reconnecting renews an expired access token and syncs', async ({ data, fam
 test('a refused refresh token returns to sign-in', async ({ family, openApp }) => {
   const app = await openApp(family.head)
   await waitUntilStored(app, family.head.email)
-  await replaceTokens(app, { accessToken: 'expired', refreshToken: 'revoked' })
+  await replaceTokens(app, {
+    accessToken: await data.createExpiredAccessToken(family.head),
+    refreshToken: 'revoked',
+  })
 
   await restartApp(app)
 

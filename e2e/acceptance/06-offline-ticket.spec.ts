@@ -31,7 +31,7 @@ test('an unopened ticket shows after an offline restart with an expired access t
   await waitUntilStored(app, family.head.email)
   await waitUntilStored(app, codes.ava)
   await goOffline(app)
-  await replaceTokens(app, { accessToken: 'expired' })
+  await replaceTokens(app, { accessToken: await data.createExpiredAccessToken(family.head) })
   await restartApp(app)
 
   await app.getByRole('button', { name: /^Tickets/ }).click()

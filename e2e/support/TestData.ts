@@ -35,6 +35,10 @@ export class TestData {
     return { accessToken: tokens.access_token, refreshToken: tokens.refresh_token }
   }
 
+  createExpiredAccessToken(user: DatabaseRecord): Promise<string> {
+    return this.sendRequest('POST /dev/expired-access-tokens', { userId: user.id })
+  }
+
   /** Calls the API as `user`. `route` is a method and a path, such as `GET /notifications`. */
   async sendAs<Result>(user: DatabaseRecord, route: string, data?: object): Promise<Result> {
     const { accessToken } = await this.createTokens(user)

@@ -1206,6 +1206,7 @@ export type LiveMessage = {
   type: 'ready' | 'notification_created' | 'notifications_read'
   notification: NotificationResponse | null
   shouldAlert: boolean
+  lastNotificationAgeSeconds: number | null
 }
 export type Language = 'en' | 'es'
 export type Role = 'member' | 'staff' | 'volunteer'

@@ -5,7 +5,12 @@ import { api } from '../api/generated'
 import { useRegistration } from '../api/storedQueries'
 import { emitAppState } from '../testing/emitAppState'
 import { createPage } from '../testing/factories/pages'
-import { createRegistration, createScheduleItem } from '../testing/factories/registrations'
+import {
+  createEventRegistration,
+  createRegistration,
+  createScheduleItem,
+  createTicket,
+} from '../testing/factories/registrations'
 import { mockPendingResponse, mockResponse, mockRoute, setApiReachable } from '../testing/mockApi'
 import { renderApp, restartApp } from '../testing/renderApp'
 import { startRuntime, stopRuntime, type TestRuntime } from '../testing/runtime'
@@ -90,6 +95,19 @@ test('a booking cancelled on another phone disappears on reconnection', async ()
   app.setOnline(true)
 
   await waitFor(() => expect(screen.queryByText('Power Cycle')).not.toBeOnTheScreen())
+})
+
+test('a ticket cancelled on another phone is erased from storage on reconnection', async () => {
+  const { code } = createTicket()
+  mockResponse('GET /registrations', createPage([createEventRegistration()]))
+  const app = await renderApp()
+  await waitFor(() => expect(readStoredText(app)).toContain(code))
+  app.setOnline(false)
+  mockResponse('GET /registrations', createPage([]))
+
+  app.setOnline(true)
+
+  await waitFor(() => expect(readStoredText(app)).not.toContain(code))
 })
 
 test('returning to the foreground refreshes the schedule', async () => {

@@ -1,11 +1,14 @@
 from uuid import UUID
 
+import time_machine
 from fastapi import APIRouter
 
+from fieldhouse.auth.access_tokens import ACCESS_TOKEN_LIFETIME, create_access_token
 from fieldhouse.auth.models import User
 from fieldhouse.auth.oauth.schemas import TokenResponse
 from fieldhouse.auth.oauth.server import OAuthServer
 from fieldhouse.auth.refresh_tokens import store_refresh_token
+from fieldhouse.clock import get_current_time
 from fieldhouse.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.schemas import RequestModel
 
@@ -25,3 +28,13 @@ async def create_tokens(
     tokens = OAuthServer(session.sync_session, settings).create_token_pair(user=user)
     await session.run_sync(store_refresh_token, token=tokens["refresh_token"], user=user)
     return TokenResponse(**tokens)
+
+
+@router.post("/expired-access-tokens")
+async def create_expired_access_token(
+    options: TokenOptions, settings: CurrentSettings, session: DatabaseSession
+) -> str:
+    user = await session.get_one(User, options.user_id)
+    # The block has no `await`, so no other request on the event loop sees the shifted clock.
+    with time_machine.travel(get_current_time() - 2 * ACCESS_TOKEN_LIFETIME):
+        return create_access_token(settings, user.auth_subject)
