@@ -1,0 +1,55 @@
+"""The sample data has several rows in each list, so a query for each row would raise a count."""
+
+from benchmarks.routes.discovery import REQUEST_FACTORIES, build_path, is_list_route, list_routes
+from benchmarks.routes.registry import Context
+from dev.sample_data.loaders import load_sample_data
+
+# Each count includes the statement that authenticates the caller.
+EXPECTED_STATEMENT_COUNTS = {
+    "/branches": 2,
+    "/cards": 2,
+    "/classes": 3,
+    "/events": 5,
+    "/incidents": 2,
+    "/invoices": 2,
+    "/notification-preferences": 2,
+    "/notifications": 2,
+    "/offerings/{id}/eligibility": 5,
+    "/payments": 4,
+    "/programs": 5,
+    "/registrations": 5,
+    "/scanner/events": 2,
+    "/scanner/events/{id}/tickets": 3,
+    "/schedule": 2,
+    "/sessions": 2,
+    "/spaces": 3,
+    "/spaces/{id}/availability": 6,
+    "/tasks": 3,
+    "/updates": 2,
+}
+
+
+async def count_statements(route, context, create_client, record_statements):
+    request = await REQUEST_FACTORIES[route.name](context)
+    client = create_client(request.user)
+    with record_statements() as statements:
+        (await client.get(build_path(route, request), params=request.query)).raise_for_status()
+    return len(statements)
+
+
+async def test_every_list_route_runs_a_fixed_number_of_statements(
+    session, settings, create_client, record_statements
+):
+    await load_sample_data(session, settings)
+    context = Context(session, settings, members=iter([]))
+
+    statement_counts = {
+        route.path: await count_statements(route, context, create_client, record_statements)
+        for route in filter(is_list_route, list_routes())
+    }
+
+    assert statement_counts == EXPECTED_STATEMENT_COUNTS
+
+
+def test_the_benchmark_has_a_request_for_every_route():
+    assert set(REQUEST_FACTORIES) == {route.name for route in list_routes()}
