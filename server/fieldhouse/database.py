@@ -9,7 +9,22 @@ from pathlib import Path
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Dialect, Enum, MetaData, NullPool, Text, event, make_url
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    Dialect,
+    Enum,
+    MetaData,
+    NullPool,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    event,
+    make_url,
+)
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
@@ -21,6 +36,10 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 SessionFactory = async_sessionmaker[AsyncSession]
+
+# The API and the back office use more distinct statements than the defaults of 500 and 100 hold.
+COMPILED_STATEMENT_CACHE_SIZE = 1000
+PREPARED_STATEMENT_CACHE_SIZE = 300
 
 # Shorter than the app's 20-second request timeout, so that the app receives the 503.
 POOL_TIMEOUT_SECONDS = 15
@@ -67,6 +86,11 @@ class Entity(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
 
 
+def match_any_id(column: SQLColumnExpression[UUID], parameter_name: str) -> ColumnElement[bool]:
+    """Like `in_`, but with one array parameter, so that lists of all lengths share a statement."""
+    return column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
+
+
 def import_models() -> None:
     """Register every domain's tables in `Base.metadata`."""
     for path in Path(__file__).parent.glob("*/models.py"):
@@ -75,10 +99,14 @@ def import_models() -> None:
 
 def create_engine(database_url: str, **pool_options: Any) -> AsyncEngine:
     """Create an asyncpg engine from a plain `postgresql://` URL."""
+    url = make_url(database_url).set(drivername="postgresql+asyncpg")
     engine = create_async_engine(
-        make_url(database_url).set(drivername="postgresql+asyncpg"),
+        url.update_query_dict(
+            {"prepared_statement_cache_size": str(PREPARED_STATEMENT_CACHE_SIZE)}
+        ),
         # Statement parameters hold personal data and must not appear in logged exceptions.
         hide_parameters=True,
+        query_cache_size=COMPILED_STATEMENT_CACHE_SIZE,
         **pool_options,
     )
     event.listen(engine.sync_engine, "do_connect", _open_connection)

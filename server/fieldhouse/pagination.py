@@ -9,7 +9,7 @@ from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Row, Select, tuple_
+from sqlalchemy import Integer, Row, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -53,6 +53,43 @@ class RowPage:
         return [row[0] for row in self.rows]
 
 
+class PagedStatement:
+    """A statement in keyset order. A module constant saves building it for each request.
+
+    `sort_key` must be unique and not null, so it usually ends with the id.
+    """
+
+    def __init__(
+        self, statement: Select[*tuple[Any, ...]], *, sort_key: SortKey, descending: bool = False
+    ) -> None:
+        self._sort_key = sort_key
+        self._descending = descending
+        self._select_first_page = (
+            statement.add_columns(*(column.label(None) for column in sort_key))
+            .order_by(*(column.desc() if descending else column for column in sort_key))
+            .limit(bindparam("row_limit", type_=Integer))
+        )
+
+    async def fetch_page(
+        self, session: AsyncSession, query: PageQuery, **parameters: object
+    ) -> RowPage:
+        """Return one page, with the columns of the sort key appended to each row."""
+        statement = self._select_first_page
+        if query.cursor:
+            key, last_key = tuple_(*self._sort_key), _decode_cursor(query.cursor, self._sort_key)
+            statement = statement.where(key < last_key if self._descending else key > last_key)
+        result = await session.execute(statement, {**parameters, "row_limit": query.limit + 1})
+        # A joined collection repeats its parent's row.
+        rows = result.unique(self._get_key_values).all()
+        if len(rows) <= query.limit:
+            return RowPage(rows, None)
+        cursor = urlsafe_b64encode(to_json(self._get_key_values(rows[query.limit - 1]))).decode()
+        return RowPage(rows[: query.limit], cursor)
+
+    def _get_key_values(self, row: Row[*tuple[Any, ...]]) -> Sequence[Any]:
+        return row[-len(self._sort_key) :]
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: Select[*tuple[Any, ...]],
@@ -61,24 +98,9 @@ async def fetch_page(
     sort_key: SortKey,
     descending: bool = False,
 ) -> RowPage:
-    """Return one page of `statement`, with the columns of `sort_key` appended to each row.
-
-    `sort_key` must be unique and not null, so it usually ends with the id.
-    """
-    if query.cursor:
-        key, last_key = tuple_(*sort_key), _decode_cursor(query.cursor, sort_key)
-        statement = statement.where(key < last_key if descending else key > last_key)
-    result = await session.execute(
-        statement.add_columns(*(column.label(None) for column in sort_key))
-        .order_by(*(column.desc() if descending else column for column in sort_key))
-        .limit(query.limit + 1)
-    )
-    rows = result.all()
-    if len(rows) <= query.limit:
-        return RowPage(rows, None)
-    last_row = rows[query.limit - 1]
-    cursor = urlsafe_b64encode(to_json(last_row[-len(sort_key) :])).decode()
-    return RowPage(rows[: query.limit], cursor)
+    """Return one page of a statement that is built for one request. See PagedStatement."""
+    paged_statement = PagedStatement(statement, sort_key=sort_key, descending=descending)
+    return await paged_statement.fetch_page(session, query)
 
 
 def _decode_cursor(cursor: str, sort_key: SortKey) -> tuple[Any, ...]:

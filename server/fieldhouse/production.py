@@ -1,5 +1,7 @@
 """The API and the worker, assembled from the environment's settings."""
 
+import gc
+
 from celery import Celery
 from fastapi import FastAPI
 
@@ -12,7 +14,11 @@ from fieldhouse.worker import create_worker
 
 def create_production_app() -> FastAPI:
     settings = load_settings(Settings)
-    return create_app(settings, payment_gateway=load_payment_gateway(settings.payment_gateway))
+    app = create_app(settings, payment_gateway=load_payment_gateway(settings.payment_gateway))
+    # A full garbage collection pauses every request. Exclude the objects that live until exit.
+    gc.collect()
+    gc.freeze()
+    return app
 
 
 def create_production_worker() -> Celery:

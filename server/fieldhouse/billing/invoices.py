@@ -5,7 +5,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -17,6 +17,15 @@ from fieldhouse.formatting import format_currency
 from fieldhouse.i18n import _
 
 MAX_AMOUNT_CENTS = 100_000_000
+
+_LOCK_INVOICES = (
+    select(Invoice)
+    .where(Invoice.id.in_(bindparam("invoice_ids")))
+    .options(joinedload(Invoice.branch, innerjoin=True))
+    .order_by(Invoice.id)
+    .with_for_update(of=Invoice, key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -96,15 +105,7 @@ def validate_total(total_cents: int, currency: str) -> None:
 
 async def lock_invoices(session: AsyncSession, invoice_ids: Collection[UUID]) -> list[Invoice]:
     """Lock the invoices in id order and return their current state, with each branch loaded."""
-    result = await session.scalars(
-        select(Invoice)
-        .where(Invoice.id.in_(invoice_ids))
-        .options(joinedload(Invoice.branch, innerjoin=True))
-        .order_by(Invoice.id)
-        .with_for_update(of=Invoice, key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    invoices = list(result)
+    invoices = list(await session.scalars(_LOCK_INVOICES, {"invoice_ids": list(invoice_ids)}))
     if len(invoices) != len(set(invoice_ids)):
         raise NotFoundError
     return invoices

@@ -9,7 +9,7 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence
 from fieldhouse.clock import get_current_time
 from fieldhouse.i18n import _
-from fieldhouse.registrations.agenda import select_agenda
+from fieldhouse.registrations.agenda import list_agenda
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 
 # A calendar deletes every event that leaves the feed, so recent meetings stay in it.
@@ -23,8 +23,7 @@ _TENTATIVE_LABELS = {
 
 
 async def render_feed(session: AsyncSession, principal: Principal) -> bytes:
-    agenda = select_agenda(principal, ends_after=get_current_time() - HISTORY_DURATION)
-    rows = await session.execute(agenda.order_by(Occurrence.starts_at))
+    rows = await list_agenda(session, principal, ends_after=get_current_time() - HISTORY_DURATION)
 
     calendar = Calendar()
     calendar.add("prodid", "-//Fieldhouse//Schedule//EN")

@@ -5,11 +5,12 @@ from collections.abc import Collection
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import Integer, bindparam, func, select
+from sqlalchemy import Integer, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, Space
+from fieldhouse.database import match_any_id
 
 
 @dataclass(frozen=True)
@@ -44,7 +45,7 @@ _SELECT_PATTERNS = (
     .join(Occurrence.offering)
     .join(Offering.branch)
     .outerjoin(Occurrence.space)
-    .where(Occurrence.offering_id.in_(bindparam("offering_ids")), Occurrence.cancelled_at.is_(None))
+    .where(match_any_id(Offering.id, "offering_ids"), Occurrence.cancelled_at.is_(None))
     .group_by(Occurrence.offering_id, "start_time", "end_time")
     .order_by(func.count().desc(), "start_time", "end_time")
 )

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.meeting_summaries import MeetingSummary, summarize_meetings
 from fieldhouse.catalog.models import Offering
-from fieldhouse.catalog.schemas import EventResponse, OfferingRegistration, OfferingSummary, Program
+from fieldhouse.catalog.schemas import EventResponse, OfferingRegistration, Program
 from fieldhouse.clock import get_local_date
 from fieldhouse.registrations.availability import calculate_spots_left, get_availability
 from fieldhouse.registrations.cancellation import get_cancel_deadline
@@ -19,6 +19,8 @@ from fieldhouse.registrations.responses import build_participants
 from fieldhouse.registrations.resumption import can_accept_offer, can_resume
 
 OfferingRow = Row[*tuple[Any, ...]]
+# The fields of OfferingSummary. A model would be validated again as part of its subclass.
+SummaryFields = dict[str, Any]
 
 
 async def load_programs(
@@ -33,14 +35,14 @@ async def load_events(
 ) -> list[EventResponse]:
     summaries = await _load_summaries(session, principal, rows)
     return [
-        EventResponse(**dict(summary), title=row.Offering.title, sold=row.taken_spot_count)
+        EventResponse(**summary, title=row.Offering.title, sold=row.taken_spot_count)
         for row, summary in zip(rows, summaries, strict=True)
     ]
 
 
 async def _load_summaries(
     session: AsyncSession, principal: Principal, rows: Sequence[OfferingRow]
-) -> list[OfferingSummary]:
+) -> list[SummaryFields]:
     offering_ids = [row.Offering.id for row in rows]
     meetings = await summarize_meetings(session, offering_ids)
     registrations = await list_registrations_by_offering(session, principal, offering_ids)
@@ -55,31 +57,31 @@ def _build_summary(
     row: OfferingRow,
     meetings: MeetingSummary,
     registration_rows: Sequence[RegistrationRow],
-) -> OfferingSummary:
+) -> SummaryFields:
     offering: Offering = row.Offering
-    return OfferingSummary(
-        id=offering.id,
-        branch_id=offering.branch_id,
-        branch=offering.branch,
-        category=offering.category,
-        description=offering.description,
-        what_to_bring=offering.what_to_bring,
-        room=meetings.room,
-        starts_at=offering.starts_at,
-        ends_at=offering.ends_at,
-        meeting_count=meetings.meeting_count,
-        meeting_patterns=meetings.patterns,
-        min_age=offering.min_age,
-        max_age=offering.max_age,
-        price_cents=offering.price_cents,
-        capacity=offering.capacity,
-        spots_left=calculate_spots_left(offering, row.taken_spot_count),
-        waitlist_count=row.waitlist_count,
-        availability=get_availability(offering, row.taken_spot_count),
-        registration_opens_at=offering.registration_opens_at,
-        cancel_deadline=get_cancel_deadline(offering),
-        registrations=[_build_registration(principal, item) for item in registration_rows],
-    )
+    return {
+        "id": offering.id,
+        "branch_id": offering.branch_id,
+        "branch": offering.branch,
+        "category": offering.category,
+        "description": offering.description,
+        "what_to_bring": offering.what_to_bring,
+        "room": meetings.room,
+        "starts_at": offering.starts_at,
+        "ends_at": offering.ends_at,
+        "meeting_count": meetings.meeting_count,
+        "meeting_patterns": meetings.patterns,
+        "min_age": offering.min_age,
+        "max_age": offering.max_age,
+        "price_cents": offering.price_cents,
+        "capacity": offering.capacity,
+        "spots_left": calculate_spots_left(offering, row.taken_spot_count),
+        "waitlist_count": row.waitlist_count,
+        "availability": get_availability(offering, row.taken_spot_count),
+        "registration_opens_at": offering.registration_opens_at,
+        "cancel_deadline": get_cancel_deadline(offering),
+        "registrations": [_build_registration(principal, item) for item in registration_rows],
+    }
 
 
 def _build_registration(principal: Principal, row: RegistrationRow) -> OfferingRegistration:
@@ -94,11 +96,11 @@ def _build_registration(principal: Principal, row: RegistrationRow) -> OfferingR
     )
 
 
-def _build_program(row: OfferingRow, summary: OfferingSummary) -> Program:
+def _build_program(row: OfferingRow, summary: SummaryFields) -> Program:
     offering: Offering = row.Offering
     photo_url = f"/programs/{offering.id}/photos/{offering.photo_id}" if offering.photo_id else None
     return Program(
-        **dict(summary),
+        **summary,
         name=offering.title,
         start_date=get_local_date(offering.starts_at, offering.branch.timezone),
         end_date=get_local_date(offering.ends_at, offering.branch.timezone),

@@ -1,6 +1,8 @@
 """The effect of a charge's result on the hold that the charge suspended."""
 
-from sqlalchemy import ColumnElement, and_, select
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -11,9 +13,22 @@ from fieldhouse.billing.sweeps import resolve_pending_payments
 from fieldhouse.catalog.models import Offering
 from fieldhouse.checkout.offering_queue import begin_offering_transaction
 from fieldhouse.registrations.lifecycle import restore_hold, set_status
-from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.notifications import get_notification_target, notify_confirmed
+from fieldhouse.registrations.queries import WITH_PARTICIPANTS
 from fieldhouse.registrations.reconciliation import lock_offering, reconcile_offering
+
+_IS_SUSPENDED = and_(
+    Registration.invoice_id.in_(bindparam("invoice_ids")),
+    Registration.suspended_hold_expires_at.is_not(None),
+)
+_LOCK_SUSPENDED_REGISTRATION = (
+    select(Registration)
+    .options(joinedload(Registration.offering).joinedload(Offering.branch), WITH_PARTICIPANTS)
+    .where(_IS_SUSPENDED)
+    .with_for_update(of=Registration, key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 async def record_checkout_result(
@@ -44,7 +59,7 @@ async def _record_success(
 
 async def _record_failure(session: AsyncSession, payment: Payment, result: FailedCharge) -> None:
     offering_id = await session.scalar(
-        select(Registration.offering_id).where(_build_suspension_condition(payment))
+        select(Registration.offering_id).where(_IS_SUSPENDED), _get_suspension_parameters(payment)
     )
     if offering_id is None:
         await record_charge_result(session, payment=payment, result=result)
@@ -65,20 +80,10 @@ async def _lock_suspended_registration(
 ) -> Registration | None:
     """Return None when the registration was cancelled or another caller recorded the result."""
     registrations = await session.scalars(
-        select(Registration)
-        .options(
-            joinedload(Registration.offering).joinedload(Offering.branch),
-            joinedload(Registration.participants).joinedload(Participant.person),
-        )
-        .where(_build_suspension_condition(payment))
-        .with_for_update(of=Registration, key_share=True)
-        .execution_options(populate_existing=True)
+        _LOCK_SUSPENDED_REGISTRATION, _get_suspension_parameters(payment)
     )
     return registrations.unique().one_or_none()
 
 
-def _build_suspension_condition(payment: Payment) -> ColumnElement[bool]:
-    return and_(
-        Registration.invoice_id.in_([allocation.invoice_id for allocation in payment.allocations]),
-        Registration.suspended_hold_expires_at.is_not(None),
-    )
+def _get_suspension_parameters(payment: Payment) -> dict[str, list[UUID]]:
+    return {"invoice_ids": [allocation.invoice_id for allocation in payment.allocations]}

@@ -13,7 +13,6 @@ from fieldhouse.checkout.schemas import (
     PaymentMode,
 )
 from fieldhouse.clock import get_current_time
-from fieldhouse.errors import NotFoundError
 from fieldhouse.health.records import get_health_records
 from fieldhouse.registrations.cancellation import check_no_charge_in_flight
 from fieldhouse.registrations.lifecycle import ENDED_STATUSES, get_effective_status
@@ -25,7 +24,7 @@ from fieldhouse.registrations.pricing import (
 )
 from fieldhouse.registrations.queries import (
     ensure_registration_is_managed,
-    select_registration_details,
+    list_registration_details,
 )
 from fieldhouse.registrations.requirements import RequiredForms, Requirements, load_requirements
 from fieldhouse.registrations.responses import build_participant, build_registration_responses
@@ -35,12 +34,7 @@ from fieldhouse.registrations.resumption import has_open_offer
 async def load_checkout_state(
     session: AsyncSession, principal: Principal, registration_id: UUID, *, has_gateway: bool
 ) -> CheckoutState:
-    result = await session.execute(
-        select_registration_details(principal).where(Registration.id == registration_id)
-    )
-    row = result.one_or_none()
-    if row is None:
-        raise NotFoundError
+    [row] = await list_registration_details(session, principal, [registration_id])
     registration: Registration = row.Registration
     ensure_registration_is_managed(principal, registration)
     requirements = await load_requirements(session, registration)

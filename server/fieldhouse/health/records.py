@@ -3,12 +3,14 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.clock import get_current_time
 from fieldhouse.health.models import HealthRecord, Medication
 from fieldhouse.households.queries import lock_current_persons
+
+_SELECT_RECORDS = select(HealthRecord).where(HealthRecord.person_id.in_(bindparam("person_ids")))
 
 
 async def get_health_records(
@@ -19,9 +21,7 @@ async def get_health_records(
         person_id: HealthRecord(person_id=person_id, allergies=[], medications=[], conditions="")
         for person_id in person_ids
     }
-    stored_records = await session.scalars(
-        select(HealthRecord).where(HealthRecord.person_id.in_(person_ids))
-    )
+    stored_records = await session.scalars(_SELECT_RECORDS, {"person_ids": list(person_ids)})
     return empty_records | {record.person_id: record for record in stored_records}
 
 

@@ -1,28 +1,33 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.errors import NotFoundError
 from fieldhouse.households.models import Household, Person
 
-_SELECT_PERSONS_WITH_MEMBERSHIP = select(Person).options(
-    joinedload(Person.household, innerjoin=True).joinedload(
-        Household.membership_type, innerjoin=True
+_SELECT_PERSONS = (
+    select(Person)
+    .options(
+        joinedload(Person.household, innerjoin=True).joinedload(
+            Household.membership_type, innerjoin=True
+        )
     )
+    .where(Person.id.in_(bindparam("person_ids")))
+)
+_LIST_PERSONS = _SELECT_PERSONS.order_by(Person.color_index)
+_LOCK_PERSONS = (
+    _SELECT_PERSONS.order_by(Person.id)
+    .with_for_update(of=Person, key_share=True)
+    .execution_options(populate_existing=True)
 )
 
 
 async def list_persons(session: AsyncSession, person_ids: Collection[UUID]) -> list[Person]:
     """Return the persons in household order, with household and membership type loaded."""
-    persons = await session.scalars(
-        _SELECT_PERSONS_WITH_MEMBERSHIP.where(Person.id.in_(person_ids)).order_by(
-            Person.color_index
-        )
-    )
-    return list(persons)
+    return list(await session.scalars(_LIST_PERSONS, {"person_ids": list(person_ids)}))
 
 
 async def lock_persons(session: AsyncSession, person_ids: Collection[UUID]) -> dict[UUID, Person]:
@@ -30,12 +35,7 @@ async def lock_persons(session: AsyncSession, person_ids: Collection[UUID]) -> d
 
     A transaction locks all its persons in one call: the id order prevents deadlocks.
     """
-    persons = await session.scalars(
-        _SELECT_PERSONS_WITH_MEMBERSHIP.where(Person.id.in_(person_ids))
-        .order_by(Person.id)
-        .with_for_update(of=Person, key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    persons = await session.scalars(_LOCK_PERSONS, {"person_ids": list(person_ids)})
     return {person.id: person for person in persons}
 
 

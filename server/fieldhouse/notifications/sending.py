@@ -4,7 +4,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import Executable, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.models import User
@@ -13,6 +13,33 @@ from fieldhouse.i18n import LazyText, use_language
 from fieldhouse.mail.outbox import enqueue_mail
 from fieldhouse.notifications.models import Notification, NotificationPreference
 from fieldhouse.notifications.types import CATEGORY_BY_TYPE, MAILED_TYPES, NotificationType
+
+_SELECT_RECIPIENTS = (
+    select(
+        User.id,
+        User.email,
+        User.language,
+        NotificationPreference.is_mail_enabled.is_not(False).label("is_mail_enabled"),
+    )
+    .outerjoin(
+        NotificationPreference,
+        and_(
+            NotificationPreference.user_id == User.id,
+            NotificationPreference.category == bindparam("category"),
+        ),
+    )
+    .where(User.is_active)
+)
+_SELECT_USERS = _SELECT_RECIPIENTS.where(User.id.in_(bindparam("user_ids")))
+
+_head_person_id = select(Household.primary_person_id).filter_by(id=bindparam("household_id"))
+_SELECT_HOUSEHOLD_USERS = _SELECT_RECIPIENTS.where(
+    or_(
+        User.person_id == _head_person_id.scalar_subquery(),
+        User.person_id.in_(bindparam("person_ids")),
+        User.id == bindparam("user_id"),
+    )
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -28,7 +55,7 @@ class NotificationContent:
 async def notify_users(
     session: AsyncSession, content: NotificationContent, *, user_ids: Collection[UUID]
 ) -> None:
-    await _notify_matching_users(session, content, User.id.in_(user_ids))
+    await _notify_matching_users(session, content, _SELECT_USERS, user_ids=list(user_ids))
 
 
 async def notify_household(
@@ -40,30 +67,21 @@ async def notify_household(
     user_id: UUID | None = None,
 ) -> None:
     """Notify the household's head, those of `person_ids` who have a login, and `user_id`."""
-    head_person_id = select(Household.primary_person_id).where(Household.id == household_id)
-    conditions = [
-        User.person_id == head_person_id.scalar_subquery(),
-        User.person_id.in_(person_ids),
-    ]
-    if user_id is not None:
-        conditions.append(User.id == user_id)
-    await _notify_matching_users(session, content, or_(*conditions))
+    await _notify_matching_users(
+        session,
+        content,
+        _SELECT_HOUSEHOLD_USERS,
+        household_id=household_id,
+        person_ids=list(person_ids),
+        user_id=user_id,
+    )
 
 
 async def _notify_matching_users(
-    session: AsyncSession, content: NotificationContent, condition: ColumnElement[bool]
+    session: AsyncSession, content: NotificationContent, statement: Executable, **parameters: object
 ) -> None:
-    is_mail_enabled = NotificationPreference.is_mail_enabled.is_not(False)
     recipients = await session.execute(
-        select(User.id, User.email, User.language, is_mail_enabled.label("is_mail_enabled"))
-        .outerjoin(
-            NotificationPreference,
-            and_(
-                NotificationPreference.user_id == User.id,
-                NotificationPreference.category == CATEGORY_BY_TYPE[content.type],
-            ),
-        )
-        .where(condition, User.is_active)
+        statement, {**parameters, "category": CATEGORY_BY_TYPE[content.type]}
     )
     for recipient in recipients:
         with use_language(recipient.language):

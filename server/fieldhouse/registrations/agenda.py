@@ -1,20 +1,28 @@
 """A household's agenda: each meeting of everything that it is signed up or waiting for."""
 
+from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import Select, and_, or_, select
-from sqlalchemy.orm import contains_eager, joinedload, selectinload
+from sqlalchemy import Row, and_, bindparam, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager, joinedload
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence, Offering
-from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
+from fieldhouse.clock import get_current_time
+from fieldhouse.pagination import PagedStatement, PageQuery, RowPage
+from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.occupancy import (
     CURRENT_TIME,
     HAS_OPEN_OFFER,
     IS_WAITING,
     WAITLIST_POSITION,
 )
-from fieldhouse.registrations.queries import build_visibility_condition
+from fieldhouse.registrations.queries import (
+    IS_VISIBLE,
+    WITH_PARTICIPANTS,
+    get_visibility_parameters,
+)
 
 _SCHEDULED_STATUSES = (
     RegistrationStatus.CONFIRMED,
@@ -29,10 +37,12 @@ _SELECT_AGENDA = (
     .join(Offering.occurrences)
     .options(
         contains_eager(Registration.offering).contains_eager(Offering.branch),
-        selectinload(Registration.participants).joinedload(Participant.person, innerjoin=True),
+        WITH_PARTICIPANTS,
         joinedload(Occurrence.space),
     )
     .where(
+        IS_VISIBLE,
+        Occurrence.ends_at > bindparam("ends_after"),
         Occurrence.cancelled_at.is_(None),
         or_(
             Registration.status.in_(_SCHEDULED_STATUSES),
@@ -42,11 +52,24 @@ _SELECT_AGENDA = (
         ),
     )
 )
+_SORT_KEY = (Occurrence.starts_at, Occurrence.id, Registration.id)
+_SORTED_AGENDA = _SELECT_AGENDA.order_by(*_SORT_KEY)
+_PAGED_AGENDA = PagedStatement(_SELECT_AGENDA, sort_key=_SORT_KEY)
 
 
-def select_agenda(
-    principal: Principal, *, ends_after: datetime
-) -> Select[Registration, Occurrence, int | None]:
-    return _SELECT_AGENDA.where(
-        build_visibility_condition(principal), Occurrence.ends_at > ends_after
+async def list_agenda(
+    session: AsyncSession, principal: Principal, *, ends_after: datetime
+) -> Sequence[Row[Registration, Occurrence, int | None]]:
+    result = await session.execute(
+        _SORTED_AGENDA, {"ends_after": ends_after, **get_visibility_parameters(principal)}
+    )
+    return result.unique().all()
+
+
+async def fetch_agenda_page(
+    session: AsyncSession, principal: Principal, query: PageQuery
+) -> RowPage:
+    """Return a page of the meetings that have not ended."""
+    return await _PAGED_AGENDA.fetch_page(
+        session, query, ends_after=get_current_time(), **get_visibility_parameters(principal)
     )

@@ -14,6 +14,7 @@ from sqlalchemy.orm import contains_eager
 from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Category, Occurrence, Offering, OfferingKind, Space
+from fieldhouse.database import match_any_id
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import CURRENT_TIME, OFFERING_OCCUPANCY, WAITLIST_POSITION
@@ -65,6 +66,18 @@ SELECT_CLASSES = (
     .order_by(Offering.starts_at, Offering.title, Offering.id)
 )
 
+_SELECT_BOOKINGS = (
+    select(Registration, Person, WAITLIST_POSITION)
+    .join(Registration.participants)
+    .join(Participant.person)
+    .where(
+        match_any_id(Participant.offering_id, "offering_ids"),
+        match_any_id(Participant.person_id, "person_ids"),
+        Participant.is_active,
+    )
+    .order_by(Person.color_index)
+)
+
 
 def build_class_conditions(filters: ClassFilters) -> list[ColumnElement[bool]]:
     local_start = func.timezone(Branch.timezone, Offering.starts_at)
@@ -98,15 +111,8 @@ async def list_bookings_by_offering(
 ) -> dict[UUID, list[BookingRow]]:
     """Return the active bookings of the people whom `principal` manages, by offering id."""
     rows = await session.execute(
-        select(Registration, Person, WAITLIST_POSITION)
-        .join(Registration.participants)
-        .join(Participant.person)
-        .where(
-            Participant.offering_id.in_(offering_ids),
-            Participant.person_id.in_(principal.managed_person_ids),
-            Participant.is_active,
-        )
-        .order_by(Person.color_index)
+        _SELECT_BOOKINGS,
+        {"offering_ids": list(offering_ids), "person_ids": list(principal.managed_person_ids)},
     )
     bookings = defaultdict(list)
     for row in rows:

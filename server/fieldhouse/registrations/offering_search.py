@@ -8,23 +8,28 @@ from uuid import UUID
 from pydantic import Field
 from sqlalchemy import ColumnElement, Row, any_, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager, joinedload
+from sqlalchemy.orm import contains_eager
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Category, Offering, OfferingForm, OfferingKind
+from fieldhouse.database import match_any_id
 from fieldhouse.households.models import MembershipType, Person
 from fieldhouse.pagination import PageQuery
 from fieldhouse.registrations.lifecycle import ENDED_STATUSES
-from fieldhouse.registrations.models import Participant, Registration
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.occupancy import (
     CURRENT_TIME,
     HAS_EXPIRED_OFFER,
     OFFERING_OCCUPANCY,
     WAITLIST_POSITION,
 )
-from fieldhouse.registrations.queries import build_visibility_condition
+from fieldhouse.registrations.queries import (
+    IS_VISIBLE,
+    WITH_PARTICIPANTS,
+    get_visibility_parameters,
+)
 from fieldhouse.schemas import BoundedDate, SearchText
 
 RegistrationRow = Row[Registration, int | None]
@@ -74,6 +79,18 @@ SELECT_OFFERINGS_WITH_RESTRICTIONS = SELECT_OFFERINGS.add_columns(
     .label("membership_type_names"),
 )
 
+_SELECT_REGISTRATIONS = (
+    select(Registration, WAITLIST_POSITION)
+    .options(WITH_PARTICIPANTS)
+    .where(
+        IS_VISIBLE,
+        match_any_id(Registration.offering_id, "offering_ids"),
+        Registration.status.not_in(ENDED_STATUSES),
+        HAS_EXPIRED_OFFER.is_not(True),
+    )
+    .order_by(Registration.created_at, Registration.id)
+)
+
 
 def build_program_conditions(filters: ProgramFilters) -> list[ColumnElement[bool]]:
     conditions = [Offering.kind == OfferingKind.PROGRAM, *_build_shared_conditions(filters)]
@@ -105,15 +122,8 @@ async def list_registrations_by_offering(
 ) -> defaultdict[UUID, list[RegistrationRow]]:
     """Return the caller's visible registrations that have not ended, by offering id."""
     rows = await session.execute(
-        select(Registration, WAITLIST_POSITION)
-        .options(joinedload(Registration.participants).joinedload(Participant.person))
-        .where(
-            build_visibility_condition(principal),
-            Registration.offering_id.in_(offering_ids),
-            Registration.status.not_in(ENDED_STATUSES),
-            HAS_EXPIRED_OFFER.is_not(True),
-        )
-        .order_by(Registration.created_at, Registration.id)
+        _SELECT_REGISTRATIONS,
+        {"offering_ids": list(offering_ids), **get_visibility_parameters(principal)},
     )
     registrations = defaultdict(list)
     for row in rows.unique():

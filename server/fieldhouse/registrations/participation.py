@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased, joinedload
+from sqlalchemy.orm import joinedload
 
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.eligibility import RuleViolation, check_eligibility
@@ -21,38 +21,48 @@ from fieldhouse.registrations.occupancy import IS_CONFIRMED_OR_HELD
 ALREADY_WAITLISTED = RuleViolation("already_waitlisted", _("Already on the waitlist."))
 ALREADY_REGISTERED = RuleViolation("already_registered", _("Already signed up."))
 
-_requested = aliased(Occurrence)
-
-# Rentals never match: they are requested or approved, not confirmed or held.
-_SELECT_OVERLAPS = (
-    select(Participant.person_id, Offering.title, Occurrence.starts_at, Branch.timezone)
-    .join_from(Participant, Registration)
-    .join(Occurrence, Occurrence.offering_id == Participant.offering_id)
-    .join(Occurrence.offering)
-    .join(Offering.branch)
-    .join(
-        _requested,
-        and_(_requested.starts_at < Occurrence.ends_at, Occurrence.starts_at < _requested.ends_at),
+# MATERIALIZED makes PostgreSQL read the people's meetings once. Otherwise it reads them, or the
+# whole calendar, again for each meeting of the requested offering.
+_booked = (
+    select(
+        Participant.person_id, Participant.registration_id, Occurrence.starts_at, Occurrence.ends_at
     )
+    .join(Occurrence, Occurrence.offering_id == Participant.offering_id)
     .where(
         Participant.person_id.in_(bindparam("person_ids")),
         Participant.offering_id != bindparam("offering_id"),
-        IS_CONFIRMED_OR_HELD,
         Occurrence.cancelled_at.is_(None),
-        _requested.offering_id == bindparam("offering_id"),
-        _requested.cancelled_at.is_(None),
     )
-    .order_by(Occurrence.starts_at)
+    .cte("booked")
+    .prefix_with("MATERIALIZED")
 )
 
-_SELECT_HOUSEHOLD_REGISTRATIONS = (
+_SELECT_OVERLAPS = (
+    select(_booked.c.person_id, Offering.title, _booked.c.starts_at, Branch.timezone)
+    .join_from(_booked, Registration, Registration.id == _booked.c.registration_id)
+    .join(Registration.offering)
+    .join(Offering.branch)
+    .join(
+        Occurrence,
+        and_(Occurrence.starts_at < _booked.c.ends_at, _booked.c.starts_at < Occurrence.ends_at),
+    )
+    .where(
+        # Rentals never match: they are requested or approved.
+        IS_CONFIRMED_OR_HELD,
+        Occurrence.offering_id == bindparam("offering_id"),
+        Occurrence.cancelled_at.is_(None),
+    )
+    .order_by(_booked.c.starts_at)
+)
+
+SELECT_REGISTRATIONS = (
     select(Registration)
     .options(joinedload(Registration.participants))
-    .where(
-        Registration.offering_id == bindparam("offering_id"),
-        Registration.household_id == bindparam("household_id"),
-    )
     .execution_options(populate_existing=True)
+)
+_SELECT_HOUSEHOLD_REGISTRATIONS = SELECT_REGISTRATIONS.where(
+    Registration.offering_id == bindparam("offering_id"),
+    Registration.household_id == bindparam("household_id"),
 )
 
 

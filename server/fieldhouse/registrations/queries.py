@@ -1,17 +1,19 @@
 """Reads of registrations, scoped to the caller."""
 
+from collections.abc import Collection, Sequence
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy import Boolean, Row, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager, joinedload, selectinload
+from sqlalchemy.orm import contains_eager, joinedload
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence, Offering
+from fieldhouse.database import match_any_id
 from fieldhouse.errors import ForbiddenError, NotFoundError
 from fieldhouse.i18n import _
-from fieldhouse.pagination import PageQuery, RowPage, fetch_page
+from fieldhouse.pagination import PagedStatement, PageQuery, RowPage
 from fieldhouse.registrations.lifecycle import ENDED_STATUSES
 from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
 from fieldhouse.registrations.occupancy import (
@@ -30,13 +32,71 @@ class Period(StrEnum):
     PAST = "past"
 
 
-def build_visibility_condition(principal: Principal) -> ColumnElement[bool]:
-    """Match the registrations that include someone whom `principal` manages."""
-    is_in_household = Registration.household_id == principal.household_id
-    if principal.is_household_head:
-        return is_in_household
-    is_managed_person = Participant.person_id.in_(principal.managed_person_ids)
-    return and_(is_in_household, Registration.participants.any(is_managed_person))
+# The registrations that include someone whom the caller manages. A statement with this condition
+# is executed with get_visibility_parameters.
+IS_VISIBLE = and_(
+    Registration.household_id == bindparam("household_id"),
+    or_(
+        bindparam("is_household_head", type_=Boolean),
+        Registration.participants.any(match_any_id(Participant.person_id, "managed_person_ids")),
+    ),
+)
+
+WITH_PARTICIPANTS = joinedload(Registration.participants).joinedload(Participant.person)
+
+_SELECT_VISIBLE_REGISTRATION = (
+    select(Registration)
+    .options(joinedload(Registration.offering), joinedload(Registration.participants))
+    .where(Registration.id == bindparam("registration_id"), IS_VISIBLE)
+)
+
+_with_offering = contains_eager(Registration.offering)
+_SELECT_DETAILS = (
+    select(Registration, WAITLIST_POSITION)
+    .join(Registration.offering)
+    .join(Offering.branch)
+    .options(
+        _with_offering.contains_eager(Offering.branch),
+        WITH_PARTICIPANTS,
+        joinedload(Registration.invoice),
+    )
+    .where(IS_VISIBLE)
+)
+_SELECT_DETAILS_BY_ID = (
+    _SELECT_DETAILS.where(Registration.id.in_(bindparam("registration_ids")))
+    .options(_with_offering.joinedload(Offering.occurrences).joinedload(Occurrence.space))
+    .execution_options(populate_existing=True)
+)
+# For a whole page, a second joined collection would multiply the rows.
+_SELECT_LISTED_DETAILS = _SELECT_DETAILS.options(
+    _with_offering.selectinload(Offering.occurrences).joinedload(Occurrence.space)
+)
+
+_HAS_NO_SPOT = or_(
+    Registration.status == RegistrationStatus.DRAFT, HAS_EXPIRED_HOLD.is_(True), IS_WAITING
+)
+_IS_PAST = or_(
+    # After the start, a draft cannot be resumed and nobody is promoted.
+    and_(Offering.starts_at <= CURRENT_TIME, _HAS_NO_SPOT),
+    Offering.ends_at <= CURRENT_TIME,
+    Registration.status.in_(ENDED_STATUSES),
+    HAS_EXPIRED_OFFER.is_(True),
+)
+_SORT_KEY = (Offering.starts_at, Registration.id)
+_STATEMENTS_BY_PERIOD = {
+    Period.UPCOMING: PagedStatement(_SELECT_LISTED_DETAILS.where(~_IS_PAST), sort_key=_SORT_KEY),
+    Period.PAST: PagedStatement(
+        _SELECT_LISTED_DETAILS.where(_IS_PAST), sort_key=_SORT_KEY, descending=True
+    ),
+}
+
+
+def get_visibility_parameters(principal: Principal) -> dict[str, object]:
+    return {
+        "household_id": principal.household_id,
+        "is_household_head": principal.is_household_head,
+        "managed_person_ids": list(principal.managed_person_ids),
+    }
 
 
 def can_manage_registration(principal: Principal, registration: Registration) -> bool:
@@ -53,9 +113,8 @@ async def get_managed_registration(
 ) -> Registration:
     """Return a registration that `principal` may change, with offering and participants."""
     registrations = await session.scalars(
-        select(Registration)
-        .options(joinedload(Registration.offering), joinedload(Registration.participants))
-        .where(Registration.id == registration_id, build_visibility_condition(principal))
+        _SELECT_VISIBLE_REGISTRATION,
+        {"registration_id": registration_id, **get_visibility_parameters(principal)},
     )
     registration = registrations.unique().one_or_none()
     if registration is None:
@@ -64,44 +123,25 @@ async def get_managed_registration(
     return registration
 
 
-def select_registration_details(principal: Principal) -> Select[Registration, int | None]:
-    """Select visible registrations, loaded for a response, with their waitlist position."""
-    return (
-        select(Registration, WAITLIST_POSITION)
-        .join(Registration.offering)
-        .join(Offering.branch)
-        .options(
-            contains_eager(Registration.offering).options(
-                contains_eager(Offering.branch),
-                selectinload(Offering.occurrences).joinedload(Occurrence.space),
-            ),
-            selectinload(Registration.participants).joinedload(Participant.person, innerjoin=True),
-            joinedload(Registration.invoice),
-        )
-        .where(build_visibility_condition(principal))
-        .execution_options(populate_existing=True)
+async def list_registration_details(
+    session: AsyncSession, principal: Principal, registration_ids: Collection[UUID]
+) -> Sequence[Row[Registration, int | None]]:
+    """Return the visible registrations, loaded for a response, with their waitlist positions.
+
+    Raise NotFoundError if none is visible.
+    """
+    result = await session.execute(
+        _SELECT_DETAILS_BY_ID,
+        {"registration_ids": list(registration_ids), **get_visibility_parameters(principal)},
     )
+    rows = result.unique().all()
+    if not rows:
+        raise NotFoundError
+    return rows
 
 
 async def fetch_registration_page(
     session: AsyncSession, principal: Principal, *, period: Period, query: PageQuery
 ) -> RowPage:
-    # After the start, a draft cannot be resumed and nobody is promoted.
-    has_no_spot = or_(
-        Registration.status == RegistrationStatus.DRAFT, HAS_EXPIRED_HOLD.is_(True), IS_WAITING
-    )
-    is_past = or_(
-        and_(Offering.starts_at <= CURRENT_TIME, has_no_spot),
-        Offering.ends_at <= CURRENT_TIME,
-        Registration.status.in_(ENDED_STATUSES),
-        HAS_EXPIRED_OFFER.is_(True),
-    )
-    return await fetch_page(
-        session,
-        select_registration_details(principal).where(
-            is_past if period is Period.PAST else ~is_past
-        ),
-        query=query,
-        sort_key=(Offering.starts_at, Registration.id),
-        descending=period is Period.PAST,
-    )
+    statement = _STATEMENTS_BY_PERIOD[period]
+    return await statement.fetch_page(session, query, **get_visibility_parameters(principal))

@@ -11,6 +11,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
+from sqlalchemy.orm.attributes import set_committed_value
 
 from fieldhouse.catalog.eligibility import check_registration_window
 from fieldhouse.catalog.models import Offering, OfferingKind
@@ -22,17 +23,21 @@ from fieldhouse.registrations import notifications
 from fieldhouse.registrations.lifecycle import get_effective_status, set_status
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.occupancy import IS_EXPIRED, IS_WAITING, TAKEN_SPOT_SUM, WAITING_COUNT
-from fieldhouse.registrations.participation import check_participation
+from fieldhouse.registrations.participation import SELECT_REGISTRATIONS, check_participation
 
 WAITLIST_OFFER_DURATION = timedelta(hours=24)
 
-_LOCK_OFFERING = (
+_LOCK_OFFERINGS = (
     select(Offering)
     .options(joinedload(Offering.branch, innerjoin=True))
-    .where(Offering.id == bindparam("offering_id"))
     .with_for_update(of=Offering, key_share=True)
     .execution_options(populate_existing=True)
 )
+_LOCK_OFFERING = _LOCK_OFFERINGS.where(Offering.id == bindparam("offering_id"))
+
+_HAS_REGISTRATION_ID = Registration.id == bindparam("registration_id")
+_LOCK_OFFERING_OF_REGISTRATION = _LOCK_OFFERINGS.join(Registration).where(_HAS_REGISTRATION_ID)
+_SELECT_REGISTRATION = SELECT_REGISTRATIONS.where(_HAS_REGISTRATION_ID)
 
 _SELECT_TOTALS = select(
     TAKEN_SPOT_SUM.label("taken_spot_count"),
@@ -63,12 +68,12 @@ async def lock_offering(session: AsyncSession, offering_id: UUID) -> Offering:
 
 async def lock_registration(session: AsyncSession, registration_id: UUID) -> Registration:
     """Lock the registration's offering and return the current registration with participants."""
-    is_requested = Registration.id == registration_id
-    offering_id = await session.scalar(select(Registration.offering_id).where(is_requested))
-    if offering_id is None:
+    parameters = {"registration_id": registration_id}
+    offering = await session.scalar(_LOCK_OFFERING_OF_REGISTRATION, parameters)
+    if offering is None:
         raise NotFoundError
-    offering = await lock_offering(session, offering_id)
-    [registration] = await list_offering_registrations(session, offering, is_requested)
+    registration = (await session.scalars(_SELECT_REGISTRATION, parameters)).unique().one()
+    set_committed_value(registration, "offering", offering)
     return registration
 
 
@@ -77,15 +82,13 @@ async def list_offering_registrations(
 ) -> list[Registration]:
     """Return the locked offering's matching registrations in waitlist order, with participants."""
     result = await session.scalars(
-        select(Registration)
-        .options(joinedload(Registration.participants))
-        .where(Registration.offering_id == offering.id, *conditions)
-        .order_by(Registration.waitlist_sequence)
-        .execution_options(populate_existing=True)
+        SELECT_REGISTRATIONS.where(Registration.offering_id == offering.id, *conditions).order_by(
+            Registration.waitlist_sequence
+        )
     )
     registrations = list(result.unique())
     for registration in registrations:
-        registration.offering = offering
+        set_committed_value(registration, "offering", offering)
     return registrations
 
 

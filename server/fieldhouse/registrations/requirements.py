@@ -52,6 +52,11 @@ _SELECT_ROSTER_SIGNATURES = (
     .order_by(FormSignature.sequence)
 )
 
+_SELECT_CONFIRMED_PERSON_IDS = select(HealthConfirmation.person_id).filter_by(
+    registration_id=bindparam("registration_id")
+)
+_INSERT_CONFIRMATION = insert(HealthConfirmation).on_conflict_do_nothing()
+
 
 @dataclass(frozen=True)
 class RequiredForms:
@@ -126,7 +131,7 @@ async def load_requirements(session: AsyncSession, registration: Registration) -
             RequiredForms([], {}), is_health_required=False, health_confirmed_person_ids=set()
         )
     confirmed_person_ids = await session.scalars(
-        select(HealthConfirmation.person_id).filter_by(registration_id=registration.id)
+        _SELECT_CONFIRMED_PERSON_IDS, {"registration_id": registration.id}
     )
     return Requirements(
         await load_required_forms(session, registration),
@@ -141,7 +146,7 @@ async def record_health_confirmations(
     if not registration.person_ids.issuperset(person_ids):
         raise NotFoundError
     await session.execute(
-        insert(HealthConfirmation).on_conflict_do_nothing(),
+        _INSERT_CONFIRMATION,
         # Sorted, so that two concurrent requests insert in one order and cannot deadlock.
         [
             {"registration_id": registration.id, "person_id": person_id}

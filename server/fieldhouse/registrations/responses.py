@@ -1,4 +1,4 @@
-"""Responses built from the rows of select_registration_details and select_agenda."""
+"""Responses built from the rows of list_registration_details and of the agenda."""
 
 from collections.abc import Collection, Sequence
 from typing import Any
@@ -11,7 +11,6 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.clock import get_current_time
-from fieldhouse.errors import NotFoundError
 from fieldhouse.registrations.cancellation import check_member_cancellation, get_cancel_deadline
 from fieldhouse.registrations.lifecycle import ENDED_STATUSES, get_effective_status
 from fieldhouse.registrations.models import Participant, Registration
@@ -22,7 +21,7 @@ from fieldhouse.registrations.pricing import (
 from fieldhouse.registrations.queries import (
     NOT_MANAGED_MESSAGE,
     can_manage_registration,
-    select_registration_details,
+    list_registration_details,
 )
 from fieldhouse.registrations.resumption import can_accept_offer, can_resume
 from fieldhouse.registrations.schemas.registrations import (
@@ -43,12 +42,8 @@ async def load_registration_responses(
     session: AsyncSession, principal: Principal, registration_ids: Collection[UUID]
 ) -> list[RegistrationResponse]:
     """Return the responses in household order, or raise NotFoundError if none is visible."""
-    rows = await session.execute(
-        select_registration_details(principal).where(Registration.id.in_(registration_ids))
-    )
-    responses = await build_registration_responses(session, principal, rows.all())
-    if not responses:
-        raise NotFoundError
+    rows = await list_registration_details(session, principal, registration_ids)
+    responses = await build_registration_responses(session, principal, rows)
     return sorted(responses, key=lambda response: response.participants[0].color_index)
 
 

@@ -115,7 +115,7 @@ async def test_icalendar_syntax_in_a_title_stays_text(session, branch, child, fe
 
 
 @pytest.mark.parametrize("meeting_count", [1, 30])
-async def test_feed_runs_four_statements(
+async def test_feed_runs_three_statements(
     session, branch, child, fetch_events, record_statements, meeting_count
 ):
     program = await create_program(session, branch, start_times=list_weekly_times(meeting_count))
@@ -124,4 +124,4 @@ async def test_feed_runs_four_statements(
     with record_statements() as statements:
         await fetch_events()
 
-    assert len(statements) == 4
+    assert len(statements) == 3

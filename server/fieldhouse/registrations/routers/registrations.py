@@ -4,12 +4,9 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.catalog.models import Occurrence
-from fieldhouse.clock import get_current_time
 from fieldhouse.dependencies import DatabaseSession
-from fieldhouse.pagination import Page, PageQuery, fetch_page
-from fieldhouse.registrations.agenda import select_agenda
-from fieldhouse.registrations.models import Registration
+from fieldhouse.pagination import Page, PageQuery
+from fieldhouse.registrations.agenda import fetch_agenda_page
 from fieldhouse.registrations.queries import fetch_registration_page
 from fieldhouse.registrations.responses import (
     build_registration_responses,
@@ -47,12 +44,7 @@ async def get_registration(
 async def list_schedule(
     query: Annotated[PageQuery, Query()], principal: CurrentPrincipal, session: DatabaseSession
 ) -> Page[ScheduleItem]:
-    page = await fetch_page(
-        session,
-        select_agenda(principal, ends_after=get_current_time()),
-        query=query,
-        sort_key=(Occurrence.starts_at, Occurrence.id, Registration.id),
-    )
+    page = await fetch_agenda_page(session, principal, query)
     items = [
         build_schedule_item(row.Registration, row.Occurrence, row.waitlist_position)
         for row in page.rows
