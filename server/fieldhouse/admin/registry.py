@@ -21,6 +21,7 @@ from fieldhouse.admin.registrations.rosters import RosterView
 from fieldhouse.admin.registrations.signed_forms import SignedFormView
 from fieldhouse.admin.registrations.views import RegistrationView, RentalView
 from fieldhouse.admin.staff.incidents import IncidentView
+from fieldhouse.admin.staff.safety_sheet_log import SafetySheetLogView
 from fieldhouse.admin.staff.tasks import TaskView
 from fieldhouse.admin.timetable.classes import ClassView
 from fieldhouse.admin.timetable.events import EventView
@@ -55,5 +56,6 @@ VIEWS: list[type[RecordView[Any]] | type[PageView]] = [
     MembershipTypeView,
     AdminAccountView,
     AuditLogView,
+    SafetySheetLogView,
     OwnAccountView,
 ]
