@@ -4,6 +4,8 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.formatting import format_date_time
+from fieldhouse.i18n import _
 from fieldhouse.incidents.models import Incident, IncidentNote, IncidentStatus
 
 
@@ -34,4 +36,26 @@ async def record_follow_up(
             new_status=new_status,
             idempotency_key=idempotency_key,
         )
+    )
+
+
+async def record_revision(session: AsyncSession, incident: Incident) -> None:
+    """Copy the text of `incident` to a note before its reporter replaces it. Reopen it if closed.
+
+    `incident.branch` and `incident.reporter.person` must be loaded.
+    """
+    lines = (
+        _("Revised the report. The earlier version said:"),
+        format_date_time(incident.occurred_at, incident.branch.timezone),
+        incident.location,
+        incident.people_involved,
+        incident.description,
+    )
+    await record_follow_up(
+        session,
+        incident=incident,
+        author_id=incident.reporter_id,
+        author_name=incident.reporter.person.full_name,
+        text="\n".join(str(line) for line in lines if line),
+        status=IncidentStatus.OPEN if incident.status is IncidentStatus.CLOSED else None,
     )

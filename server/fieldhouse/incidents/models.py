@@ -29,7 +29,7 @@ class IncidentStatus(StrEnum):
 
 
 class Incident(Entity):
-    """A report as it was submitted. Only its status changes afterwards."""
+    """A submitted report. Once its reporter has had a response, only its status changes."""
 
     __tablename__ = "incidents"
     __table_args__ = (

@@ -5,6 +5,7 @@ import pytest
 
 from dev.factories.attendance import create_staffed_occurrence
 from dev.factories.branches import create_branch
+from dev.factories.catalog import create_event, create_staff_assignment
 from dev.factories.uploads import create_file_content, create_upload
 from fieldhouse.clock import get_current_time
 from tests.support.incidents import list_incident_ids, post_incident
@@ -33,6 +34,28 @@ async def test_report_belongs_to_the_branch_of_its_session(session, volunteer_cl
     response = await post_incident(volunteer_client, sessionId=str(occurrence.id))
 
     assert response.json()["branchId"] == str(other_branch.id)
+
+
+async def test_volunteer_can_report_for_an_assigned_event(
+    session, branch, volunteer_client, volunteer
+):
+    [occurrence] = (await create_event(session, branch, starts_in=timedelta(0))).occurrences
+    await create_staff_assignment(session, occurrence, volunteer)
+
+    response = await post_incident(volunteer_client, sessionId=str(occurrence.id))
+
+    assert response.json()["sessionTitle"] == "Family Movie Night"
+
+
+async def test_report_is_accepted_after_its_session_is_cancelled(
+    session, branch, volunteer_client, volunteer
+):
+    occurrence = await create_staffed_occurrence(session, branch, assignees=[volunteer])
+    occurrence.cancelled_at = get_current_time()
+
+    response = await post_incident(volunteer_client, sessionId=str(occurrence.id))
+
+    assert response.status_code == 201
 
 
 async def test_volunteer_must_choose_a_session(volunteer_client):
