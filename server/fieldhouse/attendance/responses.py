@@ -23,6 +23,7 @@ def build_session_response(staff_session: StaffSession) -> SessionResponse:
         ends_at=occurrence.ends_at,
         timezone=occurrence.offering.branch.timezone,
         is_assigned=staff_session.is_assigned,
+        has_roster=staff_session.has_roster,
         participant_count=staff_session.participant_count,
         marked_count=staff_session.marked_count,
         submitted_at=staff_session.submitted_at,

@@ -49,8 +49,8 @@ class SafetySheetSet:
 
 
 def get_access_window(staff_session: StaffSession) -> AccessWindow | None:
-    """Return when the caller may read the safety sheets, or None without an assignment."""
-    if not staff_session.is_assigned:
+    """Return when the caller may read the safety sheets, or None if they never may."""
+    if not (staff_session.is_assigned and staff_session.has_roster):
         return None
     occurrence = staff_session.occurrence
     return AccessWindow(occurrence.starts_at - ACCESS_MARGIN, occurrence.ends_at + ACCESS_MARGIN)

@@ -42,11 +42,13 @@ class SessionResponse(ResponseModel):
     ends_at: datetime
     timezone: str
     is_assigned: bool
+    # False for an event.
+    has_roster: bool
     participant_count: int
     marked_count: int
     submitted_at: datetime | None
     edit_deadline: datetime
-    # Null when the caller is not assigned.
+    # Null when the caller is not assigned or has_roster is false.
     safety_sheet_window: AccessWindowResponse | None
 
 

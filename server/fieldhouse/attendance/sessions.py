@@ -22,6 +22,10 @@ from fieldhouse.registrations.models import Participant, Registration
 ASSIGNED_LIST_RANGE = timedelta(days=8)
 BRANCH_LIST_RANGE = timedelta(days=2)
 
+# An event has tickets instead of a roster. It is listed so that an incident can refer to it.
+ROSTER_KINDS = (OfferingKind.CLASS, OfferingKind.PROGRAM)
+LISTED_KINDS = (*ROSTER_KINDS, OfferingKind.EVENT)
+
 _PARTICIPANT_COUNT = (
     select(func.count())
     .join_from(Participant, Registration)
@@ -35,13 +39,17 @@ _MARKED_COUNT = _PARTICIPANT_COUNT.join(
 
 @dataclass(frozen=True)
 class StaffSession:
-    """A class or program meeting, with its space, offering and branch loaded."""
+    """A class, program meeting or event, with its space, offering and branch loaded."""
 
     occurrence: Occurrence
     is_assigned: bool
     participant_count: int
     marked_count: int
     submitted_at: datetime | None
+
+    @property
+    def has_roster(self) -> bool:
+        return self.occurrence.offering.kind in ROSTER_KINDS
 
 
 def build_assignment_condition(principal: Principal) -> ColumnElement[bool]:
@@ -63,6 +71,7 @@ async def list_current_sessions(session: AsyncSession, principal: Principal) -> 
     return await _load_sessions(
         session,
         principal,
+        Offering.kind.in_(LISTED_KINDS),
         _build_range_condition(ASSIGNED_LIST_RANGE),
         or_(build_assignment_condition(principal), _build_range_condition(BRANCH_LIST_RANGE)),
     )
@@ -71,8 +80,10 @@ async def list_current_sessions(session: AsyncSession, principal: Principal) -> 
 async def find_staff_sessions(
     session: AsyncSession, principal: Principal, occurrence_ids: Collection[UUID]
 ) -> dict[UUID, StaffSession]:
-    """Return those of `occurrence_ids` that `principal` may see."""
-    staff_sessions = await _load_sessions(session, principal, Occurrence.id.in_(occurrence_ids))
+    """Return those of `occurrence_ids` that have a roster and that `principal` may see."""
+    staff_sessions = await _load_sessions(
+        session, principal, Offering.kind.in_(ROSTER_KINDS), Occurrence.id.in_(occurrence_ids)
+    )
     return {staff_session.occurrence.id: staff_session for staff_session in staff_sessions}
 
 
@@ -105,7 +116,6 @@ async def _load_sessions(
         .join(Occurrence.offering)
         .outerjoin(RosterSubmission, RosterSubmission.occurrence_id == Occurrence.id)
         .where(
-            Offering.kind.in_([OfferingKind.CLASS, OfferingKind.PROGRAM]),
             Occurrence.cancelled_at.is_(None),
             build_scope_condition(principal),
             *conditions,

@@ -19,6 +19,7 @@ function createSessions(): SessionResponse[] {
     createSession({ id: 'tomorrow', title: 'Wednesday camp', startsInHours: 30 }),
     createSession({ id: 'thursday', title: 'Thursday camp', startsInHours: 48 }),
     createSession({ id: 'unassigned', title: 'Branch camp', isAssigned: false }),
+    createSession({ id: 'event', title: 'Open day at camp', hasRoster: false }),
   ]
 }
 

@@ -10,12 +10,12 @@ export function isOnDay({ startsAt, timezone }: SessionResponse, dayOffset: numb
   return getCalendarDate(startsAt, timezone) === addDays(getToday(timezone), dayOffset)
 }
 
-/** Returns the assigned sessions of `period`, then the branch's, each with the nearest first. */
+/** Returns the assigned rosters of `period`, then the branch's, each with the nearest first. */
 export function filterSessions(
   sessions: SessionResponse[],
   period: SessionPeriod,
 ): SessionResponse[] {
-  const matches = sessions.filter((session) => getPeriod(session) === period)
+  const matches = sessions.filter((session) => session.hasRoster && getPeriod(session) === period)
   if (period === 'past') matches.reverse()
   // The response covers whole days of the branch's sessions only from yesterday to tomorrow.
   const isOnCoveredDay = (session: SessionResponse) =>

@@ -35,6 +35,7 @@ export function createSession({
     endsAt: getTime(1),
     timezone: 'America/Chicago',
     isAssigned: true,
+    hasRoster: true,
     participantCount: 3,
     markedCount: 0,
     submittedAt: null,

@@ -22,7 +22,7 @@ export function useRosterPrefetch(): void {
   useEffect(() => {
     if (!sessions || !fulfilledTimeStamp) return
     for (const session of sessions) {
-      if (session.isAssigned && (isOnDay(session, 0) || isOnDay(session, 1))) {
+      if (session.isAssigned && session.hasRoster && (isOnDay(session, 0) || isOnDay(session, 1))) {
         dispatch(prefetchSession(session, fulfilledTimeStamp))
       }
     }
