@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { TaskResponse } from '../../api/generated'
 import { createTask } from '../../testing/factories/staff'
-import { pressButton } from '../../testing/familyScreens'
-import { mockPendingResponse, mockResponse } from '../../testing/mockApi'
+import { pressButton } from '../../testing/interactions'
+import { mockPendingResponse, mockRefusal, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { TaskDetailScreen } from './TaskDetailScreen'
 
@@ -38,6 +38,16 @@ test('a failed item update is reverted', async () => {
 
   await screen.findByText(/Something went wrong/)
   expect(getSecondItem()).not.toBeChecked()
+})
+
+test('a task that was completed elsewhere offers Reopen after a refused item update', async () => {
+  await renderTask()
+  mockRefusal('PATCH /tasks/:id/items/:itemId', 409, { code: 'task_done', message: 'Reopen it.' })
+  mockResponse('GET /tasks/:id', createTask(COMPLETION))
+
+  fireEvent.press(getSecondItem())
+
+  expect(await screen.findByText('Reopen task')).toBeOnTheScreen()
 })
 
 test('a completed task shows its completion time', async () => {

@@ -27,6 +27,8 @@ export function TaskItemList({ task }: Props) {
     const { error } = await updateItem({ id: task.id, itemId, taskItemUpdate: { done } })
     if (error) {
       optimisticUpdate.undo()
+      // The server may have applied the update, or the task may have changed elsewhere.
+      dispatch(api.util.invalidateTags(['task']))
       showSnackbar(getErrorMessage(error))
     }
   }
