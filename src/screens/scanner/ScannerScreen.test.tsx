@@ -10,7 +10,7 @@ import {
   createScanResponse,
 } from '../../testing/factories/staff'
 import { createFakePlatformServices } from '../../testing/fakePlatformServices'
-import { fillField, pressButton } from '../../testing/familyScreens'
+import { fillField, pressButton } from '../../testing/interactions'
 import { mockPendingResponse, mockResponse, mockRoute } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { ScannerScreen } from './ScannerScreen'

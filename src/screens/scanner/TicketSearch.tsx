@@ -47,6 +47,7 @@ export function TicketSearch({ event, header, scan, onAdmit, onFocus }: Props) {
         autoCapitalize="words"
         autoCorrect={false}
         clearButtonMode="while-editing"
+        maxLength={100}
         returnKeyType="search"
         value={text}
         onChangeText={setText}
