@@ -2030,6 +2030,7 @@ export type SessionResponse = {
   endsAt: string
   timezone: string
   isAssigned: boolean
+  hasRoster: boolean
   participantCount: number
   markedCount: number
   submittedAt: string | null
