@@ -1,4 +1,4 @@
-import { act, cleanup, waitFor } from '@testing-library/react-native'
+import { act, cleanupAsync, waitFor } from '@testing-library/react-native'
 
 import { api, type UserResponse } from '../api/generated'
 import { createAppRuntime, type AppRuntime } from '../redux/store'
@@ -48,7 +48,7 @@ export async function startRuntime({
 
 /** Ends the app's process: only what its services have stored remains. */
 export async function stopRuntime(): Promise<void> {
-  cleanup()
+  await cleanupAsync()
   currentRuntime?.persistor.pause()
   await currentRuntime?.persistor.flush()
   currentRuntime?.store.dispatch(api.util.resetApiState())

@@ -1,6 +1,6 @@
 import '@testing-library/react-native/dont-cleanup-after-each'
 
-import { cleanup, configure } from '@testing-library/react-native'
+import { cleanupAsync, configure } from '@testing-library/react-native'
 import { i18n } from '../i18n'
 import { FakeWebSocket } from './FakeWebSocket'
 
@@ -15,7 +15,7 @@ configure({ asyncUtilTimeout: 20_000 })
 
 // Replaces the library's automatic cleanup, which yields to the event loop before it unmounts.
 // Navigator and list timers that are due would then update the tree outside `act`.
-afterEach(cleanup)
+afterEach(cleanupAsync)
 
 beforeEach(() => i18n.changeLanguage('en'))
 
