@@ -9,15 +9,15 @@ export function createLocalStorage(namespace: string): KeyValueStorage {
     getItem: async (key) => localStorage.getItem(prefix + key),
     setItem: async (key, value) => localStorage.setItem(prefix + key, value),
     removeItem: async (key) => localStorage.removeItem(prefix + key),
-    clear: async () =>
-      Object.keys(localStorage)
-        .filter((key) => key.startsWith(prefix))
-        .forEach((key) => localStorage.removeItem(key)),
   }
 }
 
 export const tokenStorage: TokenStorage = {
   getTokens: async () => JSON.parse(localStorage.getItem(TOKENS_KEY) ?? 'null'),
   setTokens: async (tokens) => localStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)),
-  clearTokens: async () => localStorage.removeItem(TOKENS_KEY),
+  async clearTokens() {
+    localStorage.removeItem(TOKENS_KEY)
+    // The navigator reads the address bar, and on a phone the next session starts at Home.
+    history.replaceState(null, '', '/')
+  },
 }

@@ -43,7 +43,6 @@ export type KeyValueStorage = {
   getItem(key: string): Promise<string | null>
   setItem(key: string, value: string): Promise<void>
   removeItem(key: string): Promise<void>
-  clear(): Promise<void>
 }
 
 export type Connectivity = {

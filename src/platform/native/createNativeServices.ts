@@ -21,7 +21,6 @@ import { ScannerView } from './ScannerView'
 import { createTokenStorage } from './tokenStorage'
 
 export function createNativeServices(): PlatformServices {
-  // A separate database, because its entries must survive keyValueStorage.clear() at sign-out.
   const installationStorage = createAsyncStorage('installation')
   const keychain = createKeychain(installationStorage)
 

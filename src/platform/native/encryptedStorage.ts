@@ -29,10 +29,6 @@ export function createEncryptedStorage(keychain: Keychain): KeyValueStorage {
       const store = await openStore()
       store.remove(key)
     },
-    async clear() {
-      const store = await openStore()
-      store.clearAll()
-    },
   }
 }
 
