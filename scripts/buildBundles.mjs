@@ -2,9 +2,11 @@
 import { execFileSync } from 'node:child_process'
 import { mkdirSync, readFileSync, statSync } from 'node:fs'
 import path from 'node:path'
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js'
 
 const OUTPUT_DIRECTORY = 'build'
 const MAX_BYTECODE_BYTES = 7_500_000
+const MIN_TIME_ZONE_RULE_YEARS = 2
 const FORBIDDEN_SOURCE = /^(dev|e2e|src\/testing)\/|node_modules\/(react-native-web|react-dom)\//
 // These bundles are inspected, never installed, so any HTTPS address will do.
 const API_URL = process.env.FIELDHOUSE_API_URL ?? 'https://fieldhouse.invalid'
@@ -68,6 +70,16 @@ function checkSize(bytecodePath) {
   }
 }
 
+function checkTimeZoneRules() {
+  // After its last bundled transition, a zone stays on one offset all year.
+  const transitionTimes = moment.tz.names().flatMap((name) => moment.tz.zone(name).untils)
+  const lastTransition = moment(Math.max(...transitionTimes.filter(Number.isFinite)))
+  if (lastTransition.diff(moment(), 'years') < MIN_TIME_ZONE_RULE_YEARS) {
+    throw new Error(`Upgrade moment-timezone: its bundled rules end in ${lastTransition.year()}`)
+  }
+}
+
+checkTimeZoneRules()
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true })
 for (const platform of ['ios', 'android']) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.jsbundle`)

@@ -1,5 +1,5 @@
 // This build holds zone rules for five years either side of the package's release, at 6% of the
-// full build's size.
+// full build's size. `npm run build:bundles` fails when they are about to run out.
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range'
 import { i18n } from '../i18n'
 
