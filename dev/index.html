@@ -22,6 +22,11 @@
         height: 100%;
         overflow: clip;
       }
+      /* Text in a row shrinks by default in CSS, but not in a phone's Yoga layout. */
+      :where([dir='auto']) {
+        flex-shrink: 0;
+        max-width: 100%;
+      }
     </style>
   </head>
   <body>

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import type { ClassSession } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { Button, ScreenFooter, useOfflineReason } from '../../components'
 import { formatDate, formatTime } from '../../formatting'
+import { spacing } from '../../theme'
 import type { ClassAction } from './ClassActionSheet'
 import { isWaitlisted } from './classTags'
 
@@ -39,21 +41,31 @@ export function ClassDetailFooter({ classSession, onAction }: Props) {
 
   return (
     <ScreenFooter>
-      {(!hasBookings || canAddPerson) && (
-        <Button
-          label={getBookLabel()}
-          disabledReason={closedReason ?? offlineReason}
-          onPress={() => onAction('book')}
-        />
-      )}
-      {hasBookings && (
-        <Button
-          variant="outline"
-          label={bookings.every(isWaitlisted) ? t('leaveWaitlist') : t('cancelBooking')}
-          disabledReason={canCancel ? offlineReason : bookings[0].cancelDisabledReason}
-          onPress={() => onAction('cancel')}
-        />
-      )}
+      <View style={styles.buttons}>
+        {(!hasBookings || canAddPerson) && (
+          <Button
+            label={getBookLabel()}
+            disabledReason={closedReason ?? offlineReason}
+            onPress={() => onAction('book')}
+            style={styles.button}
+          />
+        )}
+        {hasBookings && (
+          <Button
+            variant="outline"
+            label={bookings.every(isWaitlisted) ? t('leaveWaitlist') : t('cancelBooking')}
+            disabledReason={canCancel ? offlineReason : bookings[0].cancelDisabledReason}
+            onPress={() => onAction('cancel')}
+            style={styles.button}
+          />
+        )}
+      </View>
     </ScreenFooter>
   )
 }
+
+const styles = StyleSheet.create({
+  // Side by side where they fit, so that the snackbar covers neither.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+})

@@ -10,7 +10,7 @@ export function EarlierClassesToggle({ count, expanded, onChange }: Props) {
   const { t } = useTranslation('classes')
   return (
     <Row onPress={() => onChange(!expanded)} style={styles.row}>
-      <Text variant="bodySmallMedium" color="textSecondary">
+      <Text variant="bodySmallMedium" color="textSecondary" style={styles.label}>
         {expanded ? t('hideEarlier') : t('showEarlier', { count })}
       </Text>
       <Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
@@ -20,4 +20,5 @@ export function EarlierClassesToggle({ count, expanded, onChange }: Props) {
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', gap: spacing.xs },
+  label: { flexShrink: 1 },
 })
