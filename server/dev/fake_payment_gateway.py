@@ -39,6 +39,8 @@ class Outage(StrEnum):
     UNREACHABLE = "unreachable"
     # Every call has its effect and then raises.
     RESPONSE_LOST = "response_lost"
+    # Every call has its effect and then blocks until the caller's timeout cancels it.
+    NO_RESPONSE = "no_response"
 
 
 _BRAND_BY_FIRST_DIGIT = {
@@ -117,6 +119,8 @@ class FakePaymentGateway:
         await asyncio.sleep(self.latency_seconds / 2)
         if outage == Outage.RESPONSE_LOST:
             raise TimeoutError("simulated outage: the response was lost")
+        if outage == Outage.NO_RESPONSE:
+            await asyncio.Event().wait()
 
 
 def _convert_charge(charge: LedgerCharge) -> ChargeResult:

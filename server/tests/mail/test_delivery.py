@@ -1,49 +1,18 @@
 """Delivery from the outbox through fastapi-mail to a local SMTP server."""
 
-import asyncio
 from datetime import timedelta
-from email import message_from_bytes, policy
 from functools import partial
-from types import SimpleNamespace
 
 import pytest
-from aiosmtpd.smtp import SMTP
 from sqlalchemy import select
 
+from dev.smtp_server import REFUSED_RECIPIENT, SmtpServer
 from fieldhouse.config import MailSettings
 from fieldhouse.i18n import Language, _
 from fieldhouse.mail import delivery
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.mail.outbox import enqueue_mail
 from fieldhouse.mail.smtp import SmtpMailSender
-
-REFUSED_RECIPIENT = "refused@example.org"
-
-
-class SmtpServer:
-    def __init__(self):
-        self.port = 0
-        self.messages = []
-
-    @property
-    def recipients(self):
-        return [message["To"].addresses[0].addr_spec for message in self.messages]
-
-    async def start_listening(self):
-        handler = SimpleNamespace(handle_DATA=self.handle_message)
-        self._server = await asyncio.get_running_loop().create_server(
-            lambda: SMTP(handler, hostname="localhost"), "127.0.0.1", self.port
-        )
-        self.port = self._server.sockets[0].getsockname()[1]
-
-    def stop_listening(self):
-        self._server.close()
-
-    async def handle_message(self, _server, _session, envelope):
-        if REFUSED_RECIPIENT in envelope.rcpt_tos:
-            return "550 No such user"
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
 
 
 @pytest.fixture
