@@ -9,6 +9,7 @@ from sqlalchemy import func, select
 
 from fieldhouse import main
 from fieldhouse.dependencies import DatabaseSession
+from tests.support.admin import AdminClient
 from tests.support.server_process import find_free_port
 
 BUSY_MESSAGE = "Fieldhouse is busy right now. Please try again in a moment."
@@ -107,6 +108,16 @@ async def test_refused_connection_returns_503(create_client, head, app_without_d
     response = await create_client(head, app=app_without_database).get("/me")
 
     assert (response.status_code, response.headers["retry-after"]) == (503, "1")
+
+
+async def test_back_office_without_a_database_shows_the_busy_message(app_without_database):
+    transport = ASGITransport(app_without_database, raise_app_exceptions=False)
+
+    async with AdminClient(transport=transport, base_url="http://localhost") as client:
+        response = await client.sign_in("admin@example.org")
+
+    assert response.status_code == 503
+    assert BUSY_MESSAGE in response.text
 
 
 async def test_exhausted_pool_returns_503(create_client, create_test_app, head, monkeypatch):

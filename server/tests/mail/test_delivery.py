@@ -82,6 +82,20 @@ async def test_subject_keeps_its_accents(smtp_server, queue_mail, deliver_mail):
     assert smtp_server.messages[0]["Subject"] == "Restablece tu contraseña de Fieldhouse"
 
 
+async def test_line_break_in_a_subject_adds_no_header(session, smtp_server, deliver_mail):
+    text = _("Payment failed: {description}", description='="Camp" <b>\r\nBcc: other@example.org')
+    enqueue_mail(
+        session, recipient="dana@example.org", language=Language.ENGLISH, subject=text, body=text
+    )
+    await session.commit()
+
+    await deliver_mail()
+
+    assert (
+        smtp_server.messages[0]["Subject"] == 'Payment failed: ="Camp" <b> Bcc: other@example.org'
+    )
+
+
 @pytest.mark.parametrize("recipient", [REFUSED_RECIPIENT, "not an address"])
 async def test_bad_address_does_not_block_later_mail(
     smtp_server, queue_mail, deliver_mail, recipient

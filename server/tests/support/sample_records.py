@@ -1,0 +1,80 @@
+"""The records that the requests of sample_requests.py refer to."""
+
+from datetime import timedelta
+
+from dev.factories import billing, catalog, checkout, health, rentals
+from dev.factories.attendance import create_staffed_occurrence
+from dev.factories.branches import create_branch_update
+from dev.factories.forms import build_question, create_required_form
+from dev.factories.households import create_child, create_person
+from dev.factories.incidents import create_incident
+from dev.factories.notifications import create_notification
+from dev.factories.staff_tasks import create_task
+from dev.factories.uploads import create_upload
+from dev.factories.users import create_user
+from fieldhouse.catalog.models import QuestionType
+from fieldhouse.incidents.models import IncidentPhoto
+
+
+def get_record_ids(records):
+    return {name: str(record.id) for name, record in records.items()}
+
+
+async def create_branch_records(session, settings, branch, *, assignees):
+    """Create, by name, the records that belong to no household."""
+    reporter = assignees[0]
+    program_photo = await create_upload(session, settings, reporter)
+    incident_photo = await create_upload(session, settings, reporter)
+    program = await catalog.create_program(session, branch, photo_id=program_photo.id)
+    questions = [build_question("notes", QuestionType.TEXT)]
+    space = await catalog.create_space(session, branch)
+    await rentals.create_rental_terms(session, space)
+    return {
+        "branch": branch,
+        "update": await create_branch_update(session, branch),
+        "class": await catalog.create_class(session, branch),
+        "event": await catalog.create_event(session, branch, starts_in=timedelta(hours=1)),
+        "camp": await catalog.create_program(session, branch, starts_in=timedelta(days=30)),
+        "program": program,
+        "program_photo": program_photo,
+        "form": await create_required_form(session, program, questions=questions),
+        "space": space,
+        "extra": await rentals.create_extra(session, space),
+        "occurrence": await create_staffed_occurrence(session, branch, assignees=assignees),
+        "incident": await create_incident(
+            session, reporter, photos=[IncidentPhoto(upload=incident_photo, index=0)]
+        ),
+        "incident_photo": incident_photo,
+    }
+
+
+async def create_household_records(session, settings, gateway, head, branch_records):
+    """Create, by name, the records that are private to the household of `head`."""
+    household = head.person.household
+    child = await create_child(session, household)
+    adult = await create_person(session, household, first_name="Marcus")
+    card = await billing.create_card(session, head)
+    invoice = await billing.create_open_invoice(session, head, amount_cents=4500)
+    immunization_file = await create_upload(session, settings, head)
+    return {
+        "child": child,
+        "sibling": await create_child(session, household, age=6, first_name="Theo"),
+        "adult": adult,
+        "adult_user": await create_user(session, adult, can_book_for_dependents=True),
+        "contact": await health.create_contact(session, child, is_pickup=True),
+        "immunization": await health.create_immunization(session, child, upload=immunization_file),
+        "immunization_file": immunization_file,
+        "new_upload": await create_upload(session, settings, head),
+        "notification": await create_notification(session, head),
+        "card": card,
+        "invoice": invoice,
+        "payment": await billing.create_card_payment(
+            session, gateway, invoice, card, amount_cents=500
+        ),
+        "hold": await checkout.create_hold(session, branch_records["program"], head, [child]),
+        "purchase": await checkout.create_paid_registration(
+            session, gateway, branch_records["camp"], card, [head.person, child]
+        ),
+        "task": (task := await create_task(session, head, item_texts=["Front desk"])),
+        "task_item": task.items[0],
+    }

@@ -1,0 +1,254 @@
+"""One valid request for each API operation, with a value in every field.
+
+`$name` stands for the id of a record that tests/support/sample_records.py creates.
+"""
+
+import json
+from copy import deepcopy
+from functools import reduce
+from operator import getitem
+from pathlib import Path
+from string import Template
+from urllib.parse import quote, urlencode
+
+from dev.factories.uploads import create_file_content
+
+OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
+OPENAPI = json.loads(OPENAPI_PATH.read_bytes())
+OPERATIONS = {
+    operation["operationId"]: operation | {"method": method.upper(), "path": path}
+    for path, operations in OPENAPI["paths"].items()
+    for method, operation in operations.items()
+}
+
+_NOW = "2027-01-12T15:00:00Z"
+_KEY = {"Idempotency-Key": "request-1"}
+_CLIENT = {"client_id": "fieldhouse-app"}
+_REFRESH = _CLIENT | {"grant_type": "refresh_token", "refresh_token": "$refresh_token"}
+_PAGE = {"cursor": "", "limit": 10}
+_FILTERS = {"branchId": ["$branch"], "category": ["sports"], "search": "ball"}
+_CATALOG = _PAGE | _FILTERS | {"dateFrom": "2027-01-12", "dateTo": "2027-03-01"}
+_CHILD = {"person_id": "$child"}
+_HOLD = {"id": "$hold"}
+_PARTICIPANTS = {"participants": [{"personId": "$child", "quantity": 1}], "joinWaitlist": False}
+_SLOT = {"startsAt": "2027-01-16T20:00:00Z", "hourCount": 2, "extraIds": ["$extra"]}
+_IMMUNIZATION = {"vaccine": "MMR", "date": "2022-05-09", "fileUrl": "/uploads/$new_upload"}
+_PERSON = {
+    "firstName": "Mia",
+    "lastName": "Whitfield",
+    "dateOfBirth": "2018-03-04",
+    "relationship": "child",
+    "gender": "Girl",
+}
+_HEALTH = {
+    "allergies": ["Peanuts"],
+    "medications": [{"name": "Albuterol", "dose": "2 puffs"}],
+    "conditions": "Asthma",
+}
+_CONTACT = {
+    "name": "Ruth Okafor",
+    "phone": "(312) 555-0177",
+    "relationship": "Aunt",
+    "isEmergency": True,
+    "isPickup": True,
+    "otherPersonIds": ["$sibling"],
+}
+_SIGNATURE = {
+    "personId": "$child",
+    "formId": "$form",
+    "version": 1,
+    "answers": {"notes": "None"},
+    "signedName": "Dana Whitfield",
+}
+_RENTAL = {
+    "spaceId": "$space",
+    "purpose": "Birthday party",
+    "headcount": 10,
+    "paymentOption": "deposit",
+    "expectedTotalCents": 8500,
+    "cardId": "$card",
+}
+_CARD = {
+    "number": "4242424242424242",
+    "expMonth": 12,
+    "expYear": 2030,
+    "securityCode": "123",
+    "postalCode": "60601",
+    "shouldSave": True,
+}
+_MARK = {
+    "clientId": "3f0c1c1e-6a51-4a53-9d0b-0d6d3c5b7a10",
+    "sessionId": "$occurrence",
+    "personId": "$child",
+    "mark": "present",
+    "takenAt": _NOW,
+    "pickupAdultId": "$contact",
+}
+_INCIDENT = {
+    "sessionId": "$occurrence",
+    "type": "injury",
+    "occurredAt": _NOW,
+    "location": "Gym",
+    "peopleInvolved": "One child",
+    "description": "Scraped a knee.",
+    "photoUrls": ["/uploads/$new_upload"],
+}
+
+# An operation without input needs no entry.
+SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
+    "issueTokens": {"form": _REFRESH | {"code": "1", "code_verifier": "2", "redirect_uri": "3"}},
+    "refreshTokens": {"form": _REFRESH},
+    "revokeToken": {
+        "form": _CLIENT | {"token": "$refresh_token", "token_type_hint": "refresh_token"}
+    },
+    "updateMe": {"json": {"homeBranchId": "$branch", "language": "es"}},
+    "listBranchUpdates": {"query": _PAGE},
+    "getBranchUpdate": {"path": {"id": "$update"}},
+    "createPerson": {"json": _PERSON},
+    "getPerson": {"path": _CHILD},
+    "updatePerson": {"path": _CHILD, "json": _PERSON},
+    "removePerson": {"path": {"person_id": "$sibling"}},
+    "updatePersonPermissions": {
+        "path": {"person_id": "$adult"},
+        "json": {"canBookForDependents": False},
+    },
+    "listNotifications": {"query": _PAGE},
+    "markNotificationRead": {"path": {"id": "$notification"}},
+    "updateNotificationPreference": {
+        "path": {"category": "bookings"},
+        "json": {"isAlertEnabled": False, "isMailEnabled": False},
+    },
+    "registerDevice": {"json": {"token": "device-token"}},
+    "uploadFile": {"multipart": {"file": "photo.jpg"}},
+    "getHealthRecord": {"path": _CHILD},
+    "updateHealthRecord": {"path": _CHILD, "json": _HEALTH},
+    "createContact": {"path": _CHILD, "json": _CONTACT},
+    "updateContact": {"path": {"contact_id": "$contact"}, "json": _CONTACT},
+    "deleteContact": {
+        "path": {"contact_id": "$contact"},
+        "query": {"otherPersonIds": ["$sibling"]},
+    },
+    "createImmunization": {"path": _CHILD, "json": _IMMUNIZATION},
+    "updateImmunization": {"path": {"immunization_id": "$immunization"}, "json": _IMMUNIZATION},
+    "deleteImmunization": {"path": {"immunization_id": "$immunization"}},
+    "downloadImmunizationFile": {
+        "path": {"immunization_id": "$immunization", "upload_id": "$immunization_file"}
+    },
+    "listPrograms": {"query": _CATALOG | {"age": 9, "personId": "$child"}},
+    "getProgram": {"path": {"id": "$program"}},
+    "downloadProgramPhoto": {"path": {"id": "$program", "upload_id": "$program_photo"}},
+    "listEvents": {"query": _CATALOG | {"minPriceCents": 0, "maxPriceCents": 5000}},
+    "getEvent": {"path": {"id": "$event"}},
+    "listClasses": {
+        "query": _FILTERS
+        | {"date": "2027-01-13", "instructor": ["Priya"], "timeOfDay": ["morning"]}
+    },
+    "getClass": {"path": {"id": "$class"}},
+    "getClassFilterOptions": {"query": {"branchId": ["$branch"]}},
+    "listEligibility": {"path": {"id": "$program"}},
+    "listRegistrations": {"query": _PAGE | {"period": "upcoming"}},
+    "createRegistrations": {"header": _KEY, "json": _PARTICIPANTS | {"refId": "$class"}},
+    "getRegistration": {"path": {"id": "$purchase"}},
+    "listSchedule": {"query": _PAGE},
+    "updateParticipants": {"path": _HOLD, "json": _PARTICIPANTS},
+    "getCheckout": {"path": _HOLD},
+    "completeCheckout": {
+        "header": _KEY,
+        "path": _HOLD,
+        "json": {"expectedTotalCents": 4000, "cardId": "$card"},
+    },
+    "signForms": {"path": _HOLD, "json": {"responses": [_SIGNATURE]}},
+    "confirmHealth": {"path": _HOLD, "json": {"participants": [_HEALTH | {"personId": "$child"}]}},
+    "cancelRegistration": {"path": {"id": "$purchase"}},
+    "withdrawParticipant": {"path": _CHILD | {"id": "$purchase"}},
+    "listSpaces": {"query": _PAGE | {"branchId": "$branch", "type": "gym"}},
+    "getSpace": {"path": {"id": "$space"}},
+    "listSpaceAvailability": {
+        "path": {"id": "$space"},
+        "query": {"dateFrom": "2027-01-16", "dayCount": 7},
+    },
+    "getRentalQuote": {"path": {"id": "$space"}, "query": _SLOT},
+    "createRental": {"header": _KEY, "json": _SLOT | _RENTAL},
+    "listInvoices": {"query": _PAGE},
+    "getInvoice": {"path": {"invoice_id": "$invoice"}},
+    "listPayments": {"query": _PAGE},
+    "createPayment": {
+        "header": _KEY,
+        "json": {"invoiceIds": ["$invoice"], "amountCents": 4000, "cardId": "$card"},
+    },
+    "getPayment": {"path": {"payment_id": "$payment"}},
+    "createCard": {"json": _CARD},
+    "deleteCard": {"path": {"card_id": "$card"}},
+    "getRoster": {"path": {"id": "$occurrence"}},
+    "getSafetySheets": {"path": {"id": "$occurrence"}},
+    "submitRoster": {"path": {"id": "$occurrence"}, "json": {"submittedAt": _NOW}},
+    "syncMarks": {"json": {"marks": [_MARK]}},
+    "listIncidents": {"query": _PAGE | {"status": "open"}},
+    "createIncident": {"header": _KEY, "json": _INCIDENT},
+    "getIncident": {"path": {"id": "$incident"}},
+    "createIncidentNote": {
+        "header": _KEY,
+        "path": {"id": "$incident"},
+        "json": {"text": "Called her father.", "status": "closed"},
+    },
+    "downloadIncidentPhoto": {"path": {"id": "$incident", "upload_id": "$incident_photo"}},
+    "listTasks": {"query": _PAGE | {"status": "open"}},
+    "getTask": {"path": {"id": "$task"}},
+    "updateTask": {"path": {"id": "$task"}, "json": {"status": "done"}},
+    "updateTaskItem": {"path": {"id": "$task", "item_id": "$task_item"}, "json": {"done": True}},
+    "getScannerEvent": {"path": {"id": "$event"}},
+    "listScannerTickets": {"path": {"id": "$event"}, "query": _PAGE | {"search": "Dana"}},
+    "scanTicket": {"header": _KEY, "path": {"id": "$event"}, "json": {"code": "ticket-code"}},
+}
+
+
+def list_fields(value, key_path=()):
+    """Return the key path and the value of every leaf of `value`."""
+    if not isinstance(value, dict | list):
+        return [(key_path, value)]
+    items = value.items() if isinstance(value, dict) else enumerate(value)
+    return [field for key, item in items for field in list_fields(item, (*key_path, key))]
+
+
+def format_key_path(key_path):
+    return ".".join(map(str, key_path))
+
+
+def replace_field(request, key_path, value):
+    request = deepcopy(request)
+    reduce(getitem, key_path[:-1], request)[key_path[-1]] = value
+    return request
+
+
+def build_request(operation_id, record_ids):
+    return json.loads(Template(json.dumps(SAMPLE_REQUESTS[operation_id])).substitute(record_ids))
+
+
+async def send_request(client, operation_id, request):
+    """Encode `request` here, because httpx refuses to encode a lone surrogate."""
+    operation = OPERATIONS[operation_id]
+    path_values = {
+        name: quote(str(value), safe="", errors="surrogatepass")
+        for name, value in request.get("path", {}).items()
+    }
+    url = f"{operation['path'].format_map(path_values)}?{_encode_form(request.get('query', {}))}"
+    headers = {
+        name: value.encode(errors="surrogatepass")
+        for name, value in request.get("header", {}).items()
+    }
+    content = files = None
+    if "json" in request:
+        content, headers["Content-Type"] = json.dumps(request["json"]), "application/json"
+    elif "form" in request:
+        content = _encode_form(request["form"])
+        headers["Content-Type"] = "application/x-www-form-urlencoded"
+    elif "multipart" in request:
+        file_name = str(request["multipart"]["file"]).encode(errors="replace").decode()
+        files = {"file": (file_name, create_file_content())}
+    return await client.request(
+        operation["method"], url, headers=headers, content=content, files=files
+    )
+
+
+def _encode_form(values):
+    return urlencode(values, doseq=True, errors="surrogatepass")
