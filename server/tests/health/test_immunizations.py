@@ -1,9 +1,12 @@
 import asyncio
+from datetime import date
 
 from dev.factories.health import create_immunization
 from dev.factories.households import create_person
 from dev.factories.uploads import create_file_content, create_upload
 from dev.factories.users import create_household_head, create_user
+from fieldhouse.health.immunizations import MAX_IMMUNIZATIONS_PER_PERSON
+from fieldhouse.health.models import Immunization
 
 MMR = {"vaccine": "MMR", "date": "2022-05-09"}
 
@@ -98,3 +101,14 @@ async def test_same_dose_with_another_file_is_a_new_record(client, session, sett
     second = await client.post(path, json=MMR | {"fileUrl": f"/uploads/{upload.id}"})
 
     assert first.json()["id"] != second.json()["id"]
+
+
+async def test_create_past_the_limit_returns_409(client, session, child):
+    session.add_all(
+        Immunization(person_id=child.id, vaccine="Tdap", date=date(2022, 5, 9))
+        for _ in range(MAX_IMMUNIZATIONS_PER_PERSON)
+    )
+
+    response = await client.post(f"/persons/{child.id}/immunizations", json=MMR)
+
+    assert response.status_code == 409
