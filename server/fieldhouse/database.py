@@ -41,6 +41,11 @@ SessionFactory = async_sessionmaker[AsyncSession]
 COMPILED_STATEMENT_CACHE_SIZE = 1000
 PREPARED_STATEMENT_CACHE_SIZE = 300
 
+# Planner settings for short statements on cached data. With the defaults, PostgreSQL starts to
+# prefer parallel scans of whole tables as they grow, and starting a worker alone takes longer
+# than the index scan.
+PLANNER_SETTINGS = {"random_page_cost": "1.1", "max_parallel_workers_per_gather": "0", "jit": "off"}
+
 # Shorter than the app's 20-second request timeout, so that the app receives the 503.
 POOL_TIMEOUT_SECONDS = 15
 

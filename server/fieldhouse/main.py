@@ -24,7 +24,12 @@ from fieldhouse.calendars.routers.subscription import router as calendar_subscri
 from fieldhouse.catalog.router import router as catalog_router
 from fieldhouse.checkout.router import router as checkout_router
 from fieldhouse.config import Settings
-from fieldhouse.database import POOL_TIMEOUT_SECONDS, create_engine, create_session_factory
+from fieldhouse.database import (
+    PLANNER_SETTINGS,
+    POOL_TIMEOUT_SECONDS,
+    create_engine,
+    create_session_factory,
+)
 from fieldhouse.error_handlers import register_error_handlers
 from fieldhouse.health.routers.contacts import router as contacts_router
 from fieldhouse.health.routers.immunizations import router as immunizations_router
@@ -97,6 +102,7 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        connect_args={"server_settings": PLANNER_SETTINGS},
     )
     # A database restart closes the pooled connections too, and the listener detects it first.
     event_listener = EventListener(str(settings.database_url), on_disconnect=engine.dispose)

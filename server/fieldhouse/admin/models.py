@@ -12,11 +12,12 @@ from fieldhouse.admin.core.search import (
 from fieldhouse.auth.models import HashedToken, User
 from fieldhouse.billing.models import Invoice, Refund
 from fieldhouse.branches.models import Branch, BranchUpdate
+from fieldhouse.catalog.models import Offering
 from fieldhouse.clock import get_current_time
 from fieldhouse.database import Base, Entity
 from fieldhouse.households.models import Household, Person
 from fieldhouse.incidents.models import Incident
-from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.models import FormSignature, Registration
 from fieldhouse.staff_tasks.models import Task
 
 admin_account_branches = Table(
@@ -94,7 +95,10 @@ Index("ix_users_invited", User.person_id, postgresql_where=User.password_hash.is
 Index(None, BranchUpdate.posted_at)
 Index(None, Incident.status, Incident.occurred_at)
 Index(None, Task.status, Task.completed_at)
+Index(None, Offering.ends_at)
+create_search_index("ix_offerings_search", [Offering.title])
 Index(None, Registration.created_at, Registration.id)
+Index(None, FormSignature.sequence)
 Index(None, Invoice.serial_number)
 Index(None, Invoice.status, Invoice.serial_number)
 Index(None, Refund.created_at, Refund.id)

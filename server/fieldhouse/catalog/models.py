@@ -107,11 +107,13 @@ class Offering(Listing):
         CheckConstraint("min_age <= max_age", name="ordered_ages"),
         Index(None, "kind", "branch_id", "starts_at"),
         Index(None, "kind", "starts_at"),
+        Index(None, "kind", "ends_at"),
+        Index(None, "series_id", "ends_at"),
     )
 
     kind: Mapped[OfferingKind]
     branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
-    series_id: Mapped[UUID | None] = mapped_column(ForeignKey("class_series.id"), index=True)
+    series_id: Mapped[UUID | None] = mapped_column(ForeignKey("class_series.id"))
     photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("uploads.id"), index=True)
     # The price of one spot.
     price_cents: Mapped[int] = mapped_column(default=0)
@@ -138,6 +140,7 @@ class Occurrence(Entity):
     __tablename__ = "occurrences"
     __table_args__ = (
         CheckConstraint("starts_at < ends_at", name="positive_duration"),
+        Index(None, "space_id", "starts_at"),
         ExcludeConstraint(
             ("space_id", "="),
             (text("tstzrange(starts_at, ends_at)"), "&&"),

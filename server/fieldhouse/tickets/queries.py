@@ -50,8 +50,8 @@ async def list_todays_events(
             scope,
             Offering.kind == OfferingKind.EVENT,
             Occurrence.cancelled_at.is_(None),
-            Occurrence.starts_at < now + MAX_DAY_LENGTH,
-            Occurrence.ends_at > now - MAX_DAY_LENGTH,
+            Offering.starts_at < now + MAX_DAY_LENGTH,
+            Offering.ends_at > now - MAX_DAY_LENGTH,
         )
         .options(
             contains_eager(Occurrence.offering).joinedload(Offering.branch),

@@ -67,7 +67,7 @@ class RosterView(RecordView[Offering], model=Offering):
 
     def sort_query(self, stmt: Select[Any], request: Request) -> Select[Any]:
         if request.query_params.get("when") == "past":
-            return stmt.order_by(Offering.starts_at.desc(), Offering.id)
+            return stmt.order_by(Offering.ends_at.desc(), Offering.id)
         return super().sort_query(stmt, request)
 
     async def load_details(self, context: AdminContext, record: Offering) -> dict[str, Any]:
