@@ -4,7 +4,8 @@ import type { HouseholdResponse } from '../../api/generated'
 import { createHousehold, createPersonDetail } from '../../testing/factories/family'
 import { mockRefusal, mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
-import { fillField, openPerson, pickDate, pressButton } from '../../testing/familyScreens'
+import { openPerson } from '../../testing/familyScreens'
+import { fillField, pickDate, pressButton } from '../../testing/interactions'
 
 function openFamily(overrides: Partial<HouseholdResponse> = {}) {
   mockResponse('GET /household', createHousehold(overrides))

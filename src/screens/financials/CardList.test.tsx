@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { createCard } from '../../testing/factories/billing'
 import { fillCardForm } from '../../testing/fillCardForm'
+import { pressButton } from '../../testing/interactions'
 import { mockRefusal, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { CardList } from './CardList'
@@ -9,10 +10,6 @@ import { CardList } from './CardList'
 async function renderList(cards = [createCard()]) {
   mockResponse('GET /cards', cards)
   await renderWithProviders(<CardList />)
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 test('marks an expired card', async () => {

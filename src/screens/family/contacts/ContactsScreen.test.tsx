@@ -4,7 +4,8 @@ import type { ContactResponse } from '../../../api/generated'
 import { createContact } from '../../../testing/factories/family'
 import { createPerson } from '../../../testing/factories/users'
 import { mockResponse } from '../../../testing/mockApi'
-import { fillField, openPerson, pressButton } from '../../../testing/familyScreens'
+import { openPerson } from '../../../testing/familyScreens'
+import { fillField, pressButton } from '../../../testing/interactions'
 
 const theo = createPerson({ id: 'person-theo', firstName: 'Theo' })
 

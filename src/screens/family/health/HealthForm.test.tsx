@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native'
 
 import { createHealthRecord, createPersonDetail } from '../../../testing/factories/family'
 import { mockResponse, type RecordedRequest } from '../../../testing/mockApi'
-import { fillField, openPerson, pressButton } from '../../../testing/familyScreens'
+import { openPerson } from '../../../testing/familyScreens'
+import { fillField, pressButton } from '../../../testing/interactions'
 
 let requests: RecordedRequest[]
 

@@ -4,7 +4,8 @@ import { HttpResponse } from 'msw'
 import { createImmunization } from '../../../testing/factories/family'
 import { createPickedFile, type FakePlatformServices } from '../../../testing/fakePlatformServices'
 import { mockPendingResponse, mockRefusal, mockResponse, mockRoute } from '../../../testing/mockApi'
-import { fillField, openPerson, pickDate, pressButton } from '../../../testing/familyScreens'
+import { openPerson } from '../../../testing/familyScreens'
+import { fillField, pickDate, pressButton } from '../../../testing/interactions'
 
 const UPLOAD = { url: '/uploads/upload-1' }
 
