@@ -24,6 +24,7 @@ export function createPreviewServices(): PlatformServices {
     pushService: device.pushService,
     imagePicker: createImagePicker(device),
     documentPicker,
+    draftFiles: { setFiles: async () => undefined, getCopy: (file) => file },
     fileViewer: {
       openPdf: async ({ content }) => window.open(URL.createObjectURL(content)) !== null,
       deleteFile: async ({ uri }) => URL.revokeObjectURL(uri),

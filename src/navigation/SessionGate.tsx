@@ -2,6 +2,7 @@ import { useAppSelector } from '../redux/hooks'
 import { OfflineSync } from '../redux/OfflineSync'
 import { useTokenRevocation } from '../redux/useTokenRevocation'
 import { useSafetySheetExpiry } from '../screens/attendance/safety/useSafetySheetExpiry'
+import { useDraftPhotoStorage } from '../screens/incidents/report/useDraftPhotoStorage'
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen'
 import { AppNavigator } from './AppNavigator'
 import { LaunchScreen } from './LaunchScreen'
@@ -12,8 +13,9 @@ type Props = { linking: AppLinkingOptions }
 
 export function SessionGate({ linking }: Props) {
   const status = useAppSelector((state) => state.session.status)
-  // Encrypted data outlives an expired session, so this runs without one too.
+  // Encrypted data outlives an expired session, so these run without one too.
   useSafetySheetExpiry()
+  useDraftPhotoStorage()
   useTokenRevocation()
   if (status === 'restoring') return <LaunchScreen />
   if (status !== 'active') return <WelcomeScreen hasSessionExpired={status === 'expired'} />

@@ -15,6 +15,7 @@ export type PlatformServices = {
   pushService: PushService
   imagePicker: ImagePicker
   documentPicker: DocumentPicker
+  draftFiles: DraftFiles
   fileViewer: FileViewer
   DateTimePicker: ComponentType<DateTimePickerProps>
   brightness: Brightness
@@ -114,6 +115,14 @@ export type DocumentPicker = {
   pickDocument(): Promise<PickResult>
   /** Offers JPEG and PNG files. Needs no permission. */
   pickImageFile(): Promise<PickResult>
+}
+
+/** Copies of a draft's picked files, which neither the system nor `clearFiles` deletes. */
+export type DraftFiles = {
+  /** Copies each of `files` and deletes all other copies. It does not reject. */
+  setFiles(files: readonly PickedFile[]): Promise<void>
+  /** Returns `file` with the URI of its copy. */
+  getCopy(file: PickedFile): PickedFile
 }
 
 export type FileViewer = {

@@ -4,7 +4,6 @@ import { v4 as createUuid } from 'uuid'
 import type { IncidentType } from '../api/generated'
 import type { CalendarDate } from '../formatting'
 import type { PickedFile } from '../platform/PlatformServices'
-import { sessionEnded } from './session'
 
 export type IncidentFormValues = {
   type: IncidentType | null
@@ -19,8 +18,8 @@ export type IncidentFormValues = {
 }
 
 /**
- * Each edit replaces `idempotencyKey`. An unchanged report is therefore created once, even when it
- * is sent again after a restart, and an edited one is never answered with its earlier version.
+ * `idempotencyKey` lasts as long as the draft, so a report that is sent again after a lost response
+ * creates no second incident. The server applies any edits to the first one.
  */
 type IncidentDraft = { values: IncidentFormValues; idempotencyKey: string }
 
@@ -32,15 +31,13 @@ export const incidentDraftSlice = createSlice({
       prepare: (values: IncidentFormValues) => ({
         payload: { values, idempotencyKey: createUuid() },
       }),
-      reducer: (_draft, action: PayloadAction<IncidentDraft>) => action.payload,
+      reducer: (draft, { payload }: PayloadAction<IncidentDraft>) => ({
+        values: payload.values,
+        idempotencyKey: draft?.idempotencyKey ?? payload.idempotencyKey,
+      }),
     },
     incidentDraftCleared: () => null,
   },
-  extraReducers: (builder) =>
-    // The end of a session deletes every picked file from the device.
-    builder.addCase(sessionEnded, (draft) => {
-      if (draft) draft.values.photos = []
-    }),
 })
 
 export const { incidentDraftChanged, incidentDraftCleared } = incidentDraftSlice.actions

@@ -35,6 +35,7 @@ export function createFakePlatformServices() {
     pushService: createMockPushService(),
     imagePicker: { takePhoto: mockPicker(), pickPhoto: mockPicker() },
     documentPicker: { pickDocument: mockPicker(), pickImageFile: mockPicker() },
+    draftFiles: { setFiles: mockAsync(undefined), getCopy: jest.fn((file: PickedFile) => file) },
     fileViewer: {
       openPdf: mockAsync(true),
       deleteFile: mockAsync(undefined),

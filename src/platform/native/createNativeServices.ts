@@ -10,6 +10,7 @@ import { createBrightness } from './brightness'
 import { requestCameraPermission } from './cameraPermission'
 import { createConnectivity } from './connectivity'
 import { documentPicker } from './documentPicker'
+import { draftFiles } from './draftFiles'
 import { createEncryptedStorage } from './encryptedStorage'
 import { fileViewer } from './fileViewer'
 import { imagePicker } from './imagePicker'
@@ -35,6 +36,7 @@ export function createNativeServices(): PlatformServices {
     pushService: createPushService(installationStorage),
     imagePicker,
     documentPicker,
+    draftFiles,
     fileViewer,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
     brightness: createBrightness(),

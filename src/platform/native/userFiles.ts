@@ -16,6 +16,11 @@ const EXTENSIONS: Record<string, string> = {
 export async function storePickedFile(file: Omit<PickedFile, 'formDataPart'>): Promise<PickedFile> {
   const path = await createFilePath(file.mimeType)
   await FileSystem.mv(file.uri, path)
+  return buildPickedFile(file, path)
+}
+
+/** Returns `file` with `path` as its location. */
+export function buildPickedFile(file: Omit<PickedFile, 'formDataPart'>, path: string): PickedFile {
   const uri = toFileUri(path)
   return { ...file, uri, formDataPart: { uri, name: file.name, type: file.mimeType } }
 }
@@ -37,10 +42,14 @@ export async function clearUserFiles(): Promise<void> {
   }
 }
 
-async function createFilePath(mimeType: string): Promise<string> {
-  if (!(await FileSystem.exists(USER_FILES_DIRECTORY))) {
-    await FileSystem.mkdir(USER_FILES_DIRECTORY)
+export async function ensureDirectory(path: string): Promise<void> {
+  if (!(await FileSystem.exists(path))) {
+    await FileSystem.mkdir(path)
   }
+}
+
+async function createFilePath(mimeType: string): Promise<string> {
+  await ensureDirectory(USER_FILES_DIRECTORY)
   return `${USER_FILES_DIRECTORY}/${generateUuid()}${EXTENSIONS[mimeType] ?? ''}`
 }
 

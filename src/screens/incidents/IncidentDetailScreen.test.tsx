@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import type { IncidentResponse } from '../../api/generated'
 import { createIncident, createIncidentNote } from '../../testing/factories/staff'
-import { fillField, pressButton } from '../../testing/familyScreens'
+import { fillField, pressButton } from '../../testing/interactions'
 import { mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { IncidentDetailScreen } from './IncidentDetailScreen'

@@ -2,19 +2,18 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { ConfirmSheet } from '../../../components'
-import { useAppDispatch } from '../../../redux/hooks'
-import { incidentDraftCleared } from '../../../redux/incidentDraft'
+import { useClearDraft } from './useClearDraft'
 
 type Props = { visible: boolean; onClose: () => void }
 
 export function DiscardDraftSheet({ visible, onClose }: Props) {
   const { t } = useTranslation(['incidents', 'common'])
   const navigation = useNavigation()
-  const dispatch = useAppDispatch()
+  const clearDraft = useClearDraft()
 
   function discardDraft() {
     onClose()
-    dispatch(incidentDraftCleared())
+    clearDraft()
     navigation.goBack()
   }
 

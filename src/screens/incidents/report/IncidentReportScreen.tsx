@@ -2,20 +2,19 @@ import { useState } from 'react'
 import { FormProvider } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { useMe } from '../../../api/MeContext'
 import { Button, Header, IconButton, Notice, Screen, useOfflineReason } from '../../../components'
 import { DiscardDraftSheet } from './DiscardDraftSheet'
 import { IncidentFields } from './IncidentFields'
 import { useIncidentForm } from './useIncidentForm'
 import { useIncidentSubmission } from './useIncidentSubmission'
+import { useReportTimeZone } from './useReportTimeZone'
 
 export function IncidentReportScreen() {
   const { t } = useTranslation('incidents')
-  const { staffBranch, homeBranch } = useMe()
-  const { timezone } = staffBranch ?? homeBranch
+  const timeZone = useReportTimeZone()
   const offlineReason = useOfflineReason()
-  const { form, hasDraft } = useIncidentForm(timezone)
-  const { submitReport, progress, errorMessage } = useIncidentSubmission(form, timezone)
+  const { form, hasDraft } = useIncidentForm(timeZone)
+  const { submitReport, progress, errorMessage } = useIncidentSubmission(form, timeZone)
   const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false)
   const { isSubmitting } = form.formState
   return (
@@ -51,7 +50,7 @@ export function IncidentReportScreen() {
         </>
       }>
       <FormProvider {...form}>
-        <IncidentFields timeZone={timezone} uploadProgress={progress} />
+        <IncidentFields timeZone={timeZone} uploadProgress={progress} />
       </FormProvider>
       <DiscardDraftSheet
         visible={isDiscardSheetOpen}

@@ -7,14 +7,15 @@ import { applyFieldErrors, getErrorMessage, isRefusal } from '../../../api/error
 import { useCreateIncidentMutation } from '../../../api/generated'
 import { useAttachmentUpload, useSnackbar } from '../../../components'
 import { combineDateAndTime } from '../../../formatting'
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks'
-import { incidentDraftCleared, type IncidentFormValues } from '../../../redux/incidentDraft'
+import { useAppSelector } from '../../../redux/hooks'
+import type { IncidentFormValues } from '../../../redux/incidentDraft'
+import { useClearDraft } from './useClearDraft'
 
 /** Uploads the draft's photos, creates the incident and opens it. A failure keeps the draft. */
 export function useIncidentSubmission(form: UseFormReturn<IncidentFormValues>, timeZone: string) {
   const { t } = useTranslation('incidents')
   const navigation = useNavigation()
-  const dispatch = useAppDispatch()
+  const clearDraft = useClearDraft()
   const showSnackbar = useSnackbar()
   const draft = useAppSelector((state) => state.encrypted.incidentDraft)
   const { uploadAttachments, progress } = useAttachmentUpload()
@@ -40,14 +41,14 @@ export function useIncidentSubmission(form: UseFormReturn<IncidentFormValues>, t
       finishReport(incident.id)
     } catch (error) {
       if (applyFieldErrors(error, form)) return
-      // A photo that the system removed from its cache fails like a lost connection.
+      // A photo whose file is missing fails like a lost connection.
       const isUploadFailure = photoUrls === undefined && !isRefusal(error)
       setErrorMessage(isUploadFailure ? t('report.uploadFailed') : getErrorMessage(error))
     }
   }
 
   function finishReport(incidentId: string) {
-    dispatch(incidentDraftCleared())
+    clearDraft()
     showSnackbar(t('report.sent'))
     // The user can leave while the request is in flight.
     if (navigation.isFocused()) {
