@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { SessionResponse } from '../../api/generated'
+import { mockRoster } from '../../testing/attendanceScreens'
 import { createRoster, createSession, createVolunteer } from '../../testing/factories/attendance'
-import { mockResponse } from '../../testing/mockApi'
+import { mockRefusal, mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { SessionListScreen } from './SessionListScreen'
@@ -48,6 +49,23 @@ test('the assigned rosters of today and tomorrow download from Home', async () =
     '/sessions/today/roster',
     '/sessions/tomorrow/roster',
   ])
+})
+
+test('a session is tagged as saved once its roster and safety sheets are stored', async () => {
+  mockRoster()
+
+  await renderApp({ me: createVolunteer(), target: 'attendance' })
+
+  expect(await screen.findByText('Saved offline')).toBeOnTheScreen()
+})
+
+test('a session whose safety sheets failed to download says so', async () => {
+  mockRoster()
+  mockRefusal('GET /sessions/:id/safety-sheets', 500, { code: 'server_error', message: 'Sorry.' })
+
+  await renderApp({ me: createVolunteer(), target: 'attendance' })
+
+  expect(await screen.findByText('Saved without safety sheets')).toBeOnTheScreen()
 })
 
 test('a failed list can be retried', async () => {

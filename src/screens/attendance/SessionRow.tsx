@@ -9,8 +9,10 @@ import {
   selectMarkedCount,
   selectQueuedMarks,
   selectRoster,
+  selectSheetSet,
 } from '../../redux/attendance/selectors'
 import { useAppSelector } from '../../redux/hooks'
+import { getSheetAccess } from './safety/getSheetAccess'
 
 type Props = { session: SessionResponse }
 
@@ -20,6 +22,7 @@ export function SessionRow({ session }: Props) {
   const { id, title, room, startsAt, endsAt, timezone, participantCount, submittedAt } = session
   const markedCount = useAppSelector((state) => selectMarkedCount(state, session))
   const isStored = useAppSelector((state) => selectRoster(state, id) !== undefined)
+  const hasSheets = useAppSelector((state) => selectSheetSet(state, id) !== undefined)
   const hasQueuedChanges = useAppSelector(
     (state) => selectQueuedMarks(state, id).length > 0 || selectIsSubmissionQueued(state, id),
   )
@@ -30,11 +33,19 @@ export function SessionRow({ session }: Props) {
     return { label: t('roster.progress', { markedCount, totalCount: participantCount }) }
   }
 
+  function getStorageTag(): TagProps {
+    const access = getSheetAccess(session, Date.now())
+    const needsSheets = access === 'early' || access === 'open'
+    return needsSheets && !hasSheets
+      ? { label: t('sessions.storedWithoutSheets'), icon: 'cellphone-information' }
+      : { label: t('sessions.stored'), icon: 'cellphone-check' }
+  }
+
   const tags = [getProgressTag()]
   if (hasQueuedChanges) {
     tags.push({ label: t('sync.waiting'), tone: 'warning', icon: 'cloud-sync-outline' })
   } else if (isStored) {
-    tags.push({ label: t('sessions.stored'), icon: 'cellphone-check' })
+    tags.push(getStorageTag())
   }
 
   return (
