@@ -1,5 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
-
 import type { PersonDetailResponse } from '../api/generated'
 import { createHousehold, createPersonDetail } from './factories/family'
 import { mockResponse } from './mockApi'
@@ -10,20 +8,4 @@ export function openPerson(overrides: Partial<PersonDetailResponse> = {}) {
   mockResponse('GET /household', createHousehold({ persons: [person] }))
   mockResponse('GET /persons/:id', person)
   return renderApp({ target: `family/${person.id}` })
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name })
-  await act(async () => {
-    fireEvent.press(button)
-  })
-}
-
-export async function fillField(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text)
-}
-
-export async function pickDate(label: RegExp, date: string): Promise<void> {
-  await pressButton(label)
-  fireEvent.changeText(screen.getByTestId('date-time-input'), `${date}T00:00`)
 }
