@@ -78,6 +78,7 @@ async def create_rental_request(
         extra_ids=[extra.id for extra in extras],
         payment_option=payment_option,
         expected_total_cents=MAX_AMOUNT_CENTS,
+        expected_due_on_approval_cents=MAX_AMOUNT_CENTS,
         card_id=card.id if card else None,
     )
     rental = await request_rental(session, request, has_gateway=card is not None)

@@ -15,7 +15,8 @@ from fieldhouse.catalog.eligibility import RuleViolation, check_membership, rais
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.scheduling import lock_spaces, update_offering_span
 from fieldhouse.clock import get_local_date
-from fieldhouse.errors import InvalidInputError
+from fieldhouse.errors import ConflictError, InvalidInputError
+from fieldhouse.formatting import format_currency
 from fieldhouse.households.models import Person
 from fieldhouse.households.queries import lock_persons
 from fieldhouse.i18n import _
@@ -42,8 +43,9 @@ class RentalRequest:
     headcount: int
     extra_ids: Collection[UUID]
     payment_option: PaymentOption
-    # The total that the member saw. A higher total is refused.
+    # The amounts that the member saw. A quote above either is refused.
     expected_total_cents: int
+    expected_due_on_approval_cents: int
     # None when nothing is due on approval or no gateway is configured.
     card_id: UUID | None
 
@@ -109,6 +111,15 @@ def _validate_request(request: RentalRequest, terms: RentalTerms, quote: Quote) 
         )
     currency = terms.space.branch.currency
     ensure_expected_total(quote.total_cents, request.expected_total_cents, currency)
+    due_cents = quote.get_due_on_approval_cents(request.payment_option)
+    if due_cents > request.expected_due_on_approval_cents:
+        raise ConflictError(
+            "price_changed",
+            _(
+                "The amount due on approval is now {amount}. Please review it again.",
+                amount=format_currency(due_cents, currency),
+            ),
+        )
 
 
 async def _get_saved_card_id(session: AsyncSession, request: RentalRequest) -> UUID:

@@ -41,6 +41,7 @@ class RentalCreate(RentalSelection):
     headcount: Annotated[int, Field(ge=1, le=100_000)]
     payment_option: PaymentOption
     expected_total_cents: Annotated[int, Field(ge=0, le=MAX_AMOUNT_CENTS)]
+    expected_due_on_approval_cents: Annotated[int, Field(ge=0, le=MAX_AMOUNT_CENTS)]
     card_id: UUID | None = None
 
 

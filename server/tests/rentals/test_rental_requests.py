@@ -25,7 +25,12 @@ async def test_registration_carries_the_details_of_the_request(client, session, 
     extra = await create_extra(session, court, name="Scoreboard", price_cents=1500)
 
     response = await post_rental(
-        client, court, card, extraIds=[str(extra.id)], expectedTotalCents=8500
+        client,
+        court,
+        card,
+        extraIds=[str(extra.id)],
+        expectedTotalCents=8500,
+        expectedDueOnApprovalCents=2125,
     )
 
     assert response.json()["rental"] == {
@@ -60,6 +65,12 @@ async def test_request_keeps_its_price_after_a_price_change(client, terms, regis
 
 async def test_total_above_the_one_shown_is_refused(client, terms, court, card):
     terms.hourly_cents = 4000
+
+    assert get_error(await post_rental(client, court, card)) == (409, "price_changed")
+
+
+async def test_deposit_above_the_one_shown_is_refused(client, terms, court, card):
+    terms.deposit_percent = 50
 
     assert get_error(await post_rental(client, court, card)) == (409, "price_changed")
 

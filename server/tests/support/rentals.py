@@ -23,6 +23,7 @@ async def post_rental(client, space, card=None, *, starts_at=None, idempotency_k
         "headcount": 10,
         "paymentOption": "deposit",
         "expectedTotalCents": 7000,
+        "expectedDueOnApprovalCents": 1750,
         "cardId": card and str(card.id),
     }
     return await client.post(

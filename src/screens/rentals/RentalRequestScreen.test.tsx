@@ -45,7 +45,7 @@ beforeEach(() => {
   mockResponse('GET /cards', [createCard()])
 })
 
-test('a request carries the form, the saved card and the total shown', async () => {
+test('a request carries the form, the saved card and the amounts shown', async () => {
   const requests = mockAcceptedRequest()
   await renderRequest()
   await fillForm()
@@ -60,6 +60,7 @@ test('a request carries the form, the saved card and the total shown', async () 
     extraIds: [],
     paymentOption: 'deposit',
     expectedTotalCents: 7000,
+    expectedDueOnApprovalCents: 1750,
     cardId: 'card-visa',
   })
 })

@@ -7,6 +7,7 @@ import {
   useGetRentalQuoteQuery,
   type PaymentOption,
   type RegistrationResponse,
+  type RentalQuote,
   type SpaceDetail,
 } from '../../api/generated'
 import { useIdempotencyKey } from '../../api/useIdempotencyKey'
@@ -47,8 +48,7 @@ export function useRentalRequest({ space, initialTime, onSuccess }: RentalReques
   const quoteQuery = useGetRentalQuoteQuery({ id: space.id, ...time, extraIds })
   // The previous quote stays visible while the next one loads, but only a current one is sent.
   const { data: visibleQuote, currentData: currentQuote } = quoteQuery
-  const dueOnApprovalCents =
-    paymentOption === 'deposit' ? visibleQuote?.depositCents : visibleQuote?.totalCents
+  const dueOnApprovalCents = visibleQuote && getDueOnApprovalCents(visibleQuote, paymentOption)
   const requiresCard = canPayByCard && Boolean(dueOnApprovalCents)
 
   function changeTime(nextTime: RentalTime) {
@@ -69,6 +69,7 @@ export function useRentalRequest({ space, initialTime, onSuccess }: RentalReques
         headcount: Number(values.headcount),
         extraIds,
         expectedTotalCents: currentQuote.totalCents,
+        expectedDueOnApprovalCents: getDueOnApprovalCents(currentQuote, values.paymentOption),
         cardId,
       }
       onSuccess(
@@ -94,4 +95,8 @@ export function useRentalRequest({ space, initialTime, onSuccess }: RentalReques
     submitError,
     submitRequest: form.handleSubmit(sendRequest),
   }
+}
+
+function getDueOnApprovalCents(quote: RentalQuote, paymentOption: PaymentOption): number {
+  return paymentOption === 'deposit' ? quote.depositCents : quote.totalCents
 }
