@@ -1,12 +1,14 @@
 import asyncio
 from datetime import timedelta
+from functools import partial
 
 import pytest
 
 from dev.fake_payment_gateway import Outage
-from fieldhouse.billing.gateway_calls import MISSING_CHARGE_GRACE_PERIOD
+from fieldhouse.billing.card_payments import find_payment_by_idempotency_key
+from fieldhouse.billing.gateway_calls import MISSING_CHARGE_GRACE_PERIOD, look_up_charge
 from fieldhouse.billing.sweeps import send_pending_refunds
-from fieldhouse.checkout.charge_results import resolve_payments
+from fieldhouse.checkout.charge_results import record_checkout_result, resolve_payments
 from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.checkout.offering_changes import cancel_offering
 from fieldhouse.notifications.types import NotificationType
@@ -18,6 +20,7 @@ from tests.support.checkout import (
     post_checkout,
     put_participants,
 )
+from tests.support.races import run_interleaved
 from tests.support.registrations import get_error, post_cancellation
 
 
@@ -41,6 +44,20 @@ async def suspended_hold(client, hold, timeout_card):
     """A hold whose charge has succeeded without the server's knowledge."""
     await post_checkout(client, hold, timeout_card, total_cents=8000, idempotency_key="first")
     return hold
+
+
+@pytest.fixture
+def competing_operations(gateway, head, program, suspended_hold):
+    """Recording the successful charge and cancelling its program, as functions of a session."""
+
+    async def record_success(session):
+        payment = await find_payment_by_idempotency_key(
+            session, user_id=head.id, idempotency_key="first"
+        )
+        result = await look_up_charge(gateway, payment=payment)
+        await record_checkout_result(session, payment=payment, result=result)
+
+    return {"record": record_success, "cancel": partial(cancel_offering, offering_id=program.id)}
 
 
 @pytest.mark.usefixtures("late_charge")
@@ -155,6 +172,19 @@ async def test_charge_that_succeeds_after_the_branch_cancelled_is_refunded(
     await cancel_offering(session, offering_id=program.id)
 
     await resolve_payments(session, gateway)
+    await send_pending_refunds(session, gateway)
+
+    assert (await get_registration(client, suspended_hold))["status"] == "cancelled"
+    assert gateway.ledger.calculate_net_cents() == 0
+
+
+@pytest.mark.parametrize(("first", "second"), [("record", "cancel"), ("cancel", "record")])
+async def test_charge_recorded_while_the_branch_cancels_is_refunded(
+    client, session, session_factory, gateway, suspended_hold, competing_operations, first, second
+):
+    await run_interleaved(
+        session_factory, competing_operations[first], competing_operations[second]
+    )
     await send_pending_refunds(session, gateway)
 
     assert (await get_registration(client, suspended_hold))["status"] == "cancelled"
