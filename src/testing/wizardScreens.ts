@@ -37,3 +37,9 @@ export async function pressControl(label: string | RegExp): Promise<void> {
   await waitFor(() => expect(screen.getByLabelText(label)).toBeEnabled())
   fireEvent.press(screen.getByLabelText(label))
 }
+
+export async function signOpenForm() {
+  fireEvent.press(await screen.findByText(/I have read and agree/))
+  fireEvent.changeText(screen.getByLabelText('Your full name'), 'Dana Whitfield')
+  await pressControl('Sign')
+}

@@ -12,7 +12,7 @@ from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.models import Card
 from fieldhouse.catalog.models import Offering
 from fieldhouse.checkout.confirmation import invoice_registration
-from fieldhouse.checkout.registering import register_participants
+from fieldhouse.checkout.registering import register_for_member, register_participants
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.lifecycle import RegistrationRequest, set_status
 from fieldhouse.registrations.models import Registration, RegistrationStatus
@@ -49,6 +49,18 @@ async def create_paid_registration(
     invoice = await invoice_registration(session, registration, user_id=user.id, is_draft=True)
     set_status(registration, RegistrationStatus.CONFIRMED)
     await create_card_payment(session, gateway, invoice, card)
+    return registration
+
+
+async def create_desk_registration(
+    session: AsyncSession, offering: Offering, persons: Sequence[Person]
+) -> Registration:
+    [registration] = await register_for_member(
+        session,
+        offering_id=offering.id,
+        household_id=persons[0].household_id,
+        quantities={person.id: 1 for person in persons},
+    )
     return registration
 
 

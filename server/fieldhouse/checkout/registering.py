@@ -10,7 +10,12 @@ from fieldhouse.checkout.confirmation import confirm_without_payment
 from fieldhouse.registrations.allocation import allocate_spots
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.models import Registration, RegistrationStatus
-from fieldhouse.registrations.notifications import notify_class_booked, notify_confirmed
+from fieldhouse.registrations.notifications import (
+    notify_class_booked,
+    notify_confirmed,
+    notify_forms_unsigned,
+)
+from fieldhouse.registrations.requirements import load_requirements
 from fieldhouse.tickets.issuing import synchronize_tickets
 
 
@@ -43,7 +48,7 @@ async def register_for_member(
     """Register at the front desk, with an open invoice for any price.
 
     The registration window and unsigned forms do not block it; capacity, eligibility and
-    overlapping times do.
+    overlapping times do. The member is asked to sign those forms in the app.
     """
     request = RegistrationRequest(
         offering_id=offering_id,
@@ -56,4 +61,7 @@ async def register_for_member(
     for registration in registrations:
         if registration.status is RegistrationStatus.PENDING_PAYMENT:
             await confirm_without_payment(session, registration, user_id=None)
+            requirements = await load_requirements(session, registration)
+            if requirements.check_forms(registration.person_ids):
+                await notify_forms_unsigned(session, registration)
     return registrations

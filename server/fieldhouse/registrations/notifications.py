@@ -64,6 +64,16 @@ async def notify_confirmed(
     )
 
 
+async def notify_forms_unsigned(session: AsyncSession, registration: Registration) -> None:
+    await notify_registrants(
+        session,
+        registration,
+        NotificationType.REGISTRATION_CONFIRMED,
+        title=_("Forms to sign: {title}", title=registration.offering.title),
+        body=_("Your spot is confirmed. Please sign the required forms before you come."),
+    )
+
+
 async def notify_class_booked(session: AsyncSession, registration: Registration) -> None:
     """Tell an adult that someone else booked a class for them. Their person must be loaded."""
     offering = registration.offering

@@ -15,7 +15,12 @@ from fieldhouse.clock import get_current_time
 from fieldhouse.errors import ConflictError, NotFoundError
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.models import RegistrationStatus
-from tests.support.checkout import get_registration, list_notification_bodies
+from fieldhouse.registrations.requirements import load_roster_forms
+from tests.support.checkout import (
+    get_registration,
+    list_notification_bodies,
+    post_signature,
+)
 
 
 async def register_at_desk(session, offering, household, persons):
@@ -37,6 +42,37 @@ async def test_registration_with_unsigned_forms_confirms_with_an_open_invoice(
 
     response = await get_registration(client, registration)
     assert (response["status"], response["balanceCents"]) == ("confirmed", 4000)
+
+
+async def test_registration_with_unsigned_forms_asks_the_member_to_sign(
+    client, session, program, household, ava
+):
+    await create_required_form(session, program)
+
+    await register_at_desk(session, program, household, [ava])
+
+    notifications = (await client.get("/notifications")).json()["items"]
+    assert "Forms to sign: Winter Basketball" in [item["title"] for item in notifications]
+
+
+async def test_registration_without_forms_sends_only_the_confirmation(
+    client, session, program, household, ava
+):
+    await register_at_desk(session, program, household, [ava])
+
+    [notification] = (await client.get("/notifications")).json()["items"]
+    assert notification["title"] == "You're signed up: Winter Basketball"
+
+
+async def test_form_signed_after_the_registration_counts_on_the_roster(
+    client, session, program, household, ava
+):
+    form = await create_required_form(session, program)
+    registration = await register_at_desk(session, program, household, [ava])
+
+    await post_signature(client, registration, ava, form)
+
+    assert (await load_roster_forms(session, program.id)).is_complete(ava.id)
 
 
 async def test_registration_is_allowed_after_the_start(session, clock, program, household, ava):

@@ -42,6 +42,7 @@ describe('content', () => {
     ['Accept by Jan 10, 12:00 PM', OFFER],
     ['Your answers are saved', { status: 'draft', canResume: true }],
     ['held for you until', { status: 'pending_payment', holdExpiresAt: '2099-01-10T18:00:00Z' }],
+    ['no need to pay again', { status: 'pending_payment', holdExpiresAt: null }],
     ["we'll book it for you", { status: 'waitlisted' }],
     ['Riverside is reviewing your request', { kind: 'rental', status: 'requested' }],
     ["Riverside couldn't approve", { kind: 'rental', status: 'declined' }],

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import type { RegistrationResponse } from '../../api/generated'
 import { useRegistration } from '../../api/storedQueries'
 import {
   DetailSkeleton,
@@ -20,6 +21,7 @@ import { RegistrationHeading } from './RegistrationHeading'
 import { RegistrationSchedule } from './RegistrationSchedule'
 import { RentalSection } from './RentalSection'
 import { StatusNotice } from './StatusNotice'
+import { UnsignedFormsNotice } from './UnsignedFormsNotice'
 
 export function RegistrationDetailScreen({ route }: ScreenProps<'RegistrationDetail'>) {
   const { t } = useTranslation('registrations')
@@ -32,6 +34,9 @@ export function RegistrationDetailScreen({ route }: ScreenProps<'RegistrationDet
             <ScrollContent onRefresh={query.refetch}>
               <RegistrationHeading registration={registration} />
               <StatusNotice registration={registration} />
+              {canOweForms(registration) && (
+                <UnsignedFormsNotice registrationId={registration.id} />
+              )}
               <RegistrationSchedule registration={registration} />
               <ParticipantList registration={registration} />
               {registration.whatToBring !== '' && (
@@ -60,4 +65,8 @@ export function RegistrationDetailScreen({ route }: ScreenProps<'RegistrationDet
       </QueryView>
     </Screen>
   )
+}
+
+function canOweForms({ kind, status, endsAt }: RegistrationResponse): boolean {
+  return kind === 'program' && status === 'confirmed' && Date.parse(endsAt) > Date.now()
 }

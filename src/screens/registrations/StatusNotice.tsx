@@ -12,6 +12,7 @@ const NOTICE_PROPS = {
   cancelledByBranch: { tone: 'warning' },
   draft: { icon: 'content-save-outline' },
   hold: { tone: 'warning', icon: 'timer-outline' },
+  processing: { icon: 'credit-card-clock-outline' },
   offer: { tone: 'success', icon: 'timer-outline' },
   classWaitlist: { icon: 'bell-outline' },
   waitlist: { icon: 'bell-outline' },
@@ -43,6 +44,7 @@ function getNoticeType(registration: RegistrationResponse): keyof typeof NOTICE_
   if (registration.isCancelledByBranch) return 'cancelledByBranch'
   if (status === 'draft' && registration.canResume) return 'draft'
   if (registration.holdExpiresAt) return 'hold'
+  if (status === 'pending_payment') return 'processing'
   if (registration.waitlistOfferExpiresAt) return 'offer'
   if (status === 'waitlisted' && registration.canCancel) {
     return kind === 'class' ? 'classWaitlist' : 'waitlist'

@@ -7,7 +7,12 @@ import {
   createParticipantForm,
 } from '../../../testing/factories/checkout'
 import { mockRefusal, mockResponse } from '../../../testing/mockApi'
-import { mockCheckout, pressControl, renderCheckout } from '../../../testing/wizardScreens'
+import {
+  mockCheckout,
+  pressControl,
+  renderCheckout,
+  signOpenForm,
+} from '../../../testing/wizardScreens'
 
 const SIGNING_ROUTE = 'POST /registrations/:id/form-responses'
 
@@ -33,12 +38,6 @@ async function openWaiver(...forms: ParticipantForm[]) {
   await renderCheckout(createFormsCheckout(...forms), 'Forms and waivers')
   await pressControl(/^Liability waiver for Ava/)
   await screen.findByLabelText('Your full name')
-}
-
-async function signOpenForm() {
-  fireEvent.press(screen.getByText(/I have read and agree/))
-  fireEvent.changeText(screen.getByLabelText('Your full name'), 'Dana Whitfield')
-  await pressControl('Sign')
 }
 
 test('Next with an unsigned form stays on the step and highlights that form only', async () => {

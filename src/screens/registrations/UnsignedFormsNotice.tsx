@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { Notice, useSnackbar } from '../../components'
+import { spacing } from '../../theme'
+import { useFormSigning } from '../wizard/forms/useFormSigning'
+import { useCheckoutQuery } from '../wizard/useCheckoutQuery'
+
+type Props = { registrationId: string }
+
+/** A confirmed program owes forms when the front desk made the registration or a form changed. */
+export function UnsignedFormsNotice({ registrationId }: Props) {
+  const { t } = useTranslation('wizard')
+  const showSnackbar = useSnackbar()
+  const { query } = useCheckoutQuery(registrationId)
+  const { unsignedKeys, openForm, formSheet } = useFormSigning({
+    registrationId,
+    participants: query.currentData?.participants ?? [],
+    reloadCheckout: query.refetch,
+    onAllSigned: () => showSnackbar(t('forms.allSigned')),
+  })
+
+  return (
+    <>
+      {unsignedKeys.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="file-sign"
+          message={t('forms.unsignedCount', { count: unsignedKeys.length })}
+          action={{ label: t('forms.unsigned'), onPress: () => openForm(unsignedKeys[0]) }}
+          style={styles.notice}
+        />
+      )}
+      {formSheet}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+})

@@ -1,0 +1,59 @@
+import { useState } from 'react'
+
+import {
+  useSignFormsMutation,
+  type CheckoutParticipant,
+  type FormResponseInput,
+} from '../../../api/generated'
+import { FormSheet } from './FormSheet'
+import { listRequiredForms } from './requiredForms'
+
+type Options = {
+  registrationId: string
+  participants: CheckoutParticipant[]
+  reloadCheckout: () => Promise<unknown>
+  onAllSigned?: () => void
+}
+
+/** Opens a form in the returned sheet, and the next unsigned one after each signature. */
+export function useFormSigning(options: Options) {
+  const { registrationId, participants, reloadCheckout, onAllSigned } = options
+  const [signForms, { error, reset: resetError }] = useSignFormsMutation()
+  const [openKey, setOpenKey] = useState<string>()
+  const [signerName, setSignerName] = useState('')
+
+  const requiredForms = participants.flatMap(listRequiredForms)
+  const unsignedKeys = requiredForms.filter(({ form }) => !form.signature).map(({ key }) => key)
+  const currentForm = requiredForms.find(({ key }) => key === openKey)
+
+  // Each signature is saved at once, so a killed app loses at most the open form.
+  async function signForm(response: FormResponseInput) {
+    const formResponsesCreate = { responses: [response] }
+    const result = await signForms({ id: registrationId, formResponsesCreate })
+    if (result.error) return
+    await reloadCheckout()
+    const nextKey = unsignedKeys.find((key) => key !== openKey)
+    setSignerName(response.signedName)
+    setOpenKey(nextKey)
+    if (nextKey === undefined) onAllSigned?.()
+  }
+
+  function closeForm() {
+    setOpenKey(undefined)
+    resetError()
+  }
+
+  const formSheet = currentForm && (
+    <FormSheet
+      // A new version has other questions and needs a new agreement.
+      key={`${currentForm.key}/${currentForm.form.version}`}
+      requiredForm={currentForm}
+      signerName={signerName}
+      error={error}
+      onSign={signForm}
+      onClose={closeForm}
+    />
+  )
+
+  return { unsignedKeys, openForm: setOpenKey, formSheet }
+}
