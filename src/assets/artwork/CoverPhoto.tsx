@@ -1,11 +1,11 @@
 import { Image, StyleSheet } from 'react-native'
 
-import { useImageUri } from '../../components/attachments/useImageUri'
+import { useCoverPhotoUri } from '../../api/useCoverPhotoUri'
 
 type Props = { url: string }
 
 /** Fills its parent with the photo at the API path `url`. A failed download renders nothing. */
 export function CoverPhoto({ url }: Props) {
-  const { uri } = useImageUri({ url, mimeType: 'image/*' })
+  const uri = useCoverPhotoUri(url)
   return uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null
 }

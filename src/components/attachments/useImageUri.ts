@@ -1,18 +1,10 @@
 import { useEffect, useState } from 'react'
 
 import { useApiClient } from '../../api/ApiClientContext'
+import { downloadDataUri } from '../../api/downloadDataUri'
 import { isStoredFile, type Attachment } from './Attachment'
 
 type ImageState = { uri?: string; error?: unknown }
-
-function readDataUri(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader()
-    reader.onload = () => resolve(String(reader.result))
-    reader.onerror = () => reject(reader.error)
-    reader.readAsDataURL(blob)
-  })
-}
 
 /**
  * Returns a URI that `Image` can display. A stored file is downloaded through the API client,
@@ -29,13 +21,10 @@ export function useImageUri(attachment: Attachment): ImageState & { retry(): voi
       return
     }
     let isCurrent = true
-    apiClient
-      .sendRequest<Blob>({ url, responseType: 'blob' })
-      .then(readDataUri)
-      .then(
-        (uri) => isCurrent && setDownload({ uri }),
-        (error: unknown) => isCurrent && setDownload({ error }),
-      )
+    downloadDataUri(apiClient, url).then(
+      (uri) => isCurrent && setDownload({ uri }),
+      (error: unknown) => isCurrent && setDownload({ error }),
+    )
     return () => {
       isCurrent = false
       setDownload({})
