@@ -5,6 +5,7 @@ import { DetailSkeleton, Header, QueryView, Screen } from '../../components'
 import type { ScreenProps } from '../../navigation/params'
 import { OfferingDetails } from '../../offerings/detail/OfferingDetails'
 import { convertEventToOffering } from '../../offerings/Offering'
+import { MoreTicketsRow } from './MoreTicketsRow'
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
   const { t } = useTranslation('events')
@@ -13,7 +14,9 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
     <Screen header={<Header title={t('title')} />}>
       <QueryView query={query} skeleton={<DetailSkeleton hasArtwork />}>
         {(event) => (
-          <OfferingDetails offering={convertEventToOffering(event)} onRefresh={query.refetch} />
+          <OfferingDetails offering={convertEventToOffering(event)} onRefresh={query.refetch}>
+            <MoreTicketsRow event={event} />
+          </OfferingDetails>
         )}
       </QueryView>
     </Screen>

@@ -16,8 +16,8 @@ const MIN_REGULAR_HEIGHT = 700
 export function TicketCard({ pass }: Props) {
   const { t } = useTranslation('tickets')
   const isShortWindow = useWindowDimensions().height < MIN_REGULAR_HEIGHT
-  const { code, scannedAt, holder, ticketNumber, registration } = pass
-  const { title, category, startsAt, meetings, branch, tickets } = registration
+  const { code, scannedAt, holder, ticketNumber, ticketCount, registration } = pass
+  const { title, category, startsAt, meetings, branch } = registration
   const scanTime = scannedAt && formatDateTime(scannedAt, branch.timezone)
   return (
     <PassCard
@@ -29,7 +29,7 @@ export function TicketCard({ pass }: Props) {
         branch.name,
       )}
       holder={holder}
-      caption={t('position', { number: ticketNumber, total: tickets.length })}
+      caption={t('position', { number: ticketNumber, total: ticketCount })}
       tag={
         scanTime
           ? { label: t('scanned', { time: scanTime }), tone: 'success', icon: 'check' }

@@ -23,7 +23,7 @@ type Props<Data> = {
 export function TicketViewer<Data>({ query, getRegistrations }: Props<Data>) {
   const { t } = useTranslation('tickets')
   const openTab = useOpenTab()
-  const listPasses = (data: Data) => getRegistrations(data).flatMap(listTicketPasses)
+  const listPasses = (data: Data) => listTicketPasses(getRegistrations(data))
   return (
     <PassScreen title={t('title')} offlineMessage={t('offline')}>
       <QueryView

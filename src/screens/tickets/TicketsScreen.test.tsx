@@ -46,6 +46,19 @@ test('swiping shows the next ticket', async () => {
   expect(screen.getByText('Ava Whitfield')).toBeOnTheScreen()
 })
 
+test("a registration's tickets are followed by the others for the same event only", async () => {
+  const registration = createEventRegistration()
+  const tickets = [createTicket({ id: 'ticket-later' })]
+  const laterOrder = createEventRegistration({ id: 'registration-2', tickets })
+  const otherEventOrder = createEventRegistration({ id: 'registration-3', refId: 'event-other' })
+  mockResponse('GET /registrations', createPage([registration, laterOrder, otherEventOrder]))
+  mockResponse('GET /registrations/:id', registration)
+
+  await renderApp({ target: TICKETS_TARGET })
+
+  expect(await screen.findByText('Ticket 1 of 3')).toBeOnTheScreen()
+})
+
 test('a scanned ticket shows when it was scanned', async () => {
   mockRegistration({ tickets: [createTicket({ scannedAt: '2099-01-13T17:54:00Z' })] })
 

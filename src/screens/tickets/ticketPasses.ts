@@ -4,20 +4,35 @@ import type {
   TicketResponse,
 } from '../../api/generated'
 
-export type TicketPass = TicketResponse & {
+type HeldTicket = TicketResponse & {
   registration: RegistrationResponse
   holder: RegistrationParticipant
-  /** The 1-based position among the registration's tickets. */
+}
+
+export type TicketPass = HeldTicket & {
+  /** The 1-based position among the `ticketCount` tickets for the same event. */
   ticketNumber: number
+  ticketCount: number
+}
+
+export function listTicketPasses(registrations: RegistrationResponse[]): TicketPass[] {
+  const tickets = registrations.flatMap(listHeldTickets)
+  return tickets.map((ticket) => {
+    const { refId } = ticket.registration
+    const eventTickets = tickets.filter(({ registration }) => registration.refId === refId)
+    return {
+      ...ticket,
+      ticketNumber: eventTickets.indexOf(ticket) + 1,
+      ticketCount: eventTickets.length,
+    }
+  })
 }
 
 /** Returns the registration's tickets in household order. */
-export function listTicketPasses(registration: RegistrationResponse): TicketPass[] {
-  return registration.participants
-    .flatMap((holder) =>
-      registration.tickets
-        .filter(({ personId }) => personId === holder.id)
-        .map((ticket) => ({ ...ticket, registration, holder })),
-    )
-    .map((pass, index) => ({ ...pass, ticketNumber: index + 1 }))
+function listHeldTickets(registration: RegistrationResponse): HeldTicket[] {
+  return registration.participants.flatMap((holder) =>
+    registration.tickets
+      .filter(({ personId }) => personId === holder.id)
+      .map((ticket) => ({ ...ticket, registration, holder })),
+  )
 }
