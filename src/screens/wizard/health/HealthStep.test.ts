@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
+import { emitAppState } from '../../../testing/emitAppState'
 import { createCheckout, createCheckoutParticipant } from '../../../testing/factories/checkout'
+import { createHealthRecord } from '../../../testing/factories/family'
 import { mockResponse } from '../../../testing/mockApi'
 import { mockCheckout, pressControl, renderCheckout } from '../../../testing/wizardScreens'
 
@@ -34,6 +36,19 @@ test('saves an edited record and only confirms the others', async () => {
       { personId: 'person-theo' },
     ],
   })
+})
+
+test('editing starts from a record that changed after the step opened', async () => {
+  await renderCheckout(createCheckout({ step: 'health' }), 'Health details')
+  const health = createHealthRecord({ personId: 'person-ava', allergies: ['Shellfish'] })
+  const participants = [createCheckoutParticipant({ health })]
+  mockCheckout(createCheckout({ step: 'health', participants }))
+  act(() => emitAppState('active'))
+  await screen.findByText('Shellfish')
+
+  await pressControl('Edit health details for Ava')
+
+  expect(screen.getByLabelText('Allergy 1')).toHaveDisplayValue('Shellfish')
 })
 
 test('an allergy of 501 characters shows the limit', async () => {

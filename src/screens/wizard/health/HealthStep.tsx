@@ -27,6 +27,12 @@ export function HealthStep({ wizard }: Props) {
   const form = useForm({ defaultValues: createValuesByPersonId(participants) })
   const { isDirty, isSubmitting } = form.formState
 
+  // Another adult can change a record after the form has taken its default values.
+  function startEditing({ id, health }: CheckoutParticipant) {
+    if (health) form.setValue(id, createHealthFormValues(health))
+    setEditedIds([...editedIds, id])
+  }
+
   // Only edited records are sent, so another adult's change to a different one is kept.
   async function saveHealth(values: HealthFormContext) {
     const healthConfirmationInput = {
@@ -66,7 +72,7 @@ export function HealthStep({ wizard }: Props) {
             key={participant.id}
             participant={participant}
             isEditing={editedIds.includes(participant.id)}
-            onEdit={() => setEditedIds([...editedIds, participant.id])}
+            onEdit={() => startEditing(participant)}
           />
         ))}
       </FormProvider>
