@@ -1,11 +1,16 @@
-import { useState } from 'react'
+import { useState, type ReactNode } from 'react'
 
 import { Chip, ChipRow, FilterSheet } from '../../components'
 import type { Filter } from './Filter'
 
-type Props = { filters: Filter[]; resultLabel: string | undefined }
+type Props = {
+  filters: Filter[]
+  resultLabel?: string
+  /** Chips that apply without a sheet. */
+  children?: ReactNode
+}
 
-export function FilterBar({ filters, resultLabel }: Props) {
+export function FilterBar({ filters, resultLabel, children }: Props) {
   const [openIndex, setOpenIndex] = useState<number | null>(null)
   const openFilter = openIndex === null ? null : filters[openIndex]
 
@@ -22,6 +27,7 @@ export function FilterBar({ filters, resultLabel }: Props) {
             onPress={() => setOpenIndex(index)}
           />
         ))}
+        {children}
       </ChipRow>
       {openFilter && (
         <FilterSheet

@@ -8,7 +8,9 @@ import type { Filter } from './Filter'
 
 const ALL_BRANCHES = 'all'
 
-export function useBranchFilter(): Filter<{ branchId: string[] }> {
+type BranchFilter = Filter<{ branchId: string[] }> & { selectAllBranches: () => void }
+
+export function useBranchFilter(): BranchFilter {
   const { t } = useTranslation('offerings')
   const { homeBranch } = useMe()
   const { data: branches = [homeBranch], error } = useListBranchesQuery()
@@ -25,6 +27,7 @@ export function useBranchFilter(): Filter<{ branchId: string[] }> {
     isDefault: branchId === homeBranch.id,
     params: { branchId: branchId === ALL_BRANCHES ? [] : [branchId] },
     resetValue: () => setSelectedId(undefined),
+    selectAllBranches: () => setSelectedId(ALL_BRANCHES),
     controls: (
       <>
         <ErrorNotice error={error} />

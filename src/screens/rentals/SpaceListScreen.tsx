@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { api, type BranchSummary, type SpaceResponse, type SpaceType } from '../../api/generated'
-import { useMe } from '../../api/MeContext'
+import { api, type SpaceResponse, type SpaceType } from '../../api/generated'
 import { useInfiniteList } from '../../api/useInfiniteList'
 import { CategoryArtwork } from '../../assets/artwork/CategoryArtwork'
-import { Card, CardSkeleton, Chip, ChipRow, EmptyState, QueryList, Screen } from '../../components'
+import { Card, CardSkeleton, Chip, EmptyState, QueryList, Screen } from '../../components'
 import { SegmentHeader } from '../../navigation/SegmentHeader'
-import { BranchChip } from './BranchChip'
+import { FilterBar } from '../../offerings/list/FilterBar'
+import { useBranchFilter } from '../../offerings/list/useBranchFilter'
 import { SpaceSummary } from './SpaceSummary'
 
 const TYPE_OPTIONS: (SpaceType | undefined)[] = [undefined, 'gym', 'pool', 'court', 'room']
@@ -16,12 +16,10 @@ const TYPE_OPTIONS: (SpaceType | undefined)[] = [undefined, 'gym', 'pool', 'cour
 export function SpaceListScreen() {
   const { t } = useTranslation(['rentals', 'common'])
   const navigation = useNavigation()
-  const { homeBranch } = useMe()
-  // Undefined follows the home branch, and null selects every branch.
-  const [chosenBranch, setChosenBranch] = useState<BranchSummary | null>()
+  const branchFilter = useBranchFilter()
   const [type, setType] = useState<SpaceType>()
-  const branch = chosenBranch === undefined ? homeBranch : chosenBranch
-  const query = useInfiniteList(api.endpoints.listSpaces, { branchId: branch?.id, type })
+  const branchId = branchFilter.params.branchId.at(0)
+  const query = useInfiniteList(api.endpoints.listSpaces, { branchId, type })
 
   function renderSpace(space: SpaceResponse) {
     return (
@@ -38,17 +36,16 @@ export function SpaceListScreen() {
       const action = { label: t('common:filters.clear'), onPress: () => setType(undefined) }
       return { message: t('empty.type'), action }
     }
-    if (branch) {
-      const action = { label: t('empty.browse'), onPress: () => setChosenBranch(null) }
-      return { message: t('empty.branch', { branch: branch.name }), action }
+    if (branchId) {
+      const action = { label: t('empty.browse'), onPress: branchFilter.selectAllBranches }
+      return { message: t('empty.branch', { branch: branchFilter.valueLabel }), action }
     }
     return { message: t('empty.allBranches') }
   }
 
   return (
     <Screen header={<SegmentHeader />}>
-      <ChipRow>
-        <BranchChip branch={branch} onChange={setChosenBranch} />
+      <FilterBar filters={[branchFilter]}>
         {TYPE_OPTIONS.map((option) => (
           <Chip
             key={option ?? 'all'}
@@ -57,7 +54,7 @@ export function SpaceListScreen() {
             onPress={() => setType(option)}
           />
         ))}
-      </ChipRow>
+      </FilterBar>
       <QueryList
         query={query}
         layout="cards"
