@@ -4,7 +4,15 @@ import { CARD_NUMBERS, fillCardForm } from './support/cards'
 import { openMyRegistrations } from './support/classes'
 import { restartApp } from './support/device'
 import { expect, test } from './support/fixtures'
+import { openWithLiveConnection } from './support/liveConnection'
 import { confirmHealth, openWizard, selectParticipants, signWaiver } from './support/programs'
+
+async function openPaymentStep(app: Page) {
+  await openWizard(app)
+  await selectParticipants(app, ['Ava'])
+  await confirmHealth(app)
+  await app.getByRole('button', { name: 'Continue to payment' }).click()
+}
 
 async function payWithNewCard(app: Page, number = CARD_NUMBERS.success) {
   await app.getByLabel('Card number').clear()
@@ -38,10 +46,7 @@ test('a program paid through all five steps is confirmed on the server', async (
 test('another card pays after a decline', async ({ data, family, openApp }) => {
   await data.createRecord('create_program', { branch: family.branch })
   const app = await openApp(family.head, 'book/programs')
-  await openWizard(app)
-  await selectParticipants(app, ['Ava'])
-  await confirmHealth(app)
-  await app.getByRole('button', { name: 'Continue to payment' }).click()
+  await openPaymentStep(app)
   await payWithNewCard(app, CARD_NUMBERS.declined)
   await app.getByRole('alert').filter({ hasText: 'declined' }).first().waitFor()
 
@@ -84,4 +89,55 @@ test('a draft resumes at its next step after a restart', async ({ data, family, 
   await app.getByRole('button', { name: /^Continue/ }).click()
 
   await expect(app.getByText('Step 3 of 5')).toBeVisible()
+})
+
+test('a pending payment ends on the confirmation once its result is known', async ({
+  data,
+  family,
+  openApp,
+}) => {
+  await data.createRecord('create_program', { branch: family.branch })
+  const app = await openApp(family.head, 'book/programs')
+  await openPaymentStep(app)
+  await payWithNewCard(app, CARD_NUMBERS.timeout)
+  await app.getByText('Confirming your payment').first().waitFor()
+
+  await data.resolvePayment(family.household)
+
+  await expect(app.getByText('$40.00 paid')).toBeVisible()
+})
+
+test('a hold that expired at the payment step is renewed and paid', async ({
+  data,
+  family,
+  openApp,
+}) => {
+  await data.createRecord('create_program', { branch: family.branch })
+  const app = await openApp(family.head)
+  await openWithLiveConnection(app, 'book/programs')
+  await openPaymentStep(app)
+  await data.expireHolds(family.household)
+
+  await app.getByRole('button', { name: 'Hold again and continue' }).click()
+  await payWithNewCard(app)
+
+  await expect(app.getByText('$40.00 paid')).toBeVisible()
+})
+
+test('the waiver of a front desk registration is signed from its detail', async ({
+  data,
+  family,
+  openApp,
+}) => {
+  const offering = await data.createRecord('create_program', { branch: family.branch })
+  await data.createRecord('create_required_form', { offering })
+  const persons = [family.ava]
+  const { id } = await data.createRecord('create_desk_registration', { offering, persons })
+  const app = await openApp(family.head, `registrations/${id}`)
+
+  await signWaiver(app)
+
+  expect(await data.sendAs(family.head, `GET /registrations/${id}/checkout`)).toMatchObject({
+    participants: [{ forms: [{ signature: { signedName: 'Dana Whitfield' } }] }],
+  })
 })

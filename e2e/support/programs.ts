@@ -13,7 +13,7 @@ export async function selectParticipants(app: Page, names: string[]): Promise<vo
 }
 
 export async function signWaiver(app: Page): Promise<void> {
-  await app.getByRole('button', { name: /Liability waiver/ }).click()
+  await app.getByRole('button', { name: /Read and sign/ }).click()
   await app.getByRole('checkbox', { name: /I have read and agree/ }).click()
   await app.getByLabel('Your full name').fill('Dana Whitfield')
   await app.getByRole('button', { name: 'Sign', exact: true }).click()
