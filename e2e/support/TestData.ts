@@ -28,6 +28,16 @@ export class TestData {
     return this.sendRequest(`POST /dev/factories/${factoryName}`, args)
   }
 
+  /** Ends the household's holds now and runs the expiry job. */
+  expireHolds(household: DatabaseRecord): Promise<void> {
+    return this.sendRequest(`POST /dev/households/${household.id}/expire-holds`)
+  }
+
+  /** Records the gateway's result for the household's pending payment, as the worker does. */
+  resolvePayment(household: DatabaseRecord): Promise<void> {
+    return this.sendRequest(`POST /dev/households/${household.id}/resolve-payment`)
+  }
+
   async createTokens(user: DatabaseRecord): Promise<Tokens> {
     const tokens = await this.sendRequest<Record<string, string>>('POST /dev/tokens', {
       userId: user.id,

@@ -1921,6 +1921,7 @@ export type RentalCreate = {
   headcount: number
   paymentOption: PaymentOption
   expectedTotalCents: number
+  expectedDueOnApprovalCents: number
   cardId?: string | null
 }
 export type InvoiceStatus = 'draft' | 'open' | 'paid' | 'void'

@@ -55,6 +55,7 @@ test('asks for permission after a rental request', async () => {
       headcount: 10,
       paymentOption: 'full',
       expectedTotalCents: 3500,
+      expectedDueOnApprovalCents: 3500,
     },
   })
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import {
   createCheckoutParticipant,
@@ -7,7 +7,7 @@ import {
 } from '../../testing/factories/checkout'
 import { mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
-import { mockCheckout, pressControl, signOpenForm } from '../../testing/wizardScreens'
+import { mockCheckout, signOpenForm } from '../../testing/wizardScreens'
 
 async function renderDetailWithUnsignedForm() {
   const checkout = createConfirmedCheckout()
@@ -26,7 +26,7 @@ test('a confirmed program shows how many forms are unsigned', async () => {
 test('signing the last form removes the notice', async () => {
   mockResponse('POST /registrations/:id/form-responses')
   await renderDetailWithUnsignedForm()
-  await pressControl('Read and sign')
+  fireEvent.press(await screen.findByText('Read and sign'))
   mockCheckout(createConfirmedCheckout())
 
   await signOpenForm()

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { Notice, useSnackbar } from '../../components'
+import { useCheckoutQuery } from '../../offerings/checkout/useCheckoutQuery'
+import { useFormSigning } from '../../offerings/checkout/useFormSigning'
 import { spacing } from '../../theme'
-import { useFormSigning } from '../wizard/forms/useFormSigning'
-import { useCheckoutQuery } from '../wizard/useCheckoutQuery'
 
 type Props = { registrationId: string }
 

@@ -38,7 +38,10 @@ test('a type chip lists the spaces of that type', async () => {
 })
 
 test('the branch chip lists the spaces of another branch', async () => {
-  mockResponse('GET /branches', [createBranch({ id: 'northgate', name: 'Northgate' })])
+  mockResponse('GET /branches', [
+    createBranch(),
+    createBranch({ id: 'northgate', name: 'Northgate' }),
+  ])
   mockSpacesBy('branchId', { northgate: [pool] })
   await renderWithProviders(<SpaceListScreen />)
 

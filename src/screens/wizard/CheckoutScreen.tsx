@@ -1,9 +1,9 @@
 import { useRegistrations } from '../../api/storedQueries'
 import type { ScreenProps } from '../../navigation/params'
+import { useCheckoutQuery } from '../../offerings/checkout/useCheckoutQuery'
 import { CheckoutConfirmation } from './CheckoutConfirmation'
 import { CheckoutEnded } from './CheckoutEnded'
 import { CheckoutSteps } from './CheckoutSteps'
-import { useCheckoutQuery } from './useCheckoutQuery'
 import { useOfferingQuery } from './useOfferingQuery'
 import { WizardFallback } from './WizardFallback'
 

@@ -5,6 +5,7 @@ import {
   type CheckoutState,
   type ParticipantsUpdate,
 } from '../../api/generated'
+import type { Hold } from '../../offerings/checkout/useCheckoutQuery'
 import type { Offering } from '../../offerings/Offering'
 import { FormsStep } from './forms/FormsStep'
 import { HealthStep } from './health/HealthStep'
@@ -13,7 +14,7 @@ import { CardPaymentStep } from './payment/CardPaymentStep'
 import { DeskPaymentStep } from './payment/DeskPaymentStep'
 import { ReviewStep } from './payment/ReviewStep'
 import { getResumeStep, listCheckoutSteps, resolveStep } from './steps'
-import type { Hold, SavedWizard } from './Wizard'
+import type { SavedWizard } from './Wizard'
 
 type Props = {
   offering: Offering

@@ -1,12 +1,7 @@
 import type { CheckoutState } from '../../api/generated'
+import type { Hold } from '../../offerings/checkout/useCheckoutQuery'
 import type { Offering } from '../../offerings/Offering'
 import type { Step } from './steps'
-
-export type Hold = {
-  /** Milliseconds since the epoch by the device's clock, which can differ from the server's. */
-  expiresAt: number
-  spotCount: number
-}
 
 /** The state that every step receives. `checkout` is null until the first step is saved. */
 export type Wizard = {

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native'
 import { Icon, Text, Touchable } from '../../../components'
 import { ScrollIntoViewContext } from '../../../components/layout/ScrollIntoViewContext'
 import { formatDate } from '../../../formatting'
+import type { RequiredForm } from '../../../offerings/checkout/requiredForms'
 import { radii, spacing, useStyles, type Theme } from '../../../theme'
-import type { RequiredForm } from './requiredForms'
 
 const APPEARANCES = {
   signed: { icon: 'check-circle', color: 'success' },

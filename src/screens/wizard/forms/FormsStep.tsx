@@ -2,13 +2,13 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button, useAnnouncement } from '../../../components'
+import { listRequiredForms } from '../../../offerings/checkout/requiredForms'
+import { useFormSigning } from '../../../offerings/checkout/useFormSigning'
 import { HoldFooter } from '../hold/HoldFooter'
 import { ParticipantSection } from '../ParticipantSection'
 import { StepLayout } from '../StepLayout'
 import type { SavedWizard } from '../Wizard'
 import { FormCard } from './FormCard'
-import { listRequiredForms } from './requiredForms'
-import { useFormSigning } from './useFormSigning'
 
 type Props = { wizard: SavedWizard }
 

@@ -1,6 +1,6 @@
 import { useNow } from '../../../components'
+import type { Hold } from '../../../offerings/checkout/useCheckoutQuery'
 import { formatCountdown } from '../../../offerings/scheduleText'
-import type { Hold } from '../Wizard'
 
 /** Returns the time left on `hold`, such as "12:41", and renders again every second. */
 export function useCountdown(hold: Hold | null): string {

@@ -3,9 +3,9 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import type { FormResponseInput } from '../../../api/generated'
-import { requestLimits } from '../../../api/generatedLimits'
-import { useMe } from '../../../api/MeContext'
+import type { FormResponseInput } from '../../api/generated'
+import { requestLimits } from '../../api/generatedLimits'
+import { useMe } from '../../api/MeContext'
 import {
   BottomSheet,
   Button,
@@ -15,9 +15,9 @@ import {
   Text,
   TextField,
   useOfflineReason,
-} from '../../../components'
-import { formatFullName } from '../../../formatting'
-import { radii, spacing, useStyles, type Theme } from '../../../theme'
+} from '../../components'
+import { formatFullName } from '../../formatting'
+import { radii, spacing, useStyles, type Theme } from '../../theme'
 import { QuestionField, type SignatureValues } from './QuestionField'
 import type { RequiredForm } from './requiredForms'
 

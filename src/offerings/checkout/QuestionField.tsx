@@ -1,9 +1,9 @@
 import type { Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import type { FormQuestion } from '../../../api/generated'
-import { requestLimits } from '../../../api/generatedLimits'
-import { ChoiceField, TextField } from '../../../components'
+import type { FormQuestion } from '../../api/generated'
+import { requestLimits } from '../../api/generatedLimits'
+import { ChoiceField, TextField } from '../../components'
 
 export type SignatureValues = {
   /** In the order of the form's questions. An empty string is no answer. */

@@ -4,7 +4,7 @@ import {
   useSignFormsMutation,
   type CheckoutParticipant,
   type FormResponseInput,
-} from '../../../api/generated'
+} from '../../api/generated'
 import { FormSheet } from './FormSheet'
 import { listRequiredForms } from './requiredForms'
 

@@ -1,7 +1,12 @@
 import { useEffect } from 'react'
 
 import { api, type CheckoutState } from '../../api/generated'
-import type { Hold } from './Wizard'
+
+export type Hold = {
+  /** Milliseconds since the epoch by the device's clock, which can differ from the server's. */
+  expiresAt: number
+  spotCount: number
+}
 
 const PAYMENT_POLL_INTERVAL_MS = 3000
 

@@ -1,4 +1,4 @@
-import type { CheckoutParticipant, ParticipantForm } from '../../../api/generated'
+import type { CheckoutParticipant, ParticipantForm } from '../../api/generated'
 
 /** One form of one participant. */
 export type RequiredForm = { key: string; participant: CheckoutParticipant; form: ParticipantForm }
