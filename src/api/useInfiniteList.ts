@@ -16,7 +16,7 @@ type ListDefinition = {
 type ListArgs = { endpointName: string; args: object }
 
 // The generator emits no infinite queries, so this one runs the request of any generated list.
-const { useListPagesInfiniteQuery } = api.injectEndpoints({
+const { useListPagesInfiniteQuery, util } = api.injectEndpoints({
   endpoints: (build) => ({
     listPages: build.infiniteQuery<Page<unknown>, ListArgs, string | null>({
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
@@ -71,4 +71,15 @@ export function useInfiniteList<Args extends { cursor?: string | null }, Item>(
     fetchNextPage: fetchNextPageIfIdle,
     refetch: query.refetch,
   }
+}
+
+/** Returns a thunk that edits the cached pages of a `useInfiniteList` query, if it has loaded. */
+export function updateListPages<Args extends { cursor?: string | null }, Item>(
+  endpoint: ListEndpoint<Args, Item>,
+  args: NoInfer<Omit<Args, 'cursor'>>,
+  editPages: (pages: Page<Item>[]) => void,
+) {
+  return util.updateQueryData('listPages', { endpointName: endpoint.name, args }, ({ pages }) => {
+    editPages(pages as Page<Item>[])
+  })
 }

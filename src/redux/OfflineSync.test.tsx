@@ -4,6 +4,7 @@ import { Provider } from 'react-redux'
 import { api } from '../api/generated'
 import { useRegistration } from '../api/storedQueries'
 import { emitAppState } from '../testing/emitAppState'
+import { createConfirmedCheckout } from '../testing/factories/checkout'
 import { createPage } from '../testing/factories/pages'
 import {
   createEventRegistration,
@@ -75,6 +76,24 @@ test('a registration on a later page is readable offline without having been ope
   await waitFor(() => expect(result.current.error).toEqual({ kind: 'offline' }))
 
   expect(result.current.data).toEqual(registration)
+})
+
+test('a purchased ticket is stored although the refetch after the purchase fails', async () => {
+  const registration = createEventRegistration()
+  mockResponse('POST /registrations/:id/checkout', createConfirmedCheckout(registration))
+  const app = await renderApp()
+  await waitFor(() => expect(readStoredText(app)).toContain('upcoming'))
+  mockRoute('GET /registrations', () => Response.error())
+  const purchase = api.endpoints.completeCheckout.initiate({
+    id: registration.id,
+    'Idempotency-Key': 'key-1',
+    checkoutRequest: { expectedTotalCents: 0 },
+  })
+
+  await act(() => app.store.dispatch(purchase))
+  await stopRuntime()
+
+  expect(readStoredText(app)).toContain(registration.tickets[0].code)
 })
 
 test('a response outside the allowlist is not stored', async () => {

@@ -11,6 +11,7 @@ import { ApiClient } from '../api/ApiClient'
 import { api } from '../api/generated'
 import type { PlatformServices } from '../platform/PlatformServices'
 import { busyRetryScheduled, connectivityChanged } from './connectivity'
+import { issuedTicketsListener } from './issuedTickets'
 import { createRootReducer } from './rootReducer'
 import { endSession, restoreSession } from './session'
 
@@ -51,7 +52,7 @@ export function createAppRuntime(services: PlatformServices): AppRuntime {
         immutableCheck: false,
         serializableCheck: false,
         thunk: { extraArgument },
-      }).concat(api.middleware),
+      }).concat(api.middleware, issuedTicketsListener.middleware),
     reducer: createRootReducer(services),
   })
   const persistor = persistStore(store, null, () => store.dispatch(restoreSession()))
