@@ -37,7 +37,7 @@ test('reconnecting renews an expired access token and syncs', async ({ data, fam
   await expect(app.getByRole('button', { name: /Aqua Fit/ })).toBeVisible()
 })
 
-test('a refused refresh token returns to sign-in', async ({ family, openApp }) => {
+test('a refused refresh token returns to sign-in', async ({ data, family, openApp }) => {
   const app = await openApp(family.head)
   await waitUntilStored(app, family.head.email)
   await replaceTokens(app, {
