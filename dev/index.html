@@ -27,6 +27,11 @@
         flex-shrink: 0;
         max-width: 100%;
       }
+      /* Set by scaleText.ts. */
+      [data-scaled] {
+        font-size: calc(var(--font-size) * var(--font-scale)) !important;
+        line-height: calc(var(--line-height) * var(--font-scale)) !important;
+      }
     </style>
   </head>
   <body>

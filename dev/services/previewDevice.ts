@@ -1,4 +1,6 @@
+import { i18n, type Language } from '../../src/i18n'
 import { FakePushService } from '../FakePushService'
+import { emulateFontScale } from '../fontScale'
 
 /** The simulated phone's state, exposed as `window.previewDevice` to the console and Playwright. */
 export type PreviewDevice = {
@@ -7,6 +9,9 @@ export type PreviewDevice = {
   cameraPermission: 'granted' | 'denied'
   isBrightnessMaximized: boolean
   openedUrls: string[]
+  /** 2 is 200% text. */
+  setFontScale(fontScale: number): void
+  setLanguage(language: Language): Promise<void>
 }
 
 declare global {
@@ -21,5 +26,9 @@ export function createPreviewDevice(): PreviewDevice {
     cameraPermission: 'granted',
     isBrightnessMaximized: false,
     openedUrls: [],
+    setFontScale: emulateFontScale(),
+    async setLanguage(language) {
+      if (language !== i18n.language) await i18n.changeLanguage(language)
+    },
   }
 }

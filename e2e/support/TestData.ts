@@ -1,5 +1,6 @@
 import type { APIRequestContext } from '@playwright/test'
 
+import type accounts from '../../dev/accounts.json'
 import type { Tokens } from '../../src/platform/PlatformServices'
 
 /** The columns of a database record, in camelCase. */
@@ -11,6 +12,8 @@ export type Family = Record<'head' | 'adult', User> &
   Record<'branch' | 'household' | 'dana' | 'marcus' | 'ava' | 'theo', DatabaseRecord> & {
     password: string
   }
+
+export type SampleAccount = Exclude<keyof typeof accounts, 'admin'>
 
 type FamilyOptions = { branchId?: string; role?: 'member' | 'staff' | 'volunteer' }
 
@@ -36,6 +39,8 @@ export class TestData {
   /** Records the gateway's result for the household's pending payment, as the worker does. */
   resolvePayment(household: DatabaseRecord): Promise<void> {
     return this.sendRequest(`POST /dev/households/${household.id}/resolve-payment`)
+  getSampleUser(account: SampleAccount): Promise<User> {
+    return this.sendRequest(`GET /dev/sample-users/${account}`)
   }
 
   async createTokens(user: DatabaseRecord): Promise<Tokens> {
