@@ -4,7 +4,7 @@ Each domain keeps its catalog in `locale/<language>.po`. Text is lazy because it
 known only when it is rendered: an error uses the request's, a notification its recipient's.
 """
 
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Sequence
 from contextlib import contextmanager
 from contextvars import ContextVar
 from dataclasses import dataclass
@@ -67,3 +67,13 @@ def _(message: str, /, **values: object) -> LazyText:
     return LazyText(
         lambda: load_translations(get_language()).get(message, message).format(**values)
     )
+
+
+def join_translations(text: LazyText, languages: Sequence[Language], separator: str) -> LazyText:
+    """Return `text` in each of `languages`, whatever the current language is."""
+
+    def render_translation(language: Language) -> str:
+        with use_language(language):
+            return str(text)
+
+    return LazyText(lambda: separator.join(map(render_translation, languages)))

@@ -12,7 +12,7 @@ from fieldhouse.auth.password_links import create_password_link
 from fieldhouse.auth.users import normalize_email
 from fieldhouse.errors import ConflictError, NotFoundError
 from fieldhouse.households.models import Household, Person
-from fieldhouse.i18n import Language, _
+from fieldhouse.i18n import Language, _, join_translations
 from fieldhouse.mail.outbox import MailAction, enqueue_mail
 
 INVITATION_LIFETIME = timedelta(days=14)
@@ -24,6 +24,7 @@ async def invite_person(
     """Create the person's user if needed and queue an invitation to Person.email.
 
     Until the invitation is accepted it can be repeated, also after correcting the address.
+    Without `language`, the mail is written in every supported language.
     """
     person = await session.scalar(
         select(Person)
@@ -45,7 +46,8 @@ async def invite_person(
         user.language = language
     session.add(user)
     await session.flush()
-    _enqueue_invitation(session, user, person, public_url)
+    languages = [language] if language else list(Language)
+    _enqueue_invitation(session, user, person, public_url, languages)
     return user
 
 
@@ -60,7 +62,9 @@ async def get_available_email(session: AsyncSession, person: Person) -> str:
     return email
 
 
-def _enqueue_invitation(session: AsyncSession, user: User, person: Person, public_url: str) -> None:
+def _enqueue_invitation(
+    session: AsyncSession, user: User, person: Person, public_url: str, languages: list[Language]
+) -> None:
     url = create_password_link(
         session,
         user=user,
@@ -68,18 +72,19 @@ def _enqueue_invitation(session: AsyncSession, user: User, person: Person, publi
         lifetime=INVITATION_LIFETIME,
         public_url=public_url,
     )
+    body = _(
+        "Hi {name},\n\n{branch} has set up your account for the Fieldhouse app, where you can"
+        " book classes, register for programs and pay.\n\nChoose a password within {days} days"
+        " to get started.",
+        name=person.first_name,
+        branch=person.household.branch.name,
+        days=INVITATION_LIFETIME.days,
+    )
     enqueue_mail(
         session,
         recipient=user.email,
         language=user.language,
-        subject=_("Your Fieldhouse account is ready"),
-        body=_(
-            "Hi {name},\n\n{branch} has set up your account for the Fieldhouse app, where you can"
-            " book classes, register for programs and pay.\n\nChoose a password within {days} days"
-            " to get started.",
-            name=person.first_name,
-            branch=person.household.branch.name,
-            days=INVITATION_LIFETIME.days,
-        ),
-        action=MailAction(_("Choose a password"), url),
+        subject=join_translations(_("Your Fieldhouse account is ready"), languages, " / "),
+        body=join_translations(body, languages, "\n\n* * *\n\n"),
+        action=MailAction(join_translations(_("Choose a password"), languages, " / "), url),
     )

@@ -45,6 +45,15 @@ async def test_invitation_is_written_in_the_given_language(send_invitation, list
     assert mail.body.startswith("Hola, Marcus:\n\nRiverside creó tu cuenta")
 
 
+async def test_invitation_without_a_language_is_bilingual(send_invitation, list_mail):
+    await send_invitation()
+
+    (mail,) = await list_mail()
+    assert mail.subject == "Your Fieldhouse account is ready / Tu cuenta de Fieldhouse está lista"
+    assert "Hi Marcus," in mail.body
+    assert "Hola, Marcus:" in mail.body
+
+
 async def test_page_greets_the_person_with_their_name_as_text(browser, person, invitation_url):
     person.first_name = "<b>Marcus"
 
