@@ -1,8 +1,7 @@
 """Periodic jobs that finish gateway work which a request left incomplete."""
 
 import asyncio
-from collections.abc import AsyncIterator, Sequence
-from itertools import compress
+from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
 from typing import Protocol, TypeVar
 
 from sqlalchemy import Select, delete, select
@@ -14,13 +13,16 @@ from fieldhouse.billing.gateway import ChargeResult, PaymentGateway
 from fieldhouse.billing.gateway_calls import (
     MAX_CONCURRENT_CALLS,
     look_up_charge,
+    request_refund,
     request_token_deletion,
 )
 from fieldhouse.billing.models import Card, Payment, PaymentStatus, Refund, RefundStatus
-from fieldhouse.billing.refunds import send_refunds
+from fieldhouse.billing.refunds import record_refund_result
 from fieldhouse.clock import get_current_time
+from fieldhouse.sweep_failures import commit_or_skip_record
 
 RecordT = TypeVar("RecordT", Card, Payment, Refund)
+ResultT = TypeVar("ResultT")
 
 
 class ChargeRecorder(Protocol):
@@ -43,14 +45,13 @@ async def resolve_pending_payments(
         .where(Payment.status == PaymentStatus.PENDING)
         .options(selectinload(Payment.allocations))
     )
-    async for payments in _iterate_batches(session, Payment, statement):
-        results = await asyncio.gather(
-            *(look_up_charge(gateway, payment=payment) for payment in payments)
-        )
-        for payment, result in zip(payments, results, strict=True):
-            if result is not None:
-                await record_result(session, payment=payment, result=result)
-                await session.commit()
+    await _sweep_records(
+        session,
+        Payment,
+        statement,
+        request_result=lambda payment: look_up_charge(gateway, payment=payment),
+        store_result=lambda payment, result: record_result(session, payment=payment, result=result),
+    )
 
 
 async def send_pending_refunds(session: AsyncSession, gateway: PaymentGateway) -> None:
@@ -59,21 +60,51 @@ async def send_pending_refunds(session: AsyncSession, gateway: PaymentGateway) -
         .where(Refund.status == RefundStatus.PENDING)
         .options(joinedload(Refund.payment), joinedload(Refund.invoice))
     )
-    async for refunds in _iterate_batches(session, Refund, statement):
-        await send_refunds(session, gateway, refunds=refunds)
+    await _sweep_records(
+        session,
+        Refund,
+        statement,
+        request_result=lambda refund: request_refund(gateway, refund=refund),
+        store_result=lambda refund, result: record_refund_result(
+            session, refund=refund, result=result
+        ),
+    )
 
 
 async def purge_cards(session: AsyncSession, gateway: PaymentGateway) -> None:
     """Delete removed and lapsed single-use cards, first at the gateway and then here."""
-    statement = select(Card).where(Card.usable_until <= get_current_time())
-    async for cards in _iterate_batches(session, Card, statement):
-        results = await asyncio.gather(
-            *(request_token_deletion(gateway, card=card) for card in cards)
-        )
-        await session.execute(
-            delete(Card).where(Card.id.in_([card.id for card in compress(cards, results)]))
-        )
-        await session.commit()
+    await _sweep_records(
+        session,
+        Card,
+        select(Card).where(Card.usable_until <= get_current_time()),
+        request_result=lambda card: request_token_deletion(gateway, card=card),
+        store_result=lambda card, _result: session.execute(delete(Card).filter_by(id=card.id)),
+    )
+
+
+async def _sweep_records(
+    session: AsyncSession,
+    model: type[RecordT],
+    statement: Select[RecordT],
+    *,
+    request_result: Callable[[RecordT], Awaitable[ResultT | None]],
+    store_result: Callable[[RecordT, ResultT], Awaitable[object]],
+) -> None:
+    """Call the gateway for each row of `statement`, and store each result in its own transaction.
+
+    A record with a falsy result or an exception is left for the next run.
+    """
+    statement = statement.execution_options(populate_existing=True)
+    async for batch in _iterate_batches(session, model, statement):
+        calls = {record.id: asyncio.ensure_future(request_result(record)) for record in batch}
+        await asyncio.wait(calls.values())
+        for record_id, call in calls.items():
+            async with commit_or_skip_record(session, model, record_id):
+                if result := call.result():
+                    # Loaded again because an earlier record's rollback expires the batch.
+                    record = await session.scalar(statement.where(model.id == record_id))
+                    if record is not None:
+                        await store_result(record, result)
 
 
 async def _iterate_batches(
@@ -83,6 +114,7 @@ async def _iterate_batches(
     statement = statement.order_by(model.id).limit(MAX_CONCURRENT_CALLS)
     batch = (await session.scalars(statement)).all()
     while batch:
+        last_id = batch[-1].id
         await session.commit()
         yield batch
-        batch = (await session.scalars(statement.where(model.id > batch[-1].id))).all()
+        batch = (await session.scalars(statement.where(model.id > last_id))).all()

@@ -12,6 +12,7 @@ from fieldhouse.registrations.occupancy import (
     OFFERING_OCCUPANCY,
 )
 from fieldhouse.registrations.reconciliation import lock_offering, reconcile_offering
+from fieldhouse.sweep_failures import commit_or_skip_record
 
 _SELECT_WAITLISTED_OFFERING_IDS = select(Registration.offering_id).where(
     Registration.waitlist_sequence.is_not(None)
@@ -35,5 +36,5 @@ _SELECT_STALE_OFFERING_IDS = union(
 async def reconcile_stale_offerings(session: AsyncSession) -> None:
     """Reconcile each offering in its own transaction, so that no lock outlasts one offering."""
     for offering_id in (await session.scalars(_SELECT_STALE_OFFERING_IDS)).all():
-        await reconcile_offering(session, await lock_offering(session, offering_id))
-        await session.commit()
+        async with commit_or_skip_record(session, Offering, offering_id):
+            await reconcile_offering(session, await lock_offering(session, offering_id))

@@ -23,6 +23,7 @@ from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.reconciliation import lock_registration
 from fieldhouse.rentals.models import Rental
 from fieldhouse.rentals.notifications import notify_rental_approved, notify_rental_declined
+from fieldhouse.sweep_failures import skip_failed_record
 
 
 class ApprovalOutcome(StrEnum):
@@ -86,9 +87,11 @@ async def decline_unanswered_rentals(session: AsyncSession) -> None:
         .order_by(Offering.id)
     )
     for registration_id in registration_ids.all():
-        registration, rental = await _lock_rental(session, registration_id)
-        if registration.status is RegistrationStatus.REQUESTED:
-            await _decline_request(session, registration, rental)
+        with skip_failed_record(Registration, registration_id):
+            async with session.begin_nested():
+                registration, rental = await _lock_rental(session, registration_id)
+                if registration.status is RegistrationStatus.REQUESTED:
+                    await _decline_request(session, registration, rental)
 
 
 async def _lock_rental(session: AsyncSession, registration_id: UUID) -> tuple[Registration, Rental]:

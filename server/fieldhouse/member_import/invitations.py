@@ -17,6 +17,7 @@ from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Household, Person, Relationship
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.member_import.models import ImportStatus, MemberImport
+from fieldhouse.sweep_failures import skip_failed_record
 
 BATCH_SIZE = 50
 
@@ -69,9 +70,10 @@ async def send_invitation_batch(session: AsyncSession, *, public_url: str) -> No
         return
     batch = member_import.pending_invitee_ids[:BATCH_SIZE]
     for person_id in await filter_invitee_ids(session, batch, branch_ids=member_import.branch_ids):
-        # A refusal, such as for an address that another login uses, skips only this person.
-        with suppress(ApplicationError):
-            await invite_person(session, person_id=person_id, public_url=public_url)
+        # A refusal, such as for an address that another login uses, is not a failure to log.
+        with skip_failed_record(Person, person_id), suppress(ApplicationError):
+            async with session.begin_nested():
+                await invite_person(session, person_id=person_id, public_url=public_url)
             member_import.invitation_count += 1
 
     remaining_ids = member_import.pending_invitee_ids[BATCH_SIZE:]

@@ -4,12 +4,13 @@ from contextlib import suppress
 from datetime import timedelta
 
 import aiofiles.os
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.clock import get_current_time
 from fieldhouse.config import Settings
 from fieldhouse.database import Base, import_models
+from fieldhouse.sweep_failures import skip_failed_record
 from fieldhouse.uploads.models import Upload
 from fieldhouse.uploads.storage import get_upload_path
 
@@ -29,18 +30,17 @@ def _build_unreferenced_conditions() -> list[ColumnElement[bool]]:
 
 async def delete_unattached_uploads(session: AsyncSession, settings: Settings) -> None:
     """Delete each upload past the grace period to which no foreign key refers, with its file."""
-    unattached_ids = (
-        select(Upload.id)
+    uploads = await session.scalars(
+        select(Upload)
         .where(
             Upload.created_at < get_current_time() - ATTACHMENT_GRACE_PERIOD,
             *_build_unreferenced_conditions(),
         )
         .with_for_update(skip_locked=True)
     )
-    uploads = await session.scalars(
-        delete(Upload).where(Upload.id.in_(unattached_ids)).returning(Upload)
-    )
     for upload in uploads:
-        # An earlier run can have removed the file and then failed to commit.
-        with suppress(FileNotFoundError):
-            await aiofiles.os.remove(get_upload_path(settings, upload))
+        with skip_failed_record(Upload, upload.id):
+            # An earlier run can have removed the file and then failed to commit.
+            with suppress(FileNotFoundError):
+                await aiofiles.os.remove(get_upload_path(settings, upload))
+            await session.delete(upload)

@@ -18,6 +18,7 @@ from fieldhouse.member_import.processing import (
     request_import,
     request_invitations,
 )
+from tests.support.failures import fail_first_call
 from tests.support.member_import import CHILD, HEAD, SPOUSE, create_csv, import_persons
 
 pytestmark = pytest.mark.usefixtures("center")
@@ -153,6 +154,15 @@ async def test_person_invited_since_the_import_gets_no_second_mail(session):
     await invite_person(session, person_id=person_id, public_url=PUBLIC_URL)
 
     assert await send_invitations(session, member_import) == ["zoe@example.org"]
+
+
+async def test_failed_invitation_does_not_block_the_others(session, monkeypatch):
+    member_import = await import_persons(session, HEAD, SPOUSE)
+    fail_first_call(monkeypatch, invitations, "invite_person")
+
+    recipients = await send_invitations(session, member_import)
+
+    assert (len(recipients), member_import.invitation_count) == (1, 1)
 
 
 async def test_invitations_continue_over_several_batches(session, monkeypatch):

@@ -1,10 +1,12 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
 from dev.factories.health import create_immunization
 from dev.factories.uploads import create_upload
 from fieldhouse.uploads.cleanup import delete_unattached_uploads
+from fieldhouse.uploads.models import Upload
 from fieldhouse.uploads.storage import get_upload_path
 
 
@@ -31,3 +33,15 @@ async def test_attached_file_is_kept(session, settings, clock, head, upload):
     await delete_unattached_uploads(session, settings)
 
     assert get_upload_path(settings, upload).exists()
+
+
+async def test_undeletable_file_does_not_block_the_others(session, settings, clock, head, upload):
+    other_upload = await create_upload(session, settings, head)
+    get_upload_path(settings, upload).unlink()
+    get_upload_path(settings, upload).mkdir()
+    clock.shift(timedelta(days=2))
+
+    await delete_unattached_uploads(session, settings)
+
+    assert not get_upload_path(settings, other_upload).exists()
+    assert list(await session.scalars(select(Upload.id))) == [upload.id]
