@@ -105,8 +105,9 @@ class Offering(Listing):
         CheckConstraint("capacity >= 0", name="non_negative_capacity"),
         CheckConstraint("price_cents >= 0", name="non_negative_price"),
         CheckConstraint("min_age <= max_age", name="ordered_ages"),
-        Index(None, "kind", "branch_id", "starts_at"),
-        Index(None, "kind", "starts_at"),
+        # With ends_at, a scan in start order skips ended offerings without reading their rows.
+        Index(None, "kind", "branch_id", "starts_at", "ends_at"),
+        Index(None, "kind", "starts_at", "ends_at"),
         Index(None, "kind", "ends_at"),
         Index(None, "series_id", "ends_at"),
     )

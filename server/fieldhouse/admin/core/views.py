@@ -3,12 +3,12 @@
 from collections.abc import Sequence
 from enum import StrEnum
 from pathlib import Path
-from typing import Any, ClassVar, Generic
+from typing import Any, ClassVar, Generic, cast
 from uuid import UUID
 
 from sqladmin import BaseView, ModelView, expose
 from sqladmin.authorization import Action
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, false, func, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Subquery, false, func, select
 from sqlalchemy.sql.base import ExecutableOption
 from starlette.requests import Request
 from starlette.responses import Response
@@ -145,8 +145,11 @@ class RecordView(ModelView, Generic[RecordT]):
         return stmt.order_by(*self.ordering)
 
     async def count(self, request: Request, stmt: Select[Any] | None = None) -> int:
-        rows = self.list_query(request).subquery() if stmt is None else stmt.get_final_froms()[0]
-        limited_rows = select(1).select_from(rows).limit(self.get_count_limit(request)).subquery()
+        rows = self.list_query(request)
+        # SQLAdmin passes a count over the filtered and sorted list as a subquery.
+        if stmt is not None and isinstance(subquery := stmt.get_final_froms()[0], Subquery):
+            rows = cast(Select[Any], subquery.element)
+        limited_rows = rows.order_by(None).limit(self.get_count_limit(request)).subquery()
         return await super().count(request, select(func.count()).select_from(limited_rows))
 
     async def get_object_for_details(self, request: Request) -> Any:
