@@ -1,9 +1,11 @@
 """Access tokens: short-lived JWTs that identify the user and carry no permissions."""
 
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from typing import Any
 
 import jwt
+from pydantic import SecretStr
 
 from fieldhouse.clock import get_current_time
 from fieldhouse.config import Settings
@@ -17,7 +19,7 @@ _AUDIENCE = "fieldhouse-api"
 def create_access_token(settings: Settings, auth_subject: str) -> str:
     expires_at = get_current_time() + ACCESS_TOKEN_LIFETIME
     claims = {"sub": auth_subject, "aud": _AUDIENCE, "exp": expires_at}
-    return jwt.encode(claims, _load_signing_key(settings), _ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(settings.secret_key), _ALGORITHM)
 
 
 def verify_access_token(settings: Settings, access_token: str) -> str:
@@ -33,7 +35,7 @@ def _decode_claims(settings: Settings, access_token: str) -> dict[str, Any]:
     try:
         return jwt.decode(
             access_token,
-            _load_signing_key(settings),
+            _load_signing_key(settings.secret_key),
             algorithms=[_ALGORITHM],
             audience=_AUDIENCE,
             options={"require": ["exp", "sub"]},
@@ -42,5 +44,6 @@ def _decode_claims(settings: Settings, access_token: str) -> dict[str, Any]:
         raise UnauthenticatedError from None
 
 
-def _load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), _ALGORITHM)
+@cache
+def _load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), _ALGORITHM)

@@ -50,7 +50,11 @@ class StartDateFilter:
         if not value:
             now = get_current_time()
             return query.where(
-                Occurrence.starts_at > now - _START_TIME_MARGIN, Occurrence.ends_at > now
+                Occurrence.starts_at > now - _START_TIME_MARGIN,
+                Occurrence.ends_at > now,
+                # Lets a filter by type or branch use an index of the offerings. Beyond the lines
+                # above, it excludes only the cancelled meetings of a program that has ended.
+                Offering.ends_at > now,
             )
         try:
             first_date = date.fromisoformat(value)
