@@ -4,6 +4,7 @@ import 'moment/locale/es-us'
 import { initReactI18next } from 'react-i18next'
 import { en } from './en'
 import { es } from './es'
+import { spanishFormatters } from './es/formatters'
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -32,3 +33,7 @@ i18n.use(initReactI18next).init({
   lng: 'en',
   resources: { en, es },
 })
+
+for (const [name, format] of Object.entries(spanishFormatters)) {
+  i18n.services.formatter?.add(name, format)
+}

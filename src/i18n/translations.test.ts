@@ -22,3 +22,28 @@ test('dates follow the language', async () => {
 
   expect(moment.utc('2027-01-12').format('dddd')).toBe('martes')
 })
+
+test.each([
+  ['1:30 PM', 'Yoga empieza a la 1:30 PM'],
+  ['10:30 AM', 'Yoga empieza a las 10:30 AM'],
+])('the Spanish article agrees with the time %s', (time, expected) => {
+  expect(i18n.getFixedT('es', 'notifications')('reminderTitle', { title: 'Yoga', time })).toBe(
+    expected,
+  )
+})
+
+test.each([
+  ['Theo', 'Ava y Theo'],
+  ['Isabel', 'Ava e Isabel'],
+  ['Hilda', 'Ava e Hilda'],
+  ['hielo', 'Ava y hielo'],
+])('the Spanish conjunction agrees with %s', (lastItem, expected) => {
+  expect(i18n.getFixedT('es')('list.conjunction', { items: 'Ava', lastItem })).toBe(expected)
+})
+
+test.each([
+  [1, '1 año'],
+  [9, '9 años'],
+])('the Spanish age %i reads "%s"', (count, expected) => {
+  expect(i18n.getFixedT('es')('ages.exact', { count })).toBe(expected)
+})

@@ -14,5 +14,5 @@ function describePerson({ id, relationship, age }: PersonEligibility, viewerId: 
   if (id === viewerId) return i18n.t('you')
   return relationship === 'spouse'
     ? i18n.t('spouse', { ns: 'offerings' })
-    : i18n.t('ages.exact', { age })
+    : i18n.t('ages.exact', { count: age })
 }

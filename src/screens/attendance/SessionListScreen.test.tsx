@@ -75,5 +75,5 @@ test('a failed list can be retried', async () => {
 
   fireEvent.press(retryButton)
 
-  expect(await screen.findByText(/no classes or program meetings today/)).toBeOnTheScreen()
+  expect(await screen.findByText(/no classes or program sessions today/)).toBeOnTheScreen()
 })

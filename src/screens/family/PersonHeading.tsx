@@ -21,7 +21,7 @@ export function PersonHeading({ person }: Props) {
         <Text variant="bodySmall" color="textSecondary">
           {joinDetails(
             t(`relationships.${person.relationship}`),
-            t('age', { age: person.age }),
+            t('age', { count: person.age }),
             t('born', { date: formatCalendarDate(person.dateOfBirth) }),
           )}
         </Text>

@@ -22,7 +22,7 @@ export function PersonRow({ person }: Props) {
       subtitle={joinDetails(
         person.id === me.personId && t('common:you'),
         t(`relationships.${person.relationship}`),
-        person.isMinor && t('age', { age: person.age }),
+        person.isMinor && t('age', { count: person.age }),
       )}
       tags={needsContact ? [{ label: t('needsEmergencyContact'), tone: 'warning' }] : []}
       onPress={() => navigation.navigate('Person', { personId: person.id })}

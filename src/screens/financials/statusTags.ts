@@ -7,8 +7,10 @@ const TONES = {
   overdue: 'error',
   processing: 'warning',
   paid: 'success',
+  invoicePaid: 'success',
   failed: 'error',
   refunded: 'neutral',
+  invoiceRefunded: 'neutral',
   refundDue: 'warning',
   void: 'neutral',
 } as const
@@ -30,9 +32,9 @@ export function isFullyRefunded(invoice: InvoiceSummary): boolean {
 
 export function getInvoiceTag(invoice: InvoiceSummary): TagProps {
   if (invoice.hasPendingPayment) return createTag('processing')
-  if (isFullyRefunded(invoice)) return createTag('refunded')
+  if (isFullyRefunded(invoice)) return createTag('invoiceRefunded')
   if (invoice.status === 'open') return createTag(invoice.isOverdue ? 'overdue' : 'open')
-  return createTag(invoice.paidCents > 0 ? 'paid' : 'void')
+  return createTag(invoice.paidCents > 0 ? 'invoicePaid' : 'void')
 }
 
 export function getPaymentTag(payment: PaymentSummary): TagProps {

@@ -14,7 +14,7 @@ export function useAgeFilter(): Filter<AgeParams> {
   const [params, setParams] = useState<AgeParams>({})
   const { personId, age } = params
   const person = householdMembers.find(({ id }) => id === personId)
-  const ageLabel = age === undefined ? undefined : t('common:ages.exact', { age })
+  const ageLabel = age === undefined ? undefined : t('common:ages.exact', { count: age })
 
   function changeAge(text: string) {
     const digits = text.replace(/\D/g, '')

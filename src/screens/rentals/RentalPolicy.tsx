@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { RentalQuote } from '../../api/generated'
 import { Text, useNow } from '../../components'
-import { formatDateTime } from '../../formatting'
+import { formatDeadline } from '../../formatting'
 import { spacing } from '../../theme'
 import { ChargeNote } from './ChargeNote'
 
@@ -20,7 +20,7 @@ export function RentalPolicy({ quote, timeZone }: Props) {
         {hasDeadlinePassed
           ? t('cancellation.afterDeadline')
           : t('cancellation.beforeDeadline', {
-              deadline: formatDateTime(quote.cancelDeadline, timeZone),
+              deadline: formatDeadline(quote.cancelDeadline, timeZone),
             })}
       </Text>
     </View>

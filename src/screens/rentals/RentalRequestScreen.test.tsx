@@ -186,7 +186,7 @@ test('a retry after a server error repeats the idempotency key', async () => {
 })
 
 test.each([
-  ['2027-01-14T20:00:00Z', /cancel at no cost until Thu, Jan 14 · 2:00 PM/],
+  ['2027-01-14T20:00:00Z', /cancel at no cost until Jan 14, 2:00 PM/],
   ['2027-01-11T20:00:00Z', /an approved rental can't be cancelled/],
 ])('the cancellation deadline %s is explained', async (cancelDeadline, expected) => {
   mockResponse('GET /spaces/:id/quote', createQuote({ cancelDeadline }))

@@ -46,7 +46,7 @@ export function SafetySheet({ roster, personId }: Props) {
                 {name}
               </Text>
               <Text variant="bodySmall" color="textSecondary">
-                {joinDetails(t('common:ages.exact', { age: sheet.age }), session.title)}
+                {joinDetails(t('common:ages.exact', { count: sheet.age }), session.title)}
               </Text>
             </View>
           </View>
