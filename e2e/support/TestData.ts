@@ -39,6 +39,8 @@ export class TestData {
   /** Records the gateway's result for the household's pending payment, as the worker does. */
   resolvePayment(household: DatabaseRecord): Promise<void> {
     return this.sendRequest(`POST /dev/households/${household.id}/resolve-payment`)
+  }
+
   getSampleUser(account: SampleAccount): Promise<User> {
     return this.sendRequest(`GET /dev/sample-users/${account}`)
   }
