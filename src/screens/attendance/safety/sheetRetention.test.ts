@@ -4,18 +4,16 @@ import { endSession } from '../../../redux/session'
 import { openRosterWithSheets } from '../../../testing/attendanceScreens'
 import { createMe } from '../../../testing/factories/users'
 import { mockRefusal, mockResponse } from '../../../testing/mockApi'
+import { mockCurrentTime } from '../../../testing/mockCurrentTime'
 import { restartApp } from '../../../testing/renderApp'
 import { stopRuntime, type TestRuntime } from '../../../testing/runtime'
 
 const TIME_PAST_WINDOW_MS = 26 * 3_600_000
-const getRealTime = Date.now
 
-afterEach(() => {
-  Date.now = getRealTime
-})
+afterEach(() => jest.restoreAllMocks())
 
 function moveClockPastWindow() {
-  Date.now = () => getRealTime() + TIME_PAST_WINDOW_MS
+  mockCurrentTime(new Date(Date.now() + TIME_PAST_WINDOW_MS).toISOString())
 }
 
 function readStorage({ items }: { items: Map<string, string> }): string {
