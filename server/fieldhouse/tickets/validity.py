@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.eligibility import RuleViolation
@@ -19,6 +19,14 @@ IS_TICKET_VALID = and_(
     Ticket.cancelled_at.is_(None), Registration.status == RegistrationStatus.CONFIRMED
 )
 
+_SELECT_VALID_TICKETS = (
+    select(Ticket)
+    .join(Ticket.registration)
+    .join(Ticket.person)
+    .where(Ticket.registration_id.in_(bindparam("registration_ids")), IS_TICKET_VALID)
+    .order_by(Person.color_index, Ticket.id)
+)
+
 
 async def list_valid_tickets(
     session: AsyncSession, registrations: Iterable[Registration]
@@ -30,13 +38,7 @@ async def list_valid_tickets(
     ]
     if not registration_ids:
         return tickets_by_registration
-    tickets = await session.scalars(
-        select(Ticket)
-        .join(Ticket.registration)
-        .join(Ticket.person)
-        .where(Ticket.registration_id.in_(registration_ids), IS_TICKET_VALID)
-        .order_by(Person.color_index, Ticket.id)
-    )
+    tickets = await session.scalars(_SELECT_VALID_TICKETS, {"registration_ids": registration_ids})
     for ticket in tickets:
         tickets_by_registration[ticket.registration_id].append(ticket)
     return tickets_by_registration
