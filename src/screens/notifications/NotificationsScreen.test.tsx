@@ -49,7 +49,7 @@ test('loads the list on retry after an error', async () => {
 test('marks a pressed notification as read', async () => {
   mockNotifications([createNotification()])
   const requests = mockResponse('POST /notifications/notification-1/read')
-  await renderWithProviders(<NotificationsScreen />)
+  await renderApp({ target: 'notifications' })
 
   fireEvent.press(await screen.findByRole('button', UNREAD_ROW))
 

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
+import { pressButton } from '../../testing/interactions'
 import { mockPendingResponse, mockRefusal, mockResponse, mockRoute } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { CalendarSubscriptionScreen } from './CalendarSubscriptionScreen'
@@ -11,10 +12,6 @@ async function renderSubscription(url: string | null) {
   const app = await renderWithProviders(<CalendarSubscriptionScreen />)
   await screen.findByText('Private to you')
   return app
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 test('creating a link offers to add it to a calendar', async () => {
