@@ -28,7 +28,8 @@ export default defineConfig({
   use: {
     actionTimeout: 30_000,
     baseURL: `http://localhost:${previewPort}`,
-    launchOptions: { executablePath: findChromium() },
+    // Without a graphics card, Chromium's emulated GPU is slower than its software compositor.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     locale: 'en-US',
     screenshot: 'only-on-failure',
     // Far from the branches' zone, so that a time shown in the phone's zone fails a test.
