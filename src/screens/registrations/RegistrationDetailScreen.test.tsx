@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import type { RegistrationResponse, RentalDetails } from '../../api/generated'
 import { createParticipant, createRegistration } from '../../testing/factories/registrations'
+import { pressButton } from '../../testing/interactions'
 import { mockPendingResponse, mockRefusal, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { RegistrationDetailScreen } from './RegistrationDetailScreen'
@@ -22,10 +23,6 @@ async function renderDetail(overrides: Overrides = {}) {
   const app = await renderScreen()
   await screen.findByText('Power Cycle')
   return app
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 describe('content', () => {

@@ -124,3 +124,13 @@ test('the confirmation opens the registration', async () => {
 
   expect(await screen.findByText('Cancel registration')).toBeOnTheScreen()
 })
+
+test("a stored draft's eligibility loads while its checkout is loading", async () => {
+  mockResponse('GET /registrations', createPage([createDraftCheckout().registration]))
+  mockPendingResponse('GET /registrations/:id/checkout')
+  const requests = mockResponse('GET /offerings/:id/eligibility', [])
+
+  await renderApp({ target: 'registrations/registration-1/checkout' })
+
+  await waitFor(() => expect(requests).toHaveLength(1))
+})

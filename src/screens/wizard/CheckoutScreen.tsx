@@ -1,3 +1,6 @@
+import { skipToken } from '@reduxjs/toolkit/query'
+
+import { useListEligibilityQuery } from '../../api/generated'
 import { useRegistrations } from '../../api/storedQueries'
 import type { ScreenProps } from '../../navigation/params'
 import { useCheckoutQuery } from '../../offerings/checkout/useCheckoutQuery'
@@ -12,12 +15,15 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {
   const { registrationId, isNew = false } = route.params
   const { query, hold } = useCheckoutQuery(registrationId)
   const checkout = query.currentData
-  // The stored list names the offering, so its request need not wait for the checkout's.
+  // The stored list names the offering, so its requests need not wait for the checkout's.
   const storedRegistration = useRegistrations('upcoming').data?.find(
     ({ id }) => id === registrationId,
   )
   const offeringQuery = useOfferingQuery(checkout?.registration ?? storedRegistration)
   const offering = offeringQuery.currentData
+  const opensAtFirstStep =
+    storedRegistration?.status === 'draft' || storedRegistration?.canAcceptOffer
+  useListEligibilityQuery(opensAtFirstStep ? { id: storedRegistration.refId } : skipToken)
 
   if (!checkout) return <WizardFallback query={query} />
   if (checkout.step === 'ended') return <CheckoutEnded registration={checkout.registration} />
