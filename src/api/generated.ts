@@ -1765,6 +1765,8 @@ export type FormQuestion = {
 export type SignatureResponse = {
   id: string
   registrationId: string
+  personId: string
+  formId: string
   answers: {
     [key: string]: string | boolean
   }

@@ -5,12 +5,14 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
+from fieldhouse.catalog.models import FormVersion
 from fieldhouse.checkout.schemas import (
     CheckoutParticipant,
     CheckoutState,
     CheckoutStep,
     ParticipantForm,
     PaymentMode,
+    SignatureResponse,
 )
 from fieldhouse.clock import get_current_time
 from fieldhouse.health.records import get_health_records
@@ -80,10 +82,27 @@ def _build_forms(forms: RequiredForms, person_id: UUID) -> list[ParticipantForm]
             body=version.body,
             is_annual=version.form.is_annual,
             questions=version.questions,
-            signature=forms.signatures.get((person_id, version.id)),
+            signature=_build_signature(forms, person_id, version),
         )
         for version in forms.versions
     ]
+
+
+def _build_signature(
+    forms: RequiredForms, person_id: UUID, version: FormVersion
+) -> SignatureResponse | None:
+    signature = forms.signatures.get((person_id, version.id))
+    if signature is None:
+        return None
+    return SignatureResponse(
+        id=signature.id,
+        registration_id=signature.registration_id,
+        person_id=person_id,
+        form_id=version.form_id,
+        answers=signature.answers,
+        signed_name=signature.signed_name,
+        signed_at=signature.signed_at,
+    )
 
 
 def _get_step(registration: Registration, requirements: Requirements) -> CheckoutStep:

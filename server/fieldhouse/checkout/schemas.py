@@ -130,6 +130,8 @@ class SignatureResponse(ResponseModel):
     id: UUID
     # An earlier registration's id when the signature of an annual form is reused.
     registration_id: UUID
+    person_id: UUID
+    form_id: UUID
     answers: dict[str, str | bool]
     signed_name: str
     signed_at: datetime

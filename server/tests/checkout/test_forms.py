@@ -52,6 +52,15 @@ async def test_state_shows_signed_and_owed_forms(client, hold, form, ava):
     assert (signed_form["signature"]["answers"], owed_form["signature"]) == (ANSWERS, None)
 
 
+async def test_signature_names_its_person_and_form(client, hold, form, ava):
+    await post_signature(client, hold, ava, form, answers=ANSWERS)
+
+    state = await get_checkout(client, hold)
+
+    signature = state["participants"][0]["forms"][0]["signature"]
+    assert (signature["personId"], signature["formId"]) == (str(ava.id), str(form.id))
+
+
 async def test_signing_for_everyone_completes_the_step(client, hold, form, ava, theo):
     await post_signature(client, hold, ava, form, answers=ANSWERS)
     await post_signature(client, hold, theo, form, answers=ANSWERS)

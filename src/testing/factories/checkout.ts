@@ -24,6 +24,8 @@ export function createParticipantForm(overrides: Partial<ParticipantForm> = {}):
     signature: {
       id: 'signature-1',
       registrationId: 'registration-1',
+      personId: createPerson().id,
+      formId: 'form-waiver',
       answers: {},
       signedName: 'Dana Whitfield',
       signedAt: '2027-01-04T15:00:00Z',
