@@ -1,4 +1,5 @@
 from dev.factories.billing import create_card, create_card_payment, create_open_invoice
+from fieldhouse.households.models import MembershipStatus
 
 
 async def test_other_household_cannot_read_invoice(create_client, other_head, invoice):
@@ -71,3 +72,11 @@ async def test_draft_cannot_be_paid_directly(session, client, head, card, post_p
     draft = await create_open_invoice(session, head, is_draft=True)
 
     assert (await post_payment(client, [draft], card)).status_code == 404
+
+
+async def test_inactive_household_can_pay(client, household, invoice, card, post_payment):
+    household.membership_status = MembershipStatus.EXPIRED
+
+    response = await post_payment(client, [invoice], card)
+
+    assert response.json()["status"] == "succeeded"

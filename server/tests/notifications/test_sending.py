@@ -1,5 +1,6 @@
 from dataclasses import replace
 
+import pytest
 from sqlalchemy import select
 
 from dev.factories.households import create_person
@@ -49,8 +50,18 @@ async def test_notify_household_skips_adults_who_are_not_involved(session, head,
     assert set(await list_values(session, Notification.user_id)) == {head.id, participant.id}
 
 
-async def test_mailed_type_is_queued_in_the_outbox(session, head):
-    await notify_users(session, CONTENT, user_ids=[head.id])
+@pytest.mark.parametrize(
+    "notification_type",
+    [
+        NotificationType.WAITLIST_PROMOTED,
+        NotificationType.WAITLIST_OFFERED,
+        NotificationType.CANCELLED_BY_BRANCH,
+        NotificationType.RENTAL_APPROVED,
+        NotificationType.RENTAL_DECLINED,
+    ],
+)
+async def test_mailed_type_is_queued_in_the_outbox(session, head, notification_type):
+    await notify_users(session, replace(CONTENT, type=notification_type), user_ids=[head.id])
 
     assert await list_values(session, OutboxMessage.recipient) == [head.email]
 
