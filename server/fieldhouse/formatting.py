@@ -6,42 +6,34 @@ from zoneinfo import ZoneInfo
 
 from babel import dates, numbers
 
-from fieldhouse.i18n import Language, LazyText, get_language
+from fieldhouse.clock import get_local_date
+from fieldhouse.i18n import Language, LazyText, _, get_language
 
 _LOCALES = {Language.ENGLISH: "en_US", Language.SPANISH: "es_US"}
 _DAY_PATTERNS = {Language.ENGLISH: "MMM d", Language.SPANISH: "d MMM"}
-_DATE_TIME_PATTERNS = {
-    Language.ENGLISH: "EEE, MMM d 'at' h:mm a",
-    Language.SPANISH: "EEE d MMM, h:mm a",
-}
+_WEEKDAY_PATTERNS = {Language.ENGLISH: "EEE, MMM d", Language.SPANISH: "EEE d MMM"}
+
+
+def _format_date(day: date, patterns: dict[Language, str]) -> LazyText:
+    return LazyText(
+        lambda: dates.format_date(day, patterns[get_language()], _LOCALES[get_language()])
+    )
 
 
 def format_day(day: date) -> LazyText:
     """Format `day` as in "Jan 23"."""
-    return LazyText(
-        lambda: dates.format_date(day, _DAY_PATTERNS[get_language()], _LOCALES[get_language()])
-    )
+    return _format_date(day, _DAY_PATTERNS)
 
 
 def format_date_time(instant: datetime, timezone: str) -> LazyText:
     """Format `instant` in `timezone` as in "Tue, Jan 12 at 10:30 AM"."""
-    return LazyText(
-        lambda: dates.format_datetime(
-            instant,
-            _DATE_TIME_PATTERNS[get_language()],
-            tzinfo=ZoneInfo(timezone),
-            locale=_LOCALES[get_language()],
-        )
-    )
+    day = _format_date(get_local_date(instant, timezone), _WEEKDAY_PATTERNS)
+    return _("{day} at {time}", day=day, time=format_time(instant, timezone))
 
 
-def format_time(instant: datetime, timezone: str) -> LazyText:
-    """Format `instant` in `timezone` as in "10:30 AM"."""
-    return LazyText(
-        lambda: dates.format_datetime(
-            instant, "h:mm a", tzinfo=ZoneInfo(timezone), locale=_LOCALES[get_language()]
-        )
-    )
+def format_time(instant: datetime, timezone: str) -> str:
+    """Format `instant` in `timezone` as in "10:30 AM", as the app does in every language."""
+    return dates.format_datetime(instant, "h:mm a", tzinfo=ZoneInfo(timezone), locale="en_US")
 
 
 def format_currency(amount_cents: int, currency: str) -> LazyText:

@@ -1,3 +1,4 @@
+from datetime import UTC, datetime
 from pathlib import Path
 from string import Formatter
 
@@ -5,6 +6,7 @@ import pytest
 from babel.messages.extract import extract_from_dir
 
 import fieldhouse
+from fieldhouse.formatting import format_date_time
 from fieldhouse.i18n import Language, _, load_translations, negotiate_language, use_language
 
 
@@ -44,7 +46,7 @@ def test_lazy_text_uses_the_language_at_render_time():
     text = _("This is required.")
 
     with use_language(Language.SPANISH):
-        assert str(text) == "Este dato es obligatorio."
+        assert str(text) == "Este campo es obligatorio."
 
 
 def test_braces_in_a_value_stay_text():
@@ -63,3 +65,14 @@ def test_braces_in_a_value_stay_text():
 )
 def test_negotiate_language_returns_first_supported_language(header, expected):
     assert negotiate_language(header) == expected
+
+
+@pytest.mark.parametrize(
+    ("language", "expected"),
+    [(Language.ENGLISH, "Tue, Jan 12 at 7:30 PM"), (Language.SPANISH, "mar 12 ene, 7:30 PM")],
+)
+def test_date_time_follows_the_language_and_the_zone(language, expected):
+    text = format_date_time(datetime(2027, 1, 13, 1, 30, tzinfo=UTC), "America/Chicago")
+
+    with use_language(language):
+        assert str(text) == expected

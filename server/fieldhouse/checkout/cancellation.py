@@ -5,16 +5,18 @@ Each function returns refund intents, which the caller passes to `send_refunds`.
 
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.models import User
 from fieldhouse.billing.adjustments import credit_invoice, void_invoice
 from fieldhouse.billing.invoices import lock_invoice
 from fieldhouse.billing.models import Refund
 from fieldhouse.catalog.eligibility import raise_violation
 from fieldhouse.catalog.models import OfferingKind
 from fieldhouse.catalog.scheduling import cancel_remaining_occurrences
-from fieldhouse.households.models import Person
-from fieldhouse.i18n import _
+from fieldhouse.households.models import Household, Person
+from fieldhouse.i18n import Language, _, use_language
 from fieldhouse.registrations import notifications
 from fieldhouse.registrations.cancellation import (
     check_member_cancellation,
@@ -64,9 +66,20 @@ async def cancel_for_member(
     withdrawn_person = await _find_withdrawn_person(session, registration, person_id)
     if registration.status is not RegistrationStatus.DRAFT:
         await notifications.notify_cancelled_at_desk(session, registration, withdrawn_person)
-    return await _release_spots(
-        session, registration, withdrawn_person, should_refund=should_refund
+    # The back office runs in English, but the household reads a withdrawal's invoice line.
+    with use_language(await _get_head_language(session, registration.household_id)):
+        return await _release_spots(
+            session, registration, withdrawn_person, should_refund=should_refund
+        )
+
+
+async def _get_head_language(session: AsyncSession, household_id: UUID) -> Language:
+    language = await session.scalar(
+        select(User.language)
+        .join(Household, Household.primary_person_id == User.person_id)
+        .where(Household.id == household_id)
     )
+    return language or Language.ENGLISH
 
 
 def _is_already_cancelled(registration: Registration, person_id: UUID | None) -> bool:

@@ -54,10 +54,10 @@ async def notify_meetings_added(
 ) -> None:
     first_time = format_date_time(occurrences[0].starts_at, offering.branch.timezone)
     if len(occurrences) == 1:
-        sentence = _("We added a meeting: {time}.", time=first_time)
+        sentence = _("We added a session: {time}.", time=first_time)
     else:
         sentence = _(
-            "We added {count} meetings, starting {time}.", count=len(occurrences), time=first_time
+            "We added {count} sessions, starting {time}.", count=len(occurrences), time=first_time
         )
     await _notify_active_registrations(
         session,
@@ -73,14 +73,14 @@ async def notify_meeting_cancelled(
 ) -> None:
     offering = occurrence.offering
     sentence = _(
-        "The meeting on {time} is cancelled. The other dates are unchanged.",
+        "The session on {time} is cancelled. The other dates are unchanged.",
         time=format_date_time(occurrence.starts_at, offering.branch.timezone),
     )
     await _notify_active_registrations(
         session,
         offering,
         NotificationType.CANCELLED_BY_BRANCH,
-        title=_("One meeting cancelled: {title}", title=offering.title),
+        title=_("One session cancelled: {title}", title=offering.title),
         sentences=[sentence, reason],
     )
 

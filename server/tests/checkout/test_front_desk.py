@@ -13,6 +13,7 @@ from fieldhouse.checkout.offering_changes import cancel_offering, change_capacit
 from fieldhouse.checkout.registering import register_for_member
 from fieldhouse.clock import get_current_time
 from fieldhouse.errors import ConflictError, NotFoundError
+from fieldhouse.i18n import Language
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.models import RegistrationStatus
 from fieldhouse.registrations.requirements import load_roster_forms
@@ -128,6 +129,25 @@ async def test_cancellation_notifies_the_member(session, head, paid_registration
 
     [body] = await list_notification_bodies(session, head, NotificationType.CANCELLED_BY_BRANCH)
     assert body.startswith("The front desk made this change.")
+
+
+async def test_cancellation_promotes_the_waitlist(
+    other_client, session, paid_registration, waitlist_entry
+):
+    await cancel_for_member(session, paid_registration.id)
+
+    assert (await get_registration(other_client, waitlist_entry))["canAcceptOffer"]
+
+
+async def test_withdrawal_line_uses_the_language_of_the_head(
+    client, session, head, paid_registration, theo
+):
+    head.language = Language.SPANISH
+
+    await cancel_for_member(session, paid_registration.id, person_id=theo.id)
+
+    invoice = (await client.get(f"/invoices/{paid_registration.invoice_id}")).json()
+    assert "Baja: Theo" in [line["description"] for line in invoice["lines"]]
 
 
 async def test_cancelled_offering_refunds_everyone(

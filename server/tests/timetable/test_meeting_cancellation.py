@@ -26,7 +26,7 @@ async def test_cancelled_program_meeting_is_announced(session, head, program):
     await cancel_program_meeting(session, occurrence_id=program.occurrences[1].id, reason="Snow.")
 
     assert await list_notification_bodies(session, head) == [
-        "The meeting on Wed, Jan 20 at 9:00 AM is cancelled. The other dates are unchanged. Snow."
+        "The session on Wed, Jan 20 at 9:00 AM is cancelled. The other dates are unchanged. Snow."
     ]
 
 

@@ -167,7 +167,7 @@ async def test_added_meetings_are_announced(session, admin_client, program, head
 
     await admin_client.submit_form(f"/admin/programs/{program.id}/add-meetings", PROGRAM_FORM)
 
-    expected = "We added 3 meetings, starting Wed, Jan 13 at 9:00 AM."
+    expected = "We added 3 sessions, starting Wed, Jan 13 at 9:00 AM."
     assert await list_notification_bodies(session, head) == [expected]
 
 
