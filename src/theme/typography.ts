@@ -36,3 +36,10 @@ export type TextVariant = keyof typeof typography
 
 /** Font scale limit for text in a shape that cannot grow: avatars, badges, tabs and day cells. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3
+
+/** As in both platforms' own type scales, large styles grow less than body text. */
+export const fontScaleLimits: Partial<Record<TextVariant, number>> = {
+  display: COMPACT_FONT_SCALE_LIMIT,
+  headline: 1.6,
+  title: 1.8,
+}

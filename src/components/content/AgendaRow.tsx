@@ -1,3 +1,4 @@
+import { useHasLargeText } from '../../theme'
 import { AvatarStack, type AvatarPerson } from './AvatarStack'
 import { DateBadge } from './DateBadge'
 import { ListRow, type ListRowProps } from './ListRow'
@@ -8,13 +9,17 @@ type Props = Pick<ListRowProps, 'title' | 'subtitle' | 'tags' | 'onPress' | 'chi
   people: readonly AvatarPerson[]
 }
 
-export function AgendaRow({ startsAt, timeZone, people, ...rowProps }: Props) {
+export function AgendaRow({ startsAt, timeZone, people, children, ...rowProps }: Props) {
+  const hasLargeText = useHasLargeText()
+  const avatars = people.length > 0 && <AvatarStack people={people} />
   return (
     <ListRow
       {...rowProps}
       titleVariant="heading"
       leading={<DateBadge instant={startsAt} timeZone={timeZone} />}
-      trailing={people.length > 0 && <AvatarStack people={people} />}
-    />
+      trailing={!hasLargeText && avatars}>
+      {children}
+      {hasLargeText && avatars}
+    </ListRow>
   )
 }

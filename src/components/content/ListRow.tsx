@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import type { ColorName } from '../../theme'
+import { useHasLargeText, type ColorName } from '../../theme'
 import { Icon, type IconName } from '../core/Icon'
 import { Text } from '../core/Text'
 import { Row, type RowProps } from './Row'
@@ -35,6 +35,8 @@ export function ListRow({
   children,
   ...rowProps
 }: ListRowProps) {
+  const hasLargeText = useHasLargeText()
+  const valueText = value ? <Text variant="heading">{value}</Text> : null
   return (
     <Row {...rowProps}>
       {icon && <Icon name={icon} color={titleColor} />}
@@ -48,11 +50,12 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {hasLargeText && valueText}
         <TagList tags={tags} />
         {children}
       </View>
       {trailing}
-      {value ? <Text variant="heading">{value}</Text> : null}
+      {!hasLargeText && valueText}
       {chevron && <Icon name="chevron-right" size={22} color="textSecondary" />}
     </Row>
   )

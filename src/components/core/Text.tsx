@@ -1,5 +1,11 @@
 import { Text as NativeText, type TextProps } from 'react-native'
-import { typography, useTheme, type ColorName, type TextVariant } from '../../theme'
+import {
+  fontScaleLimits,
+  typography,
+  useTheme,
+  type ColorName,
+  type TextVariant,
+} from '../../theme'
 
 type Props = TextProps & {
   variant?: TextVariant
@@ -11,6 +17,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...textPr
   const { colors } = useTheme()
   return (
     <NativeText
+      maxFontSizeMultiplier={fontScaleLimits[variant]}
       {...textProps}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
-import { MIN_TOUCH_TARGET, radii, spacing, tones, useTheme } from '../../theme'
+import { MIN_TOUCH_TARGET, radii, spacing, tones, useHasLargeText, useTheme } from '../../theme'
 import type { Action } from '../core/Button'
 import { Icon, type IconName } from '../core/Icon'
 import { Text } from '../core/Text'
@@ -24,6 +24,7 @@ type Props = {
 
 export function Notice({ message, title, tone = 'neutral', icon, action, style }: Props) {
   const { colors } = useTheme()
+  const hasLargeText = useHasLargeText()
   const { foreground, background } = tones[tone]
   useAnnouncement(tone === 'error' ? message : undefined)
   return (
@@ -40,7 +41,9 @@ export function Notice({ message, title, tone = 'neutral', icon, action, style }
         </Text>
       </View>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          onPress={() => action.onPress()}
+          style={[styles.action, hasLargeText && styles.wrappedAction]}>
           <Text variant="buttonSmall" color={foreground} align="right" style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -53,8 +56,9 @@ export function Notice({ message, title, tone = 'neutral', icon, action, style }
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.md,
     borderRadius: radii.card,
   },
@@ -65,5 +69,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
   },
+  wrappedAction: { width: '100%', maxWidth: '100%', marginBottom: spacing.sm },
   actionLabel: { textDecorationLine: 'underline' },
 })

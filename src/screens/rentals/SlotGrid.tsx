@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native'
+import { StyleSheet, View, type ViewStyle } from 'react-native'
 
 import type { RentalSlot } from '../../api/generated'
 import { Skeleton, SkeletonBlock } from '../../components'
-import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../theme'
+import { spacing, useHasLargeText } from '../../theme'
 import { SLOT_HEIGHT, SlotButton } from './SlotButton'
 
 const SKELETON_SLOT_COUNT = 12
@@ -17,7 +17,7 @@ type Props = {
 
 /** Three columns, or two when the text is large. */
 function useCellStyle(): ViewStyle {
-  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT
+  const hasLargeText = useHasLargeText()
   return { width: hasLargeText ? '50%' : '33.33%', padding: spacing.xs }
 }
 
