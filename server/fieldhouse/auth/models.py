@@ -7,6 +7,7 @@ from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from fieldhouse.auth.opaque_tokens import generate_token
 from fieldhouse.branches.models import Branch
 from fieldhouse.database import Base, Entity, create_enum_type
 from fieldhouse.households.models import Person
@@ -118,6 +119,18 @@ class PasswordLink(HashedToken):
     recipient: Mapped[str]
 
     user: Mapped[User] = relationship(lazy="raise")
+
+
+class CalendarSubscription(Base):
+    """Grants read access to a user's schedule to whoever knows `token`."""
+
+    __tablename__ = "calendar_subscriptions"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    # Not hashed, because the app shows the address again for each calendar that the user adds.
+    token: Mapped[str] = mapped_column(unique=True, default=generate_token)
 
 
 class ThrottleCounter(Base):

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.models import (
     AuthorizationCode,
+    CalendarSubscription,
     PasswordLink,
     RefreshToken,
     RefreshTokenFamily,
@@ -17,10 +18,10 @@ from fieldhouse.clock import get_current_time
 
 
 async def revoke_credentials(session: AsyncSession, *, user_id: UUID) -> None:
-    """Sign the user out on every device and invalidate their mailed links."""
+    """Sign the user out on every device and invalidate their password and calendar links."""
     await session.execute(update(User).where(User.id == user_id).values(auth_subject=str(uuid4())))
     # Codes go first: that waits for a redemption in progress, whose family is then deleted too.
-    for model in (AuthorizationCode, RefreshTokenFamily, PasswordLink):
+    for model in (AuthorizationCode, RefreshTokenFamily, PasswordLink, CalendarSubscription):
         await session.execute(delete(model).where(model.user_id == user_id))
 
 

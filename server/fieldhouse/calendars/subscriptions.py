@@ -4,10 +4,9 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.auth.models import User
-from fieldhouse.calendars.models import CalendarSubscription
+from fieldhouse.auth.models import CalendarSubscription, User
+from fieldhouse.auth.users import USER_IS_ENABLED
 from fieldhouse.errors import NotFoundError
-from fieldhouse.households.models import Person
 
 
 async def get_subscription_token(session: AsyncSession, *, user_id: UUID) -> str | None:
@@ -34,8 +33,7 @@ async def get_subscriber(session: AsyncSession, *, token: str) -> User:
     user = await session.scalar(
         select(User)
         .join(CalendarSubscription)
-        .join(User.person)
-        .where(CalendarSubscription.token == token, User.is_active, Person.removed_at.is_(None))
+        .where(CalendarSubscription.token == token, USER_IS_ENABLED)
     )
     if user is None:
         raise NotFoundError

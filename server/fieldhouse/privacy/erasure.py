@@ -12,7 +12,6 @@ from fieldhouse.auth.administration import assign_role, disable_user
 from fieldhouse.auth.models import Role, User
 from fieldhouse.billing.cards import remove_user_cards
 from fieldhouse.billing.models import Payment
-from fieldhouse.calendars.models import CalendarSubscription
 from fieldhouse.catalog.models import StaffAssignment
 from fieldhouse.clock import get_current_time
 from fieldhouse.households.models import Household, MembershipStatus, Person
@@ -91,7 +90,7 @@ async def _erase_users(session: AsyncSession, users: Collection[User]) -> None:
     user_ids = [user.id for user in users]
     await remove_user_cards(session, user_ids=user_ids)
     await _anonymize_payments(session, Payment.user_id.in_(user_ids))
-    models = (Notification, NotificationPreference, Device, CalendarSubscription, StaffAssignment)
+    models = (Notification, NotificationPreference, Device, StaffAssignment)
     for model in models:
         await session.execute(delete(model).where(model.user_id.in_(user_ids)))
     await session.execute(

@@ -1,3 +1,8 @@
+from sqlalchemy import select
+
+from fieldhouse.mail.models import OutboxMessage
+
+
 async def test_user_has_no_address_before_subscribing(client):
     response = await client.get("/calendar-subscription")
 
@@ -33,6 +38,16 @@ async def test_address_of_a_disabled_user_returns_404(create_client, head, feed_
     head.is_active = False
 
     assert (await create_client().get(feed_url)).status_code == 404
+
+
+async def test_password_reset_revokes_the_address(session, create_client, head, feed_url):
+    browser = create_client()
+    await browser.post("/auth/forgot-password", data={"email": head.email})
+    reset_url = await session.scalar(select(OutboxMessage.action_url))
+
+    await browser.post(reset_url, data={"password": "a new password"})
+
+    assert (await browser.get(feed_url)).status_code == 404
 
 
 async def test_token_with_a_nul_character_returns_422(create_client):
