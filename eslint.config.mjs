@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from 'node:fs'
+import { readdirSync } from 'node:fs'
 import js from '@eslint/js'
 import { createNodeResolver, importX } from 'eslint-plugin-import-x'
 import jest from 'eslint-plugin-jest'
@@ -7,7 +7,7 @@ import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 import typescript from 'typescript-eslint'
 
-const features = existsSync('src/screens') ? readdirSync('src/screens') : []
+const features = readdirSync('src/screens')
 
 const importZones = [
   ...features.map((feature) => ({
@@ -31,6 +31,46 @@ const importZones = [
     from: 'src/platform/native/**',
     message: 'Only index.js imports native services. Use PlatformServices.',
   },
+]
+
+// The `lib` that tsconfig.json inherits omits the DOM, Node and newer ECMAScript APIs. These rules
+// cover what it declares although Hermes lacks it, and what a library's types could declare.
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...[
+      'Atomics',
+      'Buffer',
+      'document',
+      'localStorage',
+      'location',
+      'navigator',
+      'sessionStorage',
+      'SharedArrayBuffer',
+      'WebAssembly',
+      'window',
+    ].map((name) => ({ name, message: 'Hermes does not provide this API.' })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    {
+      object: 'Intl',
+      allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'PluralRules'],
+      message: 'Hermes lacks it, and index.js loads no polyfill for it.',
+    },
+    {
+      object: 'crypto',
+      allowProperties: ['getRandomValues'],
+      message: 'Hermes lacks it, and index.js loads no polyfill for it.',
+    },
+    { property: 'formatToParts', message: 'Hermes on iOS lacks it for numbers.' },
+  ],
+}
+
+const restrictedReleaseImports = [
+  { regex: '/testing/', message: 'Only tests import src/testing.' },
+  { regex: '^(node:|react-dom|react-native-web)', message: 'It does not run on a phone.' },
+  { regex: '^moment-timezone$', message: 'It bundles every historical rule. Use src/formatting.' },
 ]
 
 export default defineConfig(
@@ -63,6 +103,14 @@ export default defineConfig(
       ],
       'react-hooks/exhaustive-deps': 'error',
       'react-hooks/rules-of-hooks': 'error',
+    },
+  },
+  {
+    files: ['index.js', 'src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.{ts,tsx}', 'src/testing/**'],
+    rules: {
+      ...hermesRules,
+      'no-restricted-imports': ['error', { patterns: restrictedReleaseImports }],
     },
   },
   {
