@@ -1,6 +1,7 @@
+import { useEffect } from 'react'
 import type { FieldPath, FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import type { TextInputProps } from 'react-native'
+import { Keyboard, type TextInputProps } from 'react-native'
 import { Text } from '../core/Text'
 import { FieldFrame } from './FieldFrame'
 import { Input } from './Input'
@@ -33,13 +34,25 @@ export function TextField<Values extends FieldValues, Name extends FieldPath<Val
     ...inputProps
   } = props
   const { t } = useTranslation('common')
-  const { field, error, containerRef, inputRef } = useFieldController(props, getLengthError)
+  const { field, error, containerRef, inputRef, scrollToField } = useFieldController(
+    props,
+    getLengthError,
+  )
   const text: string = field.value ?? ''
   const length = countCodePoints(text)
   // The length error shows while typing; other errors wait for the form's validation.
   const lengthError = getLengthError(text)
   const visibleError = lengthError ?? error
   const hasCounter = lengthError !== undefined || (inputProps.multiline && maxLength < Infinity)
+
+  // iOS scrolls a focused input above the keyboard only if it has a single line.
+  useEffect(() => {
+    if (!inputProps.multiline) return
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (inputRef.current?.isFocused()) scrollToField()
+    })
+    return () => subscription.remove()
+  }, [inputProps.multiline, inputRef, scrollToField])
 
   function getLengthError(value: unknown): string | undefined {
     return countCodePoints(String(value)) > maxLength

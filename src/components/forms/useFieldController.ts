@@ -1,4 +1,4 @@
-import { useContext, useImperativeHandle, useRef, type ComponentRef } from 'react'
+import { useCallback, useContext, useImperativeHandle, useRef, type ComponentRef } from 'react'
 import {
   useController,
   type Control,
@@ -54,14 +54,16 @@ export function useFieldController<Values extends FieldValues, Name extends Fiel
     rules: { ...rules, validate: { value: validateValue, ...customValidators } },
   })
 
+  const scrollToField = useCallback(() => {
+    if (containerRef.current) scrollIntoView?.(containerRef.current)
+  }, [scrollIntoView])
+
   useImperativeHandle(field.ref, () => ({
     focus() {
       inputRef.current?.focus()
-      if (containerRef.current) {
-        scrollIntoView?.(containerRef.current)
-      }
+      scrollToField()
     },
   }))
 
-  return { field, error: fieldState.error?.message, containerRef, inputRef }
+  return { field, error: fieldState.error?.message, containerRef, inputRef, scrollToField }
 }
