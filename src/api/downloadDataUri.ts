@@ -1,15 +1,7 @@
+import { readDataUri } from '../platform/readDataUri'
 import type { ApiClient } from './ApiClient'
 
 /** Downloads the file at the API path `url` as a URI that `Image` can display. */
 export async function downloadDataUri(apiClient: ApiClient, url: string): Promise<string> {
   return readDataUri(await apiClient.sendRequest<Blob>({ url, responseType: 'blob' }))
-}
-
-function readDataUri(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader()
-    reader.onload = () => resolve(String(reader.result))
-    reader.onerror = () => reject(reader.error)
-    reader.readAsDataURL(blob)
-  })
 }
