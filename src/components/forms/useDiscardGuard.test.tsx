@@ -1,7 +1,8 @@
 import { NavigationContainer, useNavigation } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
-import { fireEvent, render, screen } from '@testing-library/react-native'
+import { render, screen } from '@testing-library/react-native'
 import { Button, Header, Text, useDiscardGuard } from '..'
+import { pressButton } from '../../testing/interactions'
 
 const Stack = createStackNavigator()
 
@@ -34,10 +35,6 @@ function renderEditedForm() {
       </Stack.Navigator>
     </NavigationContainer>,
   )
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 test('Keep editing stays on the form', async () => {
