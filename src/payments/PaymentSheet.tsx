@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { PaymentSummary } from '../api/generated'
-import { BottomSheet, Button, DiscardChangesSheet, Notice, useOfflineReason } from '../components'
+import { BottomSheet, Button, Notice, useOfflineReason, useSheetDiscardGuard } from '../components'
 import { formatCurrency } from '../formatting'
 import { PaymentMethodPicker } from './PaymentMethodPicker'
 import { PaymentOutcome } from './PaymentOutcome'
@@ -37,21 +37,18 @@ export function PaymentSheet({
 }: Props) {
   const { t } = useTranslation(['payment', 'common'])
   const offlineReason = useOfflineReason()
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
   const { paymentMethod, submitPayment, isSubmitting, payment, errorMessage } = useCardPayment({
     sendPayment,
     onSuccess,
   })
+  const { discardSheet, requestClose } = useSheetDiscardGuard({
+    hasChanges: !payment && paymentMethod.hasUnsavedInput,
+    isSubmitting,
+    onClose,
+  })
 
   async function validateAndSubmit() {
     if (!validateFields || (await validateFields())) await submitPayment()
-  }
-
-  function requestClose() {
-    // Closing during the request would hide its outcome.
-    if (isSubmitting) return
-    if (!payment && paymentMethod.hasUnsavedInput) setIsConfirmingDiscard(true)
-    else onClose()
   }
 
   const payLabel = amountCents
@@ -83,11 +80,7 @@ export function PaymentSheet({
           <PaymentMethodPicker paymentMethod={paymentMethod} />
         </>
       )}
-      <DiscardChangesSheet
-        visible={isConfirmingDiscard}
-        onDiscard={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
+      {discardSheet}
     </BottomSheet>
   )
 }

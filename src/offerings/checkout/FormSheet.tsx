@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -10,11 +9,11 @@ import {
   BottomSheet,
   Button,
   CheckboxField,
-  DiscardChangesSheet,
   ErrorNotice,
   Text,
   TextField,
   useOfflineReason,
+  useSheetDiscardGuard,
 } from '../../components'
 import { formatFullName } from '../../formatting'
 import { radii, spacing, useStyles, type Theme } from '../../theme'
@@ -37,7 +36,6 @@ export function FormSheet({ requiredForm, signerName, error, onSign, onClose }: 
   const styles = useStyles(createStyles)
   const isOwnForm = participant.id === useMe().personId
   const offlineReason = useOfflineReason()
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
   const { control, formState, handleSubmit } = useForm<SignatureValues>({
     defaultValues: {
       answers: questions.map(({ id }) => signature?.answers[id] ?? ''),
@@ -46,6 +44,11 @@ export function FormSheet({ requiredForm, signerName, error, onSign, onClose }: 
     },
   })
   const { isDirty, isSubmitting } = formState
+  const { discardSheet, requestClose } = useSheetDiscardGuard({
+    hasChanges: isDirty,
+    isSubmitting,
+    onClose,
+  })
   const name = participant.firstName
 
   function submitSignature({ answers, signedName }: SignatureValues) {
@@ -56,13 +59,6 @@ export function FormSheet({ requiredForm, signerName, error, onSign, onClose }: 
       answers: Object.fromEntries(questions.map(({ id }, index) => [id, answers[index]])),
       signedName,
     })
-  }
-
-  function requestClose() {
-    // Closing during the request would hide its outcome.
-    if (isSubmitting) return
-    if (isDirty) setIsConfirmingDiscard(true)
-    else onClose()
   }
 
   return (
@@ -110,11 +106,7 @@ export function FormSheet({ requiredForm, signerName, error, onSign, onClose }: 
         autoCorrect={false}
         returnKeyType="done"
       />
-      <DiscardChangesSheet
-        visible={isConfirmingDiscard}
-        onDiscard={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
+      {discardSheet}
     </BottomSheet>
   )
 }

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next'
 import {
   BottomSheet,
   Button,
-  DiscardChangesSheet,
   ErrorNotice,
   useOfflineReason,
+  useSheetDiscardGuard,
   useSnackbar,
 } from '../../components'
 import { CardFields, useCardForm } from '../../payments'
@@ -21,7 +21,11 @@ export function AddCardSheet({ onClose }: Props) {
   const { control, isDirty, submitCard } = useCardForm({ shouldSave: true })
   const { isSubmitting } = useFormState({ control })
   const [requestError, setRequestError] = useState<unknown>()
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
+  const { discardSheet, requestClose } = useSheetDiscardGuard({
+    hasChanges: isDirty,
+    isSubmitting,
+    onClose,
+  })
 
   async function saveCard() {
     setRequestError(undefined)
@@ -37,7 +41,7 @@ export function AddCardSheet({ onClose }: Props) {
       visible
       padded
       title={t('cards.add')}
-      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      onClose={requestClose}
       footer={
         <>
           <ErrorNotice error={requestError} />
@@ -50,11 +54,7 @@ export function AddCardSheet({ onClose }: Props) {
         </>
       }>
       <CardFields control={control} />
-      <DiscardChangesSheet
-        visible={isConfirmingDiscard}
-        onDiscard={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
+      {discardSheet}
     </BottomSheet>
   )
 }

@@ -13,10 +13,10 @@ import {
   BottomSheet,
   Button,
   ChoiceField,
-  DiscardChangesSheet,
   ErrorNotice,
   TextField,
   useOfflineReason,
+  useSheetDiscardGuard,
   useSnackbar,
 } from '../../components'
 import { INCIDENT_STATUSES } from './incidentOptions'
@@ -33,11 +33,15 @@ export function FollowUpSheet({ incident, onClose }: Props) {
   const [createNote] = useCreateIncidentNoteMutation()
   const [initialStatus] = useState(incident.status)
   const [error, setError] = useState<unknown>()
-  const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false)
   const { control, formState, handleSubmit } = useForm<Values>({
     defaultValues: { status: initialStatus, text: '' },
   })
   const { isDirty, isSubmitting } = formState
+  const { discardSheet, requestClose } = useSheetDiscardGuard({
+    hasChanges: isDirty,
+    isSubmitting,
+    onClose,
+  })
 
   function validateText(text: string, { status }: Values) {
     return text.trim() !== '' || status !== initialStatus || t('followUp.nothingToSave')
@@ -64,7 +68,7 @@ export function FollowUpSheet({ incident, onClose }: Props) {
       visible
       padded
       title={t('followUp.title')}
-      onClose={() => (isDirty ? setIsDiscardSheetOpen(true) : onClose())}
+      onClose={requestClose}
       footer={
         <>
           <ErrorNotice error={error} />
@@ -92,11 +96,7 @@ export function FollowUpSheet({ incident, onClose }: Props) {
         maxLength={requestLimits.FollowUpInput.text.maxLength}
         rules={{ validate: validateText }}
       />
-      <DiscardChangesSheet
-        visible={isDiscardSheetOpen}
-        onDiscard={onClose}
-        onClose={() => setIsDiscardSheetOpen(false)}
-      />
+      {discardSheet}
     </BottomSheet>
   )
 }
