@@ -58,7 +58,7 @@ class AdminSession(HashedToken):
 
 
 class AuditEntry(Entity):
-    """One change made in the back office. It names the changed fields, never their values."""
+    """One change or export in the back office. It names changed fields, never their values."""
 
     __tablename__ = "audit_entries"
     __table_args__ = (Index(None, "created_at", "id"), Index(None, "branch_id", "created_at"))

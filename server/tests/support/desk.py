@@ -2,7 +2,9 @@
 
 import csv
 import re
-from io import StringIO
+from io import BytesIO, StringIO
+
+from openpyxl import load_workbook
 
 from tests.support.admin import read_input_value, read_text
 
@@ -22,3 +24,7 @@ async def submit_and_read(client, path, data=None):
 
 def read_csv_rows(response):
     return list(csv.DictReader(StringIO(response.content.decode("utf-8-sig"))))
+
+
+def read_sheet(content):
+    return load_workbook(BytesIO(content)).active

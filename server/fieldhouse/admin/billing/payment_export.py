@@ -18,14 +18,13 @@ from sqlalchemy import (
     select,
     union_all,
 )
-from starlette.concurrency import run_in_threadpool
 from starlette.responses import Response
 from wtforms import Form, ValidationError
 
 from fieldhouse.admin.core.context import AdminContext
-from fieldhouse.admin.core.csv_export import convert_cents, create_csv_response
+from fieldhouse.admin.core.exports import convert_cents, create_export_response, get_export_format
 from fieldhouse.admin.core.fields import DateField
-from fieldhouse.admin.core.rendering import format_label, render_page
+from fieldhouse.admin.core.rendering import format_date, format_label, render_page
 from fieldhouse.admin.core.scoped_fields import BranchField, load_scoped_fields
 from fieldhouse.billing.models import (
     Invoice,
@@ -90,15 +89,18 @@ async def serve_payment_export(context: AdminContext) -> Response:
         status = HTTPStatus.UNPROCESSABLE_ENTITY if parameters else HTTPStatus.OK
         return await render_page(context.request, "billing/payment_export.html", status, form=form)
 
+    export_format = get_export_format(context.request)
     branch_id = form.branch_id.data
     branches = [context.get_branch(branch_id)] if branch_id else context.branches
     query = LedgerQuery(branches, form.first_date.data, form.last_date.data)
     result = await context.session.execute(_select_ledger(query))
+    rows = map(_format_entry, result.all())
+    period = f"{format_date(query.first_date)} to {format_date(query.last_date)}"
+    for branch in branches:
+        context.add_audit_entry("Export payments", branch_id=branch.id, details=period)
+    await context.session.commit()
     name = f"payments {query.first_date} to {query.last_date}"
-    # Formatting a year of rows would block the event loop.
-    return await run_in_threadpool(
-        create_csv_response, name, HEADER, map(_format_entry, result.all())
-    )
+    return await create_export_response(name, HEADER, rows, export_format)
 
 
 def _select_ledger(query: LedgerQuery) -> Executable:

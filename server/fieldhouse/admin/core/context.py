@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import with_parent
 from starlette.requests import Request
 
-from fieldhouse.admin.models import AdminAccount
+from fieldhouse.admin.models import AdminAccount, AuditEntry
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.branches.models import Branch
 from fieldhouse.config import Settings
@@ -54,6 +54,10 @@ class AdminContext:
             if branch.id == branch_id:
                 return branch
         raise NotFoundError
+
+    def add_audit_entry(self, action: str, **values: object) -> None:
+        """Log a download. A FormPage logs its own change."""
+        self.session.add(AuditEntry(account_id=self.account.id, action=action, **values))
 
     async def load_branches(self) -> None:
         statement = select(Branch).order_by(Branch.name)

@@ -16,7 +16,7 @@ if TYPE_CHECKING:
 RecordT = TypeVar("RecordT", bound=Entity)
 
 
-def _identify_record(view: "RecordView[RecordT]", record: RecordT) -> dict[str, Any]:
+def identify_record(view: "RecordView[RecordT]", record: RecordT) -> dict[str, Any]:
     """Return the audit entry's columns that refer to `record`."""
     return {
         "view_slug": view.slug,
@@ -48,7 +48,7 @@ class CreatePage(FormPage[FormT], Generic[RecordT, FormT]):
         record = await self.create_record(form)
         self.session.add(record)
         await self.session.flush()
-        for name, value in _identify_record(self.view, record).items():
+        for name, value in identify_record(self.view, record).items():
             setattr(self.audit_entry, name, value)
         self.return_url = self.get_success_url(record)
 
@@ -75,7 +75,7 @@ class RecordAction(FormPage[FormT], Generic[RecordT, FormT]):
         return ""
 
     def get_audit_values(self, form: FormT) -> dict[str, Any]:
-        return {"details": self.describe_change(form), **_identify_record(self.view, self.record)}
+        return {"details": self.describe_change(form), **identify_record(self.view, self.record)}
 
     async def roll_back(self) -> None:
         await super().roll_back()

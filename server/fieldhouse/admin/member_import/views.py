@@ -8,7 +8,7 @@ from starlette.requests import Request
 from starlette.responses import Response
 
 from fieldhouse.admin.core.context import AdminContext
-from fieldhouse.admin.core.csv_export import create_csv_response
+from fieldhouse.admin.core.exports import ExportFormat, create_export_response
 from fieldhouse.admin.core.views import RecordView, Section
 from fieldhouse.admin.member_import.pages import (
     ConfirmImport,
@@ -46,4 +46,4 @@ class MemberImportView(RecordView[MemberImport], model=MemberImport):
 
     @expose("/exports/template")
     async def download_template(self, request: Request) -> Response:
-        return create_csv_response("members", list(Column), [])
+        return await create_export_response("members", list(Column), [], ExportFormat.CSV)

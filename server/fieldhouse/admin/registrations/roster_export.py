@@ -2,7 +2,7 @@ from collections.abc import Callable
 
 from starlette.responses import Response
 
-from fieldhouse.admin.core.csv_export import create_csv_response
+from fieldhouse.admin.core.exports import ExportFormat, create_export_response
 from fieldhouse.admin.core.rendering import format_label, format_local_datetime
 from fieldhouse.admin.registrations.roster_loading import Roster, RosterRow
 from fieldhouse.catalog.models import Offering, OfferingKind
@@ -31,7 +31,9 @@ _COLUMNS_BY_KIND: dict[OfferingKind, Columns] = {
 }
 
 
-def create_roster_export(offering: Offering, roster: Roster) -> Response:
+async def create_roster_export(
+    offering: Offering, roster: Roster, export_format: ExportFormat
+) -> Response:
     """Return one row for each person, with one column for each occurrence's mark."""
     timezone = offering.branch.timezone
     columns = _COMMON_COLUMNS | _COLUMNS_BY_KIND.get(offering.kind, {})
@@ -45,4 +47,4 @@ def create_roster_export(offering: Offering, roster: Roster) -> Response:
         for row in roster.rows
     )
     name = f"{offering.title} roster {get_local_date(offering.starts_at, timezone)}"
-    return create_csv_response(name, header, rows)
+    return await create_export_response(name, header, rows, export_format)

@@ -8,7 +8,9 @@ from starlette.requests import Request
 from starlette.responses import Response
 
 from fieldhouse.admin.core.context import AdminContext, get_context
+from fieldhouse.admin.core.exports import get_export_format
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
+from fieldhouse.admin.core.record_pages import identify_record
 from fieldhouse.admin.core.scoped_fields import load_scoped_fields
 from fieldhouse.admin.core.urls import build_record_url
 from fieldhouse.admin.core.views import RecordView, Section
@@ -43,9 +45,9 @@ class RosterView(RecordView[Offering], model=Offering):
     search_columns = (Offering.title,)
     column_filters = (
         ConditionFilter(
-            "Kind",
+            "Type",
             {
-                "Everything": true(),
+                "All": true(),
                 "Programs": Offering.kind == OfferingKind.PROGRAM,
                 "Classes": Offering.kind == OfferingKind.CLASS,
                 "Events": Offering.kind == OfferingKind.EVENT,
@@ -89,6 +91,9 @@ class RosterView(RecordView[Offering], model=Offering):
 
     @expose("/{pk:uuid}/exports/roster")
     async def export_roster(self, request: Request) -> Response:
+        context, export_format = get_context(request), get_export_format(request)
         offering = await self.get_record(request)
-        roster = await load_roster(get_context(request).session, offering)
-        return create_roster_export(offering, roster)
+        roster = await load_roster(context.session, offering)
+        context.add_audit_entry("Export roster", **identify_record(self, offering))
+        await context.session.commit()
+        return await create_roster_export(offering, roster, export_format)

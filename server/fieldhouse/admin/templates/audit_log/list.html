@@ -1,6 +1,6 @@
 {% extends "list.html" %}
 
-{% block subtitle %}Who changed what in the back office.{% endblock %}
+{% block subtitle %}Who changed or exported what in the back office.{% endblock %}
 {% block search_hint %}Action or record{% endblock %}
 {% block empty_text %}Every change made in the back office will be listed here.{% endblock %}
 

@@ -9,7 +9,8 @@
   <p class="prose">The file lists successful payments and completed refunds, by invoice. Refunds are negative, so the amounts add up to what the branch took.</p>
   <div class="fields">{% for field in form %}{{ fields.render(field) }}{% endfor %}</div>
   <div class="buttons">
-    <button class="button primary">Download CSV</button>
+    <button class="button primary" name="format" value="xlsx">Export for Excel</button>
+    <button class="button secondary" name="format" value="csv">Export CSV</button>
     {{ ui.button_link("Go back", build_view_url("payments")) }}
   </div>
 </form>

@@ -15,6 +15,7 @@
 
 {% block actions %}
   {{ super() }}
+  {{ ui.button_link("Export for Excel", build_record_url("rosters", record.id, "exports/roster?format=xlsx")) }}
   {{ ui.button_link("Export CSV", build_record_url("rosters", record.id, "exports/roster")) }}
   {{ ui.button_link("View " ~ record.kind, offering_url) }}
 {% endblock %}
