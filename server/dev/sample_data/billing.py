@@ -55,7 +55,11 @@ async def _load_whitfield_account(
             line_items=[create_line_item("Pottery for Kids: Theo", 6000, -35)],
         )
         await record_desk_payment(
-            session, invoice=invoice, method=PaymentMethod.CHECK, amount_cents=6000, note="No. 1187"
+            session,
+            invoices=[invoice],
+            method=PaymentMethod.CHECK,
+            amount_cents=6000,
+            note="No. 1187",
         )
     with _travel_to_day(center, -39):
         rental_invoice = await create_open_invoice(
@@ -84,7 +88,7 @@ async def _load_whitfield_account(
             session, center.marcus, description="Guest passes", amount_cents=1500
         )
         await record_desk_payment(
-            session, invoice=invoice, method=PaymentMethod.CASH, amount_cents=1500
+            session, invoices=[invoice], method=PaymentMethod.CASH, amount_cents=1500
         )
     with _travel_to_day(center, -2):
         await create_open_invoice(
@@ -118,7 +122,7 @@ async def _load_due_refund(session: AsyncSession, center: SampleCenter) -> None:
             session, center.households[3].head, description="Locker rental", amount_cents=3000
         )
         await record_desk_payment(
-            session, invoice=invoice, method=PaymentMethod.CASH, amount_cents=3000
+            session, invoices=[invoice], method=PaymentMethod.CASH, amount_cents=3000
         )
     with _travel_to_day(center, -1):
         await void_invoice(session, invoice=invoice)

@@ -1,5 +1,7 @@
 """Payments that the front desk takes in person."""
 
+from collections.abc import Sequence
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.billing.allocation import allocate_amount, apply_amount
@@ -10,26 +12,31 @@ from fieldhouse.billing.notifications import notify_payment_succeeded
 async def record_desk_payment(
     session: AsyncSession,
     *,
-    invoice: Invoice,
+    invoices: Sequence[Invoice],
     method: PaymentMethod,
     amount_cents: int,
     note: str = "",
 ) -> Payment:
-    """Record cash or a check against the locked `invoice` and send the receipt."""
+    """Record cash or a check against one household's locked `invoices` and send the receipt."""
     if method is PaymentMethod.CARD:
         raise ValueError(f"method must be cash or check, got {method}")
+    allocations = allocate_amount(invoices, amount_cents)
+    paid_invoices = [allocation.invoice for allocation in allocations]
+    user_ids = {invoice.user_id for invoice in paid_invoices}
     payment = Payment(
-        household_id=invoice.household_id,
-        user_id=invoice.user_id,
+        household_id=invoices[0].household_id,
+        # A payment lists its invoices, so only the head may see one that covers several adults.
+        user_id=user_ids.pop() if len(user_ids) == 1 else None,
         method=method,
         status=PaymentStatus.SUCCEEDED,
         amount_cents=amount_cents,
-        currency=invoice.currency,
+        currency=invoices[0].currency,
         note=note,
-        allocations=allocate_amount([invoice], amount_cents),
+        allocations=allocations,
     )
-    apply_amount(invoice, amount_cents)
+    for allocation in allocations:
+        apply_amount(allocation.invoice, allocation.amount_cents)
     session.add(payment)
     await session.flush()
-    await notify_payment_succeeded(session, payment=payment, invoices=[invoice])
+    await notify_payment_succeeded(session, payment=payment, invoices=paid_invoices)
     return payment

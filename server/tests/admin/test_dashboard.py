@@ -44,7 +44,7 @@ async def rental_request(session, branch, head):
 
 async def pay_in_cash(session, invoice):
     await record_desk_payment(
-        session, invoice=invoice, method=PaymentMethod.CASH, amount_cents=invoice.total_cents
+        session, invoices=[invoice], method=PaymentMethod.CASH, amount_cents=invoice.total_cents
     )
 
 

@@ -153,7 +153,7 @@ async def test_history_uses_fixed_statement_count(
 
 async def test_desk_payment_pays_invoice(session, invoice):
     await record_desk_payment(
-        session, invoice=invoice, method=PaymentMethod.CASH, amount_cents=4500
+        session, invoices=[invoice], method=PaymentMethod.CASH, amount_cents=4500
     )
 
     assert invoice.status is InvoiceStatus.PAID
@@ -162,7 +162,7 @@ async def test_desk_payment_pays_invoice(session, invoice):
 async def test_desk_payment_above_balance_is_refused(session, invoice):
     with pytest.raises(ConflictError, match="amount_exceeds_balance"):
         await record_desk_payment(
-            session, invoice=invoice, method=PaymentMethod.CHECK, amount_cents=4501
+            session, invoices=[invoice], method=PaymentMethod.CHECK, amount_cents=4501
         )
 
 

@@ -28,7 +28,7 @@ async def card_refund(session, gateway, invoice, card):
 @pytest.fixture
 async def cash_refund(session, invoice):
     await record_desk_payment(
-        session, invoice=invoice, method=PaymentMethod.CASH, amount_cents=4500
+        session, invoices=[invoice], method=PaymentMethod.CASH, amount_cents=4500
     )
     [refund] = await void_invoice(session, invoice=invoice)
     await session.commit()

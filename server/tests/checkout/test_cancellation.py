@@ -59,7 +59,7 @@ async def test_cancellation_of_an_unpaid_registration_clears_its_balance(
 async def test_desk_payment_becomes_a_refund_due(client, session, unpaid_registration):
     invoice = await lock_invoice(session, unpaid_registration.invoice_id)
     await record_desk_payment(
-        session, invoice=invoice, method=PaymentMethod.CASH, amount_cents=8000
+        session, invoices=[invoice], method=PaymentMethod.CASH, amount_cents=8000
     )
 
     await post_cancellation(client, unpaid_registration)

@@ -1,6 +1,7 @@
 from wtforms import Form, HiddenField, RadioField
+from wtforms.validators import DataRequired
 
-from fieldhouse.admin.core.choice_fields import create_enum_choices
+from fieldhouse.admin.core.choice_fields import CheckboxesField, coerce_id, create_enum_choices
 from fieldhouse.admin.core.fields import DateField, MoneyField, TextField
 from fieldhouse.admin.core.scoped_fields import BranchField
 from fieldhouse.billing.models import PaymentMethod
@@ -26,6 +27,12 @@ class PaymentForm(InvoiceForm):
         max_length=200,
         is_required=False,
         description="Such as the check number. Members don't see it.",
+    )
+
+
+class HouseholdPaymentForm(PaymentForm):
+    invoice_ids = CheckboxesField(
+        "Invoices", [DataRequired("Choose at least one invoice.")], coerce=coerce_id
     )
 
 

@@ -3,29 +3,25 @@ from typing import Any, TypeVar
 
 from fieldhouse.admin.billing.forms import InvoiceForm, LineForm, PaymentForm, RefundForm
 from fieldhouse.admin.billing.refunds import send_and_report_refunds
+from fieldhouse.admin.billing.revisions import ensure_revision_is_current, get_revision
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.billing.adjustments import add_charge, refund_invoice, void_invoice
 from fieldhouse.billing.desk_payments import record_desk_payment
 from fieldhouse.billing.invoices import LineItem, lock_invoice
 from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.billing.notifications import notify_invoice_issued
-from fieldhouse.errors import ConflictError
-from fieldhouse.i18n import _
 
 InvoiceFormT = TypeVar("InvoiceFormT", bound=InvoiceForm)
 
 
 class InvoiceAction(RecordAction[Invoice, InvoiceFormT]):
-    """Changes the locked invoice, unless its amounts differ from those that the form showed.
-
-    The submission key covers one form that is sent twice. This check covers a second tab or admin.
-    """
+    """Changes the locked invoice, unless its amounts differ from those that the form showed."""
 
     template = "billing/invoice_form.html"
 
     @property
     def revision(self) -> str:
-        return f"{self.record.total_cents}:{self.record.paid_cents}:{self.record.refunded_cents}"
+        return get_revision([self.record])
 
     async def get_initial_data(self) -> dict[str, Any]:
         return {"revision": self.revision}
@@ -35,11 +31,7 @@ class InvoiceAction(RecordAction[Invoice, InvoiceFormT]):
 
     async def submit(self, form: InvoiceFormT) -> None:
         self.record = await lock_invoice(self.session, self.record.id)
-        if form.revision.data != self.revision:
-            raise ConflictError(
-                "invoice_changed",
-                _("This invoice changed while you had it open. Check the amounts and try again."),
-            )
+        ensure_revision_is_current(form, [self.record])
         await self.change_invoice(form)
 
 
@@ -63,7 +55,7 @@ class RecordPayment(InvoiceAction[PaymentForm]):
     async def change_invoice(self, form: PaymentForm) -> None:
         await record_desk_payment(
             self.session,
-            invoice=self.record,
+            invoices=[self.record],
             method=form.method.data,
             amount_cents=form.amount.data,
             note=form.note.data,

@@ -7,6 +7,7 @@ from uuid import UUID
 
 import wtforms
 from wtforms import widgets
+from wtforms.form import BaseForm
 
 from fieldhouse.admin.core.fields import create_validators
 from fieldhouse.admin.core.rendering import format_label
@@ -55,3 +56,12 @@ class CheckboxesField(wtforms.SelectMultipleField):
 
     def set_choices(self, choices: list[tuple[Any, str]]) -> None:
         self.choices = [*choices]
+
+    def pre_validate(self, form: BaseForm) -> None:
+        try:
+            super().pre_validate(form)
+        except wtforms.ValidationError:
+            # The message of WTForms quotes the ids.
+            raise wtforms.ValidationError(
+                "One of your choices is no longer available. Check the list and try again."
+            ) from None

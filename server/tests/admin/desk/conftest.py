@@ -30,7 +30,7 @@ async def card_payment(session, gateway, invoice, card):
 @pytest.fixture
 async def cash_payment(session, invoice):
     return await record_desk_payment(
-        session, invoice=invoice, method=PaymentMethod.CASH, amount_cents=invoice.total_cents
+        session, invoices=[invoice], method=PaymentMethod.CASH, amount_cents=invoice.total_cents
     )
 
 

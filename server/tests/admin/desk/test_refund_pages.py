@@ -73,7 +73,7 @@ async def test_refund_from_an_outdated_form_is_refused(admin_client, card_paymen
     response = await admin_client.submit_form(refund_path, outdated_data)
 
     assert read_errors(response) == [
-        "This invoice changed while you had it open. Check the amounts and try again."
+        "The amounts changed while you had this page open. Check them and try again."
     ]
 
 

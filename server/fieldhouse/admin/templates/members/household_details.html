@@ -8,6 +8,7 @@
 {% block actions %}
   {% if not record.is_closed %}
     {{ ui.button_link("Register", build_view_url("rosters", household=record.number), "primary") }}
+    {% if balance_cents %}{{ ui.button_link("Record payment", build_record_url("households", record.id, "record-payment")) }}{% endif %}
     {{ ui.button_link("Add charge", build_record_url("households", record.id, "add-charge")) }}
   {% endif %}
 {% endblock %}
