@@ -8,6 +8,7 @@ from fieldhouse.member_import.invitations import filter_invitee_ids
 from fieldhouse.member_import.models import ImportStatus, MemberImport
 from fieldhouse.member_import.planning import plan_import
 from fieldhouse.member_import.writing import ProgressCallback, write_plan
+from fieldhouse.privacy.deletion_requests import transfer_pending_requests
 
 MAX_PREVIEW_ROW_COUNT = 200
 # The key of the advisory lock under which one import runs at a time.
@@ -50,6 +51,7 @@ async def apply_import(
     await session.execute(select(func.pg_advisory_xact_lock(IMPORT_LOCK_KEY)))
     plan = await plan_import(session, member_import, lock=True)
     await write_plan(session, plan, report_progress=report_progress)
+    await transfer_pending_requests(session)
     invitee_ids = await filter_invitee_ids(
         session, [change.id for change in plan.persons], branch_ids=member_import.branch_ids
     )

@@ -45,11 +45,16 @@ async def withdraw_request(session: AsyncSession, *, user_id: UUID) -> None:
     )
 
 
-async def transfer_pending_requests(session: AsyncSession, *, household: Household) -> None:
-    """Assign the household's pending requests to its current branch."""
-    user_ids = select(User.id).join(User.person).where(Person.household_id == household.id)
+async def transfer_pending_requests(session: AsyncSession) -> None:
+    """Assign each pending request to its household's branch. Call it after households move."""
     await session.execute(
         update(DeletionRequest)
-        .where(DeletionRequest.user_id.in_(user_ids), IS_PENDING)
-        .values(branch_id=household.branch_id)
+        .where(
+            IS_PENDING,
+            User.id == DeletionRequest.user_id,
+            Person.id == User.person_id,
+            Household.id == Person.household_id,
+            Household.branch_id != DeletionRequest.branch_id,
+        )
+        .values(branch_id=Household.branch_id)
     )

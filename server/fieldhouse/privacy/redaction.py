@@ -12,6 +12,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from fieldhouse.attendance.models import AttendanceRecord
 from fieldhouse.auth.models import User
 from fieldhouse.billing.models import Invoice, InvoiceLine, Payment
+from fieldhouse.catalog.models import Offering
 from fieldhouse.health.models import Contact
 from fieldhouse.households.models import Household, Person
 from fieldhouse.incidents.models import Incident, IncidentNote
@@ -29,7 +30,7 @@ RedactionTarget = tuple[ColumnElement[bool], Sequence[InstrumentedAttribute[Any]
 async def redact_mentions(
     session: AsyncSession, *, household: Household, persons: Sequence[Person]
 ) -> None:
-    """Remove the names of `persons` from their household's records and their branch's incidents."""
+    """Remove the names of `persons` from household records and their branches' incidents."""
     full_names = {person.full_name for person in persons}
     first_names = {person.first_name for person in persons}
     await redact_household_text(session, household_id=household.id, names=full_names | first_names)
@@ -40,7 +41,14 @@ async def redact_mentions(
     await session.execute(
         delete(Contact).where(Contact.person_id.in_(person_ids), Contact.name.regexp_match(pattern))
     )
-    is_at_branch = Incident.branch_id == household.branch_id
+    visited_branch_ids = (
+        select(Offering.branch_id)
+        .join_from(Registration, Offering)
+        .where(Registration.household_id == household.id)
+    )
+    is_at_branch = or_(
+        Incident.branch_id == household.branch_id, Incident.branch_id.in_(visited_branch_ids)
+    )
     incident_ids = select(Incident.id).where(is_at_branch)
     targets: list[RedactionTarget] = [
         (is_at_branch, [Incident.people_involved, Incident.description]),

@@ -2,10 +2,14 @@ from datetime import date
 
 import pytest
 from sqlalchemy import func, select
+from sqlalchemy.orm import joinedload
 
 from dev.factories.branches import create_branch
+from dev.factories.users import create_user
 from fieldhouse.households.models import Household, Person
 from fieldhouse.mail.models import OutboxMessage
+from fieldhouse.privacy.deletion_requests import request_deletion
+from fieldhouse.privacy.models import DeletionRequest
 from fieldhouse.privacy.removal import remove_person
 from tests.support.member_import import CHILD, HEAD, SPOUSE, get_import_problems, import_persons
 
@@ -77,6 +81,18 @@ async def test_repeated_import_moves_the_household_to_another_branch(session):
     await import_persons(session, HEAD | {"home_branch": "Northgate"})
 
     assert await list_values(session, Household.branch_id) == [northgate.id]
+
+
+async def test_pending_deletion_request_moves_with_its_household(session):
+    northgate = await create_branch(session, name="Northgate")
+    await import_persons(session, HEAD)
+    person = await session.scalar(select(Person).options(joinedload(Person.household)))
+    user = await create_user(session, person)
+    await request_deletion(session, user_id=user.id)
+
+    await import_persons(session, HEAD | {"home_branch": "Northgate"})
+
+    assert await list_values(session, DeletionRequest.branch_id) == [northgate.id]
 
 
 @pytest.mark.parametrize(("first", "second"), [("00501", "501"), ("501", "00501")])

@@ -20,7 +20,7 @@ from fieldhouse.privacy.redaction import ANONYMOUS_NAME
 
 class CompletionForm(Form):
     is_confirmed = BooleanField(
-        "I understand that this can't be undone", [DataRequired("Tick the box to continue.")]
+        "I understand that this can't be undone", [DataRequired("Check the box to continue.")]
     )
 
 

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
 from fieldhouse.admin.billing.charges import ChargeHousehold
+from fieldhouse.admin.billing.household_payments import RecordHouseholdPayment
 from fieldhouse.admin.core.choice_fields import create_record_choices
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
@@ -75,7 +76,7 @@ class EditHousehold(EditAction[Household, HouseholdForm]):
         household.name = form.name.data
         household.membership_status = form.membership_status.data
         household.branch_id = form.branch_id.data
-        await transfer_pending_requests(session, household=household)
+        await transfer_pending_requests(session)
 
 
 class AddPerson(RecordAction[Household, PersonForm]):
@@ -126,7 +127,7 @@ class HouseholdView(RecordView[Household], model=Household):
         BranchFilter(Household.branch_id),
     )
     pages = (AddHousehold,)
-    actions = (EditHousehold, AddPerson, ChargeHousehold)
+    actions = (EditHousehold, AddPerson, ChargeHousehold, RecordHouseholdPayment)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(Household.branch_id)

@@ -129,6 +129,21 @@ async def test_other_adults_request_removes_them_from_every_table(
     assert await find_tables_containing(session, *terms) == set()
 
 
+async def test_name_is_removed_from_an_incident_at_a_visited_branch(
+    session, clock, staff, spouse, other_branch, complete_deletion
+):
+    program = await create_program(session, other_branch)
+    await create_registration(session, program, [spouse.person])
+    await create_incident(
+        session, staff, branch_id=other_branch.id, people_involved=spouse.person.full_name
+    )
+    clock.move_to(program.ends_at)
+
+    await complete_deletion(spouse)
+
+    assert await find_tables_containing(session, "Marcus") == set()
+
+
 async def test_other_adults_request_keeps_the_rest_of_the_household(
     session, client, spouse, create_history, complete_deletion
 ):
@@ -217,7 +232,7 @@ async def test_name_with_pattern_characters_is_redacted_literally(
 async def test_deletion_needs_the_confirmation(head, complete_deletion):
     response = await complete_deletion(head, is_confirmed="")
 
-    assert read_errors(response) == ["Tick the box to continue."]
+    assert read_errors(response) == ["Check the box to continue."]
 
 
 async def test_heads_request_cannot_delete_another_adults_login(head, spouse, complete_deletion):
