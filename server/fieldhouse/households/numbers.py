@@ -1,5 +1,6 @@
-"""Member and household numbers for records that arrive without one."""
+"""The format of member and household numbers, and numbers for records that arrive without one."""
 
+import re
 import secrets
 
 from sqlalchemy import exists, select
@@ -7,6 +8,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from fieldhouse.households.models import Household, Person
+
+MAX_NUMBER_LENGTH = 30
+NUMBER_FORMAT_MESSAGE = f"Use up to {MAX_NUMBER_LENGTH} digits, letters from A to Z and hyphens."
+
+
+def is_valid_number(number: str) -> bool:
+    """A barcode encodes only ASCII, and look-up fields use parentheses as delimiters."""
+    return len(number) <= MAX_NUMBER_LENGTH and bool(re.fullmatch(r"\w[\w ./-]*", number, re.ASCII))
 
 
 async def _generate_unused_number(

@@ -9,12 +9,11 @@ from openpyxl.cell.cell import ERROR_CODES
 from fieldhouse.auth.users import normalize_email
 from fieldhouse.errors import InvalidInputError
 from fieldhouse.households.models import Relationship
+from fieldhouse.households.numbers import NUMBER_FORMAT_MESSAGE, is_valid_number
 from fieldhouse.member_import.columns import normalize_label
 from fieldhouse.member_import.problems import InvalidCellError, quote_value
 from fieldhouse.member_import.tables import Cell
 from fieldhouse.schemas import MAX_NAME_LENGTH
-
-MAX_NUMBER_LENGTH = 30
 
 # Undoes a word processor's punctuation and removes invisible padding.
 _CHARACTER_REPLACEMENTS = str.maketrans("\u2018\u2019\u2011\u2013\u2014", "''---", "\0\u200b\ufeff")
@@ -68,11 +67,8 @@ def parse_number(cell: Cell) -> str:
             f"A spreadsheet program rounded this number to {quote_value(number)}. "
             "Export the file again with this column formatted as text."
         )
-    if len(number) > MAX_NUMBER_LENGTH or not re.fullmatch(r"\w[\w ./-]*", number, re.ASCII):
-        raise InvalidCellError(
-            f"{quote_value(number)} isn't valid. Use up to {MAX_NUMBER_LENGTH} digits, "
-            "letters from A to Z and hyphens."
-        )
+    if not is_valid_number(number):
+        raise InvalidCellError(f"{quote_value(number)} isn't valid. {NUMBER_FORMAT_MESSAGE}")
     return number
 
 

@@ -1,12 +1,26 @@
+from typing import Any
+
 from wtforms import Form, ValidationError
+from wtforms.form import BaseForm
 
 from fieldhouse.admin.core.choice_fields import EnumField, RecordField, create_enum_choices
 from fieldhouse.admin.core.fields import DateField, EmailField, TextField
 from fieldhouse.admin.core.scoped_fields import BranchField
 from fieldhouse.auth.models import Role
 from fieldhouse.households.models import MembershipStatus, Relationship
+from fieldhouse.households.numbers import NUMBER_FORMAT_MESSAGE, is_valid_number
 
-NUMBER_DESCRIPTION = "Leave it empty to have one assigned."
+
+class NumberField(TextField):
+    """An optional member or household number."""
+
+    def __init__(self, label: str, **kwargs: Any) -> None:
+        description = "Leave it empty to have one assigned."
+        super().__init__(label, is_required=False, description=description, **kwargs)
+
+    def pre_validate(self, form: BaseForm) -> None:
+        if self.data and not is_valid_number(self.data):
+            raise ValidationError(NUMBER_FORMAT_MESSAGE)
 
 
 class HouseholdForm(Form):
@@ -14,9 +28,7 @@ class HouseholdForm(Form):
     branch_id = BranchField()
     membership_type_id = RecordField("Membership type")
     membership_status = EnumField("Membership status", MembershipStatus)
-    number = TextField(
-        "Household number", max_length=40, is_required=False, description=NUMBER_DESCRIPTION
-    )
+    number = NumberField("Household number")
 
 
 class PersonForm(Form):
@@ -33,14 +45,7 @@ class PersonForm(Form):
     gender = TextField("Gender", is_required=False)
     email = EmailField(is_required=False, description="An invitation to the app goes here.")
     phone = TextField("Phone", max_length=40, is_required=False)
-    member_number = TextField(
-        "Member number", max_length=40, is_required=False, description=NUMBER_DESCRIPTION
-    )
-
-    def validate_member_number(self, field: TextField) -> None:
-        # The member card's barcode encodes only ASCII.
-        if not (field.data.isascii() and field.data.isprintable()):
-            raise ValidationError("Use digits and unaccented letters, as on the member card.")
+    member_number = NumberField("Member number")
 
 
 class NewHouseholdForm(HouseholdForm, PersonForm):

@@ -7,21 +7,16 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import contains_eager, joinedload, selectinload
 
 from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.registrations.views import IS_ACTIVE
 from fieldhouse.auth.models import User
 from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.catalog.models import Offering
 from fieldhouse.clock import get_current_time
 from fieldhouse.households.models import Household, Person
-from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
-from fieldhouse.registrations.occupancy import IS_EXPIRED
+from fieldhouse.registrations.models import Participant, Registration
 
 MAX_REGISTRATION_COUNT = 25
 MAX_INVOICE_COUNT = 10
-INACTIVE_STATUSES = (
-    RegistrationStatus.DRAFT,
-    RegistrationStatus.DECLINED,
-    RegistrationStatus.CANCELLED,
-)
 
 
 async def load_household_overview(context: AdminContext, household: Household) -> dict[str, Any]:
@@ -69,8 +64,7 @@ async def _list_upcoming_registrations(
         )
         .where(
             Registration.household_id == household.id,
-            Registration.status.not_in(INACTIVE_STATUSES),
-            IS_EXPIRED.is_not(True),
+            IS_ACTIVE,
             Offering.ends_at > get_current_time(),
             context.match_branch(Offering.branch_id),
         )

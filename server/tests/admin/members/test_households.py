@@ -125,3 +125,13 @@ async def test_household_is_found_by_a_childs_name(session, admin_client, househ
     response = await admin_client.get("/admin/households/list", params={"search": "theo park"})
 
     assert household.number in read_text(response)
+
+
+@pytest.mark.parametrize("field_name", ["number", "member_number"])
+@pytest.mark.parametrize("number", ["1001 (old)", "Ñ-12", "1" * 31])
+async def test_number_in_an_invalid_format_is_refused(admin_client, form_data, field_name, number):
+    response = await admin_client.submit_form(
+        "/admin/households/new", form_data | PERSON_DATA | {field_name: number}
+    )
+
+    assert read_errors(response) == ["Use up to 30 digits, letters from A to Z and hyphens."]
