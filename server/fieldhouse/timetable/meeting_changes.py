@@ -19,7 +19,7 @@ from fieldhouse.registrations.models import Registration
 from fieldhouse.timetable.class_series import calculate_opening_time
 from fieldhouse.timetable.locking import MeetingSelection, lock_meetings, lock_participants
 from fieldhouse.timetable.notifications import MeetingChange, notify_meetings_changed
-from fieldhouse.timetable.patterns import MeetingDetails, get_meeting_details, place_occurrence
+from fieldhouse.timetable.patterns import MeetingDetails, get_meeting_details, set_meeting_details
 from fieldhouse.timetable.validation import (
     ensure_meetings_are_disjoint,
     ensure_participants_are_free,
@@ -88,7 +88,7 @@ def _apply_values(
     previous = get_meeting_details(occurrence, timezone)
     meeting = replace(previous, **new_values)
     day = new_day or get_local_date(previous_starts_at, timezone)
-    place_occurrence(occurrence, day, meeting, timezone)
+    set_meeting_details(occurrence, day, meeting, timezone)
 
     has_new_start = new_day is not None or meeting.start_time != previous.start_time
     if has_new_start and occurrence.starts_at <= get_current_time():

@@ -1,4 +1,4 @@
-"""Notifications to everyone who is registered or waiting when meetings change."""
+"""Notifications to everyone who is registered or waiting when an offering changes."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -7,11 +7,12 @@ from datetime import datetime
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.models import Occurrence, Offering, Space
-from fieldhouse.formatting import format_date_time, format_time
+from fieldhouse.formatting import format_currency, format_date_time, format_time
 from fieldhouse.i18n import LazyText, _
 from fieldhouse.notifications.types import NotificationType
+from fieldhouse.registrations.cancellation import get_cancel_deadline
 from fieldhouse.registrations.lifecycle import INACTIVE_STATUSES
-from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.notifications import notify_registrants
 from fieldhouse.registrations.reconciliation import list_offering_registrations
 
@@ -83,6 +84,31 @@ async def notify_meeting_cancelled(
         title=_("One session cancelled: {title}", title=offering.title),
         sentences=[sentence, reason],
     )
+
+
+async def notify_deadline_changed(session: AsyncSession, offering: Offering) -> None:
+    deadline = format_date_time(get_cancel_deadline(offering), offering.branch.timezone)
+    await _notify_active_registrations(
+        session,
+        offering,
+        NotificationType.SCHEDULE_CHANGED,
+        title=_("New cancellation deadline: {title}", title=offering.title),
+        sentences=[_("The deadline to cancel is now {time}.", time=deadline)],
+    )
+
+
+async def notify_price_changed(session: AsyncSession, offering: Offering) -> None:
+    """Notify the waitlist only. A confirmed registration keeps its price."""
+    price = format_currency(offering.price_cents, offering.branch.currency)
+    is_waitlisted = Registration.status == RegistrationStatus.WAITLISTED
+    for registration in await list_offering_registrations(session, offering, is_waitlisted):
+        await notify_registrants(
+            session,
+            registration,
+            NotificationType.SCHEDULE_CHANGED,
+            title=_("New price: {title}", title=offering.title),
+            body=_("If you get a spot, it will cost {price} per person.", price=price),
+        )
 
 
 async def _describe_change(

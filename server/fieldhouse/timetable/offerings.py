@@ -18,9 +18,14 @@ from fieldhouse.catalog.scheduling import (
 )
 from fieldhouse.checkout.offering_changes import change_capacity
 from fieldhouse.errors import ConflictError
+from fieldhouse.registrations.cancellation import get_cancel_deadline
 from fieldhouse.timetable.listings import ListingDetails, set_listing_details
 from fieldhouse.timetable.locking import lock_branch_spaces, lock_offerings, lock_participants
-from fieldhouse.timetable.notifications import notify_meetings_added
+from fieldhouse.timetable.notifications import (
+    notify_deadline_changed,
+    notify_meetings_added,
+    notify_price_changed,
+)
 from fieldhouse.timetable.patterns import Schedule, build_occurrences
 from fieldhouse.timetable.staffing import replace_assignments
 from fieldhouse.timetable.validation import (
@@ -68,7 +73,12 @@ async def update_offering(
 ) -> None:
     """Confirmed registrations keep their spots and price. Free spots go to the waitlist."""
     [offering] = await lock_offerings(session, Offering.id == offering_id)
+    previous_deadline, previous_price_cents = get_cancel_deadline(offering), offering.price_cents
     await _apply_details(session, offering, details)
+    if get_cancel_deadline(offering) != previous_deadline:
+        await notify_deadline_changed(session, offering)
+    if offering.price_cents != previous_price_cents:
+        await notify_price_changed(session, offering)
     await change_capacity(session, offering_id=offering_id, capacity=details.capacity)
 
 

@@ -77,7 +77,7 @@ def calculate_time_range(
     return starts_at, ends_at
 
 
-def place_occurrence(
+def set_meeting_details(
     occurrence: Occurrence, day: date, meeting: MeetingDetails, timezone: str
 ) -> None:
     occurrence.starts_at, occurrence.ends_at = calculate_time_range(day, meeting, timezone)
@@ -89,7 +89,7 @@ def build_occurrences(schedule: Schedule, timezone: str) -> list[Occurrence]:
     occurrences = []
     for day in list_dates(schedule.dates, timezone):
         occurrence = Occurrence()
-        place_occurrence(occurrence, day, schedule.meeting, timezone)
+        set_meeting_details(occurrence, day, schedule.meeting, timezone)
         occurrences.append(occurrence)
     return occurrences
 

@@ -7,6 +7,7 @@ from uuid import UUID
 from starlette.datastructures import UploadFile
 from wtforms import FileField, Form
 
+from fieldhouse.admin.billing.refunds import send_and_report_refunds
 from fieldhouse.admin.core.fields import LocalDateTimeField, MoneyField, convert_to_local
 from fieldhouse.admin.core.record_pages import EditAction, RecordAction
 from fieldhouse.admin.timetable.field_groups import (
@@ -14,7 +15,6 @@ from fieldhouse.admin.timetable.field_groups import (
     ListingFields,
     create_capacity_field,
 )
-from fieldhouse.billing.refunds import send_refunds
 from fieldhouse.catalog.models import Offering
 from fieldhouse.checkout.offering_changes import cancel_offering
 from fieldhouse.errors import InvalidInputError
@@ -61,7 +61,10 @@ class EditOffering(EditAction[Offering, OfferingForm]):
         return is_changeable(self.record)
 
     def get_description(self) -> str:
-        return "Everyone who is already registered keeps their spot and the price they agreed to."
+        return (
+            "Everyone who is already registered keeps their spot and the price they agreed to. "
+            "They are told of a new cancellation deadline, and the waitlist of a new price."
+        )
 
     async def get_initial_data(self) -> dict[str, Any]:
         offering, timezone = self.record, self.record.branch.timezone
@@ -99,7 +102,7 @@ class CancelOffering(RecordAction[Offering, CancellationForm]):
         refunds = await cancel_offering(
             self.session, offering_id=self.record.id, reason=form.reason.data
         )
-        await send_refunds(self.session, self.context.payment_gateway, refunds=refunds)
+        await send_and_report_refunds(self.context, refunds)
 
 
 class PhotoForm(Form):

@@ -7,6 +7,7 @@ from typing import Any, TypeVar
 from sqlalchemy import select
 from wtforms import RadioField
 
+from fieldhouse.admin.billing.refunds import send_and_report_refunds
 from fieldhouse.admin.core.fields import DateField
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.rendering import format_local_datetime
@@ -17,7 +18,6 @@ from fieldhouse.admin.timetable.field_groups import (
     StaffFields,
     create_capacity_field,
 )
-from fieldhouse.billing.refunds import send_refunds
 from fieldhouse.catalog.models import Occurrence, OfferingKind, StaffAssignment
 from fieldhouse.clock import get_local_date
 from fieldhouse.timetable.cancellation import cancel_class_dates, cancel_program_meeting
@@ -160,7 +160,7 @@ class CancelClass(SessionAction[SessionCancellationForm]):
             reason=form.reason.data,
             include_following=form.includes_following,
         )
-        await send_refunds(self.session, self.context.payment_gateway, refunds=refunds)
+        await send_and_report_refunds(self.context, refunds)
 
 
 class CancelMeeting(SessionAction[SessionCancellationForm]):
@@ -175,7 +175,8 @@ class CancelMeeting(SessionAction[SessionCancellationForm]):
     def get_description(self) -> str:
         return (
             "Everyone is told and stays signed up for the other meetings, so nothing is refunded. "
-            "You can add a make-up date on the program's page."
+            "To make up for it, add a meeting on the program's page, or refund part of each "
+            "registration's invoice."
         )
 
     async def submit(self, form: SessionCancellationForm) -> None:

@@ -81,6 +81,12 @@ class EditSpace(EditAction[Space, SpaceForm]):
 class DeleteSpace(DeleteAction[Space]):
     label = "Delete space"
 
+    def get_description(self) -> str:
+        return (
+            "Only a space that has never had a session can be deleted, and that can't be undone. "
+            "To stop renting a space out, edit its rental terms instead."
+        )
+
     async def submit(self, form: Form) -> None:
         await delete_space(self.session, space_id=self.record.id)
         self.return_url = self.view.url

@@ -14,6 +14,7 @@ from fieldhouse.catalog.models import Offering
 from fieldhouse.notifications.models import Notification
 from fieldhouse.registrations.models import RegistrationStatus
 from tests.support.admin import read_errors, read_input_value, read_text
+from tests.support.desk import submit_and_read
 from tests.support.timetable import (
     PROGRAM_FORM,
     get_record_id,
@@ -142,7 +143,9 @@ async def test_raised_capacity_makes_a_waitlist_offer(session, admin_client, pro
     await create_registration(session, program)
     await create_registration(session, program, [head.person], status=RegistrationStatus.WAITLISTED)
 
-    await admin_client.submit_form(f"/admin/programs/{program.id}/edit", PROGRAM_FORM)
+    await admin_client.submit_form(
+        f"/admin/programs/{program.id}/edit", PROGRAM_FORM | {"price_cents": "40"}
+    )
 
     assert list(await session.scalars(select(Notification.type))) == ["waitlist_offered"]
 
@@ -187,6 +190,17 @@ async def test_cancelling_a_program_refunds_the_card(session, admin_client, gate
 
     refunds = await session.execute(select(Refund.amount_cents, Refund.status))
     assert refunds.all() == [(4000, "succeeded")]
+
+
+async def test_cancelling_a_program_reports_the_refunded_total(
+    session, admin_client, gateway, program, head
+):
+    card = await create_card(session, head)
+    await create_paid_registration(session, gateway, program, card, [head.person])
+
+    text = await submit_and_read(admin_client, f"/admin/programs/{program.id}/cancel")
+
+    assert "$40.00 was refunded" in text
 
 
 async def test_cancelling_a_program_sends_the_message(session, admin_client, program, head):
