@@ -5,7 +5,7 @@ from starlette.requests import Request
 from starlette.responses import Response
 
 from fieldhouse.admin.core.context import AdminContext
-from fieldhouse.admin.core.csrf import verify_csrf_token
+from fieldhouse.admin.core.csrf import SAFE_METHODS, verify_csrf_token
 from fieldhouse.admin.core.rendering import redirect_to, render_page
 from fieldhouse.admin.core.sessions import find_signed_in_account, start_session
 from fieldhouse.admin.core.urls import BASE_PATH, SIGN_IN_URL, START_URL
@@ -66,6 +66,8 @@ class AdminAuthentication(AuthenticationBackend):
         session = request.state.database_session
         account = await find_signed_in_account(session, request)
         if account is None:
+            if request.method not in SAFE_METHODS:
+                request.session["has_rejected_form"] = True
             return redirect_to(SIGN_IN_URL)
         context = AdminContext(
             request=request,

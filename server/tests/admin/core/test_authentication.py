@@ -8,7 +8,7 @@ from fieldhouse.admin.core.authentication import ADMIN_THROTTLE
 from fieldhouse.admin.core.sessions import SESSION_LIFETIME
 from fieldhouse.admin.models import AdminSession
 from fieldhouse.main import create_app
-from tests.support.admin import read_errors
+from tests.support.admin import read_errors, read_text
 
 INVALID_CREDENTIALS = ["That email and password don't match. Please try again."]
 
@@ -82,6 +82,14 @@ async def test_disabled_account_cannot_sign_in(anonymous_client, admin_account):
     response = await anonymous_client.sign_in(admin_account.email)
 
     assert response.status_code == 403
+
+
+async def test_form_sent_after_the_session_expired_is_reported_as_unsaved(admin_client, clock):
+    clock.shift(SESSION_LIFETIME)
+
+    response = await admin_client.submit_form("/admin/updates/new", follow_redirects=True)
+
+    assert "your last form wasn't saved" in read_text(response)
 
 
 async def test_disabling_an_account_applies_to_its_next_request(admin_client, admin_account):

@@ -5,7 +5,11 @@
 {% block content %}
 <form class="form" method="post">
   {{ ui.csrf_input(request) }}
-  {% if error is defined %}{{ ui.notice(error.message, "danger") }}{% endif %}
+  {% if error is defined %}
+    {{ ui.notice(error.message, "danger") }}
+  {% elif request.session.get("has_rejected_form") %}
+    {{ ui.notice("You had been signed out, so your last form wasn't saved. Sign in and enter it again.", "warning") }}
+  {% endif %}
   <div class="field">
     <label for="email">Email</label>
     <input id="email" name="email" type="email" value="{{ email | default('') }}" autocomplete="username" required autofocus>
