@@ -37,9 +37,13 @@
       {{ ui.button_link("Next", "?" ~ request.url.include_query_params(page=pagination.page + 1).query) }}
     {% endif %}
   </nav>
-{% elif request.query_params.values() | select | list %}
+{% elif request.query_params.get("search") %}
   {% call ui.empty_state("Check the spelling, or try other filters.", "No matches") %}
     <a href="{{ model_view.url }}">Clear search and filters</a>
+  {% endcall %}
+{% elif request.query_params.values() | select | list %}
+  {% call ui.empty_state("Nothing fits these filters.", "No matches") %}
+    <a href="{{ model_view.url }}">Clear filters</a>
   {% endcall %}
 {% else %}
   {% set empty_text %}{% block empty_text %}{% endblock %}{% endset %}
