@@ -10,8 +10,10 @@ from httpx import ASGITransport, AsyncClient
 from sqlalchemy import event, text
 
 from dev.databases import create_temporary_database
+from dev.factories.billing import create_card, create_open_invoice
 from dev.factories.branches import create_branch
-from dev.factories.users import create_household_head, create_staff_user
+from dev.factories.households import create_child, create_person
+from dev.factories.users import create_household_head, create_staff_user, create_user
 from dev.fake_payment_gateway import FakePaymentGateway
 from dev.settings import create_development_settings
 from fieldhouse.auth.access_tokens import create_access_token
@@ -140,6 +142,38 @@ def household(head):
 
 
 @pytest.fixture
+async def spouse(session, household):
+    return await create_user(session, await create_person(session, household))
+
+
+@pytest.fixture
+async def ava(session, household):
+    return await create_child(session, household)
+
+
+@pytest.fixture
+async def theo(session, household, ava):
+    """Follows `ava` in household order."""
+    return await create_child(session, household, first_name="Theo", age=5)
+
+
+@pytest.fixture
+async def other_head(session, branch):
+    return await create_household_head(session, branch)
+
+
+@pytest.fixture
+async def card(session, head):
+    return await create_card(session, head)
+
+
+@pytest.fixture
+async def invoice(session, head):
+    """An open invoice of 4,500 cents that `head` purchased."""
+    return await create_open_invoice(session, head, amount_cents=4500)
+
+
+@pytest.fixture
 def client(create_client, head):
     """An API client signed in as `head`."""
     return create_client(head)
@@ -192,3 +226,19 @@ def record_statements(app):
             event.remove(engine, "before_cursor_execute", append_statement)
 
     return record_statements
+
+
+@pytest.fixture
+def remove_lock(session_factory):
+    """Return a function that strips one table's locking clause from every later statement."""
+    clauses = []
+
+    def strip_clauses(_connection, _cursor, statement, parameters, _context, _executemany):
+        for clause in clauses:
+            statement = statement.replace(clause, "")
+        return statement, parameters
+
+    engine = session_factory.kw["bind"].sync_engine
+    event.listen(engine, "before_cursor_execute", strip_clauses, retval=True)
+    yield lambda table_name: clauses.append(f"FOR NO KEY UPDATE OF {table_name}")
+    event.remove(engine, "before_cursor_execute", strip_clauses)

@@ -1,6 +1,7 @@
 import pytest
 
 from fieldhouse.middleware.body_limit import MAX_BODY_BYTES, MAX_FILE_BODY_BYTES
+from tests.support.errors import get_error
 
 
 async def stream_content(content):
@@ -18,7 +19,7 @@ async def stream_content(content):
 async def test_body_over_the_limit_returns_413(client, path, size, code):
     response = await client.post(path, content=bytes(size))
 
-    assert (response.status_code, response.json()["code"]) == (413, code)
+    assert get_error(response) == (413, code)
 
 
 async def test_body_declared_over_the_limit_is_not_read(client):
@@ -34,4 +35,4 @@ async def test_body_declared_over_the_limit_is_not_read(client):
 async def test_chunked_body_over_the_limit_returns_413(client):
     response = await client.post("/persons", content=stream_content(bytes(MAX_BODY_BYTES + 1)))
 
-    assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
+    assert get_error(response) == (413, "request_too_large")

@@ -2,12 +2,13 @@ import pytest
 from pydantic import TypeAdapter, ValidationError
 
 from fieldhouse.schemas import BoundedDate, Name
+from tests.support.errors import get_error
 
 
 async def test_unknown_path_returns_the_error_body(client):
     response = await client.get("/unknown")
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 async def test_validation_error_names_the_field_without_echoing_input(client):

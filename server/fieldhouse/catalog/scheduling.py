@@ -39,7 +39,7 @@ async def lock_spaces(session: AsyncSession, space_ids: Collection[UUID]) -> Non
         select(Space.id)
         .where(Space.id.in_(space_ids))
         .order_by(Space.id)
-        .with_for_update(key_share=True)
+        .with_for_update(of=Space, key_share=True)
     )
 
 

@@ -1,12 +1,6 @@
 import pytest
 
 from dev.factories.attendance import create_staffed_occurrence
-from dev.factories.households import create_child
-
-
-@pytest.fixture
-async def ava(session, household):
-    return await create_child(session, household)
 
 
 @pytest.fixture

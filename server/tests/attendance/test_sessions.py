@@ -9,6 +9,7 @@ from dev.factories.registrations import create_registration
 from fieldhouse.clock import get_current_time
 from fieldhouse.registrations.models import RegistrationStatus
 from tests.support.attendance import build_mark, get_roster, sync_marks
+from tests.support.errors import get_error
 
 
 async def list_titles(client):
@@ -108,7 +109,7 @@ async def test_submission_returns_409_after_the_edit_deadline(clock, volunteer_c
 
     response = await submit_roster(volunteer_client, occurrence)
 
-    assert (response.status_code, response.json()["code"]) == (409, "attendance_closed")
+    assert get_error(response) == (409, "attendance_closed")
 
 
 @pytest.mark.usefixtures("additional_persons")

@@ -17,6 +17,7 @@ from fieldhouse.billing.gateway_calls import (
 from fieldhouse.billing.models import InvoiceStatus, PaymentStatus
 from fieldhouse.billing.sweeps import resolve_pending_payments
 from fieldhouse.notifications.models import Notification
+from tests.support.gateway import list_charged_amounts
 
 
 @pytest.fixture
@@ -34,10 +35,6 @@ def run_sweep(session_factory, gateway):
             await resolve_pending_payments(session, gateway, **options)
 
     return run_sweep
-
-
-def list_charged_amounts(gateway):
-    return [charge.amount_cents for charge in gateway.ledger.list_charges()]
 
 
 async def test_double_tap_charges_once(client, gateway, invoice, card, post_payment):

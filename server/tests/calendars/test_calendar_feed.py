@@ -20,19 +20,14 @@ def fetch_events(create_client, feed_url):
     return fetch_events
 
 
-@pytest.fixture
-async def child(session, household):
-    return await create_person(session, household, first_name="Ava")
-
-
 def list_weekly_times(count):
     return [get_current_time() + timedelta(weeks=index + 1) for index in range(count)]
 
 
-async def test_event_describes_the_meeting(session, branch, child, fetch_events):
+async def test_event_describes_the_meeting(session, branch, ava, fetch_events):
     space = await create_space(session, branch, name="Studio B")
     offering = await create_class(session, branch, space=space, what_to_bring="Water")
-    await create_registration(session, offering, [child])
+    await create_registration(session, offering, [ava])
 
     [event] = await fetch_events()
 
@@ -42,16 +37,16 @@ async def test_event_describes_the_meeting(session, branch, child, fetch_events)
     assert event.description == "What to bring: Water"
 
 
-async def test_each_program_meeting_has_its_own_uid(session, branch, child, fetch_events):
+async def test_each_program_meeting_has_its_own_uid(session, branch, ava, fetch_events):
     program = await create_program(session, branch, start_times=list_weekly_times(3))
-    await create_registration(session, program, [child])
+    await create_registration(session, program, [ava])
 
     assert len({event.uid for event in await fetch_events()}) == 3
 
 
-async def test_rescheduled_meeting_keeps_its_uid(session, branch, child, fetch_events):
+async def test_rescheduled_meeting_keeps_its_uid(session, branch, ava, fetch_events):
     offering = await create_class(session, branch)
-    await create_registration(session, offering, [child])
+    await create_registration(session, offering, [ava])
     [original_event] = await fetch_events()
 
     offering.occurrences[0].starts_at -= timedelta(hours=1)
@@ -60,38 +55,38 @@ async def test_rescheduled_meeting_keeps_its_uid(session, branch, child, fetch_e
     assert event.uid == original_event.uid
 
 
-async def test_waitlist_entry_is_tentative(session, branch, child, fetch_events):
+async def test_waitlist_entry_is_tentative(session, branch, ava, fetch_events):
     offering = await create_class(session, branch)
-    await create_registration(session, offering, [child], status=RegistrationStatus.WAITLISTED)
+    await create_registration(session, offering, [ava], status=RegistrationStatus.WAITLISTED)
 
     [event] = await fetch_events()
 
     assert (event["status"], event.summary) == ("TENTATIVE", "Waitlisted: Power Cycle (Ava)")
 
 
-async def test_feed_uses_the_subscribers_language(session, branch, head, child, fetch_events):
+async def test_feed_uses_the_subscribers_language(session, branch, head, ava, fetch_events):
     head.language = Language.SPANISH
     offering = await create_class(session, branch, what_to_bring="Agua")
-    await create_registration(session, offering, [child])
+    await create_registration(session, offering, [ava])
 
     [event] = await fetch_events()
 
     assert event.description == "Qué llevar: Agua"
 
 
-async def test_cancelled_registration_is_omitted(session, branch, child, fetch_events):
+async def test_cancelled_registration_is_omitted(session, branch, ava, fetch_events):
     offering = await create_class(session, branch)
-    await create_registration(session, offering, [child], status=RegistrationStatus.CANCELLED)
+    await create_registration(session, offering, [ava], status=RegistrationStatus.CANCELLED)
 
     assert await fetch_events() == []
 
 
 @pytest.mark.parametrize(("age_days", "expected_count"), [(59, 1), (61, 0)])
 async def test_past_meeting_stays_for_60_days(
-    session, branch, child, fetch_events, age_days, expected_count
+    session, branch, ava, fetch_events, age_days, expected_count
 ):
     offering = await create_class(session, branch, starts_in=-timedelta(days=age_days))
-    await create_registration(session, offering, [child])
+    await create_registration(session, offering, [ava])
 
     assert len(await fetch_events()) == expected_count
 
@@ -105,9 +100,9 @@ async def test_adults_feed_omits_the_bookings_of_another_adult(
     assert await fetch_events(await create_feed_url(adult)) == []
 
 
-async def test_icalendar_syntax_in_a_title_stays_text(session, branch, child, fetch_events):
+async def test_icalendar_syntax_in_a_title_stays_text(session, branch, ava, fetch_events):
     title = '=Yoga; "A", <b>\nEND:VEVENT\nBEGIN:VEVENT'
-    await create_registration(session, await create_class(session, branch, title=title), [child])
+    await create_registration(session, await create_class(session, branch, title=title), [ava])
 
     [event] = await fetch_events()
 
@@ -116,10 +111,10 @@ async def test_icalendar_syntax_in_a_title_stays_text(session, branch, child, fe
 
 @pytest.mark.parametrize("meeting_count", [1, 30])
 async def test_feed_runs_three_statements(
-    session, branch, child, fetch_events, record_statements, meeting_count
+    session, branch, ava, fetch_events, record_statements, meeting_count
 ):
     program = await create_program(session, branch, start_times=list_weekly_times(meeting_count))
-    await create_registration(session, program, [child])
+    await create_registration(session, program, [ava])
 
     with record_statements() as statements:
         await fetch_events()

@@ -3,32 +3,15 @@ import pytest
 from dev.factories.billing import create_card
 from dev.factories.catalog import create_program
 from dev.factories.checkout import create_hold, create_paid_registration
-from dev.factories.households import create_child
 from dev.factories.registrations import create_registration
-from dev.factories.users import create_household_head
 from dev.fake_payment_gateway import CardNumber
 from fieldhouse.registrations.models import RegistrationStatus
-
-
-@pytest.fixture
-async def ava(session, household):
-    return await create_child(session, household, first_name="Ava", age=9)
-
-
-@pytest.fixture
-async def theo(session, household, ava):
-    return await create_child(session, household, first_name="Theo", age=5)
 
 
 @pytest.fixture
 async def program(session, branch):
     """Two spots at 4,000 cents each."""
     return await create_program(session, branch, capacity=2, price_cents=4000)
-
-
-@pytest.fixture
-async def card(session, head):
-    return await create_card(session, head)
 
 
 @pytest.fixture
@@ -51,11 +34,6 @@ async def hold(session, program, head, ava, theo):
 @pytest.fixture
 async def paid_registration(session, gateway, program, card, ava, theo):
     return await create_paid_registration(session, gateway, program, card, [ava, theo])
-
-
-@pytest.fixture
-async def other_head(session, branch):
-    return await create_household_head(session, branch)
 
 
 @pytest.fixture

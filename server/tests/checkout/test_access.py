@@ -1,9 +1,7 @@
 import pytest
 
 from dev.factories.checkout import create_hold
-from dev.factories.households import create_person
-from dev.factories.users import create_user
-from tests.support.registrations import get_error
+from tests.support.errors import get_error
 
 
 @pytest.mark.parametrize(
@@ -37,9 +35,8 @@ async def test_registration_of_another_household_is_not_found(
 
 
 async def test_adult_cannot_read_the_wizard_of_a_child_whom_they_do_not_manage(
-    create_client, session, household, head, program, ava
+    create_client, session, head, program, ava, spouse
 ):
-    spouse = await create_user(session, await create_person(session, household))
     hold = await create_hold(session, program, head, [spouse.person, ava])
 
     response = await create_client(spouse).get(f"/registrations/{hold.id}/checkout")

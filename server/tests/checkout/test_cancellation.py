@@ -16,7 +16,8 @@ from fieldhouse.checkout.confirmation import confirm_without_payment
 from fieldhouse.clock import get_current_time
 from fieldhouse.registrations.models import RegistrationStatus
 from tests.support.checkout import delete_participant, get_registration
-from tests.support.registrations import get_error, post_cancellation
+from tests.support.errors import get_error
+from tests.support.registrations import post_cancellation
 
 
 @pytest.fixture

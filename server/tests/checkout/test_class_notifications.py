@@ -1,10 +1,8 @@
 import pytest
 
 from dev.factories.catalog import create_class
-from dev.factories.households import create_person
-from dev.factories.users import create_user
 from fieldhouse.notifications.types import NotificationType
-from tests.support.checkout import list_notification_bodies
+from tests.support.notifications import list_notification_bodies
 from tests.support.registrations import post_registration
 
 
@@ -13,9 +11,7 @@ async def offering(session, branch):
     return await create_class(session, branch)
 
 
-async def test_booking_for_another_adult_notifies_them_once(client, session, household, offering):
-    spouse = await create_user(session, await create_person(session, household))
-
+async def test_booking_for_another_adult_notifies_them_once(client, session, offering, spouse):
     await post_registration(client, offering, [spouse.person], idempotency_key="key")
     await post_registration(client, offering, [spouse.person], idempotency_key="key")
 

@@ -12,7 +12,7 @@ from fieldhouse.catalog.models import QuestionType
 from fieldhouse.clock import get_current_time
 from fieldhouse.registrations.models import FormSignature, RegistrationStatus
 from tests.support.checkout import get_checkout, post_checkout, post_signature
-from tests.support.registrations import get_error
+from tests.support.errors import get_error
 
 QUESTIONS = [
     build_question("photos", QuestionType.YES_NO),

@@ -17,11 +17,8 @@ from fieldhouse.i18n import Language
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.models import RegistrationStatus
 from fieldhouse.registrations.requirements import load_roster_forms
-from tests.support.checkout import (
-    get_registration,
-    list_notification_bodies,
-    post_signature,
-)
+from tests.support.checkout import get_registration, post_signature
+from tests.support.notifications import list_notification_bodies
 
 
 async def register_at_desk(session, offering, household, persons):

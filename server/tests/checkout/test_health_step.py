@@ -4,7 +4,7 @@ from dev.factories.registrations import create_registration
 from fieldhouse.health.records import update_health_record
 from fieldhouse.registrations.models import RegistrationStatus
 from tests.support.checkout import get_checkout, post_checkout, put_health, put_participants
-from tests.support.registrations import get_error
+from tests.support.errors import get_error
 
 
 @pytest.fixture

@@ -8,7 +8,8 @@ from dev.factories.households import create_child
 from dev.factories.registrations import create_registration
 from fieldhouse.registrations.allocation import HOLD_DURATION
 from tests.support.checkout import get_checkout, get_registration, put_participants
-from tests.support.registrations import get_error, post_cancellation, post_registration
+from tests.support.errors import get_error
+from tests.support.registrations import post_cancellation, post_registration
 
 
 @pytest.fixture

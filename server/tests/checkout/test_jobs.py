@@ -10,7 +10,8 @@ from fieldhouse.jobs import JOBS, JobContext
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.allocation import HOLD_DURATION
 from fieldhouse.registrations.models import RegistrationStatus
-from tests.support.checkout import list_notification_bodies, post_checkout
+from tests.support.checkout import post_checkout
+from tests.support.notifications import list_notification_bodies
 from tests.support.registrations import get_stored_status, post_cancellation
 
 

@@ -12,16 +12,12 @@ from fieldhouse.checkout.charge_results import record_checkout_result, resolve_p
 from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.checkout.offering_changes import cancel_offering
 from fieldhouse.notifications.types import NotificationType
-from tests.support.checkout import (
-    get_checkout,
-    get_registration,
-    list_charged_amounts,
-    list_notification_bodies,
-    post_checkout,
-    put_participants,
-)
+from tests.support.checkout import get_checkout, get_registration, post_checkout, put_participants
+from tests.support.errors import get_error
+from tests.support.gateway import list_charged_amounts
+from tests.support.notifications import list_notification_bodies
 from tests.support.races import run_interleaved
-from tests.support.registrations import get_error, post_cancellation
+from tests.support.registrations import post_cancellation
 
 
 @pytest.fixture

@@ -5,7 +5,8 @@ import pytest
 from dev.factories.catalog import create_program
 from dev.factories.households import create_child
 from fieldhouse.clock import get_current_time
-from tests.support.registrations import get_error, post_registration
+from tests.support.errors import get_error
+from tests.support.registrations import post_registration
 
 
 @pytest.fixture

@@ -6,14 +6,10 @@ from dev.factories.households import create_person
 from dev.factories.users import create_user
 from fieldhouse.households.models import MembershipStatus
 from fieldhouse.notifications.types import NotificationType
-from tests.support.checkout import (
-    get_checkout,
-    list_charged_amounts,
-    list_notification_bodies,
-    post_checkout,
-    put_participants,
-)
-from tests.support.registrations import get_error
+from tests.support.checkout import get_checkout, post_checkout, put_participants
+from tests.support.errors import get_error
+from tests.support.gateway import list_charged_amounts
+from tests.support.notifications import list_notification_bodies
 
 
 async def test_review_totals_two_participants(client, hold):

@@ -6,7 +6,8 @@ from dev.factories.billing import create_card
 from dev.factories.catalog import create_program
 from dev.factories.forms import create_required_form
 from dev.factories.users import create_household_head
-from tests.support.checkout import list_charged_amounts, post_checkout, post_signature, put_health
+from tests.support.checkout import post_checkout, post_signature, put_health
+from tests.support.gateway import list_charged_amounts
 from tests.support.registrations import post_registration
 
 

@@ -6,19 +6,18 @@ from sqlalchemy import update
 
 from dev.factories.catalog import create_event
 from dev.factories.checkout import create_hold, create_paid_registration
-from dev.factories.households import create_person
 from dev.factories.registrations import create_registration
-from dev.factories.users import create_user
 from fieldhouse.clock import get_current_time
 from fieldhouse.tickets.models import Ticket, generate_ticket_code
 from tests.support.checkout import (
     delete_participant,
     get_registration,
-    list_charged_amounts,
     post_checkout,
     put_participants,
 )
-from tests.support.registrations import get_error, post_cancellation, post_registration
+from tests.support.errors import get_error
+from tests.support.gateway import list_charged_amounts
+from tests.support.registrations import post_cancellation, post_registration
 
 
 def list_holder_ids(registration):
@@ -121,9 +120,8 @@ async def test_scanned_ticket_prevents_cancellation(client, session, ticket_purc
 
 
 async def test_other_adult_sees_only_their_own_ticket_and_no_invoice(
-    create_client, session, gateway, household, paid_event, card, ava
+    create_client, session, gateway, paid_event, card, ava, spouse
 ):
-    spouse = await create_user(session, await create_person(session, household))
     attendees = [ava, spouse.person]
     purchase = await create_paid_registration(session, gateway, paid_event, card, attendees)
 

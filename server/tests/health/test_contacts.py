@@ -3,6 +3,7 @@ import pytest
 from dev.factories.health import create_contact
 from dev.factories.households import create_child
 from dev.factories.users import create_household_head
+from tests.support.errors import get_error
 
 JUNE = {
     "name": "June Okafor",
@@ -23,64 +24,64 @@ async def list_contact_values(client, person, field):
     return [contact[field] for contact in response.json()["contacts"]]
 
 
-async def test_create_applies_to_a_sibling(client, child, sibling):
+async def test_create_applies_to_a_sibling(client, ava, sibling):
     body = JUNE | {"otherPersonIds": [str(sibling.id)]}
 
-    await client.post(f"/persons/{child.id}/contacts", json=body)
+    await client.post(f"/persons/{ava.id}/contacts", json=body)
 
     assert await list_contact_values(client, sibling, "phone") == ["(312) 555-0142"]
 
 
-async def test_adding_an_emergency_contact_as_pickup_gives_both_roles(client, session, child):
-    await create_contact(session, child, is_emergency=True, is_pickup=False)
+async def test_adding_an_emergency_contact_as_pickup_gives_both_roles(client, session, ava):
+    await create_contact(session, ava, is_emergency=True, is_pickup=False)
 
-    await client.post(f"/persons/{child.id}/contacts", json=JUNE)
+    await client.post(f"/persons/{ava.id}/contacts", json=JUNE)
 
-    assert await list_contact_values(client, child, "isEmergency") == [True]
-    assert await list_contact_values(client, child, "isPickup") == [True]
+    assert await list_contact_values(client, ava, "isEmergency") == [True]
+    assert await list_contact_values(client, ava, "isPickup") == [True]
 
 
-async def test_create_for_a_person_of_another_household_returns_404(client, session, branch, child):
+async def test_create_for_a_person_of_another_household_returns_404(client, session, branch, ava):
     other_head = await create_household_head(session, branch)
     body = JUNE | {"otherPersonIds": [str(other_head.person_id)]}
 
-    response = await client.post(f"/persons/{child.id}/contacts", json=body)
+    response = await client.post(f"/persons/{ava.id}/contacts", json=body)
 
     assert response.status_code == 404
 
 
 @pytest.mark.parametrize(("field", "value"), [("phone", "555-0142"), ("isPickup", False)])
-async def test_create_names_the_invalid_field(client, child, field, value):
-    response = await client.post(f"/persons/{child.id}/contacts", json=JUNE | {field: value})
+async def test_create_names_the_invalid_field(client, ava, field, value):
+    response = await client.post(f"/persons/{ava.id}/contacts", json=JUNE | {field: value})
 
     assert list(response.json()["fieldErrors"]) == [field]
 
 
-async def test_create_past_the_limit_returns_409(client, session, child, monkeypatch):
+async def test_create_past_the_limit_returns_409(client, session, ava, monkeypatch):
     monkeypatch.setattr("fieldhouse.health.contacts.MAX_CONTACTS_PER_PERSON", 1)
-    await create_contact(session, child, name="Marcus Whitfield")
+    await create_contact(session, ava, name="Marcus Whitfield")
 
-    response = await client.post(f"/persons/{child.id}/contacts", json=JUNE)
+    response = await client.post(f"/persons/{ava.id}/contacts", json=JUNE)
 
-    assert (response.status_code, response.json()["code"]) == (409, "too_many_contacts")
+    assert get_error(response) == (409, "too_many_contacts")
 
 
-async def test_contact_lists_the_siblings_who_share_it(client, session, child, sibling):
-    await create_contact(session, child)
+async def test_contact_lists_the_siblings_who_share_it(client, session, ava, sibling):
+    await create_contact(session, ava)
     await create_contact(session, sibling)
 
-    assert await list_contact_values(client, child, "otherPersonIds") == [[str(sibling.id)]]
+    assert await list_contact_values(client, ava, "otherPersonIds") == [[str(sibling.id)]]
 
 
-async def test_contact_with_other_roles_is_not_shared(client, session, child, sibling):
-    await create_contact(session, child, is_pickup=True)
+async def test_contact_with_other_roles_is_not_shared(client, session, ava, sibling):
+    await create_contact(session, ava, is_pickup=True)
     await create_contact(session, sibling, is_pickup=False)
 
-    assert await list_contact_values(client, child, "otherPersonIds") == [[]]
+    assert await list_contact_values(client, ava, "otherPersonIds") == [[]]
 
 
-async def test_update_changes_the_copy_of_a_named_sibling(client, session, child, sibling):
-    contact = await create_contact(session, child)
+async def test_update_changes_the_copy_of_a_named_sibling(client, session, ava, sibling):
+    contact = await create_contact(session, ava)
     await create_contact(session, sibling)
     body = JUNE | {"phone": "3125550199", "otherPersonIds": [str(sibling.id)]}
 
@@ -89,17 +90,17 @@ async def test_update_changes_the_copy_of_a_named_sibling(client, session, child
     assert await list_contact_values(client, sibling, "phone") == ["(312) 555-0199"]
 
 
-async def test_update_into_a_duplicate_returns_409(client, session, child):
-    await create_contact(session, child)
-    contact = await create_contact(session, child, name="Marcus Whitfield")
+async def test_update_into_a_duplicate_returns_409(client, session, ava):
+    await create_contact(session, ava)
+    contact = await create_contact(session, ava, name="Marcus Whitfield")
 
     response = await client.put(f"/contacts/{contact.id}", json=JUNE)
 
-    assert (response.status_code, response.json()["code"]) == (409, "duplicate_contact")
+    assert get_error(response) == (409, "duplicate_contact")
 
 
-async def test_delete_removes_the_copy_of_a_named_sibling(client, session, child, sibling):
-    contact = await create_contact(session, child)
+async def test_delete_removes_the_copy_of_a_named_sibling(client, session, ava, sibling):
+    contact = await create_contact(session, ava)
     await create_contact(session, sibling)
 
     await client.delete(f"/contacts/{contact.id}", params={"otherPersonIds": str(sibling.id)})
@@ -107,11 +108,11 @@ async def test_delete_removes_the_copy_of_a_named_sibling(client, session, child
     assert await list_contact_values(client, sibling, "name") == []
 
 
-async def test_delete_keeps_the_copy_of_an_unnamed_sibling(client, session, child, sibling):
-    contact = await create_contact(session, child)
+async def test_delete_keeps_the_copy_of_an_unnamed_sibling(client, session, ava, sibling):
+    contact = await create_contact(session, ava)
     await create_contact(session, sibling)
 
     await client.delete(f"/contacts/{contact.id}")
 
-    assert await list_contact_values(client, child, "name") == []
+    assert await list_contact_values(client, ava, "name") == []
     assert await list_contact_values(client, sibling, "name") == ["June Okafor"]

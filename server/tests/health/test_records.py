@@ -4,15 +4,15 @@ from dev.factories.health import create_health_record
 
 
 @pytest.fixture
-def health_path(child):
-    return f"/persons/{child.id}/health"
+def health_path(ava):
+    return f"/persons/{ava.id}/health"
 
 
-async def test_person_without_a_record_has_an_empty_one(client, child, health_path):
+async def test_person_without_a_record_has_an_empty_one(client, ava, health_path):
     response = await client.get(health_path)
 
     assert response.json() == {
-        "personId": str(child.id),
+        "personId": str(ava.id),
         "allergies": [],
         "medications": [],
         "conditions": "",
@@ -20,8 +20,8 @@ async def test_person_without_a_record_has_an_empty_one(client, child, health_pa
     }
 
 
-async def test_update_keeps_the_omitted_parts(client, session, child, health_path):
-    await create_health_record(session, child, allergies=["Peanuts"])
+async def test_update_keeps_the_omitted_parts(client, session, ava, health_path):
+    await create_health_record(session, ava, allergies=["Peanuts"])
     medications = [{"name": "Albuterol", "dose": "2 puffs"}]
 
     await client.patch(health_path, json={"medications": medications})

@@ -4,10 +4,10 @@ from datetime import date
 import pytest
 
 from dev.factories.households import create_child, create_membership_type, create_person
-from dev.factories.users import create_user
 from fieldhouse.clock import get_current_time
 from fieldhouse.households.members import PersonDetails, add_person, create_household
 from fieldhouse.households.models import Relationship
+from tests.support.errors import get_error
 
 THEO = {
     "firstName": "Theo",
@@ -15,11 +15,6 @@ THEO = {
     "dateOfBirth": "2021-03-04",
     "relationship": "child",
 }
-
-
-@pytest.fixture
-async def spouse(session, household):
-    return await create_user(session, await create_person(session, household))
 
 
 async def list_first_names(client):
@@ -60,7 +55,7 @@ async def test_create_with_the_name_and_birth_date_of_a_member_returns_409(clien
 
     response = await client.post("/persons", json=THEO | {"relationship": "other"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "duplicate_person")
+    assert get_error(response) == (409, "duplicate_person")
 
 
 async def test_concurrent_creates_respect_the_size_limit(client, household):
@@ -107,7 +102,7 @@ async def test_update_into_a_duplicate_returns_409(client, session, household):
 
     response = await client.put(f"/persons/{child.id}", json=THEO)
 
-    assert (response.status_code, response.json()["code"]) == (409, "duplicate_person")
+    assert get_error(response) == (409, "duplicate_person")
 
 
 async def test_head_cannot_become_a_minor(client, head):

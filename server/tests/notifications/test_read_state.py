@@ -1,15 +1,7 @@
 from datetime import timedelta
 
-import pytest
-
 from dev.factories.notifications import create_notification
-from dev.factories.users import create_household_head
 from fieldhouse.clock import get_current_time
-
-
-@pytest.fixture
-async def other_user(session, branch):
-    return await create_household_head(session, branch)
 
 
 async def list_values(client, field):
@@ -28,16 +20,16 @@ async def test_list_starts_with_the_newest_notification(client, session, head, c
     assert await list_values(client, "title") == ["Newer", "Older"]
 
 
-async def test_list_omits_notifications_of_other_users(client, session, other_user):
-    await create_notification(session, other_user)
+async def test_list_omits_notifications_of_other_users(client, session, other_head):
+    await create_notification(session, other_head)
 
     assert await list_values(client, "id") == []
 
 
-async def test_unread_count_covers_only_own_unread_notifications(client, session, head, other_user):
+async def test_unread_count_covers_only_own_unread_notifications(client, session, head, other_head):
     await create_notification(session, head)
     await create_notification(session, head, read_at=get_current_time())
-    await create_notification(session, other_user)
+    await create_notification(session, other_head)
 
     assert await get_unread_count(client) == 1
 
@@ -60,8 +52,8 @@ async def test_repeated_mark_read_keeps_the_first_time(client, session, head, cl
     assert await list_values(client, "readAt") == ["2027-01-12T15:00:00Z"]
 
 
-async def test_mark_read_returns_404_for_another_user(client, session, other_user):
-    notification = await create_notification(session, other_user)
+async def test_mark_read_returns_404_for_another_user(client, session, other_head):
+    notification = await create_notification(session, other_head)
 
     response = await client.post(f"/notifications/{notification.id}/read")
 
@@ -77,9 +69,9 @@ async def test_mark_all_read_clears_the_unread_count(client, session, head):
     assert await get_unread_count(client) == 0
 
 
-async def test_mark_all_read_skips_other_users(client, create_client, session, other_user):
-    await create_notification(session, other_user)
+async def test_mark_all_read_skips_other_users(client, create_client, session, other_head):
+    await create_notification(session, other_head)
 
     await client.post("/notifications/read")
 
-    assert await get_unread_count(create_client(other_user)) == 1
+    assert await get_unread_count(create_client(other_head)) == 1

@@ -6,30 +6,26 @@ from sqlalchemy import func, select
 from dev.factories.billing import create_card
 from dev.factories.catalog import create_class, create_program
 from dev.factories.health import create_contact, create_health_record, create_immunization
-from dev.factories.households import create_child, create_person
+from dev.factories.households import create_person
 from dev.factories.registrations import create_registration
 from dev.factories.users import create_user
 from fieldhouse.billing.cards import list_saved_cards
 from fieldhouse.registrations.models import RegistrationStatus
+from tests.support.errors import get_error
 
 
-@pytest.fixture
-async def child(session, household):
-    return await create_child(session, household)
+async def test_removed_person_returns_404(client, ava):
+    await client.delete(f"/persons/{ava.id}")
 
-
-async def test_removed_person_returns_404(client, child):
-    await client.delete(f"/persons/{child.id}")
-
-    assert (await client.get(f"/persons/{child.id}")).status_code == 404
+    assert (await client.get(f"/persons/{ava.id}")).status_code == 404
 
 
 @pytest.mark.parametrize("status", ["confirmed", "waitlisted", "pending_payment", "requested"])
-async def test_upcoming_registration_refuses_removal(client, session, branch, child, status):
+async def test_upcoming_registration_refuses_removal(client, session, branch, ava, status):
     program = await create_program(session, branch, title="Swim Lessons 3")
-    await create_registration(session, program, [child], status=RegistrationStatus(status))
+    await create_registration(session, program, [ava], status=RegistrationStatus(status))
 
-    response = await client.delete(f"/persons/{child.id}")
+    response = await client.delete(f"/persons/{ava.id}")
 
     assert (response.status_code, response.json()["message"]) == (
         409,
@@ -46,12 +42,12 @@ async def test_upcoming_registration_refuses_removal(client, session, branch, ch
     ],
 )
 async def test_finished_registration_allows_removal(
-    client, session, branch, clock, child, status, elapsed
+    client, session, branch, clock, ava, status, elapsed
 ):
-    await create_registration(session, await create_class(session, branch), [child], status=status)
+    await create_registration(session, await create_class(session, branch), [ava], status=status)
     clock.shift(elapsed)
 
-    response = await client.delete(f"/persons/{child.id}")
+    response = await client.delete(f"/persons/{ava.id}")
 
     assert response.status_code == 204
 
@@ -59,22 +55,20 @@ async def test_finished_registration_allows_removal(
 async def test_head_cannot_be_removed(client, head):
     response = await client.delete(f"/persons/{head.person_id}")
 
-    assert (response.status_code, response.json()["code"]) == (409, "is_household_head")
+    assert get_error(response) == (409, "is_household_head")
 
 
-async def test_another_adult_cannot_remove_a_dependent(create_client, session, household, child):
+async def test_another_adult_cannot_remove_a_dependent(create_client, session, household, ava):
     spouse = await create_user(
         session, await create_person(session, household), can_book_for_dependents=True
     )
 
-    response = await create_client(spouse).delete(f"/persons/{child.id}")
+    response = await create_client(spouse).delete(f"/persons/{ava.id}")
 
     assert response.status_code == 403
 
 
-async def test_removed_adult_is_signed_out(client, create_client, session, household):
-    spouse = await create_user(session, await create_person(session, household))
-
+async def test_removed_adult_is_signed_out(client, create_client, spouse):
     await client.delete(f"/persons/{spouse.person_id}")
 
     assert (await create_client(spouse).get("/me")).status_code == 401
@@ -83,16 +77,15 @@ async def test_removed_adult_is_signed_out(client, create_client, session, house
 @pytest.mark.parametrize(
     "create_record", [create_health_record, create_contact, create_immunization]
 )
-async def test_removal_deletes_health_data(client, session, child, create_record):
-    record = await create_record(session, child)
+async def test_removal_deletes_health_data(client, session, ava, create_record):
+    record = await create_record(session, ava)
 
-    await client.delete(f"/persons/{child.id}")
+    await client.delete(f"/persons/{ava.id}")
 
     assert await session.scalar(select(func.count()).select_from(type(record))) == 0
 
 
-async def test_removal_deletes_saved_cards(client, session, household):
-    spouse = await create_user(session, await create_person(session, household))
+async def test_removal_deletes_saved_cards(client, session, spouse):
     await create_card(session, spouse)
 
     await client.delete(f"/persons/{spouse.person_id}")

@@ -6,11 +6,11 @@ from functools import partial
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event, func, select
+from sqlalchemy import func, select
 
 from dev.factories.catalog import create_class
-from dev.factories.households import create_child, create_person
-from dev.factories.users import create_household_head, create_user
+from dev.factories.households import create_child
+from dev.factories.users import create_household_head
 from fieldhouse.errors import ConflictError
 from fieldhouse.registrations.allocation import allocate_spots
 from fieldhouse.registrations.lifecycle import RegistrationRequest
@@ -41,22 +41,6 @@ async def allocate_interleaved(session_factory, *requests):
 
 
 @pytest.fixture
-def remove_lock(session_factory):
-    """Return a function that strips one table's locking clause from every later statement."""
-    clauses = []
-
-    def strip_clauses(_connection, _cursor, statement, parameters, _context, _executemany):
-        for clause in clauses:
-            statement = statement.replace(clause, "")
-        return statement, parameters
-
-    engine = session_factory.kw["bind"].sync_engine
-    event.listen(engine, "before_cursor_execute", strip_clauses, retval=True)
-    yield lambda table_name: clauses.append(f"FOR NO KEY UPDATE OF {table_name}")
-    event.remove(engine, "before_cursor_execute", strip_clauses)
-
-
-@pytest.fixture
 async def last_spot_requests(session, branch):
     offering = await create_class(session, branch, capacity=1)
     users = [await create_household_head(session, branch) for _ in range(2)]
@@ -65,8 +49,7 @@ async def last_spot_requests(session, branch):
 
 
 @pytest.fixture
-async def overlapping_requests(session, branch, head, household):
-    spouse = await create_user(session, await create_person(session, household))
+async def overlapping_requests(session, branch, head, household, spouse):
     child = await create_child(session, household)
     requests = [
         build_request(await create_class(session, branch), user, child) for user in (head, spouse)

@@ -9,7 +9,8 @@ from dev.factories.users import create_household_head, create_user
 from fieldhouse.clock import get_current_time
 from fieldhouse.households.models import MembershipStatus
 from fieldhouse.registrations.models import RegistrationStatus
-from tests.support.registrations import get_error, post_registration
+from tests.support.errors import get_error
+from tests.support.registrations import post_registration
 
 
 @pytest.fixture

@@ -3,9 +3,7 @@ from datetime import timedelta
 import pytest
 
 from dev.factories.catalog import create_class
-from dev.factories.households import create_person
 from dev.factories.registrations import create_registration
-from dev.factories.users import create_user
 from fieldhouse.registrations.models import RegistrationStatus
 from tests.support.registrations import post_cancellation
 
@@ -66,11 +64,10 @@ async def test_cancelling_another_household_registration_returns_404(client, ses
 
 
 async def test_other_adult_cannot_cancel_the_head_booking(
-    create_client, session, branch, head, household
+    create_client, session, branch, head, spouse
 ):
     offering = await create_class(session, branch)
     registration = await create_registration(session, offering, [head.person])
-    spouse = await create_user(session, await create_person(session, household))
 
     response = await post_cancellation(create_client(spouse), registration)
 

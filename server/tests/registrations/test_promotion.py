@@ -6,12 +6,8 @@ from dev.factories.users import create_household_head
 from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.households.models import MembershipStatus
 from fieldhouse.registrations.models import RegistrationStatus
-from tests.support.registrations import (
-    get_error,
-    get_stored_status,
-    post_cancellation,
-    post_registration,
-)
+from tests.support.errors import get_error
+from tests.support.registrations import get_stored_status, post_cancellation, post_registration
 
 
 @pytest.fixture

@@ -3,9 +3,7 @@ from datetime import timedelta
 import pytest
 
 from dev.factories.catalog import create_class, create_program
-from dev.factories.households import create_person
 from dev.factories.registrations import create_registration
-from dev.factories.users import create_user
 from fieldhouse.clock import get_current_time
 from fieldhouse.registrations.models import RegistrationStatus
 
@@ -41,8 +39,7 @@ async def test_list_holds_its_period_in_order(client, path, expected_titles):
 
 @pytest.mark.usefixtures("registrations")
 @pytest.mark.parametrize("path", ["/registrations", "/schedule"])
-async def test_other_adult_sees_only_their_own(create_client, session, branch, household, path):
-    spouse = await create_user(session, await create_person(session, household))
+async def test_other_adult_sees_only_their_own(create_client, session, branch, path, spouse):
     offering = await create_class(session, branch, title="Own class")
     await create_registration(session, offering, [spouse.person])
 

@@ -1,6 +1,5 @@
 import pytest
 
-from dev.factories.billing import create_card
 from dev.factories.catalog import create_space
 from dev.factories.rentals import create_rental_request, create_rental_terms
 from fieldhouse.catalog.models import SpaceType
@@ -23,11 +22,6 @@ async def terms(session, space):
 def court(terms):
     """`space`, for rent on `terms`."""
     return terms.space
-
-
-@pytest.fixture
-async def card(session, head):
-    return await create_card(session, head)
 
 
 @pytest.fixture

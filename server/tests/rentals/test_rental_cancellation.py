@@ -6,7 +6,8 @@ from dev.fake_payment_gateway import Outage
 from fieldhouse.billing.sweeps import send_pending_refunds
 from fieldhouse.checkout.charge_results import resolve_payments
 from fieldhouse.checkout.rental_decisions import approve_rental
-from tests.support.checkout import list_charged_amounts, post_checkout, put_participants
+from tests.support.checkout import post_checkout, put_participants
+from tests.support.gateway import list_charged_amounts
 from tests.support.registrations import get_stored_status, post_cancellation
 from tests.support.rentals import post_rental
 

@@ -18,7 +18,9 @@ from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.models import Registration
 from fieldhouse.rentals.models import PaymentOption, Rental
 from fieldhouse.rentals.queries import IS_APPROVAL_UNPAID
-from tests.support.checkout import get_registration, list_charged_amounts, list_notification_bodies
+from tests.support.checkout import get_registration
+from tests.support.gateway import list_charged_amounts
+from tests.support.notifications import list_notification_bodies
 from tests.support.registrations import get_stored_status, post_cancellation
 from tests.support.rentals import get_local_time, list_slot_hours
 

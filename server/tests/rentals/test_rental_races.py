@@ -2,7 +2,6 @@
 
 import asyncio
 from functools import partial
-from unittest.mock import AsyncMock
 
 import pytest
 from sqlalchemy.exc import IntegrityError
@@ -12,7 +11,8 @@ from dev.factories.users import create_household_head
 from fieldhouse.checkout.rental_decisions import approve_rental, decline_unanswered_rentals
 from fieldhouse.errors import ConflictError
 from fieldhouse.notifications.types import NotificationType
-from tests.support.checkout import list_charged_amounts, list_notification_bodies
+from tests.support.gateway import list_charged_amounts
+from tests.support.notifications import list_notification_bodies
 from tests.support.races import run_interleaved
 from tests.support.rentals import get_local_time, post_rental
 
@@ -34,9 +34,9 @@ async def test_second_request_for_one_slot_is_refused(session_factory, competing
 
 
 async def test_second_request_violates_the_exclusion_constraint_without_the_space_lock(
-    session_factory, competing_requests, monkeypatch
+    session_factory, competing_requests, remove_lock
 ):
-    monkeypatch.setattr("fieldhouse.rentals.requesting.lock_spaces", AsyncMock())
+    remove_lock("spaces")
 
     with pytest.raises(IntegrityError, match="ex_occurrences_space_overlap"):
         await run_interleaved(session_factory, *competing_requests)

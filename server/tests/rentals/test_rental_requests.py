@@ -9,8 +9,9 @@ from dev.factories.rentals import create_extra, create_rental_request
 from dev.factories.users import create_household_head
 from fieldhouse.clock import get_current_time
 from fieldhouse.households.models import MembershipStatus
-from tests.support.checkout import get_registration, list_charged_amounts
-from tests.support.registrations import get_error
+from tests.support.checkout import get_registration
+from tests.support.errors import get_error
+from tests.support.gateway import list_charged_amounts
 from tests.support.rentals import get_local_time, post_rental
 
 

@@ -6,7 +6,7 @@ from dev.factories.rentals import create_extra, create_rental_terms
 from fieldhouse.branches.features import Feature
 from fieldhouse.households.models import MembershipStatus
 from fieldhouse.rentals.quotes import calculate_deposit_cents
-from tests.support.registrations import get_error
+from tests.support.errors import get_error
 from tests.support.rentals import get_local_time
 
 

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from dev.factories.staff_tasks import create_task
+from tests.support.errors import get_error
 
 
 @pytest.fixture
@@ -98,7 +99,7 @@ async def test_items_of_a_completed_task_are_read_only(staff_client, task):
 
     response = await patch_item(staff_client, task, task.items[0])
 
-    assert (response.status_code, response.json()["code"]) == (409, "task_done")
+    assert get_error(response) == (409, "task_done")
 
 
 async def test_item_of_another_task_returns_404(session, staff_client, task, volunteer):

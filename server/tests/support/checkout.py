@@ -2,10 +2,6 @@
 
 from uuid import uuid4
 
-from sqlalchemy import select
-
-from fieldhouse.notifications.models import Notification
-
 
 async def get_registration(client, registration):
     return (await client.get(f"/registrations/{registration.id}")).json()
@@ -54,12 +50,3 @@ async def post_checkout(client, registration, card=None, *, total_cents, idempot
 
 async def delete_participant(client, registration, person):
     return await client.delete(f"/registrations/{registration.id}/participants/{person.id}")
-
-
-def list_charged_amounts(gateway):
-    return [charge.amount_cents for charge in gateway.ledger.list_charges()]
-
-
-async def list_notification_bodies(session, user, notification_type):
-    statement = select(Notification.body).filter_by(user_id=user.id, type=notification_type)
-    return list(await session.scalars(statement))

@@ -24,8 +24,3 @@ async def get_stored_status(session, registration):
     return await session.scalar(
         select(Registration.status).where(Registration.id == registration.id)
     )
-
-
-def get_error(response):
-    """Return the status code and the error code of a refusal."""
-    return response.status_code, response.json()["code"]

@@ -6,7 +6,6 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 
 from fieldhouse.catalog.models import Category, Occurrence
-from fieldhouse.notifications.models import Notification
 from fieldhouse.timetable.class_series import create_class_series
 from fieldhouse.timetable.listings import ListingDetails
 from fieldhouse.timetable.patterns import DatePattern, Schedule
@@ -46,10 +45,6 @@ async def list_session_values(session, column):
 async def list_local_times(session, branch, column=Occurrence.starts_at):
     instants = await list_session_values(session, column)
     return [f"{instant.astimezone(ZoneInfo(branch.timezone)):%m-%d %H:%M}" for instant in instants]
-
-
-async def list_notification_bodies(session, user):
-    return sorted(await session.scalars(select(Notification.body).filter_by(user_id=user.id)))
 
 
 def build_schedule(meeting, *, staff_user_ids=(), **date_overrides):

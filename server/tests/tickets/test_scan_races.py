@@ -1,7 +1,6 @@
 """Races on separate connections. Each has a control with no lock."""
 
 from functools import partial
-from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
@@ -26,19 +25,17 @@ def cancellation(registration):
     return partial(cancel_for_member, registration_id=registration.id)
 
 
-@pytest.fixture
-def disabled_lock(monkeypatch):
-    monkeypatch.setattr("fieldhouse.tickets.scanning.lock_offering", AsyncMock())
-
-
 async def test_two_simultaneous_scans_admit_once(session_factory, scans):
     results = await run_interleaved(session_factory, *scans)
 
     assert [result.outcome for result in results] == ["admitted", "already_scanned"]
 
 
-@pytest.mark.usefixtures("disabled_lock")
-async def test_two_simultaneous_scans_both_admit_without_the_lock(session_factory, scans):
+async def test_two_simultaneous_scans_both_admit_without_the_lock(
+    session_factory, scans, remove_lock
+):
+    remove_lock("offerings")
+
     results = await run_interleaved(session_factory, *scans)
 
     assert [result.outcome for result in results] == ["admitted", "admitted"]
@@ -50,10 +47,11 @@ async def test_scan_during_a_cancellation_is_refused(session_factory, scans, can
     assert result.outcome == "cancelled"
 
 
-@pytest.mark.usefixtures("disabled_lock")
 async def test_scan_during_a_cancellation_admits_without_the_lock(
-    session_factory, scans, cancellation
+    session_factory, scans, cancellation, remove_lock
 ):
+    remove_lock("offerings")
+
     _, result = await run_interleaved(session_factory, cancellation, scans[0])
 
     assert result.outcome == "admitted"

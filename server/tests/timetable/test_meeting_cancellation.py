@@ -6,7 +6,8 @@ from fieldhouse.catalog.models import Offering
 from fieldhouse.errors import ConflictError
 from fieldhouse.registrations.models import RegistrationStatus
 from fieldhouse.timetable.cancellation import cancel_class_dates, cancel_program_meeting
-from tests.support.timetable import list_local_times, list_notification_bodies
+from tests.support.notifications import list_notification_bodies
+from tests.support.timetable import list_local_times
 
 
 async def test_cancelling_later_dates_keeps_earlier_bookings(

@@ -11,7 +11,8 @@ from fieldhouse.errors import ConflictError, InvalidInputError
 from fieldhouse.i18n import Language
 from fieldhouse.registrations.models import RegistrationStatus
 from fieldhouse.timetable.meeting_changes import change_meetings
-from tests.support.timetable import list_local_times, list_notification_bodies, list_session_values
+from tests.support.notifications import list_notification_bodies
+from tests.support.timetable import list_local_times, list_session_values
 
 NOON_OF_FIRST_DATE = datetime(2027, 1, 13, 18, tzinfo=UTC)
 

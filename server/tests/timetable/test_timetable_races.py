@@ -1,7 +1,6 @@
 from dataclasses import replace
 from datetime import UTC, date, datetime, time
 from functools import partial
-from unittest.mock import AsyncMock
 
 import pytest
 
@@ -12,13 +11,9 @@ from fieldhouse.errors import ConflictError, InvalidInputError
 from fieldhouse.timetable import meeting_changes
 from fieldhouse.timetable.cancellation import cancel_class_dates
 from fieldhouse.timetable.class_series import extend_class_series
+from tests.support.notifications import list_notification_bodies
 from tests.support.races import run_interleaved
-from tests.support.timetable import (
-    build_schedule,
-    create_series,
-    list_local_times,
-    list_notification_bodies,
-)
+from tests.support.timetable import build_schedule, create_series, list_local_times
 
 
 def create_booking_operation(offering, user):
@@ -57,9 +52,9 @@ async def test_move_detects_a_concurrent_booking(session_factory, book_noon_clas
 
 
 async def test_move_misses_a_concurrent_booking_without_the_person_lock(
-    session, session_factory, monkeypatch, branch, book_noon_class, move_to_noon
+    session, session_factory, remove_lock, branch, book_noon_class, move_to_noon
 ):
-    monkeypatch.setattr(meeting_changes, "lock_participants", AsyncMock())
+    remove_lock("persons")
 
     await run_interleaved(session_factory, book_noon_class, move_to_noon)
 

@@ -5,6 +5,7 @@ from dev.factories.uploads import create_file_content, create_upload
 from fieldhouse.auth.throttling import Throttle
 from fieldhouse.uploads.limits import MAX_FILE_BYTES
 from fieldhouse.uploads.storage import get_upload_path
+from tests.support.errors import get_error
 
 ROTATED_90_DEGREES = 6
 LOCATION = b"400 River Road"
@@ -41,7 +42,7 @@ async def test_supported_bytes_are_accepted_under_any_name(client, file_format):
 async def test_other_bytes_named_as_a_photo_return_415(client, content, code):
     response = await client.post("/uploads", files={"file": ("card.jpg", content, "image/jpeg")})
 
-    assert (response.status_code, response.json()["code"]) == (415, code)
+    assert get_error(response) == (415, code)
 
 
 @pytest.mark.parametrize(("size", "status"), [(MAX_FILE_BYTES, 201), (MAX_FILE_BYTES + 1, 413)])
@@ -59,7 +60,7 @@ async def test_image_over_the_pixel_limit_returns_413(client, tmp_path):
 
     response = await client.post("/uploads", files={"file": path.read_bytes()})
 
-    assert (response.status_code, response.json()["code"]) == (413, "image_too_large")
+    assert get_error(response) == (413, "image_too_large")
 
 
 async def test_upload_past_the_rate_limit_returns_429(client, monkeypatch):

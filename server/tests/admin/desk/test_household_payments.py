@@ -9,7 +9,7 @@ from dev.factories.users import create_user
 from fieldhouse.billing.models import Invoice, Payment
 from tests.support.admin import read_errors, read_input_value, read_text
 from tests.support.desk import open_form
-from tests.support.timetable import list_notification_bodies
+from tests.support.notifications import list_notification_bodies
 
 
 @pytest.fixture

@@ -15,11 +15,11 @@ from fieldhouse.notifications.models import Notification
 from fieldhouse.registrations.models import RegistrationStatus
 from tests.support.admin import read_errors, read_input_value, read_text
 from tests.support.desk import submit_and_read
+from tests.support.notifications import list_notification_bodies
 from tests.support.timetable import (
     PROGRAM_FORM,
     get_record_id,
     list_local_times,
-    list_notification_bodies,
     list_session_values,
 )
 

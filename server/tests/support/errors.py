@@ -1,0 +1,3 @@
+def get_error(response):
+    """Return the status code and the error code of a refusal."""
+    return response.status_code, response.json()["code"]
