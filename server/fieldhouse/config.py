@@ -51,6 +51,7 @@ class Settings(DatabaseSettings):
     broker_url: str | None = None
     # The import path, as `module:name`, of the operator's PaymentGateway class or factory.
     payment_gateway: str | None = None
+    privacy_policy_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["https"])] | None = None
     oauth_redirect_uris: Annotated[
         tuple[str, ...], NoDecode, BeforeValidator(split_comma_separated)
     ] = (APP_REDIRECT_URI,)

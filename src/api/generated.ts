@@ -1259,6 +1259,7 @@ export type UserResponse = {
   homeBranch: BranchResponse
   staffBranch: BranchResponse | null
   phoneRegion: string | null
+  privacyPolicyUrl: string | null
   householdMembers: HouseholdMember[]
 }
 export type UserUpdate = {

@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from pydantic import AnyUrl
+
 from fieldhouse.auth.models import Role
 from fieldhouse.branches.features import Feature
 from fieldhouse.branches.schemas import BranchResponse
@@ -34,6 +36,7 @@ class UserResponse(ResponseModel):
     staff_branch: BranchResponse | None
     # The ISO 3166 country of a phone number that has no calling code.
     phone_region: str | None
+    privacy_policy_url: AnyUrl | None
     # The people whom the user may see and book for, themselves included.
     household_members: list[HouseholdMember]
 

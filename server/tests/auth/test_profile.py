@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 import pytest
+from pydantic import AnyUrl
 
 from dev.factories.branches import create_branch
 from dev.factories.households import create_child, create_person
@@ -81,3 +82,11 @@ async def test_unknown_home_branch_returns_404(client):
     response = await client.patch("/me", json={"homeBranchId": str(uuid4())})
 
     assert response.status_code == 404
+
+
+async def test_get_me_returns_the_privacy_policy_url(client, settings, monkeypatch):
+    monkeypatch.setattr(settings, "privacy_policy_url", AnyUrl("https://example.org/privacy"))
+
+    response = await client.get("/me")
+
+    assert response.json()["privacyPolicyUrl"] == "https://example.org/privacy"

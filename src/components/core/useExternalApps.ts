@@ -5,7 +5,7 @@ import { getPhoneUri } from '../../formatting'
 import { usePlatformServices } from '../../platform/PlatformServicesContext'
 import { useSnackbar } from '../feedback/SnackbarProvider'
 
-/** Opens the dialer or the maps app, and reports it when the device has none. */
+/** Opens the dialer, the maps app or the browser, and reports it when the device has none. */
 export function useExternalApps() {
   const { t } = useTranslation('common')
   const { phoneRegion } = useMe()
@@ -22,5 +22,10 @@ export function useExternalApps() {
     if (!isOpened) showSnackbar(t('externalApps.noMaps'))
   }
 
-  return { callPhone, openMap }
+  async function openWebPage(url: string) {
+    const isOpened = await links.openUrl(url)
+    if (!isOpened) showSnackbar(t('externalApps.noBrowser'))
+  }
+
+  return { callPhone, openMap, openWebPage }
 }

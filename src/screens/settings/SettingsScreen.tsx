@@ -10,6 +10,7 @@ import { useNotificationPermission } from '../../redux/push'
 import { DataDeletionRow } from './DataDeletionRow'
 import { HomeBranchRow } from './HomeBranchRow'
 import { PreferenceRow } from './PreferenceRow'
+import { PrivacyPolicyRow } from './PrivacyPolicyRow'
 import { SignOutRow } from './SignOutRow'
 
 export function SettingsScreen() {
@@ -62,6 +63,7 @@ export function SettingsScreen() {
       />
 
       <SectionHeader title={t('sections.account')} />
+      <PrivacyPolicyRow />
       <DataDeletionRow />
       <SignOutRow />
     </Screen>

@@ -40,6 +40,7 @@ export function createMe(overrides: Partial<UserResponse> = {}): UserResponse {
     features: ['classes', 'programs', 'events', 'rentals', 'card_payments'],
     householdId: 'household-whitfield',
     phoneRegion: 'US',
+    privacyPolicyUrl: null,
     isHouseholdHead: true,
     canBookForDependents: true,
     membershipType: 'Family',

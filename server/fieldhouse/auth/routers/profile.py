@@ -7,7 +7,7 @@ from fieldhouse.auth.models import User
 from fieldhouse.auth.schemas import UserResponse, UserUpdate
 from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.branches.models import Branch
-from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.errors import NotFoundError
 from fieldhouse.households.phones import get_phone_region
 from fieldhouse.households.queries import list_persons
@@ -17,7 +17,10 @@ router = APIRouter(tags=["me"])
 
 @router.get("/me")
 async def get_me(
-    principal: CurrentPrincipal, session: DatabaseSession, gateway: OptionalGateway
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    gateway: OptionalGateway,
+    settings: CurrentSettings,
 ) -> UserResponse:
     user = await session.get_one(
         User,
@@ -48,6 +51,7 @@ async def get_me(
         home_branch=user.home_branch,
         staff_branch=user.staff_branch,
         phone_region=get_phone_region(principal.timezone),
+        privacy_policy_url=settings.privacy_policy_url,
         household_members=members,
     )
 
