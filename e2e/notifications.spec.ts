@@ -1,3 +1,4 @@
+import { CANNED_MESSAGES } from '../dev/FakePushService'
 import { expect, test } from './support/fixtures'
 import { openWithLiveConnection } from './support/liveConnection'
 
@@ -11,4 +12,17 @@ test('marking all read on one phone updates another', async ({ data, family, ope
   await app.getByRole('button', { name: 'Mark all read' }).click()
 
   await expect(otherApp.getByText('1 unread')).toBeHidden()
+})
+
+test('a pressed device alert opens its target', async ({ family, openApp }) => {
+  const [, paymentReceipt] = CANNED_MESSAGES
+  const app = await openApp(family.head)
+  await app.getByText('Up next').waitFor()
+
+  await app.evaluate(
+    (message) => window.previewDevice.pushService.pressNotification(message),
+    paymentReceipt,
+  )
+
+  await expect(app.getByText('All paid up')).toBeVisible()
 })

@@ -184,3 +184,15 @@ test('requests name the current language', async () => {
 
   expect(requests[0].headers.get('Accept-Language')).toBe('es')
 })
+
+test('a request times out after 20 seconds', async () => {
+  const { getResult } = await createSignedInClient()
+  mockPendingResponse('GET /me')
+  installFakeTimers()
+  const startTime = Date.now()
+
+  const elapsedMs = getResult().then(() => Date.now() - startTime)
+  await jest.runAllTimersAsync()
+
+  expect(await elapsedMs).toBe(20_000)
+})
