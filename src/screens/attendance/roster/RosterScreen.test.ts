@@ -133,3 +133,11 @@ test('an empty roster says that nobody has signed up', async () => {
 
   expect(screen.getByText('Nobody has signed up for this session.')).toBeOnTheScreen()
 })
+
+test('an empty roster links to the session list', async () => {
+  await openRoster(createRoster({ persons: [] }))
+
+  fireEvent.press(screen.getByText('See other sessions'))
+
+  expect(await screen.findByRole('tab', { name: 'Upcoming' })).toBeOnTheScreen()
+})

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -14,6 +15,7 @@ import { useRoster } from './useRoster'
 
 export function RosterScreen({ route }: ScreenProps<'Roster'>) {
   const { t } = useTranslation('attendance')
+  const navigation = useNavigation()
   const [searchText, setSearchText] = useState('')
   const query = useRoster(route.params.sessionId)
   const session = query.currentData?.session
@@ -54,7 +56,14 @@ export function RosterScreen({ route }: ScreenProps<'Roster'>) {
               action={{ label: t('roster.noMatch.clear'), onPress: () => setSearchText('') }}
             />
           ) : (
-            <EmptyState icon="account-multiple-outline" message={t('roster.empty')} />
+            <EmptyState
+              icon="account-multiple-outline"
+              message={t('roster.empty')}
+              action={{
+                label: t('roster.browse'),
+                onPress: () => navigation.navigate('Attendance', undefined, { pop: true }),
+              }}
+            />
           )
         }
       />
