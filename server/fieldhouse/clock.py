@@ -1,6 +1,6 @@
-"""The current time. Rules read it here and never from SQL, so tests can move it."""
+"""The current time and local times. Rules never read the time from SQL, so tests can move it."""
 
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, time
 from zoneinfo import ZoneInfo
 
 
@@ -14,3 +14,8 @@ def get_local_date(instant: datetime, timezone: str) -> date:
 
 def get_current_date(timezone: str) -> date:
     return get_local_date(get_current_time(), timezone)
+
+
+def convert_local_time(day: date, local_time: time, timezone: str) -> datetime:
+    """Return the UTC instant at which clocks in `timezone` show `local_time` on `day`."""
+    return datetime.combine(day, local_time, ZoneInfo(timezone)).astimezone(UTC)

@@ -18,7 +18,7 @@ def build_session_response(staff_session: StaffSession) -> SessionResponse:
     return SessionResponse(
         id=occurrence.id,
         title=occurrence.offering.title,
-        room=occurrence.space.name if occurrence.space else None,
+        room=occurrence.room,
         starts_at=occurrence.starts_at,
         ends_at=occurrence.ends_at,
         timezone=occurrence.offering.branch.timezone,

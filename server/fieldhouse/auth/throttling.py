@@ -70,6 +70,11 @@ class Throttle:
         )
         return result.scalar_one() <= self.max_attempt_count
 
+    async def consume_attempt(self, session: AsyncSession, subject: str) -> None:
+        """Count one attempt, and raise ThrottledError if it exceeds the limit."""
+        if not await self.record_attempt(session, subject):
+            await self.check_limit(session, subject)
+
     async def clear_attempts(self, session: AsyncSession, subject: str) -> None:
         await session.execute(
             delete(ThrottleCounter).where(ThrottleCounter.key == self._create_key(subject))

@@ -1,6 +1,9 @@
-"""Sign-in addresses, and the condition under which a user may sign in."""
+"""Sign-in addresses, the condition under which a user may sign in, and the user lock."""
 
-from sqlalchemy import and_
+from uuid import UUID
+
+from sqlalchemy import and_, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.models import User
 from fieldhouse.errors import InvalidInputError
@@ -18,3 +21,7 @@ def normalize_email(email: str) -> str:
     if "@" not in email or not email.isprintable() or len(email) > MAX_EMAIL_LENGTH:
         raise InvalidInputError({"email": _("Enter an email address, like name@example.com.")})
     return email
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> None:
+    await session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))

@@ -14,7 +14,7 @@ from fieldhouse.i18n import _
 def add_charge(session: AsyncSession, *, invoice: Invoice, line_item: LineItem) -> None:
     if line_item.amount_cents <= 0:
         raise ValueError(f"amount_cents must be positive, got {line_item.amount_cents}")
-    _require_not_void(invoice)
+    _ensure_not_void(invoice)
     validate_total(invoice.total_cents + line_item.amount_cents, invoice.currency)
     _add_line(session, invoice, line_item)
 
@@ -65,7 +65,7 @@ def _add_line(session: AsyncSession, invoice: Invoice, line_item: LineItem) -> N
 def _validate_reduction(invoice: Invoice, amount_cents: int, *, limit_cents: int) -> None:
     if amount_cents < 0:
         raise ValueError(f"amount_cents must not be negative, got {amount_cents}")
-    _require_not_void(invoice)
+    _ensure_not_void(invoice)
     if amount_cents > limit_cents:
         raise ConflictError(
             "amount_too_large",
@@ -76,6 +76,6 @@ def _validate_reduction(invoice: Invoice, amount_cents: int, *, limit_cents: int
         )
 
 
-def _require_not_void(invoice: Invoice) -> None:
+def _ensure_not_void(invoice: Invoice) -> None:
     if invoice.status is InvoiceStatus.VOID:
         raise ConflictError("invoice_void", _("This invoice was cancelled and can't be changed."))

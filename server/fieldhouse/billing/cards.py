@@ -7,8 +7,8 @@ from uuid import UUID
 from sqlalchemy import or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.auth.models import User
 from fieldhouse.auth.throttling import Throttle
+from fieldhouse.auth.users import lock_user
 from fieldhouse.billing.card_expiry import is_card_expired
 from fieldhouse.billing.gateway import CardDetails, CardRejectedError, PaymentGateway
 from fieldhouse.billing.gateway_calls import call_gateway
@@ -59,8 +59,7 @@ async def add_card(
     """Tokenize a card. Without `should_save` it is unlisted and usable for a short time only."""
     if is_card_expired(details.exp_year, details.exp_month):
         raise InvalidInputError({"expMonth": _("This card has expired.")})
-    await CARD_ENTRY_THROTTLE.check_limit(session, str(user_id))
-    await CARD_ENTRY_THROTTLE.record_attempt(session, str(user_id))
+    await CARD_ENTRY_THROTTLE.consume_attempt(session, str(user_id))
     # Return the connection to the pool for the duration of the gateway call.
     await session.commit()
     try:
@@ -88,7 +87,7 @@ async def add_card(
 async def _save_card(session: AsyncSession, *, user_id: UUID, card: Card) -> Card:
     """Save the single-use `card`, or move its token to the saved card that it repeats."""
     # The lock serializes a retry with an original request that is still running.
-    await session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+    await lock_user(session, user_id)
     saved_cards = await list_saved_cards(session, user_id=user_id)
     saved_card = next((other for other in saved_cards if _is_same_card(other, card)), None)
     if saved_card:

@@ -71,7 +71,7 @@ async def get_payment(session: AsyncSession, principal: Principal, payment_id: U
     return payment
 
 
-async def require_invoice_access(
+async def ensure_invoices_are_visible(
     session: AsyncSession, principal: Principal, invoice_ids: Collection[UUID]
 ) -> None:
     invoices = await session.scalars(select_invoices(principal).where(Invoice.id.in_(invoice_ids)))

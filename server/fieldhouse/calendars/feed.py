@@ -38,7 +38,7 @@ async def render_feed(session: AsyncSession, principal: Principal) -> bytes:
 
 def _build_event(registration: Registration, occurrence: Occurrence) -> Event:
     offering = registration.offering
-    room = occurrence.space.name if occurrence.space else None
+    location_parts = [occurrence.room, offering.branch.name, offering.branch.address]
     event = Event()
     event.add("uid", f"{registration.id}-{occurrence.id}")
     event.add("dtstamp", get_current_time())
@@ -46,9 +46,7 @@ def _build_event(registration: Registration, occurrence: Occurrence) -> Event:
     event.add("dtend", occurrence.ends_at)
     event.add("summary", _build_summary(registration))
     event.add("status", "TENTATIVE" if registration.status in _TENTATIVE_LABELS else "CONFIRMED")
-    event.add(
-        "location", ", ".join(filter(None, [room, offering.branch.name, offering.branch.address]))
-    )
+    event.add("location", ", ".join(filter(None, location_parts)))
     if offering.what_to_bring:
         event.add("description", str(_("What to bring: {items}", items=offering.what_to_bring)))
     return event

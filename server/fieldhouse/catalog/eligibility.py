@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from fieldhouse.branches.features import Feature
 from fieldhouse.catalog.models import Offering, OfferingKind
-from fieldhouse.clock import get_current_time, get_local_date
+from fieldhouse.clock import get_current_time
 from fieldhouse.errors import ConflictError
 from fieldhouse.formatting import format_date_time, format_day
 from fieldhouse.households.ages import ADULT_AGE, calculate_age
@@ -81,8 +81,7 @@ def check_membership(offering: Offering, household: Household) -> RuleViolation 
 
 
 def check_age(offering: Offering, person: Person) -> RuleViolation | None:
-    start_date = get_local_date(offering.starts_at, offering.branch.timezone)
-    age = calculate_age(person.date_of_birth, start_date)
+    age = calculate_age(person.date_of_birth, offering.start_date)
     is_too_young = offering.min_age is not None and age < offering.min_age
     is_too_old = offering.max_age is not None and age > offering.max_age
     if not (is_too_young or is_too_old):
@@ -91,7 +90,10 @@ def check_age(offering: Offering, person: Person) -> RuleViolation | None:
     if offering.kind is OfferingKind.PROGRAM and age < ADULT_AGE:
         # A program starts weeks ahead, so a parent needs to see which age was judged.
         message = _(
-            "Will be {age} on {day}. {limits}", age=age, day=format_day(start_date), limits=message
+            "Will be {age} on {day}. {limits}",
+            age=age,
+            day=format_day(offering.start_date),
+            limits=message,
         )
     return RuleViolation("age_ineligible", message)
 

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.branches.models import Branch
-from fieldhouse.clock import get_current_time
+from fieldhouse.clock import get_current_time, get_local_date
 from fieldhouse.database import Base, Entity
 from fieldhouse.uploads.models import Upload
 
@@ -134,6 +134,11 @@ class Offering(Listing):
         back_populates="offering", order_by="Occurrence.starts_at", lazy="raise"
     )
 
+    @property
+    def start_date(self) -> date:
+        """The date at the branch, which must be loaded."""
+        return get_local_date(self.starts_at, self.branch.timezone)
+
 
 class Occurrence(Entity):
     """One dated meeting of an offering. The API calls it a session."""
@@ -160,6 +165,10 @@ class Occurrence(Entity):
 
     offering: Mapped[Offering] = relationship(back_populates="occurrences", lazy="raise")
     space: Mapped[Space | None] = relationship(lazy="raise")
+
+    @property
+    def room(self) -> str | None:
+        return self.space.name if self.space else None
 
     def __str__(self) -> str:
         return self.offering.title

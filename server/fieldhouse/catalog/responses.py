@@ -102,7 +102,7 @@ def _build_program(row: OfferingRow, summary: SummaryFields) -> Program:
     return Program(
         **summary,
         name=offering.title,
-        start_date=get_local_date(offering.starts_at, offering.branch.timezone),
+        start_date=offering.start_date,
         end_date=get_local_date(offering.ends_at, offering.branch.timezone),
         enrolled=row.taken_spot_count,
         form_ids=sorted(row.form_ids or []),

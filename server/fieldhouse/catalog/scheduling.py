@@ -1,9 +1,8 @@
 """Placement of occurrences in spaces."""
 
 from collections.abc import Collection, Sequence
-from datetime import UTC, date, datetime, time
+from datetime import datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, and_, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -14,11 +13,6 @@ from fieldhouse.clock import get_current_time
 from fieldhouse.errors import ConflictError
 from fieldhouse.formatting import format_date_time
 from fieldhouse.i18n import _
-
-
-def convert_local_time(day: date, local_time: time, timezone: str) -> datetime:
-    """Return the UTC instant at which clocks in `timezone` show `local_time` on `day`."""
-    return datetime.combine(day, local_time, ZoneInfo(timezone)).astimezone(UTC)
 
 
 def build_space_use_condition(

@@ -28,9 +28,10 @@ from fieldhouse.registrations.lifecycle import (
     set_participants,
     set_status,
 )
+from fieldhouse.registrations.locking import lock_registration
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.pricing import calculate_withdrawal_credit_cents
-from fieldhouse.registrations.reconciliation import lock_registration, reconcile_offering
+from fieldhouse.registrations.reconciliation import reconcile_offering
 from fieldhouse.tickets.issuing import synchronize_tickets
 from fieldhouse.tickets.validity import check_tickets_unused, list_valid_tickets
 

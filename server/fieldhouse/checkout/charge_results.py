@@ -13,10 +13,11 @@ from fieldhouse.billing.sweeps import resolve_pending_payments
 from fieldhouse.catalog.models import Offering
 from fieldhouse.checkout.offering_queue import begin_offering_transaction
 from fieldhouse.registrations.lifecycle import restore_hold, set_status
+from fieldhouse.registrations.locking import lock_offering
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.notifications import get_notification_target, notify_confirmed
 from fieldhouse.registrations.queries import WITH_PARTICIPANTS
-from fieldhouse.registrations.reconciliation import lock_offering, reconcile_offering
+from fieldhouse.registrations.reconciliation import reconcile_offering
 
 _IS_SUSPENDED = and_(
     Registration.invoice_id.in_(bindparam("invoice_ids")),

@@ -6,7 +6,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.billing.invoices import LineItem, create_invoice
 from fieldhouse.billing.models import Invoice
-from fieldhouse.clock import get_local_date
 from fieldhouse.registrations.lifecycle import set_status
 from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
 from fieldhouse.registrations.notifications import notify_confirmed
@@ -18,7 +17,6 @@ async def invoice_registration(
 ) -> Invoice:
     """Create the invoice at the offering's current price, due on its start date."""
     offering = registration.offering
-    start_date = get_local_date(offering.starts_at, offering.branch.timezone)
     invoice = await create_invoice(
         session,
         household_id=registration.household_id,
@@ -29,11 +27,11 @@ async def invoice_registration(
             LineItem(
                 _describe_line(registration, participant),
                 calculate_line_cents(registration, participant),
-                start_date,
+                offering.start_date,
             )
             for participant in registration.sorted_participants
         ],
-        due_date=start_date,
+        due_date=offering.start_date,
         is_draft=is_draft,
     )
     registration.invoice_id = invoice.id

@@ -4,6 +4,7 @@ from sqlalchemy import select, true, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.models import Offering
+from fieldhouse.registrations.locking import lock_offering
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.occupancy import (
     CURRENT_TIME,
@@ -11,7 +12,7 @@ from fieldhouse.registrations.occupancy import (
     HAS_EXPIRED_OFFER,
     OFFERING_OCCUPANCY,
 )
-from fieldhouse.registrations.reconciliation import lock_offering, reconcile_offering
+from fieldhouse.registrations.reconciliation import reconcile_offering
 from fieldhouse.sweep_failures import commit_or_skip_record
 
 _SELECT_WAITLISTED_OFFERING_IDS = select(Registration.offering_id).where(

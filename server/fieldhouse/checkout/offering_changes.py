@@ -12,13 +12,10 @@ from fieldhouse.clock import get_current_time
 from fieldhouse.errors import ConflictError
 from fieldhouse.i18n import _
 from fieldhouse.registrations.lifecycle import ENDED_STATUSES, set_status
+from fieldhouse.registrations.locking import list_offering_registrations, lock_offering
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.notifications import notify_offering_cancelled
-from fieldhouse.registrations.reconciliation import (
-    list_offering_registrations,
-    lock_offering,
-    reconcile_offering,
-)
+from fieldhouse.registrations.reconciliation import reconcile_offering
 
 
 async def change_capacity(session: AsyncSession, *, offering_id: UUID, capacity: int) -> None:

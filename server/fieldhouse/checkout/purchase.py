@@ -18,10 +18,10 @@ from fieldhouse.errors import InvalidInputError
 from fieldhouse.households.queries import lock_persons
 from fieldhouse.i18n import _
 from fieldhouse.registrations.lifecycle import attach_persons, get_effective_status, suspend_hold
+from fieldhouse.registrations.locking import lock_registration
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.participation import raise_person_violation
 from fieldhouse.registrations.pricing import calculate_total_cents, ensure_expected_total
-from fieldhouse.registrations.reconciliation import lock_registration
 from fieldhouse.registrations.requirements import Requirements, load_requirements
 from fieldhouse.registrations.resumption import check_unfinished
 

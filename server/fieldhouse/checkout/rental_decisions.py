@@ -19,8 +19,8 @@ from fieldhouse.errors import ConflictError, InvalidInputError, NotFoundError
 from fieldhouse.formatting import format_currency
 from fieldhouse.i18n import _
 from fieldhouse.registrations.lifecycle import set_status
+from fieldhouse.registrations.locking import lock_registration
 from fieldhouse.registrations.models import Registration, RegistrationStatus
-from fieldhouse.registrations.reconciliation import lock_registration
 from fieldhouse.rentals.models import Rental
 from fieldhouse.rentals.notifications import notify_rental_approved, notify_rental_declined
 from fieldhouse.sweep_failures import skip_failed_record

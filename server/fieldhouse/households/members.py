@@ -63,14 +63,14 @@ def _validate_details(details: PersonDetails, household: Household, *, is_head: 
         raise InvalidInputError({"relationship": _("A household has exactly one head.")})
 
 
-def _check_head_stays_adult(head: Person, details: PersonDetails, *, timezone: str) -> None:
+def _ensure_head_stays_adult(head: Person, details: PersonDetails, *, timezone: str) -> None:
     """A minor is a dependent, whose records the household's other adults can be allowed to read."""
     today = get_current_date(timezone)
     if is_minor(details.date_of_birth, today) and not is_minor(head.date_of_birth, today):
         raise InvalidInputError({"dateOfBirth": _("The head of a household must be an adult.")})
 
 
-def check_not_duplicate(details: PersonDetails, members: Iterable[Person | PersonDetails]) -> None:
+def ensure_not_duplicate(details: PersonDetails, members: Iterable[Person | PersonDetails]) -> None:
     full_name = details.full_name.casefold()
     if any(
         member.full_name.casefold() == full_name and member.date_of_birth == details.date_of_birth
@@ -82,7 +82,7 @@ def check_not_duplicate(details: PersonDetails, members: Iterable[Person | Perso
         )
 
 
-def _check_size_limit(household: Household, member_count: int) -> None:
+def _ensure_below_size_limit(household: Household, member_count: int) -> None:
     membership_type = household.membership_type
     if member_count >= membership_type.max_household_size:
         raise ConflictError(
@@ -131,8 +131,8 @@ async def add_person(
     _validate_details(details, household, is_head=is_head)
     persons = list(await session.scalars(select(Person).where(Person.household_id == household_id)))
     members = [person for person in persons if person.removed_at is None]
-    check_not_duplicate(details, members)
-    _check_size_limit(household, len(members))
+    ensure_not_duplicate(details, members)
+    _ensure_below_size_limit(household, len(members))
 
     person = Person(
         household=household,
@@ -163,8 +163,8 @@ async def update_person(session: AsyncSession, *, person: Person, details: Perso
     is_head = person.id == household.primary_person_id
     _validate_details(details, household, is_head=is_head)
     if is_head:
-        _check_head_stays_adult(person, details, timezone=household.branch.timezone)
+        _ensure_head_stays_adult(person, details, timezone=household.branch.timezone)
     members = await _list_members(session, household.id)
-    check_not_duplicate(details, [member for member in members if member.id != person.id])
+    ensure_not_duplicate(details, [member for member in members if member.id != person.id])
     for name, value in asdict(details).items():
         setattr(person, name, value)

@@ -12,6 +12,7 @@ from sqlalchemy.orm import joinedload, selectinload
 from fieldhouse.attendance.sessions import build_scope_condition
 from fieldhouse.auth.models import Role, User
 from fieldhouse.auth.principal import Principal
+from fieldhouse.auth.users import lock_user
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.clock import get_current_time
 from fieldhouse.errors import InvalidInputError
@@ -67,9 +68,7 @@ async def _find_previous_incident(
     session: AsyncSession, principal: Principal, idempotency_key: str
 ) -> Incident | None:
     # The reporter's lock makes a retry wait for a request that is still in progress.
-    await session.execute(
-        select(User.id).where(User.id == principal.user_id).with_for_update(key_share=True)
-    )
+    await lock_user(session, principal.user_id)
     return await session.scalar(
         select(Incident)
         .filter_by(reporter_id=principal.user_id, idempotency_key=idempotency_key)

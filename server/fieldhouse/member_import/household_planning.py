@@ -5,7 +5,7 @@ from uuid import uuid4
 
 from fieldhouse.households.members import (
     PersonDetails,
-    check_not_duplicate,
+    ensure_not_duplicate,
     get_next_color_index,
     validate_date_of_birth,
 )
@@ -87,7 +87,7 @@ def _check_duplicates(match: HouseholdMatch) -> None:
     members: list[Person | PersonDetails] = [*match.unlisted_persons]
     for row in match.rows:
         with locate_errors(row.row_number, Column.MEMBER_NUMBER):
-            check_not_duplicate(row.details, members)
+            ensure_not_duplicate(row.details, members)
         members.append(row.details)
 
 

@@ -23,6 +23,7 @@ from fieldhouse.registrations.lifecycle import (
     set_participants,
     set_status,
 )
+from fieldhouse.registrations.locking import lock_offering
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.participation import (
     ensure_participation,
@@ -30,7 +31,6 @@ from fieldhouse.registrations.participation import (
 )
 from fieldhouse.registrations.reconciliation import (
     OfferingState,
-    lock_offering,
     reconcile_offering,
     requires_checkout,
 )

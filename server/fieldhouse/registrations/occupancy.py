@@ -40,7 +40,7 @@ OFFERING_OCCUPANCY = (
 )
 
 _entry = aliased(Registration)
-_entries_up_to_this_one = (
+_waitlist_rank = (
     select(func.count())
     .where(
         _entry.offering_id == Registration.offering_id,
@@ -53,4 +53,4 @@ _entries_up_to_this_one = (
 )
 
 # A column for a query on Registration: the 1-based position, or null unless IS_WAITING holds.
-WAITLIST_POSITION = case((IS_WAITING, _entries_up_to_this_one)).label("waitlist_position")
+WAITLIST_POSITION = case((IS_WAITING, _waitlist_rank)).label("waitlist_position")

@@ -1,43 +1,26 @@
-"""The offering lock, and the expiry and promotion that every write performs under it.
-
-The lock order is spaces, class series, offerings, persons, invoices, each by id.
-"""
+"""The expiry and promotion that every write performs under the offering's lock."""
 
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
-from sqlalchemy.orm.attributes import set_committed_value
 
 from fieldhouse.catalog.eligibility import check_registration_window
 from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.clock import get_current_time
-from fieldhouse.errors import NotFoundError
 from fieldhouse.households.models import Person
 from fieldhouse.households.queries import lock_persons
 from fieldhouse.registrations import notifications
 from fieldhouse.registrations.lifecycle import get_effective_status, set_status
+from fieldhouse.registrations.locking import list_offering_registrations
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.occupancy import IS_EXPIRED, IS_WAITING, TAKEN_SPOT_SUM, WAITING_COUNT
-from fieldhouse.registrations.participation import SELECT_REGISTRATIONS, check_participation
+from fieldhouse.registrations.participation import check_participation
 
 WAITLIST_OFFER_DURATION = timedelta(hours=24)
-
-_LOCK_OFFERINGS = (
-    select(Offering)
-    .options(joinedload(Offering.branch, innerjoin=True))
-    .with_for_update(of=Offering, key_share=True)
-    .execution_options(populate_existing=True)
-)
-_LOCK_OFFERING = _LOCK_OFFERINGS.where(Offering.id == bindparam("offering_id"))
-
-_HAS_REGISTRATION_ID = Registration.id == bindparam("registration_id")
-_LOCK_OFFERING_OF_REGISTRATION = _LOCK_OFFERINGS.join(Registration).where(_HAS_REGISTRATION_ID)
-_SELECT_REGISTRATION = SELECT_REGISTRATIONS.where(_HAS_REGISTRATION_ID)
 
 _SELECT_TOTALS = select(
     TAKEN_SPOT_SUM.label("taken_spot_count"),
@@ -56,40 +39,6 @@ class OfferingState:
     free_spot_count: int
     last_waitlist_sequence: int
     locked_persons: dict[UUID, Person]
-
-
-async def lock_offering(session: AsyncSession, offering_id: UUID) -> Offering:
-    """Lock the offering and return it with its branch loaded."""
-    offering = await session.scalar(_LOCK_OFFERING, {"offering_id": offering_id})
-    if offering is None:
-        raise NotFoundError
-    return offering
-
-
-async def lock_registration(session: AsyncSession, registration_id: UUID) -> Registration:
-    """Lock the registration's offering and return the current registration with participants."""
-    parameters = {"registration_id": registration_id}
-    offering = await session.scalar(_LOCK_OFFERING_OF_REGISTRATION, parameters)
-    if offering is None:
-        raise NotFoundError
-    registration = (await session.scalars(_SELECT_REGISTRATION, parameters)).unique().one()
-    set_committed_value(registration, "offering", offering)
-    return registration
-
-
-async def list_offering_registrations(
-    session: AsyncSession, offering: Offering, *conditions: ColumnElement[bool]
-) -> list[Registration]:
-    """Return the locked offering's matching registrations in waitlist order, with participants."""
-    result = await session.scalars(
-        SELECT_REGISTRATIONS.where(Registration.offering_id == offering.id, *conditions).order_by(
-            Registration.waitlist_sequence
-        )
-    )
-    registrations = list(result.unique())
-    for registration in registrations:
-        set_committed_value(registration, "offering", offering)
-    return registrations
 
 
 async def reconcile_offering(

@@ -138,7 +138,7 @@ def build_schedule_item(
         branch=offering.branch,
         starts_at=occurrence.starts_at,
         ends_at=occurrence.ends_at,
-        room=occurrence.space.name if occurrence.space else None,
+        room=occurrence.room,
         participants=build_participants(registration),
         spot_count=registration.spot_count,
         waitlist_position=waitlist_position,
@@ -154,7 +154,7 @@ def build_meetings(offering: Offering) -> list[Meeting]:
             id=occurrence.id,
             starts_at=occurrence.starts_at,
             ends_at=occurrence.ends_at,
-            room=occurrence.space.name if occurrence.space else None,
+            room=occurrence.room,
             instructor=occurrence.instructor,
         )
         for occurrence in scheduled or offering.occurrences

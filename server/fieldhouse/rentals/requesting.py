@@ -14,7 +14,6 @@ from fieldhouse.billing.models import Invoice
 from fieldhouse.catalog.eligibility import RuleViolation, check_membership, raise_violation
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.scheduling import lock_spaces, update_offering_span
-from fieldhouse.clock import get_local_date
 from fieldhouse.errors import ConflictError, InvalidInputError
 from fieldhouse.formatting import format_currency
 from fieldhouse.households.models import Person
@@ -187,7 +186,7 @@ async def _create_invoice(
 ) -> Invoice:
     """Create a draft in the member's language, due on the rental date. Approval issues it."""
     offering = registration.offering
-    rental_date = get_local_date(offering.starts_at, offering.branch.timezone)
+    rental_date = offering.start_date
     description = str(_("{space} rental", space=offering.title))
     return await create_invoice(
         session,

@@ -14,7 +14,7 @@ def build_event_response(event: ScannerEvent) -> ScannerEventResponse:
         id=offering.id,
         title=offering.title,
         category=offering.category,
-        room=occurrence.space.name if occurrence.space else None,
+        room=occurrence.room,
         starts_at=occurrence.starts_at,
         ends_at=occurrence.ends_at,
         timezone=offering.branch.timezone,

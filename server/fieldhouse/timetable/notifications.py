@@ -12,9 +12,9 @@ from fieldhouse.i18n import LazyText, _
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.cancellation import get_cancel_deadline
 from fieldhouse.registrations.lifecycle import INACTIVE_STATUSES
+from fieldhouse.registrations.locking import list_offering_registrations
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.notifications import notify_registrants
-from fieldhouse.registrations.reconciliation import list_offering_registrations
 
 
 @dataclass(frozen=True, kw_only=True)

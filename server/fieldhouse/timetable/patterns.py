@@ -7,8 +7,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from fieldhouse.catalog.models import Occurrence
-from fieldhouse.catalog.scheduling import convert_local_time
-from fieldhouse.clock import get_current_date
+from fieldhouse.clock import convert_local_time, get_current_date
 from fieldhouse.errors import InvalidInputError
 from fieldhouse.i18n import _
 

@@ -21,8 +21,7 @@ async def upload_file(
     session: DatabaseSession,
     settings: CurrentSettings,
 ) -> UploadResponse:
-    await UPLOAD_THROTTLE.check_limit(session, str(principal.user_id))
-    await UPLOAD_THROTTLE.record_attempt(session, str(principal.user_id))
+    await UPLOAD_THROTTLE.consume_attempt(session, str(principal.user_id))
     # The commit returns the connection to the pool while the image waits to be processed.
     await session.commit()
     upload = await store_upload(session, settings, file=file.file, uploader_id=principal.user_id)

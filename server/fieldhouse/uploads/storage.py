@@ -82,6 +82,4 @@ def serve_upload(settings: Settings, upload: Upload) -> FileResponse:
         media_type=upload.media_type,
         filename=upload.filename,
         content_disposition_type="inline",
-        # no-store keeps health records out of the phone's unencrypted HTTP cache.
-        headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
     )

@@ -5,7 +5,8 @@ from sqlalchemy.exc import IntegrityError
 
 from dev.factories.catalog import create_class, create_space
 from fieldhouse.catalog.models import Category, Occurrence, Offering, OfferingKind
-from fieldhouse.catalog.scheduling import convert_local_time, schedule_offerings
+from fieldhouse.catalog.scheduling import schedule_offerings
+from fieldhouse.clock import convert_local_time
 from fieldhouse.errors import ConflictError
 
 

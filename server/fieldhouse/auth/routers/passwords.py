@@ -34,10 +34,9 @@ async def submit_reset_form(
 ) -> Response:
     try:
         email = normalize_email(email)
-        await RESET_ADDRESS_THROTTLE.check_limit(session, client_address)
+        await RESET_ADDRESS_THROTTLE.consume_attempt(session, client_address)
     except ApplicationError as error:
         return pages.render_page("forgot_password", error=error, email=email)
-    await RESET_ADDRESS_THROTTLE.record_attempt(session, client_address)
 
     async def send_reset_mail() -> None:
         async with request.app.state.session_factory.begin() as background_session:

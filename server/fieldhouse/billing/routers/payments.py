@@ -47,7 +47,7 @@ async def create_payment(
     gateway: RequiredGateway,
 ) -> PaymentResponse:
     """Pay invoices with one charge. A declined card gives a payment with the status `failed`."""
-    await queries.require_invoice_access(session, principal, body.invoice_ids)
+    await queries.ensure_invoices_are_visible(session, principal, body.invoice_ids)
     payment = await pay_invoices(
         session,
         gateway,

@@ -6,7 +6,6 @@ from sqlalchemy.orm import joinedload
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.catalog.eligibility import RuleViolation
 from fieldhouse.catalog.models import Offering, OfferingKind
-from fieldhouse.clock import get_local_date
 from fieldhouse.dependencies import DatabaseSession
 from fieldhouse.errors import NotFoundError
 from fieldhouse.households.ages import calculate_age
@@ -50,14 +49,13 @@ async def list_eligibility(
 def _build_eligibility(
     offering: Offering, person: Person, violation: RuleViolation | None
 ) -> PersonEligibility:
-    start_date = get_local_date(offering.starts_at, offering.branch.timezone)
     return PersonEligibility(
         id=person.id,
         first_name=person.first_name,
         last_name=person.last_name,
         color_index=person.color_index,
         relationship=person.relationship,
-        age=calculate_age(person.date_of_birth, start_date),
+        age=calculate_age(person.date_of_birth, offering.start_date),
         is_eligible=violation is None,
         reason_code=violation.code if violation else None,
         reason=str(violation.message) if violation else None,
