@@ -22,7 +22,12 @@ from starlette.responses import Response
 from wtforms import Form, ValidationError
 
 from fieldhouse.admin.core.context import AdminContext
-from fieldhouse.admin.core.exports import convert_cents, create_export_response, get_export_format
+from fieldhouse.admin.core.exports import (
+    ExportFormat,
+    convert_cents,
+    create_export_response,
+    get_export_format,
+)
 from fieldhouse.admin.core.fields import DateField
 from fieldhouse.admin.core.rendering import format_date, format_label, render_page
 from fieldhouse.admin.core.scoped_fields import BranchField, load_scoped_fields
@@ -39,6 +44,8 @@ from fieldhouse.clock import get_current_date
 from fieldhouse.households.models import Household
 
 MAX_DAY_COUNT = 366
+# openpyxl writes about 2,000 rows a second.
+MAX_XLSX_ROW_COUNT = 20_000
 HEADER = (
     "Date",
     "Time",
@@ -86,21 +93,30 @@ async def serve_payment_export(context: AdminContext) -> Response:
     form = PaymentExportForm(parameters or None, first_date=today.replace(day=1), last_date=today)
     await load_scoped_fields(form, context)
     if not parameters or not form.validate():
-        status = HTTPStatus.UNPROCESSABLE_ENTITY if parameters else HTTPStatus.OK
-        return await render_page(context.request, "billing/payment_export.html", status, form=form)
+        return await _render_form(context, form)
 
     export_format = get_export_format(context.request)
     branch_id = form.branch_id.data
     branches = [context.get_branch(branch_id)] if branch_id else context.branches
     query = LedgerQuery(branches, form.first_date.data, form.last_date.data)
-    result = await context.session.execute(_select_ledger(query))
-    rows = map(_format_entry, result.all())
+    entries = (await context.session.execute(_select_ledger(query))).all()
+    if export_format is ExportFormat.XLSX and len(entries) > MAX_XLSX_ROW_COUNT:
+        form.last_date.errors = [
+            "That's too many payments for one Excel file. Choose a shorter period, or export CSV."
+        ]
+        return await _render_form(context, form)
+
     period = f"{format_date(query.first_date)} to {format_date(query.last_date)}"
     for branch in branches:
         context.add_audit_entry("Export payments", branch_id=branch.id, details=period)
     await context.session.commit()
     name = f"payments {query.first_date} to {query.last_date}"
-    return await create_export_response(name, HEADER, rows, export_format)
+    return await create_export_response(name, HEADER, map(_format_entry, entries), export_format)
+
+
+async def _render_form(context: AdminContext, form: PaymentExportForm) -> Response:
+    status = HTTPStatus.UNPROCESSABLE_ENTITY if form.errors else HTTPStatus.OK
+    return await render_page(context.request, "billing/payment_export.html", status, form=form)
 
 
 def _select_ledger(query: LedgerQuery) -> Executable:

@@ -6,13 +6,16 @@ from sqlalchemy import select
 
 from dev.factories.billing import create_card, create_card_payment
 from dev.fake_payment_gateway import CardNumber
+from fieldhouse.admin.billing import payment_export
 from fieldhouse.admin.models import AuditEntry
 from tests.support.admin import read_errors
-from tests.support.desk import read_csv_rows
+from tests.support.desk import read_csv_rows, read_sheet
 
 
-async def export_payments(client, first_date="2027-01-12", last_date="2027-01-12"):
-    parameters = {"first_date": first_date, "last_date": last_date}
+async def export_payments(
+    client, first_date="2027-01-12", last_date="2027-01-12", export_format="csv"
+):
+    parameters = {"first_date": first_date, "last_date": last_date, "format": export_format}
     return await client.get("/admin/payments/exports/ledger", params=parameters)
 
 
@@ -95,3 +98,19 @@ async def test_export_is_audited_for_each_branch(
         select(AuditEntry.branch_id).filter_by(action="Export payments")
     )
     assert set(branch_ids) == {branch.id, other_branch.id}
+
+
+async def test_excel_export_holds_amounts_as_numbers(admin_client, cash_payment):
+    response = await export_payments(admin_client, export_format="xlsx")
+
+    assert [cell.value for cell in read_sheet(response.content)["D"]] == ["Amount", 45]
+
+
+async def test_excel_export_over_the_row_limit_is_refused(admin_client, cash_payment, monkeypatch):
+    monkeypatch.setattr(payment_export, "MAX_XLSX_ROW_COUNT", 0)
+
+    response = await export_payments(admin_client, export_format="xlsx")
+
+    assert read_errors(response) == [
+        "That's too many payments for one Excel file. Choose a shorter period, or export CSV."
+    ]
