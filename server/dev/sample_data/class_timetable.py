@@ -1,9 +1,8 @@
 from dataclasses import dataclass
 from datetime import time
 
+from dev.factories.rentals import ALL_WEEKDAYS
 from fieldhouse.catalog.models import Category
-
-EVERY_DAY = (0, 1, 2, 3, 4, 5, 6)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -14,7 +13,7 @@ class WeeklyClass:
     what_to_bring: str
     instructor: str
     room: str
-    # Monday is 0.
+    # ISO numbers: Monday is 1.
     weekdays: tuple[int, ...]
     start_time: time
     duration_minutes: int
@@ -32,7 +31,7 @@ TIMETABLE = [
         what_to_bring="Training shoes, a towel and water.",
         instructor="Lena Cho",
         room="Studio B",
-        weekdays=(0, 2, 4),
+        weekdays=(1, 3, 5),
         start_time=time(6, 15),
         duration_minutes=45,
         capacity=18,
@@ -45,7 +44,7 @@ TIMETABLE = [
         what_to_bring="Comfortable clothes. We have mats in every size.",
         instructor="Priya Nair",
         room="Studio A",
-        weekdays=(5, 6),
+        weekdays=(6, 7),
         start_time=time(9),
         duration_minutes=45,
         capacity=24,
@@ -59,7 +58,7 @@ TIMETABLE = [
         what_to_bring="Grip socks. Mats are provided.",
         instructor="Priya Nair",
         room="Studio A",
-        weekdays=(1, 3),
+        weekdays=(2, 4),
         start_time=time(9),
         duration_minutes=50,
         capacity=16,
@@ -72,7 +71,7 @@ TIMETABLE = [
         what_to_bring="A swimsuit, a towel and a lock for your locker.",
         instructor="Rosa Ortega",
         room="Lap Pool",
-        weekdays=EVERY_DAY,
+        weekdays=ALL_WEEKDAYS,
         start_time=time(10, 30),
         duration_minutes=45,
         capacity=20,
@@ -85,7 +84,7 @@ TIMETABLE = [
         what_to_bring="A full water bottle and a towel.",
         instructor="Jamal King",
         room="Studio B",
-        weekdays=EVERY_DAY,
+        weekdays=ALL_WEEKDAYS,
         start_time=time(12),
         duration_minutes=45,
         capacity=12,
@@ -98,7 +97,7 @@ TIMETABLE = [
         what_to_bring="Your own mat, if you have one.",
         instructor="Priya Nair",
         room="Studio A",
-        weekdays=EVERY_DAY,
+        weekdays=ALL_WEEKDAYS,
         start_time=time(17, 30),
         duration_minutes=60,
         capacity=10,
@@ -111,7 +110,7 @@ TIMETABLE = [
         what_to_bring="Training shoes and water.",
         instructor="Lena Cho",
         room="Studio B",
-        weekdays=(1, 3, 5),
+        weekdays=(2, 4, 6),
         start_time=time(18, 45),
         duration_minutes=45,
         capacity=8,
@@ -125,7 +124,7 @@ TIMETABLE = [
         what_to_bring="Indoor shoes and water.",
         instructor="Sofia Brandt",
         room="Studio A",
-        weekdays=(0, 1, 2, 3),
+        weekdays=(1, 2, 3, 4),
         start_time=time(19, 45),
         duration_minutes=45,
         capacity=25,

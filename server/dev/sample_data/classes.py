@@ -70,7 +70,7 @@ async def _create_series(
     series = await create_empty_series(
         session,
         branch,
-        weekdays=sorted(weekday + 1 for weekday in weekly_class.weekdays),
+        weekdays=sorted(weekly_class.weekdays),
         start_time=start_time,
         end_time=(datetime.combine(last_date, start_time) + duration).time(),
         last_date=last_date,
@@ -86,7 +86,7 @@ async def _create_series(
             **shared_values,
         )
         for starts_at in daily_start_times
-        if starts_at.weekday() in weekly_class.weekdays
+        if starts_at.isoweekday() in weekly_class.weekdays
     ]
 
 

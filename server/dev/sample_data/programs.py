@@ -29,9 +29,9 @@ DAYS_UNTIL_CAMP_OPENS = 9
 
 
 async def load_programs(session: AsyncSession, center: SampleCenter) -> None:
-    weekday = center.today.weekday()
+    weekday = center.today.isoweekday()
     specs = [
-        replace(SWIM_LESSONS, weekdays=(weekday, (weekday + 1) % 7)),
+        replace(SWIM_LESSONS, weekdays=(weekday, weekday % 7 + 1)),
         replace(SUMMER_CAMP, day_offset=(_get_camp_start(center.today) - center.today).days),
         POTTERY,
         *OTHER_PROGRAMS,
@@ -81,7 +81,7 @@ async def _create_program(
         center.get_local_time(spec.day_offset + day, spec.start_time.hour, spec.start_time.minute)
         for day in range(7 * spec.week_count)
     ]
-    start_times = [start for start in daily_start_times if start.weekday() in spec.weekdays]
+    start_times = [start for start in daily_start_times if start.isoweekday() in spec.weekdays]
     min_age, max_age = spec.ages
     return await create_program(
         session,
