@@ -1,13 +1,14 @@
 """Fixtures for every test: a migrated database, the app, API clients and a frozen clock."""
 
 import asyncio
+import re
 from contextlib import AsyncExitStack, contextmanager
 from datetime import UTC, datetime
 
 import pytest
 import time_machine
 from httpx import ASGITransport, AsyncClient
-from sqlalchemy import event, text
+from sqlalchemy import Engine, event, text
 
 from dev.databases import create_temporary_database
 from dev.factories.billing import create_card, create_open_invoice
@@ -19,6 +20,7 @@ from dev.settings import create_development_settings
 from fieldhouse.auth.access_tokens import create_access_token
 from fieldhouse.auth.models import Role
 from fieldhouse.database import Base, create_engine, create_session_factory
+from fieldhouse.jobs import JOBS, JobContext
 from fieldhouse.main import create_app
 from fieldhouse.migrations.runner import migrate_database
 
@@ -65,6 +67,15 @@ async def session(session_factory):
     )
     async with session_factory.begin() as cleanup_session:
         await cleanup_session.execute(text(f"WITH {deletions} SELECT"))
+
+
+@pytest.fixture(scope="session", autouse=True)
+def data_directory(tmp_path_factory):
+    """Keep the sample data's charges out of the development gateway's ledger."""
+    directory = tmp_path_factory.mktemp("var")
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setattr("dev.fake_payment_gateway.DATA_DIRECTORY", directory)
+        yield directory
 
 
 @pytest.fixture(scope="session")
@@ -180,6 +191,11 @@ def client(create_client, head):
 
 
 @pytest.fixture
+def other_client(create_client, other_head):
+    return create_client(other_head)
+
+
+@pytest.fixture
 def client_without_gateway(create_client, head, app_without_gateway):
     """Like `client`, for a server that has no payment gateway."""
     return create_client(head, app=app_without_gateway)
@@ -229,16 +245,33 @@ def record_statements(app):
 
 
 @pytest.fixture
-def remove_lock(session_factory):
+def run_job(settings, session, session_factory, gateway):
+    """Return an async function that commits `session` and runs a job `run_count` times at once."""
+    context = JobContext(
+        settings=settings,
+        session_factory=session_factory,
+        mail_sender=None,
+        payment_gateway=gateway,
+    )
+
+    async def run_job(name, *, run_count=1):
+        job = next(job for job in JOBS if job.name == name)
+        await session.commit()
+        await asyncio.gather(*(job.run(context) for _ in range(run_count)))
+
+    return run_job
+
+
+@pytest.fixture
+def remove_lock():
     """Return a function that strips one table's locking clause from every later statement."""
-    clauses = []
+    table_names = []
 
     def strip_clauses(_connection, _cursor, statement, parameters, _context, _executemany):
-        for clause in clauses:
-            statement = statement.replace(clause, "")
+        for table_name in table_names:
+            statement = re.sub(f"FOR (NO KEY )?UPDATE OF {table_name}", "", statement)
         return statement, parameters
 
-    engine = session_factory.kw["bind"].sync_engine
-    event.listen(engine, "before_cursor_execute", strip_clauses, retval=True)
-    yield lambda table_name: clauses.append(f"FOR NO KEY UPDATE OF {table_name}")
-    event.remove(engine, "before_cursor_execute", strip_clauses)
+    event.listen(Engine, "before_cursor_execute", strip_clauses, retval=True)
+    yield table_names.append
+    event.remove(Engine, "before_cursor_execute", strip_clauses)

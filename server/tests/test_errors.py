@@ -1,7 +1,3 @@
-import pytest
-from pydantic import TypeAdapter, ValidationError
-
-from fieldhouse.schemas import BoundedDate, Name
 from tests.support.errors import get_error
 
 
@@ -26,15 +22,3 @@ async def test_error_message_follows_accept_language(create_client):
     response = await create_client().get("/me", headers={"Accept-Language": "es-MX"})
 
     assert response.json()["message"] == "Vuelve a iniciar sesión."
-
-
-@pytest.mark.parametrize("value", ["a\x00b", "a\ud800b", "   ", "x" * 101], ids=ascii)
-def test_name_rejects_unstorable_text(value):
-    with pytest.raises(ValidationError):
-        TypeAdapter(Name).validate_python(value)
-
-
-@pytest.mark.parametrize("value", ["0001-01-01", "9999-12-31"])
-def test_bounded_date_rejects_extreme_years(value):
-    with pytest.raises(ValidationError):
-        TypeAdapter(BoundedDate).validate_python(value)

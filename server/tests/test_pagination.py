@@ -2,21 +2,13 @@ from base64 import urlsafe_b64encode
 
 import pytest
 
-from fieldhouse.notifications.models import Notification
-from fieldhouse.notifications.types import NotificationType
+from dev.factories.notifications import create_notification
 
 
 @pytest.fixture
 async def notification_ids(session, head):
     """The ids of three notifications with the same timestamp, in the list's order."""
-    notifications = [
-        Notification(
-            user_id=head.id, type=NotificationType.HOLD_EXPIRED, title="", body="", target=""
-        )
-        for _ in range(3)
-    ]
-    session.add_all(notifications)
-    await session.flush()
+    notifications = [await create_notification(session, head) for _ in range(3)]
     return sorted((str(notification.id) for notification in notifications), reverse=True)
 
 

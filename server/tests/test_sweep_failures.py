@@ -16,27 +16,10 @@ from fieldhouse.billing import sweeps
 from fieldhouse.billing.adjustments import void_invoice
 from fieldhouse.billing.models import Payment, Refund
 from fieldhouse.checkout import charge_results, expiry, rental_decisions
-from fieldhouse.jobs import JOBS, JobContext
 from fieldhouse.registrations.models import Registration
 from fieldhouse.sweep_failures import skip_failed_record
 from tests.support.failures import fail_first_call
 from tests.support.rentals import get_local_time
-
-
-@pytest.fixture
-def run_job(settings, session, session_factory, gateway):
-    context = JobContext(
-        settings=settings,
-        session_factory=session_factory,
-        mail_sender=None,
-        payment_gateway=gateway,
-    )
-
-    async def run_job(name):
-        await session.commit()
-        await next(job for job in JOBS if job.name == name).run(context)
-
-    return run_job
 
 
 async def list_statuses(session, model):

@@ -2,10 +2,7 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select, text
-
-from fieldhouse.auth.models import AuthorizationCode
-from fieldhouse.auth.oauth import grants
+from sqlalchemy import text
 
 COUNT_BLOCKED_CONNECTIONS = text(
     "SELECT count(*) FROM pg_stat_activity"
@@ -100,8 +97,8 @@ async def test_five_simultaneous_redemptions_give_one_token(code, redeem_simulta
 
 @pytest.mark.filterwarnings("ignore:DELETE statement on table 'authorization_codes'")
 async def test_five_simultaneous_redemptions_give_five_tokens_without_the_lock(
-    code, redeem_simultaneously, monkeypatch
+    code, redeem_simultaneously, remove_lock
 ):
-    monkeypatch.setattr(grants, "SELECT_CODE_FOR_UPDATE", select(AuthorizationCode))
+    remove_lock("authorization_codes")
 
     assert await redeem_simultaneously(code, 5) == [200, 200, 200, 200, 200]

@@ -11,6 +11,8 @@ from fieldhouse.billing.models import InvoiceStatus, PaymentMethod
 from fieldhouse.errors import ConflictError
 from fieldhouse.i18n import Language
 from fieldhouse.mail.models import OutboxMessage
+from tests.support.errors import get_error
+from tests.support.gateway import list_charged_amounts
 
 
 @pytest.mark.parametrize(
@@ -33,7 +35,7 @@ async def test_paying_several_invoices_is_one_charge(
 
     await post_payment(client, [invoice, second_invoice], card)
 
-    assert [charge.amount_cents for charge in gateway.ledger.list_charges()] == [6000]
+    assert list_charged_amounts(gateway) == [6000]
 
 
 async def test_partial_payment_covers_earliest_due_date_first(
@@ -51,7 +53,7 @@ async def test_partial_payment_covers_earliest_due_date_first(
 async def test_amount_above_balance_is_refused(client, invoice, card, post_payment):
     response = await post_payment(client, [invoice], card, amount_cents=4501)
 
-    assert (response.status_code, response.json()["code"]) == (409, "amount_exceeds_balance")
+    assert get_error(response) == (409, "amount_exceeds_balance")
 
 
 async def test_paid_invoice_is_refused(client, invoice, card, post_payment):
@@ -59,7 +61,7 @@ async def test_paid_invoice_is_refused(client, invoice, card, post_payment):
 
     response = await post_payment(client, [invoice], card)
 
-    assert (response.status_code, response.json()["code"]) == (409, "nothing_due")
+    assert get_error(response) == (409, "nothing_due")
 
 
 async def test_declined_card_returns_failed_payment(session, client, head, invoice, post_payment):

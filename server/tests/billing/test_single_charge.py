@@ -37,7 +37,9 @@ def run_sweep(session_factory, gateway):
     return run_sweep
 
 
-async def test_double_tap_charges_once(client, gateway, invoice, card, post_payment):
+async def test_concurrent_requests_with_one_key_charge_once(
+    client, gateway, invoice, card, post_payment
+):
     gateway.latency_seconds = 0.05
 
     first, second = await asyncio.gather(

@@ -9,7 +9,6 @@ from dev.factories.forms import create_required_form
 from dev.factories.households import create_child, create_membership_type
 from dev.factories.registrations import create_registration
 from dev.factories.uploads import create_upload
-from dev.factories.users import create_household_head
 from fieldhouse.catalog.models import Category
 from fieldhouse.clock import get_current_time
 
@@ -99,9 +98,7 @@ async def test_person_filter_counts_a_leap_day_birthday_on_1_march(
     assert await list_names(client, personId=str(child.id)) == ["March"]
 
 
-async def test_person_filter_returns_404_for_another_household(client, session, branch):
-    other_head = await create_household_head(session, branch)
-
+async def test_person_filter_returns_404_for_another_household(client, other_head):
     response = await client.get("/programs", params={"personId": str(other_head.person_id)})
 
     assert response.status_code == 404

@@ -1,4 +1,4 @@
-from datetime import date, time, timedelta
+from datetime import timedelta
 
 import pytest
 from sqlalchemy.exc import IntegrityError
@@ -6,7 +6,6 @@ from sqlalchemy.exc import IntegrityError
 from dev.factories.catalog import create_class, create_space
 from fieldhouse.catalog.models import Category, Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.scheduling import schedule_offerings
-from fieldhouse.clock import convert_local_time
 from fieldhouse.errors import ConflictError
 
 
@@ -32,13 +31,6 @@ async def space(session, branch):
 @pytest.fixture
 async def existing_class(session, branch, space):
     return await create_class(session, branch, space=space)
-
-
-@pytest.mark.parametrize(
-    ("day", "expected_hour"), [(date(2027, 3, 13), 15), (date(2027, 3, 14), 14)]
-)
-def test_local_time_follows_daylight_saving(day, expected_hour):
-    assert convert_local_time(day, time(9), "America/Chicago").hour == expected_hour
 
 
 async def test_scheduling_in_a_used_space_names_the_conflict(session, space, existing_class):

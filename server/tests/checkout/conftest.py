@@ -37,11 +37,6 @@ async def paid_registration(session, gateway, program, card, ava, theo):
 
 
 @pytest.fixture
-def other_client(create_client, other_head):
-    return create_client(other_head)
-
-
-@pytest.fixture
 async def waitlist_entry(session, program, other_head):
     """Request it after the fixture that fills `program`."""
     return await create_registration(

@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from dev.factories.billing import create_card
-from dev.factories.checkout import create_paid_registration
+from dev.factories.checkout import create_desk_registration, create_paid_registration
 from dev.factories.forms import create_required_form
 from fieldhouse.billing.refunds import send_refunds
 from fieldhouse.catalog.models import Occurrence
@@ -21,82 +21,70 @@ from tests.support.checkout import get_registration, post_signature
 from tests.support.notifications import list_notification_bodies
 
 
-async def register_at_desk(session, offering, household, persons):
-    [registration] = await register_for_member(
-        session,
-        offering_id=offering.id,
-        household_id=household.id,
-        quantities={person.id: 1 for person in persons},
-    )
-    return registration
-
-
 async def test_registration_with_unsigned_forms_confirms_with_an_open_invoice(
-    client, session, program, household, ava
+    client, session, program, ava
 ):
     await create_required_form(session, program)
 
-    registration = await register_at_desk(session, program, household, [ava])
+    registration = await create_desk_registration(session, program, [ava])
 
     response = await get_registration(client, registration)
     assert (response["status"], response["balanceCents"]) == ("confirmed", 4000)
 
 
 async def test_registration_with_unsigned_forms_asks_the_member_to_sign(
-    client, session, program, household, ava
+    client, session, program, ava
 ):
     await create_required_form(session, program)
 
-    await register_at_desk(session, program, household, [ava])
+    await create_desk_registration(session, program, [ava])
 
     notifications = (await client.get("/notifications")).json()["items"]
     assert "Forms to sign: Winter Basketball" in [item["title"] for item in notifications]
 
 
 async def test_registration_without_forms_sends_only_the_confirmation(
-    client, session, program, household, ava
+    client, session, program, ava
 ):
-    await register_at_desk(session, program, household, [ava])
+    await create_desk_registration(session, program, [ava])
 
     [notification] = (await client.get("/notifications")).json()["items"]
     assert notification["title"] == "You're signed up: Winter Basketball"
 
 
 async def test_form_signed_after_the_registration_counts_on_the_roster(
-    client, session, program, household, ava
+    client, session, program, ava
 ):
     form = await create_required_form(session, program)
-    registration = await register_at_desk(session, program, household, [ava])
+    registration = await create_desk_registration(session, program, [ava])
 
     await post_signature(client, registration, ava, form)
 
     assert (await load_roster_forms(session, program.id)).is_complete(ava.id)
 
 
-async def test_registration_is_allowed_after_the_start(session, clock, program, household, ava):
+async def test_registration_is_allowed_after_the_start(session, clock, program, ava):
     clock.move_to(program.starts_at + timedelta(minutes=1))
 
-    registration = await register_at_desk(session, program, household, [ava])
+    registration = await create_desk_registration(session, program, [ava])
 
     assert registration.status is RegistrationStatus.CONFIRMED
 
 
-async def test_registration_is_refused_after_the_end(session, clock, program, household, ava):
+async def test_registration_is_refused_after_the_end(session, clock, program, ava):
     clock.move_to(program.ends_at)
 
     with pytest.raises(ConflictError, match="already_ended"):
-        await register_at_desk(session, program, household, [ava])
+        await create_desk_registration(session, program, [ava])
 
 
-async def test_registration_respects_the_capacity(session, program, household, head, hold):
+async def test_registration_respects_the_capacity(session, program, head, hold):
     with pytest.raises(ConflictError, match="full"):
-        await register_at_desk(session, program, household, [head.person])
+        await create_desk_registration(session, program, [head.person])
 
 
-async def test_registration_completes_the_members_hold(
-    session, program, household, hold, ava, theo
-):
-    registration = await register_at_desk(session, program, household, [ava, theo])
+async def test_registration_completes_the_members_hold(session, program, hold, ava, theo):
+    registration = await create_desk_registration(session, program, [ava, theo])
 
     assert (registration.id, registration.status) == (hold.id, RegistrationStatus.CONFIRMED)
 
@@ -105,7 +93,12 @@ async def test_registration_refuses_a_person_of_another_household(
     session, program, household, other_head
 ):
     with pytest.raises(NotFoundError):
-        await register_at_desk(session, program, household, [other_head.person])
+        await register_for_member(
+            session,
+            offering_id=program.id,
+            household_id=household.id,
+            quantities={other_head.person_id: 1},
+        )
 
 
 @pytest.mark.parametrize(("should_refund", "expected_net_cents"), [(True, 0), (False, 8000)])

@@ -37,7 +37,7 @@ async def test_three_siblings_wait_together_for_two_spots(client, program, ava, 
     assert (registration["status"], len(registration["participants"])) == ("waitlisted", 3)
 
 
-async def test_newcomer_takes_a_spot_that_waiting_siblings_do_not_fit(
+async def test_new_request_takes_a_spot_that_waiting_siblings_do_not_fit(
     client, other_client, other_head, program, ava, theo, mia
 ):
     await post_registration(client, program, [ava, theo, mia], joinWaitlist=True)

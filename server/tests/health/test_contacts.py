@@ -2,7 +2,6 @@ import pytest
 
 from dev.factories.health import create_contact
 from dev.factories.households import create_child
-from dev.factories.users import create_household_head
 from tests.support.errors import get_error
 
 JUNE = {
@@ -41,8 +40,7 @@ async def test_adding_an_emergency_contact_as_pickup_gives_both_roles(client, se
     assert await list_contact_values(client, ava, "isPickup") == [True]
 
 
-async def test_create_for_a_person_of_another_household_returns_404(client, session, branch, ava):
-    other_head = await create_household_head(session, branch)
+async def test_create_for_a_person_of_another_household_returns_404(client, ava, other_head):
     body = JUNE | {"otherPersonIds": [str(other_head.person_id)]}
 
     response = await client.post(f"/persons/{ava.id}/contacts", json=body)

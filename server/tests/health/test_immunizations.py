@@ -32,6 +32,15 @@ async def test_upload_of_another_user_cannot_be_attached(client, session, settin
     assert response.status_code == 404
 
 
+async def test_file_is_excluded_from_the_http_cache(client, session, settings, head, ava):
+    upload = await create_upload(session, settings, head)
+    immunization = await create_immunization(session, ava, upload=upload)
+
+    response = await client.get(immunization.file_url)
+
+    assert (response.status_code, response.headers["Cache-Control"]) == (200, "no-store")
+
+
 async def test_immunization_serves_no_other_upload(client, session, settings, head, ava):
     immunization = await create_immunization(
         session, ava, upload=await create_upload(session, settings, head)

@@ -3,7 +3,6 @@ import pytest
 from dev.factories.health import create_contact, create_immunization
 from dev.factories.households import create_child
 from dev.factories.uploads import create_upload
-from dev.factories.users import create_household_head
 
 # Valid for every route below: each schema ignores the fields of the others.
 BODY = {
@@ -50,9 +49,7 @@ async def records(session, settings, head, household):
         ("GET", "{immunization.file_url}"),
     ],
 )
-async def test_another_household_gets_404(create_client, session, branch, records, method, path):
-    other_client = create_client(await create_household_head(session, branch))
-
+async def test_another_household_gets_404(records, method, path, other_client):
     response = await other_client.request(method, path.format(**records), json=BODY)
 
     assert response.status_code == 404

@@ -3,7 +3,6 @@ import asyncio
 from sqlalchemy import func, select, update
 
 from dev.factories.branches import create_branch
-from dev.factories.users import create_household_head
 from fieldhouse.clock import get_current_time
 from fieldhouse.privacy.models import DeletionRequest
 
@@ -41,8 +40,7 @@ async def test_withdrawal_removes_the_pending_request(client):
     assert await get_pending_request(client) is None
 
 
-async def test_withdrawal_keeps_the_request_of_another_user(client, create_client, session, branch):
-    other_client = create_client(await create_household_head(session, branch))
+async def test_withdrawal_keeps_the_request_of_another_user(client, session, other_client):
     await client.put(PATH)
 
     await other_client.delete(PATH)

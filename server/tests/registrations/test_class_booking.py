@@ -5,7 +5,7 @@ import pytest
 from dev.factories.catalog import create_class
 from dev.factories.households import create_child, create_membership_type, create_person
 from dev.factories.registrations import create_registration
-from dev.factories.users import create_household_head, create_user
+from dev.factories.users import create_user
 from fieldhouse.clock import get_current_time
 from fieldhouse.households.models import MembershipStatus
 from fieldhouse.registrations.models import RegistrationStatus
@@ -139,9 +139,7 @@ async def test_age_refusal_names_the_person_and_the_limit(client, session, house
     assert response.json()["message"] == "Ava: This is for ages 14 and up."
 
 
-async def test_person_of_another_household_returns_404(client, session, branch, offering):
-    other_head = await create_household_head(session, branch)
-
+async def test_person_of_another_household_returns_404(client, offering, other_head):
     response = await post_registration(client, offering, [other_head.person])
 
     assert response.status_code == 404

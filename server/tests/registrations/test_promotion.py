@@ -79,7 +79,7 @@ async def test_ineligible_entry_keeps_its_position(
 
 
 @pytest.mark.usefixtures("first_entry")
-async def test_newcomer_does_not_pass_an_eligible_entry(client, head, offering):
+async def test_eligible_entry_has_priority_over_a_new_request(client, head, offering):
     response = await post_registration(client, offering, [head.person])
 
     assert get_error(response) == (409, "full")

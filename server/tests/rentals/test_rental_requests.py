@@ -147,11 +147,7 @@ async def test_no_card_is_required_for_a_free_space(client, terms, court):
     assert (await post_rental(client, court, expectedTotalCents=0)).status_code == 201
 
 
-async def test_another_household_cannot_read_the_request(
-    create_client, session, branch, registration
-):
-    other_client = create_client(await create_household_head(session, branch))
-
+async def test_another_household_cannot_read_the_request(registration, other_client):
     assert (await other_client.get(f"/registrations/{registration.id}")).status_code == 404
 
 

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 from PIL import ExifTags, Image
 
@@ -87,6 +89,15 @@ async def test_photo_with_damaged_exif_is_accepted(client, file_format, tiff_hex
     response = await client.post("/uploads", files={"file": content})
 
     assert response.status_code == 201
+
+
+async def test_simultaneous_uploads_respect_the_rate_limit(client, monkeypatch):
+    monkeypatch.setattr("fieldhouse.uploads.router.UPLOAD_THROTTLE", Throttle("upload", 1))
+    files = {"file": create_file_content()}
+
+    responses = await asyncio.gather(*(client.post("/uploads", files=files) for _ in range(4)))
+
+    assert sorted(response.status_code for response in responses) == [201, 429, 429, 429]
 
 
 async def test_upload_url_serves_nothing(client):

@@ -20,8 +20,6 @@ AUTHORIZATION_CODE_LIFETIME = timedelta(minutes=5)
 PUBLIC_CLIENT_AUTH_METHODS = ["none"]
 CODE_CHALLENGE_METHODS = ["S256"]
 
-SELECT_CODE_FOR_UPDATE = select(AuthorizationCode).with_for_update()
-
 
 def find_enabled_user(session: Session, user_id: UUID) -> User | None:
     return session.scalar(select(User).where(User.id == user_id, USER_IS_ENABLED))
@@ -59,7 +57,9 @@ class AuthorizationCodeGrant(rfc6749.AuthorizationCodeGrant[AppClient, User, Aut
 
     def query_authorization_code(self, code: str, client: AppClient) -> AuthorizationCode | None:
         return self.request.session.scalar(
-            SELECT_CODE_FOR_UPDATE.where(
+            select(AuthorizationCode)
+            .with_for_update(of=AuthorizationCode)
+            .where(
                 AuthorizationCode.token_hash == hash_token(code),
                 AuthorizationCode.expires_at > get_current_time(),
             )
