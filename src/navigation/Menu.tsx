@@ -41,7 +41,7 @@ export function Menu({ navigation }: DrawerContentComponentProps) {
           style={styles.closeButton}
         />
         <ScrollView contentContainerStyle={styles.content}>
-          <Text role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.name}>
+          <Text role="heading" variant="display" style={styles.name}>
             {`${me.firstName}\n${me.lastName}`}
           </Text>
           <Text variant="bodySmall" color="textSecondary">
@@ -74,6 +74,6 @@ function createStyles({ colors }: Theme) {
       borderTopColor: colors.headerSurface,
     },
     staffHeading: { marginTop: spacing.xl, marginBottom: spacing.xs },
-    entry: { minHeight: 46, justifyContent: 'center' },
+    entry: { minHeight: 46, justifyContent: 'center', paddingVertical: spacing.sm },
   })
 }

@@ -7,10 +7,12 @@ import { usePushRegistration } from '../screens/notifications/usePushRegistratio
 import { useReminders } from '../screens/notifications/useReminders'
 import { useLanguageSync } from '../screens/settings/useLanguageSync'
 import { useBusyNotice } from './useBusyNotice'
+import { useOfflineAnnouncement } from './useOfflineAnnouncement'
 
 /** Runs the hooks that last as long as a session. They may use `useMe` and `useOpenTarget`. */
 export function SessionEffects() {
   useBusyNotice()
+  useOfflineAnnouncement()
   useDeviceAlerts()
   useLiveNotifications()
   usePushRegistration()

@@ -34,6 +34,6 @@ export function TabBar({ insets, navigation, state, tabNames }: Props) {
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    bar: { flexDirection: 'row', paddingHorizontal: spacing.xs, backgroundColor: colors.surface },
+    bar: { flexDirection: 'row', paddingHorizontal: spacing.sm, backgroundColor: colors.surface },
   })
 }

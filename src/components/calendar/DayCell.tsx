@@ -12,7 +12,7 @@ import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
 import { clampDate, useDaySelection } from './daySelection'
 
-export const WEEK_CELL_HEIGHT = 62
+export const WEEK_CELL_HEIGHT = 66
 
 type Props = { date: CalendarDate; layout: 'week' | 'month' }
 

@@ -2,7 +2,13 @@ import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { formatCalendarDate, getMonthStart, type CalendarDate } from '../../formatting'
-import { MIN_TOUCH_TARGET, spacing, useStyles, type Theme } from '../../theme'
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  MIN_TOUCH_TARGET,
+  spacing,
+  useStyles,
+  type Theme,
+} from '../../theme'
 import { Icon } from '../core/Icon'
 import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
@@ -49,7 +55,10 @@ export function DayStrip({ onChangeMonth, trailing, ...selection }: Props) {
           aria-expanded={isExpanded}
           onPress={() => (isExpanded ? showWeek(selectedDate) : showMonth(selectedDate))}
           style={styles.toggle}>
-          <Text variant="heading" style={styles.title}>
+          <Text
+            variant="heading"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.title}>
             {title}
           </Text>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} />

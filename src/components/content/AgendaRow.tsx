@@ -1,4 +1,5 @@
-import { useHasLargeText } from '../../theme'
+import { StyleSheet, View } from 'react-native'
+import { spacing, useHasLargeText, useIsCompactLayout } from '../../theme'
 import { AvatarStack, type AvatarPerson } from './AvatarStack'
 import { DateBadge } from './DateBadge'
 import { ListRow, type ListRowProps } from './ListRow'
@@ -11,15 +12,21 @@ type Props = Pick<ListRowProps, 'title' | 'subtitle' | 'tags' | 'onPress' | 'chi
 
 export function AgendaRow({ startsAt, timeZone, people, children, ...rowProps }: Props) {
   const hasLargeText = useHasLargeText()
+  const isCompact = useIsCompactLayout()
+  const areAvatarsBelow = hasLargeText || (isCompact && people.length > 2)
   const avatars = people.length > 0 && <AvatarStack people={people} />
   return (
     <ListRow
       {...rowProps}
       titleVariant="heading"
       leading={<DateBadge instant={startsAt} timeZone={timeZone} />}
-      trailing={!hasLargeText && avatars}>
+      trailing={!areAvatarsBelow && avatars}>
       {children}
-      {hasLargeText && avatars}
+      {areAvatarsBelow && <View style={styles.avatarsBelow}>{avatars}</View>}
     </ListRow>
   )
 }
+
+const styles = StyleSheet.create({
+  avatarsBelow: { marginTop: spacing.xs },
+})

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 import { getInitials } from '../../formatting'
-import { COMPACT_FONT_SCALE_LIMIT, getPersonColor, radii, useTheme } from '../../theme'
+import { getPersonColor, radii, useTheme } from '../../theme'
 import { Text } from '../core/Text'
 
 type Props = {
-  /** One word gives one initial; a full name gives two. */
+  /** A household member gets one initial; anyone else's full name gives two. */
   name: string
   /** Omit for a person outside the household, who is drawn in gray. */
   colorIndex?: number
@@ -20,9 +20,9 @@ export function Avatar({ name, colorIndex, size = 44 }: Props) {
       <Text
         variant="heading"
         color={colorIndex === undefined ? 'text' : 'onHeader'}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        maxFontSizeMultiplier={1}
         style={{ fontSize, lineHeight: fontSize * 1.3 }}>
-        {getInitials(name)}
+        {getInitials(colorIndex === undefined ? name : name.split(' ')[0])}
       </Text>
     </View>
   )

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
   small: { minHeight: MIN_TOUCH_TARGET, minWidth: 84, paddingHorizontal: spacing.md },

@@ -4,6 +4,7 @@ import { radii, spacing, useIsCompactLayout, useStyles, type Theme } from '../..
 import { Button, type Action } from '../core/Button'
 import { Icon, type IconName } from '../core/Icon'
 import { Text } from '../core/Text'
+import { useAnnouncement } from './useAnnouncement'
 
 type Props = { icon: IconName; title?: string; message: string; action?: Action }
 
@@ -11,6 +12,7 @@ export function EmptyState({ icon, title, message, action }: Props) {
   const { t } = useTranslation('common')
   const styles = useStyles(createStyles)
   const isCompact = useIsCompactLayout()
+  useAnnouncement(title ? `${title}. ${message}` : message)
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <View style={styles.ring}>

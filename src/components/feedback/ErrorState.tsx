@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next'
 import { getErrorMessage } from '../../api/errors'
 import { useIsOnline } from '../../redux/connectivity'
 import { EmptyState } from './EmptyState'
-import { useAnnouncement } from './useAnnouncement'
 
 type Props = { error: unknown; onRetry: () => void }
 
@@ -10,12 +9,10 @@ type Props = { error: unknown; onRetry: () => void }
 export function ErrorState({ error, onRetry }: Props) {
   const { t } = useTranslation('common')
   const isOnline = useIsOnline()
-  const title = isOnline ? t('error.title') : t('offline.title')
-  useAnnouncement(title)
   return (
     <EmptyState
       icon={isOnline ? 'alert-circle-outline' : 'cloud-off-outline'}
-      title={title}
+      title={isOnline ? t('error.title') : t('offline.title')}
       message={isOnline ? getErrorMessage(error) : t('offline.unavailable')}
       action={{ label: t('retry'), onPress: onRetry }}
     />

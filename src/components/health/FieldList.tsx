@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { spacing } from '../../theme'
 import { Button } from '../core/Button'
@@ -15,9 +15,13 @@ type Props = {
   onRemove: (index: number) => void
 }
 
+/** The offset that aligns the remove button with the row's first input. */
+const LABEL_HEIGHT = 28
+
 /** The rows of a field array, with buttons to add and remove one. */
 export function FieldList(props: Props) {
   const { rows, maxCount, addLabel, getRemoveLabel, renderRow, onAdd, onRemove } = props
+  const { fontScale } = useWindowDimensions()
   return (
     <View style={styles.list}>
       {rows.map((row, index) => (
@@ -28,7 +32,7 @@ export function FieldList(props: Props) {
             color="textSecondary"
             label={getRemoveLabel(index)}
             onPress={() => onRemove(index)}
-            style={styles.removeButton}
+            style={[styles.removeButton, { marginTop: LABEL_HEIGHT * fontScale }]}
           />
         </View>
       ))}
@@ -50,7 +54,6 @@ const styles = StyleSheet.create({
   list: { gap: spacing.gutter },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   fields: { flex: 1, gap: spacing.sm },
-  // Level with the row's first input, which is below its label.
-  removeButton: { marginTop: 28, marginRight: -spacing.md },
+  removeButton: { marginRight: -spacing.md },
   addButton: { alignSelf: 'flex-start', maxWidth: '100%' },
 })

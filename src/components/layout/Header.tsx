@@ -93,7 +93,7 @@ export function Header({
 const styles = StyleSheet.create({
   bar: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10 },
   actions: { minWidth: MIN_TOUCH_TARGET, flexDirection: 'row' },
-  center: { flex: 1, alignItems: 'center' },
+  center: { flex: 1, alignItems: 'center', paddingVertical: spacing.sm },
   title: { textTransform: 'uppercase', letterSpacing: 0.4 },
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
 })

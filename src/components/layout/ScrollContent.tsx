@@ -34,6 +34,8 @@ export function ScrollContent({ padded, onRefresh, children }: Props) {
   return (
     <ScrollView
       ref={scrollViewRef}
+      // A hardware keyboard can scroll content without controls only if this view takes focus.
+      tabIndex={0}
       contentContainerStyle={styles.container}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}>

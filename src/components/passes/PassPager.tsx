@@ -35,6 +35,7 @@ export function PassPager<Pass extends { id: string }>({
         ref={listRef}
         horizontal
         pagingEnabled
+        tabIndex={0}
         data={passes}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (

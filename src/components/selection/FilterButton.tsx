@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { MIN_TOUCH_TARGET, spacing } from '../../theme'
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_TARGET, spacing } from '../../theme'
 import { CountBadge } from '../core/CountBadge'
 import { Icon } from '../core/Icon'
 import { Text } from '../core/Text'
@@ -18,7 +18,9 @@ export function FilterButton({ activeCount, onPress }: Props) {
       onPress={() => onPress()}
       style={styles.button}>
       <Icon name="tune-variant" size={16} />
-      <Text variant="bodySmallMedium">{t('filters.title')}</Text>
+      <Text variant="bodySmallMedium" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+        {t('filters.title')}
+      </Text>
       <CountBadge count={activeCount} />
     </Touchable>
   )

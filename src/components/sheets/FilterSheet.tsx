@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../core/Button'
+import { useAnnouncement } from '../feedback/useAnnouncement'
 import { BottomSheet } from './BottomSheet'
 
 type Props = {
@@ -17,6 +18,7 @@ type Props = {
 /** Filters apply as they are chosen, so the main button only closes the sheet. */
 export function FilterSheet({ visible, title, resultLabel, onClear, onClose, children }: Props) {
   const { t } = useTranslation('common')
+  useAnnouncement(visible ? resultLabel : undefined)
   return (
     <BottomSheet
       visible={visible}

@@ -20,6 +20,9 @@ export type SheetPanelProps = {
 
 type Props = SheetPanelProps & { isMotionReduced: boolean }
 
+/** The title band does not scroll, so it must leave most of the screen to the content. */
+const TITLE_FONT_SCALE_LIMIT = 1.6
+
 export function SheetPanel({
   title,
   subtitle,
@@ -36,7 +39,7 @@ export function SheetPanel({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.container, { paddingTop: insets.top + spacing.xl }]}>
+      style={[styles.container, { paddingTop: insets.top + spacing.md }]}>
       <Animated.View aria-hidden style={[styles.backdrop, { opacity: backdropOpacity }]}>
         <Pressable
           accessible={false}
@@ -51,11 +54,19 @@ export function SheetPanel({
         <InverseTheme>
           <View style={styles.titleBand}>
             <View {...panHandlers} style={styles.titles}>
-              <Text role="heading" variant="heading" align="center">
+              <Text
+                role="heading"
+                variant="heading"
+                align="center"
+                maxFontSizeMultiplier={TITLE_FONT_SCALE_LIMIT}>
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="caption" color="textSecondary" align="center">
+                <Text
+                  variant="caption"
+                  color="textSecondary"
+                  align="center"
+                  maxFontSizeMultiplier={TITLE_FONT_SCALE_LIMIT}>
                   {subtitle}
                 </Text>
               ) : null}
