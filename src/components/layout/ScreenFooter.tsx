@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { shadows, spacing, useStyles, type Theme } from '../../theme'
 import { Text } from '../core/Text'
 
@@ -7,9 +7,12 @@ export type FooterSummary = { label: string; value: string }
 
 type Props = { summary?: FooterSummary; children: ReactNode }
 
+const MIN_ACTION_WIDTH = 160
+
 /** Holds a screen's main action below its scrolling content. */
 export function ScreenFooter({ summary, children }: Props) {
   const styles = useStyles(createStyles)
+  const { fontScale } = useWindowDimensions()
   return (
     <View style={styles.footer}>
       {summary && (
@@ -20,7 +23,7 @@ export function ScreenFooter({ summary, children }: Props) {
           <Text variant="title">{summary.value}</Text>
         </View>
       )}
-      <View style={styles.actions}>{children}</View>
+      <View style={[styles.actions, { flexBasis: MIN_ACTION_WIDTH * fontScale }]}>{children}</View>
     </View>
   )
 }
@@ -40,6 +43,6 @@ function createStyles({ colors }: Theme) {
       boxShadow: shadows.footer,
     },
     summary: { flexGrow: 1, minWidth: 96 },
-    actions: { flexGrow: 1, flexBasis: 160, gap: spacing.sm },
+    actions: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
   })
 }

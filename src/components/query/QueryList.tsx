@@ -84,6 +84,7 @@ export function QueryList<Data, Item>({
             {footer}
           </View>
         }
+        tabIndex={0}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onEndReached={loadNextPage}
