@@ -27,6 +27,11 @@
         flex-shrink: 0;
         max-width: 100%;
       }
+      /* A phone marks the focused field with its caret only. */
+      input,
+      textarea {
+        outline: none;
+      }
       /* Set by scaleText.ts. */
       [data-scaled] {
         font-size: calc(var(--font-size) * var(--font-scale)) !important;

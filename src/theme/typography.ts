@@ -40,6 +40,6 @@ export const COMPACT_FONT_SCALE_LIMIT = 1.3
 /** As in both platforms' own type scales, large styles grow less than body text. */
 export const fontScaleLimits: Partial<Record<TextVariant, number>> = {
   display: COMPACT_FONT_SCALE_LIMIT,
-  headline: 1.6,
-  title: 1.8,
+  headline: 1.5,
+  title: 1.7,
 }

@@ -107,6 +107,14 @@ function createStyles({ colors, isDark }: Theme) {
       paddingLeft: MIN_TOUCH_TARGET,
       paddingVertical: spacing.lg,
     },
-    footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
+    // The overlap merges the border with the separator of a last row.
+    footer: {
+      gap: spacing.sm,
+      marginTop: -1,
+      borderTopWidth: 1,
+      borderTopColor: colors.separator,
+      paddingHorizontal: spacing.gutter,
+      paddingVertical: spacing.lg,
+    },
   })
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import type { ClassSession } from '../../api/generated'
 import { Avatar, Row, TagList, Text, Touchable } from '../../components'
 import { abbreviateName, formatTimeRange, joinDetails } from '../../formatting'
-import { spacing, useIsCompactLayout } from '../../theme'
+import { spacing, useHasLargeText, useIsCompactLayout } from '../../theme'
 import { ClassRowButton } from './ClassRowButton'
 import type { ClassAction } from './ClassActionSheet'
 import { listRowTags } from './classTags'
@@ -18,9 +18,10 @@ type Props = {
 export function ClassRow({ classSession, showBranch, onAction }: Props) {
   const navigation = useNavigation()
   const isCompact = useIsCompactLayout()
+  const hasLargeText = useHasLargeText()
   const { id, title, instructor, room, branch, startsAt, endsAt } = classSession
   return (
-    <Row>
+    <Row style={styles.row}>
       <Touchable
         onPress={() => navigation.navigate('ClassDetail', { classId: id })}
         style={styles.summary}>
@@ -36,7 +37,7 @@ export function ClassRow({ classSession, showBranch, onAction }: Props) {
           <TagList tags={listRowTags(classSession)} />
         </View>
       </Touchable>
-      <View style={styles.action}>
+      <View style={hasLargeText ? styles.wrappedAction : styles.action}>
         <ClassRowButton classSession={classSession} onAction={onAction} />
       </View>
     </Row>
@@ -44,7 +45,9 @@ export function ClassRow({ classSession, showBranch, onAction }: Props) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap' },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1 },
   action: { maxWidth: '45%' },
+  wrappedAction: { width: '100%' },
 })

@@ -1,44 +1,18 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
 import type { ListBranchUpdatesApiResponse } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
-import {
-  BranchUpdateRow,
-  ListSkeleton,
-  Notice,
-  SectionHeader,
-  type QueryResult,
-} from '../../components'
-import { useIsOnline } from '../../redux/connectivity'
-import { spacing } from '../../theme'
+import { BranchUpdateRow, ListSkeleton, SectionHeader, type QueryResult } from '../../components'
+import { SectionFallback } from './SectionFallback'
 
 type Props = { query: QueryResult<ListBranchUpdatesApiResponse> }
 
-/** Has one-line error and offline states, because QueryView's would outweigh the rest of Home. */
 export function LatestUpdates({ query }: Props) {
   const { t } = useTranslation(['home', 'common'])
   const navigation = useNavigation()
-  const isOnline = useIsOnline()
   const { homeBranch } = useMe()
   const updates = query.currentData?.items
-
-  function renderFallback() {
-    if (!isOnline) {
-      const message = t('common:offline.unavailable')
-      return <Notice icon="cloud-off-outline" message={message} style={styles.notice} />
-    }
-    if (query.error === undefined || query.isFetching) return <ListSkeleton rowCount={1} />
-    return (
-      <Notice
-        tone="warning"
-        message={t('updatesFailed')}
-        action={{ label: t('common:retry'), onPress: query.refetch }}
-        style={styles.notice}
-      />
-    )
-  }
 
   if (updates?.length === 0) return null
   return (
@@ -55,11 +29,13 @@ export function LatestUpdates({ query }: Props) {
           onPress={() => navigation.navigate('BranchUpdate', { updateId: update.id })}
         />
       ))}
-      {!updates && renderFallback()}
+      {!updates && (
+        <SectionFallback
+          query={query}
+          skeleton={<ListSkeleton rowCount={1} />}
+          errorMessage={t('updatesFailed')}
+        />
+      )}
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.gutter, marginTop: spacing.sm },
-})

@@ -14,6 +14,7 @@ import {
 } from '../../components'
 import { useOpenTab } from '../../navigation/useOpenTab'
 import { spacing } from '../../theme'
+import { SectionFallback } from './SectionFallback'
 
 type Props = { schedule: QueryResult<ScheduleItem[]> }
 
@@ -39,25 +40,32 @@ export function UpNext({ schedule }: Props) {
           onPress: () => openTab('Schedule', { segment: 'schedule' }),
         }}
       />
-      <QueryView
-        query={schedule}
-        skeleton={<ListSkeleton leading="badge" rowCount={ITEM_COUNT} />}
-        isEmpty={(items) => selectNextItems(items).length === 0}
-        empty={
-          <Notice
-            icon="calendar-blank-outline"
-            title={t('common:empty.title')}
-            message={t('nothingScheduled')}
-            action={{ label: t('browse'), onPress: () => openTab('Book') }}
-            style={styles.empty}
-          />
-        }>
-        {(items) =>
-          selectNextItems(items).map((item) => (
-            <ScheduleItemRow key={getScheduleItemKey(item)} item={item} />
-          ))
-        }
-      </QueryView>
+      {schedule.currentData === undefined ? (
+        <SectionFallback
+          query={schedule}
+          skeleton={<ListSkeleton leading="badge" rowCount={ITEM_COUNT} />}
+          errorMessage={t('scheduleFailed')}
+        />
+      ) : (
+        <QueryView
+          query={schedule}
+          isEmpty={(items) => selectNextItems(items).length === 0}
+          empty={
+            <Notice
+              icon="calendar-blank-outline"
+              title={t('common:empty.title')}
+              message={t('nothingScheduled')}
+              action={{ label: t('browse'), onPress: () => openTab('Book') }}
+              style={styles.empty}
+            />
+          }>
+          {(items) =>
+            selectNextItems(items).map((item) => (
+              <ScheduleItemRow key={getScheduleItemKey(item)} item={item} />
+            ))
+          }
+        </QueryView>
+      )}
     </>
   )
 }

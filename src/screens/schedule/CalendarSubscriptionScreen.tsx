@@ -33,7 +33,7 @@ export function CalendarSubscriptionScreen() {
   const [createSubscription, creation] = useCreateCalendarSubscriptionMutation()
   return (
     <Screen header={<Header title={t('subscription.title')} />}>
-      <QueryView query={subscription} skeleton={<DetailSkeleton />}>
+      <QueryView query={subscription} skeleton={<DetailSkeleton hasArtwork={false} />}>
         {({ url }) => (
           <>
             <ScrollContent padded>
