@@ -116,6 +116,10 @@ export default defineConfig(
   {
     files: ['**/*.test.{ts,tsx}'],
     extends: [jest.configs['flat/recommended']],
-    rules: { 'jest/expect-expect': 'error', 'jest/no-disabled-tests': 'error' },
+    rules: {
+      'jest/consistent-test-it': ['error', { fn: 'test' }],
+      'jest/expect-expect': 'error',
+      'jest/no-disabled-tests': 'error',
+    },
   },
 )

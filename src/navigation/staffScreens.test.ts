@@ -13,7 +13,7 @@ describe.each([
   { target: 'scanner', title: 'Scan tickets', route: 'GET /scanner/events' },
   { target: 'scanner/1', title: 'Scan tickets', route: 'GET /scanner/events/1' },
 ] as const)('the screen at $target', ({ target, title, route }) => {
-  it('shows a skeleton while it loads', async () => {
+  test('shows a skeleton while it loads', async () => {
     mockPendingResponse(route)
 
     await renderApp({ me: createStaffMember(), target })
@@ -21,7 +21,7 @@ describe.each([
     expect(await screen.findByLabelText('Loading')).toBeOnTheScreen()
   })
 
-  it('shows the reason when it fails to load', async () => {
+  test('shows the reason when it fails to load', async () => {
     mockRefusal(route, 403, { code: 'forbidden', message: 'No access.' })
 
     await renderApp({ me: createStaffMember(), target })
@@ -29,7 +29,7 @@ describe.each([
     expect(await screen.findByText('No access.')).toBeOnTheScreen()
   })
 
-  it('shows the offline state after an offline start', async () => {
+  test('shows the offline state after an offline start', async () => {
     const app = await renderApp({ me: createStaffMember() })
     app.setOnline(false)
 
@@ -38,7 +38,7 @@ describe.each([
     expect(await screen.findByText(/as soon as you're connected again/)).toBeOnTheScreen()
   })
 
-  it('does not open for a member', async () => {
+  test('does not open for a member', async () => {
     await renderApp({ target })
 
     expect(screen.queryByRole('heading', { name: title })).toBeNull()

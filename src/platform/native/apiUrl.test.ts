@@ -7,14 +7,14 @@ function configureBuild(environment: string, apiUrl: string) {
   })
 }
 
-it.each(['', 'http://members.example.org', 'members.example.org'])(
+test.each(['', 'http://members.example.org', 'members.example.org'])(
   'fails a release build whose API address is "%s"',
   (apiUrl) => {
     expect(() => configureBuild('production', apiUrl)).toThrow('must be an https:// URL')
   },
 )
 
-it.each([
+test.each([
   ['production', 'https://members.example.org'],
   ['development', 'http://computer.local:8000'],
   ['development', ''],

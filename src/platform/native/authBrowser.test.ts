@@ -21,7 +21,7 @@ function emitBrowserClose() {
 
 beforeEach(() => jest.clearAllMocks())
 
-it('returns the redirect URL', async () => {
+test('returns the redirect URL', async () => {
   const result = authBrowser.openAuthSession(AUTHORIZATION_URL)
 
   emitDeepLink(REDIRECT_URL)
@@ -30,7 +30,7 @@ it('returns the redirect URL', async () => {
   expect(await result).toEqual({ status: 'redirected', url: REDIRECT_URL })
 })
 
-it('closes the browser after the redirect', () => {
+test('closes the browser after the redirect', () => {
   authBrowser.openAuthSession(AUTHORIZATION_URL)
 
   emitDeepLink(REDIRECT_URL)
@@ -38,7 +38,7 @@ it('closes the browser after the redirect', () => {
   expect(closeBrowser).toHaveBeenCalledTimes(1)
 })
 
-it('returns cancelled when the user closes the browser', async () => {
+test('returns cancelled when the user closes the browser', async () => {
   const result = authBrowser.openAuthSession(AUTHORIZATION_URL)
 
   emitBrowserClose()
@@ -46,7 +46,7 @@ it('returns cancelled when the user closes the browser', async () => {
   expect(await result).toEqual({ status: 'cancelled' })
 })
 
-it('ignores other deep links', async () => {
+test('ignores other deep links', async () => {
   const result = authBrowser.openAuthSession(AUTHORIZATION_URL)
 
   emitDeepLink('fieldhouse://notifications')
@@ -55,7 +55,7 @@ it('ignores other deep links', async () => {
   expect(await result).toEqual({ status: 'redirected', url: REDIRECT_URL })
 })
 
-it('returns error when the browser cannot open', async () => {
+test('returns error when the browser cannot open', async () => {
   jest.mocked(openBrowser).mockRejectedValueOnce(new Error('no_current_activity'))
 
   expect(await authBrowser.openAuthSession(AUTHORIZATION_URL)).toEqual({ status: 'error' })

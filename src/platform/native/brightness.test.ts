@@ -18,13 +18,13 @@ beforeEach(() => {
   mockLevel = ORIGINAL_LEVEL
 })
 
-it('raises the level to the maximum', async () => {
+test('raises the level to the maximum', async () => {
   await createBrightness().maximizeBrightness()
 
   expect(mockLevel).toBe(1)
 })
 
-it('restores the original level after maximizing twice', async () => {
+test('restores the original level after maximizing twice', async () => {
   const brightness = createBrightness()
   await brightness.maximizeBrightness()
   await brightness.maximizeBrightness()
@@ -34,7 +34,7 @@ it('restores the original level after maximizing twice', async () => {
   expect(mockLevel).toBe(ORIGINAL_LEVEL)
 })
 
-it('restores the level when maximizing has not finished', async () => {
+test('restores the level when maximizing has not finished', async () => {
   const brightness = createBrightness()
 
   await Promise.all([brightness.maximizeBrightness(), brightness.restoreBrightness()])
@@ -42,7 +42,7 @@ it('restores the level when maximizing has not finished', async () => {
   expect(mockLevel).toBe(ORIGINAL_LEVEL)
 })
 
-it('restores the level when the app leaves the foreground', async () => {
+test('restores the level when the app leaves the foreground', async () => {
   await createBrightness().maximizeBrightness()
 
   emitAppState('inactive')
@@ -50,7 +50,7 @@ it('restores the level when the app leaves the foreground', async () => {
   await waitFor(() => expect(mockLevel).toBe(ORIGINAL_LEVEL))
 })
 
-it('maximizes again when the app returns to the foreground', async () => {
+test('maximizes again when the app returns to the foreground', async () => {
   await createBrightness().maximizeBrightness()
   emitAppState('background')
   await waitFor(() => expect(mockLevel).toBe(ORIGINAL_LEVEL))
@@ -60,7 +60,7 @@ it('maximizes again when the app returns to the foreground', async () => {
   await waitFor(() => expect(mockLevel).toBe(1))
 })
 
-it('resolves when the native module fails', async () => {
+test('resolves when the native module fails', async () => {
   jest.mocked(setBrightnessLevel).mockRejectedValueOnce(new Error('no current activity'))
 
   await expect(createBrightness().maximizeBrightness()).resolves.toBeUndefined()

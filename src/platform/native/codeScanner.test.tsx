@@ -7,7 +7,7 @@ import { ScannerView } from './ScannerView'
 jest.mock('react-native-camera-kit', () => ({ Camera: 'Camera', CameraType: { Back: 'back' } }))
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'))
 
-it.each([
+test.each([
   ['granted', 'granted'],
   ['denied', 'denied'],
   ['blocked', 'denied'],
@@ -18,13 +18,13 @@ it.each([
   expect(await requestCameraPermission()).toBe(expected)
 })
 
-it('returns denied when the permission request fails', async () => {
+test('returns denied when the permission request fails', async () => {
   jest.mocked(request).mockRejectedValueOnce(new Error('E_INVALID_ACTIVITY'))
 
   expect(await requestCameraPermission()).toBe('denied')
 })
 
-it('passes the text of a scanned code to onScan', () => {
+test('passes the text of a scanned code to onScan', () => {
   const onScan = jest.fn()
   render(<ScannerView onScan={onScan} />)
 

@@ -11,7 +11,7 @@ const API_URL = 'https://api.fieldhouse.test'
 
 beforeEach(() => jest.clearAllMocks())
 
-it.each([
+test.each([
   { isConnected: true, isInternetReachable: true, expected: true },
   { isConnected: true, isInternetReachable: null, expected: true },
   { isConnected: null, isInternetReachable: null, expected: true },
@@ -29,7 +29,7 @@ it.each([
   },
 )
 
-it('probes the API instead of a third party', () => {
+test('probes the API instead of a third party', () => {
   createConnectivity(API_URL)
 
   expect(NetInfo.configure).toHaveBeenCalledWith(
@@ -40,7 +40,7 @@ it('probes the API instead of a third party', () => {
   )
 })
 
-it('checks again when the app returns to the foreground', () => {
+test('checks again when the app returns to the foreground', () => {
   createConnectivity(API_URL).subscribe(jest.fn())
 
   emitAppState('active')

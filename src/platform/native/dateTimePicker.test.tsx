@@ -31,7 +31,7 @@ describe('IosDateTimePicker', () => {
     fireEvent(screen.getByTestId('date-time-wheels'), 'valueChange', CHANGE_EVENT, SELECTED_DATE)
   }
 
-  it('confirms the selected date', () => {
+  test('confirms the selected date', () => {
     render(<IosDateTimePicker {...props} />)
 
     selectDate()
@@ -40,7 +40,7 @@ describe('IosDateTimePicker', () => {
     expect(props.onConfirm).toHaveBeenCalledWith(SELECTED_DATE)
   })
 
-  it('discards the selection on Cancel', () => {
+  test('discards the selection on Cancel', () => {
     render(<IosDateTimePicker {...props} />)
 
     selectDate()
@@ -54,7 +54,7 @@ describe('IosDateTimePicker', () => {
 describe('AndroidDateTimePicker', () => {
   const getDialogOptions = () => jest.mocked(DateTimePickerAndroid.open).mock.calls[0][0]
 
-  it('confirms the selected date', () => {
+  test('confirms the selected date', () => {
     render(<AndroidDateTimePicker {...props} />)
 
     getDialogOptions().onValueChange?.(CHANGE_EVENT, SELECTED_DATE)
@@ -62,7 +62,7 @@ describe('AndroidDateTimePicker', () => {
     expect(props.onConfirm).toHaveBeenCalledWith(SELECTED_DATE)
   })
 
-  it('cancels when the dialog is dismissed', () => {
+  test('cancels when the dialog is dismissed', () => {
     render(<AndroidDateTimePicker {...props} />)
 
     getDialogOptions().onDismiss?.()
@@ -70,7 +70,7 @@ describe('AndroidDateTimePicker', () => {
     expect(props.onCancel).toHaveBeenCalledTimes(1)
   })
 
-  it('cancels when the dialog cannot open', () => {
+  test('cancels when the dialog cannot open', () => {
     render(<AndroidDateTimePicker {...props} />)
 
     getDialogOptions().onError?.(new Error('no current activity'))
@@ -78,7 +78,7 @@ describe('AndroidDateTimePicker', () => {
     expect(props.onCancel).toHaveBeenCalledTimes(1)
   })
 
-  it('does not reopen the dialog on a re-render', () => {
+  test('does not reopen the dialog on a re-render', () => {
     render(<AndroidDateTimePicker {...props} />)
 
     screen.rerender(<AndroidDateTimePicker {...props} value={SELECTED_DATE} onCancel={jest.fn()} />)

@@ -16,14 +16,14 @@ jest.mock('@react-native-documents/picker', () => ({
 
 beforeEach(() => jest.clearAllMocks())
 
-it('returns the name, type and size of the picked file', async () => {
+test('returns the name, type and size of the picked file', async () => {
   expect(await documentPicker.pickDocument()).toMatchObject({
     status: 'picked',
     file: { name: 'Vaccines.pdf', mimeType: 'application/pdf', sizeBytes: 4096 },
   })
 })
 
-it('moves the local copy, not the original', async () => {
+test('moves the local copy, not the original', async () => {
   await documentPicker.pickDocument()
 
   expect(FileSystem.mv).toHaveBeenCalledWith(
@@ -32,13 +32,13 @@ it('moves the local copy, not the original', async () => {
   )
 })
 
-it('offers only the types that the API accepts', async () => {
+test('offers only the types that the API accepts', async () => {
   await documentPicker.pickDocument()
 
   expect(pick).toHaveBeenCalledWith({ type: ['com.adobe.pdf', 'public.jpeg', 'public.png'] })
 })
 
-it.each([
+test.each([
   ['cancelled', 'OPERATION_CANCELED'],
   ['error', 'UNABLE_TO_OPEN_FILE_TYPE'],
 ])('returns %s for the error code %s', async (status, code) => {
@@ -47,7 +47,7 @@ it.each([
   expect(await documentPicker.pickImageFile()).toEqual({ status })
 })
 
-it('returns error when the file cannot be copied', async () => {
+test('returns error when the file cannot be copied', async () => {
   jest
     .mocked(keepLocalCopy)
     .mockResolvedValueOnce([

@@ -9,13 +9,13 @@ const PHOTO = createPickedFile({ uri: 'file:///cache/user-files/a.jpg' })
 
 beforeEach(() => jest.clearAllMocks())
 
-it('copies a new file out of the cache', async () => {
+test('copies a new file out of the cache', async () => {
   await draftFiles.setFiles([PHOTO])
 
   expect(FileSystem.cp).toHaveBeenCalledWith(PHOTO.uri, '/documents/draft-files/a.jpg')
 })
 
-it('does not copy a file twice', async () => {
+test('does not copy a file twice', async () => {
   jest.mocked(FileSystem.ls).mockResolvedValueOnce(['a.jpg'])
 
   await draftFiles.setFiles([PHOTO])
@@ -23,7 +23,7 @@ it('does not copy a file twice', async () => {
   expect(FileSystem.cp).not.toHaveBeenCalled()
 })
 
-it('deletes only the copies of removed files', async () => {
+test('deletes only the copies of removed files', async () => {
   jest.mocked(FileSystem.ls).mockResolvedValueOnce(['a.jpg', 'b.jpg'])
 
   await draftFiles.setFiles([PHOTO])
@@ -31,13 +31,13 @@ it('deletes only the copies of removed files', async () => {
   expect(jest.mocked(FileSystem.unlink).mock.calls).toEqual([['/documents/draft-files/b.jpg']])
 })
 
-it('resolves when a copy cannot be written', async () => {
+test('resolves when a copy cannot be written', async () => {
   jest.mocked(FileSystem.cp).mockRejectedValueOnce(new Error('ENOSPC'))
 
   await expect(draftFiles.setFiles([PHOTO])).resolves.toBeUndefined()
 })
 
-it("finds a copy after the app's directories have moved", () => {
+test("finds a copy after the app's directories have moved", () => {
   const copy = draftFiles.getCopy({ ...PHOTO, uri: 'file:///old/documents/draft-files/a.jpg' })
 
   expect(copy.formDataPart).toMatchObject({ uri: 'file:///documents/draft-files/a.jpg' })

@@ -23,7 +23,7 @@ beforeAll(() => {
 
 beforeEach(() => jest.clearAllMocks())
 
-it('shows the file that it wrote', async () => {
+test('shows the file that it wrote', async () => {
   await fileViewer.openPdf(PDF)
 
   const [path] = jest.mocked(FileSystem.writeFile).mock.calls[0]
@@ -34,37 +34,37 @@ it('shows the file that it wrote', async () => {
   })
 })
 
-it('writes the content without the data URL prefix', async () => {
+test('writes the content without the data URL prefix', async () => {
   await fileViewer.openPdf(PDF)
 
   expect(FileSystem.writeFile).toHaveBeenCalledWith(expect.any(String), PDF_BASE64, 'base64')
 })
 
-it('returns false when the device has no PDF viewer', async () => {
+test('returns false when the device has no PDF viewer', async () => {
   jest.mocked(viewDocument).mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' })
 
   expect(await fileViewer.openPdf(PDF)).toBe(false)
 })
 
-it('deletes a picked file by its decoded path', async () => {
+test('deletes a picked file by its decoded path', async () => {
   await fileViewer.deleteFile(createPickedFile({ uri: 'file:///app%20cache/photo.jpg' }))
 
   expect(FileSystem.unlink).toHaveBeenCalledWith('/app cache/photo.jpg')
 })
 
-it('ignores a picked file that no longer exists', async () => {
+test('ignores a picked file that no longer exists', async () => {
   jest.mocked(FileSystem.unlink).mockRejectedValueOnce(new Error('ENOENT'))
 
   await expect(fileViewer.deleteFile(createPickedFile())).resolves.toBeUndefined()
 })
 
-it('deletes the user files directory on clearFiles', async () => {
+test('deletes the user files directory on clearFiles', async () => {
   await fileViewer.clearFiles()
 
   expect(FileSystem.unlink).toHaveBeenCalledWith('/cache/user-files')
 })
 
-it('skips the deletion when no file was ever stored', async () => {
+test('skips the deletion when no file was ever stored', async () => {
   jest.mocked(FileSystem.exists).mockResolvedValueOnce(false)
 
   await fileViewer.clearFiles()

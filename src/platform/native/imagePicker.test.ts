@@ -17,7 +17,7 @@ jest.mock('react-native-permissions', () => jest.requireActual('react-native-per
 
 const ASSET = { uri: 'file:///tmp/a.jpg', fileName: 'a.jpg', type: 'image/jpeg', fileSize: 2048 }
 
-it('returns a camera photo as an uploadable file in the user files directory', async () => {
+test('returns a camera photo as an uploadable file in the user files directory', async () => {
   jest.mocked(launchCamera).mockResolvedValueOnce({ assets: [ASSET] })
 
   const result = await imagePicker.takePhoto()
@@ -35,13 +35,13 @@ it('returns a camera photo as an uploadable file in the user files directory', a
   })
 })
 
-it('returns denied when the camera permission is blocked', async () => {
+test('returns denied when the camera permission is blocked', async () => {
   jest.mocked(request).mockResolvedValueOnce('blocked')
 
   expect(await imagePicker.takePhoto()).toEqual({ status: 'denied' })
 })
 
-it.each([
+test.each([
   { fileName: 'a.jpg', type: 'image/jpg', name: 'a.jpg', mimeType: 'image/jpeg' },
   { fileName: 'a.HEIC', type: 'image/heic', name: 'a.jpg', mimeType: 'image/jpeg' },
   { fileName: 'a.png', type: 'image/png', name: 'a.png', mimeType: 'image/png' },
@@ -51,7 +51,7 @@ it.each([
   expect(await imagePicker.pickPhoto()).toMatchObject({ file: { name, mimeType } })
 })
 
-it.each<[string, ImagePickerResponse]>([
+test.each<[string, ImagePickerResponse]>([
   ['cancelled', { didCancel: true }],
   ['denied', { errorCode: 'permission' }],
   ['denied', { errorCode: 'camera_unavailable' }],
@@ -63,7 +63,7 @@ it.each<[string, ImagePickerResponse]>([
   expect(await imagePicker.takePhoto()).toEqual({ status })
 })
 
-it('returns error when the photo cannot be stored', async () => {
+test('returns error when the photo cannot be stored', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValueOnce({ assets: [ASSET] })
   jest.mocked(FileSystem.mv).mockRejectedValueOnce(new Error('ENOSPC'))
 

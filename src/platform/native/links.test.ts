@@ -9,17 +9,17 @@ beforeEach(() => {
   jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction', activityType: undefined })
 })
 
-it('returns true when an app opens the URL', async () => {
+test('returns true when an app opens the URL', async () => {
   expect(await links.openUrl('tel:+15035550100')).toBe(true)
 })
 
-it('returns false when no app handles the URL', async () => {
+test('returns false when no app handles the URL', async () => {
   jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No Activity found'))
 
   expect(await links.openUrl(CALENDAR_URL)).toBe(false)
 })
 
-it.each([
+test.each([
   ['ios', 'https://maps.apple.com/?q=5th%20%26%20Main'],
   ['android', 'geo:0,0?q=5th%20%26%20Main'],
 ] as const)('opens the %s map app with the encoded address', async (platform, expectedUrl) => {
@@ -30,7 +30,7 @@ it.each([
   expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl)
 })
 
-it.each([
+test.each([
   ['ios', { url: CALENDAR_URL }],
   ['android', { message: CALENDAR_URL }],
 ] as const)('shares the URL in the field that %s reads', async (platform, expectedContent) => {

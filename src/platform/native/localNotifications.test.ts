@@ -26,7 +26,7 @@ beforeEach(() => {
   })
 })
 
-it('attaches the target to a displayed notification', async () => {
+test('attaches the target to a displayed notification', async () => {
   await showNotification(MESSAGE)
 
   expect(notifee.displayNotification).toHaveBeenLastCalledWith(
@@ -34,7 +34,7 @@ it('attaches the target to a displayed notification', async () => {
   )
 })
 
-it.each([
+test.each([
   ['ios', { title: 'Arts & Crafts', body: 'Ages <6' }],
   ['android', { title: 'Arts &amp; Crafts', body: 'Ages &lt;6' }],
 ] as const)('displays markup characters as text on %s', async (platform, expectedText) => {
@@ -47,7 +47,7 @@ it.each([
   )
 })
 
-it('cancels reminders that are not in the new set', async () => {
+test('cancels reminders that are not in the new set', async () => {
   await replaceReminders([createReminder('yoga', 1), createReminder('swim', 2)])
 
   await replaceReminders([createReminder('swim', 2)])
@@ -55,13 +55,13 @@ it('cancels reminders that are not in the new set', async () => {
   expect([...scheduledIds]).toEqual(['swim'])
 })
 
-it('skips a reminder in the past', async () => {
+test('skips a reminder in the past', async () => {
   await replaceReminders([createReminder('yoga', -1), createReminder('swim', 2)])
 
   expect([...scheduledIds]).toEqual(['swim'])
 })
 
-it('schedules only the 50 earliest reminders', async () => {
+test('schedules only the 50 earliest reminders', async () => {
   const earliestIds = Array.from({ length: 50 }, (_, index) => `class-${index}`)
 
   await replaceReminders([
@@ -72,13 +72,13 @@ it('schedules only the 50 earliest reminders', async () => {
   expect([...scheduledIds]).toEqual(earliestIds)
 })
 
-it('clears the reminders of a replacement that is still in progress', async () => {
+test('clears the reminders of a replacement that is still in progress', async () => {
   await Promise.all([replaceReminders([createReminder('yoga', 1)]), clearNotifications()])
 
   expect([...scheduledIds]).toEqual([])
 })
 
-it('schedules reminders after an earlier replacement failed', async () => {
+test('schedules reminders after an earlier replacement failed', async () => {
   jest.mocked(notifee.createTriggerNotification).mockRejectedValueOnce(new Error('database full'))
   await replaceReminders([createReminder('yoga', 1)]).catch(() => undefined)
 

@@ -31,7 +31,7 @@ beforeEach(() => {
 })
 
 describe('permission', () => {
-  it('returns the same device token after a restart', async () => {
+  test('returns the same device token after a restart', async () => {
     mockPromptAnswer(AuthorizationStatus.AUTHORIZED)
     const installationStorage = createFakeStorage()
     const firstToken = await createPushService(installationStorage).register()
@@ -42,19 +42,19 @@ describe('permission', () => {
     expect(secondToken).toBe(firstToken)
   })
 
-  it('returns no token when the user refuses', async () => {
+  test('returns no token when the user refuses', async () => {
     mockPromptAnswer(AuthorizationStatus.DENIED)
 
     expect(await createPushService(createFakeStorage()).register()).toBeNull()
   })
 
-  it('is undetermined before the first prompt', async () => {
+  test('is undetermined before the first prompt', async () => {
     mockPromptAnswer(AuthorizationStatus.DENIED)
 
     expect(await createPushService(createFakeStorage()).getPermissionStatus()).toBe('undetermined')
   })
 
-  it('does not prompt again after a refusal', async () => {
+  test('does not prompt again after a refusal', async () => {
     mockPromptAnswer(AuthorizationStatus.DENIED)
     const pushService = createPushService(createFakeStorage())
     await pushService.register()
@@ -68,7 +68,7 @@ describe('permission', () => {
 describe('onMessage', () => {
   const message = { id: '1', title: 'Booked', body: 'Aqua Fit', target: PRESS.target }
 
-  it('receives an emitted message', () => {
+  test('receives an emitted message', () => {
     const pushService = createPushService(createFakeStorage())
     const listener = jest.fn()
     pushService.onMessage(listener)
@@ -78,7 +78,7 @@ describe('onMessage', () => {
     expect(listener).toHaveBeenCalledWith(message)
   })
 
-  it('receives nothing after unsubscribing', () => {
+  test('receives nothing after unsubscribing', () => {
     const pushService = createPushService(createFakeStorage())
     const listener = jest.fn()
     const unsubscribe = pushService.onMessage(listener)
@@ -93,7 +93,7 @@ describe('onMessage', () => {
 describe('onNotificationPress', () => {
   const listener = jest.fn()
 
-  it.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
+  test.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
     'receives the id and target of a press from %s',
     (source) => {
       createPushService(createFakeStorage()).onNotificationPress(listener)
@@ -104,7 +104,7 @@ describe('onNotificationPress', () => {
     },
   )
 
-  it('ignores a dismissed notification', () => {
+  test('ignores a dismissed notification', () => {
     createPushService(createFakeStorage()).onNotificationPress(listener)
 
     jest
@@ -114,7 +114,7 @@ describe('onNotificationPress', () => {
     expect(listener).not.toHaveBeenCalled()
   })
 
-  it('delivers a press made before any subscription exactly once', () => {
+  test('delivers a press made before any subscription exactly once', () => {
     const pushService = createPushService(createFakeStorage())
     jest.mocked(notifee.onBackgroundEvent).mock.lastCall?.[0](PRESS_EVENT)
 
@@ -124,7 +124,7 @@ describe('onNotificationPress', () => {
     expect(listener.mock.calls).toEqual([[PRESS]])
   })
 
-  it('receives the id and target of the notification that launched the app', async () => {
+  test('receives the id and target of the notification that launched the app', async () => {
     jest
       .mocked(notifee.getInitialNotification)
       .mockResolvedValue({ notification: NOTIFICATION, pressAction: { id: 'default' } })

@@ -46,14 +46,14 @@ beforeEach(() => {
 })
 
 describe('tokenStorage', () => {
-  it('returns the stored tokens after a restart', async () => {
+  test('returns the stored tokens after a restart', async () => {
     const installationStorage = createFakeStorage()
     await launchApp(installationStorage).tokenStorage.setTokens(TOKENS)
 
     expect(await launchApp(installationStorage).tokenStorage.getTokens()).toEqual(TOKENS)
   })
 
-  it('returns null after clearTokens', async () => {
+  test('returns null after clearTokens', async () => {
     const { tokenStorage } = launchApp()
     await tokenStorage.setTokens(TOKENS)
 
@@ -62,20 +62,20 @@ describe('tokenStorage', () => {
     expect(await tokenStorage.getTokens()).toBeNull()
   })
 
-  it('erases tokens left by a previous installation', async () => {
+  test('erases tokens left by a previous installation', async () => {
     await launchApp().tokenStorage.setTokens(TOKENS)
 
     expect(await launchApp().tokenStorage.getTokens()).toBeNull()
   })
 
-  it('withholds tokens of a previous installation when erasing them fails', async () => {
+  test('withholds tokens of a previous installation when erasing them fails', async () => {
     await launchApp().tokenStorage.setTokens(TOKENS)
     jest.mocked(resetGenericPassword).mockRejectedValueOnce(new Error('keychain locked'))
 
     expect(await launchApp().tokenStorage.getTokens()).toBeNull()
   })
 
-  it('binds the tokens to this device', async () => {
+  test('binds the tokens to this device', async () => {
     await launchApp().tokenStorage.setTokens(TOKENS)
 
     expect(jest.mocked(setGenericPassword).mock.lastCall?.[2]).toMatchObject({
@@ -83,13 +83,13 @@ describe('tokenStorage', () => {
     })
   })
 
-  it('returns null when the entry cannot be decrypted', async () => {
+  test('returns null when the entry cannot be decrypted', async () => {
     jest.mocked(getGenericPassword).mockRejectedValueOnce(new Error('E_CRYPTO_FAILED'))
 
     expect(await launchApp().tokenStorage.getTokens()).toBeNull()
   })
 
-  it('rejects when the keychain refuses the write', async () => {
+  test('rejects when the keychain refuses the write', async () => {
     jest.mocked(setGenericPassword).mockResolvedValueOnce(false)
 
     await expect(launchApp().tokenStorage.setTokens(TOKENS)).rejects.toThrow('returned false')
@@ -97,7 +97,7 @@ describe('tokenStorage', () => {
 })
 
 describe('encryptedStorage', () => {
-  it('returns a stored value', async () => {
+  test('returns a stored value', async () => {
     const { encryptedStorage } = launchApp()
 
     await encryptedStorage.setItem('roster', 'Ava')
@@ -105,7 +105,7 @@ describe('encryptedStorage', () => {
     expect(await encryptedStorage.getItem('roster')).toBe('Ava')
   })
 
-  it('returns null after removeItem', async () => {
+  test('returns null after removeItem', async () => {
     const { encryptedStorage } = launchApp()
     await encryptedStorage.setItem('roster', 'Ava')
 
@@ -114,7 +114,7 @@ describe('encryptedStorage', () => {
     expect(await encryptedStorage.getItem('roster')).toBeNull()
   })
 
-  it('creates one 32-character key for parallel first calls', async () => {
+  test('creates one 32-character key for parallel first calls', async () => {
     const { encryptedStorage } = launchApp()
 
     await Promise.all([encryptedStorage.getItem('roster'), encryptedStorage.getItem('marks')])
@@ -122,7 +122,7 @@ describe('encryptedStorage', () => {
     expect(getEncryptionKeys()).toEqual([expect.stringMatching(/^[0-9a-f]{32}$/)])
   })
 
-  it('reuses the key after a restart', async () => {
+  test('reuses the key after a restart', async () => {
     const installationStorage = createFakeStorage()
     await launchApp(installationStorage).encryptedStorage.getItem('roster')
 
@@ -132,7 +132,7 @@ describe('encryptedStorage', () => {
     expect(secondKey).toBe(firstKey)
   })
 
-  it('keeps the stored data when the keychain cannot be read', async () => {
+  test('keeps the stored data when the keychain cannot be read', async () => {
     jest.mocked(getGenericPassword).mockRejectedValueOnce(new Error('keychain locked'))
 
     await expect(launchApp().encryptedStorage.getItem('marks')).rejects.toThrow('keychain locked')
@@ -140,7 +140,7 @@ describe('encryptedStorage', () => {
     expect(deleteMMKV).not.toHaveBeenCalled()
   })
 
-  it('opens the store on the next call after a keychain error', async () => {
+  test('opens the store on the next call after a keychain error', async () => {
     const { encryptedStorage } = launchApp()
     jest.mocked(getGenericPassword).mockRejectedValueOnce(new Error('keychain locked'))
     await encryptedStorage.getItem('marks').catch(() => undefined)

@@ -71,12 +71,18 @@ test('Book is disabled offline', async () => {
   expect(screen.getByLabelText(/^Book: Power Cycle/)).toBeDisabled()
 })
 
-test('a started class is listed only on request', async () => {
+test('a started class is hidden by default', async () => {
   await renderSchedule({ availability: 'already_started' })
-  const toggle = await screen.findByText('Show 1 earlier class')
-  expect(screen.queryByText('Power Cycle')).toBeNull()
 
-  fireEvent.press(toggle)
+  await screen.findByText('Show 1 earlier class')
+
+  expect(screen.queryByText('Power Cycle')).toBeNull()
+})
+
+test('a started class is listed on request', async () => {
+  await renderSchedule({ availability: 'already_started' })
+
+  fireEvent.press(await screen.findByText('Show 1 earlier class'))
 
   expect(screen.getByText('Power Cycle')).toBeOnTheScreen()
 })

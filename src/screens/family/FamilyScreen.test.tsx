@@ -13,20 +13,20 @@ function openFamily(overrides: Partial<HouseholdResponse> = {}) {
 }
 
 describe('the household list', () => {
-  it('flags a child without an emergency contact', async () => {
+  test('flags a child without an emergency contact', async () => {
     await openFamily({ persons: [createPersonDetail({ hasEmergencyContact: false })] })
 
     expect(await screen.findByText('Needs an emergency contact')).toBeOnTheScreen()
   })
 
-  it('explains why a full household cannot add a person', async () => {
+  test('explains why a full household cannot add a person', async () => {
     await openFamily({ canAddPerson: false })
 
     expect(await screen.findByText(/Your membership is full/)).toBeOnTheScreen()
     expect(screen.queryByRole('button', { name: 'Add a person' })).toBeNull()
   })
 
-  it('shows the stored names when it is offline and has not loaded', async () => {
+  test('shows the stored names when it is offline and has not loaded', async () => {
     const app = await renderApp({ target: 'family' })
     await screen.findByRole('button', { name: 'Retry' })
 
@@ -43,7 +43,7 @@ describe('adding a person', () => {
     await fillField('First name', 'Theo')
   })
 
-  it('sends the date of birth as a calendar date', async () => {
+  test('sends the date of birth as a calendar date', async () => {
     const requests = mockResponse('POST /persons', createPersonDetail())
     await pickDate(/^Date of birth/, '2021-03-04')
 
@@ -59,7 +59,7 @@ describe('adding a person', () => {
     })
   })
 
-  it('asks before discarding what was typed', async () => {
+  test('asks before discarding what was typed', async () => {
     await pressButton('Back')
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen()
@@ -73,7 +73,7 @@ describe('removing a person', () => {
     await pressButton('Remove from household')
   })
 
-  it('returns to the household list', async () => {
+  test('returns to the household list', async () => {
     mockResponse('DELETE /persons/person-ava')
 
     await pressButton('Remove')
@@ -81,7 +81,7 @@ describe('removing a person', () => {
     expect(await screen.findByRole('button', { name: 'Add a person' })).toBeOnTheScreen()
   })
 
-  it('reports success when the person was already removed', async () => {
+  test('reports success when the person was already removed', async () => {
     mockRefusal('DELETE /persons/:id', 404, { code: 'not_found', message: 'Not found.' })
 
     await pressButton('Remove')
@@ -89,7 +89,7 @@ describe('removing a person', () => {
     expect(await screen.findByText('Removed')).toBeOnTheScreen()
   })
 
-  it('shows the reason for a refusal', async () => {
+  test('shows the reason for a refusal', async () => {
     const message = 'Ava is still signed up for Swim Lessons 3.'
     mockRefusal('DELETE /persons/:id', 409, { code: 'has_upcoming_registrations', message })
 
@@ -102,7 +102,7 @@ describe('removing a person', () => {
 describe('the booking permission', () => {
   beforeEach(() => openPerson({ canBookForDependents: false }))
 
-  it('is saved when its switch changes', async () => {
+  test('is saved when its switch changes', async () => {
     const requests = mockResponse('PUT /persons/:id/permissions')
 
     fireEvent(await screen.findByRole('switch'), 'valueChange', true)
@@ -110,7 +110,7 @@ describe('the booking permission', () => {
     await waitFor(() => expect(requests[0]?.body).toEqual({ canBookForDependents: true }))
   })
 
-  it('reverts when saving fails', async () => {
+  test('reverts when saving fails', async () => {
     mockRefusal('PUT /persons/:id/permissions', 403, { code: 'forbidden', message: 'No access.' })
 
     fireEvent(await screen.findByRole('switch'), 'valueChange', true)

@@ -41,7 +41,7 @@ describe('the follow-up sheet', () => {
     await pressButton(FOLLOW_UP_LABEL)
   })
 
-  it('sends a note without the unchanged status', async () => {
+  test('sends a note without the unchanged status', async () => {
     const requests = mockResponse('POST /incidents/:id/notes', createIncident())
     await fillField('Note', 'Called his father.')
 
@@ -51,7 +51,7 @@ describe('the follow-up sheet', () => {
     expect(requests[0].body).toEqual({ text: 'Called his father.', status: null })
   })
 
-  it('sends a status change without a note', async () => {
+  test('sends a status change without a note', async () => {
     const requests = mockResponse('POST /incidents/:id/notes', createIncident())
     fireEvent.press(await screen.findByRole('radio', { name: 'Closed' }))
 
@@ -61,7 +61,7 @@ describe('the follow-up sheet', () => {
     expect(requests[0].body).toEqual({ text: '', status: 'closed' })
   })
 
-  it('adds the saved note to the timeline', async () => {
+  test('adds the saved note to the timeline', async () => {
     const incident = createIncident({ notes: [createIncidentNote()] })
     mockResponse('POST /incidents/:id/notes', incident)
     mockResponse('GET /incidents/:id', incident)
@@ -72,13 +72,13 @@ describe('the follow-up sheet', () => {
     expect(await screen.findByText('Rosa Ortega')).toBeOnTheScreen()
   })
 
-  it('asks for a note or a new status', async () => {
+  test('asks for a note or a new status', async () => {
     await pressButton('Save')
 
     expect(await screen.findByText('Write a note or choose a new status.')).toBeOnTheScreen()
   })
 
-  it('keeps the note after a failed save', async () => {
+  test('keeps the note after a failed save', async () => {
     await fillField('Note', 'Called his father.')
 
     await pressButton('Save')
@@ -87,7 +87,7 @@ describe('the follow-up sheet', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Called his father.')
   })
 
-  it('asks before discarding a typed note', async () => {
+  test('asks before discarding a typed note', async () => {
     await fillField('Note', 'Called his father.')
 
     await pressButton('Close')

@@ -35,7 +35,7 @@ function scanCode(code = 'code-1') {
 describe('the camera', () => {
   const previousScan = { scannedAt: '2027-01-06T00:04:00Z', scannedByName: 'Rosa Ortega' }
 
-  it.each<[string, Partial<ScanResponse>, RegExp]>([
+  test.each<[string, Partial<ScanResponse>, RegExp]>([
     ['Admitted', { outcome: 'admitted' }, /Ava Whitfield/],
     ['Already scanned', { outcome: 'already_scanned', previousScan }, /6:04 PM · Rosa Ortega/],
     ['Cancelled', { outcome: 'cancelled' }, /no longer valid/],
@@ -51,7 +51,7 @@ describe('the camera', () => {
     expect(screen.getByText(expectedDetails)).toBeOnTheScreen()
   })
 
-  it('updates the count after an admission', async () => {
+  test('updates the count after an admission', async () => {
     mockResponse(SCAN_ROUTE, createScanResponse())
     await renderScanner()
     mockResponse('GET /scanner/events/:id', createScannerEvent({ admittedCount: 5 }))
@@ -61,7 +61,7 @@ describe('the camera', () => {
     expect(await screen.findByText('5 of 21 admitted')).toBeOnTheScreen()
   })
 
-  it('sends a repeatedly reported code once', async () => {
+  test('sends a repeatedly reported code once', async () => {
     const requests = mockResponse(SCAN_ROUTE, createScanResponse())
     await renderScanner()
     const camera = await screen.findByLabelText('Simulated scan')
@@ -73,7 +73,7 @@ describe('the camera', () => {
     expect(requests).toHaveLength(1)
   })
 
-  it('removes the previous result while the next ticket is checked', async () => {
+  test('removes the previous result while the next ticket is checked', async () => {
     mockResponse(SCAN_ROUTE, createScanResponse())
     await renderScanner()
     await scanCode()
@@ -86,7 +86,7 @@ describe('the camera', () => {
     expect(screen.queryByText('Admitted')).toBeNull()
   })
 
-  it('retries a failed scan with the same idempotency key', async () => {
+  test('retries a failed scan with the same idempotency key', async () => {
     const failedRequests = mockRoute(SCAN_ROUTE, () => new HttpResponse(null, { status: 500 }))
     await renderScanner()
     await scanCode()
@@ -100,7 +100,7 @@ describe('the camera', () => {
     expect(retries[0].headers.get('Idempotency-Key')).toBe(expectedKey)
   })
 
-  it('is paused offline', async () => {
+  test('is paused offline', async () => {
     const app = await renderScanner()
 
     app.setOnline(false)
@@ -109,7 +109,7 @@ describe('the camera', () => {
     expect(screen.queryByLabelText('Simulated scan')).toBeNull()
   })
 
-  it('starts after its permission is granted in the system settings', async () => {
+  test('starts after its permission is granted in the system settings', async () => {
     await renderScanner('denied')
     await pressButton('Open settings')
 
@@ -127,7 +127,7 @@ describe('the search by name', () => {
     return { app, requests }
   }
 
-  it('admits a person when the camera is denied', async () => {
+  test('admits a person when the camera is denied', async () => {
     const requests = mockResponse(SCAN_ROUTE, createScanResponse())
     mockResponse(TICKETS_ROUTE, createPage([createScannerTicket()]))
     await renderScanner('denied')
@@ -138,7 +138,7 @@ describe('the search by name', () => {
     expect(requests[0].body).toEqual({ code: 'code-1' })
   })
 
-  it('sends the typed name', async () => {
+  test('sends the typed name', async () => {
     const { requests } = await openSearch([])
 
     await fillField("Ticket holder's name", ' Núñez ')
@@ -147,20 +147,20 @@ describe('the search by name', () => {
     expect(requests.at(-1)?.url.searchParams.get('search')).toBe('Núñez')
   })
 
-  it('shows the admission time instead of the button for a used ticket', async () => {
+  test('shows the admission time instead of the button for a used ticket', async () => {
     await openSearch([createScannerTicket({ scannedAt: '2027-01-06T00:04:00Z' })])
 
     await screen.findByText('Admitted 6:04 PM')
     expect(screen.queryByText('Admit')).toBeNull()
   })
 
-  it('says so when the event has no tickets', async () => {
+  test('says so when the event has no tickets', async () => {
     await openSearch([])
 
     expect(await screen.findByText('No one has a ticket for this event.')).toBeOnTheScreen()
   })
 
-  it('cannot admit offline', async () => {
+  test('cannot admit offline', async () => {
     const { app } = await openSearch([createScannerTicket()])
     const button = await screen.findByRole('button', { name: 'Admit Ava Whitfield' })
 

@@ -15,13 +15,13 @@ async function openPickups(contacts: ContactResponse[]) {
   return app
 }
 
-it('does not list an emergency-only contact as a pickup', async () => {
+test('does not list an emergency-only contact as a pickup', async () => {
   await openPickups([createContact({ isPickup: false })])
 
   expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen()
 })
 
-it('calls a contact', async () => {
+test('calls a contact', async () => {
   const { services } = await openPickups([createContact()])
 
   await pressButton('Call June Okafor')
@@ -29,7 +29,7 @@ it('calls a contact', async () => {
   expect(services.links.openUrl).toHaveBeenCalledWith('tel:+13125550142')
 })
 
-it('adds a pickup for a sibling in the same request', async () => {
+test('adds a pickup for a sibling in the same request', async () => {
   const requests = mockResponse('POST /persons/person-ava/contacts', createContact())
   await openPickups([])
   await pressButton('Add a contact')
@@ -44,7 +44,7 @@ it('adds a pickup for a sibling in the same request', async () => {
   expect(requests[0].body).toMatchObject({ isPickup: true, otherPersonIds: [theo.id] })
 })
 
-it('removes a shared contact for the siblings that the confirmation names', async () => {
+test('removes a shared contact for the siblings that the confirmation names', async () => {
   const requests = mockResponse('DELETE /contacts/contact-june')
   await openPickups([createContact({ otherPersonIds: [theo.id] })])
   await pressButton('Edit June Okafor')

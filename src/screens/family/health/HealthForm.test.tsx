@@ -11,7 +11,7 @@ beforeEach(() => {
   requests = mockResponse('PATCH /persons/:id/health', createHealthRecord())
 })
 
-it('refuses an allergy of 501 characters', async () => {
+test('refuses an allergy of 501 characters', async () => {
   await openPerson()
   await pressButton(/^Allergies/)
   await fillField('Allergy 1', 'x'.repeat(501))
@@ -23,7 +23,7 @@ it('refuses an allergy of 501 characters', async () => {
   expect(requests).toEqual([])
 })
 
-it('accepts 500 code points that are longer in UTF-16', async () => {
+test('accepts 500 code points that are longer in UTF-16', async () => {
   await openPerson()
   await pressButton(/^Conditions/)
   await fillField('Conditions and care notes', '🥜'.repeat(500))
@@ -34,7 +34,7 @@ it('accepts 500 code points that are longer in UTF-16', async () => {
   expect(requests[0].body).toEqual({ conditions: '🥜'.repeat(500) })
 })
 
-it('sends the list without removed and blank rows', async () => {
+test('sends the list without removed and blank rows', async () => {
   await openPerson({ health: createHealthRecord({ allergies: ['Peanuts', 'Bee stings'] }) })
   await pressButton(/^Allergies/)
   await pressButton('Remove allergy 1')
@@ -46,7 +46,7 @@ it('sends the list without removed and blank rows', async () => {
   expect(requests[0].body).toEqual({ allergies: ['Bee stings'] })
 })
 
-it('shows an allergy that was added after the person was loaded', async () => {
+test('shows an allergy that was added after the person was loaded', async () => {
   await openPerson()
   await screen.findByText('Allergies')
   const health = createHealthRecord({ allergies: ['Penicillin'] })
@@ -57,7 +57,7 @@ it('shows an allergy that was added after the person was loaded', async () => {
   expect(await screen.findByDisplayValue('Penicillin')).toBeOnTheScreen()
 })
 
-it('requires the name of a medication that has a dose', async () => {
+test('requires the name of a medication that has a dose', async () => {
   await openPerson()
   await pressButton(/^Medications/)
   await fillField('Dose', '2 puffs')
@@ -67,7 +67,7 @@ it('requires the name of a medication that has a dose', async () => {
   expect(await screen.findByText('This field is required.')).toBeOnTheScreen()
 })
 
-it('disables saving while offline', async () => {
+test('disables saving while offline', async () => {
   const app = await openPerson()
   await pressButton(/^Conditions/)
 
@@ -76,7 +76,7 @@ it('disables saving while offline', async () => {
   expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled()
 })
 
-it('writes no health data to unencrypted storage', async () => {
+test('writes no health data to unencrypted storage', async () => {
   const app = await openPerson({ health: createHealthRecord({ allergies: ['Peanuts'] }) })
   await pressButton(/^Conditions/)
   await fillField('Conditions and care notes', 'Asthma')

@@ -5,18 +5,12 @@ import { createImmunization } from '../../../testing/factories/family'
 import { createPickedFile, type FakePlatformServices } from '../../../testing/fakePlatformServices'
 import { mockPendingResponse, mockRefusal, mockResponse, mockRoute } from '../../../testing/mockApi'
 import { openPerson } from '../../../testing/familyScreens'
-import { fillField, pickDate, pressButton } from '../../../testing/interactions'
+import { attachPhoto, fillField, pickDate, pressButton } from '../../../testing/interactions'
 
 const UPLOAD = { url: '/uploads/upload-1' }
 
 describe('a new record', () => {
   let services: FakePlatformServices
-
-  async function attachPhoto() {
-    services.imagePicker.takePhoto.mockResolvedValue({ status: 'picked', file: createPickedFile() })
-    await pressButton('Camera')
-    await screen.findByText('photo.jpg')
-  }
 
   beforeEach(async () => {
     services = (await openPerson()).services
@@ -26,7 +20,7 @@ describe('a new record', () => {
     await pickDate(/^Date given/, '2022-05-09')
   })
 
-  it('falls back to the file picker when the camera is denied', async () => {
+  test('falls back to the file picker when the camera is denied', async () => {
     const file = createPickedFile({ name: 'card.pdf', mimeType: 'application/pdf' })
     services.imagePicker.takePhoto.mockResolvedValue({ status: 'denied' })
     services.documentPicker.pickDocument.mockResolvedValue({ status: 'picked', file })
@@ -36,7 +30,7 @@ describe('a new record', () => {
     expect(await screen.findByText('card.pdf')).toBeOnTheScreen()
   })
 
-  it('refuses a file over 10 MB when it is picked', async () => {
+  test('refuses a file over 10 MB when it is picked', async () => {
     const file = createPickedFile({ sizeBytes: 10 * 1024 * 1024 + 1 })
     services.documentPicker.pickDocument.mockResolvedValue({ status: 'picked', file })
 
@@ -45,28 +39,28 @@ describe('a new record', () => {
     expect(await screen.findByText(/That file is too large/)).toBeOnTheScreen()
   })
 
-  it('shows progress while the file uploads', async () => {
+  test('shows progress while the file uploads', async () => {
     mockPendingResponse('POST /uploads')
-    await attachPhoto()
+    await attachPhoto(services)
 
     await pressButton('Save')
 
     expect(await screen.findByRole('progressbar', { name: /^Uploading/ })).toBeOnTheScreen()
   })
 
-  it('shows the reason when the server refuses the file', async () => {
+  test('shows the reason when the server refuses the file', async () => {
     const message = 'Choose a JPEG, PNG or PDF file.'
     mockRefusal('POST /uploads', 415, { code: 'unsupported_file_type', message })
-    await attachPhoto()
+    await attachPhoto(services)
 
     await pressButton('Save')
 
     expect(await screen.findByText(message)).toBeOnTheScreen()
   })
 
-  it('keeps the form for a retry after a failed upload', async () => {
+  test('keeps the form for a retry after a failed upload', async () => {
     const requests = mockResponse('POST /persons/:id/immunizations', createImmunization())
-    await attachPhoto()
+    await attachPhoto(services)
     await pressButton('Save')
     await screen.findByRole('button', { name: 'Retry', busy: false })
     mockResponse('POST /uploads', UPLOAD)
@@ -77,10 +71,10 @@ describe('a new record', () => {
     expect(requests[0].body).toEqual({ vaccine: 'MMR', date: '2022-05-09', fileUrl: UPLOAD.url })
   })
 
-  it('deletes the picked file after saving', async () => {
+  test('deletes the picked file after saving', async () => {
     mockResponse('POST /uploads', UPLOAD)
     mockResponse('POST /persons/:id/immunizations', createImmunization())
-    await attachPhoto()
+    await attachPhoto(services)
 
     await pressButton('Save')
 
@@ -89,8 +83,8 @@ describe('a new record', () => {
     )
   })
 
-  it('keeps the picked file after a failed save', async () => {
-    await attachPhoto()
+  test('keeps the picked file after a failed save', async () => {
+    await attachPhoto(services)
 
     await pressButton('Save')
 
@@ -98,25 +92,25 @@ describe('a new record', () => {
     expect(services.fileViewer.deleteFile).not.toHaveBeenCalled()
   })
 
-  it('deletes a picked file that is removed from the form', async () => {
-    await attachPhoto()
+  test('deletes a picked file that is removed from the form', async () => {
+    await attachPhoto(services)
 
     await pressButton('Remove photo.jpg')
 
     expect(services.fileViewer.deleteFile).toHaveBeenCalledWith(createPickedFile())
   })
 
-  it('opens the picked photo full screen', async () => {
-    await attachPhoto()
+  test('opens the picked photo full screen', async () => {
+    await attachPhoto(services)
 
     await pressButton('View photo.jpg')
 
     expect(await screen.findByRole('img', { name: 'photo.jpg' })).toBeOnTheScreen()
   })
 
-  it('does not upload the file again when only saving the record failed', async () => {
+  test('does not upload the file again when only saving the record failed', async () => {
     const uploads = mockResponse('POST /uploads', UPLOAD)
-    await attachPhoto()
+    await attachPhoto(services)
     await pressButton('Save')
     await screen.findByRole('button', { name: 'Retry', busy: false })
     mockResponse('POST /persons/:id/immunizations', createImmunization())
@@ -139,7 +133,7 @@ describe('a record with a stored PDF', () => {
     await pressButton(/^MMR/)
   })
 
-  it('downloads the file and opens it in the viewer', async () => {
+  test('downloads the file and opens it in the viewer', async () => {
     const downloads = mockRoute(`GET ${fileUrl}`, () => HttpResponse.text('%PDF-'))
 
     await pressButton('View PDF document')
@@ -148,7 +142,7 @@ describe('a record with a stored PDF', () => {
     expect(downloads).toHaveLength(1)
   })
 
-  it('keeps the file when it is saved', async () => {
+  test('keeps the file when it is saved', async () => {
     const requests = mockResponse('PUT /immunizations/:id', createImmunization())
 
     await pressButton('Save')

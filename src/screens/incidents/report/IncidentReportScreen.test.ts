@@ -5,7 +5,7 @@ import { endSession } from '../../../redux/session'
 import { createSession, createVolunteer } from '../../../testing/factories/attendance'
 import { createIncident, createStaffMember } from '../../../testing/factories/staff'
 import { createPickedFile } from '../../../testing/fakePlatformServices'
-import { fillField, pickDate, pressButton } from '../../../testing/interactions'
+import { attachPhoto, fillField, pickDate, pressButton } from '../../../testing/interactions'
 import { mockRefusal, mockResponse, mockRoute } from '../../../testing/mockApi'
 import { renderApp, restartApp } from '../../../testing/renderApp'
 import type { TestRuntime } from '../../../testing/runtime'
@@ -19,13 +19,6 @@ async function selectSession() {
 
 describe('a completed form', () => {
   let app: TestRuntime
-
-  async function attachPhoto() {
-    const file = createPickedFile()
-    app.services.imagePicker.takePhoto.mockResolvedValue({ status: 'picked', file })
-    await pressButton('Camera')
-    await screen.findByText(file.name)
-  }
 
   async function submitSuccessfully() {
     const requests = mockResponse('POST /incidents', createIncident())
@@ -49,7 +42,7 @@ describe('a completed form', () => {
     await fillField('What happened', DESCRIPTION)
   })
 
-  it("sends the time in the branch's zone", async () => {
+  test("sends the time in the branch's zone", async () => {
     await pickDate(/^Date/, '2026-07-01')
     await pressButton(/^Time/)
     fireEvent.changeText(screen.getByTestId('date-time-input'), '2026-07-01T16:20')
@@ -59,7 +52,7 @@ describe('a completed form', () => {
     expect(body).toMatchObject({ occurredAt: '2026-07-01T21:20:00.000Z' })
   })
 
-  it('sends the time in the zone of a session at another branch', async () => {
+  test('sends the time in the zone of a session at another branch', async () => {
     const session = createSession({
       startsAt: '2026-07-01T21:00:00.000Z',
       timezone: 'America/Denver',
@@ -73,33 +66,33 @@ describe('a completed form', () => {
     expect(body).toMatchObject({ occurredAt: session.startsAt })
   })
 
-  it('sends the URLs of its uploaded photos', async () => {
+  test('sends the URLs of its uploaded photos', async () => {
     mockResponse('POST /uploads', { url: '/uploads/upload-1' })
-    await attachPhoto()
+    await attachPhoto(app.services)
 
     const { body } = await submitSuccessfully()
 
     expect(body).toMatchObject({ photoUrls: ['/uploads/upload-1'] })
   })
 
-  it('deletes its picked photo once it is sent', async () => {
+  test('deletes its picked photo once it is sent', async () => {
     mockResponse('POST /uploads', { url: '/uploads/upload-1' })
-    await attachPhoto()
+    await attachPhoto(app.services)
 
     await submitSuccessfully()
 
     expect(app.services.fileViewer.deleteFile).toHaveBeenCalledWith(createPickedFile())
   })
 
-  it('explains a failed upload', async () => {
-    await attachPhoto()
+  test('explains a failed upload', async () => {
+    await attachPhoto(app.services)
 
     await pressButton('Submit report')
 
     expect(await screen.findByText(/A photo couldn't be sent/)).toBeOnTheScreen()
   })
 
-  it("shows the server's field error", async () => {
+  test("shows the server's field error", async () => {
     const fieldErrors = { occurredAt: "The time can't be in the future." }
     mockRefusal('POST /incidents', 422, { code: 'invalid_input', message: 'Invalid.', fieldErrors })
 
@@ -108,14 +101,14 @@ describe('a completed form', () => {
     expect(await screen.findByText(fieldErrors.occurredAt)).toBeOnTheScreen()
   })
 
-  it('cannot be submitted offline', () => {
+  test('cannot be submitted offline', () => {
     app.setOnline(false)
 
     expect(screen.getByRole('button', { name: 'Submit report' })).toBeDisabled()
   })
 
-  it('is restored with its photo after a restart', async () => {
-    await attachPhoto()
+  test('is restored with its photo after a restart', async () => {
+    await attachPhoto(app.services)
 
     await restartApp(app, 'incidents')
     await pressButton('Continue your report')
@@ -124,23 +117,23 @@ describe('a completed form', () => {
     expect(screen.getByText('photo.jpg')).toBeOnTheScreen()
   })
 
-  it('keeps the copy of its photo when the session expires', async () => {
-    await attachPhoto()
+  test('keeps the copy of its photo when the session expires', async () => {
+    await attachPhoto(app.services)
 
     await act(() => app.store.dispatch(endSession('expired')))
 
     expect(app.services.draftFiles.setFiles).toHaveBeenLastCalledWith([createPickedFile()])
   })
 
-  it('deletes the copy of its photo on sign-out', async () => {
-    await attachPhoto()
+  test('deletes the copy of its photo on sign-out', async () => {
+    await attachPhoto(app.services)
 
     await act(() => app.store.dispatch(endSession('signedOut')))
 
     expect(app.services.draftFiles.setFiles).toHaveBeenLastCalledWith([])
   })
 
-  it('is stored only in encrypted storage', async () => {
+  test('is stored only in encrypted storage', async () => {
     await app.persistor.flush()
 
     const { encryptedStorage, keyValueStorage } = app.services
@@ -148,7 +141,7 @@ describe('a completed form', () => {
     expect([...keyValueStorage.items.values()].join()).not.toContain(DESCRIPTION)
   })
 
-  it('repeats its idempotency key after a restart', async () => {
+  test('repeats its idempotency key after a restart', async () => {
     const firstRequest = await submitWithFailure()
     await restartApp(app, 'incidents/new')
 
@@ -157,7 +150,7 @@ describe('a completed form', () => {
     expect(headers.get('Idempotency-Key')).toBe(firstRequest.headers.get('Idempotency-Key'))
   })
 
-  it('repeats its idempotency key after an edit', async () => {
+  test('repeats its idempotency key after an edit', async () => {
     const firstRequest = await submitWithFailure()
     await fillField('What happened', 'Ben also hit his head.')
 
@@ -166,7 +159,7 @@ describe('a completed form', () => {
     expect(headers.get('Idempotency-Key')).toBe(firstRequest.headers.get('Idempotency-Key'))
   })
 
-  it('leaves no draft once it is sent', async () => {
+  test('leaves no draft once it is sent', async () => {
     await submitSuccessfully()
 
     await restartApp(app, 'incidents')
@@ -174,7 +167,7 @@ describe('a completed form', () => {
     expect(await screen.findByText('Report an incident')).toBeOnTheScreen()
   })
 
-  it('leaves no draft once it is discarded', async () => {
+  test('leaves no draft once it is discarded', async () => {
     await pressButton('Discard report')
     await pressButton('Discard')
 
@@ -190,7 +183,7 @@ describe("a volunteer's session field", () => {
     await renderApp({ me: createVolunteer(), target: 'incidents/new' })
   }
 
-  it('is required', async () => {
+  test('is required', async () => {
     await openForm()
 
     await pressButton('Submit report')
@@ -198,7 +191,7 @@ describe("a volunteer's session field", () => {
     expect(await screen.findByText('Choose the session where it happened.')).toBeOnTheScreen()
   })
 
-  it("fills an empty location with the session's room", async () => {
+  test("fills an empty location with the session's room", async () => {
     await openForm()
 
     await selectSession()
@@ -206,7 +199,7 @@ describe("a volunteer's session field", () => {
     expect(await screen.findByLabelText('Location')).toHaveDisplayValue('Teaching Pool')
   })
 
-  it('keeps a typed location', async () => {
+  test('keeps a typed location', async () => {
     await openForm()
     await fillField('Location', 'Locker room')
 
@@ -215,7 +208,7 @@ describe("a volunteer's session field", () => {
     expect(await screen.findByLabelText('Location')).toHaveDisplayValue('Locker room')
   })
 
-  it("moves the date to an earlier session's day", async () => {
+  test("moves the date to an earlier session's day", async () => {
     await openForm([createSession({ startsAt: '2026-07-01T21:00:00Z' })])
 
     await selectSession()
@@ -223,7 +216,7 @@ describe("a volunteer's session field", () => {
     expect(await screen.findByLabelText('Date, Jul 1, 2026')).toBeOnTheScreen()
   })
 
-  it('offers an event', async () => {
+  test('offers an event', async () => {
     await openForm([createSession({ title: 'Family Movie Night', hasRoster: false })])
 
     await pressButton(/^Session/)
@@ -231,7 +224,7 @@ describe("a volunteer's session field", () => {
     expect(await screen.findByText('Family Movie Night')).toBeOnTheScreen()
   })
 
-  it('offers no session of a later day', async () => {
+  test('offers no session of a later day', async () => {
     await openForm([createSession({ startsInHours: 48 })])
 
     await pressButton(/^Session/)
