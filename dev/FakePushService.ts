@@ -7,15 +7,15 @@ import type {
   Reminder,
 } from '../src/platform/PlatformServices'
 
-export const CANNED_MESSAGES: PushMessage[] = [
+const SAMPLE_MESSAGES: PushMessage[] = [
   {
-    id: 'canned-waitlist-promotion',
+    id: 'sample-waitlist-promotion',
     title: "You're in!",
     body: 'A spot opened in Power Cycle, and it is yours.',
     target: 'schedule/registrations',
   },
   {
-    id: 'canned-payment-receipt',
+    id: 'sample-payment-receipt',
     title: 'Payment received',
     body: 'Thank you. We received your payment of $45.00.',
     target: 'financials',
@@ -36,7 +36,7 @@ export class FakePushService implements PushService {
   onNotificationPress = this.presses.subscribe
   pressNotification = this.presses.emit
 
-  emitCannedMessages = () => CANNED_MESSAGES.forEach(this.emitMessage)
+  emitSampleMessages = () => SAMPLE_MESSAGES.forEach(this.emitMessage)
 
   register = async () => {
     if (this.permissionStatus === 'denied') {

@@ -14,7 +14,7 @@ export async function createRentalCourt(data: TestData, branch: DatabaseRecord) 
 }
 
 /** From the Rentals list, opens the slots of Court 2's next free day. */
-export async function openCourtSlots(app: Page): Promise<void> {
+async function openCourtSlots(app: Page): Promise<void> {
   await app.getByRole('button', { name: /^Court 2/ }).click()
   await app.getByRole('button', { name: /^Next free day/ }).click()
 }

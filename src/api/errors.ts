@@ -9,7 +9,7 @@ export type Refusal = ErrorResponse & { kind: 'refused'; status: number }
 
 export type ApiError = Refusal | { kind: 'offline' | 'timeout' | 'busy' | 'unexpected' }
 
-export function isApiError(error: unknown): error is ApiError {
+function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'kind' in error
 }
 

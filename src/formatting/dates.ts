@@ -26,7 +26,7 @@ const DATE_PATTERNS = {
   day: { en: 'D', es: 'D' },
 }
 
-export type DateStyle = keyof typeof DATE_PATTERNS
+type DateStyle = keyof typeof DATE_PATTERNS
 
 /** Formats a date of birth, a due date or any other date that has no zone. */
 export function formatCalendarDate(date: CalendarDate, style: DateStyle = 'medium'): string {

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './PlatformServices'
 
-export type EventChannel<Event> = {
+type EventChannel<Event> = {
   emit(event: Event): void
   subscribe(listener: (event: Event) => void): Unsubscribe
   hasListeners(): boolean

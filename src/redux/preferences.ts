@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { Language } from '../i18n'
 
 /** Belongs to the device, so it outlives a sign-out. */
-export type Preferences = {
+type Preferences = {
   appearance: 'system' | 'light' | 'dark'
   language: 'system' | Language
   areRemindersEnabled: boolean

@@ -17,7 +17,7 @@ type Responder = (request: RecordedRequest) => Response | Promise<Response>
 
 let isReachable = true
 
-export const mockServer = setupServer()
+const mockServer = setupServer()
 
 beforeAll(() => mockServer.listen({ onUnhandledRequest: 'error' }))
 afterAll(() => mockServer.close())

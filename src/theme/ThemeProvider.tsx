@@ -5,7 +5,7 @@ import { createPaperTheme } from './libraryThemes'
 import { darkTheme, lightTheme } from './themes'
 import { ThemeContext } from './useTheme'
 
-export type Appearance = 'system' | 'light' | 'dark'
+type Appearance = 'system' | 'light' | 'dark'
 
 type Props = { appearance?: Appearance; children: ReactNode }
 

@@ -3,7 +3,7 @@ export { InverseTheme } from './InverseTheme'
 export { createNavigationTheme } from './libraryThemes'
 export { LightTheme } from './LightTheme'
 export { MIN_TOUCH_TARGET, radii, shadows, spacing, TAB_BAR_HEIGHT } from './metrics'
-export { ThemeProvider, type Appearance } from './ThemeProvider'
+export { ThemeProvider } from './ThemeProvider'
 export type { Theme } from './themes'
 export {
   COMPACT_FONT_SCALE_LIMIT,

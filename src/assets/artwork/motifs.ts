@@ -1,7 +1,8 @@
+import type { Category } from '../../api/generated'
 import { palette } from '../../theme'
 
 /** SVG path data on a 350 × 120 canvas. The middle 72 points stay visible at every height. */
-export type Motif = {
+type Motif = {
   hue: { fill: string; tint: string }
   /** Thin translucent white lines. */
   lines?: string
@@ -103,9 +104,7 @@ const motifs = {
     lines: `M0 72L360 48${repeatPath(8, (index) => `M${6 + 45 * index} ${71.6 - 3 * index}l18 28l15 -30.2`)}`,
     dots: 'M0 22Q90 62 175 24Q262 56 350 12',
   },
-} satisfies Record<string, Motif>
-
-export type Category = keyof typeof motifs
+} satisfies Record<Category, Motif>
 
 /** Falls back to `community`, because a newer server may send a category that is not listed here. */
 export function resolveCategory(category: string): Category {

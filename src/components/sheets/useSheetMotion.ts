@@ -5,7 +5,7 @@ import { useLatestCallback } from '../core/useLatestCallback'
 const ENTRY_OFFSET = 320
 const DISMISS_DISTANCE = 80
 
-function slideToRest(translateY: Animated.Value) {
+function animateToOpenPosition(translateY: Animated.Value) {
   const animation = Animated.timing(translateY, {
     toValue: 0,
     duration: 220,
@@ -26,7 +26,7 @@ export function useSheetMotion(isMotionReduced: boolean, onClose: () => void) {
       onStartShouldSetPanResponder: () => true,
       onPanResponderMove: (_event, { dy }) => translateY.setValue(Math.max(0, dy)),
       onPanResponderEnd: (_event, { dy }) => {
-        slideToRest(translateY)
+        animateToOpenPosition(translateY)
         if (dy > DISMISS_DISTANCE) {
           closeSheet()
         }
@@ -35,7 +35,7 @@ export function useSheetMotion(isMotionReduced: boolean, onClose: () => void) {
   )
 
   useEffect(() => {
-    const animation = slideToRest(translateY)
+    const animation = animateToOpenPosition(translateY)
     return () => animation.stop()
   }, [translateY])
 

@@ -14,7 +14,7 @@ export type QueuedMark = {
 type QueuedSubmission = { sessionId: string; sessionTitle: string; submittedAt: string }
 
 /** `mark` is unset for a rejected submission. */
-export type Rejection = { sessionTitle: string; message: string; mark?: QueuedMark }
+type Rejection = { sessionTitle: string; message: string; mark?: QueuedMark }
 
 type QueueState = {
   marks: QueuedMark[]

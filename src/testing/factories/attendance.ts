@@ -6,7 +6,6 @@ import type {
   SessionResponse,
   UserResponse,
 } from '../../api/generated'
-import type { QueuedMark } from '../../redux/attendance/queue'
 import { createBranch, createMe } from './users'
 
 const HOUR_MS = 3_600_000
@@ -89,14 +88,5 @@ export function createSafetySheet(
       { id: 'contact-june', name: 'June Okafor', phone: '(312) 555-0142', relationship: 'Aunt' },
     ],
     ...overrides,
-  }
-}
-
-export function createQueuedMark(): QueuedMark {
-  const { sessionId, personId, mark, takenAt } = createAttendance()
-  return {
-    input: { clientId: 'client-1', sessionId, personId, mark, takenAt },
-    sessionTitle: 'Swim Lessons 3',
-    personName: 'Ava Whitfield',
   }
 }

@@ -1,6 +1,6 @@
 import type { SessionResponse } from '../../../api/generated'
 
-export type SheetAccess = 'open' | 'unassigned' | 'early' | 'expired'
+type SheetAccess = 'open' | 'unassigned' | 'early' | 'expired'
 
 export function getSheetAccess({ safetySheetWindow }: SessionResponse, now: number): SheetAccess {
   if (!safetySheetWindow) return 'unassigned'
