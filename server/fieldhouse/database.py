@@ -102,7 +102,7 @@ def import_models() -> None:
         import_module(f"fieldhouse.{path.parent.name}.models")
 
 
-def create_engine(database_url: str, **pool_options: Any) -> AsyncEngine:
+def create_engine(database_url: str, **engine_options: Any) -> AsyncEngine:
     """Create an asyncpg engine from a plain `postgresql://` URL."""
     url = make_url(database_url).set(drivername="postgresql+asyncpg")
     engine = create_async_engine(
@@ -112,7 +112,7 @@ def create_engine(database_url: str, **pool_options: Any) -> AsyncEngine:
         # Statement parameters hold personal data and must not appear in logged exceptions.
         hide_parameters=True,
         query_cache_size=COMPILED_STATEMENT_CACHE_SIZE,
-        **pool_options,
+        **engine_options,
     )
     event.listen(engine.sync_engine, "do_connect", _open_connection)
     return engine
