@@ -9,6 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.config import Settings
 
+_WRITE_METHODS = frozenset({"POST", "PUT", "PATCH", "DELETE"})
+
 
 async def get_settings(connection: HTTPConnection) -> Settings:
     settings: Settings = connection.app.state.settings
@@ -18,6 +20,8 @@ async def get_settings(connection: HTTPConnection) -> Settings:
 async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     """Yield the request's session; commit on success and roll back on an exception."""
     async with connection.app.state.session_factory() as session:
+        if connection.scope.get("method") in _WRITE_METHODS:
+            await connection.app.state.write_queue.acquire_connection(session)
         yield session
         await session.commit()
 

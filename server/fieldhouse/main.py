@@ -56,6 +56,7 @@ from fieldhouse.schemas import ErrorResponse
 from fieldhouse.staff_tasks.router import router as tasks_router
 from fieldhouse.tickets.router import router as scanner_router
 from fieldhouse.uploads.router import router as uploads_router
+from fieldhouse.write_queue import WriteQueue
 
 PUBLIC_ROUTERS: list[APIRouter] = [
     healthz_router,
@@ -128,6 +129,7 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
     app.state.engine = engine
     app.state.event_listener = event_listener
     app.state.session_factory = create_session_factory(engine)
+    app.state.write_queue = WriteQueue(timeout_seconds=POOL_TIMEOUT_SECONDS)
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)

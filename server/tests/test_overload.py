@@ -4,6 +4,7 @@ import asyncio
 from contextlib import AsyncExitStack, asynccontextmanager
 
 import pytest
+from fastapi import Request
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import func, select
 
@@ -128,6 +129,33 @@ async def test_exhausted_pool_returns_503(create_client, create_test_app, head, 
         response = await create_client(head, app=app).get("/me")
 
     assert response.status_code == 503
+
+
+async def test_write_that_gets_no_connection_in_time_returns_503(
+    create_client, create_test_app, head, monkeypatch
+):
+    monkeypatch.setattr(main, "POOL_TIMEOUT_SECONDS", 0.01)
+    app = create_test_app(database_pool_size=1)
+
+    async with app.state.engine.connect():
+        response = await create_client(head, app=app).post("/notifications/read")
+
+    assert response.status_code == 503
+
+
+async def test_read_gets_a_connection_before_earlier_queued_writes(create_test_app):
+    app = create_test_app(database_pool_size=1)
+    served_methods = []
+
+    @app.api_route("/query", methods=["GET", "POST"])
+    async def record_method(request: Request, request_session: DatabaseSession):
+        await request_session.execute(select(1))
+        served_methods.append(request.method)
+
+    async with AsyncClient(transport=ASGITransport(app), base_url="http://localhost") as client:
+        await asyncio.gather(*map(client.post, ["/query"] * 10), client.get("/query"))
+
+    assert served_methods[-5:] == ["POST"] * 5
 
 
 async def test_connection_lost_before_a_query_returns_503(disconnecting_client):
