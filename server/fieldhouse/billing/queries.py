@@ -14,6 +14,11 @@ from fieldhouse.errors import NotFoundError
 
 MAX_INVOICES_PER_PAYMENT = 100
 
+_SELECT_PAYMENTS = select(Payment).options(
+    joinedload(Payment.allocations).joinedload(PaymentAllocation.invoice),
+    joinedload(Payment.refunds),
+)
+
 
 @dataclass(frozen=True)
 class Balance:
@@ -36,14 +41,7 @@ def select_invoices(principal: Principal) -> Select[Invoice]:
 
 
 def select_payments(principal: Principal) -> Select[Payment]:
-    statement = (
-        select(Payment)
-        .where(Payment.household_id == principal.household_id)
-        .options(
-            selectinload(Payment.allocations).joinedload(PaymentAllocation.invoice),
-            selectinload(Payment.refunds),
-        )
-    )
+    statement = _SELECT_PAYMENTS.where(Payment.household_id == principal.household_id)
     if principal.is_household_head:
         return statement
     return statement.where(Payment.user_id == principal.user_id)
@@ -61,11 +59,12 @@ async def get_invoice(session: AsyncSession, principal: Principal, invoice_id: U
 
 
 async def get_payment(session: AsyncSession, principal: Principal, payment_id: UUID) -> Payment:
-    payment = await session.scalar(
+    payments = await session.scalars(
         select_payments(principal)
         .where(Payment.id == payment_id)
         .execution_options(populate_existing=True)
     )
+    payment = payments.unique().one_or_none()
     if payment is None:
         raise NotFoundError
     return payment

@@ -1,9 +1,9 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager, selectinload
+from sqlalchemy.orm import contains_eager, joinedload
 
 from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.branches.features import Feature
@@ -19,11 +19,13 @@ SELECT_LISTED_TERMS = (
     .join(Space.branch)
     .options(
         contains_eager(RentalTerms.space).contains_eager(Space.branch),
-        selectinload(RentalTerms.extras),
+        joinedload(RentalTerms.extras),
     )
     .where(RentalTerms.is_listed, Branch.features.contains([Feature.RENTALS]))
     .execution_options(populate_existing=True)
 )
+_SELECT_SPACE_TERMS = SELECT_LISTED_TERMS.where(RentalTerms.space_id == bindparam("space_id"))
+_SELECT_RENTALS = select(Rental).where(Rental.registration_id.in_(bindparam("registration_ids")))
 
 # An approved rental whose amount due on approval was not collected, for the branch to follow up.
 # The statement must join Rental, Registration and Invoice.
@@ -37,7 +39,8 @@ IS_APPROVAL_UNPAID = and_(
 
 async def get_listed_terms(session: AsyncSession, space_id: UUID) -> RentalTerms:
     """Return the terms of a space that is for rent, with its space, branch and extras loaded."""
-    terms = await session.scalar(SELECT_LISTED_TERMS.where(RentalTerms.space_id == space_id))
+    result = await session.scalars(_SELECT_SPACE_TERMS, {"space_id": space_id})
+    terms = result.unique().one_or_none()
     if terms is None:
         raise NotFoundError
     return terms
@@ -50,5 +53,5 @@ async def list_rentals(
     rental_ids = [item.id for item in registrations if item.offering.kind is OfferingKind.RENTAL]
     if not rental_ids:
         return {}
-    rentals = await session.scalars(select(Rental).where(Rental.registration_id.in_(rental_ids)))
+    rentals = await session.scalars(_SELECT_RENTALS, {"registration_ids": rental_ids})
     return {rental.registration_id: rental for rental in rentals}

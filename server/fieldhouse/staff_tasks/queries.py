@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import joinedload
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.errors import NotFoundError
@@ -25,7 +25,8 @@ async def fetch_task_page(
 
 
 async def get_own_task(session: AsyncSession, principal: Principal, task_id: UUID) -> Task:
-    task = await session.scalar(_select_own_tasks(principal).where(Task.id == task_id))
+    tasks = await session.scalars(_select_own_tasks(principal).where(Task.id == task_id))
+    task = tasks.unique().one_or_none()
     if task is None:
         raise NotFoundError
     return task
@@ -35,5 +36,5 @@ def _select_own_tasks(principal: Principal) -> Select[Task]:
     return (
         select(Task)
         .where(Task.assignee_id == principal.user_id)
-        .options(joinedload(Task.branch), selectinload(Task.items))
+        .options(joinedload(Task.branch), joinedload(Task.items))
     )

@@ -150,7 +150,7 @@ async def test_history_uses_fixed_statement_count(
     with record_statements() as statements:
         await client.get("/payments")
 
-    assert len(statements) == 4
+    assert len(statements) == 2
 
 
 async def test_desk_payment_pays_invoice(session, invoice):

@@ -64,13 +64,13 @@ async def test_list_filters_by_branch(client, session, branch, court):
 
 
 @pytest.mark.parametrize("space_count", [1, 5])
-async def test_list_runs_three_statements(client, create_rooms, record_statements, space_count):
+async def test_list_runs_two_statements(client, create_rooms, record_statements, space_count):
     await create_rooms(space_count)
 
     with record_statements() as statements:
         await client.get("/spaces")
 
-    assert len(statements) == 3
+    assert len(statements) == 2
 
 
 async def test_detail_explains_why_an_inactive_household_cannot_request(client, household, court):

@@ -34,7 +34,7 @@ async def test_list_omits_other_users_tasks(volunteer_client, task):
     assert await list_titles(volunteer_client) == []
 
 
-async def test_list_executes_three_statements(
+async def test_list_executes_two_statements(
     session, staff_client, staff, task, record_statements
 ):
     await create_task(session, staff, item_texts=["Main Gym"])
@@ -42,7 +42,7 @@ async def test_list_executes_three_statements(
     with record_statements() as statements:
         await list_titles(staff_client)
 
-    assert len(statements) == 3
+    assert len(statements) == 2
 
 
 @pytest.mark.parametrize(("seconds_past_due", "expected"), [(0, False), (1, True)])
