@@ -66,6 +66,7 @@ _RENTAL = {
     "headcount": 10,
     "paymentOption": "deposit",
     "expectedTotalCents": 8500,
+    "expectedDueOnApprovalCents": 2125,
     "cardId": "$card",
 }
 _CARD = {
