@@ -34,9 +34,7 @@ async def test_list_omits_other_users_tasks(volunteer_client, task):
     assert await list_titles(volunteer_client) == []
 
 
-async def test_list_executes_two_statements(
-    session, staff_client, staff, task, record_statements
-):
+async def test_list_executes_two_statements(session, staff_client, staff, task, record_statements):
     await create_task(session, staff, item_texts=["Main Gym"])
 
     with record_statements() as statements:

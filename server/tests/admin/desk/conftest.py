@@ -2,24 +2,12 @@ from datetime import timedelta
 
 import pytest
 
-from dev.factories.billing import create_card, create_card_payment, create_open_invoice
+from dev.factories.billing import create_card_payment
 from dev.factories.catalog import create_program, create_space
-from dev.factories.households import create_child
 from dev.factories.rentals import create_rental_request, create_rental_terms
 from fieldhouse.billing.desk_payments import record_desk_payment
 from fieldhouse.billing.models import PaymentMethod
 from fieldhouse.clock import get_current_time
-
-
-@pytest.fixture
-async def card(session, head):
-    return await create_card(session, head)
-
-
-@pytest.fixture
-async def invoice(session, head):
-    """An open invoice of $45.00."""
-    return await create_open_invoice(session, head)
 
 
 @pytest.fixture
@@ -32,16 +20,6 @@ async def cash_payment(session, invoice):
     return await record_desk_payment(
         session, invoices=[invoice], method=PaymentMethod.CASH, amount_cents=invoice.total_cents
     )
-
-
-@pytest.fixture
-async def ava(session, household):
-    return await create_child(session, household)
-
-
-@pytest.fixture
-async def theo(session, household):
-    return await create_child(session, household, first_name="Theo", age=5)
 
 
 @pytest.fixture
