@@ -5,7 +5,16 @@ import { useTranslation } from 'react-i18next'
 import { api, type IncidentStatus } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { useInfiniteList } from '../../api/useInfiniteList'
-import { Button, EmptyState, Header, HeaderTabs, Notice, QueryList, Screen } from '../../components'
+import {
+  Button,
+  EmptyState,
+  Header,
+  HeaderTabs,
+  Notice,
+  ListSkeleton,
+  QueryList,
+  Screen,
+} from '../../components'
 import { formatRelativeDay } from '../../formatting'
 import { useAppSelector } from '../../redux/hooks'
 import { INCIDENT_STATUSES } from './incidentOptions'
@@ -58,6 +67,7 @@ export function IncidentListScreen() {
       }>
       <QueryList
         query={query}
+        skeleton={<ListSkeleton leading="avatar" />}
         getItems={(incidents) => incidents}
         getKey={(incident) => incident.id}
         getSectionTitle={(incident) => formatRelativeDay(incident.occurredAt, incident.timezone)}

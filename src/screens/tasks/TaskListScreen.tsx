@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next'
 
 import { api, type TaskStatus } from '../../api/generated'
 import { useInfiniteList } from '../../api/useInfiniteList'
-import { EmptyState, Header, HeaderTabs, ListRow, QueryList, Screen } from '../../components'
+import {
+  EmptyState,
+  Header,
+  HeaderTabs,
+  ListRow,
+  ListSkeleton,
+  QueryList,
+  Screen,
+} from '../../components'
 import { formatRelativeDay, formatTime, joinDetails } from '../../formatting'
 import { formatItemProgress, listTaskTags } from './taskLabels'
 import { TaskProgressRing } from './TaskProgressRing'
@@ -31,6 +39,7 @@ export function TaskListScreen() {
       }>
       <QueryList
         query={query}
+        skeleton={<ListSkeleton leading="avatar" />}
         getItems={(tasks) => tasks}
         getKey={(task) => task.id}
         getSectionTitle={(task) => formatRelativeDay(task.dueAt, task.timezone)}
