@@ -1,0 +1,76 @@
+import type { Page } from '@playwright/test'
+
+import type { Scene } from '../Scene'
+import { signInAsSample } from '../setUps'
+import { closeSheet, openSheet, pressButton, waitForText } from '../steps'
+
+async function searchForMovie(page: Page): Promise<void> {
+  const response = page.waitForResponse(/search=Movie/)
+  await page.getByPlaceholder('Search events').fill('Movie')
+  await response
+}
+
+export const bookingScenes: Scene[] = [
+  {
+    name: 'classes',
+    setUp: signInAsSample('householdHead', 'book/classes'),
+    views: [
+      { name: 'list', route: 'Book', requestPath: /^\/classes$/ },
+      { name: 'filters', steps: [openSheet(/^Filters/)] },
+      { name: 'month', steps: [closeSheet, pressButton(/show month$/)] },
+    ],
+  },
+  {
+    name: 'class',
+    async setUp(data) {
+      const { branch, head } = await data.createFamily()
+      const { id } = await data.createRecord('create_class', {
+        branch,
+        space: await data.createRecord('create_space', { branch }),
+        description: 'Climbs and sprints set to music.',
+        instructor: 'Jamal King',
+        whatToBring: 'A full water bottle and a towel.',
+        minAge: 14,
+      })
+      return { user: head, target: `classes/${id}` }
+    },
+    views: [
+      { name: 'detail', route: 'ClassDetail', requestPath: /^\/classes\// },
+      { name: 'book', steps: [openSheet('Book')], requestPath: /\/eligibility$/ },
+      { name: 'booked', steps: [pressButton('Book for Dana'), waitForText('Your bookings')] },
+      { name: 'cancel', steps: [openSheet('Cancel booking')] },
+    ],
+  },
+  {
+    name: 'programs',
+    setUp: signInAsSample('householdHead', 'book/programs'),
+    views: [
+      { name: 'list', route: 'Book', requestPath: /^\/programs$/ },
+      { name: 'branch-filter', steps: [openSheet(/^Branch/)] },
+      { name: 'age-filter', steps: [closeSheet, openSheet('Age')] },
+      { name: 'category-filter', steps: [closeSheet, openSheet('Category')] },
+      { name: 'date-filter', steps: [closeSheet, openSheet('Dates')] },
+      {
+        name: 'detail',
+        route: 'ProgramDetail',
+        steps: [closeSheet, pressButton(/Winter Basketball/)],
+        requestPath: /^\/programs\//,
+      },
+    ],
+  },
+  {
+    name: 'events',
+    setUp: signInAsSample('householdHead', 'book/events'),
+    views: [
+      { name: 'list', route: 'Book', requestPath: /^\/events$/ },
+      { name: 'price-filter', steps: [openSheet('Price')] },
+      { name: 'search', steps: [closeSheet, pressButton('Search'), searchForMovie] },
+      {
+        name: 'detail',
+        route: 'EventDetail',
+        steps: [pressButton(/Family Movie Night/)],
+        requestPath: /^\/events\//,
+      },
+    ],
+  },
+]

@@ -1,0 +1,114 @@
+import { createRentalCourt } from '../../support/rentals'
+import type { Scene } from '../Scene'
+import { signInAsNewFamily, signInAsSample } from '../setUps'
+import {
+  closeSheet,
+  fillField,
+  openSheet,
+  pressButton,
+  pressControl,
+  waitForSheetToClose,
+  waitForText,
+} from '../steps'
+
+const signatureSteps = [
+  pressControl('checkbox', /I have read and agree/),
+  fillField(/^Your full name/, 'Dana Whitfield'),
+  pressButton('Sign'),
+]
+
+export const checkoutScenes: Scene[] = [
+  {
+    name: 'wizard',
+    setUp: signInAsNewFamily('book/programs'),
+    views: [
+      {
+        name: 'participants',
+        route: 'CheckoutStart',
+        steps: [pressButton(/Water Safety/), pressButton('Register')],
+        requestPath: /\/eligibility$/,
+      },
+      {
+        name: 'forms',
+        steps: [pressControl('checkbox', /^Ava/), pressButton('Next'), waitForText('Step 2 of 5')],
+      },
+      { name: 'form', steps: [openSheet(/^Participation waiver/)] },
+      { name: 'form-invalid', steps: [pressButton('Sign')] },
+      {
+        name: 'health',
+        steps: [
+          pressControl('radio', 'Yes'),
+          ...signatureSteps,
+          waitForText('How well can they swim'),
+          pressControl('radio', 'Can swim a length'),
+          ...signatureSteps,
+          waitForSheetToClose,
+          pressButton('Next'),
+        ],
+      },
+      {
+        name: 'review',
+        route: 'Checkout',
+        steps: [pressButton('Confirm'), waitForText('Step 4 of 5')],
+      },
+      { name: 'payment', steps: [pressButton('Continue to payment')] },
+      { name: 'confirmation', steps: [pressButton(/^Pay \$/), waitForText("You're in!")] },
+    ],
+  },
+  {
+    name: 'ticket-purchase',
+    setUp: signInAsNewFamily('book/events'),
+    views: [
+      {
+        name: 'quantities',
+        steps: [pressButton(/Family Movie Night/), pressButton('Buy tickets')],
+      },
+    ],
+  },
+  {
+    name: 'spaces',
+    setUp: signInAsSample('householdHead', 'book/rentals'),
+    views: [
+      { name: 'list', route: 'Book', requestPath: /^\/spaces$/ },
+      { name: 'branch-filter', steps: [openSheet(/^Branch/)] },
+      {
+        name: 'detail',
+        route: 'Space',
+        steps: [closeSheet, pressButton(/^Court 2/)],
+        requestPath: /^\/spaces\//,
+      },
+    ],
+  },
+  {
+    name: 'rental',
+    async setUp(data) {
+      const { branch, head } = await data.createFamily()
+      await data.createRecord('create_card', { user: head })
+      const { id } = await createRentalCourt(data, branch)
+      return { user: head, target: `spaces/${id}` }
+    },
+    views: [
+      { name: 'closed-day' },
+      {
+        name: 'slots',
+        steps: [
+          pressButton(/^Next free day/),
+          pressControl('checkbox', '2 PM'),
+          pressControl('checkbox', '3 PM'),
+        ],
+      },
+      { name: 'request', route: 'RentalRequest', steps: [pressButton('Continue')] },
+      { name: 'change-time', steps: [openSheet(/^Change/)] },
+      {
+        name: 'confirmation',
+        steps: [
+          closeSheet,
+          fillField(/^What's it for/, 'Pickup basketball'),
+          fillField(/^How many people/, '10'),
+          pressButton('Send request'),
+          waitForText('Request sent'),
+        ],
+      },
+    ],
+  },
+]

@@ -1,0 +1,39 @@
+import type { Scene } from '../Scene'
+import { signInAsNewFamily, signInAsSample } from '../setUps'
+import { closeSheet, goBack, openSheet, pressButton, pressControl } from '../steps'
+
+export const scheduleScenes: Scene[] = [
+  {
+    name: 'schedule',
+    setUp: signInAsSample('householdHead', 'schedule/schedule'),
+    views: [{ name: 'list', route: 'Schedule', requestPath: /^\/schedule$/ }],
+  },
+  {
+    name: 'registrations',
+    setUp: signInAsSample('householdHead', 'schedule/registrations'),
+    views: [
+      { name: 'upcoming', route: 'Schedule', requestPath: /^\/registrations$/ },
+      { name: 'offer', route: 'RegistrationDetail', steps: [pressButton(/Pottery for Kids/)] },
+      { name: 'program', steps: [goBack, pressButton(/Swim Lessons 3/)] },
+      { name: 'rental', steps: [goBack, pressButton(/Party Room.*Requested/)] },
+      { name: 'cancel', steps: [openSheet('Withdraw request')] },
+      { name: 'event', steps: [closeSheet, goBack, pressButton(/Family Movie Night/)] },
+      { name: 'tickets', route: 'Tickets', steps: [pressButton(/^Show \d tickets/)] },
+      { name: 'past', steps: [goBack, goBack, pressControl('radio', 'Past')] },
+    ],
+  },
+  {
+    name: 'tickets',
+    setUp: signInAsSample('householdHead', 'tickets'),
+    views: [{ name: 'upcoming', route: 'UpcomingTickets', requestPath: /^\/registrations$/ }],
+  },
+  {
+    name: 'calendar-sync',
+    setUp: signInAsNewFamily('calendar-sync'),
+    views: [
+      { name: 'off', route: 'CalendarSubscription', requestPath: /^\/calendar-subscription$/ },
+      { name: 'on', steps: [pressButton('Create my private link')] },
+      { name: 'revoke', steps: [openSheet(/^Turn off/)] },
+    ],
+  },
+]

@@ -1,0 +1,139 @@
+import type { Page } from '@playwright/test'
+
+import { createFamilyAtNoon } from '../../support/classes'
+import type { Scene } from '../Scene'
+import { signInAsSample } from '../setUps'
+import {
+  attachPhoto,
+  closeSheet,
+  fillField,
+  goBack,
+  openSheet,
+  pressButton,
+  pressControl,
+  waitForText,
+} from '../steps'
+
+function getSecondsPastHour(): number {
+  return Math.floor(Date.now() / 1000) % 3600
+}
+
+async function markFirstPersons(page: Page): Promise<void> {
+  for (const [index, name] of ['Present', 'Present', 'Late'].entries()) {
+    await page.getByRole('radio', { name }).nth(index).click()
+  }
+}
+
+async function scanUnknownCode(page: Page): Promise<void> {
+  await page.getByLabel('Simulated scan').fill('unknown')
+  await page.keyboard.press('Enter')
+}
+
+export const staffScenes: Scene[] = [
+  {
+    name: 'staff',
+    setUp: signInAsSample('staff', ''),
+    views: [{ name: 'home' }, { name: 'menu', steps: [pressButton('Open menu')] }],
+  },
+  {
+    name: 'attendance',
+    setUp: signInAsSample('staff', 'attendance'),
+    views: [{ name: 'sessions', route: 'Attendance', requestPath: /^\/sessions$/ }],
+  },
+  {
+    name: 'roster',
+    async setUp(data) {
+      const { branch, household, ava } = await createFamilyAtNoon(data)
+      const user = await data.createRecord('create_staff_user', { branch })
+      await data.createRecord('create_health_record', { person: ava, allergies: ['Peanuts'] })
+      await data.createRecord('create_contact', { person: ava })
+      const persons = [ava]
+      for (const name of ['Ben Castillo', 'Chloe Lin', 'Dev Patel', 'Eli Novak', 'Finn Doyle']) {
+        const [firstName, lastName] = name.split(' ')
+        persons.push(await data.createRecord('create_child', { household, firstName, lastName }))
+      }
+      const { id } = await data.createRecord('create_staffed_occurrence', {
+        branch,
+        assignees: [user],
+        persons,
+        startsIn: -getSecondsPastHour(),
+      })
+      return { user, target: `attendance/${id}` }
+    },
+    views: [
+      { name: 'unmarked', route: 'Roster', requestPath: /^\/sessions/ },
+      { name: 'marked', route: 'Roster', steps: [markFirstPersons] },
+      { name: 'submit', steps: [openSheet('Submit attendance')] },
+      {
+        name: 'safety-sheet',
+        route: 'SafetySheet',
+        steps: [closeSheet, pressButton(/^Ava Whitfield/)],
+      },
+      { name: 'pickup', steps: [openSheet('Record pickup')] },
+    ],
+  },
+  {
+    name: 'incidents',
+    setUp: signInAsSample('staff', 'incidents'),
+    views: [
+      { name: 'list', route: 'Incidents', requestPath: /^\/incidents$/ },
+      {
+        name: 'detail',
+        route: 'IncidentDetail',
+        steps: [pressButton(/Injury/)],
+        requestPath: /^\/incidents\//,
+      },
+      { name: 'follow-up', steps: [openSheet('Add note or change status')] },
+      {
+        name: 'report',
+        route: 'IncidentReport',
+        steps: [closeSheet, goBack, pressButton('Report an incident')],
+      },
+      { name: 'session', steps: [openSheet(/^Session/)] },
+      { name: 'photo', steps: [closeSheet, attachPhoto, openSheet('View photo.png')] },
+      {
+        name: 'discard',
+        steps: [closeSheet, fillField('Location', 'Pool deck'), openSheet('Discard report')],
+      },
+    ],
+  },
+  {
+    name: 'tasks',
+    setUp: signInAsSample('staff', 'tasks'),
+    views: [
+      { name: 'list', route: 'Tasks', requestPath: /^\/tasks$/ },
+      {
+        name: 'detail',
+        route: 'TaskDetail',
+        steps: [pressButton(/Restock the first aid kits/)],
+        requestPath: /^\/tasks\//,
+      },
+      { name: 'complete', steps: [openSheet('Mark complete')] },
+    ],
+  },
+  {
+    name: 'scanner',
+    async setUp(data) {
+      const { branch, ava } = await createFamilyAtNoon(data)
+      const offering = await data.createRecord('create_event', { branch, startsIn: 'PT0S' })
+      const registration = await data.createRecord('create_registration', {
+        offering,
+        persons: [ava],
+      })
+      await data.createRecord('create_ticket', { registration, person: ava })
+      return { user: await data.createRecord('create_staff_user', { branch }), target: 'scanner' }
+    },
+    views: [
+      { name: 'events', route: 'ScannerEvents', requestPath: /^\/scanner\/events$/ },
+      {
+        name: 'camera',
+        route: 'Scanner',
+        steps: [pressButton(/Family Movie Night/)],
+        requestPath: /^\/scanner\/events\//,
+      },
+      { name: 'refused', steps: [scanUnknownCode, waitForText('Not a ticket')] },
+      { name: 'search', steps: [pressControl('tab', 'Find by name')] },
+      { name: 'admitted', steps: [pressButton(/^Admit Ava/)] },
+    ],
+  },
+]

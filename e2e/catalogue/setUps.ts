@@ -1,0 +1,50 @@
+import type { DatabaseRecord, SampleAccount, TestData } from '../support/TestData'
+import type { Scene } from './Scene'
+
+const CHILD_NAMES = [
+  'Maximiliano',
+  'Anastasia-Rose',
+  'Bartholomew',
+  'Guadalupe',
+  'Wilhelmina',
+  'Jo',
+]
+
+/** For a scene that changes no data. */
+export function signInAsSample(account: SampleAccount, target: string): Scene['setUp'] {
+  return async (data) => ({ user: await data.getSampleUser(account), target })
+}
+
+/** For a scene that books from the sample catalog without changing a sample household. */
+export function signInAsNewFamily(target: string): Scene['setUp'] {
+  return async (data) => {
+    const { homeBranchId } = await data.getSampleUser('householdHead')
+    const { head } = await data.createFamily({ branchId: String(homeBranchId) })
+    await data.createRecord('create_card', { user: head })
+    return { user: head, target }
+  }
+}
+
+/** A member who lives alone and works at a new branch, so that every list is empty. */
+export function signInWithoutData(target: string): Scene['setUp'] {
+  return async (data) => {
+    const branch = await data.createRecord('create_branch', {})
+    return { user: await data.createRecord('create_staff_user', { branch }), target }
+  }
+}
+
+/** Creates a household of eight with long names, in a new branch. */
+export async function createLargeHousehold(data: TestData) {
+  const branch = await data.createRecord('create_branch', {})
+  const name = 'Montgomery-Fitzgerald de la Cruz'
+  const household = await data.createRecord('create_household', { branch, name })
+  const persons: DatabaseRecord[] = []
+  for (const firstName of ['María de los Ángeles', 'Christopher']) {
+    persons.push(await data.createRecord('create_person', { household, firstName }))
+  }
+  for (const firstName of CHILD_NAMES) {
+    persons.push(await data.createRecord('create_child', { household, firstName }))
+  }
+  const user = await data.createRecord('create_user', { person: persons[0] })
+  return { branch, persons, user }
+}

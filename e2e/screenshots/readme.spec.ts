@@ -1,0 +1,39 @@
+import { readFileSync } from 'node:fs'
+
+import { test } from '../catalogue/fixtures'
+import { scenes } from '../catalogue/scenes'
+
+/** Maps a scene's name to the name of its view in the strip. */
+const STRIP_VIEWS: Record<string, string> = {
+  home: 'member',
+  classes: 'list',
+  programs: 'list',
+  tickets: 'upcoming',
+  roster: 'marked',
+}
+
+const STRIP_STYLE = `
+  body { display: inline-flex; gap: 28px; margin: 0 }
+  img { width: 390px; border: 8px solid #2f3438; border-radius: 48px }`
+
+const getCapturePath = (sceneName: string) => `screenshots/readme/${sceneName}.png`
+
+test.describe.configure({ mode: 'serial' })
+
+for (const scene of scenes.filter(({ name }) => name in STRIP_VIEWS)) {
+  test(`readme ${scene.name}`, async ({ visitViews }) => {
+    for await (const { name, page } of visitViews(scene)) {
+      if (name !== STRIP_VIEWS[scene.name]) continue
+      await page.screenshot({ path: getCapturePath(scene.name) })
+      break
+    }
+  })
+}
+
+test('readme strip', async ({ page }) => {
+  const images = Object.keys(STRIP_VIEWS).map(
+    (name) => `<img src="data:image/png;base64,${readFileSync(getCapturePath(name), 'base64')}">`,
+  )
+  await page.setContent(`<!doctype html><style>${STRIP_STYLE}</style>${images.join('')}`)
+  await page.screenshot({ path: getCapturePath('screens'), fullPage: true, omitBackground: true })
+})
