@@ -33,7 +33,10 @@ export const staffScenes: Scene[] = [
   {
     name: 'staff',
     setUp: signInAsSample('staff', ''),
-    views: [{ name: 'home' }, { name: 'menu', steps: [pressButton('Open menu')] }],
+    views: [
+      { name: 'home', requestPath: /^\/me$/ },
+      { name: 'menu', steps: [pressButton('Open menu')] },
+    ],
   },
   {
     name: 'attendance',
