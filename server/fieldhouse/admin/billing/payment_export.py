@@ -40,7 +40,7 @@ from fieldhouse.billing.models import (
     RefundStatus,
 )
 from fieldhouse.branches.models import Branch
-from fieldhouse.clock import get_current_date
+from fieldhouse.clock import convert_local_time, get_current_date
 from fieldhouse.households.models import Household
 
 MAX_DAY_COUNT = 366
@@ -160,7 +160,7 @@ def _select_entries(
 
 
 def _get_day_start(day: date, branch: Branch) -> datetime:
-    return datetime.combine(day, time.min, ZoneInfo(branch.timezone))
+    return convert_local_time(day, time.min, branch.timezone)
 
 
 def _format_entry(entry: Row[*tuple[Any, ...]]) -> Sequence[object]:

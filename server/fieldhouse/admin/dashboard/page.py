@@ -1,7 +1,6 @@
 from collections.abc import Sequence
-from datetime import datetime, time, timedelta
+from datetime import time, timedelta
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, and_, exists, false, or_, select, true
 from sqlalchemy.orm import contains_eager, joinedload
@@ -12,7 +11,7 @@ from fieldhouse.admin.core.rendering import render_page
 from fieldhouse.admin.dashboard.queues import load_queues
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
-from fieldhouse.clock import get_current_date, get_current_time
+from fieldhouse.clock import convert_local_time, get_current_date, get_current_time
 from fieldhouse.households.models import Household, MembershipType
 from fieldhouse.registrations.occupancy import OFFERING_OCCUPANCY
 
@@ -37,11 +36,12 @@ async def render_dashboard(context: AdminContext) -> Response:
 
 def _match_today(branch: Branch) -> ColumnElement[bool]:
     today = get_current_date(branch.timezone)
-    day_start = datetime.combine(today, time.min, ZoneInfo(branch.timezone))
+    day_start = convert_local_time(today, time.min, branch.timezone)
+    day_end = convert_local_time(today + timedelta(days=1), time.min, branch.timezone)
     return and_(
         Offering.branch_id == branch.id,
         Occurrence.starts_at >= day_start,
-        Occurrence.starts_at < day_start + timedelta(days=1),
+        Occurrence.starts_at < day_end,
     )
 
 

@@ -6,7 +6,6 @@ from fieldhouse.admin.core.exports import ExportFormat, create_export_response
 from fieldhouse.admin.core.rendering import format_label, format_local_datetime
 from fieldhouse.admin.registrations.roster_loading import Roster, RosterRow
 from fieldhouse.catalog.models import Offering, OfferingKind
-from fieldhouse.clock import get_local_date
 
 Columns = dict[str, Callable[[RosterRow], object]]
 
@@ -46,5 +45,5 @@ async def create_roster_export(
         ]
         for row in roster.rows
     )
-    name = f"{offering.title} roster {get_local_date(offering.starts_at, timezone)}"
+    name = f"{offering.title} roster {offering.start_date}"
     return await create_export_response(name, header, rows, export_format)

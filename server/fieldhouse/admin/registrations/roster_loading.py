@@ -13,7 +13,7 @@ from fieldhouse.admin.registrations.views import IS_ACTIVE
 from fieldhouse.attendance.models import AttendanceRecord
 from fieldhouse.billing.models import InvoiceStatus
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
-from fieldhouse.clock import get_current_time, get_local_date
+from fieldhouse.clock import get_current_time
 from fieldhouse.households.ages import calculate_age
 from fieldhouse.households.models import Household, Person
 from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
@@ -87,11 +87,10 @@ async def load_roster(session: AsyncSession, offering: Offering) -> Roster:
     forms = await load_roster_forms(session, offering.id)
     scanned_ticket_counts = await _count_scanned_tickets(session, offering)
     attendance = await _load_attendance(session, offering)
-    start_date = get_local_date(offering.starts_at, offering.branch.timezone)
     rows = [
         RosterRow(
             person=person,
-            age=calculate_age(person.date_of_birth, start_date),
+            age=calculate_age(person.date_of_birth, offering.start_date),
             registration=registration,
             quantity=quantity,
             waitlist_position=waitlist_position,
