@@ -1,0 +1,32 @@
+import { expect, test } from '../catalogue/fixtures'
+import type { Phone } from '../catalogue/Phone'
+import { scenes } from '../catalogue/scenes'
+import { collectFindings } from './collectFindings'
+import { findClippedText } from './findClippedText'
+import { findViolations } from './findViolations'
+
+/** Runs axe in light and dark, and checks the layout at 200% text. */
+async function auditView(phone: Phone): Promise<string[]> {
+  const lightViolations = await findViolations(phone.page)
+  await phone.setDisplay({ colorScheme: 'dark' })
+  // The themes differ only in color.
+  const darkViolations = await findViolations(phone.page, 'color-contrast')
+  await phone.setDisplay({ fontScale: 2 })
+  const clippedTexts = await findClippedText(phone.page)
+  await phone.setDisplay()
+  return [
+    ...lightViolations,
+    ...darkViolations.map((violation) => `dark ${violation}`),
+    ...clippedTexts.map((text) => `clipped at 200%: ${text}`),
+  ]
+}
+
+test.slow()
+
+for (const scene of scenes) {
+  test(`the ${scene.name} views have no accessibility finding`, async ({ phone, visitViews }) => {
+    const findings = await collectFindings(visitViews(scene), () => auditView(phone))
+
+    expect(findings).toEqual([])
+  })
+}
