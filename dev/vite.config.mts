@@ -1,5 +1,5 @@
 import react from '@vitejs/plugin-react'
-import { defineConfig, type ProxyOptions } from 'vite'
+import { createLogger, defineConfig, type Logger, type ProxyOptions } from 'vite'
 
 import { apiPort, previewPort } from './ports.mjs'
 
@@ -10,6 +10,7 @@ const moduleTypes = { '.js': 'jsx' } as const
 /** The API has no path prefix, so it gets every path that is not one of the preview's files. */
 const API_PATH = '^/(?!assets/|node_modules/|[^?]*\\.(tsx?|html)(\\?|$))[a-z]'
 const SERVER_PAGE_PATH = /^\/(admin|auth|calendars|dev|docs|healthz)\b/
+const WEBSOCKET_DISCONNECT_MESSAGE = /ws proxy (socket )?error:.*\b(ECONNRESET|EPIPE)\b/s
 
 const apiProxy: ProxyOptions = {
   target: `http://127.0.0.1:${apiPort}`,
@@ -21,10 +22,22 @@ const apiProxy: ProxyOptions = {
       : undefined,
 }
 
-export default defineConfig(({ mode }) => ({
+/** Omits the stack trace that the proxy logs whenever a closing browser drops its WebSocket. */
+function createFilteredLogger(): Logger {
+  const logger = createLogger(undefined, { allowClearScreen: false })
+  const logError = logger.error
+  logger.error = (message, options) => {
+    if (!WEBSOCKET_DISCONNECT_MESSAGE.test(message)) logError(message, options)
+  }
+  return logger
+}
+
+export default defineConfig(({ command, mode }) => ({
   root: import.meta.dirname,
   plugins: [react()],
   clearScreen: false,
+  // A custom logger overrides --logLevel, and a build has no proxy.
+  customLogger: command === 'serve' ? createFilteredLogger() : undefined,
   define: { __DEV__: mode === 'development', global: 'globalThis' },
   resolve: {
     alias: { 'react-native': 'react-native-web' },
