@@ -1,6 +1,6 @@
 import moment from 'moment'
 
-import type { MeetingPattern } from '../api/generated'
+import type { Availability, BranchSummary, MeetingPattern } from '../api/generated'
 import {
   CALENDAR_DATE_FORMAT,
   formatCalendarDate,
@@ -13,6 +13,13 @@ import {
 } from '../formatting'
 import { i18n } from '../i18n'
 import type { Offering } from './Offering'
+
+type OfferingAvailability = {
+  kind: Offering['kind'] | 'class'
+  availability: Availability
+  registrationOpensAt: string | null
+  branch: BranchSummary
+}
 
 const WEEKDAY_KEYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const
 
@@ -53,12 +60,12 @@ export function formatCountdown(remainingMs: number): string {
 }
 
 /** Returns why `offering` takes no registrations, or undefined while it does. */
-export function getClosedReason(offering: Offering): string | undefined {
+export function getClosedReason(offering: OfferingAvailability): string | undefined {
   const { kind, availability, registrationOpensAt, branch } = offering
   if (availability === 'offering_cancelled') return t(`${kind}.cancelled`)
   if (availability === 'already_started') return t(`${kind}.started`)
   if (availability === 'registration_not_open' && registrationOpensAt) {
-    return t('detail.opens', {
+    return t(`${kind}.opens`, {
       date: formatDate(registrationOpensAt, branch.timezone),
       time: formatTime(registrationOpensAt, branch.timezone),
     })

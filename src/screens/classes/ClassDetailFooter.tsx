@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import type { ClassSession } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { Button, ScreenFooter, useOfflineReason } from '../../components'
-import { formatDate, formatTime } from '../../formatting'
+import { getClosedReason } from '../../offerings/scheduleText'
 import { spacing } from '../../theme'
 import type { ClassAction } from './ClassActionSheet'
 import { isWaitlisted } from './classTags'
@@ -15,27 +15,15 @@ export function ClassDetailFooter({ classSession, onAction }: Props) {
   const { t } = useTranslation('classes')
   const { householdMembers } = useMe()
   const offlineReason = useOfflineReason()
-  const { availability, bookings, branch, registrationOpensAt } = classSession
+  const { availability, bookings } = classSession
   const hasBookings = bookings.length > 0
-
-  function getClosedReason(): string | undefined {
-    if (availability === 'offering_cancelled') return t('detail.cancelled')
-    if (availability === 'already_started') return t('detail.started')
-    if (availability === 'registration_not_open' && registrationOpensAt) {
-      return t('detail.opens', {
-        date: formatDate(registrationOpensAt, branch.timezone),
-        time: formatTime(registrationOpensAt, branch.timezone),
-      })
-    }
-    return undefined
-  }
 
   function getBookLabel(): string {
     if (hasBookings) return t('detail.addPerson')
     return availability === 'full' ? t('joinWaitlist') : t('book')
   }
 
-  const closedReason = getClosedReason()
+  const closedReason = getClosedReason({ ...classSession, kind: 'class' })
   const canAddPerson = !closedReason && bookings.length < householdMembers.length
   const canCancel = bookings.some((booking) => booking.canCancel)
 
