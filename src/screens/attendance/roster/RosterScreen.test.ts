@@ -88,6 +88,15 @@ test('submitting marks the remaining people absent after a confirmation', async 
   expect(listSentMarks(requests).map(({ mark }) => mark)).toEqual(['absent', 'absent'])
 })
 
+test("offline, the confirmation warns that a colleague's marks will be replaced", async () => {
+  const app = await openRosterWithSheets()
+  app.setOnline(false)
+
+  fireEvent.press(screen.getByText('Submit attendance'))
+
+  expect(await screen.findByText(/that mark will change to absent/)).toBeOnTheScreen()
+})
+
 test('a submission made offline is sent on reconnection', async () => {
   mockMarkSync()
   mockSubmission()

@@ -10,6 +10,7 @@ import {
   selectIsSubmissionQueued,
   selectUnmarkedPersons,
 } from '../../../redux/attendance/selectors'
+import { useIsOnline } from '../../../redux/connectivity'
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks'
 
 type Props = { session: SessionResponse }
@@ -18,6 +19,7 @@ type Props = { session: SessionResponse }
 export function SubmitButton({ session }: Props) {
   const { t } = useTranslation('attendance')
   const dispatch = useAppDispatch()
+  const isOnline = useIsOnline()
   const [isConfirming, setIsConfirming] = useState(false)
   const { id, submittedAt } = session
   const isQueued = useAppSelector((state) => selectIsSubmissionQueued(state, id))
@@ -54,6 +56,7 @@ export function SubmitButton({ session }: Props) {
         onConfirm={submitRoster}
         onClose={() => setIsConfirming(false)}>
         <Text variant="bodyMedium">{formatList(unmarkedPersons.map(formatFullName))}</Text>
+        {!isOnline && <Notice tone="warning" message={t('submit.offlineWarning')} />}
       </ConfirmSheet>
     </>
   )
