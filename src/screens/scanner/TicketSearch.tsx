@@ -36,7 +36,12 @@ export function TicketSearch({ event, header, scan, onAdmit, onFocus }: Props) {
       action={{ label: t('search.clear'), onPress: () => setText('') }}
     />
   ) : (
-    <EmptyState icon="ticket-outline" message={t('search.empty')} />
+    <EmptyState
+      icon="ticket-outline"
+      title={t('search.emptyTitle')}
+      message={t('search.empty')}
+      action={{ label: t('search.refresh'), onPress: () => query.refetch() }}
+    />
   )
 
   return (

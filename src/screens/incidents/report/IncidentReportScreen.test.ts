@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { HttpResponse } from 'msw'
 
 import { endSession } from '../../../redux/session'
@@ -230,5 +230,14 @@ describe("a volunteer's session field", () => {
     await pressButton(/^Session/)
 
     expect(await screen.findByText(/For anything else, tell a staff member/)).toBeOnTheScreen()
+  })
+
+  test('returns to the report when there is no session to choose', async () => {
+    await openForm([])
+    await pressButton(/^Session/)
+
+    await pressButton('Back to the report')
+
+    await waitFor(() => expect(screen.queryAllByText('No sessions to choose from').length).toBe(0))
   })
 })

@@ -35,7 +35,14 @@ export function SessionSheet({ visible, query, selectedId, isOptional, onSelect,
       <QueryView
         query={{ ...query, currentData }}
         isEmpty={(sessions) => sessions.length === 0 && !isOptional}
-        empty={<EmptyState icon="calendar-blank-outline" message={t('sessions.empty')} />}>
+        empty={
+          <EmptyState
+            icon="calendar-blank-outline"
+            title={t('sessions.emptyTitle')}
+            message={t('sessions.empty')}
+            action={{ label: t('sessions.backToReport'), onPress: onClose }}
+          />
+        }>
         {(sessions) =>
           sessions.map((session) => (
             <RadioRow
