@@ -7,7 +7,7 @@ import type {
   Reminder,
 } from '../src/platform/PlatformServices'
 
-const SAMPLE_MESSAGES: PushMessage[] = [
+export const SAMPLE_MESSAGES: PushMessage[] = [
   {
     id: 'sample-waitlist-promotion',
     title: "You're in!",

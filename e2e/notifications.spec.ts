@@ -1,4 +1,4 @@
-import { CANNED_MESSAGES } from '../dev/FakePushService'
+import { SAMPLE_MESSAGES } from '../dev/FakePushService'
 import { expect, test } from './support/fixtures'
 import { openWithLiveConnection } from './support/liveConnection'
 
@@ -15,7 +15,7 @@ test('marking all read on one phone updates another', async ({ data, family, ope
 })
 
 test('a pressed device alert opens its target', async ({ family, openApp }) => {
-  const [, paymentReceipt] = CANNED_MESSAGES
+  const [, paymentReceipt] = SAMPLE_MESSAGES
   const app = await openApp(family.head)
   await app.getByText('Up next').waitFor()
 
