@@ -115,6 +115,13 @@ export function formatTimeRange(start: Instant, end: Instant, timeZone: string):
   return `${startTime.format(hasSameMeridiem ? 'h:mm' : TIME_PATTERN)} – ${formatTime(end, timeZone)}`
 }
 
+/** Formats two `HH:mm` or `HH:mm:ss` values as "5:30 – 6:15 PM". */
+export function formatClockTimeRange(startTime: string, endTime: string): string {
+  const start = moment.utc(startTime, CLOCK_TIME_FORMAT).toISOString()
+  const end = moment.utc(endTime, CLOCK_TIME_FORMAT).toISOString()
+  return formatTimeRange(start, end, 'UTC')
+}
+
 /** "Fri, Jan 15 · 6:30 PM". */
 export function formatDateTime(instant: Instant, timeZone: string): string {
   return `${formatDate(instant, timeZone, 'weekdayShort')} · ${formatTime(instant, timeZone)}`

@@ -5,6 +5,7 @@ import {
   CALENDAR_DATE_FORMAT,
   formatCalendarDate,
   formatClockTime,
+  formatClockTimeRange,
   formatDate,
   formatDateRange,
   formatDateTime,
@@ -35,10 +36,9 @@ export function formatWeekdays(weekdays: number[]): string {
   return isRange ? `${names[0]}–${names[names.length - 1]}` : names.join(', ')
 }
 
-/** "Mon, Wed · 5:30 PM – 6:15 PM". */
+/** "Mon, Wed · 5:30 – 6:15 PM". */
 export function formatMeetingPattern({ weekdays, startTime, endTime }: MeetingPattern): string {
-  const timeRange = `${formatClockTime(startTime)} – ${formatClockTime(endTime)}`
-  return joinDetails(formatWeekdays(weekdays), timeRange)
+  return joinDetails(formatWeekdays(weekdays), formatClockTimeRange(startTime, endTime))
 }
 
 /** "Feb 1 – Feb 24 · Mon, Wed 5:30 PM", or "Fri, Jan 15 · 6:30 PM" for a single meeting. */

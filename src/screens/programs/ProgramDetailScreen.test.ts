@@ -23,7 +23,7 @@ function renderOpeningIn(delayMs: number) {
 test('shows the meeting times, what to bring and the cancellation deadline', async () => {
   await renderDetail({ whatToBring: 'Court shoes' })
 
-  expect(screen.getByText('Saturdays · 9:00 AM – 10:00 AM 8 sessions')).toBeOnTheScreen()
+  expect(screen.getByText('Saturdays · 9:00 – 10:00 AM 8 sessions')).toBeOnTheScreen()
   expect(screen.getByText('Court shoes')).toBeOnTheScreen()
   expect(screen.getByText('Cancel by Jan 17 at 9:00 AM for a full refund.')).toBeOnTheScreen()
 })
