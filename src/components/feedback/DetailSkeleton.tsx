@@ -5,7 +5,7 @@ import { SkeletonBlock } from './SkeletonBlock'
 
 type Props = { hasArtwork?: boolean }
 
-export function DetailSkeleton({ hasArtwork = true }: Props) {
+export function DetailSkeleton({ hasArtwork }: Props) {
   return (
     <Skeleton>
       {hasArtwork && <SkeletonBlock height={120} radius={0} />}

@@ -17,7 +17,7 @@ export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>) {
 
   return (
     <Screen header={<Header title={t('detail.title')} />}>
-      <QueryView query={query} skeleton={<DetailSkeleton />}>
+      <QueryView query={query} skeleton={<DetailSkeleton hasArtwork />}>
         {(classSession) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

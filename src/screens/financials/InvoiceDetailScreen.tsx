@@ -26,7 +26,7 @@ export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>) {
   const [invoiceToPay, setInvoiceToPay] = useState<InvoiceSummary | null>(null)
   return (
     <Screen header={<Header title={t('invoice.title')} />}>
-      <QueryView query={query} skeleton={<DetailSkeleton hasArtwork={false} />}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(invoice) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

@@ -24,7 +24,7 @@ export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   return (
     <Screen header={<Header title={t('detail.title')} />}>
-      <QueryView query={query} skeleton={<DetailSkeleton hasArtwork={false} />}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(incident) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

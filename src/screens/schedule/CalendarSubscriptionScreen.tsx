@@ -33,7 +33,7 @@ export function CalendarSubscriptionScreen() {
   const [createSubscription, creation] = useCreateCalendarSubscriptionMutation()
   return (
     <Screen header={<Header title={t('subscription.title')} />}>
-      <QueryView query={subscription} skeleton={<DetailSkeleton hasArtwork={false} />}>
+      <QueryView query={subscription} skeleton={<DetailSkeleton />}>
         {({ url }) => (
           <>
             <ScrollContent padded>

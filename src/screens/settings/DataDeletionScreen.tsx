@@ -41,7 +41,7 @@ export function DataDeletionScreen() {
 
   return (
     <Screen header={<Header title={t('deletion.title')} />}>
-      <QueryView query={query} skeleton={<DetailSkeleton hasArtwork={false} />}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {({ pendingRequest }) => (
           <>
             <ScrollContent padded onRefresh={query.refetch}>

@@ -12,7 +12,7 @@ export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
   const query = useGetTaskQuery({ id: route.params.taskId })
   return (
     <Screen header={<Header title={t('detail.title')} />}>
-      <QueryView query={query} skeleton={<DetailSkeleton hasArtwork={false} />}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(task) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

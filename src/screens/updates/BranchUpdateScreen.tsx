@@ -13,7 +13,7 @@ export function BranchUpdateScreen({ route }: ScreenProps<'BranchUpdate'>) {
   const query = useBranchUpdate(route.params.updateId)
   return (
     <Screen header={<Header title={t('detail.title')} />}>
-      <QueryView query={query} skeleton={<DetailSkeleton hasArtwork={false} />}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {({ body, branch, postedAt, title }) => (
           <ScrollContent padded onRefresh={query.refetch}>
             <View style={styles.heading}>
