@@ -1,4 +1,4 @@
-// Prepares the development database, then runs the API, the worker, Metro and the preview.
+// Prepares the development database, then runs every development process concurrently.
 import { spawnSync } from 'node:child_process'
 import { readFileSync } from 'node:fs'
 import concurrently from 'concurrently'

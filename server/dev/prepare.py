@@ -1,4 +1,4 @@
-"""Create the development database if it is missing, migrate it and load the sample data once."""
+"""Ensure that the development database exists, is migrated and holds the sample data."""
 
 import asyncio
 from contextlib import suppress

@@ -1,4 +1,4 @@
-"""Refusals that services raise. `code` is stable; `message` is written for the member."""
+"""Refusals that services raise. Clients branch on `code` and display `message`."""
 
 from collections.abc import Mapping
 from typing import ClassVar

@@ -1,4 +1,4 @@
-"""The periodic jobs. Each is an idempotent sweep, so a lost or repeated message does no harm."""
+"""The periodic jobs. Each is an idempotent sweep and needs no exactly-once delivery."""
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass

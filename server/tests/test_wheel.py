@@ -1,4 +1,4 @@
-"""The wheel, installed in a new virtual environment outside the checkout, without the network."""
+"""The built wheel works without the source tree. It is installed offline into a new venv."""
 
 import site
 import subprocess

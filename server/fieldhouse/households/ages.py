@@ -4,7 +4,7 @@ ADULT_AGE = 18
 
 
 def calculate_age(date_of_birth: date, on_date: date) -> int:
-    """Return the age in completed years. A 29 February birthday counts on 1 March otherwise."""
+    """Return the age in completed years. In a common year, 29 February is treated as 1 March."""
     is_before_birthday = (on_date.month, on_date.day) < (date_of_birth.month, date_of_birth.day)
     return on_date.year - date_of_birth.year - int(is_before_birthday)
 

@@ -82,7 +82,7 @@ async def create_rental(
     session: DatabaseSession,
     gateway: OptionalGateway,
 ) -> RegistrationResponse:
-    """Request a rental for the caller. Nothing is charged until the branch approves it."""
+    """Request a rental for the caller. Any charge is deferred to its approval."""
     request = RentalRequest(
         user_id=principal.user_id,
         person_id=principal.person_id,

@@ -1,4 +1,4 @@
-"""An admin of one branch can neither read nor change another branch's records."""
+"""Back office reads and writes are scoped to the admin's branch."""
 
 from datetime import timedelta
 

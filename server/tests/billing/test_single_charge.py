@@ -1,4 +1,4 @@
-"""One purchase is one charge in the gateway's ledger."""
+"""Repeated and concurrent attempts at a payment never charge the card twice."""
 
 import asyncio
 from datetime import timedelta

@@ -22,7 +22,7 @@ from tests.support.registrations import post_cancellation
 
 @pytest.fixture
 def late_charge(monkeypatch, session_factory, clock, gateway, hold, waitlist_entry):
-    """Make the next charge start at 14:59 of the hold and end at 15:01, after an expiry sweep."""
+    """Make the next charge span the hold's expiry and return after an expiry sweep."""
     charge_card = gateway.charge_card
 
     async def charge_card_slowly(**arguments):

@@ -4,7 +4,7 @@ import { AppState } from 'react-native'
 import type { Connectivity } from '../PlatformServices'
 
 export function createConnectivity(apiUrl: string): Connectivity {
-  // NetInfo probes a Google address by default. "Online" here means that the API answers.
+  // "Online" means that the API answers, so its health check replaces the default third-party URL.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/healthz`,
     reachabilityMethod: 'GET',

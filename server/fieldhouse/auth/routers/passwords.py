@@ -1,4 +1,4 @@
-"""The hosted pages for accepting an invitation and resetting a password."""
+"""The hosted pages that request a password link and set a password from one."""
 
 from typing import Annotated
 
