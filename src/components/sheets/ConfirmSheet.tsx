@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '../core/Button'
 import { Text } from '../core/Text'
 import { ErrorNotice } from '../feedback/ErrorNotice'
+import { Notice } from '../feedback/Notice'
 import { BottomSheet } from './BottomSheet'
 
 type Props = {
   visible: boolean
   title: string
   subtitle?: string
+  /** Shown first, so that long content cannot push it out of view. */
+  warning?: string
   message: string
   confirmLabel: string
   cancelLabel?: string
@@ -23,6 +26,7 @@ type Props = {
 }
 
 export function ConfirmSheet({
+  warning,
   message,
   confirmLabel,
   cancelLabel,
@@ -56,6 +60,7 @@ export function ConfirmSheet({
           />
         </>
       }>
+      {warning !== undefined && <Notice tone="warning" message={warning} />}
       <Text>{message}</Text>
       {children}
     </BottomSheet>

@@ -50,13 +50,13 @@ export function SubmitButton({ session }: Props) {
         visible={isConfirming}
         title={t('submit.label')}
         subtitle={session.title}
+        warning={isOnline ? undefined : t('submit.offlineWarning')}
         message={t('submit.unmarked', { count: unmarkedPersons.length })}
         confirmLabel={t('submit.confirm')}
         cancelLabel={t('submit.cancel')}
         onConfirm={submitRoster}
         onClose={() => setIsConfirming(false)}>
         <Text variant="bodyMedium">{formatList(unmarkedPersons.map(formatFullName))}</Text>
-        {!isOnline && <Notice tone="warning" message={t('submit.offlineWarning')} />}
       </ConfirmSheet>
     </>
   )
