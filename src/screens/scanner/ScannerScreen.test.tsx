@@ -157,12 +157,12 @@ describe('the search by name', () => {
   test('says so when the event has no tickets', async () => {
     await openSearch([])
 
-    expect(await screen.findByText('No tickets yet')).toBeOnTheScreen()
+    expect(await screen.findByText(/No one has a ticket for this event/)).toBeOnTheScreen()
   })
 
   test('"Check again" loads a ticket booked since the list was empty', async () => {
     await openSearch([])
-    await screen.findByText('No tickets yet')
+    await screen.findByText(/No one has a ticket for this event/)
     mockResponse(TICKETS_ROUTE, createPage([createScannerTicket()]))
 
     await pressButton('Check again')

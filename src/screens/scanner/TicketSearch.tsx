@@ -38,7 +38,6 @@ export function TicketSearch({ event, header, scan, onAdmit, onFocus }: Props) {
   ) : (
     <EmptyState
       icon="ticket-outline"
-      title={t('search.emptyTitle')}
       message={t('search.empty')}
       action={{ label: t('search.refresh'), onPress: () => query.refetch() }}
     />

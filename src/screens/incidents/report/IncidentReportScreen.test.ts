@@ -238,6 +238,6 @@ describe("a volunteer's session field", () => {
 
     await pressButton('Back to the report')
 
-    await waitFor(() => expect(screen.queryAllByText('No sessions to choose from').length).toBe(0))
+    await waitFor(() => expect(screen.queryAllByText('Nothing here yet').length).toBe(0))
   })
 })

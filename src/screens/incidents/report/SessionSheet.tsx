@@ -38,7 +38,6 @@ export function SessionSheet({ visible, query, selectedId, isOptional, onSelect,
         empty={
           <EmptyState
             icon="calendar-blank-outline"
-            title={t('sessions.emptyTitle')}
             message={t('sessions.empty')}
             action={{ label: t('sessions.backToReport'), onPress: onClose }}
           />
