@@ -1,4 +1,4 @@
-"""Checkout of a hold: commit the intent, call the gateway with no lock held, record the result."""
+"""Checkout of a hold, in two transactions with the gateway call between them."""
 
 from dataclasses import dataclass
 from uuid import UUID
