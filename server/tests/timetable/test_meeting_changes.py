@@ -68,7 +68,7 @@ async def test_notification_is_in_the_member_language(
     )
 
     [body] = await list_notification_bodies(session, head)
-    assert body.endswith("Nuevo lugar: Studio A.")
+    assert body.endswith("Nueva sala: Studio A.")
 
 
 @pytest.mark.usefixtures("booking")
