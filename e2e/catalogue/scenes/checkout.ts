@@ -1,4 +1,6 @@
+import { CARD_NUMBERS } from '../../support/cards'
 import { createRentalCourt } from '../../support/rentals'
+import type { TestData } from '../../support/TestData'
 import type { Scene } from '../Scene'
 import { signInAsNewFamily, signInAsSample } from '../setUps'
 import {
@@ -16,6 +18,17 @@ const signatureSteps = [
   fillField(/^Your full name/, 'Dana Whitfield'),
   pressButton('Sign'),
 ]
+
+/** Creates a hold that is ready to be paid with a saved card. */
+async function createPayableHold(data: TestData, cardNumber: string) {
+  const { branch, household, head: user, ava } = await data.createFamily()
+  await data.createRecord('create_card', { user, number: cardNumber })
+  const offering = await data.createRecord('create_program', { branch })
+  const { id } = await data.createRecord('create_hold', { offering, user, persons: [ava] })
+  return { household, user, target: `registrations/${id}/checkout` }
+}
+
+const paymentSteps = [pressButton('Continue to payment'), pressButton(/^Pay \$/)]
 
 export const checkoutScenes: Scene[] = [
   {
@@ -54,6 +67,25 @@ export const checkoutScenes: Scene[] = [
       { name: 'payment', steps: [pressButton('Continue to payment')] },
       { name: 'confirmation', steps: [pressButton(/^Pay \$/), waitForText("You're in!")] },
     ],
+  },
+  {
+    name: 'declined-card',
+    setUp: (data) => createPayableHold(data, CARD_NUMBERS.declined),
+    views: [{ name: 'payment', steps: [...paymentSteps, waitForText('declined')] }],
+  },
+  {
+    name: 'pending-payment',
+    setUp: (data) => createPayableHold(data, CARD_NUMBERS.timeout),
+    views: [{ name: 'payment', steps: [...paymentSteps, waitForText('Confirming your payment')] }],
+  },
+  {
+    name: 'expired-hold',
+    async setUp(data) {
+      const hold = await createPayableHold(data, CARD_NUMBERS.success)
+      await data.expireHolds(hold.household)
+      return hold
+    },
+    views: [{ name: 'draft' }],
   },
   {
     name: 'ticket-purchase',

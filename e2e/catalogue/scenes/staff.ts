@@ -24,6 +24,17 @@ async function markFirstPersons(page: Page): Promise<void> {
   }
 }
 
+async function rejectLaterMarks(page: Page): Promise<void> {
+  await page.route('**/attendance', (route, request) => {
+    const rejections = request.postDataJSON().marks.map(({ clientId }: { clientId: string }) => ({
+      clientId,
+      code: 'not_on_roster',
+      message: 'This person is no longer on the roster.',
+    }))
+    return route.fulfill({ json: { records: [], rejections } })
+  })
+}
+
 async function scanUnknownCode(page: Page): Promise<void> {
   await page.getByLabel('Simulated scan').fill('unknown')
   await page.keyboard.press('Enter')
@@ -73,6 +84,16 @@ export const staffScenes: Scene[] = [
         steps: [closeSheet, pressButton(/^Ava Whitfield/)],
       },
       { name: 'pickup', steps: [openSheet('Record pickup')] },
+      {
+        name: 'rejected-marks',
+        steps: [
+          closeSheet,
+          goBack,
+          rejectLaterMarks,
+          pressControl('radio', 'Absent'),
+          openSheet('Review'),
+        ],
+      },
     ],
   },
   {
@@ -137,6 +158,10 @@ export const staffScenes: Scene[] = [
       { name: 'refused', steps: [scanUnknownCode, waitForText('Not a ticket')] },
       { name: 'search', steps: [pressControl('tab', 'Find by name')] },
       { name: 'admitted', steps: [pressButton(/^Admit Ava/)] },
+      {
+        name: 'no-match',
+        steps: [fillField("Ticket holder's name", 'Zed'), waitForText('No ticket found')],
+      },
     ],
   },
 ]
