@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { CheckoutState, ProgramDetail } from '../api/generated'
 import { createCard } from './factories/billing'
@@ -35,7 +35,9 @@ export async function renderCheckout(
 /** Presses the control named `label` as soon as it is enabled. */
 export async function pressControl(label: string | RegExp): Promise<void> {
   await waitFor(() => expect(screen.getByLabelText(label)).toBeEnabled())
-  fireEvent.press(screen.getByLabelText(label))
+  await act(async () => {
+    fireEvent.press(screen.getByLabelText(label))
+  })
 }
 
 export async function signOpenForm() {
