@@ -90,7 +90,7 @@ export const staffScenes: Scene[] = [
           closeSheet,
           goBack,
           rejectLaterMarks,
-          pressControl('radio', 'Absent'),
+          pressControl('radio', /Absent/),
           openSheet('Review'),
         ],
       },
