@@ -31,7 +31,7 @@ async function rejectLaterMarks(page: Page): Promise<void> {
       code: 'not_on_roster',
       message: 'This person is no longer on the roster.',
     }))
-    return route.fulfill({ json: { records: [], rejections } })
+    return route.fulfill({ json: { attendance: [], rejections } })
   })
 }
 
