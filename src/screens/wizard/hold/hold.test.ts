@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { HttpResponse } from 'msw'
 
 import { emitAppState } from '../../../testing/emitAppState'
 import {
@@ -6,7 +7,7 @@ import {
   createDraftCheckout,
   createWaitlistedCheckout,
 } from '../../../testing/factories/checkout'
-import { mockRefusal, mockResponse } from '../../../testing/mockApi'
+import { mockRefusal, mockResponse, mockRoute } from '../../../testing/mockApi'
 import { mockCheckout, pressControl, renderCheckout } from '../../../testing/wizardScreens'
 
 async function expireHoldInBackground() {
@@ -61,10 +62,12 @@ test('joins the waitlist when the spots were taken after the expiry', async () =
   await expireHoldInBackground()
   await pressControl('Hold again and continue')
   await screen.findByText('This is full.')
-  const requests = mockResponse('PUT /registrations/:id/participants', {})
+  const requests = mockRoute('PUT /registrations/:id/participants', () => {
+    mockCheckout(createWaitlistedCheckout(1))
+    return HttpResponse.json({})
+  })
 
   await pressControl('Join waitlist')
-  mockCheckout(createWaitlistedCheckout(1))
 
   expect(await screen.findByText("You're #1 on the waitlist")).toBeOnTheScreen()
   expect(requests[0].body).toMatchObject({ joinWaitlist: true })
