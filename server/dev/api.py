@@ -7,7 +7,7 @@ from fastapi import FastAPI
 
 from dev.fake_payment_gateway import create_development_gateway
 from dev.settings import API_PORT, create_development_settings
-from fieldhouse.config import Settings
+from fieldhouse.core.config import Settings
 from fieldhouse.main import create_app
 
 

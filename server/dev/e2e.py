@@ -11,7 +11,7 @@ from dev.api import create_development_app
 from dev.databases import get_database_name, get_database_url, replace_database_name
 from dev.prepare import prepare_database
 from dev.settings import API_PORT, DATA_DIRECTORY, create_development_settings
-from fieldhouse.config import Settings
+from fieldhouse.core.config import Settings
 
 
 def create_e2e_app(settings: Settings) -> FastAPI:

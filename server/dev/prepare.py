@@ -19,9 +19,9 @@ from dev.databases import (
 from dev.sample_data.loaders import load_sample_data
 from dev.settings import create_development_settings
 from fieldhouse.branches.models import Branch
-from fieldhouse.clock import get_current_time
-from fieldhouse.config import Settings
-from fieldhouse.database import open_session_factory
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.config import Settings
+from fieldhouse.core.database import open_session_factory
 from fieldhouse.migrations.runner import migrate_database
 
 # The sample classes cover three weeks from the day of loading.

@@ -3,7 +3,7 @@ from pathlib import Path
 from typing import Any
 
 from dev.databases import get_database_url
-from fieldhouse.config import APP_REDIRECT_URI, Settings
+from fieldhouse.core.config import APP_REDIRECT_URI, Settings
 
 DATA_DIRECTORY = Path(__file__).parent.parent / "var"
 API_PORT = int(os.environ.get("API_PORT") or 8000)

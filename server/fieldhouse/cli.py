@@ -7,8 +7,8 @@ import uvicorn
 from celery.signals import setup_logging
 
 from fieldhouse.admin.accounts.commands import create_admin, reset_admin_password
-from fieldhouse.config import DatabaseSettings, Settings, load_settings
-from fieldhouse.logging_config import LOGGING_CONFIG
+from fieldhouse.core.config import DatabaseSettings, Settings, load_settings
+from fieldhouse.core.logging_config import LOGGING_CONFIG
 from fieldhouse.member_import.commands import import_members
 from fieldhouse.migrations.runner import migrate_database
 from fieldhouse.production import create_production_worker

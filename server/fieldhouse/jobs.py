@@ -10,12 +10,12 @@ from fieldhouse.attendance.marks import delete_old_processed_marks
 from fieldhouse.auth.revocation import delete_expired_credentials
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.sweeps import purge_cards, send_pending_refunds
-from fieldhouse.broker import delete_consumed_messages
 from fieldhouse.checkout.charge_results import resolve_payments
 from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.checkout.rental_decisions import decline_unanswered_rentals
-from fieldhouse.config import Settings
-from fieldhouse.database import SessionFactory
+from fieldhouse.core.broker import delete_consumed_messages
+from fieldhouse.core.config import Settings
+from fieldhouse.core.database import SessionFactory
 from fieldhouse.mail.delivery import deliver_mail
 from fieldhouse.mail.sender import MailSender
 from fieldhouse.member_import.invitations import send_invitation_batch

@@ -23,25 +23,27 @@ from fieldhouse.calendars.routers.feed import router as calendar_feed_router
 from fieldhouse.calendars.routers.subscription import router as calendar_subscription_router
 from fieldhouse.catalog.router import router as catalog_router
 from fieldhouse.checkout.router import router as checkout_router
-from fieldhouse.config import Settings
-from fieldhouse.database import (
+from fieldhouse.core.config import Settings
+from fieldhouse.core.database import (
     PLANNER_SETTINGS,
     POOL_TIMEOUT_SECONDS,
     create_engine,
     create_session_factory,
 )
-from fieldhouse.error_handlers import register_error_handlers
+from fieldhouse.core.error_handlers import register_error_handlers
+from fieldhouse.core.healthz import router as healthz_router
+from fieldhouse.core.middleware.body_limit import BodyLimitMiddleware
+from fieldhouse.core.middleware.default_headers import DefaultHeadersMiddleware
+from fieldhouse.core.middleware.language import LanguageMiddleware
+from fieldhouse.core.middleware.overload import DatabaseOutageMiddleware, RequestLimitMiddleware
+from fieldhouse.core.middleware.request_log import RequestLogMiddleware
+from fieldhouse.core.schemas import ErrorResponse
+from fieldhouse.core.write_queue import WriteQueue
 from fieldhouse.health.routers.contacts import router as contacts_router
 from fieldhouse.health.routers.immunizations import router as immunizations_router
 from fieldhouse.health.routers.records import router as health_records_router
-from fieldhouse.healthz import router as healthz_router
 from fieldhouse.households.router import router as households_router
 from fieldhouse.incidents.router import router as incidents_router
-from fieldhouse.middleware.body_limit import BodyLimitMiddleware
-from fieldhouse.middleware.default_headers import DefaultHeadersMiddleware
-from fieldhouse.middleware.language import LanguageMiddleware
-from fieldhouse.middleware.overload import DatabaseOutageMiddleware, RequestLimitMiddleware
-from fieldhouse.middleware.request_log import RequestLogMiddleware
 from fieldhouse.notifications.events import EventListener
 from fieldhouse.notifications.routers.devices import router as devices_router
 from fieldhouse.notifications.routers.live import router as live_router
@@ -52,11 +54,9 @@ from fieldhouse.registrations.routers.classes import router as classes_router
 from fieldhouse.registrations.routers.eligibility import router as eligibility_router
 from fieldhouse.registrations.routers.registrations import router as registrations_router
 from fieldhouse.rentals.router import router as rentals_router
-from fieldhouse.schemas import ErrorResponse
 from fieldhouse.staff_tasks.router import router as tasks_router
 from fieldhouse.tickets.router import router as scanner_router
 from fieldhouse.uploads.router import router as uploads_router
-from fieldhouse.write_queue import WriteQueue
 
 PUBLIC_ROUTERS: list[APIRouter] = [
     healthz_router,

@@ -6,7 +6,7 @@ from celery import Celery
 from fastapi import FastAPI
 
 from fieldhouse.billing.gateway_loading import load_payment_gateway
-from fieldhouse.config import Settings, WorkerSettings, load_settings
+from fieldhouse.core.config import Settings, WorkerSettings, load_settings
 from fieldhouse.mail.smtp import SmtpMailSender
 from fieldhouse.main import create_app
 from fieldhouse.worker import create_worker

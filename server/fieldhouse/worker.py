@@ -8,11 +8,11 @@ from celery.beat import ScheduleEntry, Scheduler
 from kombu import Producer
 
 from fieldhouse.billing.gateway import PaymentGateway
-from fieldhouse.broker import get_broker_url
-from fieldhouse.config import Settings
-from fieldhouse.database import open_session_factory
+from fieldhouse.core.broker import get_broker_url
+from fieldhouse.core.config import Settings
+from fieldhouse.core.database import open_session_factory
+from fieldhouse.core.logging_config import assign_request_id
 from fieldhouse.jobs import JOBS, Job, JobContext
-from fieldhouse.logging_config import assign_request_id
 from fieldhouse.mail.sender import MailSender
 
 logger = logging.getLogger(__name__)

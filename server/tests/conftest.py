@@ -19,7 +19,7 @@ from dev.fake_payment_gateway import FakePaymentGateway
 from dev.settings import create_development_settings
 from fieldhouse.auth.access_tokens import create_access_token
 from fieldhouse.auth.models import Role
-from fieldhouse.database import Base, create_engine, create_session_factory
+from fieldhouse.core.database import Base, create_engine, create_session_factory
 from fieldhouse.jobs import JOBS, JobContext
 from fieldhouse.main import create_app
 from fieldhouse.migrations.runner import migrate_database

@@ -6,7 +6,7 @@ from click.testing import CliRunner
 
 from dev.databases import create_temporary_database
 from fieldhouse.cli import cli
-from fieldhouse.config import WorkerSettings
+from fieldhouse.core.config import WorkerSettings
 
 API_VARIABLES = {"DATABASE_URL", "SECRET_KEY", "PUBLIC_URL", "UPLOAD_DIRECTORY"}
 

@@ -10,7 +10,7 @@ from dev.factories.incidents import create_incident
 from dev.factories.staff_tasks import create_task
 from dev.factories.uploads import create_upload
 from fieldhouse.auth.dependencies import require_staff, require_staff_or_volunteer
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.incidents.models import IncidentPhoto
 from fieldhouse.main import AUTHENTICATED_ROUTERS
 from tests.support.attendance import build_mark

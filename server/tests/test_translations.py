@@ -6,8 +6,8 @@ import pytest
 from babel.messages.extract import extract_from_dir
 
 import fieldhouse
-from fieldhouse.formatting import format_date_time
-from fieldhouse.i18n import Language, _, load_translations, negotiate_language, use_language
+from fieldhouse.core.formatting import format_date_time
+from fieldhouse.core.i18n import Language, _, load_translations, negotiate_language, use_language
 
 
 @pytest.fixture(scope="module")

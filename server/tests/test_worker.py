@@ -8,8 +8,8 @@ from sqlalchemy import text
 
 from dev.mail_capture import CapturingMailSender
 from dev.settings import create_development_settings
-from fieldhouse.broker import delete_consumed_messages, get_broker_url
-from fieldhouse.i18n import Language, _
+from fieldhouse.core.broker import delete_consumed_messages, get_broker_url
+from fieldhouse.core.i18n import Language, _
 from fieldhouse.jobs import JOBS
 from fieldhouse.mail.outbox import enqueue_mail
 from fieldhouse.worker import create_worker

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from dev.fake_payment_gateway import FakePaymentGateway
 from fieldhouse.billing.models import Payment
-from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession
 
 router = APIRouter()
 

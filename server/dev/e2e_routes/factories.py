@@ -16,8 +16,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import immediateload
 
 from dev import factories
-from fieldhouse.database import Base
-from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.core.database import Base
+from fieldhouse.core.dependencies import DatabaseSession
 
 Factory = Callable[..., Awaitable[Base]]
 

@@ -9,8 +9,8 @@ from dev.factories.households import create_child, create_person
 from dev.factories.users import DEFAULT_PASSWORD, create_household_head, create_user
 from fieldhouse.auth.models import Role
 from fieldhouse.branches.models import Branch
-from fieldhouse.dependencies import DatabaseSession
-from fieldhouse.schemas import RequestModel
+from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.schemas import RequestModel
 
 router = APIRouter()
 

@@ -8,9 +8,9 @@ from fieldhouse.auth.models import User
 from fieldhouse.auth.oauth.schemas import TokenResponse
 from fieldhouse.auth.oauth.server import OAuthServer
 from fieldhouse.auth.refresh_tokens import store_refresh_token
-from fieldhouse.clock import get_current_time
-from fieldhouse.dependencies import CurrentSettings, DatabaseSession
-from fieldhouse.schemas import RequestModel
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.core.schemas import RequestModel
 
 router = APIRouter()
 

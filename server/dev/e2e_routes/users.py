@@ -6,7 +6,7 @@ from sqlalchemy import select
 from dev.accounts import load_account
 from dev.e2e_routes.factories import serialize_record
 from fieldhouse.auth.models import User
-from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession
 
 router = APIRouter()
 

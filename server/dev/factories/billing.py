@@ -12,7 +12,7 @@ from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.gateway_calls import request_charge
 from fieldhouse.billing.invoices import LineItem, create_invoice
 from fieldhouse.billing.models import Card, Invoice, Payment
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Household, Person
 
 

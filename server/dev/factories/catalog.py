@@ -17,7 +17,7 @@ from fieldhouse.catalog.models import (
     SpaceType,
     StaffAssignment,
 )
-from fieldhouse.clock import get_current_date, get_current_time
+from fieldhouse.core.clock import get_current_date, get_current_time
 
 
 async def create_space(session: AsyncSession, branch: Branch, **overrides: Any) -> Space:

@@ -4,7 +4,7 @@ from typing import Any
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.factories.records import insert_record
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.health.models import Contact, HealthRecord, Immunization
 from fieldhouse.households.models import Person
 

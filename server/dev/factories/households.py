@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.factories.records import generate_unique_suffix, insert_record
 from fieldhouse.branches.models import Branch
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Household, MembershipType, Person, Relationship
 
 

@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.factories.records import generate_unique_suffix, insert_record
 from fieldhouse.auth.models import User
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.incidents.models import Incident, IncidentNote, IncidentType
 
 

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.database import Base
+from fieldhouse.core.database import Base
 
 ModelT = TypeVar("ModelT", bound=Base)
 

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.factories.households import create_household, create_person
 from dev.factories.records import insert_record
 from fieldhouse.catalog.models import Offering
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.allocation import HOLD_DURATION
 from fieldhouse.registrations.lifecycle import INACTIVE_STATUSES

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.factories.records import insert_record
 from fieldhouse.auth.models import User
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.staff_tasks.models import Task, TaskItem
 
 

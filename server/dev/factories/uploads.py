@@ -5,7 +5,7 @@ from PIL import Image
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.models import User
-from fieldhouse.config import Settings
+from fieldhouse.core.config import Settings
 from fieldhouse.uploads.models import Upload
 from fieldhouse.uploads.storage import store_upload
 

@@ -12,7 +12,7 @@ from dev.factories.registrations import create_registration
 from dev.sample_data.center import SampleCenter
 from fieldhouse.attendance.models import Mark, RosterSubmission
 from fieldhouse.attendance.rosters import list_roster_entries
-from fieldhouse.catalog.eligibility import check_age
+from fieldhouse.catalog.eligibility import find_age_violation
 from fieldhouse.catalog.models import Category, Occurrence, StaffAssignment
 
 MARK_DISTRIBUTION = [Mark.PRESENT] * 8 + [Mark.LATE, Mark.ABSENT]
@@ -69,7 +69,7 @@ async def _create_morning_club(session: AsyncSession, center: SampleCenter) -> N
         for sample in center.households
         if sample.household.branch_id == club.branch_id
         for child in sample.children
-        if check_age(club, child) is None
+        if find_age_violation(club, child) is None
     ]
     for child in children[: club.capacity]:
         await create_registration(session, club, [child])

@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.factories.branches import create_branch_update
 from dev.sample_data.center import SampleCenter
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 
 # The age, title and body of each update, by branch name.
 UPDATES = {

@@ -4,7 +4,7 @@ from zoneinfo import ZoneInfo
 
 from fieldhouse.auth.models import User
 from fieldhouse.branches.models import Branch
-from fieldhouse.config import Settings
+from fieldhouse.core.config import Settings
 from fieldhouse.households.models import Household, MembershipType, Person
 
 TIMEZONE = "America/Chicago"

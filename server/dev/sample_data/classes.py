@@ -10,7 +10,7 @@ from dev.sample_data.class_timetable import TIMETABLE, WeeklyClass
 from dev.sample_data.spaces import get_space
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Offering
-from fieldhouse.clock import get_current_time, get_local_date
+from fieldhouse.core.clock import get_current_time, get_local_date
 from fieldhouse.registrations.models import RegistrationStatus
 
 DAY_OFFSETS = range(-3, 21)

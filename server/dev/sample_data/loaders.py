@@ -17,7 +17,7 @@ from dev.sample_data.programs import load_programs
 from dev.sample_data.rentals import load_rentals
 from dev.sample_data.spaces import load_spaces
 from dev.sample_data.staff_tasks import load_tasks
-from fieldhouse.config import Settings
+from fieldhouse.core.config import Settings
 
 # Run in order, so a loader can query what an earlier one created.
 LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = [

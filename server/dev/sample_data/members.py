@@ -18,8 +18,8 @@ from dev.sample_data.center import TIMEZONE, SampleCenter, SampleHousehold
 from dev.sample_data.household_specs import LOGIN_HOUSEHOLDS, OTHER_HOUSEHOLDS, HouseholdSpec
 from fieldhouse.auth.models import Role, User
 from fieldhouse.branches.models import Branch
-from fieldhouse.clock import get_current_date
-from fieldhouse.config import Settings
+from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.config import Settings
 from fieldhouse.households.models import MembershipType
 
 MAX_HOUSEHOLD_SIZES = {"Family": 8, "Adult": 1, "Senior": 2}

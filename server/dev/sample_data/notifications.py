@@ -8,7 +8,7 @@ from sqlalchemy.orm import contains_eager, selectinload
 from dev.factories.notifications import create_notification
 from dev.sample_data.center import SampleCenter
 from fieldhouse.catalog.models import Offering
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Person
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.notifications.types import NotificationType

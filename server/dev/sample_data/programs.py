@@ -19,7 +19,7 @@ from dev.sample_data.program_specs import (
 from dev.sample_data.purchases import create_past_purchase
 from dev.sample_data.spaces import get_space
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.eligibility import check_age
+from fieldhouse.catalog.eligibility import find_age_violation
 from fieldhouse.catalog.models import Form, Offering
 from fieldhouse.registrations.models import RegistrationStatus
 from fieldhouse.registrations.reconciliation import reconcile_offering
@@ -111,7 +111,7 @@ async def _create_roster(
         for sample in center.households
         if sample.household.branch_id == program.branch_id
         for person in [*sample.adults, *sample.children]
-        if check_age(program, person) is None
+        if find_age_violation(program, person) is None
     ]
     Random(program.title).shuffle(candidates)
     for head, person in candidates[: min(request_count, program.capacity)]:

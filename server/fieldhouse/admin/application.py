@@ -19,8 +19,8 @@ from fieldhouse.admin.core.urls import BASE_PATH
 from fieldhouse.admin.core.views import Section
 from fieldhouse.admin.dashboard.page import render_dashboard
 from fieldhouse.admin.registry import VIEWS
-from fieldhouse.database import create_session_factory, is_database_unavailable
-from fieldhouse.errors import ApplicationError, ServerBusyError
+from fieldhouse.core.database import create_session_factory, is_database_unavailable
+from fieldhouse.core.errors import ApplicationError, ServerBusyError
 
 
 class BackOffice(Admin):

@@ -13,8 +13,8 @@ from fieldhouse.auth.models import HashedToken, User
 from fieldhouse.billing.models import Invoice, Refund
 from fieldhouse.branches.models import Branch, BranchUpdate
 from fieldhouse.catalog.models import Offering
-from fieldhouse.clock import get_current_time
-from fieldhouse.database import Base, Entity
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.database import Base, Entity
 from fieldhouse.households.models import Household, Person
 from fieldhouse.incidents.models import Incident
 from fieldhouse.registrations.models import FormSignature, Registration

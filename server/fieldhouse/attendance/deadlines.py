@@ -3,9 +3,9 @@
 from datetime import datetime, timedelta
 
 from fieldhouse.catalog.models import Occurrence
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.i18n import _
 
 EDIT_WINDOW = timedelta(hours=24)
 MAX_SYNC_DELAY = timedelta(days=7)

@@ -14,8 +14,8 @@ from fieldhouse.attendance.rosters import RosterEntry, list_roster_entries
 from fieldhouse.attendance.sessions import StaffSession, find_staff_sessions
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence
-from fieldhouse.errors import ConflictError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.i18n import _
 
 
 @dataclass(frozen=True, kw_only=True)

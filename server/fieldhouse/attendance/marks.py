@@ -14,8 +14,8 @@ from fieldhouse.attendance.models import AttendanceRecord, Mark, ProcessedMark
 from fieldhouse.attendance.pickups import PickupAdult, notify_pickup
 from fieldhouse.attendance.rosters import list_attendance_records
 from fieldhouse.auth.principal import Principal
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError
 from fieldhouse.households.queries import lock_persons
 
 PROCESSED_MARK_RETENTION = timedelta(days=30)

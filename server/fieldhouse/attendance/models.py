@@ -7,8 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.auth.models import User
 from fieldhouse.catalog.models import Occurrence
-from fieldhouse.clock import get_current_time
-from fieldhouse.database import Base, Entity
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.database import Base, Entity
 from fieldhouse.households.models import Person
 
 

@@ -11,12 +11,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.attendance.rosters import RosterEntry
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Offering
-from fieldhouse.clock import get_current_date
-from fieldhouse.formatting import format_date_time
+from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.formatting import format_date_time
+from fieldhouse.core.i18n import _
 from fieldhouse.health.contacts import list_contacts
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Household, Person
-from fieldhouse.i18n import _
 from fieldhouse.notifications.sending import NotificationContent, notify_household
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.notifications import get_notification_target

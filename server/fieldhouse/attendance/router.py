@@ -19,7 +19,7 @@ from fieldhouse.attendance.schemas import (
 from fieldhouse.attendance.sessions import get_staff_session, list_current_sessions
 from fieldhouse.attendance.submissions import record_submission
 from fieldhouse.auth.dependencies import StaffOrVolunteerPrincipal
-from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession
 
 router = APIRouter()
 

@@ -10,13 +10,13 @@ from fieldhouse.attendance.models import SafetySheetDownload
 from fieldhouse.attendance.pickups import PickupAdult, get_pickup_adults
 from fieldhouse.attendance.rosters import list_roster_entries
 from fieldhouse.attendance.sessions import StaffSession
-from fieldhouse.clock import get_current_time, get_local_date
-from fieldhouse.errors import ForbiddenError
+from fieldhouse.core.clock import get_current_time, get_local_date
+from fieldhouse.core.errors import ForbiddenError
+from fieldhouse.core.i18n import _
 from fieldhouse.health.contacts import list_contacts
 from fieldhouse.health.models import Contact, Medication
 from fieldhouse.health.records import get_health_records
 from fieldhouse.households.ages import calculate_age
-from fieldhouse.i18n import _
 
 ACCESS_MARGIN = timedelta(days=1)
 

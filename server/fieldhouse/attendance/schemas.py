@@ -4,8 +4,8 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field
 
 from fieldhouse.attendance.models import Mark
+from fieldhouse.core.schemas import RequestModel, ResponseModel
 from fieldhouse.health.schemas import ContactSummary, MedicationResponse
-from fieldhouse.schemas import RequestModel, ResponseModel
 
 MAX_MARKS_PER_BATCH = 200
 

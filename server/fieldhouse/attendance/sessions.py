@@ -14,8 +14,8 @@ from fieldhouse.attendance.rosters import IS_ON_ROSTER
 from fieldhouse.auth.models import Role
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind, StaffAssignment
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.models import Participant, Registration
 
 # How far the session list reaches into the past and into the future.

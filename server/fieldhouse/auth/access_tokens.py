@@ -7,9 +7,9 @@ from typing import Any
 import jwt
 from pydantic import SecretStr
 
-from fieldhouse.clock import get_current_time
-from fieldhouse.config import Settings
-from fieldhouse.errors import UnauthenticatedError
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.config import Settings
+from fieldhouse.core.errors import UnauthenticatedError
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 _ALGORITHM = "HS256"

@@ -8,8 +8,8 @@ from fieldhouse.auth.invitations import get_available_email
 from fieldhouse.auth.models import Role, User
 from fieldhouse.auth.revocation import revoke_credentials
 from fieldhouse.auth.users import normalize_email
-from fieldhouse.errors import InvalidInputError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 
 
 def assign_role(user: User, *, role: Role, staff_branch_id: UUID | None) -> None:

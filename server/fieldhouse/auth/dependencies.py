@@ -8,8 +8,8 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from fieldhouse.auth.access_tokens import verify_access_token
 from fieldhouse.auth.models import Role
 from fieldhouse.auth.principal import Principal, load_principal
-from fieldhouse.dependencies import CurrentSettings, DatabaseSession
-from fieldhouse.errors import ForbiddenError, UnauthenticatedError
+from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.core.errors import ForbiddenError, UnauthenticatedError
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))

@@ -8,8 +8,8 @@ from fastapi import Depends
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.principal import Principal
-from fieldhouse.errors import ForbiddenError, NotFoundError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import ForbiddenError, NotFoundError
+from fieldhouse.core.i18n import _
 
 
 def ensure_persons_are_managed(principal: Principal, person_ids: Iterable[UUID]) -> None:

@@ -10,9 +10,9 @@ from sqlalchemy.orm import joinedload
 from fieldhouse.auth.models import PasswordLinkPurpose, User
 from fieldhouse.auth.password_links import create_password_link
 from fieldhouse.auth.users import normalize_email
-from fieldhouse.errors import ConflictError, NotFoundError
+from fieldhouse.core.errors import ConflictError, NotFoundError
+from fieldhouse.core.i18n import Language, _, join_translations
 from fieldhouse.households.models import Household, Person
-from fieldhouse.i18n import Language, _, join_translations
 from fieldhouse.mail.outbox import MailAction, enqueue_mail
 
 INVITATION_LIFETIME = timedelta(days=14)

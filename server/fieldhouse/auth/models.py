@@ -9,9 +9,9 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.auth.opaque_tokens import generate_token
 from fieldhouse.branches.models import Branch
-from fieldhouse.database import Base, Entity, create_enum_type
+from fieldhouse.core.database import Base, Entity, create_enum_type
+from fieldhouse.core.i18n import Language
 from fieldhouse.households.models import Person
-from fieldhouse.i18n import Language
 
 
 class Role(StrEnum):

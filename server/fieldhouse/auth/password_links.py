@@ -11,8 +11,8 @@ from fieldhouse.auth.opaque_tokens import generate_token, hash_token
 from fieldhouse.auth.revocation import revoke_credentials
 from fieldhouse.auth.sign_in import ACCOUNT_THROTTLE
 from fieldhouse.auth.users import USER_IS_ENABLED
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import NotFoundError
 
 
 def create_password_link(

@@ -7,7 +7,7 @@ from fieldhouse.auth.models import PasswordLinkPurpose, User
 from fieldhouse.auth.password_links import create_password_link
 from fieldhouse.auth.throttling import Throttle
 from fieldhouse.auth.users import USER_IS_ENABLED
-from fieldhouse.i18n import _, get_language
+from fieldhouse.core.i18n import _, get_language
 from fieldhouse.mail.outbox import MailAction, enqueue_mail
 
 RESET_LINK_LIFETIME = timedelta(hours=1)

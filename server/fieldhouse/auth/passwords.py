@@ -7,8 +7,8 @@ from unicodedata import normalize
 
 from passlib.context import CryptContext
 
-from fieldhouse.errors import InvalidInputError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128

@@ -9,8 +9,8 @@ from sqlalchemy.orm import aliased
 
 from fieldhouse.auth.models import Role, User
 from fieldhouse.branches.models import Branch
-from fieldhouse.clock import get_current_date
-from fieldhouse.errors import UnauthenticatedError
+from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.errors import UnauthenticatedError
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Household, Person
 

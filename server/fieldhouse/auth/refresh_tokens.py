@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session, contains_eager
 
 from fieldhouse.auth.models import RefreshToken, RefreshTokenFamily, User
 from fieldhouse.auth.opaque_tokens import hash_token
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 

@@ -14,7 +14,7 @@ from fieldhouse.auth.models import (
     ThrottleCounter,
     User,
 )
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 
 
 async def revoke_credentials(session: AsyncSession, *, user_id: UUID) -> None:

@@ -5,10 +5,10 @@ from pydantic import AnyUrl
 from fieldhouse.auth.models import Role
 from fieldhouse.branches.features import Feature
 from fieldhouse.branches.schemas import BranchResponse
+from fieldhouse.core.i18n import Language
+from fieldhouse.core.schemas import RequestModel, ResponseModel
 from fieldhouse.households.models import MembershipStatus, Relationship
 from fieldhouse.households.schemas import PersonSummary
-from fieldhouse.i18n import Language
-from fieldhouse.schemas import RequestModel, ResponseModel
 
 
 class HouseholdMember(PersonSummary):

@@ -8,8 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.auth.passwords import verify_password
 from fieldhouse.auth.throttling import Throttle
 from fieldhouse.auth.users import normalize_email
-from fieldhouse.errors import ApplicationError, InvalidInputError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import ApplicationError, InvalidInputError
+from fieldhouse.core.i18n import _
 
 # Both count failures only, because everyone on a center's Wi-Fi shares one client address.
 ACCOUNT_THROTTLE = Throttle("sign_in_account", max_attempt_count=10)
@@ -80,5 +80,5 @@ async def verify_credentials(
 async def _check_limits(
     session: AsyncSession, account_throttle: Throttle, email: str, client_address: str
 ) -> None:
-    await account_throttle.check_limit(session, email)
-    await ADDRESS_THROTTLE.check_limit(session, client_address)
+    await account_throttle.ensure_below_limit(session, email)
+    await ADDRESS_THROTTLE.ensure_below_limit(session, client_address)

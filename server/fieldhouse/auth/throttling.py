@@ -10,9 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.models import ThrottleCounter
 from fieldhouse.auth.opaque_tokens import hash_token
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ApplicationError
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ApplicationError
+from fieldhouse.core.i18n import _
 
 THROTTLE_WINDOW = timedelta(minutes=10)
 
@@ -36,7 +36,7 @@ class Throttle:
     name: str
     max_attempt_count: int
 
-    async def check_limit(self, session: AsyncSession, subject: str) -> None:
+    async def ensure_below_limit(self, session: AsyncSession, subject: str) -> None:
         """Raise ThrottledError if `subject` has no attempts left."""
         now = get_current_time()
         expires_at = await session.scalar(
@@ -73,7 +73,7 @@ class Throttle:
     async def consume_attempt(self, session: AsyncSession, subject: str) -> None:
         """Count one attempt, and raise ThrottledError if it exceeds the limit."""
         if not await self.record_attempt(session, subject):
-            await self.check_limit(session, subject)
+            await self.ensure_below_limit(session, subject)
 
     async def clear_attempts(self, session: AsyncSession, subject: str) -> None:
         await session.execute(

@@ -6,9 +6,9 @@ from sqlalchemy import and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.models import User
-from fieldhouse.errors import InvalidInputError
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Person
-from fieldhouse.i18n import _
 
 MAX_EMAIL_LENGTH = 254
 

@@ -5,10 +5,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.billing.invoices import LineItem, update_invoice_status, validate_total
 from fieldhouse.billing.models import Invoice, InvoiceLine, InvoiceStatus, Refund
 from fieldhouse.billing.refunds import create_refunds
-from fieldhouse.clock import get_current_date
-from fieldhouse.errors import ConflictError
-from fieldhouse.formatting import format_currency
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.formatting import format_currency
+from fieldhouse.core.i18n import _
 
 
 def add_charge(session: AsyncSession, *, invoice: Invoice, line_item: LineItem) -> None:

@@ -4,9 +4,9 @@ from collections.abc import Sequence
 
 from fieldhouse.billing.invoices import issue_invoice, update_invoice_status
 from fieldhouse.billing.models import Invoice, PaymentAllocation
-from fieldhouse.errors import ConflictError
-from fieldhouse.formatting import format_currency
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.formatting import format_currency
+from fieldhouse.core.i18n import _
 
 
 def allocate_amount(invoices: Sequence[Invoice], amount_cents: int) -> list[PaymentAllocation]:

@@ -1,4 +1,4 @@
-from fieldhouse.clock import get_current_date
+from fieldhouse.core.clock import get_current_date
 
 # UTC-12, the last zone in which a month ends, so that no card is refused early.
 _EXPIRY_TIMEZONE = "Etc/GMT+12"

@@ -23,8 +23,8 @@ from fieldhouse.billing.models import (
 )
 from fieldhouse.billing.notifications import notify_payment_failed, notify_payment_succeeded
 from fieldhouse.billing.refunds import create_allocation_refund
-from fieldhouse.errors import ConflictError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.i18n import _
 
 
 async def find_payment_by_idempotency_key(

@@ -13,9 +13,9 @@ from fieldhouse.billing.card_expiry import is_card_expired
 from fieldhouse.billing.gateway import CardDetails, CardRejectedError, PaymentGateway
 from fieldhouse.billing.gateway_calls import call_gateway
 from fieldhouse.billing.models import Card
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError, InvalidInputError, NotFoundError
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
+from fieldhouse.core.i18n import _
 
 MAX_SAVED_CARDS = 10
 SINGLE_USE_CARD_LIFETIME = timedelta(hours=1)

@@ -6,8 +6,8 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 
 from fieldhouse.billing.gateway import PaymentGateway
-from fieldhouse.errors import ConflictError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.i18n import _
 
 
 async def get_payment_gateway(connection: HTTPConnection) -> PaymentGateway | None:

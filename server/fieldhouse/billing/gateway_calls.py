@@ -15,9 +15,9 @@ from fieldhouse.billing.gateway import (
     RefundResult,
 )
 from fieldhouse.billing.models import Card, Payment, Refund
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ApplicationError
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ApplicationError
+from fieldhouse.core.i18n import _
 
 logger = logging.getLogger(__name__)
 

@@ -11,10 +11,10 @@ from sqlalchemy.orm import joinedload
 
 from fieldhouse.billing.models import Invoice, InvoiceLine, InvoiceStatus
 from fieldhouse.branches.models import Branch
-from fieldhouse.clock import get_current_date
-from fieldhouse.errors import ConflictError, NotFoundError
-from fieldhouse.formatting import format_currency
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.errors import ConflictError, NotFoundError
+from fieldhouse.core.formatting import format_currency
+from fieldhouse.core.i18n import _
 
 MAX_AMOUNT_CENTS = 100_000_000
 

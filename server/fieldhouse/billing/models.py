@@ -18,8 +18,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from fieldhouse.billing.card_expiry import is_card_expired
 from fieldhouse.billing.gateway import CardBrand, FailureReason
 from fieldhouse.branches.models import Branch
-from fieldhouse.clock import get_current_date, get_current_time
-from fieldhouse.database import Base, Entity
+from fieldhouse.core.clock import get_current_date, get_current_time
+from fieldhouse.core.database import Base, Entity
 from fieldhouse.households.models import Household
 
 

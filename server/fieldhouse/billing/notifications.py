@@ -6,8 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.billing.gateway import CardBrand, FailureReason
 from fieldhouse.billing.models import Invoice, Payment, PaymentMethod, Refund, RefundStatus
-from fieldhouse.formatting import format_currency, format_date_time, format_day
-from fieldhouse.i18n import LazyText, _
+from fieldhouse.core.formatting import format_currency, format_date_time, format_day
+from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.notifications.sending import NotificationContent, notify_household
 from fieldhouse.notifications.types import NotificationType
 

@@ -10,7 +10,7 @@ from sqlalchemy.orm import joinedload, selectinload
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.models import Invoice, InvoiceStatus, Payment, PaymentAllocation
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.errors import NotFoundError
 
 MAX_INVOICES_PER_PAYMENT = 100
 

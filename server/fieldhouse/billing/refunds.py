@@ -23,9 +23,9 @@ from fieldhouse.billing.models import (
     RefundStatus,
 )
 from fieldhouse.billing.notifications import notify_refund
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.i18n import _
 
 
 async def create_refunds(

@@ -18,8 +18,8 @@ from fieldhouse.billing.gateway_calls import (
 )
 from fieldhouse.billing.models import Card, Payment, PaymentStatus, Refund, RefundStatus
 from fieldhouse.billing.refunds import record_refund_result
-from fieldhouse.clock import get_current_time
-from fieldhouse.sweep_failures import commit_or_skip_record
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.sweep_failures import commit_or_skip_record
 
 RecordT = TypeVar("RecordT", Card, Payment, Refund)
 ResultT = TypeVar("ResultT")

@@ -6,8 +6,8 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.branches.features import BOOKING_FEATURES, Feature
-from fieldhouse.clock import get_current_time
-from fieldhouse.database import Entity, create_enum_type
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.database import Entity, create_enum_type
 
 
 class Branch(Entity):

@@ -8,8 +8,8 @@ from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.branches.models import Branch, BranchUpdate
 from fieldhouse.branches.schemas import BranchResponse, BranchUpdateResponse
 from fieldhouse.branches.updates import get_posted_update, select_posted_updates
-from fieldhouse.dependencies import DatabaseSession
-from fieldhouse.pagination import Page, PageQuery, fetch_page
+from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.pagination import Page, PageQuery, fetch_page
 
 router = APIRouter()
 

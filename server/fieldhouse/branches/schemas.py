@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from fieldhouse.schemas import ResponseModel
+from fieldhouse.core.schemas import ResponseModel
 
 
 class BranchSummary(ResponseModel):

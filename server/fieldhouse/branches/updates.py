@@ -7,8 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.branches.models import BranchUpdate
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import NotFoundError
 
 
 def select_posted_updates() -> Select[BranchUpdate]:

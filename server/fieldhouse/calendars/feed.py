@@ -7,8 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence
-from fieldhouse.clock import get_current_time
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.i18n import _
 from fieldhouse.registrations.agenda import list_agenda
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 

@@ -1,4 +1,4 @@
-from fieldhouse.schemas import ResponseModel
+from fieldhouse.core.schemas import ResponseModel
 
 
 class CalendarSubscriptionResponse(ResponseModel):

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.models import CalendarSubscription, User
 from fieldhouse.auth.users import USER_IS_ENABLED
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.errors import NotFoundError
 
 
 async def get_subscription_token(session: AsyncSession, *, user_id: UUID) -> str | None:

@@ -4,12 +4,12 @@ from dataclasses import dataclass
 
 from fieldhouse.branches.features import Feature
 from fieldhouse.catalog.models import Offering, OfferingKind
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError
-from fieldhouse.formatting import format_date_time, format_day
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.formatting import format_date_time, format_day
+from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.households.ages import ADULT_AGE, calculate_age
 from fieldhouse.households.models import Household, MembershipStatus, Person
-from fieldhouse.i18n import LazyText, _
 
 _FEATURE_BY_KIND = {
     OfferingKind.CLASS: Feature.CLASSES,
@@ -36,7 +36,7 @@ def raise_violation(violation: RuleViolation | None) -> None:
         raise ConflictError(violation.code, violation.message)
 
 
-def check_registration_window(offering: Offering) -> RuleViolation | None:
+def find_registration_window_violation(offering: Offering) -> RuleViolation | None:
     """`offering.branch` must be loaded, here and in the other checks of this module."""
     now = get_current_time()
     if offering.cancelled_at is not None:
@@ -51,7 +51,7 @@ def check_registration_window(offering: Offering) -> RuleViolation | None:
     return None
 
 
-def check_front_desk_window(offering: Offering) -> RuleViolation | None:
+def find_front_desk_window_violation(offering: Offering) -> RuleViolation | None:
     """The front desk may also register before the opening time and after the start."""
     if offering.cancelled_at is not None:
         return _OFFERING_CANCELLED
@@ -60,7 +60,7 @@ def check_front_desk_window(offering: Offering) -> RuleViolation | None:
     return None
 
 
-def check_membership(offering: Offering, household: Household) -> RuleViolation | None:
+def find_membership_violation(offering: Offering, household: Household) -> RuleViolation | None:
     """`household.membership_type` must be loaded."""
     feature = _FEATURE_BY_KIND[offering.kind]
     membership_type = household.membership_type
@@ -80,7 +80,7 @@ def check_membership(offering: Offering, household: Household) -> RuleViolation 
     return None
 
 
-def check_age(offering: Offering, person: Person) -> RuleViolation | None:
+def find_age_violation(offering: Offering, person: Person) -> RuleViolation | None:
     age = calculate_age(person.date_of_birth, offering.start_date)
     is_too_young = offering.min_age is not None and age < offering.min_age
     is_too_old = offering.max_age is not None and age > offering.max_age
@@ -98,11 +98,13 @@ def check_age(offering: Offering, person: Person) -> RuleViolation | None:
     return RuleViolation("age_ineligible", message)
 
 
-def check_eligibility(offering: Offering, person: Person) -> RuleViolation | None:
+def find_eligibility_violation(offering: Offering, person: Person) -> RuleViolation | None:
     """`person.household.membership_type` must be loaded."""
     if person.removed_at is not None:
         return RuleViolation("person_removed", _("This person is no longer in the household."))
-    return check_membership(offering, person.household) or check_age(offering, person)
+    return find_membership_violation(offering, person.household) or find_age_violation(
+        offering, person
+    )
 
 
 def _describe_age_limits(offering: Offering) -> LazyText:

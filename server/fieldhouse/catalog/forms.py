@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
 from fieldhouse.catalog.models import Form, FormVersion, OfferingForm, Question, QuestionType
-from fieldhouse.i18n import LazyText, _
+from fieldhouse.core.i18n import LazyText, _
 
 _SELECT_CURRENT_VERSIONS = (
     select(FormVersion)
@@ -51,7 +51,9 @@ async def publish_form_version(
     return version
 
 
-def check_answers(version: FormVersion, answers: Mapping[str, str | bool]) -> dict[str, LazyText]:
+def find_answer_errors(
+    version: FormVersion, answers: Mapping[str, str | bool]
+) -> dict[str, LazyText]:
     """Return an error for each missing or invalid answer, by question id."""
     return {
         question["id"]: error

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, Space
-from fieldhouse.database import match_any_id
+from fieldhouse.core.database import match_any_id
 
 
 @dataclass(frozen=True)

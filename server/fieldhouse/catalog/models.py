@@ -8,8 +8,8 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.branches.models import Branch
-from fieldhouse.clock import get_current_time, get_local_date
-from fieldhouse.database import Base, Entity
+from fieldhouse.core.clock import get_current_time, get_local_date
+from fieldhouse.core.database import Base, Entity
 from fieldhouse.uploads.models import Upload
 
 

@@ -10,7 +10,7 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.meeting_summaries import MeetingSummary, summarize_meetings
 from fieldhouse.catalog.models import Offering
 from fieldhouse.catalog.schemas import EventResponse, OfferingRegistration, Program
-from fieldhouse.clock import get_local_date
+from fieldhouse.core.clock import get_local_date
 from fieldhouse.registrations.availability import calculate_spots_left, get_availability
 from fieldhouse.registrations.cancellation import get_cancel_deadline
 from fieldhouse.registrations.lifecycle import get_effective_status

@@ -12,9 +12,9 @@ from fieldhouse.catalog.forms import list_required_form_versions
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.responses import load_events, load_programs
 from fieldhouse.catalog.schemas import EventPage, EventResponse, ProgramDetail, ProgramPage
-from fieldhouse.dependencies import CurrentSettings, DatabaseSession
-from fieldhouse.errors import NotFoundError
-from fieldhouse.pagination import fetch_page
+from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.core.errors import NotFoundError
+from fieldhouse.core.pagination import fetch_page
 from fieldhouse.registrations.offering_search import (
     SELECT_OFFERINGS,
     SELECT_OFFERINGS_WITH_RESTRICTIONS,

@@ -9,10 +9,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, Space
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError
-from fieldhouse.formatting import format_date_time
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.formatting import format_date_time
+from fieldhouse.core.i18n import _
 
 
 def build_space_use_condition(

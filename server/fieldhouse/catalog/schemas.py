@@ -6,11 +6,11 @@ from pydantic import Field
 
 from fieldhouse.branches.schemas import BranchResponse
 from fieldhouse.catalog.models import Category
-from fieldhouse.pagination import Page
+from fieldhouse.core.pagination import Page
+from fieldhouse.core.schemas import ResponseModel
 from fieldhouse.registrations.availability import Availability
 from fieldhouse.registrations.models import RegistrationStatus
 from fieldhouse.registrations.schemas.registrations import Meeting, ParticipantResponse
-from fieldhouse.schemas import ResponseModel
 
 LocalTime = Annotated[str, Field(description="HH:mm in the branch's time zone.")]
 

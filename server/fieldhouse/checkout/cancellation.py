@@ -15,12 +15,12 @@ from fieldhouse.billing.models import Refund
 from fieldhouse.catalog.eligibility import raise_violation
 from fieldhouse.catalog.models import OfferingKind
 from fieldhouse.catalog.scheduling import cancel_remaining_occurrences
+from fieldhouse.core.i18n import Language, _, use_language
 from fieldhouse.households.models import Household, Person
-from fieldhouse.i18n import Language, _, use_language
 from fieldhouse.registrations import notifications
 from fieldhouse.registrations.cancellation import (
-    check_member_cancellation,
-    check_no_charge_in_flight,
+    find_charge_in_flight_violation,
+    find_member_cancellation_violation,
 )
 from fieldhouse.registrations.lifecycle import (
     ENDED_STATUSES,
@@ -33,7 +33,7 @@ from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.pricing import calculate_withdrawal_credit_cents
 from fieldhouse.registrations.reconciliation import reconcile_offering
 from fieldhouse.tickets.issuing import synchronize_tickets
-from fieldhouse.tickets.validity import check_tickets_unused, list_valid_tickets
+from fieldhouse.tickets.validity import find_scanned_ticket_violation, list_valid_tickets
 
 
 async def cancel_as_member(
@@ -44,7 +44,9 @@ async def cancel_as_member(
     if _is_already_cancelled(registration, person_id):
         return []
     tickets = (await list_valid_tickets(session, [registration]))[registration.id]
-    raise_violation(check_member_cancellation(registration) or check_tickets_unused(tickets))
+    raise_violation(
+        find_member_cancellation_violation(registration) or find_scanned_ticket_violation(tickets)
+    )
     withdrawn_person = await _find_withdrawn_person(session, registration, person_id)
     is_class = registration.offering.kind is OfferingKind.CLASS
     if registration.status in FINAL_STATUSES and not is_class:
@@ -63,7 +65,7 @@ async def cancel_for_member(
     registration = await lock_registration(session, registration_id)
     if _is_already_cancelled(registration, person_id):
         return []
-    raise_violation(check_no_charge_in_flight(registration))
+    raise_violation(find_charge_in_flight_violation(registration))
     withdrawn_person = await _find_withdrawn_person(session, registration, person_id)
     if registration.status is not RegistrationStatus.DRAFT:
         await notifications.notify_cancelled_at_desk(session, registration, withdrawn_person)

@@ -4,6 +4,7 @@ from sqlalchemy import select, true, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.models import Offering
+from fieldhouse.core.sweep_failures import commit_or_skip_record
 from fieldhouse.registrations.locking import lock_offering
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.occupancy import (
@@ -13,7 +14,6 @@ from fieldhouse.registrations.occupancy import (
     OFFERING_OCCUPANCY,
 )
 from fieldhouse.registrations.reconciliation import reconcile_offering
-from fieldhouse.sweep_failures import commit_or_skip_record
 
 _SELECT_WAITLISTED_OFFERING_IDS = select(Registration.offering_id).where(
     Registration.waitlist_sequence.is_not(None)

@@ -8,9 +8,9 @@ from fieldhouse.billing.adjustments import void_invoice
 from fieldhouse.billing.invoices import lock_invoices
 from fieldhouse.billing.models import Refund
 from fieldhouse.catalog.scheduling import cancel_remaining_occurrences
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.i18n import _
 from fieldhouse.registrations.lifecycle import ENDED_STATUSES, set_status
 from fieldhouse.registrations.locking import list_offering_registrations, lock_offering
 from fieldhouse.registrations.models import Registration, RegistrationStatus

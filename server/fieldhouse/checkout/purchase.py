@@ -10,20 +10,24 @@ from fieldhouse.billing.cards import get_chargeable_card
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.gateway_calls import look_up_charge, request_charge
 from fieldhouse.billing.models import Card, Payment, PaymentStatus
-from fieldhouse.catalog.eligibility import RuleViolation, check_eligibility, raise_violation
+from fieldhouse.catalog.eligibility import (
+    RuleViolation,
+    find_eligibility_violation,
+    raise_violation,
+)
 from fieldhouse.checkout.charge_results import record_checkout_result
 from fieldhouse.checkout.confirmation import confirm_without_payment, invoice_registration
 from fieldhouse.checkout.offering_queue import begin_offering_transaction
-from fieldhouse.errors import InvalidInputError
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 from fieldhouse.households.queries import lock_persons
-from fieldhouse.i18n import _
 from fieldhouse.registrations.lifecycle import attach_persons, get_effective_status, suspend_hold
 from fieldhouse.registrations.locking import lock_registration
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.participation import raise_person_violation
 from fieldhouse.registrations.pricing import calculate_total_cents, ensure_expected_total
 from fieldhouse.registrations.requirements import Requirements, load_requirements
-from fieldhouse.registrations.resumption import check_unfinished
+from fieldhouse.registrations.resumption import find_resumption_violation
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -98,13 +102,13 @@ async def _ensure_purchasable(
     persons = await lock_persons(session, registration.person_ids)
     attach_persons(registration, persons)
     raise_violation(
-        check_unfinished(registration)
+        find_resumption_violation(registration)
         or _check_hold(registration)
-        or requirements.check_forms(registration.person_ids)
-        or requirements.check_health(registration.person_ids)
+        or requirements.find_forms_violation(registration.person_ids)
+        or requirements.find_health_violation(registration.person_ids)
     )
     for person in persons.values():
-        raise_person_violation(person, check_eligibility(registration.offering, person))
+        raise_person_violation(person, find_eligibility_violation(registration.offering, person))
 
 
 def _check_hold(registration: Registration) -> RuleViolation | None:

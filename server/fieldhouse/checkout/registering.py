@@ -62,6 +62,6 @@ async def register_for_member(
         if registration.status is RegistrationStatus.PENDING_PAYMENT:
             await confirm_without_payment(session, registration, user_id=None)
             requirements = await load_requirements(session, registration)
-            if requirements.check_forms(registration.person_ids):
+            if requirements.find_forms_violation(registration.person_ids):
                 await notify_forms_unsigned(session, registration)
     return registrations

@@ -14,16 +14,16 @@ from fieldhouse.billing.invoices import issue_invoice, lock_invoice
 from fieldhouse.billing.models import Card, Invoice, PaymentStatus
 from fieldhouse.catalog.models import Offering
 from fieldhouse.catalog.scheduling import cancel_remaining_occurrences
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError, InvalidInputError, NotFoundError
-from fieldhouse.formatting import format_currency
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
+from fieldhouse.core.formatting import format_currency
+from fieldhouse.core.i18n import _
+from fieldhouse.core.sweep_failures import skip_failed_record
 from fieldhouse.registrations.lifecycle import set_status
 from fieldhouse.registrations.locking import lock_registration
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.rentals.models import Rental
 from fieldhouse.rentals.notifications import notify_rental_approved, notify_rental_declined
-from fieldhouse.sweep_failures import skip_failed_record
 
 
 class ApprovalOutcome(StrEnum):

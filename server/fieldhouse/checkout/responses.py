@@ -14,9 +14,9 @@ from fieldhouse.checkout.schemas import (
     PaymentMode,
     SignatureResponse,
 )
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.health.records import get_health_records
-from fieldhouse.registrations.cancellation import check_no_charge_in_flight
+from fieldhouse.registrations.cancellation import find_charge_in_flight_violation
 from fieldhouse.registrations.lifecycle import ENDED_STATUSES, get_effective_status
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.pricing import (
@@ -117,11 +117,11 @@ def _get_step(registration: Registration, requirements: Requirements) -> Checkou
 
 
 def _get_hold_step(registration: Registration, requirements: Requirements) -> CheckoutStep:
-    if check_no_charge_in_flight(registration):
+    if find_charge_in_flight_violation(registration):
         return CheckoutStep.PROCESSING
-    if requirements.check_forms(registration.person_ids):
+    if requirements.find_forms_violation(registration.person_ids):
         return CheckoutStep.FORMS
-    if requirements.check_health(registration.person_ids):
+    if requirements.find_health_violation(registration.person_ids):
         return CheckoutStep.HEALTH
     return CheckoutStep.REVIEW
 

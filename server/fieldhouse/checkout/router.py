@@ -21,7 +21,7 @@ from fieldhouse.checkout.schemas import (
     ParticipantsUpdate,
     RegistrationCreate,
 )
-from fieldhouse.dependencies import DatabaseSession, IdempotencyKey
+from fieldhouse.core.dependencies import DatabaseSession, IdempotencyKey
 from fieldhouse.health.records import update_health_record
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.queries import get_managed_registration

@@ -8,10 +8,10 @@ from pydantic import AfterValidator, Field, PlainValidator, StringConstraints, T
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
 from fieldhouse.billing.schemas.payments import PaymentSummary
 from fieldhouse.catalog.models import QuestionType
+from fieldhouse.core.i18n import _
+from fieldhouse.core.schemas import InvalidValueError, Name, RequestModel, ResponseModel, Text
 from fieldhouse.health.schemas import HealthRecordResponse, HealthRecordUpdate
-from fieldhouse.i18n import _
 from fieldhouse.registrations.schemas.registrations import ParticipantResponse, RegistrationResponse
-from fieldhouse.schemas import InvalidValueError, Name, RequestModel, ResponseModel, Text
 
 MAX_PARTICIPANTS = 20
 MAX_TICKETS_PER_PERSON = 10

@@ -12,10 +12,10 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
-from fieldhouse.errors import ConflictError, InvalidInputError, NotFoundError
+from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
+from fieldhouse.core.i18n import _
 from fieldhouse.health.models import Contact
 from fieldhouse.households.queries import lock_current_persons
-from fieldhouse.i18n import _
 
 MAX_CONTACTS_PER_PERSON = 20
 

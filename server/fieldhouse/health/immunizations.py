@@ -7,11 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.auth.principal import Principal
-from fieldhouse.clock import get_current_date
-from fieldhouse.errors import ConflictError, InvalidInputError, NotFoundError
+from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
+from fieldhouse.core.i18n import _
 from fieldhouse.health.models import Immunization
 from fieldhouse.households.queries import lock_current_persons
-from fieldhouse.i18n import _
 from fieldhouse.uploads.attachments import get_own_uploads
 
 MAX_IMMUNIZATIONS_PER_PERSON = 100

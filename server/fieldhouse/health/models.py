@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Text, orm
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from fieldhouse.database import Base, Entity
+from fieldhouse.core.database import Base, Entity
 from fieldhouse.households.models import Person
 from fieldhouse.uploads.models import MediaType, Upload
 

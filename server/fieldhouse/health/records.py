@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.health.models import HealthRecord, Medication
 from fieldhouse.households.queries import lock_current_persons
 

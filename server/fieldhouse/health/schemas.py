@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from fieldhouse.schemas import BoundedDate, Name, RequestModel, ResponseModel, Text
+from fieldhouse.core.schemas import BoundedDate, Name, RequestModel, ResponseModel, Text
 from fieldhouse.uploads.models import MediaType
 from fieldhouse.uploads.schemas import UploadIdFromUrl
 

@@ -8,13 +8,13 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.clock import get_current_date
-from fieldhouse.errors import ConflictError, InvalidInputError
+from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.errors import ConflictError, InvalidInputError
+from fieldhouse.core.i18n import _
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Household, MembershipStatus, Person, Relationship
 from fieldhouse.households.numbers import generate_household_number, generate_member_number
 from fieldhouse.households.queries import lock_household
-from fieldhouse.i18n import _
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -5,12 +5,12 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.clock import get_current_date
-from fieldhouse.errors import ConflictError, InvalidInputError
+from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.errors import ConflictError, InvalidInputError
+from fieldhouse.core.i18n import _
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import MembershipType, Person, Relationship
 from fieldhouse.households.queries import lock_current_persons, lock_household
-from fieldhouse.i18n import _
 
 
 async def change_membership_type(

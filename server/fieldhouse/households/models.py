@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from fieldhouse.branches.features import BOOKING_FEATURES, Feature
 from fieldhouse.branches.models import Branch
-from fieldhouse.database import Entity, create_enum_type
+from fieldhouse.core.database import Entity, create_enum_type
 
 
 class MembershipStatus(StrEnum):

@@ -2,8 +2,8 @@ import phonenumbers
 from babel.core import get_global
 from phonenumbers import PhoneNumberFormat, ValidationResult
 
-from fieldhouse.errors import InvalidInputError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 
 
 def get_phone_region(timezone: str) -> str | None:

@@ -5,7 +5,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.errors import NotFoundError
 from fieldhouse.households.models import Household, Person
 
 _SELECT_PERSONS = (

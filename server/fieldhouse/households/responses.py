@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.auth.models import User
 from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
-from fieldhouse.clock import get_current_date
+from fieldhouse.core.clock import get_current_date
 from fieldhouse.health.contacts import list_contacts
 from fieldhouse.health.immunizations import list_immunizations
 from fieldhouse.health.models import Contact

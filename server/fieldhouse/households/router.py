@@ -4,8 +4,9 @@ from sqlalchemy import select
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import HouseholdHeadPrincipal, ManagedPersonId
 from fieldhouse.auth.models import User
-from fieldhouse.dependencies import DatabaseSession
-from fieldhouse.errors import ConflictError
+from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.i18n import _
 from fieldhouse.households import members
 from fieldhouse.households.members import PersonDetails
 from fieldhouse.households.models import Person
@@ -16,7 +17,6 @@ from fieldhouse.households.schemas import (
     PersonDetailResponse,
     PersonInput,
 )
-from fieldhouse.i18n import _
 
 router = APIRouter(tags=["family"])
 

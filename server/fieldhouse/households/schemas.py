@@ -2,9 +2,9 @@ from datetime import date
 from uuid import UUID
 
 from fieldhouse.branches.schemas import BranchResponse
+from fieldhouse.core.schemas import BoundedDate, Name, RequestModel, ResponseModel
 from fieldhouse.health.schemas import ContactResponse, HealthRecordResponse, ImmunizationResponse
 from fieldhouse.households.models import MembershipStatus, Relationship
-from fieldhouse.schemas import BoundedDate, Name, RequestModel, ResponseModel
 
 
 class PersonSummary(ResponseModel):

@@ -4,8 +4,8 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.formatting import format_date_time
-from fieldhouse.i18n import _
+from fieldhouse.core.formatting import format_date_time
+from fieldhouse.core.i18n import _
 from fieldhouse.incidents.models import Incident, IncidentNote, IncidentStatus
 
 

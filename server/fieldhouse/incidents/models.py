@@ -8,8 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from fieldhouse.auth.models import User
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence
-from fieldhouse.clock import get_current_time
-from fieldhouse.database import Base, Entity
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.database import Base, Entity
 from fieldhouse.uploads.models import Upload
 
 

@@ -9,9 +9,9 @@ from sqlalchemy.orm import joinedload, selectinload
 from fieldhouse.auth.models import Role, User
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.errors import NotFoundError
+from fieldhouse.core.pagination import PageQuery, RowPage, fetch_page
 from fieldhouse.incidents.models import Incident, IncidentPhoto, IncidentStatus
-from fieldhouse.pagination import PageQuery, RowPage, fetch_page
 
 
 def can_follow_up(principal: Principal, incident: Incident) -> bool:

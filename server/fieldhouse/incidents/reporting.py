@@ -14,9 +14,9 @@ from fieldhouse.auth.models import Role, User
 from fieldhouse.auth.principal import Principal
 from fieldhouse.auth.users import lock_user
 from fieldhouse.catalog.models import Occurrence, Offering
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import InvalidInputError
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 from fieldhouse.incidents.follow_up import record_revision
 from fieldhouse.incidents.models import Incident, IncidentPhoto, IncidentType
 from fieldhouse.uploads.attachments import get_own_uploads

@@ -5,8 +5,9 @@ from fastapi import APIRouter, Query
 from fastapi.responses import FileResponse
 
 from fieldhouse.auth.dependencies import StaffOrVolunteerPrincipal, StaffPrincipal
-from fieldhouse.dependencies import CurrentSettings, DatabaseSession, IdempotencyKey
-from fieldhouse.errors import ForbiddenError, NotFoundError
+from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession, IdempotencyKey
+from fieldhouse.core.errors import ForbiddenError, NotFoundError
+from fieldhouse.core.pagination import Page
 from fieldhouse.households.models import Person
 from fieldhouse.incidents import queries
 from fieldhouse.incidents.follow_up import record_follow_up
@@ -19,7 +20,6 @@ from fieldhouse.incidents.schemas import (
     IncidentResponse,
     IncidentSummary,
 )
-from fieldhouse.pagination import Page
 from fieldhouse.uploads.schemas import FILE_RESPONSES
 from fieldhouse.uploads.storage import serve_upload
 

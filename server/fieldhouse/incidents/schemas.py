@@ -4,9 +4,9 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
+from fieldhouse.core.pagination import PageQuery
+from fieldhouse.core.schemas import BoundedDatetime, Name, RequestModel, ResponseModel, Text
 from fieldhouse.incidents.models import IncidentStatus, IncidentType
-from fieldhouse.pagination import PageQuery
-from fieldhouse.schemas import BoundedDatetime, Name, RequestModel, ResponseModel, Text
 from fieldhouse.uploads.schemas import UploadIdFromUrl
 
 MAX_PHOTO_COUNT = 5

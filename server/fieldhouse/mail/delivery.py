@@ -6,8 +6,8 @@ from datetime import timedelta
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.clock import get_current_time
-from fieldhouse.database import SessionFactory
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.database import SessionFactory
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.mail.rendering import render_mail
 from fieldhouse.mail.sender import MailSender, MailServerUnavailableError

@@ -2,9 +2,9 @@ from datetime import datetime
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from fieldhouse.clock import get_current_time
-from fieldhouse.database import Entity
-from fieldhouse.i18n import Language
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.database import Entity
+from fieldhouse.core.i18n import Language
 
 
 class OutboxMessage(Entity):

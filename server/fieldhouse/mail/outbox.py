@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.i18n import Language, LazyText, use_language
+from fieldhouse.core.i18n import Language, LazyText, use_language
 from fieldhouse.mail.models import OutboxMessage
 
 

@@ -1,7 +1,7 @@
-from fieldhouse.i18n import use_language
+from fieldhouse.core.i18n import use_language
+from fieldhouse.core.templating import render_template
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.mail.sender import RenderedMail
-from fieldhouse.templating import render_template
 
 
 def render_mail(message: OutboxMessage, *, public_url: str) -> RenderedMail:

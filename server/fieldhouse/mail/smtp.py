@@ -7,7 +7,7 @@ from fastapi_mail import (
 )
 from fastapi_mail.errors import ConnectionErrors
 
-from fieldhouse.config import MailSecurity, MailSettings
+from fieldhouse.core.config import MailSecurity, MailSettings
 from fieldhouse.mail.sender import MailServerUnavailableError, RenderedMail
 
 SMTP_TIMEOUT_SECONDS = 20

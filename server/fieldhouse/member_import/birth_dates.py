@@ -8,9 +8,9 @@ from collections.abc import Sequence
 from datetime import date
 from enum import Enum, auto
 
+from fieldhouse.core.schemas import MIN_YEAR
 from fieldhouse.member_import.problems import InvalidCellError, quote_value
 from fieldhouse.member_import.tables import Cell
-from fieldhouse.schemas import MIN_YEAR
 
 _ADVICE = "Write it as year-month-day, like 1986-05-21."
 _MONTH_NUMBERS = {"sept": 9} | {

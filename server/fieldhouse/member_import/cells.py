@@ -7,13 +7,13 @@ from email_validator import EmailNotValidError, validate_email
 from openpyxl.cell.cell import ERROR_CODES
 
 from fieldhouse.auth.users import normalize_email
-from fieldhouse.errors import InvalidInputError
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.schemas import MAX_NAME_LENGTH
 from fieldhouse.households.models import Relationship
 from fieldhouse.households.numbers import NUMBER_FORMAT_MESSAGE, is_valid_number
 from fieldhouse.member_import.columns import normalize_label
 from fieldhouse.member_import.problems import InvalidCellError, quote_value
 from fieldhouse.member_import.tables import Cell
-from fieldhouse.schemas import MAX_NAME_LENGTH
 
 # Undoes a word processor's punctuation and removes invisible padding.
 _CHARACTER_REPLACEMENTS = str.maketrans("\u2018\u2019\u2011\u2013\u2014", "''---", "\0\u200b\ufeff")

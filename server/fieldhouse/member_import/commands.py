@@ -5,13 +5,13 @@ from pathlib import Path
 
 import click
 
-from fieldhouse.config import DatabaseSettings, load_settings
-from fieldhouse.database import open_session_factory
+from fieldhouse.core.config import DatabaseSettings, load_settings
+from fieldhouse.core.database import open_session_factory
+from fieldhouse.core.file_limits import MAX_FILE_BYTES
 from fieldhouse.member_import.changes import ImportPlan, PersonChange
 from fieldhouse.member_import.importing import apply_import, preview_import
 from fieldhouse.member_import.models import MemberImport
 from fieldhouse.member_import.problems import InvalidFileError
-from fieldhouse.uploads.limits import MAX_FILE_BYTES
 
 
 async def _run_import(

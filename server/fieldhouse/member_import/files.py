@@ -11,9 +11,9 @@ from zipfile import ZipFile
 
 from openpyxl import Workbook, load_workbook
 
+from fieldhouse.core.file_limits import MAX_FILE_BYTES
 from fieldhouse.member_import.problems import InvalidFileError, Problem
 from fieldhouse.member_import.tables import Cell, Header, TableRow, extract_rows, find_header
-from fieldhouse.uploads.limits import MAX_FILE_BYTES
 
 MAX_UNCOMPRESSED_BYTES = 20 * MAX_FILE_BYTES
 MAX_SHEET_COLUMN_COUNT = 200

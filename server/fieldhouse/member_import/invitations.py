@@ -11,13 +11,13 @@ from sqlalchemy.orm import undefer
 from fieldhouse.auth.invitations import invite_person
 from fieldhouse.auth.models import User
 from fieldhouse.branches.models import Branch
-from fieldhouse.clock import get_current_date, get_current_time
-from fieldhouse.errors import ApplicationError
+from fieldhouse.core.clock import get_current_date, get_current_time
+from fieldhouse.core.errors import ApplicationError
+from fieldhouse.core.sweep_failures import skip_failed_record
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Household, Person, Relationship
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.member_import.models import ImportStatus, MemberImport
-from fieldhouse.sweep_failures import skip_failed_record
 
 BATCH_SIZE = 50
 

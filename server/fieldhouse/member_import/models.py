@@ -7,8 +7,8 @@ from sqlalchemy import Index, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from fieldhouse.clock import get_current_time
-from fieldhouse.database import Entity
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.database import Entity
 from fieldhouse.member_import.changes import Outcome
 
 

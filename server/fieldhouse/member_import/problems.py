@@ -4,7 +4,7 @@ from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 
-from fieldhouse.errors import ApplicationError
+from fieldhouse.core.errors import ApplicationError
 from fieldhouse.member_import.columns import Column
 
 _MAX_QUOTED_LENGTH = 60

@@ -9,8 +9,8 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import undefer
 
-from fieldhouse.clock import get_current_time
-from fieldhouse.database import SessionFactory
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.database import SessionFactory
 from fieldhouse.member_import.importing import (
     IMPORT_LOCK_KEY,
     apply_import,

@@ -5,7 +5,7 @@ import os
 from alembic import context
 from sqlalchemy import NullPool, create_engine, make_url
 
-from fieldhouse.database import Base, import_models
+from fieldhouse.core.database import Base, import_models
 
 
 def is_application_object(name: str | None, *_details: object) -> bool:

@@ -16,7 +16,7 @@ from uuid import UUID
 from pydantic import BaseModel
 from sqlalchemy import NullPool
 
-from fieldhouse.database import create_engine
+from fieldhouse.core.database import create_engine
 
 CHANNEL = "user_events"
 APPLICATION_NAME = "fieldhouse-listener"

@@ -4,8 +4,8 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from fieldhouse.clock import get_current_time
-from fieldhouse.database import Base, Entity
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.database import Base, Entity
 from fieldhouse.notifications.types import NotificationCategory, NotificationType
 
 

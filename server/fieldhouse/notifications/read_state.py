@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import NotFoundError
 from fieldhouse.notifications.models import Notification
 
 _IS_UNREAD = Notification.read_at.is_(None)

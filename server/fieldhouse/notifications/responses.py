@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.notifications.events import EventType, UserEvent
 from fieldhouse.notifications.models import Notification
 from fieldhouse.notifications.preferences import get_preferences

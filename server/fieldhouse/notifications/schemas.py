@@ -4,8 +4,8 @@ from uuid import UUID
 
 from pydantic import StringConstraints
 
+from fieldhouse.core.schemas import RequestModel, ResponseModel, Text
 from fieldhouse.notifications.types import NotificationCategory, NotificationType
-from fieldhouse.schemas import RequestModel, ResponseModel, Text
 
 
 class NotificationResponse(ResponseModel):

@@ -8,8 +8,8 @@ from sqlalchemy import Executable, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.models import User
+from fieldhouse.core.i18n import LazyText, use_language
 from fieldhouse.households.models import Household
-from fieldhouse.i18n import LazyText, use_language
 from fieldhouse.mail.outbox import enqueue_mail
 from fieldhouse.notifications.models import Notification, NotificationPreference
 from fieldhouse.notifications.types import CATEGORY_BY_TYPE, MAILED_TYPES, NotificationType

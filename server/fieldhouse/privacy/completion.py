@@ -8,11 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.models import User
 from fieldhouse.billing.models import Invoice, InvoiceStatus, Refund, RefundStatus
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError, NotFoundError
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError, NotFoundError
+from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Household, Person
 from fieldhouse.households.queries import lock_household, lock_persons
-from fieldhouse.i18n import _
 from fieldhouse.privacy.deletion_requests import IS_PENDING
 from fieldhouse.privacy.erasure import erase_household, erase_persons
 from fieldhouse.privacy.models import DeletionRequest

@@ -13,7 +13,7 @@ from fieldhouse.auth.models import Role, User
 from fieldhouse.billing.cards import remove_user_cards
 from fieldhouse.billing.models import Payment
 from fieldhouse.catalog.models import StaffAssignment
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Household, MembershipStatus, Person
 from fieldhouse.households.numbers import generate_household_number, generate_member_number
 from fieldhouse.incidents.models import IncidentNote

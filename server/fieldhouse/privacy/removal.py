@@ -10,12 +10,12 @@ from fieldhouse.auth.administration import disable_user
 from fieldhouse.auth.models import User
 from fieldhouse.billing.cards import remove_user_cards
 from fieldhouse.catalog.models import Offering
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.i18n import _
 from fieldhouse.health.models import Contact, HealthRecord, Immunization
 from fieldhouse.households.models import Person
 from fieldhouse.households.queries import lock_persons
-from fieldhouse.i18n import _
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import CURRENT_TIME, IS_EXPIRED
 

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import HouseholdHeadPrincipal, ManagedPersonId
-from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.privacy import deletion_requests, removal
 from fieldhouse.privacy.schemas import DeletionStatusResponse
 

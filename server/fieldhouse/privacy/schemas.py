@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from fieldhouse.branches.schemas import BranchSummary
-from fieldhouse.schemas import ResponseModel
+from fieldhouse.core.schemas import ResponseModel
 
 
 class DeletionRequestResponse(ResponseModel):

@@ -9,8 +9,8 @@ from sqlalchemy.orm import contains_eager, joinedload
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence, Offering
-from fieldhouse.clock import get_current_time
-from fieldhouse.pagination import PagedStatement, PageQuery, RowPage
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.pagination import PagedStatement, PageQuery, RowPage
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.occupancy import (
     CURRENT_TIME,

@@ -6,15 +6,15 @@ from datetime import timedelta
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.eligibility import (
-    check_front_desk_window,
-    check_registration_window,
+    find_front_desk_window_violation,
+    find_registration_window_violation,
     raise_violation,
 )
 from fieldhouse.catalog.models import Offering, OfferingKind
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError, InvalidInputError, NotFoundError
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
+from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Person
-from fieldhouse.i18n import _
 from fieldhouse.registrations.lifecycle import (
     INACTIVE_STATUSES,
     RegistrationRequest,
@@ -62,9 +62,9 @@ async def allocate_spots(session: AsyncSession, request: RegistrationRequest) ->
         return Allocation(repeated, is_repeat=True)
 
     if request.is_from_front_desk:
-        raise_violation(check_front_desk_window(offering))
+        raise_violation(find_front_desk_window_violation(offering))
     else:
-        raise_violation(check_registration_window(offering))
+        raise_violation(find_registration_window_violation(offering))
     resumed = find_resumed_registration(existing, request)
     if resumed is not None:
         existing.remove(resumed)

@@ -1,6 +1,6 @@
 from enum import StrEnum
 
-from fieldhouse.catalog.eligibility import check_registration_window
+from fieldhouse.catalog.eligibility import find_registration_window_violation
 from fieldhouse.catalog.models import Offering
 
 
@@ -19,6 +19,6 @@ def calculate_spots_left(offering: Offering, taken_spot_count: int) -> int:
 
 
 def get_availability(offering: Offering, taken_spot_count: int) -> Availability:
-    if violation := check_registration_window(offering):
+    if violation := find_registration_window_violation(offering):
         return Availability(violation.code)
     return Availability.OPEN if taken_spot_count < offering.capacity else Availability.FULL

@@ -4,8 +4,8 @@ from datetime import datetime, timedelta
 
 from fieldhouse.catalog.eligibility import RuleViolation
 from fieldhouse.catalog.models import Offering, OfferingKind
-from fieldhouse.clock import get_current_time
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.i18n import _
 from fieldhouse.registrations.lifecycle import FINAL_STATUSES
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 
@@ -18,7 +18,7 @@ def get_cancel_deadline(offering: Offering) -> datetime:
     return offering.cancel_deadline or offering.starts_at
 
 
-def check_no_charge_in_flight(registration: Registration) -> RuleViolation | None:
+def find_charge_in_flight_violation(registration: Registration) -> RuleViolation | None:
     is_held = registration.status is RegistrationStatus.PENDING_PAYMENT
     if is_held and registration.hold_expires_at is None:
         return RuleViolation(
@@ -27,7 +27,7 @@ def check_no_charge_in_flight(registration: Registration) -> RuleViolation | Non
     return None
 
 
-def check_cancel_deadline(registration: Registration) -> RuleViolation | None:
+def find_cancel_deadline_violation(registration: Registration) -> RuleViolation | None:
     """A draft, a hold, a waitlist entry and a rental request have no deadline."""
     offering = registration.offering
     is_final = registration.status in FINAL_STATUSES
@@ -44,5 +44,7 @@ def check_cancel_deadline(registration: Registration) -> RuleViolation | None:
     return RuleViolation("cancel_deadline_passed", message)
 
 
-def check_member_cancellation(registration: Registration) -> RuleViolation | None:
-    return check_no_charge_in_flight(registration) or check_cancel_deadline(registration)
+def find_member_cancellation_violation(registration: Registration) -> RuleViolation | None:
+    return find_charge_in_flight_violation(registration) or find_cancel_deadline_violation(
+        registration
+    )

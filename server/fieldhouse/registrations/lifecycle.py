@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy.orm.attributes import set_committed_value
 
 from fieldhouse.catalog.models import Offering
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
 

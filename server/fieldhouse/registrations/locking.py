@@ -11,7 +11,7 @@ from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
 from fieldhouse.catalog.models import Offering
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.participation import SELECT_REGISTRATIONS
 

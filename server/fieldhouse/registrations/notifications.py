@@ -7,11 +7,11 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.models import User
-from fieldhouse.clock import get_current_date
-from fieldhouse.formatting import format_currency, format_date_time
+from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.formatting import format_currency, format_date_time
+from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Person
-from fieldhouse.i18n import LazyText, _
 from fieldhouse.notifications.sending import NotificationContent, notify_household, notify_users
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.models import Registration

@@ -4,7 +4,7 @@ from sqlalchemy import DateTime, and_, bindparam, case, func, or_, select
 from sqlalchemy.orm import aliased
 
 from fieldhouse.catalog.models import Offering
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 
 # Bound at each execution, so the expressions below are built once.

@@ -14,9 +14,10 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Category, Offering, OfferingForm, OfferingKind
-from fieldhouse.database import match_any_id
+from fieldhouse.core.database import match_any_id
+from fieldhouse.core.pagination import PageQuery
+from fieldhouse.core.schemas import BoundedDate, SearchText
 from fieldhouse.households.models import MembershipType, Person
-from fieldhouse.pagination import PageQuery
 from fieldhouse.registrations.lifecycle import ENDED_STATUSES
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.occupancy import (
@@ -30,7 +31,6 @@ from fieldhouse.registrations.queries import (
     WITH_PARTICIPANTS,
     get_visibility_parameters,
 )
-from fieldhouse.schemas import BoundedDate, SearchText
 
 RegistrationRow = Row[Registration, int | None]
 PriceCents = Annotated[int, Field(ge=0, le=MAX_AMOUNT_CENTS)]

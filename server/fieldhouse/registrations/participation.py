@@ -8,12 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.eligibility import RuleViolation, check_eligibility
+from fieldhouse.catalog.eligibility import RuleViolation, find_eligibility_violation
 from fieldhouse.catalog.models import Occurrence, Offering
-from fieldhouse.errors import ConflictError
-from fieldhouse.formatting import format_date_time
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.formatting import format_date_time
+from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Person
-from fieldhouse.i18n import _
 from fieldhouse.registrations.lifecycle import INACTIVE_STATUSES, get_effective_status
 from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
 from fieldhouse.registrations.occupancy import IS_CONFIRMED_OR_HELD
@@ -76,7 +76,7 @@ async def list_household_registrations(
     return list(registrations.unique())
 
 
-async def check_participation(
+async def find_participation_violations(
     session: AsyncSession,
     offering: Offering,
     persons: Collection[Person],
@@ -84,12 +84,12 @@ async def check_participation(
     existing_registrations: Sequence[Registration] = (),
 ) -> dict[UUID, RuleViolation]:
     """Return the first violation of each person who cannot take part, by person id."""
-    overlaps = await check_overlaps(session, offering, [person.id for person in persons])
+    overlaps = await find_overlap_violations(session, offering, [person.id for person in persons])
     violations = {}
     for person in persons:
         violation = (
             _check_not_registered(person, existing_registrations)
-            or check_eligibility(offering, person)
+            or find_eligibility_violation(offering, person)
             or overlaps.get(person.id)
         )
         if violation is not None:
@@ -105,7 +105,7 @@ async def ensure_participation(
     existing_registrations: Sequence[Registration] = (),
 ) -> None:
     """Raise ConflictError naming the first of the locked `persons` who cannot take part."""
-    violations = await check_participation(
+    violations = await find_participation_violations(
         session, offering, persons, existing_registrations=existing_registrations
     )
     for person in persons:
@@ -133,7 +133,7 @@ def _check_not_registered(
     return None
 
 
-async def check_overlaps(
+async def find_overlap_violations(
     session: AsyncSession, offering: Offering, person_ids: Sequence[UUID]
 ) -> dict[UUID, RuleViolation]:
     rows = await session.execute(

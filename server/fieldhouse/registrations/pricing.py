@@ -1,9 +1,9 @@
 """What a registration costs. Its offering must be loaded."""
 
 from fieldhouse.billing.models import Invoice, InvoiceStatus
-from fieldhouse.errors import ConflictError
-from fieldhouse.formatting import format_currency
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.formatting import format_currency
+from fieldhouse.core.i18n import _
 from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
 
 

@@ -10,10 +10,10 @@ from sqlalchemy.orm import contains_eager, joinedload
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence, Offering
-from fieldhouse.database import match_any_id
-from fieldhouse.errors import ForbiddenError, NotFoundError
-from fieldhouse.i18n import _
-from fieldhouse.pagination import PagedStatement, PageQuery, RowPage
+from fieldhouse.core.database import match_any_id
+from fieldhouse.core.errors import ForbiddenError, NotFoundError
+from fieldhouse.core.i18n import _
+from fieldhouse.core.pagination import PagedStatement, PageQuery, RowPage
 from fieldhouse.registrations.lifecycle import ENDED_STATUSES
 from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
 from fieldhouse.registrations.occupancy import (

@@ -8,9 +8,9 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.catalog.eligibility import check_registration_window
+from fieldhouse.catalog.eligibility import find_registration_window_violation
 from fieldhouse.catalog.models import Offering, OfferingKind
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Person
 from fieldhouse.households.queries import lock_persons
 from fieldhouse.registrations import notifications
@@ -18,7 +18,7 @@ from fieldhouse.registrations.lifecycle import get_effective_status, set_status
 from fieldhouse.registrations.locking import list_offering_registrations
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.occupancy import IS_EXPIRED, IS_WAITING, TAKEN_SPOT_SUM, WAITING_COUNT
-from fieldhouse.registrations.participation import check_participation
+from fieldhouse.registrations.participation import find_participation_violations
 
 WAITLIST_OFFER_DURATION = timedelta(hours=24)
 
@@ -55,7 +55,11 @@ async def reconcile_offering(
 
     free_spot_count = offering.capacity - totals.taken_spot_count
     candidates = []
-    if free_spot_count > 0 and totals.waiting_count > 0 and not check_registration_window(offering):
+    if (
+        free_spot_count > 0
+        and totals.waiting_count > 0
+        and not find_registration_window_violation(offering)
+    ):
         candidates = await list_offering_registrations(
             session, offering, IS_WAITING, Registration.spot_count <= free_spot_count
         )
@@ -86,7 +90,9 @@ async def _promote_waitlist(
     session: AsyncSession, state: OfferingState, candidates: list[Registration]
 ) -> None:
     offering = state.offering
-    violations = await check_participation(session, offering, state.locked_persons.values())
+    violations = await find_participation_violations(
+        session, offering, state.locked_persons.values()
+    )
     for candidate in candidates:
         if candidate.spot_count > state.free_spot_count or candidate.person_ids & violations.keys():
             continue

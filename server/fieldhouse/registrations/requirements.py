@@ -12,9 +12,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.catalog.eligibility import RuleViolation
 from fieldhouse.catalog.forms import list_required_form_versions
 from fieldhouse.catalog.models import FormVersion, OfferingKind
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import NotFoundError
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import NotFoundError
+from fieldhouse.core.i18n import _
 from fieldhouse.registrations.models import (
     FormSignature,
     HealthConfirmation,
@@ -76,12 +76,12 @@ class Requirements:
     is_health_required: bool
     health_confirmed_person_ids: set[UUID]
 
-    def check_forms(self, person_ids: set[UUID]) -> RuleViolation | None:
+    def find_forms_violation(self, person_ids: set[UUID]) -> RuleViolation | None:
         if all(self.forms.is_complete(person_id) for person_id in person_ids):
             return None
         return RuleViolation("forms_unsigned", _("Please sign every required form first."))
 
-    def check_health(self, person_ids: set[UUID]) -> RuleViolation | None:
+    def find_health_violation(self, person_ids: set[UUID]) -> RuleViolation | None:
         if not self.is_health_required or person_ids <= self.health_confirmed_person_ids:
             return None
         return RuleViolation(

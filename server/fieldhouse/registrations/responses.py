@@ -10,8 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.catalog.models import Occurrence, Offering
-from fieldhouse.clock import get_current_time
-from fieldhouse.registrations.cancellation import check_member_cancellation, get_cancel_deadline
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.registrations.cancellation import (
+    find_member_cancellation_violation,
+    get_cancel_deadline,
+)
 from fieldhouse.registrations.lifecycle import ENDED_STATUSES, get_effective_status
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.pricing import (
@@ -35,7 +38,7 @@ from fieldhouse.rentals.models import Rental
 from fieldhouse.rentals.queries import list_rentals
 from fieldhouse.rentals.responses import build_rental_details
 from fieldhouse.tickets.models import Ticket
-from fieldhouse.tickets.validity import check_tickets_unused, list_valid_tickets
+from fieldhouse.tickets.validity import find_scanned_ticket_violation, list_valid_tickets
 
 
 async def load_registration_responses(
@@ -203,5 +206,7 @@ def _get_cancel_disabled_reason(
 ) -> str | None:
     if not can_manage_registration(principal, registration):
         return str(NOT_MANAGED_MESSAGE)
-    violation = check_member_cancellation(registration) or check_tickets_unused(tickets)
+    violation = find_member_cancellation_violation(registration) or find_scanned_ticket_violation(
+        tickets
+    )
     return str(violation.message) if violation else None

@@ -3,10 +3,14 @@
 from collections.abc import Sequence
 
 from fieldhouse.auth.principal import Principal
-from fieldhouse.catalog.eligibility import RuleViolation, check_registration_window, raise_violation
-from fieldhouse.errors import NotFoundError
-from fieldhouse.i18n import _
-from fieldhouse.registrations.cancellation import check_no_charge_in_flight
+from fieldhouse.catalog.eligibility import (
+    RuleViolation,
+    find_registration_window_violation,
+    raise_violation,
+)
+from fieldhouse.core.errors import NotFoundError
+from fieldhouse.core.i18n import _
+from fieldhouse.registrations.cancellation import find_charge_in_flight_violation
 from fieldhouse.registrations.lifecycle import (
     ENDED_STATUSES,
     RegistrationRequest,
@@ -36,11 +40,11 @@ def can_resume(principal: Principal, registration: Registration) -> bool:
     if not can_manage_registration(principal, registration):
         return False
     if _is_draft(registration):
-        return check_registration_window(registration.offering) is None
+        return find_registration_window_violation(registration.offering) is None
     return registration.hold_expires_at is not None
 
 
-def check_unfinished(registration: Registration) -> RuleViolation | None:
+def find_resumption_violation(registration: Registration) -> RuleViolation | None:
     if is_unfinished(registration):
         return None
     status = get_effective_status(registration)
@@ -50,7 +54,7 @@ def check_unfinished(registration: Registration) -> RuleViolation | None:
         )
     if status is RegistrationStatus.WAITLISTED:
         return ALREADY_WAITLISTED
-    return check_no_charge_in_flight(registration) or ALREADY_REGISTERED
+    return find_charge_in_flight_violation(registration) or ALREADY_REGISTERED
 
 
 def find_resumed_registration(
@@ -63,7 +67,7 @@ def find_resumed_registration(
         return min(candidates, key=_is_draft, default=None)
     for registration in registrations:
         if registration.id == request.registration_id:
-            raise_violation(check_unfinished(registration))
+            raise_violation(find_resumption_violation(registration))
             return registration
     raise NotFoundError
 

@@ -6,10 +6,10 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.catalog.forms import check_answers
+from fieldhouse.catalog.forms import find_answer_errors
 from fieldhouse.catalog.models import FormVersion
-from fieldhouse.errors import ConflictError, InvalidInputError, NotFoundError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
+from fieldhouse.core.i18n import _
 from fieldhouse.registrations.models import FormSignature, Registration
 from fieldhouse.registrations.requirements import RequiredForms, load_required_forms
 
@@ -38,7 +38,9 @@ async def record_signatures(
     field_errors = {
         f"responses.{index}.answers.{question_id}": error
         for index, item in enumerate(submissions)
-        for question_id, error in check_answers(_get_version(forms, item), item.answers).items()
+        for question_id, error in find_answer_errors(
+            _get_version(forms, item), item.answers
+        ).items()
     }
     if field_errors:
         raise InvalidInputError(field_errors)

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.catalog.models import Category, Space, SpaceType
-from fieldhouse.database import Base, Entity
+from fieldhouse.core.database import Base, Entity
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 
 _CATEGORY_BY_SPACE_TYPE = {

@@ -2,8 +2,8 @@
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.formatting import format_date_time
-from fieldhouse.i18n import LazyText, _
+from fieldhouse.core.formatting import format_date_time
+from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.notifications import notify_registrants

@@ -9,7 +9,7 @@ from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.branches.features import Feature
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import OfferingKind, Space
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.rentals.models import Rental, RentalTerms
 

@@ -6,8 +6,8 @@ from datetime import datetime, timedelta
 from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID
 
-from fieldhouse.errors import ConflictError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.i18n import _
 from fieldhouse.rentals.models import Extra, PaymentOption, RentalTerms
 from fieldhouse.rentals.slots import SLOT_DURATION
 

@@ -11,14 +11,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.billing.cards import get_chargeable_card
 from fieldhouse.billing.invoices import LineItem, create_invoice
 from fieldhouse.billing.models import Invoice
-from fieldhouse.catalog.eligibility import RuleViolation, check_membership, raise_violation
+from fieldhouse.catalog.eligibility import RuleViolation, find_membership_violation, raise_violation
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.scheduling import lock_spaces, update_offering_span
-from fieldhouse.errors import ConflictError, InvalidInputError
-from fieldhouse.formatting import format_currency
+from fieldhouse.core.errors import ConflictError, InvalidInputError
+from fieldhouse.core.formatting import format_currency
+from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Person
 from fieldhouse.households.queries import lock_persons
-from fieldhouse.i18n import _
 from fieldhouse.registrations.lifecycle import RegistrationRequest, build_draft, set_status
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.registrations.pricing import ensure_expected_total
@@ -60,7 +60,7 @@ async def request_rental(
         return repeated_rental
 
     terms = await get_listed_terms(session, request.space_id)
-    raise_violation(check_rental_eligibility(terms, renter))
+    raise_violation(find_rental_eligibility_violation(terms, renter))
     await ensure_slots_are_free(
         session, terms.space, starts_at=request.starts_at, hour_count=request.hour_count
     )
@@ -84,9 +84,9 @@ async def request_rental(
     return rental
 
 
-def check_rental_eligibility(terms: RentalTerms, renter: Person) -> RuleViolation | None:
+def find_rental_eligibility_violation(terms: RentalTerms, renter: Person) -> RuleViolation | None:
     """`renter.household.membership_type` must be loaded."""
-    return check_membership(_build_unscheduled_offering(terms), renter.household)
+    return find_membership_violation(_build_unscheduled_offering(terms), renter.household)
 
 
 async def _find_repeated_rental(

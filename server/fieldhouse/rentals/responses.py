@@ -2,7 +2,7 @@ from fieldhouse.households.models import Person
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.rentals.models import Rental, RentalTerms
 from fieldhouse.rentals.notifications import describe_decline_reason
-from fieldhouse.rentals.requesting import check_rental_eligibility
+from fieldhouse.rentals.requesting import find_rental_eligibility_violation
 from fieldhouse.rentals.schemas import RentalDetails, SpaceDetail, SpaceResponse
 from fieldhouse.rentals.slots import get_last_rental_date
 
@@ -24,7 +24,7 @@ def build_space_response(terms: RentalTerms) -> SpaceResponse:
 
 
 def build_space_detail(terms: RentalTerms, renter: Person) -> SpaceDetail:
-    violation = check_rental_eligibility(terms, renter)
+    violation = find_rental_eligibility_violation(terms, renter)
     return SpaceDetail(
         **dict(build_space_response(terms)),
         last_rental_date=get_last_rental_date(terms.space.branch.timezone),

@@ -6,9 +6,9 @@ from fastapi import APIRouter, Query
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.catalog.models import Space
-from fieldhouse.dependencies import DatabaseSession, IdempotencyKey
+from fieldhouse.core.dependencies import DatabaseSession, IdempotencyKey
+from fieldhouse.core.pagination import Page, fetch_page
 from fieldhouse.households.queries import list_persons
-from fieldhouse.pagination import Page, fetch_page
 from fieldhouse.registrations.responses import load_registration_response
 from fieldhouse.registrations.schemas.registrations import RegistrationResponse
 from fieldhouse.rentals.queries import SELECT_LISTED_TERMS, get_listed_terms

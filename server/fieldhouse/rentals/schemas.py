@@ -7,9 +7,9 @@ from pydantic import Field, StringConstraints
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
 from fieldhouse.branches.schemas import BranchSummary
 from fieldhouse.catalog.models import Category, SpaceType
-from fieldhouse.pagination import PageQuery
+from fieldhouse.core.pagination import PageQuery
+from fieldhouse.core.schemas import BoundedDate, BoundedDatetime, RequestModel, ResponseModel, Text
 from fieldhouse.rentals.models import PaymentOption
-from fieldhouse.schemas import BoundedDate, BoundedDatetime, RequestModel, ResponseModel, Text
 
 # A month grid spans up to six weeks.
 MAX_DAY_COUNT = 42

@@ -10,9 +10,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.models import Occurrence, Space
 from fieldhouse.catalog.scheduling import build_space_use_condition
-from fieldhouse.clock import convert_local_time, get_current_date, get_current_time, get_local_date
-from fieldhouse.errors import ConflictError
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import (
+    convert_local_time,
+    get_current_date,
+    get_current_time,
+    get_local_date,
+)
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.i18n import _
 from fieldhouse.rentals.models import Closure, OpeningHours
 
 SLOT_DURATION = timedelta(hours=1)

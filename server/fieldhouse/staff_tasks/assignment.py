@@ -10,9 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.models import Role, User
 from fieldhouse.branches.models import Branch
-from fieldhouse.errors import InvalidInputError
-from fieldhouse.formatting import format_date_time
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.formatting import format_date_time
+from fieldhouse.core.i18n import _
 from fieldhouse.notifications.sending import NotificationContent, notify_users
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.staff_tasks.models import Task, TaskItem

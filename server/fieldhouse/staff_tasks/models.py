@@ -7,8 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.auth.models import User
 from fieldhouse.branches.models import Branch
-from fieldhouse.clock import get_current_time
-from fieldhouse.database import Entity
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.database import Entity
 
 
 class TaskStatus(StrEnum):

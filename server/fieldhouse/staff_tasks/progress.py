@@ -2,9 +2,9 @@
 
 from uuid import UUID
 
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError, NotFoundError
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError, NotFoundError
+from fieldhouse.core.i18n import _
 from fieldhouse.staff_tasks.models import Task, TaskStatus
 
 

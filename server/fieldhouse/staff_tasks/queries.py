@@ -7,8 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.auth.principal import Principal
-from fieldhouse.errors import NotFoundError
-from fieldhouse.pagination import PageQuery, RowPage, fetch_page
+from fieldhouse.core.errors import NotFoundError
+from fieldhouse.core.pagination import PageQuery, RowPage, fetch_page
 from fieldhouse.staff_tasks.models import Task, TaskStatus
 
 

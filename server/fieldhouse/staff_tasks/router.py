@@ -4,8 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from fieldhouse.auth.dependencies import StaffOrVolunteerPrincipal
-from fieldhouse.dependencies import DatabaseSession
-from fieldhouse.pagination import Page
+from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.pagination import Page
 from fieldhouse.staff_tasks.progress import set_item_done, set_task_status
 from fieldhouse.staff_tasks.queries import fetch_task_page, get_own_task
 from fieldhouse.staff_tasks.schemas import TaskItemUpdate, TaskQuery, TaskResponse, TaskUpdate

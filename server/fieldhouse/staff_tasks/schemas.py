@@ -3,8 +3,8 @@ from uuid import UUID
 
 from pydantic import AliasPath, Field
 
-from fieldhouse.pagination import PageQuery
-from fieldhouse.schemas import RequestModel, ResponseModel
+from fieldhouse.core.pagination import PageQuery
+from fieldhouse.core.schemas import RequestModel, ResponseModel
 from fieldhouse.staff_tasks.models import TaskStatus
 
 

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.models import OfferingKind
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.registrations.models import Registration
 from fieldhouse.tickets.models import Ticket
 

@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.auth.models import User
-from fieldhouse.database import Entity
+from fieldhouse.core.database import Entity
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.models import Registration
 

@@ -9,10 +9,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
-from fieldhouse.clock import get_current_date, get_current_time, get_local_date
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.clock import get_current_date, get_current_time, get_local_date
+from fieldhouse.core.errors import NotFoundError
+from fieldhouse.core.pagination import PageQuery, RowPage, fetch_page
 from fieldhouse.households.models import Person
-from fieldhouse.pagination import PageQuery, RowPage, fetch_page
 from fieldhouse.registrations.models import Registration
 from fieldhouse.tickets.models import Ticket
 from fieldhouse.tickets.validity import IS_TICKET_VALID

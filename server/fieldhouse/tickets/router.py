@@ -5,8 +5,8 @@ from fastapi import APIRouter, Depends, Query
 
 from fieldhouse.attendance.sessions import build_scope_condition
 from fieldhouse.auth.dependencies import StaffPrincipal
-from fieldhouse.dependencies import DatabaseSession, IdempotencyKey
-from fieldhouse.pagination import Page
+from fieldhouse.core.dependencies import DatabaseSession, IdempotencyKey
+from fieldhouse.core.pagination import Page
 from fieldhouse.tickets.queries import (
     ScannerEvent,
     fetch_ticket_page,

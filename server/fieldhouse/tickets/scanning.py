@@ -10,7 +10,7 @@ from sqlalchemy.orm import contains_eager, joinedload
 
 from fieldhouse.auth.models import User
 from fieldhouse.catalog.models import Offering
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.registrations.locking import lock_offering
 from fieldhouse.registrations.models import Registration
 from fieldhouse.tickets.models import Ticket

@@ -5,8 +5,8 @@ from uuid import UUID
 from pydantic import AliasPath, Field, StringConstraints
 
 from fieldhouse.catalog.models import Category
-from fieldhouse.pagination import PageQuery
-from fieldhouse.schemas import RequestModel, ResponseModel, SearchText, Text
+from fieldhouse.core.pagination import PageQuery
+from fieldhouse.core.schemas import RequestModel, ResponseModel, SearchText, Text
 from fieldhouse.tickets.scanning import ScanOutcome
 
 # The capacity of the largest QR code, so that any code the camera reads gets an outcome.

@@ -9,8 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.eligibility import RuleViolation
 from fieldhouse.catalog.models import OfferingKind
+from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Person
-from fieldhouse.i18n import _
 from fieldhouse.registrations.models import Registration, RegistrationStatus
 from fieldhouse.tickets.models import Ticket
 
@@ -44,7 +44,7 @@ async def list_valid_tickets(
     return tickets_by_registration
 
 
-def check_tickets_unused(tickets: Iterable[Ticket]) -> RuleViolation | None:
+def find_scanned_ticket_violation(tickets: Iterable[Ticket]) -> RuleViolation | None:
     """Doors can open before the cancellation deadline, and an admitted ticket is not refunded."""
     if any(ticket.scanned_at for ticket in tickets):
         return RuleViolation("ticket_used", _("One of these tickets has already been used."))

@@ -8,9 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.billing.models import Refund
 from fieldhouse.catalog.scheduling import update_offering_span
 from fieldhouse.checkout.offering_changes import cancel_offering
-from fieldhouse.clock import get_current_time, get_local_date
-from fieldhouse.errors import ConflictError
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_time, get_local_date
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.i18n import _
 from fieldhouse.timetable.locking import lock_meetings
 from fieldhouse.timetable.notifications import notify_meeting_cancelled
 

@@ -11,10 +11,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import ClassSeries, Offering, OfferingKind
 from fieldhouse.catalog.scheduling import schedule_offerings
-from fieldhouse.clock import get_current_date
-from fieldhouse.errors import InvalidInputError
-from fieldhouse.formatting import format_day
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.formatting import format_day
+from fieldhouse.core.i18n import _
 from fieldhouse.registrations.reconciliation import reconcile_offering
 from fieldhouse.timetable.listings import ListingDetails, get_listing_details, set_listing_details
 from fieldhouse.timetable.locking import (

@@ -4,8 +4,8 @@ from dataclasses import asdict, dataclass, field
 from uuid import UUID
 
 from fieldhouse.catalog.models import Category, Listing
-from fieldhouse.errors import InvalidInputError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 
 
 @dataclass(frozen=True, kw_only=True)

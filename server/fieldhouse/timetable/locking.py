@@ -11,10 +11,10 @@ from sqlalchemy.orm.attributes import set_committed_value
 
 from fieldhouse.catalog.models import ClassSeries, Occurrence, Offering, Space
 from fieldhouse.catalog.scheduling import lock_spaces
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.i18n import _
 from fieldhouse.households.queries import lock_persons
-from fieldhouse.i18n import _
 from fieldhouse.registrations.models import Participant
 
 

@@ -11,10 +11,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.catalog.models import ClassSeries, Occurrence, Offering
 from fieldhouse.catalog.scheduling import ensure_spaces_are_free, update_offering_span
 from fieldhouse.checkout.offering_changes import change_capacity
-from fieldhouse.clock import get_current_time, get_local_date
-from fieldhouse.errors import ConflictError, InvalidInputError
-from fieldhouse.formatting import format_date_time
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_time, get_local_date
+from fieldhouse.core.errors import ConflictError, InvalidInputError
+from fieldhouse.core.formatting import format_date_time
+from fieldhouse.core.i18n import _
 from fieldhouse.registrations.models import Registration
 from fieldhouse.timetable.class_series import calculate_opening_time
 from fieldhouse.timetable.locking import MeetingSelection, lock_meetings, lock_participants

@@ -7,8 +7,8 @@ from datetime import datetime
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.models import Occurrence, Offering, Space
-from fieldhouse.formatting import format_currency, format_date_time, format_time
-from fieldhouse.i18n import LazyText, _
+from fieldhouse.core.formatting import format_currency, format_date_time, format_time
+from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.cancellation import get_cancel_deadline
 from fieldhouse.registrations.lifecycle import INACTIVE_STATUSES

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.eligibility import check_front_desk_window
+from fieldhouse.catalog.eligibility import find_front_desk_window_violation
 from fieldhouse.catalog.models import Form, Offering, OfferingKind
 from fieldhouse.catalog.scheduling import (
     ensure_spaces_are_free,
@@ -17,7 +17,7 @@ from fieldhouse.catalog.scheduling import (
     update_offering_span,
 )
 from fieldhouse.checkout.offering_changes import change_capacity
-from fieldhouse.errors import ConflictError
+from fieldhouse.core.errors import ConflictError
 from fieldhouse.registrations.cancellation import get_cancel_deadline
 from fieldhouse.timetable.listings import ListingDetails, set_listing_details
 from fieldhouse.timetable.locking import lock_branch_spaces, lock_offerings, lock_participants
@@ -86,7 +86,7 @@ async def add_meetings(session: AsyncSession, *, offering_id: UUID, schedule: Sc
     offering = await session.get_one(Offering, offering_id)
     await lock_branch_spaces(session, offering.branch_id)
     [offering] = await lock_offerings(session, Offering.id == offering_id)
-    if violation := check_front_desk_window(offering):
+    if violation := find_front_desk_window_violation(offering):
         raise ConflictError(violation.code, violation.message)
     await lock_participants(session, [offering])
 

@@ -7,9 +7,9 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from fieldhouse.catalog.models import Occurrence
-from fieldhouse.clock import convert_local_time, get_current_date
-from fieldhouse.errors import InvalidInputError
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import convert_local_time, get_current_date
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 
 MAX_PATTERN_DAY_COUNT = 366
 # An end time with AM and PM swapped always exceeds this, so it is refused as a typing error.

@@ -11,9 +11,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.models import Occurrence, Space
 from fieldhouse.catalog.scheduling import lock_spaces
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError, InvalidInputError
-from fieldhouse.i18n import _
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError, InvalidInputError
+from fieldhouse.core.i18n import _
 from fieldhouse.rentals.models import Closure, Extra, ExtraSnapshot, OpeningHours
 
 

@@ -8,14 +8,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.catalog.models import Occurrence, Offering
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError, InvalidInputError
-from fieldhouse.formatting import format_date_time
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError, InvalidInputError
+from fieldhouse.core.formatting import format_date_time
+from fieldhouse.core.i18n import _
 from fieldhouse.households.queries import list_persons
-from fieldhouse.i18n import _
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import IS_CONFIRMED_OR_HELD
-from fieldhouse.registrations.participation import check_overlaps
+from fieldhouse.registrations.participation import find_overlap_violations
 from fieldhouse.rentals.models import Closure
 
 
@@ -65,7 +65,7 @@ async def ensure_participants_are_free(session: AsyncSession, offering: Offering
         .join_from(Participant, Registration)
         .where(Registration.offering_id == offering.id, IS_CONFIRMED_OR_HELD)
     )
-    overlaps = await check_overlaps(session, offering, person_ids.all())
+    overlaps = await find_overlap_violations(session, offering, person_ids.all())
     if overlaps:
         # The other booking is not named, because it can belong to another branch.
         persons = await list_persons(session, overlaps.keys())

@@ -6,9 +6,9 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.errors import NotFoundError
-from fieldhouse.i18n import _
-from fieldhouse.uploads.limits import UnsupportedFileError
+from fieldhouse.core.errors import NotFoundError
+from fieldhouse.core.file_limits import UnsupportedFileError
+from fieldhouse.core.i18n import _
 from fieldhouse.uploads.models import MediaType, Upload
 
 

@@ -7,10 +7,10 @@ import aiofiles.os
 from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.clock import get_current_time
-from fieldhouse.config import Settings
-from fieldhouse.database import Base, import_models
-from fieldhouse.sweep_failures import skip_failed_record
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.config import Settings
+from fieldhouse.core.database import Base, import_models
+from fieldhouse.core.sweep_failures import skip_failed_record
 from fieldhouse.uploads.models import Upload
 from fieldhouse.uploads.storage import get_upload_path
 

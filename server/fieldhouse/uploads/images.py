@@ -8,12 +8,12 @@ from typing import IO
 
 from PIL import ExifTags, Image
 
-from fieldhouse.i18n import _
-from fieldhouse.uploads.limits import (
+from fieldhouse.core.file_limits import (
     MAX_IMAGE_MEGAPIXELS,
     ImageTooLargeError,
     UnsupportedFileError,
 )
+from fieldhouse.core.i18n import _
 from fieldhouse.uploads.models import MediaType
 
 JPEG_QUALITY = 88

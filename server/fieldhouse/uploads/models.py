@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from fieldhouse.clock import get_current_time
-from fieldhouse.database import Entity
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.database import Entity
 
 
 class MediaType(StrEnum):

@@ -4,8 +4,8 @@ from fastapi import APIRouter, File, UploadFile
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.throttling import Throttle
-from fieldhouse.dependencies import CurrentSettings, DatabaseSession
-from fieldhouse.uploads.limits import MAX_FILE_BYTES
+from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.core.file_limits import MAX_FILE_BYTES
 from fieldhouse.uploads.schemas import UploadResponse
 from fieldhouse.uploads.storage import store_upload
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import BeforeValidator
 
-from fieldhouse.schemas import ResponseModel
+from fieldhouse.core.schemas import ResponseModel
 from fieldhouse.uploads.models import MediaType
 
 

@@ -11,10 +11,10 @@ import aiofiles.os
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.responses import FileResponse
 
-from fieldhouse.config import Settings
-from fieldhouse.i18n import _
+from fieldhouse.core.config import Settings
+from fieldhouse.core.file_limits import MAX_FILE_BYTES, FileTooLargeError, UnsupportedFileError
+from fieldhouse.core.i18n import _
 from fieldhouse.uploads.images import strip_metadata
-from fieldhouse.uploads.limits import MAX_FILE_BYTES, FileTooLargeError, UnsupportedFileError
 from fieldhouse.uploads.models import MediaType, Upload
 
 _CHUNK_BYTES = 256 * 1024

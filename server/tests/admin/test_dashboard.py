@@ -13,7 +13,7 @@ from fieldhouse.billing.adjustments import void_invoice
 from fieldhouse.billing.desk_payments import record_desk_payment
 from fieldhouse.billing.models import PaymentMethod
 from fieldhouse.checkout.rental_decisions import approve_rental
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.incidents.models import IncidentStatus
 from fieldhouse.privacy.deletion_requests import request_deletion
 from tests.support.admin import read_text

@@ -7,7 +7,7 @@ from dev.factories.catalog import create_class, create_empty_series
 from dev.factories.records import insert_record
 from dev.factories.rentals import create_closure, create_rental_request
 from fieldhouse.admin.registry import VIEWS
-from fieldhouse.database import Base
+from fieldhouse.core.database import Base
 from fieldhouse.privacy.models import DeletionRequest
 from tests.support.crawler import crawl_pages, list_forms
 from tests.support.rentals import get_local_time

@@ -4,7 +4,7 @@ import pytest
 from httpx import URL
 
 from dev.factories.users import DEFAULT_PASSWORD
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 
 
 def get_redirect_parameters(response):

@@ -7,8 +7,8 @@ from dev.factories.households import create_person
 from dev.factories.users import create_user
 from fieldhouse.auth.invitations import invite_person
 from fieldhouse.auth.models import Role
-from fieldhouse.errors import ConflictError
-from fieldhouse.i18n import Language
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.i18n import Language
 
 
 @pytest.fixture

@@ -11,7 +11,7 @@ from fieldhouse.auth.throttling import Throttle
 from fieldhouse.billing import cards
 from fieldhouse.billing.models import Card
 from fieldhouse.billing.sweeps import purge_cards
-from fieldhouse.database import Base
+from fieldhouse.core.database import Base
 
 CARD_NUMBER = "5555555555554444"
 

@@ -7,7 +7,7 @@ from dev.factories.billing import create_card_payment, create_open_invoice
 from fieldhouse.billing.adjustments import add_charge, void_invoice
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS, LineItem, issue_invoice
 from fieldhouse.billing.models import InvoiceStatus
-from fieldhouse.errors import ConflictError
+from fieldhouse.core.errors import ConflictError
 
 
 async def fetch_balance_cents(client):

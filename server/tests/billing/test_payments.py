@@ -8,8 +8,8 @@ from dev.fake_payment_gateway import CardNumber
 from fieldhouse.billing.adjustments import void_invoice
 from fieldhouse.billing.desk_payments import record_desk_payment
 from fieldhouse.billing.models import InvoiceStatus, PaymentMethod
-from fieldhouse.errors import ConflictError
-from fieldhouse.i18n import Language
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.i18n import Language
 from fieldhouse.mail.models import OutboxMessage
 from tests.support.errors import get_error
 from tests.support.gateway import list_charged_amounts

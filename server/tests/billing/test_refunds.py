@@ -11,7 +11,7 @@ from fieldhouse.billing.invoices import lock_invoice
 from fieldhouse.billing.models import PaymentMethod, RefundStatus
 from fieldhouse.billing.refunds import mark_refund_paid_out, send_refunds
 from fieldhouse.billing.sweeps import resolve_pending_payments, send_pending_refunds
-from fieldhouse.errors import ConflictError
+from fieldhouse.core.errors import ConflictError
 from fieldhouse.notifications.models import Notification
 from fieldhouse.notifications.types import NotificationType
 

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from dev.factories.branches import create_branch, create_branch_update
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 
 
 async def list_titles(client):

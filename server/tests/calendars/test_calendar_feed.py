@@ -7,8 +7,8 @@ from dev.factories.catalog import create_class, create_program, create_space
 from dev.factories.households import create_person
 from dev.factories.registrations import create_registration
 from dev.factories.users import create_user
-from fieldhouse.clock import get_current_time
-from fieldhouse.i18n import Language
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.i18n import Language
 from fieldhouse.registrations.models import RegistrationStatus
 
 

@@ -10,7 +10,7 @@ from dev.factories.households import create_child, create_membership_type
 from dev.factories.registrations import create_registration
 from dev.factories.uploads import create_upload
 from fieldhouse.catalog.models import Category
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 
 
 async def list_names(client, **filters):

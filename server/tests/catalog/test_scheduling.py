@@ -6,7 +6,7 @@ from sqlalchemy.exc import IntegrityError
 from dev.factories.catalog import create_class, create_space
 from fieldhouse.catalog.models import Category, Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.scheduling import schedule_offerings
-from fieldhouse.errors import ConflictError
+from fieldhouse.core.errors import ConflictError
 
 
 def build_event(space, starts_at):

@@ -13,7 +13,7 @@ from fieldhouse.billing.refunds import send_refunds
 from fieldhouse.catalog.models import Category, Occurrence, OfferingKind
 from fieldhouse.catalog.scheduling import build_space_use_condition
 from fieldhouse.checkout.confirmation import confirm_without_payment
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.registrations.models import RegistrationStatus
 from tests.support.checkout import delete_participant, get_registration
 from tests.support.errors import get_error

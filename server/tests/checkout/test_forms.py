@@ -9,7 +9,7 @@ from dev.factories.forms import build_question, create_required_form
 from dev.factories.registrations import create_registration
 from fieldhouse.catalog.forms import publish_form_version
 from fieldhouse.catalog.models import QuestionType
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.registrations.models import FormSignature, RegistrationStatus
 from tests.support.checkout import get_checkout, post_checkout, post_signature
 from tests.support.errors import get_error

@@ -11,9 +11,9 @@ from fieldhouse.catalog.models import Occurrence
 from fieldhouse.checkout.cancellation import cancel_for_member
 from fieldhouse.checkout.offering_changes import cancel_offering, change_capacity
 from fieldhouse.checkout.registering import register_for_member
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError, NotFoundError
-from fieldhouse.i18n import Language
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError, NotFoundError
+from fieldhouse.core.i18n import Language
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.models import RegistrationStatus
 from fieldhouse.registrations.requirements import load_roster_forms

@@ -4,7 +4,7 @@ import pytest
 
 from dev.factories.catalog import create_program
 from dev.factories.households import create_child
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from tests.support.errors import get_error
 from tests.support.registrations import post_registration
 

@@ -30,8 +30,8 @@ from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.checkout.offering_changes import change_capacity
 from fieldhouse.checkout.purchase import PurchaseRequest, purchase_registration
 from fieldhouse.checkout.registering import register_participants
-from fieldhouse.clock import get_current_time
-from fieldhouse.errors import ConflictError
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ConflictError
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.models import Registration
 

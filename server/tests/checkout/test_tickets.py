@@ -7,7 +7,7 @@ from sqlalchemy import update
 from dev.factories.catalog import create_event
 from dev.factories.checkout import create_hold, create_paid_registration
 from dev.factories.registrations import create_registration
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.tickets.models import Ticket, generate_ticket_code
 from tests.support.checkout import (
     delete_participant,

@@ -4,7 +4,7 @@ from datetime import date
 import pytest
 
 from dev.factories.households import create_child, create_membership_type, create_person
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.members import PersonDetails, add_person, create_household
 from fieldhouse.households.models import Relationship
 from tests.support.errors import get_error

@@ -1,6 +1,6 @@
 import pytest
 
-from fieldhouse.errors import InvalidInputError
+from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.households.phones import normalize_phone
 
 

@@ -7,7 +7,7 @@ from dev.factories.attendance import create_staffed_occurrence
 from dev.factories.branches import create_branch
 from dev.factories.catalog import create_event, create_staff_assignment
 from dev.factories.uploads import create_file_content, create_upload
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from tests.support.incidents import list_incident_ids, post_incident
 
 

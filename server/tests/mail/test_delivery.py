@@ -7,8 +7,8 @@ import pytest
 from sqlalchemy import select
 
 from dev.smtp_server import REFUSED_RECIPIENT, SmtpServer
-from fieldhouse.config import MailSettings
-from fieldhouse.i18n import Language, _
+from fieldhouse.core.config import MailSettings
+from fieldhouse.core.i18n import Language, _
 from fieldhouse.mail import delivery
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.mail.outbox import enqueue_mail

@@ -1,4 +1,4 @@
-from fieldhouse.i18n import Language
+from fieldhouse.core.i18n import Language
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.mail.rendering import render_mail
 

@@ -15,7 +15,7 @@ from dev.factories.notifications import create_notification
 from dev.factories.users import create_household_head
 from fieldhouse.auth.access_tokens import ACCESS_TOKEN_LIFETIME, create_access_token
 from fieldhouse.auth.revocation import revoke_credentials
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.main import create_app
 from fieldhouse.notifications.events import APPLICATION_NAME
 from fieldhouse.notifications.routers import live

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from dev.factories.notifications import create_notification
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 
 
 async def list_values(client, field):

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from dev.factories.households import create_person
 from dev.factories.users import create_user
-from fieldhouse.i18n import Language, _
+from fieldhouse.core.i18n import Language, _
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.notifications.models import Notification, NotificationPreference
 from fieldhouse.notifications.sending import NotificationContent, notify_household, notify_users

@@ -3,7 +3,7 @@ import asyncio
 from sqlalchemy import func, select, update
 
 from dev.factories.branches import create_branch
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.privacy.models import DeletionRequest
 
 PATH = "/me/deletion-request"

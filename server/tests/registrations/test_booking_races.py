@@ -11,7 +11,7 @@ from sqlalchemy import func, select
 from dev.factories.catalog import create_class
 from dev.factories.households import create_child
 from dev.factories.users import create_household_head
-from fieldhouse.errors import ConflictError
+from fieldhouse.core.errors import ConflictError
 from fieldhouse.registrations.allocation import allocate_spots
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.models import Registration, RegistrationStatus

@@ -6,7 +6,7 @@ from dev.factories.catalog import create_class
 from dev.factories.households import create_child, create_membership_type, create_person
 from dev.factories.registrations import create_registration
 from dev.factories.users import create_user
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import MembershipStatus
 from fieldhouse.registrations.models import RegistrationStatus
 from tests.support.errors import get_error

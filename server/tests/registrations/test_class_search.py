@@ -6,7 +6,7 @@ from dev.factories.branches import create_branch
 from dev.factories.catalog import create_class, create_space
 from dev.factories.registrations import create_registration
 from fieldhouse.catalog.models import Category
-from fieldhouse.clock import convert_local_time
+from fieldhouse.core.clock import convert_local_time
 from fieldhouse.registrations.models import RegistrationStatus
 
 DAY = date(2027, 1, 13)

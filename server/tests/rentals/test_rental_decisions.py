@@ -13,7 +13,7 @@ from fieldhouse.checkout.rental_decisions import (
     decline_rental,
     decline_unanswered_rentals,
 )
-from fieldhouse.errors import ConflictError, InvalidInputError
+from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.models import Registration
 from fieldhouse.rentals.models import PaymentOption, Rental

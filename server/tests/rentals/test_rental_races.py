@@ -9,7 +9,7 @@ from sqlalchemy.exc import IntegrityError
 from dev.factories.rentals import create_rental_request
 from dev.factories.users import create_household_head
 from fieldhouse.checkout.rental_decisions import approve_rental, decline_unanswered_rentals
-from fieldhouse.errors import ConflictError
+from fieldhouse.core.errors import ConflictError
 from fieldhouse.notifications.types import NotificationType
 from tests.support.gateway import list_charged_amounts
 from tests.support.notifications import list_notification_bodies

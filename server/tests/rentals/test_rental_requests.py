@@ -7,7 +7,7 @@ from dev.factories.catalog import create_class
 from dev.factories.registrations import create_registration
 from dev.factories.rentals import create_extra, create_rental_request
 from dev.factories.users import create_household_head
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import MembershipStatus
 from tests.support.checkout import get_registration
 from tests.support.errors import get_error

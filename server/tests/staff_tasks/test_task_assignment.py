@@ -4,7 +4,7 @@ from datetime import UTC, datetime
 import pytest
 from sqlalchemy import select
 
-from fieldhouse.errors import InvalidInputError
+from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.notifications.models import Notification
 from fieldhouse.staff_tasks.assignment import (
     MAX_ITEM_COUNT,

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 
 
 def build_mark(occurrence, person, mark="present", *, minutes_ago=0, pickup_adult=None):

@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 
 
 def build_report(**overrides):

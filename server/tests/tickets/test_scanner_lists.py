@@ -7,7 +7,7 @@ from dev.factories.catalog import create_class, create_event, create_staff_assig
 from dev.factories.checkout import create_ticket
 from dev.factories.households import create_child
 from fieldhouse.checkout.offering_changes import cancel_offering
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 
 
 async def list_events(client):

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 from dev.factories.catalog import create_event
 from dev.factories.users import create_staff_user
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from tests.support.registrations import post_cancellation
 
 

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from dev.factories.rentals import create_closure
 from fieldhouse.auth.models import Role
 from fieldhouse.catalog.models import Occurrence, Offering, StaffAssignment
-from fieldhouse.errors import ConflictError
+from fieldhouse.core.errors import ConflictError
 from fieldhouse.timetable.cancellation import cancel_class_dates
 from fieldhouse.timetable.class_series import extend_class_series, update_class_series
 from fieldhouse.timetable.meeting_changes import change_meetings

@@ -3,7 +3,7 @@ import pytest
 from dev.factories.catalog import create_program
 from dev.factories.registrations import create_registration
 from fieldhouse.catalog.models import Offering
-from fieldhouse.errors import ConflictError
+from fieldhouse.core.errors import ConflictError
 from fieldhouse.registrations.models import RegistrationStatus
 from fieldhouse.timetable.cancellation import cancel_class_dates, cancel_program_meeting
 from tests.support.notifications import list_notification_bodies

@@ -7,8 +7,8 @@ from dev.factories.catalog import create_class
 from dev.factories.registrations import create_registration
 from dev.factories.rentals import create_closure
 from fieldhouse.catalog.models import Occurrence, Offering
-from fieldhouse.errors import ConflictError, InvalidInputError
-from fieldhouse.i18n import Language
+from fieldhouse.core.errors import ConflictError, InvalidInputError
+from fieldhouse.core.i18n import Language
 from fieldhouse.registrations.models import RegistrationStatus
 from fieldhouse.timetable.meeting_changes import change_meetings
 from tests.support.notifications import list_notification_bodies

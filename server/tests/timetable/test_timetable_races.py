@@ -7,7 +7,7 @@ import pytest
 from dev.factories.catalog import create_class
 from dev.factories.registrations import create_registration
 from fieldhouse.checkout.registering import register_for_member
-from fieldhouse.errors import ConflictError, InvalidInputError
+from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.timetable import meeting_changes
 from fieldhouse.timetable.cancellation import cancel_class_dates
 from fieldhouse.timetable.class_series import extend_class_series

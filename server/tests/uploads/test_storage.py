@@ -5,7 +5,7 @@ from PIL import ExifTags, Image
 
 from dev.factories.uploads import create_file_content, create_upload
 from fieldhouse.auth.throttling import Throttle
-from fieldhouse.uploads.limits import MAX_FILE_BYTES
+from fieldhouse.core.file_limits import MAX_FILE_BYTES
 from fieldhouse.uploads.storage import get_upload_path
 from tests.support.errors import get_error
 

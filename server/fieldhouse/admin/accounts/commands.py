@@ -10,9 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.admin.accounts.management import create_admin_account, set_admin_password
 from fieldhouse.admin.models import AdminAccount
 from fieldhouse.auth.users import normalize_email
-from fieldhouse.config import DatabaseSettings, load_settings
-from fieldhouse.database import open_session_factory
-from fieldhouse.errors import InvalidInputError
+from fieldhouse.core.config import DatabaseSettings, load_settings
+from fieldhouse.core.database import open_session_factory
+from fieldhouse.core.errors import InvalidInputError
 
 email_option = click.option("--email", prompt=True)
 password_option = click.password_option(envvar="ADMIN_PASSWORD", show_envvar=True)

@@ -14,8 +14,8 @@ from fieldhouse.admin.core.sessions import end_session, start_session
 from fieldhouse.admin.core.urls import SIGN_IN_URL
 from fieldhouse.admin.core.views import PageView
 from fieldhouse.auth.passwords import verify_password
-from fieldhouse.errors import InvalidInputError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 
 
 class ChangeOwnPassword(FormPage[OwnPasswordForm]):
@@ -28,7 +28,7 @@ class ChangeOwnPassword(FormPage[OwnPasswordForm]):
 
     async def submit(self, form: OwnPasswordForm) -> None:
         account = self.context.account
-        await ADMIN_THROTTLE.check_limit(self.session, account.email)
+        await ADMIN_THROTTLE.ensure_below_limit(self.session, account.email)
         if not await verify_password(form.current_password.data, account.password_hash):
             # The failed attempt is committed without the audit entry.
             await self.roll_back()

@@ -15,8 +15,8 @@ from fieldhouse.admin.core.uniqueness import ensure_unique
 from fieldhouse.admin.core.views import RecordView, Section
 from fieldhouse.admin.models import AdminAccount
 from fieldhouse.auth.users import normalize_email
-from fieldhouse.errors import InvalidInputError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 
 
 class AddAccount(CreatePage[AdminAccount, NewAccountForm]):

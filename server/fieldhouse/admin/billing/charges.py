@@ -5,10 +5,10 @@ from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.urls import build_record_url
 from fieldhouse.billing.invoices import LineItem, create_invoice
 from fieldhouse.billing.notifications import notify_invoice_issued
-from fieldhouse.clock import get_current_date
-from fieldhouse.errors import InvalidInputError
+from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Household
-from fieldhouse.i18n import _
 
 
 class ChargeHousehold(RecordAction[Household, ChargeForm]):

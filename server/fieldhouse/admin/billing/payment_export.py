@@ -40,7 +40,7 @@ from fieldhouse.billing.models import (
     RefundStatus,
 )
 from fieldhouse.branches.models import Branch
-from fieldhouse.clock import convert_local_time, get_current_date
+from fieldhouse.core.clock import convert_local_time, get_current_date
 from fieldhouse.households.models import Household
 
 MAX_DAY_COUNT = 366

@@ -7,8 +7,8 @@ from collections.abc import Iterable
 
 from fieldhouse.admin.billing.forms import InvoiceForm
 from fieldhouse.billing.models import Invoice
-from fieldhouse.errors import ConflictError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.i18n import _
 
 
 def get_revision(invoices: Iterable[Invoice]) -> str:

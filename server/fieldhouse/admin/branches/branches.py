@@ -15,9 +15,9 @@ from fieldhouse.admin.core.views import RecordView, Section
 from fieldhouse.billing.models import Invoice
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Offering
-from fieldhouse.errors import InvalidInputError
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 from fieldhouse.households.phones import normalize_phone
-from fieldhouse.i18n import _
 
 TIMEZONE_CHOICES = [(name, name.replace("_", " ")) for name in sorted(available_timezones())]
 

@@ -17,7 +17,7 @@ from fieldhouse.admin.core.record_pages import CreatePage, DeleteAction, EditAct
 from fieldhouse.admin.core.scoped_fields import BranchField
 from fieldhouse.admin.core.views import RecordView, Section
 from fieldhouse.branches.models import BranchUpdate
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 
 
 class BranchUpdateForm(Form):

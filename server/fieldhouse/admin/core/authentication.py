@@ -14,9 +14,9 @@ from fieldhouse.auth.dependencies import get_client_address
 from fieldhouse.auth.sign_in import verify_credentials
 from fieldhouse.auth.throttling import Throttle
 from fieldhouse.billing.gateway import PaymentGateway
-from fieldhouse.config import Settings
-from fieldhouse.errors import ApplicationError, ForbiddenError
-from fieldhouse.i18n import _
+from fieldhouse.core.config import Settings
+from fieldhouse.core.errors import ApplicationError, ForbiddenError
+from fieldhouse.core.i18n import _
 
 ADMIN_THROTTLE = Throttle("admin_sign_in_account", max_attempt_count=10)
 

@@ -11,7 +11,7 @@ from wtforms.form import BaseForm
 
 from fieldhouse.admin.core.fields import create_validators
 from fieldhouse.admin.core.rendering import format_label
-from fieldhouse.database import Entity
+from fieldhouse.core.database import Entity
 
 
 def coerce_id(value: object) -> UUID | None:

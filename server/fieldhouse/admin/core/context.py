@@ -11,9 +11,9 @@ from starlette.requests import Request
 from fieldhouse.admin.models import AdminAccount, AuditEntry
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.branches.models import Branch
-from fieldhouse.config import Settings
-from fieldhouse.errors import NotFoundError
-from fieldhouse.formatting import format_currency
+from fieldhouse.core.config import Settings
+from fieldhouse.core.errors import NotFoundError
+from fieldhouse.core.formatting import format_currency
 
 
 @dataclass(kw_only=True)

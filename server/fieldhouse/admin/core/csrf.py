@@ -5,8 +5,8 @@ from secrets import compare_digest
 from starlette.requests import Request
 
 from fieldhouse.auth.opaque_tokens import generate_token
-from fieldhouse.errors import ForbiddenError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import ForbiddenError
+from fieldhouse.core.i18n import _
 
 SAFE_METHODS = frozenset({"GET", "HEAD"})
 

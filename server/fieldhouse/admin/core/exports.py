@@ -16,7 +16,7 @@ from starlette.concurrency import run_in_threadpool
 from starlette.requests import Request
 from starlette.responses import Response
 
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.errors import NotFoundError
 
 FORMULA_PREFIXES = ("=", "+", "-", "@")
 XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"

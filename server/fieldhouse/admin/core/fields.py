@@ -11,9 +11,9 @@ from wtforms import validators, widgets
 from wtforms.form import BaseForm
 
 from fieldhouse.auth.users import MAX_EMAIL_LENGTH
-from fieldhouse.errors import InvalidInputError
-from fieldhouse.i18n import _
-from fieldhouse.schemas import MAX_YEAR, MIN_YEAR
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
+from fieldhouse.core.schemas import MAX_YEAR, MIN_YEAR
 
 REQUIRED_MESSAGE = "This is required."
 MAX_AMOUNT_CENTS = 10_000_000

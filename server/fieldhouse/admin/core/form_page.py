@@ -18,8 +18,8 @@ from fieldhouse.admin.core.rendering import redirect_to, render_page
 from fieldhouse.admin.core.scoped_fields import load_scoped_fields
 from fieldhouse.admin.core.urls import START_URL
 from fieldhouse.admin.models import AuditEntry
-from fieldhouse.errors import ApplicationError, ForbiddenError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import ApplicationError, ForbiddenError
+from fieldhouse.core.i18n import _
 
 FormT = TypeVar("FormT", bound=Form)
 

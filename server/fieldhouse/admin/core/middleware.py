@@ -2,8 +2,8 @@ from starlette.datastructures import MutableHeaders
 from starlette.requests import HTTPConnection
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from fieldhouse.database import SessionFactory
-from fieldhouse.i18n import Language, use_language
+from fieldhouse.core.database import SessionFactory
+from fieldhouse.core.i18n import Language, use_language
 
 SECURITY_HEADERS = {
     "Content-Security-Policy": (

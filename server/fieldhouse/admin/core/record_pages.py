@@ -8,7 +8,7 @@ from wtforms import Form
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.form_page import FormPage, FormT
 from fieldhouse.admin.core.urls import build_record_url
-from fieldhouse.database import Entity
+from fieldhouse.core.database import Entity
 
 if TYPE_CHECKING:
     from fieldhouse.admin.core.views import RecordView

@@ -16,7 +16,7 @@ from fieldhouse.admin.core.context import get_context
 from fieldhouse.admin.core.csrf import get_csrf_token
 from fieldhouse.admin.core.urls import build_record_url, build_view_url
 from fieldhouse.billing.notifications import describe_payment_method
-from fieldhouse.clock import get_current_time, get_local_date
+from fieldhouse.core.clock import get_current_time, get_local_date
 from fieldhouse.registrations.lifecycle import get_effective_status
 
 LOCALE = "en_US"

@@ -9,7 +9,7 @@ from starlette.requests import Request
 
 from fieldhouse.admin.models import AdminAccount, AdminSession
 from fieldhouse.auth.opaque_tokens import generate_token, hash_token
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 
 SESSION_LIFETIME = timedelta(hours=12)
 

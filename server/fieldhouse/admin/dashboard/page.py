@@ -11,7 +11,7 @@ from fieldhouse.admin.core.rendering import render_page
 from fieldhouse.admin.dashboard.queues import load_queues
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
-from fieldhouse.clock import convert_local_time, get_current_date, get_current_time
+from fieldhouse.core.clock import convert_local_time, get_current_date, get_current_time
 from fieldhouse.households.models import Household, MembershipType
 from fieldhouse.registrations.occupancy import OFFERING_OCCUPANCY
 

@@ -22,7 +22,7 @@ from fieldhouse.billing.models import (
     RefundStatus,
 )
 from fieldhouse.catalog.models import Offering
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.incidents.models import Incident
 from fieldhouse.privacy.deletion_requests import IS_PENDING
 from fieldhouse.privacy.models import DeletionRequest

@@ -4,11 +4,11 @@ from starlette.datastructures import UploadFile
 from wtforms import FileField, Form
 
 from fieldhouse.admin.core.record_pages import CreatePage, DeleteAction, RecordAction
-from fieldhouse.errors import InvalidInputError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
+from fieldhouse.core.schemas import MAX_NAME_LENGTH
 from fieldhouse.member_import.models import ImportStatus, MemberImport
 from fieldhouse.member_import.processing import request_import, request_invitations
-from fieldhouse.schemas import MAX_NAME_LENGTH
 
 
 class UploadForm(Form):

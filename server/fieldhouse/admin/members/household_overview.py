@@ -11,7 +11,7 @@ from fieldhouse.admin.registrations.views import IS_ACTIVE
 from fieldhouse.auth.models import User
 from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.catalog.models import Offering
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Household, Person
 from fieldhouse.registrations.models import Participant, Registration
 

@@ -18,8 +18,8 @@ from fieldhouse.admin.members.forms import RoleForm, SignInEmailForm
 from fieldhouse.auth.administration import assign_role, change_sign_in_email, disable_user
 from fieldhouse.auth.models import Role, User
 from fieldhouse.auth.password_reset import RESET_ACCOUNT_THROTTLE, send_password_reset
+from fieldhouse.core.i18n import use_language
 from fieldhouse.households.models import Household, Person
-from fieldhouse.i18n import use_language
 
 
 def can_manage_login(context: AdminContext, user: User) -> bool:
@@ -86,7 +86,7 @@ class SendPasswordReset(LoginAction[Form]):
     async def submit(self, form: Form) -> None:
         email, public_url = self.record.email, self.context.settings.public_url
         # send_password_reset is silent about its limit, because the public page must be.
-        await RESET_ACCOUNT_THROTTLE.check_limit(self.session, email)
+        await RESET_ACCOUNT_THROTTLE.ensure_below_limit(self.session, email)
         with use_language(self.record.language):
             await send_password_reset(self.session, email=email, public_url=public_url)
 

@@ -17,12 +17,12 @@ from fieldhouse.admin.members.logins import can_manage_login
 from fieldhouse.admin.members.person_input import update_person_from_form
 from fieldhouse.auth.invitations import INVITATION_LIFETIME, invite_person
 from fieldhouse.auth.models import User
-from fieldhouse.clock import get_current_date
-from fieldhouse.errors import ForbiddenError
+from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.errors import ForbiddenError
+from fieldhouse.core.i18n import Language, _
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.membership import change_household_head
 from fieldhouse.households.models import Household, Person, Relationship
-from fieldhouse.i18n import Language, _
 from fieldhouse.privacy.removal import remove_person
 
 

@@ -18,13 +18,16 @@ from fieldhouse.admin.core.rendering import render_page
 from fieldhouse.admin.core.scoped_fields import HouseholdField, load_scoped_fields
 from fieldhouse.admin.core.urls import build_record_url
 from fieldhouse.admin.timetable.queries import load_occupancies
-from fieldhouse.catalog.eligibility import check_front_desk_window
+from fieldhouse.catalog.eligibility import find_front_desk_window_violation
 from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.checkout.registering import register_for_member
 from fieldhouse.checkout.schemas import MAX_TICKETS_PER_PERSON
 from fieldhouse.households.models import Household, Person
 from fieldhouse.registrations.models import Registration, RegistrationStatus
-from fieldhouse.registrations.participation import check_participation, list_household_registrations
+from fieldhouse.registrations.participation import (
+    find_participation_violations,
+    list_household_registrations,
+)
 from fieldhouse.registrations.resumption import is_unfinished
 
 
@@ -60,7 +63,7 @@ class RegisterMember(RecordAction[Offering, RegistrationForm]):
     household_id: UUID
 
     def is_available(self) -> bool:
-        return check_front_desk_window(self.record) is None
+        return find_front_desk_window_violation(self.record) is None
 
     async def handle_request(self) -> Response:
         request = self.context.request
@@ -83,7 +86,7 @@ class RegisterMember(RecordAction[Offering, RegistrationForm]):
         registrations = await list_household_registrations(
             self.session, offering_id=self.record.id, household_id=self.household_id
         )
-        violations = await check_participation(
+        violations = await find_participation_violations(
             self.session,
             self.record,
             await self._list_persons(),

@@ -13,7 +13,7 @@ from fieldhouse.admin.registrations.views import IS_ACTIVE
 from fieldhouse.attendance.models import AttendanceRecord
 from fieldhouse.billing.models import InvoiceStatus
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.ages import calculate_age
 from fieldhouse.households.models import Household, Person
 from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus

@@ -16,8 +16,8 @@ from fieldhouse.admin.core.rendering import format_label
 from fieldhouse.admin.core.views import RecordView, Section
 from fieldhouse.auth.models import User
 from fieldhouse.catalog.models import Occurrence
-from fieldhouse.errors import InvalidInputError, NotFoundError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import InvalidInputError, NotFoundError
+from fieldhouse.core.i18n import _
 from fieldhouse.incidents.follow_up import record_follow_up
 from fieldhouse.incidents.models import Incident, IncidentPhoto, IncidentStatus
 from fieldhouse.uploads.storage import serve_upload

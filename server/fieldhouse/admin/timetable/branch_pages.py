@@ -5,7 +5,7 @@ from typing import TypeVar
 from fieldhouse.admin.core.record_pages import CreatePage, RecordT
 from fieldhouse.admin.timetable.field_groups import BranchForm
 from fieldhouse.branches.models import Branch
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.errors import NotFoundError
 
 BranchFormT = TypeVar("BranchFormT", bound=BranchForm)
 

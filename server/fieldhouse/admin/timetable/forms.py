@@ -17,8 +17,8 @@ from fieldhouse.admin.core.scoped_fields import BranchField
 from fieldhouse.admin.core.views import RecordView, Section
 from fieldhouse.catalog.forms import find_current_form_version, publish_form_version
 from fieldhouse.catalog.models import Form, FormVersion, Offering, Question, QuestionType
-from fieldhouse.errors import InvalidInputError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 from fieldhouse.registrations.models import FormSignature
 from fieldhouse.registrations.occupancy import CURRENT_TIME
 

@@ -17,8 +17,8 @@ from fieldhouse.admin.timetable.field_groups import (
 )
 from fieldhouse.catalog.models import Offering
 from fieldhouse.checkout.offering_changes import cancel_offering
-from fieldhouse.errors import InvalidInputError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 from fieldhouse.timetable.locking import is_changeable
 from fieldhouse.timetable.offerings import OfferingDetails, update_offering
 from fieldhouse.uploads.storage import store_photo

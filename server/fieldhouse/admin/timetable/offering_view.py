@@ -20,7 +20,7 @@ from fieldhouse.admin.timetable.queries import (
 )
 from fieldhouse.catalog.meeting_summaries import MeetingSummary, summarize_meetings
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.occupancy import CURRENT_TIME
 from fieldhouse.uploads.storage import serve_upload
 

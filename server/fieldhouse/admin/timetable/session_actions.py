@@ -19,7 +19,7 @@ from fieldhouse.admin.timetable.field_groups import (
     create_capacity_field,
 )
 from fieldhouse.catalog.models import Occurrence, OfferingKind, StaffAssignment
-from fieldhouse.clock import get_local_date
+from fieldhouse.core.clock import get_local_date
 from fieldhouse.timetable.cancellation import cancel_class_dates, cancel_program_meeting
 from fieldhouse.timetable.locking import is_changeable
 from fieldhouse.timetable.meeting_changes import change_meetings

@@ -18,7 +18,7 @@ from fieldhouse.admin.timetable.session_actions import (
 )
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.registrations.models import Registration
 
 # Exceeds every session's duration and every zone's offset. It gives the index a lower bound.

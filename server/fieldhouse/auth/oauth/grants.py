@@ -14,7 +14,7 @@ from fieldhouse.auth.oauth.request import OAuthRequest
 from fieldhouse.auth.opaque_tokens import hash_token
 from fieldhouse.auth.refresh_tokens import is_superseded, lock_refresh_token
 from fieldhouse.auth.users import USER_IS_ENABLED
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 
 AUTHORIZATION_CODE_LIFETIME = timedelta(minutes=5)
 PUBLIC_CLIENT_AUTH_METHODS = ["none"]

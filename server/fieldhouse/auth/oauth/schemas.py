@@ -5,7 +5,7 @@ from typing import Annotated, Literal
 from pydantic import BaseModel, StringConstraints
 
 from fieldhouse.auth.oauth.client import CLIENT_ID
-from fieldhouse.schemas import ErrorResponse, Text
+from fieldhouse.core.schemas import ErrorResponse, Text
 
 Parameter = Annotated[Text, StringConstraints(max_length=1000)]
 

@@ -21,7 +21,7 @@ from fieldhouse.auth.oauth.grants import (
 from fieldhouse.auth.oauth.request import OAuthRequest
 from fieldhouse.auth.opaque_tokens import generate_token
 from fieldhouse.auth.refresh_tokens import store_refresh_token
-from fieldhouse.config import Settings
+from fieldhouse.core.config import Settings
 
 Parameters = Mapping[str, str]
 

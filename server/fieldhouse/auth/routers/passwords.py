@@ -6,13 +6,13 @@ from fastapi import APIRouter, BackgroundTasks, Form, Request, Response
 
 from fieldhouse.auth.dependencies import ClientAddress
 from fieldhouse.auth.models import PasswordLink, PasswordLinkPurpose
-from fieldhouse.auth.pages import Pages
 from fieldhouse.auth.password_links import find_password_link, redeem_password_link
 from fieldhouse.auth.password_reset import RESET_ADDRESS_THROTTLE, send_password_reset
 from fieldhouse.auth.passwords import MIN_PASSWORD_LENGTH, hash_password
 from fieldhouse.auth.users import normalize_email
-from fieldhouse.dependencies import CurrentSettings, DatabaseSession
-from fieldhouse.errors import ApplicationError, InvalidInputError, NotFoundError
+from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.core.errors import ApplicationError, InvalidInputError, NotFoundError
+from fieldhouse.core.hosted_pages import Pages
 
 router = APIRouter(prefix="/auth", include_in_schema=False)
 

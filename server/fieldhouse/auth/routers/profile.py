@@ -7,8 +7,8 @@ from fieldhouse.auth.models import User
 from fieldhouse.auth.schemas import UserResponse, UserUpdate
 from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.branches.models import Branch
-from fieldhouse.dependencies import CurrentSettings, DatabaseSession
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.core.errors import NotFoundError
 from fieldhouse.households.phones import get_phone_region
 from fieldhouse.households.queries import list_persons
 

@@ -9,10 +9,10 @@ from fastapi.responses import RedirectResponse
 from fieldhouse.auth.dependencies import ClientAddress
 from fieldhouse.auth.models import User
 from fieldhouse.auth.oauth.server import OAuthResponse, authorize_user, find_authorization_error
-from fieldhouse.auth.pages import Pages
 from fieldhouse.auth.sign_in import ACCOUNT_THROTTLE, verify_credentials
-from fieldhouse.dependencies import CurrentSettings, DatabaseSession
-from fieldhouse.errors import ApplicationError
+from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.core.errors import ApplicationError
+from fieldhouse.core.hosted_pages import Pages
 
 router = APIRouter(prefix="/auth", include_in_schema=False)
 

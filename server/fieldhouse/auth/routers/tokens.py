@@ -21,8 +21,8 @@ from fieldhouse.auth.oauth.server import (
     process_revocation_request,
     process_token_request,
 )
-from fieldhouse.dependencies import CurrentSettings, DatabaseSession
-from fieldhouse.i18n import _
+from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.core.i18n import _
 
 
 def create_oauth_error_response(error: str) -> JSONResponse:

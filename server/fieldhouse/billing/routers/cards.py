@@ -7,7 +7,7 @@ from fieldhouse.billing.cards import add_card, list_saved_cards, remove_card
 from fieldhouse.billing.dependencies import RequiredGateway
 from fieldhouse.billing.gateway import CardDetails
 from fieldhouse.billing.schemas.cards import CardCreate, CardResponse
-from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession
 
 router = APIRouter(tags=["cards"])
 

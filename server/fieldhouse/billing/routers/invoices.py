@@ -8,8 +8,8 @@ from fieldhouse.billing import queries
 from fieldhouse.billing.models import Invoice
 from fieldhouse.billing.responses import build_invoice_response
 from fieldhouse.billing.schemas.invoices import BalanceResponse, InvoiceResponse, InvoiceSummary
-from fieldhouse.dependencies import DatabaseSession
-from fieldhouse.pagination import Page, PageQuery, fetch_page
+from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.pagination import Page, PageQuery, fetch_page
 
 router = APIRouter(tags=["billing"])
 

@@ -10,8 +10,8 @@ from fieldhouse.billing.dependencies import RequiredGateway
 from fieldhouse.billing.models import Payment
 from fieldhouse.billing.responses import build_payment_response
 from fieldhouse.billing.schemas.payments import PaymentCreate, PaymentResponse
-from fieldhouse.dependencies import DatabaseSession, IdempotencyKey
-from fieldhouse.pagination import Page, PageQuery, fetch_page
+from fieldhouse.core.dependencies import DatabaseSession, IdempotencyKey
+from fieldhouse.core.pagination import Page, PageQuery, fetch_page
 
 router = APIRouter(tags=["billing"])
 

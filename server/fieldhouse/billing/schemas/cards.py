@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from fieldhouse.billing.gateway import CardBrand
-from fieldhouse.schemas import MAX_YEAR, MIN_YEAR, RequestModel, ResponseModel, Text
+from fieldhouse.core.schemas import MAX_YEAR, MIN_YEAR, RequestModel, ResponseModel, Text
 
 
 class CardCreate(RequestModel):

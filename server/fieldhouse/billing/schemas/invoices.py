@@ -4,7 +4,7 @@ from uuid import UUID
 from fieldhouse.billing.models import InvoiceStatus
 from fieldhouse.billing.schemas.payments import PaymentSummary
 from fieldhouse.branches.schemas import BranchResponse
-from fieldhouse.schemas import ResponseModel
+from fieldhouse.core.schemas import ResponseModel
 
 
 class InvoiceLineResponse(ResponseModel):

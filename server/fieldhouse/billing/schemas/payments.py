@@ -8,7 +8,7 @@ from fieldhouse.billing.gateway import CardBrand
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
 from fieldhouse.billing.models import PaymentMethod, PaymentStatus, RefundStatus
 from fieldhouse.billing.queries import MAX_INVOICES_PER_PAYMENT
-from fieldhouse.schemas import RequestModel, ResponseModel
+from fieldhouse.core.schemas import RequestModel, ResponseModel
 
 
 class PaymentCreate(RequestModel):

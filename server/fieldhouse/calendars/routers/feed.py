@@ -7,8 +7,8 @@ from fastapi import APIRouter, Path, Response
 from fieldhouse.auth.principal import load_principal
 from fieldhouse.calendars.feed import render_feed
 from fieldhouse.calendars.subscriptions import get_subscriber
-from fieldhouse.dependencies import DatabaseSession
-from fieldhouse.i18n import use_language
+from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.i18n import use_language
 
 router = APIRouter(include_in_schema=False)
 

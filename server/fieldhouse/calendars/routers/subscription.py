@@ -7,7 +7,7 @@ from fieldhouse.calendars.subscriptions import (
     get_subscription_token,
     revoke_subscription,
 )
-from fieldhouse.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
 
 router = APIRouter(prefix="/calendar-subscription", tags=["calendar"])
 

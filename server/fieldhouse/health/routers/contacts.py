@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import ManagedPersonId, ensure_persons_are_managed
-from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.health import contacts
 from fieldhouse.health.contacts import ContactDetails
 from fieldhouse.health.schemas import ContactInput, ContactScope, ContactSummary

@@ -5,8 +5,8 @@ from fastapi.responses import FileResponse
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import ManagedPersonId
-from fieldhouse.dependencies import CurrentSettings, DatabaseSession
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.core.errors import NotFoundError
 from fieldhouse.health import immunizations
 from fieldhouse.health.immunizations import ImmunizationDetails, get_immunization
 from fieldhouse.health.schemas import ImmunizationInput, ImmunizationResponse

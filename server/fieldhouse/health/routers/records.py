@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from fieldhouse.auth.household_access import ManagedPersonId
-from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.health import records
 from fieldhouse.health.schemas import HealthRecordResponse, HealthRecordUpdate
 

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.notifications.devices import store_device_token
 from fieldhouse.notifications.schemas import DeviceRegistration
 

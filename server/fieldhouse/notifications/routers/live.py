@@ -8,13 +8,13 @@ from fastapi import APIRouter, HTTPException, WebSocket, WebSocketDisconnect, st
 from fieldhouse.auth.access_tokens import get_access_token_expiry, verify_access_token
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.principal import load_principal
-from fieldhouse.clock import get_current_time
-from fieldhouse.database import SessionFactory, is_database_unavailable
-from fieldhouse.errors import UnauthenticatedError
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.database import SessionFactory, is_database_unavailable
+from fieldhouse.core.errors import UnauthenticatedError
+from fieldhouse.core.schemas import ErrorResponse
 from fieldhouse.notifications.events import EventListener, EventType
 from fieldhouse.notifications.responses import build_live_message, build_ready_message
 from fieldhouse.notifications.schemas import LiveMessage
-from fieldhouse.schemas import ErrorResponse
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 CLOSE_CODE_UNAUTHENTICATED = 4401

@@ -5,11 +5,11 @@ from fastapi import APIRouter, Query
 from sqlalchemy import select
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.pagination import Page, PageQuery, fetch_page
 from fieldhouse.notifications import read_state
 from fieldhouse.notifications.models import Notification
 from fieldhouse.notifications.schemas import NotificationResponse, UnreadCountResponse
-from fieldhouse.pagination import Page, PageQuery, fetch_page
 
 router = APIRouter(tags=["notifications"])
 

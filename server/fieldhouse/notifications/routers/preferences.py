@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.notifications.preferences import get_preferences, update_preference
 from fieldhouse.notifications.schemas import (
     NotificationPreferenceResponse,

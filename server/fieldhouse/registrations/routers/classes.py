@@ -9,10 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Offering
-from fieldhouse.dependencies import DatabaseSession
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.availability import calculate_spots_left, get_availability
-from fieldhouse.registrations.cancellation import check_member_cancellation, get_cancel_deadline
+from fieldhouse.registrations.cancellation import (
+    find_member_cancellation_violation,
+    get_cancel_deadline,
+)
 from fieldhouse.registrations.class_search import (
     SELECT_CLASSES,
     BookingRow,
@@ -91,7 +94,7 @@ def _build_class_session(row: Row[*tuple[Any, ...]], bookings: list[BookingRow])
 
 def _build_class_booking(row: BookingRow) -> ClassBooking:
     registration, person, waitlist_position = row
-    violation = check_member_cancellation(registration)
+    violation = find_member_cancellation_violation(registration)
     return ClassBooking(
         registration_id=registration.id,
         person=person,

@@ -6,13 +6,13 @@ from sqlalchemy.orm import joinedload
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.catalog.eligibility import RuleViolation
 from fieldhouse.catalog.models import Offering, OfferingKind
-from fieldhouse.dependencies import DatabaseSession
-from fieldhouse.errors import NotFoundError
+from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.errors import NotFoundError
 from fieldhouse.households.ages import calculate_age
 from fieldhouse.households.models import Person
 from fieldhouse.households.queries import list_persons
 from fieldhouse.registrations.participation import (
-    check_participation,
+    find_participation_violations,
     list_household_registrations,
 )
 from fieldhouse.registrations.queries import can_manage_registration
@@ -40,7 +40,7 @@ async def list_eligibility(
         for item in registrations
         if not (is_unfinished(item) and can_manage_registration(principal, item))
     ]
-    violations = await check_participation(
+    violations = await find_participation_violations(
         session, offering, persons, existing_registrations=blocking_registrations
     )
     return [_build_eligibility(offering, person, violations.get(person.id)) for person in persons]

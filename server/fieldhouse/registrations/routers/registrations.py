@@ -4,8 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.dependencies import DatabaseSession
-from fieldhouse.pagination import Page, PageQuery
+from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.pagination import Page, PageQuery
 from fieldhouse.registrations.agenda import fetch_agenda_page
 from fieldhouse.registrations.queries import fetch_registration_page
 from fieldhouse.registrations.responses import (

@@ -3,10 +3,10 @@ from uuid import UUID
 
 from fieldhouse.branches.schemas import BranchSummary
 from fieldhouse.catalog.models import Category
+from fieldhouse.core.schemas import ResponseModel
 from fieldhouse.households.schemas import PersonSummary
 from fieldhouse.registrations.availability import Availability
 from fieldhouse.registrations.models import RegistrationStatus
-from fieldhouse.schemas import ResponseModel
 
 
 class ClassBooking(ResponseModel):

@@ -3,13 +3,13 @@ from uuid import UUID
 
 from fieldhouse.branches.schemas import BranchResponse, BranchSummary
 from fieldhouse.catalog.models import Category, OfferingKind
+from fieldhouse.core.pagination import PageQuery
+from fieldhouse.core.schemas import ResponseModel
 from fieldhouse.households.models import Relationship
 from fieldhouse.households.schemas import PersonSummary
-from fieldhouse.pagination import PageQuery
 from fieldhouse.registrations.models import RegistrationStatus
 from fieldhouse.registrations.queries import Period
 from fieldhouse.rentals.schemas import RentalDetails
-from fieldhouse.schemas import ResponseModel
 
 
 class RegistrationListQuery(PageQuery):

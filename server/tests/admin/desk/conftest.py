@@ -7,7 +7,7 @@ from dev.factories.catalog import create_program, create_space
 from dev.factories.rentals import create_rental_request, create_rental_terms
 from fieldhouse.billing.desk_payments import record_desk_payment
 from fieldhouse.billing.models import PaymentMethod
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 
 
 @pytest.fixture

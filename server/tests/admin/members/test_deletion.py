@@ -21,8 +21,8 @@ from fieldhouse.billing.models import Card, Invoice, InvoiceLine, Payment
 from fieldhouse.billing.notifications import describe_payment_method
 from fieldhouse.billing.sweeps import purge_cards
 from fieldhouse.catalog.models import Occurrence
-from fieldhouse.clock import get_current_time
-from fieldhouse.database import Base
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.database import Base
 from fieldhouse.health.models import HealthRecord
 from fieldhouse.incidents.follow_up import record_follow_up
 from fieldhouse.privacy.models import DeletionRequest

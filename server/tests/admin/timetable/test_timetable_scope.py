@@ -13,7 +13,7 @@ from dev.factories.forms import create_form
 from dev.factories.rentals import create_closure, create_rental_terms
 from dev.factories.uploads import create_upload
 from dev.factories.users import create_staff_user
-from fieldhouse.clock import get_current_time
+from fieldhouse.core.clock import get_current_time
 from tests.support.timetable import PROGRAM_FORM
 
 RECORD_NAMES_BY_SLUG = {

@@ -7,9 +7,9 @@ from urllib.parse import urlsplit
 from fastapi import Depends, Request
 from fastapi.responses import HTMLResponse
 
-from fieldhouse.dependencies import CurrentSettings
-from fieldhouse.errors import ApplicationError
-from fieldhouse.templating import render_template
+from fieldhouse.core.dependencies import CurrentSettings
+from fieldhouse.core.errors import ApplicationError
+from fieldhouse.core.templating import render_template
 
 
 def get_csp_source(redirect_uri: str) -> str:

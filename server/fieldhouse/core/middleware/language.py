@@ -1,7 +1,7 @@
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Receive, Scope, Send
 
-from fieldhouse.i18n import negotiate_language, use_language
+from fieldhouse.core.i18n import negotiate_language, use_language
 
 
 class LanguageMiddleware:

@@ -1,7 +1,7 @@
 import pytest
 from pydantic import TypeAdapter, ValidationError
 
-from fieldhouse.schemas import BoundedDate, Name
+from fieldhouse.core.schemas import BoundedDate, Name
 
 
 @pytest.mark.parametrize("value", ["a\x00b", "a\ud800b", "   ", "x" * 101], ids=ascii)

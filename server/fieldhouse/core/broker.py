@@ -3,7 +3,7 @@
 from sqlalchemy import func, make_url, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.config import Settings
+from fieldhouse.core.config import Settings
 
 
 def get_broker_url(settings: Settings) -> str:

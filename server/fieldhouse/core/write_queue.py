@@ -7,7 +7,7 @@ import asyncio
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.errors import ServerBusyError
+from fieldhouse.core.errors import ServerBusyError
 
 
 class WriteQueue:

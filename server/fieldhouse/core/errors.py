@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from typing import ClassVar
 
-from fieldhouse.i18n import LazyText, _
+from fieldhouse.core.i18n import LazyText, _
 
 
 class ApplicationError(Exception):

@@ -2,7 +2,7 @@ from datetime import date, time
 
 import pytest
 
-from fieldhouse.clock import convert_local_time
+from fieldhouse.core.clock import convert_local_time
 
 
 @pytest.mark.parametrize(

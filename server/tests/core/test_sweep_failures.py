@@ -16,8 +16,8 @@ from fieldhouse.billing import sweeps
 from fieldhouse.billing.adjustments import void_invoice
 from fieldhouse.billing.models import Payment, Refund
 from fieldhouse.checkout import charge_results, expiry, rental_decisions
+from fieldhouse.core.sweep_failures import skip_failed_record
 from fieldhouse.registrations.models import Registration
-from fieldhouse.sweep_failures import skip_failed_record
 from tests.support.failures import fail_first_call
 from tests.support.rentals import get_local_time
 

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.database import Base, is_database_unavailable
+from fieldhouse.core.database import Base, is_database_unavailable
 
 logger = logging.getLogger(__name__)
 

@@ -9,7 +9,7 @@ from httpx import ASGITransport, AsyncClient
 from sqlalchemy import func, select
 
 from fieldhouse import main
-from fieldhouse.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession
 from tests.support.admin import AdminClient
 from tests.support.server_process import find_free_port
 

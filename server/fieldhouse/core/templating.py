@@ -2,7 +2,7 @@
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
-from fieldhouse.i18n import _, get_language
+from fieldhouse.core.i18n import _, get_language
 
 _environment = Environment(
     loader=PackageLoader("fieldhouse"),

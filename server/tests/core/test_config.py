@@ -1,7 +1,7 @@
 import pytest
 
 from dev.settings import create_development_settings
-from fieldhouse.config import Settings
+from fieldhouse.core.config import Settings
 
 
 @pytest.mark.parametrize(

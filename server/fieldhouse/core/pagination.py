@@ -13,9 +13,9 @@ from sqlalchemy import Integer, Row, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from fieldhouse.errors import InvalidInputError
-from fieldhouse.i18n import _
-from fieldhouse.schemas import BoundedDate, BoundedDatetime, RequestModel, ResponseModel, Text
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
+from fieldhouse.core.schemas import BoundedDate, BoundedDatetime, RequestModel, ResponseModel, Text
 
 ItemT = TypeVar("ItemT")
 SortKey = Sequence[InstrumentedAttribute[Any]]

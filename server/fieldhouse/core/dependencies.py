@@ -7,7 +7,7 @@ from fastapi import Depends, Header
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.config import Settings
+from fieldhouse.core.config import Settings
 
 _WRITE_METHODS = frozenset({"POST", "PUT", "PATCH", "DELETE"})
 

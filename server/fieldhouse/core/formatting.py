@@ -6,8 +6,8 @@ from zoneinfo import ZoneInfo
 
 from babel import dates, numbers
 
-from fieldhouse.clock import get_local_date
-from fieldhouse.i18n import Language, LazyText, _, get_language
+from fieldhouse.core.clock import get_local_date
+from fieldhouse.core.i18n import Language, LazyText, _, get_language
 
 _LOCALES = {Language.ENGLISH: "en_US", Language.SPANISH: "es_US"}
 _DAY_PATTERNS = {Language.ENGLISH: "MMM d", Language.SPANISH: "d MMM"}

@@ -13,8 +13,8 @@ from websockets.sync.client import connect
 from dev.databases import create_temporary_database
 from dev.factories.users import create_household_head
 from fieldhouse import worker
+from fieldhouse.core.logging_config import RedactingFormatter
 from fieldhouse.jobs import Job
-from fieldhouse.logging_config import RedactingFormatter
 from fieldhouse.migrations.runner import migrate_database
 from tests.support.server_process import create_environment, run_server
 

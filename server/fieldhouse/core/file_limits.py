@@ -1,7 +1,7 @@
-"""What an upload may be, and the refusals for anything else."""
+"""Size limits of uploaded files, and the errors for a file that exceeds them."""
 
-from fieldhouse.errors import ApplicationError
-from fieldhouse.i18n import _
+from fieldhouse.core.errors import ApplicationError
+from fieldhouse.core.i18n import _
 
 MAX_FILE_MEGABYTES = 10
 MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024

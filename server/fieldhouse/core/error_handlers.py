@@ -9,15 +9,15 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from fieldhouse.errors import (
+from fieldhouse.core.errors import (
     ApplicationError,
     InvalidInputError,
     NotFoundError,
     RequestTooLargeError,
 )
-from fieldhouse.i18n import LazyText, _
-from fieldhouse.logging_config import REQUEST_ID_HEADER, get_request_id
-from fieldhouse.schemas import ErrorResponse, InvalidValueError
+from fieldhouse.core.i18n import LazyText, _
+from fieldhouse.core.logging_config import REQUEST_ID_HEADER, get_request_id
+from fieldhouse.core.schemas import ErrorResponse, InvalidValueError
 
 
 def create_error_response(

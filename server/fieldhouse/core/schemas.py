@@ -6,7 +6,7 @@ from typing import Annotated, TypeVar
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
-from fieldhouse.i18n import LazyText, _
+from fieldhouse.core.i18n import LazyText, _
 
 MIN_YEAR = 1900
 MAX_YEAR = 2100

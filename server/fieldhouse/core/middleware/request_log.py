@@ -6,7 +6,7 @@ from starlette.datastructures import MutableHeaders
 from starlette.routing import Mount
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from fieldhouse.logging_config import REQUEST_ID_HEADER, assign_request_id
+from fieldhouse.core.logging_config import REQUEST_ID_HEADER, assign_request_id
 
 logger = logging.getLogger("fieldhouse.requests")
 

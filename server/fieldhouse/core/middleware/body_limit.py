@@ -2,9 +2,9 @@ from starlette.datastructures import Headers
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
 
-from fieldhouse.error_handlers import create_error_response
-from fieldhouse.errors import RequestTooLargeError
-from fieldhouse.uploads.limits import MAX_FILE_BYTES, FileTooLargeError
+from fieldhouse.core.error_handlers import create_error_response
+from fieldhouse.core.errors import RequestTooLargeError
+from fieldhouse.core.file_limits import MAX_FILE_BYTES, FileTooLargeError
 
 MAX_BODY_BYTES = 256 * 1024
 # A file, plus the multipart framing and the form's other fields.

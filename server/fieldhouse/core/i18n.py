@@ -45,7 +45,7 @@ def negotiate_language(accept_language: str) -> Language:
 @cache
 def load_translations(language: Language) -> dict[str, str]:
     translations: dict[str, str] = {}
-    for path in sorted(Path(__file__).parent.glob(f"**/locale/{language}.po")):
+    for path in sorted(Path(__file__).parents[1].glob(f"**/locale/{language}.po")):
         with path.open("rb") as file:
             messages = [message for message in read_po(file) if message.id and message.string]
         translations.update({str(message.id): str(message.string) for message in messages})

@@ -7,10 +7,10 @@ from starlette.requests import Request
 from starlette.responses import Response
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from fieldhouse.auth.pages import PageRenderer
-from fieldhouse.database import is_database_unavailable
-from fieldhouse.error_handlers import handle_application_error
-from fieldhouse.errors import ServerBusyError
+from fieldhouse.core.database import is_database_unavailable
+from fieldhouse.core.error_handlers import handle_application_error
+from fieldhouse.core.errors import ServerBusyError
+from fieldhouse.core.hosted_pages import PageRenderer
 
 # The app goes offline when /healthz is refused, and the busy page needs its stylesheet.
 UNLIMITED_PATH_PREFIXES = ("/healthz", "/static/")

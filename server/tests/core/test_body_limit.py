@@ -1,6 +1,6 @@
 import pytest
 
-from fieldhouse.middleware.body_limit import MAX_BODY_BYTES, MAX_FILE_BODY_BYTES
+from fieldhouse.core.middleware.body_limit import MAX_BODY_BYTES, MAX_FILE_BODY_BYTES
 from tests.support.errors import get_error
 
 

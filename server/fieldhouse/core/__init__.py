@@ -1,0 +1,1 @@
+"""Infrastructure that every domain uses and that imports no domain."""
