@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from fieldhouse.auth.actor import Actor, ActorKind
 from fieldhouse.auth.models import Role, User
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.clock import get_current_date
@@ -29,6 +30,10 @@ class Principal:
     # The people whom the caller may see and book for: the whole household for its head; for
     # another adult, themselves and, when permitted, the household's minors.
     managed_person_ids: frozenset[UUID]
+
+    @property
+    def actor(self) -> Actor:
+        return Actor(ActorKind.USER, user_id=self.user_id, person_id=self.person_id)
 
 
 _member = aliased(Person)
