@@ -1,6 +1,6 @@
 import { expect, test } from '../catalogue/fixtures'
 import type { Phone } from '../catalogue/Phone'
-import { scenes } from '../catalogue/scenes'
+import { scenarios } from '../catalogue/scenarios'
 import { collectFindings } from './collectFindings'
 import { findClippedText } from './findClippedText'
 import { findViolations } from './findViolations'
@@ -23,9 +23,12 @@ async function auditView(phone: Phone): Promise<string[]> {
 
 test.slow()
 
-for (const scene of scenes) {
-  test(`the ${scene.name} views have no accessibility finding`, async ({ phone, visitViews }) => {
-    const findings = await collectFindings(visitViews(scene), () => auditView(phone))
+for (const scenario of scenarios) {
+  test(`the ${scenario.name} views have no accessibility finding`, async ({
+    phone,
+    visitViews,
+  }) => {
+    const findings = await collectFindings(visitViews(scenario), () => auditView(phone))
 
     expect(findings).toEqual([])
   })

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 
-import type { Visit } from '../catalogue/Scene'
+import type { Visit } from '../catalogue/Scenario'
 
 /** Audits each of `visits` and prefixes its findings with its name. */
 export async function collectFindings(

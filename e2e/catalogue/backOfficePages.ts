@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 
 import accounts from '../../dev/accounts.json'
-import type { Visit } from './Scene'
+import type { Visit } from './Scenario'
 
 const UUID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g
 

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs'
 
 import { expect, test } from '@playwright/test'
 
-import { scenes } from './scenes'
+import { scenarios } from './scenarios'
 
 const NAVIGATOR_PATHS = ['src/navigation/RootStack.tsx', 'src/navigation/tabs.tsx']
 
@@ -14,7 +14,9 @@ function listNavigatorRoutes(): string[] {
 }
 
 test('the catalogue has a view of every navigator route', () => {
-  const catalogueRoutes = scenes.flatMap(({ views }) => views.flatMap(({ route }) => route ?? []))
+  const catalogueRoutes = scenarios.flatMap(({ views }) =>
+    views.flatMap(({ route }) => route ?? []),
+  )
 
   expect(new Set(catalogueRoutes)).toEqual(new Set(listNavigatorRoutes()))
 })

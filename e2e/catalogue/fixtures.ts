@@ -1,14 +1,14 @@
 import { expect, test as baseTest } from '../support/fixtures'
 import { Phone } from './Phone'
-import type { Scene, View, Visit } from './Scene'
+import type { Scenario, View, Visit } from './Scenario'
 
 type Fixtures = {
   phone: Phone
-  /** Goes to `view` from the previous view of `scene`. The first view launches the app. */
-  openView(scene: Scene, view: View): Promise<void>
+  /** Goes to `view` from the previous view of `scenario`. The first view launches the app. */
+  openView(scenario: Scenario, view: View): Promise<void>
   waitForContent(): Promise<void>
-  /** Yields each view of `scene` when its content shows. */
-  visitViews(scene: Scene): AsyncGenerator<Visit>
+  /** Yields each view of `scenario` when its content shows. */
+  visitViews(scenario: Scenario): AsyncGenerator<Visit>
 }
 
 export { expect }
@@ -23,8 +23,8 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   async openView({ data, page, phone }, provide) {
-    async function launchApp(scene: Scene) {
-      const { user, target } = await scene.setUp(data)
+    async function launchApp(scenario: Scenario) {
+      const { user, target } = await scenario.setUp(data)
       if (user) {
         const tokens = JSON.stringify(await data.createTokens(user))
         await page.addInitScript((value) => (localStorage['keychain:tokens'] ??= value), tokens)
@@ -33,8 +33,8 @@ export const test = baseTest.extend<Fixtures>({
       await page.locator('[role=button], [role=progressbar]').first().waitFor({ state: 'attached' })
     }
 
-    await provide(async (scene, view) => {
-      if (view === scene.views[0]) await launchApp(scene)
+    await provide(async (scenario, view) => {
+      if (view === scenario.views[0]) await launchApp(scenario)
       for (const runStep of view.steps ?? []) await runStep(page)
       // React Navigation names the document after the focused route.
       if (view.route) await expect(page).toHaveTitle(view.route)
@@ -49,9 +49,9 @@ export const test = baseTest.extend<Fixtures>({
     }),
 
   visitViews: ({ openView, page, waitForContent }, provide) =>
-    provide(async function* (scene) {
-      for (const view of scene.views) {
-        await openView(scene, view)
+    provide(async function* (scenario) {
+      for (const view of scenario.views) {
+        await openView(scenario, view)
         await waitForContent()
         yield { name: view.name, page }
       }

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test'
 
 import { openSignInPage } from '../support/signIn'
-import type { Visit } from './Scene'
+import type { Visit } from './Scenario'
 
 /** Walks through sign-in and a password reset for `email`, and yields each page when it shows. */
 export async function* visitHostedPages(app: Page, email: string): AsyncGenerator<Visit> {

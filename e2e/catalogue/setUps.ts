@@ -1,5 +1,5 @@
 import type { DatabaseRecord, SampleAccount, TestData } from '../support/TestData'
-import type { Scene } from './Scene'
+import type { Scenario } from './Scenario'
 
 const CHILD_NAMES = [
   'Maximiliano',
@@ -10,13 +10,13 @@ const CHILD_NAMES = [
   'Jo',
 ]
 
-/** For a scene that changes no data. */
-export function signInAsSample(account: SampleAccount, target: string): Scene['setUp'] {
+/** For a scenario that changes no data. */
+export function signInAsSample(account: SampleAccount, target: string): Scenario['setUp'] {
   return async (data) => ({ user: await data.getSampleUser(account), target })
 }
 
-/** For a scene that books from the sample catalog without changing a sample household. */
-export function signInAsNewFamily(target: string): Scene['setUp'] {
+/** For a scenario that books from the sample catalog without changing a sample household. */
+export function signInAsNewFamily(target: string): Scenario['setUp'] {
   return async (data) => {
     const { homeBranchId } = await data.getSampleUser('householdHead')
     const { head } = await data.createFamily({ branchId: String(homeBranchId) })
@@ -26,7 +26,7 @@ export function signInAsNewFamily(target: string): Scene['setUp'] {
 }
 
 /** A member who lives alone and works at a new branch, so that every list is empty. */
-export function signInWithoutData(target: string): Scene['setUp'] {
+export function signInWithoutData(target: string): Scenario['setUp'] {
   return async (data) => {
     const branch = await data.createRecord('create_branch', {})
     return { user: await data.createRecord('create_staff_user', { branch }), target }

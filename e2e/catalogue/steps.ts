@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test'
 
-import type { Step } from './Scene'
+import type { Step } from './Scenario'
 
 type Role = Parameters<Page['getByRole']>[0]
 type Name = string | RegExp

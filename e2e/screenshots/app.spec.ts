@@ -1,6 +1,6 @@
 import { test } from '../catalogue/fixtures'
 import type { Phone } from '../catalogue/Phone'
-import { scenes } from '../catalogue/scenes'
+import { scenarios } from '../catalogue/scenarios'
 import { variants } from './variants'
 
 async function captureVariants(phone: Phone, pathPrefix: string): Promise<void> {
@@ -11,14 +11,14 @@ async function captureVariants(phone: Phone, pathPrefix: string): Promise<void> 
   await phone.setDisplay()
 }
 
-for (const scene of scenes) {
-  test(scene.name, async ({ openView, page, phone, waitForContent }) => {
-    for (const view of scene.views) {
+for (const scenario of scenarios) {
+  test(scenario.name, async ({ openView, page, phone, waitForContent }) => {
+    for (const view of scenario.views) {
       const captureState = (state: string) =>
-        captureVariants(phone, `screenshots/${scene.name}/${view.name}.${state}`)
+        captureVariants(phone, `screenshots/${scenario.name}/${view.name}.${state}`)
 
       const failRequests = view.requestPath && (await phone.holdRequests(view.requestPath))
-      await openView(scene, view)
+      await openView(scenario, view)
       if (failRequests) {
         await captureState('loading')
         failRequests()

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs'
 
 import { test } from '../catalogue/fixtures'
-import { scenes } from '../catalogue/scenes'
+import { scenarios } from '../catalogue/scenarios'
 
-/** Maps a scene's name to the name of its view in the strip. */
+/** Maps a scenario's name to the name of its view in the strip. */
 const STRIP_VIEWS: Record<string, string> = {
   home: 'member',
   classes: 'list',
@@ -16,15 +16,15 @@ const STRIP_STYLE = `
   body { display: inline-flex; gap: 28px; margin: 0 }
   img { width: 390px; border: 8px solid #2f3438; border-radius: 48px }`
 
-const getCapturePath = (sceneName: string) => `screenshots/readme/${sceneName}.png`
+const getCapturePath = (scenarioName: string) => `screenshots/readme/${scenarioName}.png`
 
 test.describe.configure({ mode: 'serial' })
 
-for (const scene of scenes.filter(({ name }) => name in STRIP_VIEWS)) {
-  test(`readme ${scene.name}`, async ({ visitViews }) => {
-    for await (const { name, page } of visitViews(scene)) {
-      if (name !== STRIP_VIEWS[scene.name]) continue
-      await page.screenshot({ path: getCapturePath(scene.name) })
+for (const scenario of scenarios.filter(({ name }) => name in STRIP_VIEWS)) {
+  test(`readme ${scenario.name}`, async ({ visitViews }) => {
+    for await (const { name, page } of visitViews(scenario)) {
+      if (name !== STRIP_VIEWS[scenario.name]) continue
+      await page.screenshot({ path: getCapturePath(scenario.name) })
       break
     }
   })

@@ -5,7 +5,7 @@ import { i18n } from '../i18n'
 import { createFakePlatformServices } from '../testing/fakePlatformServices'
 import {
   mockPendingResponse,
-  mockRefusal,
+  mockErrorResponse,
   mockResponse,
   mockRoute,
   setApiReachable,
@@ -170,7 +170,7 @@ describe('connectivity', () => {
 test('a refusal carries the code and message of the server', async () => {
   const { getResult } = await createSignedInClient()
   const error = { code: 'full', message: 'This class is full.' }
-  mockRefusal('GET /me', 409, error)
+  mockErrorResponse('GET /me', 409, error)
 
   expect(await getResult()).toEqual({ ...error, kind: 'refused', status: 409 })
 })

@@ -4,7 +4,7 @@ import { Linking } from 'react-native'
 import { restoreSession, signOut } from '../redux/session'
 import { createRegistration } from '../testing/factories/registrations'
 import { createMe } from '../testing/factories/users'
-import { mockRefusal, mockResponse } from '../testing/mockApi'
+import { mockErrorResponse, mockResponse } from '../testing/mockApi'
 import { renderApp } from '../testing/renderApp'
 import { STORED_TOKENS, type TestRuntime } from '../testing/runtime'
 
@@ -91,7 +91,7 @@ test('a membership with nothing to book has no Book tab', async () => {
 })
 
 test('a profile that failed to load can be retried', async () => {
-  mockRefusal('GET /me', 500, { code: 'internal_error', message: 'Something went wrong.' })
+  mockErrorResponse('GET /me', 500, { code: 'internal_error', message: 'Something went wrong.' })
   await renderApp()
   mockResponse('GET /me', createMe())
 

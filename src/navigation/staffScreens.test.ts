@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { createVolunteer } from '../testing/factories/attendance'
 import { createStaffMember } from '../testing/factories/staff'
-import { mockPendingResponse, mockRefusal } from '../testing/mockApi'
+import { mockPendingResponse, mockErrorResponse } from '../testing/mockApi'
 import { renderApp, restartApp } from '../testing/renderApp'
 
 describe.each([
@@ -22,7 +22,7 @@ describe.each([
   })
 
   test('shows the reason when it fails to load', async () => {
-    mockRefusal(route, 403, { code: 'forbidden', message: 'No access.' })
+    mockErrorResponse(route, 403, { code: 'forbidden', message: 'No access.' })
 
     await renderApp({ me: createStaffMember(), target })
 

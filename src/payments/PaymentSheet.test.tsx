@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import { createCard, createPayment } from '../testing/factories/billing'
 import { CARD_EXPIRY_YEAR, CARD_NUMBER, fillCardForm } from '../testing/fillCardForm'
-import { mockRefusal, mockResponse } from '../testing/mockApi'
+import { mockErrorResponse, mockResponse } from '../testing/mockApi'
 import { renderWithProviders } from '../testing/renderWithProviders'
 import { PaymentSheet } from './PaymentSheet'
 
@@ -163,7 +163,11 @@ describe('with a new card', () => {
   test('charges nothing when the server rejects the card', async () => {
     const { sendPayment } = await renderSheet({ cards: [] })
     const fieldErrors = { number: 'Not accepted.' }
-    mockRefusal('POST /cards', 422, { code: 'invalid_input', message: 'Invalid.', fieldErrors })
+    mockErrorResponse('POST /cards', 422, {
+      code: 'invalid_input',
+      message: 'Invalid.',
+      fieldErrors,
+    })
     await fillCardForm()
 
     pressPay()

@@ -64,7 +64,11 @@ export function mockResponse(route: Route, body: JsonBodyType = null): RecordedR
   return mockRoute(route, () => HttpResponse.json(body))
 }
 
-export function mockRefusal(route: Route, status: number, error: ErrorResponse): RecordedRequest[] {
+export function mockErrorResponse(
+  route: Route,
+  status: number,
+  error: ErrorResponse,
+): RecordedRequest[] {
   return mockRoute(route, () => HttpResponse.json(error, { status }))
 }
 

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import type { SessionResponse } from '../../api/generated'
 import { mockRoster } from '../../testing/attendanceScreens'
 import { createRoster, createSession, createVolunteer } from '../../testing/factories/attendance'
-import { mockRefusal, mockResponse } from '../../testing/mockApi'
+import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { SessionListScreen } from './SessionListScreen'
@@ -61,7 +61,10 @@ test('a session is tagged as saved once its roster and safety sheets are stored'
 
 test('a session whose safety sheets failed to download says so', async () => {
   mockRoster()
-  mockRefusal('GET /sessions/:id/safety-sheets', 500, { code: 'server_error', message: 'Sorry.' })
+  mockErrorResponse('GET /sessions/:id/safety-sheets', 500, {
+    code: 'server_error',
+    message: 'Sorry.',
+  })
 
   await renderApp({ me: createVolunteer(), target: 'attendance' })
 

@@ -4,7 +4,7 @@ import { HttpResponse } from 'msw'
 import type { ClassSession } from '../../api/generated'
 import { createClassSession, createEligibility } from '../../testing/factories/classes'
 import { createRegistration } from '../../testing/factories/registrations'
-import { mockRefusal, mockResponse, mockRoute } from '../../testing/mockApi'
+import { mockErrorResponse, mockResponse, mockRoute } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { ClassScheduleScreen } from './ClassScheduleScreen'
 
@@ -72,7 +72,7 @@ test('warns when more people are selected than spots are left', async () => {
 test('offers the waitlist when the class fills while the sheet is open', async () => {
   await openBookingSheet()
   mockResponse('GET /classes', [createClassSession(FULL_CLASS)])
-  mockRefusal('POST /registrations', 409, { code: 'full', message: 'This class is full.' })
+  mockErrorResponse('POST /registrations', 409, { code: 'full', message: 'This class is full.' })
 
   fireEvent.press(screen.getByText('Book for Dana'))
 

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import type { ClassSession } from '../../api/generated'
 import { createClassBooking, createClassSession } from '../../testing/factories/classes'
 import { createMe, createPerson } from '../../testing/factories/users'
-import { mockRefusal, mockResponse } from '../../testing/mockApi'
+import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { ClassDetailScreen } from './ClassDetailScreen'
 
@@ -70,7 +70,7 @@ test('cancels a waitlist entry before a confirmed booking', async () => {
 })
 
 test("a refused cancellation shows the server's message", async () => {
-  mockRefusal('POST /registrations/:id/cancel', 409, {
+  mockErrorResponse('POST /registrations/:id/cancel', 409, {
     code: 'cancel_deadline_passed',
     message: 'The deadline has passed.',
   })

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { HouseholdResponse } from '../../api/generated'
 import { createHousehold, createPersonDetail } from '../../testing/factories/family'
-import { mockRefusal, mockResponse } from '../../testing/mockApi'
+import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 import { openPerson } from '../../testing/familyScreens'
 import { fillField, pickDate, pressButton } from '../../testing/interactions'
@@ -82,7 +82,7 @@ describe('removing a person', () => {
   })
 
   test('reports success when the person was already removed', async () => {
-    mockRefusal('DELETE /persons/:id', 404, { code: 'not_found', message: 'Not found.' })
+    mockErrorResponse('DELETE /persons/:id', 404, { code: 'not_found', message: 'Not found.' })
 
     await pressButton('Remove')
 
@@ -91,7 +91,7 @@ describe('removing a person', () => {
 
   test('shows the reason for a refusal', async () => {
     const message = 'Ava is still signed up for Swim Lessons 3.'
-    mockRefusal('DELETE /persons/:id', 409, { code: 'has_upcoming_registrations', message })
+    mockErrorResponse('DELETE /persons/:id', 409, { code: 'has_upcoming_registrations', message })
 
     await pressButton('Remove')
 
@@ -111,7 +111,10 @@ describe('the booking permission', () => {
   })
 
   test('reverts when saving fails', async () => {
-    mockRefusal('PUT /persons/:id/permissions', 403, { code: 'forbidden', message: 'No access.' })
+    mockErrorResponse('PUT /persons/:id/permissions', 403, {
+      code: 'forbidden',
+      message: 'No access.',
+    })
 
     fireEvent(await screen.findByRole('switch'), 'valueChange', true)
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { createCard } from '../../testing/factories/billing'
 import { fillCardForm } from '../../testing/fillCardForm'
 import { pressButton } from '../../testing/interactions'
-import { mockRefusal, mockResponse } from '../../testing/mockApi'
+import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { CardList } from './CardList'
 
@@ -32,7 +32,7 @@ test('lists a card after saving it', async () => {
 })
 
 test('keeps the form when saving fails', async () => {
-  mockRefusal('POST /cards', 502, { code: 'gateway_unavailable', message: 'Try again.' })
+  mockErrorResponse('POST /cards', 502, { code: 'gateway_unavailable', message: 'Try again.' })
   await renderList([])
   await pressButton('Add a card')
   await fillCardForm()
@@ -55,7 +55,7 @@ test('removes a card after confirmation', async () => {
 })
 
 test('reports success when the card was already removed', async () => {
-  mockRefusal('DELETE /cards/card-visa', 404, { code: 'not_found', message: 'Not found.' })
+  mockErrorResponse('DELETE /cards/card-visa', 404, { code: 'not_found', message: 'Not found.' })
   await renderList()
   await pressButton('Remove Visa ending in 4242')
 

@@ -7,7 +7,7 @@ import { emitAppState } from '../../testing/emitAppState'
 import { createNotification } from '../../testing/factories/notifications'
 import { createPage } from '../../testing/factories/pages'
 import { FakeWebSocket } from '../../testing/FakeWebSocket'
-import { mockPendingResponse, mockRefusal, mockResponse } from '../../testing/mockApi'
+import { mockPendingResponse, mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 import { renderSessionHook } from '../../testing/renderSessionHook'
 import { useLiveNotifications } from './useLiveNotifications'
@@ -78,7 +78,7 @@ test.each([
 
 test('a rejected access token is refreshed', async () => {
   await renderSessionHook(useLiveNotifications)
-  mockRefusal('GET /me', 401, { code: 'unauthenticated', message: 'Please sign in again.' })
+  mockErrorResponse('GET /me', 401, { code: 'unauthenticated', message: 'Please sign in again.' })
   const requests = mockResponse('POST /auth/refresh', { access_token: 'a', refresh_token: 'r' })
 
   act(() => FakeWebSocket.getLatest().emitClose(4401))

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import type { RegistrationResponse, RentalDetails } from '../../api/generated'
 import { createParticipant, createRegistration } from '../../testing/factories/registrations'
 import { pressButton } from '../../testing/interactions'
-import { mockPendingResponse, mockRefusal, mockResponse } from '../../testing/mockApi'
+import { mockPendingResponse, mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { RegistrationDetailScreen } from './RegistrationDetailScreen'
 
@@ -87,7 +87,7 @@ describe('content', () => {
   })
 
   test("an unknown id shows the server's message", async () => {
-    mockRefusal('GET /registrations/:id', 404, { code: 'not_found', message: 'Not found.' })
+    mockErrorResponse('GET /registrations/:id', 404, { code: 'not_found', message: 'Not found.' })
 
     await renderScreen()
 
@@ -123,7 +123,7 @@ describe('cancellation', () => {
 
   test('a refusal shows in the sheet', async () => {
     const error = { code: 'cancel_deadline_passed', message: 'The deadline has passed.' }
-    mockRefusal('POST /registrations/:id/cancel', 409, error)
+    mockErrorResponse('POST /registrations/:id/cancel', 409, error)
     await renderDetail()
 
     await pressButton('Cancel booking')

@@ -12,7 +12,12 @@ import {
 } from '../../testing/factories/rentals'
 import { createMe } from '../../testing/factories/users'
 import { fillCardForm } from '../../testing/fillCardForm'
-import { mockPendingResponse, mockRefusal, mockResponse, mockRoute } from '../../testing/mockApi'
+import {
+  mockPendingResponse,
+  mockErrorResponse,
+  mockResponse,
+  mockRoute,
+} from '../../testing/mockApi'
 import { mockCurrentTime } from '../../testing/mockCurrentTime'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { RentalRequestScreen } from './RentalRequestScreen'
@@ -136,7 +141,10 @@ test('no card is asked for without a gateway', async () => {
 })
 
 test('a taken time can be changed without losing the form', async () => {
-  mockRefusal('POST /rentals', 409, { code: 'slot_unavailable', message: 'That time is taken.' })
+  mockErrorResponse('POST /rentals', 409, {
+    code: 'slot_unavailable',
+    message: 'That time is taken.',
+  })
   const freeSlot = createSlot('2027-01-16', 9)
   mockResponse('GET /spaces/:id/availability', [
     createRentalDay('2027-01-16', { slots: [freeSlot] }),
@@ -160,7 +168,10 @@ test('a taken time can be changed without losing the form', async () => {
 })
 
 test('a changed price replaces the total shown', async () => {
-  mockRefusal('POST /rentals', 409, { code: 'price_changed', message: 'The total has changed.' })
+  mockErrorResponse('POST /rentals', 409, {
+    code: 'price_changed',
+    message: 'The total has changed.',
+  })
   await renderRequest()
   await fillForm()
   mockResponse('GET /spaces/:id/quote', createQuote({ totalCents: 8000 }))

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native'
 
 import { pressButton } from '../../testing/interactions'
-import { mockPendingResponse, mockRefusal, mockResponse, mockRoute } from '../../testing/mockApi'
+import {
+  mockPendingResponse,
+  mockErrorResponse,
+  mockResponse,
+  mockRoute,
+} from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { CalendarSubscriptionScreen } from './CalendarSubscriptionScreen'
 
@@ -26,7 +31,10 @@ test('creating a link offers to add it to a calendar', async () => {
 
 test('a failed creation shows its error', async () => {
   await renderSubscription(null)
-  mockRefusal('PUT /calendar-subscription', 403, { code: 'forbidden', message: 'Not allowed.' })
+  mockErrorResponse('PUT /calendar-subscription', 403, {
+    code: 'forbidden',
+    message: 'Not allowed.',
+  })
 
   await pressButton('Create my private link')
 

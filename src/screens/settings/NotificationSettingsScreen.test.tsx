@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { PermissionStatus } from '../../platform/PlatformServices'
 import { pushSlice } from '../../redux/push'
-import { mockPendingResponse, mockRefusal, mockResponse } from '../../testing/mockApi'
+import { mockPendingResponse, mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { NotificationSettingsScreen } from './NotificationSettingsScreen'
 
@@ -33,7 +33,7 @@ test('shows a skeleton while loading', async () => {
 })
 
 test('offers a retry after an error', async () => {
-  mockRefusal('GET /notification-preferences', 500, SERVER_ERROR)
+  mockErrorResponse('GET /notification-preferences', 500, SERVER_ERROR)
 
   await renderScreen()
 
@@ -64,7 +64,7 @@ test('a toggle changes before the server responds', async () => {
 })
 
 test('a failed save restores the toggle', async () => {
-  mockRefusal('PATCH /notification-preferences/bookings', 500, SERVER_ERROR)
+  mockErrorResponse('PATCH /notification-preferences/bookings', 500, SERVER_ERROR)
   await renderScreen()
 
   await turnOffSwitch('Booking alerts')

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { submissionQueued } from '../../redux/attendance/queue'
 import { incidentDraftChanged } from '../../redux/incidentDraft'
 import { createBranch } from '../../testing/factories/users'
-import { mockRefusal, mockResponse } from '../../testing/mockApi'
+import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { SettingsScreen } from './SettingsScreen'
@@ -29,7 +29,7 @@ test('saves the selected home branch', async () => {
 })
 
 test('keeps the selected branch when saving fails', async () => {
-  mockRefusal('PATCH /me', 404, { code: 'not_found', message: 'It may have been removed.' })
+  mockErrorResponse('PATCH /me', 404, { code: 'not_found', message: 'It may have been removed.' })
   await renderWithProviders(<SettingsScreen />)
   await selectOption(/Home branch/, /Northgate/)
 

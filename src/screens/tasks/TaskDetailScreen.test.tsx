@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import type { TaskResponse } from '../../api/generated'
 import { createTask } from '../../testing/factories/staff'
 import { pressButton } from '../../testing/interactions'
-import { mockPendingResponse, mockRefusal, mockResponse } from '../../testing/mockApi'
+import { mockPendingResponse, mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { TaskDetailScreen } from './TaskDetailScreen'
 
@@ -42,7 +42,10 @@ test('a failed item update is reverted', async () => {
 
 test('a task that was completed elsewhere offers Reopen after a refused item update', async () => {
   await renderTask()
-  mockRefusal('PATCH /tasks/:id/items/:itemId', 409, { code: 'task_done', message: 'Reopen it.' })
+  mockErrorResponse('PATCH /tasks/:id/items/:itemId', 409, {
+    code: 'task_done',
+    message: 'Reopen it.',
+  })
   mockResponse('GET /tasks/:id', createTask(COMPLETION))
 
   fireEvent.press(getSecondItem())

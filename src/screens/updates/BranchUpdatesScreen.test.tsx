@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import { createPage } from '../../testing/factories/pages'
 import { createBranchUpdate } from '../../testing/factories/updates'
-import { mockPendingResponse, mockRefusal, mockResponse } from '../../testing/mockApi'
+import { mockPendingResponse, mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { BranchUpdatesScreen } from './BranchUpdatesScreen'
@@ -26,7 +26,7 @@ test('names the home branch when it has no updates', async () => {
 })
 
 test('offers a retry after an error', async () => {
-  mockRefusal('GET /updates', 500, { code: 'internal_error', message: 'Please try again.' })
+  mockErrorResponse('GET /updates', 500, { code: 'internal_error', message: 'Please try again.' })
 
   await renderWithProviders(<BranchUpdatesScreen />)
 
@@ -55,7 +55,10 @@ test('a pressed update opens with its whole text', async () => {
 })
 
 test('a link to a removed update shows the reason', async () => {
-  mockRefusal('GET /updates/:id', 404, { code: 'not_found', message: 'It may have been removed.' })
+  mockErrorResponse('GET /updates/:id', 404, {
+    code: 'not_found',
+    message: 'It may have been removed.',
+  })
 
   await renderApp({ target: 'updates/update-1' })
 

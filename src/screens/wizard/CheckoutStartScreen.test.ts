@@ -8,7 +8,7 @@ import {
 } from '../../testing/factories/checkout'
 import { createEvent, createProgram } from '../../testing/factories/offerings'
 import { createRegistration } from '../../testing/factories/registrations'
-import { mockRefusal, mockResponse, mockRoute } from '../../testing/mockApi'
+import { mockErrorResponse, mockResponse, mockRoute } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 import { ELIGIBLE_CHILDREN, mockCheckout, pressControl } from '../../testing/wizardScreens'
 
@@ -111,7 +111,7 @@ test('more people than spots join the waitlist together', async () => {
 })
 
 test('offers the waitlist when another household takes the last spot first', async () => {
-  mockRefusal('POST /registrations', 409, { code: 'full', message: 'This is full.' })
+  mockErrorResponse('POST /registrations', 409, { code: 'full', message: 'This is full.' })
   await startProgram()
 
   fireEvent.press(screen.getByText('Ava'))

@@ -14,7 +14,7 @@ import {
   createRosterPerson,
   createSession,
 } from '../../../testing/factories/attendance'
-import { mockRefusal, mockResponse } from '../../../testing/mockApi'
+import { mockErrorResponse, mockResponse } from '../../../testing/mockApi'
 import type * as MarkSelectorModule from './MarkSelector'
 
 function mockSubmission() {
@@ -112,7 +112,10 @@ test('a submission made offline is sent on reconnection', async () => {
 
 test('a refused submission is reported', async () => {
   mockMarkSync()
-  mockRefusal('PUT /sessions/:id/submission', 409, { code: 'attendance_closed', message: 'No.' })
+  mockErrorResponse('PUT /sessions/:id/submission', 409, {
+    code: 'attendance_closed',
+    message: 'No.',
+  })
   await openRosterWithSheets()
 
   submitAllPresent()

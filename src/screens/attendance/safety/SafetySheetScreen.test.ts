@@ -10,7 +10,7 @@ import {
   pressMark,
 } from '../../../testing/attendanceScreens'
 import { createRoster, createSession, createVolunteer } from '../../../testing/factories/attendance'
-import { mockRefusal } from '../../../testing/mockApi'
+import { mockErrorResponse } from '../../../testing/mockApi'
 import { renderApp, restartApp } from '../../../testing/renderApp'
 
 async function openAvaSheet() {
@@ -92,7 +92,10 @@ test('a person who joins the open roster gets their health alert', async () => {
 
 test('the roster warns when its health alerts could not be downloaded', async () => {
   mockRoster()
-  mockRefusal('GET /sessions/:id/safety-sheets', 500, { code: 'server_error', message: 'Sorry.' })
+  mockErrorResponse('GET /sessions/:id/safety-sheets', 500, {
+    code: 'server_error',
+    message: 'Sorry.',
+  })
 
   await renderApp({ me: createVolunteer(), target: 'attendance/session-1' })
 

@@ -3,7 +3,7 @@ import { act, waitFor } from '@testing-library/react-native'
 import { endSession } from '../../../redux/session'
 import { openRosterWithSheets } from '../../../testing/attendanceScreens'
 import { createMe } from '../../../testing/factories/users'
-import { mockRefusal, mockResponse } from '../../../testing/mockApi'
+import { mockErrorResponse, mockResponse } from '../../../testing/mockApi'
 import { mockCurrentTime } from '../../../testing/mockCurrentTime'
 import { restartApp } from '../../../testing/renderApp'
 import { stopRuntime, type TestRuntime } from '../../../testing/runtime'
@@ -70,7 +70,7 @@ test('a sheet is erased when its window closes after the session has expired', a
 test('a sheet is erased when the role is removed', async () => {
   const app = await storeSheet()
   mockResponse('GET /me', createMe())
-  mockRefusal('GET /sessions', 403, { code: 'forbidden', message: 'No access.' })
+  mockErrorResponse('GET /sessions', 403, { code: 'forbidden', message: 'No access.' })
 
   await restartApp(app)
 

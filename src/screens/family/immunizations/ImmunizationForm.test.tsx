@@ -3,7 +3,12 @@ import { HttpResponse } from 'msw'
 
 import { createImmunization } from '../../../testing/factories/family'
 import { createPickedFile, type FakePlatformServices } from '../../../testing/fakePlatformServices'
-import { mockPendingResponse, mockRefusal, mockResponse, mockRoute } from '../../../testing/mockApi'
+import {
+  mockPendingResponse,
+  mockErrorResponse,
+  mockResponse,
+  mockRoute,
+} from '../../../testing/mockApi'
 import { openPerson } from '../../../testing/familyScreens'
 import { attachPhoto, fillField, pickDate, pressButton } from '../../../testing/interactions'
 
@@ -50,7 +55,7 @@ describe('a new record', () => {
 
   test('shows the reason when the server refuses the file', async () => {
     const message = 'Choose a JPEG, PNG or PDF file.'
-    mockRefusal('POST /uploads', 415, { code: 'unsupported_file_type', message })
+    mockErrorResponse('POST /uploads', 415, { code: 'unsupported_file_type', message })
     await attachPhoto(services)
 
     await pressButton('Save')

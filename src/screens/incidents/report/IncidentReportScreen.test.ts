@@ -6,7 +6,7 @@ import { createSession, createVolunteer } from '../../../testing/factories/atten
 import { createIncident, createStaffMember } from '../../../testing/factories/staff'
 import { createPickedFile } from '../../../testing/fakePlatformServices'
 import { attachPhoto, fillField, pickDate, pressButton } from '../../../testing/interactions'
-import { mockRefusal, mockResponse, mockRoute } from '../../../testing/mockApi'
+import { mockErrorResponse, mockResponse, mockRoute } from '../../../testing/mockApi'
 import { renderApp, restartApp } from '../../../testing/renderApp'
 import type { TestRuntime } from '../../../testing/runtime'
 
@@ -94,7 +94,11 @@ describe('a completed form', () => {
 
   test("shows the server's field error", async () => {
     const fieldErrors = { occurredAt: "The time can't be in the future." }
-    mockRefusal('POST /incidents', 422, { code: 'invalid_input', message: 'Invalid.', fieldErrors })
+    mockErrorResponse('POST /incidents', 422, {
+      code: 'invalid_input',
+      message: 'Invalid.',
+      fieldErrors,
+    })
 
     await pressButton('Submit report')
 

@@ -6,7 +6,7 @@ import {
   createCheckoutParticipant,
   createParticipantForm,
 } from '../../../testing/factories/checkout'
-import { mockRefusal, mockResponse } from '../../../testing/mockApi'
+import { mockErrorResponse, mockResponse } from '../../../testing/mockApi'
 import {
   mockCheckout,
   pressControl,
@@ -122,7 +122,7 @@ test('a failed signature keeps the form open with what was typed', async () => {
 })
 
 test('a form that changed while it was open needs a new agreement', async () => {
-  mockRefusal(SIGNING_ROUTE, 409, { code: 'form_changed', message: 'This form was updated.' })
+  mockErrorResponse(SIGNING_ROUTE, 409, { code: 'form_changed', message: 'This form was updated.' })
   await openWaiver(unsignedForm)
   mockCheckout(createFormsCheckout({ ...unsignedForm, version: 2, body: 'New terms.' }))
 

@@ -7,7 +7,7 @@ import {
   createDraftCheckout,
   createWaitlistedCheckout,
 } from '../../../testing/factories/checkout'
-import { mockRefusal, mockResponse, mockRoute } from '../../../testing/mockApi'
+import { mockErrorResponse, mockResponse, mockRoute } from '../../../testing/mockApi'
 import { mockCheckout, pressControl, renderCheckout } from '../../../testing/wizardScreens'
 
 async function expireHoldInBackground() {
@@ -54,7 +54,7 @@ test('renewing an expired hold keeps what was typed', async () => {
 })
 
 test('joins the waitlist when the spots were taken after the expiry', async () => {
-  mockRefusal('PUT /registrations/:id/participants', 409, {
+  mockErrorResponse('PUT /registrations/:id/participants', 409, {
     code: 'full',
     message: 'This is full.',
   })

@@ -8,7 +8,7 @@ import {
   createDraftCheckout,
   type CheckoutOverrides,
 } from '../../../testing/factories/checkout'
-import { mockRefusal, mockResponse } from '../../../testing/mockApi'
+import { mockErrorResponse, mockResponse } from '../../../testing/mockApi'
 import { mockCheckout, pressControl, renderCheckout } from '../../../testing/wizardScreens'
 
 const CHECKOUT_ROUTE = 'POST /registrations/:id/checkout'
@@ -91,7 +91,10 @@ test('a resumed pending payment that fails asks to pay again', async () => {
 })
 
 test('a changed price appears on the Pay button', async () => {
-  mockRefusal(CHECKOUT_ROUTE, 409, { code: 'price_changed', message: 'The total is now $45.00.' })
+  mockErrorResponse(CHECKOUT_ROUTE, 409, {
+    code: 'price_changed',
+    message: 'The total is now $45.00.',
+  })
   await openPaymentStep()
   mockCheckout(createCheckout({ totalCents: 4500 }))
 
@@ -104,7 +107,7 @@ test.each([
   ['hold_expired', 'Your hold ran out', createDraftCheckout()],
   ['forms_unsigned', 'Forms and waivers', createCheckout({ step: 'forms' })],
 ])('the refusal %s leads to "%s"', async (code, expectedText, checkout) => {
-  mockRefusal(CHECKOUT_ROUTE, 409, { code, message: 'Refused.' })
+  mockErrorResponse(CHECKOUT_ROUTE, 409, { code, message: 'Refused.' })
   await openPaymentStep()
   mockCheckout(checkout)
 

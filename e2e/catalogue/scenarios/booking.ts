@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 
-import type { Scene } from '../Scene'
+import type { Scenario } from '../Scenario'
 import { signInAsSample } from '../setUps'
 import { closeSheet, openSheet, pressButton, waitForText } from '../steps'
 
@@ -10,7 +10,7 @@ async function searchForMovie(page: Page): Promise<void> {
   await response
 }
 
-export const bookingScenes: Scene[] = [
+export const bookingScenarios: Scenario[] = [
   {
     name: 'classes',
     setUp: signInAsSample('householdHead', 'book/classes'),

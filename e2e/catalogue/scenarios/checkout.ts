@@ -1,7 +1,7 @@
 import { CARD_NUMBERS } from '../../support/cards'
 import { createRentalCourt } from '../../support/rentals'
 import type { TestData } from '../../support/TestData'
-import type { Scene } from '../Scene'
+import type { Scenario } from '../Scenario'
 import { signInAsNewFamily, signInAsSample } from '../setUps'
 import {
   closeSheet,
@@ -30,7 +30,7 @@ async function createPayableHold(data: TestData, cardNumber: string) {
 
 const paymentSteps = [pressButton('Continue to payment'), pressButton(/^Pay \$/)]
 
-export const checkoutScenes: Scene[] = [
+export const checkoutScenarios: Scenario[] = [
   {
     name: 'wizard',
     setUp: signInAsNewFamily('book/programs'),

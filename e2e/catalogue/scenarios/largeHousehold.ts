@@ -1,10 +1,10 @@
-import type { Scene } from '../Scene'
+import type { Scenario } from '../Scenario'
 import { createLargeHousehold } from '../setUps'
 import { closeSheet, goBack, openSheet, pressButton, pressControl } from '../steps'
 
 const LONG_TITLE = 'Intergenerational Synchronized Swimming and Water Confidence'
 
-export const largeHouseholdScenes: Scene[] = [
+export const largeHouseholdScenarios: Scenario[] = [
   {
     name: 'large-household',
     async setUp(data) {

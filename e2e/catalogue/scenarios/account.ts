@@ -1,8 +1,8 @@
-import type { Scene } from '../Scene'
+import type { Scenario } from '../Scenario'
 import { signInAsSample } from '../setUps'
 import { closeSheet, goBack, openSheet, pressButton } from '../steps'
 
-export const accountScenes: Scene[] = [
+export const accountScenarios: Scenario[] = [
   { name: 'welcome', setUp: async () => ({ target: '' }), views: [{ name: 'signed-out' }] },
   {
     name: 'home',

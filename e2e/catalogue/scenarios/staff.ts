@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 
 import { createFamilyAtNoon } from '../../support/classes'
-import type { Scene } from '../Scene'
+import type { Scenario } from '../Scenario'
 import { signInAsSample } from '../setUps'
 import {
   attachPhoto,
@@ -40,7 +40,7 @@ async function scanUnknownCode(page: Page): Promise<void> {
   await page.keyboard.press('Enter')
 }
 
-export const staffScenes: Scene[] = [
+export const staffScenarios: Scenario[] = [
   {
     name: 'staff',
     setUp: signInAsSample('staff', ''),

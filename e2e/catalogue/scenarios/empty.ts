@@ -1,4 +1,4 @@
-import type { Scene, Step } from '../Scene'
+import type { Scenario, Step } from '../Scenario'
 import { signInWithoutData } from '../setUps'
 import { goBack, pressButton, pressControl } from '../steps'
 
@@ -6,7 +6,7 @@ function openMenuEntry(name: string | RegExp): Step[] {
   return [pressButton('Open menu'), pressButton(name)]
 }
 
-export const emptyScenes: Scene[] = [
+export const emptyScenarios: Scenario[] = [
   {
     name: 'empty-tabs',
     setUp: signInWithoutData(''),

@@ -1,8 +1,8 @@
-import type { Scene } from '../Scene'
+import type { Scenario } from '../Scenario'
 import { signInAsNewFamily, signInAsSample } from '../setUps'
 import { closeSheet, goBack, openSheet, pressButton, pressControl } from '../steps'
 
-export const scheduleScenes: Scene[] = [
+export const scheduleScenarios: Scenario[] = [
   {
     name: 'schedule',
     setUp: signInAsSample('householdHead', 'schedule/schedule'),

@@ -10,16 +10,16 @@ export type View = {
   name: string
   /** The navigator's route. A view that has one is also captured offline. */
   route?: keyof ScreenParams
-  /** Lead here from the scene's previous view. */
+  /** Lead here from the scenario's previous view. */
   steps?: Step[]
   /** The API paths that are delayed for the loading state and fail for the error state. */
   requestPath?: RegExp
 }
 
 /** The views that one launch of the app visits, in order. */
-export type Scene = {
+export type Scenario = {
   name: string
-  /** Creates the scene's data. Without `user`, the app starts signed out. */
+  /** Creates the scenario's data. Without `user`, the app starts signed out. */
   setUp(data: TestData): Promise<{ user?: DatabaseRecord; target: string }>
   views: View[]
 }

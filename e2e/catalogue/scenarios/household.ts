@@ -1,5 +1,5 @@
 import { CARD_NUMBERS, fillCardForm } from '../../support/cards'
-import type { Scene } from '../Scene'
+import type { Scenario } from '../Scenario'
 import { signInAsSample } from '../setUps'
 import {
   closeSheet,
@@ -11,7 +11,7 @@ import {
   waitForText,
 } from '../steps'
 
-export const householdScenes: Scene[] = [
+export const householdScenarios: Scenario[] = [
   {
     name: 'family',
     setUp: signInAsSample('householdHead', 'family'),

@@ -1,0 +1,20 @@
+import type { Scenario } from '../Scenario'
+import { accountScenarios } from './account'
+import { bookingScenarios } from './booking'
+import { checkoutScenarios } from './checkout'
+import { emptyScenarios } from './empty'
+import { householdScenarios } from './household'
+import { largeHouseholdScenarios } from './largeHousehold'
+import { scheduleScenarios } from './schedule'
+import { staffScenarios } from './staff'
+
+export const scenarios: Scenario[] = [
+  ...accountScenarios,
+  ...scheduleScenarios,
+  ...bookingScenarios,
+  ...checkoutScenarios,
+  ...householdScenarios,
+  ...staffScenarios,
+  ...emptyScenarios,
+  ...largeHouseholdScenarios,
+]
