@@ -10,7 +10,7 @@ import {
   useSheetDiscardGuard,
   useSnackbar,
 } from '../../components'
-import { CardFields, useCardForm } from '../../payments'
+import { CardFields, useCardForm } from '../../checkout/payments'
 
 type Props = { onClose: () => void }
 

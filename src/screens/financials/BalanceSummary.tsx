@@ -5,7 +5,7 @@ import { useGetBalanceQuery, type InvoiceSummary } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { Button, Tag, Text, useOfflineReason } from '../../components'
 import { formatCurrency } from '../../formatting'
-import { useCanPayByCard } from '../../payments'
+import { useCanPayByCard } from '../../checkout/payments'
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../theme'
 
 type Props = { onPay: (invoices: InvoiceSummary[]) => void }

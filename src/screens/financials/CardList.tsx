@@ -13,7 +13,7 @@ import {
   Text,
   useOfflineReason,
 } from '../../components'
-import { CardBrandMark, describeCard, describeCardExpiry } from '../../payments'
+import { CardBrandMark, describeCard, describeCardExpiry } from '../../checkout/payments'
 import { spacing } from '../../theme'
 import { AddCardSheet } from './AddCardSheet'
 import { RemoveCardSheet } from './RemoveCardSheet'

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { InvoiceSummary } from '../../api/generated'
 import { Header, HeaderTabs, Screen } from '../../components'
-import { useCanPayByCard } from '../../payments'
+import { useCanPayByCard } from '../../checkout/payments'
 import { BalanceSummary } from './BalanceSummary'
 import { CardList } from './CardList'
 import { InvoiceList } from './InvoiceList'

@@ -14,7 +14,7 @@ import {
 } from '../../components'
 import { formatCurrency } from '../../formatting'
 import type { ScreenProps } from '../../navigation/params'
-import { useCanPayByCard } from '../../payments'
+import { useCanPayByCard } from '../../checkout/payments'
 import { InvoiceDetails } from './InvoiceDetails'
 import { InvoicePaymentSheet } from './InvoicePaymentSheet'
 

@@ -7,7 +7,7 @@ import { useCreatePaymentMutation, type InvoiceSummary } from '../../api/generat
 import { useMe } from '../../api/MeContext'
 import { OptionGroup, TextField } from '../../components'
 import { formatCurrency, joinDetails } from '../../formatting'
-import { PaymentSheet } from '../../payments'
+import { PaymentSheet } from '../../checkout/payments'
 import { spacing } from '../../theme'
 import { parseAmountCents } from './parseAmountCents'
 

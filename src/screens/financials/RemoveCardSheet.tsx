@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useDeleteCardMutation, type CardResponse } from '../../api/generated'
 import { ignoreNotFound } from '../../api/ignoreNotFound'
 import { ConfirmSheet, useOfflineReason, useSnackbar } from '../../components'
-import { describeCard } from '../../payments'
+import { describeCard } from '../../checkout/payments'
 
 type Props = { card: CardResponse; onClose: () => void }
 

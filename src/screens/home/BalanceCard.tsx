@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import type { BalanceResponse } from '../../api/generated'
 import { formatCalendarDate, formatCurrency } from '../../formatting'
 import { useOpenTab } from '../../navigation/useOpenTab'
-import { useCanPayByCard } from '../../payments'
+import { useCanPayByCard } from '../../checkout/payments'
 import { FloatingCard } from './FloatingCard'
 
 /** `balance` must have an open invoice. */

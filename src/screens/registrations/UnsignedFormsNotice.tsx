@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { Notice, useSnackbar } from '../../components'
-import { useCheckoutQuery } from '../../offerings/checkout/useCheckoutQuery'
-import { useFormSigning } from '../../offerings/checkout/useFormSigning'
+import { useCheckoutQuery } from '../../checkout/useCheckoutQuery'
+import { useFormSigning } from '../../checkout/forms/useFormSigning'
 import { spacing } from '../../theme'
 
 type Props = { registrationId: string }

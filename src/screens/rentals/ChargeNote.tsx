@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { Text } from '../../components'
-import { useCanPayByCard } from '../../payments'
+import { useCanPayByCard } from '../../checkout/payments'
 
 export function ChargeNote() {
   const { t } = useTranslation('rentals')

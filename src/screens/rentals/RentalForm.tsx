@@ -14,7 +14,7 @@ import {
   useOfflineReason,
 } from '../../components'
 import { formatCurrency } from '../../formatting'
-import { PaymentMethodPicker } from '../../payments'
+import { PaymentMethodPicker } from '../../checkout/payments'
 import { spacing } from '../../theme'
 import { ChangeTimeSheet } from './ChangeTimeSheet'
 import { PaymentOptionField } from './PaymentOptionField'

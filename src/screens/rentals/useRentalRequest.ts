@@ -11,7 +11,7 @@ import {
   type SpaceDetail,
 } from '../../api/generated'
 import { useIdempotencyKey } from '../../api/useIdempotencyKey'
-import { useCanPayByCard, usePaymentMethod } from '../../payments'
+import { useCanPayByCard, usePaymentMethod } from '../../checkout/payments'
 import type { RentalTime } from './rentalTime'
 
 export type RentalFormValues = {

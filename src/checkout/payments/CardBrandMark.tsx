@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 
-import type { CardBrand } from '../api/generated'
-import { Icon, Text } from '../components'
-import { radii, useTheme } from '../theme'
+import type { CardBrand } from '../../api/generated'
+import { Icon, Text } from '../../components'
+import { radii, useTheme } from '../../theme'
 
 const ABBREVIATIONS = { visa: 'VISA', mastercard: 'MC', amex: 'AMEX', discover: 'DISC' }
 

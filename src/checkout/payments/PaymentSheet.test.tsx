@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import { createCard, createPayment } from '../testing/factories/billing'
-import { CARD_EXPIRY_YEAR, CARD_NUMBER, fillCardForm } from '../testing/fillCardForm'
-import { mockErrorResponse, mockResponse } from '../testing/mockApi'
-import { renderWithProviders } from '../testing/renderWithProviders'
+import { createCard, createPayment } from '../../testing/factories/billing'
+import { CARD_EXPIRY_YEAR, CARD_NUMBER, fillCardForm } from '../../testing/fillCardForm'
+import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
+import { renderWithProviders } from '../../testing/renderWithProviders'
 import { PaymentSheet } from './PaymentSheet'
 
 const declinedPayment = createPayment({ status: 'failed', failureMessage: 'Card declined.' })

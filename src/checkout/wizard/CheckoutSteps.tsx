@@ -5,7 +5,7 @@ import {
   type CheckoutState,
   type ParticipantsUpdate,
 } from '../../api/generated'
-import type { Hold } from '../../offerings/checkout/useCheckoutQuery'
+import type { Hold } from '../useCheckoutQuery'
 import type { Offering } from '../../offerings/Offering'
 import { FormsStep } from './forms/FormsStep'
 import { HealthStep } from './health/HealthStep'

@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { PaymentSummary } from '../api/generated'
-import { BottomSheet, Button, Notice, useOfflineReason, useSheetDiscardGuard } from '../components'
-import { formatCurrency } from '../formatting'
+import type { PaymentSummary } from '../../api/generated'
+import {
+  BottomSheet,
+  Button,
+  Notice,
+  useOfflineReason,
+  useSheetDiscardGuard,
+} from '../../components'
+import { formatCurrency } from '../../formatting'
 import { PaymentMethodPicker } from './PaymentMethodPicker'
 import { PaymentOutcome } from './PaymentOutcome'
 import { useCardPayment, type SendPayment } from './useCardPayment'

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { Notice } from '../../../components'
-import type { Hold } from '../../../offerings/checkout/useCheckoutQuery'
+import type { Hold } from '../../useCheckoutQuery'
 import { useCountdown } from './useCountdown'
 
 type Props = { hold: Hold }

@@ -1,11 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query'
 import { useEffect, useRef, useState } from 'react'
 
-import { getErrorMessage } from '../api/errors'
-import { api, useGetPaymentQuery, type PaymentSummary } from '../api/generated'
-import { useIdempotencyKey } from '../api/useIdempotencyKey'
-import { useLatestCallback } from '../components'
-import { useAppDispatch } from '../redux/hooks'
+import { getErrorMessage } from '../../api/errors'
+import { api, useGetPaymentQuery, type PaymentSummary } from '../../api/generated'
+import { useIdempotencyKey } from '../../api/useIdempotencyKey'
+import { useLatestCallback } from '../../components'
+import { useAppDispatch } from '../../redux/hooks'
 import { usePaymentMethod } from './usePaymentMethod'
 
 const POLLING_INTERVAL_MS = 3000

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import type { StyleProp, ViewStyle } from 'react-native'
 
-import { Notice } from '../components'
+import { Notice } from '../../components'
 
 type Props = { style?: StyleProp<ViewStyle> }
 

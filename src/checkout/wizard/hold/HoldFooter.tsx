@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ScreenFooter } from '../../../components'
-import type { Hold } from '../../../offerings/checkout/useCheckoutQuery'
+import type { Hold } from '../../useCheckoutQuery'
 import { useCountdown } from './useCountdown'
 
 type Props = { hold: Hold | null; children: ReactNode }

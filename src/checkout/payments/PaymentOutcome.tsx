@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
-import { Icon, Text, useAnnouncement } from '../components'
-import { formatCurrency } from '../formatting'
-import { radii, spacing, useTheme } from '../theme'
+import { Icon, Text, useAnnouncement } from '../../components'
+import { formatCurrency } from '../../formatting'
+import { radii, spacing, useTheme } from '../../theme'
 import { describeCard } from './cardLabels'
 import type { AcceptedPayment } from './useCardPayment'
 

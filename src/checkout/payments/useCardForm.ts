@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form'
 
-import { useApiClient } from '../api/ApiClientContext'
-import { applyFieldErrors } from '../api/errors'
-import { api, type CardCreate, type CardResponse } from '../api/generated'
-import { useAppDispatch } from '../redux/hooks'
+import { useApiClient } from '../../api/ApiClientContext'
+import { applyFieldErrors } from '../../api/errors'
+import { api, type CardCreate, type CardResponse } from '../../api/generated'
+import { useAppDispatch } from '../../redux/hooks'
 import { extractDigits, parseExpiry } from './cardInput'
 
 export type CardFormValues = {

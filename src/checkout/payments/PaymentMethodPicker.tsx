@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { ListSkeleton, QueryView, RadioRow, SectionHeader } from '../components'
-import { spacing } from '../theme'
+import { ListSkeleton, QueryView, RadioRow, SectionHeader } from '../../components'
+import { spacing } from '../../theme'
 import { CardBrandMark } from './CardBrandMark'
 import { CardFields } from './CardFields'
 import { describeCard, describeCardExpiry } from './cardLabels'

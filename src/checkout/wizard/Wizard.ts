@@ -1,5 +1,5 @@
 import type { CheckoutState } from '../../api/generated'
-import type { Hold } from '../../offerings/checkout/useCheckoutQuery'
+import type { Hold } from '../useCheckoutQuery'
 import type { Offering } from '../../offerings/Offering'
 import type { Step } from './steps'
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { Text } from '../../../components'
-import { PayAtDeskNotice } from '../../../payments'
+import { PayAtDeskNotice } from '../../payments'
 import { HoldNotice } from '../hold/HoldNotice'
 import { StepLayout } from '../StepLayout'
 import { StepSection } from '../StepSection'

@@ -2,9 +2,9 @@ import { useWatch, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { requestLimits } from '../api/generatedLimits'
-import { CheckboxField, Icon, Text, TextField } from '../components'
-import { spacing, useIsCompactLayout } from '../theme'
+import { requestLimits } from '../../api/generatedLimits'
+import { CheckboxField, Icon, Text, TextField } from '../../components'
+import { spacing, useIsCompactLayout } from '../../theme'
 import {
   detectCardType,
   formatCardNumber,

@@ -1,5 +1,5 @@
-import type { CardBrand, CardResponse } from '../api/generated'
-import { i18n } from '../i18n'
+import type { CardBrand, CardResponse } from '../../api/generated'
+import { i18n } from '../../i18n'
 
 /** "Visa ending in 4242". Both values are null in an anonymized payment. */
 export function describeCard(brand: CardBrand | null, last4: string | null): string {

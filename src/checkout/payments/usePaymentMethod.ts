@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { useListCardsQuery } from '../api/generated'
+import { useListCardsQuery } from '../../api/generated'
 import { useCanPayByCard } from './useCanPayByCard'
 import { useCardForm } from './useCardForm'
 

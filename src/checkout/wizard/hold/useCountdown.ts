@@ -1,5 +1,5 @@
 import { useNow } from '../../../components'
-import type { Hold } from '../../../offerings/checkout/useCheckoutQuery'
+import type { Hold } from '../../useCheckoutQuery'
 import { formatCountdown } from '../../../offerings/scheduleText'
 
 /** Returns the time left on `hold`, such as "12:41", and renders again every second. */

@@ -1,4 +1,4 @@
-import { useMe } from '../api/MeContext'
+import { useMe } from '../../api/MeContext'
 
 /** False when the server has no payment gateway; members then pay at the front desk. */
 export function useCanPayByCard(): boolean {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 
-import { api, type CheckoutState } from '../../api/generated'
+import { api, type CheckoutState } from '../api/generated'
 
 export type Hold = {
   /** Milliseconds since the epoch by the device's clock, which can differ from the server's. */

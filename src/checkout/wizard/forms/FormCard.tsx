@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { Icon, Text, Touchable } from '../../../components'
 import { ScrollIntoViewContext } from '../../../components/layout/ScrollIntoViewContext'
 import { formatDate } from '../../../formatting'
-import type { RequiredForm } from '../../../offerings/checkout/requiredForms'
+import type { RequiredForm } from '../../forms/requiredForms'
 import { radii, spacing, useStyles, type Theme } from '../../../theme'
 
 const APPEARANCES = {
