@@ -4,18 +4,15 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Column, ForeignKey, Index, Table
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from fieldhouse.admin.core.search import (
-    HOUSEHOLD_SEARCH_COLUMNS,
-    PERSON_SEARCH_COLUMNS,
-    create_search_index,
-)
 from fieldhouse.auth.models import HashedToken, User
 from fieldhouse.billing.models import Invoice, Refund
 from fieldhouse.branches.models import Branch, BranchUpdate
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import Base, Entity
+from fieldhouse.core.search import create_search_index
 from fieldhouse.households.models import Household, Person
+from fieldhouse.households.search import HOUSEHOLD_SEARCH_COLUMNS, PERSON_SEARCH_COLUMNS
 from fieldhouse.incidents.models import Incident
 from fieldhouse.registrations.models import FormSignature, Registration
 from fieldhouse.staff_tasks.models import Task

@@ -14,6 +14,7 @@ from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.formatting import format_date_time
 from fieldhouse.core.i18n import _
+from fieldhouse.core.text import has_same_words
 from fieldhouse.health.contacts import list_contacts
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Household, Person
@@ -52,8 +53,9 @@ async def get_pickup_adults(
     heads = {head.household_id: (head, timezone) for head, timezone in rows}
     for person in persons:
         head, timezone = heads[person.household_id]
-        listed_names = {adult.name.casefold() for adult in adults[person.id]}
-        is_head_listed = head.full_name.casefold() in listed_names
+        is_head_listed = any(
+            has_same_words(adult.name, head.full_name) for adult in adults[person.id]
+        )
         if is_minor(person.date_of_birth, get_current_date(timezone)) and not is_head_listed:
             adults[person.id].insert(0, PickupAdult(head.id, head.full_name, head.phone, None))
     return adults

@@ -29,7 +29,7 @@ async def list_roster_entries(
         .join_from(Participant, Registration)
         .join(Participant.person)
         .where(Participant.offering_id.in_(offering_ids), IS_ON_ROSTER)
-        .order_by(func.lower(Person.first_name), func.lower(Person.last_name), Person.id)
+        .order_by(func.fold_text(Person.first_name), func.fold_text(Person.last_name), Person.id)
     )
     return [RosterEntry(*row) for row in rows]
 

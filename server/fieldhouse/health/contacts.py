@@ -14,6 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.auth.principal import Principal
 from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
 from fieldhouse.core.i18n import _
+from fieldhouse.core.text import has_same_words
 from fieldhouse.health.models import Contact
 from fieldhouse.households.queries import lock_current_persons
 
@@ -37,7 +38,7 @@ class ContactDetails:
 
 
 def is_same_adult(first: Contact, second: Contact | ContactDetails) -> bool:
-    return first.name.casefold() == second.name.casefold() and first.phone == second.phone
+    return first.phone == second.phone and has_same_words(first.name, second.name)
 
 
 async def list_contacts(session: AsyncSession, person_ids: Collection[UUID]) -> list[Contact]:

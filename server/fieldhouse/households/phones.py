@@ -1,3 +1,5 @@
+import re
+
 import phonenumbers
 from babel.core import get_global
 from phonenumbers import PhoneNumberFormat, ValidationResult
@@ -28,3 +30,16 @@ def normalize_phone(phone: str, *, timezone: str) -> str:
     if region and number.country_code == phonenumbers.country_code_for_region(region):
         return phonenumbers.format_number(number, PhoneNumberFormat.NATIONAL)
     return phonenumbers.format_number(number, PhoneNumberFormat.INTERNATIONAL)
+
+
+def find_national_digits(text: str) -> str | None:
+    """Return the digits after the calling code, if `text` is a phone number that has one."""
+    if not re.fullmatch(r"\W*(\d\W*){8,15}", text):
+        return None
+    try:
+        number = phonenumbers.parse("+" + phonenumbers.normalize_digits_only(text))
+    except phonenumbers.NumberParseException:
+        return None
+    if phonenumbers.is_possible_number_with_reason(number) != ValidationResult.IS_POSSIBLE:
+        return None
+    return phonenumbers.national_significant_number(number)

@@ -1,7 +1,8 @@
 """The columns of a member file, and the matching of typed labels."""
 
-import unicodedata
 from enum import StrEnum
+
+from fieldhouse.core.text import fold_text
 
 
 class Column(StrEnum):
@@ -18,8 +19,8 @@ class Column(StrEnum):
 
 
 def normalize_label(label: str) -> str:
-    """Return `label` without the differences of letter case, spacing and punctuation."""
-    return "".join(filter(str.isalnum, unicodedata.normalize("NFKC", label).casefold()))
+    """Return the letters and digits of the folded `label`."""
+    return "".join(filter(str.isalnum, fold_text(label)))
 
 
 _COLUMNS_BY_LABEL = {normalize_label(column): column for column in Column} | {

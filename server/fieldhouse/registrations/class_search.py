@@ -7,13 +7,14 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, Row, func, or_, select, true
+from sqlalchemy import ColumnElement, Row, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Category, Occurrence, Offering, OfferingKind, Space
+from fieldhouse.catalog.text_search import match_class_search
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.schemas import BoundedDate, RequestModel, SearchText
 from fieldhouse.households.models import Person
@@ -99,10 +100,7 @@ def build_class_conditions(filters: ClassFilters) -> list[ColumnElement[bool]]:
         hours = [hour for period in filters.time_of_day for hour in _START_HOURS[period]]
         conditions.append(func.extract("hour", local_start).in_(hours))
     if filters.search:
-        searched_columns = (Offering.title, Occurrence.instructor, Space.name)
-        conditions.append(
-            or_(*(column.icontains(filters.search, autoescape=True) for column in searched_columns))
-        )
+        conditions.append(match_class_search(filters.search))
     return conditions
 
 

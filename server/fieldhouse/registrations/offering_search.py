@@ -14,6 +14,7 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Category, Offering, OfferingForm, OfferingKind
+from fieldhouse.catalog.text_search import match_offering_search
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.pagination import PageQuery
 from fieldhouse.core.schemas import BoundedDate, SearchText
@@ -141,10 +142,8 @@ def _build_shared_conditions(filters: OfferingFilters) -> list[ColumnElement[boo
         conditions.append(_end_date >= filters.date_from)
     if filters.date_to:
         conditions.append(_start_date <= filters.date_to)
-    searched_text = Offering.title + " " + Offering.description
-    conditions += [
-        searched_text.icontains(word, autoescape=True) for word in filters.search.split()
-    ]
+    if filters.search:
+        conditions.append(match_offering_search(filters.search))
     return conditions
 
 

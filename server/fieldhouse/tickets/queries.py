@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
@@ -12,7 +12,9 @@ from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.core.clock import get_current_date, get_current_time, get_local_date
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.core.pagination import PageQuery, RowPage, fetch_page
+from fieldhouse.core.search import match_search
 from fieldhouse.households.models import Person
+from fieldhouse.households.search import PERSON_NAME_COLUMNS
 from fieldhouse.registrations.models import Registration
 from fieldhouse.tickets.models import Ticket
 from fieldhouse.tickets.validity import IS_TICKET_VALID
@@ -76,7 +78,6 @@ async def fetch_ticket_page(
     session: AsyncSession, *, event_id: UUID, search: str, query: PageQuery
 ) -> RowPage:
     """Return the event's valid tickets whose holder's name contains every word of `search`."""
-    name = _normalize_text(Person.first_name + " " + Person.last_name)
     statement = (
         select(Ticket)
         .join(Ticket.registration)
@@ -84,7 +85,7 @@ async def fetch_ticket_page(
         .where(
             Registration.offering_id == event_id,
             IS_TICKET_VALID,
-            *(func.strpos(name, _normalize_text(word)) > 0 for word in search.split()),
+            match_search(PERSON_NAME_COLUMNS, search),
         )
         .options(contains_eager(Ticket.person))
     )
@@ -97,8 +98,3 @@ def _is_today(occurrence: Occurrence) -> bool:
     start_date = get_local_date(occurrence.starts_at, timezone)
     end_date = get_local_date(occurrence.ends_at, timezone)
     return start_date <= get_current_date(timezone) <= end_date
-
-
-def _normalize_text(text: SQLColumnExpression[str] | str) -> ColumnElement[str]:
-    """Remove letter case and accents, and straighten the apostrophe that an iPhone types."""
-    return func.lower(func.unaccent(text))

@@ -3,10 +3,10 @@
 from collections.abc import Collection, Sequence
 from dataclasses import asdict, dataclass
 from datetime import datetime, time
-from itertools import pairwise
+from itertools import combinations, pairwise
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.models import Occurrence, Space
@@ -14,6 +14,8 @@ from fieldhouse.catalog.scheduling import lock_spaces
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.core.i18n import _
+from fieldhouse.core.text import has_same_words
+from fieldhouse.core.uniqueness import is_name_taken
 from fieldhouse.rentals.models import Closure, Extra, ExtraSnapshot, OpeningHours
 
 
@@ -32,12 +34,8 @@ class OpeningPeriod:
 async def ensure_space_name_is_unused(
     session: AsyncSession, *, branch_id: UUID, name: str, excluded_id: UUID | None = None
 ) -> None:
-    is_used = exists().where(
-        Space.branch_id == branch_id,
-        func.lower(Space.name) == func.lower(name),
-        Space.id != excluded_id,
-    )
-    if await session.scalar(select(is_used)):
+    is_at_branch = Space.branch_id == branch_id
+    if await is_name_taken(session, Space.name, name, is_at_branch, excluded_id=excluded_id):
         raise InvalidInputError({"name": _("This branch already has a space with that name.")})
 
 
@@ -68,12 +66,14 @@ async def replace_extras(
     session: AsyncSession, *, space_id: UUID, extras: Sequence[ExtraSnapshot]
 ) -> None:
     """An extra with an unchanged name keeps its id, which a member's open form refers to."""
-    if len({extra["name"].casefold() for extra in extras}) < len(extras):
-        raise InvalidInputError({"extras": _("Give each extra a different name.")})
-
     await lock_spaces(session, [space_id])
     stored_extras = await session.scalars(select(Extra).filter_by(space_id=space_id))
     unused_extras = {extra.name: extra for extra in stored_extras}
+    for first, second in combinations([extra["name"] for extra in extras], 2):
+        is_stored_pair = first != second and {first, second} <= unused_extras.keys()
+        if has_same_words(first, second) and not is_stored_pair:
+            raise InvalidInputError({"extras": _("Give each extra a different name.")})
+
     for values in extras:
         extra = unused_extras.pop(values["name"], Extra(space_id=space_id, name=values["name"]))
         extra.price_cents = values["price_cents"]

@@ -1,9 +1,9 @@
 from sqlalchemy import ColumnElement, select, union_all
 
-from fieldhouse.admin.core.lookups import match_household_search
-from fieldhouse.admin.core.search import match_search
 from fieldhouse.admin.models import INVOICE_SEARCH_COLUMNS
 from fieldhouse.billing.models import Invoice
+from fieldhouse.core.search import match_search
+from fieldhouse.households.search import match_household_search
 
 
 def match_invoice_search(term: str) -> ColumnElement[bool]:

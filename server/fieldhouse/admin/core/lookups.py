@@ -1,21 +1,18 @@
 """Search for a household or person of the admin's branches, for the look-up fields."""
 
-from uuid import UUID
-
 from sqladmin import BaseView, expose
-from sqlalchemy import ColumnElement, Select, SelectBase, any_, func, select, union_all
-from sqlalchemy.orm import InstrumentedAttribute, contains_eager
+from sqlalchemy import Select, select
+from sqlalchemy.orm import contains_eager
 from starlette.requests import Request
 from starlette.responses import JSONResponse, Response
 
 from fieldhouse.admin.core.context import AdminContext, get_context
 from fieldhouse.admin.core.rendering import format_date
-from fieldhouse.admin.core.search import (
-    HOUSEHOLD_SEARCH_COLUMNS,
-    PERSON_SEARCH_COLUMNS,
-    match_search,
-)
 from fieldhouse.households.models import Household, Person
+from fieldhouse.households.search import (
+    match_household_search,
+    match_person_search,
+)
 
 MAX_SUGGESTION_COUNT = 8
 
@@ -31,24 +28,6 @@ def select_persons(context: AdminContext) -> Select[Person]:
         .options(contains_eager(Person.household))
         .where(context.match_branch(Household.branch_id), Person.removed_at.is_(None))
     )
-
-
-def _match_ids(column: InstrumentedAttribute[UUID], ids: SelectBase) -> ColumnElement[bool]:
-    """Like IN, but evaluated first, so the planner cannot skip the search index to avoid a sort."""
-    return column == any_(func.array(ids.scalar_subquery()))
-
-
-def match_person_search(term: str) -> ColumnElement[bool]:
-    person_ids = select(Person.id).where(match_search(PERSON_SEARCH_COLUMNS, term))
-    return _match_ids(Person.id, person_ids.correlate(None))
-
-
-def match_household_search(term: str) -> ColumnElement[bool]:
-    """Return the condition that a household, or a person in it, matches `term`."""
-    by_household = select(Household.id).where(match_search(HOUSEHOLD_SEARCH_COLUMNS, term))
-    by_person = select(Person.household_id).where(match_search(PERSON_SEARCH_COLUMNS, term))
-    household_ids = union_all(by_household.correlate(None), by_person.correlate(None))
-    return _match_ids(Household.id, household_ids)
 
 
 class LookupView(BaseView):

@@ -15,9 +15,9 @@ from starlette.responses import Response
 
 from fieldhouse.admin.core.context import AdminContext, get_context
 from fieldhouse.admin.core.record_pages import CreatePage, RecordAction, RecordT
-from fieldhouse.admin.core.search import SearchColumns, match_search
 from fieldhouse.admin.core.urls import BASE_PATH, build_view_url
 from fieldhouse.core.errors import NotFoundError
+from fieldhouse.core.search import SearchColumns, match_search
 
 # A list counts this many rows past the start of its page, so its cost does not grow with the table.
 COUNT_LOOKAHEAD = 500

@@ -9,7 +9,6 @@ from fieldhouse.admin.billing.household_payments import RecordHouseholdPayment
 from fieldhouse.admin.core.choice_fields import create_record_choices
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
-from fieldhouse.admin.core.lookups import match_household_search
 from fieldhouse.admin.core.record_pages import CreatePage, EditAction, RecordAction
 from fieldhouse.admin.core.uniqueness import ensure_unique
 from fieldhouse.admin.core.views import RecordView, Section
@@ -19,6 +18,7 @@ from fieldhouse.admin.members.person_input import add_person_from_form
 from fieldhouse.households.members import create_household
 from fieldhouse.households.membership import change_membership_type
 from fieldhouse.households.models import Household, MembershipStatus, MembershipType
+from fieldhouse.households.search import match_household_search
 from fieldhouse.privacy.deletion_requests import transfer_pending_requests
 
 

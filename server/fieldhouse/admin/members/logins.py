@@ -10,9 +10,7 @@ from wtforms import Form
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.form_page import FormT
-from fieldhouse.admin.core.lookups import match_person_search
 from fieldhouse.admin.core.record_pages import RecordAction
-from fieldhouse.admin.core.search import PERSON_SEARCH_COLUMNS
 from fieldhouse.admin.core.views import RecordView, Section
 from fieldhouse.admin.members.forms import RoleForm, SignInEmailForm
 from fieldhouse.auth.administration import assign_role, change_sign_in_email, disable_user
@@ -20,6 +18,7 @@ from fieldhouse.auth.models import Role, User
 from fieldhouse.auth.password_reset import RESET_ACCOUNT_THROTTLE, send_password_reset
 from fieldhouse.core.i18n import use_language
 from fieldhouse.households.models import Household, Person
+from fieldhouse.households.search import PERSON_SEARCH_COLUMNS, match_person_search
 
 
 def can_manage_login(context: AdminContext, user: User) -> bool:

@@ -7,9 +7,8 @@ from wtforms import Form, SelectField
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter
-from fieldhouse.admin.core.lookups import match_person_search, select_persons
+from fieldhouse.admin.core.lookups import select_persons
 from fieldhouse.admin.core.record_pages import EditAction, RecordAction
-from fieldhouse.admin.core.search import PERSON_SEARCH_COLUMNS
 from fieldhouse.admin.core.urls import build_record_url
 from fieldhouse.admin.core.views import RecordView, Section
 from fieldhouse.admin.members.forms import PersonForm
@@ -23,6 +22,7 @@ from fieldhouse.core.i18n import Language, _
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.membership import change_household_head
 from fieldhouse.households.models import Household, Person, Relationship
+from fieldhouse.households.search import PERSON_SEARCH_COLUMNS, match_person_search
 from fieldhouse.privacy.removal import remove_person
 
 

@@ -6,10 +6,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
 from fieldhouse.admin.core.context import AdminContext
-from fieldhouse.admin.core.search import PERSON_SEARCH_COLUMNS
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.catalog.models import FormVersion, Offering
 from fieldhouse.households.models import Person
+from fieldhouse.households.search import PERSON_SEARCH_COLUMNS
 from fieldhouse.registrations.models import FormSignature, Registration
 from fieldhouse.registrations.requirements import load_required_forms
 

@@ -9,8 +9,6 @@ from starlette.requests import Request
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
-from fieldhouse.admin.core.lookups import match_household_search
-from fieldhouse.admin.core.search import match_search
 from fieldhouse.admin.core.views import RecordView, Section
 from fieldhouse.admin.registrations.cancellation import (
     CancelRegistration,
@@ -21,7 +19,9 @@ from fieldhouse.admin.registrations.rental_decisions import ApproveRental, Decli
 from fieldhouse.admin.registrations.signed_forms import list_form_statuses
 from fieldhouse.billing.models import Invoice
 from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.core.search import match_search
 from fieldhouse.households.models import Household
+from fieldhouse.households.search import match_household_search
 from fieldhouse.registrations.lifecycle import ENDED_STATUSES, INACTIVE_STATUSES
 from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
 from fieldhouse.registrations.occupancy import CURRENT_TIME, IS_EXPIRED, WAITLIST_POSITION

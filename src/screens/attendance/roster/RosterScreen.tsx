@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState, Header, QueryList } from '../../../components'
-import { formatFullName } from '../../../formatting'
+import { formatFullName, matchesSearch } from '../../../formatting'
 import type { ScreenProps } from '../../../navigation/params'
 import { AttendanceFrame } from '../AttendanceFrame'
 import { RosterRow } from './RosterRow'
@@ -22,7 +22,6 @@ export function RosterScreen({ route }: ScreenProps<'Roster'>) {
   const hasPersons = Boolean(query.currentData?.persons.length)
   const isReadOnly = useIsReadOnly(session)
   const search = { value: searchText, onChangeText: setSearchText, placeholder: t('roster.search') }
-  const searchKey = normalizeName(searchText)
 
   return (
     <AttendanceFrame
@@ -31,7 +30,7 @@ export function RosterScreen({ route }: ScreenProps<'Roster'>) {
       <QueryList
         query={query}
         getItems={({ persons }) =>
-          persons.filter((person) => normalizeName(formatFullName(person)).includes(searchKey))
+          persons.filter((person) => matchesSearch(formatFullName(person), searchText))
         }
         getKey={({ id }) => id}
         renderItem={(person) =>
@@ -41,7 +40,7 @@ export function RosterScreen({ route }: ScreenProps<'Roster'>) {
           query.currentData && (
             <RosterSummary
               roster={query.currentData}
-              isFiltered={searchKey !== ''}
+              isFiltered={searchText.trim() !== ''}
               isReadOnly={isReadOnly}
             />
           )
@@ -69,13 +68,4 @@ export function RosterScreen({ route }: ScreenProps<'Roster'>) {
       />
     </AttendanceFrame>
   )
-}
-
-/** Removes case and accents, so that "jose" matches "José". */
-function normalizeName(name: string): string {
-  return name
-    .trim()
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
 }

@@ -1,0 +1,77 @@
+"""Search that ignores case, accents, punctuation and word order, served by trigram indexes.
+
+The SQL function `build_search_text` returns a value's folded words, each after a space, and then
+the same words joined: " de la cruz delacruz".
+"""
+
+from collections.abc import Callable, Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    Index,
+    SelectBase,
+    SQLColumnExpression,
+    Text,
+    and_,
+    any_,
+    false,
+    func,
+    or_,
+    true,
+)
+from sqlalchemy.orm import InstrumentedAttribute
+
+from fieldhouse.core.text import build_text_key
+
+SearchColumns = Sequence[InstrumentedAttribute[Any]]
+
+MAX_SEARCH_LENGTH = 100
+TRIGRAM_LENGTH = 3
+
+_SEPARATORS = str.maketrans("\x00,()\u00b4", "     ")
+
+
+def create_search_index(name: str, columns: SearchColumns) -> Index:
+    return Index(
+        name,
+        *(func.build_search_text(column).label(column.key) for column in columns),
+        postgresql_using="gin",
+        postgresql_ops={column.key: "gin_trgm_ops" for column in columns},
+    )
+
+
+def match_search(columns: SearchColumns, term: str) -> ColumnElement[bool]:
+    """Return the condition that each word of `term` occurs in one of `columns`."""
+    return match_every_word(term, lambda word: match_word(columns, word))
+
+
+def match_every_word(
+    term: str, build_condition: Callable[[str], ColumnElement[bool]]
+) -> ColumnElement[bool]:
+    """A blank `term` matches everything, and one of only punctuation matches nothing."""
+    words = term[:MAX_SEARCH_LENGTH].translate(_SEPARATORS).split()
+    conditions = [build_condition(word) for word in words if build_text_key(word)]
+    return false() if words and not conditions else and_(true(), *conditions)
+
+
+def match_word(columns: SearchColumns, word: str) -> ColumnElement[bool]:
+    return or_(*(_contains_word(func.build_search_text(column), word) for column in columns))
+
+
+def match_word_in_prose(column: InstrumentedAttribute[str], word: str) -> ColumnElement[bool]:
+    """Unlike `match_word`, never match across words: long text would match by accident."""
+    return _contains_word(" " + func.fold_text(column, type_=Text), word)
+
+
+def match_ids(column: InstrumentedAttribute[UUID], ids: SelectBase) -> ColumnElement[bool]:
+    """Like IN, but evaluated first, so the planner cannot skip the search index to avoid a sort."""
+    return column == any_(func.array(ids.scalar_subquery()))
+
+
+def _contains_word(text: SQLColumnExpression[str], word: str) -> ColumnElement[bool]:
+    # The index can find a word shorter than a trigram only at the start of a word.
+    prefix = "%" if len(build_text_key(word)) >= TRIGRAM_LENGTH else "% "
+    # fold_text removes the characters that LIKE interprets.
+    return text.like(prefix + func.fold_text(word, type_=Text) + "%")

@@ -1,0 +1,30 @@
+"""Search for people and households by name, number, email address or phone number."""
+
+from sqlalchemy import ColumnElement, select, union_all
+
+from fieldhouse.core.search import match_ids, match_search, match_word
+from fieldhouse.households.models import Household, Person
+from fieldhouse.households.phones import find_national_digits
+
+HOUSEHOLD_SEARCH_COLUMNS = (Household.name, Household.number)
+PERSON_NAME_COLUMNS = (Person.first_name, Person.last_name)
+PERSON_SEARCH_COLUMNS = (*PERSON_NAME_COLUMNS, Person.member_number, Person.email, Person.phone)
+
+
+def match_person_search(term: str) -> ColumnElement[bool]:
+    return match_ids(Person.id, select(Person.id).where(_match_person(term)).correlate(None))
+
+
+def match_household_search(term: str) -> ColumnElement[bool]:
+    """Return the condition that a household, or a person in it, matches `term`."""
+    by_household = select(Household.id).where(match_search(HOUSEHOLD_SEARCH_COLUMNS, term))
+    by_person = select(Person.household_id).where(_match_person(term))
+    household_ids = union_all(by_household.correlate(None), by_person.correlate(None))
+    return match_ids(Household.id, household_ids)
+
+
+def _match_person(term: str) -> ColumnElement[bool]:
+    condition = match_search(PERSON_SEARCH_COLUMNS, term)
+    if digits := find_national_digits(term):
+        return condition | match_word([Person.phone], digits)
+    return condition
