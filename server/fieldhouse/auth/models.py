@@ -11,6 +11,7 @@ from fieldhouse.auth.opaque_tokens import generate_token
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.database import Base, Entity, create_enum_type
 from fieldhouse.core.i18n import Language
+from fieldhouse.core.versioning import Versioned
 from fieldhouse.households.models import Person
 
 
@@ -20,7 +21,7 @@ class Role(StrEnum):
     VOLUNTEER = "volunteer"
 
 
-class User(Entity):
+class User(Entity, Versioned):
     """A person's login for the app."""
 
     __tablename__ = "users"

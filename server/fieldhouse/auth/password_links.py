@@ -13,6 +13,7 @@ from fieldhouse.auth.sign_in import ACCOUNT_THROTTLE
 from fieldhouse.auth.users import USER_IS_ENABLED
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import NotFoundError
+from fieldhouse.core.versioning import lock_for_edit
 
 
 def create_password_link(
@@ -57,7 +58,8 @@ async def redeem_password_link(
     session: AsyncSession, *, link: PasswordLink, password_hash: str
 ) -> None:
     """Set the password and end all sessions. Raise NotFoundError if `link` was used meanwhile."""
-    user = await session.get_one(User, link.user_id, with_for_update={"key_share": True})
+    user = await session.get_one(User, link.user_id)
+    await lock_for_edit(session, user)
     if not await session.scalar(select(exists().where(PasswordLink.token_hash == link.token_hash))):
         raise NotFoundError
     user.password_hash = password_hash

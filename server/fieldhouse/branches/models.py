@@ -8,9 +8,10 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from fieldhouse.branches.features import BOOKING_FEATURES, Feature
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import Entity, create_enum_type
+from fieldhouse.core.versioning import Versioned
 
 
-class Branch(Entity):
+class Branch(Entity, Versioned):
     __tablename__ = "branches"
 
     name: Mapped[str] = mapped_column(unique=True)
@@ -30,7 +31,7 @@ class Branch(Entity):
         return self.name
 
 
-class BranchUpdate(Entity):
+class BranchUpdate(Entity, Versioned):
     __tablename__ = "branch_updates"
     __table_args__ = (Index(None, "branch_id", "posted_at", "id"),)
 

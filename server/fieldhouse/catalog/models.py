@@ -10,6 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.clock import get_current_time, get_local_date
 from fieldhouse.core.database import Base, Entity
+from fieldhouse.core.versioning import Versioned
 from fieldhouse.uploads.models import Upload
 
 
@@ -41,7 +42,7 @@ class Category(StrEnum):
     COMMUNITY = "community"
 
 
-class Space(Entity):
+class Space(Entity, Versioned):
     __tablename__ = "spaces"
     __table_args__ = (UniqueConstraint("branch_id", "name"),)
 
@@ -74,7 +75,7 @@ class Listing(Entity):
         return self.title
 
 
-class ClassSeries(Listing):
+class ClassSeries(Listing, Versioned):
     """A weekly class. It holds the usual values, from which a single date can differ."""
 
     __tablename__ = "class_series"
@@ -97,7 +98,7 @@ class ClassSeries(Listing):
     space: Mapped[Space | None] = relationship(lazy="raise")
 
 
-class Offering(Listing):
+class Offering(Listing, Versioned):
     """Something to register for: a program, one date of a class, an event or a rental."""
 
     __tablename__ = "offerings"
@@ -140,7 +141,7 @@ class Offering(Listing):
         return get_local_date(self.starts_at, self.branch.timezone)
 
 
-class Occurrence(Entity):
+class Occurrence(Entity, Versioned):
     """One dated meeting of an offering. The API calls it a session."""
 
     __tablename__ = "occurrences"

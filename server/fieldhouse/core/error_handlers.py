@@ -7,10 +7,12 @@ from typing import Any
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
 from fieldhouse.core.errors import (
     ApplicationError,
+    EditConflictError,
     InvalidInputError,
     NotFoundError,
     RequestTooLargeError,
@@ -75,6 +77,11 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
     return await handle_application_error(request, InvalidInputError(field_errors))
 
 
+async def handle_stale_data(request: Request, _error: StaleDataError) -> JSONResponse:
+    """Another transaction changed a row between this request's unlocked read and its flush."""
+    return await handle_application_error(request, EditConflictError())
+
+
 async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
     if error.status_code == HTTPStatus.NOT_FOUND:
         return await handle_application_error(request, NotFoundError())
@@ -101,5 +108,6 @@ async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONR
 def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApplicationError)(handle_application_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
+    app.exception_handler(StaleDataError)(handle_stale_data)
     app.exception_handler(HTTPException)(handle_http_exception)
     app.exception_handler(Exception)(handle_unexpected_error)

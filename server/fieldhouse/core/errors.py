@@ -53,6 +53,15 @@ class ConflictError(ApplicationError):
     status_code = 409
 
 
+class EditConflictError(ConflictError):
+    """The record has changed since the version on which the edit is based."""
+
+    def __init__(self) -> None:
+        super().__init__(
+            "edit_conflict", _("Someone else has just changed this. Check it and try again.")
+        )
+
+
 class RequestTooLargeError(ApplicationError):
     status_code = 413
 

@@ -3,7 +3,7 @@
 from datetime import date
 from typing import Annotated, TypeVar
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, StringConstraints
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 from fieldhouse.core.i18n import LazyText, _
@@ -11,6 +11,7 @@ from fieldhouse.core.i18n import LazyText, _
 MIN_YEAR = 1900
 MAX_YEAR = 2100
 MAX_NAME_LENGTH = 100
+MAX_VERSION = 2**31 - 1
 
 DateT = TypeVar("DateT", bound=date)
 
@@ -50,6 +51,11 @@ class ApiModel(BaseModel):
 
 class RequestModel(ApiModel):
     model_config = ConfigDict(hide_input_in_errors=True)
+
+
+class EditRequest(RequestModel):
+    # The record's `version` when the client read it. Without it, the edit is unconditional.
+    version: int | None = Field(None, ge=0, le=MAX_VERSION)
 
 
 class ResponseModel(ApiModel):

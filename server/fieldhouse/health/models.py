@@ -6,7 +6,8 @@ from sqlalchemy import CheckConstraint, ForeignKey, Text, orm
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from fieldhouse.core.database import Base, Entity
+from fieldhouse.core.database import Entity
+from fieldhouse.core.versioning import Versioned
 from fieldhouse.households.models import Person
 from fieldhouse.uploads.models import MediaType, Upload
 
@@ -16,7 +17,7 @@ class Medication(TypedDict):
     dose: str
 
 
-class HealthRecord(Base):
+class HealthRecord(Versioned):
     __tablename__ = "health_records"
 
     person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"), primary_key=True)
@@ -32,7 +33,7 @@ class HealthRecord(Base):
         return "Health record"
 
 
-class Contact(Entity):
+class Contact(Entity, Versioned):
     """A person's emergency contact, authorized pickup, or both."""
 
     __tablename__ = "contacts"
@@ -52,7 +53,7 @@ class Contact(Entity):
         return self.name
 
 
-class Immunization(Entity):
+class Immunization(Entity, Versioned):
     __tablename__ = "immunizations"
 
     person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"), index=True)

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from fieldhouse.branches.features import BOOKING_FEATURES, Feature
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.database import Entity, create_enum_type
+from fieldhouse.core.versioning import Versioned
 
 
 class MembershipStatus(StrEnum):
@@ -26,7 +27,7 @@ class Relationship(StrEnum):
     OTHER = "other"
 
 
-class MembershipType(Entity):
+class MembershipType(Entity, Versioned):
     __tablename__ = "membership_types"
     __table_args__ = (CheckConstraint("max_household_size > 0", name="positive_size"),)
 
@@ -40,7 +41,7 @@ class MembershipType(Entity):
         return self.name
 
 
-class Household(Entity):
+class Household(Entity, Versioned):
     __tablename__ = "households"
 
     # The center's own identifier, such as H-1001.
@@ -68,7 +69,7 @@ class Household(Entity):
         return f"{self.name} ({self.number})"
 
 
-class Person(Entity):
+class Person(Entity, Versioned):
     __tablename__ = "persons"
 
     household_id: Mapped[UUID] = mapped_column(ForeignKey("households.id"), index=True)

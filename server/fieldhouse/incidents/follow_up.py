@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.core.formatting import format_date_time
 from fieldhouse.core.i18n import _
+from fieldhouse.core.versioning import lock_for_edit
 from fieldhouse.incidents.models import Incident, IncidentNote, IncidentStatus
 
 
@@ -20,7 +21,7 @@ async def record_follow_up(
     idempotency_key: str | None = None,
 ) -> None:
     """Append `text`, change the status, or both. With neither to record, do nothing."""
-    await session.refresh(incident, ["status"], with_for_update={"key_share": True})
+    await lock_for_edit(session, incident)
     await session.refresh(incident, ["notes"])
     if idempotency_key and any(note.idempotency_key == idempotency_key for note in incident.notes):
         return

@@ -10,6 +10,7 @@ from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import Base, Entity
+from fieldhouse.core.versioning import Versioned
 from fieldhouse.uploads.models import Upload
 
 
@@ -28,7 +29,7 @@ class IncidentStatus(StrEnum):
     CLOSED = "closed"
 
 
-class Incident(Entity):
+class Incident(Entity, Versioned):
     """A submitted report. Once its reporter has had a response, only its status changes."""
 
     __tablename__ = "incidents"

@@ -1,9 +1,10 @@
 """Bulk writing of an import plan in the caller's transaction."""
 
 from collections.abc import Awaitable, Callable
+from itertools import groupby
 from typing import Any
 
-from sqlalchemy import Insert, Update, insert, update
+from sqlalchemy import Insert, Update, bindparam, insert, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.households.models import Household, Person
@@ -14,8 +15,22 @@ BATCH_SIZE = 2000
 # Called with the percentage of the plan that has been written.
 ProgressCallback = Callable[[int], Awaitable[None]]
 
+# A statement with the parameters of each of its rows.
+Write = tuple[Insert | Update, list[dict[str, Any]]]
 
-def _list_writes(plan: ImportPlan) -> list[tuple[Insert | Update, list[dict[str, Any]]]]:
+
+def _list_updates(model: type[Household | Person], rows: list[dict[str, Any]]) -> list[Write]:
+    """Return one write for each run of `rows` that have a `record_id` and the same columns."""
+    # The ORM's bulk update would send a separate statement for each versioned row.
+    statement = (
+        update(model)
+        .where(model.id == bindparam("record_id"))
+        .execution_options(dml_strategy="core_only")
+    )
+    return [(statement, list(group)) for _columns, group in groupby(rows, key=frozenset)]
+
+
+def _list_writes(plan: ImportPlan) -> list[Write]:
     """Return each statement with its rows, in the order that the foreign keys require."""
     households = [change for change in plan.households if change.values]
     # Updating persons in id order prevents a deadlock with lock_persons.
@@ -24,26 +39,28 @@ def _list_writes(plan: ImportPlan) -> list[tuple[Insert | Update, list[dict[str,
     )
     new_households = [{"id": change.id, **change.values} for change in households if change.is_new]
     updated_households = [
-        {"id": change.id, **change.values} for change in households if not change.is_new
+        {"record_id": change.id, **change.values} for change in households if not change.is_new
     ]
     new_persons = [
         {"id": change.id, **change.values} for change in persons if change.outcome == Outcome.NEW
     ]
     updated_persons = [
-        {"id": change.id, **change.values} for change in persons if change.outcome != Outcome.NEW
+        {"record_id": change.id, **change.values}
+        for change in persons
+        if change.outcome != Outcome.NEW
     ]
     new_heads = [
-        {"id": change.id, "primary_person_id": change.new_head_id}
+        {"record_id": change.id, "primary_person_id": change.new_head_id}
         for change in plan.households
         if change.new_head_id
     ]
     return [
         (insert(Household), new_households),
-        (update(Household), updated_households),
+        *_list_updates(Household, updated_households),
         # Without render_nulls, each change in the set of empty cells starts a new statement.
         (insert(Person).execution_options(render_nulls=True), new_persons),
-        (update(Person), updated_persons),
-        (update(Household), new_heads),
+        *_list_updates(Person, updated_persons),
+        *_list_updates(Household, new_heads),
     ]
 
 

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import Base, Entity
+from fieldhouse.core.versioning import Versioned
 from fieldhouse.notifications.types import NotificationCategory, NotificationType
 
 
@@ -28,7 +29,7 @@ class Notification(Entity):
     read_at: Mapped[datetime | None]
 
 
-class NotificationPreference(Base):
+class NotificationPreference(Versioned):
     """A user's toggles for one category. Without a row, both are on."""
 
     __tablename__ = "notification_preferences"

@@ -9,6 +9,7 @@ from fieldhouse.auth.models import User
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import Entity
+from fieldhouse.core.versioning import Versioned
 
 
 class TaskStatus(StrEnum):
@@ -16,7 +17,7 @@ class TaskStatus(StrEnum):
     DONE = "done"
 
 
-class Task(Entity):
+class Task(Entity, Versioned):
     __tablename__ = "tasks"
     __table_args__ = (
         CheckConstraint("(status = 'done') = (completed_at IS NOT NULL)", name="completed_if_done"),
@@ -46,7 +47,7 @@ class Task(Entity):
         return self.title
 
 
-class TaskItem(Entity):
+class TaskItem(Entity, Versioned):
     __tablename__ = "task_items"
 
     task_id: Mapped[UUID] = mapped_column(ForeignKey("tasks.id", ondelete="CASCADE"), index=True)

@@ -41,9 +41,13 @@ async def lock_branch_spaces(session: AsyncSession, branch_id: UUID) -> None:
 
 
 async def lock_series(session: AsyncSession, series_id: UUID) -> ClassSeries:
-    return await session.get_one(
-        ClassSeries, series_id, with_for_update={"key_share": True}, populate_existing=True
+    series = await session.scalars(
+        select(ClassSeries)
+        .where(ClassSeries.id == series_id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
     )
+    return series.one()
 
 
 async def lock_offerings(session: AsyncSession, condition: ColumnElement[bool]) -> list[Offering]:

@@ -13,7 +13,10 @@ migration = import_module("fieldhouse.migrations.versions.0015_create_class_seri
 async def test_migration_derives_a_series_from_its_dates(session):
     # The empty temporary table hides the real one until the transaction ends.
     await session.execute(
-        text("CREATE TEMPORARY TABLE class_series (LIKE public.class_series) ON COMMIT DROP")
+        text(
+            "CREATE TEMPORARY TABLE class_series (LIKE public.class_series INCLUDING DEFAULTS) "
+            "ON COMMIT DROP"
+        )
     )
 
     await session.execute(text(migration.INSERT_EXISTING_SERIES))
