@@ -18,7 +18,8 @@ from fieldhouse.core.text import has_same_words
 from fieldhouse.health.contacts import list_contacts
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Household, Person
-from fieldhouse.notifications.sending import NotificationContent, notify_household
+from fieldhouse.notifications.notices import Audience, Notice
+from fieldhouse.notifications.sending import send_notices
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.notifications import get_notification_target
 
@@ -69,8 +70,9 @@ async def notify_pickup(
     adult: PickupAdult,
     picked_up_at: datetime,
 ) -> None:
-    content = NotificationContent(
+    notice = Notice(
         type=NotificationType.CHILD_PICKED_UP,
+        audience=Audience(household_id=entry.person.household_id, person_ids=[entry.person.id]),
         title=_("{adult} picked up {child}", adult=adult.name, child=entry.person.first_name),
         body=_(
             "Signed out of {title} ({time}).",
@@ -79,9 +81,4 @@ async def notify_pickup(
         ),
         target=get_notification_target(entry.registration),
     )
-    await notify_household(
-        session,
-        content,
-        household_id=entry.person.household_id,
-        user_id=entry.registration.created_by_user_id,
-    )
+    await send_notices(session, [notice])

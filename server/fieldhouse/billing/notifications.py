@@ -8,7 +8,8 @@ from fieldhouse.billing.gateway import CardBrand, FailureReason
 from fieldhouse.billing.models import Invoice, Payment, PaymentMethod, Refund, RefundStatus
 from fieldhouse.core.formatting import format_currency, format_date_time, format_day
 from fieldhouse.core.i18n import LazyText, _
-from fieldhouse.notifications.sending import NotificationContent, notify_household
+from fieldhouse.notifications.notices import Audience, Notice
+from fieldhouse.notifications.sending import send_notices
 from fieldhouse.notifications.types import NotificationType
 
 _BRAND_NAMES: dict[CardBrand | None, str] = {
@@ -47,8 +48,9 @@ def describe_failure(reason: FailureReason | None) -> LazyText:
 
 async def notify_invoice_issued(session: AsyncSession, *, invoice: Invoice) -> None:
     """Announce an amount due that the member did not initiate, such as a front desk charge."""
-    content = NotificationContent(
+    notice = Notice(
         type=NotificationType.INVOICE_ISSUED,
+        audience=_get_audience(invoice),
         title=_("New charge: {description}", description=invoice.description),
         body=_(
             "{balance} is due by {day}.",
@@ -57,16 +59,15 @@ async def notify_invoice_issued(session: AsyncSession, *, invoice: Invoice) -> N
         ),
         target=_get_target(invoice),
     )
-    await notify_household(
-        session, content, household_id=invoice.household_id, user_id=invoice.user_id
-    )
+    await send_notices(session, [notice])
 
 
 async def notify_payment_succeeded(
     session: AsyncSession, *, payment: Payment, invoices: Sequence[Invoice]
 ) -> None:
-    content = NotificationContent(
+    notice = Notice(
         type=NotificationType.PAYMENT_SUCCEEDED,
+        audience=_get_audience(payment),
         title=_(
             "Payment received: {amount}",
             amount=format_currency(payment.amount_cents, payment.currency),
@@ -78,14 +79,15 @@ async def notify_payment_succeeded(
         mail_body=_format_receipt(payment, invoices),
         target=_get_target(invoices[0]),
     )
-    await _notify_payer(session, payment, content)
+    await send_notices(session, [notice])
 
 
 async def notify_payment_failed(
     session: AsyncSession, *, payment: Payment, invoice: Invoice, target: str | None
 ) -> None:
-    content = NotificationContent(
+    notice = Notice(
         type=NotificationType.PAYMENT_FAILED,
+        audience=_get_audience(payment),
         title=_("Payment failed: {description}", description=invoice.description),
         body=_(
             "{amount} was not charged to {method}. {reason}",
@@ -95,7 +97,7 @@ async def notify_payment_failed(
         ),
         target=target or _get_target(invoice),
     )
-    await _notify_payer(session, payment, content)
+    await send_notices(session, [notice])
 
 
 async def notify_refund(session: AsyncSession, *, refund: Refund) -> None:
@@ -109,13 +111,14 @@ async def notify_refund(session: AsyncSession, *, refund: Refund) -> None:
             amount=amount,
             method=describe_payment_method(payment),
         )
-    content = NotificationContent(
+    notice = Notice(
         type=NotificationType.PAYMENT_REFUNDED,
+        audience=_get_audience(payment),
         title=_("Refund: {description}", description=invoice.description),
         body=body,
         target=_get_target(invoice),
     )
-    await _notify_payer(session, payment, content)
+    await send_notices(session, [notice])
 
 
 def _format_receipt(payment: Payment, invoices: Sequence[Invoice]) -> LazyText:
@@ -149,9 +152,6 @@ def _get_target(invoice: Invoice) -> str:
     return f"invoices/{invoice.id}"
 
 
-async def _notify_payer(
-    session: AsyncSession, payment: Payment, content: NotificationContent
-) -> None:
-    await notify_household(
-        session, content, household_id=payment.household_id, user_id=payment.user_id
-    )
+def _get_audience(record: Invoice | Payment) -> Audience:
+    payer_ids = [record.user_id] if record.user_id else []
+    return Audience(household_id=record.household_id, user_ids=payer_ids)

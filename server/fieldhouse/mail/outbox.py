@@ -21,8 +21,8 @@ def enqueue_mail(
     *,
     recipient: str,
     language: Language,
-    subject: LazyText,
-    body: LazyText,
+    subject: LazyText | str,
+    body: LazyText | str,
     action: MailAction | None = None,
 ) -> None:
     with use_language(language):

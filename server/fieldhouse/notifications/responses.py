@@ -24,8 +24,9 @@ async def build_live_message(session: AsyncSession, event: UserEvent) -> LiveMes
         return LiveMessage(type="notifications_read")
     notification = await session.get_one(Notification, event.notification_id)
     preferences = await get_preferences(session, user_id=event.user_id)
+    preference = preferences[CATEGORY_BY_TYPE[notification.type]]
     return LiveMessage(
         type="notification_created",
         notification=notification,
-        should_alert=preferences[CATEGORY_BY_TYPE[notification.type]].is_alert_enabled,
+        should_alert=preference.is_alert_enabled and notification.read_at is None,
     )

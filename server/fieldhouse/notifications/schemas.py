@@ -43,7 +43,7 @@ class LiveMessage(ResponseModel):
 
     type: Literal["ready", "notification_created", "notifications_read"]
     notification: NotificationResponse | None = None
-    # Whether the user's toggles allow a device alert for `notification`.
+    # Whether `notification` is unread and the user's toggles allow a device alert for it.
     should_alert: bool = False
     # Set on `ready`, so that a client can tell whether it missed a notification. An age, unlike a
     # timestamp, does not depend on the client's clock.

@@ -1,104 +1,105 @@
-"""Creation of notifications, each in its recipient's language."""
+"""Delivery of notices to the app's list and by mail, each in its recipient's language."""
 
-from collections.abc import Collection
-from dataclasses import dataclass
-from uuid import UUID
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
 
-from sqlalchemy import Executable, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.auth.models import User
-from fieldhouse.core.i18n import LazyText, use_language
-from fieldhouse.households.models import Household
+from fieldhouse.auth.actor import SYSTEM_ACTOR, Actor
+from fieldhouse.auth.users import normalize_email
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.i18n import LazyText, _, use_language
 from fieldhouse.mail.outbox import enqueue_mail
-from fieldhouse.notifications.models import Notification, NotificationPreference
-from fieldhouse.notifications.types import CATEGORY_BY_TYPE, MAILED_TYPES, NotificationType
+from fieldhouse.notifications.models import Notification
+from fieldhouse.notifications.notices import Notice, NoticeCopy, render_copies
+from fieldhouse.notifications.recipients import Recipient, find_recipients
+from fieldhouse.notifications.reports import DeliveryReport, get_session_report
+from fieldhouse.notifications.types import CATEGORY_BY_TYPE, MAILED_TYPES, RECEIPT_TYPES
 
-_SELECT_RECIPIENTS = (
-    select(
-        User.id,
-        User.email,
-        User.language,
-        NotificationPreference.is_mail_enabled.is_not(False).label("is_mail_enabled"),
-    )
-    .outerjoin(
-        NotificationPreference,
-        and_(
-            NotificationPreference.user_id == User.id,
-            NotificationPreference.category == bindparam("category"),
-        ),
-    )
-    .where(User.is_active)
-)
-_SELECT_USERS = _SELECT_RECIPIENTS.where(User.id.in_(bindparam("user_ids")))
-
-_head_person_id = select(Household.primary_person_id).filter_by(id=bindparam("household_id"))
-_SELECT_HOUSEHOLD_USERS = _SELECT_RECIPIENTS.where(
-    or_(
-        User.person_id == _head_person_id.scalar_subquery(),
-        User.person_id.in_(bindparam("person_ids")),
-        User.id == bindparam("user_id"),
-    )
-)
+CopiesByRecipient = Mapping[Recipient, Sequence[NoticeCopy]]
 
 
-@dataclass(frozen=True, kw_only=True)
-class NotificationContent:
-    type: NotificationType
-    title: LazyText
-    body: LazyText
-    target: str
-    # Replaces `body` in the mail, for text too long for the list, such as a receipt.
-    mail_body: LazyText | None = None
+async def send_notices(
+    session: AsyncSession, notices: Sequence[Notice], *, actor: Actor = SYSTEM_ACTOR
+) -> DeliveryReport:
+    """Notify everyone in the audiences of `notices`, in at most three statements.
+
+    Pass all the notices of one change together: a recipient's notices with the same type and title
+    become one notification and one mail. The copy for `actor` is stored as read.
+    """
+    if not notices:
+        return DeliveryReport()
+    copies_by_recipient = await find_recipients(session, notices)
+    _store_notifications(session, copies_by_recipient, actor)
+    _enqueue_mails(session, copies_by_recipient, actor)
+    report = DeliveryReport({recipient.person.id: recipient for recipient in copies_by_recipient})
+    get_session_report(session).recipients.update(report.recipients)
+    return report
 
 
-async def notify_users(
-    session: AsyncSession, content: NotificationContent, *, user_ids: Collection[UUID]
+def _store_notifications(
+    session: AsyncSession, copies_by_recipient: CopiesByRecipient, actor: Actor
 ) -> None:
-    await _notify_matching_users(session, content, _SELECT_USERS, user_ids=list(user_ids))
-
-
-async def notify_household(
-    session: AsyncSession,
-    content: NotificationContent,
-    *,
-    household_id: UUID,
-    person_ids: Collection[UUID] = (),
-    user_id: UUID | None = None,
-) -> None:
-    """Notify the household's head, those of `person_ids` who have a login, and `user_id`."""
-    await _notify_matching_users(
-        session,
-        content,
-        _SELECT_HOUSEHOLD_USERS,
-        household_id=household_id,
-        person_ids=list(person_ids),
-        user_id=user_id,
-    )
-
-
-async def _notify_matching_users(
-    session: AsyncSession, content: NotificationContent, statement: Executable, **parameters: object
-) -> None:
-    recipients = await session.execute(
-        statement, {**parameters, "category": CATEGORY_BY_TYPE[content.type]}
-    )
-    for recipient in recipients:
+    for recipient, copies in copies_by_recipient.items():
+        if recipient.user_id is None:
+            continue
         with use_language(recipient.language):
-            session.add(
+            session.add_all(
                 Notification(
-                    user_id=recipient.id,
-                    type=content.type,
-                    title=str(content.title),
-                    body=str(content.body),
-                    target=content.target,
+                    user_id=recipient.user_id,
+                    type=rendered.type,
+                    title=rendered.title,
+                    body=rendered.body,
+                    target=rendered.target,
+                    read_at=get_current_time() if recipient.user_id == actor.user_id else None,
                 )
+                for rendered in render_copies(copies)
             )
-        if content.type in MAILED_TYPES and recipient.is_mail_enabled:
+
+
+def _enqueue_mails(
+    session: AsyncSession, copies_by_recipient: CopiesByRecipient, actor: Actor
+) -> None:
+    # The adults of an imported household often share one address.
+    recipients_by_email: defaultdict[str, list[Recipient]] = defaultdict(list)
+    for recipient in copies_by_recipient:
+        if recipient.email:
+            recipients_by_email[normalize_email(recipient.email)].append(recipient)
+
+    for email, recipients in recipients_by_email.items():
+        addressee = max(recipients, key=lambda recipient: recipient.can_sign_in)
+        with use_language(addressee.language):
+            rendered_notices = render_copies(
+                copy
+                for recipient in recipients
+                for copy in copies_by_recipient[recipient]
+                if _should_mail(copy.notice, recipient, actor)
+            )
+        for rendered in rendered_notices:
             enqueue_mail(
                 session,
-                recipient=recipient.email,
-                language=recipient.language,
-                subject=content.title,
-                body=content.mail_body or content.body,
+                recipient=email,
+                language=addressee.language,
+                subject=rendered.title,
+                body=_format_mail_body(rendered.mail_body, addressee),
             )
+
+
+def _should_mail(notice: Notice, recipient: Recipient, actor: Actor) -> bool:
+    if not recipient.can_sign_in:
+        return True
+    if CATEGORY_BY_TYPE[notice.type] in recipient.unmailed_categories:
+        return False
+    return notice.type in (RECEIPT_TYPES if recipient.user_id == actor.user_id else MAILED_TYPES)
+
+
+def _format_mail_body(body: str, recipient: Recipient) -> LazyText | str:
+    if recipient.can_sign_in:
+        return body
+    return _(
+        "{body}\n\nNo login for the Fieldhouse app? The front desk can help: call {branch} at"
+        " {phone}.",
+        body=body,
+        branch=recipient.branch_name,
+        phone=recipient.branch_phone,
+    )

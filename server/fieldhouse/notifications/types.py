@@ -29,6 +29,12 @@ class NotificationType(StrEnum):
     PAYMENT_FAILED = "payment_failed"
     PAYMENT_REFUNDED = "payment_refunded"
     TASK_ASSIGNED = "task_assigned"
+    SIGNATURE_REQUIRED = "signature_required"
+    INVOICE_ADJUSTED = "invoice_adjusted"
+    MEMBERSHIP_CHANGED = "membership_changed"
+    ACCOUNT_CHANGED = "account_changed"
+    CALENDAR_LINK_ENDED = "calendar_link_ended"
+    ASSIGNMENT_CHANGED = "assignment_changed"
 
 
 CATEGORY_BY_TYPE = {
@@ -49,19 +55,30 @@ CATEGORY_BY_TYPE = {
     NotificationType.PAYMENT_FAILED: NotificationCategory.ACCOUNT,
     NotificationType.PAYMENT_REFUNDED: NotificationCategory.ACCOUNT,
     NotificationType.TASK_ASSIGNED: NotificationCategory.ACCOUNT,
+    NotificationType.SIGNATURE_REQUIRED: NotificationCategory.REGISTRATIONS,
+    NotificationType.INVOICE_ADJUSTED: NotificationCategory.ACCOUNT,
+    NotificationType.MEMBERSHIP_CHANGED: NotificationCategory.ACCOUNT,
+    NotificationType.ACCOUNT_CHANGED: NotificationCategory.ACCOUNT,
+    NotificationType.CALENDAR_LINK_ENDED: NotificationCategory.ACCOUNT,
+    NotificationType.ASSIGNMENT_CHANGED: NotificationCategory.BOOKINGS,
 }
 
-# A closed app receives no push, so these types are mailed too.
-MAILED_TYPES = frozenset(
-    {
-        NotificationType.WAITLIST_PROMOTED,
-        NotificationType.WAITLIST_OFFERED,
-        NotificationType.SCHEDULE_CHANGED,
-        NotificationType.CANCELLED_BY_BRANCH,
-        NotificationType.RENTAL_APPROVED,
-        NotificationType.RENTAL_DECLINED,
-        NotificationType.PAYMENT_SUCCEEDED,
-        NotificationType.PAYMENT_FAILED,
-        NotificationType.PAYMENT_REFUNDED,
-    }
-)
+# Mailed even to the user whose own action caused them.
+RECEIPT_TYPES = frozenset({NotificationType.PAYMENT_SUCCEEDED, NotificationType.PAYMENT_REFUNDED})
+
+# A closed app receives no push, so these types are mailed too. A recipient who cannot sign in is
+# mailed every type.
+MAILED_TYPES = RECEIPT_TYPES | {
+    NotificationType.WAITLIST_PROMOTED,
+    NotificationType.WAITLIST_OFFERED,
+    NotificationType.SCHEDULE_CHANGED,
+    NotificationType.REGISTRATION_CANCELLED,
+    NotificationType.CANCELLED_BY_BRANCH,
+    NotificationType.RENTAL_APPROVED,
+    NotificationType.RENTAL_DECLINED,
+    NotificationType.PAYMENT_FAILED,
+    NotificationType.SIGNATURE_REQUIRED,
+    NotificationType.MEMBERSHIP_CHANGED,
+    NotificationType.CALENDAR_LINK_ENDED,
+    NotificationType.ASSIGNMENT_CHANGED,
+}

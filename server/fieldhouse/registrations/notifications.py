@@ -1,24 +1,50 @@
 """Notifications about a registration, whose offering, branch and participants must be loaded."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.actor import SYSTEM_ACTOR, Actor
 from fieldhouse.auth.models import User
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.formatting import format_currency, format_date_time
 from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Person
-from fieldhouse.notifications.sending import NotificationContent, notify_household, notify_users
+from fieldhouse.notifications.notices import Audience, Notice
+from fieldhouse.notifications.sending import send_notices
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.models import Registration
 
 
 def get_notification_target(registration: Registration) -> str:
     return f"registrations/{registration.id}"
+
+
+def build_registration_notice(
+    registration: Registration,
+    notification_type: NotificationType,
+    *,
+    title: LazyText,
+    body: LazyText,
+    postscript: LazyText | str = "",
+    person_ids: Collection[UUID] = (),
+) -> Notice:
+    """Return a notice about `person_ids`, by default about every participant."""
+    return Notice(
+        type=notification_type,
+        audience=Audience(
+            household_id=registration.household_id,
+            person_ids=person_ids or registration.person_ids,
+        ),
+        title=title,
+        body=body,
+        postscript=postscript,
+        target=get_notification_target(registration),
+    )
 
 
 async def notify_registrants(
@@ -28,18 +54,10 @@ async def notify_registrants(
     *,
     title: LazyText,
     body: LazyText,
+    actor: Actor = SYSTEM_ACTOR,
 ) -> None:
-    """Notify the household's head, the participants with a login and whoever registered them."""
-    content = NotificationContent(
-        type=notification_type, title=title, body=body, target=get_notification_target(registration)
-    )
-    await notify_household(
-        session,
-        content,
-        household_id=registration.household_id,
-        person_ids=registration.person_ids,
-        user_id=registration.created_by_user_id,
-    )
+    notice = build_registration_notice(registration, notification_type, title=title, body=body)
+    await send_notices(session, [notice], actor=actor)
 
 
 async def notify_confirmed(
@@ -81,14 +99,15 @@ async def notify_class_booked(session: AsyncSession, registration: Registration)
     # A minor has no login, so booking for a child needs no further statement.
     if is_minor(participant.person.date_of_birth, get_current_date(offering.branch.timezone)):
         return
-    content = NotificationContent(
+    user_ids = await session.scalars(select(User.id).filter_by(person_id=participant.person_id))
+    notice = Notice(
         type=NotificationType.BOOKING_CONFIRMED,
+        audience=Audience(user_ids=user_ids.all()),
         title=_("You're booked: {title}", title=offering.title),
         body=_("A spot was booked for you ({time}).", time=_format_start_time(registration)),
         target=get_notification_target(registration),
     )
-    user_ids = await session.scalars(select(User.id).filter_by(person_id=participant.person_id))
-    await notify_users(session, content, user_ids=user_ids.all())
+    await send_notices(session, [notice])
 
 
 async def notify_promoted(

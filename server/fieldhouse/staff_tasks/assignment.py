@@ -13,7 +13,8 @@ from fieldhouse.branches.models import Branch
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.formatting import format_date_time
 from fieldhouse.core.i18n import _
-from fieldhouse.notifications.sending import NotificationContent, notify_users
+from fieldhouse.notifications.notices import Audience, Notice
+from fieldhouse.notifications.sending import send_notices
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.staff_tasks.models import Task, TaskItem
 
@@ -81,10 +82,11 @@ def _merge_items(current_items: Sequence[TaskItem], texts: Sequence[str]) -> lis
 
 
 async def _notify_assignee(session: AsyncSession, task: Task) -> None:
-    content = NotificationContent(
+    notice = Notice(
         type=NotificationType.TASK_ASSIGNED,
+        audience=Audience(user_ids=[task.assignee_id]),
         title=_("New task: {title}", title=task.title),
         body=_("Due {time}", time=format_date_time(task.due_at, task.branch.timezone)),
         target=f"tasks/{task.id}",
     )
-    await notify_users(session, content, user_ids=[task.assignee_id])
+    await send_notices(session, [notice])

@@ -27,6 +27,12 @@ const ICONS: Partial<Record<NotificationType, IconName>> = {
   payment_failed: 'credit-card-remove-outline',
   payment_refunded: 'credit-card-refund-outline',
   task_assigned: 'clipboard-check-outline',
+  signature_required: 'file-sign',
+  invoice_adjusted: 'receipt-text-check-outline',
+  membership_changed: 'card-account-details-outline',
+  account_changed: 'account-cog-outline',
+  calendar_link_ended: 'calendar-sync-outline',
+  assignment_changed: 'calendar-account-outline',
 }
 
 export function NotificationRow({ notification, timeZone, onPress }: Props) {
