@@ -1192,6 +1192,12 @@ export type NotificationType =
   | 'payment_failed'
   | 'payment_refunded'
   | 'task_assigned'
+  | 'signature_required'
+  | 'invoice_adjusted'
+  | 'membership_changed'
+  | 'account_changed'
+  | 'calendar_link_ended'
+  | 'assignment_changed'
 export type NotificationResponse = {
   id: string
   userId: string

@@ -1,5 +1,8 @@
 from datetime import datetime
+from uuid import UUID
 
+from sqlalchemy import Uuid
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fieldhouse.core.clock import get_current_time
@@ -18,6 +21,10 @@ class OutboxMessage(Entity):
     body: Mapped[str]
     action_label: Mapped[str | None]
     action_url: Mapped[str | None]
+    # The people whom the text may name, for a deletion request.
+    named_person_ids: Mapped[list[UUID]] = mapped_column(
+        ARRAY(Uuid), default=list, server_default="{}"
+    )
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -1,6 +1,8 @@
 """Queueing of mail in the caller's transaction, so that a rolled-back change sends nothing."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -24,6 +26,7 @@ def enqueue_mail(
     subject: LazyText | str,
     body: LazyText | str,
     action: MailAction | None = None,
+    named_person_ids: Collection[UUID] = (),
 ) -> None:
     with use_language(language):
         session.add(
@@ -35,5 +38,6 @@ def enqueue_mail(
                 body=str(body),
                 action_label=str(action.label) if action else None,
                 action_url=action.url if action else None,
+                named_person_ids=list(named_person_ids),
             )
         )

@@ -1,7 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fieldhouse.core.clock import get_current_time
@@ -25,6 +26,10 @@ class Notification(Entity):
     body: Mapped[str]
     # The path of the app's deep link to open, such as registrations/<id>.
     target: Mapped[str]
+    # The people whom the text may name, for a deletion request.
+    named_person_ids: Mapped[list[UUID]] = mapped_column(
+        ARRAY(Uuid), default=list, server_default="{}"
+    )
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     read_at: Mapped[datetime | None]
 

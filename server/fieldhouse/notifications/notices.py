@@ -46,6 +46,7 @@ class PersonName(NamedTuple):
 
     color_index: int
     first_name: str
+    person_id: UUID
 
 
 class NoticeCopy(NamedTuple):
@@ -62,6 +63,7 @@ class RenderedNotice:
     body: str
     mail_body: str
     target: str
+    person_ids: set[UUID]
 
 
 def render_copies(copies: Iterable[NoticeCopy]) -> list[RenderedNotice]:
@@ -82,6 +84,7 @@ def _render_group(copies: list[NoticeCopy]) -> RenderedNotice:
         body=_merge_texts(bodies + postscripts, separator=" "),
         mail_body=_merge_texts(mail_bodies + postscripts, separator="\n\n"),
         target=copies[0].notice.target,
+        person_ids={name.person_id for copy in copies for name in copy.names},
     )
 
 

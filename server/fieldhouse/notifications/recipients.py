@@ -93,7 +93,7 @@ async def find_recipients(
         members = members_by_household_id[audience.household_id]
         for member in members:
             names = frozenset(
-                PersonName(subject.person.color_index, subject.person.first_name)
+                PersonName(subject.person.color_index, subject.person.first_name, subject.person.id)
                 for subject in members
                 if subject.person.id in audience.person_ids and member.can_manage(subject)
             )

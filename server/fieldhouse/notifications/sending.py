@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,7 +12,7 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.i18n import LazyText, _, use_language
 from fieldhouse.mail.outbox import enqueue_mail
 from fieldhouse.notifications.models import Notification
-from fieldhouse.notifications.notices import Notice, NoticeCopy, render_copies
+from fieldhouse.notifications.notices import Notice, NoticeCopy, RenderedNotice, render_copies
 from fieldhouse.notifications.recipients import Recipient, find_recipients
 from fieldhouse.notifications.reports import DeliveryReport, get_session_report
 from fieldhouse.notifications.types import CATEGORY_BY_TYPE, MAILED_TYPES, RECEIPT_TYPES
@@ -51,6 +52,7 @@ def _store_notifications(
                     title=rendered.title,
                     body=rendered.body,
                     target=rendered.target,
+                    named_person_ids=_list_named_person_ids(rendered, actor),
                     read_at=get_current_time() if recipient.user_id == actor.user_id else None,
                 )
                 for rendered in render_copies(copies)
@@ -82,7 +84,12 @@ def _enqueue_mails(
                 language=addressee.language,
                 subject=rendered.title,
                 body=_format_mail_body(rendered.mail_body, addressee),
+                named_person_ids=_list_named_person_ids(rendered, actor),
             )
+
+
+def _list_named_person_ids(rendered: RenderedNotice, actor: Actor) -> list[UUID]:
+    return sorted(rendered.person_ids.union([actor.person_id] if actor.person_id else []))
 
 
 def _should_mail(notice: Notice, recipient: Recipient, actor: Actor) -> bool:
