@@ -14,8 +14,8 @@ from benchmarks.load import Response
 from dev.factories.billing import create_card_payment
 from dev.factories.catalog import create_class, create_program
 from dev.factories.registrations import create_registration
-from fieldhouse.registrations.lifecycle import set_status
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.lifecycle import set_state
+from fieldhouse.registrations.states import RegistrationState
 
 
 def build_response(status, body):
@@ -79,7 +79,7 @@ async def test_lost_registration_is_reported(rush_client, report_violations):
 
 
 async def test_unrequested_cancellation_is_reported(registration, report_violations):
-    set_status(registration, RegistrationStatus.CANCELLED)
+    set_state(registration, RegistrationState.CANCELLED)
 
     assert f"record {registration.id} is missing" in await report_violations()
 
@@ -87,7 +87,7 @@ async def test_unrequested_cancellation_is_reported(registration, report_violati
 async def test_requested_cancellation_is_no_lost_write(
     registration, rush_client, report_violations
 ):
-    set_status(registration, RegistrationStatus.CANCELLED)
+    set_state(registration, RegistrationState.CANCELLED)
     path = f"/registrations/{registration.id}/cancel"
     rush_client.acknowledgements.append((path, build_response(200, {})))
 

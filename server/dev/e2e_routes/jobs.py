@@ -14,6 +14,7 @@ from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import RegistrationState
 
 router = APIRouter()
 
@@ -22,7 +23,9 @@ router = APIRouter()
 async def expire_holds(household_id: UUID, session: DatabaseSession) -> None:
     await session.execute(
         update(Registration)
-        .where(Registration.household_id == household_id, Registration.hold_expires_at.is_not(None))
+        .where(
+            Registration.household_id == household_id, Registration.state == RegistrationState.HELD
+        )
         .values(hold_expires_at=get_current_time())
     )
     await session.commit()

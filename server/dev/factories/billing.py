@@ -11,7 +11,7 @@ from fieldhouse.billing.card_payments import create_payment_intent, record_charg
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.gateway_calls import request_charge
 from fieldhouse.billing.invoices import LineItem, create_invoice
-from fieldhouse.billing.models import Card, Invoice, Payment
+from fieldhouse.billing.models import Card, CardState, Invoice, Payment
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Household, Person
 
@@ -23,6 +23,7 @@ async def create_card(
     tokenized_card = tokenize_number(number)
     defaults = {
         "user_id": user.id,
+        "state": CardState.SAVED,
         "provider_token": tokenized_card.token,
         "brand": tokenized_card.brand,
         "last4": number[-4:],

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.factories.billing import create_card_payment
 from dev.factories.forms import complete_requirements
 from dev.factories.records import insert_record
+from fieldhouse.auth.actor import Actor
 from fieldhouse.auth.models import User
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.models import Card
@@ -14,8 +15,9 @@ from fieldhouse.catalog.models import Offering
 from fieldhouse.checkout.confirmation import invoice_registration
 from fieldhouse.checkout.registering import register_for_member, register_participants
 from fieldhouse.households.models import Person
-from fieldhouse.registrations.lifecycle import RegistrationRequest, set_status
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.lifecycle import RegistrationRequest, set_state
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.tickets.models import Ticket
 
 
@@ -26,12 +28,10 @@ async def create_hold(
     request = RegistrationRequest(
         offering_id=offering.id,
         household_id=persons[0].household_id,
-        user_id=user.id,
+        actor=Actor.from_user(user),
         quantities={person.id: 1 for person in persons},
     )
-    [registration] = await register_participants(
-        session, request, requester_person_id=user.person_id
-    )
+    [registration] = await register_participants(session, request)
     await complete_requirements(session, registration, user)
     return registration
 
@@ -47,7 +47,7 @@ async def create_paid_registration(
     user = await session.get_one(User, card.user_id)
     registration = await create_hold(session, offering, user, persons)
     invoice = await invoice_registration(session, registration, user_id=user.id, is_draft=True)
-    set_status(registration, RegistrationStatus.CONFIRMED)
+    set_state(registration, RegistrationState.CONFIRMED)
     await create_card_payment(session, gateway, invoice, card)
     return registration
 

@@ -6,12 +6,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.factories.households import create_household, create_person
 from dev.factories.records import insert_record
+from fieldhouse.auth.actor import ActorKind
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.allocation import HOLD_DURATION
-from fieldhouse.registrations.lifecycle import INACTIVE_STATUSES
-from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
+from fieldhouse.registrations.models import Participant, Registration
+from fieldhouse.registrations.states import INACTIVE_STATES, RegistrationState, RegistrationStatus
+
+# The statuses that two states share. Pass `state` to create a charging hold or an offer.
+_DEFAULT_STATE_BY_STATUS = {
+    RegistrationStatus.PENDING_PAYMENT: RegistrationState.HELD,
+    RegistrationStatus.WAITLISTED: RegistrationState.WAITING,
+}
 
 
 async def create_registration(
@@ -25,20 +32,22 @@ async def create_registration(
     """Register `persons`, or the head of a new household, without applying any rule."""
     if not persons:
         persons = [await create_person(session, await create_household(session, offering.branch))]
-    is_active = status not in INACTIVE_STATUSES
+    state = _DEFAULT_STATE_BY_STATUS.get(status) or RegistrationState(status)
+    is_active = state not in INACTIVE_STATES
     defaults: dict[str, Any] = {
         "offering": offering,
         "household_id": persons[0].household_id,
-        "status": status,
+        "created_by": ActorKind.USER if "created_by_user_id" in overrides else ActorKind.FRONT_DESK,
+        "state": state,
         "spot_count": len(persons),
         "participants": [
             Participant(person=person, offering_id=offering.id, quantity=1, is_active=is_active)
             for person in persons
         ],
     }
-    if status == RegistrationStatus.PENDING_PAYMENT:
+    if state is RegistrationState.HELD:
         defaults["hold_expires_at"] = get_current_time() + HOLD_DURATION
-    if status == RegistrationStatus.WAITLISTED:
+    if state is RegistrationState.WAITING:
         defaults["waitlist_sequence"] = await session.scalar(
             select(func.count() + 1).where(Registration.offering_id == offering.id)
         )

@@ -11,7 +11,7 @@ from dev.sample_data.spaces import get_space
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_current_time, get_local_date
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 
 DAY_OFFSETS = range(-3, 21)
 BOOKED_DAY_COUNT = 5

@@ -21,8 +21,8 @@ from dev.sample_data.spaces import get_space
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.eligibility import find_age_violation
 from fieldhouse.catalog.models import Form, Offering
-from fieldhouse.registrations.models import RegistrationStatus
 from fieldhouse.registrations.reconciliation import reconcile_offering
+from fieldhouse.registrations.states import RegistrationStatus
 
 CANCELLATION_NOTICE = timedelta(days=7)
 DAYS_UNTIL_CAMP_OPENS = 9

@@ -9,10 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.models import AttendanceRecord
 from fieldhouse.households.models import Person
-from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
+from fieldhouse.registrations.models import Participant, Registration
+from fieldhouse.registrations.states import RegistrationState
 
 # is_active follows from the status; stating it lets PostgreSQL use the partial index.
-IS_ON_ROSTER = and_(Participant.is_active, Registration.status == RegistrationStatus.CONFIRMED)
+IS_ON_ROSTER = and_(Participant.is_active, Registration.state == RegistrationState.CONFIRMED)
 
 
 @dataclass(frozen=True)

@@ -12,7 +12,7 @@ from fieldhouse.auth.users import lock_user
 from fieldhouse.billing.card_expiry import is_card_expired
 from fieldhouse.billing.gateway import CardDetails, CardRejectedError, PaymentGateway
 from fieldhouse.billing.gateway_calls import call_gateway
-from fieldhouse.billing.models import Card
+from fieldhouse.billing.models import Card, CardState
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
 from fieldhouse.core.i18n import _
@@ -26,7 +26,7 @@ CARD_ENTRY_THROTTLE = Throttle("card_entry", max_attempt_count=20)
 async def list_saved_cards(session: AsyncSession, *, user_id: UUID) -> list[Card]:
     result = await session.scalars(
         select(Card)
-        .where(Card.user_id == user_id, Card.usable_until.is_(None))
+        .where(Card.user_id == user_id, Card.state == CardState.SAVED)
         .order_by(Card.created_at.desc(), Card.id)
     )
     return list(result)
@@ -38,7 +38,7 @@ async def get_chargeable_card(session: AsyncSession, *, user_id: UUID, card_id: 
         select(Card).where(
             Card.id == card_id,
             Card.user_id == user_id,
-            or_(Card.usable_until.is_(None), Card.usable_until > get_current_time()),
+            or_(Card.state == CardState.SAVED, Card.usable_until > get_current_time()),
         )
     )
     if card is None:
@@ -76,6 +76,7 @@ async def add_card(
         last4=details.number[-4:],
         exp_month=details.exp_month,
         exp_year=details.exp_year,
+        state=CardState.SINGLE_USE,
         usable_until=get_current_time() + SINGLE_USE_CARD_LIFETIME,
     )
     session.add(card)
@@ -102,6 +103,7 @@ async def _save_card(session: AsyncSession, *, user_id: UUID, card: Card) -> Car
             "too_many_cards",
             _("You can save up to {limit} cards. Remove one first.", limit=MAX_SAVED_CARDS),
         )
+    card.state = CardState.SAVED
     card.usable_until = None
     return card
 
@@ -110,8 +112,8 @@ async def remove_card(session: AsyncSession, *, user_id: UUID, card_id: UUID) ->
     """Make a saved card unusable at once; `purge_cards` deletes its token afterwards."""
     removed_id = await session.scalar(
         update(Card)
-        .where(Card.id == card_id, Card.user_id == user_id, Card.usable_until.is_(None))
-        .values(usable_until=get_current_time())
+        .where(Card.id == card_id, Card.user_id == user_id, Card.state == CardState.SAVED)
+        .values(state=CardState.REMOVED)
         .returning(Card.id)
     )
     if removed_id is None:
@@ -122,7 +124,7 @@ async def remove_user_cards(session: AsyncSession, *, user_ids: Collection[UUID]
     await session.execute(
         update(Card)
         .where(Card.user_id.in_(user_ids))
-        .values(user_id=None, usable_until=get_current_time())
+        .values(user_id=None, state=CardState.REMOVED, usable_until=None)
     )
 
 

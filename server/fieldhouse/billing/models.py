@@ -11,7 +11,6 @@ from sqlalchemy import (
     Identity,
     Index,
     UniqueConstraint,
-    text,
 )
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -50,6 +49,14 @@ class RefundStatus(StrEnum):
     # At the front desk.
     DUE = "due"
     PAID_OUT = "paid_out"
+
+
+class CardState(StrEnum):
+    # Unlisted, and chargeable until usable_until. Every card starts in this state.
+    SINGLE_USE = "single_use"
+    SAVED = "saved"
+    # Not chargeable. purge_cards deletes its token and then the row.
+    REMOVED = "removed"
 
 
 class Invoice(Entity):
@@ -204,7 +211,9 @@ class Card(Entity):
 
     __tablename__ = "cards"
     __table_args__ = (
-        Index(None, "usable_until", postgresql_where=text("usable_until IS NOT NULL")),
+        CheckConstraint(
+            "(state = 'single_use') = (usable_until IS NOT NULL)", name="single_use_has_expiry"
+        ),
     )
 
     # SET NULL keeps the row until purge_cards has deleted its token at the gateway.
@@ -217,7 +226,7 @@ class Card(Entity):
     exp_month: Mapped[int]
     exp_year: Mapped[int]
     created_at: Mapped[dt.datetime] = mapped_column(default=get_current_time)
-    # Null for a saved card. A single-use or removed card cannot be charged from this time on.
+    state: Mapped[CardState] = mapped_column(index=True)
     usable_until: Mapped[dt.datetime | None]
 
     @property

@@ -4,7 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
 from typing import Protocol, TypeVar
 
-from sqlalchemy import Select, delete, select
+from sqlalchemy import Select, and_, delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
@@ -16,7 +16,7 @@ from fieldhouse.billing.gateway_calls import (
     request_refund,
     request_token_deletion,
 )
-from fieldhouse.billing.models import Card, Payment, PaymentStatus, Refund, RefundStatus
+from fieldhouse.billing.models import Card, CardState, Payment, PaymentStatus, Refund, RefundStatus
 from fieldhouse.billing.refunds import record_refund_result
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.sweep_failures import commit_or_skip_record
@@ -73,10 +73,11 @@ async def send_pending_refunds(session: AsyncSession, gateway: PaymentGateway) -
 
 async def purge_cards(session: AsyncSession, gateway: PaymentGateway) -> None:
     """Delete removed and lapsed single-use cards, first at the gateway and then here."""
+    has_lapsed = and_(Card.state == CardState.SINGLE_USE, Card.usable_until <= get_current_time())
     await _sweep_records(
         session,
         Card,
-        select(Card).where(Card.usable_until <= get_current_time()),
+        select(Card).where(or_(Card.state == CardState.REMOVED, has_lapsed)),
         request_result=lambda card: request_token_deletion(gateway, card=card),
         store_result=lambda card, _result: session.execute(delete(Card).filter_by(id=card.id)),
     )

@@ -10,7 +10,8 @@ from fieldhouse.catalog.models import Occurrence
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.i18n import _
 from fieldhouse.registrations.agenda import list_agenda
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import RegistrationStatus
 
 # A calendar deletes every event that leaves the feed, so recent meetings stay in it.
 HISTORY_DURATION = timedelta(days=60)

@@ -22,16 +22,16 @@ from fieldhouse.registrations.cancellation import (
     find_charge_in_flight_violation,
     find_member_cancellation_violation,
 )
-from fieldhouse.registrations.lifecycle import (
-    ENDED_STATUSES,
-    FINAL_STATUSES,
-    set_participants,
-    set_status,
-)
+from fieldhouse.registrations.lifecycle import set_participants, set_state
 from fieldhouse.registrations.locking import lock_registration
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.pricing import calculate_withdrawal_credit_cents
 from fieldhouse.registrations.reconciliation import reconcile_offering
+from fieldhouse.registrations.states import (
+    BOOKED_STATES,
+    ENDED_STATES,
+    RegistrationState,
+)
 from fieldhouse.tickets.issuing import synchronize_tickets
 from fieldhouse.tickets.validity import find_scanned_ticket_violation, list_valid_tickets
 
@@ -49,7 +49,7 @@ async def cancel_as_member(
     )
     withdrawn_person = await _find_withdrawn_person(session, registration, person_id)
     is_class = registration.offering.kind is OfferingKind.CLASS
-    if registration.status in FINAL_STATUSES and not is_class:
+    if registration.state in BOOKED_STATES and not is_class:
         await notifications.notify_cancelled_by_member(session, registration, withdrawn_person)
     return await _release_spots(session, registration, withdrawn_person, should_refund=True)
 
@@ -67,7 +67,7 @@ async def cancel_for_member(
         return []
     raise_violation(find_charge_in_flight_violation(registration))
     withdrawn_person = await _find_withdrawn_person(session, registration, person_id)
-    if registration.status is not RegistrationStatus.DRAFT:
+    if registration.state is not RegistrationState.DRAFT:
         await notifications.notify_cancelled_at_desk(session, registration, withdrawn_person)
     # The back office runs in English, but the household reads a withdrawal's invoice line.
     with use_language(await _get_head_language(session, registration.household_id)):
@@ -87,7 +87,7 @@ async def _get_head_language(session: AsyncSession, household_id: UUID) -> Langu
 
 def _is_already_cancelled(registration: Registration, person_id: UUID | None) -> bool:
     is_withdrawn = person_id is not None and person_id not in registration.person_ids
-    return is_withdrawn or registration.status in ENDED_STATUSES
+    return is_withdrawn or registration.state in ENDED_STATES
 
 
 async def _find_withdrawn_person(
@@ -115,7 +115,7 @@ async def _release_spots(
 async def _cancel_registration(
     session: AsyncSession, registration: Registration, invoice_id: UUID | None
 ) -> list[Refund]:
-    set_status(registration, RegistrationStatus.CANCELLED)
+    set_state(registration, RegistrationState.CANCELLED)
     if registration.offering.kind is OfferingKind.RENTAL:
         await cancel_remaining_occurrences(session, registration.offering_id)
     else:

@@ -12,16 +12,17 @@ from fieldhouse.billing.models import Payment
 from fieldhouse.billing.sweeps import resolve_pending_payments
 from fieldhouse.catalog.models import Offering
 from fieldhouse.checkout.offering_queue import begin_offering_transaction
-from fieldhouse.registrations.lifecycle import restore_hold, set_status
+from fieldhouse.registrations.lifecycle import set_state
 from fieldhouse.registrations.locking import lock_offering
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.notifications import get_notification_target, notify_confirmed
 from fieldhouse.registrations.queries import WITH_PARTICIPANTS
 from fieldhouse.registrations.reconciliation import reconcile_offering
+from fieldhouse.registrations.states import RegistrationState
 
 _IS_SUSPENDED = and_(
     Registration.invoice_id.in_(bindparam("invoice_ids")),
-    Registration.suspended_hold_expires_at.is_not(None),
+    Registration.state == RegistrationState.CHARGING,
 )
 _LOCK_SUSPENDED_REGISTRATION = (
     select(Registration)
@@ -54,7 +55,7 @@ async def _record_success(
     registration = await _lock_suspended_registration(session, payment)
     await record_charge_result(session, payment=payment, result=result)
     if registration is not None:
-        set_status(registration, RegistrationStatus.CONFIRMED)
+        set_state(registration, RegistrationState.CONFIRMED)
         await notify_confirmed(session, registration)
 
 
@@ -70,7 +71,8 @@ async def _record_failure(session: AsyncSession, payment: Payment, result: Faile
         target = None
         if registration := await _lock_suspended_registration(session, payment):
             target = get_notification_target(registration)
-            restore_hold(registration)
+            set_state(registration, RegistrationState.HELD)
+            registration.agreed_price_cents = None
             # The restored hold can already be past its expiry.
             await reconcile_offering(session, offering)
         await record_charge_result(session, payment=payment, result=result, failure_target=target)

@@ -6,10 +6,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.billing.invoices import LineItem, create_invoice
 from fieldhouse.billing.models import Invoice
-from fieldhouse.registrations.lifecycle import set_status
-from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
+from fieldhouse.registrations.lifecycle import set_state
+from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.notifications import notify_confirmed
 from fieldhouse.registrations.pricing import calculate_line_cents, calculate_total_cents
+from fieldhouse.registrations.states import RegistrationState
 
 
 async def invoice_registration(
@@ -46,7 +47,7 @@ async def confirm_without_payment(
     total_cents = calculate_total_cents(registration)
     if total_cents > 0:
         await invoice_registration(session, registration, user_id=user_id, is_draft=False)
-    set_status(registration, RegistrationStatus.CONFIRMED)
+    set_state(registration, RegistrationState.CONFIRMED)
     await notify_confirmed(session, registration, balance_cents=total_cents)
 
 

@@ -11,11 +11,12 @@ from fieldhouse.catalog.scheduling import cancel_remaining_occurrences
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _
-from fieldhouse.registrations.lifecycle import ENDED_STATUSES, set_status
+from fieldhouse.registrations.lifecycle import set_state
 from fieldhouse.registrations.locking import list_offering_registrations, lock_offering
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.notifications import notify_offering_cancelled
 from fieldhouse.registrations.reconciliation import reconcile_offering
+from fieldhouse.registrations.states import ENDED_STATES, RegistrationState
 
 
 async def change_capacity(session: AsyncSession, *, offering_id: UUID, capacity: int) -> None:
@@ -46,12 +47,12 @@ async def cancel_offering(
     await cancel_remaining_occurrences(session, offering_id)
 
     registrations = await list_offering_registrations(
-        session, offering, Registration.status.not_in(ENDED_STATUSES)
+        session, offering, Registration.state.not_in(ENDED_STATES)
     )
     for registration in registrations:
-        if registration.status is not RegistrationStatus.DRAFT:
+        if registration.state is not RegistrationState.DRAFT:
             await notify_offering_cancelled(session, registration, reason)
-        set_status(registration, RegistrationStatus.CANCELLED)
+        set_state(registration, RegistrationState.CANCELLED)
     # Write the registrations before locking their invoices, the order of record_checkout_result.
     await session.flush()
 

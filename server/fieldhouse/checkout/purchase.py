@@ -21,13 +21,18 @@ from fieldhouse.checkout.offering_queue import begin_offering_transaction
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.households.queries import lock_persons
-from fieldhouse.registrations.lifecycle import attach_persons, get_effective_status, suspend_hold
+from fieldhouse.registrations.lifecycle import (
+    attach_persons,
+    get_effective_state,
+    set_state,
+)
 from fieldhouse.registrations.locking import lock_registration
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.participation import raise_person_violation
 from fieldhouse.registrations.pricing import calculate_total_cents, ensure_expected_total
 from fieldhouse.registrations.requirements import Requirements, load_requirements
 from fieldhouse.registrations.resumption import find_resumption_violation
+from fieldhouse.registrations.states import RegistrationState
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -66,7 +71,7 @@ async def purchase_registration(
     async with begin_offering_transaction(session, registration.offering_id):
         registration = await lock_registration(session, registration.id)
         charge = await _find_earlier_charge(session, registration, request)
-        if charge is None and registration.status is not RegistrationStatus.CONFIRMED:
+        if charge is None and registration.state is not RegistrationState.CONFIRMED:
             await _ensure_purchasable(session, registration, requirements)
             total_cents = calculate_total_cents(registration)
             currency = registration.offering.branch.currency
@@ -103,7 +108,7 @@ async def _ensure_purchasable(
     attach_persons(registration, persons)
     raise_violation(
         find_resumption_violation(registration)
-        or _check_hold(registration)
+        or _find_hold_violation(registration)
         or requirements.find_forms_violation(registration.person_ids)
         or requirements.find_health_violation(registration.person_ids)
     )
@@ -111,8 +116,8 @@ async def _ensure_purchasable(
         raise_person_violation(person, find_eligibility_violation(registration.offering, person))
 
 
-def _check_hold(registration: Registration) -> RuleViolation | None:
-    if get_effective_status(registration) is RegistrationStatus.PENDING_PAYMENT:
+def _find_hold_violation(registration: Registration) -> RuleViolation | None:
+    if get_effective_state(registration) is RegistrationState.HELD:
         return None
     return RuleViolation(
         "hold_expired", _("Your spots aren't on hold right now. Continue to hold them again.")
@@ -128,7 +133,7 @@ async def _create_charge(
     invoice = await invoice_registration(
         session, registration, user_id=request.user_id, is_draft=True
     )
-    suspend_hold(registration)
+    set_state(registration, RegistrationState.CHARGING)
     payment = await create_payment_intent(
         session,
         invoices=[invoice],

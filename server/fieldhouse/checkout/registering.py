@@ -5,22 +5,24 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.actor import FRONT_DESK_ACTOR
 from fieldhouse.catalog.models import OfferingKind
 from fieldhouse.checkout.confirmation import confirm_without_payment
 from fieldhouse.registrations.allocation import allocate_spots
 from fieldhouse.registrations.lifecycle import RegistrationRequest
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.notifications import (
     notify_class_booked,
     notify_confirmed,
     notify_forms_unsigned,
 )
 from fieldhouse.registrations.requirements import load_requirements
+from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.tickets.issuing import synchronize_tickets
 
 
 async def register_participants(
-    session: AsyncSession, request: RegistrationRequest, *, requester_person_id: UUID | None
+    session: AsyncSession, request: RegistrationRequest
 ) -> list[Registration]:
     """Allocate spots, create an event's tickets and announce what is confirmed at once."""
     allocation = await allocate_spots(session, request)
@@ -28,11 +30,11 @@ async def register_participants(
         return allocation.registrations
     for registration in allocation.registrations:
         await synchronize_tickets(session, registration)
-        if registration.status is not RegistrationStatus.CONFIRMED:
+        if registration.state is not RegistrationState.CONFIRMED:
             continue
         if registration.offering.kind is not OfferingKind.CLASS:
             await notify_confirmed(session, registration)
-        elif requester_person_id not in registration.person_ids:
+        elif request.actor.person_id not in registration.person_ids:
             await notify_class_booked(session, registration)
     return allocation.registrations
 
@@ -53,13 +55,13 @@ async def register_for_member(
     request = RegistrationRequest(
         offering_id=offering_id,
         household_id=household_id,
-        user_id=None,
+        actor=FRONT_DESK_ACTOR,
         quantities=quantities,
         join_waitlist=join_waitlist,
     )
-    registrations = await register_participants(session, request, requester_person_id=None)
+    registrations = await register_participants(session, request)
     for registration in registrations:
-        if registration.status is RegistrationStatus.PENDING_PAYMENT:
+        if registration.state is RegistrationState.HELD:
             await confirm_without_payment(session, registration, user_id=None)
             requirements = await load_requirements(session, registration)
             if requirements.find_forms_violation(registration.person_ids):

@@ -11,7 +11,7 @@ from fieldhouse.billing.card_payments import create_payment_intent, record_charg
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.gateway_calls import request_charge
 from fieldhouse.billing.invoices import issue_invoice, lock_invoice
-from fieldhouse.billing.models import Card, Invoice, PaymentStatus
+from fieldhouse.billing.models import Card, CardState, Invoice, PaymentStatus
 from fieldhouse.catalog.models import Offering
 from fieldhouse.catalog.scheduling import cancel_remaining_occurrences
 from fieldhouse.core.clock import get_current_time
@@ -19,9 +19,10 @@ from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundErr
 from fieldhouse.core.formatting import format_currency
 from fieldhouse.core.i18n import _
 from fieldhouse.core.sweep_failures import skip_failed_record
-from fieldhouse.registrations.lifecycle import set_status
+from fieldhouse.registrations.lifecycle import set_state
 from fieldhouse.registrations.locking import lock_registration
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.rentals.models import Rental
 from fieldhouse.rentals.notifications import notify_rental_approved, notify_rental_declined
 
@@ -53,12 +54,12 @@ async def approve_rental(
     It commits before it calls the gateway; the caller commits afterwards.
     """
     registration, rental = await _lock_rental(session, registration_id)
-    if registration.status is RegistrationStatus.APPROVED:
+    if registration.state is RegistrationState.APPROVED:
         return ApprovalOutcome.ALREADY_APPROVED
     _ensure_requested(registration)
     if registration.offering.starts_at <= get_current_time():
         raise ConflictError("request_expired", _("This request's start time has passed."))
-    set_status(registration, RegistrationStatus.APPROVED)
+    set_state(registration, RegistrationState.APPROVED)
     return await _collect_approval_payment(session, gateway, registration, rental)
 
 
@@ -67,7 +68,7 @@ async def decline_rental(session: AsyncSession, *, registration_id: UUID, reason
     if not reason.strip():
         raise InvalidInputError({"reason": _("This is required.")})
     registration, rental = await _lock_rental(session, registration_id)
-    if registration.status is RegistrationStatus.DECLINED:
+    if registration.state is RegistrationState.DECLINED:
         return
     _ensure_requested(registration)
     rental.decline_reason = reason.strip()
@@ -80,7 +81,7 @@ async def decline_unanswered_rentals(session: AsyncSession) -> None:
         select(Registration.id)
         .join(Registration.offering)
         .where(
-            Registration.status == RegistrationStatus.REQUESTED,
+            Registration.state == RegistrationState.REQUESTED,
             Offering.starts_at <= get_current_time(),
         )
         # Offerings are locked in id order.
@@ -90,7 +91,7 @@ async def decline_unanswered_rentals(session: AsyncSession) -> None:
         with skip_failed_record(Registration, registration_id):
             async with session.begin_nested():
                 registration, rental = await _lock_rental(session, registration_id)
-                if registration.status is RegistrationStatus.REQUESTED:
+                if registration.state is RegistrationState.REQUESTED:
                     await _decline_request(session, registration, rental)
 
 
@@ -103,7 +104,7 @@ async def _lock_rental(session: AsyncSession, registration_id: UUID) -> tuple[Re
 
 
 def _ensure_requested(registration: Registration) -> None:
-    if registration.status is not RegistrationStatus.REQUESTED:
+    if registration.state is not RegistrationState.REQUESTED:
         raise ConflictError(
             "request_closed", _("This request has already been answered or withdrawn.")
         )
@@ -113,7 +114,7 @@ async def _decline_request(
     session: AsyncSession, registration: Registration, rental: Rental
 ) -> None:
     # The invoice stays a draft, which the member never sees.
-    set_status(registration, RegistrationStatus.DECLINED)
+    set_state(registration, RegistrationState.DECLINED)
     await cancel_remaining_occurrences(session, registration.offering_id)
     await notify_rental_declined(session, registration, rental)
 
@@ -166,5 +167,5 @@ async def _issue_rental_invoice(
 
 async def _find_chargeable_card(session: AsyncSession, rental: Rental) -> Card | None:
     """Return None when the card was removed or has expired since the request."""
-    card = await session.scalar(select(Card).filter_by(id=rental.card_id, usable_until=None))
+    card = await session.scalar(select(Card).filter_by(id=rental.card_id, state=CardState.SAVED))
     return card if card is not None and not card.is_expired else None

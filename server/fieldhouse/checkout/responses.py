@@ -16,9 +16,8 @@ from fieldhouse.checkout.schemas import (
 )
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.health.records import get_health_records
-from fieldhouse.registrations.cancellation import find_charge_in_flight_violation
-from fieldhouse.registrations.lifecycle import ENDED_STATUSES, get_effective_status
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.lifecycle import get_effective_state
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.pricing import (
     calculate_line_cents,
     calculate_total_cents,
@@ -30,7 +29,7 @@ from fieldhouse.registrations.queries import (
 )
 from fieldhouse.registrations.requirements import RequiredForms, Requirements, load_requirements
 from fieldhouse.registrations.responses import build_participant, build_registration_responses
-from fieldhouse.registrations.resumption import has_open_offer
+from fieldhouse.registrations.states import ENDED_STATES, RegistrationState
 
 
 async def load_checkout_state(
@@ -106,19 +105,20 @@ def _build_signature(
 
 
 def _get_step(registration: Registration, requirements: Requirements) -> CheckoutStep:
-    status = get_effective_status(registration)
-    if status is RegistrationStatus.DRAFT or has_open_offer(registration):
-        return CheckoutStep.PARTICIPANTS
-    if status is RegistrationStatus.PENDING_PAYMENT:
-        return _get_hold_step(registration, requirements)
-    if status is RegistrationStatus.WAITLISTED:
-        return CheckoutStep.WAITLISTED
-    return CheckoutStep.ENDED if status in ENDED_STATUSES else CheckoutStep.CONFIRMED
+    match get_effective_state(registration):
+        case RegistrationState.DRAFT | RegistrationState.OFFERED:
+            return CheckoutStep.PARTICIPANTS
+        case RegistrationState.HELD:
+            return _get_hold_step(registration, requirements)
+        case RegistrationState.CHARGING:
+            return CheckoutStep.PROCESSING
+        case RegistrationState.WAITING:
+            return CheckoutStep.WAITLISTED
+        case state:
+            return CheckoutStep.ENDED if state in ENDED_STATES else CheckoutStep.CONFIRMED
 
 
 def _get_hold_step(registration: Registration, requirements: Requirements) -> CheckoutStep:
-    if find_charge_in_flight_violation(registration):
-        return CheckoutStep.PROCESSING
     if requirements.find_forms_violation(registration.person_ids):
         return CheckoutStep.FORMS
     if requirements.find_health_violation(registration.person_ids):

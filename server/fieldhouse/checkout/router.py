@@ -48,15 +48,13 @@ async def create_registrations(
     request = RegistrationRequest(
         offering_id=body.ref_id,
         household_id=principal.household_id,
-        user_id=principal.user_id,
+        actor=principal.actor,
         quantities=body.quantities,
         join_waitlist=body.join_waitlist,
         idempotency_key=idempotency_key,
     )
     async with begin_offering_transaction(session, request.offering_id):
-        registrations = await register_participants(
-            session, request, requester_person_id=principal.person_id
-        )
+        registrations = await register_participants(session, request)
     return await load_registration_responses(
         session, principal, [registration.id for registration in registrations]
     )
@@ -72,13 +70,13 @@ async def update_participants(
     request = RegistrationRequest(
         offering_id=registration.offering_id,
         household_id=principal.household_id,
-        user_id=principal.user_id,
+        actor=principal.actor,
         quantities=body.quantities,
         join_waitlist=body.join_waitlist,
         registration_id=id,
     )
     async with begin_offering_transaction(session, request.offering_id):
-        await register_participants(session, request, requester_person_id=principal.person_id)
+        await register_participants(session, request)
     return await load_registration_response(session, principal, id)
 
 

@@ -11,7 +11,7 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.pagination import PagedStatement, PageQuery, RowPage
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.occupancy import (
     CURRENT_TIME,
     HAS_OPEN_OFFER,
@@ -23,11 +23,12 @@ from fieldhouse.registrations.queries import (
     WITH_PARTICIPANTS,
     get_visibility_parameters,
 )
+from fieldhouse.registrations.states import RegistrationState
 
-_SCHEDULED_STATUSES = (
-    RegistrationStatus.CONFIRMED,
-    RegistrationStatus.REQUESTED,
-    RegistrationStatus.APPROVED,
+_SCHEDULED_STATES = (
+    RegistrationState.CONFIRMED,
+    RegistrationState.REQUESTED,
+    RegistrationState.APPROVED,
 )
 
 _SELECT_AGENDA = (
@@ -45,7 +46,7 @@ _SELECT_AGENDA = (
         Occurrence.ends_at > bindparam("ends_after"),
         Occurrence.cancelled_at.is_(None),
         or_(
-            Registration.status.in_(_SCHEDULED_STATUSES),
+            Registration.state.in_(_SCHEDULED_STATES),
             HAS_OPEN_OFFER,
             # Nobody is promoted after the start.
             and_(IS_WAITING, Offering.starts_at > CURRENT_TIME),

@@ -5,6 +5,7 @@ from datetime import timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.actor import ActorKind
 from fieldhouse.catalog.eligibility import (
     find_front_desk_window_violation,
     find_registration_window_violation,
@@ -16,15 +17,14 @@ from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundErr
 from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.lifecycle import (
-    INACTIVE_STATUSES,
     RegistrationRequest,
     attach_persons,
     build_draft,
     set_participants,
-    set_status,
+    set_state,
 )
 from fieldhouse.registrations.locking import lock_offering
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.participation import (
     ensure_participation,
     list_household_registrations,
@@ -34,7 +34,8 @@ from fieldhouse.registrations.reconciliation import (
     reconcile_offering,
     requires_checkout,
 )
-from fieldhouse.registrations.resumption import find_resumed_registration
+from fieldhouse.registrations.resumption import find_resumed_registration, find_resumption_violation
+from fieldhouse.registrations.states import RegistrationState
 
 HOLD_DURATION = timedelta(minutes=15)
 
@@ -61,7 +62,7 @@ async def allocate_spots(session: AsyncSession, request: RegistrationRequest) ->
     if request.idempotency_key is not None and repeated:
         return Allocation(repeated, is_repeat=True)
 
-    if request.is_from_front_desk:
+    if request.actor.kind is ActorKind.FRONT_DESK:
         raise_violation(find_front_desk_window_violation(offering))
     else:
         raise_violation(find_registration_window_violation(offering))
@@ -74,7 +75,7 @@ async def allocate_spots(session: AsyncSession, request: RegistrationRequest) ->
 
     persons = _get_requested_persons(state, request)
     await ensure_participation(session, offering, persons, existing_registrations=existing)
-    if resumed is not None and resumed.status not in INACTIVE_STATUSES:
+    if resumed is not None and resumed.state is not RegistrationState.DRAFT:
         _continue_with_reserved_spots(state, resumed, request)
         registrations = [resumed]
     else:
@@ -111,6 +112,8 @@ def _continue_with_reserved_spots(
     state: OfferingState, registration: Registration, request: RegistrationRequest
 ) -> None:
     """Change the participants of a running hold, or turn an offer into a hold."""
+    # An offer can expire between find_resumed_registration and reconcile_offering.
+    raise_violation(find_resumption_violation(registration))
     if request.spot_count - registration.spot_count > max(state.free_spot_count, 0):
         raise ConflictError(
             "not_enough_spots",
@@ -118,7 +121,7 @@ def _continue_with_reserved_spots(
         )
     set_participants(registration, request.quantities)
     # A running hold keeps its expiry.
-    if registration.status is not RegistrationStatus.PENDING_PAYMENT:
+    if registration.state is RegistrationState.OFFERED:
         _hold_or_confirm(state.offering, registration)
 
 
@@ -146,7 +149,7 @@ def _prepare_drafts(
 
 def _take_spots_or_waitlist(state: OfferingState, registration: Registration) -> None:
     if registration.spot_count > state.free_spot_count:
-        set_status(registration, RegistrationStatus.WAITLISTED)
+        set_state(registration, RegistrationState.WAITING)
         state.last_waitlist_sequence += 1
         registration.waitlist_sequence = state.last_waitlist_sequence
         return
@@ -156,10 +159,10 @@ def _take_spots_or_waitlist(state: OfferingState, registration: Registration) ->
 
 def _hold_or_confirm(offering: Offering, registration: Registration) -> None:
     if requires_checkout(offering):
-        set_status(registration, RegistrationStatus.PENDING_PAYMENT)
+        set_state(registration, RegistrationState.HELD)
         registration.hold_expires_at = get_current_time() + HOLD_DURATION
     else:
-        set_status(registration, RegistrationStatus.CONFIRMED)
+        set_state(registration, RegistrationState.CONFIRMED)
 
 
 def _create_full_error(state: OfferingState) -> ConflictError:

@@ -6,8 +6,8 @@ from fieldhouse.catalog.eligibility import RuleViolation
 from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.i18n import _
-from fieldhouse.registrations.lifecycle import FINAL_STATUSES
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import BOOKED_STATES, RegistrationState
 
 CLASS_CANCEL_CUTOFF = timedelta(hours=2)
 
@@ -19,8 +19,7 @@ def get_cancel_deadline(offering: Offering) -> datetime:
 
 
 def find_charge_in_flight_violation(registration: Registration) -> RuleViolation | None:
-    is_held = registration.status is RegistrationStatus.PENDING_PAYMENT
-    if is_held and registration.hold_expires_at is None:
+    if registration.state is RegistrationState.CHARGING:
         return RuleViolation(
             "payment_pending", _("We're still confirming your payment. Please check back shortly.")
         )
@@ -30,8 +29,8 @@ def find_charge_in_flight_violation(registration: Registration) -> RuleViolation
 def find_cancel_deadline_violation(registration: Registration) -> RuleViolation | None:
     """A draft, a hold, a waitlist entry and a rental request have no deadline."""
     offering = registration.offering
-    is_final = registration.status in FINAL_STATUSES
-    if not is_final or get_current_time() <= get_cancel_deadline(offering):
+    is_booked = registration.state in BOOKED_STATES
+    if not is_booked or get_current_time() <= get_cancel_deadline(offering):
         return None
     if offering.kind is OfferingKind.CLASS:
         message = _("A class can be cancelled up to 2 hours before it starts.")

@@ -1,29 +1,35 @@
-"""Creation of a registration and changes to its status and participants."""
+"""Creation of a registration and changes to its state and participants."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy.orm.attributes import set_committed_value
 
+from fieldhouse.auth.actor import Actor
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Person
-from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
-
-FINAL_STATUSES = frozenset({RegistrationStatus.CONFIRMED, RegistrationStatus.APPROVED})
-ENDED_STATUSES = frozenset({RegistrationStatus.CANCELLED, RegistrationStatus.DECLINED})
-INACTIVE_STATUSES = ENDED_STATUSES | {RegistrationStatus.DRAFT}
+from fieldhouse.registrations.models import Participant, Registration
+from fieldhouse.registrations.states import (
+    HOLD_STATES,
+    INACTIVE_STATES,
+    STATUS_BY_STATE,
+    TRANSITIONS,
+    WAITLIST_STATES,
+    RegistrationState,
+    RegistrationStatus,
+)
 
 
 @dataclass(frozen=True, kw_only=True)
 class RegistrationRequest:
-    """The caller has checked that the user may register every person in `quantities`."""
+    """The caller has checked that `actor` may register every person in `quantities`."""
 
     offering_id: UUID
     household_id: UUID
-    # None for the front desk.
-    user_id: UUID | None
+    actor: Actor
     # The number of spots by person id, in order of priority.
     quantities: Mapping[UUID, int]
     # Whether to join the waitlist, rather than be refused, when too few spots are free.
@@ -31,10 +37,6 @@ class RegistrationRequest:
     idempotency_key: str | None = None
     # The draft, hold or waitlist offer to continue.
     registration_id: UUID | None = None
-
-    @property
-    def is_from_front_desk(self) -> bool:
-        return self.user_id is None
 
     @property
     def spot_count(self) -> int:
@@ -49,9 +51,10 @@ def build_draft(
         offering_id=offering.id,
         offering=offering,
         household_id=request.household_id,
-        created_by_user_id=request.user_id,
+        created_by=request.actor.kind,
+        created_by_user_id=request.actor.user_id,
         idempotency_key=request.idempotency_key,
-        status=RegistrationStatus.DRAFT,
+        state=RegistrationState.DRAFT,
         participants=[],
     )
     set_participants(registration, quantities)
@@ -67,7 +70,7 @@ def set_participants(registration: Registration, quantities: Mapping[UUID, int])
     ]
     for participant in registration.participants:
         participant.quantity = quantities[participant.person_id]
-        participant.is_active = registration.status not in INACTIVE_STATUSES
+        participant.is_active = registration.state not in INACTIVE_STATES
     registration.spot_count = sum(quantities.values())
 
 
@@ -77,35 +80,36 @@ def attach_persons(registration: Registration, persons: Mapping[UUID, Person]) -
         set_committed_value(participant, "person", persons[participant.person_id])
 
 
-def set_status(registration: Registration, status: RegistrationStatus) -> None:
-    """Set `status` and clear the fields of the previous one. Participants must be loaded."""
-    registration.status = status
-    registration.hold_expires_at = None
-    registration.suspended_hold_expires_at = None
-    registration.waitlist_sequence = None
-    registration.waitlist_offer_expires_at = None
+def set_state(registration: Registration, state: RegistrationState) -> None:
+    """Change to `state` and clear the fields that it does not use. Participants must be loaded."""
+    if state not in TRANSITIONS[registration.state]:
+        raise ValueError(
+            f"registration {registration.id} cannot change from {registration.state} to {state}"
+        )
+    registration.state = state
+    if state not in HOLD_STATES:
+        registration.hold_expires_at = None
+    if state not in WAITLIST_STATES:
+        registration.waitlist_sequence = None
+        registration.waitlist_offer_expires_at = None
     for participant in registration.participants:
-        participant.is_active = status not in INACTIVE_STATUSES
+        participant.is_active = state not in INACTIVE_STATES
 
 
-def suspend_hold(registration: Registration) -> None:
-    """Keep the spots, past the hold's expiry too, until the charge's result is recorded."""
-    registration.suspended_hold_expires_at = registration.hold_expires_at
-    registration.hold_expires_at = None
-
-
-def restore_hold(registration: Registration) -> None:
-    """Return a suspended hold to its state before checkout, with its original expiry."""
-    registration.hold_expires_at = registration.suspended_hold_expires_at
-    registration.suspended_hold_expires_at = None
-    registration.agreed_price_cents = None
+def get_effective_state(registration: Registration) -> RegistrationState:
+    """Return the state with expiry applied, which reconcile_offering may not have stored yet."""
+    match registration.state:
+        case RegistrationState.HELD if _has_passed(registration.hold_expires_at):
+            return RegistrationState.DRAFT
+        case RegistrationState.OFFERED if _has_passed(registration.waitlist_offer_expires_at):
+            return RegistrationState.CANCELLED
+        case _:
+            return registration.state
 
 
 def get_effective_status(registration: Registration) -> RegistrationStatus:
-    """Return the status with expiry applied, which can be ahead of the stored status."""
-    now = get_current_time()
-    if registration.hold_expires_at and registration.hold_expires_at <= now:
-        return RegistrationStatus.DRAFT
-    if registration.waitlist_offer_expires_at and registration.waitlist_offer_expires_at <= now:
-        return RegistrationStatus.CANCELLED
-    return registration.status
+    return STATUS_BY_STATE[get_effective_state(registration)]
+
+
+def _has_passed(expires_at: datetime | None) -> bool:
+    return expires_at is not None and expires_at <= get_current_time()

@@ -1,37 +1,45 @@
 from datetime import datetime
-from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index, text
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    ForeignKey,
+    Identity,
+    Index,
+    case,
+    text,
+    type_coerce,
+)
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from fieldhouse.auth.actor import ActorKind
 from fieldhouse.auth.models import User
 from fieldhouse.billing.models import Invoice
 from fieldhouse.catalog.models import FormVersion, Offering
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.core.database import Base, Entity
+from fieldhouse.core.database import Base, Entity, create_enum_type
 from fieldhouse.households.models import Household, Person
-
-
-class RegistrationStatus(StrEnum):
-    DRAFT = "draft"
-    PENDING_PAYMENT = "pending_payment"
-    CONFIRMED = "confirmed"
-    WAITLISTED = "waitlisted"
-    REQUESTED = "requested"
-    APPROVED = "approved"
-    DECLINED = "declined"
-    CANCELLED = "cancelled"
+from fieldhouse.registrations.states import STATUS_BY_STATE, RegistrationState, RegistrationStatus
 
 
 class Registration(Entity):
-    """Take and free spots only under the offering's lock. Change the status with set_status."""
+    """Take and free spots only under the offering's lock. Change the state with set_state."""
 
     __tablename__ = "registrations"
     __table_args__ = (
         CheckConstraint("spot_count > 0", name="positive_spot_count"),
-        Index(None, "offering_id", "status", "waitlist_sequence"),
+        CheckConstraint(
+            "(state IN ('held', 'charging')) = (hold_expires_at IS NOT NULL)",
+            name="hold_has_expiry",
+        ),
+        CheckConstraint(
+            "state <> 'offered' OR waitlist_offer_expires_at IS NOT NULL", name="offer_has_expiry"
+        ),
+        Index(None, "offering_id", "state", "waitlist_sequence"),
         Index(None, "hold_expires_at", postgresql_where=text("hold_expires_at IS NOT NULL")),
         Index(
             "ix_registrations_waitlisted",
@@ -42,16 +50,14 @@ class Registration(Entity):
 
     offering_id: Mapped[UUID] = mapped_column(ForeignKey("offerings.id"))
     household_id: Mapped[UUID] = mapped_column(ForeignKey("households.id"), index=True)
-    # Null for a registration made at the front desk.
+    created_by: Mapped[ActorKind]
+    # Set when created_by is USER.
     created_by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     idempotency_key: Mapped[str | None]
-    status: Mapped[RegistrationStatus]
+    state: Mapped[RegistrationState]
     # The sum of the participants' quantities.
     spot_count: Mapped[int]
-    # Null on a pending_payment registration means that a charge is in flight and suspends expiry.
     hold_expires_at: Mapped[datetime | None]
-    # The expiry that a declined charge restores. Set only while a charge is in flight.
-    suspended_hold_expires_at: Mapped[datetime | None]
     # Orders the offering's waitlist; positions are derived from it.
     waitlist_sequence: Mapped[int | None]
     waitlist_offer_expires_at: Mapped[datetime | None]
@@ -68,6 +74,17 @@ class Registration(Entity):
     participants: Mapped[list["Participant"]] = relationship(
         cascade="all, delete-orphan", lazy="raise"
     )
+
+    @hybrid_property
+    def status(self) -> RegistrationStatus:
+        """The API's status for `state`. No index covers it, so filter large tables by `state`."""
+        return STATUS_BY_STATE[self.state]
+
+    @status.inplace.expression
+    @classmethod
+    def _build_status_expression(cls) -> ColumnElement[Any]:
+        status = case(STATUS_BY_STATE, value=cls.state)
+        return type_coerce(status, create_enum_type(RegistrationStatus))
 
     @property
     def person_ids(self) -> set[UUID]:

@@ -5,27 +5,26 @@ from sqlalchemy.orm import aliased
 
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import RegistrationState
 
 # Bound at each execution, so the expressions below are built once.
 CURRENT_TIME = bindparam("current_time", callable_=get_current_time, type_=DateTime(timezone=True))
 
+_IS_HELD = Registration.state == RegistrationState.HELD
+_IS_OFFERED = Registration.state == RegistrationState.OFFERED
+
 IS_CONFIRMED_OR_HELD = or_(
-    Registration.status == RegistrationStatus.CONFIRMED,
-    and_(
-        Registration.status == RegistrationStatus.PENDING_PAYMENT,
-        or_(Registration.hold_expires_at.is_(None), Registration.hold_expires_at > CURRENT_TIME),
-    ),
+    Registration.state == RegistrationState.CONFIRMED,
+    Registration.state == RegistrationState.CHARGING,
+    and_(_IS_HELD, Registration.hold_expires_at > CURRENT_TIME),
 )
-HAS_OPEN_OFFER = Registration.waitlist_offer_expires_at > CURRENT_TIME
-HAS_EXPIRED_OFFER = Registration.waitlist_offer_expires_at <= CURRENT_TIME
-HAS_EXPIRED_HOLD = Registration.hold_expires_at <= CURRENT_TIME
+HAS_OPEN_OFFER = and_(_IS_OFFERED, Registration.waitlist_offer_expires_at > CURRENT_TIME)
+HAS_EXPIRED_OFFER = and_(_IS_OFFERED, Registration.waitlist_offer_expires_at <= CURRENT_TIME)
+HAS_EXPIRED_HOLD = and_(_IS_HELD, Registration.hold_expires_at <= CURRENT_TIME)
 IS_EXPIRED = or_(HAS_EXPIRED_HOLD, HAS_EXPIRED_OFFER)
 TAKES_SPOTS = or_(IS_CONFIRMED_OR_HELD, HAS_OPEN_OFFER)
-IS_WAITING = and_(
-    Registration.status == RegistrationStatus.WAITLISTED,
-    Registration.waitlist_offer_expires_at.is_(None),
-)
+IS_WAITING = Registration.state == RegistrationState.WAITING
 
 # Aggregates over one offering's registrations.
 TAKEN_SPOT_SUM = func.coalesce(func.sum(Registration.spot_count).filter(TAKES_SPOTS), 0)
@@ -44,8 +43,7 @@ _waitlist_rank = (
     select(func.count())
     .where(
         _entry.offering_id == Registration.offering_id,
-        _entry.status == RegistrationStatus.WAITLISTED,
-        _entry.waitlist_offer_expires_at.is_(None),
+        _entry.state == RegistrationState.WAITING,
         _entry.waitlist_sequence <= Registration.waitlist_sequence,
     )
     .correlate(Registration)

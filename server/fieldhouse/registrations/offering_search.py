@@ -19,7 +19,6 @@ from fieldhouse.core.database import match_any_id
 from fieldhouse.core.pagination import PageQuery
 from fieldhouse.core.schemas import BoundedDate, SearchText
 from fieldhouse.households.models import MembershipType, Person
-from fieldhouse.registrations.lifecycle import ENDED_STATUSES
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.occupancy import (
     CURRENT_TIME,
@@ -32,6 +31,7 @@ from fieldhouse.registrations.queries import (
     WITH_PARTICIPANTS,
     get_visibility_parameters,
 )
+from fieldhouse.registrations.states import ENDED_STATES
 
 RegistrationRow = Row[Registration, int | None]
 PriceCents = Annotated[int, Field(ge=0, le=MAX_AMOUNT_CENTS)]
@@ -86,7 +86,7 @@ _SELECT_REGISTRATIONS = (
     .where(
         IS_VISIBLE,
         match_any_id(Registration.offering_id, "offering_ids"),
-        Registration.status.not_in(ENDED_STATUSES),
+        Registration.state.not_in(ENDED_STATES),
         HAS_EXPIRED_OFFER.is_not(True),
     )
     .order_by(Registration.created_at, Registration.id)

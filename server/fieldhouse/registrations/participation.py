@@ -14,9 +14,10 @@ from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.formatting import format_date_time
 from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Person
-from fieldhouse.registrations.lifecycle import INACTIVE_STATUSES, get_effective_status
-from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
+from fieldhouse.registrations.lifecycle import get_effective_state
+from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import IS_CONFIRMED_OR_HELD
+from fieldhouse.registrations.states import INACTIVE_STATES, WAITLIST_STATES
 
 ALREADY_WAITLISTED = RuleViolation("already_waitlisted", _("Already on the waitlist."))
 ALREADY_REGISTERED = RuleViolation("already_registered", _("Already signed up."))
@@ -69,7 +70,7 @@ _SELECT_HOUSEHOLD_REGISTRATIONS = SELECT_REGISTRATIONS.where(
 async def list_household_registrations(
     session: AsyncSession, *, offering_id: UUID, household_id: UUID
 ) -> list[Registration]:
-    """Return the household's registrations for one offering, in any status, with participants."""
+    """Return the household's registrations for one offering, in any state, with participants."""
     registrations = await session.scalars(
         _SELECT_HOUSEHOLD_REGISTRATIONS, {"offering_id": offering_id, "household_id": household_id}
     )
@@ -88,7 +89,7 @@ async def find_participation_violations(
     violations = {}
     for person in persons:
         violation = (
-            _check_not_registered(person, existing_registrations)
+            _find_duplicate_violation(person, existing_registrations)
             or find_eligibility_violation(offering, person)
             or overlaps.get(person.id)
         )
@@ -120,15 +121,13 @@ def raise_person_violation(person: Person, violation: RuleViolation | None) -> N
         )
 
 
-def _check_not_registered(
+def _find_duplicate_violation(
     person: Person, registrations: Sequence[Registration]
 ) -> RuleViolation | None:
-    statuses = {
-        get_effective_status(item) for item in registrations if person.id in item.person_ids
-    }
-    if RegistrationStatus.WAITLISTED in statuses:
+    states = {get_effective_state(item) for item in registrations if person.id in item.person_ids}
+    if states & WAITLIST_STATES:
         return ALREADY_WAITLISTED
-    if statuses - INACTIVE_STATUSES:
+    if states - INACTIVE_STATES:
         return ALREADY_REGISTERED
     return None
 

@@ -4,7 +4,8 @@ from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.formatting import format_currency
 from fieldhouse.core.i18n import _
-from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
+from fieldhouse.registrations.models import Participant, Registration
+from fieldhouse.registrations.states import RegistrationState
 
 
 def get_unit_price_cents(registration: Registration) -> int:
@@ -12,7 +13,7 @@ def get_unit_price_cents(registration: Registration) -> int:
     if registration.agreed_price_cents is not None:
         return registration.agreed_price_cents
     # Only a free offering is confirmed without an agreed price.
-    if registration.status is RegistrationStatus.CONFIRMED:
+    if registration.state is RegistrationState.CONFIRMED:
         return 0
     return registration.offering.price_cents
 

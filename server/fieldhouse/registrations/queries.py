@@ -14,8 +14,7 @@ from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import ForbiddenError, NotFoundError
 from fieldhouse.core.i18n import _
 from fieldhouse.core.pagination import PagedStatement, PageQuery, RowPage
-from fieldhouse.registrations.lifecycle import ENDED_STATUSES
-from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
+from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import (
     CURRENT_TIME,
     HAS_EXPIRED_HOLD,
@@ -23,6 +22,7 @@ from fieldhouse.registrations.occupancy import (
     IS_WAITING,
     WAITLIST_POSITION,
 )
+from fieldhouse.registrations.states import ENDED_STATES, RegistrationState
 
 NOT_MANAGED_MESSAGE = _("Only the head of your household can change this registration.")
 
@@ -72,15 +72,13 @@ _SELECT_LISTED_DETAILS = _SELECT_DETAILS.options(
     _with_offering.selectinload(Offering.occurrences).joinedload(Occurrence.space)
 )
 
-_HAS_NO_SPOT = or_(
-    Registration.status == RegistrationStatus.DRAFT, HAS_EXPIRED_HOLD.is_(True), IS_WAITING
-)
+_HAS_NO_SPOT = or_(Registration.state == RegistrationState.DRAFT, HAS_EXPIRED_HOLD, IS_WAITING)
 _IS_PAST = or_(
     # After the start, a draft cannot be resumed and nobody is promoted.
     and_(Offering.starts_at <= CURRENT_TIME, _HAS_NO_SPOT),
     Offering.ends_at <= CURRENT_TIME,
-    Registration.status.in_(ENDED_STATUSES),
-    HAS_EXPIRED_OFFER.is_(True),
+    Registration.state.in_(ENDED_STATES),
+    HAS_EXPIRED_OFFER,
 )
 _SORT_KEY = (Offering.starts_at, Registration.id)
 _STATEMENTS_BY_PERIOD = {

@@ -14,11 +14,12 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Person
 from fieldhouse.households.queries import lock_persons
 from fieldhouse.registrations import notifications
-from fieldhouse.registrations.lifecycle import get_effective_status, set_status
+from fieldhouse.registrations.lifecycle import get_effective_state, set_state
 from fieldhouse.registrations.locking import list_offering_registrations
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.occupancy import IS_EXPIRED, IS_WAITING, TAKEN_SPOT_SUM, WAITING_COUNT
 from fieldhouse.registrations.participation import find_participation_violations
+from fieldhouse.registrations.states import RegistrationState
 
 WAITLIST_OFFER_DURATION = timedelta(hours=24)
 
@@ -79,8 +80,8 @@ def requires_checkout(offering: Offering) -> bool:
 
 async def _expire_registrations(session: AsyncSession, offering: Offering) -> None:
     for registration in await list_offering_registrations(session, offering, IS_EXPIRED):
-        set_status(registration, get_effective_status(registration))
-        if registration.status is RegistrationStatus.DRAFT:
+        set_state(registration, get_effective_state(registration))
+        if registration.state is RegistrationState.DRAFT:
             await notifications.notify_hold_expired(session, registration)
         else:
             await notifications.notify_offer_expired(session, registration)
@@ -100,8 +101,9 @@ async def _promote_waitlist(
         persons = [state.locked_persons[item.person_id] for item in candidate.participants]
         if requires_checkout(offering):
             expires_at = min(get_current_time() + WAITLIST_OFFER_DURATION, offering.starts_at)
+            set_state(candidate, RegistrationState.OFFERED)
             candidate.waitlist_offer_expires_at = expires_at
             await notifications.notify_offer_made(session, candidate, persons, expires_at)
         else:
-            set_status(candidate, RegistrationStatus.CONFIRMED)
+            set_state(candidate, RegistrationState.CONFIRMED)
             await notifications.notify_promoted(session, candidate, persons)

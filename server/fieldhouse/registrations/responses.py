@@ -15,7 +15,7 @@ from fieldhouse.registrations.cancellation import (
     find_member_cancellation_violation,
     get_cancel_deadline,
 )
-from fieldhouse.registrations.lifecycle import ENDED_STATUSES, get_effective_status
+from fieldhouse.registrations.lifecycle import get_effective_state
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.pricing import (
     calculate_total_cents,
@@ -34,6 +34,7 @@ from fieldhouse.registrations.schemas.registrations import (
     RegistrationResponse,
     ScheduleItem,
 )
+from fieldhouse.registrations.states import ENDED_STATES, STATUS_BY_STATE, RegistrationState
 from fieldhouse.rentals.models import Rental
 from fieldhouse.rentals.queries import list_rentals
 from fieldhouse.rentals.responses import build_rental_details
@@ -83,9 +84,8 @@ def _build_registration_response(
     rental: Rental | None,
 ) -> RegistrationResponse:
     offering = registration.offering
-    status = get_effective_status(registration)
-    is_expired = status is not registration.status
-    has_ended = status in ENDED_STATUSES or offering.ends_at <= get_current_time()
+    state = get_effective_state(registration)
+    has_ended = state in ENDED_STATES or offering.ends_at <= get_current_time()
     cancel_disabled_reason = _get_cancel_disabled_reason(principal, registration, tickets)
     can_cancel = not has_ended and cancel_disabled_reason is None
     invoice = _get_issued_invoice(registration)
@@ -95,7 +95,7 @@ def _build_registration_response(
         household_id=registration.household_id,
         kind=offering.kind,
         ref_id=offering.id,
-        status=status,
+        status=STATUS_BY_STATE[state],
         title=offering.title,
         category=offering.category,
         branch=offering.branch,
@@ -112,8 +112,10 @@ def _build_registration_response(
         paid_cents=invoice.paid_cents if invoice else 0,
         balance_cents=invoice.balance_cents if invoice else 0,
         waitlist_position=waitlist_position,
-        waitlist_offer_expires_at=None if is_expired else registration.waitlist_offer_expires_at,
-        hold_expires_at=None if is_expired else registration.hold_expires_at,
+        waitlist_offer_expires_at=(
+            registration.waitlist_offer_expires_at if state is RegistrationState.OFFERED else None
+        ),
+        hold_expires_at=registration.hold_expires_at if state is RegistrationState.HELD else None,
         cancel_deadline=get_cancel_deadline(offering),
         can_cancel=can_cancel,
         cancel_disabled_reason=None if has_ended else cancel_disabled_reason,

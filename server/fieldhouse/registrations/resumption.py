@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from fieldhouse.auth.actor import ActorKind
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.eligibility import (
     RuleViolation,
@@ -11,24 +12,23 @@ from fieldhouse.catalog.eligibility import (
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.core.i18n import _
 from fieldhouse.registrations.cancellation import find_charge_in_flight_violation
-from fieldhouse.registrations.lifecycle import (
-    ENDED_STATUSES,
-    RegistrationRequest,
-    get_effective_status,
-)
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.lifecycle import RegistrationRequest, get_effective_state
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.participation import ALREADY_REGISTERED, ALREADY_WAITLISTED
 from fieldhouse.registrations.queries import can_manage_registration
+from fieldhouse.registrations.states import ENDED_STATES, RegistrationState
 
 
 def has_open_offer(registration: Registration) -> bool:
-    is_waitlisted = get_effective_status(registration) is RegistrationStatus.WAITLISTED
-    return is_waitlisted and registration.waitlist_offer_expires_at is not None
+    return get_effective_state(registration) is RegistrationState.OFFERED
 
 
 def is_unfinished(registration: Registration) -> bool:
-    is_draft = registration.status is RegistrationStatus.DRAFT
-    return is_draft or registration.hold_expires_at is not None or has_open_offer(registration)
+    return get_effective_state(registration) in (
+        RegistrationState.DRAFT,
+        RegistrationState.HELD,
+        RegistrationState.OFFERED,
+    )
 
 
 def can_accept_offer(principal: Principal, registration: Registration) -> bool:
@@ -41,18 +41,18 @@ def can_resume(principal: Principal, registration: Registration) -> bool:
         return False
     if _is_draft(registration):
         return find_registration_window_violation(registration.offering) is None
-    return registration.hold_expires_at is not None
+    return registration.state is RegistrationState.HELD
 
 
 def find_resumption_violation(registration: Registration) -> RuleViolation | None:
     if is_unfinished(registration):
         return None
-    status = get_effective_status(registration)
-    if status in ENDED_STATUSES:
+    state = get_effective_state(registration)
+    if state in ENDED_STATES:
         return RuleViolation(
             "registration_ended", _("This registration was cancelled or its offer expired.")
         )
-    if status is RegistrationStatus.WAITLISTED:
+    if state is RegistrationState.WAITING:
         return ALREADY_WAITLISTED
     return find_charge_in_flight_violation(registration) or ALREADY_REGISTERED
 
@@ -80,11 +80,12 @@ def _is_continued_by(registration: Registration, request: RegistrationRequest) -
     # Only its creator drops people from a registration in this way. A request for other people
     # only, such as a third sibling, leaves a hold or an offer untouched.
     is_creator = (
-        not request.is_from_front_desk and registration.created_by_user_id == request.user_id
+        request.actor.kind is ActorKind.USER
+        and registration.created_by_user_id == request.actor.user_id
     )
     has_common_person = not registration.person_ids.isdisjoint(request.quantities)
     return is_creator and (_is_draft(registration) or has_common_person)
 
 
 def _is_draft(registration: Registration) -> bool:
-    return get_effective_status(registration) is RegistrationStatus.DRAFT
+    return get_effective_state(registration) is RegistrationState.DRAFT

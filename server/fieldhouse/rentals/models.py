@@ -9,7 +9,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.catalog.models import Category, Space, SpaceType
 from fieldhouse.core.database import Base, Entity
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import RegistrationState
 
 _CATEGORY_BY_SPACE_TYPE = {
     SpaceType.GYM: Category.FITNESS,
@@ -160,5 +161,5 @@ class Rental(Base):
 Index(
     "ix_registrations_requested",
     Registration.offering_id,
-    postgresql_where=Registration.status == RegistrationStatus.REQUESTED,
+    postgresql_where=Registration.state == RegistrationState.REQUESTED,
 )

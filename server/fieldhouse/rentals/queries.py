@@ -10,7 +10,8 @@ from fieldhouse.branches.features import Feature
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import OfferingKind, Space
 from fieldhouse.core.errors import NotFoundError
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.rentals.models import Rental, RentalTerms
 
 SELECT_LISTED_TERMS = (
@@ -30,7 +31,7 @@ _SELECT_RENTALS = select(Rental).where(Rental.registration_id.in_(bindparam("reg
 # An approved rental whose amount due on approval was not collected, for the branch to follow up.
 # The statement must join Rental, Registration and Invoice.
 IS_APPROVAL_UNPAID = and_(
-    Registration.status == RegistrationStatus.APPROVED,
+    Registration.state == RegistrationState.APPROVED,
     Invoice.status == InvoiceStatus.OPEN,
     ~Invoice.has_pending_payment,
     Invoice.paid_cents + Invoice.refunded_cents < Rental.due_on_approval_cents,

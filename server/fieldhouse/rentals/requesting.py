@@ -8,9 +8,10 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.actor import Actor, ActorKind
 from fieldhouse.billing.cards import get_chargeable_card
 from fieldhouse.billing.invoices import LineItem, create_invoice
-from fieldhouse.billing.models import Invoice
+from fieldhouse.billing.models import CardState, Invoice
 from fieldhouse.catalog.eligibility import RuleViolation, find_membership_violation, raise_violation
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.scheduling import lock_spaces, update_offering_span
@@ -19,9 +20,10 @@ from fieldhouse.core.formatting import format_currency
 from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Person
 from fieldhouse.households.queries import lock_persons
-from fieldhouse.registrations.lifecycle import RegistrationRequest, build_draft, set_status
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.lifecycle import RegistrationRequest, build_draft, set_state
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.pricing import ensure_expected_total
+from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.rentals.models import ExtraSnapshot, PaymentOption, Rental, RentalTerms
 from fieldhouse.rentals.queries import get_listed_terms
 from fieldhouse.rentals.quotes import Quote, calculate_quote
@@ -125,7 +127,7 @@ async def _get_saved_card_id(session: AsyncSession, request: RentalRequest) -> U
     if request.card_id is not None:
         card = await get_chargeable_card(session, user_id=request.user_id, card_id=request.card_id)
         # A single-use card would lapse before the branch answers.
-        if card.usable_until is None:
+        if card.state is CardState.SAVED:
             return card.id
     raise InvalidInputError({"cardId": _("Choose a saved card for us to charge on approval.")})
 
@@ -172,12 +174,12 @@ def _build_registration(offering: Offering, request: RentalRequest, renter: Pers
     registration_request = RegistrationRequest(
         offering_id=offering.id,
         household_id=renter.household_id,
-        user_id=request.user_id,
+        actor=Actor(ActorKind.USER, user_id=request.user_id, person_id=renter.id),
         quantities={renter.id: 1},
         idempotency_key=request.idempotency_key,
     )
     registration = build_draft(offering, registration_request, registration_request.quantities)
-    set_status(registration, RegistrationStatus.REQUESTED)
+    set_state(registration, RegistrationState.REQUESTED)
     return registration
 
 

@@ -1,5 +1,6 @@
 from fieldhouse.households.models import Person
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.rentals.models import Rental, RentalTerms
 from fieldhouse.rentals.notifications import describe_decline_reason
 from fieldhouse.rentals.requesting import find_rental_eligibility_violation
@@ -33,7 +34,7 @@ def build_space_detail(terms: RentalTerms, renter: Person) -> SpaceDetail:
 
 
 def build_rental_details(registration: Registration, rental: Rental) -> RentalDetails:
-    is_declined = registration.status is RegistrationStatus.DECLINED
+    is_declined = registration.state is RegistrationState.DECLINED
     return RentalDetails(
         purpose=rental.purpose,
         headcount=rental.headcount,

@@ -11,12 +11,13 @@ from fieldhouse.catalog.eligibility import RuleViolation
 from fieldhouse.catalog.models import OfferingKind
 from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Person
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.tickets.models import Ticket
 
 # For a query that joins Ticket.registration.
 IS_TICKET_VALID = and_(
-    Ticket.cancelled_at.is_(None), Registration.status == RegistrationStatus.CONFIRMED
+    Ticket.cancelled_at.is_(None), Registration.state == RegistrationState.CONFIRMED
 )
 
 _SELECT_VALID_TICKETS = (

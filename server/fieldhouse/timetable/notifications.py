@@ -11,10 +11,10 @@ from fieldhouse.core.formatting import format_currency, format_date_time, format
 from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.cancellation import get_cancel_deadline
-from fieldhouse.registrations.lifecycle import INACTIVE_STATUSES
 from fieldhouse.registrations.locking import list_offering_registrations
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.notifications import notify_registrants
+from fieldhouse.registrations.states import INACTIVE_STATES, RegistrationStatus
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -138,6 +138,6 @@ async def _notify_active_registrations(
     sentences: Sequence[LazyText | str],
 ) -> None:
     body = LazyText(lambda: " ".join(map(str, sentences)).strip())
-    is_active = Registration.status.not_in(INACTIVE_STATUSES)
+    is_active = Registration.state.not_in(INACTIVE_STATES)
     for registration in await list_offering_registrations(session, offering, is_active):
         await notify_registrants(session, registration, notification_type, title=title, body=body)

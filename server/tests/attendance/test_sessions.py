@@ -7,7 +7,7 @@ from dev.factories.branches import create_branch
 from dev.factories.catalog import create_class, create_event, create_staff_assignment
 from dev.factories.registrations import create_registration
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.attendance import build_mark, get_roster, sync_marks
 from tests.support.errors import get_error
 

@@ -9,7 +9,7 @@ from dev.factories.registrations import create_registration
 from dev.factories.users import create_user
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.i18n import Language
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 
 
 @pytest.fixture

@@ -5,7 +5,7 @@ from dev.factories.catalog import create_program
 from dev.factories.checkout import create_hold, create_paid_registration
 from dev.factories.registrations import create_registration
 from dev.fake_payment_gateway import CardNumber
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 
 
 @pytest.fixture

@@ -14,7 +14,7 @@ from fieldhouse.catalog.models import Category, Occurrence, OfferingKind
 from fieldhouse.catalog.scheduling import build_space_use_condition
 from fieldhouse.checkout.confirmation import confirm_without_payment
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.checkout import delete_participant, get_registration
 from tests.support.errors import get_error
 from tests.support.registrations import post_cancellation

@@ -10,7 +10,8 @@ from dev.factories.registrations import create_registration
 from fieldhouse.catalog.forms import publish_form_version
 from fieldhouse.catalog.models import QuestionType
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.registrations.models import FormSignature, RegistrationStatus
+from fieldhouse.registrations.models import FormSignature
+from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.checkout import get_checkout, post_checkout, post_signature
 from tests.support.errors import get_error
 

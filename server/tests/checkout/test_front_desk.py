@@ -15,8 +15,8 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError, NotFoundError
 from fieldhouse.core.i18n import Language
 from fieldhouse.notifications.types import NotificationType
-from fieldhouse.registrations.models import RegistrationStatus
 from fieldhouse.registrations.requirements import load_roster_forms
+from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.checkout import get_registration, post_signature
 from tests.support.notifications import list_notification_bodies
 

@@ -2,7 +2,7 @@ import pytest
 
 from dev.factories.registrations import create_registration
 from fieldhouse.health.records import update_health_record
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.checkout import get_checkout, post_checkout, put_health, put_participants
 from tests.support.errors import get_error
 

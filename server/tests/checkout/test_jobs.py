@@ -5,7 +5,7 @@ from datetime import timedelta
 from dev.fake_payment_gateway import Outage
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.allocation import HOLD_DURATION
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.checkout import post_checkout
 from tests.support.notifications import list_notification_bodies
 from tests.support.registrations import get_stored_status, post_cancellation

@@ -4,7 +4,7 @@ from dev.factories.registrations import create_registration
 from fieldhouse.checkout.cancellation import cancel_for_member
 from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.checkout import get_registration
 
 

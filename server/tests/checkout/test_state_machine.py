@@ -23,6 +23,7 @@ from dev.factories.forms import complete_requirements
 from dev.factories.households import create_child
 from dev.factories.users import create_household_head
 from dev.fake_payment_gateway import CardNumber
+from fieldhouse.auth.actor import Actor
 from fieldhouse.billing.refunds import send_refunds
 from fieldhouse.checkout.cancellation import cancel_as_member
 from fieldhouse.checkout.charge_results import resolve_payments
@@ -34,6 +35,7 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import RegistrationState
 
 PRICE_CENTS = 4000
 HOUSEHOLD_COUNT = 4
@@ -50,6 +52,8 @@ card_numbers = strategies.sampled_from(
 
 def get_state(registration):
     """Classify from the stored columns, independently of the code under test."""
+    if registration.state is RegistrationState.CHARGING:
+        return "pending_payment"
     expires_at = registration.hold_expires_at or registration.waitlist_offer_expires_at
     if expires_at and expires_at <= get_current_time():
         return "expired"
@@ -119,11 +123,11 @@ class RegistrationMachine(RuleBasedStateMachine):
         request = RegistrationRequest(
             offering_id=self.program.id,
             household_id=head.person.household_id,
-            user_id=head.id,
+            actor=Actor.from_user(head),
             quantities={self.children[household_index][index].id: 1 for index in child_indexes},
             **options,
         )
-        [registration] = await register_participants(session, request, requester_person_id=None)
+        [registration] = await register_participants(session, request)
         await complete_requirements(session, registration, head)
 
     async def pay_by_card(self, session, registration, household_index, card_number):

@@ -10,7 +10,7 @@ from dev.factories.households import create_person
 from dev.factories.registrations import create_registration
 from dev.factories.users import create_user
 from fieldhouse.billing.cards import list_saved_cards
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.errors import get_error
 
 

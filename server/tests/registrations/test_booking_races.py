@@ -11,10 +11,12 @@ from sqlalchemy import func, select
 from dev.factories.catalog import create_class
 from dev.factories.households import create_child
 from dev.factories.users import create_household_head
+from fieldhouse.auth.actor import Actor
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.registrations.allocation import allocate_spots
 from fieldhouse.registrations.lifecycle import RegistrationRequest
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.races import run_interleaved
 from tests.support.registrations import post_registration
 
@@ -23,7 +25,7 @@ def build_request(offering, user, person):
     return RegistrationRequest(
         offering_id=offering.id,
         household_id=person.household_id,
-        user_id=user.id,
+        actor=Actor.from_user(user),
         idempotency_key=str(uuid4()),
         quantities={person.id: 1},
     )

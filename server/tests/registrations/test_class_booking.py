@@ -8,7 +8,7 @@ from dev.factories.registrations import create_registration
 from dev.factories.users import create_user
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import MembershipStatus
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.errors import get_error
 from tests.support.registrations import post_registration
 

@@ -4,7 +4,7 @@ import pytest
 
 from dev.factories.catalog import create_class
 from dev.factories.registrations import create_registration
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.registrations import post_cancellation
 
 

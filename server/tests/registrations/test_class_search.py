@@ -7,7 +7,7 @@ from dev.factories.catalog import create_class, create_space
 from dev.factories.registrations import create_registration
 from fieldhouse.catalog.models import Category
 from fieldhouse.core.clock import convert_local_time
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 
 DAY = date(2027, 1, 13)
 

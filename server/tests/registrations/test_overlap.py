@@ -6,7 +6,7 @@ from dev.factories.catalog import create_class, create_program
 from dev.factories.registrations import create_registration
 from fieldhouse.catalog.models import OfferingKind
 from fieldhouse.registrations.allocation import HOLD_DURATION
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.registrations import post_registration
 
 

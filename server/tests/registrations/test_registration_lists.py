@@ -5,7 +5,7 @@ import pytest
 from dev.factories.catalog import create_class, create_program
 from dev.factories.registrations import create_registration
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 
 
 async def list_titles(client, path):

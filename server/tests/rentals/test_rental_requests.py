@@ -7,6 +7,7 @@ from dev.factories.catalog import create_class
 from dev.factories.registrations import create_registration
 from dev.factories.rentals import create_extra, create_rental_request
 from dev.factories.users import create_household_head
+from fieldhouse.billing.models import CardState
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import MembershipStatus
 from tests.support.checkout import get_registration
@@ -126,7 +127,12 @@ async def test_card_is_required_with_a_gateway(client, court):
 
 
 async def test_single_use_card_is_refused(client, session, head, court):
-    card = await create_card(session, head, usable_until=get_current_time() + timedelta(hours=1))
+    card = await create_card(
+        session,
+        head,
+        state=CardState.SINGLE_USE,
+        usable_until=get_current_time() + timedelta(hours=1),
+    )
 
     assert list((await post_rental(client, court, card)).json()["fieldErrors"]) == ["cardId"]
 

@@ -9,7 +9,7 @@ from dev.factories.rentals import create_closure
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.core.i18n import Language
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationState, RegistrationStatus
 from fieldhouse.timetable.meeting_changes import change_meetings
 from tests.support.notifications import list_notification_bodies
 from tests.support.timetable import list_local_times, list_session_values
@@ -194,6 +194,7 @@ async def test_earlier_start_shortens_a_waitlist_offer(session, head, program, m
         program,
         [head.person],
         status=RegistrationStatus.WAITLISTED,
+        state=RegistrationState.OFFERED,
         waitlist_offer_expires_at=program.starts_at,
     )
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from dev.factories.registrations import create_registration
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 from fieldhouse.timetable.offerings import OfferingDetails, update_offering
 from tests.support.notifications import list_notification_bodies
 from tests.support.timetable import LISTING

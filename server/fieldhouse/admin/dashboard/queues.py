@@ -26,7 +26,8 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.incidents.models import Incident
 from fieldhouse.privacy.deletion_requests import IS_PENDING
 from fieldhouse.privacy.models import DeletionRequest
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.rentals.models import Rental
 from fieldhouse.rentals.queries import IS_APPROVAL_UNPAID
 
@@ -71,7 +72,7 @@ def _select_rental_requests(context: AdminContext) -> Select[Registration]:
         .join(Registration.offering)
         .options(contains_eager(Registration.offering), joinedload(Registration.household))
         .where(
-            Registration.status == RegistrationStatus.REQUESTED,
+            Registration.state == RegistrationState.REQUESTED,
             context.match_branch(Offering.branch_id),
         )
         .order_by(Offering.starts_at)

@@ -8,11 +8,12 @@ from fieldhouse.admin.core.choice_fields import RecordField, create_record_choic
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.billing.models import InvoiceStatus
 from fieldhouse.checkout.cancellation import cancel_for_member
-from fieldhouse.registrations.lifecycle import INACTIVE_STATUSES, get_effective_status
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.lifecycle import get_effective_state
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import INACTIVE_STATES, RegistrationStatus
 
 # A rental request is declined instead, which gives the member a reason.
-_NON_CANCELLABLE_STATUSES = INACTIVE_STATUSES | {RegistrationStatus.REQUESTED}
+_NON_CANCELLABLE_STATES = INACTIVE_STATES | {RegistrationStatus.REQUESTED}
 
 
 class CancellationForm(Form):
@@ -39,7 +40,7 @@ class CancellationAction(RecordAction[Registration, CancellationFormT]):
     is_destructive = True
 
     def is_available(self) -> bool:
-        return get_effective_status(self.record) not in _NON_CANCELLABLE_STATUSES
+        return get_effective_state(self.record) not in _NON_CANCELLABLE_STATES
 
     async def prepare_form(self, form: CancellationFormT) -> None:
         invoice = self.record.invoice

@@ -23,12 +23,13 @@ from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.checkout.registering import register_for_member
 from fieldhouse.checkout.schemas import MAX_TICKETS_PER_PERSON
 from fieldhouse.households.models import Household, Person
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.participation import (
     find_participation_violations,
     list_household_registrations,
 )
 from fieldhouse.registrations.resumption import is_unfinished
+from fieldhouse.registrations.states import RegistrationStatus
 
 
 class HouseholdChoiceForm(Form):

@@ -8,7 +8,8 @@ from fieldhouse.admin.core.form_page import FormT
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.rendering import format_label
 from fieldhouse.checkout.rental_decisions import ApprovalOutcome, approve_rental, decline_rental
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.rentals.models import Rental
 
 _REPORT_BY_OUTCOME = {
@@ -42,7 +43,7 @@ class RentalDecision(RecordAction[Registration, FormT]):
     template = "registrations/rental_form.html"
 
     def is_available(self) -> bool:
-        return self.record.status is RegistrationStatus.REQUESTED
+        return self.record.state is RegistrationState.REQUESTED
 
     async def load_template_values(self) -> dict[str, Any]:
         return {"rental": await self.session.get_one(Rental, self.record.id)}

@@ -16,9 +16,10 @@ from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.ages import calculate_age
 from fieldhouse.households.models import Household, Person
-from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
+from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import WAITLIST_POSITION
 from fieldhouse.registrations.requirements import load_roster_forms
+from fieldhouse.registrations.states import RegistrationState, RegistrationStatus
 from fieldhouse.tickets.models import Ticket
 from fieldhouse.tickets.validity import IS_TICKET_VALID
 
@@ -42,7 +43,7 @@ class RosterRow:
 
     @property
     def is_confirmed(self) -> bool:
-        return self.registration.status is RegistrationStatus.CONFIRMED
+        return self.registration.state is RegistrationState.CONFIRMED
 
     @property
     def is_waitlisted(self) -> bool:

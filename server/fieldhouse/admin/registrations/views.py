@@ -22,13 +22,18 @@ from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.core.search import match_search
 from fieldhouse.households.models import Household
 from fieldhouse.households.search import match_household_search
-from fieldhouse.registrations.lifecycle import ENDED_STATUSES, INACTIVE_STATUSES
-from fieldhouse.registrations.models import Participant, Registration, RegistrationStatus
+from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import CURRENT_TIME, IS_EXPIRED, WAITLIST_POSITION
+from fieldhouse.registrations.states import (
+    ENDED_STATES,
+    INACTIVE_STATES,
+    WAITLIST_STATES,
+    RegistrationState,
+)
 from fieldhouse.rentals.models import Rental
 from fieldhouse.rentals.queries import IS_APPROVAL_UNPAID
 
-IS_ACTIVE = Registration.status.not_in(INACTIVE_STATUSES) & IS_EXPIRED.is_not(True)
+IS_ACTIVE = Registration.state.not_in(INACTIVE_STATES) & IS_EXPIRED.is_not(True)
 _IS_UNPAID_RENTAL = Registration.id.in_(
     select(Rental.registration_id)
     .join(Rental.registration)
@@ -51,7 +56,7 @@ class BaseRegistrationView(RecordView[Registration]):
     search_columns = (Offering.title,)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
-        is_submitted = Registration.status != RegistrationStatus.DRAFT
+        is_submitted = Registration.state != RegistrationState.DRAFT
         return is_submitted & context.match_branch(Offering.branch_id)
 
     def get_branch_id(self, record: Registration) -> UUID:
@@ -90,8 +95,8 @@ class RegistrationView(BaseRegistrationView, model=Registration):
             "Status",
             {
                 "Upcoming": _IS_UPCOMING,
-                "Waitlisted": _IS_UPCOMING & (Registration.status == RegistrationStatus.WAITLISTED),
-                "Cancelled": Registration.status.in_(ENDED_STATUSES),
+                "Waitlisted": _IS_UPCOMING & Registration.state.in_(WAITLIST_STATES),
+                "Cancelled": Registration.state.in_(ENDED_STATES),
                 "All": true(),
             },
         ),
@@ -110,8 +115,8 @@ class RentalView(BaseRegistrationView, model=Registration):
         ConditionFilter(
             "Status",
             {
-                "Requested": Registration.status == RegistrationStatus.REQUESTED,
-                "Upcoming": _IS_UPCOMING & (Registration.status == RegistrationStatus.APPROVED),
+                "Requested": Registration.state == RegistrationState.REQUESTED,
+                "Upcoming": _IS_UPCOMING & (Registration.state == RegistrationState.APPROVED),
                 "Unpaid": _IS_UNPAID_RENTAL,
                 "All": true(),
             },

@@ -6,7 +6,7 @@ from fieldhouse.catalog.models import Category
 from fieldhouse.core.schemas import ResponseModel
 from fieldhouse.households.schemas import PersonSummary
 from fieldhouse.registrations.availability import Availability
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 
 
 class ClassBooking(ResponseModel):

@@ -7,8 +7,8 @@ from fieldhouse.core.pagination import PageQuery
 from fieldhouse.core.schemas import ResponseModel
 from fieldhouse.households.models import Relationship
 from fieldhouse.households.schemas import PersonSummary
-from fieldhouse.registrations.models import RegistrationStatus
 from fieldhouse.registrations.queries import Period
+from fieldhouse.registrations.states import RegistrationStatus
 from fieldhouse.rentals.schemas import RentalDetails
 
 

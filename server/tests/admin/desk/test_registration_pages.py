@@ -11,12 +11,8 @@ from dev.factories.registrations import create_registration
 from fieldhouse.billing.models import Invoice
 from fieldhouse.catalog.forms import publish_form_version
 from fieldhouse.catalog.models import QuestionType
-from fieldhouse.registrations.models import (
-    FormSignature,
-    Participant,
-    Registration,
-    RegistrationStatus,
-)
+from fieldhouse.registrations.models import FormSignature, Participant, Registration
+from fieldhouse.registrations.states import RegistrationStatus
 from fieldhouse.tickets.models import Ticket
 from tests.support.admin import read_errors, read_text
 from tests.support.desk import open_form, submit_and_read

@@ -13,7 +13,7 @@ from fieldhouse.admin.models import AuditEntry
 from fieldhouse.attendance.models import Mark
 from fieldhouse.catalog.models import OfferingForm
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.admin import read_text
 from tests.support.desk import read_csv_rows, read_sheet
 

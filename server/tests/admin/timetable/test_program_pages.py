@@ -12,7 +12,7 @@ from dev.factories.uploads import create_file_content
 from fieldhouse.billing.models import Refund
 from fieldhouse.catalog.models import Offering
 from fieldhouse.notifications.models import Notification
-from fieldhouse.registrations.models import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.admin import read_errors, read_input_value, read_text
 from tests.support.desk import submit_and_read
 from tests.support.notifications import list_notification_bodies

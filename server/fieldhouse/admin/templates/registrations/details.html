@@ -59,7 +59,7 @@
     {{ ui.detail_list([
       ("Household", ui.household_link(context, record.household)),
       ("Contact", contact and [contact, contact.phone, contact.email] | select | join("\n")),
-      ("Submitted", record.created_at | local_datetime(timezone) ~ ("\nIn the app" if record.created_by_user_id else "\nAt the front desk")),
+      ("Submitted", record.created_at | local_datetime(timezone) ~ ("\nIn the app" if record.created_by == "user" else "\nAt the front desk")),
       waitlist_position and ("Waitlist position", waitlist_position),
       record.waitlist_offer_expires_at and ("Offer ends", record.waitlist_offer_expires_at | local_datetime(timezone)),
     ] | select) }}
