@@ -16,6 +16,7 @@ from fieldhouse.checkout.rental_decisions import decline_unanswered_rentals
 from fieldhouse.core.broker import delete_consumed_messages
 from fieldhouse.core.config import Settings
 from fieldhouse.core.database import SessionFactory
+from fieldhouse.idempotency.keys import delete_expired_keys
 from fieldhouse.mail.delivery import deliver_mail
 from fieldhouse.mail.sender import MailSender
 from fieldhouse.member_import.invitations import send_invitation_batch
@@ -101,6 +102,7 @@ JOBS = [
     Job("invite_imported_members", timedelta(seconds=5), run_import_invitations),
     Job("clean_up_imports", timedelta(hours=1), wrap_in_transaction(delete_unfinished_imports)),
     Job("clean_up_tokens", timedelta(hours=1), wrap_in_transaction(delete_expired_credentials)),
+    Job("clean_up_idempotency_keys", timedelta(hours=1), wrap_in_transaction(delete_expired_keys)),
     Job("clean_up_uploads", timedelta(hours=1), run_upload_cleanup),
     Job("clean_up_broker", timedelta(minutes=10), wrap_in_transaction(delete_consumed_messages)),
     Job(

@@ -43,6 +43,7 @@ from fieldhouse.health.routers.contacts import router as contacts_router
 from fieldhouse.health.routers.immunizations import router as immunizations_router
 from fieldhouse.health.routers.records import router as health_records_router
 from fieldhouse.households.router import router as households_router
+from fieldhouse.idempotency.router import router as outcomes_router
 from fieldhouse.incidents.router import router as incidents_router
 from fieldhouse.notifications.events import EventListener
 from fieldhouse.notifications.routers.devices import router as devices_router
@@ -94,6 +95,7 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     incidents_router,
     tasks_router,
     scanner_router,
+    outcomes_router,
 ]
 
 

@@ -80,7 +80,14 @@ const injectedRtkApi = api
         providesTags: ['family'],
       }),
       createPerson: build.mutation<CreatePersonApiResponse, CreatePersonApiArg>({
-        query: (queryArg) => ({ url: `/persons`, method: 'POST', body: queryArg.personInput }),
+        query: (queryArg) => ({
+          url: `/persons`,
+          method: 'POST',
+          body: queryArg.personInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
         invalidatesTags: ['family', 'me', 'catalog'],
       }),
       getPerson: build.query<GetPersonApiResponse, GetPersonApiArg>({
@@ -193,6 +200,9 @@ const injectedRtkApi = api
           url: `/persons/${encodeURIComponent(String(queryArg.personId))}/contacts`,
           method: 'POST',
           body: queryArg.contactInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['family'],
       }),
@@ -219,6 +229,9 @@ const injectedRtkApi = api
           url: `/persons/${encodeURIComponent(String(queryArg.personId))}/immunizations`,
           method: 'POST',
           body: queryArg.immunizationInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['family'],
       }),
@@ -716,6 +729,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['scanner'],
       }),
+      lookUpOutcome: build.query<LookUpOutcomeApiResponse, LookUpOutcomeApiArg>({
+        query: (queryArg) => ({
+          url: `/outcomes/${encodeURIComponent(String(queryArg.key))}`,
+          method: 'PUT',
+        }),
+        providesTags: [],
+      }),
     }),
     overrideExisting: false,
   })
@@ -756,6 +776,7 @@ export type GetHouseholdApiResponse = /** status 200 Successful Response */ Hous
 export type GetHouseholdApiArg = void
 export type CreatePersonApiResponse = /** status 201 Successful Response */ PersonDetailResponse
 export type CreatePersonApiArg = {
+  'Idempotency-Key'?: string | null
   personInput: PersonInput
 }
 export type GetPersonApiResponse = /** status 200 Successful Response */ PersonDetailResponse
@@ -819,6 +840,7 @@ export type UpdateHealthRecordApiArg = {
 export type CreateContactApiResponse = /** status 201 Successful Response */ ContactSummary
 export type CreateContactApiArg = {
   personId: string
+  'Idempotency-Key'?: string | null
   contactInput: ContactInput
 }
 export type UpdateContactApiResponse = unknown
@@ -835,6 +857,7 @@ export type CreateImmunizationApiResponse =
   /** status 201 Successful Response */ ImmunizationResponse
 export type CreateImmunizationApiArg = {
   personId: string
+  'Idempotency-Key'?: string | null
   immunizationInput: ImmunizationInput
 }
 export type UpdateImmunizationApiResponse =
@@ -1134,6 +1157,10 @@ export type ScanTicketApiArg = {
   id: string
   'Idempotency-Key': string
   scanInput: ScanInput
+}
+export type LookUpOutcomeApiResponse = /** status 200 Successful Response */ OutcomeResponse
+export type LookUpOutcomeApiArg = {
+  key: string
 }
 export type TokenResponse = {
   token_type: 'Bearer'
@@ -2242,6 +2269,13 @@ export type ScanResponse = {
 export type ScanInput = {
   code: string
 }
+export type OutcomeStatus = 'applied' | 'result_unavailable' | 'not_applied'
+export type JsonValue = unknown
+export type OutcomeResponse = {
+  status: OutcomeStatus
+  operationId: string | null
+  result: JsonValue
+}
 export const {
   useIssueTokensMutation,
   useRefreshTokensMutation,
@@ -2333,4 +2367,5 @@ export const {
   useGetScannerEventQuery,
   useListScannerTicketsQuery,
   useScanTicketMutation,
+  useLookUpOutcomeQuery,
 } = injectedRtkApi

@@ -2,7 +2,7 @@ from typing import Any
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.factories.records import generate_unique_suffix, insert_record
+from dev.factories.records import insert_record
 from fieldhouse.auth.models import User
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.incidents.models import Incident, IncidentNote, IncidentType
@@ -17,7 +17,6 @@ async def create_incident(session: AsyncSession, reporter: User, **overrides: An
         "location": "Teaching Pool",
         "people_involved": "Ben Castillo",
         "description": "Ben slipped on the deck and scraped his left knee.",
-        "idempotency_key": generate_unique_suffix(),
     }
     return await insert_record(session, Incident, defaults | overrides)
 

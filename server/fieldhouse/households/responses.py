@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.household_access import ensure_persons_are_managed
 from fieldhouse.auth.models import User
 from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
@@ -95,3 +96,10 @@ async def build_person_detail_response(
         contacts=[build_contact_response(contact, sibling_contacts) for contact in contacts],
         immunizations=await list_immunizations(session, person_id),
     )
+
+
+async def load_person_response(
+    session: AsyncSession, principal: Principal, person_id: UUID
+) -> PersonDetailResponse:
+    ensure_persons_are_managed(principal, [person_id])
+    return await build_person_detail_response(session, principal, person_id)

@@ -10,13 +10,19 @@ from fieldhouse.core.i18n import _
 from fieldhouse.households import members
 from fieldhouse.households.members import PersonDetails
 from fieldhouse.households.models import Person
-from fieldhouse.households.responses import build_household_response, build_person_detail_response
+from fieldhouse.households.responses import (
+    build_household_response,
+    build_person_detail_response,
+    load_person_response,
+)
 from fieldhouse.households.schemas import (
     HouseholdResponse,
     PermissionsInput,
     PersonDetailResponse,
     PersonInput,
 )
+from fieldhouse.idempotency.dependencies import OptionalKeyWrite
+from fieldhouse.idempotency.results import register_result_loader
 
 router = APIRouter(tags=["family"])
 
@@ -27,13 +33,21 @@ async def get_household(principal: CurrentPrincipal, session: DatabaseSession) -
 
 
 @router.post("/persons", status_code=201, tags=["me", "catalog"])
+@register_result_loader(load_person_response)
 async def create_person(
-    body: PersonInput, principal: HouseholdHeadPrincipal, session: DatabaseSession
+    body: PersonInput,
+    write: OptionalKeyWrite,
+    principal: HouseholdHeadPrincipal,
+    session: DatabaseSession,
 ) -> PersonDetailResponse:
-    person = await members.get_or_add_person(
-        session, household_id=principal.household_id, details=PersonDetails(**dict(body))
-    )
-    return await build_person_detail_response(session, principal, person.id)
+    if await write.claim_key(session):
+        person = await members.get_or_add_person(
+            session, household_id=principal.household_id, details=PersonDetails(**dict(body))
+        )
+        write.record_result(person.id)
+        # `principal` was loaded before the person existed.
+        return await build_person_detail_response(session, principal, person.id)
+    return await load_person_response(session, principal, *write.result_ids)
 
 
 @router.get("/persons/{person_id}")

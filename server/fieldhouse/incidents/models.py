@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.auth.models import User
@@ -30,17 +30,16 @@ class IncidentStatus(StrEnum):
 
 
 class Incident(Entity, Versioned):
-    """A submitted report. Once its reporter has had a response, only its status changes."""
+    """A submitted report. Only its status changes."""
 
     __tablename__ = "incidents"
     __table_args__ = (
-        UniqueConstraint("reporter_id", "idempotency_key"),
         Index(None, "branch_id", "occurred_at", "id"),
         Index(None, "branch_id", "status", "occurred_at", "id"),
     )
 
     branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
-    reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # Null for an incident outside any session.
     occurrence_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("occurrences.id", ondelete="SET NULL"), index=True
@@ -52,7 +51,6 @@ class Incident(Entity, Versioned):
     description: Mapped[str]
     status: Mapped[IncidentStatus] = mapped_column(default=IncidentStatus.OPEN)
     reported_at: Mapped[datetime] = mapped_column(default=get_current_time)
-    idempotency_key: Mapped[str]
 
     branch: Mapped[Branch] = relationship(lazy="raise")
     reporter: Mapped[User] = relationship(lazy="raise")
@@ -84,11 +82,12 @@ class IncidentNote(Base):
     """An append-only follow-up entry: a note, a status change, or both."""
 
     __tablename__ = "incident_notes"
-    __table_args__ = (UniqueConstraint("incident_id", "idempotency_key"),)
 
     # Sequential, so that it orders entries with equal timestamps.
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    incident_id: Mapped[UUID] = mapped_column(ForeignKey("incidents.id", ondelete="CASCADE"))
+    incident_id: Mapped[UUID] = mapped_column(
+        ForeignKey("incidents.id", ondelete="CASCADE"), index=True
+    )
     # Null for an entry written in the back office.
     author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     author_name: Mapped[str]
@@ -96,7 +95,6 @@ class IncidentNote(Base):
     # Null when the entry left the status unchanged.
     new_status: Mapped[IncidentStatus | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
-    idempotency_key: Mapped[str | None]
 
     def __str__(self) -> str:
         return f"Note by {self.author_name}"

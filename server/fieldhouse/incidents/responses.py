@@ -1,6 +1,10 @@
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from fieldhouse.auth.principal import Principal
 from fieldhouse.incidents.models import Incident
-from fieldhouse.incidents.queries import can_follow_up
+from fieldhouse.incidents.queries import can_follow_up, get_incident
 from fieldhouse.incidents.schemas import IncidentResponse, IncidentSummary
 
 
@@ -19,7 +23,10 @@ def build_incident_summary(incident: Incident) -> IncidentSummary:
     )
 
 
-def build_incident_response(incident: Incident, principal: Principal) -> IncidentResponse:
+async def load_incident_response(
+    session: AsyncSession, principal: Principal, incident_id: UUID
+) -> IncidentResponse:
+    incident = await get_incident(session, principal, incident_id)
     has_follow_up_access = can_follow_up(principal, incident)
     return IncidentResponse(
         **dict(build_incident_summary(incident)),

@@ -5,14 +5,16 @@ from fastapi import APIRouter, Query
 from fastapi.responses import FileResponse
 
 from fieldhouse.auth.dependencies import StaffOrVolunteerPrincipal, StaffPrincipal
-from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession, IdempotencyKey
+from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.core.errors import ForbiddenError, NotFoundError
 from fieldhouse.core.pagination import Page
 from fieldhouse.households.models import Person
+from fieldhouse.idempotency.dependencies import CurrentWrite
+from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.incidents import queries
 from fieldhouse.incidents.follow_up import record_follow_up
 from fieldhouse.incidents.reporting import IncidentReport, report_incident
-from fieldhouse.incidents.responses import build_incident_response, build_incident_summary
+from fieldhouse.incidents.responses import build_incident_summary, load_incident_response
 from fieldhouse.incidents.schemas import (
     FollowUpInput,
     IncidentInput,
@@ -41,30 +43,32 @@ async def list_incidents(
 
 
 @router.post("", status_code=201)
+@register_result_loader(load_incident_response)
 async def create_incident(
     body: IncidentInput,
-    idempotency_key: IdempotencyKey,
+    write: CurrentWrite,
     principal: StaffOrVolunteerPrincipal,
     session: DatabaseSession,
 ) -> IncidentResponse:
-    incident = await report_incident(
-        session, principal, report=IncidentReport(**dict(body)), idempotency_key=idempotency_key
-    )
-    return await get_incident(incident.id, principal, session)
+    if await write.claim_key(session):
+        incident = await report_incident(session, principal, report=IncidentReport(**dict(body)))
+        write.record_result(incident.id)
+    return await load_incident_response(session, principal, *write.result_ids)
 
 
 @router.get("/{id}")
 async def get_incident(
     id: UUID, principal: StaffOrVolunteerPrincipal, session: DatabaseSession
 ) -> IncidentResponse:
-    return build_incident_response(await queries.get_incident(session, principal, id), principal)
+    return await load_incident_response(session, principal, id)
 
 
 @router.post("/{id}/notes")
+@register_result_loader(load_incident_response)
 async def create_incident_note(
     id: UUID,
     body: FollowUpInput,
-    idempotency_key: IdempotencyKey,
+    write: CurrentWrite,
     principal: StaffPrincipal,
     session: DatabaseSession,
 ) -> IncidentResponse:
@@ -73,16 +77,17 @@ async def create_incident_note(
     if not queries.can_follow_up(principal, incident):
         raise ForbiddenError
     author = await session.get_one(Person, principal.person_id)
-    await record_follow_up(
-        session,
-        incident=incident,
-        author_id=principal.user_id,
-        author_name=author.full_name,
-        text=body.text,
-        status=body.status,
-        idempotency_key=idempotency_key,
-    )
-    return await get_incident(id, principal, session)
+    if await write.claim_key(session):
+        await record_follow_up(
+            session,
+            incident=incident,
+            author_id=principal.user_id,
+            author_name=author.full_name,
+            text=body.text,
+            status=body.status,
+        )
+        write.record_result(id)
+    return await load_incident_response(session, principal, id)
 
 
 @router.get("/{id}/photos/{upload_id}", response_class=FileResponse, responses=FILE_RESPONSES)

@@ -29,8 +29,6 @@ class Ticket(Entity):
     code: Mapped[str] = mapped_column(unique=True, default=generate_ticket_code)
     scanned_at: Mapped[datetime | None]
     scanned_by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
-    # Identifies the scan that admitted the ticket, so that its retry is not reported as a reuse.
-    scan_idempotency_key: Mapped[str | None]
     # Set when the registration continues without this ticket.
     cancelled_at: Mapped[datetime | None]
 

@@ -1,5 +1,10 @@
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.auth.principal import Principal
 from fieldhouse.tickets.queries import ScannerEvent
-from fieldhouse.tickets.scanning import ScanOutcome, ScanResult
+from fieldhouse.tickets.scanning import ScanOutcome, ScanResult, get_admission
 from fieldhouse.tickets.schemas import (
     PreviousScan,
     ScannedTicket,
@@ -40,3 +45,10 @@ def build_scan_response(result: ScanResult) -> ScanResponse:
         ),
         previous_scan=PreviousScan.model_validate(ticket) if is_already_scanned else None,
     )
+
+
+async def load_admission_response(
+    session: AsyncSession, principal: Principal, ticket_id: UUID
+) -> ScanResponse:
+    result = await get_admission(session, ticket_id=ticket_id, user_id=principal.user_id)
+    return build_scan_response(result)

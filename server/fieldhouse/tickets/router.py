@@ -5,16 +5,22 @@ from fastapi import APIRouter, Depends, Query
 
 from fieldhouse.attendance.sessions import build_scope_condition
 from fieldhouse.auth.dependencies import StaffPrincipal
-from fieldhouse.core.dependencies import DatabaseSession, IdempotencyKey
+from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.pagination import Page
+from fieldhouse.idempotency.dependencies import CurrentWrite
+from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.tickets.queries import (
     ScannerEvent,
     fetch_ticket_page,
     get_todays_event,
     list_todays_events,
 )
-from fieldhouse.tickets.responses import build_event_response, build_scan_response
-from fieldhouse.tickets.scanning import admit_ticket
+from fieldhouse.tickets.responses import (
+    build_event_response,
+    build_scan_response,
+    load_admission_response,
+)
+from fieldhouse.tickets.scanning import ScanOutcome, admit_ticket
 from fieldhouse.tickets.schemas import (
     ScanInput,
     ScannerEventResponse,
@@ -61,19 +67,22 @@ async def list_scanner_tickets(
 
 
 @router.post("/{id}/scans")
+@register_result_loader(load_admission_response)
 async def scan_ticket(
     event: CurrentEvent,
     body: ScanInput,
-    idempotency_key: IdempotencyKey,
+    write: CurrentWrite,
     principal: StaffPrincipal,
     session: DatabaseSession,
 ) -> ScanResponse:
     """A refused ticket is a 200 response whose outcome gives the reason."""
+    if not await write.claim_key(session):
+        return await load_admission_response(session, principal, *write.result_ids)
     result = await admit_ticket(
-        session,
-        event_id=event.occurrence.offering_id,
-        code=body.code,
-        user_id=principal.user_id,
-        idempotency_key=idempotency_key,
+        session, event_id=event.occurrence.offering_id, code=body.code, user_id=principal.user_id
     )
+    if result.ticket and result.outcome is ScanOutcome.ADMITTED:
+        write.record_result(result.ticket.id)
+    else:
+        await write.release_key(session)
     return build_scan_response(result)

@@ -11,6 +11,7 @@ from sqlalchemy.orm import contains_eager, joinedload
 from fieldhouse.auth.models import User
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.locking import lock_offering
 from fieldhouse.registrations.models import Registration
 from fieldhouse.tickets.models import Ticket
@@ -45,9 +46,8 @@ class ScanResult:
 
 
 async def admit_ticket(
-    session: AsyncSession, *, event_id: UUID, code: str, user_id: UUID, idempotency_key: str
+    session: AsyncSession, *, event_id: UUID, code: str, user_id: UUID
 ) -> ScanResult:
-    """Admit the ticket once. Repeating the admitting scan's key returns ADMITTED again."""
     # The offering's lock orders this scan against other scans and against a cancellation.
     await lock_offering(session, event_id)
     row = (await session.execute(_SELECT_TICKET.where(Ticket.code == code))).first()
@@ -59,10 +59,18 @@ async def admit_ticket(
     if ticket.registration.offering_id != event_id:
         return ScanResult(ScanOutcome.WRONG_EVENT, ticket)
 
-    if ticket.scanned_at is None:
-        ticket.scanned_at = get_current_time()
-        ticket.scanned_by_user_id = user_id
-        ticket.scan_idempotency_key = idempotency_key
-    elif (ticket.scanned_by_user_id, ticket.scan_idempotency_key) != (user_id, idempotency_key):
+    if ticket.scanned_at is not None:
         return ScanResult(ScanOutcome.ALREADY_SCANNED, ticket)
+    ticket.scanned_at = get_current_time()
+    ticket.scanned_by_user_id = user_id
+    return ScanResult(ScanOutcome.ADMITTED, ticket)
+
+
+async def get_admission(session: AsyncSession, *, ticket_id: UUID, user_id: UUID) -> ScanResult:
+    """Return the result of the scan by which `user_id` admitted the ticket."""
+    ticket = await session.scalar(
+        _SELECT_TICKET.where(Ticket.id == ticket_id, Ticket.scanned_by_user_id == user_id)
+    )
+    if ticket is None:
+        raise NotFoundError
     return ScanResult(ScanOutcome.ADMITTED, ticket)

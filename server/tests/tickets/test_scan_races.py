@@ -1,7 +1,6 @@
 """Races on separate connections. Each has a control with no lock."""
 
 from functools import partial
-from uuid import uuid4
 
 import pytest
 
@@ -17,7 +16,7 @@ async def scans(session, branch, event, ticket):
     users = [await create_staff_user(session, branch) for _ in range(2)]
     await session.commit()
     scan_ticket = partial(admit_ticket, event_id=event.id, code=ticket.code)
-    return [partial(scan_ticket, user_id=user.id, idempotency_key=str(uuid4())) for user in users]
+    return [partial(scan_ticket, user_id=user.id) for user in users]
 
 
 @pytest.fixture

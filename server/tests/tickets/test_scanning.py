@@ -106,3 +106,12 @@ async def test_unrelated_qr_code_is_unknown(staff_client, event):
     result = await scan_code(staff_client, event, "https://example.org/menu")
 
     assert result == {"outcome": "unknown_code", "ticket": None, "previousScan": None}
+
+
+async def test_lookup_of_a_refused_scan_reports_not_applied(staff_client, event, ticket):
+    await scan_code(staff_client, event, ticket.code)
+    await scan_code(staff_client, event, ticket.code, idempotency_key="scan-2")
+
+    outcome = (await staff_client.put("/outcomes/scan-2")).json()
+
+    assert outcome["status"] == "not_applied"

@@ -2,35 +2,50 @@ from uuid import UUID
 
 from fastapi import APIRouter
 from fastapi.responses import FileResponse
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import ManagedPersonId
+from fieldhouse.auth.principal import Principal
 from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.health import immunizations
 from fieldhouse.health.immunizations import ImmunizationDetails, get_immunization
 from fieldhouse.health.schemas import ImmunizationInput, ImmunizationResponse
+from fieldhouse.idempotency.dependencies import OptionalKeyWrite
+from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.uploads.schemas import FILE_RESPONSES
 from fieldhouse.uploads.storage import serve_upload
 
 router = APIRouter(tags=["family"])
 
 
+async def _load_immunization_response(
+    session: AsyncSession, principal: Principal, immunization_id: UUID
+) -> ImmunizationResponse:
+    immunization = await get_immunization(session, principal, immunization_id)
+    return ImmunizationResponse.model_validate(immunization)
+
+
 @router.post("/persons/{person_id}/immunizations", status_code=201)
+@register_result_loader(_load_immunization_response)
 async def create_immunization(
     person_id: ManagedPersonId,
     body: ImmunizationInput,
+    write: OptionalKeyWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
 ) -> ImmunizationResponse:
-    immunization = await immunizations.add_immunization(
-        session,
-        person_id=person_id,
-        details=ImmunizationDetails(**dict(body)),
-        author_id=principal.user_id,
-        timezone=principal.timezone,
-    )
-    return ImmunizationResponse.model_validate(immunization)
+    if await write.claim_key(session):
+        immunization = await immunizations.add_immunization(
+            session,
+            person_id=person_id,
+            details=ImmunizationDetails(**dict(body)),
+            author_id=principal.user_id,
+            timezone=principal.timezone,
+        )
+        write.record_result(immunization.id)
+    return await _load_immunization_response(session, principal, *write.result_ids)
 
 
 @router.put("/immunizations/{immunization_id}")
