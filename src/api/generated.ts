@@ -1403,7 +1403,7 @@ export type PersonDetailResponse = {
 }
 export type PersonInput = {
   firstName: string
-  lastName: string
+  lastName?: string
   dateOfBirth: string
   relationship: Relationship
   gender?: string | null

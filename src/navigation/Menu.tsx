@@ -42,7 +42,7 @@ export function Menu({ navigation }: DrawerContentComponentProps) {
         />
         <ScrollView contentContainerStyle={styles.content}>
           <Text role="heading" variant="display" style={styles.name}>
-            {`${me.firstName}\n${me.lastName}`}
+            {`${me.firstName}\n${me.lastName}`.trim()}
           </Text>
           <Text variant="bodySmall" color="textSecondary">
             {t('membership', { type: me.membershipType, branch: me.homeBranch.name })}

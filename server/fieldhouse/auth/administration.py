@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.address_corrections import redirect_unsent_mail
 from fieldhouse.auth.invitations import get_available_email
 from fieldhouse.auth.models import Role, User
 from fieldhouse.auth.revocation import revoke_credentials
@@ -24,8 +25,10 @@ def assign_role(user: User, *, role: Role, staff_branch_id: UUID | None) -> None
 
 async def change_sign_in_email(session: AsyncSession, *, user: User, email: str) -> None:
     """Change the address of `user` and of their loaded person, and sign them out everywhere."""
+    old_email = user.email
     user.person.email = normalize_email(email)
     user.email = await get_available_email(session, user.person)
+    await redirect_unsent_mail(session, {old_email: user.email})
     await revoke_credentials(session, user_id=user.id)
 
 

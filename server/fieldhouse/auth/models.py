@@ -14,6 +14,8 @@ from fieldhouse.core.i18n import Language
 from fieldhouse.core.versioning import Versioned
 from fieldhouse.households.models import Person
 
+UNADDRESSED_EMAIL_SUFFIX = "@unaddressed.invalid"
+
 
 class Role(StrEnum):
     MEMBER = "member"
@@ -48,8 +50,16 @@ class User(Entity, Versioned):
     home_branch: Mapped[Branch] = relationship(foreign_keys=home_branch_id, lazy="raise")
     staff_branch: Mapped[Branch | None] = relationship(foreign_keys=staff_branch_id, lazy="raise")
 
+    @property
+    def has_email(self) -> bool:
+        return not self.email.endswith(UNADDRESSED_EMAIL_SUFFIX)
+
+    def clear_email(self) -> None:
+        """Leave the login without an address until its next invitation."""
+        self.email = f"{self.id}{UNADDRESSED_EMAIL_SUFFIX}"
+
     def __str__(self) -> str:
-        return self.email
+        return self.email if self.has_email else "Needs a new invitation"
 
 
 class HashedToken(Base):

@@ -15,6 +15,8 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.core.versioning import lock_for_edit
 
+PASSWORD_LINK_PATH = "/auth/password"
+
 
 def create_password_link(
     session: AsyncSession,
@@ -35,7 +37,7 @@ def create_password_link(
             expires_at=get_current_time() + lifetime,
         )
     )
-    return f"{public_url}/auth/password?token={token}"
+    return f"{public_url}{PASSWORD_LINK_PATH}?token={token}"
 
 
 async def find_password_link(session: AsyncSession, token: str) -> PasswordLink | None:

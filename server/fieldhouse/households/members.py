@@ -13,8 +13,14 @@ from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Household, MembershipStatus, Person, Relationship
+from fieldhouse.households.names import format_full_name, has_same_name
 from fieldhouse.households.numbers import generate_household_number, generate_member_number
 from fieldhouse.households.queries import lock_household
+
+_MINOR_MESSAGES = {
+    Relationship.SELF: _("The head of a household must be an adult."),
+    Relationship.SPOUSE: _("A spouse or partner must be an adult."),
+}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -27,7 +33,7 @@ class PersonDetails:
 
     @property
     def full_name(self) -> str:
-        return f"{self.first_name} {self.last_name}"
+        return format_full_name(self.first_name, self.last_name)
 
 
 async def create_household(
@@ -52,30 +58,37 @@ async def create_household(
     return household
 
 
-def validate_date_of_birth(date_of_birth: date, *, timezone: str) -> None:
-    if date_of_birth > get_current_date(timezone):
+def validate_date_of_birth(details: PersonDetails, *, stored: Person | None, timezone: str) -> None:
+    """A head or spouse must be an adult: a minor is a dependent, whose records others can read.
+
+    A `stored` minor head or spouse stays editable while their date and relationship are unchanged.
+    """
+    today = get_current_date(timezone)
+    if details.date_of_birth > today:
         raise InvalidInputError({"dateOfBirth": _("A date of birth can't be in the future.")})
+    is_unchanged = (
+        stored is not None
+        and stored.date_of_birth == details.date_of_birth
+        and stored.relationship == details.relationship
+    )
+    message = _MINOR_MESSAGES.get(details.relationship)
+    if message and is_minor(details.date_of_birth, today) and not is_unchanged:
+        raise InvalidInputError({"dateOfBirth": message})
 
 
-def _validate_details(details: PersonDetails, household: Household, *, is_head: bool) -> None:
-    validate_date_of_birth(details.date_of_birth, timezone=household.branch.timezone)
+def _validate_details(details: PersonDetails, household: Household, stored: Person | None) -> None:
+    is_head = household.primary_person_id == (stored.id if stored else None)
     if is_head != (details.relationship == Relationship.SELF):
         raise InvalidInputError({"relationship": _("A household has exactly one head.")})
+    validate_date_of_birth(details, stored=stored, timezone=household.branch.timezone)
 
 
-def _ensure_head_stays_adult(head: Person, details: PersonDetails, *, timezone: str) -> None:
-    """A minor is a dependent, whose records the household's other adults can be allowed to read."""
-    today = get_current_date(timezone)
-    if is_minor(details.date_of_birth, today) and not is_minor(head.date_of_birth, today):
-        raise InvalidInputError({"dateOfBirth": _("The head of a household must be an adult.")})
+def is_same_person(first: Person | PersonDetails, second: Person | PersonDetails) -> bool:
+    return first.date_of_birth == second.date_of_birth and has_same_name(first, second)
 
 
 def ensure_not_duplicate(details: PersonDetails, members: Iterable[Person | PersonDetails]) -> None:
-    full_name = details.full_name.casefold()
-    if any(
-        member.full_name.casefold() == full_name and member.date_of_birth == details.date_of_birth
-        for member in members
-    ):
+    if any(is_same_person(details, member) for member in members):
         raise ConflictError(
             "duplicate_person",
             _("Someone with this name and date of birth is already in the household."),
@@ -128,7 +141,7 @@ async def add_person(
     """Add a person within the membership type's size limit. The first one becomes the head."""
     household = await lock_household(session, household_id)
     is_head = household.primary_person_id is None
-    _validate_details(details, household, is_head=is_head)
+    _validate_details(details, household, None)
     persons = list(await session.scalars(select(Person).where(Person.household_id == household_id)))
     members = [person for person in persons if person.removed_at is None]
     ensure_not_duplicate(details, members)
@@ -160,11 +173,9 @@ async def get_or_add_person(
 
 async def update_person(session: AsyncSession, *, person: Person, details: PersonDetails) -> None:
     household = await lock_household(session, person.household_id)
-    is_head = person.id == household.primary_person_id
-    _validate_details(details, household, is_head=is_head)
-    if is_head:
-        _ensure_head_stays_adult(person, details, timezone=household.branch.timezone)
-    members = await _list_members(session, household.id)
-    ensure_not_duplicate(details, [member for member in members if member.id != person.id])
+    _validate_details(details, household, person)
+    # Two stored spellings of one person both stay editable.
+    if not is_same_person(details, person):
+        ensure_not_duplicate(details, await _list_members(session, household.id))
     for name, value in asdict(details).items():
         setattr(person, name, value)

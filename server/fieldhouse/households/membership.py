@@ -35,11 +35,14 @@ async def change_membership_type(
 async def change_household_head(session: AsyncSession, *, person: Person) -> None:
     """Make the adult `person` the head. The former head becomes their spouse or "other"."""
     household = await lock_household(session, person.household_id)
-    if is_minor(person.date_of_birth, get_current_date(household.branch.timezone)):
+    today = get_current_date(household.branch.timezone)
+    if is_minor(person.date_of_birth, today):
         raise ConflictError("head_is_minor", _("The head of a household must be an adult."))
     await lock_current_persons(session, [person.id])
     former_head = await session.get_one(Person, household.primary_person_id)
-    is_spouse = person.relationship is Relationship.SPOUSE
+    is_spouse = person.relationship is Relationship.SPOUSE and not is_minor(
+        former_head.date_of_birth, today
+    )
     former_head.relationship = Relationship.SPOUSE if is_spouse else Relationship.OTHER
     person.relationship = Relationship.SELF
     household.primary_person_id = person.id

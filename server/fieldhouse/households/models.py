@@ -10,6 +10,7 @@ from fieldhouse.branches.features import BOOKING_FEATURES, Feature
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.database import Entity, create_enum_type
 from fieldhouse.core.versioning import Versioned
+from fieldhouse.households.names import format_full_name
 
 
 class MembershipStatus(StrEnum):
@@ -76,6 +77,7 @@ class Person(Entity, Versioned):
     # Text, because leading zeros are part of the number on the member card.
     member_number: Mapped[str] = mapped_column(unique=True)
     first_name: Mapped[str]
+    # Empty for a person with one name.
     last_name: Mapped[str]
     date_of_birth: Mapped[date]
     relationship: Mapped[Relationship]
@@ -92,7 +94,7 @@ class Person(Entity, Versioned):
 
     @property
     def full_name(self) -> str:
-        return f"{self.first_name} {self.last_name}"
+        return format_full_name(self.first_name, self.last_name)
 
     def __str__(self) -> str:
         return self.full_name

@@ -1,8 +1,18 @@
 from datetime import date
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import StringConstraints
+
 from fieldhouse.branches.schemas import BranchResponse
-from fieldhouse.core.schemas import BoundedDate, Name, RequestModel, ResponseModel
+from fieldhouse.core.schemas import (
+    MAX_NAME_LENGTH,
+    BoundedDate,
+    Name,
+    RequestModel,
+    ResponseModel,
+    Text,
+)
 from fieldhouse.health.schemas import ContactResponse, HealthRecordResponse, ImmunizationResponse
 from fieldhouse.households.models import MembershipStatus, Relationship
 
@@ -53,7 +63,8 @@ class HouseholdResponse(ResponseModel):
 
 class PersonInput(RequestModel):
     first_name: Name
-    last_name: Name
+    # Empty for a person with one name.
+    last_name: Annotated[Text, StringConstraints(max_length=MAX_NAME_LENGTH)] = ""
     date_of_birth: BoundedDate
     relationship: Relationship
     gender: Name | None = None

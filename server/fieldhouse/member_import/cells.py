@@ -52,7 +52,10 @@ def parse_optional_text(cell: Cell) -> str | None:
 
 
 def parse_name(cell: Cell) -> str:
-    name = parse_required_text(cell)
+    """Return "" for an empty cell and for a placeholder. Na, None and Null are real names."""
+    name = parse_text(cell)
+    if not normalize_label(name) or name.upper() == "N/A":
+        return ""
     if len(name) > MAX_NAME_LENGTH:
         raise InvalidCellError(f"Use {MAX_NAME_LENGTH} characters or fewer.")
     return name

@@ -36,6 +36,8 @@ class PersonChange:
     values: dict[str, Any] = field(default_factory=dict)
     # The attributes of a stored person, and of their household, that the import overwrites.
     changed_attributes: tuple[str, ...] = ()
+    # The stored address, if the import overwrites it.
+    replaced_email: str | None = None
 
     def describe_outcome(self) -> str:
         if self.outcome == Outcome.SKIPPED:

@@ -3,10 +3,12 @@
 from typing import Any
 from uuid import uuid4
 
+from fieldhouse.core.text import is_same_text
 from fieldhouse.households.members import (
     PersonDetails,
     ensure_not_duplicate,
     get_next_color_index,
+    is_same_person,
     validate_date_of_birth,
 )
 from fieldhouse.households.models import Household, Person
@@ -84,8 +86,15 @@ def _check_size(match: HouseholdMatch) -> None:
 
 
 def _check_duplicates(match: HouseholdMatch) -> None:
+    """Rows that keep a stored name and date are not checked, so stored duplicates still import."""
     members: list[Person | PersonDetails] = [*match.unlisted_persons]
-    for row in match.rows:
+    changed_rows = []
+    for row, person in match.persons_by_row.items():
+        if person is not None and is_same_person(row.details, person):
+            members.append(person)
+        else:
+            changed_rows.append(row)
+    for row in changed_rows:
         with locate_errors(row.row_number, Column.MEMBER_NUMBER):
             ensure_not_duplicate(row.details, members)
         members.append(row.details)
@@ -103,13 +112,14 @@ def _get_household_values(match: HouseholdMatch) -> dict[str, Any]:
     if match.stored_household is not None:
         return _select_changed_values(match.stored_household, values)
     head_row = next(row for row in match.rows if row.is_head)
-    return {"number": head_row.household_number, "name": head_row.details.last_name, **values}
+    name = head_row.details.last_name or head_row.details.first_name
+    return {"number": head_row.household_number, "name": name, **values}
 
 
 def _get_person_values(match: HouseholdMatch, row: MemberRow) -> dict[str, Any]:
     timezone = match.branch.timezone
     with locate_errors(row.row_number, Column.DATE_OF_BIRTH):
-        validate_date_of_birth(row.details.date_of_birth, timezone=timezone)
+        validate_date_of_birth(row.details, stored=match.persons_by_row[row], timezone=timezone)
     with locate_errors(row.row_number, Column.PHONE):
         phone = normalize_phone(row.phone, timezone=timezone) if row.phone else None
     return {
@@ -131,7 +141,13 @@ def _plan_stored_person(
     values = _select_changed_values(
         person, _get_person_values(match, row) | {"member_number": member_number}
     )
-    if {"first_name", "date_of_birth"} <= values.keys():
+    if not row.details.last_name:
+        # One of the two name cells is empty, which erases nothing.
+        values.pop("last_name", None)
+        if is_same_text(row.details.first_name, person.last_name):
+            values.pop("first_name", None)
+    first_name = values.get("first_name", person.first_name)
+    if "date_of_birth" in values and not is_same_text(first_name, person.first_name):
         # Overwriting would give one person's health records and login to another.
         message = (
             "This number belongs to someone with another first name and date of birth. "
@@ -145,4 +161,5 @@ def _plan_stored_person(
         outcome=Outcome.UPDATED if changed_attributes else Outcome.UNCHANGED,
         values=values,
         changed_attributes=changed_attributes,
+        replaced_email=person.email if "email" in values else None,
     )

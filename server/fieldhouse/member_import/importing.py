@@ -3,6 +3,7 @@
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.address_corrections import apply_address_corrections
 from fieldhouse.member_import.changes import ImportPlan, Outcome
 from fieldhouse.member_import.invitations import filter_invitee_ids
 from fieldhouse.member_import.models import ImportStatus, MemberImport
@@ -52,6 +53,8 @@ async def apply_import(
     plan = await plan_import(session, member_import, lock=True)
     await write_plan(session, plan, report_progress=report_progress)
     await transfer_pending_requests(session)
+    old_emails = {item.id: item.replaced_email for item in plan.persons if item.replaced_email}
+    await apply_address_corrections(session, old_emails_by_person_id=old_emails)
     invitee_ids = await filter_invitee_ids(
         session, [change.id for change in plan.persons], branch_ids=member_import.branch_ids
     )

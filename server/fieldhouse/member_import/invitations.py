@@ -3,13 +3,13 @@
 from contextlib import suppress
 from uuid import UUID
 
-from sqlalchemy import Uuid, exists, func, literal, select
+from sqlalchemy import Uuid, exists, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import undefer
 
 from fieldhouse.auth.invitations import invite_person
-from fieldhouse.auth.models import User
+from fieldhouse.auth.models import PasswordLink, User
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.clock import get_current_date, get_current_time
 from fieldhouse.core.errors import ApplicationError
@@ -25,10 +25,17 @@ BATCH_SIZE = 50
 async def filter_invitee_ids(
     session: AsyncSession, person_ids: list[UUID], *, branch_ids: list[UUID] | None
 ) -> list[UUID]:
-    """Return the adults of `person_ids` who have an email address and no login.
+    """Return the adults of `person_ids` who have an email address and no password or link.
 
     Heads come first, so that an address which a couple shares goes to the head.
     """
+    is_excluded_login = or_(
+        User.password_hash.is_not(None),
+        ~User.is_active,
+        exists().where(PasswordLink.user_id == User.id, PasswordLink.recipient == User.email),
+    )
+    if branch_ids is not None:
+        is_excluded_login |= User.staff_branch_id.not_in(branch_ids)
     statement = (
         select(Person.id, Person.date_of_birth, Branch.timezone)
         .join(Person.household)
@@ -37,7 +44,7 @@ async def filter_invitee_ids(
             Person.id.in_(select(func.unnest(literal(person_ids, ARRAY(Uuid))))),
             Person.removed_at.is_(None),
             Person.email.is_not(None),
-            ~exists().where(User.person_id == Person.id),
+            ~exists().where(User.person_id == Person.id, is_excluded_login),
         )
         .order_by(Person.relationship != Relationship.SELF, Person.member_number)
     )

@@ -1,5 +1,6 @@
 """Conversion of table rows to typed values, without the database."""
 
+from collections import Counter
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date
@@ -53,13 +54,15 @@ def _create_parsers(rows: list[TableRow]) -> dict[Column, Callable[[Cell], objec
 
 
 def _create_member_row(row_number: int, values: dict[Column, Any]) -> MemberRow:
+    # A person's only name can be in either column.
+    first_name, last_name = values[Column.FIRST_NAME], values[Column.LAST_NAME]
     return MemberRow(
         row_number=row_number,
         household_number=values[Column.HOUSEHOLD_ID],
         member_number=values[Column.MEMBER_NUMBER],
         details=PersonDetails(
-            first_name=values[Column.FIRST_NAME],
-            last_name=values[Column.LAST_NAME],
+            first_name=first_name or last_name,
+            last_name=last_name if first_name else "",
             date_of_birth=values[Column.DATE_OF_BIRTH],
             relationship=values[Column.RELATIONSHIP],
         ),
@@ -70,9 +73,14 @@ def _create_member_row(row_number: int, values: dict[Column, Any]) -> MemberRow:
     )
 
 
+def _get_family_key(row: TableRow) -> tuple[Cell, Cell]:
+    return row.cells[Column.HOUSEHOLD_ID], row.cells[Column.LAST_NAME]
+
+
 def parse_rows(rows: list[TableRow]) -> list[MemberRow]:
     """Return the parsed rows, or raise InvalidFileError with a problem for each invalid cell."""
     parsers = _create_parsers(rows)
+    family_sizes = Counter(map(_get_family_key, rows))
     member_rows = []
     problems = []
     for row in rows:
@@ -82,6 +90,11 @@ def parse_rows(rows: list[TableRow]) -> list[MemberRow]:
                 values[column] = parse_cell(row.cells[column])
             except InvalidCellError as error:
                 problems.append(Problem(str(error), row.number, column))
+        # A last name that relatives share is a family name, not someone's only name.
+        may_be_only_name = values.get(Column.LAST_NAME) and family_sizes[_get_family_key(row)] == 1
+        if values.get(Column.FIRST_NAME) == "" and not may_be_only_name:
+            message = "This is required. If the person has one name, put it here."
+            problems.append(Problem(message, row.number, Column.FIRST_NAME))
         if not problems:
             member_rows.append(_create_member_row(row.number, values))
     if problems:

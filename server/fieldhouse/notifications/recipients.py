@@ -5,11 +5,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import and_, func, select, union
+from sqlalchemy import and_, case, func, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from fieldhouse.auth.models import User
+from fieldhouse.auth.models import UNADDRESSED_EMAIL_SUFFIX, User
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.database import match_any_id
@@ -53,6 +53,7 @@ _PERSON_IDS = union(
 _UNMAILED_CATEGORIES = select(func.array_agg(NotificationPreference.category)).where(
     NotificationPreference.user_id == User.id, ~NotificationPreference.is_mail_enabled
 )
+_LOGIN_EMAIL = case((~User.email.endswith(UNADDRESSED_EMAIL_SUFFIX), User.email))
 _SELECT_RECIPIENTS = (
     select(
         Person,
@@ -60,7 +61,7 @@ _SELECT_RECIPIENTS = (
         User.id.label("user_id"),
         User.can_book_for_dependents,
         User.password_hash.is_not(None).label("can_sign_in"),
-        func.coalesce(User.email, Person.email).label("email"),
+        func.coalesce(_LOGIN_EMAIL, Person.email).label("email"),
         func.coalesce(Person.phone, _head.phone).label("phone"),
         func.coalesce(User.language, _head_user.language).label("language"),
         _UNMAILED_CATEGORIES.scalar_subquery().label("unmailed_categories"),

@@ -74,7 +74,13 @@ async def allocate_spots(session: AsyncSession, request: RegistrationRequest) ->
     state = await reconcile_offering(session, offering, person_ids=request.quantities)
 
     persons = _get_requested_persons(state, request)
-    await ensure_participation(session, offering, persons, existing_registrations=existing)
+    await ensure_participation(
+        session,
+        offering,
+        persons,
+        existing_registrations=existing,
+        is_for_front_desk=request.actor.kind is ActorKind.FRONT_DESK,
+    )
     if resumed is not None and resumed.state is not RegistrationState.DRAFT:
         _continue_with_reserved_spots(state, resumed, request)
         registrations = [resumed]

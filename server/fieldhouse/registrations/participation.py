@@ -39,7 +39,13 @@ _booked = (
 )
 
 _SELECT_OVERLAPS = (
-    select(_booked.c.person_id, Offering.title, _booked.c.starts_at, Branch.timezone)
+    select(
+        _booked.c.person_id,
+        Offering.title,
+        Offering.branch_id,
+        _booked.c.starts_at,
+        Branch.timezone,
+    )
     .join_from(_booked, Registration, Registration.id == _booked.c.registration_id)
     .join(Registration.offering)
     .join(Offering.branch)
@@ -83,9 +89,12 @@ async def find_participation_violations(
     persons: Collection[Person],
     *,
     existing_registrations: Sequence[Registration] = (),
+    is_for_front_desk: bool = False,
 ) -> dict[UUID, RuleViolation]:
     """Return the first violation of each person who cannot take part, by person id."""
-    overlaps = await find_overlap_violations(session, offering, [person.id for person in persons])
+    overlaps = await find_overlap_violations(
+        session, offering, [person.id for person in persons], is_for_front_desk=is_for_front_desk
+    )
     violations = {}
     for person in persons:
         violation = (
@@ -104,10 +113,15 @@ async def ensure_participation(
     persons: Collection[Person],
     *,
     existing_registrations: Sequence[Registration] = (),
+    is_for_front_desk: bool = False,
 ) -> None:
     """Raise ConflictError naming the first of the locked `persons` who cannot take part."""
     violations = await find_participation_violations(
-        session, offering, persons, existing_registrations=existing_registrations
+        session,
+        offering,
+        persons,
+        existing_registrations=existing_registrations,
+        is_for_front_desk=is_for_front_desk,
     )
     for person in persons:
         raise_person_violation(person, violations.get(person.id))
@@ -133,8 +147,13 @@ def _find_duplicate_violation(
 
 
 async def find_overlap_violations(
-    session: AsyncSession, offering: Offering, person_ids: Sequence[UUID]
+    session: AsyncSession,
+    offering: Offering,
+    person_ids: Sequence[UUID],
+    *,
+    is_for_front_desk: bool = False,
 ) -> dict[UUID, RuleViolation]:
+    """For the front desk, a message names only a booking at the branch of `offering`."""
     rows = await session.execute(
         _SELECT_OVERLAPS, {"offering_id": offering.id, "person_ids": person_ids}
     )
@@ -142,5 +161,7 @@ async def find_overlap_violations(
     for row in rows:
         start_time = format_date_time(row.starts_at, row.timezone)
         message = _("This overlaps with {title} ({time}).", title=row.title, time=start_time)
+        if is_for_front_desk and row.branch_id != offering.branch_id:
+            message = _("This overlaps with a booking at another branch.")
         violations.setdefault(row.person_id, RuleViolation("schedule_conflict", message))
     return violations

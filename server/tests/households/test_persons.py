@@ -79,7 +79,8 @@ async def test_removed_person_does_not_count_toward_the_size_limit(client, sessi
 
 
 @pytest.mark.parametrize(
-    ("field", "value"), [("dateOfBirth", "2027-01-13"), ("relationship", "self"), ("lastName", " ")]
+    ("field", "value"),
+    [("dateOfBirth", "2027-01-13"), ("relationship", "self"), ("firstName", " ")],
 )
 async def test_create_person_names_the_invalid_field(client, field, value):
     response = await client.post("/persons", json=THEO | {field: value})

@@ -136,7 +136,7 @@ def test_workbook_over_the_uncompressed_size_limit_is_refused(monkeypatch):
 @pytest.mark.parametrize(
     ("values", "expected"),
     [
-        ({"first_name": " "}, "First Name: This is required"),
+        ({"first_name": " ", "last_name": ""}, "First Name: This is required"),
         ({"first_name": "x" * 101}, "First Name: Use 100 characters or fewer"),
         ({"first_name": "Zo\ufffd"}, "First Name: The cell has an unreadable character (U+FFFD)"),
         ({"last_name": "#REF!"}, "Last Name: The cell holds the formula error"),
@@ -153,6 +153,6 @@ def test_invalid_cell_is_reported_by_row_and_column(values, expected):
 
 
 def test_every_invalid_cell_is_reported():
-    content = create_csv(HEAD | {"first_name": "", "last_name": ""}, CHILD | {"first_name": ""})
+    content = create_csv(HEAD | {"first_name": "", "relationship": ""}, CHILD | {"first_name": ""})
 
     assert len(read_problems(content).splitlines()) == 3

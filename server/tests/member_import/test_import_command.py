@@ -40,7 +40,7 @@ async def test_persons_are_stored_unless_it_is_a_dry_run(session, run_command, o
 
 
 async def test_problem_is_printed_and_the_exit_code_is_nonzero(run_command):
-    result = await run_command([HEAD | {"last_name": ""}], "--dry-run")
+    result = await run_command([HEAD | {"date_of_birth": ""}], "--dry-run")
 
     assert result.exit_code == 1
-    assert result.stderr.startswith("Row 2, Last Name: This is required.")
+    assert result.stderr.startswith("Row 2, Date of Birth: This is required.")

@@ -73,10 +73,10 @@ export function PersonForm({ person }: Props) {
         onSubmitEditing={() => form.setFocus('lastName')}
       />
       <TextField
-        required
         control={control}
         name="lastName"
         label={t('person.lastName')}
+        hint={t('person.lastNameHint')}
         autoCapitalize="words"
         autoComplete="family-name"
         autoCorrect={false}

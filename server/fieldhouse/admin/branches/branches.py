@@ -10,7 +10,7 @@ from fieldhouse.admin.branches.features import create_features_field
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import MultilineField, TextField, create_validators
 from fieldhouse.admin.core.record_pages import CreatePage, EditAction
-from fieldhouse.admin.core.uniqueness import ensure_unique
+from fieldhouse.admin.core.uniqueness import ensure_unique_name
 from fieldhouse.admin.core.views import RecordView, Section
 from fieldhouse.billing.models import Invoice
 from fieldhouse.branches.models import Branch
@@ -49,7 +49,7 @@ class BranchForm(Form):
 
 async def _validate_branch(session: AsyncSession, form: BranchForm, branch_id: UUID | None) -> None:
     """Check `form` against the other branches and normalize its phone number."""
-    await ensure_unique(session, Branch.name, form.name.data, excluded_id=branch_id)
+    await ensure_unique_name(session, Branch.name, form.name.data, excluded_id=branch_id)
     currency = await session.scalar(select(Branch.currency).where(Branch.id != branch_id).limit(1))
     if currency not in (None, form.currency.data):
         message = _("The other branches use {currency}, so this one must too.", currency=currency)

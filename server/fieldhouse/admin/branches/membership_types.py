@@ -7,7 +7,7 @@ from fieldhouse.admin.branches.features import create_features_field
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import IntegerField, TextField
 from fieldhouse.admin.core.record_pages import CreatePage, EditAction
-from fieldhouse.admin.core.uniqueness import ensure_unique
+from fieldhouse.admin.core.uniqueness import ensure_unique_name
 from fieldhouse.admin.core.views import RecordView, Section
 from fieldhouse.households.models import MembershipType
 
@@ -32,7 +32,7 @@ class AddMembershipType(CreatePage[MembershipType, MembershipTypeForm]):
         return self.context.account.has_all_branches
 
     async def create_record(self, form: MembershipTypeForm) -> MembershipType:
-        await ensure_unique(self.session, MembershipType.name, form.name.data)
+        await ensure_unique_name(self.session, MembershipType.name, form.name.data)
         return MembershipType(**form.data)
 
 
@@ -44,7 +44,7 @@ class EditMembershipType(EditAction[MembershipType, MembershipTypeForm]):
         return self.context.account.has_all_branches
 
     async def submit(self, form: MembershipTypeForm) -> None:
-        await ensure_unique(
+        await ensure_unique_name(
             self.session, MembershipType.name, form.name.data, excluded_id=self.record.id
         )
         await super().submit(form)

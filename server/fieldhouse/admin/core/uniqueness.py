@@ -6,6 +6,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
+from fieldhouse.core.uniqueness import is_name_taken
 
 
 async def ensure_unique(
@@ -20,4 +21,16 @@ async def ensure_unique(
         func.lower(column) == func.lower(value), column.class_.id != excluded_id
     )
     if await session.scalar(select(is_taken)):
+        raise InvalidInputError({column.key: _("This is already in use.")})
+
+
+async def ensure_unique_name(
+    session: AsyncSession,
+    column: InstrumentedAttribute[str],
+    name: str,
+    *,
+    excluded_id: UUID | None = None,
+) -> None:
+    """Like `ensure_unique`, but another spelling of `name` counts too."""
+    if await is_name_taken(session, column, name, excluded_id=excluded_id):
         raise InvalidInputError({column.key: _("This is already in use.")})

@@ -35,7 +35,9 @@ class PersonForm(Form):
     """A head has no relationship to choose, so their page deletes that field."""
 
     first_name = TextField("First name")
-    last_name = TextField("Last name")
+    last_name = TextField(
+        "Last name", is_required=False, description="Leave it empty for someone with one name."
+    )
     date_of_birth = DateField("Date of birth")
     relationship = EnumField(
         "Relationship to the head",
@@ -43,7 +45,11 @@ class PersonForm(Form):
         choices=create_enum_choices([Relationship.CHILD, Relationship.SPOUSE, Relationship.OTHER]),
     )
     gender = TextField("Gender", is_required=False)
-    email = EmailField(is_required=False, description="An invitation to the app goes here.")
+    email = EmailField(
+        is_required=False,
+        description="An invitation to the app goes here. Changing it withdraws an open invitation;"
+        " someone with a password keeps their sign-in email.",
+    )
     phone = TextField("Phone", max_length=40, is_required=False)
     member_number = NumberField("Member number")
 

@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.admin.core.uniqueness import ensure_unique
 from fieldhouse.admin.members.forms import PersonForm
+from fieldhouse.auth.address_corrections import apply_address_corrections
 from fieldhouse.auth.users import normalize_email
 from fieldhouse.households.members import PersonDetails, add_person, update_person
 from fieldhouse.households.models import Household, Person, Relationship
@@ -20,7 +21,10 @@ async def add_person_from_form(
 
 async def update_person_from_form(session: AsyncSession, form: PersonForm, person: Person) -> None:
     await update_person(session, person=person, details=_read_details(form))
+    old_email = person.email
     await _apply_contact_fields(session, form, person)
+    if old_email and old_email != person.email:
+        await apply_address_corrections(session, old_emails_by_person_id={person.id: old_email})
 
 
 def _read_details(form: PersonForm) -> PersonDetails:

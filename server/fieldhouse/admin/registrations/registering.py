@@ -93,6 +93,7 @@ class RegisterMember(RecordAction[Offering, RegistrationForm]):
             await self._list_persons(),
             # The desk can complete a member's hold or waitlist offer.
             existing_registrations=[item for item in registrations if not is_unfinished(item)],
+            is_for_front_desk=True,
         )
         household = await self.session.get_one(Household, self.household_id)
         [occupancy] = (await load_occupancies(self.session, [self.record.id])).values()

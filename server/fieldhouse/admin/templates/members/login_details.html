@@ -16,7 +16,7 @@
   {{ ui.notice("This person works at a branch that you don't manage, so only an admin of both branches can change their login.") }}
 {% endif %}
 {{ ui.detail_list([
-  ("Sign-in email", record.email),
+  ("Sign-in email", record | string),
   ("Role", member.role(record)),
   ("Language", record.language.name | label),
   ("Person", ui.record_link("people", record.person)),

@@ -20,7 +20,8 @@
   {% call ui.section("App login", [("Manage login", build_record_url("logins", user.id))] if user else []) %}
     {% if user %}
       {{ ui.detail_list([("Status", member.login_tag(user)), ("Role", member.role(user))]) }}
-      {% if user.email != record.email %}{{ ui.notice("Their login still uses " ~ user.email ~ ".", "warning") }}{% endif %}
+      {% if not user.has_email %}{{ ui.notice("Their address changed, so their invitation was withdrawn. Send a new one.", "warning") }}
+      {% elif user.email != record.email %}{{ ui.notice("Their login still uses " ~ user.email ~ ".", "warning") }}{% endif %}
       {% if user.is_active and not user.password_hash %}
       <div class="buttons">{{ ui.button_link("Resend invitation", invitation_url) }}</div>
       {% endif %}
