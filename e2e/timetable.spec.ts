@@ -4,8 +4,8 @@ import { signInToBackOffice } from './support/backOffice'
 import { expect, test } from './support/fixtures'
 
 async function openSessionAction(page: Page, title: string, action: string): Promise<void> {
-  await page.getByRole('link', { name: 'Sessions', exact: true }).click()
-  await page.getByRole('heading', { name: 'Sessions', exact: true }).waitFor()
+  await page.getByRole('link', { name: 'Calendar', exact: true }).click()
+  await page.getByRole('heading', { name: 'Calendar', exact: true }).waitFor()
   await page.getByRole('link', { name: title }).click()
   await page.getByRole('link', { name: action }).click()
 }

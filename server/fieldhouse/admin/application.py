@@ -1,32 +1,23 @@
-"""Assembly of the back office on SQLAdmin."""
+"""Assembly of the back office, which has its own session cookie and HTML error pages."""
 
 from http import HTTPStatus
-from pathlib import Path
 
 from fastapi import FastAPI
-from sqladmin import Admin
-from sqladmin.authentication import login_required
-from starlette.middleware import Middleware
+from fastapi.exceptions import RequestValidationError
+from starlette.exceptions import HTTPException
+from starlette.middleware.sessions import SessionMiddleware
 from starlette.requests import Request
 from starlette.responses import Response
 
-from fieldhouse.admin.core.authentication import AdminAuthentication
-from fieldhouse.admin.core.context import get_context
-from fieldhouse.admin.core.lookups import LookupView
+from fieldhouse.admin.accounts.sign_in import redirect_to_sign_in
+from fieldhouse.admin.accounts.sign_in import router as sign_in_router
+from fieldhouse.admin.core.dependencies import require_permission
 from fieldhouse.admin.core.middleware import AdminRequestMiddleware
-from fieldhouse.admin.core.rendering import configure_templates, render_page
+from fieldhouse.admin.core.rendering import render_page
 from fieldhouse.admin.core.urls import BASE_PATH
-from fieldhouse.admin.core.views import Section
-from fieldhouse.admin.dashboard.page import render_dashboard
 from fieldhouse.admin.registry import VIEWS
-from fieldhouse.core.database import create_session_factory, is_database_unavailable
-from fieldhouse.core.errors import ApplicationError, ServerBusyError
-
-
-class BackOffice(Admin):
-    @login_required
-    async def index(self, request: Request) -> Response:
-        return await render_dashboard(get_context(request))
+from fieldhouse.core.database import is_database_unavailable
+from fieldhouse.core.errors import ApplicationError, ServerBusyError, UnauthenticatedError
 
 
 async def render_error(request: Request, error: Exception) -> Response:
@@ -36,29 +27,33 @@ async def render_error(request: Request, error: Exception) -> Response:
         error = ServerBusyError()
     if isinstance(error, ApplicationError):
         status_code, message = error.status_code, str(error.message)
-    return await render_page(
-        request, "sqladmin/error.html", status_code, status_code=status_code, message=message
-    )
+    elif isinstance(error, HTTPException):
+        status_code, message = error.status_code, error.detail
+    elif isinstance(error, RequestValidationError):
+        status_code, message = HTTPStatus.BAD_REQUEST, "That address isn't valid."
+    return render_page(request, "error.html", status_code, status_code=status_code, message=message)
 
 
 def mount_back_office(app: FastAPI) -> None:
-    back_office = BackOffice(
-        app,
-        # SQLAdmin turns autoflush off in the factory that it is given, so it gets its own.
-        session_maker=create_session_factory(app.state.engine),
-        base_url=BASE_PATH,
-        templates_dir=str(Path(__file__).parent / "templates"),
-        middlewares=[Middleware(AdminRequestMiddleware, app.state.session_factory)],
-        authentication_backend=AdminAuthentication(app.state.settings, app.state.payment_gateway),
+    settings = app.state.settings
+    app.state.admin_views = VIEWS
+    back_office = FastAPI(openapi_url=None)
+    back_office.state = app.state
+    back_office.add_middleware(
+        SessionMiddleware,
+        secret_key=settings.secret_key.get_secret_value(),
+        session_cookie="fieldhouse_admin",
+        path=BASE_PATH,
+        # The cookie ends with the browser session; AdminSession.expires_at enforces the lifetime.
+        max_age=None,
+        https_only=settings.public_url.startswith("https://"),
     )
-    configure_templates(back_office.templates.env)
-    back_office.templates.env.globals["sections"] = list(Section)
-    back_office.admin.state.templates = back_office.templates
-    back_office.admin.add_exception_handler(ApplicationError, render_error)
-    back_office.admin.add_exception_handler(Exception, render_error)
+    back_office.add_middleware(AdminRequestMiddleware)
+    for error_class in (ApplicationError, HTTPException, RequestValidationError, Exception):
+        back_office.add_exception_handler(error_class, render_error)
+    back_office.add_exception_handler(UnauthenticatedError, redirect_to_sign_in)
 
-    # SQLAdmin stores its state on the view class, so each app registers subclasses. It also derives
-    # `identity` from the model, which would allow only one view of each.
-    back_office.add_view(type(LookupView.__name__, (LookupView,), {}))
+    back_office.include_router(sign_in_router)
     for view in VIEWS:
-        back_office.add_view(type(view.__name__, (view,), {"identity": view.slug}))
+        back_office.include_router(view.router, dependencies=[require_permission(view.permission)])
+    app.mount(BASE_PATH, back_office, name="admin")

@@ -1,6 +1,4 @@
-"""Every view of the back office. Within a section, the sidebar keeps this order."""
-
-from typing import Any
+"""Every view of the back office. A group's tabs keep this order."""
 
 from fieldhouse.admin.accounts.own_account import OwnAccountView
 from fieldhouse.admin.accounts.views import AdminAccountView
@@ -11,12 +9,14 @@ from fieldhouse.admin.billing.refunds import RefundView
 from fieldhouse.admin.branches.branches import BranchView
 from fieldhouse.admin.branches.membership_types import MembershipTypeView
 from fieldhouse.admin.branches.updates import BranchUpdateView
-from fieldhouse.admin.core.views import PageView, RecordView
+from fieldhouse.admin.core.views import View
+from fieldhouse.admin.dashboard.page import DashboardView
 from fieldhouse.admin.member_import.views import MemberImportView
 from fieldhouse.admin.members.deletion_requests import DeletionRequestView
 from fieldhouse.admin.members.households import HouseholdView
 from fieldhouse.admin.members.logins import LoginView
 from fieldhouse.admin.members.people import PersonView
+from fieldhouse.admin.members.suggestions import SuggestionView
 from fieldhouse.admin.registrations.rosters import RosterView
 from fieldhouse.admin.registrations.signed_forms import SignedFormView
 from fieldhouse.admin.registrations.views import RegistrationView, RentalView
@@ -24,38 +24,39 @@ from fieldhouse.admin.staff.incidents import IncidentView
 from fieldhouse.admin.staff.safety_sheet_log import SafetySheetLogView
 from fieldhouse.admin.staff.tasks import TaskView
 from fieldhouse.admin.timetable.classes import ClassView
-from fieldhouse.admin.timetable.events import EventView
 from fieldhouse.admin.timetable.forms import FormView
-from fieldhouse.admin.timetable.programs import ProgramView
-from fieldhouse.admin.timetable.sessions import SessionView
+from fieldhouse.admin.timetable.occurrences import OccurrenceView
+from fieldhouse.admin.timetable.offerings import EventView, ProgramView
 from fieldhouse.admin.timetable.spaces import SpaceView
 
-VIEWS: list[type[RecordView[Any]] | type[PageView]] = [
-    RentalView,
-    RegistrationView,
-    RosterView,
-    SignedFormView,
-    InvoiceView,
-    PaymentView,
-    RefundView,
-    HouseholdView,
-    PersonView,
-    LoginView,
-    DeletionRequestView,
-    MemberImportView,
-    SessionView,
-    ClassView,
-    ProgramView,
-    EventView,
-    BranchUpdateView,
-    TaskView,
-    IncidentView,
-    SpaceView,
-    FormView,
-    BranchView,
-    MembershipTypeView,
-    AdminAccountView,
-    AuditLogView,
-    SafetySheetLogView,
-    OwnAccountView,
+VIEWS: list[View] = [
+    DashboardView(),
+    HouseholdView(),
+    PersonView(),
+    LoginView(),
+    DeletionRequestView(),
+    MemberImportView(),
+    SuggestionView(),
+    OccurrenceView(),
+    ProgramView(),
+    ClassView(),
+    EventView(),
+    SpaceView(),
+    FormView(),
+    RegistrationView(),
+    RosterView(),
+    RentalView(),
+    SignedFormView(),
+    InvoiceView(),
+    PaymentView(),
+    RefundView(),
+    BranchUpdateView(),
+    TaskView(),
+    IncidentView(),
+    SafetySheetLogView(),
+    BranchView(),
+    MembershipTypeView(),
+    AdminAccountView(),
+    AuditLogView(),
+    OwnAccountView(),
 ]

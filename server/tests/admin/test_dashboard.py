@@ -64,7 +64,7 @@ async def test_todays_session_shows_how_full_it_is(session, admin_client, branch
 
 
 @pytest.mark.parametrize(("hours", "expected"), [(-10, False), (-9, True), (14, True), (15, False)])
-async def test_today_is_the_branchs_local_day(session, admin_client, branch, head, hours, expected):
+async def test_today_is_the_branch_local_day(session, admin_client, branch, head, hours, expected):
     await create_class(session, branch, title="Aqua Fit", starts_in=timedelta(hours=hours))
 
     assert ("Aqua Fit" in await read_start_page(admin_client)) is expected
@@ -110,7 +110,7 @@ async def test_deletion_request_is_counted(session, admin_client, head):
     assert "1 Deletion request" in await read_start_page(admin_client)
 
 
-async def test_payments_and_rentals_are_hidden_from_another_branchs_admin(
+async def test_payments_and_rentals_are_hidden_from_other_branch_admin(
     admin_client, admin_account, other_branch, declined_invoice, due_refund, rental_request
 ):
     admin_account.branches = [other_branch]

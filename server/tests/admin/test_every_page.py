@@ -61,7 +61,7 @@ async def pages(session, global_admin_client, records):
                 await session.execute(update(table).values({column: column + MARKUP}))
     pages = await crawl_pages(global_admin_client)
     crawled_slugs = {page.url.path.split("/")[2] for page in pages}
-    assert crawled_slugs >= {view.slug for view in VIEWS if view.category}
+    assert crawled_slugs >= {view.slug for view in VIEWS if view.group}
     return pages
 
 

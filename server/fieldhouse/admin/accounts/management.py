@@ -1,16 +1,18 @@
-"""Creation of admin accounts and changes to their passwords."""
+"""The rules for creating and changing admin accounts."""
 
 from collections.abc import Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.admin.core.authentication import ADMIN_THROTTLE
+from fieldhouse.admin.accounts.sign_in import ADMIN_THROTTLE
 from fieldhouse.admin.core.sessions import end_all_sessions
 from fieldhouse.admin.core.uniqueness import ensure_unique
 from fieldhouse.admin.models import AdminAccount
 from fieldhouse.auth.passwords import hash_password
 from fieldhouse.auth.users import normalize_email
 from fieldhouse.branches.models import Branch
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 
 
 async def create_admin_account(
@@ -34,6 +36,32 @@ async def create_admin_account(
     session.add(account)
     await session.flush()
     return account
+
+
+async def update_admin_account(
+    session: AsyncSession,
+    *,
+    account: AdminAccount,
+    acting_account: AdminAccount,
+    name: str,
+    email: str,
+    has_all_branches: bool,
+    branches: Sequence[Branch],
+) -> None:
+    if account is acting_account and not has_all_branches:
+        message = _("You can't reduce your own access. Ask another admin of all branches.")
+        raise InvalidInputError({"has_all_branches": message})
+    email = normalize_email(email)
+    await ensure_unique(session, AdminAccount.email, email, excluded_id=account.id)
+    account.name = name
+    account.email = email
+    account.has_all_branches = has_all_branches
+    account.branches = list(branches)
+
+
+async def disable_admin_account(session: AsyncSession, *, account: AdminAccount) -> None:
+    account.is_active = False
+    await end_all_sessions(session, account_id=account.id)
 
 
 async def set_admin_password(

@@ -1,18 +1,18 @@
 """The signed-in admin's own password and sign-out."""
 
-from sqladmin import expose
-from starlette.requests import Request
+from fastapi import APIRouter
 from starlette.responses import Response
 
 from fieldhouse.admin.accounts.forms import OwnPasswordForm
 from fieldhouse.admin.accounts.management import set_admin_password
-from fieldhouse.admin.core.authentication import ADMIN_THROTTLE
-from fieldhouse.admin.core.context import get_context
-from fieldhouse.admin.core.form_page import FormPage
+from fieldhouse.admin.accounts.sign_in import ADMIN_THROTTLE
+from fieldhouse.admin.core.dependencies import CurrentContext
+from fieldhouse.admin.core.form_page import FORM_METHODS, FormPage
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.rendering import redirect_to
 from fieldhouse.admin.core.sessions import end_session, start_session
 from fieldhouse.admin.core.urls import SIGN_IN_URL
-from fieldhouse.admin.core.views import PageView
+from fieldhouse.admin.core.views import View
 from fieldhouse.auth.passwords import verify_password
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
@@ -39,16 +39,20 @@ class ChangeOwnPassword(FormPage[OwnPasswordForm]):
         await start_session(self.session, self.context.request, account_id=account.id)
 
 
-class OwnAccountView(PageView):
+async def change_password(context: CurrentContext) -> Response:
+    return await ChangeOwnPassword(context).handle_request()
+
+
+async def sign_out(context: CurrentContext) -> Response:
+    await end_session(context.session, context.request)
+    await context.session.commit()
+    return redirect_to(SIGN_IN_URL)
+
+
+class OwnAccountView(View):
     slug = "account"
+    permission = Permission.USE_FRONT_DESK
 
-    @expose("/account/password", methods=["GET", "POST"])
-    async def change_password(self, request: Request) -> Response:
-        return await ChangeOwnPassword(get_context(request)).handle_request()
-
-    @expose("/account/sign-out", methods=["POST"])
-    async def sign_out(self, request: Request) -> Response:
-        session = get_context(request).session
-        await end_session(session, request)
-        await session.commit()
-        return redirect_to(SIGN_IN_URL)
+    def add_routes(self, router: APIRouter) -> None:
+        router.add_api_route("/password", change_password, methods=FORM_METHODS)
+        router.add_api_route("/sign-out", sign_out, methods=["POST"])

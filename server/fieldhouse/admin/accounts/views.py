@@ -2,21 +2,22 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, true
 from sqlalchemy.orm import selectinload
-from starlette.requests import Request
 from wtforms import Form
 
 from fieldhouse.admin.accounts.forms import AccountForm, NewAccountForm, PasswordForm
-from fieldhouse.admin.accounts.management import create_admin_account, set_admin_password
+from fieldhouse.admin.accounts.management import (
+    create_admin_account,
+    disable_admin_account,
+    set_admin_password,
+    update_admin_account,
+)
 from fieldhouse.admin.core.choice_fields import create_record_choices
-from fieldhouse.admin.core.context import AdminContext, get_context
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import CreatePage, EditAction, RecordAction
-from fieldhouse.admin.core.sessions import end_all_sessions
-from fieldhouse.admin.core.uniqueness import ensure_unique
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.models import AdminAccount
-from fieldhouse.auth.users import normalize_email
-from fieldhouse.core.errors import InvalidInputError
-from fieldhouse.core.i18n import _
 
 
 class AddAccount(CreatePage[AdminAccount, NewAccountForm]):
@@ -50,16 +51,15 @@ class EditAccount(EditAction[AdminAccount, AccountForm]):
         form.branch_ids.set_choices(create_record_choices(self.context.branches))
 
     async def submit(self, form: AccountForm) -> None:
-        account = self.record
-        if account is self.context.account and not form.has_all_branches.data:
-            message = _("You can't reduce your own access. Ask another admin of all branches.")
-            raise InvalidInputError({"has_all_branches": message})
-        email = normalize_email(form.email.data)
-        await ensure_unique(self.session, AdminAccount.email, email, excluded_id=account.id)
-        account.name = form.name.data
-        account.email = email
-        account.has_all_branches = form.has_all_branches.data
-        account.branches = list(map(self.context.get_branch, set(form.branch_ids.data)))
+        await update_admin_account(
+            self.session,
+            account=self.record,
+            acting_account=self.context.account,
+            name=form.name.data,
+            email=form.email.data,
+            has_all_branches=form.has_all_branches.data,
+            branches=list(map(self.context.get_branch, set(form.branch_ids.data))),
+        )
 
 
 class SetPassword(RecordAction[AdminAccount, PasswordForm]):
@@ -92,8 +92,7 @@ class DisableAccount(RecordAction[AdminAccount, Form]):
         return f"{self.record} will be signed out at once and can't sign in until enabled again."
 
     async def submit(self, form: Form) -> None:
-        self.record.is_active = False
-        await end_all_sessions(self.session, account_id=self.record.id)
+        await disable_admin_account(self.session, account=self.record)
 
 
 class EnableAccount(RecordAction[AdminAccount, Form]):
@@ -112,20 +111,18 @@ class EnableAccount(RecordAction[AdminAccount, Form]):
         self.record.is_active = True
 
 
-class AdminAccountView(RecordView[AdminAccount], model=AdminAccount):
+class AdminAccountView(RecordView[AdminAccount]):
+    model = AdminAccount
     slug = "admins"
-    name_plural = "Admins"
-    category = Section.SETUP
-    icon = "shield-lock"
+    title = "Admins"
+    group = Group.SETUP
+    permission = Permission.MANAGE_INSTALLATION
     list_template = "accounts/list.html"
     details_template = "accounts/details.html"
     load_options = (selectinload(AdminAccount.branches),)
     ordering = (AdminAccount.name, AdminAccount.id)
     pages = (AddAccount,)
     actions = (EditAccount, SetPassword, DisableAccount, EnableAccount)
-
-    def is_accessible(self, request: Request) -> bool:
-        return get_context(request).account.has_all_branches
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return true()

@@ -3,11 +3,8 @@ from typing import Any
 from fieldhouse.admin.billing.forms import ChargeForm
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.urls import build_record_url
-from fieldhouse.billing.invoices import LineItem, create_invoice
-from fieldhouse.billing.notifications import notify_invoice_issued
+from fieldhouse.billing.desk_charges import issue_desk_charge
 from fieldhouse.core.clock import get_current_date
-from fieldhouse.core.errors import InvalidInputError
-from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Household
 
 
@@ -33,17 +30,13 @@ class ChargeHousehold(RecordAction[Household, ChargeForm]):
 
     async def submit(self, form: ChargeForm) -> None:
         branch = self.context.get_branch(form.branch_id.data)
-        if form.due_date.data < get_current_date(branch.timezone):
-            raise InvalidInputError({"due_date": _("Choose today or a later date.")})
-        invoice = await create_invoice(
+        invoice = await issue_desk_charge(
             self.session,
             household_id=self.record.id,
             branch=branch,
-            user_id=None,
             description=form.description.data,
-            line_items=[LineItem(form.description.data, form.amount.data)],
+            amount_cents=form.amount.data,
             due_date=form.due_date.data,
         )
-        await notify_invoice_issued(self.session, invoice=invoice)
         self.audit_entry.branch_id = branch.id
         self.return_url = build_record_url("invoices", invoice.id)

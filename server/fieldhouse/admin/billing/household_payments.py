@@ -7,11 +7,12 @@ from sqlalchemy import select
 from starlette.datastructures import FormData
 
 from fieldhouse.admin.billing.forms import HouseholdPaymentForm
-from fieldhouse.admin.billing.revisions import ensure_revision_is_current, get_revision
+from fieldhouse.admin.billing.revisions import (
+    lock_unchanged_invoices,
+)
 from fieldhouse.admin.core.choice_fields import create_record_choices
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.billing.desk_payments import record_desk_payment
-from fieldhouse.billing.invoices import lock_invoices
 from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.households.models import Household
 
@@ -26,10 +27,6 @@ class RecordHouseholdPayment(RecordAction[Household, HouseholdPaymentForm]):
     # Those of the admin's branches, earliest due date first.
     open_invoices: Sequence[Invoice]
 
-    @property
-    def revision(self) -> str:
-        return get_revision(self.open_invoices)
-
     def get_description(self) -> str:
         return (
             "Record cash or a check that you have taken. It pays the checked invoices, starting "
@@ -42,7 +39,6 @@ class RecordHouseholdPayment(RecordAction[Household, HouseholdPaymentForm]):
 
     async def get_initial_data(self) -> dict[str, Any]:
         return {
-            "revision": self.revision,
             "invoice_ids": [invoice.id for invoice in self.open_invoices],
             "amount": sum(invoice.balance_cents for invoice in self.open_invoices),
         }
@@ -58,8 +54,9 @@ class RecordHouseholdPayment(RecordAction[Household, HouseholdPaymentForm]):
         return f"{self.context.format_money(form.amount.data)}, {form.method.data}"
 
     async def submit(self, form: HouseholdPaymentForm) -> None:
-        invoices = await lock_invoices(self.session, [item.id for item in self.open_invoices])
-        ensure_revision_is_current(form, invoices)
+        invoices = await lock_unchanged_invoices(
+            self.session, self.open_invoices, revision=form.revision.data
+        )
         await record_desk_payment(
             self.session,
             invoices=[invoice for invoice in invoices if invoice.id in form.invoice_ids.data],

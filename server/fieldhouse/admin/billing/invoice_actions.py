@@ -1,44 +1,23 @@
-from abc import abstractmethod
-from typing import Any, TypeVar
+from typing import Any
 
 from fieldhouse.admin.billing.forms import InvoiceForm, LineForm, PaymentForm, RefundForm
-from fieldhouse.admin.billing.refunds import send_and_report_refunds
-from fieldhouse.admin.billing.revisions import ensure_revision_is_current, get_revision
+from fieldhouse.admin.billing.revisions import (
+    lock_unchanged_invoices,
+)
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.billing.adjustments import add_charge, refund_invoice, void_invoice
 from fieldhouse.billing.desk_payments import record_desk_payment
-from fieldhouse.billing.invoices import LineItem, lock_invoice
+from fieldhouse.billing.invoices import LineItem
 from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.billing.notifications import notify_invoice_issued
 
-InvoiceFormT = TypeVar("InvoiceFormT", bound=InvoiceForm)
 
-
-class InvoiceAction(RecordAction[Invoice, InvoiceFormT]):
-    """Changes the locked invoice, unless its amounts differ from those that the form showed."""
-
-    template = "billing/invoice_form.html"
-
-    @property
-    def revision(self) -> str:
-        return get_revision([self.record])
-
-    async def get_initial_data(self) -> dict[str, Any]:
-        return {"revision": self.revision}
-
-    @abstractmethod
-    async def change_invoice(self, form: InvoiceFormT) -> None: ...
-
-    async def submit(self, form: InvoiceFormT) -> None:
-        self.record = await lock_invoice(self.session, self.record.id)
-        ensure_revision_is_current(form, [self.record])
-        await self.change_invoice(form)
-
-
-class RecordPayment(InvoiceAction[PaymentForm]):
+class RecordPayment(RecordAction[Invoice, PaymentForm]):
     slug = "record-payment"
     label = "Record payment"
     form_class = PaymentForm
+    template = "billing/invoice_form.html"
 
     def is_available(self) -> bool:
         return self.record.status is InvoiceStatus.OPEN
@@ -47,12 +26,13 @@ class RecordPayment(InvoiceAction[PaymentForm]):
         return "Record cash or a check that you have taken. The member gets a receipt."
 
     async def get_initial_data(self) -> dict[str, Any]:
-        return await super().get_initial_data() | {"amount": self.record.balance_cents}
+        return {"amount": self.record.balance_cents}
 
     def describe_change(self, form: PaymentForm) -> str:
         return f"{self.context.format_money(form.amount.data)}, {form.method.data}"
 
-    async def change_invoice(self, form: PaymentForm) -> None:
+    async def submit(self, form: PaymentForm) -> None:
+        await lock_unchanged_invoices(self.session, [self.record], revision=form.revision.data)
         await record_desk_payment(
             self.session,
             invoices=[self.record],
@@ -63,10 +43,11 @@ class RecordPayment(InvoiceAction[PaymentForm]):
         self.success_message = f"Payment of {self.context.format_money(form.amount.data)} recorded."
 
 
-class AddLine(InvoiceAction[LineForm]):
+class AddLine(RecordAction[Invoice, LineForm]):
     slug = "add-charge"
     label = "Add charge"
     form_class = LineForm
+    template = "billing/invoice_form.html"
     success_message = "Charge added."
 
     def is_available(self) -> bool:
@@ -78,16 +59,19 @@ class AddLine(InvoiceAction[LineForm]):
     def describe_change(self, form: LineForm) -> str:
         return self.context.format_money(form.amount.data)
 
-    async def change_invoice(self, form: LineForm) -> None:
+    async def submit(self, form: LineForm) -> None:
+        await lock_unchanged_invoices(self.session, [self.record], revision=form.revision.data)
         line_item = LineItem(form.description.data, form.amount.data)
         add_charge(self.session, invoice=self.record, line_item=line_item)
         await notify_invoice_issued(self.session, invoice=self.record)
 
 
-class RefundInvoice(InvoiceAction[RefundForm]):
+class RefundInvoice(RecordAction[Invoice, RefundForm]):
     slug = "refund"
     label = "Refund"
+    permission = Permission.ISSUE_REFUNDS
     form_class = RefundForm
+    template = "billing/invoice_form.html"
     success_message = ""
 
     def is_available(self) -> bool:
@@ -100,25 +84,27 @@ class RefundInvoice(InvoiceAction[RefundForm]):
         )
 
     async def get_initial_data(self) -> dict[str, Any]:
-        return await super().get_initial_data() | {"amount": self.record.paid_cents}
+        return {"amount": self.record.paid_cents}
 
     def describe_change(self, form: RefundForm) -> str:
         return self.context.format_money(form.amount.data)
 
-    async def change_invoice(self, form: RefundForm) -> None:
-        refunds = await refund_invoice(
+    async def submit(self, form: RefundForm) -> None:
+        await lock_unchanged_invoices(self.session, [self.record], revision=form.revision.data)
+        self.refunds = await refund_invoice(
             self.session,
             invoice=self.record,
             description=form.reason.data,
             amount_cents=form.amount.data,
         )
-        await send_and_report_refunds(self.context, refunds)
 
 
-class VoidInvoice(InvoiceAction[InvoiceForm]):
+class VoidInvoice(RecordAction[Invoice, InvoiceForm]):
     slug = "void"
     label = "Void invoice"
+    permission = Permission.ISSUE_REFUNDS
     form_class = InvoiceForm
+    template = "billing/invoice_form.html"
     success_message = "Invoice voided."
     is_destructive = True
 
@@ -134,6 +120,6 @@ class VoidInvoice(InvoiceAction[InvoiceForm]):
     def describe_change(self, form: InvoiceForm) -> str:
         return f"{self.context.format_money(self.record.paid_cents)} refunded"
 
-    async def change_invoice(self, form: InvoiceForm) -> None:
-        refunds = await void_invoice(self.session, invoice=self.record)
-        await send_and_report_refunds(self.context, refunds)
+    async def submit(self, form: InvoiceForm) -> None:
+        await lock_unchanged_invoices(self.session, [self.record], revision=form.revision.data)
+        self.refunds = await void_invoice(self.session, invoice=self.record)

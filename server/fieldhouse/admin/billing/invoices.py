@@ -11,8 +11,10 @@ from fieldhouse.admin.billing.invoice_actions import (
 )
 from fieldhouse.admin.billing.search import match_invoice_search
 from fieldhouse.admin.core.context import AdminContext
-from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter, HouseholdFilter
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.models import INVOICE_SEARCH_COLUMNS
 from fieldhouse.billing.models import (
     Invoice,
@@ -31,11 +33,12 @@ _IS_OPEN = Invoice.status == InvoiceStatus.OPEN
 _BRANCH_DATE = func.date(func.timezone(Branch.timezone, CURRENT_TIME))
 
 
-class InvoiceView(RecordView[Invoice], model=Invoice):
+class InvoiceView(RecordView[Invoice]):
+    model = Invoice
     slug = "invoices"
-    name_plural = "Invoices"
-    category = Section.FRONT_DESK
-    icon = "receipt"
+    title = "Invoices"
+    group = Group.BILLING
+    permission = Permission.USE_FRONT_DESK
     list_template = "billing/invoice_list.html"
     details_template = "billing/invoice_details.html"
     load_options = (
@@ -44,7 +47,7 @@ class InvoiceView(RecordView[Invoice], model=Invoice):
     )
     ordering = (Invoice.serial_number.desc(),)
     search_columns = INVOICE_SEARCH_COLUMNS
-    column_filters = (
+    filters = (
         ConditionFilter(
             "Status",
             {
@@ -56,6 +59,7 @@ class InvoiceView(RecordView[Invoice], model=Invoice):
             },
         ),
         BranchFilter(Invoice.branch_id),
+        HouseholdFilter(Invoice.household_id),
     )
     actions = (RecordPayment, AddLine, RefundInvoice, VoidInvoice)
 
@@ -65,8 +69,8 @@ class InvoiceView(RecordView[Invoice], model=Invoice):
     def select_records(self, context: AdminContext) -> Select[Any]:
         return super().select_records(context).join(Invoice.branch)
 
-    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
-        return stmt.where(match_invoice_search(term))
+    def match_search(self, term: str) -> ColumnElement[bool]:
+        return match_invoice_search(term)
 
     async def load_details(self, context: AdminContext, record: Invoice) -> dict[str, Any]:
         session = context.session

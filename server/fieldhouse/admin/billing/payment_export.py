@@ -22,6 +22,7 @@ from starlette.responses import Response
 from wtforms import Form, ValidationError
 
 from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.dependencies import CurrentContext
 from fieldhouse.admin.core.exports import (
     ExportFormat,
     convert_cents,
@@ -86,14 +87,14 @@ class LedgerQuery:
     last_date: date
 
 
-async def serve_payment_export(context: AdminContext) -> Response:
+async def serve_payment_export(context: CurrentContext) -> Response:
     """Return the file for valid query parameters, and otherwise the form that asks for them."""
     parameters = context.request.query_params
     today = get_current_date(context.default_timezone)
     form = PaymentExportForm(parameters or None, first_date=today.replace(day=1), last_date=today)
     await load_scoped_fields(form, context)
     if not parameters or not form.validate():
-        return await _render_form(context, form)
+        return _render_form(context, form)
 
     export_format = get_export_format(context.request)
     branch_id = form.branch_id.data
@@ -104,7 +105,7 @@ async def serve_payment_export(context: AdminContext) -> Response:
         form.last_date.errors = [
             "That's too many payments for one Excel file. Choose a shorter period, or export CSV."
         ]
-        return await _render_form(context, form)
+        return _render_form(context, form)
 
     period = f"{format_date(query.first_date)} to {format_date(query.last_date)}"
     for branch in branches:
@@ -114,9 +115,9 @@ async def serve_payment_export(context: AdminContext) -> Response:
     return await create_export_response(name, HEADER, map(_format_entry, entries), export_format)
 
 
-async def _render_form(context: AdminContext, form: PaymentExportForm) -> Response:
+def _render_form(context: AdminContext, form: PaymentExportForm) -> Response:
     status = HTTPStatus.UNPROCESSABLE_ENTITY if form.errors else HTTPStatus.OK
-    return await render_page(context.request, "billing/payment_export.html", status, form=form)
+    return render_page(context.request, "billing/payment_export.html", status, form=form)
 
 
 def _select_ledger(query: LedgerQuery) -> Executable:

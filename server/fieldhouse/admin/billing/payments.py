@@ -2,44 +2,45 @@
 
 from typing import Any
 
-from sqladmin import expose
-from sqlalchemy import ColumnElement, Select, select, true
+from fastapi import APIRouter
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select, true
 from sqlalchemy.orm import joinedload, selectinload
-from starlette.requests import Request
-from starlette.responses import Response
 
 from fieldhouse.admin.billing.payment_export import serve_payment_export
 from fieldhouse.admin.billing.search import match_invoice_search
-from fieldhouse.admin.core.context import AdminContext, get_context
-from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.dependencies import require_permission
+from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter, HouseholdFilter
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.models import INVOICE_SEARCH_COLUMNS
 from fieldhouse.billing.models import Invoice, Payment, PaymentAllocation, PaymentStatus
 
 _SELECT_PAYMENT_IDS = select(PaymentAllocation.payment_id).join(PaymentAllocation.invoice)
 
 
-def _match_any_invoice(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+def _match_any_invoice(condition: SQLColumnExpression[bool]) -> ColumnElement[bool]:
     return Payment.id.in_(_SELECT_PAYMENT_IDS.where(condition))
 
 
 class PaymentBranchFilter(BranchFilter):
-    async def get_filtered_query(self, query: Select[Any], value: Any, model: Any) -> Select[Any]:
-        payment_ids = await super().get_filtered_query(_SELECT_PAYMENT_IDS, value, model)
-        return query.where(Payment.id.in_(payment_ids)) if value else query
+    def match_value(self, value: str) -> SQLColumnExpression[bool]:
+        return _match_any_invoice(super().match_value(value)) if value else true()
 
 
-class PaymentView(RecordView[Payment], model=Payment):
+class PaymentView(RecordView[Payment]):
+    model = Payment
     slug = "payments"
-    name_plural = "Payments"
-    category = Section.FRONT_DESK
-    icon = "cash"
+    title = "Payments"
+    group = Group.BILLING
+    permission = Permission.USE_FRONT_DESK
     list_template = "billing/payment_list.html"
     details_template = "billing/payment_details.html"
     load_options = (joinedload(Payment.household),)
     ordering = (Payment.created_at.desc(), Payment.id.desc())
     search_columns = INVOICE_SEARCH_COLUMNS
-    column_filters = (
+    filters = (
         ConditionFilter(
             "Status",
             {
@@ -49,6 +50,7 @@ class PaymentView(RecordView[Payment], model=Payment):
             },
         ),
         PaymentBranchFilter(Invoice.branch_id),
+        HouseholdFilter(Payment.household_id),
     )
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
@@ -63,9 +65,12 @@ class PaymentView(RecordView[Payment], model=Payment):
         )
         return super().select_records(context).options(load_allocations)
 
-    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
-        return stmt.where(_match_any_invoice(match_invoice_search(term)))
+    def match_search(self, term: str) -> ColumnElement[bool]:
+        return _match_any_invoice(match_invoice_search(term))
 
-    @expose("/exports/ledger")
-    async def export_payments(self, request: Request) -> Response:
-        return await serve_payment_export(get_context(request))
+    def add_routes(self, router: APIRouter) -> None:
+        router.add_api_route(
+            "/exports/ledger",
+            serve_payment_export,
+            dependencies=[require_permission(Permission.EXPORT_DATA)],
+        )

@@ -1,44 +1,28 @@
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqladmin import Flash
 from sqlalchemy import ColumnElement, Select, true
 from sqlalchemy.orm import contains_eager, joinedload
 from wtforms import Form
 
 from fieldhouse.admin.billing.search import match_invoice_search
 from fieldhouse.admin.core.context import AdminContext
-from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
+from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter, HouseholdFilter
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.urls import build_record_url
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.models import INVOICE_SEARCH_COLUMNS
 from fieldhouse.billing.models import Invoice, Refund, RefundStatus
-from fieldhouse.billing.refunds import mark_refund_paid_out, send_refunds
-
-_REPORT_BY_STATUS = {
-    RefundStatus.SUCCEEDED: (Flash.success, "{amount} was refunded to the card."),
-    RefundStatus.PENDING: (
-        Flash.warning,
-        "The card processor hasn't confirmed the refund of {amount} yet. We'll keep trying.",
-    ),
-    RefundStatus.DUE: (Flash.warning, "{amount} is due to the member. Pay it out under Refunds."),
-}
-
-
-async def send_and_report_refunds(context: AdminContext, refunds: Sequence[Refund]) -> None:
-    """Commit, send the card refunds among `refunds` and flash the total of each outcome."""
-    await send_refunds(context.session, context.payment_gateway, refunds=refunds)
-    for status, (flash_message, message) in _REPORT_BY_STATUS.items():
-        if total_cents := sum(item.amount_cents for item in refunds if item.status is status):
-            flash_message(context.request, message.format(amount=context.format_money(total_cents)))
+from fieldhouse.billing.refunds import mark_refund_paid_out
 
 
 class PayOutRefund(RecordAction[Refund, Form]):
     slug = "pay-out"
     label = "Pay out refund"
     submit_label = "Mark as paid out"
+    permission = Permission.ISSUE_REFUNDS
     form_class = Form
     success_message = "Refund paid out."
 
@@ -61,11 +45,12 @@ class PayOutRefund(RecordAction[Refund, Form]):
         await mark_refund_paid_out(self.session, refund_id=self.record.id)
 
 
-class RefundView(RecordView[Refund], model=Refund):
+class RefundView(RecordView[Refund]):
+    model = Refund
     slug = "refunds"
-    name_plural = "Refunds"
-    category = Section.FRONT_DESK
-    icon = "receipt-refund"
+    title = "Refunds"
+    group = Group.BILLING
+    permission = Permission.USE_FRONT_DESK
     list_template = "billing/refund_list.html"
     details_template = "billing/refund_details.html"
     load_options = (
@@ -76,7 +61,7 @@ class RefundView(RecordView[Refund], model=Refund):
     )
     ordering = (Refund.created_at.desc(), Refund.id.desc())
     search_columns = INVOICE_SEARCH_COLUMNS
-    column_filters = (
+    filters = (
         ConditionFilter(
             "Status",
             {
@@ -86,6 +71,7 @@ class RefundView(RecordView[Refund], model=Refund):
             },
         ),
         BranchFilter(Invoice.branch_id),
+        HouseholdFilter(Invoice.household_id),
     )
     actions = (PayOutRefund,)
 
@@ -98,5 +84,5 @@ class RefundView(RecordView[Refund], model=Refund):
     def select_records(self, context: AdminContext) -> Select[Any]:
         return super().select_records(context).join(Refund.invoice)
 
-    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
-        return stmt.where(match_invoice_search(term))
+    def match_search(self, term: str) -> ColumnElement[bool]:
+        return match_invoice_search(term)

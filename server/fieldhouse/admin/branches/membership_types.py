@@ -6,9 +6,11 @@ from wtforms import Form
 from fieldhouse.admin.branches.features import create_features_field
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import IntegerField, TextField
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import CreatePage, EditAction
 from fieldhouse.admin.core.uniqueness import ensure_unique_name
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.households.models import MembershipType
 
 
@@ -27,9 +29,7 @@ class AddMembershipType(CreatePage[MembershipType, MembershipTypeForm]):
     label = "Add membership type"
     form_class = MembershipTypeForm
     success_message = "Membership type added."
-
-    def is_available(self) -> bool:
-        return self.context.account.has_all_branches
+    permission = Permission.MANAGE_INSTALLATION
 
     async def create_record(self, form: MembershipTypeForm) -> MembershipType:
         await ensure_unique_name(self.session, MembershipType.name, form.name.data)
@@ -39,9 +39,7 @@ class AddMembershipType(CreatePage[MembershipType, MembershipTypeForm]):
 class EditMembershipType(EditAction[MembershipType, MembershipTypeForm]):
     label = "Edit membership type"
     form_class = MembershipTypeForm
-
-    def is_available(self) -> bool:
-        return self.context.account.has_all_branches
+    permission = Permission.MANAGE_INSTALLATION
 
     async def submit(self, form: MembershipTypeForm) -> None:
         await ensure_unique_name(
@@ -50,11 +48,12 @@ class EditMembershipType(EditAction[MembershipType, MembershipTypeForm]):
         await super().submit(form)
 
 
-class MembershipTypeView(RecordView[MembershipType], model=MembershipType):
+class MembershipTypeView(RecordView[MembershipType]):
+    model = MembershipType
     slug = "membership-types"
-    name_plural = "Membership types"
-    category = Section.SETUP
-    icon = "id-badge-2"
+    title = "Membership types"
+    group = Group.SETUP
+    permission = Permission.MANAGE_BRANCH
     list_template = "branches/membership_type_list.html"
     details_template = "branches/membership_type_details.html"
     ordering = (MembershipType.name,)

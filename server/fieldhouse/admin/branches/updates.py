@@ -13,9 +13,11 @@ from fieldhouse.admin.core.fields import (
     convert_to_local,
 )
 from fieldhouse.admin.core.filters import BranchFilter
-from fieldhouse.admin.core.record_pages import CreatePage, DeleteAction, EditAction
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
+from fieldhouse.admin.core.record_pages import CreatePage, DeleteRecord, EditAction
 from fieldhouse.admin.core.scoped_fields import BranchField
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.branches.models import BranchUpdate
 from fieldhouse.core.clock import get_current_time
 
@@ -63,23 +65,21 @@ class EditUpdate(EditAction[BranchUpdate, BranchUpdateForm]):
         _apply_form(self.context, form, self.record)
 
 
-class DeleteUpdate(DeleteAction[BranchUpdate]):
-    label = "Delete update"
-
-
-class BranchUpdateView(RecordView[BranchUpdate], model=BranchUpdate):
+class BranchUpdateView(RecordView[BranchUpdate]):
+    model = BranchUpdate
     slug = "updates"
-    name_plural = "Updates"
-    category = Section.BRANCH
-    icon = "speakerphone"
+    title = "Updates"
+    record_name = "update"
+    group = Group.MESSAGES
+    permission = Permission.SEND_MESSAGES
     list_template = "branches/update_list.html"
     details_template = "branches/update_details.html"
     load_options = (joinedload(BranchUpdate.branch),)
     ordering = (BranchUpdate.posted_at.desc(), BranchUpdate.id.desc())
     search_columns = (BranchUpdate.title,)
-    column_filters = (BranchFilter(BranchUpdate.branch_id),)
+    filters = (BranchFilter(BranchUpdate.branch_id),)
     pages = (PostUpdate,)
-    actions = (EditUpdate, DeleteUpdate)
+    actions = (EditUpdate, DeleteRecord)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(BranchUpdate.branch_id)

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import with_parent
 from starlette.requests import Request
 
+from fieldhouse.admin.core.permissions import Permission, get_permissions
 from fieldhouse.admin.models import AdminAccount, AuditEntry
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.branches.models import Branch
@@ -39,6 +40,9 @@ class AdminContext:
     def format_money(self, amount_cents: int) -> str:
         return str(format_currency(amount_cents, self.currency))
 
+    def has_permission(self, permission: Permission) -> bool:
+        return permission in get_permissions(self.account)
+
     def match_branch(self, branch_id: SQLColumnExpression[UUID | None]) -> ColumnElement[bool]:
         """Return the condition that the column `branch_id` is one of the admin's branches."""
         if self.account.has_all_branches:
@@ -52,6 +56,14 @@ class AdminContext:
         """Return one of the admin's branches, or raise NotFoundError."""
         for branch in self.branches:
             if branch.id == branch_id:
+                return branch
+        raise NotFoundError
+
+    def get_selected_branch(self) -> Branch:
+        """Return the branch of the `branch` query parameter, by default the admin's first."""
+        requested_id = self.request.query_params.get("branch")
+        for branch in self.branches:
+            if requested_id in (None, str(branch.id)):
                 return branch
         raise NotFoundError
 

@@ -16,7 +16,7 @@ from fieldhouse.core.i18n import _
 from fieldhouse.core.schemas import MAX_YEAR, MIN_YEAR
 
 REQUIRED_MESSAGE = "This is required."
-MAX_AMOUNT_CENTS = 10_000_000
+MAX_MONEY_FIELD_CENTS = 10_000_000
 
 # A comma is accepted only as a thousands separator, so "12,50" is never read as 1,250.
 _AMOUNT_PATTERN = re.compile(r"(?=.*\d)(\d{1,3}(,\d{3}){1,3}|\d{0,12})(\.\d{0,2})?", re.ASCII)
@@ -101,10 +101,9 @@ class MoneyField(wtforms.Field):
     def __init__(
         self, label: str, *, minimum_cents: int = 0, is_required: bool = True, **kwargs: Any
     ) -> None:
+        amount_range = f"{minimum_cents / 100:,.2f} to {MAX_MONEY_FIELD_CENTS / 100:,.2f}"
         bounds = validators.NumberRange(
-            minimum_cents,
-            MAX_AMOUNT_CENTS,
-            f"Enter an amount from {minimum_cents / 100:,.2f} to {MAX_AMOUNT_CENTS / 100:,.2f}.",
+            minimum_cents, MAX_MONEY_FIELD_CENTS, f"Enter an amount from {amount_range}."
         )
         kwargs.setdefault("render_kw", {"inputmode": "decimal", "placeholder": "0.00"})
         super().__init__(label, create_validators(is_required, bounds), **kwargs)

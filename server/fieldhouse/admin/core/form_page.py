@@ -1,28 +1,36 @@
 """The base class of every page that changes data."""
 
 from abc import ABC, abstractmethod
+from collections.abc import Sequence
+from contextlib import nullcontext
 from http import HTTPStatus
 from typing import Any, ClassVar, Generic, TypeVar
 from uuid import UUID, uuid4, uuid5
 
 from pydantic.alias_generators import to_snake
-from sqladmin import Flash
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.datastructures import FormData
 from starlette.responses import Response
 from wtforms import Form
 
 from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.flash_messages import Tone, add_flash_message
+from fieldhouse.admin.core.permissions import Permission
+from fieldhouse.admin.core.refund_reports import send_and_report_refunds
 from fieldhouse.admin.core.rendering import redirect_to, render_page
 from fieldhouse.admin.core.scoped_fields import load_scoped_fields
 from fieldhouse.admin.core.urls import START_URL
 from fieldhouse.admin.models import AuditEntry
-from fieldhouse.core.errors import ApplicationError, ForbiddenError
+from fieldhouse.billing.models import Refund
+from fieldhouse.checkout.offering_queue import begin_offering_transaction
+from fieldhouse.core.errors import ApplicationError, EditConflictError, ForbiddenError
 from fieldhouse.core.i18n import _
 
 FormT = TypeVar("FormT", bound=Form)
 
+FORM_METHODS = ["GET", "POST"]
 ALREADY_SUBMITTED_MESSAGE = "That form was already submitted."
 
 
@@ -50,6 +58,10 @@ class FormPage(ABC, Generic[FormT]):
     success_message = "Saved."
     is_destructive: ClassVar[bool] = False
     template: ClassVar[str] = "form.html"
+    # Required in addition to the permission of the page's view.
+    permission: ClassVar[Permission | None] = None
+    # Assigned by `submit`, and sent to the payment gateway after the commit.
+    refunds: Sequence[Refund] = ()
     # Inserted before `submit`, so a service that commits around a gateway call commits it too.
     audit_entry: AuditEntry
 
@@ -60,8 +72,17 @@ class FormPage(ABC, Generic[FormT]):
         self.return_label = "Today"
 
     def is_available(self) -> bool:
-        """Return whether the page is linked and served."""
+        """Return whether the state of the data allows this change."""
         return True
+
+    def can_open(self) -> bool:
+        """Return whether the page is linked and served."""
+        is_permitted = self.permission is None or self.context.has_permission(self.permission)
+        return is_permitted and self.is_available()
+
+    def get_offering_id(self) -> UUID | None:
+        """Return the offering that `submit` locks, so that it first waits in that one's queue."""
+        return None
 
     def get_description(self) -> str:
         """Return the text above the form, which says what submitting it does."""
@@ -95,16 +116,16 @@ class FormPage(ABC, Generic[FormT]):
         form_data = await request.form() if request.method == "POST" else None
         # Checked first, because the first submission can make the page unavailable.
         if form_data is not None and await self._is_already_submitted(form_data):
-            Flash.warning(request, ALREADY_SUBMITTED_MESSAGE)
+            add_flash_message(request, ALREADY_SUBMITTED_MESSAGE, Tone.WARNING)
             return redirect_to(self.return_url)
-        if not self.is_available():
+        if not self.can_open():
             raise ForbiddenError(_("That isn't available for this record or for your account."))
         form = await self.create_form(form_data)
         await load_scoped_fields(form, self.context)
         await self.prepare_form(form)
         if form_data is not None and form.validate() and await self._save_form(form, form_data):
             return redirect_to(self.return_url)
-        return await render_page(
+        return render_page(
             request,
             self.template,
             HTTPStatus.OK if form_data is None else HTTPStatus.UNPROCESSABLE_ENTITY,
@@ -116,21 +137,32 @@ class FormPage(ABC, Generic[FormT]):
 
     async def _save_form(self, form: FormT, form_data: FormData) -> bool:
         """Return whether the change is stored; otherwise `form` holds the reason."""
-        audit_entry = await self._insert_audit_entry(form, form_data)
-        if audit_entry is None:
-            Flash.warning(self.context.request, ALREADY_SUBMITTED_MESSAGE)
-            return True
-        self.audit_entry = audit_entry
+        offering_id = self.get_offering_id()
+        # Releases the connection, which must not be held in the offering's queue.
+        await self.session.commit()
         try:
-            await self.submit(form)
-            await self.session.commit()
+            async with (
+                begin_offering_transaction(self.session, offering_id)
+                if offering_id
+                else nullcontext()
+            ):
+                audit_entry = await self._insert_audit_entry(form, form_data)
+                if audit_entry is None:
+                    add_flash_message(self.context.request, ALREADY_SUBMITTED_MESSAGE, Tone.WARNING)
+                    return True
+                self.audit_entry = audit_entry
+                await self.submit(form)
+                await self.session.commit()
         except ApplicationError as error:
             add_error_to_form(form, error)
+        except StaleDataError:
+            add_error_to_form(form, EditConflictError())
         except IntegrityError:
             form.form_errors.append("That conflicts with another record. Check it and try again.")
         else:
+            await send_and_report_refunds(self.context, self.refunds)
             if self.success_message:
-                Flash.success(self.context.request, self.success_message)
+                add_flash_message(self.context.request, self.success_message, Tone.SUCCESS)
             return True
         await self.roll_back()
         return False

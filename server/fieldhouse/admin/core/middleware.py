@@ -1,8 +1,6 @@
 from starlette.datastructures import MutableHeaders
-from starlette.requests import HTTPConnection
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from fieldhouse.core.database import SessionFactory
 from fieldhouse.core.i18n import Language, use_language
 
 SECURITY_HEADERS = {
@@ -15,11 +13,10 @@ SECURITY_HEADERS = {
 
 
 class AdminRequestMiddleware:
-    """Give each request a database session, English messages and the security headers."""
+    """Give each request English messages and the security headers."""
 
-    def __init__(self, app: ASGIApp, session_factory: SessionFactory) -> None:
+    def __init__(self, app: ASGIApp) -> None:
         self.app = app
-        self.session_factory = session_factory
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         async def send_with_headers(message: Message) -> None:
@@ -27,7 +24,5 @@ class AdminRequestMiddleware:
                 MutableHeaders(scope=message).update(SECURITY_HEADERS)
             await send(message)
 
-        async with self.session_factory() as session:
-            HTTPConnection(scope).state.database_session = session
-            with use_language(Language.ENGLISH):
-                await self.app(scope, receive, send_with_headers)
+        with use_language(Language.ENGLISH):
+            await self.app(scope, receive, send_with_headers)

@@ -2,12 +2,14 @@
 
 from abc import abstractmethod
 from typing import TYPE_CHECKING, Any, ClassVar, Generic, TypeVar
+from uuid import UUID
 
 from wtforms import Form
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.form_page import FormPage, FormT
 from fieldhouse.admin.core.urls import build_record_url
+from fieldhouse.catalog.models import Offering
 from fieldhouse.core.database import Entity
 
 if TYPE_CHECKING:
@@ -35,7 +37,7 @@ class CreatePage(FormPage[FormT], Generic[RecordT, FormT]):
         super().__init__(context)
         self.view = view
         self.return_url = view.url
-        self.return_label = view.name_plural
+        self.return_label = view.title
 
     @abstractmethod
     async def create_record(self, form: FormT) -> RecordT:
@@ -67,6 +69,8 @@ class RecordAction(FormPage[FormT], Generic[RecordT, FormT]):
         super().__init__(context)
         self.view = view
         self.record = record
+        # A rollback expires `record`, including its id.
+        self.record_id = record.id
         self.return_url = build_record_url(view.slug, record.id)
         self.return_label = str(record)
 
@@ -74,12 +78,17 @@ class RecordAction(FormPage[FormT], Generic[RecordT, FormT]):
         """Return the audit entry's details, without personal data, health data or secrets."""
         return ""
 
+    def get_offering_id(self) -> UUID | None:
+        if isinstance(self.record, Offering):
+            return self.record.id
+        return getattr(self.record, "offering_id", None)
+
     def get_audit_values(self, form: FormT) -> dict[str, Any]:
         return {"details": self.describe_change(form), **identify_record(self.view, self.record)}
 
     async def roll_back(self) -> None:
         await super().roll_back()
-        self.record = await self.view.get_record(self.context.request)
+        self.record = await self.view.get_record(self.context, self.record_id)
 
 
 class EditAction(RecordAction[RecordT, FormT]):
@@ -106,11 +115,17 @@ class EditAction(RecordAction[RecordT, FormT]):
         form.populate_obj(self.record)
 
 
-class DeleteAction(RecordAction[RecordT, Form]):
+class DeleteRecord(RecordAction[Entity, Form]):
+    """Deletes a record that no rule protects. Its view must have a `record_name`."""
+
     slug = "delete"
     form_class = Form
     success_message = "Deleted."
     is_destructive = True
+
+    def __init__(self, context: AdminContext, view: "RecordView[Entity]", record: Entity) -> None:
+        super().__init__(context, view, record)
+        self.label = f"Delete {view.record_name}"
 
     def get_description(self) -> str:
         return f"Delete “{self.record}”? This can't be undone."

@@ -6,14 +6,17 @@ from http import HTTPStatus
 from zoneinfo import ZoneInfo
 
 from babel import dates
-from jinja2 import Environment, StrictUndefined, pass_context
+from jinja2 import Environment, PackageLoader, StrictUndefined, pass_context
 from jinja2.runtime import Context
-from sqladmin.templating import Jinja2Templates
 from starlette.requests import Request
-from starlette.responses import RedirectResponse, Response
+from starlette.responses import HTMLResponse, RedirectResponse, Response
 
+from fieldhouse.admin.billing.revisions import get_revision
 from fieldhouse.admin.core.context import get_context
 from fieldhouse.admin.core.csrf import get_csrf_token
+from fieldhouse.admin.core.flash_messages import pop_flash_messages
+from fieldhouse.admin.core.navigation import build_navigation
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.urls import build_record_url, build_view_url
 from fieldhouse.billing.notifications import describe_payment_method
 from fieldhouse.core.clock import get_current_time, get_local_date
@@ -26,11 +29,11 @@ WEEKDAY_NAMES = {1: "Mon", 2: "Tue", 3: "Wed", 4: "Thu", 5: "Fri", 6: "Sat", 7: 
 _IRREGULAR_LABELS = {"mind_body": "Mind & body"}
 
 
-async def render_page(
+def render_page(
     request: Request, template_name: str, status_code: int = HTTPStatus.OK, /, **values: object
 ) -> Response:
-    templates: Jinja2Templates = request.app.state.templates
-    return await templates.TemplateResponse(request, template_name, values, status_code)
+    html = _environment.get_template(template_name).render(values, request=request)
+    return HTMLResponse(html, status_code)
 
 
 def redirect_to(url: str) -> Response:
@@ -77,26 +80,34 @@ def _format_money(template_context: Context, amount_cents: int) -> str:
     return get_context(template_context["request"]).format_money(amount_cents)
 
 
-def configure_templates(environment: Environment) -> None:
-    environment.undefined = StrictUndefined
-    environment.trim_blocks = environment.lstrip_blocks = True
-    environment.filters.update(
-        date=format_date,
-        effective_status=get_effective_status,
-        label=format_label,
-        local_date=format_local_date,
-        local_datetime=format_local_datetime,
-        local_time=format_local_time,
-        money=_format_money,
-        payment_method=describe_payment_method,
-        time=format_time,
-        weekdays=format_weekdays,
-    )
-    environment.globals.update(
-        build_record_url=build_record_url,
-        build_view_url=build_view_url,
-        get_context=get_context,
-        get_csrf_token=get_csrf_token,
-        get_current_time=get_current_time,
-        get_local_date=get_local_date,
-    )
+_environment = Environment(
+    loader=PackageLoader("fieldhouse.admin"),
+    autoescape=True,
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    lstrip_blocks=True,
+)
+_environment.filters.update(
+    date=format_date,
+    effective_status=get_effective_status,
+    label=format_label,
+    local_date=format_local_date,
+    local_datetime=format_local_datetime,
+    local_time=format_local_time,
+    money=_format_money,
+    payment_method=describe_payment_method,
+    time=format_time,
+    weekdays=format_weekdays,
+)
+_environment.globals.update(
+    Permission=Permission,
+    build_navigation=build_navigation,
+    build_record_url=build_record_url,
+    build_view_url=build_view_url,
+    get_context=get_context,
+    get_csrf_token=get_csrf_token,
+    get_current_time=get_current_time,
+    get_local_date=get_local_date,
+    get_revision=get_revision,
+    pop_flash_messages=pop_flash_messages,
+)

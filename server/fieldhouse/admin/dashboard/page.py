@@ -2,12 +2,17 @@ from collections.abc import Sequence
 from datetime import time, timedelta
 from typing import Any
 
+from fastapi import APIRouter
 from sqlalchemy import ColumnElement, and_, exists, false, or_, select, true
 from sqlalchemy.orm import contains_eager, joinedload
 from starlette.responses import Response
 
 from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.dependencies import CurrentContext
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.rendering import render_page
+from fieldhouse.admin.core.views import View
 from fieldhouse.admin.dashboard.queues import load_queues
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
@@ -15,22 +20,22 @@ from fieldhouse.core.clock import convert_local_time, get_current_date, get_curr
 from fieldhouse.households.models import Household, MembershipType
 from fieldhouse.registrations.occupancy import OFFERING_OCCUPANCY
 
-MAX_SESSION_COUNT = 30
+MAX_OCCURRENCE_COUNT = 30
 
 
-async def render_dashboard(context: AdminContext) -> Response:
+async def show_dashboard(context: CurrentContext) -> Response:
     result = await context.session.execute(select(exists(MembershipType.id), exists(Household.id)))
     has_membership_types, has_households = result.one()
     if not has_households:
-        return await render_page(
+        return render_page(
             context.request, "dashboard/setup.html", has_membership_types=has_membership_types
         )
-    return await render_page(
+    return render_page(
         context.request,
         "dashboard/page.html",
         queues=await load_queues(context),
-        sessions=await _list_todays_sessions(context),
-        max_session_count=MAX_SESSION_COUNT,
+        occurrences=await _list_todays_occurrences(context),
+        max_occurrence_count=MAX_OCCURRENCE_COUNT,
     )
 
 
@@ -45,10 +50,10 @@ def _match_today(branch: Branch) -> ColumnElement[bool]:
     )
 
 
-async def _list_todays_sessions(context: AdminContext) -> Sequence[Any]:
-    """Return rows of occurrence, taken spot count and waitlist count, with ended sessions last."""
+async def _list_todays_occurrences(context: AdminContext) -> Sequence[Any]:
+    """Return rows of occurrence, taken spot count and waitlist count, with ended ones last."""
     ordering = (Occurrence.ends_at <= get_current_time(), Occurrence.starts_at, Occurrence.id)
-    # Limited first, so that occupancy is counted only for the sessions that are shown.
+    # Limited first, so that occupancy is counted only for the occurrences that are shown.
     occurrence_ids = (
         select(Occurrence.id)
         .join(Occurrence.offering)
@@ -58,7 +63,7 @@ async def _list_todays_sessions(context: AdminContext) -> Sequence[Any]:
             Offering.kind != OfferingKind.RENTAL,
         )
         .order_by(*ordering)
-        .limit(MAX_SESSION_COUNT)
+        .limit(MAX_OCCURRENCE_COUNT)
         .correlate(None)
     )
     rows = await context.session.execute(
@@ -70,3 +75,13 @@ async def _list_todays_sessions(context: AdminContext) -> Sequence[Any]:
         .order_by(*ordering)
     )
     return rows.all()
+
+
+class DashboardView(View):
+    slug = ""
+    title = "Today"
+    group = Group.TODAY
+    permission = Permission.USE_FRONT_DESK
+
+    def add_routes(self, router: APIRouter) -> None:
+        router.add_api_route("/", show_dashboard)

@@ -6,10 +6,11 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import contains_eager, joinedload
 
 from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.lists import count_rows
 from fieldhouse.admin.staff.incidents import IS_UNRESOLVED
 from fieldhouse.auth.models import User
 from fieldhouse.billing.models import (
@@ -60,10 +61,9 @@ async def load_queues(context: AdminContext) -> dict[str, Queue]:
 
 
 async def _load_queue(context: AdminContext, statement: Select[Any]) -> Queue:
-    counted_rows = statement.order_by(None).limit(MAX_COUNT + 1).subquery()
-    counts = await context.session.scalars(select(func.count()).select_from(counted_rows))
+    count = await count_rows(context.session, statement, limit=MAX_COUNT + 1)
     records = await context.session.scalars(statement.limit(PREVIEW_COUNT))
-    return Queue(records.all(), counts.one())
+    return Queue(records.all(), count)
 
 
 def _select_rental_requests(context: AdminContext) -> Select[Registration]:

@@ -3,7 +3,7 @@
 from starlette.datastructures import UploadFile
 from wtforms import FileField, Form
 
-from fieldhouse.admin.core.record_pages import CreatePage, DeleteAction, RecordAction
+from fieldhouse.admin.core.record_pages import CreatePage, RecordAction
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.core.schemas import MAX_NAME_LENGTH
@@ -81,12 +81,19 @@ class InviteImportedAdults(RecordAction[MemberImport, Form]):
         await request_invitations(self.session, import_id=self.record.id)
 
 
-class DiscardImport(DeleteAction[MemberImport]):
+class DiscardImport(RecordAction[MemberImport, Form]):
+    slug = "delete"
     label = "Discard file"
     success_message = "File discarded."
+    form_class = Form
+    is_destructive = True
 
     def is_available(self) -> bool:
         return self.record.status in (ImportStatus.READY, ImportStatus.FAILED)
 
     def get_description(self) -> str:
         return f"Discard “{self.record}”? Nothing from it was imported."
+
+    async def submit(self, form: Form) -> None:
+        await self.session.delete(self.record)
+        self.return_url = self.view.url

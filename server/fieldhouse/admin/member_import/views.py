@@ -2,14 +2,15 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqladmin import expose
+from fastapi import APIRouter
 from sqlalchemy import ColumnElement, true
-from starlette.requests import Request
 from starlette.responses import Response
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.exports import ExportFormat, create_export_response
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.member_import.pages import (
     ConfirmImport,
     DiscardImport,
@@ -20,11 +21,12 @@ from fieldhouse.member_import.columns import Column
 from fieldhouse.member_import.models import MemberImport
 
 
-class MemberImportView(RecordView[MemberImport], model=MemberImport):
+class MemberImportView(RecordView[MemberImport]):
+    model = MemberImport
     slug = "member-import"
-    name_plural = "Member import"
-    category = Section.MEMBERS
-    icon = "file-import"
+    title = "Member import"
+    group = Group.MEMBERS
+    permission = Permission.MANAGE_BRANCH
     list_template = "member_import/list.html"
     details_template = "member_import/details.html"
     ordering = (MemberImport.created_at.desc(), MemberImport.id.desc())
@@ -44,6 +46,8 @@ class MemberImportView(RecordView[MemberImport], model=MemberImport):
     async def load_details(self, context: AdminContext, record: MemberImport) -> dict[str, Any]:
         return {"parse_date": date.fromisoformat}
 
-    @expose("/exports/template")
-    async def download_template(self, request: Request) -> Response:
+    def add_routes(self, router: APIRouter) -> None:
+        router.add_api_route("/exports/template", self.download_template)
+
+    async def download_template(self) -> Response:
         return await create_export_response("members", list(Column), [], ExportFormat.CSV)

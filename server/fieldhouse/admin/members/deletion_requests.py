@@ -7,8 +7,10 @@ from wtforms.validators import DataRequired
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import RecordAction
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.models import AuditEntry
 from fieldhouse.auth.models import User
 from fieldhouse.households.models import Person
@@ -47,11 +49,12 @@ class CompleteRequest(RecordAction[DeletionRequest, CompletionForm]):
         )
 
 
-class DeletionRequestView(RecordView[DeletionRequest], model=DeletionRequest):
+class DeletionRequestView(RecordView[DeletionRequest]):
+    model = DeletionRequest
     slug = "deletion-requests"
-    name_plural = "Deletion requests"
-    category = Section.MEMBERS
-    icon = "user-x"
+    title = "Deletion requests"
+    group = Group.MEMBERS
+    permission = Permission.MANAGE_BRANCH
     list_template = "members/deletion_list.html"
     details_template = "members/deletion_details.html"
     load_options = (
@@ -59,7 +62,7 @@ class DeletionRequestView(RecordView[DeletionRequest], model=DeletionRequest):
         joinedload(DeletionRequest.user).joinedload(User.person).joinedload(Person.household),
     )
     ordering = (DeletionRequest.requested_at, DeletionRequest.id)
-    column_filters = (
+    filters = (
         ConditionFilter("Status", {"Pending": IS_PENDING, "Completed": ~IS_PENDING}),
         BranchFilter(DeletionRequest.branch_id),
     )

@@ -1,6 +1,6 @@
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, select, true
+from sqlalchemy import ColumnElement, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
@@ -9,17 +9,18 @@ from fieldhouse.admin.billing.household_payments import RecordHouseholdPayment
 from fieldhouse.admin.core.choice_fields import create_record_choices
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import CreatePage, EditAction, RecordAction
 from fieldhouse.admin.core.uniqueness import ensure_unique
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.members.forms import HouseholdForm, NewHouseholdForm, PersonForm
 from fieldhouse.admin.members.household_overview import load_household_overview
+from fieldhouse.admin.members.management import update_household
 from fieldhouse.admin.members.person_input import add_person_from_form
 from fieldhouse.households.members import create_household
-from fieldhouse.households.membership import change_membership_type
 from fieldhouse.households.models import Household, MembershipStatus, MembershipType
 from fieldhouse.households.search import match_household_search
-from fieldhouse.privacy.deletion_requests import transfer_pending_requests
 
 
 async def _load_membership_types(session: AsyncSession, form: HouseholdForm) -> None:
@@ -65,18 +66,7 @@ class EditHousehold(EditAction[Household, HouseholdForm]):
         await _load_membership_types(self.session, form)
 
     async def submit(self, form: HouseholdForm) -> None:
-        session, household = self.session, self.record
-        await change_membership_type(
-            session, household_id=household.id, membership_type_id=form.membership_type_id.data
-        )
-        number = form.number.data
-        if number not in ("", household.number):
-            await ensure_unique(session, Household.number, number, excluded_id=household.id)
-            household.number = number
-        household.name = form.name.data
-        household.membership_status = form.membership_status.data
-        household.branch_id = form.branch_id.data
-        await transfer_pending_requests(session)
+        await update_household(self.session, household=self.record, **form.data)
 
 
 class AddPerson(RecordAction[Household, PersonForm]):
@@ -100,11 +90,12 @@ class AddPerson(RecordAction[Household, PersonForm]):
         self.success_message = f"{person} added."
 
 
-class HouseholdView(RecordView[Household], model=Household):
+class HouseholdView(RecordView[Household]):
+    model = Household
     slug = "households"
-    name_plural = "Households"
-    category = Section.MEMBERS
-    icon = "users-group"
+    title = "Households"
+    group = Group.MEMBERS
+    permission = Permission.USE_FRONT_DESK
     list_template = "members/household_list.html"
     details_template = "members/household_details.html"
     load_options = (
@@ -114,7 +105,7 @@ class HouseholdView(RecordView[Household], model=Household):
     )
     ordering = (Household.name, Household.id)
     search_columns = (Household.name, Household.number)
-    column_filters = (
+    filters = (
         ConditionFilter(
             "Status",
             {
@@ -132,8 +123,8 @@ class HouseholdView(RecordView[Household], model=Household):
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(Household.branch_id)
 
-    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
-        return stmt.where(match_household_search(term))
+    def match_search(self, term: str) -> ColumnElement[bool]:
+        return match_household_search(term)
 
     async def load_details(self, context: AdminContext, record: Household) -> dict[str, Any]:
         return await load_household_overview(context, record)

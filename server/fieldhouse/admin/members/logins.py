@@ -9,9 +9,10 @@ from wtforms import Form
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
-from fieldhouse.admin.core.form_page import FormT
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import RecordAction
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.members.forms import RoleForm, SignInEmailForm
 from fieldhouse.auth.administration import assign_role, change_sign_in_email, disable_user
 from fieldhouse.auth.models import Role, User
@@ -26,16 +27,19 @@ def can_manage_login(context: AdminContext, user: User) -> bool:
     return user.staff_branch_id is None or context.has_branch(user.staff_branch_id)
 
 
-class LoginAction(RecordAction[User, FormT]):
-    def is_available(self) -> bool:
-        return self.record.is_active and can_manage_login(self.context, self.record)
+def _can_change_login(context: AdminContext, user: User) -> bool:
+    return user.is_active and can_manage_login(context, user)
 
 
-class ChangeRole(LoginAction[RoleForm]):
+class ChangeRole(RecordAction[User, RoleForm]):
     slug = "role"
     label = "Change role"
     form_class = RoleForm
     success_message = "Role changed."
+    permission = Permission.MANAGE_STAFF
+
+    def is_available(self) -> bool:
+        return _can_change_login(self.context, self.record)
 
     async def get_initial_data(self) -> dict[str, Any]:
         user = self.record
@@ -51,11 +55,14 @@ class ChangeRole(LoginAction[RoleForm]):
         assign_role(self.record, role=form.role.data, staff_branch_id=form.staff_branch_id.data)
 
 
-class ChangeEmail(LoginAction[SignInEmailForm]):
+class ChangeEmail(RecordAction[User, SignInEmailForm]):
     slug = "email"
     label = "Change email"
     form_class = SignInEmailForm
     success_message = "Email changed."
+
+    def is_available(self) -> bool:
+        return _can_change_login(self.context, self.record)
 
     def get_description(self) -> str:
         return (
@@ -70,32 +77,38 @@ class ChangeEmail(LoginAction[SignInEmailForm]):
         await change_sign_in_email(self.session, user=self.record, email=form.email.data)
 
 
-class SendPasswordReset(LoginAction[Form]):
+class SendPasswordReset(RecordAction[User, Form]):
     slug = "password-reset"
     label = "Send password reset"
     form_class = Form
     success_message = "Password reset sent."
 
     def is_available(self) -> bool:
-        return super().is_available() and self.record.password_hash is not None
+        return (
+            _can_change_login(self.context, self.record) and self.record.password_hash is not None
+        )
 
     def get_description(self) -> str:
         return f"{self.record.email} will get a link to choose a new password."
 
     async def submit(self, form: Form) -> None:
         email, public_url = self.record.email, self.context.settings.public_url
-        # send_password_reset is silent about its limit, because the public page must be.
+        # Past RESET_ACCOUNT_THROTTLE, send_password_reset sends nothing and raises no error, so
+        # that the public page does not reveal which addresses have an account.
         await RESET_ACCOUNT_THROTTLE.ensure_below_limit(self.session, email)
         with use_language(self.record.language):
             await send_password_reset(self.session, email=email, public_url=public_url)
 
 
-class DisableLogin(LoginAction[Form]):
+class DisableLogin(RecordAction[User, Form]):
     slug = "disable"
     label = "Disable login"
     form_class = Form
     success_message = "Login disabled."
     is_destructive = True
+
+    def is_available(self) -> bool:
+        return _can_change_login(self.context, self.record)
 
     def get_description(self) -> str:
         return (
@@ -123,11 +136,12 @@ class EnableLogin(RecordAction[User, Form]):
         self.record.is_active = True
 
 
-class LoginView(RecordView[User], model=User):
+class LoginView(RecordView[User]):
+    model = User
     slug = "logins"
-    name_plural = "Logins and roles"
-    category = Section.MEMBERS
-    icon = "user-cog"
+    title = "Logins and roles"
+    group = Group.MEMBERS
+    permission = Permission.USE_FRONT_DESK
     list_template = "members/login_list.html"
     details_template = "members/login_details.html"
     load_options = (
@@ -136,7 +150,7 @@ class LoginView(RecordView[User], model=User):
     )
     ordering = (Person.last_name, Person.first_name, Person.id)
     search_columns = PERSON_SEARCH_COLUMNS
-    column_filters = (
+    filters = (
         ConditionFilter(
             "Show",
             {
@@ -156,8 +170,8 @@ class LoginView(RecordView[User], model=User):
     def select_records(self, context: AdminContext) -> Select[Any]:
         return super().select_records(context).join(User.person).join(Person.household)
 
-    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
-        return stmt.where(match_person_search(term))
+    def match_search(self, term: str) -> ColumnElement[bool]:
+        return match_person_search(term)
 
     def get_branch_id(self, record: User) -> UUID:
         return record.person.household.branch_id

@@ -1,16 +1,18 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import contains_eager, joinedload
 from wtforms import Form, SelectField
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter
 from fieldhouse.admin.core.lookups import select_persons
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import EditAction, RecordAction
 from fieldhouse.admin.core.urls import build_record_url
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.members.forms import PersonForm
 from fieldhouse.admin.members.logins import can_manage_login
 from fieldhouse.admin.members.person_input import update_person_from_form
@@ -117,24 +119,25 @@ class RemovePerson(RecordAction[Person, Form]):
         self.return_url = build_record_url("households", self.record.household_id)
 
 
-class PersonView(RecordView[Person], model=Person):
+class PersonView(RecordView[Person]):
+    model = Person
     slug = "people"
-    name_plural = "People"
-    category = Section.MEMBERS
-    icon = "user"
+    title = "People"
+    group = Group.MEMBERS
+    permission = Permission.USE_FRONT_DESK
     list_template = "members/person_list.html"
     details_template = "members/person_details.html"
     ordering = (Person.last_name, Person.first_name, Person.id)
     search_columns = PERSON_SEARCH_COLUMNS
-    column_filters = (BranchFilter(Household.branch_id),)
+    filters = (BranchFilter(Household.branch_id),)
     actions = (EditPerson, InvitePerson, MakeHead, RemovePerson)
 
     def select_records(self, context: AdminContext) -> Select[Any]:
         load_branch = contains_eager(Person.household).joinedload(Household.branch)
         return select_persons(context).options(load_branch)
 
-    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
-        return stmt.where(match_person_search(term))
+    def match_search(self, term: str) -> ColumnElement[bool]:
+        return match_person_search(term)
 
     def get_branch_id(self, record: Person) -> UUID:
         return record.household.branch_id

@@ -1,19 +1,18 @@
-from typing import TypeVar
-from uuid import UUID
-
 from wtforms import Form, RadioField
 
-from fieldhouse.admin.billing.refunds import send_and_report_refunds
 from fieldhouse.admin.core.choice_fields import RecordField, create_record_choices
+from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.record_pages import RecordAction
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.billing.models import InvoiceStatus
+from fieldhouse.catalog.models import OfferingKind
 from fieldhouse.checkout.cancellation import cancel_for_member
 from fieldhouse.registrations.lifecycle import get_effective_state
 from fieldhouse.registrations.models import Registration
-from fieldhouse.registrations.states import INACTIVE_STATES, RegistrationStatus
+from fieldhouse.registrations.states import INACTIVE_STATES, RegistrationState
 
 # A rental request is declined instead, which gives the member a reason.
-_NON_CANCELLABLE_STATES = INACTIVE_STATES | {RegistrationStatus.REQUESTED}
+_NON_CANCELLABLE_STATES = INACTIVE_STATES | {RegistrationState.REQUESTED}
 
 
 class CancellationForm(Form):
@@ -32,65 +31,76 @@ class WithdrawalForm(CancellationForm):
     person_id = RecordField("Who is leaving")
 
 
-CancellationFormT = TypeVar("CancellationFormT", bound=CancellationForm)
+def _is_cancellable(registration: Registration) -> bool:
+    return get_effective_state(registration) not in _NON_CANCELLABLE_STATES
 
 
-class CancellationAction(RecordAction[Registration, CancellationFormT]):
+def _has_charge(registration: Registration) -> bool:
+    invoice = registration.invoice
+    return invoice is not None and invoice.status not in (InvoiceStatus.DRAFT, InvoiceStatus.VOID)
+
+
+class CancelRegistration(RecordAction[Registration, CancellationForm]):
+    slug = "cancel"
+    form_class = CancellationForm
     template = "registrations/cancellation_form.html"
+    success_message = "Cancelled. The member has been told."
     is_destructive = True
 
+    def __init__(
+        self, context: AdminContext, view: RecordView[Registration], record: Registration
+    ) -> None:
+        super().__init__(context, view, record)
+        is_rental = record.offering.kind is OfferingKind.RENTAL
+        self.label = "Cancel rental" if is_rental else "Cancel registration"
+
     def is_available(self) -> bool:
-        return get_effective_state(self.record) not in _NON_CANCELLABLE_STATES
-
-    async def prepare_form(self, form: CancellationFormT) -> None:
-        invoice = self.record.invoice
-        if invoice is None or invoice.status in (InvoiceStatus.DRAFT, InvoiceStatus.VOID):
-            del form.charge
-
-    def describe_change(self, form: CancellationFormT) -> str:
-        return "" if form.should_refund else "Charge kept"
-
-    async def release_spots(self, form: CancellationFormT, *, person_id: UUID | None) -> None:
-        refunds = await cancel_for_member(
-            self.session, self.record.id, person_id=person_id, should_refund=form.should_refund
-        )
-        await send_and_report_refunds(self.context, refunds)
-
-
-class CancelRegistration(CancellationAction[CancellationForm]):
-    slug = "cancel"
-    label = "Cancel registration"
-    form_class = CancellationForm
-    success_message = "Cancelled. The member has been told."
+        return _is_cancellable(self.record)
 
     def get_description(self) -> str:
         return "The member is told, and what they booked goes to others. This can't be undone."
 
+    async def prepare_form(self, form: CancellationForm) -> None:
+        if not _has_charge(self.record):
+            del form.charge
+
+    def describe_change(self, form: CancellationForm) -> str:
+        return "" if form.should_refund else "Charge kept"
+
     async def submit(self, form: CancellationForm) -> None:
-        await self.release_spots(form, person_id=None)
+        self.refunds = await cancel_for_member(
+            self.session, self.record.id, person_id=None, should_refund=form.should_refund
+        )
 
 
-class CancelRental(CancelRegistration):
-    label = "Cancel rental"
-
-
-class WithdrawParticipant(CancellationAction[WithdrawalForm]):
+class WithdrawParticipant(RecordAction[Registration, WithdrawalForm]):
     slug = "withdraw"
     label = "Withdraw one person"
     submit_label = "Withdraw"
     form_class = WithdrawalForm
+    template = "registrations/cancellation_form.html"
     success_message = "Withdrawn. The member has been told."
+    is_destructive = True
 
     def is_available(self) -> bool:
-        return super().is_available() and len(self.record.participants) > 1
+        return _is_cancellable(self.record) and len(self.record.participants) > 1
 
     def get_description(self) -> str:
         return "The others stay registered. Only this person's share of the invoice can change."
 
     async def prepare_form(self, form: WithdrawalForm) -> None:
-        await super().prepare_form(form)
         persons = (participant.person for participant in self.record.sorted_participants)
         form.person_id.set_choices(create_record_choices(persons))
+        if not _has_charge(self.record):
+            del form.charge
+
+    def describe_change(self, form: WithdrawalForm) -> str:
+        return "" if form.should_refund else "Charge kept"
 
     async def submit(self, form: WithdrawalForm) -> None:
-        await self.release_spots(form, person_id=form.person_id.data)
+        self.refunds = await cancel_for_member(
+            self.session,
+            self.record.id,
+            person_id=form.person_id.data,
+            should_refund=form.should_refund,
+        )

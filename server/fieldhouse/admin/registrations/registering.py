@@ -74,7 +74,7 @@ class RegisterMember(RecordAction[Offering, RegistrationForm]):
             self.household_id = form.household.record.id
             return await super().handle_request()
         status = HTTPStatus.UNPROCESSABLE_ENTITY if form.errors else HTTPStatus.OK
-        return await render_page(
+        return render_page(
             request, "registrations/household_choice.html", status, page=self, form=form
         )
 

@@ -1,10 +1,9 @@
 from typing import Any
 
-from sqladmin import Flash
 from wtforms import Form
 
 from fieldhouse.admin.core.fields import MultilineField
-from fieldhouse.admin.core.form_page import FormT
+from fieldhouse.admin.core.flash_messages import Tone, add_flash_message
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.rendering import format_label
 from fieldhouse.checkout.rental_decisions import ApprovalOutcome, approve_rental, decline_rental
@@ -14,22 +13,22 @@ from fieldhouse.rentals.models import Rental
 
 _REPORT_BY_OUTCOME = {
     ApprovalOutcome.CHARGED: (
-        Flash.success,
+        Tone.SUCCESS,
         "Approved. {amount} was charged to the member's card.",
     ),
-    ApprovalOutcome.NOTHING_DUE: (Flash.success, "Approved. There is nothing to pay now."),
-    ApprovalOutcome.DUE_AT_DESK: (Flash.success, "Approved. The member pays {amount} at the desk."),
-    ApprovalOutcome.ALREADY_APPROVED: (Flash.warning, "This rental was already approved."),
+    ApprovalOutcome.NOTHING_DUE: (Tone.SUCCESS, "Approved. There is nothing to pay now."),
+    ApprovalOutcome.DUE_AT_DESK: (Tone.SUCCESS, "Approved. The member pays {amount} at the desk."),
+    ApprovalOutcome.ALREADY_APPROVED: (Tone.WARNING, "This rental was already approved."),
     ApprovalOutcome.CHARGE_PENDING: (
-        Flash.warning,
+        Tone.WARNING,
         "Approved. The card processor hasn't confirmed the charge of {amount} yet.",
     ),
     ApprovalOutcome.CHARGE_FAILED: (
-        Flash.error,
+        Tone.DANGER,
         "Approved, but the charge of {amount} failed. The member has been told.",
     ),
     ApprovalOutcome.CARD_UNAVAILABLE: (
-        Flash.error,
+        Tone.DANGER,
         "Approved, but the card was removed or has expired. The member was asked to pay {amount}.",
     ),
 }
@@ -39,7 +38,11 @@ class DeclineForm(Form):
     reason = MultilineField("Reason", max_length=500, description="The member reads this.")
 
 
-class RentalDecision(RecordAction[Registration, FormT]):
+class ApproveRental(RecordAction[Registration, Form]):
+    slug = "approve"
+    label = "Approve rental"
+    form_class = Form
+    success_message = ""
     template = "registrations/rental_form.html"
 
     def is_available(self) -> bool:
@@ -48,12 +51,8 @@ class RentalDecision(RecordAction[Registration, FormT]):
     async def load_template_values(self) -> dict[str, Any]:
         return {"rental": await self.session.get_one(Rental, self.record.id)}
 
-
-class ApproveRental(RentalDecision[Form]):
-    slug = "approve"
-    label = "Approve rental"
-    form_class = Form
-    success_message = ""
+    def get_offering_id(self) -> None:
+        """Skip the offering's queue, because approve_rental waits for the payment gateway."""
 
     def get_description(self) -> str:
         if self.context.payment_gateway is None:
@@ -67,16 +66,23 @@ class ApproveRental(RentalDecision[Form]):
         rental = await self.session.get_one(Rental, self.record.id)
         amount = self.context.format_money(rental.due_on_approval_cents)
         self.audit_entry.details = f"{format_label(outcome)}: {amount}"
-        flash_message, message = _REPORT_BY_OUTCOME[outcome]
-        flash_message(self.context.request, message.format(amount=amount))
+        tone, message = _REPORT_BY_OUTCOME[outcome]
+        add_flash_message(self.context.request, message.format(amount=amount), tone)
 
 
-class DeclineRental(RentalDecision[DeclineForm]):
+class DeclineRental(RecordAction[Registration, DeclineForm]):
     slug = "decline"
     label = "Decline rental"
     form_class = DeclineForm
     success_message = "Declined. The member has been told."
     is_destructive = True
+    template = "registrations/rental_form.html"
+
+    def is_available(self) -> bool:
+        return self.record.state is RegistrationState.REQUESTED
+
+    async def load_template_values(self) -> dict[str, Any]:
+        return {"rental": await self.session.get_one(Rental, self.record.id)}
 
     def get_description(self) -> str:
         return "Nothing is charged, and the time becomes free for others."

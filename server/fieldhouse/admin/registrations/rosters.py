@@ -1,23 +1,27 @@
 from collections.abc import Sequence
 from typing import Any
+from uuid import UUID
 
-from sqladmin import expose
-from sqlalchemy import ColumnElement, Select, select, true
+from fastapi import APIRouter
+from sqlalchemy import ColumnElement, SQLColumnExpression, select, true
 from sqlalchemy.orm import joinedload
-from starlette.requests import Request
+from starlette.datastructures import QueryParams
 from starlette.responses import Response
 
-from fieldhouse.admin.core.context import AdminContext, get_context
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.dependencies import CurrentContext, require_permission
 from fieldhouse.admin.core.exports import get_export_format
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import identify_record
 from fieldhouse.admin.core.scoped_fields import load_scoped_fields
 from fieldhouse.admin.core.urls import build_record_url
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.registrations.registering import HouseholdChoiceForm, RegisterMember
 from fieldhouse.admin.registrations.roster_export import create_roster_export
 from fieldhouse.admin.registrations.roster_loading import load_roster
-from fieldhouse.admin.timetable.queries import Occupancy, load_occupancies
+from fieldhouse.admin.timetable.queries import load_occupancies
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.registrations.occupancy import CURRENT_TIME
 
@@ -31,19 +35,20 @@ async def _build_offering_url(context: AdminContext, offering: Offering) -> str:
     return build_record_url("sessions", result.one())
 
 
-class RosterView(RecordView[Offering], model=Offering):
+class RosterView(RecordView[Offering]):
     """With `?household=<number>`, the list is the first step of registering that household."""
 
+    model = Offering
     slug = "rosters"
-    name_plural = "Rosters"
-    category = Section.FRONT_DESK
-    icon = "list-check"
+    title = "Rosters"
+    group = Group.REGISTRATIONS
+    permission = Permission.USE_FRONT_DESK
     list_template = "registrations/roster_list.html"
     details_template = "registrations/roster_details.html"
     load_options = (joinedload(Offering.branch),)
     ordering = (Offering.starts_at, Offering.id)
     search_columns = (Offering.title,)
-    column_filters = (
+    filters = (
         ConditionFilter(
             "Type",
             {
@@ -67,10 +72,9 @@ class RosterView(RecordView[Offering], model=Offering):
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(Offering.branch_id) & (Offering.kind != OfferingKind.RENTAL)
 
-    def sort_query(self, stmt: Select[Any], request: Request) -> Select[Any]:
-        if request.query_params.get("when") == "past":
-            return stmt.order_by(Offering.ends_at.desc(), Offering.id)
-        return super().sort_query(stmt, request)
+    def get_ordering(self, parameters: QueryParams) -> Sequence[SQLColumnExpression[Any]]:
+        is_past = parameters.get("when") == "past"
+        return (Offering.ends_at.desc(), Offering.id) if is_past else self.ordering
 
     async def load_details(self, context: AdminContext, record: Offering) -> dict[str, Any]:
         return {
@@ -78,21 +82,27 @@ class RosterView(RecordView[Offering], model=Offering):
             "offering_url": await _build_offering_url(context, record),
         }
 
-    async def load_rows(
+    async def load_list_values(
         self, context: AdminContext, records: Sequence[Offering]
-    ) -> Sequence[tuple[Offering, Occupancy]]:
+    ) -> dict[str, Any]:
         occupancies = await load_occupancies(context.session, [item.id for item in records])
-        return [(offering, occupancies[offering.id]) for offering in records]
+        form = HouseholdChoiceForm(context.request.query_params)
+        await load_scoped_fields(form, context)
+        return {
+            "rows": [(offering, occupancies[offering.id]) for offering in records],
+            "household": form.household.record,
+        }
 
-    async def list_context(self, request: Request) -> dict[str, Any]:
-        form = HouseholdChoiceForm(request.query_params)
-        await load_scoped_fields(form, get_context(request))
-        return {"household": form.household.record}
+    def add_routes(self, router: APIRouter) -> None:
+        router.add_api_route(
+            "/{record_id:uuid}/exports/roster",
+            self.export_roster,
+            dependencies=[require_permission(Permission.EXPORT_DATA)],
+        )
 
-    @expose("/{pk:uuid}/exports/roster")
-    async def export_roster(self, request: Request) -> Response:
-        context, export_format = get_context(request), get_export_format(request)
-        offering = await self.get_record(request)
+    async def export_roster(self, context: CurrentContext, record_id: UUID) -> Response:
+        export_format = get_export_format(context.request)
+        offering = await self.get_record(context, record_id)
         roster = await load_roster(context.session, offering)
         context.add_audit_entry("Export roster", **identify_record(self, offering))
         await context.session.commit()

@@ -6,6 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
 from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.catalog.models import FormVersion, Offering
 from fieldhouse.households.models import Person
@@ -46,9 +48,12 @@ async def list_form_statuses(session: AsyncSession, registration: Registration) 
     return statuses + [FormStatus(item.person, item.form_version, item) for item in superseded]
 
 
-class SignedFormView(RecordView[FormSignature], model=FormSignature):
+class SignedFormView(RecordView[FormSignature]):
+    model = FormSignature
     slug = "signed-forms"
-    name_plural = "Signed forms"
+    title = "Signed forms"
+    group = Group.REGISTRATIONS
+    permission = Permission.USE_FRONT_DESK
     list_template = "registrations/signed_form_list.html"
     details_template = "registrations/signed_form_details.html"
     load_options = (

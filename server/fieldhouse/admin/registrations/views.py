@@ -1,18 +1,20 @@
 """A registration belongs to its offering's branch, whichever branch manages the household."""
 
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select, true, union_all
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select, true, union_all
 from sqlalchemy.orm import contains_eager, joinedload, selectinload
-from starlette.requests import Request
+from starlette.datastructures import QueryParams
 
 from fieldhouse.admin.core.context import AdminContext
-from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter, HouseholdFilter
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.registrations.cancellation import (
     CancelRegistration,
-    CancelRental,
     WithdrawParticipant,
 )
 from fieldhouse.admin.registrations.rental_decisions import ApproveRental, DeclineRental
@@ -45,7 +47,7 @@ _IS_UPCOMING = IS_ACTIVE & (Offering.ends_at > CURRENT_TIME)
 
 
 class BaseRegistrationView(RecordView[Registration]):
-    category = Section.FRONT_DESK
+    model = Registration
     details_template = "registrations/details.html"
     load_options = (
         contains_eager(Registration.offering).joinedload(Offering.branch),
@@ -65,11 +67,11 @@ class BaseRegistrationView(RecordView[Registration]):
     def select_records(self, context: AdminContext) -> Select[Any]:
         return super().select_records(context).join(Registration.offering)
 
-    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
+    def match_search(self, term: str) -> ColumnElement[bool]:
         ids = select(Registration.id).correlate(None)
         by_offering = ids.join(Registration.offering).where(match_search(self.search_columns, term))
         by_household = ids.join(Registration.household).where(match_household_search(term))
-        return stmt.where(Registration.id.in_(union_all(by_offering, by_household)))
+        return Registration.id.in_(union_all(by_offering, by_household))
 
     async def load_details(self, context: AdminContext, record: Registration) -> dict[str, Any]:
         result = await context.session.execute(
@@ -84,13 +86,14 @@ class BaseRegistrationView(RecordView[Registration]):
         }
 
 
-class RegistrationView(BaseRegistrationView, model=Registration):
+class RegistrationView(BaseRegistrationView):
     slug = "registrations"
-    name_plural = "Registrations"
-    icon = "clipboard-check"
+    title = "Registrations"
+    group = Group.REGISTRATIONS
+    permission = Permission.USE_FRONT_DESK
     list_template = "registrations/list.html"
     ordering = (Registration.created_at.desc(), Registration.id.desc())
-    column_filters = (
+    filters = (
         ConditionFilter(
             "Status",
             {
@@ -101,17 +104,19 @@ class RegistrationView(BaseRegistrationView, model=Registration):
             },
         ),
         BranchFilter(Offering.branch_id),
+        HouseholdFilter(Registration.household_id),
     )
     actions = (ApproveRental, DeclineRental, WithdrawParticipant, CancelRegistration)
 
 
-class RentalView(BaseRegistrationView, model=Registration):
+class RentalView(BaseRegistrationView):
     slug = "rentals"
-    name_plural = "Rentals"
-    icon = "key"
+    title = "Rentals"
+    group = Group.REGISTRATIONS
+    permission = Permission.USE_FRONT_DESK
     list_template = "registrations/rental_list.html"
     ordering = (Offering.starts_at, Registration.id)
-    column_filters = (
+    filters = (
         ConditionFilter(
             "Status",
             {
@@ -122,13 +127,13 @@ class RentalView(BaseRegistrationView, model=Registration):
             },
         ),
         BranchFilter(Offering.branch_id),
+        HouseholdFilter(Registration.household_id),
     )
-    actions = (ApproveRental, DeclineRental, CancelRental)
+    actions = (ApproveRental, DeclineRental, CancelRegistration)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return super().get_scope(context) & (Offering.kind == OfferingKind.RENTAL)
 
-    def sort_query(self, stmt: Select[Any], request: Request) -> Select[Any]:
-        if request.query_params.get("status") == "all":
-            return stmt.order_by(Offering.starts_at.desc(), Registration.id)
-        return super().sort_query(stmt, request)
+    def get_ordering(self, parameters: QueryParams) -> Sequence[SQLColumnExpression[Any]]:
+        is_all = parameters.get("status") == "all"
+        return (Offering.starts_at.desc(), Registration.id) if is_all else self.ordering

@@ -1,19 +1,22 @@
 from typing import Any
+from uuid import UUID
 
-from sqladmin import expose
+from fastapi import APIRouter
 from sqlalchemy import ColumnElement
 from sqlalchemy.orm import joinedload
-from starlette.requests import Request
 from starlette.responses import Response
 from wtforms import Form
 
 from fieldhouse.admin.core.choice_fields import EnumField
-from fieldhouse.admin.core.context import AdminContext, get_context
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.dependencies import CurrentContext
 from fieldhouse.admin.core.fields import MultilineField
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.rendering import format_label
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.auth.models import User
 from fieldhouse.catalog.models import Occurrence
 from fieldhouse.core.errors import InvalidInputError, NotFoundError
@@ -58,11 +61,12 @@ class FollowUp(RecordAction[Incident, FollowUpForm]):
         )
 
 
-class IncidentView(RecordView[Incident], model=Incident):
+class IncidentView(RecordView[Incident]):
+    model = Incident
     slug = "incidents"
-    name_plural = "Incidents"
-    category = Section.BRANCH
-    icon = "alert-triangle"
+    title = "Incidents"
+    group = Group.STAFF
+    permission = Permission.READ_INCIDENTS
     list_template = "staff/incident_list.html"
     details_template = "staff/incident_details.html"
     load_options = (
@@ -71,7 +75,7 @@ class IncidentView(RecordView[Incident], model=Incident):
         joinedload(Incident.occurrence).joinedload(Occurrence.offering),
     )
     ordering = (Incident.occurred_at.desc(), Incident.id.desc())
-    column_filters = (
+    filters = (
         ConditionFilter(
             "Status", {"Open": IS_UNRESOLVED, "Closed": Incident.status == IncidentStatus.CLOSED}
         ),
@@ -86,14 +90,15 @@ class IncidentView(RecordView[Incident], model=Incident):
         await context.session.refresh(record, ["notes", "photos"])
         return {}
 
-    @expose("/{pk:uuid}/photos/{upload_id:uuid}")
-    async def serve_photo(self, request: Request) -> Response:
-        context = get_context(request)
-        incident = await self.get_record(request)
+    def add_routes(self, router: APIRouter) -> None:
+        router.add_api_route("/{record_id:uuid}/photos/{upload_id:uuid}", self.serve_photo)
+
+    async def serve_photo(
+        self, context: CurrentContext, record_id: UUID, upload_id: UUID
+    ) -> Response:
+        incident = await self.get_record(context, record_id)
         photo = await context.session.get(
-            IncidentPhoto,
-            (incident.id, request.path_params["upload_id"]),
-            options=[joinedload(IncidentPhoto.upload)],
+            IncidentPhoto, (incident.id, upload_id), options=[joinedload(IncidentPhoto.upload)]
         )
         if photo is None:
             raise NotFoundError

@@ -5,20 +5,22 @@ from sqlalchemy.orm import contains_eager
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.attendance.models import SafetySheetDownload
 from fieldhouse.auth.models import User
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.households.models import Person
 
 
-class SafetySheetLogView(RecordView[SafetySheetDownload], model=SafetySheetDownload):
+class SafetySheetLogView(RecordView[SafetySheetDownload]):
+    model = SafetySheetDownload
     slug = "safety-sheet-log"
-    name_plural = "Safety sheet log"
-    category = Section.SETUP
-    icon = "first-aid-kit"
+    title = "Safety sheet log"
+    group = Group.STAFF
+    permission = Permission.MANAGE_BRANCH
     list_template = "staff/safety_sheet_log.html"
-    can_view_details = False
     load_options = (
         contains_eager(SafetySheetDownload.user).contains_eager(User.person),
         contains_eager(SafetySheetDownload.occurrence)
@@ -27,7 +29,7 @@ class SafetySheetLogView(RecordView[SafetySheetDownload], model=SafetySheetDownl
     )
     ordering = (SafetySheetDownload.downloaded_at.desc(), SafetySheetDownload.id.desc())
     search_columns = (Person.first_name, Person.last_name, Offering.title)
-    column_filters = (BranchFilter(Offering.branch_id),)
+    filters = (BranchFilter(Offering.branch_id),)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(Offering.branch_id)

@@ -13,8 +13,10 @@ from fieldhouse.admin.core.fields import (
     convert_to_local,
 )
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
-from fieldhouse.admin.core.record_pages import CreatePage, DeleteAction, EditAction
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
+from fieldhouse.admin.core.record_pages import CreatePage, DeleteRecord, EditAction
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.auth.models import User
 from fieldhouse.branches.models import Branch
 from fieldhouse.households.models import Person
@@ -93,15 +95,13 @@ class EditTask(EditAction[Task, TaskForm]):
         await update_task(self.session, task=self.record, details=details)
 
 
-class DeleteTask(DeleteAction[Task]):
-    label = "Delete task"
-
-
-class TaskView(RecordView[Task], model=Task):
+class TaskView(RecordView[Task]):
+    model = Task
     slug = "tasks"
-    name_plural = "Tasks"
-    category = Section.BRANCH
-    icon = "list-check"
+    title = "Tasks"
+    record_name = "task"
+    group = Group.STAFF
+    permission = Permission.MANAGE_STAFF
     list_template = "staff/task_list.html"
     details_template = "staff/task_details.html"
     load_options = (
@@ -111,7 +111,7 @@ class TaskView(RecordView[Task], model=Task):
     )
     # Open tasks have no completed_at, so they are ordered by due date alone.
     ordering = (Task.completed_at.desc(), Task.due_at, Task.id)
-    column_filters = (
+    filters = (
         ConditionFilter(
             "Status",
             {"Open": Task.status == TaskStatus.OPEN, "Done": Task.status == TaskStatus.DONE},
@@ -119,7 +119,7 @@ class TaskView(RecordView[Task], model=Task):
         BranchFilter(Task.branch_id),
     )
     pages = (AssignTask,)
-    actions = (EditTask, DeleteTask)
+    actions = (EditTask, DeleteRecord)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(Task.branch_id)

@@ -8,7 +8,6 @@
   <meta name="robots" content="noindex">
   <title>{% block title %}{% endblock %} · Fieldhouse back office</title>
   <link rel="icon" href="/static/logo.png">
-  <link rel="stylesheet" href="{{ url_for('admin:statics', path='vendor/tabler-icons/css/tabler-icons.min.css').path }}">
   <link rel="stylesheet" href="/static/brand.css">
   <link rel="stylesheet" href="/static/admin/layout.css">
   <link rel="stylesheet" href="/static/admin/components.css">
@@ -17,7 +16,6 @@
   <link rel="stylesheet" href="/static/admin/timetable.css">
   <script type="module" src="/static/admin/forms.js"></script>
   <script type="module" src="/static/admin/lookup.js"></script>
-  <script type="module" src="/static/admin/sidebar.js"></script>
   {% block head %}{% endblock %}
 </head>
 <body>

@@ -1,6 +1,7 @@
 {# Imported as `ui` by document.html. A tone is neutral, success, warning or danger. #}
 
-{% macro icon(name) %}<i class="ti ti-{{ name }}" aria-hidden="true"></i>{% endmacro %}
+{# `name` is the id of a symbol in icons.svg. #}
+{% macro icon(name) %}<svg class="icon" aria-hidden="true"><use href="/static/admin/icons.svg#{{ name }}"/></svg>{% endmacro %}
 
 {% macro tag(text, tone="neutral") %}<span class="tag {{ tone }}">{{ text }}</span>{% endmacro %}
 

@@ -7,17 +7,18 @@ from wtforms import Form
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import DateField, IntegerField
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
-from fieldhouse.admin.core.record_pages import EditAction, RecordAction
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
+from fieldhouse.admin.core.record_pages import CreatePage, EditAction, RecordAction
 from fieldhouse.admin.core.rendering import format_date
-from fieldhouse.admin.core.views import RecordView, Section
-from fieldhouse.admin.timetable.branch_pages import BranchCreatePage
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.timetable.field_groups import (
     ListingFields,
     SkippedDatesField,
     WeeklyScheduleFields,
     create_capacity_field,
 )
-from fieldhouse.admin.timetable.queries import list_admitted_membership_types, list_session_rows
+from fieldhouse.admin.timetable.queries import list_admitted_membership_types, list_occurrence_rows
 from fieldhouse.catalog.models import ClassSeries, Offering
 from fieldhouse.registrations.occupancy import CURRENT_TIME
 from fieldhouse.timetable.class_series import (
@@ -52,15 +53,22 @@ class ExtensionForm(Form):
     skipped_dates = SkippedDatesField()
 
 
-class AddClass(BranchCreatePage[ClassSeries, NewClassForm]):
+class AddClass(CreatePage[ClassSeries, NewClassForm]):
     label = "Add class"
     form_class = NewClassForm
     success_message = "Class added. Members can see it in the app."
+    template = "timetable/new_offering_form.html"
+
+    def is_available(self) -> bool:
+        return bool(self.context.branches)
+
+    async def prepare_form(self, form: NewClassForm) -> None:
+        await form.load_choices(self.session, self.context.get_selected_branch().id)
 
     async def create_record(self, form: NewClassForm) -> ClassSeries:
         return await create_class_series(
             self.session,
-            branch=self.branch,
+            branch=self.context.get_selected_branch(),
             listing=form.get_listing(),
             schedule=form.get_schedule(),
             capacity=form.capacity.data,
@@ -112,17 +120,18 @@ class ExtendClass(RecordAction[ClassSeries, ExtensionForm]):
         )
 
 
-class ClassView(RecordView[ClassSeries], model=ClassSeries):
+class ClassView(RecordView[ClassSeries]):
+    model = ClassSeries
     slug = "classes"
-    name_plural = "Classes"
-    category = Section.SCHEDULE
-    icon = "yoga"
+    title = "Classes"
+    group = Group.CATALOG
+    permission = Permission.MANAGE_CATALOG
     list_template = "timetable/class_list.html"
     details_template = "timetable/class_details.html"
     load_options = (joinedload(ClassSeries.branch), joinedload(ClassSeries.space))
     ordering = (ClassSeries.title, ClassSeries.start_time, ClassSeries.id)
     search_columns = (ClassSeries.title, ClassSeries.instructor)
-    column_filters = (
+    filters = (
         ConditionFilter(
             "Status", {"Current": _HAS_UPCOMING_DATE, "Ended": ~_HAS_UPCOMING_DATE, "All": true()}
         ),
@@ -136,7 +145,7 @@ class ClassView(RecordView[ClassSeries], model=ClassSeries):
 
     async def load_details(self, context: AdminContext, record: ClassSeries) -> dict[str, Any]:
         return {
-            "rows": await list_session_rows(
+            "rows": await list_occurrence_rows(
                 context.session, Offering.series_id == record.id, Offering.ends_at > CURRENT_TIME
             ),
             "membership_types": await list_admitted_membership_types(context.session, record),

@@ -1,4 +1,4 @@
-"""Groups of fields that the program, class, event and session forms combine."""
+"""Groups of fields that the program, class, event and occurrence forms combine."""
 
 from dataclasses import fields
 from datetime import date
@@ -64,14 +64,14 @@ class SkippedDatesField(RowsField):
         return [row["day"] for row in self.data]
 
 
-class BranchForm(Form):
+class BranchChoicesForm(Form):
     """A form with choices that depend on the branch. Each group extends `load_choices`."""
 
     async def load_choices(self, session: AsyncSession, branch_id: UUID) -> None:
         pass
 
 
-class ListingFields(BranchForm):
+class ListingFields(BranchChoicesForm):
     title = TextField("Title", max_length=120)
     category = EnumField("Category", Category)
     description = MultilineField("Description", is_required=False)
@@ -92,7 +92,7 @@ class ListingFields(BranchForm):
         return ListingDetails(**{name: self[name].data for name in names})
 
 
-class MeetingFields(BranchForm):
+class OccurrenceFields(BranchChoicesForm):
     start_time = TimeField("Starts")
     end_time = TimeField("Ends")
     space_id = RecordField("Room", is_required=False, blank_label="No room")
@@ -103,7 +103,7 @@ class MeetingFields(BranchForm):
         statement = select(Space).filter_by(branch_id=branch_id).order_by(Space.name)
         self.space_id.set_choices(create_record_choices(await session.scalars(statement)))
 
-    def get_meeting(self) -> MeetingDetails:
+    def get_occurrence_details(self) -> MeetingDetails:
         return MeetingDetails(
             start_time=self.start_time.data,
             end_time=self.end_time.data,
@@ -116,7 +116,7 @@ def _format_staff_name(user: User) -> str:
     return user.person.full_name + ("" if Role.STAFF in user.roles else " (volunteer)")
 
 
-class StaffFields(BranchForm):
+class StaffFields(BranchChoicesForm):
     staff_user_ids = CheckboxesField(
         "Staff and volunteers",
         coerce=coerce_id,
@@ -131,7 +131,7 @@ class StaffFields(BranchForm):
             self.staff_user_ids.description = "None yet. Add them under Logins and roles."
 
 
-class ScheduleFields(MeetingFields, StaffFields):
+class ScheduleFields(OccurrenceFields, StaffFields):
     """The schedule of something that meets once."""
 
     first_date = DateField("Date")
@@ -142,7 +142,7 @@ class ScheduleFields(MeetingFields, StaffFields):
     def get_schedule(self) -> Schedule:
         return Schedule(
             dates=self.get_dates(),
-            meeting=self.get_meeting(),
+            meeting=self.get_occurrence_details(),
             staff_user_ids=self.staff_user_ids.data,
         )
 

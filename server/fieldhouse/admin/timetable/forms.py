@@ -12,9 +12,11 @@ from fieldhouse.admin.core.choice_fields import EnumField
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import MultilineField, RowsField, TextField
 from fieldhouse.admin.core.filters import BranchFilter
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import CreatePage, EditAction
 from fieldhouse.admin.core.scoped_fields import BranchField
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.catalog.forms import find_current_form_version, publish_form_version
 from fieldhouse.catalog.models import Form, FormVersion, Offering, Question, QuestionType
 from fieldhouse.core.errors import InvalidInputError
@@ -136,17 +138,18 @@ class EditForm(EditAction[Form, FormEditor]):
         self.record.is_annual = form.is_annual.data
 
 
-class FormView(RecordView[Form], model=Form):
+class FormView(RecordView[Form]):
+    model = Form
     slug = "forms"
-    name_plural = "Forms"
-    category = Section.SETUP
-    icon = "writing-sign"
+    title = "Forms"
+    group = Group.CATALOG
+    permission = Permission.MANAGE_CATALOG
     list_template = "timetable/form_list.html"
     details_template = "timetable/form_details.html"
     load_options = (joinedload(Form.branch),)
     ordering = (Form.title, Form.id)
     search_columns = (Form.title,)
-    column_filters = (BranchFilter(Form.branch_id),)
+    filters = (BranchFilter(Form.branch_id),)
     pages = (AddForm,)
     actions = (EditForm,)
 

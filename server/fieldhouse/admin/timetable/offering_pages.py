@@ -1,61 +1,75 @@
 """The forms and actions that programs and events share."""
 
-from datetime import datetime
-from typing import Any
-from uuid import UUID
+from dataclasses import asdict
+from typing import TYPE_CHECKING, Any
 
 from starlette.datastructures import UploadFile
 from wtforms import FileField, Form
 
-from fieldhouse.admin.billing.refunds import send_and_report_refunds
-from fieldhouse.admin.core.fields import LocalDateTimeField, MoneyField, convert_to_local
-from fieldhouse.admin.core.record_pages import EditAction, RecordAction
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.fields import convert_to_local
+from fieldhouse.admin.core.record_pages import CreatePage, EditAction, RecordAction
 from fieldhouse.admin.timetable.field_groups import (
     CancellationForm,
-    ListingFields,
-    create_capacity_field,
+    WeeklyScheduleFields,
 )
-from fieldhouse.catalog.models import Offering
+from fieldhouse.admin.timetable.offering_forms import (
+    NewEventForm,
+    NewProgramForm,
+    OfferingForm,
+    ProgramForm,
+)
+from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.checkout.offering_changes import cancel_offering
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.timetable.locking import is_changeable
-from fieldhouse.timetable.offerings import OfferingDetails, update_offering
+from fieldhouse.timetable.offerings import (
+    add_meetings,
+    create_offering,
+    update_offering,
+)
+from fieldhouse.timetable.patterns import get_meeting_details
 from fieldhouse.uploads.storage import store_photo
 
+if TYPE_CHECKING:
+    from fieldhouse.admin.timetable.offerings import OfferingView
 
-def _get_optional_instant(field: LocalDateTimeField, timezone: str) -> datetime | None:
-    return field.get_instant(timezone) if field.data else None
 
+class AddOffering(CreatePage[Offering, NewProgramForm | NewEventForm]):
+    template = "timetable/new_offering_form.html"
 
-class OfferingForm(ListingFields):
-    capacity = create_capacity_field()
-    price_cents = MoneyField("Price", description="For one person. Enter 0 if it's free.")
-    registration_opens_at = LocalDateTimeField(
-        "Registration opens", is_required=False, description="If empty, it's open now."
-    )
-    cancel_deadline = LocalDateTimeField(
-        "Cancellation deadline",
-        is_required=False,
-        description="If empty, members can cancel until the start.",
-    )
+    def __init__(self, context: AdminContext, view: "OfferingView") -> None:
+        super().__init__(context, view)
+        self.kind = view.kind
+        self.label = f"Add {view.kind}"
+        self.form_class = NewProgramForm if view.kind is OfferingKind.PROGRAM else NewEventForm
+        self.success_message = f"{view.kind.capitalize()} added. Members can see it in the app."
 
-    def get_form_ids(self) -> list[UUID]:
-        return []
+    def is_available(self) -> bool:
+        return bool(self.context.branches)
 
-    def get_details(self, timezone: str) -> OfferingDetails:
-        return OfferingDetails(
-            listing=self.get_listing(),
-            capacity=self.capacity.data,
-            price_cents=self.price_cents.data,
-            registration_opens_at=_get_optional_instant(self.registration_opens_at, timezone),
-            cancel_deadline=_get_optional_instant(self.cancel_deadline, timezone),
-            form_ids=self.get_form_ids(),
+    async def prepare_form(self, form: NewProgramForm | NewEventForm) -> None:
+        await form.load_choices(self.session, self.context.get_selected_branch().id)
+
+    async def create_record(self, form: NewProgramForm | NewEventForm) -> Offering:
+        branch = self.context.get_selected_branch()
+        return await create_offering(
+            self.session,
+            kind=self.kind,
+            branch=branch,
+            details=form.get_details(branch.timezone),
+            schedule=form.get_schedule(),
         )
 
 
 class EditOffering(EditAction[Offering, OfferingForm]):
     template = "timetable/offering_form.html"
+
+    def __init__(self, context: AdminContext, view: "OfferingView", record: Offering) -> None:
+        super().__init__(context, view, record)
+        self.label = f"Edit {record.kind}"
+        self.form_class = ProgramForm if record.kind is OfferingKind.PROGRAM else OfferingForm
 
     def is_available(self) -> bool:
         return is_changeable(self.record)
@@ -82,11 +96,40 @@ class EditOffering(EditAction[Offering, OfferingForm]):
         await update_offering(self.session, offering_id=self.record.id, details=details)
 
 
+class AddOccurrences(RecordAction[Offering, WeeklyScheduleFields]):
+    slug = "add-meetings"
+    label = "Add meetings"
+    form_class = WeeklyScheduleFields
+    template = "timetable/offering_form.html"
+    success_message = "Meetings added."
+    is_in_header = False
+
+    def is_available(self) -> bool:
+        return is_changeable(self.record)
+
+    def get_description(self) -> str:
+        return "Add a make-up date, more weeks or a second weekly time. Everyone signed up is told."
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        await self.session.refresh(self.record, ["occurrences"])
+        return asdict(get_meeting_details(self.record.occurrences[-1], self.record.branch.timezone))
+
+    async def prepare_form(self, form: WeeklyScheduleFields) -> None:
+        await form.load_choices(self.session, self.record.branch_id)
+
+    async def submit(self, form: WeeklyScheduleFields) -> None:
+        await add_meetings(self.session, offering_id=self.record.id, schedule=form.get_schedule())
+
+
 class CancelOffering(RecordAction[Offering, CancellationForm]):
     slug = "cancel"
     form_class = CancellationForm
     success_message = "Cancelled. Everyone who was signed up has been told."
     is_destructive = True
+
+    def __init__(self, context: AdminContext, view: "OfferingView", record: Offering) -> None:
+        super().__init__(context, view, record)
+        self.label = f"Cancel {record.kind}"
 
     def is_available(self) -> bool:
         return is_changeable(self.record)
@@ -99,10 +142,9 @@ class CancelOffering(RecordAction[Offering, CancellationForm]):
         )
 
     async def submit(self, form: CancellationForm) -> None:
-        refunds = await cancel_offering(
+        self.refunds = await cancel_offering(
             self.session, offering_id=self.record.id, reason=form.reason.data
         )
-        await send_and_report_refunds(self.context, refunds)
 
 
 class PhotoForm(Form):

@@ -1,4 +1,4 @@
-"""Occupancy, sessions and staff for the timetable's pages, each in one statement."""
+"""Occupancy, occurrences and staff for the timetable's pages, each in one statement."""
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
@@ -15,7 +15,7 @@ from fieldhouse.households.models import MembershipType, Person
 from fieldhouse.registrations.occupancy import OFFERING_OCCUPANCY
 from fieldhouse.timetable.locking import is_changeable
 
-SELECT_SESSIONS = (
+SELECT_OCCURRENCES = (
     select(Occurrence)
     .join(Occurrence.offering)
     .join(Offering.branch)
@@ -33,7 +33,7 @@ class Occupancy:
 
 
 @dataclass(frozen=True)
-class SessionRow:
+class OccurrenceRow:
     occurrence: Occurrence
     occupancy: Occupancy
     staff: list[Person]
@@ -54,9 +54,9 @@ async def load_occupancies(
     return {row.id: Occupancy(row.taken_spot_count, row.waitlist_count) for row in rows}
 
 
-async def load_session_rows(
+async def load_occurrence_rows(
     session: AsyncSession, occurrences: Sequence[Occurrence]
-) -> list[SessionRow]:
+) -> list[OccurrenceRow]:
     occupancies = await load_occupancies(session, {item.offering_id for item in occurrences})
     assignments = await session.execute(
         select(StaffAssignment.occurrence_id, Person)
@@ -69,18 +69,18 @@ async def load_session_rows(
     for occurrence_id, person in assignments:
         staff_by_occurrence_id[occurrence_id].append(person)
     return [
-        SessionRow(item, occupancies[item.offering_id], staff_by_occurrence_id[item.id])
+        OccurrenceRow(item, occupancies[item.offering_id], staff_by_occurrence_id[item.id])
         for item in occurrences
     ]
 
 
-async def list_session_rows(
+async def list_occurrence_rows(
     session: AsyncSession, *conditions: ColumnElement[bool], limit: int | None = None
-) -> list[SessionRow]:
+) -> list[OccurrenceRow]:
     occurrences = await session.scalars(
-        SELECT_SESSIONS.where(*conditions).order_by(Occurrence.starts_at).limit(limit)
+        SELECT_OCCURRENCES.where(*conditions).order_by(Occurrence.starts_at).limit(limit)
     )
-    return await load_session_rows(session, occurrences.all())
+    return await load_occurrence_rows(session, occurrences.all())
 
 
 async def list_admitted_membership_types(

@@ -9,11 +9,13 @@ from fieldhouse.admin.core.choice_fields import EnumField, RecordField
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import TextField
 from fieldhouse.admin.core.filters import BranchFilter
-from fieldhouse.admin.core.record_pages import CreatePage, DeleteAction, EditAction, RecordAction
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
+from fieldhouse.admin.core.record_pages import CreatePage, EditAction, RecordAction
 from fieldhouse.admin.core.rendering import format_local_datetime
 from fieldhouse.admin.core.scoped_fields import BranchField
-from fieldhouse.admin.core.views import RecordView, Section
-from fieldhouse.admin.timetable.queries import list_session_rows
+from fieldhouse.admin.core.views import RecordView
+from fieldhouse.admin.timetable.queries import list_occurrence_rows
 from fieldhouse.admin.timetable.rental_setup import (
     AddClosure,
     EditExtras,
@@ -27,7 +29,7 @@ from fieldhouse.registrations.occupancy import CURRENT_TIME
 from fieldhouse.rentals.models import Closure, RentalTerms
 from fieldhouse.timetable.spaces import delete_space, ensure_space_name_is_unused
 
-NEXT_SESSION_COUNT = 8
+NEXT_OCCURRENCE_COUNT = 8
 
 _IS_DURING_CLOSURE = exists().where(
     Closure.space_id == Occurrence.space_id,
@@ -78,8 +80,12 @@ class EditSpace(EditAction[Space, SpaceForm]):
         await super().submit(form)
 
 
-class DeleteSpace(DeleteAction[Space]):
+class DeleteSpace(RecordAction[Space, Form]):
+    slug = "delete"
     label = "Delete space"
+    form_class = Form
+    success_message = "Deleted."
+    is_destructive = True
 
     def get_description(self) -> str:
         return (
@@ -123,17 +129,18 @@ class RemoveClosure(RecordAction[Space, ClosureRemovalForm]):
         await self.session.execute(delete(Closure).filter_by(id=form.closure_id.data))
 
 
-class SpaceView(RecordView[Space], model=Space):
+class SpaceView(RecordView[Space]):
+    model = Space
     slug = "spaces"
-    name_plural = "Spaces"
-    category = Section.SETUP
-    icon = "door"
+    title = "Spaces"
+    group = Group.CATALOG
+    permission = Permission.MANAGE_CATALOG
     list_template = "timetable/space_list.html"
     details_template = "timetable/space_details.html"
     load_options = (joinedload(Space.branch),)
     ordering = (Space.name, Space.id)
     search_columns = (Space.name,)
-    column_filters = (BranchFilter(Space.branch_id),)
+    filters = (BranchFilter(Space.branch_id),)
     pages = (AddSpace,)
     actions = (
         EditSpace,
@@ -148,14 +155,14 @@ class SpaceView(RecordView[Space], model=Space):
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(Space.branch_id)
 
-    async def load_rows(
+    async def load_list_values(
         self, context: AdminContext, records: Sequence[Space]
-    ) -> Sequence[tuple[Space, RentalTerms | None]]:
+    ) -> dict[str, Any]:
         rental_terms = await context.session.scalars(
             select(RentalTerms).where(RentalTerms.space_id.in_(space.id for space in records))
         )
         terms_by_space_id = {terms.space_id: terms for terms in rental_terms}
-        return [(space, terms_by_space_id.get(space.id)) for space in records]
+        return {"rows": [(space, terms_by_space_id.get(space.id)) for space in records]}
 
     async def load_details(self, context: AdminContext, record: Space) -> dict[str, Any]:
         session = context.session
@@ -169,6 +176,8 @@ class SpaceView(RecordView[Space], model=Space):
             "opening_rows": await list_opening_rows(session, record.id),
             "extras": await list_extra_rows(session, record.id),
             "closures": await _list_upcoming_closures(context, record),
-            "next_rows": await list_session_rows(session, *conditions, limit=NEXT_SESSION_COUNT),
-            "closed_rows": await list_session_rows(session, *conditions, _IS_DURING_CLOSURE),
+            "next_rows": await list_occurrence_rows(
+                session, *conditions, limit=NEXT_OCCURRENCE_COUNT
+            ),
+            "closed_rows": await list_occurrence_rows(session, *conditions, _IS_DURING_CLOSURE),
         }

@@ -8,6 +8,14 @@
   align-items: center;
 }
 
+.icon {
+  flex: none;
+  width: 1.25em;
+  height: 1.25em;
+  vertical-align: middle;
+  fill: currentcolor;
+}
+
 .button {
   display: inline-flex;
   align-items: center;

@@ -124,41 +124,25 @@ main {
   scrollbar-width: thin;
 }
 
-.sidebar nav p {
-  padding: 14px 24px 4px;
-  color: var(--on-header-secondary);
-  font: 700 0.6875rem Montserrat, sans-serif;
-  letter-spacing: 0.08em;
-  text-transform: uppercase;
-}
-
 .sidebar nav a {
   display: flex;
   gap: 12px;
   align-items: center;
+  min-height: 44px;
   padding: 5px 24px;
-  color: inherit;
-  font-size: 0.875rem;
+  color: #c9cdd2;
+  font-weight: 500;
   text-decoration: none;
   outline-offset: -2px;
 }
 
-.sidebar .ti {
-  color: var(--on-header-secondary);
-  font-size: 1.125rem;
-}
-
 .sidebar nav a:is(:hover, [aria-current]) {
   background: var(--header-surface);
+  color: var(--on-header);
 }
 
 .sidebar [aria-current] {
   box-shadow: inset 3px 0 var(--accent);
-  font-weight: 500;
-}
-
-.sidebar [aria-current] .ti {
-  color: var(--accent);
 }
 
 .account {
@@ -190,6 +174,29 @@ main {
   gap: 16px 24px;
   align-items: center;
   justify-content: space-between;
+}
+
+.tabs {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 28px;
+  margin-top: -8px;
+  border-bottom: 1px solid var(--separator);
+}
+
+.tabs a {
+  padding: 11px 0;
+  color: var(--text-secondary);
+  font-weight: 500;
+  text-decoration: none;
+}
+
+.tabs a:is(:hover, [aria-current]) {
+  color: var(--text);
+}
+
+.tabs [aria-current] {
+  box-shadow: inset 0 -3px var(--accent);
 }
 
 .subtitle {
@@ -304,15 +311,11 @@ body:has(.card-page) {
     width: 260px;
     height: 100dvh;
   }
-
-  .sidebar nav a {
-    min-height: 44px;
-  }
 }
 
 @media print {
   .sidebar,
-  main :is(.buttons, .toolbar, .back-link) {
+  main :is(.buttons, .tabs, .toolbar, .back-link) {
     display: none;
   }
 }

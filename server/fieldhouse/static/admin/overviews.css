@@ -8,7 +8,7 @@
 }
 
 .tile,
-.figure {
+.metric {
   padding: 16px 18px;
   border-radius: 6px;
   background: var(--surface);
@@ -17,18 +17,18 @@
   text-decoration: none;
 }
 
-:is(.tile, .figure) strong {
+:is(.tile, .metric) strong {
   display: block;
   font: 700 2rem/1.25 Montserrat, sans-serif;
 }
 
-.tile.has-work,
-.figure {
+.tile.has-items,
+.metric {
   background: var(--header);
   color: var(--on-header);
 }
 
-.tile.has-work strong {
+.tile.has-items strong {
   color: var(--accent);
 }
 

@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from dev.factories.users import DEFAULT_PASSWORD
-from fieldhouse.admin.core.authentication import ADMIN_THROTTLE
+from fieldhouse.admin.accounts.sign_in import ADMIN_THROTTLE
 from fieldhouse.admin.core.sessions import SESSION_LIFETIME
 from fieldhouse.admin.models import AdminSession
 from fieldhouse.main import create_app

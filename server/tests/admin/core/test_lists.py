@@ -3,7 +3,7 @@ from sqlalchemy import insert
 
 from dev.factories.households import create_child
 from dev.factories.users import create_household_head
-from fieldhouse.admin.core.views import COUNT_LOOKAHEAD
+from fieldhouse.admin.core.lists import COUNT_LOOKAHEAD
 from fieldhouse.branches.models import BranchUpdate
 from tests.support.admin import read_text
 

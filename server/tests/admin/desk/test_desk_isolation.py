@@ -69,7 +69,7 @@ async def shared_payment(session, gateway, head, card, invoice, other_branch):
 
 
 @pytest.mark.parametrize("slug", SLUGS)
-async def test_list_leaves_out_another_branchs_record(
+async def test_list_leaves_out_other_branch_record(
     admin_client, global_admin_client, other_branch, foreign_records, slug
 ):
     url = f"/admin/{slug}/list?status=all&branch={other_branch.id}"
@@ -80,7 +80,7 @@ async def test_list_leaves_out_another_branchs_record(
 
 
 @pytest.mark.parametrize("slug", [slug for slug in SLUGS if slug != "rosters"])
-async def test_search_leaves_out_another_branchs_record(
+async def test_search_leaves_out_other_branch_record(
     admin_client, global_admin_client, foreign_records, slug
 ):
     url = f"/admin/{slug}/list?status=all&search=whitfield"
@@ -91,7 +91,7 @@ async def test_search_leaves_out_another_branchs_record(
 
 
 @pytest.mark.parametrize("slug", SLUGS)
-async def test_details_of_another_branchs_record_give_404(
+async def test_details_of_other_branch_record_give_404(
     admin_client, global_admin_client, foreign_records, slug
 ):
     url = f"/admin/{slug}/details/{foreign_records[slug].id}"
@@ -101,7 +101,7 @@ async def test_details_of_another_branchs_record_give_404(
 
 
 @pytest.mark.parametrize(("slug", "action_slug"), ACTIONS)
-async def test_action_on_another_branchs_record_gives_404(
+async def test_action_on_other_branch_record_gives_404(
     admin_client, global_admin_client, foreign_records, slug, action_slug
 ):
     url = f"/admin/{slug}/{foreign_records[slug].id}/{action_slug}"
@@ -111,13 +111,13 @@ async def test_action_on_another_branchs_record_gives_404(
     assert (await admin_client.submit_form(url)).status_code == 404
 
 
-async def test_export_of_another_branchs_roster_gives_404(admin_client, foreign_records):
+async def test_export_of_other_branch_roster_gives_404(admin_client, foreign_records):
     url = f"/admin/rosters/{foreign_records['rosters'].id}/exports/roster"
 
     assert (await admin_client.get(url)).status_code == 404
 
 
-async def test_payment_export_has_only_the_branchs_share(admin_client, shared_payment):
+async def test_payment_export_has_only_the_branch_share(admin_client, shared_payment):
     rows = read_csv_rows(await admin_client.get(LEDGER_URL))
 
     assert [(row["Branch"], row["Amount"]) for row in rows] == [("Riverside", "45.00")]
@@ -130,7 +130,7 @@ async def test_payment_export_refuses_another_branch(admin_client, other_branch)
 
 
 @pytest.mark.parametrize("path", ["list", "details/{id}"])
-async def test_payment_shows_only_the_branchs_share(admin_client, shared_payment, path):
+async def test_payment_shows_only_the_branch_share(admin_client, shared_payment, path):
     text = read_text(await admin_client.get(f"/admin/payments/{path.format(id=shared_payment.id)}"))
 
     assert "$45.00" in text
@@ -167,7 +167,7 @@ async def test_household_of_another_branch_cannot_be_looked_up_or_registered(
         "rosters/{registration.offering_id}/exports/roster",
     ],
 )
-async def test_member_of_another_branch_is_shown_in_the_branchs_own_offering(
+async def test_member_of_another_branch_is_shown_in_own_branch_offering(
     session, admin_client, program, visitor, path
 ):
     registration = await create_registration(session, program, [visitor])

@@ -105,7 +105,7 @@ async def test_amount_above_the_checked_balances_is_refused(admin_client, path, 
     assert read_errors(response) == ["Only $30.00 is left to pay."]
 
 
-async def test_another_branchs_invoice_cannot_be_paid(
+async def test_other_branch_invoice_cannot_be_paid(
     session, admin_client, path, head, other_branch, invoice
 ):
     foreign_invoice = await create_open_invoice(session, head, branch=other_branch)

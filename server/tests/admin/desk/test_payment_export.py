@@ -56,7 +56,7 @@ async def test_failed_payment_is_left_out(session, admin_client, gateway, head, 
         ("2027-01-13T00:00-06:00", 0),
     ],
 )
-async def test_period_is_in_the_branchs_time_zone(
+async def test_period_is_in_the_branch_time_zone(
     admin_client, cash_payment, paid_at, expected_row_count
 ):
     cash_payment.created_at = datetime.fromisoformat(paid_at)

@@ -113,7 +113,7 @@ async def test_branch_admin_cannot_read_an_import_for_all_branches(
     assert response.status_code == 404
 
 
-async def test_branch_admin_cannot_confirm_another_branchs_import(
+async def test_branch_admin_cannot_confirm_other_branch_import(
     session, admin_client, upload_file, other_branch
 ):
     import_id = await upload_file(admin_client, HEAD)

@@ -58,7 +58,7 @@ async def test_photo_is_served_to_an_admin_of_the_branch(admin_client, photo_url
     assert response.headers["content-type"].startswith("image/")
 
 
-async def test_photo_is_hidden_from_another_branchs_admin(
+async def test_photo_is_hidden_from_other_branch_admin(
     admin_client, admin_account, other_branch, photo_url
 ):
     admin_account.branches = [other_branch]

@@ -25,7 +25,7 @@ async def test_search_matches_the_user_and_the_session(admin_client, search, is_
     assert ("Swim Lessons 3" in read_text(response)) is is_listed
 
 
-async def test_log_omits_another_branchs_downloads(admin_client, admin_account, other_branch):
+async def test_log_omits_other_branch_downloads(admin_client, admin_account, other_branch):
     admin_account.branches = [other_branch]
 
     response = await admin_client.get(LOG_URL)

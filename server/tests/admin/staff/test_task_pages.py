@@ -60,7 +60,7 @@ async def test_edit_keeps_the_state_of_unchanged_items(session, admin_client, fo
     assert "Test chlorine Done Lock the gate To do" in read_text(response)
 
 
-async def test_task_cannot_be_assigned_to_another_branchs_staff(
+async def test_task_cannot_be_assigned_to_other_branch_staff(
     session, admin_client, other_branch, form_data
 ):
     other_staff = await create_staff_user(session, other_branch)

@@ -23,8 +23,8 @@
   {% endcall %}
   {{ fields.messages(form.invoice_ids) }}
 </div>
-{# After a refusal the table shows the current amounts, so the revision must be current too. #}
-{{ form.revision(value=page.revision) }}
+{# After an error the table shows the current amounts, so the revision must be current too. #}
+{{ form.revision(value=get_revision(page.open_invoices)) }}
 {% endblock %}
 
 {% block form_fields %}{% for field in (form.amount, form.method, form.note) %}{{ fields.render(field) }}{% endfor %}{% endblock %}

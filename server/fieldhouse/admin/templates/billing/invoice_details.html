@@ -42,7 +42,7 @@
   </div>
 
   <div class="stack">
-    <p class="figure">Balance due <strong>{{ record.balance_cents | money }}</strong></p>
+    <p class="metric">Balance due <strong>{{ record.balance_cents | money }}</strong></p>
     {% call ui.section("Summary", [("Registration", build_record_url("registrations", registration.id))] if registration else []) %}
       {{ ui.detail_list([
         ("Household", ui.household_link(context, record.household)),

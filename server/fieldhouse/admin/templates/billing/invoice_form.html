@@ -9,8 +9,8 @@
   ("Net paid", invoice.paid_cents | money),
   ("Balance due", invoice.balance_cents | money),
 ]) }}
-{# After a refusal the summary shows the current amounts, so the revision must be current too. #}
-{{ form.revision(value=page.revision) }}
+{# After an error the summary shows the current amounts, so the revision must be current too. #}
+{{ form.revision(value=get_revision([invoice])) }}
 {% endblock %}
 
 {% block form_fields %}{% for field in form if not field.flags.hidden %}{{ fields.render(field) }}{% endfor %}{% endblock %}

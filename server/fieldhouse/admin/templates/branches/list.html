@@ -1,5 +1,6 @@
 {% extends "list.html" %}
 
+{% block subtitle %}Your locations, with their hours and what members can book.{% endblock %}
 {% block empty_text %}Add your first branch. Households, classes and spaces all belong to one.{% endblock %}
 
 {% block table %}

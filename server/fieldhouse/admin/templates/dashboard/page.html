@@ -1,7 +1,7 @@
 {% extends "layout.html" %}
 
 {% macro tile(singular, plural, queue, url) %}
-<a class="tile {{ 'has-work' if queue.count else '' }}" href="{{ url }}"><strong>{{ queue.count_label }}</strong> {{ singular if queue.count == 1 else plural }}</a>
+<a class="tile {{ 'has-items' if queue.count else '' }}" href="{{ url }}"><strong>{{ queue.count_label }}</strong> {{ singular if queue.count == 1 else plural }}</a>
 {% endmacro %}
 
 {% macro preview(title, queue) %}
@@ -21,7 +21,7 @@
 {% block actions %}
 <form class="search" role="search" action="{{ build_view_url('households') }}">
   <input type="search" name="search" aria-label="Find a member" placeholder="Find a member">
-  <button aria-label="Search">{{ ui.icon("search") }}</button>
+  <button aria-label="Search">{{ ui.icon("magnify") }}</button>
 </form>
 {% endblock %}
 
@@ -36,7 +36,7 @@
 
 <div class="columns">
   {% call ui.section("Today's sessions", [("Full schedule", build_view_url("sessions"))]) %}
-    {% call(row) ui.table(["Time", "Session", "Booked"], sessions, "Nothing is scheduled for today.") %}
+    {% call(row) ui.table(["Time", "Session", "Booked"], occurrences, "Nothing is scheduled for today.") %}
       {% set occurrence, taken_spot_count, waitlist_count = row %}
       {% set branch = context.get_branch(occurrence.offering.branch_id) %}
       <td class="nowrap">
@@ -52,8 +52,8 @@
         {% if waitlist_count %}{{ ui.tag(waitlist_count ~ " waiting", "warning") }}{% endif %}
       </td>
     {% endcall %}
-    {% if sessions | length == max_session_count %}
-    <p class="empty-text">The first {{ max_session_count }} are shown. The rest are in the full schedule.</p>
+    {% if occurrences | length == max_occurrence_count %}
+    <p class="empty-text">The first {{ max_occurrence_count }} are shown. The rest are in the full schedule.</p>
     {% endif %}
   {% endcall %}
 

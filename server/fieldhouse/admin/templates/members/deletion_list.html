@@ -1,5 +1,6 @@
 {% extends "list.html" %}
 
+{% block subtitle %}Members who have asked for their data to be deleted.{% endblock %}
 {% block empty_text %}When a member asks in the app for their data to be deleted, the request appears here.{% endblock %}
 
 {% block table %}

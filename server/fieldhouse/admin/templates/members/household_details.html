@@ -35,7 +35,7 @@
       {% endcall %}
     {% endcall %}
 
-    {% call ui.section("Upcoming registrations", [("All registrations", build_view_url("registrations", search=record.number, status="all"))]) %}
+    {% call ui.section("Upcoming registrations", [("All registrations", build_view_url("registrations", household_id=record.id, status="all"))]) %}
       {% call(registration) ui.table(["Registration", "For", "Status"], registrations, "Nothing is booked.") %}
         {% set offering = registration.offering %}
         <td>
@@ -47,13 +47,13 @@
       {% endcall %}
     {% endcall %}
 
-    {% call ui.section("Recent invoices", [("All invoices", build_view_url("invoices", search=record.number, status="all"))]) %}
+    {% call ui.section("Recent invoices", [("Payments", build_view_url("payments", household_id=record.id)), ("All invoices", build_view_url("invoices", household_id=record.id, status="all"))]) %}
       {{ billing.invoice_table(invoices) }}
     {% endcall %}
   </div>
 
   <div class="stack">
-    <p class="figure">{{ "Balance due" if context.account.has_all_branches else "Balance due at your branches" }} <strong>{{ balance_cents | money }}</strong></p>
+    <p class="metric">{{ "Balance due" if context.account.has_all_branches else "Balance due at your branches" }} <strong>{{ balance_cents | money }}</strong></p>
     {% call ui.section("Membership", [] if record.is_closed else [("Edit household", build_record_url("households", record.id, "edit"))]) %}
       {{ ui.detail_list([
         ("Number", record.number),

@@ -1,5 +1,6 @@
 {% extends "list.html" %}
 
+{% block subtitle %}Families and individuals with a membership.{% endblock %}
 {% block search_hint %}Name, email or number{% endblock %}
 {% block empty_text %}Add a household, or import your members from a spreadsheet.{% endblock %}
 

@@ -1,6 +1,7 @@
 {% extends "list.html" %}
 {% import "members/macros.html" as member %}
 
+{% block subtitle %}Everyone in a household, with or without a login.{% endblock %}
 {% block search_hint %}Name, email or member number{% endblock %}
 {% block empty_text %}People are added on their household's page.{% endblock %}
 

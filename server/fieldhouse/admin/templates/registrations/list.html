@@ -2,10 +2,7 @@
 {% import "registrations/macros.html" as parts with context %}
 
 {% block subtitle %}Everyone who has signed up at your branches, newest first.{% endblock %}
-{% block actions %}
-  {{ ui.button_link("Register a member", build_view_url("rosters"), "primary") }}
-  {{ ui.button_link("Signed forms", build_view_url("signed-forms")) }}
-{% endblock %}
+{% block actions %}{{ ui.button_link("Register a member", build_view_url("rosters"), "primary") }}{% endblock %}
 {% block search_hint %}Member or title{% endblock %}
 {% block empty_text %}Nobody is signed up for anything that is still to come.{% endblock %}
 

@@ -9,14 +9,14 @@
 {% block empty_text %}Each program, class and event that you schedule gets a roster.{% endblock %}
 
 {% block table %}
-{% call(row) ui.table(["Title", "When", "Signed up", "Price", "Action"], model_view.load_rows(context, records), numeric=["Price", "Action"]) %}
+{% call(row) ui.table(["Title", "When", "Signed up", "Price", "Action"], rows, numeric=["Price", "Action"]) %}
   {% set offering, occupancy = row %}
   <td>{{ ui.record_link("rosters", offering) }}<small>{{ offering.kind | label }} · {{ offering.branch }} · {{ timetable.ages(offering) }}</small></td>
   <td>{{ parts.schedule(offering) }}</td>
   <td>{{ timetable.offering_tag(offering) if offering.cancelled_at else timetable.spots(occupancy, offering) }}</td>
   <td class="numeric">{{ offering.price_cents | money if offering.price_cents else "Free" }}</td>
   <td class="numeric">
-    {% for action in model_view.list_available_actions(context, offering) %}
+    {% for action in view.list_available_actions(context, offering) %}
       {% set query = "?" ~ {"household": household.number} | urlencode if household else "" %}
       {{ ui.button_link(action.submit_label, build_record_url("rosters", offering.id, action.slug) ~ query) }}
     {% endfor %}

@@ -1,5 +1,6 @@
 {% extends "list.html" %}
 
+{% block subtitle %}Waivers and questionnaires, as they were signed.{% endblock %}
 {% block search_hint %}Name or member number{% endblock %}
 {% block empty_text %}Forms that members sign in the app appear here.{% endblock %}
 

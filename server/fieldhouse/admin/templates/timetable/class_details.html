@@ -1,27 +1,27 @@
 {% extends "details.html" %}
 {% import "timetable/parts.html" as parts %}
-{% set next_session = rows | selectattr("is_changeable") | map(attribute="occurrence") | first %}
+{% set next_occurrence = rows | selectattr("is_changeable") | map(attribute="occurrence") | first %}
 
 {% macro build_series_action_url(action_slug) -%}
-{{ build_record_url("sessions", next_session.id, action_slug) }}?scope=following
+{{ build_record_url("sessions", next_occurrence.id, action_slug) }}?scope=following
 {%- endmacro %}
 
 {% block subtitle %}{{ parts.series_tag(record) }}{{ record.branch }} · Scheduled through {{ record.last_date | date }}{% endblock %}
 
 {% block actions %}
   {{ super() }}
-  {% if next_session is defined %}{{ ui.button_link("Cancel all dates", build_series_action_url("cancel-class"), "destructive") }}{% endif %}
+  {% if next_occurrence is defined %}{{ ui.button_link("Cancel all dates", build_series_action_url("cancel-class"), "destructive") }}{% endif %}
 {% endblock %}
 
 {% block content %}
 <div class="columns">
   <div class="stack">
-    {% call ui.section("Upcoming dates", [("Assign staff", build_series_action_url("assign-staff"))] if next_session is defined else []) %}
-      {{ parts.meeting_table(rows, has_spots=true, empty_text="No dates are left. Extend the class to add more.") }}
+    {% call ui.section("Upcoming dates", [("Assign staff", build_series_action_url("assign-staff"))] if next_occurrence is defined else []) %}
+      {{ parts.occurrence_table(rows, has_spots=true, empty_text="No dates are left. Extend the class to add more.") }}
     {% endcall %}
   </div>
   <div class="stack">
-    {% call ui.section("Every week", [("Change", build_series_action_url("edit"))] if next_session is defined else []) %}
+    {% call ui.section("Every week", [("Change", build_series_action_url("edit"))] if next_occurrence is defined else []) %}
       {{ ui.detail_list([
         ("Days", record.weekdays | weekdays),
         ("Time", record.start_time | time ~ " – " ~ record.end_time | time),

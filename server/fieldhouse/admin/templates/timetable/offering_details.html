@@ -5,25 +5,25 @@
 
 {% block content %}
 {% set timezone = record.branch.timezone %}
-{% set next_session = rows | selectattr("is_changeable") | map(attribute="occurrence") | first %}
-{% if next_session is undefined %}
-  {% set meeting_links = [] %}
+{% set next_occurrence = rows | selectattr("is_changeable") | map(attribute="occurrence") | first %}
+{% if next_occurrence is undefined %}
+  {% set occurrence_links = [] %}
 {% elif record.kind == "program" %}
-  {% set meeting_links = [
+  {% set occurrence_links = [
     ("Add meetings", build_record_url("programs", record.id, "add-meetings")),
-    ("Change upcoming", build_record_url("sessions", next_session.id, "edit") ~ "?scope=following"),
-    ("Assign staff", build_record_url("sessions", next_session.id, "assign-staff") ~ "?scope=following"),
+    ("Change upcoming", build_record_url("sessions", next_occurrence.id, "edit") ~ "?scope=following"),
+    ("Assign staff", build_record_url("sessions", next_occurrence.id, "assign-staff") ~ "?scope=following"),
   ] %}
 {% else %}
-  {% set meeting_links = [
-    ("Change time or room", build_record_url("sessions", next_session.id, "edit")),
-    ("Assign staff", build_record_url("sessions", next_session.id, "assign-staff")),
+  {% set occurrence_links = [
+    ("Change time or room", build_record_url("sessions", next_occurrence.id, "edit")),
+    ("Assign staff", build_record_url("sessions", next_occurrence.id, "assign-staff")),
   ] %}
 {% endif %}
 <div class="columns">
   <div class="stack">
-    {% call ui.section("Meetings" if record.kind == "program" else "When and where", meeting_links) %}
-      {{ parts.meeting_table(rows, has_spots=false) }}
+    {% call ui.section("Meetings" if record.kind == "program" else "When and where", occurrence_links) %}
+      {{ parts.occurrence_table(rows, has_spots=false) }}
     {% endcall %}
     {{ parts.about_section(record) }}
   </div>
@@ -43,10 +43,10 @@
       {% call(form) ui.table(["Form"], record.forms) %}<td>{{ ui.record_link("forms", form) }}</td>{% endcall %}
     {% endcall %}
     {% endif %}
-    {% set upload_url = build_record_url(model_view.slug, record.id, "upload-photo") %}
+    {% set upload_url = build_record_url(view.slug, record.id, "upload-photo") %}
     {% if record.photo %}
-    {% call ui.section("Photo", [("Replace", upload_url), ("Remove", build_record_url(model_view.slug, record.id, "remove-photo"))]) %}
-      <img class="cover-photo" src="{{ build_record_url(model_view.slug, record.id, 'files/photo') }}" alt="{{ record }}">
+    {% call ui.section("Photo", [("Replace", upload_url), ("Remove", build_record_url(view.slug, record.id, "remove-photo"))]) %}
+      <img class="cover-photo" src="{{ build_record_url(view.slug, record.id, 'files/photo') }}" alt="{{ record }}">
     {% endcall %}
     {% else %}
     {% call ui.section("Photo", [("Upload photo", upload_url)]) %}

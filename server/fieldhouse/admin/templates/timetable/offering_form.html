@@ -1,16 +1,6 @@
 {% extends "form.html" %}
 {% import "fields.html" as fields %}
 
-{% block summary %}
-{% if page.branch is defined and context.branches | length > 1 %}
-<nav class="chips" aria-label="Branch">
-  {% for branch in context.branches %}
-  <a href="?branch={{ branch.id }}" {% if branch == page.branch %}aria-current="true"{% endif %}>{{ branch }}</a>
-  {% endfor %}
-</nav>
-{% endif %}
-{% endblock %}
-
 {# Each form has some of these fields. A group without any is left out. #}
 {% block form_fields %}
 {% for heading, names in [

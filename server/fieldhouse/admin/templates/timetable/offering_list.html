@@ -2,16 +2,15 @@
 {% import "timetable/parts.html" as parts %}
 
 {% block subtitle %}
-{{ "Lessons, leagues and camps. One registration covers every meeting." if model_view.kind == "program" else "One-time occasions with free or paid tickets." }}
+{{ "Lessons, leagues and camps. One registration covers every meeting." if view.kind == "program" else "One-time occasions with free or paid tickets." }}
 {% endblock %}
 {% block search_hint %}Title{% endblock %}
-{% block empty_text %}The {{ model_view.name_plural | lower }} that you add appear in the app right away.{% endblock %}
+{% block empty_text %}The {{ view.title | lower }} that you add appear in the app right away.{% endblock %}
 
 {% block table %}
-{% set rows = model_view.load_rows(context, records) %}
-{% call(row) ui.table([model_view.kind | label, "When", "Signed up", "Status", "Price"], rows, numeric=["Price"]) %}
+{% call(row) ui.table([view.kind | label, "When", "Signed up", "Status", "Price"], rows, numeric=["Price"]) %}
   {% set offering, occupancy, summary = row %}
-  <td>{{ ui.record_link(model_view.slug, offering) }}<small>{{ offering.branch }} · {{ parts.ages(offering) }}</small></td>
+  <td>{{ ui.record_link(view.slug, offering) }}<small>{{ offering.branch }} · {{ parts.ages(offering) }}</small></td>
   <td>
     <span class="nowrap">{{ parts.date_range(offering) }}</span>
     {% for pattern in summary.patterns[:1] %}

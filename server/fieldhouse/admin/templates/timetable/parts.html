@@ -5,7 +5,7 @@
 {{ occurrence.starts_at | local_time(timezone) }} – {{ occurrence.ends_at | local_time(timezone) }}
 {%- endmacro %}
 
-{% macro session_day(occurrence) -%}
+{% macro occurrence_day(occurrence) -%}
 {% set day = get_local_date(occurrence.starts_at, occurrence.offering.branch.timezone) %}
 {{ [day.isoweekday()] | weekdays }}, {{ day | date }}
 {%- endmacro %}
@@ -41,7 +41,7 @@
   {% endif %}
 {% endmacro %}
 
-{% macro session_tag(occurrence) %}
+{% macro occurrence_tag(occurrence) %}
   {% if occurrence.cancelled_at %}{{ ui.tag("Cancelled", "danger") }}
   {% elif occurrence.ends_at <= get_current_time() %}{{ ui.tag("Ended") }}
   {% elif occurrence.starts_at <= get_current_time() %}{{ ui.tag("Now", "success") }}
@@ -58,13 +58,13 @@
 {% if row.staff %}<small>Staff: {{ row.staff | join(", ") }}</small>{% endif %}
 {% endmacro %}
 
-{# The sessions of one program or class. #}
-{% macro meeting_table(rows, has_spots, empty_text="") %}
+{# The occurrences of one program or class. #}
+{% macro occurrence_table(rows, has_spots, empty_text="") %}
 {% call(row) ui.table(["Date", "Room", "Instructor"] + (["Booked"] if has_spots else []), rows, empty_text) %}
   {% set occurrence = row.occurrence %}
   <td class="nowrap">
-    {{ ui.record_link("sessions", occurrence, session_day(occurrence)) }}
-    {{ session_tag(occurrence) }}
+    {{ ui.record_link("sessions", occurrence, occurrence_day(occurrence)) }}
+    {{ occurrence_tag(occurrence) }}
     <small>{{ time_range(occurrence) }}</small>
   </td>
   <td>{{ occurrence.space or "—" }}</td>

@@ -2,10 +2,10 @@
 {% import "ui.html" as ui %}
 {% import "timetable/parts.html" as parts %}
 
-{% macro session_table(rows) %}
+{% macro booking_table(rows) %}
 {% call(row) ui.table(["Session", "Date", "Time"], rows, "Nothing is scheduled here.") %}
   <td>{{ ui.record_link("sessions", row.occurrence) }}<small>{{ row.occurrence.offering.kind | label }}</small></td>
-  <td class="nowrap">{{ parts.session_day(row.occurrence) }}</td>
+  <td class="nowrap">{{ parts.occurrence_day(row.occurrence) }}</td>
   <td class="nowrap">{{ parts.time_range(row.occurrence) }}</td>
 {% endcall %}
 {% endmacro %}
@@ -43,10 +43,10 @@
       {% endcall %}
       {% if closed_rows %}
         {{ ui.notice("These sessions are still scheduled during a closure. Move or cancel them.", "warning") }}
-        {{ session_table(closed_rows) }}
+        {{ booking_table(closed_rows) }}
       {% endif %}
     {% endcall %}
-    {% call ui.section("Next sessions") %}{{ session_table(next_rows) }}{% endcall %}
+    {% call ui.section("Next sessions") %}{{ booking_table(next_rows) }}{% endcall %}
   </div>
   <div class="stack">
     {% call ui.section("Rental hours", [("Edit hours", build_record_url("spaces", record.id, "hours"))]) %}

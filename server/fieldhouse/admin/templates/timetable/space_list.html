@@ -5,7 +5,6 @@
 {% block empty_text %}Add your gyms, pools, courts and rooms, so that none is booked twice.{% endblock %}
 
 {% block table %}
-{% set rows = model_view.load_rows(context, records) %}
 {% call(row) ui.table(["Space", "Branch", "Type", "Rentals", "Per hour"], rows, numeric=["Per hour"]) %}
   {% set space, terms = row %}
   <td>{{ ui.record_link("spaces", space) }}</td>

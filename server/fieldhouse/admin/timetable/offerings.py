@@ -1,24 +1,34 @@
-"""The list and details that programs and events share."""
+"""The lists and details of programs and events."""
 
 from collections.abc import Sequence
 from typing import Any, ClassVar
+from uuid import UUID
 
-from sqladmin import expose
+from fastapi import APIRouter
 from sqlalchemy import ColumnElement, and_
 from sqlalchemy.orm import joinedload, selectinload
-from starlette.requests import Request
 from starlette.responses import Response
 
-from fieldhouse.admin.core.context import AdminContext, get_context
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.dependencies import CurrentContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
-from fieldhouse.admin.core.views import RecordView, Section
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
+from fieldhouse.admin.core.views import RecordView
+from fieldhouse.admin.timetable.offering_pages import (
+    AddOccurrences,
+    AddOffering,
+    CancelOffering,
+    EditOffering,
+    RemovePhoto,
+    UploadPhoto,
+)
 from fieldhouse.admin.timetable.queries import (
-    Occupancy,
     list_admitted_membership_types,
-    list_session_rows,
+    list_occurrence_rows,
     load_occupancies,
 )
-from fieldhouse.catalog.meeting_summaries import MeetingSummary, summarize_meetings
+from fieldhouse.catalog.meeting_summaries import summarize_meetings
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.occupancy import CURRENT_TIME
@@ -35,7 +45,9 @@ _STATUS_CONDITIONS = {
 class OfferingView(RecordView[Offering]):
     kind: ClassVar[OfferingKind]
 
-    category = Section.SCHEDULE
+    model = Offering
+    group = Group.CATALOG
+    permission = Permission.MANAGE_CATALOG
     list_template = "timetable/offering_list.html"
     details_template = "timetable/offering_details.html"
     load_options = (
@@ -45,7 +57,7 @@ class OfferingView(RecordView[Offering]):
     )
     ordering = (Offering.starts_at, Offering.id)
     search_columns = (Offering.title,)
-    column_filters = (
+    filters = (
         ConditionFilter("Status", _STATUS_CONDITIONS),
         BranchFilter(Offering.branch_id),
     )
@@ -53,23 +65,43 @@ class OfferingView(RecordView[Offering]):
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return and_(Offering.kind == self.kind, context.match_branch(Offering.branch_id))
 
-    async def load_rows(
+    async def load_list_values(
         self, context: AdminContext, records: Sequence[Offering]
-    ) -> Sequence[tuple[Offering, Occupancy, MeetingSummary]]:
+    ) -> dict[str, Any]:
         offering_ids = [offering.id for offering in records]
         occupancies = await load_occupancies(context.session, offering_ids)
         summaries = await summarize_meetings(context.session, offering_ids)
-        return [(item, occupancies[item.id], summaries[item.id]) for item in records]
+        return {"rows": [(item, occupancies[item.id], summaries[item.id]) for item in records]}
 
     async def load_details(self, context: AdminContext, record: Offering) -> dict[str, Any]:
         return {
-            "rows": await list_session_rows(context.session, Occurrence.offering_id == record.id),
+            "rows": await list_occurrence_rows(
+                context.session, Occurrence.offering_id == record.id
+            ),
             "membership_types": await list_admitted_membership_types(context.session, record),
         }
 
-    @expose("/{pk:uuid}/files/photo")
-    async def serve_photo(self, request: Request) -> Response:
-        offering = await self.get_record(request)
+    def add_routes(self, router: APIRouter) -> None:
+        router.add_api_route("/{record_id:uuid}/files/photo", self.serve_photo)
+
+    async def serve_photo(self, context: CurrentContext, record_id: UUID) -> Response:
+        offering = await self.get_record(context, record_id)
         if offering.photo is None:
             raise NotFoundError
-        return serve_upload(get_context(request).settings, offering.photo)
+        return serve_upload(context.settings, offering.photo)
+
+
+class ProgramView(OfferingView):
+    kind = OfferingKind.PROGRAM
+    slug = "programs"
+    title = "Programs"
+    pages = (AddOffering,)
+    actions = (EditOffering, AddOccurrences, UploadPhoto, RemovePhoto, CancelOffering)
+
+
+class EventView(OfferingView):
+    kind = OfferingKind.EVENT
+    slug = "events"
+    title = "Events"
+    pages = (AddOffering,)
+    actions = (EditOffering, UploadPhoto, RemovePhoto, CancelOffering)

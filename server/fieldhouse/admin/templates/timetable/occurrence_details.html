@@ -2,7 +2,7 @@
 {% import "timetable/parts.html" as parts %}
 {% set offering = record.offering %}
 
-{% block subtitle %}{{ parts.session_tag(record) }}{{ offering.kind | label }} · {{ offering.branch }}{% endblock %}
+{% block subtitle %}{{ parts.occurrence_tag(record) }}{{ offering.kind | label }} · {{ offering.branch }}{% endblock %}
 
 {% block content %}
 {% set parent_link %}
@@ -17,7 +17,7 @@
   <div class="stack">
     {% call ui.section("Details") %}
       {{ ui.detail_list([
-        ("Date", parts.session_day(record)),
+        ("Date", parts.occurrence_day(record)),
         ("Time", parts.time_range(record)),
         ("Room", ui.record_link("spaces", record.space) if record.space else none),
         ("Instructor", record.instructor),

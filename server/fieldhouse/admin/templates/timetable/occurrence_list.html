@@ -6,14 +6,13 @@
 {% block empty_text %}The dates of your classes, programs and events appear here.{% endblock %}
 
 {% block table %}
-{% set rows = model_view.load_rows(context, records) %}
 {% call(row) ui.table(["When", "Session", "Room", "Instructor", "Signed up"], rows) %}
   {% set occurrence = row.occurrence %}
   {% set offering = occurrence.offering %}
-  <td class="nowrap">{{ parts.session_day(occurrence) }}<small>{{ parts.time_range(occurrence) }}</small></td>
+  <td class="nowrap">{{ parts.occurrence_day(occurrence) }}<small>{{ parts.time_range(occurrence) }}</small></td>
   <td>
     {{ ui.record_link("sessions", occurrence) }}
-    {{ parts.session_tag(occurrence) }}
+    {{ parts.occurrence_tag(occurrence) }}
     <small>{{ offering.kind | label }} · {{ offering.branch }}</small>
   </td>
   <td>{{ occurrence.space or "—" }}</td>

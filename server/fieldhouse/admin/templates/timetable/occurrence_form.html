@@ -2,7 +2,7 @@
 {% import "fields.html" as fields %}
 {% import "timetable/parts.html" as parts %}
 
-{% block subtitle %}{{ parts.session_day(page.record) }} · {{ parts.time_range(page.record) }} · {{ page.record.offering.branch }}{% endblock %}
+{% block subtitle %}{{ parts.occurrence_day(page.record) }} · {{ parts.time_range(page.record) }} · {{ page.record.offering.branch }}{% endblock %}
 
 {% block form_fields %}
 {% for name in ["day", "start_time", "end_time", "space_id", "instructor", "capacity", "staff_user_ids", "reason", "scope"] if name in form %}

@@ -4,7 +4,7 @@
 
 {% block content %}
 <div class="form">
-  <p class="prose">{{ "It may have been removed, or it belongs to a branch that you don't manage." if status_code == 404 else "Your account doesn't have access to this." if message == "Forbidden" else message }}</p>
+  <p class="prose">{{ "It may have been removed, or it belongs to a branch that you don't manage." if status_code == 404 else message }}</p>
   {{ ui.button_link("Back to the start page", "/admin/", "primary") }}
 </div>
 {% endblock %}

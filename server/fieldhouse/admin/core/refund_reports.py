@@ -1,0 +1,26 @@
+"""Sends the refunds that a form created, and tells the admin their outcome."""
+
+from collections.abc import Sequence
+
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.flash_messages import Tone, add_flash_message
+from fieldhouse.billing.models import Refund, RefundStatus
+from fieldhouse.billing.refunds import send_refunds
+
+_REPORT_BY_STATUS = {
+    RefundStatus.SUCCEEDED: (Tone.SUCCESS, "{amount} was refunded to the card."),
+    RefundStatus.PENDING: (
+        Tone.WARNING,
+        "The card processor hasn't confirmed the refund of {amount} yet. We'll keep trying.",
+    ),
+    RefundStatus.DUE: (Tone.WARNING, "{amount} is due to the member. Pay it out under Refunds."),
+}
+
+
+async def send_and_report_refunds(context: AdminContext, refunds: Sequence[Refund]) -> None:
+    """Send the card refunds among the committed `refunds` and flash the total of each outcome."""
+    await send_refunds(context.session, context.payment_gateway, refunds=refunds)
+    for status, (tone, message) in _REPORT_BY_STATUS.items():
+        if total_cents := sum(item.amount_cents for item in refunds if item.status is status):
+            text = message.format(amount=context.format_money(total_cents))
+            add_flash_message(context.request, text, tone)
