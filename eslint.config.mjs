@@ -67,6 +67,16 @@ const hermesRules = {
   ],
 }
 
+// View, Text, TextInput, Image and Pressable translate `aria-*` for the phone. These components pass
+// their props to a native view that ignores it, or drop them; only the browser preview reads it.
+const COMPONENTS_WITHOUT_ARIA =
+  /^(ActivityIndicator|FlatList|Modal|RefreshControl|SafeAreaView|ScrollView|SectionList|Svg|Switch)$/
+
+const browserOnlyProps = {
+  selector: `JSXOpeningElement[name.name=${COMPONENTS_WITHOUT_ARIA}] > JSXAttribute[name.name=/^(aria-|tabIndex)/]`,
+  message: 'A phone ignores this prop here. Use an accessibility* prop, or put it on a View.',
+}
+
 const restrictedReleaseImports = [
   { regex: '/testing/', message: 'Only tests import src/testing.' },
   { regex: '^(node:|react-dom|react-native-web)', message: 'It does not run on a phone.' },
@@ -110,6 +120,7 @@ export default defineConfig(
     ignores: ['**/*.test.{ts,tsx}', 'src/testing/**'],
     rules: {
       ...hermesRules,
+      'no-restricted-syntax': ['error', browserOnlyProps],
       'no-restricted-imports': ['error', { patterns: restrictedReleaseImports }],
     },
   },

@@ -6,16 +6,18 @@
     <link rel="icon" href="data:," />
     <title>Fieldhouse preview</title>
     <style>
-      html {
-        height: 100%;
-        background: #2b2f33;
-      }
       /* The transform keeps fixed-position sheets and dialogs inside the phone-sized frame. */
-      body {
+      html {
         max-width: 430px;
         height: 100%;
         margin: 0 auto;
+        background: #2b2f33;
         transform: translateZ(0);
+      }
+      /* React Navigation lets a screen that is as large as the body grow with its content. Without
+         a box for the body, each screen keeps the frame's size, as on a phone. */
+      body {
+        display: contents;
       }
       #root {
         display: flex;

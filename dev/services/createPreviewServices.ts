@@ -1,7 +1,7 @@
 import type { PlatformServices } from '../../src/platform/PlatformServices'
 import { authBrowser } from './authBrowser'
 import { connectivity } from './connectivity'
-import { createImagePicker, documentPicker } from './filePickers'
+import { createImagePicker, createUploadBody, documentPicker } from './filePickers'
 import { createLinks } from './links'
 import { PreviewDateTimePicker } from './PreviewDateTimePicker'
 import { createPreviewDevice } from './previewDevice'
@@ -24,6 +24,7 @@ export function createPreviewServices(): PlatformServices {
     pushService: device.pushService,
     imagePicker: createImagePicker(device),
     documentPicker,
+    createUploadBody,
     draftFiles: { setFiles: async () => undefined, getCopy: (file) => file },
     fileViewer: {
       openPdf: async ({ content }) => window.open(URL.createObjectURL(content)) !== null,

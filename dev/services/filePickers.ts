@@ -1,4 +1,9 @@
-import type { DocumentPicker, ImagePicker, PickResult } from '../../src/platform/PlatformServices'
+import type {
+  DocumentPicker,
+  ImagePicker,
+  PickedFile,
+  PickResult,
+} from '../../src/platform/PlatformServices'
 import type { PreviewDevice } from './previewDevice'
 
 const IMAGE_TYPES = 'image/jpeg,image/png'
@@ -12,6 +17,13 @@ export function createImagePicker(device: PreviewDevice): ImagePicker {
 export const documentPicker: DocumentPicker = {
   pickDocument: () => pickFile(`application/pdf,${IMAGE_TYPES}`),
   pickImageFile: () => pickFile(IMAGE_TYPES),
+}
+
+export async function createUploadBody({ uri, name }: PickedFile): Promise<FormData> {
+  const response = await fetch(uri)
+  const body = new FormData()
+  body.append('file', await response.blob(), name)
+  return body
 }
 
 /** Playwright answers the dialog through its `filechooser` event. */
@@ -34,7 +46,6 @@ function toPickResult(file: File | undefined): PickResult {
       name: file.name,
       mimeType: file.type,
       sizeBytes: file.size,
-      formDataPart: file,
     },
   }
 }

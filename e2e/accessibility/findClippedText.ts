@@ -16,7 +16,7 @@ export function findClippedText(page: Page): Promise<string[]> {
         const { overflowX, overflowY } = getComputedStyle(parent)
         canScrollX ||= overflowX === 'auto' || overflowX === 'scroll'
         canScrollY ||= overflowY === 'auto' || overflowY === 'scroll'
-        if (overflowX === 'visible' && !parent.matches('body, [tabindex]')) continue
+        if (overflowX === 'visible' && !parent.matches('html, [tabindex]')) continue
         const bounds = parent.getBoundingClientRect()
         const excessX = Math.max(bounds.left - box.left, box.right - bounds.right)
         const excessY = Math.max(bounds.top - box.top, box.bottom - bounds.bottom)

@@ -18,12 +18,12 @@ async function loadAxe(page: Page): Promise<void> {
 }
 
 /** Returns a line for each serious or critical axe finding, by default from all of axe's rules. */
-export async function findViolations(page: Page, ruleId?: string): Promise<string[]> {
+export async function findViolations(page: Page, options: axe.RunOptions = {}): Promise<string[]> {
   if (!(await page.evaluate(() => 'axe' in window))) await loadAxe(page)
 
-  return page.evaluate(async (runOnly) => {
+  return page.evaluate(async (runOptions) => {
     const { violations } = await window.axe.run({
-      runOnly,
+      ...runOptions,
       resultTypes: ['violations'],
       selectors: false,
     })
@@ -32,5 +32,5 @@ export async function findViolations(page: Page, ruleId?: string): Promise<strin
       .flatMap(({ id, nodes }) =>
         nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
       )
-  }, ruleId)
+  }, options)
 }

@@ -6,11 +6,12 @@ type CacheEntry = NonNullable<ApiState['queries'][string]>
 
 /** Stored unencrypted, so none of these may return health, billing or card data. */
 const STORED_ENDPOINTS = [
+  'branchUpdatePages',
   'getMe',
   'getUnreadCount',
   'listBranchUpdates',
-  'listRegistrations',
-  'listSchedule',
+  'registrationPages',
+  'schedulePages',
 ]
 
 /** Reduces the API cache to the last successful results of `STORED_ENDPOINTS` and their age. */
@@ -35,8 +36,5 @@ function selectStoredState({ queries, provided }: ApiState) {
 
 function isStored(entry: CacheEntry | undefined): boolean {
   if (entry?.data === undefined) return false
-  // `useInfiniteList` passes the name of the listed endpoint as an argument.
-  const { endpointName } =
-    entry.endpointName === 'listPages' ? (entry.originalArgs as { endpointName: string }) : entry
-  return STORED_ENDPOINTS.some((name) => name === endpointName)
+  return STORED_ENDPOINTS.some((name) => name === entry.endpointName)
 }

@@ -6,6 +6,10 @@ import {
   useListBranchUpdatesQuery,
   type Period,
 } from './generated'
+import {
+  useRegistrationPagesInfiniteQuery,
+  useSchedulePagesInfiniteQuery,
+} from './infiniteEndpoints'
 import { useInfiniteList } from './useInfiniteList'
 
 // Screens read offline data through these hooks, because only these arguments are kept stored.
@@ -13,11 +17,11 @@ import { useInfiniteList } from './useInfiniteList'
 const LATEST_UPDATES_ARGS = { limit: 3 }
 
 export function useSchedule() {
-  return useInfiniteList(api.endpoints.listSchedule, { limit: 200 })
+  return useInfiniteList(useSchedulePagesInfiniteQuery({ limit: 200 }))
 }
 
 export function useRegistrations(period: Period) {
-  return useInfiniteList(api.endpoints.listRegistrations, { period })
+  return useInfiniteList(useRegistrationPagesInfiniteQuery({ period }))
 }
 
 /** Returns the registration from its own request or from a stored list, whichever is newer. */

@@ -6,6 +6,7 @@ import { createPage } from '../testing/factories/pages'
 import { mockRoute } from '../testing/mockApi'
 import { startRuntime } from '../testing/runtime'
 import { api } from './generated'
+import { useNotificationPagesInfiniteQuery } from './infiniteEndpoints'
 import { useInfiniteList } from './useInfiniteList'
 
 function mockTwoPages(firstItem: string, secondItem: string) {
@@ -20,7 +21,7 @@ function mockTwoPages(firstItem: string, secondItem: string) {
 
 async function loadTwoPages() {
   const { store } = await startRuntime()
-  const { result } = renderHook(() => useInfiniteList(api.endpoints.listNotifications, {}), {
+  const { result } = renderHook(() => useInfiniteList(useNotificationPagesInfiniteQuery({})), {
     wrapper: ({ children }) => <Provider store={store}>{children}</Provider>,
   })
   await waitFor(() => expect(result.current.hasNextPage).toBe(true))

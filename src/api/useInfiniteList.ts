@@ -1,59 +1,28 @@
-import { skipToken } from '@reduxjs/toolkit/query'
+import type { SerializedError } from '@reduxjs/toolkit'
 import { useCallback, useMemo } from 'react'
 
-import type { ApiRequest } from './baseApi'
-import { api, type addTagTypes } from './generated'
+import type { ApiError } from './errors'
 
-type Page<Item> = { items: Item[]; nextCursor: string | null; totalCount?: number }
-
-type ListEndpoint<Args, Item> = { name: string; Types: { QueryArg: Args; ResultType: Page<Item> } }
-
-type ListDefinition = {
-  query(args: object): ApiRequest
-  providesTags?: (typeof addTagTypes)[number][]
-}
-
-type ListArgs = { endpointName: string; args: object }
-
-// The generator emits no infinite queries, so this one runs the request of any generated list.
-const { useListPagesInfiniteQuery, util } = api.injectEndpoints({
-  endpoints: (build) => ({
-    listPages: build.infiniteQuery<Page<unknown>, ListArgs, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
-      query: ({ queryArg, pageParam }) =>
-        getDefinition(queryArg.endpointName).query({ ...queryArg.args, cursor: pageParam }),
-      providesTags: (_pages, _error, { endpointName }) =>
-        getDefinition(endpointName).providesTags ?? [],
-    }),
-  }),
-})
-
-/** `enhanceEndpoints` is RTK Query's only public access to an endpoint's definition. */
-function getDefinition(endpointName: string): ListDefinition {
-  let result: unknown
-  api.enhanceEndpoints({
-    endpoints: { [endpointName]: (definition: unknown) => (result = definition) },
-  })
-  return result as ListDefinition
+type InfiniteQueryResult<Item> = {
+  currentData?: { pages: { items: Item[]; totalCount?: number }[] }
+  error?: ApiError | SerializedError
+  fulfilledTimeStamp?: number
+  hasNextPage: boolean
+  isError: boolean
+  isFetching: boolean
+  isFetchingNextPage: boolean
+  fetchNextPage: () => unknown
+  refetch: () => Promise<unknown>
 }
 
 /**
- * Reads a cursor-paginated endpoint, such as `api.endpoints.listNotifications`, as one list.
- * `data` is undefined until the first page for `args` has loaded. A refetch reloads every page.
+ * Reads the result of a hook from infiniteEndpoints.ts as one list. `data` is undefined until the
+ * first page for the query's arguments has loaded. A refetch reloads every page.
  */
-export function useInfiniteList<Args extends { cursor?: string | null }, Item>(
-  endpoint: ListEndpoint<Args, Item>,
-  args: NoInfer<Omit<Args, 'cursor'>> | typeof skipToken,
-) {
-  const query = useListPagesInfiniteQuery(
-    args === skipToken ? skipToken : { endpointName: endpoint.name, args },
-  )
+export function useInfiniteList<Item>(query: InfiniteQueryResult<Item>) {
   const { currentData, fetchNextPage, hasNextPage, isFetching } = query
 
-  const items = useMemo(
-    () => currentData?.pages.flatMap((page) => page.items as Item[]),
-    [currentData],
-  )
+  const items = useMemo(() => currentData?.pages.flatMap((page) => page.items), [currentData])
   const fetchNextPageIfIdle = useCallback(() => {
     if (hasNextPage && !isFetching) fetchNextPage()
   }, [fetchNextPage, hasNextPage, isFetching])
@@ -71,15 +40,4 @@ export function useInfiniteList<Args extends { cursor?: string | null }, Item>(
     fetchNextPage: fetchNextPageIfIdle,
     refetch: query.refetch,
   }
-}
-
-/** Returns a thunk that edits the cached pages of a `useInfiniteList` query, if it has loaded. */
-export function updateListPages<Args extends { cursor?: string | null }, Item>(
-  endpoint: ListEndpoint<Args, Item>,
-  args: NoInfer<Omit<Args, 'cursor'>>,
-  editPages: (pages: Page<Item>[]) => void,
-) {
-  return util.updateQueryData('listPages', { endpointName: endpoint.name, args }, ({ pages }) => {
-    editPages(pages as Page<Item>[])
-  })
 }

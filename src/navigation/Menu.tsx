@@ -33,30 +33,32 @@ export function Menu({ navigation }: DrawerContentComponentProps) {
 
   return (
     <InverseTheme>
-      <SafeAreaView aria-hidden={!isOpen} role="navigation" style={styles.menu}>
-        <IconButton
-          icon="close"
-          label={t('closeMenu')}
-          onPress={navigation.closeDrawer}
-          style={styles.closeButton}
-        />
-        <ScrollView contentContainerStyle={styles.content}>
-          <Text role="heading" variant="display" style={styles.name}>
-            {`${me.firstName}\n${me.lastName}`.trim()}
-          </Text>
-          <Text variant="bodySmall" color="textSecondary">
-            {t('membership', { type: me.membershipType, branch: me.homeBranch.name })}
-          </Text>
-          <View style={styles.section}>{renderEntries(memberEntries, 'title')}</View>
-          {hasStaffEntries && (
-            <Text role="heading" variant="label" color="accent" style={styles.staffHeading}>
-              {t('staff')}
+      <View aria-hidden={!isOpen} style={styles.menu}>
+        <SafeAreaView style={styles.safeArea}>
+          <IconButton
+            icon="close"
+            label={t('closeMenu')}
+            onPress={navigation.closeDrawer}
+            style={styles.closeButton}
+          />
+          <ScrollView contentContainerStyle={styles.content}>
+            <Text role="heading" variant="display" style={styles.name}>
+              {`${me.firstName}\n${me.lastName}`.trim()}
             </Text>
-          )}
-          {renderEntries(staffEntries, 'title')}
-          <View style={styles.section}>{renderEntries(footerEntries, 'bodyMedium')}</View>
-        </ScrollView>
-      </SafeAreaView>
+            <Text variant="bodySmall" color="textSecondary">
+              {t('membership', { type: me.membershipType, branch: me.homeBranch.name })}
+            </Text>
+            <View style={styles.section}>{renderEntries(memberEntries, 'title')}</View>
+            {hasStaffEntries && (
+              <Text role="heading" variant="label" color="accent" style={styles.staffHeading}>
+                {t('staff')}
+              </Text>
+            )}
+            {renderEntries(staffEntries, 'title')}
+            <View style={styles.section}>{renderEntries(footerEntries, 'bodyMedium')}</View>
+          </ScrollView>
+        </SafeAreaView>
+      </View>
     </InverseTheme>
   )
 }
@@ -64,6 +66,7 @@ export function Menu({ navigation }: DrawerContentComponentProps) {
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     menu: { flex: 1, backgroundColor: colors.header },
+    safeArea: { flex: 1 },
     closeButton: { alignSelf: 'flex-end', marginTop: spacing.sm, marginRight: spacing.gutter },
     content: { paddingHorizontal: spacing.xxl, paddingBottom: spacing.xxl },
     name: { marginBottom: spacing.sm, fontSize: 30, lineHeight: 38, textTransform: 'uppercase' },

@@ -24,7 +24,11 @@ export function ProfileGate({ children }: Props) {
   if (!isError) {
     return (
       <LaunchScreen>
-        <ActivityIndicator aria-label={t('loadingAccount')} color={brand.white} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={t('loadingAccount')}
+          color={brand.white}
+        />
       </LaunchScreen>
     )
   }

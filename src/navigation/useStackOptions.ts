@@ -6,7 +6,6 @@ export function useStackOptions(): StackNavigationOptions {
   const reduceMotion = useReduceMotion()
   return {
     animation: reduceMotion ? 'none' : undefined,
-    cardStyle: { flex: 1 },
     headerShown: false,
   }
 }

@@ -15,6 +15,8 @@ export type PlatformServices = {
   pushService: PushService
   imagePicker: ImagePicker
   documentPicker: DocumentPicker
+  /** Returns the multipart body of `POST /uploads` for `file`. */
+  createUploadBody(file: PickedFile): Promise<FormData>
   draftFiles: DraftFiles
   fileViewer: FileViewer
   DateTimePicker: ComponentType<DateTimePickerProps>
@@ -94,8 +96,6 @@ export type PickedFile = {
   name: string
   mimeType: string
   sizeBytes: number | null
-  /** The value to pass to `FormData.append` to upload the file. */
-  formDataPart: unknown
 }
 
 export type PickResult =

@@ -1,7 +1,7 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit'
 
 import { api, type RegistrationResponse } from '../api/generated'
-import { updateListPages } from '../api/useInfiniteList'
+import { infiniteApi } from '../api/infiniteEndpoints'
 import type { RootState } from './store'
 
 const { completeCheckout, createRegistrations, getCheckout } = api.endpoints
@@ -26,12 +26,18 @@ issuedTicketsListener.startListening({
 })
 
 function storeTickets(registration: RegistrationResponse) {
-  return updateListPages(api.endpoints.listRegistrations, { period: 'upcoming' }, (pages) => {
-    if (registration.tickets.length === 0 || Date.parse(registration.endsAt) <= Date.now()) return
-    for (const page of pages) {
-      page.items = page.items.filter(({ id }) => id !== registration.id)
-    }
-    pages[0].items.push(registration)
-    pages[0].items.sort((first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt))
-  })
+  return infiniteApi.util.updateQueryData(
+    'registrationPages',
+    { period: 'upcoming' },
+    ({ pages }) => {
+      if (registration.tickets.length === 0 || Date.parse(registration.endsAt) <= Date.now()) return
+      for (const page of pages) {
+        page.items = page.items.filter(({ id }) => id !== registration.id)
+      }
+      pages[0].items.push(registration)
+      pages[0].items.sort(
+        (first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt),
+      )
+    },
+  )
 }

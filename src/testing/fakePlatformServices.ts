@@ -35,6 +35,11 @@ export function createFakePlatformServices() {
     pushService: createMockPushService(),
     imagePicker: { takePhoto: mockPicker(), pickPhoto: mockPicker() },
     documentPicker: { pickDocument: mockPicker(), pickImageFile: mockPicker() },
+    async createUploadBody(file: PickedFile) {
+      const body = new FormData()
+      body.append('file', file.uri)
+      return body
+    },
     draftFiles: { setFiles: mockAsync(undefined), getCopy: jest.fn((file: PickedFile) => file) },
     fileViewer: {
       openPdf: mockAsync(true),
@@ -67,7 +72,6 @@ export function createPickedFile(overrides: Partial<PickedFile> = {}): PickedFil
     name: 'photo.jpg',
     mimeType: 'image/jpeg',
     sizeBytes: 2048,
-    formDataPart: 'file content',
     ...overrides,
   }
 }

@@ -19,12 +19,13 @@ export function PaymentOutcome({ payment }: Props) {
   return (
     <View style={styles.container}>
       <View
+        aria-hidden
         style={[
           styles.badge,
           { backgroundColor: isPending ? colors.warningContainer : colors.successContainer },
         ]}>
         {isPending ? (
-          <ActivityIndicator aria-hidden size="large" color={colors.warning} />
+          <ActivityIndicator size="large" color={colors.warning} />
         ) : (
           <Icon name="check-bold" size={40} color="success" />
         )}

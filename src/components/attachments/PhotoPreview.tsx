@@ -31,7 +31,6 @@ export function PhotoPreview({ attachment, ...buttonProps }: PreviewProps) {
           statusBarTranslucent
           navigationBarTranslucent
           animationType="fade"
-          aria-label={name}
           onRequestClose={closeViewer}>
           <InverseTheme>
             <Screen

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react'
 import { useApiClient } from '../../api/ApiClientContext'
 import type { UploadResponse } from '../../api/generated'
 import type { PickedFile } from '../../platform/PlatformServices'
+import { usePlatformServices } from '../../platform/PlatformServicesContext'
 import { isStoredFile, type Attachment } from './Attachment'
 
 // 10 MB take longer than the default timeout on a slow connection.
@@ -14,6 +15,7 @@ export type UploadProgress = Record<string, number | undefined>
 /** Uploads a form's attachments. A retry sends only the files that have not been uploaded yet. */
 export function useAttachmentUpload() {
   const apiClient = useApiClient()
+  const { createUploadBody } = usePlatformServices()
   const [progress, setProgress] = useState<UploadProgress>({})
   const uploadedUrlsRef = useRef<Record<string, string>>({})
   const abortControllerRef = useRef<AbortController>(null)
@@ -27,15 +29,13 @@ export function useAttachmentUpload() {
   async function uploadFile(file: PickedFile): Promise<string> {
     const setFileProgress = (fraction: number | undefined) =>
       setProgress((current) => ({ ...current, [file.uri]: fraction }))
-    const data = new FormData()
-    data.append('file', file.formDataPart as Blob)
 
     setFileProgress(0)
     try {
       const { url } = await apiClient.sendRequest<UploadResponse>({
         method: 'POST',
         url: '/uploads',
-        data,
+        data: await createUploadBody(file),
         // Without this header, axios sends a URL-encoded content type that Android rejects.
         headers: { 'Content-Type': 'multipart/form-data' },
         onUploadProgress: (event) => setFileProgress(event.progress ?? 0),

@@ -74,7 +74,11 @@ export function Button({
           background && { backgroundColor: colors[background] },
           border && { borderColor: colors[border], borderWidth: 1.5 },
         ]}>
-        {loading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+        {loading && (
+          <View aria-hidden>
+            <ActivityIndicator color={colors[foreground]} />
+          </View>
+        )}
         {icon && !loading && (
           <Icon name={icon} size={small || isLink ? 18 : 20} color={foreground} />
         )}

@@ -34,8 +34,6 @@ export function ScrollContent({ padded, onRefresh, children }: Props) {
   return (
     <ScrollView
       ref={scrollViewRef}
-      // A hardware keyboard can scroll content without controls only if this view takes focus.
-      tabIndex={0}
       contentContainerStyle={styles.container}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}>

@@ -36,7 +36,7 @@ export function PassCard({ cover, title, subtitle, holder, caption, tag, childre
             {subtitle}
           </Text>
         </View>
-        <Svg aria-hidden width="100%" height={2 * NOTCH_RADIUS}>
+        <Svg width="100%" height={2 * NOTCH_RADIUS}>
           <Line
             x2="100%"
             y1="50%"

@@ -35,7 +35,6 @@ export function PassPager<Pass extends { id: string }>({
         ref={listRef}
         horizontal
         pagingEnabled
-        tabIndex={0}
         data={passes}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (

@@ -76,7 +76,8 @@ export function QueryList<Data, Item>({
           <View style={styles.footer}>
             {query.isFetchingNextPage && (
               <ActivityIndicator
-                aria-label={t('loading')}
+                accessible
+                accessibilityLabel={t('loading')}
                 color={colors.text}
                 style={styles.spinner}
               />
@@ -84,7 +85,6 @@ export function QueryList<Data, Item>({
             {footer}
           </View>
         }
-        tabIndex={0}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onEndReached={loadNextPage}

@@ -20,7 +20,7 @@ export function SwitchRow({ label, description, value, onChange, disabled, ...ro
       disabled={disabled}
       trailing={
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           color={colors.accent}
           trackColor={{ false: colors.outline, true: colors.link }}
           disabled={disabled}

@@ -23,7 +23,6 @@ export function BottomSheet({ visible, ...panelProps }: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={panelProps.title}
       onRequestClose={() => panelProps.onClose()}>
       <SheetStackContext value={nestedSheetStack}>
         <UpdatedAtContext value={null}>

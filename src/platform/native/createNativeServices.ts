@@ -9,6 +9,7 @@ import { authBrowser, OAUTH_REDIRECT_URI } from './authBrowser'
 import { createBrightness } from './brightness'
 import { requestCameraPermission } from './cameraPermission'
 import { createConnectivity } from './connectivity'
+import { createUploadBody } from './createUploadBody'
 import { documentPicker } from './documentPicker'
 import { draftFiles } from './draftFiles'
 import { createEncryptedStorage } from './encryptedStorage'
@@ -36,6 +37,7 @@ export function createNativeServices(): PlatformServices {
     pushService: createPushService(installationStorage),
     imagePicker,
     documentPicker,
+    createUploadBody,
     draftFiles,
     fileViewer,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,

@@ -40,5 +40,5 @@ test('resolves when a copy cannot be written', async () => {
 test("finds a copy after the app's directories have moved", () => {
   const copy = draftFiles.getCopy({ ...PHOTO, uri: 'file:///old/documents/draft-files/a.jpg' })
 
-  expect(copy.formDataPart).toMatchObject({ uri: 'file:///documents/draft-files/a.jpg' })
+  expect(copy.uri).toBe('file:///documents/draft-files/a.jpg')
 })

@@ -30,7 +30,6 @@ test('returns a camera photo as an uploadable file in the user files directory',
       name: 'a.jpg',
       mimeType: 'image/jpeg',
       sizeBytes: 2048,
-      formDataPart: { uri, name: 'a.jpg', type: 'image/jpeg' },
     },
   })
 })

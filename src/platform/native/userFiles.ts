@@ -13,16 +13,15 @@ const EXTENSIONS: Record<string, string> = {
 }
 
 /** Moves a picker's temporary file at `file.uri` into the user files directory. */
-export async function storePickedFile(file: Omit<PickedFile, 'formDataPart'>): Promise<PickedFile> {
+export async function storePickedFile(file: PickedFile): Promise<PickedFile> {
   const path = await createFilePath(file.mimeType)
   await FileSystem.mv(file.uri, path)
   return buildPickedFile(file, path)
 }
 
 /** Returns `file` with `path` as its location. */
-export function buildPickedFile(file: Omit<PickedFile, 'formDataPart'>, path: string): PickedFile {
-  const uri = toFileUri(path)
-  return { ...file, uri, formDataPart: { uri, name: file.name, type: file.mimeType } }
+export function buildPickedFile(file: PickedFile, path: string): PickedFile {
+  return { ...file, uri: toFileUri(path) }
 }
 
 /** Returns the URI of the new file. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 
-import { api } from '../../api/generated'
+import { useEventPagesInfiniteQuery } from '../../api/infiniteEndpoints'
 import { useInfiniteList } from '../../api/useInfiniteList'
 import { OfferingListScreen } from '../../offerings/list/OfferingListScreen'
 import { useOfferingSearch } from '../../offerings/list/useOfferingSearch'
@@ -10,7 +10,7 @@ import { usePriceFilter } from './usePriceFilter'
 export function EventListScreen() {
   const navigation = useNavigation()
   const search = useOfferingSearch(usePriceFilter())
-  const query = useInfiniteList(api.endpoints.listEvents, search.params)
+  const query = useInfiniteList(useEventPagesInfiniteQuery(search.params))
   return (
     <OfferingListScreen
       kind="event"

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { api } from '../../api/generated'
+import { useInvoicePagesInfiniteQuery } from '../../api/infiniteEndpoints'
 import { useInfiniteList } from '../../api/useInfiniteList'
 import { QueryList } from '../../components'
 import { formatCalendarDate } from '../../formatting'
@@ -10,7 +10,7 @@ import { useRefetchWithBalance } from './useRefetchWithBalance'
 
 export function InvoiceList() {
   const { t } = useTranslation('financials')
-  const query = useInfiniteList(api.endpoints.listInvoices, {})
+  const query = useInfiniteList(useInvoicePagesInfiniteQuery({}))
   const refetch = useRefetchWithBalance(query.refetch)
   return (
     <QueryList

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { api, type PaymentResponse } from '../../api/generated'
+import { type PaymentResponse } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
+import { usePaymentPagesInfiniteQuery } from '../../api/infiniteEndpoints'
 import { useInfiniteList } from '../../api/useInfiniteList'
 import { QueryList } from '../../components'
 import { formatDate, formatList } from '../../formatting'
@@ -14,7 +15,7 @@ export function PaymentList() {
   const { t } = useTranslation('financials')
   const navigation = useNavigation()
   const { timezone } = useMe().homeBranch
-  const query = useInfiniteList(api.endpoints.listPayments, {})
+  const query = useInfiniteList(usePaymentPagesInfiniteQuery({}))
   const refetch = useRefetchWithBalance(query.refetch)
 
   function renderPayment(payment: PaymentResponse) {

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { api, type IncidentStatus } from '../../api/generated'
+import { type IncidentStatus } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
+import { useIncidentPagesInfiniteQuery } from '../../api/infiniteEndpoints'
 import { useInfiniteList } from '../../api/useInfiniteList'
 import {
   Button,
@@ -29,7 +30,7 @@ export function IncidentListScreen() {
   const hasDraft = useAppSelector((state) => state.encrypted.incidentDraft !== null)
   const [filter, setFilter] = useState<IncidentStatus | 'all'>('all')
   const status = filter === 'all' ? undefined : filter
-  const query = useInfiniteList(api.endpoints.listIncidents, { status })
+  const query = useInfiniteList(useIncidentPagesInfiniteQuery({ status }))
 
   const emptyState = status ? (
     <EmptyState

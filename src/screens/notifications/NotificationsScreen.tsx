@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import {
-  api,
-  useMarkNotificationReadMutation,
-  type NotificationResponse,
-} from '../../api/generated'
+import { useMarkNotificationReadMutation, type NotificationResponse } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
+import { useNotificationPagesInfiniteQuery } from '../../api/infiniteEndpoints'
 import { useInfiniteList } from '../../api/useInfiniteList'
 import { EmptyState, Header, IconButton, ListSkeleton, QueryList, Screen } from '../../components'
 import { formatRelativeDay } from '../../formatting'
@@ -21,7 +18,7 @@ export function NotificationsScreen() {
   const openTab = useOpenTab()
   const openTarget = useOpenTarget()
   const timeZone = useMe().homeBranch.timezone
-  const query = useInfiniteList(api.endpoints.listNotifications, {})
+  const query = useInfiniteList(useNotificationPagesInfiniteQuery({}))
   const [markRead] = useMarkNotificationReadMutation()
 
   function openNotification({ id, readAt, target }: NotificationResponse) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 
-import { api } from '../../api/generated'
+import { useProgramPagesInfiniteQuery } from '../../api/infiniteEndpoints'
 import { useInfiniteList } from '../../api/useInfiniteList'
 import { OfferingListScreen } from '../../offerings/list/OfferingListScreen'
 import { useOfferingSearch } from '../../offerings/list/useOfferingSearch'
@@ -10,7 +10,7 @@ import { useAgeFilter } from './useAgeFilter'
 export function ProgramListScreen() {
   const navigation = useNavigation()
   const search = useOfferingSearch(useAgeFilter())
-  const query = useInfiniteList(api.endpoints.listPrograms, search.params)
+  const query = useInfiniteList(useProgramPagesInfiniteQuery(search.params))
   return (
     <OfferingListScreen
       kind="program"

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { api, type SpaceResponse, type SpaceType } from '../../api/generated'
+import { type SpaceResponse, type SpaceType } from '../../api/generated'
+import { useSpacePagesInfiniteQuery } from '../../api/infiniteEndpoints'
 import { useInfiniteList } from '../../api/useInfiniteList'
 import { CategoryArtwork } from '../../assets/artwork/CategoryArtwork'
 import { Card, CardSkeleton, Chip, EmptyState, QueryList, Screen } from '../../components'
@@ -19,7 +20,7 @@ export function SpaceListScreen() {
   const branchFilter = useBranchFilter()
   const [type, setType] = useState<SpaceType>()
   const branchId = branchFilter.params.branchId.at(0)
-  const query = useInfiniteList(api.endpoints.listSpaces, { branchId, type })
+  const query = useInfiniteList(useSpacePagesInfiniteQuery({ branchId, type }))
 
   function renderSpace(space: SpaceResponse) {
     return (

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet } from 'react-native'
 
-import { api, type ScannerEventResponse } from '../../api/generated'
+import { type ScannerEventResponse } from '../../api/generated'
+import { useScannerTicketPagesInfiniteQuery } from '../../api/infiniteEndpoints'
 import { useInfiniteList } from '../../api/useInfiniteList'
 import { EmptyState, Input, ListSkeleton, QueryList, useDebouncedValue } from '../../components'
 import { spacing } from '../../theme'
@@ -21,7 +22,7 @@ export function TicketSearch({ event, header, scan, onAdmit, onFocus }: Props) {
   const { t } = useTranslation('scanner')
   const [text, setText] = useState('')
   const search = useDebouncedValue(text.trim())
-  const query = useInfiniteList(api.endpoints.listScannerTickets, { id: event.id, search })
+  const query = useInfiniteList(useScannerTicketPagesInfiniteQuery({ id: event.id, search }))
 
   function admitTicket(code: string) {
     Keyboard.dismiss()

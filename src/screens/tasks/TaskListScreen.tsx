@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { api, type TaskStatus } from '../../api/generated'
+import { type TaskStatus } from '../../api/generated'
+import { useTaskPagesInfiniteQuery } from '../../api/infiniteEndpoints'
 import { useInfiniteList } from '../../api/useInfiniteList'
 import {
   EmptyState,
@@ -23,7 +24,7 @@ export function TaskListScreen() {
   const { t } = useTranslation('tasks')
   const navigation = useNavigation()
   const [status, setStatus] = useState<TaskStatus>('open')
-  const query = useInfiniteList(api.endpoints.listTasks, { status })
+  const query = useInfiniteList(useTaskPagesInfiniteQuery({ status }))
   const otherStatus = status === 'open' ? 'done' : 'open'
   return (
     <Screen

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { api } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
+import { useBranchUpdatePagesInfiniteQuery } from '../../api/infiniteEndpoints'
 import { useInfiniteList } from '../../api/useInfiniteList'
 import {
   BranchUpdateRow,
@@ -19,7 +19,7 @@ export function BranchUpdatesScreen() {
   const navigation = useNavigation()
   const openTab = useOpenTab()
   const branch = useMe().homeBranch.name
-  const query = useInfiniteList(api.endpoints.listBranchUpdates, {})
+  const query = useInfiniteList(useBranchUpdatePagesInfiniteQuery({}))
   return (
     <Screen header={<Header title={t('feed.title')} />}>
       <QueryList
