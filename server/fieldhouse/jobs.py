@@ -10,8 +10,8 @@ from fieldhouse.attendance.marks import delete_old_processed_marks
 from fieldhouse.auth.revocation import delete_expired_credentials
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.sweeps import purge_cards, send_pending_refunds
-from fieldhouse.checkout.charge_results import resolve_payments
 from fieldhouse.checkout.expiry import reconcile_stale_offerings
+from fieldhouse.checkout.purchase import resolve_payments
 from fieldhouse.checkout.rental_decisions import decline_unanswered_rentals
 from fieldhouse.core.broker import delete_consumed_messages
 from fieldhouse.core.config import Settings

@@ -12,8 +12,8 @@ from fieldhouse.auth.models import User
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.models import Card
 from fieldhouse.catalog.models import Offering
-from fieldhouse.checkout.confirmation import invoice_registration
-from fieldhouse.checkout.registering import register_for_member, register_participants
+from fieldhouse.checkout.purchase import invoice_registration
+from fieldhouse.checkout.registering import register_at_front_desk, register_participants
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.lifecycle import RegistrationRequest, set_state
 from fieldhouse.registrations.models import Registration
@@ -46,7 +46,9 @@ async def create_paid_registration(
     """Register `persons` as the owner of `card` and charge it."""
     user = await session.get_one(User, card.user_id)
     registration = await create_hold(session, offering, user, persons)
-    invoice = await invoice_registration(session, registration, user_id=user.id, is_draft=True)
+    invoice = await invoice_registration(
+        session, registration, actor=Actor.from_user(user), is_draft=True
+    )
     set_state(registration, RegistrationState.CONFIRMED)
     await create_card_payment(session, gateway, invoice, card)
     return registration
@@ -55,7 +57,7 @@ async def create_paid_registration(
 async def create_desk_registration(
     session: AsyncSession, offering: Offering, persons: Sequence[Person]
 ) -> Registration:
-    [registration] = await register_for_member(
+    [registration] = await register_at_front_desk(
         session,
         offering_id=offering.id,
         household_id=persons[0].household_id,

@@ -1,6 +1,7 @@
 """A card payment in three steps: commit the intent, call the gateway, record the result."""
 
 from collections.abc import Collection, Sequence
+from typing import Protocol
 from uuid import UUID
 
 from sqlalchemy import select, update
@@ -25,6 +26,14 @@ from fieldhouse.billing.notifications import notify_payment_failed, notify_payme
 from fieldhouse.billing.refunds import create_allocation_refund
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _
+
+
+class ChargeRecorder(Protocol):
+    """`record_charge_result`, or a higher domain's wrapper that takes its own locks first."""
+
+    async def __call__(
+        self, session: AsyncSession, *, payment: Payment, result: ChargeResult
+    ) -> object: ...
 
 
 async def find_payment_by_idempotency_key(
@@ -108,6 +117,50 @@ async def record_charge_result(
     return True
 
 
+async def charge_invoices(
+    session: AsyncSession,
+    gateway: PaymentGateway,
+    *,
+    invoices: Sequence[Invoice],
+    card: Card,
+    amount_cents: int,
+    idempotency_key: str | None = None,
+    record_result: ChargeRecorder = record_charge_result,
+) -> Payment:
+    """Charge `card` for the locked `invoices`. An unknown outcome leaves the payment pending.
+
+    The first commit stores the caller's changes together with the intent and releases every lock.
+    """
+    payment = await create_payment_intent(
+        session,
+        invoices=invoices,
+        card=card,
+        amount_cents=amount_cents,
+        idempotency_key=idempotency_key,
+    )
+    await session.commit()
+    if result := await request_charge(gateway, payment=payment, card=card):
+        await record_result(session, payment=payment, result=result)
+        await session.commit()
+    return payment
+
+
+async def refresh_payment_result(
+    session: AsyncSession,
+    gateway: PaymentGateway,
+    *,
+    payment: Payment,
+    record_result: ChargeRecorder = record_charge_result,
+) -> None:
+    """If `payment` is pending, commit, look its charge up and record a known result."""
+    if payment.status is not PaymentStatus.PENDING:
+        return
+    await session.commit()
+    if result := await look_up_charge(gateway, payment=payment):
+        await record_result(session, payment=payment, result=result)
+        await session.commit()
+
+
 async def pay_invoices(
     session: AsyncSession,
     gateway: PaymentGateway,
@@ -118,31 +171,22 @@ async def pay_invoices(
     amount_cents: int,
     idempotency_key: str,
 ) -> Payment:
-    """Pay with one charge. A repeated `idempotency_key` returns the first payment."""
+    """Pay at a member's request. A repeated `idempotency_key` returns the first payment."""
     invoices = await lock_invoices(session, invoice_ids)
-    payment = await find_payment_by_idempotency_key(
+    earlier_payment = await find_payment_by_idempotency_key(
         session, user_id=user_id, idempotency_key=idempotency_key
     )
-    if payment is None:
-        card = await get_chargeable_card(session, user_id=user_id, card_id=card_id)
-        payment = await create_payment_intent(
-            session,
-            invoices=invoices,
-            card=card,
-            amount_cents=amount_cents,
-            idempotency_key=idempotency_key,
-        )
-        await session.commit()
-        result = await request_charge(gateway, payment=payment, card=card)
-    elif payment.status is PaymentStatus.PENDING:
-        await session.commit()
-        result = await look_up_charge(gateway, payment=payment)
-    else:
-        return payment
-
-    if result is not None:
-        await record_charge_result(session, payment=payment, result=result)
-    return payment
+    if earlier_payment is not None:
+        await refresh_payment_result(session, gateway, payment=earlier_payment)
+        return earlier_payment
+    return await charge_invoices(
+        session,
+        gateway,
+        invoices=invoices,
+        card=await get_chargeable_card(session, user_id=user_id, card_id=card_id),
+        amount_cents=amount_cents,
+        idempotency_key=idempotency_key,
+    )
 
 
 async def _update_pending_payment(

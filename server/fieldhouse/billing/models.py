@@ -160,6 +160,10 @@ class Payment(Entity):
         order_by="Refund.created_at", viewonly=True, lazy="raise"
     )
 
+    @property
+    def invoice_ids(self) -> list[UUID]:
+        return [allocation.invoice_id for allocation in self.allocations]
+
     def __str__(self) -> str:
         return f"{self.method.capitalize()} payment, {self.amount_cents / 100:.2f} {self.currency}"
 

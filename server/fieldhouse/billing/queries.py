@@ -4,7 +4,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import ColumnElement, Select, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
@@ -14,6 +14,7 @@ from fieldhouse.core.errors import NotFoundError
 
 MAX_INVOICES_PER_PAYMENT = 100
 
+_SELECT_INVOICES = select(Invoice).options(joinedload(Invoice.branch, innerjoin=True))
 _SELECT_PAYMENTS = select(Payment).options(
     joinedload(Payment.allocations).joinedload(PaymentAllocation.invoice),
     joinedload(Payment.refunds),
@@ -27,17 +28,17 @@ class Balance:
     open_invoices: list[Invoice]
 
 
-def select_invoices(principal: Principal) -> Select[Invoice]:
-    statement = (
-        select(Invoice)
-        .where(
-            Invoice.household_id == principal.household_id, Invoice.status != InvoiceStatus.DRAFT
-        )
-        .options(joinedload(Invoice.branch, innerjoin=True))
+def match_visible_invoices(principal: Principal) -> ColumnElement[bool]:
+    is_issued_to_household = and_(
+        Invoice.household_id == principal.household_id, Invoice.status != InvoiceStatus.DRAFT
     )
     if principal.is_household_head:
-        return statement
-    return statement.where(Invoice.user_id == principal.user_id)
+        return is_issued_to_household
+    return and_(is_issued_to_household, Invoice.user_id == principal.user_id)
+
+
+def select_invoices(principal: Principal) -> Select[Invoice]:
+    return _SELECT_INVOICES.where(match_visible_invoices(principal))
 
 
 def select_payments(principal: Principal) -> Select[Payment]:
@@ -78,11 +79,13 @@ async def ensure_invoices_are_visible(
         raise NotFoundError
 
 
-async def calculate_balance(session: AsyncSession, principal: Principal) -> Balance:
+async def calculate_balance(session: AsyncSession, scope: ColumnElement[bool]) -> Balance:
+    """Return the balance of the open invoices that match `scope`."""
     result = await session.execute(
-        select_invoices(principal)
-        .add_columns(func.sum(Invoice.total_cents - Invoice.paid_cents).over().label("total"))
-        .where(Invoice.status == InvoiceStatus.OPEN)
+        _SELECT_INVOICES.add_columns(
+            func.sum(Invoice.total_cents - Invoice.paid_cents).over().label("total")
+        )
+        .where(scope, Invoice.status == InvoiceStatus.OPEN)
         .order_by(Invoice.due_date, Invoice.serial_number)
         .limit(MAX_INVOICES_PER_PAYMENT)
     )

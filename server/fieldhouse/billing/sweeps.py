@@ -2,14 +2,14 @@
 
 import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
-from typing import Protocol, TypeVar
+from typing import TypeVar
 
 from sqlalchemy import Select, and_, delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
-from fieldhouse.billing.card_payments import record_charge_result
-from fieldhouse.billing.gateway import ChargeResult, PaymentGateway
+from fieldhouse.billing.card_payments import ChargeRecorder, record_charge_result
+from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.gateway_calls import (
     MAX_CONCURRENT_CALLS,
     look_up_charge,
@@ -23,14 +23,6 @@ from fieldhouse.core.sweep_failures import commit_or_skip_record
 
 RecordT = TypeVar("RecordT", Card, Payment, Refund)
 ResultT = TypeVar("ResultT")
-
-
-class ChargeRecorder(Protocol):
-    """`record_charge_result`, or a higher domain's wrapper that takes its own locks first."""
-
-    async def __call__(
-        self, session: AsyncSession, *, payment: Payment, result: ChargeResult
-    ) -> object: ...
 
 
 async def resolve_pending_payments(

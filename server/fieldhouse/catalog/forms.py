@@ -58,11 +58,11 @@ def find_answer_errors(
     return {
         question["id"]: error
         for question in version.questions
-        if (error := _check_answer(question, answers.get(question["id"], "")))
+        if (error := _find_answer_error(question, answers.get(question["id"], "")))
     }
 
 
-def _check_answer(question: Question, answer: str | bool) -> LazyText | None:
+def _find_answer_error(question: Question, answer: str | bool) -> LazyText | None:
     if answer == "":
         return _("Please answer this question.") if question["is_required"] else None
     if question["type"] == QuestionType.YES_NO:

@@ -12,7 +12,7 @@ from fieldhouse.catalog.models import Offering
 from fieldhouse.catalog.schemas import EventResponse, OfferingRegistration, Program
 from fieldhouse.core.clock import get_local_date
 from fieldhouse.registrations.availability import calculate_spots_left, get_availability
-from fieldhouse.registrations.cancellation import get_cancel_deadline
+from fieldhouse.registrations.cancellation_policy import get_cancel_deadline
 from fieldhouse.registrations.lifecycle import get_effective_status
 from fieldhouse.registrations.offering_search import RegistrationRow, list_registrations_by_offering
 from fieldhouse.registrations.responses import build_participants

@@ -8,17 +8,18 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.actor import Actor, ActorKind
 from fieldhouse.auth.models import User
 from fieldhouse.billing.adjustments import credit_invoice, void_invoice
 from fieldhouse.billing.invoices import lock_invoice
 from fieldhouse.billing.models import Refund
-from fieldhouse.catalog.eligibility import raise_violation
+from fieldhouse.catalog.eligibility import RuleViolation, raise_violation
 from fieldhouse.catalog.models import OfferingKind
 from fieldhouse.catalog.scheduling import cancel_remaining_occurrences
-from fieldhouse.core.i18n import Language, _, use_language
+from fieldhouse.core.i18n import Language, _, get_language, use_language
 from fieldhouse.households.models import Household, Person
 from fieldhouse.registrations import notifications
-from fieldhouse.registrations.cancellation import (
+from fieldhouse.registrations.cancellation_policy import (
     find_charge_in_flight_violation,
     find_member_cancellation_violation,
 )
@@ -36,51 +37,62 @@ from fieldhouse.tickets.issuing import synchronize_tickets
 from fieldhouse.tickets.validity import find_scanned_ticket_violation, list_valid_tickets
 
 
-async def cancel_as_member(
-    session: AsyncSession, registration_id: UUID, *, person_id: UUID | None = None
-) -> list[Refund]:
-    """Cancel within the deadline, for everyone or only for `person_id`. A repeat does nothing."""
-    registration = await lock_registration(session, registration_id)
-    if _is_already_cancelled(registration, person_id):
-        return []
-    tickets = (await list_valid_tickets(session, [registration]))[registration.id]
-    raise_violation(
-        find_member_cancellation_violation(registration) or find_scanned_ticket_violation(tickets)
-    )
-    withdrawn_person = await _find_withdrawn_person(session, registration, person_id)
-    is_class = registration.offering.kind is OfferingKind.CLASS
-    if registration.state in BOOKED_STATES and not is_class:
-        await notifications.notify_cancelled_by_member(session, registration, withdrawn_person)
-    return await _release_spots(session, registration, withdrawn_person, should_refund=True)
-
-
-async def cancel_for_member(
+async def cancel_registration(
     session: AsyncSession,
     registration_id: UUID,
     *,
+    actor: Actor,
     person_id: UUID | None = None,
     should_refund: bool = True,
 ) -> list[Refund]:
-    """Cancel at the front desk, with no deadline. Without `should_refund` the invoice stands."""
+    """Cancel for everyone, or withdraw only `person_id`. A repeat does nothing.
+
+    The deadline binds a user, not the front desk. Without `should_refund` the invoice stands.
+    """
     registration = await lock_registration(session, registration_id)
     if _is_already_cancelled(registration, person_id):
         return []
-    raise_violation(find_charge_in_flight_violation(registration))
+    raise_violation(await _find_cancellation_violation(session, registration, actor))
     withdrawn_person = await _find_withdrawn_person(session, registration, person_id)
-    if registration.state is not RegistrationState.DRAFT:
+    await _notify_cancellation(session, registration, withdrawn_person, actor)
+    invoice_id = registration.invoice_id if should_refund else None
+    if withdrawn_person is None:
+        return await _end_registration(session, registration, invoice_id)
+    with use_language(await _get_invoice_language(session, registration, actor)):
+        return await _withdraw_participant(session, registration, withdrawn_person, invoice_id)
+
+
+async def _find_cancellation_violation(
+    session: AsyncSession, registration: Registration, actor: Actor
+) -> RuleViolation | None:
+    if actor.kind is not ActorKind.USER:
+        return find_charge_in_flight_violation(registration)
+    tickets = (await list_valid_tickets(session, [registration]))[registration.id]
+    violation = find_member_cancellation_violation(registration)
+    return violation or find_scanned_ticket_violation(tickets)
+
+
+async def _notify_cancellation(
+    session: AsyncSession, registration: Registration, withdrawn_person: Person | None, actor: Actor
+) -> None:
+    if actor.kind is ActorKind.USER:
+        is_class = registration.offering.kind is OfferingKind.CLASS
+        if registration.state in BOOKED_STATES and not is_class:
+            await notifications.notify_cancelled_by_member(session, registration, withdrawn_person)
+    elif registration.state is not RegistrationState.DRAFT:
         await notifications.notify_cancelled_at_desk(session, registration, withdrawn_person)
-    # The back office runs in English, but the household reads a withdrawal's invoice line.
-    with use_language(await _get_head_language(session, registration.household_id)):
-        return await _release_spots(
-            session, registration, withdrawn_person, should_refund=should_refund
-        )
 
 
-async def _get_head_language(session: AsyncSession, household_id: UUID) -> Language:
+async def _get_invoice_language(
+    session: AsyncSession, registration: Registration, actor: Actor
+) -> Language:
+    """Return the request's language for a user, and otherwise that of the household's head."""
+    if actor.kind is ActorKind.USER:
+        return get_language()
     language = await session.scalar(
         select(User.language)
         .join(Household, Household.primary_person_id == User.person_id)
-        .where(Household.id == household_id)
+        .where(Household.id == registration.household_id)
     )
     return language or Language.ENGLISH
 
@@ -99,20 +111,7 @@ async def _find_withdrawn_person(
     return await session.get_one(Person, person_id)
 
 
-async def _release_spots(
-    session: AsyncSession,
-    registration: Registration,
-    withdrawn_person: Person | None,
-    *,
-    should_refund: bool,
-) -> list[Refund]:
-    invoice_id = registration.invoice_id if should_refund else None
-    if withdrawn_person is None:
-        return await _cancel_registration(session, registration, invoice_id)
-    return await _withdraw_participant(session, registration, withdrawn_person, invoice_id)
-
-
-async def _cancel_registration(
+async def _end_registration(
     session: AsyncSession, registration: Registration, invoice_id: UUID | None
 ) -> list[Refund]:
     set_state(registration, RegistrationState.CANCELLED)

@@ -1,38 +1,66 @@
-"""Checkout of a hold, in two transactions with the gateway call between them."""
+"""The purchase of a hold: check it, invoice it, charge the card and apply the result."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
-from fieldhouse.billing.card_payments import create_payment_intent, find_payment_by_idempotency_key
+from fieldhouse.auth.actor import Actor
+from fieldhouse.billing.card_payments import (
+    charge_invoices,
+    find_payment_by_idempotency_key,
+    record_charge_result,
+    refresh_payment_result,
+)
 from fieldhouse.billing.cards import get_chargeable_card
-from fieldhouse.billing.gateway import PaymentGateway
-from fieldhouse.billing.gateway_calls import look_up_charge, request_charge
-from fieldhouse.billing.models import Card, Payment, PaymentStatus
+from fieldhouse.billing.gateway import ChargeResult, FailedCharge, PaymentGateway, SuccessfulCharge
+from fieldhouse.billing.invoices import LineItem, create_invoice
+from fieldhouse.billing.models import Invoice, Payment
+from fieldhouse.billing.sweeps import resolve_pending_payments
 from fieldhouse.catalog.eligibility import (
     RuleViolation,
     find_eligibility_violation,
     raise_violation,
 )
-from fieldhouse.checkout.charge_results import record_checkout_result
-from fieldhouse.checkout.confirmation import confirm_without_payment, invoice_registration
-from fieldhouse.checkout.offering_queue import begin_offering_transaction
+from fieldhouse.catalog.models import Offering
+from fieldhouse.checkout.offering_queue import wait_in_offering_queue
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.households.queries import lock_persons
-from fieldhouse.registrations.lifecycle import (
-    attach_persons,
-    get_effective_state,
-    set_state,
-)
-from fieldhouse.registrations.locking import lock_registration
-from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.lifecycle import attach_persons, get_effective_state, set_state
+from fieldhouse.registrations.locking import lock_offering, lock_registration
+from fieldhouse.registrations.models import Participant, Registration
+from fieldhouse.registrations.notifications import get_notification_target, notify_confirmed
 from fieldhouse.registrations.participation import raise_person_violation
-from fieldhouse.registrations.pricing import calculate_total_cents, ensure_expected_total
+from fieldhouse.registrations.pricing import (
+    calculate_line_cents,
+    calculate_total_cents,
+    ensure_expected_total,
+)
+from fieldhouse.registrations.queries import WITH_PARTICIPANTS
+from fieldhouse.registrations.reconciliation import reconcile_offering
 from fieldhouse.registrations.requirements import Requirements, load_requirements
 from fieldhouse.registrations.resumption import find_resumption_violation
 from fieldhouse.registrations.states import RegistrationState
+
+_IS_CHARGING = and_(
+    Registration.invoice_id.in_(bindparam("invoice_ids")),
+    Registration.state == RegistrationState.CHARGING,
+)
+_SELECT_CHARGING_OFFERING_IDS = (
+    select(Registration.offering_id).where(_IS_CHARGING).order_by(Registration.offering_id)
+)
+_LOCK_CHARGING_REGISTRATIONS = (
+    select(Registration)
+    .options(joinedload(Registration.offering).joinedload(Offering.branch), WITH_PARTICIPANTS)
+    .where(_IS_CHARGING)
+    .order_by(Registration.id)
+    .with_for_update(of=Registration, key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -45,58 +73,69 @@ class PurchaseRequest:
     card_id: UUID | None
 
 
-@dataclass(frozen=True)
-class _Charge:
-    payment: Payment
-    # None when an earlier request with the same idempotency key has sent the charge.
-    card: Card | None
-
-
 async def purchase_registration(
     session: AsyncSession,
     gateway: PaymentGateway | None,
     *,
     registration: Registration,
     request: PurchaseRequest,
+    actor: Actor,
 ) -> Payment | None:
     """Check out `registration`, which is not locked, and return the card payment if there is one.
 
-    A failed payment keeps the hold. A pending one suspends it until its result is recorded.
+    A failed payment leaves it HELD, and a pending one CHARGING until the result is recorded.
     """
     requirements = await load_requirements(session, registration)
     card = None
     if gateway is not None and request.card_id is not None:
         card = await get_chargeable_card(session, user_id=request.user_id, card_id=request.card_id)
+    await session.commit()
 
-    async with begin_offering_transaction(session, registration.offering_id):
+    async with wait_in_offering_queue(registration.offering_id):
         registration = await lock_registration(session, registration.id)
-        charge = await _find_earlier_charge(session, registration, request)
-        if charge is None and registration.state is not RegistrationState.CONFIRMED:
-            await _ensure_purchasable(session, registration, requirements)
-            total_cents = calculate_total_cents(registration)
-            currency = registration.offering.branch.currency
-            ensure_expected_total(total_cents, request.expected_total_cents, currency)
-            if gateway is None or total_cents == 0:
-                await confirm_without_payment(session, registration, user_id=request.user_id)
-            else:
-                charge = await _create_charge(session, registration, request, card)
 
-    if charge is None:
+    if earlier_payment := await _find_earlier_payment(session, registration, request):
+        if gateway is not None:
+            await refresh_payment_result(
+                session, gateway, payment=earlier_payment, record_result=record_checkout_result
+            )
+        return earlier_payment
+    if registration.state is RegistrationState.CONFIRMED:
         return None
-    if gateway is not None and charge.payment.status is PaymentStatus.PENDING:
-        await _complete_charge(session, gateway, charge)
-    return charge.payment
+
+    await _ensure_purchasable(session, registration, requirements)
+    total_cents = calculate_total_cents(registration)
+    currency = registration.offering.branch.currency
+    ensure_expected_total(total_cents, request.expected_total_cents, currency)
+    if gateway is None or total_cents == 0:
+        await confirm_without_payment(session, registration, actor=actor)
+        await session.commit()
+        return None
+
+    if card is None:
+        raise InvalidInputError({"cardId": _("Choose a card to pay with.")})
+    # Each attempt has its own draft invoice, because the participants or the price can change.
+    invoice = await invoice_registration(session, registration, actor=actor, is_draft=True)
+    set_state(registration, RegistrationState.CHARGING)
+    return await charge_invoices(
+        session,
+        gateway,
+        invoices=[invoice],
+        card=card,
+        amount_cents=invoice.total_cents,
+        idempotency_key=request.idempotency_key,
+        record_result=record_checkout_result,
+    )
 
 
-async def _find_earlier_charge(
+async def _find_earlier_payment(
     session: AsyncSession, registration: Registration, request: PurchaseRequest
-) -> _Charge | None:
+) -> Payment | None:
     if registration.invoice_id is None:
         return None
-    payment = await find_payment_by_idempotency_key(
+    return await find_payment_by_idempotency_key(
         session, user_id=request.user_id, idempotency_key=request.idempotency_key
     )
-    return _Charge(payment, card=None) if payment else None
 
 
 async def _ensure_purchasable(
@@ -124,31 +163,99 @@ def _find_hold_violation(registration: Registration) -> RuleViolation | None:
     )
 
 
-async def _create_charge(
-    session: AsyncSession, registration: Registration, request: PurchaseRequest, card: Card | None
-) -> _Charge:
-    if card is None:
-        raise InvalidInputError({"cardId": _("Choose a card to pay with.")})
-    # Each attempt has its own draft invoice, because the participants or the price can change.
-    invoice = await invoice_registration(
-        session, registration, user_id=request.user_id, is_draft=True
-    )
-    set_state(registration, RegistrationState.CHARGING)
-    payment = await create_payment_intent(
+async def confirm_without_payment(
+    session: AsyncSession, registration: Registration, *, actor: Actor
+) -> None:
+    """Confirm a locked hold whose persons are loaded, with an open invoice for any total."""
+    total_cents = calculate_total_cents(registration)
+    if total_cents > 0:
+        await invoice_registration(session, registration, actor=actor, is_draft=False)
+    set_state(registration, RegistrationState.CONFIRMED)
+    await notify_confirmed(session, registration, balance_cents=total_cents)
+
+
+async def invoice_registration(
+    session: AsyncSession, registration: Registration, *, actor: Actor, is_draft: bool
+) -> Invoice:
+    """Create the invoice at the offering's current price, due on its start date."""
+    offering = registration.offering
+    invoice = await create_invoice(
         session,
-        invoices=[invoice],
-        card=card,
-        amount_cents=invoice.total_cents,
-        idempotency_key=request.idempotency_key,
+        household_id=registration.household_id,
+        branch=offering.branch,
+        user_id=actor.user_id,
+        description=offering.title,
+        line_items=[
+            LineItem(
+                _describe_line(registration, participant),
+                calculate_line_cents(registration, participant),
+                offering.start_date,
+            )
+            for participant in registration.sorted_participants
+        ],
+        due_date=offering.start_date,
+        is_draft=is_draft,
     )
-    return _Charge(payment, card)
+    registration.invoice_id = invoice.id
+    registration.agreed_price_cents = offering.price_cents
+    return invoice
 
 
-async def _complete_charge(session: AsyncSession, gateway: PaymentGateway, charge: _Charge) -> None:
-    if charge.card is None:
-        result = await look_up_charge(gateway, payment=charge.payment)
+def _describe_line(registration: Registration, participant: Participant) -> str:
+    description = f"{registration.offering.title}: {participant.person.first_name}"
+    return description if participant.quantity == 1 else f"{description} × {participant.quantity}"
+
+
+async def record_checkout_result(
+    session: AsyncSession, *, payment: Payment, result: ChargeResult
+) -> None:
+    """Record `result` once, and apply it to any CHARGING registration that `payment` pays for."""
+    if isinstance(result, SuccessfulCharge):
+        await _record_success(session, payment, result)
     else:
-        result = await request_charge(gateway, payment=charge.payment, card=charge.card)
-    if result is not None:
-        await record_checkout_result(session, payment=charge.payment, result=result)
+        await _record_failure(session, payment, result)
+
+
+async def resolve_payments(session: AsyncSession, gateway: PaymentGateway) -> None:
+    """Resolve every pending payment, including those that belong to no checkout."""
+    await resolve_pending_payments(session, gateway, record_result=record_checkout_result)
+
+
+async def _record_success(
+    session: AsyncSession, payment: Payment, result: SuccessfulCharge
+) -> None:
+    # CHARGING to CONFIRMED takes and frees no spot, so it needs no offering lock.
+    registrations = await _lock_charging_registrations(session, payment)
+    await record_charge_result(session, payment=payment, result=result)
+    for registration in registrations:
+        set_state(registration, RegistrationState.CONFIRMED)
+        await notify_confirmed(session, registration)
+
+
+async def _record_failure(session: AsyncSession, payment: Payment, result: FailedCharge) -> None:
+    offering_ids = list(
+        await session.scalars(_SELECT_CHARGING_OFFERING_IDS, {"invoice_ids": payment.invoice_ids})
+    )
+    await session.commit()
+    async with wait_in_offering_queue(*offering_ids):
+        offerings = [await lock_offering(session, offering_id) for offering_id in offering_ids]
+        registrations = await _lock_charging_registrations(session, payment)
+        for registration in registrations:
+            set_state(registration, RegistrationState.HELD)
+            registration.agreed_price_cents = None
+        # hold_expires_at can have passed during the charge.
+        for offering in offerings:
+            await reconcile_offering(session, offering)
+        target = get_notification_target(registrations[0]) if registrations else None
+        await record_charge_result(session, payment=payment, result=result, failure_target=target)
         await session.commit()
+
+
+async def _lock_charging_registrations(
+    session: AsyncSession, payment: Payment
+) -> Sequence[Registration]:
+    """Omit a registration that was cancelled, or whose result another caller has recorded."""
+    registrations = await session.scalars(
+        _LOCK_CHARGING_REGISTRATIONS, {"invoice_ids": payment.invoice_ids}
+    )
+    return registrations.unique().all()

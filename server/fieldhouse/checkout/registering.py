@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.actor import FRONT_DESK_ACTOR
 from fieldhouse.catalog.models import OfferingKind
-from fieldhouse.checkout.confirmation import confirm_without_payment
+from fieldhouse.checkout.purchase import confirm_without_payment
 from fieldhouse.registrations.allocation import allocate_spots
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.models import Registration
@@ -39,7 +39,7 @@ async def register_participants(
     return allocation.registrations
 
 
-async def register_for_member(
+async def register_at_front_desk(
     session: AsyncSession,
     *,
     offering_id: UUID,
@@ -62,7 +62,7 @@ async def register_for_member(
     registrations = await register_participants(session, request)
     for registration in registrations:
         if registration.state is RegistrationState.HELD:
-            await confirm_without_payment(session, registration, user_id=None)
+            await confirm_without_payment(session, registration, actor=request.actor)
             requirements = await load_requirements(session, registration)
             if requirements.find_forms_violation(registration.person_ids):
                 await notify_forms_unsigned(session, registration)

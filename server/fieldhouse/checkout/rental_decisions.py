@@ -7,11 +7,13 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.billing.card_payments import create_payment_intent, record_charge_result
+from fieldhouse.billing.card_payments import (
+    charge_invoices,
+)
+from fieldhouse.billing.cards import get_chargeable_card
 from fieldhouse.billing.gateway import PaymentGateway
-from fieldhouse.billing.gateway_calls import request_charge
 from fieldhouse.billing.invoices import issue_invoice, lock_invoice
-from fieldhouse.billing.models import Card, CardState, Invoice, PaymentStatus
+from fieldhouse.billing.models import Card, Invoice, PaymentStatus
 from fieldhouse.catalog.models import Offering
 from fieldhouse.catalog.scheduling import cancel_remaining_occurrences
 from fieldhouse.core.clock import get_current_time
@@ -51,7 +53,7 @@ async def approve_rental(
 ) -> ApprovalOutcome:
     """Approve a request, issue its invoice and charge the member's card. A repeat does nothing.
 
-    It commits before it calls the gateway; the caller commits afterwards.
+    charge_invoices commits when a card is charged; otherwise the caller commits.
     """
     registration, rental = await _lock_rental(session, registration_id)
     if registration.state is RegistrationState.APPROVED:
@@ -127,7 +129,7 @@ async def _collect_approval_payment(
 ) -> ApprovalOutcome:
     """Issue the invoice, tell the member how the amount due is paid, and charge it if possible."""
     invoice = await _issue_rental_invoice(session, registration)
-    card = await _find_chargeable_card(session, rental)
+    card = await _find_rental_card(session, registration, rental)
     amount = format_currency(rental.due_on_approval_cents, registration.offering.branch.currency)
     notify_member = partial(notify_rental_approved, session, registration)
 
@@ -144,13 +146,10 @@ async def _collect_approval_payment(
         return ApprovalOutcome.CARD_UNAVAILABLE
 
     await notify_member(_("We're charging {amount} to your card.", amount=amount))
-    payment = await create_payment_intent(
-        session, invoices=[invoice], card=card, amount_cents=rental.due_on_approval_cents
+    # The approval commits together with the intent, so a second approval cannot charge again.
+    payment = await charge_invoices(
+        session, gateway, invoices=[invoice], card=card, amount_cents=rental.due_on_approval_cents
     )
-    # The approval and the intent commit together, so a second approval cannot charge again.
-    await session.commit()
-    if result := await request_charge(gateway, payment=payment, card=card):
-        await record_charge_result(session, payment=payment, result=result)
     return _OUTCOME_BY_PAYMENT_STATUS[payment.status]
 
 
@@ -165,7 +164,14 @@ async def _issue_rental_invoice(
     return invoice
 
 
-async def _find_chargeable_card(session: AsyncSession, rental: Rental) -> Card | None:
+async def _find_rental_card(
+    session: AsyncSession, registration: Registration, rental: Rental
+) -> Card | None:
     """Return None when the card was removed or has expired since the request."""
-    card = await session.scalar(select(Card).filter_by(id=rental.card_id, state=CardState.SAVED))
-    return card if card is not None and not card.is_expired else None
+    user_id, card_id = registration.created_by_user_id, rental.card_id
+    if user_id is None or card_id is None:
+        return None
+    try:
+        return await get_chargeable_card(session, user_id=user_id, card_id=card_id)
+    except (NotFoundError, ConflictError):
+        return None

@@ -7,8 +7,8 @@ from fieldhouse.auth.household_access import ManagedPersonId, ensure_persons_are
 from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.billing.refunds import send_refunds
 from fieldhouse.billing.responses import build_payment_summary
-from fieldhouse.checkout.cancellation import cancel_as_member
-from fieldhouse.checkout.offering_queue import begin_offering_transaction
+from fieldhouse.checkout import cancellation
+from fieldhouse.checkout.offering_queue import wait_in_offering_queue
 from fieldhouse.checkout.purchase import PurchaseRequest, purchase_registration
 from fieldhouse.checkout.registering import register_participants
 from fieldhouse.checkout.responses import load_checkout_state
@@ -53,8 +53,10 @@ async def create_registrations(
         join_waitlist=body.join_waitlist,
         idempotency_key=idempotency_key,
     )
-    async with begin_offering_transaction(session, request.offering_id):
+    await session.commit()
+    async with wait_in_offering_queue(request.offering_id):
         registrations = await register_participants(session, request)
+        await session.commit()
     return await load_registration_responses(
         session, principal, [registration.id for registration in registrations]
     )
@@ -75,8 +77,10 @@ async def update_participants(
         join_waitlist=body.join_waitlist,
         registration_id=id,
     )
-    async with begin_offering_transaction(session, request.offering_id):
+    await session.commit()
+    async with wait_in_offering_queue(request.offering_id):
         await register_participants(session, request)
+        await session.commit()
     return await load_registration_response(session, principal, id)
 
 
@@ -134,7 +138,7 @@ async def complete_checkout(
     )
     registration = await get_managed_registration(session, principal, id)
     payment = await purchase_registration(
-        session, gateway, registration=registration, request=request
+        session, gateway, registration=registration, request=request, actor=principal.actor
     )
     return CheckoutResult(
         registration=await load_registration_response(session, principal, id),
@@ -148,8 +152,10 @@ async def cancel_registration(
 ) -> RegistrationResponse:
     """Cancel a registration of any kind and refund what was paid."""
     registration = await get_managed_registration(session, principal, id)
-    async with begin_offering_transaction(session, registration.offering_id):
-        refunds = await cancel_as_member(session, id)
+    await session.commit()
+    async with wait_in_offering_queue(registration.offering_id):
+        refunds = await cancellation.cancel_registration(session, id, actor=principal.actor)
+        await session.commit()
     await send_refunds(session, gateway, refunds=refunds)
     return await load_registration_response(session, principal, id)
 
@@ -166,7 +172,11 @@ async def withdraw_participant(
 ) -> RegistrationResponse:
     """Cancel for one person and refund their share. The others keep their spots."""
     registration = await get_managed_registration(session, principal, id)
-    async with begin_offering_transaction(session, registration.offering_id):
-        refunds = await cancel_as_member(session, id, person_id=person_id)
+    await session.commit()
+    async with wait_in_offering_queue(registration.offering_id):
+        refunds = await cancellation.cancel_registration(
+            session, id, actor=principal.actor, person_id=person_id
+        )
+        await session.commit()
     await send_refunds(session, gateway, refunds=refunds)
     return await load_registration_response(session, principal, id)

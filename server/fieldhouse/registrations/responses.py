@@ -11,7 +11,7 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.registrations.cancellation import (
+from fieldhouse.registrations.cancellation_policy import (
     find_member_cancellation_violation,
     get_cancel_deadline,
 )

@@ -11,7 +11,7 @@ from fieldhouse.catalog.eligibility import (
 )
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.core.i18n import _
-from fieldhouse.registrations.cancellation import find_charge_in_flight_violation
+from fieldhouse.registrations.cancellation_policy import find_charge_in_flight_violation
 from fieldhouse.registrations.lifecycle import RegistrationRequest, get_effective_state
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.participation import ALREADY_REGISTERED, ALREADY_WAITLISTED

@@ -10,7 +10,7 @@ from fieldhouse.catalog.models import Occurrence, Offering, Space
 from fieldhouse.core.formatting import format_currency, format_date_time, format_time
 from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.notifications.types import NotificationType
-from fieldhouse.registrations.cancellation import get_cancel_deadline
+from fieldhouse.registrations.cancellation_policy import get_cancel_deadline
 from fieldhouse.registrations.locking import list_offering_registrations
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.notifications import notify_registrants

@@ -18,7 +18,7 @@ from fieldhouse.catalog.scheduling import (
 )
 from fieldhouse.checkout.offering_changes import change_capacity
 from fieldhouse.core.errors import ConflictError
-from fieldhouse.registrations.cancellation import get_cancel_deadline
+from fieldhouse.registrations.cancellation_policy import get_cancel_deadline
 from fieldhouse.timetable.listings import ListingDetails, set_listing_details
 from fieldhouse.timetable.locking import lock_branch_spaces, lock_offerings, lock_participants
 from fieldhouse.timetable.notifications import (

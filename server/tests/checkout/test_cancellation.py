@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from dev.factories.catalog import create_offering, create_space
 from dev.factories.registrations import create_registration
+from fieldhouse.auth.actor import Actor
 from fieldhouse.billing.adjustments import refund_invoice
 from fieldhouse.billing.desk_payments import record_desk_payment
 from fieldhouse.billing.invoices import lock_invoice
@@ -12,7 +13,7 @@ from fieldhouse.billing.models import PaymentMethod, Refund, RefundStatus
 from fieldhouse.billing.refunds import send_refunds
 from fieldhouse.catalog.models import Category, Occurrence, OfferingKind
 from fieldhouse.catalog.scheduling import build_space_use_condition
-from fieldhouse.checkout.confirmation import confirm_without_payment
+from fieldhouse.checkout.purchase import confirm_without_payment
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.checkout import delete_participant, get_registration
@@ -22,7 +23,7 @@ from tests.support.registrations import post_cancellation
 
 @pytest.fixture
 async def unpaid_registration(session, head, hold):
-    await confirm_without_payment(session, hold, user_id=head.id)
+    await confirm_without_payment(session, hold, actor=Actor.from_user(head))
     return hold
 
 

@@ -6,11 +6,12 @@ from sqlalchemy import select
 from dev.factories.billing import create_card
 from dev.factories.checkout import create_desk_registration, create_paid_registration
 from dev.factories.forms import create_required_form
+from fieldhouse.auth.actor import FRONT_DESK_ACTOR
 from fieldhouse.billing.refunds import send_refunds
 from fieldhouse.catalog.models import Occurrence
-from fieldhouse.checkout.cancellation import cancel_for_member
+from fieldhouse.checkout.cancellation import cancel_registration
 from fieldhouse.checkout.offering_changes import cancel_offering, change_capacity
-from fieldhouse.checkout.registering import register_for_member
+from fieldhouse.checkout.registering import register_at_front_desk
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError, NotFoundError
 from fieldhouse.core.i18n import Language
@@ -93,7 +94,7 @@ async def test_registration_refuses_a_person_of_another_household(
     session, program, household, other_head
 ):
     with pytest.raises(NotFoundError):
-        await register_for_member(
+        await register_at_front_desk(
             session,
             offering_id=program.id,
             household_id=household.id,
@@ -107,7 +108,9 @@ async def test_cancellation_ignores_the_deadline(
 ):
     program.cancel_deadline = get_current_time() - timedelta(days=1)
 
-    refunds = await cancel_for_member(session, paid_registration.id, should_refund=should_refund)
+    refunds = await cancel_registration(
+        session, paid_registration.id, actor=FRONT_DESK_ACTOR, should_refund=should_refund
+    )
     await send_refunds(session, gateway, refunds=refunds)
 
     assert paid_registration.status is RegistrationStatus.CANCELLED
@@ -115,7 +118,7 @@ async def test_cancellation_ignores_the_deadline(
 
 
 async def test_cancellation_notifies_the_member(session, head, paid_registration):
-    await cancel_for_member(session, paid_registration.id)
+    await cancel_registration(session, paid_registration.id, actor=FRONT_DESK_ACTOR)
 
     [body] = await list_notification_bodies(session, head, NotificationType.CANCELLED_BY_BRANCH)
     assert body.startswith("The front desk made this change.")
@@ -124,7 +127,7 @@ async def test_cancellation_notifies_the_member(session, head, paid_registration
 async def test_cancellation_promotes_the_waitlist(
     other_client, session, paid_registration, waitlist_entry
 ):
-    await cancel_for_member(session, paid_registration.id)
+    await cancel_registration(session, paid_registration.id, actor=FRONT_DESK_ACTOR)
 
     assert (await get_registration(other_client, waitlist_entry))["canAcceptOffer"]
 
@@ -134,7 +137,9 @@ async def test_withdrawal_line_uses_the_language_of_the_head(
 ):
     head.language = Language.SPANISH
 
-    await cancel_for_member(session, paid_registration.id, person_id=theo.id)
+    await cancel_registration(
+        session, paid_registration.id, actor=FRONT_DESK_ACTOR, person_id=theo.id
+    )
 
     invoice = (await client.get(f"/invoices/{paid_registration.invoice_id}")).json()
     assert "Baja: Theo" in [line["description"] for line in invoice["lines"]]

@@ -1,7 +1,8 @@
 from datetime import datetime, timedelta
 
 from dev.factories.registrations import create_registration
-from fieldhouse.checkout.cancellation import cancel_for_member
+from fieldhouse.auth.actor import FRONT_DESK_ACTOR
+from fieldhouse.checkout.cancellation import cancel_registration
 from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.registrations.states import RegistrationStatus
@@ -14,7 +15,7 @@ async def get_offer_expiry(client, registration):
 
 
 async def test_offer_lasts_24_hours(other_client, session, paid_registration, waitlist_entry):
-    await cancel_for_member(session, paid_registration.id)
+    await cancel_registration(session, paid_registration.id, actor=FRONT_DESK_ACTOR)
 
     expected = get_current_time() + timedelta(hours=24)
     assert await get_offer_expiry(other_client, waitlist_entry) == expected
@@ -25,7 +26,7 @@ async def test_offer_expires_at_an_earlier_start(
 ):
     clock.move_to(program.starts_at - timedelta(hours=3))
 
-    await cancel_for_member(session, paid_registration.id)
+    await cancel_registration(session, paid_registration.id, actor=FRONT_DESK_ACTOR)
 
     assert await get_offer_expiry(other_client, waitlist_entry) == program.starts_at
 
@@ -33,7 +34,7 @@ async def test_offer_expires_at_an_earlier_start(
 async def test_expired_offer_passes_to_the_next_entry(
     client, session, clock, program, paid_registration, waitlist_entry, ava, theo
 ):
-    await cancel_for_member(session, paid_registration.id)
+    await cancel_registration(session, paid_registration.id, actor=FRONT_DESK_ACTOR)
     next_entry = await create_registration(
         session, program, [ava, theo], status=RegistrationStatus.WAITLISTED
     )

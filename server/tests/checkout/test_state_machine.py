@@ -25,11 +25,10 @@ from dev.factories.users import create_household_head
 from dev.fake_payment_gateway import CardNumber
 from fieldhouse.auth.actor import Actor
 from fieldhouse.billing.refunds import send_refunds
-from fieldhouse.checkout.cancellation import cancel_as_member
-from fieldhouse.checkout.charge_results import resolve_payments
+from fieldhouse.checkout.cancellation import cancel_registration
 from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.checkout.offering_changes import change_capacity
-from fieldhouse.checkout.purchase import PurchaseRequest, purchase_registration
+from fieldhouse.checkout.purchase import PurchaseRequest, purchase_registration, resolve_payments
 from fieldhouse.checkout.registering import register_participants
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError
@@ -139,11 +138,18 @@ class RegistrationMachine(RuleBasedStateMachine):
             card_id=card.id,
         )
         await purchase_registration(
-            session, self.gateway, registration=registration, request=request
+            session,
+            self.gateway,
+            registration=registration,
+            request=request,
+            actor=Actor.from_user(self.heads[household_index]),
         )
 
     async def cancel_and_refund(self, session, registration, person_id=None):
-        refunds = await cancel_as_member(session, registration.id, person_id=person_id)
+        [head] = [head for head in self.heads if head.id == registration.created_by_user_id]
+        refunds = await cancel_registration(
+            session, registration.id, actor=Actor.from_user(head), person_id=person_id
+        )
         await send_refunds(session, self.gateway, refunds=refunds)
 
     @initialize(child_indexes=child_index_sets)

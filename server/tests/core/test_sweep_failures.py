@@ -15,7 +15,7 @@ from dev.fake_payment_gateway import CardNumber
 from fieldhouse.billing import sweeps
 from fieldhouse.billing.adjustments import void_invoice
 from fieldhouse.billing.models import Payment, Refund
-from fieldhouse.checkout import charge_results, expiry, rental_decisions
+from fieldhouse.checkout import expiry, purchase, rental_decisions
 from fieldhouse.core.sweep_failures import skip_failed_record
 from fieldhouse.registrations.models import Registration
 from tests.support.failures import fail_first_call
@@ -44,7 +44,7 @@ async def test_payment_sweep_continues_after_a_database_error(
 ):
     await create_charged_invoice(session, gateway, head, CardNumber.TIMEOUT)
     await create_charged_invoice(session, gateway, staff, CardNumber.TIMEOUT)
-    fail_first_call(monkeypatch, charge_results, "record_charge_result")
+    fail_first_call(monkeypatch, purchase, "record_charge_result")
 
     await run_job("resolve_payments")
 

@@ -4,7 +4,7 @@ import pytest
 
 from dev.fake_payment_gateway import Outage
 from fieldhouse.billing.sweeps import send_pending_refunds
-from fieldhouse.checkout.charge_results import resolve_payments
+from fieldhouse.checkout.purchase import resolve_payments
 from fieldhouse.checkout.rental_decisions import approve_rental
 from tests.support.checkout import post_checkout, put_participants
 from tests.support.gateway import list_charged_amounts

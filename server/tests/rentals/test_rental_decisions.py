@@ -6,7 +6,7 @@ from sqlalchemy import select
 from dev.factories.billing import create_card
 from dev.factories.rentals import create_rental_request
 from dev.fake_payment_gateway import CardNumber, Outage
-from fieldhouse.checkout.charge_results import resolve_payments
+from fieldhouse.checkout.purchase import resolve_payments
 from fieldhouse.checkout.rental_decisions import (
     ApprovalOutcome,
     approve_rental,

@@ -5,7 +5,8 @@ from functools import partial
 import pytest
 
 from dev.factories.users import create_staff_user
-from fieldhouse.checkout.cancellation import cancel_for_member
+from fieldhouse.auth.actor import FRONT_DESK_ACTOR
+from fieldhouse.checkout.cancellation import cancel_registration
 from fieldhouse.tickets.scanning import admit_ticket
 from tests.support.races import run_interleaved
 
@@ -21,7 +22,7 @@ async def scans(session, branch, event, ticket):
 
 @pytest.fixture
 def cancellation(registration):
-    return partial(cancel_for_member, registration_id=registration.id)
+    return partial(cancel_registration, registration_id=registration.id, actor=FRONT_DESK_ACTOR)
 
 
 async def test_two_simultaneous_scans_admit_once(session_factory, scans):

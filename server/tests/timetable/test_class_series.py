@@ -8,9 +8,9 @@ from dev.factories.rentals import create_closure
 from fieldhouse.auth.models import Role
 from fieldhouse.catalog.models import Occurrence, Offering, StaffAssignment
 from fieldhouse.core.errors import ConflictError
-from fieldhouse.timetable.cancellation import cancel_class_dates
 from fieldhouse.timetable.class_series import extend_class_series, update_class_series
 from fieldhouse.timetable.meeting_changes import change_meetings
+from fieldhouse.timetable.occurrence_cancellation import cancel_class_dates
 from fieldhouse.timetable.staffing import assign_staff
 from tests.support.timetable import (
     LISTING,

@@ -5,7 +5,7 @@ from dev.factories.registrations import create_registration
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.registrations.states import RegistrationStatus
-from fieldhouse.timetable.cancellation import cancel_class_dates, cancel_program_meeting
+from fieldhouse.timetable.occurrence_cancellation import cancel_class_dates, cancel_program_meeting
 from tests.support.notifications import list_notification_bodies
 from tests.support.timetable import list_local_times
 

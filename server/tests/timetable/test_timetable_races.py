@@ -6,11 +6,11 @@ import pytest
 
 from dev.factories.catalog import create_class
 from dev.factories.registrations import create_registration
-from fieldhouse.checkout.registering import register_for_member
+from fieldhouse.checkout.registering import register_at_front_desk
 from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.timetable import meeting_changes
-from fieldhouse.timetable.cancellation import cancel_class_dates
 from fieldhouse.timetable.class_series import extend_class_series
+from fieldhouse.timetable.occurrence_cancellation import cancel_class_dates
 from tests.support.notifications import list_notification_bodies
 from tests.support.races import run_interleaved
 from tests.support.timetable import build_schedule, create_series, list_local_times
@@ -18,7 +18,7 @@ from tests.support.timetable import build_schedule, create_series, list_local_ti
 
 def create_booking_operation(offering, user):
     return partial(
-        register_for_member,
+        register_at_front_desk,
         offering_id=offering.id,
         household_id=user.person.household_id,
         quantities={user.person_id: 1},

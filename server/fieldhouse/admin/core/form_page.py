@@ -24,7 +24,7 @@ from fieldhouse.admin.core.scoped_fields import load_scoped_fields
 from fieldhouse.admin.core.urls import START_URL
 from fieldhouse.admin.models import AuditEntry
 from fieldhouse.billing.models import Refund
-from fieldhouse.checkout.offering_queue import begin_offering_transaction
+from fieldhouse.checkout.offering_queue import wait_in_offering_queue
 from fieldhouse.core.errors import ApplicationError, EditConflictError, ForbiddenError
 from fieldhouse.core.i18n import _
 
@@ -141,11 +141,7 @@ class FormPage(ABC, Generic[FormT]):
         # Releases the connection, which must not be held in the offering's queue.
         await self.session.commit()
         try:
-            async with (
-                begin_offering_transaction(self.session, offering_id)
-                if offering_id
-                else nullcontext()
-            ):
+            async with wait_in_offering_queue(offering_id) if offering_id else nullcontext():
                 audit_entry = await self._insert_audit_entry(form, form_data)
                 if audit_entry is None:
                     add_flash_message(self.context.request, ALREADY_SUBMITTED_MESSAGE, Tone.WARNING)

@@ -3,13 +3,14 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import contains_eager, joinedload, selectinload
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.registrations.views import IS_ACTIVE
 from fieldhouse.auth.models import User
 from fieldhouse.billing.models import Invoice, InvoiceStatus
+from fieldhouse.billing.queries import calculate_balance
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Household, Person
@@ -39,16 +40,12 @@ async def load_household_overview(context: AdminContext, household: Household) -
         .order_by(is_open.desc(), Invoice.issued_at.desc(), Invoice.serial_number.desc())
         .limit(MAX_INVOICE_COUNT)
     )
-    balance_cents = await context.session.scalar(
-        select(func.sum(Invoice.total_cents - Invoice.paid_cents)).where(
-            is_visible_invoice, is_open
-        )
-    )
+    balance = await calculate_balance(context.session, is_visible_invoice)
     return {
         "members": members.all(),
         "registrations": await _list_upcoming_registrations(context, household),
         "invoices": invoices.all(),
-        "balance_cents": balance_cents or 0,
+        "balance_cents": balance.balance_cents,
     }
 
 

@@ -4,9 +4,10 @@ from fieldhouse.admin.core.choice_fields import RecordField, create_record_choic
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.views import RecordView
+from fieldhouse.auth.actor import FRONT_DESK_ACTOR
 from fieldhouse.billing.models import InvoiceStatus
 from fieldhouse.catalog.models import OfferingKind
-from fieldhouse.checkout.cancellation import cancel_for_member
+from fieldhouse.checkout.cancellation import cancel_registration
 from fieldhouse.registrations.lifecycle import get_effective_state
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import INACTIVE_STATES, RegistrationState
@@ -68,8 +69,12 @@ class CancelRegistration(RecordAction[Registration, CancellationForm]):
         return "" if form.should_refund else "Charge kept"
 
     async def submit(self, form: CancellationForm) -> None:
-        self.refunds = await cancel_for_member(
-            self.session, self.record.id, person_id=None, should_refund=form.should_refund
+        self.refunds = await cancel_registration(
+            self.session,
+            self.record.id,
+            actor=FRONT_DESK_ACTOR,
+            person_id=None,
+            should_refund=form.should_refund,
         )
 
 
@@ -98,7 +103,7 @@ class WithdrawParticipant(RecordAction[Registration, WithdrawalForm]):
         return "" if form.should_refund else "Charge kept"
 
     async def submit(self, form: WithdrawalForm) -> None:
-        self.refunds = await cancel_for_member(
+        self.refunds = await cancel_registration(
             self.session,
             self.record.id,
             person_id=form.person_id.data,

@@ -20,7 +20,7 @@ from fieldhouse.admin.core.urls import build_record_url
 from fieldhouse.admin.timetable.queries import load_occupancies
 from fieldhouse.catalog.eligibility import find_front_desk_window_violation
 from fieldhouse.catalog.models import Offering, OfferingKind
-from fieldhouse.checkout.registering import register_for_member
+from fieldhouse.checkout.registering import register_at_front_desk
 from fieldhouse.checkout.schemas import MAX_TICKETS_PER_PERSON
 from fieldhouse.households.models import Household, Person
 from fieldhouse.registrations.models import Registration
@@ -102,7 +102,7 @@ class RegisterMember(RecordAction[Offering, RegistrationForm]):
     async def submit(self, form: RegistrationForm) -> None:
         quantities = dict.fromkeys(form.person_ids.data, 1)
         quantities[form.person_ids.data[0]] += form.data.get("guest_count") or 0
-        registrations = await register_for_member(
+        registrations = await register_at_front_desk(
             self.session,
             offering_id=self.record.id,
             household_id=self.household_id,

@@ -20,9 +20,9 @@ from fieldhouse.admin.timetable.field_groups import (
 )
 from fieldhouse.catalog.models import Occurrence, OfferingKind, StaffAssignment
 from fieldhouse.core.clock import get_local_date
-from fieldhouse.timetable.cancellation import cancel_class_dates, cancel_program_meeting
 from fieldhouse.timetable.locking import is_changeable
 from fieldhouse.timetable.meeting_changes import change_meetings
+from fieldhouse.timetable.occurrence_cancellation import cancel_class_dates, cancel_program_meeting
 from fieldhouse.timetable.patterns import get_meeting_details
 from fieldhouse.timetable.staffing import assign_staff
 

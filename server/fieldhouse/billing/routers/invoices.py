@@ -16,7 +16,8 @@ router = APIRouter(tags=["billing"])
 
 @router.get("/balance")
 async def get_balance(principal: CurrentPrincipal, session: DatabaseSession) -> BalanceResponse:
-    return BalanceResponse.model_validate(await queries.calculate_balance(session, principal))
+    balance = await queries.calculate_balance(session, queries.match_visible_invoices(principal))
+    return BalanceResponse.model_validate(balance)
 
 
 @router.get("/invoices")

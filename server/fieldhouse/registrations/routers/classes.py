@@ -12,7 +12,7 @@ from fieldhouse.catalog.models import Offering
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.availability import calculate_spots_left, get_availability
-from fieldhouse.registrations.cancellation import (
+from fieldhouse.registrations.cancellation_policy import (
     find_member_cancellation_violation,
     get_cancel_deadline,
 )

@@ -1,0 +1,19 @@
+import asyncio
+from uuid import uuid4
+
+from fieldhouse.checkout.offering_queue import wait_in_offering_queue
+
+
+async def enter_queues(*offering_ids):
+    async with wait_in_offering_queue(*offering_ids):
+        await asyncio.sleep(0)
+
+
+async def test_requests_that_name_offerings_in_opposite_orders_do_not_deadlock():
+    first_id, second_id = uuid4(), uuid4()
+    id_orders = [(first_id,), (second_id,)] * 2 + [(first_id, second_id), (second_id, first_id)] * 2
+    requests = [asyncio.create_task(enter_queues(*ids)) for ids in id_orders]
+
+    _finished, pending = await asyncio.wait(requests, timeout=5)
+
+    assert pending == set()
