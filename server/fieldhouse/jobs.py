@@ -10,7 +10,6 @@ from fieldhouse.attendance.marks import delete_old_processed_marks
 from fieldhouse.auth.revocation import delete_expired_credentials
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.sweeps import purge_cards, send_pending_refunds
-from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.checkout.purchase import resolve_payments
 from fieldhouse.checkout.rental_decisions import decline_unanswered_rentals
 from fieldhouse.core.broker import delete_consumed_messages
@@ -21,6 +20,7 @@ from fieldhouse.mail.delivery import deliver_mail
 from fieldhouse.mail.sender import MailSender
 from fieldhouse.member_import.invitations import send_invitation_batch
 from fieldhouse.member_import.processing import delete_unfinished_imports, process_next_import
+from fieldhouse.registrations.expiry import reconcile_stale_offerings
 from fieldhouse.uploads.cleanup import delete_unattached_uploads
 
 

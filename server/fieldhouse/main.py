@@ -21,7 +21,6 @@ from fieldhouse.billing.routers.payments import router as payments_router
 from fieldhouse.branches.router import router as branches_router
 from fieldhouse.calendars.routers.feed import router as calendar_feed_router
 from fieldhouse.calendars.routers.subscription import router as calendar_subscription_router
-from fieldhouse.catalog.router import router as catalog_router
 from fieldhouse.checkout.router import router as checkout_router
 from fieldhouse.core.config import Settings
 from fieldhouse.core.database import (
@@ -51,10 +50,11 @@ from fieldhouse.notifications.routers.live import router as live_router
 from fieldhouse.notifications.routers.notifications import router as notifications_router
 from fieldhouse.notifications.routers.preferences import router as preferences_router
 from fieldhouse.privacy.router import router as privacy_router
-from fieldhouse.registrations.routers.classes import router as classes_router
 from fieldhouse.registrations.routers.eligibility import router as eligibility_router
 from fieldhouse.registrations.routers.registrations import router as registrations_router
 from fieldhouse.rentals.router import router as rentals_router
+from fieldhouse.search.routers.classes import router as classes_router
+from fieldhouse.search.routers.offerings import router as offerings_router
 from fieldhouse.staff_tasks.router import router as tasks_router
 from fieldhouse.tickets.router import router as scanner_router
 from fieldhouse.uploads.router import router as uploads_router
@@ -81,7 +81,7 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     contacts_router,
     immunizations_router,
     privacy_router,
-    catalog_router,
+    offerings_router,
     classes_router,
     eligibility_router,
     registrations_router,

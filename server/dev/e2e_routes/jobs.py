@@ -9,10 +9,10 @@ from sqlalchemy.orm import selectinload
 from fieldhouse.billing.dependencies import RequiredGateway
 from fieldhouse.billing.gateway_calls import look_up_charge
 from fieldhouse.billing.models import Payment, PaymentStatus
-from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.checkout.purchase import record_checkout_result
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.registrations.expiry import reconcile_stale_offerings
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import RegistrationState
 

@@ -1,1 +1,1 @@
-"""Invoices, payments, refunds, saved cards and the payment gateway protocol."""
+"""Keeps invoices, payments, refunds and cards, and makes every call to the payment gateway."""

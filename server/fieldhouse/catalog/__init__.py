@@ -1,1 +1,1 @@
-"""What a branch offers: spaces, offerings and their dated occurrences."""
+"""Defines what a branch offers: spaces, offerings, occurrences, forms and eligibility rules."""

@@ -1,1 +1,1 @@
-"""Workflows that span registrations, billing and tickets: register, pay, cancel and refund."""
+"""Runs the writes that span registrations and billing: register, purchase, approve and cancel."""

@@ -1,0 +1,1 @@
+"""Imports households and their people from a spreadsheet, and invites them."""

@@ -1,1 +1,1 @@
-"""Registrations, with the capacity, waitlist and overlap rules of every kind of offering."""
+"""Decides who has a spot: states, capacity, holds, waitlists, overlaps and required forms."""

@@ -1,1 +1,1 @@
-"""Creation and change of what a branch offers: programs, classes, events and spaces."""
+"""Creates, changes and cancels a branch's programs, classes, events and spaces."""

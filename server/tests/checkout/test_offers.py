@@ -3,8 +3,8 @@ from datetime import datetime, timedelta
 from dev.factories.registrations import create_registration
 from fieldhouse.auth.actor import FRONT_DESK_ACTOR
 from fieldhouse.checkout.cancellation import cancel_registration
-from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.core.clock import get_current_time
+from fieldhouse.registrations.expiry import reconcile_stale_offerings
 from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.checkout import get_registration
 

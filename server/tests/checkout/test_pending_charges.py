@@ -8,10 +8,10 @@ from dev.fake_payment_gateway import Outage
 from fieldhouse.billing.card_payments import find_payment_by_idempotency_key
 from fieldhouse.billing.gateway_calls import MISSING_CHARGE_GRACE_PERIOD, look_up_charge
 from fieldhouse.billing.sweeps import send_pending_refunds
-from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.checkout.offering_changes import cancel_offering
 from fieldhouse.checkout.purchase import record_checkout_result, resolve_payments
 from fieldhouse.notifications.types import NotificationType
+from fieldhouse.registrations.expiry import reconcile_stale_offerings
 from tests.support.checkout import get_checkout, get_registration, post_checkout, put_participants
 from tests.support.errors import get_error
 from tests.support.gateway import list_charged_amounts

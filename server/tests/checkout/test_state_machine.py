@@ -26,12 +26,12 @@ from dev.fake_payment_gateway import CardNumber
 from fieldhouse.auth.actor import Actor
 from fieldhouse.billing.refunds import send_refunds
 from fieldhouse.checkout.cancellation import cancel_registration
-from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.checkout.offering_changes import change_capacity
 from fieldhouse.checkout.purchase import PurchaseRequest, purchase_registration, resolve_payments
 from fieldhouse.checkout.registering import register_participants
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError
+from fieldhouse.registrations.expiry import reconcile_stale_offerings
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import RegistrationState

@@ -15,8 +15,9 @@ from dev.fake_payment_gateway import CardNumber
 from fieldhouse.billing import sweeps
 from fieldhouse.billing.adjustments import void_invoice
 from fieldhouse.billing.models import Payment, Refund
-from fieldhouse.checkout import expiry, purchase, rental_decisions
+from fieldhouse.checkout import purchase, rental_decisions
 from fieldhouse.core.sweep_failures import skip_failed_record
+from fieldhouse.registrations import expiry
 from fieldhouse.registrations.models import Registration
 from tests.support.failures import fail_first_call
 from tests.support.rentals import get_local_time

@@ -3,8 +3,8 @@ import pytest
 from dev.factories.catalog import create_class
 from dev.factories.registrations import create_registration
 from dev.factories.users import create_household_head
-from fieldhouse.checkout.expiry import reconcile_stale_offerings
 from fieldhouse.households.models import MembershipStatus
+from fieldhouse.registrations.expiry import reconcile_stale_offerings
 from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.errors import get_error
 from tests.support.registrations import get_stored_status, post_cancellation, post_registration

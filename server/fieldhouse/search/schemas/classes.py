@@ -5,8 +5,8 @@ from fieldhouse.branches.schemas import BranchSummary
 from fieldhouse.catalog.models import Category
 from fieldhouse.core.schemas import ResponseModel
 from fieldhouse.households.schemas import PersonSummary
-from fieldhouse.registrations.availability import Availability
 from fieldhouse.registrations.states import RegistrationStatus
+from fieldhouse.search.availability import Availability
 
 
 class ClassBooking(ResponseModel):

@@ -14,12 +14,12 @@ from sqlalchemy.orm import contains_eager
 from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Category, Occurrence, Offering, OfferingKind, Space
-from fieldhouse.catalog.text_search import match_class_search
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.schemas import BoundedDate, RequestModel, SearchText
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import CURRENT_TIME, OFFERING_OCCUPANCY, WAITLIST_POSITION
+from fieldhouse.search.text_search import match_class_search
 
 BookingRow = Row[Registration, Person, int | None]
 

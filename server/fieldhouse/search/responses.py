@@ -9,14 +9,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.meeting_summaries import MeetingSummary, summarize_meetings
 from fieldhouse.catalog.models import Offering
-from fieldhouse.catalog.schemas import EventResponse, OfferingRegistration, Program
 from fieldhouse.core.clock import get_local_date
-from fieldhouse.registrations.availability import calculate_spots_left, get_availability
 from fieldhouse.registrations.cancellation_policy import get_cancel_deadline
 from fieldhouse.registrations.lifecycle import get_effective_status
-from fieldhouse.registrations.offering_search import RegistrationRow, list_registrations_by_offering
 from fieldhouse.registrations.responses import build_participants
 from fieldhouse.registrations.resumption import can_accept_offer, can_resume
+from fieldhouse.search.availability import calculate_spots_left, get_availability
+from fieldhouse.search.offerings import RegistrationRow, list_registrations_by_offering
+from fieldhouse.search.schemas.offerings import EventResponse, OfferingRegistration, Program
 
 OfferingRow = Row[*tuple[Any, ...]]
 # The fields of OfferingSummary. A model would be validated again as part of its subclass.

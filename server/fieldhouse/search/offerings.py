@@ -14,7 +14,6 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Category, Offering, OfferingForm, OfferingKind
-from fieldhouse.catalog.text_search import match_offering_search
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.pagination import PageQuery
 from fieldhouse.core.schemas import BoundedDate, SearchText
@@ -32,6 +31,7 @@ from fieldhouse.registrations.queries import (
     get_visibility_parameters,
 )
 from fieldhouse.registrations.states import ENDED_STATES
+from fieldhouse.search.text_search import match_offering_search
 
 RegistrationRow = Row[Registration, int | None]
 PriceCents = Annotated[int, Field(ge=0, le=MAX_AMOUNT_CENTS)]

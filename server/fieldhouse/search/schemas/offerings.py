@@ -8,9 +8,9 @@ from fieldhouse.branches.schemas import BranchResponse
 from fieldhouse.catalog.models import Category
 from fieldhouse.core.pagination import Page
 from fieldhouse.core.schemas import ResponseModel
-from fieldhouse.registrations.availability import Availability
 from fieldhouse.registrations.schemas.registrations import Meeting, ParticipantResponse
 from fieldhouse.registrations.states import RegistrationStatus
+from fieldhouse.search.availability import Availability
 
 LocalTime = Annotated[str, Field(description="HH:mm in the branch's time zone.")]
 

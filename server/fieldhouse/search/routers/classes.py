@@ -11,12 +11,12 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.errors import NotFoundError
-from fieldhouse.registrations.availability import calculate_spots_left, get_availability
 from fieldhouse.registrations.cancellation_policy import (
     find_member_cancellation_violation,
     get_cancel_deadline,
 )
-from fieldhouse.registrations.class_search import (
+from fieldhouse.search.availability import calculate_spots_left, get_availability
+from fieldhouse.search.classes import (
     SELECT_CLASSES,
     BookingRow,
     ClassFilters,
@@ -24,7 +24,7 @@ from fieldhouse.registrations.class_search import (
     list_bookings_by_offering,
     list_filter_values,
 )
-from fieldhouse.registrations.schemas.classes import ClassBooking, ClassFilterOptions, ClassSession
+from fieldhouse.search.schemas.classes import ClassBooking, ClassFilterOptions, ClassSession
 
 router = APIRouter(tags=["catalog"])
 

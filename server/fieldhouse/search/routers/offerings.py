@@ -10,12 +10,11 @@ from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import ensure_persons_are_managed
 from fieldhouse.catalog.forms import list_required_form_versions
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
-from fieldhouse.catalog.responses import load_events, load_programs
-from fieldhouse.catalog.schemas import EventPage, EventResponse, ProgramDetail, ProgramPage
 from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.core.pagination import fetch_page
-from fieldhouse.registrations.offering_search import (
+from fieldhouse.registrations.responses import build_meetings
+from fieldhouse.search.offerings import (
     SELECT_OFFERINGS,
     SELECT_OFFERINGS_WITH_RESTRICTIONS,
     EventFilters,
@@ -24,7 +23,8 @@ from fieldhouse.registrations.offering_search import (
     build_program_conditions,
     count_offerings,
 )
-from fieldhouse.registrations.responses import build_meetings
+from fieldhouse.search.responses import load_events, load_programs
+from fieldhouse.search.schemas.offerings import EventPage, EventResponse, ProgramDetail, ProgramPage
 from fieldhouse.uploads.models import Upload
 from fieldhouse.uploads.schemas import FILE_RESPONSES
 from fieldhouse.uploads.storage import serve_upload

@@ -2,7 +2,7 @@ import pytest
 
 from dev.factories.catalog import create_class, create_program
 from fieldhouse.catalog.models import Category
-from fieldhouse.catalog.text_search import CATEGORY_NAMES
+from fieldhouse.search.text_search import CATEGORY_NAMES
 
 
 def test_every_category_has_a_name():
