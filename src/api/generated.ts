@@ -10,8 +10,8 @@ export const addTagTypes = [
   'notificationPreferences',
   'devices',
   'privacy',
-  'calendar',
   'billing',
+  'calendar',
   'cards',
   'sessions',
   'incidents',
@@ -261,7 +261,7 @@ const injectedRtkApi = api
       }),
       getDeletionStatus: build.query<GetDeletionStatusApiResponse, GetDeletionStatusApiArg>({
         query: () => ({ url: `/me/deletion-request` }),
-        providesTags: ['privacy'],
+        providesTags: ['privacy', 'family', 'registrations', 'billing'],
       }),
       requestDeletion: build.mutation<RequestDeletionApiResponse, RequestDeletionApiArg>({
         query: () => ({ url: `/me/deletion-request`, method: 'PUT' }),
@@ -1472,8 +1472,15 @@ export type DeletionRequestResponse = {
   branch: BranchSummary
   requestedAt: string
 }
+export type DeletionBlockerResponse = {
+  code: string
+  message: string
+  target: string | null
+}
 export type DeletionStatusResponse = {
   pendingRequest: DeletionRequestResponse | null
+  coveredPersons: PersonSummary[]
+  blockers: DeletionBlockerResponse[]
 }
 export type Category =
   | 'aquatics'

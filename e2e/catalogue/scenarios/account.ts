@@ -51,6 +51,11 @@ export const accountScenarios: Scenario[] = [
     ],
   },
   {
+    name: 'data-deletion-family',
+    setUp: signInAsSample('householdHead', 'settings/data-deletion'),
+    views: [{ name: 'blockers' }, { name: 'confirm', steps: [openSheet('Request data deletion')] }],
+  },
+  {
     name: 'data-deletion',
     setUp: signInAsSample('otherHouseholdHead', 'settings/data-deletion'),
     views: [

@@ -1,5 +1,7 @@
 """Changes to a locked invoice. The caller passes the returned refunds to `send_refunds`."""
 
+from uuid import UUID
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.billing.invoices import LineItem, update_invoice_status, validate_total
@@ -20,13 +22,18 @@ def add_charge(session: AsyncSession, *, invoice: Invoice, line_item: LineItem) 
 
 
 async def credit_invoice(
-    session: AsyncSession, *, invoice: Invoice, description: str, amount_cents: int
+    session: AsyncSession,
+    *,
+    invoice: Invoice,
+    description: str,
+    amount_cents: int,
+    person_id: UUID | None = None,
 ) -> list[Refund]:
     """Reduce the total. The credit covers the unpaid balance first; the rest is refunded."""
     _validate_reduction(invoice, amount_cents, limit_cents=invoice.total_cents)
     overpaid_cents = max(amount_cents - invoice.balance_cents, 0)
     refunds = await create_refunds(session, invoice=invoice, amount_cents=overpaid_cents)
-    _add_line(session, invoice, LineItem(description, -amount_cents))
+    _add_line(session, invoice, LineItem(description, -amount_cents, person_id=person_id))
     return refunds
 
 
@@ -54,6 +61,7 @@ def _add_line(session: AsyncSession, invoice: Invoice, line_item: LineItem) -> N
         InvoiceLine(
             invoice_id=invoice.id,
             description=line_item.description,
+            person_id=line_item.person_id,
             amount_cents=line_item.amount_cents,
             date=line_item.date or get_current_date(invoice.branch.timezone),
         )

@@ -34,6 +34,8 @@ class LineItem:
     amount_cents: int
     # The date of the service; today when omitted.
     date: dt.date | None = None
+    # See InvoiceLine.person_id.
+    person_id: UUID | None = None
 
 
 async def create_invoice(
@@ -66,6 +68,7 @@ async def create_invoice(
                 description=item.description,
                 amount_cents=item.amount_cents,
                 date=item.date or today,
+                person_id=item.person_id,
             )
             for item in line_items
         ],

@@ -117,6 +117,8 @@ class InvoiceLine(Base):
     id: Mapped[int] = mapped_column(Identity(), primary_key=True)
     invoice_id: Mapped[UUID] = mapped_column(ForeignKey("invoices.id"), index=True)
     description: Mapped[str]
+    # The participant whose first name follows the last colon of `description`.
+    person_id: Mapped[UUID | None] = mapped_column(ForeignKey("persons.id"), index=True)
     # Negative for a credit.
     amount_cents: Mapped[int]
     date: Mapped[dt.date]

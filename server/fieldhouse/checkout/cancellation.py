@@ -140,5 +140,9 @@ async def _withdraw_participant(
         return []
     description = str(_("Withdrawal: {name}", name=person.first_name))
     return await credit_invoice(
-        session, invoice=invoice, description=description, amount_cents=credit_cents
+        session,
+        invoice=invoice,
+        description=description,
+        amount_cents=credit_cents,
+        person_id=person.id,
     )

@@ -190,6 +190,7 @@ async def invoice_registration(
                 _describe_line(registration, participant),
                 calculate_line_cents(registration, participant),
                 offering.start_date,
+                person_id=participant.person_id,
             )
             for participant in registration.sorted_participants
         ],

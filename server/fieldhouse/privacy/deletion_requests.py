@@ -2,47 +2,64 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.auth.models import User
 from fieldhouse.households.models import Household, Person
+from fieldhouse.privacy.blockers import list_deletion_blockers
+from fieldhouse.privacy.confirmations import ConfirmationMailer
+from fieldhouse.privacy.coverage import list_covered_persons
 from fieldhouse.privacy.models import DeletionRequest
 
 IS_PENDING = DeletionRequest.completed_at.is_(None)
+_SELECT_PENDING_REQUESTS = (
+    select(DeletionRequest)
+    .options(
+        joinedload(DeletionRequest.branch), joinedload(DeletionRequest.user).joinedload(User.person)
+    )
+    .where(IS_PENDING)
+)
+LOCK_PENDING_REQUESTS = _SELECT_PENDING_REQUESTS.with_for_update(of=DeletionRequest)
 
 
 async def find_pending_request(session: AsyncSession, *, user_id: UUID) -> DeletionRequest | None:
-    return await session.scalar(
-        select(DeletionRequest)
-        .options(joinedload(DeletionRequest.branch))
-        .where(DeletionRequest.user_id == user_id, IS_PENDING)
-    )
+    return await session.scalar(_SELECT_PENDING_REQUESTS.filter_by(user_id=user_id))
 
 
 async def request_deletion(session: AsyncSession, *, user_id: UUID) -> None:
     """Send a request to the branch of the user's household, unless one is pending."""
-    branch_id = (
-        select(Household.branch_id)
+    rows = await session.execute(
+        select(Person, Household.branch_id)
         .select_from(User)
         .join(User.person)
         .join(Person.household)
         .where(User.id == user_id)
-        .scalar_subquery()
     )
-    await session.execute(
+    requester, branch_id = rows.one()
+    persons = await list_covered_persons(session, requester=requester)
+    request_id = await session.scalar(
         insert(DeletionRequest)
-        .values(user_id=user_id, branch_id=branch_id)
+        .values(
+            user_id=user_id, branch_id=branch_id, named_person_ids=[person.id for person in persons]
+        )
         .on_conflict_do_nothing()
+        .returning(DeletionRequest.id)
     )
+    if request_id is None:
+        return
+    request = (await session.scalars(_SELECT_PENDING_REQUESTS.filter_by(id=request_id))).one()
+    blockers = await list_deletion_blockers(session, persons, request=request)
+    ConfirmationMailer(session, request).confirm_request(persons, blockers)
 
 
 async def withdraw_request(session: AsyncSession, *, user_id: UUID) -> None:
-    await session.execute(
-        delete(DeletionRequest).where(DeletionRequest.user_id == user_id, IS_PENDING)
-    )
+    request = await session.scalar(LOCK_PENDING_REQUESTS.filter_by(user_id=user_id))
+    if request is not None:
+        ConfirmationMailer(session, request).confirm_withdrawal()
+        await session.delete(request)
 
 
 async def transfer_pending_requests(session: AsyncSession) -> None:

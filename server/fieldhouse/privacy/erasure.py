@@ -1,50 +1,54 @@
 """Erasure of personal data. Rows to which invoices and rosters refer stay, anonymized."""
 
 from collections.abc import Collection, Sequence
-from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.attendance.models import AttendanceRecord
+from fieldhouse.auth.address_corrections import redirect_unsent_mail
 from fieldhouse.auth.administration import assign_role, disable_user
 from fieldhouse.auth.models import Role, User
 from fieldhouse.billing.cards import remove_user_cards
 from fieldhouse.billing.models import Payment
-from fieldhouse.catalog.models import StaffAssignment
+from fieldhouse.catalog.models import ClassSeries
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Household, MembershipStatus, Person
 from fieldhouse.households.numbers import generate_household_number, generate_member_number
 from fieldhouse.incidents.models import IncidentNote
-from fieldhouse.mail.models import OutboxMessage
-from fieldhouse.notifications.models import Device, Notification, NotificationPreference
-from fieldhouse.privacy.redaction import ANONYMOUS_NAME, redact_household_text, redact_mentions
-from fieldhouse.privacy.removal import delete_health_data
-from fieldhouse.registrations.models import FormSignature, HealthConfirmation, Participant
+from fieldhouse.privacy.coverage import ANONYMOUS_DATE_OF_BIRTH
+from fieldhouse.privacy.mentions import ANONYMOUS_NAME
+from fieldhouse.privacy.redaction import redact_mentions, redact_references
+from fieldhouse.privacy.references import DELETED_REFERENCES
+from fieldhouse.registrations.models import FormSignature, Participant
 from fieldhouse.rentals.models import Rental
 
 ANONYMOUS_HOUSEHOLD_NAME = "Deleted household"
-ANONYMOUS_DATE_OF_BIRTH = date(1900, 1, 1)
 DELETED_TEXT = "Deleted"
 
 
 async def erase_persons(
-    session: AsyncSession, *, household: Household, persons: Sequence[Person]
+    session: AsyncSession,
+    *,
+    household: Household,
+    persons: Sequence[Person],
+    family_names: Collection[str] = (),
 ) -> set[UUID]:
     """Erase the locked `persons` of `household`. Return their ids and their users' ids."""
     person_ids = {person.id for person in persons}
     users = (await session.scalars(select(User).where(User.person_id.in_(person_ids)))).all()
+    erased_ids = person_ids | {user.id for user in users}
 
-    await redact_mentions(session, household=household, persons=persons)
-    await delete_health_data(session, person_ids)
-    for model in (FormSignature, HealthConfirmation, AttendanceRecord):
-        await session.execute(delete(model).where(model.person_id.in_(person_ids)))
+    await _delete_referring_rows(session, erased_ids)
+    await redact_references(session, household=household, persons=persons)
+    await redact_mentions(session, household=household, persons=persons, family_names=family_names)
     await _anonymize_rentals(session, person_ids)
+    emails = [user.email for user in users] + [person.email for person in persons if person.email]
     await _erase_users(session, users)
     for person in persons:
         await _anonymize_person(session, person)
-    return person_ids | {user.id for user in users}
+    await redirect_unsent_mail(session, dict.fromkeys(emails))
+    return erased_ids
 
 
 async def erase_household(
@@ -52,13 +56,20 @@ async def erase_household(
 ) -> set[UUID]:
     """Erase and close `household`, whose people are `persons`. Return every anonymized id."""
     family_names = {household.name, *(person.last_name for person in persons)}
-    erased_ids = await erase_persons(session, household=household, persons=persons)
-    await redact_household_text(session, household_id=household.id, names=family_names)
+    erased_ids = await erase_persons(
+        session, household=household, persons=persons, family_names=family_names
+    )
+    await _delete_referring_rows(session, [household.id])
     await _anonymize_payments(session, Payment.household_id == household.id)
     household.name = ANONYMOUS_HOUSEHOLD_NAME
     household.number = await generate_household_number(session)
     household.membership_status = MembershipStatus.EXPIRED
     return erased_ids | {household.id}
+
+
+async def _delete_referring_rows(session: AsyncSession, erased_ids: Collection[UUID]) -> None:
+    for column in DELETED_REFERENCES:
+        await session.execute(delete(column.class_).where(column.in_(erased_ids)))
 
 
 async def _anonymize_person(session: AsyncSession, person: Person) -> None:
@@ -90,12 +101,6 @@ async def _erase_users(session: AsyncSession, users: Collection[User]) -> None:
     user_ids = [user.id for user in users]
     await remove_user_cards(session, user_ids=user_ids)
     await _anonymize_payments(session, Payment.user_id.in_(user_ids))
-    models = (Notification, NotificationPreference, Device, StaffAssignment)
-    for model in models:
-        await session.execute(delete(model).where(model.user_id.in_(user_ids)))
-    await session.execute(
-        delete(OutboxMessage).where(OutboxMessage.recipient.in_(user.email for user in users))
-    )
     await session.execute(
         update(FormSignature)
         .where(FormSignature.signed_by_user_id.in_(user_ids))
@@ -107,6 +112,11 @@ async def _erase_users(session: AsyncSession, users: Collection[User]) -> None:
         .values(author_name=ANONYMOUS_NAME)
     )
     for user in users:
+        await session.execute(
+            update(ClassSeries)
+            .where(ClassSeries.staff_user_ids.contains([user.id]))
+            .values(staff_user_ids=func.array_remove(ClassSeries.staff_user_ids, user.id))
+        )
         user.email = f"{user.id}@deleted.invalid"
         user.password_hash = None
         assign_role(user, role=Role.MEMBER, staff_branch_id=None)

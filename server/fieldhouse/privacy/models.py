@@ -1,7 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.auth.models import User
@@ -21,6 +22,8 @@ class DeletionRequest(Entity):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     # The branch of the user's household, which holds its records.
     branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"), index=True)
+    # Whom the confirmation named. Null for a request stored by version 1.0, which sent none.
+    named_person_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
     requested_at: Mapped[datetime] = mapped_column(default=get_current_time)
     completed_at: Mapped[datetime | None]
 

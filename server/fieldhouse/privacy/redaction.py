@@ -1,11 +1,10 @@
-"""Replacement of erased people's names in the records that are kept."""
+"""Removal of erased people's names from the records that are kept."""
 
-import re
 from collections.abc import Collection, Sequence
+from dataclasses import replace
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, or_, select, update
+from sqlalchemy import ColumnElement, Text, delete, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -13,85 +12,140 @@ from fieldhouse.attendance.models import AttendanceRecord
 from fieldhouse.auth.models import User
 from fieldhouse.billing.models import Invoice, InvoiceLine, Payment
 from fieldhouse.catalog.models import Offering
+from fieldhouse.core.search import match_search
+from fieldhouse.core.text import has_same_words
 from fieldhouse.health.models import Contact
 from fieldhouse.households.models import Household, Person
 from fieldhouse.incidents.models import Incident, IncidentNote
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.notifications.models import Notification
+from fieldhouse.privacy.mentions import ANONYMOUS_NAME, NameRedactor, build_name_key
 from fieldhouse.registrations.models import Registration
 from fieldhouse.rentals.models import Rental
-
-ANONYMOUS_NAME = "Deleted member"
+from fieldhouse.staff_tasks.models import Task, TaskItem
 
 # A condition on one table, and the text columns to redact in the rows that meet it.
 RedactionTarget = tuple[ColumnElement[bool], Sequence[InstrumentedAttribute[Any]]]
 
+# The name in the description of a line with a person_id, as in "Summer Day Camp: Summer × 2".
+_LINE_NAME_PATTERN = r": [^:×]*( × \d+)?$"
 
-async def redact_mentions(
+
+async def redact_references(
     session: AsyncSession, *, household: Household, persons: Sequence[Person]
 ) -> None:
-    """Remove the names of `persons` from household records and their branches' incidents."""
-    full_names = {person.full_name for person in persons}
-    first_names = {person.first_name for person in persons}
-    await redact_household_text(session, household_id=household.id, names=full_names | first_names)
-
-    # Only a full name identifies a person among contacts and in incident reports.
-    pattern = f"(?i){_build_name_pattern(full_names)}"
-    person_ids = select(Person.id).where(Person.household_id == household.id)
-    await session.execute(
-        delete(Contact).where(Contact.person_id.in_(person_ids), Contact.name.regexp_match(pattern))
+    """Remove the names that the server wrote, which are stored with the person's id."""
+    person_ids = [person.id for person in persons]
+    description = InvoiceLine.description.regexp_replace(
+        _LINE_NAME_PATTERN, rf": {ANONYMOUS_NAME}\1"
     )
-    visited_branch_ids = (
+    await session.execute(
+        update(InvoiceLine)
+        .where(InvoiceLine.person_id.in_(person_ids))
+        .values(description=description)
+    )
+    user_ids = select(User.id).join(User.person).where(Person.household_id == household.id)
+    await session.execute(
+        delete(Notification).where(
+            Notification.user_id.in_(user_ids), Notification.named_person_ids.overlap(person_ids)
+        )
+    )
+    await session.execute(
+        delete(OutboxMessage).where(OutboxMessage.named_person_ids.overlap(person_ids))
+    )
+
+
+async def redact_mentions(
+    session: AsyncSession,
+    *,
+    household: Household,
+    persons: Sequence[Person],
+    family_names: Collection[str],
+) -> None:
+    """Remove the names that people typed, from the household's and its branches' records."""
+    single_names = {*family_names, *(person.first_name for person in persons)} - {""}
+    titles = await session.scalars(
+        select(Offering.title)
+        .where(or_(*(match_search([Offering.title], name) for name in single_names)))
+        .distinct()
+    )
+    # Outside the household, only a whole name identifies a person.
+    redactor = NameRedactor(
+        full_names=[
+            name
+            for person in persons
+            if person.last_name
+            for name in (person.full_name, f"{person.last_name} {person.first_name}")
+        ],
+        single_names=[person.first_name for person in persons if not person.last_name],
+        titles=titles.all(),
+    )
+    await _redact_targets(session, redactor, _list_branch_targets(household))
+    await _redact_targets(
+        session, replace(redactor, single_names=single_names), _list_household_targets(household)
+    )
+    await _delete_contacts_named_like(session, household, persons)
+
+
+def _list_branch_targets(household: Household) -> list[RedactionTarget]:
+    branch_ids = (
         select(Offering.branch_id)
         .join_from(Registration, Offering)
         .where(Registration.household_id == household.id)
+        .union(select(Household.branch_id).filter_by(id=household.id))
     )
-    is_at_branch = or_(
-        Incident.branch_id == household.branch_id, Incident.branch_id.in_(visited_branch_ids)
-    )
-    incident_ids = select(Incident.id).where(is_at_branch)
-    targets: list[RedactionTarget] = [
-        (is_at_branch, [Incident.people_involved, Incident.description]),
+    incident_ids = select(Incident.id).where(Incident.branch_id.in_(branch_ids))
+    task_ids = select(Task.id).where(Task.branch_id.in_(branch_ids))
+    return [
+        (Incident.branch_id.in_(branch_ids), [Incident.people_involved, Incident.description]),
         (IncidentNote.incident_id.in_(incident_ids), [IncidentNote.text]),
+        (Task.branch_id.in_(branch_ids), [Task.title, Task.description]),
+        (TaskItem.task_id.in_(task_ids), [TaskItem.text]),
     ]
-    await _replace_pattern(session, pattern, targets)
 
 
-async def redact_household_text(
-    session: AsyncSession, *, household_id: UUID, names: set[str]
-) -> None:
-    """Replace `names` case-sensitively, so that the name Will leaves the word "will" intact."""
-    person_ids = select(Person.id).where(Person.household_id == household_id)
+def _list_household_targets(household: Household) -> list[RedactionTarget]:
+    person_ids = select(Person.id).where(Person.household_id == household.id)
     user_ids = select(User.id).where(User.person_id.in_(person_ids))
     emails = select(User.email).where(User.person_id.in_(person_ids))
-    invoice_ids = select(Invoice.id).where(Invoice.household_id == household_id)
-    registration_ids = select(Registration.id).where(Registration.household_id == household_id)
-    targets: list[RedactionTarget] = [
-        (Invoice.household_id == household_id, [Invoice.description]),
-        (InvoiceLine.invoice_id.in_(invoice_ids), [InvoiceLine.description]),
-        (Payment.household_id == household_id, [Payment.note]),
+    invoice_ids = select(Invoice.id).where(Invoice.household_id == household.id)
+    registration_ids = select(Registration.id).where(Registration.household_id == household.id)
+    is_typed_line = InvoiceLine.invoice_id.in_(invoice_ids) & InvoiceLine.person_id.is_(None)
+    return [
+        (Invoice.household_id == household.id, [Invoice.description]),
+        (is_typed_line, [InvoiceLine.description]),
+        (Payment.household_id == household.id, [Payment.note]),
         (Rental.registration_id.in_(registration_ids), [Rental.purpose, Rental.decline_reason]),
         (AttendanceRecord.person_id.in_(person_ids), [AttendanceRecord.pickup_adult_name]),
         (Notification.user_id.in_(user_ids), [Notification.title, Notification.body]),
         (OutboxMessage.recipient.in_(emails), [OutboxMessage.subject, OutboxMessage.body]),
     ]
-    # The longest match wins, so ANONYMOUS_NAME keeps an earlier replacement from being repeated.
-    await _replace_pattern(session, _build_name_pattern(names | {ANONYMOUS_NAME}), targets)
 
 
-def _build_name_pattern(names: Collection[str]) -> str:
-    """Return a PostgreSQL regular expression that matches any of `names` as whole words."""
-    return rf"(?<!\w)({'|'.join(map(re.escape, names))})(?!\w)"
-
-
-async def _replace_pattern(
-    session: AsyncSession, pattern: str, targets: Sequence[RedactionTarget]
+async def _redact_targets(
+    session: AsyncSession, redactor: NameRedactor, targets: Sequence[RedactionTarget]
 ) -> None:
+    keys = map(build_name_key, [*redactor.full_names, *redactor.single_names])
+    pattern = "|".join(filter(None, keys))
     for condition, columns in targets:
-        await session.execute(
-            update(columns[0].class_)
-            .where(condition, or_(*(column.regexp_match(pattern) for column in columns)))
-            .values(
-                {column: column.regexp_replace(pattern, ANONYMOUS_NAME, "g") for column in columns}
-            )
+        letters = func.fold_text(func.concat(*columns), type_=Text).regexp_replace(r"\s", "", "g")
+        records = await session.scalars(
+            select(columns[0].class_)
+            .where(condition, letters.regexp_match(pattern))
+            .with_for_update(key_share=True)
         )
+        for record in records:
+            for column in columns:
+                if text := getattr(record, column.key):
+                    setattr(record, column.key, redactor.redact_text(text))
+
+
+async def _delete_contacts_named_like(
+    session: AsyncSession, household: Household, persons: Sequence[Person]
+) -> None:
+    contacts = await session.scalars(
+        select(Contact).join_from(Contact, Person).where(Person.household_id == household.id)
+    )
+    for contact in contacts.all():
+        if any(has_same_words(contact.name, person.full_name) for person in persons):
+            await session.delete(contact)

@@ -3,8 +3,11 @@ from fastapi import APIRouter
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import HouseholdHeadPrincipal, ManagedPersonId
 from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.households.models import Person
 from fieldhouse.privacy import deletion_requests, removal
-from fieldhouse.privacy.schemas import DeletionStatusResponse
+from fieldhouse.privacy.blockers import list_deletion_blockers
+from fieldhouse.privacy.coverage import list_covered_persons
+from fieldhouse.privacy.schemas import DeletionBlockerResponse, DeletionStatusResponse
 
 router = APIRouter()
 
@@ -16,12 +19,22 @@ async def remove_person(
     await removal.remove_person(session, person_id=person_id)
 
 
-@router.get("/me/deletion-request", tags=["privacy"])
+@router.get("/me/deletion-request", tags=["privacy", "family", "registrations", "billing"])
 async def get_deletion_status(
     principal: CurrentPrincipal, session: DatabaseSession
 ) -> DeletionStatusResponse:
     request = await deletion_requests.find_pending_request(session, user_id=principal.user_id)
-    return DeletionStatusResponse(pending_request=request)
+    requester = await session.get_one(Person, principal.person_id)
+    persons = await list_covered_persons(session, requester=requester)
+    blockers = await list_deletion_blockers(session, persons, request=request)
+    return DeletionStatusResponse(
+        pending_request=request,
+        covered_persons=persons,
+        blockers=[
+            DeletionBlockerResponse(code=item.code, message=str(item.message), target=item.target)
+            for item in blockers
+        ],
+    )
 
 
 @router.put("/me/deletion-request", status_code=204, tags=["privacy"])

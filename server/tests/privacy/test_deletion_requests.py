@@ -3,7 +3,11 @@ import asyncio
 from sqlalchemy import func, select, update
 
 from dev.factories.branches import create_branch
+from dev.factories.catalog import create_class
+from dev.factories.households import create_child
+from dev.factories.registrations import create_registration
 from fieldhouse.core.clock import get_current_time
+from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.privacy.models import DeletionRequest
 
 PATH = "/me/deletion-request"
@@ -55,3 +59,62 @@ async def test_withdrawal_keeps_a_completed_request(client, session):
     await client.delete(PATH)
 
     assert await count_requests(session) == 1
+
+
+async def test_heads_status_names_the_whole_household(client, ava, theo):
+    persons = (await client.get(PATH)).json()["coveredPersons"]
+
+    assert [person["firstName"] for person in persons] == ["Dana", "Ava", "Theo"]
+
+
+async def test_other_adults_status_names_only_them(create_client, spouse, ava):
+    persons = (await create_client(spouse).get(PATH)).json()["coveredPersons"]
+
+    assert [person["firstName"] for person in persons] == ["Marcus"]
+
+
+async def test_status_lists_every_blocker(client, session, branch, spouse, ava, invoice):
+    registration = await create_registration(session, await create_class(session, branch), [ava])
+
+    blockers = (await client.get(PATH)).json()["blockers"]
+
+    assert [(blocker["code"], blocker["target"]) for blocker in blockers] == [
+        ("household_has_other_login", None),
+        ("account_not_settled", f"invoices/{invoice.id}"),
+        ("has_upcoming_registrations", f"registrations/{registration.id}"),
+    ]
+
+
+async def test_households_invoice_does_not_block_another_adult(create_client, spouse, invoice):
+    assert (await create_client(spouse).get(PATH)).json()["blockers"] == []
+
+
+async def test_person_added_after_the_request_blocks_it(client, session, household):
+    await client.put(PATH)
+
+    await create_child(session, household)
+
+    assert (await client.get(PATH)).json()["blockers"][0]["code"] == "person_not_named"
+
+
+async def test_repeated_request_sends_one_mail_that_names_everyone(client, session, ava):
+    await client.put(PATH)
+    await client.put(PATH)
+
+    [mail] = await session.scalars(select(OutboxMessage))
+    assert "delete the data of: Dana Whitfield, Ava Whitfield." in mail.body
+
+
+async def test_mail_lists_the_blockers(client, session, invoice):
+    await client.put(PATH)
+
+    assert invoice.number in await session.scalar(select(OutboxMessage.body))
+
+
+async def test_withdrawal_is_confirmed_by_mail(client, session):
+    await client.put(PATH)
+
+    await client.delete(PATH)
+
+    subjects = await session.scalars(select(OutboxMessage.subject))
+    assert "Your data deletion request is withdrawn" in subjects.all()

@@ -1,9 +1,11 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { getErrorMessage } from '../../api/errors'
 import { useGetDeletionStatusQuery, useWithdrawDeletionRequestMutation } from '../../api/generated'
 import {
+  Avatar,
   Button,
   DetailSkeleton,
   Header,
@@ -13,11 +15,13 @@ import {
   Screen,
   ScreenFooter,
   ScrollContent,
+  SectionHeader,
   Text,
   useOfflineReason,
   useSnackbar,
 } from '../../components'
-import { formatDate } from '../../formatting'
+import { formatDate, formatFullName } from '../../formatting'
+import { DeletionBlockers } from './DeletionBlockers'
 import { RequestDeletionSheet } from './RequestDeletionSheet'
 
 const CONSEQUENCES = [
@@ -42,7 +46,7 @@ export function DataDeletionScreen() {
   return (
     <Screen header={<Header title={t('deletion.title')} />}>
       <QueryView query={query} skeleton={<DetailSkeleton />}>
-        {({ pendingRequest }) => (
+        {({ pendingRequest, coveredPersons, blockers }) => (
           <>
             <ScrollContent padded onRefresh={query.refetch}>
               {pendingRequest ? (
@@ -60,17 +64,34 @@ export function DataDeletionScreen() {
                   })}
                 />
               ) : (
-                <Text>{t('deletion.introduction')}</Text>
+                <Text>{t('deletion.introduction', { count: coveredPersons.length })}</Text>
               )}
-              {CONSEQUENCES.map(({ key, icon }) => (
-                <ListRow
-                  key={key}
-                  flush
-                  icon={icon}
-                  title={t(`deletion.consequences.${key}.title`)}
-                  subtitle={t(`deletion.consequences.${key}.message`)}
-                />
-              ))}
+              <View>
+                <SectionHeader flush title={t('deletion.coveredTitle')} />
+                {coveredPersons.map((person) => (
+                  <ListRow
+                    key={person.id}
+                    flush
+                    title={formatFullName(person)}
+                    leading={
+                      <Avatar name={person.firstName} colorIndex={person.colorIndex} size={32} />
+                    }
+                  />
+                ))}
+              </View>
+              {blockers.length > 0 && <DeletionBlockers blockers={blockers} />}
+              <View>
+                <SectionHeader flush title={t('deletion.consequencesTitle')} />
+                {CONSEQUENCES.map(({ key, icon }) => (
+                  <ListRow
+                    key={key}
+                    flush
+                    icon={icon}
+                    title={t(`deletion.consequences.${key}.title`)}
+                    subtitle={t(`deletion.consequences.${key}.message`)}
+                  />
+                ))}
+              </View>
             </ScrollContent>
             <ScreenFooter>
               <Button
@@ -84,7 +105,12 @@ export function DataDeletionScreen() {
           </>
         )}
       </QueryView>
-      {isSheetOpen && <RequestDeletionSheet onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && query.data && (
+        <RequestDeletionSheet
+          persons={query.data.coveredPersons}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Screen>
   )
 }

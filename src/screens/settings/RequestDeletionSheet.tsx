@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next'
 
-import { useRequestDeletionMutation } from '../../api/generated'
+import { useRequestDeletionMutation, type PersonSummary } from '../../api/generated'
 import { ConfirmSheet, useOfflineReason, useSnackbar } from '../../components'
+import { formatFullName, formatList } from '../../formatting'
 
-type Props = { onClose: () => void }
+type Props = { persons: readonly PersonSummary[]; onClose: () => void }
 
-export function RequestDeletionSheet({ onClose }: Props) {
+export function RequestDeletionSheet({ persons, onClose }: Props) {
   const { t } = useTranslation('settings')
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
@@ -23,8 +24,8 @@ export function RequestDeletionSheet({ onClose }: Props) {
     <ConfirmSheet
       visible
       destructive
-      title={t('deletion.confirmTitle')}
-      message={t('deletion.confirmMessage')}
+      title={t('deletion.confirmTitle', { count: persons.length })}
+      message={t('deletion.confirmMessage', { names: formatList(persons.map(formatFullName)) })}
       confirmLabel={t('deletion.confirm')}
       cancelLabel={t('deletion.cancel')}
       loading={isLoading}

@@ -29,6 +29,10 @@ class AdminContext:
     branches: list[Branch] = field(default_factory=list)
 
     @property
+    def branch_ids(self) -> list[UUID]:
+        return [branch.id for branch in self.branches]
+
+    @property
     def currency(self) -> str:
         return self.branches[0].currency if self.branches else "USD"
 
@@ -47,7 +51,7 @@ class AdminContext:
         """Return the condition that the column `branch_id` is one of the admin's branches."""
         if self.account.has_all_branches:
             return true()
-        return branch_id.in_([branch.id for branch in self.branches])
+        return branch_id.in_(self.branch_ids)
 
     def has_branch(self, branch_id: UUID | None) -> bool:
         return any(branch.id == branch_id for branch in self.branches)

@@ -14,10 +14,12 @@ from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.models import AuditEntry
 from fieldhouse.auth.models import User
 from fieldhouse.households.models import Person
-from fieldhouse.privacy.completion import complete_deletion_request, list_covered_persons
+from fieldhouse.privacy.blockers import list_deletion_blockers
+from fieldhouse.privacy.completion import complete_deletion_request
+from fieldhouse.privacy.coverage import list_covered_persons
 from fieldhouse.privacy.deletion_requests import IS_PENDING
+from fieldhouse.privacy.mentions import ANONYMOUS_NAME
 from fieldhouse.privacy.models import DeletionRequest
-from fieldhouse.privacy.redaction import ANONYMOUS_NAME
 
 
 class CompletionForm(Form):
@@ -41,7 +43,15 @@ class CompleteRequest(RecordAction[DeletionRequest, CompletionForm]):
         return await self.view.load_details(self.context, self.record)
 
     async def submit(self, form: CompletionForm) -> None:
-        erased_ids = await complete_deletion_request(self.session, request_id=self.record.id)
+        household = self.record.user.person.household
+        household_details = f"Household {household.number}"
+        erased_ids = await complete_deletion_request(
+            self.session, request_id=self.record.id, visible_branch_ids=self.context.branch_ids
+        )
+        if household.id in erased_ids:
+            await self.session.execute(
+                update(AuditEntry).filter_by(details=household_details).values(details="")
+            )
         await self.session.execute(
             update(AuditEntry)
             .where(AuditEntry.record_id.in_(erased_ids))
@@ -73,4 +83,7 @@ class DeletionRequestView(RecordView[DeletionRequest]):
 
     async def load_details(self, context: AdminContext, record: DeletionRequest) -> dict[str, Any]:
         persons = await list_covered_persons(context.session, requester=record.user.person)
-        return {"persons": persons}
+        blockers = await list_deletion_blockers(
+            context.session, persons, request=record, visible_branch_ids=context.branch_ids
+        )
+        return {"persons": persons, "blockers": blockers}

@@ -115,7 +115,9 @@ class RemovePerson(RecordAction[Person, Form]):
         )
 
     async def submit(self, form: Form) -> None:
-        await remove_person(self.session, person_id=self.record.id)
+        await remove_person(
+            self.session, person_id=self.record.id, visible_branch_ids=self.context.branch_ids
+        )
         self.return_url = build_record_url("households", self.record.household_id)
 
 

@@ -1,7 +1,7 @@
 from datetime import date, timedelta
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import delete, select, text
 
 from dev.factories.attendance import create_attendance_record
 from dev.factories.billing import create_card, create_open_invoice
@@ -25,6 +25,7 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import Base
 from fieldhouse.health.models import HealthRecord
 from fieldhouse.incidents.follow_up import record_follow_up
+from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.privacy.models import DeletionRequest
 from fieldhouse.rentals.models import Rental
 from fieldhouse.uploads.cleanup import delete_unattached_uploads
@@ -87,9 +88,12 @@ def complete_deletion(session, create_admin_client, admin_account, branch):
         client = await create_admin_client(admin_account)
         # Puts the user's address in the audit log and in the mail outbox.
         await client.submit_form(f"/admin/logins/{user.id}/password-reset")
-        return await client.submit_form(
+        response = await client.submit_form(
             f"/admin/deletion-requests/{request.id}/complete", {"is_confirmed": is_confirmed}
         )
+        # Delivery deletes the confirmation, which names the erased people.
+        await session.execute(delete(OutboxMessage).filter_by(subject="Your data has been deleted"))
+        return response
 
     return complete_deletion
 
@@ -257,3 +261,15 @@ async def test_upcoming_registration_defers_the_request(
     response = await complete_deletion(head)
 
     assert "Ximena is still signed up for Judo." in read_errors(response)[0]
+
+
+async def test_page_lists_blockers_without_another_branchs_title(
+    session, admin_client, branch, other_branch, head, child
+):
+    judo = await create_class(session, other_branch, title="Judo")
+    await create_registration(session, judo, [child])
+    request = await insert_record(session, DeletionRequest, {"user": head, "branch": branch})
+
+    response = await admin_client.get(f"/admin/deletion-requests/details/{request.id}")
+
+    assert "Ximena is still signed up for something at another branch." in read_text(response)

@@ -12,6 +12,6 @@ Household: {{ ui.household_link(context, record.user.person.household) }}
 {% if record.completed_at %}
   {{ ui.detail_list([("Completed", record.completed_at | local_datetime(record.branch.timezone))]) }}
 {% else %}
-  {{ member.deletion_summary(persons) }}
+  {{ member.deletion_summary(persons, blockers) }}
 {% endif %}
 {% endblock %}

@@ -1,7 +1,7 @@
 {% extends "list.html" %}
 
 {% block subtitle %}Families and individuals with a membership.{% endblock %}
-{% block search_hint %}Name, email or number{% endblock %}
+{% block search_hint %}Name, number, email or phone{% endblock %}
 {% block empty_text %}Add a household, or import your members from a spreadsheet.{% endblock %}
 
 {% block table %}

@@ -2,7 +2,7 @@
 {% import "members/macros.html" as member %}
 
 {% block subtitle %}Everyone who has been invited to the app.{% endblock %}
-{% block search_hint %}Name, email or member number{% endblock %}
+{% block search_hint %}Name, number, email or phone{% endblock %}
 {% block empty_text %}Invite a person from their household's page. You can then make them staff or a volunteer here.{% endblock %}
 
 {% block table %}

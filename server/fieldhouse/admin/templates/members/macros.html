@@ -19,7 +19,7 @@
 {% if user.staff_branch %}{{ user.roles | reject("eq", "member") | join(" and ") | label }} at {{ user.staff_branch }}{% else %}Member{% endif %}
 {%- endmacro %}
 
-{% macro deletion_summary(persons) %}
+{% macro deletion_summary(persons, blockers) %}
 {% if persons | length > 1 %}
   {{ ui.notice("This person heads the household, so everyone in it is deleted. To keep the others, first make another adult the head.", "warning") }}
 {% endif %}
@@ -28,4 +28,9 @@
   ("What is deleted", "Personal details, login, health records, files, signed forms, attendance, notifications and saved cards"),
   ("What is kept", "Invoices, payments and past registrations, without names or card details"),
 ]) }}
+{% if blockers %}
+  {% call ui.section("Before it can be completed") %}
+    {% for blocker in blockers %}{{ ui.notice(blocker.message | string, "warning") }}{% endfor %}
+  {% endcall %}
+{% endif %}
 {% endmacro %}

@@ -2,7 +2,7 @@
 {% import "members/macros.html" as member %}
 
 {% block subtitle %}Everyone in a household, with or without a login.{% endblock %}
-{% block search_hint %}Name, email or member number{% endblock %}
+{% block search_hint %}Name, number, email or phone{% endblock %}
 {% block empty_text %}People are added on their household's page.{% endblock %}
 
 {% block table %}

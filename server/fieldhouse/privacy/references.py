@@ -1,0 +1,92 @@
+"""What a deletion request does with each column that refers to a person, user or household.
+
+tests/privacy/test_references.py fails until a new column of that kind is listed here.
+"""
+
+from typing import Any
+
+from sqlalchemy.orm import InstrumentedAttribute
+
+from fieldhouse.attendance.models import AttendanceRecord, RosterSubmission, SafetySheetDownload
+from fieldhouse.auth.models import (
+    AuthorizationCode,
+    CalendarSubscription,
+    PasswordLink,
+    RefreshTokenFamily,
+    User,
+)
+from fieldhouse.billing.models import Card, Invoice, InvoiceLine, Payment
+from fieldhouse.catalog.models import ClassSeries, StaffAssignment
+from fieldhouse.health.models import Contact, HealthRecord, Immunization
+from fieldhouse.households.models import Household, Person
+from fieldhouse.idempotency.models import IdempotencyKey
+from fieldhouse.incidents.models import Incident, IncidentNote
+from fieldhouse.mail.models import OutboxMessage
+from fieldhouse.notifications.models import Device, Notification, NotificationPreference
+from fieldhouse.privacy.models import DeletionRequest
+from fieldhouse.registrations.models import (
+    FormSignature,
+    HealthConfirmation,
+    Participant,
+    Registration,
+)
+from fieldhouse.staff_tasks.models import Task
+from fieldhouse.tickets.models import Ticket
+from fieldhouse.uploads.models import Upload
+
+References = tuple[InstrumentedAttribute[Any], ...]
+
+# Listing a column here is enough: the rows that refer to someone erased are deleted, in this order.
+DELETED_REFERENCES: References = (
+    AttendanceRecord.person_id,
+    AuthorizationCode.user_id,
+    CalendarSubscription.user_id,
+    Contact.person_id,
+    Device.user_id,
+    FormSignature.person_id,
+    HealthConfirmation.person_id,
+    HealthRecord.person_id,
+    IdempotencyKey.user_id,
+    Immunization.person_id,
+    Notification.user_id,
+    NotificationPreference.user_id,
+    PasswordLink.user_id,
+    RefreshTokenFamily.user_id,
+    StaffAssignment.user_id,
+)
+
+# erasure.py or redaction.py has a statement that removes the personal data of these rows.
+ANONYMIZED_REFERENCES: References = (
+    Card.user_id,
+    ClassSeries.staff_user_ids,
+    FormSignature.signed_by_user_id,
+    Household.primary_person_id,
+    IncidentNote.author_id,
+    Invoice.household_id,
+    InvoiceLine.person_id,
+    Notification.named_person_ids,
+    OutboxMessage.named_person_ids,
+    Payment.household_id,
+    Payment.user_id,
+    Person.household_id,
+    User.person_id,
+)
+
+# These rows hold nothing about whom they refer to but the id, which leads to an anonymized record.
+RETAINED_REFERENCES: References = (
+    AttendanceRecord.released_by_user_id,
+    AttendanceRecord.taken_by_user_id,
+    DeletionRequest.named_person_ids,
+    DeletionRequest.user_id,
+    Incident.reporter_id,
+    Invoice.user_id,
+    Participant.person_id,
+    Registration.created_by_user_id,
+    Registration.household_id,
+    RosterSubmission.user_id,
+    SafetySheetDownload.user_id,
+    Task.assignee_id,
+    Ticket.person_id,
+    Ticket.scanned_by_user_id,
+    Upload.uploader_id,
+)
