@@ -181,6 +181,14 @@ async def test_search_matches_the_member_or_the_invoice(
     assert (str(invoice.id) in response.text) is is_listed
 
 
+async def test_search_finds_a_paid_invoice_by_its_number(admin_client, invoice):
+    invoice.status, invoice.paid_cents = InvoiceStatus.PAID, invoice.total_cents
+
+    response = await admin_client.get(f"/admin/invoices/list?search=inv {invoice.serial_number}")
+
+    assert str(invoice.id) in response.text
+
+
 @pytest.mark.parametrize(("due_day", "is_listed"), [(11, True), (12, False)])
 async def test_invoice_is_overdue_from_the_day_after_its_due_date(
     admin_client, invoice, due_day, is_listed

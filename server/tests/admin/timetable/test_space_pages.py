@@ -109,6 +109,15 @@ async def test_repriced_extra_keeps_its_id(session, submit_action, space):
     assert (await session.execute(select(Extra.id, Extra.price_cents))).all() == [(extra.id, 2000)]
 
 
+async def test_two_spellings_of_an_extra_are_refused(submit_action):
+    names = {"extras-0-name": "Kids' net", "extras-1-name": "kids’ net"}
+    prices = {"extras-0-price_cents": "5", "extras-1-price_cents": "5"}
+
+    response = await submit_action("extras", names | prices)
+
+    assert "Give each extra a different name." in response.text
+
+
 async def test_omitted_extra_is_removed(session, submit_action, space):
     await create_extra(session, space)
 
