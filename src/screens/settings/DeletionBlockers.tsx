@@ -22,6 +22,7 @@ export function DeletionBlockers({ blockers }: Props) {
           leading={<Icon name="alert-outline" color={tones.warning.foreground} />}
           title={message}
           titleVariant="body"
+          chevron={target !== null}
           onPress={target ? () => openTarget(target) : undefined}
         />
       ))}
