@@ -57,6 +57,7 @@ test('a center goes from an empty database to its first booking', async ({
   })
 
   await test.step('the admin imports the members', async () => {
+    await admin.getByRole('link', { name: 'Members', exact: true }).click()
     await admin.getByRole('link', { name: 'Member import' }).click()
     await admin.getByRole('link', { name: 'Upload member file' }).click()
     await admin.getByLabel('Member file').setInputFiles('e2e/production/members.csv')
@@ -66,6 +67,7 @@ test('a center goes from an empty database to its first booking', async ({
   })
 
   await test.step('the admin invites one member', async () => {
+    await admin.getByRole('link', { name: 'Members', exact: true }).click()
     await admin.getByRole('link', { name: 'People', exact: true }).click()
     await admin.getByRole('link', { name: /Noor/ }).click()
     await admin.getByRole('link', { name: 'Send invitation' }).click()
@@ -107,7 +109,7 @@ test('a center goes from an empty database to its first booking', async ({
   })
 
   await test.step('the admin records the payment, and the member sees it', async () => {
-    await admin.getByRole('link', { name: 'Invoices', exact: true }).click()
+    await admin.getByRole('link', { name: 'Billing', exact: true }).click()
     await admin.getByRole('link', { name: /Pottery Workshop/ }).click()
     const invoiceId = admin.url().split('/').at(-1)
     await admin.getByRole('link', { name: 'Record payment' }).click()

@@ -11,6 +11,7 @@ from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import Base, Entity
 from fieldhouse.core.search import create_search_index
+from fieldhouse.core.versioning import Versioned
 from fieldhouse.households.models import Household, Person
 from fieldhouse.households.search import HOUSEHOLD_SEARCH_COLUMNS, PERSON_SEARCH_COLUMNS
 from fieldhouse.incidents.models import Incident
@@ -25,7 +26,7 @@ admin_account_branches = Table(
 )
 
 
-class AdminAccount(Entity):
+class AdminAccount(Entity, Versioned):
     """A login for the back office. It needs no household, so an empty database can have one."""
 
     __tablename__ = "admin_accounts"

@@ -6,6 +6,7 @@ from httpx import AsyncClient
 from markupsafe import Markup
 
 from dev.factories.users import DEFAULT_PASSWORD
+from tests.support.form_values import read_form_values
 
 
 def read_text(response):
@@ -42,3 +43,7 @@ class AdminClient(AsyncClient):
         return await self.post(
             path, data={"csrf_token": self.csrf_token, **(data or {})}, **options
         )
+
+    async def submit_page(self, page, changes=None):
+        """POST the form of the response `page` as a browser would, with `changes` typed in."""
+        return await self.post(page.url, data=read_form_values(page) | (changes or {}))

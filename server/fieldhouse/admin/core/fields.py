@@ -65,6 +65,14 @@ class MultilineField(TextField):
         super().__init__(label, max_length=max_length, **kwargs)
 
 
+class LinesField(MultilineField):
+    """A list that is typed with one entry on each line."""
+
+    @property
+    def lines(self) -> list[str]:
+        return [line.strip() for line in self.data.splitlines() if line.strip()]
+
+
 class EmailField(TextField):
     widget = widgets.EmailInput()
 

@@ -104,6 +104,9 @@ class FormPage(ABC, Generic[FormT]):
         """Return further columns of the audit entry."""
         return {}
 
+    async def ensure_no_conflict(self, form: FormT) -> None:
+        """Raise EditConflictError if `submit` would undo a change that `form` did not show."""
+
     @abstractmethod
     async def submit(self, form: FormT) -> None:
         """Make the change. An ApplicationError rolls it back and is shown on the form."""
@@ -120,48 +123,74 @@ class FormPage(ABC, Generic[FormT]):
             return redirect_to(self.return_url)
         if not self.can_open():
             raise ForbiddenError(_("That isn't available for this record or for your account."))
+        form = await self.load_form(form_data)
+        if form_data is None:
+            return await self.render_form(form, HTTPStatus.OK)
+        if not form.validate():
+            return await self.render_form(form, HTTPStatus.UNPROCESSABLE_ENTITY)
+        return await self._handle_submission(form, form_data)
+
+    async def load_form(self, form_data: FormData | None) -> FormT:
+        """Return the form with its choices. Without `form_data`, it holds the initial data."""
         form = await self.create_form(form_data)
         await load_scoped_fields(form, self.context)
         await self.prepare_form(form)
-        if form_data is not None and form.validate() and await self._save_form(form, form_data):
-            return redirect_to(self.return_url)
+        return form
+
+    async def render_form(self, form: FormT, status: HTTPStatus, **values: object) -> Response:
+        values |= await self.load_template_values()
         return render_page(
-            request,
+            self.context.request,
             self.template,
-            HTTPStatus.OK if form_data is None else HTTPStatus.UNPROCESSABLE_ENTITY,
+            status,
             page=self,
             form=form,
             submission_key=uuid4(),
-            **await self.load_template_values(),
+            **values,
         )
 
-    async def _save_form(self, form: FormT, form_data: FormData) -> bool:
-        """Return whether the change is stored; otherwise `form` holds the reason."""
-        offering_id = self.get_offering_id()
-        # Releases the connection, which must not be held in the offering's queue.
-        await self.session.commit()
+    async def render_conflict(self, form: FormT) -> Response:
+        add_error_to_form(form, EditConflictError())
+        return await self.render_form(form, HTTPStatus.CONFLICT)
+
+    async def _handle_submission(self, form: FormT, form_data: FormData) -> Response:
         try:
-            async with wait_in_offering_queue(offering_id) if offering_id else nullcontext():
-                audit_entry = await self._insert_audit_entry(form, form_data)
-                if audit_entry is None:
-                    add_flash_message(self.context.request, ALREADY_SUBMITTED_MESSAGE, Tone.WARNING)
-                    return True
-                self.audit_entry = audit_entry
-                await self.submit(form)
-                await self.session.commit()
+            is_first_submission = await self._save_form(form, form_data)
+        except (EditConflictError, StaleDataError):
+            await self.roll_back()
+            return await self.render_conflict(form)
         except ApplicationError as error:
             add_error_to_form(form, error)
-        except StaleDataError:
-            add_error_to_form(form, EditConflictError())
         except IntegrityError:
             form.form_errors.append("That conflicts with another record. Check it and try again.")
         else:
-            await send_and_report_refunds(self.context, self.refunds)
-            if self.success_message:
-                add_flash_message(self.context.request, self.success_message, Tone.SUCCESS)
-            return True
+            if is_first_submission:
+                await self._report_success()
+            else:
+                add_flash_message(self.context.request, ALREADY_SUBMITTED_MESSAGE, Tone.WARNING)
+            return redirect_to(self.return_url)
         await self.roll_back()
-        return False
+        return await self.render_form(form, HTTPStatus.UNPROCESSABLE_ENTITY)
+
+    async def _save_form(self, form: FormT, form_data: FormData) -> bool:
+        """Commit the change. Return False if a concurrent submission of `form` already has."""
+        offering_id = self.get_offering_id()
+        # Releases the connection, which must not be held in the offering's queue.
+        await self.session.commit()
+        async with wait_in_offering_queue(offering_id) if offering_id else nullcontext():
+            audit_entry = await self._insert_audit_entry(form, form_data)
+            if audit_entry is None:
+                return False
+            self.audit_entry = audit_entry
+            await self.ensure_no_conflict(form)
+            await self.submit(form)
+            await self.session.commit()
+        return True
+
+    async def _report_success(self) -> None:
+        await send_and_report_refunds(self.context, self.refunds)
+        if self.success_message:
+            add_flash_message(self.context.request, self.success_message, Tone.SUCCESS)
 
     async def _is_already_submitted(self, form_data: FormData) -> bool:
         return await self.session.get(AuditEntry, self._get_entry_id(form_data)) is not None

@@ -1,16 +1,26 @@
 """Form pages that belong to a RecordView: creating a record, and acting on one."""
 
 from abc import abstractmethod
-from typing import TYPE_CHECKING, Any, ClassVar, Generic, TypeVar
+from http import HTTPStatus
+from typing import TYPE_CHECKING, Any, ClassVar, Generic, TypeVar, cast
 from uuid import UUID
 
+from starlette.responses import Response
 from wtforms import Form
 
 from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.edit_conflicts import (
+    Baseline,
+    create_baseline,
+    merge_submitted_values,
+    read_baseline,
+)
 from fieldhouse.admin.core.form_page import FormPage, FormT
 from fieldhouse.admin.core.urls import build_record_url
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.database import Entity
+from fieldhouse.core.errors import EditConflictError
+from fieldhouse.core.versioning import Versioned, lock_for_edit
 
 if TYPE_CHECKING:
     from fieldhouse.admin.core.views import RecordView
@@ -92,11 +102,49 @@ class RecordAction(FormPage[FormT], Generic[RecordT, FormT]):
 
 
 class EditAction(RecordAction[RecordT, FormT]):
-    """Edits the attributes that are named like the form's fields."""
+    """Edits stored values, by default the attributes that are named like the form's fields.
+
+    The record needs a `version` column. A form that is outdated is merged and shown again.
+    """
 
     slug = "edit"
     submit_label = "Save changes"
     success_message = "Changes saved."
+    # The baseline that the request sent, or None if it is unconditional or a GET.
+    baseline: Baseline | None = None
+
+    async def lock_parents(self, form: FormT) -> None:
+        """Lock the rows that `submit` locks before the record, to keep the lock order."""
+
+    async def handle_request(self) -> Response:
+        self.baseline = read_baseline(await self.context.request.form())
+        return await super().handle_request()
+
+    async def ensure_no_conflict(self, form: FormT) -> None:
+        await self.lock_parents(form)
+        await lock_for_edit(self.session, cast(Versioned, self.record))
+        self.record = await self.view.get_record(self.context, self.record_id)
+        if self.baseline is None:
+            return
+        stored_form = await self.load_form(None)
+        if not self.baseline.matches(self._create_baseline(stored_form)):
+            raise EditConflictError
+
+    async def render_form(self, form: FormT, status: HTTPStatus, **values: object) -> Response:
+        # A form with an error keeps the baseline that it was opened with.
+        if status is HTTPStatus.OK:
+            self.baseline = self._create_baseline(form)
+        return await super().render_form(form, status, baseline=self.baseline, **values)
+
+    async def render_conflict(self, form: FormT) -> Response:
+        baseline_digests = self.baseline.field_digests if self.baseline else {}
+        merged_form = await self.load_form(None)
+        self.baseline = self._create_baseline(merged_form)
+        changes = merge_submitted_values(merged_form, form, baseline_digests)
+        return await self.render_form(merged_form, HTTPStatus.CONFLICT, changes=changes)
+
+    def _create_baseline(self, stored_form: FormT) -> Baseline:
+        return create_baseline(cast(Versioned, self.record).version, stored_form)
 
     async def get_initial_data(self) -> dict[str, Any]:
         names = (field.name for field in self.form_class())

@@ -103,8 +103,9 @@ class RecordView(View, Generic[RecordT]):
         return {}
 
     async def get_record(self, context: AdminContext, record_id: UUID) -> RecordT:
-        """Return the record if it is in the admin's scope, or raise NotFoundError."""
+        """Load the record anew if it is in the admin's scope, or raise NotFoundError."""
         statement = self.select_records(context).where(self.model.id == record_id)
+        statement = statement.execution_options(populate_existing=True)
         record: RecordT | None = (await context.session.scalars(statement)).unique().one_or_none()
         if record is None:
             raise NotFoundError

@@ -11,13 +11,14 @@ from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import RecordAction
+from fieldhouse.admin.core.record_pages import EditAction, RecordAction
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.members.forms import RoleForm, SignInEmailForm
 from fieldhouse.auth.administration import assign_role, change_sign_in_email, disable_user
 from fieldhouse.auth.models import Role, User
 from fieldhouse.auth.password_reset import RESET_ACCOUNT_THROTTLE, send_password_reset
 from fieldhouse.core.i18n import use_language
+from fieldhouse.core.versioning import lock_for_edit
 from fieldhouse.households.models import Household, Person
 from fieldhouse.households.search import PERSON_SEARCH_COLUMNS, match_person_search
 
@@ -31,9 +32,9 @@ def _can_change_login(context: AdminContext, user: User) -> bool:
     return user.is_active and can_manage_login(context, user)
 
 
-class ChangeRole(RecordAction[User, RoleForm]):
+class ChangeRole(EditAction[User, RoleForm]):
     slug = "role"
-    label = "Change role"
+    label = submit_label = "Change role"
     form_class = RoleForm
     success_message = "Role changed."
     permission = Permission.MANAGE_STAFF
@@ -55,9 +56,9 @@ class ChangeRole(RecordAction[User, RoleForm]):
         assign_role(self.record, role=form.role.data, staff_branch_id=form.staff_branch_id.data)
 
 
-class ChangeEmail(RecordAction[User, SignInEmailForm]):
+class ChangeEmail(EditAction[User, SignInEmailForm]):
     slug = "email"
-    label = "Change email"
+    label = submit_label = "Change email"
     form_class = SignInEmailForm
     success_message = "Email changed."
 
@@ -70,8 +71,8 @@ class ChangeEmail(RecordAction[User, SignInEmailForm]):
             " everywhere and sign in with the new address."
         )
 
-    async def get_initial_data(self) -> dict[str, Any]:
-        return {"email": self.record.email}
+    async def lock_parents(self, form: SignInEmailForm) -> None:
+        await lock_for_edit(self.session, self.record.person)
 
     async def submit(self, form: SignInEmailForm) -> None:
         await change_sign_in_email(self.session, user=self.record, email=form.email.data)

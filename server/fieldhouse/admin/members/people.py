@@ -24,6 +24,7 @@ from fieldhouse.core.i18n import Language, _
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.membership import change_household_head
 from fieldhouse.households.models import Household, Person, Relationship
+from fieldhouse.households.queries import lock_household
 from fieldhouse.households.search import PERSON_SEARCH_COLUMNS, match_person_search
 from fieldhouse.privacy.removal import remove_person
 
@@ -45,6 +46,9 @@ class EditPerson(EditAction[Person, PersonForm]):
         form.member_number.description = ""
         if self.record.relationship is Relationship.SELF:
             del form.relationship
+
+    async def lock_parents(self, form: PersonForm) -> None:
+        await lock_household(self.session, self.record.household_id)
 
     async def submit(self, form: PersonForm) -> None:
         await update_person_from_form(self.session, form, self.record)

@@ -14,7 +14,7 @@ from fieldhouse.admin.core.fields import MultilineField
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import RecordAction
+from fieldhouse.admin.core.record_pages import EditAction
 from fieldhouse.admin.core.rendering import format_label
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.auth.models import User
@@ -35,15 +35,12 @@ class FollowUpForm(Form):
     )
 
 
-class FollowUp(RecordAction[Incident, FollowUpForm]):
+class FollowUp(EditAction[Incident, FollowUpForm]):
     slug = "follow-up"
     label = "Follow up"
     submit_label = "Save follow-up"
     form_class = FollowUpForm
     success_message = "Follow-up saved."
-
-    async def get_initial_data(self) -> dict[str, Any]:
-        return {"status": self.record.status}
 
     def describe_change(self, form: FollowUpForm) -> str:
         return f"Status: {format_label(form.status.data)}"

@@ -7,6 +7,7 @@ from wtforms import Form
 from fieldhouse.admin.core.choice_fields import RecordField
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import (
+    LinesField,
     LocalDateTimeField,
     MultilineField,
     TextField,
@@ -31,7 +32,7 @@ class TaskForm(Form):
     )
     due_at = LocalDateTimeField("Due", description="Branch time.")
     description = MultilineField("Description", is_required=False)
-    items = MultilineField(
+    items = LinesField(
         "To-do items", max_length=5000, is_required=False, description="One on each line."
     )
 
@@ -61,7 +62,7 @@ async def _read_details(context: AdminContext, form: TaskForm) -> TaskDetails:
         title=form.title.data,
         due_at=form.due_at.get_instant(timezones.one()),
         description=form.description.data,
-        item_texts=[line.strip() for line in form.items.data.splitlines() if line.strip()],
+        item_texts=form.items.lines,
     )
 
 

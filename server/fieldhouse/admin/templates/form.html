@@ -8,6 +8,11 @@
 <form class="form" method="post" enctype="multipart/form-data" novalidate>
   {{ ui.csrf_input(request) }}
   <input type="hidden" name="submission_key" value="{{ submission_key }}">
+  {% if baseline is defined and baseline %}
+  <input type="hidden" name="version" value="{{ baseline.version }}">
+  <input type="hidden" name="field_digests" value="{{ baseline.field_digests | tojson | forceescape }}">
+  {% endif %}
+  {% if changes is defined %}{% include "edit_conflict.html" %}{% endif %}
   {% for error in form.form_errors %}
     {{ ui.notice(error, "danger") }}
   {% else %}

@@ -10,7 +10,7 @@ from wtforms import Form, RadioField
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import DateField
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import RecordAction
+from fieldhouse.admin.core.record_pages import EditAction, RecordAction
 from fieldhouse.admin.core.rendering import format_local_datetime
 from fieldhouse.admin.timetable.field_groups import (
     CancellationForm,
@@ -20,7 +20,7 @@ from fieldhouse.admin.timetable.field_groups import (
 )
 from fieldhouse.catalog.models import Occurrence, OfferingKind, StaffAssignment
 from fieldhouse.core.clock import get_local_date
-from fieldhouse.timetable.locking import is_changeable
+from fieldhouse.timetable.locking import is_changeable, lock_meetings
 from fieldhouse.timetable.meeting_changes import change_meetings
 from fieldhouse.timetable.occurrence_cancellation import cancel_class_dates, cancel_program_meeting
 from fieldhouse.timetable.patterns import get_meeting_details
@@ -63,12 +63,9 @@ class OccurrenceForm(ScopeForm, OccurrenceFields):
     capacity = create_capacity_field()
 
 
-class ChangeOccurrence(RecordAction[Occurrence, OccurrenceForm]):
-    slug = "edit"
+class ChangeOccurrence(EditAction[Occurrence, OccurrenceForm]):
     label = "Change session"
-    submit_label = "Save changes"
     form_class = OccurrenceForm
-    success_message = "Changes saved."
     template = "timetable/occurrence_form.html"
     permission = Permission.MANAGE_CATALOG
 
@@ -98,6 +95,9 @@ class ChangeOccurrence(RecordAction[Occurrence, OccurrenceForm]):
         if self.record.offering.kind is not OfferingKind.CLASS:
             del form["capacity"]
 
+    async def lock_parents(self, form: OccurrenceForm) -> None:
+        await lock_meetings(self.session, self.record.id, include_following=form.includes_following)
+
     async def submit(self, form: OccurrenceForm) -> None:
         await change_meetings(
             self.session,
@@ -113,9 +113,9 @@ class StaffAssignmentForm(ScopeForm, StaffFields):
     pass
 
 
-class AssignStaff(RecordAction[Occurrence, StaffAssignmentForm]):
+class AssignStaff(EditAction[Occurrence, StaffAssignmentForm]):
     slug = "assign-staff"
-    label = "Assign staff"
+    label = submit_label = "Assign staff"
     form_class = StaffAssignmentForm
     success_message = "Staff saved."
     template = "timetable/occurrence_form.html"
@@ -137,6 +137,9 @@ class AssignStaff(RecordAction[Occurrence, StaffAssignmentForm]):
         await form.load_choices(self.session, self.record.offering.branch_id)
         if self.record.offering.kind is OfferingKind.EVENT:
             del form["scope"]
+
+    async def lock_parents(self, form: StaffAssignmentForm) -> None:
+        await lock_meetings(self.session, self.record.id, include_following=form.includes_following)
 
     async def submit(self, form: StaffAssignmentForm) -> None:
         await assign_staff(

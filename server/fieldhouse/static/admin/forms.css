@@ -116,6 +116,24 @@ textarea {
   font-weight: 500;
 }
 
+.edit-conflict .notice p {
+  margin-top: 4px;
+  font-weight: 400;
+}
+
+.edit-conflict li {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px 16px;
+  align-items: center;
+  justify-content: space-between;
+}
+
+.stored-value {
+  overflow-wrap: anywhere;
+  white-space: pre-line;
+}
+
 .row {
   display: grid;
   grid-template-columns: minmax(0, 1fr) auto;

@@ -16,10 +16,9 @@ document.addEventListener('click', ({ target }) => {
   if (target.matches('[data-remove-row]')) removeRow(target.closest('[data-row]'))
 })
 
-const invalidInput = document.querySelector('[aria-invalid="true"]')
-invalidInput?.focus()
+document.querySelector('[aria-invalid="true"]')?.focus()
 
-let hasUnsavedInput = invalidInput !== null
+let hasUnsavedInput = document.querySelector('#main .form [role="alert"]') !== null
 
 document.querySelector('#main form.form[method="post"]')?.addEventListener('input', () => {
   hasUnsavedInput = true

@@ -1,10 +1,13 @@
 import asyncio
 from datetime import UTC, datetime
+from unittest.mock import Mock
 
 import pytest
 from sqlalchemy import func, select
 
 from dev.factories.branches import create_branch_update
+from dev.factories.catalog import create_program
+from fieldhouse.admin.core import form_page
 from fieldhouse.admin.models import AuditEntry
 from fieldhouse.branches.models import BranchUpdate
 from tests.support.admin import read_errors, read_input_value, read_text
@@ -111,3 +114,13 @@ async def test_delete_action_deletes_the_record(session, admin_client, branch):
     await admin_client.submit_form(f"/admin/updates/{update.id}/delete")
 
     assert await count_rows(session, BranchUpdate) == 0
+
+
+async def test_change_to_an_offering_waits_in_its_queue(session, admin_client, branch, monkeypatch):
+    program = await create_program(session, branch)
+    queue = Mock(wraps=form_page.wait_in_offering_queue)
+    monkeypatch.setattr(form_page, "wait_in_offering_queue", queue)
+
+    await admin_client.submit_form(f"/admin/programs/{program.id}/cancel")
+
+    queue.assert_called_once_with(program.id)

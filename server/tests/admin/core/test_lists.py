@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import insert
 
+from dev.factories.billing import create_open_invoice
 from dev.factories.households import create_child
 from dev.factories.users import create_household_head
 from fieldhouse.admin.core.lists import COUNT_LOOKAHEAD
@@ -58,6 +59,16 @@ async def test_statement_count_does_not_grow_with_the_rows(
         await admin_client.get(f"/admin/{slug}/list")
 
     assert len(statements_for_two_rows) == len(statements_for_one_row)
+
+
+async def test_search_covers_every_status_by_default(session, admin_client, head):
+    invoice = await create_open_invoice(session, head, amount_cents=4500)
+    page = await admin_client.get(f"/admin/invoices/{invoice.id}/record-payment")
+    await admin_client.submit_page(page)
+
+    response = await admin_client.get("/admin/invoices/list", params={"search": invoice.number})
+
+    assert "Paid $45.00 $0.00" in read_text(response)
 
 
 async def test_markup_in_a_name_stays_text(admin_client, head, household):
