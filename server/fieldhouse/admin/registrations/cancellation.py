@@ -106,6 +106,7 @@ class WithdrawParticipant(RecordAction[Registration, WithdrawalForm]):
         self.refunds = await cancel_registration(
             self.session,
             self.record.id,
+            actor=FRONT_DESK_ACTOR,
             person_id=form.person_id.data,
             should_refund=form.should_refund,
         )
