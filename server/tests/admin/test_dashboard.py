@@ -56,7 +56,7 @@ async def test_empty_installation_shows_the_setup_steps(global_admin_client):
     assert "1. Add a branch" in await read_start_page(global_admin_client)
 
 
-async def test_todays_session_shows_how_full_it_is(session, admin_client, branch, head):
+async def test_todays_occurrence_shows_how_full_it_is(session, admin_client, branch, head):
     offering = await create_class(session, branch, starts_in=timedelta(hours=1), capacity=12)
     await create_registration(session, offering, [head.person])
 

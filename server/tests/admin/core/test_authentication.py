@@ -60,7 +60,7 @@ async def test_messages_stay_english_in_a_spanish_browser(anonymous_client):
     assert read_errors(response) == INVALID_CREDENTIALS
 
 
-async def test_repeated_wrong_passwords_are_throttled(anonymous_client, admin_account):
+async def test_consecutive_wrong_passwords_are_throttled(anonymous_client, admin_account):
     await exhaust_sign_in_attempts(anonymous_client, admin_account.email)
 
     response = await anonymous_client.sign_in(admin_account.email)

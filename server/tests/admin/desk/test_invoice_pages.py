@@ -74,7 +74,7 @@ async def test_concurrent_submissions_of_one_form_record_one_payment(
     assert (await session.scalars(select(Payment.amount_cents))).all() == [1000]
 
 
-async def test_repeated_payment_in_full_returns_to_the_invoice(admin_client, payment_path):
+async def test_resubmitted_payment_in_full_returns_to_the_invoice(admin_client, payment_path):
     data = await open_form(admin_client, payment_path) | {"amount": "45", "method": "cash"}
     await submit_and_read(admin_client, payment_path, data)
 
@@ -101,13 +101,13 @@ async def test_two_admins_who_record_the_same_payment_at_once_record_one(
 async def test_form_refused_as_outdated_can_be_submitted_again(admin_client, invoice, payment_path):
     data = await open_form(admin_client, payment_path) | {"amount": "10", "method": "cash"}
     invoice.total_cents += 500
-    refusal = await admin_client.submit_form(payment_path, data)
+    error_page = await admin_client.submit_form(payment_path, data)
 
     response = await admin_client.submit_form(
-        payment_path, data | {"revision": read_input_value(refusal, "revision")}
+        payment_path, data | {"revision": read_input_value(error_page, "revision")}
     )
 
-    assert (refusal.status_code, response.status_code) == (422, 303)
+    assert (error_page.status_code, response.status_code) == (422, 303)
 
 
 async def test_payment_is_refused_while_a_card_payment_is_pending(

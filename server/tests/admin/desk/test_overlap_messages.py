@@ -7,7 +7,7 @@ from tests.support.admin import read_text
 
 @pytest.fixture
 def register_with_overlap(session, admin_client, branch, household, ava):
-    """Return a function that reads the refusal for a class that overlaps one at `booked_branch`."""
+    """Return a function that reads the error for a class that overlaps one at `booked_branch`."""
 
     async def register_with_overlap(booked_branch):
         booked = await create_class(session, booked_branch, title="Adaptive Swim")

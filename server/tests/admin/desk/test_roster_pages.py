@@ -64,7 +64,7 @@ async def test_page_shows_attendance_by_date(admin_client, marked_occurrence):
     assert "Name Jan 12, 2027 Ava Whitfield Late Theo Whitfield —" in read_text(response)
 
 
-async def test_export_has_a_column_for_each_session(admin_client, marked_occurrence):
+async def test_export_has_a_column_for_each_occurrence(admin_client, marked_occurrence):
     rows = await export_roster(admin_client, marked_occurrence.offering_id)
 
     assert [row["Jan 12, 2027, 8:30 AM"] for row in rows] == ["Late", ""]

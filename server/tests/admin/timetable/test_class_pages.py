@@ -24,7 +24,7 @@ async def series_id(admin_client):
 
 
 @pytest.fixture
-async def second_session_url(session, series_id):
+async def second_occurrence_url(session, series_id):
     occurrence_ids = await list_session_values(session, Occurrence.id)
     return f"/admin/sessions/{occurrence_ids[1]}"
 
@@ -57,8 +57,8 @@ async def test_edit_renames_every_date(session, admin_client, series_id):
     assert await list_session_values(session, Offering.title) == ["Aqua Power"] * 3
 
 
-async def test_session_form_shows_the_branch_time(admin_client, second_session_url):
-    response = await admin_client.get(f"{second_session_url}/edit")
+async def test_occurrence_form_shows_the_branch_time(admin_client, second_occurrence_url):
+    response = await admin_client.get(f"{second_occurrence_url}/edit")
 
     assert read_input_value(response, "start_time") == "09:00"
 
@@ -67,20 +67,20 @@ async def test_session_form_shows_the_branch_time(admin_client, second_session_u
     ("scope", "expected"), [("single", [None, "Sam", None]), ("following", [None, "Sam", "Sam"])]
 )
 async def test_substitute_applies_to_the_chosen_scope(
-    session, admin_client, second_session_url, scope, expected
+    session, admin_client, second_occurrence_url, scope, expected
 ):
     changes = {"instructor": "Sam", "scope": scope}
 
-    await admin_client.submit_form(f"{second_session_url}/edit", SECOND_SESSION_FORM | changes)
+    await admin_client.submit_form(f"{second_occurrence_url}/edit", SECOND_SESSION_FORM | changes)
 
     assert await list_session_values(session, Occurrence.instructor) == expected
 
 
-async def test_refused_change_is_shown_on_the_form(admin_client, second_session_url):
+async def test_refused_change_is_shown_on_the_form(admin_client, second_occurrence_url):
     changes = {"day": "2027-01-21", "scope": "following"}
 
     response = await admin_client.submit_form(
-        f"{second_session_url}/edit", SECOND_SESSION_FORM | changes
+        f"{second_occurrence_url}/edit", SECOND_SESSION_FORM | changes
     )
 
     assert read_errors(response) == ["Only one session at a time can move to another date."]
@@ -91,15 +91,17 @@ async def test_refused_change_is_shown_on_the_form(admin_client, second_session_
     [("single", ["01-13 09:00", "01-27 09:00"]), ("following", ["01-13 09:00"])],
 )
 async def test_cancellation_applies_to_the_chosen_scope(
-    session, admin_client, branch, second_session_url, scope, expected
+    session, admin_client, branch, second_occurrence_url, scope, expected
 ):
-    await admin_client.submit_form(f"{second_session_url}/cancel-class", {"scope": scope})
+    await admin_client.submit_form(f"{second_occurrence_url}/cancel-class", {"scope": scope})
 
     assert await list_local_times(session, branch) == expected
 
 
-async def test_audit_entry_names_the_class_and_its_dates(session, admin_client, second_session_url):
-    await admin_client.submit_form(f"{second_session_url}/cancel-class", {"scope": "following"})
+async def test_audit_entry_names_the_class_and_its_dates(
+    session, admin_client, second_occurrence_url
+):
+    await admin_client.submit_form(f"{second_occurrence_url}/cancel-class", {"scope": "following"})
 
     entry = await session.scalar(select(AuditEntry).filter_by(action="Cancel class"))
     expected = ("Aqua Fit", "Jan 20, 2027, 9:00 AM and all later dates")
@@ -107,11 +109,11 @@ async def test_audit_entry_names_the_class_and_its_dates(session, admin_client, 
 
 
 async def test_staff_are_assigned_to_the_later_dates(
-    session, admin_client, second_session_url, volunteer
+    session, admin_client, second_occurrence_url, volunteer
 ):
     data = {"staff_user_ids": [str(volunteer.id)], "scope": "following"}
 
-    await admin_client.submit_form(f"{second_session_url}/assign-staff", data)
+    await admin_client.submit_form(f"{second_occurrence_url}/assign-staff", data)
 
     occurrence_ids = await list_session_values(session, Occurrence.id)
     assigned_ids = await session.scalars(select(StaffAssignment.occurrence_id))
@@ -126,7 +128,7 @@ async def test_program_cannot_be_cancelled_as_a_class(session, admin_client, bra
     assert response.status_code == 403
 
 
-async def test_rental_cannot_be_changed_as_a_session(session, admin_client, branch):
+async def test_rental_cannot_be_changed_as_an_occurrence(session, admin_client, branch):
     rental = await create_offering(
         session, branch, kind=OfferingKind.RENTAL, title="Court 2", category=Category.SPORTS
     )
@@ -136,7 +138,7 @@ async def test_rental_cannot_be_changed_as_a_session(session, admin_client, bran
     assert response.status_code == 403
 
 
-async def test_session_list_omits_ended_sessions(session, admin_client, branch):
+async def test_occurrence_list_omits_ended_ones(session, admin_client, branch):
     await create_class(session, branch, title="Sunrise Yoga", starts_in=timedelta(hours=-2))
 
     assert "Sunrise Yoga" not in read_text(await admin_client.get("/admin/sessions/list"))
@@ -146,7 +148,7 @@ async def test_session_list_omits_ended_sessions(session, admin_client, branch):
     ("first_date", "expected"),
     [("2027-01-04", True), ("2027-01-05", False), ("0001-01-01", False), ("soon", False)],
 )
-async def test_session_list_starts_at_a_branch_date(
+async def test_occurrence_list_starts_at_a_branch_date(
     session, admin_client, branch, first_date, expected
 ):
     # 8 PM on January 4 at the branch.

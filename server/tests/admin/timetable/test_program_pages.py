@@ -49,7 +49,7 @@ async def test_new_program_appears_in_the_app(session, admin_client, client, bra
     assert program.items() >= expected.items()
 
 
-async def test_meetings_follow_the_pattern_without_skipped_dates(session, admin_client, branch):
+async def test_occurrences_follow_the_pattern_without_skipped_dates(session, admin_client, branch):
     await add_program(admin_client, weekdays=["1", "3"], **{"skipped_dates-0-day": "2027-01-18"})
 
     expected = ["01-13 09:00", "01-20 09:00", "01-25 09:00", "01-27 09:00"]
@@ -165,7 +165,7 @@ async def test_capacity_below_the_spots_taken_saves_nothing(session, admin_clien
     assert await list_session_values(session, Offering.title) == ["Winter Basketball"]
 
 
-async def test_added_meetings_are_announced(session, admin_client, program, head):
+async def test_added_occurrences_are_announced(session, admin_client, program, head):
     await create_registration(session, program, [head.person])
 
     await admin_client.submit_form(f"/admin/programs/{program.id}/add-meetings", PROGRAM_FORM)
@@ -174,7 +174,7 @@ async def test_added_meetings_are_announced(session, admin_client, program, head
     assert await list_notification_bodies(session, head) == [expected]
 
 
-async def test_added_meeting_cannot_overlap_an_existing_one(admin_client, program):
+async def test_added_occurrence_cannot_overlap_an_existing_one(admin_client, program):
     response = await admin_client.submit_form(
         f"/admin/programs/{program.id}/add-meetings", PROGRAM_FORM | {"weekdays": ["2"]}
     )

@@ -132,7 +132,7 @@ async def test_closure_is_read_in_the_branch_zone(session, submit_action):
     assert await session.scalar(select(Closure.ends_at)) == datetime(2027, 1, 14, tzinfo=UTC)
 
 
-async def test_details_flag_sessions_during_a_closure(
+async def test_details_flag_occurrences_during_a_closure(
     session, admin_client, submit_action, branch, space
 ):
     await create_class(session, branch, space=space)
