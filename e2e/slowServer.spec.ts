@@ -1,27 +1,39 @@
+import type { Page } from '@playwright/test'
+
 import { restartApp, waitUntilStored } from './support/device'
-import { expect, test } from './support/fixtures'
+import { expect, test as baseTest } from './support/fixtures'
 import { purchaseTickets } from './support/tickets'
 
-test('Home, My schedule and a ticket show before the API answers', async ({
-  data,
-  family,
-  openApp,
-}) => {
-  const { codes } = await purchaseTickets(data, family)
-  const app = await openApp(family.head)
-  await waitUntilStored(app, family.head.email)
-  await waitUntilStored(app, 'sessionId')
-  await waitUntilStored(app, codes.dana)
-  await app.route('**', (route) =>
-    route.request().resourceType() === 'xhr' ? undefined : route.continue(),
-  )
+const test = baseTest.extend<{ app: Page }>({
+  /** The app after a restart, with two stored tickets and an API that never responds. */
+  async app({ data, family, openApp }, provide) {
+    const { codes } = await purchaseTickets(data, family)
+    const app = await openApp(family.head)
+    await waitUntilStored(app, family.head.email)
+    await waitUntilStored(app, 'sessionId')
+    await waitUntilStored(app, codes.dana)
+    await app.route('**', (route) =>
+      route.request().resourceType() === 'xhr' ? undefined : route.continue(),
+    )
+    await restartApp(app)
+    await provide(app)
+  },
+})
 
-  await restartApp(app)
+test('Home shows the next booking before the API responds', async ({ app }) => {
+  await expect(app.getByRole('button', { name: /Family Movie Night/ })).toBeVisible()
+})
 
-  const eventRow = app.getByRole('button', { name: /Family Movie Night/ })
-  await expect(eventRow).toBeVisible()
+test('My schedule shows before the API responds', async ({ app }) => {
   await app.getByRole('tab', { name: 'Schedule' }).click()
-  await eventRow.click()
+
+  await expect(app).toHaveTitle('Schedule')
+  await expect(app.getByRole('button', { name: /Family Movie Night/ })).toBeVisible()
+})
+
+test('a ticket shows before the API responds', async ({ app }) => {
+  await app.getByRole('button', { name: /Family Movie Night/ }).click()
   await app.getByRole('button', { name: 'Show 2 tickets' }).click()
+
   await expect(app.getByRole('img', { name: 'QR code for Dana' })).toBeVisible()
 })
