@@ -84,7 +84,7 @@ const restrictedReleaseImports = [
 ]
 
 export default defineConfig(
-  globalIgnores(['android', 'build', 'coverage', 'ios', 'server', 'src/api/generated.ts']),
+  globalIgnores(['android', 'build', 'coverage', 'ios', 'server', '**/generated.ts']),
   js.configs.recommended,
   {
     plugins: { 'import-x': importX },

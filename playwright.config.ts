@@ -28,6 +28,8 @@ export default defineConfig({
   use: {
     actionTimeout: 30_000,
     baseURL: `http://localhost:${previewPort}`,
+    // Prevents a screenshot or a click from landing in the middle of an animation.
+    contextOptions: { reducedMotion: 'reduce' },
     // Without a graphics card, Chromium's emulated GPU is slower than its software compositor.
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     locale: 'en-US',

@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures'
 
 test('a class is booked in three taps from Home', async ({ data, openApp }) => {
   const { branch, head } = await createFamilyAtNoon(data)
-  await data.createRecord('create_class', { branch, startsIn: 'PT4H' })
+  await data.createClass({ branch, startsIn: 'PT4H' })
   const app = await openApp(head)
 
   await app.getByRole('tab', { name: 'Book' }).click()

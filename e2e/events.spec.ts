@@ -5,7 +5,7 @@ test('a free RSVP issues one ticket for each unit of quantity', async ({
   family,
   openApp,
 }) => {
-  await data.createRecord('create_event', { branch: family.branch })
+  await data.createEvent({ branch: family.branch })
   const app = await openApp(family.head, 'book/events')
 
   await app.getByRole('button', { name: /Family Movie Night/ }).click()
@@ -20,8 +20,8 @@ test('a free RSVP issues one ticket for each unit of quantity', async ({
 })
 
 test('paid tickets are charged to the saved card', async ({ data, family, openApp }) => {
-  const event = await data.createRecord('create_event', { branch: family.branch, priceCents: 500 })
-  await data.createRecord('create_card', { user: family.head })
+  const event = await data.createEvent({ branch: family.branch, priceCents: 500 })
+  await data.createCard({ user: family.head })
   const app = await openApp(family.head, `events/${event.id}`)
 
   await app.getByRole('button', { name: 'Buy tickets' }).click()

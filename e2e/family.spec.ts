@@ -42,7 +42,7 @@ test('an uploaded photo opens from its immunization record', async ({ family, op
   await app.getByRole('button', { name: /^Immunizations/ }).click()
   await app.getByRole('button', { name: 'Add a record' }).click()
   await app.getByRole('textbox', { name: 'Vaccine' }).fill('MMR')
-  await pickDate(app, /^Date given/, String(family.ava.dateOfBirth))
+  await pickDate(app, /^Date given/, family.ava.dateOfBirth)
   const buffer = await app.screenshot({
     clip: { x: 0, y: 0, width: 120, height: 80 },
     scale: 'css',

@@ -4,7 +4,7 @@ import { CARD_NUMBERS, fillCardForm } from './support/cards'
 import { expect, test } from './support/fixtures'
 
 test.beforeEach(async ({ data, family }) => {
-  await data.createRecord('create_open_invoice', {
+  await data.createOpenInvoice({
     user: family.head,
     description: 'Swim Lessons 3',
     amountCents: 4500,
@@ -16,8 +16,8 @@ async function clickButton(app: Page, name: string) {
 }
 
 test('a saved card pays the whole balance', async ({ data, family, openApp }) => {
-  await data.createRecord('create_card', { user: family.head })
-  await data.createRecord('create_open_invoice', { user: family.adult, amountCents: 1500 })
+  await data.createCard({ user: family.head })
+  await data.createOpenInvoice({ user: family.adult, amountCents: 1500 })
   const app = await openApp(family.head, 'financials')
   await clickButton(app, 'Pay')
 

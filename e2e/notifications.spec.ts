@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures'
 import { openWithLiveConnection } from './support/liveConnection'
 
 test('marking all read on one phone updates another', async ({ data, family, openApp }) => {
-  await data.createRecord('create_notification', { user: family.head })
+  await data.createNotification({ user: family.head })
   const otherApp = await openApp(family.head)
   await openWithLiveConnection(otherApp, 'notifications')
   await otherApp.getByText('1 unread').waitFor()

@@ -25,8 +25,8 @@ test('a program paid through all five steps is confirmed on the server', async (
   family,
   openApp,
 }) => {
-  const offering = await data.createRecord('create_program', { branch: family.branch })
-  await data.createRecord('create_required_form', { offering })
+  const offering = await data.createProgram({ branch: family.branch })
+  await data.createRequiredForm({ offering })
   const app = await openApp(family.head, 'book/programs')
 
   await openWizard(app)
@@ -44,7 +44,7 @@ test('a program paid through all five steps is confirmed on the server', async (
 })
 
 test('another card pays after a decline', async ({ data, family, openApp }) => {
-  await data.createRecord('create_program', { branch: family.branch })
+  await data.createProgram({ branch: family.branch })
   const app = await openApp(family.head, 'book/programs')
   await openPaymentStep(app)
   await payWithNewCard(app, CARD_NUMBERS.declined)
@@ -60,7 +60,7 @@ test('health details edited in the wizard are saved to the profile', async ({
   family,
   openApp,
 }) => {
-  await data.createRecord('create_program', { branch: family.branch })
+  await data.createProgram({ branch: family.branch })
   const app = await openApp(family.head, 'book/programs')
   await openWizard(app)
   await selectParticipants(app, ['Ava'])
@@ -76,8 +76,8 @@ test('health details edited in the wizard are saved to the profile', async ({
 })
 
 test('a draft resumes at its next step after a restart', async ({ data, family, openApp }) => {
-  const offering = await data.createRecord('create_program', { branch: family.branch })
-  await data.createRecord('create_required_form', { offering })
+  const offering = await data.createProgram({ branch: family.branch })
+  await data.createRequiredForm({ offering })
   const app = await openApp(family.head, 'book/programs')
   await openWizard(app)
   await selectParticipants(app, ['Ava'])
@@ -96,13 +96,13 @@ test('a pending payment ends on the confirmation once its result is known', asyn
   family,
   openApp,
 }) => {
-  await data.createRecord('create_program', { branch: family.branch })
+  await data.createProgram({ branch: family.branch })
   const app = await openApp(family.head, 'book/programs')
   await openPaymentStep(app)
   await payWithNewCard(app, CARD_NUMBERS.timeout)
   await app.getByText('Confirming your payment').first().waitFor()
 
-  await data.resolvePayment(family.household)
+  await data.resolvePayment(family.household.id)
 
   await expect(app.getByText('$40.00 paid')).toBeVisible()
 })
@@ -112,11 +112,11 @@ test('a hold that expired at the payment step is renewed and paid', async ({
   family,
   openApp,
 }) => {
-  await data.createRecord('create_program', { branch: family.branch })
+  await data.createProgram({ branch: family.branch })
   const app = await openApp(family.head)
   await openWithLiveConnection(app, 'book/programs')
   await openPaymentStep(app)
-  await data.expireHolds(family.household)
+  await data.expireHolds(family.household.id)
 
   await app.getByRole('button', { name: 'Hold again and continue' }).click()
   await payWithNewCard(app)
@@ -129,10 +129,10 @@ test('the waiver of a front desk registration is signed from its detail', async 
   family,
   openApp,
 }) => {
-  const offering = await data.createRecord('create_program', { branch: family.branch })
-  await data.createRecord('create_required_form', { offering })
+  const offering = await data.createProgram({ branch: family.branch })
+  await data.createRequiredForm({ offering })
   const persons = [family.ava]
-  const { id } = await data.createRecord('create_desk_registration', { offering, persons })
+  const { id } = await data.createDeskRegistration({ offering, persons })
   const app = await openApp(family.head, `registrations/${id}`)
 
   await signWaiver(app)

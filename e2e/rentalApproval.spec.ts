@@ -7,10 +7,9 @@ test('a rental approved in the back office is charged once and shows as approved
   family,
   openApp,
   page: backOffice,
-  request,
 }) => {
   await createRentalCourt(data, family.branch)
-  await data.createRecord('create_card', { user: family.head })
+  await data.createCard({ user: family.head })
   const app = await openApp(family.head, 'book/rentals')
   await fillRentalRequest(app)
   await app.getByRole('button', { name: 'Send request' }).click()
@@ -24,6 +23,5 @@ test('a rental approved in the back office is charged once and shows as approved
   await expect(backOffice.getByText('Approved', { exact: true })).toBeVisible()
   await expect(app.getByText('Approved', { exact: true })).toBeVisible()
   await expect(app.getByText('$63.75').first()).toBeVisible()
-  const charges = await request.get(`/dev/households/${family.household.id}/charges`)
-  expect(await charges.json()).toEqual([2125])
+  expect(await data.listChargedAmounts(family.household.id)).toEqual([2125])
 })

@@ -3,7 +3,7 @@ import { createRentalCourt, fillRentalRequest } from './support/rentals'
 
 test.beforeEach(async ({ data, family }) => {
   await createRentalCourt(data, family.branch)
-  await data.createRecord('create_card', { user: family.head })
+  await data.createCard({ user: family.head })
 })
 
 test('a rental is requested at the quoted price with nothing paid', async ({
@@ -31,7 +31,7 @@ test('the second household to request a slot moves to another time', async ({
   openApp,
 }) => {
   const otherFamily = await data.createFamily({ branchId: family.branch.id })
-  await data.createRecord('create_card', { user: otherFamily.head })
+  await data.createCard({ user: otherFamily.head })
   const firstApp = await openApp(family.head, 'book/rentals')
   const secondApp = await openApp(otherFamily.head, 'book/rentals')
   await fillRentalRequest(firstApp)

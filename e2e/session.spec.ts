@@ -1,14 +1,15 @@
 import { goOffline, goOnline, replaceTokens, restartApp, waitUntilStored } from './support/device'
 import { expect, test } from './support/fixtures'
-import type { Family, TestData } from './support/TestData'
+import type { Family } from './support/generated'
+import type { TestData } from './support/TestData'
 
 async function bookClass(data: TestData, family: Family, title: string) {
-  const offering = await data.createRecord('create_class', {
+  const offering = await data.createClass({
     branch: family.branch,
     startsIn: 'PT3H',
     title,
   })
-  await data.createRecord('create_registration', { offering, persons: [family.dana] })
+  await data.createRegistration({ offering, persons: [family.dana] })
 }
 
 test('the app restarts offline with an expired access token', async ({ data, family, openApp }) => {

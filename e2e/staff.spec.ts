@@ -6,7 +6,7 @@ test("a volunteer's report reaches the branch's staff with its photo", async ({
 }) => {
   const { branch, head: volunteer } = await data.createFamily({ role: 'volunteer' })
   const { head: staff } = await data.createFamily({ role: 'staff', branchId: branch.id })
-  await data.createRecord('create_staffed_occurrence', { branch, assignees: [volunteer] })
+  await data.createStaffedOccurrence({ branch, assignees: [volunteer] })
   const app = await openApp(volunteer, 'incidents')
   await app.getByRole('button', { name: 'Report an incident' }).click()
   await app.getByRole('radio', { name: 'Injury' }).click()
@@ -31,7 +31,7 @@ test("a volunteer's report reaches the branch's staff with its photo", async ({
 
 test('a completed task moves to the Completed tab', async ({ data, openApp }) => {
   const { head: staff } = await data.createFamily({ role: 'staff' })
-  await data.createRecord('create_task', { assignee: staff, itemTexts: ['Front desk'] })
+  await data.createTask({ assignee: staff, itemTexts: ['Front desk'] })
   const app = await openApp(staff)
   await app.getByRole('button', { name: 'Tasks' }).click()
   await app.getByRole('button', { name: /Restock the first aid kits/ }).click()
@@ -47,22 +47,22 @@ test('a completed task moves to the Completed tab', async ({ data, openApp }) =>
 
 test('a ticket scanned twice is admitted once', async ({ data, family, openApp }) => {
   const { head: staff } = await data.createFamily({ role: 'staff', branchId: family.branch.id })
-  const event = await data.createRecord('create_event', { branch: family.branch, startsIn: 'PT0S' })
-  const registration = await data.createRecord('create_registration', {
+  const event = await data.createEvent({ branch: family.branch, startsIn: 'PT0S' })
+  const registration = await data.createRegistration({
     offering: event,
     persons: [family.ava],
   })
-  const ticket = await data.createRecord('create_ticket', { registration, person: family.ava })
+  const ticket = await data.createTicket({ registration, person: family.ava })
   const app = await openApp(staff, 'scanner')
   await app.getByRole('button', { name: /Family Movie Night/ }).click()
   const camera = app.getByLabel('Simulated scan')
-  await camera.fill(String(ticket.code))
+  await camera.fill(ticket.code)
   await camera.press('Enter')
   await app.getByRole('heading', { name: 'Admitted', exact: true }).waitFor()
 
   // An immediate repeat would count as the same code still being in view.
   await app.clock.setSystemTime(Date.now() + 60_000)
-  await camera.fill(String(ticket.code))
+  await camera.fill(ticket.code)
   await camera.press('Enter')
 
   await expect(app.getByRole('heading', { name: 'Already scanned' })).toBeVisible()

@@ -15,9 +15,9 @@ test.beforeEach(({ page, data, family }) => signInToBackOffice(page, data, famil
 test('cancelling a class notifies everyone in it', async ({ page, data, family, openApp }) => {
   const { branch } = family
   const waitlistedFamily = await data.createFamily({ branchId: branch.id })
-  const offering = await data.createRecord('create_class', { branch, capacity: 1 })
-  await data.createRecord('create_registration', { offering, persons: [family.marcus] })
-  await data.createRecord('create_registration', {
+  const offering = await data.createClass({ branch, capacity: 1 })
+  await data.createRegistration({ offering, persons: [family.marcus] })
+  await data.createRegistration({
     offering,
     persons: [waitlistedFamily.dana],
     status: 'waitlisted',

@@ -6,13 +6,13 @@ test('joining the waitlist of a full class shows the position in My registration
   openApp,
 }) => {
   const { branch, head } = await createFamilyAtNoon(data)
-  const offering = await data.createRecord('create_class', {
+  const offering = await data.createClass({
     branch,
     capacity: 1,
     startsIn: 'PT4H',
   })
-  await data.createRecord('create_registration', { offering })
-  await data.createRecord('create_registration', { offering, status: 'waitlisted' })
+  await data.createRegistration({ offering })
+  await data.createRegistration({ offering, status: 'waitlisted' })
   const app = await openApp(head, 'book/classes')
 
   await app.getByRole('button', { name: 'Join waitlist: Power Cycle' }).click()

@@ -6,7 +6,7 @@ test('a child aged 5 is disabled with an age reason in a program for ages 6–12
   family,
   openApp,
 }) => {
-  await data.createRecord('create_program', { branch: family.branch, minAge: 6, maxAge: 12 })
+  await data.createProgram({ branch: family.branch, minAge: 6, maxAge: 12 })
   const app = await openApp(family.head, 'book/programs')
 
   await openWizard(app)

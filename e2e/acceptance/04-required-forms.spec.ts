@@ -6,8 +6,8 @@ test('Next with an unsigned waiver blocks the step and highlights the waiver', a
   family,
   openApp,
 }) => {
-  const offering = await data.createRecord('create_program', { branch: family.branch })
-  await data.createRecord('create_required_form', { offering })
+  const offering = await data.createProgram({ branch: family.branch })
+  await data.createRequiredForm({ offering })
   const app = await openApp(family.head, 'book/programs')
   await openWizard(app)
   await selectParticipants(app, ['Ava'])

@@ -6,7 +6,7 @@ test('two participants at 4,000 cents each give a total of 80.00', async ({
   family,
   openApp,
 }) => {
-  await data.createRecord('create_program', { branch: family.branch, priceCents: 4000 })
+  await data.createProgram({ branch: family.branch, priceCents: 4000 })
   const app = await openApp(family.head, 'book/programs')
   await openWizard(app)
 

@@ -4,8 +4,8 @@ import type { TestData } from '../support/TestData'
 
 async function bookClassInOneHour(data: TestData) {
   const { branch, dana, head } = await createFamilyAtNoon(data)
-  const offering = await data.createRecord('create_class', { branch, startsIn: 'PT1H' })
-  const registration = await data.createRecord('create_registration', { offering, persons: [dana] })
+  const offering = await data.createClass({ branch, startsIn: 'PT1H' })
+  const registration = await data.createRegistration({ offering, persons: [dana] })
   return { head, registration }
 }
 

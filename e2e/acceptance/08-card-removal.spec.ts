@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test'
 import { expect, test } from '../support/fixtures'
 
 test.beforeEach(async ({ data, family }) => {
-  await data.createRecord('create_card', { user: family.head })
-  await data.createRecord('create_open_invoice', { user: family.head })
+  await data.createCard({ user: family.head })
+  await data.createOpenInvoice({ user: family.head })
 })
 
 async function removeSavedCard(app: Page) {

@@ -5,13 +5,13 @@ import { openWithLiveConnection } from '../support/liveConnection'
 test('a cancellation confirms and notifies the waitlisted member', async ({ data, openApp }) => {
   const { branch, dana, head } = await createFamilyAtNoon(data)
   const waitlistedFamily = await data.createFamily({ branchId: branch.id })
-  const offering = await data.createRecord('create_class', {
+  const offering = await data.createClass({
     branch,
     capacity: 1,
     startsIn: 'PT4H',
   })
-  await data.createRecord('create_registration', { offering, persons: [dana] })
-  await data.createRecord('create_registration', {
+  await data.createRegistration({ offering, persons: [dana] })
+  await data.createRegistration({
     offering,
     persons: [waitlistedFamily.dana],
     status: 'waitlisted',

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test'
 
 import type { ScreenParams } from '../../src/navigation/params'
-import type { DatabaseRecord, TestData } from '../support/TestData'
+import type { UserRecord } from '../support/generated'
+import type { TestData } from '../support/TestData'
 
 export type Step = (page: Page) => Promise<unknown>
 
@@ -10,7 +11,7 @@ export type View = {
   name: string
   /** The navigator's route. A view that has one is also captured offline. */
   route?: keyof ScreenParams
-  /** Lead here from the scenario's previous view. */
+  /** The actions that open this view, starting from the scenario's previous view. */
   steps?: Step[]
   /** The API paths that are delayed for the loading state and fail for the error state. */
   requestPath?: RegExp
@@ -20,7 +21,7 @@ export type View = {
 export type Scenario = {
   name: string
   /** Creates the scenario's data. Without `user`, the app starts signed out. */
-  setUp(data: TestData): Promise<{ user?: DatabaseRecord; target: string }>
+  setUp(data: TestData): Promise<{ user?: UserRecord; target: string }>
   views: View[]
 }
 

@@ -14,8 +14,6 @@ type Fixtures = {
 export { expect }
 
 export const test = baseTest.extend<Fixtures>({
-  contextOptions: { reducedMotion: 'reduce' },
-
   async phone({ context, page }, provide) {
     const phone = new Phone(page, await context.newCDPSession(page))
     await phone.setModel(390)

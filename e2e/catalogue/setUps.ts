@@ -1,4 +1,5 @@
-import type { DatabaseRecord, SampleAccount, TestData } from '../support/TestData'
+import type { PersonRecord } from '../support/generated'
+import type { SampleAccount, TestData } from '../support/TestData'
 import type { Scenario } from './Scenario'
 
 const CHILD_NAMES = [
@@ -19,8 +20,8 @@ export function signInAsSample(account: SampleAccount, target: string): Scenario
 export function signInAsNewFamily(target: string): Scenario['setUp'] {
   return async (data) => {
     const { homeBranchId } = await data.getSampleUser('householdHead')
-    const { head } = await data.createFamily({ branchId: String(homeBranchId) })
-    await data.createRecord('create_card', { user: head })
+    const { head } = await data.createFamily({ branchId: homeBranchId })
+    await data.createCard({ user: head })
     return { user: head, target }
   }
 }
@@ -28,23 +29,23 @@ export function signInAsNewFamily(target: string): Scenario['setUp'] {
 /** A member who lives alone and works at a new branch, so that every list is empty. */
 export function signInWithoutData(target: string): Scenario['setUp'] {
   return async (data) => {
-    const branch = await data.createRecord('create_branch', {})
-    return { user: await data.createRecord('create_staff_user', { branch }), target }
+    const branch = await data.createBranch({})
+    return { user: await data.createStaffUser({ branch }), target }
   }
 }
 
 /** Creates a household of eight with long names, in a new branch. */
 export async function createLargeHousehold(data: TestData) {
-  const branch = await data.createRecord('create_branch', {})
+  const branch = await data.createBranch({})
   const name = 'Montgomery-Fitzgerald de la Cruz'
-  const household = await data.createRecord('create_household', { branch, name })
-  const persons: DatabaseRecord[] = []
+  const household = await data.createHousehold({ branch, name })
+  const persons: PersonRecord[] = []
   for (const firstName of ['María de los Ángeles', 'Christopher']) {
-    persons.push(await data.createRecord('create_person', { household, firstName }))
+    persons.push(await data.createPerson({ household, firstName }))
   }
   for (const firstName of CHILD_NAMES) {
-    persons.push(await data.createRecord('create_child', { household, firstName }))
+    persons.push(await data.createChild({ household, firstName }))
   }
-  const user = await data.createRecord('create_user', { person: persons[0] })
+  const user = await data.createUser({ person: persons[0] })
   return { branch, persons, user }
 }

@@ -1,78 +1,54 @@
-import type { APIRequestContext } from '@playwright/test'
-
 import type accounts from '../../dev/accounts.json'
 import type { Tokens } from '../../src/platform/PlatformServices'
-
-/** The columns of a database record, in camelCase. */
-export type DatabaseRecord = { id: string; [column: string]: unknown }
-
-export type User = DatabaseRecord & { email: string }
-
-export type Family = Record<'head' | 'adult', User> &
-  Record<'branch' | 'household' | 'dana' | 'marcus' | 'ava' | 'theo', DatabaseRecord> & {
-    password: string
-  }
+import * as routes from './generated'
 
 export type SampleAccount = Exclude<keyof typeof accounts, 'admin'>
 
-type FamilyOptions = { branchId?: string; role?: 'member' | 'staff' | 'volunteer' }
+export type TestData = ReturnType<typeof createTestData>
 
-/** Sets up and inspects server state without going through the app. */
-export class TestData {
-  constructor(private readonly request: APIRequestContext) {}
+/** Throws an error that includes the response body unless the status is 2xx. */
+async function fetchOrThrow(url: RequestInfo | URL, init?: RequestInit): Promise<Response> {
+  const response = await fetch(url, init)
+  if (!response.ok) throw new Error(`${url} returned ${response.status}: ${await response.text()}`)
+  return response
+}
 
-  /** Creates Dana (`head`), Marcus (`adult`), Ava (9) and Theo (5), by default in a new branch. */
-  createFamily(options: FamilyOptions = {}): Promise<Family> {
-    return this.sendRequest('POST /dev/families', options)
-  }
+async function createTokens(user: routes.UserRecord): Promise<Tokens> {
+  const tokens = await routes.createTokens({ user })
+  return { accessToken: tokens.access_token, refreshToken: tokens.refresh_token }
+}
 
-  /** Calls a function of server/dev/factories. An argument can be a record from an earlier call. */
-  createRecord(factoryName: `create_${string}`, args: object): Promise<DatabaseRecord> {
-    return this.sendRequest(`POST /dev/factories/${factoryName}`, args)
-  }
-
-  /** Ends the household's holds now and runs the expiry job. */
-  expireHolds(household: DatabaseRecord): Promise<void> {
-    return this.sendRequest(`POST /dev/households/${household.id}/expire-holds`)
-  }
-
-  /** Records the gateway's result for the household's pending payment, as the worker does. */
-  resolvePayment(household: DatabaseRecord): Promise<void> {
-    return this.sendRequest(`POST /dev/households/${household.id}/resolve-payment`)
-  }
-
-  getSampleUser(account: SampleAccount): Promise<User> {
-    return this.sendRequest(`GET /dev/sample-users/${account}`)
-  }
-
-  async createTokens(user: DatabaseRecord): Promise<Tokens> {
-    const tokens = await this.sendRequest<Record<string, string>>('POST /dev/tokens', {
-      userId: user.id,
-    })
-    return { accessToken: tokens.access_token, refreshToken: tokens.refresh_token }
-  }
-
-  createExpiredAccessToken(user: DatabaseRecord): Promise<string> {
-    return this.sendRequest('POST /dev/expired-access-tokens', { userId: user.id })
-  }
-
-  /** Calls the API as `user`. `route` is a method and a path, such as `GET /notifications`. */
-  async sendAs<Result>(user: DatabaseRecord, route: string, data?: object): Promise<Result> {
-    const { accessToken } = await this.createTokens(user)
-    return this.sendRequest(route, data, {
+/** Calls the API as `user`. `route` is a method and a path, such as `GET /notifications`. */
+async function sendAs<Result>(
+  user: routes.UserRecord,
+  route: string,
+  body?: object,
+): Promise<Result> {
+  const [method, path] = route.split(' ')
+  const { accessToken } = await createTokens(user)
+  const response = await fetchOrThrow(routes.defaults.baseUrl + path, {
+    method,
+    body: JSON.stringify(body),
+    headers: {
       Authorization: `Bearer ${accessToken}`,
+      'Content-Type': 'application/json',
       'Idempotency-Key': crypto.randomUUID(),
-    })
-  }
+    },
+  })
+  return JSON.parse((await response.text()) || 'null')
+}
 
-  private async sendRequest<Result>(route: string, data?: object, headers = {}): Promise<Result> {
-    const [method, path] = route.split(' ')
-    const response = await this.request.fetch(path, {
-      method,
-      data,
-      headers,
-      failOnStatusCode: true,
-    })
-    return JSON.parse((await response.text()) || 'null')
+/** Returns a function for each route of server/dev/e2e_routes, and `sendAs`. */
+export function createTestData(baseUrl: string) {
+  routes.defaults.baseUrl = baseUrl
+  routes.defaults.fetch = fetchOrThrow
+  return {
+    ...routes,
+    createFamily: (options: routes.FamilyOptions = {}) => routes.createFamily(options),
+    createExpiredAccessToken: (user: routes.UserRecord) =>
+      routes.createExpiredAccessToken({ user }),
+    createTokens,
+    getSampleUser: (account: SampleAccount) => routes.getSampleUser(account),
+    sendAs,
   }
 }

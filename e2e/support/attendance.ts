@@ -2,12 +2,12 @@ import type { Page } from '@playwright/test'
 
 import type { RosterResponse } from '../../src/api/generated'
 import { expect, test as baseTest } from './fixtures'
-import type { DatabaseRecord } from './TestData'
+import type { UserRecord } from './generated'
 
 type Fixtures = {
-  volunteer: DatabaseRecord
+  volunteer: UserRecord
   /** A session in progress, assigned to `volunteer`, with all of `family` on its roster. */
-  session: DatabaseRecord
+  session: { id: string }
   /** The volunteer's app, showing the roster with Ava's health alert. */
   rosterApp: Page
   getRoster(): Promise<RosterResponse>
@@ -17,12 +17,12 @@ export { expect }
 
 export const test = baseTest.extend<Fixtures>({
   volunteer: async ({ data, family: { branch } }, provide) =>
-    provide(await data.createRecord('create_staff_user', { branch, role: 'volunteer' })),
+    provide(await data.createStaffUser({ branch, role: 'volunteer' })),
 
   async session({ data, family: { branch, dana, marcus, ava, theo }, volunteer }, provide) {
-    await data.createRecord('create_health_record', { person: ava, allergies: ['Peanuts'] })
+    await data.createHealthRecord({ person: ava, allergies: ['Peanuts'] })
     await provide(
-      await data.createRecord('create_staffed_occurrence', {
+      await data.createStaffedOccurrence({
         branch,
         assignees: [volunteer],
         persons: [dana, marcus, ava, theo],

@@ -1,18 +1,19 @@
 import { test as baseTest, type BrowserContext, type Page } from '@playwright/test'
 
-import { TestData, type DatabaseRecord, type Family } from './TestData'
+import type { Family, UserRecord } from './generated'
+import { createTestData, type TestData } from './TestData'
 
 type Fixtures = {
   data: TestData
   family: Family
   /** Opens the app on a new phone, signed in as `user`, at a link path such as `book/classes`. */
-  openApp(user: DatabaseRecord, target?: string): Promise<Page>
+  openApp(user: UserRecord, target?: string): Promise<Page>
 }
 
 export { expect } from '@playwright/test'
 
 export const test = baseTest.extend<Fixtures>({
-  data: ({ request }, provide) => provide(new TestData(request)),
+  data: ({ baseURL }, provide) => provide(createTestData(baseURL!)),
 
   family: async ({ data }, provide) => provide(await data.createFamily()),
 

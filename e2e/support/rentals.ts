@@ -1,15 +1,16 @@
 import type { Page } from '@playwright/test'
 
-import type { DatabaseRecord, TestData } from './TestData'
+import type { BranchRecord } from './generated'
+import type { TestData } from './TestData'
 
 const DAY_MS = 24 * 60 * 60 * 1000
 
 /** Creates Court 2 at $35 an hour. It opens one day a week, so its next free day is wholly free. */
-export async function createRentalCourt(data: TestData, branch: DatabaseRecord) {
-  const space = await data.createRecord('create_space', { branch, name: 'Court 2', type: 'court' })
+export async function createRentalCourt(data: TestData, branch: BranchRecord) {
+  const space = await data.createSpace({ branch, name: 'Court 2', type: 'court' })
   const isoWeekday = new Date(Date.now() + 4 * DAY_MS).getUTCDay() || 7
-  await data.createRecord('create_rental_terms', { space, weekdays: [isoWeekday] })
-  await data.createRecord('create_extra', { space, name: 'Scoreboard', priceCents: 1500 })
+  await data.createRentalTerms({ space, weekdays: [isoWeekday] })
+  await data.createExtra({ space, name: 'Scoreboard', priceCents: 1500 })
   return space
 }
 

@@ -1,11 +1,12 @@
-import type { Family, TestData } from './TestData'
+import type { Family } from './generated'
+import type { TestData } from './TestData'
 
 type Registration = { id: string; tickets: { personId: string; code: string }[] }
 
 /** Buys one Family Movie Night ticket each for Dana and Ava through the API. */
 export async function purchaseTickets(data: TestData, { branch, head, dana, ava }: Family) {
-  const event = await data.createRecord('create_event', { branch, priceCents: 500 })
-  const card = await data.createRecord('create_card', { user: head })
+  const event = await data.createEvent({ branch, priceCents: 500 })
+  const card = await data.createCard({ user: head })
   const [{ id }] = await data.sendAs<Registration[]>(head, 'POST /registrations', {
     refId: event.id,
     participants: [{ personId: dana.id }, { personId: ava.id }],

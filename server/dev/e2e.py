@@ -1,14 +1,11 @@
 """The API for end-to-end tests: a new database with the sample data, and the /dev routes."""
 
-from importlib import import_module
-from pkgutil import iter_modules
-
 import uvicorn
 from fastapi import FastAPI
 
-from dev import e2e_routes
 from dev.api import create_development_app
 from dev.databases import get_database_name, get_database_url, replace_database_name
+from dev.e2e_routes.router import router
 from dev.prepare import prepare_database
 from dev.settings import API_PORT, DATA_DIRECTORY, create_development_settings
 from fieldhouse.core.config import Settings
@@ -16,8 +13,7 @@ from fieldhouse.core.config import Settings
 
 def create_e2e_app(settings: Settings) -> FastAPI:
     app = create_development_app(settings)
-    for module in iter_modules(e2e_routes.__path__, prefix="dev.e2e_routes."):
-        app.include_router(import_module(module.name).router, prefix="/dev")
+    app.include_router(router)
     return app
 
 

@@ -24,9 +24,9 @@ export const bookingScenarios: Scenario[] = [
     name: 'class',
     async setUp(data) {
       const { branch, head } = await data.createFamily()
-      const { id } = await data.createRecord('create_class', {
+      const { id } = await data.createClass({
         branch,
-        space: await data.createRecord('create_space', { branch }),
+        space: await data.createSpace({ branch, name: 'Cycle Studio' }),
         description: 'Climbs and sprints set to music.',
         instructor: 'Jamal King',
         whatToBring: 'A full water bottle and a towel.',

@@ -22,9 +22,9 @@ const signatureSteps = [
 /** Creates a hold that is ready to be paid with a saved card. */
 async function createPayableHold(data: TestData, cardNumber: string) {
   const { branch, household, head: user, ava } = await data.createFamily()
-  await data.createRecord('create_card', { user, number: cardNumber })
-  const offering = await data.createRecord('create_program', { branch })
-  const { id } = await data.createRecord('create_hold', { offering, user, persons: [ava] })
+  await data.createCard({ user, number: cardNumber })
+  const offering = await data.createProgram({ branch })
+  const { id } = await data.createHold({ offering, user, persons: [ava] })
   return { household, user, target: `registrations/${id}/checkout` }
 }
 
@@ -82,7 +82,7 @@ export const checkoutScenarios: Scenario[] = [
     name: 'expired-hold',
     async setUp(data) {
       const hold = await createPayableHold(data, CARD_NUMBERS.success)
-      await data.expireHolds(hold.household)
+      await data.expireHolds(hold.household.id)
       return hold
     },
     views: [{ name: 'draft' }],
@@ -115,7 +115,7 @@ export const checkoutScenarios: Scenario[] = [
     name: 'rental',
     async setUp(data) {
       const { branch, head } = await data.createFamily()
-      await data.createRecord('create_card', { user: head })
+      await data.createCard({ user: head })
       const { id } = await createRentalCourt(data, branch)
       return { user: head, target: `spaces/${id}` }
     },

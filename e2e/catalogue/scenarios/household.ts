@@ -64,7 +64,7 @@ export const householdScenarios: Scenario[] = [
     name: 'payment',
     async setUp(data) {
       const { head } = await data.createFamily()
-      const { id } = await data.createRecord('create_open_invoice', { user: head })
+      const { id } = await data.createOpenInvoice({ user: head })
       return { user: head, target: `invoices/${id}` }
     },
     views: [

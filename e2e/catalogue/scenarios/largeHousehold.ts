@@ -9,16 +9,15 @@ export const largeHouseholdScenarios: Scenario[] = [
     name: 'large-household',
     async setUp(data) {
       const { branch, persons, user } = await createLargeHousehold(data)
-      const program = await data.createRecord('create_program', { branch, title: LONG_TITLE })
-      await data.createRecord('create_registration', { offering: program, persons })
-      const event = await data.createRecord('create_event', { branch })
-      const registration = await data.createRecord('create_registration', {
+      const program = await data.createProgram({ branch, title: LONG_TITLE })
+      await data.createRegistration({ offering: program, persons })
+      const event = await data.createEvent({ branch })
+      const registration = await data.createRegistration({
         offering: event,
         persons,
       })
-      for (const person of persons)
-        await data.createRecord('create_ticket', { registration, person })
-      await data.createRecord('create_open_invoice', {
+      for (const person of persons) await data.createTicket({ registration, person })
+      await data.createOpenInvoice({
         user,
         description: LONG_TITLE,
         amountCents: 1_234_550,
@@ -53,7 +52,7 @@ export const largeHouseholdScenarios: Scenario[] = [
     name: 'large-household-class',
     async setUp(data) {
       const { branch, user } = await createLargeHousehold(data)
-      const { id } = await data.createRecord('create_class', { branch, title: LONG_TITLE })
+      const { id } = await data.createClass({ branch, title: LONG_TITLE })
       return { user, target: `classes/${id}` }
     },
     views: [{ name: 'detail' }, { name: 'book', steps: [openSheet('Book')] }],
@@ -62,8 +61,8 @@ export const largeHouseholdScenarios: Scenario[] = [
     name: 'large-household-roster',
     async setUp(data) {
       const { branch, persons } = await createLargeHousehold(data)
-      const user = await data.createRecord('create_staff_user', { branch })
-      const { id } = await data.createRecord('create_staffed_occurrence', {
+      const user = await data.createStaffUser({ branch })
+      const { id } = await data.createStaffedOccurrence({
         branch,
         assignees: [user],
         persons,

@@ -58,19 +58,19 @@ export const staffScenarios: Scenario[] = [
     name: 'roster',
     async setUp(data) {
       const { branch, household, ava } = await createFamilyAtNoon(data)
-      const user = await data.createRecord('create_staff_user', { branch })
-      await data.createRecord('create_health_record', { person: ava, allergies: ['Peanuts'] })
-      await data.createRecord('create_contact', { person: ava })
+      const user = await data.createStaffUser({ branch })
+      await data.createHealthRecord({ person: ava, allergies: ['Peanuts'] })
+      await data.createContact({ person: ava })
       const persons = [ava]
       for (const name of ['Ben Castillo', 'Chloe Lin', 'Dev Patel', 'Eli Novak', 'Finn Doyle']) {
         const [firstName, lastName] = name.split(' ')
-        persons.push(await data.createRecord('create_child', { household, firstName, lastName }))
+        persons.push(await data.createChild({ household, firstName, lastName }))
       }
-      const { id } = await data.createRecord('create_staffed_occurrence', {
+      const { id } = await data.createStaffedOccurrence({
         branch,
         assignees: [user],
         persons,
-        startsIn: -getSecondsPastHour(),
+        startsIn: `-PT${getSecondsPastHour()}S`,
       })
       return { user, target: `attendance/${id}` }
     },
@@ -139,13 +139,13 @@ export const staffScenarios: Scenario[] = [
     name: 'scanner',
     async setUp(data) {
       const { branch, ava } = await createFamilyAtNoon(data)
-      const offering = await data.createRecord('create_event', { branch, startsIn: 'PT0S' })
-      const registration = await data.createRecord('create_registration', {
+      const offering = await data.createEvent({ branch, startsIn: 'PT0S' })
+      const registration = await data.createRegistration({
         offering,
         persons: [ava],
       })
-      await data.createRecord('create_ticket', { registration, person: ava })
-      return { user: await data.createRecord('create_staff_user', { branch }), target: 'scanner' }
+      await data.createTicket({ registration, person: ava })
+      return { user: await data.createStaffUser({ branch }), target: 'scanner' }
     },
     views: [
       { name: 'events', route: 'ScannerEvents', requestPath: /^\/scanner\/events$/ },

@@ -1,1 +1,1 @@
-"""Routes that set up end-to-end tests. Each module's `router` is mounted under /dev."""
+"""Routes that set up end-to-end tests. `npm run generate:api` writes their TypeScript client."""

@@ -1,21 +1,25 @@
-from typing import Any
-
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from dev.e2e_routes.factories import serialize_record
 from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.schemas import ResponseModel
 from fieldhouse.mail.models import OutboxMessage
 
 router = APIRouter()
 
 
-@router.get("/mail")
-async def list_mail(recipient: str, session: DatabaseSession) -> list[dict[str, Any]]:
+class MailRecord(ResponseModel):
+    subject: str
+    body: str
+    action_url: str | None
+
+
+@router.get("/mail", response_model=list[MailRecord])
+async def list_mail(recipient: str, session: DatabaseSession) -> list[OutboxMessage]:
     """Return the mail queued for `recipient`, newest first. No worker drains this outbox."""
     messages = await session.scalars(
         select(OutboxMessage)
         .where(OutboxMessage.recipient == recipient)
         .order_by(OutboxMessage.created_at.desc())
     )
-    return [serialize_record(message) for message in messages]
+    return list(messages)

@@ -1,8 +1,7 @@
-from uuid import UUID
-
 import time_machine
 from fastapi import APIRouter
 
+from dev.e2e_routes.schemas import Options, UserRecord
 from fieldhouse.auth.access_tokens import ACCESS_TOKEN_LIFETIME, create_access_token
 from fieldhouse.auth.models import User
 from fieldhouse.auth.oauth.schemas import TokenResponse
@@ -10,13 +9,12 @@ from fieldhouse.auth.oauth.server import OAuthServer
 from fieldhouse.auth.refresh_tokens import store_refresh_token
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
-from fieldhouse.core.schemas import RequestModel
 
 router = APIRouter()
 
 
-class TokenOptions(RequestModel):
-    user_id: UUID
+class TokenOptions(Options):
+    user: UserRecord
 
 
 @router.post("/tokens")
@@ -24,7 +22,7 @@ async def create_tokens(
     options: TokenOptions, settings: CurrentSettings, session: DatabaseSession
 ) -> TokenResponse:
     """Issue tokens for a test that starts signed in."""
-    user = await session.get_one(User, options.user_id)
+    user = await session.get_one(User, options.user.id)
     tokens = OAuthServer(session.sync_session, settings).create_token_pair(user=user)
     await session.run_sync(store_refresh_token, token=tokens["refresh_token"], user=user)
     return TokenResponse(**tokens)
@@ -34,7 +32,7 @@ async def create_tokens(
 async def create_expired_access_token(
     options: TokenOptions, settings: CurrentSettings, session: DatabaseSession
 ) -> str:
-    user = await session.get_one(User, options.user_id)
+    user = await session.get_one(User, options.user.id)
     # The block has no `await`, so no other request on the event loop sees the shifted clock.
     with time_machine.travel(get_current_time() - 2 * ACCESS_TOKEN_LIFETIME):
         return create_access_token(settings, user.auth_subject)
