@@ -8,7 +8,7 @@ from uuid import uuid4
 import pytest
 
 from benchmarks.faults.invariants import list_violations
-from benchmarks.faults.rush import RetryingClient
+from benchmarks.faults.spike import RetryingClient
 from benchmarks.faults.system import System
 from benchmarks.load import Response
 from dev.factories.billing import create_card_payment
@@ -29,7 +29,7 @@ async def registration(session, branch, ava, invoice):
 
 
 @pytest.fixture
-async def rush_client(session, gateway, registration, invoice, card):
+async def spike_client(session, gateway, registration, invoice, card):
     """A client whose checkout of `registration` was acknowledged."""
     payment = await create_card_payment(session, gateway, invoice, card)
     response = build_response(200, {"payment": {"id": str(payment.id), "status": "succeeded"}})
@@ -52,10 +52,10 @@ def system(database_url, gateway, head):
 
 
 @pytest.fixture
-def report_violations(session, system, rush_client):
+def report_violations(session, system, spike_client):
     async def report_violations():
         await session.commit()
-        return "\n".join(list_violations(system, rush_client))
+        return "\n".join(list_violations(system, spike_client))
 
     return report_violations
 
@@ -70,10 +70,10 @@ async def test_oversold_class_is_reported(session, branch, report_violations):
     assert "has 1 spots taken of 0" in await report_violations()
 
 
-async def test_lost_registration_is_reported(rush_client, report_violations):
+async def test_lost_registration_is_reported(spike_client, report_violations):
     lost_id = str(uuid4())
     response = build_response(201, [{"id": lost_id, "status": "waitlisted"}])
-    rush_client.acknowledgements.append(("/registrations", response))
+    spike_client.acknowledgements.append(("/registrations", response))
 
     assert f"record {lost_id} is missing" in await report_violations()
 
@@ -85,11 +85,11 @@ async def test_unrequested_cancellation_is_reported(registration, report_violati
 
 
 async def test_requested_cancellation_is_no_lost_write(
-    registration, rush_client, report_violations
+    registration, spike_client, report_violations
 ):
     set_state(registration, RegistrationState.CANCELLED)
     path = f"/registrations/{registration.id}/cancel"
-    rush_client.acknowledgements.append((path, build_response(200, {})))
+    spike_client.acknowledgements.append((path, build_response(200, {})))
 
     assert "is missing" not in await report_violations()
 
@@ -122,13 +122,13 @@ async def test_undelivered_receipt_is_reported(system, head, report_violations):
     ("status", "code"),
     [(401, "unauthenticated"), (409, "already_registered"), (500, "internal_error")],
 )
-async def test_unexpected_response_is_reported(rush_client, report_violations, status, code):
-    rush_client.responses.append(build_response(status, {"code": code}))
+async def test_unexpected_response_is_reported(spike_client, report_violations, status, code):
+    spike_client.responses.append(build_response(status, {"code": code}))
 
     assert f"returned {status}" in await report_violations()
 
 
-async def test_sold_out_response_is_no_violation(rush_client, report_violations):
-    rush_client.responses.append(build_response(409, {"code": "full"}))
+async def test_sold_out_response_is_no_violation(spike_client, report_violations):
+    spike_client.responses.append(build_response(409, {"code": "full"}))
 
     assert await report_violations() == ""

@@ -23,7 +23,7 @@ async def create_staffed_occurrence(
     title: str = "Swim Lessons 3",
     starts_in: timedelta = timedelta(minutes=-30),
 ) -> Occurrence:
-    """Create a one-hour program meeting with `persons` on its roster, by default in progress."""
+    """Create a one-hour program occurrence with `persons` on its roster, by default in progress."""
     program = await create_program(session, branch, title=title, starts_in=starts_in)
     [occurrence] = program.occurrences
     for user in assignees:

@@ -6,7 +6,7 @@ from fieldhouse.incidents.models import IncidentStatus
 from tests.support.incidents import list_incident_ids
 
 
-async def test_staff_see_their_branchs_reports_newest_first(
+async def test_staff_see_the_reports_of_their_branch_newest_first(
     session, staff_client, staff, volunteer, clock
 ):
     older_incident = await create_incident(session, volunteer)
@@ -16,7 +16,7 @@ async def test_staff_see_their_branchs_reports_newest_first(
     assert await list_incident_ids(staff_client) == [str(newer_incident.id), str(older_incident.id)]
 
 
-async def test_staff_do_not_see_another_branchs_reports(session, staff_client, volunteer):
+async def test_staff_do_not_see_the_reports_of_another_branch(session, staff_client, volunteer):
     await create_incident(session, volunteer, branch_id=(await create_branch(session)).id)
 
     assert await list_incident_ids(staff_client) == []
