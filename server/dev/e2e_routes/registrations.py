@@ -15,7 +15,8 @@ from fieldhouse.auth.models import User
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.households.models import Person
-from fieldhouse.registrations.models import Registration, RegistrationStatus
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import RegistrationStatus
 from fieldhouse.tickets.models import Ticket
 
 router = APIRouter()
