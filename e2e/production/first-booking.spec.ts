@@ -42,17 +42,17 @@ test.afterAll(async () => {
 })
 
 test('create-admin gives access to an empty back office', async () => {
-    installation.runModule(
-      'fieldhouse',
-      'create-admin',
-      `--email=${ADMIN.email}`,
-      `--password=${ADMIN.password}`,
-    )
-    await admin.goto('/admin')
-    await fillFields(admin, { Email: ADMIN.email, Password: ADMIN.password })
-    await admin.getByRole('button', { name: 'Sign in' }).click()
+  installation.runModule(
+    'fieldhouse',
+    'create-admin',
+    `--email=${ADMIN.email}`,
+    `--password=${ADMIN.password}`,
+  )
+  await admin.goto('/admin')
+  await fillFields(admin, { Email: ADMIN.email, Password: ADMIN.password })
+  await admin.getByRole('button', { name: 'Sign in' }).click()
 
-    await expect(admin.getByText('1. Add a branch')).toBeVisible()
+  await expect(admin.getByText('1. Add a branch')).toBeVisible()
 })
 
 test('the admin sets up a branch with a class and a program', async () => {
@@ -64,78 +64,77 @@ test('the admin sets up a branch with a class and a program', async () => {
 
 test('the worker imports the member file', async () => {
   await admin.getByRole('link', { name: 'Members', exact: true }).click()
-    await admin.getByRole('link', { name: 'Member import' }).click()
-    await admin.getByRole('link', { name: 'Upload member file' }).click()
-    await admin.getByLabel('Member file').setInputFiles('e2e/production/members.csv')
-    await admin.getByRole('button', { name: 'Upload and preview' }).click()
-    await admin.getByRole('button', { name: 'Import members' }).click()
+  await admin.getByRole('link', { name: 'Member import' }).click()
+  await admin.getByRole('link', { name: 'Upload member file' }).click()
+  await admin.getByLabel('Member file').setInputFiles('e2e/production/members.csv')
+  await admin.getByRole('button', { name: 'Upload and preview' }).click()
+  await admin.getByRole('button', { name: 'Import members' }).click()
 
-    await expect(admin.getByText('The import is complete.')).toBeVisible()
+  await expect(admin.getByText('The import is complete.')).toBeVisible()
 })
 
 test('an invitation reaches the mail server', async () => {
   await admin.getByRole('link', { name: 'Members', exact: true }).click()
-    await admin.getByRole('link', { name: 'People', exact: true }).click()
-    await admin.getByRole('link', { name: /Noor/ }).click()
-    await admin.getByRole('link', { name: 'Send invitation' }).click()
-    await admin.getByRole('button', { name: 'Send invitation' }).click()
+  await admin.getByRole('link', { name: 'People', exact: true }).click()
+  await admin.getByRole('link', { name: /Noor/ }).click()
+  await admin.getByRole('link', { name: 'Send invitation' }).click()
+  await admin.getByRole('button', { name: 'Send invitation' }).click()
 
-    await expect
-      .poll(() => installation.readMail())
-      .toMatchObject([{ to: [{ address: MEMBER.email }] }])
+  await expect
+    .poll(() => installation.readMail())
+    .toMatchObject([{ to: [{ address: MEMBER.email }] }])
 })
 
 test('the mailed link sets a password', async () => {
-    const [mail] = await installation.readMail()
-    const [link] = mail!.text!.match(/http\S+token=\S+/)!
-    await app.goto(link)
-    await app.getByLabel('New password').fill(MEMBER.password)
-    await app.getByRole('button', { name: 'Save password' }).click()
+  const [mail] = await installation.readMail()
+  const [link] = mail!.text!.match(/http\S+token=\S+/)!
+  await app.goto(link)
+  await app.getByLabel('New password').fill(MEMBER.password)
+  await app.getByRole('button', { name: 'Save password' }).click()
 
-    await expect(app.getByRole('heading', { name: 'Password saved' })).toBeVisible()
+  await expect(app.getByRole('heading', { name: 'Password saved' })).toBeVisible()
 })
 
 test('the member signs in to the app', async () => {
-    await app.goto('/')
-    await signIn(app, MEMBER)
+  await app.goto('/')
+  await signIn(app, MEMBER)
 
-    await expect(app.getByRole('heading', { name: 'Welcome back, Noor' })).toBeVisible()
+  await expect(app.getByRole('heading', { name: 'Welcome back, Noor' })).toBeVisible()
 })
 
 test('the member books the class', async () => {
-    await app.getByRole('tab', { name: 'Book' }).click()
-    await selectDay(app, CLASS_DAY)
-    await app.getByRole('button', { name: 'Book: Sunset Yoga' }).click()
-    await app.getByRole('button', { name: 'Book for Noor' }).click()
+  await app.getByRole('tab', { name: 'Book' }).click()
+  await selectDay(app, CLASS_DAY)
+  await app.getByRole('button', { name: 'Book: Sunset Yoga' }).click()
+  await app.getByRole('button', { name: 'Book for Noor' }).click()
 
-    await expect(app.getByText('Booked: Noor')).toBeVisible()
+  await expect(app.getByText('Booked: Noor')).toBeVisible()
 })
 
 test('without a gateway, the price of a program is due at the desk', async () => {
-    await app.getByRole('tab', { name: 'Programs' }).click()
-    await app.getByRole('button', { name: /Pottery Workshop/ }).click()
-    await app.getByRole('button', { name: 'Register' }).click()
-    await selectParticipants(app, ['Noor'])
-    await confirmHealth(app)
-    await app.getByRole('button', { name: 'Continue to payment' }).click()
-    await app.getByRole('button', { name: 'Confirm registration' }).click()
+  await app.getByRole('tab', { name: 'Programs' }).click()
+  await app.getByRole('button', { name: /Pottery Workshop/ }).click()
+  await app.getByRole('button', { name: 'Register' }).click()
+  await selectParticipants(app, ['Noor'])
+  await confirmHealth(app)
+  await app.getByRole('button', { name: 'Continue to payment' }).click()
+  await app.getByRole('button', { name: 'Confirm registration' }).click()
 
-    await expect(app.getByText('$45.00 due')).toBeVisible()
+  await expect(app.getByText('$45.00 due')).toBeVisible()
 })
 
 test('a payment recorded at the desk shows in the app', async () => {
-    await admin.getByRole('link', { name: 'Billing', exact: true }).click()
-    await admin.getByRole('link', { name: /Pottery Workshop/ }).click()
-    const invoiceId = admin.url().split('/').at(-1)
-    await admin.getByRole('link', { name: 'Record payment' }).click()
-    await admin.getByRole('button', { name: 'Record payment' }).click()
-    await expect(admin.getByText('Payment of $45.00 recorded.')).toBeVisible()
-    await app.goto(`/invoices/${invoiceId}`)
+  await admin.getByRole('link', { name: 'Billing', exact: true }).click()
+  await admin.getByRole('link', { name: /Pottery Workshop/ }).click()
+  const invoiceId = admin.url().split('/').at(-1)
+  await admin.getByRole('link', { name: 'Record payment' }).click()
+  await admin.getByRole('button', { name: 'Record payment' }).click()
+  await expect(admin.getByText('Payment of $45.00 recorded.')).toBeVisible()
+  await app.goto(`/invoices/${invoiceId}`)
 
-    await expect(app.getByText('Paid', { exact: true }).first()).toBeVisible()
+  await expect(app.getByText('Paid', { exact: true }).first()).toBeVisible()
 })
 
 test('the log holds no name, email address or token', async () => {
-    expect(await installation.readLog()).not.toMatch(/Noor|Haddad|@example\.org|token=/)
+  expect(await installation.readLog()).not.toMatch(/Noor|Haddad|@example\.org|token=/)
 })
-
