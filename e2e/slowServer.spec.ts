@@ -27,7 +27,7 @@ test('Home shows the next booking before the API responds', async ({ app }) => {
 test('My schedule shows before the API responds', async ({ app }) => {
   await app.getByRole('tab', { name: 'Schedule' }).click()
 
-  await expect(app).toHaveTitle('Schedule')
+  await app.getByRole('tab', { name: 'My registrations' }).waitFor()
   await expect(app.getByRole('button', { name: /Family Movie Night/ })).toBeVisible()
 })
 
