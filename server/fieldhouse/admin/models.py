@@ -1,7 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Column, ForeignKey, Index, Table
+from sqlalchemy import CheckConstraint, Column, ForeignKey, Index, Table, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.auth.models import HashedToken, User
@@ -55,11 +56,21 @@ class AdminSession(HashedToken):
     )
 
 
+# A literal, because a generic plan cannot match a parameter to the partial index.
+HAS_UNREACHED_PERSONS = text("unreached_person_ids <> '{}'")
+
+
 class AuditEntry(Entity):
     """One change or export in the back office. It names changed fields, never their values."""
 
     __tablename__ = "audit_entries"
-    __table_args__ = (Index(None, "created_at", "id"), Index(None, "branch_id", "created_at"))
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index(None, "branch_id", "created_at"),
+        Index(
+            "ix_audit_entries_unreached", "created_at", "id", postgresql_where=HAS_UNREACHED_PERSONS
+        ),
+    )
 
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     account_id: Mapped[UUID] = mapped_column(ForeignKey("admin_accounts.id"))
@@ -71,6 +82,10 @@ class AuditEntry(Entity):
     view_slug: Mapped[str | None]
     record_id: Mapped[UUID | None] = mapped_column(index=True)
     record_label: Mapped[str] = mapped_column(default="")
+    # The people whom the change affects and who have neither a login nor an address.
+    unreached_person_ids: Mapped[list[UUID]] = mapped_column(
+        ARRAY(Uuid), default=list, server_default="{}"
+    )
 
     account: Mapped[AdminAccount] = relationship(lazy="raise")
     branch: Mapped[Branch | None] = relationship(lazy="raise")

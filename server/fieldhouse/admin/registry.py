@@ -12,6 +12,7 @@ from fieldhouse.admin.branches.updates import BranchUpdateView
 from fieldhouse.admin.core.views import View
 from fieldhouse.admin.dashboard.page import DashboardView
 from fieldhouse.admin.member_import.views import MemberImportView
+from fieldhouse.admin.members.call_lists import CallListView
 from fieldhouse.admin.members.deletion_requests import DeletionRequestView
 from fieldhouse.admin.members.households import HouseholdView
 from fieldhouse.admin.members.logins import LoginView
@@ -34,6 +35,7 @@ VIEWS: list[View] = [
     HouseholdView(),
     PersonView(),
     LoginView(),
+    CallListView(),
     DeletionRequestView(),
     MemberImportView(),
     SuggestionView(),

@@ -1,6 +1,7 @@
 """A card payment in three steps: commit the intent, call the gateway, record the result."""
 
 from collections.abc import Collection, Sequence
+from functools import partial
 from typing import Protocol
 from uuid import UUID
 
@@ -9,6 +10,8 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
+from fieldhouse.auth.actor import SYSTEM_ACTOR, Actor
+from fieldhouse.auth.models import User
 from fieldhouse.billing.allocation import allocate_amount, apply_amount
 from fieldhouse.billing.cards import get_chargeable_card
 from fieldhouse.billing.gateway import ChargeResult, PaymentGateway, SuccessfulCharge
@@ -91,12 +94,14 @@ async def record_charge_result(
     *,
     payment: Payment,
     result: ChargeResult,
+    actor: Actor = SYSTEM_ACTOR,
     failure_target: str | None = None,
 ) -> bool:
     """Apply `result` to `payment` and its invoices, and notify the payer.
 
     Return False when another caller has already recorded the result; `payment.status` is current
     either way. `failure_target` is the deep link for a failure, in place of a draft invoice's.
+    `actor` is the payer only when their own request returns `result`.
     """
     allocation_by_invoice_id = {item.invoice_id: item for item in payment.allocations}
     invoices = await lock_invoices(session, allocation_by_invoice_id.keys())
@@ -109,10 +114,10 @@ async def record_charge_result(
     if isinstance(result, SuccessfulCharge):
         for invoice in invoices:
             _apply_allocation(session, payment, allocation_by_invoice_id[invoice.id], invoice)
-        await notify_payment_succeeded(session, payment=payment, invoices=invoices)
+        await notify_payment_succeeded(session, payment=payment, invoices=invoices, actor=actor)
     else:
         await notify_payment_failed(
-            session, payment=payment, invoice=invoices[0], target=failure_target
+            session, payment=payment, invoice=invoices[0], target=failure_target, actor=actor
         )
     return True
 
@@ -179,6 +184,7 @@ async def pay_invoices(
     if earlier_payment is not None:
         await refresh_payment_result(session, gateway, payment=earlier_payment)
         return earlier_payment
+    payer = Actor.from_user(await session.get_one(User, user_id))
     return await charge_invoices(
         session,
         gateway,
@@ -186,6 +192,7 @@ async def pay_invoices(
         card=await get_chargeable_card(session, user_id=user_id, card_id=card_id),
         amount_cents=amount_cents,
         idempotency_key=idempotency_key,
+        record_result=partial(record_charge_result, actor=payer),
     )
 
 

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.actor import FRONT_DESK_ACTOR
 from fieldhouse.billing.allocation import allocate_amount, apply_amount
 from fieldhouse.billing.models import Invoice, Payment, PaymentMethod, PaymentStatus
 from fieldhouse.billing.notifications import notify_payment_succeeded
@@ -38,5 +39,7 @@ async def record_desk_payment(
         apply_amount(allocation.invoice, allocation.amount_cents)
     session.add(payment)
     await session.flush()
-    await notify_payment_succeeded(session, payment=payment, invoices=paid_invoices)
+    await notify_payment_succeeded(
+        session, payment=payment, invoices=paid_invoices, actor=FRONT_DESK_ACTOR
+    )
     return payment

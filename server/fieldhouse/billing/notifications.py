@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.actor import Actor
 from fieldhouse.billing.gateway import CardBrand, FailureReason
 from fieldhouse.billing.models import Invoice, Payment, PaymentMethod, Refund, RefundStatus
 from fieldhouse.core.formatting import format_currency, format_date_time, format_day
@@ -62,8 +63,28 @@ async def notify_invoice_issued(session: AsyncSession, *, invoice: Invoice) -> N
     await send_notices(session, [notice])
 
 
+async def notify_invoice_reduced(
+    session: AsyncSession, *, invoice: Invoice, previous_balance_cents: int
+) -> None:
+    """Announce a credit or voiding by the front desk, if it changed the amount due."""
+    if invoice.balance_cents == previous_balance_cents:
+        return
+    notice = Notice(
+        type=NotificationType.INVOICE_ADJUSTED,
+        audience=_get_audience(invoice),
+        title=_("Charge reduced: {description}", description=invoice.description),
+        body=_(
+            "{balance} is now due (was {previous}).",
+            balance=format_currency(invoice.balance_cents, invoice.currency),
+            previous=format_currency(previous_balance_cents, invoice.currency),
+        ),
+        target=_get_target(invoice),
+    )
+    await send_notices(session, [notice])
+
+
 async def notify_payment_succeeded(
-    session: AsyncSession, *, payment: Payment, invoices: Sequence[Invoice]
+    session: AsyncSession, *, payment: Payment, invoices: Sequence[Invoice], actor: Actor
 ) -> None:
     notice = Notice(
         type=NotificationType.PAYMENT_SUCCEEDED,
@@ -79,11 +100,11 @@ async def notify_payment_succeeded(
         mail_body=_format_receipt(payment, invoices),
         target=_get_target(invoices[0]),
     )
-    await send_notices(session, [notice])
+    await send_notices(session, [notice], actor=actor)
 
 
 async def notify_payment_failed(
-    session: AsyncSession, *, payment: Payment, invoice: Invoice, target: str | None
+    session: AsyncSession, *, payment: Payment, invoice: Invoice, target: str | None, actor: Actor
 ) -> None:
     notice = Notice(
         type=NotificationType.PAYMENT_FAILED,
@@ -97,7 +118,7 @@ async def notify_payment_failed(
         ),
         target=target or _get_target(invoice),
     )
-    await send_notices(session, [notice])
+    await send_notices(session, [notice], actor=actor)
 
 
 async def notify_refund(session: AsyncSession, *, refund: Refund) -> None:

@@ -29,7 +29,6 @@ from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.pricing import calculate_withdrawal_credit_cents
 from fieldhouse.registrations.reconciliation import reconcile_offering
 from fieldhouse.registrations.states import (
-    BOOKED_STATES,
     ENDED_STATES,
     RegistrationState,
 )
@@ -54,7 +53,9 @@ async def cancel_registration(
         return []
     raise_violation(await _find_cancellation_violation(session, registration, actor))
     withdrawn_person = await _find_withdrawn_person(session, registration, person_id)
-    await _notify_cancellation(session, registration, withdrawn_person, actor)
+    await notifications.notify_cancelled(
+        session, [registration], actor=actor, person_ids=[person_id] if person_id else []
+    )
     invoice_id = registration.invoice_id if should_refund else None
     if withdrawn_person is None:
         return await _end_registration(session, registration, invoice_id)
@@ -70,17 +71,6 @@ async def _find_cancellation_violation(
     tickets = (await list_valid_tickets(session, [registration]))[registration.id]
     violation = find_member_cancellation_violation(registration)
     return violation or find_scanned_ticket_violation(tickets)
-
-
-async def _notify_cancellation(
-    session: AsyncSession, registration: Registration, withdrawn_person: Person | None, actor: Actor
-) -> None:
-    if actor.kind is ActorKind.USER:
-        is_class = registration.offering.kind is OfferingKind.CLASS
-        if registration.state in BOOKED_STATES and not is_class:
-            await notifications.notify_cancelled_by_member(session, registration, withdrawn_person)
-    elif registration.state is not RegistrationState.DRAFT:
-        await notifications.notify_cancelled_at_desk(session, registration, withdrawn_person)
 
 
 async def _get_invoice_language(

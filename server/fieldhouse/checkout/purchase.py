@@ -2,13 +2,14 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from fieldhouse.auth.actor import Actor
+from fieldhouse.auth.actor import SYSTEM_ACTOR, Actor
 from fieldhouse.billing.card_payments import (
     charge_invoices,
     find_payment_by_idempotency_key,
@@ -33,7 +34,7 @@ from fieldhouse.households.queries import lock_persons
 from fieldhouse.registrations.lifecycle import attach_persons, get_effective_state, set_state
 from fieldhouse.registrations.locking import lock_offering, lock_registration
 from fieldhouse.registrations.models import Participant, Registration
-from fieldhouse.registrations.notifications import get_notification_target, notify_confirmed
+from fieldhouse.registrations.notifications import get_notification_target, notify_registered
 from fieldhouse.registrations.participation import raise_person_violation
 from fieldhouse.registrations.pricing import (
     calculate_line_cents,
@@ -124,7 +125,7 @@ async def purchase_registration(
         card=card,
         amount_cents=invoice.total_cents,
         idempotency_key=request.idempotency_key,
-        record_result=record_checkout_result,
+        record_result=partial(record_checkout_result, actor=actor),
     )
 
 
@@ -171,7 +172,7 @@ async def confirm_without_payment(
     if total_cents > 0:
         await invoice_registration(session, registration, actor=actor, is_draft=False)
     set_state(registration, RegistrationState.CONFIRMED)
-    await notify_confirmed(session, registration, balance_cents=total_cents)
+    await notify_registered(session, [registration], actor=actor, balance_cents=total_cents)
 
 
 async def invoice_registration(
@@ -208,13 +209,13 @@ def _describe_line(registration: Registration, participant: Participant) -> str:
 
 
 async def record_checkout_result(
-    session: AsyncSession, *, payment: Payment, result: ChargeResult
+    session: AsyncSession, *, payment: Payment, result: ChargeResult, actor: Actor = SYSTEM_ACTOR
 ) -> None:
     """Record `result` once, and apply it to any CHARGING registration that `payment` pays for."""
     if isinstance(result, SuccessfulCharge):
-        await _record_success(session, payment, result)
+        await _record_success(session, payment, result, actor)
     else:
-        await _record_failure(session, payment, result)
+        await _record_failure(session, payment, result, actor)
 
 
 async def resolve_payments(session: AsyncSession, gateway: PaymentGateway) -> None:
@@ -223,17 +224,19 @@ async def resolve_payments(session: AsyncSession, gateway: PaymentGateway) -> No
 
 
 async def _record_success(
-    session: AsyncSession, payment: Payment, result: SuccessfulCharge
+    session: AsyncSession, payment: Payment, result: SuccessfulCharge, actor: Actor
 ) -> None:
     # CHARGING to CONFIRMED takes and frees no spot, so it needs no offering lock.
     registrations = await _lock_charging_registrations(session, payment)
-    await record_charge_result(session, payment=payment, result=result)
+    await record_charge_result(session, payment=payment, result=result, actor=actor)
     for registration in registrations:
         set_state(registration, RegistrationState.CONFIRMED)
-        await notify_confirmed(session, registration)
+    await notify_registered(session, registrations, actor=actor)
 
 
-async def _record_failure(session: AsyncSession, payment: Payment, result: FailedCharge) -> None:
+async def _record_failure(
+    session: AsyncSession, payment: Payment, result: FailedCharge, actor: Actor
+) -> None:
     offering_ids = list(
         await session.scalars(_SELECT_CHARGING_OFFERING_IDS, {"invoice_ids": payment.invoice_ids})
     )
@@ -248,7 +251,9 @@ async def _record_failure(session: AsyncSession, payment: Payment, result: Faile
         for offering in offerings:
             await reconcile_offering(session, offering)
         target = get_notification_target(registrations[0]) if registrations else None
-        await record_charge_result(session, payment=payment, result=result, failure_target=target)
+        await record_charge_result(
+            session, payment=payment, result=result, actor=actor, failure_target=target
+        )
         await session.commit()
 
 

@@ -6,17 +6,12 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.actor import FRONT_DESK_ACTOR
-from fieldhouse.catalog.models import OfferingKind
 from fieldhouse.checkout.purchase import confirm_without_payment
 from fieldhouse.registrations.allocation import allocate_spots
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.models import Registration
-from fieldhouse.registrations.notifications import (
-    notify_class_booked,
-    notify_confirmed,
-    notify_forms_unsigned,
-)
-from fieldhouse.registrations.requirements import load_requirements
+from fieldhouse.registrations.notifications import notify_registered
+from fieldhouse.registrations.signature_requests import request_missing_signatures
 from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.tickets.issuing import synchronize_tickets
 
@@ -24,18 +19,13 @@ from fieldhouse.tickets.issuing import synchronize_tickets
 async def register_participants(
     session: AsyncSession, request: RegistrationRequest
 ) -> list[Registration]:
-    """Allocate spots, create an event's tickets and announce what is confirmed at once."""
+    """Allocate spots, create an event's tickets and announce what needs no checkout."""
     allocation = await allocate_spots(session, request)
     if allocation.is_repeat:
         return allocation.registrations
     for registration in allocation.registrations:
         await synchronize_tickets(session, registration)
-        if registration.state is not RegistrationState.CONFIRMED:
-            continue
-        if registration.offering.kind is not OfferingKind.CLASS:
-            await notify_confirmed(session, registration)
-        elif request.actor.person_id not in registration.person_ids:
-            await notify_class_booked(session, registration)
+    await notify_registered(session, allocation.registrations, actor=request.actor)
     return allocation.registrations
 
 
@@ -63,7 +53,5 @@ async def register_at_front_desk(
     for registration in registrations:
         if registration.state is RegistrationState.HELD:
             await confirm_without_payment(session, registration, actor=request.actor)
-            requirements = await load_requirements(session, registration)
-            if requirements.find_forms_violation(registration.person_ids):
-                await notify_forms_unsigned(session, registration)
+            await request_missing_signatures(session, Registration.id == registration.id)
     return registrations

@@ -23,6 +23,7 @@ from fieldhouse.households.schemas import (
 )
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
 from fieldhouse.idempotency.results import register_result_loader
+from fieldhouse.notifications.account_changes import notify_if_access_changes
 
 router = APIRouter(tags=["family"])
 
@@ -82,4 +83,5 @@ async def update_person_permissions(
             "permissions_not_applicable",
             _("This can only be set for another adult who has their own sign-in."),
         )
-    user.can_book_for_dependents = body.can_book_for_dependents
+    async with notify_if_access_changes(session, user):
+        user.can_book_for_dependents = body.can_book_for_dependents

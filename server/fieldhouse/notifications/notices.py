@@ -6,7 +6,8 @@ from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
 
-from fieldhouse.core.i18n import LazyText
+from fieldhouse.branches.models import Branch
+from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.notifications.types import NotificationType
 
 # A placeholder value for a notice's text, as in `_("Booked for {names}", names=PERSON_NAMES)`.
@@ -64,6 +65,10 @@ class RenderedNotice:
     mail_body: str
     target: str
     person_ids: set[UUID]
+
+
+def format_contact_line(branch: Branch) -> LazyText:
+    return _("Questions? Call {branch} at {phone}.", branch=branch.name, phone=branch.phone)
 
 
 def render_copies(copies: Iterable[NoticeCopy]) -> list[RenderedNotice]:

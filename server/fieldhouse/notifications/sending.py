@@ -15,7 +15,7 @@ from fieldhouse.notifications.models import Notification
 from fieldhouse.notifications.notices import Notice, NoticeCopy, RenderedNotice, render_copies
 from fieldhouse.notifications.recipients import Recipient, find_recipients
 from fieldhouse.notifications.reports import DeliveryReport, get_session_report
-from fieldhouse.notifications.types import CATEGORY_BY_TYPE, MAILED_TYPES, RECEIPT_TYPES
+from fieldhouse.notifications.types import CATEGORY_BY_TYPE, MAILED_TYPES, PAYMENT_TYPES
 
 CopiesByRecipient = Mapping[Recipient, Sequence[NoticeCopy]]
 
@@ -97,7 +97,7 @@ def _should_mail(notice: Notice, recipient: Recipient, actor: Actor) -> bool:
         return True
     if CATEGORY_BY_TYPE[notice.type] in recipient.unmailed_categories:
         return False
-    return notice.type in (RECEIPT_TYPES if recipient.user_id == actor.user_id else MAILED_TYPES)
+    return notice.type in (PAYMENT_TYPES if recipient.user_id == actor.user_id else MAILED_TYPES)
 
 
 def _format_mail_body(body: str, recipient: Recipient) -> LazyText | str:

@@ -15,6 +15,8 @@ class NotificationType(StrEnum):
     BOOKING_CONFIRMED = "booking_confirmed"
     WAITLIST_PROMOTED = "waitlist_promoted"
     SCHEDULE_CHANGED = "schedule_changed"
+    WAITLIST_JOINED = "waitlist_joined"
+    RENTAL_REQUESTED = "rental_requested"
     RENTAL_APPROVED = "rental_approved"
     RENTAL_DECLINED = "rental_declined"
     REGISTRATION_CONFIRMED = "registration_confirmed"
@@ -41,6 +43,8 @@ CATEGORY_BY_TYPE = {
     NotificationType.BOOKING_CONFIRMED: NotificationCategory.BOOKINGS,
     NotificationType.WAITLIST_PROMOTED: NotificationCategory.BOOKINGS,
     NotificationType.SCHEDULE_CHANGED: NotificationCategory.BOOKINGS,
+    NotificationType.WAITLIST_JOINED: NotificationCategory.BOOKINGS,
+    NotificationType.RENTAL_REQUESTED: NotificationCategory.BOOKINGS,
     NotificationType.RENTAL_APPROVED: NotificationCategory.BOOKINGS,
     NotificationType.RENTAL_DECLINED: NotificationCategory.BOOKINGS,
     NotificationType.REGISTRATION_CONFIRMED: NotificationCategory.REGISTRATIONS,
@@ -64,11 +68,17 @@ CATEGORY_BY_TYPE = {
 }
 
 # Mailed even to the user whose own action caused them.
-RECEIPT_TYPES = frozenset({NotificationType.PAYMENT_SUCCEEDED, NotificationType.PAYMENT_REFUNDED})
+PAYMENT_TYPES = frozenset(
+    {
+        NotificationType.PAYMENT_SUCCEEDED,
+        NotificationType.PAYMENT_FAILED,
+        NotificationType.PAYMENT_REFUNDED,
+    }
+)
 
 # A closed app receives no push, so these types are mailed too. A recipient who cannot sign in is
 # mailed every type.
-MAILED_TYPES = RECEIPT_TYPES | {
+MAILED_TYPES = PAYMENT_TYPES | {
     NotificationType.WAITLIST_PROMOTED,
     NotificationType.WAITLIST_OFFERED,
     NotificationType.SCHEDULE_CHANGED,
@@ -76,7 +86,6 @@ MAILED_TYPES = RECEIPT_TYPES | {
     NotificationType.CANCELLED_BY_BRANCH,
     NotificationType.RENTAL_APPROVED,
     NotificationType.RENTAL_DECLINED,
-    NotificationType.PAYMENT_FAILED,
     NotificationType.SIGNATURE_REQUIRED,
     NotificationType.MEMBERSHIP_CHANGED,
     NotificationType.CALENDAR_LINK_ENDED,

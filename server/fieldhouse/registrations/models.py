@@ -55,6 +55,8 @@ class Registration(Entity):
     created_by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     idempotency_key: Mapped[str | None]
     state: Mapped[RegistrationState]
+    # The state that the cancellation of the whole offering ended. It keeps that roster readable.
+    state_at_offering_cancellation: Mapped[RegistrationState | None]
     # The sum of the participants' quantities.
     spot_count: Mapped[int]
     hold_expires_at: Mapped[datetime | None]

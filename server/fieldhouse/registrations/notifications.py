@@ -4,20 +4,18 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.auth.actor import SYSTEM_ACTOR, Actor
-from fieldhouse.auth.models import User
-from fieldhouse.core.clock import get_current_date
+from fieldhouse.auth.actor import SYSTEM_ACTOR, Actor, ActorKind
+from fieldhouse.catalog.models import OfferingKind
 from fieldhouse.core.formatting import format_currency, format_date_time
 from fieldhouse.core.i18n import LazyText, _
-from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Person
-from fieldhouse.notifications.notices import Audience, Notice
+from fieldhouse.notifications.notices import PERSON_NAMES, Audience, Notice, format_contact_line
 from fieldhouse.notifications.sending import send_notices
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.states import RegistrationState
 
 
 def get_notification_target(registration: Registration) -> str:
@@ -60,54 +58,53 @@ async def notify_registrants(
     await send_notices(session, [notice], actor=actor)
 
 
-async def notify_confirmed(
-    session: AsyncSession, registration: Registration, *, balance_cents: int = 0
+async def notify_registered(
+    session: AsyncSession,
+    registrations: Sequence[Registration],
+    *,
+    actor: Actor,
+    balance_cents: int = 0,
 ) -> None:
-    """Announce a confirmed program or event. Each participant's person must be loaded."""
+    """Announce those of `registrations` that are confirmed or waiting."""
+    notices = []
+    for registration in registrations:
+        if registration.state is RegistrationState.CONFIRMED:
+            notices.append(_build_confirmed_notice(registration, balance_cents))
+        elif registration.state is RegistrationState.WAITING:
+            notices.append(_build_waiting_notice(registration))
+    await send_notices(session, notices, actor=actor)
+
+
+def _build_confirmed_notice(registration: Registration, balance_cents: int) -> Notice:
     offering = registration.offering
-    body = _(
-        "Confirmed for {names} ({time}).",
-        names=_join_first_names([item.person for item in registration.sorted_participants]),
-        time=_format_start_time(registration),
-    )
-    if balance_cents > 0:
-        balance = format_currency(balance_cents, offering.branch.currency)
-        body = _("{confirmation} {balance} is still due.", confirmation=body, balance=balance)
-    await notify_registrants(
-        session,
+    if offering.kind is OfferingKind.CLASS:
+        notification_type = NotificationType.BOOKING_CONFIRMED
+        title = _("You're booked: {title}", title=offering.title)
+    else:
+        notification_type = NotificationType.REGISTRATION_CONFIRMED
+        title = _("You're signed up: {title}", title=offering.title)
+    time = _format_start_time(registration)
+    balance = format_currency(balance_cents, offering.branch.currency)
+    return build_registration_notice(
         registration,
-        NotificationType.REGISTRATION_CONFIRMED,
-        title=_("You're signed up: {title}", title=offering.title),
-        body=body,
+        notification_type,
+        title=title,
+        body=_("Confirmed for {names} ({time}).", names=PERSON_NAMES, time=time),
+        postscript=_("{balance} is still due.", balance=balance) if balance_cents else "",
     )
 
 
-async def notify_forms_unsigned(session: AsyncSession, registration: Registration) -> None:
-    await notify_registrants(
-        session,
+def _build_waiting_notice(registration: Registration) -> Notice:
+    return build_registration_notice(
         registration,
-        NotificationType.REGISTRATION_CONFIRMED,
-        title=_("Forms to sign: {title}", title=registration.offering.title),
-        body=_("Your spot is confirmed. Please sign the required forms before you come."),
+        NotificationType.WAITLIST_JOINED,
+        title=_("On the waitlist: {title}", title=registration.offering.title),
+        body=_(
+            "We'll tell you if a spot opens up for {names} ({time}).",
+            names=PERSON_NAMES,
+            time=_format_start_time(registration),
+        ),
     )
-
-
-async def notify_class_booked(session: AsyncSession, registration: Registration) -> None:
-    """Tell an adult that someone else booked a class for them. Their person must be loaded."""
-    offering = registration.offering
-    [participant] = registration.participants
-    # A minor has no login, so booking for a child needs no further statement.
-    if is_minor(participant.person.date_of_birth, get_current_date(offering.branch.timezone)):
-        return
-    user_ids = await session.scalars(select(User.id).filter_by(person_id=participant.person_id))
-    notice = Notice(
-        type=NotificationType.BOOKING_CONFIRMED,
-        audience=Audience(user_ids=user_ids.all()),
-        title=_("You're booked: {title}", title=offering.title),
-        body=_("A spot was booked for you ({time}).", time=_format_start_time(registration)),
-        target=get_notification_target(registration),
-    )
-    await send_notices(session, [notice])
 
 
 async def notify_promoted(
@@ -120,7 +117,7 @@ async def notify_promoted(
         title=_("You're in: {title}", title=registration.offering.title),
         body=_(
             "A spot opened up and is now confirmed for {names} ({time}).",
-            names=_join_first_names(persons),
+            names=PERSON_NAMES,
             time=_format_start_time(registration),
         ),
     )
@@ -140,7 +137,7 @@ async def notify_offer_made(
         title=_("A spot opened up in {title}", title=offering.title),
         body=_(
             "Accept it in the app by {time} to keep it for {names}.",
-            names=_join_first_names(persons),
+            names=PERSON_NAMES,
             time=format_date_time(expires_at, offering.branch.timezone),
         ),
     )
@@ -152,7 +149,11 @@ async def notify_offer_expired(session: AsyncSession, registration: Registration
         registration,
         NotificationType.WAITLIST_OFFER_EXPIRED,
         title=_("Your offer for {title} has expired", title=registration.offering.title),
-        body=_("The spot wasn't accepted in time, so we released it."),
+        body=_(
+            "The spot for {names} ({time}) wasn't accepted in time, so we released it.",
+            names=PERSON_NAMES,
+            time=_format_start_time(registration),
+        ),
     )
 
 
@@ -162,68 +163,75 @@ async def notify_hold_expired(session: AsyncSession, registration: Registration)
         registration,
         NotificationType.HOLD_EXPIRED,
         title=_("Finish signing up for {title}", title=registration.offering.title),
-        body=_("Your hold ran out, but we saved your draft. You can continue while spots remain."),
-    )
-
-
-async def notify_cancelled_by_member(
-    session: AsyncSession, registration: Registration, withdrawn_person: Person | None
-) -> None:
-    await notify_registrants(
-        session,
-        registration,
-        NotificationType.REGISTRATION_CANCELLED,
-        title=_describe_cancellation(registration, withdrawn_person),
-        body=_("Your household made this change in the app."),
-    )
-
-
-async def notify_cancelled_at_desk(
-    session: AsyncSession, registration: Registration, withdrawn_person: Person | None
-) -> None:
-    branch = registration.offering.branch
-    await notify_registrants(
-        session,
-        registration,
-        NotificationType.CANCELLED_BY_BRANCH,
-        title=_describe_cancellation(registration, withdrawn_person),
         body=_(
-            "The front desk made this change. Questions? Call {branch} at {phone}.",
-            branch=branch.name,
-            phone=branch.phone,
+            "Your hold for {names} ({time}) ran out, but we saved your draft. You can continue"
+            " while spots remain.",
+            names=PERSON_NAMES,
+            time=_format_start_time(registration),
         ),
     )
 
 
-async def notify_offering_cancelled(
-    session: AsyncSession, registration: Registration, reason: str
+async def notify_cancelled(
+    session: AsyncSession,
+    registrations: Sequence[Registration],
+    *,
+    actor: Actor,
+    person_ids: Collection[UUID] = (),
 ) -> None:
+    """Announce a cancellation, or the withdrawal of `person_ids`, before it is applied."""
+    is_by_user = actor.kind is ActorKind.USER
+    # A user who abandons a checkout has cancelled nothing that anyone was told about.
+    silent_states = {RegistrationState.DRAFT}
+    if is_by_user:
+        silent_states.add(RegistrationState.HELD)
+    announced = [item for item in registrations if item.state not in silent_states]
+    if not announced:
+        return
+    canceller = await session.get_one(Person, actor.person_id) if is_by_user else None
+    notices = [_build_cancelled_notice(item, canceller, person_ids) for item in announced]
+    await send_notices(session, notices, actor=actor)
+
+
+def _build_cancelled_notice(
+    registration: Registration, canceller: Person | None, person_ids: Collection[UUID]
+) -> Notice:
+    """A `canceller` of None is the front desk."""
     offering = registration.offering
-    message = _(
-        "We're sorry, {branch} has cancelled {title} ({time}).",
-        branch=offering.branch.name,
-        title=offering.title,
-        time=_format_start_time(registration),
+    return build_registration_notice(
+        registration,
+        NotificationType.REGISTRATION_CANCELLED
+        if canceller
+        else NotificationType.CANCELLED_BY_BRANCH,
+        title=_("Cancelled: {title}", title=offering.title),
+        body=_(
+            "{canceller} cancelled {title} for {names} ({time}).",
+            canceller=canceller.first_name if canceller else _("The front desk"),
+            title=offering.title,
+            names=PERSON_NAMES,
+            time=_format_start_time(registration),
+        ),
+        postscript="" if canceller else format_contact_line(offering.branch),
+        person_ids=person_ids,
     )
-    await notify_registrants(
-        session,
+
+
+def build_offering_cancelled_notice(registration: Registration, reason: str) -> Notice:
+    offering = registration.offering
+    return build_registration_notice(
         registration,
         NotificationType.CANCELLED_BY_BRANCH,
-        title=_describe_cancellation(registration, withdrawn_person=None),
-        body=LazyText(lambda: f"{message} {reason}".strip()),
+        title=_("Cancelled: {title}", title=offering.title),
+        body=_(
+            "{branch} has cancelled {title} for {names} ({time}).",
+            branch=offering.branch.name,
+            title=offering.title,
+            names=PERSON_NAMES,
+            time=_format_start_time(registration),
+        ),
+        postscript=reason or _("We're sorry."),
     )
-
-
-def _describe_cancellation(registration: Registration, withdrawn_person: Person | None) -> LazyText:
-    title = registration.offering.title
-    if withdrawn_person is None:
-        return _("Cancelled: {title}", title=title)
-    return _("Cancelled for {name}: {title}", name=withdrawn_person.first_name, title=title)
 
 
 def _format_start_time(registration: Registration) -> LazyText:
     return format_date_time(registration.offering.starts_at, registration.offering.branch.timezone)
-
-
-def _join_first_names(persons: Sequence[Person]) -> str:
-    return ", ".join(person.first_name for person in persons)

@@ -25,6 +25,7 @@ from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.pricing import ensure_expected_total
 from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.rentals.models import ExtraSnapshot, PaymentOption, Rental, RentalTerms
+from fieldhouse.rentals.notifications import notify_rental_requested
 from fieldhouse.rentals.queries import get_listed_terms
 from fieldhouse.rentals.quotes import Quote, calculate_quote
 from fieldhouse.rentals.slots import ensure_slots_are_free
@@ -49,6 +50,10 @@ class RentalRequest:
     expected_due_on_approval_cents: int
     # None when nothing is due on approval or no gateway is configured.
     card_id: UUID | None
+
+    @property
+    def actor(self) -> Actor:
+        return Actor(ActorKind.USER, user_id=self.user_id, person_id=self.person_id)
 
 
 async def request_rental(
@@ -83,6 +88,7 @@ async def request_rental(
         rental.registration.invoice = await _create_invoice(session, rental.registration, quote)
     session.add(rental)
     await session.flush()
+    await notify_rental_requested(session, rental.registration, actor=request.actor)
     return rental
 
 
@@ -174,7 +180,7 @@ def _build_registration(offering: Offering, request: RentalRequest, renter: Pers
     registration_request = RegistrationRequest(
         offering_id=offering.id,
         household_id=renter.household_id,
-        actor=Actor(ActorKind.USER, user_id=request.user_id, person_id=renter.id),
+        actor=request.actor,
         quantities={renter.id: 1},
         idempotency_key=request.idempotency_key,
     )

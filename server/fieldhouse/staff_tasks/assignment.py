@@ -11,12 +11,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.auth.models import Role, User
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.errors import InvalidInputError
-from fieldhouse.core.formatting import format_date_time
 from fieldhouse.core.i18n import _
-from fieldhouse.notifications.notices import Audience, Notice
-from fieldhouse.notifications.sending import send_notices
-from fieldhouse.notifications.types import NotificationType
 from fieldhouse.staff_tasks.models import Task, TaskItem
+from fieldhouse.staff_tasks.notifications import notify_assigned, notify_due_time_changed
 
 MAX_ITEM_COUNT = 50
 
@@ -38,7 +35,7 @@ async def assign_task(session: AsyncSession, *, details: TaskDetails) -> Task:
 
 
 async def update_task(session: AsyncSession, *, task: Task, details: TaskDetails) -> None:
-    """Edit `task`. Items with unchanged text keep their state, and a new assignee is notified."""
+    """Edit `task`. Items with unchanged text keep their state."""
     await session.refresh(task, ["items"])
     await _apply_details(session, task, details)
 
@@ -49,7 +46,7 @@ async def _apply_details(session: AsyncSession, task: Task, details: TaskDetails
             {"items": _("A task can have up to {count} to-do items.", count=MAX_ITEM_COUNT)}
         )
     branch = await _get_assignee_branch(session, details.assignee_id)
-    has_new_assignee = task.assignee_id != details.assignee_id
+    previous_assignee_id, previous_due_at = task.assignee_id, task.due_at
     task.branch = branch
     task.assignee_id = details.assignee_id
     task.title = details.title
@@ -58,8 +55,10 @@ async def _apply_details(session: AsyncSession, task: Task, details: TaskDetails
     task.items = _merge_items(task.items, details.item_texts)
     session.add(task)
     await session.flush()
-    if has_new_assignee:
-        await _notify_assignee(session, task)
+    if task.assignee_id != previous_assignee_id:
+        await notify_assigned(session, task, previous_assignee_id)
+    elif task.due_at != previous_due_at:
+        await notify_due_time_changed(session, task, previous_due_at)
 
 
 async def _get_assignee_branch(session: AsyncSession, assignee_id: UUID) -> Branch:
@@ -79,14 +78,3 @@ def _merge_items(current_items: Sequence[TaskItem], texts: Sequence[str]) -> lis
     for index, item in enumerate(items):
         item.index = index
     return items
-
-
-async def _notify_assignee(session: AsyncSession, task: Task) -> None:
-    notice = Notice(
-        type=NotificationType.TASK_ASSIGNED,
-        audience=Audience(user_ids=[task.assignee_id]),
-        title=_("New task: {title}", title=task.title),
-        body=_("Due {time}", time=format_date_time(task.due_at, task.branch.timezone)),
-        target=f"tasks/{task.id}",
-    )
-    await send_notices(session, [notice])

@@ -60,10 +60,11 @@ async def change_meetings(
         for name, value in new_values.items():
             setattr(selection.series, name, value)
 
-    for offering, offering_changes in _group_by_offering(changes).items():
+    changes_by_offering = _group_by_offering(changes)
+    for offering, offering_changes in changes_by_offering.items():
         if any(change.has_new_time for change in offering_changes):
             await _reschedule_offering(session, offering)
-        await notify_meetings_changed(session, offering, offering_changes)
+    await notify_meetings_changed(session, changes_by_offering)
     if capacity is not None and capacity != selected.offering.capacity:
         await _change_capacities(session, selection, capacity)
 
@@ -84,7 +85,7 @@ def _apply_values(
     occurrence: Occurrence, new_values: dict[str, Any], new_day: date | None
 ) -> MeetingChange:
     timezone = occurrence.offering.branch.timezone
-    previous_starts_at = occurrence.starts_at
+    previous_starts_at, previous_ends_at = occurrence.starts_at, occurrence.ends_at
     previous = get_meeting_details(occurrence, timezone)
     meeting = replace(previous, **new_values)
     day = new_day or get_local_date(previous_starts_at, timezone)
@@ -95,7 +96,9 @@ def _apply_values(
         raise InvalidInputError({"startTime": _("That date and time have already passed.")})
     return MeetingChange(
         occurrence=occurrence,
+        previous=previous,
         previous_starts_at=previous_starts_at,
+        previous_ends_at=previous_ends_at,
         has_new_time=has_new_start or meeting.end_time != previous.end_time,
         has_new_space=meeting.space_id != previous.space_id,
         has_new_instructor=meeting.instructor != previous.instructor,

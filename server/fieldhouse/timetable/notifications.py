@@ -1,20 +1,33 @@
-"""Notifications to everyone who is registered or waiting when an offering changes."""
+"""Notifications to everyone who is registered, waiting or assigned when an offering changes."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from uuid import UUID
 
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.models import Occurrence, Offering, Space
+from fieldhouse.catalog.notifications import (
+    build_staff_cancellation_notices,
+    build_staff_notice,
+    group_assignments,
+    list_assignments,
+)
 from fieldhouse.core.formatting import format_currency, format_date_time, format_time
 from fieldhouse.core.i18n import LazyText, _
+from fieldhouse.notifications.notices import PERSON_NAMES, Notice
+from fieldhouse.notifications.sending import send_notices
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.cancellation_policy import get_cancel_deadline
 from fieldhouse.registrations.locking import list_offering_registrations
 from fieldhouse.registrations.models import Registration
-from fieldhouse.registrations.notifications import notify_registrants
-from fieldhouse.registrations.states import INACTIVE_STATES, RegistrationStatus
+from fieldhouse.registrations.notifications import build_registration_notice
+from fieldhouse.registrations.states import INACTIVE_STATES, WAITLIST_STATES
+from fieldhouse.timetable.patterns import MeetingDetails
+
+_IS_ACTIVE = Registration.state.not_in(INACTIVE_STATES)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -22,7 +35,9 @@ class MeetingChange:
     """How `occurrence`, which holds the new values, differs from its previous state."""
 
     occurrence: Occurrence
+    previous: MeetingDetails
     previous_starts_at: datetime
+    previous_ends_at: datetime
     has_new_time: bool
     has_new_space: bool
     has_new_instructor: bool
@@ -33,21 +48,38 @@ class MeetingChange:
 
 
 async def notify_meetings_changed(
-    session: AsyncSession, offering: Offering, changes: Sequence[MeetingChange]
+    session: AsyncSession, changes_by_offering: Mapping[Offering, Sequence[MeetingChange]]
 ) -> None:
-    """Send one notification for each registration, which describes the first of `changes`."""
-    previous_time = format_date_time(changes[0].previous_starts_at, offering.branch.timezone)
-    if len(changes) == 1:
-        introduction = _("There's a change for {time}.", time=previous_time)
-    else:
-        introduction = _("There's a change for {time} and the dates after it.", time=previous_time)
-    await _notify_active_registrations(
-        session,
-        offering,
-        NotificationType.SCHEDULE_CHANGED,
-        title=_("Schedule change: {title}", title=offering.title),
-        sentences=[introduction, *await _describe_change(session, offering, changes[0])],
-    )
+    """Send each member and each assigned user one notification for all the changes."""
+    changes_by_id = {
+        change.occurrence.id: change
+        for changes in changes_by_offering.values()
+        for change in changes
+    }
+    branch_ids = {offering.branch_id for offering in changes_by_offering}
+    spaces = await session.scalars(select(Space).where(Space.branch_id.in_(branch_ids)))
+    room_names: dict[UUID | None, str] = {space.id: space.name for space in spaces}
+
+    notices = []
+    for offering, changes in changes_by_offering.items():
+        body = _(
+            "There's a change for {names} ({dates}). {details}",
+            names=PERSON_NAMES,
+            dates=_format_previous_dates(changes),
+            details=_describe_change(changes[0], room_names),
+        )
+        title = _("Schedule change: {title}", title=offering.title)
+        notices += await _build_notices(session, offering, title=title, body=body)
+    assignments = await list_assignments(session, Occurrence.id.in_(changes_by_id))
+    for group in group_assignments(assignments):
+        changes = [changes_by_id[assignment.occurrence_id] for assignment in group]
+        body = _(
+            "There's a change for {dates}. {details}",
+            dates=_format_previous_dates(changes),
+            details=_describe_change(changes[0], room_names),
+        )
+        notices.append(build_staff_notice(group[0], body))
+    await send_notices(session, notices)
 
 
 async def notify_meetings_added(
@@ -55,89 +87,128 @@ async def notify_meetings_added(
 ) -> None:
     first_time = format_date_time(occurrences[0].starts_at, offering.branch.timezone)
     if len(occurrences) == 1:
-        sentence = _("We added a session: {time}.", time=first_time)
+        body = _("We added a session for {names}: {time}.", names=PERSON_NAMES, time=first_time)
     else:
-        sentence = _(
-            "We added {count} sessions, starting {time}.", count=len(occurrences), time=first_time
+        body = _(
+            "We added {count} sessions for {names}, starting {time}.",
+            count=len(occurrences),
+            names=PERSON_NAMES,
+            time=first_time,
         )
-    await _notify_active_registrations(
-        session,
-        offering,
-        NotificationType.SCHEDULE_CHANGED,
-        title=_("Schedule change: {title}", title=offering.title),
-        sentences=[sentence],
-    )
+    title = _("Schedule change: {title}", title=offering.title)
+    await send_notices(session, await _build_notices(session, offering, title=title, body=body))
 
 
 async def notify_meeting_cancelled(
     session: AsyncSession, occurrence: Occurrence, reason: str
 ) -> None:
+    """Call it before setting `occurrence.cancelled_at`, which ends its assignments."""
     offering = occurrence.offering
-    sentence = _(
-        "The session on {time} is cancelled. The other dates are unchanged.",
-        time=format_date_time(occurrence.starts_at, offering.branch.timezone),
-    )
-    await _notify_active_registrations(
+    notices = await _build_notices(
         session,
         offering,
-        NotificationType.CANCELLED_BY_BRANCH,
+        notification_type=NotificationType.CANCELLED_BY_BRANCH,
         title=_("One session cancelled: {title}", title=offering.title),
-        sentences=[sentence, reason],
+        body=_(
+            "The session for {names} on {time} is cancelled. The other dates are unchanged.",
+            names=PERSON_NAMES,
+            time=format_date_time(occurrence.starts_at, offering.branch.timezone),
+        ),
+        postscript=reason,
     )
+    assignments = await list_assignments(session, Occurrence.id == occurrence.id)
+    await send_notices(session, notices + build_staff_cancellation_notices(assignments, reason))
 
 
-async def notify_deadline_changed(session: AsyncSession, offering: Offering) -> None:
-    deadline = format_date_time(get_cancel_deadline(offering), offering.branch.timezone)
-    await _notify_active_registrations(
+async def notify_deadline_changed(
+    session: AsyncSession, offering: Offering, previous_deadline: datetime
+) -> None:
+    notices = await _build_notices(
         session,
         offering,
-        NotificationType.SCHEDULE_CHANGED,
         title=_("New cancellation deadline: {title}", title=offering.title),
-        sentences=[_("The deadline to cancel is now {time}.", time=deadline)],
+        body=_(
+            "The deadline to cancel for {names} is now {time} (was {previous}).",
+            names=PERSON_NAMES,
+            time=format_date_time(get_cancel_deadline(offering), offering.branch.timezone),
+            previous=format_date_time(previous_deadline, offering.branch.timezone),
+        ),
     )
+    await send_notices(session, notices)
 
 
-async def notify_price_changed(session: AsyncSession, offering: Offering) -> None:
+async def notify_price_changed(
+    session: AsyncSession, offering: Offering, previous_price_cents: int
+) -> None:
     """Notify the waitlist only. A confirmed registration keeps its price."""
-    price = format_currency(offering.price_cents, offering.branch.currency)
-    is_waitlisted = Registration.status == RegistrationStatus.WAITLISTED
-    for registration in await list_offering_registrations(session, offering, is_waitlisted):
-        await notify_registrants(
-            session,
-            registration,
-            NotificationType.SCHEDULE_CHANGED,
-            title=_("New price: {title}", title=offering.title),
-            body=_("If you get a spot, it will cost {price} per person.", price=price),
-        )
+    notices = await _build_notices(
+        session,
+        offering,
+        condition=Registration.state.in_(WAITLIST_STATES),
+        title=_("New price: {title}", title=offering.title),
+        body=_(
+            "If a spot opens up for {names}, it will cost {price} per person (was {previous}).",
+            names=PERSON_NAMES,
+            price=format_currency(offering.price_cents, offering.branch.currency),
+            previous=format_currency(previous_price_cents, offering.branch.currency),
+        ),
+    )
+    await send_notices(session, notices)
 
 
-async def _describe_change(
-    session: AsyncSession, offering: Offering, change: MeetingChange
-) -> list[LazyText]:
+def _format_previous_dates(changes: Sequence[MeetingChange]) -> LazyText:
+    timezone = changes[0].occurrence.offering.branch.timezone
+    time = format_date_time(changes[0].previous_starts_at, timezone)
+    return time if len(changes) == 1 else _("{time} and the dates after it", time=time)
+
+
+def _describe_change(change: MeetingChange, room_names: Mapping[UUID | None, str]) -> LazyText:
     occurrence = change.occurrence
-    unannounced = _("to be announced")
+    timezone = occurrence.offering.branch.timezone
+    missing_value = _("to be announced")
     sentences = []
     if change.has_new_time:
-        start = format_date_time(occurrence.starts_at, offering.branch.timezone)
-        end = format_time(occurrence.ends_at, offering.branch.timezone)
-        sentences.append(_("New time: {start} to {end}.", start=start, end=end))
+        sentences.append(
+            _(
+                "New time: {start} to {end} (was {previous_start} to {previous_end}).",
+                start=format_date_time(occurrence.starts_at, timezone),
+                end=format_time(occurrence.ends_at, timezone),
+                previous_start=format_time(change.previous_starts_at, timezone),
+                previous_end=format_time(change.previous_ends_at, timezone),
+            )
+        )
     if change.has_new_space:
-        space = await session.get(Space, occurrence.space_id) if occurrence.space_id else None
-        sentences.append(_("New room: {room}.", room=space.name if space else unannounced))
+        sentences.append(
+            _(
+                "New room: {room} (was {previous}).",
+                room=room_names.get(occurrence.space_id, missing_value),
+                previous=room_names.get(change.previous.space_id, missing_value),
+            )
+        )
     if change.has_new_instructor:
-        sentences.append(_("Instructor: {name}.", name=occurrence.instructor or unannounced))
-    return sentences
+        sentences.append(
+            _(
+                "Instructor: {name} (was {previous}).",
+                name=occurrence.instructor or missing_value,
+                previous=change.previous.instructor or missing_value,
+            )
+        )
+    return LazyText(lambda: " ".join(map(str, sentences)))
 
 
-async def _notify_active_registrations(
+async def _build_notices(
     session: AsyncSession,
     offering: Offering,
-    notification_type: NotificationType,
     *,
     title: LazyText,
-    sentences: Sequence[LazyText | str],
-) -> None:
-    body = LazyText(lambda: " ".join(map(str, sentences)).strip())
-    is_active = Registration.state.not_in(INACTIVE_STATES)
-    for registration in await list_offering_registrations(session, offering, is_active):
-        await notify_registrants(session, registration, notification_type, title=title, body=body)
+    body: LazyText,
+    postscript: str = "",
+    notification_type: NotificationType = NotificationType.SCHEDULE_CHANGED,
+    condition: ColumnElement[bool] = _IS_ACTIVE,
+) -> list[Notice]:
+    return [
+        build_registration_notice(
+            registration, notification_type, title=title, body=body, postscript=postscript
+        )
+        for registration in await list_offering_registrations(session, offering, condition)
+    ]

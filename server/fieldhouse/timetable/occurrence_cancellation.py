@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.billing.models import Refund
 from fieldhouse.catalog.scheduling import update_offering_span
-from fieldhouse.checkout.offering_changes import cancel_offering
+from fieldhouse.checkout.offering_changes import cancel_offerings
 from fieldhouse.core.clock import get_current_time, get_local_date
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _
@@ -23,10 +23,8 @@ async def cancel_class_dates(
     if selection.series is not None:
         first_date = get_local_date(selection.occurrences[0].starts_at, selection.timezone)
         selection.series.last_date = min(selection.series.last_date, first_date - timedelta(days=1))
-    refunds = []
-    for offering in selection.offerings:
-        refunds += await cancel_offering(session, offering_id=offering.id, reason=reason)
-    return refunds
+    offering_ids = [offering.id for offering in selection.offerings]
+    return await cancel_offerings(session, offering_ids=offering_ids, reason=reason)
 
 
 async def cancel_program_meeting(
@@ -39,6 +37,6 @@ async def cancel_program_meeting(
         raise ConflictError(
             "only_meeting", _("This is the only meeting. Cancel the whole program instead.")
         )
+    await notify_meeting_cancelled(session, occurrence, reason)
     occurrence.cancelled_at = get_current_time()
     update_offering_span(occurrence.offering)
-    await notify_meeting_cancelled(session, occurrence, reason)

@@ -19,6 +19,7 @@ from fieldhouse.catalog.scheduling import (
 from fieldhouse.checkout.offering_changes import change_capacity
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.registrations.cancellation_policy import get_cancel_deadline
+from fieldhouse.registrations.signature_requests import request_missing_signatures
 from fieldhouse.timetable.listings import ListingDetails, set_listing_details
 from fieldhouse.timetable.locking import lock_branch_spaces, lock_offerings, lock_participants
 from fieldhouse.timetable.notifications import (
@@ -74,11 +75,16 @@ async def update_offering(
     """Confirmed registrations keep their spots and price. Free spots go to the waitlist."""
     [offering] = await lock_offerings(session, Offering.id == offering_id)
     previous_deadline, previous_price_cents = get_cancel_deadline(offering), offering.price_cents
+    previous_form_ids = {form.id for form in offering.forms}
     await _apply_details(session, offering, details)
     if get_cancel_deadline(offering) != previous_deadline:
-        await notify_deadline_changed(session, offering)
+        await notify_deadline_changed(session, offering, previous_deadline)
     if offering.price_cents != previous_price_cents:
-        await notify_price_changed(session, offering)
+        await notify_price_changed(session, offering, previous_price_cents)
+    if added_form_ids := {form.id for form in offering.forms} - previous_form_ids:
+        await request_missing_signatures(
+            session, Offering.id == offering_id, Form.id.in_(added_form_ids)
+        )
     await change_capacity(session, offering_id=offering_id, capacity=details.capacity)
 
 

@@ -9,7 +9,9 @@ from sqlalchemy.orm import contains_eager
 
 from fieldhouse.auth.models import Role, User
 from fieldhouse.catalog.models import Occurrence, StaffAssignment
+from fieldhouse.catalog.notifications import build_reassignment_notices, list_assignments
 from fieldhouse.households.models import Person
+from fieldhouse.notifications.sending import send_notices
 from fieldhouse.timetable.locking import lock_meetings
 
 
@@ -36,8 +38,12 @@ async def replace_assignments(
     branch_id: UUID,
     user_ids: Collection[UUID],
 ) -> None:
-    """Assign those of `user_ids` who are assignable at the branch, and nobody else."""
+    """Assign those of `user_ids` who are assignable at the branch, and nobody else.
+
+    Whoever gains or loses an assignment is notified.
+    """
     occurrence_ids = [occurrence.id for occurrence in occurrences]
+    previous = await list_assignments(session, Occurrence.id.in_(occurrence_ids))
     await session.execute(
         delete(StaffAssignment).where(StaffAssignment.occurrence_id.in_(occurrence_ids))
     )
@@ -47,6 +53,8 @@ async def replace_assignments(
         for occurrence_id in occurrence_ids
         for user_id in assignable_ids.intersection(user_ids)
     )
+    current = await list_assignments(session, Occurrence.id.in_(occurrence_ids))
+    await send_notices(session, build_reassignment_notices(previous, current))
 
 
 async def assign_staff(

@@ -6,6 +6,7 @@ from sqlalchemy import Text, update
 from dev.factories.catalog import create_class, create_empty_series
 from dev.factories.records import insert_record
 from dev.factories.rentals import create_closure, create_rental_request
+from fieldhouse.admin.models import AuditEntry
 from fieldhouse.admin.registry import VIEWS
 from fieldhouse.core.database import Base
 from fieldhouse.privacy.models import DeletionRequest
@@ -40,7 +41,7 @@ PROTOCOL_FIELDS = {"csrf_token", "submission_key"}
 
 
 @pytest.fixture
-async def records(session, settings, gateway, branch, staff):
+async def records(session, settings, gateway, branch, staff, global_admin_account):
     records = await create_branch_records(session, settings, branch, assignees=[staff])
     records |= await create_household_records(session, settings, gateway, staff, records)
     await create_rental_request(
@@ -49,6 +50,8 @@ async def records(session, settings, gateway, branch, staff):
     await create_closure(session, records["space"], get_local_time(8), get_local_time(9))
     await create_class(session, branch, series_id=(await create_empty_series(session, branch)).id)
     await insert_record(session, DeletionRequest, {"user": records["adult_user"], "branch": branch})
+    call_list = {"action": "Cancel class", "unreached_person_ids": [staff.person_id]}
+    await insert_record(session, AuditEntry, call_list | {"account": global_admin_account})
     return records
 
 

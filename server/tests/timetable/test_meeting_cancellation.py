@@ -27,7 +27,8 @@ async def test_cancelled_program_meeting_is_announced(session, head, program):
     await cancel_program_meeting(session, occurrence_id=program.occurrences[1].id, reason="Snow.")
 
     assert await list_notification_bodies(session, head) == [
-        "The session on Wed, Jan 20 at 9:00 AM is cancelled. The other dates are unchanged. Snow."
+        "The session for Dana on Wed, Jan 20 at 9:00 AM is cancelled."
+        " The other dates are unchanged. Snow."
     ]
 
 

@@ -40,9 +40,12 @@ async def test_new_date_and_time_move_the_offering(session, branch, occurrence_i
 @pytest.mark.parametrize(
     ("changes", "expected"),
     [
-        ({"instructor": "Sam"}, "Instructor: Sam."),
-        ({"space_id": None}, "New room: to be announced."),
-        ({"end_time": time(10, 30)}, "New time: Wed, Jan 13 at 9:00 AM to 10:30 AM."),
+        ({"instructor": "Sam"}, "Instructor: Sam (was Rosa)."),
+        ({"space_id": None}, "New room: to be announced (was Lap Pool)."),
+        (
+            {"end_time": time(10, 30)},
+            "New time: Wed, Jan 13 at 9:00 AM to 10:30 AM (was 9:00 AM to 10:00 AM).",
+        ),
     ],
 )
 async def test_notification_describes_the_change(
@@ -53,7 +56,7 @@ async def test_notification_describes_the_change(
     )
 
     assert await list_notification_bodies(session, head) == [
-        f"There's a change for Wed, Jan 13 at 9:00 AM. {expected}"
+        f"There's a change for Dana (Wed, Jan 13 at 9:00 AM). {expected}"
     ]
 
 
@@ -68,7 +71,7 @@ async def test_notification_is_in_the_member_language(
     )
 
     [body] = await list_notification_bodies(session, head)
-    assert body.endswith("Nueva sala: Studio A.")
+    assert body.endswith("Nueva sala: Studio A (antes: Lap Pool).")
 
 
 @pytest.mark.usefixtures("booking")
@@ -89,7 +92,8 @@ async def test_change_to_several_program_meetings_notifies_once(session, head, p
     )
 
     assert await list_notification_bodies(session, head) == [
-        "There's a change for Wed, Jan 20 at 9:00 AM and the dates after it. Instructor: Sam."
+        "There's a change for Dana (Wed, Jan 20 at 9:00 AM and the dates after it)."
+        " Instructor: Sam (was Rosa)."
     ]
 
 

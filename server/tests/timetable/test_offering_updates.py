@@ -20,7 +20,8 @@ async def test_new_cancellation_deadline_is_announced(session, head, program):
     )
 
     assert await list_notification_bodies(session, head) == [
-        "The deadline to cancel is now Tue, Jan 12 at 6:00 PM."
+        "The deadline to cancel for Dana is now Tue, Jan 12 at 6:00 PM"
+        " (was Wed, Jan 13 at 9:00 AM)."
     ]
 
 
@@ -31,7 +32,7 @@ async def test_new_price_is_announced_to_the_waitlist(session, head, staff, prog
     await update_program(session, program, price_cents=5000)
 
     assert await list_notification_bodies(session, head) == [
-        "If you get a spot, it will cost $50.00 per person."
+        "If a spot opens up for Dana, it will cost $50.00 per person (was $0.00)."
     ]
 
 

@@ -91,5 +91,5 @@ async def test_cancellation_notifies_a_concurrent_booking(
 
     await run_interleaved(session_factory, book_class, cancel_series)
 
-    expected = "We're sorry, Riverside has cancelled Aqua Fit (Wed, Jan 20 at 9:00 AM)."
+    expected = "Riverside has cancelled Aqua Fit for Dana (Wed, Jan 20 at 9:00 AM). We're sorry."
     assert expected in await list_notification_bodies(session, head)

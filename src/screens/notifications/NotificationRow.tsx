@@ -13,6 +13,8 @@ const ICONS: Partial<Record<NotificationType, IconName>> = {
   booking_confirmed: 'calendar-check-outline',
   waitlist_promoted: 'calendar-check-outline',
   schedule_changed: 'calendar-edit-outline',
+  waitlist_joined: 'account-clock-outline',
+  rental_requested: 'calendar-clock-outline',
   rental_approved: 'basketball',
   rental_declined: 'calendar-remove-outline',
   registration_confirmed: 'ticket-confirmation-outline',

@@ -10,7 +10,7 @@ from fieldhouse.billing.adjustments import add_charge, refund_invoice, void_invo
 from fieldhouse.billing.desk_payments import record_desk_payment
 from fieldhouse.billing.invoices import LineItem
 from fieldhouse.billing.models import Invoice, InvoiceStatus
-from fieldhouse.billing.notifications import notify_invoice_issued
+from fieldhouse.billing.notifications import notify_invoice_issued, notify_invoice_reduced
 
 
 class RecordPayment(RecordAction[Invoice, PaymentForm]):
@@ -122,4 +122,8 @@ class VoidInvoice(RecordAction[Invoice, InvoiceForm]):
 
     async def submit(self, form: InvoiceForm) -> None:
         await lock_unchanged_invoices(self.session, [self.record], revision=form.revision.data)
+        balance_cents = self.record.balance_cents
         self.refunds = await void_invoice(self.session, invoice=self.record)
+        await notify_invoice_reduced(
+            self.session, invoice=self.record, previous_balance_cents=balance_cents
+        )

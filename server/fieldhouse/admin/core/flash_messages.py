@@ -1,6 +1,7 @@
 """Messages that the session cookie carries to the next page."""
 
 from enum import StrEnum
+from typing import NamedTuple
 
 from starlette.requests import Request
 
@@ -11,11 +12,18 @@ class Tone(StrEnum):
     DANGER = "danger"
 
 
-def add_flash_message(request: Request, text: str, tone: Tone) -> None:
+class FlashLink(NamedTuple):
+    label: str
+    url: str
+
+
+def add_flash_message(
+    request: Request, text: str, tone: Tone, link: FlashLink | None = None
+) -> None:
     messages = request.session.get("flash_messages", [])
-    request.session["flash_messages"] = [*messages, (text, tone)]
+    request.session["flash_messages"] = [*messages, (text, tone, link)]
 
 
-def pop_flash_messages(request: Request) -> list[tuple[str, str]]:
-    """Return the text and tone of each message."""
+def pop_flash_messages(request: Request) -> list[list[object]]:
+    """Return the arguments of the `notice` macro for each message."""
     return list(request.session.pop("flash_messages", []))

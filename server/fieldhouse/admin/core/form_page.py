@@ -16,6 +16,7 @@ from starlette.responses import Response
 from wtforms import Form
 
 from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.delivery_reports import report_delivery
 from fieldhouse.admin.core.flash_messages import Tone, add_flash_message
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.refund_reports import send_and_report_refunds
@@ -189,8 +190,7 @@ class FormPage(ABC, Generic[FormT]):
 
     async def _report_success(self) -> None:
         await send_and_report_refunds(self.context, self.refunds)
-        if self.success_message:
-            add_flash_message(self.context.request, self.success_message, Tone.SUCCESS)
+        await report_delivery(self.context, self.audit_entry, self.success_message)
 
     async def _is_already_submitted(self, form_data: FormData) -> bool:
         return await self.session.get(AuditEntry, self._get_entry_id(form_data)) is not None

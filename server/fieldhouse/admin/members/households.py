@@ -21,6 +21,7 @@ from fieldhouse.admin.members.person_input import add_person_from_form
 from fieldhouse.households.members import create_household
 from fieldhouse.households.models import Household, MembershipStatus, MembershipType
 from fieldhouse.households.search import match_household_search
+from fieldhouse.notifications.account_changes import notify_if_membership_changes
 
 
 async def _load_membership_types(session: AsyncSession, form: HouseholdForm) -> None:
@@ -66,7 +67,8 @@ class EditHousehold(EditAction[Household, HouseholdForm]):
         await _load_membership_types(self.session, form)
 
     async def submit(self, form: HouseholdForm) -> None:
-        await update_household(self.session, household=self.record, **form.data)
+        async with notify_if_membership_changes(self.session, self.record):
+            await update_household(self.session, household=self.record, **form.data)
 
 
 class AddPerson(RecordAction[Household, PersonForm]):

@@ -17,10 +17,12 @@ from fieldhouse.admin.members.forms import RoleForm, SignInEmailForm
 from fieldhouse.auth.administration import assign_role, change_sign_in_email, disable_user
 from fieldhouse.auth.models import Role, User
 from fieldhouse.auth.password_reset import RESET_ACCOUNT_THROTTLE, send_password_reset
+from fieldhouse.calendars.notifications import notify_if_calendar_link_ends
 from fieldhouse.core.i18n import use_language
 from fieldhouse.core.versioning import lock_for_edit
 from fieldhouse.households.models import Household, Person
 from fieldhouse.households.search import PERSON_SEARCH_COLUMNS, match_person_search
+from fieldhouse.notifications.account_changes import notify_if_access_changes
 
 
 def can_manage_login(context: AdminContext, user: User) -> bool:
@@ -53,7 +55,8 @@ class ChangeRole(EditAction[User, RoleForm]):
         return f"New role: {form.role.data}"
 
     async def submit(self, form: RoleForm) -> None:
-        assign_role(self.record, role=form.role.data, staff_branch_id=form.staff_branch_id.data)
+        async with notify_if_access_changes(self.session, self.record):
+            assign_role(self.record, role=form.role.data, staff_branch_id=form.staff_branch_id.data)
 
 
 class ChangeEmail(EditAction[User, SignInEmailForm]):
@@ -75,7 +78,8 @@ class ChangeEmail(EditAction[User, SignInEmailForm]):
         await lock_for_edit(self.session, self.record.person)
 
     async def submit(self, form: SignInEmailForm) -> None:
-        await change_sign_in_email(self.session, user=self.record, email=form.email.data)
+        async with notify_if_calendar_link_ends(self.session, user_id=self.record.id):
+            await change_sign_in_email(self.session, user=self.record, email=form.email.data)
 
 
 class SendPasswordReset(RecordAction[User, Form]):

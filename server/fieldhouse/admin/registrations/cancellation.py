@@ -45,7 +45,7 @@ class CancelRegistration(RecordAction[Registration, CancellationForm]):
     slug = "cancel"
     form_class = CancellationForm
     template = "registrations/cancellation_form.html"
-    success_message = "Cancelled. The member has been told."
+    success_message = "Cancelled."
     is_destructive = True
 
     def __init__(
@@ -84,7 +84,7 @@ class WithdrawParticipant(RecordAction[Registration, WithdrawalForm]):
     submit_label = "Withdraw"
     form_class = WithdrawalForm
     template = "registrations/cancellation_form.html"
-    success_message = "Withdrawn. The member has been told."
+    success_message = "Withdrawn."
     is_destructive = True
 
     def is_available(self) -> bool:

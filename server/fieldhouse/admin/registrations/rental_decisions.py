@@ -25,7 +25,7 @@ _REPORT_BY_OUTCOME = {
     ),
     ApprovalOutcome.CHARGE_FAILED: (
         Tone.DANGER,
-        "Approved, but the charge of {amount} failed. The member has been told.",
+        "Approved, but the charge of {amount} failed.",
     ),
     ApprovalOutcome.CARD_UNAVAILABLE: (
         Tone.DANGER,
@@ -74,7 +74,7 @@ class DeclineRental(RecordAction[Registration, DeclineForm]):
     slug = "decline"
     label = "Decline rental"
     form_class = DeclineForm
-    success_message = "Declined. The member has been told."
+    success_message = "Declined."
     is_destructive = True
     template = "registrations/rental_form.html"
 

@@ -19,9 +19,11 @@ from fieldhouse.households.models import Household, Person
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import WAITLIST_POSITION
 from fieldhouse.registrations.requirements import load_roster_forms
-from fieldhouse.registrations.states import RegistrationState, RegistrationStatus
+from fieldhouse.registrations.states import WAITLIST_STATES, RegistrationState, RegistrationStatus
 from fieldhouse.tickets.models import Ticket
 from fieldhouse.tickets.validity import IS_TICKET_VALID
+
+_WAS_ACTIVE_AT_CANCELLATION = Registration.state_at_offering_cancellation != RegistrationState.DRAFT
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -50,6 +52,10 @@ class RosterRow:
         return self.registration.status is RegistrationStatus.WAITLISTED
 
     @property
+    def was_waitlisted(self) -> bool:
+        return self.registration.state_at_offering_cancellation in WAITLIST_STATES
+
+    @property
     def is_payment_due(self) -> bool:
         invoice = self.registration.invoice
         return invoice is not None and invoice.status is InvoiceStatus.OPEN
@@ -69,6 +75,7 @@ class Roster:
 
 async def load_roster(session: AsyncSession, offering: Offering) -> Roster:
     """`offering.branch` must be loaded."""
+    is_listed = IS_ACTIVE if offering.cancelled_at is None else _WAS_ACTIVE_AT_CANCELLATION
     participants = await session.execute(
         select(Person, Registration, Participant.quantity, WAITLIST_POSITION)
         .join_from(Participant, Registration)
@@ -77,7 +84,7 @@ async def load_roster(session: AsyncSession, offering: Offering) -> Roster:
             joinedload(Registration.household).joinedload(Household.head),
             joinedload(Registration.invoice),
         )
-        .where(Registration.offering_id == offering.id, IS_ACTIVE)
+        .where(Registration.offering_id == offering.id, is_listed)
         .order_by(
             Registration.waitlist_sequence.nulls_first(),
             func.fold_text(Person.last_name),

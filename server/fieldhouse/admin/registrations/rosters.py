@@ -63,6 +63,7 @@ class RosterView(RecordView[Offering]):
             {
                 "Upcoming": (Offering.ends_at > CURRENT_TIME) & Offering.cancelled_at.is_(None),
                 "Past": Offering.ends_at <= CURRENT_TIME,
+                "Cancelled": Offering.cancelled_at.is_not(None),
             },
         ),
         BranchFilter(Offering.branch_id),
@@ -73,8 +74,8 @@ class RosterView(RecordView[Offering]):
         return context.match_branch(Offering.branch_id) & (Offering.kind != OfferingKind.RENTAL)
 
     def get_ordering(self, parameters: QueryParams) -> Sequence[SQLColumnExpression[Any]]:
-        is_past = parameters.get("when") == "past"
-        return (Offering.ends_at.desc(), Offering.id) if is_past else self.ordering
+        is_latest_first = parameters.get("when") in ("past", "cancelled")
+        return (Offering.ends_at.desc(), Offering.id) if is_latest_first else self.ordering
 
     async def load_details(self, context: AdminContext, record: Offering) -> dict[str, Any]:
         return {

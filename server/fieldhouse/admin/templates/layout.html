@@ -6,8 +6,8 @@
 <a class="skip-link" href="#main">Skip to content</a>
 {% include "sidebar.html" %}
 <main id="main">
-  {% for text, tone in pop_flash_messages(request) %}
-    {{ ui.notice(text, tone) }}
+  {% for arguments in pop_flash_messages(request) %}
+    {{ ui.notice(*arguments) }}
   {% endfor %}
   <header class="page-header">
     <div>

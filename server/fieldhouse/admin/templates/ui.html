@@ -18,8 +18,8 @@
   {% endif %}
 {% endmacro %}
 
-{% macro notice(text, tone="neutral") %}
-<p class="notice {{ tone }}" role="{{ 'alert' if tone == 'danger' else 'status' }}">{{ text }}</p>
+{% macro notice(text, tone="neutral", link=none) %}
+<p class="notice {{ tone }}" role="{{ 'alert' if tone == 'danger' else 'status' }}">{{ text }}{% if link %}{% set label, url = link %} <a href="{{ url }}">{{ label }}</a>{% endif %}</p>
 {% endmacro %}
 
 {# A variant is primary, secondary or destructive. #}

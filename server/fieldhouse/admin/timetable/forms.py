@@ -23,6 +23,7 @@ from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.registrations.models import FormSignature
 from fieldhouse.registrations.occupancy import CURRENT_TIME
+from fieldhouse.registrations.signature_requests import revise_form
 
 MAX_OPTION_LENGTH = 100
 QUESTION_TYPE_LABELS = {
@@ -131,7 +132,7 @@ class EditForm(EditAction[Form, FormEditor]):
     async def submit(self, form: FormEditor) -> None:
         version = await find_current_form_version(self.session, self.record.id)
         questions = form.get_questions(version.questions if version else ())
-        await publish_form_version(
+        await revise_form(
             self.session, form_id=self.record.id, body=form.body.data, questions=questions
         )
         self.record.title = form.title.data

@@ -158,7 +158,7 @@ class CancelClass(RecordAction[Occurrence, ClassCancellationForm]):
     slug = "cancel-class"
     label = "Cancel class"
     form_class = ClassCancellationForm
-    success_message = "Class cancelled. Everyone in it has been told."
+    success_message = "Class cancelled."
     is_destructive = True
     template = "timetable/occurrence_form.html"
     permission = Permission.MANAGE_CATALOG
@@ -188,7 +188,7 @@ class CancelProgramOccurrence(RecordAction[Occurrence, CancellationForm]):
     slug = "cancel-meeting"
     label = "Cancel meeting"
     form_class = CancellationForm
-    success_message = "Meeting cancelled. Everyone in the program has been told."
+    success_message = "Meeting cancelled."
     is_destructive = True
     template = "timetable/occurrence_form.html"
     permission = Permission.MANAGE_CATALOG

@@ -124,7 +124,7 @@ class AddOccurrences(RecordAction[Offering, WeeklyScheduleFields]):
 class CancelOffering(RecordAction[Offering, CancellationForm]):
     slug = "cancel"
     form_class = CancellationForm
-    success_message = "Cancelled. Everyone who was signed up has been told."
+    success_message = "Cancelled."
     is_destructive = True
 
     def __init__(self, context: AdminContext, view: "OfferingView", record: Offering) -> None:

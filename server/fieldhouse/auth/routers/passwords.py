@@ -10,6 +10,7 @@ from fieldhouse.auth.password_links import find_password_link, redeem_password_l
 from fieldhouse.auth.password_reset import RESET_ADDRESS_THROTTLE, send_password_reset
 from fieldhouse.auth.passwords import MIN_PASSWORD_LENGTH, hash_password
 from fieldhouse.auth.users import normalize_email
+from fieldhouse.calendars.notifications import notify_if_calendar_link_ends
 from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.core.errors import ApplicationError, InvalidInputError, NotFoundError
 from fieldhouse.core.hosted_pages import Pages
@@ -67,7 +68,9 @@ async def submit_password_form(
     # Release the database connection while the password is hashed.
     await session.commit()
     try:
-        await redeem_password_link(session, link=link, password_hash=await hash_password(password))
+        password_hash = await hash_password(password)
+        async with notify_if_calendar_link_ends(session, user_id=link.user_id):
+            await redeem_password_link(session, link=link, password_hash=password_hash)
     except InvalidInputError as error:
         return render_password_form(pages, link, error)
     except NotFoundError as error:

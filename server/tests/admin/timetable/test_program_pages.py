@@ -170,7 +170,7 @@ async def test_added_occurrences_are_announced(session, admin_client, program, h
 
     await admin_client.submit_form(f"/admin/programs/{program.id}/add-meetings", PROGRAM_FORM)
 
-    expected = "We added 3 sessions, starting Wed, Jan 13 at 9:00 AM."
+    expected = "We added 3 sessions for Dana, starting Wed, Jan 13 at 9:00 AM."
     assert await list_notification_bodies(session, head) == [expected]
 
 
@@ -209,7 +209,7 @@ async def test_cancelling_a_program_sends_the_message(session, admin_client, pro
     await admin_client.submit_form(f"/admin/programs/{program.id}/cancel", {"reason": "No coach."})
 
     [body] = await list_notification_bodies(session, head)
-    assert body.endswith("has cancelled Winter Basketball (Tue, Jan 26 at 9:00 AM). No coach.")
+    assert body.endswith("Winter Basketball for Dana (Tue, Jan 26 at 9:00 AM). No coach.")
 
 
 async def test_uploaded_photo_is_served_to_the_app(admin_client, client, program):

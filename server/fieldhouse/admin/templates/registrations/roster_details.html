@@ -22,12 +22,13 @@
 
 {% block content %}
 <div class="stack">
-  {% call ui.section("Signed up: " ~ roster.taken_spot_count ~ " of " ~ record.capacity) %}
+  {% call ui.section("Signed up or waiting when it was cancelled" if record.cancelled_at else "Signed up: " ~ roster.taken_spot_count ~ " of " ~ record.capacity) %}
     {% set headings = ["Name", "Contact", "Status"] + (["Checked in"] if record.kind == "event" else []) %}
     {% call(row) ui.table(headings, roster.rows | rejectattr("is_waitlisted") | list, "Nobody has signed up yet.") %}
       {{ person_cells(row) }}
       <td>
         {{ parts.status_tag(row.registration) }}
+        {% if row.was_waitlisted %}{{ ui.tag("Was on the waitlist") }}{% endif %}
         {% if row.is_payment_due %}{{ ui.tag("Payment due", "warning") }}{% endif %}
         {% if row.is_confirmed and not row.has_signed_forms %}{{ ui.tag("Forms missing", "warning") }}{% endif %}
       </td>

@@ -1,0 +1,101 @@
+"""Notifications about households and users, whose domains are below this one."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.auth.models import Role, User
+from fieldhouse.branches.models import Branch
+from fieldhouse.core.i18n import LazyText, _
+from fieldhouse.households.models import Household, MembershipStatus, MembershipType
+from fieldhouse.notifications.notices import Audience, Notice, format_contact_line
+from fieldhouse.notifications.sending import send_notices
+from fieldhouse.notifications.types import NotificationType
+
+_STATUS_NAMES = {
+    MembershipStatus.ACTIVE: _("active"),
+    MembershipStatus.ON_HOLD: _("on hold"),
+    MembershipStatus.EXPIRED: _("expired"),
+}
+
+
+@asynccontextmanager
+async def notify_if_membership_changes(
+    session: AsyncSession, household: Household
+) -> AsyncIterator[None]:
+    """Notify the household's adults if the block changes its status, type or branch."""
+    previous_status = household.membership_status
+    previous_type = await session.get_one(MembershipType, household.membership_type_id)
+    previous_branch = await session.get_one(Branch, household.branch_id)
+    yield
+    await session.flush()
+    membership_type = await session.get_one(MembershipType, household.membership_type_id)
+    branch = await session.get_one(Branch, household.branch_id)
+
+    changes: list[tuple[LazyText | str, LazyText | str]] = [
+        (_STATUS_NAMES[household.membership_status], _STATUS_NAMES[previous_status]),
+        (membership_type.name, previous_type.name),
+    ]
+    bodies = [
+        _("Your membership is now {current} (was {previous}).", current=current, previous=previous)
+        for current, previous in changes
+        if current != previous
+    ]
+    if branch is not previous_branch:
+        bodies.append(
+            _(
+                "Your membership moved from {previous} to {current}.",
+                previous=previous_branch.name,
+                current=branch.name,
+            )
+        )
+    notices = [
+        Notice(
+            type=NotificationType.MEMBERSHIP_CHANGED,
+            audience=Audience(household_id=household.id, includes_all_adults=True),
+            title=_("Your membership has changed"),
+            body=body,
+            postscript=format_contact_line(branch),
+            target="family",
+        )
+        for body in bodies
+    ]
+    await send_notices(session, notices)
+
+
+@asynccontextmanager
+async def notify_if_access_changes(session: AsyncSession, user: User) -> AsyncIterator[None]:
+    """Notify `user` if the block changes their role or their right to book for dependents."""
+    previous_roles, could_book_for_dependents = list(user.roles), user.can_book_for_dependents
+    yield
+    bodies = []
+    if set(user.roles) != set(previous_roles):
+        bodies.append(
+            _(
+                "Your role is now {current} (was {previous}).",
+                current=_describe_roles(user.roles),
+                previous=_describe_roles(previous_roles),
+            )
+        )
+    if user.can_book_for_dependents and not could_book_for_dependents:
+        bodies.append(_("You can now book for the children in your household."))
+    if could_book_for_dependents and not user.can_book_for_dependents:
+        bodies.append(_("You can no longer book for the children in your household."))
+    notices = [
+        Notice(
+            type=NotificationType.ACCOUNT_CHANGED,
+            audience=Audience(user_ids=[user.id]),
+            title=_("Your account has changed"),
+            body=body,
+            target="family",
+        )
+        for body in bodies
+    ]
+    await send_notices(session, notices)
+
+
+def _describe_roles(roles: list[Role]) -> LazyText:
+    if Role.STAFF in roles:
+        return _("staff")
+    return _("volunteer") if Role.VOLUNTEER in roles else _("member")
