@@ -21,6 +21,7 @@ from fieldhouse.mail.sender import MailSender
 from fieldhouse.member_import.invitations import send_invitation_batch
 from fieldhouse.member_import.processing import delete_unfinished_imports, process_next_import
 from fieldhouse.registrations.expiry import reconcile_stale_offerings
+from fieldhouse.registrations.waitlist_overlaps import report_new_overlaps
 from fieldhouse.uploads.cleanup import delete_unattached_uploads
 
 
@@ -75,6 +76,7 @@ async def run_mail_delivery(context: JobContext) -> None:
 async def run_offering_reconciliation(context: JobContext) -> None:
     async with context.session_factory() as session:
         await reconcile_stale_offerings(session)
+        await report_new_overlaps(session)
 
 
 async def run_upload_cleanup(context: JobContext) -> None:

@@ -28,12 +28,25 @@ export function getRegistrationTag(
 }
 
 /** Returns the household's draft, hold or waitlist offer that the caller can continue. */
-export function findUnfinishedRegistration(offering: Offering): OfferingRegistration | undefined {
-  return offering.registrations.find(({ canResume, canAcceptOffer }) => canResume || canAcceptOffer)
+export function findUnfinishedRegistration(
+  registrations: OfferingRegistration[],
+): OfferingRegistration | undefined {
+  return registrations.find(({ canResume, canAcceptOffer }) => canResume || canAcceptOffer)
 }
 
-/** Returns the status of the household's registration if it has one, or else the availability. */
-export function getCardTag(offering: Offering): TagProps {
-  const registration = findUnfinishedRegistration(offering) ?? offering.registrations[0]
+/** Returns the registrations that have a spot or wait for one, which a draft does not. */
+export function listActiveRegistrations(
+  registrations: OfferingRegistration[],
+): OfferingRegistration[] {
+  return registrations.filter(({ status }) => status !== 'draft')
+}
+
+/** Returns a registration's status, or else the availability. `personId` limits the registrations. */
+export function getCardTag(offering: Offering, personId?: string): TagProps {
+  const registrations = offering.registrations.filter(
+    ({ participants }) => personId === undefined || participants.some(({ id }) => id === personId),
+  )
+  const registration =
+    findUnfinishedRegistration(registrations) ?? listActiveRegistrations(registrations)[0]
   return registration ? getRegistrationTag(offering, registration) : getAvailabilityTag(offering)
 }

@@ -1,11 +1,22 @@
 import type { MigrationManifest } from 'redux-persist'
 
 import { splitListPagesEndpoint } from './splitListPagesEndpoint'
+import { addRegistrationFields } from './addRegistrationFields'
 
 // Stored state starts at version 1. When a stored slice or an API response that is kept offline
 // changes shape, add a function under the next version number that converts the previous version.
 
-export const rootMigrations: MigrationManifest = { 2: splitListPagesEndpoint }
+export const rootMigrations: MigrationManifest = {
+  2: splitListPagesEndpoint,
+  3: (state) =>
+    addRegistrationFields(state, {
+      canDecline: false,
+      offeredSpotCount: null,
+      refundedCents: 0,
+      waitlistOutcome: null,
+      waitlistWarning: null,
+    }),
+}
 
 export const encryptedMigrations: MigrationManifest = {}
 

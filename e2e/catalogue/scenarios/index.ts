@@ -7,12 +7,14 @@ import { householdScenarios } from './household'
 import { largeHouseholdScenarios } from './largeHousehold'
 import { scheduleScenarios } from './schedule'
 import { staffScenarios } from './staff'
+import { waitlistScenarios } from './waitlists'
 
 export const scenarios: Scenario[] = [
   ...accountScenarios,
   ...scheduleScenarios,
   ...bookingScenarios,
   ...checkoutScenarios,
+  ...waitlistScenarios,
   ...householdScenarios,
   ...staffScenarios,
   ...emptyScenarios,

@@ -3,6 +3,7 @@
 Each function returns refund intents, which the caller passes to `send_refunds`.
 """
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -30,6 +31,7 @@ from fieldhouse.registrations.pricing import calculate_withdrawal_credit_cents
 from fieldhouse.registrations.reconciliation import reconcile_offering
 from fieldhouse.registrations.states import (
     ENDED_STATES,
+    WAITLIST_STATES,
     RegistrationState,
 )
 from fieldhouse.tickets.issuing import synchronize_tickets
@@ -61,6 +63,22 @@ async def cancel_registration(
         return await _end_registration(session, registration, invoice_id)
     with use_language(await _get_invoice_language(session, registration, actor)):
         return await _withdraw_participant(session, registration, withdrawn_person, invoice_id)
+
+
+async def cancel_registrations(
+    session: AsyncSession, registration_ids: Sequence[UUID], *, actor: Actor
+) -> list[Refund]:
+    """Cancel several registrations of one offering, or none if one of them is refused."""
+    registrations = [await lock_registration(session, item) for item in set(registration_ids)]
+    registrations = [item for item in registrations if item.state not in ENDED_STATES]
+    for registration in registrations:
+        raise_violation(await _find_cancellation_violation(session, registration, actor))
+    await notifications.notify_cancelled(session, registrations, actor=actor)
+    refunds = []
+    # Waitlist entries go first, so that a freed spot cannot promote someone who is also leaving.
+    for registration in sorted(registrations, key=lambda item: item.state not in WAITLIST_STATES):
+        refunds += await _end_registration(session, registration, registration.invoice_id)
+    return refunds
 
 
 async def _find_cancellation_violation(
@@ -104,11 +122,12 @@ async def _find_withdrawn_person(
 async def _end_registration(
     session: AsyncSession, registration: Registration, invoice_id: UUID | None
 ) -> list[Refund]:
+    has_new_spots = _releases_new_spots(registration)
     set_state(registration, RegistrationState.CANCELLED)
     if registration.offering.kind is OfferingKind.RENTAL:
         await cancel_remaining_occurrences(session, registration.offering_id)
     else:
-        await reconcile_offering(session, registration.offering)
+        await reconcile_offering(session, registration.offering, has_new_spots=has_new_spots)
     if invoice_id is None:
         return []
     return await void_invoice(session, invoice=await lock_invoice(session, invoice_id))
@@ -121,7 +140,9 @@ async def _withdraw_participant(
     participant = remaining.pop(person.id)
     set_participants(registration, {item.person_id: item.quantity for item in remaining.values()})
     await synchronize_tickets(session, registration)
-    await reconcile_offering(session, registration.offering)
+    await reconcile_offering(
+        session, registration.offering, has_new_spots=_releases_new_spots(registration)
+    )
     if invoice_id is None:
         return []
     invoice = await lock_invoice(session, invoice_id)
@@ -136,3 +157,9 @@ async def _withdraw_participant(
         amount_cents=credit_cents,
         person_id=person.id,
     )
+
+
+def _releases_new_spots(registration: Registration) -> bool:
+    """The spots of an offer, accepted or not, were already offered to every earlier entry."""
+    has_spots = registration.state in (RegistrationState.CONFIRMED, RegistrationState.HELD)
+    return has_spots and registration.waitlist_sequence is None

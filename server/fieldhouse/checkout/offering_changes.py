@@ -28,8 +28,9 @@ async def change_capacity(session: AsyncSession, *, offering_id: UUID, capacity:
     if capacity < 0:
         raise ValueError(f"capacity must not be negative, got {capacity}")
     offering = await lock_offering(session, offering_id)
+    has_new_spots = capacity > offering.capacity
     offering.capacity = capacity
-    state = await reconcile_offering(session, offering)
+    state = await reconcile_offering(session, offering, has_new_spots=has_new_spots)
     if state.free_spot_count < 0:
         raise ConflictError(
             "capacity_too_low",

@@ -23,6 +23,8 @@ async def register_participants(
     allocation = await allocate_spots(session, request)
     if allocation.is_repeat:
         return allocation.registrations
+    if allocation.remaining_entry is not None:
+        await synchronize_tickets(session, allocation.remaining_entry)
     for registration in allocation.registrations:
         await synchronize_tickets(session, registration)
     await notify_registered(session, allocation.registrations, actor=request.actor)

@@ -30,6 +30,7 @@ from fieldhouse.registrations.queries import (
 from fieldhouse.registrations.requirements import RequiredForms, Requirements, load_requirements
 from fieldhouse.registrations.responses import build_participant, build_registration_responses
 from fieldhouse.registrations.states import ENDED_STATES, RegistrationState
+from fieldhouse.registrations.wizard_steps import list_wizard_steps
 
 
 async def load_checkout_state(
@@ -45,6 +46,7 @@ async def load_checkout_state(
     return CheckoutState(
         registration=response,
         step=_get_step(registration, requirements),
+        steps=list_wizard_steps(registration.offering, has_forms=bool(requirements.forms.versions)),
         participants=participants,
         unit_price_cents=get_unit_price_cents(registration),
         total_cents=total_cents,

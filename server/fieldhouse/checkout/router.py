@@ -8,11 +8,13 @@ from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.billing.refunds import send_refunds
 from fieldhouse.billing.responses import build_payment_summary
 from fieldhouse.checkout import cancellation
+from fieldhouse.checkout.declining import decline_spots
 from fieldhouse.checkout.offering_queue import wait_in_offering_queue
 from fieldhouse.checkout.purchase import PurchaseRequest, purchase_registration
 from fieldhouse.checkout.registering import register_participants
 from fieldhouse.checkout.responses import load_checkout_state
 from fieldhouse.checkout.schemas import (
+    CancellationRequest,
     CheckoutRequest,
     CheckoutResult,
     CheckoutState,
@@ -22,6 +24,8 @@ from fieldhouse.checkout.schemas import (
     RegistrationCreate,
 )
 from fieldhouse.core.dependencies import DatabaseSession, IdempotencyKey
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 from fieldhouse.health.records import update_health_record
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.queries import get_managed_registration
@@ -179,4 +183,43 @@ async def withdraw_participant(
         )
         await session.commit()
     await send_refunds(session, gateway, refunds=refunds)
+    return await load_registration_response(session, principal, id)
+
+
+@router.post("/registrations/cancel", tags=["catalog", "billing", "notifications"])
+async def cancel_registrations(
+    body: CancellationRequest,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    gateway: OptionalGateway,
+) -> list[RegistrationResponse]:
+    """Cancel several registrations of one offering, or none of them if one is refused."""
+    registrations = [
+        await get_managed_registration(session, principal, item) for item in body.registration_ids
+    ]
+    offering_id, *other_offering_ids = {item.offering_id for item in registrations}
+    if other_offering_ids:
+        raise InvalidInputError(
+            {"registrationIds": _("Choose bookings for one activity at a time.")}
+        )
+    await session.commit()
+    async with wait_in_offering_queue(offering_id):
+        refunds = await cancellation.cancel_registrations(
+            session, body.registration_ids, actor=principal.actor
+        )
+        await session.commit()
+    await send_refunds(session, gateway, refunds=refunds)
+    return await load_registration_responses(session, principal, body.registration_ids)
+
+
+@router.post("/registrations/{id}/decline", tags=["catalog", "notifications"])
+async def decline_promotion(
+    id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+) -> RegistrationResponse:
+    """Decline a partial offer, or a spot that was given after the cancellation deadline."""
+    registration = await get_managed_registration(session, principal, id)
+    await session.commit()
+    async with wait_in_offering_queue(registration.offering_id):
+        await decline_spots(session, id, actor=principal.actor)
+        await session.commit()
     return await load_registration_response(session, principal, id)

@@ -12,6 +12,7 @@ from fieldhouse.core.i18n import _
 from fieldhouse.core.schemas import InvalidValueError, Name, RequestModel, ResponseModel, Text
 from fieldhouse.health.schemas import HealthRecordResponse, HealthRecordUpdate
 from fieldhouse.registrations.schemas.registrations import ParticipantResponse, RegistrationResponse
+from fieldhouse.registrations.wizard_steps import WizardStep
 
 MAX_PARTICIPANTS = 20
 MAX_TICKETS_PER_PERSON = 10
@@ -93,6 +94,10 @@ class CheckoutRequest(RequestModel):
     card_id: UUID | None = None
 
 
+class CancellationRequest(RequestModel):
+    registration_ids: Annotated[list[UUID], Field(min_length=1, max_length=MAX_PARTICIPANTS)]
+
+
 class CheckoutResult(ResponseModel):
     registration: RegistrationResponse
     # Null when no card was charged.
@@ -160,6 +165,7 @@ class CheckoutParticipant(ParticipantResponse):
 class CheckoutState(ResponseModel):
     registration: RegistrationResponse
     step: CheckoutStep
+    steps: list[WizardStep]
     participants: list[CheckoutParticipant]
     unit_price_cents: int
     total_cents: int

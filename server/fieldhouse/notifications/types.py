@@ -25,6 +25,8 @@ class NotificationType(StrEnum):
     HOLD_EXPIRED = "hold_expired"
     WAITLIST_OFFERED = "waitlist_offered"
     WAITLIST_OFFER_EXPIRED = "waitlist_offer_expired"
+    WAITLIST_OVERLAP = "waitlist_overlap"
+    WAITLIST_SKIPPED = "waitlist_skipped"
     CHILD_PICKED_UP = "child_picked_up"
     INVOICE_ISSUED = "invoice_issued"
     PAYMENT_SUCCEEDED = "payment_succeeded"
@@ -53,6 +55,8 @@ CATEGORY_BY_TYPE = {
     NotificationType.HOLD_EXPIRED: NotificationCategory.REGISTRATIONS,
     NotificationType.WAITLIST_OFFERED: NotificationCategory.REGISTRATIONS,
     NotificationType.WAITLIST_OFFER_EXPIRED: NotificationCategory.REGISTRATIONS,
+    NotificationType.WAITLIST_OVERLAP: NotificationCategory.REGISTRATIONS,
+    NotificationType.WAITLIST_SKIPPED: NotificationCategory.REGISTRATIONS,
     NotificationType.CHILD_PICKED_UP: NotificationCategory.REGISTRATIONS,
     NotificationType.INVOICE_ISSUED: NotificationCategory.ACCOUNT,
     NotificationType.PAYMENT_SUCCEEDED: NotificationCategory.ACCOUNT,
@@ -81,6 +85,7 @@ PAYMENT_TYPES = frozenset(
 MAILED_TYPES = PAYMENT_TYPES | {
     NotificationType.WAITLIST_PROMOTED,
     NotificationType.WAITLIST_OFFERED,
+    NotificationType.WAITLIST_SKIPPED,
     NotificationType.SCHEDULE_CHANGED,
     NotificationType.REGISTRATION_CANCELLED,
     NotificationType.CANCELLED_BY_BRANCH,

@@ -24,15 +24,15 @@ from fieldhouse.registrations.lifecycle import (
     set_state,
 )
 from fieldhouse.registrations.locking import lock_offering
-from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.models import Registration, SkipReason
 from fieldhouse.registrations.participation import (
     ensure_participation,
     list_household_registrations,
 )
+from fieldhouse.registrations.promotion import requires_checkout
 from fieldhouse.registrations.reconciliation import (
     OfferingState,
     reconcile_offering,
-    requires_checkout,
 )
 from fieldhouse.registrations.resumption import find_resumed_registration, find_resumption_violation
 from fieldhouse.registrations.states import RegistrationState
@@ -45,6 +45,8 @@ class Allocation:
     registrations: list[Registration]
     # Whether an earlier request with the same idempotency key created `registrations`.
     is_repeat: bool
+    # The people whom an accepted partial offer left on the waitlist.
+    remaining_entry: Registration | None = None
 
 
 async def allocate_spots(session: AsyncSession, request: RegistrationRequest) -> Allocation:
@@ -67,10 +69,13 @@ async def allocate_spots(session: AsyncSession, request: RegistrationRequest) ->
     else:
         raise_violation(find_registration_window_violation(offering))
     resumed = find_resumed_registration(existing, request)
+    remaining_entry = None
     if resumed is not None:
         existing.remove(resumed)
+        remaining_entry = _build_remaining_entry(offering, resumed, request)
         # Release surplus spots first, so that the reconciliation offers them to the waitlist.
-        resumed.spot_count = min(resumed.spot_count, request.spot_count)
+        resumed.spot_count = min(resumed.reserved_spot_count, request.spot_count)
+        resumed.offered_spot_count = None
     state = await reconcile_offering(session, offering, person_ids=request.quantities)
 
     persons = _get_requested_persons(state, request)
@@ -93,7 +98,10 @@ async def allocate_spots(session: AsyncSession, request: RegistrationRequest) ->
         attach_persons(registration, state.locked_persons)
     session.add_all(registrations)
     await session.flush()
-    return Allocation(registrations, is_repeat=False)
+    # After the flush, which deleted these people's rows from uq_participants_active_person.
+    if remaining_entry is not None:
+        session.add(remaining_entry)
+    return Allocation(registrations, is_repeat=False, remaining_entry=remaining_entry)
 
 
 def _validate_request(offering: Offering, request: RegistrationRequest) -> None:
@@ -112,6 +120,26 @@ def _get_requested_persons(state: OfferingState, request: RegistrationRequest) -
     if not request.quantities.keys() <= members.keys():
         raise NotFoundError
     return [members[person_id] for person_id in request.quantities]
+
+
+def _build_remaining_entry(
+    offering: Offering, offer: Registration, request: RegistrationRequest
+) -> Registration | None:
+    """Return an entry at a partial offer's position for its people whom `request` leaves out."""
+    quantities = {
+        item.person_id: item.quantity
+        for item in offer.participants
+        if item.person_id not in request.quantities
+    }
+    if offer.offered_spot_count is None or not quantities:
+        return None
+    entry = build_draft(offering, request, quantities)
+    entry.idempotency_key = None
+    set_state(entry, RegistrationState.WAITING)
+    entry.waitlist_sequence = offer.waitlist_sequence
+    if request.spot_count < offer.offered_spot_count:
+        entry.skip_reason = SkipReason.PARTIAL_OFFER_DECLINED
+    return entry
 
 
 def _continue_with_reserved_spots(
@@ -167,6 +195,10 @@ def _hold_or_confirm(offering: Offering, registration: Registration) -> None:
     if requires_checkout(offering):
         set_state(registration, RegistrationState.HELD)
         registration.hold_expires_at = get_current_time() + HOLD_DURATION
+        offer_expires_at = registration.waitlist_offer_expires_at
+        # A hold that outlasts its offer expires into a draft, like any other hold.
+        if offer_expires_at is not None and offer_expires_at <= registration.hold_expires_at:
+            registration.waitlist_offer_expires_at = None
     else:
         set_state(registration, RegistrationState.CONFIRMED)
 

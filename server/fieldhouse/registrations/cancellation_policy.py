@@ -6,6 +6,7 @@ from fieldhouse.catalog.eligibility import RuleViolation
 from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.i18n import _
+from fieldhouse.registrations.lifecycle import get_effective_state
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import BOOKED_STATES, RegistrationState
 
@@ -16,6 +17,28 @@ def get_cancel_deadline(offering: Offering) -> datetime:
     if offering.kind is OfferingKind.CLASS:
         return offering.starts_at - CLASS_CANCEL_CUTOFF
     return offering.cancel_deadline or offering.starts_at
+
+
+def is_past_cancel_deadline(offering: Offering) -> bool:
+    return get_current_time() > get_cancel_deadline(offering)
+
+
+def is_late_promotion(registration: Registration) -> bool:
+    """Whether the waitlist confirmed the registration when it could no longer be cancelled."""
+    promoted_at = registration.promoted_at
+    return promoted_at is not None and promoted_at > get_cancel_deadline(registration.offering)
+
+
+def is_declinable(registration: Registration) -> bool:
+    """Whether it is an open partial offer, or a late promotion that has not started."""
+    match get_effective_state(registration):
+        case RegistrationState.OFFERED:
+            return registration.offered_spot_count is not None
+        case RegistrationState.CONFIRMED:
+            has_started = registration.offering.starts_at <= get_current_time()
+            return is_late_promotion(registration) and not has_started
+        case _:
+            return False
 
 
 def find_charge_in_flight_violation(registration: Registration) -> RuleViolation | None:
@@ -30,7 +53,7 @@ def find_cancel_deadline_violation(registration: Registration) -> RuleViolation 
     """A draft, a hold, a waitlist entry and a rental request have no deadline."""
     offering = registration.offering
     is_booked = registration.state in BOOKED_STATES
-    if not is_booked or get_current_time() <= get_cancel_deadline(offering):
+    if not is_booked or not is_past_cancel_deadline(offering):
         return None
     if offering.kind is OfferingKind.CLASS:
         message = _("A class can be cancelled up to 2 hours before it starts.")

@@ -10,7 +10,7 @@ from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.occupancy import (
     CURRENT_TIME,
     HAS_EXPIRED_HOLD,
-    HAS_EXPIRED_OFFER,
+    IS_EXPIRED,
     OFFERING_OCCUPANCY,
 )
 from fieldhouse.registrations.reconciliation import reconcile_offering
@@ -21,7 +21,7 @@ _SELECT_WAITLISTED_OFFERING_IDS = select(Registration.offering_id).where(
 
 _SELECT_STALE_OFFERING_IDS = union(
     select(Registration.offering_id).where(HAS_EXPIRED_HOLD),
-    _SELECT_WAITLISTED_OFFERING_IDS.where(HAS_EXPIRED_OFFER),
+    _SELECT_WAITLISTED_OFFERING_IDS.where(IS_EXPIRED),
     # A skipped entry can become eligible without any write to its offering, for example when its
     # conflicting booking is cancelled.
     select(Offering.id)

@@ -72,6 +72,8 @@ def set_participants(registration: Registration, quantities: Mapping[UUID, int])
         participant.quantity = quantities[participant.person_id]
         participant.is_active = registration.state not in INACTIVE_STATES
     registration.spot_count = sum(quantities.values())
+    if registration.reserved_spot_count >= registration.spot_count:
+        registration.offered_spot_count = None
 
 
 def attach_persons(registration: Registration, persons: Mapping[UUID, Person]) -> None:
@@ -87,9 +89,11 @@ def set_state(registration: Registration, state: RegistrationState) -> None:
             f"registration {registration.id} cannot change from {registration.state} to {state}"
         )
     registration.state = state
+    registration.offered_spot_count = None
+    registration.skip_reason = None
     if state not in HOLD_STATES:
         registration.hold_expires_at = None
-    if state not in WAITLIST_STATES:
+    if state not in WAITLIST_STATES | HOLD_STATES:
         registration.waitlist_sequence = None
         registration.waitlist_offer_expires_at = None
     for participant in registration.participants:
@@ -100,15 +104,24 @@ def get_effective_state(registration: Registration) -> RegistrationState:
     """Return the state with expiry applied, which reconcile_offering may not have stored yet."""
     match registration.state:
         case RegistrationState.HELD if _has_passed(registration.hold_expires_at):
-            return RegistrationState.DRAFT
-        case RegistrationState.OFFERED if _has_passed(registration.waitlist_offer_expires_at):
-            return RegistrationState.CANCELLED
+            if registration.waitlist_offer_expires_at is None:
+                return RegistrationState.DRAFT
+            return _get_offer_state(registration)
+        case RegistrationState.OFFERED:
+            return _get_offer_state(registration)
         case _:
             return registration.state
 
 
 def get_effective_status(registration: Registration) -> RegistrationStatus:
     return STATUS_BY_STATE[get_effective_state(registration)]
+
+
+def _get_offer_state(registration: Registration) -> RegistrationState:
+    if not _has_passed(registration.waitlist_offer_expires_at):
+        return RegistrationState.OFFERED
+    is_partial = registration.offered_spot_count is not None
+    return RegistrationState.WAITING if is_partial else RegistrationState.OFFER_EXPIRED
 
 
 def _has_passed(expires_at: datetime | None) -> bool:

@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
@@ -24,6 +25,11 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import Base, Entity, create_enum_type
 from fieldhouse.households.models import Household, Person
 from fieldhouse.registrations.states import STATUS_BY_STATE, RegistrationState, RegistrationStatus
+
+
+class SkipReason(StrEnum):
+    INELIGIBLE = "ineligible"
+    PARTIAL_OFFER_DECLINED = "partial_offer_declined"
 
 
 class Registration(Entity):
@@ -62,7 +68,16 @@ class Registration(Entity):
     hold_expires_at: Mapped[datetime | None]
     # Orders the offering's waitlist; positions are derived from it.
     waitlist_sequence: Mapped[int | None]
+    # A hold that came from an offer keeps this and waitlist_sequence.
     waitlist_offer_expires_at: Mapped[datetime | None]
+    # The size of a partial offer, which is less than spot_count.
+    offered_spot_count: Mapped[int | None]
+    # Why the entry was skipped for the spots released last. Newly released spots reset it.
+    skip_reason: Mapped[SkipReason | None]
+    # The id of the overlapping registration that the household was last warned of.
+    reported_overlap_id: Mapped[UUID | None]
+    # When a promotion confirmed the entry without an offer.
+    promoted_at: Mapped[datetime | None]
     # The price of one spot at checkout, which a withdrawal credits.
     agreed_price_cents: Mapped[int | None]
     # A draft invoice until the purchase is confirmed.
@@ -87,6 +102,11 @@ class Registration(Entity):
     def _build_status_expression(cls) -> ColumnElement[Any]:
         status = case(STATUS_BY_STATE, value=cls.state)
         return type_coerce(status, create_enum_type(RegistrationStatus))
+
+    @property
+    def reserved_spot_count(self) -> int:
+        """The spots that the registration takes while it is confirmed, held or offered."""
+        return self.offered_spot_count or self.spot_count
 
     @property
     def person_ids(self) -> set[UUID]:

@@ -107,9 +107,7 @@ def _build_waiting_notice(registration: Registration) -> Notice:
     )
 
 
-async def notify_promoted(
-    session: AsyncSession, registration: Registration, persons: Sequence[Person]
-) -> None:
+async def notify_promoted(session: AsyncSession, registration: Registration) -> None:
     await notify_registrants(
         session,
         registration,
@@ -124,10 +122,7 @@ async def notify_promoted(
 
 
 async def notify_offer_made(
-    session: AsyncSession,
-    registration: Registration,
-    persons: Sequence[Person],
-    expires_at: datetime,
+    session: AsyncSession, registration: Registration, expires_at: datetime
 ) -> None:
     offering = registration.offering
     await notify_registrants(

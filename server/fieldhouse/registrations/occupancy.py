@@ -19,15 +19,29 @@ IS_CONFIRMED_OR_HELD = or_(
     Registration.state == RegistrationState.CHARGING,
     and_(_IS_HELD, Registration.hold_expires_at > CURRENT_TIME),
 )
-HAS_OPEN_OFFER = and_(_IS_OFFERED, Registration.waitlist_offer_expires_at > CURRENT_TIME)
-HAS_EXPIRED_OFFER = and_(_IS_OFFERED, Registration.waitlist_offer_expires_at <= CURRENT_TIME)
 HAS_EXPIRED_HOLD = and_(_IS_HELD, Registration.hold_expires_at <= CURRENT_TIME)
-IS_EXPIRED = or_(HAS_EXPIRED_HOLD, HAS_EXPIRED_OFFER)
+
+_HAS_OFFER = or_(
+    _IS_OFFERED, and_(HAS_EXPIRED_HOLD, Registration.waitlist_offer_expires_at.is_not(None))
+)
+_IS_PAST_OFFER_EXPIRY = Registration.waitlist_offer_expires_at <= CURRENT_TIME
+_HAS_PARTIAL_OFFER = Registration.offered_spot_count.is_not(None)
+
+HAS_OPEN_OFFER = and_(_HAS_OFFER, ~_IS_PAST_OFFER_EXPIRY)
+# An expired partial offer is excluded: its entry is waiting again.
+HAS_EXPIRED_OFFER = and_(_HAS_OFFER, _IS_PAST_OFFER_EXPIRY, ~_HAS_PARTIAL_OFFER)
+# Whether the stored state differs from lifecycle.get_effective_state.
+IS_EXPIRED = or_(HAS_EXPIRED_HOLD, and_(_IS_OFFERED, _IS_PAST_OFFER_EXPIRY))
 TAKES_SPOTS = or_(IS_CONFIRMED_OR_HELD, HAS_OPEN_OFFER)
-IS_WAITING = Registration.state == RegistrationState.WAITING
+IS_WAITING = or_(
+    Registration.state == RegistrationState.WAITING, and_(_HAS_PARTIAL_OFFER, _IS_PAST_OFFER_EXPIRY)
+)
+NEEDS_SPOTS = or_(Registration.state == RegistrationState.WAITING, _HAS_PARTIAL_OFFER)
+
+_RESERVED_SPOT_COUNT = func.coalesce(Registration.offered_spot_count, Registration.spot_count)
 
 # Aggregates over one offering's registrations.
-TAKEN_SPOT_SUM = func.coalesce(func.sum(Registration.spot_count).filter(TAKES_SPOTS), 0)
+TAKEN_SPOT_SUM = func.coalesce(func.sum(_RESERVED_SPOT_COUNT).filter(TAKES_SPOTS), 0)
 WAITING_COUNT = func.count().filter(IS_WAITING)
 
 # Join to Offering with `.join(OFFERING_OCCUPANCY, true())`.
@@ -40,11 +54,11 @@ OFFERING_OCCUPANCY = (
 
 _entry = aliased(Registration)
 _waitlist_rank = (
-    select(func.count())
+    select(func.count() + 1)
     .where(
         _entry.offering_id == Registration.offering_id,
         _entry.state == RegistrationState.WAITING,
-        _entry.waitlist_sequence <= Registration.waitlist_sequence,
+        _entry.waitlist_sequence < Registration.waitlist_sequence,
     )
     .correlate(Registration)
     .scalar_subquery()

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -16,7 +16,12 @@ from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.lifecycle import get_effective_state
 from fieldhouse.registrations.models import Participant, Registration
-from fieldhouse.registrations.occupancy import IS_CONFIRMED_OR_HELD
+from fieldhouse.registrations.occupancy import (
+    CURRENT_TIME,
+    HAS_OPEN_OFFER,
+    IS_CONFIRMED_OR_HELD,
+    IS_WAITING,
+)
 from fieldhouse.registrations.states import INACTIVE_STATES, WAITLIST_STATES
 
 ALREADY_WAITLISTED = RuleViolation("already_waitlisted", _("Already on the waitlist."))
@@ -54,12 +59,15 @@ _SELECT_OVERLAPS = (
         and_(Occurrence.starts_at < _booked.c.ends_at, _booked.c.starts_at < Occurrence.ends_at),
     )
     .where(
-        # Rentals never match: they are requested or approved.
-        IS_CONFIRMED_OR_HELD,
         Occurrence.offering_id == bindparam("offering_id"),
         Occurrence.cancelled_at.is_(None),
     )
     .order_by(_booked.c.starts_at)
+)
+# Rentals never match: they are requested or approved.
+_SELECT_BOOKING_OVERLAPS = _SELECT_OVERLAPS.where(IS_CONFIRMED_OR_HELD)
+_SELECT_WAITLIST_OVERLAPS = _SELECT_OVERLAPS.where(
+    or_(IS_WAITING, HAS_OPEN_OFFER), Offering.starts_at > CURRENT_TIME
 )
 
 SELECT_REGISTRATIONS = (
@@ -155,7 +163,7 @@ async def find_overlap_violations(
 ) -> dict[UUID, RuleViolation]:
     """For the front desk, a message names only a booking at the branch of `offering`."""
     rows = await session.execute(
-        _SELECT_OVERLAPS, {"offering_id": offering.id, "person_ids": person_ids}
+        _SELECT_BOOKING_OVERLAPS, {"offering_id": offering.id, "person_ids": person_ids}
     )
     violations: dict[UUID, RuleViolation] = {}
     for row in rows:
@@ -165,3 +173,24 @@ async def find_overlap_violations(
             message = _("This overlaps with a booking at another branch.")
         violations.setdefault(row.person_id, RuleViolation("schedule_conflict", message))
     return violations
+
+
+async def find_waitlist_warnings(
+    session: AsyncSession, offering: Offering, persons: Collection[Person]
+) -> dict[UUID, str]:
+    """Return a warning for each person with a waitlist entry that `offering` overlaps, by id."""
+    first_names = {person.id: person.first_name for person in persons}
+    rows = await session.execute(
+        _SELECT_WAITLIST_OVERLAPS, {"offering_id": offering.id, "person_ids": list(first_names)}
+    )
+    warnings: dict[UUID, str] = {}
+    for row in rows:
+        warning = _(
+            "{name} is on the waitlist for {title} ({time}), which overlaps. "
+            "With this booking, {name} can't get a spot there.",
+            name=first_names[row.person_id],
+            title=row.title,
+            time=format_date_time(row.starts_at, row.timezone),
+        )
+        warnings.setdefault(row.person_id, str(warning))
+    return warnings

@@ -1,6 +1,7 @@
 """What a registration costs. Its offering must be loaded."""
 
 from fieldhouse.billing.models import Invoice, InvoiceStatus
+from fieldhouse.catalog.models import Offering
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.formatting import format_currency
 from fieldhouse.core.i18n import _
@@ -24,6 +25,11 @@ def calculate_line_cents(registration: Registration, participant: Participant) -
 
 def calculate_total_cents(registration: Registration) -> int:
     return get_unit_price_cents(registration) * registration.spot_count
+
+
+def calculate_quote_cents(offering: Offering, spot_count: int) -> int:
+    """Return the total of a registration that has not been made yet."""
+    return offering.price_cents * spot_count
 
 
 def ensure_expected_total(total_cents: int, expected_total_cents: int, currency: str) -> None:

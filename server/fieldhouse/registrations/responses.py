@@ -1,6 +1,7 @@
 """Responses built from the rows of list_registration_details and of the agenda."""
 
 from collections.abc import Collection, Sequence
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -14,8 +15,9 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.registrations.cancellation_policy import (
     find_member_cancellation_violation,
     get_cancel_deadline,
+    is_declinable,
 )
-from fieldhouse.registrations.lifecycle import get_effective_state
+from fieldhouse.registrations.lifecycle import get_effective_state, get_effective_status
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.pricing import (
     calculate_total_cents,
@@ -26,15 +28,17 @@ from fieldhouse.registrations.queries import (
     can_manage_registration,
     list_registration_details,
 )
-from fieldhouse.registrations.resumption import can_accept_offer, can_resume
+from fieldhouse.registrations.resumption import can_accept_offer, can_resume, has_open_offer
 from fieldhouse.registrations.schemas.registrations import (
     Meeting,
     ParticipantResponse,
     RegistrationParticipant,
     RegistrationResponse,
     ScheduleItem,
+    WaitlistOutcome,
 )
 from fieldhouse.registrations.states import ENDED_STATES, STATUS_BY_STATE, RegistrationState
+from fieldhouse.registrations.waitlist_overlaps import load_overlap_warnings
 from fieldhouse.rentals.models import Rental
 from fieldhouse.rentals.queries import list_rentals
 from fieldhouse.rentals.responses import build_rental_details
@@ -64,6 +68,7 @@ async def build_registration_responses(
     registrations = [row.Registration for row in rows]
     tickets = await list_valid_tickets(session, registrations)
     rentals = await list_rentals(session, registrations)
+    warnings = await load_overlap_warnings(session, principal, registrations)
     return [
         _build_registration_response(
             principal,
@@ -71,6 +76,7 @@ async def build_registration_responses(
             row.waitlist_position,
             tickets[row.Registration.id],
             rentals.get(row.Registration.id),
+            warnings.get(row.Registration.id),
         )
         for row in rows
     ]
@@ -82,10 +88,16 @@ def _build_registration_response(
     waitlist_position: int | None,
     tickets: Sequence[Ticket],
     rental: Rental | None,
+    waitlist_warning: str | None,
 ) -> RegistrationResponse:
     offering = registration.offering
     state = get_effective_state(registration)
-    has_ended = state in ENDED_STATES or offering.ends_at <= get_current_time()
+    waitlist_outcome = get_waitlist_outcome(registration)
+    has_ended = (
+        state in ENDED_STATES
+        or waitlist_outcome is not None
+        or offering.ends_at <= get_current_time()
+    )
     cancel_disabled_reason = _get_cancel_disabled_reason(principal, registration, tickets)
     can_cancel = not has_ended and cancel_disabled_reason is None
     invoice = _get_issued_invoice(registration)
@@ -110,11 +122,15 @@ def _build_registration_response(
         invoice_id=invoice.id if invoice and _can_open_invoice(principal, invoice) else None,
         total_cents=invoice.total_cents if invoice else calculate_total_cents(registration),
         paid_cents=invoice.paid_cents if invoice else 0,
+        refunded_cents=invoice.refunded_cents if invoice else 0,
         balance_cents=invoice.balance_cents if invoice else 0,
         waitlist_position=waitlist_position,
-        waitlist_offer_expires_at=(
-            registration.waitlist_offer_expires_at if state is RegistrationState.OFFERED else None
-        ),
+        waitlist_offer_expires_at=_get_open_offer_expiry(registration),
+        offered_spot_count=registration.offered_spot_count
+        if state is RegistrationState.OFFERED
+        else None,
+        waitlist_outcome=waitlist_outcome,
+        waitlist_warning=waitlist_warning,
         hold_expires_at=registration.hold_expires_at if state is RegistrationState.HELD else None,
         cancel_deadline=get_cancel_deadline(offering),
         can_cancel=can_cancel,
@@ -123,9 +139,21 @@ def _build_registration_response(
         can_withdraw=can_cancel and len(participants) > 1,
         can_resume=can_resume(principal, registration),
         can_accept_offer=can_accept_offer(principal, registration),
+        can_decline=is_declinable(registration)
+        and can_manage_registration(principal, registration),
         is_cancelled_by_branch=offering.cancelled_at is not None,
         created_at=registration.created_at,
     )
+
+
+def get_waitlist_outcome(registration: Registration) -> WaitlistOutcome | None:
+    match get_effective_state(registration):
+        case RegistrationState.OFFER_EXPIRED:
+            return WaitlistOutcome.OFFER_EXPIRED
+        case RegistrationState.WAITING if registration.offering.starts_at <= get_current_time():
+            return WaitlistOutcome.CLOSED
+        case _:
+            return None
 
 
 def build_schedule_item(
@@ -137,7 +165,7 @@ def build_schedule_item(
         session_id=occurrence.id,
         kind=offering.kind,
         ref_id=offering.id,
-        status=registration.status,
+        status=get_effective_status(registration),
         title=offering.title,
         category=offering.category,
         branch=offering.branch,
@@ -147,7 +175,7 @@ def build_schedule_item(
         participants=build_participants(registration),
         spot_count=registration.spot_count,
         waitlist_position=waitlist_position,
-        waitlist_offer_expires_at=registration.waitlist_offer_expires_at,
+        waitlist_offer_expires_at=_get_open_offer_expiry(registration),
     )
 
 
@@ -192,6 +220,10 @@ def _build_registration_participants(
         )
         for item in registration.sorted_participants
     ]
+
+
+def _get_open_offer_expiry(registration: Registration) -> datetime | None:
+    return registration.waitlist_offer_expires_at if has_open_offer(registration) else None
 
 
 def _get_issued_invoice(registration: Registration) -> Invoice | None:

@@ -41,17 +41,17 @@ def can_resume(principal: Principal, registration: Registration) -> bool:
         return False
     if _is_draft(registration):
         return find_registration_window_violation(registration.offering) is None
-    return registration.state is RegistrationState.HELD
+    return get_effective_state(registration) is RegistrationState.HELD
 
 
 def find_resumption_violation(registration: Registration) -> RuleViolation | None:
     if is_unfinished(registration):
         return None
     state = get_effective_state(registration)
+    if state is RegistrationState.OFFER_EXPIRED:
+        return RuleViolation("registration_ended", _("This offer has expired."))
     if state in ENDED_STATES:
-        return RuleViolation(
-            "registration_ended", _("This registration was cancelled or its offer expired.")
-        )
+        return RuleViolation("registration_ended", _("This registration was cancelled."))
     if state is RegistrationState.WAITING:
         return ALREADY_WAITLISTED
     return find_charge_in_flight_violation(registration) or ALREADY_REGISTERED
@@ -77,13 +77,15 @@ def _is_continued_by(registration: Registration, request: RegistrationRequest) -
         return False
     if registration.person_ids <= request.quantities.keys():
         return True
+    has_common_person = not registration.person_ids.isdisjoint(request.quantities)
+    if request.actor.kind is ActorKind.FRONT_DESK:
+        return registration.offered_spot_count is not None and has_common_person
     # Only its creator drops people from a registration in this way. A request for other people
     # only, such as a third sibling, leaves a hold or an offer untouched.
     is_creator = (
         request.actor.kind is ActorKind.USER
         and registration.created_by_user_id == request.actor.user_id
     )
-    has_common_person = not registration.person_ids.isdisjoint(request.quantities)
     return is_creator and (_is_draft(registration) or has_common_person)
 
 

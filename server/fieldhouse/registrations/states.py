@@ -6,7 +6,7 @@ from enum import StrEnum
 class RegistrationState(StrEnum):
     # Takes no spots, and keeps its participants and signatures for a later attempt.
     DRAFT = "draft"
-    # Takes its spots until hold_expires_at.
+    # Takes its spots until hold_expires_at. If it came from an offer, it then returns to OFFERED.
     HELD = "held"
     # A hold whose charge is in flight. It does not expire; a failed charge returns it to HELD.
     CHARGING = "charging"
@@ -15,6 +15,7 @@ class RegistrationState(StrEnum):
     WAITING = "waiting"
     # Promoted from the waitlist. Takes its spots until waitlist_offer_expires_at.
     OFFERED = "offered"
+    OFFER_EXPIRED = "offer_expired"
     # Only a rental is requested, approved or declined.
     REQUESTED = "requested"
     APPROVED = "approved"
@@ -46,6 +47,8 @@ TRANSITIONS: dict[RegistrationState, set[RegistrationState]] = {
         RegistrationState.CHARGING,
         RegistrationState.CONFIRMED,
         RegistrationState.DRAFT,
+        RegistrationState.OFFERED,
+        RegistrationState.OFFER_EXPIRED,
         RegistrationState.CANCELLED,
     },
     RegistrationState.CHARGING: {
@@ -62,8 +65,11 @@ TRANSITIONS: dict[RegistrationState, set[RegistrationState]] = {
     RegistrationState.OFFERED: {
         RegistrationState.HELD,
         RegistrationState.CONFIRMED,
+        RegistrationState.WAITING,
+        RegistrationState.OFFER_EXPIRED,
         RegistrationState.CANCELLED,
     },
+    RegistrationState.OFFER_EXPIRED: set(),
     RegistrationState.REQUESTED: {
         RegistrationState.APPROVED,
         RegistrationState.DECLINED,
@@ -81,6 +87,7 @@ STATUS_BY_STATE = {
     RegistrationState.CONFIRMED: RegistrationStatus.CONFIRMED,
     RegistrationState.WAITING: RegistrationStatus.WAITLISTED,
     RegistrationState.OFFERED: RegistrationStatus.WAITLISTED,
+    RegistrationState.OFFER_EXPIRED: RegistrationStatus.CANCELLED,
     RegistrationState.REQUESTED: RegistrationStatus.REQUESTED,
     RegistrationState.APPROVED: RegistrationStatus.APPROVED,
     RegistrationState.DECLINED: RegistrationStatus.DECLINED,
@@ -90,5 +97,7 @@ STATUS_BY_STATE = {
 HOLD_STATES = frozenset({RegistrationState.HELD, RegistrationState.CHARGING})
 WAITLIST_STATES = frozenset({RegistrationState.WAITING, RegistrationState.OFFERED})
 BOOKED_STATES = frozenset({RegistrationState.CONFIRMED, RegistrationState.APPROVED})
-ENDED_STATES = frozenset({RegistrationState.CANCELLED, RegistrationState.DECLINED})
+ENDED_STATES = frozenset(
+    {RegistrationState.CANCELLED, RegistrationState.DECLINED, RegistrationState.OFFER_EXPIRED}
+)
 INACTIVE_STATES = ENDED_STATES | {RegistrationState.DRAFT}

@@ -30,8 +30,9 @@ class Quote:
     def remainder_cents(self) -> int:
         return self.total_cents - self.deposit_cents
 
-    def get_due_on_approval_cents(self, payment_option: PaymentOption) -> int:
-        return self.deposit_cents if payment_option is PaymentOption.DEPOSIT else self.total_cents
+    @property
+    def due_on_approval_cents(self) -> dict[PaymentOption, int]:
+        return {PaymentOption.DEPOSIT: self.deposit_cents, PaymentOption.FULL: self.total_cents}
 
 
 def calculate_quote(

@@ -118,7 +118,7 @@ def _validate_request(request: RentalRequest, terms: RentalTerms, quote: Quote) 
         )
     currency = terms.space.branch.currency
     ensure_expected_total(quote.total_cents, request.expected_total_cents, currency)
-    due_cents = quote.get_due_on_approval_cents(request.payment_option)
+    due_cents = quote.due_on_approval_cents[request.payment_option]
     if due_cents > request.expected_due_on_approval_cents:
         raise ConflictError(
             "price_changed",
@@ -148,7 +148,7 @@ def _build_rental(request: RentalRequest, quote: Quote) -> Rental:
             ExtraSnapshot(name=extra.name, price_cents=extra.price_cents) for extra in quote.extras
         ],
         payment_option=request.payment_option,
-        due_on_approval_cents=quote.get_due_on_approval_cents(request.payment_option),
+        due_on_approval_cents=quote.due_on_approval_cents[request.payment_option],
     )
 
 

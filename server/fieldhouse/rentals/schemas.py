@@ -86,6 +86,13 @@ class RentalDay(ResponseModel):
     closure_reasons: list[str]
 
 
+class PaymentOptionAmounts(ResponseModel):
+    """An amount in cents for each PaymentOption."""
+
+    deposit: int
+    full: int
+
+
 class RentalQuote(ResponseModel):
     starts_at: dt.datetime
     ends_at: dt.datetime
@@ -98,6 +105,7 @@ class RentalQuote(ResponseModel):
     deposit_cents: int
     # What the deposit leaves due on the rental date.
     remainder_cents: int
+    due_on_approval_cents: PaymentOptionAmounts
     cancel_deadline: dt.datetime
 
 

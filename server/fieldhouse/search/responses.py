@@ -14,6 +14,7 @@ from fieldhouse.registrations.cancellation_policy import get_cancel_deadline
 from fieldhouse.registrations.lifecycle import get_effective_status
 from fieldhouse.registrations.responses import build_participants
 from fieldhouse.registrations.resumption import can_accept_offer, can_resume
+from fieldhouse.registrations.wizard_steps import list_wizard_steps
 from fieldhouse.search.availability import calculate_spots_left, get_availability
 from fieldhouse.search.offerings import RegistrationRow, list_registrations_by_offering
 from fieldhouse.search.schemas.offerings import EventResponse, OfferingRegistration, Program
@@ -35,7 +36,12 @@ async def load_events(
 ) -> list[EventResponse]:
     summaries = await _load_summaries(session, principal, rows)
     return [
-        EventResponse(**summary, title=row.Offering.title, sold=row.taken_spot_count)
+        EventResponse(
+            **summary,
+            title=row.Offering.title,
+            sold=row.taken_spot_count,
+            checkout_steps=list_wizard_steps(row.Offering, has_forms=False),
+        )
         for row, summary in zip(rows, summaries, strict=True)
     ]
 
@@ -105,6 +111,7 @@ def _build_program(row: OfferingRow, summary: SummaryFields) -> Program:
         start_date=offering.start_date,
         end_date=get_local_date(offering.ends_at, offering.branch.timezone),
         enrolled=row.taken_spot_count,
+        checkout_steps=list_wizard_steps(offering, has_forms=bool(row.form_ids)),
         form_ids=sorted(row.form_ids or []),
         membership_types_allowed=sorted(row.membership_type_names or []),
         photo_url=photo_url,

@@ -56,7 +56,7 @@ def get_state(registration):
     expires_at = registration.hold_expires_at or registration.waitlist_offer_expires_at
     if expires_at and expires_at <= get_current_time():
         return "expired"
-    return "offered" if registration.waitlist_offer_expires_at else registration.status.value
+    return "offered" if registration.state == "offered" else registration.status.value
 
 
 class RegistrationMachine(RuleBasedStateMachine):
@@ -115,7 +115,9 @@ class RegistrationMachine(RuleBasedStateMachine):
     def count_free_spots(self):
         capacity = next(iter(self.registrations.values())).offering.capacity
         occupants = self.list_registrations(*OCCUPYING_STATES)
-        return capacity - sum(len(item.participants) for item in occupants)
+        return capacity - sum(
+            item.offered_spot_count or len(item.participants) for item in occupants
+        )
 
     async def submit_request(self, session, household_index, child_indexes, **options):
         head = self.heads[household_index]

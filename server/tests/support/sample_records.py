@@ -14,6 +14,7 @@ from dev.factories.uploads import create_upload
 from dev.factories.users import create_user
 from fieldhouse.catalog.models import QuestionType
 from fieldhouse.incidents.models import IncidentPhoto
+from tests.support.registrations import create_waitlist_entry
 
 
 def get_record_ids(records):
@@ -55,6 +56,7 @@ async def create_household_records(session, settings, gateway, head, branch_reco
     adult = await create_person(session, household, first_name="Marcus")
     card = await billing.create_card(session, head)
     invoice = await billing.create_open_invoice(session, head, amount_cents=4500)
+    full_class = await catalog.create_class(session, branch_records["camp"].branch, capacity=0)
     immunization_file = await create_upload(session, settings, head)
     return {
         "child": child,
@@ -75,6 +77,7 @@ async def create_household_records(session, settings, gateway, head, branch_reco
         "purchase": await checkout.create_paid_registration(
             session, gateway, branch_records["camp"], card, [head.person, child]
         ),
+        "waitlist_entry": await create_waitlist_entry(session, full_class, [adult]),
         "task": (task := await create_task(session, head, item_texts=["Front desk"])),
         "task_item": task.items[0],
     }

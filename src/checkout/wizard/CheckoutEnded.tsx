@@ -9,18 +9,21 @@ type Props = { registration: RegistrationResponse }
 export function CheckoutEnded({ registration }: Props) {
   const { t } = useTranslation('wizard')
   const openTab = useOpenTab()
-  const { kind, title, branch, isCancelledByBranch } = registration
+  const { kind, title, branch, isCancelledByBranch, waitlistOutcome } = registration
   const segment = kind === 'event' ? 'events' : 'programs'
+
+  function getMessage(): string {
+    if (waitlistOutcome === 'offer_expired') return t('ended.offerExpired', { title })
+    if (isCancelledByBranch) return t('ended.cancelledByBranch', { title, branch: branch.name })
+    return t('ended.message', { title })
+  }
+
   return (
     <Screen scrollable header={<Header title={t('title')} leading="close" />}>
       <EmptyState
         icon="calendar-remove-outline"
         title={t('ended.title')}
-        message={
-          isCancelledByBranch
-            ? t('ended.cancelledByBranch', { title, branch: branch.name })
-            : t('ended.message', { title })
-        }
+        message={getMessage()}
         action={{ label: t(`ended.${segment}`), onPress: () => openTab('Book', { segment }) }}
       />
     </Screen>

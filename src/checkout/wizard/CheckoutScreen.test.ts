@@ -98,7 +98,7 @@ test('Close leaves the wizard from a later step', async () => {
 })
 
 test.each([
-  [false, 'Your registration for Winter Basketball was cancelled, or its offer expired.'],
+  [false, 'Your registration for Winter Basketball was cancelled.'],
   [true, 'Riverside had to cancel Winter Basketball.'],
 ])(
   'explains an ended registration (isCancelledByBranch: %s)',

@@ -17,6 +17,7 @@ const ineligibleTheo = { ...theo, isEligible: false, reason: 'This is for ages 6
 
 async function startProgram(program = createProgram(), people = ELIGIBLE_CHILDREN) {
   mockResponse('GET /programs/:id', program)
+  mockResponse('GET /offerings/:id/quote', { totalCents: program.priceCents })
   mockResponse('GET /offerings/:id/eligibility', people)
   const app = await renderApp({ target: 'programs/program-1' })
   await pressControl('Register')
@@ -27,6 +28,7 @@ async function startProgram(program = createProgram(), people = ELIGIBLE_CHILDRE
 async function startEvent(priceCents: number) {
   mockResponse('GET /events/:id', createEvent({ priceCents }))
   mockResponse('GET /offerings/:id/eligibility', ELIGIBLE_CHILDREN)
+  mockResponse('GET /offerings/:id/quote', { totalCents: priceCents })
   await renderApp({ target: 'events/event-1' })
   await pressControl(/RSVP|Buy tickets/)
 }
@@ -136,11 +138,14 @@ test('a free RSVP with a quantity is confirmed in one step', async () => {
   })
 })
 
-test('a paid event shows the price of the chosen tickets', async () => {
+test("a paid event shows the server's total for the chosen tickets", async () => {
   await startEvent(750)
-
   await pressControl('Increase Ava')
+  await screen.findByText('$7.50')
+  const requests = mockResponse('GET /offerings/:id/quote', { totalCents: 1400 })
+
   await pressControl('Increase Theo')
 
-  expect(screen.getByText('$15.00')).toBeOnTheScreen()
+  expect(await screen.findByText('$14.00')).toBeOnTheScreen()
+  expect(requests[0].url.searchParams.get('spotCount')).toBe('2')
 })

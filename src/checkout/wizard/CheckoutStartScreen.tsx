@@ -4,7 +4,6 @@ import { useCreateRegistrationsMutation, type ParticipantsUpdate } from '../../a
 import { useIdempotencyKey } from '../../api/useIdempotencyKey'
 import type { ScreenProps } from '../../navigation/params'
 import { ParticipantsStep } from './participants/ParticipantsStep'
-import { listOfferingSteps } from './steps'
 import { useOfferingQuery } from './useOfferingQuery'
 import { WizardFallback } from './WizardFallback'
 
@@ -29,7 +28,7 @@ export function CheckoutStartScreen({ route }: ScreenProps<'CheckoutStart'>) {
   }
 
   if (!offering) return <WizardFallback query={offeringQuery} />
-  const steps = listOfferingSteps(offering)
+  const steps = offering.checkoutSteps
   return (
     <ParticipantsStep
       wizard={{ offering, steps, step: 'participants', checkout: null, hold: null }}

@@ -13,7 +13,7 @@ import { ParticipantsStep } from './participants/ParticipantsStep'
 import { CardPaymentStep } from './payment/CardPaymentStep'
 import { DeskPaymentStep } from './payment/DeskPaymentStep'
 import { ReviewStep } from './payment/ReviewStep'
-import { getResumeStep, listCheckoutSteps, resolveStep } from './steps'
+import { getResumeStep, resolveStep } from './steps'
 import type { SavedWizard } from './Wizard'
 
 type Props = {
@@ -27,10 +27,8 @@ type Props = {
 
 export function CheckoutSteps({ offering, checkout, hold, isNew, onReload }: Props) {
   const { id } = checkout.registration
-  const steps = listCheckoutSteps(checkout)
-  const [requestedStep, setRequestedStep] = useState(
-    isNew ? steps[1] : getResumeStep(checkout.step),
-  )
+  const { steps } = checkout
+  const [requestedStep, setRequestedStep] = useState(isNew ? steps[1] : getResumeStep(checkout))
   const [updateParticipants] = useUpdateParticipantsMutation()
 
   const step = resolveStep(requestedStep, checkout)

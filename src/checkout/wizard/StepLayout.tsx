@@ -27,7 +27,7 @@ export function StepLayout(props: Props) {
   const { t } = useTranslation('wizard')
   const navigation = useNavigation()
   const discardSheet = useStepExit(hasChanges, openPreviousStep)
-  const hasExpiredHold = checkout?.registration.status === 'draft' && step !== 'participants'
+  const hasExpiredHold = checkout?.step === 'participants' && step !== 'participants'
   useAnnouncement(title)
 
   const closeButton = (

@@ -1,15 +1,14 @@
-import type { CheckoutState } from '../../api/generated'
-import type { Hold } from '../useCheckoutQuery'
+import type { CheckoutState, WizardStep } from '../../api/generated'
 import type { Offering } from '../../offerings/Offering'
-import type { Step } from './steps'
+import type { Hold } from '../useCheckoutQuery'
 
 /** The state that every step receives. `checkout` is null until the first step is saved. */
 export type Wizard = {
   offering: Offering
   checkout: CheckoutState | null
   hold: Hold | null
-  steps: Step[]
-  step: Step
+  steps: WizardStep[]
+  step: WizardStep
   /** Undefined when there is no step to return to. */
   openPreviousStep?: () => void
 }

@@ -1,13 +1,13 @@
-import type { RegistrationStatus, ScheduleItem } from '../../api/generated'
+import type { RegistrationStatus, ScheduleItem, WaitlistOutcome } from '../../api/generated'
 import { i18n } from '../../i18n'
 import type { Tone } from '../../theme'
 import type { TagProps } from './Tag'
 
-/** The fields that a registration and a schedule item share. */
+/** A registration or a schedule item. Only a registration has the optional fields. */
 type TaggedRegistration = Pick<
   ScheduleItem,
   'kind' | 'status' | 'participants' | 'waitlistPosition' | 'waitlistOfferExpiresAt'
->
+> & { waitlistOutcome?: WaitlistOutcome | null; waitlistWarning?: string | null }
 
 const STATUS_TONES: Record<RegistrationStatus, Tone> = {
   draft: 'neutral',
@@ -24,6 +24,9 @@ const t = i18n.getFixedT(null, 'registrations')
 
 export function getStatusTag(registration: TaggedRegistration): TagProps {
   const { status, waitlistPosition, waitlistOfferExpiresAt } = registration
+  if (registration.waitlistOutcome) {
+    return { label: t(`waitlistOutcomes.${registration.waitlistOutcome}`) }
+  }
   if (status === 'waitlisted' && waitlistOfferExpiresAt) {
     return { label: t('spotOffered'), tone: 'strong' }
   }
@@ -35,6 +38,9 @@ export function getStatusTag(registration: TaggedRegistration): TagProps {
 
 /** Returns the tags of a list row, where the usual status, `confirmed`, is not shown. */
 export function listRegistrationTags(registration: TaggedRegistration): TagProps[] {
+  if (registration.waitlistWarning) {
+    return [getStatusTag(registration), { label: t('overlap'), icon: 'alert-outline' }]
+  }
   if (registration.status !== 'confirmed') {
     return [getStatusTag(registration)]
   }

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { useMe } from '../../api/MeContext'
-import { Button, ScreenFooter, useOfflineReason } from '../../components'
+import { Button, Notice, ScreenFooter, useOfflineReason } from '../../components'
 import type { Offering } from '../Offering'
-import { findUnfinishedRegistration } from '../offeringTags'
+import { findUnfinishedRegistration, listActiveRegistrations } from '../offeringTags'
 import { getClosedReason } from '../scheduleText'
 import { RegisterButton } from './RegisterButton'
 
@@ -17,7 +17,7 @@ export function OfferingFooter({ offering }: Props) {
   const offlineReason = useOfflineReason()
   const { kind, registrations } = offering
 
-  const unfinishedRegistration = findUnfinishedRegistration(offering)
+  const unfinishedRegistration = findUnfinishedRegistration(registrations)
   if (unfinishedRegistration) {
     const { id, canAcceptOffer } = unfinishedRegistration
     return (
@@ -33,13 +33,17 @@ export function OfferingFooter({ offering }: Props) {
 
   const confirmedRegistration = registrations.find(({ status }) => status === 'confirmed')
   const hasTickets = kind === 'event' && confirmedRegistration !== undefined
-  const registeredCount = registrations.flatMap(({ participants }) => participants).length
+  const registeredCount = listActiveRegistrations(registrations).flatMap(
+    ({ participants }) => participants,
+  ).length
   const canAddPerson = !getClosedReason(offering) && registeredCount < householdMembers.length
   const hasRegisterButton = registeredCount === 0 || canAddPerson
+  const hasPendingRegistration = registrations.some(({ status }) => status === 'pending_payment')
 
-  if (!hasTickets && !hasRegisterButton) return null
+  if (!hasTickets && !hasRegisterButton && !hasPendingRegistration) return null
   return (
     <ScreenFooter>
+      {hasPendingRegistration && <Notice icon="timer-outline" message={t('detail.pending')} />}
       {hasTickets && (
         <Button
           icon="qrcode"

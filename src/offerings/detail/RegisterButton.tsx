@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Button, useNow, useOfflineReason } from '../../components'
 import type { Offering } from '../Offering'
+import { listActiveRegistrations } from '../offeringTags'
 import { formatCountdown, getClosedReason } from '../scheduleText'
 
 const COUNTDOWN_DURATION_MS = 60 * 60_000
@@ -16,7 +17,7 @@ export function RegisterButton({ offering }: Props) {
   const offlineReason = useOfflineReason()
   const now = useNow(1000)
   const { id, kind, availability, registrationOpensAt } = offering
-  const hasRegistration = offering.registrations.length > 0
+  const hasRegistration = listActiveRegistrations(offering.registrations).length > 0
 
   function getLabel(): string {
     if (availability === 'registration_not_open' && registrationOpensAt) {

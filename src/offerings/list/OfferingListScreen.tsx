@@ -22,13 +22,15 @@ import type { OfferingSearch } from './useOfferingSearch'
 type Props<Item> = {
   kind: Offering['kind']
   search: OfferingSearch
+  /** Set while the list is filtered to one person, whose status the cards then show. */
+  personId?: string
   query: QueryResult<Item[]> & { totalCount: number | undefined }
   convertItem: (item: Item) => Offering
   onOpen: (offeringId: string) => void
 }
 
 export function OfferingListScreen<Item>(props: Props<Item>) {
-  const { kind, search, query, convertItem, onOpen } = props
+  const { kind, search, personId, query, convertItem, onOpen } = props
   const { t } = useTranslation(['offerings', 'common'])
   const { homeBranchId } = useMe()
   const openTab = useOpenTab()
@@ -46,7 +48,7 @@ export function OfferingListScreen<Item>(props: Props<Item>) {
         title={offering.title}
         subtitle={joinDetails(formatSchedule(offering), branch.id !== homeBranchId && branch.name)}
         price={formatPrice(offering.priceCents, branch.currency)}
-        tag={getCardTag(offering)}
+        tag={getCardTag(offering, personId)}
         onPress={() => onOpen(offering.id)}
       />
     )

@@ -69,6 +69,37 @@ test('warns when more people are selected than spots are left', async () => {
   expect(screen.getByText(/^Only 1 spot is left/)).toBeOnTheScreen()
 })
 
+test('the last spot goes to the person who was selected first', async () => {
+  const requests = mockResponse('POST /registrations', [createRegistration()])
+  await openBookingSheet({ spotsLeft: 1 })
+  fireEvent.press(screen.getByText('Dana'))
+
+  fireEvent.press(screen.getByText('Marcus'))
+  fireEvent.press(screen.getByText('Dana'))
+  expect(screen.getByText(/We'll book Marcus and add Dana to the waitlist/)).toBeOnTheScreen()
+  fireEvent.press(screen.getByText('Book and join waitlist'))
+
+  await screen.findByText(/is booked for Power Cycle/)
+  expect(requests[0].body).toMatchObject({
+    participants: [{ personId: 'person-marcus' }, { personId: 'person-dana' }],
+  })
+})
+
+test('says before booking that a class past its deadline cannot be cancelled', async () => {
+  await openBookingSheet({ isPastCancelDeadline: true })
+
+  expect(screen.getByText(/you won't be able to cancel/)).toBeOnTheScreen()
+})
+
+test('warns of an overlapping waitlist entry once its person is selected', async () => {
+  await openBookingSheet({}, [dana, { ...marcus, waitlistWarning: 'Marcus is waiting for Yoga.' }])
+  expect(screen.queryByText('Marcus is waiting for Yoga.')).toBeNull()
+
+  fireEvent.press(screen.getByText('Marcus'))
+
+  expect(screen.getByText('Marcus is waiting for Yoga.')).toBeOnTheScreen()
+})
+
 test('offers the waitlist when the class fills while the sheet is open', async () => {
   await openBookingSheet()
   mockResponse('GET /classes', [createClassSession(FULL_CLASS)])

@@ -19,7 +19,9 @@ import {
   useOfflineReason,
   useSnackbar,
 } from '../../components'
+import { formatList } from '../../formatting'
 import { createMemberOption } from '../../offerings/memberOptions'
+import { WaitlistWarnings } from '../../offerings/WaitlistWarnings'
 import { describeBookingResult } from './describeBookingResult'
 
 type Props = { classSession: ClassSession; subtitle: string; onClose: () => void }
@@ -36,7 +38,10 @@ export function BookingSheet({ classSession, subtitle, onClose }: Props) {
 
   const eligiblePeople = eligibilityQuery.currentData?.filter((person) => person.isEligible) ?? []
   const defaultId = eligiblePeople.length === 1 ? eligiblePeople[0].id : me.personId
-  const selectedPeople = eligiblePeople.filter(({ id }) => (checkedIds ?? [defaultId]).includes(id))
+  // In the order of selection, which is the order in which the server assigns the spots.
+  const selectedPeople = (checkedIds ?? [defaultId]).flatMap((checkedId) =>
+    eligiblePeople.filter(({ id }) => id === checkedId),
+  )
   const { spotsLeft } = classSession
   const needsWaitlist = selectedPeople.length > spotsLeft
 
@@ -67,6 +72,20 @@ export function BookingSheet({ classSession, subtitle, onClose }: Props) {
       : t(`booking.${action}People`, { count: selectedPeople.length })
   }
 
+  function getWaitlistNotice(): string {
+    if (spotsLeft === 0) {
+      return t(
+        classSession.isPastCancelDeadline ? 'booking.lateWaitlistNotice' : 'booking.waitlistNotice',
+      )
+    }
+    const names = selectedPeople.map(({ firstName }) => firstName)
+    return t('booking.partialNotice', {
+      count: spotsLeft,
+      bookedNames: formatList(names.slice(0, spotsLeft)),
+      waitlistedNames: formatList(names.slice(spotsLeft)),
+    })
+  }
+
   const hasNobodyEligible = eligibilityQuery.isSuccess && eligiblePeople.length === 0
   const emptySelectionReason = hasNobodyEligible ? t('booking.nobodyEligible') : t('choosePerson')
 
@@ -79,14 +98,9 @@ export function BookingSheet({ classSession, subtitle, onClose }: Props) {
       footer={
         <>
           <ErrorNotice error={error} />
-          {needsWaitlist && !error && (
-            <Notice
-              message={
-                spotsLeft === 0
-                  ? t('booking.waitlistNotice')
-                  : t('booking.partialNotice', { count: spotsLeft })
-              }
-            />
+          {needsWaitlist && !error && <Notice message={getWaitlistNotice()} />}
+          {classSession.isPastCancelDeadline && spotsLeft > 0 && (
+            <Notice tone="warning" message={t('booking.finalNotice')} />
           )}
           <Button
             label={getSubmitLabel()}
@@ -109,6 +123,7 @@ export function BookingSheet({ classSession, subtitle, onClose }: Props) {
           />
         )}
       </QueryView>
+      <WaitlistWarnings items={selectedPeople} />
     </BottomSheet>
   )
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useCancelRegistrationMutation, type ClassSession } from '../../api/generated'
+import { useCancelRegistrationsMutation, type ClassSession } from '../../api/generated'
 import {
   BottomSheet,
   Button,
@@ -20,7 +20,7 @@ export function CancellationSheet({ classSession, subtitle, onClose }: Props) {
   const { t } = useTranslation('classes')
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const [cancelRegistration, { error, isLoading }] = useCancelRegistrationMutation()
+  const [cancelRegistrations, { error, isLoading }] = useCancelRegistrationsMutation()
   const { bookings, title, waitlistCount } = classSession
   const [checkedIds, setCheckedIds] = useState(bookings.length === 1 ? [bookings[0].person.id] : [])
 
@@ -32,11 +32,9 @@ export function CancellationSheet({ classSession, subtitle, onClose }: Props) {
   const names = formatList(selectedBookings.map(({ person }) => person.firstName))
 
   async function cancelBookings() {
-    // Waitlist entries go first, so that a freed spot cannot promote someone who is also leaving.
-    for (const { registrationId } of [...waitlistEntries, ...confirmedBookings]) {
-      const result = await cancelRegistration({ id: registrationId })
-      if (result.error) return
-    }
+    const registrationIds = selectedBookings.map(({ registrationId }) => registrationId)
+    const result = await cancelRegistrations({ cancellationRequest: { registrationIds } })
+    if (result.error) return
     onClose()
     showSnackbar(t('cancellation.done', { names, title }))
   }

@@ -43,8 +43,8 @@ test('a booked member who lives alone is not offered to add someone', async () =
   expect(screen.queryByText('Add someone else')).toBeNull()
 })
 
-test('cancels a waitlist entry before a confirmed booking', async () => {
-  const requests = mockResponse('POST /registrations/:id/cancel', {})
+test('cancels for several people in one request', async () => {
+  const requests = mockResponse('POST /registrations/cancel', [])
   await renderDetail({
     bookings: [
       createClassBooking({ registrationId: 'confirmed' }),
@@ -63,14 +63,13 @@ test('cancels a waitlist entry before a confirmed booking', async () => {
   fireEvent.press(screen.getByText('Cancel for Dana and Marcus'))
 
   await screen.findByText('Cancelled Power Cycle for Dana and Marcus.')
-  expect(requests.map(({ url }) => url.pathname)).toEqual([
-    '/registrations/waitlisted/cancel',
-    '/registrations/confirmed/cancel',
+  expect(requests.map(({ body }) => body)).toEqual([
+    { registrationIds: ['confirmed', 'waitlisted'] },
   ])
 })
 
 test("a refused cancellation shows the server's message", async () => {
-  mockErrorResponse('POST /registrations/:id/cancel', 409, {
+  mockErrorResponse('POST /registrations/cancel', 409, {
     code: 'cancel_deadline_passed',
     message: 'The deadline has passed.',
   })
@@ -80,4 +79,32 @@ test("a refused cancellation shows the server's message", async () => {
   fireEvent.press(await screen.findByText('Cancel for Dana'))
 
   expect(await screen.findByRole('alert')).toHaveTextContent('The deadline has passed.')
+})
+
+test('a late promotion is declined although Cancel is disabled', async () => {
+  const requests = mockResponse('POST /registrations/registration-1/decline', {})
+  const booking = createClassBooking({
+    canDecline: true,
+    canCancel: false,
+    cancelDisabledReason: 'Too late.',
+  })
+  await renderDetail({ bookings: [booking] })
+  expect(screen.getByLabelText('Cancel booking')).toBeDisabled()
+
+  fireEvent.press(screen.getByText('Decline'))
+  fireEvent.press(await screen.findByText('Yes, decline'))
+
+  await screen.findByText('Spot declined')
+  expect(requests).toHaveLength(1)
+})
+
+test.each([
+  ['Waitlist closed', { waitlistOutcome: 'closed' }],
+  ['Dana is booked for Yoga.', { waitlistWarning: 'Dana is booked for Yoga.' }],
+] as const)('a waitlist entry can say "%s"', async (expectedText, overrides) => {
+  const entry = createClassBooking({ status: 'waitlisted', waitlistPosition: 1, ...overrides })
+
+  await renderDetail({ bookings: [entry] })
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })

@@ -11,13 +11,15 @@ import {
   formatTimeRange,
   joinDetails,
 } from '../../formatting'
+import { PromotionNotice } from '../../offerings/PromotionNotice'
+import { WaitlistWarnings } from '../../offerings/WaitlistWarnings'
 import { spacing } from '../../theme'
 import { getAvailabilityTag, getBookingTag } from './classTags'
 
 type Props = { classSession: ClassSession }
 
 export function ClassDetails({ classSession }: Props) {
-  const { t } = useTranslation('classes')
+  const { t } = useTranslation(['classes', 'registrations'])
   const {
     availability,
     bookings,
@@ -66,6 +68,19 @@ export function ClassDetails({ classSession }: Props) {
           trailing={<Tag {...getBookingTag(booking)} />}
         />
       ))}
+      {bookings
+        .filter(({ canDecline }) => canDecline)
+        .map(({ registrationId, person }) => (
+          <PromotionNotice
+            key={registrationId}
+            variant="spot"
+            registrationId={registrationId}
+            title={classSession.title}
+            names={person.firstName}
+            message={t('registrations:notices.latePromotion', { names: person.firstName })}
+          />
+        ))}
+      <WaitlistWarnings items={bookings} />
 
       <SectionHeader title={t('detail.details')} />
       <ListRow
@@ -91,7 +106,11 @@ export function ClassDetails({ classSession }: Props) {
         <ListRow
           icon="calendar-remove-outline"
           title={t('detail.cancelDeadline')}
-          subtitle={formatDateTime(classSession.cancelDeadline, timezone)}
+          subtitle={
+            classSession.isPastCancelDeadline
+              ? t('detail.cancelDeadlinePassed')
+              : formatDateTime(classSession.cancelDeadline, timezone)
+          }
         />
       )}
     </>

@@ -9,6 +9,7 @@ export function isWaitlisted(booking: Pick<ClassBooking, 'status'>): boolean {
 }
 
 export function getBookingTag(booking: ClassBooking): TagProps {
+  if (booking.waitlistOutcome === 'closed') return { label: t('status.waitlistClosed') }
   return isWaitlisted(booking)
     ? { label: t('status.waitlisted', { position: booking.waitlistPosition }), tone: 'warning' }
     : { label: t('status.booked'), tone: 'success' }
@@ -34,15 +35,22 @@ export function listRowTags(classSession: ClassSession): TagProps[] {
     const isShownByButton = availability === 'full' || availability === 'registration_not_open'
     return isShownByButton ? [] : [getAvailabilityTag(classSession)]
   }
-  const tags = bookings.filter(isWaitlisted).map<TagProps>(({ person, waitlistPosition }) => ({
-    label: t('row.waitlisted', { name: person.firstName, position: waitlistPosition }),
-    tone: 'warning',
-  }))
+  const tags = bookings.filter(isWaitlisted).map(getWaitlistRowTag)
   const bookedNames = bookings
     .filter((booking) => !isWaitlisted(booking))
     .map(({ person }) => person.firstName)
   if (bookedNames.length > 0) {
     tags.unshift({ label: t('row.booked', { names: bookedNames.join(', ') }), tone: 'success' })
   }
+  if (bookings.some(({ canDecline }) => canDecline)) {
+    tags.push({ label: t('row.canDecline') })
+  }
   return tags
+}
+
+function getWaitlistRowTag(booking: ClassBooking): TagProps {
+  const name = booking.person.firstName
+  if (booking.waitlistOutcome === 'closed') return { label: t('row.waitlistClosed', { name }) }
+  const key = booking.waitlistWarning ? 'row.waitlistedWithOverlap' : 'row.waitlisted'
+  return { label: t(key, { name, position: booking.waitlistPosition }), tone: 'warning' }
 }

@@ -107,3 +107,22 @@ test.each([
 
   expect(await screen.findByText('Draft saved')).toBeOnTheScreen()
 })
+
+describe('a registration that only the head can continue', () => {
+  const me = createMe({ householdMembers: [createPerson()] })
+
+  test('leaves Register enabled while it is a draft', async () => {
+    await renderDetail({ registrations: [createOfferingRegistration({ status: 'draft' })] }, me)
+
+    expect(screen.getByLabelText('Register')).toBeEnabled()
+  })
+
+  test('is explained while it holds the spot', async () => {
+    await renderDetail(
+      { registrations: [createOfferingRegistration({ status: 'pending_payment' })] },
+      me,
+    )
+
+    expect(screen.getByText(/registration is being completed/)).toBeOnTheScreen()
+  })
+})

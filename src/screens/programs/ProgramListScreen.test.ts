@@ -140,3 +140,16 @@ test('a card opens its program', async () => {
 
   expect(await screen.findByText('Drills and games.')).toBeOnTheScreen()
 })
+
+test("the filter for one person ignores the others' registrations", async () => {
+  await renderList(
+    createOfferingPage([createProgram({ registrations: [createOfferingRegistration()] })]),
+  )
+
+  fireEvent.press(screen.getByLabelText('Age'))
+  fireEvent.press(await screen.findByLabelText('Ava'))
+
+  expect(
+    await screen.findByText('11 spots left', { includeHiddenElements: true }),
+  ).toBeOnTheScreen()
+})

@@ -15,6 +15,7 @@ export function ProgramListScreen() {
     <OfferingListScreen
       kind="program"
       search={search}
+      personId={search.params.personId}
       query={query}
       convertItem={convertProgramToOffering}
       onOpen={(programId) => navigation.navigate('ProgramDetail', { programId })}

@@ -84,9 +84,11 @@ export function CancellationSection({ registration }: Props) {
 }
 
 /** One request ends a registration in any status; only its wording differs. */
-function getCancellationVariant({ kind, status, waitlistOfferExpiresAt }: RegistrationResponse) {
+function getCancellationVariant(registration: RegistrationResponse) {
+  const { kind, status, waitlistOfferExpiresAt, offeredSpotCount } = registration
   if (status === 'draft' || status === 'pending_payment') return 'draft'
-  if (status === 'waitlisted') return waitlistOfferExpiresAt ? 'offer' : 'waitlist'
+  if (status === 'waitlisted')
+    return waitlistOfferExpiresAt && !offeredSpotCount ? 'offer' : 'waitlist'
   return status === 'requested' ? 'request' : kind
 }
 

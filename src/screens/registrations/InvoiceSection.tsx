@@ -10,14 +10,28 @@ type Props = { registration: RegistrationResponse }
 export function InvoiceSection({ registration }: Props) {
   const { t } = useTranslation('registrations')
   const navigation = useNavigation()
-  const { invoiceId, totalCents, paidCents, balanceCents, branch } = registration
+  const { invoiceId, status, totalCents, paidCents, refundedCents, balanceCents } = registration
+  const formatAmount = (amountCents: number) =>
+    formatCurrency(amountCents, registration.branch.currency)
+  // A void invoice keeps its `totalCents`, although nothing of it is paid or due.
+  const hasCharge = paidCents > 0 || balanceCents > 0
 
   function listTags(): TagProps[] {
+    const tags: TagProps[] = []
     if (balanceCents > 0) {
-      const amount = formatCurrency(balanceCents, branch.currency)
-      return [{ label: t('invoice.due', { amount }), tone: 'warning' }]
+      tags.push({
+        label: t('invoice.due', { amount: formatAmount(balanceCents) }),
+        tone: 'warning',
+      })
+    } else if (paidCents > 0 && status === 'cancelled') {
+      tags.push({ label: t('invoice.notRefunded', { amount: formatAmount(paidCents) }) })
+    } else if (paidCents > 0) {
+      tags.push({ label: t('invoice.paid'), tone: 'success' })
     }
-    return paidCents > 0 ? [{ label: t('invoice.paid'), tone: 'success' }] : []
+    if (refundedCents > 0) {
+      tags.push({ label: t('invoice.refunded', { amount: formatAmount(refundedCents) }) })
+    }
+    return tags.length > 0 ? tags : [{ label: t('invoice.nothingDue') }]
   }
 
   if (!invoiceId) return null
@@ -29,7 +43,7 @@ export function InvoiceSection({ registration }: Props) {
         icon="receipt-text-outline"
         title={t('invoice.open')}
         tags={listTags()}
-        value={totalCents > 0 ? formatCurrency(totalCents, branch.currency) : undefined}
+        value={hasCharge ? formatAmount(totalCents) : undefined}
         onPress={() => navigation.navigate('InvoiceDetail', { invoiceId })}
       />
     </>

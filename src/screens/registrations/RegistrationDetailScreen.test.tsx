@@ -37,6 +37,14 @@ describe('content', () => {
 
   test.each<[string, Overrides]>([
     ['Accept by Jan 10, 12:00 PM', OFFER],
+    ['Choose who takes it by Jan 10', { ...OFFER, offeredSpotCount: 1, canDecline: true }],
+    ['A last-minute spot opened', { canDecline: true }],
+    ['The waitlist closed when this started', { status: 'waitlisted', waitlistOutcome: 'closed' }],
+    ["wasn't accepted in time", { status: 'cancelled', waitlistOutcome: 'offer_expired' }],
+    [
+      'Dana is booked for Yoga',
+      { status: 'waitlisted', waitlistWarning: 'Dana is booked for Yoga.' },
+    ],
     ['Your answers are saved', { status: 'draft', canResume: true }],
     ['held for you until', { status: 'pending_payment', holdExpiresAt: '2099-01-10T18:00:00Z' }],
     ['no need to pay again', { status: 'pending_payment', holdExpiresAt: null }],
@@ -224,5 +232,33 @@ describe('rental', () => {
     await renderDetail({ kind: 'rental', status: 'declined', rental: { ...rental, declineReason } })
 
     expect(screen.getByText(declineReason)).toBeOnTheScreen()
+  })
+})
+
+test('declining a partial offer keeps the entry on the waitlist', async () => {
+  const requests = mockResponse('POST /registrations/registration-1/decline', {})
+  await renderDetail({ ...OFFER, offeredSpotCount: 1, canDecline: true })
+
+  fireEvent.press(screen.getByText('Keep waiting'))
+  fireEvent.press(await screen.findByText('Yes, keep waiting'))
+
+  await screen.findByText("You're still on the waitlist")
+  expect(requests).toHaveLength(1)
+})
+
+describe('a cancelled purchase', () => {
+  const CANCELLED = { status: 'cancelled', invoiceId: 'invoice-1', totalCents: 14000 } as const
+
+  test('shows its refund in place of the total', async () => {
+    await renderDetail({ ...CANCELLED, refundedCents: 14000 })
+
+    expect(screen.getByText('$140.00 refunded')).toBeOnTheScreen()
+    expect(screen.queryByText('$140.00')).toBeNull()
+  })
+
+  test('promises no refund when the payment was kept', async () => {
+    await renderDetail({ ...CANCELLED, paidCents: 14000, isCancelledByBranch: true })
+
+    expect(screen.getByText(/refunded/)).toHaveTextContent('$140.00 paid, not refunded')
   })
 })

@@ -3,7 +3,10 @@ import { StyleSheet } from 'react-native'
 
 import type { RegistrationResponse } from '../../api/generated'
 import { Notice } from '../../components'
-import { formatDeadline } from '../../formatting'
+import { formatDeadline, formatList } from '../../formatting'
+import { describeOffer } from '../../offerings/describeOffer'
+import { PromotionNotice } from '../../offerings/PromotionNotice'
+import { WaitlistWarnings } from '../../offerings/WaitlistWarnings'
 import { spacing } from '../../theme'
 
 type Props = { registration: RegistrationResponse }
@@ -16,6 +19,8 @@ const NOTICE_PROPS = {
   offer: { tone: 'success', icon: 'timer-outline' },
   classWaitlist: { icon: 'bell-outline' },
   waitlist: { icon: 'bell-outline' },
+  waitlistClosed: { icon: 'timer-off-outline' },
+  offerExpired: { icon: 'timer-off-outline' },
   requested: { icon: 'clock-outline' },
   declined: { tone: 'warning' },
 } as const
@@ -27,6 +32,20 @@ export function StatusNotice({ registration }: Props) {
   const expiresAt = holdExpiresAt ?? waitlistOfferExpiresAt
   const deadline = expiresAt && formatDeadline(expiresAt, branch.timezone)
   const type = getNoticeType(registration)
+
+  if (registration.canDecline) {
+    const names = formatList(registration.participants.map(({ firstName }) => firstName))
+    return (
+      <PromotionNotice
+        variant={registration.offeredSpotCount ? 'partialOffer' : 'spot'}
+        registrationId={registration.id}
+        title={registration.title}
+        names={names}
+        message={describeOffer(registration) ?? t('notices.latePromotion', { names })}
+      />
+    )
+  }
+  if (registration.waitlistWarning) return <WaitlistWarnings items={[registration]} />
   if (!type) return null
   return (
     <Notice
@@ -42,6 +61,8 @@ function getNoticeType(registration: RegistrationResponse): keyof typeof NOTICE_
   const { kind, status } = registration
   if (status === 'requested' || status === 'declined') return status
   if (registration.isCancelledByBranch) return 'cancelledByBranch'
+  if (registration.waitlistOutcome === 'closed') return 'waitlistClosed'
+  if (registration.waitlistOutcome === 'offer_expired') return 'offerExpired'
   if (status === 'draft' && registration.canResume) return 'draft'
   if (registration.holdExpiresAt) return 'hold'
   if (status === 'pending_payment') return 'processing'

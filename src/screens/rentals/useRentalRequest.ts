@@ -7,7 +7,6 @@ import {
   useGetRentalQuoteQuery,
   type PaymentOption,
   type RegistrationResponse,
-  type RentalQuote,
   type SpaceDetail,
 } from '../../api/generated'
 import { useIdempotencyKey } from '../../api/useIdempotencyKey'
@@ -48,7 +47,7 @@ export function useRentalRequest({ space, initialTime, onSuccess }: RentalReques
   const quoteQuery = useGetRentalQuoteQuery({ id: space.id, ...time, extraIds })
   // The previous quote stays visible while the next one loads, but only a current one is sent.
   const { data: visibleQuote, currentData: currentQuote } = quoteQuery
-  const dueOnApprovalCents = visibleQuote && getDueOnApprovalCents(visibleQuote, paymentOption)
+  const dueOnApprovalCents = visibleQuote?.dueOnApprovalCents[paymentOption]
   const requiresCard = canPayByCard && Boolean(dueOnApprovalCents)
 
   function changeTime(nextTime: RentalTime) {
@@ -69,7 +68,7 @@ export function useRentalRequest({ space, initialTime, onSuccess }: RentalReques
         headcount: Number(values.headcount),
         extraIds,
         expectedTotalCents: currentQuote.totalCents,
-        expectedDueOnApprovalCents: getDueOnApprovalCents(currentQuote, values.paymentOption),
+        expectedDueOnApprovalCents: currentQuote.dueOnApprovalCents[values.paymentOption],
         cardId,
       }
       onSuccess(
@@ -95,8 +94,4 @@ export function useRentalRequest({ space, initialTime, onSuccess }: RentalReques
     submitError,
     submitRequest: form.handleSubmit(sendRequest),
   }
-}
-
-function getDueOnApprovalCents(quote: RentalQuote, paymentOption: PaymentOption): number {
-  return paymentOption === 'deposit' ? quote.depositCents : quote.totalCents
 }

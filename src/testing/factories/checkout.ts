@@ -71,6 +71,7 @@ export function createCheckout({
       ...registration,
     }),
     step: 'review',
+    steps: ['participants', 'forms', 'health', 'review', 'payment'],
     participants,
     unitPriceCents: 4000,
     totalCents: 4000,

@@ -25,6 +25,7 @@ export function createClassSession(overrides: Partial<ClassSession> = {}): Class
     availability: 'open',
     registrationOpensAt: null,
     cancelDeadline: '2099-01-13T16:00:00Z',
+    isPastCancelDeadline: false,
     bookings: [],
     ...overrides,
   }
@@ -36,6 +37,9 @@ export function createClassBooking(overrides: Partial<ClassBooking> = {}): Class
     person: createPerson(),
     status: 'confirmed',
     waitlistPosition: null,
+    waitlistOutcome: null,
+    waitlistWarning: null,
+    canDecline: false,
     canCancel: true,
     cancelDisabledReason: null,
     ...overrides,
@@ -49,6 +53,7 @@ export function createEligibility(overrides: Partial<PersonEligibility> = {}): P
     isEligible: true,
     reasonCode: null,
     reason: null,
+    waitlistWarning: null,
     ...overrides,
   }
 }

@@ -33,6 +33,7 @@ export function createProgram(overrides: Partial<ProgramDetail> = {}): ProgramDe
     minAge: 6,
     maxAge: 12,
     priceCents: 4000,
+    checkoutSteps: ['participants', 'forms', 'health', 'review', 'payment'],
     enrolled: 9,
     formIds: ['form-waiver'],
     formTitles: ['Liability waiver'],
@@ -53,6 +54,7 @@ export function createEvent(overrides: Partial<EventResponse> = {}): EventRespon
     minAge: null,
     maxAge: null,
     priceCents: 0,
+    checkoutSteps: ['participants'],
     sold: 9,
     ...overrides,
   }

@@ -50,6 +50,7 @@ export function createQuote(overrides: Partial<RentalQuote> = {}): RentalQuote {
     depositPercent: 25,
     depositCents: 1750,
     remainderCents: 5250,
+    dueOnApprovalCents: { deposit: 1750, full: 7000 },
     cancelDeadline: '2027-01-14T20:00:00Z',
     ...overrides,
   }

@@ -1,6 +1,8 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
@@ -13,11 +15,17 @@ from fieldhouse.households.models import Person
 from fieldhouse.households.queries import list_persons
 from fieldhouse.registrations.participation import (
     find_participation_violations,
+    find_waitlist_warnings,
     list_household_registrations,
 )
+from fieldhouse.registrations.pricing import calculate_quote_cents
 from fieldhouse.registrations.queries import can_manage_registration
 from fieldhouse.registrations.resumption import is_unfinished
-from fieldhouse.registrations.schemas.registrations import PersonEligibility
+from fieldhouse.registrations.schemas.registrations import (
+    OfferingQuote,
+    OfferingQuoteQuery,
+    PersonEligibility,
+)
 
 router = APIRouter(tags=["catalog", "family"])
 
@@ -27,9 +35,7 @@ async def list_eligibility(
     id: UUID, principal: CurrentPrincipal, session: DatabaseSession
 ) -> list[PersonEligibility]:
     """Tell for each person whom the caller manages whether they can take part, or why not."""
-    offering = await session.get(Offering, id, options=[joinedload(Offering.branch)])
-    if offering is None or offering.kind is OfferingKind.RENTAL:
-        raise NotFoundError
+    offering = await _get_offering(session, id)
     persons = await list_persons(session, principal.managed_person_ids)
     registrations = await list_household_registrations(
         session, offering_id=offering.id, household_id=principal.household_id
@@ -43,11 +49,34 @@ async def list_eligibility(
     violations = await find_participation_violations(
         session, offering, persons, existing_registrations=blocking_registrations
     )
-    return [_build_eligibility(offering, person, violations.get(person.id)) for person in persons]
+    warnings = await find_waitlist_warnings(session, offering, persons)
+    return [
+        _build_eligibility(offering, person, violations.get(person.id), warnings.get(person.id))
+        for person in persons
+    ]
+
+
+@router.get("/offerings/{id}/quote")
+async def get_offering_quote(
+    id: UUID, query: Annotated[OfferingQuoteQuery, Query()], session: DatabaseSession
+) -> OfferingQuote:
+    """Return the price of `spotCount` spots, whether or not they are free."""
+    offering = await _get_offering(session, id)
+    return OfferingQuote(total_cents=calculate_quote_cents(offering, query.spot_count))
+
+
+async def _get_offering(session: AsyncSession, offering_id: UUID) -> Offering:
+    offering = await session.get(Offering, offering_id, options=[joinedload(Offering.branch)])
+    if offering is None or offering.kind is OfferingKind.RENTAL:
+        raise NotFoundError
+    return offering
 
 
 def _build_eligibility(
-    offering: Offering, person: Person, violation: RuleViolation | None
+    offering: Offering,
+    person: Person,
+    violation: RuleViolation | None,
+    waitlist_warning: str | None,
 ) -> PersonEligibility:
     return PersonEligibility(
         id=person.id,
@@ -59,4 +88,5 @@ def _build_eligibility(
         is_eligible=violation is None,
         reason_code=violation.code if violation else None,
         reason=str(violation.message) if violation else None,
+        waitlist_warning=waitlist_warning,
     )

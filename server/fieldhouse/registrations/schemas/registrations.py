@@ -1,10 +1,14 @@
 from datetime import datetime
+from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
+
+from pydantic import Field
 
 from fieldhouse.branches.schemas import BranchResponse, BranchSummary
 from fieldhouse.catalog.models import Category, OfferingKind
 from fieldhouse.core.pagination import PageQuery
-from fieldhouse.core.schemas import ResponseModel
+from fieldhouse.core.schemas import RequestModel, ResponseModel
 from fieldhouse.households.models import Relationship
 from fieldhouse.households.schemas import PersonSummary
 from fieldhouse.registrations.queries import Period
@@ -14,6 +18,21 @@ from fieldhouse.rentals.schemas import RentalDetails
 
 class RegistrationListQuery(PageQuery):
     period: Period = Period.UPCOMING
+
+
+class OfferingQuoteQuery(RequestModel):
+    spot_count: Annotated[int, Field(ge=1, le=1000)]
+
+
+class OfferingQuote(ResponseModel):
+    total_cents: int
+
+
+class WaitlistOutcome(StrEnum):
+    """Why a waitlist entry can no longer get a spot."""
+
+    CLOSED = "closed"
+    OFFER_EXPIRED = "offer_expired"
 
 
 class ParticipantResponse(PersonSummary):
@@ -64,9 +83,15 @@ class RegistrationResponse(ResponseModel):
     invoice_id: UUID | None
     total_cents: int
     paid_cents: int
+    refunded_cents: int
     balance_cents: int
     waitlist_position: int | None
     waitlist_offer_expires_at: datetime | None
+    # Set while an offer covers only some of the participants' spots.
+    offered_spot_count: int | None
+    waitlist_outcome: WaitlistOutcome | None
+    # Names a booking that overlaps this waitlist entry and prevents its promotion.
+    waitlist_warning: str | None
     hold_expires_at: datetime | None
     cancel_deadline: datetime
     can_cancel: bool
@@ -78,6 +103,8 @@ class RegistrationResponse(ResponseModel):
     # Whether this is a draft or a hold that the caller can continue.
     can_resume: bool
     can_accept_offer: bool
+    # Whether this is a partial offer or a late promotion that the caller can decline.
+    can_decline: bool
     is_cancelled_by_branch: bool
     created_at: datetime
 
@@ -109,3 +136,5 @@ class PersonEligibility(PersonSummary):
     is_eligible: bool
     reason_code: str | None
     reason: str | None
+    # Names a waitlist entry of this person that the offering overlaps.
+    waitlist_warning: str | None

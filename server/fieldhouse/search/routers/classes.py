@@ -14,7 +14,11 @@ from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.cancellation_policy import (
     find_member_cancellation_violation,
     get_cancel_deadline,
+    is_declinable,
+    is_past_cancel_deadline,
 )
+from fieldhouse.registrations.responses import get_waitlist_outcome
+from fieldhouse.registrations.waitlist_overlaps import load_overlap_warnings
 from fieldhouse.search.availability import calculate_spots_left, get_availability
 from fieldhouse.search.classes import (
     SELECT_CLASSES,
@@ -61,10 +65,15 @@ async def _load_class_sessions(
     rows = (await session.execute(SELECT_CLASSES.where(*conditions))).all()
     offering_ids = [row.Offering.id for row in rows]
     bookings = await list_bookings_by_offering(session, principal, offering_ids)
-    return [_build_class_session(row, bookings.get(row.Offering.id, [])) for row in rows]
+    warnings = await load_overlap_warnings(
+        session, principal, (item.Registration for items in bookings.values() for item in items)
+    )
+    return [_build_class_session(row, bookings.get(row.Offering.id, []), warnings) for row in rows]
 
 
-def _build_class_session(row: Row[*tuple[Any, ...]], bookings: list[BookingRow]) -> ClassSession:
+def _build_class_session(
+    row: Row[*tuple[Any, ...]], bookings: list[BookingRow], warnings: dict[UUID, str]
+) -> ClassSession:
     offering: Offering = row.Offering
     return ClassSession(
         id=offering.id,
@@ -88,11 +97,12 @@ def _build_class_session(row: Row[*tuple[Any, ...]], bookings: list[BookingRow])
         availability=get_availability(offering, row.taken_spot_count),
         registration_opens_at=offering.registration_opens_at,
         cancel_deadline=get_cancel_deadline(offering),
-        bookings=[_build_class_booking(booking) for booking in bookings],
+        is_past_cancel_deadline=is_past_cancel_deadline(offering),
+        bookings=[_build_class_booking(booking, warnings) for booking in bookings],
     )
 
 
-def _build_class_booking(row: BookingRow) -> ClassBooking:
+def _build_class_booking(row: BookingRow, warnings: dict[UUID, str]) -> ClassBooking:
     registration, person, waitlist_position = row
     violation = find_member_cancellation_violation(registration)
     return ClassBooking(
@@ -100,6 +110,9 @@ def _build_class_booking(row: BookingRow) -> ClassBooking:
         person=person,
         status=registration.status,
         waitlist_position=waitlist_position,
+        waitlist_outcome=get_waitlist_outcome(registration),
+        waitlist_warning=warnings.get(registration.id),
+        can_decline=is_declinable(registration),
         can_cancel=violation is None,
         cancel_disabled_reason=str(violation.message) if violation else None,
     )

@@ -5,6 +5,7 @@ from fieldhouse.branches.schemas import BranchSummary
 from fieldhouse.catalog.models import Category
 from fieldhouse.core.schemas import ResponseModel
 from fieldhouse.households.schemas import PersonSummary
+from fieldhouse.registrations.schemas.registrations import WaitlistOutcome
 from fieldhouse.registrations.states import RegistrationStatus
 from fieldhouse.search.availability import Availability
 
@@ -14,6 +15,9 @@ class ClassBooking(ResponseModel):
     person: PersonSummary
     status: RegistrationStatus
     waitlist_position: int | None
+    waitlist_outcome: WaitlistOutcome | None
+    waitlist_warning: str | None
+    can_decline: bool
     can_cancel: bool
     cancel_disabled_reason: str | None
 
@@ -40,6 +44,7 @@ class ClassSession(ResponseModel):
     availability: Availability
     registration_opens_at: datetime | None
     cancel_deadline: datetime
+    is_past_cancel_deadline: bool
     # The active bookings of the people whom the caller manages.
     bookings: list[ClassBooking]
 

@@ -10,6 +10,7 @@ from fieldhouse.core.pagination import Page
 from fieldhouse.core.schemas import ResponseModel
 from fieldhouse.registrations.schemas.registrations import Meeting, ParticipantResponse
 from fieldhouse.registrations.states import RegistrationStatus
+from fieldhouse.registrations.wizard_steps import WizardStep
 from fieldhouse.search.availability import Availability
 
 LocalTime = Annotated[str, Field(description="HH:mm in the branch's time zone.")]
@@ -53,6 +54,7 @@ class OfferingSummary(ResponseModel):
     availability: Availability
     registration_opens_at: datetime | None
     cancel_deadline: datetime
+    checkout_steps: list[WizardStep]
     # The caller's registrations that have not ended. Siblings can be in separate ones.
     registrations: list[OfferingRegistration]
 

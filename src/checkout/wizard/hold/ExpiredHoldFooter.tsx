@@ -10,6 +10,7 @@ import {
   useAnnouncement,
   useOfflineReason,
 } from '../../../components'
+import { formatDeadline } from '../../../formatting'
 
 type Props = { registration: RegistrationResponse }
 
@@ -19,6 +20,8 @@ export function ExpiredHoldFooter({ registration }: Props) {
   const offlineReason = useOfflineReason()
   const [updateParticipants, { error, isLoading }] = useUpdateParticipantsMutation()
   const joinWaitlist = isRefusal(error, 'full')
+  const { branch, waitlistOfferExpiresAt } = registration
+  const deadline = waitlistOfferExpiresAt && formatDeadline(waitlistOfferExpiresAt, branch.timezone)
   useAnnouncement(t('hold.expiredTitle'))
 
   function renewHold() {
@@ -38,7 +41,7 @@ export function ExpiredHoldFooter({ registration }: Props) {
           tone="warning"
           icon="timer-off-outline"
           title={t('hold.expiredTitle')}
-          message={t('hold.expiredMessage')}
+          message={deadline ? t('hold.offerRemains', { deadline }) : t('hold.expiredMessage')}
         />
       )}
       <Button

@@ -53,6 +53,25 @@ test('renewing an expired hold keeps what was typed', async () => {
   expect(screen.getByLabelText('Allergy 1')).toHaveDisplayValue('Bee stings')
 })
 
+test("renewing a hold removes the payment's error about its expiry", async () => {
+  mockResponse('PUT /registrations/:id/participants', {})
+  mockErrorResponse('POST /registrations/:id/checkout', 409, {
+    code: 'hold_expired',
+    message: 'Your hold has expired.',
+  })
+  await renderCheckout(createCheckout(), 'Review')
+  await pressControl('Continue to payment')
+  mockCheckout(createDraftCheckout())
+  await pressControl('Pay $40.00')
+  await screen.findByText('Your hold ran out')
+  mockCheckout(createCheckout({ holdExpiresAt: '2027-01-04T15:31:00Z' }))
+
+  await pressControl('Hold again and continue')
+
+  await screen.findByLabelText('Pay $40.00')
+  expect(screen.queryByText('Your hold has expired.')).toBeNull()
+})
+
 test('joins the waitlist when the spots were taken after the expiry', async () => {
   mockErrorResponse('PUT /registrations/:id/participants', 409, {
     code: 'full',

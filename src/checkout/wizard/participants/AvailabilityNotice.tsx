@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { Notice } from '../../../components'
-import { formatDateTime } from '../../../formatting'
+import { describeOffer } from '../../../offerings/describeOffer'
 import { HoldNotice } from '../hold/HoldNotice'
 import type { Wizard } from '../Wizard'
 
@@ -10,14 +10,11 @@ type Props = { wizard: Wizard; needsWaitlist: boolean }
 /** Says which spots the household has, or what it gets by continuing. */
 export function AvailabilityNotice({ wizard: { offering, checkout, hold }, needsWaitlist }: Props) {
   const { t } = useTranslation(['wizard', 'registrations'])
-  const offerExpiresAt = checkout?.registration.waitlistOfferExpiresAt
+  const offerText = checkout && describeOffer(checkout.registration)
   const count = offering.spotsLeft
 
   if (hold) return <HoldNotice hold={hold} />
-  if (offerExpiresAt) {
-    const deadline = formatDateTime(offerExpiresAt, offering.branch.timezone)
-    return <Notice tone="success" message={t('registrations:notices.offer', { deadline })} />
-  }
+  if (offerText) return <Notice tone="success" message={offerText} />
   if (needsWaitlist) {
     return (
       <Notice

@@ -2,7 +2,11 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { isRefusal } from '../../../api/errors'
-import { useListEligibilityQuery, type ParticipantsUpdate } from '../../../api/generated'
+import {
+  useGetOfferingQuoteQuery,
+  useListEligibilityQuery,
+  type ParticipantsUpdate,
+} from '../../../api/generated'
 import { useMe } from '../../../api/MeContext'
 import {
   Button,
@@ -13,6 +17,7 @@ import {
 } from '../../../components'
 import { formatAgeRange, formatDate, formatPrice, joinDetails } from '../../../formatting'
 import { formatSchedule, getClosedReason } from '../../../offerings/scheduleText'
+import { WaitlistWarnings } from '../../../offerings/WaitlistWarnings'
 import { FooterError } from '../FooterError'
 import { StepLayout } from '../StepLayout'
 import { StepSection } from '../StepSection'
@@ -38,7 +43,12 @@ export function ParticipantsStep({ wizard, onSave }: Props) {
   const quantities = editedQuantities ?? getDefaultQuantities(people, checkout)
   const participants = listParticipants(people, quantities)
   const spotCount = participants.reduce((sum, { quantity }) => sum + quantity, 0)
-  const totalCents = spotCount * (checkout?.unitPriceCents ?? offering.priceCents)
+  const quoteQuery = useGetOfferingQuoteQuery(
+    { id: offering.id, spotCount },
+    { skip: spotCount === 0 },
+  )
+  const quote = quoteQuery.currentData
+  const offeredSpotCount = checkout?.registration.offeredSpotCount
   const isOffer = checkout?.registration.canAcceptOffer ?? false
   const lacksSpots = spotCount > offering.spotsLeft || offering.availability === 'full'
   const needsWaitlist = !hold && !isOffer && (lacksSpots || isRefusal(error, 'full'))
@@ -72,6 +82,9 @@ export function ParticipantsStep({ wizard, onSave }: Props) {
   }
 
   function getSelectionReason(): string | undefined {
+    if (offeredSpotCount && spotCount > offeredSpotCount) {
+      return t('waitlist.offerLimit', { count: offeredSpotCount })
+    }
     if (spotCount > 0 || people.length === 0) return undefined
     const isAnyoneEligible = people.some(({ isEligible }) => isEligible)
     return isAnyoneEligible ? t(`${kind}.emptySelection`) : t('participants.nobodyEligible')
@@ -79,7 +92,7 @@ export function ParticipantsStep({ wizard, onSave }: Props) {
 
   const summary = {
     label: t(`${kind}.spotCount`, { count: spotCount }),
-    value: formatPrice(totalCents, branch.currency),
+    value: quote ? formatPrice(quote.totalCents, branch.currency) : '…',
   }
   const footer = (
     <>
@@ -114,6 +127,7 @@ export function ParticipantsStep({ wizard, onSave }: Props) {
           />
         )}
       </QueryView>
+      <WaitlistWarnings items={people.filter(({ id }) => quantities[id])} />
       <StepSection>
         <AvailabilityNotice wizard={wizard} needsWaitlist={needsWaitlist} />
       </StepSection>

@@ -8,6 +8,8 @@ export function getDefaultQuantities(
   people: PersonEligibility[],
   checkout: CheckoutState | null,
 ): Quantities {
+  // The member chooses who takes the spots of a partial offer.
+  if (checkout?.registration.offeredSpotCount) return {}
   if (checkout) {
     return Object.fromEntries(checkout.participants.map(({ id, quantity }) => [id, quantity]))
   }

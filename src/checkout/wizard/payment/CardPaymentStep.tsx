@@ -25,6 +25,8 @@ export function CardPaymentStep({ wizard }: Props) {
   const isProcessing = checkout.step === 'processing'
   // A charge sent before this screen opened has failed if the checkout returns to this step.
   const [hasEarlierCharge, setHasEarlierCharge] = useState(isProcessing)
+  // An error applies only to the hold under which the payment was attempted.
+  const [attemptedHoldExpiresAt, setAttemptedHoldExpiresAt] = useState(checkout.holdExpiresAt)
   const { paymentMethod, submitPayment, isSubmitting, payment, errorMessage } = useCardPayment({
     sendPayment,
   })
@@ -38,6 +40,11 @@ export function CardPaymentStep({ wizard }: Props) {
     }).unwrap()
     await wizard.reloadCheckout()
     return result.payment
+  }
+
+  function attemptPayment() {
+    setAttemptedHoldExpiresAt(checkout.holdExpiresAt)
+    submitPayment()
   }
 
   const heading = { title: t('payment.title'), subtitle: describeOrder(checkout) }
@@ -65,7 +72,8 @@ export function CardPaymentStep({ wizard }: Props) {
     )
   }
 
-  const failureMessage = errorMessage ?? (hasEarlierCharge ? t('payment.failed') : null)
+  const currentError = attemptedHoldExpiresAt === checkout.holdExpiresAt ? errorMessage : null
+  const failureMessage = currentError ?? (hasEarlierCharge ? t('payment.failed') : null)
   const amount = formatCurrency(totalCents, registration.branch.currency)
   return (
     <StepLayout
@@ -81,7 +89,7 @@ export function CardPaymentStep({ wizard }: Props) {
             loading={isSubmitting}
             disabled={!paymentMethod.isReady}
             disabledReason={offlineReason}
-            onPress={submitPayment}
+            onPress={attemptPayment}
           />
         </ScreenFooter>
       }>

@@ -15,7 +15,9 @@
 {% macro status_tag(registration) -%}
 {% set status = registration | effective_status %}
 {% if status != registration.status %}{{ ui.tag("Expired") }}
-{%- elif registration.waitlist_offer_expires_at %}{{ ui.tag("Spot offered", "warning") }}
+{%- elif registration.offered_spot_count %}{{ ui.tag(registration.offered_spot_count ~ " of " ~ registration.spot_count ~ " spots offered", "warning") }}
+{%- elif registration.state == "offered" %}{{ ui.tag("Spot offered", "warning") }}
+{%- elif registration.state == "offer_expired" %}{{ ui.tag("Offer expired") }}
 {%- elif status == "pending_payment" %}{{ ui.tag("Checking out", "warning") }}
 {%- else %}{{ ui.status_tag(status) | trim }}
 {%- endif %}

@@ -1,0 +1,88 @@
+"""Distribution of a locked offering's free spots among its waitlist entries."""
+
+from collections.abc import Mapping, Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.catalog.eligibility import RuleViolation
+from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.households.models import Person
+from fieldhouse.registrations import notifications, waitlist_notifications
+from fieldhouse.registrations.cancellation_policy import is_late_promotion
+from fieldhouse.registrations.lifecycle import set_state
+from fieldhouse.registrations.models import Registration, SkipReason
+from fieldhouse.registrations.participation import find_participation_violations
+from fieldhouse.registrations.states import RegistrationState
+
+WAITLIST_OFFER_DURATION = timedelta(hours=24)
+
+
+def requires_checkout(offering: Offering) -> bool:
+    """Whether a spot needs forms or payment before it is confirmed."""
+    return offering.kind is OfferingKind.PROGRAM or offering.price_cents > 0
+
+
+async def promote_waitlist(
+    session: AsyncSession,
+    offering: Offering,
+    entries: Sequence[Registration],
+    *,
+    persons: Mapping[UUID, Person],
+    free_spot_count: int,
+) -> int:
+    """Promote `entries` in order and return the spots left. `persons` must be locked."""
+    violations = await find_participation_violations(session, offering, persons.values())
+    for entry in entries:
+        if free_spot_count == 0:
+            break
+        added_spot_count = _count_added_spots(entry, violations, free_spot_count)
+        if added_spot_count > 0:
+            free_spot_count -= added_spot_count
+            spot_count = (entry.offered_spot_count or 0) + added_spot_count
+            await _promote_entry(session, entry, spot_count)
+        elif entry.person_ids <= violations.keys() and entry.skip_reason is None:
+            entry.skip_reason = SkipReason.INELIGIBLE
+            await waitlist_notifications.notify_skipped(session, entry, violations)
+    return free_spot_count
+
+
+def _count_added_spots(
+    entry: Registration, violations: Mapping[UUID, RuleViolation], free_spot_count: int
+) -> int:
+    """Return how many of the free spots go to the entry's eligible participants."""
+    eligible_spot_count = sum(
+        item.quantity for item in entry.participants if item.person_id not in violations
+    )
+    spot_count = min(eligible_spot_count - (entry.offered_spot_count or 0), free_spot_count)
+    if entry.skip_reason is SkipReason.PARTIAL_OFFER_DECLINED and spot_count < entry.spot_count:
+        return 0
+    return max(spot_count, 0)
+
+
+async def _promote_entry(session: AsyncSession, entry: Registration, spot_count: int) -> None:
+    if spot_count < entry.spot_count or requires_checkout(entry.offering):
+        await _make_offer(session, entry, spot_count)
+        return
+    set_state(entry, RegistrationState.CONFIRMED)
+    entry.promoted_at = get_current_time()
+    if is_late_promotion(entry):
+        await waitlist_notifications.notify_late_promotion(session, entry)
+    else:
+        await notifications.notify_promoted(session, entry)
+
+
+async def _make_offer(session: AsyncSession, entry: Registration, spot_count: int) -> None:
+    """Offer `spot_count` spots. Enlarging a partial offer restarts its time."""
+    if entry.state is RegistrationState.WAITING:
+        set_state(entry, RegistrationState.OFFERED)
+    expires_at = min(get_current_time() + WAITLIST_OFFER_DURATION, entry.offering.starts_at)
+    entry.waitlist_offer_expires_at = expires_at
+    if spot_count < entry.spot_count:
+        entry.offered_spot_count = spot_count
+        await waitlist_notifications.notify_partial_offer(session, entry, expires_at)
+    else:
+        entry.offered_spot_count = None
+        await notifications.notify_offer_made(session, entry, expires_at)

@@ -1,0 +1,26 @@
+"""The steps that the app's registration wizard shows for a program or an event."""
+
+from enum import StrEnum
+
+from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.registrations.promotion import requires_checkout
+
+
+class WizardStep(StrEnum):
+    PARTICIPANTS = "participants"
+    FORMS = "forms"
+    HEALTH = "health"
+    REVIEW = "review"
+    PAYMENT = "payment"
+
+
+def list_wizard_steps(offering: Offering, *, has_forms: bool) -> list[WizardStep]:
+    """Return the steps in order. A free event has only the first."""
+    is_required = {
+        WizardStep.PARTICIPANTS: True,
+        WizardStep.FORMS: has_forms,
+        WizardStep.HEALTH: offering.kind is OfferingKind.PROGRAM,
+        WizardStep.REVIEW: requires_checkout(offering),
+        WizardStep.PAYMENT: offering.price_cents > 0,
+    }
+    return [step for step in WizardStep if is_required[step]]
