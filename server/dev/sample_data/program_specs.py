@@ -13,7 +13,7 @@ class ProgramSpec:
     instructor: str
     branch: str = "Riverside"
     room: str
-    # The first meeting is on one of `weekdays`, at least this many days from today.
+    # The first occurrence is on one of `weekdays`, at least this many days from today.
     day_offset: int
     # ISO numbers: Monday is 1.
     weekdays: tuple[int, ...]
@@ -27,7 +27,7 @@ class ProgramSpec:
     request_count: int
 
 
-# The loader moves its meetings to the weekdays of today and tomorrow.
+# The loader moves its occurrences to the weekdays of today and tomorrow.
 SWIM_LESSONS = ProgramSpec(
     title="Swim Lessons 3",
     category=Category.AQUATICS,

@@ -1,4 +1,4 @@
-"""Checks a batch of queued marks against the caller's sessions and their rosters."""
+"""Checks a batch of queued marks against the caller's occurrences and their rosters."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -9,9 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.deadlines import validate_change_time
 from fieldhouse.attendance.models import Mark
+from fieldhouse.attendance.occurrences import StaffOccurrence, find_staff_occurrences
 from fieldhouse.attendance.pickups import PickupAdult, get_pickup_adults
 from fieldhouse.attendance.rosters import RosterEntry, list_roster_entries
-from fieldhouse.attendance.sessions import StaffSession, find_staff_sessions
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence
 from fieldhouse.core.errors import ConflictError
@@ -41,20 +41,20 @@ class ValidMark:
 
 @dataclass(frozen=True)
 class MarkValidator:
-    staff_sessions: dict[UUID, StaffSession]
+    staff_occurrences: dict[UUID, StaffOccurrence]
     # By offering id and person id.
     roster_entries: dict[tuple[UUID, UUID], RosterEntry]
     pickup_adults: dict[UUID, list[PickupAdult]]
 
     def validate_mark(self, mark: QueuedMark) -> ValidMark:
         """Raise ConflictError with the reason when `mark` must be rejected."""
-        staff_session = self.staff_sessions.get(mark.session_id)
-        if staff_session is None:
+        staff_occurrence = self.staff_occurrences.get(mark.session_id)
+        if staff_occurrence is None:
             raise ConflictError(
                 "session_unavailable",
                 _("This session was cancelled, or you're no longer assigned to it."),
             )
-        occurrence = staff_session.occurrence
+        occurrence = staff_occurrence.occurrence
         entry = self.roster_entries.get((occurrence.offering_id, mark.person_id))
         if entry is None:
             raise ConflictError("not_on_roster", _("This person is no longer on the roster."))
@@ -68,7 +68,7 @@ class MarkValidator:
         )
 
     def _get_pickup_adult(self, mark: QueuedMark) -> PickupAdult:
-        if not self.staff_sessions[mark.session_id].is_assigned:
+        if not self.staff_occurrences[mark.session_id].is_assigned:
             raise ConflictError(
                 "not_assigned", _("Only people assigned to this session can record a pickup.")
             )
@@ -86,14 +86,16 @@ async def load_mark_validator(
 ) -> MarkValidator:
     """Load what validating `marks` needs, in a fixed number of statements."""
     person_ids = {mark.person_id for mark in marks}
-    staff_sessions = await find_staff_sessions(
+    staff_occurrences = await find_staff_occurrences(
         session, principal, {mark.session_id for mark in marks}
     )
-    offering_ids = {item.occurrence.offering_id for item in staff_sessions.values()}
+    offering_ids = {item.occurrence.offering_id for item in staff_occurrences.values()}
     roster_entries = {
         (entry.registration.offering_id, entry.person.id): entry
         for entry in await list_roster_entries(session, offering_ids)
         if entry.person.id in person_ids
     }
     persons = {entry.person for entry in roster_entries.values()}
-    return MarkValidator(staff_sessions, roster_entries, await get_pickup_adults(session, persons))
+    return MarkValidator(
+        staff_occurrences, roster_entries, await get_pickup_adults(session, persons)
+    )

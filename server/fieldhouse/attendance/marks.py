@@ -37,7 +37,7 @@ async def apply_marks(
     # Serializes devices that mark the same person, and a retry that overlaps its first attempt.
     await lock_persons(session, person_ids)
     stored_records = await list_attendance_records(
-        session, occurrence_ids=validator.staff_sessions.keys(), person_ids=person_ids
+        session, occurrence_ids=validator.staff_occurrences.keys(), person_ids=person_ids
     )
     records = {(record.occurrence_id, record.person_id): record for record in stored_records}
 

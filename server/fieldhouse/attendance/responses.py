@@ -6,15 +6,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.deadlines import get_edit_deadline
 from fieldhouse.attendance.models import AttendanceRecord
+from fieldhouse.attendance.occurrences import StaffOccurrence
 from fieldhouse.attendance.safety_sheets import get_access_window
 from fieldhouse.attendance.schemas import AttendanceResponse, PickupResponse, SessionResponse
-from fieldhouse.attendance.sessions import StaffSession
 from fieldhouse.auth.models import User
 from fieldhouse.households.models import Person
 
 
-def build_session_response(staff_session: StaffSession) -> SessionResponse:
-    occurrence = staff_session.occurrence
+def build_occurrence_response(staff_occurrence: StaffOccurrence) -> SessionResponse:
+    occurrence = staff_occurrence.occurrence
     return SessionResponse(
         id=occurrence.id,
         title=occurrence.offering.title,
@@ -22,13 +22,13 @@ def build_session_response(staff_session: StaffSession) -> SessionResponse:
         starts_at=occurrence.starts_at,
         ends_at=occurrence.ends_at,
         timezone=occurrence.offering.branch.timezone,
-        is_assigned=staff_session.is_assigned,
-        has_roster=staff_session.has_roster,
-        participant_count=staff_session.participant_count,
-        marked_count=staff_session.marked_count,
-        submitted_at=staff_session.submitted_at,
+        is_assigned=staff_occurrence.is_assigned,
+        has_roster=staff_occurrence.has_roster,
+        participant_count=staff_occurrence.participant_count,
+        marked_count=staff_occurrence.marked_count,
+        submitted_at=staff_occurrence.submitted_at,
         edit_deadline=get_edit_deadline(occurrence),
-        safety_sheet_window=get_access_window(staff_session),
+        safety_sheet_window=get_access_window(staff_occurrence),
     )
 
 

@@ -4,7 +4,8 @@ from fastapi import APIRouter
 
 from fieldhouse.attendance.mark_validation import QueuedMark
 from fieldhouse.attendance.marks import apply_marks
-from fieldhouse.attendance.responses import build_attendance_responses, build_session_response
+from fieldhouse.attendance.occurrences import get_staff_occurrence, list_current_occurrences
+from fieldhouse.attendance.responses import build_attendance_responses, build_occurrence_response
 from fieldhouse.attendance.rosters import list_attendance_records, list_roster_entries
 from fieldhouse.attendance.safety_sheets import download_safety_sheets
 from fieldhouse.attendance.schemas import (
@@ -16,7 +17,6 @@ from fieldhouse.attendance.schemas import (
     SessionResponse,
     SubmissionInput,
 )
-from fieldhouse.attendance.sessions import get_staff_session, list_current_sessions
 from fieldhouse.attendance.submissions import record_submission
 from fieldhouse.auth.dependencies import StaffOrVolunteerPrincipal
 from fieldhouse.core.dependencies import DatabaseSession
@@ -29,21 +29,21 @@ async def list_sessions(
     principal: StaffOrVolunteerPrincipal, session: DatabaseSession
 ) -> list[SessionResponse]:
     """The caller's sessions within 8 days of now, then for staff the branch's within 2 days."""
-    staff_sessions = await list_current_sessions(session, principal)
-    return [build_session_response(staff_session) for staff_session in staff_sessions]
+    staff_occurrences = await list_current_occurrences(session, principal)
+    return [build_occurrence_response(staff_occurrence) for staff_occurrence in staff_occurrences]
 
 
 @router.get("/sessions/{id}/roster", tags=["sessions"])
 async def get_roster(
     id: UUID, principal: StaffOrVolunteerPrincipal, session: DatabaseSession
 ) -> RosterResponse:
-    staff_session = await get_staff_session(session, principal, id)
-    entries = await list_roster_entries(session, [staff_session.occurrence.offering_id])
+    staff_occurrence = await get_staff_occurrence(session, principal, id)
+    entries = await list_roster_entries(session, [staff_occurrence.occurrence.offering_id])
     records = await list_attendance_records(
         session, occurrence_ids=[id], person_ids=[entry.person.id for entry in entries]
     )
     return RosterResponse(
-        session=build_session_response(staff_session),
+        session=build_occurrence_response(staff_occurrence),
         persons=[entry.person for entry in entries],
         attendance=await build_attendance_responses(session, records),
     )
@@ -53,9 +53,9 @@ async def get_roster(
 async def get_safety_sheets(
     id: UUID, principal: StaffOrVolunteerPrincipal, session: DatabaseSession
 ) -> SafetySheetSetResponse:
-    staff_session = await get_staff_session(session, principal, id)
+    staff_occurrence = await get_staff_occurrence(session, principal, id)
     sheet_set = await download_safety_sheets(
-        session, staff_session=staff_session, user_id=principal.user_id
+        session, staff_occurrence=staff_occurrence, user_id=principal.user_id
     )
     return SafetySheetSetResponse.model_validate(sheet_set)
 
@@ -64,14 +64,14 @@ async def get_safety_sheets(
 async def submit_roster(
     id: UUID, body: SubmissionInput, principal: StaffOrVolunteerPrincipal, session: DatabaseSession
 ) -> SessionResponse:
-    staff_session = await get_staff_session(session, principal, id)
+    staff_occurrence = await get_staff_occurrence(session, principal, id)
     await record_submission(
         session,
-        occurrence=staff_session.occurrence,
+        occurrence=staff_occurrence.occurrence,
         user_id=principal.user_id,
         submitted_at=body.submitted_at,
     )
-    return build_session_response(await get_staff_session(session, principal, id))
+    return build_occurrence_response(await get_staff_occurrence(session, principal, id))
 
 
 # No cache tag: the response carries the changed records, so a mark causes no roster refetch.

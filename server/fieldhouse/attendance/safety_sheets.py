@@ -1,4 +1,4 @@
-"""Health details and contacts of a roster, for the people who are assigned to its session."""
+"""Health details and contacts of a roster, for the people who are assigned to its occurrence."""
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -7,9 +7,9 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.models import SafetySheetDownload
+from fieldhouse.attendance.occurrences import StaffOccurrence
 from fieldhouse.attendance.pickups import PickupAdult, get_pickup_adults
 from fieldhouse.attendance.rosters import list_roster_entries
-from fieldhouse.attendance.sessions import StaffSession
 from fieldhouse.core.clock import get_current_time, get_local_date
 from fieldhouse.core.errors import ForbiddenError
 from fieldhouse.core.i18n import _
@@ -48,32 +48,34 @@ class SafetySheetSet:
     expires_at: datetime
 
 
-def get_access_window(staff_session: StaffSession) -> AccessWindow | None:
+def get_access_window(staff_occurrence: StaffOccurrence) -> AccessWindow | None:
     """Return when the caller may read the safety sheets, or None if they never may."""
-    if not (staff_session.is_assigned and staff_session.has_roster):
+    if not (staff_occurrence.is_assigned and staff_occurrence.has_roster):
         return None
-    occurrence = staff_session.occurrence
+    occurrence = staff_occurrence.occurrence
     return AccessWindow(occurrence.starts_at - ACCESS_MARGIN, occurrence.ends_at + ACCESS_MARGIN)
 
 
 async def download_safety_sheets(
-    session: AsyncSession, *, staff_session: StaffSession, user_id: UUID
+    session: AsyncSession, *, staff_occurrence: StaffOccurrence, user_id: UUID
 ) -> SafetySheetSet:
     """Return the roster's sheets and log the download, or raise ForbiddenError."""
-    window = get_access_window(staff_session)
+    window = get_access_window(staff_occurrence)
     if window is None:
         raise ForbiddenError(_("Only people assigned to this session can open its safety sheets."))
     if not window.opens_at <= get_current_time() < window.closes_at:
         raise ForbiddenError(
             _("Safety sheets are available from a day before the session until a day after it.")
         )
-    session.add(SafetySheetDownload(occurrence_id=staff_session.occurrence.id, user_id=user_id))
-    return SafetySheetSet(await _load_sheets(session, staff_session), window.closes_at)
+    session.add(SafetySheetDownload(occurrence_id=staff_occurrence.occurrence.id, user_id=user_id))
+    return SafetySheetSet(await _load_sheets(session, staff_occurrence), window.closes_at)
 
 
-async def _load_sheets(session: AsyncSession, staff_session: StaffSession) -> list[SafetySheet]:
-    occurrence = staff_session.occurrence
-    session_date = get_local_date(occurrence.starts_at, occurrence.offering.branch.timezone)
+async def _load_sheets(
+    session: AsyncSession, staff_occurrence: StaffOccurrence
+) -> list[SafetySheet]:
+    occurrence = staff_occurrence.occurrence
+    occurrence_date = get_local_date(occurrence.starts_at, occurrence.offering.branch.timezone)
     entries = await list_roster_entries(session, [occurrence.offering_id])
     persons = [entry.person for entry in entries]
     person_ids = [person.id for person in persons]
@@ -86,7 +88,7 @@ async def _load_sheets(session: AsyncSession, staff_session: StaffSession) -> li
     return [
         SafetySheet(
             person_id=person.id,
-            age=calculate_age(person.date_of_birth, session_date),
+            age=calculate_age(person.date_of_birth, occurrence_date),
             allergies=health_records[person.id].allergies,
             medications=health_records[person.id].medications,
             conditions=health_records[person.id].conditions,

@@ -13,7 +13,7 @@ from fieldhouse.registrations.agenda import list_agenda
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import RegistrationStatus
 
-# A calendar deletes every event that leaves the feed, so recent meetings stay in it.
+# A calendar deletes every event that leaves the feed, so recent occurrences stay in it.
 HISTORY_DURATION = timedelta(days=60)
 REFRESH_INTERVAL = timedelta(hours=1)
 

@@ -142,7 +142,7 @@ class Offering(Listing, Versioned):
 
 
 class Occurrence(Entity, Versioned):
-    """One dated meeting of an offering. The API calls it a session."""
+    """One date of an offering. The API calls it a session."""
 
     __tablename__ = "occurrences"
     __table_args__ = (

@@ -40,7 +40,7 @@ class Incident(Entity, Versioned):
 
     branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
     reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
-    # Null for an incident outside any session.
+    # Null for an incident outside any occurrence.
     occurrence_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("occurrences.id", ondelete="SET NULL"), index=True
     )

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.attendance.sessions import build_scope_condition
+from fieldhouse.attendance.occurrences import build_scope_condition
 from fieldhouse.auth.models import Role
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence, Offering
@@ -63,7 +63,7 @@ async def report_incident(
 async def _resolve_branch_id(
     session: AsyncSession, principal: Principal, occurrence_id: UUID | None
 ) -> UUID:
-    """Return the session's branch. Only staff may omit the session, and get their own branch."""
+    """Return the occurrence's branch. Only staff may omit it, and get their own branch."""
     if occurrence_id is None:
         branch_id = principal.staff_branch_id if Role.STAFF in principal.roles else None
     else:

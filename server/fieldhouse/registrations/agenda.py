@@ -1,4 +1,4 @@
-"""A household's agenda: each meeting of everything that it is signed up or waiting for."""
+"""A household's agenda: each occurrence of everything that it is signed up or waiting for."""
 
 from collections.abc import Sequence
 from datetime import datetime
@@ -70,7 +70,7 @@ async def list_agenda(
 async def fetch_agenda_page(
     session: AsyncSession, principal: Principal, query: PageQuery
 ) -> RowPage:
-    """Return a page of the meetings that have not ended."""
+    """Return a page of the occurrences that have not ended."""
     return await _PAGED_AGENDA.fetch_page(
         session, query, ends_after=get_current_time(), **get_visibility_parameters(principal)
     )

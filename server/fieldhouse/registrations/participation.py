@@ -27,8 +27,8 @@ from fieldhouse.registrations.states import INACTIVE_STATES, WAITLIST_STATES
 ALREADY_WAITLISTED = RuleViolation("already_waitlisted", _("Already on the waitlist."))
 ALREADY_REGISTERED = RuleViolation("already_registered", _("Already signed up."))
 
-# MATERIALIZED makes PostgreSQL read the people's meetings once. Otherwise it reads them, or the
-# whole calendar, again for each meeting of the requested offering.
+# MATERIALIZED makes PostgreSQL read the people's occurrences once. Otherwise it reads them, or the
+# whole calendar, again for each occurrence of the requested offering.
 _booked = (
     select(
         Participant.person_id, Participant.registration_id, Occurrence.starts_at, Occurrence.ends_at

@@ -113,7 +113,7 @@ def _build_registration_response(
         branch=offering.branch,
         starts_at=offering.starts_at,
         ends_at=offering.ends_at,
-        meetings=build_meetings(offering),
+        meetings=build_occurrence_responses(offering),
         what_to_bring=offering.what_to_bring,
         participant_ids=[participant.id for participant in participants],
         participants=participants,
@@ -179,8 +179,8 @@ def build_schedule_item(
     )
 
 
-def build_meetings(offering: Offering) -> list[Meeting]:
-    """List the scheduled meetings, or all of them when every one is cancelled."""
+def build_occurrence_responses(offering: Offering) -> list[Meeting]:
+    """List the scheduled occurrences, or all of them when every one is cancelled."""
     scheduled = [item for item in offering.occurrences if item.cancelled_at is None]
     return [
         Meeting(

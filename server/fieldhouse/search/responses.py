@@ -7,8 +7,8 @@ from sqlalchemy import Row
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
-from fieldhouse.catalog.meeting_summaries import MeetingSummary, summarize_meetings
 from fieldhouse.catalog.models import Offering
+from fieldhouse.catalog.occurrence_summaries import OccurrenceSummary, summarize_occurrences
 from fieldhouse.core.clock import get_local_date
 from fieldhouse.registrations.cancellation_policy import get_cancel_deadline
 from fieldhouse.registrations.lifecycle import get_effective_status
@@ -50,10 +50,12 @@ async def _load_summaries(
     session: AsyncSession, principal: Principal, rows: Sequence[OfferingRow]
 ) -> list[SummaryFields]:
     offering_ids = [row.Offering.id for row in rows]
-    meetings = await summarize_meetings(session, offering_ids)
+    occurrence_summaries = await summarize_occurrences(session, offering_ids)
     registrations = await list_registrations_by_offering(session, principal, offering_ids)
     return [
-        _build_summary(principal, row, meetings[row.Offering.id], registrations[row.Offering.id])
+        _build_summary(
+            principal, row, occurrence_summaries[row.Offering.id], registrations[row.Offering.id]
+        )
         for row in rows
     ]
 
@@ -61,7 +63,7 @@ async def _load_summaries(
 def _build_summary(
     principal: Principal,
     row: OfferingRow,
-    meetings: MeetingSummary,
+    occurrence_summary: OccurrenceSummary,
     registration_rows: Sequence[RegistrationRow],
 ) -> SummaryFields:
     offering: Offering = row.Offering
@@ -72,11 +74,11 @@ def _build_summary(
         "category": offering.category,
         "description": offering.description,
         "what_to_bring": offering.what_to_bring,
-        "room": meetings.room,
+        "room": occurrence_summary.room,
         "starts_at": offering.starts_at,
         "ends_at": offering.ends_at,
-        "meeting_count": meetings.meeting_count,
-        "meeting_patterns": meetings.patterns,
+        "meeting_count": occurrence_summary.occurrence_count,
+        "meeting_patterns": occurrence_summary.patterns,
         "min_age": offering.min_age,
         "max_age": offering.max_age,
         "price_cents": offering.price_cents,

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
 
-from fieldhouse.attendance.sessions import build_scope_condition
+from fieldhouse.attendance.occurrences import build_scope_condition
 from fieldhouse.auth.dependencies import StaffPrincipal
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.pagination import Page

@@ -23,7 +23,12 @@ from fieldhouse.timetable.locking import (
     lock_remaining_class_dates,
     lock_series,
 )
-from fieldhouse.timetable.patterns import DatePattern, MeetingDetails, Schedule, build_occurrences
+from fieldhouse.timetable.patterns import (
+    DatePattern,
+    OccurrenceDetails,
+    Schedule,
+    build_occurrences,
+)
 from fieldhouse.timetable.staffing import replace_assignments
 from fieldhouse.timetable.validation import ensure_spaces_are_open
 
@@ -44,7 +49,7 @@ async def create_class_series(
         weekdays=sorted(set(schedule.dates.weekdays)),
         last_date=schedule.dates.last_date,
         staff_user_ids=list(schedule.staff_user_ids),
-        **asdict(schedule.meeting),
+        **asdict(schedule.details),
     )
     set_listing_details(series, listing)
     session.add(series)
@@ -108,8 +113,8 @@ def calculate_opening_time(
     return (local_start - timedelta(days=series.booking_window_days)).astimezone(UTC)
 
 
-def get_usual_meeting(series: ClassSeries) -> MeetingDetails:
-    return MeetingDetails(
+def get_series_details(series: ClassSeries) -> OccurrenceDetails:
+    return OccurrenceDetails(
         start_time=series.start_time,
         end_time=series.end_time,
         space_id=series.space_id,
@@ -120,7 +125,7 @@ def get_usual_meeting(series: ClassSeries) -> MeetingDetails:
 async def _schedule_dates(
     session: AsyncSession, series: ClassSeries, dates: DatePattern, timezone: str
 ) -> None:
-    schedule = Schedule(dates=dates, meeting=get_usual_meeting(series))
+    schedule = Schedule(dates=dates, details=get_series_details(series))
     occurrences = build_occurrences(schedule, timezone)
     await ensure_spaces_are_open(session, occurrences, timezone)
     offerings = []

@@ -19,7 +19,7 @@ from fieldhouse.registrations.models import Participant
 
 
 @dataclass(frozen=True)
-class MeetingSelection:
+class OccurrenceSelection:
     # In order of time, starting with the selected one. Each has its offering and branch loaded.
     occurrences: list[Occurrence]
     # Set when the selection is the rest of a class series, whose later dates inherit the change.
@@ -92,10 +92,10 @@ def is_changeable(record: Occurrence | Offering) -> bool:
     return record.cancelled_at is None and record.ends_at > get_current_time()
 
 
-async def lock_meetings(
+async def lock_occurrences(
     session: AsyncSession, occurrence_id: UUID, *, include_following: bool
-) -> MeetingSelection:
-    """Lock a meeting and optionally the later ones of its class series or program."""
+) -> OccurrenceSelection:
+    """Lock an occurrence and optionally the later ones of its class series or program."""
     offering = (
         await session.scalars(
             select(Offering).join(Offering.occurrences).where(Occurrence.id == occurrence_id)
@@ -117,4 +117,4 @@ async def lock_meetings(
     if occurrence_id not in occurrence_ids:
         raise ConflictError("session_closed", _("This session has ended or was cancelled."))
     remaining = occurrences[occurrence_ids.index(occurrence_id) :]
-    return MeetingSelection(remaining if include_following else remaining[:1], series)
+    return OccurrenceSelection(remaining if include_following else remaining[:1], series)

@@ -25,17 +25,17 @@ from fieldhouse.registrations.locking import list_offering_registrations
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.notifications import build_registration_notice
 from fieldhouse.registrations.states import INACTIVE_STATES, WAITLIST_STATES
-from fieldhouse.timetable.patterns import MeetingDetails
+from fieldhouse.timetable.patterns import OccurrenceDetails
 
 _IS_ACTIVE = Registration.state.not_in(INACTIVE_STATES)
 
 
 @dataclass(frozen=True, kw_only=True)
-class MeetingChange:
+class OccurrenceChange:
     """How `occurrence`, which holds the new values, differs from its previous state."""
 
     occurrence: Occurrence
-    previous: MeetingDetails
+    previous: OccurrenceDetails
     previous_starts_at: datetime
     previous_ends_at: datetime
     has_new_time: bool
@@ -47,8 +47,8 @@ class MeetingChange:
         return self.has_new_time or self.has_new_space
 
 
-async def notify_meetings_changed(
-    session: AsyncSession, changes_by_offering: Mapping[Offering, Sequence[MeetingChange]]
+async def notify_occurrences_changed(
+    session: AsyncSession, changes_by_offering: Mapping[Offering, Sequence[OccurrenceChange]]
 ) -> None:
     """Send each member and each assigned user one notification for all the changes."""
     changes_by_id = {
@@ -82,7 +82,7 @@ async def notify_meetings_changed(
     await send_notices(session, notices)
 
 
-async def notify_meetings_added(
+async def notify_occurrences_added(
     session: AsyncSession, offering: Offering, occurrences: Sequence[Occurrence]
 ) -> None:
     first_time = format_date_time(occurrences[0].starts_at, offering.branch.timezone)
@@ -99,7 +99,7 @@ async def notify_meetings_added(
     await send_notices(session, await _build_notices(session, offering, title=title, body=body))
 
 
-async def notify_meeting_cancelled(
+async def notify_occurrence_cancelled(
     session: AsyncSession, occurrence: Occurrence, reason: str
 ) -> None:
     """Call it before setting `occurrence.cancelled_at`, which ends its assignments."""
@@ -156,13 +156,13 @@ async def notify_price_changed(
     await send_notices(session, notices)
 
 
-def _format_previous_dates(changes: Sequence[MeetingChange]) -> LazyText:
+def _format_previous_dates(changes: Sequence[OccurrenceChange]) -> LazyText:
     timezone = changes[0].occurrence.offering.branch.timezone
     time = format_date_time(changes[0].previous_starts_at, timezone)
     return time if len(changes) == 1 else _("{time} and the dates after it", time=time)
 
 
-def _describe_change(change: MeetingChange, room_names: Mapping[UUID | None, str]) -> LazyText:
+def _describe_change(change: OccurrenceChange, room_names: Mapping[UUID | None, str]) -> LazyText:
     occurrence = change.occurrence
     timezone = occurrence.offering.branch.timezone
     missing_value = _("to be announced")

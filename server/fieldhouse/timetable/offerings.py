@@ -24,13 +24,13 @@ from fieldhouse.timetable.listings import ListingDetails, set_listing_details
 from fieldhouse.timetable.locking import lock_branch_spaces, lock_offerings, lock_participants
 from fieldhouse.timetable.notifications import (
     notify_deadline_changed,
-    notify_meetings_added,
+    notify_occurrences_added,
     notify_price_changed,
 )
 from fieldhouse.timetable.patterns import Schedule, build_occurrences
 from fieldhouse.timetable.staffing import replace_assignments
 from fieldhouse.timetable.validation import (
-    ensure_meetings_are_disjoint,
+    ensure_occurrences_are_disjoint,
     ensure_participants_are_free,
     ensure_spaces_are_open,
     validate_registration_period,
@@ -88,7 +88,7 @@ async def update_offering(
     await change_capacity(session, offering_id=offering_id, capacity=details.capacity)
 
 
-async def add_meetings(session: AsyncSession, *, offering_id: UUID, schedule: Schedule) -> None:
+async def add_occurrences(session: AsyncSession, *, offering_id: UUID, schedule: Schedule) -> None:
     offering = await session.get_one(Offering, offering_id)
     await lock_branch_spaces(session, offering.branch_id)
     [offering] = await lock_offerings(session, Offering.id == offering_id)
@@ -97,7 +97,7 @@ async def add_meetings(session: AsyncSession, *, offering_id: UUID, schedule: Sc
     await lock_participants(session, [offering])
 
     occurrences = build_occurrences(schedule, offering.branch.timezone)
-    ensure_meetings_are_disjoint([*offering.occurrences, *occurrences], offering.branch.timezone)
+    ensure_occurrences_are_disjoint([*offering.occurrences, *occurrences], offering.branch.timezone)
     await ensure_spaces_are_open(session, occurrences, offering.branch.timezone)
     await ensure_spaces_are_free(session, occurrences)
     offering.occurrences.extend(occurrences)
@@ -108,7 +108,7 @@ async def add_meetings(session: AsyncSession, *, offering_id: UUID, schedule: Sc
     await replace_assignments(
         session, occurrences, branch_id=offering.branch_id, user_ids=schedule.staff_user_ids
     )
-    await notify_meetings_added(session, offering, occurrences)
+    await notify_occurrences_added(session, offering, occurrences)
 
 
 async def _apply_details(

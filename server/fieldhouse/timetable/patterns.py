@@ -1,4 +1,4 @@
-"""Meeting dates and wall-clock times, and their conversion to occurrences."""
+"""Occurrence dates and wall-clock times, and their conversion to occurrences."""
 
 from collections.abc import Collection
 from dataclasses import dataclass
@@ -17,7 +17,7 @@ MAX_OVERNIGHT_DURATION = timedelta(hours=12)
 
 
 @dataclass(frozen=True, kw_only=True)
-class MeetingDetails:
+class OccurrenceDetails:
     """Times are branch-local. An `end_time` before `start_time` is on the next day."""
 
     start_time: time
@@ -38,7 +38,7 @@ class DatePattern:
 @dataclass(frozen=True, kw_only=True)
 class Schedule:
     dates: DatePattern
-    meeting: MeetingDetails
+    details: OccurrenceDetails
     staff_user_ids: Collection[UUID] = ()
 
 
@@ -64,37 +64,37 @@ def list_dates(pattern: DatePattern, timezone: str) -> list[date]:
 
 
 def calculate_time_range(
-    day: date, meeting: MeetingDetails, timezone: str
+    day: date, details: OccurrenceDetails, timezone: str
 ) -> tuple[datetime, datetime]:
     """Return the start and end in UTC, by the zone's offset on `day`."""
-    is_overnight = meeting.end_time < meeting.start_time
+    is_overnight = details.end_time < details.start_time
     end_day = day + timedelta(days=1) if is_overnight else day
-    starts_at = convert_local_time(day, meeting.start_time, timezone)
-    ends_at = convert_local_time(end_day, meeting.end_time, timezone)
+    starts_at = convert_local_time(day, details.start_time, timezone)
+    ends_at = convert_local_time(end_day, details.end_time, timezone)
     if ends_at <= starts_at or (is_overnight and ends_at - starts_at > MAX_OVERNIGHT_DURATION):
         raise InvalidInputError({"endTime": _("The end must be after the start.")})
     return starts_at, ends_at
 
 
-def set_meeting_details(
-    occurrence: Occurrence, day: date, meeting: MeetingDetails, timezone: str
+def set_occurrence_details(
+    occurrence: Occurrence, day: date, details: OccurrenceDetails, timezone: str
 ) -> None:
-    occurrence.starts_at, occurrence.ends_at = calculate_time_range(day, meeting, timezone)
-    occurrence.space_id = meeting.space_id
-    occurrence.instructor = meeting.instructor
+    occurrence.starts_at, occurrence.ends_at = calculate_time_range(day, details, timezone)
+    occurrence.space_id = details.space_id
+    occurrence.instructor = details.instructor
 
 
 def build_occurrences(schedule: Schedule, timezone: str) -> list[Occurrence]:
     occurrences = []
     for day in list_dates(schedule.dates, timezone):
         occurrence = Occurrence()
-        set_meeting_details(occurrence, day, schedule.meeting, timezone)
+        set_occurrence_details(occurrence, day, schedule.details, timezone)
         occurrences.append(occurrence)
     return occurrences
 
 
-def get_meeting_details(occurrence: Occurrence, timezone: str) -> MeetingDetails:
-    return MeetingDetails(
+def get_occurrence_details(occurrence: Occurrence, timezone: str) -> OccurrenceDetails:
+    return OccurrenceDetails(
         start_time=_get_local_time(occurrence.starts_at, timezone),
         end_time=_get_local_time(occurrence.ends_at, timezone),
         space_id=occurrence.space_id,

@@ -1,4 +1,4 @@
-"""Assignment of staff and volunteers to meetings."""
+"""Assignment of staff and volunteers to occurrences."""
 
 from collections.abc import Collection
 from uuid import UUID
@@ -12,7 +12,7 @@ from fieldhouse.catalog.models import Occurrence, StaffAssignment
 from fieldhouse.catalog.notifications import build_reassignment_notices, list_assignments
 from fieldhouse.households.models import Person
 from fieldhouse.notifications.sending import send_notices
-from fieldhouse.timetable.locking import lock_meetings
+from fieldhouse.timetable.locking import lock_occurrences
 
 
 async def list_assignable_users(session: AsyncSession, branch_id: UUID) -> list[User]:
@@ -64,7 +64,7 @@ async def assign_staff(
     user_ids: Collection[UUID],
     include_following: bool = False,
 ) -> None:
-    selection = await lock_meetings(session, occurrence_id, include_following=include_following)
+    selection = await lock_occurrences(session, occurrence_id, include_following=include_following)
     branch_id = selection.offerings[0].branch_id
     await replace_assignments(
         session, selection.occurrences, branch_id=branch_id, user_ids=user_ids

@@ -28,7 +28,7 @@ def validate_registration_period(offering: Offering) -> None:
         raise InvalidInputError({"cancelDeadline": message})
 
 
-def ensure_meetings_are_disjoint(occurrences: Iterable[Occurrence], timezone: str) -> None:
+def ensure_occurrences_are_disjoint(occurrences: Iterable[Occurrence], timezone: str) -> None:
     scheduled = [occurrence for occurrence in occurrences if occurrence.cancelled_at is None]
     for earlier, later in pairwise(sorted(scheduled, key=lambda item: item.starts_at)):
         if later.starts_at < earlier.ends_at:
@@ -59,7 +59,7 @@ async def ensure_spaces_are_open(
 
 
 async def ensure_participants_are_free(session: AsyncSession, offering: Offering) -> None:
-    """Raise ConflictError if a meeting overlaps another booking of a locked participant."""
+    """Raise ConflictError if an occurrence overlaps another booking of a locked participant."""
     person_ids = await session.scalars(
         select(Participant.person_id)
         .join_from(Participant, Registration)

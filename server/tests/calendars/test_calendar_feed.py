@@ -24,7 +24,7 @@ def list_weekly_times(count):
     return [get_current_time() + timedelta(weeks=index + 1) for index in range(count)]
 
 
-async def test_event_describes_the_meeting(session, branch, ava, fetch_events):
+async def test_event_describes_the_occurrence(session, branch, ava, fetch_events):
     space = await create_space(session, branch, name="Studio B")
     offering = await create_class(session, branch, space=space, what_to_bring="Water")
     await create_registration(session, offering, [ava])
@@ -37,14 +37,14 @@ async def test_event_describes_the_meeting(session, branch, ava, fetch_events):
     assert event.description == "What to bring: Water"
 
 
-async def test_each_program_meeting_has_its_own_uid(session, branch, ava, fetch_events):
+async def test_each_program_occurrence_has_its_own_uid(session, branch, ava, fetch_events):
     program = await create_program(session, branch, start_times=list_weekly_times(3))
     await create_registration(session, program, [ava])
 
     assert len({event.uid for event in await fetch_events()}) == 3
 
 
-async def test_rescheduled_meeting_keeps_its_uid(session, branch, ava, fetch_events):
+async def test_rescheduled_occurrence_keeps_its_uid(session, branch, ava, fetch_events):
     offering = await create_class(session, branch)
     await create_registration(session, offering, [ava])
     [original_event] = await fetch_events()
@@ -82,7 +82,7 @@ async def test_cancelled_registration_is_omitted(session, branch, ava, fetch_eve
 
 
 @pytest.mark.parametrize(("age_days", "expected_count"), [(59, 1), (61, 0)])
-async def test_past_meeting_stays_for_60_days(
+async def test_past_occurrence_stays_for_60_days(
     session, branch, ava, fetch_events, age_days, expected_count
 ):
     offering = await create_class(session, branch, starts_in=-timedelta(days=age_days))
@@ -109,11 +109,11 @@ async def test_icalendar_syntax_in_a_title_stays_text(session, branch, ava, fetc
     assert event.summary == f"{title} (Ava)"
 
 
-@pytest.mark.parametrize("meeting_count", [1, 30])
+@pytest.mark.parametrize("occurrence_count", [1, 30])
 async def test_feed_runs_three_statements(
-    session, branch, ava, fetch_events, record_statements, meeting_count
+    session, branch, ava, fetch_events, record_statements, occurrence_count
 ):
-    program = await create_program(session, branch, start_times=list_weekly_times(meeting_count))
+    program = await create_program(session, branch, start_times=list_weekly_times(occurrence_count))
     await create_registration(session, program, [ava])
 
     with record_statements() as statements:

@@ -11,7 +11,7 @@ from fieldhouse.core.clock import get_current_time
 from tests.support.incidents import list_incident_ids, post_incident
 
 
-async def test_report_without_session_belongs_to_the_staff_branch(
+async def test_report_without_occurrence_belongs_to_the_staff_branch(
     session, staff_client, staff, branch
 ):
     staff.home_branch_id = (await create_branch(session)).id
@@ -27,7 +27,7 @@ async def test_new_report_is_open(staff_client):
     assert response.json()["status"] == "open"
 
 
-async def test_report_belongs_to_the_branch_of_its_session(session, volunteer_client, volunteer):
+async def test_report_belongs_to_the_branch_of_its_occurrence(session, volunteer_client, volunteer):
     other_branch = await create_branch(session)
     occurrence = await create_staffed_occurrence(session, other_branch, assignees=[volunteer])
 
@@ -47,7 +47,7 @@ async def test_volunteer_can_report_for_an_assigned_event(
     assert response.json()["sessionTitle"] == "Family Movie Night"
 
 
-async def test_report_is_accepted_after_its_session_is_cancelled(
+async def test_report_is_accepted_after_its_occurrence_is_cancelled(
     session, branch, volunteer_client, volunteer
 ):
     occurrence = await create_staffed_occurrence(session, branch, assignees=[volunteer])
@@ -58,7 +58,7 @@ async def test_report_is_accepted_after_its_session_is_cancelled(
     assert response.status_code == 201
 
 
-async def test_volunteer_must_choose_a_session(volunteer_client):
+async def test_volunteer_must_choose_an_occurrence(volunteer_client):
     response = await post_incident(volunteer_client)
 
     assert response.json()["fieldErrors"] == {"sessionId": "Choose one of your sessions."}

@@ -40,7 +40,7 @@ async def test_back_to_back_classes_do_not_overlap(
     assert response.status_code == expected_status
 
 
-async def test_class_between_two_program_meetings_is_allowed(
+async def test_class_between_two_program_occurrences_is_allowed(
     client, session, branch, head, offering
 ):
     start_times = [offering.starts_at + timedelta(hours=hours) for hours in (-5, 5)]

@@ -46,7 +46,7 @@ async def test_other_adult_sees_only_their_own(create_client, session, branch, p
     assert await list_titles(create_client(spouse), path) == ["Own class"]
 
 
-async def test_schedule_lists_each_remaining_program_meeting(client, session, branch, head):
+async def test_schedule_lists_each_remaining_program_occurrence(client, session, branch, head):
     start_times = [get_current_time() + timedelta(days=days) for days in (-7, 1, 8)]
     program = await create_program(session, branch, start_times=start_times)
     await create_registration(session, program, [head.person])

@@ -128,7 +128,7 @@ async def test_list_executes_five_statements(client, record_statements):
     assert len(statements) == 5
 
 
-async def test_meeting_pattern_keeps_local_time_across_daylight_saving(client, session, branch):
+async def test_occurrence_pattern_keeps_local_time_across_daylight_saving(client, session, branch):
     wednesday = datetime(2027, 3, 10, 23, 30, tzinfo=UTC)
     monday = datetime(2027, 3, 15, 22, 30, tzinfo=UTC)
     space = await create_space(session, branch, name="Main Gym")

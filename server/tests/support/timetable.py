@@ -30,7 +30,7 @@ def get_record_id(response):
     return response.headers["location"].rpartition("/")[2]
 
 
-async def list_session_values(session, column):
+async def list_occurrence_values(session, column):
     """Return an Occurrence or Offering column for each scheduled occurrence, in order of time."""
     values = await session.scalars(
         select(column)
@@ -43,15 +43,15 @@ async def list_session_values(session, column):
 
 
 async def list_local_times(session, branch, column=Occurrence.starts_at):
-    instants = await list_session_values(session, column)
+    instants = await list_occurrence_values(session, column)
     return [f"{instant.astimezone(ZoneInfo(branch.timezone)):%m-%d %H:%M}" for instant in instants]
 
 
-def build_schedule(meeting, *, staff_user_ids=(), **date_overrides):
+def build_schedule(details, *, staff_user_ids=(), **date_overrides):
     """Return a schedule on the dates of CLASS_FORM."""
     dates = {"first_date": date(2027, 1, 13), "last_date": date(2027, 1, 27), "weekdays": [3]}
     return Schedule(
-        dates=DatePattern(**dates | date_overrides), meeting=meeting, staff_user_ids=staff_user_ids
+        dates=DatePattern(**dates | date_overrides), details=details, staff_user_ids=staff_user_ids
     )
 
 

@@ -5,8 +5,8 @@ import pytest
 from dev.factories.catalog import create_space
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.timetable.offerings import OfferingDetails, create_offering
-from fieldhouse.timetable.patterns import MeetingDetails
-from tests.support.timetable import LISTING, build_schedule, create_series, list_session_values
+from fieldhouse.timetable.patterns import OccurrenceDetails
+from tests.support.timetable import LISTING, build_schedule, create_series, list_occurrence_values
 
 
 @pytest.fixture
@@ -20,35 +20,35 @@ async def studio(session, branch):
 
 
 @pytest.fixture
-def meeting(pool):
-    return MeetingDetails(
+def details(pool):
+    return OccurrenceDetails(
         start_time=time(9), end_time=time(10), space_id=pool.id, instructor="Rosa"
     )
 
 
 @pytest.fixture
-async def series(session, branch, meeting):
+async def series(session, branch, details):
     """One spot on each of January 13, 20 and 27."""
-    return await create_series(session, branch, build_schedule(meeting))
+    return await create_series(session, branch, build_schedule(details))
 
 
 @pytest.fixture
 async def class_dates(session, series):
-    return await list_session_values(session, Offering)
+    return await list_occurrence_values(session, Offering)
 
 
 @pytest.fixture
 async def occurrence_ids(session, series):
-    return await list_session_values(session, Occurrence.id)
+    return await list_occurrence_values(session, Occurrence.id)
 
 
 @pytest.fixture
-async def program(session, branch, meeting):
+async def program(session, branch, details):
     """Meets at the times and in the space of `series`, so a test can request only one of them."""
     return await create_offering(
         session,
         kind=OfferingKind.PROGRAM,
         branch=branch,
         details=OfferingDetails(listing=LISTING, capacity=1),
-        schedule=build_schedule(meeting),
+        schedule=build_schedule(details),
     )

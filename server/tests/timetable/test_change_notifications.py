@@ -5,8 +5,11 @@ import pytest
 from dev.factories.forms import create_form
 from dev.factories.registrations import create_registration
 from fieldhouse.catalog.models import StaffAssignment
-from fieldhouse.timetable.meeting_changes import change_meetings
-from fieldhouse.timetable.occurrence_cancellation import cancel_class_dates, cancel_program_meeting
+from fieldhouse.timetable.occurrence_cancellation import (
+    cancel_class_dates,
+    cancel_program_occurrence,
+)
+from fieldhouse.timetable.occurrence_changes import change_occurrences
 from fieldhouse.timetable.offerings import OfferingDetails, update_offering
 from fieldhouse.timetable.staffing import assign_staff
 from tests.support.notifications import list_mail_subjects, list_notification_bodies
@@ -38,12 +41,12 @@ async def test_cancelled_series_is_one_mail_for_a_household(
 
 
 async def test_assigned_staff_are_told_of_a_change_once(
-    session, assigned_staff, occurrence_ids, meeting, studio
+    session, assigned_staff, occurrence_ids, details, studio
 ):
-    await change_meetings(
+    await change_occurrences(
         session,
         occurrence_id=occurrence_ids[1],
-        meeting=replace(meeting, space_id=studio.id),
+        details=replace(details, space_id=studio.id),
         include_following=True,
     )
 
@@ -67,7 +70,7 @@ async def test_assigned_staff_are_told_of_a_cancelled_program_date(session, staf
     occurrence_id = program.occurrences[1].id
     session.add(StaffAssignment(occurrence_id=occurrence_id, user_id=staff.id))
 
-    await cancel_program_meeting(session, occurrence_id=occurrence_id, reason="Snow.")
+    await cancel_program_occurrence(session, occurrence_id=occurrence_id, reason="Snow.")
 
     assert await list_notification_bodies(session, staff) == [
         "Cancelled: Wed, Jan 20 at 9:00 AM. Snow."

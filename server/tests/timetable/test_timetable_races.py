@@ -8,7 +8,7 @@ from dev.factories.catalog import create_class
 from dev.factories.registrations import create_registration
 from fieldhouse.checkout.registering import register_at_front_desk
 from fieldhouse.core.errors import ConflictError, InvalidInputError
-from fieldhouse.timetable import meeting_changes
+from fieldhouse.timetable import occurrence_changes
 from fieldhouse.timetable.class_series import extend_class_series
 from fieldhouse.timetable.occurrence_cancellation import cancel_class_dates
 from tests.support.notifications import list_notification_bodies
@@ -26,11 +26,11 @@ def create_booking_operation(offering, user):
 
 
 @pytest.fixture
-def move_to_noon(occurrence_ids, meeting):
+def move_to_noon(occurrence_ids, details):
     return partial(
-        meeting_changes.change_meetings,
+        occurrence_changes.change_occurrences,
         occurrence_id=occurrence_ids[0],
-        meeting=replace(meeting, start_time=time(12), end_time=time(13)),
+        details=replace(details, start_time=time(12), end_time=time(13)),
     )
 
 
@@ -64,7 +64,7 @@ async def test_move_misses_a_concurrent_booking_without_the_person_lock(
 async def test_move_detects_a_concurrent_use_of_the_space(
     session, session_factory, branch, move_to_noon
 ):
-    schedule = build_schedule(move_to_noon.keywords["meeting"])
+    schedule = build_schedule(move_to_noon.keywords["details"])
     add_noon_class = partial(create_series, branch=branch, schedule=schedule)
     await session.commit()
 

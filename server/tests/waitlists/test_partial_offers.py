@@ -2,7 +2,6 @@ import pytest
 
 from dev.factories.catalog import create_event
 from fieldhouse.checkout.offering_changes import change_capacity
-from fieldhouse.checkout.registering import register_for_member
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.promotion import WAITLIST_OFFER_DURATION
 from tests.support.checkout import (

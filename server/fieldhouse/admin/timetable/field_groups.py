@@ -29,7 +29,7 @@ from fieldhouse.auth.models import Role, User
 from fieldhouse.catalog.models import Category, Space
 from fieldhouse.households.models import MembershipType
 from fieldhouse.timetable.listings import ListingDetails
-from fieldhouse.timetable.patterns import DatePattern, MeetingDetails, Schedule
+from fieldhouse.timetable.patterns import DatePattern, OccurrenceDetails, Schedule
 from fieldhouse.timetable.staffing import list_assignable_users
 
 MAX_AGE = 120
@@ -103,8 +103,8 @@ class OccurrenceFields(BranchChoicesForm):
         statement = select(Space).filter_by(branch_id=branch_id).order_by(Space.name)
         self.space_id.set_choices(create_record_choices(await session.scalars(statement)))
 
-    def get_occurrence_details(self) -> MeetingDetails:
-        return MeetingDetails(
+    def get_occurrence_details(self) -> OccurrenceDetails:
+        return OccurrenceDetails(
             start_time=self.start_time.data,
             end_time=self.end_time.data,
             space_id=self.space_id.data,
@@ -142,7 +142,7 @@ class ScheduleFields(OccurrenceFields, StaffFields):
     def get_schedule(self) -> Schedule:
         return Schedule(
             dates=self.get_dates(),
-            meeting=self.get_occurrence_details(),
+            details=self.get_occurrence_details(),
             staff_user_ids=self.staff_user_ids.data,
         )
 

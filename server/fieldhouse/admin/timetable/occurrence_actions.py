@@ -20,10 +20,13 @@ from fieldhouse.admin.timetable.field_groups import (
 )
 from fieldhouse.catalog.models import Occurrence, OfferingKind, StaffAssignment
 from fieldhouse.core.clock import get_local_date
-from fieldhouse.timetable.locking import is_changeable, lock_meetings
-from fieldhouse.timetable.meeting_changes import change_meetings
-from fieldhouse.timetable.occurrence_cancellation import cancel_class_dates, cancel_program_meeting
-from fieldhouse.timetable.patterns import get_meeting_details
+from fieldhouse.timetable.locking import is_changeable, lock_occurrences
+from fieldhouse.timetable.occurrence_cancellation import (
+    cancel_class_dates,
+    cancel_program_occurrence,
+)
+from fieldhouse.timetable.occurrence_changes import change_occurrences
+from fieldhouse.timetable.patterns import get_occurrence_details
 from fieldhouse.timetable.staffing import assign_staff
 
 
@@ -82,7 +85,7 @@ class ChangeOccurrence(EditAction[Occurrence, OccurrenceForm]):
         timezone = self.record.offering.branch.timezone
         return {
             "scope": _get_initial_scope(self.context),
-            **asdict(get_meeting_details(self.record, timezone)),
+            **asdict(get_occurrence_details(self.record, timezone)),
             "day": get_local_date(self.record.starts_at, timezone),
             "capacity": self.record.offering.capacity,
         }
@@ -96,13 +99,15 @@ class ChangeOccurrence(EditAction[Occurrence, OccurrenceForm]):
             del form["capacity"]
 
     async def lock_parents(self, form: OccurrenceForm) -> None:
-        await lock_meetings(self.session, self.record.id, include_following=form.includes_following)
+        await lock_occurrences(
+            self.session, self.record.id, include_following=form.includes_following
+        )
 
     async def submit(self, form: OccurrenceForm) -> None:
-        await change_meetings(
+        await change_occurrences(
             self.session,
             occurrence_id=self.record.id,
-            meeting=form.get_occurrence_details(),
+            details=form.get_occurrence_details(),
             day=form.day.data,
             capacity=form.data.get("capacity"),
             include_following=form.includes_following,
@@ -139,7 +144,9 @@ class AssignStaff(EditAction[Occurrence, StaffAssignmentForm]):
             del form["scope"]
 
     async def lock_parents(self, form: StaffAssignmentForm) -> None:
-        await lock_meetings(self.session, self.record.id, include_following=form.includes_following)
+        await lock_occurrences(
+            self.session, self.record.id, include_following=form.includes_following
+        )
 
     async def submit(self, form: StaffAssignmentForm) -> None:
         await assign_staff(
@@ -207,6 +214,6 @@ class CancelProgramOccurrence(RecordAction[Occurrence, CancellationForm]):
         )
 
     async def submit(self, form: CancellationForm) -> None:
-        await cancel_program_meeting(
+        await cancel_program_occurrence(
             self.session, occurrence_id=self.record.id, reason=form.reason.data
         )

@@ -25,11 +25,11 @@ from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.timetable.locking import is_changeable
 from fieldhouse.timetable.offerings import (
-    add_meetings,
+    add_occurrences,
     create_offering,
     update_offering,
 )
-from fieldhouse.timetable.patterns import get_meeting_details
+from fieldhouse.timetable.patterns import get_occurrence_details
 from fieldhouse.uploads.storage import store_photo
 
 if TYPE_CHECKING:
@@ -112,13 +112,17 @@ class AddOccurrences(RecordAction[Offering, WeeklyScheduleFields]):
 
     async def get_initial_data(self) -> dict[str, Any]:
         await self.session.refresh(self.record, ["occurrences"])
-        return asdict(get_meeting_details(self.record.occurrences[-1], self.record.branch.timezone))
+        return asdict(
+            get_occurrence_details(self.record.occurrences[-1], self.record.branch.timezone)
+        )
 
     async def prepare_form(self, form: WeeklyScheduleFields) -> None:
         await form.load_choices(self.session, self.record.branch_id)
 
     async def submit(self, form: WeeklyScheduleFields) -> None:
-        await add_meetings(self.session, offering_id=self.record.id, schedule=form.get_schedule())
+        await add_occurrences(
+            self.session, offering_id=self.record.id, schedule=form.get_schedule()
+        )
 
 
 class CancelOffering(RecordAction[Offering, CancellationForm]):

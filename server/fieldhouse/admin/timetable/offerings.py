@@ -28,8 +28,8 @@ from fieldhouse.admin.timetable.queries import (
     list_occurrence_rows,
     load_occupancies,
 )
-from fieldhouse.catalog.meeting_summaries import summarize_meetings
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
+from fieldhouse.catalog.occurrence_summaries import summarize_occurrences
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.occupancy import CURRENT_TIME
 from fieldhouse.uploads.storage import serve_upload
@@ -70,7 +70,7 @@ class OfferingView(RecordView[Offering]):
     ) -> dict[str, Any]:
         offering_ids = [offering.id for offering in records]
         occupancies = await load_occupancies(context.session, offering_ids)
-        summaries = await summarize_meetings(context.session, offering_ids)
+        summaries = await summarize_occurrences(context.session, offering_ids)
         return {"rows": [(item, occupancies[item.id], summaries[item.id]) for item in records]}
 
     async def load_details(self, context: AdminContext, record: Offering) -> dict[str, Any]:

@@ -37,17 +37,17 @@ router = APIRouter(tags=["catalog"])
 async def list_classes(
     filters: Annotated[ClassFilters, Query()], principal: CurrentPrincipal, session: DatabaseSession
 ) -> list[ClassSession]:
-    return await _load_class_sessions(session, principal, *build_class_conditions(filters))
+    return await _load_classes(session, principal, *build_class_conditions(filters))
 
 
 @router.get("/classes/{id}")
 async def get_class(
     id: UUID, principal: CurrentPrincipal, session: DatabaseSession
 ) -> ClassSession:
-    class_sessions = await _load_class_sessions(session, principal, Offering.id == id)
-    if not class_sessions:
+    classes = await _load_classes(session, principal, Offering.id == id)
+    if not classes:
         raise NotFoundError
-    return class_sessions[0]
+    return classes[0]
 
 
 @router.get("/class-filters")
@@ -59,7 +59,7 @@ async def get_class_filter_options(
     return ClassFilterOptions(categories=categories, instructors=instructors)
 
 
-async def _load_class_sessions(
+async def _load_classes(
     session: AsyncSession, principal: Principal, *conditions: ColumnElement[bool]
 ) -> list[ClassSession]:
     rows = (await session.execute(SELECT_CLASSES.where(*conditions))).all()
@@ -68,10 +68,10 @@ async def _load_class_sessions(
     warnings = await load_overlap_warnings(
         session, principal, (item.Registration for items in bookings.values() for item in items)
     )
-    return [_build_class_session(row, bookings.get(row.Offering.id, []), warnings) for row in rows]
+    return [_build_class(row, bookings.get(row.Offering.id, []), warnings) for row in rows]
 
 
-def _build_class_session(
+def _build_class(
     row: Row[*tuple[Any, ...]], bookings: list[BookingRow], warnings: dict[UUID, str]
 ) -> ClassSession:
     offering: Offering = row.Offering

@@ -13,7 +13,7 @@ from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.core.pagination import fetch_page
-from fieldhouse.registrations.responses import build_meetings
+from fieldhouse.registrations.responses import build_occurrence_responses
 from fieldhouse.search.offerings import (
     SELECT_OFFERINGS,
     SELECT_OFFERINGS_WITH_RESTRICTIONS,
@@ -69,7 +69,7 @@ async def get_program(
     form_versions = await list_required_form_versions(session, id)
     return ProgramDetail(
         **dict(program),
-        meetings=build_meetings(row.Offering),
+        meetings=build_occurrence_responses(row.Offering),
         form_titles=[version.form.title for version in form_versions],
     )
 

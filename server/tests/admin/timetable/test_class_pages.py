@@ -12,7 +12,7 @@ from tests.support.timetable import (
     CLASS_FORM,
     get_record_id,
     list_local_times,
-    list_session_values,
+    list_occurrence_values,
 )
 
 SECOND_SESSION_FORM = CLASS_FORM | {"day": "2027-01-20", "scope": "single"}
@@ -25,12 +25,12 @@ async def series_id(admin_client):
 
 @pytest.fixture
 async def second_occurrence_url(session, series_id):
-    occurrence_ids = await list_session_values(session, Occurrence.id)
+    occurrence_ids = await list_occurrence_values(session, Occurrence.id)
     return f"/admin/sessions/{occurrence_ids[1]}"
 
 
 async def test_new_class_has_an_offering_for_each_date(session, series_id):
-    assert len(set(await list_session_values(session, Offering.id))) == 3
+    assert len(set(await list_occurrence_values(session, Offering.id))) == 3
 
 
 async def test_extension_adds_the_later_dates(session, admin_client, branch, series_id):
@@ -54,7 +54,7 @@ async def test_edit_renames_every_date(session, admin_client, series_id):
         f"/admin/classes/{series_id}/edit", CLASS_FORM | {"title": "Aqua Power"}
     )
 
-    assert await list_session_values(session, Offering.title) == ["Aqua Power"] * 3
+    assert await list_occurrence_values(session, Offering.title) == ["Aqua Power"] * 3
 
 
 async def test_occurrence_form_shows_the_branch_time(admin_client, second_occurrence_url):
@@ -73,7 +73,7 @@ async def test_substitute_applies_to_the_chosen_scope(
 
     await admin_client.submit_form(f"{second_occurrence_url}/edit", SECOND_SESSION_FORM | changes)
 
-    assert await list_session_values(session, Occurrence.instructor) == expected
+    assert await list_occurrence_values(session, Occurrence.instructor) == expected
 
 
 async def test_refused_change_is_shown_on_the_form(admin_client, second_occurrence_url):
@@ -115,7 +115,7 @@ async def test_staff_are_assigned_to_the_later_dates(
 
     await admin_client.submit_form(f"{second_occurrence_url}/assign-staff", data)
 
-    occurrence_ids = await list_session_values(session, Occurrence.id)
+    occurrence_ids = await list_occurrence_values(session, Occurrence.id)
     assigned_ids = await session.scalars(select(StaffAssignment.occurrence_id))
     assert set(assigned_ids) == set(occurrence_ids[1:])
 

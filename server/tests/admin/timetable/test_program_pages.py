@@ -20,7 +20,7 @@ from tests.support.timetable import (
     PROGRAM_FORM,
     get_record_id,
     list_local_times,
-    list_session_values,
+    list_occurrence_values,
 )
 
 
@@ -162,7 +162,7 @@ async def test_capacity_below_the_spots_taken_saves_nothing(session, admin_clien
     assert read_errors(response) == [
         "The capacity can't be lower than the spots already taken (2)."
     ]
-    assert await list_session_values(session, Offering.title) == ["Winter Basketball"]
+    assert await list_occurrence_values(session, Offering.title) == ["Winter Basketball"]
 
 
 async def test_added_occurrences_are_announced(session, admin_client, program, head):
@@ -240,5 +240,5 @@ async def test_new_price_leaves_a_free_ticket_free(session, admin_client, client
 
     await admin_client.submit_form(f"/admin/events/{event.id}/edit", PROGRAM_FORM)
 
-    assert await list_session_values(session, Offering.price_cents) == [4550]
+    assert await list_occurrence_values(session, Offering.price_cents) == [4550]
     assert (await client.get(f"/registrations/{registration.id}")).json()["totalCents"] == 0

@@ -18,7 +18,7 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.models import Participant, Registration
 
-# How far the session list reaches into the past and into the future.
+# How far the occurrence list reaches into the past and into the future.
 ASSIGNED_LIST_RANGE = timedelta(days=8)
 BRANCH_LIST_RANGE = timedelta(days=2)
 
@@ -38,8 +38,8 @@ _MARKED_COUNT = _PARTICIPANT_COUNT.join(
 
 
 @dataclass(frozen=True)
-class StaffSession:
-    """A class, program meeting or event, with its space, offering and branch loaded."""
+class StaffOccurrence:
+    """A class, program occurrence or event, with its space, offering and branch loaded."""
 
     occurrence: Occurrence
     is_assigned: bool
@@ -66,8 +66,10 @@ def build_scope_condition(principal: Principal) -> ColumnElement[bool]:
     return is_assigned
 
 
-async def list_current_sessions(session: AsyncSession, principal: Principal) -> list[StaffSession]:
-    """Return the sessions around the current time, the assigned ones first."""
+async def list_current_occurrences(
+    session: AsyncSession, principal: Principal
+) -> list[StaffOccurrence]:
+    """Return the occurrences around the current time, the assigned ones first."""
     return await _load_sessions(
         session,
         principal,
@@ -77,23 +79,25 @@ async def list_current_sessions(session: AsyncSession, principal: Principal) -> 
     )
 
 
-async def find_staff_sessions(
+async def find_staff_occurrences(
     session: AsyncSession, principal: Principal, occurrence_ids: Collection[UUID]
-) -> dict[UUID, StaffSession]:
+) -> dict[UUID, StaffOccurrence]:
     """Return those of `occurrence_ids` that have a roster and that `principal` may see."""
-    staff_sessions = await _load_sessions(
+    staff_occurrences = await _load_sessions(
         session, principal, Offering.kind.in_(ROSTER_KINDS), Occurrence.id.in_(occurrence_ids)
     )
-    return {staff_session.occurrence.id: staff_session for staff_session in staff_sessions}
+    return {
+        staff_occurrence.occurrence.id: staff_occurrence for staff_occurrence in staff_occurrences
+    }
 
 
-async def get_staff_session(
+async def get_staff_occurrence(
     session: AsyncSession, principal: Principal, occurrence_id: UUID
-) -> StaffSession:
-    staff_sessions = await find_staff_sessions(session, principal, [occurrence_id])
-    if not staff_sessions:
+) -> StaffOccurrence:
+    staff_occurrences = await find_staff_occurrences(session, principal, [occurrence_id])
+    if not staff_occurrences:
         raise NotFoundError
-    return staff_sessions[occurrence_id]
+    return staff_occurrences[occurrence_id]
 
 
 def _build_range_condition(distance: timedelta) -> ColumnElement[bool]:
@@ -103,7 +107,7 @@ def _build_range_condition(distance: timedelta) -> ColumnElement[bool]:
 
 async def _load_sessions(
     session: AsyncSession, principal: Principal, *conditions: ColumnElement[bool]
-) -> list[StaffSession]:
+) -> list[StaffOccurrence]:
     is_assigned = build_assignment_condition(principal).label("is_assigned")
     rows = await session.execute(
         select(
@@ -126,4 +130,4 @@ async def _load_sessions(
         )
         .order_by(is_assigned.desc(), Occurrence.starts_at, Offering.title, Occurrence.id)
     )
-    return [StaffSession(*row) for row in rows]
+    return [StaffOccurrence(*row) for row in rows]

@@ -28,13 +28,13 @@ async def additional_persons(session, occurrence):
 
 
 @pytest.mark.usefixtures("occurrence")
-async def test_volunteer_sees_only_assigned_sessions(session, branch, volunteer_client):
+async def test_volunteer_sees_only_assigned_occurrences(session, branch, volunteer_client):
     await create_class(session, branch)
 
     assert await list_titles(volunteer_client) == ["Swim Lessons 3"]
 
 
-async def test_staff_see_their_branch_with_their_own_sessions_first(
+async def test_staff_see_their_branch_with_their_own_occurrences_first(
     session, branch, staff, staff_client
 ):
     await create_class(session, branch, title="Unassigned", starts_in=timedelta(hours=-2))
@@ -44,7 +44,9 @@ async def test_staff_see_their_branch_with_their_own_sessions_first(
     assert await list_titles(staff_client) == ["Assigned", "Unassigned"]
 
 
-async def test_only_assigned_sessions_are_listed_a_week_ahead(session, branch, staff, staff_client):
+async def test_only_assigned_occurrences_are_listed_a_week_ahead(
+    session, branch, staff, staff_client
+):
     week = timedelta(days=7)
     await create_class(session, branch, starts_in=week)
     await create_staffed_occurrence(session, branch, assignees=[staff], starts_in=week)
@@ -69,14 +71,14 @@ async def test_event_has_no_safety_sheets(session, branch, volunteer, volunteer_
     assert response.status_code == 404
 
 
-async def test_cancelled_sessions_are_not_listed(volunteer_client, occurrence):
+async def test_cancelled_occurrences_are_not_listed(volunteer_client, occurrence):
     occurrence.cancelled_at = get_current_time()
 
     assert await list_titles(volunteer_client) == []
 
 
 @pytest.mark.usefixtures("additional_persons")
-async def test_session_counts_participants_and_marks(volunteer_client, occurrence, ava):
+async def test_occurrence_counts_participants_and_marks(volunteer_client, occurrence, ava):
     await sync_marks(volunteer_client, build_mark(occurrence, ava))
 
     [item] = (await volunteer_client.get("/sessions")).json()

@@ -23,8 +23,8 @@ class WeeklyPattern:
 
 
 @dataclass
-class MeetingSummary:
-    meeting_count: int = 0
+class OccurrenceSummary:
+    occurrence_count: int = 0
     # The most frequent pattern comes first.
     patterns: list[WeeklyPattern] = field(default_factory=list)
     # The room that the first pattern uses most.
@@ -51,14 +51,14 @@ _SELECT_PATTERNS = (
 )
 
 
-async def summarize_meetings(
+async def summarize_occurrences(
     session: AsyncSession, offering_ids: Collection[UUID]
-) -> defaultdict[UUID, MeetingSummary]:
+) -> defaultdict[UUID, OccurrenceSummary]:
     """Return a summary of the occurrences that are not cancelled, by offering id."""
-    summaries: defaultdict[UUID, MeetingSummary] = defaultdict(MeetingSummary)
+    summaries: defaultdict[UUID, OccurrenceSummary] = defaultdict(OccurrenceSummary)
     for row in await session.execute(_SELECT_PATTERNS, {"offering_ids": list(offering_ids)}):
         summary = summaries[row.offering_id]
-        summary.meeting_count += len(row.weekdays)
+        summary.occurrence_count += len(row.weekdays)
         summary.patterns.append(
             WeeklyPattern(sorted(set(row.weekdays)), row.start_time, row.end_time)
         )
