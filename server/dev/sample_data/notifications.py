@@ -21,7 +21,7 @@ async def load_notifications(session: AsyncSession, center: SampleCenter) -> Non
 
     aqua_fit = await _get_latest_registration(session, dana.person, "Aqua Fit")
     with time_machine.travel(now - timedelta(minutes=25)):
-        await notify_promoted(session, aqua_fit, [dana.person])
+        await notify_promoted(session, aqua_fit)
         await session.flush()
     await session.execute(delete(OutboxMessage))
 

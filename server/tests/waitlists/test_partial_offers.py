@@ -2,6 +2,7 @@ import pytest
 
 from dev.factories.catalog import create_event
 from fieldhouse.checkout.offering_changes import change_capacity
+from fieldhouse.checkout.registering import register_at_front_desk
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.promotion import WAITLIST_OFFER_DURATION
 from tests.support.checkout import (
@@ -82,7 +83,7 @@ async def test_repeated_acceptance_changes_nothing(client, offer, theo):
 
 @pytest.mark.usefixtures("offer")
 async def test_front_desk_accepts_for_one_sibling(client, session, program, theo):
-    await register_for_member(
+    await register_at_front_desk(
         session, offering_id=program.id, household_id=theo.household_id, quantities={theo.id: 1}
     )
 
