@@ -22,7 +22,7 @@ export const SAMPLE_MESSAGES: PushMessage[] = [
   },
 ]
 
-/** Keeps notifications in memory and lets a test or the browser console play the device's part. */
+/** An in-memory PushService. Tests and the browser console simulate device events through it. */
 export class FakePushService implements PushService {
   permissionStatus: PermissionStatus = 'undetermined'
   displayedMessages: PushMessage[] = []

@@ -17,7 +17,8 @@ export const tokenStorage: TokenStorage = {
   setTokens: async (tokens) => localStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)),
   async clearTokens() {
     localStorage.removeItem(TOKENS_KEY)
-    // The navigator reads the address bar, and on a phone the next session starts at Home.
+    // Resets the URL, which the navigator reads, so that the next session starts at Home as on a
+    // phone.
     history.replaceState(null, '', '/')
   },
 }

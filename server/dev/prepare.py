@@ -24,7 +24,7 @@ from fieldhouse.core.config import Settings
 from fieldhouse.core.database import open_session_factory
 from fieldhouse.migrations.runner import migrate_database
 
-# The sample classes cover three weeks from the day of loading.
+# The sample classes end three weeks after the load date, so older data must be reloaded.
 MAX_SAMPLE_DATA_AGE = timedelta(days=14)
 LOAD_DATE_PREFIX = "Sample data loaded on "
 
@@ -54,13 +54,13 @@ def prepare_database(settings: Settings, *, reset: bool = False) -> None:
 def _describe_connection_error(database_url: str, error: psycopg.OperationalError) -> str:
     # libpq reports no SQLSTATE for a failed connection.
     if "does not exist" in str(error):
-        remedy = "create your role with `sudo -u postgres createuser --createdb $USER`"
+        suggested_fix = "create your role with `sudo -u postgres createuser --createdb $USER`"
     elif "password" in str(error) or "authentication failed" in str(error):
-        remedy = "check the user and password"
+        suggested_fix = "check the user and password"
     else:
-        remedy = "start it"
+        suggested_fix = "start it"
     return (
-        f"Cannot connect to PostgreSQL at {make_url(database_url)}: {remedy}, or set"
+        f"Cannot connect to PostgreSQL at {make_url(database_url)}: {suggested_fix}, or set"
         " DATABASE_URL to postgresql://USER:PASSWORD@HOST:PORT/fieldhouse."
     )
 
@@ -89,7 +89,7 @@ async def _load_sample_data_if_empty(settings: Settings) -> None:
 
 
 def _record_load_date(database_url: str) -> None:
-    # Only the owner can comment on a database, and only the owner could archive it.
+    # COMMENT ON DATABASE requires ownership. So does archiving, the only use of the load date.
     with suppress(psycopg.errors.InsufficientPrivilege):
         set_database_comment(database_url, f"{LOAD_DATE_PREFIX}{get_current_time().date()}")
 

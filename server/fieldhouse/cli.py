@@ -46,7 +46,8 @@ def serve_api(host: str, port: int, worker_count: int) -> None:
         port=port,
         workers=worker_count,
         log_config=LOGGING_CONFIG,
-        # RequestLogMiddleware replaces this log, which has client addresses and whole URLs.
+        # RequestLogMiddleware replaces Uvicorn's access log, which has client addresses and full
+        # URLs.
         access_log=False,
     )
 

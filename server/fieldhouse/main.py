@@ -107,7 +107,7 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
         pool_timeout=POOL_TIMEOUT_SECONDS,
         connect_args={"server_settings": PLANNER_SETTINGS},
     )
-    # A database restart closes the pooled connections too, and the listener detects it first.
+    # A database restart closes the pooled connections too, so on_disconnect disposes of the pool.
     event_listener = EventListener(str(settings.database_url), on_disconnect=engine.dispose)
 
     @asynccontextmanager

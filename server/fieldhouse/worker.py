@@ -63,7 +63,7 @@ def create_worker(
         worker.conf.beat_schedule[job.name] = {
             "task": job.name,
             "schedule": job.interval,
-            # The next message supersedes this one, so downtime leaves no backlog to run.
+            # A message expires after job.interval, so worker downtime leaves no backlog.
             "options": {"expires": job.interval.total_seconds()},
         }
 

@@ -164,7 +164,7 @@ async def ava(session, household):
 
 @pytest.fixture
 async def theo(session, household, ava):
-    """Follows `ava` in household order."""
+    """Depends on `ava`, so that he follows her in household order."""
     return await create_child(session, household, first_name="Theo", age=5)
 
 

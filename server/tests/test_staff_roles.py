@@ -18,7 +18,7 @@ from tests.support.incidents import build_report
 from tests.support.roles import CALLERS, create_caller
 
 # Columns: member, unassigned volunteer, assigned volunteer, staff of the branch, staff of another.
-# The assigned volunteer works the session, reported the incident and owns the task.
+# The assigned volunteer also reported the incident and is the task's assignee.
 ROLE_MATRIX = {
     "GET /sessions": (403, 200, 200, 200, 200),
     "GET /sessions/{id}/roster": (403, 404, 200, 200, 404),

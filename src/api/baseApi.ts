@@ -28,7 +28,7 @@ export const baseApi = createApi({
   endpoints: () => ({}),
   extractRehydrationInfo: (action) =>
     action.type === REHYDRATE ? (action.payload as { api?: ApiState } | undefined)?.api : undefined,
-  // The default would let one slow request delay the refresh of every list after a write.
+  // With the default, `delayed`, one slow request postpones every refetch after a write.
   invalidationBehavior: 'immediately',
   keepUnusedDataFor: 600,
   refetchOnFocus: true,

@@ -24,7 +24,7 @@ export function createHttp(apiUrl: string, onBusy: () => void): AxiosInstance {
     return config
   })
 
-  // All attempts share one timeout. Jitter keeps refused clients from returning together.
+  // All attempts share one timeout. Jitter prevents clients from retrying simultaneously.
   axiosRetry(http, {
     onRetry: onBusy,
     retries: MAX_BUSY_RETRIES,

@@ -67,7 +67,7 @@ export async function revokeRefreshToken(http: AxiosInstance, token: string): Pr
   await postForm(http, '/auth/revoke', { token, token_type_hint: 'refresh_token' })
 }
 
-/** Tells a refused code or token from a timeout, a server fault or a missing network. */
+/** True for an OAuth error response; false for a timeout, a 5xx or a network error. */
 export function isGrantRefused(error: unknown): boolean {
   return isAxiosError(error) && (error.response?.status === 400 || error.response?.status === 401)
 }

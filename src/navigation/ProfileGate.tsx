@@ -39,7 +39,7 @@ export function ProfileGate({ children }: Props) {
         {getErrorMessage(error)}
       </Text>
       <Button label={t('common:retry')} onPress={refetch} />
-      {/* Unlike `signOut`, this keeps unsynced work, which its owner has not been warned about. */}
+      {/* Unlike `signOut`, this keeps the attendance queue, because no warning has been shown. */}
       <Button
         variant="link"
         label={t('signOut')}

@@ -13,7 +13,7 @@ type Props = { linking: AppLinkingOptions }
 
 export function SessionGate({ linking }: Props) {
   const status = useAppSelector((state) => state.session.status)
-  // Encrypted data outlives an expired session, so these run without one too.
+  // Encrypted state outlives an expired session, so these hooks also run while signed out.
   useSafetySheetExpiry()
   useDraftPhotoStorage()
   useTokenRevocation()

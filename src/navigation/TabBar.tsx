@@ -12,7 +12,7 @@ export function TabBar({ insets, navigation, state, tabNames }: Props) {
   const styles = useStyles(createStyles)
 
   function selectTab(route: Route<string>) {
-    // On this event, a tab that is already selected returns to its first screen.
+    // On `tabPress`, the stack of an already selected tab pops to its first screen.
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true })
     const isSelected = route.key === state.routes[state.index].key
     if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name)

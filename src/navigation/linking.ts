@@ -12,7 +12,7 @@ export const linking: AppLinkingOptions = {
   config: {
     screens: {
       Main: {
-        // Keeps the tabs under a screen that a cold start opens, so that Back leads to Home.
+        // Mounts Tabs under a screen that a cold start deep-links to, so that Back leads to Home.
         initialRouteName: 'Tabs',
         screens: {
           Tabs: {

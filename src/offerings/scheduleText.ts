@@ -59,7 +59,7 @@ export function formatCountdown(remainingMs: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
 }
 
-/** Returns why `offering` takes no registrations, or undefined while it does. */
+/** Returns the reason that `offering` is closed for registration, or undefined if it is open. */
 export function getClosedReason(offering: OfferingAvailability): string | undefined {
   const { kind, availability, registrationOpensAt, branch } = offering
   if (availability === 'offering_cancelled') return t(`${kind}.cancelled`)

@@ -3,7 +3,7 @@ import { createMe } from '../testing/factories/users'
 import { mockResponse } from '../testing/mockApi'
 import { startRuntime } from '../testing/runtime'
 
-test('the encrypted state starts afresh for another user', async () => {
+test('the encrypted state is reset for another user', async () => {
   const { store } = await startRuntime()
   await store.dispatch(api.endpoints.getMe.initiate())
   mockResponse('GET /me', createMe({ id: 'user-rosa' }))

@@ -30,7 +30,7 @@ export const { sessionEnded, sessionStarted } = sessionSlice.actions
 
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { apiClient }) => {
-    // A keychain that cannot be read leads to the sign-in screen instead of a stuck launch.
+    // A keychain read error counts as no session, so that the launch ends at the sign-in screen.
     const hasSession = await apiClient.restoreSession().catch(() => false)
     if (hasSession) dispatch(sessionStarted())
     else await dispatch(eraseSessionData('notStored'))
@@ -41,7 +41,8 @@ export function signIn(): AppThunk<Promise<SignInResult>> {
   return async (dispatch, _getState, { apiClient, services }) => {
     const request = createAuthorizationRequest(services.apiUrl, services.oauthRedirectUri)
     try {
-      // Without this check, the browser would open on its own error page.
+      // checkHealth rejects for an unreachable server, where the browser would show its own error
+      // page.
       await apiClient.checkHealth()
       const result = await services.authBrowser.openAuthSession(request.url)
       if (result.status === 'cancelled') return 'cancelled'

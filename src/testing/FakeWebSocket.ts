@@ -1,6 +1,6 @@
 import type { LiveMessage } from '../api/generated'
 
-/** Replaces the global WebSocket. A test plays the server with the `emit` methods. */
+/** Replaces the global WebSocket. A test simulates server events with the `emit` methods. */
 export class FakeWebSocket {
   static instances: FakeWebSocket[] = []
 

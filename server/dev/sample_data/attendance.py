@@ -1,4 +1,4 @@
-"""A daily club that the staff user and the volunteer work, and attendance for past sessions."""
+"""A daily club to which the staff user and the volunteer are assigned, and past attendance."""
 
 from datetime import timedelta
 from random import Random

@@ -25,7 +25,7 @@ async def load_billing(session: AsyncSession, center: SampleCenter) -> None:
     await _load_whitfield_account(session, center, gateway)
     await _load_membership_dues(session, center, gateway)
     await _load_due_refund(session, center)
-    # Past receipts are neither mailed again nor shown as unread.
+    # Drop the mail and mark the notifications read, because the sample payments are backdated.
     await session.execute(delete(OutboxMessage))
     await session.execute(
         update(Notification)

@@ -81,7 +81,8 @@ async def _create_sample_household(
     birthday_offsets = Random(number)
     for position, person in enumerate([*adults, *children], 1):
         person.member_number = f"00{number}{position:02}"
-        # The factory gives everyone one birthday, half a year away; this offset keeps the age.
+        # The factory sets every birthday half a year away, so an offset of up to 150 days keeps the
+        # age.
         person.date_of_birth += timedelta(days=birthday_offsets.randint(0, 150))
     head = adults[0]
     head.email = f"member{number}@example.org"

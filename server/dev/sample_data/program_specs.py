@@ -46,7 +46,7 @@ SWIM_LESSONS = ProgramSpec(
     request_count=7,
 )
 
-# The loader moves it to the coming June.
+# programs.py schedules SUMMER_CAMP in the coming June.
 SUMMER_CAMP = ProgramSpec(
     title="Summer Adventure Camp",
     category=Category.CAMPS,
@@ -65,7 +65,7 @@ SUMMER_CAMP = ProgramSpec(
     request_count=0,
 )
 
-# Its last spot is offered to Ava.
+# Ava has a waitlist offer for the last spot of POTTERY.
 POTTERY = ProgramSpec(
     title="Pottery for Kids",
     category=Category.ARTS,

@@ -31,7 +31,7 @@ async def load_rentals(session: AsyncSession, center: SampleCenter) -> None:
     saturday_offset = (SATURDAY - center.today.weekday() - 1) % 7 + 1
     await _load_court_rentals(session, center, saturday_offset)
     await _load_whitfield_rentals(session, center, saturday_offset + 7)
-    # Past decisions are not mailed again.
+    # Drop the queued mail, because the sample rental decisions are backdated.
     await session.execute(delete(OutboxMessage))
 
 

@@ -1,4 +1,4 @@
-"""Time limits on attendance. A change is judged by when it was made, not by when it arrives."""
+"""Attendance deadlines, which are compared with a change's device time, not its arrival."""
 
 from datetime import datetime, timedelta
 

@@ -88,7 +88,7 @@ async def _store_client_ids(session: AsyncSession, marks: Sequence[ValidMark]) -
 
 
 def _replaces_stored_mark(mark: ValidMark, record: AttendanceRecord) -> bool:
-    # A pickup proves that the child attended, but not whether they were on time.
+    # `pickup_adult` implies attendance, so it replaces ABSENT but neither PRESENT nor LATE.
     if mark.pickup_adult and record.mark != Mark.ABSENT:
         return False
     return mark.taken_at >= record.taken_at

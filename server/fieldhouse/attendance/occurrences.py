@@ -1,4 +1,4 @@
-"""The occurrences that a staff member or volunteer may work. The API calls them sessions."""
+"""The occurrences that a staff member or volunteer may access. The API calls them sessions."""
 
 from collections.abc import Collection
 from dataclasses import dataclass

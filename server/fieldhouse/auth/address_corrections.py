@@ -1,4 +1,4 @@
-"""What follows a change of Person.email: the old address may be a stranger's."""
+"""Updates invitations and queued mail after a change of Person.email, in case it was wrong."""
 
 from collections.abc import Mapping, Sequence
 from uuid import UUID
@@ -48,7 +48,7 @@ async def apply_address_corrections(
 async def _readdress_invited_users(
     session: AsyncSession, users: Sequence[User], new_emails: Mapping[UUID, str | None]
 ) -> None:
-    # Every old address is released first, so that two people can swap theirs.
+    # Clear every User.email first, so that swapping two addresses violates no unique index.
     for user in users:
         user.clear_email()
         await revoke_credentials(session, user_id=user.id)
@@ -67,7 +67,7 @@ async def _readdress_invited_users(
 async def redirect_unsent_mail(
     session: AsyncSession, new_emails_by_old_email: Mapping[str, str | None]
 ) -> None:
-    """Readdress the mail for old addresses that nobody uses. Their password links are void."""
+    """Change the recipient of queued mail whose old address is no longer in use."""
     messages = await session.scalars(
         select(OutboxMessage)
         .where(

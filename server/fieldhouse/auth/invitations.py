@@ -23,7 +23,7 @@ async def invite_person(
 ) -> User:
     """Create the person's user if needed and queue an invitation to Person.email.
 
-    Until the invitation is accepted it can be repeated, also after correcting the address.
+    Until the invitation is accepted it can be resent, also after correcting the address.
     Without `language`, the mail is written in every supported language.
     """
     person = await session.scalar(

@@ -46,7 +46,7 @@ def lock_refresh_token(session: Session, token: str) -> RefreshToken | None:
 
 
 def is_superseded(token: RefreshToken) -> bool:
-    """Return whether the family has moved past `token`, which means that two parties hold it.
+    """Return whether a later token of the family has been used, which indicates token theft.
 
     The last used token stays valid until one of its successors is used, so a client that never
     received the response can retry at any time.

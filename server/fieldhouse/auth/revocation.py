@@ -20,7 +20,8 @@ from fieldhouse.core.clock import get_current_time
 async def revoke_credentials(session: AsyncSession, *, user_id: UUID) -> None:
     """Sign the user out on every device and invalidate their password and calendar links."""
     await session.execute(update(User).where(User.id == user_id).values(auth_subject=str(uuid4())))
-    # Codes go first: that waits for a redemption in progress, whose family is then deleted too.
+    # Delete AuthorizationCode first: that blocks on a concurrent redemption, whose new
+    # RefreshTokenFamily the next statement deletes.
     for model in (AuthorizationCode, RefreshTokenFamily, PasswordLink, CalendarSubscription):
         await session.execute(delete(model).where(model.user_id == user_id))
 

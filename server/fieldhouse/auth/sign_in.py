@@ -51,21 +51,21 @@ async def verify_credentials(
     email = normalize_email(email)
     if not password:
         raise InvalidInputError({"password": _("Enter your password.")})
-    await _check_limits(session, account_throttle, email, client_address)
+    await _ensure_not_throttled(session, account_throttle, email, client_address)
     password_hash = await session.scalar(select(model.password_hash).where(model.email == email))
     await session.commit()
 
     is_password_valid = await verify_password(password, password_hash)
 
-    # Simultaneous guesses all pass the first check; this one withholds the excess results.
-    await _check_limits(session, account_throttle, email, client_address)
+    # Concurrent attempts all pass the throttle before hashing, so it is checked again.
+    await _ensure_not_throttled(session, account_throttle, email, client_address)
     if not is_password_valid:
         await account_throttle.record_attempt(session, email)
         await ADDRESS_THROTTLE.record_attempt(session, client_address)
         await session.commit()
         raise InvalidCredentialsError
 
-    # The password may have been reset during hashing; the lock defers a later reset.
+    # Reload under a row lock, because password_hash can have changed during hashing.
     account = await session.scalar(
         select(model)
         .where(model.email == email, model.password_hash == password_hash)
@@ -77,7 +77,7 @@ async def verify_credentials(
     return account
 
 
-async def _check_limits(
+async def _ensure_not_throttled(
     session: AsyncSession, account_throttle: Throttle, email: str, client_address: str
 ) -> None:
     await account_throttle.ensure_below_limit(session, email)

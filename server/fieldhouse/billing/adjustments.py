@@ -50,7 +50,7 @@ async def refund_invoice(
 async def void_invoice(session: AsyncSession, *, invoice: Invoice) -> list[Refund]:
     """Cancel the invoice and refund what was paid. A pending payment is refunded if it succeeds."""
     if invoice.status is InvoiceStatus.DRAFT and not invoice.has_pending_payment:
-        # The member never saw this invoice, so it stays out of the list.
+        # A DRAFT is left unchanged, because VOID would add it to the member's invoice list.
         return []
     invoice.status = InvoiceStatus.VOID
     return await create_refunds(session, invoice=invoice, amount_cents=invoice.paid_cents)

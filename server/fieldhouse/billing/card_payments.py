@@ -219,7 +219,7 @@ def _apply_allocation(
 ) -> None:
     applied_cents = min(allocation.amount_cents, invoice.balance_cents)
     apply_amount(invoice, applied_cents)
-    # An excess means that the invoice was credited or voided while the charge was pending.
+    # excess_cents is positive if the invoice was credited or voided while the charge was pending.
     if excess_cents := allocation.amount_cents - applied_cents:
         create_allocation_refund(
             session,

@@ -86,7 +86,7 @@ async def add_card(
 
 
 async def _save_card(session: AsyncSession, *, user_id: UUID, card: Card) -> Card:
-    """Save the single-use `card`, or move its token to the saved card that it repeats."""
+    """Save the single-use `card`, or move its token to an identical saved card."""
     # The lock serializes a retry with an original request that is still running.
     await lock_user(session, user_id)
     saved_cards = await list_saved_cards(session, user_id=user_id)

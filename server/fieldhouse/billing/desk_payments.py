@@ -26,7 +26,7 @@ async def record_desk_payment(
     user_ids = {invoice.user_id for invoice in paid_invoices}
     payment = Payment(
         household_id=invoices[0].household_id,
-        # A payment lists its invoices, so only the head may see one that covers several adults.
+        # With several purchasers, user_id is None, so only the head sees the payment.
         user_id=user_ids.pop() if len(user_ids) == 1 else None,
         method=method,
         status=PaymentStatus.SUCCEEDED,

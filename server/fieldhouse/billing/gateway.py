@@ -70,7 +70,7 @@ class PaymentGateway(Protocol):
     async def charge_card(
         self, *, reference: str, token: str, amount_cents: int, currency: str
     ) -> ChargeResult:
-        """Charge `token`. A repeated `reference` returns the first result and charges nothing."""
+        """Charge `token`. A duplicate `reference` returns the first result and charges nothing."""
 
     async def find_charge(self, reference: str) -> ChargeResult | None:
         """Return the result for `reference`, or None when the processor never received it."""
@@ -78,7 +78,7 @@ class PaymentGateway(Protocol):
     async def refund_charge(
         self, *, reference: str, charge_id: str, amount_cents: int
     ) -> RefundResult:
-        """Refund part or all of a charge. A repeated `reference` refunds nothing more."""
+        """Refund part or all of a charge. A duplicate `reference` refunds nothing more."""
 
     async def delete_token(self, token: str) -> None:
         """Make `token` unusable for new charges. Deleting it again is not an error."""

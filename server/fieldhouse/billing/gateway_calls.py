@@ -74,19 +74,20 @@ async def request_charge(
 
 async def look_up_charge(gateway: PaymentGateway, *, payment: Payment) -> ChargeResult | None:
     """Return the outcome of a pending payment, or None while it is still unknown."""
-    # Read before the call: only a lookup that starts after the grace period proves an absence.
-    is_conclusive = get_current_time() >= payment.created_at + MISSING_CHARGE_GRACE_PERIOD
+    # Computed before the call: only a lookup that starts after MISSING_CHARGE_GRACE_PERIOD proves
+    # that the charge does not exist.
+    is_past_grace_period = get_current_time() >= payment.created_at + MISSING_CHARGE_GRACE_PERIOD
     try:
         result = await call_gateway("find_charge", gateway.find_charge(str(payment.id)))
     except GatewayUnavailableError:
         return None
-    if result is None and is_conclusive:
+    if result is None and is_past_grace_period:
         return FailedCharge(FailureReason.NOT_PROCESSED)
     return result
 
 
 async def request_refund(gateway: PaymentGateway, *, refund: Refund) -> RefundResult | None:
-    """Send the committed `refund`. Return None for an unknown outcome; a repeat is safe."""
+    """Send the committed `refund`, idempotently. Return None for an unknown outcome."""
     charge_id = refund.payment.gateway_charge_id
     if charge_id is None:
         raise ValueError(f"payment {refund.payment_id} has no gateway_charge_id")

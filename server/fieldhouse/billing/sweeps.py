@@ -1,4 +1,4 @@
-"""Periodic jobs that finish gateway work which a request left incomplete."""
+"""Periodic jobs that complete the gateway operations which a request left pending."""
 
 import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
@@ -64,12 +64,12 @@ async def send_pending_refunds(session: AsyncSession, gateway: PaymentGateway) -
 
 
 async def purge_cards(session: AsyncSession, gateway: PaymentGateway) -> None:
-    """Delete removed and lapsed single-use cards, first at the gateway and then here."""
-    has_lapsed = and_(Card.state == CardState.SINGLE_USE, Card.usable_until <= get_current_time())
+    """Delete removed and expired single-use cards, first at the gateway and then here."""
+    is_expired = and_(Card.state == CardState.SINGLE_USE, Card.usable_until <= get_current_time())
     await _sweep_records(
         session,
         Card,
-        select(Card).where(or_(Card.state == CardState.REMOVED, has_lapsed)),
+        select(Card).where(or_(Card.state == CardState.REMOVED, is_expired)),
         request_result=lambda card: request_token_deletion(gateway, card=card),
         store_result=lambda card, _result: session.execute(delete(Card).filter_by(id=card.id)),
     )
@@ -94,7 +94,8 @@ async def _sweep_records(
         for record_id, call in calls.items():
             async with commit_or_skip_record(session, model, record_id):
                 if result := call.result():
-                    # Loaded again because an earlier record's rollback expires the batch.
+                    # Reload `record`, because a rollback for an earlier record expires the whole
+                    # batch.
                     record = await session.scalar(statement.where(model.id == record_id))
                     if record is not None:
                         await store_result(record, result)

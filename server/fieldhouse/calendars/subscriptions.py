@@ -16,7 +16,7 @@ async def get_subscription_token(session: AsyncSession, *, user_id: UUID) -> str
 
 
 async def create_subscription(session: AsyncSession, *, user_id: UUID) -> None:
-    """Keep an existing subscription, so that a repeated request invalidates no address."""
+    """Keep an existing subscription, so that a retried request invalidates no feed URL."""
     await session.execute(
         insert(CalendarSubscription).values(user_id=user_id).on_conflict_do_nothing()
     )

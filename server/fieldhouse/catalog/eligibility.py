@@ -88,7 +88,7 @@ def find_age_violation(offering: Offering, person: Person) -> RuleViolation | No
         return None
     message = _describe_age_limits(offering)
     if offering.kind is OfferingKind.PROGRAM and age < ADULT_AGE:
-        # A program starts weeks ahead, so a parent needs to see which age was judged.
+        # The age limit applies on the offering's start date, so the message states that date.
         message = _(
             "Will be {age} on {day}. {limits}",
             age=age,

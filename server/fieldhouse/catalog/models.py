@@ -76,7 +76,7 @@ class Listing(Entity):
 
 
 class ClassSeries(Listing, Versioned):
-    """A weekly class. It holds the usual values, from which a single date can differ."""
+    """A weekly class. It holds the default values, which a single date can override."""
 
     __tablename__ = "class_series"
 
@@ -176,7 +176,7 @@ class Occurrence(Entity, Versioned):
 
 
 class StaffAssignment(Base):
-    """A staff member or volunteer who works an occurrence."""
+    """The assignment of a staff member or volunteer to an occurrence."""
 
     __tablename__ = "staff_assignments"
 

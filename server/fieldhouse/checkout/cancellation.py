@@ -46,9 +46,9 @@ async def cancel_registration(
     person_id: UUID | None = None,
     should_refund: bool = True,
 ) -> list[Refund]:
-    """Cancel for everyone, or withdraw only `person_id`. A repeat does nothing.
+    """Cancel for everyone, or withdraw only `person_id`. Idempotent.
 
-    The deadline binds a user, not the front desk. Without `should_refund` the invoice stands.
+    The deadline applies only if `actor` is a user. Without `should_refund`, the invoice is kept.
     """
     registration = await lock_registration(session, registration_id)
     if _is_already_cancelled(registration, person_id):

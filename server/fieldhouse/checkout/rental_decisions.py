@@ -1,4 +1,4 @@
-"""The branch's answer to a rental request, and the sweep that declines unanswered ones."""
+"""Approval and decline of rental requests, and the sweep that declines expired ones."""
 
 from enum import StrEnum
 from functools import partial
@@ -66,7 +66,7 @@ async def approve_rental(
 
 
 async def decline_rental(session: AsyncSession, *, registration_id: UUID, reason: str) -> None:
-    """Decline a request and free its slots. The member reads `reason`. A repeat does nothing."""
+    """Decline a request and free its slots. The member reads `reason`. Idempotent."""
     if not reason.strip():
         raise InvalidInputError({"reason": _("This is required.")})
     registration, rental = await _lock_rental(session, registration_id)
@@ -146,7 +146,7 @@ async def _collect_approval_payment(
         return ApprovalOutcome.CARD_UNAVAILABLE
 
     await notify_member(_("We're charging {amount} to your card.", amount=amount))
-    # The approval commits together with the intent, so a second approval cannot charge again.
+    # charge_invoices commits APPROVED with the payment intent, so a retry cannot charge again.
     payment = await charge_invoices(
         session, gateway, invoices=[invoice], card=card, amount_cents=rental.due_on_approval_cents
     )

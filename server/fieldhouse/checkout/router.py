@@ -119,7 +119,7 @@ async def confirm_health(
         registration=await get_managed_registration(session, principal, id),
         person_ids=[participant.person_id for participant in body.participants],
     )
-    # Each update locks its person, and persons are locked in id order.
+    # Sorted by person_id, the lock order, because update_health_record locks each person.
     for participant in sorted(body.participants, key=lambda item: item.person_id):
         await update_health_record(session, **participant.model_dump())
 

@@ -26,7 +26,7 @@ def _validate_answer(value: object) -> str | bool:
     return value if isinstance(value, bool) else _ANSWER_TEXT_ADAPTER.validate_python(value)
 
 
-# Validated as a plain union, an error's path would end in a member type, not the question id.
+# With a plain union, a validation error's `loc` would end in `str` or `bool`, not the question id.
 Answer = Annotated[
     str | bool, PlainValidator(_validate_answer, json_schema_input_type=AnswerText | bool)
 ]
@@ -149,7 +149,7 @@ class ParticipantForm(ResponseModel):
     body: str
     is_annual: bool
     questions: list[FormQuestion]
-    # Null while the form is owed.
+    # Null while the form is unsigned.
     signature: SignatureResponse | None
 
 

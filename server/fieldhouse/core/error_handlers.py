@@ -100,7 +100,7 @@ async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONR
         500,
         "server_error",
         _("Something went wrong on our side. Please try again."),
-        # This response is sent from outside the middleware that adds the header to the others.
+        # This handler runs outside RequestLogMiddleware, which otherwise sets REQUEST_ID_HEADER.
         headers={REQUEST_ID_HEADER: get_request_id()},
     )
 

@@ -1,4 +1,4 @@
-"""Refusals that services raise. Clients branch on `code` and display `message`."""
+"""The errors that services raise. Clients branch on `code` and display `message`."""
 
 from collections.abc import Mapping
 from typing import ClassVar

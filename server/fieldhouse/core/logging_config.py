@@ -56,7 +56,8 @@ class RedactingFormatter(logging.Formatter):
     def format(self, record: logging.LogRecord) -> str:
         message = record.getMessage().rstrip()
         if record.name == "asyncio":
-            # The further lines are the repr of a task, which includes its exception's message.
+            # The later lines of `message` are a task's repr, which includes its exception's
+            # message.
             message = message.partition("\n")[0]
         time = self.formatTime(record, "%Y-%m-%dT%H:%M:%S%z")
         lines = [f"{time} {record.levelname} [{get_request_id()}] {record.name}: {message}"]
@@ -66,7 +67,7 @@ class RedactingFormatter(logging.Formatter):
 
 
 def _exclude_websocket_handshakes(record: logging.LogRecord) -> bool:
-    """Uvicorn logs them, with the client's address and the URL, even without its access log."""
+    """Drop Uvicorn's handshake records, which have the client address and the URL."""
     return '"WebSocket ' not in str(record.msg)
 
 

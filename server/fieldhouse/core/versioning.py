@@ -36,7 +36,7 @@ class Versioned(Base):
         return {"version_id_col": cls.version}
 
     def increment_version(self) -> None:
-        """Count a change to another row, such as a task's item, as a change to this record."""
+        """Increment `version` after a change to a child row, such as a task's item."""
         self.version += 1
 
 

@@ -174,7 +174,7 @@ async def get_or_add_person(
 async def update_person(session: AsyncSession, *, person: Person, details: PersonDetails) -> None:
     household = await lock_household(session, person.household_id)
     _validate_details(details, household, person)
-    # Two stored spellings of one person both stay editable.
+    # Skipped for an unchanged identity, so that stored duplicates stay editable.
     if not is_same_person(details, person):
         ensure_not_duplicate(details, await _list_members(session, household.id))
     for name, value in asdict(details).items():

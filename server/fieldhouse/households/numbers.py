@@ -21,10 +21,10 @@ def is_valid_number(number: str) -> bool:
 async def _generate_unused_number(
     session: AsyncSession, column: InstrumentedAttribute[str], *, prefix: str, digit_count: int
 ) -> str:
-    # Random, because a sequence would run into the center's own numbers in a later import.
-    lowest = 10 ** (digit_count - 1)
+    # The number is random, because sequential ones would collide with those of a later import.
+    min_value = 10 ** (digit_count - 1)
     while True:
-        number = f"{prefix}{lowest + secrets.randbelow(9 * lowest)}"
+        number = f"{prefix}{min_value + secrets.randbelow(9 * min_value)}"
         if not await session.scalar(select(exists().where(column == number))):
             return number
 

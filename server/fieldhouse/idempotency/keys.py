@@ -16,7 +16,7 @@ from fieldhouse.idempotency.models import IdempotencyKey
 # Longer than the app's MAX_PENDING_WRITE_AGE_MS, because a deleted key reads as not applied.
 KEY_RETENTION = timedelta(days=90)
 
-# It waits for a transaction that has inserted the same key and not yet ended.
+# ON CONFLICT blocks until a concurrent transaction that inserted the same key has ended.
 _INSERT_KEY = insert(IdempotencyKey).on_conflict_do_nothing().returning(IdempotencyKey)
 
 

@@ -12,7 +12,7 @@ class IdempotencyKey(Base):
 
     __tablename__ = "idempotency_keys"
 
-    # A foreign key would lock the user's row ahead of the documented lock order.
+    # user_id has no foreign key, which would lock the user's row outside the lock order.
     user_id: Mapped[UUID] = mapped_column(primary_key=True)
     key: Mapped[str] = mapped_column(primary_key=True)
     # The name of the route. Null for a closed key.

@@ -12,13 +12,14 @@ from fieldhouse.core.schemas import MIN_YEAR
 from fieldhouse.member_import.problems import InvalidCellError, quote_value
 from fieldhouse.member_import.tables import Cell
 
-_ADVICE = "Write it as year-month-day, like 1986-05-21."
+_FORMAT_HINT = "Write it as year-month-day, like 1986-05-21."
 _MONTH_NUMBERS = {"sept": 9} | {
     names[number].lower(): number
     for names in (calendar.month_name, calendar.month_abbr)
     for number in range(1, 13)
 }
-# Any other time of day can come from a time zone conversion, which may have changed the date.
+# Only midnight is stripped: another time can result from a time zone conversion that changed the
+# date.
 _MIDNIGHT_SUFFIX = re.compile(r"[t\s]+(0?0:00(:00(\.0+)?)?z?|12:00(:00)?\s*am)$")
 _ORDINAL_SUFFIX = re.compile(r"(?<=\d)(st|nd|rd|th)\b")
 _YEAR_LAST = re.compile(r"(\d\d?) (\d\d?) (\d{4})")
@@ -57,15 +58,15 @@ def _create_date(text: str, *, year: str, month: str, day: str) -> date:
     try:
         return date(int(year), _MONTH_NUMBERS.get(month) or int(month), int(day))
     except ValueError:
-        raise InvalidCellError(f"{quote_value(text)} isn't a real date. {_ADVICE}") from None
+        raise InvalidCellError(f"{quote_value(text)} isn't a real date. {_FORMAT_HINT}") from None
 
 
 def _describe_unknown_format(normalized_text: str) -> str:
     if re.fullmatch(r"\d{5}", normalized_text):
         return "is a spreadsheet's serial number. Format the column as dates and save it again."
     if re.fullmatch(r"\w+ \w+ \d\d", normalized_text):
-        return f"has a two-digit year, which leaves the century open. {_ADVICE}"
-    return f"can't be read as a date. {_ADVICE}"
+        return f"has a two-digit year, which leaves the century open. {_FORMAT_HINT}"
+    return f"can't be read as a date. {_FORMAT_HINT}"
 
 
 class BirthDateParser:
@@ -88,16 +89,16 @@ class BirthDateParser:
         )
 
     def parse_cell(self, cell: Cell) -> date:
-        value = self._check_date_cell(cell) if isinstance(cell, date) else self._parse_text(cell)
+        value = self._validate_date_cell(cell) if isinstance(cell, date) else self._parse_text(cell)
         if value.year < MIN_YEAR:
-            raise InvalidCellError(f"{quote_value(str(cell))} is before {MIN_YEAR}. {_ADVICE}")
+            raise InvalidCellError(f"{quote_value(str(cell))} is before {MIN_YEAR}. {_FORMAT_HINT}")
         return value
 
-    def _check_date_cell(self, value: date) -> date:
+    def _validate_date_cell(self, value: date) -> date:
         if self._may_have_swapped_cells and value.day != value.month:
             raise InvalidCellError(
                 f"The spreadsheet converted this cell to {value} but left other dates as text, "
-                f"so it may have swapped day and month. {_ADVICE} Do the same for the others."
+                f"so it may have swapped day and month. {_FORMAT_HINT} Do the same for the others."
             )
         return value
 
@@ -121,6 +122,6 @@ class BirthDateParser:
             cause = "the file uses both orders" if orders else "no other row settles it"
             raise InvalidCellError(
                 f"{quote_value(text)} is ambiguous: it could be day first or month first, "
-                f"and {cause}. {_ADVICE}"
+                f"and {cause}. {_FORMAT_HINT}"
             )
         return next(iter(orders))

@@ -24,7 +24,7 @@ async def _run_import(
         if dry_run:
             return await preview_import(session, member_import)
         plan = await apply_import(session, member_import)
-        # Stored so that the back office can send the invitations.
+        # Store member_import so that the back office can send its invitations.
         session.add(member_import)
         return plan
 
@@ -43,7 +43,7 @@ def import_members(file: Path, dry_run: bool) -> None:
     """Add or update households and people from a CSV or xlsx FILE. Nobody is invited."""
     database_url = str(load_settings(DatabaseSettings).database_url)
     with file.open("rb") as stream:
-        # One byte over the limit is enough for the refusal.
+        # Reading MAX_FILE_BYTES + 1 detects an oversized file without loading all of it.
         content = stream.read(MAX_FILE_BYTES + 1)
     member_import = MemberImport(
         file_name=click.format_filename(file.name), content=content, branch_ids=None

@@ -47,7 +47,7 @@ def _read_csv(content: bytes) -> list[TableRow]:
     delimiter = min(headers, key=lambda delimiter: len(headers[delimiter].missing_columns))
     header = headers[delimiter]
     rows = extract_rows(_split_csv(text, delimiter, strict=True), header)
-    _check_row_lengths(_split_csv(text, delimiter), header)
+    _validate_row_lengths(_split_csv(text, delimiter), header)
     return rows
 
 
@@ -66,7 +66,7 @@ def _split_csv(text: str, delimiter: str, *, strict: bool = False) -> Iterator[l
         raise InvalidFileError([Problem(message, row_count + 1)]) from None
 
 
-def _check_row_lengths(grid: Iterator[list[str]], header: Header) -> None:
+def _validate_row_lengths(grid: Iterator[list[str]], header: Header) -> None:
     """Refuse a row whose values an unquoted delimiter has shifted into other columns."""
     message = (
         "The row has more values than there are columns. "

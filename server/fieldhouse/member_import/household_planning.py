@@ -22,9 +22,9 @@ from fieldhouse.member_import.rows import MemberRow
 
 def plan_household(match: HouseholdMatch) -> tuple[HouseholdChange, list[PersonChange]]:
     """Return the changes, or raise InvalidFileError with the household's first problem."""
-    _check_head(match)
-    _check_size(match)
-    _check_duplicates(match)
+    _validate_head(match)
+    _validate_size(match)
+    _ensure_no_duplicates(match)
 
     household_id = match.stored_household.id if match.stored_household else uuid4()
     household_values = _get_household_values(match)
@@ -51,7 +51,7 @@ def plan_household(match: HouseholdMatch) -> tuple[HouseholdChange, list[PersonC
     return household_change, changes
 
 
-def _check_head(match: HouseholdMatch) -> None:
+def _validate_head(match: HouseholdMatch) -> None:
     stored_head_id = match.stored_household and match.stored_household.primary_person_id
     if stored_head_id:
         for row, person in match.persons_by_row.items():
@@ -68,9 +68,9 @@ def _check_head(match: HouseholdMatch) -> None:
         raise create_cell_error(head_rows[1].row_number, Column.RELATIONSHIP, message)
 
 
-def _check_size(match: HouseholdMatch) -> None:
+def _validate_size(match: HouseholdMatch) -> None:
     membership_type = match.membership_type
-    # A household may be over a limit that was lowered later; it then only must not grow.
+    # A stored household can exceed a size limit that was lowered later. Only growth is rejected.
     is_unaffected = (
         match.stored_household is not None
         and match.stored_household.membership_type_id == membership_type.id
@@ -85,7 +85,7 @@ def _check_size(match: HouseholdMatch) -> None:
         raise create_cell_error(match.rows[0].row_number, Column.MEMBERSHIP_TYPE, message)
 
 
-def _check_duplicates(match: HouseholdMatch) -> None:
+def _ensure_no_duplicates(match: HouseholdMatch) -> None:
     """Rows that keep a stored name and date are not checked, so stored duplicates still import."""
     members: list[Person | PersonDetails] = [*match.unlisted_persons]
     changed_rows = []
@@ -142,13 +142,13 @@ def _plan_stored_person(
         person, _get_person_values(match, row) | {"member_number": member_number}
     )
     if not row.details.last_name:
-        # One of the two name cells is empty, which erases nothing.
+        # An empty name cell must not overwrite the stored last_name.
         values.pop("last_name", None)
         if is_same_text(row.details.first_name, person.last_name):
             values.pop("first_name", None)
     first_name = values.get("first_name", person.first_name)
     if "date_of_birth" in values and not is_same_text(first_name, person.first_name):
-        # Overwriting would give one person's health records and login to another.
+        # Updating `person` would transfer their health records and login to a different person.
         message = (
             "This number belongs to someone with another first name and date of birth. "
             "Check the number, or correct that person in the back office first."

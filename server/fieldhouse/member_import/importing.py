@@ -14,7 +14,7 @@ from fieldhouse.privacy.deletion_requests import transfer_pending_requests
 MAX_PREVIEW_ROW_COUNT = 200
 # The key of the advisory lock under which one import runs at a time.
 IMPORT_LOCK_KEY = func.hashtext("member_import")
-# Overwritten records need the admin's attention most.
+# UPDATED rows are listed first, because they overwrite stored values.
 _PREVIEW_ORDER = [Outcome.UPDATED, Outcome.SKIPPED, Outcome.NEW, Outcome.UNCHANGED]
 
 

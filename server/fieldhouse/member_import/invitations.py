@@ -62,7 +62,7 @@ async def send_invitation_batch(session: AsyncSession, *, public_url: str) -> No
     due_mail_count = await session.scalar(
         select(func.count()).where(OutboxMessage.next_attempt_at <= get_current_time())
     )
-    # Keeps the outbox short, so that a password reset does not wait behind thousands of mails.
+    # Limits the outbox to about BATCH_SIZE, so that invitations do not delay password reset mail.
     if due_mail_count and due_mail_count >= BATCH_SIZE:
         return
     member_import = await session.scalar(
@@ -77,7 +77,7 @@ async def send_invitation_batch(session: AsyncSession, *, public_url: str) -> No
         return
     batch = member_import.pending_invitee_ids[:BATCH_SIZE]
     for person_id in await filter_invitee_ids(session, batch, branch_ids=member_import.branch_ids):
-        # A refusal, such as for an address that another login uses, is not a failure to log.
+        # An ApplicationError, such as for an address in use, is expected and is not logged.
         with skip_failed_record(Person, person_id), suppress(ApplicationError):
             async with session.begin_nested():
                 await invite_person(session, person_id=person_id, public_url=public_url)

@@ -37,7 +37,7 @@ class MemberImport(Entity):
     # The branches of the admin who uploaded the file. Null means all branches.
     branch_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
     status: Mapped[ImportStatus] = mapped_column(default=ImportStatus.CHECKING)
-    # Of the current step. Null while the amount of work is unknown.
+    # The progress of the current step. Null while its row count is unknown.
     progress_percent: Mapped[int | None]
     # The number of rows for each Outcome.
     outcome_counts: Mapped[dict[str, int]] = mapped_column(JSONB, default=dict)

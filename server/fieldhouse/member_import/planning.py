@@ -27,7 +27,7 @@ async def plan_import(
     With `lock`, the file's stored households stay locked so that the plan can be written.
     """
     rows = parse_rows(read_table(member_import.file_name, member_import.content))
-    _check_unique_numbers(rows)
+    _validate_unique_numbers(rows)
     stored = await load_stored_records(
         session, rows, branch_ids=member_import.branch_ids, lock=lock
     )
@@ -49,7 +49,7 @@ async def plan_import(
     return plan
 
 
-def _check_unique_numbers(rows: list[MemberRow]) -> None:
+def _validate_unique_numbers(rows: list[MemberRow]) -> None:
     first_rows: dict[str, MemberRow] = {}
     problems = []
     for row in rows:

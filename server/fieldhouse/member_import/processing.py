@@ -29,7 +29,7 @@ logger = logging.getLogger(__name__)
 async def _advance_status(
     session: AsyncSession, import_id: UUID, *, source: ImportStatus, target: ImportStatus
 ) -> None:
-    """Do nothing unless the status is `source`, so that a repeated request starts no second run."""
+    """Do nothing unless the status is `source`, so that a retried request starts no second run."""
     await session.execute(
         update(MemberImport)
         .where(MemberImport.id == import_id, MemberImport.status == source)
@@ -55,7 +55,7 @@ async def process_next_import(session_factory: SessionFactory) -> None:
     The new status commits with the people, so the next run repeats a run that was killed.
     """
     async with session_factory.begin() as session:
-        # A row lock would block the progress updates, which commit on another connection.
+        # An advisory lock, because a row lock would block progress updates from another connection.
         if not await session.scalar(select(func.pg_try_advisory_xact_lock(IMPORT_LOCK_KEY))):
             return
         member_import = await session.scalar(
@@ -89,7 +89,7 @@ async def _run_step(
     except InvalidFileError as error:
         _record_failure(member_import, error.problems)
     except Exception:
-        # Left waiting, the file would fail on every run and hold up the files behind it.
+        # Mark the import FAILED, or every run would retry it and block the later imports.
         logger.exception("Member import %s failed", import_id)
         problem = Problem("Something went wrong on our side. Please upload the file again.")
         _record_failure(member_import, [problem])

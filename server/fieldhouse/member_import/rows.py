@@ -23,7 +23,7 @@ class MemberRow:
     details: PersonDetails
     email: str | None
     phone: str | None
-    # These two may be empty when another row of the household has them.
+    # membership_type_name and branch_name may be empty if another row of the household has them.
     membership_type_name: str
     branch_name: str
 
@@ -90,7 +90,7 @@ def parse_rows(rows: list[TableRow]) -> list[MemberRow]:
                 values[column] = parse_cell(row.cells[column])
             except InvalidCellError as error:
                 problems.append(Problem(str(error), row.number, column))
-        # A last name that relatives share is a family name, not someone's only name.
+        # LAST_NAME counts as a person's only name if no other row of the household shares it.
         may_be_only_name = values.get(Column.LAST_NAME) and family_sizes[_get_family_key(row)] == 1
         if values.get(Column.FIRST_NAME) == "" and not may_be_only_name:
             message = "This is required. If the person has one name, put it here."

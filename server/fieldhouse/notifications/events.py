@@ -111,7 +111,7 @@ class EventListener:
                         async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
                             await is_closed.wait()
             finally:
-                # A graceful close would wait for an unreachable server.
+                # terminate(), because close() would block on an unreachable server.
                 connection.terminate()
 
     def _dispatch_event(self, _connection: object, _pid: int, _channel: str, payload: str) -> None:

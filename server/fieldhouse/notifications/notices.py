@@ -1,4 +1,4 @@
-"""What a domain has to say and whom it concerns, and the text that one recipient reads."""
+"""Notices, their audiences, and their rendering for one recipient."""
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable

@@ -75,7 +75,7 @@ async def list_registration_blockers(
 def _list_unnamed_person_blockers(
     persons: Sequence[Person], request: DeletionRequest | None
 ) -> list[Blocker]:
-    """Since the request was sent, someone can have joined, or its sender become the head."""
+    """Return blockers for the `persons` who are missing from `request.named_person_ids`."""
     if request is None or request.named_person_ids is None:
         return []
     return [

@@ -22,7 +22,7 @@ class NameRedactor:
     # A single name can be an ordinary word, so it is replaced only where it is a whole phrase:
     # in "Locker for Summer" but not in "Summer locker".
     single_names: Collection[str]
-    # Nothing inside these is replaced.
+    # A name inside one of `titles` is not redacted.
     titles: Collection[str] = ()
 
     def redact_text(self, text: str) -> str:

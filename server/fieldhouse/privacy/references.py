@@ -72,7 +72,7 @@ ANONYMIZED_REFERENCES: References = (
     User.person_id,
 )
 
-# These rows hold nothing about whom they refer to but the id, which leads to an anonymized record.
+# These rows hold no personal data except the id, which refers to an anonymized record.
 RETAINED_REFERENCES: References = (
     AttendanceRecord.released_by_user_id,
     AttendanceRecord.taken_by_user_id,

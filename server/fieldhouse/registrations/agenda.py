@@ -48,7 +48,7 @@ _SELECT_AGENDA = (
         or_(
             Registration.state.in_(_SCHEDULED_STATES),
             HAS_OPEN_OFFER,
-            # Nobody is promoted after the start.
+            # A waitlist entry cannot be promoted after Offering.starts_at.
             and_(IS_WAITING, Offering.starts_at > CURRENT_TIME),
         ),
     )

@@ -154,7 +154,7 @@ def _continue_with_reserved_spots(
             _("There aren't enough spots left to add more. You still have the ones we're holding."),
         )
     set_participants(registration, request.quantities)
-    # A running hold keeps its expiry.
+    # A HELD registration keeps its hold_expires_at.
     if registration.state is RegistrationState.OFFERED:
         _hold_or_confirm(state.offering, registration)
 

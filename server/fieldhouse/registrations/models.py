@@ -61,7 +61,7 @@ class Registration(Entity):
     created_by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     idempotency_key: Mapped[str | None]
     state: Mapped[RegistrationState]
-    # The state that the cancellation of the whole offering ended. It keeps that roster readable.
+    # The value of `state` before the offering was cancelled, from which its roster is built.
     state_at_offering_cancellation: Mapped[RegistrationState | None]
     # The sum of the participants' quantities.
     spot_count: Mapped[int]
@@ -140,7 +140,7 @@ class Participant(Base):
     person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"), primary_key=True, index=True)
     # The number of tickets for an event, otherwise 1.
     quantity: Mapped[int]
-    # Both repeat facts of the registration, so that the unique index can enforce them.
+    # offering_id and is_active are denormalized from Registration for the unique index.
     offering_id: Mapped[UUID] = mapped_column(ForeignKey("offerings.id"))
     is_active: Mapped[bool]
 

@@ -176,7 +176,7 @@ async def notify_cancelled(
 ) -> None:
     """Announce a cancellation, or the withdrawal of `person_ids`, before it is applied."""
     is_by_user = actor.kind is ActorKind.USER
-    # A user who abandons a checkout has cancelled nothing that anyone was told about.
+    # A cancellation in one of these states sends no notification, because none was sent before.
     silent_states = {RegistrationState.DRAFT}
     if is_by_user:
         silent_states.add(RegistrationState.HELD)

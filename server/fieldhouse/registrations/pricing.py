@@ -13,7 +13,7 @@ def get_unit_price_cents(registration: Registration) -> int:
     """Return the price of one spot: the offering's until checkout, then the one agreed there."""
     if registration.agreed_price_cents is not None:
         return registration.agreed_price_cents
-    # Only a free offering is confirmed without an agreed price.
+    # A CONFIRMED registration has no stored price only if its offering was free.
     if registration.state is RegistrationState.CONFIRMED:
         return 0
     return registration.offering.price_cents

@@ -74,7 +74,7 @@ _SELECT_LISTED_DETAILS = _SELECT_DETAILS.options(
 
 _HAS_NO_SPOT = or_(Registration.state == RegistrationState.DRAFT, HAS_EXPIRED_HOLD, IS_WAITING)
 _IS_PAST = or_(
-    # After the start, a draft cannot be resumed and nobody is promoted.
+    # After Offering.starts_at, a draft cannot be resumed or a waitlist entry promoted.
     and_(Offering.starts_at <= CURRENT_TIME, _HAS_NO_SPOT),
     Offering.ends_at <= CURRENT_TIME,
     Registration.state.in_(ENDED_STATES),

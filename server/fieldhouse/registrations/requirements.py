@@ -1,4 +1,4 @@
-"""What each participant owes before checkout: signed forms and confirmed health details."""
+"""The requirements for checkout: each participant's signed forms and health confirmation."""
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
@@ -70,7 +70,7 @@ class RequiredForms:
 
 @dataclass(frozen=True)
 class Requirements:
-    """Loaded without a lock. A participant who was added since then counts as owing everything."""
+    """Loaded without a lock. A participant who was added later meets no requirement."""
 
     forms: RequiredForms
     is_health_required: bool

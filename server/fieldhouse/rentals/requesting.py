@@ -132,7 +132,7 @@ def _validate_request(request: RentalRequest, terms: RentalTerms, quote: Quote) 
 async def _get_saved_card_id(session: AsyncSession, request: RentalRequest) -> UUID:
     if request.card_id is not None:
         card = await get_chargeable_card(session, user_id=request.user_id, card_id=request.card_id)
-        # A single-use card would lapse before the branch answers.
+        # A SINGLE_USE card would pass usable_until before the approval.
         if card.state is CardState.SAVED:
             return card.id
     raise InvalidInputError({"cardId": _("Choose a saved card for us to charge on approval.")})

@@ -23,7 +23,7 @@ from fieldhouse.search.text_search import match_class_search
 
 BookingRow = Row[Registration, Person, int | None]
 
-_FILTER_OPTION_HORIZON = timedelta(weeks=4)
+_FILTER_OPTION_LOOKAHEAD = timedelta(weeks=4)
 
 
 class TimeOfDay(StrEnum):
@@ -127,7 +127,7 @@ async def list_filter_values(
         .join(Offering.occurrences)
         .where(
             Offering.kind == OfferingKind.CLASS,
-            Offering.starts_at.between(CURRENT_TIME, CURRENT_TIME + _FILTER_OPTION_HORIZON),
+            Offering.starts_at.between(CURRENT_TIME, CURRENT_TIME + _FILTER_OPTION_LOOKAHEAD),
         )
         .distinct()
     )

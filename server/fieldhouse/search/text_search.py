@@ -7,7 +7,7 @@ from fieldhouse.core.i18n import Language, _, join_translations
 from fieldhouse.core.search import match_every_word, match_word, match_word_in_prose
 from fieldhouse.core.text import build_text_key, fold_text
 
-# As the app shows them.
+# CATEGORY_NAMES must match the app's category labels.
 CATEGORY_NAMES = {
     Category.AQUATICS: _("Aquatics"),
     Category.SPORTS: _("Sports"),

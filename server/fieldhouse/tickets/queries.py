@@ -1,4 +1,4 @@
-"""Today's events and their ticket holders. `scope` matches the occurrences a caller may work."""
+"""Today's events and their ticket holders. `scope` matches the caller's occurrences."""
 
 from dataclasses import dataclass
 from datetime import timedelta

@@ -46,7 +46,7 @@ async def list_valid_tickets(
 
 
 def find_scanned_ticket_violation(tickets: Iterable[Ticket]) -> RuleViolation | None:
-    """Doors can open before the cancellation deadline, and an admitted ticket is not refunded."""
+    """Return a violation if a ticket was scanned, which can precede the cancellation deadline."""
     if any(ticket.scanned_at for ticket in tickets):
         return RuleViolation("ticket_used", _("One of these tickets has already been used."))
     return None

@@ -61,7 +61,7 @@ async def create_class_series(
 async def extend_class_series(
     session: AsyncSession, *, series_id: UUID, last_date: date, skipped_dates: Collection[date] = ()
 ) -> None:
-    """Add the dates after the series' current end. Changes to single dates are not repeated."""
+    """Add the dates after the series' current end. Changes to single dates are not copied."""
     series = await session.get_one(ClassSeries, series_id)
     branch = await session.get_one(Branch, series.branch_id)
     await lock_branch_spaces(session, branch.id)

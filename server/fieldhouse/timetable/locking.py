@@ -35,7 +35,7 @@ class OccurrenceSelection:
 
 
 async def lock_branch_spaces(session: AsyncSession, branch_id: UUID) -> None:
-    """Lock all of them, because the ones in use are known only after the offerings are locked."""
+    """Lock every space of the branch: those in use are known only after locking the offerings."""
     space_ids = await session.scalars(select(Space.id).filter_by(branch_id=branch_id))
     await lock_spaces(session, space_ids.all())
 
@@ -78,7 +78,7 @@ async def lock_remaining_class_dates(session: AsyncSession, series_id: UUID) -> 
 
 
 async def lock_participants(session: AsyncSession, offerings: Collection[Offering]) -> None:
-    """Lock everyone registered or waiting at once, so that reconciling each offering adds none."""
+    """Lock all participants in one statement, so that reconcile_offering needs no further lock."""
     person_ids = await session.scalars(
         select(Participant.person_id).where(
             Participant.offering_id.in_(offering.id for offering in offerings),

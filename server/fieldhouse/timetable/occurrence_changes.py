@@ -126,7 +126,7 @@ async def _reschedule_offering(session: AsyncSession, offering: Offering) -> Non
         )
     validate_registration_period(offering)
     await ensure_participants_are_free(session, offering)
-    # A waitlist offer lasts until the start at most.
+    # Cap waitlist_offer_expires_at at the offering's new start.
     await session.execute(
         update(Registration)
         .where(

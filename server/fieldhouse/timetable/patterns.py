@@ -12,7 +12,7 @@ from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 
 MAX_PATTERN_DAY_COUNT = 366
-# An end time with AM and PM swapped always exceeds this, so it is refused as a typing error.
+# An end_time with AM and PM swapped exceeds MAX_OVERNIGHT_DURATION and is rejected.
 MAX_OVERNIGHT_DURATION = timedelta(hours=12)
 
 

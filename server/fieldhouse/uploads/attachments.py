@@ -24,7 +24,7 @@ async def get_own_uploads(
         await session.scalars(
             select(Upload)
             .where(Upload.id.in_(upload_ids), Upload.uploader_id == uploader_id)
-            # The lock keeps delete_unattached_uploads away until the record is committed.
+            # FOR KEY SHARE blocks delete_unattached_uploads until the record is committed.
             .with_for_update(read=True, key_share=True)
         )
     )

@@ -24,7 +24,7 @@ ACTIONS = {
     for action in view.actions
 }
 EDIT_FORMS = [slugs for slugs, action in ACTIONS.items() if issubclass(action, EditAction)]
-# Their initial data only suggests input for a new record or for an action.
+# Forms whose initial data are defaults, not stored values, so they need no conflict check.
 PREFILLED_FORMS = {
     ("households", "add-charge"),
     ("households", "add-person"),

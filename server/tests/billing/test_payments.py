@@ -41,10 +41,14 @@ async def test_paying_several_invoices_is_one_charge(
 async def test_partial_payment_covers_earliest_due_date_first(
     session, client, head, card, post_payment
 ):
-    later = await create_open_invoice(session, head, description="Camp", due_date=date(2027, 3, 1))
-    sooner = await create_open_invoice(session, head, description="Swim", due_date=date(2027, 2, 1))
+    later_invoice = await create_open_invoice(
+        session, head, description="Camp", due_date=date(2027, 3, 1)
+    )
+    earlier_invoice = await create_open_invoice(
+        session, head, description="Swim", due_date=date(2027, 2, 1)
+    )
 
-    response = await post_payment(client, [later, sooner], card, amount_cents=5000)
+    response = await post_payment(client, [later_invoice, earlier_invoice], card, amount_cents=5000)
 
     shares = {item["description"]: item["amountCents"] for item in response.json()["allocations"]}
     assert shares == {"Swim": 4500, "Camp": 500}

@@ -22,7 +22,7 @@ from tests.support.gateway import list_charged_amounts
 
 @pytest.fixture
 async def intent(session, invoice, card):
-    """A committed payment, as a process that crashed before calling the gateway leaves it."""
+    """A committed payment intent, as left by a crash before the gateway call."""
     payment = await create_payment_intent(session, invoices=[invoice], card=card, amount_cents=4500)
     await session.commit()
     return payment

@@ -38,7 +38,7 @@ async def paid_registration(session, gateway, program, card, ava, theo):
 
 @pytest.fixture
 async def waitlist_entry(session, program, other_head):
-    """Request it after the fixture that fills `program`."""
+    """List this fixture after the one that fills `program`."""
     return await create_registration(
         session, program, [other_head.person], status=RegistrationStatus.WAITLISTED
     )

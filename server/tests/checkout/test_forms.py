@@ -29,7 +29,7 @@ async def list_signatures(session):
 
 @pytest.fixture
 async def form(session, program, hold):
-    """A form that both participants of `hold` owe."""
+    """A form that both participants of `hold` must sign."""
     return await create_required_form(session, program, body="Terms", questions=QUESTIONS)
 
 

@@ -25,19 +25,19 @@ def late_charge(monkeypatch, session_factory, clock, gateway, hold, waitlist_ent
     """Make the next charge span the hold's expiry and return after an expiry sweep."""
     charge_card = gateway.charge_card
 
-    async def charge_card_slowly(**arguments):
+    async def charge_card_after_delay(**arguments):
         clock.shift(timedelta(seconds=2))
         async with session_factory() as session:
             await reconcile_stale_offerings(session)
         return await charge_card(**arguments)
 
-    monkeypatch.setattr(gateway, "charge_card", charge_card_slowly)
+    monkeypatch.setattr(gateway, "charge_card", charge_card_after_delay)
     clock.shift(timedelta(minutes=14, seconds=59))
 
 
 @pytest.fixture
 async def suspended_hold(client, hold, timeout_card):
-    """A hold whose charge has succeeded without the server's knowledge."""
+    """A hold whose charge succeeded at the gateway and is still pending in the database."""
     await post_checkout(client, hold, timeout_card, total_cents=8000, idempotency_key="first")
     return hold
 

@@ -82,7 +82,7 @@ class RegistrationMachine(RuleBasedStateMachine):
         ]
 
     def run_transaction(self, service, *arguments, **options):
-        """Commit `service`, or roll it back on a refusal, and then reload the registrations."""
+        """Commit `service`, or roll it back on an error, and then reload the registrations."""
 
         async def run_service():
             with suppress(ConflictError):

@@ -9,7 +9,7 @@ from fieldhouse.privacy.references import (
 
 
 def is_reference(column):
-    """The name finds references without a foreign key, such as an array of ids."""
+    """Match the column name too, for references without a foreign key such as an id array."""
     target_tables = {foreign_key.column.table.name for foreign_key in column.foreign_keys}
     has_reference_name = re.search(r"(person|user|household)_ids?$", column.name)
     return has_reference_name or target_tables & {"persons", "users", "households"}

@@ -1,3 +1,3 @@
 def get_error(response):
-    """Return the status code and the error code of a refusal."""
+    """Return the status code and the error code of an error response."""
     return response.status_code, response.json()["code"]

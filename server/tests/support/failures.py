@@ -2,7 +2,7 @@ from sqlalchemy import text
 
 
 def fail_first_call(monkeypatch, module, function_name):
-    """Make the first call of a service function do its work and then abort its transaction."""
+    """Make the first call of `function_name` run to its end and then abort its transaction."""
     function = getattr(module, function_name)
 
     async def call_and_fail(session, *arguments, **options):

@@ -6,7 +6,7 @@ import { requestLimits } from '../../api/generatedLimits'
 import { ChoiceField, TextField } from '../../components'
 
 export type SignatureValues = {
-  /** In the order of the form's questions. An empty string is no answer. */
+  /** One value per question, in the form's order. An empty string means unanswered. */
   answers: (string | boolean)[]
   hasAgreed: boolean
   signedName: string

@@ -45,7 +45,7 @@ export function useFormSigning(options: Options) {
 
   const formSheet = currentForm && (
     <FormSheet
-      // A new version has other questions and needs a new agreement.
+      // The key includes `version`, so a new version resets the answers and `hasAgreed`.
       key={`${currentForm.key}/${currentForm.form.version}`}
       requiredForm={currentForm}
       signerName={signerName}

@@ -25,7 +25,7 @@ export function usePaymentMethod({ mustSaveCard = false } = {}) {
   /** Returns the id to charge, after tokenizing a new card, or null when a field shows an error. */
   async function resolveCardId(): Promise<string | null> {
     if (selectedCardId !== NEW_CARD_ID) return selectedCardId
-    // Keeps the form open for a correction after the new card has joined the saved ones.
+    // Selecting NEW_CARD_ID keeps the card form open after the card is added to the saved cards.
     selectCard(NEW_CARD_ID)
     const card = await cardForm.submitCard()
     return card?.id ?? null

@@ -15,7 +15,8 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {
   const { registrationId, isNew = false } = route.params
   const { query, hold } = useCheckoutQuery(registrationId)
   const checkout = query.currentData
-  // The stored list names the offering, so its requests need not wait for the checkout's.
+  // `storedRegistration` identifies the offering, so its queries run in parallel with the
+  // checkout's.
   const storedRegistration = useRegistrations('upcoming').data?.find(
     ({ id }) => id === registrationId,
   )

@@ -6,7 +6,9 @@ export function getResumeStep(checkout: CheckoutState): WizardStep {
   return checkout.steps.find((step) => step === checkout.step) ?? 'participants'
 }
 
-/** Returns `requestedStep` unless it is gone, an earlier one is unfinished or a charge runs. */
+/**
+ * Returns `requestedStep` unless it was removed, follows an unfinished step or a charge is pending.
+ */
 export function resolveStep(requestedStep: WizardStep, checkout: CheckoutState): WizardStep {
   const { steps } = checkout
   const resumeStep = getResumeStep(checkout)

@@ -36,7 +36,7 @@ export function getStatusTag(registration: TaggedRegistration): TagProps {
   return { label: t(`status.${status}`), tone: STATUS_TONES[status] }
 }
 
-/** Returns the tags of a list row, where the usual status, `confirmed`, is not shown. */
+/** Returns the tags of a list row, which omit the default status, `confirmed`. */
 export function listRegistrationTags(registration: TaggedRegistration): TagProps[] {
   if (registration.waitlistWarning) {
     return [getStatusTag(registration), { label: t('overlap'), icon: 'alert-outline' }]

@@ -1,11 +1,12 @@
-import { useRef, useState, type ReactNode } from 'react'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useRef, useState, type ReactNode } from 'react'
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import { usePlatformServices } from '../../platform/PlatformServicesContext'
 import { spacing, useIsCompactLayout, useReduceMotion } from '../../theme'
 import { Text } from '../core/Text'
 import { ScrollContent } from '../layout/ScrollContent'
 import { PageControl } from './PageControl'
-import { useMaximumBrightness } from './useMaximumBrightness'
 
 type Props<Pass> = {
   /** Must not be empty. */
@@ -20,6 +21,7 @@ export function PassPager<Pass extends { id: string }>({
   renderPass,
   getCaption,
 }: Props<Pass>) {
+  const { brightness } = usePlatformServices()
   const { width } = useWindowDimensions()
   const isMotionReduced = useReduceMotion()
   const paddingHorizontal = useIsCompactLayout() ? spacing.md : spacing.xl
@@ -27,7 +29,16 @@ export function PassPager<Pass extends { id: string }>({
   const [scrolledIndex, setScrolledIndex] = useState(0)
   // A sync can remove the pass that is in view.
   const pageIndex = Math.max(0, Math.min(scrolledIndex, passes.length - 1))
-  useMaximumBrightness()
+
+  // `brightness` also restores the level by itself while the app is in the background.
+  useFocusEffect(
+    useCallback(() => {
+      brightness.maximizeBrightness()
+      return () => {
+        brightness.restoreBrightness()
+      }
+    }, [brightness]),
+  )
 
   return (
     <ScrollContent>

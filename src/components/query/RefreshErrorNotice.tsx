@@ -7,7 +7,7 @@ import type { QueryResult } from './QueryResult'
 
 type Props = { query: QueryResult<unknown> }
 
-/** Marks cached content whose refresh failed. Offline, the Screen's banner does that instead. */
+/** Reports a failed refetch of cached data. While offline, OfflineBanner replaces it. */
 export function RefreshErrorNotice({ query }: Props) {
   const { t } = useTranslation('common')
   const isOnline = useIsOnline()

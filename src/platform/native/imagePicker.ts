@@ -21,7 +21,8 @@ const PHOTO_OPTIONS = {
 
 export const imagePicker: ImagePicker = {
   async takePhoto() {
-    // launchCamera does not report a refusal: iOS shows a black viewfinder, Android a generic error.
+    // launchCamera does not report a denied permission: iOS shows a black viewfinder, Android a
+    // generic error.
     if ((await requestCameraPermission()) === 'denied') {
       return { status: 'denied' }
     }

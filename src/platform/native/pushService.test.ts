@@ -54,7 +54,7 @@ describe('permission', () => {
     expect(await createPushService(createFakeStorage()).getPermissionStatus()).toBe('undetermined')
   })
 
-  test('does not prompt again after a refusal', async () => {
+  test('does not prompt again after a denial', async () => {
     mockPromptAnswer(AuthorizationStatus.DENIED)
     const pushService = createPushService(createFakeStorage())
     await pushService.register()

@@ -30,7 +30,7 @@ export function createPushService(installationStorage: KeyValueStorage): PushSer
     if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) {
       return 'granted'
     }
-    // Android reports DENIED both before the first prompt and after a refusal.
+    // Android reports DENIED both before the first prompt and after the user denies it.
     const wasRequested = await installationStorage.getItem(PERMISSION_REQUESTED_KEY)
     return wasRequested ? 'denied' : 'undetermined'
   }

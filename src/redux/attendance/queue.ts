@@ -27,7 +27,7 @@ type QueueState = {
 const initialState: QueueState = { marks: [], submissions: [], rejections: [], failureCount: 0 }
 
 /** A submission that is refused with any other status stays queued. */
-const FINAL_STATUSES = [404, 409, 422]
+const NON_RETRYABLE_STATUS_CODES = [404, 409, 422]
 
 const { submitRoster, syncMarks } = api.endpoints
 
@@ -67,7 +67,7 @@ export const attendanceQueueSlice = createSlice({
       .addMatcher(submitRoster.matchRejected, (state, { meta, payload: error }) => {
         const { id } = meta.arg.originalArgs
         const submission = state.submissions.find(({ sessionId }) => sessionId === id)
-        if (submission && isRefusal(error) && FINAL_STATUSES.includes(error.status)) {
+        if (submission && isRefusal(error) && NON_RETRYABLE_STATUS_CODES.includes(error.status)) {
           state.rejections.push({ sessionTitle: submission.sessionTitle, message: error.message })
           removeSubmission(state, id)
         }

@@ -28,7 +28,7 @@ export function ClassFilterSheet({ filters, resultCount, onChange, onClear, onCl
   })
   const branches = branchesQuery.data ?? [homeBranch]
   const { categories = [], instructors = [] } = optionsQuery.data ?? {}
-  // A selected category stays listed at a branch that lacks it, so that it can be deselected.
+  // Includes `filters.categories`, so that one which the branch lacks can still be deselected.
   const listedCategories = [...new Set([...categories, ...filters.categories])]
 
   return (

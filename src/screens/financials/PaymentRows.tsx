@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next'
 
 import type { PaymentSummary } from '../../api/generated'
 import { formatDate, joinDetails } from '../../formatting'
+import { i18n } from '../../i18n'
 import { AmountRow } from './AmountRow'
-import { describePaymentMethod } from './paymentLabels'
 import { getPaymentTag, getRefundTag } from './statusTags'
 
 type Props = { payment: PaymentSummary; title: string; timeZone: string; onPress?: () => void }
@@ -38,4 +38,11 @@ export function PaymentRows({ payment, title, timeZone, onPress }: Props) {
       ))}
     </>
   )
+}
+
+/** "Visa 4242", "Cash" or "Check": short enough for a row that also has a tag and an amount. */
+function describePaymentMethod({ method, cardBrand, cardLast4 }: PaymentSummary): string {
+  if (method !== 'card') return i18n.t(`payments.${method}`, { ns: 'financials' })
+  const brandName = i18n.t(`brands.${cardBrand ?? 'other'}`, { ns: 'payment' })
+  return cardLast4 ? `${brandName} ${cardLast4}` : brandName
 }

@@ -8,7 +8,6 @@ import { useIsOnline } from '../../redux/connectivity'
 import { spacing, useStyles, type Theme } from '../../theme'
 import { BalanceCard } from './BalanceCard'
 import { FloatingCard } from './FloatingCard'
-import { TicketsCard } from './TicketsCard'
 
 type Props = { balance?: BalanceResponse; registrations: RegistrationResponse[] }
 
@@ -24,7 +23,8 @@ export function FloatingCards({ balance, registrations }: Props) {
   const events = registrations.filter(
     ({ endsAt, tickets }) => tickets.length > 0 && Date.parse(endsAt) > now,
   )
-  const isEventImminent = events.some(
+  const ticketCount = events.flatMap(({ tickets }) => tickets).length
+  const shouldPrioritizeTickets = events.some(
     ({ startsAt }) => Date.parse(startsAt) - now < TICKET_PRIORITY_MS,
   )
   return (
@@ -36,10 +36,17 @@ export function FloatingCards({ balance, registrations }: Props) {
         subtitle={t('cards.memberCards')}
         onPress={() => navigation.navigate('MemberCards')}
       />
-      {isOnline && !isEventImminent && balance && balance.balanceCents > 0 ? (
+      {isOnline && !shouldPrioritizeTickets && balance && balance.balanceCents > 0 ? (
         <BalanceCard balance={balance} />
       ) : (
-        <TicketsCard count={events.flatMap(({ tickets }) => tickets).length} />
+        <FloatingCard
+          icon="qrcode"
+          title={t('cards.tickets')}
+          subtitle={
+            ticketCount > 0 ? t('cards.ticketCount', { count: ticketCount }) : t('cards.noTickets')
+          }
+          onPress={() => navigation.navigate('UpcomingTickets')}
+        />
       )}
     </View>
   )

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -5,20 +6,20 @@ import { useGetBalanceQuery, useGetMeQuery, useGetUnreadCountQuery } from '../..
 import { useMe } from '../../api/MeContext'
 import { useLatestUpdates, useRegistrations, useSchedule } from '../../api/storedQueries'
 import { Logo } from '../../assets/artwork/Logo'
-import { Header, OfflineBanner, Screen, Text } from '../../components'
+import { Header, IconButton, OfflineBanner, Screen, Text } from '../../components'
 import { useIsOnline } from '../../redux/connectivity'
 import { radii, spacing, useStyles, type Theme } from '../../theme'
 import { ActionNotices } from './ActionNotices'
 import { FloatingCards } from './FloatingCards'
 import { HeroBackground } from './HeroBackground'
 import { LatestUpdates } from './LatestUpdates'
-import { NotificationsButton } from './NotificationsButton'
 import { TileRow } from './TileRow'
 import { memberTiles, staffTiles } from './tiles'
 import { UpNext } from './UpNext'
 
 export function HomeScreen() {
   const { t } = useTranslation('home')
+  const navigation = useNavigation()
   const styles = useStyles(createStyles)
   const isOnline = useIsOnline()
   const { firstName } = useMe()
@@ -28,6 +29,7 @@ export function HomeScreen() {
   const registrations = useRegistrations('upcoming')
   const unread = useGetUnreadCountQuery()
   const updates = useLatestUpdates()
+  const unreadCount = unread.data?.unreadCount ?? 0
 
   const refetchQueries = () =>
     Promise.all(
@@ -43,7 +45,16 @@ export function HomeScreen() {
         <Header
           title={<Logo />}
           leading="menu"
-          trailing={<NotificationsButton unreadCount={unread.data?.unreadCount ?? 0} />}
+          trailing={
+            <IconButton
+              icon="bell-outline"
+              label={
+                unreadCount > 0 ? t('unreadNotifications', { unreadCount }) : t('notifications')
+              }
+              badgeCount={unreadCount}
+              onPress={() => navigation.navigate('Notifications')}
+            />
+          }
           background={<HeroBackground />}
         />
       }>

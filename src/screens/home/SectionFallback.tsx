@@ -8,7 +8,7 @@ import { spacing } from '../../theme'
 
 type Props = { query: QueryResult<unknown>; skeleton: ReactNode; errorMessage: string }
 
-/** Has one-line error and offline states, because QueryView's would outweigh the rest of Home. */
+/** One-line loading, error and offline states. Those of QueryView are too tall for Home. */
 export function SectionFallback({ query, skeleton, errorMessage }: Props) {
   const { t } = useTranslation('common')
   const isOnline = useIsOnline()

@@ -20,7 +20,7 @@ const SYNC_MARGIN_MS = 30_000
 export function openLiveConnection(options: Options): () => void {
   const url = `${options.apiUrl.replace(/^http/, 'ws')}/notifications/live`
   let socket: WebSocket
-  // The caller's queries refetch whenever it opens a connection.
+  // `syncedAt` starts at the current time, because the caller refetches when it opens a connection.
   let syncedAt = Date.now()
   let retryCount = 0
   let retryTimer: ReturnType<typeof setTimeout> | undefined
@@ -59,7 +59,7 @@ function hasNotificationSince(message: LiveMessage, timestamp: number): boolean 
   return ageSeconds !== null && Date.now() - ageSeconds * 1_000 >= timestamp
 }
 
-/** Jitter keeps the clients of a restarted server from returning together. */
+/** Jitter prevents all clients from reconnecting at once after a server restart. */
 function calculateRetryDelay(retryCount: number): number {
   return Math.min(BASE_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS) * (1 + Math.random())
 }

@@ -43,7 +43,7 @@ test('connecting without a missed notification refetches only the unread count',
   expect(scheduleRequests).toHaveLength(1)
 })
 
-test('a request that started before a notification is repeated', async () => {
+test('a request that started before a notification is refetched', async () => {
   const schedule = mockPendingResponse('GET /schedule')
   await renderSessionHook(useLiveQueries)
 

@@ -83,7 +83,7 @@ export function CancellationSection({ registration }: Props) {
   )
 }
 
-/** One request ends a registration in any status; only its wording differs. */
+/** Selects the cancellation text. The request is the same for every `status`. */
 function getCancellationVariant(registration: RegistrationResponse) {
   const { kind, status, waitlistOfferExpiresAt, offeredSpotCount } = registration
   if (status === 'draft' || status === 'pending_payment') return 'draft'

@@ -25,7 +25,7 @@ const NOTICE_PROPS = {
   declined: { tone: 'warning' },
 } as const
 
-/** Explains what happens next, for each status that leaves it open. */
+/** Describes the next step for a registration whose status is not final. */
 export function StatusNotice({ registration }: Props) {
   const { t } = useTranslation('registrations')
   const { branch, holdExpiresAt, waitlistOfferExpiresAt } = registration

@@ -8,7 +8,7 @@ import { spacing } from '../../theme'
 
 type Props = { registrationId: string }
 
-/** A confirmed program owes forms when the front desk made the registration or a form changed. */
+/** A confirmed program has unsigned forms after a front desk registration or a new form version. */
 export function UnsignedFormsNotice({ registrationId }: Props) {
   const { t } = useTranslation('wizard')
   const showSnackbar = useSnackbar()

@@ -15,7 +15,7 @@ export function PermissionNotice() {
   const status = useNotificationPermission()
   if (status === null || status === 'granted') return null
 
-  // After a refusal, the system does not show its prompt again.
+  // After a denial, the system does not show its prompt again.
   const onPress = status === 'denied' ? links.openAppSettings : () => dispatch(requestPermission())
   return (
     <Notice

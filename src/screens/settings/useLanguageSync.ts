@@ -11,7 +11,7 @@ export function useLanguageSync(): void {
   const language = matchLanguage(useTranslation().i18n.language)
   const accountLanguage = useMe().language
   const isOnline = useIsOnline()
-  // A failed request is repeated on the next return to the foreground.
+  // A failed request is retried on the next return to the foreground.
   const foregroundCount = useForegroundCount()
   const [updateMe] = useUpdateMeMutation()
 

@@ -30,7 +30,7 @@ class ChangeOwnPassword(FormPage[OwnPasswordForm]):
         account = self.context.account
         await ADMIN_THROTTLE.ensure_below_limit(self.session, account.email)
         if not await verify_password(form.current_password.data, account.password_hash):
-            # The failed attempt is committed without the audit entry.
+            # Roll back the audit entry, so that only the ADMIN_THROTTLE count is committed.
             await self.roll_back()
             await ADMIN_THROTTLE.record_attempt(self.session, account.email)
             await self.session.commit()

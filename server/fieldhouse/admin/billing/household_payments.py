@@ -24,7 +24,7 @@ class RecordHouseholdPayment(RecordAction[Household, HouseholdPaymentForm]):
     template = "billing/household_payment_form.html"
     is_in_header = False
 
-    # Those of the admin's branches, earliest due date first.
+    # The household's open invoices at the admin's branches, earliest due date first.
     open_invoices: Sequence[Invoice]
 
     def get_description(self) -> str:

@@ -172,7 +172,7 @@ def _format_entry(entry: Row[*tuple[Any, ...]]) -> Sequence[object]:
         "Payment" if entry.amount_cents > 0 else "Refund",
         convert_cents(entry.amount_cents),
         entry.currency,
-        # A card refund that the processor rejected is also paid out at the desk.
+        # is_paid_out also covers a card refund that the processor rejected.
         "Paid out at desk" if entry.is_paid_out else format_label(entry.method),
         entry.invoice_number,
         entry.description,

@@ -61,7 +61,7 @@ class CheckboxesField(wtforms.SelectMultipleField):
         try:
             super().pre_validate(form)
         except wtforms.ValidationError:
-            # The message of WTForms quotes the ids.
+            # Replaces the default WTForms message, which quotes the submitted ids.
             raise wtforms.ValidationError(
                 "One of your choices is no longer available. Check the list and try again."
             ) from None

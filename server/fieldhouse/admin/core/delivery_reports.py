@@ -6,7 +6,7 @@ from fieldhouse.admin.core.urls import build_record_url
 from fieldhouse.admin.models import AuditEntry
 from fieldhouse.notifications.reports import get_session_report
 
-# A flash message travels in the session cookie, which holds 4 KB. The call list has everyone.
+# Flash messages are stored in the 4 KB session cookie. The call list is not truncated.
 MAX_CONTACTS_LENGTH = 240
 
 

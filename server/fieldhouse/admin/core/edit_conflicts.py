@@ -28,7 +28,7 @@ class Baseline:
     field_digests: FieldDigests
 
     def matches(self, current: "Baseline") -> bool:
-        """The digests also cover other rows that the form edits, such as a space's extras."""
+        """Compare `version`, and `field_digests` for related rows such as a space's extras."""
         return self.version == current.version and self.field_digests in ({}, current.field_digests)
 
 
@@ -81,7 +81,7 @@ def merge_submitted_values(
 def _merge_field(
     stored: Field, submitted: Field, baseline: set[str]
 ) -> tuple[Any, MergeResult | None]:
-    """Return the merged value, with None as the result if the stored one has nothing to add."""
+    """Return the merged value and a MergeResult, or None if `stored` needs no merge."""
     stored_entries, submitted_entries = _index_entries(stored), _index_entries(submitted)
     if stored_entries.keys() in (baseline, submitted_entries.keys()):
         return submitted.data, None

@@ -118,7 +118,7 @@ class FormPage(ABC, Generic[FormT]):
     async def handle_request(self) -> Response:
         request = self.context.request
         form_data = await request.form() if request.method == "POST" else None
-        # Checked first, because the first submission can make the page unavailable.
+        # Before the is_available check, which the first submission can make fail.
         if form_data is not None and await self._is_already_submitted(form_data):
             add_flash_message(request, ALREADY_SUBMITTED_MESSAGE, Tone.WARNING)
             return redirect_to(self.return_url)

@@ -131,7 +131,7 @@ class EditAction(RecordAction[RecordT, FormT]):
             raise EditConflictError
 
     async def render_form(self, form: FormT, status: HTTPStatus, **values: object) -> Response:
-        # A form with an error keeps the baseline that it was opened with.
+        # After a validation error, `baseline` keeps the value that the request sent.
         if status is HTTPStatus.OK:
             self.baseline = self._create_baseline(form)
         return await super().render_form(form, status, baseline=self.baseline, **values)
@@ -164,7 +164,7 @@ class EditAction(RecordAction[RecordT, FormT]):
 
 
 class DeleteRecord(RecordAction[Entity, Form]):
-    """Deletes a record that no rule protects. Its view must have a `record_name`."""
+    """Deletes a record without a domain rule check. Its view must have a `record_name`."""
 
     slug = "delete"
     form_class = Form

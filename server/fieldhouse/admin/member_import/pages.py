@@ -50,7 +50,7 @@ class ConfirmImport(RecordAction[MemberImport, Form]):
     is_in_header = False
 
     def is_available(self) -> bool:
-        # Also in later states, so that a double click leads to the progress and not to an error.
+        # Available after READY too, so that a duplicate POST redirects to the progress page.
         return self.record.status not in (ImportStatus.CHECKING, ImportStatus.FAILED)
 
     def describe_change(self, form: Form) -> str:

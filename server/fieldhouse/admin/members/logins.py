@@ -26,7 +26,7 @@ from fieldhouse.notifications.account_changes import notify_if_access_changes
 
 
 def can_manage_login(context: AdminContext, user: User) -> bool:
-    """Return False for another branch's staff, whose login opens that branch's rosters."""
+    """Return False if `user.staff_branch_id` is not the admin's: the login reads its rosters."""
     return user.staff_branch_id is None or context.has_branch(user.staff_branch_id)
 
 

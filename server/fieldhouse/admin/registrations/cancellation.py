@@ -12,7 +12,7 @@ from fieldhouse.registrations.lifecycle import get_effective_state
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import INACTIVE_STATES, RegistrationState
 
-# A rental request is declined instead, which gives the member a reason.
+# A REQUESTED rental ends through decline_rental, which sends the member a reason.
 _NON_CANCELLABLE_STATES = INACTIVE_STATES | {RegistrationState.REQUESTED}
 
 

@@ -91,7 +91,7 @@ class RegisterMember(RecordAction[Offering, RegistrationForm]):
             self.session,
             self.record,
             await self._list_persons(),
-            # The desk can complete a member's hold or waitlist offer.
+            # Holds and waitlist offers are omitted, so their participants stay eligible.
             existing_registrations=[item for item in registrations if not is_unfinished(item)],
             is_for_front_desk=True,
         )

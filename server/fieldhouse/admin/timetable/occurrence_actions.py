@@ -48,7 +48,7 @@ class ScopeForm(Form):
 
 
 def _is_editable(occurrence: Occurrence) -> bool:
-    """A rental changes only through its request."""
+    """Return False for a rental's occurrence, which only its registration changes."""
     return occurrence.offering.kind is not OfferingKind.RENTAL and is_changeable(occurrence)
 
 

@@ -50,8 +50,8 @@ class StartDateFilter(ListFilter):
             return and_(
                 Occurrence.starts_at > now - _START_TIME_MARGIN,
                 Occurrence.ends_at > now,
-                # Lets a filter by type or branch use an index of the offerings. Beyond the lines
-                # above, it excludes only the cancelled occurrences of an ended program.
+                # Lets a filter by kind or branch use an index on offerings. The only further rows
+                # that it excludes are the cancelled occurrences of an ended program.
                 Offering.ends_at > now,
             )
         try:

@@ -35,7 +35,7 @@ class OAuthResponse:
 
 
 class OAuthServer(AuthorizationServer[AppClient, User, OAuthResponse]):
-    # Only our own redirect URIs are registered, so an error can go there before sign-in.
+    # Every redirect URI is first-party, so errors can redirect before authentication.
     defer_anonymous_errors = False
 
     def __init__(self, session: Session, settings: Settings) -> None:

@@ -31,7 +31,7 @@ def create_oauth_error_response(error: str) -> JSONResponse:
 
 
 def create_json_response(response: OAuthResponse) -> JSONResponse:
-    # A refusal is returned, not raised, so that the revocation of a reused token is committed.
+    # The error is returned, not raised, so that the revocation of a reused token is committed.
     if response.status_code != HTTPStatus.OK:
         return create_oauth_error_response(response.body["error"])
     return JSONResponse(response.body)

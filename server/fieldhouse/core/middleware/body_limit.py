@@ -26,7 +26,8 @@ class BodyLimitMiddleware:
         path = scope["path"].removeprefix(scope.get("root_path", ""))
         accepts_file = path.startswith(FILE_PATH_PREFIXES)
         max_bytes = MAX_FILE_BODY_BYTES if accepts_file else MAX_BODY_BYTES
-        # Starlette's middleware answers this case in plain text instead of the error body.
+        # Checked here, because Starlette's middleware would send a plain-text 413, not the JSON
+        # error.
         if int(Headers(scope=scope).get("content-length", 0)) > max_bytes:
             error = FileTooLargeError() if accepts_file else RequestTooLargeError()
             response = create_error_response(error.status_code, error.code, error.message)

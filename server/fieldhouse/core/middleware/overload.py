@@ -12,7 +12,7 @@ from fieldhouse.core.error_handlers import handle_application_error
 from fieldhouse.core.errors import ServerBusyError
 from fieldhouse.core.hosted_pages import PageRenderer
 
-# The app goes offline when /healthz is refused, and the busy page needs its stylesheet.
+# A 503 from /healthz would put the app offline, and the 503 page loads its CSS from /static/.
 UNLIMITED_PATH_PREFIXES = ("/healthz", "/static/")
 
 logger = logging.getLogger(__name__)

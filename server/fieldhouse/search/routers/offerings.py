@@ -86,7 +86,7 @@ async def download_program_photo(
     if upload is None:
         raise NotFoundError
     response = serve_upload(settings, upload)
-    # A new photo has a new URL.
+    # The response is immutable, because replacing the photo changes its URL.
     response.headers["Cache-Control"] = "private, max-age=31536000, immutable"
     return response
 

@@ -52,7 +52,7 @@ async def spouse(session, household):
 
 @pytest.fixture
 def create_history(session, gateway, clock, branch, head, child):
-    """Return a function that leaves a week-old trace of `user` in each kind of record."""
+    """Return a function that creates a week-old record of each kind for `user`."""
 
     async def create_history(user):
         name = user.person.full_name
@@ -263,7 +263,7 @@ async def test_upcoming_registration_defers_the_request(
     assert "Ximena is still signed up for Judo." in read_errors(response)[0]
 
 
-async def test_page_lists_blockers_without_another_branchs_title(
+async def test_page_lists_blockers_without_titles_of_other_branches(
     session, admin_client, branch, other_branch, head, child
 ):
     judo = await create_class(session, other_branch, title="Judo")

@@ -7,7 +7,7 @@ import type { Wizard } from '../Wizard'
 
 type Props = { wizard: Wizard; needsWaitlist: boolean }
 
-/** Says which spots the household has, or what it gets by continuing. */
+/** States the household's held or offered spots, or whether continuing joins the waitlist. */
 export function AvailabilityNotice({ wizard: { offering, checkout, hold }, needsWaitlist }: Props) {
   const { t } = useTranslation(['wizard', 'registrations'])
   const offerText = checkout && describeOffer(checkout.registration)

@@ -17,7 +17,7 @@ export function getDefaultQuantities(
   return eligiblePeople.length === 1 ? { [eligiblePeople[0].id]: 1 } : {}
 }
 
-/** Leaves out anyone in a draft who has become ineligible since. */
+/** Omits the people of a draft who are no longer eligible. */
 export function listParticipants(
   people: PersonEligibility[],
   quantities: Quantities,

@@ -23,7 +23,7 @@ export function CardPaymentStep({ wizard }: Props) {
   const offlineReason = useOfflineReason()
   const [completeCheckout] = useCompleteCheckoutMutation()
   const isProcessing = checkout.step === 'processing'
-  // A charge sent before this screen opened has failed if the checkout returns to this step.
+  // If `hasEarlierCharge` is true and the checkout is no longer processing, that charge failed.
   const [hasEarlierCharge, setHasEarlierCharge] = useState(isProcessing)
   // An error applies only to the hold under which the payment was attempted.
   const [attemptedHoldExpiresAt, setAttemptedHoldExpiresAt] = useState(checkout.holdExpiresAt)

@@ -4,7 +4,7 @@ import type { StoredRoster } from '../../../redux/attendance/rosters'
 import { selectRoster } from '../../../redux/attendance/selectors'
 import { useAppSelector } from '../../../redux/hooks'
 
-/** Polling shows the marks of a colleague who works the same session. */
+/** Polling fetches the marks that other devices take for the same session. */
 const POLLING_INTERVAL_MS = 30_000
 
 /** Returns the stored roster, which is readable offline, and refreshes it. */

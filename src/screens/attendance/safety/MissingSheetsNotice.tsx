@@ -8,7 +8,7 @@ import { useSafetySheets } from './useSafetySheets'
 
 type Props = { roster: StoredRoster; style: StyleProp<ViewStyle> }
 
-/** Says why a roster shows no health alerts, which could otherwise be read as there being none. */
+/** Explains that the safety sheets are not loaded, so that missing alerts are not read as none. */
 export function MissingSheetsNotice({ roster, style }: Props) {
   const { t } = useTranslation(['attendance', 'common'])
   const isOnline = useIsOnline()

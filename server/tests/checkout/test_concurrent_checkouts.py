@@ -12,7 +12,7 @@ from tests.support.registrations import post_registration
 
 
 async def complete_wizard(client, program, form, person, card):
-    """Return the registration's final status, or the code of the refusal at step 1."""
+    """Return the registration's final status, or the error code of step 1."""
     response = await post_registration(client, program, [person])
     if response.is_error:
         return response.json()["code"]
