@@ -11,6 +11,7 @@ from dev.factories.registrations import create_registration
 from fieldhouse.calendars.subscriptions import create_subscription
 from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.admin import read_text
+from tests.support.desk import submit_and_read
 from tests.support.notifications import list_mail_subjects, list_notification_bodies
 
 
@@ -153,3 +154,9 @@ async def test_new_sign_in_address_announces_the_ended_calendar_link(session, ad
     assert await list_mail_subjects(session, "new@example.org") == [
         "Your calendar has stopped updating"
     ]
+
+
+async def test_voided_invoice_is_announced(session, admin_client, head, invoice):
+    await submit_and_read(admin_client, f"/admin/invoices/{invoice.id}/void")
+
+    assert await list_notification_bodies(session, head) == ["$0.00 is now due (was $45.00)."]
