@@ -361,6 +361,15 @@ const injectedRtkApi = api
         }),
         providesTags: ['catalog', 'family'],
       }),
+      getOfferingQuote: build.query<GetOfferingQuoteApiResponse, GetOfferingQuoteApiArg>({
+        query: (queryArg) => ({
+          url: `/offerings/${encodeURIComponent(String(queryArg.id))}/quote`,
+          params: {
+            spotCount: queryArg.spotCount,
+          },
+        }),
+        providesTags: ['catalog', 'family'],
+      }),
       listRegistrations: build.query<ListRegistrationsApiResponse, ListRegistrationsApiArg>({
         query: (queryArg) => ({
           url: `/registrations`,
@@ -478,6 +487,24 @@ const injectedRtkApi = api
           method: 'DELETE',
         }),
         invalidatesTags: ['registrations', 'catalog', 'billing', 'notifications'],
+      }),
+      cancelRegistrations: build.mutation<
+        CancelRegistrationsApiResponse,
+        CancelRegistrationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/registrations/cancel`,
+          method: 'POST',
+          body: queryArg.cancellationRequest,
+        }),
+        invalidatesTags: ['registrations', 'catalog', 'billing', 'notifications'],
+      }),
+      declinePromotion: build.mutation<DeclinePromotionApiResponse, DeclinePromotionApiArg>({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.id))}/decline`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['registrations', 'catalog', 'notifications'],
       }),
       listSpaces: build.query<ListSpacesApiResponse, ListSpacesApiArg>({
         query: (queryArg) => ({
@@ -941,6 +968,11 @@ export type ListEligibilityApiResponse = /** status 200 Successful Response */ P
 export type ListEligibilityApiArg = {
   id: string
 }
+export type GetOfferingQuoteApiResponse = /** status 200 Successful Response */ OfferingQuote
+export type GetOfferingQuoteApiArg = {
+  id: string
+  spotCount: number
+}
 export type ListRegistrationsApiResponse =
   /** status 200 Successful Response */ PageRegistrationResponse
 export type ListRegistrationsApiArg = {
@@ -1006,6 +1038,15 @@ export type WithdrawParticipantApiResponse =
 export type WithdrawParticipantApiArg = {
   id: string
   personId: string
+}
+export type CancelRegistrationsApiResponse =
+  /** status 200 Successful Response */ RegistrationResponse[]
+export type CancelRegistrationsApiArg = {
+  cancellationRequest: CancellationRequest
+}
+export type DeclinePromotionApiResponse = /** status 200 Successful Response */ RegistrationResponse
+export type DeclinePromotionApiArg = {
+  id: string
 }
 export type ListSpacesApiResponse = /** status 200 Successful Response */ PageSpaceResponse
 export type ListSpacesApiArg = {
@@ -1205,6 +1246,8 @@ export type NotificationType =
   | 'booking_confirmed'
   | 'waitlist_promoted'
   | 'schedule_changed'
+  | 'waitlist_joined'
+  | 'rental_requested'
   | 'rental_approved'
   | 'rental_declined'
   | 'registration_confirmed'
@@ -1213,6 +1256,8 @@ export type NotificationType =
   | 'hold_expired'
   | 'waitlist_offered'
   | 'waitlist_offer_expired'
+  | 'waitlist_overlap'
+  | 'waitlist_skipped'
   | 'child_picked_up'
   | 'invoice_issued'
   | 'payment_succeeded'
@@ -1502,6 +1547,7 @@ export type MeetingPattern = {
 }
 export type Availability =
   'open' | 'full' | 'registration_not_open' | 'already_started' | 'offering_cancelled'
+export type WizardStep = 'participants' | 'forms' | 'health' | 'review' | 'payment'
 export type RegistrationStatus =
   | 'draft'
   | 'pending_payment'
@@ -1547,6 +1593,7 @@ export type Program = {
   availability: Availability
   registrationOpensAt: string | null
   cancelDeadline: string
+  checkoutSteps: WizardStep[]
   registrations: OfferingRegistration[]
   name: string
   startDate: string
@@ -1589,6 +1636,7 @@ export type ProgramDetail = {
   availability: Availability
   registrationOpensAt: string | null
   cancelDeadline: string
+  checkoutSteps: WizardStep[]
   registrations: OfferingRegistration[]
   name: string
   startDate: string
@@ -1621,6 +1669,7 @@ export type EventResponse = {
   availability: Availability
   registrationOpensAt: string | null
   cancelDeadline: string
+  checkoutSteps: WizardStep[]
   registrations: OfferingRegistration[]
   title: string
   sold: number
@@ -1630,11 +1679,15 @@ export type EventPage = {
   nextCursor: string | null
   totalCount: number
 }
+export type WaitlistOutcome = 'closed' | 'offer_expired'
 export type ClassBooking = {
   registrationId: string
   person: PersonSummary
   status: RegistrationStatus
   waitlistPosition: number | null
+  waitlistOutcome: WaitlistOutcome | null
+  waitlistWarning: string | null
+  canDecline: boolean
   canCancel: boolean
   cancelDisabledReason: string | null
 }
@@ -1660,6 +1713,7 @@ export type ClassSession = {
   availability: Availability
   registrationOpensAt: string | null
   cancelDeadline: string
+  isPastCancelDeadline: boolean
   bookings: ClassBooking[]
 }
 export type TimeOfDay = 'morning' | 'afternoon' | 'evening'
@@ -1677,6 +1731,10 @@ export type PersonEligibility = {
   isEligible: boolean
   reasonCode: string | null
   reason: string | null
+  waitlistWarning: string | null
+}
+export type OfferingQuote = {
+  totalCents: number
 }
 export type OfferingKind = 'program' | 'class' | 'event' | 'rental'
 export type RegistrationParticipant = {
@@ -1730,9 +1788,13 @@ export type RegistrationResponse = {
   invoiceId: string | null
   totalCents: number
   paidCents: number
+  refundedCents: number
   balanceCents: number
   waitlistPosition: number | null
   waitlistOfferExpiresAt: string | null
+  offeredSpotCount: number | null
+  waitlistOutcome: WaitlistOutcome | null
+  waitlistWarning: string | null
   holdExpiresAt: string | null
   cancelDeadline: string
   canCancel: boolean
@@ -1741,6 +1803,7 @@ export type RegistrationResponse = {
   canWithdraw: boolean
   canResume: boolean
   canAcceptOffer: boolean
+  canDecline: boolean
   isCancelledByBranch: boolean
   createdAt: string
 }
@@ -1838,6 +1901,7 @@ export type PaymentMode = 'free' | 'card' | 'front_desk'
 export type CheckoutState = {
   registration: RegistrationResponse
   step: CheckoutStep
+  steps: WizardStep[]
   participants: CheckoutParticipant[]
   unitPriceCents: number
   totalCents: number
@@ -1896,6 +1960,9 @@ export type ParticipantHealthInput = {
 export type HealthConfirmationInput = {
   participants: ParticipantHealthInput[]
 }
+export type CancellationRequest = {
+  registrationIds: string[]
+}
 export type SpaceType = 'gym' | 'pool' | 'court' | 'room'
 export type SpaceExtra = {
   name: string
@@ -1942,6 +2009,10 @@ export type RentalDay = {
   slots: RentalSlot[]
   closureReasons: string[]
 }
+export type PaymentOptionAmounts = {
+  deposit: number
+  full: number
+}
 export type RentalQuote = {
   startsAt: string
   endsAt: string
@@ -1953,6 +2024,7 @@ export type RentalQuote = {
   depositPercent: number
   depositCents: number
   remainderCents: number
+  dueOnApprovalCents: PaymentOptionAmounts
   cancelDeadline: string
 }
 export type RentalCreate = {
@@ -2328,6 +2400,7 @@ export const {
   useGetClassQuery,
   useGetClassFilterOptionsQuery,
   useListEligibilityQuery,
+  useGetOfferingQuoteQuery,
   useListRegistrationsQuery,
   useCreateRegistrationsMutation,
   useGetRegistrationQuery,
@@ -2342,6 +2415,8 @@ export const {
   useConfirmHealthMutation,
   useCancelRegistrationMutation,
   useWithdrawParticipantMutation,
+  useCancelRegistrationsMutation,
+  useDeclinePromotionMutation,
   useListSpacesQuery,
   useGetSpaceQuery,
   useListSpaceAvailabilityQuery,

@@ -11,9 +11,10 @@ from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Person
 from fieldhouse.mail.models import OutboxMessage
+from fieldhouse.notifications.sending import send_notices
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.models import Participant, Registration
-from fieldhouse.registrations.notifications import get_notification_target, notify_promoted
+from fieldhouse.registrations.notifications import build_promoted_notice, get_notification_target
 
 
 async def load_notifications(session: AsyncSession, center: SampleCenter) -> None:
@@ -21,7 +22,7 @@ async def load_notifications(session: AsyncSession, center: SampleCenter) -> Non
 
     aqua_fit = await _get_latest_registration(session, dana.person, "Aqua Fit")
     with time_machine.travel(now - timedelta(minutes=25)):
-        await notify_promoted(session, aqua_fit)
+        await send_notices(session, [build_promoted_notice(aqua_fit)])
         await session.flush()
     await session.execute(delete(OutboxMessage))
 

@@ -107,9 +107,8 @@ def _build_waiting_notice(registration: Registration) -> Notice:
     )
 
 
-async def notify_promoted(session: AsyncSession, registration: Registration) -> None:
-    await notify_registrants(
-        session,
+def build_promoted_notice(registration: Registration) -> Notice:
+    return build_registration_notice(
         registration,
         NotificationType.WAITLIST_PROMOTED,
         title=_("You're in: {title}", title=registration.offering.title),
@@ -121,12 +120,9 @@ async def notify_promoted(session: AsyncSession, registration: Registration) -> 
     )
 
 
-async def notify_offer_made(
-    session: AsyncSession, registration: Registration, expires_at: datetime
-) -> None:
+def build_offer_notice(registration: Registration, expires_at: datetime) -> Notice:
     offering = registration.offering
-    await notify_registrants(
-        session,
+    return build_registration_notice(
         registration,
         NotificationType.WAITLIST_OFFERED,
         title=_("A spot opened up in {title}", title=offering.title),

@@ -10,6 +10,8 @@ from fieldhouse.catalog.eligibility import RuleViolation
 from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Person
+from fieldhouse.notifications.notices import Notice
+from fieldhouse.notifications.sending import send_notices
 from fieldhouse.registrations import notifications, waitlist_notifications
 from fieldhouse.registrations.cancellation_policy import is_late_promotion
 from fieldhouse.registrations.lifecycle import set_state
@@ -35,6 +37,7 @@ async def promote_waitlist(
 ) -> int:
     """Promote `entries` in order and return the spots left. `persons` must be locked."""
     violations = await find_participation_violations(session, offering, persons.values())
+    notices = []
     for entry in entries:
         if free_spot_count == 0:
             break
@@ -42,10 +45,11 @@ async def promote_waitlist(
         if added_spot_count > 0:
             free_spot_count -= added_spot_count
             spot_count = (entry.offered_spot_count or 0) + added_spot_count
-            await _promote_entry(session, entry, spot_count)
+            notices.append(_promote_entry(entry, spot_count))
         elif entry.person_ids <= violations.keys() and entry.skip_reason is None:
             entry.skip_reason = SkipReason.INELIGIBLE
             await waitlist_notifications.notify_skipped(session, entry, violations)
+    await send_notices(session, notices)
     return free_spot_count
 
 
@@ -62,19 +66,17 @@ def _count_added_spots(
     return max(spot_count, 0)
 
 
-async def _promote_entry(session: AsyncSession, entry: Registration, spot_count: int) -> None:
+def _promote_entry(entry: Registration, spot_count: int) -> Notice:
     if spot_count < entry.spot_count or requires_checkout(entry.offering):
-        await _make_offer(session, entry, spot_count)
-        return
+        return _make_offer(entry, spot_count)
     set_state(entry, RegistrationState.CONFIRMED)
     entry.promoted_at = get_current_time()
     if is_late_promotion(entry):
-        await waitlist_notifications.notify_late_promotion(session, entry)
-    else:
-        await notifications.notify_promoted(session, entry)
+        return waitlist_notifications.build_late_promotion_notice(entry)
+    return notifications.build_promoted_notice(entry)
 
 
-async def _make_offer(session: AsyncSession, entry: Registration, spot_count: int) -> None:
+def _make_offer(entry: Registration, spot_count: int) -> Notice:
     """Offer `spot_count` spots. Enlarging a partial offer restarts its time."""
     if entry.state is RegistrationState.WAITING:
         set_state(entry, RegistrationState.OFFERED)
@@ -82,7 +84,6 @@ async def _make_offer(session: AsyncSession, entry: Registration, spot_count: in
     entry.waitlist_offer_expires_at = expires_at
     if spot_count < entry.spot_count:
         entry.offered_spot_count = spot_count
-        await waitlist_notifications.notify_partial_offer(session, entry, expires_at)
-    else:
-        entry.offered_spot_count = None
-        await notifications.notify_offer_made(session, entry, expires_at)
+        return waitlist_notifications.build_partial_offer_notice(entry, expires_at)
+    entry.offered_spot_count = None
+    return notifications.build_offer_notice(entry, expires_at)

@@ -10,7 +10,7 @@ from fieldhouse.auth.actor import Actor
 from fieldhouse.catalog.eligibility import RuleViolation
 from fieldhouse.core.formatting import format_date_time
 from fieldhouse.core.i18n import LazyText, _
-from fieldhouse.notifications.notices import PERSON_NAMES
+from fieldhouse.notifications.notices import PERSON_NAMES, Notice
 from fieldhouse.notifications.sending import send_notices
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.models import Registration
@@ -18,9 +18,8 @@ from fieldhouse.registrations.notifications import build_registration_notice, no
 from fieldhouse.registrations.states import RegistrationState
 
 
-async def notify_late_promotion(session: AsyncSession, entry: Registration) -> None:
-    await notify_registrants(
-        session,
+def build_late_promotion_notice(entry: Registration) -> Notice:
+    return build_registration_notice(
         entry,
         NotificationType.WAITLIST_PROMOTED,
         title=_("You're in: {title}", title=entry.offering.title),
@@ -33,11 +32,8 @@ async def notify_late_promotion(session: AsyncSession, entry: Registration) -> N
     )
 
 
-async def notify_partial_offer(
-    session: AsyncSession, entry: Registration, expires_at: datetime
-) -> None:
-    await notify_registrants(
-        session,
+def build_partial_offer_notice(entry: Registration, expires_at: datetime) -> Notice:
+    return build_registration_notice(
         entry,
         NotificationType.WAITLIST_OFFERED,
         title=_("A spot opened up in {title}", title=entry.offering.title),

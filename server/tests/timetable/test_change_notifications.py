@@ -5,6 +5,8 @@ import pytest
 from dev.factories.forms import create_form
 from dev.factories.registrations import create_registration
 from fieldhouse.catalog.models import StaffAssignment
+from fieldhouse.checkout.offering_changes import change_capacity
+from fieldhouse.registrations.states import RegistrationStatus
 from fieldhouse.timetable.occurrence_cancellation import (
     cancel_class_dates,
     cancel_program_occurrence,
@@ -110,3 +112,12 @@ async def test_form_added_to_a_program_is_requested(session, branch, head, ava, 
     await update_offering(session, offering_id=program.id, details=details)
 
     assert await list_mail_subjects(session, head.email) == ["Forms to sign: Aqua Fit"]
+
+
+async def test_siblings_promoted_together_share_one_mail(session, head, ava, theo, class_dates):
+    await create_registration(session, class_dates[0], [ava], status=RegistrationStatus.WAITLISTED)
+    await create_registration(session, class_dates[0], [theo], status=RegistrationStatus.WAITLISTED)
+
+    await change_capacity(session, offering_id=class_dates[0].id, capacity=2)
+
+    assert await list_mail_subjects(session, head.email) == ["You're in: Aqua Fit"]
