@@ -1,11 +1,13 @@
-"""The duplicate check for names that an admin gives, such as those of branches and spaces."""
+"""Duplicate checks for names, numbers and email addresses."""
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 from fieldhouse.core.text import has_same_words
 
 
@@ -25,3 +27,30 @@ async def is_name_taken(
     if names_by_id.pop(excluded_id, None) == name:
         return False
     return any(has_same_words(name, other_name) for other_name in names_by_id.values())
+
+
+async def ensure_unique(
+    session: AsyncSession,
+    column: InstrumentedAttribute[str],
+    value: str,
+    *,
+    excluded_id: UUID | None = None,
+) -> None:
+    """Raise InvalidInputError for the field named like `column` if `value` exists in any case."""
+    is_taken = exists().where(
+        func.lower(column) == func.lower(value), column.class_.id != excluded_id
+    )
+    if await session.scalar(select(is_taken)):
+        raise InvalidInputError({column.key: _("This is already in use.")})
+
+
+async def ensure_unique_name(
+    session: AsyncSession,
+    column: InstrumentedAttribute[str],
+    name: str,
+    *,
+    excluded_id: UUID | None = None,
+) -> None:
+    """Like `ensure_unique`, but another spelling of `name` counts too."""
+    if await is_name_taken(session, column, name, excluded_id=excluded_id):
+        raise InvalidInputError({column.key: _("This is already in use.")})

@@ -8,9 +8,38 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.core.i18n import _
+from fieldhouse.core.uniqueness import ensure_unique
 from fieldhouse.households.ages import is_minor
-from fieldhouse.households.models import MembershipType, Person, Relationship
+from fieldhouse.households.models import (
+    Household,
+    MembershipStatus,
+    MembershipType,
+    Person,
+    Relationship,
+)
 from fieldhouse.households.queries import lock_current_persons, lock_household
+
+
+async def update_household(
+    session: AsyncSession,
+    *,
+    household: Household,
+    name: str,
+    number: str,
+    branch_id: UUID,
+    membership_type_id: UUID,
+    membership_status: MembershipStatus,
+) -> None:
+    """An empty `number` keeps the current one."""
+    await change_membership_type(
+        session, household_id=household.id, membership_type_id=membership_type_id
+    )
+    if number not in ("", household.number):
+        await ensure_unique(session, Household.number, number, excluded_id=household.id)
+        household.number = number
+    household.name = name
+    household.membership_status = membership_status
+    household.branch_id = branch_id
 
 
 async def change_membership_type(

@@ -2,9 +2,9 @@
 
 from sqlalchemy import ColumnElement, select, union_all
 
+from fieldhouse.core.phones import find_national_digits
 from fieldhouse.core.search import match_ids, match_search, match_word
 from fieldhouse.households.models import Household, Person
-from fieldhouse.households.phones import find_national_digits
 
 HOUSEHOLD_SEARCH_COLUMNS = (Household.name, Household.number)
 PERSON_NAME_COLUMNS = (Person.first_name, Person.last_name)

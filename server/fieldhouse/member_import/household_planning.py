@@ -3,6 +3,7 @@
 from typing import Any
 from uuid import uuid4
 
+from fieldhouse.core.phones import normalize_phone
 from fieldhouse.core.text import is_same_text
 from fieldhouse.households.members import (
     PersonDetails,
@@ -12,7 +13,6 @@ from fieldhouse.households.members import (
     validate_date_of_birth,
 )
 from fieldhouse.households.models import Household, Person
-from fieldhouse.households.phones import normalize_phone
 from fieldhouse.member_import.changes import HouseholdChange, Outcome, PersonChange
 from fieldhouse.member_import.columns import Column
 from fieldhouse.member_import.household_matching import HouseholdMatch

@@ -1,6 +1,6 @@
 """Locks for a change to the timetable, in the order spaces, class series, offerings, persons."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -72,9 +72,17 @@ async def lock_offerings(session: AsyncSession, condition: ColumnElement[bool]) 
 
 
 async def lock_remaining_class_dates(session: AsyncSession, series_id: UUID) -> list[Offering]:
-    return await lock_offerings(
-        session, and_(Offering.series_id == series_id, Offering.ends_at > get_current_time())
-    )
+    return await lock_offerings(session, _match_remaining_class_dates(series_id))
+
+
+async def list_remaining_class_date_ids(session: AsyncSession, series_id: UUID) -> Sequence[UUID]:
+    """Return the ids of the offerings that lock_remaining_class_dates locks, without a lock."""
+    statement = select(Offering.id).where(_match_remaining_class_dates(series_id))
+    return (await session.scalars(statement)).all()
+
+
+def _match_remaining_class_dates(series_id: UUID) -> ColumnElement[bool]:
+    return and_(Offering.series_id == series_id, Offering.ends_at > get_current_time())
 
 
 async def lock_participants(session: AsyncSession, offerings: Collection[Offering]) -> None:

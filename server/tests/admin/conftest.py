@@ -1,11 +1,14 @@
 import asyncio
 from contextlib import AsyncExitStack
+from unittest.mock import Mock
 
 import pytest
 from httpx import ASGITransport
 
 from dev.factories.admin import create_admin, create_branch_admin
 from dev.factories.branches import create_branch
+from fieldhouse.admin.core import form_page
+from fieldhouse.checkout.offering_queue import wait_in_offering_queue
 from tests.support.admin import AdminClient
 
 
@@ -62,3 +65,10 @@ async def global_admin_account(session):
 async def global_admin_client(create_admin_client, global_admin_account):
     """A client signed in as an admin of all branches."""
     return await create_admin_client(global_admin_account)
+
+
+@pytest.fixture
+def offering_queue_spy(monkeypatch):
+    spy = Mock(wraps=wait_in_offering_queue)
+    monkeypatch.setattr(form_page, "wait_in_offering_queue", spy)
+    return spy

@@ -6,13 +6,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.admin.accounts.sign_in import ADMIN_THROTTLE
 from fieldhouse.admin.core.sessions import end_all_sessions
-from fieldhouse.admin.core.uniqueness import ensure_unique
 from fieldhouse.admin.models import AdminAccount
 from fieldhouse.auth.passwords import hash_password
 from fieldhouse.auth.users import normalize_email
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
+from fieldhouse.core.uniqueness import ensure_unique
 
 
 async def create_admin_account(

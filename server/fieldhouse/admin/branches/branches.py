@@ -5,13 +5,14 @@ from sqlalchemy import ColumnElement, exists, select
 from wtforms import Form, SelectField
 
 from fieldhouse.admin.branches.features import create_features_field
-from fieldhouse.admin.branches.management import BranchDetails, create_branch, update_branch
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import MultilineField, TextField, create_validators
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import CreatePage, EditAction
 from fieldhouse.admin.core.views import RecordView
+from fieldhouse.billing.currency import change_branch_currency
+from fieldhouse.branches.administration import BranchDetails, create_branch, update_branch
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Offering
 
@@ -36,6 +37,16 @@ class BranchForm(Form):
     )
     features = create_features_field("Members can book")
 
+    def get_details(self) -> BranchDetails:
+        return BranchDetails(
+            name=self.name.data,
+            address=self.address.data,
+            phone=self.phone.data,
+            timezone=self.timezone.data,
+            hours=self.hours.data,
+            features=self.features.data,
+        )
+
 
 class AddBranch(CreatePage[Branch, BranchForm]):
     label = "Add branch"
@@ -47,7 +58,9 @@ class AddBranch(CreatePage[Branch, BranchForm]):
         return {"currency": self.context.currency}
 
     async def create_record(self, form: BranchForm) -> Branch:
-        return await create_branch(self.session, details=BranchDetails(**form.data))
+        return await create_branch(
+            self.session, details=form.get_details(), currency=form.currency.data
+        )
 
 
 class EditBranch(EditAction[Branch, BranchForm]):
@@ -62,7 +75,8 @@ class EditBranch(EditAction[Branch, BranchForm]):
                 "Changes saved. Sessions already on the schedule now show in the new time zone,"
                 " so check their times."
             )
-        await update_branch(self.session, branch=branch, details=BranchDetails(**form.data))
+        await change_branch_currency(self.session, branch=branch, currency=form.currency.data)
+        await update_branch(self.session, branch=branch, details=form.get_details())
 
 
 class BranchView(RecordView[Branch]):

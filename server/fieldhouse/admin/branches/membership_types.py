@@ -9,8 +9,8 @@ from fieldhouse.admin.core.fields import IntegerField, TextField
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import CreatePage, EditAction
-from fieldhouse.admin.core.uniqueness import ensure_unique_name
 from fieldhouse.admin.core.views import RecordView
+from fieldhouse.core.uniqueness import ensure_unique_name
 from fieldhouse.households.models import MembershipType
 
 

@@ -2,7 +2,6 @@
 
 from abc import ABC, abstractmethod
 from collections.abc import Sequence
-from contextlib import nullcontext
 from http import HTTPStatus
 from typing import Any, ClassVar, Generic, TypeVar
 from uuid import UUID, uuid4, uuid5
@@ -81,9 +80,9 @@ class FormPage(ABC, Generic[FormT]):
         is_permitted = self.permission is None or self.context.has_permission(self.permission)
         return is_permitted and self.is_available()
 
-    def get_offering_id(self) -> UUID | None:
-        """Return the offering that `submit` locks, so that it first waits in that one's queue."""
-        return None
+    async def list_offering_ids(self, form: FormT) -> Sequence[UUID]:
+        """Return the existing offerings that `submit` locks. It runs inside their queues."""
+        return []
 
     def get_description(self) -> str:
         """Return the text above the form, which says what submitting it does."""
@@ -175,10 +174,10 @@ class FormPage(ABC, Generic[FormT]):
 
     async def _save_form(self, form: FormT, form_data: FormData) -> bool:
         """Commit the change. Return False if a concurrent submission of `form` already has."""
-        offering_id = self.get_offering_id()
-        # Releases the connection, which must not be held in the offering's queue.
+        offering_ids = await self.list_offering_ids(form)
+        # Releases the connection, which must not be held in an offering's queue.
         await self.session.commit()
-        async with wait_in_offering_queue(offering_id) if offering_id else nullcontext():
+        async with wait_in_offering_queue(*offering_ids):
             audit_entry = await self._insert_audit_entry(form, form_data)
             if audit_entry is None:
                 return False

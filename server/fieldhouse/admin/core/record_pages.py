@@ -1,6 +1,7 @@
 """Form pages that belong to a RecordView: creating a record, and acting on one."""
 
 from abc import abstractmethod
+from collections.abc import Sequence
 from http import HTTPStatus
 from typing import TYPE_CHECKING, Any, ClassVar, Generic, TypeVar, cast
 from uuid import UUID
@@ -17,10 +18,11 @@ from fieldhouse.admin.core.edit_conflicts import (
 )
 from fieldhouse.admin.core.form_page import FormPage, FormT
 from fieldhouse.admin.core.urls import build_record_url
-from fieldhouse.catalog.models import Offering
+from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.core.database import Entity
 from fieldhouse.core.errors import EditConflictError
 from fieldhouse.core.versioning import Versioned, lock_for_edit
+from fieldhouse.registrations.models import Registration
 
 if TYPE_CHECKING:
     from fieldhouse.admin.core.views import RecordView
@@ -88,10 +90,12 @@ class RecordAction(FormPage[FormT], Generic[RecordT, FormT]):
         """Return the audit entry's details, without personal data, health data or secrets."""
         return ""
 
-    def get_offering_id(self) -> UUID | None:
+    async def list_offering_ids(self, form: FormT) -> Sequence[UUID]:
         if isinstance(self.record, Offering):
-            return self.record.id
-        return getattr(self.record, "offering_id", None)
+            return [self.record.id]
+        if isinstance(self.record, Occurrence | Registration):
+            return [self.record.offering_id]
+        return []
 
     def get_audit_values(self, form: FormT) -> dict[str, Any]:
         return {"details": self.describe_change(form), **identify_record(self.view, self.record)}

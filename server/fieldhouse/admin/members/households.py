@@ -12,16 +12,17 @@ from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import CreatePage, EditAction, RecordAction
-from fieldhouse.admin.core.uniqueness import ensure_unique
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.members.forms import HouseholdForm, NewHouseholdForm, PersonForm
 from fieldhouse.admin.members.household_overview import load_household_overview
-from fieldhouse.admin.members.management import update_household
 from fieldhouse.admin.members.person_input import add_person_from_form
+from fieldhouse.core.uniqueness import ensure_unique
 from fieldhouse.households.members import create_household
+from fieldhouse.households.membership import update_household
 from fieldhouse.households.models import Household, MembershipStatus, MembershipType
 from fieldhouse.households.search import match_household_search
 from fieldhouse.notifications.account_changes import notify_if_membership_changes
+from fieldhouse.privacy.deletion_requests import transfer_pending_requests
 
 
 async def _load_membership_types(session: AsyncSession, form: HouseholdForm) -> None:
@@ -69,6 +70,7 @@ class EditHousehold(EditAction[Household, HouseholdForm]):
     async def submit(self, form: HouseholdForm) -> None:
         async with notify_if_membership_changes(self.session, self.record):
             await update_household(self.session, household=self.record, **form.data)
+        await transfer_pending_requests(self.session)
 
 
 class AddPerson(RecordAction[Household, PersonForm]):

@@ -2,13 +2,13 @@
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.admin.core.uniqueness import ensure_unique
 from fieldhouse.admin.members.forms import PersonForm
 from fieldhouse.auth.address_corrections import apply_address_corrections
 from fieldhouse.auth.users import normalize_email
+from fieldhouse.core.phones import normalize_phone
+from fieldhouse.core.uniqueness import ensure_unique
 from fieldhouse.households.members import PersonDetails, add_person, update_person
 from fieldhouse.households.models import Household, Person, Relationship
-from fieldhouse.households.phones import normalize_phone
 
 
 async def add_person_from_form(

@@ -51,9 +51,6 @@ class ApproveRental(RecordAction[Registration, Form]):
     async def load_template_values(self) -> dict[str, Any]:
         return {"rental": await self.session.get_one(Rental, self.record.id)}
 
-    def get_offering_id(self) -> None:
-        """Skip the offering's queue, because approve_rental waits for the payment gateway."""
-
     def get_description(self) -> str:
         if self.context.payment_gateway is None:
             return "The member is told, and pays what is due on approval at the front desk."

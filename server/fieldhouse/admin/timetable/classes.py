@@ -1,4 +1,6 @@
+from collections.abc import Sequence
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, true
 from sqlalchemy.orm import joinedload
@@ -26,6 +28,7 @@ from fieldhouse.timetable.class_series import (
     extend_class_series,
     update_class_series,
 )
+from fieldhouse.timetable.locking import list_remaining_class_date_ids
 
 _HAS_UPCOMING_DATE = exists().where(
     Offering.series_id == ClassSeries.id,
@@ -86,6 +89,9 @@ class EditClass(EditAction[ClassSeries, ClassForm]):
 
     async def prepare_form(self, form: ClassForm) -> None:
         await form.load_choices(self.session, self.record.branch_id)
+
+    async def list_offering_ids(self, form: ClassForm) -> Sequence[UUID]:
+        return await list_remaining_class_date_ids(self.session, self.record.id)
 
     async def submit(self, form: ClassForm) -> None:
         await update_class_series(

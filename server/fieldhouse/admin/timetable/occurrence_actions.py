@@ -1,10 +1,13 @@
 """Actions on one occurrence, which can extend to the later ones of its class or program."""
 
+from collections.abc import Sequence
 from dataclasses import asdict
 from enum import StrEnum
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
 from wtforms import Form, RadioField
 
 from fieldhouse.admin.core.context import AdminContext
@@ -20,7 +23,11 @@ from fieldhouse.admin.timetable.field_groups import (
 )
 from fieldhouse.catalog.models import Occurrence, OfferingKind, StaffAssignment
 from fieldhouse.core.clock import get_local_date
-from fieldhouse.timetable.locking import is_changeable, lock_occurrences
+from fieldhouse.timetable.locking import (
+    is_changeable,
+    list_remaining_class_date_ids,
+    lock_occurrences,
+)
 from fieldhouse.timetable.occurrence_cancellation import (
     cancel_class_dates,
     cancel_program_occurrence,
@@ -59,6 +66,15 @@ def _get_initial_scope(context: AdminContext) -> str:
 def _describe_dates(occurrence: Occurrence, *, includes_following: bool) -> str:
     start_time = format_local_datetime(occurrence.starts_at, occurrence.offering.branch.timezone)
     return f"{start_time} and all later dates" if includes_following else start_time
+
+
+async def _list_scope_offering_ids(
+    session: AsyncSession, occurrence: Occurrence, form: ScopeForm
+) -> Sequence[UUID]:
+    series_id = occurrence.offering.series_id
+    if form.includes_following and series_id is not None:
+        return await list_remaining_class_date_ids(session, series_id)
+    return [occurrence.offering_id]
 
 
 class OccurrenceForm(ScopeForm, OccurrenceFields):
@@ -102,6 +118,9 @@ class ChangeOccurrence(EditAction[Occurrence, OccurrenceForm]):
         await lock_occurrences(
             self.session, self.record.id, include_following=form.includes_following
         )
+
+    async def list_offering_ids(self, form: OccurrenceForm) -> Sequence[UUID]:
+        return await _list_scope_offering_ids(self.session, self.record, form)
 
     async def submit(self, form: OccurrenceForm) -> None:
         await change_occurrences(
@@ -148,6 +167,9 @@ class AssignStaff(EditAction[Occurrence, StaffAssignmentForm]):
             self.session, self.record.id, include_following=form.includes_following
         )
 
+    async def list_offering_ids(self, form: StaffAssignmentForm) -> Sequence[UUID]:
+        return await _list_scope_offering_ids(self.session, self.record, form)
+
     async def submit(self, form: StaffAssignmentForm) -> None:
         await assign_staff(
             self.session,
@@ -181,6 +203,9 @@ class CancelClass(RecordAction[Occurrence, ClassCancellationForm]):
 
     def get_description(self) -> str:
         return "Everyone who is booked or waiting is told. This can't be undone."
+
+    async def list_offering_ids(self, form: ClassCancellationForm) -> Sequence[UUID]:
+        return await _list_scope_offering_ids(self.session, self.record, form)
 
     async def submit(self, form: ClassCancellationForm) -> None:
         self.refunds = await cancel_class_dates(

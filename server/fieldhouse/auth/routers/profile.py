@@ -9,7 +9,7 @@ from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.core.errors import NotFoundError
-from fieldhouse.households.phones import get_phone_region
+from fieldhouse.core.phones import get_phone_region
 from fieldhouse.households.queries import list_persons
 
 router = APIRouter(tags=["me"])

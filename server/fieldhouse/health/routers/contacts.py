@@ -8,10 +8,10 @@ from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import ManagedPersonId, ensure_persons_are_managed
 from fieldhouse.auth.principal import Principal
 from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.phones import normalize_phone
 from fieldhouse.health import contacts
 from fieldhouse.health.contacts import ContactDetails
 from fieldhouse.health.schemas import ContactInput, ContactScope, ContactSummary
-from fieldhouse.households.phones import normalize_phone
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
 from fieldhouse.idempotency.results import register_result_loader
 

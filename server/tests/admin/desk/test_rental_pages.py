@@ -47,6 +47,12 @@ async def test_approval_without_a_gateway_is_paid_at_the_desk(
     assert "The member pays $17.50 at the desk." in await approve(client, await request_rental())
 
 
+async def test_approval_waits_in_the_offering_queue(admin_client, registration, offering_queue_spy):
+    await approve(admin_client, registration)
+
+    offering_queue_spy.assert_called_once_with(registration.offering_id)
+
+
 async def test_concurrent_approvals_charge_once(admin_client, gateway, registration):
     gateway.latency_seconds = 0.05
 

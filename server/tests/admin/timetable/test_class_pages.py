@@ -172,3 +172,25 @@ async def test_statement_count_does_not_grow_with_the_list(
         await admin_client.get(f"/admin/{slug}/list")
 
     assert len(actual) == len(expected)
+
+
+async def test_edit_waits_in_the_queue_of_every_date(
+    session, admin_client, series_id, offering_queue_spy
+):
+    await admin_client.submit_form(f"/admin/classes/{series_id}/edit", CLASS_FORM)
+
+    assert set(offering_queue_spy.call_args.args) == set(
+        await list_occurrence_values(session, Offering.id)
+    )
+
+
+@pytest.mark.parametrize("action", ["edit", "assign-staff", "cancel-class"])
+@pytest.mark.parametrize(("scope", "expected_count"), [("single", 1), ("following", 3)])
+async def test_occurrence_action_waits_in_the_queue_of_each_locked_date(
+    admin_client, second_occurrence_url, offering_queue_spy, action, scope, expected_count
+):
+    form_data = SECOND_SESSION_FORM | {"scope": scope, "reason": "Pool repairs"}
+
+    await admin_client.submit_form(f"{second_occurrence_url}/{action}", form_data)
+
+    assert len(offering_queue_spy.call_args.args) == expected_count

@@ -1,7 +1,7 @@
 import pytest
 
 from fieldhouse.core.errors import InvalidInputError
-from fieldhouse.households.phones import normalize_phone
+from fieldhouse.core.phones import normalize_phone
 
 
 @pytest.mark.parametrize(
