@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import QRCode from 'react-native-qrcode-svg'
 
-import { listSentMarks, mockMarkSync } from '../testing/attendanceScreens'
+import { listSentMarks, mockMarkSync, mockRoster } from '../testing/attendanceScreens'
 import {
   createAttendance,
   createSafetySheet,
@@ -8,9 +9,11 @@ import {
   createVolunteer,
 } from '../testing/factories/attendance'
 import { createEventRegistration, createScheduleItem } from '../testing/factories/registrations'
+import { createIncident } from '../testing/factories/staff'
 import { createBranchUpdate } from '../testing/factories/updates'
 import { createFakePlatformServices } from '../testing/fakePlatformServices'
-import { setApiReachable } from '../testing/mockApi'
+import { pressButton } from '../testing/interactions'
+import { mockResponse, setApiReachable } from '../testing/mockApi'
 import { mockCurrentTime } from '../testing/mockCurrentTime'
 import { renderApp } from '../testing/renderApp'
 import { startRuntime } from '../testing/runtime'
@@ -25,11 +28,35 @@ function serializeState(state: object): string {
   return JSON.stringify(Object.fromEntries(slices))
 }
 
-function listFieldNames(value: object): string[] {
-  return JSON.stringify(value).match(/\w+(?=":)/g) ?? []
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null
 }
 
-beforeEach(() => mockCurrentTime('2027-01-12T22:30:00Z'))
+/** Returns the path of each field that `current` has and `stored` lacks at the same position. */
+function listMissingPaths(stored: unknown, current: unknown, path = ''): string[] {
+  if (Array.isArray(stored) && Array.isArray(current)) {
+    return stored.flatMap((item, index) => listMissingPaths(item, current[0], `${path}[${index}]`))
+  }
+  if (stored === undefined) return [path]
+  if (!isObject(stored) || !isObject(current)) return []
+  return Object.keys(current).flatMap((key) =>
+    listMissingPaths(stored[key], current[key], `${path}.${key}`),
+  )
+}
+
+/** Returns every object in `value`, at any depth, that has all the entries of `identity`. */
+function findRecords(value: unknown, identity: object): object[] {
+  if (!isObject(value)) return []
+  const isMatch = Object.entries(identity).every(([key, expected]) => value[key] === expected)
+  return isMatch ? [value] : Object.values(value).flatMap((child) => findRecords(child, identity))
+}
+
+beforeEach(() => {
+  mockCurrentTime('2027-01-12T22:30:00Z')
+  mockRoster()
+  mockMarkSync()
+  mockResponse('PUT /sessions/:id/submission', createSession())
+})
 
 describe.each(STORED_STATES)('state of version $version', ({ root, encrypted }) => {
   async function createServices() {
@@ -41,11 +68,12 @@ describe.each(STORED_STATES)('state of version $version', ({ root, encrypted }) 
 
   test.each([
     ['schedule', 'Power Cycle'],
-    ['tickets', 'Ticket 1 of 2'],
-    ['member-cards', '1000000001'],
+    ['schedule', /Studio B/],
+    ['registrations/registration-2', 'Show 2 tickets'],
+    ['attendance/session-1', 'Chloe Núñez'],
     ['updates/update-1', /The other four open/],
     ['attendance/session-1/person-ava', 'Peanuts'],
-  ])('opens %s offline', async (target, expectedText) => {
+  ])('opens %s offline with %s', async (target, expectedText) => {
     setApiReachable(false)
 
     await renderApp({ services: await createServices(), target })
@@ -71,20 +99,72 @@ describe.each(STORED_STATES)('state of version $version', ({ root, encrypted }) 
     )
   })
 
-  test('migrates to every field of the current API responses', async () => {
-    const expectedNames = listFieldNames([
-      createVolunteer(),
-      createScheduleItem(),
-      createEventRegistration(),
-      createBranchUpdate(),
-      createSession(),
-      createAttendance(),
-      createSafetySheet(),
-    ])
+  test('sends the queued roster submission', async () => {
+    const requests = mockResponse('PUT /sessions/session-1/submission', createSession())
 
-    const { store } = await startRuntime({ services: await createServices() })
+    await renderApp({ me: createVolunteer(), services: await createServices() })
 
-    const restoredNames = listFieldNames(store.getState())
-    expect(expectedNames.filter((name) => !restoredNames.includes(name))).toEqual([])
+    await waitFor(() =>
+      expect(requests).toMatchObject([{ body: { submittedAt: '2027-01-12T22:06:00.000Z' } }]),
+    )
   })
+
+  test('submits the incident draft under its stored idempotency key', async () => {
+    const requests = mockResponse('POST /incidents', createIncident())
+    mockResponse('GET /incidents/:id', createIncident())
+    const services = await createServices()
+    await renderApp({ me: createVolunteer(), services, target: 'incidents/new' })
+
+    await pressButton('Submit report')
+
+    await screen.findByText('Report sent')
+    expect(requests[0].headers.get('Idempotency-Key')).toBe(encrypted.incidentDraft.idempotencyKey)
+    expect(requests[0].body).toMatchObject({
+      type: 'injury',
+      sessionId: 'session-1',
+      occurredAt: expect.stringContaining('2027-01-12T'),
+      location: 'Teaching Pool',
+      peopleInvolved: 'Ben Castillo',
+      description: 'Ben scraped his knee.',
+    })
+  })
+
+  test("draws the stored ticket's code offline", async () => {
+    setApiReachable(false)
+
+    await renderApp({ services: await createServices(), target: 'tickets' })
+
+    const image = await screen.findByLabelText('Ticket QR code for Dana')
+    expect(image.findByType(QRCode).props.value).toBe('q3Zt8mVb1LxK0pRw7YcN2A')
+  })
+
+  test("draws the stored member number's barcode offline", async () => {
+    setApiReachable(false)
+
+    await renderApp({ services: await createServices(), target: 'member-cards' })
+
+    expect(await screen.findByLabelText('Member barcode for Dana')).toBeOnTheScreen()
+    expect(screen.getByText('1000000001')).toBeOnTheScreen()
+  })
+
+  test.each([
+    ['user', { id: 'user-dana' }, createVolunteer],
+    ['schedule item', { registrationId: 'registration-1' }, createScheduleItem],
+    ['registration', { id: 'registration-2' }, createEventRegistration],
+    ['branch update', { id: 'update-1' }, createBranchUpdate],
+    ['session', { id: 'session-1', title: 'Swim Lessons 3' }, createSession],
+    ['attendance record', { personId: 'person-ben', mark: 'present' }, createAttendance],
+    ['safety sheet', { personId: 'person-ava', age: 9 }, createSafetySheet],
+  ])(
+    'the stored %s has every field of the current API',
+    async (_name, identity, createCurrentRecord) => {
+      setApiReachable(false)
+
+      const { store } = await startRuntime({ services: await createServices() })
+
+      const records = findRecords(store.getState(), identity)
+      expect(records).not.toEqual([])
+      expect(listMissingPaths(records, [createCurrentRecord()])).toEqual([])
+    },
+  )
 })
