@@ -4,7 +4,7 @@ import { Linking } from 'react-native'
 import { restoreSession, signOut } from '../redux/session'
 import { createRegistration } from '../testing/factories/registrations'
 import { createMe } from '../testing/factories/users'
-import { mockErrorResponse, mockResponse } from '../testing/mockApi'
+import { mockErrorResponse, mockPendingResponse, mockResponse } from '../testing/mockApi'
 import { renderApp } from '../testing/renderApp'
 import { STORED_TOKENS, type TestRuntime } from '../testing/runtime'
 
@@ -27,6 +27,7 @@ test('a link opens its screen on a cold start', async () => {
 })
 
 test('Back from a linked screen leads to Home', async () => {
+  mockPendingResponse('GET /registrations/:id')
   await renderApp({ target: 'registrations/registration-7' })
 
   await userEvent.press(screen.getByRole('button', { name: 'Back' }))

@@ -2,8 +2,12 @@ import { screen } from '@testing-library/react-native'
 
 import { createVolunteer } from '../testing/factories/attendance'
 import { createStaffMember } from '../testing/factories/staff'
-import { mockPendingResponse, mockErrorResponse } from '../testing/mockApi'
+import { mockErrorResponse, mockPendingResponse, mockResponse } from '../testing/mockApi'
 import { renderApp, restartApp } from '../testing/renderApp'
+
+beforeEach(() => {
+  mockResponse('GET /sessions', [])
+})
 
 describe.each([
   { target: 'incidents', title: 'Incidents', route: 'GET /incidents' },

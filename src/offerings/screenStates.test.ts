@@ -2,8 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import { createConfirmedCheckout } from '../testing/factories/checkout'
 import { createEvent, createOfferingPage, createProgram } from '../testing/factories/offerings'
-import { mockPendingResponse, mockResponse } from '../testing/mockApi'
+import { mockPendingResponse, mockResponse, mockServerError } from '../testing/mockApi'
 import { renderApp } from '../testing/renderApp'
+
+beforeEach(() => {
+  mockPendingResponse('GET /branches')
+  mockResponse('GET /programs/program-1', createProgram())
+})
 
 describe.each([
   ['book/programs', 'GET /programs', createOfferingPage([createProgram()]), 'Winter Basketball'],
@@ -26,6 +31,7 @@ describe.each([
   })
 
   test('loads on Retry after an error', async () => {
+    mockServerError(route)
     await renderApp({ target })
     await screen.findByText("We couldn't load this")
     mockResponse(route, response)
@@ -36,6 +42,7 @@ describe.each([
   })
 
   test('says that it needs a connection when offline with nothing loaded', async () => {
+    mockServerError(route)
     const app = await renderApp({ target })
     await screen.findByText("We couldn't load this")
 

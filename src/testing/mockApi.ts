@@ -16,21 +16,32 @@ export type RecordedRequest = { url: URL; headers: Headers; body: unknown }
 type Responder = (request: RecordedRequest) => Response | Promise<Response>
 
 let isReachable = true
+const unhandledRoutes = new Set<string>()
 
-const mockServer = setupServer()
+// The app would catch an error thrown here, so the route is recorded and `afterEach` throws.
+const mockServer = setupServer(
+  http.all('*', ({ request }) => {
+    if (!isReachable) return HttpResponse.error()
+    unhandledRoutes.add(`${request.method} ${new URL(request.url).pathname}`)
+    return new HttpResponse(null, { status: 501 })
+  }),
+)
 
-beforeAll(() => mockServer.listen({ onUnhandledRequest: 'error' }))
+beforeAll(() => mockServer.listen())
 afterAll(() => mockServer.close())
+
+afterEach(() => {
+  if (unhandledRoutes.size > 0) {
+    throw new Error(`Requests without a mock: ${[...unhandledRoutes].join(', ')}`)
+  }
+})
 
 beforeEach(() => {
   isReachable = true
-  // A route without a mock gets a server error, because a network error would mean "offline".
-  mockServer.resetHandlers(
-    http.all('*', () =>
-      isReachable ? new HttpResponse(null, { status: 501 }) : HttpResponse.error(),
-    ),
-  )
+  unhandledRoutes.clear()
+  mockServer.resetHandlers()
   mockResponse('GET /healthz', {})
+  mockResponse('POST /auth/revoke')
   mockResponse('GET /me', createMe())
   mockResponse('GET /registrations', createPage([]))
   mockResponse('GET /schedule', createPage([]))
@@ -70,6 +81,10 @@ export function mockErrorResponse(
   error: ErrorResponse,
 ): RecordedRequest[] {
   return mockRoute(route, () => HttpResponse.json(error, { status }))
+}
+
+export function mockServerError(route: Route): RecordedRequest[] {
+  return mockRoute(route, () => new HttpResponse(null, { status: 500 }))
 }
 
 /** Holds every response to `route` until `respond` is called. */

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import type { SessionResponse } from '../../api/generated'
 import { mockRoster } from '../../testing/attendanceScreens'
 import { createRoster, createSession, createVolunteer } from '../../testing/factories/attendance'
-import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
+import { mockErrorResponse, mockResponse, mockServerError } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { SessionListScreen } from './SessionListScreen'
@@ -39,6 +39,7 @@ test.each([
 })
 
 test('the assigned rosters of today and tomorrow download from Home', async () => {
+  mockServerError('GET /sessions/:id/safety-sheets')
   mockResponse('GET /sessions', createSessions())
   const requests = mockResponse('GET /sessions/:id/roster', createRoster())
 
@@ -72,6 +73,7 @@ test('a session whose safety sheets failed to download says so', async () => {
 })
 
 test('a failed list can be retried', async () => {
+  mockServerError('GET /sessions')
   await renderWithProviders(<SessionListScreen />, { me: createVolunteer() })
   const retryButton = await screen.findByText('Retry')
   mockResponse('GET /sessions', [])

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { createEvent, createOfferingPage } from '../../testing/factories/offerings'
-import { mockResponse } from '../../testing/mockApi'
+import { mockPendingResponse, mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 
 async function renderList(events = [createEvent()]) {
@@ -10,6 +10,10 @@ async function renderList(events = [createEvent()]) {
   await screen.findByText(/Pancake Breakfast|Nothing here yet/)
   return requests
 }
+
+beforeEach(() => {
+  mockPendingResponse('GET /branches')
+})
 
 test('a card shows the time and that the event is free', async () => {
   await renderList()

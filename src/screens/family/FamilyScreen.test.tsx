@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { HouseholdResponse } from '../../api/generated'
 import { createHousehold, createPersonDetail } from '../../testing/factories/family'
-import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
+import { mockErrorResponse, mockResponse, mockServerError } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 import { openPerson } from '../../testing/familyScreens'
 import { fillField, pickDate, pressButton } from '../../testing/interactions'
@@ -27,6 +27,7 @@ describe('the household list', () => {
   })
 
   test('shows the stored names when it is offline and has not loaded', async () => {
+    mockServerError('GET /household')
     const app = await renderApp({ target: 'family' })
     await screen.findByRole('button', { name: 'Retry' })
 

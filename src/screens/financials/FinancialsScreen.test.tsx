@@ -9,7 +9,7 @@ import {
 } from '../../testing/factories/billing'
 import { createPage } from '../../testing/factories/pages'
 import { createMe } from '../../testing/factories/users'
-import { mockResponse } from '../../testing/mockApi'
+import { mockResponse, mockServerError } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { FinancialsScreen } from './FinancialsScreen'
 
@@ -55,6 +55,7 @@ describe('lists', () => {
   })
 
   test('Retry reloads the balance with the list', async () => {
+    mockServerError('GET /invoices')
     await renderWithProviders(<FinancialsScreen />)
     const retryButton = await screen.findByRole('button', { name: 'Retry' })
     mockInvoices([createInvoice()])

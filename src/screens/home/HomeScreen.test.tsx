@@ -50,6 +50,7 @@ test('offers Retry when the schedule fails to load', async () => {
 })
 
 test('the bell names the unread count and opens Notifications', async () => {
+  mockResponse('GET /notifications', createPage([]))
   mockResponse('GET /notifications/unread-count', { unreadCount: 3 })
   await renderApp()
 
@@ -97,6 +98,7 @@ describe('tiles', () => {
   })
 
   test('Classes opens the Book tab', async () => {
+    mockPendingResponse('GET /classes')
     await renderApp()
 
     fireEvent.press(screen.getByRole('button', { name: 'Classes' }))

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import type { IncidentResponse } from '../../api/generated'
 import { createIncident, createIncidentNote } from '../../testing/factories/staff'
 import { fillField, pressButton } from '../../testing/interactions'
-import { mockResponse } from '../../testing/mockApi'
+import { mockResponse, mockServerError } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { IncidentDetailScreen } from './IncidentDetailScreen'
 
@@ -79,6 +79,7 @@ describe('the follow-up sheet', () => {
   })
 
   test('keeps the note after a failed save', async () => {
+    mockServerError('POST /incidents/:id/notes')
     await fillField('Note', 'Called his father.')
 
     await pressButton('Save')

@@ -5,7 +5,7 @@ import { createNotification } from '../../testing/factories/notifications'
 import { createPage } from '../../testing/factories/pages'
 import { createFakePlatformServices } from '../../testing/fakePlatformServices'
 import { FakeWebSocket } from '../../testing/FakeWebSocket'
-import { mockPendingResponse, mockResponse } from '../../testing/mockApi'
+import { mockPendingResponse, mockResponse, mockServerError } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { NotificationsScreen } from './NotificationsScreen'
@@ -37,6 +37,7 @@ test('offers to browse when there are no notifications', async () => {
 })
 
 test('loads the list on retry after an error', async () => {
+  mockServerError('GET /notifications')
   await renderWithProviders(<NotificationsScreen />)
   const retryButton = await screen.findByRole('button', { name: 'Retry' })
   mockNotifications([createNotification()])
@@ -47,6 +48,7 @@ test('loads the list on retry after an error', async () => {
 })
 
 test('marks a pressed notification as read', async () => {
+  mockPendingResponse('GET /registrations/:id')
   mockNotifications([createNotification()])
   const requests = mockResponse('POST /notifications/notification-1/read')
   await renderApp({ target: 'notifications' })
@@ -57,6 +59,7 @@ test('marks a pressed notification as read', async () => {
 })
 
 test('opens the target of a pressed notification', async () => {
+  mockResponse('POST /notifications/:id/read')
   mockNotifications([createNotification({ target: 'contact' })])
   await renderApp({ target: 'notifications' })
 

@@ -32,6 +32,7 @@ test('a pressed alert is marked as read', async () => {
 })
 
 test('the alert that launched the app opens its target', async () => {
+  mockResponse('POST /notifications/:id/read')
   const services = createFakePlatformServices()
   jest.spyOn(services.pushService, 'onNotificationPress').mockImplementationOnce((listener) => {
     listener(notification)

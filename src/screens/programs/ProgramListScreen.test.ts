@@ -116,6 +116,7 @@ test('a search without matches can be cleared', async () => {
 })
 
 test('an empty list links to the classes', async () => {
+  mockResponse('GET /classes', [])
   await renderList(createOfferingPage([]))
 
   fireEvent.press(screen.getByText('Browse classes'))

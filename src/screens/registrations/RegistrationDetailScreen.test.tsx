@@ -25,6 +25,10 @@ async function renderDetail(overrides: Overrides = {}) {
   return app
 }
 
+beforeEach(() => {
+  mockPendingResponse('GET /registrations/:id/checkout')
+})
+
 describe('content', () => {
   test('shows the date, location, participants and what to bring', async () => {
     await renderDetail({ whatToBring: 'A towel' })

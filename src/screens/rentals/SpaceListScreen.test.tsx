@@ -5,7 +5,12 @@ import type { SpaceResponse } from '../../api/generated'
 import { createPage } from '../../testing/factories/pages'
 import { createSpace } from '../../testing/factories/rentals'
 import { createBranch } from '../../testing/factories/users'
-import { mockPendingResponse, mockResponse, mockRoute } from '../../testing/mockApi'
+import {
+  mockPendingResponse,
+  mockResponse,
+  mockRoute,
+  mockServerError,
+} from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { SpaceListScreen } from './SpaceListScreen'
 
@@ -18,6 +23,10 @@ function mockSpacesBy(name: string, spacesByValue: Record<string, SpaceResponse[
     HttpResponse.json(createPage(spacesByValue[url.searchParams.get(name) ?? 'all'] ?? [])),
   )
 }
+
+beforeEach(() => {
+  mockPendingResponse('GET /branches')
+})
 
 test('a card shows the branch, the headcount limit and the hourly price', async () => {
   mockResponse('GET /spaces', createPage([court]))
@@ -79,6 +88,7 @@ test('a skeleton shows while the list loads', async () => {
 })
 
 test('a failed list can be retried', async () => {
+  mockServerError('GET /spaces')
   await renderWithProviders(<SpaceListScreen />)
   const retryButton = await screen.findByText('Retry')
   mockResponse('GET /spaces', createPage([court]))

@@ -110,6 +110,7 @@ describe('the camera', () => {
   })
 
   test('starts after its permission is granted in the system settings', async () => {
+    mockResponse('GET /scanner/events/:id/tickets', createPage([]))
     await renderScanner('denied')
     await pressButton('Open settings')
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { createBranch } from '../../testing/factories/users'
-import { mockPendingResponse, mockResponse } from '../../testing/mockApi'
+import { mockPendingResponse, mockResponse, mockServerError } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { DataDeletionScreen } from './DataDeletionScreen'
 
@@ -26,6 +26,7 @@ test('shows a skeleton while loading', async () => {
 })
 
 test('offers a retry after an error', async () => {
+  mockServerError('GET /me/deletion-request')
   await renderWithProviders(<DataDeletionScreen />)
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen()
@@ -69,6 +70,7 @@ test('a confirmed request is shown as pending', async () => {
 })
 
 test('a failed request shows its error in the sheet', async () => {
+  mockServerError('PUT /me/deletion-request')
   fireEvent.press(await openConfirmation())
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Something went wrong/)

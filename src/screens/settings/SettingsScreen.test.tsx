@@ -14,6 +14,7 @@ async function selectOption(rowName: RegExp, optionName: RegExp) {
 }
 
 beforeEach(() => {
+  mockResponse('GET /me/deletion-request', { pendingRequest: null })
   mockResponse('GET /branches', [createBranch(), createBranch({ id: 'north', name: 'Northgate' })])
 })
 

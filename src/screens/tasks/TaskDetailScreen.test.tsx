@@ -3,7 +3,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import type { TaskResponse } from '../../api/generated'
 import { createTask } from '../../testing/factories/staff'
 import { pressButton } from '../../testing/interactions'
-import { mockPendingResponse, mockErrorResponse, mockResponse } from '../../testing/mockApi'
+import {
+  mockErrorResponse,
+  mockPendingResponse,
+  mockResponse,
+  mockServerError,
+} from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { TaskDetailScreen } from './TaskDetailScreen'
 
@@ -32,6 +37,7 @@ test('an item is checked before the server answers', async () => {
 })
 
 test('a failed item update is reverted', async () => {
+  mockServerError('PATCH /tasks/:id/items/:itemId')
   await renderTask()
 
   fireEvent.press(getSecondItem())
@@ -72,6 +78,7 @@ test('completing with an unchecked item asks first', async () => {
 })
 
 test('a failed completion shows the error', async () => {
+  mockServerError('PATCH /tasks/:id')
   await renderTask({ items: [] })
 
   await pressButton('Mark complete')

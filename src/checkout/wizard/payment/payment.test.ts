@@ -8,7 +8,7 @@ import {
   createDraftCheckout,
   type CheckoutOverrides,
 } from '../../../testing/factories/checkout'
-import { mockErrorResponse, mockResponse } from '../../../testing/mockApi'
+import { mockErrorResponse, mockResponse, mockServerError } from '../../../testing/mockApi'
 import { mockCheckout, pressControl, renderCheckout } from '../../../testing/wizardScreens'
 
 const CHECKOUT_ROUTE = 'POST /registrations/:id/checkout'
@@ -64,6 +64,7 @@ test('a declined card shows the reason and keeps the hold', async () => {
 })
 
 test('a pending payment cannot be sent again', async () => {
+  mockResponse('GET /payments/:id', createPayment({ status: 'pending' }))
   mockPayment(createPayment({ status: 'pending' }))
   await openPaymentStep()
   mockCheckout(processingCheckout)
@@ -147,6 +148,7 @@ test('without a gateway, the registration is confirmed with the amount due at th
 })
 
 test('a total that drops to zero on the payment step returns to the review', async () => {
+  mockServerError('POST /registrations/:id/checkout')
   await openPaymentStep()
   mockCheckout(createCheckout({ paymentMode: 'free', totalCents: 0 }))
 

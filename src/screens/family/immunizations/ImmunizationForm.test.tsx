@@ -4,10 +4,11 @@ import { HttpResponse } from 'msw'
 import { createImmunization } from '../../../testing/factories/family'
 import { createPickedFile, type FakePlatformServices } from '../../../testing/fakePlatformServices'
 import {
-  mockPendingResponse,
   mockErrorResponse,
+  mockPendingResponse,
   mockResponse,
   mockRoute,
+  mockServerError,
 } from '../../../testing/mockApi'
 import { openPerson } from '../../../testing/familyScreens'
 import { attachPhoto, fillField, pickDate, pressButton } from '../../../testing/interactions'
@@ -64,6 +65,7 @@ describe('a new record', () => {
   })
 
   test('keeps the form for a retry after a failed upload', async () => {
+    mockServerError('POST /uploads')
     const requests = mockResponse('POST /persons/:id/immunizations', createImmunization())
     await attachPhoto(services)
     await pressButton('Save')
@@ -89,6 +91,7 @@ describe('a new record', () => {
   })
 
   test('keeps the picked file after a failed save', async () => {
+    mockServerError('POST /uploads')
     await attachPhoto(services)
 
     await pressButton('Save')
@@ -114,6 +117,7 @@ describe('a new record', () => {
   })
 
   test('does not upload the file again when only saving the record failed', async () => {
+    mockServerError('POST /persons/:id/immunizations')
     const uploads = mockResponse('POST /uploads', UPLOAD)
     await attachPhoto(services)
     await pressButton('Save')

@@ -3,10 +3,17 @@ import { HttpResponse } from 'msw'
 
 import { endSession } from '../../../redux/session'
 import { createSession, createVolunteer } from '../../../testing/factories/attendance'
+import { createPage } from '../../../testing/factories/pages'
 import { createIncident, createStaffMember } from '../../../testing/factories/staff'
 import { createPickedFile } from '../../../testing/fakePlatformServices'
 import { attachPhoto, fillField, pickDate, pressButton } from '../../../testing/interactions'
-import { mockErrorResponse, mockResponse, mockRoute } from '../../../testing/mockApi'
+import {
+  mockErrorResponse,
+  mockPendingResponse,
+  mockResponse,
+  mockRoute,
+  mockServerError,
+} from '../../../testing/mockApi'
 import { renderApp, restartApp } from '../../../testing/renderApp'
 import type { TestRuntime } from '../../../testing/runtime'
 
@@ -16,6 +23,13 @@ async function selectSession() {
   await pressButton(/^Session/)
   fireEvent.press(await screen.findByText('Swim Lessons 3'))
 }
+
+beforeEach(() => {
+  mockResponse('GET /sessions', [])
+  mockResponse('GET /incidents', createPage([]))
+  mockPendingResponse('GET /sessions/:id/roster')
+  mockPendingResponse('GET /sessions/:id/safety-sheets')
+})
 
 describe('a completed form', () => {
   let app: TestRuntime
@@ -85,6 +99,7 @@ describe('a completed form', () => {
   })
 
   test('explains a failed upload', async () => {
+    mockServerError('POST /uploads')
     await attachPhoto(app.services)
 
     await pressButton('Submit report')
