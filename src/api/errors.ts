@@ -7,7 +7,11 @@ import type { ErrorResponse } from './generated'
 /** The server answered with a reason, written for the member. */
 export type Refusal = ErrorResponse & { kind: 'refused'; status: number }
 
-export type ApiError = Refusal | { kind: 'offline' | 'timeout' | 'busy' | 'unexpected' }
+/** What a look-up found out about a write whose response was lost. */
+type LookupError = { kind: 'notApplied' | 'resultUnavailable' | 'outcomeExpired' }
+
+export type ApiError =
+  Refusal | LookupError | { kind: 'offline' | 'timeout' | 'busy' | 'unexpected' }
 
 function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'kind' in error

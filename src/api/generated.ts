@@ -435,6 +435,9 @@ const injectedRtkApi = api
           url: `/registrations/${encodeURIComponent(String(queryArg.id))}/participants`,
           method: 'PUT',
           body: queryArg.participantsUpdate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['registrations', 'catalog'],
       }),
@@ -475,6 +478,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/registrations/${encodeURIComponent(String(queryArg.id))}/cancel`,
           method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['registrations', 'catalog', 'billing', 'notifications'],
       }),
@@ -485,6 +491,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/registrations/${encodeURIComponent(String(queryArg.id))}/participants/${encodeURIComponent(String(queryArg.personId))}`,
           method: 'DELETE',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['registrations', 'catalog', 'billing', 'notifications'],
       }),
@@ -496,6 +505,9 @@ const injectedRtkApi = api
           url: `/registrations/cancel`,
           method: 'POST',
           body: queryArg.cancellationRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['registrations', 'catalog', 'billing', 'notifications'],
       }),
@@ -503,6 +515,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/registrations/${encodeURIComponent(String(queryArg.id))}/decline`,
           method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['registrations', 'catalog', 'notifications'],
       }),
@@ -1006,6 +1021,7 @@ export type UpdateParticipantsApiResponse =
   /** status 200 Successful Response */ RegistrationResponse
 export type UpdateParticipantsApiArg = {
   id: string
+  'Idempotency-Key'?: string | null
   participantsUpdate: ParticipantsUpdate
 }
 export type GetCheckoutApiResponse = /** status 200 Successful Response */ CheckoutState
@@ -1032,21 +1048,25 @@ export type CancelRegistrationApiResponse =
   /** status 200 Successful Response */ RegistrationResponse
 export type CancelRegistrationApiArg = {
   id: string
+  'Idempotency-Key'?: string | null
 }
 export type WithdrawParticipantApiResponse =
   /** status 200 Successful Response */ RegistrationResponse
 export type WithdrawParticipantApiArg = {
   id: string
   personId: string
+  'Idempotency-Key'?: string | null
 }
 export type CancelRegistrationsApiResponse =
   /** status 200 Successful Response */ RegistrationResponse[]
 export type CancelRegistrationsApiArg = {
+  'Idempotency-Key'?: string | null
   cancellationRequest: CancellationRequest
 }
 export type DeclinePromotionApiResponse = /** status 200 Successful Response */ RegistrationResponse
 export type DeclinePromotionApiArg = {
   id: string
+  'Idempotency-Key'?: string | null
 }
 export type ListSpacesApiResponse = /** status 200 Successful Response */ PageSpaceResponse
 export type ListSpacesApiArg = {

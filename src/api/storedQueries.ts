@@ -14,10 +14,11 @@ import { useInfiniteList } from './useInfiniteList'
 
 // Screens read offline data through these hooks, because only these arguments are kept stored.
 
+export const SCHEDULE_ARGS = { limit: 200 }
 const LATEST_UPDATES_ARGS = { limit: 3 }
 
 export function useSchedule() {
-  return useInfiniteList(useSchedulePagesInfiniteQuery({ limit: 200 }))
+  return useInfiniteList(useSchedulePagesInfiniteQuery(SCHEDULE_ARGS))
 }
 
 export function useRegistrations(period: Period) {

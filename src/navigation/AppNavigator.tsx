@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native'
 import { useState } from 'react'
 
 import { createNavigationTheme, useTheme } from '../theme'
+import { WriteOutcomeSheets } from '../writes/WriteOutcomeSheets'
 import type { AppLinkingOptions } from './linking'
 import { Menu } from './Menu'
 import type { DrawerParams } from './params'
@@ -33,6 +34,7 @@ export function AppNavigator({ linking }: Props) {
         <Drawer.Screen name="Main" component={RootStack} />
       </Drawer.Navigator>
       {isReady && <SessionEffects />}
+      {isReady && <WriteOutcomeSheets />}
     </NavigationContainer>
   )
 }

@@ -2,9 +2,9 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { useDeclinePromotionMutation } from '../api/generated'
 import { ConfirmSheet, Notice, useOfflineReason, useSnackbar } from '../components'
 import { spacing } from '../theme'
+import { useIdempotentWrite } from '../writes/useIdempotentWrite'
 
 type Props = {
   /** `spot` was confirmed after the cancellation deadline. `partialOffer` is not for everyone. */
@@ -17,22 +17,26 @@ type Props = {
 
 /** Announces a waitlist promotion that the member can decline. */
 export function PromotionNotice({ variant, registrationId, title, names, message }: Props) {
-  const { t } = useTranslation('registrations')
+  const { t } = useTranslation(['registrations', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const [declinePromotion, { error, isLoading, reset }] = useDeclinePromotionMutation()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const write = useIdempotentWrite('declinePromotion', {
+    scope: registrationId,
+    isOpen: isSheetOpen,
+    onSuccess() {
+      setIsSheetOpen(false)
+      showSnackbar(t(`decline.${variant}.success`))
+    },
+  })
 
   function closeSheet() {
     setIsSheetOpen(false)
-    reset()
+    write.clearError()
   }
 
-  async function confirmDecline() {
-    const result = await declinePromotion({ id: registrationId })
-    if (result.error) return
-    closeSheet()
-    showSnackbar(t(`decline.${variant}.success`))
+  function confirmDecline() {
+    write.send({ id: registrationId }, t('requests:subjects.decline', { title }))
   }
 
   return (
@@ -52,8 +56,7 @@ export function PromotionNotice({ variant, registrationId, title, names, message
         message={t(`decline.${variant}.message`, { names })}
         confirmLabel={t(`decline.${variant}.confirm`)}
         cancelLabel={t('cancel.dismiss')}
-        loading={isLoading}
-        error={error}
+        write={write}
         disabledReason={offlineReason}
         onConfirm={confirmDecline}
         onClose={closeSheet}

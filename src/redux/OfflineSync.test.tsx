@@ -91,9 +91,33 @@ test('a purchased ticket is stored although the refetch after the purchase fails
   })
 
   await act(() => app.store.dispatch(purchase))
-  await stopRuntime()
 
-  expect(readStoredText(app)).toContain(registration.tickets[0].code)
+  await waitFor(() => expect(readStoredText(app)).toContain(registration.tickets[0].code))
+})
+
+test('a confirmed booking is in the schedule although the refetch after it fails', async () => {
+  mockResponse('POST /registrations', [createRegistration({ title: 'Aqua Fit' })])
+  const app = await renderAppWithBooking()
+  mockRoute('GET /schedule', () => Response.error())
+  const booking = api.endpoints.createRegistrations.initiate({
+    'Idempotency-Key': 'key-1',
+    registrationCreate: { refId: 'class-2', participants: [] },
+  })
+
+  await act(() => app.store.dispatch(booking))
+
+  expect(await screen.findByText('Aqua Fit')).toBeOnTheScreen()
+})
+
+test('a cancelled booking leaves the schedule although the refetch after it fails', async () => {
+  const id = createScheduleItem().registrationId
+  mockResponse('POST /registrations/:id/cancel', createRegistration({ id, status: 'cancelled' }))
+  const app = await renderAppWithBooking()
+  mockRoute('GET /schedule', () => Response.error())
+
+  await act(() => app.store.dispatch(api.endpoints.cancelRegistration.initiate({ id })))
+
+  await waitFor(() => expect(screen.queryByText('Power Cycle')).not.toBeOnTheScreen())
 })
 
 test('a response outside the allowlist is not stored', async () => {

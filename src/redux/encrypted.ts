@@ -1,6 +1,7 @@
 import { combineReducers, createReducer, type UnknownAction } from '@reduxjs/toolkit'
 
 import { api } from '../api/generated'
+import { pendingWritesSlice } from '../writes/pendingWrites'
 import { attendanceQueueSlice } from './attendance/queue'
 import { rostersReducer } from './attendance/rosters'
 import { safetySheetsSlice } from './attendance/safetySheets'
@@ -16,6 +17,7 @@ const combinedReducer = combineReducers({
   ),
   attendanceQueue: attendanceQueueSlice.reducer,
   incidentDraft: incidentDraftSlice.reducer,
+  pendingWrites: pendingWritesSlice.reducer,
   rosters: rostersReducer,
   safetySheets: safetySheetsSlice.reducer,
 })

@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
-import { v4 as createUuid } from 'uuid'
 
 import type { IncidentType } from '../api/generated'
 import type { CalendarDate } from '../formatting'
 import type { PickedFile } from '../platform/PlatformServices'
+import { getWriteResult } from '../writes/endpoints'
 
 export type IncidentFormValues = {
   type: IncidentType | null
@@ -17,27 +17,22 @@ export type IncidentFormValues = {
   photos: PickedFile[]
 }
 
-/**
- * `idempotencyKey` lasts as long as the draft, so a report that is sent again after a lost response
- * creates no second incident. The server applies any edits to the first one.
- */
-type IncidentDraft = { values: IncidentFormValues; idempotencyKey: string }
+type IncidentDraft = { values: IncidentFormValues }
 
 export const incidentDraftSlice = createSlice({
   name: 'incidentDraft',
   initialState: null as IncidentDraft | null,
   reducers: {
-    incidentDraftChanged: {
-      prepare: (values: IncidentFormValues) => ({
-        payload: { values, idempotencyKey: createUuid() },
-      }),
-      reducer: (draft, { payload }: PayloadAction<IncidentDraft>) => ({
-        values: payload.values,
-        idempotencyKey: draft?.idempotencyKey ?? payload.idempotencyKey,
-      }),
-    },
+    incidentDraftChanged: (_draft, { payload }: PayloadAction<IncidentFormValues>) => ({
+      values: payload,
+    }),
     incidentDraftCleared: () => null,
   },
+  // The report's form may have been closed by the time that its outcome is known.
+  extraReducers: (builder) =>
+    builder.addDefaultCase((draft, action) =>
+      getWriteResult(action, 'createIncident') ? null : draft,
+    ),
 })
 
 export const { incidentDraftChanged, incidentDraftCleared } = incidentDraftSlice.actions

@@ -1,7 +1,8 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit'
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
-import { api, type RegistrationResponse } from '../api/generated'
+import type { RegistrationResponse } from '../api/generated'
 import type { PermissionStatus } from '../platform/PlatformServices'
+import { listChangedRegistrations } from './changedRegistrations'
 import { useAppSelector } from './hooks'
 import { sessionEnded } from './session'
 import type { AppThunk } from './store'
@@ -15,15 +16,9 @@ type PushState = {
 
 const initialState: PushState = { permissionStatus: null, hasBooked: false }
 
-// The checkout is polled while its payment is pending.
-const isCheckoutResponse = isAnyOf(
-  api.endpoints.completeCheckout.matchFulfilled,
-  api.endpoints.getCheckout.matchFulfilled,
-)
-
 /** A hold does not count, so that the permission prompt never interrupts a checkout. */
 function isBooked({ status }: RegistrationResponse): boolean {
-  return status === 'confirmed' || status === 'waitlisted'
+  return status === 'confirmed' || status === 'waitlisted' || status === 'requested'
 }
 
 export const pushSlice = createSlice({
@@ -37,14 +32,8 @@ export const pushSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(sessionEnded, () => initialState)
-      .addMatcher(api.endpoints.createRegistrations.matchFulfilled, (state, { payload }) => {
-        state.hasBooked ||= payload.some(isBooked)
-      })
-      .addMatcher(isCheckoutResponse, (state, { payload }) => {
-        state.hasBooked ||= isBooked(payload.registration)
-      })
-      .addMatcher(api.endpoints.createRental.matchFulfilled, (state) => {
-        state.hasBooked = true
+      .addDefaultCase((state, action) => {
+        if (listChangedRegistrations(action).some(isBooked)) state.hasBooked = true
       }),
 })
 

@@ -4,6 +4,7 @@ import { createMigrate, persistReducer, type MigrationManifest } from 'redux-per
 import { api } from '../api/generated'
 import { offlineCacheTransform } from '../api/offlineCache'
 import type { KeyValueStorage, PlatformServices } from '../platform/PlatformServices'
+import { writeProgressSlice } from '../writes/writeProgress'
 import { connectivitySlice } from './connectivity'
 import { encryptedReducer } from './encrypted'
 import { encryptedMigrations, revocationMigrations, rootMigrations } from './migrations'
@@ -31,6 +32,7 @@ export function createRootReducer({ encryptedStorage, keyValueStorage }: Platfor
       revocationsSlice.reducer,
     ),
     session: sessionSlice.reducer,
+    writeProgress: writeProgressSlice.reducer,
   })
 
   return persistReducer<ReturnType<typeof reducer>>(

@@ -11,7 +11,7 @@ import { ApiClient } from '../api/ApiClient'
 import { api } from '../api/generated'
 import type { PlatformServices } from '../platform/PlatformServices'
 import { busyRetryScheduled, connectivityChanged } from './connectivity'
-import { issuedTicketsListener } from './issuedTickets'
+import { offlineRegistrationsListener } from './offlineRegistrations'
 import { createRootReducer } from './rootReducer'
 import { endSession, restoreSession } from './session'
 
@@ -52,7 +52,7 @@ export function createAppRuntime(services: PlatformServices): AppRuntime {
         immutableCheck: false,
         serializableCheck: false,
         thunk: { extraArgument },
-      }).concat(api.middleware, issuedTicketsListener.middleware),
+      }).concat(api.middleware, offlineRegistrationsListener.middleware),
     reducer: createRootReducer(services),
   })
   const persistor = persistStore(store, null, () => store.dispatch(restoreSession()))

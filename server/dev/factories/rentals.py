@@ -1,7 +1,6 @@
 from collections.abc import Sequence
 from datetime import UTC, datetime, time
 from typing import Any
-from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -69,7 +68,6 @@ async def create_rental_request(
     request = RentalRequest(
         user_id=user.id,
         person_id=user.person_id,
-        idempotency_key=str(uuid4()),
         space_id=space.id,
         starts_at=starts_at.astimezone(UTC),
         hour_count=hour_count,

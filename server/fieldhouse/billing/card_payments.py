@@ -5,8 +5,7 @@ from functools import partial
 from typing import Protocol
 from uuid import UUID
 
-from sqlalchemy import select, update
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
@@ -27,8 +26,7 @@ from fieldhouse.billing.models import (
 )
 from fieldhouse.billing.notifications import notify_payment_failed, notify_payment_succeeded
 from fieldhouse.billing.refunds import create_allocation_refund
-from fieldhouse.core.errors import ConflictError
-from fieldhouse.core.i18n import _
+from fieldhouse.idempotency.keys import IdempotentWrite
 
 
 class ChargeRecorder(Protocol):
@@ -39,30 +37,17 @@ class ChargeRecorder(Protocol):
     ) -> object: ...
 
 
-async def find_payment_by_idempotency_key(
-    session: AsyncSession, *, user_id: UUID, idempotency_key: str
-) -> Payment | None:
-    """Return the payment of an earlier request. Call it under the lock that serializes repeats."""
-    return await session.scalar(
-        select(Payment)
-        .where(Payment.user_id == user_id, Payment.idempotency_key == idempotency_key)
-        .options(selectinload(Payment.allocations))
-    )
-
-
 async def create_payment_intent(
     session: AsyncSession,
     *,
     invoices: Sequence[Invoice],
     card: Card,
     amount_cents: int,
-    idempotency_key: str | None = None,
 ) -> Payment:
     """Create a pending payment for the locked `invoices`, which belong to one household."""
     payment = Payment(
         household_id=invoices[0].household_id,
         user_id=card.user_id,
-        idempotency_key=idempotency_key,
         method=PaymentMethod.CARD,
         status=PaymentStatus.PENDING,
         amount_cents=amount_cents,
@@ -77,15 +62,7 @@ async def create_payment_intent(
     for allocation in payment.allocations:
         allocation.invoice.has_pending_payment = True
     session.add(payment)
-    try:
-        await session.flush()
-    except IntegrityError as error:
-        if "uq_payments_user_id_idempotency_key" not in str(error.orig):
-            raise
-        # A concurrent request used the same key for other invoices, so no lock serialized the two.
-        raise ConflictError(
-            "idempotency_key_reused", _("This payment was already submitted.")
-        ) from None
+    await session.flush()
     return payment
 
 
@@ -129,20 +106,19 @@ async def charge_invoices(
     invoices: Sequence[Invoice],
     card: Card,
     amount_cents: int,
-    idempotency_key: str | None = None,
+    write: IdempotentWrite | None = None,
     record_result: ChargeRecorder = record_charge_result,
 ) -> Payment:
     """Charge `card` for the locked `invoices`. An unknown outcome leaves the payment pending.
 
     The first commit stores the caller's changes together with the intent and releases every lock.
+    `write`, whose key the caller has claimed, records the payment's id in that commit.
     """
     payment = await create_payment_intent(
-        session,
-        invoices=invoices,
-        card=card,
-        amount_cents=amount_cents,
-        idempotency_key=idempotency_key,
+        session, invoices=invoices, card=card, amount_cents=amount_cents
     )
+    if write is not None:
+        write.record_result(payment.id)
     await session.commit()
     if result := await request_charge(gateway, payment=payment, card=card):
         await record_result(session, payment=payment, result=result)
@@ -154,16 +130,19 @@ async def refresh_payment_result(
     session: AsyncSession,
     gateway: PaymentGateway,
     *,
-    payment: Payment,
+    payment_id: UUID,
     record_result: ChargeRecorder = record_charge_result,
-) -> None:
-    """If `payment` is pending, commit, look its charge up and record a known result."""
-    if payment.status is not PaymentStatus.PENDING:
-        return
-    await session.commit()
-    if result := await look_up_charge(gateway, payment=payment):
-        await record_result(session, payment=payment, result=result)
+) -> Payment:
+    """Return the payment. If it is pending, commit, look its charge up and record the result."""
+    payment = await session.get_one(
+        Payment, payment_id, options=[selectinload(Payment.allocations)], populate_existing=True
+    )
+    if payment.status is PaymentStatus.PENDING:
         await session.commit()
+        if result := await look_up_charge(gateway, payment=payment):
+            await record_result(session, payment=payment, result=result)
+            await session.commit()
+    return payment
 
 
 async def pay_invoices(
@@ -174,16 +153,12 @@ async def pay_invoices(
     user_id: UUID,
     card_id: UUID,
     amount_cents: int,
-    idempotency_key: str,
+    write: IdempotentWrite,
 ) -> Payment:
-    """Pay at a member's request. A repeated `idempotency_key` returns the first payment."""
+    """Pay at a member's request. A repeat of `write` returns the first payment."""
+    if not await write.claim_key(session):
+        return await refresh_payment_result(session, gateway, payment_id=write.result_ids[0])
     invoices = await lock_invoices(session, invoice_ids)
-    earlier_payment = await find_payment_by_idempotency_key(
-        session, user_id=user_id, idempotency_key=idempotency_key
-    )
-    if earlier_payment is not None:
-        await refresh_payment_result(session, gateway, payment=earlier_payment)
-        return earlier_payment
     payer = Actor.from_user(await session.get_one(User, user_id))
     return await charge_invoices(
         session,
@@ -191,7 +166,7 @@ async def pay_invoices(
         invoices=invoices,
         card=await get_chargeable_card(session, user_id=user_id, card_id=card_id),
         amount_cents=amount_cents,
-        idempotency_key=idempotency_key,
+        write=write,
         record_result=partial(record_charge_result, actor=payer),
     )
 

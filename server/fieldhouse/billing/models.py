@@ -10,7 +10,6 @@ from sqlalchemy import (
     ForeignKey,
     Identity,
     Index,
-    UniqueConstraint,
 )
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -133,15 +132,15 @@ class Payment(Entity):
     __tablename__ = "payments"
     __table_args__ = (
         CheckConstraint("amount_cents > 0", name="positive_amount"),
-        UniqueConstraint("user_id", "idempotency_key"),
         Index(None, "household_id", "created_at", "id"),
         Index(None, "status", "created_at"),
     )
 
     household_id: Mapped[UUID] = mapped_column(ForeignKey("households.id"))
     # The card's owner, or for a desk payment the invoice's purchaser.
-    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
-    idempotency_key: Mapped[str | None]
+    user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
     method: Mapped[PaymentMethod]
     status: Mapped[PaymentStatus]
     amount_cents: Mapped[int]

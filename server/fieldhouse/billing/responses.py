@@ -1,13 +1,16 @@
 """Construction of the responses that combine several records."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
+from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.models import Invoice, InvoiceStatus, Payment, PaymentAllocation, Refund
 from fieldhouse.billing.notifications import describe_failure
+from fieldhouse.billing.queries import get_payment
 from fieldhouse.billing.schemas.invoices import InvoiceResponse, InvoiceSummary
 from fieldhouse.billing.schemas.payments import (
     PaymentAllocationResponse,
@@ -71,3 +74,9 @@ async def build_invoice_response(session: AsyncSession, invoice: Invoice) -> Inv
             for payment, share_cents in rows
         ],
     )
+
+
+async def load_payment_response(
+    session: AsyncSession, principal: Principal, payment_id: UUID
+) -> PaymentResponse:
+    return build_payment_response(await get_payment(session, principal, payment_id))

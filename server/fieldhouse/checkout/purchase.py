@@ -12,7 +12,6 @@ from sqlalchemy.orm import joinedload
 from fieldhouse.auth.actor import SYSTEM_ACTOR, Actor
 from fieldhouse.billing.card_payments import (
     charge_invoices,
-    find_payment_by_idempotency_key,
     record_charge_result,
     refresh_payment_result,
 )
@@ -31,6 +30,7 @@ from fieldhouse.checkout.offering_queue import wait_in_offering_queue
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.households.queries import lock_persons
+from fieldhouse.idempotency.keys import IdempotentWrite
 from fieldhouse.registrations.lifecycle import attach_persons, get_effective_state, set_state
 from fieldhouse.registrations.locking import lock_offering, lock_registration
 from fieldhouse.registrations.models import Participant, Registration
@@ -67,7 +67,8 @@ _LOCK_CHARGING_REGISTRATIONS = (
 @dataclass(frozen=True, kw_only=True)
 class PurchaseRequest:
     user_id: UUID
-    idempotency_key: str
+    # Records the registration's id, followed by the payment's if there is one.
+    write: IdempotentWrite
     # The total that the member saw. A higher total is refused.
     expected_total_cents: int
     # None when the total is zero or no gateway is configured.
@@ -93,14 +94,12 @@ async def purchase_registration(
     await session.commit()
 
     async with wait_in_offering_queue(registration.offering_id):
+        is_repeat = not await request.write.claim_key(session)
         registration = await lock_registration(session, registration.id)
 
-    if earlier_payment := await _find_earlier_payment(session, registration, request):
-        if gateway is not None:
-            await refresh_payment_result(
-                session, gateway, payment=earlier_payment, record_result=record_checkout_result
-            )
-        return earlier_payment
+    if is_repeat:
+        return await _refresh_earlier_payment(session, gateway, request.write)
+    request.write.record_result(registration.id)
     if registration.state is RegistrationState.CONFIRMED:
         return None
 
@@ -124,18 +123,19 @@ async def purchase_registration(
         invoices=[invoice],
         card=card,
         amount_cents=invoice.total_cents,
-        idempotency_key=request.idempotency_key,
+        write=request.write,
         record_result=partial(record_checkout_result, actor=actor),
     )
 
 
-async def _find_earlier_payment(
-    session: AsyncSession, registration: Registration, request: PurchaseRequest
+async def _refresh_earlier_payment(
+    session: AsyncSession, gateway: PaymentGateway | None, write: IdempotentWrite
 ) -> Payment | None:
-    if registration.invoice_id is None:
+    _registration_id, *payment_ids = write.result_ids
+    if gateway is None or not payment_ids:
         return None
-    return await find_payment_by_idempotency_key(
-        session, user_id=request.user_id, idempotency_key=request.idempotency_key
+    return await refresh_payment_result(
+        session, gateway, payment_id=payment_ids[0], record_result=record_checkout_result
     )
 
 

@@ -21,8 +21,6 @@ async def register_participants(
 ) -> list[Registration]:
     """Allocate spots, create an event's tickets and announce what needs no checkout."""
     allocation = await allocate_spots(session, request)
-    if allocation.is_repeat:
-        return allocation.registrations
     if allocation.remaining_entry is not None:
         await synchronize_tickets(session, allocation.remaining_entry)
     for registration in allocation.registrations:

@@ -5,9 +5,12 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
+from fieldhouse.billing.models import Payment
+from fieldhouse.billing.responses import build_payment_summary
 from fieldhouse.catalog.models import FormVersion
 from fieldhouse.checkout.schemas import (
     CheckoutParticipant,
+    CheckoutResult,
     CheckoutState,
     CheckoutStep,
     ParticipantForm,
@@ -28,7 +31,13 @@ from fieldhouse.registrations.queries import (
     list_registration_details,
 )
 from fieldhouse.registrations.requirements import RequiredForms, Requirements, load_requirements
-from fieldhouse.registrations.responses import build_participant, build_registration_responses
+from fieldhouse.registrations.responses import (
+    build_participant,
+    build_registration_responses,
+    load_registration_response,
+    load_registration_responses,
+)
+from fieldhouse.registrations.schemas.registrations import RegistrationResponse
 from fieldhouse.registrations.states import ENDED_STATES, RegistrationState
 from fieldhouse.registrations.wizard_steps import list_wizard_steps
 
@@ -132,3 +141,22 @@ def _get_payment_mode(total_cents: int, *, has_gateway: bool) -> PaymentMode:
     if total_cents == 0:
         return PaymentMode.FREE
     return PaymentMode.CARD if has_gateway else PaymentMode.FRONT_DESK
+
+
+async def load_registration_list(
+    session: AsyncSession, principal: Principal, *registration_ids: UUID
+) -> list[RegistrationResponse]:
+    return await load_registration_responses(session, principal, registration_ids)
+
+
+async def load_checkout_result(
+    session: AsyncSession,
+    principal: Principal,
+    registration_id: UUID,
+    payment_id: UUID | None = None,
+) -> CheckoutResult:
+    registration = await load_registration_response(session, principal, registration_id)
+    payment = await session.get_one(Payment, payment_id) if payment_id else None
+    return CheckoutResult(
+        registration=registration, payment=build_payment_summary(payment) if payment else None
+    )

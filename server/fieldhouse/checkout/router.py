@@ -1,18 +1,24 @@
 from uuid import UUID
 
 from fastapi import APIRouter
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import ManagedPersonId, ensure_persons_are_managed
+from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.dependencies import OptionalGateway
+from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.refunds import send_refunds
-from fieldhouse.billing.responses import build_payment_summary
 from fieldhouse.checkout import cancellation
 from fieldhouse.checkout.declining import decline_spots
 from fieldhouse.checkout.offering_queue import wait_in_offering_queue
 from fieldhouse.checkout.purchase import PurchaseRequest, purchase_registration
 from fieldhouse.checkout.registering import register_participants
-from fieldhouse.checkout.responses import load_checkout_state
+from fieldhouse.checkout.responses import (
+    load_checkout_result,
+    load_checkout_state,
+    load_registration_list,
+)
 from fieldhouse.checkout.schemas import (
     CancellationRequest,
     CheckoutRequest,
@@ -23,16 +29,18 @@ from fieldhouse.checkout.schemas import (
     ParticipantsUpdate,
     RegistrationCreate,
 )
-from fieldhouse.core.dependencies import DatabaseSession, IdempotencyKey
+from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.health.records import update_health_record
+from fieldhouse.idempotency.dependencies import CurrentWrite, OptionalKeyWrite
+from fieldhouse.idempotency.keys import IdempotentWrite
+from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.queries import get_managed_registration
 from fieldhouse.registrations.requirements import record_health_confirmations
 from fieldhouse.registrations.responses import (
     load_registration_response,
-    load_registration_responses,
 )
 from fieldhouse.registrations.schemas.registrations import RegistrationResponse
 from fieldhouse.registrations.signing import FormSubmission, record_signatures
@@ -41,9 +49,10 @@ router = APIRouter(tags=["registrations"])
 
 
 @router.post("/registrations", status_code=201, tags=["catalog", "notifications"])
+@register_result_loader(load_registration_list)
 async def create_registrations(
     body: RegistrationCreate,
-    idempotency_key: IdempotencyKey,
+    write: CurrentWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
 ) -> list[RegistrationResponse]:
@@ -55,20 +64,24 @@ async def create_registrations(
         actor=principal.actor,
         quantities=body.quantities,
         join_waitlist=body.join_waitlist,
-        idempotency_key=idempotency_key,
     )
     await session.commit()
     async with wait_in_offering_queue(request.offering_id):
-        registrations = await register_participants(session, request)
+        if await write.claim_key(session):
+            registrations = await register_participants(session, request)
+            write.record_result(*(registration.id for registration in registrations))
         await session.commit()
-    return await load_registration_responses(
-        session, principal, [registration.id for registration in registrations]
-    )
+    return await load_registration_list(session, principal, *write.result_ids)
 
 
 @router.put("/registrations/{id}/participants", tags=["catalog"])
+@register_result_loader(load_registration_response)
 async def update_participants(
-    id: UUID, body: ParticipantsUpdate, principal: CurrentPrincipal, session: DatabaseSession
+    id: UUID,
+    body: ParticipantsUpdate,
+    write: OptionalKeyWrite,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
 ) -> RegistrationResponse:
     """Resume a draft, accept a waitlist offer, or change a hold without extending it."""
     ensure_persons_are_managed(principal, body.quantities)
@@ -83,7 +96,9 @@ async def update_participants(
     )
     await session.commit()
     async with wait_in_offering_queue(request.offering_id):
-        await register_participants(session, request)
+        if await write.claim_key(session):
+            await register_participants(session, request)
+            write.record_result(id)
         await session.commit()
     return await load_registration_response(session, principal, id)
 
@@ -125,10 +140,11 @@ async def confirm_health(
 
 
 @router.post("/registrations/{id}/checkout", tags=["catalog", "billing", "notifications"])
+@register_result_loader(load_checkout_result)
 async def complete_checkout(
     id: UUID,
     body: CheckoutRequest,
-    idempotency_key: IdempotencyKey,
+    write: CurrentWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
     gateway: OptionalGateway,
@@ -136,59 +152,53 @@ async def complete_checkout(
     """Pay for a hold and confirm it. A declined card gives a payment with the status `failed`."""
     request = PurchaseRequest(
         user_id=principal.user_id,
-        idempotency_key=idempotency_key,
+        write=write,
         expected_total_cents=body.expected_total_cents,
         card_id=body.card_id,
     )
     registration = await get_managed_registration(session, principal, id)
-    payment = await purchase_registration(
+    await purchase_registration(
         session, gateway, registration=registration, request=request, actor=principal.actor
     )
-    return CheckoutResult(
-        registration=await load_registration_response(session, principal, id),
-        payment=build_payment_summary(payment) if payment else None,
-    )
+    return await load_checkout_result(session, principal, *write.result_ids)
 
 
 @router.post("/registrations/{id}/cancel", tags=["catalog", "billing", "notifications"])
+@register_result_loader(load_registration_response)
 async def cancel_registration(
-    id: UUID, principal: CurrentPrincipal, session: DatabaseSession, gateway: OptionalGateway
+    id: UUID,
+    write: OptionalKeyWrite,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    gateway: OptionalGateway,
 ) -> RegistrationResponse:
     """Cancel a registration of any kind and refund what was paid."""
-    registration = await get_managed_registration(session, principal, id)
-    await session.commit()
-    async with wait_in_offering_queue(registration.offering_id):
-        refunds = await cancellation.cancel_registration(session, id, actor=principal.actor)
-        await session.commit()
-    await send_refunds(session, gateway, refunds=refunds)
-    return await load_registration_response(session, principal, id)
+    return await _cancel_and_refund(session, gateway, principal, write, registration_id=id)
 
 
 @router.delete(
     "/registrations/{id}/participants/{person_id}", tags=["catalog", "billing", "notifications"]
 )
+@register_result_loader(load_registration_response)
 async def withdraw_participant(
     id: UUID,
     person_id: ManagedPersonId,
+    write: OptionalKeyWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
     gateway: OptionalGateway,
 ) -> RegistrationResponse:
     """Cancel for one person and refund their share. The others keep their spots."""
-    registration = await get_managed_registration(session, principal, id)
-    await session.commit()
-    async with wait_in_offering_queue(registration.offering_id):
-        refunds = await cancellation.cancel_registration(
-            session, id, actor=principal.actor, person_id=person_id
-        )
-        await session.commit()
-    await send_refunds(session, gateway, refunds=refunds)
-    return await load_registration_response(session, principal, id)
+    return await _cancel_and_refund(
+        session, gateway, principal, write, registration_id=id, person_id=person_id
+    )
 
 
 @router.post("/registrations/cancel", tags=["catalog", "billing", "notifications"])
+@register_result_loader(load_registration_list)
 async def cancel_registrations(
     body: CancellationRequest,
+    write: OptionalKeyWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
     gateway: OptionalGateway,
@@ -203,23 +213,52 @@ async def cancel_registrations(
             {"registrationIds": _("Choose bookings for one activity at a time.")}
         )
     await session.commit()
+    refunds = []
     async with wait_in_offering_queue(offering_id):
-        refunds = await cancellation.cancel_registrations(
-            session, body.registration_ids, actor=principal.actor
-        )
+        if await write.claim_key(session):
+            refunds = await cancellation.cancel_registrations(
+                session, body.registration_ids, actor=principal.actor
+            )
+            write.record_result(*body.registration_ids)
         await session.commit()
     await send_refunds(session, gateway, refunds=refunds)
-    return await load_registration_responses(session, principal, body.registration_ids)
+    return await load_registration_list(session, principal, *write.result_ids)
 
 
 @router.post("/registrations/{id}/decline", tags=["catalog", "notifications"])
+@register_result_loader(load_registration_response)
 async def decline_promotion(
-    id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+    id: UUID, write: OptionalKeyWrite, principal: CurrentPrincipal, session: DatabaseSession
 ) -> RegistrationResponse:
     """Decline a partial offer, or a spot that was given after the cancellation deadline."""
     registration = await get_managed_registration(session, principal, id)
     await session.commit()
     async with wait_in_offering_queue(registration.offering_id):
-        await decline_spots(session, id, actor=principal.actor)
+        if await write.claim_key(session):
+            await decline_spots(session, id, actor=principal.actor)
+            write.record_result(id)
         await session.commit()
     return await load_registration_response(session, principal, id)
+
+
+async def _cancel_and_refund(
+    session: AsyncSession,
+    gateway: PaymentGateway | None,
+    principal: Principal,
+    write: IdempotentWrite,
+    *,
+    registration_id: UUID,
+    person_id: UUID | None = None,
+) -> RegistrationResponse:
+    registration = await get_managed_registration(session, principal, registration_id)
+    await session.commit()
+    refunds = []
+    async with wait_in_offering_queue(registration.offering_id):
+        if await write.claim_key(session):
+            refunds = await cancellation.cancel_registration(
+                session, registration_id, actor=principal.actor, person_id=person_id
+            )
+            write.record_result(registration_id)
+        await session.commit()
+    await send_refunds(session, gateway, refunds=refunds)
+    return await load_registration_response(session, principal, registration_id)

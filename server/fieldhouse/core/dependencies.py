@@ -3,7 +3,7 @@
 from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import Depends, Header
+from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -30,6 +30,3 @@ CurrentSettings = Annotated[Settings, Depends(get_settings)]
 
 # scope="function" commits before the response is sent, so a failed commit is never reported as 2xx.
 DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]
-
-# The key is stored on the row that the request creates; a repeated request returns that row.
-IdempotencyKey = Annotated[str, Header(alias="Idempotency-Key", pattern=r"^[A-Za-z0-9_-]{1,64}$")]

@@ -59,8 +59,8 @@ class IdempotentWrite:
         return is_new
 
     def record_result(self, *result_ids: UUID) -> None:
-        """Store the ids for the result loader. Call it before the claim's transaction commits."""
-        self._stored_key.result_ids = list(result_ids)
+        """Append ids for the result loader. Call it before the claim's transaction commits."""
+        self._stored_key.result_ids = [*self.result_ids, *result_ids]
 
     async def release_key(self, session: AsyncSession) -> None:
         """Undo the claim of a request that succeeds without changing anything."""

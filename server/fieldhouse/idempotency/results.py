@@ -24,7 +24,3 @@ def register_result_loader(load_result: ResultLoader) -> Callable[[EndpointT], E
         return endpoint
 
     return add_loader
-
-
-async def load_empty_result(_session: AsyncSession, _principal: Principal) -> None:
-    """The result loader of a route that answers 204."""

@@ -43,8 +43,6 @@ HOLD_DURATION = timedelta(minutes=15)
 @dataclass(frozen=True)
 class Allocation:
     registrations: list[Registration]
-    # Whether an earlier request with the same idempotency key created `registrations`.
-    is_repeat: bool
     # The people whom an accepted partial offer left on the waitlist.
     remaining_entry: Registration | None = None
 
@@ -60,9 +58,6 @@ async def allocate_spots(session: AsyncSession, request: RegistrationRequest) ->
     existing = await list_household_registrations(
         session, offering_id=offering.id, household_id=request.household_id
     )
-    repeated = [item for item in existing if item.idempotency_key == request.idempotency_key]
-    if request.idempotency_key is not None and repeated:
-        return Allocation(repeated, is_repeat=True)
 
     if request.actor.kind is ActorKind.FRONT_DESK:
         raise_violation(find_front_desk_window_violation(offering))
@@ -94,14 +89,13 @@ async def allocate_spots(session: AsyncSession, request: RegistrationRequest) ->
 
     for registration in registrations:
         registration.offering = offering
-        registration.idempotency_key = request.idempotency_key or registration.idempotency_key
         attach_persons(registration, state.locked_persons)
     session.add_all(registrations)
     await session.flush()
     # After the flush, which deleted these people's rows from uq_participants_active_person.
     if remaining_entry is not None:
         session.add(remaining_entry)
-    return Allocation(registrations, is_repeat=False, remaining_entry=remaining_entry)
+    return Allocation(registrations, remaining_entry=remaining_entry)
 
 
 def _validate_request(offering: Offering, request: RegistrationRequest) -> None:

@@ -34,7 +34,6 @@ class RegistrationRequest:
     quantities: Mapping[UUID, int]
     # Whether to join the waitlist, rather than be refused, when too few spots are free.
     join_waitlist: bool = False
-    idempotency_key: str | None = None
     # The draft, hold or waitlist offer to continue.
     registration_id: UUID | None = None
 
@@ -53,7 +52,6 @@ def build_draft(
         household_id=request.household_id,
         created_by=request.actor.kind,
         created_by_user_id=request.actor.user_id,
-        idempotency_key=request.idempotency_key,
         state=RegistrationState.DRAFT,
         participants=[],
     )

@@ -59,7 +59,6 @@ class Registration(Entity):
     created_by: Mapped[ActorKind]
     # Set when created_by is USER.
     created_by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
-    idempotency_key: Mapped[str | None]
     state: Mapped[RegistrationState]
     # The value of `state` before the offering was cancelled, from which its roster is built.
     state_at_offering_cancellation: Mapped[RegistrationState | None]

@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.actor import Actor, ActorKind
@@ -36,7 +35,6 @@ class RentalRequest:
     user_id: UUID
     # The user's person, who is the renter.
     person_id: UUID
-    idempotency_key: str
     space_id: UUID
     # With a fixed UTC offset, so that adding hours to it gives elapsed time.
     starts_at: datetime
@@ -59,12 +57,8 @@ class RentalRequest:
 async def request_rental(
     session: AsyncSession, request: RentalRequest, *, has_gateway: bool
 ) -> Rental:
-    """Create a requested rental. A repeated idempotency key returns the first rental."""
     await lock_spaces(session, [request.space_id])
-    # The renter's lock also serializes repeats of one idempotency key.
     renter = (await lock_persons(session, [request.person_id]))[request.person_id]
-    if repeated_rental := await _find_repeated_rental(session, request, renter):
-        return repeated_rental
 
     terms = await get_listed_terms(session, request.space_id)
     raise_violation(find_rental_eligibility_violation(terms, renter))
@@ -95,20 +89,6 @@ async def request_rental(
 def find_rental_eligibility_violation(terms: RentalTerms, renter: Person) -> RuleViolation | None:
     """`renter.household.membership_type` must be loaded."""
     return find_membership_violation(_build_unscheduled_offering(terms), renter.household)
-
-
-async def _find_repeated_rental(
-    session: AsyncSession, request: RentalRequest, renter: Person
-) -> Rental | None:
-    return await session.scalar(
-        select(Rental)
-        .join(Rental.registration)
-        .where(
-            Registration.household_id == renter.household_id,
-            Registration.created_by_user_id == request.user_id,
-            Registration.idempotency_key == request.idempotency_key,
-        )
-    )
 
 
 def _validate_request(request: RentalRequest, terms: RentalTerms, quote: Quote) -> None:
@@ -182,7 +162,6 @@ def _build_registration(offering: Offering, request: RentalRequest, renter: Pers
         household_id=renter.household_id,
         actor=request.actor,
         quantities={renter.id: 1},
-        idempotency_key=request.idempotency_key,
     )
     registration = build_draft(offering, registration_request, registration_request.quantities)
     set_state(registration, RegistrationState.REQUESTED)

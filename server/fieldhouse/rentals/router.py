@@ -6,9 +6,11 @@ from fastapi import APIRouter, Query
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.catalog.models import Space
-from fieldhouse.core.dependencies import DatabaseSession, IdempotencyKey
+from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.pagination import Page, fetch_page
 from fieldhouse.households.queries import list_persons
+from fieldhouse.idempotency.dependencies import CurrentWrite
+from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.registrations.responses import load_registration_response
 from fieldhouse.registrations.schemas.registrations import RegistrationResponse
 from fieldhouse.rentals.queries import SELECT_LISTED_TERMS, get_listed_terms
@@ -75,19 +77,17 @@ async def get_rental_quote(
 
 
 @router.post("/rentals", status_code=201, tags=["registrations"])
+@register_result_loader(load_registration_response)
 async def create_rental(
     body: RentalCreate,
-    idempotency_key: IdempotencyKey,
+    write: CurrentWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
     gateway: OptionalGateway,
 ) -> RegistrationResponse:
     """Request a rental for the caller. Any charge is deferred to its approval."""
-    request = RentalRequest(
-        user_id=principal.user_id,
-        person_id=principal.person_id,
-        idempotency_key=idempotency_key,
-        **dict(body),
-    )
-    rental = await request_rental(session, request, has_gateway=gateway is not None)
-    return await load_registration_response(session, principal, rental.registration_id)
+    request = RentalRequest(user_id=principal.user_id, person_id=principal.person_id, **dict(body))
+    if await write.claim_key(session):
+        rental = await request_rental(session, request, has_gateway=gateway is not None)
+        write.record_result(rental.registration_id)
+    return await load_registration_response(session, principal, *write.result_ids)

@@ -17,6 +17,7 @@ from fieldhouse.billing.gateway_calls import (
 from fieldhouse.billing.models import InvoiceStatus, PaymentStatus
 from fieldhouse.billing.sweeps import resolve_pending_payments
 from fieldhouse.notifications.models import Notification
+from tests.support.errors import get_error
 from tests.support.gateway import list_charged_amounts
 
 
@@ -103,6 +104,36 @@ async def test_one_key_for_two_invoices_charges_once(
     )
 
     assert list_charged_amounts(gateway) == [4500]
+
+
+async def test_changed_amount_with_a_used_key_is_refused(client, invoice, card, post_payment):
+    await post_payment(client, [invoice], card, amount_cents=500, idempotency_key="part")
+
+    response = await post_payment(client, [invoice], card, amount_cents=900, idempotency_key="part")
+
+    assert get_error(response) == (422, "idempotency_key_reused")
+
+
+async def test_changed_card_with_a_used_key_is_refused(
+    session, client, head, invoice, card, post_payment
+):
+    await post_payment(client, [invoice], card, idempotency_key="part")
+
+    response = await post_payment(
+        client, [invoice], await create_card(session, head), idempotency_key="part"
+    )
+
+    assert get_error(response) == (422, "idempotency_key_reused")
+
+
+async def test_payment_that_arrives_after_its_lookup_charges_nothing(
+    client, gateway, invoice, card, post_payment
+):
+    await client.put("/outcomes/late")
+
+    await post_payment(client, [invoice], card, idempotency_key="late")
+
+    assert list_charged_amounts(gateway) == []
 
 
 async def test_sweep_records_charge_after_crash_before_its_record(

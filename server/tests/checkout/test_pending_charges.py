@@ -3,10 +3,12 @@ from datetime import timedelta
 from functools import partial
 
 import pytest
+from sqlalchemy import select
+from sqlalchemy.orm import selectinload
 
 from dev.fake_payment_gateway import Outage
-from fieldhouse.billing.card_payments import find_payment_by_idempotency_key
 from fieldhouse.billing.gateway_calls import MISSING_CHARGE_GRACE_PERIOD, look_up_charge
+from fieldhouse.billing.models import Payment
 from fieldhouse.billing.sweeps import send_pending_refunds
 from fieldhouse.checkout.offering_changes import cancel_offering
 from fieldhouse.checkout.purchase import record_checkout_result, resolve_payments
@@ -43,13 +45,11 @@ async def suspended_hold(client, hold, timeout_card):
 
 
 @pytest.fixture
-def competing_operations(gateway, head, program, suspended_hold):
+def competing_operations(gateway, program, suspended_hold):
     """Recording the successful charge and cancelling its program, as functions of a session."""
 
     async def record_success(session):
-        payment = await find_payment_by_idempotency_key(
-            session, user_id=head.id, idempotency_key="first"
-        )
+        payment = await session.scalar(select(Payment).options(selectinload(Payment.allocations)))
         result = await look_up_charge(gateway, payment=payment)
         await record_checkout_result(session, payment=payment, result=result)
 

@@ -31,6 +31,7 @@ from fieldhouse.checkout.purchase import PurchaseRequest, purchase_registration,
 from fieldhouse.checkout.registering import register_participants
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError
+from fieldhouse.idempotency.keys import IdempotentWrite
 from fieldhouse.registrations.expiry import reconcile_stale_offerings
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.models import Registration
@@ -135,7 +136,12 @@ class RegistrationMachine(RuleBasedStateMachine):
         card = await create_card(session, self.heads[household_index], number=card_number)
         request = PurchaseRequest(
             user_id=card.user_id,
-            idempotency_key=str(uuid4()),
+            write=IdempotentWrite(
+                user_id=card.user_id,
+                key=str(uuid4()),
+                operation="complete_checkout",
+                fingerprint="",
+            ),
             expected_total_cents=PRICE_CENTS * len(registration.participants),
             card_id=card.id,
         )

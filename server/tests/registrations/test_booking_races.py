@@ -3,7 +3,6 @@
 import asyncio
 from contextlib import suppress
 from functools import partial
-from uuid import uuid4
 
 import pytest
 from sqlalchemy import func, select
@@ -26,7 +25,6 @@ def build_request(offering, user, person):
         offering_id=offering.id,
         household_id=person.household_id,
         actor=Actor.from_user(user),
-        idempotency_key=str(uuid4()),
         quantities={person.id: 1},
     )
 

@@ -152,7 +152,7 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "createRegistrations": {"header": _KEY, "json": _PARTICIPANTS | {"refId": "$class"}},
     "getRegistration": {"path": {"id": "$purchase"}},
     "listSchedule": {"query": _PAGE},
-    "updateParticipants": {"path": _HOLD, "json": _PARTICIPANTS},
+    "updateParticipants": {"header": _KEY, "path": _HOLD, "json": _PARTICIPANTS},
     "getCheckout": {"path": _HOLD},
     "completeCheckout": {
         "header": _KEY,
@@ -161,10 +161,10 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     },
     "signForms": {"path": _HOLD, "json": {"responses": [_SIGNATURE]}},
     "confirmHealth": {"path": _HOLD, "json": {"participants": [_HEALTH | {"personId": "$child"}]}},
-    "cancelRegistration": {"path": {"id": "$purchase"}},
-    "cancelRegistrations": {"json": {"registrationIds": ["$purchase"]}},
-    "declinePromotion": {"path": {"id": "$waitlist_entry"}},
-    "withdrawParticipant": {"path": _CHILD | {"id": "$purchase"}},
+    "cancelRegistration": {"header": _KEY, "path": {"id": "$purchase"}},
+    "cancelRegistrations": {"header": _KEY, "json": {"registrationIds": ["$purchase"]}},
+    "declinePromotion": {"header": _KEY, "path": {"id": "$waitlist_entry"}},
+    "withdrawParticipant": {"header": _KEY, "path": _CHILD | {"id": "$purchase"}},
     "listSpaces": {"query": _PAGE | {"branchId": "$branch", "type": "gym"}},
     "getSpace": {"path": {"id": "$space"}},
     "listSpaceAvailability": {

@@ -5,23 +5,37 @@ import { CARD_EXPIRY_YEAR, CARD_NUMBER, fillCardForm } from '../../testing/fillC
 import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { PaymentSheet } from './PaymentSheet'
+import type { PaymentRequest } from './useCardPayment'
 
 const declinedPayment = createPayment({ status: 'failed', failureMessage: 'Card declined.' })
 const pendingPayment = createPayment({ status: 'pending' })
 
+const request: PaymentRequest<'createPayment'> = {
+  endpointName: 'createPayment',
+  subject: 'Payment of $45.00',
+  buildArgs: (cardId) => ({ paymentCreate: { invoiceIds: [], amountCents: 4500, cardId } }),
+  getPayment: (payment) => payment,
+}
+
 async function renderSheet({ cards = [createCard()], payment = createPayment() } = {}) {
   mockResponse('GET /cards', cards)
   const cardRequests = mockResponse('POST /cards', createCard({ id: 'card-new' }))
+  const paymentRequests = mockResponse('POST /payments', payment)
   const handlers = {
-    sendPayment: jest.fn().mockResolvedValue(payment),
     onSuccess: jest.fn(),
     onClose: jest.fn(),
   }
   const app = await renderWithProviders(
-    <PaymentSheet title="Checkout" amountCents={4500} currency="USD" {...handlers} />,
+    <PaymentSheet
+      title="Checkout"
+      amountCents={4500}
+      currency="USD"
+      request={request}
+      {...handlers}
+    />,
   )
   await screen.findByText('New card')
-  return { ...app, ...handlers, cardRequests }
+  return { ...app, ...handlers, cardRequests, paymentRequests }
 }
 
 function pressPay() {
@@ -31,46 +45,35 @@ function pressPay() {
 describe('with a saved card', () => {
   test('charges the first card that has not expired', async () => {
     const cards = [createCard({ id: 'card-expired', isExpired: true }), createCard()]
-    const { sendPayment } = await renderSheet({ cards })
+    const { paymentRequests } = await renderSheet({ cards })
 
     pressPay()
 
     await screen.findByText('Payment received')
-    expect(sendPayment).toHaveBeenCalledWith('card-visa', expect.any(String))
+    expect(paymentRequests[0].body).toMatchObject({ cardId: 'card-visa' })
   })
 
   test('sends one payment for a double tap', async () => {
-    const { sendPayment } = await renderSheet()
+    const { paymentRequests } = await renderSheet()
 
     pressPay()
     pressPay()
 
     await screen.findByText('Payment received')
-    expect(sendPayment).toHaveBeenCalledTimes(1)
-  })
-
-  test('retries a timed-out payment with the same idempotency key', async () => {
-    const { sendPayment } = await renderSheet()
-    sendPayment.mockRejectedValueOnce({ kind: 'timeout' })
-    pressPay()
-    await screen.findByRole('alert')
-
-    pressPay()
-
-    await screen.findByText('Payment received')
-    expect(sendPayment.mock.calls[1]).toEqual(sendPayment.mock.calls[0])
+    expect(paymentRequests).toHaveLength(1)
   })
 
   test('retries a declined payment with a new idempotency key', async () => {
-    const { sendPayment } = await renderSheet()
-    sendPayment.mockResolvedValueOnce(declinedPayment)
+    const { paymentRequests } = await renderSheet({ payment: declinedPayment })
     pressPay()
     await screen.findByText('Card declined.')
+    const retries = mockResponse('POST /payments', createPayment())
 
     pressPay()
 
     await screen.findByText('Payment received')
-    expect(sendPayment.mock.calls[1]).not.toEqual(sendPayment.mock.calls[0])
+    const firstKey = paymentRequests[0].headers.get('Idempotency-Key')
+    expect(retries[0].headers.get('Idempotency-Key')).not.toBe(firstKey)
   })
 
   test('disables Pay while offline', async () => {
@@ -161,7 +164,7 @@ describe('with a new card', () => {
   })
 
   test('charges nothing when the server rejects the card', async () => {
-    const { sendPayment } = await renderSheet({ cards: [] })
+    const { paymentRequests } = await renderSheet({ cards: [] })
     const fieldErrors = { number: 'Not accepted.' }
     mockErrorResponse('POST /cards', 422, {
       code: 'invalid_input',
@@ -173,7 +176,7 @@ describe('with a new card', () => {
     pressPay()
 
     await screen.findByText('Not accepted.')
-    expect(sendPayment).not.toHaveBeenCalled()
+    expect(paymentRequests).toHaveLength(0)
   })
 
   test('keeps the typed card after a decline', async () => {

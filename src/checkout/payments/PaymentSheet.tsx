@@ -1,26 +1,31 @@
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { PaymentSummary } from '../../api/generated'
 import {
   BottomSheet,
   Button,
+  FormLock,
   Notice,
+  WriteNotice,
   useOfflineReason,
   useSheetDiscardGuard,
 } from '../../components'
 import { formatCurrency } from '../../formatting'
+import type { WriteName } from '../../writes/endpoints'
 import { PaymentMethodPicker } from './PaymentMethodPicker'
 import { PaymentOutcome } from './PaymentOutcome'
-import { useCardPayment, type SendPayment } from './useCardPayment'
+import { useCardPayment, type PaymentRequest } from './useCardPayment'
 
-type Props = {
+type Props<Name extends WriteName> = {
   title: string
   subtitle?: string
   /** Null while the member has not entered a valid amount. */
   amountCents: number | null
   currency: string
-  sendPayment: SendPayment
+  request: PaymentRequest<Name>
+  /** Disables Pay and is shown under it. */
+  disabledReason?: string
   /** Validates the fields among `children`; false cancels the submission. */
   validateFields?: () => Promise<boolean>
   onSuccess?: (payment: PaymentSummary) => void
@@ -30,30 +35,35 @@ type Props = {
 }
 
 /** Render it only while it is open, so that closing it discards the card number. */
-export function PaymentSheet({
+export function PaymentSheet<Name extends WriteName>({
   title,
   subtitle,
   amountCents,
   currency,
-  sendPayment,
+  request,
+  disabledReason,
   validateFields,
   onSuccess,
   onClose,
   children,
-}: Props) {
-  const { t } = useTranslation(['payment', 'common'])
+}: Props<Name>) {
+  const { t } = useTranslation(['payment', 'requests', 'common'])
   const offlineReason = useOfflineReason()
-  const { paymentMethod, submitPayment, isSubmitting, payment, errorMessage } = useCardPayment({
-    sendPayment,
+  const { paymentMethod, submitPayment, write, payment, failureMessage } = useCardPayment(
+    request,
     onSuccess,
-  })
+  )
+  // The sheet can open on an earlier payment, to which its subtitle and fields do not apply.
+  const [hasEarlierPayment, setHasEarlierPayment] = useState(write.isLocked)
+  const showsEarlierPayment = hasEarlierPayment && (write.isLocked || payment !== null)
   const { discardSheet, requestClose } = useSheetDiscardGuard({
-    hasChanges: !payment && paymentMethod.hasUnsavedInput,
-    isSubmitting,
+    hasChanges: !payment && !write.isLocked && paymentMethod.hasUnsavedInput,
+    isSubmitting: write.isLocked && !write.isChecking,
     onClose,
   })
 
   async function validateAndSubmit() {
+    setHasEarlierPayment(false)
     if (!validateFields || (await validateFields())) await submitPayment()
   }
 
@@ -64,27 +74,35 @@ export function PaymentSheet({
     <Button label={t('common:done')} onPress={onClose} />
   ) : (
     <>
-      {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+      {failureMessage ? (
+        <Notice tone="error" message={failureMessage} />
+      ) : (
+        <WriteNotice write={write} />
+      )}
       <Button
-        label={payLabel}
+        label={write.isChecking ? t('requests:checking.label') : payLabel}
         icon="lock-outline"
-        loading={isSubmitting}
+        loading={write.isLocked}
         disabled={!paymentMethod.isReady}
-        disabledReason={offlineReason}
+        disabledReason={write.isLocked ? undefined : (offlineReason ?? disabledReason)}
         onPress={validateAndSubmit}
       />
     </>
   )
 
   return (
-    <BottomSheet visible title={title} subtitle={subtitle} footer={footer} onClose={requestClose}>
-      {payment ? (
-        <PaymentOutcome payment={payment} />
-      ) : (
-        <>
+    <BottomSheet
+      visible
+      title={title}
+      subtitle={showsEarlierPayment ? undefined : subtitle}
+      footer={footer}
+      onClose={requestClose}>
+      {payment && <PaymentOutcome payment={payment} />}
+      {!payment && !showsEarlierPayment && (
+        <FormLock isLocked={write.isLocked}>
           {children}
           <PaymentMethodPicker paymentMethod={paymentMethod} />
-        </>
+        </FormLock>
       )}
       {discardSheet}
     </BottomSheet>

@@ -31,9 +31,12 @@ export function useCardForm({ shouldSave }: { shouldSave: boolean }) {
       postalCode: values.postalCode.trim() || null,
       shouldSave: values.shouldSave,
     }
-    const card = await apiClient.sendRequest<CardResponse>({ method: 'POST', url: '/cards', data })
-    if (values.shouldSave) dispatch(api.util.invalidateTags(['cards']))
-    return card
+    try {
+      return await apiClient.sendRequest<CardResponse>({ method: 'POST', url: '/cards', data })
+    } finally {
+      // The card can have been saved although the response was lost.
+      if (values.shouldSave) dispatch(api.util.invalidateTags(['cards']))
+    }
   }
 
   /** Tokenizes the card. Resolves to null when a field shows an error, and rejects on any other. */

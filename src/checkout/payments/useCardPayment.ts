@@ -1,40 +1,53 @@
 import { skipToken } from '@reduxjs/toolkit/query'
 import { useEffect, useRef, useState } from 'react'
 
-import { getErrorMessage } from '../../api/errors'
 import { api, useGetPaymentQuery, type PaymentSummary } from '../../api/generated'
-import { useIdempotencyKey } from '../../api/useIdempotencyKey'
-import { useLatestCallback } from '../../components'
+import { useLatestCallback, type WriteStatus } from '../../components'
 import { useAppDispatch } from '../../redux/hooks'
+import type { WriteArgs, WriteName, WriteResult } from '../../writes/endpoints'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { usePaymentMethod } from './usePaymentMethod'
 
 const POLLING_INTERVAL_MS = 3000
 
-/**
- * Sends the request that charges `cardId`. It rejects on failure, as a mutation's `unwrap()` does,
- * and resolves to null when nothing was left to charge.
- */
-export type SendPayment = (cardId: string, idempotencyKey: string) => Promise<PaymentSummary | null>
+/** The write that charges a card. */
+export type PaymentRequest<Name extends WriteName> = {
+  endpointName: Name
+  scope?: string
+  subject: string
+  buildArgs: (cardId: string) => WriteArgs<Name>
+  /** Returns null when nothing was left to charge. */
+  getPayment: (result: WriteResult<Name>) => PaymentSummary | null | Promise<PaymentSummary | null>
+}
 
 export type AcceptedPayment = PaymentSummary & { status: 'pending' | 'succeeded' | 'refunded' }
 
-type Options = { sendPayment: SendPayment; onSuccess?: (payment: PaymentSummary) => void }
-
 /** Takes a card payment from the choice of card to its outcome, polling while it is pending. */
-export function useCardPayment({ sendPayment, onSuccess }: Options) {
+export function useCardPayment<Name extends WriteName>(
+  { endpointName, scope, subject, buildArgs, getPayment }: PaymentRequest<Name>,
+  onSuccess?: (payment: PaymentSummary) => void,
+) {
   const dispatch = useAppDispatch()
   const paymentMethod = usePaymentMethod()
-  const withIdempotencyKey = useIdempotencyKey()
   const isSubmittingRef = useRef(false)
   const [isSubmitting, setIsSubmitting] = useState(false)
   const [payment, setPayment] = useState<AcceptedPayment | null>(null)
-  const [errorMessage, setErrorMessage] = useState<string | null>(null)
+  const [failureMessage, setFailureMessage] = useState<string | null>(null)
+  const [cardError, setCardError] = useState<unknown>()
 
   const applyOutcome = useLatestCallback((outcome: PaymentSummary) => {
     const { status } = outcome
     setPayment(status === 'failed' ? null : { ...outcome, status })
-    setErrorMessage(outcome.failureMessage)
+    setFailureMessage(outcome.failureMessage)
     if (status === 'succeeded') onSuccess?.(outcome)
+  })
+
+  const charge = useIdempotentWrite(endpointName, {
+    scope,
+    async onSuccess(result) {
+      const outcome = await getPayment(result)
+      if (outcome) applyOutcome(outcome)
+    },
   })
 
   const { currentData: polledPayment } = useGetPaymentQuery(
@@ -53,26 +66,32 @@ export function useCardPayment({ sendPayment, onSuccess }: Options) {
     if (isSubmittingRef.current) return
     isSubmittingRef.current = true
     setIsSubmitting(true)
-    setErrorMessage(null)
+    setFailureMessage(null)
+    setCardError(undefined)
+    charge.clearError()
     try {
       const cardId = await paymentMethod.resolveCardId()
-      if (!cardId) return
-      const outcome = await withIdempotencyKey((key) => sendPayment(cardId, key))
-      if (outcome) applyOutcome(outcome)
+      if (cardId) await charge.send(buildArgs(cardId), subject)
     } catch (error) {
-      setErrorMessage(getErrorMessage(error))
+      setCardError(error)
     } finally {
       isSubmittingRef.current = false
       setIsSubmitting(false)
     }
   }
 
+  const write: WriteStatus = {
+    ...charge,
+    isLocked: isSubmitting || charge.isLocked,
+    error: cardError ?? charge.error,
+  }
   return {
     paymentMethod,
     submitPayment,
-    isSubmitting,
-    /** A pending or completed payment. After a decline it is null and `errorMessage` is set. */
+    /** Covers tokenizing a new card as well as the charge. */
+    write,
+    /** A pending or completed payment. After a decline it is null and `failureMessage` is set. */
     payment,
-    errorMessage,
+    failureMessage,
   }
 }

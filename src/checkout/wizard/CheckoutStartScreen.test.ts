@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { HttpResponse } from 'msw'
 
 import {
   createCheckout,
@@ -8,7 +7,8 @@ import {
 } from '../../testing/factories/checkout'
 import { createEvent, createProgram } from '../../testing/factories/offerings'
 import { createRegistration } from '../../testing/factories/registrations'
-import { mockErrorResponse, mockResponse, mockRoute } from '../../testing/mockApi'
+import { CHECKING_TITLE, mockLostResponse } from '../../testing/lostResponses'
+import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 import { ELIGIBLE_CHILDREN, mockCheckout, pressControl } from '../../testing/wizardScreens'
 
@@ -79,24 +79,30 @@ test('Next holds spots for the selected people and opens the second step', async
   })
 })
 
-test('a retry after a server error repeats the idempotency key', async () => {
-  const failedRequests = mockRoute(
-    'POST /registrations',
-    () => new HttpResponse(null, { status: 500 }),
-  )
-  mockCheckout(createCheckout())
-  await startProgram()
-  fireEvent.press(screen.getByText('Ava'))
-  await pressControl('Next')
-  await screen.findByRole('alert')
-  const requests = mockResponse('POST /registrations', [createRegistration()])
+describe('after a lost response', () => {
+  async function loseRegistrationResponse() {
+    const server = mockLostResponse('POST /registrations')
+    mockCheckout(createCheckout())
+    await startProgram()
+    fireEvent.press(screen.getByText('Ava'))
+    await pressControl('Next')
+    await screen.findByText(CHECKING_TITLE)
+    return server
+  }
 
-  await pressControl('Next')
+  test('the participants cannot be changed', async () => {
+    await loseRegistrationResponse()
 
-  await screen.findByText('Step 2 of 5')
-  expect(requests[0].headers.get('Idempotency-Key')).toBe(
-    failedRequests[0].headers.get('Idempotency-Key'),
-  )
+    expect(screen.getByRole('checkbox', { name: /Theo/ })).toBeDisabled()
+  })
+
+  test('the checkout continues with the hold that the look-up finds', async () => {
+    const server = await loseRegistrationResponse()
+
+    server.reportApplied('createRegistrations', [createRegistration()])
+
+    expect(await screen.findByText('Step 2 of 5')).toBeOnTheScreen()
+  })
 })
 
 test('more people than spots join the waitlist together', async () => {

@@ -1,12 +1,9 @@
 import { useState } from 'react'
 
-import {
-  useUpdateParticipantsMutation,
-  type CheckoutState,
-  type ParticipantsUpdate,
-} from '../../api/generated'
+import type { CheckoutState } from '../../api/generated'
 import type { Hold } from '../useCheckoutQuery'
 import type { Offering } from '../../offerings/Offering'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { FormsStep } from './forms/FormsStep'
 import { HealthStep } from './health/HealthStep'
 import { ParticipantsStep } from './participants/ParticipantsStep'
@@ -29,7 +26,6 @@ export function CheckoutSteps({ offering, checkout, hold, isNew, onReload }: Pro
   const { id } = checkout.registration
   const { steps } = checkout
   const [requestedStep, setRequestedStep] = useState(isNew ? steps[1] : getResumeStep(checkout))
-  const [updateParticipants] = useUpdateParticipantsMutation()
 
   const step = resolveStep(requestedStep, checkout)
   const stepIndex = steps.indexOf(step)
@@ -39,11 +35,14 @@ export function CheckoutSteps({ offering, checkout, hold, isNew, onReload }: Pro
     setRequestedStep(steps[stepIndex + 1] ?? step)
   }
 
-  async function saveParticipants(participantsUpdate: ParticipantsUpdate) {
-    await updateParticipants({ id, participantsUpdate }).unwrap()
-    await onReload()
-    openNextStep()
-  }
+  const participantsWrite = useIdempotentWrite('updateParticipants', {
+    scope: id,
+    isOpen: step === 'participants',
+    async onSuccess() {
+      await onReload()
+      openNextStep()
+    },
+  })
 
   const wizard: SavedWizard = {
     offering,
@@ -58,7 +57,15 @@ export function CheckoutSteps({ offering, checkout, hold, isNew, onReload }: Pro
 
   switch (step) {
     case 'participants':
-      return <ParticipantsStep wizard={wizard} onSave={saveParticipants} />
+      return (
+        <ParticipantsStep
+          wizard={wizard}
+          write={participantsWrite}
+          onSave={(participantsUpdate, subject) =>
+            participantsWrite.send({ id, participantsUpdate }, subject)
+          }
+        />
+      )
     case 'forms':
       return <FormsStep wizard={wizard} />
     case 'health':

@@ -3,7 +3,15 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { Header, IconButton, Screen, ScrollContent, Text, useAnnouncement } from '../../components'
+import {
+  FormLock,
+  Header,
+  IconButton,
+  Screen,
+  ScrollContent,
+  Text,
+  useAnnouncement,
+} from '../../components'
 import { spacing } from '../../theme'
 import { ExpiredHoldFooter } from './hold/ExpiredHoldFooter'
 import { StepProgress } from './StepProgress'
@@ -16,18 +24,21 @@ type Props = {
   subtitle?: string
   /** Asks before the step is left. */
   hasChanges?: boolean
+  /** True while the step's write is pending. It disables the content and keeps `footer`. */
+  isLocked?: boolean
   /** A ScreenFooter. After the first step, an expired hold replaces it. */
   footer: ReactNode
   children: ReactNode
 }
 
 export function StepLayout(props: Props) {
-  const { wizard, title, subtitle, hasChanges = false, footer, children } = props
-  const { checkout, step, openPreviousStep } = wizard
+  const { wizard, title, subtitle, hasChanges = false, isLocked = false, footer, children } = props
+  const { checkout, step } = wizard
+  const openPreviousStep = isLocked ? undefined : wizard.openPreviousStep
   const { t } = useTranslation('wizard')
   const navigation = useNavigation()
-  const discardSheet = useStepExit(hasChanges, openPreviousStep)
-  const hasExpiredHold = checkout?.step === 'participants' && step !== 'participants'
+  const discardSheet = useStepExit(hasChanges && !isLocked, openPreviousStep)
+  const hasExpiredHold = checkout?.step === 'participants' && step !== 'participants' && !isLocked
   useAnnouncement(title)
 
   const closeButton = (
@@ -59,7 +70,7 @@ export function StepLayout(props: Props) {
             </Text>
           ) : null}
         </View>
-        {children}
+        <FormLock isLocked={isLocked}>{children}</FormLock>
       </ScrollContent>
       {hasExpiredHold ? <ExpiredHoldFooter registration={checkout.registration} /> : footer}
       {discardSheet}

@@ -7,7 +7,11 @@ import type { TagProps } from './Tag'
 type TaggedRegistration = Pick<
   ScheduleItem,
   'kind' | 'status' | 'participants' | 'waitlistPosition' | 'waitlistOfferExpiresAt'
-> & { waitlistOutcome?: WaitlistOutcome | null; waitlistWarning?: string | null }
+> & {
+  holdExpiresAt?: string | null
+  waitlistOutcome?: WaitlistOutcome | null
+  waitlistWarning?: string | null
+}
 
 const STATUS_TONES: Record<RegistrationStatus, Tone> = {
   draft: 'neutral',
@@ -26,6 +30,10 @@ export function getStatusTag(registration: TaggedRegistration): TagProps {
   const { status, waitlistPosition, waitlistOfferExpiresAt } = registration
   if (registration.waitlistOutcome) {
     return { label: t(`waitlistOutcomes.${registration.waitlistOutcome}`) }
+  }
+  // A hold has no expiry while its charge is pending.
+  if (status === 'pending_payment' && !registration.holdExpiresAt) {
+    return { label: t('confirmingPayment'), tone: 'warning' }
   }
   if (status === 'waitlisted' && waitlistOfferExpiresAt) {
     return { label: t('spotOffered'), tone: 'strong' }

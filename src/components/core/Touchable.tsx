@@ -1,3 +1,4 @@
+import { useContext } from 'react'
 import {
   Pressable,
   StyleSheet,
@@ -5,16 +6,19 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native'
+import { FormLockContext, LOCKED_STYLE } from './FormLockContext'
 
 type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }
 
 /** A Pressable that dims while pressed and has the `button` role by default. */
-export function Touchable({ role = 'button', style, ...pressableProps }: Props) {
+export function Touchable({ role = 'button', disabled, style, ...pressableProps }: Props) {
+  const isLocked = useContext(FormLockContext)
   return (
     <Pressable
       {...pressableProps}
       role={role}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      disabled={isLocked || disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, isLocked && LOCKED_STYLE]}
     />
   )
 }

@@ -1,6 +1,7 @@
-import { useState, type ComponentRef, type Ref } from 'react'
+import { useContext, useState, type ComponentRef, type Ref } from 'react'
 import { TextInput, type TextInputProps } from 'react-native'
 import { useStyles, useTheme } from '../../theme'
+import { FormLockContext, LOCKED_STYLE } from '../core/FormLockContext'
 import { createInputStyles } from './inputStyles'
 
 type Props = TextInputProps & {
@@ -13,9 +14,12 @@ type Props = TextInputProps & {
 export function Input({ invalid, style, onFocus, onBlur, ...inputProps }: Props) {
   const { colors, isDark } = useTheme()
   const styles = useStyles(createInputStyles)
+  const isLocked = useContext(FormLockContext)
   const [isFocused, setIsFocused] = useState(false)
   return (
     <TextInput
+      editable={!isLocked}
+      aria-disabled={isLocked}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.textSecondary}
       {...inputProps}
@@ -33,6 +37,7 @@ export function Input({ invalid, style, onFocus, onBlur, ...inputProps }: Props)
         inputProps.multiline && styles.multiline,
         isFocused && styles.focused,
         invalid && styles.invalid,
+        isLocked && LOCKED_STYLE,
         style,
       ]}
     />

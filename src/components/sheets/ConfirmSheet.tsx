@@ -4,6 +4,7 @@ import { Button } from '../core/Button'
 import { Text } from '../core/Text'
 import { ErrorNotice } from '../feedback/ErrorNotice'
 import { Notice } from '../feedback/Notice'
+import { WriteNotice, type WriteStatus } from '../feedback/WriteNotice'
 import { BottomSheet } from './BottomSheet'
 
 type Props = {
@@ -20,6 +21,8 @@ type Props = {
   disabledReason?: string
   /** The error of the confirmed request, shown above the buttons. */
   error?: unknown
+  /** Takes the place of `loading` and `error` for a request sent by `useIdempotentWrite`. */
+  write?: WriteStatus
   onConfirm: () => void
   onClose: () => void
   children?: ReactNode
@@ -34,6 +37,7 @@ export function ConfirmSheet({
   loading,
   disabledReason,
   error,
+  write,
   onConfirm,
   children,
   ...sheetProps
@@ -45,16 +49,16 @@ export function ConfirmSheet({
       padded
       footer={
         <>
-          <ErrorNotice error={error} />
+          {write ? <WriteNotice write={write} /> : <ErrorNotice error={error} />}
           <Button
             label={confirmLabel}
             variant={destructive ? 'destructive' : 'primary'}
-            loading={loading}
+            loading={write?.isLocked ?? loading}
             disabledReason={disabledReason}
             onPress={onConfirm}
           />
           <Button
-            label={cancelLabel ?? t('cancel')}
+            label={write?.isLocked ? t('close') : (cancelLabel ?? t('cancel'))}
             variant="outline"
             onPress={sheetProps.onClose}
           />

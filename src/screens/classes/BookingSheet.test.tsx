@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { HttpResponse } from 'msw'
 
 import type { ClassSession } from '../../api/generated'
 import { createClassSession, createEligibility } from '../../testing/factories/classes'
 import { createRegistration } from '../../testing/factories/registrations'
-import { mockErrorResponse, mockResponse, mockRoute } from '../../testing/mockApi'
+import { CHECKING_TITLE, mockLostResponse } from '../../testing/lostResponses'
+import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { ClassScheduleScreen } from './ClassScheduleScreen'
 
@@ -111,20 +111,26 @@ test('offers the waitlist when the class fills while the sheet is open', async (
   expect(screen.getByText('This class is full.')).toBeOnTheScreen()
 })
 
-test('a retry after an unknown outcome repeats the idempotency key', async () => {
-  const failedRequests = mockRoute(
-    'POST /registrations',
-    () => new HttpResponse(null, { status: 504 }),
-  )
-  await openBookingSheet()
-  fireEvent.press(screen.getByText('Book for Dana'))
-  await screen.findByRole('alert')
-  const retries = mockResponse('POST /registrations', [createRegistration()])
+describe('after a lost response', () => {
+  async function loseBookingResponse() {
+    const server = mockLostResponse('POST /registrations')
+    await openBookingSheet()
+    fireEvent.press(screen.getByText('Book for Dana'))
+    await screen.findByText(CHECKING_TITLE)
+    return server
+  }
 
-  fireEvent.press(screen.getByText('Book for Dana'))
+  test('nobody else can be selected', async () => {
+    await loseBookingResponse()
 
-  await screen.findByText('Dana is booked for Power Cycle.')
-  expect(retries[0].headers.get('Idempotency-Key')).toBe(
-    failedRequests[0].headers.get('Idempotency-Key'),
-  )
+    expect(screen.getByRole('checkbox', { name: /Marcus/ })).toBeDisabled()
+  })
+
+  test('the booking that the look-up finds is reported', async () => {
+    const server = await loseBookingResponse()
+
+    server.reportApplied('createRegistrations', [createRegistration()])
+
+    expect(await screen.findByText('Dana is booked for Power Cycle.')).toBeOnTheScreen()
+  })
 })

@@ -1,39 +1,41 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import {
-  useCreateRegistrationsMutation,
-  useListEligibilityQuery,
-  type ClassSession,
-} from '../../api/generated'
+import { useListEligibilityQuery, type ClassSession } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
-import { useIdempotencyKey } from '../../api/useIdempotencyKey'
 import {
   BottomSheet,
   Button,
-  ErrorNotice,
+  FormLock,
   ListSkeleton,
   MemberPicker,
   Notice,
   QueryView,
+  WriteNotice,
   useOfflineReason,
   useSnackbar,
 } from '../../components'
 import { formatList } from '../../formatting'
 import { createMemberOption } from '../../offerings/memberOptions'
 import { WaitlistWarnings } from '../../offerings/WaitlistWarnings'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { describeBookingResult } from './describeBookingResult'
 
 type Props = { classSession: ClassSession; subtitle: string; onClose: () => void }
 
 export function BookingSheet({ classSession, subtitle, onClose }: Props) {
-  const { t } = useTranslation('classes')
+  const { t } = useTranslation(['classes', 'requests'])
   const me = useMe()
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const withIdempotencyKey = useIdempotencyKey()
   const eligibilityQuery = useListEligibilityQuery({ id: classSession.id })
-  const [createRegistrations, { error, isLoading }] = useCreateRegistrationsMutation()
+  const write = useIdempotentWrite('createRegistrations', {
+    scope: classSession.id,
+    onSuccess(registrations) {
+      onClose()
+      showSnackbar(describeBookingResult(registrations, classSession.title))
+    },
+  })
   const [checkedIds, setCheckedIds] = useState<string[] | null>(null)
 
   const eligiblePeople = eligibilityQuery.currentData?.filter((person) => person.isEligible) ?? []
@@ -51,19 +53,14 @@ export function BookingSheet({ classSession, subtitle, onClose }: Props) {
       participants: selectedPeople.map(({ id }) => ({ personId: id })),
       joinWaitlist: needsWaitlist,
     }
-    withIdempotencyKey((key) =>
-      createRegistrations({ 'Idempotency-Key': key, registrationCreate }).unwrap(),
-    ).then(
-      (registrations) => {
-        onClose()
-        showSnackbar(describeBookingResult(registrations, classSession.title))
-      },
-      // ErrorNotice shows the mutation's error.
-      () => undefined,
+    write.send(
+      { registrationCreate },
+      t('requests:subjects.booking', { title: classSession.title }),
     )
   }
 
   function getSubmitLabel(): string {
+    if (write.isChecking) return t('requests:checking.label')
     if (selectedPeople.length === 0) return spotsLeft === 0 ? t('joinWaitlist') : t('book')
     if (needsWaitlist && spotsLeft > 0) return t('booking.bookAndWaitlist')
     const action = needsWaitlist ? 'waitlist' : 'book'
@@ -97,16 +94,19 @@ export function BookingSheet({ classSession, subtitle, onClose }: Props) {
       onClose={onClose}
       footer={
         <>
-          <ErrorNotice error={error} />
-          {needsWaitlist && !error && <Notice message={getWaitlistNotice()} />}
+          <WriteNotice write={write} />
+          {needsWaitlist && !write.error && !write.isChecking && (
+            <Notice message={getWaitlistNotice()} />
+          )}
           {classSession.isPastCancelDeadline && spotsLeft > 0 && (
             <Notice tone="warning" message={t('booking.finalNotice')} />
           )}
           <Button
             label={getSubmitLabel()}
-            loading={isLoading}
+            loading={write.isLocked}
             disabledReason={
-              offlineReason ?? (selectedPeople.length === 0 ? emptySelectionReason : undefined)
+              offlineReason ??
+              (selectedPeople.length === 0 && !write.isLocked ? emptySelectionReason : undefined)
             }
             onPress={submitBooking}
           />
@@ -116,11 +116,13 @@ export function BookingSheet({ classSession, subtitle, onClose }: Props) {
         query={eligibilityQuery}
         skeleton={<ListSkeleton leading="avatar" rowCount={me.householdMembers.length} />}>
         {(people) => (
-          <MemberPicker
-            members={people.map((person) => createMemberOption(person, me.personId))}
-            selectedIds={selectedPeople.map(({ id }) => id)}
-            onChange={setCheckedIds}
-          />
+          <FormLock isLocked={write.isLocked}>
+            <MemberPicker
+              members={people.map((person) => createMemberOption(person, me.personId))}
+              selectedIds={selectedPeople.map(({ id }) => id)}
+              onChange={setCheckedIds}
+            />
+          </FormLock>
         )}
       </QueryView>
       <WaitlistWarnings items={selectedPeople} />

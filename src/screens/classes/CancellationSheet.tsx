@@ -1,26 +1,27 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useCancelRegistrationsMutation, type ClassSession } from '../../api/generated'
+import type { ClassSession } from '../../api/generated'
 import {
   BottomSheet,
   Button,
-  ErrorNotice,
+  FormLock,
   MemberPicker,
   Notice,
+  WriteNotice,
   useOfflineReason,
   useSnackbar,
 } from '../../components'
 import { formatList } from '../../formatting'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { getBookingTag, isWaitlisted } from './classTags'
 
 type Props = { classSession: ClassSession; subtitle: string; onClose: () => void }
 
 export function CancellationSheet({ classSession, subtitle, onClose }: Props) {
-  const { t } = useTranslation('classes')
+  const { t } = useTranslation(['classes', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const [cancelRegistrations, { error, isLoading }] = useCancelRegistrationsMutation()
   const { bookings, title, waitlistCount } = classSession
   const [checkedIds, setCheckedIds] = useState(bookings.length === 1 ? [bookings[0].person.id] : [])
 
@@ -31,12 +32,19 @@ export function CancellationSheet({ classSession, subtitle, onClose }: Props) {
   const confirmedBookings = selectedBookings.filter((booking) => !isWaitlisted(booking))
   const names = formatList(selectedBookings.map(({ person }) => person.firstName))
 
-  async function cancelBookings() {
+  const write = useIdempotentWrite('cancelRegistrations', {
+    scope: classSession.id,
+    onSuccess(registrations) {
+      const firstNames = registrations.map(({ participants }) => participants[0].firstName)
+      onClose()
+      showSnackbar(t('cancellation.done', { names: formatList(firstNames), title }))
+    },
+  })
+
+  function cancelBookings() {
     const registrationIds = selectedBookings.map(({ registrationId }) => registrationId)
-    const result = await cancelRegistrations({ cancellationRequest: { registrationIds } })
-    if (result.error) return
-    onClose()
-    showSnackbar(t('cancellation.done', { names, title }))
+    const subject = t('requests:subjects.cancellation', { title, names })
+    write.send({ cancellationRequest: { registrationIds } }, subject)
   }
 
   function getSubmitLabel(): string {
@@ -52,30 +60,34 @@ export function CancellationSheet({ classSession, subtitle, onClose }: Props) {
       onClose={onClose}
       footer={
         <>
-          <ErrorNotice error={error} />
-          {confirmedBookings.length > 0 && waitlistCount > waitlistEntries.length && !error && (
-            <Notice message={t('cancellation.waitlistNotice')} />
-          )}
+          <WriteNotice write={write} />
+          {confirmedBookings.length > 0 &&
+            waitlistCount > waitlistEntries.length &&
+            !write.error &&
+            !write.isChecking && <Notice message={t('cancellation.waitlistNotice')} />}
           <Button
             variant="destructive"
             label={getSubmitLabel()}
-            loading={isLoading}
+            loading={write.isLocked}
             disabledReason={
-              offlineReason ?? (selectedBookings.length === 0 ? t('choosePerson') : undefined)
+              offlineReason ??
+              (selectedBookings.length === 0 && !write.isLocked ? t('choosePerson') : undefined)
             }
             onPress={cancelBookings}
           />
         </>
       }>
-      <MemberPicker
-        members={bookings.map((booking) => ({
-          ...booking.person,
-          description: getBookingTag(booking).label,
-          disabledReason: booking.cancelDisabledReason,
-        }))}
-        selectedIds={selectedBookings.map(({ person }) => person.id)}
-        onChange={setCheckedIds}
-      />
+      <FormLock isLocked={write.isLocked}>
+        <MemberPicker
+          members={bookings.map((booking) => ({
+            ...booking.person,
+            description: getBookingTag(booking).label,
+            disabledReason: booking.cancelDisabledReason,
+          }))}
+          selectedIds={selectedBookings.map(({ person }) => person.id)}
+          onChange={setCheckedIds}
+        />
+      </FormLock>
     </BottomSheet>
   )
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import type { ClassSession } from '../../api/generated'
 import { createClassBooking, createClassSession } from '../../testing/factories/classes'
+import { createRegistration } from '../../testing/factories/registrations'
 import { createMe, createPerson } from '../../testing/factories/users'
 import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
@@ -44,7 +45,11 @@ test('a booked member who lives alone is not offered to add someone', async () =
 })
 
 test('cancels for several people in one request', async () => {
-  const requests = mockResponse('POST /registrations/cancel', [])
+  const [dana] = createRegistration().participants
+  const requests = mockResponse('POST /registrations/cancel', [
+    createRegistration({ status: 'cancelled' }),
+    createRegistration({ status: 'cancelled', participants: [{ ...dana, firstName: 'Marcus' }] }),
+  ])
   await renderDetail({
     bookings: [
       createClassBooking({ registrationId: 'confirmed' }),

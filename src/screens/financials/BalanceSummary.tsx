@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { useGetBalanceQuery, type InvoiceSummary } from '../../api/generated'
+import { useGetBalanceQuery } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { Button, Tag, Text, useOfflineReason } from '../../components'
 import { formatCurrency } from '../../formatting'
 import { useCanPayByCard } from '../../checkout/payments'
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../theme'
+import { useHasPendingWrite } from '../../writes/pendingWrites'
 
-type Props = { onPay: (invoices: InvoiceSummary[]) => void }
+type Props = { onPay: (invoiceIds: string[]) => void }
 
 export function BalanceSummary({ onPay }: Props) {
   const { t } = useTranslation(['financials', 'payment', 'common'])
@@ -16,12 +17,14 @@ export function BalanceSummary({ onPay }: Props) {
   const canPayByCard = useCanPayByCard()
   const offlineReason = useOfflineReason()
   const { data: balance, isError, refetch } = useGetBalanceQuery()
+  const hasPendingPayment = useHasPendingWrite('createPayment')
   const openInvoices = balance?.openInvoices ?? []
   const payableInvoices = openInvoices.filter((invoice) => !invoice.hasPendingPayment)
   const hasLoadError = !balance && isError && !offlineReason
 
   function getNote() {
     if (hasLoadError) return t('balance.loadError')
+    if (hasPendingPayment) return t('balance.checking')
     if (openInvoices.length === 0) return undefined
     if (!canPayByCard) return t('payment:payAtDesk')
     if (payableInvoices.length < openInvoices.length) return t('balance.pending')
@@ -54,7 +57,7 @@ export function BalanceSummary({ onPay }: Props) {
             variant="inverse"
             label={t('payment:pay')}
             disabled={Boolean(offlineReason)}
-            onPress={() => onPay(payableInvoices)}
+            onPress={() => onPay(payableInvoices.map(({ id }) => id))}
             style={styles.payButton}
           />
         )}

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
-import type { InvoiceResponse } from '../../api/generated'
+import { api, type InvoiceResponse } from '../../api/generated'
+import type { AppStore } from '../../redux/store'
 import {
   createBalance,
   createCard,
@@ -9,7 +10,7 @@ import {
 } from '../../testing/factories/billing'
 import { createPage } from '../../testing/factories/pages'
 import { createMe } from '../../testing/factories/users'
-import { mockResponse, mockServerError } from '../../testing/mockApi'
+import { mockErrorResponse, mockResponse, mockServerError } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { FinancialsScreen } from './FinancialsScreen'
 
@@ -27,6 +28,11 @@ async function renderScreen(invoices = [createInvoice()], me = createMe()) {
 async function openPaymentSheet() {
   fireEvent.press(await screen.findByRole('button', { name: 'Pay' }))
   await screen.findByText('Visa ending in 4242')
+}
+
+async function reloadBalance(store: AppStore) {
+  const request = api.endpoints.getBalance.initiate(undefined, { forceRefetch: true })
+  await act(() => store.dispatch(request))
 }
 
 function enterAmount(amount: string) {
@@ -63,6 +69,16 @@ describe('lists', () => {
     fireEvent.press(retryButton)
 
     expect(await screen.findByRole('button', { name: 'Pay' })).toBeOnTheScreen()
+  })
+
+  test('reloads the invoices when another screen loads a changed balance', async () => {
+    const { store } = await renderScreen()
+    await screen.findByText('Open')
+    mockInvoices([createInvoice({ status: 'paid', paidCents: 4500 })])
+
+    await reloadBalance(store)
+
+    expect(await screen.findByText('Paid')).toBeOnTheScreen()
   })
 
   test('lists a refund in the payment history', async () => {
@@ -120,6 +136,28 @@ describe('paying the balance', () => {
 
     await screen.findByText('Payment received')
     expect(requests).toHaveLength(1)
+  })
+
+  test('shows the new balance after someone else has paid a part', async () => {
+    const message = 'Only $40.00 is left to pay.'
+    mockErrorResponse('POST /payments', 409, { code: 'amount_exceeds_balance', message })
+    await renderScreen()
+    await openPaymentSheet()
+    mockInvoices([createInvoice({ balanceCents: 4000 })])
+
+    fireEvent.press(screen.getByRole('button', { name: 'Pay $45.00' }))
+
+    expect(await screen.findByText('In full, $40.00')).toBeOnTheScreen()
+  })
+
+  test('leaves out an invoice that is issued while the sheet is open', async () => {
+    const { store } = await renderScreen()
+    await openPaymentSheet()
+    mockInvoices([createInvoice(), createInvoice({ id: 'camp' })])
+
+    await reloadBalance(store)
+
+    expect(screen.getByText('In full, $45.00')).toBeOnTheScreen()
   })
 
   test('rejects an amount above the balance', async () => {

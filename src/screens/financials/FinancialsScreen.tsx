@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { InvoiceSummary } from '../../api/generated'
+import { useGetBalanceQuery } from '../../api/generated'
 import { Header, HeaderTabs, Screen } from '../../components'
 import { useCanPayByCard } from '../../checkout/payments'
 import { BalanceSummary } from './BalanceSummary'
@@ -16,7 +16,9 @@ export function FinancialsScreen() {
   const { t } = useTranslation('financials')
   const canPayByCard = useCanPayByCard()
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('invoices')
-  const [invoicesToPay, setInvoicesToPay] = useState<InvoiceSummary[] | null>(null)
+  const { data: balance } = useGetBalanceQuery()
+  // An invoice that is issued while the sheet is open must not raise its amount.
+  const [invoiceIdsToPay, setInvoiceIdsToPay] = useState<string[] | null>(null)
   const tabs = SECTIONS.filter((key) => key !== 'cards' || canPayByCard).map((key) => ({
     key,
     label: t(`sections.${key}`),
@@ -26,7 +28,7 @@ export function FinancialsScreen() {
       header={
         <>
           <Header title={t('title')} leading="menu">
-            <BalanceSummary onPay={setInvoicesToPay} />
+            <BalanceSummary onPay={setInvoiceIdsToPay} />
           </Header>
           <HeaderTabs tabs={tabs} selectedKey={section} onSelect={setSection} />
         </>
@@ -34,8 +36,11 @@ export function FinancialsScreen() {
       {section === 'invoices' && <InvoiceList />}
       {section === 'payments' && <PaymentList />}
       {section === 'cards' && <CardList />}
-      {invoicesToPay && (
-        <InvoicePaymentSheet invoices={invoicesToPay} onClose={() => setInvoicesToPay(null)} />
+      {invoiceIdsToPay && balance && (
+        <InvoicePaymentSheet
+          invoices={balance.openInvoices.filter(({ id }) => invoiceIdsToPay.includes(id))}
+          onClose={() => setInvoiceIdsToPay(null)}
+        />
       )}
     </Screen>
   )

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useGetInvoiceQuery, type InvoiceSummary } from '../../api/generated'
+import { useGetInvoiceQuery } from '../../api/generated'
 import {
   Button,
   DetailSkeleton,
@@ -23,7 +23,7 @@ export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>) {
   const canPayByCard = useCanPayByCard()
   const offlineReason = useOfflineReason()
   const query = useGetInvoiceQuery({ invoiceId: route.params.invoiceId })
-  const [invoiceToPay, setInvoiceToPay] = useState<InvoiceSummary | null>(null)
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
   return (
     <Screen header={<Header title={t('invoice.title')} />}>
       <QueryView query={query} skeleton={<DetailSkeleton />}>
@@ -42,15 +42,15 @@ export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>) {
                   label={t('invoice.pay')}
                   disabled={invoice.hasPendingPayment}
                   disabledReason={offlineReason}
-                  onPress={() => setInvoiceToPay(invoice)}
+                  onPress={() => setIsSheetOpen(true)}
                 />
               </ScreenFooter>
             )}
           </>
         )}
       </QueryView>
-      {invoiceToPay && (
-        <InvoicePaymentSheet invoices={[invoiceToPay]} onClose={() => setInvoiceToPay(null)} />
+      {isSheetOpen && query.currentData && (
+        <InvoicePaymentSheet invoices={[query.currentData]} onClose={() => setIsSheetOpen(false)} />
       )}
     </Screen>
   )

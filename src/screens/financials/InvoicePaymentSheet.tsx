@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { useCreatePaymentMutation, type InvoiceSummary } from '../../api/generated'
+import type { InvoiceSummary } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { OptionGroup, TextField } from '../../components'
 import { formatCurrency, joinDetails } from '../../formatting'
@@ -12,23 +12,30 @@ import { spacing } from '../../theme'
 import { parseAmountCents } from './parseAmountCents'
 
 type Props = {
-  /** The invoices as they were when the sheet opened, so that a refetch cannot change the amount. */
+  /** The current state of the invoices that the sheet was opened for. */
   invoices: InvoiceSummary[]
   onClose: () => void
 }
 
 export function InvoicePaymentSheet({ invoices, onClose }: Props) {
-  const { t } = useTranslation('financials')
+  const { t } = useTranslation(['financials', 'requests'])
   const { currency } = useMe().homeBranch
-  const [createPayment] = useCreatePaymentMutation()
+  // Fixed at opening, because an invoice leaves `invoices` once it is paid.
+  const [subtitle] = useState(() =>
+    invoices.length === 1
+      ? joinDetails(invoices[0].description, invoices[0].number)
+      : t('sheet.invoiceCount', { count: invoices.length }),
+  )
   const [portion, setPortion] = useState<'full' | 'partial'>('full')
   const { control, trigger } = useForm({ mode: 'onChange', defaultValues: { amount: '' } })
   const amount = useWatch({ control, name: 'amount' })
 
-  const balanceCents = invoices.reduce((sum, invoice) => sum + invoice.balanceCents, 0)
+  const payableInvoices = invoices.filter(
+    ({ status, hasPendingPayment }) => status === 'open' && !hasPendingPayment,
+  )
+  const balanceCents = payableInvoices.reduce((sum, invoice) => sum + invoice.balanceCents, 0)
   const balance = formatCurrency(balanceCents, currency)
   const amountCents = portion === 'full' ? balanceCents : (parseAmountCents(amount) ?? 0)
-  const singleInvoice = invoices.length === 1 ? invoices[0] : undefined
 
   function validateAmount(text: string) {
     const cents = parseAmountCents(text)
@@ -36,24 +43,21 @@ export function InvoicePaymentSheet({ invoices, onClose }: Props) {
     return cents <= balanceCents || t('sheet.amountTooLarge', { balance })
   }
 
-  function sendPayment(cardId: string, idempotencyKey: string) {
-    return createPayment({
-      'Idempotency-Key': idempotencyKey,
-      paymentCreate: { invoiceIds: invoices.map((invoice) => invoice.id), amountCents, cardId },
-    }).unwrap()
-  }
-
   return (
     <PaymentSheet
       title={t('sheet.title')}
-      subtitle={
-        singleInvoice
-          ? joinDetails(singleInvoice.description, singleInvoice.number)
-          : t('sheet.invoiceCount', { count: invoices.length })
-      }
+      subtitle={subtitle}
       amountCents={amountCents > 0 && amountCents <= balanceCents ? amountCents : null}
       currency={currency}
-      sendPayment={sendPayment}
+      request={{
+        endpointName: 'createPayment',
+        subject: t('requests:subjects.payment', { amount: formatCurrency(amountCents, currency) }),
+        buildArgs: (cardId) => ({
+          paymentCreate: { invoiceIds: payableInvoices.map(({ id }) => id), amountCents, cardId },
+        }),
+        getPayment: (payment) => payment,
+      }}
+      disabledReason={balanceCents === 0 ? t('sheet.nothingDue') : undefined}
       validateFields={async () => portion === 'full' || trigger('amount', { shouldFocus: true })}
       onClose={onClose}>
       <View style={styles.amount}>
@@ -71,7 +75,7 @@ export function InvoicePaymentSheet({ invoices, onClose }: Props) {
             control={control}
             name="amount"
             label={t('sheet.amount')}
-            hint={singleInvoice ? undefined : t('sheet.allocationHint')}
+            hint={payableInvoices.length > 1 ? t('sheet.allocationHint') : undefined}
             placeholder="0.00"
             rules={{ validate: validateAmount }}
             inputMode="decimal"

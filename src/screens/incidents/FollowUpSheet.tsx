@@ -2,23 +2,20 @@ import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import {
-  useCreateIncidentNoteMutation,
-  type IncidentResponse,
-  type IncidentStatus,
-} from '../../api/generated'
+import type { IncidentResponse, IncidentStatus } from '../../api/generated'
 import { requestLimits } from '../../api/generatedLimits'
-import { useIdempotencyKey } from '../../api/useIdempotencyKey'
 import {
   BottomSheet,
   Button,
   ChoiceField,
-  ErrorNotice,
+  FormLock,
   TextField,
+  WriteNotice,
   useOfflineReason,
   useSheetDiscardGuard,
   useSnackbar,
 } from '../../components'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { INCIDENT_STATUSES } from './incidentOptions'
 
 type Props = { incident: IncidentResponse; onClose: () => void }
@@ -26,20 +23,23 @@ type Props = { incident: IncidentResponse; onClose: () => void }
 type Values = { status: IncidentStatus; text: string }
 
 export function FollowUpSheet({ incident, onClose }: Props) {
-  const { t } = useTranslation(['incidents', 'common'])
+  const { t } = useTranslation(['incidents', 'requests', 'common'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const withIdempotencyKey = useIdempotencyKey()
-  const [createNote] = useCreateIncidentNoteMutation()
+  const write = useIdempotentWrite('createIncidentNote', {
+    scope: incident.id,
+    onSuccess() {
+      onClose()
+      showSnackbar(t('followUp.saved'))
+    },
+  })
   const [initialStatus] = useState(incident.status)
-  const [error, setError] = useState<unknown>()
   const { control, formState, handleSubmit } = useForm<Values>({
     defaultValues: { status: initialStatus, text: '' },
   })
-  const { isDirty, isSubmitting } = formState
   const { discardSheet, requestClose } = useSheetDiscardGuard({
-    hasChanges: isDirty,
-    isSubmitting,
+    hasChanges: formState.isDirty && !write.isLocked,
+    isSubmitting: write.isLocked && !write.isChecking,
     onClose,
   })
 
@@ -47,20 +47,10 @@ export function FollowUpSheet({ incident, onClose }: Props) {
     return text.trim() !== '' || status !== initialStatus || t('followUp.nothingToSave')
   }
 
-  async function saveFollowUp({ status, text }: Values) {
+  function saveFollowUp({ status, text }: Values) {
     // An unchanged status is omitted, so that it cannot revert a colleague's concurrent change.
     const followUpInput = { text, status: status === initialStatus ? null : status }
-    setError(undefined)
-    try {
-      await withIdempotencyKey(
-        (key) => createNote({ id: incident.id, 'Idempotency-Key': key, followUpInput }).unwrap(),
-        JSON.stringify(followUpInput),
-      )
-      onClose()
-      showSnackbar(t('followUp.saved'))
-    } catch (saveError) {
-      setError(saveError)
-    }
+    write.send({ id: incident.id, followUpInput }, t('requests:subjects.followUp'))
   }
 
   return (
@@ -71,31 +61,33 @@ export function FollowUpSheet({ incident, onClose }: Props) {
       onClose={requestClose}
       footer={
         <>
-          <ErrorNotice error={error} />
+          <WriteNotice write={write} />
           <Button
             label={t('common:save')}
-            loading={isSubmitting}
+            loading={write.isLocked}
             disabledReason={offlineReason}
             onPress={handleSubmit(saveFollowUp)}
           />
         </>
       }>
-      <ChoiceField
-        control={control}
-        name="status"
-        label={t('followUp.status')}
-        rules={{ deps: 'text' }}
-        options={INCIDENT_STATUSES.map((value) => ({ value, label: t(`statuses.${value}`) }))}
-      />
-      <TextField
-        multiline
-        control={control}
-        name="text"
-        label={t('followUp.note')}
-        hint={t('followUp.noteHint')}
-        maxLength={requestLimits.FollowUpInput.text.maxLength}
-        rules={{ validate: validateText }}
-      />
+      <FormLock isLocked={write.isLocked}>
+        <ChoiceField
+          control={control}
+          name="status"
+          label={t('followUp.status')}
+          rules={{ deps: 'text' }}
+          options={INCIDENT_STATUSES.map((value) => ({ value, label: t(`statuses.${value}`) }))}
+        />
+        <TextField
+          multiline
+          control={control}
+          name="text"
+          label={t('followUp.note')}
+          hint={t('followUp.noteHint')}
+          maxLength={requestLimits.FollowUpInput.text.maxLength}
+          rules={{ validate: validateText }}
+        />
+      </FormLock>
       {discardSheet}
     </BottomSheet>
   )

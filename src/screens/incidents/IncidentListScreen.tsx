@@ -18,16 +18,30 @@ import {
 } from '../../components'
 import { formatRelativeDay } from '../../formatting'
 import { useAppSelector } from '../../redux/hooks'
+import { useHasPendingWrite } from '../../writes/pendingWrites'
 import { INCIDENT_STATUSES } from './incidentOptions'
 import { IncidentRow } from './IncidentRow'
 
 const FILTERS = ['all', ...INCIDENT_STATUSES] as const
+
+const UNSENT_DRAFT_TEXT = {
+  icon: 'pencil-outline',
+  notice: 'list.draft',
+  action: 'list.continueReport',
+} as const
+const SENT_DRAFT_TEXT = {
+  icon: 'cloud-sync-outline',
+  notice: 'list.checking',
+  action: 'list.viewReport',
+} as const
 
 export function IncidentListScreen() {
   const { t } = useTranslation('incidents')
   const navigation = useNavigation()
   const canFollowUp = useMe().features.includes('incident_follow_up')
   const hasDraft = useAppSelector((state) => state.encrypted.incidentDraft !== null)
+  const isSent = useHasPendingWrite('createIncident')
+  const draftText = isSent ? SENT_DRAFT_TEXT : UNSENT_DRAFT_TEXT
   const [filter, setFilter] = useState<IncidentStatus | 'all'>('all')
   const status = filter === 'all' ? undefined : filter
   const query = useInfiniteList(useIncidentPagesInfiniteQuery({ status }))
@@ -59,9 +73,11 @@ export function IncidentListScreen() {
       }
       footer={
         <>
-          {hasDraft && <Notice tone="warning" icon="pencil-outline" message={t('list.draft')} />}
+          {hasDraft && (
+            <Notice tone="warning" icon={draftText.icon} message={t(draftText.notice)} />
+          )}
           <Button
-            label={t(hasDraft ? 'list.continueReport' : 'list.newReport')}
+            label={t(hasDraft ? draftText.action : 'list.newReport')}
             onPress={() => navigation.navigate('IncidentReport')}
           />
         </>

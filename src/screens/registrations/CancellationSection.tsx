@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { useCancelRegistrationMutation, type RegistrationResponse } from '../../api/generated'
+import type { RegistrationResponse } from '../../api/generated'
 import {
   Button,
   ConfirmSheet,
@@ -13,33 +13,41 @@ import {
 } from '../../components'
 import { formatDeadline, formatList } from '../../formatting'
 import { spacing } from '../../theme'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { RefundNotice } from './RefundNotice'
 
 type Props = { registration: RegistrationResponse }
 
 export function CancellationSection({ registration }: Props) {
-  const { t } = useTranslation('registrations')
+  const { t } = useTranslation(['registrations', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
   const { callPhone } = useExternalApps()
-  const [cancelRegistration, cancellation] = useCancelRegistrationMutation()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { id, status, title, branch, canCancel, cancelDeadline, cancelDisabledReason } =
     registration
   const variant = getCancellationVariant(registration)
   const hasDeadline = status === 'confirmed' || status === 'approved'
   const names = formatList(registration.participants.map(({ firstName }) => firstName))
+  // The registration is already cancelled, and so has another variant, when the result arrives.
+  const [confirmedVariant, setConfirmedVariant] = useState<typeof variant>(variant)
+  const write = useIdempotentWrite('cancelRegistration', {
+    scope: id,
+    isOpen: isSheetOpen,
+    onSuccess() {
+      setIsSheetOpen(false)
+      showSnackbar(t(`cancel.${confirmedVariant}.success`))
+    },
+  })
 
   function closeSheet() {
     setIsSheetOpen(false)
-    cancellation.reset()
+    write.clearError()
   }
 
-  async function confirmCancellation() {
-    const { error } = await cancelRegistration({ id })
-    if (error) return
-    closeSheet()
-    showSnackbar(t(`cancel.${variant}.success`))
+  function confirmCancellation() {
+    setConfirmedVariant(variant)
+    write.send({ id }, t('requests:subjects.cancellation', { title, names }))
   }
 
   if (!canCancel && !cancelDisabledReason) return null
@@ -72,8 +80,7 @@ export function CancellationSection({ registration }: Props) {
         message={t(`cancel.${variant}.message`, { names })}
         confirmLabel={t(`cancel.${variant}.confirm`)}
         cancelLabel={t('cancel.dismiss')}
-        loading={cancellation.isLoading}
-        error={cancellation.error}
+        write={write}
         disabledReason={offlineReason}
         onConfirm={confirmCancellation}
         onClose={closeSheet}>

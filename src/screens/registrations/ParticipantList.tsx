@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { RegistrationResponse } from '../../api/generated'
+import type { RegistrationParticipant, RegistrationResponse } from '../../api/generated'
 import { Avatar, Button, ListRow, SectionHeader } from '../../components'
 import { formatFullName } from '../../formatting'
 import { useIsOnline } from '../../redux/connectivity'
@@ -12,9 +12,10 @@ type Props = { registration: RegistrationResponse }
 export function ParticipantList({ registration }: Props) {
   const { t } = useTranslation('registrations')
   const isOnline = useIsOnline()
-  const [selectedId, setSelectedId] = useState<string | null>(null)
+  const [selection, setSelection] = useState<RegistrationParticipant | null>(null)
   const { kind, participants, canWithdraw } = registration
-  const selectedParticipant = participants.find(({ id }) => id === selectedId)
+  // A withdrawn participant leaves the list before the sheet has received that result.
+  const selectedParticipant = participants.find(({ id }) => id === selection?.id) ?? selection
   return (
     <>
       <SectionHeader title={t(kind === 'rental' ? 'detail.renter' : 'detail.participants')} />
@@ -33,7 +34,7 @@ export function ParticipantList({ registration }: Props) {
                 label={t('withdraw.action')}
                 aria-label={t('withdraw.actionFor', { name: participant.firstName })}
                 disabled={!isOnline}
-                onPress={() => setSelectedId(participant.id)}
+                onPress={() => setSelection(participant)}
               />
             )
           }
@@ -43,7 +44,7 @@ export function ParticipantList({ registration }: Props) {
         <WithdrawalSheet
           registration={registration}
           participant={selectedParticipant}
-          onClose={() => setSelectedId(null)}
+          onClose={() => setSelection(null)}
         />
       )}
     </>

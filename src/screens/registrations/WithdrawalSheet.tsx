@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
-import {
-  useWithdrawParticipantMutation,
-  type RegistrationParticipant,
-  type RegistrationResponse,
-} from '../../api/generated'
+import type { RegistrationParticipant, RegistrationResponse } from '../../api/generated'
 import { ConfirmSheet, useOfflineReason, useSnackbar } from '../../components'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { RefundNotice } from './RefundNotice'
 
 type Props = {
@@ -15,17 +12,23 @@ type Props = {
 }
 
 export function WithdrawalSheet({ registration, participant, onClose }: Props) {
-  const { t } = useTranslation('registrations')
+  const { t } = useTranslation(['registrations', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const [withdrawParticipant, { error, isLoading }] = useWithdrawParticipantMutation()
   const name = participant.firstName
+  const write = useIdempotentWrite('withdrawParticipant', {
+    scope: `${registration.id}/${participant.id}`,
+    onSuccess() {
+      onClose()
+      showSnackbar(t('withdraw.success', { name }))
+    },
+  })
 
-  async function confirmWithdrawal() {
-    const result = await withdrawParticipant({ id: registration.id, personId: participant.id })
-    if (result.error) return
-    onClose()
-    showSnackbar(t('withdraw.success', { name }))
+  function confirmWithdrawal() {
+    write.send(
+      { id: registration.id, personId: participant.id },
+      t('requests:subjects.cancellation', { title: registration.title, names: name }),
+    )
   }
 
   return (
@@ -37,8 +40,7 @@ export function WithdrawalSheet({ registration, participant, onClose }: Props) {
       message={t('withdraw.message', { name })}
       confirmLabel={t('withdraw.confirm')}
       cancelLabel={t('cancel.dismiss')}
-      loading={isLoading}
-      error={error}
+      write={write}
       disabledReason={offlineReason}
       onConfirm={confirmWithdrawal}
       onClose={onClose}>

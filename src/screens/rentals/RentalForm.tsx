@@ -2,14 +2,15 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { getErrorMessage, isRefusal } from '../../api/errors'
+import { isRefusal } from '../../api/errors'
 import {
   Button,
   DetailSkeleton,
-  Notice,
+  FormLock,
   QueryView,
   ScreenFooter,
   ScrollContent,
+  WriteNotice,
   useDiscardGuard,
   useOfflineReason,
 } from '../../components'
@@ -30,7 +31,8 @@ export function RentalForm(props: RentalRequestOptions) {
   const { space } = props
   const { currency, timezone } = space.branch
   const request = useRentalRequest(props)
-  const { discardSheet } = useDiscardGuard(request.hasChanges)
+  const { write } = request
+  const { discardSheet } = useDiscardGuard(request.hasChanges && !write.isLocked)
   const offlineReason = useOfflineReason()
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false)
   const changeTimeAction = { label: t('form.changeTime'), onPress: () => setIsTimeSheetOpen(true) }
@@ -47,42 +49,41 @@ export function RentalForm(props: RentalRequestOptions) {
         {(quote) => (
           <>
             <ScrollContent>
-              <RentalTimeRow
-                title={space.name}
-                branch={space.branch}
-                startsAt={quote.startsAt}
-                endsAt={quote.endsAt}
-                trailing={
-                  <Button
-                    variant="link"
-                    label={t('form.change')}
-                    aria-label={changeTimeAction.label}
-                    onPress={changeTimeAction.onPress}
-                  />
-                }
-              />
-              <RentalFields control={request.control} space={space} />
-              <QuoteSummary quote={quote} currency={currency} />
-              <PaymentOptionField control={request.control} quote={quote} branch={space.branch} />
-              {request.paymentMethod && (
-                <PaymentMethodPicker paymentMethod={request.paymentMethod} />
-              )}
-              <RentalPolicy quote={quote} timeZone={timezone} />
+              <FormLock isLocked={write.isLocked}>
+                <RentalTimeRow
+                  title={space.name}
+                  branch={space.branch}
+                  startsAt={quote.startsAt}
+                  endsAt={quote.endsAt}
+                  trailing={
+                    <Button
+                      variant="link"
+                      label={t('form.change')}
+                      aria-label={changeTimeAction.label}
+                      onPress={changeTimeAction.onPress}
+                    />
+                  }
+                />
+                <RentalFields control={request.control} space={space} />
+                <QuoteSummary quote={quote} currency={currency} />
+                <PaymentOptionField control={request.control} quote={quote} branch={space.branch} />
+                {request.paymentMethod && (
+                  <PaymentMethodPicker paymentMethod={request.paymentMethod} />
+                )}
+                <RentalPolicy quote={quote} timeZone={timezone} />
+              </FormLock>
             </ScrollContent>
-            {request.submitError !== undefined && (
-              <Notice
-                tone="error"
-                message={getErrorMessage(request.submitError)}
-                action={
-                  isRefusal(request.submitError, 'slot_unavailable') ? changeTimeAction : undefined
-                }
-                style={styles.error}
-              />
-            )}
+            <WriteNotice
+              write={write}
+              errorAction={
+                isRefusal(write.error, 'slot_unavailable') ? changeTimeAction : undefined
+              }
+              style={styles.notice}
+            />
             <ScreenFooter summary={{ label: t('price.dueOnApproval'), value: amountDue }}>
               <Button
                 label={t('form.submit')}
-                loading={request.isSubmitting}
+                loading={write.isLocked}
                 disabled={!request.canSubmit}
                 disabledReason={space.requestDisabledReason ?? offlineReason}
                 onPress={request.submitRequest}
@@ -105,5 +106,5 @@ export function RentalForm(props: RentalRequestOptions) {
 }
 
 const styles = StyleSheet.create({
-  error: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
+  notice: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
 })

@@ -12,6 +12,7 @@ import {
 } from '../../testing/factories/rentals'
 import { createMe } from '../../testing/factories/users'
 import { fillCardForm } from '../../testing/fillCardForm'
+import { CHECKING_TITLE, mockLostResponse } from '../../testing/lostResponses'
 import {
   mockPendingResponse,
   mockErrorResponse,
@@ -182,18 +183,32 @@ test('a changed price replaces the total shown', async () => {
   expect(screen.getByText('The total has changed.')).toBeOnTheScreen()
 })
 
-test('a retry after a server error repeats the idempotency key', async () => {
-  const requests = mockRoute('POST /rentals', () => new HttpResponse(null, { status: 500 }))
-  await renderRequest()
-  await fillForm()
-  await submitForm()
-  await screen.findByRole('alert')
+describe('after a lost response', () => {
+  async function loseRentalResponse() {
+    const server = mockLostResponse('POST /rentals')
+    await renderRequest()
+    await fillForm()
+    await submitForm()
+    await screen.findByText(CHECKING_TITLE)
+    return server
+  }
 
-  await submitForm()
+  test('the time cannot be changed', async () => {
+    await loseRentalResponse()
 
-  await waitFor(() => expect(requests).toHaveLength(2))
-  const [firstKey, secondKey] = requests.map(({ headers }) => headers.get('Idempotency-Key'))
-  expect(secondKey).toBe(firstKey)
+    expect(screen.getByText('Change')).toBeDisabled()
+  })
+
+  test('the request that the look-up finds replaces the form', async () => {
+    const server = await loseRentalResponse()
+
+    server.reportApplied(
+      'createRental',
+      createRegistration({ kind: 'rental', status: 'requested' }),
+    )
+
+    await waitFor(() => expect(screen.queryByLabelText('Send request')).not.toBeOnTheScreen())
+  })
 })
 
 test.each([

@@ -1,16 +1,16 @@
 import { useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
 
 import { applyFieldErrors } from '../../api/errors'
 import {
-  useCreateRentalMutation,
   useGetRentalQuoteQuery,
   type PaymentOption,
   type RegistrationResponse,
   type SpaceDetail,
 } from '../../api/generated'
-import { useIdempotencyKey } from '../../api/useIdempotencyKey'
 import { useCanPayByCard, usePaymentMethod } from '../../checkout/payments'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import type { RentalTime } from './rentalTime'
 
 export type RentalFormValues = {
@@ -28,14 +28,18 @@ export type RentalRequestOptions = {
 
 /** The state behind RentalForm: its values, their quote, the card and the submission. */
 export function useRentalRequest({ space, initialTime, onSuccess }: RentalRequestOptions) {
-  const [createRental] = useCreateRentalMutation()
-  const withIdempotencyKey = useIdempotencyKey()
+  const { t } = useTranslation('requests')
   const canPayByCard = useCanPayByCard()
   const paymentMethod = usePaymentMethod({ mustSaveCard: true })
   const [time, setTime] = useState(initialTime)
-  const [submitError, setSubmitError] = useState<unknown>()
+  const [cardError, setCardError] = useState<unknown>()
   const form = useForm<RentalFormValues>({
     defaultValues: { purpose: '', headcount: '', extraIds: [], paymentOption: 'deposit' },
+  })
+  const write = useIdempotentWrite('createRental', {
+    scope: space.id,
+    onSuccess,
+    onError: (error) => applyFieldErrors(error, form),
   })
   const [checkedExtraIds, paymentOption] = useWatch({
     control: form.control,
@@ -50,14 +54,19 @@ export function useRentalRequest({ space, initialTime, onSuccess }: RentalReques
   const dueOnApprovalCents = visibleQuote?.dueOnApprovalCents[paymentOption]
   const requiresCard = canPayByCard && Boolean(dueOnApprovalCents)
 
+  function clearError() {
+    setCardError(undefined)
+    write.clearError()
+  }
+
   function changeTime(nextTime: RentalTime) {
     setTime(nextTime)
-    setSubmitError(undefined)
+    clearError()
   }
 
   async function sendRequest(values: RentalFormValues) {
     if (!currentQuote) return
-    setSubmitError(undefined)
+    clearError()
     try {
       const cardId = requiresCard ? await paymentMethod.resolveCardId() : null
       if (requiresCard && cardId === null) return
@@ -71,13 +80,9 @@ export function useRentalRequest({ space, initialTime, onSuccess }: RentalReques
         expectedDueOnApprovalCents: currentQuote.dueOnApprovalCents[values.paymentOption],
         cardId,
       }
-      onSuccess(
-        await withIdempotencyKey((key) =>
-          createRental({ 'Idempotency-Key': key, rentalCreate }).unwrap(),
-        ),
-      )
+      await write.send({ rentalCreate }, t('subjects.rental', { space: space.name }))
     } catch (error) {
-      if (!applyFieldErrors(error, form)) setSubmitError(error)
+      setCardError(error)
     }
   }
 
@@ -90,8 +95,12 @@ export function useRentalRequest({ space, initialTime, onSuccess }: RentalReques
     paymentMethod: requiresCard ? paymentMethod : null,
     hasChanges: form.formState.isDirty || paymentMethod.hasUnsavedInput,
     canSubmit: currentQuote !== undefined && (!requiresCard || paymentMethod.isReady),
-    isSubmitting: form.formState.isSubmitting,
-    submitError,
+    /** Covers saving a new card as well as the request. */
+    write: {
+      ...write,
+      isLocked: form.formState.isSubmitting || write.isLocked,
+      error: cardError ?? write.error,
+    },
     submitRequest: form.handleSubmit(sendRequest),
   }
 }

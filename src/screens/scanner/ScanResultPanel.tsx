@@ -28,7 +28,7 @@ const APPEARANCES: Record<ScanOutcome | 'pending' | 'failed', Appearance> = {
   failed: { icon: 'cloud-alert-outline', background: 'surface', foreground: 'text' },
 }
 
-type Props = { scan: Scan; onRetry: () => void; onClose: () => void }
+type Props = { scan: Scan; onRetry?: () => void; onClose: () => void }
 
 export function ScanResultPanel({ scan, onRetry, onClose }: Props) {
   const { t } = useTranslation('scanner')
@@ -64,7 +64,7 @@ export function ScanResultPanel({ scan, onRetry, onClose }: Props) {
         <Text color={foreground} align="center">
           {description}
         </Text>
-        {scan.status === 'failed' && (
+        {scan.status === 'failed' && onRetry && (
           <Button
             label={t('checkAgain')}
             disabledReason={offlineReason}

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { HttpResponse } from 'msw'
 
 import type { ScannerTicket, ScanResponse } from '../../api/generated'
 import { emitAppState } from '../../testing/emitAppState'
@@ -11,7 +10,8 @@ import {
 } from '../../testing/factories/staff'
 import { createFakePlatformServices } from '../../testing/fakePlatformServices'
 import { fillField, pressButton } from '../../testing/interactions'
-import { mockPendingResponse, mockResponse, mockRoute } from '../../testing/mockApi'
+import { mockLostResponse } from '../../testing/lostResponses'
+import { mockPendingResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { ScannerScreen } from './ScannerScreen'
 
@@ -86,18 +86,27 @@ describe('the camera', () => {
     expect(screen.queryByText('Admitted')).toBeNull()
   })
 
-  test('retries a failed scan with the same idempotency key', async () => {
-    const failedRequests = mockRoute(SCAN_ROUTE, () => new HttpResponse(null, { status: 500 }))
+  test('shows the admission that a lost response held', async () => {
+    const server = mockLostResponse(SCAN_ROUTE)
+    await renderScanner()
+    await scanCode()
+    await screen.findByText(/Checking whether this went through/)
+
+    server.reportApplied('scanTicket', createScanResponse())
+
+    expect(await screen.findByText('Admitted')).toBeOnTheScreen()
+  })
+
+  test('sends a code again when its scan never arrived', async () => {
+    mockLostResponse(SCAN_ROUTE).reportNotApplied()
     await renderScanner()
     await scanCode()
     await screen.findByText('Not checked')
-    const retries = mockResponse(SCAN_ROUTE, createScanResponse())
+    mockResponse(SCAN_ROUTE, createScanResponse())
 
     await pressButton('Check again')
 
-    await screen.findByText('Admitted')
-    const expectedKey = failedRequests[0].headers.get('Idempotency-Key')
-    expect(retries[0].headers.get('Idempotency-Key')).toBe(expectedKey)
+    expect(await screen.findByText('Admitted')).toBeOnTheScreen()
   })
 
   test('is paused offline', async () => {

@@ -26,7 +26,7 @@ export function ScannerScreen({ route }: ScreenProps<'Scanner'>) {
     { pollingInterval: COUNT_POLLING_INTERVAL_MS, skipPollingIfUnfocused: true },
   )
   const { permission, openSettings } = useCameraPermission()
-  const { scan, scanCode, clearScan } = useTicketScan(eventId)
+  const { scan, scanCode, retryScan, clearScan } = useTicketScan(eventId)
   const [mode, setMode] = useState<(typeof MODES)[number]>('camera')
   const isCameraDenied = permission === 'denied'
 
@@ -72,9 +72,7 @@ export function ScannerScreen({ route }: ScreenProps<'Scanner'>) {
           )
         }
       </QueryView>
-      {scan && (
-        <ScanResultPanel scan={scan} onRetry={() => scanCode(scan.code)} onClose={clearScan} />
-      )}
+      {scan && <ScanResultPanel scan={scan} onRetry={retryScan} onClose={clearScan} />}
     </Screen>
   )
 }

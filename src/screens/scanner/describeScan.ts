@@ -11,7 +11,7 @@ type Translate = TFunction<'scanner'>
 export function describeScan(scan: Scan, t: Translate): string {
   switch (scan.status) {
     case 'pending':
-      return t('details.pending')
+      return t(scan.isChecking ? 'details.checking' : 'details.pending')
     case 'failed':
       return getErrorMessage(scan.error)
     case 'answered':

@@ -1,38 +1,55 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Vibration } from 'react-native'
 
-import { useScanTicketMutation, type ScanResponse } from '../../api/generated'
-import { useIdempotencyKey } from '../../api/useIdempotencyKey'
+import type { ScanResponse } from '../../api/generated'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 
 const ADMITTED_VIBRATION_MS = 60
 const REFUSED_VIBRATION_PATTERN_MS = [0, 250, 100, 250]
 
-export type Scan = { code: string } & (
-  | { status: 'pending' }
+export type Scan =
+  | { status: 'pending'; isChecking: boolean }
   | { status: 'answered'; response: ScanResponse }
   | { status: 'failed'; error: unknown }
-)
 
-/** Sends ticket codes to the server and holds the state of the latest one. */
+/** Sends ticket codes to the server, one at a time, and holds the state of the latest one. */
 export function useTicketScan(eventId: string) {
-  const withIdempotencyKey = useIdempotencyKey()
-  const [scanTicket] = useScanTicketMutation()
-  const [scan, setScan] = useState<Scan | null>(null)
-
-  async function scanCode(code: string) {
-    const sendScan = (key: string) =>
-      scanTicket({ id: eventId, 'Idempotency-Key': key, scanInput: { code } }).unwrap()
-    setScan({ code, status: 'pending' })
-    try {
-      // A code keeps its key until it is answered, so its retry is not reported as a reuse.
-      const response = await withIdempotencyKey(sendScan, code)
-      setScan({ code, status: 'answered', response })
-      const isAdmitted = response.outcome === 'admitted'
+  const { t } = useTranslation('requests')
+  const [lastCode, setLastCode] = useState<string>()
+  const [response, setResponse] = useState<ScanResponse>()
+  const write = useIdempotentWrite('scanTicket', {
+    scope: eventId,
+    onSuccess(result) {
+      setResponse(result)
+      const isAdmitted = result.outcome === 'admitted'
       Vibration.vibrate(isAdmitted ? ADMITTED_VIBRATION_MS : REFUSED_VIBRATION_PATTERN_MS)
-    } catch (error) {
-      setScan({ code, status: 'failed', error })
-    }
+    },
+  })
+
+  function getScan(): Scan | null {
+    if (write.isLocked) return { status: 'pending', isChecking: write.isChecking }
+    if (write.error) return { status: 'failed', error: write.error }
+    return response ? { status: 'answered', response } : null
   }
 
-  return { scan, scanCode, clearScan: () => setScan(null) }
+  function clearScan() {
+    setResponse(undefined)
+    write.clearError()
+  }
+
+  async function scanCode(code: string) {
+    if (write.isLocked) return
+    clearScan()
+    setLastCode(code)
+    await write.send({ id: eventId, scanInput: { code } }, t('subjects.scan'))
+  }
+
+  return {
+    scan: getScan(),
+    scanCode,
+    /** Undefined when the code was scanned before the screen was last opened. */
+    retryScan: lastCode === undefined ? undefined : () => scanCode(lastCode),
+    clearScan,
+  }
 }

@@ -8,10 +8,12 @@ from fieldhouse.billing import queries
 from fieldhouse.billing.card_payments import pay_invoices
 from fieldhouse.billing.dependencies import RequiredGateway
 from fieldhouse.billing.models import Payment
-from fieldhouse.billing.responses import build_payment_response
+from fieldhouse.billing.responses import build_payment_response, load_payment_response
 from fieldhouse.billing.schemas.payments import PaymentCreate, PaymentResponse
-from fieldhouse.core.dependencies import DatabaseSession, IdempotencyKey
+from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.pagination import Page, PageQuery, fetch_page
+from fieldhouse.idempotency.dependencies import CurrentWrite
+from fieldhouse.idempotency.results import register_result_loader
 
 router = APIRouter(tags=["billing"])
 
@@ -35,13 +37,14 @@ async def list_payments(
 async def get_payment(
     payment_id: UUID, principal: CurrentPrincipal, session: DatabaseSession
 ) -> PaymentResponse:
-    return build_payment_response(await queries.get_payment(session, principal, payment_id))
+    return await load_payment_response(session, principal, payment_id)
 
 
 @router.post("/payments", status_code=201, tags=["registrations", "notifications"])
+@register_result_loader(load_payment_response)
 async def create_payment(
     body: PaymentCreate,
-    idempotency_key: IdempotencyKey,
+    write: CurrentWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
     gateway: RequiredGateway,
@@ -55,6 +58,6 @@ async def create_payment(
         user_id=principal.user_id,
         card_id=body.card_id,
         amount_cents=body.amount_cents,
-        idempotency_key=idempotency_key,
+        write=write,
     )
-    return build_payment_response(await queries.get_payment(session, principal, payment.id))
+    return await load_payment_response(session, principal, payment.id)

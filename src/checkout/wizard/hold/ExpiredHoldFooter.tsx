@@ -1,25 +1,26 @@
 import { useTranslation } from 'react-i18next'
 
 import { isRefusal } from '../../../api/errors'
-import { useUpdateParticipantsMutation, type RegistrationResponse } from '../../../api/generated'
+import type { RegistrationResponse } from '../../../api/generated'
 import {
   Button,
-  ErrorNotice,
   Notice,
   ScreenFooter,
+  WriteNotice,
   useAnnouncement,
   useOfflineReason,
 } from '../../../components'
 import { formatDeadline } from '../../../formatting'
+import { useIdempotentWrite } from '../../../writes/useIdempotentWrite'
 
 type Props = { registration: RegistrationResponse }
 
 /** Takes a new hold without leaving the step, or offers the waitlist when the spots are gone. */
 export function ExpiredHoldFooter({ registration }: Props) {
-  const { t } = useTranslation(['wizard', 'offerings'])
+  const { t } = useTranslation(['wizard', 'offerings', 'requests'])
   const offlineReason = useOfflineReason()
-  const [updateParticipants, { error, isLoading }] = useUpdateParticipantsMutation()
-  const joinWaitlist = isRefusal(error, 'full')
+  const write = useIdempotentWrite('updateParticipants', { scope: registration.id })
+  const joinWaitlist = isRefusal(write.error, 'full')
   const { branch, waitlistOfferExpiresAt } = registration
   const deadline = waitlistOfferExpiresAt && formatDeadline(waitlistOfferExpiresAt, branch.timezone)
   useAnnouncement(t('hold.expiredTitle'))
@@ -29,13 +30,16 @@ export function ExpiredHoldFooter({ registration }: Props) {
       personId: id,
       quantity,
     }))
-    updateParticipants({ id: registration.id, participantsUpdate: { participants, joinWaitlist } })
+    write.send(
+      { id: registration.id, participantsUpdate: { participants, joinWaitlist } },
+      t('requests:subjects.registration', { title: registration.title }),
+    )
   }
 
   return (
     <ScreenFooter>
-      {error ? (
-        <ErrorNotice error={error} />
+      {write.error || write.isChecking ? (
+        <WriteNotice write={write} />
       ) : (
         <Notice
           tone="warning"
@@ -46,7 +50,7 @@ export function ExpiredHoldFooter({ registration }: Props) {
       )}
       <Button
         label={joinWaitlist ? t('offerings:actions.joinWaitlist') : t('hold.renew')}
-        loading={isLoading}
+        loading={write.isLocked}
         disabledReason={offlineReason}
         onPress={renewHold}
       />

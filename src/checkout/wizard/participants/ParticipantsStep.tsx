@@ -13,12 +13,14 @@ import {
   ListSkeleton,
   QueryView,
   ScreenFooter,
+  WriteNotice,
   useOfflineReason,
+  type WriteStatus,
 } from '../../../components'
 import { formatAgeRange, formatDate, formatPrice, joinDetails } from '../../../formatting'
 import { formatSchedule, getClosedReason } from '../../../offerings/scheduleText'
 import { WaitlistWarnings } from '../../../offerings/WaitlistWarnings'
-import { FooterError } from '../FooterError'
+import { footerNoticeStyle } from '../FooterError'
 import { StepLayout } from '../StepLayout'
 import { StepSection } from '../StepSection'
 import type { Wizard } from '../Wizard'
@@ -26,18 +28,21 @@ import { AvailabilityNotice } from './AvailabilityNotice'
 import { ParticipantPicker } from './ParticipantPicker'
 import { getDefaultQuantities, listParticipants, type Quantities } from './selection'
 
-type Props = { wizard: Wizard; onSave: (update: ParticipantsUpdate) => Promise<void> }
+type Props = {
+  wizard: Wizard
+  /** The write that `onSave` sends. */
+  write: WriteStatus
+  onSave: (update: ParticipantsUpdate, subject: string) => void
+}
 
-export function ParticipantsStep({ wizard, onSave }: Props) {
+export function ParticipantsStep({ wizard, write, onSave }: Props) {
   const { offering, checkout, hold, steps } = wizard
   const { kind, branch } = offering
-  const { t } = useTranslation(['wizard', 'offerings', 'common'])
+  const { t } = useTranslation(['wizard', 'offerings', 'requests', 'common'])
   const { householdMembers } = useMe()
   const offlineReason = useOfflineReason()
   const eligibilityQuery = useListEligibilityQuery({ id: offering.id })
   const [editedQuantities, setEditedQuantities] = useState<Quantities>()
-  const [isSaving, setIsSaving] = useState(false)
-  const [error, setError] = useState<unknown>()
 
   const people = eligibilityQuery.currentData ?? []
   const quantities = editedQuantities ?? getDefaultQuantities(people, checkout)
@@ -51,19 +56,16 @@ export function ParticipantsStep({ wizard, onSave }: Props) {
   const offeredSpotCount = checkout?.registration.offeredSpotCount
   const isOffer = checkout?.registration.canAcceptOffer ?? false
   const lacksSpots = spotCount > offering.spotsLeft || offering.availability === 'full'
-  const needsWaitlist = !hold && !isOffer && (lacksSpots || isRefusal(error, 'full'))
+  const needsWaitlist = !hold && !isOffer && (lacksSpots || isRefusal(write.error, 'full'))
 
   function changeQuantities(nextQuantities: Quantities) {
     setEditedQuantities(nextQuantities)
-    setError(undefined)
+    write.clearError()
   }
 
   function saveParticipants() {
-    setIsSaving(true)
-    setError(undefined)
-    onSave({ participants, joinWaitlist: needsWaitlist })
-      .catch(setError)
-      .finally(() => setIsSaving(false))
+    const subject = t('requests:subjects.registration', { title: offering.title })
+    onSave({ participants, joinWaitlist: needsWaitlist }, subject)
   }
 
   function getSubtitle(): string {
@@ -96,11 +98,11 @@ export function ParticipantsStep({ wizard, onSave }: Props) {
   }
   const footer = (
     <>
-      <FooterError error={error} />
+      <WriteNotice write={write} style={footerNoticeStyle} />
       <ScreenFooter summary={spotCount > 0 ? summary : undefined}>
         <Button
           label={getSubmitLabel()}
-          loading={isSaving}
+          loading={write.isLocked}
           disabled={spotCount === 0}
           disabledReason={offlineReason ?? getClosedReason(offering) ?? getSelectionReason()}
           onPress={saveParticipants}
@@ -114,6 +116,7 @@ export function ParticipantsStep({ wizard, onSave }: Props) {
       wizard={wizard}
       title={t(`${kind}.participantsTitle`)}
       subtitle={getSubtitle()}
+      isLocked={write.isLocked}
       footer={footer}>
       <QueryView
         query={eligibilityQuery}

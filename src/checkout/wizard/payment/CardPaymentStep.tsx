@@ -2,8 +2,14 @@ import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useCompleteCheckoutMutation } from '../../../api/generated'
-import { Button, EmptyState, Notice, ScreenFooter, useOfflineReason } from '../../../components'
+import {
+  Button,
+  EmptyState,
+  Notice,
+  ScreenFooter,
+  WriteNotice,
+  useOfflineReason,
+} from '../../../components'
 import { formatCurrency } from '../../../formatting'
 import { PaymentMethodPicker, PaymentOutcome, useCardPayment } from '../../payments'
 import { HoldNotice } from '../hold/HoldNotice'
@@ -18,38 +24,38 @@ type Props = { wizard: SavedWizard }
 export function CardPaymentStep({ wizard }: Props) {
   const { checkout, hold } = wizard
   const { registration, totalCents } = checkout
-  const { t } = useTranslation(['wizard', 'payment', 'common'])
+  const { t } = useTranslation(['wizard', 'payment', 'requests', 'common'])
   const navigation = useNavigation()
   const offlineReason = useOfflineReason()
-  const [completeCheckout] = useCompleteCheckoutMutation()
+  const amount = formatCurrency(totalCents, registration.branch.currency)
   const isProcessing = checkout.step === 'processing'
   // If `hasEarlierCharge` is true and the checkout is no longer processing, that charge failed.
   const [hasEarlierCharge, setHasEarlierCharge] = useState(isProcessing)
   // An error applies only to the hold under which the payment was attempted.
   const [attemptedHoldExpiresAt, setAttemptedHoldExpiresAt] = useState(checkout.holdExpiresAt)
-  const { paymentMethod, submitPayment, isSubmitting, payment, errorMessage } = useCardPayment({
-    sendPayment,
+  const { paymentMethod, submitPayment, write, payment, failureMessage } = useCardPayment({
+    endpointName: 'completeCheckout',
+    scope: registration.id,
+    subject: t('requests:subjects.purchase', { amount, title: registration.title }),
+    buildArgs: (cardId) => ({
+      id: registration.id,
+      checkoutRequest: { cardId, expectedTotalCents: totalCents },
+    }),
+    async getPayment(result) {
+      await wizard.reloadCheckout()
+      return result.payment
+    },
   })
 
-  async function sendPayment(cardId: string, idempotencyKey: string) {
-    setHasEarlierCharge(false)
-    const result = await completeCheckout({
-      id: registration.id,
-      'Idempotency-Key': idempotencyKey,
-      checkoutRequest: { cardId, expectedTotalCents: totalCents },
-    }).unwrap()
-    await wizard.reloadCheckout()
-    return result.payment
-  }
-
   function attemptPayment() {
+    setHasEarlierCharge(false)
     setAttemptedHoldExpiresAt(checkout.holdExpiresAt)
     submitPayment()
   }
 
   const heading = { title: t('payment.title'), subtitle: describeOrder(checkout) }
 
-  if (payment || isProcessing) {
+  if (payment || (isProcessing && !write.isLocked)) {
     return (
       <StepLayout
         {...heading}
@@ -72,21 +78,26 @@ export function CardPaymentStep({ wizard }: Props) {
     )
   }
 
-  const currentError = attemptedHoldExpiresAt === checkout.holdExpiresAt ? errorMessage : null
-  const failureMessage = currentError ?? (hasEarlierCharge ? t('payment.failed') : null)
-  const amount = formatCurrency(totalCents, registration.branch.currency)
+  const isErrorCurrent = attemptedHoldExpiresAt === checkout.holdExpiresAt
+  const currentFailure = isErrorCurrent ? failureMessage : null
+  const declineMessage = currentFailure ?? (hasEarlierCharge ? t('payment.failed') : null)
   return (
     <StepLayout
       {...heading}
       wizard={wizard}
+      isLocked={write.isLocked}
       hasChanges={paymentMethod.hasUnsavedInput}
       footer={
         <ScreenFooter>
-          {failureMessage ? <Notice tone="error" message={failureMessage} /> : null}
+          {declineMessage && !write.isLocked ? (
+            <Notice tone="error" message={declineMessage} />
+          ) : (
+            <WriteNotice write={isErrorCurrent ? write : { ...write, error: undefined }} />
+          )}
           <Button
             icon="lock-outline"
             label={t('payment:payAmount', { amount })}
-            loading={isSubmitting}
+            loading={write.isLocked}
             disabled={!paymentMethod.isReady}
             disabledReason={offlineReason}
             onPress={attemptPayment}

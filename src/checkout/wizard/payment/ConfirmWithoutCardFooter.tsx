@@ -1,35 +1,31 @@
 import { useTranslation } from 'react-i18next'
 
-import { useCompleteCheckoutMutation } from '../../../api/generated'
-import { useIdempotencyKey } from '../../../api/useIdempotencyKey'
-import { Button, ErrorNotice, ScreenFooter, useOfflineReason } from '../../../components'
+import { Button, ScreenFooter, WriteNotice, useOfflineReason } from '../../../components'
+import { useIdempotentWrite } from '../../../writes/useIdempotentWrite'
 import type { SavedWizard } from '../Wizard'
 
 type Props = { wizard: SavedWizard }
 
 /** Completes a checkout that is free or is paid at the front desk. */
 export function ConfirmWithoutCardFooter({ wizard: { checkout, offering } }: Props) {
-  const { t } = useTranslation('wizard')
+  const { t } = useTranslation(['wizard', 'requests'])
   const offlineReason = useOfflineReason()
-  const withIdempotencyKey = useIdempotencyKey()
-  const [completeCheckout, { error, isLoading }] = useCompleteCheckoutMutation()
+  const { id, title } = checkout.registration
+  const write = useIdempotentWrite('completeCheckout', { scope: id })
 
   function confirmRegistration() {
-    const request = {
-      id: checkout.registration.id,
-      checkoutRequest: { expectedTotalCents: checkout.totalCents },
-    }
-    withIdempotencyKey((key) => completeCheckout({ ...request, 'Idempotency-Key': key }).unwrap())
-      // ErrorNotice shows the mutation's error.
-      .catch(() => undefined)
+    write.send(
+      { id, checkoutRequest: { expectedTotalCents: checkout.totalCents } },
+      t('requests:subjects.registration', { title }),
+    )
   }
 
   return (
     <ScreenFooter>
-      <ErrorNotice error={error} />
+      <WriteNotice write={write} />
       <Button
         label={t(`${offering.kind}.confirm`)}
-        loading={isLoading}
+        loading={write.isLocked}
         disabledReason={offlineReason}
         onPress={confirmRegistration}
       />

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { HttpResponse } from 'msw'
 
 import { endSession } from '../../../redux/session'
 import { createSession, createVolunteer } from '../../../testing/factories/attendance'
@@ -8,10 +7,14 @@ import { createIncident, createStaffMember } from '../../../testing/factories/st
 import { createPickedFile } from '../../../testing/fakePlatformServices'
 import { attachPhoto, fillField, pickDate, pressButton } from '../../../testing/interactions'
 import {
+  CHECKING_TITLE,
+  mockLostResponse,
+  NOT_APPLIED_MESSAGE,
+} from '../../../testing/lostResponses'
+import {
   mockErrorResponse,
   mockPendingResponse,
   mockResponse,
-  mockRoute,
   mockServerError,
 } from '../../../testing/mockApi'
 import { renderApp, restartApp } from '../../../testing/renderApp'
@@ -41,11 +44,11 @@ describe('a completed form', () => {
     return requests[0]
   }
 
-  async function submitWithFailure() {
-    const requests = mockRoute('POST /incidents', () => new HttpResponse(null, { status: 500 }))
+  async function loseReportResponse() {
+    const server = mockLostResponse('POST /incidents')
     await pressButton('Submit report')
-    await screen.findByText(/Something went wrong/)
-    return requests[0]
+    await screen.findByText(CHECKING_TITLE)
+    return server
   }
 
   beforeEach(async () => {
@@ -160,22 +163,47 @@ describe('a completed form', () => {
     expect([...keyValueStorage.items.values()].join()).not.toContain(DESCRIPTION)
   })
 
-  test('repeats its idempotency key after a restart', async () => {
-    const firstRequest = await submitWithFailure()
-    await restartApp(app, 'incidents/new')
+  test('cannot be edited while it is being sent', async () => {
+    mockPendingResponse('POST /incidents')
 
-    const { headers } = await submitSuccessfully()
+    await pressButton('Submit report')
 
-    expect(headers.get('Idempotency-Key')).toBe(firstRequest.headers.get('Idempotency-Key'))
+    expect(screen.getByLabelText('What happened')).toBeDisabled()
   })
 
-  test('repeats its idempotency key after an edit', async () => {
-    const firstRequest = await submitWithFailure()
-    await fillField('What happened', 'Ben also hit his head.')
+  test('stays locked after a lost response and a restart', async () => {
+    await loseReportResponse()
 
-    const { headers } = await submitSuccessfully()
+    await restartApp(app, 'incidents/new')
 
-    expect(headers.get('Idempotency-Key')).toBe(firstRequest.headers.get('Idempotency-Key'))
+    expect(await screen.findByLabelText('What happened')).toBeDisabled()
+  })
+
+  test('is not listed as unsent while its outcome is unknown', async () => {
+    await loseReportResponse()
+
+    await restartApp(app, 'incidents')
+
+    expect(await screen.findByText(/checking whether your report went through/)).toBeOnTheScreen()
+  })
+
+  test('leaves no draft once a look-up finds it delivered', async () => {
+    const server = await loseReportResponse()
+    await restartApp(app, 'incidents')
+
+    server.reportApplied('createIncident', createIncident())
+
+    await pressButton('Done')
+    expect(screen.getByText('Report an incident')).toBeOnTheScreen()
+  })
+
+  test('can be edited again once a look-up finds that it never arrived', async () => {
+    const server = await loseReportResponse()
+
+    server.reportNotApplied()
+
+    await screen.findByText(NOT_APPLIED_MESSAGE)
+    expect(screen.getByDisplayValue(DESCRIPTION)).toBeEnabled()
   })
 
   test('leaves no draft once it is sent', async () => {

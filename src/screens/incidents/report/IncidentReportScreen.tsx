@@ -2,7 +2,16 @@ import { useState } from 'react'
 import { FormProvider } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { Button, Header, IconButton, Notice, Screen, useOfflineReason } from '../../../components'
+import {
+  Button,
+  FormLock,
+  Header,
+  IconButton,
+  Notice,
+  Screen,
+  WriteNotice,
+  useOfflineReason,
+} from '../../../components'
 import { DiscardDraftSheet } from './DiscardDraftSheet'
 import { IncidentFields } from './IncidentFields'
 import { useIncidentForm } from './useIncidentForm'
@@ -14,9 +23,11 @@ export function IncidentReportScreen() {
   const timeZone = useReportTimeZone()
   const offlineReason = useOfflineReason()
   const { form, hasDraft } = useIncidentForm(timeZone)
-  const { submitReport, progress, errorMessage } = useIncidentSubmission(form, timeZone)
+  const { submitReport, progress, uploadErrorMessage, write } = useIncidentSubmission(
+    form,
+    timeZone,
+  )
   const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false)
-  const { isSubmitting } = form.formState
   return (
     <Screen
       scrollable
@@ -27,7 +38,7 @@ export function IncidentReportScreen() {
           title={t('report.title')}
           trailing={
             hasDraft &&
-            !isSubmitting && (
+            !write.isLocked && (
               <IconButton
                 icon="trash-can-outline"
                 label={t('report.discard')}
@@ -39,18 +50,24 @@ export function IncidentReportScreen() {
       }
       footer={
         <>
-          {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+          {uploadErrorMessage ? (
+            <Notice tone="error" message={uploadErrorMessage} />
+          ) : (
+            <WriteNotice write={write} />
+          )}
           <Button
             label={t('report.submit')}
             caption={hasDraft ? t('report.draftSaved') : undefined}
-            loading={isSubmitting}
+            loading={write.isLocked}
             disabledReason={offlineReason}
             onPress={submitReport}
           />
         </>
       }>
       <FormProvider {...form}>
-        <IncidentFields timeZone={timeZone} uploadProgress={progress} />
+        <FormLock isLocked={write.isLocked}>
+          <IncidentFields timeZone={timeZone} uploadProgress={progress} />
+        </FormLock>
       </FormProvider>
       <DiscardDraftSheet
         visible={isDiscardSheetOpen}

@@ -2,59 +2,64 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { useStore } from 'react-redux'
 
-import { applyFieldErrors, getErrorMessage, isRefusal } from '../../../api/errors'
-import { useCreateIncidentMutation } from '../../../api/generated'
-import { useAttachmentUpload, useSnackbar } from '../../../components'
+import { applyFieldErrors, isRefusal } from '../../../api/errors'
+import { useAttachmentUpload, useDeletePickedFiles, useSnackbar } from '../../../components'
 import { combineDateAndTime } from '../../../formatting'
 import { useAppSelector } from '../../../redux/hooks'
 import type { IncidentFormValues } from '../../../redux/incidentDraft'
-import { useClearDraft } from './useClearDraft'
+import type { RootState } from '../../../redux/store'
+import { useIdempotentWrite } from '../../../writes/useIdempotentWrite'
 
 /** Uploads the draft's photos, creates the incident and opens it. A failure keeps the draft. */
 export function useIncidentSubmission(form: UseFormReturn<IncidentFormValues>, timeZone: string) {
-  const { t } = useTranslation('incidents')
+  const { t } = useTranslation(['incidents', 'requests'])
   const navigation = useNavigation()
-  const clearDraft = useClearDraft()
+  const deletePickedFiles = useDeletePickedFiles()
   const showSnackbar = useSnackbar()
+  const store = useStore<RootState>()
   const draft = useAppSelector((state) => state.encrypted.incidentDraft)
   const { uploadAttachments, progress } = useAttachmentUpload()
-  const [createIncident] = useCreateIncidentMutation()
-  const [errorMessage, setErrorMessage] = useState<string>()
+  const [isUploading, setIsUploading] = useState(false)
+  const [uploadErrorMessage, setUploadErrorMessage] = useState<string>()
+  const write = useIdempotentWrite('createIncident', {
+    onSuccess({ id }) {
+      deletePickedFiles(form.getValues('photos'))
+      showSnackbar(t('report.sent'))
+      navigation.dispatch(StackActions.replace('IncidentDetail', { incidentId: id }))
+    },
+    onError: (error) => applyFieldErrors(error, form),
+  })
 
   async function sendDraft() {
     if (!draft?.values.type) return
     const { occurredOn, occurredAt, photos, ...fields } = draft.values
-    let photoUrls: string[] | undefined
-    setErrorMessage(undefined)
+    write.clearError()
+    setUploadErrorMessage(undefined)
+    setIsUploading(true)
     try {
-      photoUrls = await uploadAttachments(photos)
-      const incident = await createIncident({
-        'Idempotency-Key': draft.idempotencyKey,
-        incidentInput: {
-          ...fields,
-          type: draft.values.type,
-          occurredAt: combineDateAndTime(occurredOn, occurredAt, timeZone),
-          photoUrls,
-        },
-      }).unwrap()
-      finishReport(incident.id)
+      const incidentInput = {
+        ...fields,
+        type: draft.values.type,
+        occurredAt: combineDateAndTime(occurredOn, occurredAt, timeZone),
+        photoUrls: await uploadAttachments(photos),
+      }
+      // After leaving during the upload, the user can have edited or discarded the draft.
+      if (store.getState().encrypted.incidentDraft !== draft) return
+      await write.send({ incidentInput }, t('requests:subjects.incident'))
     } catch (error) {
-      if (applyFieldErrors(error, form)) return
       // A photo whose file is missing fails like a lost connection.
-      const isUploadFailure = photoUrls === undefined && !isRefusal(error)
-      setErrorMessage(isUploadFailure ? t('report.uploadFailed') : getErrorMessage(error))
+      setUploadErrorMessage(isRefusal(error) ? error.message : t('report.uploadFailed'))
+    } finally {
+      setIsUploading(false)
     }
   }
 
-  function finishReport(incidentId: string) {
-    clearDraft()
-    showSnackbar(t('report.sent'))
-    // The user can leave while the request is in flight.
-    if (navigation.isFocused()) {
-      navigation.dispatch(StackActions.replace('IncidentDetail', { incidentId }))
-    }
+  return {
+    submitReport: form.handleSubmit(sendDraft),
+    progress,
+    uploadErrorMessage,
+    write: { ...write, isLocked: isUploading || write.isLocked },
   }
-
-  return { submitReport: form.handleSubmit(sendDraft), progress, errorMessage }
 }

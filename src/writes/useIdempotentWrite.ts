@@ -1,0 +1,85 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useState } from 'react'
+
+import type { ApiError } from '../api/errors'
+import { useLatestCallback, type WriteStatus } from '../components'
+import { useAppDispatch, useAppSelector } from '../redux/hooks'
+import type { WriteArgs, WriteName, WriteResult } from './endpoints'
+import { getFormId, selectPendingWrite, writeReported } from './pendingWrites'
+import { sendWrite } from './sendWrite'
+import { useWriteProgress } from './useWriteProgress'
+import { formClosed, formOpened, isOutcome, type Outcome } from './writeProgress'
+
+type Options<Name extends WriteName> = {
+  /** Separates the forms of one endpoint, usually by the id of the record that they act on. */
+  scope?: string
+  /** False while the caller is mounted but its form is hidden. */
+  isOpen?: boolean
+  /** The form stays locked until a returned promise settles. */
+  onSuccess?: (result: WriteResult<Name>) => unknown
+  /** Return true after showing the error elsewhere, such as on a field, to leave `error` unset. */
+  onError?: (error: ApiError) => boolean
+}
+
+export type IdempotentWrite<Name extends WriteName> = WriteStatus & {
+  /** `subject` names the write to the user. The outcome goes to the callbacks and to `error`. */
+  send(args: WriteArgs<Name>, subject: string): Promise<void>
+}
+
+/**
+ * Sends a form's write, and looks up its outcome when the response is lost. A form that is opened
+ * again, also after a restart, is still locked and receives the outcome. If none is on screen by
+ * then, WriteOutcomeSheets reports it.
+ */
+export function useIdempotentWrite<Name extends WriteName>(
+  endpointName: Name,
+  { scope, isOpen = true, onSuccess, onError }: Options<Name> = {},
+): IdempotentWrite<Name> {
+  const dispatch = useAppDispatch()
+  const isOnScreen = useIsFocused() && isOpen
+  const formId = getFormId(endpointName, scope)
+  const pendingWrite = useAppSelector((state) => selectPendingWrite(state, formId))
+  const progress = useWriteProgress(pendingWrite)
+  const [error, setError] = useState<ApiError>()
+  const [isFinishing, setIsFinishing] = useState(false)
+
+  useEffect(() => {
+    if (!isOnScreen) return
+    dispatch(formOpened(formId))
+    return () => {
+      dispatch(formClosed(formId))
+    }
+  }, [dispatch, formId, isOnScreen])
+
+  const reportOutcome = useLatestCallback((outcome: Outcome) => {
+    if (outcome.status === 'failed') {
+      if (!onError?.(outcome.error)) setError(outcome.error)
+      return
+    }
+    const completion = onSuccess?.(outcome.result as WriteResult<Name>)
+    if (completion instanceof Promise) {
+      setIsFinishing(true)
+      completion.finally(() => setIsFinishing(false))
+    }
+  })
+
+  useEffect(() => {
+    if (!isOnScreen || !pendingWrite || !isOutcome(progress)) return
+    dispatch(writeReported(pendingWrite.key))
+    reportOutcome(progress)
+  }, [dispatch, isOnScreen, pendingWrite, progress, reportOutcome])
+
+  function send(args: WriteArgs<Name>, subject: string) {
+    setError(undefined)
+    return dispatch(sendWrite({ endpointName, formId, subject }, args))
+  }
+
+  return {
+    send,
+    clearError: () => setError(undefined),
+    error,
+    isLocked: pendingWrite !== undefined || isFinishing,
+    isChecking: progress?.status === 'checking',
+    subject: pendingWrite?.subject,
+  }
+}
