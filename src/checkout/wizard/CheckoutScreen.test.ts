@@ -126,6 +126,7 @@ test('the confirmation opens the registration', async () => {
 })
 
 test("a stored draft's eligibility loads while its checkout is loading", async () => {
+  mockPendingResponse('GET /programs/:id')
   mockResponse('GET /registrations', createPage([createDraftCheckout().registration]))
   mockPendingResponse('GET /registrations/:id/checkout')
   const requests = mockResponse('GET /offerings/:id/eligibility', [])

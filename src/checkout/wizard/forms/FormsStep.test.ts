@@ -6,7 +6,7 @@ import {
   createCheckoutParticipant,
   createParticipantForm,
 } from '../../../testing/factories/checkout'
-import { mockErrorResponse, mockResponse } from '../../../testing/mockApi'
+import { mockErrorResponse, mockResponse, mockServerError } from '../../../testing/mockApi'
 import {
   mockCheckout,
   pressControl,
@@ -113,6 +113,7 @@ test('the next unsigned form opens with the name filled in and no agreement', as
 })
 
 test('a failed signature keeps the form open with what was typed', async () => {
+  mockServerError('POST /registrations/:id/form-responses')
   await openWaiver(unsignedForm)
 
   await signOpenForm()

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { emitAppState } from '../../../testing/emitAppState'
 import { createCheckout, createCheckoutParticipant } from '../../../testing/factories/checkout'
 import { createHealthRecord } from '../../../testing/factories/family'
-import { mockResponse } from '../../../testing/mockApi'
+import { mockResponse, mockServerError } from '../../../testing/mockApi'
 import { mockCheckout, pressControl, renderCheckout } from '../../../testing/wizardScreens'
 
 async function editAllergy(text: string) {
@@ -58,6 +58,7 @@ test('an allergy of 501 characters shows the limit', async () => {
 })
 
 test('a failed save keeps what was typed', async () => {
+  mockServerError('PUT /registrations/:id/health')
   await editAllergy('Bee stings')
 
   await pressControl('Confirm')
