@@ -98,6 +98,29 @@ class ClassSeries(Listing, Versioned):
     space: Mapped[Space | None] = relationship(lazy="raise")
 
 
+class GroupUnit(StrEnum):
+    """What distinguishes the programs of a group."""
+
+    WEEK = "week"
+    TIME = "time"
+
+
+class ProgramGroup(Entity, Versioned):
+    """Programs that are listed as one and ordered from one grid, such as the weeks of a camp."""
+
+    __tablename__ = "program_groups"
+
+    branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"), index=True)
+    title: Mapped[str]
+    description: Mapped[str] = mapped_column(default="")
+    unit: Mapped[GroupUnit]
+
+    branch: Mapped[Branch] = relationship(lazy="raise")
+
+    def __str__(self) -> str:
+        return self.title
+
+
 class Offering(Listing, Versioned):
     """Something to register for: a program, one date of a class, an event or a rental."""
 
@@ -116,6 +139,10 @@ class Offering(Listing, Versioned):
     kind: Mapped[OfferingKind]
     branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
     series_id: Mapped[UUID | None] = mapped_column(ForeignKey("class_series.id"))
+    # Only a program has a group, which belongs to the same branch.
+    group_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("program_groups.id", ondelete="SET NULL"), index=True
+    )
     photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("uploads.id"), index=True)
     # The price of one spot.
     price_cents: Mapped[int] = mapped_column(default=0)
@@ -128,6 +155,7 @@ class Offering(Listing, Versioned):
     cancelled_at: Mapped[datetime | None]
 
     branch: Mapped[Branch] = relationship(lazy="raise")
+    group: Mapped[ProgramGroup | None] = relationship(lazy="raise")
     photo: Mapped[Upload | None] = relationship(lazy="raise")
     # The forms that each participant of a program must sign.
     forms: Mapped[list["Form"]] = relationship(secondary="offering_forms", lazy="raise")
