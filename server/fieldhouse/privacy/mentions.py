@@ -20,8 +20,10 @@ class NameRedactor:
     # Replaced wherever they occur, in any spelling.
     full_names: Collection[str]
     # A single name can be an ordinary word, so it is replaced only where it is a whole phrase:
-    # in "Locker for Summer" but not in "Summer locker".
+    # in "Booked for May" but not in "Tue, May 4".
     single_names: Collection[str]
+    # Whether a single name is also replaced inside a phrase, as in "Summer locker".
+    matches_inside_phrases: bool = False
     # A name inside one of `titles` is not redacted.
     titles: Collection[str] = ()
 
@@ -30,6 +32,7 @@ class NameRedactor:
             (start, end)
             for start, end in _find_spans(text, self.single_names)
             if _is_standalone_name(text, start, end)
+            or (self.matches_inside_phrases and not self._is_ordinary_word(text, start, end))
         ]
         title_spans = _find_spans(text, self.titles)
         redacted_text, position = "", 0
@@ -40,6 +43,15 @@ class NameRedactor:
                 redacted_text += text[position:start] + ANONYMOUS_NAME
                 position = end
         return redacted_text + text[position:]
+
+    def _is_ordinary_word(self, text: str, start: int, end: int) -> bool:
+        """Whether `titles` use the name as a word, and `text` uses it as they do.
+
+        That is in lower case, or before a capitalized word: "the summer", "Summer Camp deposit".
+        """
+        name = text[start:end]
+        is_title_word = any(_find_spans(title, [name]) for title in self.titles)
+        return is_title_word and (name.islower() or text[end:].lstrip()[:1].isupper())
 
 
 def build_name_key(name: str) -> str:

@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import replace
 from typing import Any
 
-from sqlalchemy import ColumnElement, Text, delete, func, or_, select, update
+from sqlalchemy import ColumnElement, Text, and_, delete, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -81,9 +81,10 @@ async def redact_mentions(
         titles=titles.all(),
     )
     await _redact_targets(session, redactor, _list_branch_targets(household))
-    await _redact_targets(
-        session, replace(redactor, single_names=single_names), _list_household_targets(household)
-    )
+    redactor = replace(redactor, single_names=single_names)
+    await _redact_targets(session, redactor, _list_household_targets(household))
+    redactor = replace(redactor, matches_inside_phrases=True)
+    await _redact_targets(session, redactor, _list_typed_household_targets(household))
     await _delete_contacts_named_like(session, household, persons)
 
 
@@ -109,16 +110,33 @@ def _list_household_targets(household: Household) -> list[RedactionTarget]:
     user_ids = select(User.id).where(User.person_id.in_(person_ids))
     emails = select(User.email).where(User.person_id.in_(person_ids))
     invoice_ids = select(Invoice.id).where(Invoice.household_id == household.id)
-    registration_ids = select(Registration.id).where(Registration.household_id == household.id)
-    is_typed_line = InvoiceLine.invoice_id.in_(invoice_ids) & InvoiceLine.person_id.is_(None)
+    is_unlinked_line = InvoiceLine.invoice_id.in_(invoice_ids) & InvoiceLine.person_id.is_(None)
     return [
         (Invoice.household_id == household.id, [Invoice.description]),
-        (is_typed_line, [InvoiceLine.description]),
-        (Payment.household_id == household.id, [Payment.note]),
-        (Rental.registration_id.in_(registration_ids), [Rental.purpose, Rental.decline_reason]),
+        (is_unlinked_line, [InvoiceLine.description]),
         (AttendanceRecord.person_id.in_(person_ids), [AttendanceRecord.pickup_adult_name]),
         (Notification.user_id.in_(user_ids), [Notification.title, Notification.body]),
         (OutboxMessage.recipient.in_(emails), [OutboxMessage.subject, OutboxMessage.body]),
+    ]
+
+
+def _list_typed_household_targets(household: Household) -> list[RedactionTarget]:
+    """Return the texts of which no part is an offering's stored title or a formatted date."""
+    registration_ids = select(Registration.id).where(Registration.household_id == household.id)
+    registration_invoice_ids = select(Registration.invoice_id).where(
+        Registration.household_id == household.id, Registration.invoice_id.is_not(None)
+    )
+    is_desk_charge = and_(
+        Invoice.household_id == household.id,
+        Invoice.id.not_in(registration_invoice_ids),
+        ~Invoice.lines.any(InvoiceLine.person_id.is_not(None)),
+    )
+    charge_ids = select(Invoice.id).where(is_desk_charge)
+    return [
+        (is_desk_charge, [Invoice.description]),
+        (InvoiceLine.invoice_id.in_(charge_ids), [InvoiceLine.description]),
+        (Payment.household_id == household.id, [Payment.note]),
+        (Rental.registration_id.in_(registration_ids), [Rental.purpose, Rental.decline_reason]),
     ]
 
 

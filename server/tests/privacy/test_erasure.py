@@ -8,7 +8,7 @@ from dev.factories.catalog import create_program
 from dev.factories.checkout import create_paid_registration
 from dev.factories.households import create_child
 from dev.factories.notifications import create_notification
-from fieldhouse.billing.models import Invoice, InvoiceLine
+from fieldhouse.billing.models import Invoice, InvoiceLine, InvoiceStatus
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.households.membership import change_household_head
 from fieldhouse.mail.models import OutboxMessage
@@ -58,6 +58,25 @@ async def test_line_loses_the_name_that_it_was_written_with(session, head, ava):
 
     descriptions = await list_line_values(session, InvoiceLine.description)
     assert descriptions == ["Summer Day Camp: Deleted member"] * 2
+
+
+async def test_former_title_that_contains_a_name_is_kept(session, head, past_registration):
+    past_registration.offering.title = "Day Camp"
+
+    await erase_user(session, head)
+
+    assert await session.scalar(select(Invoice.description)) == "Summer Day Camp"
+
+
+@pytest.mark.usefixtures("summer")
+@pytest.mark.parametrize("column", [Invoice.description, InvoiceLine.description])
+async def test_first_name_is_removed_from_a_desk_charge(session, head, column):
+    invoice = await create_open_invoice(session, head, description="Summer locker")
+    invoice.status = InvoiceStatus.VOID
+
+    await erase_user(session, head)
+
+    assert await session.scalar(select(column)) == "Deleted member locker"
 
 
 async def test_line_of_a_namesake_is_kept(session, head, spouse, summer):

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 
 from fieldhouse.privacy.mentions import NameRedactor
@@ -35,3 +37,21 @@ def test_name_is_replaced(text, expected):
 )
 def test_ordinary_word_is_kept(text):
     assert REDACTOR.redact_text(text) == text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Summer locker", "Deleted member locker"),
+        ("Goggles that Summer lost", "Goggles that Deleted member lost"),
+        ("Ava Locker Fee", "Deleted member Locker Fee"),
+        ("ava locker", "Deleted member locker"),
+        ("Summer Camp deposit", "Summer Camp deposit"),
+        ("Locker for the summer", "Locker for the summer"),
+        ("Available lockers", "Available lockers"),
+    ],
+)
+def test_name_inside_a_phrase_is_replaced_unless_titles_use_it_so(text, expected):
+    redactor = replace(REDACTOR, single_names=["Summer", "Ava"], matches_inside_phrases=True)
+
+    assert redactor.redact_text(text) == expected
