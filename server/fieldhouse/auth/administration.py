@@ -28,6 +28,7 @@ async def change_sign_in_email(session: AsyncSession, *, user: User, email: str)
     old_email = user.email
     user.person.email = normalize_email(email)
     user.email = await get_available_email(session, user.person)
+    user.has_verified_email = True
     await redirect_unsent_mail(session, {old_email: user.email})
     await revoke_credentials(session, user_id=user.id)
 

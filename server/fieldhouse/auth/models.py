@@ -33,6 +33,8 @@ class User(Entity, Versioned):
     auth_subject: Mapped[str] = mapped_column(unique=True, default=lambda: str(uuid4()))
     person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"), unique=True)
     email: Mapped[str] = mapped_column(unique=True)
+    # Whether an admin set `email` after checking the person's identity.
+    has_verified_email: Mapped[bool] = mapped_column(default=False, server_default="false")
     # Null until the invitation is accepted.
     password_hash: Mapped[str | None]
     is_active: Mapped[bool] = mapped_column(default=True)
@@ -57,6 +59,7 @@ class User(Entity, Versioned):
     def clear_email(self) -> None:
         """Leave the login without an address until its next invitation."""
         self.email = f"{self.id}{UNADDRESSED_EMAIL_SUFFIX}"
+        self.has_verified_email = False
 
     def __str__(self) -> str:
         return self.email if self.has_email else "Needs a new invitation"

@@ -55,6 +55,8 @@ def import_members(file: Path, dry_run: bool) -> None:
         raise click.ClickException("Nothing was imported.") from None
 
     click.echo("\n".join(map(_format_change, plan.persons)))
+    if reset_count := member_import.reset_login_count:
+        click.echo(f"Logins that a changed email address signs out: {reset_count:,}.", err=True)
     counts = member_import.describe_outcomes()
     if dry_run:
         click.echo(f"Dry run, nothing was saved: {counts}.", err=True)

@@ -3,9 +3,14 @@
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.auth.address_corrections import apply_address_corrections
 from fieldhouse.member_import.changes import ImportPlan, Outcome
 from fieldhouse.member_import.invitations import filter_invitee_ids
+from fieldhouse.member_import.login_resets import (
+    apply_address_changes,
+    can_reset_login,
+    describe_login_change,
+    list_outdated_logins,
+)
 from fieldhouse.member_import.models import ImportStatus, MemberImport
 from fieldhouse.member_import.planning import plan_import
 from fieldhouse.member_import.writing import ProgressCallback, write_plan
@@ -21,7 +26,14 @@ _PREVIEW_ORDER = [Outcome.UPDATED, Outcome.SKIPPED, Outcome.NEW, Outcome.UNCHANG
 async def preview_import(session: AsyncSession, member_import: MemberImport) -> ImportPlan:
     """Record what the file would change and make it READY, or raise InvalidFileError."""
     plan = await plan_import(session, member_import, lock=False)
-    changes = sorted(plan.persons, key=lambda change: _PREVIEW_ORDER.index(change.outcome))
+    branch_ids = member_import.branch_ids
+    users = await list_outdated_logins(session, plan, lock=False)
+    member_import.reset_login_count = sum(can_reset_login(user, branch_ids) for user in users)
+    login_notes = {user.person_id: describe_login_change(user, branch_ids) for user in users}
+    changes = sorted(
+        plan.persons,
+        key=lambda change: (change.id not in login_notes, _PREVIEW_ORDER.index(change.outcome)),
+    )
     member_import.preview_rows = [
         {
             "row_number": change.row.row_number,
@@ -31,6 +43,7 @@ async def preview_import(session: AsyncSession, member_import: MemberImport) -> 
             "household_number": change.row.household_number,
             "outcome": change.outcome,
             "description": change.describe_outcome(),
+            "login_note": login_notes.get(change.id),
         }
         for change in changes[:MAX_PREVIEW_ROW_COUNT]
     ]
@@ -53,8 +66,9 @@ async def apply_import(
     plan = await plan_import(session, member_import, lock=True)
     await write_plan(session, plan, report_progress=report_progress)
     await transfer_pending_requests(session)
-    old_emails = {item.id: item.replaced_email for item in plan.persons if item.replaced_email}
-    await apply_address_corrections(session, old_emails_by_person_id=old_emails)
+    member_import.reset_login_count = await apply_address_changes(
+        session, plan, branch_ids=member_import.branch_ids
+    )
     invitee_ids = await filter_invitee_ids(
         session, [change.id for change in plan.persons], branch_ids=member_import.branch_ids
     )

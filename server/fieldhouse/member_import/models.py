@@ -51,6 +51,8 @@ class MemberImport(Entity):
     )
     invitee_count: Mapped[int] = mapped_column(default=0)
     invitation_count: Mapped[int] = mapped_column(default=0)
+    # The logins that lose their password because the file replaces their address.
+    reset_login_count: Mapped[int] = mapped_column(default=0, server_default="0")
 
     def describe_outcomes(self) -> str:
         counts = self.outcome_counts

@@ -1,4 +1,7 @@
 {{ ui.notice("Nothing is saved yet. Check the names and birth dates, then import.") }}
+{% if record.reset_login_count %}
+  {{ ui.notice("Logins that a changed email address will sign out: {:,}. They are listed first.".format(record.reset_login_count), "warning") }}
+{% endif %}
 {% call ui.section("Preview: " ~ record.describe_outcomes()) %}
   {% call(row) ui.table(["Row", "Name", "Date of birth", "Member number", "Household", "Change"], record.preview_rows) %}
     <td>{{ row.row_number }}</td>
@@ -9,6 +12,7 @@
     <td>
       {{ ui.tag(row.outcome | label, {"new": "success", "updated": "warning"}.get(row.outcome, "neutral")) }}
       {% if row.description %}<small>{{ row.description | capitalize }}</small>{% endif %}
+      {% if row.get("login_note") %}<small>{{ row.login_note }}</small>{% endif %}
     </td>
   {% endcall %}
   {% if record.outcome_counts.values() | sum > record.preview_rows | length %}

@@ -13,6 +13,9 @@ Nobody to invite: every adult in the file already has a login or has no email ad
 {% endset %}
 
 {{ ui.notice("The invitations are on their way." if record.invitation_count else "The import is complete.", "success") }}
+{% if record.reset_login_count and record.status == "imported" %}
+  {{ ui.notice("Logins that a changed email address signed out: {:,}. Choose Invite adults to let them back in.".format(record.reset_login_count), "warning") }}
+{% endif %}
 {% call ui.section("Result", [("View households", build_view_url("households"))]) %}
   {{ ui.detail_list([("People", record.describe_outcomes()), ("Invitations", invitations)]) }}
 {% endcall %}

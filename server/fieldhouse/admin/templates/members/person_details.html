@@ -21,7 +21,7 @@
     {% if user %}
       {{ ui.detail_list([("Status", member.login_tag(user)), ("Role", member.role(user))]) }}
       {% if not user.has_email %}{{ ui.notice("Their address changed, so their invitation was withdrawn. Send a new one.", "warning") }}
-      {% elif user.email != record.email %}{{ ui.notice("Their login still uses " ~ user.email ~ ".", "warning") }}{% endif %}
+      {% elif user.email != record.email %}{{ ui.notice("Their login and mail still use " ~ user.email ~ ". If that address is wrong, change it on their login.", "warning") }}{% endif %}
       {% if user.is_active and not user.password_hash %}
       <div class="buttons">{{ ui.button_link("Resend invitation", invitation_url) }}</div>
       {% endif %}
