@@ -128,7 +128,6 @@ def _build_remaining_entry(
     if offer.offered_spot_count is None or not quantities:
         return None
     entry = build_draft(offering, request, quantities)
-    entry.idempotency_key = None
     set_state(entry, RegistrationState.WAITING)
     entry.waitlist_sequence = offer.waitlist_sequence
     if request.spot_count < offer.offered_spot_count:

@@ -1,11 +1,15 @@
 import re
 
+from fieldhouse.admin.models import AuditEntry
 from fieldhouse.core.database import Base, import_models
 from fieldhouse.privacy.references import (
     ANONYMIZED_REFERENCES,
     DELETED_REFERENCES,
     RETAINED_REFERENCES,
 )
+
+# Retained too. The privacy domain cannot import the back office's models.
+ADMIN_REFERENCES = (AuditEntry.unreached_person_ids,)
 
 
 def is_reference(column):
@@ -26,7 +30,12 @@ def test_deletion_request_handles_every_reference_to_a_person_user_or_household(
 
     handled_references = {
         str(attribute.expression)
-        for attribute in (*DELETED_REFERENCES, *ANONYMIZED_REFERENCES, *RETAINED_REFERENCES)
+        for attribute in (
+            *DELETED_REFERENCES,
+            *ANONYMIZED_REFERENCES,
+            *RETAINED_REFERENCES,
+            *ADMIN_REFERENCES,
+        )
     }
 
     assert references - handled_references == set(), "add to fieldhouse/privacy/references.py"
