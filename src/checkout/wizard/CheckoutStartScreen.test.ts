@@ -130,7 +130,7 @@ test('offers the waitlist when another household takes the last spot first', asy
 })
 
 test('a free RSVP with a quantity is confirmed in one step', async () => {
-  const requests = mockResponse('POST /registrations', [createRegistration()])
+  const requests = mockResponse('POST /registrations', [createRegistration({ kind: 'event' })])
   mockCheckout(createConfirmedCheckout({ kind: 'event' }))
   await startEvent(0)
 

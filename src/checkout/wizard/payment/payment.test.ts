@@ -8,7 +8,7 @@ import {
   createDraftCheckout,
   type CheckoutOverrides,
 } from '../../../testing/factories/checkout'
-import { mockErrorResponse, mockResponse, mockServerError } from '../../../testing/mockApi'
+import { mockErrorResponse, mockResponse } from '../../../testing/mockApi'
 import { mockCheckout, pressControl, renderCheckout } from '../../../testing/wizardScreens'
 
 const CHECKOUT_ROUTE = 'POST /registrations/:id/checkout'
@@ -128,7 +128,14 @@ test('Pay is disabled offline', async () => {
 
 test('a free program is confirmed from the review', async () => {
   mockPayment(null)
-  await renderCheckout(createCheckout({ paymentMode: 'free', totalCents: 0 }), 'Review')
+  await renderCheckout(
+    createCheckout({
+      paymentMode: 'free',
+      steps: ['participants', 'forms', 'health', 'review'],
+      totalCents: 0,
+    }),
+    'Review',
+  )
   mockCheckout(createConfirmedCheckout())
 
   await pressControl('Confirm registration')
@@ -148,9 +155,18 @@ test('without a gateway, the registration is confirmed with the amount due at th
 })
 
 test('a total that drops to zero on the payment step returns to the review', async () => {
-  mockServerError('POST /registrations/:id/checkout')
+  mockErrorResponse('POST /registrations/:id/checkout', 409, {
+    code: 'price_changed',
+    message: 'The total has changed.',
+  })
   await openPaymentStep()
-  mockCheckout(createCheckout({ paymentMode: 'free', totalCents: 0 }))
+  mockCheckout(
+    createCheckout({
+      paymentMode: 'free',
+      steps: ['participants', 'forms', 'health', 'review'],
+      totalCents: 0,
+    }),
+  )
 
   await pressControl('Pay $40.00')
 
