@@ -5,6 +5,7 @@ import { checkoutScenarios } from './checkout'
 import { emptyScenarios } from './empty'
 import { householdScenarios } from './household'
 import { largeHouseholdScenarios } from './largeHousehold'
+import { lostResponseScenarios } from './lostResponses'
 import { scheduleScenarios } from './schedule'
 import { staffScenarios } from './staff'
 import { waitlistScenarios } from './waitlists'
@@ -15,6 +16,7 @@ export const scenarios: Scenario[] = [
   ...bookingScenarios,
   ...checkoutScenarios,
   ...waitlistScenarios,
+  ...lostResponseScenarios,
   ...householdScenarios,
   ...staffScenarios,
   ...emptyScenarios,
