@@ -4,6 +4,7 @@ import type { IncidentType } from '../api/generated'
 import type { CalendarDate } from '../formatting'
 import type { PickedFile } from '../platform/PlatformServices'
 import { getWriteResult } from '../writes/endpoints'
+import { writeStarted } from '../writes/pendingWrites'
 
 export type IncidentFormValues = {
   type: IncidentType | null
@@ -17,7 +18,11 @@ export type IncidentFormValues = {
   photos: PickedFile[]
 }
 
-type IncidentDraft = { values: IncidentFormValues }
+type IncidentDraft = {
+  values: IncidentFormValues
+  /** Only in an unedited draft of storage version 1, which may have been sent under this key. */
+  idempotencyKey?: string
+}
 
 export const incidentDraftSlice = createSlice({
   name: 'incidentDraft',
@@ -30,9 +35,11 @@ export const incidentDraftSlice = createSlice({
   },
   // The report's form may have been closed by the time that its outcome is known.
   extraReducers: (builder) =>
-    builder.addDefaultCase((draft, action) =>
-      getWriteResult(action, 'createIncident') ? null : draft,
-    ),
+    builder
+      .addCase(writeStarted, (draft, { payload: { key } }) => {
+        if (draft?.idempotencyKey === key) delete draft.idempotencyKey
+      })
+      .addDefaultCase((draft, action) => (getWriteResult(action, 'createIncident') ? null : draft)),
 })
 
 export const { incidentDraftChanged, incidentDraftCleared } = incidentDraftSlice.actions

@@ -1,5 +1,3 @@
-import { v4 as createUuid } from 'uuid'
-
 import { isRefusal } from '../api/errors'
 import { api } from '../api/generated'
 import type { AppThunk } from '../redux/store'
@@ -11,16 +9,16 @@ type Mutation = {
   initiate(args: object, options: { track: boolean }): AppThunk<{ unwrap(): Promise<unknown> }>
 }
 
-/** Sends `args` under a new key, unless the form already has a pending write. Never rejects. */
+/** Sends `args` under `write.key`, unless the form already has a pending write. Never rejects. */
 export function sendWrite(
-  write: Omit<PendingWrite, 'key' | 'sentAt'>,
+  write: Omit<PendingWrite, 'sentAt'>,
   args: object,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { flushStorage }) => {
     // A second tap can arrive before the render that locks the form.
     if (selectPendingWrite(getState(), write.formId)) return
-    const key = createUuid()
-    dispatch(writeStarted({ ...write, key, sentAt: Date.now() }))
+    const { key } = write
+    dispatch(writeStarted({ ...write, sentAt: Date.now() }))
     // The key must be in storage before the server can act on it.
     await flushStorage()
 

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
+import { v4 as createUuid } from 'uuid'
 
 import type { ApiError } from '../api/errors'
 import { useLatestCallback, type WriteStatus } from '../components'
@@ -23,7 +24,7 @@ type Options<Name extends WriteName> = {
 
 export type IdempotentWrite<Name extends WriteName> = WriteStatus & {
   /** `subject` names the write to the user. The outcome goes to the callbacks and to `error`. */
-  send(args: WriteArgs<Name>, subject: string): Promise<void>
+  send(args: WriteArgs<Name>, subject: string, key?: string): Promise<void>
 }
 
 /**
@@ -69,9 +70,9 @@ export function useIdempotentWrite<Name extends WriteName>(
     reportOutcome(progress)
   }, [dispatch, isOnScreen, pendingWrite, progress, reportOutcome])
 
-  function send(args: WriteArgs<Name>, subject: string) {
+  function send(args: WriteArgs<Name>, subject: string, key: string = createUuid()) {
     setError(undefined)
-    return dispatch(sendWrite({ endpointName, formId, subject }, args))
+    return dispatch(sendWrite({ key, endpointName, formId, subject }, args))
   }
 
   return {

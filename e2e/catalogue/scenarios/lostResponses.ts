@@ -1,6 +1,6 @@
 import { allowLookups, dropResponse } from '../../support/lostResponses'
 import type { Scenario } from '../Scenario'
-import { closeSheet, openSheet, pressButton, waitForText } from '../steps'
+import { closeSheet, fillField, openSheet, pressButton, pressControl, waitForText } from '../steps'
 
 export const lostResponseScenarios: Scenario[] = [
   {
@@ -17,7 +17,9 @@ export const lostResponseScenarios: Scenario[] = [
         steps: [
           (page) => dropResponse(page, '/payments'),
           openSheet('Pay'),
-          pressButton('Pay $45.00'),
+          pressControl('radio', 'Other amount'),
+          fillField('Amount to pay', '20'),
+          pressButton('Pay $20.00'),
           waitForText('Checking whether this went through'),
         ],
       },

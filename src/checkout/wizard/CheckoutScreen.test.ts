@@ -54,7 +54,10 @@ test('accepting an offer in a full program starts a hold', async () => {
       waitlistOfferExpiresAt: '2099-01-10T15:00:00Z',
     },
   })
-  const requests = mockResponse('PUT /registrations/:id/participants', {})
+  const requests = mockResponse(
+    'PUT /registrations/:id/participants',
+    createCheckout().registration,
+  )
   await renderCheckout(
     offer,
     "Who's taking part?",
@@ -78,7 +81,7 @@ test('Back opens the previous step', async () => {
 
 test('a sibling added after going back gets their own forms', async () => {
   const theo = createCheckoutParticipant({ id: 'person-theo', firstName: 'Theo' })
-  mockResponse('PUT /registrations/:id/participants', {})
+  mockResponse('PUT /registrations/:id/participants', createCheckout().registration)
   await renderCheckout(createCheckout({ step: 'forms' }), 'Forms and waivers')
   mockCheckout(createCheckout({ participants: [createCheckoutParticipant(), theo] }))
 

@@ -40,7 +40,7 @@ test('reports the expiry when the countdown ends', async () => {
 })
 
 test('renewing an expired hold keeps what was typed', async () => {
-  mockResponse('PUT /registrations/:id/participants', {})
+  mockResponse('PUT /registrations/:id/participants', createCheckout().registration)
   await renderCheckout(createCheckout({ step: 'health' }), 'Health details')
   await pressControl('Edit health details for Ava')
   fireEvent.changeText(screen.getByLabelText('Allergy 1'), 'Bee stings')
@@ -54,7 +54,7 @@ test('renewing an expired hold keeps what was typed', async () => {
 })
 
 test("renewing a hold removes the payment's error about its expiry", async () => {
-  mockResponse('PUT /registrations/:id/participants', {})
+  mockResponse('PUT /registrations/:id/participants', createCheckout().registration)
   mockErrorResponse('POST /registrations/:id/checkout', 409, {
     code: 'hold_expired',
     message: 'Your hold has expired.',
@@ -83,7 +83,7 @@ test('joins the waitlist when the spots were taken after the expiry', async () =
   await screen.findByText('This is full.')
   const requests = mockRoute('PUT /registrations/:id/participants', () => {
     mockCheckout(createWaitlistedCheckout(1))
-    return HttpResponse.json({})
+    return HttpResponse.json(createWaitlistedCheckout(1).registration)
   })
 
   await pressControl('Join waitlist')

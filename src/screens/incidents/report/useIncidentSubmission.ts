@@ -47,7 +47,7 @@ export function useIncidentSubmission(form: UseFormReturn<IncidentFormValues>, t
       }
       // After leaving during the upload, the user can have edited or discarded the draft.
       if (store.getState().encrypted.incidentDraft !== draft) return
-      await write.send({ incidentInput }, t('requests:subjects.incident'))
+      await write.send({ incidentInput }, t('requests:subjects.incident'), draft.idempotencyKey)
     } catch (error) {
       // A photo whose file is missing fails like a lost connection.
       setUploadErrorMessage(isRefusal(error) ? error.message : t('report.uploadFailed'))
