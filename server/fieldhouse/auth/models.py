@@ -47,6 +47,8 @@ class User(Entity, Versioned):
     can_book_for_dependents: Mapped[bool] = mapped_column(default=False)
     # The language of the user's notifications and mail.
     language: Mapped[Language] = mapped_column(default=Language.ENGLISH)
+    # Until the app has set `language` once, it may replace it with the phone's language.
+    has_chosen_language: Mapped[bool] = mapped_column(server_default="false")
 
     person: Mapped[Person] = relationship(lazy="raise")
     home_branch: Mapped[Branch] = relationship(foreign_keys=home_branch_id, lazy="raise")

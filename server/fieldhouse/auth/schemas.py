@@ -6,7 +6,7 @@ from fieldhouse.auth.models import Role
 from fieldhouse.branches.features import Feature
 from fieldhouse.branches.schemas import BranchResponse
 from fieldhouse.core.i18n import Language
-from fieldhouse.core.schemas import RequestModel, ResponseModel
+from fieldhouse.core.schemas import EditRequest, ResponseModel
 from fieldhouse.households.models import MembershipStatus, Relationship
 from fieldhouse.households.schemas import PersonSummary
 
@@ -18,12 +18,14 @@ class HouseholdMember(PersonSummary):
 
 class UserResponse(ResponseModel):
     id: UUID
+    version: int
     auth_subject: str
     person_id: UUID
     first_name: str
     last_name: str
     email: str
     language: Language
+    has_chosen_language: bool
     roles: list[Role]
     features: list[Feature]
     household_id: UUID
@@ -41,6 +43,6 @@ class UserResponse(ResponseModel):
     household_members: list[HouseholdMember]
 
 
-class UserUpdate(RequestModel):
+class UserUpdate(EditRequest):
     home_branch_id: UUID | None = None
     language: Language | None = None

@@ -60,6 +60,12 @@ def find_front_desk_window_violation(offering: Offering) -> RuleViolation | None
     return None
 
 
+def find_branch_feature_violation(offering: Offering) -> RuleViolation | None:
+    if _FEATURE_BY_KIND[offering.kind] not in offering.branch.features:
+        return RuleViolation("feature_unavailable", _("This branch doesn't take these bookings."))
+    return None
+
+
 def find_membership_violation(offering: Offering, household: Household) -> RuleViolation | None:
     """`household.membership_type` must be loaded."""
     feature = _FEATURE_BY_KIND[offering.kind]
@@ -68,8 +74,8 @@ def find_membership_violation(offering: Offering, household: Household) -> RuleV
         return RuleViolation(
             "membership_inactive", _("Your membership isn't active. Please contact your branch.")
         )
-    if feature not in offering.branch.features:
-        return RuleViolation("feature_unavailable", _("This branch doesn't take these bookings."))
+    if violation := find_branch_feature_violation(offering):
+        return violation
     allowed_type_ids = offering.membership_type_ids
     is_type_allowed = not allowed_type_ids or membership_type.id in allowed_type_ids
     if feature not in membership_type.features or not is_type_allowed:

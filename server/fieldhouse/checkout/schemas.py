@@ -17,6 +17,7 @@ from fieldhouse.registrations.wizard_steps import WizardStep
 MAX_PARTICIPANTS = 20
 MAX_TICKETS_PER_PERSON = 10
 MAX_ANSWER_LENGTH = 500
+MIN_SIGNATURE_LETTER_COUNT = 2
 
 AnswerText = Annotated[Text, StringConstraints(max_length=MAX_ANSWER_LENGTH)]
 _ANSWER_TEXT_ADAPTER = TypeAdapter(AnswerText)
@@ -64,12 +65,18 @@ class RegistrationCreate(ParticipantsUpdate):
     ref_id: UUID
 
 
+def _validate_signed_name(name: str) -> str:
+    if sum(character.isalpha() for character in name) < MIN_SIGNATURE_LETTER_COUNT:
+        raise InvalidValueError(_("Type your full name to sign."))
+    return name
+
+
 class FormResponseInput(PersonReference):
     form_id: UUID
     version: Annotated[int, Field(ge=1, le=1_000_000)]
     # By question id: a boolean for yes_no, otherwise the text or the chosen option.
     answers: Annotated[dict[str, Answer], Field(max_length=100)]
-    signed_name: Name
+    signed_name: Annotated[Name, AfterValidator(_validate_signed_name)]
 
 
 class FormResponsesCreate(RequestModel):

@@ -1,7 +1,8 @@
 """Emergency contacts and authorized pickups.
 
 Each person has their own rows. Rows with the same name and phone describe the same adult, which
-lets one change apply to siblings too.
+lets one change apply to siblings too. A change to one of them therefore increments the version of
+all of them.
 """
 
 from collections.abc import Collection
@@ -15,8 +16,10 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
 from fieldhouse.core.i18n import _
 from fieldhouse.core.text import has_same_words
+from fieldhouse.core.versioning import lock_for_edit
 from fieldhouse.health.models import Contact
-from fieldhouse.households.queries import lock_current_persons
+from fieldhouse.households.models import Person
+from fieldhouse.households.queries import lock_current_persons, lock_persons
 
 MAX_CONTACTS_PER_PERSON = 20
 
@@ -93,14 +96,31 @@ async def add_contact(
     return await _upsert_contact(session, person_id, details)
 
 
+async def _begin_edit(
+    session: AsyncSession, contact: Contact, expected_version: int | None
+) -> None:
+    """Lock the household's persons, check `expected_version` and outdate the adult's copies."""
+    person = await session.get_one(Person, contact.person_id)
+    member_ids = list(
+        await session.scalars(select(Person.id).filter_by(household_id=person.household_id))
+    )
+    await lock_persons(session, member_ids)
+    await lock_for_edit(session, contact, expected_version)
+    for other in await list_contacts(session, member_ids):
+        if is_same_adult(other, contact):
+            other.increment_version()
+
+
 async def update_contact(
     session: AsyncSession,
     *,
     contact: Contact,
     details: ContactDetails,
     other_person_ids: Collection[UUID] = (),
+    expected_version: int | None = None,
 ) -> None:
     """Update `contact`, and update or add the same adult for each of `other_person_ids`."""
+    await _begin_edit(session, contact, expected_version)
     person_ids = {contact.person_id, *other_person_ids}
     await lock_current_persons(session, person_ids)
     contacts = await list_contacts(session, person_ids)
@@ -119,9 +139,14 @@ async def update_contact(
 
 
 async def delete_contact(
-    session: AsyncSession, *, contact: Contact, other_person_ids: Collection[UUID] = ()
+    session: AsyncSession,
+    *,
+    contact: Contact,
+    other_person_ids: Collection[UUID] = (),
+    expected_version: int | None = None,
 ) -> None:
     """Delete `contact`, and the same adult from the contacts of `other_person_ids`."""
+    await _begin_edit(session, contact, expected_version)
     person_ids = {contact.person_id, *other_person_ids}
     await lock_current_persons(session, person_ids)
     for other in await list_contacts(session, person_ids):

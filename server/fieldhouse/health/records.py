@@ -3,10 +3,11 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.versioning import UNSAVED_VERSION, ensure_current_version
 from fieldhouse.health.models import HealthRecord, Medication
 from fieldhouse.households.queries import lock_current_persons
 
@@ -18,7 +19,13 @@ async def get_health_records(
 ) -> dict[UUID, HealthRecord]:
     """Return a record for each of `person_ids`; it is empty and unsaved where none is stored."""
     empty_records = {
-        person_id: HealthRecord(person_id=person_id, allergies=[], medications=[], conditions="")
+        person_id: HealthRecord(
+            person_id=person_id,
+            allergies=[],
+            medications=[],
+            conditions="",
+            version=UNSAVED_VERSION,
+        )
         for person_id in person_ids
     }
     stored_records = await session.scalars(_SELECT_RECORDS, {"person_ids": list(person_ids)})
@@ -32,16 +39,31 @@ async def update_health_record(
     allergies: list[str] | None = None,
     medications: list[Medication] | None = None,
     conditions: str | None = None,
+    version: int | None = None,
 ) -> HealthRecord:
-    """Replace the parts of the record that are not None."""
+    """Replace the parts of the record that are not None, unless `version` is stale."""
     await lock_current_persons(session, [person_id])
     record = (await get_health_records(session, [person_id]))[person_id]
+    ensure_current_version(record, version)
     if allergies is not None:
         record.allergies = allergies
     if medications is not None:
         record.medications = medications
     if conditions is not None:
         record.conditions = conditions
-    record.updated_at = get_current_time()
-    session.add(record)
+    if record.version == UNSAVED_VERSION or session.is_modified(record):
+        record.updated_at = get_current_time()
+        session.add(record)
+        await session.flush()
+    else:
+        await _confirm_unchanged_record(session, record)
     return record
+
+
+async def _confirm_unchanged_record(session: AsyncSession, record: HealthRecord) -> None:
+    """Renew `updated_at` and keep the version, so that another adult's open form stays current."""
+    await session.execute(
+        update(HealthRecord)
+        .filter_by(person_id=record.person_id)
+        .values(updated_at=get_current_time(), version=record.version)
+    )

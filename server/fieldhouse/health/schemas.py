@@ -4,7 +4,14 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from fieldhouse.core.schemas import BoundedDate, Name, RequestModel, ResponseModel, Text
+from fieldhouse.core.schemas import (
+    BoundedDate,
+    EditRequest,
+    Name,
+    RequestModel,
+    ResponseModel,
+    Text,
+)
 from fieldhouse.uploads.models import MediaType
 from fieldhouse.uploads.schemas import UploadIdFromUrl
 
@@ -21,7 +28,7 @@ class MedicationInput(RequestModel):
     dose: HealthText
 
 
-class HealthRecordUpdate(RequestModel):
+class HealthRecordUpdate(EditRequest):
     """An omitted part keeps its stored value."""
 
     allergies: list[RequiredHealthText] | None = Field(None, max_length=MAX_HEALTH_LIST_LENGTH)
@@ -39,6 +46,7 @@ class HealthRecordResponse(ResponseModel):
     allergies: list[str]
     medications: list[MedicationResponse]
     conditions: str
+    version: int
     # Null until the record is first saved.
     updated_at: datetime.datetime | None
 
@@ -56,6 +64,14 @@ class ContactInput(ContactScope):
     is_pickup: bool
 
 
+class ContactUpdate(ContactInput, EditRequest):
+    pass
+
+
+class ContactRemoval(ContactScope, EditRequest):
+    pass
+
+
 class ContactSummary(ResponseModel):
     id: UUID
     person_id: UUID
@@ -67,6 +83,7 @@ class ContactSummary(ResponseModel):
 
 
 class ContactResponse(ContactSummary):
+    version: int
     # The siblings who have an identical contact. The app preselects them in an edit.
     other_person_ids: list[UUID]
 
@@ -77,8 +94,13 @@ class ImmunizationInput(RequestModel):
     upload_id: UploadIdFromUrl | None = Field(None, alias="fileUrl")
 
 
+class ImmunizationUpdate(ImmunizationInput, EditRequest):
+    pass
+
+
 class ImmunizationResponse(ResponseModel):
     id: UUID
+    version: int
     person_id: UUID
     vaccine: str
     date: datetime.date

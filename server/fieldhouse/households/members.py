@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.core.i18n import _
+from fieldhouse.core.versioning import lock_for_edit
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Household, MembershipStatus, Person, Relationship
 from fieldhouse.households.names import format_full_name, has_same_name
@@ -171,8 +172,15 @@ async def get_or_add_person(
     return await add_person(session, household_id=household_id, details=details)
 
 
-async def update_person(session: AsyncSession, *, person: Person, details: PersonDetails) -> None:
+async def update_person(
+    session: AsyncSession,
+    *,
+    person: Person,
+    details: PersonDetails,
+    expected_version: int | None = None,
+) -> None:
     household = await lock_household(session, person.household_id)
+    await lock_for_edit(session, person, expected_version)
     _validate_details(details, household, person)
     # Skipped for an unchanged identity, so that stored duplicates stay editable.
     if not is_same_person(details, person):

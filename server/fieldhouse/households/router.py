@@ -7,6 +7,7 @@ from fieldhouse.auth.models import User
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _
+from fieldhouse.core.versioning import lock_for_edit
 from fieldhouse.households import members
 from fieldhouse.households.members import PersonDetails
 from fieldhouse.households.models import Person
@@ -20,6 +21,7 @@ from fieldhouse.households.schemas import (
     PermissionsInput,
     PersonDetailResponse,
     PersonInput,
+    PersonUpdate,
 )
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
 from fieldhouse.idempotency.results import register_result_loader
@@ -61,12 +63,17 @@ async def get_person(
 @router.put("/persons/{person_id}", tags=["me", "catalog", "registrations"])
 async def update_person(
     person_id: ManagedPersonId,
-    body: PersonInput,
+    body: PersonUpdate,
     principal: HouseholdHeadPrincipal,
     session: DatabaseSession,
 ) -> PersonDetailResponse:
     person = await session.get_one(Person, person_id)
-    await members.update_person(session, person=person, details=PersonDetails(**dict(body)))
+    await members.update_person(
+        session,
+        person=person,
+        details=PersonDetails(**body.model_dump(exclude={"version"})),
+        expected_version=body.version,
+    )
     return await build_person_detail_response(session, principal, person_id)
 
 
@@ -77,11 +84,15 @@ async def update_person_permissions(
     principal: HouseholdHeadPrincipal,
     session: DatabaseSession,
 ) -> None:
+    person = await session.get_one(Person, person_id)
+    await lock_for_edit(session, person, body.version)
     user = await session.scalar(select(User).where(User.person_id == person_id))
     if user is None or user.id == principal.user_id:
         raise ConflictError(
             "permissions_not_applicable",
             _("This can only be set for another adult who has their own sign-in."),
         )
+    await lock_for_edit(session, user)
+    person.increment_version()
     async with notify_if_access_changes(session, user):
         user.can_book_for_dependents = body.can_book_for_dependents

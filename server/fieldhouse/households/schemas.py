@@ -8,6 +8,7 @@ from fieldhouse.branches.schemas import BranchResponse
 from fieldhouse.core.schemas import (
     MAX_NAME_LENGTH,
     BoundedDate,
+    EditRequest,
     Name,
     RequestModel,
     ResponseModel,
@@ -36,6 +37,8 @@ class PersonResponse(PersonSummary):
 
 
 class PersonDetailResponse(PersonResponse):
+    # Covers the person's details and permissions. Their other records have their own.
+    version: int
     # Null unless the caller can set it: for another adult with a login, as the head.
     can_book_for_dependents: bool | None
     can_edit: bool
@@ -70,5 +73,9 @@ class PersonInput(RequestModel):
     gender: Name | None = None
 
 
-class PermissionsInput(RequestModel):
+class PersonUpdate(PersonInput, EditRequest):
+    pass
+
+
+class PermissionsInput(EditRequest):
     can_book_for_dependents: bool

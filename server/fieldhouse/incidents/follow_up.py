@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.core.versioning import lock_for_edit
+from fieldhouse.core.versioning import ensure_current_version, lock_for_edit
 from fieldhouse.incidents.models import Incident, IncidentNote, IncidentStatus
 
 
@@ -16,10 +16,12 @@ async def record_follow_up(
     author_name: str,
     text: str = "",
     status: IncidentStatus | None = None,
+    expected_version: int | None = None,
 ) -> None:
     """Append `text`, change the status, or both. With neither to record, do nothing."""
     await lock_for_edit(session, incident)
     await session.refresh(incident, ["notes"])
+    ensure_current_version(incident, expected_version)
     new_status = None if status == incident.status else status
     if new_status is None and not text:
         return

@@ -85,6 +85,7 @@ async def create_incident_note(
             author_name=author.full_name,
             text=body.text,
             status=body.status,
+            expected_version=body.version,
         )
         write.record_result(id)
     return await load_incident_response(session, principal, id)

@@ -5,7 +5,14 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from fieldhouse.core.pagination import PageQuery
-from fieldhouse.core.schemas import BoundedDatetime, Name, RequestModel, ResponseModel, Text
+from fieldhouse.core.schemas import (
+    BoundedDatetime,
+    EditRequest,
+    Name,
+    RequestModel,
+    ResponseModel,
+    Text,
+)
 from fieldhouse.incidents.models import IncidentStatus, IncidentType
 from fieldhouse.uploads.schemas import UploadIdFromUrl
 
@@ -28,7 +35,7 @@ class IncidentInput(RequestModel):
     upload_ids: list[UploadIdFromUrl] = Field([], alias="photoUrls", max_length=MAX_PHOTO_COUNT)
 
 
-class FollowUpInput(RequestModel):
+class FollowUpInput(EditRequest):
     text: Annotated[Text, StringConstraints(max_length=MAX_TEXT_LENGTH)] = ""
     status: IncidentStatus | None = None
 
@@ -56,6 +63,7 @@ class IncidentNoteResponse(ResponseModel):
 
 
 class IncidentResponse(IncidentSummary):
+    version: int
     session_id: UUID | None
     session_title: str | None
     people_involved: str

@@ -7,6 +7,7 @@ from typing import Any
 from sqlalchemy import Insert, Update, bindparam, insert, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.transfers import TRANSFER_HOME_BRANCHES
 from fieldhouse.households.models import Household, Person
 from fieldhouse.member_import.changes import ImportPlan, Outcome
 
@@ -54,12 +55,18 @@ def _list_writes(plan: ImportPlan) -> list[Write]:
         for change in plan.households
         if change.new_head_id
     ]
+    transfers = [
+        {"transferred_household_id": row["record_id"], "new_branch_id": row["branch_id"]}
+        for row in updated_households
+        if "branch_id" in row
+    ]
     return [
         (insert(Household), new_households),
-        *_list_updates(Household, updated_households),
         # Without render_nulls, each change in the set of empty cells starts a new statement.
         (insert(Person).execution_options(render_nulls=True), new_persons),
         *_list_updates(Person, updated_persons),
+        (TRANSFER_HOME_BRANCHES, transfers),
+        *_list_updates(Household, updated_households),
         *_list_updates(Household, new_heads),
     ]
 

@@ -3,9 +3,10 @@
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.users import lock_user
+from fieldhouse.core.versioning import UNSAVED_VERSION, ensure_current_version
 from fieldhouse.notifications.models import NotificationPreference
 from fieldhouse.notifications.types import NotificationCategory
 
@@ -16,7 +17,11 @@ async def get_preferences(
     """Return the preference of every category, with an unsaved default where there is no row."""
     defaults = {
         category: NotificationPreference(
-            category=category, is_alert_enabled=True, is_mail_enabled=True
+            user_id=user_id,
+            category=category,
+            is_alert_enabled=True,
+            is_mail_enabled=True,
+            version=UNSAVED_VERSION,
         )
         for category in NotificationCategory
     }
@@ -33,11 +38,13 @@ async def update_preference(
     category: NotificationCategory,
     is_alert_enabled: bool | None = None,
     is_mail_enabled: bool | None = None,
+    expected_version: int | None = None,
 ) -> None:
     """Set the toggles that are not None."""
-    key = {"user_id": user_id, "category": category}
-    await session.execute(insert(NotificationPreference).values(key).on_conflict_do_nothing())
-    preference = await session.get_one(NotificationPreference, key)
+    await lock_user(session, user_id)
+    preference = (await get_preferences(session, user_id=user_id))[category]
+    ensure_current_version(preference, expected_version)
+    session.add(preference)
     if is_alert_enabled is not None:
         preference.is_alert_enabled = is_alert_enabled
     if is_mail_enabled is not None:

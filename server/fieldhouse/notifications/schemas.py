@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import StringConstraints
 
-from fieldhouse.core.schemas import RequestModel, ResponseModel, Text
+from fieldhouse.core.schemas import EditRequest, RequestModel, ResponseModel, Text
 from fieldhouse.notifications.types import NotificationCategory, NotificationType
 
 
@@ -25,11 +25,12 @@ class UnreadCountResponse(ResponseModel):
 
 class NotificationPreferenceResponse(ResponseModel):
     category: NotificationCategory
+    version: int
     is_alert_enabled: bool
     is_mail_enabled: bool
 
 
-class NotificationPreferenceUpdate(RequestModel):
+class NotificationPreferenceUpdate(EditRequest):
     is_alert_enabled: bool | None = None
     is_mail_enabled: bool | None = None
 

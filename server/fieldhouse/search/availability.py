@@ -1,6 +1,9 @@
 from enum import StrEnum
 
-from fieldhouse.catalog.eligibility import find_registration_window_violation
+from fieldhouse.catalog.eligibility import (
+    find_branch_feature_violation,
+    find_registration_window_violation,
+)
 from fieldhouse.catalog.models import Offering
 
 
@@ -12,6 +15,7 @@ class Availability(StrEnum):
     NOT_OPEN = "registration_not_open"
     STARTED = "already_started"
     CANCELLED = "offering_cancelled"
+    UNAVAILABLE = "feature_unavailable"
 
 
 def calculate_spots_left(offering: Offering, taken_spot_count: int) -> int:
@@ -21,4 +25,6 @@ def calculate_spots_left(offering: Offering, taken_spot_count: int) -> int:
 def get_availability(offering: Offering, taken_spot_count: int) -> Availability:
     if violation := find_registration_window_violation(offering):
         return Availability(violation.code)
+    if find_branch_feature_violation(offering):
+        return Availability.UNAVAILABLE
     return Availability.OPEN if taken_spot_count < offering.capacity else Availability.FULL

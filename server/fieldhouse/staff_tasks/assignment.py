@@ -12,6 +12,7 @@ from fieldhouse.auth.models import Role, User
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
+from fieldhouse.core.versioning import lock_for_edit
 from fieldhouse.staff_tasks.models import Task, TaskItem
 from fieldhouse.staff_tasks.notifications import notify_assigned, notify_due_time_changed
 
@@ -36,7 +37,10 @@ async def assign_task(session: AsyncSession, *, details: TaskDetails) -> Task:
 
 async def update_task(session: AsyncSession, *, task: Task, details: TaskDetails) -> None:
     """Edit `task`. Items with unchanged text keep their state."""
+    await lock_for_edit(session, task)
     await session.refresh(task, ["items"])
+    if [item.text for item in task.items] != list(details.item_texts):
+        task.increment_version()
     await _apply_details(session, task, details)
 
 

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 from fieldhouse.auth.dependencies import StaffOrVolunteerPrincipal
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.pagination import Page
+from fieldhouse.core.versioning import lock_for_edit
 from fieldhouse.staff_tasks.progress import set_item_done, set_task_status
 from fieldhouse.staff_tasks.queries import fetch_task_page, get_own_task
 from fieldhouse.staff_tasks.schemas import TaskItemUpdate, TaskQuery, TaskResponse, TaskUpdate
@@ -41,7 +42,9 @@ async def update_task(
     id: UUID, body: TaskUpdate, principal: StaffOrVolunteerPrincipal, session: DatabaseSession
 ) -> TaskResponse:
     task = await get_own_task(session, principal, id)
+    await lock_for_edit(session, task, body.version)
     set_task_status(task, body.status)
+    await session.flush()
     return TaskResponse.model_validate(task)
 
 
@@ -54,5 +57,8 @@ async def update_task_item(
     session: DatabaseSession,
 ) -> TaskResponse:
     task = await get_own_task(session, principal, id)
-    set_item_done(task, item_id=item_id, is_done=body.is_done)
+    await set_item_done(
+        session, task, item_id=item_id, is_done=body.is_done, expected_version=body.version
+    )
+    await session.flush()
     return TaskResponse.model_validate(task)

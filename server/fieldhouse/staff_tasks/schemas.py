@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import AliasPath, Field
 
 from fieldhouse.core.pagination import PageQuery
-from fieldhouse.core.schemas import RequestModel, ResponseModel
+from fieldhouse.core.schemas import EditRequest, ResponseModel
 from fieldhouse.staff_tasks.models import TaskStatus
 
 
@@ -12,22 +12,24 @@ class TaskQuery(PageQuery):
     status: TaskStatus = TaskStatus.OPEN
 
 
-class TaskUpdate(RequestModel):
+class TaskUpdate(EditRequest):
     status: TaskStatus
 
 
-class TaskItemUpdate(RequestModel):
+class TaskItemUpdate(EditRequest):
     is_done: bool = Field(alias="done")
 
 
 class TaskItemResponse(ResponseModel):
     id: UUID
+    version: int
     text: str
     is_done: bool = Field(alias="done")
 
 
 class TaskResponse(ResponseModel):
     id: UUID
+    version: int
     assignee_id: UUID
     title: str
     description: str

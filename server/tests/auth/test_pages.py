@@ -31,3 +31,18 @@ async def test_typed_email_stays_text(oauth):
 @pytest.mark.parametrize("path", ["auth.css", "logo.svg", "fonts/Montserrat-Bold.ttf"])
 async def test_assets_are_served_from_the_package(browser, path):
     assert (await browser.get(f"/static/{path}")).status_code == 200
+
+
+async def test_language_of_the_app_overrides_the_browser_language(browser):
+    response = await browser.get(
+        "/auth/forgot-password?ui_locales=es", headers={"Accept-Language": "en-US"}
+    )
+
+    assert '<html lang="es">' in response.text
+
+
+@pytest.mark.parametrize("email", ["dana@", "@example.org", "dana@example.", "da na@example.org"])
+async def test_reset_form_refuses_an_incomplete_address(browser, email):
+    response = await browser.post("/auth/forgot-password", data={"email": email})
+
+    assert "Enter an email address, like name@example.com." in response.text

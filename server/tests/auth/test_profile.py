@@ -90,3 +90,9 @@ async def test_get_me_returns_the_privacy_policy_url(client, settings, monkeypat
     response = await client.get("/me")
 
     assert response.json()["privacyPolicyUrl"] == "https://example.org/privacy"
+
+
+async def test_setting_the_language_marks_it_as_chosen(client):
+    await client.patch("/me", json={"language": "en"})
+
+    assert (await client.get("/me")).json()["hasChosenLanguage"] is True

@@ -59,3 +59,17 @@ async def test_person_of_another_household_is_not_found(client, new_hold, other_
     response = await put_health(client, new_hold, other_head.person, conditions="Asthma")
 
     assert get_error(response) == (404, "not_found")
+
+
+async def test_confirming_unchanged_details_keeps_their_version(client, new_hold, ava):
+    await put_health(client, new_hold, ava, allergies=["Peanuts"], version=1)
+
+    assert (await client.get(f"/persons/{ava.id}/health")).json()["version"] == 1
+
+
+async def test_details_changed_by_another_adult_are_not_confirmed_unseen(client, new_hold, ava):
+    await client.patch(f"/persons/{ava.id}/health", json={"conditions": "Asthma"})
+
+    await put_health(client, new_hold, ava, version=1)
+
+    assert (await get_checkout(client, new_hold))["step"] == "health"

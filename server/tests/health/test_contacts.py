@@ -114,3 +114,33 @@ async def test_delete_keeps_the_copy_of_an_unnamed_sibling(client, session, ava,
 
     assert await list_contact_values(client, ava, "name") == []
     assert await list_contact_values(client, sibling, "name") == ["June Okafor"]
+
+
+@pytest.fixture
+async def stale_edit(session, ava, sibling):
+    """The contact's copy for `sibling`, and an edit of both copies that is based on version 1."""
+    contact = await create_contact(session, ava, is_pickup=True)
+    sibling_copy = await create_contact(session, sibling, is_pickup=True)
+    body = JUNE | {"relationship": "Nana", "otherPersonIds": [str(sibling.id)], "version": 1}
+    return sibling_copy, {"url": f"/contacts/{contact.id}", "json": body}
+
+
+async def test_stale_edit_does_not_restore_a_siblings_pickup_right(client, sibling, stale_edit):
+    sibling_copy, request = stale_edit
+    revocation = JUNE | {"isEmergency": True, "isPickup": False}
+    await client.put(f"/contacts/{sibling_copy.id}", json=revocation)
+
+    response = await client.put(**request)
+
+    assert get_error(response) == (409, "edit_conflict")
+    assert await list_contact_values(client, sibling, "isPickup") == [False]
+
+
+async def test_stale_edit_does_not_recreate_a_siblings_deleted_contact(client, sibling, stale_edit):
+    sibling_copy, request = stale_edit
+    await client.delete(f"/contacts/{sibling_copy.id}")
+
+    response = await client.put(**request)
+
+    assert get_error(response) == (409, "edit_conflict")
+    assert await list_contact_values(client, sibling, "name") == []

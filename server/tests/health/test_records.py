@@ -55,3 +55,22 @@ async def test_refused_update_saves_nothing(client, health_path):
     await client.patch(health_path, json={"allergies": ["x" * 501], "conditions": "Asthma"})
 
     assert (await client.get(health_path)).json()["updatedAt"] is None
+
+
+async def test_second_adults_stale_list_does_not_replace_the_first_allergy(client, ava):
+    url = f"/persons/{ava.id}/health"
+    version = (await client.get(url)).json()["version"]
+    await client.patch(url, json={"allergies": ["Peanuts"], "version": version})
+
+    await client.patch(url, json={"allergies": ["Bee stings"], "version": version})
+
+    assert (await client.get(url)).json()["allergies"] == ["Peanuts"]
+
+
+async def test_update_returns_the_new_version(client, ava):
+    url = f"/persons/{ava.id}/health"
+    first_response = await client.patch(url, json={"allergies": ["Peanuts"]})
+
+    second_response = await client.patch(url, json={"conditions": "Asthma"})
+
+    assert (first_response.json()["version"], second_response.json()["version"]) == (1, 2)

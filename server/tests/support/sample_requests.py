@@ -29,6 +29,7 @@ _PAGE = {"cursor": "", "limit": 10}
 _FILTERS = {"branchId": ["$branch"], "category": ["sports"], "search": "ball"}
 _CATALOG = _PAGE | _FILTERS | {"dateFrom": "2027-01-12", "dateTo": "2027-03-01"}
 _CHILD = {"person_id": "$child"}
+_VERSION = {"version": 1}
 _HOLD = {"id": "$hold"}
 _PARTICIPANTS = {"participants": [{"personId": "$child", "quantity": 1}], "joinWaitlist": False}
 _SLOT = {"startsAt": "2027-01-16T20:00:00Z", "hourCount": 2, "extraIds": ["$extra"]}
@@ -44,6 +45,7 @@ _HEALTH = {
     "allergies": ["Peanuts"],
     "medications": [{"name": "Albuterol", "dose": "2 puffs"}],
     "conditions": "Asthma",
+    "version": 0,
 }
 _CONTACT = {
     "name": "Ruth Okafor",
@@ -102,36 +104,39 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "revokeToken": {
         "form": _CLIENT | {"token": "$refresh_token", "token_type_hint": "refresh_token"}
     },
-    "updateMe": {"json": {"homeBranchId": "$branch", "language": "es"}},
+    "updateMe": {"json": {"homeBranchId": "$branch", "language": "es"} | _VERSION},
     "listBranchUpdates": {"query": _PAGE},
     "getBranchUpdate": {"path": {"id": "$update"}},
     "createPerson": {"header": _KEY, "json": _PERSON},
     "getPerson": {"path": _CHILD},
-    "updatePerson": {"path": _CHILD, "json": _PERSON},
+    "updatePerson": {"path": _CHILD, "json": _PERSON | _VERSION},
     "removePerson": {"path": {"person_id": "$sibling"}},
     "updatePersonPermissions": {
         "path": {"person_id": "$adult"},
-        "json": {"canBookForDependents": False},
+        "json": {"canBookForDependents": False} | _VERSION,
     },
     "listNotifications": {"query": _PAGE},
     "markNotificationRead": {"path": {"id": "$notification"}},
     "updateNotificationPreference": {
         "path": {"category": "bookings"},
-        "json": {"isAlertEnabled": False, "isMailEnabled": False},
+        "json": {"isAlertEnabled": False, "isMailEnabled": False, "version": 0},
     },
     "registerDevice": {"json": {"token": "device-token"}},
     "uploadFile": {"multipart": {"file": "photo.jpg"}},
     "getHealthRecord": {"path": _CHILD},
     "updateHealthRecord": {"path": _CHILD, "json": _HEALTH},
     "createContact": {"header": _KEY, "path": _CHILD, "json": _CONTACT},
-    "updateContact": {"path": {"contact_id": "$contact"}, "json": _CONTACT},
+    "updateContact": {"path": {"contact_id": "$contact"}, "json": _CONTACT | _VERSION},
     "deleteContact": {
         "path": {"contact_id": "$contact"},
-        "query": {"otherPersonIds": ["$sibling"]},
+        "query": {"otherPersonIds": ["$sibling"]} | _VERSION,
     },
     "createImmunization": {"header": _KEY, "path": _CHILD, "json": _IMMUNIZATION},
-    "updateImmunization": {"path": {"immunization_id": "$immunization"}, "json": _IMMUNIZATION},
-    "deleteImmunization": {"path": {"immunization_id": "$immunization"}},
+    "updateImmunization": {
+        "path": {"immunization_id": "$immunization"},
+        "json": _IMMUNIZATION | _VERSION,
+    },
+    "deleteImmunization": {"path": {"immunization_id": "$immunization"}, "query": _VERSION},
     "downloadImmunizationFile": {
         "path": {"immunization_id": "$immunization", "upload_id": "$immunization_file"}
     },
@@ -193,14 +198,17 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "createIncidentNote": {
         "header": _KEY,
         "path": {"id": "$incident"},
-        "json": {"text": "Called her father.", "status": "closed"},
+        "json": {"text": "Called her father.", "status": "closed"} | _VERSION,
     },
     "downloadIncidentPhoto": {"path": {"id": "$incident", "upload_id": "$incident_photo"}},
     "lookUpOutcome": {"path": {"key": "request-2"}},
     "listTasks": {"query": _PAGE | {"status": "open"}},
     "getTask": {"path": {"id": "$task"}},
-    "updateTask": {"path": {"id": "$task"}, "json": {"status": "done"}},
-    "updateTaskItem": {"path": {"id": "$task", "item_id": "$task_item"}, "json": {"done": True}},
+    "updateTask": {"path": {"id": "$task"}, "json": {"status": "done"} | _VERSION},
+    "updateTaskItem": {
+        "path": {"id": "$task", "item_id": "$task_item"},
+        "json": {"done": True} | _VERSION,
+    },
     "getScannerEvent": {"path": {"id": "$event"}},
     "listScannerTickets": {"path": {"id": "$event"}, "query": _PAGE | {"search": "Dana"}},
     "scanTicket": {"header": _KEY, "path": {"id": "$event"}, "json": {"code": "ticket-code"}},

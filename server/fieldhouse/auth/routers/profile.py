@@ -10,6 +10,7 @@ from fieldhouse.branches.models import Branch
 from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.core.phones import get_phone_region
+from fieldhouse.core.versioning import lock_for_edit
 from fieldhouse.households.queries import list_persons
 
 router = APIRouter(tags=["me"])
@@ -32,12 +33,14 @@ async def get_me(
     household = person.household
     return UserResponse(
         id=user.id,
+        version=user.version,
         auth_subject=user.auth_subject,
         person_id=person.id,
         first_name=person.first_name,
         last_name=person.last_name,
         email=user.email,
         language=user.language,
+        has_chosen_language=user.has_chosen_language,
         roles=user.roles,
         features=list_features(
             user, household.membership_type, has_payment_gateway=gateway is not None
@@ -61,9 +64,11 @@ async def update_me(
     body: UserUpdate, principal: CurrentPrincipal, session: DatabaseSession
 ) -> None:
     user = await session.get_one(User, principal.user_id)
+    await lock_for_edit(session, user, body.version)
     if body.home_branch_id is not None:
         if await session.get(Branch, body.home_branch_id) is None:
             raise NotFoundError
         user.home_branch_id = body.home_branch_id
     if body.language is not None:
         user.language = body.language
+        user.has_chosen_language = True

@@ -11,7 +11,7 @@ from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.phones import normalize_phone
 from fieldhouse.health import contacts
 from fieldhouse.health.contacts import ContactDetails
-from fieldhouse.health.schemas import ContactInput, ContactScope, ContactSummary
+from fieldhouse.health.schemas import ContactInput, ContactRemoval, ContactSummary, ContactUpdate
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
 from fieldhouse.idempotency.results import register_result_loader
 
@@ -57,7 +57,7 @@ async def create_contact(
 
 @router.put("/contacts/{contact_id}", status_code=204)
 async def update_contact(
-    contact_id: UUID, body: ContactInput, principal: CurrentPrincipal, session: DatabaseSession
+    contact_id: UUID, body: ContactUpdate, principal: CurrentPrincipal, session: DatabaseSession
 ) -> None:
     ensure_persons_are_managed(principal, body.other_person_ids)
     await contacts.update_contact(
@@ -65,13 +65,14 @@ async def update_contact(
         contact=await contacts.get_contact(session, principal, contact_id),
         details=_parse_details(body, principal.timezone),
         other_person_ids=body.other_person_ids,
+        expected_version=body.version,
     )
 
 
 @router.delete("/contacts/{contact_id}", status_code=204)
 async def delete_contact(
     contact_id: UUID,
-    scope: Annotated[ContactScope, Query()],
+    scope: Annotated[ContactRemoval, Query()],
     principal: CurrentPrincipal,
     session: DatabaseSession,
 ) -> None:
@@ -80,4 +81,5 @@ async def delete_contact(
         session,
         contact=await contacts.get_contact(session, principal, contact_id),
         other_person_ids=scope.other_person_ids,
+        expected_version=scope.version,
     )

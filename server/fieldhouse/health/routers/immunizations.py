@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 from fastapi.responses import FileResponse
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -9,9 +10,11 @@ from fieldhouse.auth.household_access import ManagedPersonId
 from fieldhouse.auth.principal import Principal
 from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.core.errors import NotFoundError
+from fieldhouse.core.schemas import EditRequest
+from fieldhouse.core.versioning import lock_for_edit
 from fieldhouse.health import immunizations
 from fieldhouse.health.immunizations import ImmunizationDetails, get_immunization
-from fieldhouse.health.schemas import ImmunizationInput, ImmunizationResponse
+from fieldhouse.health.schemas import ImmunizationInput, ImmunizationResponse, ImmunizationUpdate
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.uploads.schemas import FILE_RESPONSES
@@ -51,26 +54,33 @@ async def create_immunization(
 @router.put("/immunizations/{immunization_id}")
 async def update_immunization(
     immunization_id: UUID,
-    body: ImmunizationInput,
+    body: ImmunizationUpdate,
     principal: CurrentPrincipal,
     session: DatabaseSession,
 ) -> ImmunizationResponse:
     immunization = await get_immunization(session, principal, immunization_id)
+    await lock_for_edit(session, immunization, body.version)
     await immunizations.update_immunization(
         session,
         immunization=immunization,
-        details=ImmunizationDetails(**dict(body)),
+        details=ImmunizationDetails(vaccine=body.vaccine, date=body.date, upload_id=body.upload_id),
         author_id=principal.user_id,
         timezone=principal.timezone,
     )
+    await session.flush()
     return ImmunizationResponse.model_validate(immunization)
 
 
 @router.delete("/immunizations/{immunization_id}", status_code=204)
 async def delete_immunization(
-    immunization_id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+    immunization_id: UUID,
+    query: Annotated[EditRequest, Query()],
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
 ) -> None:
-    await session.delete(await get_immunization(session, principal, immunization_id))
+    immunization = await get_immunization(session, principal, immunization_id)
+    await lock_for_edit(session, immunization, query.version)
+    await session.delete(immunization)
 
 
 @router.get(

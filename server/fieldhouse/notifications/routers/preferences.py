@@ -33,4 +33,5 @@ async def update_notification_preference(
         category=category,
         is_alert_enabled=body.is_alert_enabled,
         is_mail_enabled=body.is_mail_enabled,
+        expected_version=body.version,
     )
