@@ -36,3 +36,18 @@ export function createHealthRecordUpdate(values: HealthFormValues): HealthRecord
     conditions: values.conditions,
   }
 }
+
+export function describeHealthSection(
+  values: HealthFormValues,
+  section: keyof HealthFormValues,
+): string {
+  const entries = {
+    allergies: values.allergies.map(({ text }) => text),
+    medications: values.medications.map(({ name, dose }) => `${name.trim()} ${dose}`),
+    conditions: [values.conditions],
+  }
+  return entries[section]
+    .map((entry) => entry.trim())
+    .filter((entry) => entry !== '')
+    .join('; ')
+}

@@ -1,4 +1,3 @@
-import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import {
@@ -11,9 +10,10 @@ import {
 import { requestLimits } from '../../api/generatedLimits'
 import { useMe } from '../../api/MeContext'
 import { ChoiceField, DateTimeField, TextField } from '../../components'
-import { getToday } from '../../formatting'
+import { formatDate, getToday } from '../../formatting'
 import { useOpenTab } from '../../navigation/useOpenTab'
 import { RecordForm } from './RecordForm'
+import { usePersonEditForm } from './usePersonEditForm'
 
 const LIMITS = requestLimits.PersonInput
 const RELATIONSHIPS = ['child', 'spouse', 'other'] as const
@@ -27,21 +27,32 @@ export function PersonForm({ person }: Props) {
   const [createPerson] = useCreatePersonMutation()
   const [updatePerson] = useUpdatePersonMutation()
   const [removePerson] = useRemovePersonMutation()
-  const form = useForm<PersonInput>({
-    defaultValues: {
-      firstName: person?.firstName ?? '',
-      lastName: person?.lastName ?? me.lastName,
-      dateOfBirth: person?.dateOfBirth ?? '',
-      relationship: person?.relationship ?? 'child',
-      gender: person?.gender ?? '',
-    },
+  const editForm = usePersonEditForm({
+    personId: person?.id,
+    record: person,
+    selectRecord: (stored) => stored,
+    createValues: (stored): PersonInput => ({
+      firstName: stored?.firstName ?? '',
+      lastName: stored?.lastName ?? me.lastName,
+      dateOfBirth: stored?.dateOfBirth ?? '',
+      relationship: stored?.relationship ?? 'child',
+      gender: stored?.gender ?? '',
+    }),
+    describeValues: (values) => ({
+      [t('person.firstName')]: values.firstName,
+      [t('person.lastName')]: values.lastName ?? '',
+      [t('person.dateOfBirth')]: FORMAT(values.dateOfBirth),
+      [t('person.relationship')]: t(`relationships.${values.relationship}`),
+      [t('person.gender')]: values.gender ?? '',
+    }),
   })
+  const { form } = editForm
   const { control } = form
 
-  function savePerson(values: PersonInput) {
+  function savePerson(values: PersonInput, basePerson?: PersonDetailResponse) {
     const personInput = { ...values, gender: values.gender?.trim() || null }
-    return person
-      ? updatePerson({ personId: person.id, personInput }).unwrap()
+    return basePerson
+      ? updatePerson({ personId: basePerson.id, personUpdate: { ...personInput, version: basePerson.version } }).unwrap()
       : createPerson({ personInput }).unwrap()
   }
 
@@ -56,7 +67,7 @@ export function PersonForm({ person }: Props) {
 
   return (
     <RecordForm
-      form={form}
+      editForm={editForm}
       onSave={savePerson}
       removal={removal}
       navigateAfterRemoval={() => openTab('Family')}>

@@ -1,23 +1,25 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactNode } from 'react'
-import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form'
+import { FormProvider, type FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { applyFieldErrors, isRefusal } from '../../api/errors'
 import {
   Button,
   ErrorNotice,
+  RemoteChangesNotice,
   ScreenFooter,
   ScrollContent,
   useDiscardGuard,
   useOfflineReason,
   useSnackbar,
+  type EditForm,
 } from '../../components'
 import { RemoveButton, type Removal } from './RemoveButton'
 
-type Props<Values extends FieldValues> = {
-  form: UseFormReturn<Values>
-  onSave: (values: Values) => Promise<unknown>
+type Props<Stored, Values extends FieldValues> = {
+  editForm: EditForm<Stored, Values>
+  onSave: (values: Values, baseRecord: Stored) => Promise<unknown>
   removal?: Removal
   /** Replaces going back after a removal. */
   navigateAfterRemoval?: () => void
@@ -25,8 +27,9 @@ type Props<Values extends FieldValues> = {
 }
 
 /** The body of an edit screen: saves and goes back, or keeps the values and shows the error. */
-export function RecordForm<Values extends FieldValues>(props: Props<Values>) {
-  const { form, onSave, removal, navigateAfterRemoval, children } = props
+export function RecordForm<Stored, Values extends FieldValues>(props: Props<Stored, Values>) {
+  const { editForm, onSave, removal, navigateAfterRemoval, children } = props
+  const { form, remoteChanges, saveEdit } = editForm
   const { t } = useTranslation(['family', 'common'])
   const navigation = useNavigation()
   const showSnackbar = useSnackbar()
@@ -44,11 +47,10 @@ export function RecordForm<Values extends FieldValues>(props: Props<Values>) {
     }
   }
 
-  async function saveRecord(values: Values) {
+  async function saveRecord() {
     setError(undefined)
     try {
-      await onSave(values)
-      closeScreen(t('saved'))
+      if (await saveEdit(onSave)) closeScreen(t('saved'))
     } catch (saveError) {
       if (!applyFieldErrors(saveError, form)) {
         setError(saveError)
@@ -59,6 +61,7 @@ export function RecordForm<Values extends FieldValues>(props: Props<Values>) {
   return (
     <FormProvider {...form}>
       <ScrollContent padded>
+        <RemoteChangesNotice changes={remoteChanges} />
         {children}
         {removal && (
           <RemoveButton

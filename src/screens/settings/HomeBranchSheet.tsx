@@ -1,8 +1,9 @@
 import { useState } from 'react'
+import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
-import { useListBranchesQuery, useUpdateMeMutation } from '../../api/generated'
+import { api, useListBranchesQuery, useUpdateMeMutation } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import {
   BottomSheet,
@@ -11,9 +12,12 @@ import {
   ListSkeleton,
   QueryView,
   RadioRow,
+  RemoteChangesNotice,
+  useEditForm,
   useOfflineReason,
   useSnackbar,
 } from '../../components'
+import { spacing } from '../../theme'
 
 type Props = { onClose: () => void }
 
@@ -21,16 +25,31 @@ export function HomeBranchSheet({ onClose }: Props) {
   const { t } = useTranslation(['settings', 'common'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const { homeBranch } = useMe()
+  const me = useMe()
   const query = useListBranchesQuery()
-  const [selectedBranch, setSelectedBranch] = useState(homeBranch)
-  const [updateMe, { error, isLoading }] = useUpdateMeMutation()
+  const [fetchMe] = api.endpoints.getMe.useLazyQuery()
+  const [updateMe] = useUpdateMeMutation()
+  const [error, setError] = useState<unknown>()
+  const { form, remoteChanges, saveEdit } = useEditForm({
+    record: me,
+    reloadRecord: () => fetchMe().unwrap(),
+    createValues: ({ homeBranchId }) => ({ homeBranchId }),
+    describeValues: ({ homeBranchId }) => ({ [t('homeBranch.title')]: getBranchName(homeBranchId) }),
+  })
+  const { field } = useController({ control: form.control, name: 'homeBranchId' })
+
+  function getBranchName(branchId: string): string {
+    return (query.currentData?.find(({ id }) => id === branchId) ?? me.homeBranch).name
+  }
 
   async function saveHomeBranch() {
-    const result = await updateMe({ userUpdate: { homeBranchId: selectedBranch.id } })
-    if (!result.error) {
+    setError(undefined)
+    const isSaved = await saveEdit((values, { version }) =>
+      updateMe({ userUpdate: { ...values, version } }).unwrap(),
+    ).catch(setError)
+    if (isSaved) {
       onClose()
-      showSnackbar(t('homeBranch.saved', { branch: selectedBranch.name }))
+      showSnackbar(t('homeBranch.saved', { branch: getBranchName(field.value) }))
     }
   }
 
@@ -45,12 +64,13 @@ export function HomeBranchSheet({ onClose }: Props) {
           <ErrorNotice error={error} />
           <Button
             label={t('common:save')}
-            loading={isLoading}
+            loading={form.formState.isSubmitting}
             disabledReason={offlineReason}
-            onPress={saveHomeBranch}
+            onPress={form.handleSubmit(saveHomeBranch)}
           />
         </>
       }>
+      <RemoteChangesNotice changes={remoteChanges} style={styles.notice} />
       <QueryView query={query} skeleton={<ListSkeleton rowCount={3} />}>
         {(branches) => (
           <View role="radiogroup" aria-label={t('homeBranch.title')}>
@@ -59,8 +79,8 @@ export function HomeBranchSheet({ onClose }: Props) {
                 key={branch.id}
                 label={branch.name}
                 description={branch.address}
-                selected={branch.id === selectedBranch.id}
-                onPress={() => setSelectedBranch(branch)}
+                selected={branch.id === field.value}
+                onPress={() => field.onChange(branch.id)}
               />
             ))}
           </View>
@@ -69,3 +89,7 @@ export function HomeBranchSheet({ onClose }: Props) {
     </BottomSheet>
   )
 }
+
+const styles = StyleSheet.create({
+  notice: { margin: spacing.gutter },
+})

@@ -24,7 +24,7 @@ export function TaskFooter({ task }: Props) {
 
   async function setStatus(status: TaskStatus) {
     setIsConfirming(false)
-    const { data } = await updateTask({ id: task.id, taskUpdate: { status } })
+    const { data } = await updateTask({ id: task.id, taskUpdate: { status, version: task.version } })
     if (data) showSnackbar(t(`detail.statusChanged.${status}`))
   }
 

@@ -15,6 +15,7 @@ export function createHealthRecord(
     allergies: [],
     medications: [],
     conditions: '',
+    version: 1,
     updatedAt: null,
     ...overrides,
   }
@@ -25,6 +26,7 @@ export function createPersonDetail(
 ): PersonDetailResponse {
   return {
     id: 'person-ava',
+    version: 1,
     householdId: 'household-whitfield',
     firstName: 'Ava',
     lastName: 'Whitfield',
@@ -66,6 +68,7 @@ export function createHousehold(overrides: Partial<HouseholdResponse> = {}): Hou
 export function createContact(overrides: Partial<ContactResponse> = {}): ContactResponse {
   return {
     id: 'contact-june',
+    version: 1,
     personId: 'person-ava',
     name: 'June Okafor',
     phone: '(312) 555-0142',
@@ -82,6 +85,7 @@ export function createImmunization(
 ): ImmunizationResponse {
   return {
     id: 'immunization-mmr',
+    version: 1,
     personId: 'person-ava',
     vaccine: 'MMR',
     date: '2022-05-09',

@@ -22,6 +22,7 @@ export function createStaffMember(): UserResponse {
 export function createIncident(overrides: Partial<IncidentResponse> = {}): IncidentResponse {
   return {
     id: 'incident-1',
+    version: 1,
     branchId: 'branch-riverside',
     timezone: TIMEZONE,
     reporterId: 'user-sam',
@@ -56,6 +57,7 @@ export function createIncidentNote(): IncidentNoteResponse {
 export function createTask(overrides: Partial<TaskResponse> = {}): TaskResponse {
   return {
     id: 'task-1',
+    version: 1,
     assigneeId: 'user-dana',
     title: 'Restock the first aid kits',
     description: '',
@@ -65,8 +67,8 @@ export function createTask(overrides: Partial<TaskResponse> = {}): TaskResponse 
     isOverdue: false,
     completedAt: null,
     items: [
-      { id: 'item-1', text: 'Front desk', done: true },
-      { id: 'item-2', text: 'Pool office', done: false },
+      { id: 'item-1', version: 1, text: 'Front desk', done: true },
+      { id: 'item-2', version: 1, text: 'Pool office', done: false },
     ],
     ...overrides,
   }

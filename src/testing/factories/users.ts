@@ -30,12 +30,14 @@ export function createMe(overrides: Partial<UserResponse> = {}): UserResponse {
   const person = createPerson()
   return {
     id: 'user-dana',
+    version: 1,
     authSubject: 'subject-dana',
     personId: person.id,
     firstName: person.firstName,
     lastName: person.lastName,
     email: 'dana@example.org',
     language: 'en',
+    hasChosenLanguage: true,
     roles: ['member'],
     features: ['classes', 'programs', 'events', 'rentals', 'card_payments'],
     householdId: 'household-whitfield',

@@ -1,48 +1,75 @@
 import { useState } from 'react'
-import { FormProvider, useForm } from 'react-hook-form'
+import { FormProvider } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
-import { useConfirmHealthMutation, type CheckoutParticipant } from '../../../api/generated'
+import { api, useConfirmHealthMutation, type CheckoutParticipant } from '../../../api/generated'
 import {
   Button,
   createHealthFormValues,
   createHealthRecordUpdate,
+  describeHealthSection,
+  RemoteChangesNotice,
+  useEditForm,
   useOfflineReason,
   type HealthFormContext,
 } from '../../../components'
+import { formatFullName, joinDetails } from '../../../formatting'
+import { spacing } from '../../../theme'
 import { FooterError } from '../FooterError'
 import { HoldFooter } from '../hold/HoldFooter'
 import { StepLayout } from '../StepLayout'
 import type { SavedWizard } from '../Wizard'
 import { ParticipantHealth } from './ParticipantHealth'
 
+const SECTIONS = ['allergies', 'medications', 'conditions'] as const
+
 type Props = { wizard: SavedWizard }
 
 export function HealthStep({ wizard }: Props) {
   const { participants, registration } = wizard.checkout
-  const { t } = useTranslation('wizard')
+  const { t } = useTranslation(['wizard', 'health'])
   const offlineReason = useOfflineReason()
-  const [confirmHealth, { error }] = useConfirmHealthMutation()
+  const [confirmHealth] = useConfirmHealthMutation()
+  const [fetchCheckout] = api.endpoints.getCheckout.useLazyQuery()
   const [editedIds, setEditedIds] = useState<string[]>([])
-  const form = useForm({ defaultValues: createValuesByPersonId(participants) })
+  const [error, setError] = useState<unknown>()
+  const { form, remoteChanges, saveEdit } = useEditForm({
+    record: participants,
+    reloadRecord: async () => (await fetchCheckout({ id: registration.id }).unwrap()).participants,
+    createValues: createValuesByPersonId,
+    describeValues,
+  })
   const { isDirty, isSubmitting } = form.formState
 
-  // Another adult can change a record after the form has taken its default values.
-  function startEditing({ id, health }: CheckoutParticipant) {
-    if (health) form.setValue(id, createHealthFormValues(health))
-    setEditedIds([...editedIds, id])
+  function describeValues(values: HealthFormContext): Record<string, string> {
+    const entries = participants
+      .filter(({ id }) => id in values)
+      .flatMap((participant) =>
+        SECTIONS.map((section) => [
+          joinDetails(formatFullName(participant), t(`health:${section}.title`)),
+          describeHealthSection(values[participant.id], section),
+        ]),
+      )
+    return Object.fromEntries(entries)
   }
 
-  // Only edited records are sent, so another adult's change to a different one is kept.
-  async function saveHealth(values: HealthFormContext) {
+  // An unedited record is sent with its version too, so that nobody confirms what they did not see.
+  function sendConfirmation(values: HealthFormContext, baseParticipants: CheckoutParticipant[]) {
     const healthConfirmationInput = {
-      participants: participants.map(({ id }) => ({
+      participants: baseParticipants.map(({ id, health }) => ({
         personId: id,
+        version: health?.version,
         ...(editedIds.includes(id) && createHealthRecordUpdate(values[id])),
       })),
     }
-    const result = await confirmHealth({ id: registration.id, healthConfirmationInput })
-    if (result.error) return
+    return confirmHealth({ id: registration.id, healthConfirmationInput }).unwrap()
+  }
+
+  async function saveHealth() {
+    setError(undefined)
+    const isSaved = await saveEdit(sendConfirmation).catch(setError)
+    if (!isSaved) return
     await wizard.reloadCheckout()
     wizard.openNextStep()
   }
@@ -66,13 +93,14 @@ export function HealthStep({ wizard }: Props) {
           </HoldFooter>
         </>
       }>
+      <RemoteChangesNotice changes={remoteChanges} style={styles.notice} />
       <FormProvider {...form}>
         {participants.map((participant) => (
           <ParticipantHealth
             key={participant.id}
             participant={participant}
             isEditing={editedIds.includes(participant.id)}
-            onEdit={() => startEditing(participant)}
+            onEdit={() => setEditedIds([...editedIds, participant.id])}
           />
         ))}
       </FormProvider>
@@ -81,8 +109,11 @@ export function HealthStep({ wizard }: Props) {
 }
 
 function createValuesByPersonId(participants: CheckoutParticipant[]): HealthFormContext {
-  const records = participants.flatMap(({ health }) => health ?? [])
   return Object.fromEntries(
-    records.map((record) => [record.personId, createHealthFormValues(record)]),
+    participants.flatMap(({ id, health }) => (health ? [[id, createHealthFormValues(health)]] : [])),
   )
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.gutter, marginBottom: spacing.lg },
+})

@@ -1,4 +1,4 @@
-import { useController, useForm } from 'react-hook-form'
+import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -22,6 +22,7 @@ import { formatList } from '../../../formatting'
 import type { ContactRole } from '../../../navigation/params'
 import { spacing } from '../../../theme'
 import { RecordForm } from '../RecordForm'
+import { usePersonEditForm } from '../usePersonEditForm'
 import { canHavePickups } from './contactRoles'
 
 const LIMITS = requestLimits.ContactInput
@@ -29,28 +30,43 @@ const LIMITS = requestLimits.ContactInput
 type Props = { person: PersonDetailResponse; defaultRole: ContactRole; contact?: ContactResponse }
 
 export function ContactForm({ person, defaultRole, contact }: Props) {
-  const { t } = useTranslation('family')
+  const { t } = useTranslation(['family', 'common'])
   const [createContact] = useCreateContactMutation()
   const [updateContact] = useUpdateContactMutation()
   const [deleteContact] = useDeleteContactMutation()
-  const form = useForm<Required<ContactInput>>({
-    defaultValues: {
-      name: contact?.name ?? '',
-      phone: contact?.phone ?? '',
-      relationship: contact?.relationship ?? '',
-      isEmergency: contact?.isEmergency ?? defaultRole === 'emergency',
-      isPickup: contact?.isPickup ?? defaultRole === 'pickup',
-      otherPersonIds: contact?.otherPersonIds ?? [],
-    },
+  const editForm = usePersonEditForm({
+    personId: person.id,
+    record: contact,
+    selectRecord: ({ contacts }) => contacts.find(({ id }) => id === contact?.id),
+    createValues: (stored): Required<ContactInput> => ({
+      name: stored?.name ?? '',
+      phone: stored?.phone ?? '',
+      relationship: stored?.relationship ?? '',
+      isEmergency: stored?.isEmergency ?? defaultRole === 'emergency',
+      isPickup: stored?.isPickup ?? defaultRole === 'pickup',
+      otherPersonIds: stored?.otherPersonIds ?? [],
+    }),
+    describeValues: (values) => ({
+      [t('contacts.name')]: values.name,
+      [t('contacts.phone')]: values.phone,
+      [t('contacts.relationship', { name: person.firstName })]: values.relationship,
+      [t('contacts.emergency.label')]: t(values.isEmergency ? 'common:yes' : 'common:no'),
+      [t('contacts.pickup.label')]: t(values.isPickup ? 'common:yes' : 'common:no'),
+      [t('contacts.alsoFor')]: formatList(listSiblingNames(values.otherPersonIds)),
+    }),
   })
+  const { form } = editForm
   const { control } = form
   const { field: siblingsField } = useController({ control, name: 'otherPersonIds' })
   const otherPersonIds = siblingsField.value
-  const selectedSiblings = person.siblings.filter(({ id }) => otherPersonIds.includes(id))
 
-  function saveContact(contactInput: ContactInput) {
-    return contact
-      ? updateContact({ contactId: contact.id, contactInput }).unwrap()
+  function listSiblingNames(ids: string[]): string[] {
+    return person.siblings.filter(({ id }) => ids.includes(id)).map(({ firstName }) => firstName)
+  }
+
+  function saveContact(contactInput: ContactInput, baseContact?: ContactResponse) {
+    return baseContact
+      ? updateContact({ contactId: baseContact.id, contactUpdate: { ...contactInput, version: baseContact.version } }).unwrap()
       : createContact({ personId: person.id, contactInput }).unwrap()
   }
 
@@ -59,13 +75,13 @@ export function ContactForm({ person, defaultRole, contact }: Props) {
     title: t('removeTitle', { name: contact.name }),
     message: t('contacts.removeMessage', {
       name: contact.name,
-      people: formatList([person, ...selectedSiblings].map(({ firstName }) => firstName)),
+      people: formatList([person.firstName, ...listSiblingNames(otherPersonIds)]),
     }),
-    onRemove: () => deleteContact({ contactId: contact.id, otherPersonIds }).unwrap(),
+    onRemove: () => deleteContact({ contactId: contact.id, otherPersonIds, version: contact.version }).unwrap(),
   }
 
   return (
-    <RecordForm form={form} onSave={saveContact} removal={removal}>
+    <RecordForm editForm={editForm} onSave={saveContact} removal={removal}>
       <TextField
         required
         control={control}

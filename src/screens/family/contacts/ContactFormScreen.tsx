@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { ScreenProps } from '../../../navigation/params'
 import { PersonFrame } from '../PersonFrame'
+import { RemovedRecord } from '../RemovedRecord'
 import { ContactForm } from './ContactForm'
 
 export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>) {
@@ -9,13 +10,11 @@ export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>) {
   const { t } = useTranslation('family')
   return (
     <PersonFrame personId={personId} title={contactId ? t('contacts.edit') : t('contacts.add')}>
-      {(person) => (
-        <ContactForm
-          person={person}
-          defaultRole={role}
-          contact={person.contacts.find(({ id }) => id === contactId)}
-        />
-      )}
+      {(person) => {
+        const contact = person.contacts.find(({ id }) => id === contactId)
+        if (contactId && !contact) return <RemovedRecord />
+        return <ContactForm person={person} defaultRole={role} contact={contact} />
+      }}
     </PersonFrame>
   )
 }

@@ -1,5 +1,4 @@
-import { useEffect } from 'react'
-import { useForm } from 'react-hook-form'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import {
@@ -14,20 +13,23 @@ import { useMe } from '../../../api/MeContext'
 import {
   AttachmentField,
   DateTimeField,
+  isStoredFile,
   TextField,
   useAttachmentUpload,
   useDeletePickedFiles,
   type Attachment,
 } from '../../../components'
-import { getToday } from '../../../formatting'
+import { formatDate, getToday } from '../../../formatting'
 import { PersonIntro } from '../PersonIntro'
 import { RecordForm } from '../RecordForm'
+import { usePersonEditForm } from '../usePersonEditForm'
 
 type Props = { person: PersonDetailResponse; immunization?: ImmunizationResponse }
 
 type Values = { vaccine: string; date: string; attachments: Attachment[] }
 
-function createValues({ vaccine, date, fileUrl, fileMediaType }: ImmunizationResponse): Values {
+function createValues(immunization?: ImmunizationResponse): Values {
+  const { vaccine = '', date = '', fileUrl, fileMediaType } = immunization ?? {}
   const attachments = fileUrl && fileMediaType ? [{ url: fileUrl, mimeType: fileMediaType }] : []
   return { vaccine, date, attachments }
 }
@@ -40,22 +42,34 @@ export function ImmunizationForm({ person, immunization }: Props) {
   const [createImmunization] = useCreateImmunizationMutation()
   const [updateImmunization] = useUpdateImmunizationMutation()
   const [deleteImmunization] = useDeleteImmunizationMutation()
-  const form = useForm<Values>({
-    defaultValues: immunization
-      ? createValues(immunization)
-      : { vaccine: '', date: '', attachments: [] },
+  const [originalFileUrl] = useState(immunization?.fileUrl)
+  const editForm = usePersonEditForm({
+    personId: person.id,
+    record: immunization,
+    selectRecord: ({ immunizations }) => immunizations.find(({ id }) => id === immunization?.id),
+    createValues,
+    describeValues: ({ vaccine, date, attachments }) => ({
+      [t('immunizations.vaccine')]: vaccine,
+      [t('immunizations.date')]: FORMAT(date),
+      [t('immunizations.file')]: attachments.map(describeFile).join('; '),
+    }),
   })
-  const { control, getValues } = form
+  const { control, getValues } = editForm.form
+
+  function describeFile(file: Attachment): string {
+    if (!isStoredFile(file)) return t('immunizations.fileStates.picked')
+    return t(`immunizations.fileStates.${file.url === originalFileUrl ? 'original' : 'replaced'}`)
+  }
 
   useEffect(() => {
     return () => deletePickedFiles(getValues('attachments'))
   }, [deletePickedFiles, getValues])
 
-  async function saveImmunization({ vaccine, date, attachments }: Values) {
+  async function saveImmunization({ vaccine, date, attachments }: Values, baseRecord?: ImmunizationResponse) {
     const [fileUrl = null] = await uploadAttachments(attachments)
     const immunizationInput = { vaccine, date, fileUrl }
-    return immunization
-      ? updateImmunization({ immunizationId: immunization.id, immunizationInput }).unwrap()
+    return baseRecord
+      ? updateImmunization({ immunizationId: baseRecord.id, immunizationUpdate: { ...immunizationInput, version: baseRecord.version } }).unwrap()
       : createImmunization({ personId: person.id, immunizationInput }).unwrap()
   }
 
@@ -67,7 +81,7 @@ export function ImmunizationForm({ person, immunization }: Props) {
   }
 
   return (
-    <RecordForm form={form} onSave={saveImmunization} removal={removal}>
+    <RecordForm editForm={editForm} onSave={saveImmunization} removal={removal}>
       <PersonIntro flush person={person} description={t('immunizations.description')} />
       <TextField
         required
@@ -93,6 +107,8 @@ export function ImmunizationForm({ person, immunization }: Props) {
         label={t('immunizations.file')}
         maxCount={1}
         progress={progress}
+        // Two people can each attach a file at the same time.
+        rules={{ validate: (files) => files.length <= 1 || t('immunizations.oneFileOnly') }}
       />
     </RecordForm>
   )
