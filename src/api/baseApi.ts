@@ -18,7 +18,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   try {
     return { data: await apiClient.sendRequest({ ...config, data: body, signal }) }
   } catch (error) {
-    return { error: error as ApiError }
+    return { error: error as ApiError, meta: { url: config.url } }
   }
 }
 

@@ -22,6 +22,11 @@ export function isRefusal(error: unknown, code?: string): error is Refusal {
   return isApiError(error) && error.kind === 'refused' && (!code || error.code === code)
 }
 
+/** The record does not exist, or the user may not see it. */
+export function isDenial(error: unknown): boolean {
+  return isRefusal(error) && (error.status === 403 || error.status === 404)
+}
+
 export function convertToApiError(error: unknown): ApiError {
   if (!isAxiosError<ErrorResponse | undefined>(error)) return { kind: 'unexpected' }
   if (error.code === AxiosError.ETIMEDOUT) return { kind: 'timeout' }

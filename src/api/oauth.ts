@@ -4,6 +4,7 @@ import { isAxiosError, type AxiosInstance } from 'axios'
 import qs from 'qs'
 import { v4 as createUuid } from 'uuid'
 
+import { i18n } from '../i18n'
 import type { Tokens } from '../platform/PlatformServices'
 import type { TokenResponse } from './generated'
 
@@ -30,6 +31,7 @@ export function createAuthorizationRequest(
     redirect_uri: redirectUri,
     response_type: 'code',
     state,
+    ui_locales: i18n.language,
   })
   return { url: `${apiUrl}/auth/authorize?${query}`, redirectUri, state, codeVerifier }
 }

@@ -1,4 +1,4 @@
-import { isRefusal } from './errors'
+import { isDenial } from './errors'
 import {
   api,
   useGetBranchUpdateQuery,
@@ -35,7 +35,7 @@ export function useRegistration(id: string) {
     fulfilledTimeStamp,
   }))
   const newestResult = [detail, ...listedResults]
-    .filter((result) => result.currentData !== undefined)
+    .filter((result) => result.currentData !== undefined && !isDenial(detail.error))
     .sort((first, second) => (second.fulfilledTimeStamp ?? 0) - (first.fulfilledTimeStamp ?? 0))
     .at(0)
 
@@ -58,6 +58,6 @@ export function useBranchUpdate(id: string) {
   const detail = useGetBranchUpdateQuery({ id })
   const list = api.endpoints.listBranchUpdates.useQueryState(LATEST_UPDATES_ARGS)
   const listedUpdate = list.currentData?.items.find((update) => update.id === id)
-  if (detail.currentData || !listedUpdate || isRefusal(detail.error, 'not_found')) return detail
+  if (detail.currentData || !listedUpdate || isDenial(detail.error)) return detail
   return { ...detail, currentData: listedUpdate, fulfilledTimeStamp: list.fulfilledTimeStamp }
 }

@@ -1,22 +1,30 @@
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { useMe } from '../api/MeContext'
-import { IconButton, Text, Touchable } from '../components'
+import { IconButton, Text, Touchable, useLatestCallback } from '../components'
 import { InverseTheme, spacing, useStyles, type TextVariant, type Theme } from '../theme'
 import { filterByFeature } from './features'
 import { footerEntries, memberEntries, staffEntries, type MenuEntry } from './menuEntries'
 import { useOpenTarget } from './useOpenTarget'
 
-export function Menu({ navigation }: DrawerContentComponentProps) {
+export function Menu({ navigation, state }: DrawerContentComponentProps) {
   const { t } = useTranslation('navigation')
   const styles = useStyles(createStyles)
   const me = useMe()
   const openTarget = useOpenTarget()
   const isOpen = useDrawerStatus() === 'open'
   const hasStaffEntries = filterByFeature(staffEntries, me.features).length > 0
+
+  const closeIfOpen = useLatestCallback(() => {
+    if (isOpen) navigation.closeDrawer()
+  })
+  // The drawer has one route, which changes with each navigation, such as from an alert or a link.
+  const [mainRoute] = state.routes
+  useEffect(() => closeIfOpen(), [closeIfOpen, mainRoute])
 
   function selectEntry({ target }: MenuEntry) {
     openTarget(target)

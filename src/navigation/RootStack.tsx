@@ -35,6 +35,7 @@ import { BranchUpdatesScreen } from '../screens/updates/BranchUpdatesScreen'
 import { ContactBranchScreen } from '../screens/updates/ContactBranchScreen'
 import { CheckoutScreen } from '../checkout/wizard/CheckoutScreen'
 import { CheckoutStartScreen } from '../checkout/wizard/CheckoutStartScreen'
+import { getRecordId } from './getRecordId'
 import type { RootStackParams } from './params'
 import { TabNavigator } from './TabNavigator'
 import { useStackOptions } from './useStackOptions'
@@ -46,26 +47,30 @@ export function RootStack() {
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
-      <Stack.Screen name="ProgramDetail" component={ProgramDetailScreen} />
-      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="ClassDetail" component={ClassDetailScreen} getId={getRecordId} />
+      <Stack.Screen name="ProgramDetail" component={ProgramDetailScreen} getId={getRecordId} />
+      <Stack.Screen name="EventDetail" component={EventDetailScreen} getId={getRecordId} />
       <Stack.Screen name="CheckoutStart" component={CheckoutStartScreen} />
-      <Stack.Screen name="Checkout" component={CheckoutScreen} />
-      <Stack.Screen name="Space" component={SpaceScreen} />
+      <Stack.Screen name="Checkout" component={CheckoutScreen} getId={getRecordId} />
+      <Stack.Screen name="Space" component={SpaceScreen} getId={getRecordId} />
       <Stack.Screen name="RentalRequest" component={RentalRequestScreen} />
-      <Stack.Screen name="RegistrationDetail" component={RegistrationDetailScreen} />
+      <Stack.Screen
+        name="RegistrationDetail"
+        component={RegistrationDetailScreen}
+        getId={getRecordId}
+      />
       <Stack.Screen name="PersonForm" component={PersonFormScreen} />
       <Stack.Screen name="HealthForm" component={HealthFormScreen} />
       <Stack.Screen name="ContactForm" component={ContactFormScreen} />
       <Stack.Screen name="ImmunizationForm" component={ImmunizationFormScreen} />
-      <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
-      <Stack.Screen name="Tickets" component={TicketsScreen} />
+      <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} getId={getRecordId} />
+      <Stack.Screen name="Tickets" component={TicketsScreen} getId={getRecordId} />
       <Stack.Screen name="UpcomingTickets" component={UpcomingTicketsScreen} />
       <Stack.Screen name="MemberCards" component={MemberCardsScreen} />
       <Stack.Screen name="CalendarSubscription" component={CalendarSubscriptionScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="BranchUpdates" component={BranchUpdatesScreen} />
-      <Stack.Screen name="BranchUpdate" component={BranchUpdateScreen} />
+      <Stack.Screen name="BranchUpdate" component={BranchUpdateScreen} getId={getRecordId} />
       <Stack.Screen name="ContactBranch" component={ContactBranchScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
@@ -73,27 +78,31 @@ export function RootStack() {
       {features.includes('attendance') && (
         <>
           <Stack.Screen name="Attendance" component={SessionListScreen} />
-          <Stack.Screen name="Roster" component={RosterScreen} />
-          <Stack.Screen name="SafetySheet" component={SafetySheetScreen} />
+          <Stack.Screen name="Roster" component={RosterScreen} getId={getRecordId} />
+          <Stack.Screen name="SafetySheet" component={SafetySheetScreen} getId={getRecordId} />
         </>
       )}
       {features.includes('incidents') && (
         <>
           <Stack.Screen name="Incidents" component={IncidentListScreen} />
           <Stack.Screen name="IncidentReport" component={IncidentReportScreen} />
-          <Stack.Screen name="IncidentDetail" component={IncidentDetailScreen} />
+          <Stack.Screen
+            name="IncidentDetail"
+            component={IncidentDetailScreen}
+            getId={getRecordId}
+          />
         </>
       )}
       {features.includes('tasks') && (
         <>
           <Stack.Screen name="Tasks" component={TaskListScreen} />
-          <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+          <Stack.Screen name="TaskDetail" component={TaskDetailScreen} getId={getRecordId} />
         </>
       )}
       {features.includes('ticket_scanning') && (
         <>
           <Stack.Screen name="ScannerEvents" component={ScannerEventListScreen} />
-          <Stack.Screen name="Scanner" component={ScannerScreen} />
+          <Stack.Screen name="Scanner" component={ScannerScreen} getId={getRecordId} />
         </>
       )}
     </Stack.Navigator>

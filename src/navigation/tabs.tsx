@@ -9,6 +9,7 @@ import { PersonScreen } from '../screens/family/PersonScreen'
 import { FinancialsScreen } from '../screens/financials/FinancialsScreen'
 import { HomeScreen } from '../screens/home/HomeScreen'
 import { filterByFeature, type FeatureGate } from './features'
+import { getRecordId } from './getRecordId'
 import type { TabName, TabStackParams } from './params'
 import { SegmentedScreen } from './SegmentedScreen'
 import { bookSegments, scheduleSegments, type Segment } from './segments'
@@ -38,7 +39,7 @@ const tabs: Tab[] = [
     screens: (
       <>
         <TabStack.Screen name="Family" component={FamilyScreen} />
-        <TabStack.Screen name="Person" component={PersonScreen} />
+        <TabStack.Screen name="Person" component={PersonScreen} getId={getRecordId} />
         <TabStack.Screen name="Contacts" component={ContactsScreen} />
         <TabStack.Screen name="Immunizations" component={ImmunizationsScreen} />
       </>

@@ -10,6 +10,7 @@ export function getAvailabilityTag(offering: Offering): TagProps {
   const { availability, registrationOpensAt, spotsLeft, branch } = offering
   if (availability === 'offering_cancelled') return { label: t('tags.cancelled'), tone: 'error' }
   if (availability === 'already_started') return { label: t('tags.started') }
+  if (availability === 'feature_unavailable') return { label: t('tags.notBookable') }
   if (availability === 'full') return { label: t('tags.full'), tone: 'warning' }
   if (availability === 'registration_not_open' && registrationOpensAt) {
     const date = formatDate(registrationOpensAt, branch.timezone)

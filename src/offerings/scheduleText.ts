@@ -64,6 +64,7 @@ export function getClosedReason(offering: OfferingAvailability): string | undefi
   const { kind, availability, registrationOpensAt, branch } = offering
   if (availability === 'offering_cancelled') return t(`${kind}.cancelled`)
   if (availability === 'already_started') return t(`${kind}.started`)
+  if (availability === 'feature_unavailable') return t('notBookable')
   if (availability === 'registration_not_open' && registrationOpensAt) {
     return t(`${kind}.opens`, {
       date: formatDate(registrationOpensAt, branch.timezone),

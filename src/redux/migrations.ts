@@ -1,5 +1,6 @@
 import type { MigrationManifest } from 'redux-persist'
 
+import { migrateAccountPreferences } from './migrateAccountPreferences'
 import { splitListPagesEndpoint } from './splitListPagesEndpoint'
 import { addRegistrationFields } from './addRegistrationFields'
 
@@ -16,6 +17,7 @@ export const rootMigrations: MigrationManifest = {
       waitlistOutcome: null,
       waitlistWarning: null,
     }),
+  4: migrateAccountPreferences,
 }
 
 export const encryptedMigrations: MigrationManifest = {}

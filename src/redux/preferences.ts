@@ -2,28 +2,45 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 import type { Language } from '../i18n'
 
-/** Belongs to the device, so it outlives a sign-out. */
-type Preferences = {
-  appearance: 'system' | 'light' | 'dark'
-  language: 'system' | Language
+type AccountPreferences = {
   areRemindersEnabled: boolean
+  /** A language selected in Settings that the server has not stored yet. */
+  unsavedLanguage: Language | null
 }
 
-const initialState: Preferences = {
-  appearance: 'system',
-  language: 'system',
+type DevicePreferences = { appearance: 'system' | 'light' | 'dark'; language: 'system' | Language }
+
+/** Outlives a sign-out. */
+type Preferences = DevicePreferences & { byUserId: Partial<Record<string, AccountPreferences>> }
+
+const DEFAULT_ACCOUNT_PREFERENCES: AccountPreferences = {
   areRemindersEnabled: true,
+  unsavedLanguage: null,
 }
+
+const initialState: Preferences = { appearance: 'system', language: 'system', byUserId: {} }
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
-    preferencesChanged: (state, action: PayloadAction<Partial<Preferences>>) => ({
+    preferencesChanged: (state, action: PayloadAction<Partial<DevicePreferences>>) => ({
       ...state,
       ...action.payload,
     }),
+    accountPreferencesChanged(
+      { byUserId },
+      action: PayloadAction<{ userId: string } & Partial<AccountPreferences>>,
+    ) {
+      const { userId, ...changes } = action.payload
+      byUserId[userId] = { ...DEFAULT_ACCOUNT_PREFERENCES, ...byUserId[userId], ...changes }
+    },
+  },
+  selectors: {
+    selectAccountPreferences: ({ byUserId }, userId: string) =>
+      byUserId[userId] ?? DEFAULT_ACCOUNT_PREFERENCES,
   },
 })
 
-export const { preferencesChanged } = preferencesSlice.actions
+export const { accountPreferencesChanged, preferencesChanged } = preferencesSlice.actions
+export const { selectAccountPreferences } = preferencesSlice.selectors

@@ -1,7 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit'
 import { createMigrate, persistReducer, type MigrationManifest } from 'redux-persist'
 
-import { api } from '../api/generated'
+import { apiReducer } from '../api/deniedRecords'
 import { offlineCacheTransform } from '../api/offlineCache'
 import type { KeyValueStorage, PlatformServices } from '../platform/PlatformServices'
 import { writeProgressSlice } from '../writes/writeProgress'
@@ -18,7 +18,7 @@ const PERSISTED_SLICES = ['api', 'preferences']
 
 export function createRootReducer({ encryptedStorage, keyValueStorage }: PlatformServices) {
   const reducer = combineReducers({
-    api: api.reducer,
+    api: apiReducer,
     connectivity: connectivitySlice.reducer,
     encrypted: persistReducer(
       createPersistConfig('encrypted', encryptedStorage, encryptedMigrations),

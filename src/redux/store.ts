@@ -12,6 +12,7 @@ import { api } from '../api/generated'
 import type { PlatformServices } from '../platform/PlatformServices'
 import { busyRetryScheduled, connectivityChanged } from './connectivity'
 import { offlineRegistrationsListener } from './offlineRegistrations'
+import { lostAccessListener } from './lostAccess'
 import { createRootReducer } from './rootReducer'
 import { endSession, restoreSession } from './session'
 
@@ -52,7 +53,7 @@ export function createAppRuntime(services: PlatformServices): AppRuntime {
         immutableCheck: false,
         serializableCheck: false,
         thunk: { extraArgument },
-      }).concat(api.middleware, offlineRegistrationsListener.middleware),
+      }).concat(api.middleware, lostAccessListener.middleware, offlineRegistrationsListener.middleware),
     reducer: createRootReducer(services),
   })
   const persistor = persistStore(store, null, () => store.dispatch(restoreSession()))

@@ -20,6 +20,8 @@ import { radii, spacing, useStyles, type Theme } from '../../theme'
 import { QuestionField, type SignatureValues } from './QuestionField'
 import type { RequiredForm } from './requiredForms'
 
+const SIGNATURE_PATTERN = /\p{Letter}.*\p{Letter}/u
+
 type Props = {
   requiredForm: RequiredForm
   /** The name typed on the previous form, or an empty string. */
@@ -100,6 +102,7 @@ export function FormSheet({ requiredForm, signerName, error, onSign, onClose }: 
         label={t('forms.signedName')}
         hint={t('forms.signedNameHint')}
         required={t('forms.signedNameRequired')}
+        rules={{ pattern: { value: SIGNATURE_PATTERN, message: t('forms.signedNameRequired') } }}
         maxLength={requestLimits.FormResponseInput.signedName.maxLength}
         autoCapitalize="words"
         autoComplete="name"

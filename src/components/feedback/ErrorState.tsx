@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { getErrorMessage } from '../../api/errors'
+import { getErrorMessage, isDenial } from '../../api/errors'
 import { useIsOnline } from '../../redux/connectivity'
 import { EmptyState } from './EmptyState'
 
@@ -9,6 +9,15 @@ type Props = { error: unknown; onRetry: () => void }
 export function ErrorState({ error, onRetry }: Props) {
   const { t } = useTranslation('common')
   const isOnline = useIsOnline()
+  if (isDenial(error)) {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        title={t('error.unavailable')}
+        message={getErrorMessage(error)}
+      />
+    )
+  }
   return (
     <EmptyState
       icon={isOnline ? 'alert-circle-outline' : 'cloud-off-outline'}

@@ -66,7 +66,10 @@ export function useEditForm<Stored, Values extends FieldValues>(
 
   function showChanges(changes: RemoteChange[]) {
     const labels = changes.map(({ label }) => label)
-    setRemoteChanges((shown) => [...shown.filter(({ label }) => !labels.includes(label)), ...changes])
+    setRemoteChanges((shown) => [
+      ...shown.filter(({ label }) => !labels.includes(label)),
+      ...changes,
+    ])
   }
 
   const followRecord = useLatestCallback((remoteRecord: Stored) => {

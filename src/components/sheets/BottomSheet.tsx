@@ -4,6 +4,7 @@ import { useReduceMotion } from '../../theme'
 import { UpdatedAtContext } from '../layout/useReportUpdatedAt'
 import { SheetPanel, type SheetPanelProps } from './SheetPanel'
 import { createSheetStack, SheetStackContext, useIsPresented } from './sheetStack'
+import { useCloseOnNavigation } from './useCloseOnNavigation'
 
 type Props = SheetPanelProps & { visible: boolean }
 
@@ -12,7 +13,8 @@ type Props = SheetPanelProps & { visible: boolean }
  * A sheet rendered among another's children opens above it; a sibling hides it until closed.
  */
 export function BottomSheet({ visible, ...panelProps }: Props) {
-  const isPresented = useIsPresented(visible)
+  const isScreenCovered = useCloseOnNavigation(visible, panelProps.onClose)
+  const isPresented = useIsPresented(visible && !isScreenCovered)
   const isMotionReduced = useReduceMotion()
   const [nestedSheetStack] = useState(createSheetStack)
   if (!isPresented) {

@@ -1,6 +1,6 @@
 import { createReducer } from '@reduxjs/toolkit'
 
-import { isRefusal } from '../../api/errors'
+import { isDenial } from '../../api/errors'
 import {
   api,
   type AttendanceResponse,
@@ -35,6 +35,9 @@ export const rostersReducer = createReducer(initialState, (builder) =>
         if (!isListed && ageMs > UNLISTED_RETENTION_MS) removeRoster(state, sessionId)
       }
     })
+    .addMatcher(listSessions.matchRejected, (state, { payload: error }) =>
+      isDenial(error) ? initialState : state,
+    )
     .addMatcher(getRoster.matchFulfilled, (state, { meta, payload }) => {
       const { persons, attendance } = payload
       // A submission is final, so a response without it is older than the stored copy.
@@ -47,7 +50,7 @@ export const rostersReducer = createReducer(initialState, (builder) =>
       mergeRecords(state, attendance)
     })
     .addMatcher(getRoster.matchRejected, (state, { meta, payload: error }) => {
-      if (isRefusal(error, 'not_found')) removeRoster(state, meta.arg.originalArgs.id)
+      if (isDenial(error)) removeRoster(state, meta.arg.originalArgs.id)
     })
     .addMatcher(syncMarks.matchFulfilled, (state, { payload }) => {
       mergeRecords(state, payload.attendance)

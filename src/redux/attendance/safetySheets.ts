@@ -1,6 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit'
 
-import { isRefusal } from '../../api/errors'
+import { isDenial } from '../../api/errors'
 import { api, type SafetySheetSetResponse } from '../../api/generated'
 
 type StoredSheetSet = SafetySheetSetResponse & { sessionId: string; fetchedAt: number }
@@ -10,7 +10,7 @@ const initialState: StoredSheetSet[] = []
 // The API cache must not hold a second copy after this slice has erased its own.
 api.enhanceEndpoints({ endpoints: { getSafetySheets: { keepUnusedDataFor: 0 } } })
 
-const { getMe, getSafetySheets, listSessions } = api.endpoints
+const { getMe, getRoster, getSafetySheets, listSessions } = api.endpoints
 
 /** Keeps a session's sheets until they expire or the user loses the assignment or the role. */
 export const safetySheetsSlice = createSlice({
@@ -27,15 +27,18 @@ export const safetySheetsSlice = createSlice({
         const sheetSet = { ...payload, sessionId, fetchedAt: meta.fulfilledTimeStamp }
         return [...excludeSession(sheetSets, sessionId), sheetSet]
       })
-      .addMatcher(getSafetySheets.matchRejected, (sheetSets, { meta, payload: error }) =>
-        isRefusal(error, 'forbidden') || isRefusal(error, 'not_found')
-          ? excludeSession(sheetSets, meta.arg.originalArgs.id)
-          : sheetSets,
+      .addMatcher(
+        isAnyOf(getSafetySheets.matchRejected, getRoster.matchRejected),
+        (sheetSets, { meta, payload: error }) =>
+          isDenial(error) ? excludeSession(sheetSets, meta.arg.originalArgs.id) : sheetSets,
       )
       .addMatcher(listSessions.matchFulfilled, (sheetSets, { payload: sessions }) =>
         sheetSets.filter(({ sessionId }) =>
           sessions.some(({ id, isAssigned }) => id === sessionId && isAssigned),
         ),
+      )
+      .addMatcher(listSessions.matchRejected, (sheetSets, { payload: error }) =>
+        isDenial(error) ? initialState : sheetSets,
       )
       .addMatcher(getMe.matchFulfilled, (sheetSets, { payload: me }) =>
         me.features.includes('attendance') ? sheetSets : initialState,

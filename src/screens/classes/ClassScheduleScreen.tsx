@@ -20,8 +20,9 @@ import { ClassActionSheet, type ClassAction } from './ClassActionSheet'
 import {
   buildFilterParams,
   countActiveFilters,
-  createDefaultFilters,
-  type ClassFilters,
+  createFilters,
+  createSelection,
+  type FilterSelection,
 } from './classFilters'
 import { ClassFilterSheet } from './ClassFilterSheet'
 import { ClassRow } from './ClassRow'
@@ -33,14 +34,14 @@ export function ClassScheduleScreen() {
   const today = getCalendarDate(useNow(60_000), homeBranch.timezone)
   const [requestedDate, setRequestedDate] = useState(today)
   const [searchText, setSearchText] = useState('')
-  const [customFilters, setCustomFilters] = useState<ClassFilters | null>(null)
+  const [selection, setSelection] = useState<FilterSelection>({})
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false)
   const [showsStarted, setShowsStarted] = useState(false)
   const [openSheet, setOpenSheet] = useState<{ action: ClassAction; classId: string } | null>(null)
 
   // The screen can stay mounted past midnight.
   const date = requestedDate < today ? today : requestedDate
-  const filters = customFilters ?? createDefaultFilters(homeBranch.id)
+  const filters = createFilters(selection, homeBranch.id)
   const activeFilterCount = countActiveFilters(filters, homeBranch.id)
   const search = useDebouncedValue(searchText.trim())
   const query = useListClassesQuery({ date, search, ...buildFilterParams(filters) })
@@ -55,7 +56,7 @@ export function ClassScheduleScreen() {
   const sheetClass = classSessions.find(({ id }) => id === openSheet?.classId)
 
   function clearFilters() {
-    setCustomFilters(null)
+    setSelection({})
     setSearchText('')
   }
 
@@ -128,7 +129,7 @@ export function ClassScheduleScreen() {
         <ClassFilterSheet
           filters={filters}
           resultCount={query.currentData && visibleClasses.length}
-          onChange={setCustomFilters}
+          onChange={(nextFilters) => setSelection(createSelection(nextFilters, homeBranch.id))}
           onClear={activeFilterCount > 0 ? clearFilters : undefined}
           onClose={() => setIsFilterSheetOpen(false)}
         />

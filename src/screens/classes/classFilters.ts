@@ -8,8 +8,16 @@ export type ClassFilters = {
   timesOfDay: TimeOfDay[]
 }
 
-export function createDefaultFilters(homeBranchId: string): ClassFilters {
-  return { branchId: homeBranchId, categories: [], instructors: [], timesOfDay: [] }
+/** What the member selected. Without a `branchId`, the filter follows the home branch. */
+export type FilterSelection = Partial<ClassFilters>
+
+export function createFilters(selection: FilterSelection, homeBranchId: string): ClassFilters {
+  return { branchId: homeBranchId, categories: [], instructors: [], timesOfDay: [], ...selection }
+}
+
+export function createSelection(filters: ClassFilters, homeBranchId: string): FilterSelection {
+  const { branchId, ...otherFilters } = filters
+  return branchId === homeBranchId ? otherFilters : filters
 }
 
 export function countActiveFilters(filters: ClassFilters, homeBranchId: string): number {

@@ -23,6 +23,8 @@ export function getAvailabilityTag({ availability, spotsLeft }: ClassSession): T
       return { label: t('status.started') }
     case 'registration_not_open':
       return { label: t('status.notOpen') }
+    case 'feature_unavailable':
+      return { label: t('status.notBookable') }
     default:
       return getSpotsTag(spotsLeft)
   }

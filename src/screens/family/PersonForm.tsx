@@ -10,7 +10,7 @@ import {
 import { requestLimits } from '../../api/generatedLimits'
 import { useMe } from '../../api/MeContext'
 import { ChoiceField, DateTimeField, TextField } from '../../components'
-import { formatDate, getToday } from '../../formatting'
+import { formatCalendarDate, getToday } from '../../formatting'
 import { useOpenTab } from '../../navigation/useOpenTab'
 import { RecordForm } from './RecordForm'
 import { usePersonEditForm } from './usePersonEditForm'
@@ -41,7 +41,7 @@ export function PersonForm({ person }: Props) {
     describeValues: (values) => ({
       [t('person.firstName')]: values.firstName,
       [t('person.lastName')]: values.lastName ?? '',
-      [t('person.dateOfBirth')]: FORMAT(values.dateOfBirth),
+      [t('person.dateOfBirth')]: formatCalendarDate(values.dateOfBirth),
       [t('person.relationship')]: t(`relationships.${values.relationship}`),
       [t('person.gender')]: values.gender ?? '',
     }),
@@ -52,7 +52,10 @@ export function PersonForm({ person }: Props) {
   function savePerson(values: PersonInput, basePerson?: PersonDetailResponse) {
     const personInput = { ...values, gender: values.gender?.trim() || null }
     return basePerson
-      ? updatePerson({ personId: basePerson.id, personUpdate: { ...personInput, version: basePerson.version } }).unwrap()
+      ? updatePerson({
+          personId: basePerson.id,
+          personUpdate: { ...personInput, version: basePerson.version },
+        }).unwrap()
       : createPerson({ personInput }).unwrap()
   }
 

@@ -16,7 +16,7 @@ export function BalanceSummary({ onPay }: Props) {
   const { currency } = useMe().homeBranch
   const canPayByCard = useCanPayByCard()
   const offlineReason = useOfflineReason()
-  const { data: balance, isError, refetch } = useGetBalanceQuery()
+  const { currentData: balance, isError, refetch } = useGetBalanceQuery()
   const hasPendingPayment = useHasPendingWrite('createPayment')
   const openInvoices = balance?.openInvoices ?? []
   const payableInvoices = openInvoices.filter((invoice) => !invoice.hasPendingPayment)

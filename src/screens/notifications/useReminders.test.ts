@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native'
 
 import { api, type ScheduleItem } from '../../api/generated'
-import { preferencesChanged } from '../../redux/preferences'
+import { accountPreferencesChanged } from '../../redux/preferences'
 import { pushSlice } from '../../redux/push'
 import { createPage } from '../../testing/factories/pages'
 import { createScheduleItem } from '../../testing/factories/registrations'
@@ -59,7 +59,9 @@ test('removes the reminder of a cancelled booking', async () => {
 test('removes every reminder when the toggle is turned off', async () => {
   const { getReminders, store } = await renderReminders([createScheduleItem()])
 
-  await act(async () => store.dispatch(preferencesChanged({ areRemindersEnabled: false })))
+  await act(async () =>
+    store.dispatch(accountPreferencesChanged({ userId: 'user-dana', areRemindersEnabled: false })),
+  )
 
   expect(getReminders()).toEqual([])
 })

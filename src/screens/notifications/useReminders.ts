@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { useSchedule } from '../../api/storedQueries'
 import { usePlatformServices } from '../../platform/PlatformServicesContext'
 import { useForegroundCount } from '../../redux/connectivity'
-import { useAppSelector } from '../../redux/hooks'
 import { useNotificationPermission } from '../../redux/push'
+import { useAccountPreferences } from '../../redux/useAccountPreferences'
 import { buildReminders } from './reminders'
 
 /** Keeps the device's scheduled reminders equal to the household's schedule. */
@@ -13,7 +13,7 @@ export function useReminders(): void {
   const { t } = useTranslation('notifications')
   const { pushService } = usePlatformServices()
   const { data: schedule } = useSchedule()
-  const isEnabled = useAppSelector((state) => state.preferences.areRemindersEnabled)
+  const isEnabled = useAccountPreferences().areRemindersEnabled
   const isPermitted = useNotificationPermission() === 'granted'
   // The device holds a limited number of reminders, so each return schedules the next ones.
   const foregroundCount = useForegroundCount()

@@ -34,7 +34,9 @@ export function HomeBranchSheet({ onClose }: Props) {
     record: me,
     reloadRecord: () => fetchMe().unwrap(),
     createValues: ({ homeBranchId }) => ({ homeBranchId }),
-    describeValues: ({ homeBranchId }) => ({ [t('homeBranch.title')]: getBranchName(homeBranchId) }),
+    describeValues: ({ homeBranchId }) => ({
+      [t('homeBranch.title')]: getBranchName(homeBranchId),
+    }),
   })
   const { field } = useController({ control: form.control, name: 'homeBranchId' })
 

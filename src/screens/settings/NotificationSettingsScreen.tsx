@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next'
 
 import { useListNotificationPreferencesQuery } from '../../api/generated'
+import { useMe } from '../../api/MeContext'
 import { Header, ListSkeleton, QueryView, Screen, SectionHeader, SwitchRow } from '../../components'
-import { useAppDispatch, useAppSelector } from '../../redux/hooks'
-import { preferencesChanged } from '../../redux/preferences'
+import { useAppDispatch } from '../../redux/hooks'
+import { accountPreferencesChanged } from '../../redux/preferences'
+import { useAccountPreferences } from '../../redux/useAccountPreferences'
 import { CategorySwitches } from './CategorySwitches'
 import { PermissionNotice } from './PermissionNotice'
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation('settings')
   const dispatch = useAppDispatch()
-  const areRemindersEnabled = useAppSelector((state) => state.preferences.areRemindersEnabled)
+  const userId = useMe().id
+  const { areRemindersEnabled } = useAccountPreferences()
   const query = useListNotificationPreferencesQuery()
   return (
     <Screen
@@ -24,7 +27,9 @@ export function NotificationSettingsScreen() {
         label={t('notifications.reminders.label')}
         description={t('notifications.reminders.description')}
         value={areRemindersEnabled}
-        onChange={(value) => dispatch(preferencesChanged({ areRemindersEnabled: value }))}
+        onChange={(value) =>
+          dispatch(accountPreferencesChanged({ userId, areRemindersEnabled: value }))
+        }
       />
       <QueryView query={query} skeleton={<ListSkeleton />}>
         {(preferences) => (

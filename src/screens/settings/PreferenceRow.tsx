@@ -6,6 +6,7 @@ import { BottomSheet, ListRow, RadioRow, type IconName } from '../../components'
 type Props<Value> = {
   icon: IconName
   title: string
+  hint?: string
   options: { value: Value; label: string }[]
   value: Value
   onChange: (value: Value) => void
@@ -15,6 +16,7 @@ type Props<Value> = {
 export function PreferenceRow<Value extends string>({
   icon,
   title,
+  hint,
   options,
   value,
   onChange,
@@ -35,7 +37,11 @@ export function PreferenceRow<Value extends string>({
         subtitle={options.find((option) => option.value === value)?.label}
         onPress={() => setIsSheetOpen(true)}
       />
-      <BottomSheet visible={isSheetOpen} title={title} onClose={() => setIsSheetOpen(false)}>
+      <BottomSheet
+        visible={isSheetOpen}
+        title={title}
+        subtitle={hint}
+        onClose={() => setIsSheetOpen(false)}>
         <View role="radiogroup" aria-label={title}>
           {options.map((option) => (
             <RadioRow

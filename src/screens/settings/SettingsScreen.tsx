@@ -9,6 +9,7 @@ import { preferencesChanged } from '../../redux/preferences'
 import { useNotificationPermission } from '../../redux/push'
 import { DataDeletionRow } from './DataDeletionRow'
 import { HomeBranchRow } from './HomeBranchRow'
+import { LanguageRow } from './LanguageRow'
 import { PreferenceRow } from './PreferenceRow'
 import { PrivacyPolicyRow } from './PrivacyPolicyRow'
 import { SignOutRow } from './SignOutRow'
@@ -39,17 +40,7 @@ export function SettingsScreen() {
         subtitle={t(isPermissionDenied ? 'permission.denied.title' : 'notifications.summary')}
         onPress={() => navigation.navigate('NotificationSettings')}
       />
-      <PreferenceRow
-        icon="translate"
-        title={t('language')}
-        options={[
-          { value: 'system', label: t('matchPhone') },
-          { value: 'en', label: 'English' },
-          { value: 'es', label: 'Español' },
-        ]}
-        value={preferences.language}
-        onChange={(language) => dispatch(preferencesChanged({ language }))}
-      />
+      <LanguageRow />
       <PreferenceRow
         icon="theme-light-dark"
         title={t('appearance.title')}

@@ -24,7 +24,10 @@ export function TaskFooter({ task }: Props) {
 
   async function setStatus(status: TaskStatus) {
     setIsConfirming(false)
-    const { data } = await updateTask({ id: task.id, taskUpdate: { status, version: task.version } })
+    const { data } = await updateTask({
+      id: task.id,
+      taskUpdate: { status, version: task.version },
+    })
     if (data) showSnackbar(t(`detail.statusChanged.${status}`))
   }
 

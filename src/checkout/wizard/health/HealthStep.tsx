@@ -110,7 +110,9 @@ export function HealthStep({ wizard }: Props) {
 
 function createValuesByPersonId(participants: CheckoutParticipant[]): HealthFormContext {
   return Object.fromEntries(
-    participants.flatMap(({ id, health }) => (health ? [[id, createHealthFormValues(health)]] : [])),
+    participants.flatMap(({ id, health }) =>
+      health ? [[id, createHealthFormValues(health)]] : [],
+    ),
   )
 }
 

@@ -66,7 +66,10 @@ export function ContactForm({ person, defaultRole, contact }: Props) {
 
   function saveContact(contactInput: ContactInput, baseContact?: ContactResponse) {
     return baseContact
-      ? updateContact({ contactId: baseContact.id, contactUpdate: { ...contactInput, version: baseContact.version } }).unwrap()
+      ? updateContact({
+          contactId: baseContact.id,
+          contactUpdate: { ...contactInput, version: baseContact.version },
+        }).unwrap()
       : createContact({ personId: person.id, contactInput }).unwrap()
   }
 
@@ -77,7 +80,8 @@ export function ContactForm({ person, defaultRole, contact }: Props) {
       name: contact.name,
       people: formatList([person.firstName, ...listSiblingNames(otherPersonIds)]),
     }),
-    onRemove: () => deleteContact({ contactId: contact.id, otherPersonIds, version: contact.version }).unwrap(),
+    onRemove: () =>
+      deleteContact({ contactId: contact.id, otherPersonIds, version: contact.version }).unwrap(),
   }
 
   return (

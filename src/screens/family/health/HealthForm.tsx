@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
-import { useUpdateHealthRecordMutation, type HealthRecordResponse, type PersonDetailResponse } from '../../../api/generated'
+import {
+  useUpdateHealthRecordMutation,
+  type HealthRecordResponse,
+  type PersonDetailResponse,
+} from '../../../api/generated'
 import {
   AllergyFields,
   ConditionsField,
@@ -36,7 +40,10 @@ export function HealthForm({ person, section }: Props) {
   })
   const Fields = SECTION_FIELDS[section]
 
-  function saveSection({ health }: { health: HealthFormValues }, { version }: HealthRecordResponse) {
+  function saveSection(
+    { health }: { health: HealthFormValues },
+    { version }: HealthRecordResponse,
+  ) {
     const healthRecordUpdate = { [section]: createHealthRecordUpdate(health)[section], version }
     return updateHealthRecord({ personId: person.id, healthRecordUpdate }).unwrap()
   }

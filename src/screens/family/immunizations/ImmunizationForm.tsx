@@ -19,7 +19,7 @@ import {
   useDeletePickedFiles,
   type Attachment,
 } from '../../../components'
-import { formatDate, getToday } from '../../../formatting'
+import { formatCalendarDate, getToday } from '../../../formatting'
 import { PersonIntro } from '../PersonIntro'
 import { RecordForm } from '../RecordForm'
 import { usePersonEditForm } from '../usePersonEditForm'
@@ -50,7 +50,7 @@ export function ImmunizationForm({ person, immunization }: Props) {
     createValues,
     describeValues: ({ vaccine, date, attachments }) => ({
       [t('immunizations.vaccine')]: vaccine,
-      [t('immunizations.date')]: FORMAT(date),
+      [t('immunizations.date')]: formatCalendarDate(date),
       [t('immunizations.file')]: attachments.map(describeFile).join('; '),
     }),
   })
@@ -65,11 +65,17 @@ export function ImmunizationForm({ person, immunization }: Props) {
     return () => deletePickedFiles(getValues('attachments'))
   }, [deletePickedFiles, getValues])
 
-  async function saveImmunization({ vaccine, date, attachments }: Values, baseRecord?: ImmunizationResponse) {
+  async function saveImmunization(
+    { vaccine, date, attachments }: Values,
+    baseRecord?: ImmunizationResponse,
+  ) {
     const [fileUrl = null] = await uploadAttachments(attachments)
     const immunizationInput = { vaccine, date, fileUrl }
     return baseRecord
-      ? updateImmunization({ immunizationId: baseRecord.id, immunizationUpdate: { ...immunizationInput, version: baseRecord.version } }).unwrap()
+      ? updateImmunization({
+          immunizationId: baseRecord.id,
+          immunizationUpdate: { ...immunizationInput, version: baseRecord.version },
+        }).unwrap()
       : createImmunization({ personId: person.id, immunizationInput }).unwrap()
   }
 
@@ -77,7 +83,11 @@ export function ImmunizationForm({ person, immunization }: Props) {
     label: t('immunizations.remove'),
     title: t('immunizations.removeTitle'),
     message: t('immunizations.removeMessage', { vaccine: immunization.vaccine }),
-    onRemove: () => deleteImmunization({ immunizationId: immunization.id }).unwrap(),
+    onRemove: () =>
+      deleteImmunization({
+        immunizationId: immunization.id,
+        version: immunization.version,
+      }).unwrap(),
   }
 
   return (

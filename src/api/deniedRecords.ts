@@ -1,0 +1,52 @@
+import { createNextState, isRejectedWithValue, type UnknownAction } from '@reduxjs/toolkit'
+
+import { isDenial } from './errors'
+import { api } from './generated'
+
+type ApiCache = ReturnType<typeof api.reducer>
+
+type QueryMeta = { arg: { queryCacheKey?: string }; baseQueryMeta?: { url: string } }
+
+/** The fields of a response that list records. */
+const LIST_FIELDS = ['householdMembers', 'items', 'persons']
+
+/** Returns the cache key and the URL of the query that `action` reports a 403 or 404 for. */
+export function findDeniedQuery(action: UnknownAction) {
+  if (!isRejectedWithValue(action) || !isDenial(action.payload)) return null
+  const { arg, baseQueryMeta } = action.meta as QueryMeta
+  return arg.queryCacheKey && baseQueryMeta
+    ? { cacheKey: arg.queryCacheKey, url: baseQueryMeta.url }
+    : null
+}
+
+/**
+ * The API's reducer. RTK Query keeps the last result of a failed query; after a 403 or 404 this
+ * erases it, and removes the record from every cached list, the stored ones included.
+ */
+export function apiReducer(state: ApiCache | undefined, action: UnknownAction): ApiCache {
+  const nextState = api.reducer(state, action)
+  const deniedQuery = findDeniedQuery(action)
+  if (deniedQuery === null) return nextState
+
+  // The URL of a part of a record, such as /sessions/<id>/roster, ends in no id and matches nothing.
+  const recordId = deniedQuery.url.slice(deniedQuery.url.lastIndexOf('/') + 1)
+  return createNextState(nextState, ({ queries }) => {
+    const deniedEntry = queries[deniedQuery.cacheKey]
+    delete deniedEntry?.data
+    delete deniedEntry?.fulfilledTimeStamp
+    Object.values(queries).forEach((entry) => removeFromLists(entry ?? {}, ['data'], recordId))
+  })
+}
+
+function removeFromLists(parent: object, fieldNames: string[], recordId: string): void {
+  const fields = parent as Record<string, { pages?: object[] } | null | undefined>
+  for (const name of fieldNames) {
+    const value = fields[name]
+    if (Array.isArray(value)) {
+      const items = value.filter((item) => ![item.id, item.registrationId].includes(recordId))
+      if (items.length < value.length) Object.assign(parent, { [name]: items })
+    } else if (value) {
+      for (const page of value.pages ?? [value]) removeFromLists(page, LIST_FIELDS, recordId)
+    }
+  }
+}
