@@ -168,3 +168,17 @@ describe.each(STORED_STATES)('state of version $version', ({ root, encrypted }) 
     },
   )
 })
+
+test("version 1's reminder toggle becomes that of the signed-in user", async () => {
+  const services = createFakePlatformServices()
+  const preferences = { ...version1.preferences, areRemindersEnabled: false }
+  await services.keyValueStorage.setItem(
+    'persist:root',
+    serializeState({ ...version1, preferences }),
+  )
+
+  const { store } = await startRuntime({ services })
+
+  const userId = version1.api.queries['getMe(undefined)'].data.id
+  expect(store.getState().preferences.byUserId[userId]?.areRemindersEnabled).toBe(false)
+})

@@ -182,3 +182,14 @@ async def test_only_a_current_annual_signature_covers_another_program(
     )
 
     assert (await get_checkout(client, next_hold))["step"] == expected_step
+
+
+@pytest.mark.parametrize(
+    ("signed_name", "is_accepted"), [(".", False), ("x", False), ("123", False), ("李明", True)]
+)
+async def test_signature_needs_two_letters(client, hold, form, ava, signed_name, is_accepted):
+    response = await post_signature(
+        client, hold, ava, form, answers=ANSWERS, signedName=signed_name
+    )
+
+    assert response.is_success == is_accepted

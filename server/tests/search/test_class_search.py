@@ -99,3 +99,12 @@ async def test_class_list_takes_three_statements(client, record_statements):
         await list_classes(client)
 
     assert len(statements) == 3
+
+
+async def test_class_at_a_branch_without_class_booking_is_unavailable(client, session, branch):
+    await create_class_at_hour(session, branch, 9)
+    branch.features = []
+
+    [class_session] = await list_classes(client)
+
+    assert class_session["availability"] == "feature_unavailable"

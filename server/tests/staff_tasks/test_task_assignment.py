@@ -83,3 +83,11 @@ async def test_reassignment_notifies_the_new_assignee(session, volunteer, detail
     await update_task(session, task=task, details=replace(details, assignee_id=volunteer.id))
 
     assert len(await list_notifications(session, volunteer)) == 1
+
+
+async def test_changing_only_the_items_increments_the_version(session, details):
+    task = await assign_task(session, details=details)
+
+    await update_task(session, task=task, details=replace(details, item_texts=["Gym"]))
+
+    assert task.version == 2

@@ -19,8 +19,8 @@ export type RemoteChange = {
 export type EditFormOptions<Stored, Values> = {
   /** The latest copy from the server. Undefined in a form that creates a record. */
   record: Stored
-  /** Resolves to undefined if the record no longer exists. */
-  reloadRecord: () => Promise<Stored | undefined>
+  /** Used by `saveEdit`. Resolves to undefined if the record no longer exists. */
+  reloadRecord?: () => Promise<Stored | undefined>
   createValues: (record: Stored) => Values
   describeValues: (values: Values) => FieldTexts
 }
@@ -93,7 +93,7 @@ export function useEditForm<Stored, Values extends FieldValues>(
     try {
       await sendEdit(form.getValues(), baseRecordRef.current)
     } catch (error) {
-      const remoteRecord = isRefusal(error, 'edit_conflict') ? await reloadRecord() : undefined
+      const remoteRecord = isRefusal(error, 'edit_conflict') ? await reloadRecord?.() : undefined
       if (remoteRecord === undefined) throw error
       const changes = mergeRecord(remoteRecord)
       if (changes.length > 0) {

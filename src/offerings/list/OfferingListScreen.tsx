@@ -32,7 +32,7 @@ type Props<Item> = {
 export function OfferingListScreen<Item>(props: Props<Item>) {
   const { kind, search, personId, query, convertItem, onOpen } = props
   const { t } = useTranslation(['offerings', 'common'])
-  const { homeBranchId } = useMe()
+  const { features, homeBranchId } = useMe()
   const openTab = useOpenTab()
   const offerings = query.currentData?.map(convertItem) ?? []
   const count = query.totalCount
@@ -54,11 +54,15 @@ export function OfferingListScreen<Item>(props: Props<Item>) {
     )
   }
 
+  const browseAction = {
+    label: t('browseClasses'),
+    onPress: () => openTab('Book', { segment: 'classes' }),
+  }
   const emptyState = search.isDefault ? (
     <EmptyState
       icon={kind === 'program' ? 'whistle-outline' : 'ticket-outline'}
       message={t(`${kind}.empty`)}
-      action={{ label: t('browseClasses'), onPress: () => openTab('Book', { segment: 'classes' }) }}
+      action={features.includes('classes') ? browseAction : undefined}
     />
   ) : (
     <EmptyState

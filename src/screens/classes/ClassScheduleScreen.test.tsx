@@ -124,3 +124,10 @@ test('a search without matches can be cleared', async () => {
 
   expect(await screen.findByText('Power Cycle')).toBeOnTheScreen()
 })
+
+test('a branch without class booking shows no Book button', async () => {
+  await renderSchedule({ availability: 'feature_unavailable' })
+
+  await screen.findByText('No booking at this branch')
+  expect(screen.queryByLabelText(/^Book: Power Cycle/)).toBeNull()
+})

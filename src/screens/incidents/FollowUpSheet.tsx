@@ -1,5 +1,3 @@
-import { useState } from 'react'
-import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import type { IncidentResponse, IncidentStatus } from '../../api/generated'
@@ -9,8 +7,10 @@ import {
   Button,
   ChoiceField,
   FormLock,
+  RemoteChangesNotice,
   TextField,
   WriteNotice,
+  useEditForm,
   useOfflineReason,
   useSheetDiscardGuard,
   useSnackbar,
@@ -33,10 +33,12 @@ export function FollowUpSheet({ incident, onClose }: Props) {
       showSnackbar(t('followUp.saved'))
     },
   })
-  const [initialStatus] = useState(incident.status)
-  const { control, formState, handleSubmit } = useForm<Values>({
-    defaultValues: { status: initialStatus, text: '' },
+  const { form, remoteChanges } = useEditForm({
+    record: incident,
+    createValues: ({ status }): Values => ({ status, text: '' }),
+    describeValues: ({ status }) => ({ [t('followUp.status')]: t(`statuses.${status}`) }),
   })
+  const { control, formState, handleSubmit } = form
   const { discardSheet, requestClose } = useSheetDiscardGuard({
     hasChanges: formState.isDirty && !write.isLocked,
     isSubmitting: write.isLocked && !write.isChecking,
@@ -44,12 +46,15 @@ export function FollowUpSheet({ incident, onClose }: Props) {
   })
 
   function validateText(text: string, { status }: Values) {
-    return text.trim() !== '' || status !== initialStatus || t('followUp.nothingToSave')
+    return text.trim() !== '' || status !== incident.status || t('followUp.nothingToSave')
   }
 
   function saveFollowUp({ status, text }: Values) {
-    // An unchanged status is omitted, so that it cannot revert a colleague's concurrent change.
-    const followUpInput = { text, status: status === initialStatus ? null : status }
+    // A note alone replaces nothing, so it cannot conflict with a colleague's change.
+    const followUpInput =
+      status === incident.status
+        ? { text, status: null }
+        : { text, status, version: incident.version }
     write.send({ id: incident.id, followUpInput }, t('requests:subjects.followUp'))
   }
 
@@ -70,6 +75,7 @@ export function FollowUpSheet({ incident, onClose }: Props) {
           />
         </>
       }>
+      <RemoteChangesNotice changes={remoteChanges} />
       <FormLock isLocked={write.isLocked}>
         <ChoiceField
           control={control}

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import type { IncidentResponse } from '../../api/generated'
+import { mockVersionedRoute } from '../../testing/editConflicts'
 import { createIncident, createIncidentNote } from '../../testing/factories/staff'
 import { fillField, pressButton } from '../../testing/interactions'
 import { mockResponse, mockServerError } from '../../testing/mockApi'
@@ -58,7 +59,17 @@ describe('the follow-up sheet', () => {
     await pressButton('Save')
 
     await screen.findByText('Follow-up saved')
-    expect(requests[0].body).toEqual({ text: '', status: 'closed' })
+    expect(requests[0].body).toEqual({ text: '', status: 'closed', version: 1 })
+  })
+
+  test('shows the status that a colleague set before replacing it', async () => {
+    mockVersionedRoute('POST /incidents/:id/notes', 2)
+    mockResponse('GET /incidents/:id', createIncident({ status: 'closed', version: 2 }))
+    fireEvent.press(await screen.findByRole('radio', { name: 'In review' }))
+
+    await pressButton('Save')
+
+    expect(await screen.findByText(/Now: Closed/)).toBeOnTheScreen()
   })
 
   test('adds the saved note to the timeline', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { PermissionStatus } from '../../platform/PlatformServices'
+import { accountPreferencesChanged } from '../../redux/preferences'
 import { pushSlice } from '../../redux/push'
 import { mockPendingResponse, mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
@@ -88,7 +89,17 @@ test('turns reminders off while offline', async () => {
 
   await turnOffSwitch('Reminders')
 
-  expect(app.store.getState().preferences.areRemindersEnabled).toBe(false)
+  expect(screen.getByRole('switch', { name: 'Reminders' })).not.toBeChecked()
+})
+
+test("another account's reminder toggle does not apply", async () => {
+  const { store } = await renderScreen()
+
+  await act(async () =>
+    store.dispatch(accountPreferencesChanged({ userId: 'user-sam', areRemindersEnabled: false })),
+  )
+
+  expect(screen.getByRole('switch', { name: 'Reminders' })).toBeChecked()
 })
 
 test('a denied permission leads to the system settings', async () => {

@@ -26,7 +26,7 @@ test('saves the selected home branch', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Save' }))
 
   expect(await screen.findByText('Northgate is now your home branch.')).toBeOnTheScreen()
-  expect(requests).toMatchObject([{ body: { homeBranchId: 'north' } }])
+  expect(requests).toMatchObject([{ body: { homeBranchId: 'north', version: 1 } }])
 })
 
 test('keeps the selected branch when saving fails', async () => {
@@ -55,6 +55,15 @@ test('applies the selected language', async () => {
   await selectOption(/Language/, /Español/)
 
   expect(await screen.findByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen()
+})
+
+test('saves the selected language to the account', async () => {
+  const requests = mockResponse('PATCH /me')
+  await renderApp({ target: 'settings' })
+
+  await selectOption(/Language/, /Español/)
+
+  await waitFor(() => expect(requests).toMatchObject([{ body: { language: 'es' } }]))
 })
 
 test('applies the selected appearance', async () => {

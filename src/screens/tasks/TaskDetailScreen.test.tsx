@@ -93,7 +93,7 @@ test('a completed task can be reopened', async () => {
   await pressButton('Reopen task')
 
   await screen.findByText('Task reopened')
-  expect(requests[0].body).toEqual({ status: 'open' })
+  expect(requests[0].body).toEqual({ status: 'open', version: 1 })
 })
 
 test('the items of a completed task are disabled', async () => {

@@ -1,9 +1,10 @@
 import { sha256 } from '@noble/hashes/sha2'
 import { base64urlnopad } from '@scure/base'
-import { screen, userEvent } from '@testing-library/react-native'
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { HttpResponse } from 'msw'
 import qs from 'qs'
 
+import { preferencesChanged } from '../../redux/preferences'
 import { createFakePlatformServices } from '../../testing/fakePlatformServices'
 import { mockResponse, mockRoute, setApiReachable } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
@@ -92,4 +93,17 @@ test('follows the language of the phone', async () => {
   await renderApp({ services, storeTokens: false })
 
   expect(await screen.findByRole('button', { name: 'Iniciar sesión' })).toBeOnTheScreen()
+})
+
+test('the sign-in page is opened in the language chosen in Settings', async () => {
+  const { services, store } = await renderApp({ storeTokens: false })
+  await act(async () => store.dispatch(preferencesChanged({ language: 'es' })))
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Iniciar sesión' }))
+
+  await waitFor(() =>
+    expect(services.authBrowser.openAuthSession).toHaveBeenCalledWith(
+      expect.stringContaining('ui_locales=es'),
+    ),
+  )
 })

@@ -133,3 +133,12 @@ test('a form that changed while it was open needs a new agreement', async () => 
   expect(screen.getByText('This form was updated.')).toBeOnTheScreen()
   expect(screen.getByRole('checkbox')).not.toBeChecked()
 })
+
+test('a signature without letters is refused at its field', async () => {
+  await openWaiver(unsignedForm)
+  fireEvent.changeText(screen.getByLabelText('Your full name'), '.')
+
+  await pressControl(/^Sign/)
+
+  expect(await screen.findByText('Type your name to sign.')).toBeOnTheScreen()
+})

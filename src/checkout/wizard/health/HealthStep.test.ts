@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
+import { mockVersionedRoute } from '../../../testing/editConflicts'
 import { emitAppState } from '../../../testing/emitAppState'
 import { createCheckout, createCheckoutParticipant } from '../../../testing/factories/checkout'
 import { createHealthRecord } from '../../../testing/factories/family'
@@ -32,8 +33,14 @@ test('saves an edited record and only confirms the others', async () => {
   await screen.findByText('Review')
   expect(requests[0].body).toEqual({
     participants: [
-      { personId: 'person-ava', allergies: ['Bee stings'], medications: [], conditions: '' },
-      { personId: 'person-theo' },
+      {
+        personId: 'person-ava',
+        version: 1,
+        allergies: ['Bee stings'],
+        medications: [],
+        conditions: '',
+      },
+      { personId: 'person-theo', version: 1 },
     ],
   })
 })
@@ -77,3 +84,16 @@ test.each(['Back', 'Close and finish later'])(
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen()
   },
 )
+
+test('an allergy that another adult added joins the edited list', async () => {
+  mockVersionedRoute('PUT /registrations/:id/health', 2)
+  await editAllergy('Bee stings')
+  const health = createHealthRecord({ allergies: ['Peanuts', 'Shellfish'], version: 2 })
+  const participants = [createCheckoutParticipant({ health })]
+  mockCheckout(createCheckout({ step: 'health', participants }))
+
+  await pressControl('Confirm')
+
+  expect(await screen.findByLabelText('Allergy 2')).toHaveDisplayValue('Shellfish')
+  expect(screen.getByLabelText('Allergy 1')).toHaveDisplayValue('Bee stings')
+})

@@ -31,7 +31,7 @@ test('accepts 500 code points that are longer in UTF-16', async () => {
   await pressButton('Save')
 
   await screen.findByText('Saved')
-  expect(requests[0].body).toEqual({ conditions: '🥜'.repeat(500) })
+  expect(requests[0].body).toEqual({ conditions: '🥜'.repeat(500), version: 1 })
 })
 
 test('sends the list without removed and blank rows', async () => {
@@ -43,7 +43,7 @@ test('sends the list without removed and blank rows', async () => {
   await pressButton('Save')
 
   await screen.findByText('Saved')
-  expect(requests[0].body).toEqual({ allergies: ['Bee stings'] })
+  expect(requests[0].body).toEqual({ allergies: ['Bee stings'], version: 1 })
 })
 
 test('shows an allergy that was added after the person was loaded', async () => {
