@@ -6,6 +6,7 @@ from fieldhouse.health.schemas import ContactResponse, ContactSummary
 def build_contact_response(contact: Contact, sibling_contacts: list[Contact]) -> ContactResponse:
     return ContactResponse(
         **dict(ContactSummary.model_validate(contact)),
+        version=contact.version,
         other_person_ids=[
             other.person_id for other in sibling_contacts if _is_identical(other, contact)
         ],

@@ -89,6 +89,7 @@ async def build_person_detail_response(
     return PersonDetailResponse(
         **dict(_build_person_response(person, contacts, principal.timezone)),
         can_book_for_dependents=can_book_for_dependents if is_head_viewing_other else None,
+        version=person.version,
         can_edit=principal.is_household_head,
         can_remove=is_head_viewing_other,
         siblings=siblings,

@@ -30,6 +30,7 @@ async def load_incident_response(
     has_follow_up_access = can_follow_up(principal, incident)
     return IncidentResponse(
         **dict(build_incident_summary(incident)),
+        version=incident.version,
         session_id=incident.occurrence_id,
         session_title=incident.occurrence.offering.title if incident.occurrence else None,
         people_involved=incident.people_involved,

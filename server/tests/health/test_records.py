@@ -16,6 +16,7 @@ async def test_person_without_a_record_has_an_empty_one(client, ava, health_path
         "allergies": [],
         "medications": [],
         "conditions": "",
+        "version": 0,
         "updatedAt": None,
     }
 

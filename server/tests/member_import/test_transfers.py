@@ -8,11 +8,9 @@ from fieldhouse.auth.transfers import transfer_household
 from fieldhouse.households.models import Household, Person
 from tests.support.member_import import HEAD, import_persons
 
-pytestmark = pytest.mark.usefixtures("center")
-
 
 @pytest.fixture
-async def user(session):
+async def user(session, center):
     await import_persons(session, HEAD)
     person = await session.scalar(select(Person).options(joinedload(Person.household)))
     return await create_user(session, person, email=HEAD["email"])

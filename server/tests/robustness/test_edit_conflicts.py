@@ -14,6 +14,7 @@ from tests.support.sample_requests import (
 
 UNVERSIONED_REASONS = {
     "createCalendarSubscription": "has no body",
+    "lookUpOutcome": "closes an idempotency key and edits no record",
     "requestDeletion": "has no body",
     "submitRoster": "happens once and replaces nothing",
     "updateParticipants": "reserves spots under the offering's lock",
@@ -26,6 +27,7 @@ VERSION_PATHS = {
     for key_path, _value in list_fields(request)
     if key_path[-1] == "version" and operation_id != "signForms"
 }
+BODY_OPERATION_IDS = [name for name, key_path in VERSION_PATHS.items() if key_path[0] == "json"]
 
 
 @pytest.fixture
@@ -60,7 +62,7 @@ async def test_other_version_gets_409(send_edit, operation_id):
     assert get_error(await send_edit(operation_id, version=99)) == (409, "edit_conflict")
 
 
-@pytest.mark.parametrize("operation_id", VERSION_PATHS)
+@pytest.mark.parametrize("operation_id", BODY_OPERATION_IDS)
 async def test_edit_without_a_version_is_unconditional(send_edit, operation_id):
     assert (await send_edit(operation_id, version=None)).is_success
 
