@@ -1,5 +1,5 @@
 import { CARD_NUMBERS, fillCardForm } from '../../support/cards'
-import type { Scenario } from '../Scenario'
+import type { Scenario, Step } from '../Scenario'
 import { signInAsSample } from '../setUps'
 import {
   closeSheet,
@@ -10,6 +10,18 @@ import {
   pressControl,
   waitForText,
 } from '../steps'
+
+/** Stores another adult's allergy just before the form's own request arrives. */
+const saveCompetingAllergy: Step = (page) =>
+  page.route(/\/persons\/.+\/health$/, async (route) => {
+    await route.fetch({ postData: { allergies: ['Peanuts, hives'] } })
+    await route.fallback()
+  })
+
+const denyAccessToPerson: Step = (page) =>
+  page.route(/\/persons\/[^/]+$/, (route) =>
+    route.fallback({ url: route.request().url().replace(/[^/]+$/, crypto.randomUUID()) }),
+  )
 
 export const householdScenarios: Scenario[] = [
   {
@@ -40,6 +52,36 @@ export const householdScenarios: Scenario[] = [
         steps: [closeSheet, goBack, goBack, pressButton(/^Immunizations/)],
       },
       { name: 'immunization', route: 'ImmunizationForm', steps: [pressButton(/File/)] },
+    ],
+  },
+  {
+    name: 'concurrent-edit',
+    async setUp(data) {
+      const { head } = await data.createFamily()
+      return { user: head, target: 'family' }
+    },
+    views: [
+      {
+        name: 'merged',
+        steps: [
+          pressButton(/^Ava/),
+          pressButton(/^Allergies/),
+          fillField('Allergy 1', 'Bee stings'),
+          saveCompetingAllergy,
+          pressButton('Save'),
+          waitForText('Someone else just changed this'),
+        ],
+      },
+      {
+        name: 'denied',
+        steps: [
+          openSheet(/^(Back|Close)$/),
+          pressButton('Discard'),
+          denyAccessToPerson,
+          pressButton(/^Medications/),
+          waitForText("This isn't available"),
+        ],
+      },
     ],
   },
   {
