@@ -21,7 +21,7 @@ async function openCancellationSheet() {
   )
   const app = await renderApp({ target: 'classes/class-1' })
   await pressButton('Cancel booking')
-  await screen.findByText('Cancel this booking?')
+  await screen.findByText('Cancel for Dana')
   return app
 }
 
@@ -35,7 +35,7 @@ test.each([
   await pressAlert(app, target)
 
   await screen.findByText(expectedText)
-  expect(screen.queryByText('Cancel this booking?', { includeHiddenElements: true })).toBeNull()
+  expect(screen.queryByText('Cancel for Dana', { includeHiddenElements: true })).toBeNull()
 })
 
 test('a typed note waits on its own incident while an alert opens another', async () => {
