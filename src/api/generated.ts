@@ -98,7 +98,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/persons/${encodeURIComponent(String(queryArg.personId))}`,
           method: 'PUT',
-          body: queryArg.personInput,
+          body: queryArg.personUpdate,
         }),
         invalidatesTags: ['family', 'me', 'catalog', 'registrations'],
       }),
@@ -210,7 +210,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/contacts/${encodeURIComponent(String(queryArg.contactId))}`,
           method: 'PUT',
-          body: queryArg.contactInput,
+          body: queryArg.contactUpdate,
         }),
         invalidatesTags: ['family'],
       }),
@@ -219,6 +219,7 @@ const injectedRtkApi = api
           url: `/contacts/${encodeURIComponent(String(queryArg.contactId))}`,
           method: 'DELETE',
           params: {
+            version: queryArg.version,
             otherPersonIds: queryArg.otherPersonIds,
           },
         }),
@@ -239,7 +240,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/immunizations/${encodeURIComponent(String(queryArg.immunizationId))}`,
           method: 'PUT',
-          body: queryArg.immunizationInput,
+          body: queryArg.immunizationUpdate,
         }),
         invalidatesTags: ['family'],
       }),
@@ -247,6 +248,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/immunizations/${encodeURIComponent(String(queryArg.immunizationId))}`,
           method: 'DELETE',
+          params: {
+            version: queryArg.version,
+          },
         }),
         invalidatesTags: ['family'],
       }),
@@ -828,7 +832,7 @@ export type GetPersonApiArg = {
 export type UpdatePersonApiResponse = /** status 200 Successful Response */ PersonDetailResponse
 export type UpdatePersonApiArg = {
   personId: string
-  personInput: PersonInput
+  personUpdate: PersonUpdate
 }
 export type RemovePersonApiResponse = unknown
 export type RemovePersonApiArg = {
@@ -888,11 +892,12 @@ export type CreateContactApiArg = {
 export type UpdateContactApiResponse = unknown
 export type UpdateContactApiArg = {
   contactId: string
-  contactInput: ContactInput
+  contactUpdate: ContactUpdate
 }
 export type DeleteContactApiResponse = unknown
 export type DeleteContactApiArg = {
   contactId: string
+  version?: number | null
   otherPersonIds?: string[]
 }
 export type CreateImmunizationApiResponse =
@@ -906,11 +911,12 @@ export type UpdateImmunizationApiResponse =
   /** status 200 Successful Response */ ImmunizationResponse
 export type UpdateImmunizationApiArg = {
   immunizationId: string
-  immunizationInput: ImmunizationInput
+  immunizationUpdate: ImmunizationUpdate
 }
 export type DeleteImmunizationApiResponse = unknown
 export type DeleteImmunizationApiArg = {
   immunizationId: string
+  version?: number | null
 }
 export type DownloadImmunizationFileApiResponse = /** status 200 Successful Response */ Blob
 export type DownloadImmunizationFileApiArg = {
@@ -1340,12 +1346,14 @@ export type HouseholdMember = {
 }
 export type UserResponse = {
   id: string
+  version: number
   authSubject: string
   personId: string
   firstName: string
   lastName: string
   email: string
   language: Language
+  hasChosenLanguage: boolean
   roles: Role[]
   features: Feature[]
   householdId: string
@@ -1361,6 +1369,7 @@ export type UserResponse = {
   householdMembers: HouseholdMember[]
 }
 export type UserUpdate = {
+  version?: number | null
   homeBranchId?: string | null
   language?: Language | null
 }
@@ -1424,6 +1433,7 @@ export type HealthRecordResponse = {
   allergies: string[]
   medications: MedicationResponse[]
   conditions: string
+  version: number
   updatedAt: string | null
 }
 export type ContactResponse = {
@@ -1434,11 +1444,13 @@ export type ContactResponse = {
   relationship: string
   isEmergency: boolean
   isPickup: boolean
+  version: number
   otherPersonIds: string[]
 }
 export type MediaType = 'image/jpeg' | 'image/png' | 'application/pdf'
 export type ImmunizationResponse = {
   id: string
+  version: number
   personId: string
   vaccine: string
   date: string
@@ -1458,6 +1470,7 @@ export type PersonDetailResponse = {
   relationship: Relationship
   gender: string | null
   hasEmergencyContact: boolean
+  version: number
   canBookForDependents: boolean | null
   canEdit: boolean
   canRemove: boolean
@@ -1473,7 +1486,16 @@ export type PersonInput = {
   relationship: Relationship
   gender?: string | null
 }
+export type PersonUpdate = {
+  version?: number | null
+  firstName: string
+  lastName?: string
+  dateOfBirth: string
+  relationship: Relationship
+  gender?: string | null
+}
 export type PermissionsInput = {
+  version?: number | null
   canBookForDependents: boolean
 }
 export type PageNotificationResponse = {
@@ -1486,10 +1508,12 @@ export type UnreadCountResponse = {
 export type NotificationCategory = 'bookings' | 'registrations' | 'account'
 export type NotificationPreferenceResponse = {
   category: NotificationCategory
+  version: number
   isAlertEnabled: boolean
   isMailEnabled: boolean
 }
 export type NotificationPreferenceUpdate = {
+  version?: number | null
   isAlertEnabled?: boolean | null
   isMailEnabled?: boolean | null
 }
@@ -1507,6 +1531,7 @@ export type MedicationInput = {
   dose: string
 }
 export type HealthRecordUpdate = {
+  version?: number | null
   allergies?: string[] | null
   medications?: MedicationInput[] | null
   conditions?: string | null
@@ -1528,7 +1553,22 @@ export type ContactInput = {
   isEmergency: boolean
   isPickup: boolean
 }
+export type ContactUpdate = {
+  version?: number | null
+  otherPersonIds?: string[]
+  name: string
+  phone: string
+  relationship: string
+  isEmergency: boolean
+  isPickup: boolean
+}
 export type ImmunizationInput = {
+  vaccine: string
+  date: string
+  fileUrl?: string | null
+}
+export type ImmunizationUpdate = {
+  version?: number | null
   vaccine: string
   date: string
   fileUrl?: string | null
@@ -1566,7 +1606,12 @@ export type MeetingPattern = {
   endTime: string
 }
 export type Availability =
-  'open' | 'full' | 'registration_not_open' | 'already_started' | 'offering_cancelled'
+  | 'open'
+  | 'full'
+  | 'registration_not_open'
+  | 'already_started'
+  | 'offering_cancelled'
+  | 'feature_unavailable'
 export type WizardStep = 'participants' | 'forms' | 'health' | 'review' | 'payment'
 export type RegistrationStatus =
   | 'draft'
@@ -1972,6 +2017,7 @@ export type FormResponsesCreate = {
   responses: FormResponseInput[]
 }
 export type ParticipantHealthInput = {
+  version?: number | null
   allergies?: string[] | null
   medications?: MedicationInput[] | null
   conditions?: string | null
@@ -2277,6 +2323,7 @@ export type IncidentResponse = {
   location: string
   description: string
   status: IncidentStatus
+  version: number
   sessionId: string | null
   sessionTitle: string | null
   peopleInvolved: string
@@ -2295,17 +2342,20 @@ export type IncidentInput = {
   photoUrls?: string[]
 }
 export type FollowUpInput = {
+  version?: number | null
   text?: string
   status?: IncidentStatus | null
 }
 export type TaskStatus = 'open' | 'done'
 export type TaskItemResponse = {
   id: string
+  version: number
   text: string
   done: boolean
 }
 export type TaskResponse = {
   id: string
+  version: number
   assigneeId: string
   title: string
   description: string
@@ -2321,9 +2371,11 @@ export type PageTaskResponse = {
   nextCursor: string | null
 }
 export type TaskUpdate = {
+  version?: number | null
   status: TaskStatus
 }
 export type TaskItemUpdate = {
+  version?: number | null
   done: boolean
 }
 export type ScannerEventResponse = {

@@ -20,7 +20,12 @@ const saveCompetingAllergy: Step = (page) =>
 
 const denyAccessToPerson: Step = (page) =>
   page.route(/\/persons\/[^/]+$/, (route) =>
-    route.fallback({ url: route.request().url().replace(/[^/]+$/, crypto.randomUUID()) }),
+    route.fallback({
+      url: route
+        .request()
+        .url()
+        .replace(/[^/]+$/, crypto.randomUUID()),
+    }),
   )
 
 export const householdScenarios: Scenario[] = [
