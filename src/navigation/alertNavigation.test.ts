@@ -8,6 +8,11 @@ import { mockResponse } from '../testing/mockApi'
 import { renderApp } from '../testing/renderApp'
 import type { TestRuntime } from '../testing/runtime'
 
+beforeEach(() => {
+  mockResponse('GET /sessions', [])
+  mockResponse('POST /notifications/:id/read')
+})
+
 function pressAlert({ services }: TestRuntime, target: string) {
   return act(async () => services.pushService.pressNotification(createNotification({ target })))
 }

@@ -53,7 +53,11 @@ export function createAppRuntime(services: PlatformServices): AppRuntime {
         immutableCheck: false,
         serializableCheck: false,
         thunk: { extraArgument },
-      }).concat(api.middleware, lostAccessListener.middleware, offlineRegistrationsListener.middleware),
+      }).concat(
+        api.middleware,
+        lostAccessListener.middleware,
+        offlineRegistrationsListener.middleware,
+      ),
     reducer: createRootReducer(services),
   })
   const persistor = persistStore(store, null, () => store.dispatch(restoreSession()))
