@@ -1651,6 +1651,8 @@ export type Program = {
   meetingPatterns: MeetingPattern[]
   minAge: number | null
   maxAge: number | null
+  minAgeMonths: number | null
+  maxAgeMonths: number | null
   priceCents: number
   capacity: number
   spotsLeft: number
@@ -1694,6 +1696,8 @@ export type ProgramDetail = {
   meetingPatterns: MeetingPattern[]
   minAge: number | null
   maxAge: number | null
+  minAgeMonths: number | null
+  maxAgeMonths: number | null
   priceCents: number
   capacity: number
   spotsLeft: number
@@ -1727,6 +1731,8 @@ export type EventResponse = {
   meetingPatterns: MeetingPattern[]
   minAge: number | null
   maxAge: number | null
+  minAgeMonths: number | null
+  maxAgeMonths: number | null
   priceCents: number
   capacity: number
   spotsLeft: number
@@ -1765,12 +1771,15 @@ export type ClassSession = {
   category: Category
   whatToBring: string
   instructor: string | null
+  regularInstructor: string | null
   room: string | null
   startsAt: string
   endsAt: string
   durationMin: number
   minAge: number | null
   maxAge: number | null
+  minAgeMonths: number | null
+  maxAgeMonths: number | null
   capacity: number
   booked: number
   spotsLeft: number

@@ -9,8 +9,9 @@ from fieldhouse.auth.models import User
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
 from fieldhouse.billing.models import Card
 from fieldhouse.catalog.models import Space
+from fieldhouse.closures.models import Closure
 from fieldhouse.registrations.models import Registration
-from fieldhouse.rentals.models import Closure, Extra, OpeningHours, PaymentOption, RentalTerms
+from fieldhouse.rentals.models import Extra, OpeningHours, PaymentOption, RentalTerms
 from fieldhouse.rentals.requesting import RentalRequest, request_rental
 
 ALL_WEEKDAYS = (1, 2, 3, 4, 5, 6, 7)
@@ -43,7 +44,7 @@ async def create_closure(
     session: AsyncSession, space: Space, starts_at: datetime, ends_at: datetime, reason: str = ""
 ) -> Closure:
     values = {"space": space, "starts_at": starts_at, "ends_at": ends_at, "reason": reason}
-    return await insert_record(session, Closure, values)
+    return await insert_record(session, Closure, values | {"branch_id": space.branch_id})
 
 
 async def create_extra(session: AsyncSession, space: Space, **overrides: Any) -> Extra:

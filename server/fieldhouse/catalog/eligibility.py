@@ -3,13 +3,23 @@
 from dataclasses import dataclass
 
 from fieldhouse.branches.features import Feature
+from fieldhouse.catalog.age_limits import (
+    describe_age_limits,
+    format_month_count,
+    get_month_limits,
+    has_month_limit,
+)
 from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.catalog.publication import is_published
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.formatting import format_date_time, format_day
 from fieldhouse.core.i18n import LazyText, _
-from fieldhouse.households.ages import ADULT_AGE, calculate_age
+from fieldhouse.households.ages import ADULT_AGE, calculate_age, calculate_age_in_months
 from fieldhouse.households.models import Household, MembershipStatus, Person
+
+# An age below this many years is stated in months where a limit is in months.
+_MONTH_DISPLAY_AGE_LIMIT = 4
 
 _FEATURE_BY_KIND = {
     OfferingKind.CLASS: Feature.CLASSES,
@@ -27,6 +37,7 @@ class RuleViolation:
     message: LazyText
 
 
+_UNPUBLISHED = RuleViolation("unpublished", _("This hasn't been published yet."))
 _OFFERING_CANCELLED = RuleViolation("offering_cancelled", _("The branch has cancelled this."))
 
 
@@ -41,6 +52,8 @@ def find_registration_window_violation(offering: Offering) -> RuleViolation | No
     now = get_current_time()
     if offering.cancelled_at is not None:
         return _OFFERING_CANCELLED
+    if not is_published(offering):
+        return _UNPUBLISHED
     if offering.starts_at <= now:
         return RuleViolation("already_started", _("This has already started."))
     if offering.registration_opens_at is not None and now < offering.registration_opens_at:
@@ -55,6 +68,8 @@ def find_front_desk_window_violation(offering: Offering) -> RuleViolation | None
     """The front desk may also register before the opening time and after the start."""
     if offering.cancelled_at is not None:
         return _OFFERING_CANCELLED
+    if not is_published(offering):
+        return _UNPUBLISHED
     if offering.ends_at <= get_current_time():
         return RuleViolation("already_ended", _("This has already ended."))
     return None
@@ -88,12 +103,19 @@ def find_membership_violation(offering: Offering, household: Household) -> RuleV
 
 def find_age_violation(offering: Offering, person: Person) -> RuleViolation | None:
     age = calculate_age(person.date_of_birth, offering.start_date)
-    is_too_young = offering.min_age is not None and age < offering.min_age
-    is_too_old = offering.max_age is not None and age > offering.max_age
-    if not (is_too_young or is_too_old):
+    age_in_months = calculate_age_in_months(person.date_of_birth, offering.start_date)
+    min_months, max_months = get_month_limits(offering)
+    if min_months <= age_in_months <= max_months:
         return None
-    message = _describe_age_limits(offering)
-    if offering.kind is OfferingKind.PROGRAM and age < ADULT_AGE:
+    message = describe_age_limits(offering)
+    if has_month_limit(offering) and age < _MONTH_DISPLAY_AGE_LIMIT:
+        message = _(
+            "Will be {age} old on {day}. {limits}",
+            age=format_month_count(age_in_months),
+            day=format_day(offering.start_date),
+            limits=message,
+        )
+    elif offering.kind is OfferingKind.PROGRAM and age < ADULT_AGE:
         # The age limit applies on the offering's start date, so the message states that date.
         message = _(
             "Will be {age} on {day}. {limits}",
@@ -110,14 +132,4 @@ def find_eligibility_violation(offering: Offering, person: Person) -> RuleViolat
         return RuleViolation("person_removed", _("This person is no longer in the household."))
     return find_membership_violation(offering, person.household) or find_age_violation(
         offering, person
-    )
-
-
-def _describe_age_limits(offering: Offering) -> LazyText:
-    if offering.max_age is None:
-        return _("This is for ages {min_age} and up.", min_age=offering.min_age)
-    if offering.min_age is None:
-        return _("This is for ages {max_age} and under.", max_age=offering.max_age)
-    return _(
-        "This is for ages {min_age}–{max_age}.", min_age=offering.min_age, max_age=offering.max_age
     )

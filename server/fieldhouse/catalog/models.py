@@ -21,6 +21,15 @@ class SpaceType(StrEnum):
     ROOM = "room"
 
 
+class SectionUnit(StrEnum):
+    """The display name of a space's sections."""
+
+    LANE = "lane"
+    COURT = "court"
+    HALF = "half"
+    SECTION = "section"
+
+
 class OfferingKind(StrEnum):
     PROGRAM = "program"
     CLASS = "class"
@@ -44,11 +53,19 @@ class Category(StrEnum):
 
 class Space(Entity, Versioned):
     __tablename__ = "spaces"
-    __table_args__ = (UniqueConstraint("branch_id", "name"),)
+    __table_args__ = (
+        UniqueConstraint("branch_id", "name"),
+        CheckConstraint("section_count > 0", name="positive_section_count"),
+    )
 
     branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
     type: Mapped[SpaceType]
     name: Mapped[str]
+    # Sections are numbered from 1. A space with one section is undivided.
+    section_count: Mapped[int] = mapped_column(default=1, server_default="1")
+    section_unit: Mapped[SectionUnit] = mapped_column(
+        default=SectionUnit.SECTION, server_default=SectionUnit.SECTION
+    )
 
     branch: Mapped[Branch] = relationship(lazy="raise")
 
@@ -68,8 +85,15 @@ class Listing(Entity):
     capacity: Mapped[int]
     min_age: Mapped[int | None]
     max_age: Mapped[int | None]
+    # Each limit is in years or in months, never both.
+    min_age_months: Mapped[int | None]
+    max_age_months: Mapped[int | None]
     # An empty list admits every membership type.
     membership_type_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    meets_on_holidays: Mapped[bool] = mapped_column(default=False, server_default="false")
+    # A listing is hidden from members while it is a draft or before publishes_at.
+    is_draft: Mapped[bool] = mapped_column(default=False, server_default="false")
+    publishes_at: Mapped[datetime | None]
 
     def __str__(self) -> str:
         return self.title
@@ -175,10 +199,17 @@ class Occurrence(Entity, Versioned):
     __tablename__ = "occurrences"
     __table_args__ = (
         CheckConstraint("starts_at < ends_at", name="positive_duration"),
+        CheckConstraint(
+            "(first_section IS NULL) = (last_section IS NULL)"
+            " AND first_section BETWEEN 1 AND last_section",
+            name="valid_sections",
+        ),
         Index(None, "space_id", "starts_at"),
         ExcludeConstraint(
             ("space_id", "="),
             (text("tstzrange(starts_at, ends_at)"), "&&"),
+            # Null bounds make the range unbounded, so a whole space overlaps every section.
+            (text("int4range(first_section, last_section, '[]')"), "&&"),
             name="ex_occurrences_space_overlap",
             where=text("cancelled_at IS NULL"),
         ),
@@ -188,7 +219,12 @@ class Occurrence(Entity, Versioned):
     starts_at: Mapped[datetime] = mapped_column(index=True)
     ends_at: Mapped[datetime]
     space_id: Mapped[UUID | None] = mapped_column(ForeignKey("spaces.id"))
+    # An inclusive range of the space's sections. Both are null for the whole space.
+    first_section: Mapped[int | None]
+    last_section: Mapped[int | None]
     instructor: Mapped[str | None]
+    # Not null when `instructor` is a substitute. Empty if no instructor was named before.
+    regular_instructor: Mapped[str | None]
     # A cancelled occurrence frees its space.
     cancelled_at: Mapped[datetime | None]
 

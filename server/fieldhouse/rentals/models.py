@@ -1,4 +1,4 @@
-from datetime import datetime, time
+from datetime import time
 from enum import StrEnum
 from typing import TypedDict
 from uuid import UUID
@@ -42,7 +42,11 @@ class RentalTerms(Base):
     # False stops new requests and leaves existing rentals unchanged.
     is_listed: Mapped[bool] = mapped_column(default=True)
     description: Mapped[str] = mapped_column(default="")
+    # True approves and charges a request when it is made.
+    is_approved_instantly: Mapped[bool] = mapped_column(default=False, server_default="false")
     hourly_cents: Mapped[int]
+    # The price of one section. Null rents only the whole space.
+    section_hourly_cents: Mapped[int | None]
     max_headcount: Mapped[int]
     deposit_percent: Mapped[int] = mapped_column(default=25)
     # A member can cancel an approved rental until this many hours before its start.
@@ -82,25 +86,6 @@ class OpeningHours(Entity):
 
     def __str__(self) -> str:
         return f"{self.opens_at:%H:%M}–{self.closes_at:%H:%M}"
-
-
-class Closure(Entity):
-    __tablename__ = "closures"
-    __table_args__ = (
-        CheckConstraint("starts_at < ends_at", name="positive_duration"),
-        Index(None, "space_id", "ends_at"),
-    )
-
-    space_id: Mapped[UUID] = mapped_column(ForeignKey("spaces.id", ondelete="CASCADE"))
-    starts_at: Mapped[datetime]
-    ends_at: Mapped[datetime]
-    # Shown to members.
-    reason: Mapped[str] = mapped_column(default="")
-
-    space: Mapped[Space] = relationship(lazy="raise")
-
-    def __str__(self) -> str:
-        return self.reason or "Closed"
 
 
 class Extra(Entity):

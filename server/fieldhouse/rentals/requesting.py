@@ -27,7 +27,7 @@ from fieldhouse.rentals.models import ExtraSnapshot, PaymentOption, Rental, Rent
 from fieldhouse.rentals.notifications import notify_rental_requested
 from fieldhouse.rentals.queries import get_listed_terms
 from fieldhouse.rentals.quotes import Quote, calculate_quote
-from fieldhouse.rentals.slots import ensure_slots_are_free
+from fieldhouse.rentals.slots import choose_free_sections
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -62,7 +62,7 @@ async def request_rental(
 
     terms = await get_listed_terms(session, request.space_id)
     raise_violation(find_rental_eligibility_violation(terms, renter))
-    await ensure_slots_are_free(
+    await choose_free_sections(
         session, terms.space, starts_at=request.starts_at, hour_count=request.hour_count
     )
     quote = calculate_quote(

@@ -14,6 +14,7 @@ from sqlalchemy.orm import contains_eager
 from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Category, Occurrence, Offering, OfferingKind, Space
+from fieldhouse.catalog.publication import IS_PUBLISHED
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.schemas import BoundedDate, RequestModel, SearchText
 from fieldhouse.households.models import Person
@@ -54,6 +55,7 @@ SELECT_CLASSES = (
     select(
         Offering,
         Occurrence.instructor,
+        Occurrence.regular_instructor,
         Space.name.label("room"),
         OFFERING_OCCUPANCY.c.taken_spot_count,
         OFFERING_OCCUPANCY.c.waitlist_count,
@@ -63,7 +65,7 @@ SELECT_CLASSES = (
     .outerjoin(Occurrence.space)
     .join(OFFERING_OCCUPANCY, true())
     .options(contains_eager(Offering.branch))
-    .where(Offering.kind == OfferingKind.CLASS)
+    .where(Offering.kind == OfferingKind.CLASS, IS_PUBLISHED)
     .order_by(Offering.starts_at, Offering.title, Offering.id)
 )
 
@@ -127,6 +129,7 @@ async def list_filter_values(
         .join(Offering.occurrences)
         .where(
             Offering.kind == OfferingKind.CLASS,
+            IS_PUBLISHED,
             Offering.starts_at.between(CURRENT_TIME, CURRENT_TIME + _FILTER_OPTION_LOOKAHEAD),
         )
         .distinct()

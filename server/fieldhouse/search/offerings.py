@@ -6,14 +6,16 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, Row, any_, func, or_, select, true
+from sqlalchemy import ColumnElement, Row, any_, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
 from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.age_limits import MONTHS_PER_YEAR, match_age_in_months
 from fieldhouse.catalog.models import Category, Offering, OfferingForm, OfferingKind
+from fieldhouse.catalog.publication import IS_PUBLISHED
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.pagination import PageQuery
 from fieldhouse.core.schemas import BoundedDate, SearchText
@@ -68,6 +70,7 @@ SELECT_OFFERINGS = (
     .join(Offering.branch)
     .join(OFFERING_OCCUPANCY, true())
     .options(contains_eager(Offering.branch))
+    .where(IS_PUBLISHED)
 )
 
 # Each added column is null instead of an empty array.
@@ -96,11 +99,13 @@ _SELECT_REGISTRATIONS = (
 def build_program_conditions(filters: ProgramFilters) -> list[ColumnElement[bool]]:
     conditions = [Offering.kind == OfferingKind.PROGRAM, *_build_shared_conditions(filters)]
     if filters.age is not None:
-        conditions += _build_age_conditions(filters.age)
+        min_months = filters.age * MONTHS_PER_YEAR
+        conditions.append(match_age_in_months(min_months, min_months + MONTHS_PER_YEAR - 1))
     if filters.person_id is not None:
         date_of_birth = select(Person.date_of_birth).where(Person.id == filters.person_id)
-        age_at_start = func.extract("year", func.age(_start_date, date_of_birth.scalar_subquery()))
-        conditions += _build_age_conditions(age_at_start)
+        age = func.age(_start_date, date_of_birth.scalar_subquery())
+        months = func.extract("year", age) * MONTHS_PER_YEAR + func.extract("month", age)
+        conditions.append(match_age_in_months(months, months))
     return conditions
 
 
@@ -133,7 +138,7 @@ async def list_registrations_by_offering(
 
 
 def _build_shared_conditions(filters: OfferingFilters) -> list[ColumnElement[bool]]:
-    conditions = [Offering.starts_at > CURRENT_TIME, Offering.cancelled_at.is_(None)]
+    conditions = [Offering.starts_at > CURRENT_TIME, Offering.cancelled_at.is_(None), IS_PUBLISHED]
     if filters.branch_id:
         conditions.append(Offering.branch_id.in_(filters.branch_id))
     if filters.category:
@@ -145,10 +150,3 @@ def _build_shared_conditions(filters: OfferingFilters) -> list[ColumnElement[boo
     if filters.search:
         conditions.append(match_offering_search(filters.search))
     return conditions
-
-
-def _build_age_conditions(age: int | ColumnElement[int]) -> list[ColumnElement[bool]]:
-    return [
-        or_(Offering.min_age.is_(None), Offering.min_age <= age),
-        or_(Offering.max_age.is_(None), Offering.max_age >= age),
-    ]

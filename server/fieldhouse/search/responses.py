@@ -81,6 +81,8 @@ def _build_summary(
         "meeting_patterns": occurrence_summary.patterns,
         "min_age": offering.min_age,
         "max_age": offering.max_age,
+        "min_age_months": offering.min_age_months,
+        "max_age_months": offering.max_age_months,
         "price_cents": offering.price_cents,
         "capacity": offering.capacity,
         "spots_left": calculate_spots_left(offering, row.taken_spot_count),

@@ -11,12 +11,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.models import Occurrence, Space
 from fieldhouse.catalog.scheduling import lock_spaces
+from fieldhouse.closures.models import Closure
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.core.text import has_same_words
 from fieldhouse.core.uniqueness import is_name_taken
-from fieldhouse.rentals.models import Closure, Extra, ExtraSnapshot, OpeningHours
+from fieldhouse.rentals.models import Extra, ExtraSnapshot, OpeningHours
 
 
 @dataclass(frozen=True, order=True)
@@ -91,4 +92,13 @@ async def add_closure(
     if ends_at <= get_current_time():
         raise InvalidInputError({"endsAt": _("That date and time have already passed.")})
     await lock_spaces(session, [space_id])
-    session.add(Closure(space_id=space_id, starts_at=starts_at, ends_at=ends_at, reason=reason))
+    space = await session.get_one(Space, space_id)
+    session.add(
+        Closure(
+            branch_id=space.branch_id,
+            space_id=space_id,
+            starts_at=starts_at,
+            ends_at=ends_at,
+            reason=reason,
+        )
+    )

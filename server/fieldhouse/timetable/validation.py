@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.catalog.models import Occurrence, Offering
+from fieldhouse.closures.models import Closure
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.core.formatting import format_date_time
@@ -16,7 +17,6 @@ from fieldhouse.households.queries import list_persons
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import IS_CONFIRMED_OR_HELD
 from fieldhouse.registrations.participation import find_overlap_violations
-from fieldhouse.rentals.models import Closure
 
 
 def validate_registration_period(offering: Offering) -> None:

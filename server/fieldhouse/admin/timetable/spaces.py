@@ -25,8 +25,9 @@ from fieldhouse.admin.timetable.rental_setup import (
     list_opening_rows,
 )
 from fieldhouse.catalog.models import Occurrence, Space, SpaceType
+from fieldhouse.closures.models import Closure
 from fieldhouse.registrations.occupancy import CURRENT_TIME
-from fieldhouse.rentals.models import Closure, RentalTerms
+from fieldhouse.rentals.models import RentalTerms
 from fieldhouse.timetable.spaces import delete_space, ensure_space_name_is_unused
 
 NEXT_OCCURRENCE_COUNT = 8

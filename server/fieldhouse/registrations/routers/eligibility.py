@@ -8,6 +8,7 @@ from sqlalchemy.orm import joinedload
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.catalog.eligibility import RuleViolation
 from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.catalog.publication import is_published
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.households.ages import calculate_age
@@ -67,7 +68,7 @@ async def get_offering_quote(
 
 async def _get_offering(session: AsyncSession, offering_id: UUID) -> Offering:
     offering = await session.get(Offering, offering_id, options=[joinedload(Offering.branch)])
-    if offering is None or offering.kind is OfferingKind.RENTAL:
+    if offering is None or offering.kind is OfferingKind.RENTAL or not is_published(offering):
         raise NotFoundError
     return offering
 

@@ -31,12 +31,17 @@ class ClassSession(ResponseModel):
     category: Category
     what_to_bring: str
     instructor: str | None
+    # Not null when `instructor` is a substitute. Empty if no instructor was named before.
+    regular_instructor: str | None
     room: str | None
     starts_at: datetime
     ends_at: datetime
     duration_min: int
     min_age: int | None
     max_age: int | None
+    # Each limit is in years or in months, never both.
+    min_age_months: int | None
+    max_age_months: int | None
     capacity: int
     booked: int
     spots_left: int

@@ -47,6 +47,9 @@ class OfferingSummary(ResponseModel):
     meeting_patterns: list[MeetingPattern]
     min_age: int | None
     max_age: int | None
+    # Each limit is in years or in months, never both.
+    min_age_months: int | None
+    max_age_months: int | None
     price_cents: int
     capacity: int
     spots_left: int

@@ -6,8 +6,9 @@ from sqlalchemy import select
 from dev.factories.catalog import create_class, create_space
 from dev.factories.rentals import create_closure, create_extra, create_rental_terms
 from fieldhouse.catalog.models import Space
+from fieldhouse.closures.models import Closure
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.rentals.models import Closure, Extra, OpeningHours
+from fieldhouse.rentals.models import Extra, OpeningHours
 from tests.support.admin import read_errors, read_text
 
 TERMS_FORM = {

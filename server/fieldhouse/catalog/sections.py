@@ -1,0 +1,22 @@
+"""The numbered sections of a space, such as a pool's lanes."""
+
+from collections.abc import Iterable
+
+from fieldhouse.catalog.models import Occurrence, Space
+
+
+def list_used_sections(occurrence: Occurrence, space: Space) -> range:
+    last_section = occurrence.last_section or space.section_count
+    return range(occurrence.first_section or 1, last_section + 1)
+
+
+def list_free_sections(space: Space, occurrences: Iterable[Occurrence]) -> set[int]:
+    """Return the numbers of the sections that none of `occurrences` uses."""
+    used_sections = (list_used_sections(occurrence, space) for occurrence in occurrences)
+    return set(range(1, space.section_count + 1)).difference(*used_sections)
+
+
+def find_adjacent_sections(free_sections: set[int], section_count: int) -> range | None:
+    """Return the lowest run of `section_count` consecutive numbers in `free_sections`."""
+    runs = (range(first, first + section_count) for first in sorted(free_sections))
+    return next((run for run in runs if free_sections.issuperset(run)), None)

@@ -1,0 +1,64 @@
+from collections.abc import Sequence
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import and_, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from fieldhouse.catalog.models import Occurrence, Offering
+from fieldhouse.closures.models import Closure, Holiday
+
+SELECT_CLOSURES = (
+    select(Closure)
+    .options(joinedload(Closure.branch, innerjoin=True), joinedload(Closure.space))
+    .order_by(Closure.starts_at, Closure.id)
+)
+
+# A join condition for a statement that selects Occurrence with its Offering.
+CLOSURE_COVERS_OCCURRENCE = and_(
+    Closure.branch_id == Offering.branch_id,
+    or_(Closure.space_id.is_(None), Closure.space_id == Occurrence.space_id),
+    Closure.starts_at < Occurrence.ends_at,
+    Closure.ends_at > Occurrence.starts_at,
+)
+
+
+async def list_closures(
+    session: AsyncSession, branch_id: UUID, starts_at: datetime, ends_at: datetime
+) -> Sequence[Closure]:
+    """Return the closures of the branch and of its spaces that overlap the range."""
+    closures = await session.scalars(
+        SELECT_CLOSURES.where(
+            Closure.branch_id == branch_id, Closure.starts_at < ends_at, Closure.ends_at > starts_at
+        )
+    )
+    return closures.all()
+
+
+def find_closure(
+    closures: Sequence[Closure], space_id: UUID | None, starts_at: datetime, ends_at: datetime
+) -> Closure | None:
+    """Return the first of one branch's `closures` that covers the space in part of the range."""
+    for closure in closures:
+        is_overlapping = closure.starts_at < ends_at and starts_at < closure.ends_at
+        if is_overlapping and closure.space_id in (None, space_id):
+            return closure
+    return None
+
+
+async def load_holiday_names(
+    session: AsyncSession, branch_id: UUID, first_date: date, last_date: date
+) -> dict[date, str]:
+    """Return the name for each date of the branch's holidays that overlap the inclusive range."""
+    holidays = await session.scalars(
+        select(Holiday)
+        .filter_by(branch_id=branch_id)
+        .where(Holiday.first_date <= last_date, Holiday.last_date >= first_date)
+        .order_by(Holiday.first_date)
+    )
+    return {
+        holiday.first_date + timedelta(days=offset): holiday.name
+        for holiday in holidays
+        for offset in range((holiday.last_date - holiday.first_date).days + 1)
+    }
