@@ -167,12 +167,12 @@ describe('connectivity', () => {
   })
 })
 
-test('a refusal carries the code and message of the server', async () => {
+test('an error response carries the code and message of the server', async () => {
   const { getResult } = await createSignedInClient()
   const error = { code: 'full', message: 'This class is full.' }
   mockErrorResponse('GET /me', 409, error)
 
-  expect(await getResult()).toEqual({ ...error, kind: 'refused', status: 409 })
+  expect(await getResult()).toEqual({ ...error, kind: 'response', status: 409 })
 })
 
 test('requests name the current language', async () => {

@@ -6,7 +6,7 @@ import { createHttp } from './http'
 import {
   exchangeCode,
   exchangeRefreshToken,
-  isGrantRefused,
+  isGrantRejected,
   revokeRefreshToken,
   type AuthorizationRequest,
 } from './oauth'
@@ -81,7 +81,7 @@ export class ApiClient {
     } catch (cause) {
       const error = convertToApiError(cause)
       if (wasOnline && error.kind === 'offline') this.callbacks.onConnectivityChange(false)
-      if (!wasOnline && error.kind === 'refused') this.callbacks.onConnectivityChange(true)
+      if (!wasOnline && error.kind === 'response') this.callbacks.onConnectivityChange(true)
       throw error
     }
   }
@@ -121,7 +121,7 @@ export class ApiClient {
       session.tokens = tokens
       await this.tokenStorage.setTokens(tokens)
     } catch (error) {
-      if (isGrantRefused(error) && session === this.session) this.callbacks.onSessionExpired()
+      if (isGrantRejected(error) && session === this.session) this.callbacks.onSessionExpired()
       throw error
     } finally {
       session.pendingRefresh = undefined

@@ -1,10 +1,10 @@
 import { act, renderHook } from '@testing-library/react-native'
 import { useForm } from 'react-hook-form'
 
-import { applyFieldErrors, getErrorMessage, type Refusal } from './errors'
+import { applyFieldErrors, getErrorMessage, type ResponseError } from './errors'
 
-function createRefusal(fieldErrors?: Record<string, string>): Refusal {
-  return { kind: 'refused', status: 422, code: 'invalid', message: 'Check the form.', fieldErrors }
+function createResponseError(fieldErrors?: Record<string, string>): ResponseError {
+  return { kind: 'response', status: 422, code: 'invalid', message: 'Check the form.', fieldErrors }
 }
 
 function renderForm() {
@@ -12,7 +12,7 @@ function renderForm() {
 }
 
 test.each([
-  [createRefusal(), 'Check the form.'],
+  [createResponseError(), 'Check the form.'],
   [{ kind: 'timeout' }, 'This is taking longer than usual. Please try again.'],
   [new TypeError('x is undefined'), 'Something went wrong on our side. Please try again.'],
 ])('the message for %p is written for the member', (error, expected) => {
@@ -22,11 +22,11 @@ test.each([
 test('a field error is set on the field of that name', () => {
   const form = renderForm()
 
-  act(() => void applyFieldErrors(createRefusal({ phone: 'Enter a phone number.' }), form))
+  act(() => void applyFieldErrors(createResponseError({ phone: 'Enter a phone number.' }), form))
 
   expect(form.getFieldState('phone').error?.message).toBe('Enter a phone number.')
 })
 
 test('an error for a field that the form lacks is left to the caller', () => {
-  expect(applyFieldErrors(createRefusal({ personId: 'Required.' }), renderForm())).toBe(false)
+  expect(applyFieldErrors(createResponseError({ personId: 'Required.' }), renderForm())).toBe(false)
 })

@@ -5,26 +5,26 @@ import { i18n } from '../i18n'
 import type { ErrorResponse } from './generated'
 
 /** The server answered with a reason, written for the member. */
-export type Refusal = ErrorResponse & { kind: 'refused'; status: number }
+export type ResponseError = ErrorResponse & { kind: 'response'; status: number }
 
 /** What a look-up found out about a write whose response was lost. */
 type LookupError = { kind: 'notApplied' | 'resultUnavailable' | 'outcomeExpired' }
 
 export type ApiError =
-  Refusal | LookupError | { kind: 'offline' | 'timeout' | 'busy' | 'unexpected' }
+  ResponseError | LookupError | { kind: 'offline' | 'timeout' | 'busy' | 'unexpected' }
 
 function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'kind' in error
 }
 
-/** With `code`, matches only a refusal that has that code. */
-export function isRefusal(error: unknown, code?: string): error is Refusal {
-  return isApiError(error) && error.kind === 'refused' && (!code || error.code === code)
+/** With `code`, matches only an error response that has that code. */
+export function isResponseError(error: unknown, code?: string): error is ResponseError {
+  return isApiError(error) && error.kind === 'response' && (!code || error.code === code)
 }
 
 /** The record does not exist, or the user may not see it. */
 export function isDenial(error: unknown): boolean {
-  return isRefusal(error) && (error.status === 403 || error.status === 404)
+  return isResponseError(error) && (error.status === 403 || error.status === 404)
 }
 
 export function convertToApiError(error: unknown): ApiError {
@@ -35,13 +35,13 @@ export function convertToApiError(error: unknown): ApiError {
 
   const { data, headers, status } = error.response
   if (status === 503 && headers['retry-after']) return { kind: 'busy' }
-  return data?.code && data.message ? { ...data, kind: 'refused', status } : { kind: 'unexpected' }
+  return data?.code && data.message ? { ...data, kind: 'response', status } : { kind: 'unexpected' }
 }
 
 /** Returns text for the member, for anything that a request can throw. */
 export function getErrorMessage(error: unknown): string {
   if (!isApiError(error)) return i18n.t('unexpected', { ns: 'requests' })
-  return error.kind === 'refused' ? error.message : i18n.t(error.kind, { ns: 'requests' })
+  return error.kind === 'response' ? error.message : i18n.t(error.kind, { ns: 'requests' })
 }
 
 /**
@@ -52,7 +52,7 @@ export function applyFieldErrors<Values extends FieldValues>(
   error: unknown,
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
 ): boolean {
-  if (!isRefusal(error)) return false
+  if (!isResponseError(error)) return false
   const fieldErrors = Object.entries(error.fieldErrors ?? {}).filter(
     ([name]) => get(form.getValues(), name) !== undefined,
   )

@@ -70,7 +70,7 @@ export async function revokeRefreshToken(http: AxiosInstance, token: string): Pr
 }
 
 /** True for an OAuth error response; false for a timeout, a 5xx or a network error. */
-export function isGrantRefused(error: unknown): boolean {
+export function isGrantRejected(error: unknown): boolean {
   return isAxiosError(error) && (error.response?.status === 400 || error.response?.status === 401)
 }
 

@@ -8,7 +8,7 @@ import { renderApp, restartApp } from '../testing/renderApp'
 import { STORED_TOKENS, type TestRuntime } from '../testing/runtime'
 import { signOut } from './session'
 
-function refuseSession() {
+function mockRevokedSession() {
   mockRoute('GET /me', () => new HttpResponse(null, { status: 401 }))
   mockRoute('POST /auth/refresh', () => new HttpResponse(null, { status: 400 }))
 }
@@ -18,7 +18,7 @@ function readStoredText({ services }: TestRuntime) {
 }
 
 test('a refused refresh returns to sign-in with the reason', async () => {
-  refuseSession()
+  mockRevokedSession()
 
   await renderApp()
 
@@ -26,7 +26,7 @@ test('a refused refresh returns to sign-in with the reason', async () => {
 })
 
 test('a refused refresh clears the keychain', async () => {
-  refuseSession()
+  mockRevokedSession()
 
   const { services } = await renderApp()
 
@@ -35,7 +35,7 @@ test('a refused refresh clears the keychain', async () => {
 
 test('encrypted state survives an expired session and a restart', async () => {
   const firstRun = await renderApp()
-  refuseSession()
+  mockRevokedSession()
   const expiredRun = await restartApp(firstRun)
   await screen.findByText(/Your session has ended/)
 

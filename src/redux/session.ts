@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 import { baseApi } from '../api/baseApi'
-import { createAuthorizationRequest, isGrantRefused, parseAuthorizationCode } from '../api/oauth'
+import { createAuthorizationRequest, isGrantRejected, parseAuthorizationCode } from '../api/oauth'
 import { revocationQueued } from './revocations'
 import type { AppThunk } from './store'
 
@@ -9,7 +9,7 @@ type EndReason = 'signedOut' | 'expired' | 'notStored'
 
 type SessionState = { status: 'restoring' | 'active' | EndReason }
 
-export type SignInResult = 'signedIn' | 'cancelled' | 'unreachable' | 'refused'
+export type SignInResult = 'signedIn' | 'cancelled' | 'unreachable' | 'rejected'
 
 const initialState: SessionState = { status: 'restoring' }
 
@@ -49,10 +49,10 @@ export function signIn(): AppThunk<Promise<SignInResult>> {
       if (result.status === 'error') return 'unreachable'
 
       const code = parseAuthorizationCode(request, result.url)
-      if (code === null) return 'refused'
+      if (code === null) return 'rejected'
       await apiClient.startSession(request, code)
     } catch (error) {
-      return isGrantRefused(error) ? 'refused' : 'unreachable'
+      return isGrantRejected(error) ? 'rejected' : 'unreachable'
     }
     dispatch(sessionStarted())
     return 'signedIn'

@@ -1,4 +1,4 @@
-import { isRefusal } from '../api/errors'
+import { isResponseError } from '../api/errors'
 import { api } from '../api/generated'
 import type { AppThunk } from '../redux/store'
 import { KEY_HEADER } from './endpoints'
@@ -34,7 +34,7 @@ export function sendWrite(
 
 /** Only a 4xx proves that nothing was written; a 5xx can follow the commit. */
 function classifyError(error: unknown): Progress {
-  return isRefusal(error) && error.status < 500
+  return isResponseError(error) && error.status < 500
     ? { status: 'failed', error }
     : { status: 'checking' }
 }

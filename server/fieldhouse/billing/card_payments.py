@@ -155,7 +155,7 @@ async def pay_invoices(
     amount_cents: int,
     write: IdempotentWrite,
 ) -> Payment:
-    """Pay at a member's request. A repeat of `write` returns the first payment."""
+    """Pay at a member's request. A retry of `write` returns the first payment."""
     if not await write.claim_key(session):
         return await refresh_payment_result(session, gateway, payment_id=write.result_ids[0])
     invoices = await lock_invoices(session, invoice_ids)

@@ -1,4 +1,4 @@
-"""A member's refusal of what a waitlist promotion gave them."""
+"""A member's decline of a waitlist promotion or a partial offer."""
 
 from uuid import UUID
 
@@ -19,7 +19,7 @@ from fieldhouse.tickets.validity import find_scanned_ticket_violation, list_vali
 
 
 async def decline_spots(session: AsyncSession, registration_id: UUID, *, actor: Actor) -> None:
-    """Cancel a late promotion, or return a partial offer to the waitlist. A repeat does nothing."""
+    """Cancel a late promotion, or return a partial offer to the waitlist. Idempotent."""
     registration = await lock_registration(session, registration_id)
     if get_effective_state(registration) in ENDED_STATES | {RegistrationState.WAITING}:
         return

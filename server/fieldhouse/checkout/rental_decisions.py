@@ -51,7 +51,7 @@ _OUTCOME_BY_PAYMENT_STATUS = {
 async def approve_rental(
     session: AsyncSession, gateway: PaymentGateway | None, *, registration_id: UUID
 ) -> ApprovalOutcome:
-    """Approve a request, issue its invoice and charge the member's card. A repeat does nothing.
+    """Approve a request, issue its invoice and charge the member's card. Idempotent.
 
     charge_invoices commits when a card is charged; otherwise the caller commits.
     """

@@ -81,7 +81,7 @@ class InvalidInputError(ApplicationError):
 
 
 class ServerBusyError(ApplicationError):
-    """The app repeats the request after Retry-After seconds, with the same idempotency key."""
+    """The app retries the request after Retry-After seconds, with the same idempotency key."""
 
     status_code = 503
 

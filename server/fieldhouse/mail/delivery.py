@@ -1,4 +1,4 @@
-"""Delivery of the outbox, at least once: a crash between sending and committing repeats a mail."""
+"""Delivery of the outbox, at least once: a crash between sending and committing resends a mail."""
 
 import logging
 from datetime import timedelta

@@ -40,7 +40,7 @@ def create_cell_error(row_number: int, column: Column, message: str) -> InvalidF
 
 @contextmanager
 def locate_errors(row_number: int, column: Column) -> Iterator[None]:
-    """Convert a parser's or a household rule's refusal to InvalidFileError for one cell."""
+    """Convert a parser's or a household rule's error to InvalidFileError for one cell."""
     try:
         yield
     except InvalidCellError as error:

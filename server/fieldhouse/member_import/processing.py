@@ -52,7 +52,7 @@ async def request_invitations(session: AsyncSession, *, import_id: UUID) -> None
 async def process_next_import(session_factory: SessionFactory) -> None:
     """Preview or apply the oldest waiting file.
 
-    The new status commits with the people, so the next run repeats a run that was killed.
+    The new status commits with the people, so the next run retries a run that was killed.
     """
     async with session_factory.begin() as session:
         # An advisory lock, because a row lock would block progress updates from another connection.

@@ -31,7 +31,7 @@ async def record_signatures(
     user_id: UUID,
     submissions: Sequence[FormSubmission],
 ) -> None:
-    """Store all of `submissions` or none. A repeat adds nothing; a correction adds a signature."""
+    """Store all of `submissions` or none. A duplicate is skipped; a correction adds a row."""
     if not registration.person_ids.issuperset(item.person_id for item in submissions):
         raise NotFoundError
     forms = await load_required_forms(session, registration)
@@ -55,7 +55,7 @@ async def record_signatures(
             signed_name=submission.signed_name,
             signed_by_user_id=user_id,
         )
-        if not _is_repeat(signature, forms.signatures.get((submission.person_id, version.id))):
+        if not _is_duplicate(signature, forms.signatures.get((submission.person_id, version.id))):
             session.add(signature)
 
 
@@ -76,7 +76,7 @@ def _filter_answers(
     return {key: answer for key, answer in answers.items() if key in question_ids and answer != ""}
 
 
-def _is_repeat(signature: FormSignature, previous: FormSignature | None) -> bool:
+def _is_duplicate(signature: FormSignature, previous: FormSignature | None) -> bool:
     return (
         previous is not None
         and previous.answers == signature.answers

@@ -97,7 +97,7 @@ async def test_roster_omits_unconfirmed_registrations(
     assert roster["persons"] == [{"id": str(ava.id), "firstName": "Ava", "lastName": "Whitfield"}]
 
 
-async def test_repeated_submission_keeps_the_first_time(clock, volunteer_client, occurrence):
+async def test_duplicate_submission_keeps_the_first_time(clock, volunteer_client, occurrence):
     await submit_roster(volunteer_client, occurrence)
     clock.shift(timedelta(minutes=5))
 

@@ -101,7 +101,7 @@ async def test_card_above_limit_is_refused(client, card, monkeypatch):
     assert (await post_card(client)).json()["code"] == "too_many_cards"
 
 
-async def test_repeated_save_at_limit_is_accepted(client, monkeypatch):
+async def test_duplicate_save_at_limit_is_accepted(client, monkeypatch):
     monkeypatch.setattr(cards, "MAX_SAVED_CARDS", 1)
     await post_card(client)
 

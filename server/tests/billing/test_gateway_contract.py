@@ -98,7 +98,7 @@ async def test_distinct_references_create_distinct_charges(gateway, token):
     assert await charge_token(gateway, token) != await charge_token(gateway, token)
 
 
-async def test_repeated_charge_reference_returns_first_charge(gateway, token, reference):
+async def test_duplicate_charge_reference_returns_first_charge(gateway, token, reference):
     first_charge = await charge_token(gateway, token, reference)
 
     assert await charge_token(gateway, token, reference) == first_charge
@@ -135,14 +135,14 @@ async def test_refund_above_remainder_is_rejected(gateway, token):
     assert await refund_charge(gateway, charge, 1501) is RefundResult.REJECTED
 
 
-async def test_repeated_refund_reference_returns_first_result(gateway, token, reference):
+async def test_duplicate_refund_reference_returns_first_result(gateway, token, reference):
     charge = await charge_token(gateway, token)
     await refund_charge(gateway, charge, 4500, reference)
 
     assert await refund_charge(gateway, charge, 4500, reference) is RefundResult.SUCCEEDED
 
 
-async def test_repeated_refund_reference_refunds_once(gateway, token, reference):
+async def test_duplicate_refund_reference_refunds_once(gateway, token, reference):
     charge = await charge_token(gateway, token)
     await refund_charge(gateway, charge, 2000, reference)
     await refund_charge(gateway, charge, 2000, reference)

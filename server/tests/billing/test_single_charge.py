@@ -1,4 +1,4 @@
-"""Repeated and concurrent attempts at a payment never charge the card twice."""
+"""Duplicate and concurrent attempts at a payment never charge the card twice."""
 
 import asyncio
 from datetime import timedelta

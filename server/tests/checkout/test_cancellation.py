@@ -84,7 +84,7 @@ async def test_withdrawal_refunds_the_price_paid(client, gateway, program, paid_
     assert gateway.ledger.calculate_net_cents() == 4000
 
 
-async def test_repeated_withdrawal_refunds_once(client, gateway, paid_registration, theo):
+async def test_duplicate_withdrawal_refunds_once(client, gateway, paid_registration, theo):
     await delete_participant(client, paid_registration, theo)
 
     response = await delete_participant(client, paid_registration, theo)

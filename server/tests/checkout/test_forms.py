@@ -104,7 +104,7 @@ async def test_answer_to_an_unknown_question_is_not_stored(client, session, hold
     assert [signature.answers for signature in await list_signatures(session)] == [ANSWERS]
 
 
-async def test_repeated_signature_is_stored_once(client, session, hold, form, ava):
+async def test_duplicate_signature_is_stored_once(client, session, hold, form, ava):
     await post_signature(client, hold, ava, form, answers=ANSWERS)
     await post_signature(client, hold, ava, form, answers=ANSWERS)
 

@@ -39,7 +39,7 @@ async def test_every_registration_is_cancelled(client, booking, entry):
     assert [item["status"] for item in response.json()] == ["cancelled", "cancelled"]
 
 
-async def test_repeated_request_gives_the_same_response(client, booking, entry):
+async def test_duplicate_request_gives_the_same_response(client, booking, entry):
     expected = (await post_group_cancellation(client, booking, entry)).json()
 
     assert (await post_group_cancellation(client, booking, entry)).json() == expected

@@ -58,7 +58,7 @@ async def test_free_rsvp_issues_one_ticket_per_unit_of_quantity(client, free_eve
     assert len({ticket["code"] for ticket in registration["tickets"]}) == 3
 
 
-async def test_repeated_rsvp_returns_the_same_tickets(client, free_event, ava):
+async def test_duplicate_rsvp_returns_the_same_tickets(client, free_event, ava):
     first = await post_registration(client, free_event, [ava], idempotency_key="key")
 
     second = await post_registration(client, free_event, [ava], idempotency_key="key")

@@ -92,7 +92,7 @@ async def test_deleted_immunization_is_not_listed(client, session, ava):
     assert (await client.get(f"/persons/{ava.id}")).json()["immunizations"] == []
 
 
-async def test_repeated_create_returns_the_same_record(client, ava):
+async def test_duplicate_create_returns_the_same_record(client, ava):
     path = f"/persons/{ava.id}/immunizations"
 
     first, second = await asyncio.gather(client.post(path, json=MMR), client.post(path, json=MMR))

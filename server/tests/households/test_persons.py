@@ -42,7 +42,7 @@ async def test_color_index_of_a_removed_person_is_not_reused(client, session, ho
     assert response.json()["colorIndex"] == 2
 
 
-async def test_repeated_create_returns_the_same_person(client):
+async def test_duplicate_create_returns_the_same_person(client):
     first = await client.post("/persons", json=THEO)
 
     second = await client.post("/persons", json=THEO)

@@ -54,7 +54,7 @@ async def test_note_without_status_keeps_the_status(staff_client, incident):
     assert response.json()["status"] == "in_review"
 
 
-async def test_repeated_key_adds_one_note(staff_client, incident):
+async def test_duplicate_key_adds_one_note(staff_client, incident):
     await post_note(staff_client, incident, text="Called.", idempotency_key="note-1")
 
     response = await post_note(staff_client, incident, text="Called.", idempotency_key="note-1")

@@ -58,7 +58,7 @@ async def test_import_sends_no_mail(session):
     assert await list_values(session, OutboxMessage.recipient) == []
 
 
-async def test_repeated_import_changes_nothing(session):
+async def test_duplicate_import_changes_nothing(session):
     await import_persons(session, HEAD, CHILD)
 
     member_import = await import_persons(session, HEAD, CHILD)
@@ -66,7 +66,7 @@ async def test_repeated_import_changes_nothing(session):
     assert member_import.describe_outcomes() == "2 unchanged"
 
 
-async def test_repeated_import_updates_by_member_number(session):
+async def test_duplicate_import_updates_by_member_number(session):
     await import_persons(session, HEAD, CHILD)
 
     await import_persons(session, CHILD | {"first_name": "Helena"})
@@ -74,7 +74,7 @@ async def test_repeated_import_updates_by_member_number(session):
     assert await list_values(session, Person.first_name) == ["Helena", "Zoë"]
 
 
-async def test_repeated_import_moves_the_household_to_another_branch(session):
+async def test_duplicate_import_moves_the_household_to_another_branch(session):
     northgate = await create_branch(session, name="Northgate")
     await import_persons(session, HEAD)
 

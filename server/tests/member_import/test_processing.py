@@ -95,7 +95,7 @@ async def test_error_after_writing_rolls_the_import_back(session, session_factor
     assert await get_state(session) == (ImportStatus.FAILED, 0)
 
 
-async def test_interrupted_import_is_repeated_by_the_next_run(
+async def test_interrupted_import_is_retried_by_the_next_run(
     session, session_factory, monkeypatch
 ):
     await upload_file(session, ImportStatus.IMPORTING)
@@ -109,7 +109,7 @@ async def test_interrupted_import_is_repeated_by_the_next_run(
     assert await get_state(session) == (ImportStatus.IMPORTED, 2)
 
 
-async def test_repeated_confirmation_does_not_restart_an_import(session):
+async def test_duplicate_confirmation_does_not_restart_an_import(session):
     member_import = await import_persons(session, HEAD)
 
     await request_import(session, import_id=member_import.id)

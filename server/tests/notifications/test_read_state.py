@@ -43,7 +43,7 @@ async def test_mark_read_changes_one_notification(client, session, head):
     assert await get_unread_count(client) == 1
 
 
-async def test_repeated_mark_read_keeps_the_first_time(client, session, head, clock):
+async def test_duplicate_mark_read_keeps_the_first_time(client, session, head, clock):
     notification = await create_notification(session, head, read_at=get_current_time())
     clock.shift(timedelta(hours=1))
 

@@ -97,7 +97,7 @@ async def test_person_added_after_the_request_blocks_it(client, session, househo
     assert (await client.get(PATH)).json()["blockers"][0]["code"] == "person_not_named"
 
 
-async def test_repeated_request_sends_one_mail_that_names_everyone(client, session, ava):
+async def test_duplicate_request_sends_one_mail_that_names_everyone(client, session, ava):
     await client.put(PATH)
     await client.put(PATH)
 

@@ -60,7 +60,7 @@ async def test_join_waitlist_confirms_as_many_people_as_fit(
     assert [item["status"] for item in response.json()] == ["confirmed", "waitlisted"]
 
 
-async def test_repeated_idempotency_key_returns_the_first_result(client, head, offering):
+async def test_duplicate_idempotency_key_returns_the_first_result(client, head, offering):
     first = await post_registration(client, offering, [head.person], idempotency_key="key")
 
     second = await post_registration(client, offering, [head.person], idempotency_key="key")
@@ -130,7 +130,7 @@ async def test_excluded_membership_type_returns_409(client, session, head, offer
     assert get_error(response) == (409, "membership_type_excluded")
 
 
-async def test_age_refusal_names_the_person_and_the_limit(client, session, household, offering):
+async def test_age_error_names_the_person_and_the_limit(client, session, household, offering):
     offering.min_age = 14
     child = await create_child(session, household, first_name="Ava", age=9)
 
@@ -158,7 +158,7 @@ async def test_other_adult_books_a_child_only_when_permitted(
     assert response.status_code == expected_status
 
 
-async def test_repeated_person_returns_422(client, head, offering):
+async def test_duplicate_person_returns_422(client, head, offering):
     response = await post_registration(client, offering, [head.person, head.person])
 
     assert response.status_code == 422

@@ -43,7 +43,7 @@ async def test_leaving_a_waitlist_is_allowed_after_the_cutoff(client, session, b
     assert response.json()["status"] == "cancelled"
 
 
-async def test_repeated_cancellation_returns_the_cancelled_registration(
+async def test_duplicate_cancellation_returns_the_cancelled_registration(
     client, session, branch, head
 ):
     offering = await create_class(session, branch)

@@ -15,7 +15,7 @@ async def offering(session, branch):
     return await create_class(session, branch, duration=timedelta(hours=1))
 
 
-async def test_refusal_names_the_conflicting_booking(client, session, branch, head, offering):
+async def test_error_names_the_conflicting_booking(client, session, branch, head, offering):
     other_class = await create_class(session, branch, title="Aqua Fit")
     await create_registration(session, other_class, [head.person])
 

@@ -93,7 +93,7 @@ async def test_quote_adds_hours_and_extras(client, session, court):
     )
 
 
-async def test_quote_counts_a_repeated_extra_once(client, session, court):
+async def test_quote_counts_a_duplicate_extra_once(client, session, court):
     extra = await create_extra(session, court, price_cents=1500)
 
     assert (await get_quote(client, court, [extra, extra])).json()["totalCents"] == 8500

@@ -52,7 +52,7 @@ def test_operation_with_a_key_receives_no_card_data(operation_id):
     assert "CardCreate" not in str(OPERATIONS[operation_id].get("requestBody"))
 
 
-async def test_repeated_request_returns_the_first_result(send_write):
+async def test_duplicate_request_returns_the_first_result(send_write):
     first_response = (await send_write()).raise_for_status()
 
     second_response = await send_write()

@@ -66,7 +66,7 @@ async def test_declining_promotes_the_next_entry(client, session, full_class, la
     assert await get_stored_status(session, next_entry) == "confirmed"
 
 
-async def test_repeated_decline_returns_the_cancelled_registration(client, late_promotion):
+async def test_duplicate_decline_returns_the_cancelled_registration(client, late_promotion):
     await post_decline(client, late_promotion)
 
     response = await post_decline(client, late_promotion)

@@ -72,7 +72,7 @@ async def test_sibling_who_is_not_chosen_keeps_the_position(client, offer, theo)
     assert upcoming["Ava"]["waitlistPosition"] == 1
 
 
-async def test_repeated_acceptance_changes_nothing(client, offer, theo):
+async def test_duplicate_acceptance_changes_nothing(client, offer, theo):
     await put_participants(client, offer, [theo])
     expected = await list_upcoming_by_name(client)
 

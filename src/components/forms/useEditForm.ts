@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react'
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form'
 
-import { isRefusal } from '../../api/errors'
+import { isResponseError } from '../../api/errors'
 import { useLatestCallback } from '../core/useLatestCallback'
 import { isSameValue, mergeEdits } from './mergeEdits'
 
@@ -93,7 +93,7 @@ export function useEditForm<Stored, Values extends FieldValues>(
     try {
       await sendEdit(form.getValues(), baseRecordRef.current)
     } catch (error) {
-      const remoteRecord = isRefusal(error, 'edit_conflict') ? await reloadRecord?.() : undefined
+      const remoteRecord = isResponseError(error, 'edit_conflict') ? await reloadRecord?.() : undefined
       if (remoteRecord === undefined) throw error
       const changes = mergeRecord(remoteRecord)
       if (changes.length > 0) {

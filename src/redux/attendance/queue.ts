@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit'
 
-import { isRefusal } from '../../api/errors'
+import { isResponseError } from '../../api/errors'
 import { api, type MarkInput } from '../../api/generated'
 
 /** Includes the names, because a rejection can arrive after its roster has been erased. */
@@ -67,7 +67,7 @@ export const attendanceQueueSlice = createSlice({
       .addMatcher(submitRoster.matchRejected, (state, { meta, payload: error }) => {
         const { id } = meta.arg.originalArgs
         const submission = state.submissions.find(({ sessionId }) => sessionId === id)
-        if (submission && isRefusal(error) && NON_RETRYABLE_STATUS_CODES.includes(error.status)) {
+        if (submission && isResponseError(error) && NON_RETRYABLE_STATUS_CODES.includes(error.status)) {
           state.rejections.push({ sessionTitle: submission.sessionTitle, message: error.message })
           removeSubmission(state, id)
         }

@@ -90,7 +90,7 @@ describe('removing a person', () => {
     expect(await screen.findByText('Removed')).toBeOnTheScreen()
   })
 
-  test('shows the reason for a refusal', async () => {
+  test('shows the message of an error response', async () => {
     const message = 'Ava is still signed up for Swim Lessons 3.'
     mockErrorResponse('DELETE /persons/:id', 409, { code: 'has_upcoming_registrations', message })
 

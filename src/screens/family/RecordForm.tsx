@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react'
 import { FormProvider, type FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { applyFieldErrors, isRefusal } from '../../api/errors'
+import { applyFieldErrors, isResponseError } from '../../api/errors'
 import {
   Button,
   ErrorNotice,
@@ -73,7 +73,7 @@ export function RecordForm<Stored, Values extends FieldValues>(props: Props<Stor
       <ScreenFooter>
         <ErrorNotice error={error} />
         <Button
-          label={error && !isRefusal(error) ? t('common:retry') : t('common:save')}
+          label={error && !isResponseError(error) ? t('common:retry') : t('common:save')}
           loading={isSubmitting}
           disabledReason={offlineReason}
           onPress={form.handleSubmit(saveRecord)}

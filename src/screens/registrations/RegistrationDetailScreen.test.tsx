@@ -133,7 +133,7 @@ describe('cancellation', () => {
     expect(await screen.findByText("You'll be refunded $80.00")).toBeOnTheScreen()
   })
 
-  test('a refusal shows in the sheet', async () => {
+  test('an error response shows in the sheet', async () => {
     const error = { code: 'cancel_deadline_passed', message: 'The deadline has passed.' }
     mockErrorResponse('POST /registrations/:id/cancel', 409, error)
     await renderDetail()

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { isRefusal } from '../../api/errors'
+import { isResponseError } from '../../api/errors'
 import {
   Button,
   DetailSkeleton,
@@ -76,7 +76,7 @@ export function RentalForm(props: RentalRequestOptions) {
             <WriteNotice
               write={write}
               errorAction={
-                isRefusal(write.error, 'slot_unavailable') ? changeTimeAction : undefined
+                isResponseError(write.error, 'slot_unavailable') ? changeTimeAction : undefined
               }
               style={styles.notice}
             />

@@ -18,7 +18,7 @@ export function WelcomeScreen({ hasSessionExpired }: Props) {
   const insets = useSafeAreaInsets()
   const dispatch = useAppDispatch()
   const [status, setStatus] = useState<'idle' | 'pending' | SignInResult>('idle')
-  const hasFailed = status === 'refused' || status === 'unreachable'
+  const hasFailed = status === 'rejected' || status === 'unreachable'
 
   async function startSignIn() {
     setStatus('pending')

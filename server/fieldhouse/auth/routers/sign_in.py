@@ -21,8 +21,8 @@ router = APIRouter(prefix="/auth", include_in_schema=False)
 async def show_sign_in_form(
     request: Request, pages: Pages, settings: CurrentSettings, session: DatabaseSession
 ) -> Response:
-    if refusal := await session.run_sync(find_authorization_error, settings, request.query_params):
-        return redirect_to_client(pages, refusal)
+    if error := await session.run_sync(find_authorization_error, settings, request.query_params):
+        return redirect_to_client(pages, error)
     return pages.render_page("sign_in", email="")
 
 
@@ -36,8 +36,8 @@ async def submit_sign_in_form(
     email: Annotated[str, Form()] = "",
     password: Annotated[str, Form()] = "",
 ) -> Response:
-    if refusal := await session.run_sync(find_authorization_error, settings, request.query_params):
-        return redirect_to_client(pages, refusal)
+    if error := await session.run_sync(find_authorization_error, settings, request.query_params):
+        return redirect_to_client(pages, error)
     try:
         user = await verify_credentials(
             session,

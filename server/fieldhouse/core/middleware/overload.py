@@ -25,7 +25,7 @@ async def _create_busy_response(request: Request) -> Response:
     return await handle_application_error(request, ServerBusyError())
 
 
-def _is_safe_to_repeat(request: Request, error: Exception) -> bool:
+def _is_safe_to_retry(request: Request, error: Exception) -> bool:
     """A POST whose COMMIT got no reply may be stored, so it needs an idempotency key."""
     is_commit_unconfirmed = (
         isinstance(error, DBAPIError) and error.connection_invalidated and error.statement is None
@@ -78,7 +78,7 @@ class DatabaseOutageMiddleware:
             await self.app(scope, receive, send_and_track)
         except Exception as error:
             request = Request(scope)
-            can_retry = is_database_unavailable(error) and _is_safe_to_repeat(request, error)
+            can_retry = is_database_unavailable(error) and _is_safe_to_retry(request, error)
             if has_response_started or not can_retry:
                 raise
             logger.warning("Database unavailable: %s", type(error).__name__)

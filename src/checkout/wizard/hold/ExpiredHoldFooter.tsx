@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { isRefusal } from '../../../api/errors'
+import { isResponseError } from '../../../api/errors'
 import type { RegistrationResponse } from '../../../api/generated'
 import {
   Button,
@@ -20,7 +20,7 @@ export function ExpiredHoldFooter({ registration }: Props) {
   const { t } = useTranslation(['wizard', 'offerings', 'requests'])
   const offlineReason = useOfflineReason()
   const write = useIdempotentWrite('updateParticipants', { scope: registration.id })
-  const joinWaitlist = isRefusal(write.error, 'full')
+  const joinWaitlist = isResponseError(write.error, 'full')
   const { branch, waitlistOfferExpiresAt } = registration
   const deadline = waitlistOfferExpiresAt && formatDeadline(waitlistOfferExpiresAt, branch.timezone)
   useAnnouncement(t('hold.expiredTitle'))

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { isRefusal } from '../../../api/errors'
+import { isResponseError } from '../../../api/errors'
 import {
   useGetOfferingQuoteQuery,
   useListEligibilityQuery,
@@ -56,7 +56,7 @@ export function ParticipantsStep({ wizard, write, onSave }: Props) {
   const offeredSpotCount = checkout?.registration.offeredSpotCount
   const isOffer = checkout?.registration.canAcceptOffer ?? false
   const lacksSpots = spotCount > offering.spotsLeft || offering.availability === 'full'
-  const needsWaitlist = !hold && !isOffer && (lacksSpots || isRefusal(write.error, 'full'))
+  const needsWaitlist = !hold && !isOffer && (lacksSpots || isResponseError(write.error, 'full'))
 
   function changeQuantities(nextQuantities: Quantities) {
     setEditedQuantities(nextQuantities)

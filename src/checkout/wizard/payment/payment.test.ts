@@ -107,7 +107,7 @@ test('a changed price appears on the Pay button', async () => {
 test.each([
   ['hold_expired', 'Your hold ran out', createDraftCheckout()],
   ['forms_unsigned', 'Forms and waivers', createCheckout({ step: 'forms' })],
-])('the refusal %s leads to "%s"', async (code, expectedText, checkout) => {
+])('the error code %s leads to "%s"', async (code, expectedText, checkout) => {
   mockErrorResponse(CHECKOUT_ROUTE, 409, { code, message: 'Refused.' })
   await openPaymentStep()
   mockCheckout(checkout)

@@ -4,7 +4,7 @@ import type { UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'react-redux'
 
-import { applyFieldErrors, isRefusal } from '../../../api/errors'
+import { applyFieldErrors, isResponseError } from '../../../api/errors'
 import { useAttachmentUpload, useDeletePickedFiles, useSnackbar } from '../../../components'
 import { combineDateAndTime } from '../../../formatting'
 import { useAppSelector } from '../../../redux/hooks'
@@ -50,7 +50,7 @@ export function useIncidentSubmission(form: UseFormReturn<IncidentFormValues>, t
       await write.send({ incidentInput }, t('requests:subjects.incident'), draft.idempotencyKey)
     } catch (error) {
       // A photo whose file is missing fails like a lost connection.
-      setUploadErrorMessage(isRefusal(error) ? error.message : t('report.uploadFailed'))
+      setUploadErrorMessage(isResponseError(error) ? error.message : t('report.uploadFailed'))
     } finally {
       setIsUploading(false)
     }
