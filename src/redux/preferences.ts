@@ -10,7 +10,7 @@ type AccountPreferences = {
 
 type DevicePreferences = { appearance: 'system' | 'light' | 'dark'; language: 'system' | Language }
 
-/** Outlives a sign-out. */
+/** Preferences are not cleared at sign-out. */
 type Preferences = DevicePreferences & { byUserId: Partial<Record<string, AccountPreferences>> }
 
 const DEFAULT_ACCOUNT_PREFERENCES: AccountPreferences = {

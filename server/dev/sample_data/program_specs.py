@@ -27,7 +27,7 @@ class ProgramSpec:
     request_count: int
 
 
-# The loader moves its occurrences to the weekdays of today and tomorrow.
+# programs.py schedules SWIM_LESSONS on the weekdays of today and tomorrow.
 SWIM_LESSONS = ProgramSpec(
     title="Swim Lessons 3",
     category=Category.AQUATICS,

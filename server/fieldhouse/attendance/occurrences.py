@@ -18,7 +18,7 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.models import Participant, Registration
 
-# How far the occurrence list reaches into the past and into the future.
+# The occurrence list's range before and after the current time.
 ASSIGNED_LIST_RANGE = timedelta(days=8)
 BRANCH_LIST_RANGE = timedelta(days=2)
 

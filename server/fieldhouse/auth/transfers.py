@@ -8,8 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.auth.models import User
 from fieldhouse.households.models import Household, Person
 
-# Execute it before the household's branch_id changes. A user who chose a home branch other than
-# the household's keeps it.
+# Execute TRANSFER_HOME_BRANCHES before Household.branch_id changes. It skips a user whose home
+# branch differs from the household's.
 TRANSFER_HOME_BRANCHES = (
     update(User)
     .where(

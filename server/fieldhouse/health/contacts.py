@@ -99,7 +99,7 @@ async def add_contact(
 async def _begin_edit(
     session: AsyncSession, contact: Contact, expected_version: int | None
 ) -> None:
-    """Lock the household's persons, check `expected_version` and outdate the adult's copies."""
+    """Lock the household's persons, check `expected_version` and increment each copy's version."""
     person = await session.get_one(Person, contact.person_id)
     member_ids = list(
         await session.scalars(select(Person.id).filter_by(household_id=person.household_id))

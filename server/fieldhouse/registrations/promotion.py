@@ -77,7 +77,7 @@ def _promote_entry(entry: Registration, spot_count: int) -> Notice:
 
 
 def _make_offer(entry: Registration, spot_count: int) -> Notice:
-    """Offer `spot_count` spots. Enlarging a partial offer restarts its time."""
+    """Offer `spot_count` spots. Enlarging a partial offer resets waitlist_offer_expires_at."""
     if entry.state is RegistrationState.WAITING:
         set_state(entry, RegistrationState.OFFERED)
     expires_at = min(get_current_time() + WAITLIST_OFFER_DURATION, entry.offering.starts_at)

@@ -75,7 +75,8 @@ async def change_occurrences(
 
 def _find_new_values(current: OccurrenceDetails, requested: OccurrenceDetails) -> dict[str, Any]:
     values: dict[str, Any] = {}
-    # The times change as a pair, or an occurrence that was moved before could end before its start.
+    # start_time and end_time are set together, or a rescheduled occurrence could end before it
+    # starts.
     if (requested.start_time, requested.end_time) != (current.start_time, current.end_time):
         values.update(start_time=requested.start_time, end_time=requested.end_time)
     if requested.space_id != current.space_id:

@@ -95,9 +95,7 @@ async def test_error_after_writing_rolls_the_import_back(session, session_factor
     assert await get_state(session) == (ImportStatus.FAILED, 0)
 
 
-async def test_interrupted_import_is_retried_by_the_next_run(
-    session, session_factory, monkeypatch
-):
+async def test_interrupted_import_is_retried_by_the_next_run(session, session_factory, monkeypatch):
     await upload_file(session, ImportStatus.IMPORTING)
     interrupt_once = AsyncMock(side_effect=[asyncio.CancelledError, []])
     monkeypatch.setattr(importing, "filter_invitee_ids", interrupt_once)

@@ -93,7 +93,9 @@ export function useEditForm<Stored, Values extends FieldValues>(
     try {
       await sendEdit(form.getValues(), baseRecordRef.current)
     } catch (error) {
-      const remoteRecord = isResponseError(error, 'edit_conflict') ? await reloadRecord?.() : undefined
+      const remoteRecord = isResponseError(error, 'edit_conflict')
+        ? await reloadRecord?.()
+        : undefined
       if (remoteRecord === undefined) throw error
       const changes = mergeRecord(remoteRecord)
       if (changes.length > 0) {

@@ -67,7 +67,11 @@ export const attendanceQueueSlice = createSlice({
       .addMatcher(submitRoster.matchRejected, (state, { meta, payload: error }) => {
         const { id } = meta.arg.originalArgs
         const submission = state.submissions.find(({ sessionId }) => sessionId === id)
-        if (submission && isResponseError(error) && NON_RETRYABLE_STATUS_CODES.includes(error.status)) {
+        if (
+          submission &&
+          isResponseError(error) &&
+          NON_RETRYABLE_STATUS_CODES.includes(error.status)
+        ) {
           state.rejections.push({ sessionTitle: submission.sessionTitle, message: error.message })
           removeSubmission(state, id)
         }
