@@ -8,7 +8,8 @@ from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
 from fieldhouse.admin.application import mount_back_office
-from fieldhouse.attendance.router import router as attendance_router
+from fieldhouse.attendance.routers.safety_sheets import router as safety_sheets_router
+from fieldhouse.attendance.routers.sessions import router as sessions_router
 from fieldhouse.auth.dependencies import authenticate_request
 from fieldhouse.auth.routers.passwords import router as passwords_router
 from fieldhouse.auth.routers.profile import router as profile_router
@@ -91,7 +92,8 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     invoices_router,
     payments_router,
     cards_router,
-    attendance_router,
+    sessions_router,
+    safety_sheets_router,
     incidents_router,
     tasks_router,
     scanner_router,

@@ -11,7 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.mark_validation import QueuedMark, ValidMark, load_mark_validator
 from fieldhouse.attendance.models import AttendanceRecord, Mark, ProcessedMark
-from fieldhouse.attendance.pickups import PickupAdult, notify_pickup
+from fieldhouse.attendance.notifications import notify_pickup
+from fieldhouse.attendance.pickup_adults import PickupAdult
 from fieldhouse.attendance.rosters import list_attendance_records
 from fieldhouse.auth.principal import Principal
 from fieldhouse.core.clock import get_current_time

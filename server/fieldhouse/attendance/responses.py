@@ -8,7 +8,11 @@ from fieldhouse.attendance.deadlines import get_edit_deadline
 from fieldhouse.attendance.models import AttendanceRecord
 from fieldhouse.attendance.occurrences import StaffOccurrence
 from fieldhouse.attendance.safety_sheets import get_access_window
-from fieldhouse.attendance.schemas import AttendanceResponse, PickupResponse, SessionResponse
+from fieldhouse.attendance.schemas.sessions import (
+    AttendanceResponse,
+    PickupResponse,
+    SessionResponse,
+)
 from fieldhouse.auth.models import User
 from fieldhouse.households.models import Person
 

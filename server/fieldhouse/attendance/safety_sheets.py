@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.models import SafetySheetDownload
 from fieldhouse.attendance.occurrences import StaffOccurrence
-from fieldhouse.attendance.pickups import PickupAdult, get_pickup_adults
+from fieldhouse.attendance.pickup_adults import PickupAdult, get_pickup_adults
 from fieldhouse.attendance.rosters import list_roster_entries
 from fieldhouse.core.clock import get_current_time, get_local_date
 from fieldhouse.core.errors import ForbiddenError

@@ -7,13 +7,11 @@ from fieldhouse.attendance.marks import apply_marks
 from fieldhouse.attendance.occurrences import get_staff_occurrence, list_current_occurrences
 from fieldhouse.attendance.responses import build_attendance_responses, build_occurrence_response
 from fieldhouse.attendance.rosters import list_attendance_records, list_roster_entries
-from fieldhouse.attendance.safety_sheets import download_safety_sheets
-from fieldhouse.attendance.schemas import (
+from fieldhouse.attendance.schemas.sessions import (
     MarkBatch,
     MarkBatchResponse,
     MarkRejection,
     RosterResponse,
-    SafetySheetSetResponse,
     SessionResponse,
     SubmissionInput,
 )
@@ -47,17 +45,6 @@ async def get_roster(
         persons=[entry.person for entry in entries],
         attendance=await build_attendance_responses(session, records),
     )
-
-
-@router.get("/sessions/{id}/safety-sheets")
-async def get_safety_sheets(
-    id: UUID, principal: StaffOrVolunteerPrincipal, session: DatabaseSession
-) -> SafetySheetSetResponse:
-    staff_occurrence = await get_staff_occurrence(session, principal, id)
-    sheet_set = await download_safety_sheets(
-        session, staff_occurrence=staff_occurrence, user_id=principal.user_id
-    )
-    return SafetySheetSetResponse.model_validate(sheet_set)
 
 
 @router.put("/sessions/{id}/submission", tags=["sessions"])

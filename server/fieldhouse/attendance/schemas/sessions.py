@@ -5,7 +5,6 @@ from pydantic import AwareDatetime, Field
 
 from fieldhouse.attendance.models import Mark
 from fieldhouse.core.schemas import RequestModel, ResponseModel
-from fieldhouse.health.schemas import ContactSummary, MedicationResponse
 
 MAX_MARKS_PER_BATCH = 200
 
@@ -90,28 +89,3 @@ class MarkBatchResponse(ResponseModel):
 
     attendance: list[AttendanceResponse]
     rejections: list[MarkRejection]
-
-
-class PickupAdultResponse(ResponseModel):
-    id: UUID
-    name: str
-    phone: str | None
-    # Null for the head of the household.
-    relationship: str | None
-
-
-class SafetySheetResponse(ResponseModel):
-    person_id: UUID
-    age: int
-    has_health_alert: bool
-    allergies: list[str]
-    medications: list[MedicationResponse]
-    conditions: str
-    emergency_contacts: list[ContactSummary]
-    pickup_adults: list[PickupAdultResponse]
-
-
-class SafetySheetSetResponse(ResponseModel):
-    sheets: list[SafetySheetResponse]
-    # When the device must erase its copy.
-    expires_at: datetime

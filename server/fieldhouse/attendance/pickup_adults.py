@@ -1,27 +1,18 @@
-"""Who may collect a child, and the notification that someone did."""
+"""Who may pick up a child."""
 
 from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.attendance.rosters import RosterEntry
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_current_date
-from fieldhouse.core.formatting import format_date_time
-from fieldhouse.core.i18n import _
 from fieldhouse.core.text import has_same_words
 from fieldhouse.health.contacts import list_contacts
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Household, Person
-from fieldhouse.notifications.notices import Audience, Notice
-from fieldhouse.notifications.sending import send_notices
-from fieldhouse.notifications.types import NotificationType
-from fieldhouse.registrations.notifications import get_notification_target
 
 
 @dataclass(frozen=True)
@@ -60,25 +51,3 @@ async def get_pickup_adults(
         if is_minor(person.date_of_birth, get_current_date(timezone)) and not is_head_listed:
             adults[person.id].insert(0, PickupAdult(head.id, head.full_name, head.phone, None))
     return adults
-
-
-async def notify_pickup(
-    session: AsyncSession,
-    *,
-    entry: RosterEntry,
-    offering: Offering,
-    adult: PickupAdult,
-    picked_up_at: datetime,
-) -> None:
-    notice = Notice(
-        type=NotificationType.CHILD_PICKED_UP,
-        audience=Audience(household_id=entry.person.household_id, person_ids=[entry.person.id]),
-        title=_("{adult} picked up {child}", adult=adult.name, child=entry.person.first_name),
-        body=_(
-            "Signed out of {title} ({time}).",
-            title=offering.title,
-            time=format_date_time(picked_up_at, offering.branch.timezone),
-        ),
-        target=get_notification_target(entry.registration),
-    )
-    await send_notices(session, [notice])
