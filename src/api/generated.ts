@@ -648,12 +648,6 @@ const injectedRtkApi = api
         }),
         providesTags: ['sessions'],
       }),
-      getSafetySheets: build.query<GetSafetySheetsApiResponse, GetSafetySheetsApiArg>({
-        query: (queryArg) => ({
-          url: `/sessions/${encodeURIComponent(String(queryArg.id))}/safety-sheets`,
-        }),
-        providesTags: [],
-      }),
       submitRoster: build.mutation<SubmitRosterApiResponse, SubmitRosterApiArg>({
         query: (queryArg) => ({
           url: `/sessions/${encodeURIComponent(String(queryArg.id))}/submission`,
@@ -665,6 +659,12 @@ const injectedRtkApi = api
       syncMarks: build.mutation<SyncMarksApiResponse, SyncMarksApiArg>({
         query: (queryArg) => ({ url: `/attendance`, method: 'POST', body: queryArg.markBatch }),
         invalidatesTags: [],
+      }),
+      getSafetySheets: build.query<GetSafetySheetsApiResponse, GetSafetySheetsApiArg>({
+        query: (queryArg) => ({
+          url: `/sessions/${encodeURIComponent(String(queryArg.id))}/safety-sheets`,
+        }),
+        providesTags: [],
       }),
       listIncidents: build.query<ListIncidentsApiResponse, ListIncidentsApiArg>({
         query: (queryArg) => ({
@@ -1144,11 +1144,6 @@ export type GetRosterApiResponse = /** status 200 Successful Response */ RosterR
 export type GetRosterApiArg = {
   id: string
 }
-export type GetSafetySheetsApiResponse =
-  /** status 200 Successful Response */ SafetySheetSetResponse
-export type GetSafetySheetsApiArg = {
-  id: string
-}
 export type SubmitRosterApiResponse = /** status 200 Successful Response */ SessionResponse
 export type SubmitRosterApiArg = {
   id: string
@@ -1157,6 +1152,11 @@ export type SubmitRosterApiArg = {
 export type SyncMarksApiResponse = /** status 200 Successful Response */ MarkBatchResponse
 export type SyncMarksApiArg = {
   markBatch: MarkBatch
+}
+export type GetSafetySheetsApiResponse =
+  /** status 200 Successful Response */ SafetySheetSetResponse
+export type GetSafetySheetsApiArg = {
+  id: string
 }
 export type ListIncidentsApiResponse = /** status 200 Successful Response */ PageIncidentSummary
 export type ListIncidentsApiArg = {
@@ -1817,7 +1817,9 @@ export type RegistrationParticipant = {
   lastName: string
   colorIndex: number
   quantity: number
+  withdrawalCreditCents: number
   withdrawalRefundCents: number
+  withdrawalLostDiscountCents: number
 }
 export type TicketResponse = {
   id: string
@@ -1873,7 +1875,9 @@ export type RegistrationResponse = {
   cancelDeadline: string
   canCancel: boolean
   cancelDisabledReason: string | null
+  cancelCreditCents: number
   cancelRefundCents: number
+  cancelLostDiscountCents: number
   canWithdraw: boolean
   canResume: boolean
   canAcceptOffer: boolean
@@ -1983,8 +1987,8 @@ export type CheckoutState = {
   holdExpiresAt: string | null
   serverTime: string
 }
-export type PaymentStatus = 'pending' | 'succeeded' | 'failed'
-export type PaymentMethod = 'card' | 'cash' | 'check'
+export type PaymentStatus = 'pending' | 'succeeded' | 'failed' | 'reversed'
+export type PaymentMethod = 'card' | 'cash' | 'check' | 'card_terminal'
 export type CardBrand = 'visa' | 'mastercard' | 'amex' | 'discover' | 'other'
 export type RefundStatus = 'pending' | 'succeeded' | 'due' | 'paid_out'
 export type RefundResponse = {
@@ -2252,26 +2256,6 @@ export type RosterResponse = {
   persons: RosterPerson[]
   attendance: AttendanceResponse[]
 }
-export type PickupAdultResponse = {
-  id: string
-  name: string
-  phone: string | null
-  relationship: string | null
-}
-export type SafetySheetResponse = {
-  personId: string
-  age: number
-  hasHealthAlert: boolean
-  allergies: string[]
-  medications: MedicationResponse[]
-  conditions: string
-  emergencyContacts: ContactSummary[]
-  pickupAdults: PickupAdultResponse[]
-}
-export type SafetySheetSetResponse = {
-  sheets: SafetySheetResponse[]
-  expiresAt: string
-}
 export type SubmissionInput = {
   submittedAt: string
 }
@@ -2294,6 +2278,26 @@ export type MarkInput = {
 }
 export type MarkBatch = {
   marks: MarkInput[]
+}
+export type PickupAdultResponse = {
+  id: string
+  name: string
+  phone: string | null
+  relationship: string | null
+}
+export type SafetySheetResponse = {
+  personId: string
+  age: number
+  hasHealthAlert: boolean
+  allergies: string[]
+  medications: MedicationResponse[]
+  conditions: string
+  emergencyContacts: ContactSummary[]
+  pickupAdults: PickupAdultResponse[]
+}
+export type SafetySheetSetResponse = {
+  sheets: SafetySheetResponse[]
+  expiresAt: string
 }
 export type IncidentType = 'injury' | 'illness' | 'behavior' | 'hazard' | 'property' | 'other'
 export type IncidentStatus = 'open' | 'in_review' | 'closed'
@@ -2514,9 +2518,9 @@ export const {
   useDeleteCardMutation,
   useListSessionsQuery,
   useGetRosterQuery,
-  useGetSafetySheetsQuery,
   useSubmitRosterMutation,
   useSyncMarksMutation,
+  useGetSafetySheetsQuery,
   useListIncidentsQuery,
   useCreateIncidentMutation,
   useGetIncidentQuery,

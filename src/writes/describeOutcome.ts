@@ -46,7 +46,8 @@ function describeError(error: ApiError): OutcomeReport {
 }
 
 function describePayment({ status, failureMessage }: PaymentSummary): OutcomeReport {
-  if (status === 'failed') return { status: 'notApplied', message: failureMessage ?? undefined }
+  if (status === 'failed' || status === 'reversed')
+    return { status: 'notApplied', message: failureMessage ?? undefined }
   return {
     status: status === 'pending' ? 'unconfirmed' : 'applied',
     message: i18n.t(`outcome.${status}.message`, { ns: 'payment' }),

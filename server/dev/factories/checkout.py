@@ -12,11 +12,12 @@ from fieldhouse.auth.models import User
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.models import Card
 from fieldhouse.catalog.models import Offering
-from fieldhouse.checkout.purchase import invoice_registration
 from fieldhouse.checkout.registering import register_at_front_desk, register_participants
 from fieldhouse.households.models import Person
+from fieldhouse.registrations.invoicing import invoice_registrations
 from fieldhouse.registrations.lifecycle import RegistrationRequest, set_state
 from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.pricing import quote_registrations
 from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.tickets.models import Ticket
 
@@ -46,8 +47,9 @@ async def create_paid_registration(
     """Register `persons` as the owner of `card` and charge it."""
     user = await session.get_one(User, card.user_id)
     registration = await create_hold(session, offering, user, persons)
-    invoice = await invoice_registration(
-        session, registration, actor=Actor.from_user(user), is_draft=True
+    quote = await quote_registrations(session, [registration])
+    [invoice] = await invoice_registrations(
+        session, [registration], quote, actor=Actor.from_user(user), is_draft=True
     )
     set_state(registration, RegistrationState.CONFIRMED)
     await create_card_payment(session, gateway, invoice, card)

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.billing.invoices import LineItem, update_invoice_status, validate_total
-from fieldhouse.billing.models import Invoice, InvoiceLine, InvoiceStatus, Refund
+from fieldhouse.billing.models import Invoice, InvoiceLine, InvoiceStatus, LineType, Refund
 from fieldhouse.billing.refunds import create_refunds
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.errors import ConflictError
@@ -28,22 +28,34 @@ async def credit_invoice(
     description: str,
     amount_cents: int,
     person_id: UUID | None = None,
+    line_type: LineType = LineType.CREDIT,
 ) -> list[Refund]:
     """Reduce the total. The credit covers the unpaid balance first; the rest is refunded."""
     _validate_reduction(invoice, amount_cents, limit_cents=invoice.total_cents)
     overpaid_cents = max(amount_cents - invoice.balance_cents, 0)
     refunds = await create_refunds(session, invoice=invoice, amount_cents=overpaid_cents)
-    _add_line(session, invoice, LineItem(description, -amount_cents, person_id=person_id))
+    _add_line(
+        session, invoice, LineItem(description, -amount_cents, person_id=person_id, type=line_type)
+    )
     return refunds
 
 
 async def refund_invoice(
-    session: AsyncSession, *, invoice: Invoice, description: str, amount_cents: int
+    session: AsyncSession,
+    *,
+    invoice: Invoice,
+    description: str,
+    amount_cents: int,
+    person_id: UUID | None = None,
 ) -> list[Refund]:
     """Refund `amount_cents` and credit the same amount, which leaves the balance unchanged."""
     _validate_reduction(invoice, amount_cents, limit_cents=invoice.paid_cents)
     refunds = await create_refunds(session, invoice=invoice, amount_cents=amount_cents)
-    _add_line(session, invoice, LineItem(description, -amount_cents))
+    _add_line(
+        session,
+        invoice,
+        LineItem(description, -amount_cents, person_id=person_id, type=LineType.CREDIT),
+    )
     return refunds
 
 
@@ -60,6 +72,7 @@ def _add_line(session: AsyncSession, invoice: Invoice, line_item: LineItem) -> N
     session.add(
         InvoiceLine(
             invoice_id=invoice.id,
+            type=line_item.type,
             description=line_item.description,
             person_id=line_item.person_id,
             amount_cents=line_item.amount_cents,

@@ -2,8 +2,12 @@
 
 from collections.abc import Sequence
 
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager
+
 from fieldhouse.billing.invoices import issue_invoice, update_invoice_status
-from fieldhouse.billing.models import Invoice, PaymentAllocation
+from fieldhouse.billing.models import Invoice, Payment, PaymentAllocation, PaymentStatus
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.formatting import format_currency
 from fieldhouse.core.i18n import _
@@ -22,6 +26,31 @@ def allocate_amount(invoices: Sequence[Invoice], amount_cents: int) -> list[Paym
             )
             remaining_cents -= share_cents
     return allocations
+
+
+async def split_paid_amount(
+    session: AsyncSession, invoice: Invoice, amount_cents: int
+) -> list[tuple[PaymentAllocation, int]]:
+    """Split `amount_cents` over what is left of the invoice's payments, newest payment first."""
+    if amount_cents == 0:
+        return []
+    allocations = await session.scalars(
+        select(PaymentAllocation)
+        .join(PaymentAllocation.payment)
+        .where(
+            PaymentAllocation.invoice_id == invoice.id, Payment.status == PaymentStatus.SUCCEEDED
+        )
+        .options(contains_eager(PaymentAllocation.payment))
+        .order_by(Payment.created_at.desc(), Payment.id)
+        .execution_options(populate_existing=True)
+    )
+    shares = []
+    remaining_cents = amount_cents
+    for allocation in allocations:
+        if share_cents := min(remaining_cents, allocation.amount_cents - allocation.refunded_cents):
+            shares.append((allocation, share_cents))
+            remaining_cents -= share_cents
+    return shares
 
 
 def apply_amount(invoice: Invoice, amount_cents: int) -> None:

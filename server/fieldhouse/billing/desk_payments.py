@@ -1,12 +1,19 @@
 """Payments that the front desk takes in person."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.actor import FRONT_DESK_ACTOR
 from fieldhouse.billing.allocation import allocate_amount, apply_amount
-from fieldhouse.billing.models import Invoice, Payment, PaymentMethod, PaymentStatus
+from fieldhouse.billing.models import (
+    DESK_PAYMENT_METHODS,
+    Invoice,
+    Payment,
+    PaymentMethod,
+    PaymentStatus,
+)
 from fieldhouse.billing.notifications import notify_payment_succeeded
 
 
@@ -17,10 +24,11 @@ async def record_desk_payment(
     method: PaymentMethod,
     amount_cents: int,
     note: str = "",
+    clerk_id: UUID | None = None,
 ) -> Payment:
-    """Record cash or a check against one household's locked `invoices` and send the receipt."""
-    if method is PaymentMethod.CARD:
-        raise ValueError(f"method must be cash or check, got {method}")
+    """Record a desk payment against one household's locked `invoices` and send the receipt."""
+    if method not in DESK_PAYMENT_METHODS:
+        raise ValueError(f"method must be in DESK_PAYMENT_METHODS, got {method}")
     allocations = allocate_amount(invoices, amount_cents)
     paid_invoices = [allocation.invoice for allocation in allocations]
     user_ids = {invoice.user_id for invoice in paid_invoices}
@@ -33,6 +41,7 @@ async def record_desk_payment(
         amount_cents=amount_cents,
         currency=invoices[0].currency,
         note=note,
+        clerk_id=clerk_id,
         allocations=allocations,
     )
     for allocation in allocations:

@@ -9,12 +9,13 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from fieldhouse.billing.models import Invoice, InvoiceLine, InvoiceStatus
+from fieldhouse.billing.models import Invoice, InvoiceLine, InvoiceStatus, LineType, RevenueCategory
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.errors import ConflictError, NotFoundError
 from fieldhouse.core.formatting import format_currency
-from fieldhouse.core.i18n import _
+from fieldhouse.core.i18n import LazyText, _
+from fieldhouse.households.models import Person
 
 MAX_AMOUNT_CENTS = 100_000_000
 
@@ -36,16 +37,23 @@ class LineItem:
     date: dt.date | None = None
     # See InvoiceLine.person_id.
     person_id: UUID | None = None
+    type: LineType = LineType.CHARGE
+
+
+def describe_participant_line(label: LazyText | str, person: Person, quantity: int = 1) -> str:
+    description = f"{label}: {person.first_name}"
+    return description if quantity == 1 else f"{description} × {quantity}"
 
 
 async def create_invoice(
     session: AsyncSession,
     *,
-    household_id: UUID,
+    household_id: UUID | None,
     branch: Branch,
     user_id: UUID | None,
     description: str,
     line_items: Sequence[LineItem],
+    revenue_category: RevenueCategory = RevenueCategory.OTHER,
     due_date: dt.date | None = None,
     is_draft: bool = False,
 ) -> Invoice:
@@ -58,6 +66,7 @@ async def create_invoice(
         branch=branch,
         user_id=user_id,
         description=description,
+        revenue_category=revenue_category,
         status=InvoiceStatus.DRAFT,
         issued_at=today,
         due_date=due_date or today,
@@ -65,6 +74,7 @@ async def create_invoice(
         paid_cents=0,
         lines=[
             InvoiceLine(
+                type=item.type,
                 description=item.description,
                 amount_cents=item.amount_cents,
                 date=item.date or today,

@@ -10,6 +10,7 @@ from sqlalchemy import (
     ForeignKey,
     Identity,
     Index,
+    text,
 )
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -29,16 +30,58 @@ class InvoiceStatus(StrEnum):
     VOID = "void"
 
 
+class LineType(StrEnum):
+    SPOT = "spot"
+    EXTRA = "extra"
+    SIBLING_DISCOUNT = "sibling_discount"
+    PROMO_DISCOUNT = "promo_discount"
+    FINANCIAL_AID = "financial_aid"
+    RENTAL = "rental"
+    DUES = "dues"
+    JOINING_FEE = "joining_fee"
+    DAY_PASS = "day_pass"
+    WITHDRAWAL = "withdrawal"
+    # The front desk types the description of these two.
+    CHARGE = "charge"
+    CREDIT = "credit"
+
+
+class RevenueCategory(StrEnum):
+    # A program's revenue has the value of its catalog Category.
+    AQUATICS = "aquatics"
+    SPORTS = "sports"
+    FITNESS = "fitness"
+    MIND_BODY = "mind_body"
+    CYCLING = "cycling"
+    DANCE = "dance"
+    CAMPS = "camps"
+    ARTS = "arts"
+    COMMUNITY = "community"
+    EVENTS = "events"
+    RENTALS = "rentals"
+    MEMBERSHIPS = "memberships"
+    DAY_PASSES = "day_passes"
+    OTHER = "other"
+
+
 class PaymentMethod(StrEnum):
+    # Through the gateway.
     CARD = "card"
     CASH = "cash"
     CHECK = "check"
+    # A card on the front desk's own terminal.
+    CARD_TERMINAL = "card_terminal"
+
+
+DESK_PAYMENT_METHODS = (PaymentMethod.CASH, PaymentMethod.CHECK, PaymentMethod.CARD_TERMINAL)
 
 
 class PaymentStatus(StrEnum):
     PENDING = "pending"
     SUCCEEDED = "succeeded"
     FAILED = "failed"
+    # A desk payment that was recorded in error or has bounced.
+    REVERSED = "reversed"
 
 
 class RefundStatus(StrEnum):
@@ -72,11 +115,14 @@ class Invoice(Entity):
     number: Mapped[str] = mapped_column(
         Computed("'INV-' || serial_number::text", persisted=True), unique=True
     )
-    household_id: Mapped[UUID] = mapped_column(ForeignKey("households.id"))
+    # Null for a guest.
+    household_id: Mapped[UUID | None] = mapped_column(ForeignKey("households.id"))
     branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
     # The purchaser. When null, only the head of the household sees the invoice.
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     description: Mapped[str]
+    # The category of every line, and of the payments and refunds allocated to the invoice.
+    revenue_category: Mapped[RevenueCategory] = mapped_column(server_default=RevenueCategory.OTHER)
     status: Mapped[InvoiceStatus]
     issued_at: Mapped[dt.date]
     due_date: Mapped[dt.date]
@@ -88,7 +134,7 @@ class Invoice(Entity):
     # While true, the invoice accepts no other payment.
     has_pending_payment: Mapped[bool] = mapped_column(default=False)
 
-    household: Mapped[Household] = relationship(lazy="raise")
+    household: Mapped[Household | None] = relationship(lazy="raise")
     branch: Mapped[Branch] = relationship(lazy="raise")
     lines: Mapped[list["InvoiceLine"]] = relationship(order_by="InvoiceLine.id", lazy="raise")
 
@@ -115,6 +161,7 @@ class InvoiceLine(Base):
     # Sequential, so that lines keep the order in which they were added.
     id: Mapped[int] = mapped_column(Identity(), primary_key=True)
     invoice_id: Mapped[UUID] = mapped_column(ForeignKey("invoices.id"), index=True)
+    type: Mapped[LineType]
     description: Mapped[str]
     # The participant whose first name follows the last colon of `description`.
     person_id: Mapped[UUID | None] = mapped_column(ForeignKey("persons.id"), index=True)
@@ -133,10 +180,12 @@ class Payment(Entity):
     __table_args__ = (
         CheckConstraint("amount_cents > 0", name="positive_amount"),
         Index(None, "household_id", "created_at", "id"),
+        Index(None, "reversed_at", postgresql_where=text("reversed_at IS NOT NULL")),
         Index(None, "status", "created_at"),
     )
 
-    household_id: Mapped[UUID] = mapped_column(ForeignKey("households.id"))
+    # Null for a guest.
+    household_id: Mapped[UUID | None] = mapped_column(ForeignKey("households.id"))
     # The card's owner, or for a desk payment the invoice's purchaser.
     user_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
@@ -151,9 +200,14 @@ class Payment(Entity):
     failure_reason: Mapped[FailureReason | None]
     # The front desk's remark, such as a check number. Members do not see it.
     note: Mapped[str] = mapped_column(default="")
+    # The admin who took a desk payment.
+    clerk_id: Mapped[UUID | None] = mapped_column(ForeignKey("admin_accounts.id"))
+    reversed_at: Mapped[dt.datetime | None]
+    reversal_clerk_id: Mapped[UUID | None] = mapped_column(ForeignKey("admin_accounts.id"))
+    reversal_reason: Mapped[str | None]
     created_at: Mapped[dt.datetime] = mapped_column(default=get_current_time, index=True)
 
-    household: Mapped[Household] = relationship(lazy="raise")
+    household: Mapped[Household | None] = relationship(lazy="raise")
     allocations: Mapped[list["PaymentAllocation"]] = relationship(
         back_populates="payment", lazy="raise"
     )
@@ -203,6 +257,9 @@ class Refund(Entity):
     status: Mapped[RefundStatus]
     created_at: Mapped[dt.datetime] = mapped_column(default=get_current_time)
     completed_at: Mapped[dt.datetime | None]
+    # The admin whose form created the refund, and the one who paid it out at the desk.
+    clerk_id: Mapped[UUID | None] = mapped_column(ForeignKey("admin_accounts.id"))
+    payout_clerk_id: Mapped[UUID | None] = mapped_column(ForeignKey("admin_accounts.id"))
 
     payment: Mapped[Payment] = relationship(lazy="raise")
     invoice: Mapped[Invoice] = relationship(lazy="raise")

@@ -27,6 +27,8 @@ def describe_payment_method(payment: Payment) -> LazyText:
             return _("Cash")
         case PaymentMethod.CHECK:
             return _("Check")
+        case PaymentMethod.CARD_TERMINAL:
+            return _("Card at the front desk")
         # A deletion request erases the card details.
         case PaymentMethod.CARD if payment.card_last4 is None:
             return _("Card")

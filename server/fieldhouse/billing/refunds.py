@@ -7,10 +7,10 @@ import asyncio
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager
 
+from fieldhouse.billing.allocation import split_paid_amount
 from fieldhouse.billing.gateway import PaymentGateway, RefundResult
 from fieldhouse.billing.gateway_calls import MAX_CONCURRENT_CALLS, request_refund
 from fieldhouse.billing.models import (
@@ -18,7 +18,6 @@ from fieldhouse.billing.models import (
     Payment,
     PaymentAllocation,
     PaymentMethod,
-    PaymentStatus,
     Refund,
     RefundStatus,
 )
@@ -32,32 +31,16 @@ async def create_refunds(
     session: AsyncSession, *, invoice: Invoice, amount_cents: int
 ) -> list[Refund]:
     """Return `amount_cents` of the locked `invoice` to its payments, newest payment first."""
-    if amount_cents == 0:
-        return []
-    allocations = await session.scalars(
-        select(PaymentAllocation)
-        .join(PaymentAllocation.payment)
-        .where(
-            PaymentAllocation.invoice_id == invoice.id, Payment.status == PaymentStatus.SUCCEEDED
+    refunds = [
+        create_allocation_refund(
+            session,
+            payment=allocation.payment,
+            allocation=allocation,
+            invoice=invoice,
+            amount_cents=share_cents,
         )
-        .options(contains_eager(PaymentAllocation.payment))
-        .order_by(Payment.created_at.desc(), Payment.id)
-        .execution_options(populate_existing=True)
-    )
-    refunds = []
-    remaining_cents = amount_cents
-    for allocation in allocations:
-        share_cents = min(remaining_cents, allocation.amount_cents - allocation.refunded_cents)
-        if share_cents:
-            refund = create_allocation_refund(
-                session,
-                payment=allocation.payment,
-                allocation=allocation,
-                invoice=invoice,
-                amount_cents=share_cents,
-            )
-            refunds.append(refund)
-            remaining_cents -= share_cents
+        for allocation, share_cents in await split_paid_amount(session, invoice, amount_cents)
+    ]
     invoice.paid_cents -= amount_cents
     for refund in refunds:
         if refund.status is RefundStatus.DUE:
@@ -125,12 +108,16 @@ async def send_refunds(
             await session.commit()
 
 
-async def mark_refund_paid_out(session: AsyncSession, *, refund_id: UUID) -> None:
+async def mark_refund_paid_out(
+    session: AsyncSession, *, refund_id: UUID, clerk_id: UUID | None = None
+) -> None:
     """Record that the front desk has paid a refund that was due."""
     updated_id = await session.scalar(
         update(Refund)
         .where(Refund.id == refund_id, Refund.status == RefundStatus.DUE)
-        .values(status=RefundStatus.PAID_OUT, completed_at=get_current_time())
+        .values(
+            status=RefundStatus.PAID_OUT, completed_at=get_current_time(), payout_clerk_id=clerk_id
+        )
         .returning(Refund.id)
     )
     if updated_id is None:

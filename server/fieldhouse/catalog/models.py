@@ -145,6 +145,27 @@ class ProgramGroup(Entity, Versioned):
         return self.title
 
 
+class ProgramExtra(TypedDict):
+    """Something that each participant can add, such as lunch."""
+
+    # A UUID, which is unique within the offering.
+    id: str
+    name: str
+    price_cents: int
+
+
+# The columns of Offering that a copy needs in order to cost the same.
+PRICING_COLUMNS = (
+    "price_cents",
+    "membership_prices",
+    "extras",
+    "sibling_discount_percent",
+    "deposit_cents",
+    "balance_due_days",
+    "is_childcare",
+)
+
+
 class Offering(Listing, Versioned):
     """Something to register for: a program, one date of a class, an event or a rental."""
 
@@ -170,6 +191,17 @@ class Offering(Listing, Versioned):
     photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("uploads.id"), index=True)
     # The price of one spot.
     price_cents: Mapped[int] = mapped_column(default=0)
+    # Replaces price_cents, by membership type id.
+    membership_prices: Mapped[dict[str, int]] = mapped_column(
+        JSONB, default=dict, server_default="{}"
+    )
+    extras: Mapped[list[ProgramExtra]] = mapped_column(JSONB, default=list, server_default="[]")
+    sibling_discount_percent: Mapped[int] = mapped_column(default=0, server_default="0")
+    # Per spot. The balance is due balance_due_days before the start. Both are null or neither is.
+    deposit_cents: Mapped[int | None]
+    balance_due_days: Mapped[int | None]
+    # Whether its payments are on the yearly childcare statement.
+    is_childcare: Mapped[bool] = mapped_column(default=False, server_default="false")
     registration_opens_at: Mapped[datetime | None]
     # Null selects the kind's default; see registrations.cancellation.get_cancel_deadline.
     cancel_deadline: Mapped[datetime | None]
@@ -191,6 +223,15 @@ class Offering(Listing, Versioned):
     def start_date(self) -> date:
         """The date at the branch, which must be loaded."""
         return get_local_date(self.starts_at, self.branch.timezone)
+
+    @property
+    def is_free(self) -> bool:
+        """Whether no household can owe anything for it."""
+        extra_prices = [extra["price_cents"] for extra in self.extras]
+        return not any([self.price_cents, *self.membership_prices.values(), *extra_prices])
+
+    def get_price_cents(self, membership_type_id: UUID | None) -> int:
+        return self.membership_prices.get(str(membership_type_id), self.price_cents)
 
 
 class Occurrence(Entity, Versioned):

@@ -3,37 +3,36 @@
 Each function returns refund intents, which the caller passes to `send_refunds`.
 """
 
-from collections.abc import Sequence
+from collections import Counter
+from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.actor import Actor, ActorKind
-from fieldhouse.auth.models import User
-from fieldhouse.billing.adjustments import credit_invoice, void_invoice
+from fieldhouse.billing.adjustments import void_invoice
 from fieldhouse.billing.invoices import lock_invoice
 from fieldhouse.billing.models import Refund
 from fieldhouse.catalog.eligibility import RuleViolation, raise_violation
 from fieldhouse.catalog.models import OfferingKind
 from fieldhouse.catalog.scheduling import cancel_remaining_occurrences
-from fieldhouse.core.i18n import Language, _, get_language, use_language
-from fieldhouse.households.models import Household, Person
+from fieldhouse.core.i18n import use_language
 from fieldhouse.registrations import notifications
 from fieldhouse.registrations.cancellation_policy import (
     find_charge_in_flight_violation,
     find_member_cancellation_violation,
 )
+from fieldhouse.registrations.invoicing import get_invoice_language
 from fieldhouse.registrations.lifecycle import set_participants, set_state
 from fieldhouse.registrations.locking import lock_registration
 from fieldhouse.registrations.models import Registration
-from fieldhouse.registrations.pricing import calculate_withdrawal_credit_cents
 from fieldhouse.registrations.reconciliation import reconcile_offering
 from fieldhouse.registrations.states import (
     ENDED_STATES,
     WAITLIST_STATES,
     RegistrationState,
 )
+from fieldhouse.registrations.withdrawals import apply_withdrawal, plan_withdrawal
 from fieldhouse.tickets.issuing import synchronize_tickets
 from fieldhouse.tickets.validity import find_scanned_ticket_violation, list_valid_tickets
 
@@ -54,15 +53,15 @@ async def cancel_registration(
     if _is_already_cancelled(registration, person_id):
         return []
     raise_violation(await _find_cancellation_violation(session, registration, actor))
-    withdrawn_person = await _find_withdrawn_person(session, registration, person_id)
     await notifications.notify_cancelled(
         session, [registration], actor=actor, person_ids=[person_id] if person_id else []
     )
-    invoice_id = registration.invoice_id if should_refund else None
-    if withdrawn_person is None:
-        return await _end_registration(session, registration, invoice_id)
-    with use_language(await _get_invoice_language(session, registration, actor)):
-        return await _withdraw_participant(session, registration, withdrawn_person, invoice_id)
+    quantities = registration.quantities
+    spot_counts = {person_id: quantities[person_id]} if person_id else quantities
+    if not should_refund:
+        await release_spots(session, registration, spot_counts)
+        return []
+    return await _withdraw_spots(session, registration, spot_counts, actor)
 
 
 async def cancel_registrations(
@@ -77,8 +76,39 @@ async def cancel_registrations(
     refunds = []
     # Waitlist entries go first, so that a freed spot cannot promote someone who is also leaving.
     for registration in sorted(registrations, key=lambda item: item.state not in WAITLIST_STATES):
-        refunds += await _end_registration(session, registration, registration.invoice_id)
+        refunds += await _withdraw_spots(session, registration, registration.quantities, actor)
     return refunds
+
+
+async def release_spots(
+    session: AsyncSession, registration: Registration, spot_counts: Mapping[UUID, int]
+) -> None:
+    """Free `spot_counts` by person id, and cancel the locked `registration` if none remain."""
+    has_new_spots = _releases_new_spots(registration)
+    remaining_quantities = Counter(registration.quantities) - Counter(spot_counts)
+    if remaining_quantities:
+        set_participants(registration, remaining_quantities)
+        await synchronize_tickets(session, registration)
+    else:
+        set_state(registration, RegistrationState.CANCELLED)
+    if registration.offering.kind is OfferingKind.RENTAL:
+        await cancel_remaining_occurrences(session, registration.offering_id)
+    else:
+        await reconcile_offering(session, registration.offering, has_new_spots=has_new_spots)
+
+
+async def _withdraw_spots(
+    session: AsyncSession, registration: Registration, spot_counts: Mapping[UUID, int], actor: Actor
+) -> list[Refund]:
+    withdrawal = await plan_withdrawal(session, registration, spot_counts)
+    await release_spots(session, registration, spot_counts)
+    if withdrawal.basis is not None:
+        with use_language(await get_invoice_language(session, registration.household_id, actor)):
+            return await apply_withdrawal(session, withdrawal)
+    if registration.invoice_id is None or registration.state is not RegistrationState.CANCELLED:
+        return []
+    # A rental's draft invoice can have a pending payment, which is refunded if it succeeds.
+    return await void_invoice(session, invoice=await lock_invoice(session, registration.invoice_id))
 
 
 async def _find_cancellation_violation(
@@ -91,72 +121,9 @@ async def _find_cancellation_violation(
     return violation or find_scanned_ticket_violation(tickets)
 
 
-async def _get_invoice_language(
-    session: AsyncSession, registration: Registration, actor: Actor
-) -> Language:
-    """Return the request's language for a user, and otherwise that of the household's head."""
-    if actor.kind is ActorKind.USER:
-        return get_language()
-    language = await session.scalar(
-        select(User.language)
-        .join(Household, Household.primary_person_id == User.person_id)
-        .where(Household.id == registration.household_id)
-    )
-    return language or Language.ENGLISH
-
-
 def _is_already_cancelled(registration: Registration, person_id: UUID | None) -> bool:
     is_withdrawn = person_id is not None and person_id not in registration.person_ids
     return is_withdrawn or registration.state in ENDED_STATES
-
-
-async def _find_withdrawn_person(
-    session: AsyncSession, registration: Registration, person_id: UUID | None
-) -> Person | None:
-    """Return None when the whole registration ends, as it does with its last participant."""
-    if person_id is None or len(registration.participants) == 1:
-        return None
-    return await session.get_one(Person, person_id)
-
-
-async def _end_registration(
-    session: AsyncSession, registration: Registration, invoice_id: UUID | None
-) -> list[Refund]:
-    has_new_spots = _releases_new_spots(registration)
-    set_state(registration, RegistrationState.CANCELLED)
-    if registration.offering.kind is OfferingKind.RENTAL:
-        await cancel_remaining_occurrences(session, registration.offering_id)
-    else:
-        await reconcile_offering(session, registration.offering, has_new_spots=has_new_spots)
-    if invoice_id is None:
-        return []
-    return await void_invoice(session, invoice=await lock_invoice(session, invoice_id))
-
-
-async def _withdraw_participant(
-    session: AsyncSession, registration: Registration, person: Person, invoice_id: UUID | None
-) -> list[Refund]:
-    remaining = {item.person_id: item for item in registration.participants}
-    participant = remaining.pop(person.id)
-    set_participants(registration, {item.person_id: item.quantity for item in remaining.values()})
-    await synchronize_tickets(session, registration)
-    await reconcile_offering(
-        session, registration.offering, has_new_spots=_releases_new_spots(registration)
-    )
-    if invoice_id is None:
-        return []
-    invoice = await lock_invoice(session, invoice_id)
-    credit_cents = calculate_withdrawal_credit_cents(registration, participant, invoice)
-    if credit_cents == 0:
-        return []
-    description = str(_("Withdrawal: {name}", name=person.first_name))
-    return await credit_invoice(
-        session,
-        invoice=invoice,
-        description=description,
-        amount_cents=credit_cents,
-        person_id=person.id,
-    )
 
 
 def _releases_new_spots(registration: Registration) -> bool:

@@ -17,8 +17,7 @@ from fieldhouse.billing.card_payments import (
 )
 from fieldhouse.billing.cards import get_chargeable_card
 from fieldhouse.billing.gateway import ChargeResult, FailedCharge, PaymentGateway, SuccessfulCharge
-from fieldhouse.billing.invoices import LineItem, create_invoice
-from fieldhouse.billing.models import Invoice, Payment
+from fieldhouse.billing.models import Payment
 from fieldhouse.billing.sweeps import resolve_pending_payments
 from fieldhouse.catalog.eligibility import (
     RuleViolation,
@@ -31,15 +30,15 @@ from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.households.queries import lock_persons
 from fieldhouse.idempotency.keys import IdempotentWrite
+from fieldhouse.registrations.invoicing import discard_agreed_terms, invoice_registrations
 from fieldhouse.registrations.lifecycle import attach_persons, get_effective_state, set_state
 from fieldhouse.registrations.locking import lock_offering, lock_registration
-from fieldhouse.registrations.models import Participant, Registration
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.notifications import get_notification_target, notify_registered
 from fieldhouse.registrations.participation import raise_person_violation
 from fieldhouse.registrations.pricing import (
-    calculate_line_cents,
-    calculate_total_cents,
     ensure_expected_total,
+    quote_registrations,
 )
 from fieldhouse.registrations.queries import WITH_PARTICIPANTS
 from fieldhouse.registrations.reconciliation import reconcile_offering
@@ -104,7 +103,8 @@ async def purchase_registration(
         return None
 
     await _ensure_purchasable(session, registration, requirements)
-    total_cents = calculate_total_cents(registration)
+    quote = await quote_registrations(session, [registration])
+    total_cents = quote.total_cents
     currency = registration.offering.branch.currency
     ensure_expected_total(total_cents, request.expected_total_cents, currency)
     if gateway is None or total_cents == 0:
@@ -115,7 +115,9 @@ async def purchase_registration(
     if card is None:
         raise InvalidInputError({"cardId": _("Choose a card to pay with.")})
     # Each attempt has its own draft invoice, because the participants or the price can change.
-    invoice = await invoice_registration(session, registration, actor=actor, is_draft=True)
+    [invoice] = await invoice_registrations(
+        session, [registration], quote, actor=actor, is_draft=True
+    )
     set_state(registration, RegistrationState.CHARGING)
     return await charge_invoices(
         session,
@@ -168,44 +170,10 @@ async def confirm_without_payment(
     session: AsyncSession, registration: Registration, *, actor: Actor
 ) -> None:
     """Confirm a locked hold whose persons are loaded, with an open invoice for any total."""
-    total_cents = calculate_total_cents(registration)
-    if total_cents > 0:
-        await invoice_registration(session, registration, actor=actor, is_draft=False)
+    quote = await quote_registrations(session, [registration])
+    await invoice_registrations(session, [registration], quote, actor=actor, is_draft=False)
     set_state(registration, RegistrationState.CONFIRMED)
-    await notify_registered(session, [registration], actor=actor, balance_cents=total_cents)
-
-
-async def invoice_registration(
-    session: AsyncSession, registration: Registration, *, actor: Actor, is_draft: bool
-) -> Invoice:
-    """Create the invoice at the offering's current price, due on its start date."""
-    offering = registration.offering
-    invoice = await create_invoice(
-        session,
-        household_id=registration.household_id,
-        branch=offering.branch,
-        user_id=actor.user_id,
-        description=offering.title,
-        line_items=[
-            LineItem(
-                _describe_line(registration, participant),
-                calculate_line_cents(registration, participant),
-                offering.start_date,
-                person_id=participant.person_id,
-            )
-            for participant in registration.sorted_participants
-        ],
-        due_date=offering.start_date,
-        is_draft=is_draft,
-    )
-    registration.invoice_id = invoice.id
-    registration.agreed_price_cents = offering.price_cents
-    return invoice
-
-
-def _describe_line(registration: Registration, participant: Participant) -> str:
-    description = f"{registration.offering.title}: {participant.person.first_name}"
-    return description if participant.quantity == 1 else f"{description} × {participant.quantity}"
+    await notify_registered(session, [registration], actor=actor, balance_cents=quote.total_cents)
 
 
 async def record_checkout_result(
@@ -246,7 +214,7 @@ async def _record_failure(
         registrations = await _lock_charging_registrations(session, payment)
         for registration in registrations:
             set_state(registration, RegistrationState.HELD)
-            registration.agreed_price_cents = None
+            discard_agreed_terms(registration)
         # hold_expires_at can have passed during the charge.
         for offering in offerings:
             await reconcile_offering(session, offering)

@@ -19,12 +19,11 @@ from fieldhouse.checkout.schemas import (
 )
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.health.records import get_health_records
+from fieldhouse.pricing.quotes import ItemPrice
 from fieldhouse.registrations.lifecycle import get_effective_state
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.pricing import (
-    calculate_line_cents,
-    calculate_total_cents,
-    get_unit_price_cents,
+    quote_registrations,
 )
 from fieldhouse.registrations.queries import (
     ensure_registration_is_managed,
@@ -49,15 +48,16 @@ async def load_checkout_state(
     registration: Registration = row.Registration
     ensure_registration_is_managed(principal, registration)
     requirements = await load_requirements(session, registration)
-    participants = await _load_participants(session, registration, requirements)
+    [price] = (await quote_registrations(session, [registration])).items
+    participants = await _load_participants(session, registration, requirements, price)
     [response] = await build_registration_responses(session, principal, [row])
-    total_cents = calculate_total_cents(registration)
+    total_cents = price.total_cents
     return CheckoutState(
         registration=response,
         step=_get_step(registration, requirements),
         steps=list_wizard_steps(registration.offering, has_forms=bool(requirements.forms.versions)),
         participants=participants,
-        unit_price_cents=get_unit_price_cents(registration),
+        unit_price_cents=price.participants[0].terms.unit_price_cents,
         total_cents=total_cents,
         payment_mode=_get_payment_mode(total_cents, has_gateway=has_gateway),
         hold_expires_at=response.hold_expires_at,
@@ -66,7 +66,7 @@ async def load_checkout_state(
 
 
 async def _load_participants(
-    session: AsyncSession, registration: Registration, requirements: Requirements
+    session: AsyncSession, registration: Registration, requirements: Requirements, price: ItemPrice
 ) -> list[CheckoutParticipant]:
     health_records = {}
     if requirements.is_health_required:
@@ -74,12 +74,14 @@ async def _load_participants(
     return [
         CheckoutParticipant(
             **dict(build_participant(participant)),
-            amount_cents=calculate_line_cents(registration, participant),
+            amount_cents=item.price.total_cents,
             forms=_build_forms(requirements.forms, participant.person_id),
             health=health_records.get(participant.person_id),
             is_health_confirmed=participant.person_id in requirements.health_confirmed_person_ids,
         )
-        for participant in registration.sorted_participants
+        for participant, item in zip(
+            registration.sorted_participants, price.participants, strict=True
+        )
     ]
 
 

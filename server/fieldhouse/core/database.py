@@ -137,6 +137,8 @@ def is_database_unavailable(error: Exception) -> bool:
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    # A flush resolves foreign keys, which can name the table of a domain that is not imported.
+    import_models()
     return async_sessionmaker(engine, expire_on_commit=False)
 
 

@@ -82,7 +82,9 @@ async def _anonymize_person(session: AsyncSession, person: Person) -> None:
 
 async def _anonymize_payments(session: AsyncSession, condition: ColumnElement[bool]) -> None:
     await session.execute(
-        update(Payment).where(condition).values(card_brand=None, card_last4=None, note="")
+        update(Payment)
+        .where(condition)
+        .values(card_brand=None, card_last4=None, note="", reversal_reason=None)
     )
 
 

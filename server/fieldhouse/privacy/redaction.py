@@ -10,7 +10,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from fieldhouse.attendance.models import AttendanceRecord
 from fieldhouse.auth.models import User
-from fieldhouse.billing.models import Invoice, InvoiceLine, Payment
+from fieldhouse.billing.models import Invoice, InvoiceLine, LineType, Payment
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.search import match_search
 from fieldhouse.core.text import has_same_words
@@ -110,10 +110,10 @@ def _list_household_targets(household: Household) -> list[RedactionTarget]:
     user_ids = select(User.id).where(User.person_id.in_(person_ids))
     emails = select(User.email).where(User.person_id.in_(person_ids))
     invoice_ids = select(Invoice.id).where(Invoice.household_id == household.id)
-    is_unlinked_line = InvoiceLine.invoice_id.in_(invoice_ids) & InvoiceLine.person_id.is_(None)
+    is_typed_line = InvoiceLine.person_id.is_(None) | (InvoiceLine.type == LineType.CREDIT)
     return [
         (Invoice.household_id == household.id, [Invoice.description]),
-        (is_unlinked_line, [InvoiceLine.description]),
+        (InvoiceLine.invoice_id.in_(invoice_ids) & is_typed_line, [InvoiceLine.description]),
         (AttendanceRecord.person_id.in_(person_ids), [AttendanceRecord.pickup_adult_name]),
         (Notification.user_id.in_(user_ids), [Notification.title, Notification.body]),
         (OutboxMessage.recipient.in_(emails), [OutboxMessage.subject, OutboxMessage.body]),
@@ -135,7 +135,7 @@ def _list_typed_household_targets(household: Household) -> list[RedactionTarget]
     return [
         (is_desk_charge, [Invoice.description]),
         (InvoiceLine.invoice_id.in_(charge_ids), [InvoiceLine.description]),
-        (Payment.household_id == household.id, [Payment.note]),
+        (Payment.household_id == household.id, [Payment.note, Payment.reversal_reason]),
         (Rental.registration_id.in_(registration_ids), [Rental.purpose, Rental.decline_reason]),
     ]
 

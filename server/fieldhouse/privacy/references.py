@@ -23,6 +23,7 @@ from fieldhouse.idempotency.models import IdempotencyKey
 from fieldhouse.incidents.models import Incident, IncidentNote
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.notifications.models import Device, Notification, NotificationPreference
+from fieldhouse.pricing.models import AidGrant
 from fieldhouse.privacy.models import DeletionRequest
 from fieldhouse.registrations.models import (
     FormSignature,
@@ -38,6 +39,7 @@ References = tuple[InstrumentedAttribute[Any], ...]
 
 # Listing a column here is enough: the rows that refer to someone erased are deleted, in this order.
 DELETED_REFERENCES: References = (
+    AidGrant.household_id,
     AttendanceRecord.person_id,
     AuthorizationCode.user_id,
     CalendarSubscription.user_id,

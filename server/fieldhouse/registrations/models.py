@@ -9,11 +9,12 @@ from sqlalchemy import (
     ForeignKey,
     Identity,
     Index,
+    Uuid,
     case,
     text,
     type_coerce,
 )
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -24,6 +25,9 @@ from fieldhouse.catalog.models import FormVersion, Offering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import Base, Entity, create_enum_type
 from fieldhouse.households.models import Household, Person
+from fieldhouse.pricing.calculation import PriceTerms
+from fieldhouse.pricing.models import PriceTermsType
+from fieldhouse.pricing.quotes import ParticipantPrice
 from fieldhouse.registrations.states import STATUS_BY_STATE, RegistrationState, RegistrationStatus
 
 
@@ -46,6 +50,7 @@ class Registration(Entity):
             "state <> 'offered' OR waitlist_offer_expires_at IS NOT NULL", name="offer_has_expiry"
         ),
         Index(None, "offering_id", "state", "waitlist_sequence"),
+        Index(None, "promo_code_id", postgresql_where=text("promo_code_id IS NOT NULL")),
         Index(None, "hold_expires_at", postgresql_where=text("hold_expires_at IS NOT NULL")),
         Index(
             "ix_registrations_waitlisted",
@@ -77,8 +82,10 @@ class Registration(Entity):
     reported_overlap_id: Mapped[UUID | None]
     # When a promotion confirmed the entry without an offer.
     promoted_at: Mapped[datetime | None]
-    # The price of one spot at checkout, which a withdrawal credits.
-    agreed_price_cents: Mapped[int | None]
+    # The code that was entered, whether or not it covers this offering.
+    promo_code_id: Mapped[UUID | None] = mapped_column(ForeignKey("promo_codes.id"))
+    # Shared by the registrations that one use of the code discounted.
+    promo_redemption_id: Mapped[UUID | None]
     # A draft invoice until the purchase is confirmed.
     invoice_id: Mapped[UUID | None] = mapped_column(ForeignKey("invoices.id"), index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
@@ -112,6 +119,10 @@ class Registration(Entity):
         return {participant.person_id for participant in self.participants}
 
     @property
+    def quantities(self) -> dict[UUID, int]:
+        return {participant.person_id: participant.quantity for participant in self.participants}
+
+    @property
     def sorted_participants(self) -> list["Participant"]:
         """The participants in household order. Their persons must be loaded."""
         return sorted(self.participants, key=lambda participant: participant.person.color_index)
@@ -142,8 +153,23 @@ class Participant(Base):
     # offering_id and is_active are denormalized from Registration for the unique index.
     offering_id: Mapped[UUID] = mapped_column(ForeignKey("offerings.id"))
     is_active: Mapped[bool]
+    # The chosen ids among Offering.extras.
+    extra_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
+    # Stored at checkout. Null before it, and for a booking that needed none.
+    agreed_terms: Mapped[PriceTerms | None] = mapped_column(PriceTermsType)
 
     person: Mapped[Person] = relationship(lazy="raise")
+
+    @property
+    def agreed_price(self) -> ParticipantPrice:
+        """`person` must be loaded."""
+        terms = self.agreed_terms or PriceTerms(unit_price_cents=0)
+        return ParticipantPrice(self.person, self.quantity, terms)
+
+    @property
+    def extra_names(self) -> list[str]:
+        """The extras that were bought."""
+        return [extra.name for extra in self.agreed_terms.extras] if self.agreed_terms else []
 
 
 class FormSignature(Entity):

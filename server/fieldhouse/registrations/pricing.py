@@ -1,35 +1,108 @@
-"""What a registration costs. Its offering must be loaded."""
+"""The terms on which a household registers. Each offering's branch must be loaded."""
 
-from fieldhouse.billing.models import Invoice, InvoiceStatus
-from fieldhouse.catalog.models import Offering
-from fieldhouse.core.errors import ConflictError
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import Date, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.errors import ConflictError, NotFoundError
 from fieldhouse.core.formatting import format_currency
 from fieldhouse.core.i18n import _
-from fieldhouse.registrations.models import Participant, Registration
-from fieldhouse.registrations.states import RegistrationState
+from fieldhouse.households.ages import is_minor
+from fieldhouse.households.models import Household, Person
+from fieldhouse.pricing.aid import select_aid_percent
+from fieldhouse.pricing.calculation import ExtraTerms, PriceTerms
+from fieldhouse.pricing.models import PromoCode
+from fieldhouse.pricing.quotes import ItemPrice, ParticipantPrice, Quote
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.siblings import has_first_minor, list_household_purchases
+from fieldhouse.registrations.states import PURCHASED_STATES
+
+_SELECT_HOUSEHOLD_TERMS = select(
+    Household.membership_type_id, select_aid_percent(Household.id, bindparam("today", type_=Date))
+).where(Household.id == bindparam("household_id"))
 
 
-def get_unit_price_cents(registration: Registration) -> int:
-    """Return the price of one spot: the offering's until checkout, then the one agreed there."""
-    if registration.agreed_price_cents is not None:
-        return registration.agreed_price_cents
-    # A CONFIRMED registration has no stored price only if its offering was free.
-    if registration.state is RegistrationState.CONFIRMED:
-        return 0
-    return registration.offering.price_cents
+@dataclass(frozen=True)
+class Selection:
+    person: Person
+    quantity: int = 1
+    extra_ids: Collection[UUID] = ()
 
 
-def calculate_line_cents(registration: Registration, participant: Participant) -> int:
-    return get_unit_price_cents(registration) * participant.quantity
+@dataclass(frozen=True)
+class QuoteItem:
+    offering: Offering
+    selections: Sequence[Selection]
+    # Ignored unless it covers the offering.
+    promo_code: PromoCode | None = None
 
 
-def calculate_total_cents(registration: Registration) -> int:
-    return get_unit_price_cents(registration) * registration.spot_count
+@dataclass(frozen=True)
+class _HouseholdTerms:
+    membership_type_id: UUID | None = None
+    aid_percent: int = 0
+    # The earlier purchases of those quoted programs that have a sibling discount.
+    purchases: Sequence[Registration] = ()
 
 
-def calculate_quote_cents(offering: Offering, spot_count: int) -> int:
-    """Return the total of a registration that has not been made yet."""
-    return offering.price_cents * spot_count
+async def quote_items(
+    session: AsyncSession, *, household_id: UUID, items: Sequence[QuoteItem]
+) -> Quote:
+    """Price `items` on today's terms, in at most two statements."""
+    household = await _load_household_terms(
+        session, household_id, [item.offering for item in items]
+    )
+    return Quote([_price_item(item, household) for item in items])
+
+
+async def quote_registrations(
+    session: AsyncSession, registrations: Sequence[Registration]
+) -> Quote:
+    """Price one household's `registrations`, whose persons are loaded, in the same order.
+
+    Today's terms apply until checkout, and after it those agreed there.
+    """
+    if not registrations:
+        return Quote([])
+    household = await _load_household_terms(
+        session,
+        registrations[0].household_id,
+        [item.offering for item in registrations if item.state not in PURCHASED_STATES],
+    )
+    promo_code_ids = {item.promo_code_id for item in registrations if item.promo_code_id}
+    promo_codes = {id: await session.get_one(PromoCode, id) for id in promo_code_ids}
+    items = []
+    for registration in registrations:
+        if registration.state in PURCHASED_STATES:
+            items.append(_get_agreed_price(registration))
+            continue
+        selections = [
+            Selection(item.person, item.quantity, item.extra_ids or ())
+            for item in registration.participants
+        ]
+        promo_code = promo_codes[registration.promo_code_id] if registration.promo_code_id else None
+        items.append(
+            _price_item(QuoteItem(registration.offering, selections, promo_code), household)
+        )
+    return Quote(items)
+
+
+def select_extras(registration: Registration, person_id: UUID, extra_ids: Collection[UUID]) -> None:
+    """Replace one participant's extras before checkout."""
+    participants = {item.person_id: item for item in registration.participants}
+    if person_id not in participants:
+        raise NotFoundError
+    extras = _list_extras(registration.offering, extra_ids)
+    if len(extras) != len(set(extra_ids)):
+        raise ConflictError(
+            "extra_unavailable", _("One of these extras is no longer offered. Please review them.")
+        )
+    participants[person_id].extra_ids = [extra.id for extra in extras]
 
 
 def ensure_expected_total(total_cents: int, expected_total_cents: int, currency: str) -> None:
@@ -44,18 +117,61 @@ def ensure_expected_total(total_cents: int, expected_total_cents: int, currency:
         )
 
 
-def calculate_withdrawal_credit_cents(
-    registration: Registration, participant: Participant, invoice: Invoice
-) -> int:
-    """Return the participant's price, limited to what front desk credits left of `invoice`."""
-    if invoice.status not in (InvoiceStatus.OPEN, InvoiceStatus.PAID):
-        return 0
-    return min(calculate_line_cents(registration, participant), invoice.total_cents)
+async def _load_household_terms(
+    session: AsyncSession, household_id: UUID, offerings: Sequence[Offering]
+) -> _HouseholdTerms:
+    if all(offering.is_free for offering in offerings):
+        return _HouseholdTerms()
+    today = get_current_date(offerings[0].branch.timezone)
+    result = await session.execute(
+        _SELECT_HOUSEHOLD_TERMS, {"household_id": household_id, "today": today}
+    )
+    membership_type_id, aid_percent = result.one()
+    purchases = await list_household_purchases(
+        session, household_id, [item.id for item in offerings if item.sibling_discount_percent]
+    )
+    return _HouseholdTerms(membership_type_id, aid_percent, purchases)
 
 
-def calculate_withdrawal_refund_cents(
-    registration: Registration, participant: Participant, invoice: Invoice
-) -> int:
-    """Return the part of the withdrawal's credit that exceeds the unpaid balance."""
-    credit_cents = calculate_withdrawal_credit_cents(registration, participant, invoice)
-    return max(credit_cents - invoice.balance_cents, 0)
+def _price_item(item: QuoteItem, household: _HouseholdTerms) -> ItemPrice:
+    offering, promo_code = item.offering, item.promo_code
+    unit_price_cents = offering.get_price_cents(household.membership_type_id)
+    promo = promo_code.terms if promo_code and promo_code.covers_offering(offering) else None
+    selections = sorted(item.selections, key=lambda selection: selection.person.color_index)
+    minors = [
+        selection
+        for selection in selections
+        if is_minor(selection.person.date_of_birth, offering.start_date)
+    ]
+    earlier_participants = [
+        participant.agreed_price
+        for purchase in household.purchases
+        if purchase.offering_id == offering.id
+        for participant in purchase.participants
+    ]
+    siblings = minors if has_first_minor(offering, earlier_participants) else minors[1:]
+    participants = []
+    for selection in selections:
+        sibling_percent = offering.sibling_discount_percent if selection in siblings else 0
+        terms = PriceTerms(
+            unit_price_cents=unit_price_cents,
+            sibling_discount_percent=sibling_percent,
+            promo=promo,
+            aid_percent=0 if offering.kind is OfferingKind.RENTAL else household.aid_percent,
+            extras=_list_extras(offering, selection.extra_ids),
+        )
+        participants.append(ParticipantPrice(selection.person, selection.quantity, terms))
+    return ItemPrice(offering, participants)
+
+
+def _get_agreed_price(registration: Registration) -> ItemPrice:
+    participants = [item.agreed_price for item in registration.sorted_participants]
+    return ItemPrice(registration.offering, participants)
+
+
+def _list_extras(offering: Offering, extra_ids: Collection[UUID]) -> tuple[ExtraTerms, ...]:
+    return tuple(
+        ExtraTerms(UUID(extra["id"]), extra["name"], extra["price_cents"])
+        for extra in offering.extras
+        if UUID(extra["id"]) in extra_ids
+    )

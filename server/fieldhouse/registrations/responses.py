@@ -20,8 +20,7 @@ from fieldhouse.registrations.cancellation_policy import (
 from fieldhouse.registrations.lifecycle import get_effective_state, get_effective_status
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.pricing import (
-    calculate_total_cents,
-    calculate_withdrawal_refund_cents,
+    quote_registrations,
 )
 from fieldhouse.registrations.queries import (
     NOT_MANAGED_MESSAGE,
@@ -39,6 +38,11 @@ from fieldhouse.registrations.schemas.registrations import (
 )
 from fieldhouse.registrations.states import ENDED_STATES, STATUS_BY_STATE, RegistrationState
 from fieldhouse.registrations.waitlist_overlaps import load_overlap_warnings
+from fieldhouse.registrations.withdrawal_credits import (
+    CreditBasis,
+    calculate_withdrawal,
+    load_credit_bases,
+)
 from fieldhouse.rentals.models import Rental
 from fieldhouse.rentals.queries import list_rentals
 from fieldhouse.rentals.responses import build_rental_details
@@ -69,6 +73,8 @@ async def build_registration_responses(
     tickets = await list_valid_tickets(session, registrations)
     rentals = await list_rentals(session, registrations)
     warnings = await load_overlap_warnings(session, principal, registrations)
+    credit_bases = await load_credit_bases(session, registrations)
+    totals = await _load_totals(session, registrations)
     return [
         _build_registration_response(
             principal,
@@ -77,9 +83,26 @@ async def build_registration_responses(
             tickets[row.Registration.id],
             rentals.get(row.Registration.id),
             warnings.get(row.Registration.id),
+            totals[row.Registration.id],
+            credit_bases.get(row.Registration.id),
         )
         for row in rows
     ]
+
+
+async def _load_totals(
+    session: AsyncSession, registrations: Sequence[Registration]
+) -> dict[UUID, int]:
+    """Return the total of each registration's issued invoice, or else its quote."""
+    totals = {
+        item.id: invoice.total_cents
+        for item in registrations
+        if (invoice := _get_issued_invoice(item))
+    }
+    uninvoiced = [item for item in registrations if item.id not in totals]
+    quote = await quote_registrations(session, uninvoiced)
+    prices = zip(uninvoiced, quote.items, strict=True)
+    return totals | {registration.id: price.total_cents for registration, price in prices}
 
 
 def _build_registration_response(
@@ -89,6 +112,8 @@ def _build_registration_response(
     tickets: Sequence[Ticket],
     rental: Rental | None,
     waitlist_warning: str | None,
+    total_cents: int,
+    credit_basis: CreditBasis | None,
 ) -> RegistrationResponse:
     offering = registration.offering
     state = get_effective_state(registration)
@@ -101,7 +126,13 @@ def _build_registration_response(
     cancel_disabled_reason = _get_cancel_disabled_reason(principal, registration, tickets)
     can_cancel = not has_ended and cancel_disabled_reason is None
     invoice = _get_issued_invoice(registration)
-    participants = _build_registration_participants(registration, invoice)
+    participants = [
+        _build_registration_participant(item, credit_basis)
+        for item in registration.sorted_participants
+    ]
+    cancellation = calculate_withdrawal(
+        credit_basis if can_cancel else None, registration.quantities
+    )
     return RegistrationResponse(
         id=registration.id,
         household_id=registration.household_id,
@@ -120,7 +151,7 @@ def _build_registration_response(
         tickets=[ticket for ticket in tickets if ticket.person_id in principal.managed_person_ids],
         rental=build_rental_details(registration, rental) if rental else None,
         invoice_id=invoice.id if invoice and _can_open_invoice(principal, invoice) else None,
-        total_cents=invoice.total_cents if invoice else calculate_total_cents(registration),
+        total_cents=total_cents,
         paid_cents=invoice.paid_cents if invoice else 0,
         refunded_cents=invoice.refunded_cents if invoice else 0,
         balance_cents=invoice.balance_cents if invoice else 0,
@@ -135,7 +166,9 @@ def _build_registration_response(
         cancel_deadline=get_cancel_deadline(offering),
         can_cancel=can_cancel,
         cancel_disabled_reason=None if has_ended else cancel_disabled_reason,
-        cancel_refund_cents=invoice.paid_cents if invoice and can_cancel else 0,
+        cancel_credit_cents=cancellation.credit_cents,
+        cancel_refund_cents=cancellation.refund_cents,
+        cancel_lost_discount_cents=cancellation.lost_discount_cents,
         can_withdraw=can_cancel and len(participants) > 1,
         can_resume=can_resume(principal, registration),
         can_accept_offer=can_accept_offer(principal, registration),
@@ -208,18 +241,16 @@ def build_participants(registration: Registration) -> list[ParticipantResponse]:
     return [build_participant(participant) for participant in registration.sorted_participants]
 
 
-def _build_registration_participants(
-    registration: Registration, invoice: Invoice | None
-) -> list[RegistrationParticipant]:
-    return [
-        RegistrationParticipant(
-            **dict(build_participant(item)),
-            withdrawal_refund_cents=(
-                calculate_withdrawal_refund_cents(registration, item, invoice) if invoice else 0
-            ),
-        )
-        for item in registration.sorted_participants
-    ]
+def _build_registration_participant(
+    participant: Participant, credit_basis: CreditBasis | None
+) -> RegistrationParticipant:
+    withdrawal = calculate_withdrawal(credit_basis, {participant.person_id: participant.quantity})
+    return RegistrationParticipant(
+        **dict(build_participant(participant)),
+        withdrawal_credit_cents=withdrawal.credit_cents,
+        withdrawal_refund_cents=withdrawal.refund_cents,
+        withdrawal_lost_discount_cents=withdrawal.lost_discount_cents,
+    )
 
 
 def _get_open_offer_expiry(registration: Registration) -> datetime | None:

@@ -97,6 +97,8 @@ STATUS_BY_STATE = {
 HOLD_STATES = frozenset({RegistrationState.HELD, RegistrationState.CHARGING})
 WAITLIST_STATES = frozenset({RegistrationState.WAITING, RegistrationState.OFFERED})
 BOOKED_STATES = frozenset({RegistrationState.CONFIRMED, RegistrationState.APPROVED})
+# The states in which the price is agreed.
+PURCHASED_STATES = frozenset({RegistrationState.CHARGING, RegistrationState.CONFIRMED})
 ENDED_STATES = frozenset(
     {RegistrationState.CANCELLED, RegistrationState.DECLINED, RegistrationState.OFFER_EXPIRED}
 )

@@ -21,6 +21,6 @@ def list_wizard_steps(offering: Offering, *, has_forms: bool) -> list[WizardStep
         WizardStep.FORMS: has_forms,
         WizardStep.HEALTH: offering.kind is OfferingKind.PROGRAM,
         WizardStep.REVIEW: requires_checkout(offering),
-        WizardStep.PAYMENT: offering.price_cents > 0,
+        WizardStep.PAYMENT: not offering.is_free,
     }
     return [step for step in WizardStep if is_required[step]]

@@ -3,11 +3,11 @@
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID
 
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _
+from fieldhouse.pricing.calculation import calculate_percentage
 from fieldhouse.rentals.models import Extra, PaymentOption, RentalTerms
 from fieldhouse.rentals.slots import SLOT_DURATION
 
@@ -55,11 +55,6 @@ def calculate_quote(
         extras=extras,
         total_cents=total_cents,
         deposit_percent=terms.deposit_percent,
-        deposit_cents=calculate_deposit_cents(total_cents, terms.deposit_percent),
+        deposit_cents=calculate_percentage(total_cents, terms.deposit_percent),
         cancel_deadline=starts_at - timedelta(hours=terms.cancel_cutoff_hours),
     )
-
-
-def calculate_deposit_cents(total_cents: int, deposit_percent: int) -> int:
-    exact_cents = Decimal(total_cents * deposit_percent) / 100
-    return int(exact_cents.to_integral_value(ROUND_HALF_UP))

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.auth.actor import Actor, ActorKind
 from fieldhouse.billing.cards import get_chargeable_card
 from fieldhouse.billing.invoices import LineItem, create_invoice
-from fieldhouse.billing.models import CardState, Invoice
+from fieldhouse.billing.models import CardState, Invoice, LineType, RevenueCategory
 from fieldhouse.catalog.eligibility import RuleViolation, find_membership_violation, raise_violation
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.scheduling import lock_spaces, update_offering_span
@@ -182,9 +182,18 @@ async def _create_invoice(
         user_id=registration.created_by_user_id,
         description=description,
         line_items=[
-            LineItem(f"{description} – {quote.hour_count} h", quote.space_cents, rental_date),
-            *(LineItem(extra.name, extra.price_cents, rental_date) for extra in quote.extras),
+            LineItem(
+                f"{description} – {quote.hour_count} h",
+                quote.space_cents,
+                rental_date,
+                type=LineType.RENTAL,
+            ),
+            *(
+                LineItem(extra.name, extra.price_cents, rental_date, type=LineType.EXTRA)
+                for extra in quote.extras
+            ),
         ],
+        revenue_category=RevenueCategory.RENTALS,
         due_date=rental_date,
         is_draft=True,
     )

@@ -5,7 +5,7 @@ from dev.factories.catalog import create_space
 from dev.factories.rentals import create_extra, create_rental_terms
 from fieldhouse.branches.features import Feature
 from fieldhouse.households.models import MembershipStatus
-from fieldhouse.rentals.quotes import calculate_deposit_cents
+from fieldhouse.pricing.calculation import calculate_percentage
 from tests.support.errors import get_error
 from tests.support.rentals import get_local_time
 
@@ -107,4 +107,4 @@ async def test_quote_refuses_an_extra_of_another_space(client, session, branch, 
 
 @pytest.mark.parametrize(("total_cents", "expected"), [(1001, 250), (1002, 251), (1003, 251)])
 def test_deposit_rounds_half_a_cent_up(total_cents, expected):
-    assert calculate_deposit_cents(total_cents, 25) == expected
+    assert calculate_percentage(total_cents, 25) == expected

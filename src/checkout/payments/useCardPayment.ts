@@ -37,7 +37,7 @@ export function useCardPayment<Name extends WriteName>(
 
   const applyOutcome = useLatestCallback((outcome: PaymentSummary) => {
     const { status } = outcome
-    setPayment(status === 'failed' ? null : { ...outcome, status })
+    setPayment(status === 'failed' || status === 'reversed' ? null : { ...outcome, status })
     setFailureMessage(outcome.failureMessage)
     if (status === 'succeeded') onSuccess?.(outcome)
   })

@@ -12,13 +12,15 @@ export function InvoiceTotals({ invoice }: Props) {
   const { t } = useTranslation('financials')
   const styles = useStyles(createStyles)
   const { currency, totalCents, paidCents, refundedCents } = invoice
-  // The total and these adjustments add up to the balance. `paidCents` is net of refunds.
-  const adjustments = [
-    { label: t('status.void'), amountCents: invoice.status === 'void' ? -totalCents : 0 },
-    { label: t('invoice.payments'), amountCents: -(paidCents + refundedCents) },
-    { label: t('invoice.refunds'), amountCents: refundedCents },
-  ].filter((row) => row.amountCents !== 0)
-  const rows = [{ label: t('invoice.total'), amountCents: totalCents }, ...adjustments]
+  const rows = [
+    { label: t('invoice.total'), amountCents: totalCents },
+    invoice.status === 'void'
+      ? { label: t('status.void'), amountCents: 0 - totalCents }
+      : {
+          label: t(refundedCents > 0 ? 'invoice.paidAfterRefunds' : 'invoice.paid'),
+          amountCents: paidCents,
+        },
+  ]
   return (
     <View style={styles.totals}>
       {rows.map(({ label, amountCents }) => (

@@ -9,6 +9,7 @@ const TONES = {
   paid: 'success',
   invoicePaid: 'success',
   failed: 'error',
+  reversed: 'error',
   refunded: 'neutral',
   invoiceRefunded: 'neutral',
   refundDue: 'warning',
@@ -19,6 +20,7 @@ const PAYMENT_LABELS = {
   pending: 'processing',
   succeeded: 'paid',
   failed: 'failed',
+  reversed: 'reversed',
   refunded: 'refunded',
 } as const
 
@@ -34,7 +36,7 @@ export function getInvoiceTag(invoice: InvoiceSummary): TagProps {
   if (invoice.hasPendingPayment) return createTag('processing')
   if (isFullyRefunded(invoice)) return createTag('invoiceRefunded')
   if (invoice.status === 'open') return createTag(invoice.isOverdue ? 'overdue' : 'open')
-  return createTag(invoice.paidCents > 0 ? 'invoicePaid' : 'void')
+  return createTag(invoice.status === 'paid' ? 'invoicePaid' : 'void')
 }
 
 export function getPaymentTag(payment: PaymentSummary): TagProps {

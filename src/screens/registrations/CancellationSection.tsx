@@ -84,7 +84,12 @@ export function CancellationSection({ registration }: Props) {
         disabledReason={offlineReason}
         onConfirm={confirmCancellation}
         onClose={closeSheet}>
-        <RefundNotice amountCents={registration.cancelRefundCents} currency={branch.currency} />
+        <RefundNotice
+          creditCents={registration.cancelCreditCents}
+          refundCents={registration.cancelRefundCents}
+          lostDiscountCents={registration.cancelLostDiscountCents}
+          currency={branch.currency}
+        />
       </ConfirmSheet>
     </View>
   )

@@ -45,7 +45,9 @@ export function WithdrawalSheet({ registration, participant, onClose }: Props) {
       onConfirm={confirmWithdrawal}
       onClose={onClose}>
       <RefundNotice
-        amountCents={participant.withdrawalRefundCents}
+        creditCents={participant.withdrawalCreditCents}
+        refundCents={participant.withdrawalRefundCents}
+        lostDiscountCents={participant.withdrawalLostDiscountCents}
         currency={registration.branch.currency}
       />
     </ConfirmSheet>

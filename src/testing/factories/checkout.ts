@@ -67,7 +67,12 @@ export function createCheckout({
       title: 'Winter Basketball',
       status: 'pending_payment',
       canResume: true,
-      participants: participants.map((item) => ({ ...item, withdrawalRefundCents: 0 })),
+      participants: participants.map((item) => ({
+        ...item,
+        withdrawalCreditCents: 0,
+        withdrawalRefundCents: 0,
+        withdrawalLostDiscountCents: 0,
+      })),
       ...registration,
     }),
     step: 'review',

@@ -46,7 +46,9 @@ export function createRegistration(
     cancelDeadline: '2099-01-13T16:00:00Z',
     canCancel: true,
     cancelDisabledReason: null,
+    cancelCreditCents: 0,
     cancelRefundCents: 0,
+    cancelLostDiscountCents: 0,
     canWithdraw: false,
     canResume: false,
     canAcceptOffer: false,
@@ -71,7 +73,14 @@ export function createScheduleItem(overrides: Partial<ScheduleItem> = {}): Sched
 export function createParticipant(
   overrides: Partial<RegistrationParticipant> = {},
 ): RegistrationParticipant {
-  return { ...createPerson(), quantity: 1, withdrawalRefundCents: 0, ...overrides }
+  return {
+    ...createPerson(),
+    quantity: 1,
+    withdrawalCreditCents: 0,
+    withdrawalRefundCents: 0,
+    withdrawalLostDiscountCents: 0,
+    ...overrides,
+  }
 }
 
 export function createTicket(overrides: Partial<TicketResponse> = {}): TicketResponse {

@@ -63,6 +63,7 @@ class RecordHouseholdPayment(RecordAction[Household, HouseholdPaymentForm]):
             method=form.method.data,
             amount_cents=form.amount.data,
             note=form.note.data,
+            clerk_id=self.context.account.id,
         )
         self.success_message = f"Payment of {self.context.format_money(form.amount.data)} recorded."
 

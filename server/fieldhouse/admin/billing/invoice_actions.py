@@ -39,6 +39,7 @@ class RecordPayment(RecordAction[Invoice, PaymentForm]):
             method=form.method.data,
             amount_cents=form.amount.data,
             note=form.note.data,
+            clerk_id=self.context.account.id,
         )
         self.success_message = f"Payment of {self.context.format_money(form.amount.data)} recorded."
 
@@ -51,7 +52,9 @@ class AddLine(RecordAction[Invoice, LineForm]):
     success_message = "Charge added."
 
     def is_available(self) -> bool:
-        return self.record.status is not InvoiceStatus.VOID and not self.record.household.is_closed
+        household = self.record.household
+        is_member_invoice = household is not None and not household.is_closed
+        return is_member_invoice and self.record.status is not InvoiceStatus.VOID
 
     def get_description(self) -> str:
         return "The charge is added to this invoice, and the member is told."

@@ -154,7 +154,7 @@ def _select_entries(
         .select_from(model)
         .join(model.payment)
         .join(model.invoice)
-        .join(Invoice.household)
+        .outerjoin(Invoice.household)
         .join(Invoice.branch)
         .where(or_(false(), *branch_periods))
     )

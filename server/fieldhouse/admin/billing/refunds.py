@@ -38,11 +38,14 @@ class PayOutRefund(RecordAction[Refund, Form]):
         invoice = self.record.invoice
         return (
             f"Give {self.context.format_money(self.record.amount_cents)} back to "
-            f"{invoice.household} for {invoice.description}, then mark it as paid out."
+            f"{invoice.household or 'the guest'} for {invoice.description}, "
+            "then mark it as paid out."
         )
 
     async def submit(self, form: Form) -> None:
-        await mark_refund_paid_out(self.session, refund_id=self.record.id)
+        await mark_refund_paid_out(
+            self.session, refund_id=self.record.id, clerk_id=self.context.account.id
+        )
 
 
 class RefundView(RecordView[Refund]):

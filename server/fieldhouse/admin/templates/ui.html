@@ -11,7 +11,7 @@
     {{ tag(status | label, "success") }}
   {% elif status in ("due", "on_hold", "open", "pending", "pending_payment", "requested", "waitlisted") %}
     {{ tag(status | label, "warning") }}
-  {% elif status in ("declined", "disabled", "expired", "failed", "overdue") %}
+  {% elif status in ("declined", "disabled", "expired", "failed", "overdue", "reversed") %}
     {{ tag(status | label, "danger") }}
   {% else %}
     {{ tag(status | label) }}
@@ -37,7 +37,7 @@
 
 {# Another branch's household is named but not linked, because its page is out of scope. #}
 {% macro household_link(context, household) -%}
-{{ record_link("households", household, household.name) if context.has_branch(household.branch_id) else household.name }}
+{% if household %}{{ record_link("households", household, household.name) if context.has_branch(household.branch_id) else household.name }}{% else %}Guest{% endif %}
 {%- endmacro %}
 
 {% macro csrf_input(request) %}

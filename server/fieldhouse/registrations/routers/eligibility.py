@@ -19,7 +19,7 @@ from fieldhouse.registrations.participation import (
     find_waitlist_warnings,
     list_household_registrations,
 )
-from fieldhouse.registrations.pricing import calculate_quote_cents
+from fieldhouse.registrations.pricing import QuoteItem, Selection, quote_items
 from fieldhouse.registrations.queries import can_manage_registration
 from fieldhouse.registrations.resumption import is_unfinished
 from fieldhouse.registrations.schemas.registrations import (
@@ -59,11 +59,18 @@ async def list_eligibility(
 
 @router.get("/offerings/{id}/quote")
 async def get_offering_quote(
-    id: UUID, query: Annotated[OfferingQuoteQuery, Query()], session: DatabaseSession
+    id: UUID,
+    query: Annotated[OfferingQuoteQuery, Query()],
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
 ) -> OfferingQuote:
-    """Return the price of `spotCount` spots, whether or not they are free."""
+    """Return the price of `spotCount` spots for the caller, whether or not they are free."""
     offering = await _get_offering(session, id)
-    return OfferingQuote(total_cents=calculate_quote_cents(offering, query.spot_count))
+    selection = Selection(await session.get_one(Person, principal.person_id), query.spot_count)
+    quote = await quote_items(
+        session, household_id=principal.household_id, items=[QuoteItem(offering, [selection])]
+    )
+    return OfferingQuote(total_cents=quote.total_cents)
 
 
 async def _get_offering(session: AsyncSession, offering_id: UUID) -> Offering:

@@ -40,8 +40,10 @@ class ParticipantResponse(PersonSummary):
 
 
 class RegistrationParticipant(ParticipantResponse):
-    # What withdrawing only this person would refund.
+    # As the registration's cancel_*_cents, for withdrawing only this person.
+    withdrawal_credit_cents: int
     withdrawal_refund_cents: int
+    withdrawal_lost_discount_cents: int
 
 
 class TicketResponse(ResponseModel):
@@ -97,8 +99,11 @@ class RegistrationResponse(ResponseModel):
     can_cancel: bool
     # Null when the registration can be cancelled or has already ended.
     cancel_disabled_reason: str | None
-    # What cancelling now would refund.
+    # What cancelling now would credit, and the part of it that would be refunded.
+    cancel_credit_cents: int
     cancel_refund_cents: int
+    # The sibling discount that someone who remains would lose. The credit is net of it.
+    cancel_lost_discount_cents: int
     can_withdraw: bool
     # Whether this is a draft or a hold that the caller can continue.
     can_resume: bool

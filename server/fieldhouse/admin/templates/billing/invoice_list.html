@@ -8,7 +8,7 @@
 {% block table %}
 {% call(invoice) ui.table(["Invoice", "Household", "Due", "Status", "Total", "Balance"], records, numeric=["Total", "Balance"]) %}
   <td>{{ billing.invoice_link(invoice) }}</td>
-  <td>{{ ui.household_link(context, invoice.household) }}<small>{{ invoice.household.number }}</small></td>
+  <td>{{ ui.household_link(context, invoice.household) }}<small>{{ invoice.household.number if invoice.household }}</small></td>
   <td class="nowrap">{{ invoice.due_date | date }}</td>
   <td>{{ billing.invoice_tag(invoice) }}</td>
   <td class="numeric">{{ invoice.total_cents | money }}</td>

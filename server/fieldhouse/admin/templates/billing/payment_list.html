@@ -12,7 +12,7 @@
     {{ ui.record_link("payments", payment, payment | payment_method) }}
     <small>{{ payment.created_at | local_datetime(payment.allocations[0].invoice.branch.timezone) }}</small>
   </td>
-  <td>{{ ui.household_link(context, payment.household) }}<small>{{ payment.household.number }}</small></td>
+  <td>{{ ui.household_link(context, payment.household) }}<small>{{ payment.household.number if payment.household }}</small></td>
   <td>{% for allocation in payment.allocations %}{{ billing.invoice_link(allocation.invoice) }}{% endfor %}</td>
   <td>{{ billing.payment_tag(payment) }}</td>
   <td class="numeric">{{ payment.allocations | sum("amount_cents") | money }}</td>

@@ -12,7 +12,7 @@
     {{ ui.record_link("refunds", refund, billing.refund_destination(refund)) }}
     <small>{{ refund.created_at | local_datetime(invoice.branch.timezone) }}</small>
   </td>
-  <td>{{ ui.household_link(context, invoice.household) }}<small>{{ invoice.household.number }}</small></td>
+  <td>{{ ui.household_link(context, invoice.household) }}<small>{{ invoice.household.number if invoice.household }}</small></td>
   <td>{{ billing.invoice_link(invoice) }}</td>
   <td class="nowrap">{{ billing.refund_status(refund) }}</td>
   <td class="numeric">{{ refund.amount_cents | money }}</td>

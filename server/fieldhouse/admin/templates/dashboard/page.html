@@ -70,15 +70,15 @@
     {% endcall %}
     {% call(invoice) preview("Failed payments", queues.failed_payments) %}
       {{ ui.record_link("invoices", invoice, invoice.description) }}
-      <small>{{ invoice.household.name }} · {{ invoice.balance_cents | money }} still due</small>
+      <small>{{ invoice.household.name if invoice.household else "Guest" }} · {{ invoice.balance_cents | money }} still due</small>
     {% endcall %}
     {% call(invoice) preview("Approved rentals not yet paid", queues.unpaid_rentals) %}
       {{ ui.record_link("invoices", invoice, invoice.description) }}
-      <small>{{ invoice.household.name }} · {{ invoice.balance_cents | money }} balance</small>
+      <small>{{ invoice.household.name if invoice.household else "Guest" }} · {{ invoice.balance_cents | money }} balance</small>
     {% endcall %}
     {% call(refund) preview("Refunds due", queues.refunds) %}
       {{ ui.record_link("invoices", refund.invoice, refund.invoice.description) }}
-      <small>{{ refund.invoice.household.name }} · {{ refund.amount_cents | money }} to pay out</small>
+      <small>{{ refund.invoice.household.name if refund.invoice.household else "Guest" }} · {{ refund.amount_cents | money }} to pay out</small>
     {% endcall %}
     {% call(deletion_request) preview("Deletion requests", queues.deletion_requests) %}
       {{ ui.record_link("deletion-requests", deletion_request, deletion_request.user.person) }}

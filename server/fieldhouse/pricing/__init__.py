@@ -1,0 +1,1 @@
+"""Holds the price formula, promo codes and financial aid."""

@@ -1,0 +1,166 @@
+"""What a withdrawal or a cancellation credits. Screens state it and `apply_withdrawal` books it."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, replace
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.billing.models import Invoice, InvoiceStatus
+from fieldhouse.billing.shares import Shares, load_shares
+from fieldhouse.catalog.models import OfferingKind
+from fieldhouse.households.models import Person
+from fieldhouse.pricing.quotes import ParticipantPrice
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.siblings import has_first_minor, list_household_purchases
+
+
+@dataclass(frozen=True)
+class CreditBasis:
+    """A registration's participants before a withdrawal, with its invoice."""
+
+    registration: Registration
+    invoice: Invoice
+    shares: Shares
+    participants: Sequence[ParticipantPrice]
+    # The participants of the household's other purchases of the offering.
+    siblings: Sequence[tuple[Registration, ParticipantPrice]]
+
+    @property
+    def invoice_ids(self) -> set[UUID]:
+        """The invoices that a withdrawal can change."""
+        return {self.invoice.id} | {item.invoice_id for item, _ in self.siblings if item.invoice_id}
+
+
+@dataclass(frozen=True)
+class Repricing:
+    """The end of the sibling discount of the participant who becomes the first minor."""
+
+    registration_id: UUID
+    invoice: Invoice
+    # With the new terms.
+    participant: ParticipantPrice
+    amount_cents: int
+
+
+@dataclass(frozen=True, kw_only=True)
+class Withdrawal:
+    # None if the registration has no invoice to credit.
+    basis: CreditBasis | None
+    # The number of spots given up, by person id.
+    spot_counts: Mapping[UUID, int]
+    # Whether nobody remains, which voids the invoice.
+    is_cancellation: bool = False
+    credits: Sequence[tuple[Person, int]] = ()
+    repricing: Repricing | None = None
+    # By how much the household's total falls, after `repricing`.
+    credit_cents: int = 0
+    # The part of `credit_cents` that exceeds the unpaid balance.
+    refund_cents: int = 0
+
+    @property
+    def lost_discount_cents(self) -> int:
+        return self.repricing.amount_cents if self.repricing else 0
+
+
+async def load_credit_bases(
+    session: AsyncSession, registrations: Sequence[Registration]
+) -> dict[UUID, CreditBasis]:
+    """Return a basis for each of one household's `registrations` with an open or paid invoice.
+
+    Their invoices, persons and offerings' branches must be loaded.
+    """
+    invoices = {
+        item: invoice for item in registrations if (invoice := _get_creditable_invoice(item))
+    }
+    if not invoices:
+        return {}
+    shares = await load_shares(session, [invoice.id for invoice in invoices.values()])
+    purchases = await list_household_purchases(
+        session,
+        registrations[0].household_id,
+        [item.offering_id for item in invoices if item.offering.kind is OfferingKind.PROGRAM],
+    )
+    return {
+        registration.id: CreditBasis(
+            registration,
+            invoice,
+            shares[invoice.id],
+            participants=[item.agreed_price for item in registration.sorted_participants],
+            siblings=[
+                (purchase, participant.agreed_price)
+                for purchase in purchases
+                if purchase.offering_id == registration.offering_id and purchase is not registration
+                for participant in purchase.sorted_participants
+            ],
+        )
+        for registration, invoice in invoices.items()
+    }
+
+
+def calculate_withdrawal(basis: CreditBasis | None, spot_counts: Mapping[UUID, int]) -> Withdrawal:
+    if basis is None:
+        return Withdrawal(basis=None, spot_counts=spot_counts)
+    remaining_participants = [
+        item for item in basis.participants if item.quantity > spot_counts.get(item.person.id, 0)
+    ]
+    if remaining_participants:
+        credits = _calculate_credits(basis, spot_counts)
+        gross_cents = sum(amount_cents for _, amount_cents in credits)
+    else:
+        credits, gross_cents = [], basis.invoice.total_cents
+    repricing = _find_repricing(basis, remaining_participants, limit_cents=gross_cents)
+    credit_cents = gross_cents - (repricing.amount_cents if repricing else 0)
+    return Withdrawal(
+        basis=basis,
+        spot_counts=spot_counts,
+        is_cancellation=not remaining_participants,
+        credits=credits,
+        repricing=repricing,
+        credit_cents=credit_cents,
+        refund_cents=max(credit_cents - basis.invoice.balance_cents, 0),
+    )
+
+
+def _get_creditable_invoice(registration: Registration) -> Invoice | None:
+    invoice = registration.invoice
+    is_issued = invoice and invoice.status in (InvoiceStatus.OPEN, InvoiceStatus.PAID)
+    return invoice if is_issued else None
+
+
+def _calculate_credits(
+    basis: CreditBasis, spot_counts: Mapping[UUID, int]
+) -> list[tuple[Person, int]]:
+    person_ids = {participant.person.id for participant in basis.participants}
+    # A stored credit that names no participant counts against whoever is withdrawn first.
+    other_cents = sum(cents for key, cents in basis.shares.items() if key not in person_ids)
+    unassigned_credit_cents = max(-other_cents, 0)
+    credits = []
+    for participant in basis.participants:
+        person = participant.person
+        if person.id not in spot_counts:
+            continue
+        kept_spots = replace(participant, quantity=participant.quantity - spot_counts[person.id])
+        credit_cents = max(basis.shares.get(person.id, 0) - kept_spots.price.total_cents, 0)
+        deducted_cents = min(credit_cents, unassigned_credit_cents)
+        unassigned_credit_cents -= deducted_cents
+        if credit_cents > deducted_cents:
+            credits.append((person, credit_cents - deducted_cents))
+    return credits
+
+
+def _find_repricing(
+    basis: CreditBasis, remaining_participants: Sequence[ParticipantPrice], *, limit_cents: int
+) -> Repricing | None:
+    """`limit_cents` prevents a withdrawal from raising the household's total."""
+    candidates = [*((basis.registration, item) for item in remaining_participants), *basis.siblings]
+    if has_first_minor(basis.registration.offering, (item for _, item in candidates)):
+        return None
+    for registration, participant in candidates:
+        invoice = _get_creditable_invoice(registration)
+        if participant.terms.sibling_discount_percent and invoice is not None:
+            terms = replace(participant.terms, sibling_discount_percent=0)
+            repriced = replace(participant, terms=terms)
+            increase_cents = repriced.price.total_cents - participant.price.total_cents
+            return Repricing(registration.id, invoice, repriced, min(increase_cents, limit_cents))
+    return None
