@@ -21,8 +21,9 @@ router = APIRouter(prefix="/auth", include_in_schema=False)
 async def show_sign_in_form(
     request: Request, pages: Pages, settings: CurrentSettings, session: DatabaseSession
 ) -> Response:
-    if error := await session.run_sync(find_authorization_error, settings, request.query_params):
-        return redirect_to_client(pages, error)
+    oauth_error = await session.run_sync(find_authorization_error, settings, request.query_params)
+    if oauth_error:
+        return redirect_to_client(pages, oauth_error)
     return pages.render_page("sign_in", email="")
 
 
@@ -36,8 +37,9 @@ async def submit_sign_in_form(
     email: Annotated[str, Form()] = "",
     password: Annotated[str, Form()] = "",
 ) -> Response:
-    if error := await session.run_sync(find_authorization_error, settings, request.query_params):
-        return redirect_to_client(pages, error)
+    oauth_error = await session.run_sync(find_authorization_error, settings, request.query_params)
+    if oauth_error:
+        return redirect_to_client(pages, oauth_error)
     try:
         user = await verify_credentials(
             session,
