@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from datetime import datetime, timedelta
 from enum import StrEnum
 from pathlib import Path
 from uuid import uuid4
@@ -16,10 +17,12 @@ from fieldhouse.billing.gateway import (
     ChargeResult,
     FailedCharge,
     FailureReason,
+    MissingCharge,
     RefundResult,
     SuccessfulCharge,
     TokenizedCard,
 )
+from fieldhouse.core.clock import get_current_time
 
 
 class CardNumber(StrEnum):
@@ -41,6 +44,13 @@ class Outage(StrEnum):
     RESPONSE_LOST = "response_lost"
     # Every call has its effect and then blocks until the caller's timeout cancels it.
     NO_RESPONSE = "no_response"
+
+
+class Delay(StrEnum):
+    # Until it has passed, find_charge does not see a charge.
+    SEARCH = "search_delay"
+    # Until it has passed, a charge cannot be refunded.
+    SETTLEMENT = "settlement_delay"
 
 
 _BRAND_BY_FIRST_DIGIT = {
@@ -66,6 +76,8 @@ def tokenize_number(number: str) -> TokenizedCard:
 
 
 class FakePaymentGateway:
+    protocol_version = 2
+
     def __init__(self, ledger_path: Path, *, latency_seconds: float = 0) -> None:
         self.ledger = GatewayLedger(ledger_path)
         self.latency_seconds = latency_seconds
@@ -74,6 +86,9 @@ class FakePaymentGateway:
         """Start or end an outage for every process that shares the ledger."""
         self.ledger.set_option("outage", outage)
 
+    def set_delay(self, delay: Delay, duration: timedelta) -> None:
+        self.ledger.set_option(delay, str(duration.total_seconds()))
+
     async def tokenize_card(self, card: CardDetails) -> TokenizedCard:
         async with self._simulate_network():
             if card.number == CardNumber.REJECTED:
@@ -81,32 +96,59 @@ class FakePaymentGateway:
             return tokenize_number(card.number)
 
     async def charge_card(
-        self, *, reference: str, token: str, amount_cents: int, currency: str
+        self,
+        *,
+        reference: str,
+        token: str,
+        amount_cents: int,
+        currency: str,
+        is_merchant_initiated: bool,
     ) -> ChargeResult:
         behavior = CardNumber[token.partition(":")[0]]
         async with self._simulate_network():
             is_deleted = self.ledger.is_token_deleted(token)
             reason = FailureReason.DECLINED if is_deleted else _FAILURE_REASONS.get(behavior)
+            self.ledger.insert_charge_request(
+                reference, is_merchant_initiated=is_merchant_initiated
+            )
             charge = self.ledger.insert_charge(reference, amount_cents, reason)
         if behavior is CardNumber.TIMEOUT:
             raise TimeoutError(f"simulated timeout for reference {reference}")
         return _convert_charge(charge)
 
-    async def find_charge(self, reference: str) -> ChargeResult | None:
+    async def find_charge(
+        self, *, reference: str, requested_at: datetime
+    ) -> ChargeResult | MissingCharge:
         async with self._simulate_network():
+            request = self.ledger.find_charge_request(reference)
+            if self._is_within_delay(
+                Delay.SEARCH, request.received_at if request else requested_at
+            ):
+                return MissingCharge.NOT_KNOWN_YET
             charge = self.ledger.find_charge(reference)
-            return _convert_charge(charge) if charge else None
+            return _convert_charge(charge) if charge else MissingCharge.NOT_FOUND
 
     async def refund_charge(
         self, *, reference: str, charge_id: str, amount_cents: int
     ) -> RefundResult:
         async with self._simulate_network():
+            request = self.ledger.find_charge_request(charge_id)
+            if request and self._is_within_delay(Delay.SETTLEMENT, request.received_at):
+                return RefundResult.RETRY_LATER
             is_stored = self.ledger.insert_refund(reference, charge_id, amount_cents)
             return RefundResult.SUCCEEDED if is_stored else RefundResult.REJECTED
+
+    async def find_refund(self, *, reference: str, charge_id: str) -> RefundResult | None:
+        async with self._simulate_network():
+            return RefundResult.SUCCEEDED if self.ledger.has_refund(reference) else None
 
     async def delete_token(self, token: str) -> None:
         async with self._simulate_network():
             self.ledger.delete_token(token)
+
+    def _is_within_delay(self, delay: Delay, start: datetime) -> bool:
+        seconds = self.ledger.get_option(delay)
+        return seconds is not None and (get_current_time() - start).total_seconds() < float(seconds)
 
     @asynccontextmanager
     async def _simulate_network(self) -> AsyncIterator[None]:

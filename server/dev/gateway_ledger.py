@@ -4,10 +4,12 @@ import os
 import sqlite3
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from pathlib import Path
 from typing import Any
 
 from fieldhouse.billing.gateway import FailureReason
+from fieldhouse.core.clock import get_current_time
 
 _SCHEMA = """
 PRAGMA journal_mode = WAL;
@@ -19,6 +21,11 @@ CREATE TABLE IF NOT EXISTS refunds (
     reference TEXT PRIMARY KEY, charge_reference TEXT NOT NULL, amount_cents INTEGER NOT NULL
 );
 CREATE INDEX IF NOT EXISTS refunds_by_charge ON refunds (charge_reference);
+CREATE TABLE IF NOT EXISTS charge_requests (
+    reference TEXT PRIMARY KEY, received_at TEXT NOT NULL, is_merchant_initiated INTEGER NOT NULL
+);
+-- The searchable references. refunds.reference is an idempotency key, which can expire.
+CREATE TABLE IF NOT EXISTS refund_references (reference TEXT PRIMARY KEY);
 CREATE TABLE IF NOT EXISTS deleted_tokens (token TEXT PRIMARY KEY);
 CREATE TABLE IF NOT EXISTS options (name TEXT PRIMARY KEY, value TEXT);
 CREATE VIEW IF NOT EXISTS charge_totals AS
@@ -37,6 +44,12 @@ class LedgerCharge:
     amount_cents: int
     failure_reason: str | None
     refunded_cents: int
+
+
+@dataclass(frozen=True)
+class ChargeRequest:
+    received_at: datetime
+    is_merchant_initiated: bool
 
 
 class GatewayLedger:
@@ -68,6 +81,19 @@ class GatewayLedger:
         [row] = self._execute("SELECT * FROM charge_totals WHERE reference = ?", [reference])
         return LedgerCharge(*row)
 
+    def insert_charge_request(self, reference: str, *, is_merchant_initiated: bool) -> None:
+        self._execute(
+            "INSERT OR IGNORE INTO charge_requests VALUES (?, ?, ?)",
+            [reference, get_current_time().isoformat(), is_merchant_initiated],
+        )
+
+    def find_charge_request(self, reference: str) -> ChargeRequest | None:
+        rows = self._execute("SELECT * FROM charge_requests WHERE reference = ?", [reference])
+        if not rows:
+            return None
+        [(_reference, received_at, is_merchant_initiated)] = rows
+        return ChargeRequest(datetime.fromisoformat(received_at), bool(is_merchant_initiated))
+
     def insert_refund(self, reference: str, charge_reference: str, amount_cents: int) -> bool:
         """Insert a refund if the charge covers it, and return whether `reference` is stored."""
         self._execute(
@@ -77,7 +103,19 @@ class GatewayLedger:
             """,
             [reference, amount_cents, charge_reference, amount_cents],
         )
-        return bool(self._execute("SELECT 1 FROM refunds WHERE reference = ?", [reference]))
+        self._execute(
+            "REPLACE INTO refund_references SELECT reference FROM refunds WHERE reference = ?",
+            [reference],
+        )
+        return self.has_refund(reference)
+
+    def has_refund(self, reference: str) -> bool:
+        statement = "SELECT 1 FROM refund_references WHERE reference = ?"
+        return bool(self._execute(statement, [reference]))
+
+    def expire_refund_keys(self) -> None:
+        """Discard the idempotency keys, so that a repeated reference refunds again."""
+        self._execute("UPDATE refunds SET reference = hex(randomblob(16))")
 
     def delete_token(self, token: str) -> None:
         self._execute("INSERT OR IGNORE INTO deleted_tokens VALUES (?)", [token])
@@ -93,7 +131,7 @@ class GatewayLedger:
         return rows[0][0] if rows else None
 
     def clear(self) -> None:
-        for table in ("charges", "refunds", "deleted_tokens", "options"):
+        for (table,) in self._execute("SELECT name FROM sqlite_master WHERE type = 'table'"):
             self._execute(f"DELETE FROM {table}")
 
     def _execute(self, statement: str, parameters: Sequence[object] = ()) -> list[Any]:

@@ -8,8 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.marks import delete_old_processed_marks
 from fieldhouse.auth.revocation import delete_expired_credentials
+from fieldhouse.autopay.job import run_autopay
+from fieldhouse.autopay.reminders import send_card_expiry_warnings, send_invoice_reminders
 from fieldhouse.billing.gateway import PaymentGateway
-from fieldhouse.billing.sweeps import purge_cards, send_pending_refunds
+from fieldhouse.billing.sweeps import find_late_charges, purge_cards, send_pending_refunds
 from fieldhouse.checkout.purchase import resolve_payments
 from fieldhouse.checkout.rental_decisions import decline_unanswered_rentals
 from fieldhouse.core.broker import delete_consumed_messages
@@ -79,6 +81,11 @@ async def run_offering_reconciliation(context: JobContext) -> None:
         await report_new_overlaps(session)
 
 
+async def run_invoice_reminders(context: JobContext) -> None:
+    async with context.session_factory.begin() as session:
+        await send_invoice_reminders(session, has_gateway=context.payment_gateway is not None)
+
+
 async def run_upload_cleanup(context: JobContext) -> None:
     async with context.session_factory.begin() as session:
         await delete_unattached_uploads(session, context.settings)
@@ -98,6 +105,12 @@ JOBS = [
     Job("decline_rentals", timedelta(minutes=1), wrap_in_transaction(decline_unanswered_rentals)),
     Job("resolve_payments", timedelta(seconds=15), wrap_with_gateway(resolve_payments)),
     Job("send_refunds", timedelta(seconds=30), wrap_with_gateway(send_pending_refunds)),
+    Job("find_late_charges", timedelta(minutes=10), wrap_with_gateway(find_late_charges)),
+    Job("run_autopay", timedelta(seconds=15), wrap_with_gateway(run_autopay)),
+    Job("send_invoice_reminders", timedelta(seconds=30), run_invoice_reminders),
+    Job(
+        "warn_of_card_expiry", timedelta(minutes=10), wrap_in_transaction(send_card_expiry_warnings)
+    ),
     Job("purge_cards", timedelta(minutes=5), wrap_with_gateway(purge_cards)),
     Job("deliver_mail", timedelta(seconds=5), run_mail_delivery),
     Job("import_members", timedelta(seconds=3), run_member_import),

@@ -15,6 +15,7 @@ from fieldhouse.auth.routers.passwords import router as passwords_router
 from fieldhouse.auth.routers.profile import router as profile_router
 from fieldhouse.auth.routers.sign_in import router as sign_in_router
 from fieldhouse.auth.routers.tokens import router as tokens_router
+from fieldhouse.autopay.router import router as autopay_router
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.routers.cards import router as cards_router
 from fieldhouse.billing.routers.invoices import router as invoices_router
@@ -92,6 +93,7 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     invoices_router,
     payments_router,
     cards_router,
+    autopay_router,
     sessions_router,
     safety_sheets_router,
     incidents_router,

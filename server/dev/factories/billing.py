@@ -7,6 +7,8 @@ from sqlalchemy.orm import joinedload
 from dev.factories.records import insert_record
 from dev.fake_payment_gateway import CardNumber, tokenize_number
 from fieldhouse.auth.models import User
+from fieldhouse.autopay.consents import create_invoice_consent
+from fieldhouse.autopay.models import AutopayConsent, ConsentScope
 from fieldhouse.billing.card_payments import create_payment_intent, record_charge_result
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.gateway_calls import request_charge
@@ -76,3 +78,23 @@ async def create_card_payment(
         await record_charge_result(session, payment=payment, result=result)
     await session.flush()
     return payment
+
+
+async def create_purchase_consent(
+    session: AsyncSession, card: Card, *invoices: Invoice
+) -> AutopayConsent:
+    return await create_invoice_consent(
+        session, card=card, invoices=invoices, description="Summer Day Camp"
+    )
+
+
+async def create_dues_consent(
+    session: AsyncSession, household: Household, card: Card
+) -> AutopayConsent:
+    values = {
+        "household_id": household.id,
+        "user_id": card.user_id,
+        "card_id": card.id,
+        "scope": ConsentScope.DUES,
+    }
+    return await insert_record(session, AutopayConsent, values)

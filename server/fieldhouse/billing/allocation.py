@@ -1,6 +1,7 @@
 """Distribution of a payment over locked invoices."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -13,18 +14,26 @@ from fieldhouse.core.formatting import format_currency
 from fieldhouse.core.i18n import _
 
 
-def allocate_amount(invoices: Sequence[Invoice], amount_cents: int) -> list[PaymentAllocation]:
-    """Split `amount_cents` over the balances of `invoices`, earliest due date first."""
+def allocate_amount(
+    invoices: Sequence[Invoice], amount_cents: int, limits: Mapping[UUID, int] | None = None
+) -> list[PaymentAllocation]:
+    """Split `amount_cents` over the balances of `invoices`, earliest due date first.
+
+    `limits` holds the largest share in cents by invoice id, such as each invoice's deposit.
+    """
     _validate_amount(invoices, amount_cents)
     allocations = []
     remaining_cents = amount_cents
     for invoice in sorted(invoices, key=lambda invoice: (invoice.due_date, invoice.serial_number)):
-        share_cents = min(remaining_cents, invoice.balance_cents)
+        limit_cents = limits[invoice.id] if limits else invoice.balance_cents
+        share_cents = min(remaining_cents, invoice.balance_cents, limit_cents)
         if share_cents:
             allocations.append(
                 PaymentAllocation(invoice=invoice, amount_cents=share_cents, refunded_cents=0)
             )
             remaining_cents -= share_cents
+    if remaining_cents:
+        raise ValueError(f"amount_cents {amount_cents} exceeds limits by {remaining_cents}")
     return allocations
 
 

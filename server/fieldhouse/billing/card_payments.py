@@ -1,6 +1,7 @@
 """A card payment in three steps: commit the intent, call the gateway, record the result."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
+from datetime import timedelta
 from functools import partial
 from typing import Protocol
 from uuid import UUID
@@ -12,21 +13,25 @@ from sqlalchemy.orm import selectinload
 from fieldhouse.auth.actor import SYSTEM_ACTOR, Actor
 from fieldhouse.auth.models import User
 from fieldhouse.billing.allocation import allocate_amount, apply_amount
-from fieldhouse.billing.cards import get_chargeable_card
-from fieldhouse.billing.gateway import ChargeResult, PaymentGateway, SuccessfulCharge
+from fieldhouse.billing.cards import get_chargeable_card, save_card_after_payment
+from fieldhouse.billing.gateway import ChargeResult, FailureReason, PaymentGateway, SuccessfulCharge
 from fieldhouse.billing.gateway_calls import look_up_charge, request_charge
 from fieldhouse.billing.invoices import lock_invoices
 from fieldhouse.billing.models import (
     Card,
+    ChargeOrigin,
     Invoice,
+    InvoiceStatus,
     Payment,
-    PaymentAllocation,
     PaymentMethod,
     PaymentStatus,
 )
 from fieldhouse.billing.notifications import notify_payment_failed, notify_payment_succeeded
 from fieldhouse.billing.refunds import create_allocation_refund
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.idempotency.keys import IdempotentWrite
+
+LATE_CHARGE_SEARCH_PERIOD = timedelta(days=7)
 
 
 class ChargeRecorder(Protocol):
@@ -43,6 +48,8 @@ async def create_payment_intent(
     invoices: Sequence[Invoice],
     card: Card,
     amount_cents: int,
+    limits: Mapping[UUID, int] | None = None,
+    origin: ChargeOrigin = ChargeOrigin.MEMBER,
 ) -> Payment:
     """Create a pending payment for the locked `invoices`, which belong to one household."""
     payment = Payment(
@@ -52,9 +59,11 @@ async def create_payment_intent(
         status=PaymentStatus.PENDING,
         amount_cents=amount_cents,
         currency=invoices[0].currency,
+        origin=origin,
+        card_id=card.id,
         card_brand=card.brand,
         card_last4=card.last4,
-        allocations=allocate_amount(invoices, amount_cents),
+        allocations=allocate_amount(invoices, amount_cents, limits),
         # The UPDATE that records the result synchronizes only attributes that have been set.
         gateway_charge_id=None,
         failure_reason=None,
@@ -80,8 +89,7 @@ async def record_charge_result(
     either way. `failure_target` is the deep link for a failure, in place of a draft invoice's.
     `actor` is the payer only when their own request returns `result`.
     """
-    allocation_by_invoice_id = {item.invoice_id: item for item in payment.allocations}
-    invoices = await lock_invoices(session, allocation_by_invoice_id.keys())
+    invoices = await lock_invoices(session, payment.invoice_ids)
     if not await _update_pending_payment(session, payment, result):
         await session.refresh(payment, ["status", "gateway_charge_id", "failure_reason"])
         return False
@@ -89,14 +97,31 @@ async def record_charge_result(
     for invoice in invoices:
         invoice.has_pending_payment = False
     if isinstance(result, SuccessfulCharge):
-        for invoice in invoices:
-            _apply_allocation(session, payment, allocation_by_invoice_id[invoice.id], invoice)
-        await notify_payment_succeeded(session, payment=payment, invoices=invoices, actor=actor)
-    else:
+        await _apply_payment(session, payment, invoices, actor=actor, can_issue_drafts=True)
+    # The autopay job sends its own notice of a failure, with the date of the retry.
+    elif payment.origin is not ChargeOrigin.AUTOPAY:
         await notify_payment_failed(
             session, payment=payment, invoice=invoices[0], target=failure_target, actor=actor
         )
     return True
+
+
+async def record_late_charge(
+    session: AsyncSession, *, payment: Payment, result: ChargeResult
+) -> None:
+    """Apply a charge that was found after `payment` failed, and refund what is no longer due."""
+    if not isinstance(result, SuccessfulCharge):
+        return
+    invoices = await lock_invoices(session, payment.invoice_ids)
+    await session.refresh(payment, ["status"])
+    if payment.status is not PaymentStatus.FAILED:
+        return
+    payment.status = PaymentStatus.SUCCEEDED
+    payment.gateway_charge_id = result.charge_id
+    payment.failure_reason = None
+    payment.lookup_until = None
+    # The failure ended the checkout that a draft belongs to, so its share is refunded.
+    await _apply_payment(session, payment, invoices, actor=SYSTEM_ACTOR, can_issue_drafts=False)
 
 
 async def charge_invoices(
@@ -106,6 +131,8 @@ async def charge_invoices(
     invoices: Sequence[Invoice],
     card: Card,
     amount_cents: int,
+    limits: Mapping[UUID, int] | None = None,
+    origin: ChargeOrigin = ChargeOrigin.MEMBER,
     write: IdempotentWrite | None = None,
     record_result: ChargeRecorder = record_charge_result,
 ) -> Payment:
@@ -115,7 +142,12 @@ async def charge_invoices(
     `write`, whose key the caller has claimed, records the payment's id in that commit.
     """
     payment = await create_payment_intent(
-        session, invoices=invoices, card=card, amount_cents=amount_cents
+        session,
+        invoices=invoices,
+        card=card,
+        amount_cents=amount_cents,
+        limits=limits,
+        origin=origin,
     )
     if write is not None:
         write.record_result(payment.id)
@@ -183,23 +215,39 @@ async def _update_pending_payment(
         )
     else:
         statement = statement.values(status=PaymentStatus.FAILED, failure_reason=result.reason)
+        if result.reason is FailureReason.NOT_PROCESSED:
+            lookup_until = get_current_time() + LATE_CHARGE_SEARCH_PERIOD
+            statement = statement.values(lookup_until=lookup_until)
     updated_id = await session.scalar(
         statement.returning(Payment.id).execution_options(synchronize_session="fetch")
     )
     return updated_id is not None
 
 
-def _apply_allocation(
-    session: AsyncSession, payment: Payment, allocation: PaymentAllocation, invoice: Invoice
+async def _apply_payment(
+    session: AsyncSession,
+    payment: Payment,
+    invoices: Sequence[Invoice],
+    *,
+    actor: Actor,
+    can_issue_drafts: bool,
 ) -> None:
-    applied_cents = min(allocation.amount_cents, invoice.balance_cents)
-    apply_amount(invoice, applied_cents)
-    # excess_cents is positive if the invoice was credited or voided while the charge was pending.
-    if excess_cents := allocation.amount_cents - applied_cents:
-        create_allocation_refund(
-            session,
-            payment=payment,
-            allocation=allocation,
-            invoice=invoice,
-            amount_cents=excess_cents,
-        )
+    allocation_by_invoice_id = {item.invoice_id: item for item in payment.allocations}
+    for invoice in invoices:
+        allocation = allocation_by_invoice_id[invoice.id]
+        applied_cents = 0
+        if can_issue_drafts or invoice.status is not InvoiceStatus.DRAFT:
+            applied_cents = min(allocation.amount_cents, invoice.balance_cents)
+            apply_amount(invoice, applied_cents)
+        # excess_cents is positive if the invoice was paid, credited or voided in the meantime.
+        if excess_cents := allocation.amount_cents - applied_cents:
+            create_allocation_refund(
+                session,
+                payment=payment,
+                allocation=allocation,
+                invoice=invoice,
+                amount_cents=excess_cents,
+            )
+    if payment.card_id is not None:
+        await save_card_after_payment(session, payment.card_id)
+    await notify_payment_succeeded(session, payment=payment, invoices=invoices, actor=actor)

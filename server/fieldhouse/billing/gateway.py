@@ -5,8 +5,12 @@ protocol does not name means that the outcome of the call is unknown.
 """
 
 from dataclasses import dataclass, field
+from datetime import datetime
 from enum import StrEnum
 from typing import Protocol, runtime_checkable
+
+# Increases with every change that existing adapters must follow.
+PROTOCOL_VERSION = 2
 
 
 class CardBrand(StrEnum):
@@ -27,7 +31,19 @@ class FailureReason(StrEnum):
 
 class RefundResult(StrEnum):
     SUCCEEDED = "succeeded"
+    # Final. The refund becomes due at the front desk.
     REJECTED = "rejected"
+    # The charge has not settled yet, or the processor is still working on the refund.
+    RETRY_LATER = "retry_later"
+
+
+class MissingCharge(StrEnum):
+    """The results of a search that returned no charge."""
+
+    # The search covers the time of the request, so the processor never received it.
+    NOT_FOUND = "not_found"
+    # The processor's search can still be lagging behind the request.
+    NOT_KNOWN_YET = "not_known_yet"
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -64,21 +80,41 @@ class CardRejectedError(Exception):
 
 @runtime_checkable
 class PaymentGateway(Protocol):
+    # The PROTOCOL_VERSION that the adapter was written for, as a literal.
+    protocol_version: int
+
     async def tokenize_card(self, card: CardDetails) -> TokenizedCard:
         """Return a new reusable token for `card`, or raise CardRejectedError."""
 
     async def charge_card(
-        self, *, reference: str, token: str, amount_cents: int, currency: str
+        self,
+        *,
+        reference: str,
+        token: str,
+        amount_cents: int,
+        currency: str,
+        is_merchant_initiated: bool,
     ) -> ChargeResult:
-        """Charge `token`. A duplicate `reference` returns the first result and charges nothing."""
+        """Charge `token`. A duplicate `reference` returns the first result and charges nothing.
 
-    async def find_charge(self, reference: str) -> ChargeResult | None:
-        """Return the result for `reference`, or None when the processor never received it."""
+        `is_merchant_initiated` is true when the cardholder is not present.
+        """
+
+    async def find_charge(
+        self, *, reference: str, requested_at: datetime
+    ) -> ChargeResult | MissingCharge:
+        """Return the result for `reference`, which was sent no later than `requested_at`."""
 
     async def refund_charge(
         self, *, reference: str, charge_id: str, amount_cents: int
     ) -> RefundResult:
-        """Refund part or all of a charge. A duplicate `reference` refunds nothing more."""
+        """Refund part or all of a charge. `reference` is the processor's idempotency key."""
+
+    async def find_refund(self, *, reference: str, charge_id: str) -> RefundResult | None:
+        """Return the result for `reference`, even after its idempotency key has expired.
+
+        Return None when the charge has no such refund.
+        """
 
     async def delete_token(self, token: str) -> None:
         """Make `token` unusable for new charges. Deleting it again is not an error."""

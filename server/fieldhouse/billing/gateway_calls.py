@@ -11,10 +11,11 @@ from fieldhouse.billing.gateway import (
     ChargeResult,
     FailedCharge,
     FailureReason,
+    MissingCharge,
     PaymentGateway,
     RefundResult,
 )
-from fieldhouse.billing.models import Card, Payment, Refund
+from fieldhouse.billing.models import Card, ChargeOrigin, Payment, Refund
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ApplicationError
 from fieldhouse.core.i18n import _
@@ -55,16 +56,19 @@ async def call_gateway(operation: str, call: Awaitable[ResultT]) -> ResultT:
 
 
 async def request_charge(
-    gateway: PaymentGateway, *, payment: Payment, card: Card
+    gateway: PaymentGateway, *, payment: Payment, card: Card | None
 ) -> ChargeResult | None:
     """Charge `card` for the committed intent `payment`. Return None for an unknown outcome."""
-    if get_current_time() > payment.created_at + CHARGE_START_WINDOW:
+    if card is None or get_current_time() > payment.created_at + CHARGE_START_WINDOW:
         return FailedCharge(FailureReason.NOT_PROCESSED)
+    if card.is_expired:
+        return FailedCharge(FailureReason.EXPIRED_CARD)
     call = gateway.charge_card(
         reference=str(payment.id),
         token=card.provider_token,
         amount_cents=payment.amount_cents,
         currency=payment.currency,
+        is_merchant_initiated=payment.origin is not ChargeOrigin.MEMBER,
     )
     try:
         return await call_gateway("charge_card", call)
@@ -77,27 +81,46 @@ async def look_up_charge(gateway: PaymentGateway, *, payment: Payment) -> Charge
     # Computed before the call: only a lookup that starts after MISSING_CHARGE_GRACE_PERIOD proves
     # that the charge does not exist.
     is_past_grace_period = get_current_time() >= payment.created_at + MISSING_CHARGE_GRACE_PERIOD
+    call = gateway.find_charge(
+        reference=str(payment.id), requested_at=payment.created_at + CHARGE_START_WINDOW
+    )
     try:
-        result = await call_gateway("find_charge", gateway.find_charge(str(payment.id)))
+        result = await call_gateway("find_charge", call)
     except GatewayUnavailableError:
         return None
-    if result is None and is_past_grace_period:
+    if result is MissingCharge.NOT_FOUND and is_past_grace_period:
         return FailedCharge(FailureReason.NOT_PROCESSED)
-    return result
+    return None if isinstance(result, MissingCharge) else result
 
 
 async def request_refund(gateway: PaymentGateway, *, refund: Refund) -> RefundResult | None:
     """Send the committed `refund`, idempotently. Return None for an unknown outcome."""
-    charge_id = refund.payment.gateway_charge_id
-    if charge_id is None:
-        raise ValueError(f"payment {refund.payment_id} has no gateway_charge_id")
     call = gateway.refund_charge(
-        reference=str(refund.id), charge_id=charge_id, amount_cents=refund.amount_cents
+        reference=str(refund.id), charge_id=_get_charge_id(refund), amount_cents=refund.amount_cents
     )
     try:
         return await call_gateway("refund_charge", call)
     except GatewayUnavailableError:
         return None
+
+
+async def repeat_refund(gateway: PaymentGateway, *, refund: Refund) -> RefundResult | None:
+    """Send `refund` unless the processor has it. Return None for an unknown outcome.
+
+    The lookup covers an expired idempotency key, and the key covers a search that lags.
+    """
+    call = gateway.find_refund(reference=str(refund.id), charge_id=_get_charge_id(refund))
+    try:
+        result = await call_gateway("find_refund", call)
+    except GatewayUnavailableError:
+        return None
+    return result or await request_refund(gateway, refund=refund)
+
+
+def _get_charge_id(refund: Refund) -> str:
+    if refund.payment.gateway_charge_id is None:
+        raise ValueError(f"payment {refund.payment_id} has no gateway_charge_id")
+    return refund.payment.gateway_charge_id
 
 
 async def request_token_deletion(gateway: PaymentGateway, *, card: Card) -> bool:

@@ -1,6 +1,6 @@
 from pkgutil import resolve_name
 
-from fieldhouse.billing.gateway import PaymentGateway
+from fieldhouse.billing.gateway import PROTOCOL_VERSION, PaymentGateway
 
 
 def load_payment_gateway(import_path: str | None) -> PaymentGateway | None:
@@ -12,6 +12,13 @@ def load_payment_gateway(import_path: str | None) -> PaymentGateway | None:
     except (ImportError, AttributeError, ValueError) as error:
         raise SystemExit(f"PAYMENT_GATEWAY: cannot import {import_path!r}: {error}") from None
     gateway = create_gateway() if callable(create_gateway) else None
+    # Version 1 had no protocol_version attribute.
+    version = getattr(gateway, "protocol_version", 1)
+    if hasattr(gateway, "charge_card") and version != PROTOCOL_VERSION:
+        raise SystemExit(
+            f"PAYMENT_GATEWAY: {import_path!r} has protocol_version {version!r}, expected "
+            f"{PROTOCOL_VERSION}. CHANGELOG.md lists the changes that the adapter needs."
+        )
     if not isinstance(gateway, PaymentGateway):
         raise SystemExit(f"PAYMENT_GATEWAY: {import_path!r} does not create a PaymentGateway")
     return gateway

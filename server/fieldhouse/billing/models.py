@@ -84,6 +84,13 @@ class PaymentStatus(StrEnum):
     REVERSED = "reversed"
 
 
+class ChargeOrigin(StrEnum):
+    MEMBER = "member"
+    # The other origins are merchant-initiated: the cardholder is not present.
+    AUTOPAY = "autopay"
+    RENTAL_APPROVAL = "rental_approval"
+
+
 class RefundStatus(StrEnum):
     # To a card, through the gateway.
     PENDING = "pending"
@@ -180,6 +187,8 @@ class Payment(Entity):
     __table_args__ = (
         CheckConstraint("amount_cents > 0", name="positive_amount"),
         Index(None, "household_id", "created_at", "id"),
+        Index(None, "card_id", postgresql_where=text("card_id IS NOT NULL")),
+        Index(None, "lookup_until", postgresql_where=text("lookup_until IS NOT NULL")),
         Index(None, "reversed_at", postgresql_where=text("reversed_at IS NOT NULL")),
         Index(None, "status", "created_at"),
     )
@@ -194,10 +203,16 @@ class Payment(Entity):
     status: Mapped[PaymentStatus]
     amount_cents: Mapped[int]
     currency: Mapped[str]
+    origin: Mapped[ChargeOrigin] = mapped_column(
+        default=ChargeOrigin.MEMBER, server_default=ChargeOrigin.MEMBER
+    )
+    card_id: Mapped[UUID | None] = mapped_column(ForeignKey("cards.id", ondelete="SET NULL"))
     card_brand: Mapped[CardBrand | None]
     card_last4: Mapped[str | None]
     gateway_charge_id: Mapped[str | None]
     failure_reason: Mapped[FailureReason | None]
+    # After a NOT_PROCESSED failure, a sweep searches for a late charge until this time.
+    lookup_until: Mapped[dt.datetime | None]
     # The front desk's remark, such as a check number. Members do not see it.
     note: Mapped[str] = mapped_column(default="")
     # The admin who took a desk payment.
@@ -208,6 +223,7 @@ class Payment(Entity):
     created_at: Mapped[dt.datetime] = mapped_column(default=get_current_time, index=True)
 
     household: Mapped[Household | None] = relationship(lazy="raise")
+    card: Mapped["Card | None"] = relationship(lazy="raise")
     allocations: Mapped[list["PaymentAllocation"]] = relationship(
         back_populates="payment", lazy="raise"
     )
@@ -257,6 +273,8 @@ class Refund(Entity):
     status: Mapped[RefundStatus]
     created_at: Mapped[dt.datetime] = mapped_column(default=get_current_time)
     completed_at: Mapped[dt.datetime | None]
+    # Set when the processor answers RETRY_LATER.
+    next_attempt_at: Mapped[dt.datetime | None]
     # The admin whose form created the refund, and the one who paid it out at the desk.
     clerk_id: Mapped[UUID | None] = mapped_column(ForeignKey("admin_accounts.id"))
     payout_clerk_id: Mapped[UUID | None] = mapped_column(ForeignKey("admin_accounts.id"))
@@ -276,6 +294,7 @@ class Card(Entity):
         CheckConstraint(
             "(state = 'single_use') = (usable_until IS NOT NULL)", name="single_use_has_expiry"
         ),
+        Index(None, "exp_year", "exp_month"),
     )
 
     # SET NULL keeps the row until purge_cards has deleted its token at the gateway.
@@ -290,6 +309,11 @@ class Card(Entity):
     created_at: Mapped[dt.datetime] = mapped_column(default=get_current_time)
     state: Mapped[CardState] = mapped_column(index=True)
     usable_until: Mapped[dt.datetime | None]
+    # For a single-use card: its first successful payment saves it.
+    should_save_after_payment: Mapped[bool] = mapped_column(default=False, server_default="false")
+    # The user's explicit choice. See `cards.find_default_card`.
+    is_preferred: Mapped[bool] = mapped_column(default=False, server_default="false")
+    expiry_warned_at: Mapped[dt.datetime | None]
 
     @property
     def is_expired(self) -> bool:

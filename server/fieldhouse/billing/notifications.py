@@ -6,7 +6,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.actor import Actor
 from fieldhouse.billing.gateway import CardBrand, FailureReason
-from fieldhouse.billing.models import Invoice, Payment, PaymentMethod, Refund, RefundStatus
+from fieldhouse.billing.models import (
+    Invoice,
+    InvoiceStatus,
+    Payment,
+    PaymentMethod,
+    Refund,
+    RefundStatus,
+)
 from fieldhouse.core.formatting import format_currency, format_date_time, format_day
 from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.notifications.notices import Audience, Notice
@@ -33,8 +40,11 @@ def describe_payment_method(payment: Payment) -> LazyText:
         case PaymentMethod.CARD if payment.card_last4 is None:
             return _("Card")
         case PaymentMethod.CARD:
-            brand = _BRAND_NAMES.get(payment.card_brand) or _("Card")
-            return _("{brand} ending in {last4}", brand=brand, last4=payment.card_last4)
+            return describe_card(payment.card_brand, payment.card_last4)
+
+
+def describe_card(brand: CardBrand | None, last4: str | None) -> LazyText:
+    return _("{brand} ending in {last4}", brand=_BRAND_NAMES.get(brand) or _("Card"), last4=last4)
 
 
 def describe_failure(reason: FailureReason | None) -> LazyText:
@@ -53,14 +63,14 @@ async def notify_invoice_issued(session: AsyncSession, *, invoice: Invoice) -> N
     """Announce an amount due that the member did not initiate, such as a front desk charge."""
     notice = Notice(
         type=NotificationType.INVOICE_ISSUED,
-        audience=_get_audience(invoice),
+        audience=get_payer_audience(invoice),
         title=_("New charge: {description}", description=invoice.description),
         body=_(
             "{balance} is due by {day}.",
             balance=format_currency(invoice.balance_cents, invoice.currency),
             day=format_day(invoice.due_date),
         ),
-        target=_get_target(invoice),
+        target=get_invoice_target(invoice),
     )
     await send_notices(session, [notice])
 
@@ -73,14 +83,14 @@ async def notify_invoice_reduced(
         return
     notice = Notice(
         type=NotificationType.INVOICE_ADJUSTED,
-        audience=_get_audience(invoice),
+        audience=get_payer_audience(invoice),
         title=_("Charge reduced: {description}", description=invoice.description),
         body=_(
             "{balance} is now due (was {previous}).",
             balance=format_currency(invoice.balance_cents, invoice.currency),
             previous=format_currency(previous_balance_cents, invoice.currency),
         ),
-        target=_get_target(invoice),
+        target=get_invoice_target(invoice),
     )
     await send_notices(session, [notice])
 
@@ -90,7 +100,7 @@ async def notify_payment_succeeded(
 ) -> None:
     notice = Notice(
         type=NotificationType.PAYMENT_SUCCEEDED,
-        audience=_get_audience(payment),
+        audience=get_payer_audience(payment),
         title=_(
             "Payment received: {amount}",
             amount=format_currency(payment.amount_cents, payment.currency),
@@ -100,7 +110,7 @@ async def notify_payment_succeeded(
             description=", ".join(invoice.description for invoice in invoices),
         ),
         mail_body=_format_receipt(payment, invoices),
-        target=_get_target(invoices[0]),
+        target=get_invoice_target(invoices[0]),
     )
     await send_notices(session, [notice], actor=actor)
 
@@ -110,7 +120,7 @@ async def notify_payment_failed(
 ) -> None:
     notice = Notice(
         type=NotificationType.PAYMENT_FAILED,
-        audience=_get_audience(payment),
+        audience=get_payer_audience(payment),
         title=_("Payment failed: {description}", description=invoice.description),
         body=_(
             "{amount} was not charged to {method}. {reason}",
@@ -118,7 +128,7 @@ async def notify_payment_failed(
             method=describe_payment_method(payment),
             reason=describe_failure(payment.failure_reason),
         ),
-        target=target or _get_target(invoice),
+        target=target or get_invoice_target(invoice),
     )
     await send_notices(session, [notice], actor=actor)
 
@@ -136,10 +146,10 @@ async def notify_refund(session: AsyncSession, *, refund: Refund) -> None:
         )
     notice = Notice(
         type=NotificationType.PAYMENT_REFUNDED,
-        audience=_get_audience(payment),
+        audience=get_payer_audience(payment),
         title=_("Refund: {description}", description=invoice.description),
         body=body,
-        target=_get_target(invoice),
+        target=get_invoice_target(invoice),
     )
     await send_notices(session, [notice])
 
@@ -171,10 +181,11 @@ def _format_receipt(payment: Payment, invoices: Sequence[Invoice]) -> LazyText:
     )
 
 
-def _get_target(invoice: Invoice) -> str:
-    return f"invoices/{invoice.id}"
+def get_invoice_target(invoice: Invoice) -> str:
+    # A member cannot open a draft.
+    return "financials" if invoice.status is InvoiceStatus.DRAFT else f"invoices/{invoice.id}"
 
 
-def _get_audience(record: Invoice | Payment) -> Audience:
+def get_payer_audience(record: Invoice | Payment) -> Audience:
     payer_ids = [record.user_id] if record.user_id else []
     return Audience(household_id=record.household_id, user_ids=payer_ids)

@@ -5,6 +5,7 @@ The intent already changes the invoice, so recording the result needs no invoice
 
 import asyncio
 from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import update
@@ -25,6 +26,8 @@ from fieldhouse.billing.notifications import notify_refund
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _
+
+REFUND_RETRY_DELAY = timedelta(hours=1)
 
 
 async def create_refunds(
@@ -73,6 +76,10 @@ async def record_refund_result(
 ) -> None:
     """Record `result` once. A refund that the processor rejects becomes due at the front desk."""
     statement = update(Refund).where(Refund.id == refund.id, Refund.status == RefundStatus.PENDING)
+    if result is RefundResult.RETRY_LATER:
+        next_attempt_at = get_current_time() + REFUND_RETRY_DELAY
+        await session.execute(statement.values(next_attempt_at=next_attempt_at))
+        return
     if result is RefundResult.SUCCEEDED:
         statement = statement.values(status=RefundStatus.SUCCEEDED, completed_at=get_current_time())
     else:

@@ -1,19 +1,25 @@
 """Periodic jobs that complete the gateway operations which a request left pending."""
 
 import asyncio
-from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
+from collections.abc import AsyncIterator, Awaitable, Callable, Collection, Sequence
 from typing import TypeVar
+from uuid import UUID
 
 from sqlalchemy import Select, and_, delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
-from fieldhouse.billing.card_payments import ChargeRecorder, record_charge_result
+from fieldhouse.billing.card_payments import (
+    ChargeRecorder,
+    record_charge_result,
+    record_late_charge,
+)
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.gateway_calls import (
     MAX_CONCURRENT_CALLS,
     look_up_charge,
-    request_refund,
+    repeat_refund,
+    request_charge,
     request_token_deletion,
 )
 from fieldhouse.billing.models import Card, CardState, Payment, PaymentStatus, Refund, RefundStatus
@@ -23,6 +29,26 @@ from fieldhouse.core.sweep_failures import commit_or_skip_record
 
 RecordT = TypeVar("RecordT", Card, Payment, Refund)
 ResultT = TypeVar("ResultT")
+
+
+async def send_charges(
+    session: AsyncSession, gateway: PaymentGateway, *, payment_ids: Collection[UUID]
+) -> None:
+    """Charge the intents that the caller has just committed, and record each known result."""
+    statement = (
+        select(Payment)
+        .where(Payment.id.in_(payment_ids))
+        .options(joinedload(Payment.card), selectinload(Payment.allocations))
+    )
+    await _sweep_records(
+        session,
+        Payment,
+        statement,
+        request_result=lambda payment: request_charge(gateway, payment=payment, card=payment.card),
+        store_result=lambda payment, result: record_charge_result(
+            session, payment=payment, result=result
+        ),
+    )
 
 
 async def resolve_pending_payments(
@@ -46,17 +72,38 @@ async def resolve_pending_payments(
     )
 
 
+async def find_late_charges(session: AsyncSession, gateway: PaymentGateway) -> None:
+    """Look up the payments that recently failed as not processed."""
+    statement = (
+        select(Payment)
+        .where(Payment.lookup_until > get_current_time())
+        .options(selectinload(Payment.allocations))
+    )
+    await _sweep_records(
+        session,
+        Payment,
+        statement,
+        request_result=lambda payment: look_up_charge(gateway, payment=payment),
+        store_result=lambda payment, result: record_late_charge(
+            session, payment=payment, result=result
+        ),
+    )
+
+
 async def send_pending_refunds(session: AsyncSession, gateway: PaymentGateway) -> None:
     statement = (
         select(Refund)
-        .where(Refund.status == RefundStatus.PENDING)
+        .where(
+            Refund.status == RefundStatus.PENDING,
+            or_(Refund.next_attempt_at.is_(None), Refund.next_attempt_at <= get_current_time()),
+        )
         .options(joinedload(Refund.payment), joinedload(Refund.invoice))
     )
     await _sweep_records(
         session,
         Refund,
         statement,
-        request_result=lambda refund: request_refund(gateway, refund=refund),
+        request_result=lambda refund: repeat_refund(gateway, refund=refund),
         store_result=lambda refund, result: record_refund_result(
             session, refund=refund, result=result
         ),
@@ -65,7 +112,13 @@ async def send_pending_refunds(session: AsyncSession, gateway: PaymentGateway) -
 
 async def purge_cards(session: AsyncSession, gateway: PaymentGateway) -> None:
     """Delete removed and expired single-use cards, first at the gateway and then here."""
-    is_expired = and_(Card.state == CardState.SINGLE_USE, Card.usable_until <= get_current_time())
+    pending_payments = select(Payment.id).filter_by(card_id=Card.id, status=PaymentStatus.PENDING)
+    is_expired = and_(
+        Card.state == CardState.SINGLE_USE,
+        Card.usable_until <= get_current_time(),
+        # The result of a pending payment can still save the card.
+        ~pending_payments.exists(),
+    )
     await _sweep_records(
         session,
         Card,

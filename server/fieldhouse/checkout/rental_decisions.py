@@ -13,7 +13,7 @@ from fieldhouse.billing.card_payments import (
 from fieldhouse.billing.cards import get_chargeable_card
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.invoices import issue_invoice, lock_invoice
-from fieldhouse.billing.models import Card, Invoice, PaymentStatus
+from fieldhouse.billing.models import Card, ChargeOrigin, Invoice, PaymentStatus
 from fieldhouse.catalog.models import Offering
 from fieldhouse.catalog.scheduling import cancel_remaining_occurrences
 from fieldhouse.core.clock import get_current_time
@@ -148,7 +148,12 @@ async def _collect_approval_payment(
     await notify_member(_("We're charging {amount} to your card.", amount=amount))
     # charge_invoices commits APPROVED with the payment intent, so a retry cannot charge again.
     payment = await charge_invoices(
-        session, gateway, invoices=[invoice], card=card, amount_cents=rental.due_on_approval_cents
+        session,
+        gateway,
+        invoices=[invoice],
+        card=card,
+        amount_cents=rental.due_on_approval_cents,
+        origin=ChargeOrigin.RENTAL_APPROVAL,
     )
     return _OUTCOME_BY_PAYMENT_STATUS[payment.status]
 

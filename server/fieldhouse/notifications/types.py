@@ -32,6 +32,9 @@ class NotificationType(StrEnum):
     PAYMENT_SUCCEEDED = "payment_succeeded"
     PAYMENT_FAILED = "payment_failed"
     PAYMENT_REFUNDED = "payment_refunded"
+    PAYMENT_REMINDER = "payment_reminder"
+    AUTOPAY_SCHEDULED = "autopay_scheduled"
+    CARD_EXPIRING = "card_expiring"
     TASK_ASSIGNED = "task_assigned"
     SIGNATURE_REQUIRED = "signature_required"
     INVOICE_ADJUSTED = "invoice_adjusted"
@@ -62,6 +65,9 @@ CATEGORY_BY_TYPE = {
     NotificationType.PAYMENT_SUCCEEDED: NotificationCategory.ACCOUNT,
     NotificationType.PAYMENT_FAILED: NotificationCategory.ACCOUNT,
     NotificationType.PAYMENT_REFUNDED: NotificationCategory.ACCOUNT,
+    NotificationType.PAYMENT_REMINDER: NotificationCategory.ACCOUNT,
+    NotificationType.AUTOPAY_SCHEDULED: NotificationCategory.ACCOUNT,
+    NotificationType.CARD_EXPIRING: NotificationCategory.ACCOUNT,
     NotificationType.TASK_ASSIGNED: NotificationCategory.ACCOUNT,
     NotificationType.SIGNATURE_REQUIRED: NotificationCategory.REGISTRATIONS,
     NotificationType.INVOICE_ADJUSTED: NotificationCategory.ACCOUNT,
@@ -83,6 +89,9 @@ PAYMENT_TYPES = frozenset(
 # A closed app receives no push, so these types are mailed too. A recipient who cannot sign in is
 # mailed every type.
 MAILED_TYPES = PAYMENT_TYPES | {
+    NotificationType.PAYMENT_REMINDER,
+    NotificationType.AUTOPAY_SCHEDULED,
+    NotificationType.CARD_EXPIRING,
     NotificationType.WAITLIST_PROMOTED,
     NotificationType.WAITLIST_OFFERED,
     NotificationType.WAITLIST_SKIPPED,

@@ -15,6 +15,7 @@ from fieldhouse.auth.models import (
     RefreshTokenFamily,
     User,
 )
+from fieldhouse.autopay.models import AutopayConsent
 from fieldhouse.billing.models import Card, Invoice, InvoiceLine, Payment
 from fieldhouse.catalog.models import ClassSeries, StaffAssignment
 from fieldhouse.health.models import Contact, HealthRecord, Immunization
@@ -42,6 +43,7 @@ DELETED_REFERENCES: References = (
     AidGrant.household_id,
     AttendanceRecord.person_id,
     AuthorizationCode.user_id,
+    AutopayConsent.user_id,
     CalendarSubscription.user_id,
     Contact.person_id,
     Device.user_id,
@@ -78,6 +80,7 @@ ANONYMIZED_REFERENCES: References = (
 RETAINED_REFERENCES: References = (
     AttendanceRecord.released_by_user_id,
     AttendanceRecord.taken_by_user_id,
+    AutopayConsent.household_id,
     DeletionRequest.named_person_ids,
     DeletionRequest.user_id,
     Incident.reporter_id,

@@ -1,5 +1,6 @@
 import asyncio
 import logging
+from datetime import timedelta
 from types import SimpleNamespace
 
 import pytest
@@ -194,3 +195,76 @@ async def test_card_number_is_not_echoed_in_error_body(client, overrides):
 
     assert response.status_code == 422
     assert CARD_NUMBER not in response.text
+
+
+async def enter_card_for_payment(client, **overrides):
+    response = await post_card(client, shouldSave=False, shouldSaveAfterPayment=True, **overrides)
+    return SimpleNamespace(**response.json())
+
+
+async def list_card_ids(client):
+    return [card["id"] for card in (await client.get("/cards")).json()]
+
+
+async def list_default_card_ids(client):
+    return [card["id"] for card in (await client.get("/cards")).json() if card["isDefault"]]
+
+
+async def test_new_card_is_saved_by_a_successful_payment(client, invoice, post_payment):
+    card = await enter_card_for_payment(client)
+
+    await post_payment(client, [invoice], card)
+
+    assert await list_card_ids(client) == [card.id]
+
+
+async def test_declined_new_card_is_not_saved(client, invoice, post_payment):
+    card = await enter_card_for_payment(client, number=CardNumber.DECLINED)
+
+    await post_payment(client, [invoice], card)
+
+    assert await list_card_ids(client) == []
+
+
+async def test_payment_with_a_retyped_card_lists_it_once(client, invoice, post_payment):
+    saved_card = (await post_card(client)).json()
+
+    await post_payment(client, [invoice], await enter_card_for_payment(client))
+
+    assert await list_card_ids(client) == [saved_card["id"]]
+
+
+async def test_new_card_is_saved_when_its_charge_is_found_hours_later(
+    client, clock, invoice, post_payment, run_job
+):
+    card = await enter_card_for_payment(client, number=CardNumber.TIMEOUT)
+    await post_payment(client, [invoice], card)
+    clock.shift(timedelta(hours=2))
+    await run_job("purge_cards")
+
+    await run_job("resolve_payments")
+
+    assert await list_card_ids(client) == [card.id]
+
+
+async def test_adding_a_card_keeps_the_default(client, clock, card):
+    clock.shift(timedelta(days=1))
+
+    await post_card(client)
+
+    assert await list_default_card_ids(client) == [str(card.id)]
+
+
+async def test_chosen_card_replaces_the_default(client, card):
+    await client.put(f"/cards/{card.id}/default")
+    new_card = (await post_card(client)).json()
+
+    await client.put(f"/cards/{new_card['id']}/default")
+
+    assert await list_default_card_ids(client) == [new_card["id"]]
+
+
+async def test_expired_card_is_not_the_default(session, client, head, card):
+    await create_card(session, head, exp_year=2026, is_preferred=True)
+
+    assert await list_default_card_ids(client) == [str(card.id)]

@@ -199,3 +199,10 @@ async def test_sweep_keeps_an_approved_rental(session, gateway, clock, registrat
     await decline_unanswered_rentals(session)
 
     assert await get_stored_status(session, registration) == "approved"
+
+
+async def test_approval_charge_is_merchant_initiated(session, gateway, registration):
+    await approve_rental(session, gateway, registration_id=registration.id)
+
+    [charge] = gateway.ledger.list_charges()
+    assert gateway.ledger.find_charge_request(charge.reference).is_merchant_initiated

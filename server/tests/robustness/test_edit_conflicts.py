@@ -16,6 +16,9 @@ UNVERSIONED_REASONS = {
     "createCalendarSubscription": "has no body",
     "lookUpOutcome": "closes an idempotency key and edits no record",
     "requestDeletion": "has no body",
+    "setDefaultCard": "has no body",
+    "setDuesAutopay": "sets one value that only the card's owner can change",
+    "setPurchaseAutopay": "sets one value that only the card's owner can change",
     "submitRoster": "happens once and replaces nothing",
     "updateParticipants": "reserves spots under the offering's lock",
 }

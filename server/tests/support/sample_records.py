@@ -70,6 +70,7 @@ async def create_household_records(session, settings, gateway, head, branch_reco
         "notification": await create_notification(session, head),
         "card": card,
         "invoice": invoice,
+        "consent": await billing.create_purchase_consent(session, card, invoice),
         "payment": await billing.create_card_payment(
             session, gateway, invoice, card, amount_cents=500
         ),

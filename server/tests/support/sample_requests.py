@@ -78,6 +78,7 @@ _CARD = {
     "securityCode": "123",
     "postalCode": "60601",
     "shouldSave": True,
+    "shouldSaveAfterPayment": False,
 }
 _MARK = {
     "clientId": "3f0c1c1e-6a51-4a53-9d0b-0d6d3c5b7a10",
@@ -187,6 +188,11 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     },
     "getPayment": {"path": {"payment_id": "$payment"}},
     "createCard": {"json": _CARD},
+    "setDefaultCard": {"path": {"card_id": "$card"}},
+    "getAutopay": {},
+    "setDuesAutopay": {"json": {"cardId": "$card"}},
+    "setPurchaseAutopay": {"path": {"consent_id": "$consent"}, "json": {"cardId": "$card"}},
+    "endAutopay": {"path": {"consent_id": "$consent"}},
     "deleteCard": {"path": {"card_id": "$card"}},
     "getRoster": {"path": {"id": "$occurrence"}},
     "getSafetySheets": {"path": {"id": "$occurrence"}},

@@ -16,6 +16,7 @@ export function createCard(overrides: Partial<CardResponse> = {}): CardResponse 
     expYear: 2029,
     providerToken: 'token-visa',
     isExpired: false,
+    isDefault: true,
     ...overrides,
   }
 }

@@ -3,10 +3,12 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.billing.cards import add_card, list_saved_cards, remove_card
+from fieldhouse.autopay.consents import end_card_consents
+from fieldhouse.billing import cards
 from fieldhouse.billing.dependencies import RequiredGateway
 from fieldhouse.billing.gateway import CardDetails
-from fieldhouse.billing.schemas.cards import CardCreate, CardResponse
+from fieldhouse.billing.models import Card
+from fieldhouse.billing.schemas.cards import CardCreate, CardResponse, CardSummary
 from fieldhouse.core.dependencies import DatabaseSession
 
 router = APIRouter(tags=["cards"])
@@ -14,8 +16,8 @@ router = APIRouter(tags=["cards"])
 
 @router.get("/cards")
 async def list_cards(principal: CurrentPrincipal, session: DatabaseSession) -> list[CardResponse]:
-    cards = await list_saved_cards(session, user_id=principal.user_id)
-    return [CardResponse.model_validate(card) for card in cards]
+    saved_cards = await cards.list_saved_cards(session, user_id=principal.user_id)
+    return [_build_response(card, saved_cards) for card in saved_cards]
 
 
 @router.post("/cards", status_code=201)
@@ -25,17 +27,41 @@ async def create_card(
     session: DatabaseSession,
     gateway: RequiredGateway,
 ) -> CardResponse:
-    """Tokenize a card. Without `shouldSave` it is unlisted and can be charged for one hour."""
-    card = await add_card(
+    """Tokenize a card. Without `shouldSave` it is unlisted and can be charged for one hour.
+
+    With `shouldSaveAfterPayment`, its first successful payment saves it.
+    """
+    card = await cards.add_card(
         session,
         gateway,
         user_id=principal.user_id,
-        details=CardDetails(**body.model_dump(exclude={"should_save"})),
+        details=CardDetails(
+            **body.model_dump(exclude={"should_save", "should_save_after_payment"})
+        ),
         should_save=body.should_save,
     )
-    return CardResponse.model_validate(card)
+    if body.should_save_after_payment:
+        await cards.schedule_card_saving(session, card)
+    return _build_response(card, await cards.list_saved_cards(session, user_id=principal.user_id))
+
+
+@router.put("/cards/{card_id}/default", status_code=204)
+async def set_default_card(
+    card_id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+) -> None:
+    await cards.set_default_card(session, user_id=principal.user_id, card_id=card_id)
 
 
 @router.delete("/cards/{card_id}", status_code=204)
 async def delete_card(card_id: UUID, principal: CurrentPrincipal, session: DatabaseSession) -> None:
-    await remove_card(session, user_id=principal.user_id, card_id=card_id)
+    """Remove a saved card and end every autopay consent on it."""
+    await cards.remove_card(session, user_id=principal.user_id, card_id=card_id)
+    await end_card_consents(session, card_id)
+
+
+def _build_response(card: Card, saved_cards: list[Card]) -> CardResponse:
+    return CardResponse(
+        **dict(CardSummary.model_validate(card)),
+        provider_token=card.provider_token,
+        is_default=card is cards.find_default_card(saved_cards),
+    )

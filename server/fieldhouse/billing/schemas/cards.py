@@ -14,13 +14,18 @@ class CardCreate(RequestModel):
     security_code: Annotated[str, Field(pattern=r"^[0-9]{3,4}$", repr=False)]
     postal_code: Annotated[Text, Field(max_length=12)] | None = None
     should_save: bool
+    should_save_after_payment: bool = False
 
 
-class CardResponse(ResponseModel):
+class CardSummary(ResponseModel):
     id: UUID
     brand: CardBrand
     last4: str
     exp_month: int
     exp_year: int
-    provider_token: str
     is_expired: bool
+
+
+class CardResponse(CardSummary):
+    provider_token: str
+    is_default: bool
