@@ -43,6 +43,7 @@ from fieldhouse.core.write_queue import WriteQueue
 from fieldhouse.health.routers.contacts import router as contacts_router
 from fieldhouse.health.routers.immunizations import router as immunizations_router
 from fieldhouse.health.routers.records import router as health_records_router
+from fieldhouse.health.routers.restrictions import router as restrictions_router
 from fieldhouse.households.router import router as households_router
 from fieldhouse.idempotency.router import router as outcomes_router
 from fieldhouse.incidents.router import router as incidents_router
@@ -81,6 +82,7 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     uploads_router,
     health_records_router,
     contacts_router,
+    restrictions_router,
     immunizations_router,
     privacy_router,
     offerings_router,

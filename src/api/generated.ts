@@ -226,6 +226,30 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['family'],
       }),
+      createPickupRestriction: build.mutation<
+        CreatePickupRestrictionApiResponse,
+        CreatePickupRestrictionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/persons/${encodeURIComponent(String(queryArg.personId))}/pickup-restrictions`,
+          method: 'POST',
+          body: queryArg.pickupRestrictionInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['family'],
+      }),
+      deletePickupRestriction: build.mutation<
+        DeletePickupRestrictionApiResponse,
+        DeletePickupRestrictionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pickup-restrictions/${encodeURIComponent(String(queryArg.restrictionId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['family'],
+      }),
       createImmunization: build.mutation<CreateImmunizationApiResponse, CreateImmunizationApiArg>({
         query: (queryArg) => ({
           url: `/persons/${encodeURIComponent(String(queryArg.personId))}/immunizations`,
@@ -935,6 +959,17 @@ export type DeleteContactApiArg = {
   version?: number | null
   otherPersonIds?: string[]
 }
+export type CreatePickupRestrictionApiResponse =
+  /** status 201 Successful Response */ PickupRestrictionResponse
+export type CreatePickupRestrictionApiArg = {
+  personId: string
+  'Idempotency-Key'?: string | null
+  pickupRestrictionInput: PickupRestrictionInput
+}
+export type DeletePickupRestrictionApiResponse = unknown
+export type DeletePickupRestrictionApiArg = {
+  restrictionId: string
+}
 export type CreateImmunizationApiResponse =
   /** status 201 Successful Response */ ImmunizationResponse
 export type CreateImmunizationApiArg = {
@@ -1493,6 +1528,11 @@ export type HealthRecordResponse = {
   version: number
   updatedAt: string | null
 }
+export type ContactRightsResponse = {
+  personId: string
+  isEmergency: boolean
+  isPickup: boolean
+}
 export type ContactResponse = {
   id: string
   personId: string
@@ -1502,7 +1542,30 @@ export type ContactResponse = {
   isEmergency: boolean
   isPickup: boolean
   version: number
+  contactId: string
+  adultPersonId: string | null
+  isRestricted: boolean
   otherPersonIds: string[]
+  otherRights: ContactRightsResponse[]
+}
+export type KnownAdult = {
+  adultPersonId: string | null
+  name: string
+  phone: string | null
+  relationship: string | null
+  isLinked: boolean
+}
+export type PickupAdultResponse = {
+  id: string
+  name: string
+  phone: string | null
+  relationship: string | null
+}
+export type PickupRestrictionResponse = {
+  id: string
+  name: string
+  note: string
+  isFromDesk: boolean
 }
 export type MediaType = 'image/jpeg' | 'image/png' | 'application/pdf'
 export type ImmunizationResponse = {
@@ -1534,6 +1597,10 @@ export type PersonDetailResponse = {
   siblings: PersonSummary[]
   health: HealthRecordResponse
   contacts: ContactResponse[]
+  knownAdults: KnownAdult[]
+  pickupAdults: PickupAdultResponse[]
+  pickupRestrictions: PickupRestrictionResponse[]
+  isPhoneMissing: boolean
   immunizations: ImmunizationResponse[]
 }
 export type PersonInput = {
@@ -1602,22 +1669,37 @@ export type ContactSummary = {
   isEmergency: boolean
   isPickup: boolean
 }
-export type ContactInput = {
-  otherPersonIds?: string[]
-  name: string
-  phone: string
-  relationship: string
+export type ContactRightsInput = {
+  personId: string
   isEmergency: boolean
   isPickup: boolean
 }
-export type ContactUpdate = {
-  version?: number | null
-  otherPersonIds?: string[]
-  name: string
-  phone: string
+export type ContactInput = {
+  adultPersonId?: string | null
+  name?: string | null
+  phone?: string | null
   relationship: string
   isEmergency: boolean
   isPickup: boolean
+  otherPersonIds?: string[] | null
+  otherRights?: ContactRightsInput[]
+}
+export type ContactUpdate = {
+  version?: number | null
+  adultPersonId?: string | null
+  name?: string | null
+  phone?: string | null
+  relationship: string
+  isEmergency: boolean
+  isPickup: boolean
+  otherPersonIds?: string[] | null
+  otherRights?: ContactRightsInput[]
+}
+export type PickupRestrictionInput = {
+  adultPersonId?: string | null
+  name?: string | null
+  note?: string
+  otherPersonIds?: string[]
 }
 export type ImmunizationInput = {
   vaccine: string
@@ -2367,12 +2449,6 @@ export type MarkInput = {
 export type MarkBatch = {
   marks: MarkInput[]
 }
-export type PickupAdultResponse = {
-  id: string
-  name: string
-  phone: string | null
-  relationship: string | null
-}
 export type SafetySheetResponse = {
   personId: string
   age: number
@@ -2557,6 +2633,8 @@ export const {
   useCreateContactMutation,
   useUpdateContactMutation,
   useDeleteContactMutation,
+  useCreatePickupRestrictionMutation,
+  useDeletePickupRestrictionMutation,
   useCreateImmunizationMutation,
   useUpdateImmunizationMutation,
   useDeleteImmunizationMutation,

@@ -4,7 +4,7 @@ from dev.e2e_routes.loading import load_record
 from dev.e2e_routes.schemas import BaseRecord, Options, PersonRecord
 from dev.factories import health
 from fieldhouse.core.dependencies import DatabaseSession
-from fieldhouse.health.models import Contact
+from fieldhouse.health.models import ContactLink
 from fieldhouse.households.models import Person
 
 router = APIRouter()
@@ -29,6 +29,6 @@ class ContactOptions(Options):
 
 
 @router.post("/contacts", response_model=BaseRecord)
-async def create_contact(options: ContactOptions, session: DatabaseSession) -> Contact:
+async def create_contact(options: ContactOptions, session: DatabaseSession) -> ContactLink:
     person = await load_record(session, Person, options.person)
     return await health.create_contact(session, person, **options.get_overrides(exclude={"person"}))

@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.factories.health import create_contact, create_health_record, create_immunization
 from dev.factories.uploads import create_upload
 from dev.sample_data.center import SampleCenter
-from fieldhouse.health.models import Immunization
+from fieldhouse.health.models import Contact, ContactLink, Immunization
 from fieldhouse.households.models import Person
 
 PEANUT_ALLERGY: dict[str, Any] = {
@@ -48,11 +48,29 @@ async def load_health_data(session: AsyncSession, center: SampleCenter) -> None:
 async def load_whitfield_records(session: AsyncSession, center: SampleCenter) -> None:
     await create_health_record(session, center.ava, **PEANUT_ALLERGY)
     await create_health_record(session, center.theo, **ASTHMA)
-    marcus = {"name": center.marcus.person.full_name, "phone": "(312) 555-0187"}
-    await create_contact(session, center.dana.person, relationship="Husband", **marcus)
+    husband = await create_contact(
+        session,
+        center.dana.person,
+        adult=center.marcus.person,
+        phone="(312) 555-0187",
+        relationship="Husband",
+    )
+    grandmother = Contact(
+        household_id=center.ava.household_id, typed_name="June Okafor", typed_phone="(312) 555-0142"
+    )
     for child in (center.ava, center.theo):
-        await create_contact(session, child, relationship="Father", is_pickup=True, **marcus)
-        await create_contact(session, child, name="June Okafor", is_pickup=True)
+        session.add(build_link(husband.contact, child, "Father"))
+        session.add(build_link(grandmother, child, "Grandmother"))
+
+
+def build_link(contact: Contact, child: Person, relationship: str) -> ContactLink:
+    return ContactLink(
+        contact=contact,
+        person_id=child.id,
+        relationship=relationship,
+        is_emergency=True,
+        is_pickup=True,
+    )
 
 
 async def load_immunizations(session: AsyncSession, center: SampleCenter) -> None:
@@ -72,22 +90,16 @@ async def load_other_children_records(session: AsyncSession, center: SampleCente
     health_records = cycle(HEALTH_RECORDS)
     grandmother_names = cycle(GRANDMOTHER_NAMES)
     for index, sample in enumerate(center.households):
-        grandmother_name = f"{next(grandmother_names)} {sample.household.name}"
-        contacts = [
-            (sample.adults[0].full_name, "Parent", f"(773) 555-01{index:02}"),
-            (grandmother_name, "Grandmother", f"(708) 555-01{index:02}"),
-        ]
+        parent = Contact(household_id=sample.household.id, adult=sample.adults[0])
+        grandmother = Contact(
+            household_id=sample.household.id,
+            typed_name=f"{next(grandmother_names)} {sample.household.name}",
+            typed_phone=f"(708) 555-01{index:02}",
+        )
         for child in sample.children:
+            session.add(build_link(parent, child, "Parent"))
+            session.add(build_link(grandmother, child, "Grandmother"))
             await create_health_record(session, child, **next(health_records))
-            for name, relationship, phone in contacts:
-                await create_contact(
-                    session,
-                    child,
-                    name=name,
-                    relationship=relationship,
-                    phone=phone,
-                    is_pickup=True,
-                )
 
 
 def draw_immunization_card(person: Person, immunizations: list[Immunization]) -> bytes:

@@ -10,12 +10,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.attendance.deadlines import validate_change_time
 from fieldhouse.attendance.models import Mark
 from fieldhouse.attendance.occurrences import StaffOccurrence, find_staff_occurrences
-from fieldhouse.attendance.pickup_adults import PickupAdult, get_pickup_adults
+from fieldhouse.attendance.pickup_adults import get_pickup_adults
 from fieldhouse.attendance.rosters import RosterEntry, list_roster_entries
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _
+from fieldhouse.health.caregivers import PickupAdult
 
 
 @dataclass(frozen=True, kw_only=True)

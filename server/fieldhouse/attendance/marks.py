@@ -12,11 +12,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.attendance.mark_validation import QueuedMark, ValidMark, load_mark_validator
 from fieldhouse.attendance.models import AttendanceRecord, Mark, ProcessedMark
 from fieldhouse.attendance.notifications import notify_pickup
-from fieldhouse.attendance.pickup_adults import PickupAdult
 from fieldhouse.attendance.rosters import list_attendance_records
 from fieldhouse.auth.principal import Principal
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError
+from fieldhouse.health.caregivers import PickupAdult
 from fieldhouse.households.queries import lock_persons
 
 PROCESSED_MARK_RETENTION = timedelta(days=30)

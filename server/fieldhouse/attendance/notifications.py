@@ -2,11 +2,11 @@ from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.attendance.pickup_adults import PickupAdult
 from fieldhouse.attendance.rosters import RosterEntry
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.formatting import format_date_time
 from fieldhouse.core.i18n import _
+from fieldhouse.health.caregivers import PickupAdult
 from fieldhouse.notifications.notices import Audience, Notice
 from fieldhouse.notifications.sending import send_notices
 from fieldhouse.notifications.types import NotificationType

@@ -8,13 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.models import SafetySheetDownload
 from fieldhouse.attendance.occurrences import StaffOccurrence
-from fieldhouse.attendance.pickup_adults import PickupAdult, get_pickup_adults
 from fieldhouse.attendance.rosters import list_roster_entries
 from fieldhouse.core.clock import get_current_time, get_local_date
 from fieldhouse.core.errors import ForbiddenError
 from fieldhouse.core.i18n import _
-from fieldhouse.health.contacts import list_contacts
-from fieldhouse.health.models import Contact, Medication
+from fieldhouse.health.caregivers import PickupAdult, get_caregivers
+from fieldhouse.health.models import ContactLink, Medication
 from fieldhouse.health.records import get_health_records
 from fieldhouse.households.ages import calculate_age
 
@@ -34,7 +33,7 @@ class SafetySheet:
     allergies: list[str]
     medications: list[Medication]
     conditions: str
-    emergency_contacts: list[Contact]
+    emergency_contacts: list[ContactLink]
     pickup_adults: list[PickupAdult]
 
     @property
@@ -80,11 +79,7 @@ async def _load_sheets(
     persons = [entry.person for entry in entries]
     person_ids = [person.id for person in persons]
     health_records = await get_health_records(session, person_ids)
-    pickup_adults = await get_pickup_adults(session, persons)
-    emergency_contacts: dict[UUID, list[Contact]] = {person_id: [] for person_id in person_ids}
-    for contact in await list_contacts(session, person_ids):
-        if contact.is_emergency:
-            emergency_contacts[contact.person_id].append(contact)
+    caregivers = await get_caregivers(session, persons)
     return [
         SafetySheet(
             person_id=person.id,
@@ -92,8 +87,10 @@ async def _load_sheets(
             allergies=health_records[person.id].allergies,
             medications=health_records[person.id].medications,
             conditions=health_records[person.id].conditions,
-            emergency_contacts=emergency_contacts[person.id],
-            pickup_adults=pickup_adults[person.id],
+            emergency_contacts=[
+                link for link in caregivers[person.id].contacts if link.is_emergency
+            ],
+            pickup_adults=caregivers[person.id].pickup_adults,
         )
         for person in persons
     ]

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -13,7 +13,8 @@ from fieldhouse.branches.models import Branch
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.errors import UnauthenticatedError
 from fieldhouse.households.ages import is_minor
-from fieldhouse.households.models import Household, Person
+from fieldhouse.households.models import Household, Person, PickupRestriction
+from fieldhouse.households.restrictions import match_restricted_adult
 
 
 @dataclass(frozen=True)
@@ -28,7 +29,8 @@ class Principal:
     timezone: str
     is_household_head: bool
     # The people whom the caller may see and book for: the whole household for its head; for
-    # another adult, themselves and, when permitted, the household's minors.
+    # another adult, themselves and, when permitted, the household's minors. A child whose
+    # do-not-release list names the caller is left out, also for the head.
     managed_person_ids: frozenset[UUID]
 
     @property
@@ -62,6 +64,7 @@ _SELECT_PRINCIPAL = (
         User.is_active,
         Person.removed_at.is_(None),
         _member.removed_at.is_(None),
+        ~exists().where(PickupRestriction.person_id == _member.id, match_restricted_adult(Person)),
     )
 )
 

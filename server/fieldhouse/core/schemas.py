@@ -36,6 +36,7 @@ def validate_year(value: DateT) -> DateT:
 # constrained Pydantic string rejects the latter.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
 Name = Annotated[Text, StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH)]
+Phone = Annotated[Text, StringConstraints(min_length=1, max_length=40)]
 SearchText = Annotated[Text, StringConstraints(max_length=100)]
 
 # The year is bounded so that date arithmetic on an input cannot overflow.

@@ -2,10 +2,11 @@ import datetime
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Text, orm
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, orm
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from fieldhouse.auth.models import User
 from fieldhouse.core.database import Entity
 from fieldhouse.core.versioning import Versioned
 from fieldhouse.households.models import Person
@@ -34,23 +35,90 @@ class HealthRecord(Versioned):
 
 
 class Contact(Entity, Versioned):
-    """A person's emergency contact, authorized pickup, or both."""
+    """An adult whom a household lists. Its version also covers its links."""
 
     __tablename__ = "contacts"
-    __table_args__ = (CheckConstraint("is_emergency OR is_pickup", name="has_role"),)
 
-    person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"), index=True)
-    name: Mapped[str]
+    household_id: Mapped[UUID] = mapped_column(ForeignKey("households.id"), index=True)
+    # Set for a member of the household, whose own name and phone apply where none is typed.
+    adult_person_id: Mapped[UUID | None] = mapped_column(ForeignKey("persons.id"), index=True)
+    typed_name: Mapped[str | None]
     # Formatted for display by normalize_phone.
-    phone: Mapped[str]
+    typed_phone: Mapped[str | None]
+
+    adult: Mapped[Person | None] = orm.relationship(lazy="raise")
+    links: Mapped[list["ContactLink"]] = orm.relationship(
+        back_populates="contact", cascade="all, delete-orphan", passive_deletes=True, lazy="raise"
+    )
+
+    @property
+    def name(self) -> str:
+        return self.adult.full_name if self.adult else self.typed_name or ""
+
+    @property
+    def phone(self) -> str:
+        """Empty after the desk has cleared a household adult's number."""
+        return self.typed_phone or (self.adult.phone if self.adult else None) or ""
+
+    def __str__(self) -> str:
+        return self.name
+
+
+class ContactLink(Entity):
+    """A contact's rights for one person: emergency contact, authorized pickup, or both."""
+
+    __tablename__ = "contact_links"
+    __table_args__ = (
+        CheckConstraint("is_emergency OR is_pickup", name="has_role"),
+        UniqueConstraint("contact_id", "person_id"),
+    )
+
+    contact_id: Mapped[UUID] = mapped_column(ForeignKey("contacts.id", ondelete="CASCADE"))
+    person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"), index=True)
     relationship: Mapped[str]
     is_emergency: Mapped[bool]
     is_pickup: Mapped[bool]
 
-    person: Mapped[Person] = orm.relationship(lazy="raise")
+    contact: Mapped[Contact] = orm.relationship(back_populates="links", lazy="raise_on_sql")
+
+    @property
+    def name(self) -> str:
+        return self.contact.name
+
+    @property
+    def phone(self) -> str:
+        return self.contact.phone
 
     def __str__(self) -> str:
-        return self.name
+        return self.relationship
+
+
+class Dose(Entity):
+    """A medication that staff gave. The device generates the id, which makes a retry safe."""
+
+    __tablename__ = "doses"
+    __table_args__ = (Index(None, "person_id", "given_at"),)
+
+    person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"))
+    occurrence_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("occurrences.id", ondelete="SET NULL"), index=True
+    )
+    medication: Mapped[str]
+    dose: Mapped[str]
+    given_at: Mapped[datetime.datetime]
+    given_by_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # Set by the giver for an entry made by mistake, which stays in the log.
+    retracted_at: Mapped[datetime.datetime | None]
+    retraction_reason: Mapped[str | None]
+
+    given_by_user: Mapped[User] = orm.relationship(lazy="raise")
+
+    @property
+    def given_by_name(self) -> str:
+        return self.given_by_user.person.full_name
+
+    def __str__(self) -> str:
+        return ", ".join(filter(None, [self.medication, self.dose]))
 
 
 class Immunization(Entity, Versioned):

@@ -1,22 +1,24 @@
-from fieldhouse.health.contacts import is_same_adult
-from fieldhouse.health.models import Contact
+from collections.abc import Sequence
+
+from fieldhouse.health.contacts import has_same_terms
+from fieldhouse.health.models import ContactLink
 from fieldhouse.health.schemas import ContactResponse, ContactSummary
 
 
-def build_contact_response(contact: Contact, sibling_contacts: list[Contact]) -> ContactResponse:
+def build_contact_response(
+    link: ContactLink, managed_links: Sequence[ContactLink], *, is_restricted: bool
+) -> ContactResponse:
+    other_links = [
+        other
+        for other in managed_links
+        if other.contact_id == link.contact_id and other is not link
+    ]
     return ContactResponse(
-        **dict(ContactSummary.model_validate(contact)),
-        version=contact.version,
-        other_person_ids=[
-            other.person_id for other in sibling_contacts if _is_identical(other, contact)
-        ],
-    )
-
-
-def _is_identical(first: Contact, second: Contact) -> bool:
-    return (
-        is_same_adult(first, second)
-        and first.relationship == second.relationship
-        and first.is_emergency == second.is_emergency
-        and first.is_pickup == second.is_pickup
+        **dict(ContactSummary.model_validate(link)),
+        version=link.contact.version,
+        contact_id=link.contact_id,
+        adult_person_id=link.contact.adult_person_id,
+        is_restricted=is_restricted,
+        other_person_ids=[other.person_id for other in other_links if has_same_terms(other, link)],
+        other_rights=other_links,
     )

@@ -8,6 +8,7 @@ from fieldhouse.core.schemas import (
     BoundedDate,
     EditRequest,
     Name,
+    Phone,
     RequestModel,
     ResponseModel,
     Text,
@@ -18,6 +19,7 @@ from fieldhouse.uploads.schemas import UploadIdFromUrl
 # In Unicode code points. The app's forms get this limit through the OpenAPI file.
 MAX_HEALTH_TEXT_LENGTH = 500
 MAX_HEALTH_LIST_LENGTH = 20
+MAX_OTHER_PERSON_COUNT = 50
 
 HealthText = Annotated[Text, StringConstraints(max_length=MAX_HEALTH_TEXT_LENGTH)]
 RequiredHealthText = Annotated[HealthText, StringConstraints(min_length=1)]
@@ -51,25 +53,33 @@ class HealthRecordResponse(ResponseModel):
     updated_at: datetime.datetime | None
 
 
-class ContactScope(RequestModel):
-    # Other people of the household to whom the same change applies.
-    other_person_ids: list[UUID] = Field([], max_length=50)
+class ContactRightsInput(RequestModel):
+    """With neither right, the contact is not linked to the person."""
+
+    person_id: UUID
+    is_emergency: bool
+    is_pickup: bool
 
 
-class ContactInput(ContactScope):
-    name: Name
-    phone: Annotated[Text, StringConstraints(min_length=1, max_length=40)]
+class ContactInput(RequestModel):
+    # An adult of the household. Without it, `name` and `phone` are required.
+    adult_person_id: UUID | None = None
+    name: Name | None = None
+    phone: Phone | None = None
     relationship: Name
     is_emergency: bool
     is_pickup: bool
+    # The other people who share these rights. An update unlinks those whom the list leaves out.
+    other_person_ids: list[UUID] | None = Field(None, max_length=MAX_OTHER_PERSON_COUNT)
+    other_rights: list[ContactRightsInput] = Field([], max_length=MAX_OTHER_PERSON_COUNT)
 
 
 class ContactUpdate(ContactInput, EditRequest):
     pass
 
 
-class ContactRemoval(ContactScope, EditRequest):
-    pass
+class ContactRemoval(EditRequest):
+    other_person_ids: list[UUID] = Field([], max_length=MAX_OTHER_PERSON_COUNT)
 
 
 class ContactSummary(ResponseModel):
@@ -82,10 +92,56 @@ class ContactSummary(ResponseModel):
     is_pickup: bool
 
 
+class ContactRightsResponse(ResponseModel):
+    person_id: UUID
+    is_emergency: bool
+    is_pickup: bool
+
+
 class ContactResponse(ContactSummary):
     version: int
-    # The siblings who have an identical contact. The app preselects them in an edit.
+    # The same for every person to whom the contact is linked, unlike `id`.
+    contact_id: UUID
+    adult_person_id: UUID | None
+    # Whether the do-not-release list overrides the contact's rights.
+    is_restricted: bool
+    # The other people for whom the relationship and the rights are the same.
     other_person_ids: list[UUID]
+    other_rights: list[ContactRightsResponse]
+
+
+class KnownAdult(ResponseModel):
+    """An adult of the household, or a contact of another of its members."""
+
+    adult_person_id: UUID | None
+    name: str
+    phone: str | None
+    relationship: str | None
+    is_linked: bool
+
+
+class PickupAdultResponse(ResponseModel):
+    id: UUID
+    name: str
+    phone: str | None
+    # Null for the head of the household.
+    relationship: str | None
+
+
+class PickupRestrictionInput(RequestModel):
+    # An adult of the household. Without it, `name` is required.
+    adult_person_id: UUID | None = None
+    name: Name | None = None
+    note: HealthText = ""
+    other_person_ids: list[UUID] = Field([], max_length=MAX_OTHER_PERSON_COUNT)
+
+
+class PickupRestrictionResponse(ResponseModel):
+    id: UUID
+    name: str
+    note: str
+    # Such an entry can be removed only in the back office.
+    is_from_desk: bool
 
 
 class ImmunizationInput(RequestModel):

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from fieldhouse.branches.features import BOOKING_FEATURES, Feature
 from fieldhouse.branches.models import Branch
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import Entity, create_enum_type
 from fieldhouse.core.versioning import Versioned
 from fieldhouse.households.names import format_full_name
@@ -98,3 +99,21 @@ class Person(Entity, Versioned):
 
     def __str__(self) -> str:
         return self.full_name
+
+
+class PickupRestriction(Entity):
+    """An adult to whom a child must not be released. It overrides every pickup right."""
+
+    __tablename__ = "pickup_restrictions"
+
+    person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"), index=True)
+    # Set when the adult is a member of the child's household.
+    adult_person_id: Mapped[UUID | None] = mapped_column(ForeignKey("persons.id"), index=True)
+    name: Mapped[str]
+    # What staff should do if the adult appears.
+    note: Mapped[str]
+    is_from_desk: Mapped[bool]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    def __str__(self) -> str:
+        return self.name

@@ -5,7 +5,11 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from fieldhouse.branches.models import Branch
+from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import NotFoundError
+from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Household, Person
 
 _SELECT_PERSONS = (
@@ -23,6 +27,23 @@ _LOCK_PERSONS = (
     .with_for_update(of=Person, key_share=True)
     .execution_options(populate_existing=True)
 )
+_LIST_MEMBERS = (
+    select(Person, Branch.timezone)
+    .join(Person.household)
+    .join(Household.branch)
+    .where(match_any_id(Person.household_id, "household_ids"), Person.removed_at.is_(None))
+    .order_by(Person.id != Household.primary_person_id, Person.color_index)
+)
+
+
+async def list_adults(session: AsyncSession, household_ids: Collection[UUID]) -> list[Person]:
+    """Return the households' current adults, heads first."""
+    rows = await session.execute(_LIST_MEMBERS, {"household_ids": list(household_ids)})
+    return [
+        person
+        for person, timezone in rows
+        if not is_minor(person.date_of_birth, get_current_date(timezone))
+    ]
 
 
 async def list_persons(session: AsyncSession, person_ids: Collection[UUID]) -> list[Person]:

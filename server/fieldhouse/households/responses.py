@@ -8,19 +8,21 @@ from fieldhouse.auth.models import User
 from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.clock import get_current_date
+from fieldhouse.health.caregivers import get_caregivers
 from fieldhouse.health.contacts import list_contacts
 from fieldhouse.health.immunizations import list_immunizations
-from fieldhouse.health.models import Contact
+from fieldhouse.health.models import ContactLink
 from fieldhouse.health.records import get_health_records
 from fieldhouse.health.responses import build_contact_response
+from fieldhouse.health.schemas import KnownAdult
 from fieldhouse.households.ages import calculate_age, is_minor
 from fieldhouse.households.models import Person
-from fieldhouse.households.queries import list_persons
+from fieldhouse.households.queries import list_adults, list_persons
 from fieldhouse.households.schemas import HouseholdResponse, PersonDetailResponse, PersonResponse
 
 
 def _build_person_response(
-    person: Person, contacts: list[Contact], timezone: str
+    person: Person, contacts: list[ContactLink], timezone: str
 ) -> PersonResponse:
     today = get_current_date(timezone)
     return PersonResponse(
@@ -74,13 +76,41 @@ async def _list_siblings(
     return [other for other in others if is_minor(other.date_of_birth, today)]
 
 
+async def _list_known_adults(
+    session: AsyncSession, person: Person, managed_links: list[ContactLink]
+) -> list[KnownAdult]:
+    linked_contacts = [link.contact for link in managed_links if link.person_id == person.id]
+    household_adults = [
+        KnownAdult(
+            adult_person_id=adult.id,
+            name=adult.full_name,
+            phone=adult.phone,
+            relationship=None,
+            is_linked=any(contact.adult is adult for contact in linked_contacts),
+        )
+        for adult in await list_adults(session, [person.household_id])
+        if adult is not person
+    ]
+    links_by_contact = {link.contact: link for link in managed_links if not link.contact.adult}
+    return household_adults + [
+        KnownAdult(
+            adult_person_id=None,
+            name=contact.name,
+            phone=contact.phone,
+            relationship=link.relationship,
+            is_linked=contact in linked_contacts,
+        )
+        for contact, link in links_by_contact.items()
+    ]
+
+
 async def build_person_detail_response(
     session: AsyncSession, principal: Principal, person_id: UUID
 ) -> PersonDetailResponse:
     person = await session.get_one(Person, person_id)
     siblings = await _list_siblings(session, principal, person)
-    contacts = await list_contacts(session, [person_id])
-    sibling_contacts = await list_contacts(session, [sibling.id for sibling in siblings])
+    contacts = await list_contacts(session, principal.managed_person_ids)
+    caregivers = (await get_caregivers(session, [person]))[person_id]
     health_records = await get_health_records(session, [person_id])
     can_book_for_dependents = await session.scalar(
         select(User.can_book_for_dependents).where(User.person_id == person_id)
@@ -94,7 +124,15 @@ async def build_person_detail_response(
         can_remove=is_head_viewing_other,
         siblings=siblings,
         health=health_records[person_id],
-        contacts=[build_contact_response(contact, sibling_contacts) for contact in contacts],
+        contacts=[
+            build_contact_response(link, contacts, is_restricted=link not in caregivers.contacts)
+            for link in contacts
+            if link.person_id == person_id
+        ],
+        known_adults=await _list_known_adults(session, person, contacts),
+        pickup_adults=caregivers.pickup_adults,
+        pickup_restrictions=caregivers.restrictions,
+        is_phone_missing=caregivers.is_phone_missing,
         immunizations=await list_immunizations(session, person_id),
     )
 

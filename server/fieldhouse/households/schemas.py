@@ -14,7 +14,14 @@ from fieldhouse.core.schemas import (
     ResponseModel,
     Text,
 )
-from fieldhouse.health.schemas import ContactResponse, HealthRecordResponse, ImmunizationResponse
+from fieldhouse.health.schemas import (
+    ContactResponse,
+    HealthRecordResponse,
+    ImmunizationResponse,
+    KnownAdult,
+    PickupAdultResponse,
+    PickupRestrictionResponse,
+)
 from fieldhouse.households.models import MembershipStatus, Relationship
 
 
@@ -47,6 +54,12 @@ class PersonDetailResponse(PersonResponse):
     siblings: list[PersonSummary]
     health: HealthRecordResponse
     contacts: list[ContactResponse]
+    known_adults: list[KnownAdult]
+    # Who may pick the person up, with the head included and `pickup_restrictions` applied.
+    pickup_adults: list[PickupAdultResponse]
+    pickup_restrictions: list[PickupRestrictionResponse]
+    # Whether the person is a minor for whom no adult's phone number is on file.
+    is_phone_missing: bool
     immunizations: list[ImmunizationResponse]
 
 

@@ -15,7 +15,8 @@ from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.i18n import Language
 from fieldhouse.households.ages import is_minor
-from fieldhouse.households.models import Household, Person
+from fieldhouse.households.models import Household, Person, PickupRestriction
+from fieldhouse.households.restrictions import match_restricted_adult
 from fieldhouse.notifications.models import NotificationPreference
 from fieldhouse.notifications.notices import Notice, NoticeCopy, PersonName
 from fieldhouse.notifications.types import NotificationCategory
@@ -39,10 +40,19 @@ class Recipient:
     # The branch that manages the household.
     branch_name: str
     branch_phone: str
+    # The children of the household whose do-not-release list names this person.
+    hidden_person_ids: frozenset[UUID]
 
     def can_manage(self, member: "Recipient") -> bool:
         """The rule of Principal.managed_person_ids, for a `member` of the same household."""
+        if member.person.id in self.hidden_person_ids:
+            return False
         return self.is_head or member is self or (self.can_book_for_dependents and member.is_minor)
+
+    def can_receive(self, notice: Notice) -> bool:
+        """False if everyone whom `notice` is about is hidden from this person."""
+        subject_ids = notice.audience.person_ids
+        return not (subject_ids and self.hidden_person_ids.issuperset(subject_ids))
 
 
 _head, _head_user = aliased(Person), aliased(User)
@@ -52,6 +62,13 @@ _PERSON_IDS = union(
 )
 _UNMAILED_CATEGORIES = select(func.array_agg(NotificationPreference.category)).where(
     NotificationPreference.user_id == User.id, ~NotificationPreference.is_mail_enabled
+)
+_child = aliased(Person)
+_HIDDEN_PERSON_IDS = (
+    select(func.array_agg(_child.id))
+    .join_from(_child, PickupRestriction, PickupRestriction.person_id == _child.id)
+    .where(_child.household_id == Person.household_id, match_restricted_adult(Person))
+    .correlate(Person)
 )
 _LOGIN_EMAIL = case((~User.email.endswith(UNADDRESSED_EMAIL_SUFFIX), User.email))
 _SELECT_RECIPIENTS = (
@@ -65,6 +82,7 @@ _SELECT_RECIPIENTS = (
         func.coalesce(Person.phone, _head.phone).label("phone"),
         func.coalesce(User.language, _head_user.language).label("language"),
         _UNMAILED_CATEGORIES.scalar_subquery().label("unmailed_categories"),
+        _HIDDEN_PERSON_IDS.scalar_subquery().label("hidden_person_ids"),
         Branch.name.label("branch_name"),
         Branch.phone.label("branch_phone"),
         Branch.timezone,
@@ -93,6 +111,8 @@ async def find_recipients(
         audience = notice.audience
         members = members_by_household_id[audience.household_id]
         for member in members:
+            if not member.can_receive(notice):
+                continue
             names = frozenset(
                 PersonName(subject.person.color_index, subject.person.first_name, subject.person.id)
                 for subject in members
@@ -129,6 +149,7 @@ async def _load_candidates(session: AsyncSession, notices: Sequence[Notice]) -> 
             unmailed_categories=row.unmailed_categories or (),
             branch_name=row.branch_name,
             branch_phone=row.branch_phone,
+            hidden_person_ids=frozenset(row.hidden_person_ids or ()),
         )
         for row in rows
     ]

@@ -13,7 +13,8 @@ from fieldhouse.billing.cards import remove_user_cards
 from fieldhouse.billing.models import Payment
 from fieldhouse.catalog.models import ClassSeries
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.households.models import Household, MembershipStatus, Person
+from fieldhouse.health.contacts import delete_member_contacts
+from fieldhouse.households.models import Household, MembershipStatus, Person, PickupRestriction
 from fieldhouse.households.numbers import generate_household_number, generate_member_number
 from fieldhouse.incidents.models import IncidentNote
 from fieldhouse.privacy.coverage import ANONYMOUS_DATE_OF_BIRTH
@@ -39,7 +40,14 @@ async def erase_persons(
     users = (await session.scalars(select(User).where(User.person_id.in_(person_ids)))).all()
     erased_ids = person_ids | {user.id for user in users}
 
+    await delete_member_contacts(session, household_id=household.id, persons=persons)
     await _delete_referring_rows(session, erased_ids)
+    # The name stays, because a deletion request must not lift another child's protection.
+    await session.execute(
+        update(PickupRestriction)
+        .where(PickupRestriction.adult_person_id.in_(person_ids))
+        .values(adult_person_id=None)
+    )
     await redact_references(session, household=household, persons=persons)
     await redact_mentions(session, household=household, persons=persons, family_names=family_names)
     await _anonymize_rentals(session, person_ids)

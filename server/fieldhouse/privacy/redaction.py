@@ -13,8 +13,6 @@ from fieldhouse.auth.models import User
 from fieldhouse.billing.models import Invoice, InvoiceLine, LineType, Payment
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.search import match_search
-from fieldhouse.core.text import has_same_words
-from fieldhouse.health.models import Contact
 from fieldhouse.households.models import Household, Person
 from fieldhouse.incidents.models import Incident, IncidentNote
 from fieldhouse.mail.models import OutboxMessage
@@ -85,7 +83,6 @@ async def redact_mentions(
     await _redact_targets(session, redactor, _list_household_targets(household))
     redactor = replace(redactor, matches_inside_phrases=True)
     await _redact_targets(session, redactor, _list_typed_household_targets(household))
-    await _delete_contacts_named_like(session, household, persons)
 
 
 def _list_branch_targets(household: Household) -> list[RedactionTarget]:
@@ -156,14 +153,3 @@ async def _redact_targets(
             for column in columns:
                 if text := getattr(record, column.key):
                     setattr(record, column.key, redactor.redact_text(text))
-
-
-async def _delete_contacts_named_like(
-    session: AsyncSession, household: Household, persons: Sequence[Person]
-) -> None:
-    contacts = await session.scalars(
-        select(Contact).join_from(Contact, Person).where(Person.household_id == household.id)
-    )
-    for contact in contacts.all():
-        if any(has_same_words(contact.name, person.full_name) for person in persons):
-            await session.delete(contact)

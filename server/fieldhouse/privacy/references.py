@@ -18,8 +18,8 @@ from fieldhouse.auth.models import (
 from fieldhouse.autopay.models import AutopayConsent
 from fieldhouse.billing.models import Card, Invoice, InvoiceLine, Payment
 from fieldhouse.catalog.models import ClassSeries, StaffAssignment
-from fieldhouse.health.models import Contact, HealthRecord, Immunization
-from fieldhouse.households.models import Household, Person
+from fieldhouse.health.models import Contact, ContactLink, Dose, HealthRecord, Immunization
+from fieldhouse.households.models import Household, Person, PickupRestriction
 from fieldhouse.idempotency.models import IdempotencyKey
 from fieldhouse.incidents.models import Incident, IncidentNote
 from fieldhouse.mail.models import OutboxMessage
@@ -45,8 +45,11 @@ DELETED_REFERENCES: References = (
     AuthorizationCode.user_id,
     AutopayConsent.user_id,
     CalendarSubscription.user_id,
-    Contact.person_id,
+    Contact.adult_person_id,
+    Contact.household_id,
+    ContactLink.person_id,
     Device.user_id,
+    Dose.person_id,
     FormSignature.person_id,
     HealthConfirmation.person_id,
     HealthRecord.person_id,
@@ -55,6 +58,7 @@ DELETED_REFERENCES: References = (
     Notification.user_id,
     NotificationPreference.user_id,
     PasswordLink.user_id,
+    PickupRestriction.person_id,
     RefreshTokenFamily.user_id,
     StaffAssignment.user_id,
 )
@@ -73,6 +77,7 @@ ANONYMIZED_REFERENCES: References = (
     Payment.household_id,
     Payment.user_id,
     Person.household_id,
+    PickupRestriction.adult_person_id,
     User.person_id,
 )
 
@@ -83,6 +88,7 @@ RETAINED_REFERENCES: References = (
     AutopayConsent.household_id,
     DeletionRequest.named_person_ids,
     DeletionRequest.user_id,
+    Dose.given_by_user_id,
     Incident.reporter_id,
     Invoice.user_id,
     Participant.person_id,

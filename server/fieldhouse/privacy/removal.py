@@ -13,7 +13,9 @@ from fieldhouse.catalog.eligibility import raise_violation
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _
-from fieldhouse.health.models import Contact, HealthRecord, Immunization
+from fieldhouse.health.contacts import delete_member_contacts
+from fieldhouse.health.models import HealthRecord, Immunization
+from fieldhouse.households.models import PickupRestriction
 from fieldhouse.households.queries import lock_persons
 from fieldhouse.privacy.blockers import list_registration_blockers
 
@@ -21,7 +23,7 @@ from fieldhouse.privacy.blockers import list_registration_blockers
 async def remove_person(
     session: AsyncSession, *, person_id: UUID, visible_branch_ids: Collection[UUID] | None = None
 ) -> None:
-    """Remove the person, delete their health data and cards, and disable their login."""
+    """Remove the person, delete their health data, pickup rights and cards, and their login."""
     person = (await lock_persons(session, [person_id]))[person_id]
     if person.id == person.household.primary_person_id:
         raise ConflictError("is_household_head", _("The head of a household can't be removed."))
@@ -30,8 +32,9 @@ async def remove_person(
 
     person.removed_at = get_current_time()
     # The delete_unattached_uploads job then deletes the immunizations' files.
-    for model in (HealthRecord, Contact, Immunization):
+    for model in (HealthRecord, Immunization, PickupRestriction):
         await session.execute(delete(model).where(model.person_id == person_id))
+    await delete_member_contacts(session, household_id=person.household_id, persons=[person])
     user = await session.scalar(select(User).where(User.person_id == person_id))
     if user is not None:
         await disable_user(session, user=user)

@@ -64,6 +64,7 @@ async def create_household_records(session, settings, gateway, head, branch_reco
         "adult": adult,
         "adult_user": await create_user(session, adult, can_book_for_dependents=True),
         "contact": await health.create_contact(session, child, is_pickup=True),
+        "restriction": await health.create_pickup_restriction(session, child),
         "immunization": await health.create_immunization(session, child, upload=immunization_file),
         "immunization_file": immunization_file,
         "new_upload": await create_upload(session, settings, head),

@@ -53,6 +53,14 @@ _CONTACT = {
     "relationship": "Aunt",
     "isEmergency": True,
     "isPickup": True,
+    "adultPersonId": "$adult",
+    "otherPersonIds": ["$sibling"],
+    "otherRights": [{"personId": "$sibling", "isEmergency": True, "isPickup": False}],
+}
+_RESTRICTION = {
+    "adultPersonId": "$adult",
+    "name": "Marcus Whitfield",
+    "note": "Call the front desk.",
     "otherPersonIds": ["$sibling"],
 }
 _SIGNATURE = {
@@ -132,6 +140,8 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
         "path": {"contact_id": "$contact"},
         "query": {"otherPersonIds": ["$sibling"]} | _VERSION,
     },
+    "createPickupRestriction": {"header": _KEY, "path": _CHILD, "json": _RESTRICTION},
+    "deletePickupRestriction": {"path": {"restriction_id": "$restriction"}},
     "createImmunization": {"header": _KEY, "path": _CHILD, "json": _IMMUNIZATION},
     "updateImmunization": {
         "path": {"immunization_id": "$immunization"},

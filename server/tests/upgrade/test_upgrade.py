@@ -168,3 +168,13 @@ async def test_pending_payment_confirms_its_registration(writable_app, sign_in, 
 
     response = await get_registration(sign_in(writable_app, NOOR), registration)
     assert response["status"] == "confirmed"
+
+
+async def test_copies_of_a_contact_become_one_record(read_only_app, sign_in):
+    client = sign_in(read_only_app, DANA)
+    children = [person for person in RESPONSES[DANA]["/household"]["persons"] if person["isMinor"]]
+
+    details = [(await client.get(f"/persons/{child['id']}")).json() for child in children]
+
+    contacts = {item["contactId"]: item["name"] for child in details for item in child["contacts"]}
+    assert sorted(contacts.values()) == ["June Okafor", "Ruth Okafor"]

@@ -44,6 +44,10 @@ export function createPersonDetail(
     siblings: [],
     health: createHealthRecord(),
     contacts: [],
+    knownAdults: [],
+    pickupAdults: [],
+    pickupRestrictions: [],
+    isPhoneMissing: false,
     immunizations: [],
     ...overrides,
   }
@@ -75,7 +79,11 @@ export function createContact(overrides: Partial<ContactResponse> = {}): Contact
     relationship: 'Grandmother',
     isEmergency: true,
     isPickup: true,
+    contactId: 'adult-june',
+    adultPersonId: null,
+    isRestricted: false,
     otherPersonIds: [],
+    otherRights: [],
     ...overrides,
   }
 }

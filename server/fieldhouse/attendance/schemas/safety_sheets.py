@@ -2,15 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from fieldhouse.core.schemas import ResponseModel
-from fieldhouse.health.schemas import ContactSummary, MedicationResponse
-
-
-class PickupAdultResponse(ResponseModel):
-    id: UUID
-    name: str
-    phone: str | None
-    # Null for the head of the household.
-    relationship: str | None
+from fieldhouse.health.schemas import ContactSummary, MedicationResponse, PickupAdultResponse
 
 
 class SafetySheetResponse(ResponseModel):

@@ -8,9 +8,9 @@ from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import ManagedPersonId, ensure_persons_are_managed
 from fieldhouse.auth.principal import Principal
 from fieldhouse.core.dependencies import DatabaseSession
-from fieldhouse.core.phones import normalize_phone
 from fieldhouse.health import contacts
-from fieldhouse.health.contacts import ContactDetails
+from fieldhouse.health.contact_identities import resolve_identity
+from fieldhouse.health.contacts import ContactDetails, Rights
 from fieldhouse.health.schemas import ContactInput, ContactRemoval, ContactSummary, ContactUpdate
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
 from fieldhouse.idempotency.results import register_result_loader
@@ -18,14 +18,30 @@ from fieldhouse.idempotency.results import register_result_loader
 router = APIRouter(tags=["family"])
 
 
-def _parse_details(body: ContactInput, timezone: str) -> ContactDetails:
+async def _parse_details(
+    session: AsyncSession, principal: Principal, person_id: UUID, body: ContactInput
+) -> ContactDetails:
     return ContactDetails(
-        name=body.name,
-        phone=normalize_phone(body.phone, timezone=timezone),
+        identity=await resolve_identity(
+            session,
+            principal,
+            person_id=person_id,
+            adult_person_id=body.adult_person_id,
+            name=body.name,
+            phone=body.phone,
+        ),
         relationship=body.relationship,
-        is_emergency=body.is_emergency,
-        is_pickup=body.is_pickup,
+        rights=Rights(is_emergency=body.is_emergency, is_pickup=body.is_pickup),
     )
+
+
+def _parse_other_rights(principal: Principal, body: ContactInput) -> dict[UUID, Rights]:
+    other_rights = {
+        item.person_id: Rights(is_emergency=item.is_emergency, is_pickup=item.is_pickup)
+        for item in body.other_rights
+    }
+    ensure_persons_are_managed(principal, [*other_rights, *(body.other_person_ids or ())])
+    return other_rights
 
 
 async def _load_contact_summary(
@@ -43,13 +59,15 @@ async def create_contact(
     principal: CurrentPrincipal,
     session: DatabaseSession,
 ) -> ContactSummary:
-    ensure_persons_are_managed(principal, body.other_person_ids)
+    other_rights = _parse_other_rights(principal, body)
     if await write.claim_key(session):
+        details = await _parse_details(session, principal, person_id, body)
         contact = await contacts.add_contact(
             session,
+            principal,
             person_id=person_id,
-            details=_parse_details(body, principal.timezone),
-            other_person_ids=body.other_person_ids,
+            details=details,
+            other_rights=dict.fromkeys(body.other_person_ids or (), details.rights) | other_rights,
         )
         write.record_result(contact.id)
     return await _load_contact_summary(session, principal, *write.result_ids)
@@ -59,12 +77,15 @@ async def create_contact(
 async def update_contact(
     contact_id: UUID, body: ContactUpdate, principal: CurrentPrincipal, session: DatabaseSession
 ) -> None:
-    ensure_persons_are_managed(principal, body.other_person_ids)
+    other_rights = _parse_other_rights(principal, body)
+    link = await contacts.get_contact(session, principal, contact_id)
     await contacts.update_contact(
         session,
-        contact=await contacts.get_contact(session, principal, contact_id),
-        details=_parse_details(body, principal.timezone),
-        other_person_ids=body.other_person_ids,
+        principal,
+        link_id=contact_id,
+        details=await _parse_details(session, principal, link.person_id, body),
+        shared_person_ids=body.other_person_ids,
+        other_rights=other_rights,
         expected_version=body.version,
     )
 
@@ -79,7 +100,8 @@ async def delete_contact(
     ensure_persons_are_managed(principal, scope.other_person_ids)
     await contacts.delete_contact(
         session,
-        contact=await contacts.get_contact(session, principal, contact_id),
+        principal,
+        link_id=contact_id,
         other_person_ids=scope.other_person_ids,
         expected_version=scope.version,
     )

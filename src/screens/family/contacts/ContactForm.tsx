@@ -38,7 +38,7 @@ export function ContactForm({ person, defaultRole, contact }: Props) {
     personId: person.id,
     record: contact,
     selectRecord: ({ contacts }) => contacts.find(({ id }) => id === contact?.id),
-    createValues: (stored): Required<ContactInput> => ({
+    createValues: (stored) => ({
       name: stored?.name ?? '',
       phone: stored?.phone ?? '',
       relationship: stored?.relationship ?? '',
