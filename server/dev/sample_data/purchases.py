@@ -23,7 +23,7 @@ async def create_past_purchase(
     day_offset: int,
 ) -> None:
     """Register `persons` with Dana's card at `day_offset`, and mark her notifications read."""
-    card = (await list_saved_cards(session, user_id=center.dana.id))[0]
+    card = (await list_saved_cards(session, user_id=center.dana.id))[-1]
     purchased_at = center.get_local_time(day_offset, 20, 5)
     with time_machine.travel(purchased_at.timestamp(), tick=False):
         await create_paid_registration(

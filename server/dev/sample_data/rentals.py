@@ -88,7 +88,7 @@ async def _load_court_rentals(session: AsyncSession, center: SampleCenter, day_o
 async def _load_whitfield_rentals(
     session: AsyncSession, center: SampleCenter, day_offset: int
 ) -> None:
-    card = (await list_saved_cards(session, user_id=center.dana.id))[0]
+    card = (await list_saved_cards(session, user_id=center.dana.id))[-1]
     room = await get_space(session, center.riverside, "Party Room")
     extras = await session.scalars(select(Extra).filter_by(space_id=room.id, name="Decorations"))
     request_party = partial(
