@@ -8,6 +8,8 @@ from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
 from fieldhouse.admin.application import mount_back_office
+from fieldhouse.attendance.routers.days import router as days_router
+from fieldhouse.attendance.routers.instructors import router as instructors_router
 from fieldhouse.attendance.routers.safety_sheets import router as safety_sheets_router
 from fieldhouse.attendance.routers.sessions import router as sessions_router
 from fieldhouse.auth.dependencies import authenticate_request
@@ -58,6 +60,7 @@ from fieldhouse.registrations.routers.registrations import router as registratio
 from fieldhouse.rentals.router import router as rentals_router
 from fieldhouse.search.routers.classes import router as classes_router
 from fieldhouse.search.routers.offerings import router as offerings_router
+from fieldhouse.staff_home.router import router as staff_home_router
 from fieldhouse.staff_tasks.router import router as tasks_router
 from fieldhouse.tickets.router import router as scanner_router
 from fieldhouse.uploads.router import router as uploads_router
@@ -96,6 +99,9 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     payments_router,
     cards_router,
     autopay_router,
+    days_router,
+    staff_home_router,
+    instructors_router,
     sessions_router,
     safety_sheets_router,
     incidents_router,

@@ -20,8 +20,14 @@ from tests.support.roles import CALLERS, create_caller
 # Columns: member, unassigned volunteer, assigned volunteer, staff of the branch, staff of another.
 # The assigned volunteer also reported the incident and is the task's assignee.
 ROLE_MATRIX = {
+    "GET /staff-counts": (403, 200, 200, 200, 200),
     "GET /sessions": (403, 200, 200, 200, 200),
     "GET /sessions/{id}/roster": (403, 404, 200, 200, 404),
+    "GET /sessions/{id}/roster/{person_id}/history": (403, 404, 200, 200, 404),
+    "GET /sessions/{id}/pickup-adults": (403, 404, 200, 403, 404),
+    "GET /sessions/{id}/candidates": (403, 403, 403, 403, 404),
+    "POST /sessions/{id}/admissions": (403, 403, 403, 403, 404),
+    "POST /sessions/{id}/messages": (403, 403, 403, 403, 404),
     "GET /sessions/{id}/safety-sheets": (403, 404, 200, 403, 404),
     "PUT /sessions/{id}/submission": (403, 404, 200, 200, 404),
     "POST /attendance": (403, 200, 200, 200, 200),
@@ -69,7 +75,7 @@ async def users(session, occurrence):
 
 
 @pytest.fixture
-async def path_parameters(session, settings, branch, occurrence, users):
+async def path_parameters(session, settings, branch, head, occurrence, users):
     """The parameters of each path, by its first segment."""
     owner = users["assigned_volunteer"]
     upload = await create_upload(session, settings, owner)
@@ -77,7 +83,8 @@ async def path_parameters(session, settings, branch, occurrence, users):
     task = await create_task(session, owner, item_texts=["Front desk"])
     event = await create_event(session, branch, starts_in=timedelta(hours=1))
     return {
-        "sessions": {"id": occurrence.id},
+        "staff-counts": {},
+        "sessions": {"id": occurrence.id, "person_id": head.person_id},
         "attendance": {},
         "incidents": {"id": incident.id, "upload_id": upload.id},
         "tasks": {"id": task.id, "item_id": task.items[0].id},
@@ -89,12 +96,22 @@ async def path_parameters(session, settings, branch, occurrence, users):
 def bodies(occurrence, head):
     return {
         "PUT /sessions/{id}/submission": {"submittedAt": get_current_time().isoformat()},
+        "POST /sessions/{id}/admissions": {"personId": str(head.person_id)},
+        "POST /sessions/{id}/messages": {"text": "Pickup is at the gym."},
         "POST /attendance": {"marks": [build_mark(occurrence, head.person)]},
         "POST /incidents": build_report(sessionId=str(occurrence.id)),
         "POST /incidents/{id}/notes": {"text": "Called his father."},
         "PATCH /tasks/{id}": {"status": "done"},
         "PATCH /tasks/{id}/items/{item_id}": {"done": True},
         "POST /scanner/events/{id}/scans": {"code": "ticket-code"},
+    }
+
+
+@pytest.fixture
+def queries(head):
+    return {
+        "GET /sessions/{id}/pickup-adults": {"personId": str(head.person_id)},
+        "GET /sessions/{id}/candidates": {"search": "Dana"},
     }
 
 
@@ -111,13 +128,17 @@ def test_matrix_lists_every_staff_route():
     ],
 )
 async def test_route_status_by_role(
-    create_client, users, path_parameters, bodies, route, caller, expected_status
+    create_client, users, path_parameters, queries, bodies, route, caller, expected_status
 ):
     method, path_template = route.split()
     path = path_template.format_map(path_parameters[path_template.split("/")[1]])
 
     response = await create_client(users[caller]).request(
-        method, path, json=bodies.get(route), headers={"Idempotency-Key": "request-1"}
+        method,
+        path,
+        params=queries.get(route),
+        json=bodies.get(route),
+        headers={"Idempotency-Key": "request-1"},
     )
 
     assert response.status_code == expected_status

@@ -14,9 +14,10 @@ export const addTagTypes = [
   'calendar',
   'cards',
   'autopay',
-  'sessions',
+  'days',
   'incidents',
   'tasks',
+  'sessions',
   'task',
   'scanner',
 ] as const
@@ -697,6 +698,64 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['autopay'],
       }),
+      getParticipantDay: build.query<GetParticipantDayApiResponse, GetParticipantDayApiArg>({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.id))}/participants/${encodeURIComponent(String(queryArg.personId))}/day`,
+          params: {
+            sessionId: queryArg.sessionId,
+          },
+        }),
+        providesTags: ['days'],
+      }),
+      updateAbsences: build.mutation<UpdateAbsencesApiResponse, UpdateAbsencesApiArg>({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.id))}/participants/${encodeURIComponent(String(queryArg.personId))}/absences`,
+          method: 'PATCH',
+          body: queryArg.absenceInput,
+        }),
+        invalidatesTags: ['days'],
+      }),
+      getStaffCounts: build.query<GetStaffCountsApiResponse, GetStaffCountsApiArg>({
+        query: () => ({ url: `/staff-counts` }),
+        providesTags: ['incidents', 'tasks'],
+      }),
+      listWalkInCandidates: build.query<
+        ListWalkInCandidatesApiResponse,
+        ListWalkInCandidatesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sessions/${encodeURIComponent(String(queryArg.id))}/candidates`,
+          params: {
+            search: queryArg.search,
+          },
+        }),
+        providesTags: [],
+      }),
+      createAdmission: build.mutation<CreateAdmissionApiResponse, CreateAdmissionApiArg>({
+        query: (queryArg) => ({
+          url: `/sessions/${encodeURIComponent(String(queryArg.id))}/admissions`,
+          method: 'POST',
+          body: queryArg.admissionInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['sessions'],
+      }),
+      createSessionMessage: build.mutation<
+        CreateSessionMessageApiResponse,
+        CreateSessionMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sessions/${encodeURIComponent(String(queryArg.id))}/messages`,
+          method: 'POST',
+          body: queryArg.sessionMessageInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: [],
+      }),
       listSessions: build.query<ListSessionsApiResponse, ListSessionsApiArg>({
         query: () => ({ url: `/sessions` }),
         providesTags: ['sessions'],
@@ -706,6 +765,24 @@ const injectedRtkApi = api
           url: `/sessions/${encodeURIComponent(String(queryArg.id))}/roster`,
         }),
         providesTags: ['sessions'],
+      }),
+      listAttendanceEvents: build.query<
+        ListAttendanceEventsApiResponse,
+        ListAttendanceEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sessions/${encodeURIComponent(String(queryArg.id))}/roster/${encodeURIComponent(String(queryArg.personId))}/history`,
+        }),
+        providesTags: [],
+      }),
+      listPickupAdults: build.query<ListPickupAdultsApiResponse, ListPickupAdultsApiArg>({
+        query: (queryArg) => ({
+          url: `/sessions/${encodeURIComponent(String(queryArg.id))}/pickup-adults`,
+          params: {
+            personId: queryArg.personId,
+          },
+        }),
+        providesTags: [],
       }),
       submitRoster: build.mutation<SubmitRosterApiResponse, SubmitRosterApiArg>({
         query: (queryArg) => ({
@@ -1227,11 +1304,55 @@ export type EndAutopayApiResponse = /** status 200 Successful Response */ Autopa
 export type EndAutopayApiArg = {
   consentId: string
 }
+export type GetParticipantDayApiResponse = /** status 200 Successful Response */ DayResponse
+export type GetParticipantDayApiArg = {
+  id: string
+  personId: string
+  sessionId?: string | null
+}
+export type UpdateAbsencesApiResponse = unknown
+export type UpdateAbsencesApiArg = {
+  id: string
+  personId: string
+  absenceInput: AbsenceInput
+}
+export type GetStaffCountsApiResponse = /** status 200 Successful Response */ StaffCountsResponse
+export type GetStaffCountsApiArg = void
+export type ListWalkInCandidatesApiResponse =
+  /** status 200 Successful Response */ CandidateResponse[]
+export type ListWalkInCandidatesApiArg = {
+  id: string
+  search: string
+}
+export type CreateAdmissionApiResponse = /** status 201 Successful Response */ RosterResponse
+export type CreateAdmissionApiArg = {
+  id: string
+  'Idempotency-Key': string
+  admissionInput: AdmissionInput
+}
+export type CreateSessionMessageApiResponse =
+  /** status 201 Successful Response */ SessionMessageResponse
+export type CreateSessionMessageApiArg = {
+  id: string
+  'Idempotency-Key': string
+  sessionMessageInput: SessionMessageInput
+}
 export type ListSessionsApiResponse = /** status 200 Successful Response */ SessionResponse[]
 export type ListSessionsApiArg = void
 export type GetRosterApiResponse = /** status 200 Successful Response */ RosterResponse
 export type GetRosterApiArg = {
   id: string
+}
+export type ListAttendanceEventsApiResponse =
+  /** status 200 Successful Response */ AttendanceEventResponse[]
+export type ListAttendanceEventsApiArg = {
+  id: string
+  personId: string
+}
+export type ListPickupAdultsApiResponse = /** status 200 Successful Response */ PickupListResponse[]
+export type ListPickupAdultsApiArg = {
+  id: string
+  personId: string[]
 }
 export type SubmitRosterApiResponse = /** status 200 Successful Response */ SessionResponse
 export type SubmitRosterApiArg = {
@@ -1374,6 +1495,11 @@ export type NotificationType =
   | 'waitlist_overlap'
   | 'waitlist_skipped'
   | 'child_picked_up'
+  | 'child_absent'
+  | 'pickup_flagged'
+  | 'attendance_corrected'
+  | 'mark_replaced'
+  | 'announcement'
   | 'invoice_issued'
   | 'payment_succeeded'
   | 'payment_failed'
@@ -1399,7 +1525,8 @@ export type NotificationResponse = {
   readAt: string | null
 }
 export type LiveMessage = {
-  type: 'ready' | 'notification_created' | 'notifications_read'
+  type: 'ready' | 'notification_created' | 'notifications_read' | 'roster_changed'
+  sessionId: string | null
   notification: NotificationResponse | null
   shouldAlert: boolean
   lastNotificationAgeSeconds: number | null
@@ -2383,6 +2510,75 @@ export type AutopayResponse = {
 export type AutopayCardUpdate = {
   cardId: string
 }
+export type DaySession = {
+  id: string
+  startsAt: string
+  endsAt: string
+  room: string | null
+  cancelledAt: string | null
+}
+export type DayStatus =
+  | 'expected'
+  | 'here'
+  | 'picked_up'
+  | 'attended'
+  | 'absent'
+  | 'reported_absent'
+  | 'cancelled'
+  | 'not_recorded'
+export type TimelineEntryType =
+  | 'arrived'
+  | 'arrived_late'
+  | 'marked_absent'
+  | 'dose'
+  | 'message'
+  | 'pickup'
+  | 'flagged_pickup'
+  | 'pickup_undo'
+export type TimelineEntryResponse = {
+  type: TimelineEntryType
+  occurredAt: string
+  staffName: string
+  text: string
+}
+export type RemainingSession = {
+  id: string
+  startsAt: string
+  endsAt: string
+  isAbsenceReported: boolean
+}
+export type DayResponse = {
+  title: string
+  category: Category
+  timezone: string
+  branchPhone: string
+  person: PersonSummary
+  isMinor: boolean
+  session: DaySession
+  status: DayStatus
+  timeline: TimelineEntryResponse[]
+  pickupAdultNames: string[]
+  previousSessionId: string | null
+  nextSessionId: string | null
+  remainingSessions: RemainingSession[]
+}
+export type AbsenceInput = {
+  absentSessionIds?: string[]
+  attendingSessionIds?: string[]
+  note?: string
+}
+export type StaffCountsResponse = {
+  unresolvedIncidentCount: number
+  openTaskCount: number
+  overdueTaskCount: number
+}
+export type CandidateResponse = {
+  id: string
+  firstName: string
+  lastName: string
+  memberNumberSuffix: string
+  ineligibleReason: string | null
+}
 export type AccessWindowResponse = {
   opensAt: string
   closesAt: string
@@ -2399,32 +2595,84 @@ export type SessionResponse = {
   participantCount: number
   markedCount: number
   submittedAt: string | null
+  cancelledAt: string | null
+  opensAt: string
   editDeadline: string
+  canSendMessage: boolean
   safetySheetWindow: AccessWindowResponse | null
 }
 export type RosterPerson = {
   id: string
   firstName: string
   lastName: string
+  householdId: string
+  isMinor: boolean
+  isEnrolled: boolean
+  extras: string[]
+  absenceNote: string | null
 }
 export type Mark = 'present' | 'late' | 'absent'
 export type PickupResponse = {
+  id: string
   adultName: string
   pickedUpAt: string
   releasedByName: string
+  isFlagged: boolean
 }
 export type AttendanceResponse = {
   sessionId: string
   personId: string
-  mark: Mark
+  revision: number
+  mark: Mark | null
   takenBy: string
   takenAt: string
   pickup: PickupResponse | null
+}
+export type NamedPerson = {
+  id: string
+  firstName: string
+  lastName: string
+}
+export type ClassSpotsResponse = {
+  freeSpotCount: number
+  waitlist: NamedPerson[]
 }
 export type RosterResponse = {
   session: SessionResponse
   persons: RosterPerson[]
   attendance: AttendanceResponse[]
+  classSpots: ClassSpotsResponse | null
+}
+export type AdmissionInput = {
+  personId: string
+  noShowPersonId?: string | null
+}
+export type UnreachedPerson = {
+  id: string
+  fullName: string
+  phone: string | null
+}
+export type SessionMessageResponse = {
+  reachedCount: number
+  unreached: UnreachedPerson[]
+}
+export type SessionMessageInput = {
+  text: string
+}
+export type AttendanceEventType = 'mark' | 'bulk_mark' | 'pickup' | 'pickup_undo'
+export type AttendanceEventResponse = {
+  id: string
+  type: AttendanceEventType
+  mark: Mark | null
+  occurredAt: string
+  userName: string
+  adultName: string | null
+  isFlagged: boolean
+  reason: string | null
+}
+export type PickupListResponse = {
+  personId: string
+  adults: PickupAdultResponse[]
 }
 export type SubmissionInput = {
   submittedAt: string
@@ -2442,9 +2690,13 @@ export type MarkInput = {
   clientId: string
   sessionId: string
   personId: string
-  mark: Mark
+  mark: Mark | null
   takenAt: string
+  onlyIfUnmarked?: boolean
   pickupAdultId?: string | null
+  pickupAdultName?: string | null
+  undoReason?: string | null
+  undonePickupId?: string | null
 }
 export type MarkBatch = {
   marks: MarkInput[]
@@ -2687,8 +2939,16 @@ export const {
   useSetDuesAutopayMutation,
   useSetPurchaseAutopayMutation,
   useEndAutopayMutation,
+  useGetParticipantDayQuery,
+  useUpdateAbsencesMutation,
+  useGetStaffCountsQuery,
+  useListWalkInCandidatesQuery,
+  useCreateAdmissionMutation,
+  useCreateSessionMessageMutation,
   useListSessionsQuery,
   useGetRosterQuery,
+  useListAttendanceEventsQuery,
+  useListPickupAdultsQuery,
   useSubmitRosterMutation,
   useSyncMarksMutation,
   useGetSafetySheetsQuery,

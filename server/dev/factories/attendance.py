@@ -1,13 +1,17 @@
 from collections.abc import Sequence
 from datetime import timedelta
-from typing import Any
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.factories.catalog import create_program, create_staff_assignment
-from dev.factories.records import insert_record
 from dev.factories.registrations import create_registration
-from fieldhouse.attendance.models import AttendanceRecord, Mark
+from fieldhouse.attendance.history import History, update_record
+from fieldhouse.attendance.models import (
+    AttendanceEvent,
+    AttendanceEventType,
+    AttendanceRecord,
+    Mark,
+)
 from fieldhouse.auth.models import User
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence
@@ -33,14 +37,24 @@ async def create_staffed_occurrence(
     return occurrence
 
 
-async def create_attendance_record(
-    session: AsyncSession, occurrence: Occurrence, person: Person, user: User, **overrides: Any
+def add_mark(
+    session: AsyncSession,
+    occurrence: Occurrence,
+    person: Person,
+    user: User,
+    mark: Mark = Mark.PRESENT,
 ) -> AttendanceRecord:
-    defaults = {
-        "occurrence_id": occurrence.id,
-        "person_id": person.id,
-        "mark": Mark.PRESENT,
-        "taken_at": occurrence.starts_at,
-        "taken_by_user_id": user.id,
-    }
-    return await insert_record(session, AttendanceRecord, defaults | overrides)
+    """Add the first mark of `person`, taken at the start, without a notification or a flush."""
+    event = AttendanceEvent(
+        occurrence_id=occurrence.id,
+        person_id=person.id,
+        revision=1,
+        type=AttendanceEventType.MARK,
+        mark=mark,
+        occurred_at=occurrence.starts_at,
+        user_id=user.id,
+    )
+    record = AttendanceRecord(occurrence_id=occurrence.id, person_id=person.id)
+    update_record(record, History((event,)))
+    session.add_all([event, record])
+    return record

@@ -6,7 +6,7 @@ from random import Random
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.factories.attendance import create_attendance_record
+from dev.factories.attendance import add_mark
 from dev.factories.catalog import create_program, create_staff_assignment
 from dev.factories.registrations import create_registration
 from dev.sample_data.center import SampleCenter
@@ -31,11 +31,9 @@ async def load_attendance(session: AsyncSession, center: SampleCenter) -> None:
     )
     random = Random(0)
     for occurrence in past_occurrences.all():
-        for entry in await list_roster_entries(session, [occurrence.offering_id]):
+        for entry in await list_roster_entries(session, [occurrence.id]):
             mark = random.choice(MARK_DISTRIBUTION)
-            await create_attendance_record(
-                session, occurrence, entry.person, center.staff, mark=mark
-            )
+            add_mark(session, occurrence, entry.person, center.staff, mark=mark)
         session.add(
             RosterSubmission(
                 occurrence_id=occurrence.id,

@@ -22,6 +22,7 @@ from fieldhouse.admin.registrations.rosters import RosterView
 from fieldhouse.admin.registrations.signed_forms import SignedFormView
 from fieldhouse.admin.registrations.views import RegistrationView, RentalView
 from fieldhouse.admin.staff.incidents import IncidentView
+from fieldhouse.admin.staff.pickup_alerts import PickupAlertView
 from fieldhouse.admin.staff.safety_sheet_log import SafetySheetLogView
 from fieldhouse.admin.staff.tasks import TaskView
 from fieldhouse.admin.timetable.classes import ClassView
@@ -55,6 +56,7 @@ VIEWS: list[View] = [
     BranchUpdateView(),
     TaskView(),
     IncidentView(),
+    PickupAlertView(),
     SafetySheetLogView(),
     BranchView(),
     MembershipTypeView(),

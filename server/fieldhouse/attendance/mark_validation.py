@@ -7,79 +7,97 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.attendance.deadlines import validate_change_time
-from fieldhouse.attendance.models import Mark
-from fieldhouse.attendance.occurrences import StaffOccurrence, find_staff_occurrences
-from fieldhouse.attendance.pickup_adults import get_pickup_adults
+from fieldhouse.attendance.deadlines import ensure_timely_sync, validate_change_time
+from fieldhouse.attendance.history import AttendanceKey
+from fieldhouse.attendance.models import AttendanceEventType, Mark
+from fieldhouse.attendance.occurrences import (
+    StaffOccurrence,
+    find_formerly_assigned_occurrences,
+    find_staff_occurrences,
+)
 from fieldhouse.attendance.rosters import RosterEntry, list_roster_entries
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _
-from fieldhouse.health.caregivers import PickupAdult
+
+NOT_ASSIGNED_MESSAGE = _("Only people assigned to this session can record a pickup.")
 
 
 @dataclass(frozen=True, kw_only=True)
 class QueuedMark:
+    """The fields of MarkInput."""
+
     client_id: UUID
     session_id: UUID
     person_id: UUID
-    mark: Mark
-    # By the device's clock.
+    mark: Mark | None
     taken_at: datetime
+    only_if_unmarked: bool = False
     pickup_adult_id: UUID | None = None
+    pickup_adult_name: str | None = None
+    undo_reason: str | None = None
+    undone_pickup_id: UUID | None = None
+
+    @property
+    def key(self) -> AttendanceKey:
+        return self.session_id, self.person_id
+
+    @property
+    def type(self) -> AttendanceEventType:
+        if self.undo_reason:
+            return AttendanceEventType.PICKUP_UNDO
+        if self.pickup_adult_id or self.pickup_adult_name:
+            return AttendanceEventType.PICKUP
+        return AttendanceEventType.BULK_MARK if self.only_if_unmarked else AttendanceEventType.MARK
 
 
-@dataclass(frozen=True, kw_only=True)
+@dataclass(frozen=True)
 class ValidMark:
-    client_id: UUID
+    queued: QueuedMark
     occurrence: Occurrence
     entry: RosterEntry
-    mark: Mark
+    # `queued.taken_at`, clamped to the server's clock.
     taken_at: datetime
-    pickup_adult: PickupAdult | None
 
 
 @dataclass(frozen=True)
 class MarkValidator:
     staff_occurrences: dict[UUID, StaffOccurrence]
-    # By offering id and person id.
-    roster_entries: dict[tuple[UUID, UUID], RosterEntry]
-    pickup_adults: dict[UUID, list[PickupAdult]]
+    roster_entries: dict[AttendanceKey, RosterEntry]
+    # A pickup has happened even if the assignment or the enrollment ended while the device was
+    # offline, so it is checked against these wider sets.
+    pickup_occurrences: dict[UUID, Occurrence]
+    pickup_entries: dict[AttendanceKey, RosterEntry]
 
     def validate_mark(self, mark: QueuedMark) -> ValidMark:
         """Raise ConflictError with the reason when `mark` must be rejected."""
+        is_pickup = mark.type is AttendanceEventType.PICKUP
+        occurrence = self._get_occurrence(mark)
+        entry = (self.pickup_entries if is_pickup else self.roster_entries).get(mark.key)
+        if entry is None:
+            raise ConflictError("not_on_roster", _("This person is no longer on the roster."))
+        taken_at = validate_change_time(occurrence, mark.taken_at)
+        if not is_pickup:
+            ensure_timely_sync(taken_at)
+        return ValidMark(mark, occurrence, entry, taken_at)
+
+    def _get_occurrence(self, mark: QueuedMark) -> Occurrence:
+        if mark.type is AttendanceEventType.PICKUP and mark.session_id in self.pickup_occurrences:
+            return self.pickup_occurrences[mark.session_id]
         staff_occurrence = self.staff_occurrences.get(mark.session_id)
         if staff_occurrence is None:
             raise ConflictError(
                 "session_unavailable",
                 _("This session was cancelled, or you're no longer assigned to it."),
             )
-        occurrence = staff_occurrence.occurrence
-        entry = self.roster_entries.get((occurrence.offering_id, mark.person_id))
-        if entry is None:
-            raise ConflictError("not_on_roster", _("This person is no longer on the roster."))
-        return ValidMark(
-            client_id=mark.client_id,
-            occurrence=occurrence,
-            entry=entry,
-            mark=mark.mark,
-            taken_at=validate_change_time(occurrence, mark.taken_at),
-            pickup_adult=self._get_pickup_adult(mark) if mark.pickup_adult_id else None,
+        needs_assignment = mark.type in (
+            AttendanceEventType.PICKUP,
+            AttendanceEventType.PICKUP_UNDO,
         )
-
-    def _get_pickup_adult(self, mark: QueuedMark) -> PickupAdult:
-        if not self.staff_occurrences[mark.session_id].is_assigned:
-            raise ConflictError(
-                "not_assigned", _("Only people assigned to this session can record a pickup.")
-            )
-        for adult in self.pickup_adults[mark.person_id]:
-            if adult.id == mark.pickup_adult_id:
-                return adult
-        raise ConflictError(
-            "pickup_not_authorized",
-            _("This adult is no longer an authorized pickup. Tell the front desk right away."),
-        )
+        if needs_assignment and not staff_occurrence.is_assigned:
+            raise ConflictError("not_assigned", NOT_ASSIGNED_MESSAGE)
+        return staff_occurrence.occurrence
 
 
 async def load_mark_validator(
@@ -90,13 +108,26 @@ async def load_mark_validator(
     staff_occurrences = await find_staff_occurrences(
         session, principal, {mark.session_id for mark in marks}
     )
-    offering_ids = {item.occurrence.offering_id for item in staff_occurrences.values()}
-    roster_entries = {
-        (entry.registration.offering_id, entry.person.id): entry
-        for entry in await list_roster_entries(session, offering_ids)
-        if entry.person.id in person_ids
+    entries = await list_roster_entries(session, staff_occurrences.keys(), person_ids=person_ids)
+    pickup_occurrence_ids = {
+        mark.session_id for mark in marks if mark.type is AttendanceEventType.PICKUP
     }
-    persons = {entry.person for entry in roster_entries.values()}
-    return MarkValidator(
-        staff_occurrences, roster_entries, await get_pickup_adults(session, persons)
+    if not pickup_occurrence_ids:
+        return MarkValidator(staff_occurrences, _index_entries(entries), {}, {})
+
+    pickup_occurrences = {
+        id: item.occurrence for id, item in staff_occurrences.items() if item.is_assigned
+    } | await find_formerly_assigned_occurrences(session, principal, pickup_occurrence_ids)
+    pickup_entries = await list_roster_entries(
+        session, pickup_occurrences.keys(), person_ids=person_ids, include_unlisted=True
     )
+    return MarkValidator(
+        staff_occurrences,
+        _index_entries(entries),
+        pickup_occurrences,
+        _index_entries(pickup_entries),
+    )
+
+
+def _index_entries(entries: Sequence[RosterEntry]) -> dict[AttendanceKey, RosterEntry]:
+    return {(entry.occurrence_id, entry.person.id): entry for entry in entries}

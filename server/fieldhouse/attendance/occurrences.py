@@ -1,7 +1,7 @@
 """The occurrences that a staff member or volunteer may access. The API calls them sessions."""
 
 from collections.abc import Collection
-from dataclasses import dataclass
+from dataclasses import KW_ONLY, dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -9,14 +9,14 @@ from sqlalchemy import ColumnElement, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
-from fieldhouse.attendance.models import AttendanceRecord, RosterSubmission
-from fieldhouse.attendance.rosters import IS_ON_ROSTER
+from fieldhouse.attendance.models import AttendanceRecord, RosterSubmission, SafetySheetDownload
+from fieldhouse.attendance.rosters import ENROLLMENTS, IS_ON_ROSTER
 from fieldhouse.auth.models import Role
 from fieldhouse.auth.principal import Principal
+from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind, StaffAssignment
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import NotFoundError
-from fieldhouse.registrations.models import Participant, Registration
 
 # The occurrence list's range before and after the current time.
 ASSIGNED_LIST_RANGE = timedelta(days=8)
@@ -27,14 +27,18 @@ ROSTER_KINDS = (OfferingKind.CLASS, OfferingKind.PROGRAM)
 LISTED_KINDS = (*ROSTER_KINDS, OfferingKind.EVENT)
 
 _PARTICIPANT_COUNT = (
-    select(func.count())
-    .join_from(Participant, Registration)
-    .where(Participant.offering_id == Occurrence.offering_id, IS_ON_ROSTER)
+    select(func.count(ENROLLMENTS.c.person_id.distinct())).where(IS_ON_ROSTER).correlate(Occurrence)
+)
+_MARKED_COUNT = (
+    select(func.count(AttendanceRecord.mark))
+    .where(AttendanceRecord.occurrence_id == Occurrence.id)
     .correlate(Occurrence)
 )
-_MARKED_COUNT = _PARTICIPANT_COUNT.join(
-    AttendanceRecord, AttendanceRecord.person_id == Participant.person_id
-).where(AttendanceRecord.occurrence_id == Occurrence.id)
+# Children can already be there when an occurrence is cancelled on its own day.
+_NEEDS_ROSTER = or_(
+    Occurrence.cancelled_at.is_(None),
+    Occurrence.cancelled_at >= func.date_trunc("day", Occurrence.starts_at, Branch.timezone),
+)
 
 
 @dataclass(frozen=True)
@@ -46,10 +50,21 @@ class StaffOccurrence:
     participant_count: int
     marked_count: int
     submitted_at: datetime | None
+    _: KW_ONLY
+    # False for a volunteer.
+    is_staff: bool
 
     @property
     def has_roster(self) -> bool:
         return self.occurrence.offering.kind in ROSTER_KINDS
+
+    @property
+    def can_send_message(self) -> bool:
+        return self.is_staff and self.is_assigned and self.has_roster
+
+    @property
+    def can_admit(self) -> bool:
+        return self.can_send_message and self.occurrence.offering.kind is OfferingKind.CLASS
 
 
 def build_assignment_condition(principal: Principal) -> ColumnElement[bool]:
@@ -100,6 +115,22 @@ async def get_staff_occurrence(
     return staff_occurrences[occurrence_id]
 
 
+async def find_formerly_assigned_occurrences(
+    session: AsyncSession, principal: Principal, occurrence_ids: Collection[UUID]
+) -> dict[UUID, Occurrence]:
+    """Return those of `occurrence_ids` whose pickup lists `principal` has downloaded."""
+    has_download = exists().where(
+        SafetySheetDownload.occurrence_id == Occurrence.id,
+        SafetySheetDownload.user_id == principal.user_id,
+    )
+    occurrences = await session.scalars(
+        select(Occurrence)
+        .where(Occurrence.id.in_(occurrence_ids), has_download)
+        .options(joinedload(Occurrence.offering).joinedload(Offering.branch))
+    )
+    return {occurrence.id: occurrence for occurrence in occurrences}
+
+
 def _build_range_condition(distance: timedelta) -> ColumnElement[bool]:
     now = get_current_time()
     return Occurrence.starts_at.between(now - distance, now + distance)
@@ -118,16 +149,18 @@ async def _load_sessions(
             RosterSubmission.submitted_at,
         )
         .join(Occurrence.offering)
+        .join(Offering.branch)
         .outerjoin(RosterSubmission, RosterSubmission.occurrence_id == Occurrence.id)
         .where(
-            Occurrence.cancelled_at.is_(None),
+            _NEEDS_ROSTER,
+            ~Offering.is_draft,
             build_scope_condition(principal),
             *conditions,
         )
         .options(
-            contains_eager(Occurrence.offering).joinedload(Offering.branch),
+            contains_eager(Occurrence.offering).contains_eager(Offering.branch),
             joinedload(Occurrence.space),
         )
         .order_by(is_assigned.desc(), Occurrence.starts_at, Offering.title, Occurrence.id)
     )
-    return [StaffOccurrence(*row) for row in rows]
+    return [StaffOccurrence(*row, is_staff=Role.STAFF in principal.roles) for row in rows]

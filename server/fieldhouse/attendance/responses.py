@@ -4,16 +4,35 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.attendance.deadlines import get_edit_deadline
-from fieldhouse.attendance.models import AttendanceRecord
-from fieldhouse.attendance.occurrences import StaffOccurrence
+from fieldhouse.announcements.models import Announcement
+from fieldhouse.attendance.absences import load_absence_reports
+from fieldhouse.attendance.class_spots import load_class_spots
+from fieldhouse.attendance.days import get_day_status, load_timeline
+from fieldhouse.attendance.deadlines import get_edit_deadline, get_opening_time
+from fieldhouse.attendance.enrollments import Enrollment
+from fieldhouse.attendance.history import load_histories
+from fieldhouse.attendance.models import AbsenceReport, AttendanceEvent, AttendanceRecord
+from fieldhouse.attendance.occurrences import StaffOccurrence, get_staff_occurrence
+from fieldhouse.attendance.pickup_adults import get_pickup_adults
+from fieldhouse.attendance.rosters import RosterEntry, list_attendance_records, list_roster_entries
 from fieldhouse.attendance.safety_sheets import get_access_window
+from fieldhouse.attendance.schemas.days import DayResponse, RemainingSession
+from fieldhouse.attendance.schemas.instructors import SessionMessageResponse
 from fieldhouse.attendance.schemas.sessions import (
+    AttendanceEventResponse,
     AttendanceResponse,
     PickupResponse,
+    RosterPerson,
+    RosterResponse,
     SessionResponse,
 )
 from fieldhouse.auth.models import User
+from fieldhouse.auth.principal import Principal
+from fieldhouse.catalog.eligibility import find_front_desk_window_violation
+from fieldhouse.catalog.models import Occurrence
+from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.errors import NotFoundError
+from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Person
 
 
@@ -31,8 +50,110 @@ def build_occurrence_response(staff_occurrence: StaffOccurrence) -> SessionRespo
         participant_count=staff_occurrence.participant_count,
         marked_count=staff_occurrence.marked_count,
         submitted_at=staff_occurrence.submitted_at,
+        cancelled_at=occurrence.cancelled_at,
+        can_send_message=staff_occurrence.can_send_message,
+        opens_at=get_opening_time(occurrence),
         edit_deadline=get_edit_deadline(occurrence),
         safety_sheet_window=get_access_window(staff_occurrence),
+    )
+
+
+async def load_roster_response(
+    session: AsyncSession, principal: Principal, occurrence_id: UUID
+) -> RosterResponse:
+    staff_occurrence = await get_staff_occurrence(session, principal, occurrence_id)
+    offering = staff_occurrence.occurrence.offering
+    entries = await list_roster_entries(session, [occurrence_id])
+    person_ids = [entry.person.id for entry in entries]
+    records = await list_attendance_records(
+        session, occurrence_ids=[occurrence_id], person_ids=person_ids
+    )
+    reports = await load_absence_reports(
+        session, occurrence_ids=[occurrence_id], person_ids=person_ids
+    )
+    can_admit = staff_occurrence.can_admit and not find_front_desk_window_violation(offering)
+    return RosterResponse(
+        session=build_occurrence_response(staff_occurrence),
+        persons=[
+            _build_roster_person(
+                entry, reports.get((occurrence_id, entry.person.id)), offering.branch.timezone
+            )
+            for entry in entries
+        ],
+        attendance=await build_attendance_responses(session, records),
+        class_spots=await load_class_spots(session, offering) if can_admit else None,
+    )
+
+
+async def load_day_response(
+    session: AsyncSession, enrollment: Enrollment, occurrence: Occurrence
+) -> DayResponse:
+    person, offering = enrollment.person, enrollment.offering
+    key = (occurrence.id, person.id)
+    occurrence_ids = [item.id for item in enrollment.occurrences]
+    index = occurrence_ids.index(occurrence.id)
+    histories = await load_histories(
+        session, occurrence_ids=[occurrence.id], person_ids=[person.id]
+    )
+    reports = await load_absence_reports(
+        session, occurrence_ids=occurrence_ids, person_ids=[person.id]
+    )
+    pickup_adults = await get_pickup_adults(session, [person])
+    return DayResponse(
+        title=offering.title,
+        category=offering.category,
+        timezone=offering.branch.timezone,
+        branch_phone=offering.branch.phone,
+        person=person,
+        is_minor=is_minor(person.date_of_birth, get_current_date(offering.branch.timezone)),
+        session=occurrence,
+        status=get_day_status(occurrence, histories[key], has_absence_report=key in reports),
+        timeline=await load_timeline(
+            session, histories[key], occurrence_id=occurrence.id, person_id=person.id
+        ),
+        pickup_adult_names=[adult.name for adult in pickup_adults[person.id]],
+        previous_session_id=occurrence_ids[index - 1] if index > 0 else None,
+        next_session_id=next(iter(occurrence_ids[index + 1 :]), None),
+        remaining_sessions=[
+            RemainingSession(
+                id=item.id,
+                starts_at=item.starts_at,
+                ends_at=item.ends_at,
+                is_absence_reported=(item.id, person.id) in reports,
+            )
+            for item in enrollment.remaining_occurrences
+        ],
+    )
+
+
+async def load_message_response(
+    session: AsyncSession, principal: Principal, announcement_id: UUID
+) -> SessionMessageResponse:
+    announcement = await session.scalar(
+        select(Announcement).filter_by(id=announcement_id, author_id=principal.user_id)
+    )
+    if announcement is None:
+        raise NotFoundError
+    unreached = await session.scalars(
+        select(Person)
+        .where(Person.id.in_(announcement.unreached_person_ids))
+        .order_by(Person.first_name, Person.id)
+    )
+    return SessionMessageResponse(
+        reached_count=announcement.reached_count, unreached=unreached.all()
+    )
+
+
+def build_event_response(event: AttendanceEvent) -> AttendanceEventResponse:
+    return AttendanceEventResponse(
+        id=event.id,
+        type=event.type,
+        mark=event.mark,
+        occurred_at=event.occurred_at,
+        user_name=event.user.person.full_name,
+        adult_name=event.adult_name,
+        is_flagged=event.is_flagged,
+        reason=event.reason,
     )
 
 
@@ -48,6 +169,7 @@ async def build_attendance_responses(
         AttendanceResponse(
             session_id=record.occurrence_id,
             person_id=record.person_id,
+            revision=record.revision,
             mark=record.mark,
             taken_by=record.taken_by_user_id,
             taken_at=record.taken_at,
@@ -57,12 +179,30 @@ async def build_attendance_responses(
     ]
 
 
+def _build_roster_person(
+    entry: RosterEntry, report: AbsenceReport | None, timezone: str
+) -> RosterPerson:
+    person = entry.person
+    return RosterPerson(
+        id=person.id,
+        first_name=person.first_name,
+        last_name=person.last_name,
+        household_id=person.household_id,
+        is_minor=is_minor(person.date_of_birth, get_current_date(timezone)),
+        is_enrolled=entry.is_enrolled,
+        extras=entry.extra_names,
+        absence_note=report.note if report else None,
+    )
+
+
 def _build_pickup_response(
     record: AttendanceRecord, user_names: dict[UUID, str]
 ) -> PickupResponse | None:
     if record.released_by_user_id is None:
         return None
     return PickupResponse(
+        id=record.pickup_id,
+        is_flagged=record.is_pickup_flagged,
         adult_name=record.pickup_adult_name,
         picked_up_at=record.picked_up_at,
         released_by_name=user_names[record.released_by_user_id],

@@ -1,38 +1,120 @@
-"""The people who are expected at an offering's occurrences, and their attendance."""
+"""The people who were or are enrolled for an occurrence, and their attendance."""
 
 from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import DateTime, and_, cast, exists, func, null, or_, select, true, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.models import AttendanceRecord
+from fieldhouse.catalog.models import Occurrence
 from fieldhouse.households.models import Person
-from fieldhouse.registrations.models import Participant, Registration
+from fieldhouse.registrations.models import Participant, PastEnrollment, Registration
 from fieldhouse.registrations.states import RegistrationState
 
-# is_active follows from the status; stating it lets PostgreSQL use the partial index.
-IS_ON_ROSTER = and_(Participant.is_active, Registration.state == RegistrationState.CONFIRMED)
+# The current and past enrollments in an occurrence's offering. Join with `.join(..., true())`.
+ENROLLMENTS = union_all(
+    select(
+        Participant.person_id,
+        Participant.registration_id,
+        Participant.enrolled_at,
+        cast(null(), DateTime(timezone=True)).label("ended_at"),
+    )
+    .join_from(Participant, Registration)
+    .where(
+        Participant.offering_id == Occurrence.offering_id,
+        # is_active follows from the state; stating it lets PostgreSQL use the partial index.
+        Participant.is_active,
+        Registration.state == RegistrationState.CONFIRMED,
+    )
+    .correlate(Occurrence),
+    select(
+        PastEnrollment.person_id,
+        PastEnrollment.registration_id,
+        PastEnrollment.enrolled_at,
+        PastEnrollment.ended_at,
+    )
+    .where(PastEnrollment.offering_id == Occurrence.offering_id)
+    .correlate(Occurrence),
+).lateral("enrollments")
+
+_COVERS_OCCURRENCE = and_(
+    or_(ENROLLMENTS.c.enrolled_at.is_(None), ENROLLMENTS.c.enrolled_at < Occurrence.ends_at),
+    or_(
+        ENROLLMENTS.c.ended_at.is_(None),
+        # A cancelled occurrence keeps the roster that it had. LEAST ignores null.
+        ENROLLMENTS.c.ended_at >= func.least(Occurrence.starts_at, Occurrence.cancelled_at),
+    ),
+)
+_HAS_MARK = (
+    exists()
+    .where(
+        AttendanceRecord.occurrence_id == Occurrence.id,
+        AttendanceRecord.person_id == ENROLLMENTS.c.person_id,
+        AttendanceRecord.mark.is_not(None),
+    )
+    .correlate_except(AttendanceRecord)
+)
+IS_ON_ROSTER = or_(_COVERS_OCCURRENCE, _HAS_MARK)
 
 
 @dataclass(frozen=True)
 class RosterEntry:
+    occurrence_id: UUID
     person: Person
-    registration: Registration
+    registration_id: UUID
+    # False once the person has withdrawn or the registration has been cancelled.
+    is_enrolled: bool
+    # None once the person has left a registration that continues.
+    participant: Participant | None
+
+    @property
+    def extra_names(self) -> list[str]:
+        return self.participant.extra_names if self.participant else []
 
 
 async def list_roster_entries(
-    session: AsyncSession, offering_ids: Collection[UUID]
+    session: AsyncSession,
+    occurrence_ids: Collection[UUID],
+    *,
+    person_ids: Collection[UUID] | None = None,
+    include_unlisted: bool = False,
 ) -> list[RosterEntry]:
-    rows = await session.execute(
-        select(Person, Registration)
-        .join_from(Participant, Registration)
-        .join(Participant.person)
-        .where(Participant.offering_id.in_(offering_ids), IS_ON_ROSTER)
-        .order_by(func.fold_text(Person.first_name), func.fold_text(Person.last_name), Person.id)
+    """Return one entry for each occurrence and person, ordered by name.
+
+    `include_unlisted` adds the people who were enrolled only for the offering's other occurrences.
+    """
+    statement = (
+        select(
+            Occurrence.id,
+            Person,
+            ENROLLMENTS.c.registration_id,
+            ENROLLMENTS.c.ended_at.is_(None),
+            Participant,
+        )
+        .join_from(Occurrence, ENROLLMENTS, true())
+        .join(Person, Person.id == ENROLLMENTS.c.person_id)
+        .outerjoin(
+            Participant,
+            and_(
+                Participant.registration_id == ENROLLMENTS.c.registration_id,
+                Participant.person_id == Person.id,
+            ),
+        )
+        .where(Occurrence.id.in_(occurrence_ids), true() if include_unlisted else IS_ON_ROSTER)
+        .order_by(
+            func.fold_text(Person.first_name),
+            func.fold_text(Person.last_name),
+            Person.id,
+            # Of a person's several enrollments, the latest comes last and is kept.
+            ENROLLMENTS.c.ended_at,
+        )
     )
-    return [RosterEntry(*row) for row in rows]
+    if person_ids is not None:
+        statement = statement.where(Person.id.in_(person_ids))
+    entries = [RosterEntry(*row) for row in await session.execute(statement)]
+    return list({(entry.occurrence_id, entry.person.id): entry for entry in entries}.values())
 
 
 async def list_attendance_records(

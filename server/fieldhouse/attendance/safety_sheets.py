@@ -75,7 +75,7 @@ async def _load_sheets(
 ) -> list[SafetySheet]:
     occurrence = staff_occurrence.occurrence
     occurrence_date = get_local_date(occurrence.starts_at, occurrence.offering.branch.timezone)
-    entries = await list_roster_entries(session, [occurrence.offering_id])
+    entries = await list_roster_entries(session, [occurrence.id])
     persons = [entry.person for entry in entries]
     person_ids = [person.id for person in persons]
     health_records = await get_health_records(session, person_ids)

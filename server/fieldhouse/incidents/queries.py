@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Select, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
@@ -27,6 +27,11 @@ async def fetch_incident_page(
         statement = statement.where(Incident.status == status)
     sort_key = (Incident.occurred_at, Incident.id)
     return await fetch_page(session, statement, query=query, sort_key=sort_key, descending=True)
+
+
+async def count_unresolved_incidents(session: AsyncSession, principal: Principal) -> int:
+    incidents = _select_visible_incidents(principal).where(Incident.status != IncidentStatus.CLOSED)
+    return (await session.scalars(select(func.count()).select_from(incidents.subquery()))).one()
 
 
 async def get_incident(session: AsyncSession, principal: Principal, incident_id: UUID) -> Incident:

@@ -31,12 +31,15 @@ class EventType(StrEnum):
     NOTIFICATION_CREATED = "notification_created"
     NOTIFICATIONS_READ = "notifications_read"
     ACCESS_REVOKED = "access_revoked"
+    # Published by attendance.live_updates, not by a trigger.
+    ROSTER_CHANGED = "roster_changed"
 
 
 class UserEvent(BaseModel):
     type: EventType
     user_id: UUID
     notification_id: UUID | None = None
+    occurrence_id: UUID | None = None
 
 
 # None ends a subscription: the listening connection was lost, so events may be missing.

@@ -40,6 +40,8 @@ class Notice:
     postscript: LazyText | str = ""
     # Replaces `body` in the mail, for text too long for the list, such as a receipt.
     mail_body: LazyText | str | None = None
+    # The people outside the audience's household whom the text names, for deletion requests.
+    named_person_ids: Collection[UUID] = ()
 
 
 class PersonName(NamedTuple):
@@ -89,7 +91,9 @@ def _render_group(copies: list[NoticeCopy]) -> RenderedNotice:
         body=_merge_texts(bodies + postscripts, separator=" "),
         mail_body=_merge_texts(mail_bodies + postscripts, separator="\n\n"),
         target=copies[0].notice.target,
-        person_ids={name.person_id for copy in copies for name in copy.names},
+        person_ids={name.person_id for copy in copies for name in copy.names}.union(
+            *(copy.notice.named_person_ids for copy in copies)
+        ),
     )
 
 

@@ -8,7 +8,7 @@ from fieldhouse.notifications.events import EventType, UserEvent
 from fieldhouse.notifications.models import Notification
 from fieldhouse.notifications.preferences import get_preferences
 from fieldhouse.notifications.schemas import LiveMessage
-from fieldhouse.notifications.types import CATEGORY_BY_TYPE
+from fieldhouse.notifications.types import CATEGORY_BY_TYPE, SAFETY_TYPES
 
 
 async def build_ready_message(session: AsyncSession, *, user_id: UUID) -> LiveMessage:
@@ -22,11 +22,14 @@ async def build_ready_message(session: AsyncSession, *, user_id: UUID) -> LiveMe
 async def build_live_message(session: AsyncSession, event: UserEvent) -> LiveMessage:
     if event.type is EventType.NOTIFICATIONS_READ:
         return LiveMessage(type="notifications_read")
+    if event.type is EventType.ROSTER_CHANGED:
+        return LiveMessage(type="roster_changed", session_id=event.occurrence_id)
     notification = await session.get_one(Notification, event.notification_id)
     preferences = await get_preferences(session, user_id=event.user_id)
     preference = preferences[CATEGORY_BY_TYPE[notification.type]]
+    is_enabled = preference.is_alert_enabled or notification.type in SAFETY_TYPES
     return LiveMessage(
         type="notification_created",
         notification=notification,
-        should_alert=preference.is_alert_enabled and notification.read_at is None,
+        should_alert=is_enabled and notification.read_at is None,
     )

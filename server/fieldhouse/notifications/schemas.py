@@ -42,7 +42,9 @@ class DeviceRegistration(RequestModel):
 class LiveMessage(ResponseModel):
     """A WebSocket message. Changes made before `ready` are not sent."""
 
-    type: Literal["ready", "notification_created", "notifications_read"]
+    type: Literal["ready", "notification_created", "notifications_read", "roster_changed"]
+    # Set on `roster_changed`.
+    session_id: UUID | None = None
     notification: NotificationResponse | None = None
     # Whether `notification` is unread and the user's toggles allow a device alert for it.
     should_alert: bool = False

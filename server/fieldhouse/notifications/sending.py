@@ -15,7 +15,12 @@ from fieldhouse.notifications.models import Notification
 from fieldhouse.notifications.notices import Notice, NoticeCopy, RenderedNotice, render_copies
 from fieldhouse.notifications.recipients import Recipient, find_recipients
 from fieldhouse.notifications.reports import DeliveryReport, get_session_report
-from fieldhouse.notifications.types import CATEGORY_BY_TYPE, MAILED_TYPES, PAYMENT_TYPES
+from fieldhouse.notifications.types import (
+    CATEGORY_BY_TYPE,
+    MAILED_TYPES,
+    PAYMENT_TYPES,
+    SAFETY_TYPES,
+)
 
 CopiesByRecipient = Mapping[Recipient, Sequence[NoticeCopy]]
 
@@ -93,7 +98,7 @@ def _list_named_person_ids(rendered: RenderedNotice, actor: Actor) -> list[UUID]
 
 
 def _should_mail(notice: Notice, recipient: Recipient, actor: Actor) -> bool:
-    if not recipient.can_sign_in:
+    if not recipient.can_sign_in or notice.type in SAFETY_TYPES:
         return True
     if CATEGORY_BY_TYPE[notice.type] in recipient.unmailed_categories:
         return False

@@ -28,6 +28,11 @@ class NotificationType(StrEnum):
     WAITLIST_OVERLAP = "waitlist_overlap"
     WAITLIST_SKIPPED = "waitlist_skipped"
     CHILD_PICKED_UP = "child_picked_up"
+    CHILD_ABSENT = "child_absent"
+    PICKUP_FLAGGED = "pickup_flagged"
+    ATTENDANCE_CORRECTED = "attendance_corrected"
+    MARK_REPLACED = "mark_replaced"
+    ANNOUNCEMENT = "announcement"
     INVOICE_ISSUED = "invoice_issued"
     PAYMENT_SUCCEEDED = "payment_succeeded"
     PAYMENT_FAILED = "payment_failed"
@@ -61,6 +66,11 @@ CATEGORY_BY_TYPE = {
     NotificationType.WAITLIST_OVERLAP: NotificationCategory.REGISTRATIONS,
     NotificationType.WAITLIST_SKIPPED: NotificationCategory.REGISTRATIONS,
     NotificationType.CHILD_PICKED_UP: NotificationCategory.REGISTRATIONS,
+    NotificationType.CHILD_ABSENT: NotificationCategory.REGISTRATIONS,
+    NotificationType.PICKUP_FLAGGED: NotificationCategory.REGISTRATIONS,
+    NotificationType.ATTENDANCE_CORRECTED: NotificationCategory.REGISTRATIONS,
+    NotificationType.MARK_REPLACED: NotificationCategory.REGISTRATIONS,
+    NotificationType.ANNOUNCEMENT: NotificationCategory.REGISTRATIONS,
     NotificationType.INVOICE_ISSUED: NotificationCategory.ACCOUNT,
     NotificationType.PAYMENT_SUCCEEDED: NotificationCategory.ACCOUNT,
     NotificationType.PAYMENT_FAILED: NotificationCategory.ACCOUNT,
@@ -77,6 +87,15 @@ CATEGORY_BY_TYPE = {
     NotificationType.ASSIGNMENT_CHANGED: NotificationCategory.BOOKINGS,
 }
 
+# Alerted and mailed regardless of the recipient's toggles.
+SAFETY_TYPES = frozenset(
+    {
+        NotificationType.CHILD_ABSENT,
+        NotificationType.PICKUP_FLAGGED,
+        NotificationType.ATTENDANCE_CORRECTED,
+    }
+)
+
 # Mailed even to the user whose own action caused them.
 PAYMENT_TYPES = frozenset(
     {
@@ -92,6 +111,7 @@ MAILED_TYPES = PAYMENT_TYPES | {
     NotificationType.PAYMENT_REMINDER,
     NotificationType.AUTOPAY_SCHEDULED,
     NotificationType.CARD_EXPIRING,
+    NotificationType.ANNOUNCEMENT,
     NotificationType.WAITLIST_PROMOTED,
     NotificationType.WAITLIST_OFFERED,
     NotificationType.WAITLIST_SKIPPED,

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.announcements.models import Announcement
 from fieldhouse.auth.address_corrections import redirect_unsent_mail
 from fieldhouse.auth.administration import assign_role, disable_user
 from fieldhouse.auth.models import Role, User
@@ -119,6 +120,11 @@ async def _erase_users(session: AsyncSession, users: Collection[User]) -> None:
     await session.execute(
         update(IncidentNote)
         .where(IncidentNote.author_id.in_(user_ids))
+        .values(author_name=ANONYMOUS_NAME)
+    )
+    await session.execute(
+        update(Announcement)
+        .where(Announcement.author_id.in_(user_ids))
         .values(author_name=ANONYMOUS_NAME)
     )
     for user in users:

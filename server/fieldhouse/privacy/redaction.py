@@ -8,7 +8,8 @@ from sqlalchemy import ColumnElement, Text, and_, delete, func, or_, select, upd
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from fieldhouse.attendance.models import AttendanceRecord
+from fieldhouse.announcements.models import Announcement
+from fieldhouse.attendance.models import AbsenceReport, AttendanceEvent, AttendanceRecord
 from fieldhouse.auth.models import User
 from fieldhouse.billing.models import Invoice, InvoiceLine, LineType, Payment
 from fieldhouse.catalog.models import Offering
@@ -17,6 +18,7 @@ from fieldhouse.households.models import Household, Person
 from fieldhouse.incidents.models import Incident, IncidentNote
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.notifications.models import Notification
+from fieldhouse.notifications.types import NotificationType
 from fieldhouse.privacy.mentions import ANONYMOUS_NAME, NameRedactor, build_name_key
 from fieldhouse.registrations.models import Registration
 from fieldhouse.rentals.models import Rental
@@ -24,6 +26,9 @@ from fieldhouse.staff_tasks.models import Task, TaskItem
 
 # A condition on one table, and the text columns to redact in the rows that meet it.
 RedactionTarget = tuple[ColumnElement[bool], Sequence[InstrumentedAttribute[Any]]]
+
+# Staff receive these about people of other households.
+_STAFF_NOTIFICATION_TYPES = (NotificationType.MARK_REPLACED, NotificationType.PICKUP_FLAGGED)
 
 # The name in the description of a line with a person_id, as in "Summer Day Camp: Summer × 2".
 _LINE_NAME_PATTERN = r": [^:×]*( × \d+)?$"
@@ -45,7 +50,8 @@ async def redact_references(
     user_ids = select(User.id).join(User.person).where(Person.household_id == household.id)
     await session.execute(
         delete(Notification).where(
-            Notification.user_id.in_(user_ids), Notification.named_person_ids.overlap(person_ids)
+            Notification.user_id.in_(user_ids) | Notification.type.in_(_STAFF_NOTIFICATION_TYPES),
+            Notification.named_person_ids.overlap(person_ids),
         )
     )
     await session.execute(
@@ -95,10 +101,13 @@ def _list_branch_targets(household: Household) -> list[RedactionTarget]:
     incident_ids = select(Incident.id).where(Incident.branch_id.in_(branch_ids))
     task_ids = select(Task.id).where(Task.branch_id.in_(branch_ids))
     return [
+        (Announcement.branch_id.in_(branch_ids), [Announcement.body, Announcement.spanish_body]),
         (Incident.branch_id.in_(branch_ids), [Incident.people_involved, Incident.description]),
         (IncidentNote.incident_id.in_(incident_ids), [IncidentNote.text]),
         (Task.branch_id.in_(branch_ids), [Task.title, Task.description]),
         (TaskItem.task_id.in_(task_ids), [TaskItem.text]),
+        (AttendanceEvent.undone_pickup_id.is_not(None), [AttendanceEvent.reason]),
+        (Notification.type.in_(_STAFF_NOTIFICATION_TYPES), [Notification.body]),
     ]
 
 
@@ -111,6 +120,11 @@ def _list_household_targets(household: Household) -> list[RedactionTarget]:
     return [
         (Invoice.household_id == household.id, [Invoice.description]),
         (InvoiceLine.invoice_id.in_(invoice_ids) & is_typed_line, [InvoiceLine.description]),
+        (AbsenceReport.person_id.in_(person_ids), [AbsenceReport.note]),
+        (
+            AttendanceEvent.person_id.in_(person_ids),
+            [AttendanceEvent.adult_name, AttendanceEvent.reason],
+        ),
         (AttendanceRecord.person_id.in_(person_ids), [AttendanceRecord.pickup_adult_name]),
         (Notification.user_id.in_(user_ids), [Notification.title, Notification.body]),
         (OutboxMessage.recipient.in_(emails), [OutboxMessage.subject, OutboxMessage.body]),

@@ -7,7 +7,14 @@ from typing import Any
 
 from sqlalchemy.orm import InstrumentedAttribute
 
-from fieldhouse.attendance.models import AttendanceRecord, RosterSubmission, SafetySheetDownload
+from fieldhouse.announcements.models import Announcement
+from fieldhouse.attendance.models import (
+    AbsenceReport,
+    AttendanceEvent,
+    AttendanceRecord,
+    RosterSubmission,
+    SafetySheetDownload,
+)
 from fieldhouse.auth.models import (
     AuthorizationCode,
     CalendarSubscription,
@@ -30,6 +37,7 @@ from fieldhouse.registrations.models import (
     FormSignature,
     HealthConfirmation,
     Participant,
+    PastEnrollment,
     Registration,
 )
 from fieldhouse.staff_tasks.models import Task
@@ -41,6 +49,8 @@ References = tuple[InstrumentedAttribute[Any], ...]
 # Listing a column here is enough: the rows that refer to someone erased are deleted, in this order.
 DELETED_REFERENCES: References = (
     AidGrant.household_id,
+    AbsenceReport.person_id,
+    AttendanceEvent.person_id,
     AttendanceRecord.person_id,
     AuthorizationCode.user_id,
     AutopayConsent.user_id,
@@ -65,6 +75,7 @@ DELETED_REFERENCES: References = (
 
 # erasure.py or redaction.py has a statement that removes the personal data of these rows.
 ANONYMIZED_REFERENCES: References = (
+    Announcement.author_id,
     Card.user_id,
     ClassSeries.staff_user_ids,
     FormSignature.signed_by_user_id,
@@ -83,6 +94,8 @@ ANONYMIZED_REFERENCES: References = (
 
 # These rows hold no personal data except the id, which refers to an anonymized record.
 RETAINED_REFERENCES: References = (
+    Announcement.unreached_person_ids,
+    AttendanceEvent.user_id,
     AttendanceRecord.released_by_user_id,
     AttendanceRecord.taken_by_user_id,
     AutopayConsent.household_id,
@@ -92,6 +105,7 @@ RETAINED_REFERENCES: References = (
     Incident.reporter_id,
     Invoice.user_id,
     Participant.person_id,
+    PastEnrollment.person_id,
     Registration.created_by_user_id,
     Registration.household_id,
     RosterSubmission.user_id,

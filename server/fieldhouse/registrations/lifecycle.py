@@ -1,6 +1,6 @@
 """Creation of a registration and changes to its state and participants."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
@@ -11,7 +11,7 @@ from fieldhouse.auth.actor import Actor
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Person
-from fieldhouse.registrations.models import Participant, Registration
+from fieldhouse.registrations.models import Participant, PastEnrollment, Registration
 from fieldhouse.registrations.states import (
     HOLD_STATES,
     INACTIVE_STATES,
@@ -61,9 +61,19 @@ def build_draft(
 
 def set_participants(registration: Registration, quantities: Mapping[UUID, int]) -> None:
     existing_participants = {item.person_id: item for item in registration.participants}
+    is_confirmed = registration.state is RegistrationState.CONFIRMED
+    if is_confirmed:
+        _end_enrollments(
+            registration,
+            [item for item in registration.participants if item.person_id not in quantities],
+        )
     registration.participants = [
         existing_participants.get(person_id)
-        or Participant(person_id=person_id, offering_id=registration.offering_id)
+        or Participant(
+            person_id=person_id,
+            offering_id=registration.offering_id,
+            enrolled_at=get_current_time() if is_confirmed else None,
+        )
         for person_id in quantities
     ]
     for participant in registration.participants:
@@ -86,6 +96,8 @@ def set_state(registration: Registration, state: RegistrationState) -> None:
         raise ValueError(
             f"registration {registration.id} cannot change from {registration.state} to {state}"
         )
+    if registration.state is RegistrationState.CONFIRMED:
+        _end_enrollments(registration, registration.participants)
     registration.state = state
     registration.offered_spot_count = None
     registration.skip_reason = None
@@ -96,6 +108,8 @@ def set_state(registration: Registration, state: RegistrationState) -> None:
         registration.waitlist_offer_expires_at = None
     for participant in registration.participants:
         participant.is_active = state not in INACTIVE_STATES
+        if state is RegistrationState.CONFIRMED:
+            participant.enrolled_at = get_current_time()
 
 
 def get_effective_state(registration: Registration) -> RegistrationState:
@@ -113,6 +127,18 @@ def get_effective_state(registration: Registration) -> RegistrationState:
 
 def get_effective_status(registration: Registration) -> RegistrationStatus:
     return STATUS_BY_STATE[get_effective_state(registration)]
+
+
+def _end_enrollments(registration: Registration, participants: Iterable[Participant]) -> None:
+    registration.past_enrollments.add_all(
+        PastEnrollment(
+            offering_id=registration.offering_id,
+            person_id=participant.person_id,
+            enrolled_at=participant.enrolled_at,
+            ended_at=get_current_time(),
+        )
+        for participant in participants
+    )
 
 
 def _get_offer_state(registration: Registration) -> RegistrationState:

@@ -16,7 +16,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.hybrid import hybrid_property
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, WriteOnlyMapped, mapped_column, relationship
 
 from fieldhouse.auth.actor import ActorKind
 from fieldhouse.auth.models import User
@@ -97,6 +97,7 @@ class Registration(Entity):
     participants: Mapped[list["Participant"]] = relationship(
         cascade="all, delete-orphan", lazy="raise"
     )
+    past_enrollments: WriteOnlyMapped["PastEnrollment"] = relationship(passive_deletes=True)
 
     @hybrid_property
     def status(self) -> RegistrationStatus:
@@ -153,6 +154,8 @@ class Participant(Base):
     # offering_id and is_active are denormalized from Registration for the unique index.
     offering_id: Mapped[UUID] = mapped_column(ForeignKey("offerings.id"))
     is_active: Mapped[bool]
+    # When the spot was confirmed. On a confirmed registration, null means from the first date.
+    enrolled_at: Mapped[datetime | None]
     # The chosen ids among Offering.extras.
     extra_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
     # Stored at checkout. Null before it, and for a booking that needed none.
@@ -170,6 +173,20 @@ class Participant(Base):
     def extra_names(self) -> list[str]:
         """The extras that were bought."""
         return [extra.name for extra in self.agreed_terms.extras] if self.agreed_terms else []
+
+
+class PastEnrollment(Entity):
+    """A period in which a person had a confirmed spot. It keeps them on that period's rosters."""
+
+    __tablename__ = "past_enrollments"
+
+    registration_id: Mapped[UUID] = mapped_column(
+        ForeignKey("registrations.id", ondelete="CASCADE"), index=True
+    )
+    offering_id: Mapped[UUID] = mapped_column(ForeignKey("offerings.id"), index=True)
+    person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"))
+    enrolled_at: Mapped[datetime | None]
+    ended_at: Mapped[datetime]
 
 
 class FormSignature(Entity):

@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.auth.principal import Principal
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.core.pagination import PageQuery, RowPage, fetch_page
 from fieldhouse.staff_tasks.models import Task, TaskStatus
@@ -22,6 +23,17 @@ async def fetch_task_page(
         sort_key=(Task.due_at, Task.id),
         descending=status is TaskStatus.DONE,
     )
+
+
+async def count_open_tasks(session: AsyncSession, principal: Principal) -> tuple[int, int]:
+    """Return the number of open tasks, and how many of them are overdue."""
+    result = await session.execute(
+        select(func.count(), func.count().filter(Task.due_at < get_current_time())).where(
+            Task.assignee_id == principal.user_id, Task.status == TaskStatus.OPEN
+        )
+    )
+    open_count, overdue_count = result.one()
+    return open_count, overdue_count
 
 
 async def get_own_task(session: AsyncSession, principal: Principal, task_id: UUID) -> Task:

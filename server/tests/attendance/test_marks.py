@@ -27,6 +27,7 @@ async def test_mark_records_who_took_it_and_when(volunteer_client, volunteer, oc
         {
             "sessionId": str(occurrence.id),
             "personId": str(ava.id),
+            "revision": 1,
             "mark": "late",
             "takenBy": str(volunteer.id),
             "takenAt": "2027-01-12T14:50:00Z",
@@ -194,3 +195,45 @@ async def test_client_ids_are_kept_for_30_days(
     await delete_old_processed_marks(session)
 
     assert await session.scalar(select(func.count(ProcessedMark.client_id))) == expected_count
+
+
+@pytest.mark.parametrize(
+    ("hours_until_start", "expected_codes"),
+    [(14, []), (16, ["attendance_not_open"])],
+    ids=["tonight", "tomorrow"],
+)
+@pytest.mark.parametrize("fields", [{}, {"pickupAdultName": "June Okafor"}], ids=["mark", "pickup"])
+async def test_changes_are_accepted_from_the_day_of_the_session(
+    session, branch, volunteer, volunteer_client, ava, hours_until_start, fields, expected_codes
+):
+    occurrence = await create_staffed_occurrence(
+        session,
+        branch,
+        assignees=[volunteer],
+        persons=[ava],
+        starts_in=timedelta(hours=hours_until_start),
+    )
+
+    result = await sync_marks(volunteer_client, build_mark(occurrence, ava, **fields))
+
+    assert list_rejection_codes(result) == expected_codes
+
+
+async def test_null_clears_the_mark(volunteer_client, occurrence, ava):
+    await sync_marks(volunteer_client, build_mark(occurrence, ava, minutes_ago=1))
+
+    await sync_marks(volunteer_client, build_mark(occurrence, ava, None))
+
+    assert await list_stored_marks(volunteer_client, occurrence) == [None]
+
+
+async def test_history_keeps_a_cleared_mark(volunteer_client, occurrence, ava):
+    await sync_marks(
+        volunteer_client,
+        build_mark(occurrence, ava, minutes_ago=1),
+        build_mark(occurrence, ava, None),
+    )
+
+    response = await volunteer_client.get(f"/sessions/{occurrence.id}/roster/{ava.id}/history")
+
+    assert [event["mark"] for event in response.json()] == [None, "present"]

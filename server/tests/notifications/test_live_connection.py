@@ -11,6 +11,7 @@ import uvicorn
 from sqlalchemy import event, text
 from websockets.asyncio.client import connect
 
+from dev.factories.attendance import create_staffed_occurrence
 from dev.factories.notifications import create_notification
 from dev.factories.users import create_household_head
 from fieldhouse.auth.access_tokens import ACCESS_TOKEN_LIFETIME, create_access_token
@@ -19,6 +20,7 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.main import create_app
 from fieldhouse.notifications.events import APPLICATION_NAME
 from fieldhouse.notifications.routers import live
+from tests.support.attendance import build_mark, sync_marks
 
 TIMEOUT_SECONDS = 30
 
@@ -230,3 +232,17 @@ async def test_lost_listening_connection_discards_pooled_connections(
     await asyncio.wait_for(is_disposed.wait(), TIMEOUT_SECONDS)
 
     assert second_app.state.engine.pool.checkedin() == 0
+
+
+async def test_colleagues_mark_announces_the_changed_roster(
+    session, branch, connect_user, volunteer, staff_client, ava
+):
+    occurrence = await create_staffed_occurrence(
+        session, branch, assignees=[volunteer], persons=[ava]
+    )
+    websocket = await connect_user(volunteer)
+
+    await sync_marks(staff_client, build_mark(occurrence, ava))
+
+    message = await receive_message(websocket)
+    assert (message["type"], message["sessionId"]) == ("roster_changed", str(occurrence.id))

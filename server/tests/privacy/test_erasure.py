@@ -3,11 +3,14 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select, text, update
 
+from dev.factories.attendance import create_staffed_occurrence
 from dev.factories.billing import create_open_invoice
 from dev.factories.catalog import create_program
 from dev.factories.checkout import create_paid_registration
 from dev.factories.households import create_child
 from dev.factories.notifications import create_notification
+from fieldhouse.announcements.models import Announcement
+from fieldhouse.attendance.models import AbsenceReport, AttendanceEvent
 from fieldhouse.billing.models import Invoice, InvoiceLine, InvoiceStatus
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.households.membership import change_household_head
@@ -15,6 +18,7 @@ from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.notifications.models import Notification
 from fieldhouse.privacy.completion import complete_deletion_request
 from fieldhouse.privacy.deletion_requests import find_pending_request, request_deletion
+from tests.support.attendance import build_mark, report_absence, sync_marks
 from tests.support.migrations import import_migration
 
 migration = import_migration("store_references_to_named_people")
@@ -143,3 +147,31 @@ async def test_migration_links_a_notification_to_whom_it_names(
 
     await session.refresh(notification)
     assert notification.named_person_ids == [ava.id]
+
+
+@pytest.mark.parametrize(
+    ("column", "expected_values"),
+    [
+        (AbsenceReport.note, []),
+        (AttendanceEvent.adult_name, []),
+        (Notification.title, []),
+        (Announcement.body, ["Deleted member left a coat."]),
+    ],
+    ids=str,
+)
+async def test_erasure_covers_a_childs_attendance(
+    session, clock, branch, head, client, staff, staff_client, ava, column, expected_values
+):
+    occurrence = await create_staffed_occurrence(session, branch, assignees=[staff], persons=[ava])
+    await report_absence(session, client, occurrence, ava, note="Dentist")
+    await sync_marks(staff_client, build_mark(occurrence, ava, pickupAdultName="Victor Hale"))
+    await staff_client.post(
+        f"/sessions/{occurrence.id}/messages",
+        json={"text": "Ava Whitfield left a coat."},
+        headers={"Idempotency-Key": "message-1"},
+    )
+    clock.shift(timedelta(days=1))
+
+    await erase_user(session, head)
+
+    assert (await session.scalars(select(column))).all() == expected_values

@@ -16,7 +16,9 @@ from tests.support.sample_requests import (
 # Every other placeholder is private. tests/test_staff_roles.py covers the staff's records.
 SHARED_PLACEHOLDERS = {
     "$branch",
+    "$camp_occurrence",
     "$class",
+    "$class_occurrence",
     "$event",
     "$extra",
     "$form",
@@ -28,6 +30,7 @@ SHARED_PLACEHOLDERS = {
     "$refresh_token",
     "$space",
     "$update",
+    "$walk_in",
 }
 OPERATION_IDS = [
     operation_id
@@ -59,7 +62,8 @@ def build_foreign_requests(operation_id, record_ids, foreign_ids):
 
 def is_refused(response):
     if response.url.path == "/attendance":
-        return len(response.json()["rejections"]) == 1
+        # A pickup by a foreign contact is stored as flagged, without revealing the name.
+        return len(response.json()["rejections"]) == 1 or "A removed contact" in response.text
     return response.status_code == 404
 
 

@@ -6,7 +6,7 @@ from dev.factories import billing, catalog, checkout, health, rentals
 from dev.factories.attendance import create_staffed_occurrence
 from dev.factories.branches import create_branch_update
 from dev.factories.forms import build_question, create_required_form
-from dev.factories.households import create_child, create_person
+from dev.factories.households import create_child, create_household, create_person
 from dev.factories.incidents import create_incident
 from dev.factories.notifications import create_notification
 from dev.factories.staff_tasks import create_task
@@ -30,12 +30,18 @@ async def create_branch_records(session, settings, branch, *, assignees):
     questions = [build_question("notes", QuestionType.TEXT)]
     space = await catalog.create_space(session, branch)
     await rentals.create_rental_terms(session, space)
+    camp = await catalog.create_program(session, branch, starts_in=timedelta(days=30))
+    current_class = await catalog.create_class(session, branch, starts_in=timedelta(minutes=5))
+    await catalog.create_staff_assignment(session, current_class.occurrences[0], reporter)
     return {
         "branch": branch,
+        "class_occurrence": current_class.occurrences[0],
+        "walk_in": await create_person(session, await create_household(session, branch)),
         "update": await create_branch_update(session, branch),
         "class": await catalog.create_class(session, branch),
         "event": await catalog.create_event(session, branch, starts_in=timedelta(hours=1)),
-        "camp": await catalog.create_program(session, branch, starts_in=timedelta(days=30)),
+        "camp": camp,
+        "camp_occurrence": camp.occurrences[0],
         "program": program,
         "program_photo": program_photo,
         "form": await create_required_form(session, program, questions=questions),

@@ -21,6 +21,7 @@ from fieldhouse.jobs import JOBS, JobContext
 from fieldhouse.main import create_app
 from fieldhouse.migrations.runner import migrate_database
 from tests.support.admin import AdminClient, read_text
+from tests.support.attendance import build_mark, sync_marks
 from tests.support.checkout import get_registration, post_checkout
 from tests.support.registrations import post_cancellation
 
@@ -178,3 +179,21 @@ async def test_copies_of_a_contact_become_one_record(read_only_app, sign_in):
 
     contacts = {item["contactId"]: item["name"] for child in details for item in child["contacts"]}
     assert sorted(contacts.values()) == ["June Okafor", "Ruth Okafor"]
+
+
+async def test_stored_pickup_survives_a_new_mark(writable_app, sign_in):
+    email, roster = next(
+        (email, response)
+        for email, responses in RESPONSES.items()
+        for path, response in responses.items()
+        if path.endswith("/roster")
+    )
+    record = next(item for item in roster["attendance"] if item["pickup"])
+    occurrence, person = (
+        SimpleNamespace(id=record["sessionId"]),
+        SimpleNamespace(id=record["personId"]),
+    )
+
+    result = await sync_marks(sign_in(writable_app, email), build_mark(occurrence, person, "late"))
+
+    assert result["attendance"][0]["pickup"]["adultName"] == "June Okafor"

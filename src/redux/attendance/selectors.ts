@@ -57,7 +57,7 @@ export function selectPersonAttendance(
     : record?.pickup
   const syncedChangeTime = record ? getChangeTime(record) : 0
   return {
-    mark: latestInput?.mark ?? record?.mark,
+    mark: latestInput?.mark ?? record?.mark ?? undefined,
     pickedUpAt: pickup?.pickedUpAt,
     pickupAdultName: pickup?.adultName,
     releasedByName: queuedPickup ? undefined : record?.pickup?.releasedByName,

@@ -38,14 +38,31 @@ export function createSession({
     participantCount: 3,
     markedCount: 0,
     submittedAt: null,
+    cancelledAt: null,
+    opensAt: getTime(-9),
     editDeadline: getTime(25),
+    canSendMessage: false,
     safetySheetWindow: { opensAt: getTime(-24), closesAt: getTime(25) },
     ...overrides,
   }
 }
 
-export function createRosterPerson(firstName: string, lastName: string): RosterPerson {
-  return { id: `person-${firstName.toLowerCase()}`, firstName, lastName }
+export function createRosterPerson(
+  firstName: string,
+  lastName: string,
+  overrides: Partial<RosterPerson> = {},
+): RosterPerson {
+  return {
+    id: `person-${firstName.toLowerCase()}`,
+    firstName,
+    lastName,
+    householdId: `household-${lastName}`,
+    isMinor: true,
+    isEnrolled: true,
+    extras: [],
+    absenceNote: null,
+    ...overrides,
+  }
 }
 
 export function createRoster(overrides: Partial<RosterResponse> = {}): RosterResponse {
@@ -57,6 +74,7 @@ export function createRoster(overrides: Partial<RosterResponse> = {}): RosterRes
       createRosterPerson('Chloe', 'Núñez'),
     ],
     attendance: [],
+    classSpots: null,
     ...overrides,
   }
 }
@@ -65,6 +83,7 @@ export function createAttendance(overrides: Partial<AttendanceResponse> = {}): A
   return {
     sessionId: 'session-1',
     personId: 'person-ava',
+    revision: 1,
     mark: 'present',
     takenBy: 'user-dana',
     takenAt: new Date().toISOString(),

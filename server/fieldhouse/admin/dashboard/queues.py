@@ -12,6 +12,8 @@ from sqlalchemy.orm import contains_eager, joinedload
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.lists import count_rows
 from fieldhouse.admin.staff.incidents import IS_UNRESOLVED
+from fieldhouse.admin.staff.pickup_alerts import PickupAlertView
+from fieldhouse.attendance.models import AttendanceEvent
 from fieldhouse.auth.models import User
 from fieldhouse.billing.models import (
     Invoice,
@@ -34,6 +36,7 @@ from fieldhouse.rentals.queries import IS_APPROVAL_UNPAID
 
 PREVIEW_COUNT = 4
 MAX_COUNT = 99
+FLAGGED_PICKUP_WINDOW = timedelta(days=3)
 FAILED_PAYMENT_WINDOW = timedelta(days=14)
 
 
@@ -50,6 +53,7 @@ class Queue:
 
 async def load_queues(context: AdminContext) -> dict[str, Queue]:
     statements: dict[str, Select[Any]] = {
+        "flagged_pickups": _select_flagged_pickups(context),
         "rentals": _select_rental_requests(context),
         "incidents": _select_open_incidents(context),
         "failed_payments": _select_invoices_with_failed_payment(context),
@@ -64,6 +68,16 @@ async def _load_queue(context: AdminContext, statement: Select[Any]) -> Queue:
     count = await count_rows(context.session, statement, limit=MAX_COUNT + 1)
     records = await context.session.scalars(statement.limit(PREVIEW_COUNT))
     return Queue(records.all(), count)
+
+
+def _select_flagged_pickups(context: AdminContext) -> Select[AttendanceEvent]:
+    view = PickupAlertView()
+    is_recent = AttendanceEvent.occurred_at > get_current_time() - FLAGGED_PICKUP_WINDOW
+    return (
+        view.select_records(context)
+        .where(AttendanceEvent.is_flagged, is_recent)
+        .order_by(*view.ordering)
+    )
 
 
 def _select_rental_requests(context: AdminContext) -> Select[Registration]:

@@ -5,7 +5,9 @@ from starlette.responses import Response
 from fieldhouse.admin.core.exports import ExportFormat, create_export_response
 from fieldhouse.admin.core.rendering import format_label, format_local_datetime
 from fieldhouse.admin.registrations.roster_loading import Roster, RosterRow
-from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.attendance.models import AttendanceRecord
+from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
+from fieldhouse.core.formatting import format_time
 
 Columns = dict[str, Callable[[RosterRow], object]]
 
@@ -14,7 +16,9 @@ _COMMON_COLUMNS: Columns = {
     "First name": lambda row: row.person.first_name,
     "Member number": lambda row: row.person.member_number,
     "Age": lambda row: row.age,
-    "Status": lambda row: format_label(row.registration.status),
+    "Status": lambda row: (
+        "Withdrawn" if row.has_withdrawn else format_label(row.registration.status)
+    ),
     "Waitlist position": lambda row: row.waitlist_position,
     "Contact": lambda row: row.contact.full_name,
     "Phone": lambda row: row.contact.phone,
@@ -33,17 +37,44 @@ _COLUMNS_BY_KIND: dict[OfferingKind, Columns] = {
 async def create_roster_export(
     offering: Offering, roster: Roster, export_format: ExportFormat
 ) -> Response:
-    """Return one row for each person, with one column for each occurrence's mark."""
+    """Return one row for each person, with columns for each occurrence's mark and pickup."""
     timezone = offering.branch.timezone
     columns = _COMMON_COLUMNS | _COLUMNS_BY_KIND.get(offering.kind, {})
     occurrences = roster.attendance_occurrences
-    header = [*columns, *(format_local_datetime(item.starts_at, timezone) for item in occurrences)]
+    pickup_ids = {
+        id for row in roster.rows for id, record in row.attendance.items() if record.picked_up_at
+    }
+    pickup_occurrences = [item for item in occurrences if item.id in pickup_ids]
+    header = [
+        *columns,
+        *(format_local_datetime(item.starts_at, timezone) for item in occurrences),
+        *(
+            f"Pickup: {format_local_datetime(item.starts_at, timezone)}"
+            for item in pickup_occurrences
+        ),
+    ]
     rows = (
         [
             *(get_value(row) for get_value in columns.values()),
-            *(str(row.attendance.get(item.id, "")) for item in occurrences),
+            *(_format_mark(row, item) for item in occurrences),
+            *(_format_pickup(row.attendance.get(item.id), timezone) for item in pickup_occurrences),
         ]
         for row in roster.rows
     )
     name = f"{offering.title} roster {offering.start_date}"
     return await create_export_response(name, header, rows, export_format)
+
+
+def _format_mark(row: RosterRow, occurrence: Occurrence) -> str:
+    return (
+        str(row.attendance.get(occurrence.id, ""))
+        if row.was_enrolled_for(occurrence)
+        else "Not enrolled"
+    )
+
+
+def _format_pickup(record: AttendanceRecord | None, timezone: str) -> str:
+    if record is None or record.picked_up_at is None:
+        return ""
+    warning = " (not on the pickup list)" if record.is_pickup_flagged else ""
+    return f"{record.pickup_adult_name}, {format_time(record.picked_up_at, timezone)}{warning}"

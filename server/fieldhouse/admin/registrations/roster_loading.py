@@ -1,22 +1,24 @@
 """An offering's participants, waitlist and attendance, in a fixed number of statements."""
 
 from collections import Counter, defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.admin.registrations.views import IS_ACTIVE
 from fieldhouse.attendance.models import AttendanceRecord
+from fieldhouse.attendance.rosters import ENROLLMENTS, IS_ON_ROSTER
 from fieldhouse.billing.models import InvoiceStatus
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.ages import calculate_age
 from fieldhouse.households.models import Household, Person
-from fieldhouse.registrations.models import Participant, Registration
+from fieldhouse.registrations.models import Participant, PastEnrollment, Registration
 from fieldhouse.registrations.occupancy import WAITLIST_POSITION
 from fieldhouse.registrations.requirements import load_roster_forms
 from fieldhouse.registrations.states import WAITLIST_STATES, RegistrationState, RegistrationStatus
@@ -24,6 +26,10 @@ from fieldhouse.tickets.models import Ticket
 from fieldhouse.tickets.validity import IS_TICKET_VALID
 
 _WAS_ACTIVE_AT_CANCELLATION = Registration.state_at_offering_cancellation != RegistrationState.DRAFT
+_REGISTRATION_LOAD_OPTIONS = (
+    joinedload(Registration.household).joinedload(Household.head),
+    joinedload(Registration.invoice),
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -38,6 +44,13 @@ class RosterRow:
     scanned_ticket_count: int
     # By occurrence id.
     attendance: Mapping[UUID, AttendanceRecord]
+    # The first and last start among the attendance occurrences with the person on their roster.
+    enrolled_span: tuple[datetime, datetime] | None
+    has_withdrawn: bool
+
+    def was_enrolled_for(self, occurrence: Occurrence) -> bool:
+        span = self.enrolled_span
+        return span is not None and span[0] <= occurrence.starts_at <= span[1]
 
     @property
     def contact(self) -> Person:
@@ -63,7 +76,8 @@ class RosterRow:
 
 @dataclass(frozen=True)
 class Roster:
-    # The participants by last name, then the waitlist in its order.
+    # The participants by last name, the waitlist in its order, then those who withdrew after
+    # an occurrence.
     rows: Sequence[RosterRow]
     # The occurrences that have started or have a mark. An event has tickets instead.
     attendance_occurrences: Sequence[Occurrence]
@@ -76,14 +90,11 @@ class Roster:
 async def load_roster(session: AsyncSession, offering: Offering) -> Roster:
     """`offering.branch` must be loaded."""
     is_listed = IS_ACTIVE if offering.cancelled_at is None else _WAS_ACTIVE_AT_CANCELLATION
-    participants = await session.execute(
+    result = await session.execute(
         select(Person, Registration, Participant.quantity, WAITLIST_POSITION)
         .join_from(Participant, Registration)
         .join(Participant.person)
-        .options(
-            joinedload(Registration.household).joinedload(Household.head),
-            joinedload(Registration.invoice),
-        )
+        .options(*_REGISTRATION_LOAD_OPTIONS)
         .where(Registration.offering_id == offering.id, is_listed)
         .order_by(
             Registration.waitlist_sequence.nulls_first(),
@@ -92,6 +103,15 @@ async def load_roster(session: AsyncSession, offering: Offering) -> Roster:
             Person.id,
         )
     )
+    participants = result.all()
+    occurrences = await _list_attendance_occurrences(session, offering)
+    spans = await _load_enrolled_spans(session, occurrences)
+    withdrawn_ids = spans.keys() - {row.Person.id for row in participants}
+    withdrawals = await _list_withdrawals(session, offering, withdrawn_ids)
+    entries = [
+        *participants,
+        *((person, registration, 0, None) for person, registration in withdrawals),
+    ]
     forms = await load_roster_forms(session, offering.id)
     scanned_ticket_counts = await _count_scanned_tickets(session, offering)
     attendance = await _load_attendance(session, offering)
@@ -105,10 +125,41 @@ async def load_roster(session: AsyncSession, offering: Offering) -> Roster:
             has_signed_forms=forms.is_complete(person.id),
             scanned_ticket_count=scanned_ticket_counts[person.id],
             attendance=attendance[person.id],
+            enrolled_span=spans.get(person.id),
+            has_withdrawn=person.id in withdrawn_ids,
         )
-        for person, registration, quantity, waitlist_position in participants
+        for person, registration, quantity, waitlist_position in entries
     ]
-    return Roster(rows, await _list_attendance_occurrences(session, offering))
+    return Roster(rows, occurrences)
+
+
+async def _load_enrolled_spans(
+    session: AsyncSession, occurrences: Sequence[Occurrence]
+) -> dict[UUID, tuple[datetime, datetime]]:
+    rows = await session.execute(
+        select(
+            ENROLLMENTS.c.person_id, func.min(Occurrence.starts_at), func.max(Occurrence.starts_at)
+        )
+        .join_from(Occurrence, ENROLLMENTS, true())
+        .where(Occurrence.id.in_([item.id for item in occurrences]), IS_ON_ROSTER)
+        .group_by(ENROLLMENTS.c.person_id)
+    )
+    return {person_id: (first_start, last_start) for person_id, first_start, last_start in rows}
+
+
+async def _list_withdrawals(
+    session: AsyncSession, offering: Offering, person_ids: Collection[UUID]
+) -> list[tuple[Person, Registration]]:
+    """Return each person with the registration that they left last."""
+    rows = await session.execute(
+        select(Person, Registration)
+        .join_from(PastEnrollment, Registration)
+        .join(Person, Person.id == PastEnrollment.person_id)
+        .options(*_REGISTRATION_LOAD_OPTIONS)
+        .where(PastEnrollment.offering_id == offering.id, Person.id.in_(person_ids))
+        .order_by(func.fold_text(Person.last_name), Person.id, PastEnrollment.ended_at)
+    )
+    return list({row.Person: row.Registration for row in rows}.items())
 
 
 async def _count_scanned_tickets(session: AsyncSession, offering: Offering) -> Counter[UUID]:

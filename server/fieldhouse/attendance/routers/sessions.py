@@ -1,16 +1,27 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
+from fieldhouse.attendance.history import load_histories
 from fieldhouse.attendance.mark_validation import QueuedMark
 from fieldhouse.attendance.marks import apply_marks
 from fieldhouse.attendance.occurrences import get_staff_occurrence, list_current_occurrences
-from fieldhouse.attendance.responses import build_attendance_responses, build_occurrence_response
-from fieldhouse.attendance.rosters import list_attendance_records, list_roster_entries
+from fieldhouse.attendance.pickups import get_current_pickup_adults
+from fieldhouse.attendance.responses import (
+    build_attendance_responses,
+    build_event_response,
+    build_occurrence_response,
+    load_roster_response,
+)
+from fieldhouse.attendance.rosters import list_roster_entries
 from fieldhouse.attendance.schemas.sessions import (
+    AttendanceEventResponse,
     MarkBatch,
     MarkBatchResponse,
     MarkRejection,
+    PickupAdultQuery,
+    PickupListResponse,
     RosterResponse,
     SessionResponse,
     SubmissionInput,
@@ -18,6 +29,7 @@ from fieldhouse.attendance.schemas.sessions import (
 from fieldhouse.attendance.submissions import record_submission
 from fieldhouse.auth.dependencies import StaffOrVolunteerPrincipal
 from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.errors import NotFoundError
 
 router = APIRouter()
 
@@ -35,16 +47,35 @@ async def list_sessions(
 async def get_roster(
     id: UUID, principal: StaffOrVolunteerPrincipal, session: DatabaseSession
 ) -> RosterResponse:
+    return await load_roster_response(session, principal, id)
+
+
+@router.get("/sessions/{id}/roster/{person_id}/history")
+async def list_attendance_events(
+    id: UUID, person_id: UUID, principal: StaffOrVolunteerPrincipal, session: DatabaseSession
+) -> list[AttendanceEventResponse]:
+    """Every mark, pickup and correction of one person, newest first."""
+    await get_staff_occurrence(session, principal, id)
+    if not await list_roster_entries(session, [id], person_ids=[person_id]):
+        raise NotFoundError
+    histories = await load_histories(session, occurrence_ids=[id], person_ids=[person_id])
+    events = sorted(histories[id, person_id].events, key=lambda event: event.occurred_at)
+    return [build_event_response(event) for event in reversed(events)]
+
+
+@router.get("/sessions/{id}/pickup-adults")
+async def list_pickup_adults(
+    id: UUID,
+    query: Annotated[PickupAdultQuery, Query()],
+    principal: StaffOrVolunteerPrincipal,
+    session: DatabaseSession,
+) -> list[PickupListResponse]:
+    """Who may pick up these people now. Call it just before releasing them."""
     staff_occurrence = await get_staff_occurrence(session, principal, id)
-    entries = await list_roster_entries(session, [staff_occurrence.occurrence.offering_id])
-    records = await list_attendance_records(
-        session, occurrence_ids=[id], person_ids=[entry.person.id for entry in entries]
-    )
-    return RosterResponse(
-        session=build_occurrence_response(staff_occurrence),
-        persons=[entry.person for entry in entries],
-        attendance=await build_attendance_responses(session, records),
-    )
+    adults = await get_current_pickup_adults(session, staff_occurrence, query.person_id)
+    if not adults:
+        raise NotFoundError
+    return [PickupListResponse(person_id=key, adults=value) for key, value in adults.items()]
 
 
 @router.put("/sessions/{id}/submission", tags=["sessions"])

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
-from dev.factories.attendance import create_attendance_record, create_staffed_occurrence
+from dev.factories.attendance import add_mark, create_staffed_occurrence
 from dev.factories.catalog import create_event, create_program
 from dev.factories.checkout import create_hold, create_ticket
 from dev.factories.forms import create_required_form
@@ -11,10 +11,13 @@ from dev.factories.records import insert_record
 from dev.factories.registrations import create_registration
 from fieldhouse.admin.models import AuditEntry
 from fieldhouse.attendance.models import Mark
+from fieldhouse.auth.actor import FRONT_DESK_ACTOR
 from fieldhouse.catalog.models import OfferingForm
+from fieldhouse.checkout.cancellation import cancel_registration
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.admin import read_text
+from tests.support.attendance import build_mark, sync_marks
 from tests.support.desk import read_csv_rows, read_sheet
 
 
@@ -25,7 +28,7 @@ async def export_roster(client, offering_id):
 @pytest.fixture
 async def marked_occurrence(session, branch, staff, ava, theo):
     occurrence = await create_staffed_occurrence(session, branch, persons=[ava, theo])
-    await create_attendance_record(session, occurrence, ava, staff, mark=Mark.LATE)
+    add_mark(session, occurrence, ava, staff, mark=Mark.LATE)
     return occurrence
 
 
@@ -68,6 +71,45 @@ async def test_export_has_a_column_for_each_occurrence(admin_client, marked_occu
     rows = await export_roster(admin_client, marked_occurrence.offering_id)
 
     assert [row["Jan 12, 2027, 8:30 AM"] for row in rows] == ["Late", ""]
+
+
+@pytest.fixture
+async def occurrence_before_withdrawal(session, clock, branch, staff, staff_client, ava, theo):
+    """Ava left with an unlisted adult, and was withdrawn from the registration afterwards."""
+    occurrence = await create_staffed_occurrence(session, branch, assignees=[staff])
+    registration = await create_registration(session, occurrence.offering, [ava, theo])
+    await sync_marks(staff_client, build_mark(occurrence, ava, pickupAdultName="Victor Hale"))
+    clock.shift(timedelta(hours=1))
+    await cancel_registration(session, registration.id, actor=FRONT_DESK_ACTOR, person_id=ava.id)
+    return occurrence
+
+
+async def test_export_keeps_the_attendance_of_a_withdrawn_child(
+    admin_client, occurrence_before_withdrawal
+):
+    _theo_row, row = await export_roster(admin_client, occurrence_before_withdrawal.offering_id)
+
+    assert (row["Status"], row["Jan 12, 2027, 8:30 AM"], row["Pickup: Jan 12, 2027, 8:30 AM"]) == (
+        "Withdrawn",
+        "Present",
+        "Victor Hale, 9:00 AM (not on the pickup list)",
+    )
+
+
+async def test_page_keeps_the_attendance_of_a_withdrawn_child(
+    admin_client, occurrence_before_withdrawal
+):
+    response = await admin_client.get(
+        f"/admin/rosters/details/{occurrence_before_withdrawal.offering_id}"
+    )
+
+    assert "Withdrawn Present Pickup alert Left with Victor Hale" in read_text(response)
+
+
+@pytest.mark.usefixtures("occurrence_before_withdrawal")
+@pytest.mark.parametrize("path", ["/admin/", "/admin/pickup-alerts/list"])
+async def test_page_lists_a_flagged_pickup(admin_client, path):
+    assert "with Victor Hale" in read_text(await admin_client.get(path))
 
 
 async def test_event_roster_counts_scanned_tickets(session, admin_client, branch, ava, theo):

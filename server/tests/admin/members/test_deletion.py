@@ -3,7 +3,7 @@ from datetime import date, timedelta
 import pytest
 from sqlalchemy import delete, select, text
 
-from dev.factories.attendance import create_attendance_record
+from dev.factories.attendance import add_mark
 from dev.factories.billing import create_card, create_open_invoice
 from dev.factories.catalog import create_class, create_program, create_space
 from dev.factories.checkout import create_paid_registration
@@ -64,7 +64,7 @@ def create_history(session, gateway, clock, branch, head, child):
         card = await create_card(session, user)
         await create_paid_registration(session, gateway, program, card, [user.person, child])
         occurrence = await session.scalar(select(Occurrence))
-        await create_attendance_record(session, occurrence, child, head, pickup_adult_name=name)
+        add_mark(session, occurrence, child, head).pickup_adult_name = name
         await create_notification(session, head, title=f"{name} picked up Ximena")
         space = await create_space(session, branch)
         await create_rental_terms(session, space)

@@ -17,7 +17,7 @@ export function RejectionNotice({ style }: Props) {
   const [isOpen, setIsOpen] = useState(false)
 
   function describeMark({ input, pickupAdultName: name }: QueuedMark) {
-    return name ? t('pickup.pickedUpBy', { name }) : t(`marks.${input.mark}`)
+    return name ? t('pickup.pickedUpBy', { name }) : input.mark && t(`marks.${input.mark}`)
   }
 
   function dismissRejections() {

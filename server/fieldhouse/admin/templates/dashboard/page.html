@@ -58,6 +58,12 @@
   {% endcall %}
 
   <div class="stack">
+    {% call(event) preview("Pickup alerts", queues.flagged_pickups) %}
+      {% set offering = event.occurrence.offering %}
+      <a href="{{ build_view_url('pickup-alerts') }}">{{ event.person }} left with {{ event.adult_name }}</a>
+      {{ ui.tag("Not on the pickup list", "danger") }}
+      <small>{{ offering.title }} · {{ event.occurred_at | local_datetime(offering.branch.timezone) }}</small>
+    {% endcall %}
     {% call(registration) preview("Rental requests", queues.rentals) %}
       {% set offering = registration.offering %}
       {{ ui.record_link("rentals", registration, offering.title) }}

@@ -2,7 +2,7 @@
 {% import "registrations/macros.html" as parts with context %}
 {% import "timetable/parts.html" as timetable %}
 {% set timezone = record.branch.timezone %}
-{% set confirmed_rows = roster.rows | selectattr("is_confirmed") | list %}
+{% set attendance_rows = roster.rows | selectattr("enrolled_span") | list %}
 {% set waitlist_rows = roster.rows | selectattr("is_waitlisted") | list %}
 {% set tone_by_mark = {"present": "success", "late": "warning", "absent": "danger"} %}
 
@@ -24,7 +24,7 @@
 <div class="stack">
   {% call ui.section("Signed up or waiting when it was cancelled" if record.cancelled_at else "Signed up: " ~ roster.taken_spot_count ~ " of " ~ record.capacity) %}
     {% set headings = ["Name", "Contact", "Status"] + (["Checked in"] if record.kind == "event" else []) %}
-    {% call(row) ui.table(headings, roster.rows | rejectattr("is_waitlisted") | list, "Nobody has signed up yet.") %}
+    {% call(row) ui.table(headings, roster.rows | rejectattr("is_waitlisted") | rejectattr("has_withdrawn") | list, "Nobody has signed up yet.") %}
       {{ person_cells(row) }}
       <td>
         {{ parts.status_tag(row.registration) }}
@@ -46,15 +46,18 @@
     {% endcall %}
   {% endif %}
 
-  {% if confirmed_rows and roster.attendance_occurrences %}
+  {% if attendance_rows %}
     {% set occurrences = roster.attendance_occurrences | reverse | list %}
     {% call ui.section("Attendance") %}
-      {% call(row) ui.table(["Name"] + occurrences | map(attribute="starts_at") | map("local_date", timezone) | list, confirmed_rows) %}
-        <td class="nowrap">{{ row.person }}</td>
+      {% call(row) ui.table(["Name"] + occurrences | map(attribute="starts_at") | map("local_date", timezone) | list, attendance_rows) %}
+        <td class="nowrap">{{ row.person }}{% if row.has_withdrawn %}<small>Withdrawn</small>{% endif %}</td>
         {% for occurrence in occurrences %}
           {% set attendance = row.attendance.get(occurrence.id) %}
           <td>
-            {{ ui.tag(attendance, tone_by_mark[attendance.mark]) if attendance else "—" }}
+            {% if attendance and attendance.mark %}{{ ui.tag(attendance, tone_by_mark[attendance.mark]) }}
+            {% elif row.was_enrolled_for(occurrence) %}—
+            {% else %}<small>Not enrolled</small>{% endif %}
+            {% if attendance and attendance.is_pickup_flagged %}{{ ui.tag("Pickup alert", "danger") }}{% endif %}
             {% if attendance and attendance.picked_up_at %}
               <small>Left with {{ attendance.pickup_adult_name }}, {{ attendance.picked_up_at | local_time(timezone) }}</small>
             {% endif %}

@@ -1,0 +1,1 @@
+"""Messages that staff and admins write to a group of households."""

@@ -1,0 +1,114 @@
+"""A person's attendance events for one occurrence, and the state that follows from them."""
+
+from collections import defaultdict
+from collections.abc import Collection, Iterable
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from fieldhouse.attendance.models import (
+    AttendanceEvent,
+    AttendanceEventType,
+    AttendanceRecord,
+    Mark,
+)
+from fieldhouse.auth.models import User
+
+# An occurrence id and a person id.
+AttendanceKey = tuple[UUID, UUID]
+
+
+@dataclass(frozen=True)
+class History:
+    # In order of arrival.
+    events: tuple[AttendanceEvent, ...] = ()
+
+    @property
+    def pickup(self) -> AttendanceEvent | None:
+        """The newest pickup that has not been undone."""
+        return _find_newest(self._list_pickups())
+
+    @property
+    def deciding_event(self) -> AttendanceEvent | None:
+        """The event that determines the mark. A pickup replaces only an absent or missing one."""
+        event = self._find_deciding_mark()
+        has_attended = event is not None and event.mark in (Mark.PRESENT, Mark.LATE)
+        return event if has_attended else self.pickup or event
+
+    @property
+    def mark(self) -> Mark | None:
+        return self.deciding_event.mark if self.deciding_event else None
+
+    def find_pickup(self, pickup_id: UUID) -> AttendanceEvent | None:
+        """Return None when the pickup is unknown or has been undone."""
+        return next((event for event in self._list_pickups() if event.id == pickup_id), None)
+
+    def _list_pickups(self) -> list[AttendanceEvent]:
+        undone_ids = {event.undone_pickup_id for event in self.events}
+        return [
+            event
+            for event in self.events
+            if event.type is AttendanceEventType.PICKUP and event.id not in undone_ids
+        ]
+
+    def _find_deciding_mark(self) -> AttendanceEvent | None:
+        """Return the newest individual mark, or else the first bulk mark since it was cleared."""
+        newest = _find_newest(
+            event for event in self.events if event.type is AttendanceEventType.MARK
+        )
+        if newest is not None and newest.mark is not None:
+            return newest
+        bulk_marks = (
+            event
+            for event in self.events
+            if event.type is AttendanceEventType.BULK_MARK
+            and (newest is None or _get_sort_key(event) > _get_sort_key(newest))
+        )
+        return next(bulk_marks, newest)
+
+
+async def load_histories(
+    session: AsyncSession, *, occurrence_ids: Collection[UUID], person_ids: Collection[UUID]
+) -> defaultdict[AttendanceKey, History]:
+    """Each event has its user and that user's person loaded."""
+    events = await session.scalars(
+        select(AttendanceEvent)
+        .where(
+            AttendanceEvent.occurrence_id.in_(occurrence_ids),
+            AttendanceEvent.person_id.in_(person_ids),
+        )
+        .options(joinedload(AttendanceEvent.user).joinedload(User.person))
+        .order_by(AttendanceEvent.revision)
+    )
+    histories: defaultdict[AttendanceKey, History] = defaultdict(History)
+    for event in events:
+        key = (event.occurrence_id, event.person_id)
+        histories[key] = History((*histories[key].events, event))
+    return histories
+
+
+def update_record(record: AttendanceRecord, history: History) -> None:
+    """Store in `record` the state that the non-empty `history` results in."""
+    event = history.deciding_event or history.events[-1]
+    pickup = history.pickup
+    record.revision = history.events[-1].revision
+    record.mark = history.mark
+    record.taken_at = event.occurred_at
+    record.taken_by_user_id = event.user_id
+    record.pickup_id = pickup.id if pickup else None
+    record.picked_up_at = pickup.occurred_at if pickup else None
+    record.pickup_adult_name = pickup.adult_name if pickup else None
+    record.released_by_user_id = pickup.user_id if pickup else None
+    record.is_pickup_flagged = pickup is not None and pickup.is_flagged
+
+
+def _find_newest(events: Iterable[AttendanceEvent]) -> AttendanceEvent | None:
+    return max(events, key=_get_sort_key, default=None)
+
+
+def _get_sort_key(event: AttendanceEvent) -> tuple[datetime, int]:
+    return event.occurred_at, event.revision

@@ -1,0 +1,70 @@
+"""The check before a child is released, and the identification of the adult afterwards."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.attendance.deadlines import validate_change_time
+from fieldhouse.attendance.mark_validation import NOT_ASSIGNED_MESSAGE, ValidMark
+from fieldhouse.attendance.occurrences import StaffOccurrence
+from fieldhouse.attendance.pickup_adults import get_pickup_adults
+from fieldhouse.attendance.rosters import list_roster_entries
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import ForbiddenError
+from fieldhouse.core.i18n import _
+from fieldhouse.health.caregivers import PickupAdult
+from fieldhouse.health.contacts import list_contacts
+from fieldhouse.households.models import Person
+
+
+@dataclass(frozen=True)
+class RecordedAdult:
+    name: str
+    is_authorized: bool
+
+
+async def get_current_pickup_adults(
+    session: AsyncSession, staff_occurrence: StaffOccurrence, person_ids: Collection[UUID]
+) -> dict[UUID, list[PickupAdult]]:
+    """Return who may pick up each of those `person_ids` who are on the roster."""
+    if not staff_occurrence.is_assigned:
+        raise ForbiddenError(NOT_ASSIGNED_MESSAGE)
+    occurrence = staff_occurrence.occurrence
+    validate_change_time(occurrence, get_current_time())
+    entries = await list_roster_entries(session, [occurrence.id], person_ids=person_ids)
+    return await get_pickup_adults(session, [entry.person for entry in entries])
+
+
+async def identify_adults(
+    session: AsyncSession, pickups: Sequence[ValidMark]
+) -> dict[UUID, RecordedAdult]:
+    """Return the adult of each pickup by client id, whether or not they were authorized."""
+    if not pickups:
+        return {}
+    authorized_adults = await get_pickup_adults(session, {item.entry.person for item in pickups})
+    recorded_adults = {}
+    for pickup in pickups:
+        queued = pickup.queued
+        names = {adult.id: adult.name for adult in authorized_adults[queued.person_id]}
+        if queued.pickup_adult_id in names:
+            adult = RecordedAdult(names[queued.pickup_adult_id], is_authorized=True)
+        else:
+            name = queued.pickup_adult_name or await _get_former_adult_name(session, pickup)
+            adult = RecordedAdult(name, is_authorized=False)
+        recorded_adults[queued.client_id] = adult
+    return recorded_adults
+
+
+async def _get_former_adult_name(session: AsyncSession, pickup: ValidMark) -> str:
+    """Look up `pickup_adult_id` within the child's household, for a client that sends no name."""
+    child, adult_id = pickup.entry.person, pickup.queued.pickup_adult_id
+    for contact in await list_contacts(session, [child.id]):
+        if contact.id == adult_id:
+            return contact.name
+    person = await session.scalar(
+        select(Person).filter_by(id=adult_id, household_id=child.household_id)
+    )
+    return person.full_name if person else str(_("A removed contact"))

@@ -1,0 +1,1 @@
+"""The counts on the staff tiles of Home."""
