@@ -32,7 +32,8 @@ async def create_branch_records(session, settings, branch, *, assignees):
     await rentals.create_rental_terms(session, space)
     camp = await catalog.create_program(session, branch, starts_in=timedelta(days=30))
     current_class = await catalog.create_class(session, branch, starts_in=timedelta(minutes=5))
-    await catalog.create_staff_assignment(session, current_class.occurrences[0], reporter)
+    for user in assignees:
+        await catalog.create_staff_assignment(session, current_class.occurrences[0], user)
     return {
         "branch": branch,
         "class_occurrence": current_class.occurrences[0],
