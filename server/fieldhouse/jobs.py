@@ -14,6 +14,7 @@ from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.sweeps import find_late_charges, purge_cards, send_pending_refunds
 from fieldhouse.checkout.purchase import resolve_payments
 from fieldhouse.checkout.rental_decisions import decline_unanswered_rentals
+from fieldhouse.checkout.uncovered_bookings import cancel_uncovered_bookings
 from fieldhouse.core.broker import delete_consumed_messages
 from fieldhouse.core.config import Settings
 from fieldhouse.core.database import SessionFactory
@@ -22,6 +23,9 @@ from fieldhouse.mail.delivery import deliver_mail
 from fieldhouse.mail.sender import MailSender
 from fieldhouse.member_import.invitations import send_invitation_batch
 from fieldhouse.member_import.processing import delete_unfinished_imports, process_next_import
+from fieldhouse.memberships.dues import bill_due_memberships
+from fieldhouse.memberships.price_changes import send_price_notices
+from fieldhouse.memberships.terms import synchronize_terms
 from fieldhouse.registrations.expiry import reconcile_stale_offerings
 from fieldhouse.registrations.waitlist_overlaps import report_new_overlaps
 from fieldhouse.uploads.cleanup import delete_unattached_uploads
@@ -86,6 +90,11 @@ async def run_invoice_reminders(context: JobContext) -> None:
         await send_invoice_reminders(session, has_gateway=context.payment_gateway is not None)
 
 
+async def run_booking_review(context: JobContext) -> None:
+    async with context.session_factory() as session:
+        await cancel_uncovered_bookings(session)
+
+
 async def run_upload_cleanup(context: JobContext) -> None:
     async with context.session_factory.begin() as session:
         await delete_unattached_uploads(session, context.settings)
@@ -113,6 +122,10 @@ JOBS = [
     ),
     Job("purge_cards", timedelta(minutes=5), wrap_with_gateway(purge_cards)),
     Job("deliver_mail", timedelta(seconds=5), run_mail_delivery),
+    Job("bill_dues", timedelta(seconds=10), wrap_in_transaction(bill_due_memberships)),
+    Job("send_price_notices", timedelta(seconds=30), wrap_in_transaction(send_price_notices)),
+    Job("cancel_uncovered_bookings", timedelta(seconds=30), run_booking_review),
+    Job("record_membership_terms", timedelta(minutes=10), wrap_in_transaction(synchronize_terms)),
     Job("import_members", timedelta(seconds=3), run_member_import),
     Job("invite_imported_members", timedelta(seconds=5), run_import_invitations),
     Job("clean_up_imports", timedelta(hours=1), wrap_in_transaction(delete_unfinished_imports)),

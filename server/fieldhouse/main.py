@@ -49,6 +49,7 @@ from fieldhouse.health.routers.restrictions import router as restrictions_router
 from fieldhouse.households.router import router as households_router
 from fieldhouse.idempotency.router import router as outcomes_router
 from fieldhouse.incidents.router import router as incidents_router
+from fieldhouse.memberships.router import router as memberships_router
 from fieldhouse.notifications.events import EventListener
 from fieldhouse.notifications.routers.devices import router as devices_router
 from fieldhouse.notifications.routers.live import router as live_router
@@ -79,6 +80,7 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     profile_router,
     branches_router,
     households_router,
+    memberships_router,
     notifications_router,
     preferences_router,
     devices_router,

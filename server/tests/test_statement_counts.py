@@ -14,7 +14,7 @@ EXPECTED_STATEMENT_COUNTS = {
     "/invoices": 2,
     "/notification-preferences": 2,
     "/notifications": 2,
-    "/offerings/{id}/eligibility": 6,
+    "/offerings/{id}/eligibility": 7,
     "/payments": 2,
     "/programs": 5,
     "/registrations": 9,

@@ -7,10 +7,10 @@ export const addTagTypes = [
   'branches',
   'family',
   'registrations',
+  'billing',
   'notificationPreferences',
   'devices',
   'privacy',
-  'billing',
   'calendar',
   'cards',
   'autopay',
@@ -121,6 +121,36 @@ const injectedRtkApi = api
           body: queryArg.permissionsInput,
         }),
         invalidatesTags: ['family'],
+      }),
+      getMembership: build.query<GetMembershipApiResponse, GetMembershipApiArg>({
+        query: () => ({ url: `/membership` }),
+        providesTags: ['billing', 'family'],
+      }),
+      previewMembershipChange: build.query<
+        PreviewMembershipChangeApiResponse,
+        PreviewMembershipChangeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/membership/preview`,
+          params: {
+            action: queryArg.action,
+            membershipTypeId: queryArg.membershipTypeId,
+            startsOn: queryArg.startsOn,
+            monthCount: queryArg.monthCount,
+          },
+        }),
+        providesTags: ['registrations'],
+      }),
+      changeMembership: build.mutation<ChangeMembershipApiResponse, ChangeMembershipApiArg>({
+        query: (queryArg) => ({
+          url: `/membership/changes`,
+          method: 'POST',
+          body: queryArg.membershipChangeInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['billing', 'catalog', 'family', 'me', 'notifications'],
       }),
       listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
         query: (queryArg) => ({
@@ -641,7 +671,7 @@ const injectedRtkApi = api
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ['billing', 'registrations', 'notifications'],
+        invalidatesTags: ['billing', 'catalog', 'registrations', 'notifications'],
       }),
       getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
         query: (queryArg) => ({
@@ -978,6 +1008,21 @@ export type UpdatePersonPermissionsApiResponse = unknown
 export type UpdatePersonPermissionsApiArg = {
   personId: string
   permissionsInput: PermissionsInput
+}
+export type GetMembershipApiResponse = /** status 200 Successful Response */ MembershipResponse
+export type GetMembershipApiArg = void
+export type PreviewMembershipChangeApiResponse =
+  /** status 200 Successful Response */ MembershipPreview
+export type PreviewMembershipChangeApiArg = {
+  action: MembershipAction
+  membershipTypeId?: string | null
+  startsOn?: string | null
+  monthCount?: number | null
+}
+export type ChangeMembershipApiResponse = /** status 200 Successful Response */ MembershipResponse
+export type ChangeMembershipApiArg = {
+  'Idempotency-Key'?: string | null
+  membershipChangeInput: MembershipChangeInput
 }
 export type ListNotificationsApiResponse =
   /** status 200 Successful Response */ PageNotificationResponse
@@ -1511,6 +1556,8 @@ export type NotificationType =
   | 'signature_required'
   | 'invoice_adjusted'
   | 'membership_changed'
+  | 'dues_invoiced'
+  | 'dues_announced'
   | 'account_changed'
   | 'calendar_link_ended'
   | 'assignment_changed'
@@ -1748,6 +1795,101 @@ export type PersonUpdate = {
 export type PermissionsInput = {
   version?: number | null
   canBookForDependents: boolean
+}
+export type MembershipHold = {
+  startsOn: string
+  endsOn: string
+  monthCount: number
+}
+export type ScheduledTypeChange = {
+  typeName: string
+  effectiveOn: string
+}
+export type MonthlyVisits = {
+  month: string
+  visitCount: number
+}
+export type BillingInterval = 'monthly' | 'yearly'
+export type DuesCharge = {
+  amountCents: number
+  dueDate: string
+  interval: BillingInterval
+  periodStartsOn: string
+  periodEndsOn: string
+}
+export type CardBrand = 'visa' | 'mastercard' | 'amex' | 'discover' | 'other'
+export type DuesCard = {
+  brand: CardBrand
+  last4: string
+}
+export type UnpaidDues = {
+  amountCents: number
+  dueDate: string
+  invoiceIds: string[]
+}
+export type MembershipAction =
+  | 'change_type'
+  | 'hold'
+  | 'cancel'
+  | 'renew'
+  | 'undo_type_change'
+  | 'undo_hold'
+  | 'undo_cancellation'
+export type MembershipTypeOption = {
+  id: string
+  name: string
+  maxHouseholdSize: number
+  amountCents: number
+  interval: BillingInterval
+  isCurrent: boolean
+  isTooSmall: boolean
+}
+export type MembershipManagement = {
+  currency: string
+  isBilled: boolean
+  nextCharge: DuesCharge | null
+  autopayCard: DuesCard | null
+  unpaidDues: UnpaidDues | null
+  actions: MembershipAction[]
+  typeOptions: MembershipTypeOption[]
+  maxHoldMonths: number
+  holdOptions: MembershipHold[]
+  wouldEndOn: string | null
+}
+export type MembershipResponse = {
+  typeName: string
+  status: MembershipStatus
+  branchName: string
+  memberSince: string | null
+  hasStarted: boolean
+  coveredNames: string[]
+  isInArrears: boolean
+  hold: MembershipHold | null
+  typeChange: ScheduledTypeChange | null
+  endsOn: string | null
+  visits: MonthlyVisits[]
+  management: MembershipManagement | null
+}
+export type AffectedBooking = {
+  registrationId: string
+  title: string
+  startDate: string
+  firstNames: string[]
+  willBeCancelled: boolean
+}
+export type MembershipPreview = {
+  summary: string
+  effectiveOn: string
+  nextCharge: DuesCharge | null
+  bookings: AffectedBooking[]
+}
+export type MembershipChangeInput = {
+  action: MembershipAction
+  membershipTypeId?: string | null
+  startsOn?: string | null
+  monthCount?: number | null
+  expectedEffectiveOn?: string | null
+  expectedChargeCents?: number | null
 }
 export type PageNotificationResponse = {
   items: NotificationResponse[]
@@ -2255,7 +2397,6 @@ export type CheckoutState = {
 }
 export type PaymentStatus = 'pending' | 'succeeded' | 'failed' | 'reversed'
 export type PaymentMethod = 'card' | 'cash' | 'check' | 'card_terminal'
-export type CardBrand = 'visa' | 'mastercard' | 'amex' | 'discover' | 'other'
 export type RefundStatus = 'pending' | 'succeeded' | 'due' | 'paid_out'
 export type RefundResponse = {
   id: string
@@ -2343,6 +2484,7 @@ export type SpaceDetail = {
   extras: SpaceExtra[]
   lastRentalDate: string
   requestDisabledReason: string | null
+  requestDisabledCode: string | null
 }
 export type RentalSlot = {
   startsAt: string
@@ -2872,6 +3014,9 @@ export const {
   useUpdatePersonMutation,
   useRemovePersonMutation,
   useUpdatePersonPermissionsMutation,
+  useGetMembershipQuery,
+  usePreviewMembershipChangeQuery,
+  useChangeMembershipMutation,
   useListNotificationsQuery,
   useGetUnreadCountQuery,
   useMarkAllNotificationsReadMutation,

@@ -8,7 +8,7 @@ from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.factories.billing import create_card, create_card_payment, create_open_invoice
-from dev.fake_payment_gateway import CardNumber, create_development_gateway
+from dev.fake_payment_gateway import create_development_gateway
 from dev.sample_data.center import SampleCenter
 from fieldhouse.billing.adjustments import void_invoice
 from fieldhouse.billing.desk_payments import record_desk_payment
@@ -23,9 +23,12 @@ from fieldhouse.notifications.models import Notification
 async def load_billing(session: AsyncSession, center: SampleCenter) -> None:
     gateway = create_development_gateway()
     await _load_whitfield_account(session, center, gateway)
-    await _load_membership_dues(session, center, gateway)
     await _load_due_refund(session, center)
-    # Drop the mail and mark the notifications read, because the sample payments are backdated.
+    await silence_backdated_notices(session)
+
+
+async def silence_backdated_notices(session: AsyncSession) -> None:
+    """Drop the mail and mark the notifications of invoices and payments read."""
     await session.execute(delete(OutboxMessage))
     await session.execute(
         update(Notification)
@@ -101,19 +104,6 @@ async def _load_whitfield_account(
             ],
             due_date=today + timedelta(days=8),
         )
-
-
-async def _load_membership_dues(
-    session: AsyncSession, center: SampleCenter, gateway: PaymentGateway
-) -> None:
-    for index, household in enumerate(center.households[:12]):
-        with _travel_to_day(center, -1 - index):
-            number = CardNumber.DECLINED if index % 5 == 0 else CardNumber.SUCCESS
-            card = await create_card(session, household.head, number=number)
-            invoice = await create_open_invoice(
-                session, household.head, description="Monthly membership", amount_cents=7900
-            )
-            await create_card_payment(session, gateway, invoice, card)
 
 
 async def _load_due_refund(session: AsyncSession, center: SampleCenter) -> None:

@@ -12,6 +12,7 @@ from dev.sample_data.events import load_events
 from dev.sample_data.health import load_health_data
 from dev.sample_data.incidents import load_incidents
 from dev.sample_data.members import create_sample_center
+from dev.sample_data.memberships import load_memberships
 from dev.sample_data.notifications import load_notifications
 from dev.sample_data.programs import load_programs
 from dev.sample_data.rentals import load_rentals
@@ -25,6 +26,7 @@ LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = [
     load_health_data,
     load_branch_updates,
     load_billing,
+    load_memberships,
     load_spaces,
     load_classes,
     load_programs,

@@ -45,8 +45,7 @@ def describe_participant_line(label: LazyText | str, person: Person, quantity: i
     return description if quantity == 1 else f"{description} × {quantity}"
 
 
-async def create_invoice(
-    session: AsyncSession,
+def build_invoice(
     *,
     household_id: UUID | None,
     branch: Branch,
@@ -57,7 +56,7 @@ async def create_invoice(
     due_date: dt.date | None = None,
     is_draft: bool = False,
 ) -> Invoice:
-    """Create an invoice, due today by default. A successful payment issues a draft."""
+    """Return an unsaved invoice, due today by default. A successful payment issues a draft."""
     total_cents = sum(item.amount_cents for item in line_items)
     validate_total(total_cents, branch.currency)
     today = get_current_date(branch.timezone)
@@ -85,6 +84,32 @@ async def create_invoice(
     )
     if not is_draft:
         issue_invoice(invoice)
+    return invoice
+
+
+async def create_invoice(
+    session: AsyncSession,
+    *,
+    household_id: UUID | None,
+    branch: Branch,
+    user_id: UUID | None,
+    description: str,
+    line_items: Sequence[LineItem],
+    revenue_category: RevenueCategory = RevenueCategory.OTHER,
+    due_date: dt.date | None = None,
+    is_draft: bool = False,
+) -> Invoice:
+    """Insert the invoice of `build_invoice`."""
+    invoice = build_invoice(
+        household_id=household_id,
+        branch=branch,
+        user_id=user_id,
+        description=description,
+        line_items=line_items,
+        revenue_category=revenue_category,
+        due_date=due_date,
+        is_draft=is_draft,
+    )
     session.add(invoice)
     await session.flush()
     return invoice

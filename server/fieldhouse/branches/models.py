@@ -26,6 +26,10 @@ class Branch(Entity, Versioned):
     features: Mapped[list[Feature]] = mapped_column(
         ARRAY(create_enum_type(Feature)), default=lambda: list(BOOKING_FEATURES)
     )
+    # The days after their due date for which unpaid dues do not block bookings.
+    dues_grace_days: Mapped[int] = mapped_column(default=30, server_default="30")
+    # The months for which a membership can be on hold within any 12 months.
+    max_hold_months: Mapped[int] = mapped_column(default=3, server_default="3")
 
     def __str__(self) -> str:
         return self.name

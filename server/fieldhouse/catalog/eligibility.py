@@ -16,7 +16,7 @@ from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.formatting import format_date_time, format_day
 from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.households.ages import ADULT_AGE, calculate_age, calculate_age_in_months
-from fieldhouse.households.models import Household, MembershipStatus, Person
+from fieldhouse.households.models import Household, MembershipStatus, MembershipType, Person
 
 # An age below this many years is stated in months where a limit is in months.
 _MONTH_DISPLAY_AGE_LIMIT = 4
@@ -81,9 +81,14 @@ def find_branch_feature_violation(offering: Offering) -> RuleViolation | None:
     return None
 
 
+def is_included_in_type(offering: Offering, membership_type: MembershipType) -> bool:
+    allowed_type_ids = offering.membership_type_ids
+    is_type_allowed = not allowed_type_ids or membership_type.id in allowed_type_ids
+    return is_type_allowed and _FEATURE_BY_KIND[offering.kind] in membership_type.features
+
+
 def find_membership_violation(offering: Offering, household: Household) -> RuleViolation | None:
     """`household.membership_type` must be loaded."""
-    feature = _FEATURE_BY_KIND[offering.kind]
     membership_type = household.membership_type
     if household.membership_status is not MembershipStatus.ACTIVE:
         return RuleViolation(
@@ -91,9 +96,7 @@ def find_membership_violation(offering: Offering, household: Household) -> RuleV
         )
     if violation := find_branch_feature_violation(offering):
         return violation
-    allowed_type_ids = offering.membership_type_ids
-    is_type_allowed = not allowed_type_ids or membership_type.id in allowed_type_ids
-    if feature not in membership_type.features or not is_type_allowed:
+    if not is_included_in_type(offering, membership_type):
         return RuleViolation(
             "membership_type_excluded",
             _("This isn't included in your {type} membership.", type=membership_type.name),

@@ -11,6 +11,7 @@ from fieldhouse.core.i18n import Language, LazyText, _, get_language
 
 _LOCALES = {Language.ENGLISH: "en_US", Language.SPANISH: "es_US"}
 _DAY_PATTERNS = {Language.ENGLISH: "MMM d", Language.SPANISH: "d MMM"}
+_FULL_DATE_PATTERNS = {Language.ENGLISH: "MMM d, y", Language.SPANISH: "d MMM y"}
 _WEEKDAY_PATTERNS = {Language.ENGLISH: "EEE, MMM d", Language.SPANISH: "EEE d MMM"}
 
 
@@ -23,6 +24,11 @@ def _format_date(day: date, patterns: dict[Language, str]) -> LazyText:
 def format_day(day: date) -> LazyText:
     """Format `day` as in "Jan 23"."""
     return _format_date(day, _DAY_PATTERNS)
+
+
+def format_full_date(day: date) -> LazyText:
+    """Format `day` as in "Jan 23, 2027"."""
+    return _format_date(day, _FULL_DATE_PATTERNS)
 
 
 def format_date_time(instant: datetime, timezone: str) -> LazyText:

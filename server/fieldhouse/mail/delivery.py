@@ -45,7 +45,7 @@ async def _lock_next_message(session: AsyncSession) -> OutboxMessage | None:
     messages = await session.scalars(
         select(OutboxMessage)
         .where(OutboxMessage.next_attempt_at <= get_current_time())
-        .order_by(OutboxMessage.next_attempt_at)
+        .order_by(OutboxMessage.is_bulk, OutboxMessage.next_attempt_at)
         .limit(1)
         .with_for_update(skip_locked=True)
     )

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Uuid
+from sqlalchemy import Index, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -14,6 +14,7 @@ class OutboxMessage(Entity):
     """A mail that has not been delivered yet. `body` is plain text."""
 
     __tablename__ = "outbox_messages"
+    __table_args__ = (Index(None, "is_bulk", "next_attempt_at"),)
 
     recipient: Mapped[str]
     language: Mapped[Language]
@@ -25,6 +26,8 @@ class OutboxMessage(Entity):
     named_person_ids: Mapped[list[UUID]] = mapped_column(
         ARRAY(Uuid), default=list, server_default="{}"
     )
+    # Bulk mail is sent only while no other mail is due.
+    is_bulk: Mapped[bool] = mapped_column(default=False, server_default="false")
     attempt_count: Mapped[int] = mapped_column(default=0)
-    next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
+    next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

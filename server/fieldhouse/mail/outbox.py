@@ -27,6 +27,7 @@ def enqueue_mail(
     body: LazyText | str,
     action: MailAction | None = None,
     named_person_ids: Collection[UUID] = (),
+    is_bulk: bool = False,
 ) -> None:
     with use_language(language):
         session.add(
@@ -39,5 +40,6 @@ def enqueue_mail(
                 action_label=str(action.label) if action else None,
                 action_url=action.url if action else None,
                 named_person_ids=list(named_person_ids),
+                is_bulk=is_bulk,
             )
         )

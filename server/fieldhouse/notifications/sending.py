@@ -16,6 +16,7 @@ from fieldhouse.notifications.notices import Notice, NoticeCopy, RenderedNotice,
 from fieldhouse.notifications.recipients import Recipient, find_recipients
 from fieldhouse.notifications.reports import DeliveryReport, get_session_report
 from fieldhouse.notifications.types import (
+    BULK_TYPES,
     CATEGORY_BY_TYPE,
     MAILED_TYPES,
     PAYMENT_TYPES,
@@ -90,6 +91,7 @@ def _enqueue_mails(
                 subject=rendered.title,
                 body=_format_mail_body(rendered.mail_body, addressee),
                 named_person_ids=_list_named_person_ids(rendered, actor),
+                is_bulk=rendered.type in BULK_TYPES,
             )
 
 

@@ -44,6 +44,8 @@ class NotificationType(StrEnum):
     SIGNATURE_REQUIRED = "signature_required"
     INVOICE_ADJUSTED = "invoice_adjusted"
     MEMBERSHIP_CHANGED = "membership_changed"
+    DUES_INVOICED = "dues_invoiced"
+    DUES_ANNOUNCED = "dues_announced"
     ACCOUNT_CHANGED = "account_changed"
     CALENDAR_LINK_ENDED = "calendar_link_ended"
     ASSIGNMENT_CHANGED = "assignment_changed"
@@ -82,6 +84,8 @@ CATEGORY_BY_TYPE = {
     NotificationType.SIGNATURE_REQUIRED: NotificationCategory.REGISTRATIONS,
     NotificationType.INVOICE_ADJUSTED: NotificationCategory.ACCOUNT,
     NotificationType.MEMBERSHIP_CHANGED: NotificationCategory.ACCOUNT,
+    NotificationType.DUES_INVOICED: NotificationCategory.ACCOUNT,
+    NotificationType.DUES_ANNOUNCED: NotificationCategory.ACCOUNT,
     NotificationType.ACCOUNT_CHANGED: NotificationCategory.ACCOUNT,
     NotificationType.CALENDAR_LINK_ENDED: NotificationCategory.ACCOUNT,
     NotificationType.ASSIGNMENT_CHANGED: NotificationCategory.BOOKINGS,
@@ -95,6 +99,9 @@ SAFETY_TYPES = frozenset(
         NotificationType.ATTENDANCE_CORRECTED,
     }
 )
+
+# Sent to every household at once, so their mail yields to all other mail.
+BULK_TYPES = frozenset({NotificationType.DUES_INVOICED, NotificationType.DUES_ANNOUNCED})
 
 # Mailed even to the user whose own action caused them.
 PAYMENT_TYPES = frozenset(
@@ -122,6 +129,8 @@ MAILED_TYPES = PAYMENT_TYPES | {
     NotificationType.RENTAL_DECLINED,
     NotificationType.SIGNATURE_REQUIRED,
     NotificationType.MEMBERSHIP_CHANGED,
+    NotificationType.DUES_INVOICED,
+    NotificationType.DUES_ANNOUNCED,
     NotificationType.CALENDAR_LINK_ENDED,
     NotificationType.ASSIGNMENT_CHANGED,
 }

@@ -24,6 +24,7 @@ from fieldhouse.privacy.redaction import redact_mentions, redact_references
 from fieldhouse.privacy.references import DELETED_REFERENCES
 from fieldhouse.registrations.models import FormSignature, Participant
 from fieldhouse.rentals.models import Rental
+from fieldhouse.visits.models import Visit
 
 ANONYMOUS_HOUSEHOLD_NAME = "Deleted household"
 DELETED_TEXT = "Deleted"
@@ -52,6 +53,9 @@ async def erase_persons(
     await redact_references(session, household=household, persons=persons)
     await redact_mentions(session, household=household, persons=persons, family_names=family_names)
     await _anonymize_rentals(session, person_ids)
+    await session.execute(
+        update(Visit).where(Visit.person_id.in_(person_ids)).values(person_id=None)
+    )
     emails = [user.email for user in users] + [person.email for person in persons if person.email]
     await _erase_users(session, users)
     for person in persons:

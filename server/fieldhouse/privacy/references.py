@@ -30,6 +30,7 @@ from fieldhouse.households.models import Household, Person, PickupRestriction
 from fieldhouse.idempotency.models import IdempotencyKey
 from fieldhouse.incidents.models import Incident, IncidentNote
 from fieldhouse.mail.models import OutboxMessage
+from fieldhouse.memberships.models import DuesPeriod, MembershipTerm, Subscription
 from fieldhouse.notifications.models import Device, Notification, NotificationPreference
 from fieldhouse.pricing.models import AidGrant
 from fieldhouse.privacy.models import DeletionRequest
@@ -43,6 +44,7 @@ from fieldhouse.registrations.models import (
 from fieldhouse.staff_tasks.models import Task
 from fieldhouse.tickets.models import Ticket
 from fieldhouse.uploads.models import Upload
+from fieldhouse.visits.models import Visit
 
 References = tuple[InstrumentedAttribute[Any], ...]
 
@@ -71,6 +73,7 @@ DELETED_REFERENCES: References = (
     PickupRestriction.person_id,
     RefreshTokenFamily.user_id,
     StaffAssignment.user_id,
+    Subscription.household_id,
 )
 
 # erasure.py or redaction.py has a statement that removes the personal data of these rows.
@@ -90,6 +93,7 @@ ANONYMIZED_REFERENCES: References = (
     Person.household_id,
     PickupRestriction.adult_person_id,
     User.person_id,
+    Visit.person_id,
 )
 
 # These rows hold no personal data except the id, which refers to an anonymized record.
@@ -102,8 +106,10 @@ RETAINED_REFERENCES: References = (
     DeletionRequest.named_person_ids,
     DeletionRequest.user_id,
     Dose.given_by_user_id,
+    DuesPeriod.household_id,
     Incident.reporter_id,
     Invoice.user_id,
+    MembershipTerm.household_id,
     Participant.person_id,
     PastEnrollment.person_id,
     Registration.created_by_user_id,

@@ -14,6 +14,7 @@ from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.formatting import format_date_time
 from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Person
+from fieldhouse.memberships.access import find_dues_violations
 from fieldhouse.registrations.lifecycle import get_effective_state
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import (
@@ -103,11 +104,18 @@ async def find_participation_violations(
     overlaps = await find_overlap_violations(
         session, offering, [person.id for person in persons], is_for_front_desk=is_for_front_desk
     )
+    dues_violations = await find_dues_violations(
+        session,
+        [person.household for person in persons],
+        # A paid registration stays through a hold or a cancellation, so its date does not matter.
+        covered_on=offering.start_date if offering.is_free else None,
+    )
     violations = {}
     for person in persons:
         violation = (
             _find_duplicate_violation(person, existing_registrations)
             or find_eligibility_violation(offering, person)
+            or dues_violations.get(person.household_id)
             or overlaps.get(person.id)
         )
         if violation is not None:

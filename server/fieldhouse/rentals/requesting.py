@@ -19,6 +19,7 @@ from fieldhouse.core.formatting import format_currency
 from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Person
 from fieldhouse.households.queries import lock_persons
+from fieldhouse.memberships.access import find_dues_violations
 from fieldhouse.registrations.lifecycle import RegistrationRequest, build_draft, set_state
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.pricing import ensure_expected_total
@@ -61,7 +62,7 @@ async def request_rental(
     renter = (await lock_persons(session, [request.person_id]))[request.person_id]
 
     terms = await get_listed_terms(session, request.space_id)
-    raise_violation(find_rental_eligibility_violation(terms, renter))
+    raise_violation(await find_rental_eligibility_violation(session, terms, renter))
     await choose_free_sections(
         session, terms.space, starts_at=request.starts_at, hour_count=request.hour_count
     )
@@ -86,9 +87,13 @@ async def request_rental(
     return rental
 
 
-def find_rental_eligibility_violation(terms: RentalTerms, renter: Person) -> RuleViolation | None:
+async def find_rental_eligibility_violation(
+    session: AsyncSession, terms: RentalTerms, renter: Person
+) -> RuleViolation | None:
     """`renter.household.membership_type` must be loaded."""
-    return find_membership_violation(_build_unscheduled_offering(terms), renter.household)
+    household = renter.household
+    violation = find_membership_violation(_build_unscheduled_offering(terms), household)
+    return violation or (await find_dues_violations(session, [household])).get(household.id)
 
 
 def _validate_request(request: RentalRequest, terms: RentalTerms, quote: Quote) -> None:

@@ -1,3 +1,5 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import RegistrationState
@@ -24,12 +26,15 @@ def build_space_response(terms: RentalTerms) -> SpaceResponse:
     )
 
 
-def build_space_detail(terms: RentalTerms, renter: Person) -> SpaceDetail:
-    violation = find_rental_eligibility_violation(terms, renter)
+async def build_space_detail(
+    session: AsyncSession, terms: RentalTerms, renter: Person
+) -> SpaceDetail:
+    violation = await find_rental_eligibility_violation(session, terms, renter)
     return SpaceDetail(
         **dict(build_space_response(terms)),
         last_rental_date=get_last_rental_date(terms.space.branch.timezone),
         request_disabled_reason=str(violation.message) if violation else None,
+        request_disabled_code=violation.code if violation else None,
     )
 
 

@@ -52,7 +52,7 @@ async def list_spaces(
 async def get_space(id: UUID, principal: CurrentPrincipal, session: DatabaseSession) -> SpaceDetail:
     terms = await get_listed_terms(session, id)
     [renter] = await list_persons(session, [principal.person_id])
-    return build_space_detail(terms, renter)
+    return await build_space_detail(session, terms, renter)
 
 
 @router.get("/spaces/{id}/availability")

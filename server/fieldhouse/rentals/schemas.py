@@ -71,6 +71,7 @@ class SpaceDetail(SpaceResponse):
     last_rental_date: dt.date
     # Null when the caller's membership allows a request.
     request_disabled_reason: str | None
+    request_disabled_code: str | None
 
 
 class RentalSlot(ResponseModel):

@@ -29,6 +29,7 @@ PREFILLED_FORMS = {
     ("households", "add-charge"),
     ("households", "add-person"),
     ("households", "record-payment"),
+    ("households", "start-billing"),
     ("invoices", "record-payment"),
     ("invoices", "refund"),
     ("programs", "add-meetings"),

@@ -166,3 +166,24 @@ async def test_mail_is_sent_when_the_server_is_back(smtp_server, queue_mail, del
     await deliver_mail()
 
     assert smtp_server.recipients == ["dana@example.org"]
+
+
+async def test_bulk_mail_yields_to_later_mail(
+    session, clock, queue_mail, deliver_mail, monkeypatch
+):
+    monkeypatch.setattr(delivery, "BATCH_SIZE", 1)
+    enqueue_mail(
+        session,
+        recipient="bulk@example.org",
+        language=Language.ENGLISH,
+        subject="Dues",
+        body="Dues",
+        is_bulk=True,
+    )
+    await session.commit()
+    clock.shift(timedelta(seconds=1))
+    await queue_mail("dana@example.org")
+
+    await deliver_mail()
+
+    assert (await session.scalars(select(OutboxMessage.recipient))).all() == ["bulk@example.org"]

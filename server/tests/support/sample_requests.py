@@ -41,6 +41,12 @@ _PERSON = {
     "relationship": "child",
     "gender": "Girl",
 }
+_MEMBERSHIP_CHANGE = {
+    "action": "cancel",
+    "membershipTypeId": "9b1c7a52-0d4e-4f0b-8a55-3c2f6e1d7b90",
+    "startsOn": "2027-02-01",
+    "monthCount": 1,
+}
 _HEALTH = {
     "allergies": ["Peanuts"],
     "medications": [{"name": "Albuterol", "dose": "2 puffs"}],
@@ -123,6 +129,12 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "updatePersonPermissions": {
         "path": {"person_id": "$adult"},
         "json": {"canBookForDependents": False} | _VERSION,
+    },
+    "previewMembershipChange": {"query": _MEMBERSHIP_CHANGE},
+    "changeMembership": {
+        "header": _KEY,
+        "json": _MEMBERSHIP_CHANGE
+        | {"expectedEffectiveOn": "2027-02-01", "expectedChargeCents": 0},
     },
     "listNotifications": {"query": _PAGE},
     "markNotificationRead": {"path": {"id": "$notification"}},

@@ -32,6 +32,8 @@ const ICONS: Partial<Record<NotificationType, IconName>> = {
   signature_required: 'file-sign',
   invoice_adjusted: 'receipt-text-check-outline',
   membership_changed: 'card-account-details-outline',
+  dues_invoiced: 'receipt-text-outline',
+  dues_announced: 'card-account-details-outline',
   account_changed: 'account-cog-outline',
   calendar_link_ended: 'calendar-sync-outline',
   assignment_changed: 'calendar-account-outline',

@@ -19,6 +19,7 @@ export function createSpace(overrides: Partial<SpaceDetail> = {}): SpaceDetail {
     extras: [SCOREBOARD],
     lastRentalDate: '2027-07-11',
     requestDisabledReason: null,
+    requestDisabledCode: null,
     ...overrides,
   }
 }

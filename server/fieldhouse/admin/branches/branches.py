@@ -11,6 +11,7 @@ from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import CreatePage, EditAction
 from fieldhouse.admin.core.views import RecordView
+from fieldhouse.admin.memberships.rules import EditDuesRules
 from fieldhouse.billing.currency import change_branch_currency
 from fieldhouse.branches.administration import BranchDetails, create_branch, update_branch
 from fieldhouse.branches.models import Branch
@@ -89,7 +90,7 @@ class BranchView(RecordView[Branch]):
     details_template = "branches/details.html"
     ordering = (Branch.name,)
     pages = (AddBranch,)
-    actions = (EditBranch,)
+    actions = (EditBranch, EditDuesRules)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(Branch.id)

@@ -1,5 +1,8 @@
 """Membership types. Every branch shares them, so only an admin of all branches changes them."""
 
+from collections.abc import Sequence
+from typing import Any
+
 from sqlalchemy import ColumnElement, true
 from wtforms import Form
 
@@ -10,6 +13,8 @@ from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import CreatePage, EditAction
 from fieldhouse.admin.core.views import RecordView
+from fieldhouse.admin.memberships.overview import load_price_overview
+from fieldhouse.admin.memberships.prices import SetPrice
 from fieldhouse.core.uniqueness import ensure_unique_name
 from fieldhouse.households.models import MembershipType
 
@@ -28,7 +33,7 @@ class MembershipTypeForm(Form):
 class AddMembershipType(CreatePage[MembershipType, MembershipTypeForm]):
     label = "Add membership type"
     form_class = MembershipTypeForm
-    success_message = "Membership type added."
+    success_message = "Membership type added. Set its price to sell it."
     permission = Permission.MANAGE_INSTALLATION
 
     async def create_record(self, form: MembershipTypeForm) -> MembershipType:
@@ -58,7 +63,15 @@ class MembershipTypeView(RecordView[MembershipType]):
     details_template = "branches/membership_type_details.html"
     ordering = (MembershipType.name,)
     pages = (AddMembershipType,)
-    actions = (EditMembershipType,)
+    actions = (EditMembershipType, SetPrice)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return true()
+
+    async def load_list_values(
+        self, context: AdminContext, records: Sequence[MembershipType]
+    ) -> dict[str, Any]:
+        return await load_price_overview(context)
+
+    async def load_details(self, context: AdminContext, record: MembershipType) -> dict[str, Any]:
+        return await load_price_overview(context)

@@ -40,16 +40,22 @@ def identify_record(view: "RecordView[RecordT]", record: RecordT) -> dict[str, A
     }
 
 
-class CreatePage(FormPage[FormT], Generic[RecordT, FormT]):
-    """A page at `/<view>/<slug>`, linked from the list, that leads to the new record."""
+class ListAction(FormPage[FormT], Generic[RecordT, FormT]):
+    """A page at `/<view>/<slug>`, linked from the list."""
 
-    slug: ClassVar[str] = "new"
+    slug: ClassVar[str]
 
     def __init__(self, context: AdminContext, view: "RecordView[RecordT]") -> None:
         super().__init__(context)
         self.view = view
         self.return_url = view.url
         self.return_label = view.title
+
+
+class CreatePage(ListAction[RecordT, FormT]):
+    """A list action that leads to the new record."""
+
+    slug = "new"
 
     @abstractmethod
     async def create_record(self, form: FormT) -> RecordT:

@@ -17,7 +17,7 @@ from fieldhouse.admin.core.form_page import FORM_METHODS
 from fieldhouse.admin.core.lists import load_list_page
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import CreatePage, RecordAction, RecordT
+from fieldhouse.admin.core.record_pages import ListAction, RecordAction, RecordT
 from fieldhouse.admin.core.rendering import render_page
 from fieldhouse.admin.core.urls import BASE_PATH, build_view_url
 from fieldhouse.core.errors import NotFoundError
@@ -58,7 +58,7 @@ class RecordView(View, Generic[RecordT]):
     ordering: ClassVar[Sequence[SQLColumnExpression[Any]]] = ()
     search_columns: ClassVar[SearchColumns] = ()
     filters: ClassVar[Sequence[ListFilter]] = ()
-    pages: ClassVar[Sequence[type[CreatePage[Any, Any]]]] = ()
+    pages: ClassVar[Sequence[type[ListAction[Any, Any]]]] = ()
     actions: ClassVar[Sequence[type[RecordAction[Any, Any]]]] = ()
 
     def __init__(self) -> None:
@@ -111,7 +111,7 @@ class RecordView(View, Generic[RecordT]):
             raise NotFoundError
         return record
 
-    def list_available_pages(self, context: AdminContext) -> Sequence[CreatePage[Any, Any]]:
+    def list_available_pages(self, context: AdminContext) -> Sequence[ListAction[Any, Any]]:
         pages = (page_class(context, self) for page_class in self.pages)
         return [page for page in pages if page.can_open()]
 
@@ -146,7 +146,7 @@ class RecordView(View, Generic[RecordT]):
             context.request, self.details_template, view=self, record=record, **values
         )
 
-    def _add_page_route(self, page_class: type[CreatePage[Any, Any]]) -> None:
+    def _add_page_route(self, page_class: type[ListAction[Any, Any]]) -> None:
         async def serve_page(context: CurrentContext) -> Response:
             return await page_class(context, self).handle_request()
 

@@ -31,19 +31,25 @@ class HouseholdForm(Form):
     number = NumberField("Household number")
 
 
-class PersonForm(Form):
-    """A head has no relationship to choose, so their page deletes that field."""
-
+class IdentityForm(Form):
     first_name = TextField("First name")
     last_name = TextField(
         "Last name", is_required=False, description="Leave it empty for someone with one name."
     )
     date_of_birth = DateField("Date of birth")
+
+
+class RelativeForm(IdentityForm):
     relationship = EnumField(
         "Relationship to the head",
         Relationship,
         choices=create_enum_choices([Relationship.CHILD, Relationship.SPOUSE, Relationship.OTHER]),
     )
+
+
+class PersonForm(RelativeForm):
+    """A head has no relationship to choose, so their page deletes that field."""
+
     gender = TextField("Gender", is_required=False)
     email = EmailField(
         is_required=False,

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import contains_eager, joinedload, selectinload
 
 from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.memberships.overview import load_dues_overview
 from fieldhouse.admin.registrations.views import IS_ACTIVE
 from fieldhouse.auth.models import User
 from fieldhouse.billing.models import Invoice, InvoiceStatus
@@ -43,6 +44,7 @@ async def load_household_overview(context: AdminContext, household: Household) -
     balance = await calculate_balance(context.session, is_visible_invoice)
     return {
         "members": members.all(),
+        "dues": await load_dues_overview(context, household),
         "registrations": await _list_upcoming_registrations(context, household),
         "invoices": invoices.all(),
         "balance_cents": balance.balance_cents,

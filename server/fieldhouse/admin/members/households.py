@@ -16,6 +16,9 @@ from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.members.forms import HouseholdForm, NewHouseholdForm, PersonForm
 from fieldhouse.admin.members.household_overview import load_household_overview
 from fieldhouse.admin.members.person_input import add_person_from_form
+from fieldhouse.admin.memberships.billing_start import StartBranchBilling, StartHouseholdBilling
+from fieldhouse.admin.memberships.changes import ChangeMembership
+from fieldhouse.admin.memberships.sales import SellMembership
 from fieldhouse.core.uniqueness import ensure_unique
 from fieldhouse.households.members import create_household
 from fieldhouse.households.membership import update_household
@@ -121,8 +124,15 @@ class HouseholdView(RecordView[Household]):
         ),
         BranchFilter(Household.branch_id),
     )
-    pages = (AddHousehold,)
-    actions = (EditHousehold, AddPerson, ChargeHousehold, RecordHouseholdPayment)
+    pages = (SellMembership, AddHousehold, StartBranchBilling)
+    actions = (
+        EditHousehold,
+        AddPerson,
+        ChangeMembership,
+        StartHouseholdBilling,
+        ChargeHousehold,
+        RecordHouseholdPayment,
+    )
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(Household.branch_id)

@@ -24,7 +24,9 @@
     {%- block form_fields %}{% for field in form %}{{ fields.render(field) }}{% endfor %}{% endblock -%}
   </div>
   <div class="buttons">
+    {% block submit_buttons %}
     <button class="button primary {{ 'destructive' if page.is_destructive else '' }}">{{ page.submit_label or page.label }}</button>
+    {% endblock %}
     {{ ui.button_link("Go back", page.return_url) }}
   </div>
 </form>

@@ -40,7 +40,7 @@ async def get_payment(
     return await load_payment_response(session, principal, payment_id)
 
 
-@router.post("/payments", status_code=201, tags=["registrations", "notifications"])
+@router.post("/payments", status_code=201, tags=["catalog", "registrations", "notifications"])
 @register_result_loader(load_payment_response)
 async def create_payment(
     body: PaymentCreate,

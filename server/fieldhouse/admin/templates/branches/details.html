@@ -8,5 +8,7 @@
   ("Currency", record.currency),
   ("Opening hours", record.hours),
   ("Members can book", record.features | map("label") | join(", ")),
+  ("Grace period for dues, in days", record.dues_grace_days),
+  ("Months on hold in a year", record.max_hold_months),
 ]) }}
 {% endblock %}

@@ -63,6 +63,7 @@
         ("Branch", record.branch),
       ]) }}
     {% endcall %}
+    {% if not record.is_closed %}{% include "memberships/dues_section.html" %}{% endif %}
     {% call ui.section("Logins") %}
       <ul class="item-list">
         {% for person, user in members if user %}

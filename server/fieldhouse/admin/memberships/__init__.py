@@ -1,0 +1,1 @@
+"""Selling memberships, their prices, and the dues of existing households."""

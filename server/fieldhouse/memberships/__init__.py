@@ -1,0 +1,1 @@
+"""Membership prices, dues, holds and cancellation."""

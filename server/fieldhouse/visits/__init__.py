@@ -1,0 +1,1 @@
+"""Admissions at a branch's door."""
