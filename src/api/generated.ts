@@ -2090,6 +2090,10 @@ export type Meeting = {
   room: string | null
   instructor: string | null
 }
+export type ProgramExtraSummary = {
+  name: string
+  priceCents: number
+}
 export type ProgramDetail = {
   id: string
   branchId: string
@@ -2124,6 +2128,10 @@ export type ProgramDetail = {
   photoUrl: string | null
   meetings: Meeting[]
   formTitles: string[]
+  siblingDiscountPercent: number
+  extras: ProgramExtraSummary[]
+  depositCents: number | null
+  balanceDueDate: string
 }
 export type EventResponse = {
   id: string
@@ -2397,7 +2405,7 @@ export type CheckoutState = {
 }
 export type PaymentStatus = 'pending' | 'succeeded' | 'failed' | 'reversed'
 export type PaymentMethod = 'card' | 'cash' | 'check' | 'card_terminal'
-export type RefundStatus = 'pending' | 'succeeded' | 'due' | 'paid_out'
+export type RefundStatus = 'pending' | 'succeeded' | 'due' | 'paid_out' | 'cancelled'
 export type RefundResponse = {
   id: string
   amountCents: number

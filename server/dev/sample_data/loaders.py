@@ -14,6 +14,7 @@ from dev.sample_data.incidents import load_incidents
 from dev.sample_data.members import create_sample_center
 from dev.sample_data.memberships import load_memberships
 from dev.sample_data.notifications import load_notifications
+from dev.sample_data.pricing import load_discounts
 from dev.sample_data.programs import load_programs
 from dev.sample_data.rentals import load_rentals
 from dev.sample_data.spaces import load_spaces
@@ -36,6 +37,7 @@ LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = [
     load_notifications,
     load_incidents,
     load_tasks,
+    load_discounts,
 ]
 
 

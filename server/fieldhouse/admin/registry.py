@@ -3,8 +3,10 @@
 from fieldhouse.admin.accounts.own_account import OwnAccountView
 from fieldhouse.admin.accounts.views import AdminAccountView
 from fieldhouse.admin.audit_log.views import AuditLogView
+from fieldhouse.admin.billing.financial_aid import FinancialAidView
 from fieldhouse.admin.billing.invoices import InvoiceView
 from fieldhouse.admin.billing.payments import PaymentView
+from fieldhouse.admin.billing.promo_codes import PromoCodeView
 from fieldhouse.admin.billing.refunds import RefundView
 from fieldhouse.admin.branches.branches import BranchView
 from fieldhouse.admin.branches.membership_types import MembershipTypeView
@@ -53,6 +55,8 @@ VIEWS: list[View] = [
     InvoiceView(),
     PaymentView(),
     RefundView(),
+    PromoCodeView(),
+    FinancialAidView(),
     BranchUpdateView(),
     TaskView(),
     IncidentView(),

@@ -22,6 +22,7 @@ class Principal:
     user_id: UUID
     person_id: UUID
     household_id: UUID
+    membership_type_id: UUID
     roles: frozenset[Role]
     home_branch_id: UUID
     staff_branch_id: UUID | None
@@ -51,6 +52,7 @@ _SELECT_PRINCIPAL = (
         User.can_book_for_dependents,
         Person.household_id,
         Household.primary_person_id,
+        Household.membership_type_id,
         Branch.timezone,
         _member.id.label("member_id"),
         _member.date_of_birth.label("member_date_of_birth"),
@@ -90,6 +92,7 @@ async def load_principal(session: AsyncSession, auth_subject: str) -> Principal:
         user_id=user.id,
         person_id=user.person_id,
         household_id=user.household_id,
+        membership_type_id=user.membership_type_id,
         roles=frozenset(user.roles),
         home_branch_id=user.home_branch_id,
         staff_branch_id=user.staff_branch_id,

@@ -1,16 +1,23 @@
 """Changes to a locked invoice. The caller passes the returned refunds to `send_refunds`."""
 
-from uuid import UUID
+from collections.abc import Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.billing.invoices import LineItem, update_invoice_status, validate_total
+from fieldhouse.billing.invoices import (
+    LineItem,
+    describe_participant_line,
+    update_invoice_status,
+    validate_total,
+)
 from fieldhouse.billing.models import Invoice, InvoiceLine, InvoiceStatus, LineType, Refund
 from fieldhouse.billing.refunds import create_refunds
+from fieldhouse.billing.shares import Shares, get_shares, split_over_shares
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.formatting import format_currency
 from fieldhouse.core.i18n import _
+from fieldhouse.households.models import Person
 
 
 def add_charge(session: AsyncSession, *, invoice: Invoice, line_item: LineItem) -> None:
@@ -27,16 +34,23 @@ async def credit_invoice(
     invoice: Invoice,
     description: str,
     amount_cents: int,
-    person_id: UUID | None = None,
-    line_type: LineType = LineType.CREDIT,
+    shares: Shares | None = None,
 ) -> list[Refund]:
-    """Reduce the total. The credit covers the unpaid balance first; the rest is refunded."""
+    """Reduce `shares`, by default all of the invoice's, in proportion. See add_credit_lines."""
     _validate_reduction(invoice, amount_cents, limit_cents=invoice.total_cents)
-    overpaid_cents = max(amount_cents - invoice.balance_cents, 0)
+    line_items = await _build_credit_lines(session, invoice, description, amount_cents, shares)
+    return await add_credit_lines(session, invoice=invoice, line_items=line_items)
+
+
+async def add_credit_lines(
+    session: AsyncSession, *, invoice: Invoice, line_items: Sequence[LineItem]
+) -> list[Refund]:
+    """Add negative `line_items`. They cover the unpaid balance first; the rest is refunded."""
+    credit_cents = -sum(item.amount_cents for item in line_items)
+    overpaid_cents = max(credit_cents - invoice.balance_cents, 0)
     refunds = await create_refunds(session, invoice=invoice, amount_cents=overpaid_cents)
-    _add_line(
-        session, invoice, LineItem(description, -amount_cents, person_id=person_id, type=line_type)
-    )
+    for line_item in line_items:
+        _add_line(session, invoice, line_item)
     return refunds
 
 
@@ -46,16 +60,14 @@ async def refund_invoice(
     invoice: Invoice,
     description: str,
     amount_cents: int,
-    person_id: UUID | None = None,
+    shares: Shares | None = None,
 ) -> list[Refund]:
-    """Refund `amount_cents` and credit the same amount, which leaves the balance unchanged."""
+    """Like credit_invoice, but refund all of `amount_cents`, which leaves the balance unchanged."""
     _validate_reduction(invoice, amount_cents, limit_cents=invoice.paid_cents)
+    line_items = await _build_credit_lines(session, invoice, description, amount_cents, shares)
     refunds = await create_refunds(session, invoice=invoice, amount_cents=amount_cents)
-    _add_line(
-        session,
-        invoice,
-        LineItem(description, -amount_cents, person_id=person_id, type=LineType.CREDIT),
-    )
+    for line_item in line_items:
+        _add_line(session, invoice, line_item)
     return refunds
 
 
@@ -66,6 +78,20 @@ async def void_invoice(session: AsyncSession, *, invoice: Invoice) -> list[Refun
         return []
     invoice.status = InvoiceStatus.VOID
     return await create_refunds(session, invoice=invoice, amount_cents=invoice.paid_cents)
+
+
+async def _build_credit_lines(
+    session: AsyncSession, invoice: Invoice, label: str, amount_cents: int, shares: Shares | None
+) -> list[LineItem]:
+    if shares is None:
+        shares = await get_shares(session, invoice.id)
+    _validate_reduction(invoice, amount_cents, limit_cents=sum(shares.values()))
+    line_items = []
+    for person_id, cents in split_over_shares(shares, amount_cents).items():
+        person = await session.get_one(Person, person_id) if person_id else None
+        description = describe_participant_line(label, person) if person else label
+        line_items.append(LineItem(description, -cents, person_id=person_id, type=LineType.CREDIT))
+    return line_items
 
 
 def _add_line(session: AsyncSession, invoice: Invoice, line_item: LineItem) -> None:

@@ -98,6 +98,8 @@ class RefundStatus(StrEnum):
     # At the front desk.
     DUE = "due"
     PAID_OUT = "paid_out"
+    # It was still due when its payment was reversed.
+    CANCELLED = "cancelled"
 
 
 class CardState(StrEnum):
@@ -236,7 +238,8 @@ class Payment(Entity):
         return [allocation.invoice_id for allocation in self.allocations]
 
     def __str__(self) -> str:
-        return f"{self.method.capitalize()} payment, {self.amount_cents / 100:.2f} {self.currency}"
+        method = self.method.replace("_", " ").capitalize()
+        return f"{method} payment, {self.amount_cents / 100:.2f} {self.currency}"
 
 
 class PaymentAllocation(Base):

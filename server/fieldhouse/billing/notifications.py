@@ -133,6 +133,26 @@ async def notify_payment_failed(
     await send_notices(session, [notice], actor=actor)
 
 
+async def notify_payment_reversed(
+    session: AsyncSession, *, payment: Payment, invoices: Sequence[Invoice]
+) -> None:
+    notice = Notice(
+        type=NotificationType.INVOICE_ADJUSTED,
+        audience=get_payer_audience(payment),
+        title=_(
+            "Payment reversed: {amount}",
+            amount=format_currency(payment.amount_cents, payment.currency),
+        ),
+        body=_(
+            "The front desk reversed a payment for {description}. {balance} is now due.",
+            description=", ".join(invoice.description for invoice in invoices),
+            balance=format_currency(sum(item.balance_cents for item in invoices), payment.currency),
+        ),
+        target=get_invoice_target(invoices[0]),
+    )
+    await send_notices(session, [notice])
+
+
 async def notify_refund(session: AsyncSession, *, refund: Refund) -> None:
     payment, invoice = refund.payment, refund.invoice
     amount = format_currency(refund.amount_cents, payment.currency)

@@ -8,7 +8,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from fieldhouse.auth.principal import Principal
-from fieldhouse.billing.models import Invoice, InvoiceStatus, Payment, PaymentAllocation, Refund
+from fieldhouse.billing.models import (
+    Invoice,
+    InvoiceStatus,
+    Payment,
+    PaymentAllocation,
+    Refund,
+    RefundStatus,
+)
 from fieldhouse.billing.notifications import describe_failure
 from fieldhouse.billing.queries import get_payment
 from fieldhouse.billing.schemas.invoices import InvoiceResponse, InvoiceSummary
@@ -28,7 +35,7 @@ def build_payment_summary(
     reason = payment.failure_reason
     return PaymentSummary(
         id=payment.id,
-        status="refunded" if is_refunded else payment.status,
+        status="refunded" if is_refunded and payment.reversed_at is None else payment.status,
         method=payment.method,
         amount_cents=amount_cents,
         currency=payment.currency,
@@ -36,7 +43,7 @@ def build_payment_summary(
         card_brand=payment.card_brand,
         card_last4=payment.card_last4,
         failure_message=str(describe_failure(reason)) if reason else None,
-        refunds=refunds,
+        refunds=[refund for refund in refunds if refund.status is not RefundStatus.CANCELLED],
     )
 
 

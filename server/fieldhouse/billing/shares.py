@@ -33,3 +33,15 @@ async def load_shares(session: AsyncSession, invoice_ids: Collection[UUID]) -> d
 
 async def get_shares(session: AsyncSession, invoice_id: UUID) -> Shares:
     return (await load_shares(session, [invoice_id]))[invoice_id]
+
+
+def split_over_shares(shares: Shares, amount_cents: int) -> Shares:
+    """Split `amount_cents` in proportion to the positive `shares`, to the cent."""
+    positive_shares = {person_id: cents for person_id, cents in shares.items() if cents > 0}
+    remaining_cents, remaining_share_cents = amount_cents, sum(positive_shares.values())
+    amounts = {}
+    for person_id, share_cents in positive_shares.items():
+        amounts[person_id] = remaining_cents * share_cents // remaining_share_cents
+        remaining_cents -= amounts[person_id]
+        remaining_share_cents -= share_cents
+    return {person_id: cents for person_id, cents in amounts.items() if cents}

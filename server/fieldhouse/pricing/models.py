@@ -1,4 +1,5 @@
 from datetime import date
+from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
@@ -9,6 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.database import Entity
 from fieldhouse.core.versioning import Versioned
 from fieldhouse.households.models import Household
@@ -28,6 +30,13 @@ class PriceTermsType(TypeDecorator[PriceTerms]):
 
     def process_result_value(self, value: Any, dialect: Dialect) -> PriceTerms | None:
         return None if value is None else _PRICE_TERMS_ADAPTER.validate_python(value)
+
+
+class PromoStatus(StrEnum):
+    SCHEDULED = "scheduled"
+    ACTIVE = "active"
+    USED_UP = "used_up"
+    EXPIRED = "expired"
 
 
 class PromoCode(Entity, Versioned):
@@ -60,6 +69,15 @@ class PromoCode(Entity, Versioned):
     def terms(self) -> PromoTerms:
         return PromoTerms(self.code, self.percent, self.amount_cents)
 
+    def get_status(self, use_count: int) -> PromoStatus:
+        today = get_current_date(self.branch.timezone)
+        if today < self.starts_on:
+            return PromoStatus.SCHEDULED
+        if today > self.ends_on:
+            return PromoStatus.EXPIRED
+        is_used_up = self.use_limit is not None and use_count >= self.use_limit
+        return PromoStatus.USED_UP if is_used_up else PromoStatus.ACTIVE
+
     def covers_offering(self, offering: Offering) -> bool:
         if offering.kind is not OfferingKind.PROGRAM or offering.branch_id != self.branch_id:
             return False
@@ -81,6 +99,10 @@ class AidGrant(Entity, Versioned):
     ends_on: Mapped[date]
 
     household: Mapped[Household] = relationship(lazy="raise")
+
+    @property
+    def has_ended(self) -> bool:
+        return self.ends_on < get_current_date(self.household.branch.timezone)
 
     def __str__(self) -> str:
         # The audit log stores this text and is open to admins who may not see aid.

@@ -206,6 +206,8 @@ class FormSignature(Entity):
         ForeignKey("users.id", ondelete="SET NULL")
     )
     signed_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # The admin who recorded a signature on paper.
+    clerk_id: Mapped[UUID | None] = mapped_column(ForeignKey("admin_accounts.id"))
 
     registration: Mapped[Registration] = relationship(lazy="raise")
     person: Mapped[Person] = relationship(lazy="raise")

@@ -3,6 +3,7 @@
 One checkout is one use. A failed charge, or cancelling all of its registrations, returns the use.
 """
 
+from collections import Counter
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
@@ -10,11 +11,11 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from fieldhouse.core.clock import get_current_date
+from fieldhouse.catalog.models import Offering
 from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.core.formatting import format_day
 from fieldhouse.core.i18n import LazyText, _
-from fieldhouse.pricing.models import PromoCode
+from fieldhouse.pricing.models import PromoCode, PromoStatus
 from fieldhouse.pricing.promo_codes import normalize_promo_code
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import PURCHASED_STATES
@@ -26,10 +27,8 @@ async def apply_promo_code(
     session: AsyncSession, registrations: Sequence[Registration], text: str | None
 ) -> PromoCode | None:
     """Set the code of `registrations` before checkout, or remove it if `text` is empty."""
-    promo_code = await _get_usable_code(session, text) if text else None
-    if promo_code and not any(promo_code.covers_offering(item.offering) for item in registrations):
-        message = _("{code} doesn't apply to these programs.", code=promo_code.code)
-        raise InvalidInputError({"promoCode": message})
+    offerings = [registration.offering for registration in registrations]
+    promo_code = await get_usable_promo_code(session, text, offerings) if text else None
     for registration in registrations:
         registration.promo_code_id = promo_code.id if promo_code else None
     return promo_code
@@ -62,16 +61,22 @@ async def redeem_promo_codes(session: AsyncSession, registrations: Sequence[Regi
             registration.promo_redemption_id = redemption_id
 
 
-async def count_promo_code_uses(session: AsyncSession, promo_code_id: UUID) -> int:
-    use_counts = await session.scalars(
-        select(func.count(Registration.promo_redemption_id.distinct())).where(
-            Registration.promo_code_id == promo_code_id, Registration.state.in_(PURCHASED_STATES)
-        )
+async def count_promo_code_uses(
+    session: AsyncSession, promo_code_ids: Sequence[UUID]
+) -> Counter[UUID]:
+    rows = await session.execute(
+        select(PromoCode.id, func.count(Registration.promo_redemption_id.distinct()))
+        .join_from(PromoCode, Registration)
+        .where(PromoCode.id.in_(promo_code_ids), Registration.state.in_(PURCHASED_STATES))
+        .group_by(PromoCode.id)
     )
-    return use_counts.one()
+    return Counter(dict(rows.all()))
 
 
-async def _get_usable_code(session: AsyncSession, text: str) -> PromoCode:
+async def get_usable_promo_code(
+    session: AsyncSession, text: str, offerings: Sequence[Offering]
+) -> PromoCode:
+    """Raise InvalidInputError unless the code is active and covers one of `offerings`."""
     promo_code = await session.scalar(
         _SELECT_PROMO_CODES.where(PromoCode.code == normalize_promo_code(text))
     )
@@ -79,16 +84,21 @@ async def _get_usable_code(session: AsyncSession, text: str) -> PromoCode:
         raise InvalidInputError({"promoCode": _("We don't know this code. Check the spelling.")})
     if reason := await _find_refusal_reason(session, promo_code):
         raise InvalidInputError({"promoCode": reason})
+    if not any(map(promo_code.covers_offering, offerings)):
+        message = _("{code} doesn't apply to these programs.", code=promo_code.code)
+        raise InvalidInputError({"promoCode": message})
     return promo_code
 
 
 async def _find_refusal_reason(session: AsyncSession, promo_code: PromoCode) -> LazyText | None:
-    code, use_limit = promo_code.code, promo_code.use_limit
-    today = get_current_date(promo_code.branch.timezone)
-    if today < promo_code.starts_on:
-        return _("{code} can be used from {day}.", code=code, day=format_day(promo_code.starts_on))
-    if today > promo_code.ends_on:
-        return _("{code} has expired.", code=code)
-    if use_limit is not None and await count_promo_code_uses(session, promo_code.id) >= use_limit:
-        return _("{code} has been used up.", code=code)
-    return None
+    use_counts = await count_promo_code_uses(session, [promo_code.id])
+    match promo_code.get_status(use_counts[promo_code.id]):
+        case PromoStatus.SCHEDULED:
+            day = format_day(promo_code.starts_on)
+            return _("{code} can be used from {day}.", code=promo_code.code, day=day)
+        case PromoStatus.EXPIRED:
+            return _("{code} has expired.", code=promo_code.code)
+        case PromoStatus.USED_UP:
+            return _("{code} has been used up.", code=promo_code.code)
+        case PromoStatus.ACTIVE:
+            return None

@@ -154,7 +154,9 @@ def _find_repricing(
 ) -> Repricing | None:
     """`limit_cents` prevents a withdrawal from raising the household's total."""
     candidates = [*((basis.registration, item) for item in remaining_participants), *basis.siblings]
-    if has_first_minor(basis.registration.offering, (item for _, item in candidates)):
+    offering = basis.registration.offering
+    keeps_first_minor = has_first_minor(offering, (item for _, item in candidates))
+    if keeps_first_minor or not has_first_minor(offering, basis.participants):
         return None
     for registration, participant in candidates:
         invoice = _get_creditable_invoice(registration)

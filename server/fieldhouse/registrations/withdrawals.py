@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm.attributes import set_committed_value
 
-from fieldhouse.billing.adjustments import add_charge, credit_invoice, void_invoice
+from fieldhouse.billing.adjustments import add_charge, add_credit_lines, void_invoice
 from fieldhouse.billing.invoices import LineItem, describe_participant_line, lock_invoices
 from fieldhouse.billing.models import Invoice, InvoiceStatus, LineType, Refund
 from fieldhouse.billing.reallocation import move_paid_amount
@@ -66,17 +66,16 @@ async def apply_withdrawal(
         )
     if withdrawal.is_cancellation:
         return await void_invoice(session, invoice=invoice)
-    refunds = []
-    for person, credit_cents in withdrawal.credits:
-        refunds += await credit_invoice(
-            session,
-            invoice=invoice,
-            description=describe_participant_line(_("Withdrawal"), person),
-            amount_cents=credit_cents,
+    line_items = [
+        LineItem(
+            describe_participant_line(_("Withdrawal"), person),
+            -credit_cents,
             person_id=person.id,
-            line_type=LineType.WITHDRAWAL,
+            type=LineType.WITHDRAWAL,
         )
-    return refunds
+        for person, credit_cents in withdrawal.credits
+    ]
+    return await add_credit_lines(session, invoice=invoice, line_items=line_items)
 
 
 async def _apply_repricing(

@@ -83,7 +83,7 @@ def _build_summary(
         "max_age": offering.max_age,
         "min_age_months": offering.min_age_months,
         "max_age_months": offering.max_age_months,
-        "price_cents": offering.price_cents,
+        "price_cents": offering.get_price_cents(principal.membership_type_id),
         "capacity": offering.capacity,
         "spots_left": calculate_spots_left(offering, row.taken_spot_count),
         "waitlist_count": row.waitlist_count,

@@ -6,13 +6,13 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.billing.models import Refund
-from fieldhouse.catalog.scheduling import update_offering_span
 from fieldhouse.checkout.offering_changes import cancel_offerings
 from fieldhouse.core.clock import get_current_time, get_local_date
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _
 from fieldhouse.timetable.locking import lock_occurrences
 from fieldhouse.timetable.notifications import notify_occurrence_cancelled
+from fieldhouse.timetable.rescheduling import move_offering
 
 
 async def cancel_class_dates(
@@ -39,4 +39,4 @@ async def cancel_program_occurrence(
         )
     await notify_occurrence_cancelled(session, occurrence, reason)
     occurrence.cancelled_at = get_current_time()
-    update_offering_span(occurrence.offering)
+    await move_offering(session, occurrence.offering)

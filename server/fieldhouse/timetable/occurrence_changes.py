@@ -9,7 +9,7 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.models import ClassSeries, Occurrence, Offering
-from fieldhouse.catalog.scheduling import ensure_spaces_are_free, update_offering_span
+from fieldhouse.catalog.scheduling import ensure_spaces_are_free
 from fieldhouse.checkout.offering_changes import change_capacity
 from fieldhouse.core.clock import get_current_time, get_local_date
 from fieldhouse.core.errors import ConflictError, InvalidInputError
@@ -24,6 +24,7 @@ from fieldhouse.timetable.patterns import (
     get_occurrence_details,
     set_occurrence_details,
 )
+from fieldhouse.timetable.rescheduling import move_offering
 from fieldhouse.timetable.validation import (
     ensure_occurrences_are_disjoint,
     ensure_participants_are_free,
@@ -119,7 +120,7 @@ def _group_by_offering(changes: list[OccurrenceChange]) -> dict[Offering, list[O
 
 
 async def _reschedule_offering(session: AsyncSession, offering: Offering) -> None:
-    update_offering_span(offering)
+    await move_offering(session, offering)
     if offering.series_id is not None:
         series = await session.get_one(ClassSeries, offering.series_id)
         offering.registration_opens_at = calculate_opening_time(

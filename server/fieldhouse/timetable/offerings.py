@@ -28,6 +28,7 @@ from fieldhouse.timetable.notifications import (
     notify_price_changed,
 )
 from fieldhouse.timetable.patterns import Schedule, build_occurrences
+from fieldhouse.timetable.rescheduling import move_offering
 from fieldhouse.timetable.staffing import replace_assignments
 from fieldhouse.timetable.validation import (
     ensure_occurrences_are_disjoint,
@@ -101,7 +102,7 @@ async def add_occurrences(session: AsyncSession, *, offering_id: UUID, schedule:
     await ensure_spaces_are_open(session, occurrences, offering.branch.timezone)
     await ensure_spaces_are_free(session, occurrences)
     offering.occurrences.extend(occurrences)
-    update_offering_span(offering)
+    await move_offering(session, offering)
     validate_registration_period(offering)
     await session.flush()
     await ensure_participants_are_free(session, offering)

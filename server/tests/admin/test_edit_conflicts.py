@@ -9,6 +9,7 @@ from dev.factories import catalog, rentals
 from dev.factories.branches import create_branch_update
 from dev.factories.forms import create_required_form
 from dev.factories.incidents import create_incident
+from dev.factories.pricing import create_aid_grant, create_promo_code
 from dev.factories.staff_tasks import create_task
 from fieldhouse.admin.core.record_pages import EditAction
 from fieldhouse.admin.core.views import RecordView
@@ -50,6 +51,7 @@ async def records(session, branch, staff, admin_account):
         "branches": branch,
         "classes": await catalog.create_empty_series(session, branch),
         "events": await catalog.create_event(session, branch),
+        "financial-aid": await create_aid_grant(session, staff.person.household),
         "forms": await create_required_form(session, program),
         "households": staff.person.household,
         "incidents": await create_incident(session, staff),
@@ -57,6 +59,7 @@ async def records(session, branch, staff, admin_account):
         "membership-types": staff.person.household.membership_type,
         "people": staff.person,
         "programs": program,
+        "promo-codes": await create_promo_code(session, branch),
         "sessions": (await catalog.create_class(session, branch)).occurrences[0],
         "spaces": space,
         "tasks": await create_task(session, staff, item_texts=["Mop", "Lock up"]),

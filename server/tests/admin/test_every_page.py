@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import Text, update
 
 from dev.factories.catalog import create_class, create_empty_series
+from dev.factories.pricing import create_aid_grant, create_promo_code
 from dev.factories.records import insert_record
 from dev.factories.rentals import create_closure, create_rental_request
 from fieldhouse.admin.models import AuditEntry
@@ -50,6 +51,8 @@ async def records(session, settings, gateway, branch, staff, global_admin_accoun
     await create_closure(session, records["space"], get_local_time(8), get_local_time(9))
     await create_class(session, branch, series_id=(await create_empty_series(session, branch)).id)
     await insert_record(session, DeletionRequest, {"user": records["adult_user"], "branch": branch})
+    await create_aid_grant(session, staff.person.household)
+    await create_promo_code(session, branch)
     call_list = {"action": "Cancel class", "unreached_person_ids": [staff.person_id]}
     await insert_record(session, AuditEntry, call_list | {"account": global_admin_account})
     return records

@@ -54,7 +54,7 @@ async def test_failed_charge_returns_the_use(client, session, branch, camp, head
 
     await post_checkout(client, await hold_with_code(session, camp, head), card, total_cents=18275)
 
-    assert await count_promo_code_uses(session, promo_code.id) == 0
+    assert await count_promo_code_uses(session, [promo_code.id]) == {}
 
 
 async def test_checkout_that_a_code_makes_free_is_a_use(client, session, branch, camp, head):
@@ -62,7 +62,7 @@ async def test_checkout_that_a_code_makes_free_is_a_use(client, session, branch,
 
     await post_checkout(client, await hold_with_code(session, camp, head), total_cents=0)
 
-    assert await count_promo_code_uses(session, promo_code.id) == 1
+    assert await count_promo_code_uses(session, [promo_code.id]) == {promo_code.id: 1}
 
 
 async def test_use_limit_holds_for_concurrent_checkouts_of_different_programs(

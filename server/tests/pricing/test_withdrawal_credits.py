@@ -103,7 +103,7 @@ async def test_refunded_child_is_not_refunded_again_on_withdrawal(
         invoice=await lock_invoice(session, registration.invoice_id),
         description="Broken arm",
         amount_cents=8000,
-        person_id=theo.id if is_assigned else None,
+        shares={theo.id if is_assigned else None: 8000},
     )
     await send_refunds(session, gateway, refunds=refunds)
 

@@ -1,19 +1,10 @@
 from datetime import timedelta
-from uuid import uuid4
 
 from dev.factories.catalog import create_event
 from dev.factories.users import create_staff_user
 from fieldhouse.core.clock import get_current_time
 from tests.support.registrations import post_cancellation
-
-
-async def scan_code(client, event, code, *, idempotency_key=None):
-    response = await client.post(
-        f"/scanner/events/{event.id}/scans",
-        json={"code": code},
-        headers={"Idempotency-Key": idempotency_key or str(uuid4())},
-    )
-    return response.json()
+from tests.support.tickets import scan_code
 
 
 async def test_first_scan_admits_the_holder(staff_client, event, ticket, head):

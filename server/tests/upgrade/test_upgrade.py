@@ -14,9 +14,11 @@ import psycopg
 import pytest
 import time_machine
 from httpx import ASGITransport
+from sqlalchemy import select
 
 from dev.databases import create_temporary_database
 from dev.settings import create_development_settings
+from fieldhouse.billing.models import Invoice, InvoiceLine
 from fieldhouse.jobs import JOBS, JobContext
 from fieldhouse.main import create_app
 from fieldhouse.migrations.runner import migrate_database
@@ -137,6 +139,24 @@ async def test_admin_keeps_access_to_the_back_office(read_only_app, settings, em
         response = await client.get("/admin/invoices/list")
 
     assert "Court 2 rental" in read_text(response)
+
+
+async def test_stored_invoice_lines_get_a_type_and_a_revenue_category(read_only_app):
+    statement = select(InvoiceLine.type, Invoice.revenue_category).join_from(InvoiceLine, Invoice)
+
+    async with read_only_app.state.session_factory() as session:
+        rows = await session.execute(statement.order_by(InvoiceLine.id))
+
+    assert rows.all() == [
+        ("spot", "sports"),
+        ("spot", "sports"),
+        ("withdrawal", "sports"),
+        ("spot", "sports"),
+        ("spot", "events"),
+        ("spot", "events"),
+        ("rental", "rentals"),
+        ("extra", "rentals"),
+    ]
 
 
 async def test_hold_can_be_paid_with_the_saved_card(writable_app, sign_in, gateway):

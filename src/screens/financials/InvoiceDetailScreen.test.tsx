@@ -17,6 +17,13 @@ test('shows the date of each line', async () => {
   expect(screen.getByText('Jan 13, 2027')).toBeOnTheScreen()
 })
 
+test('counts a refund within the amount paid, without a second sign', async () => {
+  await openInvoiceLink(createInvoice({ paidCents: 3500, refundedCents: 1000, balanceCents: 0 }))
+
+  expect(screen.getByText('Paid, after refunds')).toBeOnTheScreen()
+  expect(screen.queryByText('$10.00')).toBeNull()
+})
+
 test('offers no payment for a paid invoice', async () => {
   await openInvoiceLink(createInvoice({ status: 'paid', paidCents: 4500, balanceCents: 0 }))
 

@@ -28,6 +28,16 @@ test('shows the meeting times, what to bring and the cancellation deadline', asy
   expect(screen.getByText('Cancel by Jan 17 at 9:00 AM for a full refund.')).toBeOnTheScreen()
 })
 
+test.each([
+  [{ siblingDiscountPercent: 10 }, '10% sibling discount'],
+  [{ depositCents: 2500 }, 'Hold a spot for $25.00'],
+  [{ extras: [{ name: 'Aftercare', priceCents: 4000 }] }, 'Aftercare · $40.00'],
+])('shows the price rule %j', async (overrides, expected) => {
+  await renderDetail(overrides)
+
+  expect(screen.getByText(expected)).toBeOnTheScreen()
+})
+
 test("requests the branch's photo with the access token", async () => {
   const requests = mockResponse('GET /programs/program-1/photo/1')
 

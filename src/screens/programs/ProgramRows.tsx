@@ -4,6 +4,7 @@ import type { ProgramDetail } from '../../api/generated'
 import { ListRow } from '../../components'
 import { formatList } from '../../formatting'
 import { MeetingList } from '../../offerings/MeetingList'
+import { PriceRows } from './PriceRows'
 
 type Props = { program: ProgramDetail }
 
@@ -17,6 +18,7 @@ export function ProgramRows({ program }: Props) {
       {instructors.length > 0 && (
         <ListRow icon="whistle-outline" title={t('ledBy')} subtitle={formatList(instructors)} />
       )}
+      <PriceRows program={program} />
       {formTitles.length > 0 && (
         <ListRow icon="file-sign" title={t('forms')} subtitle={formTitles.join('\n')} />
       )}

@@ -1,10 +1,10 @@
-from wtforms import Form, HiddenField, RadioField
-from wtforms.validators import DataRequired
+from wtforms import BooleanField, Form, HiddenField, RadioField
+from wtforms.validators import DataRequired, Optional
 
 from fieldhouse.admin.core.choice_fields import CheckboxesField, coerce_id, create_enum_choices
 from fieldhouse.admin.core.fields import DateField, MoneyField, TextField
 from fieldhouse.admin.core.scoped_fields import BranchField
-from fieldhouse.billing.models import PaymentMethod
+from fieldhouse.billing.models import DESK_PAYMENT_METHODS, PaymentMethod
 
 SHOWN_ON_INVOICE = "The member sees this on the invoice."
 
@@ -18,7 +18,7 @@ class PaymentForm(InvoiceForm):
     amount = MoneyField("Amount", minimum_cents=1)
     method = RadioField(
         "Paid with",
-        choices=create_enum_choices([PaymentMethod.CASH, PaymentMethod.CHECK]),
+        choices=create_enum_choices(DESK_PAYMENT_METHODS),
         coerce=PaymentMethod,
         default=PaymentMethod.CASH,
     )
@@ -41,9 +41,25 @@ class LineForm(InvoiceForm):
     amount = MoneyField("Amount", minimum_cents=1)
 
 
-class RefundForm(InvoiceForm):
+class CreditForm(InvoiceForm):
+    share = RadioField("Who it's for", [Optional()])
     amount = MoneyField("Amount", minimum_cents=1)
     reason = TextField("Reason", description=SHOWN_ON_INVOICE)
+
+
+class RefundForm(CreditForm):
+    keep_spots = BooleanField(
+        "Let them keep their spot",
+        description="Otherwise whoever is refunded in full loses their spot or ticket. "
+        "A part refund cancels nothing.",
+    )
+
+
+class VoidForm(InvoiceForm):
+    keep_spots = BooleanField(
+        "Let them keep their spot",
+        description="Otherwise the registration is cancelled, and its tickets no longer admit.",
+    )
 
 
 class ChargeForm(Form):

@@ -1,4 +1,4 @@
-"""One cash or check payment for several invoices of a household."""
+"""One desk payment for several invoices of a household."""
 
 from collections.abc import Sequence
 from typing import Any
@@ -29,7 +29,7 @@ class RecordHouseholdPayment(RecordAction[Household, HouseholdPaymentForm]):
 
     def get_description(self) -> str:
         return (
-            "Record cash or a check that you have taken. It pays the checked invoices, starting "
+            "Record a payment that you have taken. It pays the checked invoices, starting "
             "with the one that is due first. The member gets one receipt."
         )
 

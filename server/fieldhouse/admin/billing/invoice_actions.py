@@ -1,16 +1,15 @@
 from typing import Any
 
-from fieldhouse.admin.billing.forms import InvoiceForm, LineForm, PaymentForm, RefundForm
+from fieldhouse.admin.billing.forms import LineForm, PaymentForm
 from fieldhouse.admin.billing.revisions import (
     lock_unchanged_invoices,
 )
-from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import RecordAction
-from fieldhouse.billing.adjustments import add_charge, refund_invoice, void_invoice
+from fieldhouse.billing.adjustments import add_charge
 from fieldhouse.billing.desk_payments import record_desk_payment
 from fieldhouse.billing.invoices import LineItem
 from fieldhouse.billing.models import Invoice, InvoiceStatus
-from fieldhouse.billing.notifications import notify_invoice_issued, notify_invoice_reduced
+from fieldhouse.billing.notifications import notify_invoice_issued
 
 
 class RecordPayment(RecordAction[Invoice, PaymentForm]):
@@ -23,7 +22,7 @@ class RecordPayment(RecordAction[Invoice, PaymentForm]):
         return self.record.status is InvoiceStatus.OPEN
 
     def get_description(self) -> str:
-        return "Record cash or a check that you have taken. The member gets a receipt."
+        return "Record a payment that you have taken at the desk. The member gets a receipt."
 
     async def get_initial_data(self) -> dict[str, Any]:
         return {"amount": self.record.balance_cents}
@@ -67,66 +66,3 @@ class AddLine(RecordAction[Invoice, LineForm]):
         line_item = LineItem(form.description.data, form.amount.data)
         add_charge(self.session, invoice=self.record, line_item=line_item)
         await notify_invoice_issued(self.session, invoice=self.record)
-
-
-class RefundInvoice(RecordAction[Invoice, RefundForm]):
-    slug = "refund"
-    label = "Refund"
-    permission = Permission.ISSUE_REFUNDS
-    form_class = RefundForm
-    template = "billing/invoice_form.html"
-    success_message = ""
-
-    def is_available(self) -> bool:
-        return self.record.paid_cents > 0
-
-    def get_description(self) -> str:
-        return (
-            "Money goes back the way it came, newest payment first: to the card, or from the desk "
-            "for cash and checks. A refund doesn't cancel a registration."
-        )
-
-    async def get_initial_data(self) -> dict[str, Any]:
-        return {"amount": self.record.paid_cents}
-
-    def describe_change(self, form: RefundForm) -> str:
-        return self.context.format_money(form.amount.data)
-
-    async def submit(self, form: RefundForm) -> None:
-        await lock_unchanged_invoices(self.session, [self.record], revision=form.revision.data)
-        self.refunds = await refund_invoice(
-            self.session,
-            invoice=self.record,
-            description=form.reason.data,
-            amount_cents=form.amount.data,
-        )
-
-
-class VoidInvoice(RecordAction[Invoice, InvoiceForm]):
-    slug = "void"
-    label = "Void invoice"
-    permission = Permission.ISSUE_REFUNDS
-    form_class = InvoiceForm
-    template = "billing/invoice_form.html"
-    success_message = "Invoice voided."
-    is_destructive = True
-
-    def is_available(self) -> bool:
-        return self.record.status is not InvoiceStatus.VOID
-
-    def get_description(self) -> str:
-        return (
-            "Nothing more is owed, and whatever was paid is refunded. This can't be undone. "
-            "To free a member's spot as well, cancel the registration instead."
-        )
-
-    def describe_change(self, form: InvoiceForm) -> str:
-        return f"{self.context.format_money(self.record.paid_cents)} refunded"
-
-    async def submit(self, form: InvoiceForm) -> None:
-        await lock_unchanged_invoices(self.session, [self.record], revision=form.revision.data)
-        balance_cents = self.record.balance_cents
-        self.refunds = await void_invoice(self.session, invoice=self.record)
-        await notify_invoice_reduced(
-            self.session, invoice=self.record, previous_balance_cents=balance_cents
-        )

@@ -3,13 +3,10 @@ from typing import Any
 from sqlalchemy import ColumnElement, Select, func, select, true
 from sqlalchemy.orm import contains_eager, joinedload
 
-from fieldhouse.admin.billing.invoice_actions import (
-    AddLine,
-    RecordPayment,
-    RefundInvoice,
-    VoidInvoice,
-)
+from fieldhouse.admin.billing.invoice_actions import AddLine, RecordPayment
+from fieldhouse.admin.billing.invoice_credits import CreditInvoice, RefundInvoice, VoidInvoice
 from fieldhouse.admin.billing.search import match_invoice_search
+from fieldhouse.admin.billing.visible_lines import list_visible_lines
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter, HouseholdFilter
 from fieldhouse.admin.core.navigation import Group
@@ -61,7 +58,7 @@ class InvoiceView(RecordView[Invoice]):
         BranchFilter(Invoice.branch_id),
         HouseholdFilter(Invoice.household_id),
     )
-    actions = (RecordPayment, AddLine, RefundInvoice, VoidInvoice)
+    actions = (RecordPayment, AddLine, CreditInvoice, RefundInvoice, VoidInvoice)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(Invoice.branch_id) & (Invoice.status != InvoiceStatus.DRAFT)
@@ -96,7 +93,7 @@ class InvoiceView(RecordView[Invoice]):
             .options(joinedload(Registration.offering))
         )
         return {
-            "lines": lines.all(),
+            "lines": list_visible_lines(context, lines.all()),
             "allocations": allocations.all(),
             "refunds": refunds.all(),
             "registration": registration,

@@ -1,4 +1,4 @@
-"""The money taken and returned in a period: one row for each invoice of a payment or refund."""
+"""The money taken and returned in a period: one row for each invoice and transaction."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -14,6 +14,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     desc,
     false,
+    literal,
     or_,
     select,
     union_all,
@@ -123,13 +124,17 @@ def _render_form(context: AdminContext, form: PaymentExportForm) -> Response:
 def _select_ledger(query: LedgerQuery) -> Executable:
     payments = (
         _select_entries(query, PaymentAllocation, Payment.created_at)
-        .add_columns(PaymentAllocation.amount_cents, false().label("is_paid_out"))
-        .where(Payment.status == PaymentStatus.SUCCEEDED)
+        .add_columns(literal("Payment").label("type"), PaymentAllocation.amount_cents)
+        .add_columns(false().label("is_paid_out"))
+        .where(Payment.status.in_([PaymentStatus.SUCCEEDED, PaymentStatus.REVERSED]))
     )
     refunds = _select_entries(query, Refund, Refund.completed_at).add_columns(
-        -Refund.amount_cents, Refund.status == RefundStatus.PAID_OUT
+        literal("Refund"), -Refund.amount_cents, Refund.status == RefundStatus.PAID_OUT
     )
-    return union_all(payments, refunds).order_by(
+    reversals = _select_entries(query, PaymentAllocation, Payment.reversed_at).add_columns(
+        literal("Reversal"), -PaymentAllocation.amount_cents, false()
+    )
+    return union_all(payments, refunds, reversals).order_by(
         "occurred_at", "invoice_number", desc("amount_cents")
     )
 
@@ -169,7 +174,7 @@ def _format_entry(entry: Row[*tuple[Any, ...]]) -> Sequence[object]:
     return (
         local_time.date(),
         f"{local_time:%H:%M}",
-        "Payment" if entry.amount_cents > 0 else "Refund",
+        entry.type,
         convert_cents(entry.amount_cents),
         entry.currency,
         # is_paid_out also covers a card refund that the processor rejected.

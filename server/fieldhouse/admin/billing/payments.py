@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select, true
 from sqlalchemy.orm import joinedload, selectinload
 
 from fieldhouse.admin.billing.payment_export import serve_payment_export
+from fieldhouse.admin.billing.reversals import ReversePayment
 from fieldhouse.admin.billing.search import match_invoice_search
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.dependencies import require_permission
@@ -14,7 +15,7 @@ from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter, Househo
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.views import RecordView
-from fieldhouse.admin.models import INVOICE_SEARCH_COLUMNS
+from fieldhouse.admin.models import INVOICE_SEARCH_COLUMNS, AdminAccount
 from fieldhouse.billing.models import Invoice, Payment, PaymentAllocation, PaymentStatus
 
 _SELECT_PAYMENT_IDS = select(PaymentAllocation.payment_id).join(PaymentAllocation.invoice)
@@ -47,11 +48,13 @@ class PaymentView(RecordView[Payment]):
                 "All": true(),
                 "Failed": Payment.status == PaymentStatus.FAILED,
                 "Pending": Payment.status == PaymentStatus.PENDING,
+                "Reversed": Payment.status == PaymentStatus.REVERSED,
             },
         ),
         PaymentBranchFilter(Invoice.branch_id),
         HouseholdFilter(Payment.household_id),
     )
+    actions = (ReversePayment,)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return _match_any_invoice(context.match_branch(Invoice.branch_id))
@@ -64,6 +67,14 @@ class PaymentView(RecordView[Payment]):
             .joinedload(Invoice.branch)
         )
         return super().select_records(context).options(load_allocations)
+
+    async def load_details(self, context: AdminContext, record: Payment) -> dict[str, Any]:
+        clerks = await context.session.scalars(
+            select(AdminAccount).where(
+                AdminAccount.id.in_([record.clerk_id, record.reversal_clerk_id])
+            )
+        )
+        return {"clerks": {clerk.id: clerk for clerk in clerks}}
 
     def match_search(self, term: str) -> ColumnElement[bool]:
         return _match_any_invoice(match_invoice_search(term))

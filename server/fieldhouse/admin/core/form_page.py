@@ -194,6 +194,8 @@ class FormPage(ABC, Generic[FormT]):
             self.audit_entry = audit_entry
             await self.ensure_no_conflict(form)
             await self.submit(form)
+            for refund in self.refunds:
+                refund.clerk_id = self.context.account.id
             await self.session.commit()
         return True
 

@@ -13,6 +13,8 @@ class Permission(Enum):
     SEND_MESSAGES = auto()
     READ_INCIDENTS = auto()
     ISSUE_REFUNDS = auto()
+    # Without it, aid appears only within one combined Discount line.
+    MANAGE_FINANCIAL_AID = auto()
     EXPORT_DATA = auto()
     # A branch's settings, imports, deletion requests and logs.
     MANAGE_BRANCH = auto()

@@ -1,3 +1,7 @@
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy.ext.asyncio import AsyncSession
 from wtforms import Form, RadioField
 
 from fieldhouse.admin.core.choice_fields import RecordField, create_record_choices
@@ -9,8 +13,9 @@ from fieldhouse.billing.models import InvoiceStatus
 from fieldhouse.catalog.models import OfferingKind
 from fieldhouse.checkout.cancellation import cancel_registration
 from fieldhouse.registrations.lifecycle import get_effective_state
-from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.states import INACTIVE_STATES, RegistrationState
+from fieldhouse.registrations.withdrawal_credits import calculate_withdrawal, load_credit_bases
 
 # A REQUESTED rental ends through decline_rental, which sends the member a reason.
 _NON_CANCELLABLE_STATES = INACTIVE_STATES | {RegistrationState.REQUESTED}
@@ -41,6 +46,18 @@ def _has_charge(registration: Registration) -> bool:
     return invoice is not None and invoice.status not in (InvoiceStatus.DRAFT, InvoiceStatus.VOID)
 
 
+async def _load_withdrawals(
+    session: AsyncSession, registration: Registration, groups: Sequence[Sequence[Participant]]
+) -> dict[str, Any]:
+    """Return the template's table of what withdrawing each of `groups` would credit."""
+    basis = (await load_credit_bases(session, [registration])).get(registration.id)
+    withdrawals = [
+        (group, calculate_withdrawal(basis, {item.person_id: item.quantity for item in group}))
+        for group in groups
+    ]
+    return {"withdrawals": withdrawals}
+
+
 class CancelRegistration(RecordAction[Registration, CancellationForm]):
     slug = "cancel"
     form_class = CancellationForm
@@ -64,6 +81,9 @@ class CancelRegistration(RecordAction[Registration, CancellationForm]):
     async def prepare_form(self, form: CancellationForm) -> None:
         if not _has_charge(self.record):
             del form.charge
+
+    async def load_template_values(self) -> dict[str, Any]:
+        return await _load_withdrawals(self.session, self.record, [self.record.sorted_participants])
 
     def describe_change(self, form: CancellationForm) -> str:
         return "" if form.should_refund else "Charge kept"
@@ -98,6 +118,10 @@ class WithdrawParticipant(RecordAction[Registration, WithdrawalForm]):
         form.person_id.set_choices(create_record_choices(persons))
         if not _has_charge(self.record):
             del form.charge
+
+    async def load_template_values(self) -> dict[str, Any]:
+        groups = [[participant] for participant in self.record.sorted_participants]
+        return await _load_withdrawals(self.session, self.record, groups)
 
     def describe_change(self, form: WithdrawalForm) -> str:
         return "" if form.should_refund else "Charge kept"

@@ -26,7 +26,10 @@ _COMMON_COLUMNS: Columns = {
     "Payment due": lambda row: "Yes" if row.is_payment_due else "No",
 }
 _COLUMNS_BY_KIND: dict[OfferingKind, Columns] = {
-    OfferingKind.PROGRAM: {"Forms missing": lambda row: "No" if row.has_signed_forms else "Yes"},
+    OfferingKind.PROGRAM: {
+        "Forms missing": lambda row: "No" if row.has_signed_forms else "Yes",
+        "Extras": lambda row: ", ".join(row.extra_names),
+    },
     OfferingKind.EVENT: {
         "Tickets": lambda row: row.quantity,
         "Checked in": lambda row: row.scanned_ticket_count,

@@ -39,6 +39,7 @@ class RosterRow:
     age: int
     registration: Registration
     quantity: int
+    extra_names: Sequence[str]
     waitlist_position: int | None
     has_signed_forms: bool
     scanned_ticket_count: int
@@ -83,6 +84,10 @@ class Roster:
     attendance_occurrences: Sequence[Occurrence]
 
     @property
+    def extra_counts(self) -> Counter[str]:
+        return Counter(name for row in self.rows for name in row.extra_names)
+
+    @property
     def taken_spot_count(self) -> int:
         return sum(row.quantity for row in self.rows if row.waitlist_position is None)
 
@@ -91,7 +96,7 @@ async def load_roster(session: AsyncSession, offering: Offering) -> Roster:
     """`offering.branch` must be loaded."""
     is_listed = IS_ACTIVE if offering.cancelled_at is None else _WAS_ACTIVE_AT_CANCELLATION
     result = await session.execute(
-        select(Person, Registration, Participant.quantity, WAITLIST_POSITION)
+        select(Person, Registration, Participant, WAITLIST_POSITION)
         .join_from(Participant, Registration)
         .join(Participant.person)
         .options(*_REGISTRATION_LOAD_OPTIONS)
@@ -110,7 +115,7 @@ async def load_roster(session: AsyncSession, offering: Offering) -> Roster:
     withdrawals = await _list_withdrawals(session, offering, withdrawn_ids)
     entries = [
         *participants,
-        *((person, registration, 0, None) for person, registration in withdrawals),
+        *((person, registration, None, None) for person, registration in withdrawals),
     ]
     forms = await load_roster_forms(session, offering.id)
     scanned_ticket_counts = await _count_scanned_tickets(session, offering)
@@ -120,7 +125,8 @@ async def load_roster(session: AsyncSession, offering: Offering) -> Roster:
             person=person,
             age=calculate_age(person.date_of_birth, offering.start_date),
             registration=registration,
-            quantity=quantity,
+            quantity=participant.quantity if participant else 0,
+            extra_names=participant.extra_names if participant else [],
             waitlist_position=waitlist_position,
             has_signed_forms=forms.is_complete(person.id),
             scanned_ticket_count=scanned_ticket_counts[person.id],
@@ -128,7 +134,7 @@ async def load_roster(session: AsyncSession, offering: Offering) -> Roster:
             enrolled_span=spans.get(person.id),
             has_withdrawn=person.id in withdrawn_ids,
         )
-        for person, registration, quantity, waitlist_position in entries
+        for person, registration, participant, waitlist_position in entries
     ]
     return Roster(rows, occurrences)
 

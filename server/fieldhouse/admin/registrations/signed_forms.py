@@ -9,6 +9,7 @@ from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.views import RecordView
+from fieldhouse.admin.models import AdminAccount
 from fieldhouse.catalog.models import FormVersion, Offering
 from fieldhouse.households.models import Person
 from fieldhouse.households.search import PERSON_SEARCH_COLUMNS
@@ -73,3 +74,8 @@ class SignedFormView(RecordView[FormSignature]):
     def select_records(self, context: AdminContext) -> Select[Any]:
         statement = super().select_records(context).join(FormSignature.person)
         return statement.join(FormSignature.registration).join(Registration.offering)
+
+    async def load_details(self, context: AdminContext, record: FormSignature) -> dict[str, Any]:
+        return {
+            "clerk": record.clerk_id and await context.session.get(AdminAccount, record.clerk_id)
+        }

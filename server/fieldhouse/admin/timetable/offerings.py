@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, and_
 from sqlalchemy.orm import joinedload, selectinload
 from starlette.responses import Response
 
+from fieldhouse.admin.billing.program_prices import EditPriceRules, load_price_rule_values
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.dependencies import CurrentContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
@@ -79,6 +80,7 @@ class OfferingView(RecordView[Offering]):
                 context.session, Occurrence.offering_id == record.id
             ),
             "membership_types": await list_admitted_membership_types(context.session, record),
+            **await load_price_rule_values(context.session, record),
         }
 
     def add_routes(self, router: APIRouter) -> None:
@@ -96,7 +98,14 @@ class ProgramView(OfferingView):
     slug = "programs"
     title = "Programs"
     pages = (AddOffering,)
-    actions = (EditOffering, AddOccurrences, UploadPhoto, RemovePhoto, CancelOffering)
+    actions = (
+        EditOffering,
+        EditPriceRules,
+        AddOccurrences,
+        UploadPhoto,
+        RemovePhoto,
+        CancelOffering,
+    )
 
 
 class EventView(OfferingView):

@@ -13,6 +13,7 @@ from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.core.pagination import fetch_page
+from fieldhouse.pricing.deposits import get_current_deposit_cents, get_due_date
 from fieldhouse.registrations.responses import build_occurrence_responses
 from fieldhouse.search.offerings import (
     SELECT_OFFERINGS,
@@ -71,6 +72,10 @@ async def get_program(
         **dict(program),
         meetings=build_occurrence_responses(row.Offering),
         form_titles=[version.form.title for version in form_versions],
+        sibling_discount_percent=row.Offering.sibling_discount_percent,
+        extras=row.Offering.extras,
+        deposit_cents=get_current_deposit_cents(row.Offering),
+        balance_due_date=get_due_date(row.Offering),
     )
 
 

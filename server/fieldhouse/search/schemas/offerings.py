@@ -73,9 +73,19 @@ class Program(OfferingSummary):
     photo_url: str | None
 
 
+class ProgramExtraSummary(ResponseModel):
+    name: str
+    price_cents: int
+
+
 class ProgramDetail(Program):
     meetings: list[Meeting]
     form_titles: list[str]
+    sibling_discount_percent: int
+    extras: list[ProgramExtraSummary]
+    # Per spot. Null when the whole price is due at checkout.
+    deposit_cents: int | None
+    balance_due_date: date
 
 
 class ProgramPage(Page[Program]):

@@ -35,7 +35,7 @@
           <td>{{ ui.record_link("refunds", refund, billing.refund_destination(refund)) }}</td>
           <td class="nowrap">{{ refund.created_at | local_datetime(timezone) }}</td>
           <td class="nowrap">{{ billing.refund_status(refund) }}</td>
-          <td class="numeric">{{ refund.amount_cents | money }}</td>
+          <td class="numeric">{{ (-refund.amount_cents) | money }}</td>
         {% endcall %}
       {% endcall %}
     {% endif %}

@@ -1,7 +1,7 @@
 {% extends "form.html" %}
 {% set invoice = page.record %}
 
-{% block subtitle %}{{ invoice.description }} · {{ invoice.household }}{% endblock %}
+{% block subtitle %}{{ invoice.description }} · {{ invoice.household or "Guest" }}{% endblock %}
 
 {% block summary %}
 {{ ui.detail_list([

@@ -18,7 +18,7 @@
 {%- endmacro %}
 
 {% macro refund_destination(refund) -%}
-{{ "At the front desk" if refund.status in ("due", "paid_out") else refund.payment | payment_method }}
+{{ "At the front desk" if refund.status in ("due", "paid_out", "cancelled") else refund.payment | payment_method }}
 {%- endmacro %}
 
 {% macro refund_status(refund) %}
@@ -38,3 +38,12 @@
   <td class="numeric">{{ invoice.balance_cents | money }}</td>
 {% endcall %}
 {% endmacro %}
+
+{# Needs an import with context, for the money filter. #}
+{% macro promo_discount(promo_code) -%}
+{{ promo_code.percent ~ "% off" if promo_code.percent else promo_code.amount_cents | money ~ " off each spot" }}
+{%- endmacro %}
+
+{% macro promo_uses(promo_code, use_count) -%}
+{{ use_count }}{% if promo_code.use_limit %} of {{ promo_code.use_limit }}{% endif %}
+{%- endmacro %}

@@ -20,7 +20,9 @@
       ("Household", ui.household_link(context, record.household)),
       ("Method", record | payment_method | string),
       ("Processor reference", record.gateway_charge_id) if record.method == "card" else ("Note", record.note),
-    ]) }}
+      record.clerk_id and ("Taken by", clerks[record.clerk_id]),
+      record.reversed_at and ("Reversed", [record.reversed_at | local_datetime(context.default_timezone), clerks.get(record.reversal_clerk_id), record.reversal_reason] | select | join("\n")),
+    ] | select) }}
   {% endcall %}
 </div>
 {% endblock %}

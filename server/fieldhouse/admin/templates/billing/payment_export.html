@@ -6,7 +6,7 @@
 
 {% block content %}
 <form class="form" novalidate>
-  <p class="prose">The file lists successful payments and completed refunds, by invoice. Refunds are negative, so the amounts add up to what the branch took.</p>
+  <p class="prose">The file lists payments, completed refunds and reversals, by invoice. Refunds and reversals are negative, so the amounts add up to what the branch took.</p>
   <div class="fields">{% for field in form %}{{ fields.render(field) }}{% endfor %}</div>
   <div class="buttons">
     <button class="button primary" name="format" value="xlsx">Export for Excel</button>

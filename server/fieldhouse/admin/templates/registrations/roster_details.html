@@ -23,7 +23,7 @@
 {% block content %}
 <div class="stack">
   {% call ui.section("Signed up or waiting when it was cancelled" if record.cancelled_at else "Signed up: " ~ roster.taken_spot_count ~ " of " ~ record.capacity) %}
-    {% set headings = ["Name", "Contact", "Status"] + (["Checked in"] if record.kind == "event" else []) %}
+    {% set headings = ["Name", "Contact", "Status"] + (["Checked in"] if record.kind == "event" else ["Extras"] if roster.extra_counts else []) %}
     {% call(row) ui.table(headings, roster.rows | rejectattr("is_waitlisted") | rejectattr("has_withdrawn") | list, "Nobody has signed up yet.") %}
       {{ person_cells(row) }}
       <td>
@@ -33,7 +33,9 @@
         {% if row.is_confirmed and not row.has_signed_forms %}{{ ui.tag("Forms missing", "warning") }}{% endif %}
       </td>
       {% if record.kind == "event" %}<td>{{ row.scanned_ticket_count }} of {{ row.quantity }}</td>{% endif %}
+      {% if "Extras" in headings %}<td>{{ row.extra_names | join(", ") or "—" }}</td>{% endif %}
     {% endcall %}
+    {% if "Extras" in headings %}<p class="hint">{% for name, count in roster.extra_counts.items() %}{{ name }}: {{ count }}{{ " · " if not loop.last else "" }}{% endfor %}</p>{% endif %}
   {% endcall %}
 
   {% if waitlist_rows %}

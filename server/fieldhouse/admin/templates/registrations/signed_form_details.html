@@ -21,7 +21,7 @@
   {% call ui.section("Signature") %}
     {{ ui.detail_list([
       ("Signed as", record.signed_name),
-      ("Login", record.signed_by_user and record.signed_by_user.email),
+      ("On paper", "Recorded by " ~ clerk) if clerk else ("Login", record.signed_by_user and record.signed_by_user.email),
       ("Signed", record.signed_at | local_datetime(registration.offering.branch.timezone)),
       ("Registration", registration if registration.status == "draft" else ui.record_link("registrations", registration)),
     ]) }}

@@ -38,6 +38,7 @@
         ("Cancel by", (record.cancel_deadline or record.starts_at) | local_datetime(timezone)),
       ]) }}
     {% endcall %}
+    {% if record.kind == "program" %}{% include "billing/price_rules.html" %}{% endif %}
     {% if record.forms %}
     {% call ui.section("Forms to sign") %}
       {% call(form) ui.table(["Form"], record.forms) %}<td>{{ ui.record_link("forms", form) }}</td>{% endcall %}

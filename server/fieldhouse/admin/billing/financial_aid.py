@@ -1,0 +1,93 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select
+from sqlalchemy.orm import contains_eager
+from wtforms import Form
+
+from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.fields import DateField, IntegerField
+from fieldhouse.admin.core.filters import BranchFilter
+from fieldhouse.admin.core.navigation import Group
+from fieldhouse.admin.core.permissions import Permission
+from fieldhouse.admin.core.record_pages import CreatePage, DeleteRecord, EditAction
+from fieldhouse.admin.core.scoped_fields import HouseholdField
+from fieldhouse.admin.core.views import RecordView
+from fieldhouse.households.models import Household
+from fieldhouse.households.search import match_household_search
+from fieldhouse.pricing.aid import grant_aid, update_aid
+from fieldhouse.pricing.models import AidGrant
+
+EFFECT_TEXT = (
+    "It comes off programs, events and dues that are invoiced from now until the end date. "
+    "Extras, rentals and existing invoices don't change."
+)
+
+
+class AidForm(Form):
+    household = HouseholdField("Household")
+    percent = IntegerField("Aid (percent)", minimum=1, maximum=100)
+    ends_on = DateField("Last day")
+
+
+class GrantAid(CreatePage[AidGrant, AidForm]):
+    label = "Grant aid"
+    form_class = AidForm
+    success_message = "Financial aid granted."
+
+    def get_description(self) -> str:
+        return EFFECT_TEXT
+
+    async def create_record(self, form: AidForm) -> AidGrant:
+        return await grant_aid(
+            self.session,
+            household_id=form.household.record.id,
+            percent=form.percent.data,
+            ends_on=form.ends_on.data,
+        )
+
+
+class EditAid(EditAction[AidGrant, AidForm]):
+    label = "Edit aid"
+    form_class = AidForm
+
+    def get_description(self) -> str:
+        return f"For {self.record.household}. {EFFECT_TEXT}"
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        return {"percent": self.record.percent, "ends_on": self.record.ends_on}
+
+    async def prepare_form(self, form: AidForm) -> None:
+        del form.household
+
+    async def submit(self, form: AidForm) -> None:
+        update_aid(self.record, percent=form.percent.data, ends_on=form.ends_on.data)
+
+
+class FinancialAidView(RecordView[AidGrant]):
+    model = AidGrant
+    slug = "financial-aid"
+    title = "Financial aid"
+    record_name = "aid"
+    group = Group.BILLING
+    permission = Permission.MANAGE_FINANCIAL_AID
+    list_template = "billing/aid_list.html"
+    details_template = "billing/aid_details.html"
+    load_options = (contains_eager(AidGrant.household).joinedload(Household.branch),)
+    ordering = (Household.name, AidGrant.id)
+    search_columns = (Household.name, Household.number)
+    filters = (BranchFilter(Household.branch_id),)
+    pages = (GrantAid,)
+    actions = (EditAid, DeleteRecord)
+
+    def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
+        return context.match_branch(Household.branch_id)
+
+    def get_branch_id(self, record: AidGrant) -> UUID:
+        return record.household.branch_id
+
+    def select_records(self, context: AdminContext) -> Select[Any]:
+        return super().select_records(context).join(AidGrant.household)
+
+    def match_search(self, term: str) -> ColumnElement[bool]:
+        return match_household_search(term)
