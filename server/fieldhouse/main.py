@@ -42,6 +42,7 @@ from fieldhouse.core.middleware.overload import DatabaseOutageMiddleware, Reques
 from fieldhouse.core.middleware.request_log import RequestLogMiddleware
 from fieldhouse.core.schemas import ErrorResponse
 from fieldhouse.core.write_queue import WriteQueue
+from fieldhouse.documents.router import router as documents_router
 from fieldhouse.health.routers.contacts import router as contacts_router
 from fieldhouse.health.routers.immunizations import router as immunizations_router
 from fieldhouse.health.routers.records import router as health_records_router
@@ -101,6 +102,7 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     payments_router,
     cards_router,
     autopay_router,
+    documents_router,
     days_router,
     staff_home_router,
     instructors_router,

@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.factories.records import generate_unique_suffix, insert_record
 from fieldhouse.branches.models import Branch, BranchUpdate
+from fieldhouse.documents.models import Center
 
 
 async def create_branch(session: AsyncSession, **overrides: Any) -> Branch:
@@ -25,3 +26,12 @@ async def create_branch_update(
         "body": "Four lanes from 5:30 AM on weekdays.",
     }
     return await insert_record(session, BranchUpdate, defaults | overrides)
+
+
+async def create_center(session: AsyncSession) -> Center:
+    values = {
+        "legal_name": "Riverside Community Recreation Association",
+        "address": "200 River Road, Springfield, IL 62701",
+        "tax_id": "00-1234567",
+    }
+    return await insert_record(session, Center, values)

@@ -8,6 +8,7 @@ from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.factories.billing import create_card, create_card_payment, create_open_invoice
+from dev.factories.branches import create_center
 from dev.fake_payment_gateway import create_development_gateway
 from dev.sample_data.center import SampleCenter
 from fieldhouse.billing.adjustments import void_invoice
@@ -22,6 +23,7 @@ from fieldhouse.notifications.models import Notification
 
 async def load_billing(session: AsyncSession, center: SampleCenter) -> None:
     gateway = create_development_gateway()
+    await create_center(session)
     await _load_whitfield_account(session, center, gateway)
     await _load_due_refund(session, center)
     await silence_backdated_notices(session)

@@ -8,7 +8,9 @@ from fieldhouse.admin.billing.invoices import InvoiceView
 from fieldhouse.admin.billing.payments import PaymentView
 from fieldhouse.admin.billing.promo_codes import PromoCodeView
 from fieldhouse.admin.billing.refunds import RefundView
+from fieldhouse.admin.billing.statements import StatementView
 from fieldhouse.admin.branches.branches import BranchView
+from fieldhouse.admin.branches.center import CenterView
 from fieldhouse.admin.branches.membership_types import MembershipTypeView
 from fieldhouse.admin.branches.updates import BranchUpdateView
 from fieldhouse.admin.core.views import View
@@ -57,6 +59,7 @@ VIEWS: list[View] = [
     RefundView(),
     PromoCodeView(),
     FinancialAidView(),
+    StatementView(),
     BranchUpdateView(),
     TaskView(),
     IncidentView(),
@@ -64,6 +67,7 @@ VIEWS: list[View] = [
     SafetySheetLogView(),
     BranchView(),
     MembershipTypeView(),
+    CenterView(),
     AdminAccountView(),
     AuditLogView(),
     OwnAccountView(),

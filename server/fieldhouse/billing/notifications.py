@@ -14,7 +14,9 @@ from fieldhouse.billing.models import (
     Refund,
     RefundStatus,
 )
-from fieldhouse.core.formatting import format_currency, format_date_time, format_day
+from fieldhouse.billing.receipt_names import ReceiptNames, load_receipt_names
+from fieldhouse.core.clock import get_local_date
+from fieldhouse.core.formatting import format_currency, format_day, format_full_date
 from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.notifications.notices import Audience, Notice
 from fieldhouse.notifications.sending import send_notices
@@ -109,7 +111,7 @@ async def notify_payment_succeeded(
             "Thank you for your payment for {description}.",
             description=", ".join(invoice.description for invoice in invoices),
         ),
-        mail_body=_format_receipt(payment, invoices),
+        mail_body=_format_receipt(payment, invoices, await load_receipt_names(session, payment)),
         target=get_invoice_target(invoices[0]),
     )
     await send_notices(session, [notice], actor=actor)
@@ -174,12 +176,14 @@ async def notify_refund(session: AsyncSession, *, refund: Refund) -> None:
     await send_notices(session, [notice])
 
 
-def _format_receipt(payment: Payment, invoices: Sequence[Invoice]) -> LazyText:
+def _format_receipt(payment: Payment, invoices: Sequence[Invoice], names: ReceiptNames) -> LazyText:
     amount_by_invoice_id = {item.invoice_id: item.amount_cents for item in payment.allocations}
     lines = [
         _(
             "{description} ({number}): {amount} paid, {balance} left to pay",
-            description=invoice.description,
+            description=" · ".join(
+                filter(None, [invoice.description, names.participants_by_invoice_id[invoice.id]])
+            ),
             number=invoice.number,
             amount=format_currency(amount_by_invoice_id[invoice.id], payment.currency),
             balance=format_currency(invoice.balance_cents, payment.currency),
@@ -189,14 +193,16 @@ def _format_receipt(payment: Payment, invoices: Sequence[Invoice]) -> LazyText:
     branch = invoices[0].branch
     return _(
         "Thank you. This is your receipt.\n\n"
-        "Amount: {amount}\nPaid with: {method}\nDate: {date}\n\n"
+        "Amount: {amount}\nPaid by: {payer}\nPaid with: {method}\nDate: {date}\n\n"
         "{lines}\n\n"
-        "Questions? Call {branch} at {phone}.",
+        "{branch}\n{address}\nQuestions? Call {phone}.",
         amount=format_currency(payment.amount_cents, payment.currency),
         method=describe_payment_method(payment),
-        date=format_date_time(payment.created_at, branch.timezone),
+        payer=names.payer,
+        date=format_full_date(get_local_date(payment.created_at, branch.timezone)),
         lines=LazyText(lambda: "\n".join(map(str, lines))),
         branch=branch.name,
+        address=branch.address,
         phone=branch.phone,
     )
 

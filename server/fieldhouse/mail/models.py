@@ -22,6 +22,8 @@ class OutboxMessage(Entity):
     body: Mapped[str]
     action_label: Mapped[str | None]
     action_url: Mapped[str | None]
+    attachment_name: Mapped[str | None]
+    attachment_pdf: Mapped[bytes | None]
     # The people whom the text may name, for a deletion request.
     named_person_ids: Mapped[list[UUID]] = mapped_column(
         ARRAY(Uuid), default=list, server_default="{}"

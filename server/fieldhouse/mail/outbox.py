@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.core.i18n import Language, LazyText, use_language
 from fieldhouse.mail.models import OutboxMessage
+from fieldhouse.mail.sender import PdfAttachment
 
 
 @dataclass(frozen=True)
@@ -26,6 +27,7 @@ def enqueue_mail(
     subject: LazyText | str,
     body: LazyText | str,
     action: MailAction | None = None,
+    attachment: PdfAttachment | None = None,
     named_person_ids: Collection[UUID] = (),
     is_bulk: bool = False,
 ) -> None:
@@ -39,6 +41,8 @@ def enqueue_mail(
                 body=str(body),
                 action_label=str(action.label) if action else None,
                 action_url=action.url if action else None,
+                attachment_name=attachment.file_name if attachment else None,
+                attachment_pdf=attachment.content if attachment else None,
                 named_person_ids=list(named_person_ids),
                 is_bulk=is_bulk,
             )

@@ -1,14 +1,18 @@
 from fieldhouse.core.i18n import use_language
 from fieldhouse.core.templating import render_template
 from fieldhouse.mail.models import OutboxMessage
-from fieldhouse.mail.sender import RenderedMail
+from fieldhouse.mail.sender import PdfAttachment, RenderedMail
 
 
 def render_mail(message: OutboxMessage, *, public_url: str) -> RenderedMail:
+    attachment = None
+    if message.attachment_name and message.attachment_pdf:
+        attachment = PdfAttachment(message.attachment_name, message.attachment_pdf)
     with use_language(message.language):
         return RenderedMail(
             recipient=message.recipient,
             subject=message.subject,
             text=render_template("mail/message.txt", message=message),
             html=render_template("mail/message.html", message=message, public_url=public_url),
+            attachment=attachment,
         )

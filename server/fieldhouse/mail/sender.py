@@ -5,11 +5,18 @@ from typing import Protocol
 
 
 @dataclass(frozen=True)
+class PdfAttachment:
+    file_name: str
+    content: bytes
+
+
+@dataclass(frozen=True)
 class RenderedMail:
     recipient: str
     subject: str
     text: str
     html: str
+    attachment: PdfAttachment | None = None
 
 
 class MailServerUnavailableError(Exception):

@@ -1,3 +1,7 @@
+from io import BytesIO
+from typing import Any
+
+from fastapi import UploadFile
 from fastapi_mail import (
     ConnectionConfig,
     FastMail,
@@ -8,7 +12,7 @@ from fastapi_mail import (
 from fastapi_mail.errors import ConnectionErrors
 
 from fieldhouse.core.config import MailSecurity, MailSettings
-from fieldhouse.mail.sender import MailServerUnavailableError, RenderedMail
+from fieldhouse.mail.sender import MailServerUnavailableError, PdfAttachment, RenderedMail
 
 SMTP_TIMEOUT_SECONDS = 20
 
@@ -39,8 +43,14 @@ class SmtpMailSender:
             body=mail.text,
             multipart_subtype=MultipartSubtypeEnum.alternative,
             alternative_body=mail.html,
+            attachments=[_convert_attachment(mail.attachment)] if mail.attachment else [],
         )
         try:
             await self._client.send_message(message)
         except ConnectionErrors as error:
             raise MailServerUnavailableError(str(error)) from error
+
+
+def _convert_attachment(attachment: PdfAttachment) -> dict[str, Any]:
+    file = UploadFile(BytesIO(attachment.content), filename=attachment.file_name)
+    return {"file": file, "mime_type": "application", "mime_subtype": "pdf"}

@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import select
 
 from dev.factories import catalog, rentals
-from dev.factories.branches import create_branch_update
+from dev.factories.branches import create_branch_update, create_center
 from dev.factories.forms import create_required_form
 from dev.factories.incidents import create_incident
 from dev.factories.pricing import create_aid_grant, create_promo_code
@@ -55,6 +55,7 @@ async def records(session, branch, staff, admin_account):
         "forms": await create_required_form(session, program),
         "households": staff.person.household,
         "incidents": await create_incident(session, staff),
+        "legal-details": await create_center(session),
         "logins": staff,
         "membership-types": staff.person.household.membership_type,
         "people": staff.person,

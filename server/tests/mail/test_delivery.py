@@ -12,6 +12,7 @@ from fieldhouse.core.i18n import Language, _
 from fieldhouse.mail import delivery
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.mail.outbox import enqueue_mail
+from fieldhouse.mail.sender import PdfAttachment
 from fieldhouse.mail.smtp import SmtpMailSender
 
 
@@ -187,3 +188,20 @@ async def test_bulk_mail_yields_to_later_mail(
     await deliver_mail()
 
     assert (await session.scalars(select(OutboxMessage.recipient))).all() == ["bulk@example.org"]
+
+
+async def test_attachment_arrives_as_a_named_pdf(session, smtp_server, deliver_mail):
+    enqueue_mail(
+        session,
+        recipient="dana@example.org",
+        language=Language.ENGLISH,
+        subject="Receipt",
+        body="Attached.",
+        attachment=PdfAttachment("receipt.pdf", b"%PDF"),
+    )
+    await session.commit()
+
+    await deliver_mail()
+
+    *_body_parts, part = smtp_server.messages[0].walk()
+    assert (part.get_filename(), part.get_payload(decode=True)) == ("receipt.pdf", b"%PDF")

@@ -18,6 +18,8 @@ KEYLESS_OPERATIONS = {
     "signForms": "A repeated signature replaces the earlier one.",
     "uploadFile": "A file that no record holds is deleted.",
     "syncMarks": "Each mark has its own clientId.",
+    "mailReceipt": "A repeat mails the caller another copy.",
+    "mailStatement": "A repeat mails the caller another copy.",
     "createCard": "Card data must not be fingerprinted. A repeated card is saved once.",
 }
 KEYED_OPERATION_IDS = [

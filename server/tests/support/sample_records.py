@@ -30,7 +30,9 @@ async def create_branch_records(session, settings, branch, *, assignees):
     questions = [build_question("notes", QuestionType.TEXT)]
     space = await catalog.create_space(session, branch)
     await rentals.create_rental_terms(session, space)
-    camp = await catalog.create_program(session, branch, starts_in=timedelta(days=30))
+    camp = await catalog.create_program(
+        session, branch, starts_in=timedelta(days=30), is_childcare=True
+    )
     current_class = await catalog.create_class(session, branch, starts_in=timedelta(minutes=5))
     for user in assignees:
         await catalog.create_staff_assignment(session, current_class.occurrences[0], user)

@@ -1,22 +1,27 @@
 """One card payment can cover invoices of several branches. An admin sees only their own share."""
 
 from typing import Any
+from uuid import UUID
 
 from fastapi import APIRouter
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select, true
 from sqlalchemy.orm import joinedload, selectinload
+from starlette.responses import Response
 
 from fieldhouse.admin.billing.payment_export import serve_payment_export
+from fieldhouse.admin.billing.pending_payments import MarkPaymentCharged, MarkPaymentNotCharged
 from fieldhouse.admin.billing.reversals import ReversePayment
 from fieldhouse.admin.billing.search import match_invoice_search
 from fieldhouse.admin.core.context import AdminContext
-from fieldhouse.admin.core.dependencies import require_permission
+from fieldhouse.admin.core.dependencies import CurrentContext, require_permission
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter, HouseholdFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.models import INVOICE_SEARCH_COLUMNS, AdminAccount
 from fieldhouse.billing.models import Invoice, Payment, PaymentAllocation, PaymentStatus
+from fieldhouse.documents.delivery import create_pdf_response
+from fieldhouse.documents.receipts import build_receipt
 
 _SELECT_PAYMENT_IDS = select(PaymentAllocation.payment_id).join(PaymentAllocation.invoice)
 
@@ -54,7 +59,7 @@ class PaymentView(RecordView[Payment]):
         PaymentBranchFilter(Invoice.branch_id),
         HouseholdFilter(Payment.household_id),
     )
-    actions = (ReversePayment,)
+    actions = (MarkPaymentCharged, MarkPaymentNotCharged, ReversePayment)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return _match_any_invoice(context.match_branch(Invoice.branch_id))
@@ -79,7 +84,12 @@ class PaymentView(RecordView[Payment]):
     def match_search(self, term: str) -> ColumnElement[bool]:
         return _match_any_invoice(match_invoice_search(term))
 
+    async def serve_receipt(self, context: CurrentContext, record_id: UUID) -> Response:
+        receipt = await build_receipt(context.session, await self.get_record(context, record_id))
+        return await create_pdf_response(context.session, receipt)
+
     def add_routes(self, router: APIRouter) -> None:
+        router.add_api_route("/{record_id:uuid}/receipt", self.serve_receipt)
         router.add_api_route(
             "/exports/ledger",
             serve_payment_export,

@@ -9,12 +9,15 @@ from uuid import UUID
 from sqlalchemy import Select, select
 from sqlalchemy.orm import contains_eager, joinedload
 
+from fieldhouse.admin.billing.pending_payments import LONG_PENDING_DURATION
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.lists import count_rows
 from fieldhouse.admin.staff.incidents import IS_UNRESOLVED
 from fieldhouse.admin.staff.pickup_alerts import PickupAlertView
 from fieldhouse.attendance.models import AttendanceEvent
 from fieldhouse.auth.models import User
+from fieldhouse.autopay.coverage import HAS_EXHAUSTED_RETRIES
+from fieldhouse.autopay.models import InvoiceCollection
 from fieldhouse.billing.models import (
     Invoice,
     InvoiceStatus,
@@ -57,6 +60,8 @@ async def load_queues(context: AdminContext) -> dict[str, Queue]:
         "rentals": _select_rental_requests(context),
         "incidents": _select_open_incidents(context),
         "failed_payments": _select_invoices_with_failed_payment(context),
+        "failed_autopay": _select_invoices_with_failed_autopay(context),
+        "pending_payments": _select_long_pending_payments(context),
         "unpaid_rentals": _select_invoices_of_unpaid_rentals(context),
         "refunds": _select_due_refunds(context),
         "deletion_requests": _select_deletion_requests(context),
@@ -112,6 +117,25 @@ def _select_invoices_with_failed_payment(context: AdminContext) -> Select[Invoic
         )
     )
     return _select_open_invoices(context, invoice_ids)
+
+
+def _select_invoices_with_failed_autopay(context: AdminContext) -> Select[Invoice]:
+    invoice_ids = select(InvoiceCollection.invoice_id).where(HAS_EXHAUSTED_RETRIES)
+    return _select_open_invoices(context, invoice_ids)
+
+
+def _select_long_pending_payments(context: AdminContext) -> Select[Payment]:
+    is_in_scope = PaymentAllocation.invoice.has(context.match_branch(Invoice.branch_id))
+    return (
+        select(Payment)
+        .options(joinedload(Payment.household))
+        .where(
+            Payment.status == PaymentStatus.PENDING,
+            Payment.created_at <= get_current_time() - LONG_PENDING_DURATION,
+            Payment.allocations.any(is_in_scope),
+        )
+        .order_by(Payment.created_at)
+    )
 
 
 def _select_invoices_of_unpaid_rentals(context: AdminContext) -> Select[Invoice]:

@@ -4,6 +4,11 @@
 {% block title %}Payment of {{ record.allocations | sum("amount_cents") | money }}{% endblock %}
 {% block subtitle %}{{ record.created_at | local_datetime(record.allocations[0].invoice.branch.timezone) }}{% endblock %}
 
+{% block actions %}
+  {% if record.status == "succeeded" %}{{ ui.button_link("Print receipt", build_record_url("payments", record.id, "receipt"), "primary") }}{% endif %}
+  {{ super() }}
+{% endblock %}
+
 {% block content %}
 <div class="columns">
   {% call ui.section("Invoices") %}

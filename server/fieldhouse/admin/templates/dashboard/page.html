@@ -74,6 +74,14 @@
       {{ ui.record_link("incidents", incident) }}
       <small>{{ branch }} · {{ incident.occurred_at | local_datetime(branch.timezone) }}</small>
     {% endcall %}
+    {% call(invoice) preview("Autopay stopped after three declines", queues.failed_autopay) %}
+      {{ ui.record_link("invoices", invoice, invoice.description) }}
+      <small>{{ invoice.household.name }} · {{ invoice.balance_cents | money }} still due</small>
+    {% endcall %}
+    {% call(payment) preview("Card payments to check with the processor", queues.pending_payments) %}
+      {{ ui.record_link("payments", payment, payment.household.name) }}
+      <small>Pending since {{ payment.created_at | local_datetime(context.default_timezone) }}</small>
+    {% endcall %}
     {% call(invoice) preview("Failed payments", queues.failed_payments) %}
       {{ ui.record_link("invoices", invoice, invoice.description) }}
       <small>{{ invoice.household.name if invoice.household else "Guest" }} · {{ invoice.balance_cents | money }} still due</small>

@@ -47,7 +47,7 @@
       {% endcall %}
     {% endcall %}
 
-    {% call ui.section("Recent invoices", [("Payments", build_view_url("payments", household_id=record.id)), ("All invoices", build_view_url("invoices", household_id=record.id, status="all"))]) %}
+    {% call ui.section("Recent invoices", [("Statements", build_record_url("statements", record.id)), ("Payments", build_view_url("payments", household_id=record.id)), ("All invoices", build_view_url("invoices", household_id=record.id, status="all"))]) %}
       {{ billing.invoice_table(invoices) }}
     {% endcall %}
   </div>

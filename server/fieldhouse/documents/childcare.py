@@ -1,0 +1,91 @@
+"""The part of each payment that paid for one child's care, net of refunds."""
+
+from collections import Counter
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager, joinedload
+
+from fieldhouse.billing.models import Invoice, Payment, PaymentAllocation, PaymentStatus
+from fieldhouse.billing.shares import load_shares
+from fieldhouse.catalog.models import Offering
+from fieldhouse.core.clock import get_local_date
+from fieldhouse.households.models import Person
+from fieldhouse.registrations.models import Registration
+
+
+@dataclass(frozen=True)
+class ChildcarePayment:
+    child: Person
+    payment: Payment
+    invoice: Invoice
+    amount_cents: int
+
+    @property
+    def payment_date(self) -> date:
+        return get_local_date(self.payment.created_at, self.invoice.branch.timezone)
+
+
+async def list_childcare_payments(
+    session: AsyncSession, *, household_id: UUID, payer_id: UUID | None = None
+) -> list[ChildcarePayment]:
+    """Return the household's entries by date. `payer_id` keeps only that user's payments."""
+    allocations = await _load_allocations(session, household_id)
+    shares = await load_shares(session, {item.invoice_id for item in allocations})
+    unpaid_shares = {
+        invoice_id: Counter({key: cents for key, cents in items.items() if key and cents > 0})
+        for invoice_id, items in shares.items()
+    }
+    person_ids = {person_id for items in unpaid_shares.values() for person_id in items}
+    persons = await session.scalars(select(Person).where(Person.id.in_(person_ids)))
+    person_by_id = {person.id: person for person in persons}
+
+    entries = []
+    for item in allocations:
+        # Splitting by what is still unpaid makes each child's entries add up to their share.
+        parts = _split_amount(
+            item.amount_cents - item.refunded_cents, unpaid_shares[item.invoice_id]
+        )
+        unpaid_shares[item.invoice_id] -= parts
+        if payer_id is None or item.payment.user_id == payer_id:
+            entries += [
+                ChildcarePayment(person_by_id[person_id], item.payment, item.invoice, cents)
+                for person_id, cents in parts.items()
+                if cents
+            ]
+    return entries
+
+
+async def _load_allocations(session: AsyncSession, household_id: UUID) -> list[PaymentAllocation]:
+    childcare_invoice_ids = (
+        select(Registration.invoice_id)
+        .join(Registration.offering)
+        .where(Registration.household_id == household_id, Offering.is_childcare)
+    )
+    allocations = await session.scalars(
+        select(PaymentAllocation)
+        .join(PaymentAllocation.payment)
+        .where(
+            PaymentAllocation.invoice_id.in_(childcare_invoice_ids),
+            Payment.status == PaymentStatus.SUCCEEDED,
+        )
+        .options(
+            contains_eager(PaymentAllocation.payment),
+            joinedload(PaymentAllocation.invoice).joinedload(Invoice.branch),
+        )
+        .order_by(Payment.created_at, Payment.id)
+    )
+    return list(allocations)
+
+
+def _split_amount(amount_cents: int, weights: Counter[UUID]) -> Counter[UUID]:
+    """Split `amount_cents` in proportion to the positive `weights`, with no cent lost."""
+    parts: Counter[UUID] = Counter()
+    remaining_weight = weights.total()
+    for person_id, weight in weights.items():
+        parts[person_id] = (amount_cents - parts.total()) * weight // remaining_weight
+        remaining_weight -= weight
+    return parts
