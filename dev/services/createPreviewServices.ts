@@ -28,6 +28,11 @@ export function createPreviewServices(): PlatformServices {
     draftFiles: { setFiles: async () => undefined, getCopy: (file) => file },
     fileViewer: {
       openPdf: async ({ content }) => window.open(URL.createObjectURL(content)) !== null,
+      async sharePdf({ name, content }) {
+        const href = URL.createObjectURL(content)
+        Object.assign(document.createElement('a'), { href, download: name }).click()
+        return true
+      },
       deleteFile: async ({ uri }) => URL.revokeObjectURL(uri),
       clearFiles: async () => undefined,
     },

@@ -40,6 +40,9 @@ export type InvoiceOptions = {
   description?: string | null
   amountCents?: number | null
 }
+export type CampBalanceOptions = {
+  user: UserRecord
+}
 export type BranchRecord = {
   id: string
   name: string
@@ -262,6 +265,32 @@ export function createOpenInvoice(invoiceOptions: InvoiceOptions, opts?: Oazapft
         ...opts,
         method: 'POST',
         body: invoiceOptions,
+      }),
+    ),
+  )
+}
+/**
+ * Create Camp Balance
+ */
+export function createCampBalance(
+  campBalanceOptions: CampBalanceOptions,
+  opts?: Oazapfts.RequestOpts,
+) {
+  return oazapfts.ok(
+    oazapfts.fetchJson<
+      | {
+          status: 204
+        }
+      | {
+          status: 422
+          data: HttpValidationError
+        }
+    >(
+      '/dev/camp-balances',
+      oazapfts.json({
+        ...opts,
+        method: 'POST',
+        body: campBalanceOptions,
       }),
     ),
   )

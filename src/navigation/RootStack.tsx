@@ -10,6 +10,8 @@ import { ContactFormScreen } from '../screens/family/contacts/ContactFormScreen'
 import { HealthFormScreen } from '../screens/family/health/HealthFormScreen'
 import { ImmunizationFormScreen } from '../screens/family/immunizations/ImmunizationFormScreen'
 import { PersonFormScreen } from '../screens/family/PersonFormScreen'
+import { AutopayScreen } from '../screens/financials/AutopayScreen'
+import { DocumentsScreen } from '../screens/financials/DocumentsScreen'
 import { InvoiceDetailScreen } from '../screens/financials/InvoiceDetailScreen'
 import { IncidentDetailScreen } from '../screens/incidents/IncidentDetailScreen'
 import { IncidentListScreen } from '../screens/incidents/IncidentListScreen'
@@ -63,6 +65,8 @@ export function RootStack() {
       <Stack.Screen name="HealthForm" component={HealthFormScreen} />
       <Stack.Screen name="ContactForm" component={ContactFormScreen} />
       <Stack.Screen name="ImmunizationForm" component={ImmunizationFormScreen} />
+      <Stack.Screen name="Autopay" component={AutopayScreen} />
+      <Stack.Screen name="Documents" component={DocumentsScreen} />
       <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} getId={getRecordId} />
       <Stack.Screen name="Tickets" component={TicketsScreen} getId={getRecordId} />
       <Stack.Screen name="UpcomingTickets" component={UpcomingTicketsScreen} />

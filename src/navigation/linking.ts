@@ -32,6 +32,8 @@ export const linking: AppLinkingOptions = {
           EventDetail: 'events/:eventId',
           Checkout: 'registrations/:registrationId/checkout',
           Space: 'spaces/:spaceId',
+          Autopay: 'autopay',
+          Documents: 'documents',
           InvoiceDetail: 'invoices/:invoiceId',
           Notifications: 'notifications',
           BranchUpdates: 'updates',

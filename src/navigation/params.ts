@@ -11,6 +11,8 @@ export type RootStackParams = {
   ContactForm: { personId: string; role: ContactRole; contactId?: string }
   HealthForm: { personId: string; section: 'allergies' | 'medications' | 'conditions' }
   ImmunizationForm: { personId: string; immunizationId?: string }
+  Autopay: undefined
+  Documents: undefined
   InvoiceDetail: { invoiceId: string }
   Notifications: undefined
   BranchUpdates: undefined

@@ -125,12 +125,16 @@ export type DraftFiles = {
   getCopy(file: PickedFile): PickedFile
 }
 
+export type PdfFile = { name: string; content: Blob }
+
 export type FileViewer = {
   /**
    * Shows a PDF in the system viewer. The caller downloads `content` through the API client
    * (`responseType: 'blob'`), so token refresh and timeouts apply. Returns false on failure.
    */
-  openPdf(file: { name: string; content: Blob }): Promise<boolean>
+  openPdf(file: PdfFile): Promise<boolean>
+  /** Opens the system's share sheet. Returns false on failure, and true if the user dismisses it. */
+  sharePdf(file: PdfFile): Promise<boolean>
   /** Deletes the local copy of a picked file. Never rejects. */
   deleteFile(file: PickedFile): Promise<void>
   /** Deletes the local copies of every viewed and picked file. */

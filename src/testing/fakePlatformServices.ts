@@ -43,6 +43,7 @@ export function createFakePlatformServices() {
     draftFiles: { setFiles: mockAsync(undefined), getCopy: jest.fn((file: PickedFile) => file) },
     fileViewer: {
       openPdf: mockAsync(true),
+      sharePdf: mockAsync(true),
       deleteFile: mockAsync(undefined),
       clearFiles: mockAsync(undefined),
     },

@@ -46,6 +46,8 @@ beforeEach(() => {
   mockResponse('GET /registrations', createPage([]))
   mockResponse('GET /schedule', createPage([]))
   mockResponse('GET /balance', createBalance())
+  mockResponse('GET /autopay', { dues: null, purchases: [] })
+  mockResponse('GET /statements', [])
   mockResponse('GET /notifications/unread-count', { unreadCount: 0 })
   mockResponse('GET /updates', createPage([]))
 })

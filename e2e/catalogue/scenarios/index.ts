@@ -1,5 +1,6 @@
 import type { Scenario } from '../Scenario'
 import { accountScenarios } from './account'
+import { autopayScenarios } from './autopay'
 import { bookingScenarios } from './booking'
 import { checkoutScenarios } from './checkout'
 import { emptyScenarios } from './empty'
@@ -18,6 +19,7 @@ export const scenarios: Scenario[] = [
   ...waitlistScenarios,
   ...lostResponseScenarios,
   ...householdScenarios,
+  ...autopayScenarios,
   ...staffScenarios,
   ...emptyScenarios,
   ...largeHouseholdScenarios,

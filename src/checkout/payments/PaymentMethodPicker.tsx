@@ -13,7 +13,7 @@ type Props = { paymentMethod: PaymentMethodState }
 /** The saved cards and the form for a new one. It draws its own gutters. */
 export function PaymentMethodPicker({ paymentMethod }: Props) {
   const { t } = useTranslation('payment')
-  const { cardsQuery, cardForm, mustSaveCard, selectedCardId, selectCard } = paymentMethod
+  const { cardsQuery, cardForm, hasSaveOption, selectedCardId, selectCard } = paymentMethod
   return (
     <QueryView query={cardsQuery} skeleton={<ListSkeleton rowCount={2} leading="badge" />}>
       {(cards) => (
@@ -42,7 +42,7 @@ export function PaymentMethodPicker({ paymentMethod }: Props) {
           )}
           {selectedCardId === NEW_CARD_ID && (
             <View style={styles.form}>
-              <CardFields control={cardForm.control} hasSaveOption={!mustSaveCard} />
+              <CardFields control={cardForm.control} hasSaveOption={hasSaveOption} />
             </View>
           )}
         </View>

@@ -132,7 +132,19 @@ describe('with a new card', () => {
       securityCode: '123',
       postalCode: null,
       shouldSave: false,
+      shouldSaveAfterPayment: false,
     })
+  })
+
+  test('asks to save the card only after the payment', async () => {
+    const { cardRequests } = await renderSheet({ cards: [] })
+    await fillCardForm()
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Save this card for next time' }))
+
+    pressPay()
+
+    await screen.findByText('Payment received')
+    expect(cardRequests[0].body).toMatchObject({ shouldSave: false, shouldSaveAfterPayment: true })
   })
 
   test('keeps the card number out of every Redux state', async () => {

@@ -14,12 +14,15 @@ export type CardFormValues = {
   shouldSave: boolean
 }
 
-/** The state behind CardFields. `shouldSave` is the initial value of that field. */
-export function useCardForm({ shouldSave }: { shouldSave: boolean }) {
+/**
+ * The state behind CardFields. `shouldSaveAtOnce` saves the card on entry. Otherwise the
+ * `shouldSave` field has the card's first successful payment save it.
+ */
+export function useCardForm({ shouldSaveAtOnce }: { shouldSaveAtOnce: boolean }) {
   const apiClient = useApiClient()
   const dispatch = useAppDispatch()
   const form = useForm<CardFormValues>({
-    defaultValues: { number: '', expiry: '', securityCode: '', postalCode: '', shouldSave },
+    defaultValues: { number: '', expiry: '', securityCode: '', postalCode: '', shouldSave: false },
   })
 
   // An RTK Query mutation would put the card number in an action, so this calls the client itself.
@@ -29,13 +32,14 @@ export function useCardForm({ shouldSave }: { shouldSave: boolean }) {
       number: extractDigits(values.number),
       securityCode: values.securityCode,
       postalCode: values.postalCode.trim() || null,
-      shouldSave: values.shouldSave,
+      shouldSave: shouldSaveAtOnce,
+      shouldSaveAfterPayment: values.shouldSave,
     }
     try {
       return await apiClient.sendRequest<CardResponse>({ method: 'POST', url: '/cards', data })
     } finally {
       // The card can have been saved although the response was lost.
-      if (values.shouldSave) dispatch(api.util.invalidateTags(['cards']))
+      if (shouldSaveAtOnce) dispatch(api.util.invalidateTags(['cards']))
     }
   }
 

@@ -15,6 +15,8 @@ export type PaymentRequest<Name extends WriteName> = {
   endpointName: Name
   scope?: string
   subject: string
+  /** True when the same card will pay the rest automatically. */
+  isForAutopay?: boolean
   buildArgs: (cardId: string) => WriteArgs<Name>
   /** Returns null when nothing was left to charge. */
   getPayment: (result: WriteResult<Name>) => PaymentSummary | null | Promise<PaymentSummary | null>
@@ -24,11 +26,11 @@ export type AcceptedPayment = PaymentSummary & { status: 'pending' | 'succeeded'
 
 /** Takes a card payment from the choice of card to its outcome, polling while it is pending. */
 export function useCardPayment<Name extends WriteName>(
-  { endpointName, scope, subject, buildArgs, getPayment }: PaymentRequest<Name>,
+  { endpointName, scope, subject, isForAutopay, buildArgs, getPayment }: PaymentRequest<Name>,
   onSuccess?: (payment: PaymentSummary) => void,
 ) {
   const dispatch = useAppDispatch()
-  const paymentMethod = usePaymentMethod()
+  const paymentMethod = usePaymentMethod({ isForAutopay })
   const isSubmittingRef = useRef(false)
   const [isSubmitting, setIsSubmitting] = useState(false)
   const [payment, setPayment] = useState<AcceptedPayment | null>(null)
@@ -39,7 +41,10 @@ export function useCardPayment<Name extends WriteName>(
     const { status } = outcome
     setPayment(status === 'failed' || status === 'reversed' ? null : { ...outcome, status })
     setFailureMessage(outcome.failureMessage)
-    if (status === 'succeeded') onSuccess?.(outcome)
+    if (status !== 'succeeded') return
+    // The payment can have saved the new card.
+    if (paymentMethod.hasUnsavedInput) dispatch(api.util.invalidateTags(['cards']))
+    onSuccess?.(outcome)
   })
 
   const charge = useIdempotentWrite(endpointName, {

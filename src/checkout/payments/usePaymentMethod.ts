@@ -8,18 +8,25 @@ export const NEW_CARD_ID = 'new'
 
 export type PaymentMethodState = ReturnType<typeof usePaymentMethod>
 
-/** The state behind PaymentMethodPicker. Set `mustSaveCard` when the charge happens later. */
-export function usePaymentMethod({ mustSaveCard = false } = {}) {
-  const cardsQuery = useListCardsQuery(undefined, { skip: !useCanPayByCard() })
-  const cardForm = useCardForm({ shouldSave: mustSaveCard })
-  const [preferredCardId, selectCard] = useState<string>()
+type Options = {
+  /** Saves a new card on entry, because the charge happens later. */
+  mustSaveCard?: boolean
+  /** The payment starts autopay, so the server saves a new card if the payment succeeds. */
+  isForAutopay?: boolean
+  /** Takes the place of the member's default card. */
+  initialCardId?: string
+}
 
-  const usableCardIds = (cardsQuery.currentData ?? [])
-    .filter((card) => !card.isExpired)
-    .map((card) => card.id)
+/** The state behind PaymentMethodPicker. */
+export function usePaymentMethod({ mustSaveCard = false, isForAutopay, initialCardId }: Options = {}) {
+  const cardsQuery = useListCardsQuery(undefined, { skip: !useCanPayByCard() })
+  const cardForm = useCardForm({ shouldSaveAtOnce: mustSaveCard })
+  const [preferredCardId, selectCard] = useState(initialCardId)
+
+  const usableCards = (cardsQuery.currentData ?? []).filter((card) => !card.isExpired)
   const selectedCardId =
-    [...usableCardIds, NEW_CARD_ID].find((id) => id === preferredCardId) ??
-    usableCardIds[0] ??
+    [...usableCards.map((card) => card.id), NEW_CARD_ID].find((id) => id === preferredCardId) ??
+    usableCards.find((card) => card.isDefault)?.id ??
     NEW_CARD_ID
 
   /** Returns the id to charge, after tokenizing a new card, or null when a field shows an error. */
@@ -34,7 +41,7 @@ export function usePaymentMethod({ mustSaveCard = false } = {}) {
   return {
     cardsQuery,
     cardForm,
-    mustSaveCard,
+    hasSaveOption: !mustSaveCard && !isForAutopay,
     selectedCardId,
     selectCard,
     resolveCardId,

@@ -1,7 +1,9 @@
 import attachments from './attachments.json'
 import attendance from './attendance.json'
+import autopay from './autopay.json'
 import classes from './classes.json'
 import common from './common.json'
+import documents from './documents.json'
 import events from './events.json'
 import family from './family.json'
 import financials from './financials.json'
@@ -29,8 +31,10 @@ import wizard from './wizard.json'
 export const en = {
   attachments,
   attendance,
+  autopay,
   classes,
   common,
+  documents,
   events,
   family,
   financials,

@@ -1,11 +1,13 @@
 import { viewDocument } from '@react-native-documents/viewer'
 import { FileSystem } from 'react-native-file-access'
+import Share from 'react-native-share'
 
 import { createPickedFile } from '../../testing/fakePlatformServices'
 import { fileViewer } from './fileViewer'
 
 jest.mock('react-native-file-access', () => jest.requireActual('../../testing/fakeFileAccess'))
 jest.mock('@react-native-documents/viewer', () => ({ viewDocument: jest.fn() }))
+jest.mock('react-native-share', () => ({ open: jest.fn() }))
 
 const PDF = { name: 'Vaccines.pdf', content: new Blob(['%PDF']) }
 const PDF_BASE64 = 'JVBERg=='
@@ -44,6 +46,16 @@ test('returns false when the device has no PDF viewer', async () => {
   jest.mocked(viewDocument).mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' })
 
   expect(await fileViewer.openPdf(PDF)).toBe(false)
+})
+
+test('shares the file under its name, without path separators', async () => {
+  await fileViewer.sharePdf({ ...PDF, name: 'receipt 1/2.pdf' })
+
+  expect(Share.open).toHaveBeenCalledWith({
+    url: expect.stringMatching(/^file:\/\/\/cache\/user-files\/[\w-]+\/receipt-1-2\.pdf$/),
+    type: 'application/pdf',
+    failOnCancel: false,
+  })
 })
 
 test('deletes a picked file by its decoded path', async () => {

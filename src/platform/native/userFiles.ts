@@ -24,9 +24,11 @@ export function buildPickedFile(file: PickedFile, path: string): PickedFile {
   return { ...file, uri: toFileUri(path) }
 }
 
-/** Returns the URI of the new file. */
-export async function writeUserFile(base64Content: string, mimeType: string): Promise<string> {
-  const path = await createFilePath(mimeType)
+/** Returns the URI of the new file. Other apps show `fileName`, so it gets its own directory. */
+export async function writeUserFile(base64Content: string, fileName: string): Promise<string> {
+  const directory = `${USER_FILES_DIRECTORY}/${generateUuid()}`
+  await FileSystem.mkdir(directory)
+  const path = `${directory}/${fileName}`
   await FileSystem.writeFile(path, base64Content, 'base64')
   return toFileUri(path)
 }

@@ -18,7 +18,7 @@ export function AddCardSheet({ onClose }: Props) {
   const { t } = useTranslation('financials')
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const { control, isDirty, submitCard } = useCardForm({ shouldSave: true })
+  const { control, isDirty, submitCard } = useCardForm({ shouldSaveAtOnce: true })
   const { isSubmitting } = useFormState({ control })
   const [requestError, setRequestError] = useState<unknown>()
   const { discardSheet, requestClose } = useSheetDiscardGuard({

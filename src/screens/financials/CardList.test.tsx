@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { createCard } from '../../testing/factories/billing'
+import { createAutopayPlan, createCard } from '../../testing/factories/billing'
 import { fillCardForm } from '../../testing/fillCardForm'
 import { pressButton } from '../../testing/interactions'
 import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
@@ -62,4 +62,23 @@ test('reports success when the card was already removed', async () => {
   await pressButton('Remove card')
 
   expect(await screen.findByText('Card removed')).toBeOnTheScreen()
+})
+
+test('makes another card the default', async () => {
+  const requests = mockResponse('PUT /cards/card-other/default')
+  await renderList([createCard(), createCard({ id: 'card-other', last4: '1881', isDefault: false })])
+
+  await pressButton('Make default: Visa ending in 1881')
+
+  await screen.findByText('Default card changed')
+  expect(requests).toHaveLength(1)
+})
+
+test('warns that removing a card ends its autopay', async () => {
+  mockResponse('GET /autopay', { dues: null, purchases: [createAutopayPlan()] })
+  await renderList()
+
+  await pressButton('Remove Visa ending in 4242')
+
+  expect(await screen.findByText(/ends autopay for Summer Day Camp/)).toBeOnTheScreen()
 })

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -6,45 +7,25 @@ import { useListCardsQuery, type CardResponse } from '../../api/generated'
 import {
   Button,
   EmptyState,
-  IconButton,
   ListRow,
   ListSkeleton,
   QueryList,
   Text,
   useOfflineReason,
 } from '../../components'
-import { CardBrandMark, describeCard, describeCardExpiry } from '../../checkout/payments'
 import { spacing } from '../../theme'
 import { AddCardSheet } from './AddCardSheet'
+import { CardRow } from './CardRow'
 import { RemoveCardSheet } from './RemoveCardSheet'
 
 export function CardList() {
-  const { t } = useTranslation('financials')
+  const { t } = useTranslation(['financials', 'autopay'])
+  const navigation = useNavigation()
   const query = useListCardsQuery()
   const offlineReason = useOfflineReason()
   const [isAddingCard, setIsAddingCard] = useState(false)
   const [cardToRemove, setCardToRemove] = useState<CardResponse | null>(null)
   const addAction = { label: t('cards.add'), onPress: () => setIsAddingCard(true) }
-
-  function renderCard(card: CardResponse) {
-    const name = describeCard(card.brand, card.last4)
-    const expiry = describeCardExpiry(card)
-    return (
-      <ListRow
-        leading={<CardBrandMark brand={card.brand} muted={card.isExpired} />}
-        title={name}
-        subtitle={card.isExpired ? null : expiry}
-        tags={card.isExpired ? [{ label: expiry, tone: 'error' }] : []}
-        trailing={
-          <IconButton
-            icon="trash-can-outline"
-            label={t('cards.removeNamed', { card: name })}
-            onPress={() => setCardToRemove(card)}
-          />
-        }
-      />
-    )
-  }
 
   return (
     <>
@@ -53,7 +34,8 @@ export function CardList() {
         getItems={(cards) => cards}
         getKey={(card) => card.id}
         getSectionTitle={() => t('cards.title')}
-        renderItem={renderCard}
+        renderItem={(card) => <CardRow card={card} onRemove={() => setCardToRemove(card)} />}
+        header={<ListRow chevron icon="calendar-sync-outline" title={t('autopay:title')} subtitle={t('autopay:hint')} onPress={() => navigation.navigate('Autopay')} />}
         skeleton={<ListSkeleton rowCount={2} leading="badge" />}
         empty={
           <EmptyState icon="credit-card-outline" message={t('cards.empty')} action={addAction} />

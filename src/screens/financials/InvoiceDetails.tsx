@@ -1,12 +1,15 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { InvoiceResponse } from '../../api/generated'
 import { ListRow, Notice, SectionHeader, Tag, Text, useExternalApps } from '../../components'
 import { formatCalendarDate, joinDetails } from '../../formatting'
+import { describeReceipt, DocumentSheet, hasReceipt, type PdfDocument } from '../../checkout/documents'
 import { PayAtDeskNotice, useCanPayByCard } from '../../checkout/payments'
 import { spacing } from '../../theme'
 import { AmountRow } from './AmountRow'
+import { InvoiceAutopayNotice } from './InvoiceAutopayNotice'
 import { InvoiceTotals } from './InvoiceTotals'
 import { PaymentRows } from './PaymentRows'
 import { getInvoiceTag } from './statusTags'
@@ -17,6 +20,7 @@ export function InvoiceDetails({ invoice }: Props) {
   const { t } = useTranslation('financials')
   const { callPhone } = useExternalApps()
   const canPayByCard = useCanPayByCard()
+  const [receipt, setReceipt] = useState<PdfDocument | null>(null)
   const { branch } = invoice
   const isOpen = invoice.status === 'open'
   const issued = t('invoice.issued', { date: formatCalendarDate(invoice.issuedAt, 'medium') })
@@ -44,6 +48,7 @@ export function InvoiceDetails({ invoice }: Props) {
             style={styles.notice}
           />
         )}
+        {isOpen && canPayByCard && !invoice.hasPendingPayment && <InvoiceAutopayNotice invoiceId={invoice.id} style={styles.notice} />}
         {isOpen && !canPayByCard && <PayAtDeskNotice style={styles.notice} />}
       </View>
 
@@ -66,8 +71,10 @@ export function InvoiceDetails({ invoice }: Props) {
           payment={payment}
           title={t(payment.method === 'card' ? 'payments.cardPayment' : 'payments.deskPayment')}
           timeZone={branch.timezone}
+          onPress={hasReceipt(payment) ? () => setReceipt(describeReceipt(payment, branch.timezone)) : undefined}
         />
       ))}
+      {receipt && <DocumentSheet pdf={receipt} onClose={() => setReceipt(null)} />}
 
       <SectionHeader title={t('invoice.questions')} />
       <ListRow

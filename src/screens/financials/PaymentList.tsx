@@ -5,6 +5,7 @@ import { type PaymentResponse } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { usePaymentPagesInfiniteQuery } from '../../api/infiniteEndpoints'
 import { useInfiniteList } from '../../api/useInfiniteList'
+import { DocumentsRow } from '../../checkout/documents'
 import { QueryList } from '../../components'
 import { formatDate, formatList } from '../../formatting'
 import { BrowseEmptyState } from './BrowseEmptyState'
@@ -37,6 +38,7 @@ export function PaymentList() {
       getKey={(payment) => payment.id}
       getSectionTitle={(payment) => formatDate(payment.at, timezone, 'month')}
       renderItem={renderPayment}
+      header={query.currentData?.length ? <DocumentsRow /> : null}
       empty={<BrowseEmptyState icon="cash-multiple" message={t('payments.empty')} />}
     />
   )

@@ -1,10 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useDeleteCardMutation, type CardResponse } from '../../api/generated'
+import { useDeleteCardMutation, useGetAutopayQuery, type CardResponse } from '../../api/generated'
 import { ignoreNotFound } from '../../api/ignoreNotFound'
 import { ConfirmSheet, useOfflineReason, useSnackbar } from '../../components'
 import { describeCard } from '../../checkout/payments'
+import { formatList } from '../../formatting'
+import { listAutopayPlans } from './listAutopayPlans'
 
 type Props = { card: CardResponse; onClose: () => void }
 
@@ -14,6 +16,9 @@ export function RemoveCardSheet({ card, onClose }: Props) {
   const offlineReason = useOfflineReason()
   const [deleteCard, { isLoading }] = useDeleteCardMutation()
   const [error, setError] = useState<unknown>()
+  const planNames = listAutopayPlans(useGetAutopayQuery().currentData)
+    .filter((plan) => plan.card?.id === card.id)
+    .map((plan) => plan.description)
 
   async function removeCard() {
     setError(undefined)
@@ -32,6 +37,7 @@ export function RemoveCardSheet({ card, onClose }: Props) {
       destructive
       title={t('cards.removeTitle')}
       subtitle={describeCard(card.brand, card.last4)}
+      warning={planNames.length > 0 ? t('cards.removeAutopayWarning', { plans: formatList(planNames) }) : undefined}
       message={t('cards.removeMessage')}
       confirmLabel={t('cards.remove')}
       cancelLabel={t('cards.keep')}

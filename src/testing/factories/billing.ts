@@ -1,4 +1,5 @@
 import type {
+  AutopayPlan,
   BalanceResponse,
   CardResponse,
   InvoiceResponse,
@@ -63,6 +64,17 @@ export function createPayment(overrides: Partial<PaymentResponse> = {}): Payment
     refunds: [],
     invoiceId: 'invoice-swim',
     allocations: [{ invoiceId: 'invoice-swim', description: 'Swim Lessons 3', amountCents: 4500 }],
+    ...overrides,
+  }
+}
+
+export function createAutopayPlan(overrides: Partial<AutopayPlan> = {}): AutopayPlan {
+  return {
+    consentId: 'consent-camp',
+    scope: 'invoices',
+    description: 'Summer Day Camp',
+    card: createCard(),
+    installments: [{ invoice: createInvoice(), status: 'scheduled', date: '2027-01-20' }],
     ...overrides,
   }
 }
