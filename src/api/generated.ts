@@ -728,6 +728,34 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['autopay'],
       }),
+      downloadReceipt: build.query<DownloadReceiptApiResponse, DownloadReceiptApiArg>({
+        query: (queryArg) => ({
+          url: `/payments/${encodeURIComponent(String(queryArg.paymentId))}/receipt`,
+        }),
+        providesTags: [],
+      }),
+      mailReceipt: build.mutation<MailReceiptApiResponse, MailReceiptApiArg>({
+        query: (queryArg) => ({
+          url: `/payments/${encodeURIComponent(String(queryArg.paymentId))}/receipt/mail`,
+          method: 'POST',
+        }),
+        invalidatesTags: [],
+      }),
+      listStatements: build.query<ListStatementsApiResponse, ListStatementsApiArg>({
+        query: () => ({ url: `/statements` }),
+        providesTags: ['billing'],
+      }),
+      downloadStatement: build.query<DownloadStatementApiResponse, DownloadStatementApiArg>({
+        query: (queryArg) => ({ url: `/statements/${encodeURIComponent(String(queryArg.year))}` }),
+        providesTags: [],
+      }),
+      mailStatement: build.mutation<MailStatementApiResponse, MailStatementApiArg>({
+        query: (queryArg) => ({
+          url: `/statements/${encodeURIComponent(String(queryArg.year))}/mail`,
+          method: 'POST',
+        }),
+        invalidatesTags: [],
+      }),
       getParticipantDay: build.query<GetParticipantDayApiResponse, GetParticipantDayApiArg>({
         query: (queryArg) => ({
           url: `/registrations/${encodeURIComponent(String(queryArg.id))}/participants/${encodeURIComponent(String(queryArg.personId))}/day`,
@@ -1348,6 +1376,24 @@ export type SetPurchaseAutopayApiArg = {
 export type EndAutopayApiResponse = /** status 200 Successful Response */ AutopayResponse
 export type EndAutopayApiArg = {
   consentId: string
+}
+export type DownloadReceiptApiResponse = /** status 200 Successful Response */ unknown
+export type DownloadReceiptApiArg = {
+  paymentId: string
+}
+export type MailReceiptApiResponse = /** status 202 Successful Response */ DocumentMailResponse
+export type MailReceiptApiArg = {
+  paymentId: string
+}
+export type ListStatementsApiResponse = /** status 200 Successful Response */ StatementSummary[]
+export type ListStatementsApiArg = void
+export type DownloadStatementApiResponse = /** status 200 Successful Response */ unknown
+export type DownloadStatementApiArg = {
+  year: number
+}
+export type MailStatementApiResponse = /** status 202 Successful Response */ DocumentMailResponse
+export type MailStatementApiArg = {
+  year: number
 }
 export type GetParticipantDayApiResponse = /** status 200 Successful Response */ DayResponse
 export type GetParticipantDayApiArg = {
@@ -2660,6 +2706,15 @@ export type AutopayResponse = {
 export type AutopayCardUpdate = {
   cardId: string
 }
+export type DocumentMailResponse = {
+  email: string
+}
+export type StatementSummary = {
+  year: number
+  totalCents: number
+  currency: string
+  childNames: string[]
+}
 export type DaySession = {
   id: string
   startsAt: string
@@ -3092,6 +3147,11 @@ export const {
   useSetDuesAutopayMutation,
   useSetPurchaseAutopayMutation,
   useEndAutopayMutation,
+  useDownloadReceiptQuery,
+  useMailReceiptMutation,
+  useListStatementsQuery,
+  useDownloadStatementQuery,
+  useMailStatementMutation,
   useGetParticipantDayQuery,
   useUpdateAbsencesMutation,
   useGetStaffCountsQuery,

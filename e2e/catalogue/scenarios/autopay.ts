@@ -16,7 +16,12 @@ export const autopayScenarios: Scenario[] = [
     views: [
       { name: 'cards', steps: [pressControl('tab', 'Cards')] },
       { name: 'remove-card', steps: [openSheet(/^Remove Visa/)] },
-      { name: 'plans', route: 'Autopay', steps: [closeSheet, pressButton(/^Autopay/)], requestPath: /^\/autopay$/ },
+      {
+        name: 'plans',
+        route: 'Autopay',
+        steps: [closeSheet, pressButton(/^Autopay/)],
+        requestPath: /^\/autopay$/,
+      },
       { name: 'consent', steps: [openSheet(/^Autopay is off/)] },
       { name: 'change', steps: [closeSheet, openSheet(/^Autopay is on/)] },
       { name: 'invoice', steps: [closeSheet, pressButton(/^Summer Day Camp, week 1/)] },

@@ -8,13 +8,13 @@ from sqlalchemy.orm import joinedload
 from dev.e2e_routes.loading import load_record
 from dev.e2e_routes.schemas import BaseRecord, Options, UserRecord
 from dev.factories import billing, catalog, checkout
-from fieldhouse.billing.card_payments import charge_invoices
-from fieldhouse.branches.models import Branch
-from fieldhouse.households.models import Person, Relationship
 from dev.fake_payment_gateway import FakePaymentGateway
 from fieldhouse.auth.models import User
+from fieldhouse.billing.card_payments import charge_invoices
 from fieldhouse.billing.models import Card, Invoice, Payment
+from fieldhouse.branches.models import Branch
 from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.households.models import Person, Relationship
 
 router = APIRouter()
 
@@ -51,7 +51,7 @@ class CampBalanceOptions(Options):
 async def create_camp_balance(
     options: CampBalanceOptions, request: Request, session: DatabaseSession
 ) -> None:
-    """Register the user's children for three childcare weeks, with deposits paid and autopay on."""
+    """Register the user's children for three camp weeks, with deposits paid and autopay on."""
     user = await load_record(session, User, options.user)
     branch = await session.get_one(Branch, user.home_branch_id)
     parent = await session.get_one(Person, user.person_id)
@@ -66,12 +66,15 @@ async def create_camp_balance(
             branch,
             title=f"Summer Day Camp, week {week}",
             price_cents=21500,
-            min_age=None,
             is_childcare=True,
             starts_in=timedelta(weeks=20 + week),
         )
         registration = await checkout.create_desk_registration(session, program, children)
-        invoices.append(await session.get_one(Invoice, registration.invoice_id, options=[joinedload(Invoice.branch)]))
+        invoices.append(
+            await session.get_one(
+                Invoice, registration.invoice_id, options=[joinedload(Invoice.branch)]
+            )
+        )
     card = await billing.create_card(session, user)
     await billing.create_purchase_consent(session, card, *invoices)
     deposits = {invoice.id: 2500 * len(children) for invoice in invoices}

@@ -101,7 +101,15 @@ SAFETY_TYPES = frozenset(
 )
 
 # Sent to every household at once, so their mail yields to all other mail.
-BULK_TYPES = frozenset({NotificationType.DUES_INVOICED, NotificationType.DUES_ANNOUNCED})
+BULK_TYPES = frozenset(
+    {
+        NotificationType.DUES_INVOICED,
+        NotificationType.DUES_ANNOUNCED,
+        NotificationType.AUTOPAY_SCHEDULED,
+        NotificationType.PAYMENT_REMINDER,
+        NotificationType.CARD_EXPIRING,
+    }
+)
 
 # Mailed even to the user whose own action caused them.
 PAYMENT_TYPES = frozenset(

@@ -35,7 +35,7 @@ export function DocumentSheet({ pdf, onClose }: Props) {
           subtitle={t(`actions.${action}.hint`)}
           trailing={
             action === runningAction && (
-              <ActivityIndicator aria-label={t('preparing')} color={colors.text} />
+              <ActivityIndicator accessibilityLabel={t('preparing')} color={colors.text} />
             )
           }
           disabled={runningAction !== null || Boolean(offlineReason)}

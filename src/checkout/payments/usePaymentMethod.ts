@@ -18,7 +18,11 @@ type Options = {
 }
 
 /** The state behind PaymentMethodPicker. */
-export function usePaymentMethod({ mustSaveCard = false, isForAutopay, initialCardId }: Options = {}) {
+export function usePaymentMethod({
+  mustSaveCard = false,
+  isForAutopay,
+  initialCardId,
+}: Options = {}) {
   const cardsQuery = useListCardsQuery(undefined, { skip: !useCanPayByCard() })
   const cardForm = useCardForm({ shouldSaveAtOnce: mustSaveCard })
   const [preferredCardId, selectCard] = useState(initialCardId)

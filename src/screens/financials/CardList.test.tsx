@@ -66,7 +66,10 @@ test('reports success when the card was already removed', async () => {
 
 test('makes another card the default', async () => {
   const requests = mockResponse('PUT /cards/card-other/default')
-  await renderList([createCard(), createCard({ id: 'card-other', last4: '1881', isDefault: false })])
+  await renderList([
+    createCard(),
+    createCard({ id: 'card-other', last4: '1881', isDefault: false }),
+  ])
 
   await pressButton('Make default: Visa ending in 1881')
 

@@ -35,7 +35,15 @@ export function CardList() {
         getKey={(card) => card.id}
         getSectionTitle={() => t('cards.title')}
         renderItem={(card) => <CardRow card={card} onRemove={() => setCardToRemove(card)} />}
-        header={<ListRow chevron icon="calendar-sync-outline" title={t('autopay:title')} subtitle={t('autopay:hint')} onPress={() => navigation.navigate('Autopay')} />}
+        header={
+          <ListRow
+            chevron
+            icon="calendar-sync-outline"
+            title={t('autopay:title')}
+            subtitle={t('autopay:hint')}
+            onPress={() => navigation.navigate('Autopay')}
+          />
+        }
         skeleton={<ListSkeleton rowCount={2} leading="badge" />}
         empty={
           <EmptyState icon="credit-card-outline" message={t('cards.empty')} action={addAction} />

@@ -5,7 +5,12 @@ import { StyleSheet, View } from 'react-native'
 import type { InvoiceResponse } from '../../api/generated'
 import { ListRow, Notice, SectionHeader, Tag, Text, useExternalApps } from '../../components'
 import { formatCalendarDate, joinDetails } from '../../formatting'
-import { describeReceipt, DocumentSheet, hasReceipt, type PdfDocument } from '../../checkout/documents'
+import {
+  describeReceipt,
+  DocumentSheet,
+  hasReceipt,
+  type PdfDocument,
+} from '../../checkout/documents'
 import { PayAtDeskNotice, useCanPayByCard } from '../../checkout/payments'
 import { spacing } from '../../theme'
 import { AmountRow } from './AmountRow'
@@ -48,7 +53,9 @@ export function InvoiceDetails({ invoice }: Props) {
             style={styles.notice}
           />
         )}
-        {isOpen && canPayByCard && !invoice.hasPendingPayment && <InvoiceAutopayNotice invoiceId={invoice.id} style={styles.notice} />}
+        {isOpen && canPayByCard && !invoice.hasPendingPayment && (
+          <InvoiceAutopayNotice invoiceId={invoice.id} style={styles.notice} />
+        )}
         {isOpen && !canPayByCard && <PayAtDeskNotice style={styles.notice} />}
       </View>
 
@@ -71,7 +78,11 @@ export function InvoiceDetails({ invoice }: Props) {
           payment={payment}
           title={t(payment.method === 'card' ? 'payments.cardPayment' : 'payments.deskPayment')}
           timeZone={branch.timezone}
-          onPress={hasReceipt(payment) ? () => setReceipt(describeReceipt(payment, branch.timezone)) : undefined}
+          onPress={
+            hasReceipt(payment)
+              ? () => setReceipt(describeReceipt(payment, branch.timezone))
+              : undefined
+          }
         />
       ))}
       {receipt && <DocumentSheet pdf={receipt} onClose={() => setReceipt(null)} />}

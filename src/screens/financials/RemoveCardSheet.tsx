@@ -37,7 +37,11 @@ export function RemoveCardSheet({ card, onClose }: Props) {
       destructive
       title={t('cards.removeTitle')}
       subtitle={describeCard(card.brand, card.last4)}
-      warning={planNames.length > 0 ? t('cards.removeAutopayWarning', { plans: formatList(planNames) }) : undefined}
+      warning={
+        planNames.length > 0
+          ? t('cards.removeAutopayWarning', { plans: formatList(planNames) })
+          : undefined
+      }
       message={t('cards.removeMessage')}
       confirmLabel={t('cards.remove')}
       cancelLabel={t('cards.keep')}
