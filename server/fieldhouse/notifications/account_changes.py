@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.auth.models import Role, User
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.i18n import LazyText, _
-from fieldhouse.households.models import Household, MembershipStatus, MembershipType
+from fieldhouse.households.models import Household, MembershipStatus, MembershipType, Person
 from fieldhouse.notifications.notices import Audience, Notice, format_contact_line
 from fieldhouse.notifications.sending import send_notices
 from fieldhouse.notifications.types import NotificationType
@@ -64,6 +64,35 @@ async def notify_if_membership_changes(
     await send_notices(session, notices)
 
 
+async def notify_head_changed(session: AsyncSession, *, head: Person) -> None:
+    notice = Notice(
+        type=NotificationType.MEMBERSHIP_CHANGED,
+        audience=Audience(household_id=head.household_id, includes_all_adults=True),
+        title=_("Your membership has changed"),
+        body=_(
+            "{name} is now the head of your household and manages its records, bookings and"
+            " invoices.",
+            name=head.full_name,
+        ),
+        postscript=await _load_contact_line(session, head),
+        target="family",
+    )
+    await send_notices(session, [notice])
+
+
+async def notify_removed(session: AsyncSession, *, user: User, person: Person) -> None:
+    """Call it before the removal, after which `user` is no longer a recipient."""
+    notice = Notice(
+        type=NotificationType.MEMBERSHIP_CHANGED,
+        audience=Audience(user_ids=[user.id]),
+        title=_("Your membership has changed"),
+        body=_("You were removed from your household's membership, so you can no longer sign in."),
+        postscript=await _load_contact_line(session, person),
+        target="family",
+    )
+    await send_notices(session, [notice])
+
+
 @asynccontextmanager
 async def notify_if_access_changes(session: AsyncSession, user: User) -> AsyncIterator[None]:
     """Notify `user` if the block changes their role or their right to book for dependents."""
@@ -93,6 +122,11 @@ async def notify_if_access_changes(session: AsyncSession, user: User) -> AsyncIt
         for body in bodies
     ]
     await send_notices(session, notices)
+
+
+async def _load_contact_line(session: AsyncSession, person: Person) -> LazyText:
+    household = await session.get_one(Household, person.household_id)
+    return format_contact_line(await session.get_one(Branch, household.branch_id))
 
 
 def _describe_roles(roles: list[Role]) -> LazyText:

@@ -17,6 +17,7 @@ from fieldhouse.health.contacts import delete_member_contacts
 from fieldhouse.health.models import HealthRecord, Immunization
 from fieldhouse.households.models import PickupRestriction
 from fieldhouse.households.queries import lock_persons
+from fieldhouse.notifications.account_changes import notify_removed
 from fieldhouse.privacy.blockers import list_registration_blockers
 
 
@@ -30,12 +31,13 @@ async def remove_person(
     if blockers := await list_registration_blockers(session, [person], visible_branch_ids):
         raise_violation(blockers[0])
 
+    user = await session.scalar(select(User).where(User.person_id == person_id))
+    if user is not None:
+        await notify_removed(session, user=user, person=person)
+        await disable_user(session, user=user)
+        await remove_user_cards(session, user_ids=[user.id])
     person.removed_at = get_current_time()
     # The delete_unattached_uploads job then deletes the immunizations' files.
     for model in (HealthRecord, Immunization, PickupRestriction):
         await session.execute(delete(model).where(model.person_id == person_id))
     await delete_member_contacts(session, household_id=person.household_id, persons=[person])
-    user = await session.scalar(select(User).where(User.person_id == person_id))
-    if user is not None:
-        await disable_user(session, user=user)
-        await remove_user_cards(session, user_ids=[user.id])

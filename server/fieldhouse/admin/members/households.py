@@ -19,6 +19,7 @@ from fieldhouse.admin.members.person_input import add_person_from_form
 from fieldhouse.admin.memberships.billing_start import StartBranchBilling, StartHouseholdBilling
 from fieldhouse.admin.memberships.changes import ChangeMembership
 from fieldhouse.admin.memberships.sales import SellMembership
+from fieldhouse.auth.transfers import transfer_household
 from fieldhouse.core.uniqueness import ensure_unique
 from fieldhouse.households.members import create_household
 from fieldhouse.households.membership import update_household
@@ -72,6 +73,7 @@ class EditHousehold(EditAction[Household, HouseholdForm]):
 
     async def submit(self, form: HouseholdForm) -> None:
         async with notify_if_membership_changes(self.session, self.record):
+            await transfer_household(self.session, self.record, branch_id=form.branch_id.data)
             await update_household(self.session, household=self.record, **form.data)
         await transfer_pending_requests(self.session)
 

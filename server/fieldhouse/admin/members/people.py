@@ -26,6 +26,7 @@ from fieldhouse.households.membership import change_household_head
 from fieldhouse.households.models import Household, Person, Relationship
 from fieldhouse.households.queries import lock_household
 from fieldhouse.households.search import PERSON_SEARCH_COLUMNS, match_person_search
+from fieldhouse.notifications.account_changes import notify_head_changed
 from fieldhouse.privacy.removal import remove_person
 
 
@@ -100,6 +101,7 @@ class MakeHead(RecordAction[Person, Form]):
 
     async def submit(self, form: Form) -> None:
         await change_household_head(self.session, person=self.record)
+        await notify_head_changed(self.session, head=self.record)
 
 
 class RemovePerson(RecordAction[Person, Form]):

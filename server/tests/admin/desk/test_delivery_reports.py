@@ -5,6 +5,7 @@ import re
 import pytest
 
 from dev.factories.admin import create_branch_admin
+from dev.factories.branches import create_branch
 from dev.factories.catalog import create_class
 from dev.factories.households import create_household, create_person
 from dev.factories.registrations import create_registration
@@ -130,10 +131,32 @@ async def test_new_membership_status_is_announced_to_every_adult(
     ]
 
 
+async def test_transfer_changes_the_home_branch(session, global_admin_client, household, head):
+    lakeview = await create_branch(session, name="Lakeview")
+
+    await edit_household(global_admin_client, household, branch_id=str(lakeview.id))
+
+    await session.refresh(head)
+    assert head.home_branch_id == lakeview.id
+
+
 async def test_renaming_a_household_announces_nothing(session, admin_client, household, head):
     await edit_household(admin_client, household, name="García")
 
     assert await list_notification_bodies(session, head) == []
+
+
+async def test_new_head_is_announced_to_the_former_head(session, admin_client, head, spouse):
+    await submit_and_read(admin_client, f"/admin/people/{spouse.person_id}/make-head")
+
+    [body] = await list_notification_bodies(session, head)
+    assert body.startswith("Marcus Whitfield is now the head of your household")
+
+
+async def test_removed_adult_is_mailed(session, admin_client, spouse):
+    await submit_and_read(admin_client, f"/admin/people/{spouse.person_id}/remove")
+
+    assert await list_mail_subjects(session, spouse.email) == ["Your membership has changed"]
 
 
 async def test_new_role_is_announced(session, admin_client, branch, head):
