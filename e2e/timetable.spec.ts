@@ -5,7 +5,8 @@ import { expect, test } from './support/fixtures'
 
 async function openSessionAction(page: Page, title: string, action: string): Promise<void> {
   await page.getByRole('link', { name: 'Calendar', exact: true }).click()
-  await page.getByRole('heading', { name: 'Calendar', exact: true }).waitFor()
+  await page.getByRole('link', { name: 'Sessions', exact: true }).click()
+  await page.getByRole('heading', { name: 'Sessions', exact: true }).waitFor()
   await page.getByRole('link', { name: title }).click()
   await page.getByRole('link', { name: action }).click()
 }
@@ -35,6 +36,24 @@ test('cancelling a class notifies everyone in it', async ({ page, data, family, 
   await expect(headApp.getByText(message)).toBeVisible()
   const waitlistedApp = await openApp(waitlistedFamily.head, 'notifications')
   await expect(waitlistedApp.getByText(message)).toBeVisible()
+})
+
+test('a snow day takes five clicks and shows on Home', async ({ page, data, family, openApp }) => {
+  const offering = await data.createClass({ branch: family.branch })
+  await data.createRegistration({ offering, persons: [family.dana] })
+
+  await page.getByRole('link', { name: 'Calendar', exact: true }).click()
+  await page.getByRole('link', { name: 'Next day' }).click()
+  await page.getByRole('link', { name: 'Power Cycle' }).waitFor()
+  await page.getByRole('link', { name: 'Close the branch' }).click()
+  await expect(page.getByLabel('Reason')).toBeFocused()
+  await page.keyboard.type('Heavy snow')
+  await page.getByRole('button', { name: 'Preview' }).click()
+  await page.getByRole('button', { name: 'Close and tell everyone' }).click()
+  await page.getByRole('heading', { name: 'Heavy snow' }).waitFor()
+
+  const app = await openApp(family.head)
+  await expect(app.getByText('Power Cycle is cancelled for Dana.').first()).toBeVisible()
 })
 
 test('a choice question added in the form editor is published', async ({ page }) => {

@@ -32,6 +32,7 @@ async function fillSingleMeeting(admin: Page, day: Moment, start: string, end: s
 export async function addClass(admin: Page, day: Moment): Promise<void> {
   await admin.goto('/admin/classes/new')
   await fillFields(admin, { Title: 'Sunset Yoga', Capacity: '12' })
+  await admin.getByLabel('Category').selectOption('Mind & body')
   await fillSingleMeeting(admin, day, '18:00', '19:00')
   await admin.getByRole('button', { name: 'Add class' }).click()
   await expect(admin.getByRole('heading', { name: 'Sunset Yoga' })).toBeVisible()
@@ -40,6 +41,7 @@ export async function addClass(admin: Page, day: Moment): Promise<void> {
 export async function addProgram(admin: Page, day: Moment): Promise<void> {
   await admin.goto('/admin/programs/new')
   await fillFields(admin, { Title: 'Pottery Workshop', Capacity: '8', Price: '45' })
+  await admin.getByLabel('Category').selectOption('Arts')
   await fillSingleMeeting(admin, day, '10:00', '13:00')
   await admin.getByRole('button', { name: 'Add program' }).click()
   await expect(admin.getByRole('heading', { name: 'Pottery Workshop' })).toBeVisible()

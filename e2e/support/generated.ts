@@ -49,10 +49,13 @@ export type BranchRecord = {
   timezone: string
 }
 export type SpaceType = 'gym' | 'pool' | 'court' | 'room'
+export type SectionUnit = 'lane' | 'court' | 'half' | 'section'
 export type SpaceOptions = {
   branch: BranchRecord
   name: string
   type?: SpaceType | null
+  sectionCount?: number | null
+  sectionUnit?: SectionUnit | null
 }
 export type SpaceRecord = {
   id: string
@@ -79,6 +82,9 @@ export type OfferingRecord = {
 export type RequiredFormOptions = {
   offering: OfferingRecord
   title?: string | null
+}
+export type ClosureOptions = {
+  offering: OfferingRecord
 }
 export type PersonRecord = {
   id: string
@@ -174,6 +180,8 @@ export type RentalTermsOptions = {
   space: SpaceRecord
   weekdays?: number[] | null
   hourlyCents?: number | null
+  sectionHourlyCents?: number | null
+  isApprovedInstantly?: boolean | null
 }
 export type ExtraOptions = {
   space: SpaceRecord
@@ -433,6 +441,30 @@ export function createRequiredForm(
         ...opts,
         method: 'POST',
         body: requiredFormOptions,
+      }),
+    ),
+  )
+}
+/**
+ * Create Closure
+ */
+export function createClosure(closureOptions: ClosureOptions, opts?: Oazapfts.RequestOpts) {
+  return oazapfts.ok(
+    oazapfts.fetchJson<
+      | {
+          status: 200
+          data: BaseRecord
+        }
+      | {
+          status: 422
+          data: HttpValidationError
+        }
+    >(
+      '/dev/closures',
+      oazapfts.json({
+        ...opts,
+        method: 'POST',
+        body: closureOptions,
       }),
     ),
   )

@@ -26,6 +26,7 @@ from fieldhouse.branches.router import router as branches_router
 from fieldhouse.calendars.routers.feed import router as calendar_feed_router
 from fieldhouse.calendars.routers.subscription import router as calendar_subscription_router
 from fieldhouse.checkout.router import router as checkout_router
+from fieldhouse.closures.router import router as closures_router
 from fieldhouse.core.config import Settings
 from fieldhouse.core.database import (
     PLANNER_SETTINGS,
@@ -98,6 +99,7 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     calendar_subscription_router,
     checkout_router,
     rentals_router,
+    closures_router,
     invoices_router,
     payments_router,
     cards_router,

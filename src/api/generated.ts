@@ -606,6 +606,7 @@ const injectedRtkApi = api
           params: {
             dateFrom: queryArg.dateFrom,
             dayCount: queryArg.dayCount,
+            sectionCount: queryArg.sectionCount,
           },
         }),
         providesTags: ['catalog'],
@@ -616,6 +617,7 @@ const injectedRtkApi = api
           params: {
             startsAt: queryArg.startsAt,
             hourCount: queryArg.hourCount,
+            sectionCount: queryArg.sectionCount,
             extraIds: queryArg.extraIds,
           },
         }),
@@ -631,6 +633,14 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ['catalog', 'registrations'],
+      }),
+      listClosures: build.query<ListClosuresApiResponse, ListClosuresApiArg>({
+        query: () => ({ url: `/closures` }),
+        providesTags: ['updates'],
+      }),
+      getClosure: build.query<GetClosureApiResponse, GetClosureApiArg>({
+        query: (queryArg) => ({ url: `/closures/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['updates'],
       }),
       getBalance: build.query<GetBalanceApiResponse, GetBalanceApiArg>({
         query: () => ({ url: `/balance` }),
@@ -1310,18 +1320,26 @@ export type ListSpaceAvailabilityApiArg = {
   id: string
   dateFrom: string
   dayCount?: number
+  sectionCount?: number | null
 }
 export type GetRentalQuoteApiResponse = /** status 200 Successful Response */ RentalQuote
 export type GetRentalQuoteApiArg = {
   id: string
   startsAt: string
   hourCount: number
+  sectionCount?: number | null
   extraIds?: string[]
 }
 export type CreateRentalApiResponse = /** status 201 Successful Response */ RegistrationResponse
 export type CreateRentalApiArg = {
   'Idempotency-Key': string
   rentalCreate: RentalCreate
+}
+export type ListClosuresApiResponse = /** status 200 Successful Response */ ClosureResponse[]
+export type ListClosuresApiArg = void
+export type GetClosureApiResponse = /** status 200 Successful Response */ ClosureResponse
+export type GetClosureApiArg = {
+  id: string
 }
 export type GetBalanceApiResponse = /** status 200 Successful Response */ BalanceResponse
 export type GetBalanceApiArg = void
@@ -1580,6 +1598,7 @@ export type NotificationType =
   | 'registration_confirmed'
   | 'registration_cancelled'
   | 'cancelled_by_branch'
+  | 'branch_closed'
   | 'hold_expired'
   | 'waitlist_offered'
   | 'waitlist_offer_expired'
@@ -2058,6 +2077,8 @@ export type MeetingPattern = {
   startTime: string
   /** HH:mm in the branch's time zone. */
   endTime: string
+  /** Days from the start date to the end date. */
+  endDayOffset: number
 }
 export type Availability =
   | 'open'
@@ -2525,6 +2546,7 @@ export type PageSpaceResponse = {
   items: SpaceResponse[]
   nextCursor: string | null
 }
+export type SectionUnit = 'lane' | 'court' | 'half' | 'section'
 export type SpaceDetail = {
   id: string
   branchId: string
@@ -2537,6 +2559,10 @@ export type SpaceDetail = {
   maxHeadcount: number
   extras: SpaceExtra[]
   lastRentalDate: string
+  isApprovedInstantly: boolean
+  sectionCount: number
+  sectionUnit: SectionUnit
+  sectionHourlyCents: number | null
   requestDisabledReason: string | null
   requestDisabledCode: string | null
 }
@@ -2571,6 +2597,7 @@ export type RentalQuote = {
 export type RentalCreate = {
   startsAt: string
   hourCount: number
+  sectionCount?: number | null
   extraIds?: string[]
   spaceId: string
   purpose: string
@@ -2579,6 +2606,23 @@ export type RentalCreate = {
   expectedTotalCents: number
   expectedDueOnApprovalCents: number
   cardId?: string | null
+}
+export type AffectedSession = {
+  registrationId: string
+  title: string
+  startsAt: string
+  endsAt: string
+  firstNames: string[]
+  isCancelled: boolean
+}
+export type ClosureResponse = {
+  id: string
+  branch: BranchResponse
+  spaceName: string | null
+  startsAt: string
+  endsAt: string
+  reason: string
+  affectedSessions: AffectedSession[]
 }
 export type InvoiceStatus = 'draft' | 'open' | 'paid' | 'void'
 export type InvoiceSummary = {
@@ -3133,6 +3177,8 @@ export const {
   useListSpaceAvailabilityQuery,
   useGetRentalQuoteQuery,
   useCreateRentalMutation,
+  useListClosuresQuery,
+  useGetClosureQuery,
   useGetBalanceQuery,
   useListInvoicesQuery,
   useGetInvoiceQuery,

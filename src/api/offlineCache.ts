@@ -10,6 +10,7 @@ const STORED_ENDPOINTS = [
   'getMe',
   'getUnreadCount',
   'listBranchUpdates',
+  'listClosures',
   'registrationPages',
   'schedulePages',
 ]

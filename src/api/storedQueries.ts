@@ -2,6 +2,7 @@ import { isDenial } from './errors'
 import {
   api,
   useGetBranchUpdateQuery,
+  useGetClosureQuery,
   useGetRegistrationQuery,
   useListBranchUpdatesQuery,
   type Period,
@@ -60,4 +61,13 @@ export function useBranchUpdate(id: string) {
   const listedUpdate = list.currentData?.items.find((update) => update.id === id)
   if (detail.currentData || !listedUpdate || isDenial(detail.error)) return detail
   return { ...detail, currentData: listedUpdate, fulfilledTimeStamp: list.fulfilledTimeStamp }
+}
+
+/** Returns the closure from its own request or, until that succeeds, from Home's list. */
+export function useClosure(id: string) {
+  const detail = useGetClosureQuery({ id })
+  const { currentData: closures, fulfilledTimeStamp } = api.endpoints.listClosures.useQueryState()
+  const listedClosure = closures?.find((closure) => closure.id === id)
+  if (detail.currentData || !listedClosure || isDenial(detail.error)) return detail
+  return { ...detail, currentData: listedClosure, fulfilledTimeStamp }
 }

@@ -8,6 +8,7 @@ import {
   formatRelativeDay,
   formatTime,
   formatTimeAgo,
+  formatPeriod,
   formatTimeRange,
   getWeekStart,
 } from './dates'
@@ -75,4 +76,13 @@ test.each([
   ['2027-01-11T12:00:00Z', '1 day ago'],
 ])('at noon, %s is "%s"', (instant, expected) => {
   expect(formatTimeAgo(instant, '2027-01-12T12:00:00Z')).toBe(expected)
+})
+
+test.each([
+  ['2027-01-11T06:00:00Z', '2027-01-12T06:00:00Z', 'Mon, Jan 11'],
+  ['2027-01-11T06:00:00Z', '2027-01-14T06:00:00Z', 'Jan 11 – Jan 13'],
+  ['2027-01-12T00:00:00Z', '2027-01-12T06:00:00Z', 'Mon, Jan 11, 6:00 PM – 12:00 AM'],
+  ['2027-01-12T00:00:00Z', '2027-01-12T14:00:00Z', 'Mon, Jan 11, 6:00 PM – Jan 12, 8:00 AM'],
+])('the period from %s to %s reads "%s"', (start, end, expected) => {
+  expect(formatPeriod(start, end, CHICAGO)).toBe(expected)
 })

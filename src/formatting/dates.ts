@@ -108,11 +108,24 @@ export function formatClockTime(clockTime: string): string {
   return moment.utc(clockTime, CLOCK_TIME_FORMAT).format(TIME_PATTERN)
 }
 
-/** "10:30 – 11:15 AM" or "11:30 AM – 12:15 PM". */
+/** "10:30 – 11:15 AM", "11:30 AM – 12:15 PM" or, overnight, "6:00 PM – Jan 16, 8:00 AM". */
 export function formatTimeRange(start: Instant, end: Instant, timeZone: string): string {
   const startTime = moment.tz(start, timeZone)
+  if (moment(end).isAfter(startTime.clone().add(1, 'day').startOf('day'))) {
+    return `${formatTime(start, timeZone)} – ${formatDeadline(end, timeZone)}`
+  }
   const hasSameMeridiem = startTime.format('A') === moment.tz(end, timeZone).format('A')
   return `${startTime.format(hasSameMeridiem ? 'h:mm' : TIME_PATTERN)} – ${formatTime(end, timeZone)}`
+}
+
+/** "Mon, Jan 11" or "Jan 11 – Jan 13" for whole days, and otherwise with the times. */
+export function formatPeriod(start: Instant, end: Instant, timeZone: string): string {
+  const firstDay = formatDate(start, timeZone, 'weekdayShort')
+  if ([start, end].some((instant) => getClockTime(instant, timeZone) !== '00:00')) {
+    return `${firstDay}, ${formatTimeRange(start, end, timeZone)}`
+  }
+  const lastDay = moment.tz(end, timeZone).subtract(1, 'day')
+  return lastDay.isSame(start) ? firstDay : formatDateRange(start, lastDay.valueOf(), timeZone)
 }
 
 /** Formats two `HH:mm` or `HH:mm:ss` values as "5:30 – 6:15 PM". */

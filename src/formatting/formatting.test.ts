@@ -28,8 +28,20 @@ test.each([
   [null, 5, 'Up to age 5'],
   [4, 4, 'Age 4'],
   [null, null, 'All ages'],
-])('ages %s to %s read "%s"', (min, max, expected) => {
-  expect(formatAgeRange(min, max)).toBe(expected)
+])('ages %s to %s read "%s"', (minAge, maxAge, expected) => {
+  expect(formatAgeRange({ minAge, maxAge, minAgeMonths: null, maxAgeMonths: null })).toBe(expected)
+})
+
+test.each([
+  [{ minAgeMonths: 6, maxAgeMonths: 18 }, 'Ages 6–18 months'],
+  [{ minAge: 1, maxAgeMonths: 30 }, 'Ages 12–30 months'],
+  [{ minAgeMonths: 6, maxAge: 3 }, 'Ages 6 months–3 years'],
+  [{ minAgeMonths: 18 }, 'Ages 18 months+'],
+  [{ maxAgeMonths: 18 }, 'Up to 18 months'],
+])('limits %j read "%s"', (limits, expected) => {
+  const noLimits = { minAge: null, maxAge: null, minAgeMonths: null, maxAgeMonths: null }
+
+  expect(formatAgeRange({ ...noLimits, ...limits })).toBe(expected)
 })
 
 test.each([

@@ -34,6 +34,7 @@ import { TicketsScreen } from '../screens/tickets/TicketsScreen'
 import { UpcomingTicketsScreen } from '../screens/tickets/UpcomingTicketsScreen'
 import { BranchUpdateScreen } from '../screens/updates/BranchUpdateScreen'
 import { BranchUpdatesScreen } from '../screens/updates/BranchUpdatesScreen'
+import { ClosureScreen } from '../screens/updates/ClosureScreen'
 import { ContactBranchScreen } from '../screens/updates/ContactBranchScreen'
 import { CheckoutScreen } from '../checkout/wizard/CheckoutScreen'
 import { CheckoutStartScreen } from '../checkout/wizard/CheckoutStartScreen'
@@ -75,6 +76,7 @@ export function RootStack() {
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="BranchUpdates" component={BranchUpdatesScreen} />
       <Stack.Screen name="BranchUpdate" component={BranchUpdateScreen} getId={getRecordId} />
+      <Stack.Screen name="Closure" component={ClosureScreen} getId={getRecordId} />
       <Stack.Screen name="ContactBranch" component={ContactBranchScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />

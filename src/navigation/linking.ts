@@ -38,6 +38,7 @@ export const linking: AppLinkingOptions = {
           Notifications: 'notifications',
           BranchUpdates: 'updates',
           BranchUpdate: 'updates/:updateId',
+          Closure: 'closures/:closureId',
           ContactBranch: 'contact',
           Settings: 'settings',
           NotificationSettings: 'settings/notifications',

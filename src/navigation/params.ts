@@ -17,6 +17,7 @@ export type RootStackParams = {
   Notifications: undefined
   BranchUpdates: undefined
   BranchUpdate: { updateId: string }
+  Closure: { closureId: string }
   ContactBranch: undefined
   Settings: undefined
   NotificationSettings: undefined
@@ -24,7 +25,12 @@ export type RootStackParams = {
   PersonForm: { personId?: string }
   RegistrationDetail: { registrationId: string }
   Space: { spaceId: string }
-  RentalRequest: { spaceId: string; startsAt: string; hourCount: number }
+  RentalRequest: {
+    spaceId: string
+    startsAt: string
+    hourCount: number
+    sectionCount?: number | null
+  }
   Tickets: { registrationId: string }
   UpcomingTickets: undefined
   MemberCards: undefined

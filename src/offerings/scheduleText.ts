@@ -36,9 +36,18 @@ export function formatWeekdays(weekdays: number[]): string {
   return isRange ? `${names[0]}–${names[names.length - 1]}` : names.join(', ')
 }
 
-/** "Mon, Wed · 5:30 – 6:15 PM". */
-export function formatMeetingPattern({ weekdays, startTime, endTime }: MeetingPattern): string {
-  return joinDetails(formatWeekdays(weekdays), formatClockTimeRange(startTime, endTime))
+/** "Mon, Wed · 5:30 – 6:15 PM", or "Fridays · 5:00 PM – 3:00 PM · 2 nights". */
+export function formatMeetingPattern(pattern: MeetingPattern): string {
+  const { weekdays, startTime, endTime, endDayOffset } = pattern
+  const nightCount = endTime === '00:00' ? endDayOffset - 1 : endDayOffset
+  if (nightCount === 0) {
+    return joinDetails(formatWeekdays(weekdays), formatClockTimeRange(startTime, endTime))
+  }
+  return joinDetails(
+    formatWeekdays(weekdays),
+    `${formatClockTime(startTime)} – ${formatClockTime(endTime)}`,
+    t('nightCount', { count: nightCount }),
+  )
 }
 
 /** "Feb 1 – Feb 24 · Mon, Wed 5:30 PM", or "Fri, Jan 15 · 6:30 PM" for a single meeting. */

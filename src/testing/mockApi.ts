@@ -50,6 +50,7 @@ beforeEach(() => {
   mockResponse('GET /statements', [])
   mockResponse('GET /notifications/unread-count', { unreadCount: 0 })
   mockResponse('GET /updates', createPage([]))
+  mockResponse('GET /closures', [])
 })
 
 /** Answers `route` through `respond`. Returns a list that grows with the requests received. */

@@ -9,6 +9,7 @@ import { largeHouseholdScenarios } from './largeHousehold'
 import { lostResponseScenarios } from './lostResponses'
 import { scheduleScenarios } from './schedule'
 import { staffScenarios } from './staff'
+import { timetableScenarios } from './timetable'
 import { waitlistScenarios } from './waitlists'
 
 export const scenarios: Scenario[] = [
@@ -17,6 +18,7 @@ export const scenarios: Scenario[] = [
   ...bookingScenarios,
   ...checkoutScenarios,
   ...waitlistScenarios,
+  ...timetableScenarios,
   ...lostResponseScenarios,
   ...householdScenarios,
   ...autopayScenarios,

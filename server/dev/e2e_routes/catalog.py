@@ -7,9 +7,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.e2e_routes.loading import load_record
 from dev.e2e_routes.schemas import BaseRecord, BranchRecord, OfferingRecord, Options, SpaceRecord
 from dev.factories import catalog, forms
+from dev.factories.closures import build_day_closure
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Form, Offering, Space, SpaceType
+from fieldhouse.catalog.section_labels import SectionUnit
+from fieldhouse.closures.models import Closure
 from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.timetable.closing.closures import apply_closure
 
 router = APIRouter()
 
@@ -18,6 +22,8 @@ class SpaceOptions(Options):
     branch: BranchRecord
     name: str
     type: SpaceType | None = None
+    section_count: int | None = None
+    section_unit: SectionUnit | None = None
 
 
 @router.post("/spaces", response_model=SpaceRecord)
@@ -74,3 +80,17 @@ async def create_required_form(options: RequiredFormOptions, session: DatabaseSe
     offering = await load_record(session, Offering, options.offering)
     overrides = options.get_overrides(exclude={"offering"})
     return await forms.create_required_form(session, offering, **overrides)
+
+
+class ClosureOptions(Options):
+    offering: OfferingRecord
+
+
+@router.post("/closures", response_model=BaseRecord)
+async def create_closure(options: ClosureOptions, session: DatabaseSession) -> Closure:
+    """Close the offering's branch on its first date."""
+    offering = await load_record(session, Offering, options.offering)
+    await session.refresh(offering, ["branch"])
+    closure = build_day_closure(offering.branch, offering.start_date)
+    await apply_closure(session, closure)
+    return closure

@@ -15,6 +15,8 @@ class RentalTermsOptions(Options):
     # ISO weekdays: Monday is 1.
     weekdays: list[int] | None = None
     hourly_cents: int | None = None
+    section_hourly_cents: int | None = None
+    is_approved_instantly: bool | None = None
 
 
 @router.post("/rental-terms", status_code=204)

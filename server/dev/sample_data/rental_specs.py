@@ -12,6 +12,7 @@ class RentalSpaceSpec:
     max_headcount: int
     # The price in cents by name.
     extras: dict[str, int]
+    section_hourly_cents: int | None = None
     deposit_percent: int = 25
     cancel_cutoff_hours: int = 48
     weekdays: tuple[int, ...] = ALL_WEEKDAYS
@@ -32,6 +33,7 @@ RENTAL_SPACE_SPECS = [
         name="Main Gym",
         description="Two courts with bleachers, for tournaments, practices and large gatherings.",
         hourly_cents=9000,
+        section_hourly_cents=5000,
         max_headcount=150,
         extras={"Scoreboard": 1500, "Sound system": 4000, "Tables and chairs": 6000},
         deposit_percent=50,

@@ -41,6 +41,7 @@ async def _offer_space(session: AsyncSession, space: Space, spec: RentalSpaceSpe
         space,
         description=spec.description,
         hourly_cents=spec.hourly_cents,
+        section_hourly_cents=spec.section_hourly_cents,
         max_headcount=spec.max_headcount,
         deposit_percent=spec.deposit_percent,
         cancel_cutoff_hours=spec.cancel_cutoff_hours,

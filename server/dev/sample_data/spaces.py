@@ -5,6 +5,7 @@ from dev.factories.catalog import create_space
 from dev.sample_data.center import SampleCenter
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Space, SpaceType
+from fieldhouse.catalog.section_labels import SectionUnit
 
 # Classes use only the lap pool and the studios, which leaves the rest to programs and rentals.
 SPACE_TYPES = {
@@ -18,12 +19,19 @@ SPACE_TYPES = {
     "Art Room": SpaceType.ROOM,
     "Party Room": SpaceType.ROOM,
 }
+SECTIONS = {
+    "Lap Pool": {"section_count": 6, "section_unit": SectionUnit.LANE},
+    "Teaching Pool": {"section_count": 3, "section_unit": SectionUnit.SECTION},
+    "Main Gym": {"section_count": 2, "section_unit": SectionUnit.COURT},
+}
 
 
 async def load_spaces(session: AsyncSession, center: SampleCenter) -> None:
     for branch in center.branches:
         for name, space_type in SPACE_TYPES.items():
-            await create_space(session, branch, name=name, type=space_type)
+            await create_space(
+                session, branch, name=name, type=space_type, **SECTIONS.get(name, {})
+            )
 
 
 async def get_space(session: AsyncSession, branch: Branch, name: str) -> Space:

@@ -29,10 +29,15 @@ from fieldhouse.admin.staff.incidents import IncidentView
 from fieldhouse.admin.staff.pickup_alerts import PickupAlertView
 from fieldhouse.admin.staff.safety_sheet_log import SafetySheetLogView
 from fieldhouse.admin.staff.tasks import TaskView
+from fieldhouse.admin.timetable.calendar import CalendarView
 from fieldhouse.admin.timetable.classes import ClassView
+from fieldhouse.admin.timetable.closures import ClosureView
+from fieldhouse.admin.timetable.drafts import DraftView
 from fieldhouse.admin.timetable.forms import FormView
+from fieldhouse.admin.timetable.holidays import HolidayView
 from fieldhouse.admin.timetable.occurrences import OccurrenceView
 from fieldhouse.admin.timetable.offerings import EventView, ProgramView
+from fieldhouse.admin.timetable.seasons import SeasonView
 from fieldhouse.admin.timetable.spaces import SpaceView
 
 VIEWS: list[View] = [
@@ -44,10 +49,15 @@ VIEWS: list[View] = [
     DeletionRequestView(),
     MemberImportView(),
     SuggestionView(),
+    CalendarView(),
     OccurrenceView(),
+    ClosureView(),
+    HolidayView(),
     ProgramView(),
     ClassView(),
     EventView(),
+    DraftView(),
+    SeasonView(),
     SpaceView(),
     FormView(),
     RegistrationView(),

@@ -15,6 +15,7 @@ from fieldhouse.auth.models import Role
 from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind, StaffAssignment
+from fieldhouse.catalog.scheduling import match_scheduled_between
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import NotFoundError
 
@@ -75,10 +76,10 @@ def build_assignment_condition(principal: Principal) -> ColumnElement[bool]:
 
 def build_scope_condition(principal: Principal) -> ColumnElement[bool]:
     """Match the occurrences, of any kind, that `principal` may see. Join Occurrence.offering."""
-    is_assigned = build_assignment_condition(principal)
+    is_in_scope = build_assignment_condition(principal)
     if Role.STAFF in principal.roles:
-        return or_(is_assigned, Offering.branch_id == principal.staff_branch_id)
-    return is_assigned
+        is_in_scope |= Offering.branch_id == principal.staff_branch_id
+    return is_in_scope & ~Offering.is_draft
 
 
 async def list_current_occurrences(
@@ -133,7 +134,7 @@ async def find_formerly_assigned_occurrences(
 
 def _build_range_condition(distance: timedelta) -> ColumnElement[bool]:
     now = get_current_time()
-    return Occurrence.starts_at.between(now - distance, now + distance)
+    return match_scheduled_between(now - distance, now + distance)
 
 
 async def _load_sessions(

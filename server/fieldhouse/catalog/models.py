@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.section_labels import SectionUnit, format_room
 from fieldhouse.core.clock import get_current_time, get_local_date
 from fieldhouse.core.database import Base, Entity
 from fieldhouse.core.versioning import Versioned
@@ -19,15 +20,6 @@ class SpaceType(StrEnum):
     POOL = "pool"
     COURT = "court"
     ROOM = "room"
-
-
-class SectionUnit(StrEnum):
-    """The display name of a space's sections."""
-
-    LANE = "lane"
-    COURT = "court"
-    HALF = "half"
-    SECTION = "section"
 
 
 class OfferingKind(StrEnum):
@@ -113,6 +105,8 @@ class ClassSeries(Listing, Versioned):
     # An extension starts on the day after this one.
     last_date: Mapped[date]
     space_id: Mapped[UUID | None] = mapped_column(ForeignKey("spaces.id", ondelete="SET NULL"))
+    first_section: Mapped[int | None]
+    last_section: Mapped[int | None]
     instructor: Mapped[str | None]
     staff_user_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     # Booking opens this many days before each date. Null opens it at once.
@@ -268,13 +262,21 @@ class Occurrence(Entity, Versioned):
     regular_instructor: Mapped[str | None]
     # A cancelled occurrence frees its space.
     cancelled_at: Mapped[datetime | None]
+    # The closure that cancelled or interrupted it.
+    closure_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("closures.id", ondelete="SET NULL"), index=True
+    )
 
     offering: Mapped[Offering] = relationship(back_populates="occurrences", lazy="raise")
     space: Mapped[Space | None] = relationship(lazy="raise")
 
     @property
     def room(self) -> str | None:
-        return self.space.name if self.space else None
+        if self.space is None:
+            return None
+        return format_room(
+            self.space.name, self.space.section_unit, self.first_section, self.last_section
+        )
 
     def __str__(self) -> str:
         return self.offering.title

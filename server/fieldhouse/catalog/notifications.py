@@ -30,7 +30,7 @@ class Assignment(NamedTuple):
 async def list_assignments(
     session: AsyncSession, condition: ColumnElement[bool]
 ) -> list[Assignment]:
-    """Return current staff's assignments to the matching occurrences that have not ended."""
+    """Return current staff's assignments to the matching occurrences, unless ended or drafts."""
     rows = await session.execute(
         select(User.id, Occurrence.id, Occurrence.starts_at, Offering.title, Branch.timezone)
         .join_from(StaffAssignment, Occurrence)
@@ -39,6 +39,7 @@ async def list_assignments(
         .join(User, User.id == StaffAssignment.user_id)
         .where(
             condition,
+            ~Offering.is_draft,
             Occurrence.cancelled_at.is_(None),
             Occurrence.ends_at > get_current_time(),
             User.staff_branch_id == Branch.id,

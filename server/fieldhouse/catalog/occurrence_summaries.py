@@ -5,7 +5,7 @@ from collections.abc import Collection
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import Integer, func, select
+from sqlalchemy import Date, Integer, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.branches.models import Branch
@@ -20,6 +20,8 @@ class WeeklyPattern:
     # HH:mm in the branch's time zone.
     start_time: str
     end_time: str
+    # The number of days from the start date to the end date.
+    end_day_offset: int
 
 
 @dataclass
@@ -39,6 +41,7 @@ _SELECT_PATTERNS = (
         Occurrence.offering_id,
         func.to_char(_local_start, "HH24:MI").label("start_time"),
         func.to_char(_local_end, "HH24:MI").label("end_time"),
+        (_local_end.cast(Date) - _local_start.cast(Date)).label("end_day_offset"),
         func.array_agg(func.extract("isodow", _local_start).cast(Integer)).label("weekdays"),
         func.mode().within_group(Space.name).label("room"),
     )
@@ -46,7 +49,7 @@ _SELECT_PATTERNS = (
     .join(Offering.branch)
     .outerjoin(Occurrence.space)
     .where(match_any_id(Offering.id, "offering_ids"), Occurrence.cancelled_at.is_(None))
-    .group_by(Occurrence.offering_id, "start_time", "end_time")
+    .group_by(Occurrence.offering_id, "start_time", "end_time", "end_day_offset")
     .order_by(func.count().desc(), "start_time", "end_time")
 )
 
@@ -60,7 +63,9 @@ async def summarize_occurrences(
         summary = summaries[row.offering_id]
         summary.occurrence_count += len(row.weekdays)
         summary.patterns.append(
-            WeeklyPattern(sorted(set(row.weekdays)), row.start_time, row.end_time)
+            WeeklyPattern(
+                sorted(set(row.weekdays)), row.start_time, row.end_time, row.end_day_offset
+            )
         )
         summary.room = summary.room or row.room
     return summaries

@@ -1,7 +1,7 @@
 """Placement of occurrences in spaces."""
 
 from collections.abc import Collection, Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, or_, select, update
@@ -14,6 +14,21 @@ from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.formatting import format_date_time
 from fieldhouse.core.i18n import _
 
+# The most days from an occurrence's start date to its end date.
+MAX_END_DAY_OFFSET = 14
+# Exceeds any occurrence's duration, and so gives a scan of the starts_at index a lower bound.
+MAX_OCCURRENCE_DURATION = timedelta(days=MAX_END_DAY_OFFSET + 2)
+
+
+def match_scheduled_between(starts_at: datetime, ends_at: datetime) -> ColumnElement[bool]:
+    """Match the occurrences that overlap the range and are not cancelled."""
+    return and_(
+        Occurrence.starts_at > starts_at - MAX_OCCURRENCE_DURATION,
+        Occurrence.starts_at < ends_at,
+        Occurrence.ends_at > starts_at,
+        Occurrence.cancelled_at.is_(None),
+    )
+
 
 def build_space_use_condition(
     space_id: UUID, starts_at: datetime, ends_at: datetime
@@ -24,6 +39,13 @@ def build_space_use_condition(
         Occurrence.space_id == space_id,
         Occurrence.cancelled_at.is_(None),
         occurrence_range.bool_op("&&")(func.tstzrange(starts_at, ends_at)),
+    )
+
+
+def _match_shared_sections(occurrence: Occurrence) -> ColumnElement[bool]:
+    stored_range = func.int4range(Occurrence.first_section, Occurrence.last_section, "[]")
+    return stored_range.bool_op("&&")(
+        func.int4range(occurrence.first_section, occurrence.last_section, "[]")
     )
 
 
@@ -44,6 +66,7 @@ async def ensure_spaces_are_free(session: AsyncSession, occurrences: Sequence[Oc
     """
     conditions = [
         build_space_use_condition(occurrence.space_id, occurrence.starts_at, occurrence.ends_at)
+        & _match_shared_sections(occurrence)
         for occurrence in occurrences
         if occurrence.space_id is not None
     ]
@@ -89,13 +112,13 @@ async def schedule_offerings(session: AsyncSession, offerings: Sequence[Offering
     await session.flush()
 
 
-async def cancel_remaining_occurrences(session: AsyncSession, offering_id: UUID) -> None:
-    """Free the spaces of the offering's occurrences that have not ended."""
+async def cancel_remaining_occurrences(session: AsyncSession, *offering_ids: UUID) -> None:
+    """Free the spaces of the offerings' occurrences that have not ended."""
     now = get_current_time()
     await session.execute(
         update(Occurrence)
         .where(
-            Occurrence.offering_id == offering_id,
+            Occurrence.offering_id.in_(offering_ids),
             Occurrence.cancelled_at.is_(None),
             Occurrence.ends_at > now,
         )

@@ -4,6 +4,20 @@ from collections.abc import Iterable
 
 from fieldhouse.catalog.models import Occurrence, Space
 
+MAX_SECTION_COUNT = 24
+
+
+def has_space_conflict(first: Occurrence, second: Occurrence) -> bool:
+    """The rule of ex_occurrences_space_overlap, for occurrences that need not be stored."""
+    return (
+        first.space_id is not None
+        and first.space_id == second.space_id
+        and first.starts_at < second.ends_at
+        and second.starts_at < first.ends_at
+        and (first.first_section or 1) <= (second.last_section or MAX_SECTION_COUNT)
+        and (second.first_section or 1) <= (first.last_section or MAX_SECTION_COUNT)
+    )
+
 
 def list_used_sections(occurrence: Occurrence, space: Space) -> range:
     last_section = occurrence.last_section or space.section_count

@@ -14,6 +14,7 @@ from fieldhouse.billing.cards import get_chargeable_card
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.invoices import issue_invoice, lock_invoice
 from fieldhouse.billing.models import Card, ChargeOrigin, Invoice, PaymentStatus
+from fieldhouse.catalog.eligibility import raise_violation
 from fieldhouse.catalog.models import Offering
 from fieldhouse.catalog.scheduling import cancel_remaining_occurrences
 from fieldhouse.core.clock import get_current_time
@@ -25,8 +26,10 @@ from fieldhouse.registrations.lifecycle import set_state
 from fieldhouse.registrations.locking import lock_registration
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import RegistrationState
-from fieldhouse.rentals.models import Rental
+from fieldhouse.rentals.approval_rules import find_approval_violation
+from fieldhouse.rentals.models import Rental, RentalTerms
 from fieldhouse.rentals.notifications import notify_rental_approved, notify_rental_declined
+from fieldhouse.rentals.requesting import RentalRequest, request_rental
 
 
 class ApprovalOutcome(StrEnum):
@@ -61,8 +64,26 @@ async def approve_rental(
     _ensure_requested(registration)
     if registration.offering.starts_at <= get_current_time():
         raise ConflictError("request_expired", _("This request's start time has passed."))
+    raise_violation(await find_approval_violation(session, registration))
     set_state(registration, RegistrationState.APPROVED)
     return await _collect_approval_payment(session, gateway, registration, rental)
+
+
+async def approve_if_instant(
+    session: AsyncSession, gateway: PaymentGateway | None, *, rental: Rental, space_id: UUID
+) -> None:
+    """Approve a request in the transaction that made it, if its space needs no review."""
+    terms = await session.get_one(RentalTerms, space_id)
+    if terms.is_approved_instantly:
+        await approve_rental(session, gateway, registration_id=rental.registration_id)
+
+
+async def rent_at_front_desk(session: AsyncSession, request: RentalRequest) -> Registration:
+    """Make an approved rental with an open invoice. No card is charged."""
+    rental = await request_rental(session, request, has_gateway=False)
+    registration = rental.registration
+    await approve_rental(session, None, registration_id=registration.id)
+    return registration
 
 
 async def decline_rental(session: AsyncSession, *, registration_id: UUID, reason: str) -> None:
@@ -106,6 +127,10 @@ async def _lock_rental(session: AsyncSession, registration_id: UUID) -> tuple[Re
 
 
 def _ensure_requested(registration: Registration) -> None:
+    if registration.state is RegistrationState.APPROVED:
+        raise ConflictError(
+            "request_closed", _("This rental was just approved. To take that back, cancel it.")
+        )
     if registration.state is not RegistrationState.REQUESTED:
         raise ConflictError(
             "request_closed", _("This request has already been answered or withdrawn.")

@@ -22,6 +22,7 @@ class NotificationType(StrEnum):
     REGISTRATION_CONFIRMED = "registration_confirmed"
     REGISTRATION_CANCELLED = "registration_cancelled"
     CANCELLED_BY_BRANCH = "cancelled_by_branch"
+    BRANCH_CLOSED = "branch_closed"
     HOLD_EXPIRED = "hold_expired"
     WAITLIST_OFFERED = "waitlist_offered"
     WAITLIST_OFFER_EXPIRED = "waitlist_offer_expired"
@@ -62,6 +63,7 @@ CATEGORY_BY_TYPE = {
     NotificationType.REGISTRATION_CONFIRMED: NotificationCategory.REGISTRATIONS,
     NotificationType.REGISTRATION_CANCELLED: NotificationCategory.REGISTRATIONS,
     NotificationType.CANCELLED_BY_BRANCH: NotificationCategory.REGISTRATIONS,
+    NotificationType.BRANCH_CLOSED: NotificationCategory.BOOKINGS,
     NotificationType.HOLD_EXPIRED: NotificationCategory.REGISTRATIONS,
     NotificationType.WAITLIST_OFFERED: NotificationCategory.REGISTRATIONS,
     NotificationType.WAITLIST_OFFER_EXPIRED: NotificationCategory.REGISTRATIONS,

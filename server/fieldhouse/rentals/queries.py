@@ -14,7 +14,7 @@ from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.rentals.models import Rental, RentalTerms
 
-SELECT_LISTED_TERMS = (
+SELECT_TERMS = (
     select(RentalTerms)
     .join(RentalTerms.space)
     .join(Space.branch)
@@ -22,10 +22,11 @@ SELECT_LISTED_TERMS = (
         contains_eager(RentalTerms.space).contains_eager(Space.branch),
         joinedload(RentalTerms.extras),
     )
-    .where(RentalTerms.is_listed, Branch.features.contains([Feature.RENTALS]))
+    .where(Branch.features.contains([Feature.RENTALS]))
     .execution_options(populate_existing=True)
 )
-_SELECT_SPACE_TERMS = SELECT_LISTED_TERMS.where(RentalTerms.space_id == bindparam("space_id"))
+SELECT_LISTED_TERMS = SELECT_TERMS.where(RentalTerms.is_listed)
+_SELECT_SPACE_TERMS = SELECT_TERMS.where(RentalTerms.space_id == bindparam("space_id"))
 _SELECT_RENTALS = select(Rental).where(Rental.registration_id.in_(bindparam("registration_ids")))
 
 # An approved rental whose amount due on approval was not collected, for the branch to follow up.
@@ -38,11 +39,19 @@ IS_APPROVAL_UNPAID = and_(
 )
 
 
-async def get_listed_terms(session: AsyncSession, space_id: UUID) -> RentalTerms:
-    """Return the terms of a space that is for rent, with its space, branch and extras loaded."""
+async def get_terms(session: AsyncSession, space_id: UUID) -> RentalTerms:
+    """Return the terms of a space, listed or not, with its space, branch and extras loaded."""
     result = await session.scalars(_SELECT_SPACE_TERMS, {"space_id": space_id})
     terms = result.unique().one_or_none()
     if terms is None:
+        raise NotFoundError
+    return terms
+
+
+async def get_listed_terms(session: AsyncSession, space_id: UUID) -> RentalTerms:
+    """Like get_terms, for a space that members can request."""
+    terms = await get_terms(session, space_id)
+    if not terms.is_listed:
         raise NotFoundError
     return terms
 

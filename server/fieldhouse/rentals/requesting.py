@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.auth.actor import Actor, ActorKind
+from fieldhouse.auth.actor import FRONT_DESK_ACTOR, Actor, ActorKind
 from fieldhouse.billing.cards import get_chargeable_card
 from fieldhouse.billing.invoices import LineItem, create_invoice
 from fieldhouse.billing.models import CardState, Invoice, LineType, RevenueCategory
@@ -26,20 +26,23 @@ from fieldhouse.registrations.pricing import ensure_expected_total
 from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.rentals.models import ExtraSnapshot, PaymentOption, Rental, RentalTerms
 from fieldhouse.rentals.notifications import notify_rental_requested
-from fieldhouse.rentals.queries import get_listed_terms
+from fieldhouse.rentals.queries import get_listed_terms, get_terms
 from fieldhouse.rentals.quotes import Quote, calculate_quote
 from fieldhouse.rentals.slots import choose_free_sections
 
 
 @dataclass(frozen=True, kw_only=True)
 class RentalRequest:
-    user_id: UUID
-    # The user's person, who is the renter.
+    # None for a rental that the front desk makes.
+    user_id: UUID | None
+    # The renter.
     person_id: UUID
     space_id: UUID
     # With a fixed UTC offset, so that adding hours to it gives elapsed time.
     starts_at: datetime
     hour_count: int
+    # None for the whole space.
+    section_count: int | None = None
     purpose: str
     headcount: int
     extra_ids: Collection[UUID]
@@ -52,6 +55,8 @@ class RentalRequest:
 
     @property
     def actor(self) -> Actor:
+        if self.user_id is None:
+            return FRONT_DESK_ACTOR
         return Actor(ActorKind.USER, user_id=self.user_id, person_id=self.person_id)
 
 
@@ -61,29 +66,36 @@ async def request_rental(
     await lock_spaces(session, [request.space_id])
     renter = (await lock_persons(session, [request.person_id]))[request.person_id]
 
-    terms = await get_listed_terms(session, request.space_id)
+    load_terms = get_terms if request.user_id is None else get_listed_terms
+    terms = await load_terms(session, request.space_id)
     raise_violation(await find_rental_eligibility_violation(session, terms, renter))
-    await choose_free_sections(
-        session, terms.space, starts_at=request.starts_at, hour_count=request.hour_count
+    sections = await choose_free_sections(
+        session,
+        terms.space,
+        starts_at=request.starts_at,
+        hour_count=request.hour_count,
+        section_count=request.section_count,
     )
     quote = calculate_quote(
         terms,
         starts_at=request.starts_at,
         hour_count=request.hour_count,
         extra_ids=request.extra_ids,
+        section_count=request.section_count,
     )
     _validate_request(request, terms, quote)
 
     rental = _build_rental(request, quote)
     if has_gateway and rental.due_on_approval_cents > 0:
         rental.card_id = await _get_saved_card_id(session, request)
-    offering = await _create_offering(session, terms, quote)
+    offering = await _create_offering(session, terms, quote, sections)
     rental.registration = _build_registration(offering, request, renter)
     if quote.total_cents > 0:
         rental.registration.invoice = await _create_invoice(session, rental.registration, quote)
     session.add(rental)
     await session.flush()
-    await notify_rental_requested(session, rental.registration, actor=request.actor)
+    if request.user_id is not None and not terms.is_approved_instantly:
+        await notify_rental_requested(session, rental.registration, actor=request.actor)
     return rental
 
 
@@ -115,7 +127,7 @@ def _validate_request(request: RentalRequest, terms: RentalTerms, quote: Quote) 
 
 
 async def _get_saved_card_id(session: AsyncSession, request: RentalRequest) -> UUID:
-    if request.card_id is not None:
+    if request.user_id is not None and request.card_id is not None:
         card = await get_chargeable_card(session, user_id=request.user_id, card_id=request.card_id)
         # A SINGLE_USE card would pass usable_until before the approval.
         if card.state is CardState.SAVED:
@@ -148,13 +160,18 @@ def _build_unscheduled_offering(terms: RentalTerms) -> Offering:
     )
 
 
-async def _create_offering(session: AsyncSession, terms: RentalTerms, quote: Quote) -> Offering:
+async def _create_offering(
+    session: AsyncSession, terms: RentalTerms, quote: Quote, sections: range
+) -> Offering:
     offering = _build_unscheduled_offering(terms)
     offering.price_cents = quote.total_cents
     offering.cancel_deadline = quote.cancel_deadline
-    offering.occurrences = [
-        Occurrence(space_id=terms.space_id, starts_at=quote.starts_at, ends_at=quote.ends_at)
-    ]
+    occurrence = Occurrence(
+        space_id=terms.space_id, starts_at=quote.starts_at, ends_at=quote.ends_at
+    )
+    if len(sections) < terms.space.section_count:
+        occurrence.first_section, occurrence.last_section = sections[0], sections[-1]
+    offering.occurrences = [occurrence]
     update_offering_span(offering)
     session.add(offering)
     await session.flush()

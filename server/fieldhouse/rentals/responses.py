@@ -33,6 +33,10 @@ async def build_space_detail(
     return SpaceDetail(
         **dict(build_space_response(terms)),
         last_rental_date=get_last_rental_date(terms.space.branch.timezone),
+        is_approved_instantly=terms.is_approved_instantly,
+        section_count=terms.space.section_count,
+        section_unit=terms.space.section_unit,
+        section_hourly_cents=terms.section_hourly_cents if terms.space.section_count > 1 else None,
         request_disabled_reason=str(violation.message) if violation else None,
         request_disabled_code=violation.code if violation else None,
     )

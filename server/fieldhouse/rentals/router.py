@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.catalog.models import Space
+from fieldhouse.checkout.rental_decisions import approve_if_instant
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.pagination import Page, fetch_page
 from fieldhouse.households.queries import list_persons
@@ -62,7 +63,11 @@ async def list_space_availability(
     """List the hourly slots of consecutive days in the branch's time zone."""
     terms = await get_listed_terms(session, id)
     days = await list_availability(
-        session, terms.space, first_date=query.date_from, day_count=query.day_count
+        session,
+        terms.space,
+        first_date=query.date_from,
+        day_count=query.day_count,
+        section_count=query.section_count,
     )
     return [RentalDay.model_validate(day) for day in days]
 
@@ -85,9 +90,10 @@ async def create_rental(
     session: DatabaseSession,
     gateway: OptionalGateway,
 ) -> RegistrationResponse:
-    """Request a rental for the caller. Any charge is deferred to its approval."""
+    """Request a rental for the caller. It is charged on approval, which can be instant."""
     request = RentalRequest(user_id=principal.user_id, person_id=principal.person_id, **dict(body))
     if await write.claim_key(session):
         rental = await request_rental(session, request, has_gateway=gateway is not None)
         write.record_result(rental.registration_id)
+        await approve_if_instant(session, gateway, rental=rental, space_id=request.space_id)
     return await load_registration_response(session, principal, *write.result_ids)

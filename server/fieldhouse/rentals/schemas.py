@@ -7,6 +7,8 @@ from pydantic import Field, StringConstraints
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
 from fieldhouse.branches.schemas import BranchSummary
 from fieldhouse.catalog.models import Category, SpaceType
+from fieldhouse.catalog.section_labels import SectionUnit
+from fieldhouse.catalog.sections import MAX_SECTION_COUNT
 from fieldhouse.core.pagination import PageQuery
 from fieldhouse.core.schemas import BoundedDate, BoundedDatetime, RequestModel, ResponseModel, Text
 from fieldhouse.rentals.models import PaymentOption
@@ -18,6 +20,9 @@ MAX_HOUR_COUNT = 25
 MAX_EXTRA_COUNT = 50
 MAX_PURPOSE_LENGTH = 200
 
+# A number of adjacent sections, such as lanes. Null is the whole space.
+SectionCount = Annotated[int, Field(ge=1, le=MAX_SECTION_COUNT)] | None
+
 
 class SpaceFilters(PageQuery):
     branch_id: UUID | None = None
@@ -27,11 +32,13 @@ class SpaceFilters(PageQuery):
 class AvailabilityQuery(RequestModel):
     date_from: BoundedDate
     day_count: Annotated[int, Field(ge=1, le=MAX_DAY_COUNT)] = 1
+    section_count: SectionCount = None
 
 
 class RentalSelection(RequestModel):
     starts_at: BoundedDatetime
     hour_count: Annotated[int, Field(ge=1, le=MAX_HOUR_COUNT)]
+    section_count: SectionCount = None
     extra_ids: list[UUID] = Field(default_factory=list, max_length=MAX_EXTRA_COUNT)
 
 
@@ -69,6 +76,11 @@ class SpaceResponse(ResponseModel):
 
 class SpaceDetail(SpaceResponse):
     last_rental_date: dt.date
+    is_approved_instantly: bool
+    section_count: int
+    section_unit: SectionUnit
+    # Null when only the whole space is for rent.
+    section_hourly_cents: int | None
     # Null when the caller's membership allows a request.
     request_disabled_reason: str | None
     request_disabled_code: str | None

@@ -1,7 +1,6 @@
 """Weekly classes. Each date is its own offering, generated from the series."""
 
 from collections.abc import Collection
-from dataclasses import asdict
 from datetime import UTC, date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -9,13 +8,14 @@ from zoneinfo import ZoneInfo
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import ClassSeries, Offering, OfferingKind
+from fieldhouse.catalog.models import ClassSeries, Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.scheduling import schedule_offerings
-from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.clock import get_current_date, get_current_time
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.formatting import format_day
 from fieldhouse.core.i18n import _
 from fieldhouse.registrations.reconciliation import reconcile_offering
+from fieldhouse.timetable.holidays import skip_holidays
 from fieldhouse.timetable.listings import ListingDetails, get_listing_details, set_listing_details
 from fieldhouse.timetable.locking import (
     lock_branch_spaces,
@@ -30,7 +30,21 @@ from fieldhouse.timetable.patterns import (
     build_occurrences,
 )
 from fieldhouse.timetable.staffing import replace_assignments
-from fieldhouse.timetable.validation import ensure_spaces_are_open
+from fieldhouse.timetable.validation import (
+    ensure_spaces_are_open,
+    validate_future_start,
+    validate_sections,
+)
+
+# The fields of OccurrenceDetails that a series stores.
+_DETAIL_COLUMNS = (
+    "start_time",
+    "end_time",
+    "space_id",
+    "first_section",
+    "last_section",
+    "instructor",
+)
 
 
 async def create_class_series(
@@ -41,7 +55,11 @@ async def create_class_series(
     schedule: Schedule,
     capacity: int,
     booking_window_days: int | None = None,
+    is_draft: bool = False,
 ) -> ClassSeries:
+    details = schedule.details
+    await lock_branch_spaces(session, branch.id)
+    await validate_sections(session, details.space_id, details.first_section, details.last_section)
     series = ClassSeries(
         branch_id=branch.id,
         capacity=capacity,
@@ -49,12 +67,13 @@ async def create_class_series(
         weekdays=sorted(set(schedule.dates.weekdays)),
         last_date=schedule.dates.last_date,
         staff_user_ids=list(schedule.staff_user_ids),
-        **asdict(schedule.details),
+        is_draft=is_draft,
     )
+    set_series_details(series, details)
     set_listing_details(series, listing)
     session.add(series)
     await session.flush()
-    await _schedule_dates(session, series, schedule.dates, branch.timezone)
+    await _schedule_dates(session, series, schedule.dates, branch)
     return series
 
 
@@ -77,7 +96,7 @@ async def extend_class_series(
         weekdays=series.weekdays,
         skipped_dates=skipped_dates,
     )
-    await _schedule_dates(session, series, dates, branch.timezone)
+    await _schedule_dates(session, series, dates, branch)
     series.last_date = last_date
 
 
@@ -114,32 +133,41 @@ def calculate_opening_time(
 
 
 def get_series_details(series: ClassSeries) -> OccurrenceDetails:
-    return OccurrenceDetails(
-        start_time=series.start_time,
-        end_time=series.end_time,
-        space_id=series.space_id,
-        instructor=series.instructor,
+    return OccurrenceDetails(**{name: getattr(series, name) for name in _DETAIL_COLUMNS})
+
+
+def set_series_details(series: ClassSeries, details: OccurrenceDetails) -> None:
+    for name in _DETAIL_COLUMNS:
+        setattr(series, name, getattr(details, name))
+
+
+def build_class_date(series: ClassSeries, occurrence: Occurrence, timezone: str) -> Offering:
+    offering = Offering(
+        kind=OfferingKind.CLASS,
+        branch_id=series.branch_id,
+        series_id=series.id,
+        capacity=series.capacity,
+        is_draft=series.is_draft,
+        publishes_at=series.publishes_at,
+        registration_opens_at=calculate_opening_time(series, occurrence.starts_at, timezone),
+        occurrences=[occurrence],
     )
+    set_listing_details(offering, get_listing_details(series))
+    return offering
 
 
 async def _schedule_dates(
-    session: AsyncSession, series: ClassSeries, dates: DatePattern, timezone: str
+    session: AsyncSession, series: ClassSeries, dates: DatePattern, branch: Branch
 ) -> None:
+    if not series.meets_on_holidays:
+        dates = await skip_holidays(session, branch, dates)
     schedule = Schedule(dates=dates, details=get_series_details(series))
-    occurrences = build_occurrences(schedule, timezone)
-    await ensure_spaces_are_open(session, occurrences, timezone)
-    offerings = []
-    for occurrence in occurrences:
-        offering = Offering(
-            kind=OfferingKind.CLASS,
-            branch_id=series.branch_id,
-            series_id=series.id,
-            capacity=series.capacity,
-            registration_opens_at=calculate_opening_time(series, occurrence.starts_at, timezone),
-            occurrences=[occurrence],
-        )
-        set_listing_details(offering, get_listing_details(series))
-        offerings.append(offering)
+    occurrences = build_occurrences(schedule, branch.timezone)
+    validate_future_start(occurrences[-1])
+    # A series that starts today omits today's date if its start time has passed.
+    occurrences = [item for item in occurrences if item.starts_at > get_current_time()]
+    await ensure_spaces_are_open(session, occurrences, branch)
+    offerings = [build_class_date(series, item, branch.timezone) for item in occurrences]
     await schedule_offerings(session, offerings)
     await replace_assignments(
         session, occurrences, branch_id=series.branch_id, user_ids=series.staff_user_ids

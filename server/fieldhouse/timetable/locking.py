@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, Select, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 from sqlalchemy.orm.attributes import set_committed_value
@@ -16,6 +16,17 @@ from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _
 from fieldhouse.households.queries import lock_persons
 from fieldhouse.registrations.models import Participant
+
+_SELECT_OFFERINGS = (
+    select(Offering)
+    .options(
+        joinedload(Offering.branch, innerjoin=True),
+        selectinload(Offering.forms),
+        selectinload(Offering.occurrences),
+    )
+    .order_by(Offering.id)
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -50,21 +61,19 @@ async def lock_series(session: AsyncSession, series_id: UUID) -> ClassSeries:
     return series.one()
 
 
+async def load_offerings(session: AsyncSession, condition: ColumnElement[bool]) -> list[Offering]:
+    """Return the matching offerings with branch, forms and occurrences loaded."""
+    return await _fetch_offerings(session, _SELECT_OFFERINGS.where(condition))
+
+
 async def lock_offerings(session: AsyncSession, condition: ColumnElement[bool]) -> list[Offering]:
-    """Lock the matching offerings and return them with branch, forms and occurrences loaded."""
-    result = await session.scalars(
-        select(Offering)
-        .where(condition)
-        .options(
-            joinedload(Offering.branch, innerjoin=True),
-            selectinload(Offering.forms),
-            selectinload(Offering.occurrences),
-        )
-        .order_by(Offering.id)
-        .with_for_update(of=Offering, key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    offerings = list(result)
+    """Like load_offerings, and lock them."""
+    statement = _SELECT_OFFERINGS.where(condition).with_for_update(of=Offering, key_share=True)
+    return await _fetch_offerings(session, statement)
+
+
+async def _fetch_offerings(session: AsyncSession, statement: Select[Offering]) -> list[Offering]:
+    offerings = list(await session.scalars(statement))
     for offering in offerings:
         for occurrence in offering.occurrences:
             set_committed_value(occurrence, "offering", offering)

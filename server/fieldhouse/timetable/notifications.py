@@ -15,6 +15,7 @@ from fieldhouse.catalog.notifications import (
     group_assignments,
     list_assignments,
 )
+from fieldhouse.catalog.section_labels import format_room
 from fieldhouse.core.formatting import format_currency, format_date_time, format_time
 from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.notifications.notices import PERSON_NAMES, Notice
@@ -47,10 +48,10 @@ class OccurrenceChange:
         return self.has_new_time or self.has_new_space
 
 
-async def notify_occurrences_changed(
+async def build_change_notices(
     session: AsyncSession, changes_by_offering: Mapping[Offering, Sequence[OccurrenceChange]]
-) -> None:
-    """Send each member and each assigned user one notification for all the changes."""
+) -> list[Notice]:
+    """Return notices that give each member and assigned user one notification for all changes."""
     changes_by_id = {
         change.occurrence.id: change
         for changes in changes_by_offering.values()
@@ -58,7 +59,7 @@ async def notify_occurrences_changed(
     }
     branch_ids = {offering.branch_id for offering in changes_by_offering}
     spaces = await session.scalars(select(Space).where(Space.branch_id.in_(branch_ids)))
-    room_names: dict[UUID | None, str] = {space.id: space.name for space in spaces}
+    spaces_by_id: dict[UUID | None, Space] = {space.id: space for space in spaces}
 
     notices = []
     for offering, changes in changes_by_offering.items():
@@ -66,7 +67,7 @@ async def notify_occurrences_changed(
             "There's a change for {names} ({dates}). {details}",
             names=PERSON_NAMES,
             dates=_format_previous_dates(changes),
-            details=_describe_change(changes[0], room_names),
+            details=_describe_change(changes[0], spaces_by_id),
         )
         title = _("Schedule change: {title}", title=offering.title)
         notices += await _build_notices(session, offering, title=title, body=body)
@@ -76,10 +77,10 @@ async def notify_occurrences_changed(
         body = _(
             "There's a change for {dates}. {details}",
             dates=_format_previous_dates(changes),
-            details=_describe_change(changes[0], room_names),
+            details=_describe_change(changes[0], spaces_by_id),
         )
         notices.append(build_staff_notice(group[0], body))
-    await send_notices(session, notices)
+    return notices
 
 
 async def notify_occurrences_added(
@@ -162,7 +163,18 @@ def _format_previous_dates(changes: Sequence[OccurrenceChange]) -> LazyText:
     return time if len(changes) == 1 else _("{time} and the dates after it", time=time)
 
 
-def _describe_change(change: OccurrenceChange, room_names: Mapping[UUID | None, str]) -> LazyText:
+def _format_room(
+    details: Occurrence | OccurrenceDetails, spaces_by_id: Mapping[UUID | None, Space]
+) -> str | None:
+    space = spaces_by_id.get(details.space_id)
+    if space is None:
+        return None
+    return format_room(space.name, space.section_unit, details.first_section, details.last_section)
+
+
+def _describe_change(
+    change: OccurrenceChange, spaces_by_id: Mapping[UUID | None, Space]
+) -> LazyText:
     occurrence = change.occurrence
     timezone = occurrence.offering.branch.timezone
     missing_value = _("to be announced")
@@ -181,8 +193,8 @@ def _describe_change(change: OccurrenceChange, room_names: Mapping[UUID | None, 
         sentences.append(
             _(
                 "New room: {room} (was {previous}).",
-                room=room_names.get(occurrence.space_id, missing_value),
-                previous=room_names.get(change.previous.space_id, missing_value),
+                room=_format_room(occurrence, spaces_by_id) or missing_value,
+                previous=_format_room(change.previous, spaces_by_id) or missing_value,
             )
         )
     if change.has_new_instructor:

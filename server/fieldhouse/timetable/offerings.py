@@ -1,7 +1,7 @@
 """Creation and editing of programs and events."""
 
 from collections.abc import Collection
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from uuid import UUID
 
@@ -9,8 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.eligibility import find_front_desk_window_violation
-from fieldhouse.catalog.models import Form, Offering, OfferingKind
+from fieldhouse.catalog.models import Form, Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.scheduling import (
     ensure_spaces_are_free,
     schedule_offerings,
@@ -18,10 +17,17 @@ from fieldhouse.catalog.scheduling import (
 )
 from fieldhouse.checkout.offering_changes import change_capacity
 from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.i18n import _
 from fieldhouse.registrations.cancellation_policy import get_cancel_deadline
 from fieldhouse.registrations.signature_requests import request_missing_signatures
+from fieldhouse.timetable.holidays import skip_holidays
 from fieldhouse.timetable.listings import ListingDetails, set_listing_details
-from fieldhouse.timetable.locking import lock_branch_spaces, lock_offerings, lock_participants
+from fieldhouse.timetable.locking import (
+    is_changeable,
+    lock_branch_spaces,
+    lock_offerings,
+    lock_participants,
+)
 from fieldhouse.timetable.notifications import (
     notify_deadline_changed,
     notify_occurrences_added,
@@ -34,7 +40,9 @@ from fieldhouse.timetable.validation import (
     ensure_occurrences_are_disjoint,
     ensure_participants_are_free,
     ensure_spaces_are_open,
+    validate_future_start,
     validate_registration_period,
+    validate_sections,
 )
 
 
@@ -55,11 +63,19 @@ async def create_offering(
     branch: Branch,
     details: OfferingDetails,
     schedule: Schedule,
+    is_draft: bool = False,
 ) -> Offering:
-    occurrences = build_occurrences(schedule, branch.timezone)
-    await ensure_spaces_are_open(session, occurrences, branch.timezone)
+    await lock_branch_spaces(session, branch.id)
+    meets_on_holidays = kind is OfferingKind.EVENT or details.listing.meets_on_holidays
+    occurrences = await _build_valid_occurrences(
+        session, branch, schedule, meets_on_holidays=meets_on_holidays
+    )
     offering = Offering(
-        kind=kind, branch_id=branch.id, capacity=details.capacity, occurrences=occurrences
+        kind=kind,
+        branch_id=branch.id,
+        capacity=details.capacity,
+        is_draft=is_draft,
+        occurrences=occurrences,
     )
     update_offering_span(offering)
     await _apply_details(session, offering, details)
@@ -93,13 +109,14 @@ async def add_occurrences(session: AsyncSession, *, offering_id: UUID, schedule:
     offering = await session.get_one(Offering, offering_id)
     await lock_branch_spaces(session, offering.branch_id)
     [offering] = await lock_offerings(session, Offering.id == offering_id)
-    if violation := find_front_desk_window_violation(offering):
-        raise ConflictError(violation.code, violation.message)
+    if not is_changeable(offering):
+        raise ConflictError("program_closed", _("This program has ended or was cancelled."))
     await lock_participants(session, [offering])
 
-    occurrences = build_occurrences(schedule, offering.branch.timezone)
+    occurrences = await _build_valid_occurrences(
+        session, offering.branch, schedule, meets_on_holidays=offering.meets_on_holidays
+    )
     ensure_occurrences_are_disjoint([*offering.occurrences, *occurrences], offering.branch.timezone)
-    await ensure_spaces_are_open(session, occurrences, offering.branch.timezone)
     await ensure_spaces_are_free(session, occurrences)
     offering.occurrences.extend(occurrences)
     await move_offering(session, offering)
@@ -110,6 +127,20 @@ async def add_occurrences(session: AsyncSession, *, offering_id: UUID, schedule:
         session, occurrences, branch_id=offering.branch_id, user_ids=schedule.staff_user_ids
     )
     await notify_occurrences_added(session, offering, occurrences)
+
+
+async def _build_valid_occurrences(
+    session: AsyncSession, branch: Branch, schedule: Schedule, *, meets_on_holidays: bool
+) -> list[Occurrence]:
+    details = schedule.details
+    await validate_sections(session, details.space_id, details.first_section, details.last_section)
+    if not meets_on_holidays:
+        schedule = replace(schedule, dates=await skip_holidays(session, branch, schedule.dates))
+    occurrences = build_occurrences(schedule, branch.timezone)
+    validate_future_start(occurrences[0])
+    ensure_occurrences_are_disjoint(occurrences, branch.timezone)
+    await ensure_spaces_are_open(session, occurrences, branch)
+    return occurrences
 
 
 async def _apply_details(

@@ -2,16 +2,15 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import asdict, dataclass
-from datetime import datetime, time
+from datetime import time
 from itertools import combinations, pairwise
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.models import Occurrence, Space
 from fieldhouse.catalog.scheduling import lock_spaces
-from fieldhouse.closures.models import Closure
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.core.i18n import _
@@ -32,12 +31,35 @@ class OpeningPeriod:
         return time.max if self.closes_at == time.min else self.closes_at
 
 
+async def list_spaces(session: AsyncSession, branch_id: UUID) -> Sequence[Space]:
+    statement = select(Space).filter_by(branch_id=branch_id).order_by(Space.name)
+    return (await session.scalars(statement)).all()
+
+
 async def ensure_space_name_is_unused(
     session: AsyncSession, *, branch_id: UUID, name: str, excluded_id: UUID | None = None
 ) -> None:
     is_at_branch = Space.branch_id == branch_id
     if await is_name_taken(session, Space.name, name, is_at_branch, excluded_id=excluded_id):
         raise InvalidInputError({"name": _("This branch already has a space with that name.")})
+
+
+async def validate_section_count(
+    session: AsyncSession, *, space_id: UUID, section_count: int
+) -> None:
+    """Refuse a count below a section that an upcoming occurrence uses. Lock the space first."""
+    highest_section = await session.scalar(
+        select(func.max(Occurrence.last_section)).where(
+            Occurrence.space_id == space_id,
+            Occurrence.cancelled_at.is_(None),
+            Occurrence.ends_at > get_current_time(),
+        )
+    )
+    if highest_section is not None and highest_section > section_count:
+        message = _(
+            "An upcoming session uses number {number}. Move it first.", number=highest_section
+        )
+        raise InvalidInputError({"sectionCount": message})
 
 
 async def delete_space(session: AsyncSession, *, space_id: UUID) -> None:
@@ -81,24 +103,3 @@ async def replace_extras(
         session.add(extra)
     for extra in unused_extras.values():
         await session.delete(extra)
-
-
-async def add_closure(
-    session: AsyncSession, *, space_id: UUID, starts_at: datetime, ends_at: datetime, reason: str
-) -> None:
-    """Refuse rental requests for the period. What is already scheduled in it stays."""
-    if ends_at <= starts_at:
-        raise InvalidInputError({"endsAt": _("The end must be after the start.")})
-    if ends_at <= get_current_time():
-        raise InvalidInputError({"endsAt": _("That date and time have already passed.")})
-    await lock_spaces(session, [space_id])
-    space = await session.get_one(Space, space_id)
-    session.add(
-        Closure(
-            branch_id=space.branch_id,
-            space_id=space_id,
-            starts_at=starts_at,
-            ends_at=ends_at,
-            reason=reason,
-        )
-    )

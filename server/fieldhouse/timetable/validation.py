@@ -1,14 +1,15 @@
 """Rules that must still hold after an offering's dates change."""
 
 from collections.abc import Collection, Iterable
-from itertools import pairwise, product
+from itertools import pairwise
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
-from fieldhouse.catalog.models import Occurrence, Offering
-from fieldhouse.closures.models import Closure
+from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.models import Occurrence, Offering, Space
+from fieldhouse.closures.queries import find_closure, list_closures
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.core.formatting import format_date_time
@@ -38,23 +39,45 @@ def ensure_occurrences_are_disjoint(occurrences: Iterable[Occurrence], timezone:
             )
 
 
-async def ensure_spaces_are_open(
-    session: AsyncSession, occurrences: Collection[Occurrence], timezone: str
+def validate_future_start(occurrence: Occurrence) -> None:
+    if occurrence.starts_at <= get_current_time():
+        raise InvalidInputError({"startTime": _("That date and time have already passed.")})
+
+
+async def validate_sections(
+    session: AsyncSession,
+    space_id: UUID | None,
+    first_section: int | None,
+    last_section: int | None,
 ) -> None:
-    """Raise ConflictError if one of `occurrences`, which may be unflushed, is in a closure."""
-    space_ids = {occurrence.space_id for occurrence in occurrences}
-    closures = await session.scalars(
-        select(Closure)
-        .options(joinedload(Closure.space))
-        .where(Closure.space_id.in_(space_ids), Closure.ends_at > get_current_time())
-        .execution_options(autoflush=False)
-    )
-    for occurrence, closure in product(occurrences, closures):
-        if closure.starts_at < occurrence.ends_at and occurrence.starts_at < closure.ends_at:
-            start_time = format_date_time(occurrence.starts_at, timezone)
+    if first_section is None or last_section is None:
+        return
+    section_count = await session.scalar(select(Space.section_count).where(Space.id == space_id))
+    if section_count is None or section_count == 1:
+        raise InvalidInputError({"firstSection": _("Choose a room that has lanes or sections.")})
+    if not 1 <= first_section <= last_section <= section_count:
+        message = _("Enter numbers from 1 to {count}, the lower one first.", count=section_count)
+        raise InvalidInputError({"lastSection": message})
+
+
+async def ensure_spaces_are_open(
+    session: AsyncSession, occurrences: Collection[Occurrence], branch: Branch
+) -> None:
+    """Raise ConflictError if one of `occurrences`, which may be unflushed, is in a closure.
+
+    Lock the branch's spaces first, as a new closure does.
+    """
+    if not occurrences:
+        return
+    ends_at = max(occurrence.ends_at for occurrence in occurrences)
+    with session.no_autoflush:
+        closures = await list_closures(session, branch.id, get_current_time(), ends_at)
+    for item in occurrences:
+        if closure := find_closure(closures, item.space_id, item.starts_at, item.ends_at):
+            name = (closure.space or branch).name
+            start_time = format_date_time(item.starts_at, branch.timezone)
             raise ConflictError(
-                "space_closed",
-                _("{space} is closed on {time}.", space=closure.space.name, time=start_time),
+                "space_closed", _("{space} is closed on {time}.", space=name, time=start_time)
             )
 
 

@@ -1,12 +1,14 @@
 """An edit form that is saved after someone else has changed its record."""
 
 import asyncio
+from datetime import date
 
 import pytest
 from sqlalchemy import select
 
 from dev.factories import catalog, rentals
 from dev.factories.branches import create_branch_update, create_center
+from dev.factories.closures import create_holiday
 from dev.factories.forms import create_required_form
 from dev.factories.incidents import create_incident
 from dev.factories.pricing import create_aid_grant, create_promo_code
@@ -27,6 +29,8 @@ ACTIONS = {
 EDIT_FORMS = [slugs for slugs, action in ACTIONS.items() if issubclass(action, EditAction)]
 # Forms whose initial data are defaults, not stored values, so they need no conflict check.
 PREFILLED_FORMS = {
+    ("classes", "duplicate"),
+    ("events", "duplicate"),
     ("households", "add-charge"),
     ("households", "add-person"),
     ("households", "record-payment"),
@@ -34,8 +38,10 @@ PREFILLED_FORMS = {
     ("invoices", "record-payment"),
     ("invoices", "refund"),
     ("programs", "add-meetings"),
+    ("programs", "duplicate"),
+    ("programs", "repeat"),
     ("sessions", "cancel-class"),
-    ("spaces", "remove-closure"),
+    ("sessions", "substitute"),
 }
 
 
@@ -53,6 +59,7 @@ async def records(session, branch, staff, admin_account):
         "events": await catalog.create_event(session, branch),
         "financial-aid": await create_aid_grant(session, staff.person.household),
         "forms": await create_required_form(session, program),
+        "holidays": await create_holiday(session, branch, date(2027, 7, 4)),
         "households": staff.person.household,
         "incidents": await create_incident(session, staff),
         "legal-details": await create_center(session),

@@ -1,9 +1,12 @@
 """Checks of every page and form that links lead to."""
 
+from datetime import date
+
 import pytest
 from sqlalchemy import Text, update
 
-from dev.factories.catalog import create_class, create_empty_series
+from dev.factories.catalog import create_class, create_empty_series, create_event
+from dev.factories.closures import create_holiday
 from dev.factories.pricing import create_aid_grant, create_promo_code
 from dev.factories.records import insert_record
 from dev.factories.rentals import create_closure, create_rental_request
@@ -49,6 +52,8 @@ async def records(session, settings, gateway, branch, staff, global_admin_accoun
         session, records["space"], staff, get_local_time(14), card=records["card"]
     )
     await create_closure(session, records["space"], get_local_time(8), get_local_time(9))
+    await create_holiday(session, branch, date(2027, 7, 4))
+    await create_event(session, branch, is_draft=True)
     await create_class(session, branch, series_id=(await create_empty_series(session, branch)).id)
     await insert_record(session, DeletionRequest, {"user": records["adult_user"], "branch": branch})
     await create_aid_grant(session, staff.person.household)

@@ -28,6 +28,7 @@ SHARED_PLACEHOLDERS = {
     "$program",
     "$program_photo",
     "$refresh_token",
+    "$closure",
     "$space",
     "$update",
     "$walk_in",

@@ -138,7 +138,7 @@ async def test_occurrence_pattern_keeps_local_time_across_daylight_saving(client
 
     assert (detail["meetingCount"], detail["room"]) == (2, "Main Gym")
     assert detail["meetingPatterns"] == [
-        {"weekdays": [1, 3], "startTime": "17:30", "endTime": "18:30"}
+        {"weekdays": [1, 3], "startTime": "17:30", "endTime": "18:30", "endDayOffset": 0}
     ]
 
 

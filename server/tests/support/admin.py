@@ -47,3 +47,10 @@ class AdminClient(AsyncClient):
     async def submit_page(self, page, changes=None):
         """POST the form of the response `page` as a browser would, with `changes` typed in."""
         return await self.post(page.url, data=read_form_values(page) | (changes or {}))
+
+    async def preview_form(self, path, changes=None):
+        return await self.submit_page(await self.get(path), changes)
+
+    async def confirm_preview(self, preview, changes=None):
+        digest = re.search(r'name="preview_digest" value="(\w+)"', preview.text)[1]
+        return await self.submit_page(preview, {"preview_digest": digest} | (changes or {}))

@@ -5,6 +5,7 @@ from datetime import timedelta
 from dev.factories import billing, catalog, checkout, health, rentals
 from dev.factories.attendance import create_staffed_occurrence
 from dev.factories.branches import create_branch_update
+from dev.factories.closures import create_branch_closure
 from dev.factories.forms import build_question, create_required_form
 from dev.factories.households import create_child, create_household, create_person
 from dev.factories.incidents import create_incident
@@ -41,6 +42,7 @@ async def create_branch_records(session, settings, branch, *, assignees):
         "class_occurrence": current_class.occurrences[0],
         "walk_in": await create_person(session, await create_household(session, branch)),
         "update": await create_branch_update(session, branch),
+        "closure": await create_branch_closure(session, branch, starts_in=timedelta(days=200)),
         "class": await catalog.create_class(session, branch),
         "event": await catalog.create_event(session, branch, starts_in=timedelta(hours=1)),
         "camp": camp,

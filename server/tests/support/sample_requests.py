@@ -122,6 +122,8 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "updateMe": {"json": {"homeBranchId": "$branch", "language": "es"} | _VERSION},
     "listBranchUpdates": {"query": _PAGE},
     "getBranchUpdate": {"path": {"id": "$update"}},
+    "listClosures": {},
+    "getClosure": {"path": {"id": "$closure"}},
     "createPerson": {"header": _KEY, "json": _PERSON},
     "getPerson": {"path": _CHILD},
     "updatePerson": {"path": _CHILD, "json": _PERSON | _VERSION},

@@ -209,3 +209,37 @@ async def test_earlier_start_shortens_a_waitlist_offer(session, head, program, d
     )
 
     assert offer.waitlist_offer_expires_at == datetime(2027, 1, 13, 14, tzinfo=UTC)
+
+
+@pytest.mark.parametrize(
+    ("changes", "capacity", "column", "expected"),
+    [
+        ({"instructor": "Sam"}, 1, Occurrence.instructor, "Sam"),
+        ({"space_id": None}, 1, Occurrence.space_id, None),
+        ({}, 5, Offering.capacity, 5),
+    ],
+)
+async def test_change_to_one_date_can_be_extended_to_later_dates(
+    session, occurrence_ids, details, changes, capacity, column, expected
+):
+    change = {
+        "occurrence_id": occurrence_ids[0],
+        "details": replace(details, **changes),
+        "capacity": capacity,
+    }
+    await change_occurrences(session, **change)
+
+    await change_occurrences(session, **change, include_following=True)
+
+    assert await list_occurrence_values(session, column) == [expected] * 3
+
+
+async def test_change_to_one_meeting_can_be_extended_to_later_meetings(
+    session, branch, program, noon_details
+):
+    change = {"occurrence_id": program.occurrences[0].id, "details": noon_details}
+    await change_occurrences(session, **change)
+
+    await change_occurrences(session, **change, include_following=True)
+
+    assert await list_local_times(session, branch) == ["01-13 12:00", "01-20 12:00", "01-27 12:00"]

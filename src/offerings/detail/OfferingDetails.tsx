@@ -33,10 +33,7 @@ export function OfferingDetails({ offering, onRefresh, children }: Props) {
       <ScrollContent onRefresh={onRefresh}>
         <CategoryArtwork category={category} photoUrl={photoUrl} height={photoUrl ? 200 : 132} />
         <View style={styles.heading}>
-          <CategoryLabel
-            category={category}
-            detail={formatAgeRange(offering.minAge, offering.maxAge)}
-          />
+          <CategoryLabel category={category} detail={formatAgeRange(offering)} />
           <Text role="heading" variant="headline">
             {offering.title}
           </Text>

@@ -43,7 +43,7 @@ export function OfferingListScreen<Item>(props: Props<Item>) {
     return (
       <OfferingCard
         category={offering.category}
-        categoryDetail={formatAgeRange(offering.minAge, offering.maxAge)}
+        categoryDetail={formatAgeRange(offering)}
         photoUrl={offering.photoUrl}
         title={offering.title}
         subtitle={joinDetails(formatSchedule(offering), branch.id !== homeBranchId && branch.name)}

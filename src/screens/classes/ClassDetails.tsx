@@ -42,10 +42,7 @@ export function ClassDetails({ classSession }: Props) {
     <>
       <CategoryArtwork category={category} />
       <View style={styles.heading}>
-        <CategoryLabel
-          category={category}
-          detail={formatAgeRange(classSession.minAge, classSession.maxAge)}
-        />
+        <CategoryLabel category={category} detail={formatAgeRange(classSession)} />
         <Text role="heading" variant="headline">
           {classSession.title}
         </Text>
@@ -93,7 +90,11 @@ export function ClassDetails({ classSession }: Props) {
       />
       <ListRow icon="map-marker-outline" title={branch.name} subtitle={classSession.room} />
       {instructor ? (
-        <ListRow icon="whistle-outline" title={instructor} subtitle={t('instructor')} />
+        <ListRow
+          icon="whistle-outline"
+          title={instructor}
+          subtitle={t(classSession.regularInstructor === null ? 'instructor' : 'substitute.label')}
+        />
       ) : null}
       {whatToBring ? (
         <ListRow

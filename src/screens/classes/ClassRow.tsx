@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import type { ClassSession } from '../../api/generated'
 import { Avatar, Row, TagList, Text, Touchable } from '../../components'
 import { abbreviateName, formatTimeRange, joinDetails } from '../../formatting'
+import { i18n } from '../../i18n'
 import { spacing, useHasLargeText, useIsCompactLayout } from '../../theme'
 import { ClassRowButton } from './ClassRowButton'
 import type { ClassAction } from './ClassActionSheet'
@@ -13,6 +14,15 @@ type Props = {
   classSession: ClassSession
   showBranch: boolean
   onAction: (action: ClassAction) => void
+}
+
+function formatInstructor({ instructor, regularInstructor }: ClassSession): string | null {
+  const name = instructor && abbreviateName(instructor)
+  if (!regularInstructor) return name
+  return i18n.t('classes:substitute.names', {
+    name,
+    regularName: abbreviateName(regularInstructor),
+  })
 }
 
 export function ClassRow({ classSession, showBranch, onAction }: Props) {
@@ -32,7 +42,7 @@ export function ClassRow({ classSession, showBranch, onAction }: Props) {
           </Text>
           <Text variant="heading">{title}</Text>
           <Text variant="caption" color="textSecondary">
-            {joinDetails(instructor && abbreviateName(instructor), room, showBranch && branch.name)}
+            {joinDetails(formatInstructor(classSession), room, showBranch && branch.name)}
           </Text>
           <TagList tags={listRowTags(classSession)} />
         </View>

@@ -30,8 +30,14 @@ export function getAvailabilityTag({ availability, spotsLeft }: ClassSession): T
   }
 }
 
-/** Returns the household's bookings if it has any, and the class's availability otherwise. */
 export function listRowTags(classSession: ClassSession): TagProps[] {
+  const tags = listStatusTags(classSession)
+  if (classSession.regularInstructor === null) return tags
+  return [...tags, { label: t('substitute.label'), tone: 'warning' }]
+}
+
+/** Returns the household's bookings if it has any, and the class's availability otherwise. */
+function listStatusTags(classSession: ClassSession): TagProps[] {
   const { availability, bookings } = classSession
   if (bookings.length === 0) {
     const isShownByButton = availability === 'full' || availability === 'registration_not_open'

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { useGetBalanceQuery, useGetMeQuery, useGetUnreadCountQuery } from '../../api/generated'
+import {
+  useGetBalanceQuery,
+  useGetMeQuery,
+  useGetUnreadCountQuery,
+  useListClosuresQuery,
+} from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { useLatestUpdates, useRegistrations, useSchedule } from '../../api/storedQueries'
 import { Logo } from '../../assets/artwork/Logo'
@@ -10,6 +15,7 @@ import { Header, IconButton, OfflineBanner, Screen, Text } from '../../component
 import { useIsOnline } from '../../redux/connectivity'
 import { radii, spacing, useStyles, type Theme } from '../../theme'
 import { ActionNotices } from './ActionNotices'
+import { ClosureNotice } from './ClosureNotice'
 import { FloatingCards } from './FloatingCards'
 import { HeroBackground } from './HeroBackground'
 import { LatestUpdates } from './LatestUpdates'
@@ -29,11 +35,14 @@ export function HomeScreen() {
   const registrations = useRegistrations('upcoming')
   const unread = useGetUnreadCountQuery()
   const updates = useLatestUpdates()
+  const closures = useListClosuresQuery()
   const unreadCount = unread.data?.unreadCount ?? 0
 
   const refetchQueries = () =>
     Promise.all(
-      [profile, balance, schedule, registrations, unread, updates].map((query) => query.refetch()),
+      [profile, balance, schedule, registrations, unread, updates, closures].map((query) =>
+        query.refetch(),
+      ),
     )
 
   return (
@@ -69,6 +78,9 @@ export function HomeScreen() {
               <OfflineBanner updatedAt={schedule.fulfilledTimeStamp} />
             </View>
           )}
+          {closures.data?.map((closure) => (
+            <ClosureNotice key={closure.id} closure={closure} />
+          ))}
           <ActionNotices registrations={registrations.data ?? []} />
           <TileRow tiles={memberTiles} />
           <TileRow tiles={staffTiles} title={t('staffTools')} />

@@ -20,6 +20,7 @@ const ICONS: Partial<Record<NotificationType, IconName>> = {
   registration_confirmed: 'ticket-confirmation-outline',
   registration_cancelled: 'calendar-remove-outline',
   cancelled_by_branch: 'calendar-remove-outline',
+  branch_closed: 'calendar-remove-outline',
   hold_expired: 'timer-sand-complete',
   waitlist_offered: 'timer-sand',
   waitlist_offer_expired: 'timer-sand-complete',

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { Text } from '../../components'
 import { useCanPayByCard } from '../../checkout/payments'
 
-export function ChargeNote() {
+type Props = { isInstant: boolean }
+
+export function ChargeNote({ isInstant }: Props) {
   const { t } = useTranslation('rentals')
-  const canPayByCard = useCanPayByCard()
+  const method = useCanPayByCard() ? 'card' : 'desk'
   return (
     <Text variant="caption" color="textSecondary">
-      {t(canPayByCard ? 'chargeNote.card' : 'chargeNote.desk')}
+      {t(isInstant ? `instant.chargeNote.${method}` : `chargeNote.${method}`)}
     </Text>
   )
 }

@@ -7,15 +7,21 @@ import { RadioRow, SectionHeader } from '../../components'
 import { formatCurrency, formatDate } from '../../formatting'
 import type { RentalFormValues } from './useRentalRequest'
 
-type Props = { control: Control<RentalFormValues>; quote: RentalQuote; branch: BranchSummary }
+type Props = {
+  control: Control<RentalFormValues>
+  quote: RentalQuote
+  branch: BranchSummary
+  isInstant: boolean
+}
 
 /** Deposit or full amount. It is hidden when the two are equal. */
-export function PaymentOptionField({ control, quote, branch }: Props) {
+export function PaymentOptionField({ control, quote, branch, isInstant }: Props) {
   const { t } = useTranslation('rentals')
   const { field } = useController({ control, name: 'paymentOption' })
   if (quote.remainderCents === 0) return null
 
   const depositKey = quote.depositCents > 0 ? 'deposit' : 'later'
+  const descriptionPrefix = isInstant ? 'instant.payment' : 'payment'
   const values = {
     percent: quote.depositPercent,
     deposit: formatCurrency(quote.depositCents, branch.currency),
@@ -29,13 +35,13 @@ export function PaymentOptionField({ control, quote, branch }: Props) {
       <View role="radiogroup" aria-label={t('payment.title')}>
         <RadioRow
           label={t(`payment.${depositKey}`, values)}
-          description={t(`payment.${depositKey}Description`, values)}
+          description={t(`${descriptionPrefix}.${depositKey}Description`, values)}
           selected={field.value === 'deposit'}
           onPress={() => field.onChange('deposit')}
         />
         <RadioRow
           label={t('payment.full')}
-          description={t('payment.fullDescription', values)}
+          description={t(`${descriptionPrefix}.fullDescription`, values)}
           selected={field.value === 'full'}
           onPress={() => field.onChange('full')}
         />

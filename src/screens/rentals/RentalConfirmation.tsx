@@ -2,7 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import type { RegistrationResponse } from '../../api/generated'
-import { ConfirmationView } from '../../components'
+import { ConfirmationView, Notice } from '../../components'
+import { formatCurrency } from '../../formatting'
 import { ChargeNote } from './ChargeNote'
 import { RentalTimeRow } from './RentalTimeRow'
 
@@ -11,7 +12,10 @@ type Props = { registration: RegistrationResponse }
 export function RentalConfirmation({ registration }: Props) {
   const { t } = useTranslation(['rentals', 'common'])
   const navigation = useNavigation()
-  const { title, branch, startsAt, endsAt } = registration
+  const { title, branch, startsAt, endsAt, rental, paidCents } = registration
+  const isApproved = registration.status === 'approved'
+  const keyPrefix = isApproved ? 'instant.confirmation' : 'confirmation'
+  const unpaidCents = (rental?.dueOnApprovalCents ?? 0) - paidCents
 
   function closeRentalScreens() {
     navigation.dispatch(StackActions.popToTop())
@@ -24,13 +28,19 @@ export function RentalConfirmation({ registration }: Props) {
 
   return (
     <ConfirmationView
-      icon="send-check-outline"
-      headline={t('confirmation.headline')}
-      message={t('confirmation.message', { branch: branch.name })}
-      action={{ label: t('confirmation.view'), onPress: openRegistration }}
+      icon={isApproved ? 'check' : 'send-check-outline'}
+      headline={t(`${keyPrefix}.headline`)}
+      message={t(`${keyPrefix}.message`, { branch: branch.name })}
+      action={{ label: t(`${keyPrefix}.view`), onPress: openRegistration }}
       secondaryAction={{ label: t('common:done'), onPress: closeRentalScreens }}>
       <RentalTimeRow flush title={title} branch={branch} startsAt={startsAt} endsAt={endsAt} />
-      {registration.totalCents > 0 && <ChargeNote />}
+      {!isApproved && registration.totalCents > 0 && <ChargeNote isInstant={false} />}
+      {isApproved && unpaidCents > 0 && (
+        <Notice
+          tone="warning"
+          message={t('instant.unpaid', { amount: formatCurrency(unpaidCents, branch.currency) })}
+        />
+      )}
     </ConfirmationView>
   )
 }

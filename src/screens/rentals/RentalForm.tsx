@@ -30,6 +30,7 @@ export function RentalForm(props: RentalRequestOptions) {
   const { t } = useTranslation('rentals')
   const { space } = props
   const { currency, timezone } = space.branch
+  const isInstant = space.isApprovedInstantly
   const request = useRentalRequest(props)
   const { write } = request
   const { discardSheet } = useDiscardGuard(request.hasChanges && !write.isLocked)
@@ -66,11 +67,16 @@ export function RentalForm(props: RentalRequestOptions) {
                 />
                 <RentalFields control={request.control} space={space} />
                 <QuoteSummary quote={quote} currency={currency} />
-                <PaymentOptionField control={request.control} quote={quote} branch={space.branch} />
+                <PaymentOptionField
+                  control={request.control}
+                  quote={quote}
+                  branch={space.branch}
+                  isInstant={isInstant}
+                />
                 {request.paymentMethod && (
                   <PaymentMethodPicker paymentMethod={request.paymentMethod} />
                 )}
-                <RentalPolicy quote={quote} timeZone={timezone} />
+                <RentalPolicy quote={quote} timeZone={timezone} isInstant={isInstant} />
               </FormLock>
             </ScrollContent>
             <WriteNotice
@@ -80,9 +86,13 @@ export function RentalForm(props: RentalRequestOptions) {
               }
               style={styles.notice}
             />
-            <ScreenFooter summary={{ label: t('price.dueOnApproval'), value: amountDue }}>
+            <ScreenFooter
+              summary={{
+                label: t(isInstant ? 'instant.dueNow' : 'price.dueOnApproval'),
+                value: amountDue,
+              }}>
               <Button
-                label={t('form.submit')}
+                label={t(isInstant ? 'instant.submit' : 'form.submit')}
                 loading={write.isLocked}
                 disabled={!request.canSubmit}
                 disabledReason={space.requestDisabledReason ?? offlineReason}

@@ -7,19 +7,20 @@ import { formatDeadline } from '../../formatting'
 import { spacing } from '../../theme'
 import { ChargeNote } from './ChargeNote'
 
-type Props = { quote: RentalQuote; timeZone: string }
+type Props = { quote: RentalQuote; timeZone: string; isInstant: boolean }
 
 /** When the member pays and until when they can cancel. */
-export function RentalPolicy({ quote, timeZone }: Props) {
+export function RentalPolicy({ quote, timeZone, isInstant }: Props) {
   const { t } = useTranslation('rentals')
   const hasDeadlinePassed = useNow(60_000) > Date.parse(quote.cancelDeadline)
+  const keyPrefix = isInstant ? 'instant.cancellation' : 'cancellation'
   return (
     <View style={styles.container}>
-      {quote.totalCents > 0 && <ChargeNote />}
+      {quote.totalCents > 0 && <ChargeNote isInstant={isInstant} />}
       <Text variant="caption" color="textSecondary">
         {hasDeadlinePassed
-          ? t('cancellation.afterDeadline')
-          : t('cancellation.beforeDeadline', {
+          ? t(`${keyPrefix}.afterDeadline`)
+          : t(`${keyPrefix}.beforeDeadline`, {
               deadline: formatDeadline(quote.cancelDeadline, timeZone),
             })}
       </Text>

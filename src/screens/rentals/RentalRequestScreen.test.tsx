@@ -250,3 +250,15 @@ test('Send request is disabled offline', async () => {
 
   expect(screen.getByLabelText('Send request')).toBeDisabled()
 })
+
+test('a space without approval is booked at once', async () => {
+  mockResponse('GET /spaces/:id', createSpace({ isApprovedInstantly: true }))
+  mockResponse('POST /rentals', createRegistration({ kind: 'rental', status: 'approved' }))
+  await renderRequest()
+  await fillForm()
+  await waitFor(() => expect(screen.getByLabelText('Book now')).toBeEnabled())
+
+  fireEvent.press(screen.getByLabelText('Book now'))
+
+  expect(await screen.findByText("It's yours")).toBeOnTheScreen()
+})

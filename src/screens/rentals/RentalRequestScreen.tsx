@@ -15,7 +15,13 @@ export function RentalRequestScreen({ route }: ScreenProps<'RentalRequest'>) {
 
   if (registration) return <RentalConfirmation registration={registration} />
   return (
-    <Screen header={<Header title={t('form.title')} leading="back" />}>
+    <Screen
+      header={
+        <Header
+          title={t(query.currentData?.isApprovedInstantly ? 'title' : 'form.title')}
+          leading="back"
+        />
+      }>
       <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(space) => (
           <RentalForm space={space} initialTime={initialTime} onSuccess={setRegistration} />

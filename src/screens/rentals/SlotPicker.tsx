@@ -5,6 +5,7 @@ import type { RentalDay, SpaceDetail } from '../../api/generated'
 import { Button, DayStrip, Notice, QueryView, Text } from '../../components'
 import { formatCalendarDate, joinDetails } from '../../formatting'
 import { spacing } from '../../theme'
+import { SectionPicker } from './SectionPicker'
 import { SlotGrid, SlotGridSkeleton } from './SlotGrid'
 import type { SlotSelection } from './useSlotSelection'
 
@@ -63,6 +64,11 @@ export function SlotPicker({ space, selection }: Props) {
         onChangeMonth={selection.setVisibleMonth}
       />
       <View style={styles.content}>
+        <SectionPicker
+          space={space}
+          sectionCount={selection.sectionCount}
+          onChange={selection.setSectionCount}
+        />
         <QueryView query={selection.dayQuery} skeleton={<SlotGridSkeleton />}>
           {(day) => (
             <>

@@ -38,7 +38,9 @@ export function SpaceDetails({ space, onRefresh }: Props) {
           {space.description !== '' && <Text variant="bodySmall">{space.description}</Text>}
         </View>
         <SlotPicker space={space} selection={selection} />
-        <View style={styles.note}>{space.hourlyCents > 0 && <ChargeNote />}</View>
+        <View style={styles.note}>
+          {space.hourlyCents > 0 && <ChargeNote isInstant={space.isApprovedInstantly} />}
+        </View>
       </ScrollContent>
       <ScreenFooter summary={timeLabel ? { label: timeLabel, value: summaryValue } : undefined}>
         <Button

@@ -154,3 +154,18 @@ test.each([
 
   expect(await screen.findByLabelText('2 PM')).toBeOnTheScreen()
 })
+
+test('a lane count applies to the availability and the quote', async () => {
+  const space = createSpace({ sectionCount: 6, sectionUnit: 'lane', sectionHourlyCents: 1000 })
+  mockResponse('GET /spaces/:id', space)
+  const dayRequests = mockResponse('GET /spaces/:id/availability', [createRentalDay(TODAY)])
+  const quoteRequests = mockResponse('GET /spaces/:id/quote', createQuote())
+  await renderSpace()
+
+  fireEvent.press(await screen.findByText('2 lanes'))
+  fireEvent.press(await screen.findByLabelText('2 PM'))
+
+  await screen.findByText('$70.00')
+  expect(dayRequests.at(-1)?.url.searchParams.get('sectionCount')).toBe('2')
+  expect(quoteRequests.at(-1)?.url.searchParams.get('sectionCount')).toBe('2')
+})

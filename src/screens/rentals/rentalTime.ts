@@ -1,8 +1,8 @@
 import type { RentalCreate, RentalSlot } from '../../api/generated'
 import { formatTimeRange } from '../../formatting'
 
-/** A run of consecutive slots. */
-export type RentalTime = Pick<RentalCreate, 'startsAt' | 'hourCount'>
+/** A run of consecutive slots in the whole space, or in `sectionCount` of its sections. */
+export type RentalTime = Pick<RentalCreate, 'startsAt' | 'hourCount' | 'sectionCount'>
 
 /** Returns the slots that `time` covers, or none unless all of them are among the free `slots`. */
 export function findSelectedSlots(slots: RentalSlot[], time: RentalTime | null): RentalSlot[] {

@@ -21,11 +21,12 @@ const MONTH_DAY_COUNT = 42
 
 export type SlotSelection = ReturnType<typeof useSlotSelection>
 
-export function useMonthAvailability(spaceId: string, date: CalendarDate) {
+export function useMonthAvailability(spaceId: string, date: CalendarDate, sectionCount?: number) {
   return useListSpaceAvailabilityQuery({
     id: spaceId,
     dateFrom: getWeekStart(getMonthStart(date)),
     dayCount: MONTH_DAY_COUNT,
+    sectionCount,
   })
 }
 
@@ -43,13 +44,15 @@ export function useSlotSelection(space: SpaceDetail, initialTime: RentalTime | n
   )
   const [visibleMonth, setVisibleMonth] = useState(requestedDate)
   const [requestedTime, setRequestedTime] = useState(initialTime)
+  const [sectionCount, setSectionCount] = useState(initialTime?.sectionCount ?? undefined)
 
   // The screen can stay mounted past midnight.
   const date = requestedDate < today ? today : requestedDate
-  const selectedMonthQuery = useMonthAvailability(space.id, date)
-  const visibleMonthQuery = useMonthAvailability(space.id, visibleMonth)
+  const selectedMonthQuery = useMonthAvailability(space.id, date, sectionCount)
+  const visibleMonthQuery = useMonthAvailability(space.id, visibleMonth, sectionCount)
   const day = selectedMonthQuery.currentData?.find((item) => item.date === date)
   const selectedSlots = findSelectedSlots(day?.slots ?? [], requestedTime)
+  const time = convertToRentalTime(selectedSlots)
 
   function selectDate(nextDate: CalendarDate) {
     setRequestedDate(nextDate)
@@ -67,7 +70,9 @@ export function useSlotSelection(space: SpaceDetail, initialTime: RentalTime | n
     freeDates: listFreeDates(visibleMonthQuery.currentData),
     nextFreeDate: listFreeDates(selectedMonthQuery.currentData).find((item) => item > date),
     selectedSlots,
-    time: convertToRentalTime(selectedSlots),
+    time: time && { ...time, sectionCount },
+    sectionCount,
+    setSectionCount,
     timeLabel: formatSlotRange(selectedSlots, timezone),
     selectDate,
     setVisibleMonth,

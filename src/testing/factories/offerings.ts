@@ -15,7 +15,7 @@ const OFFERING = {
   availability: 'open',
   registrationOpensAt: null,
   cancelDeadline: '2099-01-17T15:00:00Z',
-  meetingPatterns: [{ weekdays: [6], startTime: '09:00', endTime: '10:00' }],
+  meetingPatterns: [{ weekdays: [6], startTime: '09:00', endTime: '10:00', endDayOffset: 0 }],
   registrations: [],
 } satisfies Partial<EventResponse>
 

@@ -20,6 +20,10 @@ export function createSpace(overrides: Partial<SpaceDetail> = {}): SpaceDetail {
     lastRentalDate: '2027-07-11',
     requestDisabledReason: null,
     requestDisabledCode: null,
+    isApprovedInstantly: false,
+    sectionCount: 1,
+    sectionUnit: 'section',
+    sectionHourlyCents: null,
     ...overrides,
   }
 }

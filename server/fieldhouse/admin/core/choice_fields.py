@@ -32,6 +32,19 @@ class EnumField(wtforms.SelectField):
         super().__init__(label, create_validators(True), coerce=enum_class, **kwargs)
 
 
+class UnselectedEnumField(wtforms.SelectField):
+    """An EnumField for a choice that has no sensible default, so the admin must make it."""
+
+    def __init__(self, label: str, enum_class: type[StrEnum], **kwargs: Any) -> None:
+        super().__init__(
+            label,
+            create_validators(True),
+            coerce=lambda value: enum_class(value) if value else None,
+            choices=[("", "Choose…"), *create_enum_choices(enum_class)],
+            **kwargs,
+        )
+
+
 class RecordField(wtforms.SelectField):
     """A select whose `data` is an id. The page calls `set_choices` in `prepare_form`."""
 

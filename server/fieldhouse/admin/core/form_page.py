@@ -78,8 +78,13 @@ class FormPage(ABC, Generic[FormT]):
 
     def can_open(self) -> bool:
         """Return whether the page is linked and served."""
-        is_permitted = self.permission is None or self.context.has_permission(self.permission)
-        return is_permitted and self.is_available()
+        return self._is_permitted() and self.is_available()
+
+    def respond_unavailable(self) -> Response:
+        """Answer a permitted request for which `is_available` is False."""
+        return render_page(
+            self.context.request, "unavailable.html", HTTPStatus.FORBIDDEN, page=self
+        )
 
     async def list_offering_ids(self, form: FormT) -> Sequence[UUID]:
         """Return the existing offerings that `submit` locks. It runs inside their queues."""
@@ -128,8 +133,10 @@ class FormPage(ABC, Generic[FormT]):
         if form_data is not None and await self._is_already_submitted(form_data):
             add_flash_message(request, ALREADY_SUBMITTED_MESSAGE, Tone.WARNING)
             return redirect_to(self.return_url)
-        if not self.can_open():
+        if not self._is_permitted():
             raise ForbiddenError(_("That isn't available for this record or for your account."))
+        if not self.is_available():
+            return self.respond_unavailable()
         form = await self.load_form(form_data)
         if form_data is None:
             return await self.render_form(form, HTTPStatus.OK)
@@ -159,6 +166,9 @@ class FormPage(ABC, Generic[FormT]):
     async def render_conflict(self, form: FormT) -> Response:
         add_error_to_form(form, EditConflictError())
         return await self.render_form(form, HTTPStatus.CONFLICT)
+
+    def _is_permitted(self) -> bool:
+        return self.permission is None or self.context.has_permission(self.permission)
 
     async def _handle_submission(self, form: FormT, form_data: FormData) -> Response:
         try:

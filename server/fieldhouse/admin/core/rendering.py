@@ -19,6 +19,8 @@ from fieldhouse.admin.core.navigation import build_navigation
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.urls import build_record_url, build_view_url
 from fieldhouse.billing.notifications import describe_payment_method
+from fieldhouse.catalog.publication import is_published
+from fieldhouse.catalog.section_labels import format_section_count
 from fieldhouse.core.clock import get_current_time, get_local_date
 from fieldhouse.registrations.lifecycle import get_effective_status
 
@@ -40,8 +42,8 @@ def redirect_to(url: str) -> Response:
     return RedirectResponse(url, HTTPStatus.SEE_OTHER)
 
 
-def format_date(day: date) -> str:
-    return dates.format_date(day, "MMM d, y", LOCALE)
+def format_date(day: date, pattern: str = "MMM d, y") -> str:
+    return dates.format_date(day, pattern, LOCALE)
 
 
 def format_time(local_time: time | str) -> str:
@@ -96,6 +98,7 @@ _environment.filters.update(
     local_time=format_local_time,
     money=_format_money,
     payment_method=describe_payment_method,
+    section_count=format_section_count,
     time=format_time,
     weekdays=format_weekdays,
 )
@@ -109,5 +112,6 @@ _environment.globals.update(
     get_current_time=get_current_time,
     get_local_date=get_local_date,
     get_revision=get_revision,
+    is_published=is_published,
     pop_flash_messages=pop_flash_messages,
 )

@@ -16,6 +16,8 @@ from fieldhouse.admin.core.views import View
 from fieldhouse.admin.dashboard.queues import load_queues
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
+from fieldhouse.catalog.publication import IS_PUBLISHED
+from fieldhouse.catalog.scheduling import match_scheduled_between
 from fieldhouse.core.clock import convert_local_time, get_current_date, get_current_time
 from fieldhouse.households.models import Household, MembershipType
 from fieldhouse.registrations.occupancy import OFFERING_OCCUPANCY
@@ -45,8 +47,8 @@ def _match_today(branch: Branch) -> ColumnElement[bool]:
     day_end = convert_local_time(today + timedelta(days=1), time.min, branch.timezone)
     return and_(
         Offering.branch_id == branch.id,
-        Occurrence.starts_at >= day_start,
-        Occurrence.starts_at < day_end,
+        match_scheduled_between(day_start, day_end),
+        IS_PUBLISHED,
     )
 
 

@@ -1,14 +1,16 @@
 from typing import Any
 
+from starlette.responses import Response
 from wtforms import Form
 
 from fieldhouse.admin.core.fields import MultilineField
 from fieldhouse.admin.core.flash_messages import Tone, add_flash_message
 from fieldhouse.admin.core.record_pages import RecordAction
-from fieldhouse.admin.core.rendering import format_label
+from fieldhouse.admin.core.rendering import format_label, redirect_to
 from fieldhouse.checkout.rental_decisions import ApprovalOutcome, approve_rental, decline_rental
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import RegistrationState
+from fieldhouse.rentals.approval_rules import find_approval_violation
 from fieldhouse.rentals.models import Rental
 
 _REPORT_BY_OUTCOME = {
@@ -34,6 +36,15 @@ _REPORT_BY_OUTCOME = {
 }
 
 
+def _redirect_to_answered_rental(page: RecordAction[Registration, Any]) -> Response:
+    if page.record.state is RegistrationState.APPROVED:
+        message = "This rental was already approved. To take that back, cancel it."
+    else:
+        message = f"This request was already {page.record.status}, so nothing was changed."
+    add_flash_message(page.context.request, message, Tone.WARNING)
+    return redirect_to(page.return_url)
+
+
 class DeclineForm(Form):
     reason = MultilineField("Reason", max_length=500, description="The member reads this.")
 
@@ -48,8 +59,14 @@ class ApproveRental(RecordAction[Registration, Form]):
     def is_available(self) -> bool:
         return self.record.state is RegistrationState.REQUESTED
 
+    def respond_unavailable(self) -> Response:
+        return _redirect_to_answered_rental(self)
+
     async def load_template_values(self) -> dict[str, Any]:
-        return {"rental": await self.session.get_one(Rental, self.record.id)}
+        return {
+            "rental": await self.session.get_one(Rental, self.record.id),
+            "violation": await find_approval_violation(self.session, self.record),
+        }
 
     def get_description(self) -> str:
         if self.context.payment_gateway is None:
@@ -77,6 +94,9 @@ class DeclineRental(RecordAction[Registration, DeclineForm]):
 
     def is_available(self) -> bool:
         return self.record.state is RegistrationState.REQUESTED
+
+    def respond_unavailable(self) -> Response:
+        return _redirect_to_answered_rental(self)
 
     async def load_template_values(self) -> dict[str, Any]:
         return {"rental": await self.session.get_one(Rental, self.record.id)}

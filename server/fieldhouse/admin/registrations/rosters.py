@@ -23,6 +23,7 @@ from fieldhouse.admin.registrations.roster_export import create_roster_export
 from fieldhouse.admin.registrations.roster_loading import load_roster
 from fieldhouse.admin.timetable.queries import load_occupancies
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
+from fieldhouse.catalog.publication import IS_PUBLISHED
 from fieldhouse.registrations.occupancy import CURRENT_TIME
 
 
@@ -71,7 +72,8 @@ class RosterView(RecordView[Offering]):
     actions = (RegisterMember,)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
-        return context.match_branch(Offering.branch_id) & (Offering.kind != OfferingKind.RENTAL)
+        has_roster = IS_PUBLISHED & (Offering.kind != OfferingKind.RENTAL)
+        return context.match_branch(Offering.branch_id) & has_roster
 
     def get_ordering(self, parameters: QueryParams) -> Sequence[SQLColumnExpression[Any]]:
         is_latest_first = parameters.get("when") in ("past", "cancelled")

@@ -17,6 +17,7 @@ from fieldhouse.admin.registrations.cancellation import (
     CancelRegistration,
     WithdrawParticipant,
 )
+from fieldhouse.admin.registrations.desk_rentals import AddRental
 from fieldhouse.admin.registrations.rental_decisions import ApproveRental, DeclineRental
 from fieldhouse.admin.registrations.signed_forms import list_form_statuses
 from fieldhouse.billing.models import Invoice
@@ -129,6 +130,7 @@ class RentalView(BaseRegistrationView):
         BranchFilter(Offering.branch_id),
         HouseholdFilter(Registration.household_id),
     )
+    pages = (AddRental,)
     actions = (ApproveRental, DeclineRental, CancelRegistration)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:

@@ -29,5 +29,6 @@
     {% endblock %}
     {{ ui.button_link("Go back", page.return_url) }}
   </div>
+  {% block after_buttons %}{% endblock %}
 </form>
 {% endblock %}

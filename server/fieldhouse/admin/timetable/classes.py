@@ -11,15 +11,18 @@ from fieldhouse.admin.core.fields import DateField, IntegerField
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import CreatePage, EditAction, RecordAction
+from fieldhouse.admin.core.record_pages import EditAction, RecordAction
 from fieldhouse.admin.core.rendering import format_date
 from fieldhouse.admin.core.views import RecordView
+from fieldhouse.admin.timetable.copy_actions import DuplicateListing
+from fieldhouse.admin.timetable.drafts import DeleteDraft, PublishListing
 from fieldhouse.admin.timetable.field_groups import (
     ListingFields,
     SkippedDatesField,
     WeeklyScheduleFields,
     create_capacity_field,
 )
+from fieldhouse.admin.timetable.listing_pages import AddListing, NewListingFields
 from fieldhouse.admin.timetable.queries import list_admitted_membership_types, list_occurrence_rows
 from fieldhouse.catalog.models import ClassSeries, Offering
 from fieldhouse.registrations.occupancy import CURRENT_TIME
@@ -47,7 +50,7 @@ class ClassForm(ListingFields):
     )
 
 
-class NewClassForm(ClassForm, WeeklyScheduleFields):
+class NewClassForm(ClassForm, WeeklyScheduleFields, NewListingFields):
     capacity = create_capacity_field()
 
 
@@ -56,17 +59,14 @@ class ExtensionForm(Form):
     skipped_dates = SkippedDatesField()
 
 
-class AddClass(CreatePage[ClassSeries, NewClassForm]):
+class AddClass(AddListing[ClassSeries, NewClassForm]):
     label = "Add class"
     form_class = NewClassForm
     success_message = "Class added. Members can see it in the app."
-    template = "timetable/new_offering_form.html"
-
-    def is_available(self) -> bool:
-        return bool(self.context.branches)
 
     async def prepare_form(self, form: NewClassForm) -> None:
-        await form.load_choices(self.session, self.context.get_selected_branch().id)
+        await super().prepare_form(form)
+        del form["end_date"]
 
     async def create_record(self, form: NewClassForm) -> ClassSeries:
         return await create_class_series(
@@ -75,6 +75,7 @@ class AddClass(CreatePage[ClassSeries, NewClassForm]):
             listing=form.get_listing(),
             schedule=form.get_schedule(),
             capacity=form.capacity.data,
+            is_draft=form.is_draft.data,
             booking_window_days=form.booking_window_days.data,
         )
 
@@ -144,7 +145,7 @@ class ClassView(RecordView[ClassSeries]):
         BranchFilter(ClassSeries.branch_id),
     )
     pages = (AddClass,)
-    actions = (EditClass, ExtendClass)
+    actions = (PublishListing, EditClass, ExtendClass, DuplicateListing, DeleteDraft)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(ClassSeries.branch_id)

@@ -1,18 +1,18 @@
 """Groups of fields that the program, class, event and occurrence forms combine."""
 
-from dataclasses import fields
-from datetime import date
+from dataclasses import asdict, fields
+from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from wtforms import Form, validators
+from wtforms import BooleanField, Form, validators
 
 from fieldhouse.admin.core.choice_fields import (
     CheckboxesField,
-    EnumField,
     RecordField,
+    UnselectedEnumField,
     coerce_id,
     create_record_choices,
 )
@@ -27,12 +27,16 @@ from fieldhouse.admin.core.fields import (
 from fieldhouse.admin.core.rendering import WEEKDAY_NAMES
 from fieldhouse.auth.models import Role, User
 from fieldhouse.catalog.models import Category, Space
+from fieldhouse.catalog.section_labels import format_section_count
+from fieldhouse.catalog.sections import MAX_SECTION_COUNT
 from fieldhouse.households.models import MembershipType
 from fieldhouse.timetable.listings import ListingDetails
-from fieldhouse.timetable.patterns import DatePattern, OccurrenceDetails, Schedule
+from fieldhouse.timetable.patterns import DatePattern, Location, OccurrenceDetails, Schedule
+from fieldhouse.timetable.spaces import list_spaces
 from fieldhouse.timetable.staffing import list_assignable_users
 
 MAX_AGE = 120
+MAX_AGE_MONTHS = 72
 MAX_CAPACITY = 10_000
 
 
@@ -53,7 +57,7 @@ class SkippedDateRow(Form):
 class SkippedDatesField(RowsField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(
-            "Holidays and other days off",
+            "Other days off",
             SkippedDateRow,
             max_row_count=60,
             add_label="Skip a date",
@@ -73,11 +77,22 @@ class BranchChoicesForm(Form):
 
 class ListingFields(BranchChoicesForm):
     title = TextField("Title", max_length=120)
-    category = EnumField("Category", Category)
+    category = UnselectedEnumField("Category", Category)
     description = MultilineField("Description", is_required=False)
     what_to_bring = TextField("What to bring", max_length=500, is_required=False)
     min_age = IntegerField("Youngest age", maximum=MAX_AGE, is_required=False)
     max_age = IntegerField("Oldest age", maximum=MAX_AGE, is_required=False)
+    min_age_months = IntegerField(
+        "Or from (months)",
+        maximum=MAX_AGE_MONTHS,
+        is_required=False,
+        description="For babies and toddlers.",
+    )
+    max_age_months = IntegerField("Or up to (months)", maximum=MAX_AGE_MONTHS, is_required=False)
+    meets_on_holidays = BooleanField(
+        "Also runs on the branch's holidays",
+        description="Otherwise new dates skip the holidays under Calendar.",
+    )
     membership_type_ids = CheckboxesField(
         "Membership types", coerce=coerce_id, description="Leave all unchecked to admit every type."
     )
@@ -92,23 +107,56 @@ class ListingFields(BranchChoicesForm):
         return ListingDetails(**{name: self[name].data for name in names})
 
 
-class OccurrenceFields(BranchChoicesForm):
-    start_time = TimeField("Starts")
-    end_time = TimeField("Ends")
+class LocationFields(BranchChoicesForm):
     space_id = RecordField("Room", is_required=False, blank_label="No room")
-    instructor = TextField("Instructor", is_required=False, description="The name members see.")
+    first_section = IntegerField(
+        "From lane or section",
+        minimum=1,
+        maximum=MAX_SECTION_COUNT,
+        is_required=False,
+        description="If empty, it takes the whole room.",
+    )
+    last_section = IntegerField(
+        "To lane or section", minimum=1, maximum=MAX_SECTION_COUNT, is_required=False
+    )
 
     async def load_choices(self, session: AsyncSession, branch_id: UUID) -> None:
         await super().load_choices(session, branch_id)
-        statement = select(Space).filter_by(branch_id=branch_id).order_by(Space.name)
-        self.space_id.set_choices(create_record_choices(await session.scalars(statement)))
+        spaces = await list_spaces(session, branch_id)
+        self.space_id.set_choices([(space.id, _format_space_name(space)) for space in spaces])
+        if all(space.section_count == 1 for space in spaces):
+            del self["first_section"], self["last_section"]
 
-    def get_occurrence_details(self) -> OccurrenceDetails:
+    def get_location(self) -> Location:
+        """A single number selects that one section."""
+        first_section, last_section = self.data.get("first_section"), self.data.get("last_section")
+        return Location(
+            self.space_id.data, first_section or last_section, last_section or first_section
+        )
+
+
+def _format_space_name(space: Space) -> str:
+    if space.section_count == 1:
+        return space.name
+    return f"{space} · {format_section_count(space.section_count, space.section_unit)}"
+
+
+class OccurrenceFields(LocationFields):
+    start_time = TimeField("Starts")
+    end_time = TimeField("Ends")
+    end_date = DateField(
+        "End date", is_required=False, description="For an overnight stay or a weekend."
+    )
+    instructor = TextField("Instructor", is_required=False, description="The name members see.")
+
+    def get_occurrence_details(self, start_date: date) -> OccurrenceDetails:
+        end_date = self.data.get("end_date") or start_date
         return OccurrenceDetails(
             start_time=self.start_time.data,
             end_time=self.end_time.data,
-            space_id=self.space_id.data,
+            end_day_offset=(end_date - start_date).days,
             instructor=self.instructor.data or None,
+            **asdict(self.get_location()),
         )
 
 
@@ -140,9 +188,11 @@ class ScheduleFields(OccurrenceFields, StaffFields):
         return DatePattern(first_date=self.first_date.data, last_date=self.first_date.data)
 
     def get_schedule(self) -> Schedule:
+        dates = self.get_dates()
+        day_offset = min((item - dates.first_date.isoweekday()) % 7 for item in dates.weekdays)
         return Schedule(
-            dates=self.get_dates(),
-            details=self.get_occurrence_details(),
+            dates=dates,
+            details=self.get_occurrence_details(dates.first_date + timedelta(days=day_offset)),
             staff_user_ids=self.staff_user_ids.data,
         )
 
@@ -150,6 +200,11 @@ class ScheduleFields(OccurrenceFields, StaffFields):
 class WeeklyScheduleFields(ScheduleFields):
     first_date = DateField("First date")
     last_date = DateField("Last date")
+    end_date = DateField(
+        "End date of the first meeting",
+        is_required=False,
+        description="Only for stays, such as Friday to Sunday. Check just the day they begin.",
+    )
     weekdays = create_weekdays_field("Meets on")
     skipped_dates = SkippedDatesField()
 

@@ -54,7 +54,7 @@ class ScopeForm(Form):
         return self.data.get("scope") == Scope.FOLLOWING
 
 
-def _is_editable(occurrence: Occurrence) -> bool:
+def is_editable(occurrence: Occurrence) -> bool:
     """Return False for a rental's occurrence, which only its registration changes."""
     return occurrence.offering.kind is not OfferingKind.RENTAL and is_changeable(occurrence)
 
@@ -63,12 +63,12 @@ def _get_initial_scope(context: AdminContext) -> str:
     return context.request.query_params.get("scope", Scope.SINGLE)
 
 
-def _describe_dates(occurrence: Occurrence, *, includes_following: bool) -> str:
+def describe_dates(occurrence: Occurrence, *, includes_following: bool) -> str:
     start_time = format_local_datetime(occurrence.starts_at, occurrence.offering.branch.timezone)
     return f"{start_time} and all later dates" if includes_following else start_time
 
 
-async def _list_scope_offering_ids(
+async def list_scope_offering_ids(
     session: AsyncSession, occurrence: Occurrence, form: ScopeForm
 ) -> Sequence[UUID]:
     series_id = occurrence.offering.series_id
@@ -89,29 +89,37 @@ class ChangeOccurrence(EditAction[Occurrence, OccurrenceForm]):
     permission = Permission.MANAGE_CATALOG
 
     def is_available(self) -> bool:
-        return _is_editable(self.record)
+        return is_editable(self.record)
 
     def describe_change(self, form: OccurrenceForm) -> str:
-        return _describe_dates(self.record, includes_following=form.includes_following)
+        return describe_dates(self.record, includes_following=form.includes_following)
 
     def get_description(self) -> str:
         return "Everyone who is signed up or waiting is told of a new time, room or instructor."
 
     async def get_initial_data(self) -> dict[str, Any]:
         timezone = self.record.offering.branch.timezone
+        details = get_occurrence_details(self.record, timezone)
+        end_date = get_local_date(self.record.ends_at, timezone)
         return {
             "scope": _get_initial_scope(self.context),
-            **asdict(get_occurrence_details(self.record, timezone)),
+            **asdict(details),
+            "end_date": end_date if details.end_day_offset else None,
             "day": get_local_date(self.record.starts_at, timezone),
             "capacity": self.record.offering.capacity,
         }
 
     async def prepare_form(self, form: OccurrenceForm) -> None:
-        form.scope.description = "Later dates receive only what you change here."
+        form.scope.description = (
+            "Later dates receive only what you change here. "
+            "If you change nothing, they receive what is different about this date."
+        )
         await form.load_choices(self.session, self.record.offering.branch_id)
         if self.record.offering.kind is OfferingKind.EVENT:
             del form["scope"]
-        if self.record.offering.kind is not OfferingKind.CLASS:
+        if self.record.offering.kind is OfferingKind.CLASS:
+            del form["end_date"]
+        else:
             del form["capacity"]
 
     async def lock_parents(self, form: OccurrenceForm) -> None:
@@ -120,17 +128,24 @@ class ChangeOccurrence(EditAction[Occurrence, OccurrenceForm]):
         )
 
     async def list_offering_ids(self, form: OccurrenceForm) -> Sequence[UUID]:
-        return await _list_scope_offering_ids(self.session, self.record, form)
+        return await list_scope_offering_ids(self.session, self.record, form)
 
     async def submit(self, form: OccurrenceForm) -> None:
-        await change_occurrences(
+        result = await change_occurrences(
             self.session,
             occurrence_id=self.record.id,
-            details=form.get_occurrence_details(),
+            details=form.get_occurrence_details(form.day.data),
             day=form.day.data,
             capacity=form.data.get("capacity"),
             include_following=form.includes_following,
         )
+        if not result.has_changes:
+            self.success_message = "Nothing needed changing."
+        elif result.has_remaining_overrides:
+            self.success_message += (
+                " This date's earlier changes still apply only to it. To pass them on, save it"
+                " for all later dates again."
+            )
 
 
 class StaffAssignmentForm(ScopeForm, StaffFields):
@@ -146,10 +161,10 @@ class AssignStaff(EditAction[Occurrence, StaffAssignmentForm]):
     permission = Permission.MANAGE_CATALOG
 
     def is_available(self) -> bool:
-        return _is_editable(self.record)
+        return is_editable(self.record)
 
     def describe_change(self, form: StaffAssignmentForm) -> str:
-        return _describe_dates(self.record, includes_following=form.includes_following)
+        return describe_dates(self.record, includes_following=form.includes_following)
 
     async def get_initial_data(self) -> dict[str, Any]:
         user_ids = await self.session.scalars(
@@ -168,7 +183,7 @@ class AssignStaff(EditAction[Occurrence, StaffAssignmentForm]):
         )
 
     async def list_offering_ids(self, form: StaffAssignmentForm) -> Sequence[UUID]:
-        return await _list_scope_offering_ids(self.session, self.record, form)
+        return await list_scope_offering_ids(self.session, self.record, form)
 
     async def submit(self, form: StaffAssignmentForm) -> None:
         await assign_staff(
@@ -196,7 +211,7 @@ class CancelClass(RecordAction[Occurrence, ClassCancellationForm]):
         return self.record.offering.kind is OfferingKind.CLASS and is_changeable(self.record)
 
     def describe_change(self, form: ClassCancellationForm) -> str:
-        return _describe_dates(self.record, includes_following=form.includes_following)
+        return describe_dates(self.record, includes_following=form.includes_following)
 
     async def get_initial_data(self) -> dict[str, Any]:
         return {"scope": _get_initial_scope(self.context)}
@@ -205,7 +220,7 @@ class CancelClass(RecordAction[Occurrence, ClassCancellationForm]):
         return "Everyone who is booked or waiting is told. This can't be undone."
 
     async def list_offering_ids(self, form: ClassCancellationForm) -> Sequence[UUID]:
-        return await _list_scope_offering_ids(self.session, self.record, form)
+        return await list_scope_offering_ids(self.session, self.record, form)
 
     async def submit(self, form: ClassCancellationForm) -> None:
         self.refunds = await cancel_class_dates(
@@ -229,7 +244,7 @@ class CancelProgramOccurrence(RecordAction[Occurrence, CancellationForm]):
         return self.record.offering.kind is OfferingKind.PROGRAM and is_changeable(self.record)
 
     def describe_change(self, form: CancellationForm) -> str:
-        return _describe_dates(self.record, includes_following=False)
+        return describe_dates(self.record, includes_following=False)
 
     def get_description(self) -> str:
         return (

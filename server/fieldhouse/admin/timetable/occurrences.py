@@ -20,12 +20,14 @@ from fieldhouse.admin.timetable.queries import (
     SELECT_OCCURRENCES,
     load_occurrence_rows,
 )
+from fieldhouse.admin.timetable.substitutes import AssignSubstitute
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
+from fieldhouse.catalog.scheduling import MAX_OCCURRENCE_DURATION
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.registrations.models import Registration
 
-# Exceeds any occurrence's duration and any UTC offset. Gives the starts_at index a lower bound.
+# Exceeds any UTC offset. Gives the starts_at index a lower bound.
 _START_TIME_MARGIN = timedelta(hours=26)
 
 _TYPE_CONDITIONS = {
@@ -48,7 +50,7 @@ class StartDateFilter(ListFilter):
         if not value:
             now = get_current_time()
             return and_(
-                Occurrence.starts_at > now - _START_TIME_MARGIN,
+                Occurrence.starts_at > now - MAX_OCCURRENCE_DURATION,
                 Occurrence.ends_at > now,
                 # Lets a filter by kind or branch use an index on offerings. The only further rows
                 # that it excludes are the cancelled occurrences of an ended program.
@@ -78,7 +80,13 @@ class OccurrenceView(RecordView[Occurrence]):
         ConditionFilter("Type", _TYPE_CONDITIONS),
         BranchFilter(Offering.branch_id),
     )
-    actions = (ChangeOccurrence, AssignStaff, CancelClass, CancelProgramOccurrence)
+    actions = (
+        ChangeOccurrence,
+        AssignSubstitute,
+        AssignStaff,
+        CancelClass,
+        CancelProgramOccurrence,
+    )
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(Offering.branch_id)

@@ -14,6 +14,7 @@ from fieldhouse.admin.timetable.field_groups import (
     WeeklyScheduleFields,
     create_capacity_field,
 )
+from fieldhouse.admin.timetable.listing_pages import NewListingFields
 from fieldhouse.catalog.models import Form
 from fieldhouse.timetable.offerings import OfferingDetails
 
@@ -64,9 +65,9 @@ class ProgramForm(OfferingForm):
         return self.form_ids.data
 
 
-class NewProgramForm(ProgramForm, WeeklyScheduleFields):
+class NewProgramForm(ProgramForm, WeeklyScheduleFields, NewListingFields):
     pass
 
 
-class NewEventForm(OfferingForm, ScheduleFields):
+class NewEventForm(OfferingForm, ScheduleFields, NewListingFields):
     pass

@@ -8,11 +8,12 @@ from wtforms import FileField, Form
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import convert_to_local
-from fieldhouse.admin.core.record_pages import CreatePage, EditAction, RecordAction
+from fieldhouse.admin.core.record_pages import EditAction, RecordAction
 from fieldhouse.admin.timetable.field_groups import (
     CancellationForm,
     WeeklyScheduleFields,
 )
+from fieldhouse.admin.timetable.listing_pages import AddListing
 from fieldhouse.admin.timetable.offering_forms import (
     NewEventForm,
     NewProgramForm,
@@ -20,6 +21,7 @@ from fieldhouse.admin.timetable.offering_forms import (
     ProgramForm,
 )
 from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.catalog.publication import is_published
 from fieldhouse.checkout.offering_changes import cancel_offering
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
@@ -36,21 +38,13 @@ if TYPE_CHECKING:
     from fieldhouse.admin.timetable.offerings import OfferingView
 
 
-class AddOffering(CreatePage[Offering, NewProgramForm | NewEventForm]):
-    template = "timetable/new_offering_form.html"
-
+class AddOffering(AddListing[Offering, NewProgramForm | NewEventForm]):
     def __init__(self, context: AdminContext, view: "OfferingView") -> None:
         super().__init__(context, view)
         self.kind = view.kind
         self.label = f"Add {view.kind}"
         self.form_class = NewProgramForm if view.kind is OfferingKind.PROGRAM else NewEventForm
         self.success_message = f"{view.kind.capitalize()} added. Members can see it in the app."
-
-    def is_available(self) -> bool:
-        return bool(self.context.branches)
-
-    async def prepare_form(self, form: NewProgramForm | NewEventForm) -> None:
-        await form.load_choices(self.session, self.context.get_selected_branch().id)
 
     async def create_record(self, form: NewProgramForm | NewEventForm) -> Offering:
         branch = self.context.get_selected_branch()
@@ -60,6 +54,7 @@ class AddOffering(CreatePage[Offering, NewProgramForm | NewEventForm]):
             branch=branch,
             details=form.get_details(branch.timezone),
             schedule=form.get_schedule(),
+            is_draft=form.is_draft.data,
         )
 
 
@@ -136,7 +131,7 @@ class CancelOffering(RecordAction[Offering, CancellationForm]):
         self.label = f"Cancel {record.kind}"
 
     def is_available(self) -> bool:
-        return is_changeable(self.record)
+        return is_changeable(self.record) and is_published(self.record)
 
     def get_description(self) -> str:
         return (

@@ -16,6 +16,12 @@ from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.views import RecordView
+from fieldhouse.admin.timetable.copy_actions import (
+    DuplicateListing,
+    RepeatAtOtherTimes,
+    RepeatWeekly,
+)
+from fieldhouse.admin.timetable.drafts import DeleteDraft, PublishListing
 from fieldhouse.admin.timetable.offering_pages import (
     AddOccurrences,
     AddOffering,
@@ -99,12 +105,17 @@ class ProgramView(OfferingView):
     title = "Programs"
     pages = (AddOffering,)
     actions = (
+        PublishListing,
         EditOffering,
         EditPriceRules,
+        DuplicateListing,
+        RepeatWeekly,
+        RepeatAtOtherTimes,
         AddOccurrences,
         UploadPhoto,
         RemovePhoto,
         CancelOffering,
+        DeleteDraft,
     )
 
 
@@ -113,4 +124,12 @@ class EventView(OfferingView):
     slug = "events"
     title = "Events"
     pages = (AddOffering,)
-    actions = (EditOffering, UploadPhoto, RemovePhoto, CancelOffering)
+    actions = (
+        PublishListing,
+        EditOffering,
+        DuplicateListing,
+        UploadPhoto,
+        RemovePhoto,
+        CancelOffering,
+        DeleteDraft,
+    )

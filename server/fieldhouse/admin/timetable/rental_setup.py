@@ -1,4 +1,4 @@
-"""The actions that set a space's rental terms, hours, extras and closures."""
+"""The actions that set a space's rental terms, hours and extras."""
 
 from collections import defaultdict
 from typing import Any
@@ -10,20 +10,18 @@ from wtforms import BooleanField, Form
 
 from fieldhouse.admin.core.fields import (
     IntegerField,
-    LocalDateTimeField,
     MoneyField,
     MultilineField,
     RowsField,
     TextField,
     TimeField,
 )
-from fieldhouse.admin.core.record_pages import EditAction, RecordAction
+from fieldhouse.admin.core.record_pages import EditAction
 from fieldhouse.admin.timetable.field_groups import MAX_CAPACITY, create_weekdays_field
 from fieldhouse.catalog.models import Space
 from fieldhouse.rentals.models import Extra, OpeningHours, RentalTerms
 from fieldhouse.timetable.spaces import (
     OpeningPeriod,
-    add_closure,
     replace_extras,
     replace_opening_hours,
 )
@@ -52,8 +50,16 @@ async def list_extra_rows(session: AsyncSession, space_id: UUID) -> list[dict[st
 
 class RentalTermsForm(Form):
     is_listed = BooleanField("Members can request it in the app", default=True)
+    is_approved_instantly = BooleanField(
+        "Approve requests at once", description="The member's card is charged when they book."
+    )
     description = MultilineField("Description", is_required=False)
     hourly_cents = MoneyField("Price per hour")
+    section_hourly_cents = MoneyField(
+        "Hourly price of one lane or section",
+        is_required=False,
+        description="If empty, only the whole space is for rent.",
+    )
     max_headcount = IntegerField("Most people", minimum=1, maximum=MAX_CAPACITY)
     deposit_percent = IntegerField("Deposit (percent)", maximum=100, default=25)
     cancel_cutoff_hours = IntegerField(
@@ -72,6 +78,10 @@ class EditRentalTerms(EditAction[Space, RentalTermsForm]):
 
     async def get_initial_data(self) -> dict[str, Any]:
         return RentalTermsForm(obj=await self.session.get(RentalTerms, self.record.id)).data
+
+    async def prepare_form(self, form: RentalTermsForm) -> None:
+        if self.record.section_count == 1:
+            del form["section_hourly_cents"]
 
     async def submit(self, form: RentalTermsForm) -> None:
         await self.session.merge(RentalTerms(space_id=self.record.id, **form.data))
@@ -128,33 +138,3 @@ class EditExtras(EditAction[Space, ExtrasForm]):
 
     async def submit(self, form: ExtrasForm) -> None:
         await replace_extras(self.session, space_id=self.record.id, extras=form.extras.data)
-
-
-class ClosureForm(Form):
-    starts_at = LocalDateTimeField("Closed from")
-    ends_at = LocalDateTimeField("Closed until")
-    reason = TextField("Reason", max_length=200, is_required=False, description="Members see it.")
-
-
-class AddClosure(RecordAction[Space, ClosureForm]):
-    slug = "add-closure"
-    label = "Add closure"
-    form_class = ClosureForm
-    success_message = "Closure added."
-    is_in_header = False
-
-    def get_description(self) -> str:
-        return (
-            "Members can't request the space while it's closed. Nothing is cancelled: the space's "
-            "page lists the sessions that you need to move or cancel."
-        )
-
-    async def submit(self, form: ClosureForm) -> None:
-        timezone = self.record.branch.timezone
-        await add_closure(
-            self.session,
-            space_id=self.record.id,
-            starts_at=form.starts_at.get_instant(timezone),
-            ends_at=form.ends_at.get_instant(timezone),
-            reason=form.reason.data,
-        )

@@ -1,23 +1,24 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.orm import joinedload
-from wtforms import Form
+from wtforms import Form, SelectField
 
-from fieldhouse.admin.core.choice_fields import EnumField, RecordField
+from fieldhouse.admin.core.choice_fields import (
+    UnselectedEnumField,
+    create_enum_choices,
+)
 from fieldhouse.admin.core.context import AdminContext
-from fieldhouse.admin.core.fields import TextField
+from fieldhouse.admin.core.fields import IntegerField, TextField
 from fieldhouse.admin.core.filters import BranchFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import CreatePage, EditAction, RecordAction
-from fieldhouse.admin.core.rendering import format_local_datetime
 from fieldhouse.admin.core.scoped_fields import BranchField
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.timetable.queries import list_occurrence_rows
 from fieldhouse.admin.timetable.rental_setup import (
-    AddClosure,
     EditExtras,
     EditOpeningHours,
     EditRentalTerms,
@@ -25,25 +26,30 @@ from fieldhouse.admin.timetable.rental_setup import (
     list_opening_rows,
 )
 from fieldhouse.catalog.models import Occurrence, Space, SpaceType
+from fieldhouse.catalog.section_labels import SectionUnit
+from fieldhouse.catalog.sections import MAX_SECTION_COUNT
 from fieldhouse.closures.models import Closure
+from fieldhouse.closures.queries import CLOSURE_COVERS_OCCURRENCE, SELECT_CLOSURES
 from fieldhouse.registrations.occupancy import CURRENT_TIME
 from fieldhouse.rentals.models import RentalTerms
-from fieldhouse.timetable.spaces import delete_space, ensure_space_name_is_unused
+from fieldhouse.timetable.spaces import (
+    delete_space,
+    ensure_space_name_is_unused,
+    validate_section_count,
+)
 
 NEXT_OCCURRENCE_COUNT = 8
 
-_IS_DURING_CLOSURE = exists().where(
-    Closure.space_id == Occurrence.space_id,
-    Closure.starts_at < Occurrence.ends_at,
-    Closure.ends_at > Occurrence.starts_at,
-)
+_IS_DURING_CLOSURE = exists().select_from(Closure).where(CLOSURE_COVERS_OCCURRENCE)
 
 
 async def _list_upcoming_closures(context: AdminContext, space: Space) -> list[Closure]:
     closures = await context.session.scalars(
-        select(Closure)
-        .where(Closure.space_id == space.id, Closure.ends_at > CURRENT_TIME)
-        .order_by(Closure.starts_at)
+        SELECT_CLOSURES.where(
+            Closure.branch_id == space.branch_id,
+            Closure.space_id.is_(None) | (Closure.space_id == space.id),
+            Closure.ends_at > CURRENT_TIME,
+        )
     )
     return list(closures)
 
@@ -51,7 +57,21 @@ async def _list_upcoming_closures(context: AdminContext, space: Space) -> list[C
 class SpaceForm(Form):
     branch_id = BranchField()
     name = TextField("Name")
-    type = EnumField("Type", SpaceType)
+    type = UnselectedEnumField("Type", SpaceType)
+    section_count = IntegerField(
+        "Lanes or sections",
+        minimum=1,
+        maximum=MAX_SECTION_COUNT,
+        is_required=False,
+        filters=[lambda count: count or 1],
+        description="Sessions can share the space by taking different ones.",
+    )
+    section_unit = SelectField(
+        "Each one is a",
+        coerce=SectionUnit,
+        choices=create_enum_choices(SectionUnit),
+        default=SectionUnit.SECTION,
+    )
 
 
 class AddSpace(CreatePage[Space, SpaceForm]):
@@ -78,6 +98,9 @@ class EditSpace(EditAction[Space, SpaceForm]):
         await ensure_space_name_is_unused(
             self.session, branch_id=space.branch_id, name=form.name.data, excluded_id=space.id
         )
+        await validate_section_count(
+            self.session, space_id=space.id, section_count=form.section_count.data
+        )
         await super().submit(form)
 
 
@@ -99,37 +122,6 @@ class DeleteSpace(RecordAction[Space, Form]):
         self.return_url = self.view.url
 
 
-class ClosureRemovalForm(Form):
-    closure_id = RecordField("Closure")
-
-
-class RemoveClosure(RecordAction[Space, ClosureRemovalForm]):
-    slug = "remove-closure"
-    label = "Remove closure"
-    form_class = ClosureRemovalForm
-    success_message = "Closure removed."
-    is_destructive = True
-    is_in_header = False
-
-    def get_description(self) -> str:
-        return "Members will be able to request the space for that time again."
-
-    async def get_initial_data(self) -> dict[str, Any]:
-        return {"closure_id": self.context.request.query_params.get("closure")}
-
-    async def prepare_form(self, form: ClosureRemovalForm) -> None:
-        timezone = self.record.branch.timezone
-        form.closure_id.set_choices(
-            [
-                (closure.id, f"{closure} ({format_local_datetime(closure.starts_at, timezone)})")
-                for closure in await _list_upcoming_closures(self.context, self.record)
-            ]
-        )
-
-    async def submit(self, form: ClosureRemovalForm) -> None:
-        await self.session.execute(delete(Closure).filter_by(id=form.closure_id.data))
-
-
 class SpaceView(RecordView[Space]):
     model = Space
     slug = "spaces"
@@ -148,8 +140,6 @@ class SpaceView(RecordView[Space]):
         EditRentalTerms,
         EditOpeningHours,
         EditExtras,
-        AddClosure,
-        RemoveClosure,
         DeleteSpace,
     )
 

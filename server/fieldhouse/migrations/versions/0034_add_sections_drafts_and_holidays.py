@@ -20,8 +20,9 @@ def _replace_overlap_constraint(*further_elements: str) -> None:
 
 
 def _add_flag(table_name: str, column_name: str) -> None:
-    column = sa.Column(column_name, sa.Boolean(), server_default="false", nullable=False)
-    op.add_column(table_name, column)
+    op.add_column(
+        table_name, sa.Column(column_name, sa.Boolean(), server_default="false", nullable=False)
+    )
 
 
 def _drop_columns(table_name: str, *column_names: str) -> None:

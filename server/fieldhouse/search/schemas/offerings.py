@@ -20,6 +20,7 @@ class MeetingPattern(ResponseModel):
     weekdays: Annotated[list[int], Field(description="ISO numbers: Monday is 1.")]
     start_time: LocalTime
     end_time: LocalTime
+    end_day_offset: Annotated[int, Field(description="Days from the start date to the end date.")]
 
 
 class OfferingRegistration(ResponseModel):

@@ -11,7 +11,15 @@ function removeRow(row) {
   row.remove()
 }
 
+function setCheckboxes(name, isChecked) {
+  for (const checkbox of document.getElementsByName(name)) {
+    checkbox.checked = isChecked && !checkbox.disabled
+  }
+}
+
 document.addEventListener('click', ({ target }) => {
+  if (target.matches('[data-check]')) setCheckboxes(target.dataset.check, true)
+  if (target.matches('[data-uncheck]')) setCheckboxes(target.dataset.uncheck, false)
   if (target.matches('[data-add-row]')) addRow(target.closest('fieldset'))
   if (target.matches('[data-remove-row]')) removeRow(target.closest('[data-row]'))
 })

@@ -28,6 +28,72 @@
   align-items: center;
 }
 
+.form:has(.preview, .wide-field) {
+  max-width: 960px;
+}
+
+.form:has(.preview) > :not(.preview) {
+  max-width: 640px;
+}
+
+.preview {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 20px;
+  scroll-margin-top: 24px;
+}
+
+.preview > .buttons {
+  position: sticky;
+  bottom: 0;
+  padding: 12px 0;
+  background: var(--background);
+}
+
+.preview-totals {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(120px, 1fr));
+  gap: 16px;
+  padding: 20px 24px;
+  border-radius: 6px;
+  background: var(--header);
+  color: var(--on-header);
+}
+
+.preview-totals div {
+  display: flex;
+  flex-direction: column-reverse;
+  justify-content: start;
+}
+
+.preview-totals dt {
+  color: var(--on-header-secondary);
+  font-size: 0.875rem;
+}
+
+.preview-totals dd {
+  font: 700 1.875rem Montserrat, sans-serif;
+}
+
+.preview-totals div:first-child dd {
+  color: var(--accent);
+}
+
+.preview .conflict {
+  color: var(--error);
+}
+
+.selection-buttons {
+  display: flex;
+  gap: 20px;
+}
+
+.selection-buttons button {
+  min-height: 32px;
+  color: var(--link);
+  font-weight: 500;
+}
+
 .row .options {
   column-gap: 12px;
 }

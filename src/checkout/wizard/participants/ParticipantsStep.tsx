@@ -72,7 +72,7 @@ export function ParticipantsStep({ wizard, write, onSave }: Props) {
     if (kind === 'event') return joinDetails(offering.title, formatSchedule(offering))
     return joinDetails(
       offering.title,
-      formatAgeRange(offering.minAge, offering.maxAge),
+      formatAgeRange(offering),
       t('participants.starts', { date: formatDate(offering.startsAt, branch.timezone) }),
     )
   }

@@ -8,7 +8,7 @@
 {{ timetable.date_range(offering) }}
 {%- else %}
 {% set weekday = [get_local_date(offering.starts_at, timezone).isoweekday()] | weekdays %}
-{{ weekday }}, {{ offering.starts_at | local_datetime(timezone) }} – {{ offering.ends_at | local_time(timezone) }}
+{{ weekday }}, {{ offering.starts_at | local_datetime(timezone) }} – {{ timetable.end_time(offering, timezone) }}
 {%- endif %}
 {%- endmacro %}
 

@@ -10,7 +10,7 @@
 
 {% block actions %}
   {{ super() }}
-  {% if next_occurrence is defined %}{{ ui.button_link("Cancel all dates", build_series_action_url("cancel-class"), "destructive") }}{% endif %}
+  {% if next_occurrence is defined and is_published(record) %}{{ ui.button_link("Cancel all dates", build_series_action_url("cancel-class"), "destructive") }}{% endif %}
 {% endblock %}
 
 {% block content %}

@@ -1,11 +1,9 @@
 {% extends "timetable/offering_form.html" %}
+{% import "timetable/parts.html" as parts %}
 
-{% block summary %}
-{% if context.branches | length > 1 %}
-<nav class="chips" aria-label="Branch">
-  {% for branch in context.branches %}
-  <a href="?branch={{ branch.id }}" {% if branch == context.get_selected_branch() %}aria-current="true"{% endif %}>{{ branch }}</a>
-  {% endfor %}
-</nav>
-{% endif %}
+{% block summary %}{{ parts.branch_chips(context) }}{% endblock %}
+
+{% block submit_buttons %}
+{{ super() }}
+<button class="button secondary" name="is_draft" value="y">Save as draft</button>
 {% endblock %}

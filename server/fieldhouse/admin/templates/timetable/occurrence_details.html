@@ -19,8 +19,8 @@
       {{ ui.detail_list([
         ("Date", parts.occurrence_day(record)),
         ("Time", parts.time_range(record)),
-        ("Room", ui.record_link("spaces", record.space) if record.space else none),
-        ("Instructor", record.instructor),
+        ("Room", ui.record_link("spaces", record.space, record.room) if record.space else none),
+        ("Instructor", record.instructor ~ " for " ~ record.regular_instructor if record.regular_instructor else record.instructor),
         ("Staff and volunteers", row.staff | join(", ")),
         (offering.kind | label, parent_link),
       ]) }}

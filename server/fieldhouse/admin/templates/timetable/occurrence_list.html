@@ -15,7 +15,7 @@
     {{ parts.occurrence_tag(occurrence) }}
     <small>{{ offering.kind | label }} · {{ offering.branch }}</small>
   </td>
-  <td>{{ occurrence.space or "—" }}</td>
+  <td>{{ occurrence.room or "—" }}</td>
   <td>{{ parts.staffing(row) }}</td>
   <td>{{ "—" if occurrence.cancelled_at or offering.kind == "rental" else parts.spots(row.occupancy, offering) }}</td>
 {% endcall %}

@@ -5,7 +5,7 @@
 {{ "Lessons, leagues and camps. One registration covers every meeting." if view.kind == "program" else "One-time occasions with free or paid tickets." }}
 {% endblock %}
 {% block search_hint %}Title{% endblock %}
-{% block empty_text %}The {{ view.title | lower }} that you add appear in the app right away.{% endblock %}
+{% block empty_text %}The {{ view.title | lower }} that you add appear in the app, unless you save them as drafts.{% endblock %}
 
 {% block table %}
 {% call(row) ui.table([view.kind | label, "When", "Signed up", "Status", "Price"], rows, numeric=["Price"]) %}

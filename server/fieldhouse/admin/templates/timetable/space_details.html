@@ -1,18 +1,9 @@
 {% extends "details.html" %}
-{% import "ui.html" as ui %}
 {% import "timetable/parts.html" as parts %}
-
-{% macro booking_table(rows) %}
-{% call(row) ui.table(["Session", "Date", "Time"], rows, "Nothing is scheduled here.") %}
-  <td>{{ ui.record_link("sessions", row.occurrence) }}<small>{{ row.occurrence.offering.kind | label }}</small></td>
-  <td class="nowrap">{{ parts.occurrence_day(row.occurrence) }}</td>
-  <td class="nowrap">{{ parts.time_range(row.occurrence) }}</td>
-{% endcall %}
-{% endmacro %}
 
 {% block subtitle %}
 {{ ui.tag("For rent", "success") if terms and terms.is_listed else ui.tag("Not for rent") }}
-{{ record.type | label }} · {{ record.branch }}
+{{ record.type | label }} · {% if record.section_count > 1 %}{{ record.section_count | section_count(record.section_unit) }} · {% endif %}{{ record.branch }}
 {% endblock %}
 
 {% block content %}
@@ -24,7 +15,8 @@
     {% call ui.section("Rental terms", [("Edit terms" if terms else "Set terms", build_record_url("spaces", record.id, "rental-terms"))]) %}
       {% if terms %}
         {{ ui.detail_list([
-          ("Price per hour", terms.hourly_cents | money),
+          ("Price per hour", terms.hourly_cents | money ~ ("" if terms.section_hourly_cents is none else ", or " ~ terms.section_hourly_cents | money ~ " a " ~ record.section_unit)),
+          ("Approval", "At once" if terms.is_approved_instantly else "By the front desk"),
           ("Most people", terms.max_headcount),
           ("Deposit", terms.deposit_percent ~ "%"),
           ("Cancellation deadline", terms.cancel_cutoff_hours ~ " hours before"),
@@ -34,19 +26,18 @@
         <p class="empty-text">Set a price and a headcount to rent this space out.</p>
       {% endif %}
     {% endcall %}
-    {% call ui.section("Closures", [("Add closure", build_record_url("spaces", record.id, "add-closure"))]) %}
-      {% call(closure) ui.table(["Reason", "From", "Until", "Action"], closures, "No closures are planned.", numeric=["Action"]) %}
-        <td>{{ closure }}</td>
+    {% call ui.section("Closures", [("Close this space", build_view_url("closures", "new", branch=record.branch_id, space=record.id))]) %}
+      {% call(closure) ui.table(["Reason", "From", "Until"], closures, "No closures are planned.") %}
+        <td>{{ ui.record_link("closures", closure) }}</td>
         <td class="nowrap">{{ closure.starts_at | local_datetime(record.branch.timezone) }}</td>
         <td class="nowrap">{{ closure.ends_at | local_datetime(record.branch.timezone) }}</td>
-        <td class="numeric">{{ ui.button_link("Remove", build_record_url("spaces", record.id, "remove-closure") ~ "?closure=" ~ closure.id) }}</td>
       {% endcall %}
       {% if closed_rows %}
         {{ ui.notice("These sessions are still scheduled during a closure. Move or cancel them.", "warning") }}
-        {{ booking_table(closed_rows) }}
+        {{ parts.booking_table(closed_rows) }}
       {% endif %}
     {% endcall %}
-    {% call ui.section("Next sessions") %}{{ booking_table(next_rows) }}{% endcall %}
+    {% call ui.section("Next sessions") %}{{ parts.booking_table(next_rows) }}{% endcall %}
   </div>
   <div class="stack">
     {% call ui.section("Rental hours", [("Edit hours", build_record_url("spaces", record.id, "hours"))]) %}

@@ -1,0 +1,165 @@
+"""A rental that the front desk makes for a household. The `space` parameter selects the space."""
+
+from collections.abc import Sequence
+from typing import Any
+
+from wtforms import Form
+
+from fieldhouse.admin.core.choice_fields import CheckboxesField, EnumField, coerce_id
+from fieldhouse.admin.core.fields import DateField, IntegerField, TextField, TimeField
+from fieldhouse.admin.core.preview_page import PreviewPage
+from fieldhouse.admin.core.record_pages import CreatePage
+from fieldhouse.admin.core.rendering import format_local_time
+from fieldhouse.admin.core.scoped_fields import HouseholdField
+from fieldhouse.admin.timetable.field_groups import MAX_CAPACITY
+from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.models import Space
+from fieldhouse.catalog.scheduling import lock_spaces
+from fieldhouse.catalog.sections import MAX_SECTION_COUNT
+from fieldhouse.checkout.rental_decisions import rent_at_front_desk
+from fieldhouse.core.clock import convert_local_time
+from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
+from fieldhouse.core.i18n import _
+from fieldhouse.households.models import Person
+from fieldhouse.households.queries import list_persons
+from fieldhouse.registrations.models import Registration
+from fieldhouse.rentals.models import PaymentOption, RentalTerms
+from fieldhouse.rentals.queries import SELECT_TERMS
+from fieldhouse.rentals.quotes import Quote, calculate_quote
+from fieldhouse.rentals.requesting import RentalRequest, find_rental_eligibility_violation
+from fieldhouse.rentals.schemas import MAX_HOUR_COUNT, MAX_PURPOSE_LENGTH
+from fieldhouse.rentals.slots import choose_free_sections, list_availability
+
+
+class DeskRentalForm(Form):
+    household = HouseholdField("Household")
+    day = DateField("Date")
+    headcount = IntegerField("People", minimum=1, maximum=MAX_CAPACITY)
+    start_time = TimeField("Starts")
+    hour_count = IntegerField("Hours", minimum=1, maximum=MAX_HOUR_COUNT, default=1)
+    section_count = IntegerField(
+        "Lanes or sections",
+        minimum=1,
+        maximum=MAX_SECTION_COUNT,
+        is_required=False,
+        description="How many. If empty, the whole space.",
+    )
+    purpose = TextField("What it's for", max_length=MAX_PURPOSE_LENGTH)
+    extra_ids = CheckboxesField("Extras", coerce=coerce_id)
+    payment_option = EnumField("Due now", PaymentOption)
+
+
+class AddRental(PreviewPage[DeskRentalForm, Quote], CreatePage[Registration, DeskRentalForm]):
+    label = "Add rental"
+    form_class = DeskRentalForm
+    success_message = "Rental added. Take the payment from its invoice."
+    template = "registrations/desk_rental_form.html"
+
+    async def load_template_values(self) -> dict[str, Any]:
+        all_terms = await self._list_terms()
+        return {"all_terms": all_terms, "terms": await self._get_terms() if all_terms else None}
+
+    async def prepare_form(self, form: DeskRentalForm) -> None:
+        form.extra_ids.set_choices([])
+        if not await self._list_terms():
+            return
+        terms = await self._get_terms()
+        format_money = self.context.format_money
+        form.extra_ids.set_choices(
+            [(item.id, f"{item}, {format_money(item.price_cents)}") for item in terms.extras]
+        )
+        if not terms.extras:
+            del form["extra_ids"]
+        if terms.section_hourly_cents is None:
+            del form["section_count"]
+
+    async def lock_plan(self, form: DeskRentalForm) -> None:
+        await lock_spaces(self.session, [(await self._get_terms()).space_id])
+
+    async def create_plan(self, form: DeskRentalForm) -> Quote:
+        terms = await self._get_terms()
+        await self._get_renter(form, terms)
+        quote = calculate_quote(
+            terms,
+            starts_at=convert_local_time(
+                form.day.data, form.start_time.data, terms.space.branch.timezone
+            ),
+            hour_count=form.hour_count.data,
+            extra_ids=form.data.get("extra_ids", []),
+            section_count=form.data.get("section_count"),
+        )
+        await self._validate_time(form, terms.space, quote)
+        return quote
+
+    def summarize_plan(self, plan: Quote) -> object:
+        return plan.total_cents, plan.deposit_cents
+
+    async def create_record(self, form: DeskRentalForm) -> Registration:
+        terms, quote = await self._get_terms(), self.plan
+        request = RentalRequest(
+            user_id=None,
+            person_id=(await self._get_renter(form, terms)).id,
+            space_id=terms.space_id,
+            starts_at=quote.starts_at,
+            hour_count=quote.hour_count,
+            section_count=form.data.get("section_count"),
+            purpose=form.purpose.data,
+            headcount=form.headcount.data,
+            extra_ids=[extra.id for extra in quote.extras],
+            payment_option=form.payment_option.data,
+            expected_total_cents=quote.total_cents,
+            expected_due_on_approval_cents=quote.due_on_approval_cents[form.payment_option.data],
+            card_id=None,
+        )
+        return await rent_at_front_desk(self.session, request)
+
+    async def _list_terms(self) -> Sequence[RentalTerms]:
+        statement = SELECT_TERMS.where(self.context.match_branch(Space.branch_id))
+        return (
+            (await self.session.scalars(statement.order_by(Branch.name, Space.name))).unique().all()
+        )
+
+    async def _get_terms(self) -> RentalTerms:
+        requested_id = self.context.request.query_params.get("space")
+        for terms in await self._list_terms():
+            if requested_id in (None, str(terms.space_id)):
+                return terms
+        raise NotFoundError
+
+    async def _get_renter(self, form: DeskRentalForm, terms: RentalTerms) -> Person:
+        """Return the household's head, or raise InvalidInputError if they cannot rent."""
+        head_id = form.household.record.primary_person_id
+        heads = await list_persons(self.session, [head_id] if head_id else [])
+        if not heads or await find_rental_eligibility_violation(self.session, terms, heads[0]):
+            message = _("This household needs an active, paid-up membership with rentals.")
+            raise InvalidInputError({"household": message})
+        return heads[0]
+
+    async def _validate_time(self, form: DeskRentalForm, space: Space, quote: Quote) -> None:
+        section_count = form.data.get("section_count")
+        try:
+            await choose_free_sections(
+                self.session,
+                space,
+                starts_at=quote.starts_at,
+                hour_count=quote.hour_count,
+                section_count=section_count,
+            )
+        except ConflictError as error:
+            [day] = await list_availability(
+                self.session,
+                space,
+                first_date=form.day.data,
+                day_count=1,
+                section_count=section_count,
+            )
+            times = ", ".join(
+                format_local_time(slot.starts_at, space.branch.timezone)
+                for slot in day.slots
+                if slot.is_free
+            )
+            if times:
+                message = _("That time isn't free. Free hours start at {times}.", times=times)
+            else:
+                message = _("This space has no free hours on that date.")
+            raise InvalidInputError({"startTime": message}) from error

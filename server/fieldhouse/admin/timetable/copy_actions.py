@@ -1,0 +1,160 @@
+"""Duplicating a program, class or event, and repeating a program to make a group."""
+
+from abc import abstractmethod
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from typing import Any, ClassVar
+
+from wtforms import Form
+
+from fieldhouse.admin.core.fields import DateField, IntegerField, RowsField, TextField, TimeField
+from fieldhouse.admin.core.form_page import FormT
+from fieldhouse.admin.core.record_pages import RecordAction
+from fieldhouse.admin.core.urls import build_record_url
+from fieldhouse.admin.timetable.copy_page import CopyPage
+from fieldhouse.admin.timetable.field_groups import LocationFields, create_weekdays_field
+from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.models import ClassSeries, GroupUnit, Offering
+from fieldhouse.core.versioning import lock_for_edit
+from fieldhouse.timetable.copying.plans import CopyRequest
+from fieldhouse.timetable.copying.requests import (
+    build_duplicate_request,
+    build_repeat_requests,
+    get_local_start,
+    load_source,
+    resolve_repeat_group,
+)
+
+MAX_WEEK_COUNT = 52
+
+
+class DuplicateForm(LocationFields):
+    title = TextField("Title", max_length=120)
+    first_date = DateField("First date", description="Later dates move by the same amount.")
+    new_start_time = TimeField("Starts")
+
+
+class DuplicateListing(
+    CopyPage[DuplicateForm], RecordAction[Offering | ClassSeries, DuplicateForm]
+):
+    slug = "duplicate"
+    label = "Duplicate"
+    submit_label = "Save as draft"
+    form_class = DuplicateForm
+    template = "timetable/duplicate_form.html"
+
+    @property
+    def branch(self) -> Branch:
+        return self.context.get_branch(self.record.branch_id)
+
+    def get_description(self) -> str:
+        return "The copy has the same text, prices, forms and staff, and nobody signed up."
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        source = await load_source(self.session, self.record)
+        local_start, occurrence = get_local_start(source), source.first_occurrence
+        return {
+            "title": self.record.title,
+            "first_date": local_start.date(),
+            "new_start_time": local_start.time(),
+            "space_id": occurrence.space_id,
+            "first_section": occurrence.first_section,
+            "last_section": occurrence.last_section,
+        }
+
+    async def prepare_form(self, form: DuplicateForm) -> None:
+        await form.load_choices(self.session, self.record.branch_id)
+
+    async def build_requests(self, form: DuplicateForm) -> Sequence[CopyRequest]:
+        request = await build_duplicate_request(
+            self.session,
+            await load_source(self.session, self.record),
+            title=form.title.data,
+            local_start=datetime.combine(form.first_date.data, form.new_start_time.data),
+            location=form.get_location(),
+        )
+        return [request]
+
+    def get_success_url(self, listings: Sequence[Offering | ClassSeries]) -> str:
+        return build_record_url(self.view.slug, listings[0].id)
+
+
+class RepeatProgram(CopyPage[FormT], RecordAction[Offering, FormT]):
+    unit: ClassVar[GroupUnit]
+    template = "timetable/repeat_form.html"
+
+    @property
+    def branch(self) -> Branch:
+        return self.context.get_branch(self.record.branch_id)
+
+    @abstractmethod
+    def list_offsets(self, form: FormT, local_start: datetime) -> list[timedelta]:
+        """Return each copy's distance from `local_start`, the program's first meeting."""
+
+    def get_description(self) -> str:
+        return "This program and its copies become one group, which members order from one grid."
+
+    async def lock_plan(self, form: FormT) -> None:
+        await super().lock_plan(form)
+        await lock_for_edit(self.session, self.record)
+
+    async def build_requests(self, form: FormT) -> Sequence[CopyRequest]:
+        source = await load_source(self.session, self.record)
+        group = await resolve_repeat_group(self.session, self.record, self.unit)
+        return build_repeat_requests(
+            source, group, self.list_offsets(form, get_local_start(source))
+        )
+
+    async def submit(self, form: FormT) -> None:
+        await super().submit(form)
+        self.record.group = self.plan[0].request.group
+
+
+class WeeklyRepeatForm(Form):
+    copy_count = IntegerField("How many more", minimum=1, maximum=MAX_WEEK_COUNT)
+    week_interval = IntegerField(
+        "Weeks from one start to the next", minimum=1, maximum=MAX_WEEK_COUNT
+    )
+
+
+class RepeatWeekly(RepeatProgram[WeeklyRepeatForm]):
+    slug = "repeat"
+    label = "Repeat"
+    unit = GroupUnit.WEEK
+    form_class = WeeklyRepeatForm
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        duration = self.record.ends_at - self.record.starts_at
+        return {"week_interval": duration // timedelta(weeks=1) + 1}
+
+    def list_offsets(self, form: WeeklyRepeatForm, local_start: datetime) -> list[timedelta]:
+        interval = timedelta(weeks=form.week_interval.data)
+        return [interval * number for number in range(1, form.copy_count.data + 1)]
+
+
+class StartTimeRow(Form):
+    weekdays = create_weekdays_field("One copy starts on each of")
+    start_time = TimeField("At")
+
+
+class OtherTimesForm(Form):
+    times = RowsField(
+        "Other times", StartTimeRow, max_row_count=12, add_label="Add a time", min_entries=1
+    )
+
+
+class RepeatAtOtherTimes(RepeatProgram[OtherTimesForm]):
+    slug = "repeat-times"
+    label = "Repeat"
+    unit = GroupUnit.TIME
+    form_class = OtherTimesForm
+    is_in_header = False
+
+    def list_offsets(self, form: OtherTimesForm, local_start: datetime) -> list[timedelta]:
+        offsets = {
+            timedelta(days=(weekday - local_start.isoweekday()) % 7)
+            + (datetime.combine(local_start.date(), row["start_time"]) - local_start)
+            for row in form.times.data
+            for weekday in row["weekdays"]
+        }
+        return sorted(offsets)

@@ -1,0 +1,50 @@
+import re
+
+import pytest
+
+from dev.factories.catalog import (
+    create_class,
+)
+from dev.factories.rentals import create_rental_request, create_rental_terms
+from tests.support.admin import read_text
+from tests.support.rentals import RENTAL_DATE, get_local_time
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("date=2027-01-16", True),
+        ("date=2027-01-15", False),
+        ("period=week", True),
+        ("date=x", False),
+    ],
+)
+async def test_calendar_shows_the_sessions_of_its_period(
+    session, admin_client, branch, query, expected
+):
+    await create_class(session, branch, start_times=[get_local_time(9)])
+
+    response = await admin_client.get(f"/admin/calendar?{query}")
+
+    assert (response.status_code, "Power Cycle" in response.text) == (200, expected)
+
+
+async def test_overlapping_sessions_stand_side_by_side(session, admin_client, branch):
+    await create_class(session, branch, start_times=[get_local_time(9)])
+    await create_class(session, branch, start_times=[get_local_time(9, 30)])
+    await create_class(session, branch, start_times=[get_local_time(10)])
+
+    response = await admin_client.get(f"/admin/calendar?date={RENTAL_DATE}")
+
+    assert re.findall(r'data-track="(\d)"', response.text) == ["0", "1", "0"]
+
+
+async def test_rental_names_its_household_and_status(
+    session, admin_client, lap_pool, head, household
+):
+    await create_rental_terms(session, lap_pool)
+    await create_rental_request(session, lap_pool, head, get_local_time(14))
+
+    response = await admin_client.get(f"/admin/calendar?date={RENTAL_DATE}")
+
+    assert f"Lap Pool · 6 lanes Rental: {household.name} Requested" in read_text(response)

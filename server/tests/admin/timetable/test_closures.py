@@ -1,0 +1,208 @@
+from datetime import date, timedelta
+
+import pytest
+from sqlalchemy import select
+
+from dev.factories.catalog import (
+    create_class,
+    create_program,
+    create_staff_assignment,
+)
+from dev.factories.checkout import create_paid_registration
+from dev.factories.closures import build_day_closure, create_branch_closure
+from dev.factories.registrations import create_registration
+from dev.factories.rentals import create_rental_request, create_rental_terms
+from fieldhouse.billing.models import Refund
+from fieldhouse.catalog.models import (
+    Offering,
+)
+from fieldhouse.checkout.rental_decisions import approve_rental
+from fieldhouse.notifications.types import NotificationType
+from fieldhouse.timetable.closing.closures import apply_closure
+from tests.support.admin import read_text
+from tests.support.notifications import (
+    list_mail_subjects,
+    list_notification_bodies,
+    list_unread_titles,
+)
+from tests.support.registrations import get_stored_status
+from tests.support.rentals import RENTAL_DATE, get_local_time
+from tests.support.timetable import (
+    list_local_times,
+    list_occurrence_values,
+)
+
+CLOSURE_PATH = f"/admin/closures/new?date={RENTAL_DATE}"
+
+
+@pytest.fixture
+def close_branch(admin_client):
+    """Return a function that closes the branch on RENTAL_DATE."""
+
+    async def close_branch(**values):
+        preview = await admin_client.preview_form(CLOSURE_PATH, {"reason": "Snow."} | values)
+        assert (await admin_client.confirm_preview(preview)).status_code == 303
+
+    return close_branch
+
+
+@pytest.fixture
+async def booking(session, branch, head):
+    offering = await create_class(session, branch, start_times=[get_local_time(9)])
+    return await create_registration(session, offering, [head.person])
+
+
+@pytest.fixture
+async def enrollment(session, gateway, branch, card, ava):
+    """A paid $40 spot in four weekly meetings, the first of which is on RENTAL_DATE."""
+    start_times = [get_local_time(11) + timedelta(weeks=index) for index in range(4)]
+    program = await create_program(session, branch, start_times=start_times)
+    return await create_paid_registration(session, gateway, program, card, [ava])
+
+
+async def list_refund_amounts(session):
+    return list(await session.scalars(select(Refund.amount_cents)))
+
+
+async def test_preview_cancels_nothing(session, admin_client, booking):
+    preview = await admin_client.preview_form(CLOSURE_PATH)
+
+    assert "Households affected 1" in read_text(preview)
+    assert await get_stored_status(session, booking) == "confirmed"
+
+
+async def test_closure_cancels_a_class_booking(session, close_branch, booking):
+    await close_branch()
+
+    assert await get_stored_status(session, booking) == "cancelled"
+
+
+async def test_program_continues_from_its_next_meeting(session, branch, close_branch, enrollment):
+    await close_branch()
+
+    assert await get_stored_status(session, enrollment) == "confirmed"
+    assert await list_local_times(session, branch, Offering.starts_at) == ["01-23 11:00"] * 3
+
+
+@pytest.mark.usefixtures("enrollment")
+@pytest.mark.parametrize(("should_credit_meetings", "expected"), [("", []), ("y", [1000])])
+async def test_missed_meeting_is_refunded_on_request(
+    session, close_branch, should_credit_meetings, expected
+):
+    await close_branch(should_credit_meetings=should_credit_meetings)
+
+    assert await list_refund_amounts(session) == expected
+
+
+@pytest.mark.usefixtures("enrollment")
+async def test_preview_states_the_refund_total(admin_client):
+    preview = await admin_client.preview_form(CLOSURE_PATH, {"should_credit_meetings": "y"})
+
+    assert "To refund $10.00" in read_text(preview)
+
+
+async def test_approved_rental_is_refunded(session, gateway, close_branch, lap_pool, head, card):
+    await create_rental_terms(session, lap_pool)
+    rental = await create_rental_request(session, lap_pool, head, get_local_time(14), card=card)
+    await approve_rental(session, gateway, registration_id=rental.id)
+
+    await close_branch()
+
+    assert await list_refund_amounts(session) == [1750]
+
+
+async def test_space_closure_keeps_other_sessions(session, branch, close_branch, lap_pool, booking):
+    await create_class(session, branch, space=lap_pool, start_times=[get_local_time(12)])
+
+    await close_branch(space_id=str(lap_pool.id))
+
+    assert await list_occurrence_values(session, Offering.id) == [booking.offering_id]
+
+
+async def test_unchecked_session_goes_ahead(session, admin_client, booking):
+    preview = await admin_client.preview_form(CLOSURE_PATH)
+
+    response = await admin_client.confirm_preview(preview, {"selected_keys": []})
+
+    assert "Still scheduled" in read_text(await admin_client.get(response.headers["location"]))
+    assert await get_stored_status(session, booking) == "confirmed"
+
+
+@pytest.mark.usefixtures("booking", "enrollment")
+async def test_household_gets_one_notification_of_all_its_sessions(session, close_branch, head):
+    await close_branch()
+
+    [body] = await list_notification_bodies(session, head, NotificationType.CANCELLED_BY_BRANCH)
+    assert body.startswith(
+        "Power Cycle for Dana (Sat, Jan 16 at 9:00 AM) is cancelled."
+        " Winter Basketball for Ava (Sat, Jan 16 at 11:00 AM) is cancelled. Snow."
+    )
+
+
+async def test_staff_member_who_also_booked_is_told_once(
+    session, branch, close_branch, staff, booking
+):
+    await create_staff_assignment(session, booking.offering.occurrences[0], staff)
+    await create_registration(session, booking.offering, [staff.person])
+
+    await close_branch()
+
+    expected = [f"{branch} is closed on Jan 16"]
+    assert await list_unread_titles(session, staff) == expected
+    assert await list_mail_subjects(session, staff.email) == expected
+
+
+async def test_unaffected_member_is_notified_without_mail(session, branch, close_branch, head):
+    await close_branch()
+
+    assert await list_unread_titles(session, head) == [f"{branch} is closed on Jan 16"]
+    assert await list_mail_subjects(session, head.email) == []
+
+
+async def test_session_in_progress_keeps_its_roster_and_is_announced(session, branch, head):
+    offering = await create_class(session, branch, starts_in=timedelta(minutes=-10))
+    registration = await create_registration(session, offering, [head.person])
+
+    await apply_closure(session, build_day_closure(branch, date(2027, 1, 12)))
+
+    [body] = await list_notification_bodies(session, head)
+    assert "ends when we close" in body
+    assert await get_stored_status(session, registration) == "confirmed"
+
+
+async def test_statement_count_is_below_the_number_of_sessions(
+    session, branch, admin_client, record_statements
+):
+    start_times = [get_local_time(9)]
+    offerings = [await create_class(session, branch, start_times=start_times) for _ in range(60)]
+    registrations = [await create_registration(session, offering) for offering in offerings]
+    preview = await admin_client.preview_form(CLOSURE_PATH)
+
+    with record_statements() as statements:
+        await admin_client.confirm_preview(preview)
+
+    assert await get_stored_status(session, registrations[-1]) == "cancelled"
+    assert len(statements) < len(offerings)
+
+
+@pytest.mark.usefixtures("booking", "enrollment")
+async def test_closure_list_names_only_the_own_sessions(close_branch, client, other_client):
+    await close_branch()
+
+    [own], [other] = (
+        (await client.get("/closures")).json(),
+        (await other_client.get("/closures")).json(),
+    )
+
+    assert [item["firstNames"] for item in own["affectedSessions"]] == [["Dana"], ["Ava"]]
+    assert other["affectedSessions"] == []
+
+
+async def test_closure_list_omits_past_distant_and_foreign_closures(
+    session, client, branch, other_branch
+):
+    await create_branch_closure(session, branch, starts_in=timedelta(days=-1))
+    await create_branch_closure(session, branch, starts_in=timedelta(days=8))
+    await create_branch_closure(session, other_branch)
+
+    assert (await client.get("/closures")).json() == []
