@@ -24,7 +24,7 @@ EXPECTED_STATEMENT_COUNTS = {
     "/sessions": 2,
     "/spaces": 2,
     "/spaces/{id}/availability": 5,
-    "/statements": 3,
+    "/statements": 4,
     "/tasks": 2,
     "/updates": 2,
 }

@@ -9,6 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.factories.billing import create_card, create_card_payment, create_open_invoice
 from dev.factories.branches import create_center
+from dev.factories.catalog import create_program
+from dev.factories.checkout import create_paid_registration
 from dev.fake_payment_gateway import create_development_gateway
 from dev.sample_data.center import SampleCenter
 from fieldhouse.billing.adjustments import void_invoice
@@ -17,6 +19,7 @@ from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.invoices import LineItem
 from fieldhouse.billing.models import PaymentMethod
 from fieldhouse.billing.refunds import send_refunds
+from fieldhouse.catalog.models import Category
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.notifications.models import Notification
 
@@ -78,16 +81,16 @@ async def _load_whitfield_account(
         refunds = await void_invoice(session, invoice=rental_invoice)
         await send_refunds(session, gateway, refunds=refunds)
     with _travel_to_day(center, -31):
-        invoice = await create_open_invoice(
+        camp = await create_program(
             session,
-            dana,
-            description="School Break Camp",
-            line_items=[
-                create_line_item("School Break Camp: Ava", 16000, -19),
-                create_line_item("School Break Camp: Theo", 16000, -19),
-            ],
+            center.riverside,
+            title="School Break Camp",
+            category=Category.CAMPS,
+            price_cents=16000,
+            is_childcare=True,
+            starts_in=timedelta(days=12),
         )
-        await create_card_payment(session, gateway, invoice, card)
+        await create_paid_registration(session, gateway, camp, card, [center.ava, center.theo])
     with _travel_to_day(center, -6):
         invoice = await create_open_invoice(
             session, center.marcus, description="Guest passes", amount_cents=1500

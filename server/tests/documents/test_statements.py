@@ -37,7 +37,11 @@ async def test_uneven_payments_add_up_to_the_share_of_each_child(client, pay_cam
 async def test_refund_is_deducted_from_its_child(session, client, camp_invoice, zoe, pay_camp):
     await pay_camp(40000)
     await refund_invoice(
-        session, invoice=camp_invoice, description="Sick days", amount_cents=8000, person_id=zoe.id
+        session,
+        invoice=camp_invoice,
+        description="Sick days",
+        amount_cents=8000,
+        shares={zoe.id: 8000},
     )
 
     text = await read_statement(client)
