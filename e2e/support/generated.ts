@@ -141,6 +141,10 @@ export type MailRecord = {
   body: string
   actionUrl: string | null
 }
+export type DuesOptions = {
+  user: UserRecord
+  isOverdue?: boolean
+}
 export type RegistrationStatus =
   | 'draft'
   | 'pending_payment'
@@ -700,6 +704,29 @@ export function listMail(recipient: string, opts?: Oazapfts.RequestOpts) {
       {
         ...opts,
       },
+    ),
+  )
+}
+/**
+ * Start Dues
+ */
+export function startDues(duesOptions: DuesOptions, opts?: Oazapfts.RequestOpts) {
+  return oazapfts.ok(
+    oazapfts.fetchJson<
+      | {
+          status: 204
+        }
+      | {
+          status: 422
+          data: HttpValidationError
+        }
+    >(
+      '/dev/dues',
+      oazapfts.json({
+        ...opts,
+        method: 'POST',
+        body: duesOptions,
+      }),
     ),
   )
 }

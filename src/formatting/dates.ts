@@ -21,6 +21,8 @@ const DATE_PATTERNS = {
   weekdayLong: { en: 'dddd, MMM D', es: 'dddd D MMM' },
   full: { en: 'dddd, MMMM D, YYYY', es: 'dddd, D [de] MMMM [de] YYYY' },
   month: { en: 'MMMM YYYY', es: 'MMMM [de] YYYY' },
+  monthShort: { en: 'MMM', es: 'MMM' },
+  year: { en: 'YYYY', es: 'YYYY' },
   weekday: { en: 'ddd', es: 'ddd' },
   weekdayNarrow: { en: 'dd', es: 'dd' },
   day: { en: 'D', es: 'D' },
@@ -34,6 +36,11 @@ export function formatCalendarDate(date: CalendarDate, style: DateStyle = 'mediu
   // moment's Spanish names are lowercase and its abbreviations end with a period.
   const text = moment.utc(date).format(pattern).replace(/\./g, '')
   return text.charAt(0).toUpperCase() + text.slice(1)
+}
+
+/** "December" or "diciembre", for use inside a sentence. */
+export function formatMonthName(date: CalendarDate): string {
+  return moment.utc(date).format('MMMM')
 }
 
 export function getCalendarDate(instant: Instant, timeZone: string): CalendarDate {

@@ -17,6 +17,7 @@ import { IncidentDetailScreen } from '../screens/incidents/IncidentDetailScreen'
 import { IncidentListScreen } from '../screens/incidents/IncidentListScreen'
 import { IncidentReportScreen } from '../screens/incidents/report/IncidentReportScreen'
 import { MemberCardsScreen } from '../screens/memberCards/MemberCardsScreen'
+import { MembershipScreen } from '../screens/membership/MembershipScreen'
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen'
 import { ProgramDetailScreen } from '../screens/programs/ProgramDetailScreen'
 import { RegistrationDetailScreen } from '../screens/registrations/RegistrationDetailScreen'
@@ -72,6 +73,7 @@ export function RootStack() {
       <Stack.Screen name="Tickets" component={TicketsScreen} getId={getRecordId} />
       <Stack.Screen name="UpcomingTickets" component={UpcomingTicketsScreen} />
       <Stack.Screen name="MemberCards" component={MemberCardsScreen} />
+      <Stack.Screen name="Membership" component={MembershipScreen} />
       <Stack.Screen name="CalendarSubscription" component={CalendarSubscriptionScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="BranchUpdates" component={BranchUpdatesScreen} />

@@ -47,6 +47,7 @@ export const linking: AppLinkingOptions = {
           Tickets: 'registrations/:registrationId/tickets',
           UpcomingTickets: 'tickets',
           MemberCards: 'member-cards',
+          Membership: 'membership',
           CalendarSubscription: 'calendar-sync',
           Incidents: 'incidents',
           IncidentReport: 'incidents/new',

@@ -34,6 +34,7 @@ export type RootStackParams = {
   Tickets: { registrationId: string }
   UpcomingTickets: undefined
   MemberCards: undefined
+  Membership: undefined
   CalendarSubscription: undefined
   Attendance: undefined
   Roster: { sessionId: string }

@@ -7,6 +7,7 @@ import { emptyScenarios } from './empty'
 import { householdScenarios } from './household'
 import { largeHouseholdScenarios } from './largeHousehold'
 import { lostResponseScenarios } from './lostResponses'
+import { membershipScenarios } from './membership'
 import { scheduleScenarios } from './schedule'
 import { staffScenarios } from './staff'
 import { timetableScenarios } from './timetable'
@@ -22,6 +23,7 @@ export const scenarios: Scenario[] = [
   ...lostResponseScenarios,
   ...householdScenarios,
   ...autopayScenarios,
+  ...membershipScenarios,
   ...staffScenarios,
   ...emptyScenarios,
   ...largeHouseholdScenarios,

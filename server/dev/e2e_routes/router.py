@@ -8,6 +8,7 @@ from dev.e2e_routes import (
     households,
     jobs,
     mail,
+    memberships,
     registrations,
     rentals,
     staff,
@@ -22,6 +23,7 @@ router.include_router(health.router)
 router.include_router(households.router)
 router.include_router(jobs.router)
 router.include_router(mail.router)
+router.include_router(memberships.router)
 router.include_router(registrations.router)
 router.include_router(rentals.router)
 router.include_router(staff.router)

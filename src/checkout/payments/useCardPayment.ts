@@ -62,7 +62,7 @@ export function useCardPayment<Name extends WriteName>(
   useEffect(() => {
     if (polledPayment && polledPayment.status !== 'pending') {
       applyOutcome(polledPayment)
-      dispatch(api.util.invalidateTags(['billing', 'registrations', 'notifications']))
+      dispatch(api.util.invalidateTags(['billing', 'catalog', 'registrations', 'notifications']))
     }
   }, [applyOutcome, dispatch, polledPayment])
 

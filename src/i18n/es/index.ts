@@ -11,6 +11,7 @@ import health from './health.json'
 import home from './home.json'
 import incidents from './incidents.json'
 import memberCards from './memberCards.json'
+import membership from './membership.json'
 import navigation from './navigation.json'
 import notifications from './notifications.json'
 import offerings from './offerings.json'
@@ -42,6 +43,7 @@ export const es = {
   home,
   incidents,
   memberCards,
+  membership,
   navigation,
   notifications,
   offerings,

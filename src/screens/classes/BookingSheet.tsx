@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useListEligibilityQuery, type ClassSession } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
+import { ArrearsNotice } from '../../checkout/dues/ArrearsNotice'
 import {
   BottomSheet,
   Button,
@@ -112,6 +113,7 @@ export function BookingSheet({ classSession, subtitle, onClose }: Props) {
           />
         </>
       }>
+      <ArrearsNotice reasons={eligibilityQuery.currentData} />
       <QueryView
         query={eligibilityQuery}
         skeleton={<ListSkeleton leading="avatar" rowCount={me.householdMembers.length} />}>

@@ -1,17 +1,17 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import type { HouseholdResponse } from '../../api/generated'
-import { CallButton, ListRow, Notice, SectionHeader, Tag } from '../../components'
+import { CallButton, ListRow, MembershipStatusTag, Notice, SectionHeader } from '../../components'
 import { joinDetails } from '../../formatting'
 import { spacing } from '../../theme'
-
-const STATUS_TONES = { active: 'success', on_hold: 'warning', expired: 'error' } as const
 
 type Props = { household: HouseholdResponse }
 
 export function MembershipSection({ household }: Props) {
   const { t } = useTranslation('family')
+  const navigation = useNavigation()
   const { branch, membershipStatus: status } = household
   return (
     <>
@@ -20,7 +20,9 @@ export function MembershipSection({ household }: Props) {
         icon="card-account-details-outline"
         title={household.membershipType}
         subtitle={joinDetails(t('membership.size', { count: household.maxSize }), household.number)}
-        trailing={<Tag label={t(`membership.statuses.${status}`)} tone={STATUS_TONES[status]} />}
+        trailing={<MembershipStatusTag status={status} />}
+        chevron
+        onPress={() => navigation.navigate('Membership')}
       />
       <ListRow
         icon="map-marker-outline"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { RegistrationResponse } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
-import { Notice, useExternalApps, useNow } from '../../components'
+import { Notice, useNow } from '../../components'
 import { formatDeadline, formatTime } from '../../formatting'
 
 type Props = { registrations: RegistrationResponse[] }
@@ -12,8 +12,7 @@ type Props = { registrations: RegistrationResponse[] }
 export function ActionNotices({ registrations }: Props) {
   const { t } = useTranslation('home')
   const navigation = useNavigation()
-  const { callPhone } = useExternalApps()
-  const { membershipStatus, homeBranch } = useMe()
+  const { membershipStatus } = useMe()
   const now = useNow(10_000)
 
   function openRegistration({ id, canResume }: RegistrationResponse) {
@@ -48,13 +47,10 @@ export function ActionNotices({ registrations }: Props) {
         <Notice
           tone="warning"
           title={t(`membership.${membershipStatus}`)}
-          message={t('membership.message', {
-            branch: homeBranch.name,
-            phone: homeBranch.phone,
-          })}
+          message={t('membership.message')}
           action={{
             label: t('membership.action'),
-            onPress: () => callPhone(homeBranch.phone),
+            onPress: () => navigation.navigate('Membership'),
           }}
         />
       )}

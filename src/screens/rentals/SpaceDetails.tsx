@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useGetRentalQuoteQuery, type SpaceDetail } from '../../api/generated'
 import { CategoryArtwork } from '../../assets/artwork/CategoryArtwork'
+import { ArrearsNotice } from '../../checkout/dues/ArrearsNotice'
 import { Button, ScreenFooter, ScrollContent, Text, useOfflineReason } from '../../components'
 import { formatPrice } from '../../formatting'
 import { spacing, useIsCompactLayout } from '../../theme'
@@ -37,6 +38,7 @@ export function SpaceDetails({ space, onRefresh }: Props) {
           <SpaceSummary space={space} />
           {space.description !== '' && <Text variant="bodySmall">{space.description}</Text>}
         </View>
+        <ArrearsNotice reasons={[{ reasonCode: space.requestDisabledCode }]} />
         <SlotPicker space={space} selection={selection} />
         <View style={styles.note}>
           {space.hourlyCents > 0 && <ChargeNote isInstant={space.isApprovedInstantly} />}

@@ -20,6 +20,7 @@ import {
 import { formatAgeRange, formatDate, formatPrice, joinDetails } from '../../../formatting'
 import { formatSchedule, getClosedReason } from '../../../offerings/scheduleText'
 import { WaitlistWarnings } from '../../../offerings/WaitlistWarnings'
+import { ArrearsNotice } from '../../dues/ArrearsNotice'
 import { footerNoticeStyle } from '../FooterError'
 import { StepLayout } from '../StepLayout'
 import { StepSection } from '../StepSection'
@@ -118,6 +119,7 @@ export function ParticipantsStep({ wizard, write, onSave }: Props) {
       subtitle={getSubtitle()}
       isLocked={write.isLocked}
       footer={footer}>
+      <ArrearsNotice reasons={people} />
       <QueryView
         query={eligibilityQuery}
         skeleton={<ListSkeleton leading="avatar" rowCount={householdMembers.length} />}>
