@@ -48,6 +48,13 @@ export type BranchRecord = {
   name: string
   timezone: string
 }
+export type CampOptions = {
+  branch: BranchRecord
+  opensIn?: string | null
+}
+export type OpeningOptions = {
+  camp: BaseRecord
+}
 export type SpaceType = 'gym' | 'pool' | 'court' | 'room'
 export type SectionUnit = 'lane' | 'court' | 'half' | 'section'
 export type SpaceOptions = {
@@ -324,6 +331,53 @@ export function listChargedAmounts(householdId: string, opts?: Oazapfts.RequestO
     >(`/dev/households/${encodeURIComponent(householdId)}/charges`, {
       ...opts,
     }),
+  )
+}
+/**
+ * Create Camp
+ */
+export function createCamp(campOptions: CampOptions, opts?: Oazapfts.RequestOpts) {
+  return oazapfts.ok(
+    oazapfts.fetchJson<
+      | {
+          status: 200
+          data: BaseRecord
+        }
+      | {
+          status: 422
+          data: HttpValidationError
+        }
+    >(
+      '/dev/camps',
+      oazapfts.json({
+        ...opts,
+        method: 'POST',
+        body: campOptions,
+      }),
+    ),
+  )
+}
+/**
+ * Open Camp Registration
+ */
+export function openCampRegistration(openingOptions: OpeningOptions, opts?: Oazapfts.RequestOpts) {
+  return oazapfts.ok(
+    oazapfts.fetchJson<
+      | {
+          status: 204
+        }
+      | {
+          status: 422
+          data: HttpValidationError
+        }
+    >(
+      '/dev/camp-openings',
+      oazapfts.json({
+        ...opts,
+        method: 'POST',
+        body: openingOptions,
+      }),
+    ),
   )
 }
 /**

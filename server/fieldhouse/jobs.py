@@ -27,6 +27,7 @@ from fieldhouse.memberships.dues import bill_due_memberships
 from fieldhouse.memberships.price_changes import send_price_notices
 from fieldhouse.memberships.terms import synchronize_terms
 from fieldhouse.registrations.expiry import reconcile_stale_offerings
+from fieldhouse.registrations.plan_reminders import report_opened_plans
 from fieldhouse.registrations.waitlist_overlaps import report_new_overlaps
 from fieldhouse.uploads.cleanup import delete_unattached_uploads
 
@@ -111,6 +112,7 @@ async def run_import_invitations(context: JobContext) -> None:
 
 JOBS = [
     Job("reconcile_offerings", timedelta(seconds=15), run_offering_reconciliation),
+    Job("report_opened_plans", timedelta(seconds=5), wrap_in_transaction(report_opened_plans)),
     Job("decline_rentals", timedelta(minutes=1), wrap_in_transaction(decline_unanswered_rentals)),
     Job("resolve_payments", timedelta(seconds=15), wrap_with_gateway(resolve_payments)),
     Job("send_refunds", timedelta(seconds=30), wrap_with_gateway(send_pending_refunds)),

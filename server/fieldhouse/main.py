@@ -25,7 +25,10 @@ from fieldhouse.billing.routers.payments import router as payments_router
 from fieldhouse.branches.router import router as branches_router
 from fieldhouse.calendars.routers.feed import router as calendar_feed_router
 from fieldhouse.calendars.routers.subscription import router as calendar_subscription_router
-from fieldhouse.checkout.router import router as checkout_router
+from fieldhouse.checkout.routers.cancellations import router as cancellations_router
+from fieldhouse.checkout.routers.changes import router as changes_router
+from fieldhouse.checkout.routers.orders import router as orders_router
+from fieldhouse.checkout.routers.wizard import router as wizard_router
 from fieldhouse.closures.router import router as closures_router
 from fieldhouse.core.config import Settings
 from fieldhouse.core.database import (
@@ -62,6 +65,7 @@ from fieldhouse.registrations.routers.eligibility import router as eligibility_r
 from fieldhouse.registrations.routers.registrations import router as registrations_router
 from fieldhouse.rentals.router import router as rentals_router
 from fieldhouse.search.routers.classes import router as classes_router
+from fieldhouse.search.routers.groups import router as program_groups_router
 from fieldhouse.search.routers.offerings import router as offerings_router
 from fieldhouse.staff_home.router import router as staff_home_router
 from fieldhouse.staff_tasks.router import router as tasks_router
@@ -97,7 +101,11 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     eligibility_router,
     registrations_router,
     calendar_subscription_router,
-    checkout_router,
+    program_groups_router,
+    orders_router,
+    wizard_router,
+    cancellations_router,
+    changes_router,
     rentals_router,
     closures_router,
     invoices_router,

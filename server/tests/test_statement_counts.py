@@ -16,7 +16,7 @@ EXPECTED_STATEMENT_COUNTS = {
     "/notifications": 2,
     "/offerings/{id}/eligibility": 7,
     "/payments": 2,
-    "/programs": 5,
+    "/programs": 6,
     "/registrations": 9,
     "/scanner/events": 2,
     "/scanner/events/{id}/tickets": 3,

@@ -418,6 +418,9 @@ const injectedRtkApi = api
       listEligibility: build.query<ListEligibilityApiResponse, ListEligibilityApiArg>({
         query: (queryArg) => ({
           url: `/offerings/${encodeURIComponent(String(queryArg.id))}/eligibility`,
+          params: {
+            isAdditional: queryArg.isAdditional,
+          },
         }),
         providesTags: ['catalog', 'family'],
       }),
@@ -490,6 +493,34 @@ const injectedRtkApi = api
         query: () => ({ url: `/calendar-subscription`, method: 'DELETE' }),
         invalidatesTags: ['calendar'],
       }),
+      getProgramGroup: build.query<GetProgramGroupApiResponse, GetProgramGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/program-groups/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['catalog', 'family'],
+      }),
+      createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders`,
+          method: 'POST',
+          body: queryArg.orderCreate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: [],
+      }),
+      updateOrder: build.mutation<UpdateOrderApiResponse, UpdateOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.orderCreate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: [],
+      }),
       updateParticipants: build.mutation<UpdateParticipantsApiResponse, UpdateParticipantsApiArg>({
         query: (queryArg) => ({
           url: `/registrations/${encodeURIComponent(String(queryArg.id))}/participants`,
@@ -499,13 +530,29 @@ const injectedRtkApi = api
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ['registrations', 'catalog'],
+        invalidatesTags: [],
+      }),
+      updateExtras: build.mutation<UpdateExtrasApiResponse, UpdateExtrasApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/extras`,
+          method: 'PUT',
+          body: queryArg.extrasUpdate,
+        }),
+        invalidatesTags: [],
+      }),
+      updatePromoCode: build.mutation<UpdatePromoCodeApiResponse, UpdatePromoCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/promo-code`,
+          method: 'PUT',
+          body: queryArg.promoCodeUpdate,
+        }),
+        invalidatesTags: [],
       }),
       getCheckout: build.query<GetCheckoutApiResponse, GetCheckoutApiArg>({
         query: (queryArg) => ({
           url: `/registrations/${encodeURIComponent(String(queryArg.id))}/checkout`,
         }),
-        providesTags: ['registrations', 'family'],
+        providesTags: ['registrations'],
       }),
       completeCheckout: build.mutation<CompleteCheckoutApiResponse, CompleteCheckoutApiArg>({
         query: (queryArg) => ({
@@ -516,23 +563,35 @@ const injectedRtkApi = api
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ['registrations', 'catalog', 'billing', 'notifications'],
+        invalidatesTags: [],
+      }),
+      getSignedForms: build.query<GetSignedFormsApiResponse, GetSignedFormsApiArg>({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.id))}/form-responses`,
+        }),
+        providesTags: [],
       }),
       signForms: build.mutation<SignFormsApiResponse, SignFormsApiArg>({
         query: (queryArg) => ({
           url: `/registrations/${encodeURIComponent(String(queryArg.id))}/form-responses`,
           method: 'POST',
           body: queryArg.formResponsesCreate,
+          headers: {
+            Prefer: queryArg.prefer,
+          },
         }),
-        invalidatesTags: ['registrations'],
+        invalidatesTags: [],
       }),
       confirmHealth: build.mutation<ConfirmHealthApiResponse, ConfirmHealthApiArg>({
         query: (queryArg) => ({
           url: `/registrations/${encodeURIComponent(String(queryArg.id))}/health`,
           method: 'PUT',
           body: queryArg.healthConfirmationInput,
+          headers: {
+            Prefer: queryArg.prefer,
+          },
         }),
-        invalidatesTags: ['registrations', 'family'],
+        invalidatesTags: [],
       }),
       cancelRegistration: build.mutation<CancelRegistrationApiResponse, CancelRegistrationApiArg>({
         query: (queryArg) => ({
@@ -580,6 +639,48 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ['registrations', 'catalog', 'notifications'],
+      }),
+      getTransferOptions: build.query<GetTransferOptionsApiResponse, GetTransferOptionsApiArg>({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.id))}/transfer-options`,
+          params: {
+            personId: queryArg.personId,
+          },
+        }),
+        providesTags: [],
+      }),
+      transferParticipant: build.mutation<
+        TransferParticipantApiResponse,
+        TransferParticipantApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.id))}/transfer`,
+          method: 'POST',
+          body: queryArg.transferCreate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['registrations', 'catalog', 'billing', 'notifications'],
+      }),
+      getTicketReturnQuote: build.query<
+        GetTicketReturnQuoteApiResponse,
+        GetTicketReturnQuoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.id))}/tickets/${encodeURIComponent(String(queryArg.ticketId))}/return-quote`,
+        }),
+        providesTags: [],
+      }),
+      returnTicket: build.mutation<ReturnTicketApiResponse, ReturnTicketApiArg>({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.id))}/tickets/${encodeURIComponent(String(queryArg.ticketId))}`,
+          method: 'DELETE',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['registrations', 'catalog', 'billing', 'notifications'],
       }),
       listSpaces: build.query<ListSpacesApiResponse, ListSpacesApiArg>({
         query: (queryArg) => ({
@@ -1218,6 +1319,7 @@ export type GetClassFilterOptionsApiArg = {
 export type ListEligibilityApiResponse = /** status 200 Successful Response */ PersonEligibility[]
 export type ListEligibilityApiArg = {
   id: string
+  isAdditional?: boolean
 }
 export type GetOfferingQuoteApiResponse = /** status 200 Successful Response */ OfferingQuote
 export type GetOfferingQuoteApiArg = {
@@ -1253,12 +1355,37 @@ export type CreateCalendarSubscriptionApiResponse = unknown
 export type CreateCalendarSubscriptionApiArg = void
 export type RevokeCalendarSubscriptionApiResponse = unknown
 export type RevokeCalendarSubscriptionApiArg = void
+export type GetProgramGroupApiResponse = /** status 200 Successful Response */ ProgramGroupDetail
+export type GetProgramGroupApiArg = {
+  id: string
+}
+export type CreateOrderApiResponse = /** status 201 Successful Response */ OrderResult
+export type CreateOrderApiArg = {
+  'Idempotency-Key': string
+  orderCreate: OrderCreate
+}
+export type UpdateOrderApiResponse = /** status 200 Successful Response */ OrderResult
+export type UpdateOrderApiArg = {
+  id: string
+  'Idempotency-Key'?: string | null
+  orderCreate: OrderCreate
+}
 export type UpdateParticipantsApiResponse =
-  /** status 200 Successful Response */ RegistrationResponse
+  /** status 200 Successful Response */ RegistrationWithCheckout
 export type UpdateParticipantsApiArg = {
   id: string
   'Idempotency-Key'?: string | null
   participantsUpdate: ParticipantsUpdate
+}
+export type UpdateExtrasApiResponse = /** status 200 Successful Response */ CheckoutState
+export type UpdateExtrasApiArg = {
+  id: string
+  extrasUpdate: ExtrasUpdate
+}
+export type UpdatePromoCodeApiResponse = /** status 200 Successful Response */ CheckoutState
+export type UpdatePromoCodeApiArg = {
+  id: string
+  promoCodeUpdate: PromoCodeUpdate
 }
 export type GetCheckoutApiResponse = /** status 200 Successful Response */ CheckoutState
 export type GetCheckoutApiArg = {
@@ -1270,14 +1397,22 @@ export type CompleteCheckoutApiArg = {
   'Idempotency-Key': string
   checkoutRequest: CheckoutRequest
 }
-export type SignFormsApiResponse = unknown
+export type GetSignedFormsApiResponse = /** status 200 Successful Response */ SignedForms
+export type GetSignedFormsApiArg = {
+  id: string
+}
+export type SignFormsApiResponse = /** status 200 Successful Response */ CheckoutState
 export type SignFormsApiArg = {
   id: string
+  /** `return=representation` gives 200 with the wizard's state in place of 204. */
+  prefer?: string
   formResponsesCreate: FormResponsesCreate
 }
-export type ConfirmHealthApiResponse = unknown
+export type ConfirmHealthApiResponse = /** status 200 Successful Response */ CheckoutState
 export type ConfirmHealthApiArg = {
   id: string
+  /** `return=representation` gives 200 with the wizard's state in place of 204. */
+  prefer?: string
   healthConfirmationInput: HealthConfirmationInput
 }
 export type CancelRegistrationApiResponse =
@@ -1302,6 +1437,29 @@ export type CancelRegistrationsApiArg = {
 export type DeclinePromotionApiResponse = /** status 200 Successful Response */ RegistrationResponse
 export type DeclinePromotionApiArg = {
   id: string
+  'Idempotency-Key'?: string | null
+}
+export type GetTransferOptionsApiResponse = /** status 200 Successful Response */ TransferOptions
+export type GetTransferOptionsApiArg = {
+  id: string
+  personId: string
+}
+export type TransferParticipantApiResponse = /** status 200 Successful Response */ TransferResult
+export type TransferParticipantApiArg = {
+  id: string
+  'Idempotency-Key': string
+  transferCreate: TransferCreate
+}
+export type GetTicketReturnQuoteApiResponse =
+  /** status 200 Successful Response */ TicketReturnQuote
+export type GetTicketReturnQuoteApiArg = {
+  id: string
+  ticketId: string
+}
+export type ReturnTicketApiResponse = /** status 200 Successful Response */ RegistrationResponse
+export type ReturnTicketApiArg = {
+  id: string
+  ticketId: string
   'Idempotency-Key'?: string | null
 }
 export type ListSpacesApiResponse = /** status 200 Successful Response */ PageSpaceResponse
@@ -1599,6 +1757,8 @@ export type NotificationType =
   | 'registration_cancelled'
   | 'cancelled_by_branch'
   | 'branch_closed'
+  | 'registration_opened'
+  | 'registration_transferred'
   | 'hold_expired'
   | 'waitlist_offered'
   | 'waitlist_offer_expired'
@@ -2085,6 +2245,7 @@ export type Availability =
   | 'full'
   | 'registration_not_open'
   | 'already_started'
+  | 'already_ended'
   | 'offering_cancelled'
   | 'feature_unavailable'
 export type WizardStep = 'participants' | 'forms' | 'health' | 'review' | 'payment'
@@ -2112,6 +2273,25 @@ export type OfferingRegistration = {
   canResume: boolean
   canAcceptOffer: boolean
 }
+export type GroupUnit = 'week' | 'time'
+export type ProgramGroupSummary = {
+  id: string
+  title: string
+  unit: GroupUnit
+  description: string
+  programCount: number
+  startsAt: string
+  endsAt: string
+  minAge: number | null
+  maxAge: number | null
+  minAgeMonths: number | null
+  maxAgeMonths: number | null
+  minPriceCents: number
+  maxPriceCents: number
+  availability: Availability
+  registrationOpensAt: string | null
+  registrations: OfferingRegistration[]
+}
 export type Program = {
   id: string
   branchId: string
@@ -2137,6 +2317,7 @@ export type Program = {
   cancelDeadline: string
   checkoutSteps: WizardStep[]
   registrations: OfferingRegistration[]
+  group: ProgramGroupSummary | null
   name: string
   startDate: string
   endDate: string
@@ -2186,6 +2367,7 @@ export type ProgramDetail = {
   cancelDeadline: string
   checkoutSteps: WizardStep[]
   registrations: OfferingRegistration[]
+  group: ProgramGroupSummary | null
   name: string
   startDate: string
   endDate: string
@@ -2294,6 +2476,14 @@ export type OfferingQuote = {
   totalCents: number
 }
 export type OfferingKind = 'program' | 'class' | 'event' | 'rental'
+export type ProgramGroupReference = {
+  id: string
+  title: string
+  unit: GroupUnit
+}
+export type PlanResponse = {
+  opensAt: string | null
+}
 export type RegistrationParticipant = {
   id: string
   firstName: string
@@ -2332,6 +2522,9 @@ export type RegistrationResponse = {
   householdId: string
   kind: OfferingKind
   refId: string
+  orderId: string | null
+  group: ProgramGroupReference | null
+  plan: PlanResponse | null
   status: RegistrationStatus
   title: string
   category: Category
@@ -2362,6 +2555,7 @@ export type RegistrationResponse = {
   cancelRefundCents: number
   cancelLostDiscountCents: number
   canWithdraw: boolean
+  canTransfer: boolean
   canResume: boolean
   canAcceptOffer: boolean
   canDecline: boolean
@@ -2381,6 +2575,7 @@ export type RegistrationCreate = {
   participants: ParticipantRequest[]
   joinWaitlist?: boolean
   refId: string
+  isAdditional?: boolean
 }
 export type ScheduleItem = {
   registrationId: string
@@ -2406,9 +2601,84 @@ export type PageScheduleItem = {
 export type CalendarSubscriptionResponse = {
   url: string | null
 }
-export type ParticipantsUpdate = {
-  participants: ParticipantRequest[]
-  joinWaitlist?: boolean
+export type PersonRestriction = {
+  personId: string
+  reasonCode: string
+  reason: string
+}
+export type GroupProgram = {
+  id: string
+  branchId: string
+  branch: BranchResponse
+  category: Category
+  description: string
+  whatToBring: string
+  room: string | null
+  startsAt: string
+  endsAt: string
+  meetingCount: number
+  meetingPatterns: MeetingPattern[]
+  minAge: number | null
+  maxAge: number | null
+  minAgeMonths: number | null
+  maxAgeMonths: number | null
+  priceCents: number
+  capacity: number
+  spotsLeft: number
+  waitlistCount: number
+  availability: Availability
+  registrationOpensAt: string | null
+  cancelDeadline: string
+  checkoutSteps: WizardStep[]
+  registrations: OfferingRegistration[]
+  group: ProgramGroupSummary | null
+  name: string
+  startDate: string
+  endDate: string
+  enrolled: number
+  formIds: string[]
+  membershipTypesAllowed: string[]
+  photoUrl: string | null
+  label: string
+  spotPriceCents: number
+  restrictions: PersonRestriction[]
+  overlappingIds: string[]
+}
+export type ProgramGroupDetail = {
+  id: string
+  title: string
+  unit: GroupUnit
+  description: string
+  programCount: number
+  startsAt: string
+  endsAt: string
+  minAge: number | null
+  maxAge: number | null
+  minAgeMonths: number | null
+  maxAgeMonths: number | null
+  minPriceCents: number
+  maxPriceCents: number
+  availability: Availability
+  registrationOpensAt: string | null
+  registrations: OfferingRegistration[]
+  people: PersonEligibility[]
+  programs: GroupProgram[]
+  formTitles: string[]
+}
+export type ProgramExtra = {
+  id: string
+  name: string
+  priceCents: number
+}
+export type ChosenExtras = {
+  personId: string
+  extraIds: string[]
+}
+export type CheckoutItem = {
+  registrationId: string
+  isAdditional: boolean
+  extras: ProgramExtra[]
+  participants: ChosenExtras[]
 }
 export type CheckoutStep =
   | 'participants'
@@ -2416,6 +2686,7 @@ export type CheckoutStep =
   | 'health'
   | 'review'
   | 'processing'
+  | 'planned'
   | 'confirmed'
   | 'waitlisted'
   | 'ended'
@@ -2446,6 +2717,9 @@ export type ParticipantForm = {
   isAnnual: boolean
   questions: FormQuestion[]
   signature: SignatureResponse | null
+  lastAnswers: {
+    [key: string]: string | boolean
+  }
 }
 export type CheckoutParticipant = {
   id: string
@@ -2458,17 +2732,142 @@ export type CheckoutParticipant = {
   health: HealthRecordResponse | null
   isHealthConfirmed: boolean
 }
+export type LineType =
+  | 'spot'
+  | 'extra'
+  | 'sibling_discount'
+  | 'promo_discount'
+  | 'financial_aid'
+  | 'rental'
+  | 'dues'
+  | 'joining_fee'
+  | 'day_pass'
+  | 'withdrawal'
+  | 'charge'
+  | 'credit'
+export type PriceAdjustment = {
+  type: LineType
+  label: string
+  personId: string
+  itemCount: number
+  amountCents: number
+}
+export type InstallmentResponse = {
+  dueDate: string
+  amountCents: number
+}
+export type DepositOption = {
+  depositCents: number
+  installments: InstallmentResponse[]
+}
 export type PaymentMode = 'free' | 'card' | 'front_desk'
-export type CheckoutState = {
+export type UnavailableItem = {
+  refId: string
+  title: string
+  code: string
+  message: string
+}
+export type OrderResult = {
+  orderId: string | null
   registration: RegistrationResponse
+  registrations: RegistrationResponse[]
+  items: CheckoutItem[]
   step: CheckoutStep
   steps: WizardStep[]
   participants: CheckoutParticipant[]
   unitPriceCents: number
+  adjustments: PriceAdjustment[]
+  promoCode: string | null
   totalCents: number
+  deposit: DepositOption | null
   paymentMode: PaymentMode
   holdExpiresAt: string | null
+  opensAt: string | null
   serverTime: string
+  unavailable: UnavailableItem[]
+}
+export type OrderCreate = {
+  items: RegistrationCreate[]
+  planIfNotOpen?: boolean
+}
+export type CheckoutState = {
+  orderId: string | null
+  registration: RegistrationResponse
+  registrations: RegistrationResponse[]
+  items: CheckoutItem[]
+  step: CheckoutStep
+  steps: WizardStep[]
+  participants: CheckoutParticipant[]
+  unitPriceCents: number
+  adjustments: PriceAdjustment[]
+  promoCode: string | null
+  totalCents: number
+  deposit: DepositOption | null
+  paymentMode: PaymentMode
+  holdExpiresAt: string | null
+  opensAt: string | null
+  serverTime: string
+}
+export type RegistrationWithCheckout = {
+  id: string
+  householdId: string
+  kind: OfferingKind
+  refId: string
+  orderId: string | null
+  group: ProgramGroupReference | null
+  plan: PlanResponse | null
+  status: RegistrationStatus
+  title: string
+  category: Category
+  branch: BranchResponse
+  startsAt: string
+  endsAt: string
+  meetings: Meeting[]
+  whatToBring: string
+  participantIds: string[]
+  participants: RegistrationParticipant[]
+  tickets: TicketResponse[]
+  rental: RentalDetails | null
+  invoiceId: string | null
+  totalCents: number
+  paidCents: number
+  refundedCents: number
+  balanceCents: number
+  waitlistPosition: number | null
+  waitlistOfferExpiresAt: string | null
+  offeredSpotCount: number | null
+  waitlistOutcome: WaitlistOutcome | null
+  waitlistWarning: string | null
+  holdExpiresAt: string | null
+  cancelDeadline: string
+  canCancel: boolean
+  cancelDisabledReason: string | null
+  cancelCreditCents: number
+  cancelRefundCents: number
+  cancelLostDiscountCents: number
+  canWithdraw: boolean
+  canTransfer: boolean
+  canResume: boolean
+  canAcceptOffer: boolean
+  canDecline: boolean
+  isCancelledByBranch: boolean
+  createdAt: string
+  checkout: CheckoutState
+}
+export type ParticipantsUpdate = {
+  participants: ParticipantRequest[]
+  joinWaitlist?: boolean
+}
+export type ExtraSelection = {
+  personId: string
+  registrationId: string
+  extraIds: string[]
+}
+export type ExtrasUpdate = {
+  selections: ExtraSelection[]
+}
+export type PromoCodeUpdate = {
+  promoCode: string | null
 }
 export type PaymentStatus = 'pending' | 'succeeded' | 'failed' | 'reversed'
 export type PaymentMethod = 'card' | 'cash' | 'check' | 'card_terminal'
@@ -2493,11 +2892,30 @@ export type PaymentSummary = {
 }
 export type CheckoutResult = {
   registration: RegistrationResponse
+  checkout: CheckoutState
   payment: PaymentSummary | null
+}
+export type InstallmentInput = {
+  dueDate: string
+  amountCents: number
 }
 export type CheckoutRequest = {
   expectedTotalCents: number
   cardId?: string | null
+  autopayInstallments?: InstallmentInput[]
+}
+export type SignedForm = {
+  formId: string
+  version: number
+  title: string
+  body: string
+  isAnnual: boolean
+  questions: FormQuestion[]
+  person: PersonSummary
+  signature: SignatureResponse
+}
+export type SignedForms = {
+  forms: SignedForm[]
 }
 export type FormResponseInput = {
   personId: string
@@ -2523,6 +2941,38 @@ export type HealthConfirmationInput = {
 }
 export type CancellationRequest = {
   registrationIds: string[]
+}
+export type TransferOption = {
+  refId: string
+  title: string
+  label: string
+  startsAt: string
+  endsAt: string
+  meetingPatterns: MeetingPattern[]
+  disabledReason: string | null
+  differenceCents: number
+  chargeCents: number
+  refundCents: number
+  balanceCents: number
+  balanceDueDate: string
+}
+export type TransferOptions = {
+  options: TransferOption[]
+}
+export type TransferResult = {
+  source: RegistrationResponse
+  target: RegistrationResponse | null
+  payment: PaymentSummary | null
+}
+export type TransferCreate = {
+  personId: string
+  refId: string
+  expectedDifferenceCents: number
+  cardId?: string | null
+}
+export type TicketReturnQuote = {
+  creditCents: number
+  refundCents: number
 }
 export type SpaceType = 'gym' | 'pool' | 'court' | 'room'
 export type SpaceExtra = {
@@ -3163,15 +3613,25 @@ export const {
   useGetCalendarSubscriptionQuery,
   useCreateCalendarSubscriptionMutation,
   useRevokeCalendarSubscriptionMutation,
+  useGetProgramGroupQuery,
+  useCreateOrderMutation,
+  useUpdateOrderMutation,
   useUpdateParticipantsMutation,
+  useUpdateExtrasMutation,
+  useUpdatePromoCodeMutation,
   useGetCheckoutQuery,
   useCompleteCheckoutMutation,
+  useGetSignedFormsQuery,
   useSignFormsMutation,
   useConfirmHealthMutation,
   useCancelRegistrationMutation,
   useWithdrawParticipantMutation,
   useCancelRegistrationsMutation,
   useDeclinePromotionMutation,
+  useGetTransferOptionsQuery,
+  useTransferParticipantMutation,
+  useGetTicketReturnQuoteQuery,
+  useReturnTicketMutation,
   useListSpacesQuery,
   useGetSpaceQuery,
   useListSpaceAvailabilityQuery,

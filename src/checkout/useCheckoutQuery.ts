@@ -1,6 +1,8 @@
 import { useEffect } from 'react'
 
-import { api, type CheckoutState } from '../api/generated'
+import type { CheckoutState } from '../api/generated'
+import { useRefetchAtDeadlines } from '../offerings/useRefetchAtDeadlines'
+import { CHECKOUT_CACHE_SECONDS, checkoutApi } from './checkoutApi'
 
 export type Hold = {
   /** Milliseconds since the epoch by the device's clock, which can differ from the server's. */
@@ -10,18 +12,28 @@ export type Hold = {
 
 const PAYMENT_POLL_INTERVAL_MS = 3000
 
-// A cached checkout would resume at an old step and prefill outdated health details.
-const { useGetCheckoutQuery } = api.enhanceEndpoints({
-  endpoints: { getCheckout: { keepUnusedDataFor: 0 } },
-})
-
-/** Loads a checkout, and again when its hold expires and while its payment is pending. */
+/** Loads a checkout, and again at its hold's expiry, at its plan's opening and during a payment. */
 export function useCheckoutQuery(registrationId: string) {
-  const query = useGetCheckoutQuery({ id: registrationId })
+  const query = checkoutApi.useGetCheckoutQuery(
+    { id: registrationId },
+    { refetchOnMountOrArgChange: CHECKOUT_CACHE_SECONDS },
+  )
   const { currentData: checkout, fulfilledTimeStamp, refetch } = query
   const hold = checkout && fulfilledTimeStamp ? getHold(checkout, fulfilledTimeStamp) : null
   const holdExpiresAt = hold?.expiresAt
   const isProcessing = checkout?.step === 'processing'
+  useRefetchAtDeadlines(
+    checkout?.opensAt
+      ? [
+          {
+            ...checkout.registration,
+            availability: 'registration_not_open',
+            registrationOpensAt: checkout.opensAt,
+          },
+        ]
+      : [],
+    refetch,
+  )
 
   useEffect(() => {
     if (holdExpiresAt === undefined) return

@@ -19,6 +19,9 @@ import { IncidentReportScreen } from '../screens/incidents/report/IncidentReport
 import { MemberCardsScreen } from '../screens/memberCards/MemberCardsScreen'
 import { MembershipScreen } from '../screens/membership/MembershipScreen'
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen'
+import { ProgramGroupScreen } from '../screens/programs/ProgramGroupScreen'
+import { SignedFormsScreen } from '../screens/registrations/signedForms/SignedFormsScreen'
+import { TransferScreen } from '../screens/registrations/transfer/TransferScreen'
 import { ProgramDetailScreen } from '../screens/programs/ProgramDetailScreen'
 import { RegistrationDetailScreen } from '../screens/registrations/RegistrationDetailScreen'
 import { RentalRequestScreen } from '../screens/rentals/RentalRequestScreen'
@@ -54,6 +57,9 @@ export function RootStack() {
       <Stack.Screen name="ClassDetail" component={ClassDetailScreen} getId={getRecordId} />
       <Stack.Screen name="ProgramDetail" component={ProgramDetailScreen} getId={getRecordId} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} getId={getRecordId} />
+      <Stack.Screen name="ProgramGroup" component={ProgramGroupScreen} getId={getRecordId} />
+      <Stack.Screen name="SignedForms" component={SignedFormsScreen} />
+      <Stack.Screen name="Transfer" component={TransferScreen} />
       <Stack.Screen name="CheckoutStart" component={CheckoutStartScreen} />
       <Stack.Screen name="Checkout" component={CheckoutScreen} getId={getRecordId} />
       <Stack.Screen name="Space" component={SpaceScreen} getId={getRecordId} />

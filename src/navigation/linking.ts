@@ -29,6 +29,7 @@ export const linking: AppLinkingOptions = {
           },
           ClassDetail: 'classes/:classId',
           ProgramDetail: 'programs/:programId',
+          ProgramGroup: 'program-groups/:groupId',
           EventDetail: 'events/:eventId',
           Checkout: 'registrations/:registrationId/checkout',
           Space: 'spaces/:spaceId',

@@ -1,13 +1,19 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 
+import type { RegistrationCreate, UnavailableItem } from '../api/generated'
+
+/** An item that an order could not hold, with the request that joins its waitlist if it has one. */
+export type RefusedItem = UnavailableItem & { waitlistItem?: RegistrationCreate }
+
 /** Screens that cover the tab bar. Any screen can open them. */
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined
-  Checkout: { registrationId: string; isNew?: boolean }
-  CheckoutStart: { kind: 'program' | 'event'; offeringId: string }
+  Checkout: { registrationId: string; isNew?: boolean; refusedItems?: RefusedItem[] }
+  CheckoutStart: { kind: 'program' | 'event'; offeringId: string; groupId?: string }
   ClassDetail: { classId: string }
   EventDetail: { eventId: string }
   ProgramDetail: { programId: string }
+  ProgramGroup: { groupId: string }
   ContactForm: { personId: string; role: ContactRole; contactId?: string }
   HealthForm: { personId: string; section: 'allergies' | 'medications' | 'conditions' }
   ImmunizationForm: { personId: string; immunizationId?: string }
@@ -24,6 +30,8 @@ export type RootStackParams = {
   DataDeletion: undefined
   PersonForm: { personId?: string }
   RegistrationDetail: { registrationId: string }
+  SignedForms: { registrationId: string }
+  Transfer: { registrationId: string; personId: string }
   Space: { spaceId: string }
   RentalRequest: {
     spaceId: string

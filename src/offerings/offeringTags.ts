@@ -11,12 +11,13 @@ export function getAvailabilityTag(offering: Offering): TagProps {
   if (availability === 'offering_cancelled') return { label: t('tags.cancelled'), tone: 'error' }
   if (availability === 'already_started') return { label: t('tags.started') }
   if (availability === 'feature_unavailable') return { label: t('tags.notBookable') }
+  if (availability === 'already_ended') return { label: t('tags.ended') }
   if (availability === 'full') return { label: t('tags.full'), tone: 'warning' }
   if (availability === 'registration_not_open' && registrationOpensAt) {
     const date = formatDate(registrationOpensAt, branch.timezone)
     return { label: t('tags.opens', { date }), icon: 'clock-outline' }
   }
-  return getSpotsTag(spotsLeft)
+  return offering.group ? { label: t('tags.open') } : getSpotsTag(spotsLeft)
 }
 
 export function getRegistrationTag(

@@ -72,6 +72,7 @@ export function formatCountdown(remainingMs: number): string {
 export function getClosedReason(offering: OfferingAvailability): string | undefined {
   const { kind, availability, registrationOpensAt, branch } = offering
   if (availability === 'offering_cancelled') return t(`${kind}.cancelled`)
+  if (availability === 'already_ended') return t('event.ended')
   if (availability === 'already_started') return t(`${kind}.started`)
   if (availability === 'feature_unavailable') return t('notBookable')
   if (availability === 'registration_not_open' && registrationOpensAt) {
@@ -83,7 +84,11 @@ export function getClosedReason(offering: OfferingAvailability): string | undefi
   return undefined
 }
 
-export function describeCancelDeadline({ cancelDeadline, priceCents, branch }: Offering): string {
+export function describeCancelDeadline({
+  cancelDeadline,
+  priceCents,
+  branch,
+}: Pick<Offering, 'cancelDeadline' | 'priceCents' | 'branch'>): string {
   if (Date.parse(cancelDeadline) <= Date.now()) return t('cancellation.passed')
   return t(priceCents > 0 ? 'cancellation.refund' : 'cancellation.free', {
     date: formatDate(cancelDeadline, branch.timezone),

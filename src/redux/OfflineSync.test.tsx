@@ -80,7 +80,9 @@ test('a registration on a later page is readable offline without having been ope
 
 test('a purchased ticket is stored although the refetch after the purchase fails', async () => {
   const registration = createEventRegistration()
-  mockResponse('POST /registrations/:id/checkout', createConfirmedCheckout(registration))
+  mockResponse('POST /registrations/:id/checkout', {
+    checkout: createConfirmedCheckout(registration),
+  })
   const app = await renderApp()
   await waitFor(() => expect(readStoredText(app)).toContain('upcoming'))
   mockRoute('GET /registrations', () => Response.error())

@@ -18,6 +18,8 @@ export const rootMigrations: MigrationManifest = {
       waitlistWarning: null,
     }),
   4: migrateAccountPreferences,
+  5: (state) =>
+    addRegistrationFields(state, { canTransfer: false, group: null, orderId: null, plan: null }),
 }
 
 export const encryptedMigrations: MigrationManifest = {}

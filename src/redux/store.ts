@@ -11,6 +11,7 @@ import { ApiClient } from '../api/ApiClient'
 import { api } from '../api/generated'
 import type { PlatformServices } from '../platform/PlatformServices'
 import { busyRetryScheduled, connectivityChanged } from './connectivity'
+import { checkoutStatesListener } from './checkoutStates'
 import { offlineRegistrationsListener } from './offlineRegistrations'
 import { lostAccessListener } from './lostAccess'
 import { createRootReducer } from './rootReducer'
@@ -56,6 +57,7 @@ export function createAppRuntime(services: PlatformServices): AppRuntime {
       }).concat(
         api.middleware,
         lostAccessListener.middleware,
+        checkoutStatesListener.middleware,
         offlineRegistrationsListener.middleware,
       ),
     reducer: createRootReducer(services),

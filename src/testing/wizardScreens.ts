@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { HttpResponse } from 'msw'
 
 import type { CheckoutState, ProgramDetail } from '../api/generated'
 import { createCard } from './factories/billing'
 import { createEligibility } from './factories/classes'
 import { createProgram } from './factories/offerings'
-import { mockResponse } from './mockApi'
+import { mockResponse, mockRoute } from './mockApi'
 import { renderApp } from './renderApp'
 
 export const ELIGIBLE_CHILDREN = [
@@ -12,9 +13,23 @@ export const ELIGIBLE_CHILDREN = [
   createEligibility({ id: 'person-theo', firstName: 'Theo', relationship: 'child', age: 6 }),
 ]
 
-/** Sets the state that the wizard reads next. */
+let serverCheckout: CheckoutState
+
+/** Sets the state that the wizard reads next, and that its next write returns. */
 export function mockCheckout(checkout: CheckoutState): void {
+  serverCheckout = checkout
   mockResponse('GET /registrations/:id/checkout', checkout)
+}
+
+/** Answers a write of the wizard with `fields` and the state that `mockCheckout` set last. */
+export function mockCheckoutWrite(route: Parameters<typeof mockRoute>[0], fields: object = {}) {
+  const isNested = /(participants|checkout)$/.test(route)
+  return mockRoute(route, () =>
+    HttpResponse.json({
+      ...(isNested ? { checkout: serverCheckout } : { ...serverCheckout, unavailable: [] }),
+      ...fields,
+    }),
+  )
 }
 
 /** Launches the app at `checkout` and waits for the heading `expectedHeading`. */

@@ -1,5 +1,5 @@
 import { getErrorMessage, type ApiError } from '../api/errors'
-import type { PaymentSummary, RegistrationResponse } from '../api/generated'
+import type { OrderResult, PaymentSummary, RegistrationResponse } from '../api/generated'
 import { getStatusTag } from '../components'
 import { formatList, joinDetails } from '../formatting'
 import { i18n } from '../i18n'
@@ -15,10 +15,11 @@ type Describers = { [Name in WriteName]?: (result: WriteResult<Name>) => Outcome
 
 /** For the endpoints whose successful response can mean different things. */
 const RESULT_DESCRIBERS: Describers = {
-  completeCheckout: ({ payment, registration }) =>
+  completeCheckout: ({ payment, checkout }) =>
     payment && payment.status !== 'succeeded'
       ? describePayment(payment)
-      : describeRegistrations([registration]),
+      : describeRegistrations(checkout.registrations),
+  createOrder: describeOrder,
   createPayment: describePayment,
   createRegistrations: describeRegistrations,
   createRental: (registration) => describeRegistrations([registration]),
@@ -26,6 +27,11 @@ const RESULT_DESCRIBERS: Describers = {
     status: outcome === 'admitted' ? 'applied' : 'notApplied',
     message: joinDetails(ticket?.holderName, i18n.t(`results.${outcome}`, { ns: 'scanner' })),
   }),
+  transferParticipant: ({ payment, target }) =>
+    payment && payment.status !== 'succeeded'
+      ? describePayment(payment)
+      : { status: 'applied', message: target?.title },
+  updateOrder: describeOrder,
   updateParticipants: (registration) => describeRegistrations([registration]),
 }
 
@@ -54,9 +60,19 @@ function describePayment({ status, failureMessage }: PaymentSummary): OutcomeRep
   }
 }
 
+function describeOrder({ registrations, unavailable }: OrderResult): OutcomeReport {
+  const lines = [
+    describeRegistrations(registrations).message,
+    ...unavailable.map(({ title, message }) => joinDetails(title, message)),
+  ]
+  return { status: 'applied', message: lines.join('\n') }
+}
+
 function describeRegistrations(registrations: RegistrationResponse[]): OutcomeReport {
+  const hasSeveralTitles = registrations.some(({ refId }) => refId !== registrations[0].refId)
   const lines = registrations.map((registration) =>
     joinDetails(
+      hasSeveralTitles && registration.title,
       formatList(registration.participants.map(({ firstName }) => firstName)),
       getStatusTag(registration).label,
     ),

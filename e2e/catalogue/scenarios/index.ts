@@ -8,6 +8,7 @@ import { householdScenarios } from './household'
 import { largeHouseholdScenarios } from './largeHousehold'
 import { lostResponseScenarios } from './lostResponses'
 import { membershipScenarios } from './membership'
+import { orderScenarios } from './orders'
 import { scheduleScenarios } from './schedule'
 import { staffScenarios } from './staff'
 import { timetableScenarios } from './timetable'
@@ -18,6 +19,7 @@ export const scenarios: Scenario[] = [
   ...scheduleScenarios,
   ...bookingScenarios,
   ...checkoutScenarios,
+  ...orderScenarios,
   ...waitlistScenarios,
   ...timetableScenarios,
   ...lostResponseScenarios,

@@ -3,6 +3,7 @@ from pydantic.alias_generators import to_camel
 
 from dev.e2e_routes import (
     billing,
+    camps,
     catalog,
     health,
     households,
@@ -18,6 +19,7 @@ from dev.e2e_routes import (
 
 router = APIRouter(prefix="/dev", generate_unique_id_function=lambda route: to_camel(route.name))
 router.include_router(billing.router)
+router.include_router(camps.router)
 router.include_router(catalog.router)
 router.include_router(health.router)
 router.include_router(households.router)

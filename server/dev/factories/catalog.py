@@ -10,9 +10,11 @@ from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import (
     Category,
     ClassSeries,
+    GroupUnit,
     Occurrence,
     Offering,
     OfferingKind,
+    ProgramGroup,
     Space,
     SpaceType,
     StaffAssignment,
@@ -91,6 +93,13 @@ async def create_program(session: AsyncSession, branch: Branch, **overrides: Any
         "starts_in": timedelta(days=14),
     }
     return await create_offering(session, branch, **(defaults | overrides))
+
+
+async def create_program_group(
+    session: AsyncSession, branch: Branch, **overrides: Any
+) -> ProgramGroup:
+    defaults = {"branch": branch, "title": "Summer Day Camp", "unit": GroupUnit.WEEK}
+    return await insert_record(session, ProgramGroup, defaults | overrides)
 
 
 async def create_event(session: AsyncSession, branch: Branch, **overrides: Any) -> Offering:

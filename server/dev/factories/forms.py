@@ -71,10 +71,10 @@ async def complete_requirements(
         for person_id in registration.person_ids
     ]
     await record_signatures(
-        session, registration=registration, user_id=user.id, submissions=submissions
+        session, registrations=[registration], user_id=user.id, submissions=submissions
     )
     await record_health_confirmations(
-        session, registration=registration, person_ids=registration.person_ids
+        session, registrations=[registration], person_ids=registration.person_ids
     )
 
 

@@ -7,11 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.factories.households import create_household, create_person
 from dev.factories.records import insert_record
 from fieldhouse.auth.actor import ActorKind
-from fieldhouse.catalog.models import Offering
+from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.allocation import HOLD_DURATION
-from fieldhouse.registrations.models import Participant, Registration
+from fieldhouse.registrations.models import Order, Participant, Registration
 from fieldhouse.registrations.states import INACTIVE_STATES, RegistrationState, RegistrationStatus
 
 # The statuses that two states share. Pass `state` to create a charging hold or an offer.
@@ -45,6 +45,8 @@ async def create_registration(
             for person in persons
         ],
     }
+    if offering.kind in (OfferingKind.PROGRAM, OfferingKind.EVENT):
+        defaults["order"] = Order(household_id=persons[0].household_id)
     if state is RegistrationState.HELD:
         defaults["hold_expires_at"] = get_current_time() + HOLD_DURATION
     if state is RegistrationState.WAITING:

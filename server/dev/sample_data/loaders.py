@@ -15,6 +15,7 @@ from dev.sample_data.members import create_sample_center
 from dev.sample_data.memberships import load_memberships
 from dev.sample_data.notifications import load_notifications
 from dev.sample_data.pricing import load_discounts
+from dev.sample_data.program_groups import load_program_groups
 from dev.sample_data.programs import load_programs
 from dev.sample_data.rentals import load_rentals
 from dev.sample_data.spaces import load_spaces
@@ -31,6 +32,7 @@ LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = [
     load_spaces,
     load_classes,
     load_programs,
+    load_program_groups,
     load_events,
     load_attendance,
     load_rentals,

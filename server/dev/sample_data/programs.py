@@ -32,7 +32,7 @@ async def load_programs(session: AsyncSession, center: SampleCenter) -> None:
     weekday = center.today.isoweekday()
     specs = [
         replace(SWIM_LESSONS, weekdays=(weekday, weekday % 7 + 1)),
-        replace(SUMMER_CAMP, day_offset=(_get_camp_start(center.today) - center.today).days),
+        replace(SUMMER_CAMP, day_offset=(get_camp_start(center.today) - center.today).days),
         POTTERY,
         *OTHER_PROGRAMS,
     ]
@@ -41,7 +41,7 @@ async def load_programs(session: AsyncSession, center: SampleCenter) -> None:
         forms = await create_forms_by_category(session, branch)
         for spec in (spec for spec in specs if spec.branch == branch.name):
             program = await _create_program(session, center, branch, spec, forms[spec.category])
-            await _create_roster(session, center, program, spec.request_count)
+            await create_roster(session, center, program, spec.request_count)
             programs[spec.title] = program
 
     camp = programs[SUMMER_CAMP.title]
@@ -64,7 +64,7 @@ async def load_programs(session: AsyncSession, center: SampleCenter) -> None:
     await reconcile_offering(session, pottery)
 
 
-def _get_camp_start(today: date) -> date:
+def get_camp_start(today: date) -> date:
     """Return the Monday of ISO week 25, this year while it is over a month away."""
     start = date.fromisocalendar(today.year, 25, 1)
     return start if (start - today).days > 30 else date.fromisocalendar(today.year + 1, 25, 1)
@@ -103,7 +103,7 @@ async def _create_program(
     )
 
 
-async def _create_roster(
+async def create_roster(
     session: AsyncSession, center: SampleCenter, program: Offering, request_count: int
 ) -> None:
     candidates = [

@@ -37,6 +37,7 @@ from fieldhouse.admin.timetable.forms import FormView
 from fieldhouse.admin.timetable.holidays import HolidayView
 from fieldhouse.admin.timetable.occurrences import OccurrenceView
 from fieldhouse.admin.timetable.offerings import EventView, ProgramView
+from fieldhouse.admin.timetable.program_groups import ProgramGroupView
 from fieldhouse.admin.timetable.seasons import SeasonView
 from fieldhouse.admin.timetable.spaces import SpaceView
 
@@ -54,6 +55,7 @@ VIEWS: list[View] = [
     ClosureView(),
     HolidayView(),
     ProgramView(),
+    ProgramGroupView(),
     ClassView(),
     EventView(),
     DraftView(),

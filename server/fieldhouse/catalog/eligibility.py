@@ -39,6 +39,8 @@ class RuleViolation:
 
 _UNPUBLISHED = RuleViolation("unpublished", _("This hasn't been published yet."))
 _OFFERING_CANCELLED = RuleViolation("offering_cancelled", _("The branch has cancelled this."))
+_ALREADY_STARTED = RuleViolation("already_started", _("This has already started."))
+_ALREADY_ENDED = RuleViolation("already_ended", _("This has already ended."))
 
 
 def raise_violation(violation: RuleViolation | None) -> None:
@@ -54,14 +56,21 @@ def find_registration_window_violation(offering: Offering) -> RuleViolation | No
         return _OFFERING_CANCELLED
     if not is_published(offering):
         return _UNPUBLISHED
-    if offering.starts_at <= now:
-        return RuleViolation("already_started", _("This has already started."))
+    if offering.registration_closes_at <= now:
+        return _ALREADY_ENDED if offering.kind is OfferingKind.EVENT else _ALREADY_STARTED
     if offering.registration_opens_at is not None and now < offering.registration_opens_at:
         opening_time = format_date_time(offering.registration_opens_at, offering.branch.timezone)
         return RuleViolation(
             "registration_not_open", _("Registration opens {time}.", time=opening_time)
         )
     return None
+
+
+def is_awaiting_opening(offering: Offering) -> bool:
+    """Whether `offering` is a program that can be planned, because its registration opens later."""
+    violation = find_registration_window_violation(offering)
+    is_not_open = violation is not None and violation.code == "registration_not_open"
+    return is_not_open and offering.kind is OfferingKind.PROGRAM
 
 
 def find_front_desk_window_violation(offering: Offering) -> RuleViolation | None:
@@ -71,7 +80,7 @@ def find_front_desk_window_violation(offering: Offering) -> RuleViolation | None
     if not is_published(offering):
         return _UNPUBLISHED
     if offering.ends_at <= get_current_time():
-        return RuleViolation("already_ended", _("This has already ended."))
+        return _ALREADY_ENDED
     return None
 
 

@@ -1,13 +1,14 @@
 """Forms and their versions. A version never changes, because signatures refer to it."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
 from fieldhouse.catalog.models import Form, FormVersion, OfferingForm, Question, QuestionType
+from fieldhouse.core.database import match_any_id
 from fieldhouse.core.i18n import LazyText, _
 
 _SELECT_CURRENT_VERSIONS = (
@@ -18,7 +19,8 @@ _SELECT_CURRENT_VERSIONS = (
 
 _SELECT_REQUIRED_VERSIONS = (
     _SELECT_CURRENT_VERSIONS.join(OfferingForm, OfferingForm.form_id == Form.id)
-    .where(OfferingForm.offering_id == bindparam("offering_id"))
+    .add_columns(OfferingForm.offering_id)
+    .where(match_any_id(OfferingForm.offering_id, "offering_ids"))
     .order_by(Form.is_annual.desc(), Form.title, Form.id)
 )
 
@@ -27,7 +29,16 @@ async def list_required_form_versions(
     session: AsyncSession, offering_id: UUID
 ) -> list[FormVersion]:
     """Return the current version of each form that the offering requires, with its form."""
-    return list(await session.scalars(_SELECT_REQUIRED_VERSIONS, {"offering_id": offering_id}))
+    return (await list_form_versions_by_offering(session, [offering_id]))[offering_id]
+
+
+async def list_form_versions_by_offering(
+    session: AsyncSession, offering_ids: Collection[UUID]
+) -> dict[UUID, list[FormVersion]]:
+    versions: dict[UUID, list[FormVersion]] = {offering_id: [] for offering_id in offering_ids}
+    for row in await session.execute(_SELECT_REQUIRED_VERSIONS, {"offering_ids": list(versions)}):
+        versions[row.offering_id].append(row.FormVersion)
+    return versions
 
 
 async def find_current_form_version(session: AsyncSession, form_id: UUID) -> FormVersion | None:

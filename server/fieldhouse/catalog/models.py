@@ -3,8 +3,19 @@ from enum import StrEnum
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, UniqueConstraint, Uuid, text
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    ForeignKey,
+    Index,
+    Integer,
+    UniqueConstraint,
+    Uuid,
+    case,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, ExcludeConstraint
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.branches.models import Branch
@@ -226,6 +237,16 @@ class Offering(Listing, Versioned):
 
     def get_price_cents(self, membership_type_id: UUID | None) -> int:
         return self.membership_prices.get(str(membership_type_id), self.price_cents)
+
+    @hybrid_property
+    def registration_closes_at(self) -> datetime:
+        """An event sells tickets until it ends. Every other kind closes when it starts."""
+        return self.ends_at if self.kind is OfferingKind.EVENT else self.starts_at
+
+    @registration_closes_at.inplace.expression
+    @classmethod
+    def _build_closing_time_expression(cls) -> ColumnElement[datetime]:
+        return case((cls.kind == OfferingKind.EVENT, cls.ends_at), else_=cls.starts_at)
 
 
 class Occurrence(Entity, Versioned):

@@ -1,15 +1,16 @@
-"""The purchase of a hold: check it, invoice it, charge the card and apply the result."""
+"""The purchase of an order: check its holds, invoice them, charge the card and apply the result."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import aliased, joinedload
 
 from fieldhouse.auth.actor import SYSTEM_ACTOR, Actor
+from fieldhouse.autopay.consents import create_invoice_consent
 from fieldhouse.billing.card_payments import (
     charge_invoices,
     record_charge_result,
@@ -17,37 +18,48 @@ from fieldhouse.billing.card_payments import (
 )
 from fieldhouse.billing.cards import get_chargeable_card
 from fieldhouse.billing.gateway import ChargeResult, FailedCharge, PaymentGateway, SuccessfulCharge
-from fieldhouse.billing.models import Payment
+from fieldhouse.billing.invoices import issue_invoice, lock_invoices
+from fieldhouse.billing.models import Card, Payment
 from fieldhouse.billing.sweeps import resolve_pending_payments
 from fieldhouse.catalog.eligibility import (
     RuleViolation,
     find_eligibility_violation,
     raise_violation,
 )
-from fieldhouse.catalog.models import Offering
+from fieldhouse.catalog.models import Offering, ProgramGroup
 from fieldhouse.checkout.offering_queue import wait_in_offering_queue
-from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.checkout.steps import select_checkout_items
+from fieldhouse.checkout.transfer_completion import complete_transfer, lock_transfer_source
+from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.households.queries import lock_persons
 from fieldhouse.idempotency.keys import IdempotentWrite
+from fieldhouse.pricing.quotes import Installment, Quote
 from fieldhouse.registrations.invoicing import discard_agreed_terms, invoice_registrations
 from fieldhouse.registrations.lifecycle import attach_persons, get_effective_state, set_state
-from fieldhouse.registrations.locking import lock_offering, lock_registration
+from fieldhouse.registrations.locking import lock_offerings
 from fieldhouse.registrations.models import Registration
-from fieldhouse.registrations.notifications import get_notification_target, notify_registered
+from fieldhouse.registrations.notifications import notify_registered
+from fieldhouse.registrations.orders import OrderScope, lock_registrations
 from fieldhouse.registrations.participation import raise_person_violation
 from fieldhouse.registrations.pricing import (
     ensure_expected_total,
     quote_registrations,
 )
 from fieldhouse.registrations.queries import WITH_PARTICIPANTS
-from fieldhouse.registrations.reconciliation import reconcile_offering
+from fieldhouse.registrations.reconciliation import reconcile_offerings
 from fieldhouse.registrations.requirements import Requirements, load_requirements
 from fieldhouse.registrations.resumption import find_resumption_violation
 from fieldhouse.registrations.states import RegistrationState
 
+CARD_REQUIRED_MESSAGE = _("Choose a card to pay with.")
+
+_invoiced = aliased(Registration)
+# Matched by order, because a registration with nothing due today has no share of the payment.
 _IS_CHARGING = and_(
-    Registration.invoice_id.in_(bindparam("invoice_ids")),
+    Registration.order_id.in_(
+        select(_invoiced.order_id).where(_invoiced.invoice_id.in_(bindparam("invoice_ids")))
+    ),
     Registration.state == RegistrationState.CHARGING,
 )
 _SELECT_CHARGING_OFFERING_IDS = (
@@ -72,62 +84,110 @@ class PurchaseRequest:
     expected_total_cents: int
     # None when the total is zero or no gateway is configured.
     card_id: UUID | None
+    # The later charges that the member agreed to. When empty, the total is charged at once.
+    autopay_installments: Sequence[Installment] = ()
 
 
-async def purchase_registration(
+async def purchase_order(
     session: AsyncSession,
     gateway: PaymentGateway | None,
     *,
-    registration: Registration,
+    scope: OrderScope,
     request: PurchaseRequest,
     actor: Actor,
 ) -> Payment | None:
-    """Check out `registration`, which is not locked, and return the card payment if there is one.
+    """Check out the holds in `scope`, and return the card payment if there is one.
 
-    A failed payment leaves it HELD, and a pending one CHARGING until the result is recorded.
+    A failed payment leaves them HELD, and a pending one CHARGING until the result is recorded.
     """
-    requirements = await load_requirements(session, registration)
+    named = scope.named_registration
+    requirements = await load_requirements(session, scope.managed_registrations)
     card = None
     if gateway is not None and request.card_id is not None:
         card = await get_chargeable_card(session, user_id=request.user_id, card_id=request.card_id)
     await session.commit()
 
-    async with wait_in_offering_queue(registration.offering_id):
-        is_repeat = not await request.write.claim_key(session)
-        registration = await lock_registration(session, registration.id)
+    async with wait_in_offering_queue(*(item.offering_id for item in scope.managed_registrations)):
+        is_retry = not await request.write.claim_key(session)
+        registrations = await lock_registrations(session, scope.managed_registrations)
 
-    if is_repeat:
+    if is_retry:
         return await _refresh_earlier_payment(session, gateway, request.write)
-    request.write.record_result(registration.id)
-    if registration.state is RegistrationState.CONFIRMED:
+    holds = select_checkout_items(named, registrations if named in registrations else [named])
+    request.write.record_result(named.id if named in holds else holds[0].id)
+    if holds[0].state is RegistrationState.CONFIRMED:
         return None
 
-    await _ensure_purchasable(session, registration, requirements)
-    quote = await quote_registrations(session, [registration])
-    total_cents = quote.total_cents
-    currency = registration.offering.branch.currency
-    ensure_expected_total(total_cents, request.expected_total_cents, currency)
-    if gateway is None or total_cents == 0:
-        await confirm_without_payment(session, registration, actor=actor)
+    await _ensure_purchasable(session, holds, requirements)
+    quote = await quote_registrations(session, holds)
+    currency = named.offering.branch.currency
+    ensure_expected_total(quote.total_cents, request.expected_total_cents, currency)
+    if gateway is None or quote.total_cents == 0:
+        await invoice_registrations(session, holds, quote, actor=actor, is_draft=False)
+        await _confirm_holds(session, holds, actor=actor, balance_cents=quote.total_cents)
         await session.commit()
         return None
-
     if card is None:
-        raise InvalidInputError({"cardId": _("Choose a card to pay with.")})
-    # Each attempt has its own draft invoice, because the participants or the price can change.
-    [invoice] = await invoice_registrations(
-        session, [registration], quote, actor=actor, is_draft=True
+        raise InvalidInputError({"cardId": CARD_REQUIRED_MESSAGE})
+    return await _charge_holds(
+        session, gateway, holds, quote=quote, card=card, request=request, actor=actor
     )
-    set_state(registration, RegistrationState.CHARGING)
+
+
+async def _charge_holds(
+    session: AsyncSession,
+    gateway: PaymentGateway,
+    holds: Sequence[Registration],
+    *,
+    quote: Quote,
+    card: Card,
+    request: PurchaseRequest,
+    actor: Actor,
+) -> Payment | None:
+    is_deposit = bool(request.autopay_installments)
+    if is_deposit and list(request.autopay_installments) != quote.installments:
+        raise ConflictError(
+            "price_changed",
+            _("The payment plan has changed. Please review it again. You haven't been charged."),
+        )
+    # Each attempt has its own draft invoices, because the participants or the price can change.
+    invoices = await invoice_registrations(session, holds, quote, actor=actor, is_draft=True)
+    shares = {
+        hold.invoice_id: item.deposit_cents if is_deposit else item.total_cents
+        for hold, item in zip(holds, quote.items, strict=True)
+        if hold.invoice_id is not None
+    }
+    if is_deposit:
+        description = await _describe_order(session, holds)
+        await create_invoice_consent(session, card=card, invoices=invoices, description=description)
+    if not any(shares.values()):
+        for invoice in invoices:
+            issue_invoice(invoice)
+        await _confirm_holds(session, holds, actor=actor, balance_cents=quote.total_cents)
+        await session.commit()
+        return None
+    for hold in holds:
+        set_state(hold, RegistrationState.CHARGING)
     return await charge_invoices(
         session,
         gateway,
-        invoices=[invoice],
+        invoices=invoices,
         card=card,
-        amount_cents=invoice.total_cents,
+        amount_cents=sum(shares.values()),
+        limits=shares,
         write=request.write,
         record_result=partial(record_checkout_result, actor=actor),
     )
+
+
+async def _describe_order(session: AsyncSession, registrations: Sequence[Registration]) -> str:
+    titles = await session.scalars(
+        select(func.coalesce(ProgramGroup.title, Offering.title))
+        .outerjoin_from(Offering, ProgramGroup)
+        .where(Offering.id.in_([item.offering_id for item in registrations]))
+        .order_by(Offering.starts_at)
+    )
+    return ", ".join(titles.unique())
 
 
 async def _refresh_earlier_payment(
@@ -142,20 +202,23 @@ async def _refresh_earlier_payment(
 
 
 async def _ensure_purchasable(
-    session: AsyncSession, registration: Registration, requirements: Requirements
+    session: AsyncSession, holds: Sequence[Registration], requirements: Requirements
 ) -> None:
     # Lock the persons before reading the clock. Otherwise an overlapping booking could see this
     # hold as expired while this transaction suspends it.
-    persons = await lock_persons(session, registration.person_ids)
-    attach_persons(registration, persons)
-    raise_violation(
-        find_resumption_violation(registration)
-        or _find_hold_violation(registration)
-        or requirements.find_forms_violation(registration.person_ids)
-        or requirements.find_health_violation(registration.person_ids)
+    persons = await lock_persons(
+        session, {person_id for hold in holds for person_id in hold.person_ids}
     )
-    for person in persons.values():
-        raise_person_violation(person, find_eligibility_violation(registration.offering, person))
+    for hold in holds:
+        attach_persons(hold, persons)
+        raise_violation(find_resumption_violation(hold) or _find_hold_violation(hold))
+    raise_violation(
+        requirements.find_forms_violation(holds) or requirements.find_health_violation(holds)
+    )
+    for hold in holds:
+        for participant in hold.participants:
+            violation = find_eligibility_violation(hold.offering, participant.person)
+            raise_person_violation(participant.person, violation)
 
 
 def _find_hold_violation(registration: Registration) -> RuleViolation | None:
@@ -172,8 +235,15 @@ async def confirm_without_payment(
     """Confirm a locked hold whose persons are loaded, with an open invoice for any total."""
     quote = await quote_registrations(session, [registration])
     await invoice_registrations(session, [registration], quote, actor=actor, is_draft=False)
-    set_state(registration, RegistrationState.CONFIRMED)
-    await notify_registered(session, [registration], actor=actor, balance_cents=quote.total_cents)
+    await _confirm_holds(session, [registration], actor=actor, balance_cents=quote.total_cents)
+
+
+async def _confirm_holds(
+    session: AsyncSession, holds: Sequence[Registration], *, actor: Actor, balance_cents: int
+) -> None:
+    for hold in holds:
+        set_state(hold, RegistrationState.CONFIRMED)
+    await notify_registered(session, holds, actor=actor, balance_cents=balance_cents)
 
 
 async def record_checkout_result(
@@ -196,10 +266,38 @@ async def _record_success(
 ) -> None:
     # CHARGING to CONFIRMED takes and frees no spot, so it needs no offering lock.
     registrations = await _lock_charging_registrations(session, payment)
+    if registrations and (source_id := registrations[0].transferred_from_id):
+        await _complete_paid_transfer(
+            session, payment, source_id, registrations[0].offering_id, actor
+        )
+        await record_charge_result(session, payment=payment, result=result, actor=actor)
+        return
     await record_charge_result(session, payment=payment, result=result, actor=actor)
-    for registration in registrations:
-        set_state(registration, RegistrationState.CONFIRMED)
-    await notify_registered(session, registrations, actor=actor)
+    invoice_ids = {item.invoice_id for item in registrations if item.invoice_id is not None}
+    if unpaid_invoice_ids := invoice_ids - set(payment.invoice_ids):
+        for invoice in await lock_invoices(session, unpaid_invoice_ids):
+            issue_invoice(invoice)
+    total_cents = (await quote_registrations(session, registrations)).total_cents
+    paid_cents = sum(
+        item.amount_cents for item in payment.allocations if item.invoice_id in invoice_ids
+    )
+    await _confirm_holds(
+        session, registrations, actor=actor, balance_cents=total_cents - paid_cents
+    )
+
+
+async def _complete_paid_transfer(
+    session: AsyncSession, payment: Payment, source_id: UUID, offering_id: UUID, actor: Actor
+) -> None:
+    # A transfer frees a spot, so the registration's lock is released to take the offerings' first.
+    await session.commit()
+    async with wait_in_offering_queue(offering_id):
+        source = await lock_transfer_source(session, source_id, offering_id)
+    for target in await _lock_charging_registrations(session, payment):
+        # send_pending_refunds sends a refund that a change during the charge has caused.
+        await complete_transfer(
+            session, source=source, target=target, actor=actor, charged_cents=payment.amount_cents
+        )
 
 
 async def _record_failure(
@@ -210,15 +308,18 @@ async def _record_failure(
     )
     await session.commit()
     async with wait_in_offering_queue(*offering_ids):
-        offerings = [await lock_offering(session, offering_id) for offering_id in offering_ids]
+        offerings = await lock_offerings(session, offering_ids)
         registrations = await _lock_charging_registrations(session, payment)
         for registration in registrations:
-            set_state(registration, RegistrationState.HELD)
-            discard_agreed_terms(registration)
+            if registration.transferred_from_id is None:
+                set_state(registration, RegistrationState.HELD)
+                discard_agreed_terms(registration)
+            else:
+                await session.delete(registration)
         # hold_expires_at can have passed during the charge.
-        for offering in offerings:
-            await reconcile_offering(session, offering)
-        target = get_notification_target(registrations[0]) if registrations else None
+        await reconcile_offerings(session, offerings.values())
+        targets = [f"registrations/{item.transferred_from_id or item.id}" for item in registrations]
+        target = targets[0] if targets else None
         await record_charge_result(
             session, payment=payment, result=result, actor=actor, failure_target=target
         )

@@ -1,32 +1,79 @@
-"""Registration by a member and by the front desk."""
+"""Orders by a member, and registration by the front desk."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping, Sequence
+from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.actor import FRONT_DESK_ACTOR
+from fieldhouse.auth.principal import Principal
 from fieldhouse.checkout.purchase import confirm_without_payment
-from fieldhouse.registrations.allocation import allocate_spots
 from fieldhouse.registrations.lifecycle import RegistrationRequest
-from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.models import Order, Registration
 from fieldhouse.registrations.notifications import notify_registered
+from fieldhouse.registrations.ordering import Allocation, allocate_order
+from fieldhouse.registrations.orders import list_unfinished_registrations, lock_order
+from fieldhouse.registrations.pricing import select_extras
+from fieldhouse.registrations.promo_codes import apply_promo_code
 from fieldhouse.registrations.signature_requests import request_missing_signatures
+from fieldhouse.registrations.signing import carry_over_requirements
 from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.tickets.issuing import synchronize_tickets
 
 
-async def register_participants(
-    session: AsyncSession, request: RegistrationRequest
-) -> list[Registration]:
-    """Allocate spots, create an event's tickets and announce what needs no checkout."""
-    allocation = await allocate_spots(session, request)
-    if allocation.remaining_entry is not None:
-        await synchronize_tickets(session, allocation.remaining_entry)
-    for registration in allocation.registrations:
+async def place_order(
+    session: AsyncSession,
+    requests: Sequence[RegistrationRequest],
+    *,
+    order: Order | None = None,
+    dropped_registrations: Collection[Registration] = (),
+) -> Allocation:
+    """Allocate spots, create the tickets of events and announce what needs no checkout."""
+    allocation = await allocate_order(
+        session, requests, order=order, dropped_registrations=dropped_registrations
+    )
+    for registration in [*allocation.remaining_entries, *allocation.registrations]:
         await synchronize_tickets(session, registration)
-    await notify_registered(session, allocation.registrations, actor=request.actor)
-    return allocation.registrations
+    await notify_registered(session, allocation.registrations, actor=requests[0].actor)
+    return allocation
+
+
+async def replace_order_items(
+    session: AsyncSession,
+    principal: Principal,
+    order_id: UUID,
+    requests: Sequence[RegistrationRequest],
+) -> Allocation:
+    """Replace the order's drafts and holds. Added items inherit its signatures and promo code."""
+    order = await lock_order(session, order_id)
+    unfinished = await list_unfinished_registrations(session, principal, order_id)
+    registration_ids = {item.offering_id: item.id for item in unfinished}
+    requested_ids = {request.offering_id for request in requests}
+    allocation = await place_order(
+        session,
+        [
+            replace(item, registration_id=registration_ids.get(item.offering_id))
+            for item in requests
+        ],
+        order=order,
+        dropped_registrations=[
+            item for item in unfinished if item.offering_id not in requested_ids
+        ],
+    )
+    promo_code_id = next((item.promo_code_id for item in unfinished if item.promo_code_id), None)
+    for registration in allocation.registrations:
+        registration.promo_code_id = promo_code_id
+    await carry_over_requirements(session, sources=unfinished, targets=allocation.registrations)
+    return allocation
+
+
+async def register_participants(
+    session: AsyncSession, request: RegistrationRequest, *, order_id: UUID | None = None
+) -> list[Registration]:
+    """Place an order of one, or change one registration of the order `order_id`."""
+    order = await lock_order(session, order_id) if order_id else None
+    return (await place_order(session, [request], order=order)).registrations
 
 
 async def register_at_front_desk(
@@ -36,8 +83,10 @@ async def register_at_front_desk(
     household_id: UUID,
     quantities: Mapping[UUID, int],
     join_waitlist: bool = False,
+    extra_ids: Mapping[UUID, Collection[UUID]] | None = None,
+    promo_code: str = "",
 ) -> list[Registration]:
-    """Register at the front desk, with an open invoice for any price.
+    """Register at the front desk, with an open invoice for any price. `extra_ids` is by person id.
 
     The registration window and unsigned forms do not block it; capacity, eligibility and
     overlapping times do. The member is asked to sign those forms in the app.
@@ -50,7 +99,10 @@ async def register_at_front_desk(
         join_waitlist=join_waitlist,
     )
     registrations = await register_participants(session, request)
+    await apply_promo_code(session, registrations, promo_code)
     for registration in registrations:
+        for person_id in registration.person_ids:
+            select_extras(registration, person_id, (extra_ids or {}).get(person_id, ()))
         if registration.state is RegistrationState.HELD:
             await confirm_without_payment(session, registration, actor=request.actor)
             await request_missing_signatures(session, Registration.id == registration.id)

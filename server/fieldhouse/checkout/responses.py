@@ -1,142 +1,204 @@
 """The registration wizard's state."""
 
+from collections import defaultdict
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
-from fieldhouse.billing.models import Payment
+from fieldhouse.billing.models import LineType, Payment
 from fieldhouse.billing.responses import build_payment_summary
-from fieldhouse.catalog.models import FormVersion
-from fieldhouse.checkout.schemas import (
+from fieldhouse.billing.schemas.payments import PaymentSummary
+from fieldhouse.catalog.eligibility import find_registration_window_violation
+from fieldhouse.catalog.models import FormVersion, Offering, OfferingKind
+from fieldhouse.checkout.schemas.state import (
+    CheckoutItem,
     CheckoutParticipant,
     CheckoutResult,
     CheckoutState,
-    CheckoutStep,
+    DepositOption,
+    FormContent,
+    OrderResult,
     ParticipantForm,
     PaymentMode,
+    PriceAdjustment,
+    RegistrationWithCheckout,
     SignatureResponse,
+    SignedForm,
+    UnavailableItem,
+)
+from fieldhouse.checkout.steps import (
+    find_opening_time,
+    get_checkout_step,
+    list_order_steps,
+    select_checkout_items,
 )
 from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import NotFoundError
 from fieldhouse.health.records import get_health_records
-from fieldhouse.pricing.quotes import ItemPrice
-from fieldhouse.registrations.lifecycle import get_effective_state
-from fieldhouse.registrations.models import Registration
-from fieldhouse.registrations.pricing import (
-    quote_registrations,
-)
-from fieldhouse.registrations.queries import (
-    ensure_registration_is_managed,
-    list_registration_details,
-)
-from fieldhouse.registrations.requirements import RequiredForms, Requirements, load_requirements
+from fieldhouse.households.models import Person
+from fieldhouse.households.schemas import PersonSummary
+from fieldhouse.pricing.quotes import ParticipantPrice, Quote
+from fieldhouse.registrations.allocation import build_full_violation
+from fieldhouse.registrations.invoicing import list_line_amounts
+from fieldhouse.registrations.models import FormSignature, Registration
+from fieldhouse.registrations.orders import list_order_details
+from fieldhouse.registrations.pricing import quote_registrations
+from fieldhouse.registrations.queries import can_manage_registration, ensure_registration_is_managed
+from fieldhouse.registrations.requirements import Requirements, load_requirements
 from fieldhouse.registrations.responses import (
-    build_participant,
     build_registration_responses,
-    load_registration_response,
     load_registration_responses,
 )
+from fieldhouse.registrations.resumption import is_unfinished
 from fieldhouse.registrations.schemas.registrations import RegistrationResponse
-from fieldhouse.registrations.states import ENDED_STATES, RegistrationState
-from fieldhouse.registrations.wizard_steps import list_wizard_steps
+from fieldhouse.search.offerings import SELECT_OFFERINGS
 
 
 async def load_checkout_state(
-    session: AsyncSession, principal: Principal, registration_id: UUID, *, has_gateway: bool
+    session: AsyncSession, principal: Principal, *registration_ids: UUID, has_gateway: bool
 ) -> CheckoutState:
-    [row] = await list_registration_details(session, principal, [registration_id])
-    registration: Registration = row.Registration
-    ensure_registration_is_managed(principal, registration)
-    requirements = await load_requirements(session, registration)
-    [price] = (await quote_registrations(session, [registration])).items
-    participants = await _load_participants(session, registration, requirements, price)
-    [response] = await build_registration_responses(session, principal, [row])
-    total_cents = price.total_cents
+    """Return the state of the order of `registration_ids`, named after the first unfinished one."""
+    rows = await list_order_details(session, principal, registration_ids)
+    candidates: list[Registration] = [
+        row.Registration for row in rows if row.Registration.id in registration_ids
+    ]
+    if not candidates:
+        raise NotFoundError
+    named = next(filter(is_unfinished, candidates), candidates[0])
+    ensure_registration_is_managed(principal, named)
+    rows = [row for row in rows if can_manage_registration(principal, row.Registration)]
+    items = select_checkout_items(named, [row.Registration for row in rows])
+    requirements = await load_requirements(session, items)
+    quote = await quote_registrations(session, items)
+    responses = {
+        item.id: item for item in await build_registration_responses(session, principal, rows)
+    }
+    terms = [participant.terms for item in quote.items for participant in item.participants]
     return CheckoutState(
-        registration=response,
-        step=_get_step(registration, requirements),
-        steps=list_wizard_steps(registration.offering, has_forms=bool(requirements.forms.versions)),
-        participants=participants,
-        unit_price_cents=price.participants[0].terms.unit_price_cents,
-        total_cents=total_cents,
-        payment_mode=_get_payment_mode(total_cents, has_gateway=has_gateway),
-        hold_expires_at=response.hold_expires_at,
+        order_id=named.order_id,
+        registration=responses[named.id],
+        registrations=list(responses.values()),
+        items=[_build_item(item) for item in items],
+        step=get_checkout_step(items, requirements),
+        steps=list_order_steps(items, requirements, total_cents=quote.total_cents),
+        participants=await _load_participants(session, items, requirements, quote),
+        unit_price_cents=terms[0].unit_price_cents,
+        adjustments=_build_adjustments(quote),
+        promo_code=next((item.promo.code for item in terms if item.promo), None),
+        total_cents=quote.total_cents,
+        deposit=DepositOption.model_validate(quote) if quote.installments else None,
+        payment_mode=_get_payment_mode(quote.total_cents, has_gateway=has_gateway),
+        hold_expires_at=responses[items[0].id].hold_expires_at,
+        opens_at=find_opening_time(items),
         server_time=get_current_time(),
     )
 
 
+def _build_item(registration: Registration) -> CheckoutItem:
+    return CheckoutItem(
+        registration_id=registration.id,
+        is_additional=registration.is_additional,
+        extras=registration.offering.extras,
+        participants=registration.sorted_participants,
+    )
+
+
 async def _load_participants(
-    session: AsyncSession, registration: Registration, requirements: Requirements, price: ItemPrice
+    session: AsyncSession, items: Sequence[Registration], requirements: Requirements, quote: Quote
 ) -> list[CheckoutParticipant]:
-    health_records = {}
-    if requirements.is_health_required:
-        health_records = await get_health_records(session, registration.person_ids)
+    prices_by_person: defaultdict[Person, list[ParticipantPrice]] = defaultdict(list)
+    for item in quote.items:
+        for participant in item.participants:
+            prices_by_person[participant.person].append(participant)
+    programs = [item for item in items if item.offering.kind is OfferingKind.PROGRAM]
+    program_person_ids = {person_id for item in programs for person_id in item.person_ids}
+    health_records = await get_health_records(session, program_person_ids) if programs else {}
+    confirmed_person_ids = program_person_ids - requirements.list_unconfirmed_person_ids(items)
     return [
         CheckoutParticipant(
-            **dict(build_participant(participant)),
-            amount_cents=item.price.total_cents,
-            forms=_build_forms(requirements.forms, participant.person_id),
-            health=health_records.get(participant.person_id),
-            is_health_confirmed=participant.person_id in requirements.health_confirmed_person_ids,
+            **dict(PersonSummary.model_validate(person)),
+            quantity=sum(item.quantity for item in prices_by_person[person]),
+            amount_cents=sum(item.price.base_cents for item in prices_by_person[person]),
+            forms=_build_forms(requirements, items, person.id),
+            health=health_records.get(person.id),
+            is_health_confirmed=person.id in confirmed_person_ids,
         )
-        for participant, item in zip(
-            registration.sorted_participants, price.participants, strict=True
-        )
+        for person in sorted(prices_by_person, key=lambda person: person.color_index)
     ]
 
 
-def _build_forms(forms: RequiredForms, person_id: UUID) -> list[ParticipantForm]:
+def _build_forms(
+    requirements: Requirements, items: Sequence[Registration], person_id: UUID
+) -> list[ParticipantForm]:
+    """List each form once. It is signed when every item that needs it has a signature."""
+    signatures_by_version: defaultdict[FormVersion, list[FormSignature | None]] = defaultdict(list)
+    for required in requirements.list_required_signatures(items):
+        if required.person_id == person_id:
+            signatures_by_version[required.version].append(requirements.find_signature(required))
     return [
         ParticipantForm(
-            form_id=version.form_id,
-            version=version.version,
-            title=version.form.title,
-            body=version.body,
-            is_annual=version.form.is_annual,
-            questions=version.questions,
-            signature=_build_signature(forms, person_id, version),
+            **dict(_build_form_content(version)),
+            signature=_build_signature(first) if first and all(others) else None,
+            last_answers=requirements.get_last_answers(person_id, version),
         )
-        for version in forms.versions
+        for version, (first, *others) in signatures_by_version.items()
     ]
 
 
-def _build_signature(
-    forms: RequiredForms, person_id: UUID, version: FormVersion
-) -> SignatureResponse | None:
-    signature = forms.signatures.get((person_id, version.id))
-    if signature is None:
-        return None
+def _build_form_content(version: FormVersion) -> FormContent:
+    return FormContent(
+        form_id=version.form_id,
+        version=version.version,
+        title=version.form.title,
+        body=version.body,
+        is_annual=version.form.is_annual,
+        questions=version.questions,
+    )
+
+
+def _build_signature(signature: FormSignature) -> SignatureResponse:
     return SignatureResponse(
         id=signature.id,
         registration_id=signature.registration_id,
-        person_id=person_id,
-        form_id=version.form_id,
+        person_id=signature.person_id,
+        form_id=signature.form_version.form_id,
         answers=signature.answers,
         signed_name=signature.signed_name,
         signed_at=signature.signed_at,
     )
 
 
-def _get_step(registration: Registration, requirements: Requirements) -> CheckoutStep:
-    match get_effective_state(registration):
-        case RegistrationState.DRAFT | RegistrationState.OFFERED:
-            return CheckoutStep.PARTICIPANTS
-        case RegistrationState.HELD:
-            return _get_hold_step(registration, requirements)
-        case RegistrationState.CHARGING:
-            return CheckoutStep.PROCESSING
-        case RegistrationState.WAITING:
-            return CheckoutStep.WAITLISTED
-        case state:
-            return CheckoutStep.ENDED if state in ENDED_STATES else CheckoutStep.CONFIRMED
+def build_signed_form(signature: FormSignature) -> SignedForm:
+    return SignedForm(
+        **dict(_build_form_content(signature.form_version)),
+        person=signature.person,
+        signature=_build_signature(signature),
+    )
 
 
-def _get_hold_step(registration: Registration, requirements: Requirements) -> CheckoutStep:
-    if requirements.find_forms_violation(registration.person_ids):
-        return CheckoutStep.FORMS
-    if requirements.find_health_violation(registration.person_ids):
-        return CheckoutStep.HEALTH
-    return CheckoutStep.REVIEW
+def _build_adjustments(quote: Quote) -> list[PriceAdjustment]:
+    """Sum each person's extras and discounts over the items, with the extras first."""
+    amounts_by_line: defaultdict[tuple[LineType, str, UUID], list[int]] = defaultdict(list)
+    for item in quote.items:
+        for participant in item.participants:
+            for line_type, label, amount_cents in list_line_amounts(item.offering, participant):
+                if line_type is not LineType.SPOT:
+                    amounts_by_line[line_type, str(label), participant.person.id].append(
+                        amount_cents
+                    )
+    adjustments = [
+        PriceAdjustment(
+            type=line_type,
+            label=label,
+            person_id=person_id,
+            item_count=len(amounts),
+            amount_cents=sum(amounts),
+        )
+        for (line_type, label, person_id), amounts in amounts_by_line.items()
+    ]
+    return sorted(adjustments, key=lambda item: list(LineType).index(item.type))
 
 
 def _get_payment_mode(total_cents: int, *, has_gateway: bool) -> PaymentMode:
@@ -151,14 +213,52 @@ async def load_registration_list(
     return await load_registration_responses(session, principal, registration_ids)
 
 
+async def load_order_result(
+    session: AsyncSession, principal: Principal, *result_ids: UUID, has_gateway: bool
+) -> OrderResult:
+    """`result_ids` are the ids of the registrations and of the unavailable offerings."""
+    state = await load_checkout_state(session, principal, *result_ids, has_gateway=has_gateway)
+    unavailable = []
+    if offering_ids := set(result_ids) - {item.id for item in state.registrations}:
+        statement = SELECT_OFFERINGS.where(Offering.id.in_(offering_ids)).order_by(
+            Offering.starts_at
+        )
+        for offering, taken_spot_count, _waitlist_count in await session.execute(statement):
+            violation = find_registration_window_violation(offering) or build_full_violation(
+                offering, offering.capacity - taken_spot_count
+            )
+            unavailable.append(
+                UnavailableItem(
+                    ref_id=offering.id,
+                    title=offering.title,
+                    code=violation.code,
+                    message=str(violation.message),
+                )
+            )
+    return OrderResult(**dict(state), unavailable=unavailable)
+
+
+async def load_registration_with_checkout(
+    session: AsyncSession, principal: Principal, registration_id: UUID, *, has_gateway: bool
+) -> RegistrationWithCheckout:
+    state = await load_checkout_state(session, principal, registration_id, has_gateway=has_gateway)
+    return RegistrationWithCheckout(**dict(state.registration), checkout=state)
+
+
 async def load_checkout_result(
     session: AsyncSession,
     principal: Principal,
     registration_id: UUID,
     payment_id: UUID | None = None,
+    *,
+    has_gateway: bool,
 ) -> CheckoutResult:
-    registration = await load_registration_response(session, principal, registration_id)
-    payment = await session.get_one(Payment, payment_id) if payment_id else None
-    return CheckoutResult(
-        registration=registration, payment=build_payment_summary(payment) if payment else None
-    )
+    state = await load_checkout_state(session, principal, registration_id, has_gateway=has_gateway)
+    payment = await load_payment_summary(session, payment_id)
+    return CheckoutResult(registration=state.registration, checkout=state, payment=payment)
+
+
+async def load_payment_summary(
+    session: AsyncSession, payment_id: UUID | None
+) -> PaymentSummary | None:
+    return build_payment_summary(await session.get_one(Payment, payment_id)) if payment_id else None

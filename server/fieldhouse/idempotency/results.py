@@ -14,13 +14,19 @@ EndpointT = TypeVar("EndpointT", bound=Callable[..., object])
 
 # By route name.
 RESULT_LOADERS: dict[str, ResultLoader] = {}
+# The routes whose loader also takes the keyword argument `has_gateway`.
+GATEWAY_DEPENDENT_OPERATIONS: set[str] = set()
 
 
-def register_result_loader(load_result: ResultLoader) -> Callable[[EndpointT], EndpointT]:
+def register_result_loader(
+    load_result: ResultLoader, *, depends_on_gateway: bool = False
+) -> Callable[[EndpointT], EndpointT]:
     """Decorate a route that takes a CurrentWrite, so that a look-up can return its result."""
 
     def add_loader(endpoint: EndpointT) -> EndpointT:
         RESULT_LOADERS[endpoint.__name__] = load_result
+        if depends_on_gateway:
+            GATEWAY_DEPENDENT_OPERATIONS.add(endpoint.__name__)
         return endpoint
 
     return add_loader

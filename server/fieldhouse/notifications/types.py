@@ -23,6 +23,8 @@ class NotificationType(StrEnum):
     REGISTRATION_CANCELLED = "registration_cancelled"
     CANCELLED_BY_BRANCH = "cancelled_by_branch"
     BRANCH_CLOSED = "branch_closed"
+    REGISTRATION_OPENED = "registration_opened"
+    REGISTRATION_TRANSFERRED = "registration_transferred"
     HOLD_EXPIRED = "hold_expired"
     WAITLIST_OFFERED = "waitlist_offered"
     WAITLIST_OFFER_EXPIRED = "waitlist_offer_expired"
@@ -64,6 +66,8 @@ CATEGORY_BY_TYPE = {
     NotificationType.REGISTRATION_CANCELLED: NotificationCategory.REGISTRATIONS,
     NotificationType.CANCELLED_BY_BRANCH: NotificationCategory.REGISTRATIONS,
     NotificationType.BRANCH_CLOSED: NotificationCategory.BOOKINGS,
+    NotificationType.REGISTRATION_OPENED: NotificationCategory.REGISTRATIONS,
+    NotificationType.REGISTRATION_TRANSFERRED: NotificationCategory.REGISTRATIONS,
     NotificationType.HOLD_EXPIRED: NotificationCategory.REGISTRATIONS,
     NotificationType.WAITLIST_OFFERED: NotificationCategory.REGISTRATIONS,
     NotificationType.WAITLIST_OFFER_EXPIRED: NotificationCategory.REGISTRATIONS,
@@ -133,6 +137,8 @@ MAILED_TYPES = PAYMENT_TYPES | {
     NotificationType.WAITLIST_OFFERED,
     NotificationType.WAITLIST_SKIPPED,
     NotificationType.SCHEDULE_CHANGED,
+    NotificationType.REGISTRATION_OPENED,
+    NotificationType.REGISTRATION_TRANSFERRED,
     NotificationType.REGISTRATION_CANCELLED,
     NotificationType.CANCELLED_BY_BRANCH,
     NotificationType.RENTAL_APPROVED,

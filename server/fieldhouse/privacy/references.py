@@ -37,6 +37,7 @@ from fieldhouse.privacy.models import DeletionRequest
 from fieldhouse.registrations.models import (
     FormSignature,
     HealthConfirmation,
+    Order,
     Participant,
     PastEnrollment,
     Registration,
@@ -110,6 +111,7 @@ RETAINED_REFERENCES: References = (
     Incident.reporter_id,
     Invoice.user_id,
     MembershipTerm.household_id,
+    Order.household_id,
     Participant.person_id,
     PastEnrollment.person_id,
     Registration.created_by_user_id,

@@ -28,7 +28,7 @@ _SELECT_STALE_OFFERING_IDS = union(
     .join(OFFERING_OCCUPANCY, true())
     .where(
         Offering.id.in_(_SELECT_WAITLISTED_OFFERING_IDS),
-        Offering.starts_at > CURRENT_TIME,
+        Offering.registration_closes_at > CURRENT_TIME,
         OFFERING_OCCUPANCY.c.taken_spot_count < Offering.capacity,
     ),
 )

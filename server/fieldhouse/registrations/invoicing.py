@@ -68,8 +68,10 @@ def discard_agreed_terms(registration: Registration) -> None:
         participant.agreed_terms = None
 
 
-def build_line_items(offering: Offering, participant: ParticipantPrice) -> list[LineItem]:
-    """Return the participant's non-zero lines in the current language."""
+def list_line_amounts(
+    offering: Offering, participant: ParticipantPrice
+) -> list[tuple[LineType, LazyText | str, int]]:
+    """Return the type, label and amount of each of the participant's non-zero lines."""
     price, terms = participant.price, participant.terms
     promo_code = terms.promo.code if terms.promo else ""
     amounts: list[tuple[LineType, LazyText | str, int]] = [
@@ -86,6 +88,11 @@ def build_line_items(offering: Offering, participant: ParticipantPrice) -> list[
             for extra in terms.extras
         ),
     ]
+    return [(line_type, label, cents) for line_type, label, cents in amounts if cents]
+
+
+def build_line_items(offering: Offering, participant: ParticipantPrice) -> list[LineItem]:
+    """Return the participant's lines in the current language."""
     return [
         LineItem(
             describe_participant_line(label, participant.person, participant.quantity),
@@ -94,8 +101,7 @@ def build_line_items(offering: Offering, participant: ParticipantPrice) -> list[
             person_id=participant.person.id,
             type=line_type,
         )
-        for line_type, label, amount_cents in amounts
-        if amount_cents
+        for line_type, label, amount_cents in list_line_amounts(offering, participant)
     ]
 
 

@@ -36,6 +36,12 @@ class RegistrationRequest:
     join_waitlist: bool = False
     # The draft, hold or waitlist offer to continue.
     registration_id: UUID | None = None
+    # Whether to save a draft, rather than be refused, when a program's registration opens later.
+    plan_if_not_open: bool = False
+    # Whether people who already have tickets for the event may get more.
+    is_additional: bool = False
+    # The registration that the person leaves for this one. Its times do not count as an overlap.
+    transferred_from_id: UUID | None = None
 
     @property
     def spot_count(self) -> int:
@@ -53,6 +59,7 @@ def build_draft(
         created_by=request.actor.kind,
         created_by_user_id=request.actor.user_id,
         state=RegistrationState.DRAFT,
+        transferred_from_id=request.transferred_from_id,
         participants=[],
     )
     set_participants(registration, quantities)
@@ -101,6 +108,7 @@ def set_state(registration: Registration, state: RegistrationState) -> None:
     registration.state = state
     registration.offered_spot_count = None
     registration.skip_reason = None
+    registration.is_planned = False
     if state not in HOLD_STATES:
         registration.hold_expires_at = None
     if state not in WAITLIST_STATES | HOLD_STATES:

@@ -1,8 +1,9 @@
 """The offering lock, and reads of registrations under it.
 
-The lock order is spaces, class series, offerings, persons, invoices, each by id.
+The lock order is orders, spaces, class series, offerings, persons, invoices, each by id.
 """
 
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, select
@@ -11,6 +12,7 @@ from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
 from fieldhouse.catalog.models import Offering
+from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.participation import SELECT_REGISTRATIONS
@@ -22,6 +24,9 @@ _LOCK_OFFERINGS = (
     .execution_options(populate_existing=True)
 )
 _LOCK_OFFERING = _LOCK_OFFERINGS.where(Offering.id == bindparam("offering_id"))
+_LOCK_OFFERINGS_BY_ID = _LOCK_OFFERINGS.where(match_any_id(Offering.id, "offering_ids")).order_by(
+    Offering.id
+)
 
 _HAS_REGISTRATION_ID = Registration.id == bindparam("registration_id")
 _LOCK_OFFERING_OF_REGISTRATION = _LOCK_OFFERINGS.join(Registration).where(_HAS_REGISTRATION_ID)
@@ -34,6 +39,17 @@ async def lock_offering(session: AsyncSession, offering_id: UUID) -> Offering:
     if offering is None:
         raise NotFoundError
     return offering
+
+
+async def lock_offerings(
+    session: AsyncSession, offering_ids: Collection[UUID]
+) -> dict[UUID, Offering]:
+    """Lock the offerings in id order and return them by id, each with its branch loaded."""
+    offerings = await session.scalars(_LOCK_OFFERINGS_BY_ID, {"offering_ids": list(offering_ids)})
+    offerings_by_id = {offering.id: offering for offering in offerings}
+    if offerings_by_id.keys() != set(offering_ids):
+        raise NotFoundError
+    return offerings_by_id
 
 
 async def lock_registration(session: AsyncSession, registration_id: UUID) -> Registration:

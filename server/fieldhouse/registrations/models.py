@@ -11,6 +11,7 @@ from sqlalchemy import (
     Index,
     Uuid,
     case,
+    false,
     text,
     type_coerce,
 )
@@ -36,6 +37,17 @@ class SkipReason(StrEnum):
     PARTIAL_OFFER_DECLINED = "partial_offer_declined"
 
 
+class Order(Entity):
+    """Registrations that share one hold, one wizard and one payment."""
+
+    __tablename__ = "orders"
+
+    household_id: Mapped[UUID] = mapped_column(ForeignKey("households.id"), index=True)
+    # The end of the latest hold. A registration that is held before then expires with it.
+    hold_expires_at: Mapped[datetime | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
 class Registration(Entity):
     """Take and free spots only under the offering's lock. Change the state with set_state."""
 
@@ -51,6 +63,10 @@ class Registration(Entity):
         ),
         Index(None, "offering_id", "state", "waitlist_sequence"),
         Index(None, "promo_code_id", postgresql_where=text("promo_code_id IS NOT NULL")),
+        Index("ix_registrations_planned", "offering_id", postgresql_where=text("is_planned")),
+        Index(
+            None, "transferred_from_id", postgresql_where=text("transferred_from_id IS NOT NULL")
+        ),
         Index(None, "hold_expires_at", postgresql_where=text("hold_expires_at IS NOT NULL")),
         Index(
             "ix_registrations_waitlisted",
@@ -61,6 +77,8 @@ class Registration(Entity):
 
     offering_id: Mapped[UUID] = mapped_column(ForeignKey("offerings.id"))
     household_id: Mapped[UUID] = mapped_column(ForeignKey("households.id"), index=True)
+    # Null for a class booking and a rental, which have no checkout. Joining needs the order's lock.
+    order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"), index=True)
     created_by: Mapped[ActorKind]
     # Set when created_by is USER.
     created_by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
@@ -86,6 +104,14 @@ class Registration(Entity):
     promo_code_id: Mapped[UUID | None] = mapped_column(ForeignKey("promo_codes.id"))
     # Shared by the registrations that one use of the code discounted.
     promo_redemption_id: Mapped[UUID | None]
+    # Whether this is a draft that was saved before registration opened.
+    is_planned: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # When the household was told that the registration of a planned draft has opened.
+    opening_reported_at: Mapped[datetime | None]
+    # The registration that the only participant leaves when this one is confirmed.
+    transferred_from_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("registrations.id", ondelete="SET NULL")
+    )
     # A draft invoice until the purchase is confirmed.
     invoice_id: Mapped[UUID | None] = mapped_column(ForeignKey("invoices.id"), index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
@@ -93,6 +119,7 @@ class Registration(Entity):
     # Resolves without a query once the session has loaded or locked the offering.
     offering: Mapped[Offering] = relationship(lazy="raise_on_sql")
     household: Mapped[Household] = relationship(lazy="raise")
+    order: Mapped[Order | None] = relationship(lazy="raise")
     invoice: Mapped[Invoice | None] = relationship(lazy="raise")
     participants: Mapped[list["Participant"]] = relationship(
         cascade="all, delete-orphan", lazy="raise"
@@ -114,6 +141,10 @@ class Registration(Entity):
     def reserved_spot_count(self) -> int:
         """The spots that the registration takes while it is confirmed, held or offered."""
         return self.offered_spot_count or self.spot_count
+
+    @property
+    def is_additional(self) -> bool:
+        return any(participant.is_additional for participant in self.participants)
 
     @property
     def person_ids(self) -> set[UUID]:
@@ -141,7 +172,7 @@ class Participant(Base):
             "offering_id",
             "person_id",
             unique=True,
-            postgresql_where=text("is_active"),
+            postgresql_where=text("is_active AND NOT is_additional"),
         ),
     )
 
@@ -160,6 +191,8 @@ class Participant(Base):
     extra_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
     # Stored at checkout. Null before it, and for a booking that needed none.
     agreed_terms: Mapped[PriceTerms | None] = mapped_column(PriceTermsType)
+    # Whether these tickets may add to those that the person has in another registration.
+    is_additional: Mapped[bool] = mapped_column(default=False, server_default=false())
 
     person: Mapped[Person] = relationship(lazy="raise")
 

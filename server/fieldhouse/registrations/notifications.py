@@ -65,33 +65,88 @@ async def notify_registered(
     actor: Actor,
     balance_cents: int = 0,
 ) -> None:
-    """Announce those of `registrations` that are confirmed or waiting."""
-    notices = []
-    for registration in registrations:
-        if registration.state is RegistrationState.CONFIRMED:
-            notices.append(_build_confirmed_notice(registration, balance_cents))
-        elif registration.state is RegistrationState.WAITING:
-            notices.append(_build_waiting_notice(registration))
-    await send_notices(session, notices, actor=actor)
+    """Announce those of one order's `registrations` that are confirmed or waiting."""
+    confirmed = [item for item in registrations if item.state is RegistrationState.CONFIRMED]
+    waiting = [item for item in registrations if item.state is RegistrationState.WAITING]
+    offering_count = len({item.offering_id for item in confirmed})
+    notices = [
+        _build_confirmed_notice(item, offering_count, balance_cents)
+        for item in sorted(confirmed, key=lambda item: item.offering.starts_at)
+    ]
+    await send_notices(session, [*notices, *map(_build_waiting_notice, waiting)], actor=actor)
 
 
-def _build_confirmed_notice(registration: Registration, balance_cents: int) -> Notice:
+def _build_confirmed_notice(
+    registration: Registration, offering_count: int, balance_cents: int
+) -> Notice:
     offering = registration.offering
-    if offering.kind is OfferingKind.CLASS:
+    time = _format_start_time(registration)
+    notification_type = NotificationType.REGISTRATION_CONFIRMED
+    title = _("You're signed up: {title}", title=offering.title)
+    body = _("Confirmed for {names} ({time}).", names=PERSON_NAMES, time=time)
+    if offering_count > 1:
+        # send_notices merges the notices of an order, because they have the same title.
+        title = _("You're signed up for {count} activities", count=offering_count)
+        body = _(
+            "{title} for {names} ({time}).", title=offering.title, names=PERSON_NAMES, time=time
+        )
+    elif offering.kind is OfferingKind.CLASS:
         notification_type = NotificationType.BOOKING_CONFIRMED
         title = _("You're booked: {title}", title=offering.title)
-    else:
-        notification_type = NotificationType.REGISTRATION_CONFIRMED
-        title = _("You're signed up: {title}", title=offering.title)
-    time = _format_start_time(registration)
-    balance = format_currency(balance_cents, offering.branch.currency)
     return build_registration_notice(
         registration,
         notification_type,
         title=title,
-        body=_("Confirmed for {names} ({time}).", names=PERSON_NAMES, time=time),
-        postscript=_("{balance} is still due.", balance=balance) if balance_cents else "",
+        body=body,
+        postscript=_describe_balance(registration, balance_cents),
     )
+
+
+async def notify_transferred(
+    session: AsyncSession,
+    *,
+    source: Registration,
+    target: Registration,
+    actor: Actor,
+    balance_cents: int,
+) -> None:
+    notice = build_registration_notice(
+        target,
+        NotificationType.REGISTRATION_TRANSFERRED,
+        title=_("Moved to {title}", title=target.offering.title),
+        body=_(
+            "{names} moved from {old_title} ({old_time}) to {title} ({time}).",
+            names=PERSON_NAMES,
+            old_title=source.offering.title,
+            old_time=_format_start_time(source),
+            title=target.offering.title,
+            time=_format_start_time(target),
+        ),
+        postscript=_describe_balance(target, balance_cents),
+    )
+    await send_notices(session, [notice], actor=actor)
+
+
+async def notify_ticket_returned(
+    session: AsyncSession, registration: Registration, *, person_id: UUID, actor: Actor
+) -> None:
+    notice = build_registration_notice(
+        registration,
+        NotificationType.REGISTRATION_CANCELLED,
+        title=_("Ticket returned: {title}", title=registration.offering.title),
+        body=_(
+            "One ticket for {names} was returned ({time}).",
+            names=PERSON_NAMES,
+            time=_format_start_time(registration),
+        ),
+        person_ids=[person_id],
+    )
+    await send_notices(session, [notice], actor=actor)
+
+
+def _describe_balance(registration: Registration, balance_cents: int) -> LazyText | str:
+    balance = format_currency(balance_cents, registration.offering.branch.currency)
+    return _("{balance} is still due.", balance=balance) if balance_cents else ""
 
 
 def _build_waiting_notice(registration: Registration) -> Notice:

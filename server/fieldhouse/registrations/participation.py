@@ -5,11 +5,12 @@ from uuid import UUID
 
 from sqlalchemy import and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import aliased, joinedload
 
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.eligibility import RuleViolation, find_eligibility_violation
 from fieldhouse.catalog.models import Occurrence, Offering
+from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.formatting import format_date_time
 from fieldhouse.core.i18n import _
@@ -32,12 +33,15 @@ ALREADY_REGISTERED = RuleViolation("already_registered", _("Already signed up.")
 # whole calendar, again for each occurrence of the requested offering.
 _booked = (
     select(
-        Participant.person_id, Participant.registration_id, Occurrence.starts_at, Occurrence.ends_at
+        Participant.person_id,
+        Participant.registration_id,
+        Participant.offering_id,
+        Occurrence.starts_at,
+        Occurrence.ends_at,
     )
     .join(Occurrence, Occurrence.offering_id == Participant.offering_id)
     .where(
         Participant.person_id.in_(bindparam("person_ids")),
-        Participant.offering_id != bindparam("offering_id"),
         Occurrence.cancelled_at.is_(None),
     )
     .cte("booked")
@@ -46,7 +50,9 @@ _booked = (
 
 _SELECT_OVERLAPS = (
     select(
+        Occurrence.offering_id,
         _booked.c.person_id,
+        _booked.c.registration_id,
         Offering.title,
         Offering.branch_id,
         _booked.c.starts_at,
@@ -60,7 +66,8 @@ _SELECT_OVERLAPS = (
         and_(Occurrence.starts_at < _booked.c.ends_at, _booked.c.starts_at < Occurrence.ends_at),
     )
     .where(
-        Occurrence.offering_id == bindparam("offering_id"),
+        match_any_id(Occurrence.offering_id, "offering_ids"),
+        Occurrence.offering_id != _booked.c.offering_id,
         Occurrence.cancelled_at.is_(None),
     )
     .order_by(_booked.c.starts_at)
@@ -68,7 +75,7 @@ _SELECT_OVERLAPS = (
 # Rentals never match: they are requested or approved.
 _SELECT_BOOKING_OVERLAPS = _SELECT_OVERLAPS.where(IS_CONFIRMED_OR_HELD)
 _SELECT_WAITLIST_OVERLAPS = _SELECT_OVERLAPS.where(
-    or_(IS_WAITING, HAS_OPEN_OFFER), Offering.starts_at > CURRENT_TIME
+    or_(IS_WAITING, HAS_OPEN_OFFER), Offering.registration_closes_at > CURRENT_TIME
 )
 
 SELECT_REGISTRATIONS = (
@@ -77,17 +84,18 @@ SELECT_REGISTRATIONS = (
     .execution_options(populate_existing=True)
 )
 _SELECT_HOUSEHOLD_REGISTRATIONS = SELECT_REGISTRATIONS.where(
-    Registration.offering_id == bindparam("offering_id"),
+    match_any_id(Registration.offering_id, "offering_ids"),
     Registration.household_id == bindparam("household_id"),
 )
 
 
 async def list_household_registrations(
-    session: AsyncSession, *, offering_id: UUID, household_id: UUID
+    session: AsyncSession, *, offering_ids: Collection[UUID], household_id: UUID
 ) -> list[Registration]:
-    """Return the household's registrations for one offering, in any state, with participants."""
+    """Return the household's registrations for the offerings, in any state, with participants."""
     registrations = await session.scalars(
-        _SELECT_HOUSEHOLD_REGISTRATIONS, {"offering_id": offering_id, "household_id": household_id}
+        _SELECT_HOUSEHOLD_REGISTRATIONS,
+        {"offering_ids": list(offering_ids), "household_id": household_id},
     )
     return list(registrations.unique())
 
@@ -101,25 +109,59 @@ async def find_participation_violations(
     is_for_front_desk: bool = False,
 ) -> dict[UUID, RuleViolation]:
     """Return the first violation of each person who cannot take part, by person id."""
-    overlaps = await find_overlap_violations(
-        session, offering, [person.id for person in persons], is_for_front_desk=is_for_front_desk
-    )
-    dues_violations = await find_dues_violations(
+    violations = await find_violations_by_offering(
         session,
-        [person.household for person in persons],
-        # A paid registration stays through a hold or a cancellation, so its date does not matter.
-        covered_on=offering.start_date if offering.is_free else None,
+        [offering],
+        persons,
+        existing_registrations=existing_registrations,
+        is_for_front_desk=is_for_front_desk,
     )
-    violations = {}
-    for person in persons:
-        violation = (
-            _find_duplicate_violation(person, existing_registrations)
-            or find_eligibility_violation(offering, person)
-            or dues_violations.get(person.household_id)
-            or overlaps.get(person.id)
-        )
-        if violation is not None:
-            violations[person.id] = violation
+    return violations[offering.id]
+
+
+async def find_violations_by_offering(
+    session: AsyncSession,
+    offerings: Collection[Offering],
+    persons: Collection[Person],
+    *,
+    existing_registrations: Sequence[Registration] = (),
+    replaced_registration_ids: Collection[UUID] = (),
+    is_for_front_desk: bool = False,
+) -> dict[UUID, dict[UUID, RuleViolation]]:
+    """Return each person's first violation, by offering id and then by person id.
+
+    The registrations in `replaced_registration_ids` count neither as duplicates nor as overlaps.
+    """
+    overlaps = await find_overlap_violations(
+        session,
+        offerings,
+        [person.id for person in persons],
+        replaced_registration_ids=replaced_registration_ids,
+        is_for_front_desk=is_for_front_desk,
+    )
+    violations: dict[UUID, dict[UUID, RuleViolation]] = {item.id: {} for item in offerings}
+    households = [person.household for person in persons]
+    # A paid registration stays through a hold or a cancellation, so its date does not matter.
+    covered_dates = {item.id: item.start_date if item.is_free else None for item in offerings}
+    dues_violations = {
+        day: await find_dues_violations(session, households, covered_on=day)
+        for day in set(covered_dates.values())
+    }
+    for offering in offerings:
+        registrations = [
+            item
+            for item in existing_registrations
+            if item.offering_id == offering.id and item.id not in replaced_registration_ids
+        ]
+        for person in persons:
+            violation = (
+                _find_duplicate_violation(person, registrations)
+                or find_eligibility_violation(offering, person)
+                or dues_violations[covered_dates[offering.id]].get(person.household_id)
+                or overlaps[offering.id].get(person.id)
+            )
+            if violation is not None:
+                violations[offering.id][person.id] = violation
     return violations
 
 
@@ -164,23 +206,57 @@ def _find_duplicate_violation(
 
 async def find_overlap_violations(
     session: AsyncSession,
-    offering: Offering,
+    offerings: Collection[Offering],
     person_ids: Sequence[UUID],
     *,
+    replaced_registration_ids: Collection[UUID] = (),
     is_for_front_desk: bool = False,
-) -> dict[UUID, RuleViolation]:
-    """For the front desk, a message names only a booking at the branch of `offering`."""
+) -> dict[UUID, dict[UUID, RuleViolation]]:
+    """Return the violations by offering id and then by person id.
+
+    For the front desk, a message names only a booking at the branch of the requested offering.
+    """
+    branch_ids = {offering.id: offering.branch_id for offering in offerings}
     rows = await session.execute(
-        _SELECT_BOOKING_OVERLAPS, {"offering_id": offering.id, "person_ids": person_ids}
+        _SELECT_BOOKING_OVERLAPS, {"offering_ids": list(branch_ids), "person_ids": person_ids}
     )
-    violations: dict[UUID, RuleViolation] = {}
+    violations: dict[UUID, dict[UUID, RuleViolation]] = {item.id: {} for item in offerings}
     for row in rows:
+        if row.registration_id in replaced_registration_ids:
+            continue
         start_time = format_date_time(row.starts_at, row.timezone)
         message = _("This overlaps with {title} ({time}).", title=row.title, time=start_time)
-        if is_for_front_desk and row.branch_id != offering.branch_id:
+        if is_for_front_desk and row.branch_id != branch_ids[row.offering_id]:
             message = _("This overlaps with a booking at another branch.")
-        violations.setdefault(row.person_id, RuleViolation("schedule_conflict", message))
+        violation = RuleViolation("schedule_conflict", message)
+        violations[row.offering_id].setdefault(row.person_id, violation)
     return violations
+
+
+async def list_overlapping_pairs(
+    session: AsyncSession, offering_ids: Collection[UUID]
+) -> list[tuple[UUID, UUID]]:
+    """Return each pair of `offering_ids` that meet at the same time, in both orders."""
+    if len(offering_ids) <= 1:
+        return []
+    other = aliased(Occurrence)
+    rows = await session.execute(
+        select(Occurrence.offering_id, other.offering_id)
+        .distinct()
+        .join_from(
+            Occurrence,
+            other,
+            and_(Occurrence.starts_at < other.ends_at, other.starts_at < Occurrence.ends_at),
+        )
+        .where(
+            Occurrence.offering_id.in_(offering_ids),
+            other.offering_id.in_(offering_ids),
+            Occurrence.offering_id != other.offering_id,
+            Occurrence.cancelled_at.is_(None),
+            other.cancelled_at.is_(None),
+        )
+    )
+    return [(first_id, second_id) for first_id, second_id in rows]
 
 
 async def find_waitlist_warnings(
@@ -189,7 +265,7 @@ async def find_waitlist_warnings(
     """Return a warning for each person with a waitlist entry that `offering` overlaps, by id."""
     first_names = {person.id: person.first_name for person in persons}
     rows = await session.execute(
-        _SELECT_WAITLIST_OVERLAPS, {"offering_id": offering.id, "person_ids": list(first_names)}
+        _SELECT_WAITLIST_OVERLAPS, {"offering_ids": [offering.id], "person_ids": list(first_names)}
     )
     warnings: dict[UUID, str] = {}
     for row in rows:

@@ -15,7 +15,7 @@ from fieldhouse.notifications.sending import send_notices
 from fieldhouse.registrations import notifications, waitlist_notifications
 from fieldhouse.registrations.cancellation_policy import is_late_promotion
 from fieldhouse.registrations.lifecycle import set_state
-from fieldhouse.registrations.models import Registration, SkipReason
+from fieldhouse.registrations.models import Order, Registration, SkipReason
 from fieldhouse.registrations.participation import find_participation_violations
 from fieldhouse.registrations.states import RegistrationState
 
@@ -80,7 +80,11 @@ def _make_offer(entry: Registration, spot_count: int) -> Notice:
     """Offer `spot_count` spots. Enlarging a partial offer resets waitlist_offer_expires_at."""
     if entry.state is RegistrationState.WAITING:
         set_state(entry, RegistrationState.OFFERED)
-    expires_at = min(get_current_time() + WAITLIST_OFFER_DURATION, entry.offering.starts_at)
+        # An offer has its own hold and payment, whatever became of the entry's first order.
+        entry.order = Order(household_id=entry.household_id)
+    expires_at = min(
+        get_current_time() + WAITLIST_OFFER_DURATION, entry.offering.registration_closes_at
+    )
     entry.waitlist_offer_expires_at = expires_at
     if spot_count < entry.spot_count:
         entry.offered_spot_count = spot_count

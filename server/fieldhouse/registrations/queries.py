@@ -46,7 +46,10 @@ WITH_PARTICIPANTS = joinedload(Registration.participants).joinedload(Participant
 
 _SELECT_VISIBLE_REGISTRATION = (
     select(Registration)
-    .options(joinedload(Registration.offering), joinedload(Registration.participants))
+    .options(
+        joinedload(Registration.offering).joinedload(Offering.branch),
+        joinedload(Registration.participants),
+    )
     .where(Registration.id == bindparam("registration_id"), IS_VISIBLE)
 )
 
@@ -57,15 +60,17 @@ _SELECT_DETAILS = (
     .join(Offering.branch)
     .options(
         _with_offering.contains_eager(Offering.branch),
+        _with_offering.joinedload(Offering.group),
         WITH_PARTICIPANTS,
         joinedload(Registration.invoice),
     )
     .where(IS_VISIBLE)
 )
-_SELECT_DETAILS_BY_ID = (
-    _SELECT_DETAILS.where(Registration.id.in_(bindparam("registration_ids")))
-    .options(_with_offering.joinedload(Offering.occurrences).joinedload(Occurrence.space))
-    .execution_options(populate_existing=True)
+SELECT_CURRENT_DETAILS = _SELECT_DETAILS.options(
+    _with_offering.joinedload(Offering.occurrences).joinedload(Occurrence.space)
+).execution_options(populate_existing=True)
+_SELECT_DETAILS_BY_ID = SELECT_CURRENT_DETAILS.where(
+    Registration.id.in_(bindparam("registration_ids"))
 )
 # For a whole page, a second joined collection would multiply the rows.
 _SELECT_LISTED_DETAILS = _SELECT_DETAILS.options(
@@ -74,8 +79,8 @@ _SELECT_LISTED_DETAILS = _SELECT_DETAILS.options(
 
 _HAS_NO_SPOT = or_(Registration.state == RegistrationState.DRAFT, HAS_EXPIRED_HOLD, IS_WAITING)
 _IS_PAST = or_(
-    # After Offering.starts_at, a draft cannot be resumed or a waitlist entry promoted.
-    and_(Offering.starts_at <= CURRENT_TIME, _HAS_NO_SPOT),
+    # After registration closes, a draft cannot be resumed or a waitlist entry promoted.
+    and_(Offering.registration_closes_at <= CURRENT_TIME, _HAS_NO_SPOT),
     Offering.ends_at <= CURRENT_TIME,
     Registration.state.in_(ENDED_STATES),
     HAS_EXPIRED_OFFER,

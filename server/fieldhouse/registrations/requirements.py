@@ -1,6 +1,6 @@
 """The requirements for checkout: each participant's signed forms and health confirmation."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
@@ -8,11 +8,13 @@ from uuid import UUID
 from sqlalchemy import Select, and_, bindparam, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager
 
 from fieldhouse.catalog.eligibility import RuleViolation
-from fieldhouse.catalog.forms import list_required_form_versions
+from fieldhouse.catalog.forms import list_form_versions_by_offering, list_required_form_versions
 from fieldhouse.catalog.models import FormVersion, OfferingKind
 from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.core.i18n import _
 from fieldhouse.registrations.models import (
@@ -52,9 +54,20 @@ _SELECT_ROSTER_SIGNATURES = (
     .order_by(FormSignature.sequence)
 )
 
-_SELECT_CONFIRMED_PERSON_IDS = select(HealthConfirmation.person_id).filter_by(
-    registration_id=bindparam("registration_id")
+_SELECT_SIGNATURES_OF_FORMS = (
+    select(FormSignature)
+    .join(FormSignature.form_version)
+    .options(contains_eager(FormSignature.form_version))
+    .where(
+        match_any_id(FormSignature.person_id, "person_ids"),
+        match_any_id(FormVersion.form_id, "form_ids"),
+    )
+    .order_by(FormSignature.signed_at.desc(), FormSignature.sequence.desc())
 )
+
+_SELECT_CONFIRMATIONS = select(
+    HealthConfirmation.registration_id, HealthConfirmation.person_id
+).where(match_any_id(HealthConfirmation.registration_id, "registration_ids"))
 _INSERT_CONFIRMATION = insert(HealthConfirmation).on_conflict_do_nothing()
 
 
@@ -69,20 +82,77 @@ class RequiredForms:
 
 
 @dataclass(frozen=True)
+class RequiredSignature:
+    """One form that one person must sign for one registration."""
+
+    registration_id: UUID
+    person_id: UUID
+    version: FormVersion
+
+
+@dataclass(frozen=True)
 class Requirements:
     """Loaded without a lock. A participant who was added later meets no requirement."""
 
-    forms: RequiredForms
-    is_health_required: bool
-    health_confirmed_person_ids: set[UUID]
+    # By offering id, for the programs only.
+    form_versions: Mapping[UUID, Sequence[FormVersion]]
+    # Every signature of these forms by the participants, newest first.
+    signatures: Sequence[FormSignature]
+    # Pairs of a registration id and a person id.
+    health_confirmations: Collection[tuple[UUID, UUID]]
 
-    def find_forms_violation(self, person_ids: set[UUID]) -> RuleViolation | None:
-        if all(self.forms.is_complete(person_id) for person_id in person_ids):
+    def list_required_signatures(
+        self, registrations: Sequence[Registration]
+    ) -> list[RequiredSignature]:
+        return [
+            RequiredSignature(registration.id, person_id, version)
+            for registration in registrations
+            for version in self.form_versions.get(registration.offering_id, ())
+            for person_id in sorted(registration.person_ids)
+        ]
+
+    def find_signature(self, required: RequiredSignature) -> FormSignature | None:
+        """Return the newest signature that is for the registration or is valid for a year."""
+        signed_after = get_current_time() - ANNUAL_SIGNATURE_VALIDITY
+        for item in self.signatures:
+            is_valid_annual = required.version.form.is_annual and item.signed_at > signed_after
+            is_same_form = (item.person_id, item.form_version_id) == (
+                required.person_id,
+                required.version.id,
+            )
+            if is_same_form and (
+                item.registration_id == required.registration_id or is_valid_annual
+            ):
+                return item
+        return None
+
+    def get_last_answers(self, person_id: UUID, version: FormVersion) -> dict[str, str | bool]:
+        """Return the person's latest answers to the questions that are unchanged in `version`."""
+        for item in self.signatures:
+            if (item.person_id, item.form_version.form_id) == (person_id, version.form_id):
+                return {
+                    question["id"]: item.answers[question["id"]]
+                    for question in version.questions
+                    if question in item.form_version.questions and question["id"] in item.answers
+                }
+        return {}
+
+    def list_unconfirmed_person_ids(self, registrations: Sequence[Registration]) -> set[UUID]:
+        """Return the people whose health details a program among `registrations` still needs."""
+        return {
+            person_id
+            for registration in _filter_programs(registrations)
+            for person_id in registration.person_ids
+            if (registration.id, person_id) not in self.health_confirmations
+        }
+
+    def find_forms_violation(self, registrations: Sequence[Registration]) -> RuleViolation | None:
+        if all(map(self.find_signature, self.list_required_signatures(registrations))):
             return None
         return RuleViolation("forms_unsigned", _("Please sign every required form first."))
 
-    def find_health_violation(self, person_ids: set[UUID]) -> RuleViolation | None:
-        if not self.is_health_required or person_ids <= self.health_confirmed_person_ids:
+    def find_health_violation(self, registrations: Sequence[Registration]) -> RuleViolation | None:
+        if not self.list_unconfirmed_person_ids(registrations):
             return None
         return RuleViolation(
             "health_unconfirmed", _("Please confirm everyone's health details first.")
@@ -124,32 +194,50 @@ async def _load_forms(
     )
 
 
-async def load_requirements(session: AsyncSession, registration: Registration) -> Requirements:
-    """Only a program has requirements. The offering and the participants must be loaded."""
-    if registration.offering.kind is not OfferingKind.PROGRAM:
-        return Requirements(
-            RequiredForms([], {}), is_health_required=False, health_confirmed_person_ids=set()
-        )
-    confirmed_person_ids = await session.scalars(
-        _SELECT_CONFIRMED_PERSON_IDS, {"registration_id": registration.id}
+async def load_requirements(
+    session: AsyncSession, registrations: Sequence[Registration]
+) -> Requirements:
+    """Only a program has requirements. The offerings and the participants must be loaded."""
+    programs = _filter_programs(registrations)
+    if not programs:
+        return Requirements({}, [], [])
+    confirmations = await session.execute(
+        _SELECT_CONFIRMATIONS, {"registration_ids": [item.id for item in programs]}
     )
+    versions = await list_form_versions_by_offering(
+        session, {item.offering_id for item in programs}
+    )
+    signatures: list[FormSignature] = []
+    if form_ids := [version.form_id for items in versions.values() for version in items]:
+        person_ids = [person_id for item in programs for person_id in item.person_ids]
+        signatures += await session.scalars(
+            _SELECT_SIGNATURES_OF_FORMS, {"person_ids": person_ids, "form_ids": form_ids}
+        )
     return Requirements(
-        await load_required_forms(session, registration),
-        is_health_required=True,
-        health_confirmed_person_ids=set(confirmed_person_ids),
+        versions, signatures, {(row.registration_id, row.person_id) for row in confirmations}
     )
 
 
 async def record_health_confirmations(
-    session: AsyncSession, *, registration: Registration, person_ids: Collection[UUID]
+    session: AsyncSession, *, registrations: Sequence[Registration], person_ids: Collection[UUID]
 ) -> None:
-    if not registration.person_ids.issuperset(person_ids):
+    """Confirm the details of each of `person_ids` for all of their `registrations`."""
+    # Sorted, so that two concurrent requests insert in one order and cannot deadlock.
+    pairs = sorted(
+        (registration.id, person_id)
+        for registration in registrations
+        for person_id in registration.person_ids.intersection(person_ids)
+    )
+    if {person_id for _registration_id, person_id in pairs} != set(person_ids):
         raise NotFoundError
     await session.execute(
         _INSERT_CONFIRMATION,
-        # Sorted, so that two concurrent requests insert in one order and cannot deadlock.
         [
-            {"registration_id": registration.id, "person_id": person_id}
-            for person_id in sorted(person_ids)
+            {"registration_id": registration_id, "person_id": person_id}
+            for registration_id, person_id in pairs
         ],
     )
+
+
+def _filter_programs(registrations: Sequence[Registration]) -> list[Registration]:
+    return [item for item in registrations if item.offering.kind is OfferingKind.PROGRAM]

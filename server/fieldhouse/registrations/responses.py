@@ -10,8 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.models import Invoice, InvoiceStatus
+from fieldhouse.catalog.eligibility import RuleViolation, is_awaiting_opening
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.core.clock import get_current_time
+from fieldhouse.households.ages import calculate_age
+from fieldhouse.households.models import Person
 from fieldhouse.registrations.cancellation_policy import (
     find_member_cancellation_violation,
     get_cancel_deadline,
@@ -31,6 +34,8 @@ from fieldhouse.registrations.resumption import can_accept_offer, can_resume, ha
 from fieldhouse.registrations.schemas.registrations import (
     Meeting,
     ParticipantResponse,
+    PersonEligibility,
+    PlanResponse,
     RegistrationParticipant,
     RegistrationResponse,
     ScheduleItem,
@@ -138,6 +143,9 @@ def _build_registration_response(
         household_id=registration.household_id,
         kind=offering.kind,
         ref_id=offering.id,
+        order_id=registration.order_id,
+        group=offering.group,
+        plan=_build_plan(offering) if registration.is_planned else None,
         status=STATUS_BY_STATE[state],
         title=offering.title,
         category=offering.category,
@@ -170,6 +178,9 @@ def _build_registration_response(
         cancel_refund_cents=cancellation.refund_cents,
         cancel_lost_discount_cents=cancellation.lost_discount_cents,
         can_withdraw=can_cancel and len(participants) > 1,
+        can_transfer=can_cancel
+        and state is RegistrationState.CONFIRMED
+        and offering.group_id is not None,
         can_resume=can_resume(principal, registration),
         can_accept_offer=can_accept_offer(principal, registration),
         can_decline=is_declinable(registration)
@@ -179,11 +190,19 @@ def _build_registration_response(
     )
 
 
+def _build_plan(offering: Offering) -> PlanResponse:
+    return PlanResponse(
+        opens_at=offering.registration_opens_at if is_awaiting_opening(offering) else None
+    )
+
+
 def get_waitlist_outcome(registration: Registration) -> WaitlistOutcome | None:
     match get_effective_state(registration):
         case RegistrationState.OFFER_EXPIRED:
             return WaitlistOutcome.OFFER_EXPIRED
-        case RegistrationState.WAITING if registration.offering.starts_at <= get_current_time():
+        case RegistrationState.WAITING if (
+            registration.offering.registration_closes_at <= get_current_time()
+        ):
             return WaitlistOutcome.CLOSED
         case _:
             return None
@@ -275,3 +294,23 @@ def _get_cancel_disabled_reason(
         tickets
     )
     return str(violation.message) if violation else None
+
+
+def build_eligibility(
+    offering: Offering,
+    person: Person,
+    violation: RuleViolation | None,
+    waitlist_warning: str | None = None,
+) -> PersonEligibility:
+    return PersonEligibility(
+        id=person.id,
+        first_name=person.first_name,
+        last_name=person.last_name,
+        color_index=person.color_index,
+        relationship=person.relationship,
+        age=calculate_age(person.date_of_birth, offering.start_date),
+        is_eligible=violation is None,
+        reason_code=violation.code if violation else None,
+        reason=str(violation.message) if violation else None,
+        waitlist_warning=waitlist_warning,
+    )

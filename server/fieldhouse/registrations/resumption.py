@@ -1,12 +1,14 @@
 """Unfinished registrations: drafts, running holds and open waitlist offers."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from fieldhouse.auth.actor import ActorKind
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.eligibility import (
     RuleViolation,
     find_registration_window_violation,
+    is_awaiting_opening,
     raise_violation,
 )
 from fieldhouse.core.errors import NotFoundError
@@ -31,16 +33,26 @@ def is_unfinished(registration: Registration) -> bool:
     )
 
 
+def list_continuable_ids(principal: Principal, registrations: Sequence[Registration]) -> set[UUID]:
+    """Return the ids of the unfinished `registrations` that `principal` can change."""
+    return {
+        item.id
+        for item in registrations
+        if is_unfinished(item) and can_manage_registration(principal, item)
+    }
+
+
 def can_accept_offer(principal: Principal, registration: Registration) -> bool:
     return has_open_offer(registration) and can_manage_registration(principal, registration)
 
 
 def can_resume(principal: Principal, registration: Registration) -> bool:
-    """A running hold can always be finished, and a draft while registration is open."""
+    """A running hold can always be finished, and a draft until registration closes."""
     if not can_manage_registration(principal, registration):
         return False
     if _is_draft(registration):
-        return find_registration_window_violation(registration.offering) is None
+        offering = registration.offering
+        return is_awaiting_opening(offering) or not find_registration_window_violation(offering)
     return get_effective_state(registration) is RegistrationState.HELD
 
 
@@ -73,7 +85,7 @@ def find_resumed_registration(
 
 
 def _is_continued_by(registration: Registration, request: RegistrationRequest) -> bool:
-    if not is_unfinished(registration):
+    if not is_unfinished(registration) or request.transferred_from_id is not None:
         return False
     if registration.person_ids <= request.quantities.keys():
         return True

@@ -1,9 +1,10 @@
-"""Signing of a registration's forms."""
+"""Signing of an order's forms. A signature is stored for each registration that needs it."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from uuid import UUID
 
+from sqlalchemy import inspect
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.forms import find_answer_errors
@@ -11,7 +12,11 @@ from fieldhouse.catalog.models import FormVersion
 from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
 from fieldhouse.core.i18n import _
 from fieldhouse.registrations.models import FormSignature, Registration
-from fieldhouse.registrations.requirements import RequiredForms, load_required_forms
+from fieldhouse.registrations.requirements import (
+    RequiredSignature,
+    load_requirements,
+    record_health_confirmations,
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -27,42 +32,79 @@ class FormSubmission:
 async def record_signatures(
     session: AsyncSession,
     *,
-    registration: Registration,
+    registrations: Sequence[Registration],
     user_id: UUID,
     submissions: Sequence[FormSubmission],
 ) -> None:
     """Store all of `submissions` or none. A duplicate is skipped; a correction adds a row."""
-    if not registration.person_ids.issuperset(item.person_id for item in submissions):
+    person_ids = {person_id for item in registrations for person_id in item.person_ids}
+    if not person_ids.issuperset(item.person_id for item in submissions):
         raise NotFoundError
-    forms = await load_required_forms(session, registration)
+    requirements = await load_requirements(session, registrations)
+    required_signatures = requirements.list_required_signatures(registrations)
+    matches = [_match_submission(required_signatures, item) for item in submissions]
     field_errors = {
         f"responses.{index}.answers.{question_id}": error
         for index, item in enumerate(submissions)
         for question_id, error in find_answer_errors(
-            _get_version(forms, item), item.answers
+            matches[index][0].version, item.answers
         ).items()
     }
     if field_errors:
         raise InvalidInputError(field_errors)
 
-    for submission in submissions:
-        version = _get_version(forms, submission)
-        signature = FormSignature(
-            registration_id=registration.id,
-            person_id=submission.person_id,
-            form_version_id=version.id,
-            answers=_filter_answers(version, submission.answers),
-            signed_name=submission.signed_name,
-            signed_by_user_id=user_id,
+    for submission, matched_signatures in zip(submissions, matches, strict=True):
+        for required in matched_signatures:
+            signature = FormSignature(
+                registration_id=required.registration_id,
+                person_id=submission.person_id,
+                form_version_id=required.version.id,
+                answers=_filter_answers(required.version, submission.answers),
+                signed_name=submission.signed_name,
+                signed_by_user_id=user_id,
+            )
+            if not _is_duplicate(signature, requirements.find_signature(required)):
+                session.add(signature)
+
+
+async def carry_over_requirements(
+    session: AsyncSession, *, sources: Sequence[Registration], targets: Sequence[Registration]
+) -> None:
+    """Copy the signatures and health confirmations that `targets` lack and `sources` have."""
+    requirements = await load_requirements(session, [*sources, *targets])
+    for required in requirements.list_required_signatures(targets):
+        candidates = (
+            requirements.find_signature(replace(required, registration_id=item.id))
+            for item in sources
         )
-        if not _is_duplicate(signature, forms.signatures.get((submission.person_id, version.id))):
-            session.add(signature)
+        signature = next(filter(None, candidates), None)
+        if signature is not None and requirements.find_signature(required) is None:
+            session.add(_copy_signature(signature, required.registration_id))
+    confirmed_person_ids = {
+        person_id for _registration_id, person_id in requirements.health_confirmations
+    }
+    if person_ids := requirements.list_unconfirmed_person_ids(targets) & confirmed_person_ids:
+        await record_health_confirmations(session, registrations=targets, person_ids=person_ids)
 
 
-def _get_version(forms: RequiredForms, submission: FormSubmission) -> FormVersion:
-    for version in forms.versions:
-        if (version.form_id, version.version) == (submission.form_id, submission.version):
-            return version
+def _copy_signature(signature: FormSignature, registration_id: UUID) -> FormSignature:
+    names = set(inspect(FormSignature).columns.keys()) - {"id", "sequence", "registration_id"}
+    return FormSignature(
+        registration_id=registration_id, **{name: getattr(signature, name) for name in names}
+    )
+
+
+def _match_submission(
+    required_signatures: Sequence[RequiredSignature], submission: FormSubmission
+) -> list[RequiredSignature]:
+    matches = [
+        item
+        for item in required_signatures
+        if item.person_id == submission.person_id
+        and (item.version.form_id, item.version.version) == (submission.form_id, submission.version)
+    ]
+    if matches:
+        return matches
     raise ConflictError(
         "form_changed", _("The branch has updated a form. Please read and sign the new version.")
     )

@@ -61,7 +61,9 @@ _SELECT_PROMOTABLE_IDS = (
     select(Registration.id)
     .join(Registration.offering)
     .where(
-        Registration.waitlist_sequence.is_not(None), IS_WAITING, Offering.starts_at > CURRENT_TIME
+        Registration.waitlist_sequence.is_not(None),
+        IS_WAITING,
+        Offering.registration_closes_at > CURRENT_TIME,
     )
     .correlate(None)
 )
@@ -81,7 +83,7 @@ async def load_overlap_warnings(
         item.id
         for item in registrations
         if get_effective_state(item) is RegistrationState.WAITING
-        and item.offering.starts_at > get_current_time()
+        and item.offering.registration_closes_at > get_current_time()
     ]
     if not entry_ids:
         return {}

@@ -14,6 +14,7 @@ class Availability(StrEnum):
     FULL = "full"
     NOT_OPEN = "registration_not_open"
     STARTED = "already_started"
+    ENDED = "already_ended"
     CANCELLED = "offering_cancelled"
     UNAVAILABLE = "feature_unavailable"
 

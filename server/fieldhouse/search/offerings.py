@@ -97,7 +97,11 @@ _SELECT_REGISTRATIONS = (
 
 
 def build_program_conditions(filters: ProgramFilters) -> list[ColumnElement[bool]]:
-    conditions = [Offering.kind == OfferingKind.PROGRAM, *_build_shared_conditions(filters)]
+    conditions = [
+        Offering.kind == OfferingKind.PROGRAM,
+        Offering.starts_at > CURRENT_TIME,
+        *_build_shared_conditions(filters),
+    ]
     if filters.age is not None:
         min_months = filters.age * MONTHS_PER_YEAR
         conditions.append(match_age_in_months(min_months, min_months + MONTHS_PER_YEAR - 1))
@@ -110,7 +114,11 @@ def build_program_conditions(filters: ProgramFilters) -> list[ColumnElement[bool
 
 
 def build_event_conditions(filters: EventFilters) -> list[ColumnElement[bool]]:
-    conditions = [Offering.kind == OfferingKind.EVENT, *_build_shared_conditions(filters)]
+    conditions = [
+        Offering.kind == OfferingKind.EVENT,
+        Offering.ends_at > CURRENT_TIME,
+        *_build_shared_conditions(filters),
+    ]
     if filters.min_price_cents is not None:
         conditions.append(Offering.price_cents >= filters.min_price_cents)
     if filters.max_price_cents is not None:
@@ -138,7 +146,7 @@ async def list_registrations_by_offering(
 
 
 def _build_shared_conditions(filters: OfferingFilters) -> list[ColumnElement[bool]]:
-    conditions = [Offering.starts_at > CURRENT_TIME, Offering.cancelled_at.is_(None), IS_PUBLISHED]
+    conditions = [Offering.cancelled_at.is_(None), IS_PUBLISHED]
     if filters.branch_id:
         conditions.append(Offering.branch_id.in_(filters.branch_id))
     if filters.category:

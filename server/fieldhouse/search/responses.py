@@ -1,13 +1,16 @@
 """Programs and events built from the rows of the statements in offering_search."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from itertools import chain
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import Row
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
-from fieldhouse.catalog.models import Offering
+from fieldhouse.catalog.age_limits import get_month_limits
+from fieldhouse.catalog.eligibility import is_awaiting_opening
+from fieldhouse.catalog.models import Offering, ProgramGroup
 from fieldhouse.catalog.occurrence_summaries import OccurrenceSummary, summarize_occurrences
 from fieldhouse.core.clock import get_local_date
 from fieldhouse.registrations.cancellation_policy import get_cancel_deadline
@@ -15,26 +18,56 @@ from fieldhouse.registrations.lifecycle import get_effective_status
 from fieldhouse.registrations.responses import build_participants
 from fieldhouse.registrations.resumption import can_accept_offer, can_resume
 from fieldhouse.registrations.wizard_steps import list_wizard_steps
-from fieldhouse.search.availability import calculate_spots_left, get_availability
+from fieldhouse.search.availability import Availability, calculate_spots_left, get_availability
+from fieldhouse.search.groups import OfferingRow, list_group_programs
 from fieldhouse.search.offerings import RegistrationRow, list_registrations_by_offering
-from fieldhouse.search.schemas.offerings import EventResponse, OfferingRegistration, Program
+from fieldhouse.search.schemas.offerings import (
+    EventResponse,
+    OfferingRegistration,
+    Program,
+    ProgramGroupSummary,
+)
 
-OfferingRow = Row[*tuple[Any, ...]]
 # The fields of OfferingSummary. A model would be validated again as part of its subclass.
 SummaryFields = dict[str, Any]
+RegistrationsByOffering = Mapping[UUID, Sequence[RegistrationRow]]
 
 
 async def load_programs(
     session: AsyncSession, principal: Principal, rows: Sequence[OfferingRow]
 ) -> list[Program]:
-    summaries = await _load_summaries(session, principal, rows)
-    return [_build_program(row, summary) for row, summary in zip(rows, summaries, strict=True)]
+    group_rows = await list_group_programs(
+        session, {row.Offering.group_id for row in rows} - {None}
+    )
+    registrations = await _list_registrations(
+        session, principal, [*rows, *chain(*group_rows.values())]
+    )
+    groups = {
+        group_id: _build_group_summary(principal, items, registrations)
+        for group_id, items in group_rows.items()
+    }
+    summaries = await _load_summaries(session, principal, rows, registrations)
+    return [
+        _build_program(row, summary, groups.get(row.Offering.group_id))
+        for row, summary in zip(rows, summaries, strict=True)
+    ]
+
+
+async def load_group(
+    session: AsyncSession, principal: Principal, rows: Sequence[OfferingRow]
+) -> tuple[ProgramGroupSummary, list[Program]]:
+    """Return the summary of the group of `rows`, and its programs, which do not repeat it."""
+    registrations = await _list_registrations(session, principal, rows)
+    summaries = await _load_summaries(session, principal, rows, registrations)
+    programs = [_build_program(row, item, None) for row, item in zip(rows, summaries, strict=True)]
+    return _build_group_summary(principal, rows, registrations), programs
 
 
 async def load_events(
     session: AsyncSession, principal: Principal, rows: Sequence[OfferingRow]
 ) -> list[EventResponse]:
-    summaries = await _load_summaries(session, principal, rows)
+    registrations = await _list_registrations(session, principal, rows)
+    summaries = await _load_summaries(session, principal, rows, registrations)
     return [
         EventResponse(
             **summary,
@@ -46,12 +79,56 @@ async def load_events(
     ]
 
 
-async def _load_summaries(
+async def _list_registrations(
     session: AsyncSession, principal: Principal, rows: Sequence[OfferingRow]
+) -> RegistrationsByOffering:
+    return await list_registrations_by_offering(
+        session, principal, {row.Offering.id for row in rows}
+    )
+
+
+def _build_group_summary(
+    principal: Principal, rows: Sequence[OfferingRow], registrations: RegistrationsByOffering
+) -> ProgramGroupSummary:
+    group: ProgramGroup = rows[0].Offering.group
+    offerings: list[Offering] = [row.Offering for row in rows]
+    availabilities = {get_availability(row.Offering, row.taken_spot_count) for row in rows}
+    prices = [item.price_cents for item in offerings]
+    youngest = min(offerings, key=lambda item: get_month_limits(item)[0])
+    oldest = max(offerings, key=lambda item: get_month_limits(item)[1])
+    opening_times = [item.registration_opens_at for item in offerings if is_awaiting_opening(item)]
+    return ProgramGroupSummary(
+        id=group.id,
+        title=group.title,
+        unit=group.unit,
+        description=group.description,
+        program_count=len(offerings),
+        starts_at=offerings[0].starts_at,
+        ends_at=max(item.ends_at for item in offerings),
+        min_age=youngest.min_age,
+        min_age_months=youngest.min_age_months,
+        max_age=oldest.max_age,
+        max_age_months=oldest.max_age_months,
+        min_price_cents=min(prices),
+        max_price_cents=max(prices),
+        availability=min(availabilities, key=list(Availability).index),
+        registration_opens_at=min(filter(None, opening_times), default=None),
+        registrations=[
+            _build_registration(principal, row)
+            for item in offerings
+            for row in registrations[item.id]
+        ],
+    )
+
+
+async def _load_summaries(
+    session: AsyncSession,
+    principal: Principal,
+    rows: Sequence[OfferingRow],
+    registrations: RegistrationsByOffering,
 ) -> list[SummaryFields]:
     offering_ids = [row.Offering.id for row in rows]
     occurrence_summaries = await summarize_occurrences(session, offering_ids)
-    registrations = await list_registrations_by_offering(session, principal, offering_ids)
     return [
         _build_summary(
             principal, row, occurrence_summaries[row.Offering.id], registrations[row.Offering.id]
@@ -106,11 +183,14 @@ def _build_registration(principal: Principal, row: RegistrationRow) -> OfferingR
     )
 
 
-def _build_program(row: OfferingRow, summary: SummaryFields) -> Program:
+def _build_program(
+    row: OfferingRow, summary: SummaryFields, group: ProgramGroupSummary | None
+) -> Program:
     offering: Offering = row.Offering
     photo_url = f"/programs/{offering.id}/photos/{offering.photo_id}" if offering.photo_id else None
     return Program(
         **summary,
+        group=group,
         name=offering.title,
         start_date=offering.start_date,
         end_date=get_local_date(offering.ends_at, offering.branch.timezone),

@@ -2,7 +2,7 @@
 
 from sqlalchemy import ColumnElement, or_
 
-from fieldhouse.catalog.models import Category, Occurrence, Offering, Space
+from fieldhouse.catalog.models import Category, Occurrence, Offering, ProgramGroup, Space
 from fieldhouse.core.i18n import Language, _, join_translations
 from fieldhouse.core.search import match_every_word, match_word, match_word_in_prose
 from fieldhouse.core.text import build_text_key, fold_text
@@ -22,12 +22,13 @@ CATEGORY_NAMES = {
 
 
 def match_offering_search(term: str) -> ColumnElement[bool]:
-    """Return the condition that each word is in the title, description or category's name."""
+    """Return the condition that each word is in the titles, description or category's name."""
     return match_every_word(
         term,
         lambda word: or_(
             _match_category(word),
             match_word([Offering.title], word),
+            Offering.group.has(match_word([ProgramGroup.title], word)),
             match_word_in_prose(Offering.description, word),
         ),
     )

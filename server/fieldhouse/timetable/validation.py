@@ -88,8 +88,8 @@ async def ensure_participants_are_free(session: AsyncSession, offering: Offering
         .join_from(Participant, Registration)
         .where(Registration.offering_id == offering.id, IS_CONFIRMED_OR_HELD)
     )
-    overlaps = await find_overlap_violations(session, offering, person_ids.all())
-    if overlaps:
+    violations = await find_overlap_violations(session, [offering], person_ids.all())
+    if overlaps := violations[offering.id]:
         # The other booking is not named, because it can belong to another branch.
         persons = await list_persons(session, overlaps.keys())
         raise ConflictError(

@@ -27,7 +27,11 @@ from fieldhouse.auth.actor import Actor
 from fieldhouse.billing.refunds import send_refunds
 from fieldhouse.checkout.cancellation import cancel_registration
 from fieldhouse.checkout.offering_changes import change_capacity
-from fieldhouse.checkout.purchase import PurchaseRequest, purchase_registration, resolve_payments
+from fieldhouse.checkout.purchase import (
+    PurchaseRequest,
+    purchase_order,
+    resolve_payments,
+)
 from fieldhouse.checkout.registering import register_participants
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError
@@ -35,6 +39,7 @@ from fieldhouse.idempotency.keys import IdempotentWrite
 from fieldhouse.registrations.expiry import reconcile_stale_offerings
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.orders import OrderScope
 from fieldhouse.registrations.states import RegistrationState
 
 PRICE_CENTS = 4000
@@ -145,10 +150,10 @@ class RegistrationMachine(RuleBasedStateMachine):
             expected_total_cents=PRICE_CENTS * len(registration.participants),
             card_id=card.id,
         )
-        await purchase_registration(
+        await purchase_order(
             session,
             self.gateway,
-            registration=registration,
+            scope=OrderScope(registration, [registration], []),
             request=request,
             actor=Actor.from_user(self.heads[household_index]),
         )

@@ -10,12 +10,17 @@ from dev.factories.forms import build_question, create_required_form
 from dev.factories.households import create_child, create_household, create_person
 from dev.factories.incidents import create_incident
 from dev.factories.notifications import create_notification
+from dev.factories.pricing import build_extra, create_promo_code
+from dev.factories.registrations import create_registration
 from dev.factories.staff_tasks import create_task
 from dev.factories.uploads import create_upload
 from dev.factories.users import create_user
 from fieldhouse.catalog.models import QuestionType
 from fieldhouse.incidents.models import IncidentPhoto
+from fieldhouse.registrations.models import Order
 from tests.support.registrations import create_waitlist_entry
+
+PROGRAM_EXTRA = build_extra()
 
 
 def get_record_ids(records):
@@ -27,12 +32,16 @@ async def create_branch_records(session, settings, branch, *, assignees):
     reporter = assignees[0]
     program_photo = await create_upload(session, settings, reporter)
     incident_photo = await create_upload(session, settings, reporter)
-    program = await catalog.create_program(session, branch, photo_id=program_photo.id)
+    program = await catalog.create_program(
+        session, branch, photo_id=program_photo.id, extras=[PROGRAM_EXTRA]
+    )
+    await create_promo_code(session, branch)
     questions = [build_question("notes", QuestionType.TEXT)]
     space = await catalog.create_space(session, branch)
     await rentals.create_rental_terms(session, space)
+    group = await catalog.create_program_group(session, branch)
     camp = await catalog.create_program(
-        session, branch, starts_in=timedelta(days=30), is_childcare=True
+        session, branch, starts_in=timedelta(days=30), group_id=group.id, is_childcare=True
     )
     current_class = await catalog.create_class(session, branch, starts_in=timedelta(minutes=5))
     for user in assignees:
@@ -46,6 +55,11 @@ async def create_branch_records(session, settings, branch, *, assignees):
         "class": await catalog.create_class(session, branch),
         "event": await catalog.create_event(session, branch, starts_in=timedelta(hours=1)),
         "camp": camp,
+        "next_camp": await catalog.create_program(
+            session, branch, starts_in=timedelta(days=37), group_id=group.id
+        ),
+        "group": group,
+        "concert": await catalog.create_event(session, branch, starts_in=timedelta(days=5)),
         "camp_occurrence": camp.occurrences[0],
         "program": program,
         "program_photo": program_photo,
@@ -69,6 +83,8 @@ async def create_household_records(session, settings, gateway, head, branch_reco
     invoice = await billing.create_open_invoice(session, head, amount_cents=4500)
     full_class = await catalog.create_class(session, branch_records["camp"].branch, capacity=0)
     immunization_file = await create_upload(session, settings, head)
+    hold = await checkout.create_hold(session, branch_records["program"], head, [child])
+    rsvp = await create_registration(session, branch_records["concert"], [child])
     return {
         "child": child,
         "sibling": await create_child(session, household, age=6, first_name="Theo"),
@@ -86,7 +102,10 @@ async def create_household_records(session, settings, gateway, head, branch_reco
         "payment": await billing.create_card_payment(
             session, gateway, invoice, card, amount_cents=500
         ),
-        "hold": await checkout.create_hold(session, branch_records["program"], head, [child]),
+        "hold": hold,
+        "order": await session.get_one(Order, hold.order_id),
+        "rsvp": rsvp,
+        "ticket": await checkout.create_ticket(session, rsvp, child),
         "purchase": await checkout.create_paid_registration(
             session, gateway, branch_records["camp"], card, [head.person, child]
         ),

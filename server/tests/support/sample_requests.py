@@ -12,6 +12,7 @@ from string import Template
 from urllib.parse import quote, urlencode
 
 from dev.factories.uploads import create_file_content
+from tests.support.sample_records import PROGRAM_EXTRA
 
 OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
 OPENAPI = json.loads(OPENAPI_PATH.read_bytes())
@@ -32,6 +33,12 @@ _CHILD = {"person_id": "$child"}
 _VERSION = {"version": 1}
 _HOLD = {"id": "$hold"}
 _PARTICIPANTS = {"participants": [{"personId": "$child", "quantity": 1}], "joinWaitlist": False}
+_ORDER = {
+    "items": [_PARTICIPANTS | {"refId": "$program", "isAdditional": False}],
+    "planIfNotOpen": True,
+}
+_TICKET = {"id": "$rsvp", "ticket_id": "$ticket"}
+_PREFER = {"Prefer": "return=representation"}
 _SLOT = {"startsAt": "2027-01-16T20:00:00Z", "hourCount": 2, "extraIds": ["$extra"]}
 _IMMUNIZATION = {"vaccine": "MMR", "date": "2022-05-09", "fileUrl": "/uploads/$new_upload"}
 _PERSON = {
@@ -176,21 +183,54 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     },
     "getClass": {"path": {"id": "$class"}},
     "getClassFilterOptions": {"query": {"branchId": ["$branch"]}},
-    "listEligibility": {"path": {"id": "$program"}},
+    "listEligibility": {"path": {"id": "$program"}, "query": {"isAdditional": False}},
     "getOfferingQuote": {"path": {"id": "$program"}, "query": {"spotCount": 2}},
     "listRegistrations": {"query": _PAGE | {"period": "upcoming"}},
-    "createRegistrations": {"header": _KEY, "json": _PARTICIPANTS | {"refId": "$class"}},
+    "createRegistrations": {
+        "header": _KEY,
+        "json": _PARTICIPANTS | {"refId": "$class", "isAdditional": False},
+    },
     "getRegistration": {"path": {"id": "$purchase"}},
     "listSchedule": {"query": _PAGE},
     "updateParticipants": {"header": _KEY, "path": _HOLD, "json": _PARTICIPANTS},
+    "getProgramGroup": {"path": {"id": "$group"}},
+    "createOrder": {"header": _KEY, "json": _ORDER},
+    "updateOrder": {"header": _KEY, "path": {"id": "$order"}, "json": _ORDER},
+    "updateExtras": {
+        "path": {"id": "$order"},
+        "json": {
+            "selections": [
+                {"registrationId": "$hold", "personId": "$child", "extraIds": [PROGRAM_EXTRA["id"]]}
+            ]
+        },
+    },
+    "updatePromoCode": {"path": {"id": "$order"}, "json": {"promoCode": "SUMMER15"}},
+    "getSignedForms": {"path": _HOLD},
+    "getTransferOptions": {"path": {"id": "$purchase"}, "query": {"personId": "$child"}},
+    "transferParticipant": {
+        "header": _KEY,
+        "path": {"id": "$purchase"},
+        "json": {
+            "personId": "$child",
+            "refId": "$next_camp",
+            "expectedDifferenceCents": 500,
+            "cardId": "$card",
+        },
+    },
+    "getTicketReturnQuote": {"path": _TICKET},
+    "returnTicket": {"header": _KEY, "path": _TICKET},
     "getCheckout": {"path": _HOLD},
     "completeCheckout": {
         "header": _KEY,
         "path": _HOLD,
         "json": {"expectedTotalCents": 4000, "cardId": "$card"},
     },
-    "signForms": {"path": _HOLD, "json": {"responses": [_SIGNATURE]}},
-    "confirmHealth": {"path": _HOLD, "json": {"participants": [_HEALTH | {"personId": "$child"}]}},
+    "signForms": {"header": _PREFER, "path": _HOLD, "json": {"responses": [_SIGNATURE]}},
+    "confirmHealth": {
+        "header": _PREFER,
+        "path": _HOLD,
+        "json": {"participants": [_HEALTH | {"personId": "$child"}]},
+    },
     "cancelRegistration": {"header": _KEY, "path": {"id": "$purchase"}},
     "cancelRegistrations": {"header": _KEY, "json": {"registrationIds": ["$purchase"]}},
     "declinePromotion": {"header": _KEY, "path": {"id": "$waitlist_entry"}},

@@ -33,14 +33,14 @@ type Props = {
 
 export function FormSheet({ requiredForm, signerName, error, onSign, onClose }: Props) {
   const { participant, form } = requiredForm
-  const { formId, version, questions, signature } = form
+  const { formId, version, questions, signature, lastAnswers } = form
   const { t } = useTranslation('wizard')
   const styles = useStyles(createStyles)
   const isOwnForm = participant.id === useMe().personId
   const offlineReason = useOfflineReason()
   const { control, formState, handleSubmit } = useForm<SignatureValues>({
     defaultValues: {
-      answers: questions.map(({ id }) => signature?.answers[id] ?? ''),
+      answers: questions.map(({ id }) => (signature?.answers ?? lastAnswers)[id] ?? ''),
       hasAgreed: false,
       signedName: signerName,
     },

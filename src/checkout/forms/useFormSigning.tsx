@@ -5,19 +5,19 @@ import {
   type CheckoutParticipant,
   type FormResponseInput,
 } from '../../api/generated'
+import { RETURN_STATE } from '../checkoutApi'
 import { FormSheet } from './FormSheet'
 import { listRequiredForms } from './requiredForms'
 
 type Options = {
   registrationId: string
   participants: CheckoutParticipant[]
-  reloadCheckout: () => Promise<unknown>
   onAllSigned?: () => void
 }
 
 /** Opens a form in the returned sheet, and the next unsigned one after each signature. */
 export function useFormSigning(options: Options) {
-  const { registrationId, participants, reloadCheckout, onAllSigned } = options
+  const { registrationId, participants, onAllSigned } = options
   const [signForms, { error, reset: resetError }] = useSignFormsMutation()
   const [openKey, setOpenKey] = useState<string>()
   const [signerName, setSignerName] = useState('')
@@ -29,9 +29,8 @@ export function useFormSigning(options: Options) {
   // Each signature is saved at once, so a killed app loses at most the open form.
   async function signForm(response: FormResponseInput) {
     const formResponsesCreate = { responses: [response] }
-    const result = await signForms({ id: registrationId, formResponsesCreate })
+    const result = await signForms({ ...RETURN_STATE, id: registrationId, formResponsesCreate })
     if (result.error) return
-    await reloadCheckout()
     const nextKey = unsignedKeys.find((key) => key !== openKey)
     setSignerName(response.signedName)
     setOpenKey(nextKey)

@@ -2,17 +2,29 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import type { RegistrationResponse } from '../../api/generated'
+import type { CheckoutState } from '../../api/generated'
 import { ConfirmationView, ListRow } from '../../components'
 import { formatCurrency, formatDateTime, formatList, joinDetails } from '../../formatting'
+import { useOpenTab } from '../../navigation/useOpenTab'
+import { getOrderTitle, listOrderItems } from '../orderItems'
+import { describeUnpaidItems, formatInstallments } from './review/orderText'
+import { PersonRows } from './review/PersonRows'
 
-type Props = { registration: RegistrationResponse }
+type Props = { checkout: CheckoutState }
 
-/** The result of a confirmed or waitlisted registration. */
-export function CheckoutConfirmation({ registration }: Props) {
+/** The result of a confirmed or waitlisted order. */
+export function CheckoutConfirmation({ checkout }: Props) {
   const { t } = useTranslation(['wizard', 'offerings', 'payment', 'common'])
   const navigation = useNavigation()
-  const { id, title, branch, participants, paidCents, balanceCents, whatToBring } = registration
+  const openTab = useOpenTab()
+  const { participants, deposit, paymentMode } = checkout
+  const registrations = listOrderItems(checkout).map((item) => item.registration)
+  const [registration] = registrations
+  const { id, branch, whatToBring } = registration
+  const title = getOrderTitle(checkout)
+  const paidCents = registrations.reduce((sum, item) => sum + item.paidCents, 0)
+  const balanceCents = registrations.reduce((sum, item) => sum + item.balanceCents, 0)
+  const hasSeveralItems = registrations.length > 1
   const names = formatList(participants.map(({ firstName }) => firstName))
 
   function replaceWizard(screenName: 'RegistrationDetail' | 'Tickets') {
@@ -20,16 +32,25 @@ export function CheckoutConfirmation({ registration }: Props) {
   }
 
   const doneAction = { label: t('common:done'), onPress: navigation.goBack }
-  const detailAction = {
-    label: t('confirmation.view'),
-    onPress: () => replaceWizard('RegistrationDetail'),
-  }
+  const detailAction = hasSeveralItems
+    ? {
+        label: t('confirmation.viewAll'),
+        onPress: () => openTab('Schedule', { segment: 'registrations' }),
+      }
+    : {
+        label: t('confirmation.view'),
+        onPress: () => replaceWizard('RegistrationDetail'),
+      }
 
   if (registration.status === 'waitlisted') {
     return (
       <ConfirmationView
         icon="bell-outline"
-        headline={t('confirmation.waitlistHeadline', { position: registration.waitlistPosition })}
+        headline={
+          hasSeveralItems
+            ? t('confirmation.waitlistsHeadline')
+            : t('confirmation.waitlistHeadline', { position: registration.waitlistPosition })
+        }
         message={t('confirmation.waitlistMessage', { names, title })}
         action={doneAction}
         secondaryAction={detailAction}
@@ -56,12 +77,19 @@ export function CheckoutConfirmation({ registration }: Props) {
   return (
     <ConfirmationView {...result} secondaryAction={doneAction}>
       <View>
-        <ListRow
-          flush
-          icon="calendar-blank-outline"
-          title={formatDateTime(registration.startsAt, branch.timezone)}
-          subtitle={joinDetails(registration.meetings[0]?.room, branch.name)}
-        />
+        {hasSeveralItems ? (
+          <PersonRows isSummary checkout={checkout} />
+        ) : (
+          <ListRow
+            flush
+            icon="calendar-blank-outline"
+            title={formatDateTime(registration.startsAt, branch.timezone)}
+            subtitle={joinDetails(registration.meetings[0]?.room, branch.name)}
+          />
+        )}
+        {describeUnpaidItems(checkout).map((note) => (
+          <ListRow key={note} flush icon="bell-outline" titleVariant="body" title={note} />
+        ))}
         {whatToBring ? (
           <ListRow
             flush
@@ -83,7 +111,11 @@ export function CheckoutConfirmation({ registration }: Props) {
             flush
             icon="cash-register"
             title={t('confirmation.due', { amount: formatCurrency(balanceCents, branch.currency) })}
-            subtitle={t('payment:payAtDesk')}
+            subtitle={
+              deposit && paymentMode === 'card'
+                ? formatInstallments(deposit, branch.currency)
+                : t('payment:payAtDesk')
+            }
           />
         )}
       </View>

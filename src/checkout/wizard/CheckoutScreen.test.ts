@@ -10,7 +10,12 @@ import { createProgram } from '../../testing/factories/offerings'
 import { createPage } from '../../testing/factories/pages'
 import { mockPendingResponse, mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
-import { mockCheckout, pressControl, renderCheckout } from '../../testing/wizardScreens'
+import {
+  mockCheckout,
+  mockCheckoutWrite,
+  pressControl,
+  renderCheckout,
+} from '../../testing/wizardScreens'
 
 test.each([
   ['forms', 'Forms and waivers', 'Step 2 of 5'],
@@ -22,8 +27,9 @@ test.each([
   expect(screen.getByText(expectedProgress)).toBeOnTheScreen()
 })
 
-test('requests the program without waiting for the checkout', async () => {
-  mockResponse('GET /registrations', createPage([createCheckout().registration]))
+test('requests the program of a draft without waiting for the checkout', async () => {
+  mockResponse('GET /registrations', createPage([createDraftCheckout().registration]))
+  mockResponse('GET /offerings/:id/eligibility', [])
   mockPendingResponse('GET /registrations/:id/checkout')
   const requests = mockResponse('GET /programs/program-1', createProgram())
 
@@ -54,10 +60,7 @@ test('accepting an offer in a full program starts a hold', async () => {
       waitlistOfferExpiresAt: '2099-01-10T15:00:00Z',
     },
   })
-  const requests = mockResponse(
-    'PUT /registrations/:id/participants',
-    createCheckout().registration,
-  )
+  const requests = mockCheckoutWrite('PUT /registrations/:id/participants')
   await renderCheckout(
     offer,
     "Who's taking part?",
@@ -81,9 +84,9 @@ test('Back opens the previous step', async () => {
 
 test('a sibling added after going back gets their own forms', async () => {
   const theo = createCheckoutParticipant({ id: 'person-theo', firstName: 'Theo' })
-  mockResponse('PUT /registrations/:id/participants', createCheckout().registration)
+  mockCheckoutWrite('PUT /registrations/:id/participants')
   await renderCheckout(createCheckout({ step: 'forms' }), 'Forms and waivers')
-  mockCheckout(createCheckout({ participants: [createCheckoutParticipant(), theo] }))
+  mockCheckout(createCheckout({ step: 'forms', participants: [createCheckoutParticipant(), theo] }))
 
   await pressControl('Back')
   fireEvent.press(await screen.findByText('Theo'))

@@ -1,8 +1,11 @@
+import { CommonActions, useNavigation } from '@react-navigation/native'
 import { skipToken } from '@reduxjs/toolkit/query'
+import { useEffect } from 'react'
 
-import { useListEligibilityQuery } from '../../api/generated'
-import { useRegistrations } from '../../api/storedQueries'
+import { api, useListEligibilityQuery } from '../../api/generated'
+import { infiniteApi } from '../../api/infiniteEndpoints'
 import type { ScreenProps } from '../../navigation/params'
+import { useAppDispatch } from '../../redux/hooks'
 import { useCheckoutQuery } from '../useCheckoutQuery'
 import { CheckoutConfirmation } from './CheckoutConfirmation'
 import { CheckoutEnded } from './CheckoutEnded'
@@ -10,35 +13,54 @@ import { CheckoutSteps } from './CheckoutSteps'
 import { useOfferingQuery } from './useOfferingQuery'
 import { WizardFallback } from './WizardFallback'
 
-/** Continues a draft, a hold or a waitlist offer of a program or an event, up to its result. */
+/** Continues the order of a draft, a hold or a waitlist offer, up to its result. */
 export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {
-  const { registrationId, isNew = false } = route.params
+  const { registrationId, isNew = false, refusedItems = [] } = route.params
+  const dispatch = useAppDispatch()
+  const navigation = useNavigation()
   const { query, hold } = useCheckoutQuery(registrationId)
   const checkout = query.currentData
-  // `storedRegistration` identifies the offering, so its queries run in parallel with the
-  // checkout's.
-  const storedRegistration = useRegistrations('upcoming').data?.find(
-    ({ id }) => id === registrationId,
+  const firstItemId = checkout?.items[0].registrationId
+  const isNamedItem = checkout?.items.some((item) => item.registrationId === registrationId)
+  usePrefetchFirstStep(registrationId)
+
+  // After payment, the state of a dropped or waitlisted registration would hide the confirmation.
+  useEffect(() => {
+    if (isNamedItem === false)
+      navigation.dispatch(CommonActions.setParams({ registrationId: firstItemId }))
+  }, [firstItemId, isNamedItem, navigation])
+
+  // The catalog under the wizard reloads once, when it is visible again.
+  useEffect(
+    () => () => {
+      dispatch(api.util.invalidateTags(['catalog']))
+    },
+    [dispatch],
   )
-  const offeringQuery = useOfferingQuery(checkout?.registration ?? storedRegistration)
-  const offering = offeringQuery.currentData
-  const opensAtFirstStep =
-    storedRegistration?.status === 'draft' || storedRegistration?.canAcceptOffer
-  useListEligibilityQuery(opensAtFirstStep ? { id: storedRegistration.refId } : skipToken)
 
   if (!checkout) return <WizardFallback query={query} />
   if (checkout.step === 'ended') return <CheckoutEnded registration={checkout.registration} />
   if (checkout.step === 'confirmed' || checkout.step === 'waitlisted') {
-    return <CheckoutConfirmation registration={checkout.registration} />
+    return <CheckoutConfirmation checkout={checkout} />
   }
-  if (!offering) return <WizardFallback query={offeringQuery} />
   return (
     <CheckoutSteps
-      offering={offering}
       checkout={checkout}
       hold={hold}
       isNew={isNew}
-      onReload={query.refetch}
+      initialRefusedItems={refusedItems}
     />
   )
+}
+
+/** Loads a stored draft's or offer's first step in parallel with its checkout. */
+function usePrefetchFirstStep(registrationId: string): void {
+  const { data } = infiniteApi.endpoints.registrationPages.useInfiniteQueryState({
+    period: 'upcoming',
+  })
+  const stored = data?.pages.flatMap(({ items }) => items).find(({ id }) => id === registrationId)
+  const hasPicker = stored?.canAcceptOffer || (stored?.status === 'draft' && !stored.group)
+  const reference = hasPicker ? stored : undefined
+  useOfferingQuery(reference)
+  useListEligibilityQuery(reference ? { id: reference.refId, isAdditional: false } : skipToken)
 }

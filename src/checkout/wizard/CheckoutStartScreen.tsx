@@ -1,33 +1,49 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 
+import type { RegistrationCreate } from '../../api/generated'
 import type { ScreenProps } from '../../navigation/params'
 import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
-import { ParticipantsStep } from './participants/ParticipantsStep'
-import { useOfferingQuery } from './useOfferingQuery'
-import { WizardFallback } from './WizardFallback'
+import { FirstStep } from './FirstStep'
+import { listRefusedItems } from './refusedItems'
 
-/** The first step, before a registration exists. Saving it continues in CheckoutScreen. */
+/** The first step, before an order exists. Saving it continues in CheckoutScreen. */
 export function CheckoutStartScreen({ route }: ScreenProps<'CheckoutStart'>) {
-  const { kind, offeringId } = route.params
+  const { kind, offeringId, groupId } = route.params
+  const { t } = useTranslation('requests')
   const navigation = useNavigation()
-  const offeringQuery = useOfferingQuery({ kind, refId: offeringId })
-  const offering = offeringQuery.currentData
-  const write = useIdempotentWrite('createRegistrations', {
-    scope: offeringId,
-    isOpen: offering !== undefined,
-    onSuccess: ([{ id }]) =>
-      navigation.dispatch(StackActions.replace('Checkout', { registrationId: id, isNew: true })),
+  const [sentItems, setSentItems] = useState<RegistrationCreate[]>([])
+  const write = useIdempotentWrite('createOrder', {
+    scope: groupId ?? offeringId,
+    onSuccess: (order) =>
+      navigation.dispatch(
+        StackActions.replace('Checkout', {
+          registrationId: order.items[0].registrationId,
+          isNew: true,
+          refusedItems: listRefusedItems(order, sentItems),
+        }),
+      ),
   })
 
-  if (!offering) return <WizardFallback query={offeringQuery} />
-  const steps = offering.checkoutSteps
+  function saveItems(items: RegistrationCreate[], title: string) {
+    setSentItems(items)
+    write.send(
+      { orderCreate: { items, planIfNotOpen: true } },
+      t('subjects.registration', { title }),
+    )
+  }
+
   return (
-    <ParticipantsStep
-      wizard={{ offering, steps, step: 'participants', checkout: null, hold: null }}
-      write={write}
-      onSave={(update, subject) =>
-        write.send({ registrationCreate: { ...update, refId: offeringId } }, subject)
-      }
+    <FirstStep
+      activity={{ kind, refId: offeringId, groupId }}
+      wizard={{
+        checkout: null,
+        hold: null,
+        steps: [],
+        step: 'participants',
+        itemsWrite: { ...write, saveItems },
+      }}
     />
   )
 }

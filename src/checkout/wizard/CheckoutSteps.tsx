@@ -1,82 +1,114 @@
 import { useState } from 'react'
 
 import type { CheckoutState } from '../../api/generated'
+import type { RefusedItem } from '../../navigation/params'
+import { getActivity, listOrderItems, type Activity } from '../orderItems'
 import type { Hold } from '../useCheckoutQuery'
-import type { Offering } from '../../offerings/Offering'
-import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
+import { FirstStep } from './FirstStep'
 import { FormsStep } from './forms/FormsStep'
 import { HealthStep } from './health/HealthStep'
-import { ParticipantsStep } from './participants/ParticipantsStep'
 import { CardPaymentStep } from './payment/CardPaymentStep'
 import { DeskPaymentStep } from './payment/DeskPaymentStep'
-import { ReviewStep } from './payment/ReviewStep'
+import { PlanConfirmation } from './PlanConfirmation'
+import { RefusedItemsSheet } from './RefusedItemsSheet'
+import { ReviewStep } from './review/ReviewStep'
 import { getResumeStep, resolveStep } from './steps'
+import { useOrderUpdate } from './useOrderUpdate'
 import type { SavedWizard } from './Wizard'
 
 type Props = {
-  offering: Offering
   checkout: CheckoutState
   hold: Hold | null
   /** True when the member has just completed the first step. */
   isNew: boolean
-  onReload: () => Promise<unknown>
+  initialRefusedItems: RefusedItem[]
 }
 
-export function CheckoutSteps({ offering, checkout, hold, isNew, onReload }: Props) {
-  const { id } = checkout.registration
-  const { steps } = checkout
+export function CheckoutSteps({ checkout, hold, isNew, initialRefusedItems }: Props) {
+  const { steps, opensAt } = checkout
   const [requestedStep, setRequestedStep] = useState(isNew ? steps[1] : getResumeStep(checkout))
+  const [refusedItems, setRefusedItems] = useState(initialRefusedItems)
+  // Set while the review has reopened the first step to add or change an activity.
+  const [editedActivity, setEditedActivity] = useState<Activity>()
+  const [prefersDeposit, setPrefersDeposit] = useState(true)
+  const [isPlanComplete, setIsPlanComplete] = useState(false)
 
-  const step = resolveStep(requestedStep, checkout)
+  const step = editedActivity ? 'participants' : resolveStep(requestedStep, checkout)
   const stepIndex = steps.indexOf(step)
-  const canStepBack = stepIndex > 0 && checkout.step !== 'processing'
 
-  function openNextStep() {
-    setRequestedStep(steps[stepIndex + 1] ?? step)
-  }
-
-  const participantsWrite = useIdempotentWrite('updateParticipants', {
-    scope: id,
-    isOpen: step === 'participants',
-    async onSuccess() {
-      await onReload()
-      openNextStep()
-    },
+  const itemsWrite = useOrderUpdate(checkout, (savedCheckout, nextRefusedItems) => {
+    setRefusedItems(nextRefusedItems)
+    if (step !== 'participants') return
+    setEditedActivity(undefined)
+    setRequestedStep(getResumeStep(savedCheckout))
+    setIsPlanComplete(savedCheckout.step === 'planned')
   })
 
+  function openPreviousStep() {
+    if (editedActivity) setEditedActivity(undefined)
+    else setRequestedStep(steps[stepIndex - 1])
+  }
+
+  function openNextStep() {
+    const nextStep = steps.at(stepIndex + 1)
+    // Only a plan ends without a result. It continues at the first step when registration opens.
+    setRequestedStep(nextStep ?? 'participants')
+    setIsPlanComplete(nextStep === undefined)
+  }
+
+  const canStepBack = editedActivity || (stepIndex > 0 && checkout.step !== 'processing')
   const wizard: SavedWizard = {
-    offering,
     checkout,
     hold,
     steps,
     step,
-    openPreviousStep: canStepBack ? () => setRequestedStep(steps[stepIndex - 1]) : undefined,
+    itemsWrite,
+    openPreviousStep: canStepBack ? openPreviousStep : undefined,
     openNextStep,
-    reloadCheckout: onReload,
   }
 
-  switch (step) {
-    case 'participants':
-      return (
-        <ParticipantsStep
-          wizard={wizard}
-          write={participantsWrite}
-          onSave={(participantsUpdate, subject) =>
-            participantsWrite.send({ id, participantsUpdate }, subject)
-          }
-        />
-      )
-    case 'forms':
-      return <FormsStep wizard={wizard} />
-    case 'health':
-      return <HealthStep wizard={wizard} />
-    case 'review':
-      return <ReviewStep wizard={wizard} />
-    case 'payment':
-      return checkout.paymentMode === 'card' ? (
-        <CardPaymentStep wizard={wizard} />
-      ) : (
-        <DeskPaymentStep wizard={wizard} />
-      )
+  function renderStep() {
+    switch (step) {
+      case 'participants':
+        return (
+          <FirstStep
+            wizard={wizard}
+            activity={editedActivity ?? getActivity(listOrderItems(checkout)[0].registration)}
+          />
+        )
+      case 'forms':
+        return <FormsStep wizard={wizard} />
+      case 'health':
+        return <HealthStep wizard={wizard} />
+      case 'review':
+        return (
+          <ReviewStep
+            wizard={wizard}
+            prefersDeposit={prefersDeposit}
+            onDepositChange={setPrefersDeposit}
+            onEditActivity={setEditedActivity}
+          />
+        )
+      case 'payment':
+        return checkout.paymentMode === 'card' ? (
+          <CardPaymentStep wizard={wizard} deposit={prefersDeposit ? checkout.deposit : null} />
+        ) : (
+          <DeskPaymentStep wizard={wizard} />
+        )
+    }
   }
+
+  if (isPlanComplete && opensAt) return <PlanConfirmation checkout={checkout} opensAt={opensAt} />
+  return (
+    <>
+      {renderStep()}
+      {refusedItems.length > 0 && (
+        <RefusedItemsSheet
+          wizard={wizard}
+          items={refusedItems}
+          onClose={() => setRefusedItems([])}
+        />
+      )}
+    </>
+  )
 }

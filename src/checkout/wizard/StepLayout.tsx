@@ -72,7 +72,11 @@ export function StepLayout(props: Props) {
         </View>
         <FormLock isLocked={isLocked}>{children}</FormLock>
       </ScrollContent>
-      {hasExpiredHold ? <ExpiredHoldFooter registration={checkout.registration} /> : footer}
+      {hasExpiredHold ? (
+        <ExpiredHoldFooter checkout={checkout} write={wizard.itemsWrite} />
+      ) : (
+        footer
+      )}
       {discardSheet}
     </Screen>
   )

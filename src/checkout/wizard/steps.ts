@@ -1,4 +1,17 @@
-import type { CheckoutState, WizardStep } from '../../api/generated'
+import type { CheckoutState, Program, WizardStep } from '../../api/generated'
+
+const PLAN_STEPS: WizardStep[] = ['participants', 'forms', 'health']
+const ALL_STEPS: WizardStep[] = [...PLAN_STEPS, 'review', 'payment']
+
+/** Returns the steps that an order of `offerings` can have, before the order exists. */
+export function listExpectedSteps(
+  offerings: Pick<Program, 'availability' | 'checkoutSteps'>[],
+): WizardStep[] {
+  const isPlan = offerings.every(({ availability }) => availability === 'registration_not_open')
+  return (isPlan ? PLAN_STEPS : ALL_STEPS).filter((step) =>
+    offerings.some(({ checkoutSteps }) => checkoutSteps.includes(step)),
+  )
+}
 
 /** Returns the step at which an unfinished registration resumes. */
 export function getResumeStep(checkout: CheckoutState): WizardStep {

@@ -15,11 +15,14 @@ import {
 type OfferingReference = Pick<RegistrationResponse, 'kind' | 'refId'>
 
 /** Sends no request while `reference` is undefined. */
-export function useOfferingQuery(reference: OfferingReference | undefined): QueryResult<Offering> {
+export function useOfferingQuery(
+  reference: OfferingReference | undefined,
+  options: { refetchOnMountOrArgChange?: boolean | number } = {},
+): QueryResult<Offering> {
   const args = reference ? { id: reference.refId } : skipToken
   const isEvent = reference?.kind === 'event'
-  const programQuery = useGetProgramQuery(args, { skip: isEvent })
-  const eventQuery = useGetEventQuery(args, { skip: !isEvent })
+  const programQuery = useGetProgramQuery(args, { ...options, skip: isEvent })
+  const eventQuery = useGetEventQuery(args, { ...options, skip: !isEvent })
   const program = programQuery.currentData
   const event = eventQuery.currentData
   return isEvent

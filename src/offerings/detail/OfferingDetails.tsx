@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native'
 
 import { CategoryArtwork } from '../../assets/artwork/CategoryArtwork'
 import { CategoryLabel, ScrollContent, TagList, Text } from '../../components'
-import { formatAgeRange, formatPrice } from '../../formatting'
+import { formatAgeRange } from '../../formatting'
 import { spacing } from '../../theme'
+import { describeListing } from '../describeListing'
 import type { Offering } from '../Offering'
 import { getAvailabilityTag } from '../offeringTags'
 import { useRefetchAtDeadlines } from '../useRefetchAtDeadlines'
@@ -20,10 +21,10 @@ type Props = {
   children?: ReactNode
 }
 
-/** The content and footer of a program's or an event's detail screen. */
+/** The content and footer of the detail screen of a program, a program group or an event. */
 export function OfferingDetails({ offering, onRefresh, children }: Props) {
   const { t } = useTranslation('offerings')
-  const { kind, category, photoUrl, description, priceCents, waitlistCount } = offering
+  const { kind, category, photoUrl, description, priceCents, waitlistCount, group } = offering
   const hasWaitlist = offering.availability === 'full' && waitlistCount > 0
   const waitlistTags = hasWaitlist ? [{ label: t('tags.waiting', { count: waitlistCount }) }] : []
   useRefetchAtDeadlines([offering], onRefresh)
@@ -40,8 +41,8 @@ export function OfferingDetails({ offering, onRefresh, children }: Props) {
           {description ? <Text color="textSecondary">{description}</Text> : null}
           <View style={styles.priceRow}>
             <Text variant="title">
-              {formatPrice(priceCents, offering.branch.currency)}
-              {priceCents > 0 && (
+              {describeListing(offering).price}
+              {priceCents > 0 && !group && (
                 <Text variant="bodySmall" color="textSecondary">
                   {` ${t(`${kind}.priceUnit`)}`}
                 </Text>
@@ -50,8 +51,8 @@ export function OfferingDetails({ offering, onRefresh, children }: Props) {
             <TagList tags={[getAvailabilityTag(offering), ...waitlistTags]} />
           </View>
         </View>
-        <HouseholdRegistrations offering={offering} />
-        <OfferingRows offering={offering} />
+        {!group && <HouseholdRegistrations offering={offering} />}
+        {!group && <OfferingRows offering={offering} />}
         {children}
       </ScrollContent>
       <OfferingFooter offering={offering} />

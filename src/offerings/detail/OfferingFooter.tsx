@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useMe } from '../../api/MeContext'
 import { Button, Notice, ScreenFooter, useOfflineReason } from '../../components'
-import type { Offering } from '../Offering'
+import { canPlan, type Offering } from '../Offering'
 import { findUnfinishedRegistration, listActiveRegistrations } from '../offeringTags'
 import { getClosedReason } from '../scheduleText'
 import { RegisterButton } from './RegisterButton'
@@ -23,7 +23,11 @@ export function OfferingFooter({ offering }: Props) {
     return (
       <ScreenFooter>
         <Button
-          label={canAcceptOffer ? t('actions.acceptOffer') : t(`${kind}.resume`)}
+          label={
+            canAcceptOffer
+              ? t('actions.acceptOffer')
+              : t(canPlan(offering) ? 'actions.editPlan' : `${kind}.resume`)
+          }
           disabledReason={offlineReason}
           onPress={() => navigation.navigate('Checkout', { registrationId: id })}
         />
@@ -31,13 +35,16 @@ export function OfferingFooter({ offering }: Props) {
     )
   }
 
-  const confirmedRegistration = registrations.find(({ status }) => status === 'confirmed')
-  const hasTickets = kind === 'event' && confirmedRegistration !== undefined
+  const confirmedRegistrations = registrations.filter(({ status }) => status === 'confirmed')
+  const hasTickets = kind === 'event' && confirmedRegistrations.length > 0
   const registeredCount = listActiveRegistrations(registrations).flatMap(
     ({ participants }) => participants,
   ).length
-  const canAddPerson = !getClosedReason(offering) && registeredCount < householdMembers.length
-  const hasRegisterButton = registeredCount === 0 || canAddPerson
+  const isRepeatable = hasTickets || offering.groupId !== undefined
+  const canAddMore =
+    (!getClosedReason(offering) || canPlan(offering)) &&
+    (isRepeatable || registeredCount < householdMembers.length)
+  const hasRegisterButton = registeredCount === 0 || canAddMore
   const hasPendingRegistration = registrations.some(({ status }) => status === 'pending_payment')
 
   if (!hasTickets && !hasRegisterButton && !hasPendingRegistration) return null
@@ -49,7 +56,7 @@ export function OfferingFooter({ offering }: Props) {
           icon="qrcode"
           label={t('actions.showTickets')}
           onPress={() =>
-            navigation.navigate('Tickets', { registrationId: confirmedRegistration.id })
+            navigation.navigate('Tickets', { registrationId: confirmedRegistrations[0].id })
           }
         />
       )}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { Button, useNow, useOfflineReason } from '../../components'
-import type { Offering } from '../Offering'
+import { canPlan, type Offering } from '../Offering'
 import { listActiveRegistrations } from '../offeringTags'
 import { formatCountdown, getClosedReason } from '../scheduleText'
 
@@ -16,7 +16,7 @@ export function RegisterButton({ offering }: Props) {
   const navigation = useNavigation()
   const offlineReason = useOfflineReason()
   const now = useNow(1000)
-  const { id, kind, availability, registrationOpensAt } = offering
+  const { id, kind, groupId, availability, registrationOpensAt } = offering
   const hasRegistration = listActiveRegistrations(offering.registrations).length > 0
 
   function getLabel(): string {
@@ -26,18 +26,32 @@ export function RegisterButton({ offering }: Props) {
         return t('actions.opensIn', { countdown: formatCountdown(remainingMs) })
       }
     }
-    if (hasRegistration) return t('actions.addPerson')
+    if (hasRegistration && groupId) return t('actions.addMore')
+    if (hasRegistration) return t(kind === 'event' ? 'actions.moreTickets' : 'actions.addPerson')
     if (availability === 'full') return t('actions.joinWaitlist')
     if (kind === 'program') return t('actions.register')
     return offering.priceCents === 0 ? t('actions.rsvp') : t('actions.buyTickets')
   }
 
+  function openWizard() {
+    navigation.navigate('CheckoutStart', { kind, offeringId: id, groupId })
+  }
+
   return (
-    <Button
-      variant={hasRegistration ? 'outline' : 'primary'}
-      label={getLabel()}
-      disabledReason={getClosedReason(offering) ?? offlineReason}
-      onPress={() => navigation.navigate('CheckoutStart', { kind, offeringId: id })}
-    />
+    <>
+      {canPlan(offering) && (
+        <Button
+          label={t(offering.group?.unit === 'week' ? 'actions.planWeeks' : 'actions.plan')}
+          disabledReason={offlineReason}
+          onPress={openWizard}
+        />
+      )}
+      <Button
+        variant={hasRegistration ? 'outline' : 'primary'}
+        label={getLabel()}
+        disabledReason={getClosedReason(offering) ?? offlineReason}
+        onPress={openWizard}
+      />
+    </>
   )
 }

@@ -9,12 +9,12 @@ import {
   Screen,
   type QueryResult,
 } from '../../components'
-import { formatAgeRange, formatPrice, joinDetails } from '../../formatting'
+import { formatAgeRange, joinDetails } from '../../formatting'
 import { SegmentHeader } from '../../navigation/SegmentHeader'
 import { useOpenTab } from '../../navigation/useOpenTab'
+import { describeListing } from '../describeListing'
 import type { Offering } from '../Offering'
 import { getCardTag } from '../offeringTags'
-import { formatSchedule } from '../scheduleText'
 import { useRefetchAtDeadlines } from '../useRefetchAtDeadlines'
 import { FilterBar } from './FilterBar'
 import type { OfferingSearch } from './useOfferingSearch'
@@ -26,7 +26,7 @@ type Props<Item> = {
   personId?: string
   query: QueryResult<Item[]> & { totalCount: number | undefined }
   convertItem: (item: Item) => Offering
-  onOpen: (offeringId: string) => void
+  onOpen: (offering: Offering) => void
 }
 
 export function OfferingListScreen<Item>(props: Props<Item>) {
@@ -40,16 +40,17 @@ export function OfferingListScreen<Item>(props: Props<Item>) {
 
   function renderCard(offering: Offering) {
     const { branch } = offering
+    const { schedule, price } = describeListing(offering)
     return (
       <OfferingCard
         category={offering.category}
         categoryDetail={formatAgeRange(offering)}
         photoUrl={offering.photoUrl}
         title={offering.title}
-        subtitle={joinDetails(formatSchedule(offering), branch.id !== homeBranchId && branch.name)}
-        price={formatPrice(offering.priceCents, branch.currency)}
+        subtitle={joinDetails(schedule, branch.id !== homeBranchId && branch.name)}
+        price={price}
         tag={getCardTag(offering, personId)}
-        onPress={() => onOpen(offering.id)}
+        onPress={() => onOpen(offering)}
       />
     )
   }

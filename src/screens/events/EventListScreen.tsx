@@ -17,7 +17,7 @@ export function EventListScreen() {
       search={search}
       query={query}
       convertItem={convertEventToOffering}
-      onOpen={(eventId) => navigation.navigate('EventDetail', { eventId })}
+      onOpen={({ id }) => navigation.navigate('EventDetail', { eventId: id })}
     />
   )
 }

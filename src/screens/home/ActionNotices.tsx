@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next'
 
 import type { RegistrationResponse } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
+import { getActivityTitle, listOnePerOrder } from '../../checkout/orderItems'
 import { Notice, useNow } from '../../components'
 import { formatDeadline, formatTime } from '../../formatting'
 
 type Props = { registrations: RegistrationResponse[] }
 
-/** An inactive membership, and each waitlist offer or hold that has not expired. */
+/** An inactive membership, and each order with an open offer, a running hold or an opened plan. */
 export function ActionNotices({ registrations }: Props) {
   const { t } = useTranslation('home')
   const navigation = useNavigation()
@@ -21,7 +22,8 @@ export function ActionNotices({ registrations }: Props) {
   }
 
   function renderExpiryNotice(registration: RegistrationResponse) {
-    const { id, title, branch, holdExpiresAt, waitlistOfferExpiresAt } = registration
+    const { id, branch, holdExpiresAt, waitlistOfferExpiresAt } = registration
+    const title = holdExpiresAt ? getActivityTitle(registration) : registration.title
     const expiresAt = holdExpiresAt ?? waitlistOfferExpiresAt
     if (!expiresAt || Date.parse(expiresAt) <= now) return null
     const type = holdExpiresAt ? 'hold' : 'offer'
@@ -41,6 +43,25 @@ export function ActionNotices({ registrations }: Props) {
     )
   }
 
+  function renderPlanNotice(registration: RegistrationResponse) {
+    return (
+      <Notice
+        key={registration.id}
+        tone="success"
+        icon="calendar-check-outline"
+        title={t('plan.title', { title: getActivityTitle(registration) })}
+        message={t('plan.message')}
+        action={{ label: t('plan.action'), onPress: () => openRegistration(registration) }}
+      />
+    )
+  }
+
+  const expiring = registrations.filter((item) => item.holdExpiresAt ?? item.waitlistOfferExpiresAt)
+  const openedPlans = registrations.filter(
+    ({ plan, canResume }) =>
+      plan && canResume && (!plan.opensAt || Date.parse(plan.opensAt) <= now),
+  )
+
   return (
     <>
       {membershipStatus !== 'active' && (
@@ -54,7 +75,8 @@ export function ActionNotices({ registrations }: Props) {
           }}
         />
       )}
-      {registrations.map(renderExpiryNotice)}
+      {listOnePerOrder(expiring).map(renderExpiryNotice)}
+      {listOnePerOrder(openedPlans).map(renderPlanNotice)}
     </>
   )
 }

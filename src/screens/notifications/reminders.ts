@@ -1,8 +1,10 @@
 import type { TFunction } from 'i18next'
 import moment from 'moment'
 
-import type { ScheduleItem } from '../../api/generated'
+import type { RegistrationResponse, ScheduleItem } from '../../api/generated'
+import { getActivityTitle, listOnePerOrder } from '../../checkout/orderItems'
 import { formatList, formatTime, joinDetails } from '../../formatting'
+import { i18n } from '../../i18n'
 import type { Reminder } from '../../platform/PlatformServices'
 
 const REMINDER_ID_PREFIX = 'reminder:'
@@ -36,4 +38,20 @@ function buildSessionReminder(items: ScheduleItem[], t: TFunction<'notifications
     target: `registrations/${registrationId}`,
     triggerAt: moment(startsAt).subtract(REMINDER_LEAD_MINUTES, 'minutes').toDate(),
   }
+}
+
+/** Returns a reminder at each plan's opening, because a closed app receives no notification. */
+export function buildPlanReminders(registrations: RegistrationResponse[]): Reminder[] {
+  const plans = listOnePerOrder(registrations.filter(({ plan }) => plan?.opensAt))
+  return plans.flatMap((registration) => {
+    const opensAt = registration.plan?.opensAt
+    if (!opensAt) return []
+    return {
+      id: REMINDER_ID_PREFIX + registration.id,
+      title: i18n.t('plan.title', { ns: 'home', title: getActivityTitle(registration) }),
+      body: i18n.t('plan.message', { ns: 'home' }),
+      target: `registrations/${registration.id}/checkout`,
+      triggerAt: new Date(opensAt),
+    }
+  })
 }

@@ -2,6 +2,7 @@ import { act, waitFor } from '@testing-library/react-native'
 
 import { api, type RegistrationStatus } from '../../api/generated'
 import { emitAppState } from '../../testing/emitAppState'
+import { createConfirmedCheckout } from '../../testing/factories/checkout'
 import { createRegistration } from '../../testing/factories/registrations'
 import { mockResponse } from '../../testing/mockApi'
 import { renderSessionHook } from '../../testing/renderSessionHook'
@@ -30,7 +31,7 @@ test.each(['confirmed', 'waitlisted'] as const)(
 
 test('asks for permission after a checkout', async () => {
   const { services, store } = await renderSessionHook(usePushRegistration)
-  mockResponse('POST /registrations/:id/checkout', { registration: createRegistration() })
+  mockResponse('POST /registrations/:id/checkout', { checkout: createConfirmedCheckout() })
   const request = api.endpoints.completeCheckout.initiate({
     id: 'registration-1',
     'Idempotency-Key': 'key-1',

@@ -4,7 +4,7 @@ import { useProgramPagesInfiniteQuery } from '../../api/infiniteEndpoints'
 import { useInfiniteList } from '../../api/useInfiniteList'
 import { OfferingListScreen } from '../../offerings/list/OfferingListScreen'
 import { useOfferingSearch } from '../../offerings/list/useOfferingSearch'
-import { convertProgramToOffering } from '../../offerings/Offering'
+import { convertListedProgram } from '../../offerings/Offering'
 import { useAgeFilter } from './useAgeFilter'
 
 export function ProgramListScreen() {
@@ -17,8 +17,12 @@ export function ProgramListScreen() {
       search={search}
       personId={search.params.personId}
       query={query}
-      convertItem={convertProgramToOffering}
-      onOpen={(programId) => navigation.navigate('ProgramDetail', { programId })}
+      convertItem={convertListedProgram}
+      onOpen={({ id, groupId }) =>
+        groupId
+          ? navigation.navigate('ProgramGroup', { groupId })
+          : navigation.navigate('ProgramDetail', { programId: id })
+      }
     />
   )
 }

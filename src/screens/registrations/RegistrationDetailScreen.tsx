@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import type { RegistrationResponse } from '../../api/generated'
@@ -25,6 +26,7 @@ import { UnsignedFormsNotice } from './UnsignedFormsNotice'
 
 export function RegistrationDetailScreen({ route }: ScreenProps<'RegistrationDetail'>) {
   const { t } = useTranslation('registrations')
+  const navigation = useNavigation()
   const query = useRegistration(route.params.registrationId)
   return (
     <Screen header={<Header title={t('detail.title')} />}>
@@ -39,6 +41,14 @@ export function RegistrationDetailScreen({ route }: ScreenProps<'RegistrationDet
               )}
               <RegistrationSchedule registration={registration} />
               <ParticipantList registration={registration} />
+              {registration.kind === 'program' && registration.status === 'confirmed' && (
+                <ListRow
+                  chevron
+                  icon="file-sign"
+                  title={t('signedForms.title')}
+                  onPress={() => navigation.navigate('SignedForms', route.params)}
+                />
+              )}
               {registration.whatToBring !== '' && (
                 <>
                   <SectionHeader title={t('detail.whatToBring')} />

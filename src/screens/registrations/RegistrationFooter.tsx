@@ -7,10 +7,10 @@ import { Button, ScreenFooter, useOfflineReason } from '../../components'
 type Props = { registration: RegistrationResponse }
 
 export function RegistrationFooter({ registration }: Props) {
-  const { t } = useTranslation('registrations')
+  const { t } = useTranslation(['registrations', 'offerings'])
   const navigation = useNavigation()
   const offlineReason = useOfflineReason()
-  const { id, tickets, canResume, canAcceptOffer } = registration
+  const { id, refId, endsAt, tickets, canResume, canAcceptOffer } = registration
 
   if (canResume || canAcceptOffer) {
     return (
@@ -31,6 +31,14 @@ export function RegistrationFooter({ registration }: Props) {
         label={t('detail.showTickets', { count: tickets.length })}
         onPress={() => navigation.navigate('Tickets', { registrationId: id })}
       />
+      {Date.parse(endsAt) > Date.now() && (
+        <Button
+          variant="outline"
+          label={t('offerings:actions.moreTickets')}
+          disabled={Boolean(offlineReason)}
+          onPress={() => navigation.navigate('CheckoutStart', { kind: 'event', offeringId: refId })}
+        />
+      )}
     </ScreenFooter>
   )
 }

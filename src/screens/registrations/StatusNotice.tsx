@@ -14,6 +14,7 @@ type Props = { registration: RegistrationResponse }
 const NOTICE_PROPS = {
   cancelledByBranch: { tone: 'warning' },
   draft: { icon: 'content-save-outline' },
+  plan: { icon: 'calendar-check-outline' },
   hold: { tone: 'warning', icon: 'timer-outline' },
   processing: { icon: 'credit-card-clock-outline' },
   offer: { tone: 'success', icon: 'timer-outline' },
@@ -29,7 +30,7 @@ const NOTICE_PROPS = {
 export function StatusNotice({ registration }: Props) {
   const { t } = useTranslation('registrations')
   const { branch, holdExpiresAt, waitlistOfferExpiresAt } = registration
-  const expiresAt = holdExpiresAt ?? waitlistOfferExpiresAt
+  const expiresAt = holdExpiresAt ?? waitlistOfferExpiresAt ?? registration.plan?.opensAt
   const deadline = expiresAt && formatDeadline(expiresAt, branch.timezone)
   const type = getNoticeType(registration)
 
@@ -63,6 +64,7 @@ function getNoticeType(registration: RegistrationResponse): keyof typeof NOTICE_
   if (registration.isCancelledByBranch) return 'cancelledByBranch'
   if (registration.waitlistOutcome === 'closed') return 'waitlistClosed'
   if (registration.waitlistOutcome === 'offer_expired') return 'offerExpired'
+  if (registration.plan?.opensAt) return 'plan'
   if (status === 'draft' && registration.canResume) return 'draft'
   if (registration.holdExpiresAt) return 'hold'
   if (status === 'pending_payment') return 'processing'

@@ -7,7 +7,7 @@ import {
 } from '../../testing/factories/checkout'
 import { mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
-import { mockCheckout, signOpenForm } from '../../testing/wizardScreens'
+import { mockCheckout, mockCheckoutWrite, signOpenForm } from '../../testing/wizardScreens'
 
 async function renderDetailWithUnsignedForm() {
   const checkout = createConfirmedCheckout()
@@ -24,7 +24,7 @@ test('a confirmed program shows how many forms are unsigned', async () => {
 })
 
 test('signing the last form removes the notice', async () => {
-  mockResponse('POST /registrations/:id/form-responses')
+  mockCheckoutWrite('POST /registrations/:id/form-responses')
   await renderDetailWithUnsignedForm()
   fireEvent.press(await screen.findByText('Read and sign'))
   mockCheckout(createConfirmedCheckout())

@@ -16,7 +16,6 @@ export function UnsignedFormsNotice({ registrationId }: Props) {
   const { unsignedKeys, openForm, formSheet } = useFormSigning({
     registrationId,
     participants: query.currentData?.participants ?? [],
-    reloadCheckout: query.refetch,
     onAllSigned: () => showSnackbar(t('forms.allSigned')),
   })
 

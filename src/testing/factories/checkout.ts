@@ -1,4 +1,5 @@
 import type {
+  CheckoutItem,
   CheckoutParticipant,
   CheckoutState,
   ParticipantForm,
@@ -21,6 +22,7 @@ export function createParticipantForm(overrides: Partial<ParticipantForm> = {}):
     body: 'Physical activity carries a risk of injury.',
     isAnnual: false,
     questions: [],
+    lastAnswers: {},
     signature: {
       id: 'signature-1',
       registrationId: 'registration-1',
@@ -54,27 +56,48 @@ export function createCheckoutParticipant(
   }
 }
 
+export function createCheckoutItem(
+  { id, participants }: RegistrationResponse,
+  extras: CheckoutItem['extras'] = [],
+): CheckoutItem {
+  return {
+    registrationId: id,
+    isAdditional: false,
+    extras,
+    participants: participants.map((person) => ({ personId: person.id, extraIds: [] })),
+  }
+}
+
 /** Creates a 15-minute hold on Ava's spot in `createProgram()` that is ready to pay. */
 export function createCheckout({
   registration,
   ...overrides
 }: CheckoutOverrides = {}): CheckoutState {
   const participants = overrides.participants ?? [createCheckoutParticipant()]
+  const named = createRegistration({
+    orderId: 'order-1',
+    kind: 'program',
+    refId: 'program-1',
+    title: 'Winter Basketball',
+    status: 'pending_payment',
+    canResume: true,
+    participants: participants.map((item) => ({
+      ...item,
+      withdrawalCreditCents: 0,
+      withdrawalRefundCents: 0,
+      withdrawalLostDiscountCents: 0,
+    })),
+    ...registration,
+  })
   return {
-    registration: createRegistration({
-      kind: 'program',
-      refId: 'program-1',
-      title: 'Winter Basketball',
-      status: 'pending_payment',
-      canResume: true,
-      participants: participants.map((item) => ({
-        ...item,
-        withdrawalCreditCents: 0,
-        withdrawalRefundCents: 0,
-        withdrawalLostDiscountCents: 0,
-      })),
-      ...registration,
-    }),
+    orderId: 'order-1',
+    registration: named,
+    registrations: [named],
+    items: (overrides.registrations ?? [named]).map((item) => createCheckoutItem(item)),
+    adjustments: [],
+    promoCode: null,
+    deposit: null,
+    opensAt: null,
     step: 'review',
     steps: ['participants', 'forms', 'health', 'review', 'payment'],
     participants,

@@ -37,6 +37,7 @@ export function createProgram(overrides: Partial<ProgramDetail> = {}): ProgramDe
     priceCents: 4000,
     checkoutSteps: ['participants', 'forms', 'health', 'review', 'payment'],
     enrolled: 9,
+    group: null,
     formIds: ['form-waiver'],
     formTitles: ['Liability waiver'],
     siblingDiscountPercent: 0,

@@ -21,9 +21,9 @@ from fieldhouse.admin.timetable.queries import load_occupancies
 from fieldhouse.catalog.eligibility import find_front_desk_window_violation
 from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.checkout.registering import register_at_front_desk
-from fieldhouse.checkout.schemas import MAX_TICKETS_PER_PERSON
 from fieldhouse.households.models import Household, Person
 from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.order_rules import MAX_TICKETS_PER_PERSON
 from fieldhouse.registrations.participation import (
     find_participation_violations,
     list_household_registrations,
@@ -85,7 +85,7 @@ class RegisterMember(RecordAction[Offering, RegistrationForm]):
 
     async def load_template_values(self) -> dict[str, Any]:
         registrations = await list_household_registrations(
-            self.session, offering_id=self.record.id, household_id=self.household_id
+            self.session, offering_ids=[self.record.id], household_id=self.household_id
         )
         violations = await find_participation_violations(
             self.session,

@@ -20,6 +20,7 @@ from fieldhouse.admin.registrations.cancellation import (
 from fieldhouse.admin.registrations.desk_rentals import AddRental
 from fieldhouse.admin.registrations.rental_decisions import ApproveRental, DeclineRental
 from fieldhouse.admin.registrations.signed_forms import list_form_statuses
+from fieldhouse.admin.registrations.transfers import TransferParticipant
 from fieldhouse.billing.models import Invoice
 from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.core.search import match_search
@@ -107,7 +108,13 @@ class RegistrationView(BaseRegistrationView):
         BranchFilter(Offering.branch_id),
         HouseholdFilter(Registration.household_id),
     )
-    actions = (ApproveRental, DeclineRental, WithdrawParticipant, CancelRegistration)
+    actions = (
+        ApproveRental,
+        DeclineRental,
+        TransferParticipant,
+        WithdrawParticipant,
+        CancelRegistration,
+    )
 
 
 class RentalView(BaseRegistrationView):

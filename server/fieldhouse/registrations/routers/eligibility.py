@@ -6,23 +6,23 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.catalog.eligibility import RuleViolation
 from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.catalog.publication import is_published
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.errors import NotFoundError
-from fieldhouse.households.ages import calculate_age
 from fieldhouse.households.models import Person
 from fieldhouse.households.queries import list_persons
+from fieldhouse.registrations.order_rules import list_ticket_purchases
 from fieldhouse.registrations.participation import (
     find_participation_violations,
     find_waitlist_warnings,
     list_household_registrations,
 )
 from fieldhouse.registrations.pricing import QuoteItem, Selection, quote_items
-from fieldhouse.registrations.queries import can_manage_registration
-from fieldhouse.registrations.resumption import is_unfinished
+from fieldhouse.registrations.responses import build_eligibility
+from fieldhouse.registrations.resumption import list_continuable_ids
 from fieldhouse.registrations.schemas.registrations import (
+    EligibilityQuery,
     OfferingQuote,
     OfferingQuoteQuery,
     PersonEligibility,
@@ -33,26 +33,27 @@ router = APIRouter(tags=["catalog", "family"])
 
 @router.get("/offerings/{id}/eligibility")
 async def list_eligibility(
-    id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+    id: UUID,
+    query: Annotated[EligibilityQuery, Query()],
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
 ) -> list[PersonEligibility]:
     """Tell for each person whom the caller manages whether they can take part, or why not."""
     offering = await _get_offering(session, id)
     persons = await list_persons(session, principal.managed_person_ids)
     registrations = await list_household_registrations(
-        session, offering_id=offering.id, household_id=principal.household_id
+        session, offering_ids=[offering.id], household_id=principal.household_id
     )
-    # The caller can continue an unfinished registration, so its people stay selectable.
-    blocking_registrations = [
-        item
-        for item in registrations
-        if not (is_unfinished(item) and can_manage_registration(principal, item))
-    ]
+    ignored_ids = list_continuable_ids(principal, registrations)
+    if query.is_additional:
+        ignored_ids |= {item.id for item in list_ticket_purchases(offering, registrations)}
+    blocking_registrations = [item for item in registrations if item.id not in ignored_ids]
     violations = await find_participation_violations(
         session, offering, persons, existing_registrations=blocking_registrations
     )
     warnings = await find_waitlist_warnings(session, offering, persons)
     return [
-        _build_eligibility(offering, person, violations.get(person.id), warnings.get(person.id))
+        build_eligibility(offering, person, violations.get(person.id), warnings.get(person.id))
         for person in persons
     ]
 
@@ -78,23 +79,3 @@ async def _get_offering(session: AsyncSession, offering_id: UUID) -> Offering:
     if offering is None or offering.kind is OfferingKind.RENTAL or not is_published(offering):
         raise NotFoundError
     return offering
-
-
-def _build_eligibility(
-    offering: Offering,
-    person: Person,
-    violation: RuleViolation | None,
-    waitlist_warning: str | None,
-) -> PersonEligibility:
-    return PersonEligibility(
-        id=person.id,
-        first_name=person.first_name,
-        last_name=person.last_name,
-        color_index=person.color_index,
-        relationship=person.relationship,
-        age=calculate_age(person.date_of_birth, offering.start_date),
-        is_eligible=violation is None,
-        reason_code=violation.code if violation else None,
-        reason=str(violation.message) if violation else None,
-        waitlist_warning=waitlist_warning,
-    )

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from fieldhouse.branches.schemas import BranchResponse, BranchSummary
-from fieldhouse.catalog.models import Category, OfferingKind
+from fieldhouse.catalog.models import Category, GroupUnit, OfferingKind
 from fieldhouse.core.pagination import PageQuery
 from fieldhouse.core.schemas import RequestModel, ResponseModel
 from fieldhouse.households.models import Relationship
@@ -18,6 +18,11 @@ from fieldhouse.rentals.schemas import RentalDetails
 
 class RegistrationListQuery(PageQuery):
     period: Period = Period.UPCOMING
+
+
+class EligibilityQuery(RequestModel):
+    # Whether the request is for more tickets, which their holders may buy too.
+    is_additional: bool = False
 
 
 class OfferingQuoteQuery(RequestModel):
@@ -61,12 +66,28 @@ class Meeting(ResponseModel):
     instructor: str | None
 
 
+class ProgramGroupReference(ResponseModel):
+    id: UUID
+    title: str
+    unit: GroupUnit
+
+
+class PlanResponse(ResponseModel):
+    # Null once registration has opened.
+    opens_at: datetime | None
+
+
 class RegistrationResponse(ResponseModel):
     id: UUID
     household_id: UUID
     kind: OfferingKind
     # The id of the program, class, event or rental.
     ref_id: UUID
+    # Null for a class booking and a rental.
+    order_id: UUID | None
+    group: ProgramGroupReference | None
+    # Set for a draft that was saved before registration opened.
+    plan: PlanResponse | None
     status: RegistrationStatus
     title: str
     category: Category
@@ -105,6 +126,8 @@ class RegistrationResponse(ResponseModel):
     # The sibling discount that someone who remains would lose. The credit is net of it.
     cancel_lost_discount_cents: int
     can_withdraw: bool
+    # Whether a participant can move to another program of the group.
+    can_transfer: bool
     # Whether this is a draft or a hold that the caller can continue.
     can_resume: bool
     can_accept_offer: bool

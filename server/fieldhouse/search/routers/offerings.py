@@ -15,6 +15,7 @@ from fieldhouse.core.errors import NotFoundError
 from fieldhouse.core.pagination import fetch_page
 from fieldhouse.pricing.deposits import get_current_deposit_cents, get_due_date
 from fieldhouse.registrations.responses import build_occurrence_responses
+from fieldhouse.search.groups import match_one_program_per_group
 from fieldhouse.search.offerings import (
     SELECT_OFFERINGS,
     SELECT_OFFERINGS_WITH_RESTRICTIONS,
@@ -41,10 +42,11 @@ async def list_programs(
     principal: CurrentPrincipal,
     session: DatabaseSession,
 ) -> ProgramPage:
-    """List the programs that have not started, soonest first."""
+    """List the programs that have not started, soonest first, with one for each group."""
     if filters.person_id is not None:
         ensure_persons_are_managed(principal, [filters.person_id])
     conditions = build_program_conditions(filters)
+    conditions.append(match_one_program_per_group(conditions))
     statement = SELECT_OFFERINGS_WITH_RESTRICTIONS.where(*conditions)
     page = await fetch_page(session, statement, query=filters, sort_key=_SORT_KEY)
     return ProgramPage(
@@ -100,7 +102,7 @@ async def download_program_photo(
 async def list_events(
     filters: Annotated[EventFilters, Query()], principal: CurrentPrincipal, session: DatabaseSession
 ) -> EventPage:
-    """List the events that have not started, soonest first."""
+    """List the events that have not ended, soonest first."""
     conditions = build_event_conditions(filters)
     statement = SELECT_OFFERINGS.where(*conditions)
     page = await fetch_page(session, statement, query=filters, sort_key=_SORT_KEY)

@@ -8,7 +8,12 @@ from fieldhouse.branches.schemas import BranchResponse
 from fieldhouse.catalog.models import Category
 from fieldhouse.core.pagination import Page
 from fieldhouse.core.schemas import ResponseModel
-from fieldhouse.registrations.schemas.registrations import Meeting, ParticipantResponse
+from fieldhouse.registrations.schemas.registrations import (
+    Meeting,
+    ParticipantResponse,
+    PersonEligibility,
+    ProgramGroupReference,
+)
 from fieldhouse.registrations.states import RegistrationStatus
 from fieldhouse.registrations.wizard_steps import WizardStep
 from fieldhouse.search.availability import Availability
@@ -63,7 +68,29 @@ class OfferingSummary(ResponseModel):
     registrations: list[OfferingRegistration]
 
 
+class ProgramGroupSummary(ProgramGroupReference):
+    """The fields after `description` summarize the group's programs that have not started."""
+
+    description: str
+    program_count: int
+    starts_at: datetime
+    ends_at: datetime
+    min_age: int | None
+    max_age: int | None
+    min_age_months: int | None
+    max_age_months: int | None
+    min_price_cents: int
+    max_price_cents: int
+    # The best availability of any program.
+    availability: Availability
+    # The earliest opening that is still ahead.
+    registration_opens_at: datetime | None
+    registrations: list[OfferingRegistration]
+
+
 class Program(OfferingSummary):
+    # In a list, a program with a group stands for the whole group.
+    group: ProgramGroupSummary | None
     name: str
     start_date: date
     end_date: date
@@ -87,6 +114,29 @@ class ProgramDetail(Program):
     # Per spot. Null when the whole price is due at checkout.
     deposit_cents: int | None
     balance_due_date: date
+
+
+class PersonRestriction(ResponseModel):
+    person_id: UUID
+    reason_code: str
+    reason: str
+
+
+class GroupProgram(Program):
+    # The name without the group's title.
+    label: str
+    # The price of one spot with the household's membership, before discounts.
+    spot_price_cents: int
+    # One for each person who cannot take part.
+    restrictions: list[PersonRestriction]
+    # The group's programs that meet at the same time as this one.
+    overlapping_ids: list[UUID]
+
+
+class ProgramGroupDetail(ProgramGroupSummary):
+    people: list[PersonEligibility]
+    programs: list[GroupProgram]
+    form_titles: list[str]
 
 
 class ProgramPage(Page[Program]):

@@ -6,9 +6,10 @@ import {
   createCheckoutParticipant,
   createParticipantForm,
 } from '../../../testing/factories/checkout'
-import { mockErrorResponse, mockResponse, mockServerError } from '../../../testing/mockApi'
+import { mockErrorResponse, mockServerError } from '../../../testing/mockApi'
 import {
   mockCheckout,
+  mockCheckoutWrite,
   pressControl,
   renderCheckout,
   signOpenForm,
@@ -50,7 +51,7 @@ test('Next with an unsigned form stays on the step and highlights that form only
 })
 
 test('Next opens the health step once everything is signed', async () => {
-  mockResponse(SIGNING_ROUTE)
+  mockCheckoutWrite(SIGNING_ROUTE)
   await openWaiver(unsignedForm)
   mockCheckout(createCheckout({ step: 'health' }))
   await signOpenForm()
@@ -62,7 +63,7 @@ test('Next opens the health step once everything is signed', async () => {
 })
 
 test('a signature carries the version and an answer of each type', async () => {
-  const requests = mockResponse(SIGNING_ROUTE)
+  const requests = mockCheckoutWrite(SIGNING_ROUTE)
   await openWaiver({ ...unsignedForm, version: 3, questions: QUESTIONS })
   mockCheckout(createCheckout({ step: 'health' }))
 
@@ -102,7 +103,7 @@ test('the next unsigned form opens with the name filled in and no agreement', as
     title: 'Photo release',
     body: 'We take photos.',
   }
-  mockResponse(SIGNING_ROUTE)
+  mockCheckoutWrite(SIGNING_ROUTE)
   await openWaiver(unsignedForm, photoForm)
 
   await signOpenForm()

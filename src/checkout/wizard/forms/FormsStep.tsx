@@ -18,7 +18,6 @@ export function FormsStep({ wizard }: Props) {
   const { unsignedKeys, openForm, formSheet } = useFormSigning({
     registrationId: registration.id,
     participants,
-    reloadCheckout: wizard.reloadCheckout,
   })
   const [blockedAttemptCount, setBlockedAttemptCount] = useState(0)
   const isBlocked = blockedAttemptCount > 0 && unsignedKeys.length > 0

@@ -4,8 +4,13 @@ import { mockVersionedRoute } from '../../../testing/editConflicts'
 import { emitAppState } from '../../../testing/emitAppState'
 import { createCheckout, createCheckoutParticipant } from '../../../testing/factories/checkout'
 import { createHealthRecord } from '../../../testing/factories/family'
-import { mockResponse, mockServerError } from '../../../testing/mockApi'
-import { mockCheckout, pressControl, renderCheckout } from '../../../testing/wizardScreens'
+import { mockServerError } from '../../../testing/mockApi'
+import {
+  mockCheckout,
+  mockCheckoutWrite,
+  pressControl,
+  renderCheckout,
+} from '../../../testing/wizardScreens'
 
 async function editAllergy(text: string) {
   const participants = [
@@ -24,7 +29,7 @@ test("shows the details from the participant's profile", async () => {
 })
 
 test('saves an edited record and only confirms the others', async () => {
-  const requests = mockResponse('PUT /registrations/:id/health')
+  const requests = mockCheckoutWrite('PUT /registrations/:id/health')
   await editAllergy('Bee stings')
   mockCheckout(createCheckout())
 

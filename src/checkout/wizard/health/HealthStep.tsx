@@ -16,6 +16,7 @@ import {
 } from '../../../components'
 import { formatFullName, joinDetails } from '../../../formatting'
 import { spacing } from '../../../theme'
+import { RETURN_STATE } from '../../checkoutApi'
 import { FooterError } from '../FooterError'
 import { HoldFooter } from '../hold/HoldFooter'
 import { StepLayout } from '../StepLayout'
@@ -63,14 +64,13 @@ export function HealthStep({ wizard }: Props) {
         ...(editedIds.includes(id) && createHealthRecordUpdate(values[id])),
       })),
     }
-    return confirmHealth({ id: registration.id, healthConfirmationInput }).unwrap()
+    return confirmHealth({ ...RETURN_STATE, id: registration.id, healthConfirmationInput }).unwrap()
   }
 
   async function saveHealth() {
     setError(undefined)
     const isSaved = await saveEdit(sendConfirmation).catch(setError)
     if (!isSaved) return
-    await wizard.reloadCheckout()
     wizard.openNextStep()
   }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { isResponseError } from '../../../api/errors'
-import type { RegistrationResponse } from '../../../api/generated'
+import type { CheckoutState } from '../../../api/generated'
 import {
   Button,
   Notice,
@@ -11,48 +11,40 @@ import {
   useOfflineReason,
 } from '../../../components'
 import { formatDeadline } from '../../../formatting'
-import { useIdempotentWrite } from '../../../writes/useIdempotentWrite'
+import { getOrderTitle, listRequestItems } from '../../orderItems'
+import type { ItemsWrite } from '../Wizard'
 
-type Props = { registration: RegistrationResponse }
+type Props = { checkout: CheckoutState; write: ItemsWrite }
 
 /** Takes a new hold without leaving the step, or offers the waitlist when the spots are gone. */
-export function ExpiredHoldFooter({ registration }: Props) {
-  const { t } = useTranslation(['wizard', 'offerings', 'requests'])
+export function ExpiredHoldFooter({ checkout, write }: Props) {
+  const { t } = useTranslation(['wizard', 'offerings'])
   const offlineReason = useOfflineReason()
-  const write = useIdempotentWrite('updateParticipants', { scope: registration.id })
   const joinWaitlist = isResponseError(write.error, 'full')
-  const { branch, waitlistOfferExpiresAt } = registration
+  const items = listRequestItems(checkout).map((item) => ({ ...item, joinWaitlist }))
+  const { branch, plan, waitlistOfferExpiresAt } = checkout.registration
   const deadline = waitlistOfferExpiresAt && formatDeadline(waitlistOfferExpiresAt, branch.timezone)
-  useAnnouncement(t('hold.expiredTitle'))
-
-  function renewHold() {
-    const participants = registration.participants.map(({ id, quantity }) => ({
-      personId: id,
-      quantity,
-    }))
-    write.send(
-      { id: registration.id, participantsUpdate: { participants, joinWaitlist } },
-      t('requests:subjects.registration', { title: registration.title }),
-    )
-  }
+  const { title, message, action } = plan
+    ? { title: t('plan.openTitle'), message: t('plan.openMessage'), action: t('grid.hold') }
+    : {
+        title: t('hold.expiredTitle'),
+        message: deadline ? t('hold.offerRemains', { deadline }) : t('hold.expiredMessage'),
+        action: t('hold.renew'),
+      }
+  useAnnouncement(title)
 
   return (
     <ScreenFooter>
       {write.error || write.isChecking ? (
         <WriteNotice write={write} />
       ) : (
-        <Notice
-          tone="warning"
-          icon="timer-off-outline"
-          title={t('hold.expiredTitle')}
-          message={deadline ? t('hold.offerRemains', { deadline }) : t('hold.expiredMessage')}
-        />
+        <Notice tone="warning" icon="timer-off-outline" title={title} message={message} />
       )}
       <Button
-        label={joinWaitlist ? t('offerings:actions.joinWaitlist') : t('hold.renew')}
+        label={joinWaitlist ? t('offerings:actions.joinWaitlist') : action}
         loading={write.isLocked}
-        disabledReason={offlineReason}
-        onPress={renewHold}
+        disabledReason={items.length === 0 ? t('hold.closed') : offlineReason}
+        onPress={() => write.saveItems(items, getOrderTitle(checkout))}
       />
     </ScreenFooter>
   )

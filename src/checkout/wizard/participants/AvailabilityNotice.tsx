@@ -1,19 +1,27 @@
 import { useTranslation } from 'react-i18next'
 
+import type { RegistrationResponse } from '../../../api/generated'
 import { Notice } from '../../../components'
 import { describeOffer } from '../../../offerings/describeOffer'
+import type { Offering } from '../../../offerings/Offering'
+import { getClosedReason } from '../../../offerings/scheduleText'
 import { HoldNotice } from '../hold/HoldNotice'
 import type { Wizard } from '../Wizard'
 
-type Props = { wizard: Wizard; needsWaitlist: boolean }
+type Props = {
+  wizard: Wizard
+  offering: Offering
+  saved: RegistrationResponse | undefined
+  needsWaitlist: boolean
+}
 
 /** States the household's held or offered spots, or whether continuing joins the waitlist. */
-export function AvailabilityNotice({ wizard: { offering, checkout, hold }, needsWaitlist }: Props) {
+export function AvailabilityNotice({ wizard: { hold }, offering, saved, needsWaitlist }: Props) {
   const { t } = useTranslation(['wizard', 'registrations'])
-  const offerText = checkout && describeOffer(checkout.registration)
+  const offerText = saved && describeOffer(saved)
   const count = offering.spotsLeft
 
-  if (hold) return <HoldNotice hold={hold} />
+  if (hold && !needsWaitlist) return <HoldNotice hold={hold} />
   if (offerText) return <Notice tone="success" message={offerText} />
   if (needsWaitlist) {
     return (
@@ -24,7 +32,14 @@ export function AvailabilityNotice({ wizard: { offering, checkout, hold }, needs
       />
     )
   }
-  return (
-    checkout && <Notice icon="content-save-outline" message={t('registrations:notices.draft')} />
-  )
+  if (offering.availability === 'registration_not_open') {
+    return (
+      <Notice
+        icon="clock-outline"
+        title={getClosedReason(offering)}
+        message={t('plan.explanation')}
+      />
+    )
+  }
+  return saved && <Notice icon="content-save-outline" message={t('registrations:notices.draft')} />
 }

@@ -2,11 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { isResponseError } from '../../../api/errors'
-import {
-  useGetOfferingQuoteQuery,
-  useListEligibilityQuery,
-  type ParticipantsUpdate,
-} from '../../../api/generated'
+import { useGetOfferingQuoteQuery, useListEligibilityQuery } from '../../../api/generated'
 import { useMe } from '../../../api/MeContext'
 import {
   Button,
@@ -15,12 +11,13 @@ import {
   ScreenFooter,
   WriteNotice,
   useOfflineReason,
-  type WriteStatus,
 } from '../../../components'
 import { formatAgeRange, formatDate, formatPrice, joinDetails } from '../../../formatting'
+import { canPlan, type Offering } from '../../../offerings/Offering'
 import { formatSchedule, getClosedReason } from '../../../offerings/scheduleText'
 import { WaitlistWarnings } from '../../../offerings/WaitlistWarnings'
 import { ArrearsNotice } from '../../dues/ArrearsNotice'
+import { listRequestItems, listUnfinishedRegistrations } from '../../orderItems'
 import { footerNoticeStyle } from '../FooterError'
 import { StepLayout } from '../StepLayout'
 import { StepSection } from '../StepSection'
@@ -29,24 +26,26 @@ import { AvailabilityNotice } from './AvailabilityNotice'
 import { ParticipantPicker } from './ParticipantPicker'
 import { getDefaultQuantities, listParticipants, type Quantities } from './selection'
 
-type Props = {
-  wizard: Wizard
-  /** The write that `onSave` sends. */
-  write: WriteStatus
-  onSave: (update: ParticipantsUpdate, subject: string) => void
-}
+type Props = { wizard: Wizard; offering: Offering }
 
-export function ParticipantsStep({ wizard, write, onSave }: Props) {
-  const { offering, checkout, hold, steps } = wizard
+export function ParticipantsStep({ wizard, offering }: Props) {
+  const { checkout, steps, itemsWrite: write } = wizard
   const { kind, branch } = offering
-  const { t } = useTranslation(['wizard', 'offerings', 'requests', 'common'])
+  const { t } = useTranslation(['wizard', 'offerings', 'common'])
   const { householdMembers } = useMe()
   const offlineReason = useOfflineReason()
-  const eligibilityQuery = useListEligibilityQuery({ id: offering.id })
+  const saved = listUnfinishedRegistrations(checkout).find(({ refId }) => refId === offering.id)
+  const otherItems = (checkout ? listRequestItems(checkout) : []).filter(
+    ({ refId }) => refId !== offering.id,
+  )
+  const hasTickets =
+    kind === 'event' && offering.registrations.some(({ status }) => status === 'confirmed')
+  const isAdditional = checkout?.items[0].isAdditional ?? hasTickets
+  const eligibilityQuery = useListEligibilityQuery({ id: offering.id, isAdditional })
   const [editedQuantities, setEditedQuantities] = useState<Quantities>()
 
   const people = eligibilityQuery.currentData ?? []
-  const quantities = editedQuantities ?? getDefaultQuantities(people, checkout)
+  const quantities = editedQuantities ?? getDefaultQuantities(people, saved)
   const participants = listParticipants(people, quantities)
   const spotCount = participants.reduce((sum, { quantity }) => sum + quantity, 0)
   const quoteQuery = useGetOfferingQuoteQuery(
@@ -54,10 +53,16 @@ export function ParticipantsStep({ wizard, write, onSave }: Props) {
     { skip: spotCount === 0 },
   )
   const quote = quoteQuery.currentData
-  const offeredSpotCount = checkout?.registration.offeredSpotCount
-  const isOffer = checkout?.registration.canAcceptOffer ?? false
+  const offeredSpotCount = saved?.offeredSpotCount
+  const isOffer = saved?.canAcceptOffer ?? false
   const lacksSpots = spotCount > offering.spotsLeft || offering.availability === 'full'
-  const needsWaitlist = !hold && !isOffer && (lacksSpots || isResponseError(write.error, 'full'))
+  const needsWaitlist =
+    saved?.status !== 'pending_payment' &&
+    !isOffer &&
+    (lacksSpots || isResponseError(write.error, 'full'))
+  const isRemoval =
+    saved !== undefined && people.length > 0 && spotCount === 0 && otherItems.length > 0
+  const closedReason = canPlan(offering) ? undefined : getClosedReason(offering)
 
   function changeQuantities(nextQuantities: Quantities) {
     setEditedQuantities(nextQuantities)
@@ -65,8 +70,8 @@ export function ParticipantsStep({ wizard, write, onSave }: Props) {
   }
 
   function saveParticipants() {
-    const subject = t('requests:subjects.registration', { title: offering.title })
-    onSave({ participants, joinWaitlist: needsWaitlist }, subject)
+    const item = { refId: offering.id, participants, joinWaitlist: needsWaitlist, isAdditional }
+    write.saveItems(isRemoval ? otherItems : [...otherItems, item], offering.title)
   }
 
   function getSubtitle(): string {
@@ -79,6 +84,8 @@ export function ParticipantsStep({ wizard, write, onSave }: Props) {
   }
 
   function getSubmitLabel(): string {
+    if (isRemoval) return t('participants.remove')
+    if (canPlan(offering)) return t('plan.save')
     if (isOffer) return t('offerings:actions.acceptOffer')
     if (needsWaitlist) return t('offerings:actions.joinWaitlist')
     return steps.length === 1 ? t('participants.confirmRsvp') : t('common:next')
@@ -88,7 +95,7 @@ export function ParticipantsStep({ wizard, write, onSave }: Props) {
     if (offeredSpotCount && spotCount > offeredSpotCount) {
       return t('waitlist.offerLimit', { count: offeredSpotCount })
     }
-    if (spotCount > 0 || people.length === 0) return undefined
+    if (spotCount > 0 || isRemoval || people.length === 0) return undefined
     const isAnyoneEligible = people.some(({ isEligible }) => isEligible)
     return isAnyoneEligible ? t(`${kind}.emptySelection`) : t('participants.nobodyEligible')
   }
@@ -104,8 +111,8 @@ export function ParticipantsStep({ wizard, write, onSave }: Props) {
         <Button
           label={getSubmitLabel()}
           loading={write.isLocked}
-          disabled={spotCount === 0}
-          disabledReason={offlineReason ?? getClosedReason(offering) ?? getSelectionReason()}
+          disabled={spotCount === 0 && !isRemoval}
+          disabledReason={offlineReason ?? closedReason ?? getSelectionReason()}
           onPress={saveParticipants}
         />
       </ScreenFooter>
@@ -134,7 +141,12 @@ export function ParticipantsStep({ wizard, write, onSave }: Props) {
       </QueryView>
       <WaitlistWarnings items={people.filter(({ id }) => quantities[id])} />
       <StepSection>
-        <AvailabilityNotice wizard={wizard} needsWaitlist={needsWaitlist} />
+        <AvailabilityNotice
+          wizard={wizard}
+          offering={offering}
+          saved={saved}
+          needsWaitlist={needsWaitlist}
+        />
       </StepSection>
     </StepLayout>
   )

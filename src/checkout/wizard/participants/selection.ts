@@ -1,4 +1,8 @@
-import type { CheckoutState, ParticipantRequest, PersonEligibility } from '../../../api/generated'
+import type {
+  ParticipantRequest,
+  PersonEligibility,
+  RegistrationResponse,
+} from '../../../api/generated'
 
 /** The number of spots for each person id. */
 export type Quantities = Partial<Record<string, number>>
@@ -6,12 +10,12 @@ export type Quantities = Partial<Record<string, number>>
 /** Returns the saved participants, or else the one person who is eligible, if only one is. */
 export function getDefaultQuantities(
   people: PersonEligibility[],
-  checkout: CheckoutState | null,
+  saved: RegistrationResponse | undefined,
 ): Quantities {
   // The member chooses who takes the spots of a partial offer.
-  if (checkout?.registration.offeredSpotCount) return {}
-  if (checkout) {
-    return Object.fromEntries(checkout.participants.map(({ id, quantity }) => [id, quantity]))
+  if (saved?.offeredSpotCount) return {}
+  if (saved) {
+    return Object.fromEntries(saved.participants.map(({ id, quantity }) => [id, quantity]))
   }
   const eligiblePeople = people.filter(({ isEligible }) => isEligible)
   return eligiblePeople.length === 1 ? { [eligiblePeople[0].id]: 1 } : {}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { DepositOption } from '../../../api/generated'
 import {
   Button,
   EmptyState,
@@ -11,23 +12,34 @@ import {
   useOfflineReason,
 } from '../../../components'
 import { formatCurrency } from '../../../formatting'
+import { getOrderId, getOrderTitle } from '../../orderItems'
 import { PaymentMethodPicker, PaymentOutcome, useCardPayment } from '../../payments'
 import { HoldNotice } from '../hold/HoldNotice'
 import { StepLayout } from '../StepLayout'
 import { StepSection } from '../StepSection'
 import type { SavedWizard } from '../Wizard'
+import { AutopayConsent } from './AutopayConsent'
 import { describeOrder } from './describeOrder'
 import { TotalRow } from './TotalRow'
 
-type Props = { wizard: SavedWizard }
+type Props = {
+  wizard: SavedWizard
+  /** Null to pay the total. */
+  deposit: DepositOption | null
+}
 
-export function CardPaymentStep({ wizard }: Props) {
+export function CardPaymentStep({ wizard, deposit }: Props) {
   const { checkout, hold } = wizard
   const { registration, totalCents } = checkout
   const { t } = useTranslation(['wizard', 'payment', 'requests', 'common'])
   const navigation = useNavigation()
   const offlineReason = useOfflineReason()
-  const amount = formatCurrency(totalCents, registration.branch.currency)
+  const { currency } = registration.branch
+  const amount = formatCurrency(deposit?.depositCents ?? totalCents, currency)
+  // Consent covers the schedule that was shown, so a changed one asks again.
+  const schedule = JSON.stringify(deposit?.installments)
+  const [agreedSchedule, setAgreedSchedule] = useState<string>()
+  const hasConsent = agreedSchedule === schedule
   const isProcessing = checkout.step === 'processing'
   // If `hasEarlierCharge` is true and the checkout is no longer processing, that charge failed.
   const [hasEarlierCharge, setHasEarlierCharge] = useState(isProcessing)
@@ -35,16 +47,18 @@ export function CardPaymentStep({ wizard }: Props) {
   const [attemptedHoldExpiresAt, setAttemptedHoldExpiresAt] = useState(checkout.holdExpiresAt)
   const { paymentMethod, submitPayment, write, payment, failureMessage } = useCardPayment({
     endpointName: 'completeCheckout',
-    scope: registration.id,
-    subject: t('requests:subjects.purchase', { amount, title: registration.title }),
+    scope: getOrderId(checkout),
+    isForAutopay: deposit !== null,
+    subject: t('requests:subjects.purchase', { amount, title: getOrderTitle(checkout) }),
     buildArgs: (cardId) => ({
       id: registration.id,
-      checkoutRequest: { cardId, expectedTotalCents: totalCents },
+      checkoutRequest: {
+        cardId,
+        expectedTotalCents: totalCents,
+        autopayInstallments: deposit?.installments,
+      },
     }),
-    async getPayment(result) {
-      await wizard.reloadCheckout()
-      return result.payment
-    },
+    getPayment: (result) => result.payment,
   })
 
   function attemptPayment() {
@@ -99,7 +113,9 @@ export function CardPaymentStep({ wizard }: Props) {
             label={t('payment:payAmount', { amount })}
             loading={write.isLocked}
             disabled={!paymentMethod.isReady}
-            disabledReason={offlineReason}
+            disabledReason={
+              offlineReason ?? (hasConsent ? undefined : t('deposit.consentRequired'))
+            }
             onPress={attemptPayment}
           />
         </ScreenFooter>
@@ -108,6 +124,14 @@ export function CardPaymentStep({ wizard }: Props) {
         <TotalRow checkout={checkout} />
         {hold && <HoldNotice hold={hold} />}
       </StepSection>
+      {deposit && (
+        <AutopayConsent
+          deposit={deposit}
+          currency={currency}
+          checked={hasConsent}
+          onChange={(isChecked) => setAgreedSchedule(isChecked ? schedule : undefined)}
+        />
+      )}
       <PaymentMethodPicker paymentMethod={paymentMethod} />
     </StepLayout>
   )

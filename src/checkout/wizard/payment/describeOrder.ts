@@ -1,7 +1,11 @@
 import type { CheckoutState } from '../../../api/generated'
 import { formatList, joinDetails } from '../../../formatting'
+import { getOrderTitle } from '../../orderItems'
 
 /** "Water Safety · Ava and Theo". */
-export function describeOrder({ registration, participants }: CheckoutState): string {
-  return joinDetails(registration.title, formatList(participants.map(({ firstName }) => firstName)))
+export function describeOrder(checkout: CheckoutState): string {
+  return joinDetails(
+    getOrderTitle(checkout),
+    formatList(checkout.participants.map(({ firstName }) => firstName)),
+  )
 }

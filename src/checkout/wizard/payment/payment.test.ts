@@ -9,7 +9,12 @@ import {
   type CheckoutOverrides,
 } from '../../../testing/factories/checkout'
 import { mockErrorResponse, mockResponse } from '../../../testing/mockApi'
-import { mockCheckout, pressControl, renderCheckout } from '../../../testing/wizardScreens'
+import {
+  mockCheckout,
+  mockCheckoutWrite,
+  pressControl,
+  renderCheckout,
+} from '../../../testing/wizardScreens'
 
 const CHECKOUT_ROUTE = 'POST /registrations/:id/checkout'
 
@@ -17,7 +22,7 @@ const processingCheckout = createCheckout({ step: 'processing', holdExpiresAt: n
 const declinedPayment = createPayment({ status: 'failed', failureMessage: 'Card declined.' })
 
 function mockPayment(payment: PaymentSummary | null) {
-  return mockResponse(CHECKOUT_ROUTE, { registration: createCheckout().registration, payment })
+  return mockCheckoutWrite(CHECKOUT_ROUTE, { payment })
 }
 
 async function openPaymentStep(overrides: CheckoutOverrides = {}) {

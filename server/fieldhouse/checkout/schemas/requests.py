@@ -1,21 +1,22 @@
-from datetime import datetime
-from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, PlainValidator, StringConstraints, TypeAdapter
 
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
-from fieldhouse.billing.schemas.payments import PaymentSummary
-from fieldhouse.catalog.models import QuestionType
 from fieldhouse.core.i18n import _
-from fieldhouse.core.schemas import InvalidValueError, Name, RequestModel, ResponseModel, Text
-from fieldhouse.health.schemas import HealthRecordResponse, HealthRecordUpdate
-from fieldhouse.registrations.schemas.registrations import ParticipantResponse, RegistrationResponse
-from fieldhouse.registrations.wizard_steps import WizardStep
+from fieldhouse.core.schemas import (
+    BoundedDate,
+    InvalidValueError,
+    Name,
+    RequestModel,
+    Text,
+)
+from fieldhouse.health.schemas import HealthRecordUpdate
+from fieldhouse.registrations.order_rules import MAX_TICKETS_PER_PERSON
 
 MAX_PARTICIPANTS = 20
-MAX_TICKETS_PER_PERSON = 10
+MAX_ORDER_ITEMS = 30
 MAX_ANSWER_LENGTH = 500
 MIN_SIGNATURE_LETTER_COUNT = 2
 
@@ -63,6 +64,39 @@ class ParticipantsUpdate(RequestModel):
 class RegistrationCreate(ParticipantsUpdate):
     # The id of the class, program or event.
     ref_id: UUID
+    # Whether people who already have tickets for this event get more.
+    is_additional: bool = False
+
+
+def _reject_duplicate_offerings(items: list[RegistrationCreate]) -> list[RegistrationCreate]:
+    if len({item.ref_id for item in items}) < len(items):
+        raise InvalidValueError(_("Choose each activity only once."))
+    return items
+
+
+class OrderCreate(RequestModel):
+    items: Annotated[
+        list[RegistrationCreate],
+        Field(min_length=1, max_length=MAX_ORDER_ITEMS),
+        AfterValidator(_reject_duplicate_offerings),
+    ]
+    # Whether a program whose registration opens later is saved as a draft.
+    plan_if_not_open: bool = False
+
+
+class ExtraSelection(PersonReference):
+    registration_id: UUID
+    extra_ids: Annotated[list[UUID], Field(max_length=50)]
+
+
+class ExtrasUpdate(RequestModel):
+    selections: Annotated[
+        list[ExtraSelection], Field(max_length=MAX_ORDER_ITEMS * MAX_PARTICIPANTS)
+    ]
+
+
+class PromoCodeUpdate(RequestModel):
+    promo_code: Name | None
 
 
 def _validate_signed_name(name: str) -> str:
@@ -95,88 +129,19 @@ class HealthConfirmationInput(RequestModel):
     ]
 
 
+class InstallmentInput(RequestModel):
+    due_date: BoundedDate
+    amount_cents: Annotated[int, Field(ge=1, le=MAX_AMOUNT_CENTS)]
+
+
 class CheckoutRequest(RequestModel):
     # The total that the member saw. A higher total is refused with `price_changed`.
     expected_total_cents: Annotated[int, Field(ge=0, le=MAX_AMOUNT_CENTS)]
     card_id: UUID | None = None
+    # To pay the deposit only: the installments of the state's `deposit`, which the member has
+    # agreed to have charged to the card. Any other schedule is refused with `price_changed`.
+    autopay_installments: list[InstallmentInput] = Field(default=[], max_length=MAX_ORDER_ITEMS)
 
 
 class CancellationRequest(RequestModel):
     registration_ids: Annotated[list[UUID], Field(min_length=1, max_length=MAX_PARTICIPANTS)]
-
-
-class CheckoutResult(ResponseModel):
-    registration: RegistrationResponse
-    # Null when no card was charged.
-    payment: PaymentSummary | None
-
-
-class CheckoutStep(StrEnum):
-    """The first step that is not done, or the outcome when none is left."""
-
-    PARTICIPANTS = "participants"
-    FORMS = "forms"
-    HEALTH = "health"
-    REVIEW = "review"
-    PROCESSING = "processing"
-    CONFIRMED = "confirmed"
-    WAITLISTED = "waitlisted"
-    ENDED = "ended"
-
-
-class PaymentMode(StrEnum):
-    FREE = "free"
-    CARD = "card"
-    FRONT_DESK = "front_desk"
-
-
-class FormQuestion(ResponseModel):
-    id: str
-    type: QuestionType
-    label: str
-    is_required: bool
-    options: list[str]
-
-
-class SignatureResponse(ResponseModel):
-    id: UUID
-    # An earlier registration's id when the signature of an annual form is reused.
-    registration_id: UUID
-    person_id: UUID
-    form_id: UUID
-    answers: dict[str, str | bool]
-    signed_name: str
-    signed_at: datetime
-
-
-class ParticipantForm(ResponseModel):
-    form_id: UUID
-    version: int
-    title: str
-    body: str
-    is_annual: bool
-    questions: list[FormQuestion]
-    # Null while the form is unsigned.
-    signature: SignatureResponse | None
-
-
-class CheckoutParticipant(ParticipantResponse):
-    # The price of the participant's spots.
-    amount_cents: int
-    forms: list[ParticipantForm]
-    # Null for an event, which asks for no health details.
-    health: HealthRecordResponse | None
-    is_health_confirmed: bool
-
-
-class CheckoutState(ResponseModel):
-    registration: RegistrationResponse
-    step: CheckoutStep
-    steps: list[WizardStep]
-    participants: list[CheckoutParticipant]
-    unit_price_cents: int
-    total_cents: int
-    payment_mode: PaymentMode
-    hold_expires_at: datetime | None
-    # Lets the app count down correctly on a phone whose clock is wrong.
-    server_time: datetime

@@ -1,0 +1,223 @@
+"""Routes that choose an order's items. Those that return its state have no cache tags."""
+
+from uuid import UUID
+
+from fastapi import APIRouter
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.auth.household_access import ensure_persons_are_managed
+from fieldhouse.auth.principal import Principal
+from fieldhouse.billing.dependencies import OptionalGateway
+from fieldhouse.checkout.offering_queue import wait_in_offering_queue
+from fieldhouse.checkout.registering import place_order, register_participants, replace_order_items
+from fieldhouse.checkout.responses import (
+    load_checkout_state,
+    load_order_result,
+    load_registration_list,
+    load_registration_with_checkout,
+)
+from fieldhouse.checkout.schemas.requests import (
+    ExtrasUpdate,
+    OrderCreate,
+    ParticipantsUpdate,
+    PromoCodeUpdate,
+    RegistrationCreate,
+)
+from fieldhouse.checkout.schemas.state import CheckoutState, OrderResult, RegistrationWithCheckout
+from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.errors import ConflictError, NotFoundError
+from fieldhouse.core.i18n import _
+from fieldhouse.idempotency.dependencies import CurrentWrite, OptionalKeyWrite
+from fieldhouse.idempotency.keys import IdempotentWrite
+from fieldhouse.idempotency.results import register_result_loader
+from fieldhouse.registrations.lifecycle import RegistrationRequest
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.ordering import Allocation
+from fieldhouse.registrations.orders import list_unfinished_registrations, lock_registrations
+from fieldhouse.registrations.pricing import select_extras
+from fieldhouse.registrations.promo_codes import apply_promo_code
+from fieldhouse.registrations.queries import get_managed_registration
+from fieldhouse.registrations.resumption import is_unfinished
+from fieldhouse.registrations.schemas.registrations import RegistrationResponse
+
+router = APIRouter()
+
+
+@router.post("/orders", status_code=201)
+@register_result_loader(load_order_result, depends_on_gateway=True)
+async def create_order(
+    body: OrderCreate,
+    write: CurrentWrite,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    gateway: OptionalGateway,
+) -> OrderResult:
+    """Hold the items that are available and list the others. If none is, refuse the order."""
+    requests = [
+        _build_request(principal, item, plan_if_not_open=body.plan_if_not_open)
+        for item in body.items
+    ]
+    await session.commit()
+    async with wait_in_offering_queue(*(item.ref_id for item in body.items)):
+        if await write.claim_key(session):
+            _record_allocation(write, await place_order(session, requests))
+        await session.commit()
+    return await load_order_result(
+        session, principal, *write.result_ids, has_gateway=gateway is not None
+    )
+
+
+@router.put("/orders/{id}")
+@register_result_loader(load_order_result, depends_on_gateway=True)
+async def update_order(
+    id: UUID,
+    body: OrderCreate,
+    write: OptionalKeyWrite,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    gateway: OptionalGateway,
+) -> OrderResult:
+    """Replace the order's drafts and holds by `items`, without extending a running hold."""
+    requests = [
+        _build_request(principal, item, plan_if_not_open=body.plan_if_not_open)
+        for item in body.items
+    ]
+    registrations = await list_unfinished_registrations(session, principal, id)
+    await session.commit()
+    async with wait_in_offering_queue(
+        *(item.ref_id for item in body.items), *(item.offering_id for item in registrations)
+    ):
+        if await write.claim_key(session):
+            _record_allocation(write, await replace_order_items(session, principal, id, requests))
+        await session.commit()
+    return await load_order_result(
+        session, principal, *write.result_ids, has_gateway=gateway is not None
+    )
+
+
+@router.post("/registrations", status_code=201, tags=["registrations", "catalog", "notifications"])
+@register_result_loader(load_registration_list)
+async def create_registrations(
+    body: RegistrationCreate,
+    write: CurrentWrite,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+) -> list[RegistrationResponse]:
+    """Place an order of one item. A class gets one registration per person."""
+    request = _build_request(principal, body, plan_if_not_open=False)
+    await session.commit()
+    async with wait_in_offering_queue(request.offering_id):
+        if await write.claim_key(session):
+            registrations = await register_participants(session, request)
+            write.record_result(*(registration.id for registration in registrations))
+        await session.commit()
+    return await load_registration_list(session, principal, *write.result_ids)
+
+
+@router.put("/registrations/{id}/participants")
+@register_result_loader(load_registration_with_checkout, depends_on_gateway=True)
+async def update_participants(
+    id: UUID,
+    body: ParticipantsUpdate,
+    write: OptionalKeyWrite,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    gateway: OptionalGateway,
+) -> RegistrationWithCheckout:
+    """Resume a draft, accept a waitlist offer, or change a hold without extending it."""
+    ensure_persons_are_managed(principal, body.quantities)
+    registration = await get_managed_registration(session, principal, id)
+    request = RegistrationRequest(
+        offering_id=registration.offering_id,
+        household_id=principal.household_id,
+        actor=principal.actor,
+        quantities=body.quantities,
+        join_waitlist=body.join_waitlist,
+        registration_id=id,
+        plan_if_not_open=registration.is_planned,
+    )
+    await session.commit()
+    async with wait_in_offering_queue(request.offering_id):
+        if await write.claim_key(session):
+            await register_participants(session, request, order_id=registration.order_id)
+            write.record_result(id)
+        await session.commit()
+    return await load_registration_with_checkout(
+        session, principal, id, has_gateway=gateway is not None
+    )
+
+
+@router.put("/orders/{id}/extras")
+async def update_extras(
+    id: UUID,
+    body: ExtrasUpdate,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    gateway: OptionalGateway,
+) -> CheckoutState:
+    """Replace the extras of the listed participants."""
+    registrations = await _lock_unfinished_registrations(session, principal, id)
+    registrations_by_id = {registration.id: registration for registration in registrations}
+    for selection in body.selections:
+        if selection.registration_id not in registrations_by_id:
+            raise NotFoundError
+        select_extras(
+            registrations_by_id[selection.registration_id], selection.person_id, selection.extra_ids
+        )
+    await session.commit()
+    return await load_checkout_state(
+        session, principal, registrations[0].id, has_gateway=gateway is not None
+    )
+
+
+@router.put("/orders/{id}/promo-code")
+async def update_promo_code(
+    id: UUID,
+    body: PromoCodeUpdate,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    gateway: OptionalGateway,
+) -> CheckoutState:
+    """Set the order's promo code, or remove it with null. Checkout takes the use."""
+    registrations = await _lock_unfinished_registrations(session, principal, id)
+    await apply_promo_code(session, registrations, body.promo_code)
+    await session.commit()
+    return await load_checkout_state(
+        session, principal, registrations[0].id, has_gateway=gateway is not None
+    )
+
+
+def _build_request(
+    principal: Principal, item: RegistrationCreate, *, plan_if_not_open: bool
+) -> RegistrationRequest:
+    ensure_persons_are_managed(principal, item.quantities)
+    return RegistrationRequest(
+        offering_id=item.ref_id,
+        household_id=principal.household_id,
+        actor=principal.actor,
+        quantities=item.quantities,
+        join_waitlist=item.join_waitlist,
+        is_additional=item.is_additional,
+        plan_if_not_open=plan_if_not_open,
+    )
+
+
+def _record_allocation(write: IdempotentWrite, allocation: Allocation) -> None:
+    write.record_result(
+        *(item.id for item in allocation.registrations), *allocation.unavailable_offering_ids
+    )
+
+
+async def _lock_unfinished_registrations(
+    session: AsyncSession, principal: Principal, order_id: UUID
+) -> list[Registration]:
+    registrations = await list_unfinished_registrations(session, principal, order_id)
+    await session.commit()
+    async with wait_in_offering_queue(*(item.offering_id for item in registrations)):
+        registrations = list(
+            filter(is_unfinished, await lock_registrations(session, registrations))
+        )
+    if not registrations:
+        raise ConflictError("order_closed", _("This order can no longer be changed."))
+    return registrations

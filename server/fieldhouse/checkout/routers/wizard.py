@@ -1,0 +1,143 @@
+"""The wizard's steps after the first. Each acts on the whole order of the named registration."""
+
+from typing import Annotated, Any
+from uuid import UUID
+
+from fastapi import APIRouter, Header, Response
+
+from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.billing.dependencies import OptionalGateway
+from fieldhouse.checkout.purchase import PurchaseRequest, purchase_order
+from fieldhouse.checkout.responses import (
+    build_signed_form,
+    load_checkout_result,
+    load_checkout_state,
+)
+from fieldhouse.checkout.schemas.requests import (
+    CheckoutRequest,
+    FormResponsesCreate,
+    HealthConfirmationInput,
+)
+from fieldhouse.checkout.schemas.state import CheckoutResult, CheckoutState, SignedForms
+from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.health.records import update_health_record
+from fieldhouse.idempotency.dependencies import CurrentWrite
+from fieldhouse.idempotency.results import register_result_loader
+from fieldhouse.pricing.quotes import Installment
+from fieldhouse.registrations.orders import get_order_scope
+from fieldhouse.registrations.queries import (
+    ensure_registration_is_managed,
+    list_registration_details,
+)
+from fieldhouse.registrations.requirements import record_health_confirmations
+from fieldhouse.registrations.signed_forms import list_latest_signatures
+from fieldhouse.registrations.signing import FormSubmission, record_signatures
+from fieldhouse.registrations.states import HOLD_STATES
+
+router = APIRouter()
+
+_RETURN_STATE = "return=representation"
+PreferHeader = Annotated[
+    str,
+    Header(
+        alias="Prefer",
+        max_length=100,
+        description=f"`{_RETURN_STATE}` gives 200 with the wizard's state in place of 204.",
+    ),
+]
+_NO_CONTENT: dict[int | str, dict[str, Any]] = {204: {"description": "Without the Prefer header"}}
+
+
+@router.get("/registrations/{id}/checkout", tags=["registrations"])
+async def get_checkout(
+    id: UUID, principal: CurrentPrincipal, session: DatabaseSession, gateway: OptionalGateway
+) -> CheckoutState:
+    """Return the whole state of the registration wizard."""
+    return await load_checkout_state(session, principal, id, has_gateway=gateway is not None)
+
+
+@router.get("/registrations/{id}/form-responses")
+async def get_signed_forms(
+    id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+) -> SignedForms:
+    """Return the forms as they were signed, for the participants whom the caller manages."""
+    [(registration, _position)] = await list_registration_details(session, principal, [id])
+    person_ids = registration.person_ids & principal.managed_person_ids
+    signatures = await list_latest_signatures(session, registration, person_ids)
+    return SignedForms(forms=[build_signed_form(signature) for signature in signatures])
+
+
+@router.post(
+    "/registrations/{id}/form-responses", response_model=CheckoutState, responses=_NO_CONTENT
+)
+async def sign_forms(
+    id: UUID,
+    body: FormResponsesCreate,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    gateway: OptionalGateway,
+    prefer: PreferHeader = "",
+) -> CheckoutState | Response:
+    """Sign some or all of the forms. It also works after the hold has expired."""
+    scope = await get_order_scope(session, principal, id)
+    await record_signatures(
+        session,
+        registrations=scope.managed_registrations,
+        user_id=principal.user_id,
+        submissions=[FormSubmission(**dict(response)) for response in body.responses],
+    )
+    if prefer != _RETURN_STATE:
+        return Response(status_code=204)
+    return await load_checkout_state(session, principal, id, has_gateway=gateway is not None)
+
+
+@router.put("/registrations/{id}/health", response_model=CheckoutState, responses=_NO_CONTENT)
+async def confirm_health(
+    id: UUID,
+    body: HealthConfirmationInput,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    gateway: OptionalGateway,
+    prefer: PreferHeader = "",
+) -> CheckoutState | Response:
+    """Confirm health details and save them to each profile."""
+    scope = await get_order_scope(session, principal, id)
+    await record_health_confirmations(
+        session,
+        registrations=scope.managed_registrations,
+        person_ids=[participant.person_id for participant in body.participants],
+    )
+    # Sorted by person_id, the lock order, because update_health_record locks each person.
+    for participant in sorted(body.participants, key=lambda item: item.person_id):
+        await update_health_record(session, **participant.model_dump())
+    if prefer != _RETURN_STATE:
+        return Response(status_code=204)
+    return await load_checkout_state(session, principal, id, has_gateway=gateway is not None)
+
+
+@router.post("/registrations/{id}/checkout")
+@register_result_loader(load_checkout_result, depends_on_gateway=True)
+async def complete_checkout(
+    id: UUID,
+    body: CheckoutRequest,
+    write: CurrentWrite,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    gateway: OptionalGateway,
+) -> CheckoutResult:
+    """Pay for the order's holds and confirm them. A declined card gives a `failed` payment."""
+    request = PurchaseRequest(
+        user_id=principal.user_id,
+        write=write,
+        expected_total_cents=body.expected_total_cents,
+        card_id=body.card_id,
+        autopay_installments=[Installment(**dict(item)) for item in body.autopay_installments],
+    )
+    scope = await get_order_scope(session, principal, id)
+    for registration in scope.other_registrations:
+        if registration.state in HOLD_STATES:
+            ensure_registration_is_managed(principal, registration)
+    await purchase_order(session, gateway, scope=scope, request=request, actor=principal.actor)
+    return await load_checkout_result(
+        session, principal, *write.result_ids, has_gateway=gateway is not None
+    )

@@ -1,0 +1,186 @@
+"""Moving one participant to another program, at the price difference."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.auth.actor import Actor, ActorKind
+from fieldhouse.billing.card_payments import charge_invoices
+from fieldhouse.billing.cards import get_chargeable_card
+from fieldhouse.billing.gateway import PaymentGateway
+from fieldhouse.billing.models import Invoice
+from fieldhouse.catalog.eligibility import RuleViolation, raise_violation
+from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.checkout.purchase import CARD_REQUIRED_MESSAGE, record_checkout_result
+from fieldhouse.checkout.transfer_completion import lock_transfer_source
+from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
+from fieldhouse.core.i18n import _
+from fieldhouse.households.models import Person
+from fieldhouse.idempotency.keys import IdempotentWrite
+from fieldhouse.pricing.models import PromoCode
+from fieldhouse.pricing.quotes import ItemPrice, Quote
+from fieldhouse.registrations.cancellation_policy import find_cancel_deadline_violation
+from fieldhouse.registrations.invoicing import invoice_registrations
+from fieldhouse.registrations.lifecycle import RegistrationRequest, set_state
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.ordering import allocate_order
+from fieldhouse.registrations.pricing import QuoteItem, Selection, quote_items, select_extras
+from fieldhouse.registrations.states import RegistrationState
+from fieldhouse.registrations.withdrawal_credits import Withdrawal
+from fieldhouse.registrations.withdrawals import plan_withdrawal
+
+
+@dataclass(frozen=True, kw_only=True)
+class TransferRequest:
+    registration_id: UUID
+    person_id: UUID
+    offering_id: UUID
+    actor: Actor
+    # The difference that was shown, which is negative for a credit. A higher one is refused.
+    expected_difference_cents: int
+
+
+@dataclass(frozen=True)
+class TransferPrice:
+    item: ItemPrice
+    withdrawal: Withdrawal
+
+    @property
+    def difference_cents(self) -> int:
+        return self.item.total_cents - self.withdrawal.credit_cents
+
+    @property
+    def refund_cents(self) -> int:
+        return max(self.withdrawal.refund_cents - self.item.total_cents, 0)
+
+    @property
+    def balance_cents(self) -> int:
+        """What the new invoice lacks after the old one's overpayment has moved to it."""
+        return max(self.item.total_cents - self.withdrawal.refund_cents, 0)
+
+    @property
+    def charge_cents(self) -> int:
+        """What a card pays at once. A household that still owes a balance pays with that."""
+        basis = self.withdrawal.basis
+        return 0 if basis and basis.invoice.balance_cents else self.balance_cents
+
+
+@dataclass(frozen=True)
+class Transfer:
+    """A held and invoiced spot. Complete or charge it in the same transaction."""
+
+    source: Registration
+    target: Registration
+    price: TransferPrice
+    invoices: Sequence[Invoice]
+
+
+async def quote_transfers(
+    session: AsyncSession, source: Registration, person_id: UUID, offerings: Sequence[Offering]
+) -> list[TransferPrice]:
+    """Price each of `offerings` with the person's promo code and their extras of the same name."""
+    participant = next((item for item in source.participants if item.person_id == person_id), None)
+    if participant is None:
+        raise NotFoundError
+    withdrawal = await plan_withdrawal(session, source, {person_id: 1})
+    person = await session.get_one(Person, person_id)
+    promo_code = (
+        await session.get(PromoCode, source.promo_code_id) if source.promo_redemption_id else None
+    )
+    items = []
+    for offering in offerings:
+        extra_ids = [
+            UUID(item["id"]) for item in offering.extras if item["name"] in participant.extra_names
+        ]
+        items.append(QuoteItem(offering, [Selection(person, extra_ids=extra_ids)], promo_code))
+    quote = await quote_items(session, household_id=source.household_id, items=items)
+    return [TransferPrice(item, withdrawal) for item in quote.items]
+
+
+async def start_transfer(session: AsyncSession, request: TransferRequest) -> Transfer:
+    """Hold the new spot and draft its invoice. The person still has the old spot."""
+    source = await lock_transfer_source(session, request.registration_id, request.offering_id)
+    if request.person_id not in source.person_ids:
+        raise NotFoundError
+    raise_violation(await _find_source_violation(session, source, request.actor))
+    offering = await session.get_one(Offering, request.offering_id)
+    if not is_transfer_destination(offering, source.offering, request.actor):
+        raise InvalidInputError({"refId": _("Choose another week or time of this program.")})
+    registration_request = RegistrationRequest(
+        offering_id=offering.id,
+        household_id=source.household_id,
+        actor=request.actor,
+        quantities={request.person_id: 1},
+        transferred_from_id=source.id,
+    )
+    [target] = (await allocate_order(session, [registration_request])).registrations
+    [price] = await quote_transfers(session, source, request.person_id, [offering])
+    if price.difference_cents > request.expected_difference_cents:
+        raise ConflictError("price_changed", _("The price has changed. Please review it again."))
+    [participant] = price.item.participants
+    select_extras(target, request.person_id, [extra.id for extra in participant.terms.extras])
+    invoices = await invoice_registrations(
+        session, [target], Quote([price.item]), actor=request.actor, is_draft=True
+    )
+    # Set after invoicing, which would otherwise take another use of the code.
+    target.promo_code_id = source.promo_code_id
+    target.promo_redemption_id = source.promo_redemption_id
+    return Transfer(source, target, price, invoices)
+
+
+async def charge_transfer(
+    session: AsyncSession,
+    gateway: PaymentGateway,
+    transfer: Transfer,
+    *,
+    card_id: UUID | None,
+    write: IdempotentWrite,
+    actor: Actor,
+) -> None:
+    """Charge the difference. record_checkout_result then completes or abandons `transfer`."""
+    if card_id is None:
+        raise InvalidInputError({"cardId": CARD_REQUIRED_MESSAGE})
+    set_state(transfer.target, RegistrationState.CHARGING)
+    await charge_invoices(
+        session,
+        gateway,
+        invoices=transfer.invoices,
+        card=await get_chargeable_card(session, user_id=write.user_id, card_id=card_id),
+        amount_cents=transfer.price.charge_cents,
+        write=write,
+        record_result=partial(record_checkout_result, actor=actor),
+    )
+
+
+def is_transfer_destination(offering: Offering, source_offering: Offering, actor: Actor) -> bool:
+    """A member moves within a group, and the front desk between any programs of a branch."""
+    if offering.id == source_offering.id or offering.kind is not OfferingKind.PROGRAM:
+        return False
+    if actor.kind is ActorKind.FRONT_DESK:
+        return offering.branch_id == source_offering.branch_id
+    return offering.group_id is not None and offering.group_id == source_offering.group_id
+
+
+async def _find_source_violation(
+    session: AsyncSession, source: Registration, actor: Actor
+) -> RuleViolation | None:
+    if (
+        source.state is not RegistrationState.CONFIRMED
+        or source.offering.kind is not OfferingKind.PROGRAM
+    ):
+        return RuleViolation(
+            "not_transferable", _("Only a confirmed spot in a program can be moved.")
+        )
+    has_pending_transfer = exists().where(
+        Registration.transferred_from_id == source.id,
+        Registration.state == RegistrationState.CHARGING,
+    )
+    if await session.scalar(select(has_pending_transfer)):
+        return RuleViolation(
+            "payment_pending", _("We're still confirming your payment. Please check back shortly.")
+        )
+    return find_cancel_deadline_violation(source) if actor.kind is ActorKind.USER else None

@@ -1,0 +1,128 @@
+"""Reads and locks of the registrations of an order."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import Row, and_, bindparam, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased, joinedload
+from sqlalchemy.orm.attributes import set_committed_value
+
+from fieldhouse.auth.principal import Principal
+from fieldhouse.catalog.models import Offering
+from fieldhouse.core.database import match_any_id
+from fieldhouse.core.errors import NotFoundError
+from fieldhouse.registrations.locking import lock_offerings
+from fieldhouse.registrations.models import Order, Registration
+from fieldhouse.registrations.participation import SELECT_REGISTRATIONS
+from fieldhouse.registrations.queries import (
+    SELECT_CURRENT_DETAILS,
+    can_manage_registration,
+    ensure_registration_is_managed,
+    get_visibility_parameters,
+)
+from fieldhouse.registrations.resumption import is_unfinished
+from fieldhouse.registrations.states import ENDED_STATES
+
+_named = aliased(Registration)
+_IS_NAMED_OR_IN_SAME_ORDER = or_(
+    match_any_id(Registration.id, "registration_ids"),
+    and_(
+        Registration.order_id.in_(
+            select(_named.order_id).where(match_any_id(_named.id, "registration_ids"))
+        ),
+        Registration.state.not_in(ENDED_STATES),
+    ),
+)
+_SELECT_ORDER_DETAILS = SELECT_CURRENT_DETAILS.where(_IS_NAMED_OR_IN_SAME_ORDER)
+
+_SELECT_HOUSEHOLD_REGISTRATIONS = SELECT_REGISTRATIONS.options(
+    joinedload(Registration.offering).joinedload(Offering.branch)
+).where(Registration.household_id == bindparam("household_id"))
+_SELECT_ORDER_OF_REGISTRATION = _SELECT_HOUSEHOLD_REGISTRATIONS.where(_IS_NAMED_OR_IN_SAME_ORDER)
+_SELECT_REGISTRATIONS_BY_ID = SELECT_REGISTRATIONS.where(
+    match_any_id(Registration.id, "registration_ids")
+)
+
+
+@dataclass(frozen=True)
+class OrderScope:
+    """The order that a route reaches through one of its registrations. Nothing is locked."""
+
+    named_registration: Registration
+    # The order's registrations that have not ended, and `named_registration`.
+    managed_registrations: list[Registration]
+    # Those for people whom the caller does not manage.
+    other_registrations: list[Registration]
+
+
+async def get_order_scope(
+    session: AsyncSession, principal: Principal, registration_id: UUID
+) -> OrderScope:
+    """Raise unless `principal` may change the registration. Load offerings and participants."""
+    result = await session.scalars(
+        _SELECT_ORDER_OF_REGISTRATION,
+        {"registration_ids": [registration_id], "household_id": principal.household_id},
+    )
+    registrations = result.unique().all()
+    named = next((item for item in registrations if item.id == registration_id), None)
+    if named is None or not (
+        principal.is_household_head or named.person_ids & principal.managed_person_ids
+    ):
+        raise NotFoundError
+    ensure_registration_is_managed(principal, named)
+    managed = [item for item in registrations if can_manage_registration(principal, item)]
+    return OrderScope(named, managed, [item for item in registrations if item not in managed])
+
+
+async def list_unfinished_registrations(
+    session: AsyncSession, principal: Principal, order_id: UUID
+) -> list[Registration]:
+    """Return the order's drafts, holds and offers, or raise if `principal` may not change one."""
+    result = await session.scalars(
+        _SELECT_HOUSEHOLD_REGISTRATIONS.where(Registration.order_id == order_id),
+        {"household_id": principal.household_id},
+    )
+    registrations = result.unique().all()
+    if not registrations:
+        raise NotFoundError
+    unfinished = [item for item in registrations if is_unfinished(item)]
+    for registration in unfinished:
+        ensure_registration_is_managed(principal, registration)
+    return unfinished
+
+
+async def list_order_details(
+    session: AsyncSession, principal: Principal, registration_ids: Collection[UUID]
+) -> list[Row[Registration, int | None]]:
+    """Like list_registration_details, with the rest of their order, by start time."""
+    result = await session.execute(
+        _SELECT_ORDER_DETAILS,
+        {"registration_ids": list(registration_ids), **get_visibility_parameters(principal)},
+    )
+    return sorted(
+        result.unique(), key=lambda row: (row.Registration.offering.starts_at, row.Registration.id)
+    )
+
+
+async def lock_order(session: AsyncSession, order_id: UUID) -> Order:
+    """Serialize the changes to the order's set of registrations and to its hold."""
+    return await session.get_one(
+        Order, order_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+async def lock_registrations(
+    session: AsyncSession, registrations: Sequence[Registration]
+) -> list[Registration]:
+    """Lock the offerings of `registrations`, and return those that are still in the same order."""
+    order_ids = {item.id: item.order_id for item in registrations}
+    offerings = await lock_offerings(session, {item.offering_id for item in registrations})
+    result = await session.scalars(
+        _SELECT_REGISTRATIONS_BY_ID, {"registration_ids": list(order_ids)}
+    )
+    current = [item for item in result.unique() if item.order_id == order_ids[item.id]]
+    for registration in current:
+        set_committed_value(registration, "offering", offerings[registration.offering_id])
+    return sorted(current, key=lambda item: (item.offering.starts_at, item.id))

@@ -1,0 +1,46 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { CheckoutState, RegistrationCreate } from '../../api/generated'
+import type { RefusedItem } from '../../navigation/params'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
+import { getOrderId, listUnfinishedRegistrations } from '../orderItems'
+import { listRefusedItems } from './refusedItems'
+import type { ItemsWrite } from './Wizard'
+
+/** Saves the items of an existing order, or the participants of its only item. */
+export function useOrderUpdate(
+  checkout: CheckoutState,
+  onSaved: (savedCheckout: CheckoutState, refusedItems: RefusedItem[]) => void,
+): ItemsWrite {
+  const { t } = useTranslation('requests')
+  const [sentItems, setSentItems] = useState<RegistrationCreate[]>([])
+  const orderId = getOrderId(checkout)
+  const orderWrite = useIdempotentWrite('updateOrder', {
+    scope: orderId,
+    onSuccess: (order) => onSaved(order, listRefusedItems(order, sentItems)),
+  })
+  const participantsWrite = useIdempotentWrite('updateParticipants', {
+    scope: orderId,
+    onSuccess: (result) => onSaved(result.checkout, []),
+  })
+  const write = orderWrite.isLocked || orderWrite.error ? orderWrite : participantsWrite
+
+  function saveItems(items: RegistrationCreate[], title: string) {
+    const subject = t('subjects.registration', { title })
+    const registrations = listUnfinishedRegistrations(checkout)
+    const [{ refId, participants, joinWaitlist }] = items
+    write.clearError()
+    setSentItems(items)
+    if (items.length === 1 && registrations.length === 1 && registrations[0].refId === refId) {
+      participantsWrite.send(
+        { id: registrations[0].id, participantsUpdate: { participants, joinWaitlist } },
+        subject,
+      )
+    } else {
+      orderWrite.send({ id: orderId, orderCreate: { items, planIfNotOpen: true } }, subject)
+    }
+  }
+
+  return { ...write, saveItems }
+}

@@ -1,0 +1,46 @@
+import { createListenerMiddleware, isAnyOf, type UnknownAction } from '@reduxjs/toolkit'
+
+import { api, type CheckoutState } from '../api/generated'
+import { getWriteResult } from '../writes/endpoints'
+import type { RootState } from './store'
+
+const isStateResponse = isAnyOf(
+  api.endpoints.confirmHealth.matchFulfilled,
+  api.endpoints.signForms.matchFulfilled,
+  api.endpoints.updateExtras.matchFulfilled,
+  api.endpoints.updatePromoCode.matchFulfilled,
+)
+
+/** Returns the wizard's state that `action` carries as the result of a write. */
+export function getWrittenCheckout(action: UnknownAction): CheckoutState | undefined {
+  if (isStateResponse(action)) return action.payload
+  return (
+    getWriteResult(action, 'createOrder') ??
+    getWriteResult(action, 'updateOrder') ??
+    getWriteResult(action, 'updateParticipants')?.checkout ??
+    getWriteResult(action, 'completeCheckout')?.checkout
+  )
+}
+
+/** Caches the state that each write of the wizard returns, so that no step reloads it. */
+export const checkoutStatesListener = createListenerMiddleware<RootState>()
+
+checkoutStatesListener.startListening({
+  predicate: (action) => Boolean(getWrittenCheckout(action)),
+  effect: (action, { dispatch, getState }) => {
+    const value = getWrittenCheckout(action)
+    if (!value) return
+    const cachedIds = api.util
+      .selectCachedArgsForQuery(getState(), 'getCheckout')
+      .filter(
+        (arg) => api.endpoints.getCheckout.select(arg)(getState()).data?.orderId === value.orderId,
+      )
+      .map(({ id }) => id)
+    const ids = [...new Set([...cachedIds, value.items[0].registrationId])]
+    dispatch(
+      api.util.upsertQueryEntries(
+        ids.map((id) => ({ endpointName: 'getCheckout' as const, arg: { id }, value })),
+      ),
+    )
+  },
+})
