@@ -33,10 +33,14 @@ async def record_signatures(
     session: AsyncSession,
     *,
     registrations: Sequence[Registration],
-    user_id: UUID,
+    user_id: UUID | None,
     submissions: Sequence[FormSubmission],
+    clerk_id: UUID | None = None,
 ) -> None:
-    """Store all of `submissions` or none. A duplicate is skipped; a correction adds a row."""
+    """Store all of `submissions` or none. A duplicate is skipped; a correction adds a row.
+
+    A signature on paper has a `clerk_id` instead of a `user_id`.
+    """
     person_ids = {person_id for item in registrations for person_id in item.person_ids}
     if not person_ids.issuperset(item.person_id for item in submissions):
         raise NotFoundError
@@ -62,6 +66,7 @@ async def record_signatures(
                 answers=_filter_answers(required.version, submission.answers),
                 signed_name=submission.signed_name,
                 signed_by_user_id=user_id,
+                clerk_id=clerk_id,
             )
             if not _is_duplicate(signature, requirements.find_signature(required)):
                 session.add(signature)

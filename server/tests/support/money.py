@@ -5,7 +5,6 @@ from uuid import uuid4
 
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
-from tests.support.orders import build_item, get_reference, pay_deposit, pay_order, post_order
 
 from dev.factories.billing import create_card
 from dev.factories.catalog import create_program
@@ -28,6 +27,7 @@ from fieldhouse.checkout.refunded_spots import cancel_refunded_spots
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.queries import WITH_PARTICIPANTS
 from tests.support.checkout import delete_participant, get_checkout, get_registration
+from tests.support.orders import build_item, get_reference, pay_deposit, pay_order, post_order
 
 CHILD_COUNT = 3
 WEEK_PRICES = (21500, 19999, 24050, 21500)

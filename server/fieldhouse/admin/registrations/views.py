@@ -18,6 +18,7 @@ from fieldhouse.admin.registrations.cancellation import (
     WithdrawParticipant,
 )
 from fieldhouse.admin.registrations.desk_rentals import AddRental
+from fieldhouse.admin.registrations.paper_signatures import RecordPaperSignature
 from fieldhouse.admin.registrations.rental_decisions import ApproveRental, DeclineRental
 from fieldhouse.admin.registrations.signed_forms import list_form_statuses
 from fieldhouse.admin.registrations.transfers import TransferParticipant
@@ -112,6 +113,7 @@ class RegistrationView(BaseRegistrationView):
         ApproveRental,
         DeclineRental,
         TransferParticipant,
+        RecordPaperSignature,
         WithdrawParticipant,
         CancelRegistration,
     )

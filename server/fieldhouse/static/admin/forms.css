@@ -88,6 +88,10 @@ textarea {
   gap: 0 24px;
 }
 
+.options.nested {
+  padding-left: 32px;
+}
+
 .option {
   display: flex;
   gap: 10px;

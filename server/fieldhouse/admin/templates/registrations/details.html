@@ -26,7 +26,7 @@
         {% set unit = "Tickets" if offering.kind == "event" else "Spots" %}
         {% call(participant) ui.table(["Name", "Member number", unit], record.sorted_participants, numeric=[unit]) %}
           {% set person = participant.person %}
-          <td>{{ ui.record_link("people", person) if context.has_branch(record.household.branch_id) and not person.removed_at else person }}</td>
+          <td>{{ ui.record_link("people", person) if context.has_branch(record.household.branch_id) and not person.removed_at else person }}<small>{{ participant.extra_names | join(", ") }}</small></td>
           <td>{{ "—" if person.removed_at else person.member_number }}</td>
           <td class="numeric">{{ participant.quantity }}</td>
         {% endcall %}
@@ -44,6 +44,7 @@
               {{ signature.signed_name }}<small>{{ signature.signed_at | local_datetime(timezone) }}</small>
             {% else %}
               {{ ui.tag("Not signed", "warning") }}
+              {% if record.state == "confirmed" %}{{ ui.button_link("Record paper signature", build_record_url("registrations", record.id, "paper-signature") ~ "?person=" ~ status.person.id ~ "&form=" ~ status.form_version.id) }}{% endif %}
             {% endif %}
           </td>
         {% endcall %}
