@@ -53,7 +53,8 @@ from fieldhouse.health.routers.records import router as health_records_router
 from fieldhouse.health.routers.restrictions import router as restrictions_router
 from fieldhouse.households.router import router as households_router
 from fieldhouse.idempotency.router import router as outcomes_router
-from fieldhouse.incidents.router import router as incidents_router
+from fieldhouse.incidents.routers.guardians import router as guardians_router
+from fieldhouse.incidents.routers.incidents import router as incidents_router
 from fieldhouse.memberships.router import router as memberships_router
 from fieldhouse.notifications.events import EventListener
 from fieldhouse.notifications.routers.devices import router as devices_router
@@ -119,6 +120,7 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     sessions_router,
     safety_sheets_router,
     incidents_router,
+    guardians_router,
     tasks_router,
     scanner_router,
     outcomes_router,

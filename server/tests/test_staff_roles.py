@@ -1,12 +1,14 @@
 """The status of every staff route for each kind of caller."""
 
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
 from dev.factories.attendance import create_staffed_occurrence
 from dev.factories.catalog import create_event
-from dev.factories.incidents import create_incident
+from dev.factories.health import create_immunization
+from dev.factories.incidents import create_guardian_summary, create_incident
 from dev.factories.staff_tasks import create_task
 from dev.factories.uploads import create_upload
 from fieldhouse.auth.dependencies import require_staff, require_staff_or_volunteer
@@ -14,6 +16,7 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.incidents.models import IncidentPhoto
 from fieldhouse.main import AUTHENTICATED_ROUTERS
 from tests.support.attendance import build_mark
+from tests.support.doses import build_dose
 from tests.support.incidents import build_report
 from tests.support.roles import CALLERS, create_caller
 
@@ -31,11 +34,14 @@ ROLE_MATRIX = {
     "GET /sessions/{id}/safety-sheets": (403, 404, 200, 403, 404),
     "PUT /sessions/{id}/submission": (403, 404, 200, 200, 404),
     "POST /attendance": (403, 200, 200, 200, 200),
+    "GET /sessions/{id}/safety-sheets/files/{upload_id}": (403, 404, 200, 403, 404),
+    "PUT /sessions/{id}/doses/{dose_id}": (403, 404, 200, 403, 404),
     "GET /incidents": (403, 200, 200, 200, 200),
     "POST /incidents": (403, 422, 201, 201, 422),
     "GET /incidents/{id}": (403, 404, 200, 200, 404),
     "GET /incidents/{id}/photos/{upload_id}": (403, 404, 200, 200, 404),
     "POST /incidents/{id}/notes": (403, 403, 403, 200, 404),
+    "POST /incidents/{id}/guardian-summaries": (403, 403, 403, 200, 404),
     "GET /tasks": (403, 200, 200, 200, 200),
     "GET /tasks/{id}": (403, 404, 200, 404, 404),
     "PATCH /tasks/{id}": (403, 404, 200, 404, 404),
@@ -75,16 +81,18 @@ async def users(session, occurrence):
 
 
 @pytest.fixture
-async def path_parameters(session, settings, branch, head, occurrence, users):
+async def path_parameters(session, settings, branch, occurrence, users, head, ava):
     """The parameters of each path, by its first segment."""
     owner = users["assigned_volunteer"]
     upload = await create_upload(session, settings, owner)
     incident = await create_incident(session, owner, photos=[IncidentPhoto(upload=upload, index=0)])
+    await create_guardian_summary(session, incident, ava)
+    await create_immunization(session, head.person, upload=upload)
     task = await create_task(session, owner, item_texts=["Front desk"])
     event = await create_event(session, branch, starts_in=timedelta(hours=1))
     return {
         "staff-counts": {},
-        "sessions": {"id": occurrence.id, "person_id": head.person_id},
+        "sessions": {"id": occurrence.id, "person_id": head.person_id, "upload_id": upload.id, "dose_id": uuid4()},
         "attendance": {},
         "incidents": {"id": incident.id, "upload_id": upload.id},
         "tasks": {"id": task.id, "item_id": task.items[0].id},
@@ -93,7 +101,7 @@ async def path_parameters(session, settings, branch, head, occurrence, users):
 
 
 @pytest.fixture
-def bodies(occurrence, head):
+def bodies(occurrence, ava, head):
     return {
         "PUT /sessions/{id}/submission": {"submittedAt": get_current_time().isoformat()},
         "POST /sessions/{id}/admissions": {"personId": str(head.person_id)},
@@ -101,6 +109,8 @@ def bodies(occurrence, head):
         "POST /attendance": {"marks": [build_mark(occurrence, head.person)]},
         "POST /incidents": build_report(sessionId=str(occurrence.id)),
         "POST /incidents/{id}/notes": {"text": "Called his father."},
+        "POST /incidents/{id}/guardian-summaries": {"personId": str(ava.id), "text": "Ava fell."},
+        "PUT /sessions/{id}/doses/{dose_id}": build_dose(head.person),
         "PATCH /tasks/{id}": {"status": "done"},
         "PATCH /tasks/{id}/items/{item_id}": {"done": True},
         "POST /scanner/events/{id}/scans": {"code": "ticket-code"},

@@ -5,7 +5,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.factories.records import insert_record
 from fieldhouse.auth.models import User
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.incidents.models import Incident, IncidentNote, IncidentType
+from fieldhouse.households.models import Person
+from fieldhouse.incidents.models import (
+    GuardianSummary,
+    Incident,
+    IncidentNote,
+    IncidentPerson,
+    IncidentType,
+)
 
 
 async def create_incident(session: AsyncSession, reporter: User, **overrides: Any) -> Incident:
@@ -31,3 +38,16 @@ async def create_incident_note(
         "text": "Called his father.",
     }
     return await insert_record(session, IncidentNote, defaults | overrides)
+
+
+async def create_guardian_summary(
+    session: AsyncSession, incident: Incident, child: Person, **overrides: Any
+) -> GuardianSummary:
+    """Link `child` to `incident` and store a summary, without a notification."""
+    await session.merge(IncidentPerson(incident_id=incident.id, person_id=child.id))
+    defaults = {
+        "incident_id": incident.id,
+        "person_id": child.id,
+        "text": f"{child.first_name} scraped a knee. We cleaned it and put on a bandage.",
+    }
+    return await insert_record(session, GuardianSummary, defaults | overrides)

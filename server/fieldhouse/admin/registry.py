@@ -21,6 +21,7 @@ from fieldhouse.admin.members.deletion_requests import DeletionRequestView
 from fieldhouse.admin.members.households import HouseholdView
 from fieldhouse.admin.members.logins import LoginView
 from fieldhouse.admin.members.people import PersonView
+from fieldhouse.admin.members.safety_sheets import SafetySheetView
 from fieldhouse.admin.members.suggestions import SuggestionView
 from fieldhouse.admin.registrations.rosters import RosterView
 from fieldhouse.admin.registrations.signed_forms import SignedFormView
@@ -45,6 +46,7 @@ VIEWS: list[View] = [
     DashboardView(),
     HouseholdView(),
     PersonView(),
+    SafetySheetView(),
     LoginView(),
     CallListView(),
     DeletionRequestView(),

@@ -1,23 +1,28 @@
-"""Health details and contacts of a roster, for the people who are assigned to its occurrence."""
+"""Access to a roster's safety sheets, for the people who are assigned to its occurrence."""
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.models import SafetySheetDownload
 from fieldhouse.attendance.occurrences import StaffOccurrence
 from fieldhouse.attendance.rosters import list_roster_entries
+from fieldhouse.attendance.sheet_contents import SafetySheet, load_safety_sheets
+from fieldhouse.auth.principal import Principal
+from fieldhouse.catalog.models import Form, OfferingForm
 from fieldhouse.core.clock import get_current_time, get_local_date
-from fieldhouse.core.errors import ForbiddenError
+from fieldhouse.core.errors import ForbiddenError, NotFoundError
 from fieldhouse.core.i18n import _
-from fieldhouse.health.caregivers import PickupAdult, get_caregivers
-from fieldhouse.health.models import ContactLink, Medication
-from fieldhouse.health.records import get_health_records
-from fieldhouse.households.ages import calculate_age
+from fieldhouse.health.restrictions import is_named_by
+from fieldhouse.households.models import Person
+from fieldhouse.registrations.models import Registration
+from fieldhouse.uploads.models import Upload
 
 ACCESS_MARGIN = timedelta(days=1)
+DOSE_PERIOD = timedelta(days=7)
 
 
 @dataclass(frozen=True)
@@ -26,25 +31,17 @@ class AccessWindow:
     closes_at: datetime
 
 
-@dataclass(frozen=True, kw_only=True)
-class SafetySheet:
-    person_id: UUID
-    age: int
-    allergies: list[str]
-    medications: list[Medication]
-    conditions: str
-    emergency_contacts: list[ContactLink]
-    pickup_adults: list[PickupAdult]
-
-    @property
-    def has_health_alert(self) -> bool:
-        return bool(self.allergies or self.medications or self.conditions)
-
-
 @dataclass(frozen=True)
 class SafetySheetSet:
     sheets: list[SafetySheet]
     expires_at: datetime
+
+    def get_immunization_file(self, upload_id: UUID) -> Upload:
+        for sheet in self.sheets:
+            for immunization in sheet.immunizations:
+                if immunization.upload and immunization.upload.id == upload_id:
+                    return immunization.upload
+        raise NotFoundError
 
 
 def get_access_window(staff_occurrence: StaffOccurrence) -> AccessWindow | None:
@@ -56,9 +53,12 @@ def get_access_window(staff_occurrence: StaffOccurrence) -> AccessWindow | None:
 
 
 async def download_safety_sheets(
-    session: AsyncSession, *, staff_occurrence: StaffOccurrence, user_id: UUID
+    session: AsyncSession, principal: Principal, staff_occurrence: StaffOccurrence
 ) -> SafetySheetSet:
-    """Return the roster's sheets and log the download, or raise ForbiddenError."""
+    """Return the roster's sheets and log the download, or raise ForbiddenError.
+
+    A sheet whose do-not-release list names the caller is left out.
+    """
     window = get_access_window(staff_occurrence)
     if window is None:
         raise ForbiddenError(_("Only people assigned to this session can open its safety sheets."))
@@ -66,31 +66,31 @@ async def download_safety_sheets(
         raise ForbiddenError(
             _("Safety sheets are available from a day before the session until a day after it.")
         )
-    session.add(SafetySheetDownload(occurrence_id=staff_occurrence.occurrence.id, user_id=user_id))
-    return SafetySheetSet(await _load_sheets(session, staff_occurrence), window.closes_at)
+    occurrence_id = staff_occurrence.occurrence.id
+    session.add(SafetySheetDownload(occurrence_id=occurrence_id, user_id=principal.user_id))
+    viewer = await session.get_one(Person, principal.person_id)
+    sheets = [
+        sheet
+        for sheet in await _load_sheets(session, staff_occurrence)
+        if not any(
+            is_named_by(entry, name=viewer.full_name, person_id=viewer.id)
+            for entry in sheet.caregivers.restrictions
+        )
+    ]
+    return SafetySheetSet(sheets, window.closes_at)
 
 
 async def _load_sheets(
     session: AsyncSession, staff_occurrence: StaffOccurrence
 ) -> list[SafetySheet]:
     occurrence = staff_occurrence.occurrence
-    occurrence_date = get_local_date(occurrence.starts_at, occurrence.offering.branch.timezone)
     entries = await list_roster_entries(session, [occurrence.id])
-    persons = [entry.person for entry in entries]
-    person_ids = [person.id for person in persons]
-    health_records = await get_health_records(session, person_ids)
-    caregivers = await get_caregivers(session, persons)
-    return [
-        SafetySheet(
-            person_id=person.id,
-            age=calculate_age(person.date_of_birth, occurrence_date),
-            allergies=health_records[person.id].allergies,
-            medications=health_records[person.id].medications,
-            conditions=health_records[person.id].conditions,
-            emergency_contacts=[
-                link for link in caregivers[person.id].contacts if link.is_emergency
-            ],
-            pickup_adults=caregivers[person.id].pickup_adults,
-        )
-        for person in persons
-    ]
+    form_ids = select(OfferingForm.form_id).filter_by(offering_id=occurrence.offering_id)
+    covers_offering = Form.is_annual | (Registration.offering_id == occurrence.offering_id)
+    return await load_safety_sheets(
+        session,
+        [entry.person for entry in entries],
+        on_date=get_local_date(occurrence.starts_at, occurrence.offering.branch.timezone),
+        signature_condition=Form.id.in_(form_ids) & covers_offering,
+        dose_period=DOSE_PERIOD,
+    )

@@ -6,7 +6,7 @@ from fieldhouse.auth.models import Role
 from fieldhouse.branches.features import Feature
 from fieldhouse.branches.schemas import BranchResponse
 from fieldhouse.core.i18n import Language
-from fieldhouse.core.schemas import EditRequest, ResponseModel
+from fieldhouse.core.schemas import EditRequest, Phone, ResponseModel
 from fieldhouse.households.models import MembershipStatus, Relationship
 from fieldhouse.households.schemas import PersonSummary
 
@@ -46,3 +46,4 @@ class UserResponse(ResponseModel):
 class UserUpdate(EditRequest):
     home_branch_id: UUID | None = None
     language: Language | None = None
+    phone: Phone | None = None

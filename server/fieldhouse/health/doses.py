@@ -1,4 +1,4 @@
-"""Reads of the log of doses. A retracted dose is left out."""
+"""Reads of the log of doses."""
 
 from collections.abc import Collection
 from datetime import datetime
@@ -13,14 +13,16 @@ from fieldhouse.health.models import Dose
 
 LOAD_GIVER = joinedload(Dose.given_by_user).joinedload(User.person)
 
-_SELECT_DOSES = select(Dose).where(Dose.retracted_at.is_(None)).options(LOAD_GIVER)
+_SELECT_DOSES = select(Dose).options(LOAD_GIVER)
 
 
 async def list_doses(session: AsyncSession, occurrence_id: UUID, person_id: UUID) -> list[Dose]:
-    """Return the person's doses at an occurrence, oldest first."""
+    """Return the person's doses at an occurrence, oldest first, without retracted ones."""
     doses = await session.scalars(
         _SELECT_DOSES.where(
-            Dose.occurrence_id == occurrence_id, Dose.person_id == person_id
+            Dose.occurrence_id == occurrence_id,
+            Dose.person_id == person_id,
+            Dose.retracted_at.is_(None),
         ).order_by(Dose.given_at, Dose.id)
     )
     return list(doses)
@@ -29,7 +31,7 @@ async def list_doses(session: AsyncSession, occurrence_id: UUID, person_id: UUID
 async def list_doses_since(
     session: AsyncSession, person_ids: Collection[UUID], start_time: datetime
 ) -> list[Dose]:
-    """Return the doses of `person_ids` at any occurrence, newest first."""
+    """Return the doses of `person_ids` at any occurrence, newest first, with retracted ones."""
     doses = await session.scalars(
         _SELECT_DOSES.where(Dose.person_id.in_(person_ids), Dose.given_at >= start_time).order_by(
             Dose.given_at.desc(), Dose.id

@@ -1,4 +1,5 @@
 import datetime
+from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -32,10 +33,12 @@ def _get_details(immunization: Immunization) -> ImmunizationDetails:
     )
 
 
-async def list_immunizations(session: AsyncSession, person_id: UUID) -> list[Immunization]:
-    """Return the person's immunizations, newest first, with their uploads loaded."""
+async def list_immunizations(
+    session: AsyncSession, person_ids: Collection[UUID]
+) -> list[Immunization]:
+    """Return the persons' immunizations, newest first, with their uploads loaded."""
     immunizations = await session.scalars(
-        _SELECT_IMMUNIZATIONS.where(Immunization.person_id == person_id).order_by(
+        _SELECT_IMMUNIZATIONS.where(Immunization.person_id.in_(person_ids)).order_by(
             Immunization.date.desc(), Immunization.vaccine
         )
     )
@@ -87,7 +90,7 @@ async def add_immunization(
 ) -> Immunization:
     """Add a record. An identical one is returned instead, so that a retry creates no duplicate."""
     await lock_current_persons(session, [person_id])
-    immunizations = await list_immunizations(session, person_id)
+    immunizations = await list_immunizations(session, [person_id])
     for immunization in immunizations:
         if _get_details(immunization) == details:
             return immunization

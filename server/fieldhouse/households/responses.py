@@ -133,7 +133,7 @@ async def build_person_detail_response(
         pickup_adults=caregivers.pickup_adults,
         pickup_restrictions=caregivers.restrictions,
         is_phone_missing=caregivers.is_phone_missing,
-        immunizations=await list_immunizations(session, person_id),
+        immunizations=await list_immunizations(session, [person_id]),
     )
 
 

@@ -11,6 +11,7 @@ from fieldhouse.catalog.models import Occurrence
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import Base, Entity
 from fieldhouse.core.versioning import Versioned
+from fieldhouse.households.models import Person
 from fieldhouse.uploads.models import Upload
 
 
@@ -98,3 +99,42 @@ class IncidentNote(Base):
 
     def __str__(self) -> str:
         return f"Note by {self.author_name}"
+
+
+class IncidentPerson(Base):
+    """Someone from the occurrence's roster whom the incident involves."""
+
+    __tablename__ = "incident_persons"
+
+    incident_id: Mapped[UUID] = mapped_column(
+        ForeignKey("incidents.id", ondelete="CASCADE"), primary_key=True
+    )
+    person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"), primary_key=True, index=True)
+
+
+class GuardianSummary(Entity):
+    """The only typed text about an incident that a child's guardians can read."""
+
+    __tablename__ = "guardian_summaries"
+
+    incident_id: Mapped[UUID] = mapped_column(
+        ForeignKey("incidents.id", ondelete="CASCADE"), index=True
+    )
+    person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"), index=True)
+    text: Mapped[str]
+    # False if no guardian could sign in when it was sent, so that staff know to call instead.
+    has_reader: Mapped[bool] = mapped_column(default=True)
+    sent_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    acknowledged_at: Mapped[datetime | None]
+    acknowledged_by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+
+    incident: Mapped[Incident] = relationship(lazy="raise")
+    person: Mapped[Person] = relationship(lazy="raise")
+    acknowledged_by_user: Mapped[User | None] = relationship(lazy="raise")
+
+    @property
+    def acknowledged_by_name(self) -> str | None:
+        return self.acknowledged_by_user.person.full_name if self.acknowledged_by_user else None
+
+    def __str__(self) -> str:
+        return "Summary for guardians"

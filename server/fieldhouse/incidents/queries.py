@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload, selectinload
 from fieldhouse.auth.models import Role, User
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence
-from fieldhouse.core.errors import NotFoundError
+from fieldhouse.core.errors import ForbiddenError, NotFoundError
 from fieldhouse.core.pagination import PageQuery, RowPage, fetch_page
 from fieldhouse.incidents.models import Incident, IncidentPhoto, IncidentStatus
 
@@ -48,6 +48,15 @@ async def get_incident(session: AsyncSession, principal: Principal, incident_id:
     )
     if incident is None:
         raise NotFoundError
+    return incident
+
+
+async def get_incident_for_follow_up(
+    session: AsyncSession, principal: Principal, incident_id: UUID
+) -> Incident:
+    incident = await get_incident(session, principal, incident_id)
+    if not can_follow_up(principal, incident):
+        raise ForbiddenError
     return incident
 
 

@@ -11,15 +11,31 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.attendance.occurrences import build_scope_condition
 from fieldhouse.auth.models import Role
 from fieldhouse.auth.principal import Principal
+from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.formatting import format_date_time
 from fieldhouse.core.i18n import _
+from fieldhouse.households.models import Person
+from fieldhouse.incidents.involvement import link_persons
 from fieldhouse.incidents.models import Incident, IncidentPhoto, IncidentType
+from fieldhouse.notifications.branch_alerts import send_branch_alert
+from fieldhouse.notifications.notices import Audience, Notice
+from fieldhouse.notifications.types import NotificationType
 from fieldhouse.uploads.attachments import get_own_uploads
 
 # The form defaults to the phone's current time, which can be ahead of the server's.
 CLOCK_SKEW_TOLERANCE = timedelta(minutes=5)
+
+_TYPE_NAMES = {
+    IncidentType.INJURY: _("injury"),
+    IncidentType.ILLNESS: _("illness"),
+    IncidentType.BEHAVIOR: _("behavior"),
+    IncidentType.HAZARD: _("safety hazard"),
+    IncidentType.PROPERTY: _("damage or theft"),
+    IncidentType.OTHER: _("other"),
+}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -29,6 +45,7 @@ class IncidentReport:
     occurred_at: datetime
     location: str
     people_involved: str
+    person_ids: Sequence[UUID] = ()
     description: str
     upload_ids: Sequence[UUID]
 
@@ -57,7 +74,29 @@ async def report_incident(
     )
     session.add(incident)
     await session.flush()
+    await link_persons(session, incident, report.person_ids)
+    await _alert_branch(session, principal, incident)
     return incident
+
+
+async def _alert_branch(session: AsyncSession, principal: Principal, incident: Incident) -> None:
+    """The alert holds nothing that the reporter typed, which could name a child."""
+    branch = await session.get_one(Branch, incident.branch_id)
+    reporter = await session.get_one(Person, principal.person_id)
+    notice = Notice(
+        type=NotificationType.INCIDENT_REPORTED,
+        audience=Audience(),
+        title=_("New incident: {type}", type=_TYPE_NAMES[incident.type]),
+        body=_(
+            "{name} reported an incident at {branch} on {time}.",
+            name=reporter.first_name,
+            branch=branch.name,
+            time=format_date_time(incident.occurred_at, branch.timezone),
+        ),
+        target=f"incidents/{incident.id}",
+        named_person_ids=[reporter.id],
+    )
+    await send_branch_alert(session, branch.id, notice, actor=principal.actor)
 
 
 async def _resolve_branch_id(

@@ -3,9 +3,11 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
+from fieldhouse.incidents.guardian_summaries import list_summaries
+from fieldhouse.incidents.involvement import load_involvement
 from fieldhouse.incidents.models import Incident
 from fieldhouse.incidents.queries import can_follow_up, get_incident
-from fieldhouse.incidents.schemas import IncidentResponse, IncidentSummary
+from fieldhouse.incidents.schemas import IncidentResponse, IncidentSummary, InvolvedPerson
 
 
 def build_incident_summary(incident: Incident) -> IncidentSummary:
@@ -28,16 +30,28 @@ async def load_incident_response(
 ) -> IncidentResponse:
     incident = await get_incident(session, principal, incident_id)
     has_follow_up_access = can_follow_up(principal, incident)
+    involvement = await load_involvement(session, incident)
     return IncidentResponse(
         **dict(build_incident_summary(incident)),
         version=incident.version,
         session_id=incident.occurrence_id,
         session_title=incident.occurrence.offering.title if incident.occurrence else None,
         people_involved=incident.people_involved,
+        persons=[
+            InvolvedPerson(
+                id=person.id,
+                name=person.full_name,
+                summary_draft=involvement.draft_summary(person) if has_follow_up_access else None,
+            )
+            for person in involvement.persons
+        ],
         photo_urls=[
             f"/incidents/{incident.id}/photos/{photo.upload_id}" for photo in incident.photos
         ],
         reported_at=incident.reported_at,
         can_follow_up=has_follow_up_access,
         notes=incident.notes if has_follow_up_access else [],
+        guardian_summaries=await list_summaries(session, incident_id)
+        if has_follow_up_access
+        else [],
     )

@@ -44,6 +44,9 @@ class NotificationType(StrEnum):
     AUTOPAY_SCHEDULED = "autopay_scheduled"
     CARD_EXPIRING = "card_expiring"
     TASK_ASSIGNED = "task_assigned"
+    DOSE_LOGGED = "dose_logged"
+    INCIDENT_REPORTED = "incident_reported"
+    INCIDENT_SUMMARY_SENT = "incident_summary_sent"
     SIGNATURE_REQUIRED = "signature_required"
     INVOICE_ADJUSTED = "invoice_adjusted"
     MEMBERSHIP_CHANGED = "membership_changed"
@@ -87,6 +90,9 @@ CATEGORY_BY_TYPE = {
     NotificationType.AUTOPAY_SCHEDULED: NotificationCategory.ACCOUNT,
     NotificationType.CARD_EXPIRING: NotificationCategory.ACCOUNT,
     NotificationType.TASK_ASSIGNED: NotificationCategory.ACCOUNT,
+    NotificationType.DOSE_LOGGED: NotificationCategory.REGISTRATIONS,
+    NotificationType.INCIDENT_REPORTED: NotificationCategory.ACCOUNT,
+    NotificationType.INCIDENT_SUMMARY_SENT: NotificationCategory.REGISTRATIONS,
     NotificationType.SIGNATURE_REQUIRED: NotificationCategory.REGISTRATIONS,
     NotificationType.INVOICE_ADJUSTED: NotificationCategory.ACCOUNT,
     NotificationType.MEMBERSHIP_CHANGED: NotificationCategory.ACCOUNT,
@@ -143,6 +149,8 @@ MAILED_TYPES = PAYMENT_TYPES | {
     NotificationType.CANCELLED_BY_BRANCH,
     NotificationType.RENTAL_APPROVED,
     NotificationType.RENTAL_DECLINED,
+    NotificationType.INCIDENT_REPORTED,
+    NotificationType.INCIDENT_SUMMARY_SENT,
     NotificationType.SIGNATURE_REQUIRED,
     NotificationType.MEMBERSHIP_CHANGED,
     NotificationType.DUES_INVOICED,

@@ -15,7 +15,7 @@ from fieldhouse.billing.models import Invoice, InvoiceLine, LineType, Payment
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.search import match_search
 from fieldhouse.households.models import Household, Person
-from fieldhouse.incidents.models import Incident, IncidentNote
+from fieldhouse.incidents.models import GuardianSummary, Incident, IncidentNote
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.notifications.models import Notification
 from fieldhouse.notifications.types import NotificationType
@@ -104,6 +104,7 @@ def _list_branch_targets(household: Household) -> list[RedactionTarget]:
         (Announcement.branch_id.in_(branch_ids), [Announcement.body, Announcement.spanish_body]),
         (Incident.branch_id.in_(branch_ids), [Incident.people_involved, Incident.description]),
         (IncidentNote.incident_id.in_(incident_ids), [IncidentNote.text]),
+        (GuardianSummary.incident_id.in_(incident_ids), [GuardianSummary.text]),
         (Task.branch_id.in_(branch_ids), [Task.title, Task.description]),
         (TaskItem.task_id.in_(task_ids), [TaskItem.text]),
         (AttendanceEvent.undone_pickup_id.is_not(None), [AttendanceEvent.reason]),

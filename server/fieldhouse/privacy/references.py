@@ -28,7 +28,7 @@ from fieldhouse.catalog.models import ClassSeries, StaffAssignment
 from fieldhouse.health.models import Contact, ContactLink, Dose, HealthRecord, Immunization
 from fieldhouse.households.models import Household, Person, PickupRestriction
 from fieldhouse.idempotency.models import IdempotencyKey
-from fieldhouse.incidents.models import Incident, IncidentNote
+from fieldhouse.incidents.models import GuardianSummary, Incident, IncidentNote, IncidentPerson
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.memberships.models import DuesPeriod, MembershipTerm, Subscription
 from fieldhouse.notifications.models import Device, Notification, NotificationPreference
@@ -64,10 +64,12 @@ DELETED_REFERENCES: References = (
     Device.user_id,
     Dose.person_id,
     FormSignature.person_id,
+    GuardianSummary.person_id,
     HealthConfirmation.person_id,
     HealthRecord.person_id,
     IdempotencyKey.user_id,
     Immunization.person_id,
+    IncidentPerson.person_id,
     Notification.user_id,
     NotificationPreference.user_id,
     PasswordLink.user_id,
@@ -108,6 +110,7 @@ RETAINED_REFERENCES: References = (
     DeletionRequest.user_id,
     Dose.given_by_user_id,
     DuesPeriod.household_id,
+    GuardianSummary.acknowledged_by_user_id,
     Incident.reporter_id,
     Invoice.user_id,
     MembershipTerm.household_id,

@@ -4,9 +4,20 @@ import pytest
 from sqlalchemy import select
 
 from dev.factories.attendance import create_staffed_occurrence
-from dev.factories.health import create_contact, create_health_record
+from dev.factories.catalog import create_program
+from dev.factories.forms import build_question, complete_requirements, create_required_form
+from dev.factories.health import (
+    create_contact,
+    create_dose,
+    create_health_record,
+    create_immunization,
+    create_pickup_restriction,
+)
 from dev.factories.households import create_person
+from dev.factories.registrations import create_registration
+from dev.factories.uploads import create_upload
 from fieldhouse.attendance.models import SafetySheetDownload
+from fieldhouse.catalog.models import QuestionType
 
 
 async def request_sheets(client, occurrence):
@@ -118,3 +129,92 @@ async def test_each_download_is_logged(session, volunteer, volunteer_client, occ
         select(SafetySheetDownload.user_id, SafetySheetDownload.occurrence_id)
     )
     assert downloads.all() == [(volunteer.id, occurrence.id)] * 2
+
+
+async def test_guardians_are_listed_with_phone_and_pickup_right(
+    volunteer_client, occurrence, spouse
+):
+    spouse.person.phone = "(312) 555-0187"
+
+    sheet = await get_only_sheet(volunteer_client, occurrence)
+
+    assert [(item["name"], item["phone"], item["isPickup"]) for item in sheet["guardians"]] == [
+        ("Dana Whitfield", None, True),
+        ("Marcus Whitfield", "(312) 555-0187", False),
+    ]
+
+
+@pytest.mark.parametrize(("phone", "is_missing"), [(None, True), ("(312) 555-0187", False)])
+async def test_missing_phone_is_flagged(volunteer_client, occurrence, head, phone, is_missing):
+    head.person.phone = phone
+
+    assert (await get_only_sheet(volunteer_client, occurrence))["isPhoneMissing"] is is_missing
+
+
+async def test_restricted_adult_appears_only_as_an_alert(
+    session, volunteer_client, occurrence, ava
+):
+    await create_pickup_restriction(session, ava, name="Dana Whitfield")
+
+    sheet = await get_only_sheet(volunteer_client, occurrence)
+
+    assert list_names(sheet["pickupRestrictions"]) == ["Dana Whitfield"]
+    assert (sheet["hasPickupAlert"], sheet["guardians"], sheet["pickupAdults"]) == (True, [], [])
+
+
+async def test_sheet_is_withheld_from_a_volunteer_whom_it_names(
+    session, volunteer, volunteer_client, occurrence, ava
+):
+    await create_pickup_restriction(session, ava, name=volunteer.person.full_name)
+
+    assert (await request_sheets(volunteer_client, occurrence)).json()["sheets"] == []
+
+
+async def test_sheet_has_only_the_answers_for_its_offering(
+    session, branch, head, ava, volunteer, volunteer_client
+):
+    async def sign_form(offering, label):
+        questions = [build_question("answer", QuestionType.YES_NO, label)]
+        await create_required_form(session, offering, questions=questions)
+        registration = await create_registration(session, offering, [ava])
+        await complete_requirements(session, registration, head)
+
+    occurrence = await create_staffed_occurrence(session, branch, assignees=[volunteer])
+    await sign_form(occurrence.offering, "Sunscreen")
+    await sign_form(await create_program(session, branch), "Photos")
+
+    sheet = await get_only_sheet(volunteer_client, occurrence)
+
+    assert sheet["formAnswers"] == [{"label": "Sunscreen", "answer": True}]
+
+
+async def test_immunization_file_opens_from_the_sheet(
+    session, settings, head, ava, volunteer_client, occurrence
+):
+    await create_immunization(session, ava, upload=await create_upload(session, settings, head))
+    [immunization] = (await get_only_sheet(volunteer_client, occurrence))["immunizations"]
+
+    assert (await volunteer_client.get(immunization["fileUrl"])).status_code == 200
+
+
+async def test_file_of_a_child_outside_the_roster_returns_404(
+    session, settings, head, theo, volunteer_client, occurrence
+):
+    upload = await create_upload(session, settings, head)
+    await create_immunization(session, theo, upload=upload)
+
+    response = await volunteer_client.get(
+        f"/sessions/{occurrence.id}/safety-sheets/files/{upload.id}"
+    )
+
+    assert response.status_code == 404
+
+
+async def test_sheet_lists_a_dose_from_another_session(
+    session, branch, ava, staff, volunteer_client, occurrence
+):
+    dose = await create_dose(session, await create_staffed_occurrence(session, branch), ava, staff)
+
+    sheet = await get_only_sheet(volunteer_client, occurrence)
+
+    assert [item["id"] for item in sheet["doses"]] == [str(dose.id)]

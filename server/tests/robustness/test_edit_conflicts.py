@@ -13,7 +13,9 @@ from tests.support.sample_requests import (
 )
 
 UNVERSIONED_REASONS = {
+    "acknowledgeGuardianSummary": "has no body",
     "createCalendarSubscription": "has no body",
+    "logDose": "appends an entry or retracts it once",
     "lookUpOutcome": "closes an idempotency key and edits no record",
     "requestDeletion": "has no body",
     "setDefaultCard": "has no body",

@@ -17,6 +17,9 @@ from tests.support.sample_requests import (
 SHARED_PLACEHOLDERS = {
     "$branch",
     "$camp_occurrence",
+    "$camp_day",
+    "$camper",
+    "$camper_file",
     "$class",
     "$class_occurrence",
     "$event",

@@ -12,6 +12,8 @@ from fieldhouse.staff_tasks.assignment import (
     assign_task,
     update_task,
 )
+from fieldhouse.staff_tasks.models import TaskStatus
+from fieldhouse.staff_tasks.progress import set_task_status
 
 
 @pytest.fixture
@@ -91,3 +93,35 @@ async def test_changing_only_the_items_increments_the_version(session, details):
     await update_task(session, task=task, details=replace(details, item_texts=["Gym"]))
 
     assert task.version == 2
+
+
+async def test_edit_keeps_the_state_of_identical_items(session, details):
+    details = replace(details, item_texts=["Check kit", "Check kit"])
+    task = await assign_task(session, details=details)
+    task.items[0].is_done = True
+
+    await update_task(session, task=task, details=replace(details, title="Check kits"))
+
+    assert [item.is_done for item in task.items] == [True, False]
+
+
+@pytest.fixture
+async def completed_task(session, details):
+    task = await assign_task(session, details=details)
+    task.items[0].is_done = True
+    set_task_status(task, TaskStatus.DONE)
+    return task
+
+
+async def test_reassigned_completed_task_starts_again(session, volunteer, details, completed_task):
+    details = replace(details, assignee_id=volunteer.id)
+
+    await update_task(session, task=completed_task, details=details)
+
+    assert (completed_task.status, completed_task.items[0].is_done) == (TaskStatus.OPEN, False)
+
+
+async def test_renamed_completed_task_stays_done(session, details, completed_task):
+    await update_task(session, task=completed_task, details=replace(details, title="Check kits"))
+
+    assert completed_task.status is TaskStatus.DONE

@@ -8,7 +8,7 @@ from dev.factories.branches import create_branch_update
 from dev.factories.closures import create_branch_closure
 from dev.factories.forms import build_question, create_required_form
 from dev.factories.households import create_child, create_household, create_person
-from dev.factories.incidents import create_incident
+from dev.factories.incidents import create_guardian_summary, create_incident
 from dev.factories.notifications import create_notification
 from dev.factories.pricing import build_extra, create_promo_code
 from dev.factories.registrations import create_registration
@@ -31,7 +31,6 @@ async def create_branch_records(session, settings, branch, *, assignees):
     """Create, by name, the records that belong to no household."""
     reporter = assignees[0]
     program_photo = await create_upload(session, settings, reporter)
-    incident_photo = await create_upload(session, settings, reporter)
     program = await catalog.create_program(
         session, branch, photo_id=program_photo.id, extras=[PROGRAM_EXTRA]
     )
@@ -67,10 +66,31 @@ async def create_branch_records(session, settings, branch, *, assignees):
         "space": space,
         "extra": await rentals.create_extra(session, space),
         "occurrence": await create_staffed_occurrence(session, branch, assignees=assignees),
-        "incident": await create_incident(
-            session, reporter, photos=[IncidentPhoto(upload=incident_photo, index=0)]
-        ),
-        "incident_photo": incident_photo,
+        **await _create_incident_records(session, settings, branch, assignees),
+    }
+
+
+async def _create_incident_records(session, settings, branch, assignees):
+    reporter = assignees[0]
+    household = await create_household(session, branch, name="Castillo")
+    await create_person(session, household, first_name="Elena")
+    camper = await create_child(session, household, first_name="Ben")
+    camper_file = await create_upload(session, settings, reporter)
+    await health.create_immunization(session, camper, upload=camper_file)
+    camp_day = await create_staffed_occurrence(
+        session, branch, assignees=assignees, persons=[camper]
+    )
+    photo = await create_upload(session, settings, reporter)
+    incident = await create_incident(
+        session, reporter, occurrence_id=camp_day.id, photos=[IncidentPhoto(upload=photo, index=0)]
+    )
+    await create_guardian_summary(session, incident, camper)
+    return {
+        "camp_day": camp_day,
+        "camper": camper,
+        "camper_file": camper_file,
+        "incident": incident,
+        "incident_photo": photo,
     }
 
 
@@ -110,6 +130,9 @@ async def create_household_records(session, settings, gateway, head, branch_reco
             session, gateway, branch_records["camp"], card, [head.person, child]
         ),
         "waitlist_entry": await create_waitlist_entry(session, full_class, [adult]),
+        "guardian_summary": await create_guardian_summary(
+            session, branch_records["incident"], child
+        ),
         "task": (task := await create_task(session, head, item_texts=["Front desk"])),
         "task_item": task.items[0],
     }

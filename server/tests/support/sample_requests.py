@@ -109,8 +109,17 @@ _MARK = {
     "takenAt": _NOW,
     "pickupAdultId": "$contact",
 }
+_DOSE_ID = "7b1d2c3e-4f50-4a61-8b72-9c83d94ea5b6"
+_DOSE = {
+    "personId": "$camper",
+    "medication": "Albuterol",
+    "dose": "2 puffs",
+    "givenAt": _NOW,
+    "retractionReason": "Wrong child",
+}
 _INCIDENT = {
-    "sessionId": "$occurrence",
+    "sessionId": "$camp_day",
+    "personIds": ["$camper"],
     "type": "injury",
     "occurredAt": _NOW,
     "location": "Gym",
@@ -126,7 +135,9 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "revokeToken": {
         "form": _CLIENT | {"token": "$refresh_token", "token_type_hint": "refresh_token"}
     },
-    "updateMe": {"json": {"homeBranchId": "$branch", "language": "es"} | _VERSION},
+    "updateMe": {
+        "json": {"homeBranchId": "$branch", "language": "es", "phone": "3125550111"} | _VERSION
+    },
     "listBranchUpdates": {"query": _PAGE},
     "getBranchUpdate": {"path": {"id": "$update"}},
     "listClosures": {},
@@ -291,8 +302,18 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "createIncidentNote": {
         "header": _KEY,
         "path": {"id": "$incident"},
-        "json": {"text": "Called her father.", "status": "closed"} | _VERSION,
+        "json": {"text": "Called her father.", "status": "closed", "personIds": ["$camper"]}
+        | _VERSION,
     },
+    "sendGuardianSummary": {
+        "header": _KEY,
+        "path": {"id": "$incident"},
+        "json": {"personId": "$camper", "text": "Ben scraped a knee."},
+    },
+    "getGuardianSummary": {"path": {"id": "$guardian_summary"}},
+    "acknowledgeGuardianSummary": {"path": {"id": "$guardian_summary"}},
+    "downloadSafetySheetFile": {"path": {"id": "$camp_day", "upload_id": "$camper_file"}},
+    "logDose": {"path": {"id": "$camp_day", "dose_id": _DOSE_ID}, "json": _DOSE},
     "downloadIncidentPhoto": {"path": {"id": "$incident", "upload_id": "$incident_photo"}},
     "lookUpOutcome": {"path": {"key": "request-2"}},
     "listTasks": {"query": _PAGE | {"status": "open"}},

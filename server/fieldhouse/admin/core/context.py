@@ -47,6 +47,10 @@ class AdminContext:
     def has_permission(self, permission: Permission) -> bool:
         return permission in get_permissions(self.account)
 
+    @property
+    def can_read_safety_sheets(self) -> bool:
+        return self.has_permission(Permission.READ_SAFETY_SHEETS)
+
     def match_branch(self, branch_id: SQLColumnExpression[UUID | None]) -> ColumnElement[bool]:
         """Return the condition that the column `branch_id` is one of the admin's branches."""
         if self.account.has_all_branches:

@@ -12,6 +12,8 @@ class Permission(Enum):
     MANAGE_STAFF = auto()
     SEND_MESSAGES = auto()
     READ_INCIDENTS = auto()
+    # Health details, contacts and the do-not-release list.
+    READ_SAFETY_SHEETS = auto()
     ISSUE_REFUNDS = auto()
     # Without it, aid appears only within one combined Discount line.
     MANAGE_FINANCIAL_AID = auto()

@@ -7,7 +7,7 @@ from sqlalchemy.orm import joinedload
 from starlette.responses import Response
 from wtforms import Form
 
-from fieldhouse.admin.core.choice_fields import EnumField
+from fieldhouse.admin.core.choice_fields import EnumField, RecordField
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.dependencies import CurrentContext
 from fieldhouse.admin.core.fields import MultilineField
@@ -17,11 +17,14 @@ from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import EditAction
 from fieldhouse.admin.core.rendering import format_label
 from fieldhouse.admin.core.views import RecordView
+from fieldhouse.auth.actor import FRONT_DESK_ACTOR
 from fieldhouse.auth.models import User
 from fieldhouse.catalog.models import Occurrence
 from fieldhouse.core.errors import InvalidInputError, NotFoundError
 from fieldhouse.core.i18n import _
 from fieldhouse.incidents.follow_up import record_follow_up
+from fieldhouse.incidents.guardian_summaries import MAX_SUMMARY_LENGTH, list_summaries, send_summary
+from fieldhouse.incidents.involvement import load_involvement
 from fieldhouse.incidents.models import Incident, IncidentPhoto, IncidentStatus
 from fieldhouse.uploads.storage import serve_upload
 
@@ -58,6 +61,45 @@ class FollowUp(EditAction[Incident, FollowUpForm]):
         )
 
 
+class SummaryForm(Form):
+    person_id = RecordField("Child")
+    text = MultilineField(
+        "Summary",
+        max_length=MAX_SUMMARY_LENGTH,
+        description="Guardians read this text, never the report or its notes. Name nobody else.",
+    )
+
+
+class SendSummary(RecordAction[Incident, SummaryForm]):
+    slug = "summary"
+    label = "Send summary to guardians"
+    form_class = SummaryForm
+    success_message = "Summary sent."
+    is_in_header = False
+
+    async def get_initial_data(self) -> dict[str, Any]:
+        involvement = await load_involvement(self.session, self.record)
+        for person in involvement.persons:
+            if str(person.id) == self.context.request.query_params.get("child"):
+                return {"person_id": person.id, "text": involvement.draft_summary(person)}
+        return {}
+
+    async def prepare_form(self, form: SummaryForm) -> None:
+        involvement = await load_involvement(self.session, self.record)
+        form.person_id.set_choices(
+            create_record_choices(list(filter(involvement.is_child, involvement.persons)))
+        )
+
+    async def submit(self, form: SummaryForm) -> None:
+        await send_summary(
+            self.session,
+            incident=self.record,
+            person_id=form.person_id.data,
+            text=form.text.data,
+            actor=FRONT_DESK_ACTOR,
+        )
+
+
 class IncidentView(RecordView[Incident]):
     model = Incident
     slug = "incidents"
@@ -78,14 +120,17 @@ class IncidentView(RecordView[Incident]):
         ),
         BranchFilter(Incident.branch_id),
     )
-    actions = (FollowUp,)
+    actions = (FollowUp, SendSummary)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(Incident.branch_id)
 
     async def load_details(self, context: AdminContext, record: Incident) -> dict[str, Any]:
         await context.session.refresh(record, ["notes", "photos"])
-        return {}
+        return {
+            "involvement": await load_involvement(context.session, record),
+            "summaries": await list_summaries(context.session, record.id),
+        }
 
     def add_routes(self, router: APIRouter) -> None:
         router.add_api_route("/{record_id:uuid}/photos/{upload_id:uuid}", self.serve_photo)

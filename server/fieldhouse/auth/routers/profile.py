@@ -9,9 +9,9 @@ from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.core.errors import NotFoundError
-from fieldhouse.core.phones import get_phone_region
+from fieldhouse.core.phones import get_phone_region, normalize_phone
 from fieldhouse.core.versioning import lock_for_edit
-from fieldhouse.households.queries import list_persons
+from fieldhouse.households.queries import list_persons, lock_persons
 
 router = APIRouter(tags=["me"])
 
@@ -59,10 +59,13 @@ async def get_me(
     )
 
 
-@router.patch("/me", status_code=204, tags=["updates", "catalog"])
+@router.patch("/me", status_code=204, tags=["updates", "catalog", "family"])
 async def update_me(
     body: UserUpdate, principal: CurrentPrincipal, session: DatabaseSession
 ) -> None:
+    if body.phone is not None:
+        person = (await lock_persons(session, [principal.person_id]))[principal.person_id]
+        person.phone = normalize_phone(body.phone, timezone=principal.timezone)
     user = await session.get_one(User, principal.user_id)
     await lock_for_edit(session, user, body.version)
     if body.home_branch_id is not None:

@@ -7,7 +7,7 @@
 {% block content %}
 {% set invitation_url = build_record_url("people", record.id, "invite") %}
 <div class="columns">
-  {% call ui.section("Details") %}
+  {% call ui.section("Details", [("Safety sheet", build_record_url("safety-sheets", record.id))] if context.can_read_safety_sheets else []) %}
     {{ ui.detail_list([
       ("Member number", record.member_number),
       ("Date of birth", record.date_of_birth | date),

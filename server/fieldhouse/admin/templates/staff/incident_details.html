@@ -17,6 +17,26 @@
       </div>
       {% endif %}
     {% endcall %}
+    {% if involvement.persons %}
+      {% call ui.section("From the roster") %}
+        <ul class="item-list">
+          {% for person in involvement.persons %}
+          <li>
+            <p><strong>{{ person }}</strong>{% if involvement.is_child(person) %} · <a href="{{ build_record_url('incidents', record.id, 'summary') }}?child={{ person.id }}">Send summary to guardians</a>{% endif %}</p>
+            {% for summary in summaries if summary.person_id == person.id %}
+            <p class="prose">{{ summary.text }}</p>
+            <small>
+              Sent {{ summary.sent_at | local_datetime(timezone) }}
+              {% if summary.acknowledged_at %}{{ ui.tag("Acknowledged", "success") }} {{ summary.acknowledged_by_name }}, {{ summary.acknowledged_at | local_datetime(timezone) }}
+              {% elif summary.has_reader %}{{ ui.tag("Not acknowledged yet", "warning") }}
+              {% else %}{{ ui.tag("No guardian uses the app. Call them.", "danger") }}{% endif %}
+            </small>
+            {% endfor %}
+          </li>
+          {% endfor %}
+        </ul>
+      {% endcall %}
+    {% endif %}
     {% call ui.section("Follow-up") %}
       <ol class="item-list">
         {% for note in record.notes %}

@@ -1,6 +1,7 @@
 {% extends "list.html" %}
 
 {% block subtitle %}Whose phone downloaded a session's health details and contacts.{% endblock %}
+{% block actions %}{{ ui.button_link("Views in the back office", "/admin/audit-log/list?search=view+safety+sheet") }}{% endblock %}
 {% block search_hint %}Name or session{% endblock %}
 {% block empty_text %}Every download of a session's safety sheets will be listed here.{% endblock %}
 

@@ -6,17 +6,20 @@ from fastapi.responses import FileResponse
 
 from fieldhouse.auth.dependencies import StaffOrVolunteerPrincipal, StaffPrincipal
 from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
-from fieldhouse.core.errors import ForbiddenError, NotFoundError
+from fieldhouse.core.errors import NotFoundError
 from fieldhouse.core.pagination import Page
 from fieldhouse.households.models import Person
 from fieldhouse.idempotency.dependencies import CurrentWrite
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.incidents import queries
 from fieldhouse.incidents.follow_up import record_follow_up
+from fieldhouse.incidents.guardian_summaries import send_summary
+from fieldhouse.incidents.involvement import link_persons
 from fieldhouse.incidents.reporting import IncidentReport, report_incident
 from fieldhouse.incidents.responses import build_incident_summary, load_incident_response
 from fieldhouse.incidents.schemas import (
     FollowUpInput,
+    GuardianSummaryInput,
     IncidentInput,
     IncidentQuery,
     IncidentResponse,
@@ -73,9 +76,7 @@ async def create_incident_note(
     session: DatabaseSession,
 ) -> IncidentResponse:
     """Add a note, change the status, or both."""
-    incident = await queries.get_incident(session, principal, id)
-    if not queries.can_follow_up(principal, incident):
-        raise ForbiddenError
+    incident = await queries.get_incident_for_follow_up(session, principal, id)
     author = await session.get_one(Person, principal.person_id)
     if await write.claim_key(session):
         await record_follow_up(
@@ -86,6 +87,30 @@ async def create_incident_note(
             text=body.text,
             status=body.status,
             expected_version=body.version,
+        )
+        await link_persons(session, incident, body.person_ids)
+        write.record_result(id)
+    return await load_incident_response(session, principal, id)
+
+
+@router.post("/{id}/guardian-summaries")
+@register_result_loader(load_incident_response)
+async def send_guardian_summary(
+    id: UUID,
+    body: GuardianSummaryInput,
+    write: CurrentWrite,
+    principal: StaffPrincipal,
+    session: DatabaseSession,
+) -> IncidentResponse:
+    """Send a linked child's guardians a text to acknowledge. It must name nobody else involved."""
+    incident = await queries.get_incident_for_follow_up(session, principal, id)
+    if await write.claim_key(session):
+        await send_summary(
+            session,
+            incident=incident,
+            person_id=body.person_id,
+            text=body.text,
+            actor=principal.actor,
         )
         write.record_result(id)
     return await load_incident_response(session, principal, id)

@@ -1,0 +1,50 @@
+"""The routes through which a guardian learns what a child's safety needs from them."""
+
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from fieldhouse.attendance.missing_phones import list_enrolled_children_without_phone
+from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.incidents import guardian_summaries
+from fieldhouse.incidents.schemas import (
+    GuardianSummaryDetail,
+    GuardianSummaryResponse,
+    SafetyAlerts,
+)
+
+router = APIRouter(tags=["family"])
+
+
+@router.get("/household/safety-alerts", tags=["registrations", "notifications"])
+async def get_safety_alerts(principal: CurrentPrincipal, session: DatabaseSession) -> SafetyAlerts:
+    return SafetyAlerts(
+        children_without_phone=await list_enrolled_children_without_phone(session, principal),
+        unacknowledged_summaries=await guardian_summaries.list_unacknowledged_summaries(
+            session, principal
+        ),
+    )
+
+
+@router.get("/guardian-summaries/{id}")
+async def get_guardian_summary(
+    id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+) -> GuardianSummaryDetail:
+    summary = await guardian_summaries.get_summary(session, principal, id)
+    incident = summary.incident
+    return GuardianSummaryDetail(
+        **dict(GuardianSummaryResponse.model_validate(summary)),
+        type=incident.type,
+        occurred_at=incident.occurred_at,
+        session_title=incident.occurrence.offering.title if incident.occurrence else None,
+        branch=incident.branch,
+    )
+
+
+@router.put("/guardian-summaries/{id}/acknowledgement")
+async def acknowledge_guardian_summary(
+    id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+) -> GuardianSummaryDetail:
+    await guardian_summaries.acknowledge_summary(session, principal, id)
+    return await get_guardian_summary(id, principal, session)
