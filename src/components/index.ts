@@ -1,5 +1,6 @@
 export * from './attachments/Attachment'
 export * from './attachments/AttachmentField'
+export * from './attachments/PdfPreview'
 export * from './attachments/PhotoPreview'
 export * from './attachments/useAttachmentUpload'
 export * from './attachments/useDeletePickedFiles'

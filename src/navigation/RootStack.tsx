@@ -12,10 +12,13 @@ import { ImmunizationFormScreen } from '../screens/family/immunizations/Immuniza
 import { PersonFormScreen } from '../screens/family/PersonFormScreen'
 import { AutopayScreen } from '../screens/financials/AutopayScreen'
 import { DocumentsScreen } from '../screens/financials/DocumentsScreen'
+import { RestrictionFormScreen } from '../screens/family/restrictions/RestrictionFormScreen'
+import { RestrictionsScreen } from '../screens/family/restrictions/RestrictionsScreen'
 import { InvoiceDetailScreen } from '../screens/financials/InvoiceDetailScreen'
 import { IncidentDetailScreen } from '../screens/incidents/IncidentDetailScreen'
 import { IncidentListScreen } from '../screens/incidents/IncidentListScreen'
 import { IncidentReportScreen } from '../screens/incidents/report/IncidentReportScreen'
+import { GuardianSummaryScreen } from '../screens/incidents/summaries/GuardianSummaryScreen'
 import { MemberCardsScreen } from '../screens/memberCards/MemberCardsScreen'
 import { MembershipScreen } from '../screens/membership/MembershipScreen'
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen'
@@ -72,6 +75,9 @@ export function RootStack() {
       <Stack.Screen name="PersonForm" component={PersonFormScreen} />
       <Stack.Screen name="HealthForm" component={HealthFormScreen} />
       <Stack.Screen name="ContactForm" component={ContactFormScreen} />
+      <Stack.Screen name="Restrictions" component={RestrictionsScreen} />
+      <Stack.Screen name="RestrictionForm" component={RestrictionFormScreen} />
+      <Stack.Screen name="GuardianSummary" component={GuardianSummaryScreen} getId={getRecordId} />
       <Stack.Screen name="ImmunizationForm" component={ImmunizationFormScreen} />
       <Stack.Screen name="Autopay" component={AutopayScreen} />
       <Stack.Screen name="Documents" component={DocumentsScreen} />

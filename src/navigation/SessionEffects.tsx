@@ -1,3 +1,4 @@
+import { RejectedDoseSheet } from '../screens/attendance/doses/RejectedDoseSheet'
 import { useAttendanceSync } from '../screens/attendance/sync/useAttendanceSync'
 import { useRejectionAlert } from '../screens/attendance/sync/useRejectionAlert'
 import { useRosterPrefetch } from '../screens/attendance/sync/useRosterPrefetch'
@@ -21,5 +22,5 @@ export function SessionEffects() {
   useAttendanceSync()
   useRejectionAlert()
   useRosterPrefetch()
-  return null
+  return <RejectedDoseSheet />
 }

@@ -53,6 +53,7 @@ export const linking: AppLinkingOptions = {
           Incidents: 'incidents',
           IncidentReport: 'incidents/new',
           IncidentDetail: 'incidents/:incidentId',
+          GuardianSummary: 'guardian-summaries/:summaryId',
           Tasks: 'tasks',
           TaskDetail: 'tasks/:taskId',
           ScannerEvents: 'scanner',

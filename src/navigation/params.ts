@@ -15,6 +15,9 @@ export type RootStackParams = {
   ProgramDetail: { programId: string }
   ProgramGroup: { groupId: string }
   ContactForm: { personId: string; role: ContactRole; contactId?: string }
+  Restrictions: { personId: string }
+  RestrictionForm: { personId: string }
+  GuardianSummary: { summaryId: string }
   HealthForm: { personId: string; section: 'allergies' | 'medications' | 'conditions' }
   ImmunizationForm: { personId: string; immunizationId?: string }
   Autopay: undefined

@@ -2,6 +2,7 @@ import { combineReducers, createReducer, type UnknownAction } from '@reduxjs/too
 
 import { api } from '../api/generated'
 import { pendingWritesSlice } from '../writes/pendingWrites'
+import { doseQueueSlice } from './attendance/doseQueue'
 import { attendanceQueueSlice } from './attendance/queue'
 import { rostersReducer } from './attendance/rosters'
 import { safetySheetsSlice } from './attendance/safetySheets'
@@ -16,6 +17,7 @@ const combinedReducer = combineReducers({
     builder.addMatcher(isProfileLoaded, (ownerId, action) => ownerId ?? action.payload.id),
   ),
   attendanceQueue: attendanceQueueSlice.reducer,
+  doseQueue: doseQueueSlice.reducer,
   incidentDraft: incidentDraftSlice.reducer,
   pendingWrites: pendingWritesSlice.reducer,
   rosters: rostersReducer,

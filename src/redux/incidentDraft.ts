@@ -13,6 +13,8 @@ export type IncidentFormValues = {
   /** `HH:mm` in the branch's time zone. */
   occurredAt: string
   location: string
+  /** From the roster of `sessionId`. */
+  personIds: string[]
   peopleInvolved: string
   description: string
   photos: PickedFile[]

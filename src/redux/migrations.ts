@@ -1,5 +1,6 @@
 import type { MigrationManifest } from 'redux-persist'
 
+import { addSafetyFields } from './addSafetyFields'
 import { migrateAccountPreferences } from './migrateAccountPreferences'
 import { splitListPagesEndpoint } from './splitListPagesEndpoint'
 import { addRegistrationFields } from './addRegistrationFields'
@@ -22,6 +23,8 @@ export const rootMigrations: MigrationManifest = {
     addRegistrationFields(state, { canTransfer: false, group: null, orderId: null, plan: null }),
 }
 
-export const encryptedMigrations: MigrationManifest = {}
+export const encryptedMigrations: MigrationManifest = {
+  2: addSafetyFields,
+}
 
 export const revocationMigrations: MigrationManifest = {}

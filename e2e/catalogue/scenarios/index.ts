@@ -9,6 +9,7 @@ import { largeHouseholdScenarios } from './largeHousehold'
 import { lostResponseScenarios } from './lostResponses'
 import { membershipScenarios } from './membership'
 import { orderScenarios } from './orders'
+import { safetyScenarios } from './safety'
 import { scheduleScenarios } from './schedule'
 import { staffScenarios } from './staff'
 import { timetableScenarios } from './timetable'
@@ -27,6 +28,7 @@ export const scenarios: Scenario[] = [
   ...autopayScenarios,
   ...membershipScenarios,
   ...staffScenarios,
+  ...safetyScenarios,
   ...emptyScenarios,
   ...largeHouseholdScenarios,
 ]

@@ -1,11 +1,14 @@
 from fastapi import APIRouter
 
 from dev.e2e_routes.loading import load_record
-from dev.e2e_routes.schemas import BaseRecord, Options, PersonRecord
+from dev.e2e_routes.schemas import BaseRecord, Options, PersonRecord, UserRecord
 from dev.factories import health
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.health.models import ContactLink
-from fieldhouse.households.models import Person
+from fieldhouse.households.models import Person, PickupRestriction
+from dev.factories import incidents
+from fieldhouse.auth.models import User
+from fieldhouse.incidents.models import GuardianSummary
 
 router = APIRouter()
 
@@ -13,6 +16,7 @@ router = APIRouter()
 class HealthRecordOptions(Options):
     person: PersonRecord
     allergies: list[str] | None = None
+    medications: list[dict[str, str]] | None = None
     conditions: str | None = None
 
 
@@ -32,3 +36,33 @@ class ContactOptions(Options):
 async def create_contact(options: ContactOptions, session: DatabaseSession) -> ContactLink:
     person = await load_record(session, Person, options.person)
     return await health.create_contact(session, person, **options.get_overrides(exclude={"person"}))
+
+
+class PickupRestrictionOptions(Options):
+    person: PersonRecord
+    name: str | None = None
+    is_from_desk: bool | None = None
+
+
+@router.post("/pickup-restrictions", response_model=BaseRecord)
+async def create_pickup_restriction(
+    options: PickupRestrictionOptions, session: DatabaseSession
+) -> PickupRestriction:
+    child = await load_record(session, Person, options.person)
+    overrides = options.get_overrides(exclude={"person"})
+    return await health.create_pickup_restriction(session, child, **overrides)
+
+
+class GuardianSummaryOptions(Options):
+    person: PersonRecord
+    reporter: UserRecord
+
+
+@router.post("/guardian-summaries", response_model=BaseRecord)
+async def create_guardian_summary(
+    options: GuardianSummaryOptions, session: DatabaseSession
+) -> GuardianSummary:
+    child = await load_record(session, Person, options.person)
+    reporter = await load_record(session, User, options.reporter)
+    incident = await incidents.create_incident(session, reporter)
+    return await incidents.create_guardian_summary(session, incident, child)

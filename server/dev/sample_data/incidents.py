@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.factories.incidents import create_incident, create_incident_note
+from dev.factories.incidents import create_guardian_summary, create_incident, create_incident_note
 from dev.sample_data.center import SampleCenter
 from fieldhouse.catalog.models import Occurrence, StaffAssignment
 from fieldhouse.incidents.models import IncidentStatus, IncidentType
@@ -53,6 +53,11 @@ async def _create_incident_in_review(session: AsyncSession, center: SampleCenter
             "head. We cleaned and bandaged the knee, and he watched the lesson from the bench."
         ),
         status=IncidentStatus.IN_REVIEW,
+    )
+    children = [child for sample in center.households for child in sample.children]
+    leo = next(child for child in children if child.full_name == "Leo Castillo")
+    await create_guardian_summary(
+        session, incident, leo, text=incident.description, sent_at=first_lesson.ends_at
     )
     await create_incident_note(
         session,

@@ -1,10 +1,12 @@
 import { useEffect, useRef, useState } from 'react'
 
 import { useApiClient } from '../../api/ApiClientContext'
+import { isResponseError, type ResponseError } from '../../api/errors'
 import type { UploadResponse } from '../../api/generated'
+import { i18n } from '../../i18n'
 import type { PickedFile } from '../../platform/PlatformServices'
 import { usePlatformServices } from '../../platform/PlatformServicesContext'
-import { isStoredFile, type Attachment } from './Attachment'
+import { isPdf, isStoredFile, type Attachment } from './Attachment'
 
 // 10 MB take longer than the default timeout on a slow connection.
 const UPLOAD_TIMEOUT_MS = 180_000
@@ -43,6 +45,8 @@ export function useAttachmentUpload() {
         timeout: UPLOAD_TIMEOUT_MS,
       })
       return url
+    } catch (error) {
+      throw isResponseError(error) ? { ...error, message: describeRejection(file, error) } : error
     } finally {
       setFileProgress(undefined)
     }
@@ -63,4 +67,12 @@ export function useAttachmentUpload() {
   }
 
   return { uploadAttachments, progress }
+}
+
+/** The server knows neither the file's name nor which type it was picked as. */
+function describeRejection(file: PickedFile, { code, message }: ResponseError): string {
+  const t = i18n.getFixedT(null, 'attachments')
+  const { name } = file
+  if (code !== 'unsupported_file_type' && code !== 'damaged_image') return `${name}: ${message}`
+  return t(isPdf(file) ? 'errors.damagedPdf' : 'errors.damagedPhoto', { name })
 }

@@ -20,6 +20,7 @@ import programs from './programs.json'
 import registrations from './registrations.json'
 import rentals from './rentals.json'
 import requests from './requests.json'
+import safety from './safety.json'
 import scanner from './scanner.json'
 import schedule from './schedule.json'
 import settings from './settings.json'
@@ -52,6 +53,7 @@ export const es = {
   registrations,
   rentals,
   requests,
+  safety,
   scanner,
   schedule,
   settings,

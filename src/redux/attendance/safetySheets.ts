@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit'
 
 import { isDenial } from '../../api/errors'
-import { api, type SafetySheetSetResponse } from '../../api/generated'
+import { api, type DoseResponse, type SafetySheetResponse, type SafetySheetSetResponse } from '../../api/generated'
 
 type StoredSheetSet = SafetySheetSetResponse & { sessionId: string; fetchedAt: number }
 
@@ -10,7 +10,7 @@ const initialState: StoredSheetSet[] = []
 // The API cache must not hold a second copy after this slice has erased its own.
 api.enhanceEndpoints({ endpoints: { getSafetySheets: { keepUnusedDataFor: 0 } } })
 
-const { getMe, getRoster, getSafetySheets, listSessions } = api.endpoints
+const { getMe, getRoster, getSafetySheets, listSessions, logDose } = api.endpoints
 
 /** Keeps a session's sheets until they expire or the user loses the assignment or the role. */
 export const safetySheetsSlice = createSlice({
@@ -24,8 +24,18 @@ export const safetySheetsSlice = createSlice({
     builder
       .addMatcher(getSafetySheets.matchFulfilled, (sheetSets, { meta, payload }) => {
         const sessionId = meta.arg.originalArgs.id
-        const sheetSet = { ...payload, sessionId, fetchedAt: meta.fulfilledTimeStamp }
+        const storedSet = sheetSets.find((stored) => stored.sessionId === sessionId)
+        const storedDoses = storedSet?.sheets.flatMap(({ doses }) => doses) ?? []
+        // A download that began before a dose was logged must not remove it.
+        const sheets = payload.sheets.map((sheet) => addMissingDoses(sheet, storedDoses))
+        const sheetSet = { ...payload, sheets, sessionId, fetchedAt: meta.fulfilledTimeStamp }
         return [...excludeSession(sheetSets, sessionId), sheetSet]
+      })
+      .addMatcher(logDose.matchFulfilled, (sheetSets, { payload: dose }) => {
+        for (const sheet of sheetSets.flatMap(({ sheets }) => sheets)) {
+          if (sheet.personId !== dose.personId) continue
+          sheet.doses = [dose, ...sheet.doses.filter(({ id }) => id !== dose.id)]
+        }
       })
       .addMatcher(
         isAnyOf(getSafetySheets.matchRejected, getRoster.matchRejected),
@@ -46,6 +56,12 @@ export const safetySheetsSlice = createSlice({
 })
 
 export const { expiryChecked } = safetySheetsSlice.actions
+
+function addMissingDoses(sheet: SafetySheetResponse, storedDoses: DoseResponse[]): SafetySheetResponse {
+  const ownDoses = storedDoses.filter(({ personId }) => personId === sheet.personId)
+  const dosesById = new Map([...ownDoses, ...sheet.doses].map((dose) => [dose.id, dose]))
+  return { ...sheet, doses: [...dosesById.values()] }
+}
 
 function excludeSession(sheetSets: StoredSheetSet[], sessionId: string): StoredSheetSet[] {
   return sheetSets.filter((sheetSet) => sheetSet.sessionId !== sessionId)

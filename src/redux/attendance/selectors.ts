@@ -14,10 +14,10 @@ export type PersonAttendance = {
   changedAt: number
 }
 
-/** Counts the marks, pickups and submissions that signing out would discard. */
+/** Counts the marks, pickups, doses and submissions that signing out would discard. */
 export function selectUnsyncedCount(state: RootState): number {
   const { marks, submissions } = state.encrypted.attendanceQueue
-  return marks.length + submissions.length
+  return marks.length + submissions.length + state.encrypted.doseQueue.doses.length
 }
 
 export function selectRoster(state: RootState, sessionId: string) {

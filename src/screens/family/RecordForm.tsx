@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactNode } from 'react'
 import { FormProvider, type FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { applyFieldErrors, isResponseError } from '../../api/errors'
 import {
@@ -20,7 +21,7 @@ import { RemoveButton, type Removal } from './RemoveButton'
 type Props<Stored, Values extends FieldValues> = {
   editForm: EditForm<Stored, Values>
   onSave: (values: Values, baseRecord: Stored) => Promise<unknown>
-  removal?: Removal
+  removal?: Removal | Removal[]
   /** Replaces going back after a removal. */
   navigateAfterRemoval?: () => void
   children: ReactNode
@@ -28,7 +29,7 @@ type Props<Stored, Values extends FieldValues> = {
 
 /** The body of an edit screen: saves and goes back, or keeps the values and shows the error. */
 export function RecordForm<Stored, Values extends FieldValues>(props: Props<Stored, Values>) {
-  const { editForm, onSave, removal, navigateAfterRemoval, children } = props
+  const { editForm, onSave, removal = [], navigateAfterRemoval, children } = props
   const { form, remoteChanges, saveEdit } = editForm
   const { t } = useTranslation(['family', 'common'])
   const navigation = useNavigation()
@@ -63,12 +64,11 @@ export function RecordForm<Stored, Values extends FieldValues>(props: Props<Stor
       <ScrollContent padded>
         <RemoteChangesNotice changes={remoteChanges} />
         {children}
-        {removal && (
-          <RemoveButton
-            {...removal}
-            onRemoved={() => closeScreen(t('removed'), navigateAfterRemoval)}
-          />
-        )}
+        <View>
+          {[removal].flat().map((item) => (
+            <RemoveButton key={item.label} {...item} onRemoved={() => closeScreen(t('removed'), navigateAfterRemoval)} />
+          ))}
+        </View>
       </ScrollContent>
       <ScreenFooter>
         <ErrorNotice error={error} />

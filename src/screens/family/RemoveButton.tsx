@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ignoreNotFound } from '../../api/ignoreNotFound'
-import { ConfirmSheet, ListRow, useOfflineReason } from '../../components'
+import { ConfirmSheet, IconButton, ListRow, useOfflineReason } from '../../components'
 
 export type Removal = {
   label: string
@@ -11,9 +11,9 @@ export type Removal = {
   onRemove: () => Promise<unknown>
 }
 
-type Props = Removal & { onRemoved: () => void }
+type Props = Removal & { iconOnly?: boolean; onRemoved: () => void }
 
-export function RemoveButton({ label, title, message, onRemove, onRemoved }: Props) {
+export function RemoveButton({ label, title, message, iconOnly, onRemove, onRemoved }: Props) {
   const { t } = useTranslation('common')
   const offlineReason = useOfflineReason()
   const [isConfirming, setIsConfirming] = useState(false)
@@ -41,13 +41,13 @@ export function RemoveButton({ label, title, message, onRemove, onRemoved }: Pro
 
   return (
     <>
-      <ListRow
+      {iconOnly ? <IconButton icon="trash-can-outline" label={label} onPress={() => setIsConfirming(true)} /> : <ListRow
         flush
         icon="trash-can-outline"
         title={label}
         titleColor="error"
         onPress={() => setIsConfirming(true)}
-      />
+      />}
       <ConfirmSheet
         destructive
         visible={isConfirming}

@@ -6,6 +6,7 @@ import { useMe } from '../../api/MeContext'
 import { getActivityTitle, listOnePerOrder } from '../../checkout/orderItems'
 import { Notice, useNow } from '../../components'
 import { formatDeadline, formatTime } from '../../formatting'
+import { SafetyNotices } from './SafetyNotices'
 
 type Props = { registrations: RegistrationResponse[] }
 
@@ -77,6 +78,8 @@ export function ActionNotices({ registrations }: Props) {
       )}
       {listOnePerOrder(expiring).map(renderExpiryNotice)}
       {listOnePerOrder(openedPlans).map(renderPlanNotice)}
+      <SafetyNotices />
+      {registrations.map(renderExpiryNotice)}
     </>
   )
 }

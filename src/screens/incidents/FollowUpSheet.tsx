@@ -17,10 +17,11 @@ import {
 } from '../../components'
 import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { INCIDENT_STATUSES } from './incidentOptions'
+import { PersonsField } from './PersonsField'
 
 type Props = { incident: IncidentResponse; onClose: () => void }
 
-type Values = { status: IncidentStatus; text: string }
+type Values = { status: IncidentStatus; text: string; personIds: string[] }
 
 export function FollowUpSheet({ incident, onClose }: Props) {
   const { t } = useTranslation(['incidents', 'requests', 'common'])
@@ -35,7 +36,7 @@ export function FollowUpSheet({ incident, onClose }: Props) {
   })
   const { form, remoteChanges } = useEditForm({
     record: incident,
-    createValues: ({ status }): Values => ({ status, text: '' }),
+    createValues: ({ status }): Values => ({ status, text: '', personIds: [] }),
     describeValues: ({ status }) => ({ [t('followUp.status')]: t(`statuses.${status}`) }),
   })
   const { control, formState, handleSubmit } = form
@@ -45,16 +46,17 @@ export function FollowUpSheet({ incident, onClose }: Props) {
     onClose,
   })
 
-  function validateText(text: string, { status }: Values) {
-    return text.trim() !== '' || status !== incident.status || t('followUp.nothingToSave')
+  function validateText(text: string, { status, personIds }: Values) {
+    const hasChange = text.trim() !== '' || status !== incident.status || personIds.length > 0
+    return hasChange || t('followUp.nothingToSave')
   }
 
-  function saveFollowUp({ status, text }: Values) {
+  function saveFollowUp({ status, ...additions }: Values) {
     // A note alone replaces nothing, so it cannot conflict with a colleague's change.
     const followUpInput =
       status === incident.status
-        ? { text, status: null }
-        : { text, status, version: incident.version }
+        ? { ...additions, status: null }
+        : { ...additions, status, version: incident.version }
     write.send({ id: incident.id, followUpInput }, t('requests:subjects.followUp'))
   }
 
@@ -93,6 +95,9 @@ export function FollowUpSheet({ incident, onClose }: Props) {
           maxLength={requestLimits.FollowUpInput.text.maxLength}
           rules={{ validate: validateText }}
         />
+        {incident.sessionId !== null && (
+          <PersonsField control={control} name="personIds" label={t('persons.label')} sessionId={incident.sessionId} linkedIds={incident.persons.map(({ id }) => id)} />
+        )}
       </FormLock>
       {discardSheet}
     </BottomSheet>

@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../navigation/params'
 import { FollowUpSheet } from './FollowUpSheet'
 import { FollowUpTimeline } from './FollowUpTimeline'
 import { IncidentDetails } from './IncidentDetails'
+import { InvolvedPersons } from './summaries/InvolvedPersons'
 
 export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
   const { t } = useTranslation('incidents')
@@ -29,6 +30,7 @@ export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
           <>
             <ScrollContent onRefresh={query.refetch}>
               <IncidentDetails incident={incident} />
+              <InvolvedPersons incident={incident} />
               {incident.canFollowUp && <FollowUpTimeline incident={incident} />}
             </ScrollContent>
             {incident.canFollowUp && (

@@ -8,6 +8,7 @@ import { EmptyState, IconButton, Text } from '../../components'
 import { usePlatformServices } from '../../platform/PlatformServicesContext'
 import { useIsOnline } from '../../redux/connectivity'
 import { radii, spacing, useStyles, useTheme, type Theme } from '../../theme'
+import { RESULT_MIN_HEIGHT } from './ScanResultPanel'
 import { useDistinctScans } from './useDistinctScans'
 import type { Scan } from './useTicketScan'
 
@@ -95,6 +96,6 @@ function createStyles({ colors }: Theme) {
       borderRadius: radii.pill,
       backgroundColor: colors.backdrop,
     },
-    instructions: { gap: spacing.xs, paddingTop: spacing.gutter, paddingBottom: spacing.sm },
+    instructions: { minHeight: RESULT_MIN_HEIGHT, justifyContent: 'center', gap: spacing.xs, marginTop: spacing.md },
   })
 }

@@ -28,6 +28,9 @@ const APPEARANCES: Record<ScanOutcome | 'pending' | 'failed', Appearance> = {
   failed: { icon: 'cloud-alert-outline', background: 'surface', foreground: 'text' },
 }
 
+/** Shared with the camera's instructions, so that a result does not resize the camera. */
+export const RESULT_MIN_HEIGHT = 104
+
 type Props = { scan: Scan; onRetry?: () => void; onClose: () => void }
 
 export function ScanResultPanel({ scan, onRetry, onClose }: Props) {
@@ -47,23 +50,14 @@ export function ScanResultPanel({ scan, onRetry, onClose }: Props) {
   return (
     <View style={[styles.panel, { backgroundColor: colors[background] }]}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Icon name={icon} size={isCompact ? 40 : 56} color={foreground} />
-        <Text
-          role="heading"
-          variant="headline"
-          color={foreground}
-          align="center"
-          style={styles.title}>
-          {title}
-        </Text>
-        {holderName ? (
-          <Text variant="subtitle" color={foreground} align="center">
-            {holderName}
-          </Text>
-        ) : null}
-        <Text color={foreground} align="center">
-          {description}
-        </Text>
+        <View style={styles.row}>
+          <Icon name={icon} size={isCompact ? 32 : 44} color={foreground} />
+          <View style={styles.texts}>
+            <Text role="heading" variant={isCompact ? 'heading' : 'title'} color={foreground} style={styles.title}>{title}</Text>
+            {holderName ? <Text variant="bodyMedium" color={foreground}>{holderName}</Text> : null}
+            <Text variant="bodySmall" color={foreground}>{description}</Text>
+          </View>
+        </View>
         {scan.status === 'failed' && onRetry && (
           <Button
             label={t('checkAgain')}
@@ -93,14 +87,9 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
     borderRadius: radii.card,
   },
-  // The minimum height keeps the camera the same size from one result to the next.
-  content: {
-    minHeight: 216,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    padding: spacing.lg,
-  },
+  content: { minHeight: RESULT_MIN_HEIGHT, justifyContent: 'center', padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, marginRight: spacing.xl + spacing.sm },
   title: { textTransform: 'uppercase' },
   retryButton: { alignSelf: 'stretch', marginTop: spacing.sm },
   closeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },

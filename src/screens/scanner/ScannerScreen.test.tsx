@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { ScannerTicket, ScanResponse } from '../../api/generated'
 import { emitAppState } from '../../testing/emitAppState'
@@ -14,6 +14,7 @@ import { mockLostResponse } from '../../testing/lostResponses'
 import { mockPendingResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { ScannerScreen } from './ScannerScreen'
+import { ADMITTED_DISPLAY_MS } from './useTicketScan'
 
 const SCAN_ROUTE = 'POST /scanner/events/event-1/scans'
 const TICKETS_ROUTE = 'GET /scanner/events/event-1/tickets'
@@ -49,6 +50,16 @@ describe('the camera', () => {
 
     await screen.findByText(title)
     expect(screen.getByText(expectedDetails)).toBeOnTheScreen()
+  })
+
+  test('clears an admission before the next guest', async () => {
+    mockResponse(SCAN_ROUTE, createScanResponse())
+    await renderScanner()
+
+    await scanCode()
+
+    await screen.findByText('Admitted')
+    await waitFor(() => expect(screen.queryAllByText('Admitted').length).toBe(0), { timeout: 2 * ADMITTED_DISPLAY_MS })
   })
 
   test('updates the count after an admission', async () => {

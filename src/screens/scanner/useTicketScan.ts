@@ -1,9 +1,12 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Vibration } from 'react-native'
 
 import type { ScanResponse } from '../../api/generated'
 import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
+
+/** Short, so that the next guest is not waved in on the previous result. A refusal stays. */
+export const ADMITTED_DISPLAY_MS = 2500
 
 const ADMITTED_VIBRATION_MS = 60
 const REFUSED_VIBRATION_PATTERN_MS = [0, 250, 100, 250]
@@ -26,6 +29,12 @@ export function useTicketScan(eventId: string) {
       Vibration.vibrate(isAdmitted ? ADMITTED_VIBRATION_MS : REFUSED_VIBRATION_PATTERN_MS)
     },
   })
+
+  useEffect(() => {
+    if (response?.outcome !== 'admitted') return
+    const timer = setTimeout(() => setResponse(undefined), ADMITTED_DISPLAY_MS)
+    return () => clearTimeout(timer)
+  }, [response])
 
   function getScan(): Scan | null {
     if (write.isLocked) return { status: 'pending', isChecking: write.isChecking }

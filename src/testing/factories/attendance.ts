@@ -6,6 +6,7 @@ import type {
   SessionResponse,
   UserResponse,
 } from '../../api/generated'
+import { createContact } from './family'
 import { createBranch, createMe } from './users'
 
 const HOUR_MS = 3_600_000
@@ -102,6 +103,14 @@ export function createSafetySheet(
     allergies: [],
     medications: [],
     conditions: '',
+    hasPickupAlert: false,
+    isPhoneMissing: false,
+    guardians: [],
+    otherContacts: [createContact()],
+    pickupRestrictions: [],
+    formAnswers: [],
+    immunizations: [],
+    doses: [],
     emergencyContacts: [],
     pickupAdults: [
       { id: 'contact-june', name: 'June Okafor', phone: '(312) 555-0142', relationship: 'Aunt' },

@@ -38,6 +38,8 @@ export function createIncident(overrides: Partial<IncidentResponse> = {}): Incid
     photoUrls: [],
     status: 'open',
     canFollowUp: true,
+    persons: [],
+    guardianSummaries: [],
     notes: [],
     ...overrides,
   }

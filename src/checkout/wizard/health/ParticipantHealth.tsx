@@ -4,6 +4,7 @@ import type { CheckoutParticipant } from '../../../api/generated'
 import { AllergyFields, Button, ConditionsField, MedicationFields } from '../../../components'
 import { ParticipantSection } from '../ParticipantSection'
 import { HealthSummary } from './HealthSummary'
+import { ParticipantContacts } from './ParticipantContacts'
 
 type Props = { participant: CheckoutParticipant; isEditing: boolean; onEdit: () => void }
 
@@ -17,6 +18,7 @@ export function ParticipantHealth({ participant, isEditing, onEdit }: Props) {
         <AllergyFields name={id} />
         <MedicationFields name={id} />
         <ConditionsField name={id} />
+        <ParticipantContacts personId={id} />
       </ParticipantSection>
     )
   }
@@ -33,6 +35,7 @@ export function ParticipantHealth({ participant, isEditing, onEdit }: Props) {
         />
       }>
       {health && <HealthSummary record={health} />}
+      <ParticipantContacts personId={id} />
     </ParticipantSection>
   )
 }

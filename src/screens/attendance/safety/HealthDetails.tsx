@@ -1,55 +1,49 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 
 import type { MedicationResponse, SafetySheetResponse } from '../../../api/generated'
-import { Icon, Notice, Text } from '../../../components'
-import { radii, spacing, tones, useTheme } from '../../../theme'
+import { Button, Notice } from '../../../components'
+import { tones } from '../../../theme'
+import { describeLastDose, formatMedication } from '../doses/doseText'
+import { findLastDose, type LoggedDose } from '../doses/useDoses'
+import { AlertCard } from './AlertCard'
 
-const SECTIONS = [
-  { key: 'allergies', icon: 'alert-circle-outline', tone: tones.error },
-  { key: 'medications', icon: 'pill', tone: tones.warning },
-  { key: 'conditions', icon: 'heart-pulse', tone: tones.warning },
-] as const
+type Props = {
+  sheet: SafetySheetResponse
+  doses: LoggedDose[]
+  timeZone: string
+  onLogDose?: (medication: MedicationResponse) => void
+}
 
-type Props = { sheet: SafetySheetResponse }
-
-export function HealthDetails({ sheet }: Props) {
-  const { t } = useTranslation(['attendance', 'health'])
-  const { colors } = useTheme()
-  const details = {
-    allergies: sheet.allergies.join('\n'),
-    medications: sheet.medications.map(formatMedication).join('\n\n'),
-    conditions: sheet.conditions,
-  }
+export function HealthDetails({ sheet, doses, timeZone, onLogDose }: Props) {
+  const { t } = useTranslation('safety')
+  if (!sheet.hasHealthAlert) return <Notice icon="heart-outline" message={t('sheet.noHealthDetails')} />
   return (
-    <View style={styles.list}>
-      {!sheet.hasHealthAlert && (
-        <Notice icon="heart-outline" message={t('safety.noHealthDetails')} />
-      )}
-      {SECTIONS.filter(({ key }) => details[key]).map(({ key, icon, tone }) => (
-        <View
-          key={key}
-          accessible
-          style={[styles.card, { backgroundColor: colors[tone.background] }]}>
-          <Icon name={icon} color={tone.foreground} />
-          <View style={styles.content}>
-            <Text variant="label" color={tone.foreground}>
-              {t(`health:${key}.title`)}
-            </Text>
-            <Text variant="bodyMedium">{details[key]}</Text>
-          </View>
-        </View>
+    <>
+      {sheet.allergies.map((allergy, index) => (
+        <AlertCard key={index} icon="alert-circle-outline" tone={tones.error} title={allergy} caption={t('sheet.allergy')} />
       ))}
-    </View>
+      {sheet.medications.map((medication, index) => (
+        <AlertCard
+          key={index}
+          icon="pill"
+          tone={tones.warning}
+          title={formatMedication(medication.name, medication.dose)}
+          caption={describeLastDose(findLastDose(doses, medication.name), timeZone)}
+          button={
+            onLogDose && (
+              <Button
+                variant="link"
+                label={t('doses.log')}
+                aria-label={t('doses.logNamed', { name: medication.name })}
+                onPress={() => onLogDose(medication)}
+              />
+            )
+          }
+        />
+      ))}
+      {sheet.conditions !== '' && (
+        <AlertCard icon="heart-pulse" tone={tones.warning} title={sheet.conditions} caption={t('sheet.conditions')} />
+      )}
+    </>
   )
 }
-
-function formatMedication({ name, dose }: MedicationResponse): string {
-  return `${name}\n${dose}`.trim()
-}
-
-const styles = StyleSheet.create({
-  list: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  card: { flexDirection: 'row', gap: spacing.md, padding: spacing.md, borderRadius: radii.card },
-  content: { flex: 1, gap: spacing.xs, paddingTop: spacing.xs },
-})

@@ -1,29 +1,27 @@
-import { useController } from 'react-hook-form'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import {
   useCreateContactMutation,
   useDeleteContactMutation,
   useUpdateContactMutation,
-  type ContactInput,
   type ContactResponse,
+  type KnownAdult,
   type PersonDetailResponse,
+  type PersonSummary,
 } from '../../../api/generated'
 import { requestLimits } from '../../../api/generatedLimits'
-import {
-  CheckboxField,
-  MemberPicker,
-  PhoneField,
-  SectionHeader,
-  TextField,
-} from '../../../components'
+import { Avatar, CheckboxField, ListRow, PhoneField, SectionHeader, TextField } from '../../../components'
 import { formatList } from '../../../formatting'
 import type { ContactRole } from '../../../navigation/params'
-import { spacing } from '../../../theme'
+import { KnownAdultPicker } from '../KnownAdultPicker'
 import { RecordForm } from '../RecordForm'
+import type { Removal } from '../RemoveButton'
 import { usePersonEditForm } from '../usePersonEditForm'
+import { createContactFormValues, createContactInput, type ContactFormValues } from './contactFormValues'
 import { canHavePickups } from './contactRoles'
+import { SiblingRightsField } from './SiblingRightsField'
 
 const LIMITS = requestLimits.ContactInput
 
@@ -38,33 +36,36 @@ export function ContactForm({ person, defaultRole, contact }: Props) {
     personId: person.id,
     record: contact,
     selectRecord: ({ contacts }) => contacts.find(({ id }) => id === contact?.id),
-    createValues: (stored) => ({
-      name: stored?.name ?? '',
-      phone: stored?.phone ?? '',
-      relationship: stored?.relationship ?? '',
-      isEmergency: stored?.isEmergency ?? defaultRole === 'emergency',
-      isPickup: stored?.isPickup ?? defaultRole === 'pickup',
-      otherPersonIds: stored?.otherPersonIds ?? [],
-    }),
+    createValues: (stored) => createContactFormValues(person, defaultRole, stored),
     describeValues: (values) => ({
       [t('contacts.name')]: values.name,
       [t('contacts.phone')]: values.phone,
       [t('contacts.relationship', { name: person.firstName })]: values.relationship,
       [t('contacts.emergency.label')]: t(values.isEmergency ? 'common:yes' : 'common:no'),
       [t('contacts.pickup.label')]: t(values.isPickup ? 'common:yes' : 'common:no'),
-      [t('contacts.alsoFor')]: formatList(listSiblingNames(values.otherPersonIds)),
+      ...Object.fromEntries(
+        person.siblings.map(({ id, firstName }) => [firstName, describeRoles(values.rolesBySiblingId[id])]),
+      ),
     }),
   })
   const { form } = editForm
   const { control } = form
-  const { field: siblingsField } = useController({ control, name: 'otherPersonIds' })
-  const otherPersonIds = siblingsField.value
+  const isHouseholdAdult = useWatch({ control, name: 'adultPersonId' }) !== null
 
-  function listSiblingNames(ids: string[]): string[] {
-    return person.siblings.filter(({ id }) => ids.includes(id)).map(({ firstName }) => firstName)
+  function describeRoles(roles: ContactRole[] = []): string {
+    return formatList(roles.map((role) => t(`contacts.${role}.label`)))
   }
 
-  function saveContact(contactInput: ContactInput, baseContact?: ContactResponse) {
+  function selectAdult(adult: KnownAdult | undefined) {
+    form.setValue('adultPersonId', adult?.adultPersonId ?? null)
+    for (const name of ['name', 'phone', 'relationship'] as const) {
+      form.setValue(name, adult?.[name] ?? '', { shouldDirty: true })
+    }
+    form.clearErrors()
+  }
+
+  function saveContact(values: ContactFormValues, baseContact?: ContactResponse) {
+    const contactInput = createContactInput(values)
     return baseContact
       ? updateContact({
           contactId: baseContact.id,
@@ -73,64 +74,66 @@ export function ContactForm({ person, defaultRole, contact }: Props) {
       : createContact({ personId: person.id, contactInput }).unwrap()
   }
 
-  const removal = contact && {
-    label: t('contacts.remove'),
-    title: t('removeTitle', { name: contact.name }),
-    message: t('contacts.removeMessage', {
-      name: contact.name,
-      people: formatList([person.firstName, ...listSiblingNames(otherPersonIds)]),
-    }),
-    onRemove: () =>
-      deleteContact({ contactId: contact.id, otherPersonIds, version: contact.version }).unwrap(),
+  function listRemovals({ id: contactId, name, version, otherRights }: ContactResponse): Removal[] {
+    const createRemoval = (label: string, siblings: PersonSummary[]) => ({
+      label,
+      title: t('removeTitle', { name }),
+      message: t('contacts.removeMessage', {
+        name,
+        people: formatList([person, ...siblings].map(({ firstName }) => firstName)),
+      }),
+      onRemove: () =>
+        deleteContact({ contactId, version, otherPersonIds: siblings.map(({ id }) => id) }).unwrap(),
+    })
+    const linkedSiblings = person.siblings.filter(({ id }) =>
+      otherRights.some(({ personId }) => personId === id),
+    )
+    const fullRemoval = createRemoval(t('contacts.remove'), linkedSiblings)
+    if (linkedSiblings.length === 0) return [fullRemoval]
+    return [createRemoval(t('contacts.removeForOne', { name: person.firstName }), []), fullRemoval]
   }
 
   return (
-    <RecordForm editForm={editForm} onSave={saveContact} removal={removal}>
-      <TextField
-        required
-        control={control}
-        name="name"
-        label={t('contacts.name')}
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
-        maxLength={LIMITS.name.maxLength}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('phone')}
-      />
+    <RecordForm editForm={editForm} onSave={saveContact} removal={contact && listRemovals(contact)}>
+      {!contact && (
+        <KnownAdultPicker adults={person.knownAdults.filter(({ isLinked }) => !isLinked)} onSelect={selectAdult} />
+      )}
+      {contact && isHouseholdAdult && (
+        <ListRow flush leading={<Avatar name={contact.name} />} title={contact.name} subtitle={t('contacts.householdAdult')} />
+      )}
+      {!isHouseholdAdult && (
+        <TextField
+          required
+          control={control}
+          name="name"
+          label={t('contacts.name')}
+          autoCapitalize="words"
+          autoComplete="name"
+          autoCorrect={false}
+          maxLength={LIMITS.name.maxLength}
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('phone')}
+        />
+      )}
       <PhoneField required control={control} name="phone" label={t('contacts.phone')} />
       <TextField
         required
         control={control}
         name="relationship"
         label={t('contacts.relationship', { name: person.firstName })}
-        placeholder={t('contacts.relationshipPlaceholder')}
+        placeholder={t(isHouseholdAdult ? 'contacts.householdPlaceholder' : 'contacts.relationshipPlaceholder')}
         maxLength={LIMITS.relationship.maxLength}
       />
       {canHavePickups(person) && (
         <View>
-          <CheckboxField
-            control={control}
-            name="isEmergency"
-            label={t('contacts.emergency.label')}
-          />
+          <CheckboxField control={control} name="isEmergency" label={t('contacts.emergency.label')} />
           <CheckboxField control={control} name="isPickup" label={t('contacts.pickup.label')} />
-        </View>
-      )}
-      {person.siblings.length > 0 && (
-        <View style={styles.siblings}>
-          <SectionHeader title={t('contacts.alsoFor')} />
-          <MemberPicker
-            members={person.siblings}
-            selectedIds={otherPersonIds}
-            onChange={siblingsField.onChange}
-          />
+          {person.siblings.length > 0 && <SectionHeader flush title={t('contacts.alsoFor')} />}
+          {person.siblings.map((sibling) => (
+            <SiblingRightsField key={sibling.id} control={control} sibling={sibling} />
+          ))}
         </View>
       )}
     </RecordForm>
   )
 }
-
-const styles = StyleSheet.create({
-  siblings: { marginHorizontal: -spacing.gutter, marginTop: -spacing.lg },
-})

@@ -11,18 +11,19 @@ import { listContacts, ROLE_ICONS } from './contactRoles'
 
 export function ContactsScreen({ route }: ScreenProps<'Contacts'>) {
   const { personId, role } = route.params
-  const { t } = useTranslation('family')
+  const { t } = useTranslation(['family', 'safety'])
   const navigation = useNavigation()
   const openForm = (contactId?: string) =>
     navigation.navigate('ContactForm', { personId, role, contactId })
   const addAction = { label: t('contacts.add'), onPress: () => openForm() }
 
-  function renderContact({ id, name, phone, relationship }: ContactResponse) {
+  function renderContact({ id, name, phone, relationship, isRestricted }: ContactResponse) {
     return (
       <ListRow
         key={id}
         title={name}
         subtitle={`${relationship}\n${phone}`}
+        tags={isRestricted ? [{ label: t('safety:restrictions.title'), tone: 'error' }] : []}
         trailing={
           <>
             <IconButton
@@ -42,12 +43,14 @@ export function ContactsScreen({ route }: ScreenProps<'Contacts'>) {
       {(person, refetch) => {
         const contacts = listContacts(person, role)
         const name = person.firstName
+        const head = person.pickupAdults.find(({ relationship }) => relationship === null)
         return (
           <ScrollContent onRefresh={refetch}>
             <PersonIntro
               person={person}
               description={t(`contacts.${role}.description`, { name })}
             />
+            {role === 'pickup' && head && <ListRow title={head.name} subtitle={t('relationships.self')} />}
             {contacts.map(renderContact)}
             {contacts.length > 0 ? (
               <AddButton {...addAction} />

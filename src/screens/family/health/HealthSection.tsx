@@ -13,7 +13,7 @@ export function HealthSection({ person }: Props) {
   const { id: personId, health, immunizations } = person
   const medications = health.medications.map(({ name, dose }) => (dose ? `${name}, ${dose}` : name))
   const rows = [
-    { section: 'allergies', icon: 'alert-circle-outline', summary: health.allergies.join(', ') },
+    { section: 'allergies', icon: 'alert-circle-outline', summary: health.allergies.join('\n') },
     { section: 'medications', icon: 'pill', summary: medications.join('\n') },
     { section: 'conditions', icon: 'heart-pulse', summary: health.conditions },
   ] as const

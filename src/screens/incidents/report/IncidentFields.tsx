@@ -1,4 +1,4 @@
-import { useFormContext } from 'react-hook-form'
+import { useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -7,13 +7,16 @@ import {
   AttachmentField,
   ChoiceField,
   DateTimeField,
+  Notice,
   TextField,
   type UploadProgress,
 } from '../../../components'
-import { getToday } from '../../../formatting'
+import { formatCalendarDate, getCalendarDate, getToday } from '../../../formatting'
+import { useStaffSessions } from '../../../redux/attendance/useStaffSessions'
 import type { IncidentFormValues } from '../../../redux/incidentDraft'
 import { spacing, useIsCompactLayout } from '../../../theme'
 import { INCIDENT_TYPES } from '../incidentOptions'
+import { PersonsField } from '../PersonsField'
 import { SessionField } from './SessionField'
 
 const limits = requestLimits.IncidentInput
@@ -22,8 +25,11 @@ type Props = { timeZone: string; uploadProgress: UploadProgress }
 
 export function IncidentFields({ timeZone, uploadProgress }: Props) {
   const { t } = useTranslation(['incidents', 'common'])
-  const { control, setFocus } = useFormContext<IncidentFormValues>()
+  const { control, setFocus, setValue } = useFormContext<IncidentFormValues>()
   const isCompact = useIsCompactLayout()
+  const [sessionId, occurredOn] = useWatch({ control, name: ['sessionId', 'occurredOn'] })
+  const session = useStaffSessions().currentData?.find(({ id }) => id === sessionId)
+  const sessionDate = session && getCalendarDate(session.startsAt, session.timezone)
   return (
     <>
       <ChoiceField
@@ -55,6 +61,12 @@ export function IncidentFields({ timeZone, uploadProgress }: Props) {
           />
         </View>
       </View>
+      {sessionDate && sessionDate !== occurredOn && sessionDate <= getToday(timeZone) && (
+        <Notice
+          message={t('sessions.otherDate', { date: formatCalendarDate(sessionDate) })}
+          action={{ label: t('sessions.useDate'), onPress: () => setValue('occurredOn', sessionDate) }}
+        />
+      )}
       <TextField
         required
         control={control}
@@ -65,6 +77,9 @@ export function IncidentFields({ timeZone, uploadProgress }: Props) {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('peopleInvolved')}
       />
+      {session?.hasRoster && (
+        <PersonsField control={control} name="personIds" label={t('persons.label')} sessionId={session.id} />
+      )}
       <TextField
         control={control}
         name="peopleInvolved"

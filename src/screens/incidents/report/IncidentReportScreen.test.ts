@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { endSession } from '../../../redux/session'
+import { mockRoster } from '../../../testing/attendanceScreens'
 import { createSession, createVolunteer } from '../../../testing/factories/attendance'
 import { createPage } from '../../../testing/factories/pages'
 import { createIncident, createStaffMember } from '../../../testing/factories/staff'
@@ -75,6 +76,9 @@ describe('a completed form', () => {
       timezone: 'America/Denver',
     })
     mockResponse('GET /sessions', [session])
+    await pickDate(/^Date/, '2026-07-01')
+    await pressButton(/^Time/)
+    fireEvent.changeText(screen.getByTestId('date-time-input'), '2026-07-01T15:00')
     await restartApp(app, 'incidents/new')
     await selectSession()
 
@@ -99,6 +103,29 @@ describe('a completed form', () => {
     await submitSuccessfully()
 
     expect(app.services.fileViewer.deleteFile).toHaveBeenCalledWith(createPickedFile())
+  })
+
+  test('names the photo that the server cannot read', async () => {
+    const message = 'Choose a JPEG, PNG or PDF file.'
+    mockErrorResponse('POST /uploads', 415, { code: 'unsupported_file_type', message })
+    await attachPhoto(app.services)
+
+    await pressButton('Submit report')
+
+    expect(await screen.findByText(/“photo.jpg” is damaged/)).not.toHaveTextContent(/PDF/)
+  })
+
+  test('sends the people chosen from the roster', async () => {
+    mockRoster()
+    await restartApp(app, 'incidents/new')
+    await selectSession()
+    await pressButton(/^Participants involved/)
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Ava Whitfield' }))
+    await pressButton('Done')
+
+    const { body } = await submitSuccessfully()
+
+    expect(body).toMatchObject({ personIds: ['person-ava'] })
   })
 
   test('explains a failed upload', async () => {
@@ -255,10 +282,21 @@ describe("a volunteer's session field", () => {
     expect(await screen.findByLabelText('Location')).toHaveDisplayValue('Locker room')
   })
 
-  test("moves the date to an earlier session's day", async () => {
+  test('keeps the entered time', async () => {
     await openForm([createSession({ startsAt: '2026-07-01T21:00:00Z' })])
+    await pressButton(/^Time/)
+    fireEvent.changeText(screen.getByTestId('date-time-input'), '2026-07-01T16:20')
 
     await selectSession()
+
+    expect(await screen.findByLabelText(/^Time, 4:20/)).toBeOnTheScreen()
+  })
+
+  test("offers an earlier session's date", async () => {
+    await openForm([createSession({ startsAt: '2026-07-01T21:00:00Z' })])
+    await selectSession()
+
+    await pressButton('Use that date')
 
     expect(await screen.findByLabelText('Date, Jul 1, 2026')).toBeOnTheScreen()
   })

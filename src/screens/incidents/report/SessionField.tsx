@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import type { SessionResponse } from '../../../api/generated'
 import { useMe } from '../../../api/MeContext'
 import { FieldFrame, PickerButton, useFieldController } from '../../../components'
-import { formatRelativeDay, getCalendarDate, getClockTime, joinDetails } from '../../../formatting'
+import { formatRelativeDay, joinDetails } from '../../../formatting'
 import { useStaffSessions } from '../../../redux/attendance/useStaffSessions'
 import type { IncidentFormValues } from '../../../redux/incidentDraft'
 import { SessionSheet } from './SessionSheet'
@@ -35,20 +35,15 @@ export function SessionField() {
     return joinDetails(title, formatRelativeDay(startsAt, timezone))
   }
 
-  function prefillFields({ room, startsAt, timezone }: SessionResponse) {
-    const { location, occurredOn } = getValues()
+  function prefillLocation({ room }: SessionResponse) {
+    const location = getValues('location')
     const hasTypedLocation = location !== '' && location !== selectedSession?.room
     if (!hasTypedLocation) setValue('location', room ?? '', { shouldValidate: room !== null })
-
-    const sessionDate = getCalendarDate(startsAt, timezone)
-    if (occurredOn !== sessionDate) {
-      setValue('occurredOn', sessionDate)
-      setValue('occurredAt', getClockTime(startsAt, timezone))
-    }
   }
 
   function selectSession(session: SessionResponse | null) {
-    if (session) prefillFields(session)
+    if (session) prefillLocation(session)
+    if (session?.id !== field.value) setValue('personIds', [])
     field.onChange(session?.id ?? null)
     setIsSheetOpen(false)
   }

@@ -35,6 +35,7 @@ function createEmptyValues(timeZone: string): IncidentFormValues {
     occurredOn: getToday(timeZone),
     occurredAt: getClockTime(Date.now(), timeZone),
     location: '',
+    personIds: [],
     peopleInvolved: '',
     description: '',
     photos: [],

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { useGetPersonQuery } from '../../../api/generated'
+import { ListRow, ListSkeleton, Notice, SectionHeader } from '../../../components'
+import { joinDetails } from '../../../formatting'
+import { describeContact } from '../../../safety/describeContact'
+import { MissingPhoneNotice } from '../../../safety/MissingPhoneNotice'
+
+type Props = { personId: string }
+
+/** A child's emergency contacts and pickup adults. Changes are saved at once, outside the wizard. */
+export function ParticipantContacts({ personId }: Props) {
+  const { t } = useTranslation(['safety', 'common'])
+  const navigation = useNavigation()
+  const { currentData: person, error, refetch } = useGetPersonQuery({ personId })
+  const openForm = (contactId?: string) =>
+    navigation.navigate('ContactForm', { personId, role: 'emergency', contactId })
+
+  if (!person) {
+    if (!error) return <ListSkeleton rowCount={1} />
+    const action = { label: t('common:retry'), onPress: refetch }
+    return <Notice tone="warning" message={t('wizard.unavailable')} action={action} />
+  }
+  if (!person.isMinor) return null
+
+  const head = person.pickupAdults.find(({ relationship }) => relationship === null)
+  return (
+    <>
+      {person.isPhoneMissing && <MissingPhoneNotice childNames={[person.firstName]} />}
+      <View>
+        <SectionHeader flush title={t('wizard.title')} />
+        {head && <ListRow flush title={head.name} subtitle={joinDetails(t('rights.pickup'), head.phone)} />}
+        {person.contacts.map((contact) => (
+          <ListRow
+            key={contact.id}
+            flush
+            chevron
+            title={contact.name}
+            subtitle={contact.isRestricted ? t('restrictions.title') : describeContact(contact)}
+            onPress={() => openForm(contact.id)}
+          />
+        ))}
+        <ListRow
+          flush
+          icon="plus"
+          title={t('wizard.add', { name: person.firstName })}
+          titleColor="link"
+          onPress={() => openForm()}
+        />
+      </View>
+    </>
+  )
+}

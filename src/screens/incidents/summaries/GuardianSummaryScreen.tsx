@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { useAcknowledgeGuardianSummaryMutation, useGetGuardianSummaryQuery, type GuardianSummaryDetail } from '../../../api/generated'
+import {
+  Avatar, Button, CallButton, DetailSkeleton, ErrorNotice, Header, ListRow, Notice, QueryView, Screen, ScreenFooter, ScrollContent, SectionHeader, Text, useOfflineReason,
+} from '../../../components'
+import { formatDateTime, formatFullName, joinDetails } from '../../../formatting'
+import type { ScreenProps } from '../../../navigation/params'
+import { spacing } from '../../../theme'
+
+export function GuardianSummaryScreen({ route }: ScreenProps<'GuardianSummary'>) {
+  const id = route.params.summaryId
+  const { t } = useTranslation('incidents')
+  const offlineReason = useOfflineReason()
+  const query = useGetGuardianSummaryQuery({ id })
+  const [acknowledgeSummary, request] = useAcknowledgeGuardianSummaryMutation()
+
+  function renderSummary(summary: GuardianSummaryDetail) {
+    const { person, branch, acknowledgedAt, acknowledgedByName } = request.data ?? summary
+    return (
+      <>
+        <ScrollContent onRefresh={query.refetch}>
+          <ListRow
+            leading={<Avatar name={person.firstName} colorIndex={person.colorIndex} size={56} />}
+            title={formatFullName(person)}
+            titleVariant="heading"
+            subtitle={joinDetails(summary.sessionTitle, formatDateTime(summary.occurredAt, branch.timezone))}
+            tags={[{ label: t(`types.${summary.type}`), tone: 'warning' }]}
+            style={styles.heading}
+          />
+          <SectionHeader title={t('fields.description')} />
+          <Text selectable style={styles.text}>{summary.text}</Text>
+          <SectionHeader title={t('guardian.questions')} />
+          <ListRow title={branch.name} subtitle={branch.phone} trailing={<CallButton name={branch.name} phone={branch.phone} />} />
+        </ScrollContent>
+        <ScreenFooter>
+          <ErrorNotice error={acknowledgedAt ? undefined : request.error} />
+          {acknowledgedAt ? (
+            <Notice
+              tone="success"
+              message={t('summary.acknowledged', { name: acknowledgedByName, time: formatDateTime(acknowledgedAt, branch.timezone) })}
+            />
+          ) : (
+            <Button
+              label={t('guardian.acknowledge')}
+              caption={t('guardian.acknowledgeHint')}
+              loading={request.isLoading}
+              disabledReason={offlineReason}
+              onPress={() => acknowledgeSummary({ id })}
+            />
+          )}
+        </ScreenFooter>
+      </>
+    )
+  }
+
+  return (
+    <Screen header={<Header title={t('guardian.title')} />}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>{renderSummary}</QueryView>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingVertical: spacing.gutter },
+  text: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+})
