@@ -102,12 +102,26 @@ export type PersonRecord = {
 export type HealthRecordOptions = {
   person: PersonRecord
   allergies?: string[] | null
+  medications?:
+    | {
+        [key: string]: string
+      }[]
+    | null
   conditions?: string | null
 }
 export type ContactOptions = {
   person: PersonRecord
   name?: string | null
   isPickup?: boolean | null
+}
+export type PickupRestrictionOptions = {
+  person: PersonRecord
+  name?: string | null
+  isFromDesk?: boolean | null
+}
+export type GuardianSummaryOptions = {
+  person: PersonRecord
+  reporter: UserRecord
 }
 export type BranchOptions = {
   timezone?: string | null
@@ -573,6 +587,60 @@ export function createContact(contactOptions: ContactOptions, opts?: Oazapfts.Re
         ...opts,
         method: 'POST',
         body: contactOptions,
+      }),
+    ),
+  )
+}
+/**
+ * Create Pickup Restriction
+ */
+export function createPickupRestriction(
+  pickupRestrictionOptions: PickupRestrictionOptions,
+  opts?: Oazapfts.RequestOpts,
+) {
+  return oazapfts.ok(
+    oazapfts.fetchJson<
+      | {
+          status: 200
+          data: BaseRecord
+        }
+      | {
+          status: 422
+          data: HttpValidationError
+        }
+    >(
+      '/dev/pickup-restrictions',
+      oazapfts.json({
+        ...opts,
+        method: 'POST',
+        body: pickupRestrictionOptions,
+      }),
+    ),
+  )
+}
+/**
+ * Create Guardian Summary
+ */
+export function createGuardianSummary(
+  guardianSummaryOptions: GuardianSummaryOptions,
+  opts?: Oazapfts.RequestOpts,
+) {
+  return oazapfts.ok(
+    oazapfts.fetchJson<
+      | {
+          status: 200
+          data: BaseRecord
+        }
+      | {
+          status: 422
+          data: HttpValidationError
+        }
+    >(
+      '/dev/guardian-summaries',
+      oazapfts.json({
+        ...opts,
+        method: 'POST',
+        body: guardianSummaryOptions,
       }),
     ),
   )

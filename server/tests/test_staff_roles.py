@@ -92,7 +92,12 @@ async def path_parameters(session, settings, branch, occurrence, users, head, av
     event = await create_event(session, branch, starts_in=timedelta(hours=1))
     return {
         "staff-counts": {},
-        "sessions": {"id": occurrence.id, "person_id": head.person_id, "upload_id": upload.id, "dose_id": uuid4()},
+        "sessions": {
+            "id": occurrence.id,
+            "person_id": head.person_id,
+            "upload_id": upload.id,
+            "dose_id": uuid4(),
+        },
         "attendance": {},
         "incidents": {"id": incident.id, "upload_id": upload.id},
         "tasks": {"id": task.id, "item_id": task.items[0].id},

@@ -2,7 +2,11 @@ import { createNextState } from '@reduxjs/toolkit'
 import type { PersistedState } from 'redux-persist'
 
 type StoredAdult = { id: string; name: string; phone: string | null; relationship: string | null }
-type StoredSheet = { personId: string; emergencyContacts: StoredAdult[]; pickupAdults: StoredAdult[] }
+type StoredSheet = {
+  personId: string
+  emergencyContacts: StoredAdult[]
+  pickupAdults: StoredAdult[]
+}
 type StoredState = NonNullable<PersistedState> & {
   safetySheets?: { sheets: StoredSheet[] }[]
   incidentDraft?: { values: object } | null

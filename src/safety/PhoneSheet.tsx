@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next'
 
 import { applyFieldErrors } from '../api/errors'
 import { useUpdateMeMutation } from '../api/generated'
-import { BottomSheet, Button, ErrorNotice, PhoneField, useOfflineReason, useSheetDiscardGuard, useSnackbar } from '../components'
+import {
+  BottomSheet,
+  Button,
+  ErrorNotice,
+  PhoneField,
+  useOfflineReason,
+  useSheetDiscardGuard,
+  useSnackbar,
+} from '../components'
 
 type Props = { onClose: () => void }
 
@@ -16,7 +24,11 @@ export function PhoneSheet({ onClose }: Props) {
   const [error, setError] = useState<unknown>()
   const form = useForm({ defaultValues: { phone: '' } })
   const { isDirty, isSubmitting } = form.formState
-  const { discardSheet, requestClose } = useSheetDiscardGuard({ hasChanges: isDirty, isSubmitting, onClose })
+  const { discardSheet, requestClose } = useSheetDiscardGuard({
+    hasChanges: isDirty,
+    isSubmitting,
+    onClose,
+  })
 
   async function savePhone(userUpdate: { phone: string }) {
     setError(undefined)
@@ -38,10 +50,21 @@ export function PhoneSheet({ onClose }: Props) {
       footer={
         <>
           <ErrorNotice error={error} />
-          <Button label={t('common:save')} loading={isSubmitting} disabledReason={offlineReason} onPress={form.handleSubmit(savePhone)} />
+          <Button
+            label={t('common:save')}
+            loading={isSubmitting}
+            disabledReason={offlineReason}
+            onPress={form.handleSubmit(savePhone)}
+          />
         </>
       }>
-      <PhoneField required control={form.control} name="phone" label={t('phone.label')} hint={t('phone.hint')} />
+      <PhoneField
+        required
+        control={form.control}
+        name="phone"
+        label={t('phone.label')}
+        hint={t('phone.hint')}
+      />
       {discardSheet}
     </BottomSheet>
   )

@@ -43,7 +43,10 @@ beforeEach(() => {
   mockResponse('GET /healthz', {})
   mockResponse('POST /auth/revoke')
   mockResponse('GET /me', createMe())
-  mockResponse('GET /household/safety-alerts', { childrenWithoutPhone: [], unacknowledgedSummaries: [] })
+  mockResponse('GET /household/safety-alerts', {
+    childrenWithoutPhone: [],
+    unacknowledgedSummaries: [],
+  })
   mockResponse('GET /registrations', createPage([]))
   mockResponse('GET /schedule', createPage([]))
   mockResponse('GET /balance', createBalance())

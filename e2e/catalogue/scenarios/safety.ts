@@ -1,13 +1,25 @@
 import { createFamilyAtNoon } from '../../support/classes'
 import type { TestData } from '../../support/TestData'
 import type { Scenario } from '../Scenario'
-import { closeSheet, fillField, goBack, openSheet, pressButton, pressControl, waitForText } from '../steps'
+import {
+  closeSheet,
+  fillField,
+  goBack,
+  openSheet,
+  pressButton,
+  pressControl,
+  waitForText,
+} from '../steps'
 
 async function createCampDay(data: TestData) {
   const family = await createFamilyAtNoon(data)
   const { branch, ava } = family
   const staff = await data.createStaffUser({ branch })
-  const occurrence = await data.createStaffedOccurrence({ branch, assignees: [staff], persons: [ava] })
+  const occurrence = await data.createStaffedOccurrence({
+    branch,
+    assignees: [staff],
+    persons: [ava],
+  })
   await data.createPickupRestriction({ person: ava, isFromDesk: true })
   return { ...family, staff, occurrence }
 }
@@ -24,7 +36,14 @@ export const safetyScenarios: Scenario[] = [
     },
     views: [
       { name: 'alerts', route: 'SafetySheet' },
-      { name: 'dose-logged', steps: [openSheet('Log dose of Albuterol'), pressButton('Log this dose'), waitForText('Dose logged')] },
+      {
+        name: 'dose-logged',
+        steps: [
+          openSheet('Log dose of Albuterol'),
+          pressButton('Log this dose'),
+          waitForText('Dose logged'),
+        ],
+      },
       { name: 'log-dose', route: 'SafetySheet', steps: [openSheet('Log dose of Albuterol')] },
       { name: 'retract-dose', steps: [closeSheet, openSheet(/^Correct Albuterol/)] },
     ],
@@ -54,7 +73,12 @@ export const safetyScenarios: Scenario[] = [
     views: [
       { name: 'home', steps: [waitForText('Add a phone number')] },
       { name: 'phone', steps: [openSheet('Add your number')] },
-      { name: 'summary', route: 'GuardianSummary', steps: [closeSheet, pressButton('Read the report')], requestPath: /^\/guardian-summaries\// },
+      {
+        name: 'summary',
+        route: 'GuardianSummary',
+        steps: [closeSheet, pressButton('Read the report')],
+        requestPath: /^\/guardian-summaries\//,
+      },
     ],
   },
   {
@@ -76,7 +100,10 @@ export const safetyScenarios: Scenario[] = [
           pressControl('checkbox', 'Ava Whitfield'),
         ],
       },
-      { name: 'summary', steps: [pressButton('Done'), pressButton('Submit report'), openSheet(/^Send guardians/)] },
+      {
+        name: 'summary',
+        steps: [pressButton('Done'), pressButton('Submit report'), openSheet(/^Send guardians/)],
+      },
       { name: 'sent', steps: [pressButton('Send summary'), waitForText('Summary sent')] },
     ],
   },

@@ -2,12 +2,11 @@ from fastapi import APIRouter
 
 from dev.e2e_routes.loading import load_record
 from dev.e2e_routes.schemas import BaseRecord, Options, PersonRecord, UserRecord
-from dev.factories import health
+from dev.factories import health, incidents
+from fieldhouse.auth.models import User
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.health.models import ContactLink
 from fieldhouse.households.models import Person, PickupRestriction
-from dev.factories import incidents
-from fieldhouse.auth.models import User
 from fieldhouse.incidents.models import GuardianSummary
 
 router = APIRouter()

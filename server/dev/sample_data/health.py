@@ -8,7 +8,12 @@ from typing import Any
 from PIL import Image, ImageDraw
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.factories.health import create_contact, create_health_record, create_immunization, create_pickup_restriction
+from dev.factories.health import (
+    create_contact,
+    create_health_record,
+    create_immunization,
+    create_pickup_restriction,
+)
 from dev.factories.uploads import create_upload
 from dev.sample_data.center import SampleCenter
 from fieldhouse.health.models import Contact, ContactLink, Immunization
@@ -99,9 +104,9 @@ async def load_other_children_records(session: AsyncSession, center: SampleCente
         for child in sample.children:
             session.add(build_link(parent, child, "Parent"))
             session.add(build_link(grandmother, child, "Grandmother"))
-            if sample.household.name == "Castillo":
+            if index % 7 == 1:
                 await create_pickup_restriction(
-                    session, child, note="Call the parents and the front desk.", is_from_desk=True
+                    session, child, name="Victor Hale", note="Call the parents and the front desk."
                 )
             await create_health_record(session, child, **next(health_records))
 

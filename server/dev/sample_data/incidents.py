@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.factories.incidents import create_guardian_summary, create_incident, create_incident_note
 from dev.sample_data.center import SampleCenter
+from fieldhouse.attendance.rosters import list_roster_entries
 from fieldhouse.catalog.models import Occurrence, StaffAssignment
 from fieldhouse.incidents.models import IncidentStatus, IncidentType
 
@@ -40,6 +41,8 @@ async def _create_incident_in_review(session: AsyncSession, center: SampleCenter
         .limit(1)
     )
     first_lesson = lessons.one()
+    entries = await list_roster_entries(session, [first_lesson.id], include_unlisted=True)
+    child = next(entry.person for entry in entries if entry.person not in (center.ava, center.theo))
     incident = await create_incident(
         session,
         center.volunteer,
@@ -47,23 +50,21 @@ async def _create_incident_in_review(session: AsyncSession, center: SampleCenter
         occurred_at=first_lesson.starts_at,
         reported_at=first_lesson.ends_at,
         location="Teaching Pool",
-        people_involved="Leo Castillo (8); lifeguard Priya Nair gave first aid",
+        people_involved="Lifeguard Priya Nair gave first aid",
         description=(
-            "Leo slipped on the deck by the steps and scraped his left knee. He did not hit his "
-            "head. We cleaned and bandaged the knee, and he watched the lesson from the bench."
+            f"{child.first_name} slipped on the deck by the steps and scraped a knee. We cleaned "
+            "and bandaged it. There was no bump to the head."
         ),
         status=IncidentStatus.IN_REVIEW,
     )
-    children = [child for sample in center.households for child in sample.children]
-    leo = next(child for child in children if child.full_name == "Leo Castillo")
     await create_guardian_summary(
-        session, incident, leo, text=incident.description, sent_at=first_lesson.ends_at
+        session, incident, child, text=incident.description, sent_at=first_lesson.ends_at
     )
     await create_incident_note(
         session,
         incident,
         center.staff,
-        text="Called Leo's father. The knee is healing well.",
+        text="Called the family. The knee is healing well.",
         new_status=IncidentStatus.IN_REVIEW,
         created_at=first_lesson.ends_at + timedelta(days=1),
     )

@@ -7,11 +7,13 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.deadlines import validate_change_time
+from fieldhouse.attendance.notifications import get_day_target
 from fieldhouse.attendance.occurrences import (
     find_formerly_assigned_occurrences,
     get_staff_occurrence,
 )
 from fieldhouse.attendance.rosters import list_roster_entries
+from fieldhouse.attendance.sheet_updates import publish_sheet_changes
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence
 from fieldhouse.core.clock import get_current_time
@@ -89,9 +91,10 @@ async def log_dose(
                 title=occurrence.offering.title,
                 time=format_date_time(dose.given_at, occurrence.offering.branch.timezone),
             ),
-            target=f"registrations/{roster_entries[0].registration_id}",
+            target=get_day_target(roster_entries[0]),
         )
         await send_notices(session, [notice], actor=principal.actor)
+        await publish_sheet_changes(session, person.household_id)
     return dose
 
 

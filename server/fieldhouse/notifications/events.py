@@ -33,6 +33,7 @@ class EventType(StrEnum):
     ACCESS_REVOKED = "access_revoked"
     # Published by attendance.live_updates, not by a trigger.
     ROSTER_CHANGED = "roster_changed"
+    SAFETY_SHEETS_CHANGED = "safety_sheets_changed"
 
 
 class UserEvent(BaseModel):

@@ -24,6 +24,8 @@ async def build_live_message(session: AsyncSession, event: UserEvent) -> LiveMes
         return LiveMessage(type="notifications_read")
     if event.type is EventType.ROSTER_CHANGED:
         return LiveMessage(type="roster_changed", session_id=event.occurrence_id)
+    if event.type is EventType.SAFETY_SHEETS_CHANGED:
+        return LiveMessage(type="safety_sheets_changed", session_id=event.occurrence_id)
     notification = await session.get_one(Notification, event.notification_id)
     preferences = await get_preferences(session, user_id=event.user_id)
     preference = preferences[CATEGORY_BY_TYPE[notification.type]]

@@ -42,8 +42,14 @@ class DeviceRegistration(RequestModel):
 class LiveMessage(ResponseModel):
     """A WebSocket message. Changes made before `ready` are not sent."""
 
-    type: Literal["ready", "notification_created", "notifications_read", "roster_changed"]
-    # Set on `roster_changed`.
+    type: Literal[
+        "ready",
+        "notification_created",
+        "notifications_read",
+        "roster_changed",
+        "safety_sheets_changed",
+    ]
+    # Set on `roster_changed` and `safety_sheets_changed`.
     session_id: UUID | None = None
     notification: NotificationResponse | None = None
     # Whether `notification` is unread and the user's toggles allow a device alert for it.

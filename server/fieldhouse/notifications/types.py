@@ -109,6 +109,8 @@ SAFETY_TYPES = frozenset(
         NotificationType.CHILD_ABSENT,
         NotificationType.PICKUP_FLAGGED,
         NotificationType.ATTENDANCE_CORRECTED,
+        NotificationType.INCIDENT_REPORTED,
+        NotificationType.INCIDENT_SUMMARY_SENT,
     }
 )
 
@@ -149,8 +151,6 @@ MAILED_TYPES = PAYMENT_TYPES | {
     NotificationType.CANCELLED_BY_BRANCH,
     NotificationType.RENTAL_APPROVED,
     NotificationType.RENTAL_DECLINED,
-    NotificationType.INCIDENT_REPORTED,
-    NotificationType.INCIDENT_SUMMARY_SENT,
     NotificationType.SIGNATURE_REQUIRED,
     NotificationType.MEMBERSHIP_CHANGED,
     NotificationType.DUES_INVOICED,

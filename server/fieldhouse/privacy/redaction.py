@@ -28,7 +28,11 @@ from fieldhouse.staff_tasks.models import Task, TaskItem
 RedactionTarget = tuple[ColumnElement[bool], Sequence[InstrumentedAttribute[Any]]]
 
 # Staff receive these about people of other households.
-_STAFF_NOTIFICATION_TYPES = (NotificationType.MARK_REPLACED, NotificationType.PICKUP_FLAGGED)
+_STAFF_NOTIFICATION_TYPES = (
+    NotificationType.MARK_REPLACED,
+    NotificationType.PICKUP_FLAGGED,
+    NotificationType.INCIDENT_REPORTED,
+)
 
 # The name in the description of a line with a person_id, as in "Summer Day Camp: Summer × 2".
 _LINE_NAME_PATTERN = r": [^:×]*( × \d+)?$"

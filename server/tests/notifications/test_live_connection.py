@@ -246,3 +246,14 @@ async def test_colleagues_mark_announces_the_changed_roster(
 
     message = await receive_message(websocket)
     assert (message["type"], message["sessionId"]) == ("roster_changed", str(occurrence.id))
+
+
+async def test_do_not_release_entry_announces_the_changed_sheets(
+    session, branch, connect_user, volunteer, client, ava
+):
+    await create_staffed_occurrence(session, branch, assignees=[volunteer], persons=[ava])
+    websocket = await connect_user(volunteer)
+
+    await client.post(f"/persons/{ava.id}/pickup-restrictions", json={"name": "Victor Castillo"})
+
+    assert (await receive_message(websocket))["type"] == "safety_sheets_changed"

@@ -52,11 +52,15 @@ export function enqueueDose(dose: QueuedDose): AppThunk<Promise<void>> {
   }
 }
 
-function removeDose(queue: DoseQueue, { doseId, doseInput }: LogDoseApiArg): QueuedDose | undefined {
+function removeDose(
+  queue: DoseQueue,
+  { doseId, doseInput }: LogDoseApiArg,
+): QueuedDose | undefined {
   queue.failureCount = 0
   const index = queue.doses.findIndex(
     ({ request }) =>
-      request.doseId === doseId && request.doseInput.retractionReason === doseInput.retractionReason,
+      request.doseId === doseId &&
+      request.doseInput.retractionReason === doseInput.retractionReason,
   )
   return index === -1 ? undefined : queue.doses.splice(index, 1)[0]
 }

@@ -1,7 +1,13 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit'
 
 import { isDenial } from '../../api/errors'
-import { api, type DoseResponse, type SafetySheetResponse, type SafetySheetSetResponse } from '../../api/generated'
+import {
+  api,
+  type DoseResponse,
+  type SafetySheetResponse,
+  type SafetySheetSetResponse,
+} from '../../api/generated'
+import type { AppThunk } from '../store'
 
 type StoredSheetSet = SafetySheetSetResponse & { sessionId: string; fetchedAt: number }
 
@@ -57,7 +63,18 @@ export const safetySheetsSlice = createSlice({
 
 export const { expiryChecked } = safetySheetsSlice.actions
 
-function addMissingDoses(sheet: SafetySheetResponse, storedDoses: DoseResponse[]): SafetySheetResponse {
+/** Waits for a download in flight, which may predate the change, and then starts another. */
+export function refreshSafetySheets(id: string): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(api.util.getRunningQueryThunk('getSafetySheets', { id }))
+    dispatch(getSafetySheets.initiate({ id }, { forceRefetch: true, subscribe: false }))
+  }
+}
+
+function addMissingDoses(
+  sheet: SafetySheetResponse,
+  storedDoses: DoseResponse[],
+): SafetySheetResponse {
   const ownDoses = storedDoses.filter(({ personId }) => personId === sheet.personId)
   const dosesById = new Map([...ownDoses, ...sheet.doses].map((dose) => [dose.id, dose]))
   return { ...sheet, doses: [...dosesById.values()] }

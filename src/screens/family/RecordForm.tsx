@@ -66,7 +66,11 @@ export function RecordForm<Stored, Values extends FieldValues>(props: Props<Stor
         {children}
         <View>
           {[removal].flat().map((item) => (
-            <RemoveButton key={item.label} {...item} onRemoved={() => closeScreen(t('removed'), navigateAfterRemoval)} />
+            <RemoveButton
+              key={item.label}
+              {...item}
+              onRemoved={() => closeScreen(t('removed'), navigateAfterRemoval)}
+            />
           ))}
         </View>
       </ScrollContent>

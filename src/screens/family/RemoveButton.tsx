@@ -41,13 +41,17 @@ export function RemoveButton({ label, title, message, iconOnly, onRemove, onRemo
 
   return (
     <>
-      {iconOnly ? <IconButton icon="trash-can-outline" label={label} onPress={() => setIsConfirming(true)} /> : <ListRow
-        flush
-        icon="trash-can-outline"
-        title={label}
-        titleColor="error"
-        onPress={() => setIsConfirming(true)}
-      />}
+      {iconOnly ? (
+        <IconButton icon="trash-can-outline" label={label} onPress={() => setIsConfirming(true)} />
+      ) : (
+        <ListRow
+          flush
+          icon="trash-can-outline"
+          title={label}
+          titleColor="error"
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
       <ConfirmSheet
         destructive
         visible={isConfirming}

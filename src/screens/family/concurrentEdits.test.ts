@@ -80,7 +80,11 @@ describe('when a refetch brings a change to the edited field', () => {
 
 test('editing a relationship keeps a revoked pickup right and a removed sibling', async () => {
   const requests = mockVersionedRoute('PUT /contacts/:id', 2)
-  const contacts = [createContact({ otherRights: [{ personId: 'person-theo', isEmergency: true, isPickup: true }] })]
+  const contacts = [
+    createContact({
+      otherRights: [{ personId: 'person-theo', isEmergency: true, isPickup: true }],
+    }),
+  ]
   await openForm({ contacts, siblings }, /^Authorized pickups/, /^Edit June/)
   await fillField('Relationship to Ava', 'Nana')
   changeOnServer({ contacts: [createContact({ isPickup: false, version: 2 })], siblings })

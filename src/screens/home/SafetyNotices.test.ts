@@ -8,7 +8,10 @@ import { renderApp } from '../../testing/renderApp'
 const ava = createPerson({ id: 'person-ava', firstName: 'Ava' })
 
 test('a parent adds the missing phone number from Home', async () => {
-  mockResponse('GET /household/safety-alerts', { childrenWithoutPhone: [ava], unacknowledgedSummaries: [] })
+  mockResponse('GET /household/safety-alerts', {
+    childrenWithoutPhone: [ava],
+    unacknowledgedSummaries: [],
+  })
   const requests = mockResponse('PATCH /me')
   await renderApp()
   await pressButton('Add your number')
@@ -23,11 +26,25 @@ test('a parent adds the missing phone number from Home', async () => {
 test('a parent opens and acknowledges an incident summary from Home', async () => {
   const sentAt = '2027-01-12T16:00:00Z'
   const summary = {
-    id: 'summary-1', person: ava, text: 'Ava scraped a knee.', type: 'injury', occurredAt: sentAt, sessionTitle: 'Day Camp', branch: createBranch(), acknowledgedAt: null,
+    id: 'summary-1',
+    person: ava,
+    text: 'Ava scraped a knee.',
+    type: 'injury',
+    occurredAt: sentAt,
+    sessionTitle: 'Day Camp',
+    branch: createBranch(),
+    acknowledgedAt: null,
   }
-  mockResponse('GET /household/safety-alerts', { childrenWithoutPhone: [], unacknowledgedSummaries: [summary] })
+  mockResponse('GET /household/safety-alerts', {
+    childrenWithoutPhone: [],
+    unacknowledgedSummaries: [summary],
+  })
   mockResponse('GET /guardian-summaries/summary-1', summary)
-  mockResponse('PUT /guardian-summaries/summary-1/acknowledgement', { ...summary, acknowledgedAt: sentAt, acknowledgedByName: 'Dana Whitfield' })
+  mockResponse('PUT /guardian-summaries/summary-1/acknowledgement', {
+    ...summary,
+    acknowledgedAt: sentAt,
+    acknowledgedByName: 'Dana Whitfield',
+  })
   await renderApp()
   await pressButton('Read the report')
 

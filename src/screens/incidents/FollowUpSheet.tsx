@@ -96,7 +96,13 @@ export function FollowUpSheet({ incident, onClose }: Props) {
           rules={{ validate: validateText }}
         />
         {incident.sessionId !== null && (
-          <PersonsField control={control} name="personIds" label={t('persons.label')} sessionId={incident.sessionId} linkedIds={incident.persons.map(({ id }) => id)} />
+          <PersonsField
+            control={control}
+            name="personIds"
+            label={t('persons.label')}
+            sessionId={incident.sessionId}
+            linkedIds={incident.persons.map(({ id }) => id)}
+          />
         )}
       </FormLock>
       {discardSheet}

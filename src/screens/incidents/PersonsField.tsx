@@ -4,20 +4,35 @@ import { useTranslation } from 'react-i18next'
 
 import { useGetRosterQuery } from '../../api/generated'
 import {
-  BottomSheet, Button, Checkbox, EmptyState, FieldFrame, ListSkeleton, PickerButton, QueryFallback, toggleValue, useFieldController, type FieldProps,
+  BottomSheet,
+  Button,
+  Checkbox,
+  EmptyState,
+  FieldFrame,
+  ListSkeleton,
+  PickerButton,
+  QueryFallback,
+  toggleValue,
+  useFieldController,
+  type FieldProps,
 } from '../../components'
 import { formatFullName, formatList } from '../../formatting'
 import { selectRoster } from '../../redux/attendance/selectors'
 import { useAppSelector } from '../../redux/hooks'
 
-type Props<Values extends FieldValues, Name extends FieldPath<Values>> = FieldProps<Values, Name> & {
+type Props<Values extends FieldValues, Name extends FieldPath<Values>> = FieldProps<
+  Values,
+  Name
+> & {
   sessionId: string
   /** The people who are already linked, and cannot be unlinked. */
   linkedIds?: string[]
 }
 
 /** Chooses people from a session's roster, which is stored on the phone and so works offline. */
-export function PersonsField<Values extends FieldValues, Name extends FieldPath<Values>>(props: Props<Values, Name>) {
+export function PersonsField<Values extends FieldValues, Name extends FieldPath<Values>>(
+  props: Props<Values, Name>,
+) {
   const { sessionId, label, linkedIds = [] } = props
   const { t } = useTranslation('incidents')
   const [isSheetOpen, setIsSheetOpen] = useState(false)
@@ -25,7 +40,9 @@ export function PersonsField<Values extends FieldValues, Name extends FieldPath<
   const persons = useAppSelector((state) => selectRoster(state, sessionId)?.persons)
   const { field, error, containerRef } = useFieldController(props)
   const selectedIds: string[] = field.value
-  const selectedNames = (persons ?? []).filter(({ id }) => selectedIds.includes(id)).map(formatFullName)
+  const selectedNames = (persons ?? [])
+    .filter(({ id }) => selectedIds.includes(id))
+    .map(formatFullName)
   const closeSheet = () => setIsSheetOpen(false)
   return (
     <FieldFrame ref={containerRef} label={label} error={error}>
@@ -37,9 +54,15 @@ export function PersonsField<Values extends FieldValues, Name extends FieldPath<
         invalid={error !== undefined}
         onPress={() => setIsSheetOpen(true)}
       />
-      <BottomSheet visible={isSheetOpen} title={t('persons.title')} onClose={closeSheet} footer={<Button label={t('persons.done')} onPress={closeSheet} />}>
+      <BottomSheet
+        visible={isSheetOpen}
+        title={t('persons.title')}
+        onClose={closeSheet}
+        footer={<Button label={t('persons.done')} onPress={closeSheet} />}>
         {!persons && <QueryFallback query={query} skeleton={<ListSkeleton rowCount={3} />} />}
-        {persons?.length === 0 && <EmptyState icon="account-multiple-outline" message={t('persons.empty')} />}
+        {persons?.length === 0 && (
+          <EmptyState icon="account-multiple-outline" message={t('persons.empty')} />
+        )}
         {persons?.map((person) => (
           <Checkbox
             key={person.id}

@@ -96,6 +96,11 @@ function createStyles({ colors }: Theme) {
       borderRadius: radii.pill,
       backgroundColor: colors.backdrop,
     },
-    instructions: { minHeight: RESULT_MIN_HEIGHT, justifyContent: 'center', gap: spacing.xs, marginTop: spacing.md },
+    instructions: {
+      minHeight: RESULT_MIN_HEIGHT,
+      justifyContent: 'center',
+      gap: spacing.xs,
+      marginTop: spacing.md,
+    },
   })
 }

@@ -53,9 +53,21 @@ export function ScanResultPanel({ scan, onRetry, onClose }: Props) {
         <View style={styles.row}>
           <Icon name={icon} size={isCompact ? 32 : 44} color={foreground} />
           <View style={styles.texts}>
-            <Text role="heading" variant={isCompact ? 'heading' : 'title'} color={foreground} style={styles.title}>{title}</Text>
-            {holderName ? <Text variant="bodyMedium" color={foreground}>{holderName}</Text> : null}
-            <Text variant="bodySmall" color={foreground}>{description}</Text>
+            <Text
+              role="heading"
+              variant={isCompact ? 'heading' : 'title'}
+              color={foreground}
+              style={styles.title}>
+              {title}
+            </Text>
+            {holderName ? (
+              <Text variant="bodyMedium" color={foreground}>
+                {holderName}
+              </Text>
+            ) : null}
+            <Text variant="bodySmall" color={foreground}>
+              {description}
+            </Text>
           </View>
         </View>
         {scan.status === 'failed' && onRetry && (

@@ -59,7 +59,9 @@ describe('the camera', () => {
     await scanCode()
 
     await screen.findByText('Admitted')
-    await waitFor(() => expect(screen.queryAllByText('Admitted').length).toBe(0), { timeout: 2 * ADMITTED_DISPLAY_MS })
+    await waitFor(() => expect(screen.queryAllByText('Admitted').length).toBe(0), {
+      timeout: 2 * ADMITTED_DISPLAY_MS,
+    })
   })
 
   test('updates the count after an admission', async () => {

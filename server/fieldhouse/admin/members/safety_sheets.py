@@ -18,6 +18,7 @@ from fieldhouse.admin.core.record_pages import RecordAction, identify_record
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.attendance.safety_sheets import ACCESS_MARGIN
 from fieldhouse.attendance.sheet_contents import load_safety_sheets
+from fieldhouse.attendance.sheet_updates import publish_sheet_changes
 from fieldhouse.auth.actor import FRONT_DESK_ACTOR
 from fieldhouse.catalog import models as catalog
 from fieldhouse.core.clock import get_current_date, get_current_time
@@ -54,7 +55,7 @@ class AddRestriction(RecordAction[Person, RestrictionForm]):
     slug = "do-not-release"
     label = "Add do-not-release entry"
     form_class = RestrictionForm
-    success_message = "Entry added. Tell the staff of a session that is running now."
+    success_message = "Entry added. Staff whose phones are offline won't see it yet."
 
     def is_available(self) -> bool:
         today = get_current_date(self.record.household.branch.timezone)
@@ -80,6 +81,7 @@ class AddRestriction(RecordAction[Person, RestrictionForm]):
             note=form.note.data or "",
             actor=FRONT_DESK_ACTOR,
         )
+        await publish_sheet_changes(self.session, self.record.household_id)
 
 
 class RemoveRestriction(RecordAction[Person, RestrictionRemovalForm]):
@@ -102,6 +104,7 @@ class RemoveRestriction(RecordAction[Person, RestrictionRemovalForm]):
         for entry in await list_restrictions(self.session, [self.record.id]):
             if entry.id == form.restriction_id.data:
                 await remove_restriction(self.session, restriction=entry, actor=FRONT_DESK_ACTOR)
+        await publish_sheet_changes(self.session, self.record.household_id)
 
 
 class SafetySheetView(RecordView[Person]):

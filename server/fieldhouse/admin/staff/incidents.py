@@ -7,14 +7,14 @@ from sqlalchemy.orm import joinedload
 from starlette.responses import Response
 from wtforms import Form
 
-from fieldhouse.admin.core.choice_fields import EnumField, RecordField
+from fieldhouse.admin.core.choice_fields import EnumField, RecordField, create_record_choices
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.dependencies import CurrentContext
 from fieldhouse.admin.core.fields import MultilineField
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import EditAction
+from fieldhouse.admin.core.record_pages import EditAction, RecordAction
 from fieldhouse.admin.core.rendering import format_label
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.auth.actor import FRONT_DESK_ACTOR

@@ -1,9 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.attendance.sheet_updates import publish_own_sheet_changes
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import ManagedPersonId, ensure_persons_are_managed
 from fieldhouse.auth.principal import Principal
@@ -15,7 +16,7 @@ from fieldhouse.health.schemas import ContactInput, ContactRemoval, ContactSumma
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
 from fieldhouse.idempotency.results import register_result_loader
 
-router = APIRouter(tags=["family"])
+router = APIRouter(tags=["family"], dependencies=[Depends(publish_own_sheet_changes)])
 
 
 async def _parse_details(

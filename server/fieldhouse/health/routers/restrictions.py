@@ -1,8 +1,9 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.attendance.sheet_updates import publish_own_sheet_changes
 from fieldhouse.auth.household_access import (
     HouseholdHeadPrincipal,
     ManagedPersonId,
@@ -16,7 +17,7 @@ from fieldhouse.households.queries import lock_current_persons
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
 from fieldhouse.idempotency.results import register_result_loader
 
-router = APIRouter(tags=["family"])
+router = APIRouter(tags=["family"], dependencies=[Depends(publish_own_sheet_changes)])
 
 
 async def _load_restriction_response(

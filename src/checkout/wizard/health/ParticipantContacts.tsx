@@ -31,7 +31,9 @@ export function ParticipantContacts({ personId }: Props) {
       {person.isPhoneMissing && <MissingPhoneNotice childNames={[person.firstName]} />}
       <View>
         <SectionHeader flush title={t('wizard.title')} />
-        {head && <ListRow flush title={head.name} subtitle={joinDetails(t('rights.pickup'), head.phone)} />}
+        {head && (
+          <ListRow flush title={head.name} subtitle={joinDetails(t('rights.pickup'), head.phone)} />
+        )}
         {person.contacts.map((contact) => (
           <ListRow
             key={contact.id}

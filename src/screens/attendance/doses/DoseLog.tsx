@@ -30,8 +30,13 @@ export function DoseLog({ session, personName, doses, action }: Props) {
         subtitle={joinDetails(time, dose.givenByName, dose.retractionReason)}
         tags={tags}
         trailing={
-          dose.givenByUserId === me.id && !dose.retractionReason && (
-            <IconButton icon="undo-variant" label={t('doses.correct', { title, time })} onPress={() => setDoseToRetract(dose)} />
+          dose.givenByUserId === me.id &&
+          !dose.retractionReason && (
+            <IconButton
+              icon="undo-variant"
+              label={t('doses.correct', { title, time })}
+              onPress={() => setDoseToRetract(dose)}
+            />
           )
         }
       />
@@ -41,10 +46,17 @@ export function DoseLog({ session, personName, doses, action }: Props) {
   return (
     <>
       <SectionHeader title={t('doses.title')} action={action} />
-      {doses.length === 0 && <ListRow title={t('doses.noneRecent')} titleVariant="body" titleColor="textSecondary" />}
+      {doses.length === 0 && (
+        <ListRow title={t('doses.noneRecent')} titleVariant="body" titleColor="textSecondary" />
+      )}
       {doses.map(renderDose)}
       {doseToRetract && (
-        <RetractDoseSheet sessionId={session.id} personName={personName} dose={doseToRetract} onClose={() => setDoseToRetract(undefined)} />
+        <RetractDoseSheet
+          sessionId={session.id}
+          personName={personName}
+          dose={doseToRetract}
+          onClose={() => setDoseToRetract(undefined)}
+        />
       )}
     </>
   )

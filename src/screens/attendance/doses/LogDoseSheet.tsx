@@ -4,8 +4,23 @@ import { v4 as createUuid } from 'uuid'
 
 import type { MedicationResponse, RosterPerson, SessionResponse } from '../../../api/generated'
 import { requestLimits } from '../../../api/generatedLimits'
-import { BottomSheet, Button, DateTimeField, Notice, TextField, useNow, useSheetDiscardGuard, useSnackbar } from '../../../components'
-import { combineDateAndTime, formatFullName, formatTimeAgo, getClockTime, getToday } from '../../../formatting'
+import {
+  BottomSheet,
+  Button,
+  DateTimeField,
+  Notice,
+  TextField,
+  useNow,
+  useSheetDiscardGuard,
+  useSnackbar,
+} from '../../../components'
+import {
+  combineDateAndTime,
+  formatFullName,
+  formatTimeAgo,
+  getClockTime,
+  getToday,
+} from '../../../formatting'
 import { enqueueDose } from '../../../redux/attendance/doseQueue'
 import { useAppDispatch } from '../../../redux/hooks'
 import { describeLastDose } from './doseText'
@@ -32,10 +47,18 @@ export function LogDoseSheet({ session, person, medication, doses, onClose }: Pr
   const showSnackbar = useSnackbar()
   const now = useNow(10_000)
   const { control, formState, handleSubmit } = useForm<Values>({
-    defaultValues: { medication: medication.name, dose: medication.dose, time: getClockTime(now, timezone) },
+    defaultValues: {
+      medication: medication.name,
+      dose: medication.dose,
+      time: getClockTime(now, timezone),
+    },
   })
   const { isDirty, isSubmitting } = formState
-  const { discardSheet, requestClose } = useSheetDiscardGuard({ hasChanges: isDirty, isSubmitting, onClose })
+  const { discardSheet, requestClose } = useSheetDiscardGuard({
+    hasChanges: isDirty,
+    isSubmitting,
+    onClose,
+  })
   const medicationName = useWatch({ control, name: 'medication' })
   const lastDose = findLastDose(doses, medicationName)
   const personName = formatFullName(person)
@@ -43,7 +66,9 @@ export function LogDoseSheet({ session, person, medication, doses, onClose }: Pr
   async function logDose({ time, ...values }: Values) {
     const givenAt = combineDateAndTime(getToday(timezone), time, timezone)
     const doseInput = { ...values, personId: person.id, givenAt }
-    await dispatch(enqueueDose({ personName, request: { id: session.id, doseId: createUuid(), doseInput } }))
+    await dispatch(
+      enqueueDose({ personName, request: { id: session.id, doseId: createUuid(), doseInput } }),
+    )
     onClose()
     showSnackbar(t('doses.logged'))
   }
@@ -55,7 +80,9 @@ export function LogDoseSheet({ session, person, medication, doses, onClose }: Pr
       title={medication.name || t('doses.log')}
       subtitle={personName}
       onClose={requestClose}
-      footer={<Button label={t('doses.confirm')} loading={isSubmitting} onPress={handleSubmit(logDose)} />}>
+      footer={
+        <Button label={t('doses.confirm')} loading={isSubmitting} onPress={handleSubmit(logDose)} />
+      }>
       {medicationName !== '' && (
         <Notice
           tone={lastDose ? 'warning' : 'neutral'}
@@ -66,16 +93,30 @@ export function LogDoseSheet({ session, person, medication, doses, onClose }: Pr
       )}
       <SyncNotice sessionId={session.id} />
       {medication.name === '' && (
-        <TextField required control={control} name="medication" label={t('doses.medication')} maxLength={LIMITS.medication.maxLength} />
+        <TextField
+          required
+          control={control}
+          name="medication"
+          label={t('doses.medication')}
+          maxLength={LIMITS.medication.maxLength}
+        />
       )}
-      <TextField required control={control} name="dose" label={t('doses.amount')} maxLength={LIMITS.dose.maxLength} />
+      <TextField
+        required
+        control={control}
+        name="dose"
+        label={t('doses.amount')}
+        maxLength={LIMITS.dose.maxLength}
+      />
       <DateTimeField
         required
         control={control}
         name="time"
         mode="time"
         label={t('doses.time')}
-        rules={{ validate: (time) => time <= getClockTime(Date.now(), timezone) || t('doses.futureTime') }}
+        rules={{
+          validate: (time) => time <= getClockTime(Date.now(), timezone) || t('doses.futureTime'),
+        }}
       />
       {discardSheet}
     </BottomSheet>

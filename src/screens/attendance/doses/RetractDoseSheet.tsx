@@ -16,7 +16,11 @@ export function RetractDoseSheet({ sessionId, personName, dose: entry, onClose }
   const dispatch = useAppDispatch()
   const { control, formState, handleSubmit } = useForm({ defaultValues: { retractionReason: '' } })
   const { isDirty, isSubmitting } = formState
-  const { discardSheet, requestClose } = useSheetDiscardGuard({ hasChanges: isDirty, isSubmitting, onClose })
+  const { discardSheet, requestClose } = useSheetDiscardGuard({
+    hasChanges: isDirty,
+    isSubmitting,
+    onClose,
+  })
 
   async function retractDose({ retractionReason }: { retractionReason: string }) {
     const doseInput = { personId, medication, dose, givenAt, retractionReason }
@@ -31,7 +35,14 @@ export function RetractDoseSheet({ sessionId, personName, dose: entry, onClose }
       title={t('doses.retractTitle')}
       subtitle={formatMedication(medication, dose)}
       onClose={requestClose}
-      footer={<Button variant="destructive" label={t('doses.retract')} loading={isSubmitting} onPress={handleSubmit(retractDose)} />}>
+      footer={
+        <Button
+          variant="destructive"
+          label={t('doses.retract')}
+          loading={isSubmitting}
+          onPress={handleSubmit(retractDose)}
+        />
+      }>
       <TextField
         required
         control={control}

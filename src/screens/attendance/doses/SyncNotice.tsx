@@ -14,11 +14,16 @@ export function SyncNotice({ sessionId }: Props) {
   const { t } = useTranslation('safety')
   const now = useNow(10_000)
   const isOnline = useIsOnline()
-  const { isFetching, isError } = useGetSafetySheetsQuery({ id: sessionId }, { refetchOnMountOrArgChange: true })
+  const { isFetching, isError } = useGetSafetySheetsQuery(
+    { id: sessionId },
+    { refetchOnMountOrArgChange: true },
+  )
   const fetchedAt = useAppSelector((state) => selectSheetSet(state, sessionId)?.fetchedAt)
   if (fetchedAt === undefined) return null
 
-  const syncText = t('doses.lastSynced', { age: formatTimeAgo(fetchedAt, Math.max(now, fetchedAt)) })
+  const syncText = t('doses.lastSynced', {
+    age: formatTimeAgo(fetchedAt, Math.max(now, fetchedAt)),
+  })
   if (isOnline && !isFetching && !isError) {
     return <Notice tone="success" icon="cloud-check-outline" message={syncText} />
   }

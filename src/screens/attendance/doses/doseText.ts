@@ -15,5 +15,8 @@ export function formatDoseTime(givenAt: string, timeZone: string): string {
 export function describeLastDose(dose: DoseResponse | undefined, timeZone: string): string {
   const t = i18n.getFixedT(null, 'safety')
   if (!dose) return t('doses.noneRecent')
-  return t('doses.lastGiven', { time: formatDoseTime(dose.givenAt, timeZone), name: dose.givenByName })
+  return t('doses.lastGiven', {
+    time: formatDoseTime(dose.givenAt, timeZone),
+    name: dose.givenByName,
+  })
 }

@@ -2,7 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native'
 
 import type { DoseResponse, SafetySheetResponse } from '../../../api/generated'
 import { mockRoster } from '../../../testing/attendanceScreens'
-import { createSafetySheet, createSession, createVolunteer } from '../../../testing/factories/attendance'
+import {
+  createSafetySheet,
+  createSession,
+  createVolunteer,
+} from '../../../testing/factories/attendance'
 import { fillField, pressButton } from '../../../testing/interactions'
 import { mockErrorResponse, mockResponse } from '../../../testing/mockApi'
 import { renderApp, restartApp } from '../../../testing/renderApp'
@@ -40,7 +44,9 @@ async function openSheet(overrides?: Partial<SafetySheetResponse>) {
 }
 
 test('the sheet warns about a do-not-release entry', async () => {
-  await openSheet({ pickupRestrictions: [{ id: 'entry-1', name: 'Victor Castillo', note: '', isFromDesk: true }] })
+  await openSheet({
+    pickupRestrictions: [{ id: 'entry-1', name: 'Victor Castillo', note: '', isFromDesk: true }],
+  })
 
   expect(screen.getByText('Do not release to Victor Castillo')).toBeOnTheScreen()
 })
@@ -82,7 +88,9 @@ test('a dose logged offline syncs after a restart', async () => {
 
   restartedApp.setOnline(true)
 
-  await waitFor(() => expect(requests).toMatchObject([{ body: { personId: 'person-ava', dose: '2 puffs' } }]))
+  await waitFor(() =>
+    expect(requests).toMatchObject([{ body: { personId: 'person-ava', dose: '2 puffs' } }]),
+  )
 })
 
 test('a refused dose is reported', async () => {
@@ -104,5 +112,7 @@ test('the giver retracts a dose with a reason', async () => {
 
   await pressButton('Mark as a mistake')
 
-  await waitFor(() => expect(requests).toMatchObject([{ body: { retractionReason: 'Wrong child' } }]))
+  await waitFor(() =>
+    expect(requests).toMatchObject([{ body: { retractionReason: 'Wrong child' } }]),
+  )
 })

@@ -21,7 +21,9 @@ export function useDoses({ personId, doses }: SafetySheetResponse): LoggedDose[]
       isQueued: true,
     })
   }
-  return [...dosesById.values()].sort((first, second) => Date.parse(second.givenAt) - Date.parse(first.givenAt))
+  return [...dosesById.values()].sort(
+    (first, second) => Date.parse(second.givenAt) - Date.parse(first.givenAt),
+  )
 }
 
 export function findLastDose(doses: LoggedDose[], medication: string): LoggedDose | undefined {

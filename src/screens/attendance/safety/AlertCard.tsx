@@ -16,12 +16,17 @@ export function AlertCard({ icon, tone, title, caption, button }: Props) {
   const { colors } = useTheme()
   const isCompact = useIsCompactLayout()
   return (
-    <View style={[styles.card, !isCompact && styles.row, { backgroundColor: colors[tone.background] }]}>
+    <View
+      style={[styles.card, !isCompact && styles.row, { backgroundColor: colors[tone.background] }]}>
       <View accessible style={[styles.row, !isCompact && styles.fill]}>
         <Icon name={icon} color={tone.foreground} />
         <View style={styles.fill}>
-          <Text variant="bodyMedium" color={tone.foreground}>{title}</Text>
-          <Text variant="bodySmall" color={tone.foreground}>{caption}</Text>
+          <Text variant="bodyMedium" color={tone.foreground}>
+            {title}
+          </Text>
+          <Text variant="bodySmall" color={tone.foreground}>
+            {caption}
+          </Text>
         </View>
       </View>
       {button}

@@ -17,12 +17,17 @@ export function CaregiverSections({ sheet: { guardians, otherContacts } }: Props
         <ListRow
           key={personId}
           title={name}
-          subtitle={joinDetails(t(isPickup ? 'rights.pickup' : 'rights.noPickup'), phone || t('rights.noPhone'))}
+          subtitle={joinDetails(
+            t(isPickup ? 'rights.pickup' : 'rights.noPickup'),
+            phone || t('rights.noPhone'),
+          )}
           trailing={phone ? <CallButton name={name} phone={phone} /> : null}
         />
       ))}
       <SectionHeader title={t(hasGuardians ? 'sheet.otherContacts' : 'sheet.contacts')} />
-      {otherContacts.length === 0 && <ListRow title={t('sheet.none')} titleVariant="body" titleColor="textSecondary" />}
+      {otherContacts.length === 0 && (
+        <ListRow title={t('sheet.none')} titleVariant="body" titleColor="textSecondary" />
+      )}
       {otherContacts.map((contact) => (
         <ListRow
           key={contact.id}

@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { SafetySheetResponse, SheetImmunization } from '../../../api/generated'
-import { BottomSheet, isPdf, ListRow, PdfPreview, PhotoPreview, SectionHeader, Text } from '../../../components'
+import {
+  BottomSheet,
+  isPdf,
+  ListRow,
+  PdfPreview,
+  PhotoPreview,
+  SectionHeader,
+  Text,
+} from '../../../components'
 import { formatCalendarDate } from '../../../formatting'
 import { spacing } from '../../../theme'
 
@@ -32,7 +40,9 @@ export function FormsSection({ sheet: { formAnswers, immunizations }, personName
       <SectionHeader title={t('sheet.forms')} />
       {formAnswers.map(({ label, answer }, index) => (
         <View key={index} accessible style={styles.answerRow}>
-          <Text variant="bodySmall" style={styles.question}>{label}</Text>
+          <Text variant="bodySmall" style={styles.question}>
+            {label}
+          </Text>
           <Text variant="bodySmallMedium" style={styles.answer}>
             {typeof answer === 'string' ? answer : t(answer ? 'common:yes' : 'common:no')}
           </Text>
@@ -45,7 +55,11 @@ export function FormsSection({ sheet: { formAnswers, immunizations }, personName
         subtitle={count > 0 ? t('family:immunizations.recordCount', { count }) : t('sheet.none')}
         onPress={count > 0 ? () => setIsSheetOpen(true) : undefined}
       />
-      <BottomSheet visible={isSheetOpen} title={t('family:immunizations.title')} subtitle={personName} onClose={() => setIsSheetOpen(false)}>
+      <BottomSheet
+        visible={isSheetOpen}
+        title={t('family:immunizations.title')}
+        subtitle={personName}
+        onClose={() => setIsSheetOpen(false)}>
         {immunizations.map(renderImmunization)}
       </BottomSheet>
     </>
@@ -53,7 +67,12 @@ export function FormsSection({ sheet: { formAnswers, immunizations }, personName
 }
 
 const styles = StyleSheet.create({
-  answerRow: { flexDirection: 'row', gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  answerRow: {
+    flexDirection: 'row',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+  },
   question: { flex: 1 },
   answer: { maxWidth: '50%', textAlign: 'right' },
 })

@@ -16,11 +16,18 @@ type Props = {
 
 export function HealthDetails({ sheet, doses, timeZone, onLogDose }: Props) {
   const { t } = useTranslation('safety')
-  if (!sheet.hasHealthAlert) return <Notice icon="heart-outline" message={t('sheet.noHealthDetails')} />
+  if (!sheet.hasHealthAlert)
+    return <Notice icon="heart-outline" message={t('sheet.noHealthDetails')} />
   return (
     <>
       {sheet.allergies.map((allergy, index) => (
-        <AlertCard key={index} icon="alert-circle-outline" tone={tones.error} title={allergy} caption={t('sheet.allergy')} />
+        <AlertCard
+          key={index}
+          icon="alert-circle-outline"
+          tone={tones.error}
+          title={allergy}
+          caption={t('sheet.allergy')}
+        />
       ))}
       {sheet.medications.map((medication, index) => (
         <AlertCard
@@ -42,7 +49,12 @@ export function HealthDetails({ sheet, doses, timeZone, onLogDose }: Props) {
         />
       ))}
       {sheet.conditions !== '' && (
-        <AlertCard icon="heart-pulse" tone={tones.warning} title={sheet.conditions} caption={t('sheet.conditions')} />
+        <AlertCard
+          icon="heart-pulse"
+          tone={tones.warning}
+          title={sheet.conditions}
+          caption={t('sheet.conditions')}
+        />
       )}
     </>
   )

@@ -27,7 +27,12 @@ export function SafetySheet({ roster, personId }: Props) {
     return (
       <>
         <ScrollContent onRefresh={query.refetch}>
-          <SheetContent session={session} person={person} sheet={sheet} fetchedAt={query.fulfilledTimeStamp ?? 0} />
+          <SheetContent
+            session={session}
+            person={person}
+            sheet={sheet}
+            fetchedAt={query.fulfilledTimeStamp ?? 0}
+          />
         </ScrollContent>
         {hasPickups && (
           <PickupFooter session={session} person={person} adults={sheet.pickupAdults} />

@@ -2,9 +2,20 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import type { MedicationResponse, RosterPerson, SafetySheetResponse, SessionResponse } from '../../../api/generated'
+import type {
+  MedicationResponse,
+  RosterPerson,
+  SafetySheetResponse,
+  SessionResponse,
+} from '../../../api/generated'
 import { Avatar, Notice, Text, useNow } from '../../../components'
-import { formatFullName, formatRelativeDay, formatTimeAgo, getCalendarDate, joinDetails } from '../../../formatting'
+import {
+  formatFullName,
+  formatRelativeDay,
+  formatTimeAgo,
+  getCalendarDate,
+  joinDetails,
+} from '../../../formatting'
 import { spacing } from '../../../theme'
 import { DoseLog } from '../doses/DoseLog'
 import { LogDoseSheet } from '../doses/LogDoseSheet'
@@ -14,7 +25,12 @@ import { FormsSection } from './FormsSection'
 import { HealthDetails } from './HealthDetails'
 import { PickupRestrictionBanner } from './PickupRestrictionBanner'
 
-type Props = { session: SessionResponse; person: RosterPerson; sheet: SafetySheetResponse; fetchedAt: number }
+type Props = {
+  session: SessionResponse
+  person: RosterPerson
+  sheet: SafetySheetResponse
+  fetchedAt: number
+}
 
 export function SheetContent({ session, person, sheet, fetchedAt }: Props) {
   const { startsAt, timezone } = session
@@ -24,13 +40,18 @@ export function SheetContent({ session, person, sheet, fetchedAt }: Props) {
   const [medicationToLog, setMedicationToLog] = useState<MedicationResponse>()
   const name = formatFullName(person)
   const canLogDose = getCalendarDate(startsAt, timezone) <= getCalendarDate(now, timezone)
-  const logOtherAction = { label: t('doses.logOther'), onPress: () => setMedicationToLog({ name: '', dose: '' }) }
+  const logOtherAction = {
+    label: t('doses.logOther'),
+    onPress: () => setMedicationToLog({ name: '', dose: '' }),
+  }
   return (
     <>
       <View style={styles.heading}>
         <Avatar name={name} size={56} />
         <View style={styles.name}>
-          <Text role="heading" variant="title">{name}</Text>
+          <Text role="heading" variant="title">
+            {name}
+          </Text>
           <Text variant="caption" color="textSecondary">
             {joinDetails(
               t('common:ages.exact', { count: sheet.age }),
@@ -45,22 +66,48 @@ export function SheetContent({ session, person, sheet, fetchedAt }: Props) {
         {sheet.pickupRestrictions.map((restriction) => (
           <PickupRestrictionBanner key={restriction.id} restriction={restriction} />
         ))}
-        <HealthDetails sheet={sheet} doses={doses} timeZone={timezone} onLogDose={canLogDose ? setMedicationToLog : undefined} />
-        {sheet.isPhoneMissing && <Notice tone="warning" icon="phone-alert-outline" message={t('sheet.phoneMissing')} />}
+        <HealthDetails
+          sheet={sheet}
+          doses={doses}
+          timeZone={timezone}
+          onLogDose={canLogDose ? setMedicationToLog : undefined}
+        />
+        {sheet.isPhoneMissing && (
+          <Notice tone="warning" icon="phone-alert-outline" message={t('sheet.phoneMissing')} />
+        )}
       </View>
       <CaregiverSections sheet={sheet} />
       <FormsSection sheet={sheet} personName={name} />
-      <DoseLog session={session} personName={name} doses={doses} action={canLogDose ? logOtherAction : undefined} />
-      <Text variant="caption" color="textSecondary" style={styles.footnote}>{t('sheet.retention')}</Text>
+      <DoseLog
+        session={session}
+        personName={name}
+        doses={doses}
+        action={canLogDose ? logOtherAction : undefined}
+      />
+      <Text variant="caption" color="textSecondary" style={styles.footnote}>
+        {t('sheet.retention')}
+      </Text>
       {medicationToLog && (
-        <LogDoseSheet session={session} person={person} medication={medicationToLog} doses={doses} onClose={() => setMedicationToLog(undefined)} />
+        <LogDoseSheet
+          session={session}
+          person={person}
+          medication={medicationToLog}
+          doses={doses}
+          onClose={() => setMedicationToLog(undefined)}
+        />
       )}
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.lg,
+  },
   name: { flex: 1 },
   alerts: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   footnote: { padding: spacing.gutter },

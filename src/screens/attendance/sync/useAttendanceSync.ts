@@ -1,6 +1,10 @@
 import { useEffect } from 'react'
 
-import { useLogDoseMutation, useSubmitRosterMutation, useSyncMarksMutation } from '../../../api/generated'
+import {
+  useLogDoseMutation,
+  useSubmitRosterMutation,
+  useSyncMarksMutation,
+} from '../../../api/generated'
 import { requestLimits } from '../../../api/generatedLimits'
 import { useMe } from '../../../api/MeContext'
 import { selectUnsyncedCount } from '../../../redux/attendance/selectors'

@@ -12,14 +12,25 @@ import {
   type PersonSummary,
 } from '../../../api/generated'
 import { requestLimits } from '../../../api/generatedLimits'
-import { Avatar, CheckboxField, ListRow, PhoneField, SectionHeader, TextField } from '../../../components'
+import {
+  Avatar,
+  CheckboxField,
+  ListRow,
+  PhoneField,
+  SectionHeader,
+  TextField,
+} from '../../../components'
 import { formatList } from '../../../formatting'
 import type { ContactRole } from '../../../navigation/params'
 import { KnownAdultPicker } from '../KnownAdultPicker'
 import { RecordForm } from '../RecordForm'
 import type { Removal } from '../RemoveButton'
 import { usePersonEditForm } from '../usePersonEditForm'
-import { createContactFormValues, createContactInput, type ContactFormValues } from './contactFormValues'
+import {
+  createContactFormValues,
+  createContactInput,
+  type ContactFormValues,
+} from './contactFormValues'
 import { canHavePickups } from './contactRoles'
 import { SiblingRightsField } from './SiblingRightsField'
 
@@ -44,7 +55,10 @@ export function ContactForm({ person, defaultRole, contact }: Props) {
       [t('contacts.emergency.label')]: t(values.isEmergency ? 'common:yes' : 'common:no'),
       [t('contacts.pickup.label')]: t(values.isPickup ? 'common:yes' : 'common:no'),
       ...Object.fromEntries(
-        person.siblings.map(({ id, firstName }) => [firstName, describeRoles(values.rolesBySiblingId[id])]),
+        person.siblings.map(({ id, firstName }) => [
+          firstName,
+          describeRoles(values.rolesBySiblingId[id]),
+        ]),
       ),
     }),
   })
@@ -83,7 +97,11 @@ export function ContactForm({ person, defaultRole, contact }: Props) {
         people: formatList([person, ...siblings].map(({ firstName }) => firstName)),
       }),
       onRemove: () =>
-        deleteContact({ contactId, version, otherPersonIds: siblings.map(({ id }) => id) }).unwrap(),
+        deleteContact({
+          contactId,
+          version,
+          otherPersonIds: siblings.map(({ id }) => id),
+        }).unwrap(),
     })
     const linkedSiblings = person.siblings.filter(({ id }) =>
       otherRights.some(({ personId }) => personId === id),
@@ -96,10 +114,18 @@ export function ContactForm({ person, defaultRole, contact }: Props) {
   return (
     <RecordForm editForm={editForm} onSave={saveContact} removal={contact && listRemovals(contact)}>
       {!contact && (
-        <KnownAdultPicker adults={person.knownAdults.filter(({ isLinked }) => !isLinked)} onSelect={selectAdult} />
+        <KnownAdultPicker
+          adults={person.knownAdults.filter(({ isLinked }) => !isLinked)}
+          onSelect={selectAdult}
+        />
       )}
       {contact && isHouseholdAdult && (
-        <ListRow flush leading={<Avatar name={contact.name} />} title={contact.name} subtitle={t('contacts.householdAdult')} />
+        <ListRow
+          flush
+          leading={<Avatar name={contact.name} />}
+          title={contact.name}
+          subtitle={t('contacts.householdAdult')}
+        />
       )}
       {!isHouseholdAdult && (
         <TextField
@@ -121,12 +147,18 @@ export function ContactForm({ person, defaultRole, contact }: Props) {
         control={control}
         name="relationship"
         label={t('contacts.relationship', { name: person.firstName })}
-        placeholder={t(isHouseholdAdult ? 'contacts.householdPlaceholder' : 'contacts.relationshipPlaceholder')}
+        placeholder={t(
+          isHouseholdAdult ? 'contacts.householdPlaceholder' : 'contacts.relationshipPlaceholder',
+        )}
         maxLength={LIMITS.relationship.maxLength}
       />
       {canHavePickups(person) && (
         <View>
-          <CheckboxField control={control} name="isEmergency" label={t('contacts.emergency.label')} />
+          <CheckboxField
+            control={control}
+            name="isEmergency"
+            label={t('contacts.emergency.label')}
+          />
           <CheckboxField control={control} name="isPickup" label={t('contacts.pickup.label')} />
           {person.siblings.length > 0 && <SectionHeader flush title={t('contacts.alsoFor')} />}
           {person.siblings.map((sibling) => (

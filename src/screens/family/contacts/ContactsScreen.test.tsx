@@ -9,7 +9,13 @@ import { fillField, pressButton } from '../../../testing/interactions'
 
 const theo = createPerson({ id: 'person-theo', firstName: 'Theo' })
 const theoPickup = { personId: theo.id, isEmergency: false, isPickup: true }
-const marcus = { adultPersonId: 'person-marcus', name: 'Marcus Whitfield', phone: '(312) 555-0187', relationship: null, isLinked: false }
+const marcus = {
+  adultPersonId: 'person-marcus',
+  name: 'Marcus Whitfield',
+  phone: '(312) 555-0187',
+  relationship: null,
+  isLinked: false,
+}
 
 async function openPickups(contacts: ContactResponse[]) {
   const app = await openPerson({ contacts, siblings: [theo], knownAdults: [marcus] })
@@ -98,7 +104,9 @@ test('the head adds a do-not-release entry', async () => {
 })
 
 test("the desk's do-not-release entry has no remove button", async () => {
-  await openPerson({ pickupRestrictions: [{ id: 'entry-1', name: 'Victor Castillo', note: '', isFromDesk: true }] })
+  await openPerson({
+    pickupRestrictions: [{ id: 'entry-1', name: 'Victor Castillo', note: '', isFromDesk: true }],
+  })
 
   await pressButton(/^Do not release/)
 

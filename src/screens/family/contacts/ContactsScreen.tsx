@@ -50,7 +50,9 @@ export function ContactsScreen({ route }: ScreenProps<'Contacts'>) {
               person={person}
               description={t(`contacts.${role}.description`, { name })}
             />
-            {role === 'pickup' && head && <ListRow title={head.name} subtitle={t('relationships.self')} />}
+            {role === 'pickup' && head && (
+              <ListRow title={head.name} subtitle={t('relationships.self')} />
+            )}
             {contacts.map(renderContact)}
             {contacts.length > 0 ? (
               <AddButton {...addAction} />

@@ -17,7 +17,10 @@ export function ContactsSection({ person }: Props) {
     <>
       <SectionHeader title={t('contacts.title')} />
       {roles.map((role) => {
-        const adults = role === 'pickup' ? person.pickupAdults : listContacts(person, role).filter(({ isRestricted }) => !isRestricted)
+        const adults =
+          role === 'pickup'
+            ? person.pickupAdults
+            : listContacts(person, role).filter(({ isRestricted }) => !isRestricted)
         const names = adults.map(({ name }) => name)
         return (
           <ListRow
@@ -36,7 +39,10 @@ export function ContactsSection({ person }: Props) {
           chevron
           icon="hand-back-right-outline"
           title={t('safety:restrictions.title')}
-          subtitle={joinDetails(...person.pickupRestrictions.map(({ name }) => name)) || t('safety:restrictions.none')}
+          subtitle={
+            joinDetails(...person.pickupRestrictions.map(({ name }) => name)) ||
+            t('safety:restrictions.none')
+          }
           onPress={() => navigation.navigate('Restrictions', { personId: person.id })}
         />
       )}

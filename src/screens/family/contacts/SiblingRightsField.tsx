@@ -13,7 +13,11 @@ type Props = { control: Control<ContactFormValues>; sibling: PersonSummary }
 
 export function SiblingRightsField({ control, sibling }: Props) {
   const { t } = useTranslation('safety')
-  const { field } = useController({ control, name: `rolesBySiblingId.${sibling.id}`, defaultValue: [] })
+  const { field } = useController({
+    control,
+    name: `rolesBySiblingId.${sibling.id}`,
+    defaultValue: [],
+  })
   return (
     <ListRow
       flush

@@ -32,7 +32,10 @@ export function createContactFormValues(
   }
 }
 
-export function createContactInput({ rolesBySiblingId, ...values }: ContactFormValues): ContactInput {
+export function createContactInput({
+  rolesBySiblingId,
+  ...values
+}: ContactFormValues): ContactInput {
   const otherRights = Object.entries(rolesBySiblingId).map(([personId, roles]) => ({
     personId,
     isEmergency: roles.includes('emergency'),

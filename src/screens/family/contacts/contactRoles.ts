@@ -1,4 +1,8 @@
-import type { ContactResponse, ContactRightsResponse, PersonDetailResponse } from '../../../api/generated'
+import type {
+  ContactResponse,
+  ContactRightsResponse,
+  PersonDetailResponse,
+} from '../../../api/generated'
 import type { ContactRole } from '../../../navigation/params'
 
 export const CONTACT_ROLES: ContactRole[] = ['emergency', 'pickup']

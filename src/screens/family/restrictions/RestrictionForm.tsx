@@ -2,7 +2,11 @@ import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { useCreatePickupRestrictionMutation, type KnownAdult, type PersonDetailResponse } from '../../../api/generated'
+import {
+  useCreatePickupRestrictionMutation,
+  type KnownAdult,
+  type PersonDetailResponse,
+} from '../../../api/generated'
 import { requestLimits } from '../../../api/generatedLimits'
 import { useMe } from '../../../api/MeContext'
 import { MemberPicker, Notice, SectionHeader, TextField, useEditForm } from '../../../components'
@@ -66,10 +70,17 @@ export function RestrictionForm({ person }: Props) {
       {person.siblings.length > 0 && (
         <View style={styles.siblings}>
           <SectionHeader title={t('family:contacts.alsoFor')} />
-          <MemberPicker members={person.siblings} selectedIds={siblingsField.value} onChange={siblingsField.onChange} />
+          <MemberPicker
+            members={person.siblings}
+            selectedIds={siblingsField.value}
+            onChange={siblingsField.onChange}
+          />
         </View>
       )}
-      <Notice icon="shield-lock-outline" message={t('restrictions.effect', { name: person.firstName })} />
+      <Notice
+        icon="shield-lock-outline"
+        message={t('restrictions.effect', { name: person.firstName })}
+      />
     </RecordForm>
   )
 }

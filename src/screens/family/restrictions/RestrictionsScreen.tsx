@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { useDeletePickupRestrictionMutation, type PickupRestrictionResponse } from '../../../api/generated'
+import {
+  useDeletePickupRestrictionMutation,
+  type PickupRestrictionResponse,
+} from '../../../api/generated'
 import { useMe } from '../../../api/MeContext'
 import { EmptyState, ListRow, ScrollContent, Text, useSnackbar } from '../../../components'
 import type { ScreenProps } from '../../../navigation/params'
@@ -18,7 +21,10 @@ export function RestrictionsScreen({ route }: ScreenProps<'Restrictions'>) {
   const { isHouseholdHead } = useMe()
   const [deleteRestriction] = useDeletePickupRestrictionMutation()
   const addAction = isHouseholdHead
-    ? { label: t('restrictions.add'), onPress: () => navigation.navigate('RestrictionForm', { personId }) }
+    ? {
+        label: t('restrictions.add'),
+        onPress: () => navigation.navigate('RestrictionForm', { personId }),
+      }
     : undefined
 
   function renderRestriction({ id, name, note, isFromDesk }: PickupRestrictionResponse) {
@@ -30,7 +36,8 @@ export function RestrictionsScreen({ route }: ScreenProps<'Restrictions'>) {
         titleColor="error"
         subtitle={note}
         trailing={
-          isHouseholdHead && !isFromDesk && (
+          isHouseholdHead &&
+          !isFromDesk && (
             <RemoveButton
               iconOnly
               label={t('restrictions.remove', { name })}
@@ -54,7 +61,10 @@ export function RestrictionsScreen({ route }: ScreenProps<'Restrictions'>) {
     <PersonFrame personId={personId} title={t('restrictions.title')}>
       {(person, refetch) => (
         <ScrollContent onRefresh={refetch}>
-          <PersonIntro person={person} description={t('restrictions.description', { name: person.firstName })} />
+          <PersonIntro
+            person={person}
+            description={t('restrictions.description', { name: person.firstName })}
+          />
           {person.pickupRestrictions.map(renderRestriction)}
           {person.pickupRestrictions.length === 0 ? (
             <EmptyState

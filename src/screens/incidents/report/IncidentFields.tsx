@@ -64,7 +64,10 @@ export function IncidentFields({ timeZone, uploadProgress }: Props) {
       {sessionDate && sessionDate !== occurredOn && sessionDate <= getToday(timeZone) && (
         <Notice
           message={t('sessions.otherDate', { date: formatCalendarDate(sessionDate) })}
-          action={{ label: t('sessions.useDate'), onPress: () => setValue('occurredOn', sessionDate) }}
+          action={{
+            label: t('sessions.useDate'),
+            onPress: () => setValue('occurredOn', sessionDate),
+          }}
         />
       )}
       <TextField
@@ -78,7 +81,12 @@ export function IncidentFields({ timeZone, uploadProgress }: Props) {
         onSubmitEditing={() => setFocus('peopleInvolved')}
       />
       {session?.hasRoster && (
-        <PersonsField control={control} name="personIds" label={t('persons.label')} sessionId={session.id} />
+        <PersonsField
+          control={control}
+          name="personIds"
+          label={t('persons.label')}
+          sessionId={session.id}
+        />
       )}
       <TextField
         control={control}

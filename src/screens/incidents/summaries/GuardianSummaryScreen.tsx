@@ -1,9 +1,27 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { useAcknowledgeGuardianSummaryMutation, useGetGuardianSummaryQuery, type GuardianSummaryDetail } from '../../../api/generated'
 import {
-  Avatar, Button, CallButton, DetailSkeleton, ErrorNotice, Header, ListRow, Notice, QueryView, Screen, ScreenFooter, ScrollContent, SectionHeader, Text, useOfflineReason,
+  useAcknowledgeGuardianSummaryMutation,
+  useGetGuardianSummaryQuery,
+  type GuardianSummaryDetail,
+} from '../../../api/generated'
+import {
+  Avatar,
+  Button,
+  CallButton,
+  DetailSkeleton,
+  ErrorNotice,
+  Header,
+  ListRow,
+  Notice,
+  QueryView,
+  Screen,
+  ScreenFooter,
+  ScrollContent,
+  SectionHeader,
+  Text,
+  useOfflineReason,
 } from '../../../components'
 import { formatDateTime, formatFullName, joinDetails } from '../../../formatting'
 import type { ScreenProps } from '../../../navigation/params'
@@ -25,21 +43,33 @@ export function GuardianSummaryScreen({ route }: ScreenProps<'GuardianSummary'>)
             leading={<Avatar name={person.firstName} colorIndex={person.colorIndex} size={56} />}
             title={formatFullName(person)}
             titleVariant="heading"
-            subtitle={joinDetails(summary.sessionTitle, formatDateTime(summary.occurredAt, branch.timezone))}
+            subtitle={joinDetails(
+              summary.sessionTitle,
+              formatDateTime(summary.occurredAt, branch.timezone),
+            )}
             tags={[{ label: t(`types.${summary.type}`), tone: 'warning' }]}
             style={styles.heading}
           />
           <SectionHeader title={t('fields.description')} />
-          <Text selectable style={styles.text}>{summary.text}</Text>
+          <Text selectable style={styles.text}>
+            {summary.text}
+          </Text>
           <SectionHeader title={t('guardian.questions')} />
-          <ListRow title={branch.name} subtitle={branch.phone} trailing={<CallButton name={branch.name} phone={branch.phone} />} />
+          <ListRow
+            title={branch.name}
+            subtitle={branch.phone}
+            trailing={<CallButton name={branch.name} phone={branch.phone} />}
+          />
         </ScrollContent>
         <ScreenFooter>
           <ErrorNotice error={acknowledgedAt ? undefined : request.error} />
           {acknowledgedAt ? (
             <Notice
               tone="success"
-              message={t('summary.acknowledged', { name: acknowledgedByName, time: formatDateTime(acknowledgedAt, branch.timezone) })}
+              message={t('summary.acknowledged', {
+                name: acknowledgedByName,
+                time: formatDateTime(acknowledgedAt, branch.timezone),
+              })}
             />
           ) : (
             <Button
@@ -57,7 +87,9 @@ export function GuardianSummaryScreen({ route }: ScreenProps<'GuardianSummary'>)
 
   return (
     <Screen header={<Header title={t('guardian.title')} />}>
-      <QueryView query={query} skeleton={<DetailSkeleton />}>{renderSummary}</QueryView>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
+        {renderSummary}
+      </QueryView>
     </Screen>
   )
 }

@@ -2,7 +2,11 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import type { GuardianSummaryResponse, IncidentResponse, InvolvedPerson } from '../../../api/generated'
+import type {
+  GuardianSummaryResponse,
+  IncidentResponse,
+  InvolvedPerson,
+} from '../../../api/generated'
 import { Avatar, Button, ListRow, Notice, SectionHeader } from '../../../components'
 import { formatDateTime } from '../../../formatting'
 import { spacing } from '../../../theme'
@@ -17,7 +21,8 @@ export function InvolvedPersons({ incident }: Props) {
 
   function describeStatus(summary: GuardianSummaryResponse) {
     const time = formatDateTime(summary.acknowledgedAt ?? summary.sentAt, incident.timezone)
-    if (summary.acknowledgedAt) return t('summary.acknowledged', { name: summary.acknowledgedByName, time })
+    if (summary.acknowledgedAt)
+      return t('summary.acknowledged', { name: summary.acknowledgedByName, time })
     return summary.hasReader ? t('summary.waiting', { time }) : t('summary.noReader')
   }
 
@@ -52,7 +57,11 @@ export function InvolvedPersons({ incident }: Props) {
         </View>
       ))}
       {recipientChild && (
-        <SendSummarySheet incidentId={incident.id} child={recipientChild} onClose={() => setRecipientChild(undefined)} />
+        <SendSummarySheet
+          incidentId={incident.id}
+          child={recipientChild}
+          onClose={() => setRecipientChild(undefined)}
+        />
       )}
     </>
   )

@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next'
 import { applyFieldErrors } from '../../../api/errors'
 import type { InvolvedPerson } from '../../../api/generated'
 import { requestLimits } from '../../../api/generatedLimits'
-import { BottomSheet, Button, FormLock, TextField, WriteNotice, useOfflineReason, useSheetDiscardGuard, useSnackbar } from '../../../components'
+import {
+  BottomSheet,
+  Button,
+  FormLock,
+  TextField,
+  WriteNotice,
+  useOfflineReason,
+  useSheetDiscardGuard,
+  useSnackbar,
+} from '../../../components'
 import { useIdempotentWrite } from '../../../writes/useIdempotentWrite'
 
 type Props = { incidentId: string; child: InvolvedPerson; onClose: () => void }
@@ -43,7 +52,12 @@ export function SendSummarySheet({ incidentId, child, onClose }: Props) {
       footer={
         <>
           <WriteNotice write={write} />
-          <Button label={t('summary.send')} loading={write.isLocked} disabledReason={offlineReason} onPress={form.handleSubmit(sendSummary)} />
+          <Button
+            label={t('summary.send')}
+            loading={write.isLocked}
+            disabledReason={offlineReason}
+            onPress={form.handleSubmit(sendSummary)}
+          />
         </>
       }>
       <FormLock isLocked={write.isLocked}>
