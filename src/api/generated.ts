@@ -4,8 +4,8 @@ export const addTagTypes = [
   'me',
   'updates',
   'catalog',
-  'branches',
   'family',
+  'branches',
   'registrations',
   'billing',
   'notificationPreferences',
@@ -57,7 +57,7 @@ const injectedRtkApi = api
       }),
       updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
         query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.userUpdate }),
-        invalidatesTags: ['me', 'updates', 'catalog'],
+        invalidatesTags: ['me', 'updates', 'catalog', 'family'],
       }),
       listBranches: build.query<ListBranchesApiResponse, ListBranchesApiArg>({
         query: () => ({ url: `/branches` }),
@@ -971,6 +971,23 @@ const injectedRtkApi = api
         }),
         providesTags: [],
       }),
+      downloadSafetySheetFile: build.query<
+        DownloadSafetySheetFileApiResponse,
+        DownloadSafetySheetFileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sessions/${encodeURIComponent(String(queryArg.id))}/safety-sheets/files/${encodeURIComponent(String(queryArg.uploadId))}`,
+        }),
+        providesTags: [],
+      }),
+      logDose: build.mutation<LogDoseApiResponse, LogDoseApiArg>({
+        query: (queryArg) => ({
+          url: `/sessions/${encodeURIComponent(String(queryArg.id))}/doses/${encodeURIComponent(String(queryArg.doseId))}`,
+          method: 'PUT',
+          body: queryArg.doseInput,
+        }),
+        invalidatesTags: [],
+      }),
       listIncidents: build.query<ListIncidentsApiResponse, ListIncidentsApiArg>({
         query: (queryArg) => ({
           url: `/incidents`,
@@ -1008,6 +1025,20 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['incidents'],
       }),
+      sendGuardianSummary: build.mutation<
+        SendGuardianSummaryApiResponse,
+        SendGuardianSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/incidents/${encodeURIComponent(String(queryArg.id))}/guardian-summaries`,
+          method: 'POST',
+          body: queryArg.guardianSummaryInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['incidents'],
+      }),
       downloadIncidentPhoto: build.query<
         DownloadIncidentPhotoApiResponse,
         DownloadIncidentPhotoApiArg
@@ -1016,6 +1047,26 @@ const injectedRtkApi = api
           url: `/incidents/${encodeURIComponent(String(queryArg.id))}/photos/${encodeURIComponent(String(queryArg.uploadId))}`,
         }),
         providesTags: ['incidents'],
+      }),
+      getSafetyAlerts: build.query<GetSafetyAlertsApiResponse, GetSafetyAlertsApiArg>({
+        query: () => ({ url: `/household/safety-alerts` }),
+        providesTags: ['family', 'registrations', 'notifications'],
+      }),
+      getGuardianSummary: build.query<GetGuardianSummaryApiResponse, GetGuardianSummaryApiArg>({
+        query: (queryArg) => ({
+          url: `/guardian-summaries/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['family'],
+      }),
+      acknowledgeGuardianSummary: build.mutation<
+        AcknowledgeGuardianSummaryApiResponse,
+        AcknowledgeGuardianSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/guardian-summaries/${encodeURIComponent(String(queryArg.id))}/acknowledgement`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['family'],
       }),
       listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
         query: (queryArg) => ({
@@ -1635,6 +1686,17 @@ export type GetSafetySheetsApiResponse =
 export type GetSafetySheetsApiArg = {
   id: string
 }
+export type DownloadSafetySheetFileApiResponse = /** status 200 Successful Response */ Blob
+export type DownloadSafetySheetFileApiArg = {
+  id: string
+  uploadId: string
+}
+export type LogDoseApiResponse = /** status 200 Successful Response */ DoseResponse
+export type LogDoseApiArg = {
+  id: string
+  doseId: string
+  doseInput: DoseInput
+}
 export type ListIncidentsApiResponse = /** status 200 Successful Response */ PageIncidentSummary
 export type ListIncidentsApiArg = {
   cursor?: string | null
@@ -1656,10 +1718,28 @@ export type CreateIncidentNoteApiArg = {
   'Idempotency-Key': string
   followUpInput: FollowUpInput
 }
+export type SendGuardianSummaryApiResponse = /** status 200 Successful Response */ IncidentResponse
+export type SendGuardianSummaryApiArg = {
+  id: string
+  'Idempotency-Key': string
+  guardianSummaryInput: GuardianSummaryInput
+}
 export type DownloadIncidentPhotoApiResponse = /** status 200 Successful Response */ Blob
 export type DownloadIncidentPhotoApiArg = {
   id: string
   uploadId: string
+}
+export type GetSafetyAlertsApiResponse = /** status 200 Successful Response */ SafetyAlerts
+export type GetSafetyAlertsApiArg = void
+export type GetGuardianSummaryApiResponse =
+  /** status 200 Successful Response */ GuardianSummaryDetail
+export type GetGuardianSummaryApiArg = {
+  id: string
+}
+export type AcknowledgeGuardianSummaryApiResponse =
+  /** status 200 Successful Response */ GuardianSummaryDetail
+export type AcknowledgeGuardianSummaryApiArg = {
+  id: string
 }
 export type ListTasksApiResponse = /** status 200 Successful Response */ PageTaskResponse
 export type ListTasksApiArg = {
@@ -1778,6 +1858,9 @@ export type NotificationType =
   | 'autopay_scheduled'
   | 'card_expiring'
   | 'task_assigned'
+  | 'dose_logged'
+  | 'incident_reported'
+  | 'incident_summary_sent'
   | 'signature_required'
   | 'invoice_adjusted'
   | 'membership_changed'
@@ -1797,7 +1880,12 @@ export type NotificationResponse = {
   readAt: string | null
 }
 export type LiveMessage = {
-  type: 'ready' | 'notification_created' | 'notifications_read' | 'roster_changed'
+  type:
+    | 'ready'
+    | 'notification_created'
+    | 'notifications_read'
+    | 'roster_changed'
+    | 'safety_sheets_changed'
   sessionId: string | null
   notification: NotificationResponse | null
   shouldAlert: boolean
@@ -1863,6 +1951,7 @@ export type UserUpdate = {
   version?: number | null
   homeBranchId?: string | null
   language?: Language | null
+  phone?: string | null
 }
 export type BranchSummary = {
   id: string
@@ -3400,19 +3489,61 @@ export type MarkInput = {
 export type MarkBatch = {
   marks: MarkInput[]
 }
+export type GuardianResponse = {
+  personId: string
+  name: string
+  phone: string | null
+  isPickup: boolean
+}
+export type FormAnswerResponse = {
+  label: string
+  answer: string | boolean
+}
+export type SheetImmunization = {
+  id: string
+  vaccine: string
+  date: string
+  fileUrl: string | null
+  fileMediaType: MediaType | null
+}
+export type DoseResponse = {
+  id: string
+  personId: string
+  medication: string
+  dose: string
+  givenAt: string
+  givenByUserId: string
+  givenByName: string
+  retractionReason: string | null
+}
 export type SafetySheetResponse = {
   personId: string
   age: number
   hasHealthAlert: boolean
+  hasPickupAlert: boolean
+  isPhoneMissing: boolean
   allergies: string[]
   medications: MedicationResponse[]
   conditions: string
+  guardians: GuardianResponse[]
+  otherContacts: ContactSummary[]
   emergencyContacts: ContactSummary[]
   pickupAdults: PickupAdultResponse[]
+  pickupRestrictions: PickupRestrictionResponse[]
+  formAnswers: FormAnswerResponse[]
+  immunizations: SheetImmunization[]
+  doses: DoseResponse[]
 }
 export type SafetySheetSetResponse = {
   sheets: SafetySheetResponse[]
   expiresAt: string
+}
+export type DoseInput = {
+  personId: string
+  medication: string
+  dose: string
+  givenAt: string
+  retractionReason?: string | null
 }
 export type IncidentType = 'injury' | 'illness' | 'behavior' | 'hazard' | 'property' | 'other'
 export type IncidentStatus = 'open' | 'in_review' | 'closed'
@@ -3432,6 +3563,11 @@ export type PageIncidentSummary = {
   items: IncidentSummary[]
   nextCursor: string | null
 }
+export type InvolvedPerson = {
+  id: string
+  name: string
+  summaryDraft: string | null
+}
 export type IncidentNoteResponse = {
   id: number
   authorId: string | null
@@ -3439,6 +3575,15 @@ export type IncidentNoteResponse = {
   text: string
   newStatus: IncidentStatus | null
   at: string
+}
+export type GuardianSummaryResponse = {
+  id: string
+  person: PersonSummary
+  text: string
+  hasReader: boolean
+  sentAt: string
+  acknowledgedAt: string | null
+  acknowledgedByName: string | null
 }
 export type IncidentResponse = {
   id: string
@@ -3455,10 +3600,12 @@ export type IncidentResponse = {
   sessionId: string | null
   sessionTitle: string | null
   peopleInvolved: string
+  persons: InvolvedPerson[]
   photoUrls: string[]
   reportedAt: string
   canFollowUp: boolean
   notes: IncidentNoteResponse[]
+  guardianSummaries: GuardianSummaryResponse[]
 }
 export type IncidentInput = {
   sessionId?: string | null
@@ -3466,6 +3613,7 @@ export type IncidentInput = {
   occurredAt: string
   location: string
   peopleInvolved?: string
+  personIds?: string[]
   description: string
   photoUrls?: string[]
 }
@@ -3473,6 +3621,28 @@ export type FollowUpInput = {
   version?: number | null
   text?: string
   status?: IncidentStatus | null
+  personIds?: string[]
+}
+export type GuardianSummaryInput = {
+  personId: string
+  text: string
+}
+export type SafetyAlerts = {
+  childrenWithoutPhone: PersonSummary[]
+  unacknowledgedSummaries: GuardianSummaryResponse[]
+}
+export type GuardianSummaryDetail = {
+  id: string
+  person: PersonSummary
+  text: string
+  hasReader: boolean
+  sentAt: string
+  acknowledgedAt: string | null
+  acknowledgedByName: string | null
+  type: IncidentType
+  occurredAt: string
+  sessionTitle: string | null
+  branch: BranchResponse
 }
 export type TaskStatus = 'open' | 'done'
 export type TaskItemResponse = {
@@ -3671,11 +3841,17 @@ export const {
   useSubmitRosterMutation,
   useSyncMarksMutation,
   useGetSafetySheetsQuery,
+  useDownloadSafetySheetFileQuery,
+  useLogDoseMutation,
   useListIncidentsQuery,
   useCreateIncidentMutation,
   useGetIncidentQuery,
   useCreateIncidentNoteMutation,
+  useSendGuardianSummaryMutation,
   useDownloadIncidentPhotoQuery,
+  useGetSafetyAlertsQuery,
+  useGetGuardianSummaryQuery,
+  useAcknowledgeGuardianSummaryMutation,
   useListTasksQuery,
   useGetTaskQuery,
   useUpdateTaskMutation,

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native'
 
-import { createBranch, createPerson } from '../../testing/factories/users'
+import { createBranch, createMe, createPerson } from '../../testing/factories/users'
 import { fillField, pressButton } from '../../testing/interactions'
 import { mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 
 const ava = createPerson({ id: 'person-ava', firstName: 'Ava' })
+const me = createMe({ householdMembers: [createPerson(), ava] })
 
 test('a parent adds the missing phone number from Home', async () => {
   mockResponse('GET /household/safety-alerts', {
@@ -13,7 +14,7 @@ test('a parent adds the missing phone number from Home', async () => {
     unacknowledgedSummaries: [],
   })
   const requests = mockResponse('PATCH /me')
-  await renderApp()
+  await renderApp({ me })
   await pressButton('Add your number')
   await fillField('Your phone number', '3125550111')
 
@@ -45,7 +46,7 @@ test('a parent opens and acknowledges an incident summary from Home', async () =
     acknowledgedAt: sentAt,
     acknowledgedByName: 'Dana Whitfield',
   })
-  await renderApp()
+  await renderApp({ me })
   await pressButton('Read the report')
 
   await pressButton("I've read this")

@@ -4,7 +4,7 @@ import type { IncidentResponse } from '../../api/generated'
 import { mockVersionedRoute } from '../../testing/editConflicts'
 import { createIncident, createIncidentNote } from '../../testing/factories/staff'
 import { fillField, pressButton } from '../../testing/interactions'
-import { mockResponse, mockServerError } from '../../testing/mockApi'
+import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { IncidentDetailScreen } from './IncidentDetailScreen'
 
@@ -49,7 +49,7 @@ describe('the follow-up sheet', () => {
     await pressButton('Save')
 
     await screen.findByText('Follow-up saved')
-    expect(requests[0].body).toEqual({ text: 'Called his father.', status: null })
+    expect(requests[0].body).toEqual({ text: 'Called his father.', status: null, personIds: [] })
   })
 
   test('sends a status change without a note', async () => {
@@ -59,7 +59,7 @@ describe('the follow-up sheet', () => {
     await pressButton('Save')
 
     await screen.findByText('Follow-up saved')
-    expect(requests[0].body).toEqual({ text: '', status: 'closed', version: 1 })
+    expect(requests[0].body).toEqual({ text: '', status: 'closed', version: 1, personIds: [] })
   })
 
   test('shows the status that a colleague set before replacing it', async () => {
@@ -90,12 +90,15 @@ describe('the follow-up sheet', () => {
   })
 
   test('keeps the note after a failed save', async () => {
-    mockServerError('POST /incidents/:id/notes')
+    mockErrorResponse('POST /incidents/:id/notes', 403, {
+      code: 'forbidden',
+      message: 'No access.',
+    })
     await fillField('Note', 'Called his father.')
 
     await pressButton('Save')
 
-    await screen.findByText(/Something went wrong/)
+    await screen.findByText('No access.')
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Called his father.')
   })
 
