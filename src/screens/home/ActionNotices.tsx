@@ -79,7 +79,6 @@ export function ActionNotices({ registrations }: Props) {
       {listOnePerOrder(expiring).map(renderExpiryNotice)}
       {listOnePerOrder(openedPlans).map(renderPlanNotice)}
       <SafetyNotices />
-      {registrations.map(renderExpiryNotice)}
     </>
   )
 }
