@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Column, ForeignKey, Index, Table, Uuid, text
@@ -27,6 +28,13 @@ admin_account_branches = Table(
 )
 
 
+class AdminRole(StrEnum):
+    FRONT_DESK = "front_desk"
+    PROGRAM_MANAGER = "program_manager"
+    FINANCE = "finance"
+    ADMINISTRATOR = "administrator"
+
+
 class AdminAccount(Entity, Versioned):
     """A login for the back office. It needs no household, so an empty database can have one."""
 
@@ -36,6 +44,7 @@ class AdminAccount(Entity, Versioned):
     name: Mapped[str]
     email: Mapped[str] = mapped_column(unique=True)
     password_hash: Mapped[str]
+    role: Mapped[AdminRole]
     is_active: Mapped[bool] = mapped_column(default=True)
     # Covers future branches and the records that belong to no branch; `branches` is then ignored.
     has_all_branches: Mapped[bool] = mapped_column(default=False)

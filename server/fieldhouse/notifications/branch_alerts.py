@@ -13,11 +13,15 @@ from fieldhouse.mail.outbox import enqueue_mail
 from fieldhouse.notifications.notices import Notice
 from fieldhouse.notifications.sending import send_notices
 
+# The roles that may read incidents.
+ALERTED_ADMIN_ROLES = ("program_manager", "administrator")
+
 # The models of these tables belong to the back office, which this layer cannot import.
 _accounts = table(
     "admin_accounts",
     column("id", Uuid),
     column("email"),
+    column("role"),
     column("is_active", Boolean),
     column("has_all_branches", Boolean),
 )
@@ -57,6 +61,7 @@ async def _list_admin_emails(session: AsyncSession, branch_id: UUID) -> list[str
     emails = await session.scalars(
         select(_accounts.c.email).where(
             _accounts.c.is_active,
+            _accounts.c.role.in_(ALERTED_ADMIN_ROLES),
             or_(_accounts.c.has_all_branches, _accounts.c.id.in_(account_ids)),
         )
     )

@@ -11,7 +11,12 @@ from tests.support.admin import read_errors, read_text
 
 NEW_PASSWORD = "a-new-password"
 PASSWORD_DATA = {"password": NEW_PASSWORD, "password_confirmation": NEW_PASSWORD}
-ACCOUNT_DATA = {"name": "Sam Lee", "email": "sam@example.org", **PASSWORD_DATA}
+ACCOUNT_DATA = {
+    "name": "Sam Lee",
+    "email": "sam@example.org",
+    "role": "administrator",
+    **PASSWORD_DATA,
+}
 
 
 @pytest.fixture
@@ -92,6 +97,15 @@ async def test_admin_cannot_reduce_their_own_access(
     response = await global_admin_client.submit_form(
         f"/admin/admins/{global_admin_account.id}/edit",
         ACCOUNT_DATA | {"branch_ids": str(branch.id)},
+    )
+
+    assert "You can't reduce your own access." in read_errors(response)[0]
+
+
+async def test_admin_cannot_change_their_own_role(global_admin_client, global_admin_account):
+    response = await global_admin_client.submit_form(
+        f"/admin/admins/{global_admin_account.id}/edit",
+        ACCOUNT_DATA | {"has_all_branches": "y", "role": "finance"},
     )
 
     assert "You can't reduce your own access." in read_errors(response)[0]

@@ -5,12 +5,13 @@ from datetime import date
 import pytest
 from sqlalchemy import Text, update
 
+from dev.factories.admin import create_admin
 from dev.factories.catalog import create_class, create_empty_series, create_event
 from dev.factories.closures import create_holiday
 from dev.factories.pricing import create_aid_grant, create_promo_code
 from dev.factories.records import insert_record
 from dev.factories.rentals import create_closure, create_rental_request
-from fieldhouse.admin.models import AuditEntry
+from fieldhouse.admin.models import AdminRole, AuditEntry
 from fieldhouse.admin.registry import VIEWS
 from fieldhouse.core.database import Base
 from fieldhouse.privacy.models import DeletionRequest
@@ -100,3 +101,14 @@ async def test_extreme_value_in_any_form_field_causes_no_server_error(global_adm
 
     assert [case for case, response in responses.items() if response.is_server_error] == []
     assert (await global_admin_client.get("/admin/")).status_code == 200
+
+
+@pytest.mark.parametrize(
+    "role", [AdminRole.FRONT_DESK, AdminRole.PROGRAM_MANAGER, AdminRole.FINANCE]
+)
+async def test_no_link_leads_to_a_forbidden_page(session, create_admin_client, records, role):
+    client = await create_admin_client(await create_admin(session, role=role))
+
+    pages = await crawl_pages(client)
+
+    assert [page.url.path for page in pages if page.status_code == 403] == []

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.admin.accounts.management import create_admin_account, set_admin_password
-from fieldhouse.admin.models import AdminAccount
+from fieldhouse.admin.models import AdminAccount, AdminRole
 from fieldhouse.auth.users import normalize_email
 from fieldhouse.core.config import DatabaseSettings, load_settings
 from fieldhouse.core.database import open_session_factory
@@ -33,7 +33,7 @@ async def _run_in_transaction(operation: Callable[[AsyncSession], Awaitable[None
 @password_option
 @click.option("--name", help="Shown in the audit log.  [default: the email address]")
 def create_admin(email: str, password: str, name: str | None) -> None:
-    """Create a back office admin of all branches."""
+    """Create a back office administrator of all branches."""
 
     async def create_account(session: AsyncSession) -> None:
         await create_admin_account(
@@ -41,6 +41,7 @@ def create_admin(email: str, password: str, name: str | None) -> None:
             name=name or normalize_email(email),
             email=email,
             password=password,
+            role=AdminRole.ADMINISTRATOR,
             has_all_branches=True,
         )
 

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.admin.accounts.sign_in import ADMIN_THROTTLE
 from fieldhouse.admin.core.sessions import end_all_sessions
-from fieldhouse.admin.models import AdminAccount
+from fieldhouse.admin.models import AdminAccount, AdminRole
 from fieldhouse.auth.passwords import hash_password
 from fieldhouse.auth.users import normalize_email
 from fieldhouse.branches.models import Branch
@@ -21,6 +21,7 @@ async def create_admin_account(
     name: str,
     email: str,
     password: str,
+    role: AdminRole,
     has_all_branches: bool,
     branches: Sequence[Branch] = (),
 ) -> AdminAccount:
@@ -30,6 +31,7 @@ async def create_admin_account(
         name=name,
         email=email,
         password_hash=await hash_password(password),
+        role=role,
         has_all_branches=has_all_branches,
         branches=list(branches),
     )
@@ -45,16 +47,18 @@ async def update_admin_account(
     acting_account: AdminAccount,
     name: str,
     email: str,
+    role: AdminRole,
     has_all_branches: bool,
     branches: Sequence[Branch],
 ) -> None:
-    if account is acting_account and not has_all_branches:
-        message = _("You can't reduce your own access. Ask another admin of all branches.")
-        raise InvalidInputError({"has_all_branches": message})
+    if account is acting_account and not (has_all_branches and role is AdminRole.ADMINISTRATOR):
+        message = _("You can't reduce your own access. Ask another administrator of all branches.")
+        raise InvalidInputError({"role" if has_all_branches else "has_all_branches": message})
     email = normalize_email(email)
     await ensure_unique(session, AdminAccount.email, email, excluded_id=account.id)
     account.name = name
     account.email = email
+    account.role = role
     account.has_all_branches = has_all_branches
     account.branches = list(branches)
 

@@ -1,5 +1,7 @@
 """The sign-in page, which is the only one that needs no session."""
 
+from urllib.parse import urlencode
+
 from fastapi import APIRouter
 from starlette.requests import Request
 from starlette.responses import Response
@@ -48,10 +50,14 @@ async def sign_in(request: Request, session: UncommittedSession) -> Response:
         )
     await start_session(session, request, account_id=account.id)
     await session.commit()
-    return redirect_to(START_URL)
+    next_url = request.query_params.get("next", "")
+    return redirect_to(next_url if next_url.startswith(START_URL) else START_URL)
 
 
 async def redirect_to_sign_in(request: Request, _error: Exception) -> Response:
     if request.method not in SAFE_METHODS:
         request.session["has_rejected_form"] = True
-    return redirect_to(SIGN_IN_URL)
+    next_url = f"{request.url.path}?{request.url.query}".removesuffix("?")
+    if next_url == START_URL or "GET" not in request.scope["route"].methods:
+        return redirect_to(SIGN_IN_URL)
+    return redirect_to(f"{SIGN_IN_URL}?{urlencode({'next': next_url})}")

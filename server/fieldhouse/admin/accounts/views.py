@@ -34,6 +34,7 @@ class AddAccount(CreatePage[AdminAccount, NewAccountForm]):
             name=form.name.data,
             email=form.email.data,
             password=form.password.data,
+            role=form.role.data,
             has_all_branches=form.has_all_branches.data,
             branches=list(map(self.context.get_branch, set(form.branch_ids.data))),
         )
@@ -57,6 +58,7 @@ class EditAccount(EditAction[AdminAccount, AccountForm]):
             acting_account=self.context.account,
             name=form.name.data,
             email=form.email.data,
+            role=form.role.data,
             has_all_branches=form.has_all_branches.data,
             branches=list(map(self.context.get_branch, set(form.branch_ids.data))),
         )

@@ -93,5 +93,5 @@ class PaymentView(RecordView[Payment]):
         router.add_api_route(
             "/exports/ledger",
             serve_payment_export,
-            dependencies=[require_permission(Permission.EXPORT_DATA)],
+            dependencies=[require_permission(Permission.READ_FINANCES)],
         )

@@ -22,7 +22,6 @@ class PayOutRefund(RecordAction[Refund, Form]):
     slug = "pay-out"
     label = "Pay out refund"
     submit_label = "Mark as paid out"
-    permission = Permission.ISSUE_REFUNDS
     form_class = Form
     success_message = "Refund paid out."
 
@@ -53,7 +52,7 @@ class RefundView(RecordView[Refund]):
     slug = "refunds"
     title = "Refunds"
     group = Group.BILLING
-    permission = Permission.USE_FRONT_DESK
+    permission = Permission.ISSUE_REFUNDS
     list_template = "billing/refund_list.html"
     details_template = "billing/refund_details.html"
     load_options = (

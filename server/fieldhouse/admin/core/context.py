@@ -9,6 +9,7 @@ from sqlalchemy.orm import with_parent
 from starlette.requests import Request
 
 from fieldhouse.admin.core.permissions import Permission, get_permissions
+from fieldhouse.admin.core.urls import get_view_slug
 from fieldhouse.admin.models import AdminAccount, AuditEntry
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.branches.models import Branch
@@ -74,6 +75,12 @@ class AdminContext:
             if requested_id in (None, str(branch.id)):
                 return branch
         raise NotFoundError
+
+    def can_open_view(self, url: str) -> bool:
+        """Return whether the admin has the permission of the view that `url` belongs to."""
+        slug = get_view_slug(url)
+        views = self.request.app.state.admin_views
+        return any(view.slug == slug and self.has_permission(view.permission) for view in views)
 
     def add_audit_entry(self, action: str, **values: object) -> None:
         """Log a download. A FormPage logs its own change."""

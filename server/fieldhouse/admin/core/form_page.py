@@ -33,6 +33,9 @@ FormT = TypeVar("FormT", bound=Form)
 
 FORM_METHODS = ["GET", "POST"]
 ALREADY_SUBMITTED_MESSAGE = "That form was already submitted."
+REFUND_FORBIDDEN_MESSAGE = _(
+    "This would refund a payment, which your role can't do. Ask finance or an administrator."
+)
 
 
 def add_error_to_form(form: Form, error: ApplicationError) -> None:
@@ -63,6 +66,8 @@ class FormPage(ABC, Generic[FormT]):
     permission: ClassVar[Permission | None] = None
     # Assigned by `submit`, and sent to the payment gateway after the commit.
     refunds: Sequence[Refund] = ()
+    # Without it, a submission that results in `refunds` is rolled back.
+    refund_permission: ClassVar[Permission] = Permission.ISSUE_REFUNDS
     # Inserted before `submit`, so a service that commits around a gateway call commits it too.
     audit_entry: AuditEntry
 
@@ -204,6 +209,8 @@ class FormPage(ABC, Generic[FormT]):
             self.audit_entry = audit_entry
             await self.ensure_no_conflict(form)
             await self.submit(form)
+            if self.refunds and not self.context.has_permission(self.refund_permission):
+                raise ForbiddenError(REFUND_FORBIDDEN_MESSAGE)
             for refund in self.refunds:
                 refund.clerk_id = self.context.account.id
             await self.session.commit()

@@ -6,7 +6,7 @@ from enum import Enum
 from typing import TYPE_CHECKING
 
 from fieldhouse.admin.core.context import AdminContext
-from fieldhouse.admin.core.urls import START_URL
+from fieldhouse.admin.core.urls import get_view_slug
 
 if TYPE_CHECKING:
     from fieldhouse.admin.core.views import View
@@ -48,7 +48,7 @@ class Navigation:
 
 def build_navigation(context: AdminContext) -> Navigation:
     all_views: Sequence[View] = context.request.app.state.admin_views
-    slug = context.request.url.path.removeprefix(START_URL).partition("/")[0]
+    slug = get_view_slug(context.request.url.path)
     return Navigation(
         views=[view for view in all_views if context.has_permission(view.permission)],
         current_view=next(view for view in all_views if view.slug == slug),

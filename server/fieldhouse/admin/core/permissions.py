@@ -2,7 +2,7 @@
 
 from enum import Enum, auto
 
-from fieldhouse.admin.models import AdminAccount
+from fieldhouse.admin.models import AdminAccount, AdminRole
 
 
 class Permission(Enum):
@@ -17,6 +17,8 @@ class Permission(Enum):
     ISSUE_REFUNDS = auto()
     # Without it, aid appears only within one combined Discount line.
     MANAGE_FINANCIAL_AID = auto()
+    # Money across households, such as the payment export.
+    READ_FINANCES = auto()
     EXPORT_DATA = auto()
     # A branch's settings, imports, deletion requests and logs.
     MANAGE_BRANCH = auto()
@@ -24,8 +26,32 @@ class Permission(Enum):
     MANAGE_INSTALLATION = auto()
 
 
+# A new permission belongs to administrators only until it is listed for another role.
+PERMISSIONS_BY_ROLE = {
+    AdminRole.FRONT_DESK: {Permission.USE_FRONT_DESK},
+    AdminRole.PROGRAM_MANAGER: {
+        Permission.USE_FRONT_DESK,
+        Permission.MANAGE_CATALOG,
+        Permission.MANAGE_STAFF,
+        Permission.SEND_MESSAGES,
+        Permission.READ_INCIDENTS,
+        Permission.READ_SAFETY_SHEETS,
+        Permission.EXPORT_DATA,
+    },
+    AdminRole.FINANCE: {
+        Permission.USE_FRONT_DESK,
+        Permission.ISSUE_REFUNDS,
+        Permission.MANAGE_FINANCIAL_AID,
+        Permission.READ_FINANCES,
+        Permission.EXPORT_DATA,
+    },
+    AdminRole.ADMINISTRATOR: set(Permission),
+}
+
+
 def get_permissions(account: AdminAccount) -> set[Permission]:
     """Return what `account` may do. `AdminContext.match_branch` limits it to their branches."""
+    permissions = PERMISSIONS_BY_ROLE[account.role]
     if account.has_all_branches:
-        return set(Permission)
-    return set(Permission) - {Permission.MANAGE_INSTALLATION}
+        return permissions
+    return permissions - {Permission.MANAGE_INSTALLATION}

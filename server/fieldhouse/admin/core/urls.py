@@ -1,11 +1,15 @@
 """Paths of back office pages. They have no host, so they hold behind any proxy."""
 
-from urllib.parse import urlencode
+from urllib.parse import urlencode, urlsplit
 from uuid import UUID
 
 BASE_PATH = "/admin"
 START_URL = f"{BASE_PATH}/"
 SIGN_IN_URL = f"{BASE_PATH}/login"
+
+
+def get_view_slug(url: str) -> str:
+    return urlsplit(url).path.removeprefix(START_URL).partition("/")[0]
 
 
 def build_view_url(view_slug: str, page_slug: str = "list", **query: object) -> str:

@@ -11,7 +11,7 @@ from starlette.datastructures import QueryParams
 from starlette.responses import Response
 
 from fieldhouse.admin.core.context import AdminContext
-from fieldhouse.admin.core.dependencies import CurrentContext
+from fieldhouse.admin.core.dependencies import CurrentContext, require_permission
 from fieldhouse.admin.core.filters import ListFilter
 from fieldhouse.admin.core.form_page import FORM_METHODS
 from fieldhouse.admin.core.lists import load_list_page
@@ -150,7 +150,12 @@ class RecordView(View, Generic[RecordT]):
         async def serve_page(context: CurrentContext) -> Response:
             return await page_class(context, self).handle_request()
 
-        self.router.add_api_route(f"/{page_class.slug}", serve_page, methods=FORM_METHODS)
+        self.router.add_api_route(
+            f"/{page_class.slug}",
+            serve_page,
+            methods=FORM_METHODS,
+            dependencies=[require_permission(page_class.permission or self.permission)],
+        )
 
     def _add_action_route(self, action_class: type[RecordAction[Any, Any]]) -> None:
         async def serve_action(context: CurrentContext, record_id: UUID) -> Response:
@@ -158,4 +163,9 @@ class RecordView(View, Generic[RecordT]):
             return await action_class(context, self, record).handle_request()
 
         path = f"/{{record_id:uuid}}/{action_class.slug}"
-        self.router.add_api_route(path, serve_action, methods=FORM_METHODS)
+        self.router.add_api_route(
+            path,
+            serve_action,
+            methods=FORM_METHODS,
+            dependencies=[require_permission(action_class.permission or self.permission)],
+        )

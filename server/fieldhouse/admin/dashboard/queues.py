@@ -12,6 +12,7 @@ from sqlalchemy.orm import contains_eager, joinedload
 from fieldhouse.admin.billing.pending_payments import LONG_PENDING_DURATION
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.lists import count_rows
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.staff.incidents import IS_UNRESOLVED
 from fieldhouse.admin.staff.pickup_alerts import PickupAlertView
 from fieldhouse.attendance.models import AttendanceEvent
@@ -41,6 +42,14 @@ PREVIEW_COUNT = 4
 MAX_COUNT = 99
 FLAGGED_PICKUP_WINDOW = timedelta(days=3)
 FAILED_PAYMENT_WINDOW = timedelta(days=14)
+# These queues are empty for an admin without the permission.
+_PERMISSION_BY_QUEUE_NAME = {
+    "flagged_pickups": Permission.READ_INCIDENTS,
+    "incidents": Permission.READ_INCIDENTS,
+    "pending_payments": Permission.ISSUE_REFUNDS,
+    "refunds": Permission.ISSUE_REFUNDS,
+    "deletion_requests": Permission.MANAGE_BRANCH,
+}
 
 
 @dataclass(frozen=True)
@@ -66,7 +75,11 @@ async def load_queues(context: AdminContext) -> dict[str, Queue]:
         "refunds": _select_due_refunds(context),
         "deletion_requests": _select_deletion_requests(context),
     }
-    return {name: await _load_queue(context, statement) for name, statement in statements.items()}
+    queues = dict.fromkeys(statements, Queue([], 0))
+    for name, statement in statements.items():
+        if context.has_permission(_PERMISSION_BY_QUEUE_NAME.get(name, Permission.USE_FRONT_DESK)):
+            queues[name] = await _load_queue(context, statement)
+    return queues
 
 
 async def _load_queue(context: AdminContext, statement: Select[Any]) -> Queue:

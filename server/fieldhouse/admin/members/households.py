@@ -3,6 +3,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
+from wtforms import Form
 
 from fieldhouse.admin.billing.charges import ChargeHousehold
 from fieldhouse.admin.billing.household_payments import RecordHouseholdPayment
@@ -27,6 +28,7 @@ from fieldhouse.households.models import Household, MembershipStatus, Membership
 from fieldhouse.households.search import match_household_search
 from fieldhouse.notifications.account_changes import notify_if_membership_changes
 from fieldhouse.privacy.deletion_requests import transfer_pending_requests
+from fieldhouse.privacy.household_deletion import delete_household
 
 
 async def _load_membership_types(session: AsyncSession, form: HouseholdForm) -> None:
@@ -99,6 +101,27 @@ class AddPerson(RecordAction[Household, PersonForm]):
         self.success_message = f"{person} added."
 
 
+class DeleteHousehold(RecordAction[Household, Form]):
+    slug = "delete"
+    label = "Delete household"
+    form_class = Form
+    success_message = "Household deleted."
+    permission = Permission.MANAGE_BRANCH
+    is_destructive = True
+    is_in_header = False
+
+    def get_description(self) -> str:
+        return (
+            f"{self.record} will be deleted with its people, their logins and their health"
+            " records. This is for a household without history, such as a duplicate, and can't be"
+            " undone."
+        )
+
+    async def submit(self, form: Form) -> None:
+        await delete_household(self.session, household_id=self.record.id)
+        self.return_url = self.view.url
+
+
 class HouseholdView(RecordView[Household]):
     model = Household
     slug = "households"
@@ -134,6 +157,7 @@ class HouseholdView(RecordView[Household]):
         StartHouseholdBilling,
         ChargeHousehold,
         RecordHouseholdPayment,
+        DeleteHousehold,
     )
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:

@@ -26,8 +26,10 @@ from fieldhouse.notifications.account_changes import notify_if_access_changes
 
 
 def can_manage_login(context: AdminContext, user: User) -> bool:
-    """Return False if `user.staff_branch_id` is not the admin's: the login reads its rosters."""
-    return user.staff_branch_id is None or context.has_branch(user.staff_branch_id)
+    """A staff login reads its branch's rosters and incidents, so it needs MANAGE_STAFF there."""
+    return user.staff_branch_id is None or (
+        context.has_branch(user.staff_branch_id) and context.has_permission(Permission.MANAGE_STAFF)
+    )
 
 
 def _can_change_login(context: AdminContext, user: User) -> bool:

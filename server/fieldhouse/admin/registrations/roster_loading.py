@@ -88,8 +88,14 @@ class Roster:
         return Counter(name for row in self.rows for name in row.extra_names)
 
     @property
-    def taken_spot_count(self) -> int:
-        return sum(row.quantity for row in self.rows if row.waitlist_position is None)
+    def signed_up_spot_count(self) -> int:
+        return sum(row.quantity for row in self.rows if not row.is_waitlisted)
+
+    @property
+    def offered_spot_count(self) -> int:
+        return sum(
+            row.quantity for row in self.rows if row.registration.state is RegistrationState.OFFERED
+        )
 
 
 async def load_roster(session: AsyncSession, offering: Offering) -> Roster:

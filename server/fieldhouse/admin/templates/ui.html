@@ -35,6 +35,11 @@
 <a class="record-link" href="{{ build_record_url(view_slug, record.id) }}">{{ label or record }}</a>
 {%- endmacro %}
 
+{# Plain text for an admin whose role cannot open the view. #}
+{% macro permitted_link(context, url, label) -%}
+{% if context.can_open_view(url) %}<a class="record-link" href="{{ url }}">{{ label }}</a>{% else %}{{ label }}{% endif %}
+{%- endmacro %}
+
 {# Another branch's household is named but not linked, because its page is out of scope. #}
 {% macro household_link(context, household) -%}
 {% if household %}{{ record_link("households", household, household.name) if context.has_branch(household.branch_id) else household.name }}{% else %}Guest{% endif %}

@@ -69,6 +69,7 @@ class AddClosure(PreviewPage[ClosureForm, ClosurePreview], CreatePage[Closure, C
     label = "Close the branch or a space"
     submit_label = "Close and tell everyone"
     form_class = ClosureForm
+    refund_permission = Permission.MANAGE_CATALOG
     success_message = "Closed. Members see it on Home from a week before."
     template = "timetable/closure_form.html"
 

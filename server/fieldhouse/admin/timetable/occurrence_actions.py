@@ -202,6 +202,7 @@ class CancelClass(RecordAction[Occurrence, ClassCancellationForm]):
     slug = "cancel-class"
     label = "Cancel class"
     form_class = ClassCancellationForm
+    refund_permission = Permission.MANAGE_CATALOG
     success_message = "Class cancelled."
     is_destructive = True
     template = "timetable/occurrence_form.html"

@@ -8,6 +8,7 @@ from wtforms import FileField, Form
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import convert_to_local
+from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import EditAction, RecordAction
 from fieldhouse.admin.timetable.field_groups import (
     CancellationForm,
@@ -123,6 +124,7 @@ class AddOccurrences(RecordAction[Offering, WeeklyScheduleFields]):
 class CancelOffering(RecordAction[Offering, CancellationForm]):
     slug = "cancel"
     form_class = CancellationForm
+    refund_permission = Permission.MANAGE_CATALOG
     success_message = "Cancelled."
     is_destructive = True
 

@@ -284,4 +284,38 @@ progress::-moz-progress-bar {
   .occupancy progress {
     display: none;
   }
+
+  /* Four or more columns don't fit, so each row becomes a block of labelled cells. */
+  .table:has(th:nth-child(4)) {
+    thead,
+    td:empty {
+      display: none;
+    }
+
+    tr {
+      display: grid;
+      grid-template-columns: repeat(2, minmax(0, 1fr));
+      gap: 8px 16px;
+      padding: 14px 0;
+      border-bottom: 1px solid var(--separator);
+    }
+
+    td {
+      padding: 0;
+      border: 0;
+      text-align: left;
+      white-space: normal;
+    }
+
+    td:first-child {
+      grid-column: 1 / -1;
+    }
+
+    td:not(:first-child)::before {
+      display: block;
+      color: var(--text-secondary);
+      font-size: 0.75rem;
+      content: attr(data-label);
+    }
+  }
 }

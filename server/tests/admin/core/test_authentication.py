@@ -141,3 +141,27 @@ async def test_pages_allow_only_their_own_assets(admin_client):
     response = await admin_client.get("/admin/")
 
     assert response.headers["content-security-policy"].startswith("default-src 'self';")
+
+
+async def submit_sign_in_page(client, url, account):
+    page = await client.get(url, follow_redirects=True)
+    return await client.submit_page(page, {"email": account.email, "password": DEFAULT_PASSWORD})
+
+
+async def test_sign_in_returns_to_the_requested_page(create_admin_client, admin_account):
+    url = "/admin/households/list?search=lee&page=2"
+
+    response = await submit_sign_in_page(await create_admin_client(), url, admin_account)
+
+    assert response.headers["location"] == url
+
+
+@pytest.mark.parametrize("next_url", ["https://example.org/admin/", "//example.org", "/healthz"])
+async def test_sign_in_returns_only_to_a_back_office_page(
+    create_admin_client, admin_account, next_url
+):
+    url = f"/admin/login?next={next_url}"
+
+    response = await submit_sign_in_page(await create_admin_client(), url, admin_account)
+
+    assert response.headers["location"] == "/admin/"

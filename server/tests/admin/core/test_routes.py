@@ -33,7 +33,7 @@ async def test_only_sign_in_answers_without_a_session(create_admin_client, endpo
     open_paths = {
         response.url.path
         for response in responses
-        if response.headers.get("location") != "/admin/login"
+        if response.headers.get("location", "").partition("?")[0] != "/admin/login"
     }
     assert open_paths == {"/admin/login"}
 

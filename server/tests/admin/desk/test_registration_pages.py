@@ -3,11 +3,13 @@ import asyncio
 import pytest
 from sqlalchemy import func, select
 
+from dev.factories.admin import create_admin
 from dev.factories.catalog import create_event
 from dev.factories.checkout import create_hold, create_paid_registration
 from dev.factories.forms import build_question, create_required_form
 from dev.factories.households import create_household, create_person
 from dev.factories.registrations import create_registration
+from fieldhouse.admin.models import AdminRole
 from fieldhouse.billing.models import Invoice
 from fieldhouse.catalog.forms import publish_form_version
 from fieldhouse.catalog.models import QuestionType
@@ -195,3 +197,19 @@ async def test_signed_form_shows_the_text_and_answers_as_signed(admin_client, su
     response = await admin_client.get(f"/admin/signed-forms/details/{superseded_signature.id}")
 
     assert "First text. Answers Question Answer Can they swim? Yes" in read_text(response)
+
+
+@pytest.mark.parametrize(
+    ("charge", "expected_status"),
+    [("remove", RegistrationStatus.CONFIRMED), ("keep", RegistrationStatus.CANCELLED)],
+)
+async def test_front_desk_cancels_a_paid_registration_only_without_a_refund(
+    session, create_admin_client, paid_registration, charge, expected_status
+):
+    client = await create_admin_client(await create_admin(session, role=AdminRole.FRONT_DESK))
+
+    await client.submit_form(
+        f"/admin/registrations/{paid_registration.id}/cancel", {"charge": charge}
+    )
+
+    assert await session.scalar(select(Registration.status)) is expected_status

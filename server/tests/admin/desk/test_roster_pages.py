@@ -15,7 +15,7 @@ from fieldhouse.auth.actor import FRONT_DESK_ACTOR
 from fieldhouse.catalog.models import OfferingForm
 from fieldhouse.checkout.cancellation import cancel_registration
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.registrations.states import RegistrationStatus
+from fieldhouse.registrations.states import RegistrationState, RegistrationStatus
 from tests.support.admin import read_text
 from tests.support.attendance import build_mark, sync_marks
 from tests.support.desk import read_csv_rows, read_sheet
@@ -196,3 +196,18 @@ async def test_statement_count_does_not_grow_with_the_rows(
         await admin_client.get(url)
 
     assert len(statements) == len(initial_statements)
+
+
+async def test_offered_spot_is_not_counted_as_signed_up(session, admin_client, program, ava):
+    await create_registration(
+        session,
+        program,
+        [ava],
+        status=RegistrationStatus.WAITLISTED,
+        state=RegistrationState.OFFERED,
+        waitlist_offer_expires_at=get_current_time() + timedelta(hours=1),
+    )
+
+    text = read_text(await admin_client.get(f"/admin/rosters/details/{program.id}"))
+
+    assert f"Signed up: 0 of {program.capacity}, and 1 offered to the waitlist" in text

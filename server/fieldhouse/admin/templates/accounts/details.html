@@ -5,6 +5,7 @@
 {% block content %}
 {{ ui.detail_list([
   ("Email", record.email),
+  ("Role", record.role | label),
   ("Branches", "All branches" if record.has_all_branches else record.branches | join(", ")),
 ]) }}
 {% endblock %}

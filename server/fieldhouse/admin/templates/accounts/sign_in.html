@@ -19,6 +19,6 @@
     <input id="password" name="password" type="password" autocomplete="current-password" required>
   </div>
   <button class="button primary">Sign in</button>
-  <p class="hint">Forgot it? An admin of all branches can set a new one for you.</p>
+  <p class="hint">Forgot it? An administrator of all branches can set a new one for you.</p>
 </form>
 {% endblock %}

@@ -32,9 +32,9 @@
     {% if refunds %}
       {% call ui.section("Refunds") %}
         {% call(refund) ui.table(["Method", "Date", "Status", "Amount"], refunds, numeric=["Amount"]) %}
-          <td>{{ ui.record_link("refunds", refund, billing.refund_destination(refund)) }}</td>
+          <td>{{ ui.permitted_link(context, build_record_url("refunds", refund.id), billing.refund_destination(refund)) }}</td>
           <td class="nowrap">{{ refund.created_at | local_datetime(timezone) }}</td>
-          <td class="nowrap">{{ billing.refund_status(refund) }}</td>
+          <td class="nowrap">{{ billing.refund_status(context, refund) }}</td>
           <td class="numeric">{{ (-refund.amount_cents) | money }}</td>
         {% endcall %}
       {% endcall %}

@@ -21,9 +21,10 @@
 {{ "At the front desk" if refund.status in ("due", "paid_out", "cancelled") else refund.payment | payment_method }}
 {%- endmacro %}
 
-{% macro refund_status(refund) %}
+{% macro refund_status(context, refund) %}
 {{ ui.status_tag(refund.status) }}
-{% if refund.status == "due" %}{{ ui.button_link("Pay out", build_record_url("refunds", refund.id, "pay-out")) }}{% endif %}
+{% set payout_url = build_record_url("refunds", refund.id, "pay-out") %}
+{% if refund.status == "due" and context.can_open_view(payout_url) %}{{ ui.button_link("Pay out", payout_url) }}{% endif %}
 {% endmacro %}
 
 {# Needs an import with context, for the money filter. #}

@@ -2,7 +2,9 @@
 {% import "billing/macros.html" as billing %}
 
 {% block subtitle %}To record a desk payment, open the household or the invoice.{% endblock %}
-{% block actions %}{{ ui.button_link("Export payments", build_view_url("payments", "exports/ledger")) }}{% endblock %}
+{% block actions %}
+  {% if context.has_permission(Permission.READ_FINANCES) %}{{ ui.button_link("Export payments", build_view_url("payments", "exports/ledger")) }}{% endif %}
+{% endblock %}
 {% block search_hint %}Member or invoice{% endblock %}
 {% block empty_text %}Card payments from the app and payments at the desk appear here.{% endblock %}
 

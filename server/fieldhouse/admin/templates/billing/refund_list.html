@@ -14,7 +14,7 @@
   </td>
   <td>{{ ui.household_link(context, invoice.household) }}<small>{{ invoice.household.number if invoice.household }}</small></td>
   <td>{{ billing.invoice_link(invoice) }}</td>
-  <td class="nowrap">{{ billing.refund_status(refund) }}</td>
+  <td class="nowrap">{{ billing.refund_status(context, refund) }}</td>
   <td class="numeric">{{ refund.amount_cents | money }}</td>
 {% endcall %}
 {% endblock %}

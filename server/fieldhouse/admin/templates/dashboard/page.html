@@ -1,7 +1,9 @@
 {% extends "layout.html" %}
 
 {% macro tile(singular, plural, queue, url) %}
+{% if get_context(request).can_open_view(url) %}
 <a class="tile {{ 'has-items' if queue.count else '' }}" href="{{ url }}"><strong>{{ queue.count_label }}</strong> {{ singular if queue.count == 1 else plural }}</a>
+{% endif %}
 {% endmacro %}
 
 {% macro preview(title, queue) %}

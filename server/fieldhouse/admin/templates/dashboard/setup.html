@@ -2,7 +2,7 @@
 
 {% macro step(label, url, text, is_done) %}
 <li>
-  <a class="record-link" href="{{ url }}">{{ label }}</a>
+  {{ ui.permitted_link(get_context(request), url, label) }}
   {% if is_done %}{{ ui.tag("Done", "success") }}{% endif %}
   <small>{{ text }}</small>
 </li>

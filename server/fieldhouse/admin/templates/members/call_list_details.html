@@ -4,7 +4,8 @@
 {% block subtitle %}{{ record.action }} · {{ record.created_at | local_datetime(record.branch.timezone if record.branch else context.default_timezone) }} · {{ record.account }}{% endblock %}
 
 {% block actions %}
-  {% if record.record_id %}{{ ui.button_link("View what changed", build_record_url(record.view_slug, record.record_id)) }}{% endif %}
+  {% set record_url = record.record_id and build_record_url(record.view_slug, record.record_id) %}
+  {% if record_url and context.can_open_view(record_url) %}{{ ui.button_link("View what changed", record_url) }}{% endif %}
 {% endblock %}
 
 {% block content %}

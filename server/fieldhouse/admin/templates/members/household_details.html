@@ -11,6 +11,9 @@
     {% if balance_cents %}{{ ui.button_link("Record payment", build_record_url("households", record.id, "record-payment")) }}{% endif %}
     {{ ui.button_link("Add charge", build_record_url("households", record.id, "add-charge")) }}
   {% endif %}
+  {% if not (invoices or registrations) and context.has_permission(Permission.MANAGE_BRANCH) %}
+    {{ ui.button_link("Delete household", build_record_url("households", record.id, "delete"), "destructive") }}
+  {% endif %}
 {% endblock %}
 
 {% block content %}

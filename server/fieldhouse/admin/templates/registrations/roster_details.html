@@ -4,6 +4,7 @@
 {% set timezone = record.branch.timezone %}
 {% set attendance_rows = roster.rows | selectattr("enrolled_span") | list %}
 {% set waitlist_rows = roster.rows | selectattr("is_waitlisted") | list %}
+{% set offer_note = ", and " ~ roster.offered_spot_count ~ " offered to the waitlist" if roster.offered_spot_count else "" %}
 {% set tone_by_mark = {"present": "success", "late": "warning", "absent": "danger"} %}
 
 {% macro person_cells(row) %}
@@ -15,14 +16,16 @@
 
 {% block actions %}
   {{ super() }}
-  {{ ui.button_link("Export for Excel", build_record_url("rosters", record.id, "exports/roster?format=xlsx")) }}
-  {{ ui.button_link("Export CSV", build_record_url("rosters", record.id, "exports/roster")) }}
-  {{ ui.button_link("View " ~ record.kind, offering_url) }}
+  {% if context.has_permission(Permission.EXPORT_DATA) %}
+    {{ ui.button_link("Export for Excel", build_record_url("rosters", record.id, "exports/roster?format=xlsx")) }}
+    {{ ui.button_link("Export CSV", build_record_url("rosters", record.id, "exports/roster")) }}
+  {% endif %}
+  {% if context.can_open_view(offering_url) %}{{ ui.button_link("View " ~ record.kind, offering_url) }}{% endif %}
 {% endblock %}
 
 {% block content %}
 <div class="stack">
-  {% call ui.section("Signed up or waiting when it was cancelled" if record.cancelled_at else "Signed up: " ~ roster.taken_spot_count ~ " of " ~ record.capacity) %}
+  {% call ui.section("Signed up or waiting when it was cancelled" if record.cancelled_at else "Signed up: " ~ roster.signed_up_spot_count ~ " of " ~ record.capacity ~ offer_note) %}
     {% set headings = ["Name", "Contact", "Status"] + (["Checked in"] if record.kind == "event" else ["Extras"] if roster.extra_counts else []) %}
     {% call(row) ui.table(headings, roster.rows | rejectattr("is_waitlisted") | rejectattr("has_withdrawn") | list, "Nobody has signed up yet.") %}
       {{ person_cells(row) }}
