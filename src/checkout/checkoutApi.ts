@@ -1,7 +1,7 @@
-import { api } from '../api/generated'
+import { api, type SignFormsApiArg } from '../api/generated'
 
 /** The header with which signing and the health step return the wizard's state. */
-export const RETURN_STATE = { Prefer: 'return=representation' }
+export const RETURN_STATE = { prefer: 'return=representation' } satisfies Partial<SignFormsApiArg>
 
 /** Long enough for the next screen to use a write's result. An older one would be outdated. */
 export const CHECKOUT_CACHE_SECONDS = 5

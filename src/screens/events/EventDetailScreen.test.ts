@@ -24,11 +24,11 @@ test.each([
   expect(await screen.findByLabelText(expectedLabel)).toBeEnabled()
 })
 
-test('a ticket holder is told how to get more tickets', async () => {
+test('a ticket holder can get more tickets', async () => {
   const registrations = [createOfferingRegistration()]
   mockResponse('GET /events/event-1', createEvent({ registrations }))
 
   await renderApp({ target: 'events/event-1' })
 
-  expect(await screen.findByText('Need more tickets?')).toBeOnTheScreen()
+  expect(await screen.findByLabelText('Get more tickets')).toBeEnabled()
 })
