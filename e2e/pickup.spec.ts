@@ -15,3 +15,14 @@ test('a pickup recorded offline notifies the household', async ({ data, family, 
     items: [{ title: 'Dana Whitfield picked up Ava' }],
   })
 })
+
+test('siblings are released in three taps', async ({ rosterApp }) => {
+  await rosterApp.getByRole('button', { name: 'Mark rest present' }).click()
+  await rosterApp.getByRole('tab', { name: 'Here now' }).click()
+
+  await rosterApp.getByRole('button', { name: 'Pick up: Ava Whitfield' }).click()
+  await rosterApp.getByRole('radio', { name: /^Dana Whitfield/ }).click()
+  await rosterApp.getByRole('button', { name: 'Confirm 2 pickups' }).click()
+
+  await expect(rosterApp.getByLabel('Picked up: 2')).toBeVisible()
+})

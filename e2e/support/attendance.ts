@@ -32,7 +32,7 @@ export const test = baseTest.extend<Fixtures>({
 
   async rosterApp({ openApp, session, volunteer }, provide) {
     const app = await openApp(volunteer, `attendance/${session.id}`)
-    await expect(app.getByText('Health alert')).toBeVisible()
+    await expect(app.getByText('Peanuts')).toBeVisible()
     await provide(app)
   },
 

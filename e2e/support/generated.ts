@@ -217,6 +217,10 @@ export type StaffUserOptions = {
   branch: BranchRecord
   role?: Role
 }
+export type StaffAssignmentOptions = {
+  offering: OfferingRecord
+  user: UserRecord
+}
 export type StaffedOccurrenceOptions = {
   branch: BranchRecord
   assignees: UserRecord[]
@@ -1024,6 +1028,33 @@ export function createStaffUser(staffUserOptions: StaffUserOptions, opts?: Oazap
         ...opts,
         method: 'POST',
         body: staffUserOptions,
+      }),
+    ),
+  )
+}
+/**
+ * Create Staff Assignment
+ */
+export function createStaffAssignment(
+  staffAssignmentOptions: StaffAssignmentOptions,
+  opts?: Oazapfts.RequestOpts,
+) {
+  return oazapfts.ok(
+    oazapfts.fetchJson<
+      | {
+          status: 200
+          data: BaseRecord
+        }
+      | {
+          status: 422
+          data: HttpValidationError
+        }
+    >(
+      '/dev/staff-assignments',
+      oazapfts.json({
+        ...opts,
+        method: 'POST',
+        body: staffAssignmentOptions,
       }),
     ),
   )

@@ -8,6 +8,7 @@ type CacheEntry = NonNullable<ApiState['queries'][string]>
 const STORED_ENDPOINTS = [
   'branchUpdatePages',
   'getMe',
+  'getStaffCounts',
   'getUnreadCount',
   'listBranchUpdates',
   'listClosures',

@@ -5,6 +5,7 @@ import { RosterScreen } from '../screens/attendance/roster/RosterScreen'
 import { SafetySheetScreen } from '../screens/attendance/safety/SafetySheetScreen'
 import { SessionListScreen } from '../screens/attendance/SessionListScreen'
 import { ClassDetailScreen } from '../screens/classes/ClassDetailScreen'
+import { DayScreen } from '../screens/day/DayScreen'
 import { EventDetailScreen } from '../screens/events/EventDetailScreen'
 import { ContactFormScreen } from '../screens/family/contacts/ContactFormScreen'
 import { HealthFormScreen } from '../screens/family/health/HealthFormScreen'
@@ -72,6 +73,7 @@ export function RootStack() {
         component={RegistrationDetailScreen}
         getId={getRecordId}
       />
+      <Stack.Screen name="ParticipantDay" component={DayScreen} />
       <Stack.Screen name="PersonForm" component={PersonFormScreen} />
       <Stack.Screen name="HealthForm" component={HealthFormScreen} />
       <Stack.Screen name="ContactForm" component={ContactFormScreen} />

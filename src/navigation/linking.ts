@@ -46,6 +46,7 @@ export const linking: AppLinkingOptions = {
           DataDeletion: 'settings/data-deletion',
           RegistrationDetail: 'registrations/:registrationId',
           Tickets: 'registrations/:registrationId/tickets',
+          ParticipantDay: 'registrations/:registrationId/days/:personId/:sessionId?',
           UpcomingTickets: 'tickets',
           MemberCards: 'member-cards',
           Membership: 'membership',

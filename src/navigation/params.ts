@@ -35,6 +35,7 @@ export type RootStackParams = {
   RegistrationDetail: { registrationId: string }
   SignedForms: { registrationId: string }
   Transfer: { registrationId: string; personId: string }
+  ParticipantDay: { registrationId: string; personId: string; sessionId?: string }
   Space: { spaceId: string }
   RentalRequest: {
     spaceId: string

@@ -4,6 +4,7 @@ import { addSafetyFields } from './addSafetyFields'
 import { migrateAccountPreferences } from './migrateAccountPreferences'
 import { splitListPagesEndpoint } from './splitListPagesEndpoint'
 import { addRegistrationFields } from './addRegistrationFields'
+import { addAttendanceFields } from './attendance/addAttendanceFields'
 
 // Stored state starts at version 1. When a stored slice or an API response that is kept offline
 // changes shape, add a function under the next version number that converts the previous version.
@@ -25,6 +26,7 @@ export const rootMigrations: MigrationManifest = {
 
 export const encryptedMigrations: MigrationManifest = {
   2: addSafetyFields,
+  3: addAttendanceFields,
 }
 
 export const revocationMigrations: MigrationManifest = {}

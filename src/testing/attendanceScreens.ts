@@ -33,7 +33,9 @@ export function mockMarkSync(rejectedPersonId?: string): RecordedRequest[] {
   return mockRoute('POST /attendance', (request) => {
     const marks = listSentMarks([request])
     return HttpResponse.json({
-      attendance: marks.filter((mark) => !isRejected(mark)).map(createAttendance),
+      attendance: marks
+        .filter((mark) => !isRejected(mark))
+        .map((mark) => createAttendance({ ...mark, revision: 2 })),
       rejections: marks.filter(isRejected).map(({ clientId }) => ({
         clientId,
         code: 'not_on_roster',
@@ -57,7 +59,7 @@ export async function openRoster(roster: RosterResponse = createRoster()) {
 
 export async function openRosterWithSheets(roster?: RosterResponse) {
   const app = await openRoster(roster)
-  await screen.findByText('Health alert')
+  await screen.findByText('Peanuts')
   return app
 }
 

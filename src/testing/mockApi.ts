@@ -53,6 +53,11 @@ beforeEach(() => {
   mockResponse('GET /autopay', { dues: null, purchases: [] })
   mockResponse('GET /statements', [])
   mockResponse('GET /notifications/unread-count', { unreadCount: 0 })
+  mockResponse('GET /staff-counts', {
+    openTaskCount: 0,
+    overdueTaskCount: 0,
+    unresolvedIncidentCount: 0,
+  })
   mockResponse('GET /updates', createPage([]))
   mockResponse('GET /closures', [])
 })

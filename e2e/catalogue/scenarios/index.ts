@@ -1,5 +1,6 @@
 import type { Scenario } from '../Scenario'
 import { accountScenarios } from './account'
+import { attendanceScenarios } from './attendance'
 import { autopayScenarios } from './autopay'
 import { bookingScenarios } from './booking'
 import { checkoutScenarios } from './checkout'
@@ -28,6 +29,7 @@ export const scenarios: Scenario[] = [
   ...autopayScenarios,
   ...membershipScenarios,
   ...staffScenarios,
+  ...attendanceScenarios,
   ...safetyScenarios,
   ...emptyScenarios,
   ...largeHouseholdScenarios,

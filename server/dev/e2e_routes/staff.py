@@ -2,12 +2,20 @@ from datetime import timedelta
 
 from fastapi import APIRouter
 from pydantic import Field
+from sqlalchemy import select
 
 from dev.e2e_routes.households import insert_household
 from dev.e2e_routes.loading import load_record, load_records
 from dev.e2e_routes.names import generate_email
-from dev.e2e_routes.schemas import BaseRecord, BranchRecord, Options, PersonRecord, UserRecord
-from dev.factories import attendance, households, staff_tasks, users
+from dev.e2e_routes.schemas import (
+    BaseRecord,
+    BranchRecord,
+    OfferingRecord,
+    Options,
+    PersonRecord,
+    UserRecord,
+)
+from dev.factories import attendance, catalog, households, staff_tasks, users
 from fieldhouse.auth.models import Role, User
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence
@@ -35,6 +43,26 @@ async def create_staff_user(options: StaffUserOptions, session: DatabaseSession)
         roles=[Role.MEMBER, options.role],
         staff_branch_id=branch.id,
     )
+
+
+class StaffAssignmentOptions(Options):
+    offering: OfferingRecord
+    user: UserRecord
+
+
+@router.post("/staff-assignments", response_model=BaseRecord)
+async def create_staff_assignment(
+    options: StaffAssignmentOptions, session: DatabaseSession
+) -> Occurrence:
+    """Assign `user` to the only occurrence of `offering`, and return that occurrence."""
+    occurrences = await session.scalars(
+        select(Occurrence).filter_by(offering_id=options.offering.id)
+    )
+    occurrence = occurrences.one()
+    await catalog.create_staff_assignment(
+        session, occurrence, await load_record(session, User, options.user)
+    )
+    return occurrence
 
 
 class StaffedOccurrenceOptions(Options):

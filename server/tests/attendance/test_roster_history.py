@@ -3,7 +3,9 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import text
 
+from dev.factories.attendance import add_mark
 from dev.factories.catalog import create_program, create_staff_assignment
 from dev.factories.registrations import create_registration
 from fieldhouse.auth.actor import FRONT_DESK_ACTOR
@@ -13,6 +15,7 @@ from fieldhouse.checkout.registering import register_at_front_desk
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.timetable.occurrence_cancellation import cancel_program_occurrence
 from tests.support.attendance import build_mark, get_pickup, list_roster_names, sync_marks
+from tests.support.migrations import import_migration
 
 
 @pytest.fixture
@@ -113,3 +116,20 @@ async def test_cancelled_running_occurrence_accepts_a_pickup(
     await sync_marks(volunteer_client, build_mark(cancelled_occurrence, ava, pickup_adult=june))
 
     assert (await get_pickup(volunteer_client, cancelled_occurrence))["adultName"] == "June Okafor"
+
+
+async def test_migration_restores_a_withdrawn_child_who_has_a_mark(
+    session, volunteer, volunteer_client, camp, occurrences, ava, theo
+):
+    await create_registration(session, camp, [theo])
+    add_mark(session, occurrences[0], ava, volunteer)
+    await session.flush()
+    migration = import_migration("keep_attendance_and_enrollment_history")
+
+    await session.execute(text(migration.BACKFILL_STATEMENTS[-1]))
+
+    assert await list_rosters(volunteer_client, occurrences) == [
+        ["Ava", "Theo"],
+        ["Theo"],
+        ["Theo"],
+    ]

@@ -3,6 +3,7 @@ import attendance from './attendance.json'
 import autopay from './autopay.json'
 import classes from './classes.json'
 import common from './common.json'
+import day from './day.json'
 import documents from './documents.json'
 import events from './events.json'
 import family from './family.json'
@@ -36,6 +37,7 @@ export const es = {
   autopay,
   classes,
   common,
+  day,
   documents,
   events,
   family,

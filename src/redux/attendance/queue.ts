@@ -8,7 +8,6 @@ export type QueuedMark = {
   input: MarkInput
   sessionTitle: string
   personName: string
-  pickupAdultName?: string
 }
 
 type QueuedSubmission = { sessionId: string; sessionTitle: string; submittedAt: string }
@@ -80,9 +79,15 @@ export const attendanceQueueSlice = createSlice({
 
 export const { marksQueued, rejectionsDismissed, submissionQueued } = attendanceQueueSlice.actions
 
-/** A person's mark and their pickup are queued separately, so that neither replaces the other. */
+export function isPickup({ pickupAdultId, pickupAdultName }: MarkInput): boolean {
+  return Boolean(pickupAdultId ?? pickupAdultName)
+}
+
+/** A mark replaces the person's queued mark. Nothing replaces a pickup or its undo. */
 function getMarkKey({ input }: QueuedMark): string {
-  return `${input.sessionId}/${input.personId}/${input.pickupAdultId ? 'pickup' : 'mark'}`
+  return isPickup(input) || input.undoReason
+    ? input.clientId
+    : `${input.sessionId}/${input.personId}`
 }
 
 function removeSubmission(state: QueueState, sessionId: string): void {

@@ -4,11 +4,11 @@ import { isDenial } from '../../api/errors'
 import {
   api,
   type AttendanceResponse,
-  type RosterPerson,
+  type RosterResponse,
   type SessionResponse,
 } from '../../api/generated'
 
-export type StoredRoster = { session: SessionResponse; persons: RosterPerson[]; fetchedAt: number }
+export type StoredRoster = Omit<RosterResponse, 'attendance'> & { fetchedAt: number }
 
 type RostersState = {
   sessionList?: { sessions: SessionResponse[]; fetchedAt: number }
@@ -39,14 +39,14 @@ export const rostersReducer = createReducer(initialState, (builder) =>
       isDenial(error) ? initialState : state,
     )
     .addMatcher(getRoster.matchFulfilled, (state, { meta, payload }) => {
-      const { persons, attendance } = payload
+      const { attendance, ...roster } = payload
       // A submission is final, so a response without it is older than the stored copy.
       const storedSubmittedAt = state.bySessionId[payload.session.id]?.session.submittedAt
       const session = {
         ...payload.session,
         submittedAt: storedSubmittedAt ?? payload.session.submittedAt,
       }
-      state.bySessionId[session.id] = { session, persons, fetchedAt: meta.fulfilledTimeStamp }
+      state.bySessionId[session.id] = { ...roster, session, fetchedAt: meta.fulfilledTimeStamp }
       mergeRecords(state, attendance)
     })
     .addMatcher(getRoster.matchRejected, (state, { meta, payload: error }) => {
@@ -64,17 +64,12 @@ export const rostersReducer = createReducer(initialState, (builder) =>
     ),
 )
 
-/** Returns the time of the record's latest mark or pickup, in milliseconds. */
-export function getChangeTime({ takenAt, pickup }: AttendanceResponse): number {
-  return Math.max(Date.parse(takenAt), Date.parse(pickup?.pickedUpAt ?? takenAt))
-}
-
 /** Keeps the newer record, because a roster response can arrive after a later sync response. */
 function mergeRecords(state: RostersState, records: AttendanceResponse[]): void {
   for (const record of records) {
     const sessionRecords = (state.records[record.sessionId] ??= {})
     const storedRecord = sessionRecords[record.personId]
-    if (!storedRecord || getChangeTime(record) >= getChangeTime(storedRecord)) {
+    if (!storedRecord || record.revision >= storedRecord.revision) {
       sessionRecords[record.personId] = record
     }
   }

@@ -16,7 +16,7 @@ const initialState: StoredSheetSet[] = []
 // The API cache must not hold a second copy after this slice has erased its own.
 api.enhanceEndpoints({ endpoints: { getSafetySheets: { keepUnusedDataFor: 0 } } })
 
-const { getMe, getRoster, getSafetySheets, listSessions, logDose } = api.endpoints
+const { getMe, getRoster, getSafetySheets, listPickupAdults, listSessions, logDose } = api.endpoints
 
 /** Keeps a session's sheets until they expire or the user loses the assignment or the role. */
 export const safetySheetsSlice = createSlice({
@@ -48,6 +48,12 @@ export const safetySheetsSlice = createSlice({
         (sheetSets, { meta, payload: error }) =>
           isDenial(error) ? excludeSession(sheetSets, meta.arg.originalArgs.id) : sheetSets,
       )
+      .addMatcher(listPickupAdults.matchFulfilled, (sheetSets, { payload: lists }) => {
+        for (const sheet of sheetSets.flatMap(({ sheets }) => sheets)) {
+          const list = lists.find(({ personId }) => personId === sheet.personId)
+          if (list) sheet.pickupAdults = list.adults
+        }
+      })
       .addMatcher(listSessions.matchFulfilled, (sheetSets, { payload: sessions }) =>
         sheetSets.filter(({ sessionId }) =>
           sessions.some(({ id, isAssigned }) => id === sessionId && isAssigned),

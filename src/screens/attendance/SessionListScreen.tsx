@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next'
 
 import { useMe } from '../../api/MeContext'
 import { EmptyState, Header, HeaderTabs, ListSkeleton, QueryList } from '../../components'
+import {
+  filterSessions,
+  SESSION_PERIODS,
+  type SessionPeriod,
+} from '../../redux/attendance/sessionPeriods'
 import { useStaffSessions } from '../../redux/attendance/useStaffSessions'
 import { AttendanceFrame } from './AttendanceFrame'
-import { filterSessions, SESSION_PERIODS, type SessionPeriod } from './sessionPeriods'
 import { SessionRow } from './SessionRow'
 
 export function SessionListScreen() {

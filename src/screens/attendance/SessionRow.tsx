@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import type { SessionResponse } from '../../api/generated'
 import { DateBadge, ListRow, type TagProps } from '../../components'
 import { formatTimeRange, joinDetails } from '../../formatting'
+import { selectMarkedCount } from '../../redux/attendance/headCount'
 import {
   selectIsSubmissionQueued,
-  selectMarkedCount,
   selectQueuedMarks,
   selectRoster,
   selectSheetSet,
@@ -28,6 +28,7 @@ export function SessionRow({ session }: Props) {
   )
 
   function getProgressTag(): TagProps {
+    if (session.cancelledAt) return { label: t('sessions.cancelled'), tone: 'error' }
     if (submittedAt) return { label: t('submit.submitted'), tone: 'success', icon: 'check' }
     if (markedCount === 0) return { label: t('sessions.people', { count: participantCount }) }
     return { label: t('roster.progress', { markedCount, totalCount: participantCount }) }

@@ -84,17 +84,19 @@ test('Retry loads the branch updates after a failure', async () => {
 
 describe('tiles', () => {
   test('only the features of GET /me have a tile', async () => {
-    await renderWithProviders(<HomeScreen />, { me: createMe({ features: ['classes', 'tasks'] }) })
+    mockResponse('GET /sessions', [])
+    const me = createMe({ features: ['classes', 'attendance', 'tasks'] })
+    await renderWithProviders(<HomeScreen />, { me })
 
     const labels = screen.getAllByText(/^(Classes|Rentals|Tasks|Incidents)$/)
 
-    expect(labels.map((label) => label.props.children)).toEqual(['Classes', 'Tasks'])
+    expect(labels.map((label) => label.props.children)).toEqual(['Tasks', 'Classes'])
   })
 
   test('a member has no staff section', async () => {
     await renderWithProviders(<HomeScreen />)
 
-    expect(screen.queryByText('Staff tools')).not.toBeOnTheScreen()
+    expect(screen.queryByText('Your shift')).not.toBeOnTheScreen()
   })
 
   test('Classes opens the Book tab', async () => {

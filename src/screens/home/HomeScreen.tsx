@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import {
+  api,
   useGetBalanceQuery,
   useGetMeQuery,
   useGetUnreadCountQuery,
@@ -13,14 +14,16 @@ import { useLatestUpdates, useRegistrations, useSchedule } from '../../api/store
 import { Logo } from '../../assets/artwork/Logo'
 import { Header, IconButton, OfflineBanner, Screen, Text } from '../../components'
 import { useIsOnline } from '../../redux/connectivity'
+import { useAppDispatch } from '../../redux/hooks'
 import { radii, spacing, useStyles, type Theme } from '../../theme'
 import { ActionNotices } from './ActionNotices'
 import { ClosureNotice } from './ClosureNotice'
 import { FloatingCards } from './FloatingCards'
 import { HeroBackground } from './HeroBackground'
 import { LatestUpdates } from './LatestUpdates'
+import { StaffSection } from './StaffSection'
 import { TileRow } from './TileRow'
-import { memberTiles, staffTiles } from './tiles'
+import { memberTiles } from './tiles'
 import { UpNext } from './UpNext'
 
 export function HomeScreen() {
@@ -28,7 +31,9 @@ export function HomeScreen() {
   const navigation = useNavigation()
   const styles = useStyles(createStyles)
   const isOnline = useIsOnline()
-  const { firstName } = useMe()
+  const dispatch = useAppDispatch()
+  const { features, firstName } = useMe()
+  const hasStaffTools = features.includes('attendance')
   const profile = useGetMeQuery()
   const balance = useGetBalanceQuery()
   const schedule = useSchedule()
@@ -38,12 +43,14 @@ export function HomeScreen() {
   const closures = useListClosuresQuery()
   const unreadCount = unread.data?.unreadCount ?? 0
 
-  const refetchQueries = () =>
-    Promise.all(
+  function refetchQueries() {
+    dispatch(api.util.invalidateTags(['sessions', 'tasks']))
+    return Promise.all(
       [profile, balance, schedule, registrations, unread, updates, closures].map((query) =>
         query.refetch(),
       ),
     )
+  }
 
   return (
     <Screen
@@ -68,7 +75,7 @@ export function HomeScreen() {
         />
       }>
       <Text role="heading" variant="headline" color="onHeader" style={styles.greeting}>
-        {t('greeting', { name: firstName })}
+        {t(hasStaffTools ? 'staffGreeting' : 'greeting', { name: firstName })}
       </Text>
       <FloatingCards balance={balance.data} registrations={registrations.data ?? []} />
       <View style={styles.body}>
@@ -82,10 +89,10 @@ export function HomeScreen() {
             <ClosureNotice key={closure.id} closure={closure} />
           ))}
           <ActionNotices registrations={registrations.data ?? []} />
-          <TileRow tiles={memberTiles} />
-          <TileRow tiles={staffTiles} title={t('staffTools')} />
+          {hasStaffTools && <StaffSection style={styles.staffSection} />}
+          <TileRow tiles={memberTiles} title={hasStaffTools ? t('forYou') : undefined} />
         </View>
-        <UpNext schedule={schedule} />
+        <UpNext schedule={schedule} emptyTitle={hasStaffTools ? t('noOwnBookings') : undefined} />
         <LatestUpdates query={updates} />
       </View>
     </Screen>
@@ -103,6 +110,7 @@ function createStyles({ colors }: Theme) {
       backgroundColor: colors.background,
     },
     shortcuts: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
+    staffSection: { marginHorizontal: -spacing.gutter, marginTop: -spacing.md },
     banner: { overflow: 'hidden', borderRadius: radii.card },
   })
 }

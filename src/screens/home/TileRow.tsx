@@ -2,17 +2,17 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useMe } from '../../api/MeContext'
-import { Icon, SectionHeader, Text, Touchable } from '../../components'
+import { CountBadge, Icon, SectionHeader, Text, Touchable } from '../../components'
 import { filterByFeature } from '../../navigation/features'
 import { useOpenTarget } from '../../navigation/useOpenTarget'
 import { radii, spacing, useIsCompactLayout, useStyles, type Theme } from '../../theme'
 import type { Tile } from './tiles'
 
-type Props = { tiles: Tile[]; title?: string }
+type Props = { tiles: Tile[]; title?: string; counts?: Partial<Record<Tile['feature'], number>> }
 
 const COMPACT_TILE_MIN_WIDTH = 120
 
-export function TileRow({ tiles, title }: Props) {
+export function TileRow({ tiles, title, counts = {} }: Props) {
   const { t } = useTranslation('home')
   const styles = useStyles(createStyles)
   const openTarget = useOpenTarget()
@@ -29,12 +29,18 @@ export function TileRow({ tiles, title }: Props) {
         {visibleTiles.map(({ feature, icon, target }) => (
           <Touchable
             key={feature}
+            aria-label={
+              counts[feature]
+                ? t('tileWithCount', { title: t(`tiles.${feature}`), number: counts[feature] })
+                : undefined
+            }
             onPress={() => openTarget(target)}
             style={[styles.tile, isCompact && compactStyle]}>
             <Icon name={icon} />
             <Text variant="bodySmallMedium" align="center" style={styles.label}>
               {t(`tiles.${feature}`)}
             </Text>
+            <CountBadge count={counts[feature] ?? 0} style={!isCompact && styles.badge} />
           </Touchable>
         ))}
       </View>
@@ -56,6 +62,7 @@ function createStyles({ colors }: Theme) {
       backgroundColor: colors.surface,
     },
     compactTile: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
-    label: { fontSize: 13, lineHeight: 18 },
+    badge: { position: 'absolute', top: 6, right: 6 },
+    label: { flexShrink: 1, fontSize: 13, lineHeight: 18 },
   })
 }

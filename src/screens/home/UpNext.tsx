@@ -16,12 +16,12 @@ import { useOpenTab } from '../../navigation/useOpenTab'
 import { spacing } from '../../theme'
 import { SectionFallback } from './SectionFallback'
 
-type Props = { schedule: QueryResult<ScheduleItem[]> }
+type Props = { schedule: QueryResult<ScheduleItem[]>; emptyTitle?: string }
 
 const ITEM_COUNT = 3
 const CLOCK_INTERVAL_MS = 60_000
 
-export function UpNext({ schedule }: Props) {
+export function UpNext({ schedule, emptyTitle }: Props) {
   const { t } = useTranslation(['home', 'common'])
   const openTab = useOpenTab()
   const now = useNow(CLOCK_INTERVAL_MS)
@@ -53,7 +53,7 @@ export function UpNext({ schedule }: Props) {
           empty={
             <Notice
               icon="calendar-blank-outline"
-              title={t('common:empty.title')}
+              title={emptyTitle ?? t('common:empty.title')}
               message={t('nothingScheduled')}
               action={{ label: t('browse'), onPress: () => openTab('Book') }}
               style={styles.empty}

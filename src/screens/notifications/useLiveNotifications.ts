@@ -3,6 +3,7 @@ import { useEffect } from 'react'
 import { useApiClient } from '../../api/ApiClientContext'
 import { addTagTypes, api, type LiveMessage } from '../../api/generated'
 import { usePlatformServices } from '../../platform/PlatformServicesContext'
+import { refreshStoredRoster } from '../../redux/attendance/actions'
 import { refreshSafetySheets } from '../../redux/attendance/safetySheets'
 import { useForegroundCount, useIsOnline } from '../../redux/connectivity'
 import { useAppDispatch } from '../../redux/hooks'
@@ -38,6 +39,10 @@ export function useLiveNotifications(): void {
 
 function handleMessage(message: LiveMessage): AppThunk {
   return (dispatch, _getState, { services }) => {
+    if (message.type === 'roster_changed' && message.sessionId) {
+      dispatch(refreshStoredRoster(message.sessionId))
+      return
+    }
     if (message.type === 'safety_sheets_changed' && message.sessionId) {
       dispatch(refreshSafetySheets(message.sessionId))
       return

@@ -15,6 +15,7 @@ import {
 import type { ScreenProps } from '../../navigation/params'
 import { MeetingList } from '../../offerings/MeetingList'
 import { CancellationSection } from './CancellationSection'
+import { DayLinks } from './DayLinks'
 import { InvoiceSection } from './InvoiceSection'
 import { ParticipantList } from './ParticipantList'
 import { RegistrationFooter } from './RegistrationFooter'
@@ -40,6 +41,7 @@ export function RegistrationDetailScreen({ route }: ScreenProps<'RegistrationDet
                 <UnsignedFormsNotice registrationId={registration.id} />
               )}
               <RegistrationSchedule registration={registration} />
+              <DayLinks registration={registration} />
               <ParticipantList registration={registration} />
               {registration.kind === 'program' && registration.status === 'confirmed' && (
                 <ListRow

@@ -1,34 +1,31 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import type { Mark } from '../../../api/generated'
 import { Icon, Text, Touchable } from '../../../components'
 import { MIN_TOUCH_TARGET, radii, spacing, tones, useTheme } from '../../../theme'
 
 const OPTIONS = [
-  { mark: 'present', tone: tones.success },
-  { mark: 'late', tone: tones.warning },
-  { mark: 'absent', tone: tones.error },
+  { mark: 'present', icon: 'check', tone: tones.success },
+  { mark: 'late', icon: 'clock-outline', tone: tones.warning },
+  { mark: 'absent', icon: 'close', tone: tones.error },
 ] as const
-
-/** At a font scale of 1. With larger text, the options wrap. */
-const MIN_OPTION_WIDTH = 84
 
 type Props = {
   personName: string
   value: Mark | undefined
   disabled: boolean
   onChange: (mark: Mark) => void
+  onSelectedPress: () => void
 }
 
-export function MarkSelector({ personName, value, disabled, onChange }: Props) {
+export function MarkSelector({ personName, value, disabled, onChange, onSelectedPress }: Props) {
   const { t } = useTranslation('attendance')
   const { colors } = useTheme()
-  const flexBasis = MIN_OPTION_WIDTH * useWindowDimensions().fontScale
   const unselectedColor = disabled ? 'textSecondary' : 'text'
   return (
     <View role="radiogroup" aria-label={personName} style={styles.group}>
-      {OPTIONS.map(({ mark, tone }) => {
+      {OPTIONS.map(({ mark, icon, tone }) => {
         const isSelected = mark === value
         const label = t(`marks.${mark}`)
         return (
@@ -37,20 +34,19 @@ export function MarkSelector({ personName, value, disabled, onChange }: Props) {
             role="radio"
             aria-label={`${label}: ${personName}`}
             aria-checked={isSelected}
+            accessibilityHint={isSelected ? t('history.openHint') : undefined}
             disabled={disabled}
-            onPress={() => onChange(mark)}
+            onPress={() => (isSelected ? onSelectedPress() : onChange(mark))}
             style={[
               styles.option,
-              { flexBasis, borderColor: disabled ? colors.separator : colors.outline },
+              { borderColor: disabled ? colors.separator : colors.outline },
               isSelected && {
                 borderColor: colors[tone.foreground],
                 backgroundColor: colors[tone.background],
               },
             ]}>
-            {isSelected && <Icon name="check" size={14} color={tone.foreground} />}
-            <Text
-              variant={isSelected ? 'buttonSmall' : 'bodySmallMedium'}
-              color={isSelected ? tone.foreground : unselectedColor}>
+            {isSelected && <Icon name={icon} size={16} color={tone.foreground} />}
+            <Text variant="tag" color={isSelected ? tone.foreground : unselectedColor}>
               {label}
             </Text>
           </Touchable>
@@ -61,14 +57,14 @@ export function MarkSelector({ personName, value, disabled, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  group: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   option: {
+    minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
     flexGrow: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xxs,
+    paddingHorizontal: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.control,
   },

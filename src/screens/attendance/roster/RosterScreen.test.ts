@@ -57,8 +57,8 @@ test('"Mark rest present" leaves existing marks alone', async () => {
 
   await waitUntilSynced()
   expect(listSentMarks(requests)).toMatchObject([
-    { personId: 'person-ben', mark: 'present' },
-    { personId: 'person-chloe', mark: 'present' },
+    { personId: 'person-ben', mark: 'present', onlyIfUnmarked: true },
+    { personId: 'person-chloe', mark: 'present', onlyIfUnmarked: true },
   ])
 })
 
@@ -85,16 +85,19 @@ test('submitting marks the remaining people absent after a confirmation', async 
   fireEvent.press(await screen.findByText('Mark absent and submit'))
 
   await screen.findByText('Attendance submitted')
-  expect(listSentMarks(requests).map(({ mark }) => mark)).toEqual(['absent', 'absent'])
+  expect(listSentMarks(requests)).toMatchObject([
+    { mark: 'absent', onlyIfUnmarked: true },
+    { mark: 'absent', onlyIfUnmarked: true },
+  ])
 })
 
-test("offline, the confirmation warns that a colleague's marks will be replaced", async () => {
+test("offline, the confirmation says that a colleague's marks are kept", async () => {
   const app = await openRosterWithSheets()
   app.setOnline(false)
 
   fireEvent.press(screen.getByText('Submit attendance'))
 
-  expect(await screen.findByText(/that mark will change to absent/)).toBeOnTheScreen()
+  expect(await screen.findByText(/keeps that mark/)).toBeOnTheScreen()
 })
 
 test('a submission made offline is sent on reconnection', async () => {

@@ -1,21 +1,17 @@
 import { StyleSheet } from 'react-native'
 
 import { Row, Skeleton, SkeletonBlock } from '../../../components'
-import { MIN_TOUCH_TARGET } from '../../../theme'
+import { MIN_TOUCH_TARGET, spacing } from '../../../theme'
 
-const ROW_COUNT = 5
+const ROW_COUNT = 9
 
 export function RosterSkeleton() {
   return (
     <Skeleton>
-      <Row style={styles.row}>
-        <SkeletonBlock width="55%" height={22} />
-        <SkeletonBlock width="40%" height={12} />
-      </Row>
       {Array.from({ length: ROW_COUNT }, (_, index) => (
         <Row key={index} style={styles.row}>
-          <SkeletonBlock width="45%" height={18} />
-          <SkeletonBlock height={MIN_TOUCH_TARGET} />
+          <SkeletonBlock width="40%" height={18} />
+          <SkeletonBlock width="45%" height={MIN_TOUCH_TARGET} />
         </Row>
       ))}
     </Skeleton>
@@ -23,5 +19,5 @@ export function RosterSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'column', alignItems: 'flex-start' },
+  row: { justifyContent: 'space-between', paddingVertical: spacing.xs },
 })

@@ -1,61 +1,53 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { shallowEqual } from 'react-redux'
+import { StyleSheet } from 'react-native'
 
-import { Button, Notice, Row, Text, useSnackbar } from '../../../components'
+import { Button, Row, Text, useSnackbar } from '../../../components'
 import { formatRelativeDay, formatTime, joinDetails } from '../../../formatting'
-import { markPersons } from '../../../redux/attendance/actions'
+import { markRemainingPersons } from '../../../redux/attendance/actions'
 import type { StoredRoster } from '../../../redux/attendance/rosters'
-import { selectUnmarkedPersons } from '../../../redux/attendance/selectors'
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks'
-import { spacing } from '../../../theme'
-import { MissingSheetsNotice } from '../safety/MissingSheetsNotice'
+import { useAppDispatch } from '../../../redux/hooks'
+import { MIN_TOUCH_TARGET, spacing } from '../../../theme'
+import { usePersonsByPresence } from './usePersonsByPresence'
 
-type Props = { roster: StoredRoster; isFiltered: boolean; isReadOnly: boolean }
+type Props = { roster: StoredRoster; canMarkRest: boolean }
 
-export function RosterSummary({ roster, isFiltered, isReadOnly }: Props) {
+export function RosterSummary({ roster: { session, persons }, canMarkRest }: Props) {
   const { t } = useTranslation('attendance')
   const dispatch = useAppDispatch()
   const showSnackbar = useSnackbar()
-  const { session, persons } = roster
-  const { id, title, startsAt, timezone } = session
-  const unmarkedPersons = useAppSelector((state) => selectUnmarkedPersons(state, id), shallowEqual)
+  const { id, startsAt, timezone } = session
+  const unmarkedPersons = usePersonsByPresence(id, 'notArrived')
   const totalCount = persons.length
   const markedCount = totalCount - unmarkedPersons.length
 
   function markRestPresent() {
-    dispatch(markPersons(session, unmarkedPersons, 'present'))
+    dispatch(markRemainingPersons(session, unmarkedPersons, 'present'))
     showSnackbar(t('roster.markedPresent', { count: unmarkedPersons.length }))
   }
 
   return (
     <Row style={styles.summary}>
-      <View style={styles.heading}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {joinDetails(
-            formatRelativeDay(startsAt, timezone),
-            formatTime(startsAt, timezone),
-            totalCount > 0 && t('roster.progress', { markedCount, totalCount }),
-          )}
-        </Text>
-      </View>
-      {unmarkedPersons.length > 0 && !isReadOnly && !isFiltered && (
+      <Text variant="caption" color="textSecondary" style={styles.details}>
+        {joinDetails(
+          formatRelativeDay(startsAt, timezone),
+          formatTime(startsAt, timezone),
+          totalCount > 0 && t('roster.progress', { markedCount, totalCount }),
+        )}
+      </Text>
+      {unmarkedPersons.length > 0 && canMarkRest && (
         <Button variant="link" label={t('roster.markRest')} onPress={markRestPresent} />
-      )}
-      {isReadOnly ? (
-        <Notice icon="lock-outline" message={t('roster.readOnly')} style={styles.notice} />
-      ) : (
-        totalCount > 0 && <MissingSheetsNotice roster={roster} style={styles.notice} />
       )}
     </Row>
   )
 }
 
 const styles = StyleSheet.create({
-  summary: { flexWrap: 'wrap', rowGap: 0, paddingVertical: spacing.lg },
-  heading: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
-  notice: { width: '100%', marginTop: spacing.sm },
+  summary: {
+    minHeight: MIN_TOUCH_TARGET + 1,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 0,
+    paddingVertical: 0,
+  },
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: spacing.xs },
 })

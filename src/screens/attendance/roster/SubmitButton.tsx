@@ -1,17 +1,14 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { shallowEqual } from 'react-redux'
 
 import type { SessionResponse } from '../../../api/generated'
 import { Button, ConfirmSheet, Notice, Text, useAnnouncement } from '../../../components'
 import { formatFullName, formatList } from '../../../formatting'
-import { markPersons, submitAttendance } from '../../../redux/attendance/actions'
-import {
-  selectIsSubmissionQueued,
-  selectUnmarkedPersons,
-} from '../../../redux/attendance/selectors'
+import { markRemainingPersons, submitAttendance } from '../../../redux/attendance/actions'
+import { selectIsSubmissionQueued } from '../../../redux/attendance/selectors'
 import { useIsOnline } from '../../../redux/connectivity'
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks'
+import { usePersonsByPresence } from './usePersonsByPresence'
 
 type Props = { session: SessionResponse }
 
@@ -23,12 +20,12 @@ export function SubmitButton({ session }: Props) {
   const [isConfirming, setIsConfirming] = useState(false)
   const { id, submittedAt } = session
   const isQueued = useAppSelector((state) => selectIsSubmissionQueued(state, id))
-  const unmarkedPersons = useAppSelector((state) => selectUnmarkedPersons(state, id), shallowEqual)
+  const unmarkedPersons = usePersonsByPresence(id, 'notArrived')
   useAnnouncement(submittedAt ? t('submit.done') : undefined)
 
   function submitRoster() {
     setIsConfirming(false)
-    dispatch(markPersons(session, unmarkedPersons, 'absent'))
+    dispatch(markRemainingPersons(session, unmarkedPersons, 'absent'))
     dispatch(submitAttendance(session))
   }
 

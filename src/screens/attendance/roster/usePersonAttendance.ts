@@ -1,6 +1,9 @@
 import { shallowEqual } from 'react-redux'
 
-import { selectPersonAttendance, type PersonAttendance } from '../../../redux/attendance/selectors'
+import {
+  selectPersonAttendance,
+  type PersonAttendance,
+} from '../../../redux/attendance/personAttendance'
 import { useAppSelector } from '../../../redux/hooks'
 
 export function usePersonAttendance(sessionId: string, personId: string): PersonAttendance {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { DetailSkeleton, EmptyState, QueryView, ScrollContent } from '../../../components'
 import type { StoredRoster } from '../../../redux/attendance/rosters'
-import { PickupFooter } from './PickupFooter'
+import { PickupFooter } from '../pickup/PickupFooter'
 import { SheetContent } from './SheetContent'
 import { useSafetySheets } from './useSafetySheets'
 
@@ -23,7 +23,7 @@ export function SafetySheet({ roster, personId }: Props) {
 
   function renderSheet() {
     if (!person || !sheet) return renderUnavailable(t('safety.notOnRoster'))
-    const hasPickups = sheet.pickupAdults.length > 0 || sheet.hasPickupAlert
+    const hasPickups = person.isMinor || sheet.pickupAdults.length > 0 || sheet.hasPickupAlert
     return (
       <>
         <ScrollContent onRefresh={query.refetch}>
@@ -34,9 +34,7 @@ export function SafetySheet({ roster, personId }: Props) {
             fetchedAt={query.fulfilledTimeStamp ?? 0}
           />
         </ScrollContent>
-        {hasPickups && (
-          <PickupFooter session={session} person={person} adults={sheet.pickupAdults} />
-        )}
+        {hasPickups && <PickupFooter session={session} person={person} />}
       </>
     )
   }

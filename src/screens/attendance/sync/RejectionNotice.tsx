@@ -4,8 +4,9 @@ import type { StyleProp, ViewStyle } from 'react-native'
 
 import { BottomSheet, Button, ListRow, Notice, Text } from '../../../components'
 import { joinDetails } from '../../../formatting'
-import { rejectionsDismissed, type QueuedMark } from '../../../redux/attendance/queue'
+import { rejectionsDismissed } from '../../../redux/attendance/queue'
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks'
+import { describeChange } from '../describeChange'
 
 type Props = { style: StyleProp<ViewStyle> }
 
@@ -15,10 +16,6 @@ export function RejectionNotice({ style }: Props) {
   const dispatch = useAppDispatch()
   const rejections = useAppSelector((state) => state.encrypted.attendanceQueue.rejections)
   const [isOpen, setIsOpen] = useState(false)
-
-  function describeMark({ input, pickupAdultName: name }: QueuedMark) {
-    return name ? t('pickup.pickedUpBy', { name }) : input.mark && t(`marks.${input.mark}`)
-  }
 
   function dismissRejections() {
     setIsOpen(false)
@@ -44,7 +41,7 @@ export function RejectionNotice({ style }: Props) {
           <ListRow
             key={index}
             title={mark?.personName ?? t('submit.label')}
-            subtitle={joinDetails(sessionTitle, mark && describeMark(mark))}>
+            subtitle={joinDetails(sessionTitle, mark && describeChange(mark.input))}>
             <Text variant="bodySmall" color="error">
               {message}
             </Text>

@@ -3,10 +3,10 @@ import { useEffect } from 'react'
 import { api, useListSessionsQuery, type SessionResponse } from '../../../api/generated'
 import { useMe } from '../../../api/MeContext'
 import { selectRoster, selectSheetSet } from '../../../redux/attendance/selectors'
+import { getPeriod, isOnDay } from '../../../redux/attendance/sessionPeriods'
 import { useAppDispatch } from '../../../redux/hooks'
 import type { AppThunk } from '../../../redux/store'
 import { getSheetAccess } from '../safety/getSheetAccess'
-import { isOnDay } from '../sessionPeriods'
 
 const POLLING_INTERVAL_MS = 15 * 60_000
 const MAX_AGE_MS = 10 * 60_000
@@ -22,7 +22,8 @@ export function useRosterPrefetch(): void {
   useEffect(() => {
     if (!sessions || !fulfilledTimeStamp) return
     for (const session of sessions) {
-      if (session.isAssigned && session.hasRoster && (isOnDay(session, 0) || isOnDay(session, 1))) {
+      const isNear = getPeriod(session) === 'today' || isOnDay(session, 1)
+      if (session.isAssigned && session.hasRoster && isNear) {
         dispatch(prefetchSession(session, fulfilledTimeStamp))
       }
     }

@@ -19,14 +19,18 @@ export function filterSessions(
   if (period === 'past') matches.reverse()
   // The response covers whole days of the branch's sessions only from yesterday to tomorrow.
   const isOnCoveredDay = (session: SessionResponse) =>
-    [-1, 0, 1].some((dayOffset) => isOnDay(session, dayOffset))
+    period === 'today' || [-1, 1].some((dayOffset) => isOnDay(session, dayOffset))
   return [
     ...matches.filter(({ isAssigned }) => isAssigned),
     ...matches.filter((session) => !session.isAssigned && isOnCoveredDay(session)),
   ]
 }
 
-function getPeriod({ startsAt, endsAt, timezone }: SessionResponse): SessionPeriod {
+export function hasEnded({ cancelledAt, endsAt }: SessionResponse, now: number): boolean {
+  return cancelledAt !== null || now >= Date.parse(endsAt)
+}
+
+export function getPeriod({ startsAt, endsAt, timezone }: SessionResponse): SessionPeriod {
   const today = getToday(timezone)
   if (getCalendarDate(startsAt, timezone) > today) return 'upcoming'
   return getCalendarDate(endsAt, timezone) < today ? 'past' : 'today'

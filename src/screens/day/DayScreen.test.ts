@@ -1,0 +1,97 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import type { DayResponse } from '../../api/generated'
+import { pressButton } from '../../testing/interactions'
+import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
+import { mockCurrentTime } from '../../testing/mockCurrentTime'
+import { renderApp } from '../../testing/renderApp'
+
+function createSessionTimes(dayOfMonth: number) {
+  return {
+    id: `session-${dayOfMonth}`,
+    startsAt: `2027-01-${dayOfMonth}T15:00:00Z`,
+    endsAt: `2027-01-${dayOfMonth}T22:00:00Z`,
+  }
+}
+
+const day: DayResponse = {
+  title: 'Day Camp',
+  category: 'camps',
+  timezone: 'America/Chicago',
+  branchPhone: '(312) 555-0100',
+  person: { id: 'person-ava', firstName: 'Ava', lastName: 'Whitfield', colorIndex: 2 },
+  isMinor: true,
+  session: { ...createSessionTimes(12), room: 'Main Gym', cancelledAt: null },
+  status: 'here',
+  timeline: [
+    {
+      type: 'dose',
+      occurredAt: '2027-01-12T18:10:00Z',
+      staffName: 'Rosa',
+      text: 'Cetirizine, 5 mg',
+    },
+  ],
+  pickupAdultNames: ['Dana Whitfield'],
+  previousSessionId: 'session-11',
+  nextSessionId: 'session-13',
+  remainingSessions: [
+    { ...createSessionTimes(13), isAbsenceReported: false },
+    { ...createSessionTimes(14), isAbsenceReported: true },
+    { ...createSessionTimes(15), isAbsenceReported: true },
+  ],
+}
+
+async function openDay() {
+  mockCurrentTime('2027-01-12T19:00:00Z')
+  const requests = mockResponse('GET /registrations/:id/participants/:personId/day', day)
+  await renderApp({ target: 'registrations/registration-1/days/person-ava' })
+  await screen.findByText('Ava is here')
+  return requests
+}
+
+test('the timeline shows a dose and who gave it', async () => {
+  await openDay()
+
+  expect(screen.getByText('Cetirizine, 5 mg')).toBeOnTheScreen()
+  expect(screen.getByText('Given by Rosa')).toBeOnTheScreen()
+})
+
+test('the previous session can be opened', async () => {
+  const requests = await openDay()
+
+  await pressButton('Previous session')
+
+  await waitFor(() => expect(requests.at(-1)?.url.search).toBe('?sessionId=session-11'))
+})
+
+test('an absence report sends only the changed dates', async () => {
+  const requests = mockResponse('PATCH /registrations/:id/participants/:personId/absences')
+  await openDay()
+
+  await pressButton(/Report an absence/)
+  fireEvent.press(await screen.findByText('Tomorrow'))
+  fireEvent.press(screen.getByText('Thu, Jan 14'))
+  await pressButton('Tell staff')
+
+  await screen.findByText('The roster is updated.')
+  expect(requests[0].body).toEqual({
+    absentSessionIds: ['session-13'],
+    attendingSessionIds: ['session-14'],
+    note: '',
+  })
+})
+
+test('a refused report keeps the chosen dates', async () => {
+  mockErrorResponse('PATCH /registrations/:id/participants/:personId/absences', 409, {
+    code: 'session_unavailable',
+    message: 'One of these dates is over.',
+  })
+  await openDay()
+
+  await pressButton(/Report an absence/)
+  fireEvent.press(await screen.findByText('Tomorrow'))
+  await pressButton('Tell staff')
+
+  await screen.findByText('One of these dates is over.')
+  expect(screen.getByRole('checkbox', { name: /Tomorrow/ })).toBeChecked()
+})
