@@ -15,7 +15,7 @@ from fieldhouse.auth.models import Role
 from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind, StaffAssignment
-from fieldhouse.catalog.scheduling import match_scheduled_between
+from fieldhouse.catalog.scheduling import match_overlapping
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import NotFoundError
 
@@ -134,7 +134,7 @@ async def find_formerly_assigned_occurrences(
 
 def _build_range_condition(distance: timedelta) -> ColumnElement[bool]:
     now = get_current_time()
-    return match_scheduled_between(now - distance, now + distance)
+    return match_overlapping(now - distance, now + distance)
 
 
 async def _load_sessions(

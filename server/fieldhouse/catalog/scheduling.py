@@ -20,14 +20,18 @@ MAX_END_DAY_OFFSET = 14
 MAX_OCCURRENCE_DURATION = timedelta(days=MAX_END_DAY_OFFSET + 2)
 
 
-def match_scheduled_between(starts_at: datetime, ends_at: datetime) -> ColumnElement[bool]:
-    """Match the occurrences that overlap the range and are not cancelled."""
+def match_overlapping(starts_at: datetime, ends_at: datetime) -> ColumnElement[bool]:
+    """Match the occurrences that overlap the range, including cancelled ones."""
     return and_(
         Occurrence.starts_at > starts_at - MAX_OCCURRENCE_DURATION,
         Occurrence.starts_at < ends_at,
         Occurrence.ends_at > starts_at,
-        Occurrence.cancelled_at.is_(None),
     )
+
+
+def match_scheduled_between(starts_at: datetime, ends_at: datetime) -> ColumnElement[bool]:
+    """Match the occurrences that overlap the range and are not cancelled."""
+    return and_(match_overlapping(starts_at, ends_at), Occurrence.cancelled_at.is_(None))
 
 
 def build_space_use_condition(
