@@ -13,6 +13,8 @@ from fieldhouse.attendance.routers.instructors import router as instructors_rout
 from fieldhouse.attendance.routers.safety_sheets import router as safety_sheets_router
 from fieldhouse.attendance.routers.sessions import router as sessions_router
 from fieldhouse.auth.dependencies import authenticate_request
+from fieldhouse.auth.routers.account import router as account_router
+from fieldhouse.auth.routers.credentials import router as credentials_router
 from fieldhouse.auth.routers.passwords import router as passwords_router
 from fieldhouse.auth.routers.profile import router as profile_router
 from fieldhouse.auth.routers.sign_in import router as sign_in_router
@@ -22,6 +24,7 @@ from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.routers.cards import router as cards_router
 from fieldhouse.billing.routers.invoices import router as invoices_router
 from fieldhouse.billing.routers.payments import router as payments_router
+from fieldhouse.branches.router import public_router as public_branches_router
 from fieldhouse.branches.router import router as branches_router
 from fieldhouse.calendars.routers.feed import router as calendar_feed_router
 from fieldhouse.calendars.routers.subscription import router as calendar_subscription_router
@@ -79,12 +82,15 @@ PUBLIC_ROUTERS: list[APIRouter] = [
     sign_in_router,
     tokens_router,
     passwords_router,
+    credentials_router,
+    public_branches_router,
     # The WebSocket authenticates with its first message.
     live_router,
 ]
 
 AUTHENTICATED_ROUTERS: list[APIRouter] = [
     profile_router,
+    account_router,
     branches_router,
     households_router,
     memberships_router,

@@ -46,6 +46,7 @@ ROLE_MATRIX = {
     "GET /tasks/{id}": (403, 404, 200, 404, 404),
     "PATCH /tasks/{id}": (403, 404, 200, 404, 404),
     "PATCH /tasks/{id}/items/{item_id}": (403, 404, 200, 404, 404),
+    "POST /scanner/cards": (403, 403, 403, 200, 200),
     "GET /scanner/events": (403, 403, 403, 200, 200),
     "GET /scanner/events/{id}": (403, 403, 403, 200, 404),
     "GET /scanner/events/{id}/tickets": (403, 403, 403, 200, 404),
@@ -118,6 +119,7 @@ def bodies(occurrence, ava, head):
         "PUT /sessions/{id}/doses/{dose_id}": build_dose(head.person),
         "PATCH /tasks/{id}": {"status": "done"},
         "PATCH /tasks/{id}/items/{item_id}": {"done": True},
+        "POST /scanner/cards": {"code": head.person.member_number},
         "POST /scanner/events/{id}/scans": {"code": "ticket-code"},
     }
 

@@ -6,7 +6,7 @@ from dev.sample_data.loaders import load_sample_data
 
 # Each count includes the statement that authenticates the caller.
 EXPECTED_STATEMENT_COUNTS = {
-    "/branches": 2,
+    "/branches": 1,
     "/cards": 2,
     "/classes": 3,
     "/events": 5,

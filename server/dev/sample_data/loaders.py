@@ -20,6 +20,7 @@ from dev.sample_data.programs import load_programs
 from dev.sample_data.rentals import load_rentals
 from dev.sample_data.spaces import load_spaces
 from dev.sample_data.staff_tasks import load_tasks
+from dev.sample_data.visits import load_visits
 from fieldhouse.core.config import Settings
 
 # Run in order, so a loader can query what an earlier one created.
@@ -40,6 +41,7 @@ LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = [
     load_incidents,
     load_tasks,
     load_discounts,
+    load_visits,
 ]
 
 

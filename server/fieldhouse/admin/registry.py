@@ -13,6 +13,7 @@ from fieldhouse.admin.branches.branches import BranchView
 from fieldhouse.admin.branches.center import CenterView
 from fieldhouse.admin.branches.membership_types import MembershipTypeView
 from fieldhouse.admin.branches.updates import BranchUpdateView
+from fieldhouse.admin.check_in.views import CheckInView
 from fieldhouse.admin.core.views import View
 from fieldhouse.admin.dashboard.page import DashboardView
 from fieldhouse.admin.member_import.views import MemberImportView
@@ -44,6 +45,7 @@ from fieldhouse.admin.timetable.spaces import SpaceView
 
 VIEWS: list[View] = [
     DashboardView(),
+    CheckInView(),
     HouseholdView(),
     PersonView(),
     SafetySheetView(),

@@ -137,6 +137,17 @@ class PasswordLink(HashedToken):
     user: Mapped[User] = relationship(lazy="raise")
 
 
+class EmailChange(HashedToken):
+    """A sign-in address that the user has asked for and not yet confirmed."""
+
+    __tablename__ = "email_changes"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), unique=True)
+    email: Mapped[str]
+
+    user: Mapped[User] = relationship(lazy="raise")
+
+
 class CalendarSubscription(Base):
     """Grants read access to a user's schedule to whoever knows `token`."""
 

@@ -1,14 +1,17 @@
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import AnyUrl
+from pydantic import AnyUrl, StringConstraints
 
 from fieldhouse.auth.models import Role
 from fieldhouse.branches.features import Feature
 from fieldhouse.branches.schemas import BranchResponse
 from fieldhouse.core.i18n import Language
-from fieldhouse.core.schemas import EditRequest, Phone, ResponseModel
+from fieldhouse.core.schemas import EditRequest, Phone, RequestModel, ResponseModel, Text
 from fieldhouse.households.models import MembershipStatus, Relationship
 from fieldhouse.households.schemas import PersonSummary
+
+Token = Annotated[Text, StringConstraints(max_length=4096)]
 
 
 class HouseholdMember(PersonSummary):
@@ -47,3 +50,23 @@ class UserUpdate(EditRequest):
     home_branch_id: UUID | None = None
     language: Language | None = None
     phone: Phone | None = None
+
+
+class AccountResponse(ResponseModel):
+    # The version of the user's person, which holds `phone`.
+    version: int
+    phone: str | None
+    email: str
+    # The address to which an unexpired confirmation link was sent.
+    pending_email: str | None
+    # A data URI.
+    photo_uri: str | None
+
+
+class PhoneUpdate(EditRequest):
+    phone: Phone
+
+
+class CurrentDevice(RequestModel):
+    refresh_token: Token
+    device_token: Token | None = None

@@ -11,10 +11,11 @@ from fieldhouse.branches.updates import get_posted_update, select_posted_updates
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.pagination import Page, PageQuery, fetch_page
 
+public_router = APIRouter()
 router = APIRouter()
 
 
-@router.get("/branches", tags=["branches"])
+@public_router.get("/branches", tags=["branches"])
 async def list_branches(session: DatabaseSession) -> list[BranchResponse]:
     branches = await session.scalars(select(Branch).order_by(Branch.name))
     return [BranchResponse.model_validate(branch) for branch in branches]

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from fieldhouse.branches.features import BOOKING_FEATURES, Feature
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.core.database import Entity, create_enum_type
+from fieldhouse.core.database import Base, Entity, create_enum_type
 from fieldhouse.core.versioning import Versioned
 from fieldhouse.households.names import format_full_name
 
@@ -99,6 +99,15 @@ class Person(Entity, Versioned):
 
     def __str__(self) -> str:
         return self.full_name
+
+
+class PersonPhoto(Base):
+    """A square JPEG thumbnail, small enough to embed in the safety sheets that phones store."""
+
+    __tablename__ = "person_photos"
+
+    person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"), primary_key=True)
+    content: Mapped[bytes]
 
 
 class PickupRestriction(Entity):

@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.household_access import ensure_persons_are_managed
+from fieldhouse.auth.household_invitations import get_login_status
 from fieldhouse.auth.models import User
 from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
@@ -17,6 +18,7 @@ from fieldhouse.health.responses import build_contact_response
 from fieldhouse.health.schemas import KnownAdult
 from fieldhouse.households.ages import calculate_age, is_minor
 from fieldhouse.households.models import Person
+from fieldhouse.households.photos import get_photo_uris
 from fieldhouse.households.queries import list_adults, list_persons
 from fieldhouse.households.schemas import HouseholdResponse, PersonDetailResponse, PersonResponse
 
@@ -122,6 +124,8 @@ async def build_person_detail_response(
         version=person.version,
         can_edit=principal.is_household_head,
         can_remove=is_head_viewing_other,
+        login_status=await get_login_status(session, principal, person),
+        photo_uri=(await get_photo_uris(session, [person_id])).get(person_id),
         siblings=siblings,
         health=health_records[person_id],
         contacts=[

@@ -3,29 +3,36 @@ from sqlalchemy import select
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import HouseholdHeadPrincipal, ManagedPersonId
+from fieldhouse.auth.household_invitations import INVITATION_THROTTLE, invite_household_adult
 from fieldhouse.auth.models import User
-from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _
 from fieldhouse.core.versioning import lock_for_edit
 from fieldhouse.households import members
 from fieldhouse.households.members import PersonDetails
 from fieldhouse.households.models import Person
+from fieldhouse.households.photos import PHOTO_SIDE_PIXELS, set_photo
 from fieldhouse.households.responses import (
     build_household_response,
     build_person_detail_response,
     load_person_response,
 )
 from fieldhouse.households.schemas import (
+    EmailInput,
     HouseholdResponse,
     PermissionsInput,
     PersonDetailResponse,
     PersonInput,
     PersonUpdate,
+    PhotoInput,
 )
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.notifications.account_changes import notify_if_access_changes
+from fieldhouse.uploads.attachments import get_own_uploads
+from fieldhouse.uploads.images import create_square_thumbnail
+from fieldhouse.uploads.storage import get_upload_path
 
 router = APIRouter(tags=["family"])
 
@@ -96,3 +103,41 @@ async def update_person_permissions(
     person.increment_version()
     async with notify_if_access_changes(session, user):
         user.can_book_for_dependents = body.can_book_for_dependents
+
+
+@router.put("/persons/{person_id}/photo", status_code=204, tags=["account"])
+async def update_person_photo(
+    person_id: ManagedPersonId,
+    body: PhotoInput,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    settings: CurrentSettings,
+) -> None:
+    [upload] = await get_own_uploads(
+        session, upload_ids=[body.file_url], uploader_id=principal.user_id, images_only=True
+    )
+    # The commit returns the connection to the pool while the image waits to be processed.
+    await session.commit()
+    content = await create_square_thumbnail(get_upload_path(settings, upload), PHOTO_SIDE_PIXELS)
+    await set_photo(session, person_id=person_id, content=content)
+
+
+@router.delete("/persons/{person_id}/photo", status_code=204, tags=["account"])
+async def delete_person_photo(person_id: ManagedPersonId, session: DatabaseSession) -> None:
+    await set_photo(session, person_id=person_id, content=None)
+
+
+@router.post("/persons/{person_id}/invitation", status_code=204)
+async def invite_adult(
+    person_id: ManagedPersonId,
+    body: EmailInput,
+    principal: HouseholdHeadPrincipal,
+    session: DatabaseSession,
+    settings: CurrentSettings,
+) -> None:
+    await INVITATION_THROTTLE.consume_attempt(session, str(principal.user_id))
+    # The commit makes a rejected address count, which limits probing for members' addresses.
+    await session.commit()
+    await invite_household_adult(
+        session, principal, person_id=person_id, email=body.email, public_url=settings.public_url
+    )

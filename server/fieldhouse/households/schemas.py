@@ -4,6 +4,8 @@ from uuid import UUID
 
 from pydantic import StringConstraints
 
+from fieldhouse.auth.household_invitations import LoginStatus
+from fieldhouse.auth.users import MAX_EMAIL_LENGTH
 from fieldhouse.branches.schemas import BranchResponse
 from fieldhouse.core.schemas import (
     MAX_NAME_LENGTH,
@@ -23,6 +25,7 @@ from fieldhouse.health.schemas import (
     PickupRestrictionResponse,
 )
 from fieldhouse.households.models import MembershipStatus, Relationship
+from fieldhouse.uploads.schemas import UploadIdFromUrl
 
 
 class PersonSummary(ResponseModel):
@@ -50,6 +53,10 @@ class PersonDetailResponse(PersonResponse):
     can_book_for_dependents: bool | None
     can_edit: bool
     can_remove: bool
+    # Null unless the head is viewing another adult.
+    login_status: LoginStatus | None
+    # A data URI.
+    photo_uri: str | None
     # For a minor, the other minors whom the caller manages.
     siblings: list[PersonSummary]
     health: HealthRecordResponse
@@ -92,3 +99,11 @@ class PersonUpdate(PersonInput, EditRequest):
 
 class PermissionsInput(EditRequest):
     can_book_for_dependents: bool
+
+
+class PhotoInput(RequestModel):
+    file_url: UploadIdFromUrl
+
+
+class EmailInput(RequestModel):
+    email: Annotated[Text, StringConstraints(max_length=MAX_EMAIL_LENGTH)]

@@ -27,3 +27,11 @@ async def store_device_token(session: AsyncSession, *, user_id: UUID, token: str
         .offset(MAX_DEVICES_PER_USER)
     )
     await session.execute(delete(Device).where(Device.token.in_(excess_tokens)))
+
+
+async def delete_other_device_tokens(
+    session: AsyncSession, *, user_id: UUID, token: str | None
+) -> None:
+    await session.execute(
+        delete(Device).where(Device.user_id == user_id, Device.token.is_distinct_from(token))
+    )

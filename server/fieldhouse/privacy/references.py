@@ -18,6 +18,7 @@ from fieldhouse.attendance.models import (
 from fieldhouse.auth.models import (
     AuthorizationCode,
     CalendarSubscription,
+    EmailChange,
     PasswordLink,
     RefreshTokenFamily,
     User,
@@ -26,7 +27,7 @@ from fieldhouse.autopay.models import AutopayConsent
 from fieldhouse.billing.models import Card, Invoice, InvoiceLine, Payment
 from fieldhouse.catalog.models import ClassSeries, StaffAssignment
 from fieldhouse.health.models import Contact, ContactLink, Dose, HealthRecord, Immunization
-from fieldhouse.households.models import Household, Person, PickupRestriction
+from fieldhouse.households.models import Household, Person, PersonPhoto, PickupRestriction
 from fieldhouse.idempotency.models import IdempotencyKey
 from fieldhouse.incidents.models import GuardianSummary, Incident, IncidentNote, IncidentPerson
 from fieldhouse.mail.models import OutboxMessage
@@ -63,6 +64,7 @@ DELETED_REFERENCES: References = (
     ContactLink.person_id,
     Device.user_id,
     Dose.person_id,
+    EmailChange.user_id,
     FormSignature.person_id,
     GuardianSummary.person_id,
     HealthConfirmation.person_id,
@@ -73,6 +75,7 @@ DELETED_REFERENCES: References = (
     Notification.user_id,
     NotificationPreference.user_id,
     PasswordLink.user_id,
+    PersonPhoto.person_id,
     PickupRestriction.person_id,
     RefreshTokenFamily.user_id,
     StaffAssignment.user_id,

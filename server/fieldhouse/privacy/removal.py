@@ -15,7 +15,7 @@ from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _
 from fieldhouse.health.contacts import delete_member_contacts
 from fieldhouse.health.models import HealthRecord, Immunization
-from fieldhouse.households.models import PickupRestriction
+from fieldhouse.households.models import PersonPhoto, PickupRestriction
 from fieldhouse.households.queries import lock_persons
 from fieldhouse.notifications.account_changes import notify_removed
 from fieldhouse.privacy.blockers import list_registration_blockers
@@ -38,6 +38,6 @@ async def remove_person(
         await remove_user_cards(session, user_ids=[user.id])
     person.removed_at = get_current_time()
     # The delete_unattached_uploads job then deletes the immunizations' files.
-    for model in (HealthRecord, Immunization, PickupRestriction):
+    for model in (HealthRecord, Immunization, PersonPhoto, PickupRestriction):
         await session.execute(delete(model).where(model.person_id == person_id))
     await delete_member_contacts(session, household_id=person.household_id, persons=[person])

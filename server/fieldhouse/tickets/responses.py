@@ -11,6 +11,7 @@ from fieldhouse.tickets.schemas import (
     ScannerEventResponse,
     ScanResponse,
 )
+from fieldhouse.visits.responses import find_check_in_response
 
 
 def build_event_response(event: ScannerEvent) -> ScannerEventResponse:
@@ -48,7 +49,10 @@ def build_scan_response(result: ScanResult) -> ScanResponse:
 
 
 async def load_admission_response(
-    session: AsyncSession, principal: Principal, ticket_id: UUID
+    session: AsyncSession, principal: Principal, record_id: UUID
 ) -> ScanResponse:
-    result = await get_admission(session, ticket_id=ticket_id, user_id=principal.user_id)
+    """`record_id` identifies the visit of a member card, or else a ticket."""
+    if check_in := await find_check_in_response(session, record_id):
+        return ScanResponse(outcome=ScanOutcome.MEMBER_CARD, check_in=check_in)
+    result = await get_admission(session, ticket_id=record_id, user_id=principal.user_id)
     return build_scan_response(result)

@@ -2,12 +2,15 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.occurrences import build_scope_condition
 from fieldhouse.auth.dependencies import StaffPrincipal
+from fieldhouse.branches.models import Branch
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.pagination import Page
 from fieldhouse.idempotency.dependencies import CurrentWrite
+from fieldhouse.idempotency.keys import IdempotentWrite
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.tickets.queries import (
     ScannerEvent,
@@ -28,8 +31,10 @@ from fieldhouse.tickets.schemas import (
     ScannerTicketQuery,
     ScanResponse,
 )
+from fieldhouse.visits.check_in import check_in_person, find_card_holder
+from fieldhouse.visits.responses import build_check_in_response
 
-router = APIRouter(prefix="/scanner/events", tags=["scanner"])
+router = APIRouter(prefix="/scanner", tags=["scanner"])
 
 
 async def load_event(id: UUID, principal: StaffPrincipal, session: DatabaseSession) -> ScannerEvent:
@@ -39,7 +44,7 @@ async def load_event(id: UUID, principal: StaffPrincipal, session: DatabaseSessi
 CurrentEvent = Annotated[ScannerEvent, Depends(load_event)]
 
 
-@router.get("")
+@router.get("/events")
 async def list_scanner_events(
     principal: StaffPrincipal, session: DatabaseSession
 ) -> list[ScannerEventResponse]:
@@ -48,12 +53,12 @@ async def list_scanner_events(
     return [build_event_response(event) for event in events]
 
 
-@router.get("/{id}")
+@router.get("/events/{id}")
 async def get_scanner_event(event: CurrentEvent) -> ScannerEventResponse:
     return build_event_response(event)
 
 
-@router.get("/{id}/tickets")
+@router.get("/events/{id}/tickets")
 async def list_scanner_tickets(
     event: CurrentEvent, query: Annotated[ScannerTicketQuery, Query()], session: DatabaseSession
 ) -> Page[ScannerTicket]:
@@ -66,7 +71,7 @@ async def list_scanner_tickets(
     )
 
 
-@router.post("/{id}/scans")
+@router.post("/events/{id}/scans")
 @register_result_loader(load_admission_response)
 async def scan_ticket(
     event: CurrentEvent,
@@ -81,8 +86,40 @@ async def scan_ticket(
     result = await admit_ticket(
         session, event_id=event.occurrence.offering_id, code=body.code, user_id=principal.user_id
     )
+    if result.outcome is ScanOutcome.UNKNOWN_CODE:
+        return await _scan_card(session, write, event.occurrence.offering.branch, body.code)
     if result.ticket and result.outcome is ScanOutcome.ADMITTED:
         write.record_result(result.ticket.id)
     else:
         await write.release_key(session)
     return build_scan_response(result)
+
+
+@router.post("/cards")
+@register_result_loader(load_admission_response)
+async def scan_member_card(
+    body: ScanInput, write: CurrentWrite, principal: StaffPrincipal, session: DatabaseSession
+) -> ScanResponse:
+    """Check the card's holder in at the caller's branch. A denial is a 200 response."""
+    if not await write.claim_key(session):
+        return await load_admission_response(session, principal, *write.result_ids)
+    branch = await session.get_one(Branch, principal.staff_branch_id)
+    return await _scan_card(session, write, branch, body.code)
+
+
+async def _scan_card(
+    session: AsyncSession, write: IdempotentWrite, branch: Branch, code: str
+) -> ScanResponse:
+    holder = await find_card_holder(session, code)
+    if holder is None:
+        await write.release_key(session)
+        return ScanResponse(outcome=ScanOutcome.UNKNOWN_CODE)
+    check_in = await check_in_person(session, person_id=holder.id, branch=branch)
+    if check_in.visit:
+        write.record_result(check_in.visit.id)
+    else:
+        await write.release_key(session)
+    return ScanResponse(
+        outcome=ScanOutcome.MEMBER_CARD,
+        check_in=await build_check_in_response(session, check_in, branch),
+    )

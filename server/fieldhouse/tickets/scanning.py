@@ -36,6 +36,8 @@ class ScanOutcome(StrEnum):
     CANCELLED = "cancelled"
     WRONG_EVENT = "wrong_event"
     UNKNOWN_CODE = "unknown_code"
+    # The code is a member number, which admits to the building and not to an event.
+    MEMBER_CARD = "member_card"
 
 
 @dataclass(frozen=True)

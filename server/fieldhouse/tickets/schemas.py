@@ -8,6 +8,7 @@ from fieldhouse.catalog.models import Category
 from fieldhouse.core.pagination import PageQuery
 from fieldhouse.core.schemas import RequestModel, ResponseModel, SearchText, Text
 from fieldhouse.tickets.scanning import ScanOutcome
+from fieldhouse.visits.schemas import CheckInResponse
 
 # The capacity of the largest QR code, so that any code the camera reads gets an outcome.
 MAX_CODE_LENGTH = 7089
@@ -57,7 +58,9 @@ class PreviousScan(ResponseModel):
 
 class ScanResponse(ResponseModel):
     outcome: ScanOutcome
-    # Null when the outcome is unknown_code.
+    # Null when the outcome is unknown_code or member_card.
     ticket: ScannedTicket | None = None
     # Set when the outcome is already_scanned.
     previous_scan: PreviousScan | None = None
+    # Set when the outcome is member_card.
+    check_in: CheckInResponse | None = None

@@ -4,9 +4,11 @@ import asyncio
 import struct
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
+from io import BytesIO
+from pathlib import Path
 from typing import IO
 
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageOps
 
 from fieldhouse.core.file_limits import (
     MAX_IMAGE_MEGAPIXELS,
@@ -70,4 +72,23 @@ async def strip_metadata(source: IO[bytes], destination: IO[bytes], media_type: 
     """Write only the pixels, color profile and orientation of `source` to `destination`."""
     await asyncio.get_running_loop().run_in_executor(
         _executor, _reencode_image, source, destination, media_type
+    )
+
+
+def _encode_square_thumbnail(path: Path, side_pixels: int) -> bytes:
+    size = (side_pixels, side_pixels)
+    with Image.open(path) as image:
+        image.draft(None, size)
+        square = ImageOps.fit(ImageOps.exif_transpose(image).convert("RGBA"), size)
+    thumbnail = Image.new("RGB", size, "white")
+    thumbnail.paste(square, mask=square)
+    output = BytesIO()
+    thumbnail.save(output, "JPEG", optimize=True)
+    return output.getvalue()
+
+
+async def create_square_thumbnail(path: Path, side_pixels: int) -> bytes:
+    """Return the upright center of the stored image at `path` as a JPEG."""
+    return await asyncio.get_running_loop().run_in_executor(
+        _executor, _encode_square_thumbnail, path, side_pixels
     )

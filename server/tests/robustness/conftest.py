@@ -26,4 +26,7 @@ async def household_records(session, settings, gateway, staff, branch_records):
 @pytest.fixture
 async def record_ids(session, staff, branch_records, household_records):
     await session.run_sync(store_refresh_token, token="token-1", user=staff)
-    return get_record_ids(branch_records | household_records) | {"refresh_token": "token-1"}
+    return get_record_ids(branch_records | household_records) | {
+        "member_number": staff.person.member_number,
+        "refresh_token": "token-1",
+    }

@@ -23,6 +23,7 @@ UNVERSIONED_REASONS = {
     "setPurchaseAutopay": "sets one value that only the card's owner can change",
     "submitRoster": "happens once and replaces nothing",
     "updateParticipants": "reserves spots under the offering's lock",
+    "updatePersonPhoto": "replaces the whole photo, which is not derived from the old one",
 }
 
 # The key path of each operation's `version`. That of signForms identifies a form's wording.

@@ -28,6 +28,7 @@ SHARED_PLACEHOLDERS = {
     "$group",
     "$incident",
     "$incident_photo",
+    "$member_number",
     "$next_camp",
     "$occurrence",
     "$program",

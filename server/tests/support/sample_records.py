@@ -109,7 +109,9 @@ async def create_household_records(session, settings, gateway, head, branch_reco
         "child": child,
         "sibling": await create_child(session, household, age=6, first_name="Theo"),
         "adult": adult,
-        "adult_user": await create_user(session, adult, can_book_for_dependents=True),
+        "adult_user": await create_user(
+            session, adult, can_book_for_dependents=True, password_hash=None
+        ),
         "contact": await health.create_contact(session, child, is_pickup=True),
         "restriction": await health.create_pickup_restriction(session, child),
         "immunization": await health.create_immunization(session, child, upload=immunization_file),

@@ -138,6 +138,9 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "updateMe": {
         "json": {"homeBranchId": "$branch", "language": "es", "phone": "3125550111"} | _VERSION
     },
+    "updatePhone": {"json": {"phone": "(312) 555-0188"} | _VERSION},
+    "requestEmailChange": {"json": {"email": "dana.new@example.org"}},
+    "signOutOtherDevices": {"json": {"refreshToken": "$refresh_token", "deviceToken": "token"}},
     "listBranchUpdates": {"query": _PAGE},
     "getBranchUpdate": {"path": {"id": "$update"}},
     "listClosures": {},
@@ -146,6 +149,9 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "getPerson": {"path": _CHILD},
     "updatePerson": {"path": _CHILD, "json": _PERSON | _VERSION},
     "removePerson": {"path": {"person_id": "$sibling"}},
+    "updatePersonPhoto": {"path": _CHILD, "json": {"fileUrl": "/uploads/$new_upload"}},
+    "deletePersonPhoto": {"path": _CHILD},
+    "inviteAdult": {"path": {"person_id": "$adult"}, "json": {"email": "invited@example.org"}},
     "updatePersonPermissions": {
         "path": {"person_id": "$adult"},
         "json": {"canBookForDependents": False} | _VERSION,
@@ -325,6 +331,7 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     },
     "getScannerEvent": {"path": {"id": "$event"}},
     "listScannerTickets": {"path": {"id": "$event"}, "query": _PAGE | {"search": "Dana"}},
+    "scanMemberCard": {"header": _KEY, "json": {"code": "$member_number"}},
     "scanTicket": {"header": _KEY, "path": {"id": "$event"}, "json": {"code": "ticket-code"}},
 }
 

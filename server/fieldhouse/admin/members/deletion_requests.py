@@ -5,6 +5,7 @@ from sqlalchemy.orm import joinedload
 from wtforms import BooleanField, Form
 from wtforms.validators import DataRequired
 
+from fieldhouse.admin.check_in.actions import OverrideDenial
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.navigation import Group
@@ -56,6 +57,11 @@ class CompleteRequest(RecordAction[DeletionRequest, CompletionForm]):
             update(AuditEntry)
             .where(AuditEntry.record_id.in_(erased_ids))
             .values(record_label=ANONYMOUS_NAME)
+        )
+        await self.session.execute(
+            update(AuditEntry)
+            .where(AuditEntry.record_id.in_(erased_ids), AuditEntry.action == OverrideDenial.label)
+            .values(details="")
         )
 
 

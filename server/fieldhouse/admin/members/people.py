@@ -23,7 +23,7 @@ from fieldhouse.core.errors import ForbiddenError
 from fieldhouse.core.i18n import Language, _
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.membership import change_household_head
-from fieldhouse.households.models import Household, Person, Relationship
+from fieldhouse.households.models import Household, Person, PersonPhoto, Relationship
 from fieldhouse.households.queries import lock_household
 from fieldhouse.households.search import PERSON_SEARCH_COLUMNS, match_person_search
 from fieldhouse.notifications.account_changes import notify_head_changed
@@ -154,4 +154,4 @@ class PersonView(RecordView[Person]):
         user = await context.session.scalar(
             select(User).options(joinedload(User.staff_branch)).where(User.person_id == record.id)
         )
-        return {"user": user}
+        return {"user": user, "photo": await context.session.get(PersonPhoto, record.id)}

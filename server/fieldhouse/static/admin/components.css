@@ -319,3 +319,21 @@ progress::-moz-progress-bar {
     }
   }
 }
+
+.portrait {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 120px;
+  height: 120px;
+  border-radius: 50%;
+  background: #ffffff;
+  color: #111315;
+  font:
+    700 2.5rem Montserrat,
+    sans-serif;
+}
+
+.section > .portrait {
+  margin-top: 14px;
+}

@@ -14,7 +14,7 @@
 <form method="post" novalidate>
   {# Password managers save the new password under this address. #}
   {{ forms.render_field("email", _("Email"), none, type="email", value=user.email, autocomplete="username", readonly="") }}
-  {{ forms.render_field("password", _("New password"), error, hint=_("Use at least {limit} characters.", limit=min_length), type="password", autocomplete="new-password", minlength=min_length) }}
+  {{ forms.render_new_password_field(min_length, error) }}
   <button class="button" type="submit">{{ _("Save password") }}</button>
 </form>
 {% endblock %}

@@ -32,6 +32,14 @@
   {{ render_field("email", _("Email"), error, type="email", value=email, autocomplete="username") }}
 {% endmacro %}
 
+{% macro render_current_password_field(error) %}
+  {{ render_field("current_password", _("Current password"), error, type="password", autocomplete="current-password") }}
+{% endmacro %}
+
+{% macro render_new_password_field(min_length, error) %}
+  {{ render_field("password", _("New password"), error, hint=_("Use at least {limit} characters.", limit=min_length), type="password", autocomplete="new-password", minlength=min_length) }}
+{% endmacro %}
+
 {# The reset pages carry the authorization request in `query`, so that sign-in can resume. #}
 {% macro render_sign_in_link(query, class) %}
   {% if query %}
