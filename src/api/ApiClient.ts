@@ -21,6 +21,9 @@ type Callbacks = {
 
 type Session = { tokens: Tokens; pendingRefresh?: Promise<void> }
 
+/** The paths that `sendRequest` can also read before sign-in. */
+const PUBLIC_PATHS = ['/branches']
+
 /** Holds the session's tokens and sends requests with them. */
 export class ApiClient {
   private readonly callbacks: Callbacks
@@ -88,6 +91,9 @@ export class ApiClient {
 
   private async sendWithRefresh<Result>(config: AxiosRequestConfig): Promise<Result> {
     const session = this.session
+    if (session === null && PUBLIC_PATHS.some((path) => path === config.url)) {
+      return (await this.http.request<Result>(config)).data
+    }
     this.assertCurrent(session)
     const sentTokens = session.tokens
     try {

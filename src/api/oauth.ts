@@ -36,6 +36,11 @@ export function createAuthorizationRequest(
   return { url: `${apiUrl}/auth/authorize?${query}`, redirectUri, state, codeVerifier }
 }
 
+export function buildPasswordChangeUrl(apiUrl: string, email: string): string {
+  const query = qs.stringify({ login_hint: email, ui_locales: i18n.language })
+  return `${apiUrl}/auth/change-password?${query}`
+}
+
 /** Returns null when `redirectUrl` carries an error or answers another request. */
 export function parseAuthorizationCode(
   request: AuthorizationRequest,

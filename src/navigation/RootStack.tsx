@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack'
 
 import { useMe } from '../api/MeContext'
+import { AccountScreen } from '../screens/account/AccountScreen'
 import { RosterScreen } from '../screens/attendance/roster/RosterScreen'
 import { SafetySheetScreen } from '../screens/attendance/safety/SafetySheetScreen'
 import { SessionListScreen } from '../screens/attendance/SessionListScreen'
@@ -30,6 +31,7 @@ import { ProgramDetailScreen } from '../screens/programs/ProgramDetailScreen'
 import { RegistrationDetailScreen } from '../screens/registrations/RegistrationDetailScreen'
 import { RentalRequestScreen } from '../screens/rentals/RentalRequestScreen'
 import { SpaceScreen } from '../screens/rentals/SpaceScreen'
+import { CardScannerScreen } from '../screens/scanner/CardScannerScreen'
 import { ScannerEventListScreen } from '../screens/scanner/ScannerEventListScreen'
 import { ScannerScreen } from '../screens/scanner/ScannerScreen'
 import { CalendarSubscriptionScreen } from '../screens/schedule/CalendarSubscriptionScreen'
@@ -95,6 +97,7 @@ export function RootStack() {
       <Stack.Screen name="Closure" component={ClosureScreen} getId={getRecordId} />
       <Stack.Screen name="ContactBranch" component={ContactBranchScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
       {features.includes('attendance') && (
@@ -124,6 +127,7 @@ export function RootStack() {
       {features.includes('ticket_scanning') && (
         <>
           <Stack.Screen name="ScannerEvents" component={ScannerEventListScreen} />
+          <Stack.Screen name="CardScanner" component={CardScannerScreen} />
           <Stack.Screen name="Scanner" component={ScannerScreen} getId={getRecordId} />
         </>
       )}

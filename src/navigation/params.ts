@@ -29,6 +29,7 @@ export type RootStackParams = {
   Closure: { closureId: string }
   ContactBranch: undefined
   Settings: undefined
+  Account: undefined
   NotificationSettings: undefined
   DataDeletion: undefined
   PersonForm: { personId?: string }
@@ -57,6 +58,7 @@ export type RootStackParams = {
   Tasks: undefined
   TaskDetail: { taskId: string }
   ScannerEvents: undefined
+  CardScanner: undefined
   Scanner: { eventId: string }
 }
 

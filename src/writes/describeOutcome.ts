@@ -1,5 +1,6 @@
 import { getErrorMessage, type ApiError } from '../api/errors'
 import type { OrderResult, PaymentSummary, RegistrationResponse } from '../api/generated'
+import { getScanResult } from '../api/scanResults'
 import { getStatusTag } from '../components'
 import { formatList, joinDetails } from '../formatting'
 import { i18n } from '../i18n'
@@ -23,10 +24,8 @@ const RESULT_DESCRIBERS: Describers = {
   createPayment: describePayment,
   createRegistrations: describeRegistrations,
   createRental: (registration) => describeRegistrations([registration]),
-  scanTicket: ({ outcome, ticket }) => ({
-    status: outcome === 'admitted' ? 'applied' : 'notApplied',
-    message: joinDetails(ticket?.holderName, i18n.t(`results.${outcome}`, { ns: 'scanner' })),
-  }),
+  scanMemberCard: describeScanOutcome,
+  scanTicket: describeScanOutcome,
   transferParticipant: ({ payment, target }) =>
     payment && payment.status !== 'succeeded'
       ? describePayment(payment)
@@ -78,4 +77,13 @@ function describeRegistrations(registrations: RegistrationResponse[]): OutcomeRe
     ),
   )
   return { status: 'applied', message: lines.join('\n') }
+}
+
+function describeScanOutcome(response: WriteResult<'scanTicket'>): OutcomeReport {
+  const { outcome, ticket, checkIn } = response
+  const title = i18n.t(`results.${getScanResult(response)}`, { ns: 'scanner' })
+  return {
+    status: outcome === 'admitted' || checkIn?.visitedAt ? 'applied' : 'notApplied',
+    message: joinDetails((ticket ?? checkIn)?.holderName, title),
+  }
 }

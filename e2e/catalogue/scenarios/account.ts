@@ -1,9 +1,24 @@
 import type { Scenario } from '../Scenario'
 import { signInAsSample } from '../setUps'
-import { closeSheet, goBack, openSheet, pressButton } from '../steps'
+import {
+  closeSheet,
+  fillField,
+  goBack,
+  openSheet,
+  pressButton,
+  waitForSheetToClose,
+  waitForText,
+} from '../steps'
 
 export const accountScenarios: Scenario[] = [
-  { name: 'welcome', setUp: async () => ({ target: '' }), views: [{ name: 'signed-out' }] },
+  {
+    name: 'welcome',
+    setUp: async () => ({ target: '' }),
+    views: [
+      { name: 'signed-out' },
+      { name: 'branches', steps: [openSheet('Find a branch')], requestPath: /^\/branches$/ },
+    ],
+  },
   {
     name: 'home',
     setUp: signInAsSample('householdHead', ''),
@@ -47,6 +62,26 @@ export const accountScenarios: Scenario[] = [
         route: 'NotificationSettings',
         steps: [closeSheet, pressButton(/^Notifications/)],
         requestPath: /^\/notification-preferences$/,
+      },
+    ],
+  },
+  {
+    name: 'account',
+    setUp: async (data) => ({ user: (await data.createFamily()).head, target: 'settings/account' }),
+    views: [
+      { name: 'details', route: 'Account', requestPath: /^\/me\/account$/ },
+      { name: 'photo', steps: [openSheet(/^Add a photo/)] },
+      { name: 'phone', steps: [closeSheet, openSheet(/^Phone/)] },
+      { name: 'other-devices', steps: [closeSheet, openSheet(/^Sign out other devices/)] },
+      { name: 'email', steps: [closeSheet, openSheet(/^Email/)] },
+      {
+        name: 'email-pending',
+        steps: [
+          fillField('New email', 'dana@example.com'),
+          pressButton('Send link'),
+          waitForSheetToClose,
+          waitForText('Confirm your new email'),
+        ],
       },
     ],
   },

@@ -136,6 +136,14 @@ export const staffScenarios: Scenario[] = [
     ],
   },
   {
+    name: 'card-scanner',
+    setUp: signInAsSample('staff', 'card-scanner'),
+    views: [
+      { name: 'camera', route: 'CardScanner' },
+      { name: 'unknown', steps: [scanUnknownCode, waitForText('Not a member card')] },
+    ],
+  },
+  {
     name: 'scanner',
     async setUp(data) {
       const { branch, ava } = await createFamilyAtNoon(data)

@@ -90,6 +90,7 @@ async def complete_email_change(session: AsyncSession, *, user: User, token: str
     old_email = user.email
     person.email = change.email
     user.email = await get_available_email(session, person)
+    user.has_verified_email = True
     await session.delete(change)
     enqueue_mail(
         session,

@@ -33,7 +33,7 @@ class User(Entity, Versioned):
     auth_subject: Mapped[str] = mapped_column(unique=True, default=lambda: str(uuid4()))
     person_id: Mapped[UUID] = mapped_column(ForeignKey("persons.id"), unique=True)
     email: Mapped[str] = mapped_column(unique=True)
-    # Whether an admin set `email` after checking the person's identity.
+    # Whether `email` was set by the user, or by an admin who checked their identity.
     has_verified_email: Mapped[bool] = mapped_column(default=False, server_default="false")
     # Null until the invitation is accepted.
     password_hash: Mapped[str | None]

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { Image, StyleSheet, View } from 'react-native'
 import { getInitials } from '../../formatting'
 import { getPersonColor, radii, useTheme } from '../../theme'
 import { Text } from '../core/Text'
@@ -8,10 +8,12 @@ type Props = {
   name: string
   /** Omit for a person outside the household, who is drawn in gray. */
   colorIndex?: number
+  /** A data URI, shown instead of the initials. */
+  photoUri?: string | null
   size?: number
 }
 
-export function Avatar({ name, colorIndex, size = 44 }: Props) {
+export function Avatar({ name, colorIndex, photoUri, size = 44 }: Props) {
   const { colors } = useTheme()
   const backgroundColor = colorIndex === undefined ? colors.separator : getPersonColor(colorIndex)
   const fontSize = Math.max(11, Math.round(size * 0.35))
@@ -24,10 +26,16 @@ export function Avatar({ name, colorIndex, size = 44 }: Props) {
         style={{ fontSize, lineHeight: fontSize * 1.3 }}>
         {getInitials(colorIndex === undefined ? name : name.split(' ')[0])}
       </Text>
+      {photoUri ? <Image source={{ uri: photoUri }} style={StyleSheet.absoluteFill} /> : null}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+  },
 })

@@ -1,6 +1,7 @@
+import { useContext } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useMe } from '../../api/MeContext'
+import { MeContext } from '../../api/MeContext'
 import { getPhoneUri } from '../../formatting'
 import { usePlatformServices } from '../../platform/PlatformServicesContext'
 import { useSnackbar } from '../feedback/SnackbarProvider'
@@ -8,7 +9,8 @@ import { useSnackbar } from '../feedback/SnackbarProvider'
 /** Opens the dialer, the maps app or the browser, and reports it when the device has none. */
 export function useExternalApps() {
   const { t } = useTranslation('common')
-  const { phoneRegion } = useMe()
+  // There is no profile before sign-in.
+  const phoneRegion = useContext(MeContext)?.phoneRegion ?? null
   const { links } = usePlatformServices()
   const showSnackbar = useSnackbar()
 

@@ -1,3 +1,4 @@
+import account from './account.json'
 import attachments from './attachments.json'
 import attendance from './attendance.json'
 import autopay from './autopay.json'
@@ -32,6 +33,7 @@ import welcome from './welcome.json'
 import wizard from './wizard.json'
 
 export const es = {
+  account,
   attachments,
   attendance,
   autopay,

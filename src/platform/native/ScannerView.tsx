@@ -8,7 +8,7 @@ export function ScannerView({ onScan, isTorchOn = false, style }: ScannerViewPro
   return (
     <Camera
       scanBarcode
-      allowedBarcodeTypes={['qr']}
+      allowedBarcodeTypes={['qr', 'code-128']}
       cameraType={CameraType.Back}
       onReadCode={(event) => onScan(event.nativeEvent.codeStringValue)}
       resizeMode="cover"

@@ -1,19 +1,24 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import type { PersonResponse } from '../../api/generated'
+import type { PersonDetailResponse } from '../../api/generated'
 import { Avatar, Text } from '../../components'
 import { formatCalendarDate, formatFullName, joinDetails } from '../../formatting'
 import { spacing, useIsCompactLayout } from '../../theme'
 
-type Props = { person: PersonResponse }
+type Props = { person: PersonDetailResponse }
 
 export function PersonHeading({ person }: Props) {
   const { t } = useTranslation('family')
   const isCompact = useIsCompactLayout()
   return (
     <View style={styles.heading}>
-      <Avatar name={person.firstName} colorIndex={person.colorIndex} size={isCompact ? 56 : 68} />
+      <Avatar
+        name={person.firstName}
+        colorIndex={person.colorIndex}
+        photoUri={person.photoUri}
+        size={isCompact ? 56 : 68}
+      />
       <View style={styles.text}>
         <Text role="heading" variant={isCompact ? 'title' : 'headline'}>
           {formatFullName(person)}

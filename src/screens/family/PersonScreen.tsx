@@ -6,6 +6,7 @@ import {
   Header,
   IconButton,
   ListSkeleton,
+  PersonPhotoRow,
   QueryView,
   Screen,
   ScrollContent,
@@ -13,6 +14,7 @@ import {
 import type { ScreenProps } from '../../navigation/params'
 import { ContactsSection } from './contacts/ContactsSection'
 import { HealthSection } from './health/HealthSection'
+import { InvitationRow } from './InvitationRow'
 import { PermissionsSection } from './PermissionsSection'
 import { PersonHeading } from './PersonHeading'
 
@@ -35,6 +37,8 @@ export function PersonScreen({ route }: ScreenProps<'Person'>) {
         {(person) => (
           <ScrollContent onRefresh={query.refetch}>
             <PersonHeading person={person} />
+            <PersonPhotoRow person={person} />
+            <InvitationRow person={person} />
             <HealthSection person={person} />
             <ContactsSection person={person} />
             <PermissionsSection person={person} />

@@ -15,9 +15,14 @@ import type { Scan } from './useTicketScan'
 const VIEWFINDER_CORNERS =
   'M2 20V8q0-6 6-6h12M80 2h12q6 0 6 6v12M98 80v12q0 6-6 6H80M20 98H8q-6 0-6-6V80'
 
-type Props = { isPermitted: boolean; scan: Scan | null; onScan: (code: string) => Promise<void> }
+type Props = {
+  isCardsOnly?: boolean
+  isPermitted: boolean
+  scan: Scan | null
+  onScan: (code: string) => Promise<void>
+}
 
-export function CameraScanner({ isPermitted, scan, onScan }: Props) {
+export function CameraScanner({ isCardsOnly, isPermitted, scan, onScan }: Props) {
   const { t } = useTranslation('scanner')
   const { colors } = useTheme()
   const styles = useStyles(createStyles)
@@ -33,7 +38,7 @@ export function CameraScanner({ isPermitted, scan, onScan }: Props) {
         <EmptyState
           icon="cloud-off-outline"
           title={t('offline.title')}
-          message={t('offline.message')}
+          message={t(isCardsOnly ? 'cards.offline' : 'offline.message')}
         />
       </ScrollView>
     )
@@ -69,7 +74,7 @@ export function CameraScanner({ isPermitted, scan, onScan }: Props) {
             {t('camera.ready')}
           </Text>
           <Text variant="bodySmall" color="textSecondary" align="center">
-            {t('camera.instructions')}
+            {t(isCardsOnly ? 'cards.instructions' : 'camera.instructions')}
           </Text>
         </View>
       )}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-import type { ScanOutcome } from '../../api/generated'
 import {
   Button,
   Icon,
@@ -13,16 +12,20 @@ import {
 } from '../../components'
 import { joinDetails } from '../../formatting'
 import { radii, spacing, useIsCompactLayout, useTheme, type ColorName } from '../../theme'
-import { describeScan } from './describeScan'
+import { describeScan, getDisplayedResult, type DisplayedResult } from './describeScan'
 import type { Scan } from './useTicketScan'
 
 type Appearance = { icon: IconName; background: ColorName; foreground: ColorName }
 
-const APPEARANCES: Record<ScanOutcome | 'pending' | 'failed', Appearance> = {
+const APPEARANCES: Record<DisplayedResult, Appearance> = {
   admitted: { icon: 'check-circle', background: 'success', foreground: 'onPrimary' },
+  checked_in: { icon: 'account-check', background: 'success', foreground: 'onPrimary' },
+  checked_in_with_alert: { icon: 'account-alert', background: 'accent', foreground: 'onAccent' },
+  denied: { icon: 'account-cancel', background: 'error', foreground: 'onPrimary' },
   already_scanned: { icon: 'history', background: 'accent', foreground: 'onAccent' },
   cancelled: { icon: 'close-circle', background: 'error', foreground: 'onPrimary' },
   wrong_event: { icon: 'calendar-remove', background: 'error', foreground: 'onPrimary' },
+  unknown_card: { icon: 'help-circle', background: 'error', foreground: 'onPrimary' },
   unknown_code: { icon: 'help-circle', background: 'error', foreground: 'onPrimary' },
   pending: { icon: 'timer-sand', background: 'surface', foreground: 'text' },
   failed: { icon: 'cloud-alert-outline', background: 'surface', foreground: 'text' },
@@ -38,8 +41,9 @@ export function ScanResultPanel({ scan, onRetry, onClose }: Props) {
   const { colors } = useTheme()
   const isCompact = useIsCompactLayout()
   const offlineReason = useOfflineReason()
-  const result = scan.status === 'answered' ? scan.response.outcome : scan.status
-  const holderName = scan.status === 'answered' ? scan.response.ticket?.holderName : undefined
+  const result = getDisplayedResult(scan)
+  const { ticket, checkIn } = scan.status === 'answered' ? scan.response : {}
+  const holderName = (ticket ?? checkIn)?.holderName
   const { icon, background, foreground } = APPEARANCES[result]
   const title = t(`results.${result}`)
   const description = describeScan(scan, t)

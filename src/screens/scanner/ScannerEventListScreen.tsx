@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { useListScannerEventsQuery } from '../../api/generated'
-import { CardSkeleton, EmptyState, Header, OfferingCard, QueryList, Screen } from '../../components'
+import {
+  CardSkeleton,
+  EmptyState,
+  Header,
+  ListRow,
+  OfferingCard,
+  QueryList,
+  Screen,
+} from '../../components'
 import { formatTimeRange, joinDetails } from '../../formatting'
 import { useOpenTab } from '../../navigation/useOpenTab'
 
@@ -13,6 +21,13 @@ export function ScannerEventListScreen() {
   const query = useListScannerEventsQuery()
   return (
     <Screen header={<Header title={t('title')} />}>
+      <ListRow
+        chevron
+        icon="barcode-scan"
+        title={t('cards.title')}
+        subtitle={t('cards.summary')}
+        onPress={() => navigation.navigate('CardScanner')}
+      />
       <QueryList
         layout="cards"
         query={query}

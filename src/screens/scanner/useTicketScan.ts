@@ -13,15 +13,15 @@ const REFUSED_VIBRATION_PATTERN_MS = [0, 250, 100, 250]
 
 export type Scan =
   | { status: 'pending'; isChecking: boolean }
-  | { status: 'answered'; response: ScanResponse }
+  | { status: 'answered'; response: ScanResponse; isCardsOnly: boolean }
   | { status: 'failed'; error: unknown }
 
-/** Sends ticket codes to the server, one at a time, and holds the state of the latest one. */
-export function useTicketScan(eventId: string) {
+/** Sends one code at a time and holds its state. Without `eventId`, only member cards are valid. */
+export function useTicketScan(eventId?: string) {
   const { t } = useTranslation('requests')
   const [lastCode, setLastCode] = useState<string>()
   const [response, setResponse] = useState<ScanResponse>()
-  const write = useIdempotentWrite('scanTicket', {
+  const write = useIdempotentWrite(eventId ? 'scanTicket' : 'scanMemberCard', {
     scope: eventId,
     onSuccess(result) {
       setResponse(result)
@@ -39,7 +39,7 @@ export function useTicketScan(eventId: string) {
   function getScan(): Scan | null {
     if (write.isLocked) return { status: 'pending', isChecking: write.isChecking }
     if (write.error) return { status: 'failed', error: write.error }
-    return response ? { status: 'answered', response } : null
+    return response ? { status: 'answered', response, isCardsOnly: !eventId } : null
   }
 
   function clearScan() {
@@ -51,7 +51,8 @@ export function useTicketScan(eventId: string) {
     if (write.isLocked) return
     clearScan()
     setLastCode(code)
-    await write.send({ id: eventId, scanInput: { code } }, t('subjects.scan'))
+    const args = { id: eventId, scanInput: { code } }
+    await write.send(args, t(eventId ? 'subjects.scan' : 'subjects.cardScan'))
   }
 
   return {

@@ -15,7 +15,7 @@ import { PrivacyPolicyRow } from './PrivacyPolicyRow'
 import { SignOutRow } from './SignOutRow'
 
 export function SettingsScreen() {
-  const { t } = useTranslation('settings')
+  const { t } = useTranslation(['settings', 'account'])
   const navigation = useNavigation()
   const dispatch = useAppDispatch()
   const preferences = useAppSelector((state) => state.preferences)
@@ -54,6 +54,13 @@ export function SettingsScreen() {
       />
 
       <SectionHeader title={t('sections.account')} />
+      <ListRow
+        chevron
+        icon="account-circle-outline"
+        title={t('account:title')}
+        subtitle={t('account:summary')}
+        onPress={() => navigation.navigate('Account')}
+      />
       <PrivacyPolicyRow />
       <DataDeletionRow />
       <SignOutRow />

@@ -5,7 +5,9 @@ import { HttpResponse } from 'msw'
 import qs from 'qs'
 
 import { preferencesChanged } from '../../redux/preferences'
+import { createBranch } from '../../testing/factories/users'
 import { createFakePlatformServices } from '../../testing/fakePlatformServices'
+import { pressButton } from '../../testing/interactions'
 import { mockResponse, mockRoute, setApiReachable } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 
@@ -84,6 +86,18 @@ test.each([
   await screen.findByText(/couldn't sign you in/)
 
   expect(tokenRequests).toEqual([])
+})
+
+test('lists the branches before sign-in', async () => {
+  const { address, hours, phone } = createBranch()
+  mockResponse('GET /branches', [createBranch()])
+  await renderApp({ storeTokens: false })
+
+  await pressButton('Find a branch')
+
+  expect(await screen.findByText(phone)).toBeOnTheScreen()
+  expect(screen.getByText(address)).toBeOnTheScreen()
+  expect(screen.getByText(hours)).toBeOnTheScreen()
 })
 
 test('follows the language of the phone', async () => {

@@ -9,6 +9,7 @@ import { Button, Notice, Text } from '../../components'
 import { useAppDispatch } from '../../redux/hooks'
 import { signIn, type SignInResult } from '../../redux/session'
 import { InverseTheme, spacing, useStyles, type Theme } from '../../theme'
+import { BranchesSheet } from './BranchesSheet'
 
 type Props = { hasSessionExpired: boolean }
 
@@ -18,6 +19,7 @@ export function WelcomeScreen({ hasSessionExpired }: Props) {
   const insets = useSafeAreaInsets()
   const dispatch = useAppDispatch()
   const [status, setStatus] = useState<'idle' | 'pending' | SignInResult>('idle')
+  const [areBranchesShown, setAreBranchesShown] = useState(false)
   const hasFailed = status === 'rejected' || status === 'unreachable'
 
   async function startSignIn() {
@@ -55,12 +57,18 @@ export function WelcomeScreen({ hasSessionExpired }: Props) {
               loading={status === 'pending'}
               onPress={startSignIn}
             />
+            <Button
+              variant="outline"
+              label={t('branches.action')}
+              onPress={() => setAreBranchesShown(true)}
+            />
             <Text variant="bodySmall" color="textSecondary" align="center">
               {t('noAccount')}
             </Text>
           </View>
         </View>
       </InverseTheme>
+      {areBranchesShown && <BranchesSheet onClose={() => setAreBranchesShown(false)} />}
     </ScrollView>
   )
 }

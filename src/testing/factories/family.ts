@@ -41,6 +41,8 @@ export function createPersonDetail(
     canBookForDependents: null,
     canEdit: true,
     canRemove: true,
+    loginStatus: null,
+    photoUri: null,
     siblings: [],
     health: createHealthRecord(),
     contacts: [],

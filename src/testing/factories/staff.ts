@@ -114,6 +114,7 @@ export function createScanResponse(overrides: Partial<ScanResponse> = {}): ScanR
       timezone: TIMEZONE,
     },
     previousScan: null,
+    checkIn: null,
     ...overrides,
   }
 }
