@@ -1,11 +1,12 @@
 import { baseApi as api } from './baseApi'
 export const addTagTypes = [
+  'branches',
   'notifications',
   'me',
   'updates',
   'catalog',
   'family',
-  'branches',
+  'account',
   'registrations',
   'billing',
   'notificationPreferences',
@@ -47,6 +48,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      listBranches: build.query<ListBranchesApiResponse, ListBranchesApiArg>({
+        query: () => ({ url: `/branches` }),
+        providesTags: ['branches'],
+      }),
       openLiveConnection: build.query<OpenLiveConnectionApiResponse, OpenLiveConnectionApiArg>({
         query: () => ({ url: `/notifications/live` }),
         providesTags: ['notifications'],
@@ -59,9 +64,36 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.userUpdate }),
         invalidatesTags: ['me', 'updates', 'catalog', 'family'],
       }),
-      listBranches: build.query<ListBranchesApiResponse, ListBranchesApiArg>({
-        query: () => ({ url: `/branches` }),
-        providesTags: ['branches'],
+      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+        query: () => ({ url: `/me/account` }),
+        providesTags: ['account'],
+      }),
+      updatePhone: build.mutation<UpdatePhoneApiResponse, UpdatePhoneApiArg>({
+        query: (queryArg) => ({ url: `/me/phone`, method: 'PUT', body: queryArg.phoneUpdate }),
+        invalidatesTags: ['account', 'family'],
+      }),
+      requestEmailChange: build.mutation<RequestEmailChangeApiResponse, RequestEmailChangeApiArg>({
+        query: (queryArg) => ({
+          url: `/me/email-change`,
+          method: 'POST',
+          body: queryArg.emailInput,
+        }),
+        invalidatesTags: ['account'],
+      }),
+      cancelEmailChange: build.mutation<CancelEmailChangeApiResponse, CancelEmailChangeApiArg>({
+        query: () => ({ url: `/me/email-change`, method: 'DELETE' }),
+        invalidatesTags: ['account'],
+      }),
+      signOutOtherDevices: build.mutation<
+        SignOutOtherDevicesApiResponse,
+        SignOutOtherDevicesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/sign-out-others`,
+          method: 'POST',
+          body: queryArg.currentDevice,
+        }),
+        invalidatesTags: ['account', 'me'],
       }),
       listBranchUpdates: build.query<ListBranchUpdatesApiResponse, ListBranchUpdatesApiArg>({
         query: (queryArg) => ({
@@ -119,6 +151,29 @@ const injectedRtkApi = api
           url: `/persons/${encodeURIComponent(String(queryArg.personId))}/permissions`,
           method: 'PUT',
           body: queryArg.permissionsInput,
+        }),
+        invalidatesTags: ['family'],
+      }),
+      updatePersonPhoto: build.mutation<UpdatePersonPhotoApiResponse, UpdatePersonPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/persons/${encodeURIComponent(String(queryArg.personId))}/photo`,
+          method: 'PUT',
+          body: queryArg.photoInput,
+        }),
+        invalidatesTags: ['family', 'account'],
+      }),
+      deletePersonPhoto: build.mutation<DeletePersonPhotoApiResponse, DeletePersonPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/persons/${encodeURIComponent(String(queryArg.personId))}/photo`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['family', 'account'],
+      }),
+      inviteAdult: build.mutation<InviteAdultApiResponse, InviteAdultApiArg>({
+        query: (queryArg) => ({
+          url: `/persons/${encodeURIComponent(String(queryArg.personId))}/invitation`,
+          method: 'POST',
+          body: queryArg.emailInput,
         }),
         invalidatesTags: ['family'],
       }),
@@ -1131,6 +1186,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['scanner'],
       }),
+      scanMemberCard: build.mutation<ScanMemberCardApiResponse, ScanMemberCardApiArg>({
+        query: (queryArg) => ({
+          url: `/scanner/cards`,
+          method: 'POST',
+          body: queryArg.scanInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['scanner'],
+      }),
       lookUpOutcome: build.query<LookUpOutcomeApiResponse, LookUpOutcomeApiArg>({
         query: (queryArg) => ({
           url: `/outcomes/${encodeURIComponent(String(queryArg.key))}`,
@@ -1154,6 +1220,8 @@ export type RevokeTokenApiResponse = /** status 200 Successful Response */ unkno
 export type RevokeTokenApiArg = {
   revocationRequest: RevocationRequest
 }
+export type ListBranchesApiResponse = /** status 200 Successful Response */ BranchResponse[]
+export type ListBranchesApiArg = void
 export type OpenLiveConnectionApiResponse = unknown
 export type OpenLiveConnectionApiArg = void
 export type GetMeApiResponse = /** status 200 Successful Response */ UserResponse
@@ -1162,8 +1230,22 @@ export type UpdateMeApiResponse = unknown
 export type UpdateMeApiArg = {
   userUpdate: UserUpdate
 }
-export type ListBranchesApiResponse = /** status 200 Successful Response */ BranchResponse[]
-export type ListBranchesApiArg = void
+export type GetAccountApiResponse = /** status 200 Successful Response */ AccountResponse
+export type GetAccountApiArg = void
+export type UpdatePhoneApiResponse = unknown
+export type UpdatePhoneApiArg = {
+  phoneUpdate: PhoneUpdate
+}
+export type RequestEmailChangeApiResponse = unknown
+export type RequestEmailChangeApiArg = {
+  emailInput: EmailInput
+}
+export type CancelEmailChangeApiResponse = unknown
+export type CancelEmailChangeApiArg = void
+export type SignOutOtherDevicesApiResponse = unknown
+export type SignOutOtherDevicesApiArg = {
+  currentDevice: CurrentDevice
+}
 export type ListBranchUpdatesApiResponse =
   /** status 200 Successful Response */ PageBranchUpdateResponse
 export type ListBranchUpdatesApiArg = {
@@ -1198,6 +1280,20 @@ export type UpdatePersonPermissionsApiResponse = unknown
 export type UpdatePersonPermissionsApiArg = {
   personId: string
   permissionsInput: PermissionsInput
+}
+export type UpdatePersonPhotoApiResponse = unknown
+export type UpdatePersonPhotoApiArg = {
+  personId: string
+  photoInput: PhotoInput
+}
+export type DeletePersonPhotoApiResponse = unknown
+export type DeletePersonPhotoApiArg = {
+  personId: string
+}
+export type InviteAdultApiResponse = unknown
+export type InviteAdultApiArg = {
+  personId: string
+  emailInput: EmailInput
 }
 export type GetMembershipApiResponse = /** status 200 Successful Response */ MembershipResponse
 export type GetMembershipApiArg = void
@@ -1782,6 +1878,11 @@ export type ScanTicketApiArg = {
   'Idempotency-Key': string
   scanInput: ScanInput
 }
+export type ScanMemberCardApiResponse = /** status 200 Successful Response */ ScanResponse
+export type ScanMemberCardApiArg = {
+  'Idempotency-Key': string
+  scanInput: ScanInput
+}
 export type LookUpOutcomeApiResponse = /** status 200 Successful Response */ OutcomeResponse
 export type LookUpOutcomeApiArg = {
   key: string
@@ -1824,6 +1925,15 @@ export type RevocationRequest = {
   client_id?: string
   token: string
   token_type_hint?: string | null
+}
+export type BranchResponse = {
+  id: string
+  name: string
+  timezone: string
+  currency: string
+  address: string
+  phone: string
+  hours: string
 }
 export type NotificationType =
   | 'booking_confirmed'
@@ -1905,15 +2015,6 @@ export type Feature =
   | 'tasks'
   | 'ticket_scanning'
 export type MembershipStatus = 'active' | 'on_hold' | 'expired'
-export type BranchResponse = {
-  id: string
-  name: string
-  timezone: string
-  currency: string
-  address: string
-  phone: string
-  hours: string
-}
 export type Relationship = 'self' | 'spouse' | 'child' | 'other'
 export type HouseholdMember = {
   id: string
@@ -1952,6 +2053,24 @@ export type UserUpdate = {
   homeBranchId?: string | null
   language?: Language | null
   phone?: string | null
+}
+export type AccountResponse = {
+  version: number
+  phone: string | null
+  email: string
+  pendingEmail: string | null
+  photoUri: string | null
+}
+export type PhoneUpdate = {
+  version?: number | null
+  phone: string
+}
+export type EmailInput = {
+  email: string
+}
+export type CurrentDevice = {
+  refreshToken: string
+  deviceToken?: string | null
 }
 export type BranchSummary = {
   id: string
@@ -1998,6 +2117,7 @@ export type HouseholdResponse = {
   canAddPerson: boolean
   persons: PersonResponse[]
 }
+export type LoginStatus = 'not_invited' | 'invited' | 'active' | 'desk_only'
 export type PersonSummary = {
   id: string
   firstName: string
@@ -2082,6 +2202,8 @@ export type PersonDetailResponse = {
   canBookForDependents: boolean | null
   canEdit: boolean
   canRemove: boolean
+  loginStatus: LoginStatus | null
+  photoUri: string | null
   siblings: PersonSummary[]
   health: HealthRecordResponse
   contacts: ContactResponse[]
@@ -2109,6 +2231,9 @@ export type PersonUpdate = {
 export type PermissionsInput = {
   version?: number | null
   canBookForDependents: boolean
+}
+export type PhotoInput = {
+  fileUrl: string
 }
 export type MembershipHold = {
   startsOn: string
@@ -3519,6 +3644,7 @@ export type DoseResponse = {
 export type SafetySheetResponse = {
   personId: string
   age: number
+  photoUri: string | null
   hasHealthAlert: boolean
   hasPickupAlert: boolean
   isPhoneMissing: boolean
@@ -3698,7 +3824,7 @@ export type PageScannerTicket = {
   nextCursor: string | null
 }
 export type ScanOutcome =
-  'admitted' | 'already_scanned' | 'cancelled' | 'wrong_event' | 'unknown_code'
+  'admitted' | 'already_scanned' | 'cancelled' | 'wrong_event' | 'unknown_code' | 'member_card'
 export type ScannedTicket = {
   holderName: string
   eventTitle: string
@@ -3710,10 +3836,22 @@ export type PreviousScan = {
   scannedAt: string
   scannedByName: string | null
 }
+export type DenialReason = 'not_started' | 'on_hold' | 'expired'
+export type CheckInResponse = {
+  holderName: string
+  photoUri: string | null
+  membershipType: string
+  timezone: string
+  visitedAt: string | null
+  denial: DenialReason | null
+  hasOverdueBalance: boolean
+  unsignedFormTitles: string[]
+}
 export type ScanResponse = {
   outcome: ScanOutcome
   ticket: ScannedTicket | null
   previousScan: PreviousScan | null
+  checkIn: CheckInResponse | null
 }
 export type ScanInput = {
   code: string
@@ -3729,10 +3867,15 @@ export const {
   useIssueTokensMutation,
   useRefreshTokensMutation,
   useRevokeTokenMutation,
+  useListBranchesQuery,
   useOpenLiveConnectionQuery,
   useGetMeQuery,
   useUpdateMeMutation,
-  useListBranchesQuery,
+  useGetAccountQuery,
+  useUpdatePhoneMutation,
+  useRequestEmailChangeMutation,
+  useCancelEmailChangeMutation,
+  useSignOutOtherDevicesMutation,
   useListBranchUpdatesQuery,
   useGetBranchUpdateQuery,
   useGetHouseholdQuery,
@@ -3741,6 +3884,9 @@ export const {
   useUpdatePersonMutation,
   useRemovePersonMutation,
   useUpdatePersonPermissionsMutation,
+  useUpdatePersonPhotoMutation,
+  useDeletePersonPhotoMutation,
+  useInviteAdultMutation,
   useGetMembershipQuery,
   usePreviewMembershipChangeQuery,
   useChangeMembershipMutation,
@@ -3860,5 +4006,6 @@ export const {
   useGetScannerEventQuery,
   useListScannerTicketsQuery,
   useScanTicketMutation,
+  useScanMemberCardMutation,
   useLookUpOutcomeQuery,
 } = injectedRtkApi

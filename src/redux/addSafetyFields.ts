@@ -32,6 +32,7 @@ function deriveSheetFields({ personId, emergencyContacts, pickupAdults }: Stored
       .filter(({ relationship }) => relationship === null)
       .map(({ id, name, phone }) => ({ personId: id, name, phone, isPickup: true })),
     otherContacts: [...emergencyContacts, ...pickupOnlyContacts],
+    photoUri: null,
     hasPickupAlert: false,
     isPhoneMissing: false,
     pickupRestrictions: [],

@@ -18,6 +18,7 @@ from fieldhouse.health.models import Dose, HealthRecord, Immunization
 from fieldhouse.health.records import get_health_records
 from fieldhouse.households.ages import calculate_age
 from fieldhouse.households.models import Person
+from fieldhouse.households.photos import get_photo_uris
 from fieldhouse.registrations.models import FormSignature
 
 
@@ -31,6 +32,7 @@ class FormAnswer:
 class SafetySheet:
     person: Person
     age: int
+    photo_uri: str | None
     health: HealthRecord
     caregivers: Caregivers
     form_answers: list[FormAnswer]
@@ -49,6 +51,7 @@ async def load_safety_sheets(
 ) -> list[SafetySheet]:
     """Return a sheet for each person. `signature_condition` may use Form and Registration."""
     person_ids = [person.id for person in persons]
+    photo_uris = await get_photo_uris(session, person_ids)
     health_records = await get_health_records(session, person_ids)
     caregivers = await get_caregivers(session, persons)
     form_answers = await _get_form_answers(session, person_ids, signature_condition)
@@ -62,6 +65,7 @@ async def load_safety_sheets(
         SafetySheet(
             person=person,
             age=calculate_age(person.date_of_birth, on_date),
+            photo_uri=photo_uris.get(person.id),
             health=health_records[person.id],
             caregivers=caregivers[person.id],
             form_answers=form_answers[person.id],

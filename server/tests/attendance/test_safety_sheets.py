@@ -18,6 +18,7 @@ from dev.factories.registrations import create_registration
 from dev.factories.uploads import create_upload
 from fieldhouse.attendance.models import SafetySheetDownload
 from fieldhouse.catalog.models import QuestionType
+from fieldhouse.households.models import PersonPhoto
 
 
 async def request_sheets(client, occurrence):
@@ -55,6 +56,14 @@ async def test_person_without_a_health_record_has_no_alert(volunteer_client, occ
     sheet = await get_only_sheet(volunteer_client, occurrence)
 
     assert sheet["hasHealthAlert"] is False
+
+
+async def test_photo_is_embedded(session, volunteer_client, occurrence, ava):
+    session.add(PersonPhoto(person_id=ava.id, content=b"jpeg"))
+
+    sheet = await get_only_sheet(volunteer_client, occurrence)
+
+    assert sheet["photoUri"] == "data:image/jpeg;base64,anBlZw=="
 
 
 async def test_contacts_are_listed_by_role(session, volunteer_client, occurrence, ava):

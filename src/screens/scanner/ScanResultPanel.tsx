@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import {
+  Avatar,
   Button,
   Icon,
   IconButton,
@@ -55,7 +56,11 @@ export function ScanResultPanel({ scan, onRetry, onClose }: Props) {
     <View style={[styles.panel, { backgroundColor: colors[background] }]}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.row}>
-          <Icon name={icon} size={isCompact ? 32 : 44} color={foreground} />
+          {checkIn?.photoUri ? (
+            <Avatar name={checkIn.holderName} photoUri={checkIn.photoUri} size={64} />
+          ) : (
+            <Icon name={icon} size={isCompact ? 32 : 44} color={foreground} />
+          )}
           <View style={styles.texts}>
             <Text
               role="heading"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Vibration } from 'react-native'
 
 import type { ScanResponse } from '../../api/generated'
+import { getScanResult } from '../../api/scanResults'
 import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 
 /** Short, so that the next guest is not waved in on the previous result. A refusal stays. */
@@ -21,20 +22,21 @@ export function useTicketScan(eventId?: string) {
   const { t } = useTranslation('requests')
   const [lastCode, setLastCode] = useState<string>()
   const [response, setResponse] = useState<ScanResponse>()
+  const admittedResult = eventId ? 'admitted' : 'checked_in'
   const write = useIdempotentWrite(eventId ? 'scanTicket' : 'scanMemberCard', {
     scope: eventId,
     onSuccess(result) {
       setResponse(result)
-      const isAdmitted = result.outcome === 'admitted'
+      const isAdmitted = getScanResult(result) === admittedResult
       Vibration.vibrate(isAdmitted ? ADMITTED_VIBRATION_MS : REFUSED_VIBRATION_PATTERN_MS)
     },
   })
 
   useEffect(() => {
-    if (response?.outcome !== 'admitted') return
+    if (!response || getScanResult(response) !== admittedResult) return
     const timer = setTimeout(() => setResponse(undefined), ADMITTED_DISPLAY_MS)
     return () => clearTimeout(timer)
-  }, [response])
+  }, [admittedResult, response])
 
   function getScan(): Scan | null {
     if (write.isLocked) return { status: 'pending', isChecking: write.isChecking }

@@ -103,6 +103,7 @@ export function createSafetySheet(
     allergies: [],
     medications: [],
     conditions: '',
+    photoUri: null,
     hasPickupAlert: false,
     isPhoneMissing: false,
     guardians: [],

@@ -29,6 +29,7 @@ def _build_sheet_response(sheet: SafetySheet, occurrence_id: UUID) -> SafetyShee
     return SafetySheetResponse(
         person_id=sheet.person.id,
         age=sheet.age,
+        photo_uri=sheet.photo_uri,
         has_health_alert=bool(health.allergies or health.medications or health.conditions),
         has_pickup_alert=bool(caregivers.restrictions),
         is_phone_missing=caregivers.is_phone_missing,

@@ -56,6 +56,8 @@ class SheetImmunization(ResponseModel):
 class SafetySheetResponse(ResponseModel):
     person_id: UUID
     age: int
+    # A data URI, so that the photo is stored and erased with its sheet.
+    photo_uri: str | None
     has_health_alert: bool
     has_pickup_alert: bool
     # Whether the person is a minor for whom no adult's phone number is on file.

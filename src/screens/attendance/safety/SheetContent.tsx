@@ -47,7 +47,7 @@ export function SheetContent({ session, person, sheet, fetchedAt }: Props) {
   return (
     <>
       <View style={styles.heading}>
-        <Avatar name={name} size={56} />
+        <Avatar name={name} photoUri={sheet.photoUri} size={56} />
         <View style={styles.name}>
           <Text role="heading" variant="title">
             {name}

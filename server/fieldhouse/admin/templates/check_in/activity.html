@@ -9,7 +9,9 @@
         {% if visit.overridden_denial %}{{ ui.tag(visit.overridden_denial | label, "danger") }}{% endif %}
       </div>
       <span class="numeric">{{ visit.visited_at | local_time(branch.timezone) }}</span>
+      {% if not visit.invoice_id or get_context(request).has_permission(Permission.ISSUE_REFUNDS) %}
       <a href="{{ build_check_in_url(branch.id, '/visits/' ~ visit.id ~ '/undo') }}" aria-label="Undo check-in of {{ visit.visitor_name }}">Undo</a>
+      {% endif %}
     </li>
     {% else %}
     <li class="empty-text">Nobody has checked in today.</li>
