@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.gutter,
+    paddingBottom: spacing.md,
   },
   text: { flex: 1 },
 })

@@ -45,6 +45,10 @@
 {% if household %}{{ record_link("households", household, household.name) if context.has_branch(household.branch_id) else household.name }}{% else %}Guest{% endif %}
 {%- endmacro %}
 
+{% macro person_photo(person) %}
+<img class="portrait" src="{{ build_view_url('check-in', 'people/' ~ person.id ~ '/photo') }}" alt="Photo of {{ person }}">
+{% endmacro %}
+
 {% macro csrf_input(request) %}
 <input type="hidden" name="csrf_token" value="{{ get_csrf_token(request) }}">
 {% endmacro %}

@@ -169,6 +169,15 @@ async def test_photo_is_served_to_the_desk(session, admin_client, ava):
     assert (await admin_client.get(f"{PATH}/people/{ava.id}/photo")).content == b"jpeg"
 
 
+@pytest.mark.parametrize("page", ["check-in?person=", "people/details/", "safety-sheets/details/"])
+async def test_page_shows_the_photo(session, admin_client, ava, page):
+    session.add(PersonPhoto(person_id=ava.id, content=b"jpeg"))
+
+    response = await admin_client.get(f"/admin/{page}{ava.id}")
+
+    assert f'src="{PATH}/people/{ava.id}/photo"' in response.text
+
+
 async def test_day_pass_records_a_visit_and_a_payment(session, admin_client, admin_account):
     response = await admin_client.submit_form(f"{PATH}/day-pass", DAY_PASS, follow_redirects=True)
 

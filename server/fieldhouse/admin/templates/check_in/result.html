@@ -11,7 +11,7 @@
 
 <div class="result-card {{ 'admitted' if visit else 'denied' if denial else '' }}">
   {% if photo %}
-  <img class="portrait" src="{{ build_check_in_url(branch.id, person_path ~ '/photo') }}" alt="Photo of {{ person }}">
+  {{ ui.person_photo(person) }}
   {% else %}
   <span class="portrait" aria-hidden="true">{{ person.first_name[:1] }}{{ person.last_name[:1] }}</span>
   {% endif %}

@@ -8,7 +8,7 @@
 {% set invitation_url = build_record_url("people", record.id, "invite") %}
 <div class="columns">
   {% call ui.section("Details", [("Safety sheet", build_record_url("safety-sheets", record.id))] if context.can_read_safety_sheets else []) %}
-    {% if photo %}<img class="portrait" src="{{ build_view_url('check-in', 'people/' ~ record.id ~ '/photo') }}" alt="Photo of {{ record }}">{% endif %}
+    {% if photo %}{{ ui.person_photo(record) }}{% endif %}
     {{ ui.detail_list([
       ("Member number", record.member_number),
       ("Date of birth", record.date_of_birth | date),

@@ -6,6 +6,7 @@
 {% block subtitle %}Safety sheet · Age {{ sheet.age }} · {{ ui.household_link(context, record.household) }} · This view has been logged{% endblock %}
 
 {% block content %}
+{% if sheet.photo_uri %}{{ ui.person_photo(record) }}{% endif %}
 {% for entry in caregivers.restrictions %}{{ ui.notice("Do not release to " ~ entry.name ~ ". " ~ entry.note, "danger") }}{% endfor %}
 {% if caregivers.is_phone_missing %}{{ ui.notice("No adult's phone number is on file. Ask for one at drop-off.", "warning") }}{% endif %}
 <div class="columns">
