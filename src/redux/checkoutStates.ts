@@ -4,6 +4,8 @@ import { api, type CheckoutState } from '../api/generated'
 import { getWriteResult } from '../writes/endpoints'
 import type { RootState } from './store'
 
+const FINAL_STEPS = ['confirmed', 'waitlisted', 'ended']
+
 const isStateResponse = isAnyOf(
   api.endpoints.confirmHealth.matchFulfilled,
   api.endpoints.signForms.matchFulfilled,
@@ -27,7 +29,7 @@ export const checkoutStatesListener = createListenerMiddleware<RootState>()
 
 checkoutStatesListener.startListening({
   predicate: (action) => Boolean(getWrittenCheckout(action)),
-  effect: (action, { dispatch, getState }) => {
+  effect: async (action, { delay, dispatch, getState }) => {
     const value = getWrittenCheckout(action)
     if (!value) return
     const cachedIds = api.util
@@ -36,6 +38,8 @@ checkoutStatesListener.startListening({
         (arg) => api.endpoints.getCheckout.select(arg)(getState()).data?.orderId === value.orderId,
       )
       .map(({ id }) => id)
+    // The step reports its write's result first, because the confirmation unmounts it.
+    if (cachedIds.length > 0 && FINAL_STEPS.includes(value.step)) await delay(0)
     const ids = [...new Set([...cachedIds, value.items[0].registrationId])]
     dispatch(
       api.util.upsertQueryEntries(
