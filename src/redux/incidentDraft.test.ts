@@ -10,6 +10,7 @@ const values: IncidentFormValues = {
   occurredAt: '16:20',
   location: 'Teaching Pool',
   peopleInvolved: '',
+  personIds: [],
   description: 'Ben scraped his knee.',
   photos: [createPickedFile()],
 }

@@ -1,10 +1,10 @@
 import type { MigrationManifest } from 'redux-persist'
 
 import { addSafetyFields } from './addSafetyFields'
+import { addAttendanceFields } from './attendance/addAttendanceFields'
 import { migrateAccountPreferences } from './migrateAccountPreferences'
 import { splitListPagesEndpoint } from './splitListPagesEndpoint'
-import { addRegistrationFields } from './addRegistrationFields'
-import { addAttendanceFields } from './attendance/addAttendanceFields'
+import { updateStoredRegistrations } from './updateStoredRegistrations'
 
 // Stored state starts at version 1. When a stored slice or an API response that is kept offline
 // changes shape, add a function under the next version number that converts the previous version.
@@ -12,16 +12,31 @@ import { addAttendanceFields } from './attendance/addAttendanceFields'
 export const rootMigrations: MigrationManifest = {
   2: splitListPagesEndpoint,
   3: (state) =>
-    addRegistrationFields(state, {
+    updateStoredRegistrations(state, () => ({
       canDecline: false,
       offeredSpotCount: null,
       refundedCents: 0,
       waitlistOutcome: null,
       waitlistWarning: null,
-    }),
+    })),
   4: migrateAccountPreferences,
   5: (state) =>
-    addRegistrationFields(state, { canTransfer: false, group: null, orderId: null, plan: null }),
+    updateStoredRegistrations(state, () => ({
+      canTransfer: false,
+      group: null,
+      orderId: null,
+      plan: null,
+    })),
+  6: (state) =>
+    updateStoredRegistrations(state, ({ cancelRefundCents, participants }) => ({
+      cancelCreditCents: cancelRefundCents,
+      cancelLostDiscountCents: 0,
+      participants: participants.map((participant) => ({
+        ...participant,
+        withdrawalCreditCents: participant.withdrawalRefundCents,
+        withdrawalLostDiscountCents: 0,
+      })),
+    })),
 }
 
 export const encryptedMigrations: MigrationManifest = {

@@ -116,6 +116,7 @@ test('warns before signing out with an incident draft', async () => {
     occurredAt: '16:20',
     location: '',
     peopleInvolved: '',
+    personIds: [],
     description: 'Ben scraped his knee.',
     photos: [],
   })

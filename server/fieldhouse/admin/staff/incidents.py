@@ -86,9 +86,8 @@ class SendSummary(RecordAction[Incident, SummaryForm]):
 
     async def prepare_form(self, form: SummaryForm) -> None:
         involvement = await load_involvement(self.session, self.record)
-        form.person_id.set_choices(
-            create_record_choices(list(filter(involvement.is_child, involvement.persons)))
-        )
+        children = [person for person in involvement.persons if involvement.is_child(person)]
+        form.person_id.set_choices(create_record_choices(children))
 
     async def submit(self, form: SummaryForm) -> None:
         await send_summary(
