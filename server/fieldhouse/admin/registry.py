@@ -27,6 +27,13 @@ from fieldhouse.admin.members.suggestions import SuggestionView
 from fieldhouse.admin.registrations.rosters import RosterView
 from fieldhouse.admin.registrations.signed_forms import SignedFormView
 from fieldhouse.admin.registrations.views import RegistrationView, RentalView
+from fieldhouse.admin.reports.attendance import AttendanceReportView
+from fieldhouse.admin.reports.cash_up import CashUpReportView
+from fieldhouse.admin.reports.enrollment import EnrollmentReportView
+from fieldhouse.admin.reports.memberships import MembershipReportView
+from fieldhouse.admin.reports.revenue import RevenueReportView
+from fieldhouse.admin.reports.unpaid import UnpaidReportView
+from fieldhouse.admin.reports.visits import VisitReportView
 from fieldhouse.admin.staff.incidents import IncidentView
 from fieldhouse.admin.staff.pickup_alerts import PickupAlertView
 from fieldhouse.admin.staff.safety_sheet_log import SafetySheetLogView
@@ -81,6 +88,13 @@ VIEWS: list[View] = [
     IncidentView(),
     PickupAlertView(),
     SafetySheetLogView(),
+    RevenueReportView(),
+    CashUpReportView(),
+    UnpaidReportView(),
+    MembershipReportView(),
+    EnrollmentReportView(),
+    AttendanceReportView(),
+    VisitReportView(),
     BranchView(),
     MembershipTypeView(),
     CenterView(),

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import and_, func, or_, select, tuple_
+from sqlalchemy import Select, and_, func, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.autopay.collections import NOTICE_BATCH_SIZE, load_collections, lock_invoice_batch
@@ -38,11 +38,17 @@ async def send_invoice_reminders(session: AsyncSession, *, has_gateway: bool) ->
     )
     if has_gateway:
         statement = statement.where(or_(~IS_CONSENT_ACTIVE, HAS_EXHAUSTED_RETRIES))
+    invoices = await claim_reminder_batch(session, statement)
+    await send_notices(session, [build_reminder_notice(invoice) for invoice in invoices])
+
+
+async def claim_reminder_batch(session: AsyncSession, statement: Select[Invoice]) -> list[Invoice]:
+    """Lock a batch of the invoices of `statement`, and record that they were reminded today."""
     invoices = list(await session.scalars(await lock_invoice_batch(session, statement)))
     collections = await load_collections(session, invoices)
     for invoice, collection in zip(invoices, collections, strict=True):
         collection.reminder_date = get_current_date(invoice.branch.timezone)
-    await send_notices(session, [build_reminder_notice(invoice) for invoice in invoices])
+    return invoices
 
 
 async def send_card_expiry_warnings(session: AsyncSession) -> None:

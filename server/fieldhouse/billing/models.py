@@ -46,6 +46,9 @@ class LineType(StrEnum):
     CREDIT = "credit"
 
 
+DISCOUNT_LINE_TYPES = (LineType.SIBLING_DISCOUNT, LineType.PROMO_DISCOUNT, LineType.FINANCIAL_AID)
+
+
 class RevenueCategory(StrEnum):
     # A program's revenue has the value of its catalog Category.
     AQUATICS = "aquatics"

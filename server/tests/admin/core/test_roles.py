@@ -21,12 +21,15 @@ FINANCE = ADMINISTRATORS | {AdminRole.FINANCE}
 ROLES_BY_VIEW = {
     "": EVERYONE,
     "account": EVERYONE,
+    "attendance-report": EVERYONE,
     "calendar": EVERYONE,
     "call-lists": EVERYONE,
+    "cash-up-report": EVERYONE,
     "check-in": EVERYONE,
     "classes": MANAGERS,
     "closures": MANAGERS,
     "drafts": MANAGERS,
+    "enrollment-report": EVERYONE,
     "events": MANAGERS,
     "financial-aid": FINANCE,
     "forms": MANAGERS,
@@ -37,6 +40,7 @@ ROLES_BY_VIEW = {
     "login": EVERYONE,
     "logins": EVERYONE,
     "lookups": EVERYONE,
+    "membership-report": EVERYONE,
     "messages": MANAGERS,
     "payments": EVERYONE,
     "people": EVERYONE,
@@ -47,6 +51,7 @@ ROLES_BY_VIEW = {
     "refunds": FINANCE,
     "registrations": EVERYONE,
     "rentals": EVERYONE,
+    "revenue-report": FINANCE,
     "rosters": EVERYONE,
     "safety-sheets": MANAGERS,
     "seasons": MANAGERS,
@@ -55,10 +60,13 @@ ROLES_BY_VIEW = {
     "spaces": MANAGERS,
     "statements": EVERYONE,
     "tasks": MANAGERS,
+    "unpaid-report": FINANCE,
     "updates": MANAGERS,
+    "visit-report": EVERYONE,
 }
 # The routes that fewer roles may use than their view.
 ROLES_BY_PATTERN = {
+    "/*-report/export": MANAGERS | FINANCE,
     "/households/*/delete": ADMINISTRATORS,
     "/households/*start-billing": ADMINISTRATORS,
     "/invoices/*/add-credit": FINANCE,
@@ -76,7 +84,7 @@ ROLES_BY_PATTERN = {
 def get_expected_roles(path):
     view_roles = ROLES_BY_VIEW.get(path.split("/")[1], ADMINISTRATORS)
     matches = (roles for pattern, roles in ROLES_BY_PATTERN.items() if fnmatch(path, pattern))
-    return next(matches, view_roles)
+    return view_roles & next(matches, view_roles)
 
 
 @pytest.fixture
