@@ -12,18 +12,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.attendance.rosters import list_roster_entries
 from fieldhouse.core.clock import get_local_date
 from fieldhouse.core.errors import InvalidInputError
-from fieldhouse.core.i18n import _
+from fieldhouse.core.i18n import _, use_language
 from fieldhouse.core.text import fold_text
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Person
 from fieldhouse.incidents.models import Incident, IncidentPerson
 
-NAME_REPLACEMENT = "another participant"
-
 _WORD = re.compile(r"[^\W\d_][\w\u0300-\u036f]+")
 _LIST_SEPARATOR = re.compile(r"[,;:()/&\n]|\s(?:and|y)\s")
-_REPEATED_REPLACEMENT = re.compile(rf"{NAME_REPLACEMENT}(?:[ -]{NAME_REPLACEMENT})+")
-_SENTENCE_START = re.compile(rf"(?:^|(?<=[.!?]\s)){NAME_REPLACEMENT}")
 
 
 @dataclass(frozen=True)
@@ -37,10 +33,12 @@ class OtherNames:
     def find_in(self, text: str) -> str | None:
         return next(filter(self._is_name, _WORD.findall(text)), None)
 
-    def redact_text(self, text: str) -> str:
-        text = _WORD.sub(lambda word: NAME_REPLACEMENT if self._is_name(word[0]) else word[0], text)
-        text = _REPEATED_REPLACEMENT.sub(NAME_REPLACEMENT, text)
-        return _SENTENCE_START.sub(NAME_REPLACEMENT.capitalize(), text)
+    def redact_text(self, text: str, replacement: str) -> str:
+        """Replace each whole name with `replacement`, capitalized at the start of a sentence."""
+        text = _WORD.sub(lambda word: replacement if self._is_name(word[0]) else word[0], text)
+        pattern = re.escape(replacement)
+        text = re.sub(rf"{pattern}(?:[ -]{pattern})+", replacement, text)
+        return re.sub(rf"(?:^|(?<=[.!?]\s)){pattern}", replacement.capitalize(), text)
 
     def _is_name(self, word: str) -> bool:
         key = fold_text(word)
@@ -61,7 +59,9 @@ class Involvement:
         """Return the description without other people's names, or None for an adult."""
         if not self.is_child(person):
             return None
-        return self.get_other_names(person).redact_text(self.incident.description)
+        with use_language(self.incident.reporter.language):
+            replacement = str(_("another participant"))
+        return self.get_other_names(person).redact_text(self.incident.description, replacement)
 
     def get_other_names(self, child: Person) -> OtherNames:
         typed_names = [

@@ -6,6 +6,7 @@ from dev.factories.admin import create_branch_admin
 from dev.factories.attendance import create_staffed_occurrence
 from dev.factories.health import create_pickup_restriction
 from dev.factories.households import create_child
+from fieldhouse.core.i18n import Language
 from tests.support.incidents import post_incident
 from tests.support.notifications import list_mail_subjects, list_unread_titles
 
@@ -98,6 +99,14 @@ async def test_draft_replaces_other_names(incident):
     expected = "Another participant pushed Ava. Another participant saw it."
 
     assert incident["persons"][0]["summaryDraft"] == expected
+
+
+async def test_draft_is_in_the_reporters_language(staff_client, staff, incident):
+    staff.language = Language.SPANISH
+
+    response = await staff_client.get(f"/incidents/{incident['id']}")
+
+    assert response.json()["persons"][0]["summaryDraft"].startswith("Otro participante ")
 
 
 @pytest.mark.parametrize("name", ["Ben", "ben", "NUNEZ", "Ben's friend", "Mia", "Will"])
