@@ -1,6 +1,7 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 from sqlalchemy import select
 
+from fieldhouse.attendance.sheet_updates import publish_own_sheet_changes
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import HouseholdHeadPrincipal, ManagedPersonId
 from fieldhouse.auth.household_invitations import INVITATION_THROTTLE, invite_household_adult
@@ -42,7 +43,12 @@ async def get_household(principal: CurrentPrincipal, session: DatabaseSession) -
     return await build_household_response(session, principal)
 
 
-@router.post("/persons", status_code=201, tags=["me", "catalog"])
+@router.post(
+    "/persons",
+    status_code=201,
+    tags=["me", "catalog"],
+    dependencies=[Depends(publish_own_sheet_changes)],
+)
 @register_result_loader(load_person_response)
 async def create_person(
     body: PersonInput,
@@ -67,7 +73,11 @@ async def get_person(
     return await build_person_detail_response(session, principal, person_id)
 
 
-@router.put("/persons/{person_id}", tags=["me", "catalog", "registrations"])
+@router.put(
+    "/persons/{person_id}",
+    tags=["me", "catalog", "registrations"],
+    dependencies=[Depends(publish_own_sheet_changes)],
+)
 async def update_person(
     person_id: ManagedPersonId,
     body: PersonUpdate,

@@ -12,6 +12,8 @@ from sqlalchemy import event, text
 from websockets.asyncio.client import connect
 
 from dev.factories.attendance import create_staffed_occurrence
+from dev.factories.catalog import create_program
+from dev.factories.checkout import create_hold
 from dev.factories.notifications import create_notification
 from dev.factories.users import create_household_head
 from fieldhouse.auth.access_tokens import ACCESS_TOKEN_LIFETIME, create_access_token
@@ -21,6 +23,7 @@ from fieldhouse.main import create_app
 from fieldhouse.notifications.events import APPLICATION_NAME
 from fieldhouse.notifications.routers import live
 from tests.support.attendance import build_mark, sync_marks
+from tests.support.checkout import put_health
 
 TIMEOUT_SECONDS = 30
 
@@ -255,5 +258,17 @@ async def test_do_not_release_entry_announces_the_changed_sheets(
     websocket = await connect_user(volunteer)
 
     await client.post(f"/persons/{ava.id}/pickup-restrictions", json={"name": "Victor Castillo"})
+
+    assert (await receive_message(websocket))["type"] == "safety_sheets_changed"
+
+
+async def test_health_edit_in_the_wizard_announces_the_changed_sheets(
+    session, branch, connect_user, volunteer, client, head, ava
+):
+    await create_staffed_occurrence(session, branch, assignees=[volunteer], persons=[ava])
+    hold = await create_hold(session, await create_program(session, branch), head, [ava])
+    websocket = await connect_user(volunteer)
+
+    await put_health(client, hold, ava, allergies=["Peanuts"])
 
     assert (await receive_message(websocket))["type"] == "safety_sheets_changed"

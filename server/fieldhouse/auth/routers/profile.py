@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 from sqlalchemy.orm import joinedload
 
+from fieldhouse.attendance.sheet_updates import publish_sheet_changes
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.features import list_features
 from fieldhouse.auth.models import User
@@ -66,6 +67,7 @@ async def update_me(
     if body.phone is not None:
         person = (await lock_persons(session, [principal.person_id]))[principal.person_id]
         person.phone = normalize_phone(body.phone, timezone=principal.timezone)
+        await publish_sheet_changes(session, principal.household_id)
     user = await session.get_one(User, principal.user_id)
     await lock_for_edit(session, user, body.version)
     if body.home_branch_id is not None:

@@ -3,8 +3,9 @@
 from typing import Annotated, Any
 from uuid import UUID
 
-from fastapi import APIRouter, Header, Response
+from fastapi import APIRouter, Depends, Header, Response
 
+from fieldhouse.attendance.sheet_updates import publish_own_sheet_changes
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.checkout.purchase import PurchaseRequest, purchase_order
@@ -68,7 +69,10 @@ async def get_signed_forms(
 
 
 @router.post(
-    "/registrations/{id}/form-responses", response_model=CheckoutState, responses=_NO_CONTENT
+    "/registrations/{id}/form-responses",
+    response_model=CheckoutState,
+    responses=_NO_CONTENT,
+    dependencies=[Depends(publish_own_sheet_changes)],
 )
 async def sign_forms(
     id: UUID,
@@ -91,7 +95,12 @@ async def sign_forms(
     return await load_checkout_state(session, principal, id, has_gateway=gateway is not None)
 
 
-@router.put("/registrations/{id}/health", response_model=CheckoutState, responses=_NO_CONTENT)
+@router.put(
+    "/registrations/{id}/health",
+    response_model=CheckoutState,
+    responses=_NO_CONTENT,
+    dependencies=[Depends(publish_own_sheet_changes)],
+)
 async def confirm_health(
     id: UUID,
     body: HealthConfirmationInput,

@@ -1,10 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 from fastapi.responses import FileResponse
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.attendance.sheet_updates import publish_own_sheet_changes
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import ManagedPersonId
 from fieldhouse.auth.principal import Principal
@@ -30,7 +31,11 @@ async def _load_immunization_response(
     return ImmunizationResponse.model_validate(immunization)
 
 
-@router.post("/persons/{person_id}/immunizations", status_code=201)
+@router.post(
+    "/persons/{person_id}/immunizations",
+    status_code=201,
+    dependencies=[Depends(publish_own_sheet_changes)],
+)
 @register_result_loader(_load_immunization_response)
 async def create_immunization(
     person_id: ManagedPersonId,
@@ -51,7 +56,7 @@ async def create_immunization(
     return await _load_immunization_response(session, principal, *write.result_ids)
 
 
-@router.put("/immunizations/{immunization_id}")
+@router.put("/immunizations/{immunization_id}", dependencies=[Depends(publish_own_sheet_changes)])
 async def update_immunization(
     immunization_id: UUID,
     body: ImmunizationUpdate,
@@ -71,7 +76,11 @@ async def update_immunization(
     return ImmunizationResponse.model_validate(immunization)
 
 
-@router.delete("/immunizations/{immunization_id}", status_code=204)
+@router.delete(
+    "/immunizations/{immunization_id}",
+    status_code=204,
+    dependencies=[Depends(publish_own_sheet_changes)],
+)
 async def delete_immunization(
     immunization_id: UUID,
     query: Annotated[EditRequest, Query()],

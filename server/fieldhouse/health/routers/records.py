@@ -1,5 +1,6 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
+from fieldhouse.attendance.sheet_updates import publish_own_sheet_changes
 from fieldhouse.auth.household_access import ManagedPersonId
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.health import records
@@ -16,7 +17,7 @@ async def get_health_record(
     return HealthRecordResponse.model_validate(health_records[person_id])
 
 
-@router.patch("/persons/{person_id}/health")
+@router.patch("/persons/{person_id}/health", dependencies=[Depends(publish_own_sheet_changes)])
 async def update_health_record(
     person_id: ManagedPersonId, body: HealthRecordUpdate, session: DatabaseSession
 ) -> HealthRecordResponse:
