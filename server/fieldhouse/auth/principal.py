@@ -30,9 +30,16 @@ class Principal:
     timezone: str
     is_household_head: bool
     # The people whom the caller may see and book for: the whole household for its head; for
-    # another adult, themselves and, when permitted, the household's minors. A child whose
-    # do-not-release list names the caller is left out, also for the head.
+    # another adult, themselves and, when permitted, the household's minors. It excludes
+    # `hidden_person_ids`, also for the head.
     managed_person_ids: frozenset[UUID]
+    # The children whose do-not-release list names the caller.
+    hidden_person_ids: frozenset[UUID]
+
+    @property
+    def manages_whole_household(self) -> bool:
+        """Whether the caller manages every member of the household, including former ones."""
+        return self.is_household_head and not self.hidden_person_ids
 
     @property
     def actor(self) -> Actor:
@@ -56,6 +63,9 @@ _SELECT_PRINCIPAL = (
         Branch.timezone,
         _member.id.label("member_id"),
         _member.date_of_birth.label("member_date_of_birth"),
+        exists()
+        .where(PickupRestriction.person_id == _member.id, match_restricted_adult(Person))
+        .label("is_member_hidden"),
     )
     .join(User.person)
     .join(Person.household)
@@ -66,7 +76,6 @@ _SELECT_PRINCIPAL = (
         User.is_active,
         Person.removed_at.is_(None),
         _member.removed_at.is_(None),
-        ~exists().where(PickupRestriction.person_id == _member.id, match_restricted_adult(Person)),
     )
 )
 
@@ -87,6 +96,7 @@ async def load_principal(session: AsyncSession, auth_subject: str) -> Principal:
         managed_person_ids.update(
             row.member_id for row in rows if is_minor(row.member_date_of_birth, today)
         )
+    hidden_person_ids = frozenset(row.member_id for row in rows if row.is_member_hidden)
 
     return Principal(
         user_id=user.id,
@@ -98,5 +108,6 @@ async def load_principal(session: AsyncSession, auth_subject: str) -> Principal:
         staff_branch_id=user.staff_branch_id,
         timezone=user.timezone,
         is_household_head=is_household_head,
-        managed_person_ids=frozenset(managed_person_ids),
+        managed_person_ids=frozenset(managed_person_ids - hidden_person_ids),
+        hidden_person_ids=hidden_person_ids,
     )

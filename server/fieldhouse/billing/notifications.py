@@ -13,6 +13,7 @@ from fieldhouse.billing.models import (
     PaymentMethod,
     Refund,
     RefundStatus,
+    RevenueCategory,
 )
 from fieldhouse.billing.receipt_names import ReceiptNames, load_receipt_names
 from fieldhouse.core.clock import get_local_date
@@ -214,4 +215,7 @@ def get_invoice_target(invoice: Invoice) -> str:
 
 def get_payer_audience(record: Invoice | Payment) -> Audience:
     payer_ids = [record.user_id] if record.user_id else []
-    return Audience(household_id=record.household_id, user_ids=payer_ids)
+    is_dues = isinstance(record, Invoice) and record.revenue_category is RevenueCategory.MEMBERSHIPS
+    return Audience(
+        household_id=record.household_id, may_concern_any_member=not is_dues, user_ids=payer_ids
+    )

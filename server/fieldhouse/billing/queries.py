@@ -1,15 +1,24 @@
-"""Reads scoped to the caller: the head sees the household's records, another adult their own."""
+"""Reads scoped to the caller: the head sees the household's records, another adult their own.
+
+The head does not see what others bought for a child in `Principal.hidden_person_ids`.
+"""
 
 from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy import ColumnElement, Select, and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
 from fieldhouse.auth.principal import Principal
-from fieldhouse.billing.models import Invoice, InvoiceStatus, Payment, PaymentAllocation
+from fieldhouse.billing.models import (
+    Invoice,
+    InvoiceLine,
+    InvoiceStatus,
+    Payment,
+    PaymentAllocation,
+)
 from fieldhouse.core.errors import NotFoundError
 
 MAX_INVOICES_PER_PAYMENT = 100
@@ -32,9 +41,16 @@ def match_visible_invoices(principal: Principal) -> ColumnElement[bool]:
     is_issued_to_household = and_(
         Invoice.household_id == principal.household_id, Invoice.status != InvoiceStatus.DRAFT
     )
-    if principal.is_household_head:
+    is_own = Invoice.user_id == principal.user_id
+    if principal.manages_whole_household:
         return is_issued_to_household
-    return and_(is_issued_to_household, Invoice.user_id == principal.user_id)
+    if principal.is_household_head:
+        return and_(is_issued_to_household, or_(is_own, ~_match_hidden_person_invoices(principal)))
+    return and_(is_issued_to_household, is_own)
+
+
+def _match_hidden_person_invoices(principal: Principal) -> ColumnElement[bool]:
+    return Invoice.lines.any(InvoiceLine.person_id.in_(principal.hidden_person_ids))
 
 
 def select_invoices(principal: Principal) -> Select[Invoice]:
@@ -43,9 +59,15 @@ def select_invoices(principal: Principal) -> Select[Invoice]:
 
 def select_payments(principal: Principal) -> Select[Payment]:
     statement = _SELECT_PAYMENTS.where(Payment.household_id == principal.household_id)
-    if principal.is_household_head:
+    is_own = Payment.user_id == principal.user_id
+    if principal.manages_whole_household:
         return statement
-    return statement.where(Payment.user_id == principal.user_id)
+    if principal.is_household_head:
+        is_for_hidden_person = Payment.allocations.any(
+            PaymentAllocation.invoice.has(_match_hidden_person_invoices(principal))
+        )
+        return statement.where(or_(is_own, ~is_for_hidden_person))
+    return statement.where(is_own)
 
 
 async def get_invoice(session: AsyncSession, principal: Principal, invoice_id: UUID) -> Invoice:

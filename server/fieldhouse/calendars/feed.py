@@ -11,6 +11,7 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.i18n import _
 from fieldhouse.registrations.agenda import list_agenda
 from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.queries import list_visible_participants
 from fieldhouse.registrations.states import RegistrationStatus
 
 # A calendar deletes every event that leaves the feed, so recent occurrences stay in it.
@@ -32,12 +33,12 @@ async def render_feed(session: AsyncSession, principal: Principal) -> bytes:
     calendar.calendar_name = "Fieldhouse"
     calendar.add("refresh-interval", REFRESH_INTERVAL, parameters={"VALUE": "DURATION"})
     for row in rows:
-        calendar.add_component(_build_event(row.Registration, row.Occurrence))
+        calendar.add_component(_build_event(principal, row.Registration, row.Occurrence))
     content: bytes = calendar.to_ical()
     return content
 
 
-def _build_event(registration: Registration, occurrence: Occurrence) -> Event:
+def _build_event(principal: Principal, registration: Registration, occurrence: Occurrence) -> Event:
     offering = registration.offering
     location_parts = [occurrence.room, offering.branch.name, offering.branch.address]
     event = Event()
@@ -45,7 +46,7 @@ def _build_event(registration: Registration, occurrence: Occurrence) -> Event:
     event.add("dtstamp", get_current_time())
     event.add("dtstart", occurrence.starts_at)
     event.add("dtend", occurrence.ends_at)
-    event.add("summary", _build_summary(registration))
+    event.add("summary", _build_summary(principal, registration))
     event.add("status", "TENTATIVE" if registration.status in _TENTATIVE_LABELS else "CONFIRMED")
     event.add("location", ", ".join(filter(None, location_parts)))
     if offering.what_to_bring:
@@ -53,8 +54,9 @@ def _build_event(registration: Registration, occurrence: Occurrence) -> Event:
     return event
 
 
-def _build_summary(registration: Registration) -> str:
-    names = sorted(participant.person.first_name for participant in registration.participants)
+def _build_summary(principal: Principal, registration: Registration) -> str:
+    participants = list_visible_participants(principal, registration)
+    names = sorted(participant.person.first_name for participant in participants)
     summary = f"{registration.offering.title} ({', '.join(names)})"
     # Several calendar apps do not display STATUS.
     label = _TENTATIVE_LABELS.get(registration.status)

@@ -22,7 +22,7 @@ _PDF_CONTENT = {"content": {PDF_MEDIA_TYPE: {"schema": {"type": "string", "forma
 async def _load_statements(
     principal: CurrentPrincipal, session: DatabaseSession
 ) -> list[statements.Statement]:
-    payer_id = None if principal.is_household_head else principal.user_id
+    payer_id = None if principal.manages_whole_household else principal.user_id
     return await statements.list_statements(
         session, household_id=principal.household_id, payer_id=payer_id
     )

@@ -21,13 +21,16 @@ MAX_RESTRICTIONS_PER_PERSON = 20
 
 
 def is_named_by(restriction: PickupRestriction, *, name: str, person_id: UUID | None) -> bool:
-    """Whether `restriction` applies to an adult. An added or omitted middle name still matches."""
+    """Whether `restriction` applies to an adult."""
     if person_id is not None and person_id == restriction.adult_person_id:
         return True
-    shorter, longer = sorted(
-        (set(fold_text(text).split()) for text in (restriction.name, name)), key=len
-    )
-    return has_same_words(restriction.name, name) or (len(shorter) > 1 and shorter <= longer)
+    return _is_name_variant(restriction.name, name)
+
+
+def _is_name_variant(first: str, second: str) -> bool:
+    """Like `has_same_words`, but an added or omitted middle name still matches."""
+    shorter, longer = sorted((set(fold_text(text).split()) for text in (first, second)), key=len)
+    return has_same_words(first, second) or (len(shorter) > 1 and shorter <= longer)
 
 
 async def list_restrictions(
@@ -62,13 +65,18 @@ async def add_restriction(
     """Add an entry. The household and the desk each hold at most one entry for an adult."""
     await lock_current_persons(session, [person_id])
     child = await session.get_one(Person, person_id)
-    if child in await list_adults(session, [child.household_id]):
+    adults = await list_adults(session, [child.household_id])
+    if child in adults:
         raise ConflictError("not_a_minor", _("Only a child can have a do-not-release list."))
     adult = await find_named_adult(session, child, adult_person_id=adult_person_id, name=name)
+    adult_name = adult.full_name if adult else name or ""
+    if adult is None:
+        adult = next(
+            (item for item in adults if _is_name_variant(item.full_name, adult_name)), None
+        )
     if adult and adult.id == actor.person_id:
         raise InvalidInputError({"name": _("You can't add yourself to this list.")})
 
-    adult_name = adult.full_name if adult else name or ""
     is_from_desk = actor.kind is ActorKind.FRONT_DESK
     own_entries = [
         entry

@@ -73,7 +73,7 @@ async def load_membership_response(
 
 
 async def build_preview(
-    session: AsyncSession, membership: Membership, plan: ChangePlan
+    session: AsyncSession, principal: Principal, membership: Membership, plan: ChangePlan
 ) -> MembershipPreview:
     registrations = await list_newly_uncovered_registrations(session, membership, plan.schedule)
     return MembershipPreview(
@@ -89,6 +89,7 @@ async def build_preview(
                 will_be_cancelled=not is_paid(registration),
             )
             for registration in registrations
+            if registration.person_ids.isdisjoint(principal.hidden_person_ids)
         ],
     )
 

@@ -35,7 +35,9 @@ async def preview_membership_change(
     session: DatabaseSession,
 ) -> MembershipPreview:
     membership = await load_membership(session, principal.household_id)
-    return await build_preview(session, membership, plan_change(membership, query.to_request()))
+    return await build_preview(
+        session, principal, membership, plan_change(membership, query.to_request())
+    )
 
 
 @router.post("/membership/changes", tags=["billing", "catalog", "family", "me", "notifications"])

@@ -24,6 +24,9 @@ class Audience:
     # and for a minor so is every adult who may book for dependents.
     person_ids: Collection[UUID] = ()
     includes_all_adults: bool = False
+    # Set when the text can describe any member's registration. It excludes a head who is on a
+    # member's do-not-release list.
+    may_concern_any_member: bool = False
     # Further recipients from any household, such as a payer or assigned staff.
     user_ids: Collection[UUID] = ()
 

@@ -50,7 +50,9 @@ class Recipient:
         return self.is_head or member is self or (self.can_book_for_dependents and member.is_minor)
 
     def can_receive(self, notice: Notice) -> bool:
-        """False if everyone whom `notice` is about is hidden from this person."""
+        """False if everyone whom `notice` is about may be hidden from this person."""
+        if notice.audience.may_concern_any_member:
+            return not self.hidden_person_ids
         subject_ids = notice.audience.person_ids
         return not (subject_ids and self.hidden_person_ids.issuperset(subject_ids))
 

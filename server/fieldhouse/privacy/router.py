@@ -1,5 +1,6 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
+from fieldhouse.attendance.sheet_updates import publish_own_sheet_changes
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import HouseholdHeadPrincipal, ManagedPersonId
 from fieldhouse.core.dependencies import DatabaseSession
@@ -12,7 +13,12 @@ from fieldhouse.privacy.schemas import DeletionBlockerResponse, DeletionStatusRe
 router = APIRouter()
 
 
-@router.delete("/persons/{person_id}", status_code=204, tags=["family", "me", "catalog"])
+@router.delete(
+    "/persons/{person_id}",
+    status_code=204,
+    tags=["family", "me", "catalog"],
+    dependencies=[Depends(publish_own_sheet_changes)],
+)
 async def remove_person(
     person_id: ManagedPersonId, _principal: HouseholdHeadPrincipal, session: DatabaseSession
 ) -> None:
@@ -26,7 +32,8 @@ async def get_deletion_status(
     request = await deletion_requests.find_pending_request(session, user_id=principal.user_id)
     requester = await session.get_one(Person, principal.person_id)
     persons = await list_covered_persons(session, requester=requester)
-    blockers = await list_deletion_blockers(session, persons, request=request)
+    visible_persons = [item for item in persons if item.id not in principal.hidden_person_ids]
+    blockers = await list_deletion_blockers(session, visible_persons, request=request)
     return DeletionStatusResponse(
         pending_request=request,
         covered_persons=persons,

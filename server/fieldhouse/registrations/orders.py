@@ -68,7 +68,7 @@ async def get_order_scope(
     registrations = result.unique().all()
     named = next((item for item in registrations if item.id == registration_id), None)
     if named is None or not (
-        principal.is_household_head or named.person_ids & principal.managed_person_ids
+        principal.manages_whole_household or named.person_ids & principal.managed_person_ids
     ):
         raise NotFoundError
     ensure_registration_is_managed(principal, named)

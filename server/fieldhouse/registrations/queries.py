@@ -12,7 +12,7 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import ForbiddenError, NotFoundError
-from fieldhouse.core.i18n import _
+from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.core.pagination import PagedStatement, PageQuery, RowPage
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import (
@@ -23,8 +23,6 @@ from fieldhouse.registrations.occupancy import (
     WAITLIST_POSITION,
 )
 from fieldhouse.registrations.states import ENDED_STATES, RegistrationState
-
-NOT_MANAGED_MESSAGE = _("Only the head of your household can change this registration.")
 
 
 class Period(StrEnum):
@@ -37,7 +35,7 @@ class Period(StrEnum):
 IS_VISIBLE = and_(
     Registration.household_id == bindparam("household_id"),
     or_(
-        bindparam("is_household_head", type_=Boolean),
+        bindparam("manages_whole_household", type_=Boolean),
         Registration.participants.any(match_any_id(Participant.person_id, "managed_person_ids")),
     ),
 )
@@ -97,18 +95,36 @@ _STATEMENTS_BY_PERIOD = {
 def get_visibility_parameters(principal: Principal) -> dict[str, object]:
     return {
         "household_id": principal.household_id,
-        "is_household_head": principal.is_household_head,
+        "manages_whole_household": principal.manages_whole_household,
         "managed_person_ids": list(principal.managed_person_ids),
     }
 
 
+def list_visible_participants(
+    principal: Principal, registration: Registration
+) -> list[Participant]:
+    return [
+        participant
+        for participant in registration.sorted_participants
+        if participant.person_id not in principal.hidden_person_ids
+    ]
+
+
 def can_manage_registration(principal: Principal, registration: Registration) -> bool:
-    return principal.is_household_head or registration.person_ids <= principal.managed_person_ids
+    return (
+        principal.manages_whole_household or registration.person_ids <= principal.managed_person_ids
+    )
+
+
+def get_not_managed_message(principal: Principal) -> LazyText:
+    if principal.is_household_head:
+        return _("Please ask the front desk to change this registration.")
+    return _("Only the head of your household can change this registration.")
 
 
 def ensure_registration_is_managed(principal: Principal, registration: Registration) -> None:
     if not can_manage_registration(principal, registration):
-        raise ForbiddenError(NOT_MANAGED_MESSAGE)
+        raise ForbiddenError(get_not_managed_message(principal))
 
 
 async def get_managed_registration(

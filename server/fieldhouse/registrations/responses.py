@@ -26,9 +26,10 @@ from fieldhouse.registrations.pricing import (
     quote_registrations,
 )
 from fieldhouse.registrations.queries import (
-    NOT_MANAGED_MESSAGE,
     can_manage_registration,
+    get_not_managed_message,
     list_registration_details,
+    list_visible_participants,
 )
 from fieldhouse.registrations.resumption import can_accept_offer, can_resume, has_open_offer
 from fieldhouse.registrations.schemas.registrations import (
@@ -133,7 +134,7 @@ def _build_registration_response(
     invoice = _get_issued_invoice(registration)
     participants = [
         _build_registration_participant(item, credit_basis)
-        for item in registration.sorted_participants
+        for item in list_visible_participants(principal, registration)
     ]
     cancellation = calculate_withdrawal(
         credit_basis if can_cancel else None, registration.quantities
@@ -158,7 +159,9 @@ def _build_registration_response(
         participants=participants,
         tickets=[ticket for ticket in tickets if ticket.person_id in principal.managed_person_ids],
         rental=build_rental_details(registration, rental) if rental else None,
-        invoice_id=invoice.id if invoice and _can_open_invoice(principal, invoice) else None,
+        invoice_id=invoice.id
+        if invoice and _can_open_invoice(principal, registration, invoice)
+        else None,
         total_cents=total_cents,
         paid_cents=invoice.paid_cents if invoice else 0,
         refunded_cents=invoice.refunded_cents if invoice else 0,
@@ -209,7 +212,10 @@ def get_waitlist_outcome(registration: Registration) -> WaitlistOutcome | None:
 
 
 def build_schedule_item(
-    registration: Registration, occurrence: Occurrence, waitlist_position: int | None
+    principal: Principal,
+    registration: Registration,
+    occurrence: Occurrence,
+    waitlist_position: int | None,
 ) -> ScheduleItem:
     offering = registration.offering
     return ScheduleItem(
@@ -224,7 +230,7 @@ def build_schedule_item(
         starts_at=occurrence.starts_at,
         ends_at=occurrence.ends_at,
         room=occurrence.room,
-        participants=build_participants(registration),
+        participants=build_participants(principal, registration),
         spot_count=registration.spot_count,
         waitlist_position=waitlist_position,
         waitlist_offer_expires_at=_get_open_offer_expiry(registration),
@@ -256,8 +262,10 @@ def build_participant(participant: Participant) -> ParticipantResponse:
     )
 
 
-def build_participants(registration: Registration) -> list[ParticipantResponse]:
-    return [build_participant(participant) for participant in registration.sorted_participants]
+def build_participants(
+    principal: Principal, registration: Registration
+) -> list[ParticipantResponse]:
+    return [build_participant(item) for item in list_visible_participants(principal, registration)]
 
 
 def _build_registration_participant(
@@ -281,15 +289,17 @@ def _get_issued_invoice(registration: Registration) -> Invoice | None:
     return invoice if invoice and invoice.status is not InvoiceStatus.DRAFT else None
 
 
-def _can_open_invoice(principal: Principal, invoice: Invoice) -> bool:
-    return principal.is_household_head or invoice.user_id == principal.user_id
+def _can_open_invoice(principal: Principal, registration: Registration, invoice: Invoice) -> bool:
+    return invoice.user_id == principal.user_id or (
+        principal.is_household_head and can_manage_registration(principal, registration)
+    )
 
 
 def _get_cancel_disabled_reason(
     principal: Principal, registration: Registration, tickets: Sequence[Ticket]
 ) -> str | None:
     if not can_manage_registration(principal, registration):
-        return str(NOT_MANAGED_MESSAGE)
+        return str(get_not_managed_message(principal))
     violation = find_member_cancellation_violation(registration) or find_scanned_ticket_violation(
         tickets
     )

@@ -176,7 +176,7 @@ def _build_registration(principal: Principal, row: RegistrationRow) -> OfferingR
     return OfferingRegistration(
         id=registration.id,
         status=get_effective_status(registration),
-        participants=build_participants(registration),
+        participants=build_participants(principal, registration),
         waitlist_position=waitlist_position,
         can_resume=can_resume(principal, registration),
         can_accept_offer=can_accept_offer(principal, registration),

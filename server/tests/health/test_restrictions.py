@@ -92,8 +92,9 @@ async def test_head_removes_only_the_households_entry(
     assert response.status_code == expected_status
 
 
-async def test_named_adult_sees_only_the_other_children(client, parent_client, ava, theo):
-    await post_restriction(client, ava, name="Whitfield Marcus")
+@pytest.mark.parametrize("name", ["Whitfield Marcus", "Marcus J. Whitfield"])
+async def test_named_adult_sees_only_the_other_children(client, parent_client, ava, theo, name):
+    await post_restriction(client, ava, name=name)
 
     household = (await parent_client.get("/household")).json()
 

@@ -46,7 +46,7 @@ async def list_schedule(
 ) -> Page[ScheduleItem]:
     page = await fetch_agenda_page(session, principal, query)
     items = [
-        build_schedule_item(row.Registration, row.Occurrence, row.waitlist_position)
+        build_schedule_item(principal, row.Registration, row.Occurrence, row.waitlist_position)
         for row in page.rows
     ]
     return Page[ScheduleItem](items=items, next_cursor=page.next_cursor)

@@ -2,8 +2,8 @@
 
 from alembic import op
 
-revision = "0045"
-down_revision = "0044"
+revision = "0047"
+down_revision = "0046"
 
 # A link needs a role, so one that is not also an emergency contact is deleted.
 REVOKE_PICKUP_RIGHTS = """
