@@ -78,9 +78,8 @@ async def apply_withdrawal(
     return await add_credit_lines(session, invoice=invoice, line_items=line_items)
 
 
-async def _apply_repricing(
-    session: AsyncSession, repricing: Repricing, credited_invoice: Invoice, credit_cents: int
-) -> None:
+async def end_sibling_discount(session: AsyncSession, repricing: Repricing) -> None:
+    """Store the new terms, and charge the difference to the locked `repricing.invoice`."""
     person = repricing.participant.person
     participant = await session.get_one(Participant, (repricing.registration_id, person.id))
     participant.agreed_terms = repricing.participant.terms
@@ -93,6 +92,12 @@ async def _apply_repricing(
         type=LineType.SIBLING_DISCOUNT,
     )
     add_charge(session, invoice=repricing.invoice, line_item=line_item)
+
+
+async def _apply_repricing(
+    session: AsyncSession, repricing: Repricing, credited_invoice: Invoice, credit_cents: int
+) -> None:
+    await end_sibling_discount(session, repricing)
     if repricing.invoice is not credited_invoice:
         overpaid_cents = credit_cents + repricing.amount_cents - credited_invoice.balance_cents
         await move_paid_amount(

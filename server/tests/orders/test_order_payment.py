@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import pytest
 from sqlalchemy import select
@@ -37,6 +37,15 @@ async def put_aftercare(client, order, weeks, person):
 
 async def put_promo_code(client, order, code):
     return await client.put(f"/orders/{order['orderId']}/promo-code", json={"promoCode": code})
+
+
+async def run_autopay_schedule(clock, run_job, installments):
+    """Run the job on the day of each installment's notice and on its due date."""
+    for installment in installments:
+        due_at = datetime.fromisoformat(f"{installment['dueDate']}T18:00Z")
+        for run_at in (due_at - timedelta(days=3), due_at):
+            clock.move_to(run_at)
+            await run_job("run_autopay")
 
 
 @pytest.fixture
@@ -87,6 +96,16 @@ async def test_deposit_is_allocated_to_each_invoice(client, order, card):
     result = (await pay_deposit(client, order, card)).json()
 
     assert [item["paidCents"] for item in result["checkout"]["registrations"]] == [5000, 5000, 2500]
+
+
+async def test_autopay_charges_each_installment_after_the_deposit(
+    client, clock, run_job, gateway, order, card
+):
+    await pay_deposit(client, order, card)
+
+    await run_autopay_schedule(clock, run_job, order["deposit"]["installments"])
+
+    assert list_charged_amounts(gateway) == [12500, 39850, 39850, 23000]
 
 
 async def test_changed_installments_are_refused(client, gateway, weeks, order, card):

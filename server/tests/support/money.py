@@ -23,7 +23,7 @@ from fieldhouse.billing.shares import get_shares
 from fieldhouse.billing.sweeps import send_pending_refunds
 from fieldhouse.catalog.models import GroupUnit, ProgramGroup
 from fieldhouse.checkout.purchase import resolve_payments
-from fieldhouse.checkout.refunded_spots import cancel_refunded_spots
+from fieldhouse.checkout.refunded_spots import cancel_refunded_spots, reprice_sibling
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.queries import WITH_PARTICIPANTS
 from tests.support.checkout import delete_participant, get_checkout, get_registration
@@ -196,8 +196,11 @@ class CampHousehold:
             if share_cents == 0:
                 return None
             amount_cents = calculate_portion(min(share_cents, invoice.paid_cents), percent)
+            withdrawal = None
             if not keeps_spots:
-                await cancel_refunded_spots(session, invoice, {person_id: amount_cents})
+                withdrawal = await cancel_refunded_spots(
+                    session, invoice, {person_id: amount_cents}
+                )
             refunds = await refund_invoice(
                 session,
                 invoice=await lock_invoice(session, invoice.id),
@@ -205,6 +208,8 @@ class CampHousehold:
                 amount_cents=amount_cents,
                 shares={person_id: share_cents},
             )
+            if withdrawal is not None:
+                await reprice_sibling(session, withdrawal)
             await send_refunds(session, self.gateway, refunds=refunds)
             return refunds
 

@@ -18,10 +18,12 @@ from fieldhouse.checkout.refunded_spots import (
     cancel_refunded_spots,
     cancel_voided_spots,
     find_current_booking,
+    reprice_sibling,
 )
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Person
+from fieldhouse.registrations.withdrawals import plan_withdrawal
 
 # The values of CreditForm.share that are not a person's id.
 ALL_SHARES = "all"
@@ -41,8 +43,24 @@ class ReduceInvoice(RecordAction[Invoice, FormT]):
         return [booking.offering_id] if booking else []
 
     async def prepare_spot_field(self, form: RefundForm | VoidForm) -> None:
-        if await find_current_booking(self.session, self.record.id) is None:
+        booking = await find_current_booking(self.session, self.record.id)
+        if booking is None:
             del form.keep_spots
+            return
+        groups = [booking.sorted_participants]
+        if isinstance(form, RefundForm) and len(booking.participants) > 1:
+            groups += [[participant] for participant in booking.sorted_participants]
+        hints = [str(form.keep_spots.description)]
+        for group in groups:
+            spot_counts = {item.person_id: item.quantity for item in group}
+            repricing = (await plan_withdrawal(self.session, booking, spot_counts)).repricing
+            if repricing is not None and repricing.amount_cents:
+                names = " and ".join(item.person.first_name for item in group)
+                hints.append(
+                    f"Without {names}, {repricing.participant.person.first_name} loses the sibling"
+                    f" discount and owes {self.context.format_money(repricing.amount_cents)} more."
+                )
+        form.keep_spots.description = " ".join(hints)
 
     async def prepare_share_field(self, form: CreditForm) -> None:
         shares = await get_shares(self.session, self.record.id)
@@ -134,10 +152,10 @@ class RefundInvoice(ReduceInvoice[RefundForm]):
 
     async def submit(self, form: RefundForm) -> None:
         shares = await self.select_shares(form, full_amount_cents=self.record.paid_cents)
+        withdrawal = None
         if not form.data.get("keep_spots"):
             amounts = split_over_shares(shares, form.amount.data)
-            if await cancel_refunded_spots(self.session, self.record, amounts):
-                self.success_message = "What was refunded in full is cancelled."
+            withdrawal = await cancel_refunded_spots(self.session, self.record, amounts)
         await lock_unchanged_invoices(self.session, [self.record], revision=form.revision.data)
         self.refunds = await refund_invoice(
             self.session,
@@ -146,6 +164,9 @@ class RefundInvoice(ReduceInvoice[RefundForm]):
             amount_cents=form.amount.data,
             shares=shares,
         )
+        if withdrawal is not None:
+            await reprice_sibling(self.session, withdrawal)
+            self.success_message = "What was refunded in full is cancelled."
 
 
 class VoidInvoice(ReduceInvoice[VoidForm]):
@@ -169,11 +190,14 @@ class VoidInvoice(ReduceInvoice[VoidForm]):
         return f"{self.context.format_money(self.record.paid_cents)} refunded"
 
     async def submit(self, form: VoidForm) -> None:
+        withdrawal = None
         if not form.data.get("keep_spots"):
-            await cancel_voided_spots(self.session, self.record)
+            withdrawal = await cancel_voided_spots(self.session, self.record)
         await lock_unchanged_invoices(self.session, [self.record], revision=form.revision.data)
         balance_cents = self.record.balance_cents
         self.refunds = await void_invoice(self.session, invoice=self.record)
         await notify_invoice_reduced(
             self.session, invoice=self.record, previous_balance_cents=balance_cents
         )
+        if withdrawal is not None:
+            await reprice_sibling(self.session, withdrawal)

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
-from dev.factories.catalog import create_event
+from dev.factories.catalog import create_event, create_program
 from dev.factories.checkout import create_paid_registration
 from fieldhouse.billing.models import InvoiceLine, Refund
 from fieldhouse.tickets.models import Ticket
@@ -107,3 +107,40 @@ async def test_withdrawal_form_states_each_amount(admin_client, purchase, submit
     page = await admin_client.get(f"/admin/registrations/{purchase.id}/withdraw")
 
     assert "Ava $0.00 $80.00 Theo $0.00 $50.00" in read_text(page)
+
+
+@pytest.fixture
+async def buy_camp(session, gateway, branch, card):
+    camp = await create_program(session, branch, price_cents=21500, sibling_discount_percent=10)
+    return lambda *children: create_paid_registration(session, gateway, camp, card, children)
+
+
+@pytest.mark.parametrize(("keep_spots", "expected_cents"), [("", 2150), ("y", 0)])
+async def test_refund_reprices_the_sibling_only_if_it_cancels_the_first_child(
+    client, admin_client, buy_camp, ava, theo, keep_spots, expected_cents
+):
+    purchase = await buy_camp(ava, theo)
+    data = {"reason": "Illness", "amount": "215", "share": ava.id, "keep_spots": keep_spots}
+
+    await admin_client.submit_form(f"/admin/invoices/{purchase.invoice_id}/refund", data)
+
+    registration = await get_registration(client, purchase)
+    assert (registration["refundedCents"], registration["balanceCents"]) == (21500, expected_cents)
+
+
+async def test_void_reprices_a_sibling_on_another_invoice(
+    client, admin_client, buy_camp, ava, theo
+):
+    first, second = await buy_camp(ava), await buy_camp(theo)
+
+    await admin_client.submit_form(f"/admin/invoices/{first.invoice_id}/void", {})
+
+    assert (await get_registration(client, second))["balanceCents"] == 2150
+
+
+async def test_refund_form_states_the_repricing(admin_client, buy_camp, ava, theo):
+    purchase = await buy_camp(ava, theo)
+
+    page = await admin_client.get(f"/admin/invoices/{purchase.invoice_id}/refund")
+
+    assert "Without Ava, Theo loses the sibling discount and owes $21.50 more." in read_text(page)
