@@ -264,6 +264,22 @@ class PaymentAllocation(Base):
     invoice: Mapped[Invoice] = relationship(lazy="raise")
 
 
+class PaymentReallocation(Base):
+    """A later move of part of a payment to another invoice. The allocations already include it."""
+
+    __tablename__ = "payment_reallocations"
+
+    id: Mapped[int] = mapped_column(Identity(), primary_key=True)
+    payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), index=True)
+    source_invoice_id: Mapped[UUID] = mapped_column(ForeignKey("invoices.id"), index=True)
+    target_invoice_id: Mapped[UUID] = mapped_column(ForeignKey("invoices.id"), index=True)
+    amount_cents: Mapped[int]
+    created_at: Mapped[dt.datetime] = mapped_column(default=get_current_time)
+
+    source_invoice: Mapped[Invoice] = relationship(foreign_keys=source_invoice_id, lazy="raise")
+    target_invoice: Mapped[Invoice] = relationship(foreign_keys=target_invoice_id, lazy="raise")
+
+
 class Refund(Entity):
     """Money returned from one payment for one invoice. Its id is its reference at the gateway."""
 

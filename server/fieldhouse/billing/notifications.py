@@ -112,7 +112,9 @@ async def notify_payment_succeeded(
             "Thank you for your payment for {description}.",
             description=", ".join(invoice.description for invoice in invoices),
         ),
-        mail_body=_format_receipt(payment, invoices, await load_receipt_names(session, payment)),
+        mail_body=_format_receipt(
+            payment, invoices, await load_receipt_names(session, payment, payment.invoice_ids)
+        ),
         target=get_invoice_target(invoices[0]),
     )
     await send_notices(session, [notice], actor=actor)

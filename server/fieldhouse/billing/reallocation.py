@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.billing.allocation import apply_amount, split_paid_amount
 from fieldhouse.billing.invoices import update_invoice_status
-from fieldhouse.billing.models import Invoice, PaymentAllocation
+from fieldhouse.billing.models import Invoice, PaymentAllocation, PaymentReallocation
 
 
 async def move_paid_amount(
@@ -15,6 +15,14 @@ async def move_paid_amount(
     if not 0 <= amount_cents <= limit_cents:
         raise ValueError(f"amount_cents must be between 0 and {limit_cents}, got {amount_cents}")
     for allocation, share_cents in await split_paid_amount(session, source, amount_cents):
+        session.add(
+            PaymentReallocation(
+                payment_id=allocation.payment_id,
+                source_invoice_id=source.id,
+                target_invoice_id=target.id,
+                amount_cents=share_cents,
+            )
+        )
         target_allocation = await session.get(
             PaymentAllocation, (allocation.payment_id, target.id), populate_existing=True
         ) or PaymentAllocation(

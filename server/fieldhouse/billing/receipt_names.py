@@ -1,6 +1,7 @@
 """The people whom a receipt names."""
 
 from collections import defaultdict
+from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -37,9 +38,11 @@ class ReceiptNames:
     person_ids: set[UUID]
 
 
-async def load_receipt_names(session: AsyncSession, payment: Payment) -> ReceiptNames:
+async def load_receipt_names(
+    session: AsyncSession, payment: Payment, invoice_ids: Collection[UUID]
+) -> ReceiptNames:
     parameters = {
-        "invoice_ids": payment.invoice_ids,
+        "invoice_ids": list(invoice_ids),
         "user_id": payment.user_id,
         "household_id": payment.household_id,
     }
@@ -50,7 +53,7 @@ async def load_receipt_names(session: AsyncSession, payment: Payment) -> Receipt
     return ReceiptNames(
         payer=", ".join(names[None]),
         participants_by_invoice_id={
-            invoice_id: ", ".join(names[invoice_id]) for invoice_id in payment.invoice_ids
+            invoice_id: ", ".join(names[invoice_id]) for invoice_id in invoice_ids
         },
         person_ids={row.id for row in rows},
     )

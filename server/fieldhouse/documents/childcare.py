@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
 from fieldhouse.billing.models import Invoice, Payment, PaymentAllocation, PaymentStatus
-from fieldhouse.billing.shares import load_shares
+from fieldhouse.billing.shares import load_shares, split_over_shares
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_local_date
 from fieldhouse.households.models import Person
@@ -35,26 +35,23 @@ async def list_childcare_payments(
     """Return the household's entries by date. `payer_id` keeps only that user's payments."""
     allocations = await _load_allocations(session, household_id)
     shares = await load_shares(session, {item.invoice_id for item in allocations})
-    unpaid_shares = {
-        invoice_id: Counter({key: cents for key, cents in items.items() if key and cents > 0})
-        for invoice_id, items in shares.items()
-    }
-    person_ids = {person_id for items in unpaid_shares.values() for person_id in items}
+    unpaid_shares = {invoice_id: Counter(items) for invoice_id, items in shares.items()}
+    person_ids = {person_id for items in shares.values() for person_id in items if person_id}
     persons = await session.scalars(select(Person).where(Person.id.in_(person_ids)))
     person_by_id = {person.id: person for person in persons}
 
     entries = []
     for item in allocations:
         # Splitting by what is still unpaid makes each child's entries add up to their share.
-        parts = _split_amount(
-            item.amount_cents - item.refunded_cents, unpaid_shares[item.invoice_id]
+        parts = split_over_shares(
+            unpaid_shares[item.invoice_id], item.amount_cents - item.refunded_cents
         )
-        unpaid_shares[item.invoice_id] -= parts
+        unpaid_shares[item.invoice_id].subtract(parts)
         if payer_id is None or item.payment.user_id == payer_id:
             entries += [
                 ChildcarePayment(person_by_id[person_id], item.payment, item.invoice, cents)
                 for person_id, cents in parts.items()
-                if cents
+                if person_id is not None
             ]
     return entries
 
@@ -79,13 +76,3 @@ async def _load_allocations(session: AsyncSession, household_id: UUID) -> list[P
         .order_by(Payment.created_at, Payment.id)
     )
     return list(allocations)
-
-
-def _split_amount(amount_cents: int, weights: Counter[UUID]) -> Counter[UUID]:
-    """Split `amount_cents` in proportion to the positive `weights`, with no cent lost."""
-    parts: Counter[UUID] = Counter()
-    remaining_weight = weights.total()
-    for person_id, weight in weights.items():
-        parts[person_id] = (amount_cents - parts.total()) * weight // remaining_weight
-        remaining_weight -= weight
-    return parts

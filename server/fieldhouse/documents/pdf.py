@@ -4,6 +4,7 @@ import asyncio
 import unicodedata
 from pathlib import Path
 
+from anyascii import anyascii
 from fpdf import FPDF, FontFace, XPos, YPos
 
 from fieldhouse.core.i18n import _, get_language
@@ -11,8 +12,15 @@ from fieldhouse.documents.content import Document, DocumentText, Table
 
 PDF_MEDIA_TYPE = "application/pdf"
 
-_FONT_DIRECTORY = Path(__file__).parents[1] / "static" / "fonts"
-_HEADING_FONT, _MEDIUM_FONT, _BODY_FONT = "Montserrat-Bold", "Roboto-Medium", "Roboto-Regular"
+_HEADING_FONT, _MEDIUM_FONT, _BODY_FONT = "heading", "medium", "body"
+# In fallback order. The Roboto files in static/fonts are subsets that lack many accented letters.
+_FONT_PATHS = {
+    _MEDIUM_FONT: Path(__file__).parent / "fonts" / "Roboto-Medium.ttf",
+    _BODY_FONT: Path(__file__).parent / "fonts" / "Roboto-Regular.ttf",
+    _HEADING_FONT: Path(__file__).parents[1] / "static" / "fonts" / "Montserrat-Bold.ttf",
+}
+# The Unicode categories of emoji and their modifiers.
+_PICTOGRAPH_CATEGORIES = ("So", "Sk")
 _TEXT_COLOR, _SECONDARY_COLOR, _ACCENT_COLOR = "#111315", "#5F666D", "#FF6A2B"
 _SURFACE_COLOR, _SEPARATOR_COLOR = "#F0F1F2", "#C9CDD2"
 _MARGIN = 54
@@ -29,17 +37,13 @@ async def render_pdf(document: Document) -> bytes:
     return await asyncio.to_thread(lambda: _DocumentPdf(document).render_pages())
 
 
-def _normalize_text(text: DocumentText) -> str:
-    # The fonts have precomposed accented letters, but not every combining mark.
-    return unicodedata.normalize("NFC", str(text))
-
-
 class _DocumentPdf(FPDF):
     def __init__(self, document: Document) -> None:
         super().__init__(unit="pt", format="letter")
         self.document = document
-        for name in (_HEADING_FONT, _MEDIUM_FONT, _BODY_FONT):
-            self.add_font(name, fname=_FONT_DIRECTORY / f"{name}.ttf")
+        for name, path in _FONT_PATHS.items():
+            self.add_font(name, fname=path)
+        self.set_fallback_fonts(list(_FONT_PATHS))
         # The default alias would replace "{nb}" in users' text with the page count.
         self.alias_nb_pages("")
         self.set_title(str(document.title))
@@ -79,12 +83,22 @@ class _DocumentPdf(FPDF):
             self._write_paragraph(note, _NOTE_STYLE)
         return bytes(self.output())
 
+    def _prepare_text(self, text: DocumentText) -> str:
+        """Compose accents, and transliterate each character for which no font has a glyph."""
+        characters = []
+        for character in unicodedata.normalize("NFC", str(text)):
+            if self.get_fallback_font(character):
+                characters.append(character)
+            elif unicodedata.category(character) not in _PICTOGRAPH_CATEGORIES:
+                characters.append(anyascii(character))
+        return "".join(characters)
+
     def _write_paragraph(self, text: DocumentText, style: FontFace) -> None:
         with self.use_font_face(style):
             self.multi_cell(
                 w=0,
                 h=self.font_size * 1.45,
-                text=_normalize_text(text),
+                text=self._prepare_text(text),
                 align="L",
                 new_x=XPos.LMARGIN,
                 new_y=YPos.NEXT,
@@ -101,7 +115,7 @@ class _DocumentPdf(FPDF):
             v_align="TOP",
         ) as grid:
             grid.row([str(label).upper() for label, _value in details])
-            grid.row([_normalize_text(value) for _label, value in details], style=_VALUE_STYLE)
+            grid.row([self._prepare_text(value) for _label, value in details], style=_VALUE_STYLE)
 
     def _write_total(self) -> None:
         with self.table(
@@ -133,9 +147,9 @@ class _DocumentPdf(FPDF):
         ) as grid:
             headings = [str(heading).upper() for heading in table.headings]
             for *texts, amount in (headings, *table.rows):
-                row = grid.row([_normalize_text(text) for text in texts])
+                row = grid.row([self._prepare_text(text) for text in texts])
                 row.cell(str(amount), align="RIGHT", padding=(7, 0))
             for label, amount in table.totals:
                 row = grid.row(style=_VALUE_STYLE)
-                row.cell(_normalize_text(label), colspan=3)
+                row.cell(self._prepare_text(label), colspan=3)
                 row.cell(str(amount), align="RIGHT", padding=(7, 0))

@@ -35,7 +35,14 @@ async def test_receipt_shows_the_split_over_invoices(client, payment, camp_invoi
 
 @pytest.mark.parametrize(
     ("name", "expected"),
-    [("Nguyễn Łoś", "Nguyễn Łoś"), ("Jose\u0301", "José"), ("{nb} **x**", "{nb} **x**")],
+    [
+        ("Nguyễn Thị Hường Łoś", "Nguyễn Thị Hường Łoś"),
+        ("Fọláṣadé Xiǎo Ɔbɛng", "Fọláṣadé Xiǎo Ɔbɛng"),
+        ("Jose\u0301", "José"),
+        ("王伟", "WangWei"),
+        ("Da\N{SOCCER BALL}na", "Dana"),
+        ("{nb} **x**", "{nb} **x**"),
+    ],
 )
 async def test_receipt_prints_the_name_of_the_payer(client, head, payment, name, expected):
     head.person.first_name = name

@@ -4,7 +4,8 @@ import pytest
 
 from dev.factories.billing import create_card, create_card_payment
 from dev.fake_payment_gateway import CardNumber
-from fieldhouse.billing.adjustments import refund_invoice
+from fieldhouse.billing.adjustments import add_charge, refund_invoice
+from fieldhouse.billing.invoices import LineItem
 from tests.support.errors import get_error
 from tests.support.pdf import read_pdf_text
 
@@ -48,6 +49,20 @@ async def test_refund_is_deducted_from_its_child(session, client, camp_invoice, 
 
     assert "Total for Ava $200.00" in text
     assert "Total for Zoë $120.00" in text
+
+
+async def test_desk_charge_without_a_child_is_omitted(session, client, camp_invoice, pay_camp):
+    add_charge(session, invoice=camp_invoice, line_item=LineItem("Lost locker key", 1500))
+    await pay_camp(41500)
+
+    assert await list_totals(client) == [(2027, 40000)]
+
+
+async def test_heading_prints_a_greek_name(client, zoe, pay_camp):
+    zoe.first_name = "Ελένη"
+    await pay_camp(40000)
+
+    assert (await read_statement(client)).count("Ελένη") == 2
 
 
 async def test_payment_counts_in_its_year_at_the_branch(client, clock, pay_camp):

@@ -14,6 +14,7 @@ from tests.support.checkout import get_registration
 from tests.support.errors import get_error
 from tests.support.gateway import list_charged_amounts
 from tests.support.orders import build_item, get_reference, pay_deposit, pay_order, prepare_order
+from tests.support.pdf import read_pdf_text
 from tests.support.registrations import create_waitlist_entry
 
 
@@ -215,3 +216,23 @@ async def test_sibling_stays_at_the_full_price(session, client, gateway, weeks, 
         ("Week 1", "confirmed", 21500),
         ("Week 2", "confirmed", 21500),
     ]
+
+
+async def test_receipt_keeps_its_split_and_lists_the_transfer(client, weeks, purchase, ava):
+    await post_transfer(client, purchase, ava, weeks[1])
+    [payment] = (await client.get("/payments")).json()["items"]
+
+    text = read_pdf_text((await client.get(f"/payments/{payment['id']}/receipt")).content)
+
+    split, moves = text.split("Moved later")
+    assert f"Week 1 {ava.full_name} $215.00 Total paid" in split
+    assert "Week 2 $215.00" in moves
+
+
+async def test_statement_counts_a_transferred_payment_once(client, weeks, purchase, ava):
+    weeks[0].is_childcare = weeks[1].is_childcare = True
+    await post_transfer(client, purchase, ava, weeks[1])
+
+    [statement] = (await client.get("/statements")).json()
+
+    assert statement["totalCents"] == 21500
