@@ -7,7 +7,7 @@ from fastapi import APIRouter, Depends, FastAPI
 from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
-from fieldhouse.admin.application import mount_back_office
+from fieldhouse.admin.application import mount_back_office, render_error
 from fieldhouse.attendance.routers.days import router as days_router
 from fieldhouse.attendance.routers.instructors import router as instructors_router
 from fieldhouse.attendance.routers.safety_sheets import router as safety_sheets_router
@@ -168,7 +168,7 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
     app.state.write_queue = WriteQueue(timeout_seconds=POOL_TIMEOUT_SECONDS)
 
     register_error_handlers(app)
-    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(BodyLimitMiddleware, render_error_page=render_error)
     app.add_middleware(DatabaseOutageMiddleware)
     app.add_middleware(RequestLimitMiddleware, max_request_count=settings.max_requests_in_flight)
     app.add_middleware(LanguageMiddleware)

@@ -13,7 +13,7 @@ from fieldhouse.households.models import Relationship
 from fieldhouse.households.numbers import NUMBER_FORMAT_MESSAGE, is_valid_number
 from fieldhouse.member_import.columns import normalize_label
 from fieldhouse.member_import.problems import InvalidCellError, quote_value
-from fieldhouse.member_import.tables import Cell
+from fieldhouse.member_import.tables import UNCALCULATED_FORMULA, Cell
 
 # Undoes a word processor's punctuation and removes invisible padding.
 _CHARACTER_REPLACEMENTS = str.maketrans("\u2018\u2019\u2011\u2013\u2014", "''---", "\0\u200b\ufeff")
@@ -33,6 +33,11 @@ def parse_text(cell: Cell) -> str:
     if match := _UNREADABLE_CHARACTER.search(text):
         raise InvalidCellError(
             f"The cell has an unreadable character (U+{ord(match[0]):04X}). Type it again."
+        )
+    if text == UNCALCULATED_FORMULA:
+        raise InvalidCellError(
+            "The cell's formula has no stored result. "
+            "Open the file in your spreadsheet program and save it again."
         )
     if text in ERROR_CODES:
         raise InvalidCellError(f"The cell holds the formula error {text}.")
@@ -63,8 +68,11 @@ def parse_name(cell: Cell) -> str:
 
 def parse_number(cell: Cell) -> str:
     """Parse a member or household number, which stays text to keep its leading zeros."""
+    text = parse_optional_text(cell)
+    if text is None:
+        return ""
     # Exports write '0040117 or ="0040117" to stop a spreadsheet program from dropping the zeros.
-    number = parse_required_text(cell).removeprefix("'").removeprefix('="').removesuffix('"')
+    number = text.removeprefix("'").removeprefix('="').removesuffix('"')
     if re.fullmatch(r"[\d.,]+e\+\d+", number, re.IGNORECASE):
         raise InvalidCellError(
             f"A spreadsheet program rounded this number to {quote_value(number)}. "
@@ -75,9 +83,15 @@ def parse_number(cell: Cell) -> str:
     return number
 
 
-def parse_relationship(cell: Cell) -> Relationship:
-    label = parse_required_text(cell)
-    if relationship := _RELATIONSHIPS_BY_LABEL.get(normalize_label(label)):
+def find_relationship(label: str) -> Relationship | None:
+    return _RELATIONSHIPS_BY_LABEL.get(normalize_label(label))
+
+
+def parse_relationship(cell: Cell) -> Relationship | None:
+    label = parse_optional_text(cell)
+    if label is None:
+        return None
+    if relationship := find_relationship(label):
         return relationship
     raise InvalidCellError(f"{quote_value(label)} isn't one of: {', '.join(Relationship)}.")
 

@@ -43,7 +43,7 @@ class PersonChange:
         if self.outcome == Outcome.SKIPPED:
             return "removed earlier"
         names = (name.removesuffix("_id").replace("_", " ") for name in self.changed_attributes)
-        return ", ".join(names)
+        return ", ".join("household number" if name == "number" else name for name in names)
 
 
 @dataclass(frozen=True)
@@ -55,3 +55,6 @@ class ImportPlan:
     def count_outcomes(self) -> dict[str, int]:
         counts = Counter(change.outcome for change in self.persons)
         return {outcome.value: counts[outcome] for outcome in Outcome}
+
+    def count_choices(self) -> dict[str, int]:
+        return dict(Counter(choice for change in self.persons for choice in change.row.choices))

@@ -16,18 +16,21 @@ from fieldhouse.households.models import Household, Person
 from fieldhouse.member_import.changes import HouseholdChange, Outcome, PersonChange
 from fieldhouse.member_import.columns import Column
 from fieldhouse.member_import.household_matching import HouseholdMatch
+from fieldhouse.member_import.numbers import choose_number, generate_number
 from fieldhouse.member_import.problems import create_cell_error, locate_errors
 from fieldhouse.member_import.rows import MemberRow
 
 
-def plan_household(match: HouseholdMatch) -> tuple[HouseholdChange, list[PersonChange]]:
+def plan_household(
+    match: HouseholdMatch, generated_numbers: set[str]
+) -> tuple[HouseholdChange, list[PersonChange]]:
     """Return the changes, or raise InvalidFileError with the household's first problem."""
     _validate_head(match)
     _validate_size(match)
     _ensure_no_duplicates(match)
 
     household_id = match.stored_household.id if match.stored_household else uuid4()
-    household_values = _get_household_values(match)
+    household_values = _get_household_values(match, generated_numbers)
     color_index = get_next_color_index(match.stored_persons)
     new_head_id = None
     changes = []
@@ -35,7 +38,9 @@ def plan_household(match: HouseholdMatch) -> tuple[HouseholdChange, list[PersonC
         if person is None:
             values = _get_person_values(match, row)
             values |= {"household_id": household_id, "color_index": color_index}
-            change = PersonChange(id=uuid4(), row=row, outcome=Outcome.NEW, values=values)
+            values["member_number"] = row.member_number or generate_number(generated_numbers)
+            described_row = row.add_choices(*_list_choices(match, row))
+            change = PersonChange(id=uuid4(), row=described_row, outcome=Outcome.NEW, values=values)
             color_index += 1
             if row.is_head:
                 new_head_id = change.id
@@ -51,6 +56,14 @@ def plan_household(match: HouseholdMatch) -> tuple[HouseholdChange, list[PersonC
     return household_change, changes
 
 
+def _list_choices(match: HouseholdMatch, new_row: MemberRow) -> list[str]:
+    """The choices that concern the whole household are listed with its head."""
+    choices = [] if new_row.member_number else ["Member number generated"]
+    if not new_row.household_number:
+        choices.append("A household of their own")
+    return choices + match.default_choices if new_row.is_head else choices
+
+
 def _validate_head(match: HouseholdMatch) -> None:
     stored_head_id = match.stored_household and match.stored_household.primary_person_id
     if stored_head_id:
@@ -61,7 +74,7 @@ def _validate_head(match: HouseholdMatch) -> None:
         return
     head_rows = [row for row in match.rows if row.is_head]
     if not head_rows:
-        message = "The household has no head. Give one of its people the relationship self."
+        message = "The household has no head. It needs an adult with the relationship self."
         raise create_cell_error(match.rows[0].row_number, Column.RELATIONSHIP, message)
     if len(head_rows) > 1:
         message = f"Row {head_rows[0].row_number} is already the head (self) of this household."
@@ -107,13 +120,19 @@ def _select_changed_values(record: Household | Person, values: dict[str, Any]) -
     }
 
 
-def _get_household_values(match: HouseholdMatch) -> dict[str, Any]:
-    values = {"branch_id": match.branch.id, "membership_type_id": match.membership_type.id}
+def _get_household_values(match: HouseholdMatch, generated_numbers: set[str]) -> dict[str, Any]:
+    values: dict[str, Any] = {
+        "branch_id": match.branch.id,
+        "membership_type_id": match.membership_type.id,
+    }
     if match.stored_household is not None:
+        file_number = max((row.household_number for row in match.rows), key=len)
+        values["number"] = choose_number(match.stored_household.number, file_number)
         return _select_changed_values(match.stored_household, values)
     head_row = next(row for row in match.rows if row.is_head)
     name = head_row.details.last_name or head_row.details.first_name
-    return {"number": head_row.household_number, "name": name, **values}
+    number = head_row.household_number or generate_number(generated_numbers)
+    return {"number": number, "name": name, **values}
 
 
 def _get_person_values(match: HouseholdMatch, row: MemberRow) -> dict[str, Any]:
@@ -136,8 +155,7 @@ def _get_person_values(match: HouseholdMatch, row: MemberRow) -> dict[str, Any]:
 def _plan_stored_person(
     match: HouseholdMatch, row: MemberRow, person: Person, household_values: dict[str, Any]
 ) -> PersonChange:
-    # Of two spellings of one number, the longer one has kept its leading zeros.
-    member_number = max(person.member_number, row.member_number, key=len)
+    member_number = choose_number(person.member_number, row.member_number)
     values = _select_changed_values(
         person, _get_person_values(match, row) | {"member_number": member_number}
     )

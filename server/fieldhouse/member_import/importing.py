@@ -43,11 +43,13 @@ async def preview_import(session: AsyncSession, member_import: MemberImport) -> 
             "household_number": change.row.household_number,
             "outcome": change.outcome,
             "description": change.describe_outcome(),
+            "choices": change.row.choices,
             "login_note": login_notes.get(change.id),
         }
         for change in changes[:MAX_PREVIEW_ROW_COUNT]
     ]
     member_import.outcome_counts = plan.count_outcomes()
+    member_import.choice_counts = plan.count_choices()
     member_import.status = ImportStatus.READY
     return plan
 
@@ -84,3 +86,4 @@ def finish_import(member_import: MemberImport, status: ImportStatus) -> None:
     member_import.status = status
     member_import.content = b""
     member_import.preview_rows = []
+    member_import.layout = {}

@@ -13,9 +13,11 @@ from fieldhouse.member_import.changes import Outcome
 
 
 class ImportStatus(StrEnum):
-    """The worker acts on CHECKING, IMPORTING and INVITING; an admin on READY and IMPORTED."""
+    """The worker acts on CHECKING, IMPORTING and INVITING; an admin on the others."""
 
     CHECKING = "checking"
+    # The file has problems that another mapping may resolve.
+    NEEDS_MAPPING = "needs_mapping"
     READY = "ready"
     IMPORTING = "importing"
     IMPORTED = "imported"
@@ -37,6 +39,12 @@ class MemberImport(Entity):
     # The branches of the admin who uploaded the file. Null means all branches.
     branch_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
     status: Mapped[ImportStatus] = mapped_column(default=ImportStatus.CHECKING)
+    # The fields of the file's Layout. Empty before it is read and after it is imported or refused.
+    layout: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict, server_default="{}")
+    # The fields of the admin's FileMapping.
+    mapping: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict, server_default="{}")
+    # The number of rows for each of MemberRow.choices.
+    choice_counts: Mapped[dict[str, int]] = mapped_column(JSONB, default=dict, server_default="{}")
     # The progress of the current step. Null while its row count is unknown.
     progress_percent: Mapped[int | None]
     # The number of rows for each Outcome.

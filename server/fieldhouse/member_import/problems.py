@@ -24,6 +24,9 @@ class Problem:
         return f"Row {self.row_number}{column}: {self.message}"
 
 
+FILE_TOO_LARGE = Problem("The file is too large. Split it by household into files under 10 MB.")
+
+
 class InvalidFileError(Exception):
     def __init__(self, problems: Iterable[Problem]) -> None:
         self.problems = sorted(problems, key=lambda problem: problem.row_number or 0)

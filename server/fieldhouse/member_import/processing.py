@@ -11,17 +11,21 @@ from sqlalchemy.orm import undefer
 
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import SessionFactory
+from fieldhouse.member_import.cells import find_relationship
+from fieldhouse.member_import.columns import Column
 from fieldhouse.member_import.importing import (
     IMPORT_LOCK_KEY,
     apply_import,
     finish_import,
     preview_import,
 )
+from fieldhouse.member_import.mapping import FileMapping, Layout
 from fieldhouse.member_import.models import ImportStatus, MemberImport
 from fieldhouse.member_import.problems import InvalidFileError, Problem
 
 MAX_STORED_PROBLEM_COUNT = 500
 UNFINISHED_IMPORT_LIFETIME = timedelta(days=7)
+MAPPABLE_STATUSES = (ImportStatus.NEEDS_MAPPING, ImportStatus.READY)
 
 logger = logging.getLogger(__name__)
 
@@ -34,6 +38,19 @@ async def _advance_status(
         update(MemberImport)
         .where(MemberImport.id == import_id, MemberImport.status == source)
         .values(status=target, progress_percent=None)
+    )
+
+
+async def request_preview(session: AsyncSession, *, import_id: UUID, mapping: FileMapping) -> None:
+    await session.execute(
+        update(MemberImport)
+        .where(MemberImport.id == import_id, MemberImport.status.in_(MAPPABLE_STATUSES))
+        .values(
+            status=ImportStatus.CHECKING,
+            mapping=mapping.model_dump(mode="json"),
+            problems=[],
+            problem_count=0,
+        )
     )
 
 
@@ -82,31 +99,53 @@ async def _run_step(
 
     try:
         async with session.begin_nested():
-            if member_import.status == ImportStatus.CHECKING:
-                await preview_import(session, member_import)
-            else:
-                await apply_import(session, member_import, report_progress=report_progress)
-    except InvalidFileError as error:
-        _record_failure(member_import, error.problems)
+            try:
+                if member_import.status == ImportStatus.CHECKING:
+                    await preview_import(session, member_import)
+                else:
+                    await apply_import(session, member_import, report_progress=report_progress)
+            except InvalidFileError as error:
+                # Nothing was written, and a rollback would discard member_import.layout.
+                _record_problems(member_import, error.problems)
+                if _can_mapping_help(member_import, error.problems):
+                    member_import.status = ImportStatus.NEEDS_MAPPING
+                else:
+                    finish_import(member_import, ImportStatus.FAILED)
     except Exception:
         # Mark the import FAILED, or every run would retry it and block the later imports.
         logger.exception("Member import %s failed", import_id)
         problem = Problem("Something went wrong on our side. Please upload the file again.")
-        _record_failure(member_import, [problem])
+        _record_problems(member_import, [problem])
+        finish_import(member_import, ImportStatus.FAILED)
 
 
-def _record_failure(member_import: MemberImport, problems: list[Problem]) -> None:
+def _record_problems(member_import: MemberImport, problems: list[Problem]) -> None:
     member_import.problems = [asdict(problem) for problem in problems[:MAX_STORED_PROBLEM_COUNT]]
     member_import.problem_count = len(problems)
     member_import.outcome_counts = {}
-    finish_import(member_import, ImportStatus.FAILED)
+
+
+def _can_mapping_help(member_import: MemberImport, problems: list[Problem]) -> bool:
+    """False for an unreadable file, and for one with only standard headings and known values."""
+    file_columns = Layout.model_validate(member_import.layout).file_columns
+    relationships = (
+        value
+        for item in file_columns
+        if item.column is Column.RELATIONSHIP
+        for value in item.values
+    )
+    return (
+        any(item.heading != item.column for item in file_columns)
+        or any(item.column in (Column.HOME_BRANCH, Column.MEMBERSHIP_TYPE) for item in problems)
+        or not all(map(find_relationship, relationships))
+    )
 
 
 async def delete_unfinished_imports(session: AsyncSession) -> None:
     """Delete old refused and unconfirmed imports, which hold values from their files."""
     await session.execute(
         delete(MemberImport).where(
-            MemberImport.status.in_([ImportStatus.READY, ImportStatus.FAILED]),
+            MemberImport.status.in_([*MAPPABLE_STATUSES, ImportStatus.FAILED]),
             MemberImport.created_at < get_current_time() - UNFINISHED_IMPORT_LIFETIME,
         )
     )

@@ -2,7 +2,7 @@
 
 from collections import Counter
 from collections.abc import Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 from typing import Any
 
@@ -18,18 +18,26 @@ from fieldhouse.member_import.tables import Cell, TableRow
 @dataclass(frozen=True, kw_only=True)
 class MemberRow:
     row_number: int
+    # Either number is empty if the file has none.
     household_number: str
     member_number: str
     details: PersonDetails
+    # If False, details.relationship is OTHER until infer_relationships replaces it.
+    has_relationship: bool
     email: str | None
     phone: str | None
-    # membership_type_name and branch_name may be empty if another row of the household has them.
+    # membership_type_name and branch_name may be empty.
     membership_type_name: str
     branch_name: str
+    # What the import decided in place of an empty cell, as the preview words it.
+    choices: tuple[str, ...] = ()
 
     @property
     def is_head(self) -> bool:
         return self.details.relationship == Relationship.SELF
+
+    def add_choices(self, *choices: str) -> "MemberRow":
+        return replace(self, choices=(*self.choices, *choices)) if choices else self
 
 
 def _create_parsers(rows: list[TableRow]) -> dict[Column, Callable[[Cell], object]]:
@@ -64,8 +72,9 @@ def _create_member_row(row_number: int, values: dict[Column, Any]) -> MemberRow:
             first_name=first_name or last_name,
             last_name=last_name if first_name else "",
             date_of_birth=values[Column.DATE_OF_BIRTH],
-            relationship=values[Column.RELATIONSHIP],
+            relationship=values[Column.RELATIONSHIP] or Relationship.OTHER,
         ),
+        has_relationship=values[Column.RELATIONSHIP] is not None,
         email=values[Column.EMAIL],
         phone=values[Column.PHONE],
         membership_type_name=values[Column.MEMBERSHIP_TYPE],

@@ -6,31 +6,45 @@ from dataclasses import dataclass
 from typing import Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, func, literal, select
+from sqlalchemy import ColumnElement, Text, func, literal, select, union
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from fieldhouse.branches.models import Branch
+from fieldhouse.core.database import match_any_id
+from fieldhouse.core.text import build_text_key
+from fieldhouse.households.members import PersonDetails
 from fieldhouse.households.models import Household, MembershipType, Person
 from fieldhouse.member_import.columns import normalize_label
+from fieldhouse.member_import.numbers import GENERATED_PREFIX, normalize_number
 from fieldhouse.member_import.problems import InvalidCellError, quote_value
 from fieldhouse.member_import.rows import MemberRow
 
 RecordT = TypeVar("RecordT")
 
 
-def normalize_number(number: str) -> str:
-    """Return the key of a member or household number. Spreadsheets drop leading zeros."""
-    return number.upper().lstrip("0")
+def build_person_key(person: Person | PersonDetails) -> str:
+    return f"{person.date_of_birth}{build_text_key(person.first_name)}"
+
+
+# The SQL equivalent of build_person_key.
+_PERSON_KEY = func.concat(
+    func.to_char(Person.date_of_birth, "YYYY-MM-DD"),
+    func.replace(func.fold_text(Person.first_name), " ", ""),
+)
+
+
+def _match_keys(expression: ColumnElement[str], keys: Iterable[str]) -> ColumnElement[bool]:
+    return expression.in_(select(func.unnest(literal(list(set(keys)), ARRAY(Text)))))
 
 
 def _match_numbers(
     column: InstrumentedAttribute[str], numbers: Iterable[str]
 ) -> ColumnElement[bool]:
     """Return the SQL condition that `column` equals one of `numbers` after normalize_number."""
-    keys = literal(list(set(map(normalize_number, numbers))), ARRAY(Text))
-    return func.ltrim(func.upper(column), "0").in_(select(func.unnest(keys)))
+    keys = map(normalize_number, filter(None, numbers))
+    return _match_keys(func.ltrim(func.upper(column), "0"), keys)
 
 
 class RecordIndex(Generic[RecordT]):
@@ -61,9 +75,13 @@ class StoredRecords:
     branches: RecordIndex[Branch]
     membership_types: RecordIndex[MembershipType]
     households: RecordIndex[Household]
-    # Both include removed persons.
+    households_by_id: dict[UUID, Household]
+    # These three include removed persons.
     persons: RecordIndex[Person]
     persons_by_household_id: dict[UUID, list[Person]]
+    persons_by_key: dict[str, list[Person]]
+    # Every stored number with GENERATED_PREFIX. Planning adds the numbers that it generates.
+    generated_numbers: set[str]
 
     def has_branch(self, branch_id: UUID) -> bool:
         return any(branch.id == branch_id for branch in self.branches.records.values())
@@ -82,20 +100,40 @@ async def load_stored_records(
     branches = await session.scalars(select_branches)
     membership_types = await session.scalars(select(MembershipType).order_by(MembershipType.name))
 
-    is_listed_household = _match_numbers(Household.number, (row.household_number for row in rows))
-    select_households = select(Household).where(is_listed_household).order_by(Household.id)
+    household_ids = union(
+        select(Household.id)
+        .where(_match_numbers(Household.number, (row.household_number for row in rows)))
+        .correlate(None),
+        select(Person.household_id).where(
+            _match_numbers(Person.member_number, (row.member_number for row in rows))
+        ),
+        select(Person.household_id).where(
+            _match_keys(_PERSON_KEY, (build_person_key(row.details) for row in rows))
+        ),
+    )
+    select_households = (
+        select(Household).where(Household.id.in_(household_ids)).order_by(Household.id)
+    )
     if lock:
         select_households = select_households.with_for_update(key_share=True)
-    households = await session.scalars(select_households)
-
-    is_listed_person = _match_numbers(Person.member_number, (row.member_number for row in rows))
-    persons = {
-        *await session.scalars(select(Person).join(Person.household).where(is_listed_household)),
-        *await session.scalars(select(Person).where(is_listed_person)),
-    }
+    households = (await session.scalars(select_households)).all()
+    persons = list(
+        await session.scalars(
+            select(Person).where(match_any_id(Person.household_id, "household_ids")),
+            {"household_ids": [household.id for household in households]},
+        )
+    )
+    generated_numbers = await session.scalars(
+        union(
+            select(Person.member_number).where(Person.member_number.startswith(GENERATED_PREFIX)),
+            select(Household.number).where(Household.number.startswith(GENERATED_PREFIX)),
+        )
+    )
+    persons_by_key = defaultdict(list)
     persons_by_household_id = defaultdict(list)
     for person in persons:
         persons_by_household_id[person.household_id].append(person)
+        persons_by_key[build_person_key(person)].append(person)
 
     return StoredRecords(
         branches=RecordIndex({branch.name: branch for branch in branches}, normalize_label),
@@ -107,4 +145,7 @@ async def load_stored_records(
         ),
         persons=RecordIndex({person.member_number: person for person in persons}, normalize_number),
         persons_by_household_id=persons_by_household_id,
+        persons_by_key=persons_by_key,
+        households_by_id={household.id: household for household in households},
+        generated_numbers=set(generated_numbers),
     )

@@ -1,30 +1,47 @@
-"""Location of the heading and the data rows in a grid of cells."""
+"""Location of the headings and the data rows in a grid of cells."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
 from itertools import islice
 
-from fieldhouse.member_import.columns import Column, find_column, normalize_label
+from fieldhouse.member_import.columns import REQUIRED_COLUMNS, Column, detect_columns
 from fieldhouse.member_import.problems import InvalidFileError, Problem
 
 MAX_ROW_COUNT = 100_000
+MAX_COLUMN_COUNT = 200
+MAX_HEADING_LENGTH = 100
 HEADER_SEARCH_ROW_COUNT = 50
 
 # Only a workbook has date cells.
 Cell = str | date
 Grid = Iterable[Sequence[Cell]]
+# The value of a workbook's cell whose formula has no stored result.
+UNCALCULATED_FORMULA = "#UNCALCULATED!"
 
 
 @dataclass(frozen=True)
 class Header:
     row_number: int
-    # One entry for each cell; None for an unknown heading.
-    columns: list[Column | None]
+    # One entry for each cell, which may be empty.
+    headings: list[str]
 
     @property
-    def missing_columns(self) -> list[Column]:
-        return [column for column in Column if column not in self.columns]
+    def score(self) -> tuple[int, int]:
+        """The number of known columns, then the number of headings."""
+        known_columns = set(filter(None, detect_columns(self.headings)))
+        return len(known_columns), sum(map(bool, self.headings))
+
+    @property
+    def has_required_columns(self) -> bool:
+        return set(detect_columns(self.headings)).issuperset(REQUIRED_COLUMNS)
+
+
+@dataclass(frozen=True)
+class Table:
+    header: Header
+    # The rows below the header that are not empty, by row number.
+    rows: dict[int, Sequence[Cell]]
 
 
 @dataclass(frozen=True)
@@ -33,45 +50,30 @@ class TableRow:
     cells: dict[Column, Cell]
 
 
+def format_cell(cell: Cell) -> str:
+    """Return a bounded text without the control characters that JSONB and forms cannot hold."""
+    text = " ".join(str(cell).split())
+    return "".join(filter(str.isprintable, text[:MAX_HEADING_LENGTH]))
+
+
 def find_header(grid: Grid) -> Header:
-    """Return the first of the leading rows that names the most columns."""
+    """Return the first of the leading rows that has the highest score."""
     candidates = (
-        Header(row_number, [find_column(str(cell)) for cell in cells])
+        Header(row_number, [format_cell(cell) for cell in cells[:MAX_COLUMN_COUNT]])
         for row_number, cells in enumerate(islice(grid, HEADER_SEARCH_ROW_COUNT), start=1)
     )
-    return min(candidates, key=lambda header: len(header.missing_columns), default=Header(1, []))
+    return max(candidates, key=lambda header: header.score, default=Header(1, []))
 
 
-def _validate_header(header: Header) -> None:
-    if not any(header.columns):
-        message = f"The file is empty or has no row of column names: {', '.join(Column)}."
+def extract_table(grid: Grid, header: Header) -> Table:
+    if header.score < (0, len(REQUIRED_COLUMNS)):
+        message = f"The file is empty or has no row of column names: {', '.join(REQUIRED_COLUMNS)}."
         raise InvalidFileError([Problem(message)])
-    problems = [
-        Problem("This column is missing.", header.row_number, column)
-        for column in header.missing_columns
-    ] + [
-        Problem("This column appears twice. Remove or rename one.", header.row_number, column)
-        for column in Column
-        if header.columns.count(column) > 1
-    ]
-    if problems:
-        raise InvalidFileError(problems)
-
-
-def extract_rows(grid: Grid, header: Header) -> list[TableRow]:
-    """Return the rows below `header` that have a letter or digit, unlike empty or divider rows."""
-    _validate_header(header)
-    rows: list[TableRow] = []
-    for row_number, values in islice(enumerate(grid, start=1), header.row_number, None):
-        cells: dict[Column, Cell] = dict.fromkeys(Column, "")
-        cells |= {
-            column: cell for column, cell in zip(header.columns, values, strict=False) if column
-        }
-        if any(normalize_label(str(cell)) for cell in cells.values()):
-            rows.append(TableRow(row_number, cells))
+    rows = {}
+    for row_number, cells in islice(enumerate(grid, start=1), header.row_number, None):
+        if any(cells):
+            rows[row_number] = cells
         if len(rows) > MAX_ROW_COUNT:
             message = f"The file has more than {MAX_ROW_COUNT:,} people. Split it by household."
             raise InvalidFileError([Problem(message)])
-    if not rows:
-        raise InvalidFileError([Problem("The file has no people below its column names.")])
-    return rows
+    return Table(header, rows)

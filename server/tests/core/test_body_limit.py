@@ -36,3 +36,14 @@ async def test_chunked_body_over_the_limit_returns_413(client):
     response = await client.post("/persons", content=stream_content(bytes(MAX_BODY_BYTES + 1)))
 
     assert get_error(response) == (413, "request_too_large")
+
+
+async def test_browser_gets_a_page_for_a_file_over_the_limit(client):
+    response = await client.post(
+        "/admin/member-import/new",
+        content=bytes(MAX_FILE_BODY_BYTES + 1),
+        headers={"Accept": "text/html"},
+    )
+
+    assert response.headers["content-type"].startswith("text/html")
+    assert "Choose one up to 10 MB." in response.text

@@ -44,3 +44,24 @@ async def test_problem_is_printed_and_the_exit_code_is_nonzero(run_command):
 
     assert result.exit_code == 1
     assert result.stderr.startswith("Row 2, Date of Birth: This is required.")
+
+
+async def test_defaults_are_listed_with_the_head(run_command):
+    person = HEAD | {"home_branch": "", "membership_type": ""}
+
+    result = await run_command([person], "--branch=Riverside", "--membership-type=Adult")
+
+    assert "new (Default branch: Riverside; Default membership type: Adult)" in result.stdout
+
+
+@pytest.mark.parametrize(
+    ("values", "options"),
+    [
+        ({"membership_type": "FAM"}, ["--value", "Membership Type", "FAM", "Family"]),
+        ({"phone": "ask Omar"}, ["--column", "Phone", "ignore"]),
+    ],
+)
+async def test_mapping_option_makes_the_file_importable(run_command, values, options):
+    result = await run_command([HEAD | values], *options)
+
+    assert result.exit_code == 0

@@ -9,6 +9,7 @@ from openpyxl import Workbook
 from fieldhouse.member_import.columns import Column
 from fieldhouse.member_import.files import read_table
 from fieldhouse.member_import.importing import apply_import
+from fieldhouse.member_import.mapping import FileMapping, map_rows
 from fieldhouse.member_import.models import MemberImport
 from fieldhouse.member_import.problems import InvalidFileError
 from fieldhouse.member_import.rows import parse_rows
@@ -74,7 +75,7 @@ def serialize_workbook(workbook):
 
 
 def read_rows(content, file_name="members.csv"):
-    return parse_rows(read_table(file_name, content))
+    return parse_rows(map_rows(read_table(file_name, content), FileMapping()))
 
 
 def read_problems(content, file_name="members.csv"):
@@ -83,9 +84,12 @@ def read_problems(content, file_name="members.csv"):
     return "\n".join(map(str, raised.value.problems))
 
 
-async def import_persons(session, *persons, branch_ids=None):
+async def import_persons(session, *persons, branch_ids=None, **mapping):
     member_import = MemberImport(
-        file_name="members.csv", content=create_csv(*persons), branch_ids=branch_ids
+        file_name="members.csv",
+        content=create_csv(*persons),
+        branch_ids=branch_ids,
+        mapping=mapping,
     )
     await apply_import(session, member_import)
     session.add(member_import)

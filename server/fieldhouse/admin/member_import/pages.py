@@ -8,13 +8,17 @@ from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.core.schemas import MAX_NAME_LENGTH
 from fieldhouse.member_import.models import ImportStatus, MemberImport
-from fieldhouse.member_import.processing import request_import, request_invitations
+from fieldhouse.member_import.processing import (
+    MAPPABLE_STATUSES,
+    request_import,
+    request_invitations,
+)
 
 
 class UploadForm(Form):
     file = FileField(
         "Member file",
-        description="A CSV file in UTF-8, or an Excel workbook (.xlsx).",
+        description="A CSV file in UTF-8, or an Excel workbook (.xlsx), up to 10 MB.",
         render_kw={"accept": ".csv,.tsv,.txt,.xlsx"},
     )
 
@@ -51,7 +55,11 @@ class ConfirmImport(RecordAction[MemberImport, Form]):
 
     def is_available(self) -> bool:
         # Available after READY too, so that a duplicate POST redirects to the progress page.
-        return self.record.status not in (ImportStatus.CHECKING, ImportStatus.FAILED)
+        return self.record.status not in (
+            ImportStatus.CHECKING,
+            ImportStatus.NEEDS_MAPPING,
+            ImportStatus.FAILED,
+        )
 
     def describe_change(self, form: Form) -> str:
         return self.record.describe_outcomes()
@@ -89,7 +97,7 @@ class DiscardImport(RecordAction[MemberImport, Form]):
     is_destructive = True
 
     def is_available(self) -> bool:
-        return self.record.status in (ImportStatus.READY, ImportStatus.FAILED)
+        return self.record.status in (*MAPPABLE_STATUSES, ImportStatus.FAILED)
 
     def get_description(self) -> str:
         return f"Discard “{self.record}”? Nothing from it was imported."

@@ -11,6 +11,7 @@ from fieldhouse.admin.core.exports import ExportFormat, create_export_response
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.views import RecordView
+from fieldhouse.admin.member_import.mapping_page import MapFile
 from fieldhouse.admin.member_import.pages import (
     ConfirmImport,
     DiscardImport,
@@ -31,7 +32,7 @@ class MemberImportView(RecordView[MemberImport]):
     details_template = "member_import/details.html"
     ordering = (MemberImport.created_at.desc(), MemberImport.id.desc())
     pages = (UploadMemberFile,)
-    actions = (ConfirmImport, InviteImportedAdults, DiscardImport)
+    actions = (ConfirmImport, MapFile, InviteImportedAdults, DiscardImport)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         if context.account.has_all_branches:

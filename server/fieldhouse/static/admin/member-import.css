@@ -26,3 +26,19 @@
     background-position: 100%;
   }
 }
+
+.section:has(> .import-mapping) {
+  grid-column: 1 / -1;
+}
+
+.import-mapping {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(220px, 1fr));
+  gap: 20px;
+  align-items: start;
+  padding: 16px 0;
+}
+
+.import-mapping > .field {
+  grid-column: auto;
+}

@@ -128,3 +128,38 @@ async def test_blank_file_has_the_column_names(admin_client):
     response = await admin_client.get(f"{BASE_PATH}/exports/template")
 
     assert list(csv.reader(response.content.decode("utf-8-sig").splitlines())) == [HEADINGS]
+
+
+@pytest.fixture
+async def mapping_page(session, session_factory, admin_client):
+    """The mapping form of a file with an unknown heading, an unknown value and no branch."""
+    await create_membership_type(session, name="Family")
+    content = b"First,Last,Born on,Membership\nZoe,Amico,1985-06-23,Family Plus\n"
+    await admin_client.submit_form(f"{BASE_PATH}/new", files={"file": ("old.csv", content)})
+    await process_next_import(session_factory)
+    import_id = await session.scalar(select(MemberImport.id))
+    return await admin_client.get(f"{BASE_PATH}/{import_id}/mapping")
+
+
+async def test_prefilled_mapping_leads_to_a_preview_of_each_choice(
+    admin_client, session_factory, mapping_page
+):
+    response = await admin_client.submit_page(mapping_page, {"column_2": "Date of Birth"})
+    await process_next_import(session_factory)
+
+    assert (
+        "New Head of the household, as its first adult Member number generated"
+        " A household of their own Default branch: Riverside"
+    ) in read_text(await admin_client.get(response.headers["location"]))
+
+
+async def test_mapping_needs_the_required_columns(admin_client, mapping_page):
+    response = await admin_client.submit_page(mapping_page)
+
+    assert read_errors(response) == ["Choose the column for: Date of Birth."]
+
+
+async def test_mapping_refuses_two_headings_for_one_column(admin_client, mapping_page):
+    response = await admin_client.submit_page(mapping_page, {"column_2": "Last Name"})
+
+    assert read_errors(response) == ["Only one column can be Last Name."] * 2

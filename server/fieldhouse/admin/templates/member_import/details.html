@@ -23,6 +23,9 @@ Uploaded {{ record.created_at | local_datetime(context.default_timezone) }} {{ s
   {% elif record.status == "failed" %}
     {{ ui.button_link("Upload corrected file", build_view_url("member-import", "new"), "primary") }}
   {% endif %}
+  {% for action in view.list_available_actions(context, record) if action.slug == "mapping" %}
+    {{ ui.button_link(action.label, build_record_url("member-import", record.id, "mapping"), "secondary" if record.status == "ready" else "primary") }}
+  {% endfor %}
   {{ super() }}
 {% endblock %}
 
@@ -35,7 +38,7 @@ Uploaded {{ record.created_at | local_datetime(context.default_timezone) }} {{ s
   </section>
 {% elif record.status == "ready" %}
   {% include "member_import/preview.html" %}
-{% elif record.status == "failed" %}
+{% elif record.status in ("failed", "needs_mapping") %}
   {% include "member_import/problems.html" %}
 {% else %}
   {% include "member_import/result.html" %}

@@ -3,6 +3,8 @@
 {% macro status_tag(member_import) %}
   {% if member_import.status == "ready" %}
     {{ ui.tag("Ready to import", "warning") }}
+  {% elif member_import.status == "needs_mapping" %}
+    {{ ui.tag("Needs matching", "warning") }}
   {% elif member_import.status == "failed" %}
     {{ ui.tag("Not imported", "danger") }}
   {% elif member_import.status in ("imported", "invited") %}
