@@ -6,6 +6,7 @@ from datetime import timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.announcements.broadcasts import send_broadcast_batch
 from fieldhouse.attendance.marks import delete_old_processed_marks
 from fieldhouse.auth.revocation import delete_expired_credentials
 from fieldhouse.autopay.job import run_autopay
@@ -101,6 +102,11 @@ async def run_upload_cleanup(context: JobContext) -> None:
         await delete_unattached_uploads(session, context.settings)
 
 
+async def run_broadcasts(context: JobContext) -> None:
+    async with context.session_factory.begin() as session:
+        await send_broadcast_batch(session, context.settings)
+
+
 async def run_member_import(context: JobContext) -> None:
     await process_next_import(context.session_factory)
 
@@ -123,6 +129,7 @@ JOBS = [
         "warn_of_card_expiry", timedelta(minutes=10), wrap_in_transaction(send_card_expiry_warnings)
     ),
     Job("purge_cards", timedelta(minutes=5), wrap_with_gateway(purge_cards)),
+    Job("send_broadcasts", timedelta(seconds=5), run_broadcasts),
     Job("deliver_mail", timedelta(seconds=5), run_mail_delivery),
     Job("bill_dues", timedelta(seconds=10), wrap_in_transaction(bill_due_memberships)),
     Job("send_price_notices", timedelta(seconds=30), wrap_in_transaction(send_price_notices)),

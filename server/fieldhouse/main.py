@@ -58,6 +58,7 @@ from fieldhouse.households.router import router as households_router
 from fieldhouse.idempotency.router import router as outcomes_router
 from fieldhouse.incidents.routers.guardians import router as guardians_router
 from fieldhouse.incidents.routers.incidents import router as incidents_router
+from fieldhouse.mail.router import router as unsubscribe_router
 from fieldhouse.memberships.router import router as memberships_router
 from fieldhouse.notifications.events import EventListener
 from fieldhouse.notifications.routers.devices import router as devices_router
@@ -84,6 +85,7 @@ PUBLIC_ROUTERS: list[APIRouter] = [
     passwords_router,
     credentials_router,
     public_branches_router,
+    unsubscribe_router,
     # The WebSocket authenticates with its first message.
     live_router,
 ]

@@ -24,6 +24,7 @@ from fieldhouse.admin.members.logins import LoginView
 from fieldhouse.admin.members.people import PersonView
 from fieldhouse.admin.members.safety_sheets import SafetySheetView
 from fieldhouse.admin.members.suggestions import SuggestionView
+from fieldhouse.admin.messages.views import MessageView
 from fieldhouse.admin.registrations.rosters import RosterView
 from fieldhouse.admin.registrations.signed_forms import SignedFormView
 from fieldhouse.admin.registrations.views import RegistrationView, RentalView
@@ -83,6 +84,7 @@ VIEWS: list[View] = [
     PromoCodeView(),
     FinancialAidView(),
     StatementView(),
+    MessageView(),
     BranchUpdateView(),
     TaskView(),
     IncidentView(),

@@ -23,27 +23,42 @@ def get_localized_body(announcement: Announcement) -> str:
     return announcement.spanish_body if is_spanish else announcement.body
 
 
-async def send_announcement(
-    session: AsyncSession, announcement: Announcement, deliveries: Iterable[Delivery]
-) -> None:
-    """Send the unsaved `announcement` once to each recipient, and store it with the result."""
-    title = _(
-        "{subject}: message from {name}",
-        subject=announcement.subject,
-        name=announcement.author_name,
-    )
-    body = LazyText(lambda: get_localized_body(announcement))
-    notices = [
+def _get_localized_title(announcement: Announcement) -> str:
+    is_spanish = get_language() is Language.SPANISH and announcement.spanish_subject
+    subject = announcement.spanish_subject if is_spanish else announcement.subject
+    if announcement.author_id is None:
+        return subject
+    return str(_("{subject}: message from {name}", subject=subject, name=announcement.author_name))
+
+
+def create_notices(announcement: Announcement, deliveries: Iterable[Delivery]) -> list[Notice]:
+    title = LazyText(lambda: _get_localized_title(announcement))
+    mail_body = LazyText(lambda: get_localized_body(announcement))
+
+    def get_list_body() -> str:
+        """Return only the first line of a text that the linked update shows in full."""
+        body = get_localized_body(announcement)
+        is_linked = announcement.update_id and body == announcement.body
+        return body.partition("\n")[0] if is_linked else body
+
+    return [
         Notice(
             type=NotificationType.ANNOUNCEMENT,
             audience=audience,
             title=title,
-            body=body,
+            body=LazyText(get_list_body),
+            mail_body=mail_body,
             target=target,
         )
         for audience, target in deliveries
     ]
-    report = await send_notices(session, notices)
+
+
+async def send_announcement(
+    session: AsyncSession, announcement: Announcement, deliveries: Iterable[Delivery]
+) -> None:
+    """Send the unsaved `announcement` once to each recipient, and store it with the result."""
+    report = await send_notices(session, create_notices(announcement, deliveries))
     announcement.reached_count = report.reached_count
     announcement.unreached_person_ids = [recipient.person.id for recipient in report.unreached]
     session.add(announcement)

@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.core.database import Entity
+from fieldhouse.core.database import Base, Entity
 from fieldhouse.core.i18n import Language
 
 
@@ -22,6 +22,7 @@ class OutboxMessage(Entity):
     body: Mapped[str]
     action_label: Mapped[str | None]
     action_url: Mapped[str | None]
+    unsubscribe_url: Mapped[str | None]
     attachment_name: Mapped[str | None]
     attachment_pdf: Mapped[bytes | None]
     # The people whom the text may name, for a deletion request.
@@ -33,3 +34,11 @@ class OutboxMessage(Entity):
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class Unsubscription(Base):
+    """An address that gets no branch-wide mail, whoever uses it."""
+
+    __tablename__ = "unsubscriptions"
+
+    address_hash: Mapped[str] = mapped_column(primary_key=True)

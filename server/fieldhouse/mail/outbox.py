@@ -30,6 +30,7 @@ def enqueue_mail(
     attachment: PdfAttachment | None = None,
     named_person_ids: Collection[UUID] = (),
     is_bulk: bool = False,
+    unsubscribe_url: str | None = None,
 ) -> None:
     with use_language(language):
         session.add(
@@ -45,5 +46,6 @@ def enqueue_mail(
                 attachment_pdf=attachment.content if attachment else None,
                 named_person_ids=list(named_person_ids),
                 is_bulk=is_bulk,
+                unsubscribe_url=unsubscribe_url,
             )
         )

@@ -1,6 +1,6 @@
 """The interface between the outbox and a mail transport."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Protocol
 
 
@@ -17,6 +17,7 @@ class RenderedMail:
     text: str
     html: str
     attachment: PdfAttachment | None = None
+    headers: dict[str, str] = field(default_factory=dict)
 
 
 class MailServerUnavailableError(Exception):

@@ -43,6 +43,7 @@ class SmtpMailSender:
             body=mail.text,
             multipart_subtype=MultipartSubtypeEnum.alternative,
             alternative_body=mail.html,
+            headers=mail.headers,
             attachments=[_convert_attachment(mail.attachment)] if mail.attachment else [],
         )
         try:

@@ -73,6 +73,7 @@ _HIDDEN_PERSON_IDS = (
     .correlate(Person)
 )
 _LOGIN_EMAIL = case((~User.email.endswith(UNADDRESSED_EMAIL_SUFFIX), User.email))
+CONTACT_EMAIL = func.coalesce(_LOGIN_EMAIL, Person.email)
 _SELECT_RECIPIENTS = (
     select(
         Person,
@@ -80,7 +81,7 @@ _SELECT_RECIPIENTS = (
         User.id.label("user_id"),
         User.can_book_for_dependents,
         User.password_hash.is_not(None).label("can_sign_in"),
-        func.coalesce(_LOGIN_EMAIL, Person.email).label("email"),
+        CONTACT_EMAIL.label("email"),
         func.coalesce(Person.phone, _head.phone).label("phone"),
         func.coalesce(User.language, _head_user.language).label("language"),
         _UNMAILED_CATEGORIES.scalar_subquery().label("unmailed_categories"),

@@ -10,6 +10,7 @@ from fieldhouse.auth.actor import SYSTEM_ACTOR, Actor
 from fieldhouse.auth.users import normalize_email
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.i18n import LazyText, _, use_language
+from fieldhouse.mail.mailing_list import MailingList
 from fieldhouse.mail.outbox import enqueue_mail
 from fieldhouse.notifications.models import Notification
 from fieldhouse.notifications.notices import Notice, NoticeCopy, RenderedNotice, render_copies
@@ -27,18 +28,23 @@ CopiesByRecipient = Mapping[Recipient, Sequence[NoticeCopy]]
 
 
 async def send_notices(
-    session: AsyncSession, notices: Sequence[Notice], *, actor: Actor = SYSTEM_ACTOR
+    session: AsyncSession,
+    notices: Sequence[Notice],
+    *,
+    actor: Actor = SYSTEM_ACTOR,
+    mailing_list: MailingList | None = None,
 ) -> DeliveryReport:
     """Notify everyone in the audiences of `notices`, in at most three statements.
 
     Pass all the notices of one change together: a recipient's notices with the same type and title
     become one notification and one mail. The copy for `actor` is stored as read.
+    With `mailing_list`, only its subscribers are mailed, in bulk and with an unsubscribe link.
     """
     if not notices:
         return DeliveryReport()
     copies_by_recipient = await find_recipients(session, notices)
     _store_notifications(session, copies_by_recipient, actor)
-    _enqueue_mails(session, copies_by_recipient, actor)
+    _enqueue_mails(session, copies_by_recipient, actor, mailing_list)
     report = DeliveryReport({recipient.person.id: recipient for recipient in copies_by_recipient})
     get_session_report(session).recipients.update(report.recipients)
     return report
@@ -66,7 +72,10 @@ def _store_notifications(
 
 
 def _enqueue_mails(
-    session: AsyncSession, copies_by_recipient: CopiesByRecipient, actor: Actor
+    session: AsyncSession,
+    copies_by_recipient: CopiesByRecipient,
+    actor: Actor,
+    mailing_list: MailingList | None,
 ) -> None:
     # The adults of an imported household often share one address.
     recipients_by_email: defaultdict[str, list[Recipient]] = defaultdict(list)
@@ -75,6 +84,8 @@ def _enqueue_mails(
             recipients_by_email[normalize_email(recipient.email)].append(recipient)
 
     for email, recipients in recipients_by_email.items():
+        if mailing_list and not mailing_list.is_subscribed(email):
+            continue
         addressee = max(recipients, key=lambda recipient: recipient.can_sign_in)
         with use_language(addressee.language):
             rendered_notices = render_copies(
@@ -91,7 +102,8 @@ def _enqueue_mails(
                 subject=rendered.title,
                 body=_format_mail_body(rendered.mail_body, addressee),
                 named_person_ids=_list_named_person_ids(rendered, actor),
-                is_bulk=rendered.type in BULK_TYPES,
+                is_bulk=mailing_list is not None or rendered.type in BULK_TYPES,
+                unsubscribe_url=mailing_list.build_unsubscribe_url(email) if mailing_list else None,
             )
 
 

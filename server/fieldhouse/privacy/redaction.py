@@ -105,7 +105,15 @@ def _list_branch_targets(household: Household) -> list[RedactionTarget]:
     incident_ids = select(Incident.id).where(Incident.branch_id.in_(branch_ids))
     task_ids = select(Task.id).where(Task.branch_id.in_(branch_ids))
     return [
-        (Announcement.branch_id.in_(branch_ids), [Announcement.body, Announcement.spanish_body]),
+        (
+            Announcement.branch_id.in_(branch_ids),
+            [
+                Announcement.subject,
+                Announcement.spanish_subject,
+                Announcement.body,
+                Announcement.spanish_body,
+            ],
+        ),
         (Incident.branch_id.in_(branch_ids), [Incident.people_involved, Incident.description]),
         (IncidentNote.incident_id.in_(incident_ids), [IncidentNote.text]),
         (GuardianSummary.incident_id.in_(incident_ids), [GuardianSummary.text]),

@@ -205,3 +205,21 @@ async def test_attachment_arrives_as_a_named_pdf(session, smtp_server, deliver_m
 
     *_body_parts, part = smtp_server.messages[0].walk()
     assert (part.get_filename(), part.get_payload(decode=True)) == ("receipt.pdf", b"%PDF")
+
+
+async def test_unsubscribe_url_is_sent_in_the_one_click_headers(session, smtp_server, deliver_mail):
+    url = f"https://example.org/unsubscribe?token={'a' * 110}"
+    enqueue_mail(
+        session,
+        recipient="dana@example.org",
+        language=Language.ENGLISH,
+        subject="Open house",
+        body="Bring a friend.",
+        unsubscribe_url=url,
+    )
+    await session.commit()
+
+    await deliver_mail()
+
+    assert smtp_server.messages[0]["List-Unsubscribe"].strip() == f"<{url}>"
+    assert smtp_server.messages[0]["List-Unsubscribe-Post"] == "List-Unsubscribe=One-Click"

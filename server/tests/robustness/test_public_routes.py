@@ -25,6 +25,8 @@ PUBLIC_ROUTES = {
     "POST /auth/refresh",
     "POST /auth/revoke",
     "GET /calendars/{token}.ics",
+    "GET /unsubscribe",
+    "POST /unsubscribe",
 }
 MOUNTS_AND_WEBSOCKETS = {
     "/static",

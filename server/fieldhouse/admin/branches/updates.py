@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import joinedload
 from wtforms import Form
 
@@ -18,6 +18,9 @@ from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import CreatePage, DeleteRecord, EditAction
 from fieldhouse.admin.core.scoped_fields import BranchField
 from fieldhouse.admin.core.views import RecordView
+from fieldhouse.admin.messages.pages import NotifyMembers
+from fieldhouse.announcements.broadcasts import cancel_update_broadcast, revise_unsent_broadcast
+from fieldhouse.announcements.models import Announcement
 from fieldhouse.branches.models import BranchUpdate
 from fieldhouse.core.clock import get_current_time
 
@@ -63,6 +66,13 @@ class EditUpdate(EditAction[BranchUpdate, BranchUpdateForm]):
 
     async def submit(self, form: BranchUpdateForm) -> None:
         _apply_form(self.context, form, self.record)
+        await revise_unsent_broadcast(self.session, self.record)
+
+
+class DeleteUpdate(DeleteRecord):
+    async def submit(self, form: Form) -> None:
+        await cancel_update_broadcast(self.session, self.record.id)
+        await super().submit(form)
 
 
 class BranchUpdateView(RecordView[BranchUpdate]):
@@ -79,7 +89,11 @@ class BranchUpdateView(RecordView[BranchUpdate]):
     search_columns = (BranchUpdate.title,)
     filters = (BranchFilter(BranchUpdate.branch_id),)
     pages = (PostUpdate,)
-    actions = (EditUpdate, DeleteRecord)
+    actions = (EditUpdate, NotifyMembers, DeleteUpdate)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(BranchUpdate.branch_id)
+
+    async def load_details(self, context: AdminContext, record: BranchUpdate) -> dict[str, Any]:
+        statement = select(Announcement).filter_by(update_id=record.id)
+        return {"message": await context.session.scalar(statement)}

@@ -1,6 +1,8 @@
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.admin.core.context import AdminContext
@@ -11,6 +13,17 @@ from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.models import AUDIT_SEARCH_COLUMNS, HAS_UNREACHED_PERSONS, AuditEntry
 from fieldhouse.core.database import match_any_id
 from fieldhouse.households.models import Household, Person
+
+
+async def list_unreached_persons(session: AsyncSession, person_ids: list[UUID]) -> list[Person]:
+    persons = await session.scalars(
+        select(Person)
+        .options(joinedload(Person.household).joinedload(Household.head))
+        .where(match_any_id(Person.id, "person_ids"), Person.removed_at.is_(None))
+        .order_by(Person.last_name, Person.first_name, Person.id),
+        {"person_ids": person_ids},
+    )
+    return list(persons)
 
 
 class CallListView(RecordView[AuditEntry]):
@@ -32,11 +45,6 @@ class CallListView(RecordView[AuditEntry]):
         return and_(HAS_UNREACHED_PERSONS, context.match_branch(AuditEntry.branch_id))
 
     async def load_details(self, context: AdminContext, record: AuditEntry) -> dict[str, Any]:
-        persons = await context.session.scalars(
-            select(Person)
-            .options(joinedload(Person.household).joinedload(Household.head))
-            .where(match_any_id(Person.id, "person_ids"), Person.removed_at.is_(None))
-            .order_by(Person.last_name, Person.first_name, Person.id),
-            {"person_ids": record.unreached_person_ids},
-        )
-        return {"persons": persons.all()}
+        return {
+            "persons": await list_unreached_persons(context.session, record.unreached_person_ids)
+        }

@@ -36,6 +36,9 @@
     <tr>
       <td align="center" style="padding: 16px 24px; font: 13px/20px {{ body_font }}; color: #5F666D;">
         {{ _("Questions? Ask at your branch's front desk.") }}
+        {% if message.unsubscribe_url %}
+        <br><a href="{{ message.unsubscribe_url }}" style="color: #5F666D;">{{ _("Unsubscribe from branch news") }}</a>
+        {% endif %}
       </td>
     </tr>
   </table>

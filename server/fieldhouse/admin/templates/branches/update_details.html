@@ -5,6 +5,14 @@
 {{ record.posted_at | local_datetime(record.branch.timezone) }}
 {% endblock %}
 
+{% block actions %}
+  {% if not message %}{{ ui.button_link("Notify members", build_record_url("updates", record.id, "notify")) }}{% endif %}
+  {{ super() }}
+{% endblock %}
+
 {% block content %}
+{% if message %}
+  {{ ui.notice("Members will be notified." if message.is_pending else "Members were notified.", link=("View message", build_record_url("messages", message.id))) }}
+{% endif %}
 <p class="prose">{{ record.body }}</p>
 {% endblock %}

@@ -5,6 +5,7 @@
 {% set attendance_rows = roster.rows | selectattr("enrolled_span") | list %}
 {% set waitlist_rows = roster.rows | selectattr("is_waitlisted") | list %}
 {% set offer_note = ", and " ~ roster.offered_spot_count ~ " offered to the waitlist" if roster.offered_spot_count else "" %}
+{% set can_send_messages = get_context(request).has_permission(Permission.SEND_MESSAGES) %}
 {% set tone_by_mark = {"present": "success", "late": "warning", "absent": "danger"} %}
 
 {% macro person_cells(row) %}
@@ -16,6 +17,9 @@
 
 {% block actions %}
   {{ super() }}
+  {% if can_send_messages and roster.rows | selectattr("is_confirmed") | list %}
+    {{ ui.button_link("Message roster", build_view_url("messages", "new", audience="roster:" ~ record.id)) }}
+  {% endif %}
   {% if context.has_permission(Permission.EXPORT_DATA) %}
     {{ ui.button_link("Export for Excel", build_record_url("rosters", record.id, "exports/roster?format=xlsx")) }}
     {{ ui.button_link("Export CSV", build_record_url("rosters", record.id, "exports/roster")) }}
@@ -42,7 +46,7 @@
   {% endcall %}
 
   {% if waitlist_rows %}
-    {% call ui.section("Waitlist") %}
+    {% call ui.section("Waitlist", [("Message waitlist", build_view_url("messages", "new", audience="waitlist:" ~ record.id))] if can_send_messages else []) %}
       {% call(row) ui.table(["Name", "Contact", "Position", "Joined"], waitlist_rows) %}
         {{ person_cells(row) }}
         <td>{{ row.waitlist_position or parts.status_tag(row.registration) }}</td>
