@@ -20,13 +20,15 @@ from fieldhouse.member_import.stored_records import (
 async def plan_import(
     session: AsyncSession, member_import: MemberImport, *, lock: bool
 ) -> ImportPlan:
-    """Record the file's layout and return the changes, or raise InvalidFileError.
+    """Return the changes, or raise InvalidFileError.
 
     With `lock`, the file's stored households stay locked so that the plan can be written.
     """
     mapping = FileMapping.model_validate(member_import.mapping or {})
     table = read_table(member_import.file_name, member_import.content)
-    member_import.layout = describe_layout(table, mapping).model_dump(mode="json")
+    if not lock:
+        # Only for a preview: updating the row would block an import's progress reports.
+        member_import.layout = describe_layout(table, mapping).model_dump(mode="json")
     rows = parse_rows(map_rows(table, mapping))
     stored = await load_stored_records(
         session, rows, branch_ids=member_import.branch_ids, lock=lock

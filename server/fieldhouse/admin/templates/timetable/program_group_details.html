@@ -3,6 +3,11 @@
 
 {% block subtitle %}{{ record.branch }} · Members choose between {{ record.unit }}s{% endblock %}
 
+{% block actions %}
+  {{ super() }}
+  {{ ui.button_link("Message group", build_view_url("messages", "new", audience="program_group:" ~ record.id)) }}
+{% endblock %}
+
 {% block content %}
 <div class="stack">
   {% if record.description %}
