@@ -8,7 +8,7 @@ from sqlalchemy import Text, update
 from dev.factories.admin import create_admin
 from dev.factories.catalog import create_class, create_empty_series, create_event
 from dev.factories.closures import create_holiday
-from dev.factories.pricing import create_aid_grant, create_promo_code
+from dev.factories.pricing import create_aid_grant
 from dev.factories.records import insert_record
 from dev.factories.rentals import create_closure, create_rental_request
 from fieldhouse.admin.models import AdminRole, AuditEntry
@@ -58,7 +58,6 @@ async def records(session, settings, gateway, branch, staff, global_admin_accoun
     await create_class(session, branch, series_id=(await create_empty_series(session, branch)).id)
     await insert_record(session, DeletionRequest, {"user": records["adult_user"], "branch": branch})
     await create_aid_grant(session, staff.person.household)
-    await create_promo_code(session, branch)
     call_list = {"action": "Cancel class", "unreached_person_ids": [staff.person_id]}
     await insert_record(session, AuditEntry, call_list | {"account": global_admin_account})
     return records
