@@ -1,14 +1,14 @@
 """A substitute instructor: the name that members see and the assignment, in one change."""
 
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.catalog.models import Occurrence, StaffAssignment
+from fieldhouse.catalog.models import Occurrence, Offering, StaffAssignment
 from fieldhouse.catalog.notifications import build_reassignment_notices, list_assignments
 from fieldhouse.notifications.sending import send_notices
 from fieldhouse.timetable.locking import lock_occurrences
@@ -51,6 +51,25 @@ async def assign_substitute(
             changes_by_offering[occurrence.offering].append(_set_substitute(occurrence, name))
     change_notices = await build_change_notices(session, changes_by_offering)
     await send_notices(session, build_reassignment_notices(previous, current) + change_notices)
+
+
+async def list_remaining_staff(
+    session: AsyncSession, occurrence: Occurrence
+) -> Sequence[tuple[UUID, str | None]]:
+    """Return each assigned user id and instructor name, for `occurrence` and the later ones."""
+    series_id = occurrence.offering.series_id
+    rows = await session.execute(
+        select(StaffAssignment.user_id, Occurrence.instructor)
+        .distinct()
+        .join_from(StaffAssignment, Occurrence)
+        .join(Occurrence.offering)
+        .where(
+            Offering.series_id == series_id if series_id else Offering.id == occurrence.offering_id,
+            Occurrence.starts_at >= occurrence.starts_at,
+            Occurrence.cancelled_at.is_(None),
+        )
+    )
+    return rows.all()
 
 
 def get_regular_instructor(occurrence: Occurrence) -> str | None:

@@ -2,8 +2,6 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
-
 from fieldhouse.admin.core.choice_fields import CheckboxesField, RecordField, coerce_id
 from fieldhouse.admin.core.fields import TextField
 from fieldhouse.admin.core.permissions import Permission
@@ -14,12 +12,12 @@ from fieldhouse.admin.timetable.occurrence_actions import (
     is_editable,
     list_scope_offering_ids,
 )
-from fieldhouse.catalog.models import Occurrence, OfferingKind, StaffAssignment
+from fieldhouse.catalog.models import Occurrence, OfferingKind
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.core.text import has_same_words
 from fieldhouse.timetable.staffing import list_assignable_users
-from fieldhouse.timetable.substitutes import assign_substitute
+from fieldhouse.timetable.substitutes import assign_substitute, list_remaining_staff
 
 
 class SubstituteForm(ScopeForm):
@@ -28,7 +26,7 @@ class SubstituteForm(ScopeForm):
         "Name members see", is_required=False, description="If empty, the substitute's own name."
     )
     replaced_user_ids = CheckboxesField(
-        "Stands in for", coerce=coerce_id, description="They are taken off the session and told."
+        "Stands in for", coerce=coerce_id, description="They are taken off those dates and told."
     )
 
 
@@ -50,10 +48,12 @@ class AssignSubstitute(RecordAction[Occurrence, SubstituteForm]):
         return describe_dates(self.record, includes_following=form.includes_following)
 
     async def get_initial_data(self) -> dict[str, Any]:
-        names, instructor = await self._load_assigned_names(), self.record.instructor or ""
+        names = await self._load_staff_names()
         return {
             "replaced_user_ids": [
-                user_id for user_id, name in names.items() if has_same_words(name, instructor)
+                user_id
+                for user_id, instructor in await list_remaining_staff(self.session, self.record)
+                if user_id in names and has_same_words(names[user_id], instructor or "")
             ]
         }
 
@@ -86,7 +86,7 @@ class AssignSubstitute(RecordAction[Occurrence, SubstituteForm]):
         return {user.id: user.person.full_name for user in users}
 
     async def _load_assigned_names(self) -> dict[UUID, str]:
-        statement = select(StaffAssignment.user_id).filter_by(occurrence_id=self.record.id)
-        assigned_ids = set(await self.session.scalars(statement))
+        rows = await list_remaining_staff(self.session, self.record)
+        assigned_ids = {user_id for user_id, _instructor in rows}
         names = await self._load_staff_names()
         return {user_id: name for user_id, name in names.items() if user_id in assigned_ids}

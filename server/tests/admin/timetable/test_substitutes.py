@@ -1,18 +1,12 @@
 import pytest
 from sqlalchemy import select
 
-from dev.factories.catalog import (
-    create_class,
-    create_staff_assignment,
-)
+from dev.factories.catalog import create_class, create_staff_assignment
 from dev.factories.registrations import create_registration
-from fieldhouse.catalog.models import (
-    StaffAssignment,
-)
+from fieldhouse.catalog.models import Occurrence, StaffAssignment
 from tests.support.admin import read_errors
-from tests.support.notifications import (
-    list_unread_titles,
-)
+from tests.support.notifications import list_unread_titles
+from tests.support.timetable import PROGRAM_FORM, list_occurrence_values
 
 
 @pytest.fixture
@@ -52,3 +46,38 @@ async def test_substitute_needs_a_login_or_a_name(admin_client, substitute_page)
     response = await admin_client.submit_page(substitute_page)
 
     assert read_errors(response) == ["Choose the substitute, or type their name."]
+
+
+@pytest.fixture(params=["classes", "programs"])
+async def first_session_url(request, session, admin_client, staff):
+    """The first of three weekly sessions that `staff` teaches."""
+    values = {"instructor": staff.person.full_name, "staff_user_ids": [str(staff.id)]}
+    await admin_client.submit_form(f"/admin/{request.param}/new", PROGRAM_FORM | values)
+    return f"/admin/sessions/{(await list_occurrence_values(session, Occurrence.id))[0]}"
+
+
+@pytest.fixture
+def save_for_one_date_then_all(admin_client, first_session_url):
+    async def save_for_one_date_then_all(action_slug, values):
+        for scope in ("single", "following"):
+            page = await admin_client.get(f"{first_session_url}/{action_slug}")
+            await admin_client.submit_page(page, values | {"scope": scope})
+
+    return save_for_one_date_then_all
+
+
+@pytest.mark.parametrize("action_slug", ["substitute", "edit"])
+async def test_substitute_of_one_date_extends_to_later_dates(
+    session, save_for_one_date_then_all, action_slug
+):
+    await save_for_one_date_then_all(action_slug, {"instructor": "Noor"})
+
+    assert await list_occurrence_values(session, Occurrence.instructor) == ["Noor"] * 3
+
+
+async def test_extended_substitute_replaces_the_regular_instructor_on_later_dates(
+    session, save_for_one_date_then_all, volunteer
+):
+    await save_for_one_date_then_all("substitute", {"user_id": str(volunteer.id)})
+
+    assert list(await session.scalars(select(StaffAssignment.user_id))) == [volunteer.id] * 3
