@@ -28,6 +28,8 @@ from fieldhouse.timetable.locking import (
 )
 
 MAX_CLOSURE_DURATION = timedelta(days=366)
+# The preview has a checkbox for each occurrence, and Starlette parses at most 1,000 form fields.
+MAX_AFFECTED_OCCURRENCE_COUNT = 900
 
 
 class Outcome(StrEnum):
@@ -119,6 +121,9 @@ async def _build_impact(
         and item.id not in kept_occurrence_ids
         and find_closure([closure], item.space_id, item.starts_at, item.ends_at)
     ]
+    if len(occurrences) > MAX_AFFECTED_OCCURRENCE_COUNT:
+        message = _("That's too many sessions for one closure. Split it into shorter periods.")
+        raise InvalidInputError({"endsAt": message})
     occurrences.sort(key=lambda item: (item.starts_at, item.offering.title, item.id))
     now = get_current_time()
     cancelled_counts = Counter(item.offering for item in occurrences if item.starts_at > now)

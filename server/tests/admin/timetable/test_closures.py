@@ -18,8 +18,9 @@ from fieldhouse.catalog.models import (
 )
 from fieldhouse.checkout.rental_decisions import approve_rental
 from fieldhouse.notifications.types import NotificationType
+from fieldhouse.timetable.closing import impact
 from fieldhouse.timetable.closing.closures import apply_closure
-from tests.support.admin import read_text
+from tests.support.admin import read_errors, read_text
 from tests.support.notifications import (
     list_mail_subjects,
     list_notification_bodies,
@@ -69,6 +70,15 @@ async def test_preview_cancels_nothing(session, admin_client, booking):
 
     assert "Households affected 1" in read_text(preview)
     assert await get_stored_status(session, booking) == "confirmed"
+
+
+@pytest.mark.usefixtures("booking")
+async def test_preview_refuses_more_sessions_than_its_form_can_submit(admin_client, monkeypatch):
+    monkeypatch.setattr(impact, "MAX_AFFECTED_OCCURRENCE_COUNT", 0)
+
+    assert read_errors(await admin_client.preview_form(CLOSURE_PATH)) == [
+        "That's too many sessions for one closure. Split it into shorter periods."
+    ]
 
 
 async def test_closure_cancels_a_class_booking(session, close_branch, booking):
