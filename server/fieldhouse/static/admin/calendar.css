@@ -195,3 +195,27 @@
 .week-calendar td > * {
   margin-bottom: 3px;
 }
+
+@media (width < 600px) {
+  /* Few columns fit, so the spaces in use come first. */
+  .calendar-column[data-tracks='0'] {
+    order: 1;
+  }
+
+  /* components.css stacks the cells, so each space lists only the days that have an entry. */
+  .table .week-calendar {
+    min-width: 0;
+
+    tbody th {
+      grid-column: 1 / -1;
+      padding: 0;
+      border: 0;
+      color: var(--text);
+    }
+
+    td:not(:has(*)),
+    tbody tr:not(:has(td > *)) {
+      display: none;
+    }
+  }
+}
