@@ -49,7 +49,9 @@ async def _create_camp(session: AsyncSession, center: SampleCenter, forms: list[
         session, center.riverside, title="Summer Day Camp", description=description
     )
     lodge = await create_space(session, center.riverside, name="Camp Lodge")
-    extras = [build_extra("Aftercare", 4000), build_extra("Lunch", 3000)]
+    aftercare = build_extra("Aftercare", 4000)
+    aftercare["pickup_time"] = "18:00"
+    extras = [aftercare, build_extra("Lunch", 3000)]
     first_day_offset = (get_camp_start(center.today) - center.today).days - 7
     for index, theme in enumerate(CAMP_THEMES):
         start_times = [

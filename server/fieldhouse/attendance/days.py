@@ -57,9 +57,13 @@ _ENTRY_TYPE_BY_MARK = {
 
 
 def get_day_status(
-    occurrence: Occurrence, history: History, *, has_absence_report: bool
+    occurrence: Occurrence,
+    history: History,
+    *,
+    has_absence_report: bool,
+    aftercare_ends_at: datetime | None,
 ) -> DayStatus:
-    has_ended = occurrence.ends_at <= get_current_time()
+    has_ended = (aftercare_ends_at or occurrence.ends_at) <= get_current_time()
     if history.pickup is not None:
         return DayStatus.PICKED_UP
     if history.mark in (Mark.PRESENT, Mark.LATE):

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.announcements.models import Announcement
 from fieldhouse.attendance.absences import load_absence_reports
+from fieldhouse.attendance.aftercare import find_aftercare_end
 from fieldhouse.attendance.class_spots import load_class_spots
 from fieldhouse.attendance.days import get_day_status, load_timeline
 from fieldhouse.attendance.deadlines import get_edit_deadline, get_opening_time
@@ -76,7 +77,7 @@ async def load_roster_response(
         session=build_occurrence_response(staff_occurrence),
         persons=[
             _build_roster_person(
-                entry, reports.get((occurrence_id, entry.person.id)), offering.branch.timezone
+                staff_occurrence.occurrence, entry, reports.get((occurrence_id, entry.person.id))
             )
             for entry in entries
         ],
@@ -99,6 +100,8 @@ async def load_day_response(
         session, occurrence_ids=occurrence_ids, person_ids=[person.id]
     )
     pickup_adults = await get_pickup_adults(session, [person])
+    [entry] = await list_roster_entries(session, [occurrence.id], person_ids=[person.id])
+    aftercare_ends_at = find_aftercare_end(offering, occurrence, entry.participant)
     return DayResponse(
         title=offering.title,
         category=offering.category,
@@ -107,7 +110,13 @@ async def load_day_response(
         person=person,
         is_minor=is_minor(person.date_of_birth, get_current_date(offering.branch.timezone)),
         session=occurrence,
-        status=get_day_status(occurrence, histories[key], has_absence_report=key in reports),
+        aftercare_ends_at=aftercare_ends_at,
+        status=get_day_status(
+            occurrence,
+            histories[key],
+            has_absence_report=key in reports,
+            aftercare_ends_at=aftercare_ends_at,
+        ),
         timeline=await load_timeline(
             session, histories[key], occurrence_id=occurrence.id, person_id=person.id
         ),
@@ -180,17 +189,18 @@ async def build_attendance_responses(
 
 
 def _build_roster_person(
-    entry: RosterEntry, report: AbsenceReport | None, timezone: str
+    occurrence: Occurrence, entry: RosterEntry, report: AbsenceReport | None
 ) -> RosterPerson:
-    person = entry.person
+    person, offering = entry.person, occurrence.offering
     return RosterPerson(
         id=person.id,
         first_name=person.first_name,
         last_name=person.last_name,
         household_id=person.household_id,
-        is_minor=is_minor(person.date_of_birth, get_current_date(timezone)),
+        is_minor=is_minor(person.date_of_birth, get_current_date(offering.branch.timezone)),
         is_enrolled=entry.is_enrolled,
         extras=entry.extra_names,
+        aftercare_ends_at=find_aftercare_end(offering, occurrence, entry.participant),
         absence_note=report.note if report else None,
     )
 

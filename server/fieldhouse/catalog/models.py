@@ -1,6 +1,6 @@
 from datetime import date, datetime, time
 from enum import StrEnum
-from typing import TypedDict
+from typing import NotRequired, TypedDict
 from uuid import UUID
 
 from sqlalchemy import (
@@ -157,6 +157,8 @@ class ProgramExtra(TypedDict):
     id: str
     name: str
     price_cents: int
+    # For aftercare: the local time, as HH:MM, by which the participant must be picked up.
+    pickup_time: NotRequired[str]
 
 
 # The columns of Offering that a copy needs in order to cost the same.

@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from datetime import time
 from uuid import UUID, uuid4
 
 from fieldhouse.catalog.models import Offering, ProgramExtra
@@ -11,14 +12,24 @@ from fieldhouse.core.text import build_text_key
 
 
 @dataclass(frozen=True, kw_only=True)
+class ExtraDetails:
+    name: str
+    price_cents: int
+    pickup_time: time | None
+
+
+@dataclass(frozen=True, kw_only=True)
 class PriceRules:
     membership_prices: Mapping[UUID, int]
-    # The name and price in cents of each extra.
-    extras: Sequence[tuple[str, int]]
+    extras: Sequence[ExtraDetails]
     sibling_discount_percent: int
     deposit_cents: int | None
     balance_due_days: int | None
     is_childcare: bool
+
+
+def get_pickup_time(extra: ProgramExtra) -> time | None:
+    return time.fromisoformat(extra["pickup_time"]) if "pickup_time" in extra else None
 
 
 def set_price_rules(offering: Offering, rules: PriceRules) -> None:
@@ -26,10 +37,8 @@ def set_price_rules(offering: Offering, rules: PriceRules) -> None:
     _validate_rules(rules)
     extra_ids = {build_text_key(extra["name"]): extra["id"] for extra in offering.extras}
     offering.extras = [
-        ProgramExtra(
-            id=extra_ids.get(build_text_key(name), str(uuid4())), name=name, price_cents=price_cents
-        )
-        for name, price_cents in rules.extras
+        _build_extra(extra_ids.get(build_text_key(details.name), str(uuid4())), details)
+        for details in rules.extras
     ]
     offering.membership_prices = {str(id): cents for id, cents in rules.membership_prices.items()}
     offering.sibling_discount_percent = rules.sibling_discount_percent
@@ -38,8 +47,15 @@ def set_price_rules(offering: Offering, rules: PriceRules) -> None:
     offering.is_childcare = rules.is_childcare
 
 
+def _build_extra(extra_id: str, details: ExtraDetails) -> ProgramExtra:
+    extra = ProgramExtra(id=extra_id, name=details.name, price_cents=details.price_cents)
+    if details.pickup_time is not None:
+        extra["pickup_time"] = details.pickup_time.isoformat("minutes")
+    return extra
+
+
 def _validate_rules(rules: PriceRules) -> None:
-    if len({build_text_key(name) for name, _price_cents in rules.extras}) < len(rules.extras):
+    if len({build_text_key(extra.name) for extra in rules.extras}) < len(rules.extras):
         raise InvalidInputError({"extras": _("Give each extra a different name.")})
     if (rules.deposit_cents is None) != (rules.balance_due_days is None):
         field_name = "depositCents" if rules.deposit_cents is None else "balanceDueDays"

@@ -52,6 +52,7 @@ function addPersonFields(person: { id: string }): void {
     isMinor: true,
     isEnrolled: true,
     extras: [],
+    aftercareEndsAt: null,
     absenceNote: null,
   })
 }

@@ -22,7 +22,7 @@ export function DayHeading({ day }: Props) {
     awaitsPickup && !session.cancelledAt
       ? [
           formatRelativeDay(session.endsAt, timezone),
-          t('pickupBy', { time: formatTime(session.endsAt, timezone) }),
+          t('pickupBy', { time: formatTime(day.aftercareEndsAt ?? session.endsAt, timezone) }),
         ]
       : [
           formatRelativeDay(session.startsAt, timezone),

@@ -31,7 +31,8 @@ const day: DayResponse = {
       text: 'Cetirizine, 5 mg',
     },
   ],
-  pickupAdultNames: ['Dana Whitfield'],
+  aftercareEndsAt: null,
+ pickupAdultNames: ['Dana Whitfield'],
   previousSessionId: 'session-11',
   nextSessionId: 'session-13',
   remainingSessions: [

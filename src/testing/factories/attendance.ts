@@ -61,6 +61,7 @@ export function createRosterPerson(
     isMinor: true,
     isEnrolled: true,
     extras: [],
+    aftercareEndsAt: null,
     absenceNote: null,
     ...overrides,
   }

@@ -7,12 +7,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import FormData
 from wtforms import BooleanField, Form
 
-from fieldhouse.admin.core.fields import IntegerField, MoneyField, RowsField, TextField
+from fieldhouse.admin.core.fields import IntegerField, MoneyField, RowsField, TextField, TimeField
 from fieldhouse.admin.core.record_pages import EditAction
 from fieldhouse.catalog.models import Offering
 from fieldhouse.households.models import MembershipType
 from fieldhouse.pricing.deposits import get_due_date
-from fieldhouse.pricing.program_prices import PriceRules, set_price_rules
+from fieldhouse.pricing.program_prices import (
+    ExtraDetails,
+    PriceRules,
+    get_pickup_time,
+    set_price_rules,
+)
 from fieldhouse.registrations.locking import lock_offering
 
 MAX_EXTRA_COUNT = 10
@@ -21,6 +26,7 @@ MAX_EXTRA_COUNT = 10
 class ProgramExtraRow(Form):
     name = TextField("Name", max_length=60)
     price_cents = MoneyField("Price per person")
+    pickup_time = TimeField("Pickup by", is_required=False)
 
 
 class PriceRulesForm(Form):
@@ -37,7 +43,10 @@ class PriceRulesForm(Form):
         ProgramExtraRow,
         max_row_count=MAX_EXTRA_COUNT,
         add_label="Add extra",
-        description="Such as aftercare or lunch. They aren't discounted, and rosters show them.",
+        description=(
+            "Such as aftercare or lunch. They aren't discounted, and rosters show them. "
+            "Give aftercare a pickup time, so that its children aren't flagged as late before then."
+        ),
     )
     deposit_cents = MoneyField("Deposit per spot", minimum_cents=1, is_required=False)
     balance_due_days = IntegerField(
@@ -84,7 +93,8 @@ class EditPriceRules(EditAction[Offering, PriceRulesForm]):
 
     async def get_initial_data(self) -> dict[str, Any]:
         prices = {_get_field_name(id): cents for id, cents in self.record.membership_prices.items()}
-        return await super().get_initial_data() | prices
+        extras = [{**extra, "pickup_time": get_pickup_time(extra)} for extra in self.record.extras]
+        return await super().get_initial_data() | prices | {"extras": extras}
 
     async def create_form(self, form_data: FormData | None) -> PriceRulesForm:
         class FormWithPrices(PriceRulesForm):
@@ -117,7 +127,7 @@ class EditPriceRules(EditAction[Offering, PriceRulesForm]):
         prices = {item.id: form[_get_field_name(item.id)].data for item in self.membership_types}
         rules = PriceRules(
             membership_prices={id: cents for id, cents in prices.items() if cents is not None},
-            extras=[(row["name"], row["price_cents"]) for row in form.extras.data],
+            extras=[ExtraDetails(**row) for row in form.extras.data],
             sibling_discount_percent=form.sibling_discount_percent.data or 0,
             deposit_cents=form.deposit_cents.data,
             balance_due_days=form.balance_due_days.data,

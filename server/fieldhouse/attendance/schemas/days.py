@@ -57,6 +57,8 @@ class DayResponse(ResponseModel):
     person: PersonSummary
     is_minor: bool
     session: DaySession
+    # The later pickup time that an extra gives the person.
+    aftercare_ends_at: datetime | None
     status: DayStatus
     timeline: list[TimelineEntryResponse]
     pickup_adult_names: list[str]

@@ -107,6 +107,8 @@ class RosterPerson(NamedPerson):
     # False for someone who has withdrawn or been cancelled since the session began.
     is_enrolled: bool
     extras: list[str]
+    # The later pickup time that an extra gives the person.
+    aftercare_ends_at: datetime | None
     # Null without a reported absence. It can be empty.
     absence_note: str | None
 

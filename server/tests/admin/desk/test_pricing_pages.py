@@ -39,6 +39,18 @@ async def test_price_rules_are_saved_and_shown(admin_client, household, prices_p
     assert "Childcare Yes" in text
 
 
+async def test_pickup_time_of_an_extra_returns_in_the_form(admin_client, prices_path):
+    data = {
+        "extras-0-name": "Aftercare",
+        "extras-0-price_cents": "40",
+        "extras-0-pickup_time": "17:30",
+    }
+
+    await admin_client.submit_form(prices_path, data)
+
+    assert 'value="17:30"' in (await admin_client.get(prices_path)).text
+
+
 async def test_app_lists_the_price_of_the_member_s_type(client, program, household):
     program.membership_prices = {str(household.membership_type_id): 3500}
 

@@ -8,13 +8,15 @@ import { HereRow } from './HereRow'
 import { HistorySheet } from './HistorySheet'
 import { PickedUpRow } from './PickedUpRow'
 import { RosterList, type RosterTabProps } from './RosterList'
+import { useOverduePersons } from './useOverduePersons'
 import { usePersonsByPresence } from './usePersonsByPresence'
 import { useSessionPhase } from './useSessionPhase'
 
 export function HereTab(props: RosterTabProps) {
   const { t } = useTranslation('attendance')
   const { session } = props.roster
-  const { lockReason, isPickupDue } = useSessionPhase(session)
+  const { lockReason } = useSessionPhase(session)
+  const overduePersons = useOverduePersons(session)
   const presentPersons = usePersonsByPresence(session.id, 'here')
   const pickedUpPersons = usePersonsByPresence(session.id, 'pickedUp')
   const [pickupPerson, setPickupPerson] = useState<RosterPerson>()
@@ -31,7 +33,7 @@ export function HereTab(props: RosterTabProps) {
       <HereRow
         session={session}
         person={person}
-        isOverdue={person.isMinor && isPickupDue}
+        isOverdue={overduePersons.includes(person)}
         onPickUp={canRelease ? () => setPickupPerson(person) : undefined}
       />
     )

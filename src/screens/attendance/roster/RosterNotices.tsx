@@ -9,7 +9,7 @@ import { useAppSelector } from '../../../redux/hooks'
 import { spacing } from '../../../theme'
 import { FlaggedPickupNotice } from '../pickup/FlaggedPickupNotice'
 import { MissingSheetsNotice } from '../safety/MissingSheetsNotice'
-import { usePersonsByPresence } from './usePersonsByPresence'
+import { useOverduePersons } from './useOverduePersons'
 import { useSessionPhase } from './useSessionPhase'
 
 type Props = { roster: StoredRoster }
@@ -17,10 +17,8 @@ type Props = { roster: StoredRoster }
 export function RosterNotices({ roster }: Props) {
   const { t } = useTranslation('attendance')
   const { session, persons } = roster
-  const { lockReason, isPickupDue } = useSessionPhase(session)
-  const childCount = usePersonsByPresence(session.id, 'here').filter(
-    ({ isMinor }) => isMinor,
-  ).length
+  const { lockReason } = useSessionPhase(session)
+  const overdueCount = useOverduePersons(session).length
   const flaggedPersons = useAppSelector(
     (state) =>
       persons.filter(({ id }) => selectPersonAttendance(state, session.id, id).isPickupFlagged),
@@ -44,11 +42,11 @@ export function RosterNotices({ roster }: Props) {
           style={styles.notice}
         />
       )}
-      {isPickupDue && !session.cancelledAt && childCount > 0 && (
+      {!session.cancelledAt && overdueCount > 0 && (
         <Notice
           tone="warning"
           icon="clock-alert-outline"
-          message={t('here.overdueCount', { count: childCount })}
+          message={t('here.overdueCount', { count: overdueCount })}
           style={styles.notice}
         />
       )}

@@ -89,6 +89,21 @@ test.each([
   },
 )
 
+test('a child in aftercare is not flagged after the session has ended', async () => {
+  const aftercareEndsAt = new Date(Date.now() + 3_600_000).toISOString()
+
+  await openRoster(
+    createRoster({
+      session: createSession({ startsInHours: -2 }),
+      persons: [{ ...ava, aftercareEndsAt }],
+      attendance: [createAttendance()],
+    }),
+  )
+
+  await screen.findByLabelText('Pick up: Ava Whitfield')
+  expect(screen.queryByText('Not picked up')).toBeNull()
+})
+
 test('the Health tab lists only the people with a health alert', async () => {
   await openRosterWithSheets()
 
