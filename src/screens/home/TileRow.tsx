@@ -40,7 +40,7 @@ export function TileRow({ tiles, title, counts = {} }: Props) {
             <Text variant="bodySmallMedium" align="center" style={styles.label}>
               {t(`tiles.${feature}`)}
             </Text>
-            <CountBadge count={counts[feature] ?? 0} style={!isCompact && styles.badge} />
+            <CountBadge count={counts[feature] ?? 0} style={[styles.badge, isCompact && styles.compactBadge]} />
           </Touchable>
         ))}
       </View>
@@ -63,6 +63,7 @@ function createStyles({ colors }: Theme) {
     },
     compactTile: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
     badge: { position: 'absolute', top: 6, right: 6 },
+    compactBadge: { top: spacing.xxs, right: spacing.xxs },
     label: { flexShrink: 1, fontSize: 13, lineHeight: 18 },
   })
 }

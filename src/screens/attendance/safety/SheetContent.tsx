@@ -57,8 +57,10 @@ export function SheetContent({ session, person, sheet, fetchedAt }: Props) {
               t('common:ages.exact', { count: sheet.age }),
               session.title,
               formatRelativeDay(startsAt, timezone),
-              t('sheet.updated', { age: formatTimeAgo(fetchedAt, now) }),
             )}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t('sheet.updated', { age: formatTimeAgo(fetchedAt, now) })}
           </Text>
         </View>
       </View>
