@@ -32,7 +32,7 @@ const day: DayResponse = {
     },
   ],
   aftercareEndsAt: null,
- pickupAdultNames: ['Dana Whitfield'],
+  pickupAdultNames: ['Dana Whitfield'],
   previousSessionId: 'session-11',
   nextSessionId: 'session-13',
   remainingSessions: [

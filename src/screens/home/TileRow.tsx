@@ -40,7 +40,10 @@ export function TileRow({ tiles, title, counts = {} }: Props) {
             <Text variant="bodySmallMedium" align="center" style={styles.label}>
               {t(`tiles.${feature}`)}
             </Text>
-            <CountBadge count={counts[feature] ?? 0} style={[styles.badge, isCompact && styles.compactBadge]} />
+            <CountBadge
+              count={counts[feature] ?? 0}
+              style={[styles.badge, isCompact && styles.compactBadge]}
+            />
           </Touchable>
         ))}
       </View>
