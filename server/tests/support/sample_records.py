@@ -55,7 +55,7 @@ async def create_branch_records(session, settings, branch, *, assignees):
         "event": await catalog.create_event(session, branch, starts_in=timedelta(hours=1)),
         "camp": camp,
         "next_camp": await catalog.create_program(
-            session, branch, starts_in=timedelta(days=37), group_id=group.id
+            session, branch, starts_in=timedelta(days=37), group_id=group.id, price_cents=4500
         ),
         "group": group,
         "concert": await catalog.create_event(session, branch, starts_in=timedelta(days=5)),
