@@ -133,6 +133,9 @@ const injectedRtkApi = api
           url: `/persons/${encodeURIComponent(String(queryArg.personId))}`,
           method: 'PUT',
           body: queryArg.personUpdate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['family', 'me', 'catalog', 'registrations'],
       }),
@@ -140,6 +143,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/persons/${encodeURIComponent(String(queryArg.personId))}`,
           method: 'DELETE',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['family', 'me', 'catalog'],
       }),
@@ -279,6 +285,9 @@ const injectedRtkApi = api
           url: `/persons/${encodeURIComponent(String(queryArg.personId))}/health`,
           method: 'PATCH',
           body: queryArg.healthRecordUpdate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['family'],
       }),
@@ -298,6 +307,9 @@ const injectedRtkApi = api
           url: `/contacts/${encodeURIComponent(String(queryArg.contactId))}`,
           method: 'PUT',
           body: queryArg.contactUpdate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['family'],
       }),
@@ -305,6 +317,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/contacts/${encodeURIComponent(String(queryArg.contactId))}`,
           method: 'DELETE',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
           params: {
             version: queryArg.version,
             otherPersonIds: queryArg.otherPersonIds,
@@ -333,6 +348,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/pickup-restrictions/${encodeURIComponent(String(queryArg.restrictionId))}`,
           method: 'DELETE',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['family'],
       }),
@@ -352,6 +370,9 @@ const injectedRtkApi = api
           url: `/immunizations/${encodeURIComponent(String(queryArg.immunizationId))}`,
           method: 'PUT',
           body: queryArg.immunizationUpdate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['family'],
       }),
@@ -359,6 +380,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/immunizations/${encodeURIComponent(String(queryArg.immunizationId))}`,
           method: 'DELETE',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
           params: {
             version: queryArg.version,
           },
@@ -379,14 +403,26 @@ const injectedRtkApi = api
         providesTags: ['privacy', 'family', 'registrations', 'billing'],
       }),
       requestDeletion: build.mutation<RequestDeletionApiResponse, RequestDeletionApiArg>({
-        query: () => ({ url: `/me/deletion-request`, method: 'PUT' }),
+        query: (queryArg) => ({
+          url: `/me/deletion-request`,
+          method: 'PUT',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
         invalidatesTags: ['privacy'],
       }),
       withdrawDeletionRequest: build.mutation<
         WithdrawDeletionRequestApiResponse,
         WithdrawDeletionRequestApiArg
       >({
-        query: () => ({ url: `/me/deletion-request`, method: 'DELETE' }),
+        query: (queryArg) => ({
+          url: `/me/deletion-request`,
+          method: 'DELETE',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
         invalidatesTags: ['privacy'],
       }),
       listPrograms: build.query<ListProgramsApiResponse, ListProgramsApiArg>({
@@ -569,7 +605,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
           method: 'PUT',
-          body: queryArg.orderCreate,
+          body: queryArg.orderUpdate,
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
@@ -580,7 +616,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/registrations/${encodeURIComponent(String(queryArg.id))}/participants`,
           method: 'PUT',
-          body: queryArg.participantsUpdate,
+          body: queryArg.participantsEdit,
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
@@ -633,6 +669,7 @@ const injectedRtkApi = api
           body: queryArg.formResponsesCreate,
           headers: {
             Prefer: queryArg.prefer,
+            'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
         invalidatesTags: [],
@@ -864,6 +901,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/cards/${encodeURIComponent(String(queryArg.cardId))}`,
           method: 'DELETE',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['cards'],
       }),
@@ -1270,11 +1310,13 @@ export type GetPersonApiArg = {
 export type UpdatePersonApiResponse = /** status 200 Successful Response */ PersonDetailResponse
 export type UpdatePersonApiArg = {
   personId: string
+  'Idempotency-Key'?: string | null
   personUpdate: PersonUpdate
 }
 export type RemovePersonApiResponse = unknown
 export type RemovePersonApiArg = {
   personId: string
+  'Idempotency-Key'?: string | null
 }
 export type UpdatePersonPermissionsApiResponse = unknown
 export type UpdatePersonPermissionsApiArg = {
@@ -1348,6 +1390,7 @@ export type UpdateHealthRecordApiResponse =
   /** status 200 Successful Response */ HealthRecordResponse
 export type UpdateHealthRecordApiArg = {
   personId: string
+  'Idempotency-Key'?: string | null
   healthRecordUpdate: HealthRecordUpdate
 }
 export type CreateContactApiResponse = /** status 201 Successful Response */ ContactSummary
@@ -1359,6 +1402,7 @@ export type CreateContactApiArg = {
 export type UpdateContactApiResponse = unknown
 export type UpdateContactApiArg = {
   contactId: string
+  'Idempotency-Key'?: string | null
   contactUpdate: ContactUpdate
 }
 export type DeleteContactApiResponse = unknown
@@ -1366,6 +1410,7 @@ export type DeleteContactApiArg = {
   contactId: string
   version?: number | null
   otherPersonIds?: string[]
+  'Idempotency-Key'?: string | null
 }
 export type CreatePickupRestrictionApiResponse =
   /** status 201 Successful Response */ PickupRestrictionResponse
@@ -1377,6 +1422,7 @@ export type CreatePickupRestrictionApiArg = {
 export type DeletePickupRestrictionApiResponse = unknown
 export type DeletePickupRestrictionApiArg = {
   restrictionId: string
+  'Idempotency-Key'?: string | null
 }
 export type CreateImmunizationApiResponse =
   /** status 201 Successful Response */ ImmunizationResponse
@@ -1389,12 +1435,14 @@ export type UpdateImmunizationApiResponse =
   /** status 200 Successful Response */ ImmunizationResponse
 export type UpdateImmunizationApiArg = {
   immunizationId: string
+  'Idempotency-Key'?: string | null
   immunizationUpdate: ImmunizationUpdate
 }
 export type DeleteImmunizationApiResponse = unknown
 export type DeleteImmunizationApiArg = {
   immunizationId: string
   version?: number | null
+  'Idempotency-Key'?: string | null
 }
 export type DownloadImmunizationFileApiResponse = /** status 200 Successful Response */ Blob
 export type DownloadImmunizationFileApiArg = {
@@ -1405,9 +1453,13 @@ export type GetDeletionStatusApiResponse =
   /** status 200 Successful Response */ DeletionStatusResponse
 export type GetDeletionStatusApiArg = void
 export type RequestDeletionApiResponse = unknown
-export type RequestDeletionApiArg = void
+export type RequestDeletionApiArg = {
+  'Idempotency-Key'?: string | null
+}
 export type WithdrawDeletionRequestApiResponse = unknown
-export type WithdrawDeletionRequestApiArg = void
+export type WithdrawDeletionRequestApiArg = {
+  'Idempotency-Key'?: string | null
+}
 export type ListProgramsApiResponse = /** status 200 Successful Response */ ProgramPage
 export type ListProgramsApiArg = {
   cursor?: string | null
@@ -1515,14 +1567,14 @@ export type UpdateOrderApiResponse = /** status 200 Successful Response */ Order
 export type UpdateOrderApiArg = {
   id: string
   'Idempotency-Key'?: string | null
-  orderCreate: OrderCreate
+  orderUpdate: OrderUpdate
 }
 export type UpdateParticipantsApiResponse =
   /** status 200 Successful Response */ RegistrationWithCheckout
 export type UpdateParticipantsApiArg = {
   id: string
   'Idempotency-Key'?: string | null
-  participantsUpdate: ParticipantsUpdate
+  participantsEdit: ParticipantsEdit
 }
 export type UpdateExtrasApiResponse = /** status 200 Successful Response */ CheckoutState
 export type UpdateExtrasApiArg = {
@@ -1553,6 +1605,7 @@ export type SignFormsApiArg = {
   id: string
   /** `return=representation` gives 200 with the wizard's state in place of 204. */
   prefer?: string
+  'Idempotency-Key'?: string | null
   formResponsesCreate: FormResponsesCreate
 }
 export type ConfirmHealthApiResponse = /** status 200 Successful Response */ CheckoutState
@@ -1684,6 +1737,7 @@ export type SetDefaultCardApiArg = {
 export type DeleteCardApiResponse = unknown
 export type DeleteCardApiArg = {
   cardId: string
+  'Idempotency-Key'?: string | null
 }
 export type GetAutopayApiResponse = /** status 200 Successful Response */ AutopayResponse
 export type GetAutopayApiArg = void
@@ -3004,6 +3058,11 @@ export type OrderCreate = {
   items: RegistrationCreate[]
   planIfNotOpen?: boolean
 }
+export type OrderUpdate = {
+  expectedItems?: RegistrationCreate[] | null
+  items: RegistrationCreate[]
+  planIfNotOpen?: boolean
+}
 export type CheckoutState = {
   orderId: string | null
   registration: RegistrationResponse
@@ -3068,7 +3127,8 @@ export type RegistrationWithCheckout = {
   createdAt: string
   checkout: CheckoutState
 }
-export type ParticipantsUpdate = {
+export type ParticipantsEdit = {
+  expectedItems?: RegistrationCreate[] | null
   participants: ParticipantRequest[]
   joinWaitlist?: boolean
 }

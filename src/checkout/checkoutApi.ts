@@ -6,14 +6,14 @@ export const RETURN_STATE = { prefer: 'return=representation' } satisfies Partia
 /** Long enough for the next screen to use a write's result. An older one would be outdated. */
 export const CHECKOUT_CACHE_SECONDS = 5
 
-/** A successful write returns the state. A refusal can mean that the cached one is outdated. */
-function listRefusalTags(_result: unknown, error: unknown, { id }: { id: string }) {
+/** A successful write returns the state. An error can mean that the cached one is outdated. */
+function listErrorTags(_result: unknown, error: unknown, { id }: { id: string }) {
   return error ? [{ type: 'checkout' as const, id }] : []
 }
 
 /** Availability can have changed as well. */
 function listAllocationTags(result: unknown, error: unknown, args: { id: string }) {
-  return error ? [...listRefusalTags(result, error, args), 'catalog' as const] : []
+  return error ? [...listErrorTags(result, error, args), 'catalog' as const] : []
 }
 
 export const checkoutApi = api.enhanceEndpoints({
@@ -32,19 +32,16 @@ export const checkoutApi = api.enhanceEndpoints({
     createOrder: { invalidatesTags: (_result, error) => (error ? ['catalog'] : []) },
     updateOrder: { invalidatesTags: listAllocationTags },
     updateParticipants: { invalidatesTags: listAllocationTags },
-    updateExtras: { invalidatesTags: listRefusalTags },
-    signForms: { invalidatesTags: listRefusalTags },
+    updateExtras: { invalidatesTags: listErrorTags },
+    signForms: { invalidatesTags: listErrorTags },
     confirmHealth: {
       invalidatesTags: (result, error, args) =>
         args.healthConfirmationInput.participants.some(({ allergies }) => allergies)
           ? ['family']
-          : listRefusalTags(result, error, args),
+          : listErrorTags(result, error, args),
     },
     completeCheckout: {
-      invalidatesTags: (result, error, args) => [
-        ...listRefusalTags(result, error, args),
-        'billing',
-      ],
+      invalidatesTags: (result, error, args) => [...listErrorTags(result, error, args), 'billing'],
     },
   },
 })

@@ -1,0 +1,1 @@
+"""Keeps the consents to automatic payments and charges the invoices that they cover."""

@@ -1,0 +1,1 @@
+"""Keeps the holidays and closures of each branch."""

@@ -1,0 +1,1 @@
+"""Renders receipts and childcare statements as PDF files."""

@@ -78,19 +78,23 @@ async def get_person(
     tags=["me", "catalog", "registrations"],
     dependencies=[Depends(publish_own_sheet_changes)],
 )
+@register_result_loader(load_person_response)
 async def update_person(
     person_id: ManagedPersonId,
     body: PersonUpdate,
+    write: OptionalKeyWrite,
     principal: HouseholdHeadPrincipal,
     session: DatabaseSession,
 ) -> PersonDetailResponse:
-    person = await session.get_one(Person, person_id)
-    await members.update_person(
-        session,
-        person=person,
-        details=PersonDetails(**body.model_dump(exclude={"version"})),
-        expected_version=body.version,
-    )
+    if await write.claim_key(session):
+        person = await session.get_one(Person, person_id)
+        await members.update_person(
+            session,
+            person=person,
+            details=PersonDetails(**body.model_dump(exclude={"version"})),
+            expected_version=body.version,
+        )
+        write.record_result(person_id)
     return await build_person_detail_response(session, principal, person_id)
 
 

@@ -67,6 +67,11 @@ class IdempotentWrite:
         await session.delete(self._stored_key)
 
     @property
+    def has_stored_fingerprint(self) -> bool:
+        """False for a key that a migration stored, which `claim_key` matches with any body."""
+        return self._stored_key.fingerprint is not None
+
+    @property
     def result_ids(self) -> list[UUID]:
         """The ids that this request or the identical earlier one recorded."""
         return self._stored_key.result_ids

@@ -30,3 +30,7 @@ def register_result_loader(
         return endpoint
 
     return add_loader
+
+
+async def load_empty_result(_session: AsyncSession, _principal: Principal) -> None:
+    """The ResultLoader of a route that answers 204."""

@@ -14,6 +14,7 @@ from fieldhouse.member_import.login_resets import (
 from fieldhouse.member_import.models import ImportStatus, MemberImport
 from fieldhouse.member_import.planning import plan_import
 from fieldhouse.member_import.writing import ProgressCallback, write_plan
+from fieldhouse.notifications.account_changes import notify_if_memberships_change
 from fieldhouse.privacy.deletion_requests import transfer_pending_requests
 
 MAX_PREVIEW_ROW_COUNT = 200
@@ -66,11 +67,14 @@ async def apply_import(
     """
     await session.execute(select(func.pg_advisory_xact_lock(IMPORT_LOCK_KEY)))
     plan = await plan_import(session, member_import, lock=True)
-    await write_plan(session, plan, report_progress=report_progress)
-    await transfer_pending_requests(session)
-    member_import.reset_login_count = await apply_address_changes(
-        session, plan, branch_ids=member_import.branch_ids
-    )
+    changed_ids = [change.id for change in plan.households if change.values and not change.is_new]
+    # The notices are sent at the end of the block, so they go to the corrected addresses.
+    async with notify_if_memberships_change(session, changed_ids):
+        await write_plan(session, plan, report_progress=report_progress)
+        await transfer_pending_requests(session)
+        member_import.reset_login_count = await apply_address_changes(
+            session, plan, branch_ids=member_import.branch_ids
+        )
     invitee_ids = await filter_invitee_ids(
         session, [change.id for change in plan.persons], branch_ids=member_import.branch_ids
     )

@@ -34,7 +34,7 @@ async def advance_memberships(session: AsyncSession, memberships: Sequence[Membe
     for membership in memberships:
         previous = membership.stored_schedule
         if type_id := membership.outgrown_type_id:
-            notices.append(notifications.build_type_refusal_notice(membership, type_id))
+            notices.append(notifications.build_rejected_type_notice(membership, type_id))
         schedule, periods = membership.advance_to_today()
         subscription = membership.store_schedule(session, schedule)
         dues_periods += [

@@ -83,7 +83,7 @@ def build_transition_notice(membership: Membership, schedule: Schedule) -> Notic
     return build_change_notice(membership, body)
 
 
-def build_type_refusal_notice(membership: Membership, type_id: UUID) -> Notice:
+def build_rejected_type_notice(membership: Membership, type_id: UUID) -> Notice:
     reason = describe_size_limit(membership.prices.types[type_id])
     return build_change_notice(
         membership, _("{reason} You keep your current membership.", reason=reason)

@@ -1,12 +1,16 @@
 """Notifications about households and users, whose domains are below this one."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.models import Role, User
 from fieldhouse.branches.models import Branch
+from fieldhouse.core.database import match_any_id
 from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.households.models import Household, MembershipStatus, MembershipType, Person
 from fieldhouse.notifications.notices import Audience, Notice, format_contact_line
@@ -20,46 +24,33 @@ _STATUS_NAMES = {
 }
 
 
+@dataclass(frozen=True)
+class _MembershipSnapshot:
+    status: MembershipStatus
+    type_name: str
+    branch: Branch
+
+
 @asynccontextmanager
-async def notify_if_membership_changes(
-    session: AsyncSession, household: Household
+async def notify_if_memberships_change(
+    session: AsyncSession, household_ids: Sequence[UUID]
 ) -> AsyncIterator[None]:
-    """Notify the household's adults if the block changes its status, type or branch."""
-    previous_status = household.membership_status
-    previous_type = await session.get_one(MembershipType, household.membership_type_id)
-    previous_branch = await session.get_one(Branch, household.branch_id)
+    """Notify the adults of each household whose status, type or branch the block changes."""
+    previous = await _load_snapshots(session, household_ids)
     yield
     await session.flush()
-    membership_type = await session.get_one(MembershipType, household.membership_type_id)
-    branch = await session.get_one(Branch, household.branch_id)
-
-    changes: list[tuple[LazyText | str, LazyText | str]] = [
-        (_STATUS_NAMES[household.membership_status], _STATUS_NAMES[previous_status]),
-        (membership_type.name, previous_type.name),
-    ]
-    bodies = [
-        _("Your membership is now {current} (was {previous}).", current=current, previous=previous)
-        for current, previous in changes
-        if current != previous
-    ]
-    if branch is not previous_branch:
-        bodies.append(
-            _(
-                "Your membership moved from {previous} to {current}.",
-                previous=previous_branch.name,
-                current=branch.name,
-            )
-        )
+    current = await _load_snapshots(session, household_ids)
     notices = [
         Notice(
             type=NotificationType.MEMBERSHIP_CHANGED,
-            audience=Audience(household_id=household.id, includes_all_adults=True),
+            audience=Audience(household_id=household_id, includes_all_adults=True),
             title=_("Your membership has changed"),
             body=body,
-            postscript=format_contact_line(branch),
+            postscript=format_contact_line(snapshot.branch),
             target="family",
         )
-        for body in bodies
+        for household_id, snapshot in current.items()
+        for body in _describe_changes(previous[household_id], snapshot)
     ]
     await send_notices(session, notices)
 
@@ -122,6 +113,45 @@ async def notify_if_access_changes(session: AsyncSession, user: User) -> AsyncIt
         for body in bodies
     ]
     await send_notices(session, notices)
+
+
+async def _load_snapshots(
+    session: AsyncSession, household_ids: Sequence[UUID]
+) -> dict[UUID, _MembershipSnapshot]:
+    rows = await session.execute(
+        select(Household.id, Household.membership_status, MembershipType.name, Branch)
+        .join(Household.membership_type)
+        .join(Household.branch)
+        .where(match_any_id(Household.id, "household_ids")),
+        {"household_ids": household_ids},
+    )
+    return {
+        household_id: _MembershipSnapshot(status, type_name, branch)
+        for household_id, status, type_name, branch in rows
+    }
+
+
+def _describe_changes(
+    previous: _MembershipSnapshot, current: _MembershipSnapshot
+) -> list[LazyText]:
+    values: list[tuple[LazyText | str, LazyText | str]] = [
+        (_STATUS_NAMES[previous.status], _STATUS_NAMES[current.status]),
+        (previous.type_name, current.type_name),
+    ]
+    bodies = [
+        _("Your membership is now {current} (was {previous}).", current=new, previous=old)
+        for old, new in values
+        if new != old
+    ]
+    if current.branch is not previous.branch:
+        bodies.append(
+            _(
+                "Your membership moved from {previous} to {current}.",
+                previous=previous.branch.name,
+                current=current.branch.name,
+            )
+        )
+    return bodies
 
 
 async def _load_contact_line(session: AsyncSession, person: Person) -> LazyText:

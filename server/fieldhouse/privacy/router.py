@@ -1,10 +1,14 @@
+from uuid import UUID
+
 from fastapi import APIRouter, Depends
 
 from fieldhouse.attendance.sheet_updates import publish_own_sheet_changes
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.auth.household_access import HouseholdHeadPrincipal, ManagedPersonId
+from fieldhouse.auth.household_access import HouseholdHeadPrincipal, ensure_persons_are_managed
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.households.models import Person
+from fieldhouse.idempotency.dependencies import OptionalKeyWrite
+from fieldhouse.idempotency.results import load_empty_result, register_result_loader
 from fieldhouse.privacy import deletion_requests, removal
 from fieldhouse.privacy.blockers import list_deletion_blockers
 from fieldhouse.privacy.coverage import list_covered_persons
@@ -19,9 +23,16 @@ router = APIRouter()
     tags=["family", "me", "catalog"],
     dependencies=[Depends(publish_own_sheet_changes)],
 )
+@register_result_loader(load_empty_result)
 async def remove_person(
-    person_id: ManagedPersonId, _principal: HouseholdHeadPrincipal, session: DatabaseSession
+    person_id: UUID,
+    principal: HouseholdHeadPrincipal,
+    write: OptionalKeyWrite,
+    session: DatabaseSession,
 ) -> None:
+    if not await write.claim_key(session):
+        return
+    ensure_persons_are_managed(principal, [person_id])
     await removal.remove_person(session, person_id=person_id)
 
 
@@ -45,10 +56,20 @@ async def get_deletion_status(
 
 
 @router.put("/me/deletion-request", status_code=204, tags=["privacy"])
-async def request_deletion(principal: CurrentPrincipal, session: DatabaseSession) -> None:
+@register_result_loader(load_empty_result)
+async def request_deletion(
+    principal: CurrentPrincipal, write: OptionalKeyWrite, session: DatabaseSession
+) -> None:
+    if not await write.claim_key(session):
+        return
     await deletion_requests.request_deletion(session, user_id=principal.user_id)
 
 
 @router.delete("/me/deletion-request", status_code=204, tags=["privacy"])
-async def withdraw_deletion_request(principal: CurrentPrincipal, session: DatabaseSession) -> None:
+@register_result_loader(load_empty_result)
+async def withdraw_deletion_request(
+    principal: CurrentPrincipal, write: OptionalKeyWrite, session: DatabaseSession
+) -> None:
+    if not await write.claim_key(session):
+        return
     await deletion_requests.withdraw_request(session, user_id=principal.user_id)

@@ -12,7 +12,7 @@ from sqlalchemy.orm.attributes import set_committed_value
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.database import match_any_id
-from fieldhouse.core.errors import NotFoundError
+from fieldhouse.core.errors import EditConflictError, NotFoundError
 from fieldhouse.registrations.locking import lock_offerings
 from fieldhouse.registrations.models import Order, Registration
 from fieldhouse.registrations.participation import SELECT_REGISTRATIONS
@@ -22,8 +22,8 @@ from fieldhouse.registrations.queries import (
     ensure_registration_is_managed,
     get_visibility_parameters,
 )
-from fieldhouse.registrations.resumption import is_unfinished
-from fieldhouse.registrations.states import ENDED_STATES
+from fieldhouse.registrations.resumption import can_accept_offer, can_resume, is_unfinished
+from fieldhouse.registrations.states import ENDED_STATES, RegistrationState
 
 _named = aliased(Registration)
 _IS_NAMED_OR_IN_SAME_ORDER = or_(
@@ -80,13 +80,7 @@ async def list_unfinished_registrations(
     session: AsyncSession, principal: Principal, order_id: UUID
 ) -> list[Registration]:
     """Return the order's drafts, holds and offers, or raise if `principal` may not change one."""
-    result = await session.scalars(
-        _SELECT_HOUSEHOLD_REGISTRATIONS.where(Registration.order_id == order_id),
-        {"household_id": principal.household_id},
-    )
-    registrations = result.unique().all()
-    if not registrations:
-        raise NotFoundError
+    registrations = await _list_order_registrations(session, principal, order_id)
     unfinished = [item for item in registrations if is_unfinished(item)]
     for registration in unfinished:
         ensure_registration_is_managed(principal, registration)
@@ -113,6 +107,32 @@ async def lock_order(session: AsyncSession, order_id: UUID) -> Order:
     )
 
 
+async def ensure_items_are_unchanged(
+    session: AsyncSession,
+    principal: Principal,
+    order_id: UUID,
+    expected_items: Collection[tuple[UUID, dict[UUID, int]]],
+) -> None:
+    """Lock the order, and raise EditConflictError if an item was added, changed or cancelled.
+
+    Each of `expected_items` is an offering's id with the quantities by person id. An item that has
+    expired or closed is no conflict.
+    """
+    await lock_order(session, order_id)
+    registrations = await _list_order_registrations(session, principal, order_id)
+    has_unexpected_item = any(
+        (item.offering_id, item.quantities) not in expected_items
+        for item in registrations
+        if can_resume(principal, item) or can_accept_offer(principal, item)
+    )
+    remaining_ids = {
+        item.offering_id for item in registrations if item.state is not RegistrationState.CANCELLED
+    }
+    expected_ids = {offering_id for offering_id, _quantities in expected_items}
+    if has_unexpected_item or not expected_ids <= remaining_ids:
+        raise EditConflictError
+
+
 async def lock_registrations(
     session: AsyncSession, registrations: Sequence[Registration]
 ) -> list[Registration]:
@@ -126,3 +146,16 @@ async def lock_registrations(
     for registration in current:
         set_committed_value(registration, "offering", offerings[registration.offering_id])
     return sorted(current, key=lambda item: (item.offering.starts_at, item.id))
+
+
+async def _list_order_registrations(
+    session: AsyncSession, principal: Principal, order_id: UUID
+) -> Sequence[Registration]:
+    result = await session.scalars(
+        _SELECT_HOUSEHOLD_REGISTRATIONS.where(Registration.order_id == order_id),
+        {"household_id": principal.household_id},
+    )
+    registrations = result.unique().all()
+    if not registrations:
+        raise NotFoundError
+    return registrations

@@ -51,7 +51,7 @@ async def redeem_promo_codes(session: AsyncSession, registrations: Sequence[Regi
             for item in registrations
             if item.promo_code_id == promo_code.id and promo_code.covers_offering(item.offering)
         ]
-        if covered_registrations and (reason := await _find_refusal_reason(session, promo_code)):
+        if covered_registrations and (reason := await _find_rejection_reason(session, promo_code)):
             raise ConflictError(
                 "promo_code_unavailable",
                 _("{reason} Remove it to continue. You haven't been charged.", reason=reason),
@@ -82,7 +82,7 @@ async def get_usable_promo_code(
     )
     if promo_code is None:
         raise InvalidInputError({"promoCode": _("We don't know this code. Check the spelling.")})
-    if reason := await _find_refusal_reason(session, promo_code):
+    if reason := await _find_rejection_reason(session, promo_code):
         raise InvalidInputError({"promoCode": reason})
     if not any(map(promo_code.covers_offering, offerings)):
         message = _("{code} doesn't apply to these programs.", code=promo_code.code)
@@ -90,7 +90,7 @@ async def get_usable_promo_code(
     return promo_code
 
 
-async def _find_refusal_reason(session: AsyncSession, promo_code: PromoCode) -> LazyText | None:
+async def _find_rejection_reason(session: AsyncSession, promo_code: PromoCode) -> LazyText | None:
     use_counts = await count_promo_code_uses(session, [promo_code.id])
     match promo_code.get_status(use_counts[promo_code.id]):
         case PromoStatus.SCHEDULED:

@@ -84,7 +84,7 @@ async def change_occurrences(
     await validate_sections(session, details.space_id, details.first_section, details.last_section)
     new_values = _find_new_values(get_occurrence_details(selected, timezone), details)
     new_capacity = None if capacity == selected.offering.capacity else capacity
-    overrides = _find_new_values(_get_usual_details(selection), details)
+    overrides = _find_new_values(_get_default_details(selection), details)
     if not new_values and new_capacity is None:
         new_values = overrides
         if selection.series is not None and capacity != selection.series.capacity:
@@ -113,7 +113,7 @@ async def change_occurrences(
     )
 
 
-def _get_usual_details(selection: OccurrenceSelection) -> OccurrenceDetails:
+def _get_default_details(selection: OccurrenceSelection) -> OccurrenceDetails:
     """Return the series' values, or else the most frequent ones after the selected occurrence."""
     if selection.series is not None:
         return get_series_details(selection.series)

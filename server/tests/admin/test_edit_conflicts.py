@@ -258,3 +258,19 @@ async def test_only_one_of_two_simultaneous_edits_is_saved(
     )
 
     assert {response.status_code for response in responses} == {303, 409}
+
+
+async def test_staff_whom_the_other_person_assigned_stay_assigned(client, open_stale_form, staff):
+    page = await open_stale_form("sessions", "assign-staff", {"staff_user_ids": [str(staff.id)]})
+
+    conflict = await client.submit_page(page, {})
+
+    assert read_form_values(conflict)["staff_user_ids"] == [str(staff.id)]
+
+
+async def test_form_that_the_other_person_unlinked_is_a_conflict(client, open_stale_form):
+    page = await open_stale_form("programs", "edit", {"form_ids": []})
+
+    conflict = await client.submit_page(page, {})
+
+    assert (conflict.status_code, read_form_values(conflict).get("form_ids", [])) == (409, [])

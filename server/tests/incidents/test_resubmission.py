@@ -1,6 +1,10 @@
 """A report that is sent again with the same Idempotency-Key after a lost response."""
 
+import pytest
+from sqlalchemy import update
+
 from dev.factories.uploads import create_upload
+from fieldhouse.idempotency.models import IdempotencyKey
 from tests.support.errors import get_error
 from tests.support.incidents import post_incident
 
@@ -36,3 +40,24 @@ async def test_another_report_with_the_key_leaves_the_first_unchanged(
     await post_incident(staff_client, idempotency_key="draft-1", location="Gym")
 
     assert (await staff_client.get(f"/incidents/{incident['id']}")).json() == incident
+
+
+@pytest.fixture
+async def migrated_incident(session, staff_client):
+    """An incident whose key has no fingerprint."""
+    incident = await send_draft(staff_client)
+    await session.execute(update(IdempotencyKey).values(fingerprint=None))
+    return incident
+
+
+async def test_unchanged_report_with_a_migrated_key_returns_the_first_result(
+    staff_client, migrated_incident
+):
+    assert await send_draft(staff_client) == migrated_incident
+
+
+@pytest.mark.usefixtures("migrated_incident")
+async def test_edited_report_with_a_migrated_key_is_refused(staff_client):
+    response = await post_incident(staff_client, idempotency_key="draft-1", location="Gym")
+
+    assert get_error(response) == (422, "idempotency_key_reused")

@@ -3,10 +3,12 @@ from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from dev.factories.branches import create_branch
+from dev.factories.households import create_membership_type
 from dev.factories.users import create_user
 from fieldhouse.auth.transfers import transfer_household
 from fieldhouse.households.models import Household, Person
 from tests.support.member_import import HEAD, import_persons
+from tests.support.notifications import list_notification_bodies
 
 
 @pytest.fixture
@@ -53,3 +55,20 @@ async def test_import_increments_the_version_of_a_changed_record(session):
     await import_persons(session, HEAD | {"home_branch": "Hillcrest"})
 
     assert await session.scalar(select(Household.version)) == earlier_version + 1
+
+
+@pytest.mark.usefixtures("hillcrest")
+async def test_transfer_by_import_notifies_the_household(session, user):
+    await import_persons(session, HEAD | {"home_branch": "Hillcrest"})
+
+    [body] = await list_notification_bodies(session, user)
+    assert body.startswith("Your membership moved from Riverside to Hillcrest.")
+
+
+async def test_type_change_by_import_notifies_the_household(session, user):
+    await create_membership_type(session, name="Senior")
+
+    await import_persons(session, HEAD | {"membership_type": "Senior"})
+
+    [body] = await list_notification_bodies(session, user)
+    assert body.startswith("Your membership is now Senior (was Family).")

@@ -22,8 +22,12 @@ UNVERSIONED_REASONS = {
     "setDuesAutopay": "sets one value that only the card's owner can change",
     "setPurchaseAutopay": "sets one value that only the card's owner can change",
     "submitRoster": "happens once and replaces nothing",
-    "updateParticipants": "reserves spots under the offering's lock",
+    "updateAbsences": "sets only the listed dates",
+    "updateExtras": "sets only the listed participants' extras, which checkout shows",
+    "updateOrder": "takes expectedItems instead",
+    "updateParticipants": "takes expectedItems instead",
     "updatePersonPhoto": "replaces the whole photo, which is not derived from the old one",
+    "updatePromoCode": "sets one value, which checkout shows",
 }
 
 # The key path of each operation's `version`. That of signForms identifies a form's wording.

@@ -1,5 +1,7 @@
 """Every write that is unsafe to repeat takes an Idempotency-Key, and each behaves the same way."""
 
+import json
+
 import pytest
 
 from dev.factories.registrations import create_registration
@@ -18,7 +20,6 @@ KEYLESS_OPERATIONS = {
     "signOutOtherDevices": "It sets a state.",
     "requestEmailChange": "A repeated request replaces the link.",
     "inviteAdult": "A repeated request resends the invitation.",
-    "signForms": "A repeated signature replaces the earlier one.",
     "uploadFile": "A file that no record holds is deleted.",
     "syncMarks": "Each mark has its own clientId.",
     "mailReceipt": "A repeat mails the caller another copy.",
@@ -62,7 +63,7 @@ async def test_duplicate_request_returns_the_first_result(send_write):
 
     second_response = await send_write()
 
-    assert second_response.json() == first_response.json()
+    assert second_response.text == first_response.text
 
 
 async def test_lookup_returns_the_lost_response(staff_client, send_write, operation_id):
@@ -73,7 +74,7 @@ async def test_lookup_returns_the_lost_response(staff_client, send_write, operat
     assert outcome == {
         "status": "applied",
         "operationId": operation_id,
-        "result": lost_response.json(),
+        "result": json.loads(lost_response.text or "null"),
     }
 
 

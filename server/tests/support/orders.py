@@ -17,8 +17,8 @@ async def post_order(client, *items, **body):
     )
 
 
-async def put_order(client, order, *items):
-    return await client.put(f"/orders/{order['orderId']}", json={"items": items})
+async def put_order(client, order, *items, **body):
+    return await client.put(f"/orders/{order['orderId']}", json={"items": items, **body})
 
 
 def get_reference(order, index=0):

@@ -37,6 +37,7 @@ _ORDER = {
     "items": [_PARTICIPANTS | {"refId": "$program", "isAdditional": False}],
     "planIfNotOpen": True,
 }
+_EXPECTED_ITEMS = {"expectedItems": _ORDER["items"]}
 _TICKET = {"id": "$rsvp", "ticket_id": "$ticket"}
 _PREFER = {"Prefer": "return=representation"}
 _SLOT = {"startsAt": "2027-01-16T20:00:00Z", "hourCount": 2, "extraIds": ["$extra"]}
@@ -147,8 +148,8 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "getClosure": {"path": {"id": "$closure"}},
     "createPerson": {"header": _KEY, "json": _PERSON},
     "getPerson": {"path": _CHILD},
-    "updatePerson": {"path": _CHILD, "json": _PERSON | _VERSION},
-    "removePerson": {"path": {"person_id": "$sibling"}},
+    "updatePerson": {"header": _KEY, "path": _CHILD, "json": _PERSON | _VERSION},
+    "removePerson": {"header": _KEY, "path": {"person_id": "$sibling"}},
     "updatePersonPhoto": {"path": _CHILD, "json": {"fileUrl": "/uploads/$new_upload"}},
     "deletePersonPhoto": {"path": _CHILD},
     "inviteAdult": {"path": {"person_id": "$adult"}, "json": {"email": "invited@example.org"}},
@@ -171,21 +172,33 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "registerDevice": {"json": {"token": "device-token"}},
     "uploadFile": {"multipart": {"file": "photo.jpg"}},
     "getHealthRecord": {"path": _CHILD},
-    "updateHealthRecord": {"path": _CHILD, "json": _HEALTH},
+    "requestDeletion": {"header": _KEY},
+    "withdrawDeletionRequest": {"header": _KEY},
+    "updateHealthRecord": {"header": _KEY, "path": _CHILD, "json": _HEALTH},
     "createContact": {"header": _KEY, "path": _CHILD, "json": _CONTACT},
-    "updateContact": {"path": {"contact_id": "$contact"}, "json": _CONTACT | _VERSION},
+    "updateContact": {
+        "header": _KEY,
+        "path": {"contact_id": "$contact"},
+        "json": _CONTACT | _VERSION,
+    },
     "deleteContact": {
+        "header": _KEY,
         "path": {"contact_id": "$contact"},
         "query": {"otherPersonIds": ["$sibling"]} | _VERSION,
     },
     "createPickupRestriction": {"header": _KEY, "path": _CHILD, "json": _RESTRICTION},
-    "deletePickupRestriction": {"path": {"restriction_id": "$restriction"}},
+    "deletePickupRestriction": {"header": _KEY, "path": {"restriction_id": "$restriction"}},
     "createImmunization": {"header": _KEY, "path": _CHILD, "json": _IMMUNIZATION},
     "updateImmunization": {
+        "header": _KEY,
         "path": {"immunization_id": "$immunization"},
         "json": _IMMUNIZATION | _VERSION,
     },
-    "deleteImmunization": {"path": {"immunization_id": "$immunization"}, "query": _VERSION},
+    "deleteImmunization": {
+        "header": _KEY,
+        "path": {"immunization_id": "$immunization"},
+        "query": _VERSION,
+    },
     "downloadImmunizationFile": {
         "path": {"immunization_id": "$immunization", "upload_id": "$immunization_file"}
     },
@@ -209,10 +222,10 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     },
     "getRegistration": {"path": {"id": "$purchase"}},
     "listSchedule": {"query": _PAGE},
-    "updateParticipants": {"header": _KEY, "path": _HOLD, "json": _PARTICIPANTS},
+    "updateParticipants": {"header": _KEY, "path": _HOLD, "json": _PARTICIPANTS | _EXPECTED_ITEMS},
     "getProgramGroup": {"path": {"id": "$group"}},
     "createOrder": {"header": _KEY, "json": _ORDER},
-    "updateOrder": {"header": _KEY, "path": {"id": "$order"}, "json": _ORDER},
+    "updateOrder": {"header": _KEY, "path": {"id": "$order"}, "json": _ORDER | _EXPECTED_ITEMS},
     "updateExtras": {
         "path": {"id": "$order"},
         "json": {
@@ -242,7 +255,7 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
         "path": _HOLD,
         "json": {"expectedTotalCents": 4000, "cardId": "$card"},
     },
-    "signForms": {"header": _PREFER, "path": _HOLD, "json": {"responses": [_SIGNATURE]}},
+    "signForms": {"header": _PREFER | _KEY, "path": _HOLD, "json": {"responses": [_SIGNATURE]}},
     "confirmHealth": {
         "header": _PREFER,
         "path": _HOLD,
@@ -279,7 +292,7 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "setDuesAutopay": {"json": {"cardId": "$card"}},
     "setPurchaseAutopay": {"path": {"consent_id": "$consent"}, "json": {"cardId": "$card"}},
     "endAutopay": {"path": {"consent_id": "$consent"}},
-    "deleteCard": {"path": {"card_id": "$card"}},
+    "deleteCard": {"header": _KEY, "path": {"card_id": "$card"}},
     "getRoster": {"path": {"id": "$occurrence"}},
     "listAttendanceEvents": {"path": _CHILD | {"id": "$occurrence"}},
     "listPickupAdults": {"path": {"id": "$occurrence"}, "query": {"personId": ["$child"]}},

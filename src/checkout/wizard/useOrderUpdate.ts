@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { CheckoutState, RegistrationCreate } from '../../api/generated'
 import type { RefusedItem } from '../../navigation/params'
 import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
-import { getOrderId, listUnfinishedRegistrations } from '../orderItems'
+import { getOrderId, listRequestItems, listUnfinishedRegistrations } from '../orderItems'
 import { listRefusedItems } from './refusedItems'
 import type { ItemsWrite } from './Wizard'
 
@@ -30,15 +30,22 @@ export function useOrderUpdate(
     const subject = t('subjects.registration', { title })
     const registrations = listUnfinishedRegistrations(checkout)
     const [{ refId, participants, joinWaitlist }] = items
+    const expectedItems = listRequestItems(checkout)
     write.clearError()
     setSentItems(items)
     if (items.length === 1 && registrations.length === 1 && registrations[0].refId === refId) {
       participantsWrite.send(
-        { id: registrations[0].id, participantsUpdate: { participants, joinWaitlist } },
+        {
+          id: registrations[0].id,
+          participantsEdit: { participants, joinWaitlist, expectedItems },
+        },
         subject,
       )
     } else {
-      orderWrite.send({ id: orderId, orderCreate: { items, planIfNotOpen: true } }, subject)
+      orderWrite.send(
+        { id: orderId, orderUpdate: { items, expectedItems, planIfNotOpen: true } },
+        subject,
+      )
     }
   }
 

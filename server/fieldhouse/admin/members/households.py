@@ -26,7 +26,7 @@ from fieldhouse.households.members import create_household
 from fieldhouse.households.membership import update_household
 from fieldhouse.households.models import Household, MembershipStatus, MembershipType
 from fieldhouse.households.search import match_household_search
-from fieldhouse.notifications.account_changes import notify_if_membership_changes
+from fieldhouse.notifications.account_changes import notify_if_memberships_change
 from fieldhouse.privacy.deletion_requests import transfer_pending_requests
 from fieldhouse.privacy.household_deletion import delete_household
 
@@ -74,7 +74,7 @@ class EditHousehold(EditAction[Household, HouseholdForm]):
         await _load_membership_types(self.session, form)
 
     async def submit(self, form: HouseholdForm) -> None:
-        async with notify_if_membership_changes(self.session, self.record):
+        async with notify_if_memberships_change(self.session, [self.record.id]):
             await transfer_household(self.session, self.record, branch_id=form.branch_id.data)
             await update_household(self.session, household=self.record, **form.data)
         await transfer_pending_requests(self.session)

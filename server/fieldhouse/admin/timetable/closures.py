@@ -59,7 +59,7 @@ class ClosureForm(Form):
         description="Members see it.",
         render_kw={"autofocus": True},
     )
-    should_credit_meetings = BooleanField(
+    should_credit_occurrences = BooleanField(
         "Refund each program's share for the missed meetings",
         description="Leave it off if you plan make-up meetings. Rentals and events are refunded.",
     )
@@ -109,7 +109,7 @@ class AddClosure(PreviewPage[ClosureForm, ClosurePreview], CreatePage[Closure, C
             person_counts=person_counts,
             household_count=len({item.household_id for item in registrations}),
             refund_cents=await calculate_refund_total(
-                self.session, impact, should_credit_meetings=form.should_credit_meetings.data
+                self.session, impact, should_credit_occurrences=form.should_credit_occurrences.data
             ),
         )
 
@@ -121,7 +121,7 @@ class AddClosure(PreviewPage[ClosureForm, ClosurePreview], CreatePage[Closure, C
         self.refunds = await apply_closure(
             self.session,
             closure,
-            should_credit_meetings=form.should_credit_meetings.data,
+            should_credit_occurrences=form.should_credit_occurrences.data,
             kept_occurrence_ids={
                 item.id
                 for item in self.plan.impact.outcomes

@@ -10,6 +10,8 @@ from fieldhouse.billing.gateway import CardDetails
 from fieldhouse.billing.models import Card
 from fieldhouse.billing.schemas.cards import CardCreate, CardResponse, CardSummary
 from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.idempotency.dependencies import OptionalKeyWrite
+from fieldhouse.idempotency.results import load_empty_result, register_result_loader
 
 router = APIRouter(tags=["cards"])
 
@@ -53,8 +55,13 @@ async def set_default_card(
 
 
 @router.delete("/cards/{card_id}", status_code=204)
-async def delete_card(card_id: UUID, principal: CurrentPrincipal, session: DatabaseSession) -> None:
+@register_result_loader(load_empty_result)
+async def delete_card(
+    card_id: UUID, principal: CurrentPrincipal, write: OptionalKeyWrite, session: DatabaseSession
+) -> None:
     """Remove a saved card and end every autopay consent on it."""
+    if not await write.claim_key(session):
+        return
     await cards.remove_card(session, user_id=principal.user_id, card_id=card_id)
     await end_card_consents(session, card_id)
 

@@ -18,9 +18,11 @@ from fieldhouse.checkout.responses import (
     load_registration_with_checkout,
 )
 from fieldhouse.checkout.schemas.requests import (
+    ExpectedItems,
     ExtrasUpdate,
     OrderCreate,
-    ParticipantsUpdate,
+    OrderUpdate,
+    ParticipantsEdit,
     PromoCodeUpdate,
     RegistrationCreate,
 )
@@ -34,7 +36,11 @@ from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.ordering import Allocation
-from fieldhouse.registrations.orders import list_unfinished_registrations, lock_registrations
+from fieldhouse.registrations.orders import (
+    ensure_items_are_unchanged,
+    list_unfinished_registrations,
+    lock_registrations,
+)
 from fieldhouse.registrations.pricing import select_extras
 from fieldhouse.registrations.promo_codes import apply_promo_code
 from fieldhouse.registrations.queries import get_managed_registration
@@ -72,7 +78,7 @@ async def create_order(
 @register_result_loader(load_order_result, depends_on_gateway=True)
 async def update_order(
     id: UUID,
-    body: OrderCreate,
+    body: OrderUpdate,
     write: OptionalKeyWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
@@ -89,6 +95,7 @@ async def update_order(
         *(item.ref_id for item in body.items), *(item.offering_id for item in registrations)
     ):
         if await write.claim_key(session):
+            await _ensure_expected_items(session, principal, id, body)
             _record_allocation(write, await replace_order_items(session, principal, id, requests))
         await session.commit()
     return await load_order_result(
@@ -119,7 +126,7 @@ async def create_registrations(
 @register_result_loader(load_registration_with_checkout, depends_on_gateway=True)
 async def update_participants(
     id: UUID,
-    body: ParticipantsUpdate,
+    body: ParticipantsEdit,
     write: OptionalKeyWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
@@ -140,6 +147,7 @@ async def update_participants(
     await session.commit()
     async with wait_in_offering_queue(request.offering_id):
         if await write.claim_key(session):
+            await _ensure_expected_items(session, principal, registration.order_id, body)
             await register_participants(session, request, order_id=registration.order_id)
             write.record_result(id)
         await session.commit()
@@ -221,3 +229,11 @@ async def _lock_unfinished_registrations(
     if not registrations:
         raise ConflictError("order_closed", _("This order can no longer be changed."))
     return registrations
+
+
+async def _ensure_expected_items(
+    session: AsyncSession, principal: Principal, order_id: UUID | None, body: ExpectedItems
+) -> None:
+    if order_id is not None and body.expected_items is not None:
+        expected_items = [(item.ref_id, item.quantities) for item in body.expected_items]
+        await ensure_items_are_unchanged(session, principal, order_id, expected_items)

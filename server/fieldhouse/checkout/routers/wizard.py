@@ -22,7 +22,7 @@ from fieldhouse.checkout.schemas.requests import (
 from fieldhouse.checkout.schemas.state import CheckoutResult, CheckoutState, SignedForms
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.health.records import update_health_record
-from fieldhouse.idempotency.dependencies import CurrentWrite
+from fieldhouse.idempotency.dependencies import CurrentWrite, OptionalKeyWrite
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.pricing.quotes import Installment
 from fieldhouse.registrations.orders import get_order_scope
@@ -74,22 +74,26 @@ async def get_signed_forms(
     responses=_NO_CONTENT,
     dependencies=[Depends(publish_own_sheet_changes)],
 )
+@register_result_loader(load_checkout_state, depends_on_gateway=True)
 async def sign_forms(
     id: UUID,
     body: FormResponsesCreate,
+    write: OptionalKeyWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
     gateway: OptionalGateway,
     prefer: PreferHeader = "",
 ) -> CheckoutState | Response:
     """Sign some or all of the forms. It also works after the hold has expired."""
-    scope = await get_order_scope(session, principal, id)
-    await record_signatures(
-        session,
-        registrations=scope.managed_registrations,
-        user_id=principal.user_id,
-        submissions=[FormSubmission(**dict(response)) for response in body.responses],
-    )
+    if await write.claim_key(session):
+        scope = await get_order_scope(session, principal, id)
+        await record_signatures(
+            session,
+            registrations=scope.managed_registrations,
+            user_id=principal.user_id,
+            submissions=[FormSubmission(**dict(response)) for response in body.responses],
+        )
+        write.record_result(id)
     if prefer != _RETURN_STATE:
         return Response(status_code=204)
     return await load_checkout_state(session, principal, id, has_gateway=gateway is not None)

@@ -84,6 +84,22 @@ class OrderCreate(RequestModel):
     plan_if_not_open: bool = False
 
 
+class ExpectedItems(RequestModel):
+    # The order's drafts, holds and offers as the member saw them. If someone has changed them
+    # since, the request gets `edit_conflict`. Without it, the request is unconditional.
+    expected_items: (
+        Annotated[list[RegistrationCreate], Field(max_length=MAX_ORDER_ITEMS)] | None
+    ) = None
+
+
+class ParticipantsEdit(ParticipantsUpdate, ExpectedItems):
+    pass
+
+
+class OrderUpdate(OrderCreate, ExpectedItems):
+    pass
+
+
 class ExtraSelection(PersonReference):
     registration_id: UUID
     extra_ids: Annotated[list[UUID], Field(max_length=50)]

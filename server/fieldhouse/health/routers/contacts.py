@@ -14,7 +14,7 @@ from fieldhouse.health.contact_identities import resolve_identity
 from fieldhouse.health.contacts import ContactDetails, Rights
 from fieldhouse.health.schemas import ContactInput, ContactRemoval, ContactSummary, ContactUpdate
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
-from fieldhouse.idempotency.results import register_result_loader
+from fieldhouse.idempotency.results import load_empty_result, register_result_loader
 
 router = APIRouter(tags=["family"], dependencies=[Depends(publish_own_sheet_changes)])
 
@@ -75,9 +75,16 @@ async def create_contact(
 
 
 @router.put("/contacts/{contact_id}", status_code=204)
+@register_result_loader(load_empty_result)
 async def update_contact(
-    contact_id: UUID, body: ContactUpdate, principal: CurrentPrincipal, session: DatabaseSession
+    contact_id: UUID,
+    body: ContactUpdate,
+    principal: CurrentPrincipal,
+    write: OptionalKeyWrite,
+    session: DatabaseSession,
 ) -> None:
+    if not await write.claim_key(session):
+        return
     other_rights = _parse_other_rights(principal, body)
     link = await contacts.get_contact(session, principal, contact_id)
     await contacts.update_contact(
@@ -92,12 +99,16 @@ async def update_contact(
 
 
 @router.delete("/contacts/{contact_id}", status_code=204)
+@register_result_loader(load_empty_result)
 async def delete_contact(
     contact_id: UUID,
     scope: Annotated[ContactRemoval, Query()],
     principal: CurrentPrincipal,
+    write: OptionalKeyWrite,
     session: DatabaseSession,
 ) -> None:
+    if not await write.claim_key(session):
+        return
     ensure_persons_are_managed(principal, scope.other_person_ids)
     await contacts.delete_contact(
         session,

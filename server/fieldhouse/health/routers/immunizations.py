@@ -17,7 +17,7 @@ from fieldhouse.health import immunizations
 from fieldhouse.health.immunizations import ImmunizationDetails, get_immunization
 from fieldhouse.health.schemas import ImmunizationInput, ImmunizationResponse, ImmunizationUpdate
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
-from fieldhouse.idempotency.results import register_result_loader
+from fieldhouse.idempotency.results import load_empty_result, register_result_loader
 from fieldhouse.uploads.schemas import FILE_RESPONSES
 from fieldhouse.uploads.storage import serve_upload
 
@@ -57,23 +57,29 @@ async def create_immunization(
 
 
 @router.put("/immunizations/{immunization_id}", dependencies=[Depends(publish_own_sheet_changes)])
+@register_result_loader(_load_immunization_response)
 async def update_immunization(
     immunization_id: UUID,
     body: ImmunizationUpdate,
+    write: OptionalKeyWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
 ) -> ImmunizationResponse:
-    immunization = await get_immunization(session, principal, immunization_id)
-    await lock_for_edit(session, immunization, body.version)
-    await immunizations.update_immunization(
-        session,
-        immunization=immunization,
-        details=ImmunizationDetails(vaccine=body.vaccine, date=body.date, upload_id=body.upload_id),
-        author_id=principal.user_id,
-        timezone=principal.timezone,
-    )
-    await session.flush()
-    return ImmunizationResponse.model_validate(immunization)
+    if await write.claim_key(session):
+        immunization = await get_immunization(session, principal, immunization_id)
+        await lock_for_edit(session, immunization, body.version)
+        await immunizations.update_immunization(
+            session,
+            immunization=immunization,
+            details=ImmunizationDetails(
+                vaccine=body.vaccine, date=body.date, upload_id=body.upload_id
+            ),
+            author_id=principal.user_id,
+            timezone=principal.timezone,
+        )
+        await session.flush()
+        write.record_result(immunization_id)
+    return await _load_immunization_response(session, principal, immunization_id)
 
 
 @router.delete(
@@ -81,12 +87,16 @@ async def update_immunization(
     status_code=204,
     dependencies=[Depends(publish_own_sheet_changes)],
 )
+@register_result_loader(load_empty_result)
 async def delete_immunization(
     immunization_id: UUID,
     query: Annotated[EditRequest, Query()],
     principal: CurrentPrincipal,
+    write: OptionalKeyWrite,
     session: DatabaseSession,
 ) -> None:
+    if not await write.claim_key(session):
+        return
     immunization = await get_immunization(session, principal, immunization_id)
     await lock_for_edit(session, immunization, query.version)
     await session.delete(immunization)

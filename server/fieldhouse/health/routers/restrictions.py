@@ -15,7 +15,7 @@ from fieldhouse.health import restrictions
 from fieldhouse.health.schemas import PickupRestrictionInput, PickupRestrictionResponse
 from fieldhouse.households.queries import lock_current_persons
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
-from fieldhouse.idempotency.results import register_result_loader
+from fieldhouse.idempotency.results import load_empty_result, register_result_loader
 
 router = APIRouter(tags=["family"], dependencies=[Depends(publish_own_sheet_changes)])
 
@@ -57,8 +57,14 @@ async def create_pickup_restriction(
 
 
 @router.delete("/pickup-restrictions/{restriction_id}", status_code=204)
+@register_result_loader(load_empty_result)
 async def delete_pickup_restriction(
-    restriction_id: UUID, principal: HouseholdHeadPrincipal, session: DatabaseSession
+    restriction_id: UUID,
+    write: OptionalKeyWrite,
+    principal: HouseholdHeadPrincipal,
+    session: DatabaseSession,
 ) -> None:
+    if not await write.claim_key(session):
+        return
     restriction = await restrictions.get_restriction(session, principal, restriction_id)
     await restrictions.remove_restriction(session, restriction=restriction, actor=principal.actor)

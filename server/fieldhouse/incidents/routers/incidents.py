@@ -10,6 +10,7 @@ from fieldhouse.core.errors import NotFoundError
 from fieldhouse.core.pagination import Page
 from fieldhouse.households.models import Person
 from fieldhouse.idempotency.dependencies import CurrentWrite
+from fieldhouse.idempotency.keys import KeyReusedError
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.incidents import queries
 from fieldhouse.incidents.follow_up import record_follow_up
@@ -56,7 +57,22 @@ async def create_incident(
     if await write.claim_key(session):
         incident = await report_incident(session, principal, report=IncidentReport(**dict(body)))
         write.record_result(incident.id)
-    return await load_incident_response(session, principal, *write.result_ids)
+    response = await load_incident_response(session, principal, *write.result_ids)
+    if not write.has_stored_fingerprint and not _is_same_report(body, response):
+        raise KeyReusedError
+    return response
+
+
+def _is_same_report(body: IncidentInput, incident: IncidentResponse) -> bool:
+    """Ignore the photos, which the app uploads again after a restart."""
+    return (
+        body.occurrence_id == incident.session_id
+        and body.type == incident.type
+        and body.occurred_at == incident.occurred_at
+        and body.location == incident.location
+        and body.people_involved == incident.people_involved
+        and body.description == incident.description
+    )
 
 
 @router.get("/{id}")

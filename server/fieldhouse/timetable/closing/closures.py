@@ -16,7 +16,7 @@ from fieldhouse.timetable.closing.impact import (
     lock_impact,
 )
 from fieldhouse.timetable.closing.notifications import notify_closure
-from fieldhouse.timetable.closing.refunds import credit_meetings
+from fieldhouse.timetable.closing.refunds import credit_occurrences
 from fieldhouse.timetable.rescheduling import move_offering
 
 
@@ -24,12 +24,12 @@ async def apply_closure(
     session: AsyncSession,
     closure: Closure,
     *,
-    should_credit_meetings: bool = False,
+    should_credit_occurrences: bool = False,
     kept_occurrence_ids: Collection[UUID] = (),
 ) -> list[Refund]:
     """Store `closure` and cancel what it covers. Pass the returned refunds to `send_refunds`.
 
-    `should_credit_meetings` credits each continuing program's share for its cancelled meetings.
+    `should_credit_occurrences` credits each continuing program for its cancelled dates.
     """
     impact = await lock_impact(session, closure, kept_occurrence_ids)
     session.add(closure)
@@ -39,9 +39,11 @@ async def apply_closure(
 
     registrations = impact.cancelled_registrations
     await cancel_locked_offerings(session, impact.cancelled_offerings, registrations)
-    refunds = await credit_meetings(session, impact) if should_credit_meetings else []
+    refunds = await credit_occurrences(session, impact) if should_credit_occurrences else []
     refunds += await void_registration_invoices(session, registrations)
-    await _cancel_meetings(session, impact.list_occurrences(Outcome.MEETING_CANCELLED))
+    await _cancel_program_occurrences(
+        session, impact.list_occurrences(Outcome.OCCURRENCE_CANCELLED)
+    )
     await session.execute(
         update(Occurrence)
         .where(Occurrence.id.in_([occurrence.id for occurrence in impact.outcomes]))
@@ -50,12 +52,14 @@ async def apply_closure(
     return refunds
 
 
-async def _cancel_meetings(session: AsyncSession, meetings: Collection[Occurrence]) -> None:
+async def _cancel_program_occurrences(
+    session: AsyncSession, occurrences: Collection[Occurrence]
+) -> None:
     await session.execute(
         update(Occurrence)
-        .where(Occurrence.id.in_([meeting.id for meeting in meetings]))
+        .where(Occurrence.id.in_([occurrence.id for occurrence in occurrences]))
         .values(cancelled_at=get_current_time())
     )
-    # Only a program that loses its first or last meeting causes a statement.
-    for program in {meeting.offering for meeting in meetings}:
+    # Only a program that loses its first or last occurrence causes a statement.
+    for program in {occurrence.offering for occurrence in occurrences}:
         await move_offering(session, program)

@@ -36,7 +36,7 @@ class Outcome(StrEnum):
     # The offering has no other occurrence, so its registrations are cancelled and refunded.
     OFFERING_CANCELLED = "offering_cancelled"
     # The program continues with its other occurrences.
-    MEETING_CANCELLED = "meeting_cancelled"
+    OCCURRENCE_CANCELLED = "occurrence_cancelled"
     # The occurrence has started, so it keeps its roster and attendance.
     INTERRUPTED = "interrupted"
 
@@ -135,6 +135,6 @@ async def _build_impact(
         elif cancelled_counts[item.offering] == count_scheduled_occurrences(item.offering):
             outcomes[item] = Outcome.OFFERING_CANCELLED
         else:
-            outcomes[item] = Outcome.MEETING_CANCELLED
+            outcomes[item] = Outcome.OCCURRENCE_CANCELLED
     registrations = await list_open_registrations(session, {item.offering for item in occurrences})
     return ClosureImpact(outcomes, registrations)

@@ -15,7 +15,7 @@ from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.timetable.closing.impact import ClosureImpact, Outcome, count_scheduled_occurrences
 
 
-class _MeetingShare(NamedTuple):
+class _OccurrenceShare(NamedTuple):
     cancelled_count: int
     scheduled_count: int
 
@@ -26,10 +26,10 @@ class _MeetingShare(NamedTuple):
 
 
 async def calculate_refund_total(
-    session: AsyncSession, impact: ClosureImpact, *, should_credit_meetings: bool
+    session: AsyncSession, impact: ClosureImpact, *, should_credit_occurrences: bool
 ) -> int:
     """Return the cents that go back to members. A credit covers an unpaid balance first."""
-    shares = _get_shares_by_invoice_id(impact) if should_credit_meetings else {}
+    shares = _get_shares_by_invoice_id(impact) if should_credit_occurrences else {}
     voided_ids = {item.invoice_id for item in impact.cancelled_registrations if item.invoice_id}
     invoices = await session.scalars(select(Invoice).where(Invoice.id.in_([*voided_ids, *shares])))
     return sum(
@@ -40,7 +40,7 @@ async def calculate_refund_total(
     )
 
 
-async def credit_meetings(session: AsyncSession, impact: ClosureImpact) -> list[Refund]:
+async def credit_occurrences(session: AsyncSession, impact: ClosureImpact) -> list[Refund]:
     """Call it before cancelling the meetings, which changes their programs' meeting counts."""
     shares = _get_shares_by_invoice_id(impact)
     # Includes the invoices that the closure voids, so that all are locked in id order.
@@ -60,11 +60,11 @@ async def credit_meetings(session: AsyncSession, impact: ClosureImpact) -> list[
     return refunds
 
 
-def _get_shares_by_invoice_id(impact: ClosureImpact) -> dict[UUID, _MeetingShare]:
-    meetings = impact.list_occurrences(Outcome.MEETING_CANCELLED)
+def _get_shares_by_invoice_id(impact: ClosureImpact) -> dict[UUID, _OccurrenceShare]:
+    occurrences = impact.list_occurrences(Outcome.OCCURRENCE_CANCELLED)
     shares = {
-        offering: _MeetingShare(count, count_scheduled_occurrences(offering))
-        for offering, count in Counter(meeting.offering for meeting in meetings).items()
+        offering: _OccurrenceShare(count, count_scheduled_occurrences(offering))
+        for offering, count in Counter(occurrence.offering for occurrence in occurrences).items()
     }
     return {
         item.invoice_id: shares[item.offering]

@@ -95,18 +95,18 @@ async def test_program_continues_from_its_next_meeting(session, branch, close_br
 
 
 @pytest.mark.usefixtures("enrollment")
-@pytest.mark.parametrize(("should_credit_meetings", "expected"), [("", []), ("y", [1000])])
+@pytest.mark.parametrize(("should_credit_occurrences", "expected"), [("", []), ("y", [1000])])
 async def test_missed_meeting_is_refunded_on_request(
-    session, close_branch, should_credit_meetings, expected
+    session, close_branch, should_credit_occurrences, expected
 ):
-    await close_branch(should_credit_meetings=should_credit_meetings)
+    await close_branch(should_credit_occurrences=should_credit_occurrences)
 
     assert await list_refund_amounts(session) == expected
 
 
 @pytest.mark.usefixtures("enrollment")
 async def test_preview_states_the_refund_total(admin_client):
-    preview = await admin_client.preview_form(CLOSURE_PATH, {"should_credit_meetings": "y"})
+    preview = await admin_client.preview_form(CLOSURE_PATH, {"should_credit_occurrences": "y"})
 
     assert "To refund $10.00" in read_text(preview)
 

@@ -25,7 +25,7 @@
   <td class="nowrap">{{ parts.occurrence_day(occurrence) }}<small>{{ parts.time_range(occurrence) }}</small></td>
   <td>
     {% if outcome == "interrupted" %}{{ ui.tag("In progress, ends early", "warning") }}
-    {% elif outcome == "meeting_cancelled" %}{{ ui.tag("This meeting is cancelled", "warning") }}
+    {% elif outcome == "occurrence_cancelled" %}{{ ui.tag("This meeting is cancelled", "warning") }}
     {% else %}{{ ui.tag("Cancelled and refunded" if offering.price_cents else "Cancelled", "danger") }}
     {% endif %}
   </td>
