@@ -111,7 +111,7 @@ class WithdrawParticipant(RecordAction[Registration, WithdrawalForm]):
         return _is_cancellable(self.record) and len(self.record.participants) > 1
 
     def get_description(self) -> str:
-        return "The others stay registered. Only this person's share of the invoice can change."
+        return "The others stay registered, on the terms that they agreed to."
 
     async def prepare_form(self, form: WithdrawalForm) -> None:
         persons = (participant.person for participant in self.record.sorted_participants)
