@@ -19,6 +19,7 @@ async function payDeposit(app: Page, tap: Tap) {
   await tap(app.getByRole('checkbox', { name: /charge the rest automatically/ }))
   await tap(getButton(app, 'Pay $300.00'))
   await app.getByText('$300.00 paid').waitFor()
+  await expect(app.getByRole('dialog')).toHaveCount(0)
 }
 
 test('six weeks for two children take at most 30 taps and one charge', async ({

@@ -6,7 +6,8 @@ import type { CheckoutState } from '../../api/generated'
 import { ConfirmationView, ListRow } from '../../components'
 import { formatCurrency, formatDateTime, formatList, joinDetails } from '../../formatting'
 import { useOpenTab } from '../../navigation/useOpenTab'
-import { getOrderTitle, listOrderItems } from '../orderItems'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
+import { getOrderId, getOrderTitle, listOrderItems } from '../orderItems'
 import { describeUnpaidItems, formatInstallments } from './review/orderText'
 import { PersonRows } from './review/PersonRows'
 
@@ -17,6 +18,9 @@ export function CheckoutConfirmation({ checkout }: Props) {
   const { t } = useTranslation(['wizard', 'offerings', 'payment', 'common'])
   const navigation = useNavigation()
   const openTab = useOpenTab()
+  // This view can replace the payment step before that has reported its write. Receiving the
+  // outcome here prevents WriteOutcomeSheets from reporting the purchase a second time.
+  useIdempotentWrite('completeCheckout', { scope: getOrderId(checkout) })
   const { participants, deposit, paymentMode } = checkout
   const registrations = listOrderItems(checkout).map((item) => item.registration)
   const [registration] = registrations
