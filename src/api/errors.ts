@@ -10,8 +10,13 @@ export type ResponseError = ErrorResponse & { kind: 'response'; status: number }
 /** What a look-up found out about a write whose response was lost. */
 type LookupError = { kind: 'notApplied' | 'resultUnavailable' | 'outcomeExpired' }
 
-export type ApiError =
-  ResponseError | LookupError | { kind: 'offline' | 'timeout' | 'busy' | 'unexpected' }
+type TransportError = {
+  kind: 'offline' | 'timeout' | 'busy' | 'unexpected'
+  /** Set by `markAsWriteError`. */
+  mayBeApplied?: true
+}
+
+export type ApiError = ResponseError | LookupError | TransportError
 
 function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'kind' in error
@@ -38,9 +43,17 @@ export function convertToApiError(error: unknown): ApiError {
   return data?.code && data.message ? { ...data, kind: 'response', status } : { kind: 'unexpected' }
 }
 
+/** Records that the failed request was a write, which can commit without a response arriving. */
+export function markAsWriteError(error: ApiError): ApiError {
+  const { kind } = error
+  const isUnanswered = kind === 'offline' || kind === 'timeout' || kind === 'unexpected'
+  return isUnanswered ? { kind, mayBeApplied: true } : error
+}
+
 /** Returns text for the member, for anything that a request can throw. */
 export function getErrorMessage(error: unknown): string {
   if (!isApiError(error)) return i18n.t('unexpected', { ns: 'requests' })
+  if ('mayBeApplied' in error) return i18n.t('mayBeApplied', { ns: 'requests' })
   return error.kind === 'response' ? error.message : i18n.t(error.kind, { ns: 'requests' })
 }
 

@@ -91,6 +91,13 @@ test('a membership with nothing to book has no Book tab', async () => {
   expect(screen.queryByRole('tab', { name: 'Book' })).not.toBeOnTheScreen()
 })
 
+test('a membership with nothing to book has no Browse button', async () => {
+  await renderApp({ me: createMe({ features: [] }) })
+
+  await screen.findByText('The classes, programs and events you book show up here.')
+  expect(screen.queryByText('Browse')).not.toBeOnTheScreen()
+})
+
 test('a profile that failed to load can be retried', async () => {
   mockErrorResponse('GET /me', 500, { code: 'internal_error', message: 'Something went wrong.' })
   await renderApp()

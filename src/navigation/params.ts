@@ -74,7 +74,10 @@ export type TabStackParams = {
   Financials: undefined
 }
 
-export type BookSegment = 'classes' | 'programs' | 'events' | 'rentals'
+/** Each is also the name of the feature that enables it. */
+export const BOOK_SEGMENTS = ['classes', 'programs', 'events', 'rentals'] as const
+
+export type BookSegment = (typeof BOOK_SEGMENTS)[number]
 export type ContactRole = 'emergency' | 'pickup'
 export type ScheduleSegment = 'schedule' | 'registrations'
 

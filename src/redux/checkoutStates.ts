@@ -8,7 +8,6 @@ const FINAL_STEPS = ['confirmed', 'waitlisted', 'ended']
 
 const isStateResponse = isAnyOf(
   api.endpoints.confirmHealth.matchFulfilled,
-  api.endpoints.signForms.matchFulfilled,
   api.endpoints.updateExtras.matchFulfilled,
   api.endpoints.updatePromoCode.matchFulfilled,
 )
@@ -19,6 +18,7 @@ export function getWrittenCheckout(action: UnknownAction): CheckoutState | undef
   return (
     getWriteResult(action, 'createOrder') ??
     getWriteResult(action, 'updateOrder') ??
+    getWriteResult(action, 'signForms') ??
     getWriteResult(action, 'updateParticipants')?.checkout ??
     getWriteResult(action, 'completeCheckout')?.checkout
   )

@@ -10,6 +10,7 @@ import { persistStore, type Persistor } from 'redux-persist'
 import { ApiClient } from '../api/ApiClient'
 import { api } from '../api/generated'
 import type { PlatformServices } from '../platform/PlatformServices'
+import { appliedLookupListener } from '../writes/appliedLookups'
 import { busyRetryScheduled, connectivityChanged } from './connectivity'
 import { checkoutStatesListener } from './checkoutStates'
 import { offlineRegistrationsListener } from './offlineRegistrations'
@@ -59,6 +60,7 @@ export function createAppRuntime(services: PlatformServices): AppRuntime {
         lostAccessListener.middleware,
         checkoutStatesListener.middleware,
         offlineRegistrationsListener.middleware,
+        appliedLookupListener.middleware,
       ),
     reducer: createRootReducer(services),
   })

@@ -16,6 +16,8 @@ type Options<Name extends WriteName> = {
   scope?: string
   /** False while the caller is mounted but its form is hidden. */
   isOpen?: boolean
+  /** False to receive the outcome while another screen covers the form. */
+  requiresFocus?: boolean
   /** The form stays locked until a returned promise settles. */
   onSuccess?: (result: WriteResult<Name>) => unknown
   /** Return true after showing the error elsewhere, such as on a field, to leave `error` unset. */
@@ -34,10 +36,10 @@ export type IdempotentWrite<Name extends WriteName> = WriteStatus & {
  */
 export function useIdempotentWrite<Name extends WriteName>(
   endpointName: Name,
-  { scope, isOpen = true, onSuccess, onError }: Options<Name> = {},
+  { scope, isOpen = true, requiresFocus = true, onSuccess, onError }: Options<Name> = {},
 ): IdempotentWrite<Name> {
   const dispatch = useAppDispatch()
-  const isOnScreen = useIsFocused() && isOpen
+  const isOnScreen = (useIsFocused() || !requiresFocus) && isOpen
   const formId = getFormId(endpointName, scope)
   const pendingWrite = useAppSelector((state) => selectPendingWrite(state, formId))
   const progress = useWriteProgress(pendingWrite)

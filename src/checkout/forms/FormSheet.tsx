@@ -9,11 +9,13 @@ import {
   BottomSheet,
   Button,
   CheckboxField,
-  ErrorNotice,
+  FormLock,
   Text,
   TextField,
   useOfflineReason,
   useSheetDiscardGuard,
+  WriteNotice,
+  type WriteStatus,
 } from '../../components'
 import { formatFullName } from '../../formatting'
 import { radii, spacing, useStyles, type Theme } from '../../theme'
@@ -26,12 +28,12 @@ type Props = {
   requiredForm: RequiredForm
   /** The name typed on the previous form, or an empty string. */
   signerName: string
-  error: unknown
+  write: WriteStatus
   onSign: (response: FormResponseInput) => Promise<void>
   onClose: () => void
 }
 
-export function FormSheet({ requiredForm, signerName, error, onSign, onClose }: Props) {
+export function FormSheet({ requiredForm, signerName, write, onSign, onClose }: Props) {
   const { participant, form } = requiredForm
   const { formId, version, questions, signature, lastAnswers } = form
   const { t } = useTranslation('wizard')
@@ -72,10 +74,10 @@ export function FormSheet({ requiredForm, signerName, error, onSign, onClose }: 
       onClose={requestClose}
       footer={
         <>
-          <ErrorNotice error={error} />
+          <WriteNotice write={write} />
           <Button
             label={signature ? t('forms.signAgain') : t('forms.sign')}
-            loading={isSubmitting}
+            loading={isSubmitting || write.isLocked}
             disabledReason={offlineReason}
             onPress={handleSubmit(submitSignature)}
           />
@@ -86,29 +88,31 @@ export function FormSheet({ requiredForm, signerName, error, onSign, onClose }: 
           {form.body}
         </Text>
       </View>
-      {questions.map((question, index) => (
-        <QuestionField key={question.id} control={control} question={question} index={index} />
-      ))}
-      <CheckboxField
-        control={control}
-        name="hasAgreed"
-        label={isOwnForm ? t('forms.agree') : t('forms.agreeFor', { name })}
-        hint={form.isAnnual ? t('forms.annual') : undefined}
-        required={t('forms.agreementRequired')}
-      />
-      <TextField
-        control={control}
-        name="signedName"
-        label={t('forms.signedName')}
-        hint={t('forms.signedNameHint')}
-        required={t('forms.signedNameRequired')}
-        rules={{ pattern: { value: SIGNATURE_PATTERN, message: t('forms.signedNameRequired') } }}
-        maxLength={requestLimits.FormResponseInput.signedName.maxLength}
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
+      <FormLock isLocked={write.isLocked}>
+        {questions.map((question, index) => (
+          <QuestionField key={question.id} control={control} question={question} index={index} />
+        ))}
+        <CheckboxField
+          control={control}
+          name="hasAgreed"
+          label={isOwnForm ? t('forms.agree') : t('forms.agreeFor', { name })}
+          hint={form.isAnnual ? t('forms.annual') : undefined}
+          required={t('forms.agreementRequired')}
+        />
+        <TextField
+          control={control}
+          name="signedName"
+          label={t('forms.signedName')}
+          hint={t('forms.signedNameHint')}
+          required={t('forms.signedNameRequired')}
+          rules={{ pattern: { value: SIGNATURE_PATTERN, message: t('forms.signedNameRequired') } }}
+          maxLength={requestLimits.FormResponseInput.signedName.maxLength}
+          autoCapitalize="words"
+          autoComplete="name"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+      </FormLock>
       {discardSheet}
     </BottomSheet>
   )

@@ -1,10 +1,8 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 
-import {
-  useSignFormsMutation,
-  type CheckoutParticipant,
-  type FormResponseInput,
-} from '../../api/generated'
+import type { CheckoutParticipant, FormResponseInput } from '../../api/generated'
+import { useAwaitedWrite } from '../../writes/useAwaitedWrite'
 import { RETURN_STATE } from '../checkoutApi'
 import { FormSheet } from './FormSheet'
 import { listRequiredForms } from './requiredForms'
@@ -18,7 +16,9 @@ type Options = {
 /** Opens a form in the returned sheet, and the next unsigned one after each signature. */
 export function useFormSigning(options: Options) {
   const { registrationId, participants, onAllSigned } = options
-  const [signForms, { error, reset: resetError }] = useSignFormsMutation()
+  const { t } = useTranslation('requests')
+  const [signForms, write] = useAwaitedWrite('signForms', registrationId)
+  const [error, setError] = useState<unknown>()
   const [openKey, setOpenKey] = useState<string>()
   const [signerName, setSignerName] = useState('')
 
@@ -29,8 +29,16 @@ export function useFormSigning(options: Options) {
   // Each signature is saved at once, so a killed app loses at most the open form.
   async function signForm(response: FormResponseInput) {
     const formResponsesCreate = { responses: [response] }
-    const result = await signForms({ ...RETURN_STATE, id: registrationId, formResponsesCreate })
-    if (result.error) return
+    setError(undefined)
+    try {
+      await signForms(
+        { ...RETURN_STATE, id: registrationId, formResponsesCreate },
+        t('subjects.signature'),
+      )
+    } catch (signingError) {
+      setError(signingError)
+      return
+    }
     const nextKey = unsignedKeys.find((key) => key !== openKey)
     setSignerName(response.signedName)
     setOpenKey(nextKey)
@@ -39,7 +47,7 @@ export function useFormSigning(options: Options) {
 
   function closeForm() {
     setOpenKey(undefined)
-    resetError()
+    setError(undefined)
   }
 
   const formSheet = currentForm && (
@@ -48,7 +56,7 @@ export function useFormSigning(options: Options) {
       key={`${currentForm.key}/${currentForm.form.version}`}
       requiredForm={currentForm}
       signerName={signerName}
-      error={error}
+      write={{ ...write, error }}
       onSign={signForm}
       onClose={closeForm}
     />

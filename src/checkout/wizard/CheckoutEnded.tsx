@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next'
 
 import type { RegistrationResponse } from '../../api/generated'
 import { EmptyState, Header, Screen } from '../../components'
-import { useOpenTab } from '../../navigation/useOpenTab'
+import { useBrowseAction } from '../../navigation/useBrowseAction'
 
 type Props = { registration: RegistrationResponse }
 
 export function CheckoutEnded({ registration }: Props) {
   const { t } = useTranslation('wizard')
-  const openTab = useOpenTab()
   const { kind, title, branch, isCancelledByBranch, waitlistOutcome } = registration
   const segment = kind === 'event' ? 'events' : 'programs'
+  const browseAction = useBrowseAction(t(`ended.${segment}`), segment)
 
   function getMessage(): string {
     if (waitlistOutcome === 'offer_expired') return t('ended.offerExpired', { title })
@@ -24,7 +24,7 @@ export function CheckoutEnded({ registration }: Props) {
         icon="calendar-remove-outline"
         title={t('ended.title')}
         message={getMessage()}
-        action={{ label: t(`ended.${segment}`), onPress: () => openTab('Book', { segment }) }}
+        action={browseAction}
       />
     </Screen>
   )

@@ -8,7 +8,7 @@ import {
 } from '../../testing/factories/checkout'
 import { createProgram } from '../../testing/factories/offerings'
 import { createPage } from '../../testing/factories/pages'
-import { mockPendingResponse, mockResponse } from '../../testing/mockApi'
+import { mockErrorResponse, mockPendingResponse, mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 import {
   mockCheckout,
@@ -72,6 +72,26 @@ test('accepting an offer in a full program starts a hold', async () => {
 
   expect(await screen.findByText('Spot held for')).toBeOnTheScreen()
   expect(requests[0].body).toMatchObject({ joinWaitlist: false })
+})
+
+test("a conflict merges the other adult's choice of people", async () => {
+  const message = 'Someone else has just changed this.'
+  const route = 'PUT /registrations/:id/participants'
+  const requests = mockErrorResponse(route, 409, { code: 'edit_conflict', message })
+  const draft = createDraftCheckout()
+  const [ava] = draft.registration.participants
+  await renderCheckout(draft, "Who's taking part?")
+  const participants = [{ ...ava, id: 'person-theo', firstName: 'Theo' }]
+  mockCheckout(createDraftCheckout({ registration: { participants } }))
+  fireEvent.press(await screen.findByText('Theo'))
+
+  await pressControl('Next')
+
+  await screen.findByText(message)
+  await waitFor(() => expect(screen.getByRole('checkbox', { name: /^Ava/ })).not.toBeChecked())
+  expect(requests[0].body).toMatchObject({
+    expectedItems: [{ participants: [{ personId: ava.id }] }],
+  })
 })
 
 test('Back opens the previous step', async () => {

@@ -13,6 +13,9 @@ const DEFAULT_ICONS = {
   error: 'alert-circle-outline',
 } as const
 
+/** A longer message gets the full width, with the action below it. */
+const MAX_INLINE_MESSAGE_LENGTH = 80
+
 type Props = {
   message: string
   title?: string
@@ -24,7 +27,7 @@ type Props = {
 
 export function Notice({ message, title, tone = 'neutral', icon, action, style }: Props) {
   const { colors } = useTheme()
-  const hasLargeText = useHasLargeText()
+  const isActionWrapped = useHasLargeText() || message.length > MAX_INLINE_MESSAGE_LENGTH
   const { foreground, background } = tones[tone]
   useAnnouncement(tone === 'error' ? message : undefined)
   return (
@@ -43,7 +46,7 @@ export function Notice({ message, title, tone = 'neutral', icon, action, style }
       {action && (
         <Touchable
           onPress={() => action.onPress()}
-          style={[styles.action, hasLargeText && styles.wrappedAction]}>
+          style={[styles.action, isActionWrapped && styles.wrappedAction]}>
           <Text variant="buttonSmall" color={foreground} align="right" style={styles.actionLabel}>
             {action.label}
           </Text>

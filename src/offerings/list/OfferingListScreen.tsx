@@ -11,7 +11,7 @@ import {
 } from '../../components'
 import { formatAgeRange, joinDetails } from '../../formatting'
 import { SegmentHeader } from '../../navigation/SegmentHeader'
-import { useOpenTab } from '../../navigation/useOpenTab'
+import { useBrowseAction } from '../../navigation/useBrowseAction'
 import { describeListing } from '../describeListing'
 import type { Offering } from '../Offering'
 import { getCardTag } from '../offeringTags'
@@ -32,8 +32,8 @@ type Props<Item> = {
 export function OfferingListScreen<Item>(props: Props<Item>) {
   const { kind, search, personId, query, convertItem, onOpen } = props
   const { t } = useTranslation(['offerings', 'common'])
-  const { features, homeBranchId } = useMe()
-  const openTab = useOpenTab()
+  const { homeBranchId } = useMe()
+  const browseAction = useBrowseAction(t('browseClasses'), 'classes')
   const offerings = query.currentData?.map(convertItem) ?? []
   const count = query.totalCount
   useRefetchAtDeadlines(offerings, query.refetch)
@@ -55,15 +55,11 @@ export function OfferingListScreen<Item>(props: Props<Item>) {
     )
   }
 
-  const browseAction = {
-    label: t('browseClasses'),
-    onPress: () => openTab('Book', { segment: 'classes' }),
-  }
   const emptyState = search.isDefault ? (
     <EmptyState
       icon={kind === 'program' ? 'whistle-outline' : 'ticket-outline'}
       message={t(`${kind}.empty`)}
-      action={features.includes('classes') ? browseAction : undefined}
+      action={browseAction}
     />
   ) : (
     <EmptyState

@@ -1,17 +1,12 @@
 import { useTranslation } from 'react-i18next'
 
-import {
-  useCreatePersonMutation,
-  useRemovePersonMutation,
-  useUpdatePersonMutation,
-  type PersonDetailResponse,
-  type PersonInput,
-} from '../../api/generated'
+import { type PersonDetailResponse, type PersonInput } from '../../api/generated'
 import { requestLimits } from '../../api/generatedLimits'
 import { useMe } from '../../api/MeContext'
 import { ChoiceField, DateTimeField, TextField } from '../../components'
 import { formatCalendarDate, getToday } from '../../formatting'
 import { useOpenTab } from '../../navigation/useOpenTab'
+import { useAwaitedWrite } from '../../writes/useAwaitedWrite'
 import { RecordForm } from './RecordForm'
 import { usePersonEditForm } from './usePersonEditForm'
 
@@ -21,12 +16,12 @@ const RELATIONSHIPS = ['child', 'spouse', 'other'] as const
 type Props = { person?: PersonDetailResponse }
 
 export function PersonForm({ person }: Props) {
-  const { t } = useTranslation('family')
+  const { t } = useTranslation(['family', 'requests'])
   const me = useMe()
   const openTab = useOpenTab()
-  const [createPerson] = useCreatePersonMutation()
-  const [updatePerson] = useUpdatePersonMutation()
-  const [removePerson] = useRemovePersonMutation()
+  const [createPerson, creation] = useAwaitedWrite('createPerson')
+  const [updatePerson, update] = useAwaitedWrite('updatePerson', person?.id)
+  const [removePerson, deletion] = useAwaitedWrite('removePerson', person?.id)
   const editForm = usePersonEditForm({
     personId: person?.id,
     record: person,
@@ -52,11 +47,14 @@ export function PersonForm({ person }: Props) {
   function savePerson(values: PersonInput, basePerson?: PersonDetailResponse) {
     const personInput = { ...values, gender: values.gender?.trim() || null }
     return basePerson
-      ? updatePerson({
-          personId: basePerson.id,
-          personUpdate: { ...personInput, version: basePerson.version },
-        }).unwrap()
-      : createPerson({ personInput }).unwrap()
+      ? updatePerson(
+          {
+            personId: basePerson.id,
+            personUpdate: { ...personInput, version: basePerson.version },
+          },
+          t('requests:subjects.changedRecord', { name: values.firstName }),
+        )
+      : createPerson({ personInput }, t('requests:subjects.newRecord', { name: values.firstName }))
   }
 
   const removal = person?.canRemove
@@ -64,13 +62,19 @@ export function PersonForm({ person }: Props) {
         label: t('person.remove'),
         title: t('removeTitle', { name: person.firstName }),
         message: t('person.removeMessage', { name: person.firstName }),
-        onRemove: () => removePerson({ personId: person.id }).unwrap(),
+        write: deletion,
+        onRemove: () =>
+          removePerson(
+            { personId: person.id },
+            t('requests:subjects.removedRecord', { name: person.firstName }),
+          ),
       }
     : undefined
 
   return (
     <RecordForm
       editForm={editForm}
+      write={person ? update : creation}
       onSave={savePerson}
       removal={removal}
       navigateAfterRemoval={() => openTab('Family')}>

@@ -7,19 +7,23 @@ import { View } from 'react-native'
 import { applyFieldErrors, isResponseError } from '../../api/errors'
 import {
   Button,
-  ErrorNotice,
+  FormLock,
   RemoteChangesNotice,
   ScreenFooter,
   ScrollContent,
   useDiscardGuard,
   useOfflineReason,
   useSnackbar,
+  WriteNotice,
   type EditForm,
+  type WriteStatus,
 } from '../../components'
 import { RemoveButton, type Removal } from './RemoveButton'
 
 type Props<Stored, Values extends FieldValues> = {
   editForm: EditForm<Stored, Values>
+  /** The status of the write that `onSave` sends. */
+  write: WriteStatus
   onSave: (values: Values, baseRecord: Stored) => Promise<unknown>
   removal?: Removal | Removal[]
   /** Replaces going back after a removal. */
@@ -29,14 +33,17 @@ type Props<Stored, Values extends FieldValues> = {
 
 /** The body of an edit screen: saves and goes back, or keeps the values and shows the error. */
 export function RecordForm<Stored, Values extends FieldValues>(props: Props<Stored, Values>) {
-  const { editForm, onSave, removal = [], navigateAfterRemoval, children } = props
+  const { editForm, write, onSave, removal = [], navigateAfterRemoval, children } = props
+  const removals = [removal].flat()
   const { form, remoteChanges, saveEdit } = editForm
   const { t } = useTranslation(['family', 'common'])
   const navigation = useNavigation()
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
   const { isDirty, isSubmitting } = form.formState
-  const { discardSheet, disableGuard } = useDiscardGuard(isDirty)
+  const isLocked = write.isLocked || removals.some((item) => item.write.isLocked)
+  const { discardSheet, disableGuard } = useDiscardGuard(isDirty && !isLocked)
+  const [isSaving, setIsSaving] = useState(false)
   const [error, setError] = useState<unknown>()
 
   function closeScreen(message: string, navigate = navigation.goBack) {
@@ -50,12 +57,15 @@ export function RecordForm<Stored, Values extends FieldValues>(props: Props<Stor
 
   async function saveRecord() {
     setError(undefined)
+    setIsSaving(true)
     try {
       if (await saveEdit(onSave)) closeScreen(t('saved'))
     } catch (saveError) {
       if (!applyFieldErrors(saveError, form)) {
         setError(saveError)
       }
+    } finally {
+      setIsSaving(false)
     }
   }
 
@@ -63,9 +73,9 @@ export function RecordForm<Stored, Values extends FieldValues>(props: Props<Stor
     <FormProvider {...form}>
       <ScrollContent padded>
         <RemoteChangesNotice changes={remoteChanges} />
-        {children}
+        <FormLock isLocked={isSaving || isLocked}>{children}</FormLock>
         <View>
-          {[removal].flat().map((item) => (
+          {removals.map((item) => (
             <RemoveButton
               key={item.label}
               {...item}
@@ -75,10 +85,10 @@ export function RecordForm<Stored, Values extends FieldValues>(props: Props<Stor
         </View>
       </ScrollContent>
       <ScreenFooter>
-        <ErrorNotice error={error} />
+        <WriteNotice write={{ ...write, error }} />
         <Button
           label={error && !isResponseError(error) ? t('common:retry') : t('common:save')}
-          loading={isSubmitting}
+          loading={isSubmitting || isLocked}
           disabledReason={offlineReason}
           onPress={form.handleSubmit(saveRecord)}
         />

@@ -2,22 +2,30 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ignoreNotFound } from '../../api/ignoreNotFound'
-import { ConfirmSheet, IconButton, ListRow, useOfflineReason } from '../../components'
+import {
+  ConfirmSheet,
+  IconButton,
+  ListRow,
+  useOfflineReason,
+  type WriteStatus,
+} from '../../components'
 
 export type Removal = {
   label: string
   title: string
   message: string
+  /** The status of the write that `onRemove` sends. */
+  write: WriteStatus
   onRemove: () => Promise<unknown>
 }
 
 type Props = Removal & { iconOnly?: boolean; onRemoved: () => void }
 
-export function RemoveButton({ label, title, message, iconOnly, onRemove, onRemoved }: Props) {
+export function RemoveButton(props: Props) {
+  const { label, title, message, iconOnly, write, onRemove, onRemoved } = props
   const { t } = useTranslation('common')
   const offlineReason = useOfflineReason()
   const [isConfirming, setIsConfirming] = useState(false)
-  const [isRemoving, setIsRemoving] = useState(false)
   const [error, setError] = useState<unknown>()
 
   function closeSheet() {
@@ -27,15 +35,14 @@ export function RemoveButton({ label, title, message, iconOnly, onRemove, onRemo
 
   async function removeRecord() {
     setError(undefined)
-    setIsRemoving(true)
     try {
       await onRemove().catch(ignoreNotFound)
       closeSheet()
       onRemoved()
     } catch (removalError) {
       setError(removalError)
-    } finally {
-      setIsRemoving(false)
+      // The sheet can have been closed during a look-up.
+      setIsConfirming(true)
     }
   }
 
@@ -58,8 +65,7 @@ export function RemoveButton({ label, title, message, iconOnly, onRemove, onRemo
         title={title}
         message={message}
         confirmLabel={t('remove')}
-        loading={isRemoving}
-        error={error}
+        write={{ ...write, error }}
         disabledReason={offlineReason}
         onConfirm={removeRecord}
         onClose={closeSheet}

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import { markAsWriteError, type ApiError } from '../../api/errors'
 import {
   BottomSheet,
   Button,
@@ -29,7 +30,9 @@ export function AddCardSheet({ onClose }: Props) {
 
   async function saveCard() {
     setRequestError(undefined)
-    const card = await submitCard().catch(setRequestError)
+    const card = await submitCard().catch((error: ApiError) =>
+      setRequestError(markAsWriteError(error)),
+    )
     if (card) {
       onClose()
       showSnackbar(t('cards.saved'))

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { createAutopayPlan, createCard } from '../../testing/factories/billing'
 import { fillCardForm } from '../../testing/fillCardForm'
 import { pressButton } from '../../testing/interactions'
+import { CHECKING_TITLE, mockLostResponse } from '../../testing/lostResponses'
 import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { CardList } from './CardList'
@@ -41,6 +42,38 @@ test('keeps the form when saving fails', async () => {
 
   await screen.findByText('Try again.')
   expect(screen.getByLabelText('Card number')).toHaveDisplayValue('5555 5555 5555 4444')
+})
+
+test('says that a card may be saved when the response is lost', async () => {
+  mockLostResponse('POST /cards')
+  await renderList([])
+  await pressButton('Add a card')
+  await fillCardForm()
+
+  await pressButton('Save card')
+
+  expect(await screen.findByText(/may already have gone through/)).toBeOnTheScreen()
+})
+
+test('says that the default may have changed when the response is lost', async () => {
+  mockLostResponse('PUT /cards/:id/default')
+  await renderList([createCard({ isDefault: false })])
+
+  await pressButton('Make default: Visa ending in 4242')
+
+  expect(await screen.findByText(/may already have gone through/)).toBeOnTheScreen()
+})
+
+test('looks up a removal whose response is lost', async () => {
+  const { reportApplied } = mockLostResponse('DELETE /cards/:id')
+  await renderList()
+  await pressButton('Remove Visa ending in 4242')
+  await pressButton('Remove card')
+  await screen.findByText(CHECKING_TITLE)
+
+  reportApplied('deleteCard', null)
+
+  expect(await screen.findByText('Card removed')).toBeOnTheScreen()
 })
 
 test('removes a card after confirmation', async () => {

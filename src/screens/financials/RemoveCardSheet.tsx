@@ -1,20 +1,22 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useDeleteCardMutation, useGetAutopayQuery, type CardResponse } from '../../api/generated'
+import { useGetAutopayQuery, type CardResponse } from '../../api/generated'
 import { ignoreNotFound } from '../../api/ignoreNotFound'
 import { ConfirmSheet, useOfflineReason, useSnackbar } from '../../components'
 import { describeCard } from '../../checkout/payments'
 import { formatList } from '../../formatting'
+import { useAwaitedWrite } from '../../writes/useAwaitedWrite'
 import { listAutopayPlans } from './listAutopayPlans'
 
 type Props = { card: CardResponse; onClose: () => void }
 
 export function RemoveCardSheet({ card, onClose }: Props) {
-  const { t } = useTranslation('financials')
+  const { t } = useTranslation(['financials', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const [deleteCard, { isLoading }] = useDeleteCardMutation()
+  const [deleteCard, write] = useAwaitedWrite('deleteCard', card.id)
+  const name = describeCard(card.brand, card.last4)
   const [error, setError] = useState<unknown>()
   const planNames = listAutopayPlans(useGetAutopayQuery().currentData)
     .filter((plan) => plan.card?.id === card.id)
@@ -23,7 +25,9 @@ export function RemoveCardSheet({ card, onClose }: Props) {
   async function removeCard() {
     setError(undefined)
     try {
-      await deleteCard({ cardId: card.id }).unwrap().catch(ignoreNotFound)
+      await deleteCard({ cardId: card.id }, t('requests:subjects.removedRecord', { name })).catch(
+        ignoreNotFound,
+      )
       onClose()
       showSnackbar(t('cards.removed'))
     } catch (removalError) {
@@ -36,7 +40,7 @@ export function RemoveCardSheet({ card, onClose }: Props) {
       visible
       destructive
       title={t('cards.removeTitle')}
-      subtitle={describeCard(card.brand, card.last4)}
+      subtitle={name}
       warning={
         planNames.length > 0
           ? t('cards.removeAutopayWarning', { plans: formatList(planNames) })
@@ -45,8 +49,7 @@ export function RemoveCardSheet({ card, onClose }: Props) {
       message={t('cards.removeMessage')}
       confirmLabel={t('cards.remove')}
       cancelLabel={t('cards.keep')}
-      loading={isLoading}
-      error={error}
+      write={{ ...write, error }}
       disabledReason={offlineReason}
       onConfirm={removeCard}
       onClose={onClose}

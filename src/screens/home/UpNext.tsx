@@ -12,6 +12,7 @@ import {
   useNow,
   type QueryResult,
 } from '../../components'
+import { useBrowseAction } from '../../navigation/useBrowseAction'
 import { useOpenTab } from '../../navigation/useOpenTab'
 import { spacing } from '../../theme'
 import { SectionFallback } from './SectionFallback'
@@ -24,6 +25,7 @@ const CLOCK_INTERVAL_MS = 60_000
 export function UpNext({ schedule, emptyTitle }: Props) {
   const { t } = useTranslation(['home', 'common'])
   const openTab = useOpenTab()
+  const browseAction = useBrowseAction(t('browse'))
   const now = useNow(CLOCK_INTERVAL_MS)
 
   // The stored schedule can be days old.
@@ -55,7 +57,7 @@ export function UpNext({ schedule, emptyTitle }: Props) {
               icon="calendar-blank-outline"
               title={emptyTitle ?? t('common:empty.title')}
               message={t('nothingScheduled')}
-              action={{ label: t('browse'), onPress: () => openTab('Book') }}
+              action={browseAction}
               style={styles.empty}
             />
           }>

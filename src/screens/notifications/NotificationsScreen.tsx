@@ -7,7 +7,7 @@ import { useNotificationPagesInfiniteQuery } from '../../api/infiniteEndpoints'
 import { useInfiniteList } from '../../api/useInfiniteList'
 import { EmptyState, Header, IconButton, ListSkeleton, QueryList, Screen } from '../../components'
 import { formatRelativeDay } from '../../formatting'
-import { useOpenTab } from '../../navigation/useOpenTab'
+import { useBrowseAction } from '../../navigation/useBrowseAction'
 import { useOpenTarget } from '../../navigation/useOpenTarget'
 import { NotificationRow } from './NotificationRow'
 import { UnreadSummary } from './UnreadSummary'
@@ -15,7 +15,7 @@ import { UnreadSummary } from './UnreadSummary'
 export function NotificationsScreen() {
   const { t } = useTranslation('notifications')
   const navigation = useNavigation()
-  const openTab = useOpenTab()
+  const browseAction = useBrowseAction(t('browse'))
   const openTarget = useOpenTarget()
   const timeZone = useMe().homeBranch.timezone
   const query = useInfiniteList(useNotificationPagesInfiniteQuery({}))
@@ -54,13 +54,7 @@ export function NotificationsScreen() {
           />
         )}
         skeleton={<ListSkeleton leading="avatar" />}
-        empty={
-          <EmptyState
-            icon="bell-outline"
-            message={t('empty')}
-            action={{ label: t('browse'), onPress: () => openTab('Book') }}
-          />
-        }
+        empty={<EmptyState icon="bell-outline" message={t('empty')} action={browseAction} />}
       />
     </Screen>
   )

@@ -14,14 +14,14 @@ import {
 } from '../../components'
 import { formatDate } from '../../formatting'
 import { SegmentHeader } from '../../navigation/SegmentHeader'
-import { useOpenTab } from '../../navigation/useOpenTab'
+import { useBrowseAction } from '../../navigation/useBrowseAction'
 import { RegistrationRow } from './RegistrationRow'
 
 const PERIODS: Period[] = ['upcoming', 'past']
 
 export function RegistrationListScreen() {
   const { t } = useTranslation('registrations')
-  const openTab = useOpenTab()
+  const browseAction = useBrowseAction(t('empty.action'))
   const now = useNow(60_000)
   const [period, setPeriod] = useState<Period>('upcoming')
   const registrations = useRegistrations(period)
@@ -62,7 +62,7 @@ export function RegistrationListScreen() {
           <EmptyState
             icon="clipboard-text-outline"
             message={t(`empty.${period}`)}
-            action={{ label: t('empty.action'), onPress: () => openTab('Book') }}
+            action={browseAction}
           />
         }
       />

@@ -12,12 +12,12 @@ import {
   Screen,
 } from '../../components'
 import { formatTimeRange, joinDetails } from '../../formatting'
-import { useOpenTab } from '../../navigation/useOpenTab'
+import { useBrowseAction } from '../../navigation/useBrowseAction'
 
 export function ScannerEventListScreen() {
   const { t } = useTranslation('scanner')
   const navigation = useNavigation()
-  const openTab = useOpenTab()
+  const browseAction = useBrowseAction(t('events.browse'), 'events')
   const query = useListScannerEventsQuery()
   return (
     <Screen header={<Header title={t('title')} />}>
@@ -47,16 +47,7 @@ export function ScannerEventListScreen() {
             onPress={() => navigation.navigate('Scanner', { eventId: event.id })}
           />
         )}
-        empty={
-          <EmptyState
-            icon="qrcode-scan"
-            message={t('events.empty')}
-            action={{
-              label: t('events.browse'),
-              onPress: () => openTab('Book', { segment: 'events' }),
-            }}
-          />
-        }
+        empty={<EmptyState icon="qrcode-scan" message={t('events.empty')} action={browseAction} />}
       />
     </Screen>
   )

@@ -18,13 +18,13 @@ import {
   useNow,
 } from '../../components'
 import { SegmentHeader } from '../../navigation/SegmentHeader'
-import { useOpenTab } from '../../navigation/useOpenTab'
+import { useBrowseAction } from '../../navigation/useBrowseAction'
 import { getSectionTitle } from './sectionTitles'
 
 export function ScheduleScreen() {
   const { t } = useTranslation('schedule')
   const navigation = useNavigation()
-  const openTab = useOpenTab()
+  const browseAction = useBrowseAction(t('empty.browse'))
   const { householdMembers } = useMe()
   const schedule = useSchedule()
   const now = useNow(60_000)
@@ -83,7 +83,7 @@ export function ScheduleScreen() {
             <EmptyState
               icon="calendar-blank-outline"
               message={t('empty.household')}
-              action={{ label: t('empty.browse'), onPress: () => openTab('Book') }}
+              action={browseAction}
             />
           )
         }

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { createBranch } from '../../testing/factories/users'
+import { CHECKING_TITLE, mockLostResponse } from '../../testing/lostResponses'
 import { mockPendingResponse, mockResponse, mockServerError } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { DataDeletionScreen } from './DataDeletionScreen'
@@ -82,6 +83,18 @@ test('withdraws a pending request', async () => {
   await renderWithProviders(<DataDeletionScreen />)
 
   fireEvent.press(await screen.findByRole('button', { name: 'Withdraw request' }))
+
+  expect(await screen.findByText('Your request is withdrawn.')).toBeOnTheScreen()
+})
+
+test('looks up a withdrawal whose response is lost', async () => {
+  mockResponse('GET /me/deletion-request', { ...status, pendingRequest })
+  const { reportApplied } = mockLostResponse('DELETE /me/deletion-request')
+  await renderWithProviders(<DataDeletionScreen />)
+  fireEvent.press(await screen.findByRole('button', { name: 'Withdraw request' }))
+  await screen.findByText(CHECKING_TITLE)
+
+  reportApplied('withdrawDeletionRequest', null)
 
   expect(await screen.findByText('Your request is withdrawn.')).toBeOnTheScreen()
 })

@@ -2,8 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { getErrorMessage } from '../../api/errors'
-import { useGetDeletionStatusQuery, useWithdrawDeletionRequestMutation } from '../../api/generated'
+import { useGetDeletionStatusQuery } from '../../api/generated'
 import {
   Avatar,
   Button,
@@ -19,8 +18,10 @@ import {
   Text,
   useOfflineReason,
   useSnackbar,
+  WriteNotice,
 } from '../../components'
 import { formatDate, formatFullName } from '../../formatting'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { DeletionBlockers } from './DeletionBlockers'
 import { RequestDeletionSheet } from './RequestDeletionSheet'
 
@@ -31,16 +32,17 @@ const CONSEQUENCES = [
 ] as const
 
 export function DataDeletionScreen() {
-  const { t } = useTranslation('settings')
+  const { t } = useTranslation(['settings', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
   const query = useGetDeletionStatusQuery()
-  const [withdrawDeletionRequest, { isLoading }] = useWithdrawDeletionRequestMutation()
+  const withdrawal = useIdempotentWrite('withdrawDeletionRequest', {
+    onSuccess: () => showSnackbar(t('deletion.withdrawn')),
+  })
   const [isSheetOpen, setIsSheetOpen] = useState(false)
 
-  async function withdrawRequest() {
-    const { error } = await withdrawDeletionRequest()
-    showSnackbar(error ? getErrorMessage(error) : t('deletion.withdrawn'))
+  function withdrawRequest() {
+    withdrawal.send({}, t('requests:subjects.deletionWithdrawal'))
   }
 
   return (
@@ -94,10 +96,11 @@ export function DataDeletionScreen() {
               </View>
             </ScrollContent>
             <ScreenFooter>
+              <WriteNotice write={withdrawal} />
               <Button
                 variant={pendingRequest ? 'primary' : 'destructive'}
                 label={t(pendingRequest ? 'deletion.withdraw' : 'deletion.request')}
-                loading={isLoading}
+                loading={withdrawal.isLocked}
                 disabledReason={offlineReason}
                 onPress={pendingRequest ? withdrawRequest : () => setIsSheetOpen(true)}
               />

@@ -1,24 +1,22 @@
 import { useTranslation } from 'react-i18next'
 
-import { useRequestDeletionMutation, type PersonSummary } from '../../api/generated'
+import type { PersonSummary } from '../../api/generated'
 import { ConfirmSheet, useOfflineReason, useSnackbar } from '../../components'
 import { formatFullName, formatList } from '../../formatting'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 
 type Props = { persons: readonly PersonSummary[]; onClose: () => void }
 
 export function RequestDeletionSheet({ persons, onClose }: Props) {
-  const { t } = useTranslation('settings')
+  const { t } = useTranslation(['settings', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const [requestDeletion, { error, isLoading }] = useRequestDeletionMutation()
-
-  async function sendRequest() {
-    const result = await requestDeletion()
-    if (!result.error) {
+  const write = useIdempotentWrite('requestDeletion', {
+    onSuccess() {
       onClose()
       showSnackbar(t('deletion.sent'))
-    }
-  }
+    },
+  })
 
   return (
     <ConfirmSheet
@@ -28,10 +26,9 @@ export function RequestDeletionSheet({ persons, onClose }: Props) {
       message={t('deletion.confirmMessage', { names: formatList(persons.map(formatFullName)) })}
       confirmLabel={t('deletion.confirm')}
       cancelLabel={t('deletion.cancel')}
-      loading={isLoading}
-      error={error}
+      write={write}
       disabledReason={offlineReason}
-      onConfirm={sendRequest}
+      onConfirm={() => write.send({}, t('requests:subjects.deletionRequest'))}
       onClose={onClose}
     />
   )

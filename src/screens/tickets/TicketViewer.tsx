@@ -11,7 +11,7 @@ import {
   SkeletonBlock,
   type QueryResult,
 } from '../../components'
-import { useOpenTab } from '../../navigation/useOpenTab'
+import { useBrowseAction } from '../../navigation/useBrowseAction'
 import { TicketCard } from './TicketCard'
 import { listTicketPasses } from './ticketPasses'
 
@@ -22,7 +22,7 @@ type Props<Data> = {
 
 export function TicketViewer<Data>({ query, getRegistrations }: Props<Data>) {
   const { t } = useTranslation('tickets')
-  const openTab = useOpenTab()
+  const browseAction = useBrowseAction(t('empty.action'), 'events')
   const listPasses = (data: Data) => listTicketPasses(getRegistrations(data))
   return (
     <PassScreen title={t('title')} offlineMessage={t('offline')}>
@@ -38,14 +38,7 @@ export function TicketViewer<Data>({ query, getRegistrations }: Props<Data>) {
         isEmpty={(data) => listPasses(data).length === 0}
         empty={
           <ScrollContent>
-            <EmptyState
-              icon="ticket-outline"
-              message={t('empty.message')}
-              action={{
-                label: t('empty.action'),
-                onPress: () => openTab('Book', { segment: 'events' }),
-              }}
-            />
+            <EmptyState icon="ticket-outline" message={t('empty.message')} action={browseAction} />
           </ScrollContent>
         }>
         {(data) => (

@@ -12,12 +12,12 @@ import {
   Screen,
   SectionHeader,
 } from '../../components'
-import { useOpenTab } from '../../navigation/useOpenTab'
+import { useBrowseAction } from '../../navigation/useBrowseAction'
 
 export function BranchUpdatesScreen() {
   const { t } = useTranslation('updates')
   const navigation = useNavigation()
-  const openTab = useOpenTab()
+  const browseAction = useBrowseAction(t('feed.browse'))
   const branch = useMe().homeBranch.name
   const query = useInfiniteList(useBranchUpdatePagesInfiniteQuery({}))
   return (
@@ -46,7 +46,7 @@ export function BranchUpdatesScreen() {
           <EmptyState
             icon="bullhorn-outline"
             message={t('feed.empty', { branch })}
-            action={{ label: t('feed.browse'), onPress: () => openTab('Book') }}
+            action={browseAction}
           />
         }
       />

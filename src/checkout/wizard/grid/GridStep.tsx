@@ -31,9 +31,10 @@ export function GridStep({ wizard, group }: Props) {
   const { t } = useTranslation(['wizard', 'offerings', 'common'])
   const me = useMe()
   const offlineReason = useOfflineReason()
-  const [editedSelection, setEditedSelection] = useState<GridSelection>()
+  // Only the programs that the member changed, so that the others follow a refetch.
+  const [editedSelection, setEditedSelection] = useState<GridSelection>({})
 
-  const selection = editedSelection ?? getSavedSelection(checkout)
+  const selection = { ...getSavedSelection(checkout), ...editedSelection }
   const rows = buildGridRows(group, selection, checkout)
   const chosenRows = rows.filter(({ selectedIds }) => selectedIds.length > 0)
   const spotRows = chosenRows.filter(({ isWaitlist }) => !isWaitlist)
@@ -50,7 +51,7 @@ export function GridStep({ wizard, group }: Props) {
   const isAnyoneEligible = ineligiblePeople.length < group.people.length
 
   function changeSelection(programId: string, personIds: string[]) {
-    setEditedSelection({ ...selection, [programId]: personIds })
+    setEditedSelection({ ...editedSelection, [programId]: personIds })
     itemsWrite.clearError()
   }
 

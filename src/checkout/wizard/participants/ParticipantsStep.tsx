@@ -24,7 +24,12 @@ import { StepSection } from '../StepSection'
 import type { Wizard } from '../Wizard'
 import { AvailabilityNotice } from './AvailabilityNotice'
 import { ParticipantPicker } from './ParticipantPicker'
-import { getDefaultQuantities, listParticipants, type Quantities } from './selection'
+import {
+  diffQuantities,
+  getDefaultQuantities,
+  listParticipants,
+  type Quantities,
+} from './selection'
 
 type Props = { wizard: Wizard; offering: Offering }
 
@@ -42,10 +47,11 @@ export function ParticipantsStep({ wizard, offering }: Props) {
     kind === 'event' && offering.registrations.some(({ status }) => status === 'confirmed')
   const isAdditional = checkout?.items[0].isAdditional ?? hasTickets
   const eligibilityQuery = useListEligibilityQuery({ id: offering.id, isAdditional })
-  const [editedQuantities, setEditedQuantities] = useState<Quantities>()
+  // Only the people whom the member changed, so that the others follow a refetch.
+  const [editedQuantities, setEditedQuantities] = useState<Quantities>({})
 
   const people = eligibilityQuery.currentData ?? []
-  const quantities = editedQuantities ?? getDefaultQuantities(people, saved)
+  const quantities = { ...getDefaultQuantities(people, saved), ...editedQuantities }
   const participants = listParticipants(people, quantities)
   const spotCount = participants.reduce((sum, { quantity }) => sum + quantity, 0)
   const quoteQuery = useGetOfferingQuoteQuery(
@@ -65,7 +71,7 @@ export function ParticipantsStep({ wizard, offering }: Props) {
   const closedReason = canPlan(offering) ? undefined : getClosedReason(offering)
 
   function changeQuantities(nextQuantities: Quantities) {
-    setEditedQuantities(nextQuantities)
+    setEditedQuantities({ ...editedQuantities, ...diffQuantities(quantities, nextQuantities) })
     write.clearError()
   }
 

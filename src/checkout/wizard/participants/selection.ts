@@ -21,6 +21,15 @@ export function getDefaultQuantities(
   return eligiblePeople.length === 1 ? { [eligiblePeople[0].id]: 1 } : {}
 }
 
+/** Returns the entries of `next` that differ from `previous`, with 0 for a removed person. */
+export function diffQuantities(previous: Quantities, next: Quantities): Quantities {
+  return Object.fromEntries(
+    Object.keys({ ...previous, ...next })
+      .filter((id) => next[id] !== previous[id])
+      .map((id) => [id, next[id] ?? 0]),
+  )
+}
+
 /** Omits the people of a draft who are no longer eligible. */
 export function listParticipants(
   people: PersonEligibility[],

@@ -3,9 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import {
-  useCreateContactMutation,
-  useDeleteContactMutation,
-  useUpdateContactMutation,
   type ContactResponse,
   type KnownAdult,
   type PersonDetailResponse,
@@ -22,6 +19,7 @@ import {
 } from '../../../components'
 import { formatList } from '../../../formatting'
 import type { ContactRole } from '../../../navigation/params'
+import { useAwaitedWrite } from '../../../writes/useAwaitedWrite'
 import { KnownAdultPicker } from '../KnownAdultPicker'
 import { RecordForm } from '../RecordForm'
 import type { Removal } from '../RemoveButton'
@@ -39,10 +37,10 @@ const LIMITS = requestLimits.ContactInput
 type Props = { person: PersonDetailResponse; defaultRole: ContactRole; contact?: ContactResponse }
 
 export function ContactForm({ person, defaultRole, contact }: Props) {
-  const { t } = useTranslation(['family', 'common'])
-  const [createContact] = useCreateContactMutation()
-  const [updateContact] = useUpdateContactMutation()
-  const [deleteContact] = useDeleteContactMutation()
+  const { t } = useTranslation(['family', 'common', 'requests'])
+  const [createContact, creation] = useAwaitedWrite('createContact', person.id)
+  const [updateContact, update] = useAwaitedWrite('updateContact', contact?.id)
+  const [deleteContact, deletion] = useAwaitedWrite('deleteContact', contact?.id)
   const editForm = usePersonEditForm({
     personId: person.id,
     record: contact,
@@ -81,11 +79,17 @@ export function ContactForm({ person, defaultRole, contact }: Props) {
   function saveContact(values: ContactFormValues, baseContact?: ContactResponse) {
     const contactInput = createContactInput(values)
     return baseContact
-      ? updateContact({
-          contactId: baseContact.id,
-          contactUpdate: { ...contactInput, version: baseContact.version },
-        }).unwrap()
-      : createContact({ personId: person.id, contactInput }).unwrap()
+      ? updateContact(
+          {
+            contactId: baseContact.id,
+            contactUpdate: { ...contactInput, version: baseContact.version },
+          },
+          t('requests:subjects.changedRecord', { name: contactInput.name }),
+        )
+      : createContact(
+          { personId: person.id, contactInput },
+          t('requests:subjects.newRecord', { name: contactInput.name }),
+        )
   }
 
   function listRemovals({ id: contactId, name, version, otherRights }: ContactResponse): Removal[] {
@@ -96,12 +100,12 @@ export function ContactForm({ person, defaultRole, contact }: Props) {
         name,
         people: formatList([person, ...siblings].map(({ firstName }) => firstName)),
       }),
+      write: deletion,
       onRemove: () =>
-        deleteContact({
-          contactId,
-          version,
-          otherPersonIds: siblings.map(({ id }) => id),
-        }).unwrap(),
+        deleteContact(
+          { contactId, version, otherPersonIds: siblings.map(({ id }) => id) },
+          t('requests:subjects.removedRecord', { name }),
+        ),
     })
     const linkedSiblings = person.siblings.filter(({ id }) =>
       otherRights.some(({ personId }) => personId === id),
@@ -112,7 +116,11 @@ export function ContactForm({ person, defaultRole, contact }: Props) {
   }
 
   return (
-    <RecordForm editForm={editForm} onSave={saveContact} removal={contact && listRemovals(contact)}>
+    <RecordForm
+      editForm={editForm}
+      write={contact ? update : creation}
+      onSave={saveContact}
+      removal={contact && listRemovals(contact)}>
       {!contact && (
         <KnownAdultPicker
           adults={person.knownAdults.filter(({ isLinked }) => !isLinked)}

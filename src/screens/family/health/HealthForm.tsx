@@ -1,10 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import {
-  useUpdateHealthRecordMutation,
-  type HealthRecordResponse,
-  type PersonDetailResponse,
-} from '../../../api/generated'
+import { type HealthRecordResponse, type PersonDetailResponse } from '../../../api/generated'
 import {
   AllergyFields,
   ConditionsField,
@@ -14,6 +10,7 @@ import {
   MedicationFields,
   type HealthFormValues,
 } from '../../../components'
+import { useAwaitedWrite } from '../../../writes/useAwaitedWrite'
 import { PersonIntro } from '../PersonIntro'
 import { RecordForm } from '../RecordForm'
 import { usePersonEditForm } from '../usePersonEditForm'
@@ -27,8 +24,8 @@ const SECTION_FIELDS = {
 type Props = { person: PersonDetailResponse; section: keyof HealthFormValues }
 
 export function HealthForm({ person, section }: Props) {
-  const { t } = useTranslation(['family', 'health'])
-  const [updateHealthRecord] = useUpdateHealthRecordMutation()
+  const { t } = useTranslation(['family', 'health', 'requests'])
+  const [updateHealthRecord, update] = useAwaitedWrite('updateHealthRecord', person.id)
   const editForm = usePersonEditForm({
     personId: person.id,
     record: person.health,
@@ -45,11 +42,14 @@ export function HealthForm({ person, section }: Props) {
     { version }: HealthRecordResponse,
   ) {
     const healthRecordUpdate = { [section]: createHealthRecordUpdate(health)[section], version }
-    return updateHealthRecord({ personId: person.id, healthRecordUpdate }).unwrap()
+    return updateHealthRecord(
+      { personId: person.id, healthRecordUpdate },
+      t('requests:subjects.changedRecord', { name: person.firstName }),
+    )
   }
 
   return (
-    <RecordForm editForm={editForm} onSave={saveSection}>
+    <RecordForm editForm={editForm} write={update} onSave={saveSection}>
       <PersonIntro
         flush
         person={person}

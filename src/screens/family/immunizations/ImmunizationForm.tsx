@@ -1,13 +1,7 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import {
-  useCreateImmunizationMutation,
-  useDeleteImmunizationMutation,
-  useUpdateImmunizationMutation,
-  type ImmunizationResponse,
-  type PersonDetailResponse,
-} from '../../../api/generated'
+import { type ImmunizationResponse, type PersonDetailResponse } from '../../../api/generated'
 import { requestLimits } from '../../../api/generatedLimits'
 import { useMe } from '../../../api/MeContext'
 import {
@@ -20,6 +14,7 @@ import {
   type Attachment,
 } from '../../../components'
 import { formatCalendarDate, getToday } from '../../../formatting'
+import { useAwaitedWrite } from '../../../writes/useAwaitedWrite'
 import { PersonIntro } from '../PersonIntro'
 import { RecordForm } from '../RecordForm'
 import { usePersonEditForm } from '../usePersonEditForm'
@@ -35,13 +30,13 @@ function createValues(immunization?: ImmunizationResponse): Values {
 }
 
 export function ImmunizationForm({ person, immunization }: Props) {
-  const { t } = useTranslation('family')
+  const { t } = useTranslation(['family', 'requests'])
   const me = useMe()
   const { uploadAttachments, progress } = useAttachmentUpload()
   const deletePickedFiles = useDeletePickedFiles()
-  const [createImmunization] = useCreateImmunizationMutation()
-  const [updateImmunization] = useUpdateImmunizationMutation()
-  const [deleteImmunization] = useDeleteImmunizationMutation()
+  const [createImmunization, creation] = useAwaitedWrite('createImmunization', person.id)
+  const [updateImmunization, update] = useAwaitedWrite('updateImmunization', immunization?.id)
+  const [deleteImmunization, deletion] = useAwaitedWrite('deleteImmunization', immunization?.id)
   const [originalFileUrl] = useState(immunization?.fileUrl)
   const editForm = usePersonEditForm({
     personId: person.id,
@@ -72,26 +67,40 @@ export function ImmunizationForm({ person, immunization }: Props) {
     const [fileUrl = null] = await uploadAttachments(attachments)
     const immunizationInput = { vaccine, date, fileUrl }
     return baseRecord
-      ? updateImmunization({
-          immunizationId: baseRecord.id,
-          immunizationUpdate: { ...immunizationInput, version: baseRecord.version },
-        }).unwrap()
-      : createImmunization({ personId: person.id, immunizationInput }).unwrap()
+      ? updateImmunization(
+          {
+            immunizationId: baseRecord.id,
+            immunizationUpdate: { ...immunizationInput, version: baseRecord.version },
+          },
+          t('requests:subjects.changedRecord', { name: vaccine }),
+        )
+      : createImmunization(
+          { personId: person.id, immunizationInput },
+          t('requests:subjects.newRecord', { name: vaccine }),
+        )
   }
 
   const removal = immunization && {
     label: t('immunizations.remove'),
     title: t('immunizations.removeTitle'),
     message: t('immunizations.removeMessage', { vaccine: immunization.vaccine }),
+    write: deletion,
     onRemove: () =>
-      deleteImmunization({
-        immunizationId: immunization.id,
-        version: immunization.version,
-      }).unwrap(),
+      deleteImmunization(
+        {
+          immunizationId: immunization.id,
+          version: immunization.version,
+        },
+        t('requests:subjects.removedRecord', { name: immunization.vaccine }),
+      ),
   }
 
   return (
-    <RecordForm editForm={editForm} onSave={saveImmunization} removal={removal}>
+    <RecordForm
+      editForm={editForm}
+      write={immunization ? update : creation}
+      onSave={saveImmunization}
+      removal={removal}>
       <PersonIntro flush person={person} description={t('immunizations.description')} />
       <TextField
         required

@@ -2,15 +2,12 @@ import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import {
-  useCreatePickupRestrictionMutation,
-  type KnownAdult,
-  type PersonDetailResponse,
-} from '../../../api/generated'
+import type { KnownAdult, PersonDetailResponse } from '../../../api/generated'
 import { requestLimits } from '../../../api/generatedLimits'
 import { useMe } from '../../../api/MeContext'
 import { MemberPicker, Notice, SectionHeader, TextField, useEditForm } from '../../../components'
 import { spacing } from '../../../theme'
+import { useAwaitedWrite } from '../../../writes/useAwaitedWrite'
 import { KnownAdultPicker } from '../KnownAdultPicker'
 import { RecordForm } from '../RecordForm'
 
@@ -21,9 +18,9 @@ type Props = { person: PersonDetailResponse }
 type Values = { adultPersonId: string | null; name: string; note: string; otherPersonIds: string[] }
 
 export function RestrictionForm({ person }: Props) {
-  const { t } = useTranslation(['safety', 'family'])
+  const { t } = useTranslation(['safety', 'family', 'requests'])
   const me = useMe()
-  const [createRestriction] = useCreatePickupRestrictionMutation()
+  const [createRestriction, write] = useAwaitedWrite('createPickupRestriction', person.id)
   const editForm = useEditForm({
     record: undefined,
     createValues: (): Values => ({ adultPersonId: null, name: '', note: '', otherPersonIds: [] }),
@@ -39,11 +36,14 @@ export function RestrictionForm({ person }: Props) {
   }
 
   function saveRestriction(pickupRestrictionInput: Values) {
-    return createRestriction({ personId: person.id, pickupRestrictionInput }).unwrap()
+    return createRestriction(
+      { personId: person.id, pickupRestrictionInput },
+      t('requests:subjects.newRecord', { name: pickupRestrictionInput.name }),
+    )
   }
 
   return (
-    <RecordForm editForm={editForm} onSave={saveRestriction}>
+    <RecordForm editForm={editForm} write={write} onSave={saveRestriction}>
       <KnownAdultPicker
         adults={person.knownAdults.filter(({ adultPersonId }) => adultPersonId !== me.personId)}
         onSelect={selectAdult}

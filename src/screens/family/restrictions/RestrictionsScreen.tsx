@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import {
-  useDeletePickupRestrictionMutation,
-  type PickupRestrictionResponse,
-} from '../../../api/generated'
+import type { PickupRestrictionResponse } from '../../../api/generated'
 import { useMe } from '../../../api/MeContext'
 import { EmptyState, ListRow, ScrollContent, Text, useSnackbar } from '../../../components'
 import type { ScreenProps } from '../../../navigation/params'
+import { useAwaitedWrite } from '../../../writes/useAwaitedWrite'
 import { AddButton } from '../AddButton'
 import { PersonFrame } from '../PersonFrame'
 import { PersonIntro } from '../PersonIntro'
@@ -15,11 +13,11 @@ import { RemoveButton } from '../RemoveButton'
 
 export function RestrictionsScreen({ route }: ScreenProps<'Restrictions'>) {
   const { personId } = route.params
-  const { t } = useTranslation(['safety', 'family'])
+  const { t } = useTranslation(['safety', 'family', 'requests'])
   const navigation = useNavigation()
   const showSnackbar = useSnackbar()
   const { isHouseholdHead } = useMe()
-  const [deleteRestriction] = useDeletePickupRestrictionMutation()
+  const [deleteRestriction, deletion] = useAwaitedWrite('deletePickupRestriction', personId)
   const addAction = isHouseholdHead
     ? {
         label: t('restrictions.add'),
@@ -43,7 +41,13 @@ export function RestrictionsScreen({ route }: ScreenProps<'Restrictions'>) {
               label={t('restrictions.remove', { name })}
               title={t('family:removeTitle', { name })}
               message={t('restrictions.removeMessage', { name })}
-              onRemove={() => deleteRestriction({ restrictionId: id }).unwrap()}
+              write={deletion}
+              onRemove={() =>
+                deleteRestriction(
+                  { restrictionId: id },
+                  t('requests:subjects.removedRecord', { name }),
+                )
+              }
               onRemoved={() => showSnackbar(t('family:removed'))}
             />
           )
