@@ -18,9 +18,12 @@ export function CheckoutConfirmation({ checkout }: Props) {
   const { t } = useTranslation(['wizard', 'offerings', 'payment', 'common'])
   const navigation = useNavigation()
   const openTab = useOpenTab()
-  // This view can replace the payment step before that has reported its write. Receiving the
-  // outcome here prevents WriteOutcomeSheets from reporting the purchase a second time.
-  useIdempotentWrite('completeCheckout', { scope: getOrderId(checkout) })
+  // This view can replace a step before that has reported its write. Receiving the outcome here
+  // prevents WriteOutcomeSheets from reporting it a second time.
+  const scope = getOrderId(checkout)
+  useIdempotentWrite('completeCheckout', { scope })
+  useIdempotentWrite('updateOrder', { scope })
+  useIdempotentWrite('updateParticipants', { scope })
   const { participants, deposit, paymentMode } = checkout
   const registrations = listOrderItems(checkout).map((item) => item.registration)
   const [registration] = registrations
