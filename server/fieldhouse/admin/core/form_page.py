@@ -20,7 +20,6 @@ from fieldhouse.admin.core.flash_messages import Tone, add_flash_message
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.refund_reports import send_and_report_refunds
 from fieldhouse.admin.core.rendering import redirect_to, render_page
-from fieldhouse.admin.core.reviews import Review, ReviewRequiredError
 from fieldhouse.admin.core.scoped_fields import load_scoped_fields
 from fieldhouse.admin.core.urls import START_URL
 from fieldhouse.admin.models import AuditEntry
@@ -122,12 +121,6 @@ class FormPage(ABC, Generic[FormT]):
     async def submit(self, form: FormT) -> None:
         """Make the change. An ApplicationError rolls it back and is shown on the form."""
 
-    async def require_review(self, review: Review) -> None:
-        """Call it in `submit` to show the form again until the admin has confirmed `review`."""
-        form_data = await self.context.request.form()
-        if form_data.get("review_digest") != review.digest:
-            raise ReviewRequiredError(review)
-
     async def roll_back(self) -> None:
         await self.context.roll_back()
 
@@ -181,9 +174,6 @@ class FormPage(ABC, Generic[FormT]):
         except (EditConflictError, StaleDataError):
             await self.roll_back()
             return await self.render_conflict(form)
-        except ReviewRequiredError as error:
-            await self.roll_back()
-            return await self.render_form(form, HTTPStatus.OK, review=error.review)
         except ApplicationError as error:
             add_error_to_form(form, error)
         except IntegrityError:

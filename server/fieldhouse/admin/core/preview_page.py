@@ -31,9 +31,8 @@ class PreviewPage(FormPage[FormT], Generic[FormT, PlanT]):
     def summarize_plan(self, plan: PlanT) -> object:
         """Return a value whose `repr` changes with anything that the admin must see again."""
 
-    @abstractmethod
     async def lock_plan(self, form: FormT) -> None:
-        """Take the locks that keep the plan valid until the commit."""
+        """Take any locks that keep the plan valid until the commit."""
 
     async def handle_request(self) -> Response:
         form_data = await self.context.request.form()

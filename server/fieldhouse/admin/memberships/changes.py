@@ -1,14 +1,15 @@
 """The app's membership changes, for a member who asks at the front desk."""
 
+from dataclasses import dataclass
 from datetime import date
 
 from wtforms import Form, RadioField, SelectField
 
 from fieldhouse.admin.core.choice_fields import RecordField, create_record_choices
 from fieldhouse.admin.core.fields import IntegerField, create_validators
+from fieldhouse.admin.core.preview_page import PreviewPage
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.rendering import format_date
-from fieldhouse.admin.core.reviews import Review, ReviewWarning
 from fieldhouse.admin.memberships.overview import describe_charge
 from fieldhouse.auth.actor import FRONT_DESK_ACTOR
 from fieldhouse.checkout.uncovered_bookings import is_paid, list_newly_uncovered_registrations
@@ -16,8 +17,9 @@ from fieldhouse.households.models import Household
 from fieldhouse.memberships.changes import apply_change
 from fieldhouse.memberships.charges import find_next_charge
 from fieldhouse.memberships.holds import list_longest_holds
-from fieldhouse.memberships.membership import load_membership, lock_membership
+from fieldhouse.memberships.membership import Membership, load_membership, lock_membership
 from fieldhouse.memberships.planning import (
+    ChangePlan,
     ChangeRequest,
     MembershipAction,
     list_available_actions,
@@ -50,12 +52,20 @@ class ChangeForm(Form):
     month_count = IntegerField("Months on hold", minimum=1, maximum=12, is_required=False)
 
 
-class ChangeMembership(RecordAction[Household, ChangeForm]):
+@dataclass(frozen=True)
+class ChangePreview:
+    membership: Membership
+    change: ChangePlan
+    details: list[tuple[str, str]]
+    warnings: list[str]
+
+
+class ChangeMembership(PreviewPage[ChangeForm, ChangePreview], RecordAction[Household, ChangeForm]):
     slug = "change-membership"
     label = "Change membership"
     success_message = "Membership changed."
     form_class = ChangeForm
-    template = "review_form.html"
+    template = "memberships/change_form.html"
     is_in_header = False
 
     def is_available(self) -> bool:
@@ -79,8 +89,11 @@ class ChangeMembership(RecordAction[Household, ChangeForm]):
     def describe_change(self, form: ChangeForm) -> str:
         return _ACTION_LABELS[form.action.data]
 
-    async def submit(self, form: ChangeForm) -> None:
-        membership = await lock_membership(self.session, self.record.id)
+    async def lock_plan(self, form: ChangeForm) -> None:
+        await lock_membership(self.session, self.record.id)
+
+    async def create_plan(self, form: ChangeForm) -> ChangePreview:
+        membership = await load_membership(self.session, self.record.id)
         plan = plan_change(membership, ChangeRequest(**form.data))
         affected = await list_newly_uncovered_registrations(self.session, membership, plan.schedule)
         details = [
@@ -91,9 +104,16 @@ class ChangeMembership(RecordAction[Household, ChangeForm]):
             ),
         ]
         warnings = [
-            ReviewWarning(f"{item} on {format_date(item.offering.start_date)} will be cancelled.")
+            f"{item} on {format_date(item.offering.start_date)} will be cancelled."
             for item in affected
             if not is_paid(item)
         ]
-        await self.require_review(Review(details, warnings))
-        await apply_change(self.session, membership, plan, actor=FRONT_DESK_ACTOR)
+        return ChangePreview(membership, plan, details, warnings)
+
+    def summarize_plan(self, plan: ChangePreview) -> object:
+        return plan.details, plan.warnings
+
+    async def submit(self, form: ChangeForm) -> None:
+        await apply_change(
+            self.session, self.plan.membership, self.plan.change, actor=FRONT_DESK_ACTOR
+        )

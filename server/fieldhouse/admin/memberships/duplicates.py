@@ -1,12 +1,12 @@
 """Warnings that someone in a sale may already be a member."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 
 from sqlalchemy import or_, select
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.admin.core.context import AdminContext
-from fieldhouse.admin.core.reviews import ReviewWarning
 from fieldhouse.admin.core.urls import build_record_url
 from fieldhouse.auth.models import User
 from fieldhouse.households.members import PersonDetails, is_same_person
@@ -20,9 +20,16 @@ _SELECT_PERSONS = (
 )
 
 
+@dataclass(frozen=True)
+class DuplicateWarning:
+    text: str
+    # A label and a URL.
+    link: tuple[str, str] | None = None
+
+
 async def list_duplicate_warnings(
     context: AdminContext, people: Sequence[PersonDetails], email: str | None
-) -> list[ReviewWarning]:
+) -> list[DuplicateWarning]:
     has_same_birth_date = Person.date_of_birth.in_([item.date_of_birth for item in people])
     warnings = [
         _build_warning(context, person, f"the same name and date of birth as {details.full_name}")
@@ -38,11 +45,11 @@ async def list_duplicate_warnings(
     return warnings
 
 
-def _build_warning(context: AdminContext, person: Person, match: str) -> ReviewWarning:
+def _build_warning(context: AdminContext, person: Person, match: str) -> DuplicateWarning:
     household = person.household
     if not context.has_branch(household.branch_id):
-        return ReviewWarning(f"A member at {household.branch} has {match}.")
-    return ReviewWarning(
+        return DuplicateWarning(f"A member at {household.branch} has {match}.")
+    return DuplicateWarning(
         f"{person} in the household {household} has {match}.",
         ("Open household", build_record_url("households", household.id)),
     )

@@ -1,12 +1,13 @@
 """Selling a membership: household, people, dues, first payment and invitation at once."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 from typing import Any
 
+from fieldhouse.admin.core.preview_page import PreviewPage
 from fieldhouse.admin.core.record_pages import CreatePage
 from fieldhouse.admin.core.rendering import format_date, format_label
-from fieldhouse.admin.core.reviews import Review
-from fieldhouse.admin.memberships.duplicates import list_duplicate_warnings
+from fieldhouse.admin.memberships.duplicates import DuplicateWarning, list_duplicate_warnings
 from fieldhouse.admin.memberships.sale_form import SaleForm
 from fieldhouse.auth.invitations import invite_person
 from fieldhouse.auth.users import normalize_email
@@ -26,7 +27,18 @@ from fieldhouse.memberships.schedule import find_next_period
 from fieldhouse.notifications.sending import send_notices
 
 
-class SellMembership(CreatePage[Household, SaleForm]):
+@dataclass(frozen=True)
+class SalePreview:
+    sale_plan: SalePlan
+    # The head is first. `email` and `phone` are the head's.
+    people: list[PersonDetails]
+    email: str | None
+    phone: str | None
+    details: list[tuple[str, str]]
+    warnings: list[DuplicateWarning]
+
+
+class SellMembership(PreviewPage[SaleForm, SalePreview], CreatePage[Household, SaleForm]):
     slug = "sell-membership"
     label = "Sell membership"
     success_message = "Membership sold."
@@ -51,7 +63,7 @@ class SellMembership(CreatePage[Household, SaleForm]):
         if not choices:
             form.membership_type_id.description = "First give a membership type a price, in Setup."
 
-    async def create_record(self, form: SaleForm) -> Household:
+    async def create_plan(self, form: SaleForm) -> SalePreview:
         branch = self.context.get_branch(form.branch_id.data)
         people = form.read_people(branch.timezone)
         email = normalize_email(form.email.data) if form.email.data else None
@@ -69,22 +81,27 @@ class SellMembership(CreatePage[Household, SaleForm]):
             today=get_current_date(branch.timezone),
         )
         warnings = await list_duplicate_warnings(self.context, people, email)
-        await self.require_review(Review(self._describe_sale(form, people, plan, prices), warnings))
+        details = self._describe_sale(form, people, plan, prices)
+        return SalePreview(plan, people, email, phone, details, warnings)
 
+    def summarize_plan(self, plan: SalePreview) -> object:
+        return plan.details, plan.warnings
+
+    async def create_record(self, form: SaleForm) -> Household:
         household = await create_household(
             self.session,
             name=form.name.data,
-            branch_id=branch.id,
+            branch_id=form.branch_id.data,
             membership_type_id=form.membership_type_id.data,
         )
         head, *_others = [
             await add_person(self.session, household_id=household.id, details=details)
-            for details in people
+            for details in self.plan.people
         ]
-        head.email, head.phone = email, phone
+        head.email, head.phone = self.plan.email, self.plan.phone
         if form.should_invite.data:
             await self._invite_head(head)
-        invoice = await sell_membership(self.session, household.id, plan)
+        invoice = await sell_membership(self.session, household.id, self.plan.sale_plan)
         if invoice.total_cents:
             await self._collect_payment(invoice, form.payment_method)
         return household

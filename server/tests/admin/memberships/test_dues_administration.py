@@ -25,7 +25,7 @@ async def subscription(session, household):
 
 
 @pytest.fixture
-def review_billing(admin_client, branch):
+def preview_billing(admin_client, branch):
     values = {"branch_id": branch.id, "starts_on": "2027-02-01"}
     path = "/admin/households/start-billing"
     return lambda **changes: admin_client.submit_form(path, values | changes)
@@ -42,20 +42,20 @@ async def list_billed_ids(session):
     return list(await session.scalars(select(Subscription.household_id).filter_by(is_billed=True)))
 
 
-async def test_billing_review_states_count_and_total(session, branch, household, review_billing):
+async def test_billing_preview_states_count_and_total(session, branch, household, preview_billing):
     aided = await create_household(session, branch, membership_type=household.membership_type)
     await create_aid_grant(session, aided, percent=40)
 
-    text = read_text(await review_billing())
+    text = read_text(await preview_billing())
 
     assert "Households 2 First invoices on Feb 1, 2027 Total of first invoices $126.40" in text
     assert await list_billed_ids(session) == []
 
 
 async def test_confirmed_start_is_billed_from_its_date(
-    session, clock, run_job, admin_client, review_billing
+    session, clock, run_job, admin_client, preview_billing
 ):
-    await admin_client.submit_page(await review_billing(starts_on="2027-01-20"))
+    await admin_client.confirm_preview(await preview_billing(starts_on="2027-01-20"))
     clock.move_to("2027-01-20T18:00:00+00:00")
 
     await run_job("bill_dues")
@@ -64,7 +64,7 @@ async def test_confirmed_start_is_billed_from_its_date(
 
 
 async def test_start_leaves_out_expired_unpriced_and_other_branches(
-    session, branch, other_branch, household, admin_client, review_billing
+    session, branch, other_branch, household, admin_client, preview_billing
 ):
     family = household.membership_type
     await create_household(session, branch)
@@ -73,7 +73,7 @@ async def test_start_leaves_out_expired_unpriced_and_other_branches(
         session, branch, membership_type=family, membership_status=MembershipStatus.EXPIRED
     )
 
-    await admin_client.submit_page(await review_billing())
+    await admin_client.confirm_preview(await preview_billing())
 
     assert await list_billed_ids(session) == [household.id]
 
@@ -82,25 +82,37 @@ async def test_start_for_one_household_bills_no_other(session, branch, household
     await create_household(session, branch, membership_type=household.membership_type)
     page = await admin_client.get(f"/admin/households/{household.id}/start-billing")
 
-    await admin_client.submit_page(await admin_client.submit_page(page))
+    await admin_client.confirm_preview(await admin_client.submit_page(page))
 
     assert await list_billed_ids(session) == [household.id]
 
 
-async def test_start_must_be_in_the_future(review_billing):
-    response = await review_billing(starts_on="2027-01-12")
+async def test_household_added_after_the_preview_prevents_the_start(
+    session, branch, household, admin_client, preview_billing
+):
+    preview = await preview_billing()
+    await create_household(session, branch, membership_type=household.membership_type)
+
+    response = await admin_client.confirm_preview(preview)
+
+    assert response.status_code == 409
+    assert await list_billed_ids(session) == []
+
+
+async def test_start_must_be_in_the_future(preview_billing):
+    response = await preview_billing(starts_on="2027-01-12")
 
     assert read_errors(response) == ["Choose a date after today and within a year."]
 
 
-async def test_billed_household_is_not_started_again(subscription, review_billing):
-    assert read_errors(await review_billing())[0].startswith("There is nobody to bill.")
+async def test_billed_household_is_not_started_again(subscription, preview_billing):
+    assert read_errors(await preview_billing())[0].startswith("There is nobody to bill.")
 
 
 async def test_head_is_told_that_billing_starts(
-    session, head, run_job, admin_client, review_billing
+    session, head, run_job, admin_client, preview_billing
 ):
-    await admin_client.submit_page(await review_billing())
+    await admin_client.confirm_preview(await preview_billing())
 
     await run_job("send_price_notices")
 
@@ -144,12 +156,12 @@ async def test_new_price_replaces_an_upcoming_one(session, set_price):
 
 
 async def test_front_desk_schedules_a_hold(admin_client, household, subscription):
-    review = await admin_client.submit_form(
+    preview = await admin_client.submit_form(
         f"/admin/households/{household.id}/change-membership",
         {"action": "hold", "starts_on": "2027-02-01", "month_count": "2"},
     )
 
-    await admin_client.submit_page(review)
+    await admin_client.confirm_preview(preview)
 
     page = await admin_client.get(f"/admin/households/details/{household.id}")
     assert "$79.00, invoiced Apr 1, 2027 Hold Feb 1, 2027 to Mar 31, 2027" in read_text(page)

@@ -19,7 +19,7 @@ async def membership_type(session):
 
 
 @pytest.fixture
-def review_sale(admin_client, branch, membership_type):
+def preview_sale(admin_client, branch, membership_type):
     values = {
         "name": "Reyes",
         "branch_id": branch.id,
@@ -40,9 +40,9 @@ def review_sale(admin_client, branch, membership_type):
 
 
 @pytest.fixture
-def confirm_sale(admin_client, review_sale):
+def confirm_sale(admin_client, preview_sale):
     async def confirm_sale(**changes):
-        return await admin_client.submit_page(await review_sale(**changes))
+        return await admin_client.confirm_preview(await preview_sale(**changes))
 
     return confirm_sale
 
@@ -51,8 +51,8 @@ async def count_households(session):
     return await session.scalar(select(func.count(Household.id)))
 
 
-async def test_review_states_the_total_and_saves_nothing(session, review_sale):
-    text = read_text(await review_sale())
+async def test_preview_states_the_total_and_saves_nothing(session, preview_sale):
+    text = read_text(await preview_sale())
 
     assert "$30.58 for Jan 20, 2027 to Jan 31, 2027" in text
     assert "To collect now (cash) $80.58" in text
@@ -100,24 +100,24 @@ async def test_paying_later_leaves_the_invoice_open(session, confirm_sale):
     assert await session.scalar(select(Invoice.status)) == "open"
 
 
-async def test_changed_total_is_reviewed_again(admin_client, review_sale):
-    response = await admin_client.submit_page(await review_sale(), {"starts_on": "2027-02-01"})
+async def test_changed_total_is_previewed_again(admin_client, preview_sale):
+    response = await admin_client.confirm_preview(await preview_sale(), {"starts_on": "2027-02-01"})
 
     assert "To collect now (cash) $129.00" in read_text(response)
 
 
-async def test_same_name_and_birth_date_gives_a_warning(head, review_sale):
-    response = await review_sale(
+async def test_same_name_and_birth_date_gives_a_warning(head, preview_sale):
+    response = await preview_sale(
         first_name="DANA", last_name="Whitfield", date_of_birth=head.person.date_of_birth
     )
 
     assert "has the same name and date of birth" in read_text(response)
 
 
-async def test_warning_names_nobody_at_another_branch(session, other_branch, review_sale):
+async def test_warning_names_nobody_at_another_branch(session, other_branch, preview_sale):
     user = await create_household_head(session, other_branch)
 
-    text = read_text(await review_sale(email=user.email.upper()))
+    text = read_text(await preview_sale(email=user.email.upper()))
 
     assert f"A member at Northgate has the email {user.email}." in text
     assert "Whitfield" not in text
@@ -130,10 +130,10 @@ async def test_refused_invitation_saves_nothing(session, head, confirm_sale):
     assert await count_households(session) == 1
 
 
-async def test_type_that_is_too_small_is_refused(membership_type, review_sale):
+async def test_type_that_is_too_small_is_refused(membership_type, preview_sale):
     membership_type.max_household_size = 1
 
-    assert read_errors(await review_sale()) == [
+    assert read_errors(await preview_sale()) == [
         "This household has more people than the Family membership allows."
     ]
 
@@ -147,5 +147,5 @@ async def test_type_that_is_too_small_is_refused(membership_type, review_sale):
         ({"email": ""}, "Enter an email, or don't send the invitation."),
     ],
 )
-async def test_bad_input_is_refused_at_its_field(review_sale, changes, expected_error):
-    assert read_errors(await review_sale(**changes))[0] == expected_error
+async def test_bad_input_is_refused_at_its_field(preview_sale, changes, expected_error):
+    assert read_errors(await preview_sale(**changes))[0] == expected_error

@@ -1,4 +1,4 @@
-{% extends "review_form.html" %}
+{% extends "preview_form.html" %}
 
 {% block form_fields %}
   {% for title, names in [
@@ -9,4 +9,9 @@
     <h2>{{ title }}</h2>
     {% for name in names %}{{ fields.render(form[name]) }}{% endfor %}
   {% endfor %}
+{% endblock %}
+
+{% block preview %}
+{% for warning in plan.warnings %}{{ ui.notice(warning.text, "warning", warning.link) }}{% endfor %}
+{% call ui.section("Check and confirm") %}{{ ui.detail_list(plan.details) }}{% endcall %}
 {% endblock %}
