@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { applyFieldErrors } from '../api/errors'
-import { useUpdateMeMutation } from '../api/generated'
+import { useUpdatePhoneMutation } from '../api/generated'
 import {
   BottomSheet,
   Button,
@@ -20,7 +20,7 @@ export function PhoneSheet({ onClose }: Props) {
   const { t } = useTranslation(['safety', 'common'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const [updateMe] = useUpdateMeMutation()
+  const [updatePhone] = useUpdatePhoneMutation()
   const [error, setError] = useState<unknown>()
   const form = useForm({ defaultValues: { phone: '' } })
   const { isDirty, isSubmitting } = form.formState
@@ -30,10 +30,10 @@ export function PhoneSheet({ onClose }: Props) {
     onClose,
   })
 
-  async function savePhone(userUpdate: { phone: string }) {
+  async function savePhone(phoneUpdate: { phone: string }) {
     setError(undefined)
     try {
-      await updateMe({ userUpdate }).unwrap()
+      await updatePhone({ phoneUpdate }).unwrap()
       onClose()
       showSnackbar(t('phone.saved'))
     } catch (saveError) {

@@ -49,7 +49,6 @@ class UserResponse(ResponseModel):
 class UserUpdate(EditRequest):
     home_branch_id: UUID | None = None
     language: Language | None = None
-    phone: Phone | None = None
 
 
 class AccountResponse(ResponseModel):

@@ -11,7 +11,7 @@ async def test_only_an_enrolled_child_is_flagged(client, occurrence, theo):
 
 
 async def test_own_phone_clears_the_flag(client, occurrence):
-    await client.patch("/me", json={"phone": "312 555 0111"})
+    await client.put("/me/phone", json={"phone": "312 555 0111"})
 
     assert await list_flagged_names(client) == []
 
@@ -23,6 +23,6 @@ async def test_contacts_phone_clears_the_flag(session, client, occurrence, ava):
 
 
 async def test_incomplete_phone_is_refused(client):
-    response = await client.patch("/me", json={"phone": "555"})
+    response = await client.put("/me/phone", json={"phone": "555"})
 
     assert list(response.json()["fieldErrors"]) == ["phone"]

@@ -251,6 +251,17 @@ async def test_colleagues_mark_announces_the_changed_roster(
     assert (message["type"], message["sessionId"]) == ("roster_changed", str(occurrence.id))
 
 
+async def test_parents_new_phone_announces_the_changed_sheets(
+    session, branch, connect_user, volunteer, client, ava
+):
+    await create_staffed_occurrence(session, branch, assignees=[volunteer], persons=[ava])
+    websocket = await connect_user(volunteer)
+
+    await client.put("/me/phone", json={"phone": "312 555 0111"})
+
+    assert (await receive_message(websocket))["type"] == "safety_sheets_changed"
+
+
 async def test_do_not_release_entry_announces_the_changed_sheets(
     session, branch, connect_user, volunteer, client, ava
 ):

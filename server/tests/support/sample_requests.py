@@ -136,9 +136,7 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "revokeToken": {
         "form": _CLIENT | {"token": "$refresh_token", "token_type_hint": "refresh_token"}
     },
-    "updateMe": {
-        "json": {"homeBranchId": "$branch", "language": "es", "phone": "3125550111"} | _VERSION
-    },
+    "updateMe": {"json": {"homeBranchId": "$branch", "language": "es"} | _VERSION},
     "updatePhone": {"json": {"phone": "(312) 555-0188"} | _VERSION},
     "requestEmailChange": {"json": {"email": "dana.new@example.org"}},
     "signOutOtherDevices": {"json": {"refreshToken": "$refresh_token", "deviceToken": "token"}},

@@ -13,7 +13,7 @@ test('a parent adds the missing phone number from Home', async () => {
     childrenWithoutPhone: [ava],
     unacknowledgedSummaries: [],
   })
-  const requests = mockResponse('PATCH /me')
+  const requests = mockResponse('PUT /me/phone')
   await renderApp({ me })
   await pressButton('Add your number')
   await fillField('Your phone number', '3125550111')

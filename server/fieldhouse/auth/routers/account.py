@@ -3,6 +3,7 @@
 from fastapi import APIRouter
 from sqlalchemy.orm import joinedload
 
+from fieldhouse.attendance.sheet_updates import publish_sheet_changes
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.email_changes import (
     delete_email_change,
@@ -43,6 +44,7 @@ async def update_phone(
     person = await session.get_one(Person, principal.person_id)
     await lock_for_edit(session, person, body.version)
     person.phone = normalize_phone(body.phone, timezone=principal.timezone)
+    await publish_sheet_changes(session, principal.household_id)
 
 
 @router.post("/email-change", status_code=204)

@@ -1,7 +1,6 @@
 from fastapi import APIRouter
 from sqlalchemy.orm import joinedload
 
-from fieldhouse.attendance.sheet_updates import publish_sheet_changes
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.features import list_features
 from fieldhouse.auth.models import User
@@ -10,9 +9,9 @@ from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.core.errors import NotFoundError
-from fieldhouse.core.phones import get_phone_region, normalize_phone
+from fieldhouse.core.phones import get_phone_region
 from fieldhouse.core.versioning import lock_for_edit
-from fieldhouse.households.queries import list_persons, lock_persons
+from fieldhouse.households.queries import list_persons
 
 router = APIRouter(tags=["me"])
 
@@ -64,10 +63,6 @@ async def get_me(
 async def update_me(
     body: UserUpdate, principal: CurrentPrincipal, session: DatabaseSession
 ) -> None:
-    if body.phone is not None:
-        person = (await lock_persons(session, [principal.person_id]))[principal.person_id]
-        person.phone = normalize_phone(body.phone, timezone=principal.timezone)
-        await publish_sheet_changes(session, principal.household_id)
     user = await session.get_one(User, principal.user_id)
     await lock_for_edit(session, user, body.version)
     if body.home_branch_id is not None:
