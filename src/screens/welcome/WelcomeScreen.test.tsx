@@ -100,6 +100,18 @@ test('lists the branches before sign-in', async () => {
   expect(screen.getByText(hours)).toBeOnTheScreen()
 })
 
+test('loads the branches once the phone reconnects', async () => {
+  mockResponse('GET /branches', [createBranch()])
+  const app = await renderApp({ storeTokens: false })
+  app.setOnline(false)
+  await pressButton('Find a branch')
+  await screen.findByRole('button', { name: 'Retry' })
+
+  app.setOnline(true)
+
+  expect(await screen.findByText(createBranch().phone)).toBeOnTheScreen()
+})
+
 test('follows the language of the phone', async () => {
   const services = createFakePlatformServices()
   services.getDeviceLanguage.mockReturnValue('es-MX')

@@ -8,6 +8,7 @@ import { TrackArtwork } from '../../assets/artwork/TrackArtwork'
 import { Button, Notice, Text } from '../../components'
 import { useAppDispatch } from '../../redux/hooks'
 import { signIn, type SignInResult } from '../../redux/session'
+import { useRefetchTriggers } from '../../redux/useRefetchTriggers'
 import { InverseTheme, spacing, useStyles, type Theme } from '../../theme'
 import { BranchesSheet } from './BranchesSheet'
 
@@ -21,6 +22,8 @@ export function WelcomeScreen({ hasSessionExpired }: Props) {
   const [status, setStatus] = useState<'idle' | 'pending' | SignInResult>('idle')
   const [areBranchesShown, setAreBranchesShown] = useState(false)
   const hasFailed = status === 'rejected' || status === 'unreachable'
+  // OfflineSync does this only while signed in.
+  useRefetchTriggers()
 
   async function startSignIn() {
     setStatus('pending')
