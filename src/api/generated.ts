@@ -2106,7 +2106,6 @@ export type UserUpdate = {
   version?: number | null
   homeBranchId?: string | null
   language?: Language | null
-  phone?: string | null
 }
 export type AccountResponse = {
   version: number
@@ -3528,6 +3527,7 @@ export type DayResponse = {
   person: PersonSummary
   isMinor: boolean
   session: DaySession
+  aftercareEndsAt: string | null
   status: DayStatus
   timeline: TimelineEntryResponse[]
   pickupAdultNames: string[]
@@ -3582,6 +3582,7 @@ export type RosterPerson = {
   isMinor: boolean
   isEnrolled: boolean
   extras: string[]
+  aftercareEndsAt: string | null
   absenceNote: string | null
 }
 export type Mark = 'present' | 'late' | 'absent'
