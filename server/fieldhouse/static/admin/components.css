@@ -285,8 +285,8 @@ progress::-moz-progress-bar {
     display: none;
   }
 
-  /* Four or more columns don't fit, so each row becomes a block of labelled cells. */
-  .table:has(th:nth-child(4)) {
+  /* A row with four columns or a checkbox doesn't fit, so it becomes a block of labelled cells. */
+  .table:has(th:nth-child(4), td [type='checkbox']) {
     thead,
     td:empty {
       display: none;
