@@ -15,6 +15,7 @@ from fieldhouse.admin.timetable.copy_page import CopyPage
 from fieldhouse.admin.timetable.field_groups import LocationFields, create_weekdays_field
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import ClassSeries, GroupUnit, Offering
+from fieldhouse.core.clock import get_local_date
 from fieldhouse.core.versioning import lock_for_edit
 from fieldhouse.timetable.copying.plans import CopyRequest
 from fieldhouse.timetable.copying.requests import (
@@ -124,8 +125,8 @@ class RepeatWeekly(RepeatProgram[WeeklyRepeatForm]):
     form_class = WeeklyRepeatForm
 
     async def get_initial_data(self) -> dict[str, Any]:
-        duration = self.record.ends_at - self.record.starts_at
-        return {"week_interval": duration // timedelta(weeks=1) + 1}
+        end_date = get_local_date(self.record.ends_at, self.branch.timezone)
+        return {"week_interval": (end_date - self.record.start_date) // timedelta(weeks=1) + 1}
 
     def list_offsets(self, form: WeeklyRepeatForm, local_start: datetime) -> list[timedelta]:
         interval = timedelta(weeks=form.week_interval.data)

@@ -39,6 +39,9 @@ class AddHoliday(CreatePage[Holiday, HolidayForm]):
     form_class = HolidayForm
     success_message = "Holiday added. New and copied schedules skip it."
 
+    async def get_initial_data(self) -> dict[str, Any]:
+        return {"branch_id": self.context.request.query_params.get("branch")}
+
     async def create_record(self, form: HolidayForm) -> Holiday:
         holiday = Holiday()
         form.apply_values(holiday)

@@ -2,11 +2,13 @@ import re
 
 import pytest
 
+from dev.factories.branches import create_branch
 from dev.factories.catalog import (
     create_class,
 )
 from dev.factories.rentals import create_rental_request, create_rental_terms
 from tests.support.admin import read_text
+from tests.support.form_values import read_form_values
 from tests.support.rentals import RENTAL_DATE, get_local_time
 
 
@@ -48,3 +50,11 @@ async def test_rental_names_its_household_and_status(
     response = await admin_client.get(f"/admin/calendar?date={RENTAL_DATE}")
 
     assert f"Lap Pool · 6 lanes Rental: {household.name} Requested" in read_text(response)
+
+
+async def test_new_holiday_is_for_the_branch_of_the_calendar(session, global_admin_client, branch):
+    await create_branch(session, name="Eastside")
+
+    page = await global_admin_client.get(f"/admin/holidays/new?branch={branch.id}")
+
+    assert read_form_values(page)["branch_id"] == [str(branch.id)]

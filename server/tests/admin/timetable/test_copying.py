@@ -220,3 +220,13 @@ async def test_season_copy_gets_its_own_group(session, add_listing, save_copies)
 
     statement = select(func.count()).join_from(Offering, ProgramGroup).group_by(ProgramGroup.id)
     assert list(await session.scalars(statement)) == [2, 2]
+
+
+async def test_default_repeat_interval_ignores_daylight_saving(admin_client, add_listing):
+    program_id = await add_listing(
+        first_date="2027-03-10", last_date="2027-03-24", end_time="09:30"
+    )
+
+    page = await admin_client.get(f"/admin/programs/{program_id}/repeat")
+
+    assert read_form_values(page)["week_interval"] == ["3"]
