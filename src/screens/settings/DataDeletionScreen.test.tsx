@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { createBranch } from '../../testing/factories/users'
-import { CHECKING_TITLE, mockLostResponse } from '../../testing/lostResponses'
+import { CHECKING_TITLE, mockLostResponse, NOT_APPLIED_MESSAGE } from '../../testing/lostResponses'
 import { mockPendingResponse, mockResponse, mockServerError } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { DataDeletionScreen } from './DataDeletionScreen'
@@ -71,10 +71,10 @@ test('a confirmed request is shown as pending', async () => {
 })
 
 test('a failed request shows its error in the sheet', async () => {
-  mockServerError('PUT /me/deletion-request')
+  mockLostResponse('PUT /me/deletion-request').reportNotApplied()
   fireEvent.press(await openConfirmation())
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/Something went wrong/)
+  expect(await screen.findByText(NOT_APPLIED_MESSAGE)).toBeOnTheScreen()
 })
 
 test('withdraws a pending request', async () => {

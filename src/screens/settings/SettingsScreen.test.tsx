@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { submissionQueued } from '../../redux/attendance/queue'
 import { incidentDraftChanged } from '../../redux/incidentDraft'
@@ -86,9 +86,10 @@ test('shows that a deletion request is pending', async () => {
 test('signs out after a confirmation', async () => {
   await renderApp({ target: 'settings' })
   fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }))
-  const sheet = within(await screen.findByLabelText('Sign out?'))
+  await screen.findByRole('heading', { name: 'Sign out?' })
+  const [confirmButton] = screen.getAllByRole('button', { name: 'Sign out' }).slice(-1)
 
-  fireEvent.press(sheet.getByRole('button', { name: 'Sign out' }))
+  fireEvent.press(confirmButton)
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen()
 })

@@ -6,7 +6,12 @@ import {
   createCheckoutParticipant,
   createParticipantForm,
 } from '../../../testing/factories/checkout'
-import { mockErrorResponse, mockServerError } from '../../../testing/mockApi'
+import {
+  CHECKING_TITLE,
+  mockLostResponse,
+  NOT_APPLIED_MESSAGE,
+} from '../../../testing/lostResponses'
+import { mockErrorResponse } from '../../../testing/mockApi'
 import {
   mockCheckout,
   mockCheckoutWrite,
@@ -114,13 +119,26 @@ test('the next unsigned form opens with the name filled in and no agreement', as
 })
 
 test('a failed signature keeps the form open with what was typed', async () => {
-  mockServerError('POST /registrations/:id/form-responses')
+  mockLostResponse(SIGNING_ROUTE).reportNotApplied()
   await openWaiver(unsignedForm)
 
   await signOpenForm()
 
-  await screen.findByRole('alert')
+  await screen.findByText(NOT_APPLIED_MESSAGE)
   expect(screen.getByLabelText('Your full name')).toHaveDisplayValue('Dana Whitfield')
+})
+
+test('a signature whose response is lost is looked up', async () => {
+  const { reportApplied } = mockLostResponse(SIGNING_ROUTE)
+  const signedCheckout = createCheckout({ step: 'health' })
+  await openWaiver(unsignedForm)
+  await signOpenForm()
+  await screen.findByText(CHECKING_TITLE)
+  mockCheckout(signedCheckout)
+
+  reportApplied('signForms', signedCheckout)
+
+  expect(await screen.findByText('Everything is signed.')).toBeOnTheScreen()
 })
 
 test('a form that changed while it was open needs a new agreement', async () => {

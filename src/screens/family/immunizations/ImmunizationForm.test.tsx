@@ -3,6 +3,7 @@ import { HttpResponse } from 'msw'
 
 import { createImmunization } from '../../../testing/factories/family'
 import { createPickedFile, type FakePlatformServices } from '../../../testing/fakePlatformServices'
+import { mockLostResponse } from '../../../testing/lostResponses'
 import {
   mockErrorResponse,
   mockPendingResponse,
@@ -117,7 +118,7 @@ describe('a new record', () => {
   })
 
   test('does not upload the file again when only saving the record failed', async () => {
-    mockServerError('POST /persons/:id/immunizations')
+    mockLostResponse('POST /persons/:id/immunizations').reportNotApplied()
     const uploads = mockResponse('POST /uploads', UPLOAD)
     await attachPhoto(services)
     await pressButton('Save')
