@@ -106,7 +106,7 @@ async def test_action_on_other_branch_record_gives_404(
 ):
     url = f"/admin/{slug}/{foreign_records[slug].id}/{action_slug}"
 
-    assert (await global_admin_client.get(url)).status_code in (200, 403)
+    assert (await global_admin_client.get(url, follow_redirects=True)).status_code in (200, 403)
     assert (await admin_client.get(url)).status_code == 404
     assert (await admin_client.submit_form(url)).status_code == 404
 
