@@ -30,7 +30,7 @@ export const orderScenarios: Scenario[] = [
       {
         name: 'group',
         route: 'ProgramGroup',
-        steps: [pressButton(/Swim Lessons/)],
+        steps: [pressButton(/Swim Lessons.*6 times/)],
         requestPath: /^\/program-groups\//,
       },
       { name: 'grid', steps: [pressButton('Register'), pressButton(/M ?Minnows/)] },
@@ -76,7 +76,7 @@ export const orderScenarios: Scenario[] = [
       },
       {
         name: 'transferred',
-        steps: [openSheet('Move Ava'), pressButton('Pay $21.50'), waitForText('Ava is now in')],
+        steps: [pressButton('Move Ava'), waitForText('Ava is now in')],
       },
     ],
   },
