@@ -9,22 +9,24 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.actor import Actor, ActorKind
+from fieldhouse.billing.adjustments import add_charge, add_credit_lines
 from fieldhouse.billing.card_payments import charge_invoices
 from fieldhouse.billing.cards import get_chargeable_card
 from fieldhouse.billing.gateway import PaymentGateway
-from fieldhouse.billing.models import Invoice
+from fieldhouse.billing.invoices import LineItem, describe_participant_line
+from fieldhouse.billing.models import Invoice, LineType
 from fieldhouse.catalog.eligibility import RuleViolation, raise_violation
 from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.checkout.purchase import CARD_REQUIRED_MESSAGE, record_checkout_result
 from fieldhouse.checkout.transfer_completion import lock_transfer_source
 from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
-from fieldhouse.core.i18n import _
+from fieldhouse.core.i18n import _, use_language
 from fieldhouse.households.models import Person
 from fieldhouse.idempotency.keys import IdempotentWrite
 from fieldhouse.pricing.models import PromoCode
 from fieldhouse.pricing.quotes import ItemPrice, Quote
 from fieldhouse.registrations.cancellation_policy import find_cancel_deadline_violation
-from fieldhouse.registrations.invoicing import invoice_registrations
+from fieldhouse.registrations.invoicing import get_invoice_language, invoice_registrations
 from fieldhouse.registrations.lifecycle import RegistrationRequest, set_state
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.ordering import allocate_order
@@ -48,19 +50,37 @@ class TransferRequest:
 class TransferPrice:
     item: ItemPrice
     withdrawal: Withdrawal
+    # The old spot's price on its agreed terms, before any credit.
+    agreed_price_cents: int
+
+    @property
+    def carried_credit_cents(self) -> int:
+        """The person's earlier credits and refunds, up to the price of the new spot."""
+        earlier_credit_cents = self.agreed_price_cents - self.withdrawal.share_cents
+        return min(max(earlier_credit_cents, 0), self.item.total_cents)
+
+    @property
+    def carried_charge_cents(self) -> int:
+        """The desk charges of an invoice that the transfer voids. A free spot takes none."""
+        return self.withdrawal.voided_charge_cents if self.item.total_cents else 0
+
+    @property
+    def total_cents(self) -> int:
+        """The total of the new invoice."""
+        return self.item.total_cents - self.carried_credit_cents + self.carried_charge_cents
 
     @property
     def difference_cents(self) -> int:
-        return self.item.total_cents - self.withdrawal.credit_cents
+        return self.total_cents - self.withdrawal.credit_cents
 
     @property
     def refund_cents(self) -> int:
-        return max(self.withdrawal.refund_cents - self.item.total_cents, 0)
+        return max(self.withdrawal.refund_cents - self.total_cents, 0)
 
     @property
     def balance_cents(self) -> int:
         """What the new invoice lacks after the old one's overpayment has moved to it."""
-        return max(self.item.total_cents - self.withdrawal.refund_cents, 0)
+        return max(self.total_cents - self.withdrawal.refund_cents, 0)
 
     @property
     def charge_cents(self) -> int:
@@ -98,7 +118,8 @@ async def quote_transfers(
         ]
         items.append(QuoteItem(offering, [Selection(person, extra_ids=extra_ids)], promo_code))
     quote = await quote_items(session, household_id=source.household_id, items=items)
-    return [TransferPrice(item, withdrawal) for item in quote.items]
+    agreed_price_cents = participant.agreed_price.price.total_cents if withdrawal.basis else 0
+    return [TransferPrice(item, withdrawal, agreed_price_cents) for item in quote.items]
 
 
 async def start_transfer(session: AsyncSession, request: TransferRequest) -> Transfer:
@@ -126,6 +147,9 @@ async def start_transfer(session: AsyncSession, request: TransferRequest) -> Tra
     invoices = await invoice_registrations(
         session, [target], Quote([price.item]), actor=request.actor, is_draft=True
     )
+    with use_language(await get_invoice_language(session, source.household_id, request.actor)):
+        for invoice in invoices:
+            await _carry_over_adjustments(session, invoice, price, participant.person)
     # Set after invoicing, which would otherwise take another use of the code.
     target.promo_code_id = source.promo_code_id
     target.promo_redemption_id = source.promo_redemption_id
@@ -163,6 +187,22 @@ def is_transfer_destination(offering: Offering, source_offering: Offering, actor
     if actor.kind is ActorKind.FRONT_DESK:
         return offering.branch_id == source_offering.branch_id
     return offering.group_id is not None and offering.group_id == source_offering.group_id
+
+
+async def _carry_over_adjustments(
+    session: AsyncSession, invoice: Invoice, price: TransferPrice, person: Person
+) -> None:
+    if price.carried_credit_cents:
+        credit_line = LineItem(
+            describe_participant_line(_("Credit carried over"), person),
+            -price.carried_credit_cents,
+            person_id=person.id,
+            type=LineType.CREDIT,
+        )
+        await add_credit_lines(session, invoice=invoice, line_items=[credit_line])
+    if price.carried_charge_cents:
+        charge_line = LineItem(str(_("Charges carried over")), price.carried_charge_cents)
+        add_charge(session, invoice=invoice, line_item=charge_line)
 
 
 async def _find_source_violation(

@@ -62,6 +62,18 @@ class Withdrawal:
     def lost_discount_cents(self) -> int:
         return self.repricing.amount_cents if self.repricing else 0
 
+    @property
+    def voided_charge_cents(self) -> int:
+        """The desk charges that a cancellation voids. They name no participant."""
+        if self.basis is None or not self.is_cancellation:
+            return 0
+        return max(self.basis.shares.get(None, 0), 0)
+
+    @property
+    def share_cents(self) -> int:
+        """What the withdrawn spots cost after earlier credits."""
+        return self.credit_cents + self.lost_discount_cents - self.voided_charge_cents
+
 
 async def load_credit_bases(
     session: AsyncSession, registrations: Sequence[Registration]

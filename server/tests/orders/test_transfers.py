@@ -7,6 +7,9 @@ from dev.factories.catalog import create_program
 from dev.factories.checkout import create_paid_registration
 from dev.factories.forms import create_required_form
 from dev.factories.pricing import create_promo_code
+from fieldhouse.billing.adjustments import add_charge, credit_invoice
+from fieldhouse.billing.invoices import LineItem, lock_invoice
+from fieldhouse.billing.refunds import send_refunds
 from fieldhouse.catalog.models import OfferingForm
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.registrations.requirements import load_roster_forms
@@ -44,6 +47,17 @@ async def list_upcoming(client):
     ]
 
 
+async def credit_participant(session, gateway, registration, person, amount_cents):
+    refunds = await credit_invoice(
+        session,
+        invoice=await lock_invoice(session, registration.invoice_id),
+        description="Goodwill",
+        amount_cents=amount_cents,
+        shares={person.id: amount_cents},
+    )
+    await send_refunds(session, gateway, refunds=refunds)
+
+
 async def test_transfer_at_the_same_price_moves_the_payment(client, gateway, weeks, purchase, ava):
     result = (await post_transfer(client, purchase, ava, weeks[1])).json()
 
@@ -66,6 +80,53 @@ async def test_only_the_difference_is_refunded(client, weeks, purchase, ava):
     result = (await post_transfer(client, purchase, ava, weeks[1], difference_cents=-4300)).json()
 
     assert (result["source"]["refundedCents"], result["target"]["paidCents"]) == (4300, 17200)
+
+
+async def test_earlier_credit_carries_over(session, client, gateway, weeks, purchase, ava, card):
+    await credit_participant(session, gateway, purchase, ava, 5000)
+    weeks[1].price_cents = 24000
+
+    await post_transfer(client, purchase, ava, weeks[1], difference_cents=2500, card=card)
+
+    assert await list_upcoming(client) == [("Week 2", "confirmed", 19000)]
+    assert sorted(list_charged_amounts(gateway)) == [2500, 21500]
+
+
+async def test_carried_credit_is_limited_to_the_new_price(
+    session, client, gateway, weeks, purchase, ava
+):
+    await credit_participant(session, gateway, purchase, ava, 20000)
+    weeks[1].price_cents = 17200
+
+    result = (await post_transfer(client, purchase, ava, weeks[1], difference_cents=-1500)).json()
+
+    assert (result["source"]["refundedCents"], result["target"]["balanceCents"]) == (21500, 0)
+
+
+async def test_credit_of_a_sibling_stays_on_the_old_invoice(
+    session, client, gateway, weeks, card, ava, theo
+):
+    weeks[0].sibling_discount_percent = 0
+    purchase = await create_paid_registration(session, gateway, weeks[0], card, [ava, theo])
+    await credit_participant(session, gateway, purchase, theo, 5000)
+
+    await post_transfer(client, purchase, ava, weeks[1])
+
+    assert await list_upcoming(client) == [
+        ("Week 1", "confirmed", 16500),
+        ("Week 2", "confirmed", 21500),
+    ]
+
+
+async def test_desk_charge_of_the_voided_invoice_carries_over(
+    session, client, weeks, purchase, ava
+):
+    invoice = await lock_invoice(session, purchase.invoice_id)
+    add_charge(session, invoice=invoice, line_item=LineItem("Camp shirt", 1200))
+
+    target = (await post_transfer(client, purchase, ava, weeks[1])).json()["target"]
+
+    assert (target["paidCents"], target["balanceCents"]) == (21500, 1200)
 
 
 async def test_declined_card_keeps_the_old_spot(client, weeks, purchase, ava, declined_card):
@@ -180,6 +241,19 @@ async def test_deposit_moves_and_the_difference_joins_the_balance(client, weeks,
     assert (target["paidCents"], target["balanceCents"]) == (2500, 21500)
 
 
+async def test_autopay_covers_the_new_balance(client, weeks, card, ava):
+    order = await prepare_order(client, build_item(weeks[0], ava))
+    await pay_deposit(client, order, card)
+
+    await post_transfer(client, get_reference(order), ava, weeks[1])
+
+    [plan] = (await client.get("/autopay")).json()["purchases"]
+    assert [
+        (item["invoice"]["description"], item["invoice"]["balanceCents"], item["status"])
+        for item in plan["installments"]
+    ] == [("Summer Day Camp: Week 2", 19000, "scheduled")]
+
+
 async def test_old_spot_is_offered_to_the_waitlist(
     session, client, other_client, other_head, weeks, purchase, ava
 ):
@@ -236,3 +310,18 @@ async def test_statement_counts_a_transferred_payment_once(client, weeks, purcha
     [statement] = (await client.get("/statements")).json()
 
     assert statement["totalCents"] == 21500
+
+
+async def test_statement_deducts_a_carried_credit_from_its_child(
+    session, client, gateway, weeks, card, ava, theo
+):
+    weeks[0].is_childcare = weeks[1].is_childcare = True
+    purchase = await create_paid_registration(session, gateway, weeks[0], card, [ava, theo])
+    await credit_participant(session, gateway, purchase, ava, 5000)
+    await post_transfer(client, purchase, ava, weeks[1], difference_cents=2150, card=card)
+    [statement] = (await client.get("/statements")).json()
+
+    text = read_pdf_text((await client.get(f"/statements/{statement['year']}")).content)
+
+    assert "Total for Ava $165.00" in text
+    assert "Total for Theo $215.00" in text
