@@ -55,14 +55,14 @@ describe('a new record', () => {
     expect(await screen.findByRole('progressbar', { name: /^Uploading/ })).toBeOnTheScreen()
   })
 
-  test('shows the reason when the server refuses the file', async () => {
+  test('names the file and the reason when the server refuses it', async () => {
     const message = 'Choose a JPEG, PNG or PDF file.'
     mockErrorResponse('POST /uploads', 415, { code: 'unsupported_file_type', message })
     await attachPhoto(services)
 
     await pressButton('Save')
 
-    expect(await screen.findByText(message)).toBeOnTheScreen()
+    expect(await screen.findByText(/“photo.jpg” is damaged or isn't a JPEG/)).toBeOnTheScreen()
   })
 
   test('keeps the form for a retry after a failed upload', async () => {
