@@ -11,6 +11,7 @@ type Props = { people: readonly AvatarPerson[] }
 const MAX_AVATAR_COUNT = 3
 
 export function AvatarStack({ people }: Props) {
+  if (people.length === 0) return null
   const visiblePeople =
     people.length > MAX_AVATAR_COUNT ? people.slice(0, MAX_AVATAR_COUNT - 1) : people
   const hiddenCount = people.length - visiblePeople.length
