@@ -133,6 +133,15 @@ test('a deposit cannot be paid without consent to the later charges', async () =
   expect(screen.getByLabelText('Pay $25.00')).toBeDisabled()
 })
 
+test('the payment step states the deposit as due today', async () => {
+  await renderCheckout(createCheckout({ deposit: DEPOSIT }), 'Review')
+
+  await pressControl('Continue to payment')
+
+  await screen.findByText('Visa ending in 4242')
+  expect(screen.getByLabelText('Due today $25.00')).toBeOnTheScreen()
+})
+
 test('a deposit is sent with the installments that the member agreed to', async () => {
   const requests = mockCheckoutWrite('POST /registrations/:id/checkout', {
     checkout: createConfirmedCheckout(),

@@ -121,7 +121,7 @@ export function CardPaymentStep({ wizard, deposit }: Props) {
         </ScreenFooter>
       }>
       <StepSection>
-        <TotalRow checkout={checkout} />
+        <TotalRow checkout={checkout} depositCents={deposit?.depositCents} />
         {hold && <HoldNotice hold={hold} />}
       </StepSection>
       {deposit && (

@@ -3,18 +3,33 @@ import { StyleSheet, View } from 'react-native'
 
 import type { CheckoutState } from '../../../api/generated'
 import { Text } from '../../../components'
-import { formatPrice } from '../../../formatting'
+import { formatCurrency, formatPrice } from '../../../formatting'
 import { spacing } from '../../../theme'
 
-type Props = { checkout: CheckoutState }
+type Props = {
+  checkout: CheckoutState
+  /** Set when only a deposit is paid now. */
+  depositCents?: number
+}
 
-export function TotalRow({ checkout }: Props) {
+export function TotalRow({ checkout, depositCents }: Props) {
   const { t } = useTranslation('wizard')
-  const total = formatPrice(checkout.totalCents, checkout.registration.branch.currency)
+
+  function renderAmount(label: string, amount: string) {
+    return (
+      <View accessible role="group" aria-label={`${label} ${amount}`} style={styles.row}>
+        <Text variant="title">{label}</Text>
+        <Text variant="title">{amount}</Text>
+      </View>
+    )
+  }
+
+  const { currency } = checkout.registration.branch
   return (
-    <View accessible role="group" aria-label={`${t('review.total')} ${total}`} style={styles.row}>
-      <Text variant="title">{t('review.total')}</Text>
-      <Text variant="title">{total}</Text>
+    <View>
+      {renderAmount(t('review.total'), formatPrice(checkout.totalCents, currency))}
+      {depositCents !== undefined &&
+        renderAmount(t('deposit.dueToday'), formatCurrency(depositCents, currency))}
     </View>
   )
 }
