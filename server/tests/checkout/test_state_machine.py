@@ -38,6 +38,7 @@ from fieldhouse.core.errors import ConflictError
 from fieldhouse.idempotency.keys import IdempotentWrite
 from fieldhouse.registrations.expiry import reconcile_stale_offerings
 from fieldhouse.registrations.lifecycle import RegistrationRequest
+from fieldhouse.registrations.locking import lock_registration
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.orders import OrderScope
 from fieldhouse.registrations.states import RegistrationState
@@ -138,6 +139,8 @@ class RegistrationMachine(RuleBasedStateMachine):
         await complete_requirements(session, registration, head)
 
     async def pay_by_card(self, session, registration, household_index, card_number):
+        # The caller's `registration` belongs to a closed session.
+        registration = await lock_registration(session, registration.id)
         card = await create_card(session, self.heads[household_index], number=card_number)
         request = PurchaseRequest(
             user_id=card.user_id,
