@@ -40,6 +40,8 @@ export function ChangeSheet({ action, management, onClose }: Props) {
 
   const hasTypePicker = action === 'change_type' || action === 'renew'
   const isIncomplete = hasTypePicker && membershipTypeId === undefined
+  const hasOtherType = typeOptions.some(({ isCurrent, isTooSmall }) => !isCurrent && !isTooSmall)
+  const incompleteReason = t(hasOtherType ? 'types.choose' : 'types.noneFits')
   const change = { action, membershipTypeId, ...hold }
   const previewQuery = usePreviewMembershipChangeQuery(change, { skip: isIncomplete })
   const preview = previewQuery.isError ? undefined : previewQuery.currentData
@@ -79,7 +81,7 @@ export function ChangeSheet({ action, management, onClose }: Props) {
             variant={action === 'cancel' ? 'destructive' : 'primary'}
             loading={write.isLocked}
             disabled={!preview && !write.isLocked}
-            disabledReason={offlineReason ?? (isIncomplete ? t('types.choose') : undefined)}
+            disabledReason={offlineReason ?? (isIncomplete ? incompleteReason : undefined)}
             onPress={submitChange}
           />
         </>

@@ -87,6 +87,15 @@ test('a cancellation in arrears sends what its preview stated', async () => {
   })
 })
 
+test('a household that fits no other type is told so', async () => {
+  const typeOptions = createManagement().typeOptions.filter(({ name }) => name !== 'Senior')
+  await renderMembership({ management: createManagement({ typeOptions }) })
+
+  await pressButton(/^Change membership/)
+
+  expect(await screen.findByText('No other membership fits your household')).toBeOnTheScreen()
+})
+
 test('a preview marks the booking that would be cancelled', async () => {
   await renderMembership()
 
