@@ -16,8 +16,8 @@ describe.each([
   ['programs/1', 'GET /programs/1', createProgram(), 'Winter Basketball'],
   ['events/1', 'GET /events/1', createEvent(), 'Pancake Breakfast'],
   [
-    'registrations/1/checkout',
-    'GET /registrations/1/checkout',
+    'registrations/registration-1/checkout',
+    'GET /registrations/registration-1/checkout',
     createConfirmedCheckout(),
     "You're in!",
   ],
