@@ -69,6 +69,7 @@ export function createScheduleItem(overrides: Partial<ScheduleItem> = {}): Sched
     registrationId: 'registration-1',
     sessionId: 'session-1',
     room: 'Studio B',
+    participants: [{ ...createPerson(), quantity: 1 }],
     spotCount: 1,
     ...overrides,
   }
