@@ -44,7 +44,16 @@ def create_database(database_url: str) -> None:
 def drop_database(database_url: str) -> None:
     name = sql.Identifier(get_database_name(database_url))
     with _connect_to_server(database_url) as connection:
-        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+        try:
+            connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+        except psycopg.errors.InsufficientPrivilege:
+            # Only a superuser can FORCE out an autovacuum worker, which a plain DROP cancels.
+            connection.execute(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+                " WHERE datname = %s AND usename = current_user",
+                [get_database_name(database_url)],
+            )
+            connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(name))
 
 
 def rename_database(database_url: str, new_name: str) -> None:
