@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os'
+
 import { defineConfig } from '@playwright/test'
 
 import { findChromium } from './e2e/support/findChromium'
@@ -21,7 +23,7 @@ export default defineConfig({
   testIgnore: ['**/e2e/production/**', '**/e2e/screenshots/**'],
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: 2,
+  workers: availableParallelism() >= 4 ? 3 : 2,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -1,6 +1,7 @@
 """Fixtures for every test: a migrated database, the app, API clients and a frozen clock."""
 
 import asyncio
+import gc
 import re
 from contextlib import AsyncExitStack, contextmanager
 from datetime import UTC, datetime
@@ -26,6 +27,9 @@ from fieldhouse.migrations.runner import migrate_database
 
 # Tuesday, 9:00 AM in the factories' time zone, America/Chicago.
 FROZEN_TIME = datetime(2027, 1, 12, 15, 0, tzinfo=UTC)
+
+# At the default threshold of 700, the collector keeps rescanning the app's models and routes.
+gc.set_threshold(100_000)
 
 
 @pytest.fixture(autouse=True)
