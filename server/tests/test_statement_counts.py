@@ -1,7 +1,10 @@
 """The sample data has several rows in each list, so a query for each row would raise a count."""
 
+from itertools import repeat
+
 from benchmarks.routes.discovery import REQUEST_FACTORIES, build_path, is_list_route, list_routes
 from benchmarks.routes.registry import Context
+from dev.accounts import load_account
 from dev.sample_data.loaders import load_sample_data
 
 # Each count includes the statement that authenticates the caller.
@@ -9,6 +12,7 @@ EXPECTED_STATEMENT_COUNTS = {
     "/branches": 1,
     "/cards": 2,
     "/classes": 3,
+    "/closures": 3,
     "/events": 5,
     "/incidents": 2,
     "/invoices": 2,
@@ -22,8 +26,11 @@ EXPECTED_STATEMENT_COUNTS = {
     "/scanner/events/{id}/tickets": 3,
     "/schedule": 2,
     "/sessions": 2,
+    "/sessions/{id}/candidates": 6,
+    "/sessions/{id}/pickup-adults": 6,
+    "/sessions/{id}/roster/{person_id}/history": 4,
     "/spaces": 2,
-    "/spaces/{id}/availability": 5,
+    "/spaces/{id}/availability": 6,
     "/statements": 4,
     "/tasks": 2,
     "/updates": 2,
@@ -42,7 +49,7 @@ async def test_every_list_route_runs_a_fixed_number_of_statements(
     session, settings, create_client, record_statements
 ):
     await load_sample_data(session, settings)
-    context = Context(session, settings, members=iter([]))
+    context = Context(session, settings, members=repeat(load_account("otherHouseholdHead")))
 
     statement_counts = {
         route.path: await count_statements(route, context, create_client, record_statements)
