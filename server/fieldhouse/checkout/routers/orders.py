@@ -234,6 +234,9 @@ async def _lock_unfinished_registrations(
 async def _ensure_expected_items(
     session: AsyncSession, principal: Principal, order_id: UUID | None, body: ExpectedItems
 ) -> None:
-    if order_id is not None and body.expected_items is not None:
-        expected_items = [(item.ref_id, item.quantities) for item in body.expected_items]
-        await ensure_items_are_unchanged(session, principal, order_id, expected_items)
+    if order_id is None or body.expected_items is None:
+        return
+    for item in body.expected_items:
+        ensure_persons_are_managed(principal, item.quantities)
+    expected_items = [(item.ref_id, item.quantities) for item in body.expected_items]
+    await ensure_items_are_unchanged(session, principal, order_id, expected_items)
