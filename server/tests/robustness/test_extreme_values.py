@@ -26,6 +26,25 @@ EXTREME_INSTANTS = [
 ]
 # Only the id at the end of a file URL is read.
 FILE_URL_FIELDS = {"fileUrl", "photoUrls"}
+UNKNOWN_ID = "5d0f7c1a-2b3e-4c4d-8e5f-6a7b8c9d0e1f"
+# Optional fields that the sample requests omit, because they change what a request does.
+VARIANT_FIELDS = {
+    "completeCheckout": {
+        ("json", "autopayInstallments"): [{"dueDate": "2027-02-01", "amountCents": 1000}]
+    },
+    "createAdmission": {("json", "noShowPersonId"): UNKNOWN_ID},
+    "createRental": {("json", "sectionCount"): 1},
+    "getParticipantDay": {("query",): {"sessionId": UNKNOWN_ID}},
+    "getRentalQuote": {("query", "sectionCount"): 1},
+    "listSpaceAvailability": {("query", "sectionCount"): 1},
+    "syncMarks": {
+        ("json", "marks", 0, "onlyIfUnmarked"): False,
+        ("json", "marks", 0, "pickupAdultName"): "Ruth Okafor",
+        ("json", "marks", 0, "undoReason"): "Wrong child",
+        ("json", "marks", 0, "undonePickupId"): UNKNOWN_ID,
+    },
+    "updateAbsences": {("json", "attendingSessionIds"): [UNKNOWN_ID]},
+}
 MALFORMED_BODIES = {
     "truncated": b'{"language": ',
     "invalid_utf8": b'{"language": "\xff"}',
@@ -79,6 +98,12 @@ def list_extreme_values(schema):
     return UNSTORABLE_TEXTS
 
 
+def add_variant_fields(operation_id, request):
+    for key_path, value in VARIANT_FIELDS.get(operation_id, {}).items():
+        request = replace_field(request, key_path, value)
+    return request
+
+
 def extend_list(request, key_path, item_count):
     return replace_field(request, key_path, reduce(getitem, key_path, request) * item_count)
 
@@ -102,7 +127,8 @@ def test_sample_requests_have_a_value_in_every_field():
         (operation_id, key_path)
         for operation_id, request in SAMPLE_REQUESTS.items()
         for key_path, schema in list_input_schemas(operation_id)
-        if schema["type"] not in {"array", "object"} and key_path not in dict(list_fields(request))
+        if schema["type"] not in {"array", "object"}
+        and key_path not in dict(list_fields(add_variant_fields(operation_id, request)))
     ]
 
     assert missing_fields == []
@@ -124,13 +150,18 @@ async def test_extreme_value_in_any_field_causes_no_server_error(
     staff_client, record_ids, operation_id
 ):
     request = build_request(operation_id, record_ids)
+    variant = add_variant_fields(operation_id, request)
+    # A field of both is tested in `request`, which is valid and therefore runs the most code.
+    requests_by_key_path = {
+        key_path: item for item in (variant, request) for key_path, _ in list_fields(item)
+    }
     schemas = dict(list_input_schemas(operation_id))
 
     responses = {
         (format_key_path(key_path), value): await send_request(
-            staff_client, operation_id, replace_field(request, key_path, value)
+            staff_client, operation_id, replace_field(item, key_path, value)
         )
-        for key_path, _ in list_fields(request)
+        for key_path, item in requests_by_key_path.items()
         for value in list_extreme_values(schemas.get(key_path))
     }
 
@@ -141,7 +172,11 @@ async def test_every_list_refuses_one_item_more_than_its_limit(staff_client, rec
     requests = [
         (
             operation_id,
-            extend_list(build_request(operation_id, record_ids), key_path, limit + 1),
+            extend_list(
+                add_variant_fields(operation_id, build_request(operation_id, record_ids)),
+                key_path,
+                limit + 1,
+            ),
             limit,
         )
         for operation_id in OPERATIONS
@@ -158,7 +193,7 @@ async def test_every_list_refuses_one_item_more_than_its_limit(staff_client, rec
 
 
 @pytest.mark.parametrize("text", UNSTORABLE_TEXTS, ids=ascii)
-@pytest.mark.parametrize(("answer", "expected_status"), [("Yes", 204), (None, 422)])
+@pytest.mark.parametrize(("answer", "expected_status"), [("Yes", 200), (None, 422)])
 async def test_unstorable_object_key_causes_no_server_error(
     staff_client, record_ids, text, answer, expected_status
 ):
