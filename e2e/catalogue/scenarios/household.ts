@@ -14,7 +14,8 @@ import {
 /** Stores another adult's allergy just before the form's own request arrives. */
 const saveCompetingAllergy: Step = (page) =>
   page.route(/\/persons\/.+\/health$/, async (route) => {
-    await route.fetch({ postData: { allergies: ['Peanuts, hives'] } })
+    const headers = { ...route.request().headers(), 'idempotency-key': crypto.randomUUID() }
+    await route.fetch({ headers, postData: { allergies: ['Peanuts, hives'] } })
     await route.fallback()
   })
 
