@@ -6,7 +6,7 @@ import type {
   SessionResponse,
   UserResponse,
 } from '../../api/generated'
-import { createContact } from './family'
+import { createContactSummary } from './family'
 import { createBranch, createMe } from './users'
 
 const HOUR_MS = 3_600_000
@@ -108,7 +108,7 @@ export function createSafetySheet(
     hasPickupAlert: false,
     isPhoneMissing: false,
     guardians: [],
-    otherContacts: [createContact()],
+    otherContacts: [createContactSummary()],
     pickupRestrictions: [],
     formAnswers: [],
     immunizations: [],

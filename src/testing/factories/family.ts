@@ -1,5 +1,6 @@
 import type {
   ContactResponse,
+  ContactSummary,
   HealthRecordResponse,
   HouseholdResponse,
   ImmunizationResponse,
@@ -71,16 +72,22 @@ export function createHousehold(overrides: Partial<HouseholdResponse> = {}): Hou
   }
 }
 
-export function createContact(overrides: Partial<ContactResponse> = {}): ContactResponse {
+export function createContactSummary(): ContactSummary {
   return {
     id: 'contact-june',
-    version: 1,
     personId: 'person-ava',
     name: 'June Okafor',
     phone: '(312) 555-0142',
     relationship: 'Grandmother',
     isEmergency: true,
     isPickup: true,
+  }
+}
+
+export function createContact(overrides: Partial<ContactResponse> = {}): ContactResponse {
+  return {
+    ...createContactSummary(),
+    version: 1,
     contactId: 'adult-june',
     adultPersonId: null,
     isRestricted: false,
