@@ -20,6 +20,7 @@ test('a part payment whose response is lost is reported after a restart and char
   await restartApp(app)
   await allowLookups(app)
 
-  await expect(app.getByRole('dialog', { name: 'It went through' })).toContainText('$20.00')
+  const report = app.getByRole('dialog').filter({ hasText: 'It went through' })
+  await expect(report).toContainText('$20.00')
   await expect(app.getByText('$25.00').first()).toBeAttached()
 })
