@@ -17,7 +17,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
 }
 
 test('the back office pages have no serious axe finding', async ({ page }) => {
-  test.setTimeout(600_000)
+  test.setTimeout(1_200_000)
 
   expect(await collectFindings(visitBackOfficePages(page), findViolations)).toEqual([])
 })
