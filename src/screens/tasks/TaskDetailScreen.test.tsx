@@ -42,7 +42,7 @@ test('a failed item update is reverted', async () => {
 
   fireEvent.press(getSecondItem())
 
-  await screen.findByText(/Something went wrong/)
+  await screen.findByText(/may already have gone through/)
   expect(getSecondItem()).not.toBeChecked()
 })
 
@@ -83,7 +83,7 @@ test('a failed completion shows the error', async () => {
 
   await pressButton('Mark complete')
 
-  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen()
+  expect(await screen.findByText(/may already have gone through/)).toBeOnTheScreen()
 })
 
 test('a completed task can be reopened', async () => {
