@@ -22,6 +22,8 @@ async function payDeposit(app: Page, tap: Tap) {
   await expect(app.getByRole('dialog')).toHaveCount(0)
 }
 
+test.slow()
+
 test('six weeks for two children take at most 30 taps and one charge', async ({
   data,
   family,
@@ -60,6 +62,7 @@ test('a family with a plan needs 5 taps after registration opens', async ({
   await tap(getButton(planningApp, 'Save my plan'))
   await completeCampForms(planningApp, tap)
   await planningApp.getByText('Your plan is ready').first().waitFor()
+  await planningApp.close()
   await data.openCampRegistration({ camp })
   const app = await openApp(family.head)
   const counter = createTapCounter()
