@@ -12,7 +12,7 @@ import { apiPort, previewServer } from '../../playwright.config'
 
 const SERVER_DIRECTORY = path.resolve('server')
 const PYTHON = path.join(SERVER_DIRECTORY, '.venv/bin/python')
-const STARTUP_TIMEOUT_MS = 120_000
+const STARTUP_TIMEOUT_MS = 300_000
 
 async function findFreePort(): Promise<string> {
   const server = createServer().listen(0, '127.0.0.1')

@@ -45,6 +45,8 @@ def serve_api(host: str, port: int, worker_count: int) -> None:
         host=host,
         port=port,
         workers=worker_count,
+        # With the default of 5 seconds, Uvicorn kills workers that start slowly on a busy host.
+        timeout_worker_healthcheck=60,
         log_config=LOGGING_CONFIG,
         # RequestLogMiddleware replaces Uvicorn's access log, which has client addresses and full
         # URLs.
