@@ -96,7 +96,12 @@ async def test_scan_at_the_wrong_event_leaves_the_ticket_unused(
 async def test_unrelated_qr_code_is_unknown(staff_client, event):
     result = await scan_code(staff_client, event, "https://example.org/menu")
 
-    assert result == {"outcome": "unknown_code", "ticket": None, "previousScan": None}
+    assert result == {
+        "outcome": "unknown_code",
+        "ticket": None,
+        "previousScan": None,
+        "checkIn": None,
+    }
 
 
 async def test_lookup_of_a_refused_scan_reports_not_applied(staff_client, event, ticket):
