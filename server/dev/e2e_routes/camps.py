@@ -8,7 +8,8 @@ from dev.e2e_routes.schemas import BaseRecord, BranchRecord, Options
 from dev.factories import catalog, forms
 from dev.factories.pricing import build_extra
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import Category, Offering, ProgramGroup, QuestionType
+from fieldhouse.catalog.form_models import QuestionType
+from fieldhouse.catalog.models import Category, Offering, ProgramGroup
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.registrations.plan_reminders import report_opened_plans

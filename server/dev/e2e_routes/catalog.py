@@ -9,8 +9,10 @@ from dev.e2e_routes.schemas import BaseRecord, BranchRecord, OfferingRecord, Opt
 from dev.factories import catalog, forms
 from dev.factories.closures import build_day_closure
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import Form, Offering, Space, SpaceType
+from fieldhouse.catalog.form_models import Form
+from fieldhouse.catalog.models import Offering
 from fieldhouse.catalog.section_labels import SectionUnit
+from fieldhouse.catalog.space_models import Space, SpaceType
 from fieldhouse.closures.models import Closure
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.timetable.closing.closures import apply_closure

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from dev.e2e_routes.loading import load_record
 from dev.e2e_routes.schemas import BaseRecord, Options, SpaceRecord
 from dev.factories import rentals
-from fieldhouse.catalog.models import Space
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.rentals.models import Extra
 

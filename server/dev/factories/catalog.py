@@ -15,10 +15,9 @@ from fieldhouse.catalog.models import (
     Offering,
     OfferingKind,
     ProgramGroup,
-    Space,
-    SpaceType,
     StaffAssignment,
 )
+from fieldhouse.catalog.space_models import Space, SpaceType
 from fieldhouse.core.clock import get_current_date, get_current_time
 
 

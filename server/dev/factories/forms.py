@@ -6,8 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.factories.records import insert_record
 from fieldhouse.auth.models import User
 from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.form_models import Form, Question, QuestionType
 from fieldhouse.catalog.forms import list_required_form_versions, publish_form_version
-from fieldhouse.catalog.models import Form, Offering, OfferingForm, Question, QuestionType
+from fieldhouse.catalog.models import Offering, OfferingForm
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.requirements import record_health_confirmations

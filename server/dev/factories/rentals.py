@@ -8,7 +8,7 @@ from dev.factories.records import insert_record
 from fieldhouse.auth.models import User
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
 from fieldhouse.billing.models import Card
-from fieldhouse.catalog.models import Space
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.closures.models import Closure
 from fieldhouse.registrations.models import Registration
 from fieldhouse.rentals.models import Extra, OpeningHours, PaymentOption, RentalTerms

@@ -2,7 +2,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.factories.forms import build_question, create_form
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import Category, Form, QuestionType
+from fieldhouse.catalog.form_models import Form, QuestionType
+from fieldhouse.catalog.models import Category
 
 WAIVER_BODY = (
     "Sports and recreation carry a risk of injury. I confirm that the participant is able to take "

@@ -9,7 +9,9 @@ from dev.factories.catalog import create_program, create_program_group, create_s
 from dev.factories.pricing import build_extra
 from dev.sample_data.center import SampleCenter
 from dev.sample_data.programs import CANCELLATION_NOTICE, create_roster, get_camp_start
-from fieldhouse.catalog.models import Category, Form, GroupUnit, SpaceType
+from fieldhouse.catalog.form_models import Form
+from fieldhouse.catalog.models import Category, GroupUnit
+from fieldhouse.catalog.space_models import SpaceType
 
 CAMP_THEMES = (
     "Into the Woods",

@@ -20,7 +20,8 @@ from dev.sample_data.purchases import create_past_purchase
 from dev.sample_data.spaces import get_space
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.eligibility import find_age_violation
-from fieldhouse.catalog.models import Form, Offering
+from fieldhouse.catalog.form_models import Form
+from fieldhouse.catalog.models import Offering
 from fieldhouse.registrations.reconciliation import reconcile_offering
 from fieldhouse.registrations.states import RegistrationStatus
 

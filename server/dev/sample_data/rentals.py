@@ -18,7 +18,7 @@ from dev.sample_data.center import SampleCenter
 from dev.sample_data.rental_specs import RENTAL_SPACE_SPECS, RentalSpaceSpec
 from dev.sample_data.spaces import get_space
 from fieldhouse.billing.cards import list_saved_cards
-from fieldhouse.catalog.models import Space
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.checkout.rental_decisions import approve_rental, decline_rental
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.rentals.models import Extra

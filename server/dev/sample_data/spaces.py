@@ -4,8 +4,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.factories.catalog import create_space
 from dev.sample_data.center import SampleCenter
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import Space, SpaceType
 from fieldhouse.catalog.section_labels import SectionUnit
+from fieldhouse.catalog.space_models import Space, SpaceType
 
 # Classes use only the lap pool and the studios, which leaves the rest to programs and rentals.
 SPACE_TYPES = {

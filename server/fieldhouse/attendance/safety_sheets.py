@@ -12,7 +12,8 @@ from fieldhouse.attendance.occurrences import StaffOccurrence
 from fieldhouse.attendance.rosters import list_roster_entries
 from fieldhouse.attendance.sheet_contents import SafetySheet, load_safety_sheets
 from fieldhouse.auth.principal import Principal
-from fieldhouse.catalog.models import Form, OfferingForm
+from fieldhouse.catalog.form_models import Form
+from fieldhouse.catalog.models import OfferingForm
 from fieldhouse.core.clock import get_current_time, get_local_date
 from fieldhouse.core.errors import ForbiddenError, NotFoundError
 from fieldhouse.core.i18n import _

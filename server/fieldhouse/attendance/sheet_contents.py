@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.catalog.models import Form, FormVersion
+from fieldhouse.catalog.form_models import Form, FormVersion
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.health.caregivers import Caregivers, get_caregivers
 from fieldhouse.health.doses import list_doses_since

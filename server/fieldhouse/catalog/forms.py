@@ -7,7 +7,8 @@ from sqlalchemy import and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
-from fieldhouse.catalog.models import Form, FormVersion, OfferingForm, Question, QuestionType
+from fieldhouse.catalog.form_models import Form, FormVersion, Question, QuestionType
+from fieldhouse.catalog.models import OfferingForm
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.i18n import LazyText, _
 

@@ -1,3 +1,5 @@
+"""Offerings, their occurrences, and the series and groups that they belong to."""
+
 from datetime import date, datetime, time
 from enum import StrEnum
 from typing import NotRequired, TypedDict
@@ -9,7 +11,6 @@ from sqlalchemy import (
     ForeignKey,
     Index,
     Integer,
-    UniqueConstraint,
     Uuid,
     case,
     text,
@@ -19,18 +20,13 @@ from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.section_labels import SectionUnit, format_room
-from fieldhouse.core.clock import get_current_time, get_local_date
+from fieldhouse.catalog.form_models import Form
+from fieldhouse.catalog.section_labels import format_room
+from fieldhouse.catalog.space_models import Space
+from fieldhouse.core.clock import get_local_date
 from fieldhouse.core.database import Base, Entity
 from fieldhouse.core.versioning import Versioned
 from fieldhouse.uploads.models import Upload
-
-
-class SpaceType(StrEnum):
-    GYM = "gym"
-    POOL = "pool"
-    COURT = "court"
-    ROOM = "room"
 
 
 class OfferingKind(StrEnum):
@@ -52,28 +48,6 @@ class Category(StrEnum):
     CAMPS = "camps"
     ARTS = "arts"
     COMMUNITY = "community"
-
-
-class Space(Entity, Versioned):
-    __tablename__ = "spaces"
-    __table_args__ = (
-        UniqueConstraint("branch_id", "name"),
-        CheckConstraint("section_count > 0", name="positive_section_count"),
-    )
-
-    branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
-    type: Mapped[SpaceType]
-    name: Mapped[str]
-    # Sections are numbered from 1. A space with one section is undivided.
-    section_count: Mapped[int] = mapped_column(default=1, server_default="1")
-    section_unit: Mapped[SectionUnit] = mapped_column(
-        default=SectionUnit.SECTION, server_default=SectionUnit.SECTION
-    )
-
-    branch: Mapped[Branch] = relationship(lazy="raise")
-
-    def __str__(self) -> str:
-        return self.name
 
 
 class Listing(Entity):
@@ -210,7 +184,7 @@ class Offering(Listing, Versioned):
     # Whether its payments are on the yearly childcare statement.
     is_childcare: Mapped[bool] = mapped_column(default=False, server_default="false")
     registration_opens_at: Mapped[datetime | None]
-    # Null selects the kind's default; see registrations.cancellation.get_cancel_deadline.
+    # Null selects the kind's default; see get_cancel_deadline.
     cancel_deadline: Mapped[datetime | None]
     # The span of the occurrences, kept here for filtering and sorting.
     starts_at: Mapped[datetime]
@@ -221,7 +195,7 @@ class Offering(Listing, Versioned):
     group: Mapped[ProgramGroup | None] = relationship(lazy="raise")
     photo: Mapped[Upload | None] = relationship(lazy="raise")
     # The forms that each participant of a program must sign.
-    forms: Mapped[list["Form"]] = relationship(secondary="offering_forms", lazy="raise")
+    forms: Mapped[list[Form]] = relationship(secondary="offering_forms", lazy="raise")
     occurrences: Mapped[list["Occurrence"]] = relationship(
         back_populates="offering", order_by="Occurrence.starts_at", lazy="raise"
     )
@@ -316,57 +290,6 @@ class StaffAssignment(Base):
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
-
-
-class QuestionType(StrEnum):
-    TEXT = "text"
-    YES_NO = "yes_no"
-    CHOICE = "choice"
-
-
-class Question(TypedDict):
-    # Unique within a form version, and the key of the answer. It contains no dot.
-    id: str
-    type: QuestionType
-    label: str
-    is_required: bool
-    # Empty unless the type is CHOICE.
-    options: list[str]
-
-
-class Form(Entity):
-    """A waiver or questionnaire. Its text is in FormVersion; see publish_form_version."""
-
-    __tablename__ = "forms"
-
-    branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"), index=True)
-    title: Mapped[str]
-    # Whether a signature also covers the person's other registrations for a year.
-    is_annual: Mapped[bool] = mapped_column(default=False)
-    # The current version, or 0 before the first is published.
-    version: Mapped[int] = mapped_column(default=0)
-
-    branch: Mapped[Branch] = relationship(lazy="raise")
-
-    def __str__(self) -> str:
-        return self.title
-
-
-class FormVersion(Entity):
-    __tablename__ = "form_versions"
-    __table_args__ = (UniqueConstraint("form_id", "version"),)
-
-    form_id: Mapped[UUID] = mapped_column(ForeignKey("forms.id", ondelete="CASCADE"))
-    version: Mapped[int]
-    # Plain text with a blank line between paragraphs.
-    body: Mapped[str]
-    questions: Mapped[list[Question]] = mapped_column(JSONB)
-    published_at: Mapped[datetime] = mapped_column(default=get_current_time)
-
-    form: Mapped[Form] = relationship(lazy="raise")
-
-    def __str__(self) -> str:
-        return f"Version {self.version}"
 
 
 class OfferingForm(Base):

@@ -9,7 +9,8 @@ from sqlalchemy import Date, Integer, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import Occurrence, Offering, Space
+from fieldhouse.catalog.models import Occurrence, Offering
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.core.database import match_any_id
 
 

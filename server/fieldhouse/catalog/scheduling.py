@@ -8,7 +8,8 @@ from sqlalchemy import ColumnElement, and_, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import Occurrence, Offering, Space
+from fieldhouse.catalog.models import Occurrence, Offering
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.formatting import format_date_time

@@ -2,7 +2,8 @@
 
 from collections.abc import Iterable
 
-from fieldhouse.catalog.models import Occurrence, Space
+from fieldhouse.catalog.models import Occurrence
+from fieldhouse.catalog.space_models import Space
 
 MAX_SECTION_COUNT = 24
 

@@ -11,7 +11,8 @@ from fieldhouse.billing.models import LineType, Payment
 from fieldhouse.billing.responses import build_payment_summary
 from fieldhouse.billing.schemas.payments import PaymentSummary
 from fieldhouse.catalog.eligibility import find_registration_window_violation
-from fieldhouse.catalog.models import FormVersion, Offering, OfferingKind
+from fieldhouse.catalog.form_models import FormVersion
+from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.checkout.schemas.state import (
     CheckoutItem,
     CheckoutParticipant,

@@ -98,8 +98,8 @@ def match_any_id(column: SQLColumnExpression[UUID], parameter_name: str) -> Colu
 
 def import_models() -> None:
     """Register every domain's tables in `Base.metadata`."""
-    for path in Path(__file__).parents[1].glob("*/models.py"):
-        import_module(f"fieldhouse.{path.parent.name}.models")
+    for path in Path(__file__).parents[1].glob("*/*models.py"):
+        import_module(f"fieldhouse.{path.parent.name}.{path.stem}")
 
 
 def create_engine(database_url: str, **engine_options: Any) -> AsyncEngine:

@@ -22,7 +22,8 @@ from sqlalchemy.orm import Mapped, WriteOnlyMapped, mapped_column, relationship
 from fieldhouse.auth.actor import ActorKind
 from fieldhouse.auth.models import User
 from fieldhouse.billing.models import Invoice
-from fieldhouse.catalog.models import FormVersion, Offering
+from fieldhouse.catalog.form_models import FormVersion
+from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import Base, Entity, create_enum_type
 from fieldhouse.households.models import Household, Person

@@ -11,8 +11,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
 from fieldhouse.catalog.eligibility import RuleViolation
+from fieldhouse.catalog.form_models import FormVersion
 from fieldhouse.catalog.forms import list_form_versions_by_offering, list_required_form_versions
-from fieldhouse.catalog.models import FormVersion, OfferingKind
+from fieldhouse.catalog.models import OfferingKind
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import NotFoundError

@@ -6,8 +6,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.catalog.form_models import Form, FormVersion, Question
 from fieldhouse.catalog.forms import find_current_form_version, publish_form_version
-from fieldhouse.catalog.models import Form, FormVersion, Offering, OfferingForm, Question
+from fieldhouse.catalog.models import Offering, OfferingForm
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.i18n import _
 from fieldhouse.notifications.notices import PERSON_NAMES

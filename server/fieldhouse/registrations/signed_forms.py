@@ -7,7 +7,8 @@ from sqlalchemy import and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
-from fieldhouse.catalog.models import Form, FormVersion, OfferingForm
+from fieldhouse.catalog.form_models import Form, FormVersion
+from fieldhouse.catalog.models import OfferingForm
 from fieldhouse.registrations.models import FormSignature, Registration
 from fieldhouse.registrations.requirements import ANNUAL_SIGNATURE_VALIDITY
 

@@ -7,8 +7,8 @@ from uuid import UUID
 from sqlalchemy import inspect
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.catalog.form_models import FormVersion
 from fieldhouse.catalog.forms import find_answer_errors
-from fieldhouse.catalog.models import FormVersion
 from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
 from fieldhouse.core.i18n import _
 from fieldhouse.registrations.models import FormSignature, Registration

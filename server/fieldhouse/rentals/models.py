@@ -7,7 +7,8 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from fieldhouse.catalog.models import Category, Space, SpaceType
+from fieldhouse.catalog.models import Category
+from fieldhouse.catalog.space_models import Space, SpaceType
 from fieldhouse.core.database import Base, Entity
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import RegistrationState

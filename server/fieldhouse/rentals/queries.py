@@ -8,7 +8,8 @@ from sqlalchemy.orm import contains_eager, joinedload
 from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.branches.features import Feature
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import OfferingKind, Space
+from fieldhouse.catalog.models import OfferingKind
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import RegistrationState

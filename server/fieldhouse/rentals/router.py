@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.billing.dependencies import OptionalGateway
-from fieldhouse.catalog.models import Space
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.checkout.rental_decisions import approve_if_instant
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.pagination import Page, fetch_page

@@ -6,9 +6,10 @@ from pydantic import Field, StringConstraints
 
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
 from fieldhouse.branches.schemas import BranchSummary
-from fieldhouse.catalog.models import Category, SpaceType
+from fieldhouse.catalog.models import Category
 from fieldhouse.catalog.section_labels import SectionUnit
 from fieldhouse.catalog.sections import MAX_SECTION_COUNT
+from fieldhouse.catalog.space_models import SpaceType
 from fieldhouse.core.pagination import PageQuery
 from fieldhouse.core.schemas import BoundedDate, BoundedDatetime, RequestModel, ResponseModel, Text
 from fieldhouse.rentals.models import PaymentOption

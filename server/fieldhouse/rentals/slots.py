@@ -7,9 +7,10 @@ from datetime import date, datetime, time, timedelta
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.catalog.models import Occurrence, Space
+from fieldhouse.catalog.models import Occurrence
 from fieldhouse.catalog.scheduling import build_space_use_condition
 from fieldhouse.catalog.sections import find_adjacent_sections, list_free_sections
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.closures.models import Closure
 from fieldhouse.closures.queries import find_closure, list_closures, load_holiday_names
 from fieldhouse.core.clock import (

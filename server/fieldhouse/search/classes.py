@@ -13,8 +13,9 @@ from sqlalchemy.orm import contains_eager
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import Category, Occurrence, Offering, OfferingKind, Space
+from fieldhouse.catalog.models import Category, Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.publication import IS_PUBLISHED
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.schemas import BoundedDate, RequestModel, SearchText
 from fieldhouse.households.models import Person

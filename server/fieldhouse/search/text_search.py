@@ -2,7 +2,8 @@
 
 from sqlalchemy import ColumnElement, or_
 
-from fieldhouse.catalog.models import Category, Occurrence, Offering, ProgramGroup, Space
+from fieldhouse.catalog.models import Category, Occurrence, Offering, ProgramGroup
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.core.i18n import Language, _, join_translations
 from fieldhouse.core.search import match_every_word, match_word, match_word_in_prose
 from fieldhouse.core.text import build_text_key, fold_text

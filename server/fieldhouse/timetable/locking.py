@@ -9,8 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 from sqlalchemy.orm.attributes import set_committed_value
 
-from fieldhouse.catalog.models import ClassSeries, Occurrence, Offering, Space
+from fieldhouse.catalog.models import ClassSeries, Occurrence, Offering
 from fieldhouse.catalog.scheduling import lock_spaces
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _

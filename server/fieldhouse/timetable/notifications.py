@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.catalog.models import Occurrence, Offering, Space
+from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.catalog.notifications import (
     build_staff_cancellation_notices,
     build_staff_notice,
@@ -16,6 +16,7 @@ from fieldhouse.catalog.notifications import (
     list_assignments,
 )
 from fieldhouse.catalog.section_labels import format_room
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.core.formatting import format_currency, format_date_time, format_time
 from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.notifications.notices import PERSON_NAMES, Notice

@@ -9,7 +9,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import Form, Occurrence, Offering, OfferingKind
+from fieldhouse.catalog.form_models import Form
+from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.scheduling import (
     ensure_spaces_are_free,
     schedule_offerings,

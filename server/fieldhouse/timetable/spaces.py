@@ -9,8 +9,9 @@ from uuid import UUID
 from sqlalchemy import delete, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.catalog.models import Occurrence, Space
+from fieldhouse.catalog.models import Occurrence
 from fieldhouse.catalog.scheduling import lock_spaces
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.core.i18n import _

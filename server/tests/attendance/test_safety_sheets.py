@@ -17,7 +17,7 @@ from dev.factories.households import create_person
 from dev.factories.registrations import create_registration
 from dev.factories.uploads import create_upload
 from fieldhouse.attendance.models import SafetySheetDownload
-from fieldhouse.catalog.models import QuestionType
+from fieldhouse.catalog.form_models import QuestionType
 from fieldhouse.households.models import PersonPhoto
 
 

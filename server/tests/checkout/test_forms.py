@@ -7,8 +7,8 @@ from dev.factories.catalog import create_program
 from dev.factories.checkout import create_hold
 from dev.factories.forms import build_question, create_required_form
 from dev.factories.registrations import create_registration
+from fieldhouse.catalog.form_models import QuestionType
 from fieldhouse.catalog.forms import publish_form_version
-from fieldhouse.catalog.models import QuestionType
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.registrations.models import FormSignature
 from fieldhouse.registrations.states import RegistrationStatus

@@ -1,8 +1,9 @@
 import pytest
 
 from dev.factories.forms import build_question, create_form
+from fieldhouse.catalog.form_models import QuestionType
 from fieldhouse.catalog.forms import publish_form_version
-from fieldhouse.catalog.models import OfferingForm, QuestionType
+from fieldhouse.catalog.models import OfferingForm
 from fieldhouse.registrations.requirements import load_roster_forms
 from tests.support.checkout import get_checkout, post_signature, put_health
 from tests.support.errors import get_error

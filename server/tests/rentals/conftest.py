@@ -2,7 +2,7 @@ import pytest
 
 from dev.factories.catalog import create_space
 from dev.factories.rentals import create_rental_request, create_rental_terms
-from fieldhouse.catalog.models import SpaceType
+from fieldhouse.catalog.space_models import SpaceType
 from tests.support.rentals import get_local_time
 
 

@@ -3,14 +3,9 @@
 import pytest
 
 from tests.support.errors import get_error
-from tests.support.sample_requests import (
-    OPERATIONS,
-    SAMPLE_REQUESTS,
-    build_request,
-    list_fields,
-    replace_field,
-    send_request,
-)
+from tests.support.key_paths import list_fields, replace_field
+from tests.support.operations import OPERATIONS, send_request
+from tests.support.sample_requests import SAMPLE_REQUESTS, build_request
 
 UNVERSIONED_REASONS = {
     "acknowledgeGuardianSummary": "has no body",

@@ -5,16 +5,9 @@ from operator import getitem
 
 import pytest
 
-from tests.support.sample_requests import (
-    OPENAPI,
-    OPERATIONS,
-    SAMPLE_REQUESTS,
-    build_request,
-    format_key_path,
-    list_fields,
-    replace_field,
-    send_request,
-)
+from tests.support.key_paths import format_key_path, list_fields, replace_field
+from tests.support.operations import OPENAPI, OPERATIONS, send_request
+from tests.support.sample_requests import SAMPLE_REQUESTS, build_request
 
 UNSTORABLE_TEXTS = ["a\x00b", "a\ud800b"]
 HUGE_INTEGERS = [2**31, -(10**30)]

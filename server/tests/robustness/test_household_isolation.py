@@ -3,15 +3,10 @@
 import pytest
 
 from dev.factories.users import create_staff_user
+from tests.support.key_paths import format_key_path, list_fields, replace_field
+from tests.support.operations import send_request
 from tests.support.sample_records import create_household_records, get_record_ids
-from tests.support.sample_requests import (
-    SAMPLE_REQUESTS,
-    build_request,
-    format_key_path,
-    list_fields,
-    replace_field,
-    send_request,
-)
+from tests.support.sample_requests import SAMPLE_REQUESTS, build_request
 
 # Every other placeholder is private. tests/test_staff_roles.py covers the staff's records.
 SHARED_PLACEHOLDERS = {

@@ -7,7 +7,8 @@ import pytest
 from dev.factories.registrations import create_registration
 from fieldhouse.tickets.models import Ticket
 from tests.support.errors import get_error
-from tests.support.sample_requests import OPERATIONS, build_request, send_request
+from tests.support.operations import OPERATIONS, send_request
+from tests.support.sample_requests import build_request
 
 # The POST operations that need no key, with the reason.
 KEYLESS_OPERATIONS = {

@@ -16,15 +16,9 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
-from tests.support.sample_requests import (
-    OPENAPI_PATH,
-    OPERATIONS,
-    SAMPLE_REQUESTS,
-    build_request,
-    list_fields,
-    replace_field,
-    send_request,
-)
+from tests.support.key_paths import list_fields, replace_field
+from tests.support.operations import OPENAPI_PATH, OPERATIONS, send_request
+from tests.support.sample_requests import SAMPLE_REQUESTS, build_request
 
 SEED = 1
 EXAMPLE_COUNTS = {GenerationMode.POSITIVE: 6, GenerationMode.NEGATIVE: 3}

@@ -15,7 +15,7 @@ from dev.factories.registrations import create_registration
 from dev.factories.staff_tasks import create_task
 from dev.factories.uploads import create_upload
 from dev.factories.users import create_user
-from fieldhouse.catalog.models import QuestionType
+from fieldhouse.catalog.form_models import QuestionType
 from fieldhouse.incidents.models import IncidentPhoto
 from fieldhouse.registrations.models import Order
 from tests.support.registrations import create_waitlist_entry

@@ -4,23 +4,10 @@
 """
 
 import json
-from copy import deepcopy
-from functools import reduce
-from operator import getitem
-from pathlib import Path
 from string import Template
-from urllib.parse import quote, urlencode
 
-from dev.factories.uploads import create_file_content
+from tests.support.operations import OPERATIONS
 from tests.support.sample_records import PROGRAM_EXTRA
-
-OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
-OPENAPI = json.loads(OPENAPI_PATH.read_bytes())
-OPERATIONS = {
-    operation["operationId"]: operation | {"method": method.upper(), "path": path}
-    for path, operations in OPENAPI["paths"].items()
-    for method, operation in operations.items()
-}
 
 _NOW = "2027-01-12T15:00:00Z"
 _KEY = {"Idempotency-Key": "request-1"}
@@ -347,53 +334,5 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
 }
 
 
-def list_fields(value, key_path=()):
-    """Return the key path and the value of every leaf of `value`."""
-    if not isinstance(value, dict | list):
-        return [(key_path, value)]
-    items = value.items() if isinstance(value, dict) else enumerate(value)
-    return [field for key, item in items for field in list_fields(item, (*key_path, key))]
-
-
-def format_key_path(key_path):
-    return ".".join(map(str, key_path))
-
-
-def replace_field(request, key_path, value):
-    request = deepcopy(request)
-    reduce(getitem, key_path[:-1], request)[key_path[-1]] = value
-    return request
-
-
 def build_request(operation_id, record_ids):
     return json.loads(Template(json.dumps(SAMPLE_REQUESTS[operation_id])).substitute(record_ids))
-
-
-async def send_request(client, operation_id, request):
-    """Encode `request` here, because httpx refuses to encode a lone surrogate."""
-    operation = OPERATIONS[operation_id]
-    path_values = {
-        name: quote(str(value), safe="", errors="surrogatepass")
-        for name, value in request.get("path", {}).items()
-    }
-    url = f"{operation['path'].format_map(path_values)}?{_encode_form(request.get('query', {}))}"
-    headers = {
-        name: value.encode(errors="surrogatepass")
-        for name, value in request.get("header", {}).items()
-    }
-    content = files = None
-    if "json" in request:
-        content, headers["Content-Type"] = json.dumps(request["json"]), "application/json"
-    elif "form" in request:
-        content = _encode_form(request["form"])
-        headers["Content-Type"] = "application/x-www-form-urlencoded"
-    elif "multipart" in request:
-        file_name = str(request["multipart"]["file"]).encode(errors="replace").decode()
-        files = {"file": (file_name, create_file_content())}
-    return await client.request(
-        operation["method"], url, headers=headers, content=content, files=files
-    )
-
-
-def _encode_form(values):
-    return urlencode(values, doseq=True, errors="surrogatepass")

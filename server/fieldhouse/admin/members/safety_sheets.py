@@ -20,7 +20,8 @@ from fieldhouse.attendance.safety_sheets import ACCESS_MARGIN
 from fieldhouse.attendance.sheet_contents import load_safety_sheets
 from fieldhouse.attendance.sheet_updates import publish_sheet_changes
 from fieldhouse.auth.actor import FRONT_DESK_ACTOR
-from fieldhouse.catalog import models as catalog
+from fieldhouse.catalog import form_models
+from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_current_date, get_current_time
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.health.immunizations import list_immunizations
@@ -128,8 +129,8 @@ class SafetySheetView(RecordView[Person]):
             .join(Registration.offering)
             .where(
                 Registration.state == RegistrationState.CONFIRMED,
-                context.match_branch(catalog.Offering.branch_id),
-                catalog.Offering.ends_at > get_current_time() - ACCESS_MARGIN,
+                context.match_branch(Offering.branch_id),
+                Offering.ends_at > get_current_time() - ACCESS_MARGIN,
             )
         )
         is_member = context.match_branch(Household.branch_id)
@@ -150,7 +151,7 @@ class SafetySheetView(RecordView[Person]):
             context.session,
             [record],
             on_date=get_current_date(record.household.branch.timezone),
-            signature_condition=context.match_branch(catalog.Form.branch_id),
+            signature_condition=context.match_branch(form_models.Form.branch_id),
             dose_period=DOSE_PERIOD,
         )
         return {"sheet": sheet}

@@ -13,9 +13,9 @@ from fieldhouse.admin.core.rendering import format_local_time
 from fieldhouse.admin.core.scoped_fields import HouseholdField
 from fieldhouse.admin.timetable.field_groups import MAX_CAPACITY
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import Space
 from fieldhouse.catalog.scheduling import lock_spaces
 from fieldhouse.catalog.sections import MAX_SECTION_COUNT
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.checkout.rental_decisions import rent_at_front_desk
 from fieldhouse.core.clock import convert_local_time
 from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError

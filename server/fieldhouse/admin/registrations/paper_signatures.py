@@ -11,7 +11,7 @@ from fieldhouse.admin.core.flash_messages import Tone, add_flash_message
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.rendering import redirect_to
 from fieldhouse.admin.registrations.signed_forms import FormStatus, list_form_statuses
-from fieldhouse.catalog.models import Question, QuestionType
+from fieldhouse.catalog.form_models import Question, QuestionType
 from fieldhouse.checkout.schemas.requests import MAX_ANSWER_LENGTH
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.signing import FormSubmission, record_signatures

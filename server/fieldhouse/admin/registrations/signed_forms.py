@@ -10,7 +10,8 @@ from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.models import AdminAccount
-from fieldhouse.catalog.models import FormVersion, Offering
+from fieldhouse.catalog.form_models import FormVersion
+from fieldhouse.catalog.models import Offering
 from fieldhouse.households.models import Person
 from fieldhouse.households.search import PERSON_SEARCH_COLUMNS
 from fieldhouse.registrations.models import FormSignature, Registration

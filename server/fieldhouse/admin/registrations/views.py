@@ -13,7 +13,7 @@ from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter, Househo
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.views import RecordView
-from fieldhouse.admin.registrations.cancellation import (
+from fieldhouse.admin.registrations.cancellation_pages import (
     CancelRegistration,
     WithdrawParticipant,
 )

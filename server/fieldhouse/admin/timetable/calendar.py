@@ -19,9 +19,10 @@ from fieldhouse.admin.core.views import View
 from fieldhouse.admin.timetable.calendar_layout import build_day_column, list_visible_hours
 from fieldhouse.admin.timetable.queries import OccurrenceRow, list_occurrence_rows
 from fieldhouse.admin.timetable.query_dates import get_selected_date
-from fieldhouse.catalog.models import Offering, OfferingKind, Space
+from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.catalog.scheduling import match_scheduled_between
 from fieldhouse.catalog.section_labels import format_sections
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.closures.queries import list_closures, load_holiday_names
 from fieldhouse.core.clock import convert_local_time, get_current_date
 from fieldhouse.registrations.models import Registration

@@ -8,7 +8,8 @@ from typing import Generic, TypeVar
 from zoneinfo import ZoneInfo
 
 from fieldhouse.admin.timetable.queries import OccurrenceRow
-from fieldhouse.catalog.models import Occurrence, Space
+from fieldhouse.catalog.models import Occurrence
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.closures.models import Closure
 
 ItemT = TypeVar("ItemT")

@@ -26,9 +26,10 @@ from fieldhouse.admin.core.fields import (
 )
 from fieldhouse.admin.core.rendering import WEEKDAY_NAMES
 from fieldhouse.auth.models import Role, User
-from fieldhouse.catalog.models import Category, Space
+from fieldhouse.catalog.models import Category
 from fieldhouse.catalog.section_labels import format_section_count
 from fieldhouse.catalog.sections import MAX_SECTION_COUNT
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.households.models import MembershipType
 from fieldhouse.timetable.listings import ListingDetails
 from fieldhouse.timetable.patterns import DatePattern, Location, OccurrenceDetails, Schedule

@@ -17,8 +17,9 @@ from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import CreatePage, EditAction
 from fieldhouse.admin.core.scoped_fields import BranchField
 from fieldhouse.admin.core.views import RecordView
+from fieldhouse.catalog.form_models import Form, FormVersion, Question, QuestionType
 from fieldhouse.catalog.forms import find_current_form_version, publish_form_version
-from fieldhouse.catalog.models import Form, FormVersion, Offering, Question, QuestionType
+from fieldhouse.catalog.models import Offering
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.registrations.models import FormSignature

@@ -15,7 +15,7 @@ from fieldhouse.admin.timetable.field_groups import (
     create_capacity_field,
 )
 from fieldhouse.admin.timetable.listing_pages import NewListingFields
-from fieldhouse.catalog.models import Form
+from fieldhouse.catalog.form_models import Form
 from fieldhouse.timetable.offerings import OfferingDetails
 
 

@@ -18,7 +18,7 @@ from fieldhouse.admin.core.fields import (
 )
 from fieldhouse.admin.core.record_pages import EditAction
 from fieldhouse.admin.timetable.field_groups import MAX_CAPACITY, create_weekdays_field
-from fieldhouse.catalog.models import Space
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.rentals.models import Extra, OpeningHours, RentalTerms
 from fieldhouse.timetable.spaces import (
     OpeningPeriod,

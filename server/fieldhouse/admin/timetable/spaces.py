@@ -25,9 +25,10 @@ from fieldhouse.admin.timetable.rental_setup import (
     list_extra_rows,
     list_opening_rows,
 )
-from fieldhouse.catalog.models import Occurrence, Space, SpaceType
+from fieldhouse.catalog.models import Occurrence
 from fieldhouse.catalog.section_labels import SectionUnit
 from fieldhouse.catalog.sections import MAX_SECTION_COUNT
+from fieldhouse.catalog.space_models import Space, SpaceType
 from fieldhouse.closures.models import Closure
 from fieldhouse.closures.queries import CLOSURE_COVERS_OCCURRENCE, SELECT_CLOSURES
 from fieldhouse.registrations.occupancy import CURRENT_TIME

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from fieldhouse.billing.models import LineType
 from fieldhouse.billing.schemas.payments import PaymentSummary
-from fieldhouse.catalog.models import QuestionType
+from fieldhouse.catalog.form_models import QuestionType
 from fieldhouse.checkout.steps import CheckoutStep
 from fieldhouse.core.schemas import ResponseModel
 from fieldhouse.health.schemas import HealthRecordResponse

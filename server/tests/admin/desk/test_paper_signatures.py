@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from dev.factories.checkout import create_desk_registration
 from dev.factories.forms import build_question, create_required_form
-from fieldhouse.catalog.models import QuestionType
+from fieldhouse.catalog.form_models import QuestionType
 from fieldhouse.registrations.models import FormSignature
 from tests.support.admin import read_errors, read_text
 

@@ -11,8 +11,8 @@ from dev.factories.households import create_household, create_person
 from dev.factories.registrations import create_registration
 from fieldhouse.admin.models import AdminRole
 from fieldhouse.billing.models import Invoice
+from fieldhouse.catalog.form_models import QuestionType
 from fieldhouse.catalog.forms import publish_form_version
-from fieldhouse.catalog.models import QuestionType
 from fieldhouse.registrations.models import FormSignature, Participant, Registration
 from fieldhouse.registrations.states import RegistrationStatus
 from fieldhouse.tickets.models import Ticket

@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from dev.factories.forms import build_question, create_form
-from fieldhouse.catalog.models import FormVersion, QuestionType
+from fieldhouse.catalog.form_models import FormVersion, QuestionType
 from tests.support.admin import read_errors, read_text
 
 FORM_DATA = {

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from dev.factories.catalog import create_class, create_space
 from dev.factories.closures import create_branch_closure
 from dev.factories.rentals import create_closure, create_extra, create_rental_terms
-from fieldhouse.catalog.models import Space
+from fieldhouse.catalog.space_models import Space
 from fieldhouse.closures.models import Closure
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.rentals.models import Extra, OpeningHours
