@@ -1,9 +1,8 @@
 export { brand, getPersonColor, palette, tones, type ColorName, type Tone } from './colors'
-export { InverseTheme } from './InverseTheme'
+export { useHasLargeText, useIsCompactLayout } from './layoutHooks'
 export { createNavigationTheme } from './libraryThemes'
-export { LightTheme } from './LightTheme'
 export { MIN_TOUCH_TARGET, radii, shadows, spacing, TAB_BAR_HEIGHT } from './metrics'
-export { ThemeProvider } from './ThemeProvider'
+export { InverseTheme, LightTheme, ThemeProvider } from './ThemeProvider'
 export type { Theme } from './themes'
 export {
   COMPACT_FONT_SCALE_LIMIT,
@@ -12,7 +11,5 @@ export {
   typography,
   type TextVariant,
 } from './typography'
-export { useHasLargeText } from './useHasLargeText'
-export { useIsCompactLayout } from './useIsCompactLayout'
 export { useReduceMotion } from './useReduceMotion'
 export { useStyles, useTheme } from './useTheme'

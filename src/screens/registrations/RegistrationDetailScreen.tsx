@@ -14,13 +14,13 @@ import {
 } from '../../components'
 import type { ScreenProps } from '../../navigation/params'
 import { MeetingList } from '../../offerings/MeetingList'
+import { TimeAndLocation } from '../../offerings/TimeAndLocation'
 import { CancellationSection } from './CancellationSection'
 import { DayLinks } from './DayLinks'
 import { InvoiceSection } from './InvoiceSection'
 import { ParticipantList } from './ParticipantList'
 import { RegistrationFooter } from './RegistrationFooter'
 import { RegistrationHeading } from './RegistrationHeading'
-import { RegistrationSchedule } from './RegistrationSchedule'
 import { RentalSection } from './RentalSection'
 import { StatusNotice } from './StatusNotice'
 import { UnsignedFormsNotice } from './UnsignedFormsNotice'
@@ -37,7 +37,7 @@ export function RegistrationDetailScreen({ route }: ScreenProps<'RegistrationDet
             <ScrollContent onRefresh={query.refetch}>
               <RegistrationHeading registration={registration} />
               <StatusNotice registration={registration} />
-              {canOweForms(registration) && (
+              {canHaveUnsignedForms(registration) && (
                 <UnsignedFormsNotice registrationId={registration.id} />
               )}
               <RegistrationSchedule registration={registration} />
@@ -79,6 +79,19 @@ export function RegistrationDetailScreen({ route }: ScreenProps<'RegistrationDet
   )
 }
 
-function canOweForms({ kind, status, endsAt }: RegistrationResponse): boolean {
+function RegistrationSchedule({ registration }: { registration: RegistrationResponse }) {
+  const { t } = useTranslation('registrations')
+  const { room, instructor } = registration.meetings[0]
+  return (
+    <>
+      <TimeAndLocation {...registration} meetingCount={registration.meetings.length} room={room} />
+      {instructor ? (
+        <ListRow icon="whistle-outline" title={instructor} subtitle={t('detail.instructor')} />
+      ) : null}
+    </>
+  )
+}
+
+function canHaveUnsignedForms({ kind, status, endsAt }: RegistrationResponse): boolean {
   return kind === 'program' && status === 'confirmed' && Date.parse(endsAt) > Date.now()
 }

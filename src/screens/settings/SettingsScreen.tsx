@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
+import { useGetDeletionStatusQuery } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { Avatar, Header, ListRow, Screen, SectionHeader } from '../../components'
 import { formatFullName } from '../../formatting'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { preferencesChanged } from '../../redux/preferences'
 import { useNotificationPermission } from '../../redux/push'
-import { DataDeletionRow } from './DataDeletionRow'
 import { HomeBranchRow } from './HomeBranchRow'
 import { LanguageRow } from './LanguageRow'
 import { PreferenceRow } from './PreferenceRow'
@@ -20,6 +20,7 @@ export function SettingsScreen() {
   const dispatch = useAppDispatch()
   const preferences = useAppSelector((state) => state.preferences)
   const isPermissionDenied = useNotificationPermission() === 'denied'
+  const pendingDeletion = useGetDeletionStatusQuery().data?.pendingRequest
   const me = useMe()
   const person = me.householdMembers.find((member) => member.id === me.personId)
   return (
@@ -62,7 +63,13 @@ export function SettingsScreen() {
         onPress={() => navigation.navigate('Account')}
       />
       <PrivacyPolicyRow />
-      <DataDeletionRow />
+      <ListRow
+        chevron
+        icon="delete-outline"
+        title={t(pendingDeletion ? 'deletion.title' : 'deletion.request')}
+        tags={pendingDeletion ? [{ label: t('deletion.pendingTitle'), tone: 'warning' }] : []}
+        onPress={() => navigation.navigate('DataDeletion')}
+      />
       <SignOutRow />
     </Screen>
   )

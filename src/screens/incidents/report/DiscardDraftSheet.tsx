@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { ConfirmSheet } from '../../../components'
-import { useClearDraft } from './useClearDraft'
+import { ConfirmSheet, useDeletePickedFiles } from '../../../components'
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks'
+import { incidentDraftCleared } from '../../../redux/incidentDraft'
 
 type Props = { visible: boolean; onClose: () => void }
 
 export function DiscardDraftSheet({ visible, onClose }: Props) {
   const { t } = useTranslation(['incidents', 'common'])
   const navigation = useNavigation()
-  const clearDraft = useClearDraft()
+  const dispatch = useAppDispatch()
+  const deletePickedFiles = useDeletePickedFiles()
+  const photos = useAppSelector((state) => state.encrypted.incidentDraft?.values.photos)
 
   function discardDraft() {
     onClose()
-    clearDraft()
+    dispatch(incidentDraftCleared())
+    deletePickedFiles(photos ?? [])
     navigation.goBack()
   }
 

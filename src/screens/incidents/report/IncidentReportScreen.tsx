@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { FormProvider } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import { useMe } from '../../../api/MeContext'
 import {
   Button,
   FormLock,
@@ -12,11 +13,12 @@ import {
   WriteNotice,
   useOfflineReason,
 } from '../../../components'
+import { useAppSelector } from '../../../redux/hooks'
+import type { RootState } from '../../../redux/store'
 import { DiscardDraftSheet } from './DiscardDraftSheet'
 import { IncidentFields } from './IncidentFields'
 import { useIncidentForm } from './useIncidentForm'
 import { useIncidentSubmission } from './useIncidentSubmission'
-import { useReportTimeZone } from './useReportTimeZone'
 
 export function IncidentReportScreen() {
   const { t } = useTranslation('incidents')
@@ -75,4 +77,15 @@ export function IncidentReportScreen() {
       />
     </Screen>
   )
+}
+
+/** Returns the time zone of the draft's session, or else of the user's branch. */
+function useReportTimeZone(): string {
+  const { staffBranch, homeBranch } = useMe()
+  const session = useAppSelector(selectDraftSession)
+  return (session ?? staffBranch ?? homeBranch).timezone
+}
+
+function selectDraftSession({ encrypted: { incidentDraft, rosters } }: RootState) {
+  return rosters.sessionList?.sessions.find(({ id }) => id === incidentDraft?.values.sessionId)
 }

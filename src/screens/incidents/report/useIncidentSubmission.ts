@@ -49,7 +49,7 @@ export function useIncidentSubmission(form: UseFormReturn<IncidentFormValues>, t
       if (store.getState().encrypted.incidentDraft !== draft) return
       await write.send({ incidentInput }, t('requests:subjects.incident'), draft.idempotencyKey)
     } catch (error) {
-      // A photo whose file is missing fails like a lost connection.
+      // Uploading a missing photo file raises the same error as a network failure.
       setUploadErrorMessage(isResponseError(error) ? error.message : t('report.uploadFailed'))
     } finally {
       setIsUploading(false)
