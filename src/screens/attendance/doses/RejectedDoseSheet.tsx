@@ -5,7 +5,7 @@ import { doseRejectionDismissed } from '../../../redux/attendance/doseQueue'
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks'
 import { formatMedication } from './doseText'
 
-/** Reports a dose that the server refused, over whichever screen is open. */
+/** Reports a dose that the server rejected, over whichever screen is open. */
 export function RejectedDoseSheet() {
   const { t } = useTranslation('safety')
   const dispatch = useAppDispatch()

@@ -9,7 +9,7 @@ import { useAppSelector } from '../../../redux/hooks'
 
 type Props = { sessionId: string }
 
-/** Downloads the session's doses again, and warns until that has succeeded. */
+/** Refetches the session's doses, and shows a warning until the request succeeds. */
 export function SyncNotice({ sessionId }: Props) {
   const { t } = useTranslation('safety')
   const now = useNow(10_000)

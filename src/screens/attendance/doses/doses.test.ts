@@ -51,7 +51,7 @@ test('the sheet warns about a do-not-release entry', async () => {
   expect(screen.getByText('Do not release to Victor Castillo')).toBeOnTheScreen()
 })
 
-test("logging first shows a colleague's dose that the phone did not have", async () => {
+test('the dose sheet fetches a dose that another device logged', async () => {
   await openSheet()
   mockSheet({ doses: [createDose()] })
 
@@ -60,7 +60,7 @@ test("logging first shows a colleague's dose that the phone did not have", async
   expect(await screen.findByText(/^Last dose/)).toBeOnTheScreen()
 })
 
-test('a retracted dose is not the last one', async () => {
+test('the last dose shown excludes a retracted dose', async () => {
   await openSheet({ doses: [createDose({ retractionReason: 'Wrong child' })] })
 
   expect(screen.queryByText(/^Last given/)).toBeNull()
@@ -93,7 +93,7 @@ test('a dose logged offline syncs after a restart', async () => {
   )
 })
 
-test('a refused dose is reported', async () => {
+test('a rejected dose is reported', async () => {
   mockErrorResponse(DOSE_ROUTE, 409, { code: 'attendance_closed', message: 'Closed.' })
   await openSheet()
   await pressButton('Log dose of Albuterol')

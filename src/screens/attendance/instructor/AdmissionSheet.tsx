@@ -12,7 +12,7 @@ const CLOCK_INTERVAL_MS = 5_000
 
 type Props = { session: SessionResponse; person: NamedPerson; isFull: boolean; onClose: () => void }
 
-/** Books `person` into a free spot or, in a full class that has started, into a no-show's. */
+/** Books `person` into a free spot, or into a no-show's spot if `isFull` and `hasStarted`. */
 export function AdmissionSheet({ session, person, isFull, onClose }: Props) {
   const { t } = useTranslation('attendance')
   const showSnackbar = useSnackbar()
@@ -36,7 +36,7 @@ export function AdmissionSheet({ session, person, isFull, onClose }: Props) {
     },
   })
 
-  function getSituation() {
+  function getMessageKey() {
     if (!isFull) return 'freeSpot'
     if (!hasStarted) return 'notStarted'
     return noShows.length > 0 ? 'chooseNoShow' : 'everyoneHere'
@@ -54,7 +54,7 @@ export function AdmissionSheet({ session, person, isFull, onClose }: Props) {
       visible
       title={title}
       subtitle={describeSession(session)}
-      message={t(`admission.${getSituation()}`, { name: person.firstName })}
+      message={t(`admission.${getMessageKey()}`, { name: person.firstName })}
       confirmLabel={t('admission.confirm')}
       disabledReason={offlineReason ?? (isFull && !noShow ? t('admission.needsSpot') : undefined)}
       write={write}

@@ -11,7 +11,7 @@ import { MessageSheet } from './MessageSheet'
 
 type Props = { session: SessionResponse }
 
-/** Sends a message to the session's families, and then lists those who need a call instead. */
+/** Sends a message to the session's families, then lists the `unreached` adults to call. */
 export function MessageButton({ session }: Props) {
   const { t } = useTranslation(['attendance', 'common'])
   const showSnackbar = useSnackbar()

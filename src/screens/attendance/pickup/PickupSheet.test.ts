@@ -37,7 +37,7 @@ async function selectJune(theoAdults: PickupAdultResponse[] = []) {
   return app
 }
 
-test('siblings are released together, each under their own right', async () => {
+test('siblings are released together, each with the adult from their own list', async () => {
   const requests = mockMarkSync()
   await selectJune([{ ...june, id: 'contact-june-theo' }])
 
@@ -51,7 +51,7 @@ test('siblings are released together, each under their own right', async () => {
   )
 })
 
-test('a sibling whom the adult may not pick up stays', async () => {
+test('a sibling whom the adult may not pick up is not released', async () => {
   const requests = mockMarkSync()
   await selectJune()
 
@@ -70,7 +70,7 @@ test('a right that is revoked while the sheet is open stops the release', async 
   expect(store.getState().encrypted.attendanceQueue.marks).toEqual([])
 })
 
-test('an unanswered check asks before the saved list is used', async () => {
+test('a failed list request requires confirmation to use the stored list', async () => {
   const { store } = await selectJune()
   mockServerError('GET /sessions/:id/pickup-adults')
 

@@ -25,19 +25,19 @@ import { usePersonsByPresence } from '../roster/usePersonsByPresence'
 import { PickupRestrictionBanner } from '../safety/PickupRestrictionBanner'
 import { StopSheet } from './StopSheet'
 import { findListedAdult } from './usePickupLists'
-import { useRelease } from './useRelease'
+import { usePickupRelease } from './usePickupRelease'
 
 const CLOCK_INTERVAL_MS = 30_000
 
 type Props = { session: SessionResponse; person: RosterPerson; onClose: () => void }
 
-/** Releases `person`, together with the siblings who are here and may leave with the same adult. */
+/** Releases `person`, together with the present siblings whose pickup lists include `adult`. */
 export function PickupSheet({ session, person, onClose }: Props) {
   const { t } = useTranslation('attendance')
   const showSnackbar = useSnackbar()
   const now = useNow(CLOCK_INTERVAL_MS)
   const [adult, setAdult] = useState<PickupAdultResponse>()
-  const [stayingIds, setStayingIds] = useState<string[]>([])
+  const [excludedSiblingIds, setExcludedSiblingIds] = useState<string[]>([])
   const [isAdultUnlisted, setIsAdultUnlisted] = useState(false)
   const siblings = usePersonsByPresence(session.id, 'here').filter(
     ({ id, householdId, isMinor }) =>
@@ -45,7 +45,7 @@ export function PickupSheet({ session, person, onClose }: Props) {
   )
   const personIds = [person, ...siblings].map(({ id }) => id)
   const sheet = useAppSelector((state) => selectSafetySheet(state, session.id, person.id))
-  const { lists, updatedAt, check, canCheck, releasePersons, resetCheck } = useRelease({
+  const { lists, updatedAt, check, canCheck, releasePersons, resetCheck } = usePickupRelease({
     session,
     personIds,
     onReleased(persons, { name }) {
@@ -55,11 +55,13 @@ export function PickupSheet({ session, person, onClose }: Props) {
   })
   const isChecking = check.status === 'pending'
   const adults = lists.find(({ personId }) => personId === person.id)?.adults ?? []
-  const canLeave = ({ id }: RosterPerson) =>
+  const isAuthorized = ({ id }: RosterPerson) =>
     !adult || findListedAdult(lists, id, adult) !== undefined
-  const leavingPersons = [
+  const selectedPersons = [
     person,
-    ...siblings.filter((sibling) => canLeave(sibling) && !stayingIds.includes(sibling.id)),
+    ...siblings.filter(
+      (sibling) => isAuthorized(sibling) && !excludedSiblingIds.includes(sibling.id),
+    ),
   ]
 
   function closeStopSheet() {
@@ -76,21 +78,21 @@ export function PickupSheet({ session, person, onClose }: Props) {
         describeSession(session),
         updatedAt !== undefined && t('pickup.listAge', { age: formatTimeAgo(updatedAt, now) }),
       )}
-      // Closing during the check would hide a refusal.
+      // Closing while `isChecking` would hide the StopSheet of a denied pickup.
       onClose={() => isChecking || onClose()}
       footer={
         <>
           {check.status === 'failed' && <ErrorNotice error={check.error} />}
           <Button
             label={
-              check.status === 'unanswered'
+              check.status === 'unreachable'
                 ? t('pickup.confirmUnchecked')
-                : t('pickup.confirm', { count: leavingPersons.length })
+                : t('pickup.confirm', { count: selectedPersons.length })
             }
-            caption={t('pickup.summary', { names: formatFirstNames(leavingPersons) })}
+            caption={t('pickup.summary', { names: formatFirstNames(selectedPersons) })}
             loading={isChecking}
             disabledReason={adult ? null : t('pickup.chooseAdult')}
-            onPress={() => adult && releasePersons(leavingPersons, adult)}
+            onPress={() => adult && releasePersons(selectedPersons, adult)}
           />
         </>
       }>
@@ -124,19 +126,19 @@ export function PickupSheet({ session, person, onClose }: Props) {
           key={sibling.id}
           label={sibling.firstName}
           description={
-            canLeave(sibling)
+            isAuthorized(sibling)
               ? undefined
               : t('stop.notAllowed', { adult: adult?.name, name: sibling.firstName })
           }
-          checked={leavingPersons.includes(sibling)}
-          disabled={isChecking || !canLeave(sibling)}
-          onChange={() => setStayingIds(toggleValue(stayingIds, sibling.id))}
+          checked={selectedPersons.includes(sibling)}
+          disabled={isChecking || !isAuthorized(sibling)}
+          onChange={() => setExcludedSiblingIds(toggleValue(excludedSiblingIds, sibling.id))}
         />
       ))}
-      {(check.status === 'refused' || isAdultUnlisted) && (
+      {(check.status === 'denied' || isAdultUnlisted) && (
         <StopSheet
           session={session}
-          refusal={check.status === 'refused' ? check : { person, adultName: '' }}
+          deniedPickup={check.status === 'denied' ? check : { person, adultName: '' }}
           onRecorded={onClose}
           onClose={closeStopSheet}
         />

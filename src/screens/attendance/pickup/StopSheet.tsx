@@ -15,20 +15,25 @@ import {
 import { recordPickups } from '../../../redux/attendance/actions'
 import { useAppDispatch } from '../../../redux/hooks'
 import { radii, spacing, useTheme } from '../../../theme'
-import { PromptSheet } from './PromptSheet'
+import { PromptSheet } from '../PromptSheet'
 import { useFirstContact } from './useFirstContact'
-import type { Refusal } from './useRelease'
+import type { DeniedPickup } from './usePickupRelease'
 
 type Props = {
   session: SessionResponse
   /** `adultName` is empty for an adult who was never on the list. */
-  refusal: Refusal
+  deniedPickup: DeniedPickup
   onRecorded: () => void
   onClose: () => void
 }
 
-/** Stops a release. If the child has already left, it records that as a flagged pickup. */
-export function StopSheet({ session, refusal: { person, adultName }, onRecorded, onClose }: Props) {
+/** Warns against releasing `person`, and records a flagged pickup if they have already left. */
+export function StopSheet({
+  session,
+  deniedPickup: { person, adultName },
+  onRecorded,
+  onClose,
+}: Props) {
   const { t } = useTranslation('attendance')
   const { colors } = useTheme()
   const dispatch = useAppDispatch()

@@ -6,14 +6,14 @@ import { requestLimits } from '../../../api/generatedLimits'
 import { undoPickup } from '../../../redux/attendance/actions'
 import { useAppDispatch } from '../../../redux/hooks'
 import { usePersonAttendance } from '../roster/usePersonAttendance'
-import { PromptSheet } from './PromptSheet'
+import { PromptSheet } from '../PromptSheet'
 
 type Props = { session: SessionResponse; person: RosterPerson; onClose: () => void }
 
 export function UndoPickupSheet({ session, person, onClose }: Props) {
   const { t } = useTranslation('attendance')
   const dispatch = useAppDispatch()
-  // Read once, so that a pickup that a colleague records meanwhile is not the one undone.
+  // Captured on mount, so that the undo never targets a later pickup from another device.
   const [{ pickupId, pickupAdultName }] = useState(usePersonAttendance(session.id, person.id))
 
   function confirmUndo(reason: string) {

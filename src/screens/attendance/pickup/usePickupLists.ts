@@ -8,13 +8,13 @@ import type { ApiError } from '../../../api/errors'
 import { selectSheetSet } from '../../../redux/attendance/selectors'
 import { useAppSelector } from '../../../redux/hooks'
 
-/** Shorter than the request timeout, because a family is waiting at the door. */
+/** Shorter than the default request timeout, because this request blocks the pickup. */
 const CHECK_TIMEOUT_MS = 5_000
 
-// The safety sheets hold the only lasting copy, which is erased on time.
+// Not cached: pickup lists persist only in the safety sheets, which are erased at their expiry.
 api.enhanceEndpoints({ endpoints: { listPickupAdults: { keepUnusedDataFor: 0 } } })
 
-/** Returns who may pick up `personIds`: the server's current answer, or else the stored sheets'. */
+/** Returns the pickup lists of `personIds` from the server, or else from the stored sheets. */
 export function usePickupLists(sessionId: string, personIds: string[]) {
   const query = useListPickupAdultsQuery({ id: sessionId, personId: personIds })
   const sheetSet = useAppSelector((state) => selectSheetSet(state, sessionId))
@@ -43,7 +43,7 @@ export function usePickupLists(sessionId: string, personIds: string[]) {
   }
 }
 
-/** Returns `adult` as the person's list has them. A contact has another id for each sibling. */
+/** Finds `adult` in the list of `personId`. A contact's `id` differs between siblings' lists. */
 export function findListedAdult(
   lists: PickupListResponse[],
   personId: string,

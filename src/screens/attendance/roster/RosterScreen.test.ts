@@ -113,7 +113,7 @@ test('a submission made offline is sent on reconnection', async () => {
   expect(await screen.findByText('Attendance submitted')).toBeOnTheScreen()
 })
 
-test('a refused submission is reported', async () => {
+test('a rejected submission is reported', async () => {
   mockMarkSync()
   mockErrorResponse('PUT /sessions/:id/submission', 409, {
     code: 'attendance_closed',

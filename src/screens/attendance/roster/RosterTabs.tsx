@@ -18,15 +18,15 @@ const TAB_COMPONENTS = { attendance: AttendanceTab, here: HereTab, health: Healt
 
 type Props = { query: QueryResult<StoredRoster>; roster: StoredRoster }
 
-/** Opens on Here now once the remaining work is to send children home. */
+/** The initial tab is Here now if `isPickupPhase` is true. */
 export function RosterTabs({ query, roster }: Props) {
   const { t } = useTranslation('attendance')
   const { session, persons } = roster
   const { lockReason, isPickupDue } = useSessionPhase(session)
   const hasChildrenHere = usePersonsByPresence(session.id, 'here').some(({ isMinor }) => isMinor)
-  const isSendingHome = hasChildrenHere && !lockReason && (isPickupDue || session.submittedAt)
+  const isPickupPhase = hasChildrenHere && !lockReason && (isPickupDue || session.submittedAt)
   const [tabKey, setTabKey] = useState<(typeof TAB_KEYS)[number]>(
-    isSendingHome ? 'here' : 'attendance',
+    isPickupPhase ? 'here' : 'attendance',
   )
   const [searchText, setSearchText] = useState('')
   const search = { value: searchText, onChangeText: setSearchText, placeholder: t('roster.search') }

@@ -12,7 +12,7 @@ import { usePersonsByPresence } from './usePersonsByPresence'
 
 type Props = { session: SessionResponse }
 
-/** Declares the roster complete, after which it shows the state of that submission. */
+/** Submits the roster, then shows the submission's status. */
 export function SubmitButton({ session }: Props) {
   const { t } = useTranslation('attendance')
   const dispatch = useAppDispatch()

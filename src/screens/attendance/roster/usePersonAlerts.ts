@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { selectSafetySheet } from '../../../redux/attendance/selectors'
 import { useAppSelector } from '../../../redux/hooks'
 
-/** A longer allergy is a sentence, which belongs on the Health tab. */
+/** An allergy text above this length is shown in full only on the Health tab. */
 const MAX_ALLERGY_LABEL_LENGTH = 20
 
-/** Returns short labels for what staff must know about a person. */
+/** Returns the labels of a person's health and safety alerts. */
 export function usePersonAlerts(sessionId: string, personId: string): string[] {
   const { t } = useTranslation('attendance')
   const sheet = useAppSelector((state) => selectSafetySheet(state, sessionId, personId))

@@ -4,7 +4,7 @@ import { AppState } from 'react-native'
 import { expiryChecked } from '../../../redux/attendance/safetySheets'
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks'
 
-// One timer set for the expiry would miss a change of the clock and time spent suspended.
+// Polled, because a single `setTimeout` would miss clock changes and time spent suspended.
 const CHECK_INTERVAL_MS = 1_000
 
 /** Erases expired safety sheets. It needs no connection, role or session. */

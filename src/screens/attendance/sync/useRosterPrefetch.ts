@@ -22,8 +22,8 @@ export function useRosterPrefetch(): void {
   useEffect(() => {
     if (!sessions || !fulfilledTimeStamp) return
     for (const session of sessions) {
-      const isNear = getPeriod(session) === 'today' || isOnDay(session, 1)
-      if (session.isAssigned && session.hasRoster && isNear) {
+      const isTodayOrTomorrow = getPeriod(session) === 'today' || isOnDay(session, 1)
+      if (session.isAssigned && session.hasRoster && isTodayOrTomorrow) {
         dispatch(prefetchSession(session, fulfilledTimeStamp))
       }
     }

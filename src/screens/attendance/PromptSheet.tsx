@@ -1,24 +1,28 @@
 import { useForm } from 'react-hook-form'
 
-import { BottomSheet, Button, Text, TextField, useSheetDiscardGuard } from '../../../components'
+import { BottomSheet, Button, Text, TextField, useSheetDiscardGuard } from '../../components'
 
 type Props = {
   title: string
-  message: string
+  subtitle?: string
+  message?: string
   fieldLabel: string
+  fieldHint?: string
   initialText?: string
   maxLength: number
   confirmLabel: string
   destructive?: boolean
-  onConfirm: (text: string) => void
+  onConfirm: (text: string) => void | Promise<void>
   onClose: () => void
 }
 
-/** Asks for the one required text of a change that is then queued. */
+/** Prompts for one required text value and passes it to `onConfirm`. */
 export function PromptSheet({
   title,
+  subtitle,
   message,
   fieldLabel,
+  fieldHint,
   initialText = '',
   maxLength,
   confirmLabel,
@@ -29,7 +33,7 @@ export function PromptSheet({
   const { control, formState, handleSubmit } = useForm({ defaultValues: { text: initialText } })
   const { discardSheet, requestClose } = useSheetDiscardGuard({
     hasChanges: formState.isDirty,
-    isSubmitting: false,
+    isSubmitting: formState.isSubmitting,
     onClose,
   })
   return (
@@ -37,6 +41,7 @@ export function PromptSheet({
       visible
       padded
       title={title}
+      subtitle={subtitle}
       onClose={requestClose}
       footer={
         <Button
@@ -46,12 +51,13 @@ export function PromptSheet({
           onPress={handleSubmit(({ text }) => onConfirm(text.trim()))}
         />
       }>
-      <Text>{message}</Text>
+      {message ? <Text>{message}</Text> : null}
       <TextField
         required
         control={control}
         name="text"
         label={fieldLabel}
+        hint={fieldHint}
         maxLength={maxLength}
         formatText={removeUnstorableCharacters}
       />
@@ -60,7 +66,7 @@ export function PromptSheet({
   )
 }
 
-/** The server refuses a whole batch for one invalid text, which would block the queue. */
+/** One invalid character makes the server reject the whole batch, which would block the queue. */
 function removeUnstorableCharacters(text: string): string {
   return text.replace(/[\p{Cc}\p{Cs}]/gu, '')
 }

@@ -12,12 +12,12 @@ import { useIsOnline } from '../../../redux/connectivity'
 import { useAppDispatch } from '../../../redux/hooks'
 import { findListedAdult, usePickupLists } from './usePickupLists'
 
-export type Refusal = { person: RosterPerson; adultName: string }
+export type DeniedPickup = { person: RosterPerson; adultName: string }
 
-type Check =
-  | { status: 'idle' | 'pending' | 'unanswered' }
+type AuthorizationCheck =
+  | { status: 'idle' | 'pending' | 'unreachable' }
   | { status: 'failed'; error: unknown }
-  | ({ status: 'refused' } & Refusal)
+  | ({ status: 'denied' } & DeniedPickup)
 
 type Options = {
   session: SessionResponse
@@ -26,15 +26,15 @@ type Options = {
 }
 
 /**
- * Asks the server before it records a pickup. The stored lists decide offline, and on the second
- * attempt after the server did not answer.
+ * `releasePersons` fetches the pickup lists before it records a pickup. It uses the stored `lists`
+ * instead while `canCheck` is false: offline, or after a timeout, network error or 5xx response.
  */
-export function useRelease({ session, personIds, onReleased }: Options) {
+export function usePickupRelease({ session, personIds, onReleased }: Options) {
   const dispatch = useAppDispatch()
   const isOnline = useIsOnline()
   const { lists, updatedAt, fetchCurrentLists } = usePickupLists(session.id, personIds)
-  const [check, setCheck] = useState<Check>({ status: 'idle' })
-  const canCheck = isOnline && check.status !== 'unanswered'
+  const [check, setCheck] = useState<AuthorizationCheck>({ status: 'idle' })
+  const canCheck = isOnline && check.status !== 'unreachable'
 
   function releaseIfListed(
     currentLists: PickupListResponse[],
@@ -44,7 +44,7 @@ export function useRelease({ session, personIds, onReleased }: Options) {
     const pickups: Pickup[] = []
     for (const person of persons) {
       const listedAdult = findListedAdult(currentLists, person.id, adult)
-      if (!listedAdult) return setCheck({ status: 'refused', person, adultName: adult.name })
+      if (!listedAdult) return setCheck({ status: 'denied', person, adultName: adult.name })
       pickups.push({ person, adult: listedAdult })
     }
     dispatch(recordPickups(session, pickups))
@@ -57,8 +57,8 @@ export function useRelease({ session, personIds, onReleased }: Options) {
     try {
       releaseIfListed(await fetchCurrentLists(), persons, adult)
     } catch (error) {
-      const isRefused = isResponseError(error) && error.status < 500
-      setCheck(isRefused ? { status: 'failed', error } : { status: 'unanswered' })
+      const isClientError = isResponseError(error) && error.status < 500
+      setCheck(isClientError ? { status: 'failed', error } : { status: 'unreachable' })
     }
   }
 
