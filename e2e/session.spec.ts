@@ -38,7 +38,7 @@ test('reconnecting renews an expired access token and syncs', async ({ data, fam
   await expect(app.getByRole('button', { name: /Aqua Fit/ })).toBeVisible()
 })
 
-test('a refused refresh token returns to sign-in', async ({ data, family, openApp }) => {
+test('a rejected refresh token returns to sign-in', async ({ data, family, openApp }) => {
   const app = await openApp(family.head)
   await waitUntilStored(app, family.head.email)
   await replaceTokens(app, {

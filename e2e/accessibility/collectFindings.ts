@@ -10,7 +10,7 @@ export async function collectFindings(
   const findings: string[] = []
   for await (const { name, page } of visits) {
     if ((await auditPage(page)).length === 0) continue
-    // A snackbar has low contrast while it fades, so only a repeated finding counts.
+    // A snackbar has low contrast while it fades, so a finding must occur in two audits.
     findings.push(...(await auditPage(page)).map((finding) => `${name}: ${finding}`))
   }
   return findings

@@ -13,7 +13,7 @@ export async function* visitHostedPages(app: Page, email: string): AsyncGenerato
   await page.getByLabel('Email').fill(email)
   await page.getByLabel('Password', { exact: true }).fill('incorrect-password')
   await pressAndLoad(page, 'button', 'Sign in')
-  yield { name: 'sign-in-refused', page }
+  yield { name: 'sign-in-rejected', page }
 
   await pressAndLoad(page, 'link', 'Forgot your password?')
   yield { name: 'forgot-password', page }

@@ -163,7 +163,7 @@ export const staffScenarios: Scenario[] = [
         steps: [pressButton(/Family Movie Night/)],
         requestPath: /^\/scanner\/events\//,
       },
-      { name: 'refused', steps: [scanUnknownCode, waitForText('Not a ticket')] },
+      { name: 'rejected', steps: [scanUnknownCode, waitForText('Not a ticket')] },
       { name: 'search', steps: [pressControl('tab', 'Find by name')] },
       { name: 'admitted', steps: [pressButton(/^Admit Ava/)] },
       {

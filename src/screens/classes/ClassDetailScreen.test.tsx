@@ -73,7 +73,7 @@ test('cancels for several people in one request', async () => {
   ])
 })
 
-test("a refused cancellation shows the server's message", async () => {
+test("a rejected cancellation shows the server's message", async () => {
   mockErrorResponse('POST /registrations/cancel', 409, {
     code: 'cancel_deadline_passed',
     message: 'The deadline has passed.',

@@ -82,7 +82,7 @@ test('an absence report sends only the changed dates', async () => {
   })
 })
 
-test('a refused report keeps the chosen dates', async () => {
+test('a rejected report keeps the chosen dates', async () => {
   mockErrorResponse('PATCH /registrations/:id/participants/:personId/absences', 409, {
     code: 'session_unavailable',
     message: 'One of these dates is over.',

@@ -69,7 +69,7 @@ test('turns autopay off', async () => {
   expect(requests).toHaveLength(1)
 })
 
-test('keeps the sheet open with the reason when consent is refused', async () => {
+test('keeps the sheet open with the reason when the server rejects the consent', async () => {
   mockErrorResponse('PUT /autopay/dues', 409, { code: 'card_expired', message: 'Card expired.' })
   await renderScreen({ dues: duesPlan })
   await pressButton(/Autopay is off/)

@@ -28,7 +28,7 @@ export function InvoiceDetails({ invoice }: Props) {
   const [receipt, setReceipt] = useState<PdfDocument | null>(null)
   const { branch } = invoice
   const isOpen = invoice.status === 'open'
-  const issued = t('invoice.issued', { date: formatCalendarDate(invoice.issuedAt, 'medium') })
+  const issuedText = t('invoice.issued', { date: formatCalendarDate(invoice.issuedAt, 'medium') })
   const due = t('invoices.due', { date: formatCalendarDate(invoice.dueDate, 'medium') })
   return (
     <>
@@ -43,7 +43,7 @@ export function InvoiceDetails({ invoice }: Props) {
           {invoice.description}
         </Text>
         <Text variant="bodySmall" color="textSecondary">
-          {isOpen ? joinDetails(issued, due) : issued}
+          {isOpen ? joinDetails(issuedText, due) : issuedText}
         </Text>
         {invoice.hasPendingPayment && (
           <Notice

@@ -52,7 +52,7 @@ export function FollowUpSheet({ incident, onClose }: Props) {
   }
 
   function saveFollowUp({ status, ...additions }: Values) {
-    // A note alone replaces nothing, so it cannot conflict with a colleague's change.
+    // A note without a status change overwrites no field, so it cannot cause an edit conflict.
     const followUpInput =
       status === incident.status
         ? { ...additions, status: null }

@@ -53,7 +53,7 @@ export function ChangeSheet({ action, management, onClose }: Props) {
       showSnackbar(t(`actions.${action}.done`))
     },
     onError() {
-      // The refusal can mean that the date or the amount has changed.
+      // An error response can mean that the preview's date or amount is stale.
       if (!isIncomplete) previewQuery.refetch()
       return false
     },

@@ -87,7 +87,7 @@ test('a cancellation in arrears sends what its preview stated', async () => {
   })
 })
 
-test('a household that fits no other type is told so', async () => {
+test('a notice shows when no other type is available', async () => {
   const typeOptions = createManagement().typeOptions.filter(({ name }) => name !== 'Senior')
   await renderMembership({ management: createManagement({ typeOptions }) })
 

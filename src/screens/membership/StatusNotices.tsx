@@ -8,7 +8,7 @@ import { spacing } from '../../theme'
 
 type Props = { membership: MembershipResponse; onSelectAction: (action: MembershipAction) => void }
 
-/** Why the membership is not active, and each scheduled change with its Undo. */
+/** Shows the reason for an inactive status, and each scheduled change with an Undo button. */
 export function StatusNotices({ membership, onSelectAction }: Props) {
   const { t } = useTranslation('membership')
   const { status, hold, typeChange, endsOn, management } = membership

@@ -7,7 +7,7 @@ import { ListRow } from '../../components'
 
 type Props = { registration: RegistrationResponse }
 
-/** Links to each participant's day. One's own class has no link: it is cancelled, not missed. */
+/** Links to each participant's Day screen, except for the user's own class booking. */
 export function DayLinks({
   registration: { id: registrationId, kind, status, participants },
 }: Props) {

@@ -6,11 +6,11 @@ import type { ScanResponse } from '../../api/generated'
 import { getScanResult } from '../../api/scanResults'
 import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 
-/** Short, so that the next guest is not waved in on the previous result. A refusal stays. */
+/** Clears an admitted result before the next guest's scan. A rejected result has no timeout. */
 export const ADMITTED_DISPLAY_MS = 2500
 
 const ADMITTED_VIBRATION_MS = 60
-const REFUSED_VIBRATION_PATTERN_MS = [0, 250, 100, 250]
+const REJECTED_VIBRATION_PATTERN_MS = [0, 250, 100, 250]
 
 export type Scan =
   | { status: 'pending'; isChecking: boolean }
@@ -28,7 +28,7 @@ export function useTicketScan(eventId?: string) {
     onSuccess(result) {
       setResponse(result)
       const isAdmitted = getScanResult(result) === admittedResult
-      Vibration.vibrate(isAdmitted ? ADMITTED_VIBRATION_MS : REFUSED_VIBRATION_PATTERN_MS)
+      Vibration.vibrate(isAdmitted ? ADMITTED_VIBRATION_MS : REJECTED_VIBRATION_PATTERN_MS)
     },
   })
 

@@ -68,7 +68,7 @@ test('an unreachable server offers a retry', async () => {
   expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled()
 })
 
-test('a refused code refers the member to their branch', async () => {
+test('a rejected code refers the member to their branch', async () => {
   mockRoute('POST /auth/token', () => new HttpResponse(null, { status: 400 }))
 
   await signInWithRedirect({ code: 'code-1' })

@@ -74,7 +74,7 @@ export function createCheckout({
   ...overrides
 }: CheckoutOverrides = {}): CheckoutState {
   const participants = overrides.participants ?? [createCheckoutParticipant()]
-  const named = createRegistration({
+  const primaryRegistration = createRegistration({
     orderId: 'order-1',
     kind: 'program',
     refId: 'program-1',
@@ -91,9 +91,11 @@ export function createCheckout({
   })
   return {
     orderId: 'order-1',
-    registration: named,
-    registrations: [named],
-    items: (overrides.registrations ?? [named]).map((item) => createCheckoutItem(item)),
+    registration: primaryRegistration,
+    registrations: [primaryRegistration],
+    items: (overrides.registrations ?? [primaryRegistration]).map((item) =>
+      createCheckoutItem(item),
+    ),
     adjustments: [],
     promoCode: null,
     deposit: null,

@@ -20,7 +20,7 @@ import {
 import { formatCalendarDate, formatCurrency } from '../../../formatting'
 import { useIdempotentWrite } from '../../../writes/useIdempotentWrite'
 
-// After a transfer the options no longer exist, so only a refusal reloads them.
+// A successful transfer leaves no options to fetch, so only an error invalidates their tags.
 api.enhanceEndpoints({
   addTagTypes: ['transferOptions'],
   endpoints: {
