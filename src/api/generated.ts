@@ -628,6 +628,9 @@ const injectedRtkApi = api
           url: `/orders/${encodeURIComponent(String(queryArg.id))}/extras`,
           method: 'PUT',
           body: queryArg.extrasUpdate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: [],
       }),
@@ -636,6 +639,9 @@ const injectedRtkApi = api
           url: `/orders/${encodeURIComponent(String(queryArg.id))}/promo-code`,
           method: 'PUT',
           body: queryArg.promoCodeUpdate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: [],
       }),
@@ -681,6 +687,7 @@ const injectedRtkApi = api
           body: queryArg.healthConfirmationInput,
           headers: {
             Prefer: queryArg.prefer,
+            'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
         invalidatesTags: [],
@@ -890,6 +897,16 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/cards`, method: 'POST', body: queryArg.cardCreate }),
         invalidatesTags: ['cards'],
       }),
+      saveCard: build.mutation<SaveCardApiResponse, SaveCardApiArg>({
+        query: (queryArg) => ({
+          url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/saved`,
+          method: 'PUT',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['cards'],
+      }),
       setDefaultCard: build.mutation<SetDefaultCardApiResponse, SetDefaultCardApiArg>({
         query: (queryArg) => ({
           url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/default`,
@@ -916,6 +933,9 @@ const injectedRtkApi = api
           url: `/autopay/dues`,
           method: 'PUT',
           body: queryArg.autopayCardUpdate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['autopay'],
       }),
@@ -924,6 +944,9 @@ const injectedRtkApi = api
           url: `/autopay/consents/${encodeURIComponent(String(queryArg.consentId))}`,
           method: 'PUT',
           body: queryArg.autopayCardUpdate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['autopay'],
       }),
@@ -931,6 +954,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/autopay/consents/${encodeURIComponent(String(queryArg.consentId))}`,
           method: 'DELETE',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['autopay'],
       }),
@@ -976,6 +1002,9 @@ const injectedRtkApi = api
           url: `/registrations/${encodeURIComponent(String(queryArg.id))}/participants/${encodeURIComponent(String(queryArg.personId))}/absences`,
           method: 'PATCH',
           body: queryArg.absenceInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['days'],
       }),
@@ -1183,6 +1212,9 @@ const injectedRtkApi = api
           url: `/tasks/${encodeURIComponent(String(queryArg.id))}`,
           method: 'PATCH',
           body: queryArg.taskUpdate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['task', 'tasks'],
       }),
@@ -1191,6 +1223,9 @@ const injectedRtkApi = api
           url: `/tasks/${encodeURIComponent(String(queryArg.id))}/items/${encodeURIComponent(String(queryArg.itemId))}`,
           method: 'PATCH',
           body: queryArg.taskItemUpdate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['tasks'],
       }),
@@ -1579,11 +1614,13 @@ export type UpdateParticipantsApiArg = {
 export type UpdateExtrasApiResponse = /** status 200 Successful Response */ CheckoutState
 export type UpdateExtrasApiArg = {
   id: string
+  'Idempotency-Key'?: string | null
   extrasUpdate: ExtrasUpdate
 }
 export type UpdatePromoCodeApiResponse = /** status 200 Successful Response */ CheckoutState
 export type UpdatePromoCodeApiArg = {
   id: string
+  'Idempotency-Key'?: string | null
   promoCodeUpdate: PromoCodeUpdate
 }
 export type GetCheckoutApiResponse = /** status 200 Successful Response */ CheckoutState
@@ -1613,6 +1650,7 @@ export type ConfirmHealthApiArg = {
   id: string
   /** `return=representation` gives 200 with the wizard's state in place of 204. */
   prefer?: string
+  'Idempotency-Key'?: string | null
   healthConfirmationInput: HealthConfirmationInput
 }
 export type CancelRegistrationApiResponse =
@@ -1730,6 +1768,11 @@ export type CreateCardApiResponse = /** status 201 Successful Response */ CardRe
 export type CreateCardApiArg = {
   cardCreate: CardCreate
 }
+export type SaveCardApiResponse = /** status 200 Successful Response */ CardResponse
+export type SaveCardApiArg = {
+  cardId: string
+  'Idempotency-Key'?: string | null
+}
 export type SetDefaultCardApiResponse = unknown
 export type SetDefaultCardApiArg = {
   cardId: string
@@ -1743,16 +1786,19 @@ export type GetAutopayApiResponse = /** status 200 Successful Response */ Autopa
 export type GetAutopayApiArg = void
 export type SetDuesAutopayApiResponse = /** status 200 Successful Response */ AutopayResponse
 export type SetDuesAutopayApiArg = {
+  'Idempotency-Key'?: string | null
   autopayCardUpdate: AutopayCardUpdate
 }
 export type SetPurchaseAutopayApiResponse = /** status 200 Successful Response */ AutopayResponse
 export type SetPurchaseAutopayApiArg = {
   consentId: string
+  'Idempotency-Key'?: string | null
   autopayCardUpdate: AutopayCardUpdate
 }
 export type EndAutopayApiResponse = /** status 200 Successful Response */ AutopayResponse
 export type EndAutopayApiArg = {
   consentId: string
+  'Idempotency-Key'?: string | null
 }
 export type DownloadReceiptApiResponse = /** status 200 Successful Response */ unknown
 export type DownloadReceiptApiArg = {
@@ -1782,6 +1828,7 @@ export type UpdateAbsencesApiResponse = unknown
 export type UpdateAbsencesApiArg = {
   id: string
   personId: string
+  'Idempotency-Key'?: string | null
   absenceInput: AbsenceInput
 }
 export type GetStaffCountsApiResponse = /** status 200 Successful Response */ StaffCountsResponse
@@ -1904,12 +1951,14 @@ export type GetTaskApiArg = {
 export type UpdateTaskApiResponse = /** status 200 Successful Response */ TaskResponse
 export type UpdateTaskApiArg = {
   id: string
+  'Idempotency-Key'?: string | null
   taskUpdate: TaskUpdate
 }
 export type UpdateTaskItemApiResponse = /** status 200 Successful Response */ TaskResponse
 export type UpdateTaskItemApiArg = {
   id: string
   itemId: string
+  'Idempotency-Key'?: string | null
   taskItemUpdate: TaskItemUpdate
 }
 export type ListScannerEventsApiResponse =
@@ -3135,12 +3184,14 @@ export type ExtraSelection = {
   personId: string
   registrationId: string
   extraIds: string[]
+  expectedExtraIds?: string[] | null
 }
 export type ExtrasUpdate = {
   selections: ExtraSelection[]
 }
 export type PromoCodeUpdate = {
   promoCode: string | null
+  expectedPromoCode?: string | null
 }
 export type PaymentStatus = 'pending' | 'succeeded' | 'failed' | 'reversed'
 export type PaymentMethod = 'card' | 'cash' | 'check' | 'card_terminal'
@@ -4024,6 +4075,7 @@ export const {
   useGetPaymentQuery,
   useListCardsQuery,
   useCreateCardMutation,
+  useSaveCardMutation,
   useSetDefaultCardMutation,
   useDeleteCardMutation,
   useGetAutopayQuery,

@@ -33,6 +33,7 @@ export const checkoutApi = api.enhanceEndpoints({
     updateOrder: { invalidatesTags: listAllocationTags },
     updateParticipants: { invalidatesTags: listAllocationTags },
     updateExtras: { invalidatesTags: listErrorTags },
+    updatePromoCode: { invalidatesTags: listErrorTags },
     signForms: { invalidatesTags: listErrorTags },
     confirmHealth: {
       invalidatesTags: (result, error, args) =>

@@ -1,4 +1,4 @@
-import { createListenerMiddleware, isAnyOf, type UnknownAction } from '@reduxjs/toolkit'
+import { createListenerMiddleware, type UnknownAction } from '@reduxjs/toolkit'
 
 import { api, type CheckoutState } from '../api/generated'
 import { getWriteResult } from '../writes/endpoints'
@@ -6,19 +6,15 @@ import type { RootState } from './store'
 
 const FINAL_STEPS = ['confirmed', 'waitlisted', 'ended']
 
-const isStateResponse = isAnyOf(
-  api.endpoints.confirmHealth.matchFulfilled,
-  api.endpoints.updateExtras.matchFulfilled,
-  api.endpoints.updatePromoCode.matchFulfilled,
-)
-
 /** Returns the wizard's state that `action` carries as the result of a write. */
 export function getWrittenCheckout(action: UnknownAction): CheckoutState | undefined {
-  if (isStateResponse(action)) return action.payload
   return (
     getWriteResult(action, 'createOrder') ??
     getWriteResult(action, 'updateOrder') ??
     getWriteResult(action, 'signForms') ??
+    getWriteResult(action, 'confirmHealth') ??
+    getWriteResult(action, 'updateExtras') ??
+    getWriteResult(action, 'updatePromoCode') ??
     getWriteResult(action, 'updateParticipants')?.checkout ??
     getWriteResult(action, 'completeCheckout')?.checkout
   )

@@ -109,13 +109,16 @@ async def add_card(
     session.add(card)
     # Committed as single-use first, so that purge_cards deletes the token if saving is refused.
     await session.commit()
-    return await _save_card(session, user_id=user_id, card=card) if should_save else card
+    return await save_card(session, user_id=user_id, card_id=card.id) if should_save else card
 
 
-async def _save_card(session: AsyncSession, *, user_id: UUID, card: Card) -> Card:
-    """Save the single-use `card`, or move its token to an identical saved card."""
+async def save_card(session: AsyncSession, *, user_id: UUID, card_id: UUID) -> Card:
+    """Save a single-use card, or move its token to an identical saved card."""
     # The lock serializes a retry with an original request that is still running.
     await lock_user(session, user_id)
+    card = await get_chargeable_card(session, user_id=user_id, card_id=card_id)
+    if card.state is CardState.SAVED:
+        return card
     saved_card = await schedule_card_saving(session, card)
     _move_token(card, saved_card)
     return saved_card

@@ -2,16 +2,24 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.dependencies import StaffOrVolunteerPrincipal
+from fieldhouse.auth.principal import Principal
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.pagination import Page
 from fieldhouse.core.versioning import lock_for_edit
+from fieldhouse.idempotency.dependencies import OptionalKeyWrite
+from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.staff_tasks.progress import set_item_done, set_task_status
 from fieldhouse.staff_tasks.queries import fetch_task_page, get_own_task
 from fieldhouse.staff_tasks.schemas import TaskItemUpdate, TaskQuery, TaskResponse, TaskUpdate
 
 router = APIRouter(prefix="/tasks")
+
+
+async def _load_task_response(session: AsyncSession, principal: Principal, task_id: UUID) -> TaskResponse:
+    return TaskResponse.model_validate(await get_own_task(session, principal, task_id))
 
 
 @router.get("", tags=["tasks"])
@@ -34,31 +42,40 @@ async def list_tasks(
 async def get_task(
     id: UUID, principal: StaffOrVolunteerPrincipal, session: DatabaseSession
 ) -> TaskResponse:
-    return TaskResponse.model_validate(await get_own_task(session, principal, id))
+    return await _load_task_response(session, principal, id)
 
 
 @router.patch("/{id}", tags=["task", "tasks"])
+@register_result_loader(_load_task_response)
 async def update_task(
-    id: UUID, body: TaskUpdate, principal: StaffOrVolunteerPrincipal, session: DatabaseSession
+    id: UUID, body: TaskUpdate, write: OptionalKeyWrite, principal: StaffOrVolunteerPrincipal, session: DatabaseSession
 ) -> TaskResponse:
+    is_new_write = await write.claim_key(session)
     task = await get_own_task(session, principal, id)
-    await lock_for_edit(session, task, body.version)
-    set_task_status(task, body.status)
-    await session.flush()
+    if is_new_write:
+        await lock_for_edit(session, task, body.version)
+        set_task_status(task, body.status)
+        write.record_result(id)
+        await session.flush()
     return TaskResponse.model_validate(task)
 
 
 @router.patch("/{id}/items/{item_id}", tags=["tasks"])
+@register_result_loader(_load_task_response)
 async def update_task_item(
     id: UUID,
     item_id: UUID,
     body: TaskItemUpdate,
+    write: OptionalKeyWrite,
     principal: StaffOrVolunteerPrincipal,
     session: DatabaseSession,
 ) -> TaskResponse:
+    is_new_write = await write.claim_key(session)
     task = await get_own_task(session, principal, id)
-    await set_item_done(
-        session, task, item_id=item_id, is_done=body.is_done, expected_version=body.version
-    )
-    await session.flush()
+    if is_new_write:
+        await set_item_done(
+            session, task, item_id=item_id, is_done=body.is_done, expected_version=body.version
+        )
+        write.record_result(id)
+        await session.flush()
     return TaskResponse.model_validate(task)

@@ -43,6 +43,23 @@ async def test_saved_card_is_listed_with_brand_and_last4(client):
     assert (card["brand"], card["last4"]) == ("mastercard", "4444")
 
 
+async def test_tokenized_card_is_saved_by_its_id(client):
+    card_id = (await post_card(client, shouldSave=False)).json()["id"]
+
+    await client.put(f"/cards/{card_id}/saved")
+
+    assert [card["id"] for card in (await client.get("/cards")).json()] == [card_id]
+
+
+async def test_saving_a_tokenized_duplicate_returns_the_saved_card(client):
+    saved_card = (await post_card(client)).json()
+    card_id = (await post_card(client, shouldSave=False)).json()["id"]
+
+    response = await client.put(f"/cards/{card_id}/saved")
+
+    assert response.json()["id"] == saved_card["id"]
+
+
 async def test_saving_same_card_twice_lists_it_once(client):
     first_card = (await post_card(client)).json()
 

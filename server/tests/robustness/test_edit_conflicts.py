@@ -13,16 +13,17 @@ UNVERSIONED_REASONS = {
     "logDose": "appends an entry or retracts it once",
     "lookUpOutcome": "closes an idempotency key and edits no record",
     "requestDeletion": "has no body",
+    "saveCard": "has no body",
     "setDefaultCard": "has no body",
     "setDuesAutopay": "sets one value that only the card's owner can change",
     "setPurchaseAutopay": "sets one value that only the card's owner can change",
     "submitRoster": "happens once and replaces nothing",
     "updateAbsences": "sets only the listed dates",
-    "updateExtras": "sets only the listed participants' extras, which checkout shows",
+    "updateExtras": "takes expectedExtraIds instead",
     "updateOrder": "takes expectedItems instead",
     "updateParticipants": "takes expectedItems instead",
     "updatePersonPhoto": "replaces the whole photo, which is not derived from the old one",
-    "updatePromoCode": "sets one value, which checkout shows",
+    "updatePromoCode": "takes expectedPromoCode instead",
 }
 
 # The key path of each operation's `version`. That of signForms identifies a form's wording.

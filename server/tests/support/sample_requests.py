@@ -211,7 +211,7 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "getProgramGroup": {"path": {"id": "$group"}},
     "createOrder": {"header": _KEY, "json": _ORDER},
     "updateOrder": {"header": _KEY, "path": {"id": "$order"}, "json": _ORDER | _EXPECTED_ITEMS},
-    "updateExtras": {
+    "updateExtras": {"header": _KEY, 
         "path": {"id": "$order"},
         "json": {
             "selections": [
@@ -219,7 +219,7 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
             ]
         },
     },
-    "updatePromoCode": {"path": {"id": "$order"}, "json": {"promoCode": "SUMMER15"}},
+    "updatePromoCode": {"header": _KEY, "path": {"id": "$order"}, "json": {"promoCode": "SUMMER15"}},
     "getSignedForms": {"path": _HOLD},
     "getTransferOptions": {"path": {"id": "$purchase"}, "query": {"personId": "$child"}},
     "transferParticipant": {
@@ -242,7 +242,7 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     },
     "signForms": {"header": _PREFER | _KEY, "path": _HOLD, "json": {"responses": [_SIGNATURE]}},
     "confirmHealth": {
-        "header": _PREFER,
+        "header": _KEY | _PREFER,
         "path": _HOLD,
         "json": {"participants": [_HEALTH | {"personId": "$child"}]},
     },
@@ -272,11 +272,12 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "listStatements": {},
     "downloadStatement": {"path": {"year": 2027}},
     "mailStatement": {"path": {"year": 2027}},
+    "saveCard": {"header": _KEY, "path": {"card_id": "$card"}},
     "setDefaultCard": {"path": {"card_id": "$card"}},
     "getAutopay": {},
-    "setDuesAutopay": {"json": {"cardId": "$card"}},
-    "setPurchaseAutopay": {"path": {"consent_id": "$consent"}, "json": {"cardId": "$card"}},
-    "endAutopay": {"path": {"consent_id": "$consent"}},
+    "setDuesAutopay": {"header": _KEY, "json": {"cardId": "$card"}},
+    "setPurchaseAutopay": {"header": _KEY, "path": {"consent_id": "$consent"}, "json": {"cardId": "$card"}},
+    "endAutopay": {"header": _KEY, "path": {"consent_id": "$consent"}},
     "deleteCard": {"header": _KEY, "path": {"card_id": "$card"}},
     "getRoster": {"path": {"id": "$occurrence"}},
     "listAttendanceEvents": {"path": _CHILD | {"id": "$occurrence"}},
@@ -293,7 +294,7 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
         "json": {"text": "Pickup is at the gym."},
     },
     "getParticipantDay": {"path": _CHILD | {"id": "$purchase"}},
-    "updateAbsences": {
+    "updateAbsences": {"header": _KEY, 
         "path": _CHILD | {"id": "$purchase"},
         "json": {"absentSessionIds": ["$camp_occurrence"], "note": "Dentist"},
     },
@@ -322,8 +323,8 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "lookUpOutcome": {"path": {"key": "request-2"}},
     "listTasks": {"query": _PAGE | {"status": "open"}},
     "getTask": {"path": {"id": "$task"}},
-    "updateTask": {"path": {"id": "$task"}, "json": {"status": "done"} | _VERSION},
-    "updateTaskItem": {
+    "updateTask": {"header": _KEY, "path": {"id": "$task"}, "json": {"status": "done"} | _VERSION},
+    "updateTaskItem": {"header": _KEY, 
         "path": {"id": "$task", "item_id": "$task_item"},
         "json": {"done": True} | _VERSION,
     },

@@ -5,12 +5,12 @@ import type { AutopayPlan } from '../../api/generated'
 import {
   BottomSheet,
   Button,
-  ErrorNotice,
   FormLock,
   SectionHeader,
   Text,
   useOfflineReason,
   useSheetDiscardGuard,
+  WriteNotice,
 } from '../../components'
 import { spacing } from '../../theme'
 import { PaymentMethodPicker } from '../payments'
@@ -23,18 +23,18 @@ type Props = { plan: AutopayPlan; subtitle?: string; onClose: () => void }
 export function AutopaySheet({ plan, subtitle = plan.description, onClose }: Props) {
   const { t } = useTranslation('autopay')
   const offlineReason = useOfflineReason()
-  const { paymentMethod, saveCard, turnOffAutopay, isSaving, isTurningOff, error } =
+  const { paymentMethod, saveCard, turnOffAutopay, isTurningOff, write } =
     useAutopayChanges(plan, onClose)
-  const isSubmitting = isSaving || isTurningOff
+  const isSaving = write.isLocked && !isTurningOff
   const { discardSheet, requestClose } = useSheetDiscardGuard({
-    hasChanges: paymentMethod.hasUnsavedInput,
-    isSubmitting,
+    hasChanges: paymentMethod.hasUnsavedInput && !write.isChecking,
+    isSubmitting: write.isLocked && !write.isChecking,
     onClose,
   })
 
   const footer = (
     <>
-      <ErrorNotice error={error} />
+      <WriteNotice write={write} />
       <Button
         label={t(plan.card ? 'sheet.useCard' : 'sheet.agree')}
         loading={isSaving}
@@ -72,7 +72,7 @@ export function AutopaySheet({ plan, subtitle = plan.description, onClose }: Pro
           ))}
         </>
       )}
-      <FormLock isLocked={isSubmitting}>
+      <FormLock isLocked={write.isLocked}>
         <PaymentMethodPicker paymentMethod={paymentMethod} />
       </FormLock>
       {discardSheet}

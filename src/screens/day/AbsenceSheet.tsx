@@ -3,23 +3,21 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import {
-  useUpdateAbsencesMutation,
-  type DayResponse,
-  type RemainingSession,
-} from '../../api/generated'
+import type { DayResponse, RemainingSession } from '../../api/generated'
 import { requestLimits } from '../../api/generatedLimits'
 import {
   BottomSheet,
   Button,
   Checkbox,
-  ErrorNotice,
+  FormLock,
   TextField,
   useOfflineReason,
   useSheetDiscardGuard,
   useSnackbar,
+  WriteNotice,
 } from '../../components'
 import { formatRelativeDay, formatTimeRange } from '../../formatting'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 
 const INITIAL_DATE_COUNT = 5
 const DATE_COUNT_STEP = 20
@@ -31,10 +29,14 @@ export function AbsenceSheet({
   day: { person, remainingSessions, timezone },
   onClose,
 }: Props) {
-  const { t } = useTranslation('day')
+  const { t } = useTranslation(['day', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const [updateAbsences, { error, isLoading }] = useUpdateAbsencesMutation()
+  const write = useIdempotentWrite('updateAbsences', {
+ scope: `${registrationId}/${person.id}`, onSuccess() {
+ onClose()
+ showSnackbar(t('absence.saved'))
+ } })
   const [visibleCount, setVisibleCount] = useState(INITIAL_DATE_COUNT)
   // Whether the person is absent, by the id of each session that the user has touched.
   const [choices, setChoices] = useState<Partial<Record<string, boolean>>>({})
@@ -49,17 +51,14 @@ export function AbsenceSheet({
     .map(({ id }) => id)
   const hasChanges = changedSessions.length > 0
   const { discardSheet, requestClose } = useSheetDiscardGuard({
-    hasChanges,
-    isSubmitting: isLoading,
+    hasChanges: hasChanges && !write.isChecking,
+    isSubmitting: write.isLocked && !write.isChecking,
     onClose,
   })
 
-  async function saveAbsences({ note }: { note: string }) {
+  function saveAbsences({ note }: { note: string }) {
     const absenceInput = { absentSessionIds, attendingSessionIds, note }
-    const result = await updateAbsences({ id: registrationId, personId: person.id, absenceInput })
-    if (result.error) return
-    onClose()
-    showSnackbar(t('absence.saved'))
+    write.send({ id: registrationId, personId: person.id, absenceInput }, t('requests:subjects.absence', { name: person.firstName }))
   }
 
   return (
@@ -71,16 +70,16 @@ export function AbsenceSheet({
       onClose={requestClose}
       footer={
         <>
-          <ErrorNotice error={error} />
+          <WriteNotice write={write} />
           <Button
             label={t('absence.save')}
-            loading={isLoading}
+            loading={write.isLocked}
             disabledReason={offlineReason ?? (hasChanges ? null : t('absence.chooseDate'))}
             onPress={handleSubmit(saveAbsences)}
           />
         </>
       }>
-      <View>
+<FormLock isLocked={write.isLocked}><View>
         {remainingSessions.slice(0, visibleCount).map((session) => (
           <Checkbox
             flush
@@ -88,7 +87,6 @@ export function AbsenceSheet({
             label={formatRelativeDay(session.startsAt, timezone)}
             description={formatTimeRange(session.startsAt, session.endsAt, timezone)}
             checked={isAbsent(session)}
-            disabled={isLoading}
             onChange={(isChecked) => setChoices({ ...choices, [session.id]: isChecked })}
           />
         ))}
@@ -108,7 +106,7 @@ export function AbsenceSheet({
           maxLength={requestLimits.AbsenceInput.note.maxLength}
         />
       )}
-      {discardSheet}
+</FormLock>{discardSheet}
     </BottomSheet>
   )
 }

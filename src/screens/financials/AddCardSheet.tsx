@@ -2,14 +2,14 @@ import { useState } from 'react'
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { markAsWriteError, type ApiError } from '../../api/errors'
 import {
   BottomSheet,
   Button,
-  ErrorNotice,
+  FormLock,
   useOfflineReason,
   useSheetDiscardGuard,
   useSnackbar,
+  WriteNotice,
 } from '../../components'
 import { CardFields, useCardForm } from '../../checkout/payments'
 
@@ -19,20 +19,19 @@ export function AddCardSheet({ onClose }: Props) {
   const { t } = useTranslation('financials')
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const { control, isDirty, submitCard } = useCardForm({ shouldSaveAtOnce: true })
+  const { control, isDirty, submitCard, saveWrite } = useCardForm({ shouldSaveAtOnce: true })
   const { isSubmitting } = useFormState({ control })
+  const isLocked = isSubmitting || saveWrite.isLocked
   const [requestError, setRequestError] = useState<unknown>()
   const { discardSheet, requestClose } = useSheetDiscardGuard({
-    hasChanges: isDirty,
-    isSubmitting,
+    hasChanges: isDirty && !saveWrite.isChecking,
+    isSubmitting: isSubmitting && !saveWrite.isChecking,
     onClose,
   })
 
   async function saveCard() {
     setRequestError(undefined)
-    const card = await submitCard().catch((error: ApiError) =>
-      setRequestError(markAsWriteError(error)),
-    )
+    const card = await submitCard().catch(setRequestError)
     if (card) {
       onClose()
       showSnackbar(t('cards.saved'))
@@ -47,16 +46,16 @@ export function AddCardSheet({ onClose }: Props) {
       onClose={requestClose}
       footer={
         <>
-          <ErrorNotice error={requestError} />
+          <WriteNotice write={{ ...saveWrite, error: requestError }} />
           <Button
             label={t('cards.save')}
-            loading={isSubmitting}
+            loading={isLocked}
             disabledReason={offlineReason}
             onPress={saveCard}
           />
         </>
       }>
-      <CardFields control={control} />
+      <FormLock isLocked={saveWrite.isLocked}><CardFields control={control} /></FormLock>
       {discardSheet}
     </BottomSheet>
   )

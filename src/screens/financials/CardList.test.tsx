@@ -25,6 +25,7 @@ test('lists a card after saving it', async () => {
   await fillCardForm()
   const card = createCard({ brand: 'mastercard', last4: '4444' })
   mockResponse('POST /cards', card)
+  mockResponse('PUT /cards/:id/saved', card)
   mockResponse('GET /cards', [card])
 
   await pressButton('Save card')
@@ -44,15 +45,18 @@ test('keeps the form when saving fails', async () => {
   expect(screen.getByLabelText('Card number')).toHaveDisplayValue('5555 5555 5555 4444')
 })
 
-test('says that a card may be saved when the response is lost', async () => {
-  mockLostResponse('POST /cards')
+test('looks up a saved card whose response is lost', async () => {
+  mockResponse('POST /cards', createCard())
+  const { reportApplied } = mockLostResponse('PUT /cards/:id/saved')
   await renderList([])
   await pressButton('Add a card')
   await fillCardForm()
-
   await pressButton('Save card')
+  await screen.findByText(CHECKING_TITLE)
 
-  expect(await screen.findByText(/may already have gone through/)).toBeOnTheScreen()
+  reportApplied('saveCard', createCard())
+
+  expect(await screen.findByText('Card saved')).toBeOnTheScreen()
 })
 
 test('says that the default may have changed when the response is lost', async () => {

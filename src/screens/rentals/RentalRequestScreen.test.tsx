@@ -116,7 +116,8 @@ test.each([
 
 test('a new card is saved for the charge on approval', async () => {
   mockResponse('GET /cards', [])
-  const cardRequests = mockResponse('POST /cards', createCard({ id: 'card-new' }))
+  mockResponse('POST /cards', createCard({ id: 'card-single-use' }))
+  mockResponse('PUT /cards/card-single-use/saved', createCard({ id: 'card-new' }))
   const requests = mockAcceptedRequest()
   await renderRequest()
   await fillForm()
@@ -125,7 +126,6 @@ test('a new card is saved for the charge on approval', async () => {
   await submitForm()
 
   await screen.findByText('Request sent')
-  expect(cardRequests[0].body).toMatchObject({ shouldSave: true })
   expect(requests[0].body).toMatchObject({ cardId: 'card-new' })
 })
 

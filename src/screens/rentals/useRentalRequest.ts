@@ -10,6 +10,7 @@ import {
   type SpaceDetail,
 } from '../../api/generated'
 import { useCanPayByCard, usePaymentMethod } from '../../checkout/payments'
+import { combineWrites } from '../../writes/combineWrites'
 import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import type { RentalTime } from './rentalTime'
 
@@ -41,6 +42,7 @@ export function useRentalRequest({ space, initialTime, onSuccess }: RentalReques
     onSuccess,
     onError: (error) => applyFieldErrors(error, form),
   })
+  const writeStatus = combineWrites(paymentMethod.cardForm.saveWrite, write)
   const [checkedExtraIds, paymentOption] = useWatch({
     control: form.control,
     name: ['extraIds', 'paymentOption'],
@@ -97,8 +99,8 @@ export function useRentalRequest({ space, initialTime, onSuccess }: RentalReques
     canSubmit: currentQuote !== undefined && (!requiresCard || paymentMethod.isReady),
     /** Covers saving a new card as well as the request. */
     write: {
-      ...write,
-      isLocked: form.formState.isSubmitting || write.isLocked,
+      ...writeStatus,
+      isLocked: form.formState.isSubmitting || writeStatus.isLocked,
       error: cardError ?? write.error,
     },
     submitRequest: form.handleSubmit(sendRequest),

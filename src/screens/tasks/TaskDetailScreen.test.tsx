@@ -3,11 +3,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import type { TaskResponse } from '../../api/generated'
 import { createTask } from '../../testing/factories/staff'
 import { pressButton } from '../../testing/interactions'
+import { CHECKING_TITLE, mockLostResponse } from '../../testing/lostResponses'
 import {
   mockErrorResponse,
   mockPendingResponse,
   mockResponse,
-  mockServerError,
 } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { TaskDetailScreen } from './TaskDetailScreen'
@@ -36,13 +36,26 @@ test('an item is checked before the server answers', async () => {
   expect(getSecondItem()).toBeChecked()
 })
 
-test('a failed item update is reverted', async () => {
-  mockServerError('PATCH /tasks/:id/items/:itemId')
+test('a saved item stays checked', async () => {
+  const items = createTask().items.map((item) => ({ ...item, done: true }))
+  mockResponse('PATCH /tasks/:id/items/:itemId', createTask({ items }))
   await renderTask()
 
   fireEvent.press(getSecondItem())
 
-  await screen.findByText(/may already have gone through/)
+  await screen.findByText(/2 of 2/)
+  expect(getSecondItem()).toBeChecked()
+})
+
+test('an item update that did not arrive is reverted', async () => {
+  const { reportNotApplied } = mockLostResponse('PATCH /tasks/:id/items/:itemId')
+  await renderTask()
+  fireEvent.press(getSecondItem())
+  await screen.findByText(CHECKING_TITLE)
+
+  reportNotApplied()
+
+  await screen.findByText(/That didn't go through/)
   expect(getSecondItem()).not.toBeChecked()
 })
 
@@ -77,13 +90,16 @@ test('completing with an unchecked item asks first', async () => {
   expect(await screen.findByText("1 item on the checklist isn't checked yet.")).toBeOnTheScreen()
 })
 
-test('a failed completion shows the error', async () => {
-  mockServerError('PATCH /tasks/:id')
+test('a completion whose response is lost is looked up', async () => {
+  const { reportApplied } = mockLostResponse('PATCH /tasks/:id')
   await renderTask({ items: [] })
-
   await pressButton('Mark complete')
+  await screen.findByText(CHECKING_TITLE)
+  mockResponse('GET /tasks/:id', createTask(COMPLETION))
 
-  expect(await screen.findByText(/may already have gone through/)).toBeOnTheScreen()
+  reportApplied('updateTask', createTask(COMPLETION))
+
+  expect(await screen.findByText('Reopen task')).toBeOnTheScreen()
 })
 
 test('a completed task can be reopened', async () => {

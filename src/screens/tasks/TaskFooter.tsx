@@ -1,51 +1,49 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useUpdateTaskMutation, type TaskResponse, type TaskStatus } from '../../api/generated'
+import type { TaskResponse, TaskStatus } from '../../api/generated'
 import {
   Button,
   ConfirmSheet,
-  ErrorNotice,
   ScreenFooter,
   useOfflineReason,
   useSnackbar,
+  WriteNotice,
 } from '../../components'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { countDoneItems } from './taskLabels'
 
 type Props = { task: TaskResponse }
 
 export function TaskFooter({ task }: Props) {
-  const { t } = useTranslation('tasks')
+  const { t } = useTranslation(['tasks', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const [updateTask, { error, isLoading }] = useUpdateTaskMutation()
+  const write = useIdempotentWrite('updateTask', {
+ scope: task.id, onSuccess: ({ status }) => showSnackbar(t(`detail.statusChanged.${status}`)) })
   const [isConfirming, setIsConfirming] = useState(false)
   const openItemCount = task.items.length - countDoneItems(task)
 
-  async function setStatus(status: TaskStatus) {
+  function setStatus(status: TaskStatus) {
     setIsConfirming(false)
-    const { data } = await updateTask({
-      id: task.id,
-      taskUpdate: { status, version: task.version },
-    })
-    if (data) showSnackbar(t(`detail.statusChanged.${status}`))
+    write.send({ id: task.id, taskUpdate: { status, version: task.version } }, t('requests:subjects.task', { title: task.title }))
   }
 
   return (
     <ScreenFooter>
-      <ErrorNotice error={error} />
+      <WriteNotice write={write} />
       {task.status === 'done' ? (
         <Button
           variant="outline"
           label={t('detail.reopen')}
-          loading={isLoading}
+          loading={write.isLocked}
           disabledReason={offlineReason}
           onPress={() => setStatus('open')}
         />
       ) : (
         <Button
           label={t('detail.complete')}
-          loading={isLoading}
+          loading={write.isLocked}
           disabledReason={offlineReason}
           onPress={() => (openItemCount > 0 ? setIsConfirming(true) : setStatus('done'))}
         />

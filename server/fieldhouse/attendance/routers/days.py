@@ -9,6 +9,8 @@ from fieldhouse.attendance.responses import load_day_response
 from fieldhouse.attendance.schemas.days import AbsenceInput, DayQuery, DayResponse
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.idempotency.dependencies import OptionalKeyWrite
+from fieldhouse.idempotency.results import load_empty_result, register_result_loader
 
 router = APIRouter(prefix="/registrations/{id}/participants/{person_id}", tags=["days"])
 
@@ -29,13 +31,17 @@ async def get_participant_day(
 
 
 @router.patch("/absences", status_code=204)
+@register_result_loader(load_empty_result)
 async def update_absences(
     id: UUID,
     person_id: UUID,
     body: AbsenceInput,
+    write: OptionalKeyWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
 ) -> None:
+    if not await write.claim_key(session):
+        return
     await update_absence_reports(
         session,
         await get_enrollment(session, principal, registration_id=id, person_id=person_id),

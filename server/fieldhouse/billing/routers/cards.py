@@ -1,8 +1,10 @@
 from uuid import UUID
 
 from fastapi import APIRouter
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.auth.principal import Principal
 from fieldhouse.autopay.consents import end_card_consents
 from fieldhouse.billing import cards
 from fieldhouse.billing.dependencies import RequiredGateway
@@ -10,6 +12,7 @@ from fieldhouse.billing.gateway import CardDetails
 from fieldhouse.billing.models import Card
 from fieldhouse.billing.schemas.cards import CardCreate, CardResponse, CardSummary
 from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.errors import NotFoundError
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
 from fieldhouse.idempotency.results import load_empty_result, register_result_loader
 
@@ -45,6 +48,26 @@ async def create_card(
     if body.should_save_after_payment:
         await cards.schedule_card_saving(session, card)
     return _build_response(card, await cards.list_saved_cards(session, user_id=principal.user_id))
+
+
+async def _load_saved_card(session: AsyncSession, principal: Principal, card_id: UUID) -> CardResponse:
+    saved_cards = await cards.list_saved_cards(session, user_id=principal.user_id)
+    card = next((card for card in saved_cards if card.id == card_id), None)
+    if card is None:
+        raise NotFoundError
+    return _build_response(card, saved_cards)
+
+
+@router.put("/cards/{card_id}/saved")
+@register_result_loader(_load_saved_card)
+async def save_card(
+    card_id: UUID, write: OptionalKeyWrite, principal: CurrentPrincipal, session: DatabaseSession
+) -> CardResponse:
+    """Save a tokenized card. If the same card is already saved, the response has that card's id."""
+    if await write.claim_key(session):
+        saved_card = await cards.save_card(session, user_id=principal.user_id, card_id=card_id)
+        write.record_result(saved_card.id)
+    return await _load_saved_card(session, principal, *write.result_ids)
 
 
 @router.put("/cards/{card_id}/default", status_code=204)

@@ -10,6 +10,7 @@ from fieldhouse.auth.household_access import ensure_persons_are_managed
 from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.checkout.offering_queue import wait_in_offering_queue
+from fieldhouse.checkout.price_options import lock_unfinished_registrations, replace_extras, replace_promo_code
 from fieldhouse.checkout.registering import place_order, register_participants, replace_order_items
 from fieldhouse.checkout.responses import (
     load_checkout_state,
@@ -28,23 +29,16 @@ from fieldhouse.checkout.schemas.requests import (
 )
 from fieldhouse.checkout.schemas.state import CheckoutState, OrderResult, RegistrationWithCheckout
 from fieldhouse.core.dependencies import DatabaseSession
-from fieldhouse.core.errors import ConflictError, NotFoundError
-from fieldhouse.core.i18n import _
 from fieldhouse.idempotency.dependencies import CurrentWrite, OptionalKeyWrite
 from fieldhouse.idempotency.keys import IdempotentWrite
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.registrations.lifecycle import RegistrationRequest
-from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.ordering import Allocation
 from fieldhouse.registrations.orders import (
     ensure_items_are_unchanged,
     list_unfinished_registrations,
-    lock_registrations,
 )
-from fieldhouse.registrations.pricing import select_extras
-from fieldhouse.registrations.promo_codes import apply_promo_code
 from fieldhouse.registrations.queries import get_managed_registration
-from fieldhouse.registrations.resumption import is_unfinished
 from fieldhouse.registrations.schemas.registrations import RegistrationResponse
 
 router = APIRouter()
@@ -157,42 +151,50 @@ async def update_participants(
 
 
 @router.put("/orders/{id}/extras")
+@register_result_loader(load_checkout_state, depends_on_gateway=True)
 async def update_extras(
     id: UUID,
     body: ExtrasUpdate,
+    write: OptionalKeyWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
     gateway: OptionalGateway,
 ) -> CheckoutState:
     """Replace the extras of the listed participants."""
-    registrations = await _lock_unfinished_registrations(session, principal, id)
-    registrations_by_id = {registration.id: registration for registration in registrations}
-    for selection in body.selections:
-        if selection.registration_id not in registrations_by_id:
-            raise NotFoundError
-        select_extras(
-            registrations_by_id[selection.registration_id], selection.person_id, selection.extra_ids
-        )
+    registrations = await list_unfinished_registrations(session, principal, id)
     await session.commit()
+    async with wait_in_offering_queue(*(item.offering_id for item in registrations)):
+        if await write.claim_key(session):
+            registrations = await lock_unfinished_registrations(session, registrations)
+            await replace_extras(session, principal, registrations, body)
+            write.record_result(registrations[0].id)
+        await session.commit()
     return await load_checkout_state(
-        session, principal, registrations[0].id, has_gateway=gateway is not None
+        session, principal, *write.result_ids, has_gateway=gateway is not None
     )
 
 
 @router.put("/orders/{id}/promo-code")
+@register_result_loader(load_checkout_state, depends_on_gateway=True)
 async def update_promo_code(
     id: UUID,
     body: PromoCodeUpdate,
+    write: OptionalKeyWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
     gateway: OptionalGateway,
 ) -> CheckoutState:
     """Set the order's promo code, or remove it with null. Checkout takes the use."""
-    registrations = await _lock_unfinished_registrations(session, principal, id)
-    await apply_promo_code(session, registrations, body.promo_code)
+    registrations = await list_unfinished_registrations(session, principal, id)
     await session.commit()
+    async with wait_in_offering_queue(*(item.offering_id for item in registrations)):
+        if await write.claim_key(session):
+            registrations = await lock_unfinished_registrations(session, registrations)
+            await replace_promo_code(session, principal, registrations, body)
+            write.record_result(registrations[0].id)
+        await session.commit()
     return await load_checkout_state(
-        session, principal, registrations[0].id, has_gateway=gateway is not None
+        session, principal, *write.result_ids, has_gateway=gateway is not None
     )
 
 
@@ -215,20 +217,6 @@ def _record_allocation(write: IdempotentWrite, allocation: Allocation) -> None:
     write.record_result(
         *(item.id for item in allocation.registrations), *allocation.unavailable_offering_ids
     )
-
-
-async def _lock_unfinished_registrations(
-    session: AsyncSession, principal: Principal, order_id: UUID
-) -> list[Registration]:
-    registrations = await list_unfinished_registrations(session, principal, order_id)
-    await session.commit()
-    async with wait_in_offering_queue(*(item.offering_id for item in registrations)):
-        registrations = list(
-            filter(is_unfinished, await lock_registrations(session, registrations))
-        )
-    if not registrations:
-        raise ConflictError("order_closed", _("This order can no longer be changed."))
-    return registrations
 
 
 async def _ensure_expected_items(

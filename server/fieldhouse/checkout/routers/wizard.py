@@ -105,24 +105,28 @@ async def sign_forms(
     responses=_NO_CONTENT,
     dependencies=[Depends(publish_own_sheet_changes)],
 )
+@register_result_loader(load_checkout_state, depends_on_gateway=True)
 async def confirm_health(
     id: UUID,
     body: HealthConfirmationInput,
+    write: OptionalKeyWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
     gateway: OptionalGateway,
     prefer: PreferHeader = "",
 ) -> CheckoutState | Response:
     """Confirm health details and save them to each profile."""
-    scope = await get_order_scope(session, principal, id)
-    await record_health_confirmations(
-        session,
-        registrations=scope.managed_registrations,
-        person_ids=[participant.person_id for participant in body.participants],
-    )
-    # Sorted by person_id, the lock order, because update_health_record locks each person.
-    for participant in sorted(body.participants, key=lambda item: item.person_id):
-        await update_health_record(session, **participant.model_dump())
+    if await write.claim_key(session):
+        scope = await get_order_scope(session, principal, id)
+        await record_health_confirmations(
+            session,
+            registrations=scope.managed_registrations,
+            person_ids=[participant.person_id for participant in body.participants],
+        )
+        # Sorted by person_id, the lock order, because update_health_record locks each person.
+        for participant in sorted(body.participants, key=lambda item: item.person_id):
+            await update_health_record(session, **participant.model_dump())
+        write.record_result(id)
     if prefer != _RETURN_STATE:
         return Response(status_code=204)
     return await load_checkout_state(session, principal, id, has_gateway=gateway is not None)

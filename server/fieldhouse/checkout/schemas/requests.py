@@ -100,9 +100,14 @@ class OrderUpdate(OrderCreate, ExpectedItems):
     pass
 
 
+ExtraIds = Annotated[list[UUID], Field(max_length=50)]
+
+
 class ExtraSelection(PersonReference):
     registration_id: UUID
-    extra_ids: Annotated[list[UUID], Field(max_length=50)]
+    extra_ids: ExtraIds
+    # The participant's extras as the member saw them. Other current ones give `edit_conflict`.
+    expected_extra_ids: ExtraIds | None = None
 
 
 class ExtrasUpdate(RequestModel):
@@ -113,6 +118,9 @@ class ExtrasUpdate(RequestModel):
 
 class PromoCodeUpdate(RequestModel):
     promo_code: Name | None
+    # The code that the member saw, or null for none. Another current one gives `edit_conflict`.
+    # If it is omitted, the request is unconditional.
+    expected_promo_code: Name | None = None
 
 
 def _validate_signed_name(name: str) -> str:

@@ -4,7 +4,7 @@ import { mockVersionedRoute } from '../../../testing/editConflicts'
 import { emitAppState } from '../../../testing/emitAppState'
 import { createCheckout, createCheckoutParticipant } from '../../../testing/factories/checkout'
 import { createHealthRecord } from '../../../testing/factories/family'
-import { mockServerError } from '../../../testing/mockApi'
+import { CHECKING_TITLE, mockLostResponse } from '../../../testing/lostResponses'
 import {
   mockCheckout,
   mockCheckoutWrite,
@@ -69,14 +69,28 @@ test('an allergy of 501 characters shows the limit', async () => {
   expect(await screen.findByText('Use 500 characters or fewer.')).toBeOnTheScreen()
 })
 
-test('a failed save keeps what was typed', async () => {
-  mockServerError('PUT /registrations/:id/health')
+test('a save that did not arrive keeps what was typed', async () => {
+  const { reportNotApplied } = mockLostResponse('PUT /registrations/:id/health')
   await editAllergy('Bee stings')
-
   await pressControl('Confirm')
+  await screen.findByText(CHECKING_TITLE)
 
-  await screen.findByRole('alert')
+  reportNotApplied()
+
+  await screen.findByText(/That didn't go through/)
   expect(screen.getByLabelText('Allergy 1')).toHaveDisplayValue('Bee stings')
+})
+
+test('a save that a look-up finds opens the next step', async () => {
+  const { reportApplied } = mockLostResponse('PUT /registrations/:id/health')
+  await editAllergy('Bee stings')
+  await pressControl('Confirm')
+  await screen.findByText(CHECKING_TITLE)
+  mockCheckout(createCheckout())
+
+  reportApplied('confirmHealth', createCheckout())
+
+  expect(await screen.findByText('Review')).toBeOnTheScreen()
 })
 
 test.each(['Back', 'Close and finish later'])(

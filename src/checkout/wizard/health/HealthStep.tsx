@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { api, useConfirmHealthMutation, type CheckoutParticipant } from '../../../api/generated'
+import { api, type CheckoutParticipant } from '../../../api/generated'
 import {
   Button,
   createHealthFormValues,
@@ -12,12 +12,15 @@ import {
   RemoteChangesNotice,
   useEditForm,
   useOfflineReason,
+  WriteNotice,
   type HealthFormContext,
 } from '../../../components'
 import { formatFullName, joinDetails } from '../../../formatting'
 import { spacing } from '../../../theme'
+import { useAwaitedWrite } from '../../../writes/useAwaitedWrite'
 import { RETURN_STATE } from '../../checkoutApi'
-import { FooterError } from '../FooterError'
+import { getOrderId, getOrderTitle } from '../../orderItems'
+import { footerNoticeStyle } from '../footerNoticeStyle'
 import { HoldFooter } from '../hold/HoldFooter'
 import { StepLayout } from '../StepLayout'
 import type { SavedWizard } from '../Wizard'
@@ -29,9 +32,9 @@ type Props = { wizard: SavedWizard }
 
 export function HealthStep({ wizard }: Props) {
   const { participants, registration } = wizard.checkout
-  const { t } = useTranslation(['wizard', 'health'])
+  const { t } = useTranslation(['wizard', 'health', 'requests'])
   const offlineReason = useOfflineReason()
-  const [confirmHealth] = useConfirmHealthMutation()
+  const [confirmHealth, write] = useAwaitedWrite('confirmHealth', getOrderId(wizard.checkout))
   const [fetchCheckout] = api.endpoints.getCheckout.useLazyQuery()
   const [editedIds, setEditedIds] = useState<string[]>([])
   const [error, setError] = useState<unknown>()
@@ -64,7 +67,7 @@ export function HealthStep({ wizard }: Props) {
         ...(editedIds.includes(id) && createHealthRecordUpdate(values[id])),
       })),
     }
-    return confirmHealth({ ...RETURN_STATE, id: registration.id, healthConfirmationInput }).unwrap()
+    return confirmHealth({ ...RETURN_STATE, id: registration.id, healthConfirmationInput }, t('requests:subjects.health', { title: getOrderTitle(wizard.checkout) }))
   }
 
   async function saveHealth() {
@@ -79,14 +82,15 @@ export function HealthStep({ wizard }: Props) {
       wizard={wizard}
       title={t('health.title')}
       subtitle={t('health.subtitle')}
-      hasChanges={isDirty}
+      hasChanges={isDirty && !write.isLocked}
+      isLocked={write.isLocked}
       footer={
         <>
-          <FooterError error={error} />
+          <WriteNotice write={{ ...write, error }} style={footerNoticeStyle} />
           <HoldFooter hold={wizard.hold}>
             <Button
               label={t('health.confirm')}
-              loading={isSubmitting}
+              loading={isSubmitting || write.isLocked}
               disabledReason={offlineReason}
               onPress={form.handleSubmit(saveHealth)}
             />

@@ -18,7 +18,7 @@ import { formatSchedule, getClosedReason } from '../../../offerings/scheduleText
 import { WaitlistWarnings } from '../../../offerings/WaitlistWarnings'
 import { ArrearsNotice } from '../../dues/ArrearsNotice'
 import { listRequestItems, listUnfinishedRegistrations } from '../../orderItems'
-import { footerNoticeStyle } from '../FooterError'
+import { footerNoticeStyle } from '../footerNoticeStyle'
 import { StepLayout } from '../StepLayout'
 import { StepSection } from '../StepSection'
 import type { Wizard } from '../Wizard'

@@ -3,29 +3,41 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { applyFieldErrors } from '../../../api/errors'
-import { useUpdatePromoCodeMutation, type CheckoutState } from '../../../api/generated'
+import type { CheckoutState } from '../../../api/generated'
 import { requestLimits } from '../../../api/generatedLimits'
-import { BottomSheet, Button, ErrorNotice, TextField, useOfflineReason } from '../../../components'
-import { getOrderId } from '../../orderItems'
+import { BottomSheet, Button, FormLock, RemoteChangesNotice, TextField, useOfflineReason, WriteNotice } from '../../../components'
+import { useIdempotentWrite } from '../../../writes/useIdempotentWrite'
+import { getOrderId, getOrderTitle } from '../../orderItems'
 
 type Props = { checkout: CheckoutState; onClose: () => void }
 
 export function PromoCodeSheet({ checkout, onClose }: Props) {
-  const { t } = useTranslation('wizard')
+  const { t } = useTranslation(['wizard', 'requests'])
   const offlineReason = useOfflineReason()
-  const [updatePromoCode, { isLoading }] = useUpdatePromoCodeMutation()
-  const [requestError, setRequestError] = useState<unknown>()
-  const form = useForm({ defaultValues: { promoCode: checkout.promoCode ?? '' } })
+  const orderId = getOrderId(checkout)
+  const savedCode = checkout.promoCode ?? ''
+  const [initialCode] = useState(savedCode)
+  const form = useForm({ values: { promoCode: savedCode }, resetOptions: { keepDirtyValues: true } })
+  const write = useIdempotentWrite('updatePromoCode', {
+    scope: orderId,
+    onSuccess: onClose,
+    onError: (error) => applyFieldErrors(error, form),
+  })
   const submitCode = form.handleSubmit(({ promoCode }) => saveCode(promoCode))
+  const isEdited = form.formState.dirtyFields.promoCode
+  const hasRemoteChange = isEdited && savedCode !== initialCode && !write.isLocked
+  const remoteChange = {
+    label: t('promoCode.title'),
+    previousText: initialCode,
+    text: savedCode,
+    isOverwritten: true,
+  }
 
-  async function saveCode(promoCode: string | null) {
-    setRequestError(undefined)
-    const { error } = await updatePromoCode({
-      id: getOrderId(checkout),
-      promoCodeUpdate: { promoCode },
-    })
-    if (!error) onClose()
-    else if (!applyFieldErrors(error, form)) setRequestError(error)
+  function saveCode(promoCode: string | null) {
+    write.send(
+      { id: orderId, promoCodeUpdate: { promoCode, expectedPromoCode: checkout.promoCode } },
+      t('requests:subjects.promoCode', { title: getOrderTitle(checkout) }),
+    )
   }
 
   return (
@@ -36,10 +48,10 @@ export function PromoCodeSheet({ checkout, onClose }: Props) {
       onClose={onClose}
       footer={
         <>
-          <ErrorNotice error={requestError} />
+          <WriteNotice write={write} />
           <Button
             label={t('promoCode.apply')}
-            loading={isLoading}
+            loading={write.isLocked}
             disabledReason={offlineReason}
             onPress={submitCode}
           />
@@ -47,13 +59,14 @@ export function PromoCodeSheet({ checkout, onClose }: Props) {
             <Button
               variant="outline"
               label={t('promoCode.remove')}
-              disabled={isLoading || Boolean(offlineReason)}
+              disabled={write.isLocked || Boolean(offlineReason)}
               onPress={() => saveCode(null)}
             />
           )}
         </>
       }>
-      <TextField
+      <RemoteChangesNotice changes={hasRemoteChange ? [remoteChange] : []} />
+<FormLock isLocked={write.isLocked}><TextField
         control={form.control}
         name="promoCode"
         label={t('promoCode.label')}
@@ -63,7 +76,7 @@ export function PromoCodeSheet({ checkout, onClose }: Props) {
         autoCorrect={false}
         returnKeyType="done"
         onSubmitEditing={() => submitCode()}
-      />
+      /></FormLock>
     </BottomSheet>
   )
 }
