@@ -26,7 +26,10 @@ async def get_autopay(
 @router.put("/autopay/dues", dependencies=[Depends(require_payment_gateway)])
 @register_result_loader(load_autopay_response)
 async def set_dues_autopay(
-    body: AutopayCardUpdate, write: OptionalKeyWrite, principal: CurrentPrincipal, session: DatabaseSession
+    body: AutopayCardUpdate,
+    write: OptionalKeyWrite,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
 ) -> AutopayResponse:
     """Consent to the charge of the household's dues to a saved card, or change that card."""
     if await write.claim_key(session):
@@ -37,7 +40,11 @@ async def set_dues_autopay(
 @router.put("/autopay/consents/{consent_id}", dependencies=[Depends(require_payment_gateway)])
 @register_result_loader(load_autopay_response)
 async def set_purchase_autopay(
-    consent_id: UUID, body: AutopayCardUpdate, write: OptionalKeyWrite, principal: CurrentPrincipal, session: DatabaseSession
+    consent_id: UUID,
+    body: AutopayCardUpdate,
+    write: OptionalKeyWrite,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
 ) -> AutopayResponse:
     """Change the card for a purchase's balance, or turn its autopay on again."""
     if await write.claim_key(session):

@@ -42,7 +42,9 @@ async def replace_extras(
         if selection.expected_extra_ids is not None
     }
     if expected_ids:
-        state = await load_checkout_state(session, principal, registrations[0].id, has_gateway=False)
+        state = await load_checkout_state(
+            session, principal, registrations[0].id, has_gateway=False
+        )
         current_ids = {
             (item.registration_id, participant.person_id): set(participant.extra_ids)
             for item in state.items
@@ -68,7 +70,9 @@ async def replace_promo_code(
 ) -> None:
     """Raise EditConflictError if `update.expected_promo_code` is given and outdated."""
     if "expected_promo_code" in update.model_fields_set:
-        state = await load_checkout_state(session, principal, registrations[0].id, has_gateway=False)
+        state = await load_checkout_state(
+            session, principal, registrations[0].id, has_gateway=False
+        )
         if state.promo_code != update.expected_promo_code:
             raise EditConflictError
     await apply_promo_code(session, registrations, update.promo_code)

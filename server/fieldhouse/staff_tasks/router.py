@@ -18,7 +18,9 @@ from fieldhouse.staff_tasks.schemas import TaskItemUpdate, TaskQuery, TaskRespon
 router = APIRouter(prefix="/tasks")
 
 
-async def _load_task_response(session: AsyncSession, principal: Principal, task_id: UUID) -> TaskResponse:
+async def _load_task_response(
+    session: AsyncSession, principal: Principal, task_id: UUID
+) -> TaskResponse:
     return TaskResponse.model_validate(await get_own_task(session, principal, task_id))
 
 
@@ -48,7 +50,11 @@ async def get_task(
 @router.patch("/{id}", tags=["task", "tasks"])
 @register_result_loader(_load_task_response)
 async def update_task(
-    id: UUID, body: TaskUpdate, write: OptionalKeyWrite, principal: StaffOrVolunteerPrincipal, session: DatabaseSession
+    id: UUID,
+    body: TaskUpdate,
+    write: OptionalKeyWrite,
+    principal: StaffOrVolunteerPrincipal,
+    session: DatabaseSession,
 ) -> TaskResponse:
     is_new_write = await write.claim_key(session)
     task = await get_own_task(session, principal, id)

@@ -211,7 +211,8 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "getProgramGroup": {"path": {"id": "$group"}},
     "createOrder": {"header": _KEY, "json": _ORDER},
     "updateOrder": {"header": _KEY, "path": {"id": "$order"}, "json": _ORDER | _EXPECTED_ITEMS},
-    "updateExtras": {"header": _KEY, 
+    "updateExtras": {
+        "header": _KEY,
         "path": {"id": "$order"},
         "json": {
             "selections": [
@@ -219,7 +220,11 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
             ]
         },
     },
-    "updatePromoCode": {"header": _KEY, "path": {"id": "$order"}, "json": {"promoCode": "SUMMER15"}},
+    "updatePromoCode": {
+        "header": _KEY,
+        "path": {"id": "$order"},
+        "json": {"promoCode": "SUMMER15"},
+    },
     "getSignedForms": {"path": _HOLD},
     "getTransferOptions": {"path": {"id": "$purchase"}, "query": {"personId": "$child"}},
     "transferParticipant": {
@@ -276,7 +281,11 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "setDefaultCard": {"path": {"card_id": "$card"}},
     "getAutopay": {},
     "setDuesAutopay": {"header": _KEY, "json": {"cardId": "$card"}},
-    "setPurchaseAutopay": {"header": _KEY, "path": {"consent_id": "$consent"}, "json": {"cardId": "$card"}},
+    "setPurchaseAutopay": {
+        "header": _KEY,
+        "path": {"consent_id": "$consent"},
+        "json": {"cardId": "$card"},
+    },
     "endAutopay": {"header": _KEY, "path": {"consent_id": "$consent"}},
     "deleteCard": {"header": _KEY, "path": {"card_id": "$card"}},
     "getRoster": {"path": {"id": "$occurrence"}},
@@ -294,7 +303,8 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
         "json": {"text": "Pickup is at the gym."},
     },
     "getParticipantDay": {"path": _CHILD | {"id": "$purchase"}},
-    "updateAbsences": {"header": _KEY, 
+    "updateAbsences": {
+        "header": _KEY,
         "path": _CHILD | {"id": "$purchase"},
         "json": {"absentSessionIds": ["$camp_occurrence"], "note": "Dentist"},
     },
@@ -324,7 +334,8 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "listTasks": {"query": _PAGE | {"status": "open"}},
     "getTask": {"path": {"id": "$task"}},
     "updateTask": {"header": _KEY, "path": {"id": "$task"}, "json": {"status": "done"} | _VERSION},
-    "updateTaskItem": {"header": _KEY, 
+    "updateTaskItem": {
+        "header": _KEY,
         "path": {"id": "$task", "item_id": "$task_item"},
         "json": {"done": True} | _VERSION,
     },

@@ -23,8 +23,10 @@ type Props = { plan: AutopayPlan; subtitle?: string; onClose: () => void }
 export function AutopaySheet({ plan, subtitle = plan.description, onClose }: Props) {
   const { t } = useTranslation('autopay')
   const offlineReason = useOfflineReason()
-  const { paymentMethod, saveCard, turnOffAutopay, isTurningOff, write } =
-    useAutopayChanges(plan, onClose)
+  const { paymentMethod, saveCard, turnOffAutopay, isTurningOff, write } = useAutopayChanges(
+    plan,
+    onClose,
+  )
   const isSaving = write.isLocked && !isTurningOff
   const { discardSheet, requestClose } = useSheetDiscardGuard({
     hasChanges: paymentMethod.hasUnsavedInput && !write.isChecking,

@@ -69,6 +69,10 @@ export function useAutopayChanges(plan: AutopayPlan, onDone: () => void) {
     turnOffAutopay,
     isTurningOff: endWrite.isLocked,
     /** Covers saving a new card as well as the consent. */
-    write: { ...write, isLocked: isResolvingCard || write.isLocked, error: cardError ?? write.error },
+    write: {
+      ...write,
+      isLocked: isResolvingCard || write.isLocked,
+      error: cardError ?? write.error,
+    },
   }
 }

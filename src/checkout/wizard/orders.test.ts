@@ -104,7 +104,12 @@ test('a chosen extra is saved for its participant', async () => {
   await screen.findByLabelText('Total $70.00')
   expect(requests[0].body).toEqual({
     selections: [
-      { registrationId: 'registration-1', personId: 'person-ava', extraIds: ['extra-1'], expectedExtraIds: [] },
+      {
+        registrationId: 'registration-1',
+        personId: 'person-ava',
+        extraIds: ['extra-1'],
+        expectedExtraIds: [],
+      },
     ],
   })
 })

@@ -33,10 +33,12 @@ export function AbsenceSheet({
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
   const write = useIdempotentWrite('updateAbsences', {
- scope: `${registrationId}/${person.id}`, onSuccess() {
- onClose()
- showSnackbar(t('absence.saved'))
- } })
+    scope: `${registrationId}/${person.id}`,
+    onSuccess() {
+      onClose()
+      showSnackbar(t('absence.saved'))
+    },
+  })
   const [visibleCount, setVisibleCount] = useState(INITIAL_DATE_COUNT)
   // Whether the person is absent, by the id of each session that the user has touched.
   const [choices, setChoices] = useState<Partial<Record<string, boolean>>>({})
@@ -58,7 +60,10 @@ export function AbsenceSheet({
 
   function saveAbsences({ note }: { note: string }) {
     const absenceInput = { absentSessionIds, attendingSessionIds, note }
-    write.send({ id: registrationId, personId: person.id, absenceInput }, t('requests:subjects.absence', { name: person.firstName }))
+    write.send(
+      { id: registrationId, personId: person.id, absenceInput },
+      t('requests:subjects.absence', { name: person.firstName }),
+    )
   }
 
   return (
@@ -79,34 +84,36 @@ export function AbsenceSheet({
           />
         </>
       }>
-<FormLock isLocked={write.isLocked}><View>
-        {remainingSessions.slice(0, visibleCount).map((session) => (
-          <Checkbox
-            flush
-            key={session.id}
-            label={formatRelativeDay(session.startsAt, timezone)}
-            description={formatTimeRange(session.startsAt, session.endsAt, timezone)}
-            checked={isAbsent(session)}
-            onChange={(isChecked) => setChoices({ ...choices, [session.id]: isChecked })}
-          />
-        ))}
-        {remainingSessions.length > visibleCount && (
-          <Button
-            variant="link"
-            label={t('absence.more')}
-            onPress={() => setVisibleCount(visibleCount + DATE_COUNT_STEP)}
+      <FormLock isLocked={write.isLocked}>
+        <View>
+          {remainingSessions.slice(0, visibleCount).map((session) => (
+            <Checkbox
+              flush
+              key={session.id}
+              label={formatRelativeDay(session.startsAt, timezone)}
+              description={formatTimeRange(session.startsAt, session.endsAt, timezone)}
+              checked={isAbsent(session)}
+              onChange={(isChecked) => setChoices({ ...choices, [session.id]: isChecked })}
+            />
+          ))}
+          {remainingSessions.length > visibleCount && (
+            <Button
+              variant="link"
+              label={t('absence.more')}
+              onPress={() => setVisibleCount(visibleCount + DATE_COUNT_STEP)}
+            />
+          )}
+        </View>
+        {absentSessionIds.length > 0 && (
+          <TextField
+            control={control}
+            name="note"
+            label={t('absence.note')}
+            maxLength={requestLimits.AbsenceInput.note.maxLength}
           />
         )}
-      </View>
-      {absentSessionIds.length > 0 && (
-        <TextField
-          control={control}
-          name="note"
-          label={t('absence.note')}
-          maxLength={requestLimits.AbsenceInput.note.maxLength}
-        />
-      )}
-</FormLock>{discardSheet}
+      </FormLock>
+      {discardSheet}
     </BottomSheet>
   )
 }

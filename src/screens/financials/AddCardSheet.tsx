@@ -55,7 +55,9 @@ export function AddCardSheet({ onClose }: Props) {
           />
         </>
       }>
-      <FormLock isLocked={saveWrite.isLocked}><CardFields control={control} /></FormLock>
+      <FormLock isLocked={saveWrite.isLocked}>
+        <CardFields control={control} />
+      </FormLock>
       {discardSheet}
     </BottomSheet>
   )

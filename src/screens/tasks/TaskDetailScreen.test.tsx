@@ -4,11 +4,7 @@ import type { TaskResponse } from '../../api/generated'
 import { createTask } from '../../testing/factories/staff'
 import { pressButton } from '../../testing/interactions'
 import { CHECKING_TITLE, mockLostResponse } from '../../testing/lostResponses'
-import {
-  mockErrorResponse,
-  mockPendingResponse,
-  mockResponse,
-} from '../../testing/mockApi'
+import { mockErrorResponse, mockPendingResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { TaskDetailScreen } from './TaskDetailScreen'
 

@@ -20,13 +20,18 @@ export function TaskFooter({ task }: Props) {
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
   const write = useIdempotentWrite('updateTask', {
- scope: task.id, onSuccess: ({ status }) => showSnackbar(t(`detail.statusChanged.${status}`)) })
+    scope: task.id,
+    onSuccess: ({ status }) => showSnackbar(t(`detail.statusChanged.${status}`)),
+  })
   const [isConfirming, setIsConfirming] = useState(false)
   const openItemCount = task.items.length - countDoneItems(task)
 
   function setStatus(status: TaskStatus) {
     setIsConfirming(false)
-    write.send({ id: task.id, taskUpdate: { status, version: task.version } }, t('requests:subjects.task', { title: task.title }))
+    write.send(
+      { id: task.id, taskUpdate: { status, version: task.version } },
+      t('requests:subjects.task', { title: task.title }),
+    )
   }
 
   return (

@@ -50,7 +50,9 @@ async def create_card(
     return _build_response(card, await cards.list_saved_cards(session, user_id=principal.user_id))
 
 
-async def _load_saved_card(session: AsyncSession, principal: Principal, card_id: UUID) -> CardResponse:
+async def _load_saved_card(
+    session: AsyncSession, principal: Principal, card_id: UUID
+) -> CardResponse:
     saved_cards = await cards.list_saved_cards(session, user_id=principal.user_id)
     card = next((card for card in saved_cards if card.id == card_id), None)
     if card is None:

@@ -10,7 +10,11 @@ from fieldhouse.auth.household_access import ensure_persons_are_managed
 from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.checkout.offering_queue import wait_in_offering_queue
-from fieldhouse.checkout.price_options import lock_unfinished_registrations, replace_extras, replace_promo_code
+from fieldhouse.checkout.price_options import (
+    lock_unfinished_registrations,
+    replace_extras,
+    replace_promo_code,
+)
 from fieldhouse.checkout.registering import place_order, register_participants, replace_order_items
 from fieldhouse.checkout.responses import (
     load_checkout_state,

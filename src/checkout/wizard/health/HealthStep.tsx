@@ -67,7 +67,10 @@ export function HealthStep({ wizard }: Props) {
         ...(editedIds.includes(id) && createHealthRecordUpdate(values[id])),
       })),
     }
-    return confirmHealth({ ...RETURN_STATE, id: registration.id, healthConfirmationInput }, t('requests:subjects.health', { title: getOrderTitle(wizard.checkout) }))
+    return confirmHealth(
+      { ...RETURN_STATE, id: registration.id, healthConfirmationInput },
+      t('requests:subjects.health', { title: getOrderTitle(wizard.checkout) }),
+    )
   }
 
   async function saveHealth() {

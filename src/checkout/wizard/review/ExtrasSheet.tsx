@@ -23,7 +23,10 @@ type Props = { checkout: CheckoutState; onClose: () => void }
 export function ExtrasSheet({ checkout, onClose }: Props) {
   const { t } = useTranslation(['wizard', 'common'])
   const offlineReason = useOfflineReason()
-  const { options, isSelected, setSelected, remoteChanges, saveExtras, write } = useExtrasForm(checkout, onClose)
+  const { options, isSelected, setSelected, remoteChanges, saveExtras, write } = useExtrasForm(
+    checkout,
+    onClose,
+  )
   const { currency } = checkout.registration.branch
 
   function renderPerson(extraName: string, id: string, firstName: string) {
@@ -88,16 +91,19 @@ export function ExtrasSheet({ checkout, onClose }: Props) {
           />
         </>
       }>
-<RemoteChangesNotice changes={remoteChanges} />
-<FormLock isLocked={write.isLocked}>
-      {[...new Set(options.map(({ extra }) => extra.name))].map((extraName) => (
-        <View key={extraName} role="group" aria-label={extraName}>
-          <Text role="heading" variant="label" color="textSecondary">
-            {extraName}
-          </Text>
-          {checkout.participants.map(({ id, firstName }) => renderPerson(extraName, id, firstName))}
-        </View>
-      ))}
-</FormLock></BottomSheet>
+      <RemoteChangesNotice changes={remoteChanges} />
+      <FormLock isLocked={write.isLocked}>
+        {[...new Set(options.map(({ extra }) => extra.name))].map((extraName) => (
+          <View key={extraName} role="group" aria-label={extraName}>
+            <Text role="heading" variant="label" color="textSecondary">
+              {extraName}
+            </Text>
+            {checkout.participants.map(({ id, firstName }) =>
+              renderPerson(extraName, id, firstName),
+            )}
+          </View>
+        ))}
+      </FormLock>
+    </BottomSheet>
   )
 }

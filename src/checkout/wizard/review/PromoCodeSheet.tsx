@@ -5,7 +5,15 @@ import { useTranslation } from 'react-i18next'
 import { applyFieldErrors } from '../../../api/errors'
 import type { CheckoutState } from '../../../api/generated'
 import { requestLimits } from '../../../api/generatedLimits'
-import { BottomSheet, Button, FormLock, RemoteChangesNotice, TextField, useOfflineReason, WriteNotice } from '../../../components'
+import {
+  BottomSheet,
+  Button,
+  FormLock,
+  RemoteChangesNotice,
+  TextField,
+  useOfflineReason,
+  WriteNotice,
+} from '../../../components'
 import { useIdempotentWrite } from '../../../writes/useIdempotentWrite'
 import { getOrderId, getOrderTitle } from '../../orderItems'
 
@@ -17,7 +25,10 @@ export function PromoCodeSheet({ checkout, onClose }: Props) {
   const orderId = getOrderId(checkout)
   const savedCode = checkout.promoCode ?? ''
   const [initialCode] = useState(savedCode)
-  const form = useForm({ values: { promoCode: savedCode }, resetOptions: { keepDirtyValues: true } })
+  const form = useForm({
+    values: { promoCode: savedCode },
+    resetOptions: { keepDirtyValues: true },
+  })
   const write = useIdempotentWrite('updatePromoCode', {
     scope: orderId,
     onSuccess: onClose,
@@ -66,17 +77,19 @@ export function PromoCodeSheet({ checkout, onClose }: Props) {
         </>
       }>
       <RemoteChangesNotice changes={hasRemoteChange ? [remoteChange] : []} />
-<FormLock isLocked={write.isLocked}><TextField
-        control={form.control}
-        name="promoCode"
-        label={t('promoCode.label')}
-        required
-        maxLength={requestLimits.PromoCodeUpdate.promoCode.maxLength}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="done"
-        onSubmitEditing={() => submitCode()}
-      /></FormLock>
+      <FormLock isLocked={write.isLocked}>
+        <TextField
+          control={form.control}
+          name="promoCode"
+          label={t('promoCode.label')}
+          required
+          maxLength={requestLimits.PromoCodeUpdate.promoCode.maxLength}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="done"
+          onSubmitEditing={() => submitCode()}
+        />
+      </FormLock>
     </BottomSheet>
   )
 }
