@@ -13,7 +13,6 @@ from dev.factories.forms import create_required_form
 from dev.factories.incidents import create_incident
 from dev.factories.pricing import create_aid_grant, create_promo_code
 from dev.factories.staff_tasks import create_task
-from fieldhouse.admin.core.record_pages import EditAction
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.models import AuditEntry
 from fieldhouse.admin.registry import VIEWS
@@ -26,7 +25,7 @@ ACTIONS = {
     if isinstance(view, RecordView)
     for action in view.actions
 }
-EDIT_FORMS = [slugs for slugs, action in ACTIONS.items() if issubclass(action, EditAction)]
+EDIT_FORMS = [slugs for slugs, action in ACTIONS.items() if action.is_edit]
 # Forms whose initial data are defaults, not stored values, so they need no conflict check.
 PREFILLED_FORMS = {
     ("classes", "duplicate"),
@@ -103,7 +102,7 @@ def open_stale_form(client, open_form):
     return open_stale_form
 
 
-def test_every_form_that_shows_stored_values_is_an_edit_action():
+def test_every_form_that_shows_stored_values_is_an_edit():
     with_initial_data = {
         slugs for slugs, action in ACTIONS.items() if "get_initial_data" in vars(action)
     }

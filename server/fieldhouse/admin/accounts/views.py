@@ -15,12 +15,13 @@ from fieldhouse.admin.core.choice_fields import create_record_choices
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import CreatePage, EditAction, RecordAction
+from fieldhouse.admin.core.record_pages import ListAction, RecordAction
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.models import AdminAccount
 
 
-class AddAccount(CreatePage[AdminAccount, NewAccountForm]):
+class AddAccount(ListAction[AdminAccount, NewAccountForm]):
+    slug = "new"
     label = "Add admin"
     form_class = NewAccountForm
     success_message = "Admin added. Give them the password; they can change it after signing in."
@@ -28,8 +29,8 @@ class AddAccount(CreatePage[AdminAccount, NewAccountForm]):
     async def prepare_form(self, form: NewAccountForm) -> None:
         form.branch_ids.set_choices(create_record_choices(self.context.branches))
 
-    async def create_record(self, form: NewAccountForm) -> AdminAccount:
-        return await create_admin_account(
+    async def submit(self, form: NewAccountForm) -> None:
+        account = await create_admin_account(
             self.session,
             name=form.name.data,
             email=form.email.data,
@@ -38,11 +39,16 @@ class AddAccount(CreatePage[AdminAccount, NewAccountForm]):
             has_all_branches=form.has_all_branches.data,
             branches=list(map(self.context.get_branch, set(form.branch_ids.data))),
         )
+        await self.add_record(account)
 
 
-class EditAccount(EditAction[AdminAccount, AccountForm]):
+class EditAccount(RecordAction[AdminAccount, AccountForm]):
+    slug = "edit"
     label = "Edit admin"
     form_class = AccountForm
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     async def get_initial_data(self) -> dict[str, Any]:
         branch_ids = [branch.id for branch in self.record.branches]

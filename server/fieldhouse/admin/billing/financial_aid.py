@@ -10,7 +10,7 @@ from fieldhouse.admin.core.fields import DateField, IntegerField
 from fieldhouse.admin.core.filters import BranchFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import CreatePage, DeleteRecord, EditAction
+from fieldhouse.admin.core.record_pages import DeleteRecord, ListAction, RecordAction
 from fieldhouse.admin.core.scoped_fields import HouseholdField
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.households.models import Household
@@ -30,7 +30,8 @@ class AidForm(Form):
     ends_on = DateField("Last day")
 
 
-class GrantAid(CreatePage[AidGrant, AidForm]):
+class GrantAid(ListAction[AidGrant, AidForm]):
+    slug = "new"
     label = "Grant aid"
     form_class = AidForm
     success_message = "Financial aid granted."
@@ -38,18 +39,23 @@ class GrantAid(CreatePage[AidGrant, AidForm]):
     def get_description(self) -> str:
         return EFFECT_TEXT
 
-    async def create_record(self, form: AidForm) -> AidGrant:
-        return await grant_aid(
+    async def submit(self, form: AidForm) -> None:
+        grant = await grant_aid(
             self.session,
             household_id=form.household.record.id,
             percent=form.percent.data,
             ends_on=form.ends_on.data,
         )
+        await self.add_record(grant)
 
 
-class EditAid(EditAction[AidGrant, AidForm]):
+class EditAid(RecordAction[AidGrant, AidForm]):
+    slug = "edit"
     label = "Edit aid"
     form_class = AidForm
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     def get_description(self) -> str:
         return f"For {self.record.household}. {EFFECT_TEXT}"

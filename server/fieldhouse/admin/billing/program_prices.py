@@ -8,7 +8,7 @@ from starlette.datastructures import FormData
 from wtforms import BooleanField, Form
 
 from fieldhouse.admin.core.fields import IntegerField, MoneyField, RowsField, TextField, TimeField
-from fieldhouse.admin.core.record_pages import EditAction
+from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.catalog.models import Offering
 from fieldhouse.households.models import MembershipType
 from fieldhouse.pricing.deposits import get_due_date
@@ -80,12 +80,15 @@ def _get_field_name(membership_type_id: UUID | str) -> str:
     return f"membership_{membership_type_id}"
 
 
-class EditPriceRules(EditAction[Offering, PriceRulesForm]):
+class EditPriceRules(RecordAction[Offering, PriceRulesForm]):
     slug = "prices"
     label = "Edit prices"
     form_class = PriceRulesForm
     template = "billing/price_rules_form.html"
     is_in_header = False
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
     membership_types: Sequence[MembershipType]
 
     def get_description(self) -> str:

@@ -12,7 +12,7 @@ from fieldhouse.admin.core.fields import DateField, IntegerField, MoneyField, Te
 from fieldhouse.admin.core.filters import BranchFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import CreatePage, EditAction
+from fieldhouse.admin.core.record_pages import ListAction, RecordAction
 from fieldhouse.admin.core.rendering import format_date
 from fieldhouse.admin.core.scoped_fields import BranchField
 from fieldhouse.admin.core.views import RecordView
@@ -65,7 +65,8 @@ async def _list_program_choices(
     return choices
 
 
-class AddPromoCode(CreatePage[PromoCode, PromoCodeForm]):
+class AddPromoCode(ListAction[PromoCode, PromoCodeForm]):
+    slug = "new"
     label = "Add promo code"
     form_class = PromoCodeForm
     success_message = "Promo code added."
@@ -76,15 +77,19 @@ class AddPromoCode(CreatePage[PromoCode, PromoCodeForm]):
     async def prepare_form(self, form: PromoCodeForm) -> None:
         form.offering_ids.set_choices(await _list_program_choices(self.context))
 
-    async def create_record(self, form: PromoCodeForm) -> PromoCode:
+    async def submit(self, form: PromoCodeForm) -> None:
         promo_code = PromoCode()
         await set_promo_code_details(self.session, promo_code, PromoCodeDetails(**form.data))
-        return promo_code
+        await self.add_record(promo_code)
 
 
-class EditPromoCode(EditAction[PromoCode, PromoCodeForm]):
+class EditPromoCode(RecordAction[PromoCode, PromoCodeForm]):
+    slug = "edit"
     label = "Edit promo code"
     form_class = PromoCodeForm
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     def get_description(self) -> str:
         return "Those who have used it keep their discount. To stop it, change its last day."

@@ -9,7 +9,7 @@ from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import MultilineField, TextField, create_validators
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import CreatePage, EditAction
+from fieldhouse.admin.core.record_pages import ListAction, RecordAction
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.memberships.rules import EditDuesRules
 from fieldhouse.billing.currency import change_branch_currency
@@ -49,7 +49,8 @@ class BranchForm(Form):
         )
 
 
-class AddBranch(CreatePage[Branch, BranchForm]):
+class AddBranch(ListAction[Branch, BranchForm]):
+    slug = "new"
     label = "Add branch"
     form_class = BranchForm
     success_message = "Branch added."
@@ -58,15 +59,20 @@ class AddBranch(CreatePage[Branch, BranchForm]):
     async def get_initial_data(self) -> dict[str, str]:
         return {"currency": self.context.currency}
 
-    async def create_record(self, form: BranchForm) -> Branch:
-        return await create_branch(
+    async def submit(self, form: BranchForm) -> None:
+        branch = await create_branch(
             self.session, details=form.get_details(), currency=form.currency.data
         )
+        await self.add_record(branch)
 
 
-class EditBranch(EditAction[Branch, BranchForm]):
+class EditBranch(RecordAction[Branch, BranchForm]):
+    slug = "edit"
     label = "Edit branch"
     form_class = BranchForm
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     async def submit(self, form: BranchForm) -> None:
         branch = self.record

@@ -7,7 +7,7 @@ from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import TextField
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import CreatePage, EditAction
+from fieldhouse.admin.core.record_pages import ListAction, RecordAction
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.documents.models import Center
 
@@ -20,20 +20,29 @@ class CenterForm(Form):
     )
 
 
-class AddCenter(CreatePage[Center, CenterForm]):
+class AddCenter(ListAction[Center, CenterForm]):
+    slug = "new"
     label = "Add legal details"
     form_class = CenterForm
     success_message = "Legal details saved."
     permission = Permission.MANAGE_INSTALLATION
 
-    async def create_record(self, form: CenterForm) -> Center:
-        return Center(**form.data)
+    async def submit(self, form: CenterForm) -> None:
+        center = Center(**form.data)
+        await self.add_record(center)
 
 
-class EditCenter(EditAction[Center, CenterForm]):
+class EditCenter(RecordAction[Center, CenterForm]):
+    slug = "edit"
     label = "Edit legal details"
     form_class = CenterForm
     permission = Permission.MANAGE_INSTALLATION
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
+
+    async def submit(self, form: CenterForm) -> None:
+        form.populate_obj(self.record)
 
 
 class CenterView(RecordView[Center]):

@@ -11,7 +11,7 @@ from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import IntegerField, TextField
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import CreatePage, EditAction
+from fieldhouse.admin.core.record_pages import ListAction, RecordAction
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.memberships.overview import load_price_overview
 from fieldhouse.admin.memberships.prices import SetPrice
@@ -30,27 +30,33 @@ class MembershipTypeForm(Form):
     features = create_features_field("Members can book")
 
 
-class AddMembershipType(CreatePage[MembershipType, MembershipTypeForm]):
+class AddMembershipType(ListAction[MembershipType, MembershipTypeForm]):
+    slug = "new"
     label = "Add membership type"
     form_class = MembershipTypeForm
     success_message = "Membership type added. Set its price to sell it."
     permission = Permission.MANAGE_INSTALLATION
 
-    async def create_record(self, form: MembershipTypeForm) -> MembershipType:
+    async def submit(self, form: MembershipTypeForm) -> None:
         await ensure_unique_name(self.session, MembershipType.name, form.name.data)
-        return MembershipType(**form.data)
+        membership_type = MembershipType(**form.data)
+        await self.add_record(membership_type)
 
 
-class EditMembershipType(EditAction[MembershipType, MembershipTypeForm]):
+class EditMembershipType(RecordAction[MembershipType, MembershipTypeForm]):
+    slug = "edit"
     label = "Edit membership type"
     form_class = MembershipTypeForm
     permission = Permission.MANAGE_INSTALLATION
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     async def submit(self, form: MembershipTypeForm) -> None:
         await ensure_unique_name(
             self.session, MembershipType.name, form.name.data, excluded_id=self.record.id
         )
-        await super().submit(form)
+        form.populate_obj(self.record)
 
 
 class MembershipTypeView(RecordView[MembershipType]):

@@ -15,7 +15,11 @@ from fieldhouse.admin.core.fields import (
 from fieldhouse.admin.core.filters import BranchFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import CreatePage, DeleteRecord, EditAction
+from fieldhouse.admin.core.record_pages import (
+    ListAction,
+    RecordAction,
+    describe_deletion,
+)
 from fieldhouse.admin.core.scoped_fields import BranchField
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.messages.pages import NotifyMembers
@@ -45,20 +49,25 @@ def _apply_form(context: AdminContext, form: BranchUpdateForm, update: BranchUpd
     update.posted_at = form.get_posted_at(branch.timezone)
 
 
-class PostUpdate(CreatePage[BranchUpdate, BranchUpdateForm]):
+class PostUpdate(ListAction[BranchUpdate, BranchUpdateForm]):
+    slug = "new"
     label = "Post update"
     form_class = BranchUpdateForm
     success_message = "Update saved."
 
-    async def create_record(self, form: BranchUpdateForm) -> BranchUpdate:
+    async def submit(self, form: BranchUpdateForm) -> None:
         update = BranchUpdate()
         _apply_form(self.context, form, update)
-        return update
+        await self.add_record(update)
 
 
-class EditUpdate(EditAction[BranchUpdate, BranchUpdateForm]):
+class EditUpdate(RecordAction[BranchUpdate, BranchUpdateForm]):
+    slug = "edit"
     label = "Edit update"
     form_class = BranchUpdateForm
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     async def get_initial_data(self) -> dict[str, Any]:
         posted_at = convert_to_local(self.record.posted_at, self.record.branch.timezone)
@@ -69,17 +78,25 @@ class EditUpdate(EditAction[BranchUpdate, BranchUpdateForm]):
         await revise_unsent_broadcast(self.session, self.record)
 
 
-class DeleteUpdate(DeleteRecord):
+class DeleteUpdate(RecordAction[BranchUpdate, Form]):
+    slug = "delete"
+    label = "Delete update"
+    form_class = Form
+    success_message = "Deleted."
+    is_destructive = True
+
+    def get_description(self) -> str:
+        return describe_deletion(self.record)
+
     async def submit(self, form: Form) -> None:
         await cancel_update_broadcast(self.session, self.record.id)
-        await super().submit(form)
+        await self.delete_record()
 
 
 class BranchUpdateView(RecordView[BranchUpdate]):
     model = BranchUpdate
     slug = "updates"
     title = "Updates"
-    record_name = "update"
     group = Group.MESSAGES
     permission = Permission.SEND_MESSAGES
     list_template = "branches/update_list.html"

@@ -2,6 +2,7 @@
 
 from abc import ABC, abstractmethod
 from collections.abc import Sequence
+from functools import cached_property
 from http import HTTPStatus
 from typing import Any, ClassVar, Generic, TypeVar
 from uuid import UUID, uuid4, uuid5
@@ -18,6 +19,7 @@ from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.delivery_reports import report_delivery
 from fieldhouse.admin.core.flash_messages import Tone, add_flash_message
 from fieldhouse.admin.core.permissions import Permission
+from fieldhouse.admin.core.previews import Preview, is_preview_request
 from fieldhouse.admin.core.refund_reports import send_and_report_refunds
 from fieldhouse.admin.core.rendering import redirect_to, render_page
 from fieldhouse.admin.core.scoped_fields import load_scoped_fields
@@ -76,6 +78,11 @@ class FormPage(ABC, Generic[FormT]):
         self.return_url = START_URL
         self.return_label = "Today"
 
+    @cached_property
+    def preview(self) -> Preview[FormT, Any] | None:
+        """Override it to show the form's effect before it is confirmed."""
+        return None
+
     def is_available(self) -> bool:
         """Return whether the state of the data allows this change."""
         return True
@@ -116,6 +123,8 @@ class FormPage(ABC, Generic[FormT]):
 
     async def ensure_no_conflict(self, form: FormT) -> None:
         """Raise EditConflictError if `submit` would undo a change that `form` did not show."""
+        if self.preview:
+            await self.preview.confirm_plan(form, await self.context.request.form())
 
     @abstractmethod
     async def submit(self, form: FormT) -> None:
@@ -127,6 +136,8 @@ class FormPage(ABC, Generic[FormT]):
     async def handle_request(self) -> Response:
         request = self.context.request
         form_data = await request.form() if request.method == "POST" else None
+        if form_data and is_preview_request(form_data) and self.can_open() and self.preview:
+            return await self._handle_preview_request(self.preview, form_data)
         # Before the is_available check, which the first submission can make fail.
         if form_data is not None and await self._is_already_submitted(form_data):
             add_flash_message(request, ALREADY_SUBMITTED_MESSAGE, Tone.WARNING)
@@ -162,11 +173,33 @@ class FormPage(ABC, Generic[FormT]):
         )
 
     async def render_conflict(self, form: FormT) -> Response:
+        if self.preview:
+            return await self._render_preview(self.preview, form, HTTPStatus.CONFLICT)
         add_error_to_form(form, EditConflictError())
         return await self.render_form(form, HTTPStatus.CONFLICT)
 
     def _is_permitted(self) -> bool:
         return self.permission is None or self.context.has_permission(self.permission)
+
+    async def _handle_preview_request(
+        self, preview: Preview[FormT, Any], form_data: FormData
+    ) -> Response:
+        form = await self.load_form(form_data)
+        if not form.validate():
+            return await self.render_form(form, HTTPStatus.UNPROCESSABLE_ENTITY)
+        return await self._render_preview(preview, form, HTTPStatus.OK)
+
+    async def _render_preview(
+        self, preview: Preview[FormT, Any], form: FormT, status: HTTPStatus
+    ) -> Response:
+        try:
+            values = await preview.load_template_values(form, await self.context.request.form())
+        except ApplicationError as error:
+            add_error_to_form(form, error)
+            return await self.render_form(form, HTTPStatus.UNPROCESSABLE_ENTITY)
+        return await self.render_form(
+            form, status, is_outdated=status is HTTPStatus.CONFLICT, **values
+        )
 
     async def _handle_submission(self, form: FormT, form_data: FormData) -> Response:
         try:

@@ -3,7 +3,7 @@
 from starlette.datastructures import UploadFile
 from wtforms import FileField, Form
 
-from fieldhouse.admin.core.record_pages import CreatePage, RecordAction
+from fieldhouse.admin.core.record_pages import ListAction, RecordAction
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.core.schemas import MAX_NAME_LENGTH
@@ -23,7 +23,8 @@ class UploadForm(Form):
     )
 
 
-class UploadMemberFile(CreatePage[MemberImport, UploadForm]):
+class UploadMemberFile(ListAction[MemberImport, UploadForm]):
+    slug = "new"
     label = "Upload member file"
     submit_label = "Upload and preview"
     success_message = ""
@@ -33,17 +34,18 @@ class UploadMemberFile(CreatePage[MemberImport, UploadForm]):
     def get_description(self) -> str:
         return "You'll see a preview before anything changes, and nobody gets mail yet."
 
-    async def create_record(self, form: UploadForm) -> MemberImport:
+    async def submit(self, form: UploadForm) -> None:
         file = form.file.data
         if not isinstance(file, UploadFile) or not file.filename:
             raise InvalidInputError({"file": _("Choose a file.")})
         branch_ids = [branch.id for branch in self.context.branches]
-        return MemberImport(
+        member_import = MemberImport(
             # The end of a long name is kept, because its extension selects the file format.
             file_name="".join(filter(str.isprintable, file.filename))[-MAX_NAME_LENGTH:],
             content=await file.read(),
             branch_ids=None if self.context.account.has_all_branches else branch_ids,
         )
+        await self.add_record(member_import)
 
 
 class ConfirmImport(RecordAction[MemberImport, Form]):

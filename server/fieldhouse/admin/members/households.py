@@ -12,7 +12,7 @@ from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import CreatePage, EditAction, RecordAction
+from fieldhouse.admin.core.record_pages import ListAction, RecordAction
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.members.forms import HouseholdForm, NewHouseholdForm, PersonForm
 from fieldhouse.admin.members.household_overview import load_household_overview
@@ -36,7 +36,8 @@ async def _load_membership_types(session: AsyncSession, form: HouseholdForm) -> 
     form.membership_type_id.set_choices(create_record_choices(membership_types))
 
 
-class AddHousehold(CreatePage[Household, NewHouseholdForm]):
+class AddHousehold(ListAction[Household, NewHouseholdForm]):
+    slug = "new"
     label = "Add household"
     form_class = NewHouseholdForm
     template = "members/household_form.html"
@@ -46,7 +47,7 @@ class AddHousehold(CreatePage[Household, NewHouseholdForm]):
         del form.relationship
         await _load_membership_types(self.session, form)
 
-    async def create_record(self, form: NewHouseholdForm) -> Household:
+    async def submit(self, form: NewHouseholdForm) -> None:
         if form.number.data:
             await ensure_unique(self.session, Household.number, form.number.data)
         household = await create_household(
@@ -58,13 +59,17 @@ class AddHousehold(CreatePage[Household, NewHouseholdForm]):
             number=form.number.data,
         )
         await add_person_from_form(self.session, form, household)
-        return household
+        await self.add_record(household)
 
 
-class EditHousehold(EditAction[Household, HouseholdForm]):
+class EditHousehold(RecordAction[Household, HouseholdForm]):
+    slug = "edit"
     label = "Edit household"
     form_class = HouseholdForm
     is_in_header = False
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     def is_available(self) -> bool:
         return not self.record.is_closed

@@ -11,7 +11,7 @@ from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import EditAction, RecordAction
+from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.members.forms import RoleForm, SignInEmailForm
 from fieldhouse.auth.administration import assign_role, change_sign_in_email, disable_user
@@ -36,12 +36,14 @@ def _can_change_login(context: AdminContext, user: User) -> bool:
     return user.is_active and can_manage_login(context, user)
 
 
-class ChangeRole(EditAction[User, RoleForm]):
+class ChangeRole(RecordAction[User, RoleForm]):
     slug = "role"
     label = submit_label = "Change role"
     form_class = RoleForm
     success_message = "Role changed."
     permission = Permission.MANAGE_STAFF
+    submit_label = "Save changes"
+    is_edit = True
 
     def is_available(self) -> bool:
         return _can_change_login(self.context, self.record)
@@ -61,11 +63,13 @@ class ChangeRole(EditAction[User, RoleForm]):
             assign_role(self.record, role=form.role.data, staff_branch_id=form.staff_branch_id.data)
 
 
-class ChangeEmail(EditAction[User, SignInEmailForm]):
+class ChangeEmail(RecordAction[User, SignInEmailForm]):
     slug = "email"
     label = submit_label = "Change email"
     form_class = SignInEmailForm
     success_message = "Email changed."
+    submit_label = "Save changes"
+    is_edit = True
 
     def is_available(self) -> bool:
         return _can_change_login(self.context, self.record)

@@ -10,7 +10,7 @@ from fieldhouse.admin.core.filters import BranchFilter
 from fieldhouse.admin.core.lookups import select_persons
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import EditAction, RecordAction
+from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.urls import build_record_url
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.members.forms import PersonForm
@@ -39,9 +39,13 @@ class InvitationForm(Form):
     )
 
 
-class EditPerson(EditAction[Person, PersonForm]):
+class EditPerson(RecordAction[Person, PersonForm]):
+    slug = "edit"
     label = "Edit person"
     form_class = PersonForm
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     async def prepare_form(self, form: PersonForm) -> None:
         form.member_number.description = ""

@@ -2,12 +2,13 @@
 
 from dataclasses import dataclass
 from datetime import date
+from functools import cached_property
 
 from wtforms import Form, RadioField, SelectField
 
 from fieldhouse.admin.core.choice_fields import RecordField, create_record_choices
 from fieldhouse.admin.core.fields import IntegerField, create_validators
-from fieldhouse.admin.core.preview_page import PreviewPage
+from fieldhouse.admin.core.previews import Preview
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.rendering import format_date
 from fieldhouse.admin.memberships.overview import describe_charge
@@ -60,13 +61,17 @@ class ChangePreview:
     warnings: list[str]
 
 
-class ChangeMembership(PreviewPage[ChangeForm, ChangePreview], RecordAction[Household, ChangeForm]):
+class ChangeMembership(RecordAction[Household, ChangeForm]):
     slug = "change-membership"
     label = "Change membership"
     success_message = "Membership changed."
     form_class = ChangeForm
     template = "memberships/change_form.html"
     is_in_header = False
+
+    @cached_property
+    def preview(self) -> Preview[ChangeForm, ChangePreview]:
+        return Preview(self.create_plan, self.summarize_plan, self.lock_plan)
 
     def is_available(self) -> bool:
         return not self.record.is_closed
@@ -115,5 +120,8 @@ class ChangeMembership(PreviewPage[ChangeForm, ChangePreview], RecordAction[Hous
 
     async def submit(self, form: ChangeForm) -> None:
         await apply_change(
-            self.session, self.plan.membership, self.plan.change, actor=FRONT_DESK_ACTOR
+            self.session,
+            self.preview.plan.membership,
+            self.preview.plan.change,
+            actor=FRONT_DESK_ACTOR,
         )

@@ -5,7 +5,7 @@ from wtforms import Form
 from fieldhouse.admin.core.choice_fields import EnumField
 from fieldhouse.admin.core.fields import DateField, MoneyField
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import EditAction
+from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.households.models import MembershipType
 from fieldhouse.memberships.models import BillingInterval, MembershipPrice
 from fieldhouse.memberships.price_changes import (
@@ -28,13 +28,14 @@ class PriceForm(Form):
     )
 
 
-class SetPrice(EditAction[MembershipType, PriceForm]):
+class SetPrice(RecordAction[MembershipType, PriceForm]):
     slug = "set-price"
     label = "Set price"
     submit_label = "Save price"
     success_message = "Price saved."
     form_class = PriceForm
     permission = Permission.MANAGE_INSTALLATION
+    is_edit = True
 
     def get_description(self) -> str:
         return (

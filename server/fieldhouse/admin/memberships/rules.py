@@ -1,7 +1,7 @@
 from wtforms import Form
 
 from fieldhouse.admin.core.fields import IntegerField
-from fieldhouse.admin.core.record_pages import EditAction
+from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.months import MONTHS_PER_YEAR
 
@@ -19,7 +19,13 @@ class DuesRulesForm(Form):
     )
 
 
-class EditDuesRules(EditAction[Branch, DuesRulesForm]):
+class EditDuesRules(RecordAction[Branch, DuesRulesForm]):
     slug = "dues-rules"
     label = "Edit dues rules"
     form_class = DuesRulesForm
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
+
+    async def submit(self, form: DuesRulesForm) -> None:
+        form.populate_obj(self.record)

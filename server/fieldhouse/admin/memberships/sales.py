@@ -2,10 +2,11 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
 from typing import Any
 
-from fieldhouse.admin.core.preview_page import PreviewPage
-from fieldhouse.admin.core.record_pages import CreatePage
+from fieldhouse.admin.core.previews import Preview
+from fieldhouse.admin.core.record_pages import ListAction
 from fieldhouse.admin.core.rendering import format_date, format_label
 from fieldhouse.admin.memberships.duplicates import DuplicateWarning, list_duplicate_warnings
 from fieldhouse.admin.memberships.sale_form import SaleForm
@@ -38,12 +39,16 @@ class SalePreview:
     warnings: list[DuplicateWarning]
 
 
-class SellMembership(PreviewPage[SaleForm, SalePreview], CreatePage[Household, SaleForm]):
+class SellMembership(ListAction[Household, SaleForm]):
     slug = "sell-membership"
     label = "Sell membership"
     success_message = "Membership sold."
     form_class = SaleForm
     template = "memberships/sale_form.html"
+
+    @cached_property
+    def preview(self) -> Preview[SaleForm, SalePreview]:
+        return Preview(self.create_plan, self.summarize_plan)
 
     async def get_initial_data(self) -> dict[str, Any]:
         return {"starts_on": get_current_date(self.context.default_timezone)}
@@ -87,7 +92,7 @@ class SellMembership(PreviewPage[SaleForm, SalePreview], CreatePage[Household, S
     def summarize_plan(self, plan: SalePreview) -> object:
         return plan.details, plan.warnings
 
-    async def create_record(self, form: SaleForm) -> Household:
+    async def submit(self, form: SaleForm) -> None:
         household = await create_household(
             self.session,
             name=form.name.data,
@@ -96,15 +101,15 @@ class SellMembership(PreviewPage[SaleForm, SalePreview], CreatePage[Household, S
         )
         head, *_others = [
             await add_person(self.session, household_id=household.id, details=details)
-            for details in self.plan.people
+            for details in self.preview.plan.people
         ]
-        head.email, head.phone = self.plan.email, self.plan.phone
+        head.email, head.phone = self.preview.plan.email, self.preview.plan.phone
         if form.should_invite.data:
             await self._invite_head(head)
-        invoice = await sell_membership(self.session, household.id, self.plan.sale_plan)
+        invoice = await sell_membership(self.session, household.id, self.preview.plan.sale_plan)
         if invoice.total_cents:
             await self._collect_payment(invoice, form.payment_method)
-        return household
+        await self.add_record(household)
 
     def _describe_sale(
         self, form: SaleForm, people: Sequence[PersonDetails], plan: SalePlan, prices: PriceList

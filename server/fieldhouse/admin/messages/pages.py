@@ -1,17 +1,19 @@
 """The forms that preview and send a message."""
 
 from dataclasses import dataclass
+from functools import cached_property
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import FormData
 from wtforms import Form, SelectField
 
+from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import MultilineField, TextField, create_validators
-from fieldhouse.admin.core.form_page import FormT
-from fieldhouse.admin.core.preview_page import PreviewPage
-from fieldhouse.admin.core.record_pages import CreatePage, RecordAction
+from fieldhouse.admin.core.previews import Preview
+from fieldhouse.admin.core.record_pages import ListAction, RecordAction
 from fieldhouse.admin.members.call_lists import list_unreached_persons
 from fieldhouse.admin.messages.audience_choices import (
     AudienceChoice,
@@ -63,51 +65,56 @@ class MessagePlan:
     first_unreached_persons: list[Person]
 
 
-class MessagePage(PreviewPage[FormT, MessagePlan]):
-    template = "messages/form.html"
-    submit_label = "Send message"
-
-    def summarize_plan(self, plan: MessagePlan) -> object:
-        announcement = plan.announcement
-        return (
-            announcement.audience_name,
-            announcement.subject,
-            announcement.body,
-            plan.reach.reached_count,
-        )
-
-    async def plan_message(self, announcement: Announcement, record_id: UUID) -> MessagePlan:
-        announcement.author_name = self.context.account.name
-        if announcement.audience_kind is AudienceKind.BRANCH:
-            deliveries = []
-            branch = self.context.get_branch(record_id)
-            reach = await calculate_branch_reach(self.session, self.context.settings, branch)
-        else:
-            deliveries = await list_deliveries(self.session, announcement.audience_kind, record_id)
-            reach = await calculate_reach(self.session, announcement, deliveries)
-        if not (reach.reached_count or reach.unreached_person_ids):
-            raise InvalidInputError({"audience": _("There is nobody to send this to.")})
-        person_ids = reach.unreached_person_ids[:MAX_PREVIEWED_PERSON_COUNT]
-        persons = await list_unreached_persons(self.session, person_ids)
-        return MessagePlan(announcement, deliveries, reach, persons)
-
-    async def send_message(self) -> Announcement:
-        announcement = self.plan.announcement
-        if announcement.audience_kind is AudienceKind.BRANCH:
-            announcement.is_pending = True
-            self.session.add(announcement)
-            self.success_message = "Message queued."
-        else:
-            await send_announcement(self.session, announcement, self.plan.deliveries)
-            self.success_message = "Message sent."
-        return announcement
+def _summarize_message(plan: MessagePlan) -> object:
+    announcement = plan.announcement
+    return (
+        announcement.audience_name,
+        announcement.subject,
+        announcement.body,
+        plan.reach.reached_count,
+    )
 
 
-class WriteMessage(MessagePage[MessageForm], CreatePage[Announcement, MessageForm]):
+async def _plan_message(
+    context: AdminContext, announcement: Announcement, record_id: UUID
+) -> MessagePlan:
+    announcement.author_name = context.account.name
+    if announcement.audience_kind is AudienceKind.BRANCH:
+        deliveries = []
+        branch = context.get_branch(record_id)
+        reach = await calculate_branch_reach(context.session, context.settings, branch)
+    else:
+        deliveries = await list_deliveries(context.session, announcement.audience_kind, record_id)
+        reach = await calculate_reach(context.session, announcement, deliveries)
+    if not (reach.reached_count or reach.unreached_person_ids):
+        raise InvalidInputError({"audience": _("There is nobody to send this to.")})
+    person_ids = reach.unreached_person_ids[:MAX_PREVIEWED_PERSON_COUNT]
+    persons = await list_unreached_persons(context.session, person_ids)
+    return MessagePlan(announcement, deliveries, reach, persons)
+
+
+async def _send_message(session: AsyncSession, plan: MessagePlan) -> str:
+    """Send or queue the announcement of `plan`, and return the success message."""
+    if plan.announcement.audience_kind is AudienceKind.BRANCH:
+        plan.announcement.is_pending = True
+        session.add(plan.announcement)
+        return "Message queued."
+    await send_announcement(session, plan.announcement, plan.deliveries)
+    return "Message sent."
+
+
+class WriteMessage(ListAction[Announcement, MessageForm]):
+    slug = "new"
     label = "New message"
+    submit_label = "Send message"
     form_class = MessageForm
+    template = "messages/form.html"
     # Assigned by create_form.
     choices_by_key: dict[str, AudienceChoice]
+
+    @cached_property
+    def preview(self) -> Preview[MessageForm, MessagePlan]:
+        return Preview(self.create_plan, _summarize_message)
 
     async def create_form(self, form_data: FormData | None) -> MessageForm:
         requested_key = self.context.request.query_params.get("audience", "")
@@ -127,20 +134,24 @@ class WriteMessage(MessagePage[MessageForm], CreatePage[Announcement, MessageFor
             audience_name=choice.name,
             **values,
         )
-        return await self.plan_message(announcement, choice.record_id)
+        return await _plan_message(self.context, announcement, choice.record_id)
 
-    async def lock_plan(self, form: MessageForm) -> None:
-        """Take no lock: a message changes no registration."""
-
-    async def create_record(self, form: MessageForm) -> Announcement:
-        return await self.send_message()
+    async def submit(self, form: MessageForm) -> None:
+        self.success_message = await _send_message(self.session, self.preview.plan)
+        await self.add_record(self.preview.plan.announcement)
 
 
-class NotifyMembers(MessagePage[TranslationForm], RecordAction[BranchUpdate, TranslationForm]):
+class NotifyMembers(RecordAction[BranchUpdate, TranslationForm]):
     slug = "notify"
     label = "Notify members"
+    submit_label = "Send message"
     form_class = TranslationForm
+    template = "messages/form.html"
     is_in_header = False
+
+    @cached_property
+    def preview(self) -> Preview[TranslationForm, MessagePlan]:
+        return Preview(self.create_plan, _summarize_message, self.lock_plan)
 
     async def create_plan(self, form: TranslationForm) -> MessagePlan:
         update = self.record
@@ -156,10 +167,10 @@ class NotifyMembers(MessagePage[TranslationForm], RecordAction[BranchUpdate, Tra
             sent_at=max(update.posted_at, get_current_time()),
             **form.data,
         )
-        return await self.plan_message(announcement, update.branch_id)
+        return await _plan_message(self.context, announcement, update.branch_id)
 
     async def lock_plan(self, form: TranslationForm) -> None:
         await lock_for_edit(self.session, self.record)
 
     async def submit(self, form: TranslationForm) -> None:
-        await self.send_message()
+        self.success_message = await _send_message(self.session, self.preview.plan)

@@ -1,14 +1,15 @@
 """A rental that the front desk makes for a household. The `space` parameter selects the space."""
 
 from collections.abc import Sequence
+from functools import cached_property
 from typing import Any
 
 from wtforms import Form
 
 from fieldhouse.admin.core.choice_fields import CheckboxesField, EnumField, coerce_id
 from fieldhouse.admin.core.fields import DateField, IntegerField, TextField, TimeField
-from fieldhouse.admin.core.preview_page import PreviewPage
-from fieldhouse.admin.core.record_pages import CreatePage
+from fieldhouse.admin.core.previews import Preview
+from fieldhouse.admin.core.record_pages import ListAction
 from fieldhouse.admin.core.rendering import format_local_time
 from fieldhouse.admin.core.scoped_fields import HouseholdField
 from fieldhouse.admin.timetable.field_groups import MAX_CAPACITY
@@ -49,11 +50,16 @@ class DeskRentalForm(Form):
     payment_option = EnumField("Due now", PaymentOption)
 
 
-class AddRental(PreviewPage[DeskRentalForm, Quote], CreatePage[Registration, DeskRentalForm]):
+class AddRental(ListAction[Registration, DeskRentalForm]):
+    slug = "new"
     label = "Add rental"
     form_class = DeskRentalForm
     success_message = "Rental added. Take the payment from its invoice."
     template = "registrations/desk_rental_form.html"
+
+    @cached_property
+    def preview(self) -> Preview[DeskRentalForm, Quote]:
+        return Preview(self.create_plan, self.summarize_plan, self.lock_plan)
 
     async def load_template_values(self) -> dict[str, Any]:
         all_terms = await self._list_terms()
@@ -94,8 +100,8 @@ class AddRental(PreviewPage[DeskRentalForm, Quote], CreatePage[Registration, Des
     def summarize_plan(self, plan: Quote) -> object:
         return plan.total_cents, plan.deposit_cents
 
-    async def create_record(self, form: DeskRentalForm) -> Registration:
-        terms, quote = await self._get_terms(), self.plan
+    async def submit(self, form: DeskRentalForm) -> None:
+        terms, quote = await self._get_terms(), self.preview.plan
         request = RentalRequest(
             user_id=None,
             person_id=(await self._get_renter(form, terms)).id,
@@ -111,7 +117,8 @@ class AddRental(PreviewPage[DeskRentalForm, Quote], CreatePage[Registration, Des
             expected_due_on_approval_cents=quote.due_on_approval_cents[form.payment_option.data],
             card_id=None,
         )
-        return await rent_at_front_desk(self.session, request)
+        registration = await rent_at_front_desk(self.session, request)
+        await self.add_record(registration)
 
     async def _list_terms(self) -> Sequence[RentalTerms]:
         statement = SELECT_TERMS.where(self.context.match_branch(Space.branch_id))

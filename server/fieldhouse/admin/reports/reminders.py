@@ -13,7 +13,7 @@ NOBODY_TO_REMIND_MESSAGE = "Nobody is left to remind today."
 class SendReminders(FormPage[Form]):
     form_class = Form
     label = "Send reminders"
-    preview: ReminderPreview
+    reminder_preview: ReminderPreview
 
     def __init__(self, context: AdminContext, unpaid_filter: UnpaidFilter, return_url: str) -> None:
         super().__init__(context)
@@ -22,13 +22,13 @@ class SendReminders(FormPage[Form]):
         self.return_label = "Unpaid"
 
     async def prepare_form(self, form: Form) -> None:
-        self.preview = await preview_reminders(self.session, self.unpaid_filter)
+        self.reminder_preview = await preview_reminders(self.session, self.unpaid_filter)
 
     def get_description(self) -> str:
-        if not self.preview.household_count:
+        if not self.reminder_preview.household_count:
             return NOBODY_TO_REMIND_MESSAGE
-        households = _format_household_count(self.preview.household_count)
-        amount = self.context.format_money(self.preview.overdue_cents)
+        households = _format_household_count(self.reminder_preview.household_count)
+        amount = self.context.format_money(self.reminder_preview.overdue_cents)
         return (
             f"We'll remind {households} of {amount} overdue, in the app and by email. An invoice"
             " is left out if it has had a reminder today or a payment is being processed."
@@ -38,7 +38,7 @@ class SendReminders(FormPage[Form]):
         branch_ids = self.unpaid_filter.branch_ids
         return {
             "branch_id": branch_ids[0] if len(branch_ids) == 1 else None,
-            "details": _format_household_count(self.preview.household_count),
+            "details": _format_household_count(self.reminder_preview.household_count),
         }
 
     async def submit(self, form: Form) -> None:

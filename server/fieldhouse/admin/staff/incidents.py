@@ -14,7 +14,7 @@ from fieldhouse.admin.core.fields import MultilineField
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import EditAction, RecordAction
+from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.rendering import format_label
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.auth.actor import FRONT_DESK_ACTOR
@@ -38,12 +38,13 @@ class FollowUpForm(Form):
     )
 
 
-class FollowUp(EditAction[Incident, FollowUpForm]):
+class FollowUp(RecordAction[Incident, FollowUpForm]):
     slug = "follow-up"
     label = "Follow up"
     submit_label = "Save follow-up"
     form_class = FollowUpForm
     success_message = "Follow-up saved."
+    is_edit = True
 
     def describe_change(self, form: FollowUpForm) -> str:
         return f"Status: {format_label(form.status.data)}"

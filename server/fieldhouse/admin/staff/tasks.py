@@ -16,7 +16,7 @@ from fieldhouse.admin.core.fields import (
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import CreatePage, DeleteRecord, EditAction
+from fieldhouse.admin.core.record_pages import DeleteRecord, ListAction, RecordAction
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.auth.models import User
 from fieldhouse.branches.models import Branch
@@ -66,7 +66,8 @@ async def _read_details(context: AdminContext, form: TaskForm) -> TaskDetails:
     )
 
 
-class AssignTask(CreatePage[Task, TaskForm]):
+class AssignTask(ListAction[Task, TaskForm]):
+    slug = "new"
     label = "Assign task"
     form_class = TaskForm
     success_message = "Task assigned."
@@ -74,13 +75,18 @@ class AssignTask(CreatePage[Task, TaskForm]):
     async def prepare_form(self, form: TaskForm) -> None:
         await _load_assignees(self.context, form)
 
-    async def create_record(self, form: TaskForm) -> Task:
-        return await assign_task(self.session, details=await _read_details(self.context, form))
+    async def submit(self, form: TaskForm) -> None:
+        task = await assign_task(self.session, details=await _read_details(self.context, form))
+        await self.add_record(task)
 
 
-class EditTask(EditAction[Task, TaskForm]):
+class EditTask(RecordAction[Task, TaskForm]):
+    slug = "edit"
     label = "Edit task"
     form_class = TaskForm
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     async def get_initial_data(self) -> dict[str, Any]:
         return await super().get_initial_data() | {

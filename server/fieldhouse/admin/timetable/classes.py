@@ -11,7 +11,7 @@ from fieldhouse.admin.core.fields import DateField, IntegerField
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import EditAction, RecordAction
+from fieldhouse.admin.core.record_pages import ListAction, RecordAction
 from fieldhouse.admin.core.rendering import format_date
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.timetable.copy_actions import DuplicateListing
@@ -22,7 +22,7 @@ from fieldhouse.admin.timetable.field_groups import (
     WeeklyScheduleFields,
     create_capacity_field,
 )
-from fieldhouse.admin.timetable.listing_pages import AddListing, NewListingFields
+from fieldhouse.admin.timetable.listing_fields import NewListingFields
 from fieldhouse.admin.timetable.queries import list_admitted_membership_types, list_occurrence_rows
 from fieldhouse.catalog.models import ClassSeries, Offering
 from fieldhouse.registrations.occupancy import CURRENT_TIME
@@ -59,17 +59,22 @@ class ExtensionForm(Form):
     skipped_dates = SkippedDatesField()
 
 
-class AddClass(AddListing[ClassSeries, NewClassForm]):
+class AddClass(ListAction[ClassSeries, NewClassForm]):
+    slug = "new"
     label = "Add class"
     form_class = NewClassForm
-    success_message = "Class added. Members can see it in the app."
+    template = "timetable/new_offering_form.html"
+
+    def is_available(self) -> bool:
+        return bool(self.context.branches)
 
     async def prepare_form(self, form: NewClassForm) -> None:
-        await super().prepare_form(form)
+        await form.load_choices(self.session, self.context.get_selected_branch().id)
         del form["end_date"]
 
-    async def create_record(self, form: NewClassForm) -> ClassSeries:
-        return await create_class_series(
+    async def submit(self, form: NewClassForm) -> None:
+        self.success_message = form.describe_result("Class")
+        series = await create_class_series(
             self.session,
             branch=self.context.get_selected_branch(),
             listing=form.get_listing(),
@@ -78,12 +83,17 @@ class AddClass(AddListing[ClassSeries, NewClassForm]):
             is_draft=form.is_draft.data,
             booking_window_days=form.booking_window_days.data,
         )
+        await self.add_record(series)
 
 
-class EditClass(EditAction[ClassSeries, ClassForm]):
+class EditClass(RecordAction[ClassSeries, ClassForm]):
+    slug = "edit"
     label = "Edit class"
     form_class = ClassForm
     template = "timetable/offering_form.html"
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     def get_description(self) -> str:
         return "This applies to every upcoming date. Everyone who has booked keeps their spot."

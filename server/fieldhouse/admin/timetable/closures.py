@@ -4,6 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, time, timedelta
+from functools import cached_property
 from typing import Any
 from uuid import UUID
 
@@ -17,8 +18,11 @@ from fieldhouse.admin.core.fields import LocalDateTimeField, TextField
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.preview_page import PreviewPage
-from fieldhouse.admin.core.record_pages import CreatePage, DeleteRecord
+from fieldhouse.admin.core.previews import Preview
+from fieldhouse.admin.core.record_pages import (
+    ListAction,
+    RecordAction,
+)
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.timetable.queries import list_occurrence_rows
 from fieldhouse.admin.timetable.query_dates import get_selected_date, read_query_date
@@ -65,13 +69,18 @@ class ClosureForm(Form):
     )
 
 
-class AddClosure(PreviewPage[ClosureForm, ClosurePreview], CreatePage[Closure, ClosureForm]):
+class AddClosure(ListAction[Closure, ClosureForm]):
+    slug = "new"
     label = "Close the branch or a space"
     submit_label = "Close and tell everyone"
     form_class = ClosureForm
     refund_permission = Permission.MANAGE_CATALOG
     success_message = "Closed. Members see it on Home from a week before."
     template = "timetable/closure_form.html"
+
+    @cached_property
+    def preview(self) -> Preview[ClosureForm, ClosurePreview]:
+        return Preview(self.create_plan, self.summarize_plan, self.lock_plan)
 
     def is_available(self) -> bool:
         return bool(self.context.branches)
@@ -116,7 +125,7 @@ class AddClosure(PreviewPage[ClosureForm, ClosurePreview], CreatePage[Closure, C
     def summarize_plan(self, plan: ClosurePreview) -> object:
         return [(occurrence.id, outcome) for occurrence, outcome in plan.impact.outcomes.items()]
 
-    async def create_record(self, form: ClosureForm) -> Closure:
+    async def submit(self, form: ClosureForm) -> None:
         closure = self._build_closure(form)
         self.refunds = await apply_closure(
             self.session,
@@ -124,11 +133,11 @@ class AddClosure(PreviewPage[ClosureForm, ClosurePreview], CreatePage[Closure, C
             should_credit_occurrences=form.should_credit_occurrences.data,
             kept_occurrence_ids={
                 item.id
-                for item in self.plan.impact.outcomes
-                if str(item.id) not in self.selected_keys
+                for item in self.preview.plan.impact.outcomes
+                if str(item.id) not in self.preview.selected_keys
             },
         )
-        return closure
+        await self.add_record(closure)
 
     def _build_closure(self, form: ClosureForm) -> Closure:
         branch = self.context.get_selected_branch()
@@ -141,16 +150,24 @@ class AddClosure(PreviewPage[ClosureForm, ClosurePreview], CreatePage[Closure, C
         )
 
 
-class DeleteClosure(DeleteRecord):
+class DeleteClosure(RecordAction[Closure, Form]):
+    slug = "delete"
+    label = "Delete closure"
+    form_class = Form
+    success_message = "Deleted."
+    is_destructive = True
+
     def get_description(self) -> str:
         return "The time can be booked again and the notice leaves Home. Cancellations stay."
+
+    async def submit(self, form: Form) -> None:
+        await self.delete_record()
 
 
 class ClosureView(RecordView[Closure]):
     model = Closure
     slug = "closures"
     title = "Closures"
-    record_name = "closure"
     group = Group.CALENDAR
     permission = Permission.MANAGE_CATALOG
     list_template = "timetable/closure_list.html"

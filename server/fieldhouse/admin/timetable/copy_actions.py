@@ -1,22 +1,24 @@
 """Duplicating a program, class or event, and repeating a program to make a group."""
 
-from abc import abstractmethod
 from collections.abc import Sequence
 from datetime import datetime, timedelta
-from typing import Any, ClassVar
+from functools import cached_property
+from typing import Any
 
 from wtforms import Form
 
 from fieldhouse.admin.core.fields import DateField, IntegerField, RowsField, TextField, TimeField
-from fieldhouse.admin.core.form_page import FormT
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.urls import build_record_url
-from fieldhouse.admin.timetable.copy_page import CopyPage
+from fieldhouse.admin.timetable.copy_previews import (
+    CopyPreview,
+    create_copy_preview,
+    save_selected_copies,
+)
 from fieldhouse.admin.timetable.field_groups import LocationFields, create_weekdays_field
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import ClassSeries, GroupUnit, Offering
 from fieldhouse.core.clock import get_local_date
-from fieldhouse.core.versioning import lock_for_edit
 from fieldhouse.timetable.copying.plans import CopyRequest
 from fieldhouse.timetable.copying.requests import (
     build_duplicate_request,
@@ -27,6 +29,9 @@ from fieldhouse.timetable.copying.requests import (
 )
 
 MAX_WEEK_COUNT = 52
+_REPEAT_DESCRIPTION = (
+    "This program and its copies become one group, which members order from one grid."
+)
 
 
 class DuplicateForm(LocationFields):
@@ -35,14 +40,16 @@ class DuplicateForm(LocationFields):
     new_start_time = TimeField("Starts")
 
 
-class DuplicateListing(
-    CopyPage[DuplicateForm], RecordAction[Offering | ClassSeries, DuplicateForm]
-):
+class DuplicateListing(RecordAction[Offering | ClassSeries, DuplicateForm]):
     slug = "duplicate"
     label = "Duplicate"
     submit_label = "Save as draft"
     form_class = DuplicateForm
     template = "timetable/duplicate_form.html"
+
+    @cached_property
+    def preview(self) -> CopyPreview[DuplicateForm]:
+        return create_copy_preview(self.context, self.record.branch_id, self.build_requests)
 
     @property
     def branch(self) -> Branch:
@@ -76,39 +83,9 @@ class DuplicateListing(
         )
         return [request]
 
-    def get_success_url(self, listings: Sequence[Offering | ClassSeries]) -> str:
-        return build_record_url(self.view.slug, listings[0].id)
-
-
-class RepeatProgram(CopyPage[FormT], RecordAction[Offering, FormT]):
-    unit: ClassVar[GroupUnit]
-    template = "timetable/repeat_form.html"
-
-    @property
-    def branch(self) -> Branch:
-        return self.context.get_branch(self.record.branch_id)
-
-    @abstractmethod
-    def list_offsets(self, form: FormT, local_start: datetime) -> list[timedelta]:
-        """Return each copy's distance from `local_start`, the program's first meeting."""
-
-    def get_description(self) -> str:
-        return "This program and its copies become one group, which members order from one grid."
-
-    async def lock_plan(self, form: FormT) -> None:
-        await super().lock_plan(form)
-        await lock_for_edit(self.session, self.record)
-
-    async def build_requests(self, form: FormT) -> Sequence[CopyRequest]:
-        source = await load_source(self.session, self.record)
-        group = await resolve_repeat_group(self.session, self.record, self.unit)
-        return build_repeat_requests(
-            source, group, self.list_offsets(form, get_local_start(source))
-        )
-
-    async def submit(self, form: FormT) -> None:
-        await super().submit(form)
-        self.record.group = self.plan[0].request.group
+    async def submit(self, form: DuplicateForm) -> None:
+        listings = await save_selected_copies(self, self.preview, self.branch)
+        self.return_url = build_record_url(self.view.slug, listings[0].id)
 
 
 class WeeklyRepeatForm(Form):
@@ -118,17 +95,43 @@ class WeeklyRepeatForm(Form):
     )
 
 
-class RepeatWeekly(RepeatProgram[WeeklyRepeatForm]):
+class RepeatWeekly(RecordAction[Offering, WeeklyRepeatForm]):
     slug = "repeat"
     label = "Repeat"
+    submit_label = "Save as drafts"
+    template = "timetable/repeat_form.html"
     unit = GroupUnit.WEEK
     form_class = WeeklyRepeatForm
+
+    @cached_property
+    def preview(self) -> CopyPreview[WeeklyRepeatForm]:
+        return create_copy_preview(
+            self.context, self.record.branch_id, self.build_requests, edited_program=self.record
+        )
+
+    @property
+    def branch(self) -> Branch:
+        return self.context.get_branch(self.record.branch_id)
+
+    def get_description(self) -> str:
+        return _REPEAT_DESCRIPTION
 
     async def get_initial_data(self) -> dict[str, Any]:
         end_date = get_local_date(self.record.ends_at, self.branch.timezone)
         return {"week_interval": (end_date - self.record.start_date) // timedelta(weeks=1) + 1}
 
-    def list_offsets(self, form: WeeklyRepeatForm, local_start: datetime) -> list[timedelta]:
+    async def build_requests(self, form: WeeklyRepeatForm) -> Sequence[CopyRequest]:
+        source = await load_source(self.session, self.record)
+        group = await resolve_repeat_group(self.session, self.record, self.unit)
+        return build_repeat_requests(
+            source, group, self._list_offsets(form, get_local_start(source))
+        )
+
+    async def submit(self, form: WeeklyRepeatForm) -> None:
+        await save_selected_copies(self, self.preview, self.branch)
+        self.record.group = self.preview.plan[0].request.group
+
+    def _list_offsets(self, form: WeeklyRepeatForm, local_start: datetime) -> list[timedelta]:
         interval = timedelta(weeks=form.week_interval.data)
         return [interval * number for number in range(1, form.copy_count.data + 1)]
 
@@ -144,14 +147,40 @@ class OtherTimesForm(Form):
     )
 
 
-class RepeatAtOtherTimes(RepeatProgram[OtherTimesForm]):
+class RepeatAtOtherTimes(RecordAction[Offering, OtherTimesForm]):
     slug = "repeat-times"
     label = "Repeat"
+    submit_label = "Save as drafts"
+    template = "timetable/repeat_form.html"
     unit = GroupUnit.TIME
     form_class = OtherTimesForm
     is_in_header = False
 
-    def list_offsets(self, form: OtherTimesForm, local_start: datetime) -> list[timedelta]:
+    @cached_property
+    def preview(self) -> CopyPreview[OtherTimesForm]:
+        return create_copy_preview(
+            self.context, self.record.branch_id, self.build_requests, edited_program=self.record
+        )
+
+    @property
+    def branch(self) -> Branch:
+        return self.context.get_branch(self.record.branch_id)
+
+    def get_description(self) -> str:
+        return _REPEAT_DESCRIPTION
+
+    async def build_requests(self, form: OtherTimesForm) -> Sequence[CopyRequest]:
+        source = await load_source(self.session, self.record)
+        group = await resolve_repeat_group(self.session, self.record, self.unit)
+        return build_repeat_requests(
+            source, group, self._list_offsets(form, get_local_start(source))
+        )
+
+    async def submit(self, form: OtherTimesForm) -> None:
+        await save_selected_copies(self, self.preview, self.branch)
+        self.record.group = self.preview.plan[0].request.group
+
+    def _list_offsets(self, form: OtherTimesForm, local_start: datetime) -> list[timedelta]:
         offsets = {
             timedelta(days=(weekday - local_start.isoweekday()) % 7)
             + (datetime.combine(local_start.date(), row["start_time"]) - local_start)

@@ -88,34 +88,29 @@ class DraftSelectionForm(PublicationForm):
         "Drafts", [DataRequired("Select at least one draft.")], coerce=coerce_id
     )
 
+    def describe_selection(self) -> str:
+        return f"{len(self.listing_ids.data)} selected"
 
-class DraftSelectionPage(BranchPage[DraftSelectionForm]):
+
+class PublishDrafts(BranchPage[DraftSelectionForm]):
+    label = "Publish drafts"
+    submit_label = "Publish selected"
     form_class = DraftSelectionForm
     template = "timetable/drafts.html"
 
+    async def get_initial_data(self) -> dict[str, Any]:
+        listings = await list_unpublished_listings(self.session, self.branch.id)
+        return {"listing_ids": [item.id for item in listings if item.is_draft]}
+
     async def prepare_form(self, form: DraftSelectionForm) -> None:
-        form.listing_ids.set_choices(create_record_choices(await self.list_listings()))
+        listings = await list_unpublished_listings(self.session, self.branch.id)
+        form.listing_ids.set_choices(create_record_choices(listings))
 
     async def load_template_values(self) -> dict[str, Any]:
-        return {"listings": await self.list_listings()}
-
-    async def list_listings(self) -> list[Offering | ClassSeries]:
-        return await list_unpublished_listings(self.session, self.branch.id)
-
-    def get_audit_values(self, form: DraftSelectionForm) -> dict[str, Any]:
-        return super().get_audit_values(form) | {
-            "details": f"{len(form.listing_ids.data)} selected"
-        }
-
-
-class PublishDrafts(DraftSelectionPage):
-    label = "Publish drafts"
-    submit_label = "Publish selected"
-
-    async def get_initial_data(self) -> dict[str, Any]:
-        return {"listing_ids": [item.id for item in await self.list_listings() if item.is_draft]}
+        return {"listings": await list_unpublished_listings(self.session, self.branch.id)}
 
     async def submit(self, form: DraftSelectionForm) -> None:
+        self.audit_entry.details = form.describe_selection()
         await publish_listings(
             self.session,
             branch_id=self.branch.id,
@@ -126,9 +121,11 @@ class PublishDrafts(DraftSelectionPage):
         self.return_url = build_drafts_url(self.branch.id)
 
 
-class DeleteDrafts(DraftSelectionPage):
+class DeleteDrafts(BranchPage[DraftSelectionForm]):
     label = "Delete drafts"
     submit_label = "Delete selected"
+    form_class = DraftSelectionForm
+    template = "timetable/drafts.html"
     success_message = "Deleted."
     is_destructive = True
 
@@ -136,10 +133,15 @@ class DeleteDrafts(DraftSelectionPage):
         return "Deleting a draft frees its rooms. This can't be undone."
 
     async def prepare_form(self, form: DraftSelectionForm) -> None:
-        await super().prepare_form(form)
+        listings = await list_unpublished_listings(self.session, self.branch.id)
+        form.listing_ids.set_choices(create_record_choices(listings))
         del form["publishes_at"]
 
+    async def load_template_values(self) -> dict[str, Any]:
+        return {"listings": await list_unpublished_listings(self.session, self.branch.id)}
+
     async def submit(self, form: DraftSelectionForm) -> None:
+        self.audit_entry.details = form.describe_selection()
         await delete_unpublished_listings(
             self.session, branch_id=self.branch.id, listing_ids=form.listing_ids.data
         )

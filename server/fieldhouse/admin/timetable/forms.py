@@ -14,7 +14,7 @@ from fieldhouse.admin.core.fields import MultilineField, RowsField, TextField
 from fieldhouse.admin.core.filters import BranchFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import CreatePage, EditAction
+from fieldhouse.admin.core.record_pages import ListAction, RecordAction
 from fieldhouse.admin.core.scoped_fields import BranchField
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.catalog.form_models import Form, FormVersion, Question, QuestionType
@@ -85,12 +85,13 @@ class FormEditor(wtforms.Form):
         ]
 
 
-class AddForm(CreatePage[Form, FormEditor]):
+class AddForm(ListAction[Form, FormEditor]):
+    slug = "new"
     label = "Add form"
     form_class = FormEditor
     success_message = "Form added. Choose it in each program that needs it."
 
-    async def create_record(self, form: FormEditor) -> Form:
+    async def submit(self, form: FormEditor) -> None:
         record = Form(
             branch_id=form.branch_id.data, title=form.title.data, is_annual=form.is_annual.data
         )
@@ -99,12 +100,16 @@ class AddForm(CreatePage[Form, FormEditor]):
         await publish_form_version(
             self.session, form_id=record.id, body=form.body.data, questions=form.get_questions()
         )
-        return record
+        await self.add_record(record)
 
 
-class EditForm(EditAction[Form, FormEditor]):
+class EditForm(RecordAction[Form, FormEditor]):
+    slug = "edit"
     label = "Edit form"
     form_class = FormEditor
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     def get_description(self) -> str:
         return (

@@ -10,7 +10,7 @@ from fieldhouse.admin.core.fields import DateField, TextField
 from fieldhouse.admin.core.filters import BranchFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import CreatePage, DeleteRecord, EditAction
+from fieldhouse.admin.core.record_pages import DeleteRecord, ListAction, RecordAction
 from fieldhouse.admin.core.scoped_fields import BranchField
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.timetable.queries import list_occurrence_rows
@@ -34,7 +34,8 @@ class HolidayForm(Form):
         holiday.last_date = last_date
 
 
-class AddHoliday(CreatePage[Holiday, HolidayForm]):
+class AddHoliday(ListAction[Holiday, HolidayForm]):
+    slug = "new"
     label = "Add holiday"
     form_class = HolidayForm
     success_message = "Holiday added. New and copied schedules skip it."
@@ -42,15 +43,19 @@ class AddHoliday(CreatePage[Holiday, HolidayForm]):
     async def get_initial_data(self) -> dict[str, Any]:
         return {"branch_id": self.context.request.query_params.get("branch")}
 
-    async def create_record(self, form: HolidayForm) -> Holiday:
+    async def submit(self, form: HolidayForm) -> None:
         holiday = Holiday()
         form.apply_values(holiday)
-        return holiday
+        await self.add_record(holiday)
 
 
-class EditHoliday(EditAction[Holiday, HolidayForm]):
+class EditHoliday(RecordAction[Holiday, HolidayForm]):
+    slug = "edit"
     label = "Edit holiday"
     form_class = HolidayForm
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     async def submit(self, form: HolidayForm) -> None:
         form.apply_values(self.record)

@@ -13,7 +13,7 @@ from wtforms import Form, RadioField
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import DateField
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import EditAction, RecordAction
+from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.rendering import format_local_datetime
 from fieldhouse.admin.timetable.field_groups import (
     CancellationForm,
@@ -82,11 +82,15 @@ class OccurrenceForm(ScopeForm, OccurrenceFields):
     capacity = create_capacity_field()
 
 
-class ChangeOccurrence(EditAction[Occurrence, OccurrenceForm]):
+class ChangeOccurrence(RecordAction[Occurrence, OccurrenceForm]):
+    slug = "edit"
     label = "Change session"
     form_class = OccurrenceForm
     template = "timetable/occurrence_form.html"
     permission = Permission.MANAGE_CATALOG
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     def is_available(self) -> bool:
         return is_editable(self.record)
@@ -152,13 +156,15 @@ class StaffAssignmentForm(ScopeForm, StaffFields):
     pass
 
 
-class AssignStaff(EditAction[Occurrence, StaffAssignmentForm]):
+class AssignStaff(RecordAction[Occurrence, StaffAssignmentForm]):
     slug = "assign-staff"
     label = submit_label = "Assign staff"
     form_class = StaffAssignmentForm
     success_message = "Staff saved."
     template = "timetable/occurrence_form.html"
     permission = Permission.MANAGE_CATALOG
+    submit_label = "Save changes"
+    is_edit = True
 
     def is_available(self) -> bool:
         return is_editable(self.record)

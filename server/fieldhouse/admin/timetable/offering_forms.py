@@ -14,7 +14,7 @@ from fieldhouse.admin.timetable.field_groups import (
     WeeklyScheduleFields,
     create_capacity_field,
 )
-from fieldhouse.admin.timetable.listing_pages import NewListingFields
+from fieldhouse.admin.timetable.listing_fields import NewListingFields
 from fieldhouse.catalog.form_models import Form
 from fieldhouse.timetable.offerings import OfferingDetails
 

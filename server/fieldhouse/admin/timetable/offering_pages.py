@@ -9,12 +9,11 @@ from wtforms import FileField, Form
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import convert_to_local
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import EditAction, RecordAction
+from fieldhouse.admin.core.record_pages import ListAction, RecordAction
 from fieldhouse.admin.timetable.field_groups import (
     CancellationForm,
     WeeklyScheduleFields,
 )
-from fieldhouse.admin.timetable.listing_pages import AddListing
 from fieldhouse.admin.timetable.offering_forms import (
     NewEventForm,
     NewProgramForm,
@@ -39,17 +38,26 @@ if TYPE_CHECKING:
     from fieldhouse.admin.timetable.offerings import OfferingView
 
 
-class AddOffering(AddListing[Offering, NewProgramForm | NewEventForm]):
+class AddOffering(ListAction[Offering, NewProgramForm | NewEventForm]):
+    slug = "new"
+    template = "timetable/new_offering_form.html"
+
     def __init__(self, context: AdminContext, view: "OfferingView") -> None:
         super().__init__(context, view)
         self.kind = view.kind
         self.label = f"Add {view.kind}"
         self.form_class = NewProgramForm if view.kind is OfferingKind.PROGRAM else NewEventForm
-        self.success_message = f"{view.kind.capitalize()} added. Members can see it in the app."
 
-    async def create_record(self, form: NewProgramForm | NewEventForm) -> Offering:
+    def is_available(self) -> bool:
+        return bool(self.context.branches)
+
+    async def prepare_form(self, form: NewProgramForm | NewEventForm) -> None:
+        await form.load_choices(self.session, self.context.get_selected_branch().id)
+
+    async def submit(self, form: NewProgramForm | NewEventForm) -> None:
+        self.success_message = form.describe_result(self.kind.capitalize())
         branch = self.context.get_selected_branch()
-        return await create_offering(
+        offering = await create_offering(
             self.session,
             kind=self.kind,
             branch=branch,
@@ -57,10 +65,15 @@ class AddOffering(AddListing[Offering, NewProgramForm | NewEventForm]):
             schedule=form.get_schedule(),
             is_draft=form.is_draft.data,
         )
+        await self.add_record(offering)
 
 
-class EditOffering(EditAction[Offering, OfferingForm]):
+class EditOffering(RecordAction[Offering, OfferingForm]):
+    slug = "edit"
     template = "timetable/offering_form.html"
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     def __init__(self, context: AdminContext, view: "OfferingView", record: Offering) -> None:
         super().__init__(context, view, record)

@@ -15,7 +15,10 @@ from fieldhouse.admin.core.fields import MultilineField, TextField
 from fieldhouse.admin.core.filters import BranchFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import CreatePage, DeleteRecord, EditAction
+from fieldhouse.admin.core.record_pages import (
+    ListAction,
+    RecordAction,
+)
 from fieldhouse.admin.core.scoped_fields import BranchField
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.timetable.queries import load_occupancies
@@ -68,7 +71,8 @@ def _create_program_choices(programs: Sequence[Offering]) -> list[tuple[Any, str
     ]
 
 
-class AddProgramGroup(CreatePage[ProgramGroup, ProgramGroupForm]):
+class AddProgramGroup(ListAction[ProgramGroup, ProgramGroupForm]):
+    slug = "new"
     label = "Add group"
     form_class = ProgramGroupForm
     success_message = "Group added."
@@ -81,7 +85,7 @@ class AddProgramGroup(CreatePage[ProgramGroup, ProgramGroupForm]):
     async def list_offering_ids(self, form: ProgramGroupForm) -> Sequence[UUID]:
         return form.program_ids.data
 
-    async def create_record(self, form: ProgramGroupForm) -> ProgramGroup:
+    async def submit(self, form: ProgramGroupForm) -> None:
         group = ProgramGroup(
             branch_id=form.branch_id.data,
             title=form.title.data,
@@ -91,12 +95,16 @@ class AddProgramGroup(CreatePage[ProgramGroup, ProgramGroupForm]):
         self.session.add(group)
         await self.session.flush()
         await set_group_programs(self.session, group, form.program_ids.data)
-        return group
+        await self.add_record(group)
 
 
-class EditProgramGroup(EditAction[ProgramGroup, ProgramGroupForm]):
+class EditProgramGroup(RecordAction[ProgramGroup, ProgramGroupForm]):
+    slug = "edit"
     label = "Edit group"
     form_class = ProgramGroupForm
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     async def get_initial_data(self) -> dict[str, Any]:
         program_ids = await list_group_program_ids(self.session, self.record_id)
@@ -121,7 +129,13 @@ class EditProgramGroup(EditAction[ProgramGroup, ProgramGroupForm]):
         await set_group_programs(self.session, self.record, form.program_ids.data)
 
 
-class DeleteProgramGroup(DeleteRecord):
+class DeleteProgramGroup(RecordAction[ProgramGroup, Form]):
+    slug = "delete"
+    label = "Delete group"
+    form_class = Form
+    success_message = "Deleted."
+    is_destructive = True
+
     def get_description(self) -> str:
         return (
             "Its programs and their registrations stay, and the app lists each program by itself."
@@ -133,14 +147,13 @@ class DeleteProgramGroup(DeleteRecord):
     async def submit(self, form: Form) -> None:
         # ON DELETE SET NULL would lock the programs in no defined order.
         await lock_offerings(self.session, await self.list_offering_ids(form))
-        await super().submit(form)
+        await self.delete_record()
 
 
 class ProgramGroupView(RecordView[ProgramGroup]):
     model = ProgramGroup
     slug = "program-groups"
     title = "Program groups"
-    record_name = "group"
     group = Group.CATALOG
     permission = Permission.MANAGE_CATALOG
     list_template = "timetable/program_group_list.html"

@@ -16,7 +16,7 @@ from fieldhouse.admin.core.fields import (
     TextField,
     TimeField,
 )
-from fieldhouse.admin.core.record_pages import EditAction
+from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.timetable.field_groups import MAX_CAPACITY, create_weekdays_field
 from fieldhouse.catalog.space_models import Space
 from fieldhouse.rentals.models import Extra, OpeningHours, RentalTerms
@@ -67,11 +67,14 @@ class RentalTermsForm(Form):
     )
 
 
-class EditRentalTerms(EditAction[Space, RentalTermsForm]):
+class EditRentalTerms(RecordAction[Space, RentalTermsForm]):
     slug = "rental-terms"
     label = "Edit rental terms"
     form_class = RentalTermsForm
     is_in_header = False
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     def get_description(self) -> str:
         return "Rentals that are already requested or approved keep their terms."
@@ -97,11 +100,14 @@ class OpeningHoursForm(Form):
     periods = RowsField("Hours", OpeningRow, max_row_count=28, add_label="Add hours")
 
 
-class EditOpeningHours(EditAction[Space, OpeningHoursForm]):
+class EditOpeningHours(RecordAction[Space, OpeningHoursForm]):
     slug = "hours"
     label = "Edit rental hours"
     form_class = OpeningHoursForm
     is_in_header = False
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     def get_description(self) -> str:
         return "Members can request any free time within these hours. For midnight, enter 12:00 AM."
@@ -127,11 +133,14 @@ class ExtrasForm(Form):
     extras = RowsField("Extras", ExtraRow, max_row_count=30, add_label="Add extra")
 
 
-class EditExtras(EditAction[Space, ExtrasForm]):
+class EditExtras(RecordAction[Space, ExtrasForm]):
     slug = "extras"
     label = "Edit extras"
     form_class = ExtrasForm
     is_in_header = False
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     async def get_initial_data(self) -> dict[str, Any]:
         return {"extras": await list_extra_rows(self.session, self.record.id)}

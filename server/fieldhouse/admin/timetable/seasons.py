@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from functools import cached_property
 
 from fastapi import APIRouter
 from starlette.responses import Response
@@ -11,7 +12,11 @@ from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.views import View
 from fieldhouse.admin.timetable.branch_page import BranchPage
-from fieldhouse.admin.timetable.copy_page import CopyPage
+from fieldhouse.admin.timetable.copy_previews import (
+    CopyPreview,
+    create_copy_preview,
+    save_selected_copies,
+)
 from fieldhouse.timetable.copying.plans import CopyRequest
 from fieldhouse.timetable.copying.requests import build_season_requests
 
@@ -24,13 +29,21 @@ class SeasonForm(Form):
     )
 
 
-class CopySeason(BranchPage[SeasonForm], CopyPage[SeasonForm]):
+class CopySeason(BranchPage[SeasonForm]):
     label = "Copy a season"
+    submit_label = "Save as drafts"
     form_class = SeasonForm
     template = "timetable/season_form.html"
 
+    @cached_property
+    def preview(self) -> CopyPreview[SeasonForm]:
+        return create_copy_preview(self.context, self.branch.id, self.build_requests)
+
     async def build_requests(self, form: SeasonForm) -> Sequence[CopyRequest]:
         return await build_season_requests(self.session, self.branch, **form.data)
+
+    async def submit(self, form: SeasonForm) -> None:
+        await save_selected_copies(self, self.preview, self.branch)
 
 
 class SeasonView(View):

@@ -14,7 +14,7 @@ from fieldhouse.admin.core.fields import IntegerField, TextField
 from fieldhouse.admin.core.filters import BranchFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import CreatePage, EditAction, RecordAction
+from fieldhouse.admin.core.record_pages import ListAction, RecordAction
 from fieldhouse.admin.core.scoped_fields import BranchField
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.timetable.queries import list_occurrence_rows
@@ -75,21 +75,27 @@ class SpaceForm(Form):
     )
 
 
-class AddSpace(CreatePage[Space, SpaceForm]):
+class AddSpace(ListAction[Space, SpaceForm]):
+    slug = "new"
     label = "Add space"
     form_class = SpaceForm
     success_message = "Space added. To rent it out, set its rental terms and hours."
 
-    async def create_record(self, form: SpaceForm) -> Space:
+    async def submit(self, form: SpaceForm) -> None:
         await ensure_space_name_is_unused(
             self.session, branch_id=form.branch_id.data, name=form.name.data
         )
-        return Space(**form.data)
+        space = Space(**form.data)
+        await self.add_record(space)
 
 
-class EditSpace(EditAction[Space, SpaceForm]):
+class EditSpace(RecordAction[Space, SpaceForm]):
+    slug = "edit"
     label = "Edit space"
     form_class = SpaceForm
+    submit_label = "Save changes"
+    success_message = "Changes saved."
+    is_edit = True
 
     async def prepare_form(self, form: SpaceForm) -> None:
         del form["branch_id"]
@@ -102,7 +108,7 @@ class EditSpace(EditAction[Space, SpaceForm]):
         await validate_section_count(
             self.session, space_id=space.id, section_count=form.section_count.data
         )
-        await super().submit(form)
+        form.populate_obj(self.record)
 
 
 class DeleteSpace(RecordAction[Space, Form]):

@@ -45,6 +45,11 @@ class PlannedCopy:
         listing = self.request.source.listing
         return listing.kind if isinstance(listing, Offering) else OfferingKind.CLASS
 
+    @property
+    def key(self) -> str:
+        """Identifies the copy within its plan."""
+        return f"{self.request.source.listing.id}:{self.request.offset.total_seconds():.0f}"
+
 
 async def plan_copies(
     session: AsyncSession, branch: Branch, requests: Sequence[CopyRequest]

@@ -23,12 +23,12 @@
 {% if conflict_count %}
   {{ ui.notice("A date with a conflict is left out of its copy. To keep it, clear the conflict and update the preview.", "warning") }}
 {% endif %}
-<input type="hidden" name="listed_keys" value="{% for copy in plan if copy.occurrences %}{{ get_copy_key(copy) }} {% endfor %}">
+<input type="hidden" name="listed_keys" value="{% for copy in plan if copy.occurrences %}{{ copy.key }} {% endfor %}">
 <div class="field">
 {% if plan | length > 1 %}{{ parts.selection_buttons("selected_keys") }}{% endif %}
 {% set rows = plan | selectattr("conflicts") | list + plan | rejectattr("conflicts") | list %}
 {% call(copy) ui.table(["Copy", "New dates", "Left out"], rows) %}
-  {% set key, occurrences = get_copy_key(copy), copy.occurrences | list %}
+  {% set key, occurrences = copy.key, copy.occurrences | list %}
   <td>
     {% call parts.row_checkbox("selected_keys", key, occurrences and key not in deselected_keys, is_disabled=not occurrences) %}
       <strong>{{ copy.request.title }}</strong><small>{{ copy.kind | label }}</small>
