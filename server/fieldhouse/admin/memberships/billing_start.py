@@ -91,10 +91,13 @@ class StartBranchBilling(ListAction[Household, BranchBillingStartForm]):
     def get_audit_values(self, form: BranchBillingStartForm) -> dict[str, Any]:
         return {"branch_id": form.branch_id.data}
 
+    def get_branch(self, form: BranchBillingStartForm) -> Branch:
+        return self.context.get_branch(form.branch_id.data)
+
     async def create_plan(self, form: BranchBillingStartForm) -> BillingPreview:
         return await _plan_billing(
             self.session,
-            self.context.get_branch(form.branch_id.data),
+            self.get_branch(form),
             self._match_households(form),
             form.starts_on.data,
         )
@@ -106,7 +109,7 @@ class StartBranchBilling(ListAction[Household, BranchBillingStartForm]):
         self.audit_entry.details = self.success_message
 
     def _match_households(self, form: BranchBillingStartForm) -> ColumnElement[bool]:
-        selection = Household.branch_id == self.context.get_branch(form.branch_id.data).id
+        selection = Household.branch_id == self.get_branch(form).id
         if form.membership_type_id.data:
             selection &= Household.membership_type_id == form.membership_type_id.data
         return selection
@@ -129,6 +132,9 @@ class StartHouseholdBilling(RecordAction[Household, BillingStartForm]):
 
     async def get_initial_data(self) -> dict[str, Any]:
         return _get_default_start(self.record.branch.timezone)
+
+    def get_branch(self, form: BillingStartForm) -> Branch:
+        return self.record.branch
 
     async def create_plan(self, form: BillingStartForm) -> BillingPreview:
         return await _plan_billing(

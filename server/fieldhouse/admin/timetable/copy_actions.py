@@ -1,6 +1,6 @@
 """Duplicating a program, class or event, and repeating a program to make a group."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from datetime import datetime, timedelta
 from functools import cached_property
 from typing import Any
@@ -8,6 +8,7 @@ from typing import Any
 from wtforms import Form
 
 from fieldhouse.admin.core.fields import DateField, IntegerField, RowsField, TextField, TimeField
+from fieldhouse.admin.core.form_page import FormT
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.urls import build_record_url
 from fieldhouse.admin.timetable.copy_previews import (
@@ -88,6 +89,23 @@ class DuplicateListing(RecordAction[Offering | ClassSeries, DuplicateForm]):
         self.return_url = build_record_url(self.view.slug, listings[0].id)
 
 
+def _create_repeat_preview(
+    page: RecordAction[Offering, FormT],
+    unit: GroupUnit,
+    list_offsets: Callable[[FormT, datetime], list[timedelta]],
+) -> CopyPreview[FormT]:
+    """`list_offsets` returns each copy's distance from the program's first local start."""
+
+    async def build_requests(form: FormT) -> Sequence[CopyRequest]:
+        source = await load_source(page.session, page.record)
+        group = await resolve_repeat_group(page.session, page.record, unit)
+        return build_repeat_requests(source, group, list_offsets(form, get_local_start(source)))
+
+    return create_copy_preview(
+        page.context, page.record.branch_id, build_requests, edited_program=page.record
+    )
+
+
 class WeeklyRepeatForm(Form):
     copy_count = IntegerField("How many more", minimum=1, maximum=MAX_WEEK_COUNT)
     week_interval = IntegerField(
@@ -100,14 +118,11 @@ class RepeatWeekly(RecordAction[Offering, WeeklyRepeatForm]):
     label = "Repeat"
     submit_label = "Save as drafts"
     template = "timetable/repeat_form.html"
-    unit = GroupUnit.WEEK
     form_class = WeeklyRepeatForm
 
     @cached_property
     def preview(self) -> CopyPreview[WeeklyRepeatForm]:
-        return create_copy_preview(
-            self.context, self.record.branch_id, self.build_requests, edited_program=self.record
-        )
+        return _create_repeat_preview(self, GroupUnit.WEEK, self._list_offsets)
 
     @property
     def branch(self) -> Branch:
@@ -119,13 +134,6 @@ class RepeatWeekly(RecordAction[Offering, WeeklyRepeatForm]):
     async def get_initial_data(self) -> dict[str, Any]:
         end_date = get_local_date(self.record.ends_at, self.branch.timezone)
         return {"week_interval": (end_date - self.record.start_date) // timedelta(weeks=1) + 1}
-
-    async def build_requests(self, form: WeeklyRepeatForm) -> Sequence[CopyRequest]:
-        source = await load_source(self.session, self.record)
-        group = await resolve_repeat_group(self.session, self.record, self.unit)
-        return build_repeat_requests(
-            source, group, self._list_offsets(form, get_local_start(source))
-        )
 
     async def submit(self, form: WeeklyRepeatForm) -> None:
         await save_selected_copies(self, self.preview, self.branch)
@@ -152,15 +160,12 @@ class RepeatAtOtherTimes(RecordAction[Offering, OtherTimesForm]):
     label = "Repeat"
     submit_label = "Save as drafts"
     template = "timetable/repeat_form.html"
-    unit = GroupUnit.TIME
     form_class = OtherTimesForm
     is_in_header = False
 
     @cached_property
     def preview(self) -> CopyPreview[OtherTimesForm]:
-        return create_copy_preview(
-            self.context, self.record.branch_id, self.build_requests, edited_program=self.record
-        )
+        return _create_repeat_preview(self, GroupUnit.TIME, self._list_offsets)
 
     @property
     def branch(self) -> Branch:
@@ -168,13 +173,6 @@ class RepeatAtOtherTimes(RecordAction[Offering, OtherTimesForm]):
 
     def get_description(self) -> str:
         return _REPEAT_DESCRIPTION
-
-    async def build_requests(self, form: OtherTimesForm) -> Sequence[CopyRequest]:
-        source = await load_source(self.session, self.record)
-        group = await resolve_repeat_group(self.session, self.record, self.unit)
-        return build_repeat_requests(
-            source, group, self._list_offsets(form, get_local_start(source))
-        )
 
     async def submit(self, form: OtherTimesForm) -> None:
         await save_selected_copies(self, self.preview, self.branch)
