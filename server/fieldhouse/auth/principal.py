@@ -35,6 +35,9 @@ class Principal:
     managed_person_ids: frozenset[UUID]
     # The children whose do-not-release list names the caller.
     hidden_person_ids: frozenset[UUID]
+    # The household's other adults, if `hidden_person_ids` is not empty. The caller cannot remove
+    # them or change their details, photo or permissions, which the child's care depends on.
+    protected_person_ids: frozenset[UUID]
 
     @property
     def manages_whole_household(self) -> bool:
@@ -88,15 +91,19 @@ async def load_principal(session: AsyncSession, auth_subject: str) -> Principal:
     user = rows[0]
     is_household_head = user.person_id == user.primary_person_id
 
+    today = get_current_date(user.timezone)
+    member_ids = frozenset(row.member_id for row in rows)
+    minor_ids = frozenset(
+        row.member_id for row in rows if is_minor(row.member_date_of_birth, today)
+    )
+
     managed_person_ids = {user.person_id}
     if is_household_head:
-        managed_person_ids.update(row.member_id for row in rows)
+        managed_person_ids.update(member_ids)
     elif user.can_book_for_dependents:
-        today = get_current_date(user.timezone)
-        managed_person_ids.update(
-            row.member_id for row in rows if is_minor(row.member_date_of_birth, today)
-        )
+        managed_person_ids.update(minor_ids)
     hidden_person_ids = frozenset(row.member_id for row in rows if row.is_member_hidden)
+    other_adult_ids = member_ids - minor_ids - {user.person_id}
 
     return Principal(
         user_id=user.id,
@@ -110,4 +117,5 @@ async def load_principal(session: AsyncSession, auth_subject: str) -> Principal:
         is_household_head=is_household_head,
         managed_person_ids=frozenset(managed_person_ids - hidden_person_ids),
         hidden_person_ids=hidden_person_ids,
+        protected_person_ids=other_adult_ids if hidden_person_ids else frozenset(),
     )

@@ -14,14 +14,17 @@ from fieldhouse.autopay.schemas import (
     AutopayResponse,
     InstallmentStatus,
 )
+from fieldhouse.billing.masking import InvoiceMask, load_invoice_mask
 from fieldhouse.billing.models import Card, Invoice, RevenueCategory
 from fieldhouse.billing.queries import match_visible_invoices
+from fieldhouse.billing.responses import build_invoice_summary
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.i18n import _
 
 
 async def load_autopay_response(session: AsyncSession, principal: Principal) -> AutopayResponse:
-    installments = await _load_installments(session, principal)
+    mask = await load_invoice_mask(session, principal)
+    installments = await _load_installments(session, principal, mask)
     dues = AutopayPlan(
         consent_id=None,
         scope=ConsentScope.DUES,
@@ -48,7 +51,9 @@ async def load_autopay_response(session: AsyncSession, principal: Principal) -> 
         plan = AutopayPlan(
             consent_id=consent.id,
             scope=consent.scope,
-            description=dues.description if is_dues else consent.description,
+            description=dues.description
+            if is_dues
+            else _describe_purchase(consent, installments[consent.id], mask),
             card=card if is_active else None,
             installments=dues.installments if is_dues else installments[consent.id],
         )
@@ -59,8 +64,15 @@ async def load_autopay_response(session: AsyncSession, principal: Principal) -> 
     return AutopayResponse(dues=dues if principal.is_household_head else None, purchases=purchases)
 
 
+def _describe_purchase(
+    consent: AutopayConsent, installments: list[AutopayInstallment], mask: InvoiceMask
+) -> str:
+    masked_invoices = [item.invoice for item in installments if item.invoice.id in mask.invoice_ids]
+    return masked_invoices[0].description if masked_invoices else consent.description
+
+
 async def _load_installments(
-    session: AsyncSession, principal: Principal
+    session: AsyncSession, principal: Principal, mask: InvoiceMask
 ) -> dict[UUID | None, list[AutopayInstallment]]:
     """Return the installments by consent id, with those for dues under None."""
     rows = await session.execute(
@@ -78,13 +90,19 @@ async def _load_installments(
     installments: dict[UUID | None, list[AutopayInstallment]] = defaultdict(list)
     for invoice, collection, is_active, is_announced in rows:
         installments[collection.consent_id if collection else None].append(
-            _build_installment(invoice, collection if is_announced else None, is_active=is_active)
+            _build_installment(
+                invoice, collection if is_announced else None, mask, is_active=is_active
+            )
         )
     return installments
 
 
 def _build_installment(
-    invoice: Invoice, announced_collection: InvoiceCollection | None, *, is_active: bool
+    invoice: Invoice,
+    announced_collection: InvoiceCollection | None,
+    mask: InvoiceMask,
+    *,
+    is_active: bool,
 ) -> AutopayInstallment:
     today = get_current_date(invoice.branch.timezone)
     if invoice.has_pending_payment:
@@ -100,4 +118,6 @@ def _build_installment(
         status, date = InstallmentStatus.RETRYING, announced_collection.charge_date
     else:
         status, date = InstallmentStatus.SCHEDULED, announced_collection.charge_date
-    return AutopayInstallment(invoice=invoice, status=status, date=date)
+    return AutopayInstallment(
+        invoice=build_invoice_summary(invoice, mask), status=status, date=date
+    )

@@ -45,11 +45,11 @@ def match_visible_invoices(principal: Principal) -> ColumnElement[bool]:
     if principal.manages_whole_household:
         return is_issued_to_household
     if principal.is_household_head:
-        return and_(is_issued_to_household, or_(is_own, ~_match_hidden_person_invoices(principal)))
+        return and_(is_issued_to_household, or_(is_own, ~match_hidden_person_invoices(principal)))
     return and_(is_issued_to_household, is_own)
 
 
-def _match_hidden_person_invoices(principal: Principal) -> ColumnElement[bool]:
+def match_hidden_person_invoices(principal: Principal) -> ColumnElement[bool]:
     return Invoice.lines.any(InvoiceLine.person_id.in_(principal.hidden_person_ids))
 
 
@@ -64,7 +64,7 @@ def select_payments(principal: Principal) -> Select[Payment]:
         return statement
     if principal.is_household_head:
         is_for_hidden_person = Payment.allocations.any(
-            PaymentAllocation.invoice.has(_match_hidden_person_invoices(principal))
+            PaymentAllocation.invoice.has(match_hidden_person_invoices(principal))
         )
         return statement.where(or_(is_own, ~is_for_hidden_person))
     return statement.where(is_own)

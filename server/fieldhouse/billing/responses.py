@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from fieldhouse.auth.principal import Principal
+from fieldhouse.billing.masking import InvoiceMask, load_invoice_mask
 from fieldhouse.billing.models import (
     Invoice,
     InvoiceStatus,
@@ -18,7 +19,7 @@ from fieldhouse.billing.models import (
 )
 from fieldhouse.billing.notifications import describe_failure
 from fieldhouse.billing.queries import get_payment
-from fieldhouse.billing.schemas.invoices import InvoiceResponse, InvoiceSummary
+from fieldhouse.billing.schemas.invoices import InvoiceLineResponse, InvoiceResponse, InvoiceSummary
 from fieldhouse.billing.schemas.payments import (
     PaymentAllocationResponse,
     PaymentResponse,
@@ -47,12 +48,12 @@ def build_payment_summary(
     )
 
 
-def build_payment_response(payment: Payment) -> PaymentResponse:
+def build_payment_response(payment: Payment, mask: InvoiceMask) -> PaymentResponse:
     """Describe a payment that was loaded by `select_payments`."""
     allocations = [
         PaymentAllocationResponse(
             invoice_id=None if item.invoice.status is InvoiceStatus.DRAFT else item.invoice_id,
-            description=item.invoice.description,
+            description=mask.get_description(item.invoice),
             amount_cents=item.amount_cents,
         )
         for item in sorted(payment.allocations, key=lambda item: item.invoice.serial_number)
@@ -64,7 +65,28 @@ def build_payment_response(payment: Payment) -> PaymentResponse:
     )
 
 
-async def build_invoice_response(session: AsyncSession, invoice: Invoice) -> InvoiceResponse:
+def build_invoice_summary(invoice: Invoice, mask: InvoiceMask) -> InvoiceSummary:
+    summary = InvoiceSummary.model_validate(invoice)
+    return summary.model_copy(update={"description": mask.get_description(invoice)})
+
+
+def _build_line_responses(invoice: Invoice, mask: InvoiceMask) -> list[InvoiceLineResponse]:
+    if invoice.id not in mask.invoice_ids:
+        return [InvoiceLineResponse.model_validate(line) for line in invoice.lines]
+    return [
+        InvoiceLineResponse(
+            id=line.id,
+            description=mask.get_description(invoice),
+            amount_cents=line.amount_cents,
+            date=invoice.issued_at,
+        )
+        for line in invoice.lines
+    ]
+
+
+async def build_invoice_response(
+    session: AsyncSession, invoice: Invoice, mask: InvoiceMask
+) -> InvoiceResponse:
     rows = await session.execute(
         select(Payment, PaymentAllocation.amount_cents)
         .join(Payment.allocations)
@@ -73,9 +95,9 @@ async def build_invoice_response(session: AsyncSession, invoice: Invoice) -> Inv
         .order_by(Payment.created_at, Payment.id)
     )
     return InvoiceResponse(
-        **dict(InvoiceSummary.model_validate(invoice)),
+        **dict(build_invoice_summary(invoice, mask)),
         branch=invoice.branch,
-        lines=invoice.lines,
+        lines=_build_line_responses(invoice, mask),
         payments=[
             build_payment_summary(payment, refunds=payment.refunds, share_cents=share_cents)
             for payment, share_cents in rows
@@ -86,4 +108,5 @@ async def build_invoice_response(session: AsyncSession, invoice: Invoice) -> Inv
 async def load_payment_response(
     session: AsyncSession, principal: Principal, payment_id: UUID
 ) -> PaymentResponse:
-    return build_payment_response(await get_payment(session, principal, payment_id))
+    payment = await get_payment(session, principal, payment_id)
+    return build_payment_response(payment, await load_invoice_mask(session, principal))

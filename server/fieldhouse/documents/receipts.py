@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from fieldhouse.billing.masking import EMPTY_MASK, InvoiceMask
 from fieldhouse.billing.models import (
     Invoice,
     Payment,
@@ -23,7 +24,9 @@ from fieldhouse.documents.content import Document, Table, load_issuer
 from fieldhouse.notifications.notices import format_contact_line
 
 
-async def build_receipt(session: AsyncSession, payment: Payment) -> Document:
+async def build_receipt(
+    session: AsyncSession, payment: Payment, mask: InvoiceMask = EMPTY_MASK
+) -> Document:
     """Describe the loaded allocations of `payment`, whose invoices are loaded too."""
     if payment.status is not PaymentStatus.SUCCEEDED:
         raise ConflictError("payment_not_completed", _("Only a completed payment has a receipt."))
@@ -47,7 +50,7 @@ async def build_receipt(session: AsyncSession, payment: Payment) -> Document:
         rows=[
             [
                 invoice.number,
-                invoice.description,
+                mask.get_description(invoice),
                 names.participants_by_invoice_id[invoice.id],
                 format_currency(amounts[invoice], payment.currency),
             ]
@@ -58,7 +61,7 @@ async def build_receipt(session: AsyncSession, payment: Payment) -> Document:
     total_label, total = table.totals[-1]
     tables = [table]
     if reallocations:
-        tables.append(_build_reallocation_table(reallocations, branch))
+        tables.append(_build_reallocation_table(reallocations, branch, mask))
     return Document(
         title=_("Receipt {number}", number=number),
         file_name=f"receipt-{payment_date}-{number}.pdf",
@@ -108,7 +111,7 @@ def _calculate_original_amounts(
 
 
 def _build_reallocation_table(
-    reallocations: Sequence[PaymentReallocation], branch: Branch
+    reallocations: Sequence[PaymentReallocation], branch: Branch, mask: InvoiceMask
 ) -> Table:
     return Table(
         title=_("Moved later to another invoice"),
@@ -116,8 +119,8 @@ def _build_reallocation_table(
         rows=[
             [
                 format_full_date(get_local_date(item.created_at, branch.timezone)),
-                f"{item.source_invoice.number} {item.source_invoice.description}",
-                f"{item.target_invoice.number} {item.target_invoice.description}",
+                f"{item.source_invoice.number} {mask.get_description(item.source_invoice)}",
+                f"{item.target_invoice.number} {mask.get_description(item.target_invoice)}",
                 format_currency(item.amount_cents, branch.currency),
             ]
             for item in reallocations

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Path
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.billing.masking import load_invoice_mask
 from fieldhouse.billing.queries import get_payment
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.schemas import MAX_YEAR, MIN_YEAR
@@ -34,15 +35,17 @@ async def _load_statement(
     session: DatabaseSession,
 ) -> Document:
     own_statements = await _load_statements(principal, session)
+    mask = await load_invoice_mask(session, principal)
     return await statements.build_statement_document(
-        session, own_statements, year=year, addressee_id=principal.person_id
+        session, own_statements, year=year, addressee_id=principal.person_id, mask=mask
     )
 
 
 async def _load_receipt(
     payment_id: UUID, principal: CurrentPrincipal, session: DatabaseSession
 ) -> Document:
-    return await build_receipt(session, await get_payment(session, principal, payment_id))
+    payment = await get_payment(session, principal, payment_id)
+    return await build_receipt(session, payment, await load_invoice_mask(session, principal))
 
 
 StatementDocument = Annotated[Document, Depends(_load_statement)]

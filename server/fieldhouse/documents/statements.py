@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.billing.masking import EMPTY_MASK, InvoiceMask
 from fieldhouse.billing.notifications import describe_payment_method
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.errors import NotFoundError
@@ -51,7 +52,12 @@ async def list_statements(
 
 
 async def build_statement_document(
-    session: AsyncSession, statements: list[Statement], *, year: int, addressee_id: UUID | None
+    session: AsyncSession,
+    statements: list[Statement],
+    *,
+    year: int,
+    addressee_id: UUID | None,
+    mask: InvoiceMask = EMPTY_MASK,
 ) -> Document:
     """Describe the statement of `year` for the person `addressee_id`, or raise NotFoundError."""
     statement = next((item for item in statements if item.year == year), None)
@@ -71,7 +77,7 @@ async def build_statement_document(
             (_("Account number"), household.number),
             (_("Issued on"), format_full_date(get_current_date(branch.timezone))),
         ],
-        tables=[_build_child_table(statement, child) for child in statement.children],
+        tables=[_build_child_table(statement, child, mask) for child in statement.children],
         notes=[
             _(
                 "Payments for childcare programs, by the date they were made. "
@@ -83,7 +89,7 @@ async def build_statement_document(
     )
 
 
-def _build_child_table(statement: Statement, child: Person) -> Table:
+def _build_child_table(statement: Statement, child: Person, mask: InvoiceMask) -> Table:
     entries = [entry for entry in statement.entries if entry.child is child]
     total = format_currency(sum(entry.amount_cents for entry in entries), statement.currency)
     return Table(
@@ -92,7 +98,7 @@ def _build_child_table(statement: Statement, child: Person) -> Table:
         rows=[
             [
                 format_full_date(entry.payment_date),
-                entry.invoice.description,
+                mask.get_description(entry.invoice),
                 describe_payment_method(entry.payment),
                 format_currency(entry.amount_cents, statement.currency),
             ]

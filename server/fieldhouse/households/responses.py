@@ -117,13 +117,14 @@ async def build_person_detail_response(
     can_book_for_dependents = await session.scalar(
         select(User.can_book_for_dependents).where(User.person_id == person_id)
     )
-    is_head_viewing_other = principal.is_household_head and person_id != principal.person_id
+    can_edit = principal.is_household_head and person_id not in principal.protected_person_ids
+    can_edit_other = can_edit and person_id != principal.person_id
     return PersonDetailResponse(
         **dict(_build_person_response(person, contacts, principal.timezone)),
-        can_book_for_dependents=can_book_for_dependents if is_head_viewing_other else None,
+        can_book_for_dependents=can_book_for_dependents if can_edit_other else None,
         version=person.version,
-        can_edit=principal.is_household_head,
-        can_remove=is_head_viewing_other,
+        can_edit=can_edit,
+        can_remove=can_edit_other,
         login_status=await get_login_status(session, principal, person),
         photo_uri=(await get_photo_uris(session, [person_id])).get(person_id),
         siblings=siblings,

@@ -3,7 +3,11 @@ from sqlalchemy import select
 
 from fieldhouse.attendance.sheet_updates import publish_own_sheet_changes
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.auth.household_access import HouseholdHeadPrincipal, ManagedPersonId
+from fieldhouse.auth.household_access import (
+    EditablePersonId,
+    HouseholdHeadPrincipal,
+    ManagedPersonId,
+)
 from fieldhouse.auth.household_invitations import INVITATION_THROTTLE, invite_household_adult
 from fieldhouse.auth.models import User
 from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
@@ -80,7 +84,7 @@ async def get_person(
 )
 @register_result_loader(load_person_response)
 async def update_person(
-    person_id: ManagedPersonId,
+    person_id: EditablePersonId,
     body: PersonUpdate,
     write: OptionalKeyWrite,
     principal: HouseholdHeadPrincipal,
@@ -100,7 +104,7 @@ async def update_person(
 
 @router.put("/persons/{person_id}/permissions", status_code=204)
 async def update_person_permissions(
-    person_id: ManagedPersonId,
+    person_id: EditablePersonId,
     body: PermissionsInput,
     principal: HouseholdHeadPrincipal,
     session: DatabaseSession,
@@ -121,7 +125,7 @@ async def update_person_permissions(
 
 @router.put("/persons/{person_id}/photo", status_code=204, tags=["account"])
 async def update_person_photo(
-    person_id: ManagedPersonId,
+    person_id: EditablePersonId,
     body: PhotoInput,
     principal: CurrentPrincipal,
     session: DatabaseSession,
@@ -137,7 +141,7 @@ async def update_person_photo(
 
 
 @router.delete("/persons/{person_id}/photo", status_code=204, tags=["account"])
-async def delete_person_photo(person_id: ManagedPersonId, session: DatabaseSession) -> None:
+async def delete_person_photo(person_id: EditablePersonId, session: DatabaseSession) -> None:
     await set_photo(session, person_id=person_id, content=None)
 
 

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Depends
 
 from fieldhouse.attendance.sheet_updates import publish_own_sheet_changes
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.auth.household_access import HouseholdHeadPrincipal, ensure_persons_are_managed
+from fieldhouse.auth.household_access import HouseholdHeadPrincipal, ensure_person_is_editable
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.households.models import Person
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
@@ -32,7 +32,7 @@ async def remove_person(
 ) -> None:
     if not await write.claim_key(session):
         return
-    ensure_persons_are_managed(principal, [person_id])
+    ensure_person_is_editable(principal, person_id)
     await removal.remove_person(session, person_id=person_id)
 
 

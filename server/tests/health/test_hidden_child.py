@@ -1,17 +1,21 @@
 """What a head of household sees after the desk has put them on Ava's do-not-release list."""
 
 import pytest
+from sqlalchemy import select
 
-from dev.factories.billing import create_card
+from dev.factories.billing import create_card, create_open_invoice, create_purchase_consent
 from dev.factories.catalog import create_program
 from dev.factories.checkout import create_paid_registration
 from dev.factories.health import create_pickup_restriction
 from dev.factories.registrations import create_registration
 from fieldhouse.auth.principal import load_principal
-from fieldhouse.billing.models import Invoice
+from fieldhouse.billing.invoices import LineItem
+from fieldhouse.billing.models import Invoice, Payment
 from fieldhouse.billing.notifications import notify_invoice_issued
 from fieldhouse.calendars.feed import render_feed
+from tests.support.errors import get_error
 from tests.support.notifications import list_unread_titles
+from tests.support.pdf import read_pdf_text
 
 
 @pytest.fixture(autouse=True)
@@ -23,12 +27,17 @@ async def restriction(session, head, ava):
 
 @pytest.fixture
 async def camp(session, branch):
-    return await create_program(session, branch, title="Day Camp")
+    return await create_program(session, branch, title="Day Camp", is_childcare=True)
 
 
 @pytest.fixture
 async def spouse_purchase(session, gateway, camp, spouse, ava):
     card = await create_card(session, spouse)
+    return await create_paid_registration(session, gateway, camp, card, [ava])
+
+
+@pytest.fixture
+async def own_purchase(session, gateway, camp, card, ava):
     return await create_paid_registration(session, gateway, camp, card, [ava])
 
 
@@ -59,10 +68,85 @@ async def test_charge_for_the_child_is_not_announced(session, head, spouse_purch
     assert await list_unread_titles(session, head) == []
 
 
-async def test_own_invoice_stays_visible(client, session, gateway, camp, card, ava):
-    registration = await create_paid_registration(session, gateway, camp, card, [ava])
+@pytest.mark.parametrize("path", ["/invoices", "/invoices/{invoice_id}", "/payments"])
+async def test_own_purchase_is_listed_without_the_program(client, own_purchase, path):
+    response = await client.get(path.format(invoice_id=own_purchase.invoice_id))
 
-    assert (await client.get(f"/invoices/{registration.invoice_id}")).status_code == 200
+    assert "Household charge" in response.text
+    assert "Day Camp" not in response.text
+
+
+@pytest.mark.usefixtures("own_purchase")
+@pytest.mark.parametrize("path", ["/payments/{payment_id}/receipt", "/statements/2027"])
+async def test_own_document_omits_the_program(client, session, path):
+    response = await client.get(path.format(payment_id=await session.scalar(select(Payment.id))))
+
+    text = read_pdf_text(response.content)
+    assert "Household charge" in text
+    assert "Day Camp" not in text
+
+
+@pytest.mark.parametrize("path", ["/balance", "/autopay"])
+async def test_own_installment_is_listed_without_the_program(
+    client, session, head, card, ava, path
+):
+    invoice = await create_open_invoice(
+        session,
+        head,
+        description="Day Camp",
+        line_items=[LineItem("Day Camp: Ava", 4500, person_id=ava.id)],
+    )
+    await create_purchase_consent(session, card, invoice)
+
+    response = await client.get(path)
+
+    assert "Household charge" in response.text
+    assert "Day Camp" not in response.text
+
+
+async def test_desk_charge_is_listed_without_its_text(client, session, head):
+    await create_open_invoice(session, head, user_id=None, description="Day Camp late pickup")
+
+    [invoice] = (await client.get("/invoices")).json()["items"]
+
+    assert invoice["description"] == "Household charge"
+
+
+async def test_purchase_for_a_sibling_keeps_its_description(
+    client, session, gateway, camp, card, theo
+):
+    await create_paid_registration(session, gateway, camp, card, [theo])
+
+    assert "Day Camp" in (await client.get("/invoices")).text
+
+
+@pytest.mark.parametrize(
+    ("method", "suffix", "body"),
+    [
+        ("DELETE", "", None),
+        ("PUT", "", {"firstName": "Sam", "dateOfBirth": "1985-01-01", "relationship": "spouse"}),
+        ("PUT", "/permissions", {"canBookForDependents": False}),
+        ("DELETE", "/photo", None),
+    ],
+)
+async def test_other_adult_cannot_be_changed(client, spouse, method, suffix, body):
+    response = await client.request(method, f"/persons/{spouse.person_id}{suffix}", json=body)
+
+    assert get_error(response) == (409, "person_not_editable")
+
+
+async def test_other_adult_is_shown_as_read_only(client, spouse):
+    person = (await client.get(f"/persons/{spouse.person_id}")).json()
+
+    assert (person["canEdit"], person["canRemove"], person["canBookForDependents"]) == (
+        False,
+        False,
+        None,
+    )
+
+
+async def test_sibling_stays_editable(client, theo):
+    assert (await client.get(f"/persons/{theo.id}")).json()["canEdit"]
 
 
 @pytest.mark.usefixtures("shared_registration")

@@ -5,8 +5,9 @@ from fastapi import APIRouter, Query
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.billing import queries
+from fieldhouse.billing.masking import load_invoice_mask
 from fieldhouse.billing.models import Invoice
-from fieldhouse.billing.responses import build_invoice_response
+from fieldhouse.billing.responses import build_invoice_response, build_invoice_summary
 from fieldhouse.billing.schemas.invoices import BalanceResponse, InvoiceResponse, InvoiceSummary
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.pagination import Page, PageQuery, fetch_page
@@ -17,7 +18,11 @@ router = APIRouter(tags=["billing"])
 @router.get("/balance")
 async def get_balance(principal: CurrentPrincipal, session: DatabaseSession) -> BalanceResponse:
     balance = await queries.calculate_balance(session, queries.match_visible_invoices(principal))
-    return BalanceResponse.model_validate(balance)
+    mask = await load_invoice_mask(session, principal)
+    return BalanceResponse(
+        balance_cents=balance.balance_cents,
+        open_invoices=[build_invoice_summary(invoice, mask) for invoice in balance.open_invoices],
+    )
 
 
 @router.get("/invoices")
@@ -31,7 +36,9 @@ async def list_invoices(
         sort_key=(Invoice.issued_at, Invoice.serial_number),
         descending=True,
     )
-    return Page[InvoiceSummary](items=page.entities, next_cursor=page.next_cursor)
+    mask = await load_invoice_mask(session, principal)
+    items = [build_invoice_summary(invoice, mask) for invoice in page.entities]
+    return Page[InvoiceSummary](items=items, next_cursor=page.next_cursor)
 
 
 @router.get("/invoices/{invoice_id}")
@@ -39,4 +46,6 @@ async def get_invoice(
     invoice_id: UUID, principal: CurrentPrincipal, session: DatabaseSession
 ) -> InvoiceResponse:
     invoice = await queries.get_invoice(session, principal, invoice_id)
-    return await build_invoice_response(session, invoice)
+    return await build_invoice_response(
+        session, invoice, await load_invoice_mask(session, principal)
+    )

@@ -7,6 +7,7 @@ from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.billing import queries
 from fieldhouse.billing.card_payments import pay_invoices
 from fieldhouse.billing.dependencies import RequiredGateway
+from fieldhouse.billing.masking import load_invoice_mask
 from fieldhouse.billing.models import Payment
 from fieldhouse.billing.responses import build_payment_response, load_payment_response
 from fieldhouse.billing.schemas.payments import PaymentCreate, PaymentResponse
@@ -29,7 +30,8 @@ async def list_payments(
         sort_key=(Payment.created_at, Payment.id),
         descending=True,
     )
-    items = [build_payment_response(payment) for payment in page.entities]
+    mask = await load_invoice_mask(session, principal)
+    items = [build_payment_response(payment, mask) for payment in page.entities]
     return Page[PaymentResponse](items=items, next_cursor=page.next_cursor)
 
 

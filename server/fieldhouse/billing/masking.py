@@ -1,0 +1,41 @@
+"""Masking of invoice descriptions for a member on a child's do-not-release list.
+
+A masked invoice stays visible and payable, but does not say where the child is or when.
+"""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import and_, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.auth.principal import Principal
+from fieldhouse.billing.models import Invoice, RevenueCategory
+from fieldhouse.billing.queries import match_hidden_person_invoices
+from fieldhouse.core.i18n import _
+
+# The desk types the description of such a charge, so it can name any member's program.
+_IS_DESK_CHARGE = and_(Invoice.user_id.is_(None), Invoice.revenue_category == RevenueCategory.OTHER)
+
+
+@dataclass(frozen=True)
+class InvoiceMask:
+    invoice_ids: frozenset[UUID] = frozenset()
+
+    def get_description(self, invoice: Invoice) -> str:
+        return str(_("Household charge")) if invoice.id in self.invoice_ids else invoice.description
+
+
+EMPTY_MASK = InvoiceMask()
+
+
+async def load_invoice_mask(session: AsyncSession, principal: Principal) -> InvoiceMask:
+    if not principal.hidden_person_ids:
+        return EMPTY_MASK
+    invoice_ids = await session.scalars(
+        select(Invoice.id).where(
+            Invoice.household_id == principal.household_id,
+            or_(match_hidden_person_invoices(principal), _IS_DESK_CHARGE),
+        )
+    )
+    return InvoiceMask(frozenset(invoice_ids))
