@@ -13,7 +13,7 @@ type Props = { onPay: (invoiceIds: string[]) => void }
 
 export function BalanceSummary({ onPay }: Props) {
   const { t } = useTranslation(['financials', 'payment', 'common'])
-  const { currency } = useMe().homeBranch
+  const { homeBranch, isHouseholdHead } = useMe()
   const canPayByCard = useCanPayByCard()
   const offlineReason = useOfflineReason()
   const { currentData: balance, isError, refetch } = useGetBalanceQuery()
@@ -25,7 +25,7 @@ export function BalanceSummary({ onPay }: Props) {
   function getNote() {
     if (hasLoadError) return t('balance.loadError')
     if (hasPendingPayment) return t('balance.checking')
-    if (openInvoices.length === 0) return undefined
+    if (openInvoices.length === 0) return isHouseholdHead ? undefined : t('balance.ownOnly')
     if (!canPayByCard) return t('payment:payAtDesk')
     if (payableInvoices.length < openInvoices.length) return t('balance.pending')
     return offlineReason
@@ -43,7 +43,7 @@ export function BalanceSummary({ onPay }: Props) {
             variant="display"
             color={balance ? 'text' : 'textSecondary'}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
-            {balance ? formatCurrency(balance.balanceCents, currency) : '—'}
+            {balance ? formatCurrency(balance.balanceCents, homeBranch.currency) : '—'}
           </Text>
         </View>
         {hasLoadError && (

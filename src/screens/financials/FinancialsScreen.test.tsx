@@ -54,6 +54,12 @@ describe('lists', () => {
     expect(await screen.findByText(expectedTag)).toBeOnTheScreen()
   })
 
+  test('tells another adult that the balance covers only their own purchases', async () => {
+    await renderScreen([], createMe({ isHouseholdHead: false }))
+
+    expect(await screen.findByText(/This covers your own purchases/)).toBeOnTheScreen()
+  })
+
   test('shows the empty state without invoices', async () => {
     await renderScreen([])
 
