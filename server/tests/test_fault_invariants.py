@@ -32,7 +32,11 @@ async def registration(session, branch, ava, invoice):
 async def spike_client(session, gateway, registration, invoice, card):
     """A client whose checkout of `registration` was acknowledged."""
     payment = await create_card_payment(session, gateway, invoice, card)
-    response = build_response(200, {"payment": {"id": str(payment.id), "status": "succeeded"}})
+    body = {
+        "payment": {"id": str(payment.id), "status": "succeeded"},
+        "checkout": {"items": [{"registrationId": str(registration.id)}]},
+    }
+    response = build_response(200, body)
     path = f"/registrations/{registration.id}/checkout"
     return RetryingClient(session=None, acknowledgements=[(path, response)])
 
@@ -74,6 +78,14 @@ async def test_lost_registration_is_reported(spike_client, report_violations):
     lost_id = str(uuid4())
     response = build_response(201, [{"id": lost_id, "status": "waitlisted"}])
     spike_client.acknowledgements.append(("/registrations", response))
+
+    assert f"record {lost_id} is missing" in await report_violations()
+
+
+async def test_lost_order_item_is_reported(registration, spike_client, report_violations):
+    lost_id = str(uuid4())
+    body = {"registrations": [{"id": str(registration.id)}, {"id": lost_id}]}
+    spike_client.acknowledgements.append(("/orders", build_response(201, body)))
 
     assert f"record {lost_id} is missing" in await report_violations()
 
