@@ -111,6 +111,6 @@ def _find_entry_type(event: AttendanceEvent, history: History) -> TimelineEntryT
         return TimelineEntryType.FLAGGED_PICKUP if event.is_flagged else TimelineEntryType.PICKUP
     if event.type is AttendanceEventType.PICKUP_UNDO:
         return TimelineEntryType.PICKUP_UNDO
-    if event is history.deciding_event and event.mark is not None:
+    if event is history.effective_event and event.mark is not None:
         return _ENTRY_TYPE_BY_MARK[event.mark]
     return None

@@ -33,6 +33,6 @@ def validate_change_time(occurrence: Occurrence, device_time: datetime) -> datet
     return changed_at
 
 
-def ensure_timely_sync(changed_at: datetime) -> None:
+def ensure_within_sync_deadline(changed_at: datetime) -> None:
     if get_current_time() - changed_at > MAX_SYNC_DELAY:
         raise ConflictError("sync_too_late", _("This reached us more than 7 days late."))

@@ -101,7 +101,7 @@ async def log_dose(
 async def _get_assigned_occurrence(
     session: AsyncSession, principal: Principal, occurrence_id: UUID
 ) -> Occurrence:
-    """A dose was given even if the assignment ended while the device was offline."""
+    """Include former assignments, because a device can sync a dose after its assignment ends."""
     if occurrences := await find_formerly_assigned_occurrences(session, principal, [occurrence_id]):
         return occurrences[occurrence_id]
     staff_occurrence = await get_staff_occurrence(session, principal, occurrence_id)

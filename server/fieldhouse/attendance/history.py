@@ -33,15 +33,15 @@ class History:
         return _find_newest(self._list_pickups())
 
     @property
-    def deciding_event(self) -> AttendanceEvent | None:
+    def effective_event(self) -> AttendanceEvent | None:
         """The event that determines the mark. A pickup replaces only an absent or missing one."""
-        event = self._find_deciding_mark()
+        event = self._find_effective_mark()
         has_attended = event is not None and event.mark in (Mark.PRESENT, Mark.LATE)
         return event if has_attended else self.pickup or event
 
     @property
     def mark(self) -> Mark | None:
-        return self.deciding_event.mark if self.deciding_event else None
+        return self.effective_event.mark if self.effective_event else None
 
     def find_pickup(self, pickup_id: UUID) -> AttendanceEvent | None:
         """Return None when the pickup is unknown or has been undone."""
@@ -55,7 +55,7 @@ class History:
             if event.type is AttendanceEventType.PICKUP and event.id not in undone_ids
         ]
 
-    def _find_deciding_mark(self) -> AttendanceEvent | None:
+    def _find_effective_mark(self) -> AttendanceEvent | None:
         """Return the newest individual mark, or else the first bulk mark since it was cleared."""
         newest = _find_newest(
             event for event in self.events if event.type is AttendanceEventType.MARK
@@ -93,7 +93,7 @@ async def load_histories(
 
 def update_record(record: AttendanceRecord, history: History) -> None:
     """Store in `record` the state that the non-empty `history` results in."""
-    event = history.deciding_event or history.events[-1]
+    event = history.effective_event or history.events[-1]
     pickup = history.pickup
     record.revision = history.events[-1].revision
     record.mark = history.mark

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.attendance.deadlines import ensure_timely_sync, validate_change_time
+from fieldhouse.attendance.deadlines import ensure_within_sync_deadline, validate_change_time
 from fieldhouse.attendance.history import AttendanceKey
 from fieldhouse.attendance.models import AttendanceEventType, Mark
 from fieldhouse.attendance.occurrences import (
@@ -79,7 +79,7 @@ class MarkValidator:
             raise ConflictError("not_on_roster", _("This person is no longer on the roster."))
         taken_at = validate_change_time(occurrence, mark.taken_at)
         if not is_pickup:
-            ensure_timely_sync(taken_at)
+            ensure_within_sync_deadline(taken_at)
         return ValidMark(mark, occurrence, entry, taken_at)
 
     def _get_occurrence(self, mark: QueuedMark) -> Occurrence:

@@ -174,8 +174,8 @@ def _build_absence_notice(change: AttendanceChange) -> Notice | None:
 def _build_replacement_notice(change: AttendanceChange) -> Notice | None:
     """Tell the user whose mark lost to a colleague's, whichever of the two arrived first."""
     has_changed_mark = change.after.mark is not change.before.mark
-    replaced = change.before.deciding_event if has_changed_mark else change.event
-    current = change.event if has_changed_mark else change.after.deciding_event
+    replaced = change.before.effective_event if has_changed_mark else change.event
+    current = change.event if has_changed_mark else change.after.effective_event
     if replaced is None or current is None or replaced.user_id == current.user_id:
         return None
     if replaced.mark in (None, change.after.mark):

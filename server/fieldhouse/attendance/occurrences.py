@@ -35,7 +35,7 @@ _MARKED_COUNT = (
     .where(AttendanceRecord.occurrence_id == Occurrence.id)
     .correlate(Occurrence)
 )
-# Children can already be there when an occurrence is cancelled on its own day.
+# An occurrence that is cancelled on its own day stays listed, for recording pickups.
 _NEEDS_ROSTER = or_(
     Occurrence.cancelled_at.is_(None),
     Occurrence.cancelled_at >= func.date_trunc("day", Occurrence.starts_at, Branch.timezone),
@@ -86,7 +86,7 @@ async def list_current_occurrences(
     session: AsyncSession, principal: Principal
 ) -> list[StaffOccurrence]:
     """Return the occurrences around the current time, the assigned ones first."""
-    return await _load_sessions(
+    return await _load_staff_occurrences(
         session,
         principal,
         Offering.kind.in_(LISTED_KINDS),
@@ -99,7 +99,7 @@ async def find_staff_occurrences(
     session: AsyncSession, principal: Principal, occurrence_ids: Collection[UUID]
 ) -> dict[UUID, StaffOccurrence]:
     """Return those of `occurrence_ids` that have a roster and that `principal` may see."""
-    staff_occurrences = await _load_sessions(
+    staff_occurrences = await _load_staff_occurrences(
         session, principal, Offering.kind.in_(ROSTER_KINDS), Occurrence.id.in_(occurrence_ids)
     )
     return {
@@ -137,7 +137,7 @@ def _build_range_condition(distance: timedelta) -> ColumnElement[bool]:
     return match_overlapping(now - distance, now + distance)
 
 
-async def _load_sessions(
+async def _load_staff_occurrences(
     session: AsyncSession, principal: Principal, *conditions: ColumnElement[bool]
 ) -> list[StaffOccurrence]:
     is_assigned = build_assignment_condition(principal).label("is_assigned")

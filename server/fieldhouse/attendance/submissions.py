@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.attendance.deadlines import ensure_timely_sync, validate_change_time
+from fieldhouse.attendance.deadlines import ensure_within_sync_deadline, validate_change_time
 from fieldhouse.attendance.models import RosterSubmission
 from fieldhouse.catalog.models import Occurrence
 
@@ -14,7 +14,7 @@ async def record_submission(
 ) -> None:
     """Keep the first submission of `occurrence`. Its marks stay editable until the deadline."""
     submitted_at = validate_change_time(occurrence, submitted_at)
-    ensure_timely_sync(submitted_at)
+    ensure_within_sync_deadline(submitted_at)
     await session.execute(
         insert(RosterSubmission)
         .values(occurrence_id=occurrence.id, user_id=user_id, submitted_at=submitted_at)

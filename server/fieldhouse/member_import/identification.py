@@ -46,7 +46,7 @@ def group_rows(rows: list[MemberRow], stored: StoredRecords) -> list[HouseholdRo
                 households[normalize_number(row.household_number)] = _find_household(row, stored)
         except InvalidFileError as error:
             problems += error.problems
-    if problems := problems + _list_repeated_persons(persons):
+    if problems := problems + _list_duplicate_persons(persons):
         raise InvalidFileError(problems)
     _add_renumbered_households(households, persons, stored)
 
@@ -100,7 +100,7 @@ def _is_match(row: MemberRow, person: Person) -> bool:
     return can_replace_number(person.member_number, row.member_number)
 
 
-def _list_repeated_persons(persons: dict[MemberRow, Person | None]) -> list[Problem]:
+def _list_duplicate_persons(persons: dict[MemberRow, Person | None]) -> list[Problem]:
     """A row without a number must differ by name or birth date, which identify it next time."""
     rows_by_identity: dict[object, MemberRow] = {}
     problems = []

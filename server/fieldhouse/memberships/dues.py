@@ -33,7 +33,7 @@ async def advance_memberships(session: AsyncSession, memberships: Sequence[Membe
     dues_periods, notices, end_dates = [], [], {}
     for membership in memberships:
         previous = membership.stored_schedule
-        if type_id := membership.outgrown_type_id:
+        if type_id := membership.rejected_type_id:
             notices.append(notifications.build_rejected_type_notice(membership, type_id))
         schedule, periods = membership.advance_to_today()
         subscription = membership.store_schedule(session, schedule)

@@ -60,7 +60,7 @@ class Membership:
     household: Household
     subscription: Subscription | None
     aid_grant: AidGrant | None
-    # The head's, in which invoices are written.
+    # The language of the household's head, in which invoices are written.
     language: Language
     member_count: int
     prices: PriceList
@@ -83,8 +83,8 @@ class Membership:
         return self.advance_to_today()[0]
 
     @property
-    def outgrown_type_id(self) -> UUID | None:
-        """The type of a change that is due, if the household has since grown too large for it."""
+    def rejected_type_id(self) -> UUID | None:
+        """The type of a due change, if the household now exceeds that type's size limit."""
         type_id = self.stored_schedule.get_type_id(self.today)
         is_change = type_id != self.household.membership_type_id
         return type_id if is_change and not self.fits_type(type_id) else None
@@ -92,7 +92,7 @@ class Membership:
     def advance_to_today(self) -> tuple[Schedule, list[Period]]:
         """Return today's schedule and the periods that have started since the stored one."""
         schedule = self.stored_schedule
-        if self.outgrown_type_id:
+        if self.rejected_type_id:
             schedule = replace(schedule, next_type_id=None)
         return advance_schedule(schedule, self.prices, until=self.today)
 

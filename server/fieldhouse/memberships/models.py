@@ -69,7 +69,7 @@ class Subscription(Base):
     hold_starts_on: Mapped[date | None]
     hold_month_count: Mapped[int] = mapped_column(default=0)
     held_months: Mapped[list[date]] = mapped_column(ARRAY(Date), server_default="{}")
-    # Derived from the schedule, so that the dues job finds its rows through an index.
+    # Schedule.next_event_on, stored so that the dues job finds its rows through an index.
     next_event_on: Mapped[date | None] = mapped_column(index=True)
     needs_price_notice: Mapped[bool] = mapped_column(default=False)
     # Set when a hold, an end or a type change applies, until its bookings have been cancelled.

@@ -164,7 +164,7 @@ def find_next_period(schedule: Schedule, prices: PriceList) -> Period | None:
 
 def _start_hold(schedule: Schedule, hold: Hold) -> Schedule:
     if schedule.status is not MembershipStatus.ACTIVE:
-        # The end of the hold would otherwise lift a status that the branch has set.
+        # Otherwise resuming would overwrite a `status` that the branch set directly.
         return replace(schedule, hold=None)
     return replace(
         schedule.shift_next_period(hold.month_count),

@@ -95,7 +95,7 @@ class AidGrant(Entity, Versioned):
 
     household_id: Mapped[UUID] = mapped_column(ForeignKey("households.id"), unique=True)
     percent: Mapped[int]
-    # The last date on which a purchase gets it.
+    # The last purchase date to which the grant applies.
     ends_on: Mapped[date]
 
     household: Mapped[Household] = relationship(lazy="raise")
@@ -105,5 +105,5 @@ class AidGrant(Entity, Versioned):
         return self.ends_on < get_current_date(self.household.branch.timezone)
 
     def __str__(self) -> str:
-        # The audit log stores this text and is open to admins who may not see aid.
+        # Omits `percent`: the audit log shows this label to admins who may not see aid.
         return "Financial aid"

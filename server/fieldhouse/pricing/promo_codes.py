@@ -1,4 +1,4 @@
-"""The spelling and the details of a promo code."""
+"""Normalization and editing of promo codes."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass

@@ -95,7 +95,7 @@ async def allocate_order(
     _join_order(registrations, order, hold_expires_at)
     session.add_all(registrations)
     await session.flush()
-    # After the flush, which deleted these people's rows from uq_participants_active_person.
+    # Must follow the flush, which frees these people's uq_participants_active_person keys.
     session.add_all(remaining_entries)
     return Allocation(registrations, remaining_entries, list(violations))
 

@@ -53,7 +53,7 @@ class OrderScope:
     named_registration: Registration
     # The order's registrations that have not ended, and `named_registration`.
     managed_registrations: list[Registration]
-    # Those for people whom the caller does not manage.
+    # The registrations for people whom the caller does not manage.
     other_registrations: list[Registration]
 
 

@@ -1,0 +1,1 @@
+"""Aggregates revenue, enrollment, attendance and memberships for the back office."""

@@ -1,4 +1,4 @@
-"""Takings by clerk and payment method."""
+"""Totals by clerk and payment method."""
 
 from dataclasses import dataclass
 from uuid import UUID
@@ -12,7 +12,7 @@ from fieldhouse.reports.scope import ReportScope
 
 
 @dataclass(frozen=True)
-class Takings:
+class ClerkTotals:
     # None for the gateway's transactions, and for desk payments that predate the column.
     clerk_id: UUID | None
     # None for refunds paid out at the desk, whatever the method of their payment.
@@ -27,19 +27,19 @@ class Takings:
         return self.taken_cents - self.refunded_cents - self.reversed_cents
 
 
-async def list_takings(
+async def list_clerk_totals(
     session: AsyncSession, scope: ReportScope, *, clerk_id: UUID | None = None
-) -> list[Takings]:
-    """Return the takings of `clerk_id`, or by default all takings."""
+) -> list[ClerkTotals]:
+    """Return the totals of `clerk_id`, or by default those of every clerk."""
     ledger = select_ledger(scope)
     statement = select(
         ledger.c.clerk_id,
-        case((~ledger.c.is_paid_out, ledger.c.method)).label("takings_method"),
+        case((~ledger.c.is_paid_out, ledger.c.method)).label("totals_method"),
         func.count(ledger.c.payment_id.distinct()).filter(ledger.c.type == EntryType.PAYMENT.value),
         sum_entries(ledger, EntryType.PAYMENT),
         -sum_entries(ledger, EntryType.REFUND),
         -sum_entries(ledger, EntryType.REVERSAL),
-    ).group_by(ledger.c.clerk_id, "takings_method")
+    ).group_by(ledger.c.clerk_id, "totals_method")
     if clerk_id:
         statement = statement.where(ledger.c.clerk_id == clerk_id)
-    return [Takings(*row) for row in await session.execute(statement.order_by("takings_method"))]
+    return [ClerkTotals(*row) for row in await session.execute(statement.order_by("totals_method"))]

@@ -44,7 +44,7 @@ def select_ledger(scope: ReportScope) -> Subquery:
     refunds = _select_entries(scope, EntryType.REFUND, Refund, Refund.completed_at).add_columns(
         -Refund.amount_cents, Refund.payout_clerk_id, Refund.status == RefundStatus.PAID_OUT
     )
-    # A reversal corrects the takings of the clerk who recorded the payment.
+    # A reversal has the `clerk_id` of the payment that it reverses.
     reversals = _select_entries(
         scope, EntryType.REVERSAL, PaymentAllocation, Payment.reversed_at
     ).add_columns(-PaymentAllocation.amount_cents, Payment.clerk_id, false())

@@ -29,7 +29,7 @@ class UnpaidFilter:
 
 @dataclass(frozen=True)
 class HouseholdBalance:
-    # The three are None for guests.
+    # The household's fields are None for guests' invoices.
     household_id: UUID | None
     name: str | None
     number: str | None

@@ -72,7 +72,7 @@ async def change_occurrences(
 
     Following occurrences receive only the values that differ from this occurrence's current ones,
     so a new room keeps a substitute who was arranged for a later date. If none differs, they
-    receive this occurrence's overrides: its values that differ from the usual ones.
+    receive this occurrence's overrides: its values that differ from the defaults.
     """
     selection = await lock_occurrences(session, occurrence_id, include_following=include_following)
     await lock_participants(session, selection.offerings)

@@ -12,7 +12,7 @@ from fieldhouse.catalog.scheduling import update_offering_span
 from fieldhouse.pricing.deposits import get_due_date
 from fieldhouse.registrations.models import Registration
 
-# Their date is the one on which they were added, not that of the service.
+# These lines' dates record when they were added, so they do not follow the offering.
 _ADJUSTMENT_TYPES = (LineType.CHARGE, LineType.CREDIT, LineType.WITHDRAWAL)
 
 

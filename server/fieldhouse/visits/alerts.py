@@ -1,4 +1,4 @@
-"""What staff should raise with a member at the door. An alert never denies admission."""
+"""The alerts that staff see at check-in. An alert never denies admission."""
 
 from dataclasses import dataclass
 from datetime import date
@@ -18,7 +18,7 @@ from fieldhouse.registrations.states import RegistrationState
 
 @dataclass(frozen=True)
 class Alerts:
-    # Of the whole household.
+    # Covers the whole household, not only this person.
     overdue_cents: int
     overdue_since: date | None
     unsigned_form_titles: list[str]

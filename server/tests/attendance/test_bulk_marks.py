@@ -42,7 +42,7 @@ async def test_older_individual_mark_replaces_a_stored_bulk_mark(
 
 
 @pytest.mark.parametrize("order", [(0, 1), (1, 0)], ids=["pickup_first", "bulk_first"])
-async def test_pickup_beats_a_bulk_absence(volunteer_client, occurrence, ava, june, order):
+async def test_pickup_overrides_a_bulk_absence(volunteer_client, occurrence, ava, june, order):
     marks = [
         build_mark(occurrence, ava, pickup_adult=june, minutes_ago=5),
         build_bulk_mark(occurrence, ava, "absent"),

@@ -95,7 +95,7 @@ async def test_reported_absence_appears_on_the_roster(
     assert await get_absence_note(volunteer_client, occurrence) == "Dentist"
 
 
-async def test_repeated_report_succeeds(session, client, occurrence, ava):
+async def test_duplicate_report_succeeds(session, client, occurrence, ava):
     await report_absence(session, client, occurrence, ava)
 
     assert (await report_absence(session, client, occurrence, ava)).status_code == 204

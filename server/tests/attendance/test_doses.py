@@ -18,13 +18,15 @@ def url(occurrence):
     return f"/sessions/{occurrence.id}/doses/{uuid4()}"
 
 
-async def test_dose_records_its_giver(volunteer_client, url, ava):
+async def test_dose_records_who_gave_it(volunteer_client, url, ava):
     response = await volunteer_client.put(url, json=build_dose(ava))
 
     assert response.json()["givenByName"] == "Sam Lindqvist"
 
 
-async def test_repeated_request_stores_and_notifies_once(session, volunteer_client, url, head, ava):
+async def test_duplicate_request_stores_and_notifies_once(
+    session, volunteer_client, url, head, ava
+):
     await volunteer_client.put(url, json=build_dose(ava))
 
     await volunteer_client.put(url, json=build_dose(ava))

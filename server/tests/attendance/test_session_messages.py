@@ -36,7 +36,7 @@ async def test_household_with_two_children_is_notified_once(
     assert await list_notification_bodies(session, head) == [TEXT]
 
 
-async def test_repeated_request_sends_one_mail(session, head, staff_client, occurrence):
+async def test_duplicate_request_sends_one_mail(session, head, staff_client, occurrence):
     await send_message(staff_client, occurrence)
     await send_message(staff_client, occurrence)
 

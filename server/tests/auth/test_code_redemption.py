@@ -48,7 +48,7 @@ async def test_token_response_follows_rfc_6749(oauth, code):
     assert response.headers["cache-control"] == "no-store"
 
 
-async def test_code_works_once(oauth, code):
+async def test_code_is_single_use(oauth, code):
     await oauth.redeem_code(code)
 
     response = await oauth.redeem_code(code)

@@ -58,7 +58,7 @@ async def test_opening_the_link_does_not_consume_it(browser, reset_url):
     assert "Password saved" in (await browser.post(reset_url, data=NEW_PASSWORD_FORM)).text
 
 
-async def test_link_works_once_for_simultaneous_requests(browser, reset_url):
+async def test_link_is_single_use_for_simultaneous_requests(browser, reset_url):
     responses = await asyncio.gather(
         *(browser.post(reset_url, data=NEW_PASSWORD_FORM) for _ in range(3))
     )

@@ -41,7 +41,7 @@ async def test_retry_days_after_a_lost_response_keeps_the_session(oauth, refresh
 
 
 @pytest.mark.parametrize("index", [0, 1])
-async def test_either_result_of_overlapping_refreshes_works(oauth, refresh_token, index):
+async def test_either_result_of_overlapping_refreshes_is_valid(oauth, refresh_token, index):
     tokens = await asyncio.gather(
         oauth.rotate_token(refresh_token),
         oauth.rotate_token(refresh_token),

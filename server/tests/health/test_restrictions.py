@@ -56,7 +56,7 @@ async def test_entry_applies_to_the_named_siblings(client, ava, theo):
     assert await list_names(client, theo, "pickupRestrictions") == ["Victor Castillo"]
 
 
-async def test_repeated_entry_is_stored_once(client, ava):
+async def test_duplicate_entry_is_stored_once(client, ava):
     await post_restriction(client, ava, name="Victor Castillo")
 
     await post_restriction(client, ava, name="victor castillo")

@@ -53,13 +53,13 @@ async def summary_url(post_summary):
     return f"/guardian-summaries/{summary['id']}"
 
 
-async def test_report_alerts_the_branchs_staff(session, staff, volunteer_client, occurrence):
+async def test_report_alerts_the_branch_staff(session, staff, volunteer_client, occurrence):
     await post_incident(volunteer_client, sessionId=str(occurrence.id), type="injury")
 
     assert await list_unread_titles(session, staff) == ["New incident: injury"]
 
 
-async def test_report_is_mailed_to_the_branchs_admins(session, branch, staff_client):
+async def test_report_is_mailed_to_the_branch_admins(session, branch, staff_client):
     admin = await create_branch_admin(session, branch)
 
     await post_incident(staff_client, type="injury")

@@ -170,7 +170,7 @@ async def test_booking_after_the_hold_stays(session, branch, head, apply_change,
     assert await get_state_on("2027-02-01", booking) == "confirmed"
 
 
-async def test_paid_registration_outlasts_the_membership(
+async def test_paid_registration_stays_after_the_membership_ends(
     apply_change, paid_registration, get_state_on
 ):
     await apply_change("cancel")

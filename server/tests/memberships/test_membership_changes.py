@@ -31,7 +31,7 @@ async def test_type_that_is_too_small_is_refused_at_its_field(request_change, ad
     }
 
 
-async def test_household_that_outgrows_its_next_type_keeps_the_current_one(
+async def test_household_too_large_for_its_next_type_keeps_the_current_one(
     session, household, apply_change, bill_on, adult_type
 ):
     await apply_change("change_type", membershipTypeId=str(adult_type.id))

@@ -21,7 +21,7 @@ async def test_instant_rental_is_approved_and_charged(client, gateway, court, te
     assert (response.json()["status"], list_charged_amounts(gateway)) == ("approved", [1750])
 
 
-async def test_repeated_instant_rental_is_charged_once(client, gateway, court, terms, card):
+async def test_duplicate_instant_rental_is_charged_once(client, gateway, court, terms, card):
     terms.is_approved_instantly = True
     first = await post_rental(client, court, card, idempotency_key="same")
 

@@ -9,8 +9,8 @@ async def export_report(client, name, **parameters):
     return read_csv_rows(await client.get(f"/admin/{name}-report/export", params=parameters))
 
 
-async def load_figures(client, name, **parameters):
-    """Return the text of the headline figures by label."""
+async def load_metrics(client, name, **parameters):
+    """Return the text of the headline metrics by label."""
     response = await client.get(f"/admin/{name}-report", params=parameters)
     return dict(re.findall(r"<dt>(.*?)</dt><dd[^>]*>(.*?)</dd>", response.text))
 

@@ -1,0 +1,1 @@
+"""The pages that upload, map and confirm a member file."""

@@ -39,9 +39,9 @@ class AttendanceReportView(ReportView[CategoryForm]):
             Series(label, color, [outcomes[outcome] for outcomes in counts.by_interval.values()])
             for outcome, (label, color) in _LABEL_AND_COLOR_BY_OUTCOME.items()
         ]
-        figure_labels = ("% attended", "Attended", "No-shows", "Not marked")
+        metric_labels = ("% attended", "Attended", "No-shows", "Not marked")
         return Report(
-            figures={label: totals[label] for label in figure_labels},
+            metrics={label: totals[label] for label in metric_labels},
             chart=Chart("People expected", format_interval_labels(scope), series),
             table=Table(
                 text_headings=["Title", "Branch"],

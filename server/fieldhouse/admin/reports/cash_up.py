@@ -15,7 +15,7 @@ from fieldhouse.admin.reports.periods import Period
 from fieldhouse.admin.reports.report_view import ReportView
 from fieldhouse.admin.reports.values import Money, Value
 from fieldhouse.billing.models import PaymentMethod
-from fieldhouse.reports.cash_up import Takings, list_takings
+from fieldhouse.reports.cash_up import ClerkTotals, list_clerk_totals
 from fieldhouse.reports.scope import ReportScope
 
 _COLOR_BY_METHOD = {
@@ -43,18 +43,18 @@ class CashUpReportView(ReportView[PeriodForm]):
         self, context: AdminContext, scope: ReportScope, form: PeriodForm
     ) -> Report:
         clerk_id = None if context.has_permission(Permission.READ_FINANCES) else context.account.id
-        takings = await list_takings(context.session, scope, clerk_id=clerk_id)
+        clerk_totals = await list_clerk_totals(context.session, scope, clerk_id=clerk_id)
         accounts = await context.session.execute(select(AdminAccount.id, AdminAccount.name))
         names = {account.id: account.name for account in accounts}
-        takings.sort(key=lambda item: _format_clerk(item, names))
-        totals = _sum_takings(takings)
+        clerk_totals.sort(key=lambda item: _format_clerk(item, names))
+        totals = _sum_clerk_totals(clerk_totals)
         rows = []
-        for item in takings:
+        for item in clerk_totals:
             labels = [_format_clerk(item, names), _format_method(item.method)]
-            rows.append(TableRow([*labels, *_sum_takings([item]).values()]))
+            rows.append(TableRow([*labels, *_sum_clerk_totals([item]).values()]))
         return Report(
-            figures={label: totals[label] for label in ("Net", "Taken", "Refunded", "Reversed")},
-            chart=_build_chart(takings, names),
+            metrics={label: totals[label] for label in ("Net", "Taken", "Refunded", "Reversed")},
+            chart=_build_chart(clerk_totals, names),
             table=Table(
                 text_headings=["Clerk", "Method"],
                 numeric_headings=list(totals),
@@ -64,33 +64,33 @@ class CashUpReportView(ReportView[PeriodForm]):
         )
 
 
-def _sum_takings(takings: Sequence[Takings]) -> dict[str, Value]:
+def _sum_clerk_totals(clerk_totals: Sequence[ClerkTotals]) -> dict[str, Value]:
     return {
-        "Payments": sum(item.payment_count for item in takings),
-        "Taken": Money(sum(item.taken_cents for item in takings)),
-        "Refunded": Money(sum(item.refunded_cents for item in takings)),
-        "Reversed": Money(sum(item.reversed_cents for item in takings)),
-        "Net": Money(sum(item.net_cents for item in takings)),
+        "Payments": sum(item.payment_count for item in clerk_totals),
+        "Taken": Money(sum(item.taken_cents for item in clerk_totals)),
+        "Refunded": Money(sum(item.refunded_cents for item in clerk_totals)),
+        "Reversed": Money(sum(item.reversed_cents for item in clerk_totals)),
+        "Net": Money(sum(item.net_cents for item in clerk_totals)),
     }
 
 
-def _build_chart(takings: Sequence[Takings], names: Mapping[UUID, str]) -> Chart:
+def _build_chart(clerk_totals: Sequence[ClerkTotals], names: Mapping[UUID, str]) -> Chart:
     cents: Counter[tuple[str, PaymentMethod | None]] = Counter()
-    for item in takings:
+    for item in clerk_totals:
         cents[_format_clerk(item, names), item.method] += item.net_cents
     clerks = sorted({clerk for clerk, _method in cents})
     series = [
         Series(_format_method(method), color, [cents[clerk, method] for clerk in clerks])
         for method, color in _COLOR_BY_METHOD.items()
-        if any(item.method == method for item in takings)
+        if any(item.method == method for item in clerk_totals)
     ]
     return Chart("Net takings by clerk", clerks, series, is_money=True, is_horizontal=True)
 
 
-def _format_clerk(takings: Takings, names: Mapping[UUID, str]) -> str:
-    if takings.clerk_id:
-        return names[takings.clerk_id]
-    return "Online" if takings.method == PaymentMethod.CARD else "Not recorded"
+def _format_clerk(clerk_totals: ClerkTotals, names: Mapping[UUID, str]) -> str:
+    if clerk_totals.clerk_id:
+        return names[clerk_totals.clerk_id]
+    return "Online" if clerk_totals.method == PaymentMethod.CARD else "Not recorded"
 
 
 def _format_method(method: PaymentMethod | None) -> str:

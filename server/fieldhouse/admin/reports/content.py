@@ -53,7 +53,7 @@ class Table:
 @dataclass(frozen=True, kw_only=True)
 class Report:
     # The headline values by label.
-    figures: Mapping[str, Value]
+    metrics: Mapping[str, Value]
     chart: Chart
     table: Table
     # The label and URL of the page's primary button.

@@ -38,7 +38,7 @@ class EnrollmentReportView(ReportView[EnrollmentForm]):
         )
         totals = _sum_spots(enrollments)
         return Report(
-            figures={
+            metrics={
                 label: totals[label] for label in ("Enrolled", "% full", "Open", "Waitlisted")
             },
             chart=_build_chart(enrollments),

@@ -53,7 +53,7 @@ class MembershipReportView(ReportView[MembershipForm]):
             for start, item in zip(scope.interval_starts, counts, strict=True)
         ]
         return Report(
-            figures={
+            metrics={
                 "Active": active_count,
                 "Joined": joined_count,
                 "Cancelled": cancelled_count,

@@ -37,7 +37,7 @@ class RevenueReportView(ReportView[PeriodForm]):
             series.append(Series(label, category, cents))
             rows.append(TableRow([label, *_list_amounts(revenue, total)], color=category))
         return Report(
-            figures={
+            metrics={
                 "Collected": Money(total.collected_cents),
                 "Refunded": Money(total.refunded_cents),
                 "Aid and discounts": Money(await sum_discounts(context.session, scope)),

@@ -61,7 +61,7 @@ class UnpaidReportView(ReportView[UnpaidForm]):
         ]
         can_remind = any(balance.can_be_reminded for balance in balances)
         return Report(
-            figures={
+            metrics={
                 "Overdue": Money(sum(overdue_cents)),
                 "Over 90 days": Money(overdue_cents[-1]),
                 "Not yet due": Money(current_cents),

@@ -46,7 +46,7 @@ class VisitReportView(ReportView[VisitForm]):
             for (name, branch_counts), color in zip(counts_by_branch.items(), cycle(_BRANCH_COLORS))
         ]
         return Report(
-            figures={
+            metrics={
                 "Visits": counts.total(),
                 "Daily average": _calculate_daily_average(counts.total(), day_count),
                 "Busiest hour": _format_hour(counts.most_common(1)[0][0]) if counts else None,

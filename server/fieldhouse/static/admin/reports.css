@@ -54,7 +54,7 @@
   text-decoration: none;
 }
 
-.report-figures {
+.report-metrics {
   display: grid;
   grid-template-columns: repeat(2, minmax(0, 1fr));
   gap: 16px;
@@ -65,24 +65,24 @@
   print-color-adjust: exact;
 }
 
-.report-figures div {
+.report-metrics div {
   display: flex;
   flex-direction: column-reverse;
   justify-content: start;
 }
 
-.report-figures dt {
+.report-metrics dt {
   color: var(--on-header-secondary);
 }
 
-.report-figures dd {
+.report-metrics dd {
   font-family: Montserrat, sans-serif;
   font-size: clamp(1.25rem, 2.8vw, 2.25rem);
   font-weight: 700;
   line-height: 1.25;
 }
 
-.report-figures div:first-child dd {
+.report-metrics div:first-child dd {
   color: var(--accent);
 }
 
@@ -246,7 +246,7 @@
 }
 
 @media (width >= 1000px) {
-  .report-figures {
+  .report-metrics {
     grid-template-columns: repeat(4, minmax(0, 1fr));
   }
 }

@@ -60,6 +60,6 @@ async def _cancel_program_occurrences(
         .where(Occurrence.id.in_([occurrence.id for occurrence in occurrences]))
         .values(cancelled_at=get_current_time())
     )
-    # Only a program that loses its first or last occurrence causes a statement.
+    # This executes SQL only if the first or last occurrence was cancelled.
     for program in {occurrence.offering for occurrence in occurrences}:
         await move_offering(session, program)

@@ -14,7 +14,7 @@ from fieldhouse.timetable.substitutes import get_regular_instructor
 
 RecordT = TypeVar("RecordT", bound=Entity)
 
-# The history of one row. A copy carries every other column.
+# The columns that belong to one row's history. `copy_record` copies all others.
 UNCOPIED_COLUMNS = frozenset(
     {"id", "version", "cancelled_at", "closure_id", "publishes_at", "regular_instructor"}
 )

@@ -28,7 +28,7 @@ _NOTHING_SCHEDULED = _("Nothing is scheduled in these dates.")
 
 
 async def load_source(session: AsyncSession, listing: Offering | ClassSeries) -> CopySource:
-    """A class series gives its upcoming dates, or its last year if less than a week is left."""
+    """For a class series, load its upcoming dates, or its last year if under a week is left."""
     branch = listing.branch
     if isinstance(listing, Offering):
         sources = await load_offering_sources(session, branch, Offering.id == listing.id)
@@ -100,7 +100,7 @@ async def resolve_repeat_group(
 def build_repeat_requests(
     source: CopySource, group: ProgramGroup, offsets: Sequence[timedelta]
 ) -> list[CopyRequest]:
-    """Registration opens at the same time for the whole group."""
+    """Return a request for each offset. Every copy keeps the `registration_opens_at`."""
     return [
         CopyRequest(
             source=source,

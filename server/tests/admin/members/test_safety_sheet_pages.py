@@ -53,7 +53,9 @@ async def test_opening_a_file_is_logged(session, settings, admin_client, head, a
     assert action == "View safety sheet file"
 
 
-async def test_other_branchs_admin_gets_404(admin_client, admin_account, other_branch, sheet_url):
+async def test_admin_of_another_branch_gets_404(
+    admin_client, admin_account, other_branch, sheet_url
+):
     admin_account.branches = [other_branch]
 
     assert (await admin_client.get(sheet_url)).status_code == 404

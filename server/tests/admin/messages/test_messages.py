@@ -92,7 +92,7 @@ async def test_group_message_reaches_a_household_once(
     assert await list_mail_subjects(session, head.email) == ["Bring water"]
 
 
-async def test_repeated_confirmation_sends_once(session, admin_client, offering, head):
+async def test_duplicate_confirmation_sends_once(session, admin_client, offering, head):
     preview = await preview_message(admin_client, "roster", offering)
 
     await admin_client.confirm_preview(preview)

@@ -11,7 +11,7 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.memberships.models import MembershipTerm, TermOrigin
 from fieldhouse.registrations.states import RegistrationStatus
 from fieldhouse.visits.models import Visit
-from tests.support.reports import export_report, load_figures, select_columns
+from tests.support.reports import export_report, load_metrics, select_columns
 
 
 async def create_term(session, branch, origin, starts_on, ends_on=None):
@@ -47,11 +47,11 @@ async def test_memberships_are_filtered_by_type(session, admin_client, branch):
     household = await create_term(session, branch, TermOrigin.SALE, date(2026, 11, 1))
     await create_term(session, branch, TermOrigin.SALE, date(2026, 11, 1))
 
-    figures = await load_figures(
+    metrics = await load_metrics(
         admin_client, "membership", membership_type_id=household.membership_type_id
     )
 
-    assert figures["Active"] == "1"
+    assert metrics["Active"] == "1"
 
 
 async def test_enrollment_counts_confirmed_and_waitlisted_spots(
@@ -62,9 +62,9 @@ async def test_enrollment_counts_confirmed_and_waitlisted_spots(
     await create_registration(session, program, status=RegistrationStatus.WAITLISTED)
     await create_registration(session, program, status=RegistrationStatus.CANCELLED)
 
-    figures = await load_figures(admin_client, "enrollment")
+    metrics = await load_metrics(admin_client, "enrollment")
 
-    assert figures == {"Enrolled": "2", "% full": "50%", "Open": "2", "Waitlisted": "1"}
+    assert metrics == {"Enrolled": "2", "% full": "50%", "Open": "2", "Waitlisted": "1"}
 
 
 async def test_enrollment_sums_the_dates_of_a_class(session, admin_client, branch):
@@ -141,6 +141,6 @@ async def test_weekday_filter_averages_over_that_weekday(session, admin_client, 
     add_visit(session, branch, "2027-01-11T09:00-06:00")
     add_visit(session, branch, "2027-01-10T09:00-06:00")
 
-    figures = await load_figures(admin_client, "visit", first_date="2027-01-01", weekday=1)
+    metrics = await load_metrics(admin_client, "visit", first_date="2027-01-01", weekday=1)
 
-    assert (figures["Visits"], figures["Daily average"]) == ("1", "0.5")
+    assert (metrics["Visits"], metrics["Daily average"]) == ("1", "0.5")

@@ -13,7 +13,7 @@ from fieldhouse.billing.models import LineType, PaymentMethod, RevenueCategory
 from fieldhouse.billing.refunds import mark_refund_paid_out
 from fieldhouse.billing.reversals import reverse_payment
 from tests.support.desk import read_csv_rows
-from tests.support.reports import export_report, load_figures, select_columns
+from tests.support.reports import export_report, load_metrics, select_columns
 
 
 async def pay_at_desk(session, invoice, amount_cents, clerk, method=PaymentMethod.CASH):
@@ -111,12 +111,12 @@ async def test_dates_are_local_to_each_branch(
         payment = await pay_at_desk(session, paid_invoice, amount_cents, admin_account)
         payment.created_at = datetime.fromisoformat("2027-01-01T00:30-06:00")
 
-    figures = await load_figures(global_admin_client, "revenue", last_date="2026-12-31")
+    metrics = await load_metrics(global_admin_client, "revenue", last_date="2026-12-31")
 
-    assert figures["Collected"] == "$2.00"
+    assert metrics["Collected"] == "$2.00"
 
 
-async def test_figures_sum_the_discounts_and_balances_of_issued_invoices(
+async def test_metrics_sum_the_discounts_and_balances_of_issued_invoices(
     session, admin_client, admin_account, head
 ):
     line_items = [
@@ -128,9 +128,9 @@ async def test_figures_sum_the_discounts_and_balances_of_issued_invoices(
     invoice = await create_open_invoice(session, head, line_items=line_items)
     await pay_at_desk(session, invoice, 500, admin_account)
 
-    figures = await load_figures(admin_client, "revenue")
+    metrics = await load_metrics(admin_client, "revenue")
 
-    assert (figures["Aid and discounts"], figures["Unpaid"]) == ("$35.00", "$60.00")
+    assert (metrics["Aid and discounts"], metrics["Unpaid"]) == ("$35.00", "$60.00")
 
 
 async def test_cash_up_is_split_by_clerk_and_method(global_admin_client, transactions):
@@ -144,11 +144,11 @@ async def test_cash_up_is_split_by_clerk_and_method(global_admin_client, transac
     ]
 
 
-async def test_front_desk_sees_only_their_own_takings(
+async def test_front_desk_sees_only_their_own_totals(
     session, create_admin_client, admin_account, branch, invoice
 ):
     clerk = await create_branch_admin(session, branch, role=AdminRole.FRONT_DESK)
     await pay_at_desk(session, invoice, 100, clerk)
     await pay_at_desk(session, invoice, 200, admin_account)
 
-    assert (await load_figures(await create_admin_client(clerk), "cash-up"))["Net"] == "$1.00"
+    assert (await load_metrics(await create_admin_client(clerk), "cash-up"))["Net"] == "$1.00"

@@ -8,7 +8,7 @@ from fieldhouse.notifications.models import Notification
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.reports import reminders
 from tests.support.admin import read_text
-from tests.support.reports import export_report, load_figures
+from tests.support.reports import export_report, load_metrics
 
 REMINDER_PATH = "/admin/unpaid-report/remind"
 
@@ -49,7 +49,7 @@ async def test_part_payment_reduces_the_balance(session, admin_client, gateway, 
     invoice = await create_overdue_invoice(session, head)
     await create_card_payment(session, gateway, invoice, card, amount_cents=1001)
 
-    assert (await load_figures(admin_client, "unpaid"))["Overdue"] == "$34.99"
+    assert (await load_metrics(admin_client, "unpaid"))["Overdue"] == "$34.99"
 
 
 async def test_confirmation_counts_only_overdue_invoices(session, admin_client, head, other_head):

@@ -24,8 +24,8 @@
 {% elif not rows %}
   {{ ui.empty_state(view.empty_text ~ " Try other filters.", "Nothing to report") }}
 {% else %}
-  <dl class="report-figures">
-    {% for label, value in report.figures.items() %}
+  <dl class="report-metrics">
+    {% for label, value in report.metrics.items() %}
     <div><dt>{{ label }}</dt><dd title="{{ format_value(value, context.currency) }}">{{ format_headline(value, context.currency) }}</dd></div>
     {% endfor %}
   </dl>
