@@ -278,7 +278,7 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "downloadStatement": {"path": {"year": 2027}},
     "mailStatement": {"path": {"year": 2027}},
     "saveCard": {"header": _KEY, "path": {"card_id": "$card"}},
-    "setDefaultCard": {"path": {"card_id": "$card"}},
+    "setDefaultCard": {"header": _KEY, "path": {"card_id": "$card"}},
     "getAutopay": {},
     "setDuesAutopay": {"header": _KEY, "json": {"cardId": "$card"}},
     "setPurchaseAutopay": {
@@ -326,7 +326,7 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
         "json": {"personId": "$camper", "text": "Ben scraped a knee."},
     },
     "getGuardianSummary": {"path": {"id": "$guardian_summary"}},
-    "acknowledgeGuardianSummary": {"path": {"id": "$guardian_summary"}},
+    "acknowledgeGuardianSummary": {"header": _KEY, "path": {"id": "$guardian_summary"}},
     "downloadSafetySheetFile": {"path": {"id": "$camp_day", "upload_id": "$camper_file"}},
     "logDose": {"path": {"id": "$camp_day", "dose_id": _DOSE_ID}, "json": _DOSE},
     "downloadIncidentPhoto": {"path": {"id": "$incident", "upload_id": "$incident_photo"}},

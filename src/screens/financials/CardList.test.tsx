@@ -59,13 +59,15 @@ test('looks up a saved card whose response is lost', async () => {
   expect(await screen.findByText('Card saved')).toBeOnTheScreen()
 })
 
-test('says that the default may have changed when the response is lost', async () => {
-  mockLostResponse('PUT /cards/:id/default')
+test('looks up a new default whose response is lost', async () => {
+  const { reportApplied } = mockLostResponse('PUT /cards/:id/default')
   await renderList([createCard({ isDefault: false })])
-
   await pressButton('Make default: Visa ending in 4242')
+  await screen.findByText(CHECKING_TITLE)
 
-  expect(await screen.findByText(/may already have gone through/)).toBeOnTheScreen()
+  reportApplied('setDefaultCard', null)
+
+  expect(await screen.findByText('Default card changed')).toBeOnTheScreen()
 })
 
 test('looks up a removal whose response is lost', async () => {

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { getErrorMessage } from '../../api/errors'
-import { useSetDefaultCardMutation, type CardResponse } from '../../api/generated'
+import type { CardResponse } from '../../api/generated'
 import { CardBrandMark, describeCard, describeCardExpiry } from '../../checkout/payments'
 import {
   Button,
@@ -10,17 +9,20 @@ import {
   ListRow,
   useOfflineReason,
   useSnackbar,
+  WriteNotice,
   type TagProps,
 } from '../../components'
 import { spacing } from '../../theme'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 
 type Props = { card: CardResponse; onRemove: () => void }
 
 export function CardRow({ card, onRemove }: Props) {
-  const { t } = useTranslation('financials')
+  const { t } = useTranslation(['financials', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const [setDefaultCard, { isLoading }] = useSetDefaultCardMutation()
+  const write = useIdempotentWrite('setDefaultCard', {
+ scope: card.id, onSuccess: () => showSnackbar(t('cards.defaultChanged')) })
   const name = describeCard(card.brand, card.last4)
   const expiry = describeCardExpiry(card)
 
@@ -29,13 +31,12 @@ export function CardRow({ card, onRemove }: Props) {
     return card.isDefault ? [{ label: t('cards.default'), tone: 'success', icon: 'check' }] : []
   }
 
-  async function makeCardDefault() {
-    const { error } = await setDefaultCard({ cardId: card.id })
-    showSnackbar(error ? getErrorMessage(error) : t('cards.defaultChanged'))
-  }
+  function makeCardDefault() {
+ write.send({ cardId: card.id }, t('requests:subjects.defaultCard', { card: name }))
+ }
 
   return (
-    <ListRow
+<><ListRow
       leading={<CardBrandMark brand={card.brand} muted={card.isExpired} />}
       title={name}
       subtitle={card.isExpired ? null : expiry}
@@ -53,16 +54,18 @@ export function CardRow({ card, onRemove }: Props) {
           variant="outline"
           label={t('cards.makeDefault')}
           aria-label={t('cards.makeDefaultNamed', { card: name })}
-          loading={isLoading}
+          loading={write.isLocked}
           disabled={Boolean(offlineReason)}
           onPress={makeCardDefault}
           style={styles.button}
         />
       )}
     </ListRow>
+<WriteNotice write={write} style={styles.notice} /></>
   )
 }
 
 const styles = StyleSheet.create({
   button: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  notice: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
 })

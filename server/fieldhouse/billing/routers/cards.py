@@ -73,10 +73,12 @@ async def save_card(
 
 
 @router.put("/cards/{card_id}/default", status_code=204)
+@register_result_loader(load_empty_result)
 async def set_default_card(
-    card_id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+    card_id: UUID, write: OptionalKeyWrite, principal: CurrentPrincipal, session: DatabaseSession
 ) -> None:
-    await cards.set_default_card(session, user_id=principal.user_id, card_id=card_id)
+    if await write.claim_key(session):
+        await cards.set_default_card(session, user_id=principal.user_id, card_id=card_id)
 
 
 @router.delete("/cards/{card_id}", status_code=204)

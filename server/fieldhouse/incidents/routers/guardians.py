@@ -3,10 +3,14 @@
 from uuid import UUID
 
 from fastapi import APIRouter
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.missing_phones import list_enrolled_children_without_phone
 from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.auth.principal import Principal
 from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.idempotency.dependencies import OptionalKeyWrite
+from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.incidents import guardian_summaries
 from fieldhouse.incidents.schemas import (
     GuardianSummaryDetail,
@@ -27,11 +31,8 @@ async def get_safety_alerts(principal: CurrentPrincipal, session: DatabaseSessio
     )
 
 
-@router.get("/guardian-summaries/{id}")
-async def get_guardian_summary(
-    id: UUID, principal: CurrentPrincipal, session: DatabaseSession
-) -> GuardianSummaryDetail:
-    summary = await guardian_summaries.get_summary(session, principal, id)
+async def _load_summary_detail(session: AsyncSession, principal: Principal, summary_id: UUID) -> GuardianSummaryDetail:
+    summary = await guardian_summaries.get_summary(session, principal, summary_id)
     incident = summary.incident
     return GuardianSummaryDetail(
         **dict(GuardianSummaryResponse.model_validate(summary)),
@@ -42,9 +43,19 @@ async def get_guardian_summary(
     )
 
 
-@router.put("/guardian-summaries/{id}/acknowledgement")
-async def acknowledge_guardian_summary(
+@router.get("/guardian-summaries/{id}")
+async def get_guardian_summary(
     id: UUID, principal: CurrentPrincipal, session: DatabaseSession
 ) -> GuardianSummaryDetail:
-    await guardian_summaries.acknowledge_summary(session, principal, id)
-    return await get_guardian_summary(id, principal, session)
+    return await _load_summary_detail(session, principal, id)
+
+
+@router.put("/guardian-summaries/{id}/acknowledgement")
+@register_result_loader(_load_summary_detail)
+async def acknowledge_guardian_summary(
+    id: UUID, write: OptionalKeyWrite, principal: CurrentPrincipal, session: DatabaseSession
+) -> GuardianSummaryDetail:
+    if await write.claim_key(session):
+        await guardian_summaries.acknowledge_summary(session, principal, id)
+        write.record_result(id)
+    return await _load_summary_detail(session, principal, id)

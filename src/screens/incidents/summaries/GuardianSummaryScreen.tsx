@@ -1,9 +1,8 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import {
-  useAcknowledgeGuardianSummaryMutation,
-  useGetGuardianSummaryQuery,
+import {  useGetGuardianSummaryQuery,
   type GuardianSummaryDetail,
 } from '../../../api/generated'
 import {
@@ -11,7 +10,6 @@ import {
   Button,
   CallButton,
   DetailSkeleton,
-  ErrorNotice,
   Header,
   ListRow,
   Notice,
@@ -22,20 +20,23 @@ import {
   SectionHeader,
   Text,
   useOfflineReason,
+  WriteNotice,
 } from '../../../components'
 import { formatDateTime, formatFullName, joinDetails } from '../../../formatting'
 import type { ScreenProps } from '../../../navigation/params'
 import { spacing } from '../../../theme'
+import { useIdempotentWrite } from '../../../writes/useIdempotentWrite'
 
 export function GuardianSummaryScreen({ route }: ScreenProps<'GuardianSummary'>) {
   const id = route.params.summaryId
-  const { t } = useTranslation('incidents')
+  const { t } = useTranslation(['incidents', 'requests'])
   const offlineReason = useOfflineReason()
   const query = useGetGuardianSummaryQuery({ id })
-  const [acknowledgeSummary, request] = useAcknowledgeGuardianSummaryMutation()
+  const [acknowledgedSummary, setAcknowledgedSummary] = useState<GuardianSummaryDetail>()
+const write = useIdempotentWrite('acknowledgeGuardianSummary', { scope: id, onSuccess: setAcknowledgedSummary })
 
   function renderSummary(summary: GuardianSummaryDetail) {
-    const { person, branch, acknowledgedAt, acknowledgedByName } = request.data ?? summary
+    const { person, branch, acknowledgedAt, acknowledgedByName } = acknowledgedSummary ?? summary
     return (
       <>
         <ScrollContent onRefresh={query.refetch}>
@@ -62,7 +63,7 @@ export function GuardianSummaryScreen({ route }: ScreenProps<'GuardianSummary'>)
           />
         </ScrollContent>
         <ScreenFooter>
-          <ErrorNotice error={acknowledgedAt ? undefined : request.error} />
+          {!acknowledgedAt && <WriteNotice write={write} />}
           {acknowledgedAt ? (
             <Notice
               tone="success"
@@ -75,9 +76,9 @@ export function GuardianSummaryScreen({ route }: ScreenProps<'GuardianSummary'>)
             <Button
               label={t('guardian.acknowledge')}
               caption={t('guardian.acknowledgeHint')}
-              loading={request.isLoading}
+              loading={write.isLocked}
               disabledReason={offlineReason}
-              onPress={() => acknowledgeSummary({ id })}
+              onPress={() => write.send({ id }, t('requests:subjects.acknowledgement'))}
             />
           )}
         </ScreenFooter>
