@@ -911,6 +911,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/cards/${encodeURIComponent(String(queryArg.cardId))}/default`,
           method: 'PUT',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['cards'],
       }),
@@ -1189,6 +1192,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/guardian-summaries/${encodeURIComponent(String(queryArg.id))}/acknowledgement`,
           method: 'PUT',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['family'],
       }),
@@ -1776,6 +1782,7 @@ export type SaveCardApiArg = {
 export type SetDefaultCardApiResponse = unknown
 export type SetDefaultCardApiArg = {
   cardId: string
+  'Idempotency-Key'?: string | null
 }
 export type DeleteCardApiResponse = unknown
 export type DeleteCardApiArg = {
@@ -1937,6 +1944,7 @@ export type AcknowledgeGuardianSummaryApiResponse =
   /** status 200 Successful Response */ GuardianSummaryDetail
 export type AcknowledgeGuardianSummaryApiArg = {
   id: string
+  'Idempotency-Key'?: string | null
 }
 export type ListTasksApiResponse = /** status 200 Successful Response */ PageTaskResponse
 export type ListTasksApiArg = {
