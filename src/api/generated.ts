@@ -157,6 +157,9 @@ const injectedRtkApi = api
           url: `/persons/${encodeURIComponent(String(queryArg.personId))}/permissions`,
           method: 'PUT',
           body: queryArg.permissionsInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['family'],
       }),
@@ -1362,6 +1365,7 @@ export type RemovePersonApiArg = {
 export type UpdatePersonPermissionsApiResponse = unknown
 export type UpdatePersonPermissionsApiArg = {
   personId: string
+  'Idempotency-Key'?: string | null
   permissionsInput: PermissionsInput
 }
 export type UpdatePersonPhotoApiResponse = unknown

@@ -33,7 +33,7 @@ from fieldhouse.households.schemas import (
     PhotoInput,
 )
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
-from fieldhouse.idempotency.results import register_result_loader
+from fieldhouse.idempotency.results import load_empty_result, register_result_loader
 from fieldhouse.notifications.account_changes import notify_if_access_changes
 from fieldhouse.uploads.attachments import get_own_uploads
 from fieldhouse.uploads.images import create_square_thumbnail
@@ -103,12 +103,16 @@ async def update_person(
 
 
 @router.put("/persons/{person_id}/permissions", status_code=204)
+@register_result_loader(load_empty_result)
 async def update_person_permissions(
     person_id: EditablePersonId,
     body: PermissionsInput,
+    write: OptionalKeyWrite,
     principal: HouseholdHeadPrincipal,
     session: DatabaseSession,
 ) -> None:
+    if not await write.claim_key(session):
+        return
     person = await session.get_one(Person, person_id)
     await lock_for_edit(session, person, body.version)
     user = await session.scalar(select(User).where(User.person_id == person_id))

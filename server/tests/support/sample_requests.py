@@ -139,6 +139,7 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "deletePersonPhoto": {"path": _CHILD},
     "inviteAdult": {"path": {"person_id": "$adult"}, "json": {"email": "invited@example.org"}},
     "updatePersonPermissions": {
+        "header": _KEY,
         "path": {"person_id": "$adult"},
         "json": {"canBookForDependents": False} | _VERSION,
     },

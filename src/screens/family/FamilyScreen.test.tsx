@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { HouseholdResponse } from '../../api/generated'
 import { createHousehold, createPersonDetail } from '../../testing/factories/family'
+import { CHECKING_TITLE, mockLostResponse } from '../../testing/lostResponses'
 import { mockErrorResponse, mockResponse, mockServerError } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 import { openPerson } from '../../testing/familyScreens'
@@ -109,6 +110,15 @@ describe('the booking permission', () => {
     fireEvent(await screen.findByRole('switch'), 'valueChange', true)
 
     await waitFor(() => expect(requests[0]?.body).toEqual({ canBookForDependents: true }))
+  })
+
+  test('is locked while a lost response is looked up', async () => {
+    mockLostResponse('PUT /persons/:id/permissions')
+
+    fireEvent(await screen.findByRole('switch'), 'valueChange', true)
+
+    await screen.findByText(CHECKING_TITLE)
+    expect(screen.getByRole('switch')).toBeDisabled()
   })
 
   test('reverts when saving fails', async () => {

@@ -1,37 +1,40 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
-import { getErrorMessage } from '../../api/errors'
-import {
-  api,
-  useUpdatePersonPermissionsMutation,
-  type PersonDetailResponse,
-} from '../../api/generated'
-import { SectionHeader, SwitchRow, useOfflineReason, useSnackbar } from '../../components'
+import { api, type PersonDetailResponse } from '../../api/generated'
+import { SectionHeader, SwitchRow, useOfflineReason, WriteNotice } from '../../components'
 import { useAppDispatch } from '../../redux/hooks'
+import { spacing } from '../../theme'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 
 type Props = { person: PersonDetailResponse }
 
 export function PermissionsSection({ person }: Props) {
-  const { t } = useTranslation('family')
+  const { t } = useTranslation(['family', 'requests'])
   const dispatch = useAppDispatch()
-  const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const [updatePermissions] = useUpdatePersonPermissionsMutation()
+  const [sentValue, setSentValue] = useState<boolean>()
+  const write = useIdempotentWrite('updatePersonPermissions', {
+    scope: person.id,
+    onSuccess: cacheSentValue,
+  })
 
-  async function savePermission(canBookForDependents: boolean) {
-    const optimisticUpdate = dispatch(
+  // Without it, the switch would show the previous value until the refetch ends.
+  function cacheSentValue() {
+    dispatch(
       api.util.updateQueryData('getPerson', { personId: person.id }, (draft) => {
-        draft.canBookForDependents = canBookForDependents
+        draft.canBookForDependents = sentValue ?? draft.canBookForDependents
       }),
     )
-    const { error } = await updatePermissions({
-      personId: person.id,
-      permissionsInput: { canBookForDependents },
-    })
-    if (error) {
-      optimisticUpdate.undo()
-      showSnackbar(getErrorMessage(error))
-    }
+  }
+
+  function savePermission(canBookForDependents: boolean) {
+    setSentValue(canBookForDependents)
+    write.send(
+      { personId: person.id, permissionsInput: { canBookForDependents } },
+      t('requests:subjects.changedRecord', { name: person.firstName }),
+    )
   }
 
   if (person.canBookForDependents === null) {
@@ -44,10 +47,17 @@ export function PermissionsSection({ person }: Props) {
         icon="account-child-outline"
         label={t('permissions.label')}
         description={offlineReason ?? t('permissions.description', { name: person.firstName })}
-        disabled={Boolean(offlineReason)}
-        value={person.canBookForDependents}
+        disabled={Boolean(offlineReason) || write.isLocked}
+        value={
+          write.isLocked ? (sentValue ?? person.canBookForDependents) : person.canBookForDependents
+        }
         onChange={savePermission}
       />
+      <WriteNotice write={write} style={styles.notice} />
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
+})

@@ -22,7 +22,9 @@ export function CardRow({ card, onRemove }: Props) {
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
   const write = useIdempotentWrite('setDefaultCard', {
- scope: card.id, onSuccess: () => showSnackbar(t('cards.defaultChanged')) })
+    scope: card.id,
+    onSuccess: () => showSnackbar(t('cards.defaultChanged')),
+  })
   const name = describeCard(card.brand, card.last4)
   const expiry = describeCardExpiry(card)
 
@@ -32,36 +34,38 @@ export function CardRow({ card, onRemove }: Props) {
   }
 
   function makeCardDefault() {
- write.send({ cardId: card.id }, t('requests:subjects.defaultCard', { card: name }))
- }
+    write.send({ cardId: card.id }, t('requests:subjects.defaultCard', { card: name }))
+  }
 
   return (
-<><ListRow
-      leading={<CardBrandMark brand={card.brand} muted={card.isExpired} />}
-      title={name}
-      subtitle={card.isExpired ? null : expiry}
-      tags={getTags()}
-      trailing={
-        <IconButton
-          icon="trash-can-outline"
-          label={t('cards.removeNamed', { card: name })}
-          onPress={onRemove}
-        />
-      }>
-      {!card.isDefault && !card.isExpired && (
-        <Button
-          small
-          variant="outline"
-          label={t('cards.makeDefault')}
-          aria-label={t('cards.makeDefaultNamed', { card: name })}
-          loading={write.isLocked}
-          disabled={Boolean(offlineReason)}
-          onPress={makeCardDefault}
-          style={styles.button}
-        />
-      )}
-    </ListRow>
-<WriteNotice write={write} style={styles.notice} /></>
+    <>
+      <ListRow
+        leading={<CardBrandMark brand={card.brand} muted={card.isExpired} />}
+        title={name}
+        subtitle={card.isExpired ? null : expiry}
+        tags={getTags()}
+        trailing={
+          <IconButton
+            icon="trash-can-outline"
+            label={t('cards.removeNamed', { card: name })}
+            onPress={onRemove}
+          />
+        }>
+        {!card.isDefault && !card.isExpired && (
+          <Button
+            small
+            variant="outline"
+            label={t('cards.makeDefault')}
+            aria-label={t('cards.makeDefaultNamed', { card: name })}
+            loading={write.isLocked}
+            disabled={Boolean(offlineReason)}
+            onPress={makeCardDefault}
+            style={styles.button}
+          />
+        )}
+      </ListRow>
+      <WriteNotice write={write} style={styles.notice} />
+    </>
   )
 }
 

@@ -31,7 +31,9 @@ async def get_safety_alerts(principal: CurrentPrincipal, session: DatabaseSessio
     )
 
 
-async def _load_summary_detail(session: AsyncSession, principal: Principal, summary_id: UUID) -> GuardianSummaryDetail:
+async def _load_summary_detail(
+    session: AsyncSession, principal: Principal, summary_id: UUID
+) -> GuardianSummaryDetail:
     summary = await guardian_summaries.get_summary(session, principal, summary_id)
     incident = summary.incident
     return GuardianSummaryDetail(

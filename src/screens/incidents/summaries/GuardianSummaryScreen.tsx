@@ -2,9 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import {  useGetGuardianSummaryQuery,
-  type GuardianSummaryDetail,
-} from '../../../api/generated'
+import { useGetGuardianSummaryQuery, type GuardianSummaryDetail } from '../../../api/generated'
 import {
   Avatar,
   Button,
@@ -33,7 +31,10 @@ export function GuardianSummaryScreen({ route }: ScreenProps<'GuardianSummary'>)
   const offlineReason = useOfflineReason()
   const query = useGetGuardianSummaryQuery({ id })
   const [acknowledgedSummary, setAcknowledgedSummary] = useState<GuardianSummaryDetail>()
-const write = useIdempotentWrite('acknowledgeGuardianSummary', { scope: id, onSuccess: setAcknowledgedSummary })
+  const write = useIdempotentWrite('acknowledgeGuardianSummary', {
+    scope: id,
+    onSuccess: setAcknowledgedSummary,
+  })
 
   function renderSummary(summary: GuardianSummaryDetail) {
     const { person, branch, acknowledgedAt, acknowledgedByName } = acknowledgedSummary ?? summary
