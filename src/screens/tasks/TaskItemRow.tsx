@@ -61,5 +61,5 @@ export function TaskItemRow({ task, item }: Props) {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  notice: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
 })
