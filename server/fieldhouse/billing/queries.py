@@ -1,6 +1,6 @@
 """Reads scoped to the caller: the head sees the household's records, another adult their own.
 
-The head does not see what others bought for a child in `Principal.hidden_person_ids`.
+The head does not see what other members bought for a child in `Principal.hidden_person_ids`.
 """
 
 from collections.abc import Collection
@@ -45,7 +45,9 @@ def match_visible_invoices(principal: Principal) -> ColumnElement[bool]:
     if principal.manages_whole_household:
         return is_issued_to_household
     if principal.is_household_head:
-        return and_(is_issued_to_household, or_(is_own, ~match_hidden_person_invoices(principal)))
+        # No other member sees an invoice without a purchaser, so it would stay unpaid.
+        is_payer = or_(is_own, Invoice.user_id.is_(None))
+        return and_(is_issued_to_household, or_(is_payer, ~match_hidden_person_invoices(principal)))
     return and_(is_issued_to_household, is_own)
 
 

@@ -112,6 +112,13 @@ async def test_desk_charge_is_listed_without_its_text(client, session, head):
     assert invoice["description"] == "Household charge"
 
 
+async def test_desk_registration_counts_toward_the_balance(client, session, head, ava):
+    line_item = LineItem("Day Camp: Ava", 4500, person_id=ava.id)
+    await create_open_invoice(session, head, user_id=None, line_items=[line_item])
+
+    assert (await client.get("/balance")).json()["balanceCents"] == 4500
+
+
 async def test_purchase_for_a_sibling_keeps_its_description(
     client, session, gateway, camp, card, theo
 ):
