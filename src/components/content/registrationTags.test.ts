@@ -9,3 +9,15 @@ test.each([
 
   expect(getStatusTag(registration).label).toBe(expectedLabel)
 })
+
+test('a pending registration without hold data is tagged as in progress', () => {
+  const tag = getStatusTag({
+    kind: 'program',
+    status: 'pending_payment',
+    participants: [],
+    waitlistPosition: null,
+    waitlistOfferExpiresAt: null,
+  })
+
+  expect(tag.label).toBe('In progress')
+})

@@ -31,8 +31,12 @@ export function getStatusTag(registration: TaggedRegistration): TagProps {
   if (registration.waitlistOutcome) {
     return { label: t(`waitlistOutcomes.${registration.waitlistOutcome}`) }
   }
+  // Without `holdExpiresAt`, a running hold and a pending charge look the same.
+  if (status === 'pending_payment' && registration.holdExpiresAt === undefined) {
+    return { label: t('inProgress'), tone: 'warning' }
+  }
   // A hold has no expiry while its charge is pending.
-  if (status === 'pending_payment' && !registration.holdExpiresAt) {
+  if (status === 'pending_payment' && registration.holdExpiresAt === null) {
     return { label: t('confirmingPayment'), tone: 'warning' }
   }
   if (status === 'waitlisted' && waitlistOfferExpiresAt) {

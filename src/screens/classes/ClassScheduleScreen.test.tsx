@@ -115,6 +115,14 @@ test.each([
   expect(await screen.findByText('Show 1 class')).toBeOnTheScreen()
 })
 
+test('a search that matches only started classes says so', async () => {
+  await renderSchedule({ availability: 'already_started' })
+
+  searchClasses('cycle')
+
+  expect(await screen.findByText(/that match have already started/)).toBeOnTheScreen()
+})
+
 test('a search without matches can be cleared', async () => {
   mockClassesMatching('search', 'fencing', [])
   await renderWithProviders(<ClassScheduleScreen />)

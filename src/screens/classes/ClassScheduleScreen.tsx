@@ -70,8 +70,10 @@ export function ClassScheduleScreen() {
     )
   }
 
+  const isFiltered = activeFilterCount > 0 || search !== ''
+  const emptyDayMessage = date === today ? t('empty.today') : t('empty.day')
   const emptyState =
-    activeFilterCount > 0 || search !== '' ? (
+    isFiltered && startedCount === 0 ? (
       <EmptyState
         icon="magnify"
         message={t('empty.filtered')}
@@ -80,7 +82,7 @@ export function ClassScheduleScreen() {
     ) : (
       <EmptyState
         icon="dumbbell"
-        message={date === today ? t('empty.today') : t('empty.day')}
+        message={isFiltered ? t('empty.filteredStarted') : emptyDayMessage}
         action={{ label: t('empty.nextDay'), onPress: () => setRequestedDate(addDays(date, 1)) }}
       />
     )
