@@ -1,4 +1,4 @@
-"""The autopay job. Each run does a bounded share of the work and leaves the rest to the next."""
+"""The autopay job. Each run processes bounded batches and leaves the rest to the next run."""
 
 import time
 from uuid import UUID

@@ -213,7 +213,7 @@ async def test_unknown_outcome_is_not_retried(session, gateway, consent, run_on_
     assert await list_attempt_days(session) == [20]
 
 
-async def test_unprocessed_charge_is_repeated_the_next_day(
+async def test_unprocessed_charge_is_retried_the_next_day(
     session, gateway, clock, consent, run_on_days, run_job
 ):
     gateway.set_outage(Outage.UNREACHABLE)

@@ -79,7 +79,7 @@ async def test_head_turns_on_autopay_for_dues(client, card):
     assert response.json()["dues"]["card"]["id"] == str(card.id)
 
 
-async def test_repeated_dues_consent_returns_the_same_consent(client, card):
+async def test_duplicate_dues_consent_returns_the_same_consent(client, card):
     first_response = await put_card(client, "/autopay/dues", card)
 
     assert (await put_card(client, "/autopay/dues", card)).json() == first_response.json()

@@ -1,5 +1,6 @@
 """Routes that choose an order's items. Those that return its state have no cache tags."""
 
+from collections.abc import Awaitable, Callable, Sequence
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -37,6 +38,7 @@ from fieldhouse.idempotency.dependencies import CurrentWrite, OptionalKeyWrite
 from fieldhouse.idempotency.keys import IdempotentWrite
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.registrations.lifecycle import RegistrationRequest
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.ordering import Allocation
 from fieldhouse.registrations.orders import (
     ensure_items_are_unchanged,
@@ -165,14 +167,13 @@ async def update_extras(
     gateway: OptionalGateway,
 ) -> CheckoutState:
     """Replace the extras of the listed participants."""
-    registrations = await list_unfinished_registrations(session, principal, id)
-    await session.commit()
-    async with wait_in_offering_queue(*(item.offering_id for item in registrations)):
-        if await write.claim_key(session):
-            registrations = await lock_unfinished_registrations(session, registrations)
-            await replace_extras(session, principal, registrations, body)
-            write.record_result(registrations[0].id)
-        await session.commit()
+    await _change_order(
+        session,
+        principal,
+        id,
+        write,
+        lambda registrations: replace_extras(session, principal, registrations, body),
+    )
     return await load_checkout_state(
         session, principal, *write.result_ids, has_gateway=gateway is not None
     )
@@ -189,17 +190,34 @@ async def update_promo_code(
     gateway: OptionalGateway,
 ) -> CheckoutState:
     """Set the order's promo code, or remove it with null. Checkout takes the use."""
-    registrations = await list_unfinished_registrations(session, principal, id)
+    await _change_order(
+        session,
+        principal,
+        id,
+        write,
+        lambda registrations: replace_promo_code(session, principal, registrations, body),
+    )
+    return await load_checkout_state(
+        session, principal, *write.result_ids, has_gateway=gateway is not None
+    )
+
+
+async def _change_order(
+    session: AsyncSession,
+    principal: Principal,
+    order_id: UUID,
+    write: IdempotentWrite,
+    apply_change: Callable[[Sequence[Registration]], Awaitable[None]],
+) -> None:
+    """Call `apply_change` with the locked registrations and commit, unless `write` is a replay."""
+    registrations = await list_unfinished_registrations(session, principal, order_id)
     await session.commit()
     async with wait_in_offering_queue(*(item.offering_id for item in registrations)):
         if await write.claim_key(session):
             registrations = await lock_unfinished_registrations(session, registrations)
-            await replace_promo_code(session, principal, registrations, body)
+            await apply_change(registrations)
             write.record_result(registrations[0].id)
         await session.commit()
-    return await load_checkout_state(
-        session, principal, *write.result_ids, has_gateway=gateway is not None
-    )
 
 
 def _build_request(
