@@ -11,7 +11,7 @@ export type Activity = Pick<RegistrationResponse, 'kind' | 'refId'> & { groupId?
 
 export type OrderItem = CheckoutItem & { registration: RegistrationResponse }
 
-/** Returns the items that the wizard's steps and total are about, by start time. */
+/** Returns the items included in the wizard's steps and total, sorted by start time. */
 export function listOrderItems({ items, registrations }: CheckoutState): OrderItem[] {
   return registrations.flatMap((registration) =>
     items

@@ -3,12 +3,12 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 import type { RegistrationCreate, UnavailableItem } from '../api/generated'
 
 /** An item that an order could not hold, with the request that joins its waitlist if it has one. */
-export type RefusedItem = UnavailableItem & { waitlistItem?: RegistrationCreate }
+export type RejectedItem = UnavailableItem & { waitlistItem?: RegistrationCreate }
 
 /** Screens that cover the tab bar. Any screen can open them. */
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined
-  Checkout: { registrationId: string; isNew?: boolean; refusedItems?: RefusedItem[] }
+  Checkout: { registrationId: string; isNew?: boolean; rejectedItems?: RejectedItem[] }
   CheckoutStart: { kind: 'program' | 'event'; offeringId: string; groupId?: string }
   ClassDetail: { classId: string }
   EventDetail: { eventId: string }

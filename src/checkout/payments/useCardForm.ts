@@ -16,10 +16,10 @@ export type CardFormValues = {
 }
 
 /**
- * The state behind CardFields. `shouldSaveAtOnce` saves the card on entry. Otherwise the
+ * The state behind CardFields. `shouldSaveOnEntry` saves the card on entry. Otherwise the
  * `shouldSave` field has the card's first successful payment save it.
  */
-export function useCardForm({ shouldSaveAtOnce }: { shouldSaveAtOnce: boolean }) {
+export function useCardForm({ shouldSaveOnEntry }: { shouldSaveOnEntry: boolean }) {
   const { t } = useTranslation('requests')
   const apiClient = useApiClient()
   const [saveCard, saveWrite] = useAwaitedWrite('saveCard')
@@ -39,7 +39,7 @@ export function useCardForm({ shouldSaveAtOnce }: { shouldSaveAtOnce: boolean })
     }
     const card = await apiClient.sendRequest<CardResponse>({ method: 'POST', url: '/cards', data })
     // Saving is a separate request, so that its idempotency key covers no card data.
-    return shouldSaveAtOnce ? saveCard({ cardId: card.id }, t('subjects.savedCard')) : card
+    return shouldSaveOnEntry ? saveCard({ cardId: card.id }, t('subjects.savedCard')) : card
   }
 
   /** Tokenizes the card. Resolves to null when a field shows an error, and rejects on any other. */

@@ -24,7 +24,7 @@ export function usePaymentMethod({
   initialCardId,
 }: Options = {}) {
   const cardsQuery = useListCardsQuery(undefined, { skip: !useCanPayByCard() })
-  const cardForm = useCardForm({ shouldSaveAtOnce: mustSaveCard })
+  const cardForm = useCardForm({ shouldSaveOnEntry: mustSaveCard })
   const [preferredCardId, selectCard] = useState(initialCardId)
 
   const usableCards = (cardsQuery.currentData ?? []).filter((card) => !card.isExpired)

@@ -18,7 +18,7 @@ export function CheckoutConfirmation({ checkout }: Props) {
   const { t } = useTranslation(['wizard', 'offerings', 'payment', 'common'])
   const navigation = useNavigation()
   const openTab = useOpenTab()
-  // This view can replace a step before that has reported its write. Receiving the outcome here
+  // A step can unmount before it receives its write's outcome. Receiving the outcome here
   // prevents WriteOutcomeSheets from reporting it a second time.
   const scope = getOrderId(checkout)
   useIdempotentWrite('completeCheckout', { scope })

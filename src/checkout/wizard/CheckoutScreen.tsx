@@ -15,7 +15,7 @@ import { WizardFallback } from './WizardFallback'
 
 /** Continues the order of a draft, a hold or a waitlist offer, up to its result. */
 export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {
-  const { registrationId, isNew = false, refusedItems = [] } = route.params
+  const { registrationId, isNew = false, rejectedItems = [] } = route.params
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
   const { query, hold } = useCheckoutQuery(registrationId)
@@ -30,7 +30,7 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {
       navigation.dispatch(CommonActions.setParams({ registrationId: firstItemId }))
   }, [firstItemId, isNamedItem, navigation])
 
-  // The catalog under the wizard reloads once, when it is visible again.
+  // Refetches the catalog once, on unmount, because the wizard covers it until then.
   useEffect(
     () => () => {
       dispatch(api.util.invalidateTags(['catalog']))
@@ -48,7 +48,7 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {
       checkout={checkout}
       hold={hold}
       isNew={isNew}
-      initialRefusedItems={refusedItems}
+      initialRejectedItems={rejectedItems}
     />
   )
 }

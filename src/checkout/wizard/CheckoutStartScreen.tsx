@@ -6,7 +6,7 @@ import type { RegistrationCreate } from '../../api/generated'
 import type { ScreenProps } from '../../navigation/params'
 import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { FirstStep } from './FirstStep'
-import { listRefusedItems } from './refusedItems'
+import { listRejectedItems } from './rejectedItems'
 
 /** The first step, before an order exists. Saving it continues in CheckoutScreen. */
 export function CheckoutStartScreen({ route }: ScreenProps<'CheckoutStart'>) {
@@ -21,7 +21,7 @@ export function CheckoutStartScreen({ route }: ScreenProps<'CheckoutStart'>) {
         StackActions.replace('Checkout', {
           registrationId: order.items[0].registrationId,
           isNew: true,
-          refusedItems: listRefusedItems(order, sentItems),
+          rejectedItems: listRejectedItems(order, sentItems),
         }),
       ),
   })

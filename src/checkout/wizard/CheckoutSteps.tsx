@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
 import type { CheckoutState } from '../../api/generated'
-import type { RefusedItem } from '../../navigation/params'
+import type { RejectedItem } from '../../navigation/params'
 import { getActivity, listOrderItems, type Activity } from '../orderItems'
 import type { Hold } from '../useCheckoutQuery'
 import { FirstStep } from './FirstStep'
@@ -10,7 +10,7 @@ import { HealthStep } from './health/HealthStep'
 import { CardPaymentStep } from './payment/CardPaymentStep'
 import { DeskPaymentStep } from './payment/DeskPaymentStep'
 import { PlanConfirmation } from './PlanConfirmation'
-import { RefusedItemsSheet } from './RefusedItemsSheet'
+import { RejectedItemsSheet } from './RejectedItemsSheet'
 import { ReviewStep } from './review/ReviewStep'
 import { getResumeStep, resolveStep } from './steps'
 import { useOrderUpdate } from './useOrderUpdate'
@@ -21,13 +21,13 @@ type Props = {
   hold: Hold | null
   /** True when the member has just completed the first step. */
   isNew: boolean
-  initialRefusedItems: RefusedItem[]
+  initialRejectedItems: RejectedItem[]
 }
 
-export function CheckoutSteps({ checkout, hold, isNew, initialRefusedItems }: Props) {
+export function CheckoutSteps({ checkout, hold, isNew, initialRejectedItems }: Props) {
   const { steps, opensAt } = checkout
   const [requestedStep, setRequestedStep] = useState(isNew ? steps[1] : getResumeStep(checkout))
-  const [refusedItems, setRefusedItems] = useState(initialRefusedItems)
+  const [rejectedItems, setRejectedItems] = useState(initialRejectedItems)
   // Set while the review has reopened the first step to add or change an activity.
   const [editedActivity, setEditedActivity] = useState<Activity>()
   const [prefersDeposit, setPrefersDeposit] = useState(true)
@@ -36,8 +36,8 @@ export function CheckoutSteps({ checkout, hold, isNew, initialRefusedItems }: Pr
   const step = editedActivity ? 'participants' : resolveStep(requestedStep, checkout)
   const stepIndex = steps.indexOf(step)
 
-  const itemsWrite = useOrderUpdate(checkout, (savedCheckout, nextRefusedItems) => {
-    setRefusedItems(nextRefusedItems)
+  const itemsWrite = useOrderUpdate(checkout, (savedCheckout, nextRejectedItems) => {
+    setRejectedItems(nextRejectedItems)
     if (step !== 'participants') return
     setEditedActivity(undefined)
     setRequestedStep(getResumeStep(savedCheckout))
@@ -51,7 +51,7 @@ export function CheckoutSteps({ checkout, hold, isNew, initialRefusedItems }: Pr
 
   function openNextStep() {
     const nextStep = steps.at(stepIndex + 1)
-    // Only a plan ends without a result. It continues at the first step when registration opens.
+    // `nextStep` is undefined only for a plan, which resumes at `participants` once it opens.
     setRequestedStep(nextStep ?? 'participants')
     setIsPlanComplete(nextStep === undefined)
   }
@@ -102,11 +102,11 @@ export function CheckoutSteps({ checkout, hold, isNew, initialRefusedItems }: Pr
   return (
     <>
       {renderStep()}
-      {refusedItems.length > 0 && (
-        <RefusedItemsSheet
+      {rejectedItems.length > 0 && (
+        <RejectedItemsSheet
           wizard={wizard}
-          items={refusedItems}
-          onClose={() => setRefusedItems([])}
+          items={rejectedItems}
+          onClose={() => setRejectedItems([])}
         />
       )}
     </>

@@ -114,7 +114,7 @@ test('a chosen extra is saved for its participant', async () => {
   })
 })
 
-test('a refused promo code shows the reason under its field', async () => {
+test('a rejected promo code shows the reason under its field', async () => {
   mockErrorResponse('PUT /orders/:id/promo-code', 422, {
     code: 'invalid_input',
     message: 'Invalid.',

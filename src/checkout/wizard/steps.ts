@@ -28,6 +28,6 @@ export function resolveStep(requestedStep: WizardStep, checkout: CheckoutState):
   if (checkout.step === 'processing' || !steps.includes(requestedStep)) return resumeStep
   // An expired hold also reports `participants`, but it is renewed without leaving the step.
   const isBlocking = resumeStep === 'forms' || resumeStep === 'health'
-  const isAhead = steps.indexOf(requestedStep) > steps.indexOf(resumeStep)
-  return isBlocking && isAhead ? resumeStep : requestedStep
+  const isAfterResumeStep = steps.indexOf(requestedStep) > steps.indexOf(resumeStep)
+  return isBlocking && isAfterResumeStep ? resumeStep : requestedStep
 }

@@ -2,23 +2,23 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { CheckoutState, RegistrationCreate } from '../../api/generated'
-import type { RefusedItem } from '../../navigation/params'
+import type { RejectedItem } from '../../navigation/params'
 import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { getOrderId, listRequestItems, listUnfinishedRegistrations } from '../orderItems'
-import { listRefusedItems } from './refusedItems'
+import { listRejectedItems } from './rejectedItems'
 import type { ItemsWrite } from './Wizard'
 
 /** Saves the items of an existing order, or the participants of its only item. */
 export function useOrderUpdate(
   checkout: CheckoutState,
-  onSaved: (savedCheckout: CheckoutState, refusedItems: RefusedItem[]) => void,
+  onSaved: (savedCheckout: CheckoutState, rejectedItems: RejectedItem[]) => void,
 ): ItemsWrite {
   const { t } = useTranslation('requests')
   const [sentItems, setSentItems] = useState<RegistrationCreate[]>([])
   const orderId = getOrderId(checkout)
   const orderWrite = useIdempotentWrite('updateOrder', {
     scope: orderId,
-    onSuccess: (order) => onSaved(order, listRefusedItems(order, sentItems)),
+    onSuccess: (order) => onSaved(order, listRejectedItems(order, sentItems)),
   })
   const participantsWrite = useIdempotentWrite('updateParticipants', {
     scope: orderId,

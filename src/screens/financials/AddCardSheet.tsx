@@ -19,7 +19,7 @@ export function AddCardSheet({ onClose }: Props) {
   const { t } = useTranslation('financials')
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const { control, isDirty, submitCard, saveWrite } = useCardForm({ shouldSaveAtOnce: true })
+  const { control, isDirty, submitCard, saveWrite } = useCardForm({ shouldSaveOnEntry: true })
   const { isSubmitting } = useFormState({ control })
   const isLocked = isSubmitting || saveWrite.isLocked
   const [requestError, setRequestError] = useState<unknown>()

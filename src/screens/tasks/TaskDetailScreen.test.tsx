@@ -55,7 +55,7 @@ test('an item update that did not arrive is reverted', async () => {
   expect(getSecondItem()).not.toBeChecked()
 })
 
-test('a task that was completed elsewhere offers Reopen after a refused item update', async () => {
+test('a task that was completed elsewhere offers Reopen after a rejected item update', async () => {
   await renderTask()
   mockErrorResponse('PATCH /tasks/:id/items/:itemId', 409, {
     code: 'task_done',

@@ -153,7 +153,7 @@ test('a form that changed while it was open needs a new agreement', async () => 
   expect(screen.getByRole('checkbox')).not.toBeChecked()
 })
 
-test('a signature without letters is refused at its field', async () => {
+test('a signature without letters is rejected at its field', async () => {
   await openWaiver(unsignedForm)
   fireEvent.changeText(screen.getByLabelText('Your full name'), '.')
 

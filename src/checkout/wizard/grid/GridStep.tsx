@@ -31,7 +31,7 @@ export function GridStep({ wizard, group }: Props) {
   const { t } = useTranslation(['wizard', 'offerings', 'common'])
   const me = useMe()
   const offlineReason = useOfflineReason()
-  // Only the programs that the member changed, so that the others follow a refetch.
+  // Holds only the edited programs, so that a refetch updates the unedited ones.
   const [editedSelection, setEditedSelection] = useState<GridSelection>({})
 
   const selection = { ...getSavedSelection(checkout), ...editedSelection }

@@ -11,7 +11,7 @@ import { MIN_TOUCH_TARGET, spacing } from '../../../theme'
 import { GridCell } from './GridCell'
 import type { GridRow } from './gridRows'
 
-/** The cell's own label says enough for these. */
+/** Reason codes that the cell's label already states, so the row shows no message for them. */
 const SELF_EXPLANATORY_CODES = ['already_registered', 'already_waitlisted']
 
 type Props = {

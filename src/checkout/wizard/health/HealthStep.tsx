@@ -58,7 +58,7 @@ export function HealthStep({ wizard }: Props) {
     return Object.fromEntries(entries)
   }
 
-  // An unedited record is sent with its version too, so that nobody confirms what they did not see.
+  // An unedited record also sends its `version`, so the server rejects a stale confirmation.
   function sendConfirmation(values: HealthFormContext, baseParticipants: CheckoutParticipant[]) {
     const healthConfirmationInput = {
       participants: baseParticipants.map(({ id, health }) => ({

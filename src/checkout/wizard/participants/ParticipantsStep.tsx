@@ -47,7 +47,7 @@ export function ParticipantsStep({ wizard, offering }: Props) {
     kind === 'event' && offering.registrations.some(({ status }) => status === 'confirmed')
   const isAdditional = checkout?.items[0].isAdditional ?? hasTickets
   const eligibilityQuery = useListEligibilityQuery({ id: offering.id, isAdditional })
-  // Only the people whom the member changed, so that the others follow a refetch.
+  // Holds only the edited quantities, so that a refetch updates the unedited ones.
   const [editedQuantities, setEditedQuantities] = useState<Quantities>({})
 
   const people = eligibilityQuery.currentData ?? []
@@ -61,11 +61,11 @@ export function ParticipantsStep({ wizard, offering }: Props) {
   const quote = quoteQuery.currentData
   const offeredSpotCount = saved?.offeredSpotCount
   const isOffer = saved?.canAcceptOffer ?? false
-  const lacksSpots = spotCount > offering.spotsLeft || offering.availability === 'full'
+  const exceedsCapacity = spotCount > offering.spotsLeft || offering.availability === 'full'
   const needsWaitlist =
     saved?.status !== 'pending_payment' &&
     !isOffer &&
-    (lacksSpots || isResponseError(write.error, 'full'))
+    (exceedsCapacity || isResponseError(write.error, 'full'))
   const isRemoval =
     saved !== undefined && people.length > 0 && spotCount === 0 && otherItems.length > 0
   const closedReason = canPlan(offering) ? undefined : getClosedReason(offering)

@@ -36,7 +36,7 @@ export function CardPaymentStep({ wizard, deposit }: Props) {
   const offlineReason = useOfflineReason()
   const { currency } = registration.branch
   const amount = formatCurrency(deposit?.depositCents ?? totalCents, currency)
-  // Consent covers the schedule that was shown, so a changed one asks again.
+  // Consent applies to one installment schedule, so it resets when the schedule changes.
   const schedule = JSON.stringify(deposit?.installments)
   const [agreedSchedule, setAgreedSchedule] = useState<string>()
   const hasConsent = agreedSchedule === schedule

@@ -11,7 +11,7 @@ beforeEach(() => {
   requests = mockResponse('PATCH /persons/:id/health', createHealthRecord())
 })
 
-test('refuses an allergy of 501 characters', async () => {
+test('rejects an allergy of 501 characters', async () => {
   await openPerson()
   await pressButton(/^Allergies/)
   await fillField('Allergy 1', 'x'.repeat(501))

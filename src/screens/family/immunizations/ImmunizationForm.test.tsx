@@ -37,7 +37,7 @@ describe('a new record', () => {
     expect(await screen.findByText('card.pdf')).toBeOnTheScreen()
   })
 
-  test('refuses a file over 10 MB when it is picked', async () => {
+  test('rejects a file over 10 MB when it is picked', async () => {
     const file = createPickedFile({ sizeBytes: 10 * 1024 * 1024 + 1 })
     services.documentPicker.pickDocument.mockResolvedValue({ status: 'picked', file })
 
@@ -55,7 +55,7 @@ describe('a new record', () => {
     expect(await screen.findByRole('progressbar', { name: /^Uploading/ })).toBeOnTheScreen()
   })
 
-  test('names the file and the reason when the server refuses it', async () => {
+  test('names the file and the reason when the server rejects it', async () => {
     const message = 'Choose a JPEG, PNG or PDF file.'
     mockErrorResponse('POST /uploads', 415, { code: 'unsupported_file_type', message })
     await attachPhoto(services)

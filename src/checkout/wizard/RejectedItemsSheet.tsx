@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next'
 
 import { BottomSheet, Button, ListRow, WriteNotice, useOfflineReason } from '../../components'
-import type { RefusedItem } from '../../navigation/params'
+import type { RejectedItem } from '../../navigation/params'
 import { getOrderTitle, listRequestItems } from '../orderItems'
 import type { SavedWizard } from './Wizard'
 
-type Props = { wizard: SavedWizard; items: RefusedItem[]; onClose: () => void }
+type Props = { wizard: SavedWizard; items: RejectedItem[]; onClose: () => void }
 
 /** Names the items that could not be held, and offers their waitlists. */
-export function RefusedItemsSheet({ wizard: { checkout, itemsWrite }, items, onClose }: Props) {
+export function RejectedItemsSheet({ wizard: { checkout, itemsWrite }, items, onClose }: Props) {
   const { t } = useTranslation(['wizard', 'offerings'])
   const offlineReason = useOfflineReason()
   const waitlistItems = items.flatMap(({ waitlistItem }) => waitlistItem ?? [])
@@ -25,8 +25,8 @@ export function RefusedItemsSheet({ wizard: { checkout, itemsWrite }, items, onC
   return (
     <BottomSheet
       visible
-      title={t('refused.title')}
-      subtitle={t('refused.subtitle')}
+      title={t('rejected.title')}
+      subtitle={t('rejected.subtitle')}
       onClose={onClose}
       footer={
         <>
@@ -43,7 +43,7 @@ export function RefusedItemsSheet({ wizard: { checkout, itemsWrite }, items, onC
           )}
           <Button
             variant="outline"
-            label={t('refused.drop', { count: items.length })}
+            label={t('rejected.drop', { count: items.length })}
             disabled={itemsWrite.isLocked}
             onPress={dropItems}
           />

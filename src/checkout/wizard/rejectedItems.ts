@@ -1,10 +1,10 @@
 import type { OrderResult, RegistrationCreate } from '../../api/generated'
-import type { RefusedItem } from '../../navigation/params'
+import type { RejectedItem } from '../../navigation/params'
 
-export function listRefusedItems(
+export function listRejectedItems(
   { unavailable }: OrderResult,
   sentItems: RegistrationCreate[],
-): RefusedItem[] {
+): RejectedItem[] {
   return unavailable.map((item) => {
     const sentItem = sentItems.find(({ refId }) => refId === item.refId)
     const hasWaitlist = sentItem && item.code === 'full'
