@@ -1,6 +1,6 @@
 """Masking of invoice descriptions for a member on a child's do-not-release list.
 
-A masked invoice stays visible and payable, but does not say where the child is or when.
+A masked invoice stays visible and payable, but does not name the child's program.
 """
 
 from dataclasses import dataclass
@@ -17,13 +17,15 @@ from fieldhouse.core.i18n import _
 # The desk types the description of such a charge, so it can name any member's program.
 _IS_DESK_CHARGE = and_(Invoice.user_id.is_(None), Invoice.revenue_category == RevenueCategory.OTHER)
 
+MASKED_DESCRIPTION = _("Household charge")
+
 
 @dataclass(frozen=True)
 class InvoiceMask:
     invoice_ids: frozenset[UUID] = frozenset()
 
     def get_description(self, invoice: Invoice) -> str:
-        return str(_("Household charge")) if invoice.id in self.invoice_ids else invoice.description
+        return str(MASKED_DESCRIPTION) if invoice.id in self.invoice_ids else invoice.description
 
 
 EMPTY_MASK = InvoiceMask()

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.actor import Actor
 from fieldhouse.billing.gateway import CardBrand, FailureReason
+from fieldhouse.billing.masking import MASKED_DESCRIPTION
 from fieldhouse.billing.models import (
     Invoice,
     InvoiceStatus,
@@ -112,6 +113,9 @@ async def notify_payment_succeeded(
             "Thank you for your payment for {description}.",
             description=", ".join(invoice.description for invoice in invoices),
         ),
+        masked_body=_(
+            "Thank you for your payment for {description}.", description=MASKED_DESCRIPTION
+        ),
         mail_body=_format_receipt(
             payment, invoices, await load_receipt_names(session, payment, payment.invoice_ids)
         ),
@@ -127,6 +131,7 @@ async def notify_payment_failed(
         type=NotificationType.PAYMENT_FAILED,
         audience=get_payer_audience(payment),
         title=_("Payment failed: {description}", description=invoice.description),
+        masked_title=_("Payment failed: {description}", description=MASKED_DESCRIPTION),
         body=_(
             "{amount} was not charged to {method}. {reason}",
             amount=format_currency(payment.amount_cents, payment.currency),
@@ -141,6 +146,13 @@ async def notify_payment_failed(
 async def notify_payment_reversed(
     session: AsyncSession, *, payment: Payment, invoices: Sequence[Invoice]
 ) -> None:
+    def format_body(description: LazyText | str) -> LazyText:
+        return _(
+            "The front desk reversed a payment for {description}. {balance} is now due.",
+            description=description,
+            balance=format_currency(sum(item.balance_cents for item in invoices), payment.currency),
+        )
+
     notice = Notice(
         type=NotificationType.INVOICE_ADJUSTED,
         audience=get_payer_audience(payment),
@@ -148,11 +160,8 @@ async def notify_payment_reversed(
             "Payment reversed: {amount}",
             amount=format_currency(payment.amount_cents, payment.currency),
         ),
-        body=_(
-            "The front desk reversed a payment for {description}. {balance} is now due.",
-            description=", ".join(invoice.description for invoice in invoices),
-            balance=format_currency(sum(item.balance_cents for item in invoices), payment.currency),
-        ),
+        body=format_body(", ".join(invoice.description for invoice in invoices)),
+        masked_body=format_body(MASKED_DESCRIPTION),
         target=get_invoice_target(invoices[0]),
     )
     await send_notices(session, [notice])
@@ -173,6 +182,7 @@ async def notify_refund(session: AsyncSession, *, refund: Refund) -> None:
         type=NotificationType.PAYMENT_REFUNDED,
         audience=get_payer_audience(payment),
         title=_("Refund: {description}", description=invoice.description),
+        masked_title=_("Refund: {description}", description=MASKED_DESCRIPTION),
         body=body,
         target=get_invoice_target(invoice),
     )

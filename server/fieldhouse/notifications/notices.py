@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import NamedTuple
 from uuid import UUID
 
@@ -45,6 +45,17 @@ class Notice:
     mail_body: LazyText | str | None = None
     # The people outside the audience's household whom the text names, for deletion requests.
     named_person_ids: Collection[UUID] = ()
+    # For a recipient on a do-not-release list. `masked_body` also replaces `mail_body`.
+    masked_title: LazyText | None = None
+    masked_body: LazyText | None = None
+
+    def apply_mask(self) -> "Notice":
+        return replace(
+            self,
+            title=self.masked_title or self.title,
+            body=self.masked_body or self.body,
+            mail_body=self.masked_body or self.mail_body,
+        )
 
 
 class PersonName(NamedTuple):

@@ -124,7 +124,9 @@ async def find_recipients(
             if member.is_head or (not member.is_minor and (names or audience.includes_all_adults)):
                 copies[member].append(NoticeCopy(notice, names))
         for user_id in recipients_by_user_id.keys() & set(audience.user_ids):
-            copies[recipients_by_user_id[user_id]].append(NoticeCopy(notice, frozenset()))
+            recipient = recipients_by_user_id[user_id]
+            visible_notice = notice.apply_mask() if recipient.hidden_person_ids else notice
+            copies[recipient].append(NoticeCopy(visible_notice, frozenset()))
     return copies
 
 

@@ -1,5 +1,7 @@
 """What a head of household sees after the desk has put them on Ava's do-not-release list."""
 
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import select
 
@@ -13,8 +15,9 @@ from fieldhouse.billing.invoices import LineItem
 from fieldhouse.billing.models import Invoice, Payment
 from fieldhouse.billing.notifications import notify_invoice_issued
 from fieldhouse.calendars.feed import render_feed
+from fieldhouse.mail.models import OutboxMessage
 from tests.support.errors import get_error
-from tests.support.notifications import list_unread_titles
+from tests.support.notifications import list_notification_bodies, list_unread_titles
 from tests.support.pdf import read_pdf_text
 
 
@@ -117,6 +120,19 @@ async def test_desk_registration_counts_toward_the_balance(client, session, head
     await create_open_invoice(session, head, user_id=None, line_items=[line_item])
 
     assert (await client.get("/balance")).json()["balanceCents"] == 4500
+
+
+async def test_payment_notice_omits_the_program(client, session, head, card):
+    invoice = await create_open_invoice(session, head, user_id=None, description="Day Camp")
+    body = {"invoiceIds": [str(invoice.id)], "cardId": str(card.id), "amountCents": 4500}
+
+    await client.post("/payments", json=body, headers={"Idempotency-Key": str(uuid4())})
+
+    [mail] = await session.scalars(select(OutboxMessage).filter_by(recipient=head.email))
+    assert "Day Camp" not in mail.body
+    assert await list_notification_bodies(session, head) == [
+        "Thank you for your payment for Household charge."
+    ]
 
 
 async def test_purchase_for_a_sibling_keeps_its_description(
