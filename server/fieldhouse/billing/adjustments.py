@@ -48,7 +48,7 @@ async def add_credit_lines(
     """Add negative `line_items`. They cover the unpaid balance first; the rest is refunded."""
     credit_cents = -sum(item.amount_cents for item in line_items)
     overpaid_cents = max(credit_cents - invoice.balance_cents, 0)
-    refunds = await create_refunds(session, invoice=invoice, amount_cents=overpaid_cents)
+    refunds = await create_refunds(session, {invoice: overpaid_cents})
     for line_item in line_items:
         _add_line(session, invoice, line_item)
     return refunds
@@ -65,7 +65,7 @@ async def refund_invoice(
     """Like credit_invoice, but refund all of `amount_cents`, which leaves the balance unchanged."""
     _validate_reduction(invoice, amount_cents, limit_cents=invoice.paid_cents)
     line_items = await _build_credit_lines(session, invoice, description, amount_cents, shares)
-    refunds = await create_refunds(session, invoice=invoice, amount_cents=amount_cents)
+    refunds = await create_refunds(session, {invoice: amount_cents})
     for line_item in line_items:
         _add_line(session, invoice, line_item)
     return refunds
@@ -73,11 +73,20 @@ async def refund_invoice(
 
 async def void_invoice(session: AsyncSession, *, invoice: Invoice) -> list[Refund]:
     """Cancel the invoice and refund what was paid. A pending payment is refunded if it succeeds."""
-    if invoice.status is InvoiceStatus.DRAFT and not invoice.has_pending_payment:
-        # A DRAFT is left unchanged, because VOID would add it to the member's invoice list.
-        return []
-    invoice.status = InvoiceStatus.VOID
-    return await create_refunds(session, invoice=invoice, amount_cents=invoice.paid_cents)
+    return await void_invoices(session, [invoice])
+
+
+async def void_invoices(session: AsyncSession, invoices: Sequence[Invoice]) -> list[Refund]:
+    """Like void_invoice, in a number of statements that does not grow with `invoices`."""
+    # A DRAFT is left unchanged, because VOID would add it to the member's invoice list.
+    voided = [
+        invoice
+        for invoice in invoices
+        if invoice.status is not InvoiceStatus.DRAFT or invoice.has_pending_payment
+    ]
+    for invoice in voided:
+        invoice.status = InvoiceStatus.VOID
+    return await create_refunds(session, {invoice: invoice.paid_cents for invoice in voided})
 
 
 async def _build_credit_lines(

@@ -9,6 +9,7 @@ from sqlalchemy.orm import contains_eager
 
 from fieldhouse.billing.invoices import issue_invoice, update_invoice_status
 from fieldhouse.billing.models import Invoice, Payment, PaymentAllocation, PaymentStatus
+from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.formatting import format_currency
 from fieldhouse.core.i18n import _
@@ -37,28 +38,31 @@ def allocate_amount(
     return allocations
 
 
-async def split_paid_amount(
-    session: AsyncSession, invoice: Invoice, amount_cents: int
+async def split_paid_amounts(
+    session: AsyncSession, cents_by_invoice: Mapping[Invoice, int]
 ) -> list[tuple[PaymentAllocation, int]]:
-    """Split `amount_cents` over what is left of the invoice's payments, newest payment first."""
-    if amount_cents == 0:
+    """Split each amount over what is left of its invoice's payments, newest payment first."""
+    remaining_cents = {invoice.id: cents for invoice, cents in cents_by_invoice.items() if cents}
+    if not remaining_cents:
         return []
     allocations = await session.scalars(
         select(PaymentAllocation)
         .join(PaymentAllocation.payment)
         .where(
-            PaymentAllocation.invoice_id == invoice.id, Payment.status == PaymentStatus.SUCCEEDED
+            match_any_id(PaymentAllocation.invoice_id, "invoice_ids"),
+            Payment.status == PaymentStatus.SUCCEEDED,
         )
         .options(contains_eager(PaymentAllocation.payment))
         .order_by(Payment.created_at.desc(), Payment.id)
-        .execution_options(populate_existing=True)
+        .execution_options(populate_existing=True),
+        {"invoice_ids": list(remaining_cents)},
     )
     shares = []
-    remaining_cents = amount_cents
     for allocation in allocations:
-        if share_cents := min(remaining_cents, allocation.amount_cents - allocation.refunded_cents):
+        available_cents = allocation.amount_cents - allocation.refunded_cents
+        if share_cents := min(remaining_cents[allocation.invoice_id], available_cents):
             shares.append((allocation, share_cents))
-            remaining_cents -= share_cents
+            remaining_cents[allocation.invoice_id] -= share_cents
     return shares
 
 

@@ -5,13 +5,14 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.billing.models import Invoice, InvoiceLine, InvoiceStatus, LineType, RevenueCategory
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import ConflictError, NotFoundError
 from fieldhouse.core.formatting import format_currency
 from fieldhouse.core.i18n import LazyText, _
@@ -21,7 +22,7 @@ MAX_AMOUNT_CENTS = 100_000_000
 
 _LOCK_INVOICES = (
     select(Invoice)
-    .where(Invoice.id.in_(bindparam("invoice_ids")))
+    .where(match_any_id(Invoice.id, "invoice_ids"))
     .options(joinedload(Invoice.branch, innerjoin=True))
     .order_by(Invoice.id)
     .with_for_update(of=Invoice, key_share=True)

@@ -1,12 +1,10 @@
 import datetime as dt
-from collections.abc import Mapping
 from enum import StrEnum
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
     CheckConstraint,
-    Computed,
+    FetchedValue,
     ForeignKey,
     Identity,
     Index,
@@ -120,13 +118,11 @@ class Invoice(Entity):
         Index(None, "household_id", "issued_at", "serial_number"),
         Index(None, "branch_id", "serial_number"),
     )
-    # Without eager defaults, every UPDATE would expire the computed `number`.
-    __mapper_args__: Mapping[str, Any] = {"eager_defaults": True}
 
     serial_number: Mapped[int] = mapped_column(Identity(start=1001))
-    number: Mapped[str] = mapped_column(
-        Computed("'INV-' || serial_number::text", persisted=True), unique=True
-    )
+    # PostgreSQL generates it as 'INV-' || serial_number. If it were mapped as each UPDATE
+    # would fetch it again, and a flush could not send the updates of many invoices together.
+    number: Mapped[str] = mapped_column(server_default=FetchedValue(), unique=True)
     # Null for a guest.
     household_id: Mapped[UUID | None] = mapped_column(ForeignKey("households.id"))
     branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))

@@ -167,7 +167,11 @@ async def notify_payment_reversed(
     await send_notices(session, [notice])
 
 
-async def notify_refund(session: AsyncSession, *, refund: Refund) -> None:
+async def notify_refunds(session: AsyncSession, refunds: Sequence[Refund]) -> None:
+    await send_notices(session, [_build_refund_notice(refund) for refund in refunds])
+
+
+def _build_refund_notice(refund: Refund) -> Notice:
     payment, invoice = refund.payment, refund.invoice
     amount = format_currency(refund.amount_cents, payment.currency)
     if refund.status is RefundStatus.DUE:
@@ -178,7 +182,7 @@ async def notify_refund(session: AsyncSession, *, refund: Refund) -> None:
             amount=amount,
             method=describe_payment_method(payment),
         )
-    notice = Notice(
+    return Notice(
         type=NotificationType.PAYMENT_REFUNDED,
         audience=get_payer_audience(payment),
         title=_("Refund: {description}", description=invoice.description),
@@ -186,7 +190,6 @@ async def notify_refund(session: AsyncSession, *, refund: Refund) -> None:
         body=body,
         target=get_invoice_target(invoice),
     )
-    await send_notices(session, [notice])
 
 
 def _format_receipt(payment: Payment, invoices: Sequence[Invoice], names: ReceiptNames) -> LazyText:

@@ -2,7 +2,7 @@
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.billing.allocation import apply_amount, split_paid_amount
+from fieldhouse.billing.allocation import apply_amount, split_paid_amounts
 from fieldhouse.billing.invoices import update_invoice_status
 from fieldhouse.billing.models import Invoice, PaymentAllocation, PaymentReallocation
 
@@ -14,7 +14,7 @@ async def move_paid_amount(
     limit_cents = min(source.paid_cents, target.balance_cents)
     if not 0 <= amount_cents <= limit_cents:
         raise ValueError(f"amount_cents must be between 0 and {limit_cents}, got {amount_cents}")
-    for allocation, share_cents in await split_paid_amount(session, source, amount_cents):
+    for allocation, share_cents in await split_paid_amounts(session, {source: amount_cents}):
         session.add(
             PaymentReallocation(
                 payment_id=allocation.payment_id,

@@ -4,14 +4,14 @@ The intent already changes the invoice, so recording the result needs no invoice
 """
 
 import asyncio
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.billing.allocation import split_paid_amount
+from fieldhouse.billing.allocation import split_paid_amounts
 from fieldhouse.billing.gateway import PaymentGateway, RefundResult
 from fieldhouse.billing.gateway_calls import MAX_CONCURRENT_CALLS, request_refund
 from fieldhouse.billing.models import (
@@ -22,7 +22,7 @@ from fieldhouse.billing.models import (
     Refund,
     RefundStatus,
 )
-from fieldhouse.billing.notifications import notify_refund
+from fieldhouse.billing.notifications import notify_refunds
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _
@@ -31,23 +31,23 @@ REFUND_RETRY_DELAY = timedelta(hours=1)
 
 
 async def create_refunds(
-    session: AsyncSession, *, invoice: Invoice, amount_cents: int
+    session: AsyncSession, cents_by_invoice: Mapping[Invoice, int]
 ) -> list[Refund]:
-    """Return `amount_cents` of the locked `invoice` to its payments, newest payment first."""
+    """Return an amount of each locked invoice to its payments, newest payment first."""
+    invoices = {invoice.id: invoice for invoice in cents_by_invoice}
     refunds = [
         create_allocation_refund(
             session,
             payment=allocation.payment,
             allocation=allocation,
-            invoice=invoice,
+            invoice=invoices[allocation.invoice_id],
             amount_cents=share_cents,
         )
-        for allocation, share_cents in await split_paid_amount(session, invoice, amount_cents)
+        for allocation, share_cents in await split_paid_amounts(session, cents_by_invoice)
     ]
-    invoice.paid_cents -= amount_cents
-    for refund in refunds:
-        if refund.status is RefundStatus.DUE:
-            await notify_refund(session, refund=refund)
+    for invoice, amount_cents in cents_by_invoice.items():
+        invoice.paid_cents -= amount_cents
+    await notify_refunds(session, [item for item in refunds if item.status is RefundStatus.DUE])
     return refunds
 
 
@@ -88,7 +88,7 @@ async def record_refund_result(
         statement.returning(Refund.id).execution_options(synchronize_session="fetch")
     )
     if updated_id is not None:
-        await notify_refund(session, refund=refund)
+        await notify_refunds(session, [refund])
 
 
 async def send_refunds(

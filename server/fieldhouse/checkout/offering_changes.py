@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
-from fieldhouse.billing.adjustments import void_invoice
+from fieldhouse.billing.adjustments import void_invoices
 from fieldhouse.billing.invoices import lock_invoices
 from fieldhouse.billing.models import Refund
 from fieldhouse.catalog.models import Occurrence, Offering
@@ -104,18 +104,18 @@ async def cancel_locked_offerings(
         .values(cancelled_at=get_current_time())
     )
     await cancel_remaining_occurrences(session, *offering_ids)
-    for registration in registrations:
-        registration.state_at_offering_cancellation = registration.state
-        set_state(registration, RegistrationState.CANCELLED)
-    # Write the registrations before locking their invoices, the order of record_checkout_result.
-    await session.flush()
+    # A flush sends consecutive updates of the same columns together, and each state has its own.
+    # It writes the registrations before their invoices are locked, as record_checkout_result does.
+    for state in {registration.state for registration in registrations}:
+        for registration in registrations:
+            if registration.state is state:
+                registration.state_at_offering_cancellation = state
+                set_state(registration, RegistrationState.CANCELLED)
+        await session.flush()
 
 
 async def void_registration_invoices(
     session: AsyncSession, registrations: Sequence[Registration]
 ) -> list[Refund]:
-    refunds = []
     invoice_ids = [item.invoice_id for item in registrations if item.invoice_id is not None]
-    for invoice in await lock_invoices(session, invoice_ids):
-        refunds += await void_invoice(session, invoice=invoice)
-    return refunds
+    return await void_invoices(session, await lock_invoices(session, invoice_ids))

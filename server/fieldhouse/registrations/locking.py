@@ -64,13 +64,16 @@ async def lock_registration(session: AsyncSession, registration_id: UUID) -> Reg
 
 
 async def list_offering_registrations(
-    session: AsyncSession, offering: Offering, *conditions: ColumnElement[bool]
+    session: AsyncSession,
+    offering: Offering,
+    *conditions: ColumnElement[bool],
+    limit: int | None = None,
 ) -> list[Registration]:
     """Return the locked offering's matching registrations in waitlist order, with participants."""
     result = await session.scalars(
-        SELECT_REGISTRATIONS.where(Registration.offering_id == offering.id, *conditions).order_by(
-            Registration.waitlist_sequence
-        )
+        SELECT_REGISTRATIONS.where(Registration.offering_id == offering.id, *conditions)
+        .order_by(Registration.waitlist_sequence)
+        .limit(limit)
     )
     registrations = list(result.unique())
     for registration in registrations:

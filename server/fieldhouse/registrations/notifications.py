@@ -189,9 +189,8 @@ def build_offer_notice(registration: Registration, expires_at: datetime) -> Noti
     )
 
 
-async def notify_offer_expired(session: AsyncSession, registration: Registration) -> None:
-    await notify_registrants(
-        session,
+def build_offer_expired_notice(registration: Registration) -> Notice:
+    return build_registration_notice(
         registration,
         NotificationType.WAITLIST_OFFER_EXPIRED,
         title=_("Your offer for {title} has expired", title=registration.offering.title),
@@ -203,9 +202,8 @@ async def notify_offer_expired(session: AsyncSession, registration: Registration
     )
 
 
-async def notify_hold_expired(session: AsyncSession, registration: Registration) -> None:
-    await notify_registrants(
-        session,
+def build_hold_expired_notice(registration: Registration) -> Notice:
+    return build_registration_notice(
         registration,
         NotificationType.HOLD_EXPIRED,
         title=_("Finish signing up for {title}", title=registration.offering.title),

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, or_, select
+from sqlalchemy import and_, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, joinedload
 
@@ -29,6 +29,13 @@ from fieldhouse.registrations.states import INACTIVE_STATES, WAITLIST_STATES
 ALREADY_WAITLISTED = RuleViolation("already_waitlisted", _("Already on the waitlist."))
 ALREADY_REGISTERED = RuleViolation("already_registered", _("Already signed up."))
 
+_requested = aliased(Occurrence)
+_FIRST_REQUESTED_START = (
+    select(func.min(_requested.starts_at))
+    .where(match_any_id(_requested.offering_id, "offering_ids"))
+    .scalar_subquery()
+)
+
 # MATERIALIZED makes PostgreSQL read the people's occurrences once. Otherwise it reads them, or the
 # whole calendar, again for each occurrence of the requested offering.
 _booked = (
@@ -39,9 +46,12 @@ _booked = (
         Occurrence.starts_at,
         Occurrence.ends_at,
     )
-    .join(Occurrence, Occurrence.offering_id == Participant.offering_id)
+    .join(Offering, Offering.id == Participant.offering_id)
+    .join(Offering.occurrences)
     .where(
-        Participant.person_id.in_(bindparam("person_ids")),
+        match_any_id(Participant.person_id, "person_ids"),
+        Participant.is_active,
+        Offering.ends_at > _FIRST_REQUESTED_START,
         Occurrence.cancelled_at.is_(None),
     )
     .cte("booked")

@@ -1,10 +1,10 @@
 """The expiry and promotion that every write performs under the offering's lock."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.eligibility import find_registration_window_violation
@@ -12,6 +12,8 @@ from fieldhouse.catalog.models import Offering
 from fieldhouse.core.database import match_any_id
 from fieldhouse.households.models import Person
 from fieldhouse.households.queries import lock_persons
+from fieldhouse.notifications.notices import Notice
+from fieldhouse.notifications.sending import send_notices
 from fieldhouse.registrations import notifications
 from fieldhouse.registrations.lifecycle import get_effective_state, set_state
 from fieldhouse.registrations.locking import list_offering_registrations
@@ -21,11 +23,11 @@ from fieldhouse.registrations.occupancy import (
     NEEDS_SPOTS,
     TAKEN_SPOT_SUM,
 )
-from fieldhouse.registrations.promotion import promote_waitlist
+from fieldhouse.registrations.promotion import collect_person_ids, list_candidates, promote_waitlist
 from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.registrations.waitlist_notifications import (
-    notify_offer_restored,
-    notify_partial_offer_expired,
+    build_offer_restored_notice,
+    build_partial_offer_expired_notice,
 )
 
 _SELECT_TOTALS = (
@@ -78,7 +80,7 @@ async def reconcile_offerings(
     """Expire the holds and offers of the locked `offerings`, then promote their waitlists.
 
     Call it before taking spots and after freeing them, once in a transaction: it locks
-    `person_ids` together with all waitlist candidates, in one statement. The offerings in
+    `person_ids` together with the waitlist candidates, in one statement. The offerings in
     `released_offering_ids` have spots that were not offered before, for which skipped entries are
     considered again.
     """
@@ -103,14 +105,13 @@ async def reconcile_offerings(
             and totals.candidate_count > 0
             and not find_registration_window_violation(offering)
         ):
-            has_new_spots = has_expired_hold or offering.id in released_offering_ids
-            candidates_by_offering[offering] = await _list_candidates(
-                session, offering, has_new_spots=has_new_spots
+            if has_expired_hold or offering.id in released_offering_ids:
+                await _clear_skip_reasons(session, offering)
+            candidates_by_offering[offering] = await list_candidates(
+                session, offering, free_spot_count=free_spot_count
             )
 
-    ids_to_lock = set(person_ids).union(
-        *(entry.person_ids for entries in candidates_by_offering.values() for entry in entries)
-    )
+    ids_to_lock = set(person_ids).union(*map(collect_person_ids, candidates_by_offering.values()))
     if ids_to_lock:
         locked_persons.update(await lock_persons(session, ids_to_lock))
     for offering, candidates in candidates_by_offering.items():
@@ -122,44 +123,60 @@ async def reconcile_offerings(
             persons=locked_persons,
             free_spot_count=state.free_spot_count,
         )
+        if len(candidates) < totals_by_id[offering.id].candidate_count:
+            # A spot is left only if a candidate became ineligible before the lock. It belongs to
+            # the unread entries, which the next reconciliation reaches.
+            state.free_spot_count = 0
     return states
 
 
-async def _list_candidates(
-    session: AsyncSession, offering: Offering, *, has_new_spots: bool
-) -> list[Registration]:
-    candidates = await list_offering_registrations(session, offering, NEEDS_SPOTS)
-    if has_new_spots:
-        for candidate in candidates:
-            candidate.skip_reason = None
-    return candidates
+async def _clear_skip_reasons(session: AsyncSession, offering: Offering) -> None:
+    await session.execute(
+        update(Registration)
+        .where(Registration.offering_id == offering.id, Registration.skip_reason.is_not(None))
+        .values(skip_reason=None)
+        .execution_options(synchronize_session="fetch")
+    )
 
 
 async def _expire_registrations(session: AsyncSession, offering: Offering) -> bool:
     """Return whether a hold expired into a draft, which releases new spots."""
     registrations = await list_offering_registrations(session, offering, IS_EXPIRED)
     for registration in registrations:
-        await _expire_registration(session, registration)
-    return any(item.state is RegistrationState.DRAFT for item in registrations)
+        set_state(registration, get_effective_state(registration))
+        if registration.state is RegistrationState.WAITING:
+            registration.skip_reason = SkipReason.PARTIAL_OFFER_DECLINED
+    drafts = [item for item in registrations if item.state is RegistrationState.DRAFT]
+    # The holds of an order expire one offering at a time, and only the last one is announced.
+    held_order_ids = await _list_held_order_ids(session, drafts)
+    notices = [
+        _build_expiry_notice(item)
+        for item in registrations
+        if item.state is not RegistrationState.DRAFT or item.order_id not in held_order_ids
+    ]
+    await send_notices(session, notices)
+    return bool(drafts)
 
 
-async def _expire_registration(session: AsyncSession, registration: Registration) -> None:
-    set_state(registration, get_effective_state(registration))
+def _build_expiry_notice(registration: Registration) -> Notice:
     if registration.state is RegistrationState.DRAFT:
-        # The holds of an order expire one offering at a time, and only the last one is announced.
-        if not await _has_other_hold(session, registration):
-            await notifications.notify_hold_expired(session, registration)
-    elif registration.state is RegistrationState.WAITING:
-        registration.skip_reason = SkipReason.PARTIAL_OFFER_DECLINED
-        await notify_partial_offer_expired(session, registration)
-    elif expires_at := registration.waitlist_offer_expires_at:
-        await notify_offer_restored(session, registration, expires_at)
-    else:
-        await notifications.notify_offer_expired(session, registration)
+        return notifications.build_hold_expired_notice(registration)
+    if registration.state is RegistrationState.WAITING:
+        return build_partial_offer_expired_notice(registration)
+    if expires_at := registration.waitlist_offer_expires_at:
+        return build_offer_restored_notice(registration, expires_at)
+    return notifications.build_offer_expired_notice(registration)
 
 
-async def _has_other_hold(session: AsyncSession, registration: Registration) -> bool:
-    is_held = exists().where(
-        Registration.order_id == registration.order_id, Registration.state == RegistrationState.HELD
+async def _list_held_order_ids(
+    session: AsyncSession, registrations: Sequence[Registration]
+) -> set[UUID | None]:
+    """Return the ids of those orders of `registrations` that still have a hold."""
+    order_ids = await session.scalars(
+        select(Registration.order_id).where(
+            match_any_id(Registration.order_id, "order_ids"),
+            Registration.state == RegistrationState.HELD,
+        ),
+        {"order_ids": [item.order_id for item in registrations]},
     )
-    return bool(await session.scalar(select(is_held)))
+    return set(order_ids)

@@ -14,7 +14,7 @@ from fieldhouse.notifications.notices import PERSON_NAMES, Notice
 from fieldhouse.notifications.sending import send_notices
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.models import Registration
-from fieldhouse.registrations.notifications import build_registration_notice, notify_registrants
+from fieldhouse.registrations.notifications import build_registration_notice
 from fieldhouse.registrations.states import RegistrationState
 
 
@@ -48,9 +48,8 @@ def build_partial_offer_notice(entry: Registration, expires_at: datetime) -> Not
     )
 
 
-async def notify_partial_offer_expired(session: AsyncSession, entry: Registration) -> None:
-    await notify_registrants(
-        session,
+def build_partial_offer_expired_notice(entry: Registration) -> Notice:
+    return build_registration_notice(
         entry,
         NotificationType.WAITLIST_OFFER_EXPIRED,
         title=_("Your offer for {title} has expired", title=entry.offering.title),
@@ -58,11 +57,8 @@ async def notify_partial_offer_expired(session: AsyncSession, entry: Registratio
     )
 
 
-async def notify_offer_restored(
-    session: AsyncSession, entry: Registration, expires_at: datetime
-) -> None:
-    await notify_registrants(
-        session,
+def build_offer_restored_notice(entry: Registration, expires_at: datetime) -> Notice:
+    return build_registration_notice(
         entry,
         NotificationType.HOLD_EXPIRED,
         title=_("Finish signing up for {title}", title=entry.offering.title),
@@ -90,11 +86,11 @@ async def notify_declined(session: AsyncSession, entry: Registration, *, actor: 
     await send_notices(session, [notice], actor=actor)
 
 
-async def notify_skipped(
-    session: AsyncSession, entry: Registration, violations: Mapping[UUID, RuleViolation]
-) -> None:
+def build_skipped_notices(
+    entry: Registration, violations: Mapping[UUID, RuleViolation]
+) -> list[Notice]:
     """`violations` must have every participant's person id."""
-    notices = [
+    return [
         build_registration_notice(
             entry,
             NotificationType.WAITLIST_SKIPPED,
@@ -110,7 +106,6 @@ async def notify_skipped(
         )
         for participant in entry.participants
     ]
-    await send_notices(session, notices)
 
 
 async def notify_overlap(

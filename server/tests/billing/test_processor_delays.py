@@ -31,7 +31,7 @@ def create_missed_charge(session, gateway, timeout_card):
 @pytest.fixture
 async def refund(session, gateway, invoice, card):
     await create_card_payment(session, gateway, invoice, card)
-    [refund] = await create_refunds(session, invoice=invoice, amount_cents=1000)
+    [refund] = await create_refunds(session, {invoice: 1000})
     return refund
 
 
