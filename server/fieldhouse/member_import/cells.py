@@ -12,6 +12,7 @@ from fieldhouse.core.schemas import MAX_NAME_LENGTH
 from fieldhouse.households.models import Relationship
 from fieldhouse.households.numbers import NUMBER_FORMAT_MESSAGE, is_valid_number
 from fieldhouse.member_import.columns import normalize_label
+from fieldhouse.member_import.full_names import split_full_name
 from fieldhouse.member_import.problems import InvalidCellError, quote_value
 from fieldhouse.member_import.tables import UNCALCULATED_FORMULA, Cell
 
@@ -64,6 +65,12 @@ def parse_name(cell: Cell) -> str:
     if len(name) > MAX_NAME_LENGTH:
         raise InvalidCellError(f"Use {MAX_NAME_LENGTH} characters or fewer.")
     return name
+
+
+def parse_full_name(cell: Cell) -> tuple[str, str]:
+    if name := parse_name(cell):
+        return split_full_name(name)
+    raise InvalidCellError("This is required.")
 
 
 def parse_number(cell: Cell) -> str:

@@ -1,6 +1,6 @@
 """The columns of a member file, and the matching of typed labels."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from enum import StrEnum
 
 from fieldhouse.core.text import fold_text
@@ -11,6 +11,8 @@ class Column(StrEnum):
     MEMBER_NUMBER = "Member Number"
     FIRST_NAME = "First Name"
     LAST_NAME = "Last Name"
+    # An alternative to FIRST_NAME and LAST_NAME.
+    FULL_NAME = "Full Name"
     DATE_OF_BIRTH = "Date of Birth"
     RELATIONSHIP = "Relationship"
     EMAIL = "Email"
@@ -24,7 +26,9 @@ def normalize_label(label: str) -> str:
     return "".join(filter(str.isalnum, fold_text(label)))
 
 
-REQUIRED_COLUMNS = (Column.FIRST_NAME, Column.LAST_NAME, Column.DATE_OF_BIRTH)
+NAME_PART_COLUMNS = (Column.FIRST_NAME, Column.LAST_NAME)
+REQUIRED_COLUMNS = (*NAME_PART_COLUMNS, Column.DATE_OF_BIRTH)
+TEMPLATE_COLUMNS = [column for column in Column if column is not Column.FULL_NAME]
 # The columns whose values come from a fixed list.
 CHOICE_COLUMNS = (Column.RELATIONSHIP, Column.MEMBERSHIP_TYPE, Column.HOME_BRANCH)
 
@@ -44,6 +48,7 @@ _ALIASES = {
     Column.MEMBER_NUMBER: ["Member No", "Barcode", "Card Number", "Card No", "Member ID"],
     Column.FIRST_NAME: ["Given Name", "Forename", "First", "FName"],
     Column.LAST_NAME: ["Surname", "Family Name", "Last", "LName"],
+    Column.FULL_NAME: ["Member Name", "Name"],
     Column.DATE_OF_BIRTH: ["Birth Date", "DOB", "Birthday"],
     Column.RELATIONSHIP: ["Relation", "Family Role", "Household Role"],
     Column.EMAIL: ["Email Address", "Primary Email", "Home Email"],
@@ -73,3 +78,12 @@ def detect_columns(headings: Sequence[str]) -> list[Column | None]:
         for column, known_labels in _LABELS_BY_COLUMN.items()
     }
     return [columns_by_label.get(label) for label in labels]
+
+
+def list_missing_columns(columns: Collection[Column | None]) -> list[Column]:
+    required_columns = [Column.DATE_OF_BIRTH] if Column.FULL_NAME in columns else REQUIRED_COLUMNS
+    return [column for column in required_columns if column not in columns]
+
+
+def has_name_part(columns: Collection[Column | None]) -> bool:
+    return any(column in columns for column in NAME_PART_COLUMNS)

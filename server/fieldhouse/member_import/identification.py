@@ -1,6 +1,6 @@
 """Identification of each row's stored person, and grouping of the rows into households."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 
 from fieldhouse.core.text import build_text_key
 from fieldhouse.households.members import is_same_person
@@ -39,7 +39,7 @@ def group_rows(rows: list[MemberRow], stored: StoredRecords) -> list[HouseholdRo
     # By normalized number.
     households: dict[str, Household | None] = {}
     problems = []
-    for row in rows:
+    for row in (_adopt_stored_split(row, stored) for row in rows):
         try:
             persons[row] = _find_person(row, stored)
             if row.household_number:
@@ -60,6 +60,16 @@ def group_rows(rows: list[MemberRow], stored: StoredRecords) -> list[HouseholdRo
         key = household or (number if row.household_number else row)
         groups.setdefault(key, HouseholdRows(household)).persons_by_row[row] = person
     return list(groups.values())
+
+
+def _adopt_stored_split(row: MemberRow, stored: StoredRecords) -> MemberRow:
+    """Split a full name as it is stored for the person with that name and date of birth."""
+    if row.is_name_split:
+        for details in row.list_name_variants():
+            candidates = stored.persons_by_key.get(build_person_key(details), [])
+            if any(is_same_person(details, candidate) for candidate in candidates):
+                return replace(row, details=details)
+    return row
 
 
 def _find_household(row: MemberRow, stored: StoredRecords) -> Household | None:

@@ -39,6 +39,7 @@ async def preview_import(session: AsyncSession, member_import: MemberImport) -> 
         {
             "row_number": change.row.row_number,
             "name": change.row.details.full_name,
+            "split_last_name": change.row.details.last_name if change.row.is_name_split else "",
             "date_of_birth": change.row.details.date_of_birth.isoformat(),
             "member_number": change.row.member_number,
             "household_number": change.row.household_number,

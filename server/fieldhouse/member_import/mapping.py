@@ -7,9 +7,11 @@ from pydantic import BaseModel
 
 from fieldhouse.member_import.columns import (
     CHOICE_COLUMNS,
-    REQUIRED_COLUMNS,
+    TEMPLATE_COLUMNS,
     Column,
     detect_columns,
+    has_name_part,
+    list_missing_columns,
     normalize_label,
 )
 from fieldhouse.member_import.problems import InvalidFileError, Problem, quote_value
@@ -44,10 +46,14 @@ class Layout(BaseModel):
 
 def _map_columns(header: Header, mapping: FileMapping) -> list[Column | None]:
     chosen_columns = set(mapping.columns.values())
-    return [
+    columns = [
         mapping.columns.get(heading, None if column in chosen_columns else column)
         for heading, column in zip(header.headings, detect_columns(header.headings), strict=True)
     ]
+    if has_name_part(columns) and Column.FULL_NAME not in chosen_columns:
+        # "Name" beside "Surname" is not a full name.
+        return [None if column is Column.FULL_NAME else column for column in columns]
+    return columns
 
 
 def _iterate_cells(table: Table, index: int) -> Iterator[Cell]:
@@ -71,8 +77,12 @@ def _validate_columns(header: Header, mapping: FileMapping, columns: list[Column
         for heading in mapping.columns
         if heading not in header.headings
     ]
+    if Column.FULL_NAME in columns and has_name_part(columns):
+        message = "Import either this column or First Name and Last Name."
+        problems.append(Problem(message, header.row_number, Column.FULL_NAME))
+    missing_columns = list_missing_columns(columns)
     for column in Column:
-        if column in REQUIRED_COLUMNS and column not in columns:
+        if column in missing_columns:
             problems.append(Problem("This column is missing.", header.row_number, column))
         elif columns.count(column) > 1:
             message = "This column appears twice. Remove or rename one."
@@ -90,9 +100,10 @@ def map_rows(table: Table, mapping: FileMapping) -> list[TableRow]:
         for column, values in mapping.values.items()
         for value, replacement in values.items()
     }
+    empty_columns = [*TEMPLATE_COLUMNS, *filter(None, columns)]
     rows = []
     for row_number, values in table.rows.items():
-        cells: dict[Column, Cell] = dict.fromkeys(Column, "")
+        cells: dict[Column, Cell] = dict.fromkeys(empty_columns, "")
         cells |= {column: cell for column, cell in zip(columns, values, strict=False) if column}
         for column in mapping.values:
             label = normalize_label(format_cell(cells[column]))

@@ -10,7 +10,7 @@ from fieldhouse.households.members import PersonDetails
 from fieldhouse.households.models import Relationship
 from fieldhouse.member_import import cells
 from fieldhouse.member_import.birth_dates import BirthDateParser
-from fieldhouse.member_import.columns import Column
+from fieldhouse.member_import.columns import NAME_PART_COLUMNS, Column
 from fieldhouse.member_import.problems import InvalidCellError, InvalidFileError, Problem
 from fieldhouse.member_import.tables import Cell, TableRow
 
@@ -22,6 +22,8 @@ class MemberRow:
     household_number: str
     member_number: str
     details: PersonDetails
+    # True if both names come from one cell.
+    is_name_split: bool
     # If False, details.relationship is OTHER until infer_relationships replaces it.
     has_relationship: bool
     email: str | None
@@ -36,6 +38,17 @@ class MemberRow:
     def is_head(self) -> bool:
         return self.details.relationship == Relationship.SELF
 
+    def list_name_variants(self) -> list[PersonDetails]:
+        """Return `details`, and for a split name each other possible split."""
+        words = self.details.full_name.split() if self.is_name_split else []
+        variants = [
+            replace(
+                self.details, first_name=" ".join(words[:index]), last_name=" ".join(words[index:])
+            )
+            for index in range(1, len(words) + 1)
+        ]
+        return [self.details, *variants]
+
     def add_choices(self, *choices: str) -> "MemberRow":
         return replace(self, choices=(*self.choices, *choices)) if choices else self
 
@@ -47,11 +60,12 @@ def _create_parsers(rows: list[TableRow]) -> dict[Column, Callable[[Cell], objec
         is_date_cell = isinstance(cell, date)
         return date_parser.parse_cell(cell if is_date_cell else cells.parse_required_text(cell))
 
-    return {
+    parsers: dict[Column, Callable[[Cell], object]] = {
         Column.HOUSEHOLD_ID: cells.parse_number,
         Column.MEMBER_NUMBER: cells.parse_number,
         Column.FIRST_NAME: cells.parse_name,
         Column.LAST_NAME: cells.parse_name,
+        Column.FULL_NAME: cells.parse_full_name,
         Column.DATE_OF_BIRTH: parse_birth_date,
         Column.RELATIONSHIP: cells.parse_relationship,
         Column.EMAIL: cells.parse_email,
@@ -59,11 +73,15 @@ def _create_parsers(rows: list[TableRow]) -> dict[Column, Callable[[Cell], objec
         Column.MEMBERSHIP_TYPE: cells.parse_text,
         Column.HOME_BRANCH: cells.parse_text,
     }
+    has_full_name = Column.FULL_NAME in rows[0].cells
+    unused_columns = NAME_PART_COLUMNS if has_full_name else [Column.FULL_NAME]
+    return {column: parser for column, parser in parsers.items() if column not in unused_columns}
 
 
 def _create_member_row(row_number: int, values: dict[Column, Any]) -> MemberRow:
+    names = values.get(Column.FULL_NAME) or [values[column] for column in NAME_PART_COLUMNS]
     # A person's only name can be in either column.
-    first_name, last_name = values[Column.FIRST_NAME], values[Column.LAST_NAME]
+    first_name, last_name = names
     return MemberRow(
         row_number=row_number,
         household_number=values[Column.HOUSEHOLD_ID],
@@ -74,6 +92,7 @@ def _create_member_row(row_number: int, values: dict[Column, Any]) -> MemberRow:
             date_of_birth=values[Column.DATE_OF_BIRTH],
             relationship=values[Column.RELATIONSHIP] or Relationship.OTHER,
         ),
+        is_name_split=Column.FULL_NAME in values,
         has_relationship=values[Column.RELATIONSHIP] is not None,
         email=values[Column.EMAIL],
         phone=values[Column.PHONE],

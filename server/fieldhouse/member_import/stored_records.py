@@ -100,6 +100,7 @@ async def load_stored_records(
     branches = await session.scalars(select_branches)
     membership_types = await session.scalars(select(MembershipType).order_by(MembershipType.name))
 
+    person_keys = (build_person_key(item) for row in rows for item in row.list_name_variants())
     household_ids = union(
         select(Household.id)
         .where(_match_numbers(Household.number, (row.household_number for row in rows)))
@@ -107,9 +108,7 @@ async def load_stored_records(
         select(Person.household_id).where(
             _match_numbers(Person.member_number, (row.member_number for row in rows))
         ),
-        select(Person.household_id).where(
-            _match_keys(_PERSON_KEY, (build_person_key(row.details) for row in rows))
-        ),
+        select(Person.household_id).where(_match_keys(_PERSON_KEY, person_keys)),
     )
     select_households = (
         select(Household).where(Household.id.in_(household_ids)).order_by(Household.id)

@@ -5,10 +5,17 @@ from dataclasses import dataclass
 from datetime import date
 from itertools import islice
 
-from fieldhouse.member_import.columns import REQUIRED_COLUMNS, Column, detect_columns
+from fieldhouse.member_import.columns import (
+    REQUIRED_COLUMNS,
+    Column,
+    detect_columns,
+    list_missing_columns,
+)
 from fieldhouse.member_import.problems import InvalidFileError, Problem
 
 MAX_ROW_COUNT = 100_000
+# A full name and a date of birth.
+MIN_COLUMN_COUNT = 2
 MAX_COLUMN_COUNT = 200
 MAX_HEADING_LENGTH = 100
 HEADER_SEARCH_ROW_COUNT = 50
@@ -34,7 +41,7 @@ class Header:
 
     @property
     def has_required_columns(self) -> bool:
-        return set(detect_columns(self.headings)).issuperset(REQUIRED_COLUMNS)
+        return not list_missing_columns(detect_columns(self.headings))
 
 
 @dataclass(frozen=True)
@@ -47,6 +54,7 @@ class Table:
 @dataclass(frozen=True)
 class TableRow:
     number: int
+    # Has FULL_NAME only if the file has that column, and every other column always.
     cells: dict[Column, Cell]
 
 
@@ -66,7 +74,7 @@ def find_header(grid: Grid) -> Header:
 
 
 def extract_table(grid: Grid, header: Header) -> Table:
-    if header.score < (0, len(REQUIRED_COLUMNS)):
+    if header.score < (0, MIN_COLUMN_COUNT):
         message = f"The file is empty or has no row of column names: {', '.join(REQUIRED_COLUMNS)}."
         raise InvalidFileError([Problem(message)])
     rows = {}

@@ -6,7 +6,7 @@ from io import BytesIO, StringIO
 import pytest
 from openpyxl import Workbook
 
-from fieldhouse.member_import.columns import Column
+from fieldhouse.member_import.columns import TEMPLATE_COLUMNS
 from fieldhouse.member_import.files import read_table
 from fieldhouse.member_import.importing import apply_import
 from fieldhouse.member_import.mapping import FileMapping, map_rows
@@ -14,7 +14,7 @@ from fieldhouse.member_import.models import MemberImport
 from fieldhouse.member_import.problems import InvalidFileError
 from fieldhouse.member_import.rows import parse_rows
 
-HEADINGS = [column.value for column in Column]
+HEADINGS = [column.value for column in TEMPLATE_COLUMNS]
 HEAD = {
     "household_id": "H-77",
     "member_number": "00501",

@@ -13,7 +13,7 @@ from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.households.models import MembershipType, Relationship
 from fieldhouse.member_import.cells import find_relationship
-from fieldhouse.member_import.columns import REQUIRED_COLUMNS, Column, normalize_label
+from fieldhouse.member_import.columns import Column, list_missing_columns, normalize_label
 from fieldhouse.member_import.mapping import FileColumn, FileMapping, Layout
 from fieldhouse.member_import.models import MemberImport
 from fieldhouse.member_import.processing import MAPPABLE_STATUSES, request_preview
@@ -37,9 +37,12 @@ def _create_select(
 
 
 def _suggest_name(value: str, names: Sequence[str]) -> str | None:
+    """Return the only name that `value` abbreviates, or else the most similar one."""
     names_by_label = {normalize_label(name): name for name in names}
-    labels = get_close_matches(normalize_label(value), names_by_label, n=1)
-    return names_by_label[labels[0]] if labels else None
+    value_label = normalize_label(value)
+    labels = [label for label in names_by_label if label.startswith(value_label)]
+    labels = labels or get_close_matches(value_label, names_by_label, n=1)
+    return names_by_label[labels[0]] if len(labels) == 1 else None
 
 
 class MapFile(RecordAction[MemberImport, Form]):
@@ -129,7 +132,7 @@ class MapFile(RecordAction[MemberImport, Form]):
             for name, column in zip(self.file_columns, columns, strict=True)
             if column and columns.count(column) > 1
         }
-        if missing_columns := [column for column in REQUIRED_COLUMNS if column not in columns]:
+        if missing_columns := list_missing_columns(columns):
             errors[""] = _("Choose the column for: {columns}.", columns=", ".join(missing_columns))
         if errors:
             raise InvalidInputError(errors)

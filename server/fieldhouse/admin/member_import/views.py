@@ -18,7 +18,7 @@ from fieldhouse.admin.member_import.pages import (
     InviteImportedAdults,
     UploadMemberFile,
 )
-from fieldhouse.member_import.columns import Column
+from fieldhouse.member_import.columns import TEMPLATE_COLUMNS
 from fieldhouse.member_import.models import MemberImport
 
 
@@ -51,4 +51,4 @@ class MemberImportView(RecordView[MemberImport]):
         router.add_api_route("/exports/template", self.download_template)
 
     async def download_template(self) -> Response:
-        return await create_export_response("members", list(Column), [], ExportFormat.CSV)
+        return await create_export_response("members", TEMPLATE_COLUMNS, [], ExportFormat.CSV)

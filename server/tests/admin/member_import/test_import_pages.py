@@ -7,6 +7,7 @@ from dev.factories.households import create_membership_type
 from fieldhouse.member_import.models import ImportStatus, MemberImport
 from fieldhouse.member_import.processing import process_next_import
 from tests.support.admin import read_errors, read_text
+from tests.support.form_values import read_form_values
 from tests.support.member_import import CHILD, HEAD, HEADINGS, create_csv
 
 BASE_PATH = "/admin/member-import"
@@ -163,3 +164,16 @@ async def test_mapping_refuses_two_headings_for_one_column(admin_client, mapping
     response = await admin_client.submit_page(mapping_page, {"column_2": "Last Name"})
 
     assert read_errors(response) == ["Only one column can be Last Name."] * 2
+
+
+async def test_mapping_suggests_the_name_that_a_value_abbreviates(
+    session, session_factory, admin_client
+):
+    content = b"Name,DOB,Branch\nZoe Amico,1985-06-23,RIV\n"
+    await admin_client.submit_form(f"{BASE_PATH}/new", files={"file": ("old.csv", content)})
+    await process_next_import(session_factory)
+    import_id = await session.scalar(select(MemberImport.id))
+
+    page = await admin_client.get(f"{BASE_PATH}/{import_id}/mapping")
+
+    assert read_form_values(page)["value_2_0"] == ["Riverside"]

@@ -25,7 +25,7 @@
 {% call ui.section("Preview: " ~ record.describe_outcomes()) %}
   {% call(row) ui.table(["Row", "Name", "Date of birth", "Member number", "Household", "Change"], record.preview_rows) %}
     <td>{{ row.row_number }}</td>
-    <td><strong>{{ row.name }}</strong></td>
+    <td><strong>{{ row.name }}</strong>{% if row.get("split_last_name") %}<small>Last name: {{ row.split_last_name }}</small>{% endif %}</td>
     <td class="nowrap">{{ parse_date(row.date_of_birth) | date }}</td>
     <td>{{ row.member_number or "—" }}</td>
     <td class="nowrap">{{ row.household_number or "—" }}</td>

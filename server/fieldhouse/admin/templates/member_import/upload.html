@@ -9,6 +9,7 @@
       ("Member Number", "A number that you already have updates that person. A missing one is generated"),
       ("First Name", "As it should appear in the app"),
       ("Last Name", "The head's last name also names the household"),
+      ("Full Name", "Instead of those two: “Dana Whitfield” or “Whitfield, Dana”"),
       ("Date of Birth", "With all four digits of the year, like 1986-05-21"),
       ("Relationship", "self for the head; spouse, child or other. Without it, the first adult is the head"),
       ("Email", "Can be empty, but an adult needs one to be invited"),
