@@ -40,6 +40,8 @@ async def list_clerk_totals(
         -sum_entries(ledger, EntryType.REFUND),
         -sum_entries(ledger, EntryType.REVERSAL),
     ).group_by(ledger.c.clerk_id, "totals_method")
+    # A transfer is between two invoices of one branch, and no clerk handles its money.
+    statement = statement.where(ledger.c.type != EntryType.TRANSFER.value)
     if clerk_id:
         statement = statement.where(ledger.c.clerk_id == clerk_id)
     return [ClerkTotals(*row) for row in await session.execute(statement.order_by("totals_method"))]

@@ -20,7 +20,7 @@ from fieldhouse.reports.scope import ReportScope
 
 @dataclass
 class Revenue:
-    # Payments less reversals.
+    # Payments less reversals, plus transfers from other categories.
     collected_cents: int = 0
     refunded_cents: int = 0
     net_cents_by_interval: dict[date, int] = field(default_factory=dict)
@@ -37,7 +37,7 @@ async def load_revenue(session: AsyncSession, scope: ReportScope) -> dict[Revenu
         select(
             ledger.c.revenue_category,
             scope.select_interval_start(func.timezone(ledger.c.timezone, ledger.c.occurred_at)),
-            sum_entries(ledger, EntryType.PAYMENT, EntryType.REVERSAL),
+            sum_entries(ledger, EntryType.PAYMENT, EntryType.REVERSAL, EntryType.TRANSFER),
             -sum_entries(ledger, EntryType.REFUND),
         )
         .group_by(ledger.c.revenue_category, "interval_start")

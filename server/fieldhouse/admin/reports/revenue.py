@@ -19,6 +19,7 @@ class RevenueReportView(ReportView[PeriodForm]):
     empty_text = "No money was taken or refunded on these dates."
     footnote = (
         "Collected is payments less reversals, and Net equals the total of the payment export."
+        " A transfer moves money between categories on its own date."
         " Aid, discounts and unpaid amounts are those of the invoices issued on these dates."
     )
 

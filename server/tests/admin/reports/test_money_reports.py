@@ -10,6 +10,7 @@ from fieldhouse.billing.adjustments import refund_invoice
 from fieldhouse.billing.desk_payments import record_desk_payment
 from fieldhouse.billing.invoices import LineItem
 from fieldhouse.billing.models import LineType, PaymentMethod, RevenueCategory
+from fieldhouse.billing.reallocation import move_paid_amount
 from fieldhouse.billing.refunds import mark_refund_paid_out
 from fieldhouse.billing.reversals import reverse_payment
 from tests.support.desk import read_csv_rows
@@ -152,3 +153,49 @@ async def test_front_desk_sees_only_their_own_totals(
     await pay_at_desk(session, invoice, 200, admin_account)
 
     assert (await load_metrics(await create_admin_client(clerk), "cash-up"))["Net"] == "$1.00"
+
+
+@pytest.fixture(params=[4000, 10_000], ids=["part", "whole"])
+async def transferred_amount(request, session, head, admin_account):
+    """The dollars of December's $100 for Aquatics that were moved to Camps in January."""
+    swim, camp = [
+        await create_open_invoice(session, head, amount_cents=10_000, revenue_category=category)
+        for category in (RevenueCategory.AQUATICS, RevenueCategory.CAMPS)
+    ]
+    payment = await pay_at_desk(session, swim, 10_000, admin_account)
+    payment.created_at -= timedelta(days=20)
+    await move_paid_amount(session, source=swim, target=camp, amount_cents=request.param)
+    return f"{request.param / 100:.2f}"
+
+
+@pytest.mark.usefixtures("transferred_amount")
+async def test_transfer_leaves_past_revenue_unchanged(admin_client):
+    rows = await export_report(admin_client, "revenue", last_date="2026-12-31")
+
+    assert select_columns(rows, "Category", "Net") == [("Aquatics", "100.00")]
+
+
+async def test_transfer_moves_revenue_on_its_own_date(admin_client, transferred_amount):
+    rows = await export_report(admin_client, "revenue", first_date="2027-01-01")
+
+    assert select_columns(rows, "Category", "Net") == [
+        ("Camps", transferred_amount),
+        ("Aquatics", f"-{transferred_amount}"),
+    ]
+
+
+async def test_payment_export_lists_both_sides_of_a_transfer(admin_client, transferred_amount):
+    period = {"first_date": "2026-12-01", "last_date": "2027-01-12"}
+
+    response = await admin_client.get("/admin/payments/exports/ledger", params=period)
+
+    assert select_columns(read_csv_rows(response), "Type", "Amount") == [
+        ("Payment", "100.00"),
+        ("Transfer", f"-{transferred_amount}"),
+        ("Transfer", transferred_amount),
+    ]
+
+
+@pytest.mark.usefixtures("transferred_amount")
+async def test_cash_up_omits_a_transfer(admin_client):
+    assert await export_report(admin_client, "cash-up") == []
