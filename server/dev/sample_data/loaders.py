@@ -13,6 +13,7 @@ from dev.sample_data.health import load_health_data
 from dev.sample_data.incidents import load_incidents
 from dev.sample_data.members import create_sample_center
 from dev.sample_data.memberships import load_memberships
+from dev.sample_data.messages import load_messages
 from dev.sample_data.notifications import load_notifications
 from dev.sample_data.pricing import load_discounts
 from dev.sample_data.program_groups import load_program_groups
@@ -37,6 +38,7 @@ LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = [
     load_events,
     load_attendance,
     load_rentals,
+    load_messages,
     load_notifications,
     load_incidents,
     load_tasks,

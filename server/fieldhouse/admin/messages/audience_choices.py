@@ -45,7 +45,12 @@ async def list_audience_choices(context: AdminContext, requested_key: str) -> li
         select(ProgramGroup)
         .where(
             context.match_branch(ProgramGroup.branch_id),
-            exists().where(Offering.group_id == ProgramGroup.id, Offering.ends_at > CURRENT_TIME),
+            exists().where(
+                Offering.group_id == ProgramGroup.id,
+                Offering.ends_at > CURRENT_TIME,
+                Registration.offering_id == Offering.id,
+                IS_ON_ROSTER,
+            ),
         )
         .order_by(ProgramGroup.title)
     )

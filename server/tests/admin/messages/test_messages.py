@@ -187,3 +187,12 @@ async def test_unsent_message_follows_its_update(
     await admin_client.submit_page(page, {"title": "Two pools"})
 
     assert list(await session.scalars(select(Announcement.subject))) == expected
+
+
+async def test_group_without_registrations_is_not_offered(session, admin_client, branch):
+    group = await insert_record(
+        session, ProgramGroup, {"branch": branch, "title": "Camp", "unit": GroupUnit.WEEK}
+    )
+    await create_program(session, branch, group=group)
+
+    assert "Program group: Camp" not in read_text(await admin_client.get("/admin/messages/new"))
