@@ -11,6 +11,7 @@ from wtforms import Form
 from fieldhouse.admin.check_in import queries
 from fieldhouse.admin.check_in.actions import OverrideDenial, SellDayPass, UndoVisit
 from fieldhouse.admin.check_in.urls import build_check_in_url
+from fieldhouse.admin.core.branch_selection import restore_selected_branch
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.dependencies import CurrentContext
 from fieldhouse.admin.core.fields import TextField
@@ -39,6 +40,8 @@ async def show_check_in(
 ) -> Response:
     if not context.branches:
         return redirect_to(START_URL)
+    if redirect := restore_selected_branch(context):
+        return redirect
     if person:
         return await _render_check_in(context, await _load_result(context, person))
     if search:

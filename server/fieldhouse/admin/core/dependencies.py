@@ -13,6 +13,9 @@ from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.sessions import find_signed_in_account
 from fieldhouse.core.errors import ForbiddenError, UnauthenticatedError
 
+# A closure's preview and the list of drafts have a checkbox in each row.
+MAX_FORM_FIELD_COUNT = 25_000
+
 
 async def open_uncommitted_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Yield a session that is rolled back unless the route commits it."""
@@ -36,8 +39,10 @@ async def authenticate_admin(request: Request, session: UncommittedSession) -> A
     )
     await context.load_branches()
     request.state.admin_context = context
-    # Releases the connection before verify_csrf_token reads a body that may arrive slowly.
+    # Releases the connection before reading a body that may arrive slowly.
     await session.commit()
+    # Later calls of request.form return this result.
+    await request.form(max_fields=MAX_FORM_FIELD_COUNT)
     await verify_csrf_token(request)
     return context
 

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 from starlette.responses import Response
 
+from fieldhouse.admin.core.branch_selection import restore_selected_branch
 from fieldhouse.admin.core.dependencies import CurrentContext
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
@@ -42,6 +43,8 @@ class CalendarView(View):
 async def show_calendar(context: CurrentContext, period: str = "day") -> Response:
     if not context.branches:
         return redirect_to(START_URL)
+    if redirect := restore_selected_branch(context):
+        return redirect
     session, branch = context.session, context.get_selected_branch()
     selected_date, is_week = get_selected_date(context), period == "week"
     step = timedelta(days=7 if is_week else 1)

@@ -107,7 +107,7 @@
 
 .day-calendar {
   --minute: 1.35px;
-  --heading-height: 44px;
+  --heading-height: 56px;
   display: flex;
   overflow-x: auto;
 }
@@ -143,6 +143,13 @@
   overflow: hidden;
   font: 500 0.875rem/1.2 Roboto, sans-serif;
   text-align: center;
+}
+
+.calendar-column h2 small {
+  display: block;
+  color: var(--text-secondary);
+  font-size: 0.75rem;
+  font-weight: 400;
 }
 
 .calendar-slots {

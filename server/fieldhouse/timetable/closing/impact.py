@@ -28,8 +28,8 @@ from fieldhouse.timetable.locking import (
 )
 
 MAX_CLOSURE_DURATION = timedelta(days=366)
-# The preview has a checkbox for each occurrence, and Starlette parses at most 1,000 form fields.
-MAX_AFFECTED_OCCURRENCE_COUNT = 900
+# A year of 54 sessions a day. The preview's checkboxes must fit in MAX_FORM_FIELD_COUNT.
+MAX_AFFECTED_OCCURRENCE_COUNT = 20_000
 
 
 class Outcome(StrEnum):

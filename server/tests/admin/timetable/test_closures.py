@@ -81,6 +81,19 @@ async def test_preview_refuses_more_sessions_than_its_form_can_submit(admin_clie
     ]
 
 
+async def test_closure_cancels_more_than_a_thousand_sessions(session, branch, close_branch):
+    start_times = [get_local_time(1) + timedelta(minutes=index) for index in range(1100)]
+    await create_program(session, branch, start_times=start_times)
+
+    await close_branch()
+
+    assert await list_occurrence_values(session, Offering.id) == []
+
+
+async def test_preview_names_the_branch(admin_client, branch):
+    assert f"{branch} closes." in read_text(await admin_client.preview_form(CLOSURE_PATH))
+
+
 async def test_closure_cancels_a_class_booking(session, close_branch, booking):
     await close_branch()
 

@@ -11,7 +11,7 @@
   {% for space, columns in columns_by_space.items() %}
   {% set column = columns[0] %}
   <section class="calendar-column" data-tracks="{{ column.blocks | map(attribute='track_count') | max | default(0) }}">
-    <h2>{{ space or "No room" }}{% if space and space.section_count > 1 %} · {{ space.section_count | section_count(space.section_unit) }}{% endif %}</h2>
+    <h2>{{ space or "No room" }}{% if space and space.section_count > 1 %} <small>{{ space.section_count | section_count(space.section_unit) }}</small>{% endif %}</h2>
     <div class="calendar-slots">
       {% for block in column.closures %}
       <div class="calendar-closure" data-start="{{ block.minutes.start - hours.start * 60 }}" data-duration="{{ block.minutes | length }}" data-tracks="1"></div>

@@ -13,8 +13,10 @@
 ]) }}
 <input type="hidden" name="listed_keys" value="{{ outcomes | join(' ', attribute='id') }}">
 <p class="prose">
-  {{- "Each of these households and their instructors gets one message." if form.space_id.data else "These households and all staff get one message each. Your other members are told in the app." }} Uncheck anything that goes ahead, or that you will move.</p>
+  <strong>{{ plan.space_names.get(form.space_id.data) ~ " at " if form.space_id.data }}{{ context.get_selected_branch() }} closes.</strong>
+  {{ "Each of these households and their instructors gets one message." if form.space_id.data else "These households and all staff get one message each. Your other members are told in the app." }} Uncheck anything that goes ahead, or that you will move.</p>
 <div class="field">
+{% if outcomes | length > 20 %}{{ parts.selection_buttons("selected_keys") }}{% endif %}
 {% call(occurrence) ui.table(["Session", "When", "What happens", "People"], outcomes, "Nothing is scheduled in this time.", numeric=["People"]) %}
   {% set offering, outcome = occurrence.offering, outcomes[occurrence] %}
   <td>
