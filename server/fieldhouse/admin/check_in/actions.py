@@ -1,9 +1,10 @@
 """The audited forms of the check-in page."""
 
+import re
 from typing import Any
 from uuid import UUID
 
-from wtforms import Form
+from wtforms import Form, ValidationError
 
 from fieldhouse.admin.check_in.urls import build_check_in_url
 from fieldhouse.admin.core.choice_fields import EnumField, create_enum_choices
@@ -40,10 +41,19 @@ class CheckInAction(FormPage[FormT]):
         }
 
 
+def _reject_scanned_code(field: TextField, message: str) -> None:
+    """A barcode scanner types into the focused field and submits the form with Enter."""
+    if re.fullmatch(r"[A-Za-z-]*\d[\dA-Za-z-]*", field.data):
+        raise ValidationError(f"This looks like a scanned card. {message}")
+
+
 class OverrideForm(Form):
     reason = TextField(
         "Why are you letting them in?", max_length=200, render_kw={"autofocus": True}
     )
+
+    def validate_reason(self, field: TextField) -> None:
+        _reject_scanned_code(field, "Type the reason.")
 
 
 class OverrideDenial(CheckInAction[OverrideForm]):
@@ -71,6 +81,9 @@ class DayPassForm(Form):
     guest_name = TextField("Guest's name", render_kw={"autofocus": True})
     fee_cents = MoneyField("Fee", description="Enter 0 for a free pass.")
     method = EnumField("Paid by", PaymentMethod, choices=create_enum_choices(DESK_PAYMENT_METHODS))
+
+    def validate_guest_name(self, field: TextField) -> None:
+        _reject_scanned_code(field, "Type the guest's name.")
 
 
 class SellDayPass(CheckInAction[DayPassForm]):

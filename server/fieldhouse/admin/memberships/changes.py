@@ -46,9 +46,7 @@ class ChangeForm(Form):
     """The page deletes the fields that none of the available actions reads."""
 
     action = RadioField("Change", create_validators(True), coerce=MembershipAction)
-    membership_type_id = RecordField(
-        "New type", is_required=False, description="To change type, or to renew as another type."
-    )
+    membership_type_id = RecordField("New type", is_required=False)
     starts_on = SelectField("Hold starts", create_validators(False), coerce=_coerce_date)
     month_count = IntegerField("Months on hold", minimum=1, maximum=12, is_required=False)
 

@@ -127,6 +127,14 @@ async def test_override_needs_a_reason(session, admin_client, override_path):
     assert await list_visitor_ids(session) == []
 
 
+@pytest.mark.parametrize("code", ["00400103", "A-1042"])
+async def test_scanned_card_is_not_an_override_reason(session, admin_client, override_path, code):
+    response = await admin_client.submit_form(override_path, {"reason": code})
+
+    assert read_errors(response) == ["This looks like a scanned card. Type the reason."]
+    assert await list_visitor_ids(session) == []
+
+
 async def test_deletion_anonymizes_visit_and_override(
     session, admin_client, branch, head, override_path
 ):
@@ -200,6 +208,15 @@ async def test_day_pass_form_offers_the_last_fee(admin_client):
     await admin_client.submit_form(f"{PATH}/day-pass", DAY_PASS)
 
     assert read_input_value(await admin_client.get(f"{PATH}/day-pass"), "fee_cents") == "12.00"
+
+
+async def test_scanned_card_sells_no_day_pass(session, admin_client):
+    values = DAY_PASS | {"guest_name": "00400103"}
+
+    response = await admin_client.submit_form(f"{PATH}/day-pass", values)
+
+    assert read_errors(response) == ["This looks like a scanned card. Type the guest's name."]
+    assert await list_visitor_ids(session) == []
 
 
 async def test_invalid_fee_saves_nothing(session, admin_client):
