@@ -3,7 +3,9 @@
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import partial
 
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.announcements.broadcasts import send_broadcast_batch
@@ -19,6 +21,7 @@ from fieldhouse.checkout.uncovered_bookings import cancel_uncovered_bookings
 from fieldhouse.core.broker import delete_consumed_messages
 from fieldhouse.core.config import Settings
 from fieldhouse.core.database import SessionFactory
+from fieldhouse.core.sweep_batches import BatchFunction, commit_batches, create_run_deadline
 from fieldhouse.idempotency.keys import delete_expired_keys
 from fieldhouse.mail.delivery import deliver_mail
 from fieldhouse.mail.sender import MailSender
@@ -62,6 +65,16 @@ def wrap_in_transaction(service: Callable[[AsyncSession], Awaitable[object]]) ->
     return run_service
 
 
+def wrap_in_batches(process_batch: BatchFunction) -> JobFunction:
+    """Adapt a service that processes one batch. A run repeats it until the time limit."""
+
+    async def run_batches(context: JobContext) -> None:
+        async with context.session_factory() as session:
+            await commit_batches(session, process_batch, deadline=create_run_deadline())
+
+    return run_batches
+
+
 def wrap_with_gateway(
     sweep: Callable[[AsyncSession, PaymentGateway], Awaitable[None]],
 ) -> JobFunction:
@@ -87,9 +100,16 @@ async def run_offering_reconciliation(context: JobContext) -> None:
         await report_new_overlaps(session)
 
 
-async def run_invoice_reminders(context: JobContext) -> None:
+async def run_autopay_exclusively(context: JobContext) -> None:
+    """Skip the run while another is active, so that a slow gateway occupies one worker process."""
     async with context.session_factory.begin() as session:
-        await send_invoice_reminders(session, has_gateway=context.payment_gateway is not None)
+        if await session.scalar(select(func.pg_try_advisory_xact_lock(func.hashtext("autopay")))):
+            await wrap_with_gateway(run_autopay)(context)
+
+
+async def run_invoice_reminders(context: JobContext) -> None:
+    has_gateway = context.payment_gateway is not None
+    await wrap_in_batches(partial(send_invoice_reminders, has_gateway=has_gateway))(context)
 
 
 async def run_booking_review(context: JobContext) -> None:
@@ -123,16 +143,14 @@ JOBS = [
     Job("resolve_payments", timedelta(seconds=15), wrap_with_gateway(resolve_payments)),
     Job("send_refunds", timedelta(seconds=30), wrap_with_gateway(send_pending_refunds)),
     Job("find_late_charges", timedelta(minutes=10), wrap_with_gateway(find_late_charges)),
-    Job("run_autopay", timedelta(seconds=15), wrap_with_gateway(run_autopay)),
+    Job("run_autopay", timedelta(seconds=5), run_autopay_exclusively),
     Job("send_invoice_reminders", timedelta(seconds=30), run_invoice_reminders),
-    Job(
-        "warn_of_card_expiry", timedelta(minutes=10), wrap_in_transaction(send_card_expiry_warnings)
-    ),
+    Job("warn_of_card_expiry", timedelta(minutes=10), wrap_in_batches(send_card_expiry_warnings)),
     Job("purge_cards", timedelta(minutes=5), wrap_with_gateway(purge_cards)),
     Job("send_broadcasts", timedelta(seconds=5), run_broadcasts),
     Job("deliver_mail", timedelta(seconds=5), run_mail_delivery),
-    Job("bill_dues", timedelta(seconds=10), wrap_in_transaction(bill_due_memberships)),
-    Job("send_price_notices", timedelta(seconds=30), wrap_in_transaction(send_price_notices)),
+    Job("bill_dues", timedelta(seconds=5), wrap_in_batches(bill_due_memberships)),
+    Job("send_price_notices", timedelta(seconds=30), wrap_in_batches(send_price_notices)),
     Job("cancel_uncovered_bookings", timedelta(seconds=30), run_booking_review),
     Job("record_membership_terms", timedelta(minutes=10), wrap_in_transaction(synchronize_terms)),
     Job("import_members", timedelta(seconds=3), run_member_import),

@@ -8,8 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.autopay.models import InvoiceCollection
 from fieldhouse.billing.models import Invoice
 
-# The number of records for which one run of a job sends notices.
-NOTICE_BATCH_SIZE = 300
+# The number of records for which one transaction of a job sends notices.
+NOTICE_BATCH_SIZE = 500
 
 
 async def lock_invoice_batch(session: AsyncSession, statement: Select[Invoice]) -> Select[Invoice]:

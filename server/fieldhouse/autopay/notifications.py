@@ -26,7 +26,7 @@ def build_upcoming_charge_notice(invoice: Invoice, card: Card, charge_date: date
         body=_(
             "We'll charge {amount} for {description} to {card}.",
             amount=format_currency(invoice.balance_cents, invoice.currency),
-            description=invoice.description,
+            description=_describe_invoice(invoice),
             card=describe_card(card.brand, card.last4),
         ),
         postscript=_("You can pay early, change the card or turn autopay off in the app."),
@@ -51,7 +51,7 @@ def build_decline_notice(invoice: Invoice, payment: Payment, retry_date: date | 
         body=_(
             "{amount} for {description} was not charged to {card}. {reason}",
             amount=format_currency(invoice.balance_cents, invoice.currency),
-            description=invoice.description,
+            description=_describe_invoice(invoice),
             card=describe_payment_method(payment),
             reason=describe_failure(payment.failure_reason),
         ),
@@ -63,7 +63,7 @@ def build_decline_notice(invoice: Invoice, payment: Payment, retry_date: date | 
 def build_reminder_notice(invoice: Invoice) -> Notice:
     values = {
         "amount": format_currency(invoice.balance_cents, invoice.currency),
-        "description": invoice.description,
+        "description": _describe_invoice(invoice),
         "day": format_day(invoice.due_date),
     }
     if invoice.is_overdue:
@@ -94,6 +94,11 @@ def build_card_expiry_notice(card: Card) -> Notice:
         ),
         target=_AUTOPAY_TARGET,
     )
+
+
+def _describe_invoice(invoice: Invoice) -> str:
+    # Merging drops repeated sentences, so the number keeps equal invoices apart.
+    return f"{invoice.description} ({invoice.number})"
 
 
 def _get_owner_audience(card: Card) -> Audience:

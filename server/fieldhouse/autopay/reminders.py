@@ -24,7 +24,7 @@ MAX_REMINDER_DAY_OFFSET = 30
 CARD_EXPIRY_WARNING_PERIOD = timedelta(days=30)
 
 
-async def send_invoice_reminders(session: AsyncSession, *, has_gateway: bool) -> None:
+async def send_invoice_reminders(session: AsyncSession, *, has_gateway: bool) -> int:
     today = select_branch_date()
     last_notice_date = func.coalesce(InvoiceCollection.reminder_date, Invoice.issued_at)
     reminder_dates = [Invoice.due_date + offset for offset in REMINDER_DAY_OFFSETS]
@@ -40,6 +40,7 @@ async def send_invoice_reminders(session: AsyncSession, *, has_gateway: bool) ->
         statement = statement.where(or_(~IS_CONSENT_ACTIVE, HAS_EXHAUSTED_RETRIES))
     invoices = await claim_reminder_batch(session, statement)
     await send_notices(session, [build_reminder_notice(invoice) for invoice in invoices])
+    return len(invoices)
 
 
 async def claim_reminder_batch(session: AsyncSession, statement: Select[Invoice]) -> list[Invoice]:
@@ -51,7 +52,7 @@ async def claim_reminder_batch(session: AsyncSession, statement: Select[Invoice]
     return invoices
 
 
-async def send_card_expiry_warnings(session: AsyncSession) -> None:
+async def send_card_expiry_warnings(session: AsyncSession) -> int:
     """Warn once about each card that is about to expire and that autopay still needs."""
     warning_horizon = get_current_time() + CARD_EXPIRY_WARNING_PERIOD
     unpaid_consent_ids = (
@@ -77,3 +78,4 @@ async def send_card_expiry_warnings(session: AsyncSession) -> None:
     for card in cards:
         card.expiry_warned_at = get_current_time()
     await send_notices(session, [build_card_expiry_notice(card) for card in cards])
+    return len(cards)

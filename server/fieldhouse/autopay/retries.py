@@ -28,10 +28,11 @@ _SELECT_ATTEMPTED_INVOICES = (
 )
 
 
-async def process_finished_attempts(session: AsyncSession) -> None:
+async def process_finished_attempts(session: AsyncSession) -> int:
     """Schedule the retry of each failed attempt, and tell the member of each decline."""
     batch = await lock_invoice_batch(session, _SELECT_ATTEMPTED_INVOICES)
-    rows = await session.execute(batch.add_columns(InvoiceCollection, Payment, IS_CONSENT_ACTIVE))
+    result = await session.execute(batch.add_columns(InvoiceCollection, Payment, IS_CONSENT_ACTIVE))
+    rows = result.all()
     notices = []
     for invoice, collection, payment, is_consent_active in rows:
         today = get_current_date(invoice.branch.timezone)
@@ -47,6 +48,7 @@ async def process_finished_attempts(session: AsyncSession) -> None:
             retry_date = collection.charge_date if is_consent_active else None
             notices.append(build_decline_notice(invoice, payment, retry_date))
     await send_notices(session, notices)
+    return len(rows)
 
 
 def _record_decline(collection: InvoiceCollection, today: date) -> None:

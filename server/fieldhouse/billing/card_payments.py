@@ -42,7 +42,7 @@ class ChargeRecorder(Protocol):
     ) -> object: ...
 
 
-async def create_payment_intent(
+def add_payment_intent(
     session: AsyncSession,
     *,
     invoices: Sequence[Invoice],
@@ -51,7 +51,7 @@ async def create_payment_intent(
     limits: Mapping[UUID, int] | None = None,
     origin: ChargeOrigin = ChargeOrigin.MEMBER,
 ) -> Payment:
-    """Create a pending payment for the locked `invoices`, which belong to one household."""
+    """Add, without a flush, a pending payment for the locked `invoices` of one household."""
     payment = Payment(
         household_id=invoices[0].household_id,
         user_id=card.user_id,
@@ -71,6 +71,26 @@ async def create_payment_intent(
     for allocation in payment.allocations:
         allocation.invoice.has_pending_payment = True
     session.add(payment)
+    return payment
+
+
+async def create_payment_intent(
+    session: AsyncSession,
+    *,
+    invoices: Sequence[Invoice],
+    card: Card,
+    amount_cents: int,
+    limits: Mapping[UUID, int] | None = None,
+    origin: ChargeOrigin = ChargeOrigin.MEMBER,
+) -> Payment:
+    payment = add_payment_intent(
+        session,
+        invoices=invoices,
+        card=card,
+        amount_cents=amount_cents,
+        limits=limits,
+        origin=origin,
+    )
     await session.flush()
     return payment
 
@@ -90,19 +110,29 @@ async def record_charge_result(
     `actor` is the payer only when their own request returns `result`.
     """
     invoices = await lock_invoices(session, payment.invoice_ids)
-    if not await _update_pending_payment(session, payment, result):
-        await session.refresh(payment, ["status", "gateway_charge_id", "failure_reason"])
+    if not await store_charge_result(session, payment=payment, invoices=invoices, result=result):
         return False
-
-    for invoice in invoices:
-        invoice.has_pending_payment = False
     if isinstance(result, SuccessfulCharge):
-        await _apply_payment(session, payment, invoices, actor=actor, can_issue_drafts=True)
+        await notify_payment_succeeded(session, payment=payment, invoices=invoices, actor=actor)
     # The autopay job sends its own notice of a failure, with the date of the retry.
     elif payment.origin is not ChargeOrigin.AUTOPAY:
         await notify_payment_failed(
             session, payment=payment, invoice=invoices[0], target=failure_target, actor=actor
         )
+    return True
+
+
+async def store_charge_result(
+    session: AsyncSession, *, payment: Payment, invoices: Sequence[Invoice], result: ChargeResult
+) -> bool:
+    """Like `record_charge_result`, for the payment's locked `invoices` and without a notice."""
+    if not await _update_pending_payment(session, payment, result):
+        await session.refresh(payment, ["status", "gateway_charge_id", "failure_reason"])
+        return False
+    for invoice in invoices:
+        invoice.has_pending_payment = False
+    if isinstance(result, SuccessfulCharge):
+        await _apply_payment(session, payment, invoices, can_issue_drafts=True)
     return True
 
 
@@ -121,7 +151,8 @@ async def record_late_charge(
     payment.failure_reason = None
     payment.lookup_until = None
     # The failure ended the checkout that a draft belongs to, so its share is refunded.
-    await _apply_payment(session, payment, invoices, actor=SYSTEM_ACTOR, can_issue_drafts=False)
+    await _apply_payment(session, payment, invoices, can_issue_drafts=False)
+    await notify_payment_succeeded(session, payment=payment, invoices=invoices, actor=SYSTEM_ACTOR)
 
 
 async def charge_invoices(
@@ -225,12 +256,7 @@ async def _update_pending_payment(
 
 
 async def _apply_payment(
-    session: AsyncSession,
-    payment: Payment,
-    invoices: Sequence[Invoice],
-    *,
-    actor: Actor,
-    can_issue_drafts: bool,
+    session: AsyncSession, payment: Payment, invoices: Sequence[Invoice], *, can_issue_drafts: bool
 ) -> None:
     allocation_by_invoice_id = {item.invoice_id: item for item in payment.allocations}
     for invoice in invoices:
@@ -250,4 +276,3 @@ async def _apply_payment(
             )
     if payment.card_id is not None:
         await save_card_after_payment(session, payment.card_id)
-    await notify_payment_succeeded(session, payment=payment, invoices=invoices, actor=actor)

@@ -102,7 +102,14 @@ async def notify_invoice_reduced(
 async def notify_payment_succeeded(
     session: AsyncSession, *, payment: Payment, invoices: Sequence[Invoice], actor: Actor
 ) -> None:
-    notice = Notice(
+    notice = await build_receipt_notice(session, payment=payment, invoices=invoices)
+    await send_notices(session, [notice], actor=actor)
+
+
+async def build_receipt_notice(
+    session: AsyncSession, *, payment: Payment, invoices: Sequence[Invoice]
+) -> Notice:
+    return Notice(
         type=NotificationType.PAYMENT_SUCCEEDED,
         audience=get_payer_audience(payment),
         title=_(
@@ -121,7 +128,6 @@ async def notify_payment_succeeded(
         ),
         target=get_invoice_target(invoices[0]),
     )
-    await send_notices(session, [notice], actor=actor)
 
 
 async def notify_payment_failed(

@@ -1,9 +1,8 @@
 """Periodic jobs that complete the gateway operations which a request left pending."""
 
 import asyncio
-from collections.abc import AsyncIterator, Awaitable, Callable, Collection, Sequence
+from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
 from typing import TypeVar
-from uuid import UUID
 
 from sqlalchemy import Select, and_, delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -19,7 +18,6 @@ from fieldhouse.billing.gateway_calls import (
     MAX_CONCURRENT_CALLS,
     look_up_charge,
     repeat_refund,
-    request_charge,
     request_token_deletion,
 )
 from fieldhouse.billing.models import Card, CardState, Payment, PaymentStatus, Refund, RefundStatus
@@ -29,26 +27,6 @@ from fieldhouse.core.sweep_failures import commit_or_skip_record
 
 RecordT = TypeVar("RecordT", Card, Payment, Refund)
 ResultT = TypeVar("ResultT")
-
-
-async def send_charges(
-    session: AsyncSession, gateway: PaymentGateway, *, payment_ids: Collection[UUID]
-) -> None:
-    """Charge the intents that the caller has just committed, and record each known result."""
-    statement = (
-        select(Payment)
-        .where(Payment.id.in_(payment_ids))
-        .options(joinedload(Payment.card), selectinload(Payment.allocations))
-    )
-    await _sweep_records(
-        session,
-        Payment,
-        statement,
-        request_result=lambda payment: request_charge(gateway, payment=payment, card=payment.card),
-        store_result=lambda payment, result: record_charge_result(
-            session, payment=payment, result=result
-        ),
-    )
 
 
 async def resolve_pending_payments(

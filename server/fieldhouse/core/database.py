@@ -16,7 +16,6 @@ from sqlalchemy import (
     Dialect,
     Enum,
     MetaData,
-    NullPool,
     SQLColumnExpression,
     Text,
     Uuid,
@@ -144,8 +143,8 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
 
 @asynccontextmanager
 async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactory]:
-    """Yield a session factory without a pool, for a job or command with its own event loop."""
-    engine = create_engine(database_url, poolclass=NullPool)
+    """Yield a session factory with a pool of its own, for one run of a job or command."""
+    engine = create_engine(database_url, connect_args={"server_settings": PLANNER_SETTINGS})
     try:
         yield create_session_factory(engine)
     finally:

@@ -1,15 +1,18 @@
 """The dues job, which applies scheduled changes and invoices the periods that have started."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.autopay.consents import end_dues_consent
 from fieldhouse.autopay.schedule import select_branch_date
 from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.sweep_batches import process_or_bisect
+from fieldhouse.households.models import Household
 from fieldhouse.memberships import notifications
 from fieldhouse.memberships.charges import build_dues_period, calculate_charge
-from fieldhouse.memberships.membership import Membership, lock_membership_batch
+from fieldhouse.memberships.membership import Membership, lock_household_batch, reload_memberships
 from fieldhouse.memberships.models import Subscription
 from fieldhouse.memberships.schedule import ONE_DAY
 from fieldhouse.memberships.terms import close_term
@@ -18,14 +21,18 @@ from fieldhouse.notifications.sending import send_notices
 
 async def bill_due_memberships(session: AsyncSession) -> int:
     """Advance one batch of memberships that have an event due, and return its size."""
-    memberships = await lock_membership_batch(
+    household_ids = await lock_household_batch(
         session,
         # No zone is more than a day ahead of UTC. This bound lets the statement use the index.
         Subscription.next_event_on <= get_current_time().date() + ONE_DAY,
         Subscription.next_event_on <= select_branch_date(),
     )
-    await advance_memberships(session, memberships)
-    return len(memberships)
+    return len(await process_or_bisect(session, Household, household_ids, _advance_households))
+
+
+async def _advance_households(session: AsyncSession, household_ids: Sequence[UUID]) -> list[UUID]:
+    await advance_memberships(session, await reload_memberships(session, household_ids))
+    return list(household_ids)
 
 
 async def advance_memberships(session: AsyncSession, memberships: Sequence[Membership]) -> None:

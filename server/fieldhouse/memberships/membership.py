@@ -19,7 +19,7 @@ from fieldhouse.memberships.price_list import PriceList, load_price_list
 from fieldhouse.memberships.schedule import Hold, Period, Schedule, advance_schedule
 from fieldhouse.pricing.models import AidGrant
 
-# Bounds the time for which one run of a job occupies a worker.
+# Bounds the time for which one transaction of a job holds its locks.
 BATCH_SIZE = 500
 
 _LANGUAGE = func.coalesce(User.language, Language.ENGLISH)
@@ -128,13 +128,13 @@ async def load_membership(session: AsyncSession, household_id: UUID) -> Membersh
 
 async def lock_membership(session: AsyncSession, household_id: UUID) -> Membership:
     await lock_household(session, household_id)
-    [membership] = await _reload_memberships(session, [household_id])
+    [membership] = await reload_memberships(session, [household_id])
     return membership
 
 
-async def lock_membership_batch(
+async def lock_household_batch(
     session: AsyncSession, *conditions: ColumnElement[bool]
-) -> list[Membership]:
+) -> Sequence[UUID]:
     """Lock up to BATCH_SIZE households that match, skipping those that are already locked."""
     locked_ids = await session.scalars(
         select(Household.id)
@@ -144,11 +144,10 @@ async def lock_membership_batch(
         .limit(BATCH_SIZE)
         .with_for_update(of=(Household, Subscription), key_share=True, skip_locked=True)
     )
-    household_ids = locked_ids.all()
-    return await _reload_memberships(session, household_ids) if household_ids else []
+    return locked_ids.all()
 
 
-async def _reload_memberships(
+async def reload_memberships(
     session: AsyncSession, household_ids: Sequence[UUID]
 ) -> list[Membership]:
     rows = await session.execute(_RELOAD_MEMBERSHIPS.where(Household.id.in_(household_ids)))

@@ -13,7 +13,7 @@ from fieldhouse.core.formatting import format_full_date
 from fieldhouse.core.i18n import _
 from fieldhouse.core.versioning import lock_for_edit
 from fieldhouse.households.models import Household, MembershipStatus, MembershipType
-from fieldhouse.memberships.membership import lock_membership_batch
+from fieldhouse.memberships.membership import lock_household_batch, reload_memberships
 from fieldhouse.memberships.models import MembershipPrice, Subscription
 from fieldhouse.memberships.notifications import build_price_notice
 from fieldhouse.memberships.price_list import load_price_list
@@ -63,17 +63,17 @@ async def set_price(session: AsyncSession, price: MembershipPrice) -> int:
     return household_count
 
 
-async def send_price_notices(session: AsyncSession) -> None:
+async def send_price_notices(session: AsyncSession) -> int:
     """Tell one batch of heads the newest price of the type that they are billed for next."""
+    household_ids = await lock_household_batch(session, Subscription.needs_price_notice.expression)
     notices = []
-    for membership in await lock_membership_batch(
-        session, Subscription.needs_price_notice.expression
-    ):
+    for membership in await reload_memberships(session, household_ids):
         schedule = membership.stored_schedule
         membership.store_schedule(session, schedule).needs_price_notice = False
         if prices := membership.prices.list_prices(schedule.next_type_id or schedule.type_id):
             notices.append(build_price_notice(membership, prices[0]))
     await send_notices(session, notices)
+    return len(household_ids)
 
 
 def _match_billed_type(type_id: UUID) -> ColumnElement[bool]:
