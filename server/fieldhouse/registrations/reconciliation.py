@@ -17,7 +17,7 @@ from fieldhouse.notifications.sending import send_notices
 from fieldhouse.registrations import notifications
 from fieldhouse.registrations.lifecycle import get_effective_state, set_state
 from fieldhouse.registrations.locking import list_offering_registrations
-from fieldhouse.registrations.models import Registration, SkipReason
+from fieldhouse.registrations.models import Order, Registration, SkipReason
 from fieldhouse.registrations.occupancy import (
     IS_EXPIRED,
     NEEDS_SPOTS,
@@ -170,13 +170,12 @@ def _build_expiry_notice(registration: Registration) -> Notice:
 
 async def _list_held_order_ids(
     session: AsyncSession, registrations: Sequence[Registration]
-) -> set[UUID | None]:
+) -> set[UUID]:
     """Return the ids of those orders of `registrations` that still have a hold."""
     order_ids = await session.scalars(
-        select(Registration.order_id).where(
-            match_any_id(Registration.order_id, "order_ids"),
-            Registration.state == RegistrationState.HELD,
-        ),
+        select(Order.id)
+        .join(Registration)
+        .where(match_any_id(Order.id, "order_ids"), Registration.state == RegistrationState.HELD),
         {"order_ids": [item.order_id for item in registrations]},
     )
     return set(order_ids)
