@@ -1,6 +1,8 @@
 """Changes to a locked invoice. The caller passes the returned refunds to `send_refunds`."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from typing import NamedTuple
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,12 +14,19 @@ from fieldhouse.billing.invoices import (
 )
 from fieldhouse.billing.models import Invoice, InvoiceLine, InvoiceStatus, LineType, Refund
 from fieldhouse.billing.refunds import create_refunds
-from fieldhouse.billing.shares import Shares, get_shares, split_over_shares
+from fieldhouse.billing.shares import Shares, get_shares, load_shares, split_over_shares
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.formatting import format_currency
 from fieldhouse.core.i18n import _
 from fieldhouse.households.models import Person
+from fieldhouse.households.queries import list_persons
+
+
+class Credit(NamedTuple):
+    invoice: Invoice
+    description: str
+    amount_cents: int
 
 
 def add_charge(session: AsyncSession, *, invoice: Invoice, line_item: LineItem) -> None:
@@ -42,16 +51,22 @@ async def credit_invoice(
     return await add_credit_lines(session, invoice=invoice, line_items=line_items)
 
 
+async def credit_invoices(session: AsyncSession, credits: Sequence[Credit]) -> list[Refund]:
+    """Like credit_invoice, in a number of statements that does not grow with `credits`."""
+    shares = await load_shares(session, [credit.invoice.id for credit in credits])
+    persons = await _load_persons(session, *shares.values())
+    line_items_by_invoice = {
+        credit.invoice: _split_credit(credit, shares[credit.invoice.id], persons)
+        for credit in credits
+    }
+    return await _apply_credit_lines(session, line_items_by_invoice)
+
+
 async def add_credit_lines(
     session: AsyncSession, *, invoice: Invoice, line_items: Sequence[LineItem]
 ) -> list[Refund]:
     """Add negative `line_items`. They cover the unpaid balance first; the rest is refunded."""
-    credit_cents = -sum(item.amount_cents for item in line_items)
-    overpaid_cents = max(credit_cents - invoice.balance_cents, 0)
-    refunds = await create_refunds(session, {invoice: overpaid_cents})
-    for line_item in line_items:
-        _add_line(session, invoice, line_item)
-    return refunds
+    return await _apply_credit_lines(session, {invoice: line_items})
 
 
 async def refund_invoice(
@@ -94,13 +109,37 @@ async def _build_credit_lines(
 ) -> list[LineItem]:
     if shares is None:
         shares = await get_shares(session, invoice.id)
+    persons = await _load_persons(session, shares)
+    return _split_credit(Credit(invoice, label, amount_cents), shares, persons)
+
+
+async def _load_persons(session: AsyncSession, *shares: Shares) -> dict[UUID, Person]:
+    person_ids = {person_id for item in shares for person_id in item if person_id}
+    return {person.id: person for person in await list_persons(session, person_ids)}
+
+
+def _split_credit(credit: Credit, shares: Shares, persons: Mapping[UUID, Person]) -> list[LineItem]:
+    invoice, label, amount_cents = credit
     _validate_reduction(invoice, amount_cents, limit_cents=sum(shares.values()))
     line_items = []
     for person_id, cents in split_over_shares(shares, amount_cents).items():
-        person = await session.get_one(Person, person_id) if person_id else None
-        description = describe_participant_line(label, person) if person else label
+        description = describe_participant_line(label, persons[person_id]) if person_id else label
         line_items.append(LineItem(description, -cents, person_id=person_id, type=LineType.CREDIT))
     return line_items
+
+
+async def _apply_credit_lines(
+    session: AsyncSession, line_items_by_invoice: Mapping[Invoice, Sequence[LineItem]]
+) -> list[Refund]:
+    overpaid_cents = {
+        invoice: max(-sum(item.amount_cents for item in line_items) - invoice.balance_cents, 0)
+        for invoice, line_items in line_items_by_invoice.items()
+    }
+    refunds = await create_refunds(session, overpaid_cents)
+    for invoice, line_items in line_items_by_invoice.items():
+        for line_item in line_items:
+            _add_line(session, invoice, line_item)
+    return refunds
 
 
 def _add_line(session: AsyncSession, invoice: Invoice, line_item: LineItem) -> None:

@@ -1,6 +1,6 @@
 """The invoice of each registration at checkout."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -115,9 +115,16 @@ async def get_invoice_language(session: AsyncSession, household_id: UUID, actor:
     """Return the request's language for a user, and otherwise that of the household's head."""
     if actor.kind is ActorKind.USER:
         return get_language()
-    language = await session.scalar(
-        select(User.language)
-        .join(Household, Household.primary_person_id == User.person_id)
-        .where(Household.id == household_id)
+    return (await load_head_languages(session, [household_id]))[household_id]
+
+
+async def load_head_languages(
+    session: AsyncSession, household_ids: Collection[UUID | None]
+) -> dict[UUID | None, Language]:
+    """Return the language of each household's head, which is English without a login."""
+    rows = await session.execute(
+        select(Household.id, User.language)
+        .join(User, User.person_id == Household.primary_person_id)
+        .where(Household.id.in_(household_ids))
     )
-    return language or Language.ENGLISH
+    return dict.fromkeys(household_ids, Language.ENGLISH) | {row.id: row.language for row in rows}

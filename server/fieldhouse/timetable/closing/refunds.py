@@ -7,10 +7,11 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.billing.adjustments import credit_invoice
+from fieldhouse.billing.adjustments import Credit, credit_invoices
 from fieldhouse.billing.invoices import lock_invoices
 from fieldhouse.billing.models import Invoice, InvoiceStatus, Refund
-from fieldhouse.core.i18n import _
+from fieldhouse.core.i18n import _, use_language
+from fieldhouse.registrations.invoicing import load_head_languages
 from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.timetable.closing.impact import ClosureImpact, Outcome, count_scheduled_occurrences
 
@@ -23,6 +24,10 @@ class _OccurrenceShare(NamedTuple):
         if invoice.status is InvoiceStatus.VOID:
             return 0
         return invoice.total_cents * self.cancelled_count // self.scheduled_count
+
+    def format_description(self) -> str:
+        count, total = self.cancelled_count, self.scheduled_count
+        return str(_("Closure: {count} of {total} meetings", count=count, total=total))
 
 
 async def calculate_refund_total(
@@ -45,19 +50,15 @@ async def credit_occurrences(session: AsyncSession, impact: ClosureImpact) -> li
     shares = _get_shares_by_invoice_id(impact)
     # Includes the invoices that the closure voids, so that all are locked in id order.
     invoice_ids = [item.invoice_id for item in impact.registrations if item.invoice_id]
-    refunds = []
-    for invoice in await lock_invoices(session, invoice_ids):
-        share = shares.get(invoice.id)
-        if share is not None and (amount_cents := share.calculate_credit_cents(invoice)):
-            description = _(
-                "Closure: {count} of {total} meetings",
-                count=share.cancelled_count,
-                total=share.scheduled_count,
-            )
-            refunds += await credit_invoice(
-                session, invoice=invoice, description=str(description), amount_cents=amount_cents
-            )
-    return refunds
+    invoices = [item for item in await lock_invoices(session, invoice_ids) if item.id in shares]
+    languages = await load_head_languages(session, {item.household_id for item in invoices})
+    credits = []
+    for invoice in invoices:
+        share = shares[invoice.id]
+        if amount_cents := share.calculate_credit_cents(invoice):
+            with use_language(languages[invoice.household_id]):
+                credits.append(Credit(invoice, share.format_description(), amount_cents))
+    return await credit_invoices(session, credits)
 
 
 def _get_shares_by_invoice_id(impact: ClosureImpact) -> dict[UUID, _OccurrenceShare]:

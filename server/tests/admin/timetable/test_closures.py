@@ -10,13 +10,15 @@ from dev.factories.catalog import (
 )
 from dev.factories.checkout import create_paid_registration
 from dev.factories.closures import build_day_closure, create_branch_closure
+from dev.factories.households import create_child
 from dev.factories.registrations import create_registration
 from dev.factories.rentals import create_rental_request, create_rental_terms
-from fieldhouse.billing.models import Refund
+from fieldhouse.billing.models import InvoiceLine, LineType, Refund
 from fieldhouse.catalog.models import (
     Offering,
 )
 from fieldhouse.checkout.rental_decisions import approve_rental
+from fieldhouse.core.i18n import Language
 from fieldhouse.notifications.types import NotificationType
 from fieldhouse.timetable.closing import impact
 from fieldhouse.timetable.closing.closures import apply_closure
@@ -122,6 +124,43 @@ async def test_preview_states_the_refund_total(admin_client):
     preview = await admin_client.preview_form(CLOSURE_PATH, {"should_credit_occurrences": "y"})
 
     assert "To refund $10.00" in read_text(preview)
+
+
+@pytest.mark.usefixtures("enrollment")
+async def test_credit_line_is_in_the_language_of_the_household_head(session, close_branch, head):
+    head.language = Language.SPANISH
+
+    await close_branch(should_credit_occurrences="y")
+
+    description = await session.scalar(
+        select(InvoiceLine.description).filter_by(type=LineType.CREDIT)
+    )
+    assert description.startswith("Cierre: 1 de 4")
+
+
+@pytest.mark.parametrize("meeting_count", [1, 4], ids=["void", "credit"])
+async def test_refund_statement_count_does_not_grow_with_the_invoices(
+    session, gateway, branch, card, head, record_statements, meeting_count
+):
+    statement_counts = []
+    for day_offset, invoice_count in enumerate([2, 6]):
+        first_start = get_local_time(11) + timedelta(days=day_offset)
+        start_times = [first_start + timedelta(weeks=index) for index in range(meeting_count)]
+        program = await create_program(session, branch, start_times=start_times)
+        for _ in range(invoice_count):
+            child = await create_child(session, head.person.household)
+            await create_paid_registration(session, gateway, program, card, [child])
+        await session.commit()
+        closure = build_day_closure(branch, RENTAL_DATE + timedelta(days=day_offset))
+
+        with record_statements() as statements:
+            refunds = await apply_closure(session, closure, should_credit_occurrences=True)
+            await session.commit()
+
+        assert len(refunds) == invoice_count
+        statement_counts.append(len(statements))
+
+    assert statement_counts[0] == statement_counts[1]
 
 
 async def test_approved_rental_is_refunded(session, gateway, close_branch, lap_pool, head, card):
