@@ -3,7 +3,7 @@ import type { AxiosRequestConfig } from 'axios'
 import { REHYDRATE } from 'redux-persist'
 
 import type { ApiClient } from './ApiClient'
-import { markAsWriteError, type ApiError } from './errors'
+import type { ApiError } from './errors'
 import type { ApiState } from './offlineCache'
 
 export type ApiRequest = Pick<AxiosRequestConfig, 'headers' | 'method' | 'params' | 'url'> & {
@@ -12,17 +12,13 @@ export type ApiRequest = Pick<AxiosRequestConfig, 'headers' | 'method' | 'params
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   { body, ...config },
-  { extra, signal, type },
+  { extra, signal },
 ) => {
   const { apiClient } = extra as { apiClient: ApiClient }
   try {
     return { data: await apiClient.sendRequest({ ...config, data: body, signal }) }
   } catch (cause) {
-    const error = cause as ApiError
-    return {
-      error: type === 'mutation' ? markAsWriteError(error) : error,
-      meta: { url: config.url },
-    }
+    return { error: cause as ApiError, meta: { url: config.url } }
   }
 }
 

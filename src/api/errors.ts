@@ -10,11 +10,7 @@ export type ResponseError = ErrorResponse & { kind: 'response'; status: number }
 /** What a look-up found out about a write whose response was lost. */
 type LookupError = { kind: 'notApplied' | 'resultUnavailable' | 'outcomeExpired' }
 
-type TransportError = {
-  kind: 'offline' | 'timeout' | 'busy' | 'unexpected'
-  /** Set by `markAsWriteError`. */
-  mayBeApplied?: true
-}
+type TransportError = { kind: 'offline' | 'timeout' | 'busy' | 'unexpected' }
 
 export type ApiError = ResponseError | LookupError | TransportError
 
@@ -43,17 +39,9 @@ export function convertToApiError(error: unknown): ApiError {
   return data?.code && data.message ? { ...data, kind: 'response', status } : { kind: 'unexpected' }
 }
 
-/** Records that the failed request was a write, which can commit without a response arriving. */
-export function markAsWriteError(error: ApiError): ApiError {
-  const { kind } = error
-  const isUnanswered = kind === 'offline' || kind === 'timeout' || kind === 'unexpected'
-  return isUnanswered ? { kind, mayBeApplied: true } : error
-}
-
 /** Returns text for the member, for anything that a request can throw. */
 export function getErrorMessage(error: unknown): string {
   if (!isApiError(error)) return i18n.t('unexpected', { ns: 'requests' })
-  if ('mayBeApplied' in error) return i18n.t('mayBeApplied', { ns: 'requests' })
   return error.kind === 'response' ? error.message : i18n.t(error.kind, { ns: 'requests' })
 }
 

@@ -61,7 +61,14 @@ const injectedRtkApi = api
         providesTags: ['me'],
       }),
       updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
-        query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.userUpdate }),
+        query: (queryArg) => ({
+          url: `/me`,
+          method: 'PATCH',
+          body: queryArg.userUpdate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
         invalidatesTags: ['me', 'updates', 'catalog', 'family'],
       }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
@@ -69,7 +76,14 @@ const injectedRtkApi = api
         providesTags: ['account'],
       }),
       updatePhone: build.mutation<UpdatePhoneApiResponse, UpdatePhoneApiArg>({
-        query: (queryArg) => ({ url: `/me/phone`, method: 'PUT', body: queryArg.phoneUpdate }),
+        query: (queryArg) => ({
+          url: `/me/phone`,
+          method: 'PUT',
+          body: queryArg.phoneUpdate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
         invalidatesTags: ['account', 'family'],
       }),
       requestEmailChange: build.mutation<RequestEmailChangeApiResponse, RequestEmailChangeApiArg>({
@@ -77,11 +91,20 @@ const injectedRtkApi = api
           url: `/me/email-change`,
           method: 'POST',
           body: queryArg.emailInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['account'],
       }),
       cancelEmailChange: build.mutation<CancelEmailChangeApiResponse, CancelEmailChangeApiArg>({
-        query: () => ({ url: `/me/email-change`, method: 'DELETE' }),
+        query: (queryArg) => ({
+          url: `/me/email-change`,
+          method: 'DELETE',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
         invalidatesTags: ['account'],
       }),
       signOutOtherDevices: build.mutation<
@@ -92,6 +115,9 @@ const injectedRtkApi = api
           url: `/me/sign-out-others`,
           method: 'POST',
           body: queryArg.currentDevice,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['account', 'me'],
       }),
@@ -168,6 +194,9 @@ const injectedRtkApi = api
           url: `/persons/${encodeURIComponent(String(queryArg.personId))}/photo`,
           method: 'PUT',
           body: queryArg.photoInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['family', 'account'],
       }),
@@ -175,6 +204,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/persons/${encodeURIComponent(String(queryArg.personId))}/photo`,
           method: 'DELETE',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['family', 'account'],
       }),
@@ -183,6 +215,9 @@ const injectedRtkApi = api
           url: `/persons/${encodeURIComponent(String(queryArg.personId))}/invitation`,
           method: 'POST',
           body: queryArg.emailInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['family'],
       }),
@@ -234,7 +269,13 @@ const injectedRtkApi = api
         MarkAllNotificationsReadApiResponse,
         MarkAllNotificationsReadApiArg
       >({
-        query: () => ({ url: `/notifications/read`, method: 'POST' }),
+        query: (queryArg) => ({
+          url: `/notifications/read`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
         invalidatesTags: ['notifications'],
       }),
       markNotificationRead: build.mutation<
@@ -262,6 +303,9 @@ const injectedRtkApi = api
           url: `/notification-preferences/${encodeURIComponent(String(queryArg.category))}`,
           method: 'PATCH',
           body: queryArg.notificationPreferenceUpdate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: ['notificationPreferences'],
       }),
@@ -577,14 +621,26 @@ const injectedRtkApi = api
         CreateCalendarSubscriptionApiResponse,
         CreateCalendarSubscriptionApiArg
       >({
-        query: () => ({ url: `/calendar-subscription`, method: 'PUT' }),
+        query: (queryArg) => ({
+          url: `/calendar-subscription`,
+          method: 'PUT',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
         invalidatesTags: ['calendar'],
       }),
       revokeCalendarSubscription: build.mutation<
         RevokeCalendarSubscriptionApiResponse,
         RevokeCalendarSubscriptionApiArg
       >({
-        query: () => ({ url: `/calendar-subscription`, method: 'DELETE' }),
+        query: (queryArg) => ({
+          url: `/calendar-subscription`,
+          method: 'DELETE',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
         invalidatesTags: ['calendar'],
       }),
       getProgramGroup: build.query<GetProgramGroupApiResponse, GetProgramGroupApiArg>({
@@ -976,6 +1032,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/payments/${encodeURIComponent(String(queryArg.paymentId))}/receipt/mail`,
           method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: [],
       }),
@@ -991,6 +1050,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/statements/${encodeURIComponent(String(queryArg.year))}/mail`,
           method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
         }),
         invalidatesTags: [],
       }),
@@ -1312,22 +1374,28 @@ export type GetMeApiResponse = /** status 200 Successful Response */ UserRespons
 export type GetMeApiArg = void
 export type UpdateMeApiResponse = unknown
 export type UpdateMeApiArg = {
+  'Idempotency-Key'?: string | null
   userUpdate: UserUpdate
 }
 export type GetAccountApiResponse = /** status 200 Successful Response */ AccountResponse
 export type GetAccountApiArg = void
 export type UpdatePhoneApiResponse = unknown
 export type UpdatePhoneApiArg = {
+  'Idempotency-Key'?: string | null
   phoneUpdate: PhoneUpdate
 }
 export type RequestEmailChangeApiResponse = unknown
 export type RequestEmailChangeApiArg = {
+  'Idempotency-Key'?: string | null
   emailInput: EmailInput
 }
 export type CancelEmailChangeApiResponse = unknown
-export type CancelEmailChangeApiArg = void
+export type CancelEmailChangeApiArg = {
+  'Idempotency-Key'?: string | null
+}
 export type SignOutOtherDevicesApiResponse = unknown
 export type SignOutOtherDevicesApiArg = {
+  'Idempotency-Key'?: string | null
   currentDevice: CurrentDevice
 }
 export type ListBranchUpdatesApiResponse =
@@ -1371,15 +1439,18 @@ export type UpdatePersonPermissionsApiArg = {
 export type UpdatePersonPhotoApiResponse = unknown
 export type UpdatePersonPhotoApiArg = {
   personId: string
+  'Idempotency-Key'?: string | null
   photoInput: PhotoInput
 }
 export type DeletePersonPhotoApiResponse = unknown
 export type DeletePersonPhotoApiArg = {
   personId: string
+  'Idempotency-Key'?: string | null
 }
 export type InviteAdultApiResponse = unknown
 export type InviteAdultApiArg = {
   personId: string
+  'Idempotency-Key'?: string | null
   emailInput: EmailInput
 }
 export type GetMembershipApiResponse = /** status 200 Successful Response */ MembershipResponse
@@ -1406,7 +1477,9 @@ export type ListNotificationsApiArg = {
 export type GetUnreadCountApiResponse = /** status 200 Successful Response */ UnreadCountResponse
 export type GetUnreadCountApiArg = void
 export type MarkAllNotificationsReadApiResponse = unknown
-export type MarkAllNotificationsReadApiArg = void
+export type MarkAllNotificationsReadApiArg = {
+  'Idempotency-Key'?: string | null
+}
 export type MarkNotificationReadApiResponse = unknown
 export type MarkNotificationReadApiArg = {
   id: string
@@ -1417,6 +1490,7 @@ export type ListNotificationPreferencesApiArg = void
 export type UpdateNotificationPreferenceApiResponse = unknown
 export type UpdateNotificationPreferenceApiArg = {
   category: NotificationCategory
+  'Idempotency-Key'?: string | null
   notificationPreferenceUpdate: NotificationPreferenceUpdate
 }
 export type RegisterDeviceApiResponse = unknown
@@ -1596,9 +1670,13 @@ export type GetCalendarSubscriptionApiResponse =
   /** status 200 Successful Response */ CalendarSubscriptionResponse
 export type GetCalendarSubscriptionApiArg = void
 export type CreateCalendarSubscriptionApiResponse = unknown
-export type CreateCalendarSubscriptionApiArg = void
+export type CreateCalendarSubscriptionApiArg = {
+  'Idempotency-Key'?: string | null
+}
 export type RevokeCalendarSubscriptionApiResponse = unknown
-export type RevokeCalendarSubscriptionApiArg = void
+export type RevokeCalendarSubscriptionApiArg = {
+  'Idempotency-Key'?: string | null
+}
 export type GetProgramGroupApiResponse = /** status 200 Successful Response */ ProgramGroupDetail
 export type GetProgramGroupApiArg = {
   id: string
@@ -1818,6 +1896,7 @@ export type DownloadReceiptApiArg = {
 export type MailReceiptApiResponse = /** status 202 Successful Response */ DocumentMailResponse
 export type MailReceiptApiArg = {
   paymentId: string
+  'Idempotency-Key'?: string | null
 }
 export type ListStatementsApiResponse = /** status 200 Successful Response */ StatementSummary[]
 export type ListStatementsApiArg = void
@@ -1828,6 +1907,7 @@ export type DownloadStatementApiArg = {
 export type MailStatementApiResponse = /** status 202 Successful Response */ DocumentMailResponse
 export type MailStatementApiArg = {
   year: number
+  'Idempotency-Key'?: string | null
 }
 export type GetParticipantDayApiResponse = /** status 200 Successful Response */ DayResponse
 export type GetParticipantDayApiArg = {

@@ -1,63 +1,31 @@
-import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { applyFieldErrors } from '../api/errors'
-import { useUpdatePhoneMutation } from '../api/generated'
-import {
-  BottomSheet,
-  Button,
-  ErrorNotice,
-  PhoneField,
-  useOfflineReason,
-  useSheetDiscardGuard,
-  useSnackbar,
-} from '../components'
+import { PhoneField, SubmitSheet, useSnackbar } from '../components'
+import { useAwaitedWrite } from '../writes/useAwaitedWrite'
 
 type Props = { onClose: () => void }
 
 export function PhoneSheet({ onClose }: Props) {
-  const { t } = useTranslation(['safety', 'common'])
+  const { t } = useTranslation(['safety', 'common', 'requests'])
   const showSnackbar = useSnackbar()
-  const offlineReason = useOfflineReason()
-  const [updatePhone] = useUpdatePhoneMutation()
-  const [error, setError] = useState<unknown>()
+  const [updatePhone, write] = useAwaitedWrite('updatePhone')
   const form = useForm({ defaultValues: { phone: '' } })
-  const { isDirty, isSubmitting } = form.formState
-  const { discardSheet, requestClose } = useSheetDiscardGuard({
-    hasChanges: isDirty,
-    isSubmitting,
-    onClose,
-  })
 
   async function savePhone(phoneUpdate: { phone: string }) {
-    setError(undefined)
-    try {
-      await updatePhone({ phoneUpdate }).unwrap()
-      onClose()
-      showSnackbar(t('phone.saved'))
-    } catch (saveError) {
-      if (!applyFieldErrors(saveError, form)) setError(saveError)
-    }
+    await updatePhone({ phoneUpdate }, t('requests:subjects.phone'))
+    onClose()
+    showSnackbar(t('phone.saved'))
   }
 
   return (
-    <BottomSheet
-      visible
-      padded
+    <SubmitSheet
       title={t('phone.title')}
-      onClose={requestClose}
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            label={t('common:save')}
-            loading={isSubmitting}
-            disabledReason={offlineReason}
-            onPress={form.handleSubmit(savePhone)}
-          />
-        </>
-      }>
+      submitLabel={t('common:save')}
+      form={form}
+      write={write}
+      onSubmit={savePhone}
+      onClose={onClose}>
       <PhoneField
         required
         control={form.control}
@@ -65,7 +33,6 @@ export function PhoneSheet({ onClose }: Props) {
         label={t('phone.label')}
         hint={t('phone.hint')}
       />
-      {discardSheet}
-    </BottomSheet>
+    </SubmitSheet>
   )
 }

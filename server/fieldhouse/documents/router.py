@@ -2,8 +2,11 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.auth.models import User
+from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.masking import load_invoice_mask
 from fieldhouse.billing.queries import get_payment
 from fieldhouse.core.dependencies import DatabaseSession
@@ -14,6 +17,8 @@ from fieldhouse.documents.delivery import PdfResponse, create_pdf_response, mail
 from fieldhouse.documents.pdf import PDF_MEDIA_TYPE
 from fieldhouse.documents.receipts import build_receipt
 from fieldhouse.documents.schemas import DocumentMailResponse, StatementSummary
+from fieldhouse.idempotency.dependencies import OptionalKeyWrite
+from fieldhouse.idempotency.results import register_result_loader
 
 router = APIRouter()
 
@@ -48,6 +53,11 @@ async def _load_receipt(
     return await build_receipt(session, payment, await load_invoice_mask(session, principal))
 
 
+async def _load_mail_response(session: AsyncSession, principal: Principal) -> DocumentMailResponse:
+    user = await session.get_one(User, principal.user_id)
+    return DocumentMailResponse(email=user.email)
+
+
 StatementDocument = Annotated[Document, Depends(_load_statement)]
 ReceiptDocument = Annotated[Document, Depends(_load_receipt)]
 
@@ -58,11 +68,15 @@ async def download_receipt(document: ReceiptDocument, session: DatabaseSession) 
 
 
 @router.post("/payments/{payment_id}/receipt/mail", status_code=202)
+@register_result_loader(_load_mail_response)
 async def mail_receipt(
-    document: ReceiptDocument, principal: CurrentPrincipal, session: DatabaseSession
+    document: ReceiptDocument,
+    write: OptionalKeyWrite,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
 ) -> DocumentMailResponse:
-    email = await mail_document(session, document, user_id=principal.user_id)
-    return DocumentMailResponse(email=email)
+    await mail_document(session, document, write=write)
+    return await _load_mail_response(session, principal)
 
 
 @router.get("/statements", tags=["billing"])
@@ -80,8 +94,12 @@ async def download_statement(document: StatementDocument, session: DatabaseSessi
 
 
 @router.post("/statements/{year}/mail", status_code=202)
+@register_result_loader(_load_mail_response)
 async def mail_statement(
-    document: StatementDocument, principal: CurrentPrincipal, session: DatabaseSession
+    document: StatementDocument,
+    write: OptionalKeyWrite,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
 ) -> DocumentMailResponse:
-    email = await mail_document(session, document, user_id=principal.user_id)
-    return DocumentMailResponse(email=email)
+    await mail_document(session, document, write=write)
+    return await _load_mail_response(session, principal)

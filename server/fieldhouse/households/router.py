@@ -128,9 +128,11 @@ async def update_person_permissions(
 
 
 @router.put("/persons/{person_id}/photo", status_code=204, tags=["account"])
+@register_result_loader(load_empty_result)
 async def update_person_photo(
     person_id: EditablePersonId,
     body: PhotoInput,
+    write: OptionalKeyWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
     settings: CurrentSettings,
@@ -141,18 +143,27 @@ async def update_person_photo(
     # The commit returns the connection to the pool while the image waits to be processed.
     await session.commit()
     content = await create_square_thumbnail(get_upload_path(settings, upload), PHOTO_SIDE_PIXELS)
+    if not await write.claim_key(session):
+        return
     await set_photo(session, person_id=person_id, content=content)
 
 
 @router.delete("/persons/{person_id}/photo", status_code=204, tags=["account"])
-async def delete_person_photo(person_id: EditablePersonId, session: DatabaseSession) -> None:
+@register_result_loader(load_empty_result)
+async def delete_person_photo(
+    person_id: EditablePersonId, write: OptionalKeyWrite, session: DatabaseSession
+) -> None:
+    if not await write.claim_key(session):
+        return
     await set_photo(session, person_id=person_id, content=None)
 
 
 @router.post("/persons/{person_id}/invitation", status_code=204)
+@register_result_loader(load_empty_result)
 async def invite_adult(
     person_id: ManagedPersonId,
     body: EmailInput,
+    write: OptionalKeyWrite,
     principal: HouseholdHeadPrincipal,
     session: DatabaseSession,
     settings: CurrentSettings,
@@ -160,6 +171,8 @@ async def invite_adult(
     await INVITATION_THROTTLE.consume_attempt(session, str(principal.user_id))
     # The commit makes a rejected address count, which limits probing for members' addresses.
     await session.commit()
+    if not await write.claim_key(session):
+        return
     await invite_household_adult(
         session, principal, person_id=person_id, email=body.email, public_url=settings.public_url
     )

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native'
 
-import { BottomSheet, ListRow, Notice, useOfflineReason } from '../../components'
+import { BottomSheet, ListRow, Notice, useOfflineReason, WriteNotice } from '../../components'
 import { useTheme } from '../../theme'
 import type { PdfDocument } from './PdfDocument'
 import { useDocumentActions } from './useDocumentActions'
@@ -18,14 +18,14 @@ export function DocumentSheet({ pdf, onClose }: Props) {
   const { t } = useTranslation('documents')
   const { colors } = useTheme()
   const offlineReason = useOfflineReason()
-  const { runAction, runningAction, outcome } = useDocumentActions(pdf)
+  const { runAction, runningAction, outcome, write } = useDocumentActions(pdf)
   const notice = offlineReason ? { message: offlineReason } : outcome
   return (
     <BottomSheet
       visible
       title={pdf.title}
       subtitle={pdf.subtitle}
-      footer={notice && <Notice {...notice} />}
+      footer={write.isChecking ? <WriteNotice write={write} /> : notice && <Notice {...notice} />}
       onClose={onClose}>
       {ACTIONS.map(({ action, icon }) => (
         <ListRow

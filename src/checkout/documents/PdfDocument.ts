@@ -6,8 +6,10 @@ export type PdfDocument = {
   title: string
   subtitle: string
   fileName: string
-  /** The API path of the PDF. A POST to `<path>/mail` mails it. */
+  /** The API path of the PDF. */
   path: string
+  /** The arguments of `mailReceipt` or `mailStatement`. */
+  mailArgs: { paymentId: string } | { year: number }
 }
 
 export function hasReceipt({ status }: PaymentSummary): boolean {
@@ -20,6 +22,7 @@ export function describeReceipt({ id, at }: PaymentSummary, timeZone: string): P
     subtitle: formatDate(at, timeZone, 'medium'),
     fileName: `receipt-${getCalendarDate(at, timeZone)}.pdf`,
     path: `/payments/${id}/receipt`,
+    mailArgs: { paymentId: id },
   }
 }
 
@@ -29,5 +32,6 @@ export function describeStatement({ year, childNames }: StatementSummary): PdfDo
     subtitle: formatList(childNames),
     fileName: `childcare-statement-${year}.pdf`,
     path: `/statements/${year}`,
+    mailArgs: { year },
   }
 }

@@ -3,18 +3,22 @@ import { useTranslation } from 'react-i18next'
 
 import { useApiClient } from '../../api/ApiClientContext'
 import { getErrorMessage } from '../../api/errors'
-import type { DocumentMailResponse } from '../../api/generated'
 import { usePlatformServices } from '../../platform/PlatformServicesContext'
+import { combineWrites } from '../../writes/combineWrites'
+import { useAwaitedWrite } from '../../writes/useAwaitedWrite'
 import type { PdfDocument } from './PdfDocument'
 
 export type DocumentAction = 'open' | 'share' | 'mail'
 
 type Outcome = { tone: 'success' | 'error'; message: string } | null
 
-export function useDocumentActions({ path, fileName }: PdfDocument) {
-  const { t } = useTranslation(['documents', 'attachments'])
+export function useDocumentActions({ title, path, fileName, mailArgs }: PdfDocument) {
+  const { t } = useTranslation(['documents', 'attachments', 'requests'])
   const apiClient = useApiClient()
   const { fileViewer } = usePlatformServices()
+  const [mailReceipt, receiptWrite] = useAwaitedWrite('mailReceipt', path)
+  const [mailStatement, statementWrite] = useAwaitedWrite('mailStatement', path)
+  const write = combineWrites(receiptWrite, statementWrite)
   const [runningAction, setRunningAction] = useState<DocumentAction | null>(null)
   const [outcome, setOutcome] = useState<Outcome>(null)
 
@@ -33,8 +37,10 @@ export function useDocumentActions({ path, fileName }: PdfDocument) {
       return isShared ? null : { tone: 'error', message: t('shareFailed') }
     },
     async mail() {
-      const request = { method: 'POST', url: `${path}/mail` }
-      const { email } = await apiClient.sendRequest<DocumentMailResponse>(request)
+      const subject = t('requests:subjects.documentMail', { title })
+      const { email } = await ('year' in mailArgs
+        ? mailStatement(mailArgs, subject)
+        : mailReceipt(mailArgs, subject))
       return { tone: 'success', message: t('mailed', { email }) }
     },
   }
@@ -51,5 +57,5 @@ export function useDocumentActions({ path, fileName }: PdfDocument) {
     }
   }
 
-  return { runAction, runningAction, outcome }
+  return { runAction, runningAction: write.isLocked ? 'mail' : runningAction, outcome, write }
 }

@@ -2,15 +2,16 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { useDeletePersonPhotoMutation, useUpdatePersonPhotoMutation } from '../../api/generated'
 import { spacing } from '../../theme'
+import { combineWrites } from '../../writes/combineWrites'
+import { useAwaitedWrite } from '../../writes/useAwaitedWrite'
 import { Avatar } from '../content/Avatar'
 import { Button } from '../core/Button'
 import { Text } from '../core/Text'
-import { ErrorNotice } from '../feedback/ErrorNotice'
 import { Notice } from '../feedback/Notice'
 import { useSnackbar } from '../feedback/SnackbarProvider'
 import { useOfflineReason } from '../feedback/useOfflineReason'
+import { WriteNotice } from '../feedback/WriteNotice'
 import { BottomSheet } from '../sheets/BottomSheet'
 import { useAttachmentPicker } from './useAttachmentPicker'
 import { useAttachmentUpload } from './useAttachmentUpload'
@@ -28,14 +29,16 @@ type PhotoAction = PhotoSource | 'remove'
 type Props = { person: PhotoOwner; onClose: () => void }
 
 export function PersonPhotoSheet({ person, onClose }: Props) {
-  const { t } = useTranslation('account')
+  const { t } = useTranslation(['account', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
   const { pickFile, pickerError } = useAttachmentPicker(true)
   const { uploadAttachments } = useAttachmentUpload()
   const deletePickedFiles = useDeletePickedFiles()
-  const [updatePhoto] = useUpdatePersonPhotoMutation()
-  const [deletePhoto] = useDeletePersonPhotoMutation()
+  const [updatePhoto, update] = useAwaitedWrite('updatePersonPhoto', person.id)
+  const [deletePhoto, deletion] = useAwaitedWrite('deletePersonPhoto', person.id)
+  const write = combineWrites(update, deletion)
+  const subject = t('requests:subjects.photo', { name: person.firstName })
   const [pendingAction, setPendingAction] = useState<PhotoAction>()
   const [error, setError] = useState<unknown>()
 
@@ -57,13 +60,14 @@ export function PersonPhotoSheet({ person, onClose }: Props) {
     if (!file) return
     await runAction(source, async () => {
       const [fileUrl] = await uploadAttachments([file])
-      await updatePhoto({ personId: person.id, photoInput: { fileUrl } }).unwrap()
+      await updatePhoto({ personId: person.id, photoInput: { fileUrl } }, subject)
     })
     deletePickedFiles([file])
   }
 
   function getButtonProps(action: PhotoAction) {
-    const isOtherPending = pendingAction !== undefined && pendingAction !== action
+    const isOtherPending =
+      (pendingAction !== undefined || write.isLocked) && pendingAction !== action
     return {
       label: t(`photo.${action}`),
       loading: pendingAction === action,
@@ -85,7 +89,11 @@ export function PersonPhotoSheet({ person, onClose }: Props) {
         </Text>
       </View>
       {offlineReason ? <Notice tone="warning" message={offlineReason} /> : null}
-      {pickerError ? <Notice tone="error" message={pickerError} /> : <ErrorNotice error={error} />}
+      {pickerError ? (
+        <Notice tone="error" message={pickerError} />
+      ) : (
+        <WriteNotice write={{ ...write, error }} />
+      )}
       <View style={styles.buttons}>
         <Button {...getButtonProps('camera')} onPress={() => replacePhoto('camera')} />
         <Button
@@ -97,7 +105,7 @@ export function PersonPhotoSheet({ person, onClose }: Props) {
           <Button
             {...getButtonProps('remove')}
             variant="link"
-            onPress={() => runAction('remove', () => deletePhoto({ personId: person.id }).unwrap())}
+            onPress={() => runAction('remove', () => deletePhoto({ personId: person.id }, subject))}
           />
         ) : null}
       </View>

@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form'
 
 import type { EmailInput } from '../../api/generated'
 import { requestLimits } from '../../api/generatedLimits'
+import type { WriteStatus } from '../feedback/WriteNotice'
 import { TextField } from '../forms/TextField'
 import { SubmitSheet } from './SubmitSheet'
 
@@ -10,6 +11,7 @@ type Props = {
   label: string
   hint: string
   submitLabel: string
+  write: WriteStatus
   onSubmit: (values: EmailInput) => Promise<void>
   onClose: () => void
 }

@@ -3,8 +3,9 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 
 import { applyFieldErrors } from '../../api/errors'
 import { Button } from '../core/Button'
-import { ErrorNotice } from '../feedback/ErrorNotice'
 import { useOfflineReason } from '../feedback/useOfflineReason'
+import { WriteNotice, type WriteStatus } from '../feedback/WriteNotice'
+import { FormLock } from '../forms/FormLock'
 import { BottomSheet } from './BottomSheet'
 import { useSheetDiscardGuard } from './useSheetDiscardGuard'
 
@@ -12,21 +13,23 @@ type Props<Values extends FieldValues> = {
   title: string
   submitLabel: string
   form: UseFormReturn<Values>
+  /** The write that `onSubmit` sends. */
+  write: WriteStatus
   /** A rejection is shown under its field, or else above the button. */
   onSubmit: (values: Values) => Promise<void>
   onClose: () => void
   children: ReactNode
 }
 
-/** A sheet with a short form, for a request that is safe to repeat. */
+/** A sheet with a short form that sends one write. */
 export function SubmitSheet<Values extends FieldValues>(props: Props<Values>) {
-  const { title, submitLabel, form, onSubmit, onClose, children } = props
+  const { title, submitLabel, form, write, onSubmit, onClose, children } = props
   const offlineReason = useOfflineReason()
   const [error, setError] = useState<unknown>()
   const { isDirty, isSubmitting } = useFormState({ control: form.control })
   const { discardSheet, requestClose } = useSheetDiscardGuard({
-    hasChanges: isDirty,
-    isSubmitting,
+    hasChanges: isDirty && !write.isLocked,
+    isSubmitting: isSubmitting && !write.isLocked,
     onClose,
   })
 
@@ -47,16 +50,16 @@ export function SubmitSheet<Values extends FieldValues>(props: Props<Values>) {
       onClose={requestClose}
       footer={
         <>
-          <ErrorNotice error={error} />
+          <WriteNotice write={{ ...write, error }} />
           <Button
             label={submitLabel}
-            loading={isSubmitting}
+            loading={isSubmitting || write.isLocked}
             disabledReason={offlineReason}
             onPress={form.handleSubmit(submitValues)}
           />
         </>
       }>
-      {children}
+      <FormLock isLocked={write.isLocked}>{children}</FormLock>
       {discardSheet}
     </BottomSheet>
   )

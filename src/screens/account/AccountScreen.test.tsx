@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native'
 import type { AccountResponse } from '../../api/generated'
 import { createPickedFile } from '../../testing/fakePlatformServices'
 import { fillField, pressButton } from '../../testing/interactions'
+import { CHECKING_TITLE, mockLostResponse, NOT_APPLIED_MESSAGE } from '../../testing/lostResponses'
 import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { STORED_TOKENS } from '../../testing/runtime'
@@ -30,6 +31,33 @@ test('saves the phone number with its version', async () => {
 
   await screen.findByText('Phone number saved.')
   expect(requests).toMatchObject([{ body: { phone: '(312) 555-0188', version: 3 } }])
+})
+
+test('confirms a phone number whose response was lost', async () => {
+  const { reportApplied } = mockLostResponse('PUT /me/phone')
+  await renderAccount()
+  await pressButton(/^Phone/)
+  await fillField('Phone number', '(312) 555-0188')
+  await pressButton('Save')
+  await screen.findByText(CHECKING_TITLE)
+
+  await reportApplied('updatePhone', null)
+
+  expect(await screen.findByText('Phone number saved.')).toBeOnTheScreen()
+})
+
+test('keeps the typed email when its request never arrived', async () => {
+  const { reportNotApplied } = mockLostResponse('POST /me/email-change')
+  await renderAccount()
+  await pressButton(/^Email/)
+  await fillField('New email', 'new@example.org')
+  await pressButton('Send link')
+  await screen.findByText(CHECKING_TITLE)
+
+  await reportNotApplied()
+
+  await screen.findByText(NOT_APPLIED_MESSAGE)
+  expect(screen.getByLabelText('New email')).toHaveDisplayValue('new@example.org')
 })
 
 test('keeps a rejected email and shows its error', async () => {

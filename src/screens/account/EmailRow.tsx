@@ -2,34 +2,24 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { getErrorMessage } from '../../api/errors'
-import {
-  useCancelEmailChangeMutation,
-  useRequestEmailChangeMutation,
-  type AccountResponse,
-  type EmailInput,
-} from '../../api/generated'
-import { EmailSheet, ListRow, Notice, useSnackbar } from '../../components'
+import type { AccountResponse } from '../../api/generated'
+import { ListRow, Notice, useSnackbar, WriteNotice } from '../../components'
 import { spacing } from '../../theme'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
+import { EmailChangeSheet } from './EmailChangeSheet'
 
 type Props = { account: AccountResponse }
 
 export function EmailRow({ account }: Props) {
-  const { t } = useTranslation('account')
+  const { t } = useTranslation(['account', 'requests'])
   const showSnackbar = useSnackbar()
-  const [requestEmailChange] = useRequestEmailChangeMutation()
-  const [cancelEmailChange] = useCancelEmailChangeMutation()
+  const cancellation = useIdempotentWrite('cancelEmailChange', {
+    onSuccess: () => showSnackbar(t('email.cancelled')),
+  })
   const [isSheetOpen, setIsSheetOpen] = useState(false)
 
-  async function sendLink(emailInput: EmailInput) {
-    await requestEmailChange({ emailInput }).unwrap()
-    setIsSheetOpen(false)
-    showSnackbar(t('email.sent'))
-  }
-
-  async function cancelChange() {
-    const { error } = await cancelEmailChange()
-    showSnackbar(error ? getErrorMessage(error) : t('email.cancelled'))
+  function cancelChange() {
+    cancellation.send({}, t('requests:subjects.emailChangeCancellation'))
   }
 
   return (
@@ -51,16 +41,8 @@ export function EmailRow({ account }: Props) {
           style={styles.notice}
         />
       ) : null}
-      {isSheetOpen && (
-        <EmailSheet
-          title={t('email.change')}
-          label={t('email.label')}
-          hint={t('email.hint')}
-          submitLabel={t('email.send')}
-          onSubmit={sendLink}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      <WriteNotice write={cancellation} style={styles.notice} />
+      {isSheetOpen && <EmailChangeSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   )
 }

@@ -2,35 +2,40 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useApiClient } from '../../api/ApiClientContext'
-import { useSignOutOtherDevicesMutation } from '../../api/generated'
 import { ConfirmSheet, ListRow, useOfflineReason, useSnackbar } from '../../components'
 import { usePlatformServices } from '../../platform/PlatformServicesContext'
 import { useNotificationPermission } from '../../redux/push'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 
 export function OtherDevicesRow() {
-  const { t } = useTranslation('account')
+  const { t } = useTranslation(['account', 'requests'])
   const apiClient = useApiClient()
   const { pushService } = usePlatformServices()
   const isPushPermitted = useNotificationPermission() === 'granted'
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const [signOutOtherDevices, { error, isLoading, reset }] = useSignOutOtherDevicesMutation()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const write = useIdempotentWrite('signOutOtherDevices', {
+    isOpen: isSheetOpen,
+    onSuccess() {
+      closeSheet()
+      showSnackbar(t('devices.done'))
+    },
+  })
 
   function closeSheet() {
     setIsSheetOpen(false)
-    reset()
+    write.clearError()
   }
 
   async function confirmSignOut() {
     const deviceToken = isPushPermitted ? await pushService.register() : null
     const refreshToken = apiClient.getRefreshToken()
     if (refreshToken === null) return
-    const result = await signOutOtherDevices({ currentDevice: { refreshToken, deviceToken } })
-    if (!result.error) {
-      closeSheet()
-      showSnackbar(t('devices.done'))
-    }
+    write.send(
+      { currentDevice: { refreshToken, deviceToken } },
+      t('requests:subjects.otherDevices'),
+    )
   }
 
   return (
@@ -47,8 +52,7 @@ export function OtherDevicesRow() {
         title={t('devices.title')}
         message={t('devices.message')}
         confirmLabel={t('devices.confirm')}
-        loading={isLoading}
-        error={error}
+        write={write}
         disabledReason={offlineReason}
         onConfirm={confirmSignOut}
         onClose={closeSheet}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { useUpdatePhoneMutation, type AccountResponse } from '../../api/generated'
+import type { AccountResponse } from '../../api/generated'
 import {
   PhoneField,
   RemoteChangesNotice,
@@ -8,6 +8,7 @@ import {
   useEditForm,
   useSnackbar,
 } from '../../components'
+import { useAwaitedWrite } from '../../writes/useAwaitedWrite'
 
 type Props = {
   account: AccountResponse
@@ -16,9 +17,9 @@ type Props = {
 }
 
 export function PhoneSheet({ account, reloadAccount, onClose }: Props) {
-  const { t } = useTranslation(['account', 'common'])
+  const { t } = useTranslation(['account', 'common', 'requests'])
   const showSnackbar = useSnackbar()
-  const [updatePhone] = useUpdatePhoneMutation()
+  const [updatePhone, write] = useAwaitedWrite('updatePhone')
   const { form, remoteChanges, saveEdit } = useEditForm({
     record: account,
     reloadRecord: reloadAccount,
@@ -28,7 +29,7 @@ export function PhoneSheet({ account, reloadAccount, onClose }: Props) {
 
   async function savePhone() {
     const isSaved = await saveEdit(({ phone }, { version }) =>
-      updatePhone({ phoneUpdate: { phone, version } }).unwrap(),
+      updatePhone({ phoneUpdate: { phone, version } }, t('requests:subjects.phone')),
     )
     if (isSaved) {
       onClose()
@@ -41,6 +42,7 @@ export function PhoneSheet({ account, reloadAccount, onClose }: Props) {
       title={t('phone.title')}
       submitLabel={t('common:save')}
       form={form}
+      write={write}
       onSubmit={savePhone}
       onClose={onClose}>
       <RemoteChangesNotice changes={remoteChanges} />

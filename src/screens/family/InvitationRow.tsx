@@ -1,27 +1,16 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import {
-  useInviteAdultMutation,
-  type EmailInput,
-  type PersonDetailResponse,
-} from '../../api/generated'
-import { EmailSheet, ListRow, useSnackbar } from '../../components'
+import type { PersonDetailResponse } from '../../api/generated'
+import { ListRow } from '../../components'
+import { InvitationSheet } from './InvitationSheet'
 
 type Props = { person: PersonDetailResponse }
 
 export function InvitationRow({ person }: Props) {
   const { t } = useTranslation('account')
-  const showSnackbar = useSnackbar()
-  const [inviteAdult] = useInviteAdultMutation()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { firstName: name, loginStatus } = person
-
-  async function sendInvitation(emailInput: EmailInput) {
-    await inviteAdult({ personId: person.id, emailInput }).unwrap()
-    setIsSheetOpen(false)
-    showSnackbar(t('invitation.sent', { email: emailInput.email }))
-  }
 
   if (loginStatus === null || loginStatus === 'active') return null
   const canInvite = loginStatus !== 'desk_only'
@@ -36,14 +25,7 @@ export function InvitationRow({ person }: Props) {
         onPress={canInvite ? () => setIsSheetOpen(true) : undefined}
       />
       {isSheetOpen && (
-        <EmailSheet
-          title={title}
-          label={t('invitation.label', { name })}
-          hint={t('invitation.hint')}
-          submitLabel={t('invitation.send')}
-          onSubmit={sendInvitation}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <InvitationSheet person={person} title={title} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   )

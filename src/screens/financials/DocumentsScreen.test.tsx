@@ -4,6 +4,7 @@ import { DocumentsRow } from '../../checkout/documents'
 import { createPayment } from '../../testing/factories/billing'
 import { createPage } from '../../testing/factories/pages'
 import { pressButton } from '../../testing/interactions'
+import { CHECKING_TITLE, mockLostResponse } from '../../testing/lostResponses'
 import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { DocumentsScreen } from './DocumentsScreen'
@@ -50,6 +51,18 @@ test('names the address that a statement was mailed to', async () => {
   await pressButton(/^2025 childcare/)
 
   await pressButton(/^Email it to me/)
+
+  expect(await screen.findByText(/dana@example.org/)).toBeOnTheScreen()
+})
+
+test('confirms a mailed statement whose response was lost', async () => {
+  const { reportApplied } = mockLostResponse('POST /statements/2025/mail')
+  await renderScreen()
+  await pressButton(/^2025 childcare/)
+  await pressButton(/^Email it to me/)
+  await screen.findByText(CHECKING_TITLE)
+
+  await reportApplied('mailStatement', { email: 'dana@example.org' })
 
   expect(await screen.findByText(/dana@example.org/)).toBeOnTheScreen()
 })

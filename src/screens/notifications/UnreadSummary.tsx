@@ -2,21 +2,23 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { getErrorMessage } from '../../api/errors'
-import { useGetUnreadCountQuery, useMarkAllNotificationsReadMutation } from '../../api/generated'
+import { useGetUnreadCountQuery } from '../../api/generated'
 import { Button, Row, Text, useOfflineReason, useSnackbar } from '../../components'
 import { spacing } from '../../theme'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 
 export function UnreadSummary() {
-  const { t } = useTranslation('notifications')
+  const { t } = useTranslation(['notifications', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
   const unreadCount = useGetUnreadCountQuery().data?.unreadCount ?? 0
-  const [sendMarkAllRead, { isLoading }] = useMarkAllNotificationsReadMutation()
-
-  async function markAllRead() {
-    const { error } = await sendMarkAllRead()
-    showSnackbar(error ? getErrorMessage(error) : t('allRead'))
-  }
+  const write = useIdempotentWrite('markAllNotificationsRead', {
+    onSuccess: () => showSnackbar(t('allRead')),
+    onError(error) {
+      showSnackbar(getErrorMessage(error))
+      return true
+    },
+  })
 
   if (unreadCount === 0) return null
   return (
@@ -25,9 +27,9 @@ export function UnreadSummary() {
       <Button
         variant="link"
         label={t('markAllRead')}
-        loading={isLoading}
+        loading={write.isLocked}
         disabled={offlineReason !== undefined}
-        onPress={markAllRead}
+        onPress={() => write.send({}, t('requests:subjects.readMarks'))}
       />
       {offlineReason && (
         <Text variant="caption" color="textSecondary" style={styles.reason}>

@@ -1,26 +1,29 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useRevokeCalendarSubscriptionMutation } from '../../api/generated'
 import { ConfirmSheet, Notice, useOfflineReason, useSnackbar } from '../../components'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 
 export function CalendarLinkStatus() {
-  const { t } = useTranslation('schedule')
+  const { t } = useTranslation(['schedule', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const [revokeSubscription, revocation] = useRevokeCalendarSubscriptionMutation()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const write = useIdempotentWrite('revokeCalendarSubscription', {
+    isOpen: isSheetOpen,
+    onSuccess() {
+      closeSheet()
+      showSnackbar(t('revoke.success'))
+    },
+  })
 
   function closeSheet() {
     setIsSheetOpen(false)
-    revocation.reset()
+    write.clearError()
   }
 
-  async function confirmRevocation() {
-    const { error } = await revokeSubscription()
-    if (error) return
-    closeSheet()
-    showSnackbar(t('revoke.success'))
+  function confirmRevocation() {
+    write.send({}, t('requests:subjects.calendarRevocation'))
   }
 
   return (
@@ -36,8 +39,7 @@ export function CalendarLinkStatus() {
         title={t('revoke.title')}
         message={t('revoke.message')}
         confirmLabel={t('revoke.confirm')}
-        loading={revocation.isLoading}
-        error={revocation.error}
+        write={write}
         disabledReason={offlineReason}
         onConfirm={confirmRevocation}
         onClose={closeSheet}

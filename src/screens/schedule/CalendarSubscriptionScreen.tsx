@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
-import {
-  useCreateCalendarSubscriptionMutation,
-  useGetCalendarSubscriptionQuery,
-} from '../../api/generated'
+import { useGetCalendarSubscriptionQuery } from '../../api/generated'
 import {
   Button,
   DetailSkeleton,
-  ErrorNotice,
   Header,
   ListRow,
   QueryView,
@@ -16,7 +12,9 @@ import {
   ScrollContent,
   Text,
   useOfflineReason,
+  WriteNotice,
 } from '../../components'
+import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { CalendarLinkActions } from './CalendarLinkActions'
 import { CalendarLinkStatus } from './CalendarLinkStatus'
 
@@ -27,10 +25,10 @@ const DESCRIPTIONS = [
 ] as const
 
 export function CalendarSubscriptionScreen() {
-  const { t } = useTranslation('schedule')
+  const { t } = useTranslation(['schedule', 'requests'])
   const offlineReason = useOfflineReason()
   const subscription = useGetCalendarSubscriptionQuery()
-  const [createSubscription, creation] = useCreateCalendarSubscriptionMutation()
+  const creation = useIdempotentWrite('createCalendarSubscription')
   return (
     <Screen header={<Header title={t('subscription.title')} />}>
       <QueryView query={subscription} skeleton={<DetailSkeleton />}>
@@ -56,12 +54,12 @@ export function CalendarSubscriptionScreen() {
                 <CalendarLinkActions url={url} />
               ) : (
                 <>
-                  <ErrorNotice error={creation.error} />
+                  <WriteNotice write={creation} />
                   <Button
                     label={t('subscription.create')}
-                    loading={creation.isLoading || subscription.isFetching}
+                    loading={creation.isLocked || subscription.isFetching}
                     disabledReason={offlineReason}
-                    onPress={createSubscription}
+                    onPress={() => creation.send({}, t('requests:subjects.calendarLink'))}
                   />
                 </>
               )}

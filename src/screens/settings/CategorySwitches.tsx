@@ -1,15 +1,11 @@
 import { useTranslation } from 'react-i18next'
 
 import { getErrorMessage } from '../../api/errors'
-import {
-  api,
-  useUpdateNotificationPreferenceMutation,
-  type NotificationCategory,
-  type NotificationPreferenceResponse,
-} from '../../api/generated'
+import { api, type NotificationPreferenceResponse } from '../../api/generated'
 import { SwitchRow, useSnackbar } from '../../components'
 import { useIsOnline } from '../../redux/connectivity'
 import { useAppDispatch } from '../../redux/hooks'
+import { useAwaitedWrite } from '../../writes/useAwaitedWrite'
 
 const FIELD_BY_CHANNEL = { alert: 'isAlertEnabled', mail: 'isMailEnabled' } as const
 
@@ -18,36 +14,56 @@ type Props = {
   preferences: NotificationPreferenceResponse[]
 }
 
+type SwitchProps = Pick<Props, 'channel'> & { preference: NotificationPreferenceResponse }
+
 export function CategorySwitches({ channel, preferences }: Props) {
-  const { t } = useTranslation('settings')
+  return preferences.map((preference) => (
+    <CategorySwitch key={preference.category} channel={channel} preference={preference} />
+  ))
+}
+
+function CategorySwitch({ channel, preference }: SwitchProps) {
+  const { category } = preference
+  const { t } = useTranslation(['settings', 'requests'])
   const dispatch = useAppDispatch()
   const isOnline = useIsOnline()
   const showSnackbar = useSnackbar()
-  const [updatePreference] = useUpdateNotificationPreferenceMutation()
+  const [updatePreference, write] = useAwaitedWrite(
+    'updateNotificationPreference',
+    `${channel}.${category}`,
+  )
+  const label = t(`notifications.${channel}.${category}.label`)
   const field = FIELD_BY_CHANNEL[channel]
 
-  async function savePreference(category: NotificationCategory, isEnabled: boolean) {
+  async function savePreference(isEnabled: boolean) {
     const change = { [field]: isEnabled }
     const optimisticUpdate = dispatch(
       api.util.updateQueryData('listNotificationPreferences', undefined, (items) =>
         items.map((item) => (item.category === category ? { ...item, ...change } : item)),
       ),
     )
-    const { error } = await updatePreference({ category, notificationPreferenceUpdate: change })
-    if (error) {
+    try {
+      await updatePreference(
+        { category, notificationPreferenceUpdate: change },
+        t('requests:subjects.preference', { label }),
+      )
+    } catch (error) {
       optimisticUpdate.undo()
       showSnackbar(getErrorMessage(error))
     }
   }
 
-  return preferences.map((preference) => (
+  return (
     <SwitchRow
-      key={preference.category}
-      label={t(`notifications.${channel}.${preference.category}.label`)}
-      description={t(`notifications.${channel}.${preference.category}.description`)}
-      disabled={!isOnline}
+      label={label}
+      description={
+        write.isChecking
+          ? t('requests:checking.title')
+          : t(`notifications.${channel}.${category}.description`)
+      }
+      disabled={!isOnline || write.isLocked}
       value={preference[field]}
-      onChange={(isEnabled) => savePreference(preference.category, isEnabled)}
+      onChange={savePreference}
     />
-  ))
+  )
 }

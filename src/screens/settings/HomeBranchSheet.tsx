@@ -3,12 +3,12 @@ import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { api, useListBranchesQuery, useUpdateMeMutation } from '../../api/generated'
+import { api, useListBranchesQuery } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import {
   BottomSheet,
   Button,
-  ErrorNotice,
+  FormLock,
   ListSkeleton,
   QueryView,
   RadioRow,
@@ -16,19 +16,21 @@ import {
   useEditForm,
   useOfflineReason,
   useSnackbar,
+  WriteNotice,
 } from '../../components'
 import { spacing } from '../../theme'
+import { useAwaitedWrite } from '../../writes/useAwaitedWrite'
 
 type Props = { onClose: () => void }
 
 export function HomeBranchSheet({ onClose }: Props) {
-  const { t } = useTranslation(['settings', 'common'])
+  const { t } = useTranslation(['settings', 'common', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
   const me = useMe()
   const query = useListBranchesQuery()
   const [fetchMe] = api.endpoints.getMe.useLazyQuery()
-  const [updateMe] = useUpdateMeMutation()
+  const [updateMe, write] = useAwaitedWrite('updateMe')
   const [error, setError] = useState<unknown>()
   const { form, remoteChanges, saveEdit } = useEditForm({
     record: me,
@@ -47,7 +49,7 @@ export function HomeBranchSheet({ onClose }: Props) {
   async function saveHomeBranch() {
     setError(undefined)
     const isSaved = await saveEdit((values, { version }) =>
-      updateMe({ userUpdate: { ...values, version } }).unwrap(),
+      updateMe({ userUpdate: { ...values, version } }, t('requests:subjects.homeBranch')),
     ).catch(setError)
     if (isSaved) {
       onClose()
@@ -63,31 +65,33 @@ export function HomeBranchSheet({ onClose }: Props) {
       onClose={onClose}
       footer={
         <>
-          <ErrorNotice error={error} />
+          <WriteNotice write={{ ...write, error }} />
           <Button
             label={t('common:save')}
-            loading={form.formState.isSubmitting}
+            loading={form.formState.isSubmitting || write.isLocked}
             disabledReason={offlineReason}
             onPress={form.handleSubmit(saveHomeBranch)}
           />
         </>
       }>
       <RemoteChangesNotice changes={remoteChanges} style={styles.notice} />
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={3} />}>
-        {(branches) => (
-          <View role="radiogroup" aria-label={t('homeBranch.title')}>
-            {branches.map((branch) => (
-              <RadioRow
-                key={branch.id}
-                label={branch.name}
-                description={branch.address}
-                selected={branch.id === field.value}
-                onPress={() => field.onChange(branch.id)}
-              />
-            ))}
-          </View>
-        )}
-      </QueryView>
+      <FormLock isLocked={write.isLocked}>
+        <QueryView query={query} skeleton={<ListSkeleton rowCount={3} />}>
+          {(branches) => (
+            <View role="radiogroup" aria-label={t('homeBranch.title')}>
+              {branches.map((branch) => (
+                <RadioRow
+                  key={branch.id}
+                  label={branch.name}
+                  description={branch.address}
+                  selected={branch.id === field.value}
+                  onPress={() => field.onChange(branch.id)}
+                />
+              ))}
+            </View>
+          )}
+        </QueryView>
+      </FormLock>
     </BottomSheet>
   )
 }

@@ -12,6 +12,8 @@ from fieldhouse.core.errors import NotFoundError
 from fieldhouse.core.phones import get_phone_region
 from fieldhouse.core.versioning import lock_for_edit
 from fieldhouse.households.queries import list_persons
+from fieldhouse.idempotency.dependencies import OptionalKeyWrite
+from fieldhouse.idempotency.results import load_empty_result, register_result_loader
 
 router = APIRouter(tags=["me"])
 
@@ -60,9 +62,12 @@ async def get_me(
 
 
 @router.patch("/me", status_code=204, tags=["updates", "catalog", "family"])
+@register_result_loader(load_empty_result)
 async def update_me(
-    body: UserUpdate, principal: CurrentPrincipal, session: DatabaseSession
+    body: UserUpdate, write: OptionalKeyWrite, principal: CurrentPrincipal, session: DatabaseSession
 ) -> None:
+    if not await write.claim_key(session):
+        return
     user = await session.get_one(User, principal.user_id)
     await lock_for_edit(session, user, body.version)
     if body.home_branch_id is not None:

@@ -8,6 +8,8 @@ from fieldhouse.calendars.subscriptions import (
     revoke_subscription,
 )
 from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.idempotency.dependencies import OptionalKeyWrite
+from fieldhouse.idempotency.results import load_empty_result, register_result_loader
 
 router = APIRouter(prefix="/calendar-subscription", tags=["calendar"])
 
@@ -22,14 +24,20 @@ async def get_calendar_subscription(
 
 
 @router.put("", status_code=204)
+@register_result_loader(load_empty_result)
 async def create_calendar_subscription(
-    principal: CurrentPrincipal, session: DatabaseSession
+    write: OptionalKeyWrite, principal: CurrentPrincipal, session: DatabaseSession
 ) -> None:
+    if not await write.claim_key(session):
+        return
     await create_subscription(session, user_id=principal.user_id)
 
 
 @router.delete("", status_code=204)
+@register_result_loader(load_empty_result)
 async def revoke_calendar_subscription(
-    principal: CurrentPrincipal, session: DatabaseSession
+    write: OptionalKeyWrite, principal: CurrentPrincipal, session: DatabaseSession
 ) -> None:
+    if not await write.claim_key(session):
+        return
     await revoke_subscription(session, user_id=principal.user_id)

@@ -7,6 +7,8 @@ from sqlalchemy import select
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.pagination import Page, PageQuery, fetch_page
+from fieldhouse.idempotency.dependencies import OptionalKeyWrite
+from fieldhouse.idempotency.results import load_empty_result, register_result_loader
 from fieldhouse.notifications import read_state
 from fieldhouse.notifications.models import Notification
 from fieldhouse.notifications.schemas import NotificationResponse, UnreadCountResponse
@@ -37,9 +39,12 @@ async def get_unread_count(
 
 
 @router.post("/notifications/read", status_code=204)
+@register_result_loader(load_empty_result)
 async def mark_all_notifications_read(
-    principal: CurrentPrincipal, session: DatabaseSession
+    write: OptionalKeyWrite, principal: CurrentPrincipal, session: DatabaseSession
 ) -> None:
+    if not await write.claim_key(session):
+        return
     await read_state.mark_all_read(session, user_id=principal.user_id)
 
 
