@@ -35,12 +35,28 @@ def operation_id(request):
 
 
 @pytest.fixture
-async def send_write(session, staff, staff_client, branch_records, record_ids, operation_id):
+def refresh_client(session, staff, create_client):
+    """Return a function that creates a client with a current token, which a write can revoke."""
+
+    async def refresh_client():
+        await session.refresh(staff, ["auth_subject"])
+        return create_client(staff)
+
+    return refresh_client
+
+
+@pytest.fixture
+async def send_write(session, staff, refresh_client, branch_records, record_ids, operation_id):
     registration = await create_registration(session, branch_records["event"], [staff.person])
     session.add(
         Ticket(registration_id=registration.id, person_id=staff.person_id, code="ticket-code")
     )
-    return lambda: send_request(staff_client, operation_id, build_request(operation_id, record_ids))
+
+    async def send_write():
+        request = build_request(operation_id, record_ids)
+        return await send_request(await refresh_client(), operation_id, request)
+
+    return send_write
 
 
 def test_every_post_takes_a_key_or_has_a_reason():
@@ -61,10 +77,11 @@ async def test_duplicate_request_returns_the_first_result(send_write):
     assert second_response.text == first_response.text
 
 
-async def test_lookup_returns_the_lost_response(staff_client, send_write, operation_id):
+async def test_lookup_returns_the_lost_response(refresh_client, send_write, operation_id):
     lost_response = (await send_write()).raise_for_status()
 
-    outcome = (await staff_client.put(OUTCOME_PATH)).json()
+    client = await refresh_client()
+    outcome = (await client.put(OUTCOME_PATH)).json()
 
     assert outcome == {
         "status": "applied",
