@@ -30,20 +30,28 @@ async def create_space(session: AsyncSession, branch: Branch, **overrides: Any) 
     return await insert_record(session, Space, defaults | overrides)
 
 
-async def create_offering(
-    session: AsyncSession,
+def build_offering(
     branch: Branch,
     *,
     starts_in: timedelta = timedelta(days=1),
     start_times: Sequence[datetime] = (),
     duration: timedelta = timedelta(hours=1),
     space: Space | None = None,
+    sections: tuple[int, int] | None = None,
     instructor: str | None = None,
     **overrides: Any,
 ) -> Offering:
-    """Create an offering that meets at each of `start_times`, or once, `starts_in` from now."""
+    """Return an unsaved offering that meets at `start_times`, or once, `starts_in` from now."""
+    first_section, last_section = sections or (None, None)
     occurrences = [
-        Occurrence(starts_at=start, ends_at=start + duration, space=space, instructor=instructor)
+        Occurrence(
+            starts_at=start,
+            ends_at=start + duration,
+            space=space,
+            first_section=first_section,
+            last_section=last_section,
+            instructor=instructor,
+        )
         for start in sorted(start_times) or [get_current_time() + starts_in]
     ]
     defaults = {
@@ -53,7 +61,14 @@ async def create_offering(
         "starts_at": occurrences[0].starts_at,
         "ends_at": occurrences[-1].ends_at,
     }
-    return await insert_record(session, Offering, defaults | overrides)
+    return Offering(**(defaults | overrides))
+
+
+async def create_offering(session: AsyncSession, branch: Branch, **overrides: Any) -> Offering:
+    offering = build_offering(branch, **overrides)
+    session.add(offering)
+    await session.flush()
+    return offering
 
 
 async def create_class(session: AsyncSession, branch: Branch, **overrides: Any) -> Offering:

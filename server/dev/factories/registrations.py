@@ -33,6 +33,36 @@ async def create_registration(
     if not persons:
         persons = [await create_person(session, await create_household(session, offering.branch))]
     state = _DEFAULT_STATE_BY_STATUS.get(status) or RegistrationState(status)
+    if state is RegistrationState.WAITING:
+        next_sequence = select(func.count() + 1).where(Registration.offering_id == offering.id)
+        overrides.setdefault("waitlist_sequence", await session.scalar(next_sequence))
+    return await insert_record(
+        session, Registration, _build_defaults(offering, persons, state, overrides) | overrides
+    )
+
+
+def build_roster(offering: Offering, persons: Sequence[Person]) -> list[Registration]:
+    """Return an unsaved registration for each person. Those beyond the capacity are waitlisted."""
+    confirmed = [
+        Registration(**_build_defaults(offering, [person], RegistrationState.CONFIRMED, {}))
+        for person in persons[: offering.capacity]
+    ]
+    waiting = [
+        Registration(
+            **_build_defaults(offering, [person], RegistrationState.WAITING, {}),
+            waitlist_sequence=sequence,
+        )
+        for sequence, person in enumerate(persons[offering.capacity :], offering.capacity + 1)
+    ]
+    return confirmed + waiting
+
+
+def _build_defaults(
+    offering: Offering,
+    persons: Sequence[Person],
+    state: RegistrationState,
+    overrides: dict[str, Any],
+) -> dict[str, Any]:
     is_active = state not in INACTIVE_STATES
     defaults: dict[str, Any] = {
         "offering": offering,
@@ -49,8 +79,4 @@ async def create_registration(
         defaults["order"] = Order(household_id=persons[0].household_id)
     if state is RegistrationState.HELD:
         defaults["hold_expires_at"] = get_current_time() + HOLD_DURATION
-    if state is RegistrationState.WAITING:
-        defaults["waitlist_sequence"] = await session.scalar(
-            select(func.count() + 1).where(Registration.offering_id == offering.id)
-        )
-    return await insert_record(session, Registration, defaults | overrides)
+    return defaults

@@ -13,6 +13,8 @@ class WeeklyClass:
     what_to_bring: str
     instructor: str
     room: str
+    # The first and last section of the room. None takes all of it.
+    sections: tuple[int, int] | None = None
     # ISO numbers: Monday is 1.
     weekdays: tuple[int, ...]
     start_time: time

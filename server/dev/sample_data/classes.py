@@ -1,15 +1,17 @@
 from datetime import datetime, timedelta
 from random import Random
+from typing import Any
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.factories.catalog import create_class, create_empty_series, create_staff_assignment
-from dev.factories.registrations import create_registration
+from dev.factories.catalog import build_offering, create_empty_series, create_staff_assignment
+from dev.factories.registrations import build_roster, create_registration
 from dev.sample_data.center import SampleCenter
 from dev.sample_data.class_timetable import TIMETABLE, WeeklyClass
+from dev.sample_data.season_classes import SEASON_CLASSES
 from dev.sample_data.spaces import get_space
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import Offering
+from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.core.clock import get_current_time, get_local_date
 from fieldhouse.registrations.states import RegistrationStatus
 
@@ -18,17 +20,18 @@ BOOKED_DAY_COUNT = 5
 
 
 async def load_classes(session: AsyncSession, center: SampleCenter) -> None:
+    weekly_classes = [*TIMETABLE, *SEASON_CLASSES]
     for branch, timetable in [
-        (center.northgate, TIMETABLE[::2]),
-        (center.lakeview, TIMETABLE[1::2]),
+        (center.northgate, weekly_classes[::2]),
+        (center.lakeview, weekly_classes[1::2]),
     ]:
         for weekly_class in timetable:
             await _create_series(session, center, branch, weekly_class)
 
     series_by_title = {}
-    for weekly_class in TIMETABLE:
+    for weekly_class in weekly_classes:
         series = await _create_series(session, center, center.riverside, weekly_class)
-        await _create_bookings(session, center, weekly_class, series)
+        _add_bookings(session, center, weekly_class, series)
         series_by_title[weekly_class.title] = series
 
     aqua_fit = series_by_title["Aqua Fit"]
@@ -57,7 +60,7 @@ async def _create_series(
         center.get_local_time(offset, start_time.hour, start_time.minute) for offset in DAY_OFFSETS
     ]
     last_date = get_local_date(daily_start_times[-1], branch.timezone)
-    shared_values = {
+    shared_values: dict[str, Any] = {
         "title": weekly_class.title,
         "category": weekly_class.category,
         "description": weekly_class.description,
@@ -67,6 +70,7 @@ async def _create_series(
         "capacity": weekly_class.capacity,
         "min_age": weekly_class.min_age,
     }
+    first_section, last_section = weekly_class.sections or (None, None)
     series = await create_empty_series(
         session,
         branch,
@@ -74,12 +78,15 @@ async def _create_series(
         start_time=start_time,
         end_time=(datetime.combine(last_date, start_time) + duration).time(),
         last_date=last_date,
+        first_section=first_section,
+        last_section=last_section,
         **shared_values,
     )
-    return [
-        await create_class(
-            session,
+    offerings = [
+        build_offering(
             branch,
+            kind=OfferingKind.CLASS,
+            sections=weekly_class.sections,
             series_id=series.id,
             start_times=[starts_at],
             duration=duration,
@@ -88,20 +95,17 @@ async def _create_series(
         for starts_at in daily_start_times
         if starts_at.isoweekday() in weekly_class.weekdays
     ]
+    session.add_all(offerings)
+    await session.flush()
+    return offerings
 
 
-async def _create_bookings(
+def _add_bookings(
     session: AsyncSession, center: SampleCenter, weekly_class: WeeklyClass, series: list[Offering]
 ) -> None:
     adults = [adult for household in center.households for adult in household.adults]
     attendees = Random(weekly_class.title).sample(adults, weekly_class.request_count)
     first_time, last_time = center.get_local_time(0, 0), center.get_local_time(BOOKED_DAY_COUNT, 0)
     for offering in series:
-        if not first_time <= offering.starts_at < last_time:
-            continue
-        for person in attendees[: offering.capacity]:
-            await create_registration(session, offering, [person])
-        for person in attendees[offering.capacity :]:
-            await create_registration(
-                session, offering, [person], status=RegistrationStatus.WAITLISTED
-            )
+        if first_time <= offering.starts_at < last_time:
+            session.add_all(build_roster(offering, attendees))

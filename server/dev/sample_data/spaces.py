@@ -16,6 +16,8 @@ SPACE_TYPES = {
     "Court 2": SpaceType.COURT,
     "Studio A": SpaceType.ROOM,
     "Studio B": SpaceType.ROOM,
+    "Gymnastics Center": SpaceType.GYM,
+    "Community Room": SpaceType.ROOM,
     "Art Room": SpaceType.ROOM,
     "Party Room": SpaceType.ROOM,
 }
