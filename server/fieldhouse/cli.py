@@ -1,5 +1,6 @@
 """The commands of `python -m fieldhouse`."""
 
+import os
 from logging.config import dictConfig
 
 import click
@@ -12,6 +13,8 @@ from fieldhouse.core.logging_config import LOGGING_CONFIG
 from fieldhouse.member_import.commands import import_members
 from fieldhouse.migrations.runner import migrate_database
 from fieldhouse.production import create_production_worker
+
+DEFAULT_WORKER_COUNT = min(os.cpu_count() or 1, 4)
 
 
 @click.group()
@@ -34,7 +37,13 @@ def run_migrations() -> None:
 @cli.command("serve")
 @click.option("--host", default="127.0.0.1", show_default=True)
 @click.option("--port", type=click.IntRange(1, 65535), default=8000, show_default=True)
-@click.option("--workers", "worker_count", type=click.IntRange(1), default=2, show_default=True)
+@click.option(
+    "--workers",
+    "worker_count",
+    type=click.IntRange(1),
+    default=DEFAULT_WORKER_COUNT,
+    show_default="one for each core, at most 4",
+)
 def serve_api(host: str, port: int, worker_count: int) -> None:
     """Serve the API, the sign-in pages and the back office."""
     # Checked here so that a missing setting is reported once and not by each child process.

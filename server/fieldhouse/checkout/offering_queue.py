@@ -10,6 +10,10 @@ from contextlib import AsyncExitStack, asynccontextmanager
 from uuid import UUID
 from weakref import WeakValueDictionary
 
+from fieldhouse.core.errors import ServerBusyError
+
+# Short enough for a second attempt within the app's 20-second request timeout.
+QUEUE_TIMEOUT_SECONDS = 7
 # One request holds the row lock while the next already waits for it in PostgreSQL.
 _CONCURRENCY_PER_OFFERING = 2
 
@@ -17,14 +21,20 @@ _semaphores: WeakValueDictionary[UUID, asyncio.Semaphore] = WeakValueDictionary(
 
 
 @asynccontextmanager
-async def wait_in_offering_queue(*offering_ids: UUID) -> AsyncIterator[None]:
+async def wait_in_offering_queue(
+    *offering_ids: UUID, has_deadline: bool = True
+) -> AsyncIterator[None]:
     """Enter the queue of each of `offering_ids`, in id order to prevent a deadlock.
 
     Commit before entering, so that the session holds no connection and no lock while it waits.
+    With `has_deadline`, raise ServerBusyError after QUEUE_TIMEOUT_SECONDS.
     """
     async with AsyncExitStack() as stack:
-        for offering_id in sorted(set(offering_ids)):
-            await stack.enter_async_context(
-                _semaphores.setdefault(offering_id, asyncio.Semaphore(_CONCURRENCY_PER_OFFERING))
-            )
+        try:
+            async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS if has_deadline else None):
+                for offering_id in sorted(set(offering_ids)):
+                    semaphore = asyncio.Semaphore(_CONCURRENCY_PER_OFFERING)
+                    await stack.enter_async_context(_semaphores.setdefault(offering_id, semaphore))
+        except TimeoutError:
+            raise ServerBusyError from None
         yield

@@ -291,7 +291,7 @@ async def _complete_paid_transfer(
 ) -> None:
     # A transfer frees a spot, so the registration's lock is released to take the offerings' first.
     await session.commit()
-    async with wait_in_offering_queue(offering_id):
+    async with wait_in_offering_queue(offering_id, has_deadline=False):
         source = await lock_transfer_source(session, source_id, offering_id)
     for target in await _lock_charging_registrations(session, payment):
         # send_pending_refunds sends a refund that a change during the charge has caused.
@@ -307,7 +307,7 @@ async def _record_failure(
         await session.scalars(_SELECT_CHARGING_OFFERING_IDS, {"invoice_ids": payment.invoice_ids})
     )
     await session.commit()
-    async with wait_in_offering_queue(*offering_ids):
+    async with wait_in_offering_queue(*offering_ids, has_deadline=False):
         offerings = await lock_offerings(session, offering_ids)
         registrations = await _lock_charging_registrations(session, payment)
         for registration in registrations:

@@ -6,13 +6,14 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.auth.actor import FRONT_DESK_ACTOR
+from fieldhouse.auth.actor import FRONT_DESK_ACTOR, Actor
 from fieldhouse.auth.principal import Principal
 from fieldhouse.checkout.purchase import confirm_without_payment
+from fieldhouse.notifications.sending import send_notices_by_actor
 from fieldhouse.registrations.lifecycle import RegistrationRequest
-from fieldhouse.registrations.models import Order, Registration
-from fieldhouse.registrations.notifications import notify_registered
-from fieldhouse.registrations.ordering import Allocation, allocate_order
+from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.notifications import build_registered_notices
+from fieldhouse.registrations.ordering import Allocation, OrderRequest, allocate_order
 from fieldhouse.registrations.orders import list_unfinished_registrations, lock_order
 from fieldhouse.registrations.pricing import select_extras
 from fieldhouse.registrations.promo_codes import apply_promo_code
@@ -22,21 +23,27 @@ from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.tickets.issuing import synchronize_tickets
 
 
-async def place_order(
-    session: AsyncSession,
-    requests: Sequence[RegistrationRequest],
-    *,
-    order: Order | None = None,
-    dropped_registrations: Collection[Registration] = (),
-) -> Allocation:
-    """Allocate spots, create the tickets of events and announce what needs no checkout."""
-    allocation = await allocate_order(
-        session, requests, order=order, dropped_registrations=dropped_registrations
-    )
-    for registration in [*allocation.remaining_entries, *allocation.registrations]:
-        await synchronize_tickets(session, registration)
-    await notify_registered(session, allocation.registrations, actor=requests[0].actor)
+async def place_order(session: AsyncSession, request: OrderRequest) -> Allocation:
+    allocation = await allocate_order(session, request)
+    await complete_allocations(session, {request.requests[0].actor: allocation})
     return allocation
+
+
+async def complete_allocations(
+    session: AsyncSession, allocations: Mapping[Actor, Allocation]
+) -> None:
+    """Create the tickets of events and announce what needs no checkout."""
+    registrations = [
+        registration
+        for allocation in allocations.values()
+        for registration in [*allocation.remaining_entries, *allocation.registrations]
+    ]
+    await synchronize_tickets(session, *registrations)
+    notices = {
+        actor: build_registered_notices(allocation.registrations)
+        for actor, allocation in allocations.items()
+    }
+    await send_notices_by_actor(session, notices)
 
 
 async def replace_order_items(
@@ -50,8 +57,7 @@ async def replace_order_items(
     unfinished = await list_unfinished_registrations(session, principal, order_id)
     registration_ids = {item.offering_id: item.id for item in unfinished}
     requested_ids = {request.offering_id for request in requests}
-    allocation = await place_order(
-        session,
+    request = OrderRequest(
         [
             replace(item, registration_id=registration_ids.get(item.offering_id))
             for item in requests
@@ -61,6 +67,7 @@ async def replace_order_items(
             item for item in unfinished if item.offering_id not in requested_ids
         ],
     )
+    allocation = await place_order(session, request)
     promo_code_id = next((item.promo_code_id for item in unfinished if item.promo_code_id), None)
     for registration in allocation.registrations:
         registration.promo_code_id = promo_code_id
@@ -73,7 +80,7 @@ async def register_participants(
 ) -> list[Registration]:
     """Place an order of one, or change one registration of the order `order_id`."""
     order = await lock_order(session, order_id) if order_id else None
-    return (await place_order(session, [request], order=order)).registrations
+    return (await place_order(session, OrderRequest([request], order))).registrations
 
 
 async def register_at_front_desk(

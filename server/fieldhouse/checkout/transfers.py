@@ -29,7 +29,7 @@ from fieldhouse.registrations.cancellation_policy import find_cancel_deadline_vi
 from fieldhouse.registrations.invoicing import get_invoice_language, invoice_registrations
 from fieldhouse.registrations.lifecycle import RegistrationRequest, set_state
 from fieldhouse.registrations.models import Registration
-from fieldhouse.registrations.ordering import allocate_order
+from fieldhouse.registrations.ordering import OrderRequest, allocate_order
 from fieldhouse.registrations.pricing import QuoteItem, Selection, quote_items, select_extras
 from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.registrations.withdrawal_credits import Withdrawal
@@ -138,7 +138,7 @@ async def start_transfer(session: AsyncSession, request: TransferRequest) -> Tra
         quantities={request.person_id: 1},
         transferred_from_id=source.id,
     )
-    [target] = (await allocate_order(session, [registration_request])).registrations
+    [target] = (await allocate_order(session, OrderRequest([registration_request]))).registrations
     [price] = await quote_transfers(session, source, request.person_id, [offering])
     if price.difference_cents > request.expected_difference_cents:
         raise ConflictError("price_changed", _("The price has changed. Please review it again."))

@@ -1,5 +1,6 @@
 """Claiming and closing a key. Both insert its row, so the primary key lets only one succeed."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import timedelta
 from uuid import UUID
@@ -39,15 +40,37 @@ class IdempotentWrite:
     operation: str
     fingerprint: str
     _stored_key: IdempotencyKey = field(init=False, repr=False)
+    _is_new: bool = field(init=False, repr=False)
 
-    async def claim_key(self, session: AsyncSession) -> bool:
+    async def claim_key(self, session: AsyncSession, *result_ids: UUID) -> bool:
         """Return True to apply the write, or False when an identical request has applied it.
 
         Call it in the write's transaction, before taking any lock. A rollback frees the key.
+        `result_ids` that are already known spare a call of record_result and its statement.
         """
-        self._stored_key, is_new = await _insert_or_get_key(
-            session, self.user_id, self.key, operation=self.operation, fingerprint=self.fingerprint
-        )
+        await self.insert_keys(session, [self], result_ids)
+        return self.validate_claim()
+
+    @staticmethod
+    async def insert_keys(
+        session: AsyncSession, writes: Sequence["IdempotentWrite"], result_ids: Sequence[UUID] = ()
+    ) -> None:
+        """Claim the keys of different users in one statement. Then call each validate_claim."""
+        # Sorted, so that two concurrent calls cannot deadlock.
+        writes = sorted(writes, key=lambda write: write.user_id)
+        rows = [
+            _build_row(write.user_id, write.key, write.operation, write.fingerprint, result_ids)
+            for write in writes
+        ]
+        inserted_keys = {item.user_id: item for item in await session.scalars(_INSERT_KEY, rows)}
+        for write in writes:
+            write._is_new = write.user_id in inserted_keys
+            write._stored_key = inserted_keys.get(write.user_id) or await session.get_one(
+                IdempotencyKey, (write.user_id, write.key)
+            )
+
+    def validate_claim(self) -> bool:
+        """Return the result of claim_key, or raise if the key is closed or another request's."""
         if self._stored_key.operation is None:
             raise ConflictError(
                 "idempotency_key_closed",
@@ -56,7 +79,7 @@ class IdempotentWrite:
         is_same_request = self._stored_key.fingerprint in (self.fingerprint, None)
         if self._stored_key.operation != self.operation or not is_same_request:
             raise KeyReusedError
-        return is_new
+        return self._is_new
 
     def record_result(self, *result_ids: UUID) -> None:
         """Append ids for the result loader. Call it before the claim's transaction commits."""
@@ -79,10 +102,8 @@ class IdempotentWrite:
 
 async def get_or_close_key(session: AsyncSession, *, user_id: UUID, key: str) -> IdempotencyKey:
     """Return the row of `key`. An unknown key is closed, so that a late request is refused."""
-    stored_key, _is_new = await _insert_or_get_key(
-        session, user_id, key, operation=None, fingerprint=None
-    )
-    return stored_key
+    inserted_key = await session.scalar(_INSERT_KEY, _build_row(user_id, key, None, None, []))
+    return inserted_key or await session.get_one(IdempotencyKey, (user_id, key))
 
 
 async def delete_expired_keys(session: AsyncSession) -> None:
@@ -90,26 +111,18 @@ async def delete_expired_keys(session: AsyncSession) -> None:
     await session.execute(delete(IdempotencyKey).where(IdempotencyKey.created_at < cutoff))
 
 
-async def _insert_or_get_key(
-    session: AsyncSession,
+def _build_row(
     user_id: UUID,
     key: str,
-    *,
     operation: str | None,
     fingerprint: str | None,
-) -> tuple[IdempotencyKey, bool]:
-    """Return the row of `key` and whether this call inserted it."""
-    inserted_key = await session.scalar(
-        _INSERT_KEY,
-        {
-            "user_id": user_id,
-            "key": key,
-            "operation": operation,
-            "fingerprint": fingerprint,
-            "result_ids": [],
-            "created_at": get_current_time(),
-        },
-    )
-    if inserted_key is not None:
-        return inserted_key, True
-    return await session.get_one(IdempotencyKey, (user_id, key)), False
+    result_ids: Sequence[UUID],
+) -> dict[str, object]:
+    return {
+        "user_id": user_id,
+        "key": key,
+        "operation": operation,
+        "fingerprint": fingerprint,
+        "result_ids": list(result_ids),
+        "created_at": get_current_time(),
+    }

@@ -103,9 +103,16 @@ async def find_recipients(
     session: AsyncSession, notices: Sequence[Notice]
 ) -> dict[Recipient, list[NoticeCopy]]:
     """Return everyone in the audiences of `notices`, each with their copies in that order."""
+    return address_notices(notices, await load_candidates(session, notices))
+
+
+def address_notices(
+    notices: Sequence[Notice], candidates: Sequence[Recipient]
+) -> dict[Recipient, list[NoticeCopy]]:
+    """Like find_recipients, among `candidates` that load_candidates has returned."""
     members_by_household_id: defaultdict[UUID | None, list[Recipient]] = defaultdict(list)
     recipients_by_user_id: dict[UUID | None, Recipient] = {}
-    for recipient in await _load_candidates(session, notices):
+    for recipient in candidates:
         members_by_household_id[recipient.person.household_id].append(recipient)
         recipients_by_user_id[recipient.user_id] = recipient
 
@@ -130,7 +137,7 @@ async def find_recipients(
     return copies
 
 
-async def _load_candidates(session: AsyncSession, notices: Sequence[Notice]) -> list[Recipient]:
+async def load_candidates(session: AsyncSession, notices: Sequence[Notice]) -> list[Recipient]:
     """Load the audiences' users and every current member of their households."""
     audiences = [notice.audience for notice in notices]
     rows = await session.execute(

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -14,7 +15,7 @@ from fieldhouse.mail.mailing_list import MailingList
 from fieldhouse.mail.outbox import enqueue_mail
 from fieldhouse.notifications.models import Notification
 from fieldhouse.notifications.notices import Notice, NoticeCopy, RenderedNotice, render_copies
-from fieldhouse.notifications.recipients import Recipient, find_recipients
+from fieldhouse.notifications.recipients import Recipient, address_notices, load_candidates
 from fieldhouse.notifications.reports import DeliveryReport, get_session_report
 from fieldhouse.notifications.types import (
     BULK_TYPES,
@@ -40,12 +41,26 @@ async def send_notices(
     become one notification and one mail. The copy for `actor` is stored as read.
     With `mailing_list`, only its subscribers are mailed, in bulk and with an unsubscribe link.
     """
-    if not notices:
-        return DeliveryReport()
-    copies_by_recipient = await find_recipients(session, notices)
-    _store_notifications(session, copies_by_recipient, actor)
-    _enqueue_mails(session, copies_by_recipient, actor, mailing_list)
-    report = DeliveryReport({recipient.person.id: recipient for recipient in copies_by_recipient})
+    return await send_notices_by_actor(session, {actor: notices}, mailing_list=mailing_list)
+
+
+async def send_notices_by_actor(
+    session: AsyncSession,
+    notices_by_actor: Mapping[Actor, Sequence[Notice]],
+    *,
+    mailing_list: MailingList | None = None,
+) -> DeliveryReport:
+    """Like send_notices, for the changes of several actors in the same three statements."""
+    report = DeliveryReport()
+    all_notices = list(chain.from_iterable(notices_by_actor.values()))
+    if not all_notices:
+        return report
+    candidates = await load_candidates(session, all_notices)
+    for actor, notices in notices_by_actor.items():
+        copies_by_recipient = address_notices(notices, candidates)
+        _store_notifications(session, copies_by_recipient, actor)
+        _enqueue_mails(session, copies_by_recipient, actor, mailing_list)
+        report.recipients.update({item.person.id: item for item in copies_by_recipient})
     get_session_report(session).recipients.update(report.recipients)
     return report
 

@@ -127,11 +127,13 @@ def _continue_with_reserved_spots(
     """Change the participants of a running hold, or turn an offer into a hold."""
     # An offer can expire between find_resumed_registration and reconcile_offering.
     raise_violation(find_resumption_violation(registration))
-    if request.spot_count - registration.spot_count > max(state.free_spot_count, 0):
+    added_spot_count = request.spot_count - registration.spot_count
+    if added_spot_count > max(state.free_spot_count, 0):
         raise ConflictError(
             "not_enough_spots",
             _("There aren't enough spots left to add more. You still have the ones we're holding."),
         )
+    state.free_spot_count -= added_spot_count
     set_participants(registration, request.quantities)
     # A HELD registration keeps its hold_expires_at.
     if registration.state is RegistrationState.OFFERED:

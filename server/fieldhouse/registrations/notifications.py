@@ -65,7 +65,13 @@ async def notify_registered(
     actor: Actor,
     balance_cents: int = 0,
 ) -> None:
-    """Announce those of one order's `registrations` that are confirmed or waiting."""
+    await send_notices(session, build_registered_notices(registrations, balance_cents), actor=actor)
+
+
+def build_registered_notices(
+    registrations: Sequence[Registration], balance_cents: int = 0
+) -> list[Notice]:
+    """Return notices for those of one order's `registrations` that are confirmed or waiting."""
     confirmed = [item for item in registrations if item.state is RegistrationState.CONFIRMED]
     waiting = [item for item in registrations if item.state is RegistrationState.WAITING]
     offering_count = len({item.offering_id for item in confirmed})
@@ -73,7 +79,7 @@ async def notify_registered(
         _build_confirmed_notice(item, offering_count, balance_cents)
         for item in sorted(confirmed, key=lambda item: item.offering.starts_at)
     ]
-    await send_notices(session, [*notices, *map(_build_waiting_notice, waiting)], actor=actor)
+    return [*notices, *map(_build_waiting_notice, waiting)]
 
 
 def _build_confirmed_notice(

@@ -1,6 +1,7 @@
 """The rules that refuse an order or one of its items."""
 
 from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -57,51 +58,79 @@ def find_window_violation(offering: Offering, request: RegistrationRequest) -> R
     return find_registration_window_violation(offering)
 
 
-async def ensure_items_are_allowed(
+@dataclass(frozen=True)
+class OrderRules:
+    """What keeps people from taking part, for the items of one or more orders."""
+
+    persons: Mapping[UUID, Person]
+    # By offering id and then by person id.
+    violations: Mapping[UUID, Mapping[UUID, RuleViolation]]
+    # The registrations to which an item adds tickets.
+    earlier_purchases: Sequence[Registration]
+    overlapping_offering_ids: Sequence[tuple[UUID, UUID]]
+
+    def ensure_items_are_allowed(self, items: Sequence[OrderItem]) -> None:
+        """Raise ConflictError naming the first person in one order who cannot take part."""
+        for item in items:
+            for person_id in item.request.quantities:
+                person = self.persons.get(person_id)
+                if person is None or person.household_id != item.request.household_id:
+                    raise NotFoundError
+        for item in items:
+            purchases = list_ticket_purchases(item.offering, self.earlier_purchases)
+            for person_id, quantity in item.request.quantities.items():
+                raise_person_violation(
+                    self.persons[person_id],
+                    self.violations[item.offering.id].get(person_id)
+                    or _find_ticket_limit_violation(person_id, quantity, purchases),
+                )
+        items_by_id = {item.offering.id: item for item in items}
+        for first_id, second_id in self.overlapping_offering_ids:
+            if first_id in items_by_id and second_id in items_by_id:
+                self._ensure_no_common_person(items_by_id[first_id], items_by_id[second_id])
+
+    def _ensure_no_common_person(self, first: OrderItem, second: OrderItem) -> None:
+        message = _(
+            "{first} and {second} meet at the same time.",
+            first=first.offering.title,
+            second=second.offering.title,
+        )
+        violation = RuleViolation("schedule_conflict", message)
+        for person_id in first.request.quantities.keys() & second.request.quantities.keys():
+            raise_person_violation(self.persons[person_id], violation)
+
+
+async def load_order_rules(
     session: AsyncSession,
     items: Sequence[OrderItem],
     *,
     persons: Mapping[UUID, Person],
     existing_registrations: Sequence[Registration],
-) -> None:
-    """Raise ConflictError naming the first of the locked `persons` who cannot take part."""
-    first_request = items[0].request
-    members = {
-        person.id: person
-        for person in persons.values()
-        if person.household_id == first_request.household_id
-    }
-    if any(not item.request.quantities.keys() <= members.keys() for item in items):
-        raise NotFoundError
-    earlier_purchases = {
-        item.offering.id: list_ticket_purchases(item.offering, existing_registrations)
+) -> OrderRules:
+    """`items` have one kind of actor, and `persons` holds their people, locked."""
+    offerings = {item.offering.id: item.offering for item in items}
+    person_ids = {person_id for item in items for person_id in item.request.quantities}
+    earlier_purchases = [
+        purchase
         for item in items
         if item.is_additional
-    }
+        for purchase in list_ticket_purchases(item.offering, existing_registrations)
+        if purchase.household_id == item.request.household_id
+    ]
     replaced_ids = {item.resumed.id for item in items if item.resumed}
-    if first_request.transferred_from_id is not None:
-        replaced_ids.add(first_request.transferred_from_id)
+    replaced_ids.update(filter(None, (item.request.transferred_from_id for item in items)))
     violations = await find_violations_by_offering(
         session,
-        [item.offering for item in items],
-        members.values(),
+        offerings.values(),
+        [person for person in persons.values() if person.id in person_ids],
         existing_registrations=[
-            registration
-            for registration in existing_registrations
-            if registration not in earlier_purchases.get(registration.offering_id, ())
+            item for item in existing_registrations if item not in earlier_purchases
         ],
         replaced_registration_ids=replaced_ids,
-        is_for_front_desk=first_request.actor.kind is ActorKind.FRONT_DESK,
+        is_for_front_desk=items[0].request.actor.kind is ActorKind.FRONT_DESK,
     )
-    for item in items:
-        purchases = earlier_purchases.get(item.offering.id, ())
-        for person_id, quantity in item.request.quantities.items():
-            raise_person_violation(
-                members[person_id],
-                violations[item.offering.id].get(person_id)
-                or _find_ticket_limit_violation(person_id, quantity, purchases),
-            )
-    await _ensure_items_do_not_overlap(session, items, members)
+    overlapping_ids = await list_overlapping_pairs(session, offerings.keys())
+    return OrderRules(persons, violations, earlier_purchases, overlapping_ids)
 
 
 def list_ticket_purchases(
@@ -130,18 +159,3 @@ def _find_ticket_limit_violation(
         return None
     message = _("One person can have up to {limit} tickets.", limit=MAX_TICKETS_PER_PERSON)
     return RuleViolation("too_many_tickets", message)
-
-
-async def _ensure_items_do_not_overlap(
-    session: AsyncSession, items: Sequence[OrderItem], persons: Mapping[UUID, Person]
-) -> None:
-    items_by_id = {item.offering.id: item for item in items}
-    for first_id, second_id in await list_overlapping_pairs(session, items_by_id.keys()):
-        first, second = items_by_id[first_id], items_by_id[second_id]
-        for person_id in first.request.quantities.keys() & second.request.quantities.keys():
-            message = _(
-                "{first} and {second} meet at the same time.",
-                first=first.offering.title,
-                second=second.offering.title,
-            )
-            raise_person_violation(persons[person_id], RuleViolation("schedule_conflict", message))

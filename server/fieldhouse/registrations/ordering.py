@@ -1,4 +1,4 @@
-"""Placing and changing an order. A request for one offering is an order of one item."""
+"""Placing and changing orders. A request for one offering is an order of one item."""
 
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
@@ -23,14 +23,26 @@ from fieldhouse.registrations.lifecycle import RegistrationRequest, attach_perso
 from fieldhouse.registrations.locking import lock_offerings
 from fieldhouse.registrations.models import Order, Registration
 from fieldhouse.registrations.order_rules import (
-    ensure_items_are_allowed,
+    OrderRules,
     find_window_violation,
+    load_order_rules,
     validate_requests,
 )
-from fieldhouse.registrations.participation import list_household_registrations
+from fieldhouse.registrations.participation import list_registrations_of_households
 from fieldhouse.registrations.reconciliation import OfferingState, reconcile_offerings
+from fieldhouse.registrations.refusals import RefusedOrdersError, map_households
 from fieldhouse.registrations.resumption import find_resumed_registration, is_unfinished
 from fieldhouse.registrations.states import RegistrationState
+
+
+@dataclass(frozen=True)
+class OrderRequest:
+    """One household's `requests`, for the locked `order` or else a new one."""
+
+    requests: Sequence[RegistrationRequest]
+    order: Order | None = None
+    # Those that are still unfinished are cancelled.
+    dropped_registrations: Collection[Registration] = ()
 
 
 @dataclass(frozen=True)
@@ -41,47 +53,97 @@ class Allocation:
     # The requested offerings that are full or closed.
     unavailable_offering_ids: list[UUID]
 
+    @property
+    def result_ids(self) -> list[UUID]:
+        """What an idempotency key stores."""
+        return [*(item.id for item in self.registrations), *self.unavailable_offering_ids]
 
-async def allocate_order(
-    session: AsyncSession,
-    requests: Sequence[RegistrationRequest],
-    *,
-    order: Order | None = None,
-    dropped_registrations: Collection[Registration] = (),
-) -> Allocation:
-    """Allocate each of one household's `requests` that is available, in the locked or a new order.
 
-    Refuse them all if none is available or a person cannot take part. Those of
-    `dropped_registrations` that are still unfinished are cancelled.
+@dataclass(frozen=True)
+class _PreparedOrder:
+    request: OrderRequest
+    # The items whose registration is open, and the violations of the others by offering id.
+    items: list[OrderItem]
+    violations: dict[UUID, RuleViolation]
+    remaining_entries: list[Registration]
+
+
+async def allocate_order(session: AsyncSession, request: OrderRequest) -> Allocation:
+    """Like allocate_orders for one household, whose refusal it raises."""
+    household_id = request.requests[0].household_id
+    try:
+        return (await allocate_orders(session, {household_id: request}))[household_id]
+    except RefusedOrdersError as refusal:
+        raise refusal.errors[household_id] from None
+
+
+async def allocate_orders(
+    session: AsyncSession, orders: Mapping[UUID, OrderRequest]
+) -> dict[UUID, Allocation]:
+    """Allocate the available items of `orders`, which are by household id and in order of arrival.
+
+    An order is refused, with RefusedOrdersError, if none of its items is available or a person
+    cannot take part. The number of statements does not grow with `orders`.
     """
-    dropped_ids = {item.id for item in dropped_registrations}
-    dropped_offering_ids = {item.offering_id for item in dropped_registrations}
+    requests = [request for order in orders.values() for request in order.requests]
+    dropped_offering_ids = {
+        item.offering_id for order in orders.values() for item in order.dropped_registrations
+    }
     offerings = await lock_offerings(
         session, {*(request.offering_id for request in requests), *dropped_offering_ids}
     )
-    validate_requests(requests, offerings)
-    existing = await list_household_registrations(
-        session, offering_ids=offerings.keys(), household_id=requests[0].household_id
+    existing = await list_registrations_of_households(
+        session, offering_ids=offerings.keys(), household_ids=orders.keys()
     )
     for registration in existing:
         set_committed_value(registration, "offering", offerings[registration.offering_id])
-        if registration.id in dropped_ids and is_unfinished(registration):
-            set_state(registration, RegistrationState.CANCELLED)
+    prepared = map_households(lambda order: _prepare_order(order, offerings, existing), orders)
 
-    items, violations = _build_items(requests, offerings, existing)
-    remaining_entries = [entry for item in items if (entry := release_surplus_spots(item))]
     states = await reconcile_offerings(
         session,
         offerings.values(),
         person_ids={person_id for request in requests for person_id in request.quantities},
         released_offering_ids=dropped_offering_ids,
     )
-    persons = states[requests[0].offering_id].locked_persons
-    await ensure_items_are_allowed(session, items, persons=persons, existing_registrations=existing)
+    rules = await load_order_rules(
+        session,
+        [item for order in prepared.values() for item in order.items],
+        persons=states[requests[0].offering_id].locked_persons,
+        existing_registrations=existing,
+    )
+    allocations = map_households(lambda order: _allocate_items(order, states, rules), prepared)
 
-    hold_expires_at = _get_hold_expiry(order, items)
+    session.add_all(item for result in allocations.values() for item in result.registrations)
+    await session.flush()
+    # Must follow the flush, which frees these people's uq_participants_active_person keys.
+    session.add_all(item for result in allocations.values() for item in result.remaining_entries)
+    return allocations
+
+
+def _prepare_order(
+    order: OrderRequest, offerings: Mapping[UUID, Offering], existing: Sequence[Registration]
+) -> _PreparedOrder:
+    """Find the registrations that `order` continues, and free the spots that it gives up."""
+    validate_requests(order.requests, offerings)
+    household_id = order.requests[0].household_id
+    registrations = [item for item in existing if item.household_id == household_id]
+    dropped_ids = {item.id for item in order.dropped_registrations}
+    for registration in registrations:
+        if registration.id in dropped_ids and is_unfinished(registration):
+            set_state(registration, RegistrationState.CANCELLED)
+    items, violations = _build_items(order.requests, offerings, registrations)
+    remaining_entries = [entry for item in items if (entry := release_surplus_spots(item))]
+    return _PreparedOrder(order, items, violations, remaining_entries)
+
+
+def _allocate_items(
+    prepared: _PreparedOrder, states: Mapping[UUID, OfferingState], rules: OrderRules
+) -> Allocation:
+    rules.ensure_items_are_allowed(prepared.items)
+    order, violations = prepared.request.order, dict(prepared.violations)
+    hold_expires_at = _get_hold_expiry(order, prepared.items)
     registrations = []
-    for item in items:
+    for item in prepared.items:
         state = states[item.offering.id]
         if not _is_plan(item) and (violation := find_capacity_violation(state, item)):
             violations[item.offering.id] = violation
@@ -90,14 +152,9 @@ async def allocate_order(
         else:
             registrations += _allocate_item(state, item, hold_expires_at)
     if not registrations:
-        raise_violation(violations[requests[0].offering_id])
-
+        raise_violation(violations[prepared.request.requests[0].offering_id])
     _join_order(registrations, order, hold_expires_at)
-    session.add_all(registrations)
-    await session.flush()
-    # Must follow the flush, which frees these people's uq_participants_active_person keys.
-    session.add_all(remaining_entries)
-    return Allocation(registrations, remaining_entries, list(violations))
+    return Allocation(registrations, prepared.remaining_entries, list(violations))
 
 
 def _build_items(

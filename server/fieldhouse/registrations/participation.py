@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, func, or_, select
+from sqlalchemy import and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, joinedload
 
@@ -95,17 +95,25 @@ SELECT_REGISTRATIONS = (
 )
 _SELECT_HOUSEHOLD_REGISTRATIONS = SELECT_REGISTRATIONS.where(
     match_any_id(Registration.offering_id, "offering_ids"),
-    Registration.household_id == bindparam("household_id"),
+    match_any_id(Registration.household_id, "household_ids"),
 )
 
 
 async def list_household_registrations(
     session: AsyncSession, *, offering_ids: Collection[UUID], household_id: UUID
 ) -> list[Registration]:
-    """Return the household's registrations for the offerings, in any state, with participants."""
+    return await list_registrations_of_households(
+        session, offering_ids=offering_ids, household_ids=[household_id]
+    )
+
+
+async def list_registrations_of_households(
+    session: AsyncSession, *, offering_ids: Collection[UUID], household_ids: Collection[UUID]
+) -> list[Registration]:
+    """Return the households' registrations for the offerings, in any state, with participants."""
     registrations = await session.scalars(
         _SELECT_HOUSEHOLD_REGISTRATIONS,
-        {"offering_ids": list(offering_ids), "household_id": household_id},
+        {"offering_ids": list(offering_ids), "household_ids": list(household_ids)},
     )
     return list(registrations.unique())
 

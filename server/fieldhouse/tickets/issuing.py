@@ -7,26 +7,35 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.models import OfferingKind
 from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.database import match_any_id
 from fieldhouse.registrations.models import Registration
 from fieldhouse.tickets.models import Ticket
 
 
-async def synchronize_tickets(session: AsyncSession, registration: Registration) -> None:
+async def synchronize_tickets(session: AsyncSession, *registrations: Registration) -> None:
     """Create and cancel tickets until each participant of an event has one per unit of quantity."""
-    if registration.offering.kind is not OfferingKind.EVENT:
+    missing_counts = Counter(
+        {
+            (registration.id, participant.person_id): participant.quantity
+            for registration in registrations
+            if registration.offering.kind is OfferingKind.EVENT
+            for participant in registration.participants
+        }
+    )
+    if not missing_counts:
         return
-    missing_counts = Counter({item.person_id: item.quantity for item in registration.participants})
     tickets = await session.scalars(
         select(Ticket).where(
-            Ticket.registration_id == registration.id, Ticket.cancelled_at.is_(None)
-        )
+            match_any_id(Ticket.registration_id, "registration_ids"), Ticket.cancelled_at.is_(None)
+        ),
+        {"registration_ids": [registration.id for registration in registrations]},
     )
     for ticket in tickets:
-        if missing_counts[ticket.person_id] > 0:
-            missing_counts[ticket.person_id] -= 1
+        if missing_counts[ticket.registration_id, ticket.person_id] > 0:
+            missing_counts[ticket.registration_id, ticket.person_id] -= 1
         else:
             ticket.cancelled_at = get_current_time()
     session.add_all(
-        Ticket(registration_id=registration.id, person_id=person_id)
-        for person_id in missing_counts.elements()
+        Ticket(registration_id=registration_id, person_id=person_id)
+        for registration_id, person_id in missing_counts.elements()
     )

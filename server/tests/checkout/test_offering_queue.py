@@ -1,7 +1,11 @@
 import asyncio
 from uuid import uuid4
 
+from fieldhouse.checkout import offering_queue
 from fieldhouse.checkout.offering_queue import wait_in_offering_queue
+from tests.support.errors import get_error
+from tests.support.races import block_offering_queue
+from tests.support.registrations import post_cancellation
 
 
 async def enter_queues(*offering_ids):
@@ -17,3 +21,12 @@ async def test_requests_that_name_offerings_in_opposite_orders_do_not_deadlock()
     _finished, pending = await asyncio.wait(requests, timeout=5)
 
     assert pending == set()
+
+
+async def test_a_request_that_waits_too_long_gets_503(client, paid_registration, monkeypatch):
+    monkeypatch.setattr(offering_queue, "QUEUE_TIMEOUT_SECONDS", 0.01)
+
+    async with block_offering_queue(paid_registration.offering_id):
+        response = await post_cancellation(client, paid_registration)
+
+    assert get_error(response) == (503, "server_busy")

@@ -14,7 +14,7 @@ from fieldhouse.auth.actor import Actor
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.models import Registration
-from fieldhouse.registrations.ordering import allocate_order
+from fieldhouse.registrations.ordering import OrderRequest, allocate_order
 from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.races import run_interleaved
 from tests.support.registrations import post_registration
@@ -35,7 +35,7 @@ async def count_confirmed(session):
 
 
 async def allocate_interleaved(session_factory, *requests):
-    allocations = [partial(allocate_order, requests=[request]) for request in requests]
+    allocations = [partial(allocate_order, request=OrderRequest([request])) for request in requests]
     with suppress(ConflictError):
         await run_interleaved(session_factory, *allocations)
 

@@ -1,6 +1,16 @@
 import asyncio
+from contextlib import asynccontextmanager
 
 from sqlalchemy import func, select
+
+from fieldhouse.checkout.offering_queue import wait_in_offering_queue
+
+
+@asynccontextmanager
+async def block_offering_queue(offering_id):
+    """Take both slots of the offering's queue."""
+    async with wait_in_offering_queue(offering_id), wait_in_offering_queue(offering_id):
+        yield
 
 
 async def run_interleaved(session_factory, first_operation, second_operation):

@@ -11,12 +11,13 @@ from fieldhouse.auth.household_access import ensure_persons_are_managed
 from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.checkout.offering_queue import wait_in_offering_queue
+from fieldhouse.checkout.order_batches import submit_order
 from fieldhouse.checkout.price_options import (
     lock_unfinished_registrations,
     replace_extras,
     replace_promo_code,
 )
-from fieldhouse.checkout.registering import place_order, register_participants, replace_order_items
+from fieldhouse.checkout.registering import register_participants, replace_order_items
 from fieldhouse.checkout.responses import (
     load_checkout_state,
     load_order_result,
@@ -33,19 +34,19 @@ from fieldhouse.checkout.schemas.requests import (
     RegistrationCreate,
 )
 from fieldhouse.checkout.schemas.state import CheckoutState, OrderResult, RegistrationWithCheckout
-from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import CurrentSessionFactory, DatabaseSession
 from fieldhouse.idempotency.dependencies import CurrentWrite, OptionalKeyWrite
 from fieldhouse.idempotency.keys import IdempotentWrite
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.models import Registration
-from fieldhouse.registrations.ordering import Allocation
 from fieldhouse.registrations.orders import (
     ensure_items_are_unchanged,
     list_unfinished_registrations,
 )
 from fieldhouse.registrations.queries import get_managed_registration
 from fieldhouse.registrations.schemas.registrations import RegistrationResponse
+from fieldhouse.registrations.sellouts import refuse_sold_out_order
 
 router = APIRouter()
 
@@ -57,6 +58,7 @@ async def create_order(
     write: CurrentWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
+    session_factory: CurrentSessionFactory,
     gateway: OptionalGateway,
 ) -> OrderResult:
     """Hold the items that are available and list the others. If none is, refuse the order."""
@@ -64,11 +66,9 @@ async def create_order(
         _build_request(principal, item, plan_if_not_open=body.plan_if_not_open)
         for item in body.items
     ]
+    await refuse_sold_out_order(session, requests, write)
     await session.commit()
-    async with wait_in_offering_queue(*(item.ref_id for item in body.items)):
-        if await write.claim_key(session):
-            _record_allocation(write, await place_order(session, requests))
-        await session.commit()
+    await submit_order(session_factory, write, requests)
     return await load_order_result(
         session, principal, *write.result_ids, has_gateway=gateway is not None
     )
@@ -96,7 +96,8 @@ async def update_order(
     ):
         if await write.claim_key(session):
             await _ensure_expected_items(session, principal, id, body)
-            _record_allocation(write, await replace_order_items(session, principal, id, requests))
+            allocation = await replace_order_items(session, principal, id, requests)
+            write.record_result(*allocation.result_ids)
         await session.commit()
     return await load_order_result(
         session, principal, *write.result_ids, has_gateway=gateway is not None
@@ -110,15 +111,13 @@ async def create_registrations(
     write: CurrentWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
+    session_factory: CurrentSessionFactory,
 ) -> list[RegistrationResponse]:
     """Place an order of one item. A class gets one registration per person."""
     request = _build_request(principal, body, plan_if_not_open=False)
+    await refuse_sold_out_order(session, [request], write)
     await session.commit()
-    async with wait_in_offering_queue(request.offering_id):
-        if await write.claim_key(session):
-            registrations = await register_participants(session, request)
-            write.record_result(*(registration.id for registration in registrations))
-        await session.commit()
+    await submit_order(session_factory, write, [request])
     return await load_registration_list(session, principal, *write.result_ids)
 
 
@@ -232,12 +231,6 @@ def _build_request(
         join_waitlist=item.join_waitlist,
         is_additional=item.is_additional,
         plan_if_not_open=plan_if_not_open,
-    )
-
-
-def _record_allocation(write: IdempotentWrite, allocation: Allocation) -> None:
-    write.record_result(
-        *(item.id for item in allocation.registrations), *allocation.unavailable_offering_ids
     )
 
 
