@@ -28,8 +28,8 @@ export function SubmitSheet<Values extends FieldValues>(props: Props<Values>) {
   const [error, setError] = useState<unknown>()
   const { isDirty, isSubmitting } = useFormState({ control: form.control })
   const { discardSheet, requestClose } = useSheetDiscardGuard({
-    hasChanges: isDirty && !write.isLocked,
-    isSubmitting: isSubmitting && !write.isLocked,
+    hasChanges: isDirty && !write.isChecking,
+    isSubmitting: isSubmitting && !write.isChecking,
     onClose,
   })
 

@@ -79,7 +79,9 @@ export function AbsenceSheet({
           <Button
             label={t('absence.save')}
             loading={write.isLocked}
-            disabledReason={offlineReason ?? (hasChanges ? null : t('absence.chooseDate'))}
+            disabledReason={
+              offlineReason ?? (hasChanges || write.isLocked ? null : t('absence.chooseDate'))
+            }
             onPress={handleSubmit(saveAbsences)}
           />
         </>
