@@ -3,7 +3,6 @@
 from collections import defaultdict
 from collections.abc import Collection
 from datetime import UTC, datetime, time, timedelta
-from enum import StrEnum
 from uuid import UUID
 
 from pydantic import Field
@@ -22,23 +21,11 @@ from fieldhouse.households.models import Person
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import CURRENT_TIME, OFFERING_OCCUPANCY, WAITLIST_POSITION
 from fieldhouse.search.text_search import match_class_search
+from fieldhouse.search.time_of_day import TimeOfDay, match_time_of_day
 
 BookingRow = Row[Registration, Person, int | None]
 
 _FILTER_OPTION_LOOKAHEAD = timedelta(weeks=4)
-
-
-class TimeOfDay(StrEnum):
-    MORNING = "morning"
-    AFTERNOON = "afternoon"
-    EVENING = "evening"
-
-
-_START_HOURS = {
-    TimeOfDay.MORNING: range(12),
-    TimeOfDay.AFTERNOON: range(12, 17),
-    TimeOfDay.EVENING: range(17, 24),
-}
 
 
 class ClassFilters(RequestModel):
@@ -100,8 +87,7 @@ def build_class_conditions(filters: ClassFilters) -> list[ColumnElement[bool]]:
     if filters.instructor:
         conditions.append(Occurrence.instructor.in_(filters.instructor))
     if filters.time_of_day:
-        hours = [hour for period in filters.time_of_day for hour in _START_HOURS[period]]
-        conditions.append(func.extract("hour", local_start).in_(hours))
+        conditions.append(match_time_of_day(local_start, filters.time_of_day))
     if filters.search:
         conditions.append(match_class_search(filters.search))
     return conditions

@@ -1,34 +1,19 @@
-from datetime import timedelta
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from sqlalchemy import ColumnElement, Row
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.errors import NotFoundError
-from fieldhouse.registrations.cancellation_policy import (
-    find_member_cancellation_violation,
-    get_cancel_deadline,
-    is_declinable,
-    is_past_cancel_deadline,
-)
-from fieldhouse.registrations.responses import get_waitlist_outcome
-from fieldhouse.registrations.waitlist_overlaps import load_overlap_warnings
-from fieldhouse.search.availability import calculate_spots_left, get_availability
+from fieldhouse.search.class_responses import load_classes
 from fieldhouse.search.classes import (
-    SELECT_CLASSES,
-    BookingRow,
     ClassFilters,
     build_class_conditions,
-    list_bookings_by_offering,
     list_filter_values,
 )
-from fieldhouse.search.schemas.classes import ClassBooking, ClassFilterOptions, ClassSession
+from fieldhouse.search.schemas.classes import ClassFilterOptions, ClassSession
 
 router = APIRouter(tags=["catalog"])
 
@@ -37,14 +22,14 @@ router = APIRouter(tags=["catalog"])
 async def list_classes(
     filters: Annotated[ClassFilters, Query()], principal: CurrentPrincipal, session: DatabaseSession
 ) -> list[ClassSession]:
-    return await _load_classes(session, principal, *build_class_conditions(filters))
+    return await load_classes(session, principal, *build_class_conditions(filters))
 
 
 @router.get("/classes/{id}")
 async def get_class(
     id: UUID, principal: CurrentPrincipal, session: DatabaseSession
 ) -> ClassSession:
-    classes = await _load_classes(session, principal, Offering.id == id)
+    classes = await load_classes(session, principal, Offering.id == id)
     if not classes:
         raise NotFoundError
     return classes[0]
@@ -57,65 +42,3 @@ async def get_class_filter_options(
 ) -> ClassFilterOptions:
     categories, instructors = await list_filter_values(session, branch_ids)
     return ClassFilterOptions(categories=categories, instructors=instructors)
-
-
-async def _load_classes(
-    session: AsyncSession, principal: Principal, *conditions: ColumnElement[bool]
-) -> list[ClassSession]:
-    rows = (await session.execute(SELECT_CLASSES.where(*conditions))).all()
-    offering_ids = [row.Offering.id for row in rows]
-    bookings = await list_bookings_by_offering(session, principal, offering_ids)
-    warnings = await load_overlap_warnings(
-        session, principal, (item.Registration for items in bookings.values() for item in items)
-    )
-    return [_build_class(row, bookings.get(row.Offering.id, []), warnings) for row in rows]
-
-
-def _build_class(
-    row: Row[*tuple[Any, ...]], bookings: list[BookingRow], warnings: dict[UUID, str]
-) -> ClassSession:
-    offering: Offering = row.Offering
-    return ClassSession(
-        id=offering.id,
-        branch_id=offering.branch_id,
-        branch=offering.branch,
-        title=offering.title,
-        description=offering.description,
-        category=offering.category,
-        what_to_bring=offering.what_to_bring,
-        instructor=row.instructor,
-        regular_instructor=row.regular_instructor,
-        room=row.room,
-        starts_at=offering.starts_at,
-        ends_at=offering.ends_at,
-        duration_min=(offering.ends_at - offering.starts_at) // timedelta(minutes=1),
-        min_age=offering.min_age,
-        max_age=offering.max_age,
-        min_age_months=offering.min_age_months,
-        max_age_months=offering.max_age_months,
-        capacity=offering.capacity,
-        booked=row.taken_spot_count,
-        spots_left=calculate_spots_left(offering, row.taken_spot_count),
-        waitlist_count=row.waitlist_count,
-        availability=get_availability(offering, row.taken_spot_count),
-        registration_opens_at=offering.registration_opens_at,
-        cancel_deadline=get_cancel_deadline(offering),
-        is_past_cancel_deadline=is_past_cancel_deadline(offering),
-        bookings=[_build_class_booking(booking, warnings) for booking in bookings],
-    )
-
-
-def _build_class_booking(row: BookingRow, warnings: dict[UUID, str]) -> ClassBooking:
-    registration, person, waitlist_position = row
-    violation = find_member_cancellation_violation(registration)
-    return ClassBooking(
-        registration_id=registration.id,
-        person=person,
-        status=registration.status,
-        waitlist_position=waitlist_position,
-        waitlist_outcome=get_waitlist_outcome(registration),
-        waitlist_warning=warnings.get(registration.id),
-        can_decline=is_declinable(registration),
-        can_cancel=violation is None,
-        cancel_disabled_reason=str(violation.message) if violation else None,
-    )
