@@ -201,6 +201,16 @@ async def test_household_gets_one_notification_of_all_its_sessions(session, clos
     )
 
 
+@pytest.mark.usefixtures("enrollment")
+async def test_many_sessions_of_one_title_are_summarized(session, close_branch, head):
+    await close_branch(ends_at="2027-02-07T00:00")
+
+    [body] = await list_notification_bodies(session, head, NotificationType.CANCELLED_BY_BRANCH)
+    assert body.startswith(
+        "Winter Basketball for Ava: 4 sessions from Jan 16 to Feb 6 are cancelled. Snow."
+    )
+
+
 async def test_staff_member_who_also_booked_is_told_once(
     session, branch, close_branch, staff, booking
 ):
