@@ -93,7 +93,10 @@ def calculate_time_range(
     end_day = day + timedelta(days=1 if is_overnight else details.end_day_offset)
     starts_at = convert_local_time(day, details.start_time, timezone)
     ends_at = convert_local_time(end_day, details.end_time, timezone)
-    if ends_at <= starts_at or (is_overnight and ends_at - starts_at > MAX_OVERNIGHT_DURATION):
+    if is_overnight and ends_at - starts_at > MAX_OVERNIGHT_DURATION:
+        message = _("The end must be after the start. To end on a later day, enter the end date.")
+        raise InvalidInputError({"endTime": message})
+    if ends_at <= starts_at:
         raise InvalidInputError({"endTime": _("The end must be after the start.")})
     return starts_at, ends_at
 

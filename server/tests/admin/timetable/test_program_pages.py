@@ -74,7 +74,10 @@ async def test_opening_time_is_read_in_the_branch_zone(session, admin_client):
             {"last_date": "2027-01-14", "weekdays": ["1"]},
             "None of the meeting days falls in these dates.",
         ),
-        ({"end_time": "08:00"}, "The end must be after the start."),
+        (
+            {"end_time": "08:00"},
+            "The end must be after the start. To end on a later day, enter the end date.",
+        ),
         ({"end_time": "09:00"}, "The end must be after the start."),
         ({"min_age": "12", "max_age": "6"}, "The oldest age can't be below the youngest."),
         (
