@@ -34,6 +34,8 @@ from fieldhouse.registrations.expiry import reconcile_stale_offerings
 from fieldhouse.registrations.plan_reminders import report_opened_plans
 from fieldhouse.registrations.waitlist_overlaps import report_new_overlaps
 from fieldhouse.uploads.cleanup import delete_unattached_uploads
+from fieldhouse.weekly_bookings.absences import pause_after_absences
+from fieldhouse.weekly_bookings.sweep import book_due_dates
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -117,6 +119,11 @@ async def run_booking_review(context: JobContext) -> None:
         await cancel_uncovered_bookings(session)
 
 
+async def run_weekly_bookings(context: JobContext) -> None:
+    async with context.session_factory() as session:
+        await book_due_dates(session)
+
+
 async def run_upload_cleanup(context: JobContext) -> None:
     async with context.session_factory.begin() as session:
         await delete_unattached_uploads(session, context.settings)
@@ -139,6 +146,8 @@ async def run_import_invitations(context: JobContext) -> None:
 JOBS = [
     Job("reconcile_offerings", timedelta(seconds=15), run_offering_reconciliation),
     Job("report_opened_plans", timedelta(seconds=5), wrap_in_transaction(report_opened_plans)),
+    Job("book_weekly_dates", timedelta(seconds=5), run_weekly_bookings),
+    Job("pause_weekly_bookings", timedelta(minutes=10), wrap_in_transaction(pause_after_absences)),
     Job("decline_rentals", timedelta(minutes=1), wrap_in_transaction(decline_unanswered_rentals)),
     Job("resolve_payments", timedelta(seconds=15), wrap_with_gateway(resolve_payments)),
     Job("send_refunds", timedelta(seconds=30), wrap_with_gateway(send_pending_refunds)),

@@ -50,6 +50,7 @@ from fieldhouse.core.middleware.request_log import RequestLogMiddleware
 from fieldhouse.core.schemas import ErrorResponse
 from fieldhouse.core.write_queue import WriteQueue
 from fieldhouse.documents.router import router as documents_router
+from fieldhouse.favorites.router import router as favorites_router
 from fieldhouse.health.routers.contacts import router as contacts_router
 from fieldhouse.health.routers.immunizations import router as immunizations_router
 from fieldhouse.health.routers.records import router as health_records_router
@@ -76,6 +77,7 @@ from fieldhouse.staff_home.router import router as staff_home_router
 from fieldhouse.staff_tasks.router import router as tasks_router
 from fieldhouse.tickets.router import router as scanner_router
 from fieldhouse.uploads.router import router as uploads_router
+from fieldhouse.weekly_bookings.router import router as weekly_bookings_router
 
 PUBLIC_ROUTERS: list[APIRouter] = [
     healthz_router,
@@ -107,6 +109,8 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     privacy_router,
     offerings_router,
     classes_router,
+    favorites_router,
+    weekly_bookings_router,
     eligibility_router,
     registrations_router,
     calendar_subscription_router,

@@ -11,7 +11,7 @@ from dev.sample_data.loaders import load_sample_data
 EXPECTED_STATEMENT_COUNTS = {
     "/branches": 1,
     "/cards": 2,
-    "/classes": 3,
+    "/classes": 4,
     "/closures": 3,
     "/events": 5,
     "/incidents": 2,
@@ -34,6 +34,7 @@ EXPECTED_STATEMENT_COUNTS = {
     "/statements": 4,
     "/tasks": 2,
     "/updates": 2,
+    "/weekly-bookings": 2,
 }
 
 

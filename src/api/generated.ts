@@ -533,6 +533,7 @@ const injectedRtkApi = api
             instructor: queryArg.instructor,
             timeOfDay: queryArg.timeOfDay,
             search: queryArg.search,
+            favoritesOnly: queryArg.favoritesOnly,
           },
         }),
         providesTags: ['catalog'],
@@ -552,6 +553,81 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['catalog'],
+      }),
+      addFavorite: build.mutation<AddFavoriteApiResponse, AddFavoriteApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.id))}/favorites/${encodeURIComponent(String(queryArg.kind))}`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['catalog'],
+      }),
+      removeFavorite: build.mutation<RemoveFavoriteApiResponse, RemoveFavoriteApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.id))}/favorites/${encodeURIComponent(String(queryArg.kind))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['catalog'],
+      }),
+      listWeeklyBookings: build.query<ListWeeklyBookingsApiResponse, ListWeeklyBookingsApiArg>({
+        query: () => ({ url: `/weekly-bookings` }),
+        providesTags: ['catalog', 'registrations'],
+      }),
+      createWeeklyBookings: build.mutation<
+        CreateWeeklyBookingsApiResponse,
+        CreateWeeklyBookingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/weekly-bookings`,
+          method: 'POST',
+          body: queryArg.weeklyBookingCreate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['catalog', 'registrations', 'notifications'],
+      }),
+      stopWeeklyBooking: build.mutation<StopWeeklyBookingApiResponse, StopWeeklyBookingApiArg>({
+        query: (queryArg) => ({
+          url: `/weekly-bookings/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['catalog'],
+      }),
+      resumeWeeklyBooking: build.mutation<
+        ResumeWeeklyBookingApiResponse,
+        ResumeWeeklyBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/weekly-bookings/${encodeURIComponent(String(queryArg.id))}/pause`,
+          method: 'DELETE',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['catalog'],
+      }),
+      skipWeeklyDate: build.mutation<SkipWeeklyDateApiResponse, SkipWeeklyDateApiArg>({
+        query: (queryArg) => ({
+          url: `/weekly-bookings/${encodeURIComponent(String(queryArg.id))}/skips/${encodeURIComponent(String(queryArg.classId))}`,
+          method: 'PUT',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['catalog', 'registrations', 'notifications'],
+      }),
+      restoreWeeklyDate: build.mutation<RestoreWeeklyDateApiResponse, RestoreWeeklyDateApiArg>({
+        query: (queryArg) => ({
+          url: `/weekly-bookings/${encodeURIComponent(String(queryArg.id))}/skips/${encodeURIComponent(String(queryArg.classId))}`,
+          method: 'DELETE',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['catalog'],
       }),
       listEligibility: build.query<ListEligibilityApiResponse, ListEligibilityApiArg>({
         query: (queryArg) => ({
@@ -1624,6 +1700,7 @@ export type ListClassesApiArg = {
   instructor?: string[]
   timeOfDay?: TimeOfDay[]
   search?: string
+  favoritesOnly?: boolean
 }
 export type GetClassApiResponse = /** status 200 Successful Response */ ClassSession
 export type GetClassApiArg = {
@@ -1633,6 +1710,47 @@ export type GetClassFilterOptionsApiResponse =
   /** status 200 Successful Response */ ClassFilterOptions
 export type GetClassFilterOptionsApiArg = {
   branchId?: string[]
+}
+export type AddFavoriteApiResponse = unknown
+export type AddFavoriteApiArg = {
+  id: string
+  kind: FavoriteKind
+}
+export type RemoveFavoriteApiResponse = unknown
+export type RemoveFavoriteApiArg = {
+  id: string
+  kind: FavoriteKind
+}
+export type ListWeeklyBookingsApiResponse =
+  /** status 200 Successful Response */ WeeklyBookingResponse[]
+export type ListWeeklyBookingsApiArg = void
+export type CreateWeeklyBookingsApiResponse =
+  /** status 201 Successful Response */ WeeklyBookingResponse[]
+export type CreateWeeklyBookingsApiArg = {
+  'Idempotency-Key': string
+  weeklyBookingCreate: WeeklyBookingCreate
+}
+export type StopWeeklyBookingApiResponse = unknown
+export type StopWeeklyBookingApiArg = {
+  id: string
+  'Idempotency-Key': string
+}
+export type ResumeWeeklyBookingApiResponse = unknown
+export type ResumeWeeklyBookingApiArg = {
+  id: string
+  'Idempotency-Key': string
+}
+export type SkipWeeklyDateApiResponse = unknown
+export type SkipWeeklyDateApiArg = {
+  id: string
+  classId: string
+  'Idempotency-Key': string
+}
+export type RestoreWeeklyDateApiResponse = unknown
+export type RestoreWeeklyDateApiArg = {
+  id: string
+  classId: string
+  'Idempotency-Key': string
 }
 export type ListEligibilityApiResponse = /** status 200 Successful Response */ PersonEligibility[]
 export type ListEligibilityApiArg = {
@@ -2174,6 +2292,8 @@ export type NotificationType =
   | 'account_changed'
   | 'calendar_link_ended'
   | 'assignment_changed'
+  | 'weekly_booking_missed'
+  | 'weekly_booking_paused'
 export type NotificationResponse = {
   id: string
   userId: string
@@ -2835,6 +2955,11 @@ export type ClassBooking = {
   canCancel: boolean
   cancelDisabledReason: string | null
 }
+export type WeeklyBookingSummary = {
+  id: string
+  person: PersonSummary
+  isPaused: boolean
+}
 export type ClassSession = {
   id: string
   branchId: string
@@ -2862,11 +2987,38 @@ export type ClassSession = {
   cancelDeadline: string
   isPastCancelDeadline: boolean
   bookings: ClassBooking[]
+  isFavorite: boolean
+  isInstructorFavorite: boolean
+  canBookWeekly: boolean
+  weeklyBookings: WeeklyBookingSummary[]
 }
 export type TimeOfDay = 'morning' | 'afternoon' | 'evening'
 export type ClassFilterOptions = {
   categories: Category[]
   instructors: string[]
+}
+export type FavoriteKind = 'class' | 'instructor'
+export type WeeklyDateStatus =
+  'pending' | 'booked' | 'waitlisted' | 'skipped' | 'not_booked' | 'class_cancelled'
+export type WeeklyDate = {
+  classId: string
+  startsAt: string
+  status: WeeklyDateStatus
+  booksAt: string
+  canSkip: boolean
+  canRestore: boolean
+}
+export type WeeklyBookingResponse = {
+  id: string
+  person: PersonSummary
+  isPaused: boolean
+  title: string
+  branch: BranchSummary
+  dates: WeeklyDate[]
+}
+export type WeeklyBookingCreate = {
+  classId: string
+  personIds: string[]
 }
 export type PersonEligibility = {
   id: string
@@ -4124,6 +4276,14 @@ export const {
   useListClassesQuery,
   useGetClassQuery,
   useGetClassFilterOptionsQuery,
+  useAddFavoriteMutation,
+  useRemoveFavoriteMutation,
+  useListWeeklyBookingsQuery,
+  useCreateWeeklyBookingsMutation,
+  useStopWeeklyBookingMutation,
+  useResumeWeeklyBookingMutation,
+  useSkipWeeklyDateMutation,
+  useRestoreWeeklyDateMutation,
   useListEligibilityQuery,
   useGetOfferingQuoteQuery,
   useListRegistrationsQuery,

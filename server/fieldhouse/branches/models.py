@@ -30,6 +30,8 @@ class Branch(Entity, Versioned):
     dues_grace_days: Mapped[int] = mapped_column(default=30, server_default="30")
     # The months for which a membership can be on hold within any 12 months.
     max_hold_months: Mapped[int] = mapped_column(default=3, server_default="3")
+    # The share of a class's capacity that weekly bookings can take.
+    weekly_booking_percent: Mapped[int] = mapped_column(default=50, server_default="50")
 
     def __str__(self) -> str:
         return self.name
@@ -44,6 +46,8 @@ class BranchUpdate(Entity, Versioned):
     body: Mapped[str]
     # An update with a future posted_at is hidden until then.
     posted_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # Until this time, the app shows the update as a notice at the top of Home.
+    urgent_until: Mapped[datetime | None]
 
     branch: Mapped[Branch] = relationship(lazy="raise")
 

@@ -26,6 +26,7 @@ from fieldhouse.auth.models import (
 from fieldhouse.autopay.models import AutopayConsent
 from fieldhouse.billing.models import Card, Invoice, InvoiceLine, Payment
 from fieldhouse.catalog.models import ClassSeries, StaffAssignment
+from fieldhouse.favorites.models import Favorite
 from fieldhouse.health.models import Contact, ContactLink, Dose, HealthRecord, Immunization
 from fieldhouse.households.models import Household, Person, PersonPhoto, PickupRestriction
 from fieldhouse.idempotency.models import IdempotencyKey
@@ -47,6 +48,7 @@ from fieldhouse.staff_tasks.models import Task
 from fieldhouse.tickets.models import Ticket
 from fieldhouse.uploads.models import Upload
 from fieldhouse.visits.models import Visit
+from fieldhouse.weekly_bookings.models import WeeklyBooking, WeeklyBookingDecision
 
 References = tuple[InstrumentedAttribute[Any], ...]
 
@@ -65,6 +67,7 @@ DELETED_REFERENCES: References = (
     Device.user_id,
     Dose.person_id,
     EmailChange.user_id,
+    Favorite.user_id,
     FormSignature.person_id,
     GuardianSummary.person_id,
     HealthConfirmation.person_id,
@@ -80,6 +83,8 @@ DELETED_REFERENCES: References = (
     RefreshTokenFamily.user_id,
     StaffAssignment.user_id,
     Subscription.household_id,
+    WeeklyBooking.person_id,
+    WeeklyBookingDecision.person_id,
 )
 
 # erasure.py or redaction.py has a statement that removes the personal data of these rows.

@@ -1,5 +1,3 @@
-"""Classes built from the rows of the statements in classes.py."""
-
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
@@ -24,22 +22,33 @@ from fieldhouse.search.classes import (
     list_bookings_by_offering,
 )
 from fieldhouse.search.schemas.classes import ClassBooking, ClassSession
+from fieldhouse.weekly_bookings.dates import accepts_weekly_bookings
+from fieldhouse.weekly_bookings.responses import load_summaries_by_offering
+from fieldhouse.weekly_bookings.schemas import WeeklyBookingSummary
 
 
 async def load_classes(
     session: AsyncSession, principal: Principal, *conditions: ColumnElement[bool]
 ) -> list[ClassSession]:
-    rows = (await session.execute(SELECT_CLASSES.where(*conditions))).all()
+    statement = SELECT_CLASSES.where(*conditions)
+    rows = (await session.execute(statement, {"user_id": principal.user_id})).all()
     offering_ids = [row.Offering.id for row in rows]
     bookings = await list_bookings_by_offering(session, principal, offering_ids)
     warnings = await load_overlap_warnings(
         session, principal, (item.Registration for items in bookings.values() for item in items)
     )
-    return [_build_class(row, bookings.get(row.Offering.id, []), warnings) for row in rows]
+    weekly_bookings = await load_summaries_by_offering(session, principal, offering_ids)
+    return [
+        _build_class(row, bookings[row.Offering.id], weekly_bookings[row.Offering.id], warnings)
+        for row in rows
+    ]
 
 
 def _build_class(
-    row: Row[*tuple[Any, ...]], bookings: list[BookingRow], warnings: dict[UUID, str]
+    row: Row[*tuple[Any, ...]],
+    bookings: list[BookingRow],
+    weekly_bookings: list[WeeklyBookingSummary],
+    warnings: dict[UUID, str],
 ) -> ClassSession:
     offering: Offering = row.Offering
     return ClassSession(
@@ -69,6 +78,10 @@ def _build_class(
         cancel_deadline=get_cancel_deadline(offering),
         is_past_cancel_deadline=is_past_cancel_deadline(offering),
         bookings=[_build_class_booking(booking, warnings) for booking in bookings],
+        is_favorite=row.is_favorite,
+        is_instructor_favorite=row.is_instructor_favorite,
+        can_book_weekly=accepts_weekly_bookings(offering),
+        weekly_bookings=weekly_bookings,
     )
 
 

@@ -17,6 +17,7 @@ from fieldhouse.catalog.publication import IS_PUBLISHED
 from fieldhouse.catalog.space_models import Space
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.schemas import BoundedDate, RequestModel, SearchText
+from fieldhouse.favorites.favorites import HAS_FAVORITE_INSTRUCTOR, IS_FAVORITE_CLASS
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import CURRENT_TIME, OFFERING_OCCUPANCY, WAITLIST_POSITION
@@ -37,8 +38,11 @@ class ClassFilters(RequestModel):
     instructor: list[SearchText] = Field(default=[], max_length=50)
     time_of_day: list[TimeOfDay] = Field(default=[], max_length=3)
     search: SearchText = ""
+    # Only the classes whose title or instructor is among the caller's favorites.
+    favorites_only: bool = False
 
 
+# Takes the parameter `user_id`.
 SELECT_CLASSES = (
     select(
         Offering,
@@ -47,6 +51,8 @@ SELECT_CLASSES = (
         Space.name.label("room"),
         OFFERING_OCCUPANCY.c.taken_spot_count,
         OFFERING_OCCUPANCY.c.waitlist_count,
+        IS_FAVORITE_CLASS.label("is_favorite"),
+        HAS_FAVORITE_INSTRUCTOR.label("is_instructor_favorite"),
     )
     .join(Offering.branch)
     .join(Offering.occurrences)
@@ -90,6 +96,8 @@ def build_class_conditions(filters: ClassFilters) -> list[ColumnElement[bool]]:
         conditions.append(match_time_of_day(local_start, filters.time_of_day))
     if filters.search:
         conditions.append(match_class_search(filters.search))
+    if filters.favorites_only:
+        conditions.append(IS_FAVORITE_CLASS | HAS_FAVORITE_INSTRUCTOR)
     return conditions
 
 

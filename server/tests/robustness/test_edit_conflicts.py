@@ -9,6 +9,7 @@ from tests.support.sample_requests import SAMPLE_REQUESTS, build_request
 
 UNVERSIONED_REASONS = {
     "acknowledgeGuardianSummary": "has no body",
+    "addFavorite": "has no body",
     "createCalendarSubscription": "has no body",
     "logDose": "appends an entry or retracts it once",
     "lookUpOutcome": "closes an idempotency key and edits no record",
@@ -17,6 +18,7 @@ UNVERSIONED_REASONS = {
     "setDefaultCard": "has no body",
     "setDuesAutopay": "sets one value that only the card's owner can change",
     "setPurchaseAutopay": "sets one value that only the card's owner can change",
+    "skipWeeklyDate": "has no body",
     "submitRoster": "happens once and replaces nothing",
     "updateAbsences": "sets only the listed dates",
     "updateExtras": "takes expectedExtraIds instead",

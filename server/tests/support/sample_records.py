@@ -15,6 +15,7 @@ from dev.factories.registrations import create_registration
 from dev.factories.staff_tasks import create_task
 from dev.factories.uploads import create_upload
 from dev.factories.users import create_user
+from dev.factories.weekly_bookings import create_weekly_booking
 from fieldhouse.catalog.form_models import QuestionType
 from fieldhouse.incidents.models import IncidentPhoto
 from fieldhouse.registrations.models import Order
@@ -42,6 +43,7 @@ async def create_branch_records(session, settings, branch, *, assignees):
     camp = await catalog.create_program(
         session, branch, starts_in=timedelta(days=30), group_id=group.id, is_childcare=True
     )
+    series = await catalog.create_empty_series(session, branch)
     current_class = await catalog.create_class(session, branch, starts_in=timedelta(minutes=5))
     for user in assignees:
         await catalog.create_staff_assignment(session, current_class.occurrences[0], user)
@@ -51,6 +53,9 @@ async def create_branch_records(session, settings, branch, *, assignees):
         "walk_in": await create_person(session, await create_household(session, branch)),
         "update": await create_branch_update(session, branch),
         "closure": await create_branch_closure(session, branch, starts_in=timedelta(days=200)),
+        "weekly_class": await catalog.create_class(
+            session, branch, series_id=series.id, starts_in=timedelta(days=20)
+        ),
         "class": await catalog.create_class(session, branch),
         "event": await catalog.create_event(session, branch, starts_in=timedelta(hours=1)),
         "camp": camp,
@@ -118,6 +123,9 @@ async def create_household_records(session, settings, gateway, head, branch_reco
         "immunization_file": immunization_file,
         "new_upload": await create_upload(session, settings, head),
         "notification": await create_notification(session, head),
+        "weekly_booking": await create_weekly_booking(
+            session, branch_records["weekly_class"], child
+        ),
         "card": card,
         "invoice": invoice,
         "consent": await billing.create_purchase_consent(session, card, invoice),

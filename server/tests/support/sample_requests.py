@@ -26,6 +26,7 @@ _ORDER = {
 }
 _EXPECTED_ITEMS = {"expectedItems": _ORDER["items"]}
 _TICKET = {"id": "$rsvp", "ticket_id": "$ticket"}
+_WEEKLY_DATE = {"id": "$weekly_booking", "class_id": "$weekly_class"}
 _PREFER = {"Prefer": "return=representation"}
 _SLOT = {"startsAt": "2027-01-16T20:00:00Z", "hourCount": 2, "extraIds": ["$extra"]}
 _IMMUNIZATION = {"vaccine": "MMR", "date": "2022-05-09", "fileUrl": "/uploads/$new_upload"}
@@ -211,9 +212,24 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "getEvent": {"path": {"id": "$event"}},
     "listClasses": {
         "query": _FILTERS
-        | {"date": "2027-01-13", "instructor": ["Priya"], "timeOfDay": ["morning"]}
+        | {
+            "date": "2027-01-13",
+            "instructor": ["Priya"],
+            "timeOfDay": ["morning"],
+            "favoritesOnly": False,
+        }
     },
     "getClass": {"path": {"id": "$class"}},
+    "addFavorite": {"path": {"id": "$class", "kind": "class"}},
+    "removeFavorite": {"path": {"id": "$class", "kind": "class"}},
+    "createWeeklyBookings": {
+        "header": _KEY,
+        "json": {"classId": "$weekly_class", "personIds": ["$child"]},
+    },
+    "stopWeeklyBooking": {"header": _KEY, "path": {"id": "$weekly_booking"}},
+    "resumeWeeklyBooking": {"header": _KEY, "path": {"id": "$weekly_booking"}},
+    "skipWeeklyDate": {"header": _KEY, "path": _WEEKLY_DATE},
+    "restoreWeeklyDate": {"header": _KEY, "path": _WEEKLY_DATE},
     "getClassFilterOptions": {"query": {"branchId": ["$branch"]}},
     "listEligibility": {"path": {"id": "$program"}, "query": {"isAdditional": False}},
     "getOfferingQuote": {"path": {"id": "$program"}, "query": {"spotCount": 2}},

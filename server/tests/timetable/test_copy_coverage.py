@@ -38,6 +38,8 @@ UNCOPIED_CHILD_TABLES = {
     "registrations",
     "roster_submissions",
     "safety_sheet_downloads",
+    "weekly_booking_decisions",
+    "weekly_bookings",
 }
 
 

@@ -6,8 +6,8 @@ import { useMe } from '../../api/MeContext'
 import { Button, ScreenFooter, useOfflineReason } from '../../components'
 import { getClosedReason } from '../../offerings/scheduleText'
 import { spacing } from '../../theme'
-import type { ClassAction } from './ClassActionSheet'
-import { isWaitlisted } from './classTags'
+import type { ClassAction } from '../../offerings/classes/ClassActionSheet'
+import { isWaitlisted } from '../../offerings/classes/classTags'
 
 type Props = { classSession: ClassSession; onAction: (action: ClassAction) => void }
 

@@ -5,7 +5,7 @@ import { useGetClassQuery } from '../../api/generated'
 import { DetailSkeleton, Header, QueryView, Screen, ScrollContent } from '../../components'
 import type { ScreenProps } from '../../navigation/params'
 import { useRefetchAtDeadlines } from '../../offerings/useRefetchAtDeadlines'
-import { ClassActionSheet, type ClassAction } from './ClassActionSheet'
+import { ClassActionSheet, type ClassAction } from '../../offerings/classes/ClassActionSheet'
 import { ClassDetailFooter } from './ClassDetailFooter'
 import { ClassDetails } from './ClassDetails'
 

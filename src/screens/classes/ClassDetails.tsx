@@ -14,7 +14,7 @@ import {
 import { PromotionNotice } from '../../offerings/PromotionNotice'
 import { WaitlistWarnings } from '../../offerings/WaitlistWarnings'
 import { spacing } from '../../theme'
-import { getAvailabilityTag, getBookingTag } from './classTags'
+import { getAvailabilityTag, getBookingTag } from '../../offerings/classes/classTags'
 
 type Props = { classSession: ClassSession }
 

@@ -6,9 +6,9 @@ import { Avatar, Row, TagList, Text, Touchable } from '../../components'
 import { abbreviateName, formatTimeRange, joinDetails } from '../../formatting'
 import { i18n } from '../../i18n'
 import { spacing, useHasLargeText, useIsCompactLayout } from '../../theme'
-import { ClassRowButton } from './ClassRowButton'
-import type { ClassAction } from './ClassActionSheet'
-import { listRowTags } from './classTags'
+import { ClassRowButton } from '../../offerings/classes/ClassRowButton'
+import type { ClassAction } from '../../offerings/classes/ClassActionSheet'
+import { listRowTags } from '../../offerings/classes/classTags'
 
 type Props = {
   classSession: ClassSession

@@ -16,7 +16,7 @@ import {
 import { addDays, getCalendarDate } from '../../formatting'
 import { SegmentHeader } from '../../navigation/SegmentHeader'
 import { useRefetchAtDeadlines } from '../../offerings/useRefetchAtDeadlines'
-import { ClassActionSheet, type ClassAction } from './ClassActionSheet'
+import { ClassActionSheet, type ClassAction } from '../../offerings/classes/ClassActionSheet'
 import {
   buildFilterParams,
   countActiveFilters,

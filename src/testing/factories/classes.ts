@@ -30,6 +30,10 @@ export function createClassSession(overrides: Partial<ClassSession> = {}): Class
     cancelDeadline: '2099-01-13T16:00:00Z',
     isPastCancelDeadline: false,
     bookings: [],
+    isFavorite: false,
+    isInstructorFavorite: false,
+    canBookWeekly: false,
+    weeklyBookings: [],
     ...overrides,
   }
 }

@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement, exists, select
 from wtforms import Form, SelectField
 
 from fieldhouse.admin.branches.features import create_features_field
+from fieldhouse.admin.branches.weekly_booking_limit import EditWeeklyBookingLimit
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import MultilineField, TextField, create_validators
 from fieldhouse.admin.core.navigation import Group
@@ -96,7 +97,7 @@ class BranchView(RecordView[Branch]):
     details_template = "branches/details.html"
     ordering = (Branch.name,)
     pages = (AddBranch,)
-    actions = (EditBranch, EditDuesRules)
+    actions = (EditBranch, EditDuesRules, EditWeeklyBookingLimit)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(Branch.id)

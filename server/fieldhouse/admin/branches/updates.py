@@ -27,6 +27,8 @@ from fieldhouse.announcements.broadcasts import cancel_update_broadcast, revise_
 from fieldhouse.announcements.models import Announcement
 from fieldhouse.branches.models import BranchUpdate
 from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.core.i18n import _
 
 
 class BranchUpdateForm(Form):
@@ -38,6 +40,11 @@ class BranchUpdateForm(Form):
     posted_at = LocalDateTimeField(
         "Post at", is_required=False, description="Branch time. Leave it empty to post now."
     )
+    urgent_until = LocalDateTimeField(
+        "Urgent until",
+        is_required=False,
+        description="Until then, the update is a notice at the top of the app's Home screen.",
+    )
 
     def get_posted_at(self, timezone: str) -> datetime:
         return self.posted_at.get_instant(timezone) if self.posted_at.data else get_current_time()
@@ -47,6 +54,12 @@ def _apply_form(context: AdminContext, form: BranchUpdateForm, update: BranchUpd
     branch = context.get_branch(form.branch_id.data)
     form.populate_obj(update)
     update.posted_at = form.get_posted_at(branch.timezone)
+    if form.urgent_until.data:
+        update.urgent_until = form.urgent_until.get_instant(branch.timezone)
+        if update.urgent_until <= update.posted_at:
+            raise InvalidInputError(
+                {"urgent_until": _("Choose a time after the update is posted.")}
+            )
 
 
 class PostUpdate(ListAction[BranchUpdate, BranchUpdateForm]):
@@ -70,8 +83,11 @@ class EditUpdate(RecordAction[BranchUpdate, BranchUpdateForm]):
     is_edit = True
 
     async def get_initial_data(self) -> dict[str, Any]:
-        posted_at = convert_to_local(self.record.posted_at, self.record.branch.timezone)
-        return await super().get_initial_data() | {"posted_at": posted_at}
+        timezone = self.record.branch.timezone
+        return await super().get_initial_data() | {
+            "posted_at": convert_to_local(self.record.posted_at, timezone),
+            "urgent_until": convert_to_local(self.record.urgent_until, timezone),
+        }
 
     async def submit(self, form: BranchUpdateForm) -> None:
         _apply_form(self.context, form, self.record)

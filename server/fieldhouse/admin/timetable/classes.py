@@ -32,6 +32,7 @@ from fieldhouse.timetable.class_series import (
     update_class_series,
 )
 from fieldhouse.timetable.locking import list_remaining_class_date_ids
+from fieldhouse.weekly_bookings.queries import list_series_weekly_bookings
 
 _HAS_UPCOMING_DATE = exists().where(
     Offering.series_id == ClassSeries.id,
@@ -166,4 +167,5 @@ class ClassView(RecordView[ClassSeries]):
                 context.session, Offering.series_id == record.id, Offering.ends_at > CURRENT_TIME
             ),
             "membership_types": await list_admitted_membership_types(context.session, record),
+            "weekly_bookings": await list_series_weekly_bookings(context.session, record.id),
         }

@@ -8,6 +8,7 @@ from fieldhouse.households.schemas import PersonSummary
 from fieldhouse.registrations.schemas.registrations import WaitlistOutcome
 from fieldhouse.registrations.states import RegistrationStatus
 from fieldhouse.search.availability import Availability
+from fieldhouse.weekly_bookings.schemas import WeeklyBookingSummary
 
 
 class ClassBooking(ResponseModel):
@@ -52,6 +53,11 @@ class ClassSession(ResponseModel):
     is_past_cancel_deadline: bool
     # The active bookings of the people whom the caller manages.
     bookings: list[ClassBooking]
+    is_favorite: bool
+    is_instructor_favorite: bool
+    can_book_weekly: bool
+    # Those of the people whom the caller manages that cover this date.
+    weekly_bookings: list[WeeklyBookingSummary]
 
 
 class ClassFilterOptions(ResponseModel):

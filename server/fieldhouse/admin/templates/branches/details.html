@@ -10,5 +10,6 @@
   ("Members can book", record.features | map("label") | join(", ")),
   ("Grace period for dues, in days", record.dues_grace_days),
   ("Months on hold in a year", record.max_hold_months),
+  ("Limit for weekly bookings", record.weekly_booking_percent ~ "% of a class"),
 ]) }}
 {% endblock %}

@@ -3,6 +3,7 @@
 {% block subtitle %}
 {{ record.branch }} · {{ "Scheduled for" if record.posted_at > get_current_time() else "Posted" }}
 {{ record.posted_at | local_datetime(record.branch.timezone) }}
+{% if record.urgent_until %}· Urgent until {{ record.urgent_until | local_datetime(record.branch.timezone) }}{% endif %}
 {% endblock %}
 
 {% block actions %}

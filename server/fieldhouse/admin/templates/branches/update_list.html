@@ -9,6 +9,7 @@
   <td>{{ ui.record_link("updates", update) }}<small>{{ update.summary | truncate(90) }}</small></td>
   <td>{{ update.branch }}</td>
   <td class="nowrap">{{ update.posted_at | local_datetime(update.branch.timezone) }}</td>
-  <td>{{ ui.tag("Scheduled") if update.posted_at > get_current_time() else ui.tag("Posted", "success") }}</td>
+  <td>{{ ui.tag("Scheduled") if update.posted_at > get_current_time() else ui.tag("Posted", "success") }}
+    {% if update.urgent_until and update.urgent_until > get_current_time() %}{{ ui.tag("Urgent", "warning") }}{% endif %}</td>
 {% endcall %}
 {% endblock %}

@@ -19,6 +19,13 @@
     {% call ui.section("Upcoming dates", [("Assign staff", build_series_action_url("assign-staff"))] if next_occurrence is defined else []) %}
       {{ parts.occurrence_table(rows, has_spots=true, empty_text="No dates are left. Extend the class to add more.") }}
     {% endcall %}
+    {% call ui.section("Booked every week") %}
+      {% call(weekly_booking) ui.table(["Member", "Day", "Status"], weekly_bookings, empty_text="Nobody books this class every week.") %}
+        <td>{{ weekly_booking.person }}</td>
+        <td>{{ [weekly_booking.weekday] | weekdays }}</td>
+        <td>{{ ui.tag("Paused", "warning") if weekly_booking.is_paused else ui.tag("Active", "success") }}</td>
+      {% endcall %}
+    {% endcall %}
   </div>
   <div class="stack">
     {% call ui.section("Every week", [("Change", build_series_action_url("edit"))] if next_occurrence is defined else []) %}
@@ -36,6 +43,7 @@
         ("For", parts.ages(record)),
         ("Memberships", membership_types | join(", ") or "All"),
         ("Opens", day_count ~ (" day before" if day_count == 1 else " days before") if day_count else "Right away"),
+        ("Weekly bookings", "Up to " ~ record.branch.weekly_booking_percent ~ "% of the spots"),
       ]) }}
     {% endcall %}
     {{ parts.about_section(record) }}

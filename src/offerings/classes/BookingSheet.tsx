@@ -17,8 +17,8 @@ import {
   useSnackbar,
 } from '../../components'
 import { formatList } from '../../formatting'
-import { createMemberOption } from '../../offerings/memberOptions'
-import { WaitlistWarnings } from '../../offerings/WaitlistWarnings'
+import { createMemberOption } from '../memberOptions'
+import { WaitlistWarnings } from '../WaitlistWarnings'
 import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { describeBookingResult } from './describeBookingResult'
 

@@ -1,0 +1,1 @@
+"""The classes and instructors that a user has starred."""

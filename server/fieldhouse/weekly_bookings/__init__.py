@@ -1,0 +1,1 @@
+"""Standing requests to book one weekday of a class series."""

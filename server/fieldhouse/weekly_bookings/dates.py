@@ -1,0 +1,51 @@
+"""Which dates a weekly booking covers, when each is booked, and how many spots it offers."""
+
+from datetime import UTC, datetime, timedelta
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import and_, exists, func
+
+from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.models import Offering
+from fieldhouse.registrations.models import Participant
+from fieldhouse.weekly_bookings.models import WeeklyBooking, WeeklyBookingDecision
+
+MAX_LEAD_TIME = timedelta(days=7)
+
+# The expressions below need Offering joined to its Branch.
+LOCAL_START = func.timezone(Branch.timezone, Offering.starts_at)
+
+IS_SAME_SLOT = and_(
+    Offering.series_id == WeeklyBooking.series_id,
+    func.extract("isodow", LOCAL_START) == WeeklyBooking.weekday,
+)
+IS_COVERED_DATE = and_(IS_SAME_SLOT, func.date(LOCAL_START) >= WeeklyBooking.first_date)
+
+# A registration in any state counts, so a date that the member has cancelled stays cancelled.
+IS_UNDECIDED = and_(
+    ~exists().where(
+        WeeklyBookingDecision.offering_id == Offering.id,
+        WeeklyBookingDecision.person_id == WeeklyBooking.person_id,
+    ),
+    ~exists().where(
+        Participant.offering_id == Offering.id, Participant.person_id == WeeklyBooking.person_id
+    ),
+)
+
+
+def calculate_booking_time(offering: Offering) -> datetime:
+    """Return when the date is booked: at its opening, but at most MAX_LEAD_TIME ahead.
+
+    The lead time is in wall-clock days, like a series' booking window. `branch` must be loaded.
+    """
+    local_start = offering.starts_at.astimezone(ZoneInfo(offering.branch.timezone))
+    earliest_time = (local_start - MAX_LEAD_TIME).astimezone(UTC)
+    return max(earliest_time, offering.registration_opens_at or earliest_time)
+
+
+def calculate_weekly_spot_limit(offering: Offering) -> int:
+    return offering.capacity * offering.branch.weekly_booking_percent // 100
+
+
+def accepts_weekly_bookings(offering: Offering) -> bool:
+    return offering.series_id is not None and calculate_weekly_spot_limit(offering) > 0
