@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Subquery, Text, cast, func, select, union
+from sqlalchemy import Executable, Subquery, Text, cast, func, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.models import Role, User
@@ -22,16 +22,14 @@ async def publish_roster_changes(session: AsyncSession, occurrence_ids: Collecti
         .join(User, User.staff_branch_id == Offering.branch_id)
         .where(Occurrence.id.in_(occurrence_ids), User.roles.contains([Role.STAFF])),
     ).subquery()
-    await publish_occurrence_events(session, EventType.ROSTER_CHANGED, viewers)
+    await session.execute(select_occurrence_events(EventType.ROSTER_CHANGED, viewers))
 
 
-async def publish_occurrence_events(
-    session: AsyncSession, event_type: EventType, viewers: Subquery
-) -> None:
-    """Send an event for each row of `viewers`, whose columns are user_id and occurrence_id."""
+def select_occurrence_events(event_type: EventType, viewers: Subquery) -> Executable:
+    """Return a statement that sends an event for each user_id and occurrence_id in `viewers`."""
     event = func.json_build_object(
         *("type", event_type.value),
         *("user_id", viewers.c.user_id),
         *("occurrence_id", viewers.c.occurrence_id),
     )
-    await session.execute(select(func.pg_notify(CHANNEL, cast(event, Text))))
+    return select(func.pg_notify(CHANNEL, cast(event, Text)))

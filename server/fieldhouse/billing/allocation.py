@@ -25,7 +25,8 @@ def allocate_amount(
     _validate_amount(invoices, amount_cents)
     allocations = []
     remaining_cents = amount_cents
-    for invoice in sorted(invoices, key=lambda invoice: (invoice.due_date, invoice.serial_number)):
+    # Invoices have no serial_number before their first flush, and then keep the given order.
+    for invoice in sorted(invoices, key=lambda item: (item.due_date, item.serial_number or 0)):
         limit_cents = limits[invoice.id] if limits else invoice.balance_cents
         share_cents = min(remaining_cents, invoice.balance_cents, limit_cents)
         if share_cents:

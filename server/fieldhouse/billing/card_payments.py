@@ -4,7 +4,7 @@ from collections.abc import Collection, Mapping, Sequence
 from datetime import timedelta
 from functools import partial
 from typing import Protocol
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -53,6 +53,7 @@ def add_payment_intent(
 ) -> Payment:
     """Add, without a flush, a pending payment for the locked `invoices` of one household."""
     payment = Payment(
+        id=uuid4(),
         household_id=invoices[0].household_id,
         user_id=card.user_id,
         method=PaymentMethod.CARD,
@@ -172,7 +173,7 @@ async def charge_invoices(
     The first commit stores the caller's changes together with the intent and releases every lock.
     `write`, whose key the caller has claimed, records the payment's id in that commit.
     """
-    payment = await create_payment_intent(
+    payment = add_payment_intent(
         session,
         invoices=invoices,
         card=card,

@@ -3,7 +3,7 @@
 import datetime as dt
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -62,6 +62,7 @@ def build_invoice(
     validate_total(total_cents, branch.currency)
     today = get_current_date(branch.timezone)
     invoice = Invoice(
+        id=uuid4(),
         household_id=household_id,
         branch=branch,
         user_id=user_id,
@@ -72,6 +73,8 @@ def build_invoice(
         due_date=due_date or today,
         total_cents=total_cents,
         paid_cents=0,
+        refunded_cents=0,
+        has_pending_payment=False,
         lines=[
             InvoiceLine(
                 type=item.type,

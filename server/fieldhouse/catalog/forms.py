@@ -1,9 +1,11 @@
 """Forms and their versions. A version never changes, because signatures refer to it."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections import defaultdict
+from collections.abc import Collection, Iterable, Mapping, Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import Row, and_, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -18,10 +20,16 @@ _SELECT_CURRENT_VERSIONS = (
     .options(contains_eager(FormVersion.form))
 )
 
-_SELECT_REQUIRED_VERSIONS = (
-    _SELECT_CURRENT_VERSIONS.join(OfferingForm, OfferingForm.form_id == Form.id)
-    .add_columns(OfferingForm.offering_id)
-    .where(match_any_id(OfferingForm.offering_id, "offering_ids"))
+# The current versions of the forms that the offerings in the parameter `offering_ids` require, each
+# with the array of those among `offering_ids` that require it.
+_IS_REQUIRED = and_(
+    OfferingForm.form_id == Form.id, match_any_id(OfferingForm.offering_id, "offering_ids")
+)
+SELECT_REQUIRED_VERSIONS = (
+    _SELECT_CURRENT_VERSIONS.add_columns(
+        select(func.array_agg(OfferingForm.offering_id)).where(_IS_REQUIRED).label("offering_ids")
+    )
+    .where(exists().where(_IS_REQUIRED))
     .order_by(Form.is_annual.desc(), Form.title, Form.id)
 )
 
@@ -30,15 +38,24 @@ async def list_required_form_versions(
     session: AsyncSession, offering_id: UUID
 ) -> list[FormVersion]:
     """Return the current version of each form that the offering requires, with its form."""
-    return (await list_form_versions_by_offering(session, [offering_id]))[offering_id]
+    return list(await session.scalars(SELECT_REQUIRED_VERSIONS, {"offering_ids": [offering_id]}))
 
 
 async def list_form_versions_by_offering(
     session: AsyncSession, offering_ids: Collection[UUID]
-) -> dict[UUID, list[FormVersion]]:
-    versions: dict[UUID, list[FormVersion]] = {offering_id: [] for offering_id in offering_ids}
-    for row in await session.execute(_SELECT_REQUIRED_VERSIONS, {"offering_ids": list(versions)}):
-        versions[row.offering_id].append(row.FormVersion)
+) -> defaultdict[UUID, list[FormVersion]]:
+    rows = await session.execute(SELECT_REQUIRED_VERSIONS, {"offering_ids": list(offering_ids)})
+    return group_versions_by_offering(rows)
+
+
+def group_versions_by_offering(
+    rows: Iterable[Row[*tuple[Any, ...]]],
+) -> defaultdict[UUID, list[FormVersion]]:
+    """Group the rows of SELECT_REQUIRED_VERSIONS, in which a join may have repeated a version."""
+    versions: defaultdict[UUID, list[FormVersion]] = defaultdict(list)
+    for version, offering_ids in {row.FormVersion: row.offering_ids for row in rows}.items():
+        for offering_id in offering_ids:
+            versions[offering_id].append(version)
     return versions
 
 

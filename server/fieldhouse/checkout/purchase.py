@@ -15,11 +15,13 @@ from fieldhouse.billing.card_payments import (
     charge_invoices,
     record_charge_result,
     refresh_payment_result,
+    store_charge_result,
 )
 from fieldhouse.billing.cards import get_chargeable_card
 from fieldhouse.billing.gateway import ChargeResult, FailedCharge, PaymentGateway, SuccessfulCharge
 from fieldhouse.billing.invoices import issue_invoice, lock_invoices
 from fieldhouse.billing.models import Card, Payment
+from fieldhouse.billing.notifications import build_receipt_notice
 from fieldhouse.billing.sweeps import resolve_pending_payments
 from fieldhouse.catalog.eligibility import (
     RuleViolation,
@@ -34,12 +36,13 @@ from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.households.queries import lock_persons
 from fieldhouse.idempotency.keys import IdempotentWrite
+from fieldhouse.notifications.sending import send_notices
 from fieldhouse.pricing.quotes import Installment, Quote
 from fieldhouse.registrations.invoicing import discard_agreed_terms, invoice_registrations
 from fieldhouse.registrations.lifecycle import attach_persons, get_effective_state, set_state
 from fieldhouse.registrations.locking import lock_offerings
 from fieldhouse.registrations.models import Registration
-from fieldhouse.registrations.notifications import notify_registered
+from fieldhouse.registrations.notifications import build_registered_notices, notify_registered
 from fieldhouse.registrations.orders import OrderScope, lock_registrations
 from fieldhouse.registrations.participation import raise_person_violation
 from fieldhouse.registrations.pricing import (
@@ -48,7 +51,7 @@ from fieldhouse.registrations.pricing import (
 )
 from fieldhouse.registrations.queries import WITH_PARTICIPANTS
 from fieldhouse.registrations.reconciliation import reconcile_offerings
-from fieldhouse.registrations.requirements import Requirements, load_requirements
+from fieldhouse.registrations.requirements import Requirements
 from fieldhouse.registrations.resumption import find_resumption_violation
 from fieldhouse.registrations.states import RegistrationState
 
@@ -93,6 +96,7 @@ async def purchase_order(
     gateway: PaymentGateway | None,
     *,
     scope: OrderScope,
+    requirements: Requirements,
     request: PurchaseRequest,
     actor: Actor,
 ) -> Payment | None:
@@ -101,27 +105,29 @@ async def purchase_order(
     A failed payment leaves them HELD, and a pending one CHARGING until the result is recorded.
     """
     named = scope.named_registration
-    requirements = await load_requirements(session, scope.managed_registrations)
     card = None
     if gateway is not None and request.card_id is not None:
         card = await get_chargeable_card(session, user_id=request.user_id, card_id=request.card_id)
     await session.commit()
 
     async with wait_in_offering_queue(*(item.offering_id for item in scope.managed_registrations)):
-        is_retry = not await request.write.claim_key(session)
+        is_new = await request.write.claim_key(session)
         registrations = await lock_registrations(session, scope.managed_registrations)
 
-    if is_retry:
+    if not is_new:
         return await _refresh_earlier_payment(session, gateway, request.write)
     holds = select_checkout_items(named, registrations if named in registrations else [named])
-    request.write.record_result(named.id if named in holds else holds[0].id)
+    result_id = named.id if named in holds else holds[0].id
     if holds[0].state is RegistrationState.CONFIRMED:
+        request.write.record_result(result_id)
         return None
 
     await _ensure_purchasable(session, holds, requirements)
     quote = await quote_registrations(session, holds)
     currency = named.offering.branch.currency
     ensure_expected_total(quote.total_cents, request.expected_total_cents, currency)
+    # Recorded after the last read, so that one flush writes it together with the payment's id.
+    request.write.record_result(result_id)
     if gateway is None or quote.total_cents == 0:
         await invoice_registrations(session, holds, quote, actor=actor, is_draft=False)
         await _confirm_holds(session, holds, actor=actor, balance_cents=quote.total_cents)
@@ -272,7 +278,9 @@ async def _record_success(
         )
         await record_charge_result(session, payment=payment, result=result, actor=actor)
         return
-    await record_charge_result(session, payment=payment, result=result, actor=actor)
+    invoices = await lock_invoices(session, payment.invoice_ids)
+    if not await store_charge_result(session, payment=payment, invoices=invoices, result=result):
+        return
     invoice_ids = {item.invoice_id for item in registrations if item.invoice_id is not None}
     if unpaid_invoice_ids := invoice_ids - set(payment.invoice_ids):
         for invoice in await lock_invoices(session, unpaid_invoice_ids):
@@ -281,9 +289,11 @@ async def _record_success(
     paid_cents = sum(
         item.amount_cents for item in payment.allocations if item.invoice_id in invoice_ids
     )
-    await _confirm_holds(
-        session, registrations, actor=actor, balance_cents=total_cents - paid_cents
-    )
+    for registration in registrations:
+        set_state(registration, RegistrationState.CONFIRMED)
+    receipt = await build_receipt_notice(session, payment=payment, invoices=invoices)
+    confirmations = build_registered_notices(registrations, total_cents - paid_cents)
+    await send_notices(session, [receipt, *confirmations], actor=actor)
 
 
 async def _complete_paid_transfer(

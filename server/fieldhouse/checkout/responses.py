@@ -36,23 +36,19 @@ from fieldhouse.checkout.steps import (
     select_checkout_items,
 )
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.core.errors import NotFoundError
-from fieldhouse.health.records import get_health_records
 from fieldhouse.households.models import Person
 from fieldhouse.households.schemas import PersonSummary
 from fieldhouse.pricing.quotes import ParticipantPrice, Quote
 from fieldhouse.registrations.allocation import build_full_violation
 from fieldhouse.registrations.invoicing import list_line_amounts
 from fieldhouse.registrations.models import FormSignature, Registration
-from fieldhouse.registrations.orders import list_order_details
+from fieldhouse.registrations.orders import OrderDetails, load_order_details
 from fieldhouse.registrations.pricing import quote_registrations
-from fieldhouse.registrations.queries import can_manage_registration, ensure_registration_is_managed
 from fieldhouse.registrations.requirements import Requirements, load_requirements
 from fieldhouse.registrations.responses import (
     build_registration_responses,
     load_registration_responses,
 )
-from fieldhouse.registrations.resumption import is_unfinished
 from fieldhouse.registrations.schemas.registrations import RegistrationResponse
 from fieldhouse.search.offerings import SELECT_OFFERINGS
 
@@ -61,21 +57,28 @@ async def load_checkout_state(
     session: AsyncSession, principal: Principal, *registration_ids: UUID, has_gateway: bool
 ) -> CheckoutState:
     """Return the state of the order of `registration_ids`, named after the first unfinished one."""
-    rows = await list_order_details(session, principal, registration_ids)
-    candidates: list[Registration] = [
-        row.Registration for row in rows if row.Registration.id in registration_ids
-    ]
-    if not candidates:
-        raise NotFoundError
-    named = next(filter(is_unfinished, candidates), candidates[0])
-    ensure_registration_is_managed(principal, named)
-    rows = [row for row in rows if can_manage_registration(principal, row.Registration)]
-    items = select_checkout_items(named, [row.Registration for row in rows])
-    requirements = await load_requirements(session, items)
+    order = await load_order_details(session, principal, *registration_ids)
+    return await build_checkout_state(session, principal, order, has_gateway=has_gateway)
+
+
+async def build_checkout_state(
+    session: AsyncSession,
+    principal: Principal,
+    order: OrderDetails,
+    *,
+    requirements: Requirements | None = None,
+    has_gateway: bool,
+) -> CheckoutState:
+    """Pass the order's `requirements` if the request has already loaded them."""
+    named = order.named_registration
+    items = select_checkout_items(named, order.registrations)
+    requirements = requirements or await load_requirements(session, items)
     quote = await quote_registrations(session, items)
-    responses = {
-        item.id: item for item in await build_registration_responses(session, principal, rows)
-    }
+    totals = {item.id: price.total_cents for item, price in zip(items, quote.items, strict=True)}
+    response_list = await build_registration_responses(
+        session, principal, order.rows, quoted_totals=totals
+    )
+    responses = {item.id: item for item in response_list}
     terms = [participant.terms for item in quote.items for participant in item.participants]
     return CheckoutState(
         order_id=named.order_id,
@@ -84,7 +87,7 @@ async def load_checkout_state(
         items=[_build_item(item) for item in items],
         step=get_checkout_step(items, requirements),
         steps=list_order_steps(items, requirements, total_cents=quote.total_cents),
-        participants=await _load_participants(session, items, requirements, quote),
+        participants=_build_participants(items, requirements, quote),
         unit_price_cents=terms[0].unit_price_cents,
         adjustments=_build_adjustments(quote),
         promo_code=next((item.promo.code for item in terms if item.promo), None),
@@ -106,8 +109,8 @@ def _build_item(registration: Registration) -> CheckoutItem:
     )
 
 
-async def _load_participants(
-    session: AsyncSession, items: Sequence[Registration], requirements: Requirements, quote: Quote
+def _build_participants(
+    items: Sequence[Registration], requirements: Requirements, quote: Quote
 ) -> list[CheckoutParticipant]:
     prices_by_person: defaultdict[Person, list[ParticipantPrice]] = defaultdict(list)
     for item in quote.items:
@@ -115,7 +118,6 @@ async def _load_participants(
             prices_by_person[participant.person].append(participant)
     programs = [item for item in items if item.offering.kind is OfferingKind.PROGRAM]
     program_person_ids = {person_id for item in programs for person_id in item.person_ids}
-    health_records = await get_health_records(session, program_person_ids) if programs else {}
     confirmed_person_ids = program_person_ids - requirements.list_unconfirmed_person_ids(items)
     return [
         CheckoutParticipant(
@@ -123,7 +125,9 @@ async def _load_participants(
             quantity=sum(item.quantity for item in prices_by_person[person]),
             amount_cents=sum(item.price.base_cents for item in prices_by_person[person]),
             forms=_build_forms(requirements, items, person.id),
-            health=health_records.get(person.id),
+            health=requirements.health_records.get(person.id)
+            if person.id in program_person_ids
+            else None,
             is_health_confirmed=person.id in confirmed_person_ids,
         )
         for person in sorted(prices_by_person, key=lambda person: person.color_index)
@@ -253,8 +257,12 @@ async def load_checkout_result(
     payment_id: UUID | None = None,
     *,
     has_gateway: bool,
+    requirements: Requirements | None = None,
 ) -> CheckoutResult:
-    state = await load_checkout_state(session, principal, registration_id, has_gateway=has_gateway)
+    order = await load_order_details(session, principal, registration_id)
+    state = await build_checkout_state(
+        session, principal, order, requirements=requirements, has_gateway=has_gateway
+    )
     payment = await load_payment_summary(session, payment_id)
     return CheckoutResult(registration=state.registration, checkout=state, payment=payment)
 

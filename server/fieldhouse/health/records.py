@@ -14,20 +14,18 @@ from fieldhouse.households.queries import lock_current_persons
 _SELECT_RECORDS = select(HealthRecord).where(HealthRecord.person_id.in_(bindparam("person_ids")))
 
 
+def build_empty_record(person_id: UUID) -> HealthRecord:
+    """Return the unsaved record of a person who has none."""
+    return HealthRecord(
+        person_id=person_id, allergies=[], medications=[], conditions="", version=UNSAVED_VERSION
+    )
+
+
 async def get_health_records(
     session: AsyncSession, person_ids: Collection[UUID]
 ) -> dict[UUID, HealthRecord]:
     """Return a record for each of `person_ids`; it is empty and unsaved where none is stored."""
-    empty_records = {
-        person_id: HealthRecord(
-            person_id=person_id,
-            allergies=[],
-            medications=[],
-            conditions="",
-            version=UNSAVED_VERSION,
-        )
-        for person_id in person_ids
-    }
+    empty_records = {person_id: build_empty_record(person_id) for person_id in person_ids}
     stored_records = await session.scalars(_SELECT_RECORDS, {"person_ids": list(person_ids)})
     return empty_records | {record.person_id: record for record in stored_records}
 

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.actor import Actor, ActorKind
 from fieldhouse.auth.models import User
-from fieldhouse.billing.invoices import LineItem, create_invoice, describe_participant_line
+from fieldhouse.billing.invoices import LineItem, build_invoice, describe_participant_line
 from fieldhouse.billing.models import Invoice, LineType, RevenueCategory
 from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.core.i18n import Language, LazyText, _, get_language, use_language
@@ -45,8 +45,7 @@ async def invoice_registrations(
         if not line_items:
             registration.invoice_id = None
             continue
-        invoice = await create_invoice(
-            session,
+        invoice = build_invoice(
             household_id=registration.household_id,
             branch=offering.branch,
             user_id=actor.user_id,
@@ -58,6 +57,7 @@ async def invoice_registrations(
         )
         registration.invoice_id = invoice.id
         invoices.append(invoice)
+    session.add_all(invoices)
     return invoices
 
 

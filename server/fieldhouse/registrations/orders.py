@@ -57,6 +57,19 @@ class OrderScope:
     other_registrations: list[Registration]
 
 
+@dataclass(frozen=True)
+class OrderDetails:
+    """The managed registrations of an OrderScope, loaded for a response, by start time."""
+
+    named_registration: Registration
+    # As list_registration_details returns them.
+    rows: list[Row[Registration, int | None]]
+
+    @property
+    def registrations(self) -> list[Registration]:
+        return [row.Registration for row in self.rows]
+
+
 async def get_order_scope(
     session: AsyncSession, principal: Principal, registration_id: UUID
 ) -> OrderScope:
@@ -87,16 +100,24 @@ async def list_unfinished_registrations(
     return unfinished
 
 
-async def list_order_details(
-    session: AsyncSession, principal: Principal, registration_ids: Collection[UUID]
-) -> list[Row[Registration, int | None]]:
-    """Like list_registration_details, with the rest of their order, by start time."""
+async def load_order_details(
+    session: AsyncSession, principal: Principal, *registration_ids: UUID
+) -> OrderDetails:
+    """Raise unless `principal` may change the first unfinished one of `registration_ids`."""
     result = await session.execute(
         _SELECT_ORDER_DETAILS,
         {"registration_ids": list(registration_ids), **get_visibility_parameters(principal)},
     )
-    return sorted(
+    rows = sorted(
         result.unique(), key=lambda row: (row.Registration.offering.starts_at, row.Registration.id)
+    )
+    candidates = [row.Registration for row in rows if row.Registration.id in registration_ids]
+    if not candidates:
+        raise NotFoundError
+    named = next(filter(is_unfinished, candidates), candidates[0])
+    ensure_registration_is_managed(principal, named)
+    return OrderDetails(
+        named, [row for row in rows if can_manage_registration(principal, row.Registration)]
     )
 
 

@@ -5,19 +5,25 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, and_, bindparam, or_, select
+from sqlalchemy import Select, and_, bindparam, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import aliased, joinedload
 
 from fieldhouse.catalog.eligibility import RuleViolation
 from fieldhouse.catalog.form_models import FormVersion
-from fieldhouse.catalog.forms import list_form_versions_by_offering, list_required_form_versions
+from fieldhouse.catalog.forms import (
+    SELECT_REQUIRED_VERSIONS,
+    group_versions_by_offering,
+    list_required_form_versions,
+)
 from fieldhouse.catalog.models import OfferingKind
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.core.i18n import _
+from fieldhouse.health.models import HealthRecord
+from fieldhouse.health.records import build_empty_record
 from fieldhouse.registrations.models import (
     FormSignature,
     HealthConfirmation,
@@ -55,20 +61,39 @@ _SELECT_ROSTER_SIGNATURES = (
     .order_by(FormSignature.sequence)
 )
 
-_SELECT_SIGNATURES_OF_FORMS = (
-    select(FormSignature)
-    .join(FormSignature.form_version)
-    .options(contains_eager(FormSignature.form_version))
-    .where(
-        match_any_id(FormSignature.person_id, "person_ids"),
-        match_any_id(FormVersion.form_id, "form_ids"),
+_version = aliased(FormVersion)
+_VERSION_IDS_OF_FORM = (
+    select(_version.id).where(_version.form_id == FormVersion.form_id).correlate(FormVersion)
+)
+# Each required version with the people's signatures of any version of its form, newest first.
+_SELECT_VERSIONS_WITH_SIGNATURES = (
+    SELECT_REQUIRED_VERSIONS.add_columns(FormSignature)
+    .outerjoin_from(
+        FormVersion,
+        FormSignature,
+        and_(
+            match_any_id(FormSignature.person_id, "person_ids"),
+            FormSignature.form_version_id.in_(_VERSION_IDS_OF_FORM),
+        ),
     )
+    .options(joinedload(FormSignature.form_version))
     .order_by(FormSignature.signed_at.desc(), FormSignature.sequence.desc())
 )
 
-_SELECT_CONFIRMATIONS = select(
-    HealthConfirmation.registration_id, HealthConfirmation.person_id
-).where(match_any_id(HealthConfirmation.registration_id, "registration_ids"))
+_IS_HEALTH_CONFIRMED = exists().where(
+    HealthConfirmation.registration_id == Participant.registration_id,
+    HealthConfirmation.person_id == Participant.person_id,
+)
+_SELECT_HEALTH = (
+    select(
+        Participant.registration_id,
+        Participant.person_id,
+        _IS_HEALTH_CONFIRMED.label("is_confirmed"),
+        HealthRecord,
+    )
+    .outerjoin(HealthRecord, HealthRecord.person_id == Participant.person_id)
+    .where(match_any_id(Participant.registration_id, "registration_ids"))
+)
 _INSERT_CONFIRMATION = insert(HealthConfirmation).on_conflict_do_nothing()
 
 
@@ -97,10 +122,12 @@ class Requirements:
 
     # By offering id, for the programs only.
     form_versions: Mapping[UUID, Sequence[FormVersion]]
-    # Every signature of these forms by the participants, newest first.
+    # Every signature of these forms by the participants, each form's newest first.
     signatures: Sequence[FormSignature]
     # Pairs of a registration id and a person id.
     health_confirmations: Collection[tuple[UUID, UUID]]
+    # By person id, for the participants of the programs.
+    health_records: Mapping[UUID, HealthRecord]
 
     def list_required_signatures(
         self, registrations: Sequence[Registration]
@@ -201,21 +228,29 @@ async def load_requirements(
     """Only a program has requirements. The offerings and the participants must be loaded."""
     programs = _filter_programs(registrations)
     if not programs:
-        return Requirements({}, [], [])
-    confirmations = await session.execute(
-        _SELECT_CONFIRMATIONS, {"registration_ids": [item.id for item in programs]}
+        return Requirements({}, [], [], {})
+    result = await session.execute(
+        _SELECT_HEALTH, {"registration_ids": [item.id for item in programs]}
     )
-    versions = await list_form_versions_by_offering(
-        session, {item.offering_id for item in programs}
+    health_rows = result.all()
+    result = await session.execute(
+        _SELECT_VERSIONS_WITH_SIGNATURES,
+        {
+            "offering_ids": [item.offering_id for item in programs],
+            "person_ids": [person_id for item in programs for person_id in item.person_ids],
+        },
     )
-    signatures: list[FormSignature] = []
-    if form_ids := [version.form_id for items in versions.values() for version in items]:
-        person_ids = [person_id for item in programs for person_id in item.person_ids]
-        signatures += await session.scalars(
-            _SELECT_SIGNATURES_OF_FORMS, {"person_ids": person_ids, "form_ids": form_ids}
-        )
+    form_rows = result.all()
     return Requirements(
-        versions, signatures, {(row.registration_id, row.person_id) for row in confirmations}
+        form_versions=group_versions_by_offering(form_rows),
+        signatures=[row.FormSignature for row in form_rows if row.FormSignature],
+        health_confirmations={
+            (row.registration_id, row.person_id) for row in health_rows if row.is_confirmed
+        },
+        health_records={
+            row.person_id: row.HealthRecord or build_empty_record(row.person_id)
+            for row in health_rows
+        },
     )
 
 

@@ -1,6 +1,6 @@
 """Responses built from the rows of list_registration_details and of the agenda."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -73,14 +73,19 @@ async def load_registration_response(
 
 
 async def build_registration_responses(
-    session: AsyncSession, principal: Principal, rows: Sequence[Row[*tuple[Any, ...]]]
+    session: AsyncSession,
+    principal: Principal,
+    rows: Sequence[Row[*tuple[Any, ...]]],
+    *,
+    quoted_totals: Mapping[UUID, int] | None = None,
 ) -> list[RegistrationResponse]:
+    """`quoted_totals` are the totals, by registration id, that the caller has already quoted."""
     registrations = [row.Registration for row in rows]
     tickets = await list_valid_tickets(session, registrations)
     rentals = await list_rentals(session, registrations)
     warnings = await load_overlap_warnings(session, principal, registrations)
     credit_bases = await load_credit_bases(session, registrations)
-    totals = await _load_totals(session, registrations)
+    totals = await _load_totals(session, registrations, quoted_totals or {})
     return [
         _build_registration_response(
             principal,
@@ -97,10 +102,10 @@ async def build_registration_responses(
 
 
 async def _load_totals(
-    session: AsyncSession, registrations: Sequence[Registration]
+    session: AsyncSession, registrations: Sequence[Registration], quoted_totals: Mapping[UUID, int]
 ) -> dict[UUID, int]:
     """Return the total of each registration's issued invoice, or else its quote."""
-    totals = {
+    totals = dict(quoted_totals) | {
         item.id: invoice.total_cents
         for item in registrations
         if (invoice := _get_issued_invoice(item))

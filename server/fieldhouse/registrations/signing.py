@@ -14,6 +14,7 @@ from fieldhouse.core.i18n import _
 from fieldhouse.registrations.models import FormSignature, Registration
 from fieldhouse.registrations.requirements import (
     RequiredSignature,
+    Requirements,
     load_requirements,
     record_health_confirmations,
 )
@@ -36,10 +37,11 @@ async def record_signatures(
     user_id: UUID | None,
     submissions: Sequence[FormSubmission],
     clerk_id: UUID | None = None,
-) -> None:
+) -> Requirements:
     """Store all of `submissions` or none. A duplicate is skipped; a correction adds a row.
 
-    A signature on paper has a `clerk_id` instead of a `user_id`.
+    A signature on paper has a `clerk_id` instead of a `user_id`. Return the requirements of
+    `registrations` with the new signatures.
     """
     person_ids = {person_id for item in registrations for person_id in item.person_ids}
     if not person_ids.issuperset(item.person_id for item in submissions):
@@ -57,19 +59,23 @@ async def record_signatures(
     if field_errors:
         raise InvalidInputError(field_errors)
 
+    signatures = []
     for submission, matched_signatures in zip(submissions, matches, strict=True):
         for required in matched_signatures:
             signature = FormSignature(
                 registration_id=required.registration_id,
                 person_id=submission.person_id,
-                form_version_id=required.version.id,
+                form_version=required.version,
                 answers=_filter_answers(required.version, submission.answers),
                 signed_name=submission.signed_name,
                 signed_by_user_id=user_id,
                 clerk_id=clerk_id,
             )
             if not _is_duplicate(signature, requirements.find_signature(required)):
-                session.add(signature)
+                signatures.append(signature)
+    session.add_all(signatures)
+    await session.flush()
+    return replace(requirements, signatures=[*reversed(signatures), *requirements.signatures])
 
 
 async def carry_over_requirements(

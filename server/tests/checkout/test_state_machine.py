@@ -41,6 +41,7 @@ from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.locking import lock_registration
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.orders import OrderScope
+from fieldhouse.registrations.requirements import load_requirements
 from fieldhouse.registrations.states import RegistrationState
 
 PRICE_CENTS = 4000
@@ -157,6 +158,7 @@ class RegistrationMachine(RuleBasedStateMachine):
             session,
             self.gateway,
             scope=OrderScope(registration, [registration], []),
+            requirements=await load_requirements(session, [registration]),
             request=request,
             actor=Actor.from_user(self.heads[household_index]),
         )

@@ -10,6 +10,7 @@ from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.checkout.purchase import PurchaseRequest, purchase_order
 from fieldhouse.checkout.responses import (
+    build_checkout_state,
     build_signed_form,
     load_checkout_result,
     load_checkout_state,
@@ -25,12 +26,12 @@ from fieldhouse.health.records import update_health_record
 from fieldhouse.idempotency.dependencies import CurrentWrite, OptionalKeyWrite
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.pricing.quotes import Installment
-from fieldhouse.registrations.orders import get_order_scope
+from fieldhouse.registrations.orders import get_order_scope, load_order_details
 from fieldhouse.registrations.queries import (
     ensure_registration_is_managed,
     list_registration_details,
 )
-from fieldhouse.registrations.requirements import record_health_confirmations
+from fieldhouse.registrations.requirements import load_requirements, record_health_confirmations
 from fieldhouse.registrations.signed_forms import list_latest_signatures
 from fieldhouse.registrations.signing import FormSubmission, record_signatures
 from fieldhouse.registrations.states import HOLD_STATES
@@ -85,18 +86,21 @@ async def sign_forms(
     prefer: PreferHeader = "",
 ) -> CheckoutState | Response:
     """Sign some or all of the forms. It also works after the hold has expired."""
-    if await write.claim_key(session):
-        scope = await get_order_scope(session, principal, id)
-        await record_signatures(
+    is_new = await write.claim_key(session, id)
+    order = await load_order_details(session, principal, id)
+    requirements = None
+    if is_new:
+        requirements = await record_signatures(
             session,
-            registrations=scope.managed_registrations,
+            registrations=order.registrations,
             user_id=principal.user_id,
             submissions=[FormSubmission(**dict(response)) for response in body.responses],
         )
-        write.record_result(id)
     if prefer != _RETURN_STATE:
         return Response(status_code=204)
-    return await load_checkout_state(session, principal, id, has_gateway=gateway is not None)
+    return await build_checkout_state(
+        session, principal, order, requirements=requirements, has_gateway=gateway is not None
+    )
 
 
 @router.put(
@@ -116,20 +120,20 @@ async def confirm_health(
     prefer: PreferHeader = "",
 ) -> CheckoutState | Response:
     """Confirm health details and save them to each profile."""
-    if await write.claim_key(session):
-        scope = await get_order_scope(session, principal, id)
+    is_new = await write.claim_key(session, id)
+    order = await load_order_details(session, principal, id)
+    if is_new:
         await record_health_confirmations(
             session,
-            registrations=scope.managed_registrations,
+            registrations=order.registrations,
             person_ids=[participant.person_id for participant in body.participants],
         )
         # Sorted by person_id, the lock order, because update_health_record locks each person.
         for participant in sorted(body.participants, key=lambda item: item.person_id):
             await update_health_record(session, **participant.model_dump())
-        write.record_result(id)
     if prefer != _RETURN_STATE:
         return Response(status_code=204)
-    return await load_checkout_state(session, principal, id, has_gateway=gateway is not None)
+    return await build_checkout_state(session, principal, order, has_gateway=gateway is not None)
 
 
 @router.post("/registrations/{id}/checkout")
@@ -154,7 +158,19 @@ async def complete_checkout(
     for registration in scope.other_registrations:
         if registration.state in HOLD_STATES:
             ensure_registration_is_managed(principal, registration)
-    await purchase_order(session, gateway, scope=scope, request=request, actor=principal.actor)
+    requirements = await load_requirements(session, scope.managed_registrations)
+    await purchase_order(
+        session,
+        gateway,
+        scope=scope,
+        requirements=requirements,
+        request=request,
+        actor=principal.actor,
+    )
     return await load_checkout_result(
-        session, principal, *write.result_ids, has_gateway=gateway is not None
+        session,
+        principal,
+        *write.result_ids,
+        has_gateway=gateway is not None,
+        requirements=requirements,
     )
