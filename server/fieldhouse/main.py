@@ -43,6 +43,7 @@ from fieldhouse.core.database import (
 from fieldhouse.core.error_handlers import register_error_handlers
 from fieldhouse.core.healthz import router as healthz_router
 from fieldhouse.core.middleware.body_limit import BodyLimitMiddleware
+from fieldhouse.core.middleware.compression import CompressionMiddleware
 from fieldhouse.core.middleware.default_headers import DefaultHeadersMiddleware
 from fieldhouse.core.middleware.language import LanguageMiddleware
 from fieldhouse.core.middleware.overload import DatabaseOutageMiddleware, RequestLimitMiddleware
@@ -62,6 +63,7 @@ from fieldhouse.incidents.routers.incidents import router as incidents_router
 from fieldhouse.mail.router import router as unsubscribe_router
 from fieldhouse.memberships.router import router as memberships_router
 from fieldhouse.notifications.events import EventListener
+from fieldhouse.notifications.responses import build_live_messages
 from fieldhouse.notifications.routers.devices import router as devices_router
 from fieldhouse.notifications.routers.live import router as live_router
 from fieldhouse.notifications.routers.notifications import router as notifications_router
@@ -75,6 +77,7 @@ from fieldhouse.search.routers.groups import router as program_groups_router
 from fieldhouse.search.routers.offerings import router as offerings_router
 from fieldhouse.staff_home.router import router as staff_home_router
 from fieldhouse.staff_tasks.router import router as tasks_router
+from fieldhouse.sync.router import router as sync_router
 from fieldhouse.tickets.router import router as scanner_router
 from fieldhouse.uploads.router import router as uploads_router
 from fieldhouse.weekly_bookings.router import router as weekly_bookings_router
@@ -93,6 +96,7 @@ PUBLIC_ROUTERS: list[APIRouter] = [
 ]
 
 AUTHENTICATED_ROUTERS: list[APIRouter] = [
+    sync_router,
     profile_router,
     account_router,
     branches_router,
@@ -148,7 +152,9 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
         connect_args={"server_settings": PLANNER_SETTINGS},
     )
     # A database restart closes the pooled connections too, so on_disconnect disposes of the pool.
-    event_listener = EventListener(str(settings.database_url), on_disconnect=engine.dispose)
+    event_listener = EventListener(
+        str(settings.database_url), build_messages=build_live_messages, on_disconnect=engine.dispose
+    )
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
@@ -179,6 +185,7 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
     app.add_middleware(RequestLimitMiddleware, max_request_count=settings.max_requests_in_flight)
     app.add_middleware(LanguageMiddleware)
     app.add_middleware(DefaultHeadersMiddleware)
+    app.add_middleware(CompressionMiddleware)
     app.add_middleware(RequestLogMiddleware)
     for router in PUBLIC_ROUTERS:
         app.include_router(router)

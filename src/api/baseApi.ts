@@ -1,10 +1,8 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react'
 import type { AxiosRequestConfig } from 'axios'
-import { REHYDRATE } from 'redux-persist'
 
 import type { ApiClient } from './ApiClient'
 import type { ApiError } from './errors'
-import type { ApiState } from './offlineCache'
 
 export type ApiRequest = Pick<AxiosRequestConfig, 'headers' | 'method' | 'params' | 'url'> & {
   body?: unknown
@@ -26,8 +24,6 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
 export const baseApi = createApi({
   baseQuery,
   endpoints: () => ({}),
-  extractRehydrationInfo: (action) =>
-    action.type === REHYDRATE ? (action.payload as { api?: ApiState } | undefined)?.api : undefined,
   // With the default, `delayed`, one slow request postpones every refetch after a write.
   invalidationBehavior: 'immediately',
   keepUnusedDataFor: 600,

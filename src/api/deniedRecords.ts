@@ -19,17 +19,21 @@ export function findDeniedQuery(action: UnknownAction) {
     : null
 }
 
+/** The URL of a part of a record, such as /sessions/<id>/roster, ends in no id and matches nothing. */
+export function findDeniedRecordId(action: UnknownAction): string | null {
+  return findDeniedQuery(action)?.url.split('/').at(-1) ?? null
+}
+
 /**
  * The API's reducer. RTK Query keeps the last result of a failed query; after a 403 or 404 this
- * erases it, and removes the record from every cached list, the stored ones included.
+ * erases it, and removes the record from every cached list.
  */
 export function apiReducer(state: ApiCache | undefined, action: UnknownAction): ApiCache {
   const nextState = api.reducer(state, action)
   const deniedQuery = findDeniedQuery(action)
-  if (deniedQuery === null) return nextState
+  const recordId = findDeniedRecordId(action)
+  if (deniedQuery === null || recordId === null) return nextState
 
-  // The URL of a part of a record, such as /sessions/<id>/roster, ends in no id and matches nothing.
-  const recordId = deniedQuery.url.slice(deniedQuery.url.lastIndexOf('/') + 1)
   return createNextState(nextState, ({ queries }) => {
     const deniedEntry = queries[deniedQuery.cacheKey]
     delete deniedEntry?.data

@@ -55,11 +55,6 @@ const CASES: [`/${string}`, StartQuery, StartQuery][] = [
     (store) => store.dispatch(endpoints.scannerTicketPages.initiate({ id: '1', limit: 5 })),
   ],
   [
-    '/schedule',
-    (store) => store.dispatch(endpoints.listSchedule.initiate({ limit: 5 })),
-    (store) => store.dispatch(endpoints.schedulePages.initiate({ limit: 5 })),
-  ],
-  [
     '/spaces',
     (store) => store.dispatch(endpoints.listSpaces.initiate({ limit: 5 })),
     (store) => store.dispatch(endpoints.spacePages.initiate({ limit: 5 })),

@@ -66,9 +66,6 @@ export const infiniteApi = api.injectEndpoints({
       }),
       providesTags: ['scanner'],
     }),
-    schedulePages: build.infiniteQuery<Api.ListScheduleApiResponse, Api.ListScheduleApiArg, Cursor>(
-      definePages('/schedule', 'registrations'),
-    ),
     spacePages: build.infiniteQuery<Api.ListSpacesApiResponse, Api.ListSpacesApiArg, Cursor>(
       definePages('/spaces', 'catalog'),
     ),
@@ -88,7 +85,6 @@ export const {
   useProgramPagesInfiniteQuery,
   useRegistrationPagesInfiniteQuery,
   useScannerTicketPagesInfiniteQuery,
-  useSchedulePagesInfiniteQuery,
   useSpacePagesInfiniteQuery,
   useTaskPagesInfiniteQuery,
 } = infiniteApi

@@ -1,73 +1,95 @@
+import { skipToken } from '@reduxjs/toolkit/query'
+import { useMemo } from 'react'
+
+import { compareStarts, isPast, listScheduleItems } from '../redux/offline/schedule'
+import { useOfflineEntry, useSyncedPart } from '../redux/offline/useSyncedPart'
 import { isDenial } from './errors'
 import {
-  api,
   useGetBranchUpdateQuery,
   useGetClosureQuery,
   useGetRegistrationQuery,
-  useListBranchUpdatesQuery,
   type Period,
 } from './generated'
 import {
+  useBranchUpdatePagesInfiniteQuery,
   useRegistrationPagesInfiniteQuery,
-  useSchedulePagesInfiniteQuery,
 } from './infiniteEndpoints'
 import { useInfiniteList } from './useInfiniteList'
 
-// Screens read offline data through these hooks, because only these arguments are kept stored.
+// These hooks return a query's result with data from the offline slice, so they work offline.
 
-export const SCHEDULE_ARGS = { limit: 200 }
-const LATEST_UPDATES_ARGS = { limit: 3 }
-
+/** Returns the sessions of the upcoming registrations that have not ended, in order. */
 export function useSchedule() {
-  return useInfiniteList(useSchedulePagesInfiniteQuery(SCHEDULE_ARGS))
+  const query = useSyncedPart('upcomingRegistrations')
+  const registrations = query.data
+  const importedItems = useOfflineEntry('importedSchedule').data
+  const items = useMemo(() => {
+    if (!registrations && !importedItems?.length) return undefined
+    return [...(registrations ?? []).flatMap(listScheduleItems), ...(importedItems ?? [])]
+      .filter(({ endsAt }) => !isPast(endsAt))
+      .sort(compareStarts)
+  }, [importedItems, registrations])
+  return { ...query, data: items, currentData: items }
 }
 
 export function useRegistrations(period: Period) {
-  return useInfiniteList(useRegistrationPagesInfiniteQuery({ period }))
+  const upcoming = useSyncedPart('upcomingRegistrations')
+  const pastPages = useRegistrationPagesInfiniteQuery(period === 'past' ? { period } : skipToken)
+  const past = { ...useInfiniteList(pastPages), ...useOfflineEntry('pastRegistrations') }
+  return period === 'past' ? past : upcoming
 }
 
-/** Returns the registration from its own request or from a stored list, whichever is newer. */
-export function useRegistration(id: string) {
-  const detail = useGetRegistrationQuery({ id })
-  const lists = [useRegistrations('upcoming'), useRegistrations('past')]
+export function useBranchUpdates() {
+  const query = useInfiniteList(useBranchUpdatePagesInfiniteQuery({}))
+  return { ...query, ...useOfflineEntry('branchUpdates') }
+}
 
-  const listedResults = lists.map(({ data, fulfilledTimeStamp }) => ({
-    currentData: data?.find((registration) => registration.id === id),
+export function useRegistration(id: string) {
+  return selectNewestRecord(id, useGetRegistrationQuery({ id }), [
+    useOfflineEntry('upcomingRegistrations'),
+    useOfflineEntry('pastRegistrations'),
+  ])
+}
+
+export function useBranchUpdate(id: string) {
+  return selectNewestRecord(id, useGetBranchUpdateQuery({ id }), [
+    useOfflineEntry('latestUpdates'),
+    useOfflineEntry('branchUpdates'),
+  ])
+}
+
+export function useClosure(id: string) {
+  return selectNewestRecord(id, useGetClosureQuery({ id }), [useOfflineEntry('closures')])
+}
+
+type Result<Data> = { currentData?: Data; fulfilledTimeStamp?: number }
+type RecordQuery<Item> = Result<Item> & {
+  error?: unknown
+  isFetching: boolean
+  refetch: () => unknown
+}
+
+/** Returns the record `id` from its own query or from one of `lists`, whichever is newer. */
+function selectNewestRecord<Item extends { id: string }>(
+  id: string,
+  query: RecordQuery<Item>,
+  lists: Result<Item[]>[],
+) {
+  const listedResults = lists.map(({ currentData, fulfilledTimeStamp }) => ({
+    currentData: currentData?.find((record) => record.id === id),
     fulfilledTimeStamp,
   }))
-  const newestResult = [detail, ...listedResults]
-    .filter((result) => result.currentData !== undefined && !isDenial(detail.error))
+  const newestResult = [query, ...listedResults]
+    .filter((result) => result.currentData !== undefined && !isDenial(query.error))
     .sort((first, second) => (second.fulfilledTimeStamp ?? 0) - (first.fulfilledTimeStamp ?? 0))
     .at(0)
 
   return {
     data: newestResult?.currentData,
     currentData: newestResult?.currentData,
-    error: detail.error,
+    error: query.error,
     fulfilledTimeStamp: newestResult?.fulfilledTimeStamp,
-    isFetching: detail.isFetching,
-    refetch: detail.refetch,
+    isFetching: query.isFetching,
+    refetch: query.refetch,
   }
-}
-
-export function useLatestUpdates() {
-  return useListBranchUpdatesQuery(LATEST_UPDATES_ARGS)
-}
-
-/** Returns the update from its own request or, until that succeeds, from the latest updates. */
-export function useBranchUpdate(id: string) {
-  const detail = useGetBranchUpdateQuery({ id })
-  const list = api.endpoints.listBranchUpdates.useQueryState(LATEST_UPDATES_ARGS)
-  const listedUpdate = list.currentData?.items.find((update) => update.id === id)
-  if (detail.currentData || !listedUpdate || isDenial(detail.error)) return detail
-  return { ...detail, currentData: listedUpdate, fulfilledTimeStamp: list.fulfilledTimeStamp }
-}
-
-/** Returns the closure from its own request or, until that succeeds, from Home's list. */
-export function useClosure(id: string) {
-  const detail = useGetClosureQuery({ id })
-  const { currentData: closures, fulfilledTimeStamp } = api.endpoints.listClosures.useQueryState()
-  const listedClosure = closures?.find((closure) => closure.id === id)
-  if (detail.currentData || !listedClosure || isDenial(detail.error)) return detail
-  return { ...detail, currentData: listedClosure, fulfilledTimeStamp }
 }

@@ -41,8 +41,6 @@ export const checkoutApi = api.enhanceEndpoints({
           ? ['family']
           : listErrorTags(result, error, args),
     },
-    completeCheckout: {
-      invalidatesTags: (result, error, args) => [...listErrorTags(result, error, args), 'billing'],
-    },
+    completeCheckout: { invalidatesTags: listErrorTags },
   },
 })

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native'
 
 import { getErrorMessage } from '../api/errors'
-import { useGetMeQuery } from '../api/generated'
 import { MeContext } from '../api/MeContext'
 import { Button, Text } from '../components'
 import { useAppDispatch } from '../redux/hooks'
+import { useSyncedPart } from '../redux/offline/useSyncedPart'
 import { endSession } from '../redux/session'
 import { brand } from '../theme'
 import { LaunchScreen } from './LaunchScreen'
@@ -17,7 +17,7 @@ type Props = { children: ReactNode }
 export function ProfileGate({ children }: Props) {
   const { t } = useTranslation(['navigation', 'common'])
   const dispatch = useAppDispatch()
-  const { data: me, error, isError, refetch } = useGetMeQuery()
+  const { data: me, error, isError, refetch } = useSyncedPart('me')
 
   if (me) return <MeContext value={me}>{children}</MeContext>
 

@@ -8,16 +8,23 @@ import { AppNavigator } from './AppNavigator'
 import { LaunchScreen } from './LaunchScreen'
 import type { AppLinkingOptions } from './linking'
 import { ProfileGate } from './ProfileGate'
+import { UnreadableStorageScreen } from './UnreadableStorageScreen'
+import { useFailedWriteNotice } from './useFailedWriteNotice'
 
 type Props = { linking: AppLinkingOptions }
 
 export function SessionGate({ linking }: Props) {
   const status = useAppSelector((state) => state.session.status)
+  const unreadableStore = useAppSelector((state) => state.storageStatus.unreadableStore)
+  useFailedWriteNotice()
   // Encrypted state outlives an expired session, so these hooks also run while signed out.
   useSafetySheetExpiry()
   useDraftPhotoStorage()
   useTokenRevocation()
-  if (status === 'restoring') return <LaunchScreen />
+  if (status === 'restoring') {
+    if (!unreadableStore) return <LaunchScreen />
+    return <UnreadableStorageScreen key={unreadableStore} store={unreadableStore} />
+  }
   if (status !== 'active') return <WelcomeScreen hasSessionExpired={status === 'expired'} />
   return (
     <>

@@ -8,8 +8,8 @@ export type PlatformServices = {
   oauthRedirectUri: string
   tokenStorage: TokenStorage
   /** Unencrypted. Must not hold health, billing or card data. */
-  keyValueStorage: KeyValueStorage
-  encryptedStorage: KeyValueStorage
+  keyValueStorage: KeyValueStorage & { getAllKeys(): Promise<string[]> }
+  encryptedStorage: EncryptedStorage
   connectivity: Connectivity
   authBrowser: AuthBrowser
   pushService: PushService
@@ -46,6 +46,11 @@ export type KeyValueStorage = {
   getItem(key: string): Promise<string | null>
   setItem(key: string, value: string): Promise<void>
   removeItem(key: string): Promise<void>
+}
+
+export type EncryptedStorage = KeyValueStorage & {
+  /** Discards the data with its key, for a storage whose key cannot be read. */
+  reset(): Promise<void>
 }
 
 export type Connectivity = {

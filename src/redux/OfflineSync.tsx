@@ -1,25 +1,15 @@
-import { useEffect } from 'react'
-
-import { useGetMeQuery } from '../api/generated'
-import { useRegistrations, useSchedule } from '../api/storedQueries'
-import type { useInfiniteList } from '../api/useInfiniteList'
+import type { SyncPart } from '../api/generated'
+import { PART_NAMES } from './offline/parts'
+import { useSyncPartQuery } from './offline/sync'
 import { useRefetchTriggers } from './useRefetchTriggers'
 
-/**
- * Subscribes for the whole session to the queries that must be readable offline. They are thus
- * stored before their screens are first opened, and RTK Query never evicts them.
- */
+/** Keeps every part of `GET /sync` current for the whole session, whichever screens are open. */
 export function OfflineSync() {
-  useGetMeQuery()
-  useAllPages(useSchedule())
-  useAllPages(useRegistrations('upcoming'))
-  useRegistrations('past')
   useRefetchTriggers()
-  return null
+  return PART_NAMES.map((name) => <PartSubscription key={name} name={name} />)
 }
 
-function useAllPages({ data, fetchNextPage, isError }: ReturnType<typeof useInfiniteList>) {
-  useEffect(() => {
-    if (data && !isError) fetchNextPage()
-  }, [data, fetchNextPage, isError])
+function PartSubscription({ name }: { name: SyncPart }) {
+  useSyncPartQuery(name)
+  return null
 }

@@ -1,20 +1,18 @@
 import { combineReducers, createReducer, type UnknownAction } from '@reduxjs/toolkit'
 
-import { api } from '../api/generated'
 import { pendingWritesSlice } from '../writes/pendingWrites'
 import { doseQueueSlice } from './attendance/doseQueue'
 import { attendanceQueueSlice } from './attendance/queue'
 import { rostersReducer } from './attendance/rosters'
 import { safetySheetsSlice } from './attendance/safetySheets'
 import { incidentDraftSlice } from './incidentDraft'
+import { profileLoaded } from './offline/offlineSlice'
 import { sessionEnded } from './session'
-
-const isProfileLoaded = api.endpoints.getMe.matchFulfilled
 
 /** Every slice listed here is kept in encrypted storage. */
 const combinedReducer = combineReducers({
   ownerId: createReducer<string | null>(null, (builder) =>
-    builder.addMatcher(isProfileLoaded, (ownerId, action) => ownerId ?? action.payload.id),
+    builder.addCase(profileLoaded, (ownerId, action) => ownerId ?? action.payload.id),
   ),
   attendanceQueue: attendanceQueueSlice.reducer,
   doseQueue: doseQueueSlice.reducer,
@@ -32,6 +30,6 @@ export function encryptedReducer(
   action: UnknownAction,
 ): EncryptedState {
   const isSignOut = sessionEnded.match(action) && action.payload === 'signedOut'
-  const isOtherUser = isProfileLoaded(action) && action.payload.id !== state?.ownerId
+  const isOtherUser = profileLoaded.match(action) && action.payload.id !== state?.ownerId
   return combinedReducer(isSignOut || isOtherUser ? undefined : state, action)
 }

@@ -18,10 +18,15 @@ import { mockCurrentTime } from '../testing/mockCurrentTime'
 import { renderApp } from '../testing/renderApp'
 import { startRuntime } from '../testing/runtime'
 import encryptedVersion1 from '../testing/storedState/encryptedVersion1.json'
+import encryptedVersion3 from '../testing/storedState/encryptedVersion3.json'
 import version1 from '../testing/storedState/version1.json'
+import version6 from '../testing/storedState/version6.json'
 
 // Each file is what a release stored. Add a pair per version, and never edit a released one.
-const STORED_STATES = [{ version: 1, root: version1, encrypted: encryptedVersion1 }]
+const STORED_STATES = [
+  { version: 1, root: version1, encrypted: encryptedVersion1 },
+  { version: 6, root: version6, encrypted: encryptedVersion3 },
+]
 
 function serializeState(state: object): string {
   const slices = Object.entries(state).map(([name, slice]) => [name, JSON.stringify(slice)])

@@ -6,9 +6,9 @@ import { migrateAccountPreferences } from './migrateAccountPreferences'
 import { splitListPagesEndpoint } from './splitListPagesEndpoint'
 import { updateStoredRegistrations } from './updateStoredRegistrations'
 
-// Stored state starts at version 1. When a stored slice or an API response that is kept offline
-// changes shape, add a function under the next version number that converts the previous version.
+// Each manifest converts stored state from version 1, one version number at a time.
 
+/** For the row that storage/importRootRow.ts reads. New versions belong in entryMigrations.ts. */
 export const rootMigrations: MigrationManifest = {
   2: splitListPagesEndpoint,
   3: (state) =>
@@ -39,9 +39,14 @@ export const rootMigrations: MigrationManifest = {
     })),
 }
 
+/** When an encrypted slice changes shape, add a function under the next version number. */
 export const encryptedMigrations: MigrationManifest = {
   2: addSafetyFields,
   3: addAttendanceFields,
 }
 
 export const revocationMigrations: MigrationManifest = {}
+
+export function getLatestVersion(migrations: MigrationManifest): number {
+  return Math.max(1, ...Object.keys(migrations).map(Number))
+}

@@ -11,7 +11,9 @@ type AccountPreferences = {
 type DevicePreferences = { appearance: 'system' | 'light' | 'dark'; language: 'system' | Language }
 
 /** Preferences are not cleared at sign-out. */
-type Preferences = DevicePreferences & { byUserId: Partial<Record<string, AccountPreferences>> }
+export type Preferences = DevicePreferences & {
+  byUserId: Partial<Record<string, AccountPreferences>>
+}
 
 const DEFAULT_ACCOUNT_PREFERENCES: AccountPreferences = {
   areRemindersEnabled: true,
@@ -24,6 +26,7 @@ export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
+    preferencesRestored: (_state, action: PayloadAction<Preferences>) => action.payload,
     preferencesChanged: (state, action: PayloadAction<Partial<DevicePreferences>>) => ({
       ...state,
       ...action.payload,
@@ -42,5 +45,6 @@ export const preferencesSlice = createSlice({
   },
 })
 
-export const { accountPreferencesChanged, preferencesChanged } = preferencesSlice.actions
+export const { accountPreferencesChanged, preferencesChanged, preferencesRestored } =
+  preferencesSlice.actions
 export const { selectAccountPreferences } = preferencesSlice.selectors

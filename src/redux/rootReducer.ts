@@ -2,28 +2,28 @@ import { combineReducers } from '@reduxjs/toolkit'
 import { createMigrate, persistReducer, type MigrationManifest } from 'redux-persist'
 
 import { apiReducer } from '../api/deniedRecords'
-import { offlineCacheTransform } from '../api/offlineCache'
-import type { KeyValueStorage, PlatformServices } from '../platform/PlatformServices'
+import type { KeyValueStorage } from '../platform/PlatformServices'
 import { writeProgressSlice } from '../writes/writeProgress'
 import { connectivitySlice } from './connectivity'
 import { encryptedReducer } from './encrypted'
-import { encryptedMigrations, revocationMigrations, rootMigrations } from './migrations'
+import { encryptedMigrations, getLatestVersion, revocationMigrations } from './migrations'
+import { offlineSlice } from './offline/offlineSlice'
 import { preferencesSlice } from './preferences'
 import { pushSlice } from './push'
 import { revocationsSlice } from './revocations'
 import { sessionSlice } from './session'
+import { storageStatusSlice } from './storage/storageStatus'
 
-/** Stored unencrypted, so none of these may hold health, billing or card data. */
-const PERSISTED_SLICES = ['api', 'preferences']
-
-export function createRootReducer({ encryptedStorage, keyValueStorage }: PlatformServices) {
-  const reducer = combineReducers({
+/** `offline` and `preferences` are stored by storage/createOfflinePersistor.ts. */
+export function createRootReducer(encryptedStorage: KeyValueStorage) {
+  return combineReducers({
     api: apiReducer,
     connectivity: connectivitySlice.reducer,
     encrypted: persistReducer(
       createPersistConfig('encrypted', encryptedStorage, encryptedMigrations),
       encryptedReducer,
     ),
+    offline: offlineSlice.reducer,
     preferences: preferencesSlice.reducer,
     push: pushSlice.reducer,
     // Separate from `encrypted`, which is erased at sign-out.
@@ -32,17 +32,9 @@ export function createRootReducer({ encryptedStorage, keyValueStorage }: Platfor
       revocationsSlice.reducer,
     ),
     session: sessionSlice.reducer,
+    storageStatus: storageStatusSlice.reducer,
     writeProgress: writeProgressSlice.reducer,
   })
-
-  return persistReducer<ReturnType<typeof reducer>>(
-    {
-      ...createPersistConfig('root', keyValueStorage, rootMigrations),
-      transforms: [offlineCacheTransform],
-      whitelist: PERSISTED_SLICES,
-    },
-    reducer,
-  )
 }
 
 function createPersistConfig(key: string, storage: KeyValueStorage, migrations: MigrationManifest) {
@@ -52,6 +44,6 @@ function createPersistConfig(key: string, storage: KeyValueStorage, migrations: 
     storage,
     // After a timeout, redux-persist would overwrite slow storage with the initial state.
     timeout: 0,
-    version: Math.max(1, ...Object.keys(migrations).map(Number)),
+    version: getLatestVersion(migrations),
   }
 }

@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { HttpResponse } from 'msw'
 
+import { emitAppState } from '../testing/emitAppState'
 import { createPage } from '../testing/factories/pages'
-import { createScheduleItem } from '../testing/factories/registrations'
+import { createRegistration } from '../testing/factories/registrations'
 import { mockPendingResponse, mockResponse, mockRoute } from '../testing/mockApi'
 import { renderApp, restartApp } from '../testing/renderApp'
 import { STORED_TOKENS, type TestRuntime } from '../testing/runtime'
@@ -106,12 +107,14 @@ test('sign-out removes reminders and downloaded files', async () => {
 })
 
 test('nothing of the user remains after sign-out, even from a late response', async () => {
-  const schedule = mockPendingResponse('GET /schedule')
   const app = await renderApp()
   await waitFor(() => expect(readStoredText(app)).toMatch(/dana/i))
+  const registrations = mockPendingResponse('GET /registrations')
+  act(() => emitAppState('active'))
+  await waitFor(() => expect(registrations.requests).toHaveLength(1))
 
   await act(() => app.store.dispatch(signOut()))
-  await act(async () => schedule.respond(createPage([createScheduleItem()])))
+  await act(async () => registrations.respond(createPage([createRegistration()])))
   const restartedApp = await restartApp(app)
 
   expect(readStoredText(restartedApp)).not.toMatch(/dana|Power Cycle/i)

@@ -30,9 +30,7 @@ export const { sessionEnded, sessionStarted } = sessionSlice.actions
 
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { apiClient }) => {
-    // A keychain read error counts as no session, so that the launch ends at the sign-in screen.
-    const hasSession = await apiClient.restoreSession().catch(() => false)
-    if (hasSession) dispatch(sessionStarted())
+    if (await apiClient.restoreSession()) dispatch(sessionStarted())
     else await dispatch(eraseSessionData('notStored'))
   }
 }

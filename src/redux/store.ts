@@ -5,24 +5,32 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit'
-import { persistStore, type Persistor } from 'redux-persist'
+import { persistStore } from 'redux-persist'
 
 import { ApiClient } from '../api/ApiClient'
-import { api } from '../api/generated'
+import { api, type SyncPart } from '../api/generated'
 import type { PlatformServices } from '../platform/PlatformServices'
 import { appliedLookupListener } from '../writes/appliedLookups'
 import { busyRetryScheduled, connectivityChanged } from './connectivity'
 import { checkoutStatesListener } from './checkoutStates'
+import { createBatcher } from './offline/createBatcher'
+import { syncParts } from './offline/sync'
 import { offlineRegistrationsListener } from './offlineRegistrations'
 import { lostAccessListener } from './lostAccess'
 import { createRootReducer } from './rootReducer'
 import { endSession, restoreSession } from './session'
+import { createOfflinePersistor } from './storage/createOfflinePersistor'
+import { guardSecureStores } from './storage/guardSecureStores'
+import { createRetryingWriter } from './storage/retries'
+import { storageReadFailed, storageWriteFailed } from './storage/storageStatus'
 
-type ThunkExtra = {
+export type ThunkExtra = {
   apiClient: ApiClient
   services: PlatformServices
   /** Resolves when the current state has been written to storage. */
   flushStorage(): Promise<void>
+  /** Resolves when the next `GET /sync`, which will include `name`, has been applied. */
+  syncPart(name: SyncPart): Promise<void>
 }
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>
@@ -32,20 +40,32 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch }
 
 export type AppRuntime = {
   apiClient: ApiClient
-  persistor: Persistor
+  persistor: { flush(): Promise<void>; pause(): void }
   services: PlatformServices
   store: AppStore
 }
 
 /** Creates the store and its API client, then restores the stored state and session. */
 export function createAppRuntime(services: PlatformServices): AppRuntime {
-  const apiClient = new ApiClient(services, {
-    isOnline: () => store.getState().connectivity.isOnline,
-    onBusy: () => store.dispatch(busyRetryScheduled()),
-    onConnectivityChange: (isOnline) => store.dispatch(connectivityChanged(isOnline)),
-    onSessionExpired: () => store.dispatch(endSession('expired')),
-  })
-  const extraArgument: ThunkExtra = { apiClient, services, flushStorage: () => persistor.flush() }
+  const writeWithRetries = createRetryingWriter(() => store.dispatch(storageWriteFailed()))
+  const { encryptedStorage, tokenStorage } = guardSecureStores(services, writeWithRetries, (name) =>
+    store.dispatch(storageReadFailed(name)),
+  )
+  const apiClient = new ApiClient(
+    { ...services, tokenStorage },
+    {
+      isOnline: () => store.getState().connectivity.isOnline,
+      onBusy: () => store.dispatch(busyRetryScheduled()),
+      onConnectivityChange: (isOnline) => store.dispatch(connectivityChanged(isOnline)),
+      onSessionExpired: () => store.dispatch(endSession('expired')),
+    },
+  )
+  const extraArgument: ThunkExtra = {
+    apiClient,
+    services,
+    flushStorage,
+    syncPart: createBatcher((names) => store.dispatch(syncParts(names))),
+  }
 
   const store: AppStore = configureStore({
     devTools: __DEV__,
@@ -62,9 +82,24 @@ export function createAppRuntime(services: PlatformServices): AppRuntime {
         offlineRegistrationsListener.middleware,
         appliedLookupListener.middleware,
       ),
-    reducer: createRootReducer(services),
+    reducer: createRootReducer(encryptedStorage),
   })
-  const persistor = persistStore(store, null, () => store.dispatch(restoreSession()))
 
-  return { apiClient, persistor, services, store }
+  const offlinePersistor = createOfflinePersistor(store, services.keyValueStorage, writeWithRetries)
+  const offlineRestoration = offlinePersistor.restore()
+  const encryptedPersistor = persistStore(store, null, async () => {
+    await offlineRestoration
+    store.dispatch(restoreSession())
+  })
+
+  async function flushStorage(): Promise<void> {
+    await Promise.all([encryptedPersistor.flush(), offlinePersistor.flush()])
+  }
+
+  function pauseStorage(): void {
+    encryptedPersistor.pause()
+    offlinePersistor.pause()
+  }
+
+  return { apiClient, persistor: { flush: flushStorage, pause: pauseStorage }, services, store }
 }

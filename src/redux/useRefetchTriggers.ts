@@ -22,6 +22,8 @@ export function useRefetchTriggers(): void {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) => {
       dispatch(status === 'active' ? onFocus() : onFocusLost())
+      // The system can end a suspended app before a throttled save.
+      if (status !== 'active') dispatch((_dispatch, _getState, { flushStorage }) => flushStorage())
     })
     return () => subscription.remove()
   }, [dispatch])

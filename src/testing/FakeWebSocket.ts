@@ -31,6 +31,7 @@ export class FakeWebSocket {
       data: JSON.stringify({
         notification: null,
         shouldAlert: false,
+        refetchWindowSeconds: 0,
         lastNotificationAgeSeconds: null,
         ...message,
       }),

@@ -5,7 +5,6 @@ import { createEventChannel } from '../platform/createEventChannel'
 import type {
   AuthBrowserResult,
   DateTimePickerProps,
-  KeyValueStorage,
   NotificationPress,
   PermissionStatus,
   PickedFile,
@@ -77,15 +76,17 @@ export function createPickedFile(overrides: Partial<PickedFile> = {}): PickedFil
   }
 }
 
-export function createFakeStorage(): KeyValueStorage & { items: Map<string, string> } {
+export function createFakeStorage() {
   const items = new Map<string, string>()
   return {
     items,
-    getItem: async (key) => items.get(key) ?? null,
-    async setItem(key, value) {
+    getAllKeys: async () => [...items.keys()],
+    reset: async () => items.clear(),
+    getItem: async (key: string) => items.get(key) ?? null,
+    async setItem(key: string, value: string) {
       items.set(key, value)
     },
-    async removeItem(key) {
+    async removeItem(key: string) {
       items.delete(key)
     },
   }

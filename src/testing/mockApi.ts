@@ -5,6 +5,7 @@ import type { ErrorResponse } from '../api/generated'
 import { createBalance } from './factories/billing'
 import { createPage } from './factories/pages'
 import { createMe } from './factories/users'
+import { respondToSync } from './mockSync'
 
 const API_URL = 'https://api.fieldhouse.test'
 
@@ -42,13 +43,13 @@ beforeEach(() => {
   mockServer.resetHandlers()
   mockResponse('GET /healthz', {})
   mockResponse('POST /auth/revoke')
+  mockSync()
   mockResponse('GET /me', createMe())
   mockResponse('GET /household/safety-alerts', {
     childrenWithoutPhone: [],
     unacknowledgedSummaries: [],
   })
   mockResponse('GET /registrations', createPage([]))
-  mockResponse('GET /schedule', createPage([]))
   mockResponse('GET /balance', createBalance())
   mockResponse('GET /autopay', { dues: null, purchases: [] })
   mockResponse('GET /statements', [])
@@ -81,6 +82,11 @@ export function mockRoute(route: Route, respond: Responder): RecordedRequest[] {
     }),
   )
   return requests
+}
+
+/** Answers `GET /sync` from the mocks of each part's own route, as it does by default. */
+export function mockSync(): RecordedRequest[] {
+  return mockRoute('GET /sync', respondToSync)
 }
 
 export function mockResponse(route: Route, body: JsonBodyType = null): RecordedRequest[] {

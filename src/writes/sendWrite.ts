@@ -28,7 +28,7 @@ export function sendWrite(
     )
       .unwrap()
       .then((result): Progress => ({ status: 'applied', result }), classifyError)
-    dispatch(requestEnded({ key, progress }))
+    dispatch(requestEnded({ key, progress, endedAt: Date.now() }))
   }
 }
 

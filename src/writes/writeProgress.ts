@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { ApiError } from '../api/errors'
 import { api, type OutcomeResponse } from '../api/generated'
 import { sessionEnded } from '../redux/session'
+import type { RootState } from '../redux/store'
 import { writeReported, writeStarted } from './pendingWrites'
 
 export type Outcome = { status: 'applied'; result: unknown } | { status: 'failed'; error: ApiError }
@@ -10,21 +11,28 @@ export type Outcome = { status: 'applied'; result: unknown } | { status: 'failed
 /** `checking`: the request got no answer, and its key is being looked up. */
 export type Progress = Outcome | { status: 'sending' | 'checking' }
 
+type RequestEnd = { key: string; progress: Progress; endedAt: number }
+
 type WriteProgressState = {
   /** A pending write without an entry was sent before a restart. */
   byKey: Record<string, Progress | undefined>
   /** The forms on screen, which report their own outcomes. */
   openFormIds: string[]
+  /** When the latest request ended, in milliseconds since the epoch. */
+  lastEndedAt: number
 }
 
-const initialState: WriteProgressState = { byKey: {}, openFormIds: [] }
+const RECENT_WRITE_MS = 3_000
+
+const initialState: WriteProgressState = { byKey: {}, openFormIds: [], lastEndedAt: 0 }
 
 /** Not stored, because a result can hold billing or health data. */
 export const writeProgressSlice = createSlice({
   name: 'writeProgress',
   initialState,
   reducers: {
-    requestEnded(state, { payload }: PayloadAction<{ key: string; progress: Progress }>) {
+    requestEnded(state, { payload }: PayloadAction<RequestEnd>) {
+      state.lastEndedAt = payload.endedAt
       if (payload.key in state.byKey) state.byKey[payload.key] = payload.progress
     },
     formOpened(state, { payload: formId }: PayloadAction<string>) {
@@ -51,6 +59,12 @@ export const writeProgressSlice = createSlice({
 })
 
 export const { formClosed, formOpened, requestEnded } = writeProgressSlice.actions
+
+/** Whether a write is in flight or has just ended, so that a notification of it can still arrive. */
+export function selectHasRecentWrite({ writeProgress }: RootState): boolean {
+  const isSending = Object.values(writeProgress.byKey).some((item) => item?.status === 'sending')
+  return isSending || Math.abs(Date.now() - writeProgress.lastEndedAt) < RECENT_WRITE_MS
+}
 
 export function isOutcome(progress: Progress | undefined): progress is Outcome {
   return progress?.status === 'applied' || progress?.status === 'failed'

@@ -18,8 +18,13 @@ from fieldhouse.billing.models import (
     RefundStatus,
 )
 from fieldhouse.billing.notifications import describe_failure
-from fieldhouse.billing.queries import get_payment
-from fieldhouse.billing.schemas.invoices import InvoiceLineResponse, InvoiceResponse, InvoiceSummary
+from fieldhouse.billing.queries import calculate_balance, get_payment, match_visible_invoices
+from fieldhouse.billing.schemas.invoices import (
+    BalanceResponse,
+    InvoiceLineResponse,
+    InvoiceResponse,
+    InvoiceSummary,
+)
 from fieldhouse.billing.schemas.payments import (
     PaymentAllocationResponse,
     PaymentResponse,
@@ -110,3 +115,12 @@ async def load_payment_response(
 ) -> PaymentResponse:
     payment = await get_payment(session, principal, payment_id)
     return build_payment_response(payment, await load_invoice_mask(session, principal))
+
+
+async def load_balance_response(session: AsyncSession, principal: Principal) -> BalanceResponse:
+    balance = await calculate_balance(session, match_visible_invoices(principal))
+    mask = await load_invoice_mask(session, principal)
+    return BalanceResponse(
+        balance_cents=balance.balance_cents,
+        open_invoices=[build_invoice_summary(invoice, mask) for invoice in balance.open_invoices],
+    )

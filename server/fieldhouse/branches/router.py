@@ -5,11 +5,12 @@ from fastapi import APIRouter, Query
 from sqlalchemy import select
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.branches.models import Branch, BranchUpdate
+from fieldhouse.branches.models import Branch
+from fieldhouse.branches.responses import load_update_page
 from fieldhouse.branches.schemas import BranchResponse, BranchUpdateResponse
-from fieldhouse.branches.updates import get_posted_update, select_posted_updates
+from fieldhouse.branches.updates import get_posted_update
 from fieldhouse.core.dependencies import DatabaseSession
-from fieldhouse.core.pagination import Page, PageQuery, fetch_page
+from fieldhouse.core.pagination import Page, PageQuery
 
 public_router = APIRouter()
 router = APIRouter()
@@ -26,14 +27,7 @@ async def list_branch_updates(
     query: Annotated[PageQuery, Query()], principal: CurrentPrincipal, session: DatabaseSession
 ) -> Page[BranchUpdateResponse]:
     """List the updates of the caller's home branch, newest first."""
-    page = await fetch_page(
-        session,
-        select_posted_updates().where(BranchUpdate.branch_id == principal.home_branch_id),
-        query=query,
-        sort_key=(BranchUpdate.posted_at, BranchUpdate.id),
-        descending=True,
-    )
-    return Page[BranchUpdateResponse](items=page.entities, next_cursor=page.next_cursor)
+    return await load_update_page(session, principal, query)
 
 
 @router.get("/updates/{id}", tags=["updates"])

@@ -1,5 +1,6 @@
 from collections import defaultdict
 from collections.abc import Sequence
+from datetime import timedelta
 
 from sqlalchemy import func, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
@@ -8,11 +9,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.closures.models import Closure
+from fieldhouse.closures.queries import SELECT_CLOSURES
 from fieldhouse.closures.schemas import AffectedSession, ClosureResponse
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import match_any_id
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.states import RegistrationState
+
+NOTICE_PERIOD = timedelta(days=7)
 
 _SELECT_AFFECTED_SESSIONS = (
     select(
@@ -70,4 +75,18 @@ async def load_closure_responses(
             affected_sessions=sessions_by_closure_id[closure.id],
         )
         for closure in closures
+    ]
+
+
+async def load_upcoming_closures(
+    session: AsyncSession, principal: Principal
+) -> list[ClosureResponse]:
+    now = get_current_time()
+    closures = await session.scalars(
+        SELECT_CLOSURES.where(Closure.ends_at > now, Closure.starts_at < now + NOTICE_PERIOD)
+    )
+    return [
+        closure
+        for closure in await load_closure_responses(session, principal, closures.all())
+        if closure.branch.id == principal.home_branch_id or closure.affected_sessions
     ]

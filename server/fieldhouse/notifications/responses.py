@@ -1,14 +1,19 @@
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.notifications.events import EventType, UserEvent
-from fieldhouse.notifications.models import Notification
-from fieldhouse.notifications.preferences import get_preferences
+from fieldhouse.core.database import match_any_id
+from fieldhouse.notifications.events import UserEvent
+from fieldhouse.notifications.models import Notification, NotificationPreference
 from fieldhouse.notifications.schemas import LiveMessage
-from fieldhouse.notifications.types import CATEGORY_BY_TYPE, SAFETY_TYPES
+from fieldhouse.notifications.types import CATEGORY_BY_TYPE, SAFETY_TYPES, NotificationCategory
+
+# The phones of one API process then send about 10 requests a second.
+REFETCH_SECONDS_PER_USER = 0.1
+MAX_REFETCH_WINDOW_SECONDS = 300
 
 
 async def build_ready_message(session: AsyncSession, *, user_id: UUID) -> LiveMessage:
@@ -19,19 +24,58 @@ async def build_ready_message(session: AsyncSession, *, user_id: UUID) -> LiveMe
     return LiveMessage(type="ready", last_notification_age_seconds=age_seconds)
 
 
-async def build_live_message(session: AsyncSession, event: UserEvent) -> LiveMessage:
-    if event.type is EventType.NOTIFICATIONS_READ:
-        return LiveMessage(type="notifications_read")
-    if event.type is EventType.ROSTER_CHANGED:
-        return LiveMessage(type="roster_changed", session_id=event.occurrence_id)
-    if event.type is EventType.SAFETY_SHEETS_CHANGED:
-        return LiveMessage(type="safety_sheets_changed", session_id=event.occurrence_id)
-    notification = await session.get_one(Notification, event.notification_id)
-    preferences = await get_preferences(session, user_id=event.user_id)
-    preference = preferences[CATEGORY_BY_TYPE[notification.type]]
-    is_enabled = preference.is_alert_enabled or notification.type in SAFETY_TYPES
-    return LiveMessage(
-        type="notification_created",
-        notification=notification,
-        should_alert=is_enabled and notification.read_at is None,
+async def build_live_messages(
+    session: AsyncSession, events: Sequence[UserEvent]
+) -> list[tuple[UUID, LiveMessage]]:
+    """Return each event's user id and message, in at most one statement.
+
+    An event whose notification has since been deleted has no message.
+    """
+    notification_ids = [event.notification_id for event in events if event.notification_id]
+    notification_messages = await _build_notification_messages(session, notification_ids)
+    messages = []
+    for event in events:
+        if event.notification_id is None:
+            message = LiveMessage(type=event.type.value, session_id=event.occurrence_id)
+            messages.append((event.user_id, message))
+        elif event.notification_id in notification_messages:
+            messages.append((event.user_id, notification_messages[event.notification_id]))
+    return messages
+
+
+async def _build_notification_messages(
+    session: AsyncSession, notification_ids: Sequence[UUID]
+) -> dict[UUID, LiveMessage]:
+    if not notification_ids:
+        return {}
+    muted_categories = (
+        select(func.array_agg(NotificationPreference.category))
+        .where(
+            NotificationPreference.user_id == Notification.user_id,
+            ~NotificationPreference.is_alert_enabled,
+        )
+        .scalar_subquery()
     )
+    result = await session.execute(
+        select(Notification, muted_categories).where(match_any_id(Notification.id, "ids")),
+        {"ids": notification_ids},
+    )
+    rows = result.all()
+    user_count = len({notification.user_id for notification, _ in rows})
+    window_seconds = min((user_count - 1) * REFETCH_SECONDS_PER_USER, MAX_REFETCH_WINDOW_SECONDS)
+    return {
+        notification.id: LiveMessage(
+            type="notification_created",
+            notification=notification,
+            should_alert=_should_alert(notification, categories or []),
+            refetch_window_seconds=window_seconds,
+        )
+        for notification, categories in rows
+    }
+
+
+def _should_alert(
+    notification: Notification, muted_categories: Collection[NotificationCategory]
+) -> bool:
+    is_muted = CATEGORY_BY_TYPE[notification.type] in muted_categories
+    return notification.read_at is None and (not is_muted or notification.type in SAFETY_TYPES)

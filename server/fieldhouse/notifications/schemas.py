@@ -54,6 +54,8 @@ class LiveMessage(ResponseModel):
     notification: NotificationResponse | None = None
     # Whether `notification` is unread and the user's toggles allow a device alert for it.
     should_alert: bool = False
+    # The client spreads its refetch over this time, which grows with the number notified at once.
+    refetch_window_seconds: float = 0
     # Set on `ready`, so that a client can tell whether it missed a notification. An age, unlike a
     # timestamp, does not depend on the client's clock.
     last_notification_age_seconds: float | None = None

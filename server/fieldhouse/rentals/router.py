@@ -81,7 +81,7 @@ async def get_rental_quote(
     return RentalQuote.model_validate(calculate_quote(terms, **dict(selection)))
 
 
-@router.post("/rentals", status_code=201, tags=["registrations"])
+@router.post("/rentals", status_code=201, tags=["registrations", "billing", "notifications"])
 @register_result_loader(load_registration_response)
 async def create_rental(
     body: RentalCreate,

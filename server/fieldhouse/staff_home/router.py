@@ -2,9 +2,8 @@ from fastapi import APIRouter
 
 from fieldhouse.auth.dependencies import StaffOrVolunteerPrincipal
 from fieldhouse.core.dependencies import DatabaseSession
-from fieldhouse.incidents.queries import count_unresolved_incidents
+from fieldhouse.staff_home.responses import load_staff_counts
 from fieldhouse.staff_home.schemas import StaffCountsResponse
-from fieldhouse.staff_tasks.queries import count_open_tasks
 
 router = APIRouter()
 
@@ -13,9 +12,4 @@ router = APIRouter()
 async def get_staff_counts(
     principal: StaffOrVolunteerPrincipal, session: DatabaseSession
 ) -> StaffCountsResponse:
-    open_task_count, overdue_task_count = await count_open_tasks(session, principal)
-    return StaffCountsResponse(
-        unresolved_incident_count=await count_unresolved_incidents(session, principal),
-        open_task_count=open_task_count,
-        overdue_task_count=overdue_task_count,
-    )
+    return await load_staff_counts(session, principal)

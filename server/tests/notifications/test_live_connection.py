@@ -21,6 +21,7 @@ from fieldhouse.auth.revocation import revoke_credentials
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.main import create_app
 from fieldhouse.notifications.events import APPLICATION_NAME
+from fieldhouse.notifications.responses import REFETCH_SECONDS_PER_USER
 from fieldhouse.notifications.routers import live
 from tests.support.attendance import build_mark, sync_marks
 from tests.support.checkout import put_health
@@ -166,6 +167,42 @@ async def test_open_socket_holds_no_pool_connection(websocket, second_app, sessi
     await receive_message(websocket)
 
     assert second_app.state.engine.pool.checkedout() == 0
+
+
+async def test_forwarding_a_notification_takes_no_pool_connection(
+    websocket, second_app, session, head
+):
+    checkouts = []
+    event.listen(second_app.state.engine.sync_engine, "checkout", lambda *args: checkouts.append(1))
+
+    await commit_notification(session, head)
+    await receive_message(websocket)
+
+    assert checkouts == []
+
+
+async def test_notification_of_one_user_has_no_refetch_window(websocket, session, head):
+    await commit_notification(session, head)
+
+    assert (await receive_message(websocket))["refetchWindowSeconds"] == 0
+
+
+async def test_refetch_window_grows_with_the_users_notified_together(
+    websocket, connect_user, session, head, spouse
+):
+    await connect_user(spouse)
+    await create_notification(session, spouse)
+
+    await commit_notification(session, head)
+
+    assert (await receive_message(websocket))["refetchWindowSeconds"] == REFETCH_SECONDS_PER_USER
+
+
+async def test_notification_deleted_before_forwarding_is_skipped(websocket, session, head):
+    await session.delete(await create_notification(session, head, title="Deleted"))
+    await commit_notification(session, head, "Kept")
+
+    assert await receive_title(websocket) == "Kept"
 
 
 @pytest.mark.parametrize("message", ["", "not-a-token", b"binary"])

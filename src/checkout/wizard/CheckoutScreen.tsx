@@ -3,9 +3,9 @@ import { skipToken } from '@reduxjs/toolkit/query'
 import { useEffect } from 'react'
 
 import { api, useListEligibilityQuery } from '../../api/generated'
-import { infiniteApi } from '../../api/infiniteEndpoints'
 import type { ScreenProps } from '../../navigation/params'
 import { useAppDispatch } from '../../redux/hooks'
+import { useOfflineEntry } from '../../redux/offline/useSyncedPart'
 import { useCheckoutQuery } from '../useCheckoutQuery'
 import { CheckoutConfirmation } from './CheckoutConfirmation'
 import { CheckoutEnded } from './CheckoutEnded'
@@ -30,10 +30,10 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {
       navigation.dispatch(CommonActions.setParams({ registrationId: firstItemId }))
   }, [firstItemId, isNamedItem, navigation])
 
-  // Refetches the catalog once, on unmount, because the wizard covers it until then.
+  // Refetches the other screens' data once, on unmount, because the wizard covers them until then.
   useEffect(
     () => () => {
-      dispatch(api.util.invalidateTags(['catalog']))
+      dispatch(api.util.invalidateTags(['billing', 'catalog', 'notifications', 'registrations']))
     },
     [dispatch],
   )
@@ -55,10 +55,8 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {
 
 /** Loads a stored draft's or offer's first step in parallel with its checkout. */
 function usePrefetchFirstStep(registrationId: string): void {
-  const { data } = infiniteApi.endpoints.registrationPages.useInfiniteQueryState({
-    period: 'upcoming',
-  })
-  const stored = data?.pages.flatMap(({ items }) => items).find(({ id }) => id === registrationId)
+  const { data: registrations } = useOfflineEntry('upcomingRegistrations')
+  const stored = registrations?.find(({ id }) => id === registrationId)
   const hasPicker = stored?.canAcceptOffer || (stored?.status === 'draft' && !stored.group)
   const reference = hasPicker ? stored : undefined
   useOfferingQuery(reference)

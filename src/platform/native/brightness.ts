@@ -2,7 +2,7 @@ import { getBrightnessLevel, setBrightnessLevel } from '@adrianso/react-native-d
 import { AppState } from 'react-native'
 
 import type { Brightness } from '../PlatformServices'
-import { createTaskQueue } from './createTaskQueue'
+import { createTaskQueue } from '../createTaskQueue'
 
 export function createBrightness(): Brightness {
   const enqueueTask = createTaskQueue()

@@ -1,7 +1,7 @@
 import { Dirs, FileSystem } from 'react-native-file-access'
 
 import type { DraftFiles, PickedFile } from '../PlatformServices'
-import { createTaskQueue } from './createTaskQueue'
+import { createTaskQueue } from '../createTaskQueue'
 import { buildPickedFile, ensureDirectory } from './userFiles'
 
 // AppDelegate.swift excludes this directory from backups.

@@ -1,7 +1,7 @@
 import { bytesToHex, randomBytes } from '@noble/hashes/utils'
 import { createMMKV, deleteMMKV } from 'react-native-mmkv'
 
-import type { KeyValueStorage } from '../PlatformServices'
+import type { EncryptedStorage } from '../PlatformServices'
 import type { Keychain } from './keychain'
 import { memoizeAsync } from './memoizeAsync'
 
@@ -10,7 +10,7 @@ const KEY_SERVICE = 'org.fieldhouse.app.encryption-key'
 // In hexadecimal this fills the 32 characters that MMKV accepts as an AES-256 key.
 const KEY_BYTE_COUNT = 16
 
-export function createEncryptedStorage(keychain: Keychain): KeyValueStorage {
+export function createEncryptedStorage(keychain: Keychain): EncryptedStorage {
   const openStore = memoizeAsync(async () => {
     const encryptionKey = (await keychain.getSecret(KEY_SERVICE)) ?? (await createKey(keychain))
     return createMMKV({ id: STORE_ID, encryptionKey, encryptionType: 'AES-256' })
@@ -29,6 +29,8 @@ export function createEncryptedStorage(keychain: Keychain): KeyValueStorage {
       const store = await openStore()
       store.remove(key)
     },
+    // The next call finds no key, so it deletes the file.
+    reset: () => keychain.removeSecret(KEY_SERVICE),
   }
 }
 

@@ -8,7 +8,7 @@ import notifee, {
 } from 'react-native-notify-kit'
 
 import type { PushMessage, Reminder } from '../PlatformServices'
-import { createTaskQueue } from './createTaskQueue'
+import { createTaskQueue } from '../createTaskQueue'
 
 const ANDROID_CHANNEL = {
   id: 'default',

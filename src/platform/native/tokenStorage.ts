@@ -6,8 +6,7 @@ const SERVICE = 'org.fieldhouse.app.tokens'
 export function createTokenStorage(keychain: Keychain): TokenStorage {
   return {
     async getTokens() {
-      // Android cannot decrypt the entry after a keystore reset. Signing in again replaces it.
-      const json = await keychain.getSecret(SERVICE).catch(() => null)
+      const json = await keychain.getSecret(SERVICE)
       return json === null ? null : JSON.parse(json)
     },
     setTokens: (tokens) => keychain.setSecret(SERVICE, JSON.stringify(tokens)),

@@ -7,6 +7,7 @@ import {
   type RosterResponse,
   type SessionResponse,
 } from '../../api/generated'
+import { profileLoaded } from '../offline/offlineSlice'
 
 export type StoredRoster = Omit<RosterResponse, 'attendance'> & { fetchedAt: number }
 
@@ -22,7 +23,7 @@ const initialState: RostersState = { bySessionId: {}, records: {} }
 /** A link can open a roster that the session list does not include. */
 const UNLISTED_RETENTION_MS = 60 * 60_000
 
-const { getMe, getRoster, listSessions, submitRoster, syncMarks } = api.endpoints
+const { getRoster, listSessions, submitRoster, syncMarks } = api.endpoints
 
 /** The offline copies of the session list, the rosters and their synced attendance. */
 export const rostersReducer = createReducer(initialState, (builder) =>
@@ -59,7 +60,7 @@ export const rostersReducer = createReducer(initialState, (builder) =>
       const roster = state.bySessionId[session.id]
       if (roster) roster.session = session
     })
-    .addMatcher(getMe.matchFulfilled, (state, { payload: me }) =>
+    .addMatcher(profileLoaded.match, (state, { payload: me }) =>
       me.features.includes('attendance') ? state : initialState,
     ),
 )

@@ -7,6 +7,7 @@ import {
   type SafetySheetResponse,
   type SafetySheetSetResponse,
 } from '../../api/generated'
+import { profileLoaded } from '../offline/offlineSlice'
 import type { AppThunk } from '../store'
 
 type StoredSheetSet = SafetySheetSetResponse & { sessionId: string; fetchedAt: number }
@@ -16,7 +17,7 @@ const initialState: StoredSheetSet[] = []
 // The API cache must not hold a second copy after this slice has erased its own.
 api.enhanceEndpoints({ endpoints: { getSafetySheets: { keepUnusedDataFor: 0 } } })
 
-const { getMe, getRoster, getSafetySheets, listPickupAdults, listSessions, logDose } = api.endpoints
+const { getRoster, getSafetySheets, listPickupAdults, listSessions, logDose } = api.endpoints
 
 /** Keeps a session's sheets until they expire or the user loses the assignment or the role. */
 export const safetySheetsSlice = createSlice({
@@ -62,7 +63,7 @@ export const safetySheetsSlice = createSlice({
       .addMatcher(listSessions.matchRejected, (sheetSets, { payload: error }) =>
         isDenial(error) ? initialState : sheetSets,
       )
-      .addMatcher(getMe.matchFulfilled, (sheetSets, { payload: me }) =>
+      .addMatcher(profileLoaded.match, (sheetSets, { payload: me }) =>
         me.features.includes('attendance') ? sheetSets : initialState,
       ),
 })

@@ -10,6 +10,7 @@ import {
 import { createBranchUpdate } from '../../testing/factories/updates'
 import { createMe } from '../../testing/factories/users'
 import { mockPendingResponse, mockResponse, mockRoute } from '../../testing/mockApi'
+import { mockSchedule } from '../../testing/mockSchedule'
 import { renderApp } from '../../testing/renderApp'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { HomeScreen } from './HomeScreen'
@@ -17,7 +18,7 @@ import { HomeScreen } from './HomeScreen'
 test('shows the next three schedule items', async () => {
   const titles = ['Yoga 1', 'Yoga 2', 'Yoga 3', 'Yoga 4']
   const items = titles.map((title) => createScheduleItem({ title, sessionId: title }))
-  mockResponse('GET /schedule', createPage(items))
+  mockSchedule(items)
 
   await renderWithProviders(<HomeScreen />)
 
@@ -26,7 +27,7 @@ test('shows the next three schedule items', async () => {
 
 test('leaves out an item that has ended', async () => {
   const endedItem = createScheduleItem({ endsAt: '2020-01-01T10:00:00Z' })
-  mockResponse('GET /schedule', createPage([endedItem]))
+  mockSchedule([endedItem])
 
   await renderWithProviders(<HomeScreen />)
 
@@ -34,7 +35,7 @@ test('leaves out an item that has ended', async () => {
 })
 
 test('shows a skeleton while the schedule loads', async () => {
-  mockPendingResponse('GET /schedule')
+  mockPendingResponse('GET /registrations')
 
   await renderWithProviders(<HomeScreen />)
 
@@ -42,7 +43,7 @@ test('shows a skeleton while the schedule loads', async () => {
 })
 
 test('offers Retry when the schedule fails to load', async () => {
-  mockRoute('GET /schedule', () => new Response(null, { status: 500 }))
+  mockRoute('GET /registrations', () => new Response(null, { status: 500 }))
 
   await renderWithProviders(<HomeScreen />)
 
@@ -132,12 +133,10 @@ describe('second floating card', () => {
 
   test('offers the tickets an hour before the event although a balance is due', async () => {
     const startsAt = new Date(Date.now() + 3_600_000).toISOString()
-    const registrations = mockPendingResponse('GET /registrations')
+    mockResponse('GET /registrations', createPage([createEventRegistration({ startsAt })]))
     mockResponse('GET /balance', createBalance([createInvoice()]))
-    await renderWithProviders(<HomeScreen />)
-    await screen.findByText('$45.00')
 
-    registrations.respond(createPage([createEventRegistration({ startsAt })]))
+    await renderWithProviders(<HomeScreen />)
 
     expect(await screen.findByText('2 upcoming')).toBeOnTheScreen()
   })

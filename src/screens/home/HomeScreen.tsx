@@ -2,19 +2,15 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import {
-  api,
-  useGetBalanceQuery,
-  useGetMeQuery,
-  useGetUnreadCountQuery,
-  useListClosuresQuery,
-} from '../../api/generated'
+import { api } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
-import { useLatestUpdates, useRegistrations, useSchedule } from '../../api/storedQueries'
+import { useRegistrations, useSchedule } from '../../api/storedQueries'
 import { Logo } from '../../assets/artwork/Logo'
 import { Header, IconButton, OfflineBanner, Screen, Text } from '../../components'
 import { useIsOnline } from '../../redux/connectivity'
 import { useAppDispatch } from '../../redux/hooks'
+import { refetchParts } from '../../redux/offline/sync'
+import { useSyncedPart } from '../../redux/offline/useSyncedPart'
 import { radii, spacing, useStyles, type Theme } from '../../theme'
 import { ActionNotices } from './ActionNotices'
 import { ClosureNotice } from './ClosureNotice'
@@ -34,22 +30,16 @@ export function HomeScreen() {
   const dispatch = useAppDispatch()
   const { features, firstName } = useMe()
   const hasStaffTools = features.includes('attendance')
-  const profile = useGetMeQuery()
-  const balance = useGetBalanceQuery()
+  const balance = useSyncedPart('balance')
   const schedule = useSchedule()
   const registrations = useRegistrations('upcoming')
-  const unread = useGetUnreadCountQuery()
-  const updates = useLatestUpdates()
-  const closures = useListClosuresQuery()
-  const unreadCount = unread.data?.unreadCount ?? 0
+  const updates = useSyncedPart('latestUpdates')
+  const closures = useSyncedPart('closures')
+  const unreadCount = useSyncedPart('unreadCount').data ?? 0
 
   function refetchQueries() {
-    dispatch(api.util.invalidateTags(['sessions', 'tasks']))
-    return Promise.all(
-      [profile, balance, schedule, registrations, unread, updates, closures].map((query) =>
-        query.refetch(),
-      ),
-    )
+    dispatch(api.util.invalidateTags(['sessions']))
+    return dispatch(refetchParts())
   }
 
   return (

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import type { ListBranchUpdatesApiResponse } from '../../api/generated'
+import type { BranchUpdateResponse } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { BranchUpdateRow, ListSkeleton, SectionHeader, type QueryResult } from '../../components'
 import { SectionFallback } from './SectionFallback'
 
-type Props = { query: QueryResult<ListBranchUpdatesApiResponse> }
+type Props = { query: QueryResult<BranchUpdateResponse[]> }
 
 export function LatestUpdates({ query }: Props) {
   const { t } = useTranslation(['home', 'common'])
   const navigation = useNavigation()
   const { homeBranch } = useMe()
-  const updates = query.currentData?.items
+  const updates = query.currentData
 
   if (updates?.length === 0) return null
   return (

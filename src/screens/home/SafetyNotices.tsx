@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { useGetSafetyAlertsQuery } from '../../api/generated'
-import { useMe } from '../../api/MeContext'
 import { Notice } from '../../components'
+import { useSyncedPart } from '../../redux/offline/useSyncedPart'
 import { MissingPhoneNotice } from '../../safety/MissingPhoneNotice'
 
 /** Incident summaries to acknowledge, and registered children with no adult's phone on file. */
 export function SafetyNotices() {
   const { t } = useTranslation('incidents')
   const navigation = useNavigation()
-  const hasDependents = useMe().householdMembers.length > 1
-  const { currentData: alerts } = useGetSafetyAlertsQuery(undefined, { skip: !hasDependents })
+  const { data: alerts } = useSyncedPart('safetyAlerts')
   if (!alerts) return null
 
   const childNames = alerts.childrenWithoutPhone.map(({ firstName }) => firstName)

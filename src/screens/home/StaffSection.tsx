@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
-import { useGetStaffCountsQuery, type SessionResponse } from '../../api/generated'
+import type { SessionResponse } from '../../api/generated'
 import { ListSkeleton, Notice, SectionHeader, useNow } from '../../components'
 import { getPeriod, hasEnded } from '../../redux/attendance/sessionPeriods'
 import { useStaffSessions } from '../../redux/attendance/useStaffSessions'
+import { useSyncedPart } from '../../redux/offline/useSyncedPart'
 import { spacing } from '../../theme'
 import { SectionFallback } from './SectionFallback'
 import { ShiftCard } from './ShiftCard'
@@ -23,7 +24,7 @@ export function StaffSection({ style }: Props) {
   const navigation = useNavigation()
   const now = useNow(CLOCK_INTERVAL_MS)
   const query = useStaffSessions()
-  const { data: counts } = useGetStaffCountsQuery()
+  const { data: counts } = useSyncedPart('staffCounts')
   const sessions = query.currentData?.filter(
     (session) => session.isAssigned && getPeriod(session) === 'today',
   )

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { getErrorMessage } from '../../api/errors'
-import { useGetUnreadCountQuery } from '../../api/generated'
 import { Button, Row, Text, useOfflineReason, useSnackbar } from '../../components'
+import { useSyncedPart } from '../../redux/offline/useSyncedPart'
 import { spacing } from '../../theme'
 import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 
@@ -11,7 +11,7 @@ export function UnreadSummary() {
   const { t } = useTranslation(['notifications', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
-  const unreadCount = useGetUnreadCountQuery().data?.unreadCount ?? 0
+  const unreadCount = useSyncedPart('unreadCount').data ?? 0
   const write = useIdempotentWrite('markAllNotificationsRead', {
     onSuccess: () => showSnackbar(t('allRead')),
     onError(error) {

@@ -7,6 +7,7 @@ function openConnection() {
     getAccessToken: jest.fn(() => 'access-1'),
     onMessage: jest.fn(),
     onNotificationMissed: jest.fn(),
+    onReconnected: jest.fn(),
     onTokenRejected: jest.fn(),
   }
   return { ...options, closeConnection: openLiveConnection(options) }

@@ -6,6 +6,8 @@ type Options = {
   onMessage(message: LiveMessage): void
   /** Called after connecting, when a notification may have been created while disconnected. */
   onNotificationMissed(): void
+  /** Called after each connection but the first. The read state may have changed meanwhile. */
+  onReconnected(): void
   /** Called when the server rejects the access token. It must be renewed for the next attempt. */
   onTokenRejected(): void
 }
@@ -27,6 +29,7 @@ export function openLiveConnection(options: Options): () => void {
 
   function handleMessage(message: LiveMessage) {
     if (hasNotificationSince(message, syncedAt - SYNC_MARGIN_MS)) options.onNotificationMissed()
+    else if (retryCount > 0) options.onReconnected()
     syncedAt = Date.now()
     retryCount = 0
     options.onMessage(message)

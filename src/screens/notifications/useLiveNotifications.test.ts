@@ -1,66 +1,118 @@
 import { act, waitFor } from '@testing-library/react-native'
 
-import { useGetUnreadCountQuery } from '../../api/generated'
+import { api } from '../../api/generated'
 import { useSchedule } from '../../api/storedQueries'
+import { useSyncedPart } from '../../redux/offline/useSyncedPart'
 import { signOut } from '../../redux/session'
+import type { AppStore } from '../../redux/store'
 import { emitAppState } from '../../testing/emitAppState'
 import { createNotification } from '../../testing/factories/notifications'
 import { createPage } from '../../testing/factories/pages'
 import { FakeWebSocket } from '../../testing/FakeWebSocket'
-import { mockPendingResponse, mockErrorResponse, mockResponse } from '../../testing/mockApi'
+import {
+  mockPendingResponse,
+  mockErrorResponse,
+  mockResponse,
+  mockSync,
+} from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 import { renderSessionHook } from '../../testing/renderSessionHook'
+import { requestEnded } from '../../writes/writeProgress'
 import { useLiveNotifications } from './useLiveNotifications'
 
-const notification = createNotification()
+const notification = createNotification({ target: 'registrations/registration-1' })
+const readNotification = { ...notification, readAt: notification.createdAt }
+
+/** A part that was invalidated earlier is requested with the profile or before it. */
+async function syncProfile(store: AppStore) {
+  const { receivedAt } = store.getState().offline
+  await act(async () => store.dispatch(api.util.invalidateTags(['me'])))
+  await waitFor(() => expect(store.getState().offline.receivedAt.me).not.toBe(receivedAt.me))
+}
 
 function useLiveQueries() {
   useSchedule()
-  useGetUnreadCountQuery()
+  useSyncedPart('unreadCount')
   useLiveNotifications()
 }
 
-test.each([
-  { type: 'notification_created', notification },
-  { type: 'ready', lastNotificationAgeSeconds: 1 },
-] as const)('a $type message about a new notification refetches the schedule', async (message) => {
-  const requests = mockResponse('GET /schedule', createPage([]))
-  await renderSessionHook(useLiveQueries)
+/** Renders the queries, and returns a function that lists the parts of each later sync. */
+async function renderLiveQueries() {
+  const app = await renderSessionHook(useLiveQueries)
+  await waitFor(() => expect(app.store.getState().offline.entries.unreadCount).toBeDefined())
+  const requests = mockSync()
+  const listSyncedParts = () => requests.map(({ url }) => url.searchParams.getAll('part').sort())
+  return { ...app, listSyncedParts }
+}
 
+function emitMessage(message: Parameters<FakeWebSocket['emitMessage']>[0]) {
   FakeWebSocket.getLatest().emitMessage(message)
+}
 
-  await waitFor(() => expect(requests).toHaveLength(2))
+test.each([
+  [{ type: 'notification_created', notification }, ['unreadCount', 'upcomingRegistrations']],
+  [{ type: 'notifications_read' }, ['unreadCount']],
+  [
+    { type: 'ready', lastNotificationAgeSeconds: 1 },
+    ['me', 'unreadCount', 'upcomingRegistrations'],
+  ],
+] as const)('message %# syncs the parts that it concerns', async (message, expectedParts) => {
+  const { listSyncedParts } = await renderLiveQueries()
+
+  emitMessage(message)
+
+  await waitFor(() => expect(listSyncedParts()).toEqual([expectedParts]))
 })
 
-test('connecting without a missed notification refetches only the unread count', async () => {
-  const scheduleRequests = mockResponse('GET /schedule', createPage([]))
-  const countRequests = mockResponse('GET /notifications/unread-count', { unreadCount: 0 })
-  await renderSessionHook(useLiveQueries)
+describe('no sync follows at once', () => {
+  test('a connection without a missed notification', async () => {
+    const { listSyncedParts, store } = await renderLiveQueries()
 
-  FakeWebSocket.getLatest().emitMessage({ type: 'ready', lastNotificationAgeSeconds: 3_600 })
+    emitMessage({ type: 'ready', lastNotificationAgeSeconds: 3_600 })
 
-  await waitFor(() => expect(countRequests).toHaveLength(2))
-  expect(scheduleRequests).toHaveLength(1)
+    await syncProfile(store)
+    expect(listSyncedParts()).toEqual([['me']])
+  })
+
+  test("the notification of this phone's own booking", async () => {
+    const { listSyncedParts, store } = await renderLiveQueries()
+    const progress = { status: 'applied', result: null } as const
+    store.dispatch(requestEnded({ key: 'key-1', progress, endedAt: Date.now() }))
+
+    emitMessage({ type: 'notification_created', notification: readNotification })
+
+    await syncProfile(store)
+    expect(listSyncedParts()).toEqual([['me']])
+  })
+
+  test('a notification that many phones receive', async () => {
+    const { listSyncedParts, store } = await renderLiveQueries()
+    jest.spyOn(Math, 'random').mockReturnValueOnce(0.5)
+
+    emitMessage({ type: 'notification_created', notification, refetchWindowSeconds: 60 })
+
+    await syncProfile(store)
+    expect(listSyncedParts()).toEqual([['me']])
+  })
 })
 
-test('a request that started before a notification is refetched', async () => {
-  const schedule = mockPendingResponse('GET /schedule')
-  await renderSessionHook(useLiveQueries)
+test("a booking on the user's other phone is synced", async () => {
+  const { listSyncedParts } = await renderLiveQueries()
 
-  FakeWebSocket.getLatest().emitMessage({ type: 'notification_created', notification })
-  schedule.respond(createPage([]))
+  emitMessage({ type: 'notification_created', notification: readNotification })
 
-  await waitFor(() => expect(schedule.requests).toHaveLength(2))
+  await waitFor(() => expect(listSyncedParts().flat()).toContain('upcomingRegistrations'))
 })
 
-test('a slow request does not delay the other refetches', async () => {
-  mockPendingResponse('GET /schedule')
-  const requests = mockResponse('GET /notifications/unread-count', { unreadCount: 0 })
+test('a request that started before a notification is repeated', async () => {
+  const registrations = mockPendingResponse('GET /registrations')
   await renderSessionHook(useLiveQueries)
+  await waitFor(() => expect(registrations.requests).toHaveLength(1))
 
-  FakeWebSocket.getLatest().emitMessage({ type: 'notification_created', notification })
+  emitMessage({ type: 'notification_created', notification })
+  registrations.respond(createPage([]))
 
-  await waitFor(() => expect(requests).toHaveLength(2))
+  await waitFor(() => expect(registrations.requests).toHaveLength(2))
 })
 
 test.each([

@@ -7,13 +7,21 @@ import { refreshStoredRoster } from '../../redux/attendance/actions'
 import { refreshSafetySheets } from '../../redux/attendance/safetySheets'
 import { useForegroundCount, useIsOnline } from '../../redux/connectivity'
 import { useAppDispatch } from '../../redux/hooks'
+import type { CacheTag } from '../../redux/offline/parts'
 import type { AppThunk } from '../../redux/store'
+import { selectHasRecentWrite } from '../../writes/writeProgress'
 import { openLiveConnection } from './liveConnection'
 
-type CacheTag = (typeof addTagTypes)[number]
-
 const BOOKING_TAGS: CacheTag[] = ['notifications', 'registrations', 'catalog', 'billing']
-const BOOKING_TARGET_PATTERN = /^(registrations|invoices)\//
+
+/** By the first segment of a notification's target. Any other target invalidates every tag. */
+const TAGS_BY_TARGET: Partial<Record<string, CacheTag[]>> = {
+  closures: ['notifications', 'updates', 'registrations', 'catalog', 'billing', 'sessions'],
+  invoices: BOOKING_TAGS,
+  notifications: ['notifications'],
+  registrations: BOOKING_TAGS,
+  updates: ['notifications', 'updates'],
+}
 
 /** Receives notifications while the device is online, and refreshes the data that they concern. */
 export function useLiveNotifications(): void {
@@ -31,6 +39,7 @@ export function useLiveNotifications(): void {
       getAccessToken: () => apiClient.getAccessToken(),
       onMessage: (message) => dispatch(handleMessage(message)),
       onNotificationMissed: () => dispatch(api.util.invalidateTags([...addTagTypes])),
+      onReconnected: () => dispatch(api.util.invalidateTags(['notifications'])),
       // Refetching the profile renews an expired token, and ends a revoked session.
       onTokenRejected: () => dispatch(api.util.invalidateTags(['me'])),
     })
@@ -38,7 +47,7 @@ export function useLiveNotifications(): void {
 }
 
 function handleMessage(message: LiveMessage): AppThunk {
-  return (dispatch, _getState, { services }) => {
+  return (dispatch, getState, { services }) => {
     if (message.type === 'roster_changed' && message.sessionId) {
       dispatch(refreshStoredRoster(message.sessionId))
       return
@@ -47,14 +56,17 @@ function handleMessage(message: LiveMessage): AppThunk {
       dispatch(refreshSafetySheets(message.sessionId))
       return
     }
-    if (message.notification && message.shouldAlert) {
-      services.pushService.emitMessage(message.notification)
-    }
-    dispatch(api.util.invalidateTags(getStaleTags(message)))
-  }
-}
+    if (message.type === 'notifications_read') dispatch(api.util.invalidateTags(['notifications']))
 
-function getStaleTags({ notification }: LiveMessage): CacheTag[] {
-  if (!notification) return ['notifications']
-  return BOOKING_TARGET_PATTERN.test(notification.target) ? BOOKING_TAGS : [...addTagTypes]
+    const { notification, refetchWindowSeconds, shouldAlert } = message
+    if (!notification) return
+    if (shouldAlert) services.pushService.emitMessage(notification)
+    const tags = TAGS_BY_TARGET[notification.target.split('/')[0]] ?? [...addTagTypes]
+    // The notification of a user's own write is created as read, and that write updates the cache.
+    const isOwnWrite = notification.readAt !== null && selectHasRecentWrite(getState())
+    if (isOwnWrite && tags === BOOKING_TAGS) return
+    // Jitter prevents the phones that are notified together from refetching at once.
+    const delayMs = Math.random() * refetchWindowSeconds * 1_000
+    setTimeout(() => dispatch(api.util.invalidateTags(tags)), delayMs)
+  }
 }

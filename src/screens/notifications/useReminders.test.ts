@@ -3,14 +3,13 @@ import { act, waitFor } from '@testing-library/react-native'
 import { api, type ScheduleItem } from '../../api/generated'
 import { accountPreferencesChanged } from '../../redux/preferences'
 import { pushSlice } from '../../redux/push'
-import { createPage } from '../../testing/factories/pages'
 import { createScheduleItem } from '../../testing/factories/registrations'
-import { mockResponse } from '../../testing/mockApi'
+import { mockSchedule } from '../../testing/mockSchedule'
 import { renderSessionHook } from '../../testing/renderSessionHook'
 import { useReminders } from './useReminders'
 
 async function renderReminders(schedule: ScheduleItem[]) {
-  mockResponse('GET /schedule', createPage(schedule))
+  mockSchedule(schedule)
   const { services, store } = await renderSessionHook(useReminders)
   const { replaceReminders } = services.pushService
   await act(async () => store.dispatch(pushSlice.actions.permissionStatusLoaded('granted')))
@@ -49,7 +48,7 @@ test.each(['waitlisted', 'requested'] as const)('skips a %s item', async (status
 
 test('removes the reminder of a cancelled booking', async () => {
   const { getReminders, store } = await renderReminders([createScheduleItem()])
-  mockResponse('GET /schedule', createPage([]))
+  mockSchedule([])
 
   await act(async () => store.dispatch(api.util.invalidateTags(['registrations'])))
 

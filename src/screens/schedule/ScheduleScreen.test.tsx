@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import type { ScheduleItem } from '../../api/generated'
-import { createPage } from '../../testing/factories/pages'
 import { createParticipant, createScheduleItem } from '../../testing/factories/registrations'
 import { createBranch, createMe, createPerson } from '../../testing/factories/users'
-import { mockPendingResponse, mockResponse, mockRoute } from '../../testing/mockApi'
+import { mockPendingResponse, mockRoute } from '../../testing/mockApi'
+import { mockSchedule } from '../../testing/mockSchedule'
 import { renderApp, restartApp } from '../../testing/renderApp'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { ScheduleScreen } from './ScheduleScreen'
@@ -12,7 +12,7 @@ import { ScheduleScreen } from './ScheduleScreen'
 const ava = createPerson({ id: 'person-ava', firstName: 'Ava' })
 
 function renderSchedule(...items: ScheduleItem[]) {
-  mockResponse('GET /schedule', createPage(items))
+  mockSchedule(items)
   const me = createMe({ householdMembers: [createPerson(), ava] })
   return renderWithProviders(<ScheduleScreen />, { me })
 }
@@ -69,7 +69,7 @@ test('a schedule whose items have all ended links to browsing', async () => {
 })
 
 test('a skeleton shows while loading', async () => {
-  mockPendingResponse('GET /schedule')
+  mockPendingResponse('GET /registrations')
 
   await renderWithProviders(<ScheduleScreen />)
 
@@ -77,7 +77,7 @@ test('a skeleton shows while loading', async () => {
 })
 
 test('a server error offers Retry', async () => {
-  mockRoute('GET /schedule', () => new Response(null, { status: 500 }))
+  mockRoute('GET /registrations', () => new Response(null, { status: 500 }))
 
   await renderWithProviders(<ScheduleScreen />)
 
@@ -85,7 +85,7 @@ test('a server error offers Retry', async () => {
 })
 
 test('the stored schedule shows after a restart without a network', async () => {
-  mockResponse('GET /schedule', createPage([createScheduleItem()]))
+  mockSchedule([createScheduleItem()])
   const app = await renderApp()
   await screen.findByText('Power Cycle')
   app.setOnline(false)

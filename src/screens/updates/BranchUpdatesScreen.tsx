@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { useMe } from '../../api/MeContext'
-import { useBranchUpdatePagesInfiniteQuery } from '../../api/infiniteEndpoints'
-import { useInfiniteList } from '../../api/useInfiniteList'
+import { useBranchUpdates } from '../../api/storedQueries'
 import {
   BranchUpdateRow,
   EmptyState,
@@ -19,7 +18,7 @@ export function BranchUpdatesScreen() {
   const navigation = useNavigation()
   const browseAction = useBrowseAction(t('feed.browse'))
   const branch = useMe().homeBranch.name
-  const query = useInfiniteList(useBranchUpdatePagesInfiniteQuery({}))
+  const query = useBranchUpdates()
   return (
     <Screen header={<Header title={t('feed.title')} />}>
       <QueryList

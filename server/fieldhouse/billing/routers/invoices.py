@@ -7,7 +7,11 @@ from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.billing import queries
 from fieldhouse.billing.masking import load_invoice_mask
 from fieldhouse.billing.models import Invoice
-from fieldhouse.billing.responses import build_invoice_response, build_invoice_summary
+from fieldhouse.billing.responses import (
+    build_invoice_response,
+    build_invoice_summary,
+    load_balance_response,
+)
 from fieldhouse.billing.schemas.invoices import BalanceResponse, InvoiceResponse, InvoiceSummary
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.pagination import Page, PageQuery, fetch_page
@@ -17,12 +21,7 @@ router = APIRouter(tags=["billing"])
 
 @router.get("/balance")
 async def get_balance(principal: CurrentPrincipal, session: DatabaseSession) -> BalanceResponse:
-    balance = await queries.calculate_balance(session, queries.match_visible_invoices(principal))
-    mask = await load_invoice_mask(session, principal)
-    return BalanceResponse(
-        balance_cents=balance.balance_cents,
-        open_invoices=[build_invoice_summary(invoice, mask) for invoice in balance.open_invoices],
-    )
+    return await load_balance_response(session, principal)
 
 
 @router.get("/invoices")

@@ -5,13 +5,13 @@ from uuid import UUID
 from fastapi import APIRouter
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.attendance.missing_phones import list_enrolled_children_without_phone
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.principal import Principal
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.incidents import guardian_summaries
+from fieldhouse.incidents.responses import load_safety_alerts
 from fieldhouse.incidents.schemas import (
     GuardianSummaryDetail,
     GuardianSummaryResponse,
@@ -23,12 +23,7 @@ router = APIRouter(tags=["family"])
 
 @router.get("/household/safety-alerts", tags=["registrations", "notifications"])
 async def get_safety_alerts(principal: CurrentPrincipal, session: DatabaseSession) -> SafetyAlerts:
-    return SafetyAlerts(
-        children_without_phone=await list_enrolled_children_without_phone(session, principal),
-        unacknowledged_summaries=await guardian_summaries.list_unacknowledged_summaries(
-            session, principal
-        ),
-    )
+    return await load_safety_alerts(session, principal)
 
 
 async def _load_summary_detail(

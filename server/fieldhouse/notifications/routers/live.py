@@ -12,8 +12,8 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import SessionFactory, is_database_unavailable
 from fieldhouse.core.errors import UnauthenticatedError
 from fieldhouse.core.schemas import ErrorResponse
-from fieldhouse.notifications.events import EventListener, EventType
-from fieldhouse.notifications.responses import build_live_message, build_ready_message
+from fieldhouse.notifications.events import EventListener
+from fieldhouse.notifications.responses import build_ready_message
 from fieldhouse.notifications.schemas import LiveMessage
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
@@ -85,25 +85,21 @@ async def _stream_until_closed(websocket: WebSocket, access_token: str) -> None:
 
 
 async def _forward_events(websocket: WebSocket, auth_subject: str) -> None:
-    """Send the user's events. A pool connection is held only while a message is being built."""
+    """Send the user's events. A pool connection is needed only until `ready`."""
     session_factory: SessionFactory = websocket.app.state.session_factory
     event_listener: EventListener = websocket.app.state.event_listener
 
     async with session_factory() as session:
         user_id = (await load_principal(session, auth_subject)).user_id
-    async with event_listener.subscribe(user_id) as events:
+    async with event_listener.subscribe(user_id) as queue:
         async with session_factory() as session:
-            # A revocation between the first check and the subscription is not in `events`.
+            # A revocation between the first check and the subscription is not in `queue`.
             await load_principal(session, auth_subject)
             message = await build_ready_message(session, user_id=user_id)
         await _send_message(websocket, message)
-        while event := await events.get():
-            if event.type is EventType.ACCESS_REVOKED:
-                raise UnauthenticatedError
-            async with session_factory() as session:
-                message = await build_live_message(session, event)
-            await _send_message(websocket, message)
-    raise ConnectionError("The connection that listens for events was lost")
+        while isinstance(item := await queue.get(), LiveMessage):
+            await _send_message(websocket, item)
+    raise item
 
 
 async def _send_message(websocket: WebSocket, message: LiveMessage) -> None:

@@ -1,0 +1,20 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldhouse.auth.principal import Principal
+from fieldhouse.branches.models import BranchUpdate
+from fieldhouse.branches.schemas import BranchUpdateResponse
+from fieldhouse.branches.updates import select_posted_updates
+from fieldhouse.core.pagination import Page, PageQuery, fetch_page
+
+
+async def load_update_page(
+    session: AsyncSession, principal: Principal, query: PageQuery
+) -> Page[BranchUpdateResponse]:
+    page = await fetch_page(
+        session,
+        select_posted_updates().where(BranchUpdate.branch_id == principal.home_branch_id),
+        query=query,
+        sort_key=(BranchUpdate.posted_at, BranchUpdate.id),
+        descending=True,
+    )
+    return Page[BranchUpdateResponse](items=page.entities, next_cursor=page.next_cursor)

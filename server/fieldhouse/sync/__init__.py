@@ -1,0 +1,1 @@
+"""The data that the app keeps current, read in one request."""
