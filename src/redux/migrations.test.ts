@@ -73,7 +73,7 @@ describe.each(STORED_STATES)('state of version $version', ({ root, encrypted }) 
 
   test.each([
     ['schedule', 'Power Cycle'],
-    ['schedule', /Studio B/],
+    ['schedule', 'Family Movie Night'],
     ['registrations/registration-2', 'Show 2 tickets'],
     ['attendance/session-1', 'Chloe Núñez'],
     ['updates/update-1', /The other four open/],
@@ -154,7 +154,7 @@ describe.each(STORED_STATES)('state of version $version', ({ root, encrypted }) 
 
   test.each([
     ['user', { id: 'user-dana' }, createVolunteer],
-    ['schedule item', { registrationId: 'registration-1' }, createScheduleItem],
+    ['schedule item', { registrationId: 'registration-1', kind: 'class' }, createScheduleItem],
     ['registration', { id: 'registration-2' }, createEventRegistration],
     ['branch update', { id: 'update-1' }, createBranchUpdate],
     ['session', { id: 'session-1', title: 'Swim Lessons 3' }, createSession],

@@ -23,7 +23,7 @@ export const accountScenarios: Scenario[] = [
     name: 'home',
     setUp: signInAsSample('householdHead', ''),
     views: [
-      { name: 'member', route: 'Home', requestPath: /^\/(schedule|updates|balance)$/ },
+      { name: 'member', route: 'Home', requestPath: /^\/sync$/ },
       { name: 'member-cards', route: 'MemberCards', steps: [pressButton(/^Check in/)] },
       {
         name: 'notifications',

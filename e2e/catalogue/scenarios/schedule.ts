@@ -6,13 +6,13 @@ export const scheduleScenarios: Scenario[] = [
   {
     name: 'schedule',
     setUp: signInAsSample('householdHead', 'schedule/schedule'),
-    views: [{ name: 'list', route: 'Schedule', requestPath: /^\/schedule$/ }],
+    views: [{ name: 'list', route: 'Schedule' }],
   },
   {
     name: 'registrations',
     setUp: signInAsSample('householdHead', 'schedule/registrations'),
     views: [
-      { name: 'upcoming', route: 'Schedule', requestPath: /^\/registrations$/ },
+      { name: 'upcoming', route: 'Schedule' },
       { name: 'offer', route: 'RegistrationDetail', steps: [pressButton(/Pottery for Kids/)] },
       { name: 'program', steps: [goBack, pressButton(/Swim Lessons 3/)] },
       { name: 'rental', steps: [goBack, pressButton(/Party Room.*Requested/)] },
@@ -25,7 +25,7 @@ export const scheduleScenarios: Scenario[] = [
   {
     name: 'tickets',
     setUp: signInAsSample('householdHead', 'tickets'),
-    views: [{ name: 'upcoming', route: 'UpcomingTickets', requestPath: /^\/registrations$/ }],
+    views: [{ name: 'upcoming', route: 'UpcomingTickets' }],
   },
   {
     name: 'calendar-sync',

@@ -45,7 +45,7 @@ export const staffScenarios: Scenario[] = [
     name: 'staff',
     setUp: signInAsSample('staff', ''),
     views: [
-      { name: 'home', requestPath: /^\/me$/ },
+      { name: 'home', requestPath: /^\/sync$/ },
       { name: 'menu', steps: [pressButton('Open menu')] },
     ],
   },

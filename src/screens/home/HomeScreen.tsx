@@ -9,7 +9,6 @@ import { Logo } from '../../assets/artwork/Logo'
 import { Header, IconButton, OfflineBanner, Screen, Text } from '../../components'
 import { useIsOnline } from '../../redux/connectivity'
 import { useAppDispatch } from '../../redux/hooks'
-import { refetchParts } from '../../redux/offline/sync'
 import { useSyncedPart } from '../../redux/offline/useSyncedPart'
 import { radii, spacing, useStyles, type Theme } from '../../theme'
 import { ActionNotices } from './ActionNotices'
@@ -39,7 +38,7 @@ export function HomeScreen() {
 
   function refetchQueries() {
     dispatch(api.util.invalidateTags(['sessions']))
-    return dispatch(refetchParts())
+    return schedule.refetch()
   }
 
   return (

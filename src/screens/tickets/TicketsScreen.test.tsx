@@ -3,10 +3,7 @@ import { Dimensions } from 'react-native'
 
 import type { RegistrationResponse } from '../../api/generated'
 import { createPage } from '../../testing/factories/pages'
-import {
-  createEventRegistration,
-  createTicket,
-} from '../../testing/factories/registrations'
+import { createEventRegistration, createTicket } from '../../testing/factories/registrations'
 import { mockPendingResponse, mockResponse, mockRoute } from '../../testing/mockApi'
 import { renderApp, restartApp } from '../../testing/renderApp'
 import { renderWithProviders } from '../../testing/renderWithProviders'
