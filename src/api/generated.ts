@@ -56,6 +56,16 @@ const injectedRtkApi = api
         query: () => ({ url: `/notifications/live` }),
         providesTags: ['notifications'],
       }),
+      syncParts: build.query<SyncPartsApiResponse, SyncPartsApiArg>({
+        query: (queryArg) => ({
+          url: `/sync`,
+          params: {
+            part: queryArg.part,
+            digest: queryArg.digest,
+          },
+        }),
+        providesTags: [],
+      }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ['me'],
@@ -967,7 +977,7 @@ const injectedRtkApi = api
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ['catalog', 'registrations'],
+        invalidatesTags: ['catalog', 'registrations', 'billing', 'notifications'],
       }),
       listClosures: build.query<ListClosuresApiResponse, ListClosuresApiArg>({
         query: () => ({ url: `/closures` }),
@@ -1446,6 +1456,11 @@ export type ListBranchesApiResponse = /** status 200 Successful Response */ Bran
 export type ListBranchesApiArg = void
 export type OpenLiveConnectionApiResponse = unknown
 export type OpenLiveConnectionApiArg = void
+export type SyncPartsApiResponse = /** status 200 Successful Response */ SyncResponse
+export type SyncPartsApiArg = {
+  part?: SyncPart[]
+  digest?: string[]
+}
 export type GetMeApiResponse = /** status 200 Successful Response */ UserResponse
 export type GetMeApiArg = void
 export type UpdateMeApiResponse = unknown
@@ -2314,6 +2329,7 @@ export type LiveMessage = {
   sessionId: string | null
   notification: NotificationResponse | null
   shouldAlert: boolean
+  refetchWindowSeconds: number
   lastNotificationAgeSeconds: number | null
 }
 export type Language = 'en' | 'es'
@@ -2363,6 +2379,220 @@ export type UserResponse = {
   privacyPolicyUrl: string | null
   householdMembers: HouseholdMember[]
 }
+export type OfferingKind = 'program' | 'class' | 'event' | 'rental'
+export type GroupUnit = 'week' | 'time'
+export type ProgramGroupReference = {
+  id: string
+  title: string
+  unit: GroupUnit
+}
+export type PlanResponse = {
+  opensAt: string | null
+}
+export type RegistrationStatus =
+  | 'draft'
+  | 'pending_payment'
+  | 'confirmed'
+  | 'waitlisted'
+  | 'requested'
+  | 'approved'
+  | 'declined'
+  | 'cancelled'
+export type Category =
+  | 'aquatics'
+  | 'sports'
+  | 'fitness'
+  | 'mind_body'
+  | 'cycling'
+  | 'dance'
+  | 'camps'
+  | 'arts'
+  | 'community'
+export type Meeting = {
+  id: string
+  startsAt: string
+  endsAt: string
+  room: string | null
+  instructor: string | null
+}
+export type RegistrationParticipant = {
+  id: string
+  firstName: string
+  lastName: string
+  colorIndex: number
+  quantity: number
+  withdrawalCreditCents: number
+  withdrawalRefundCents: number
+  withdrawalLostDiscountCents: number
+}
+export type TicketResponse = {
+  id: string
+  personId: string
+  code: string
+  scannedAt: string | null
+}
+export type RentalExtra = {
+  name: string
+  priceCents: number
+}
+export type PaymentOption = 'deposit' | 'full'
+export type RentalDetails = {
+  purpose: string
+  headcount: number
+  hourCount: number
+  hourlyCents: number
+  spaceCents: number
+  extras: RentalExtra[]
+  priceCents: number
+  paymentOption: PaymentOption
+  dueOnApprovalCents: number
+  declineReason: string | null
+}
+export type WaitlistOutcome = 'closed' | 'offer_expired'
+export type RegistrationResponse = {
+  id: string
+  householdId: string
+  kind: OfferingKind
+  refId: string
+  orderId: string | null
+  group: ProgramGroupReference | null
+  plan: PlanResponse | null
+  status: RegistrationStatus
+  title: string
+  category: Category
+  branch: BranchResponse
+  startsAt: string
+  endsAt: string
+  meetings: Meeting[]
+  whatToBring: string
+  participantIds: string[]
+  participants: RegistrationParticipant[]
+  tickets: TicketResponse[]
+  rental: RentalDetails | null
+  invoiceId: string | null
+  totalCents: number
+  paidCents: number
+  refundedCents: number
+  balanceCents: number
+  waitlistPosition: number | null
+  waitlistOfferExpiresAt: string | null
+  offeredSpotCount: number | null
+  waitlistOutcome: WaitlistOutcome | null
+  waitlistWarning: string | null
+  holdExpiresAt: string | null
+  cancelDeadline: string
+  canCancel: boolean
+  cancelDisabledReason: string | null
+  cancelCreditCents: number
+  cancelRefundCents: number
+  cancelLostDiscountCents: number
+  canWithdraw: boolean
+  canTransfer: boolean
+  canResume: boolean
+  canAcceptOffer: boolean
+  canDecline: boolean
+  isCancelledByBranch: boolean
+  createdAt: string
+}
+export type InvoiceStatus = 'draft' | 'open' | 'paid' | 'void'
+export type InvoiceSummary = {
+  id: string
+  householdId: string
+  number: string
+  description: string
+  status: InvoiceStatus
+  issuedAt: string
+  dueDate: string
+  isOverdue: boolean
+  currency: string
+  totalCents: number
+  paidCents: number
+  refundedCents: number
+  balanceCents: number
+  hasPendingPayment: boolean
+}
+export type BalanceResponse = {
+  balanceCents: number
+  openInvoices: InvoiceSummary[]
+}
+export type BranchSummary = {
+  id: string
+  name: string
+  timezone: string
+  currency: string
+}
+export type BranchUpdateResponse = {
+  id: string
+  branchId: string
+  branch: BranchSummary
+  title: string
+  summary: string
+  body: string
+  postedAt: string
+}
+export type AffectedSession = {
+  registrationId: string
+  title: string
+  startsAt: string
+  endsAt: string
+  firstNames: string[]
+  isCancelled: boolean
+}
+export type ClosureResponse = {
+  id: string
+  branch: BranchResponse
+  spaceName: string | null
+  startsAt: string
+  endsAt: string
+  reason: string
+  affectedSessions: AffectedSession[]
+}
+export type PersonSummary = {
+  id: string
+  firstName: string
+  lastName: string
+  colorIndex: number
+}
+export type GuardianSummaryResponse = {
+  id: string
+  person: PersonSummary
+  text: string
+  hasReader: boolean
+  sentAt: string
+  acknowledgedAt: string | null
+  acknowledgedByName: string | null
+}
+export type SafetyAlerts = {
+  childrenWithoutPhone: PersonSummary[]
+  unacknowledgedSummaries: GuardianSummaryResponse[]
+}
+export type StaffCountsResponse = {
+  unresolvedIncidentCount: number
+  openTaskCount: number
+  overdueTaskCount: number
+}
+export type SyncResponse = {
+  digests: {
+    [key: string]: string
+  }
+  me: UserResponse | null
+  upcomingRegistrations: RegistrationResponse[] | null
+  balance: BalanceResponse | null
+  unreadCount: number | null
+  latestUpdates: BranchUpdateResponse[] | null
+  closures: ClosureResponse[] | null
+  safetyAlerts: SafetyAlerts | null
+  staffCounts: StaffCountsResponse | null
+}
+export type SyncPart =
+  | 'me'
+  | 'upcomingRegistrations'
+  | 'balance'
+  | 'unreadCount'
+  | 'latestUpdates'
+  | 'closures'
+  | 'safetyAlerts'
+  | 'staffCounts'
 export type UserUpdate = {
   version?: number | null
   homeBranchId?: string | null
@@ -2385,21 +2615,6 @@ export type EmailInput = {
 export type CurrentDevice = {
   refreshToken: string
   deviceToken?: string | null
-}
-export type BranchSummary = {
-  id: string
-  name: string
-  timezone: string
-  currency: string
-}
-export type BranchUpdateResponse = {
-  id: string
-  branchId: string
-  branch: BranchSummary
-  title: string
-  summary: string
-  body: string
-  postedAt: string
 }
 export type PageBranchUpdateResponse = {
   items: BranchUpdateResponse[]
@@ -2432,12 +2647,6 @@ export type HouseholdResponse = {
   persons: PersonResponse[]
 }
 export type LoginStatus = 'not_invited' | 'invited' | 'active' | 'desk_only'
-export type PersonSummary = {
-  id: string
-  firstName: string
-  lastName: string
-  colorIndex: number
-}
 export type MedicationResponse = {
   name: string
   dose: string
@@ -2748,16 +2957,6 @@ export type DeletionStatusResponse = {
   coveredPersons: PersonSummary[]
   blockers: DeletionBlockerResponse[]
 }
-export type Category =
-  | 'aquatics'
-  | 'sports'
-  | 'fitness'
-  | 'mind_body'
-  | 'cycling'
-  | 'dance'
-  | 'camps'
-  | 'arts'
-  | 'community'
 export type MeetingPattern = {
   /** ISO numbers: Monday is 1. */
   weekdays: number[]
@@ -2777,15 +2976,6 @@ export type Availability =
   | 'offering_cancelled'
   | 'feature_unavailable'
 export type WizardStep = 'participants' | 'forms' | 'health' | 'review' | 'payment'
-export type RegistrationStatus =
-  | 'draft'
-  | 'pending_payment'
-  | 'confirmed'
-  | 'waitlisted'
-  | 'requested'
-  | 'approved'
-  | 'declined'
-  | 'cancelled'
 export type ParticipantResponse = {
   id: string
   firstName: string
@@ -2801,7 +2991,6 @@ export type OfferingRegistration = {
   canResume: boolean
   canAcceptOffer: boolean
 }
-export type GroupUnit = 'week' | 'time'
 export type ProgramGroupSummary = {
   id: string
   title: string
@@ -2858,13 +3047,6 @@ export type ProgramPage = {
   items: Program[]
   nextCursor: string | null
   totalCount: number
-}
-export type Meeting = {
-  id: string
-  startsAt: string
-  endsAt: string
-  room: string | null
-  instructor: string | null
 }
 export type ProgramExtraSummary = {
   name: string
@@ -2943,7 +3125,6 @@ export type EventPage = {
   nextCursor: string | null
   totalCount: number
 }
-export type WaitlistOutcome = 'closed' | 'offer_expired'
 export type ClassBooking = {
   registrationId: string
   person: PersonSummary
@@ -3034,93 +3215,6 @@ export type PersonEligibility = {
 }
 export type OfferingQuote = {
   totalCents: number
-}
-export type OfferingKind = 'program' | 'class' | 'event' | 'rental'
-export type ProgramGroupReference = {
-  id: string
-  title: string
-  unit: GroupUnit
-}
-export type PlanResponse = {
-  opensAt: string | null
-}
-export type RegistrationParticipant = {
-  id: string
-  firstName: string
-  lastName: string
-  colorIndex: number
-  quantity: number
-  withdrawalCreditCents: number
-  withdrawalRefundCents: number
-  withdrawalLostDiscountCents: number
-}
-export type TicketResponse = {
-  id: string
-  personId: string
-  code: string
-  scannedAt: string | null
-}
-export type RentalExtra = {
-  name: string
-  priceCents: number
-}
-export type PaymentOption = 'deposit' | 'full'
-export type RentalDetails = {
-  purpose: string
-  headcount: number
-  hourCount: number
-  hourlyCents: number
-  spaceCents: number
-  extras: RentalExtra[]
-  priceCents: number
-  paymentOption: PaymentOption
-  dueOnApprovalCents: number
-  declineReason: string | null
-}
-export type RegistrationResponse = {
-  id: string
-  householdId: string
-  kind: OfferingKind
-  refId: string
-  orderId: string | null
-  group: ProgramGroupReference | null
-  plan: PlanResponse | null
-  status: RegistrationStatus
-  title: string
-  category: Category
-  branch: BranchResponse
-  startsAt: string
-  endsAt: string
-  meetings: Meeting[]
-  whatToBring: string
-  participantIds: string[]
-  participants: RegistrationParticipant[]
-  tickets: TicketResponse[]
-  rental: RentalDetails | null
-  invoiceId: string | null
-  totalCents: number
-  paidCents: number
-  refundedCents: number
-  balanceCents: number
-  waitlistPosition: number | null
-  waitlistOfferExpiresAt: string | null
-  offeredSpotCount: number | null
-  waitlistOutcome: WaitlistOutcome | null
-  waitlistWarning: string | null
-  holdExpiresAt: string | null
-  cancelDeadline: string
-  canCancel: boolean
-  cancelDisabledReason: string | null
-  cancelCreditCents: number
-  cancelRefundCents: number
-  cancelLostDiscountCents: number
-  canWithdraw: boolean
-  canTransfer: boolean
-  canResume: boolean
-  canAcceptOffer: boolean
-  canDecline: boolean
-  isCancelledByBranch: boolean
-  createdAt: string
 }
 export type PageRegistrationResponse = {
   items: RegistrationResponse[]
@@ -3625,44 +3719,6 @@ export type RentalCreate = {
   expectedDueOnApprovalCents: number
   cardId?: string | null
 }
-export type AffectedSession = {
-  registrationId: string
-  title: string
-  startsAt: string
-  endsAt: string
-  firstNames: string[]
-  isCancelled: boolean
-}
-export type ClosureResponse = {
-  id: string
-  branch: BranchResponse
-  spaceName: string | null
-  startsAt: string
-  endsAt: string
-  reason: string
-  affectedSessions: AffectedSession[]
-}
-export type InvoiceStatus = 'draft' | 'open' | 'paid' | 'void'
-export type InvoiceSummary = {
-  id: string
-  householdId: string
-  number: string
-  description: string
-  status: InvoiceStatus
-  issuedAt: string
-  dueDate: string
-  isOverdue: boolean
-  currency: string
-  totalCents: number
-  paidCents: number
-  refundedCents: number
-  balanceCents: number
-  hasPendingPayment: boolean
-}
-export type BalanceResponse = {
-  balanceCents: number
-  openInvoices: InvoiceSummary[]
-}
 export type PageInvoiceSummary = {
   items: InvoiceSummary[]
   nextCursor: string | null
@@ -3834,11 +3890,6 @@ export type AbsenceInput = {
   absentSessionIds?: string[]
   attendingSessionIds?: string[]
   note?: string
-}
-export type StaffCountsResponse = {
-  unresolvedIncidentCount: number
-  openTaskCount: number
-  overdueTaskCount: number
 }
 export type CandidateResponse = {
   id: string
@@ -4058,15 +4109,6 @@ export type IncidentNoteResponse = {
   newStatus: IncidentStatus | null
   at: string
 }
-export type GuardianSummaryResponse = {
-  id: string
-  person: PersonSummary
-  text: string
-  hasReader: boolean
-  sentAt: string
-  acknowledgedAt: string | null
-  acknowledgedByName: string | null
-}
 export type IncidentResponse = {
   id: string
   branchId: string
@@ -4108,10 +4150,6 @@ export type FollowUpInput = {
 export type GuardianSummaryInput = {
   personId: string
   text: string
-}
-export type SafetyAlerts = {
-  childrenWithoutPhone: PersonSummary[]
-  unacknowledgedSummaries: GuardianSummaryResponse[]
 }
 export type GuardianSummaryDetail = {
   id: string
@@ -4225,6 +4263,7 @@ export const {
   useRevokeTokenMutation,
   useListBranchesQuery,
   useOpenLiveConnectionQuery,
+  useSyncPartsQuery,
   useGetMeQuery,
   useUpdateMeMutation,
   useGetAccountQuery,

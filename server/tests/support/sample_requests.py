@@ -135,6 +135,7 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
         "header": _KEY,
         "json": {"refreshToken": "$refresh_token", "deviceToken": "token"},
     },
+    "syncParts": {"query": {"part": ["me", "balance"], "digest": ["0123"]}},
     "listBranchUpdates": {"query": _PAGE},
     "getBranchUpdate": {"path": {"id": "$update"}},
     "listClosures": {},
