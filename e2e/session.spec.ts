@@ -16,7 +16,7 @@ test('the app restarts offline with an expired access token', async ({ data, fam
   await bookClass(data, family, 'Aqua Fit')
   const app = await openApp(family.head)
   await waitUntilStored(app, family.head.email)
-  await waitUntilStored(app, 'sessionId')
+  await waitUntilStored(app, 'meetings')
   await goOffline(app)
   await replaceTokens(app, { accessToken: await data.createExpiredAccessToken(family.head) })
 
