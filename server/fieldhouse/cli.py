@@ -6,11 +6,17 @@ from logging.config import dictConfig
 import click
 import uvicorn
 from celery.signals import setup_logging
+from sqlalchemy.exc import DBAPIError
 
 from fieldhouse.admin.accounts.commands import create_admin, reset_admin_password
-from fieldhouse.core.config import DatabaseSettings, Settings, load_settings
+from fieldhouse.core.config import DatabaseSettings, Settings, WorkerSettings, load_settings
 from fieldhouse.core.logging_config import LOGGING_CONFIG
 from fieldhouse.member_import.commands import import_members
+from fieldhouse.migrations.checks import (
+    DatabaseOutageError,
+    count_pending_migrations,
+    ensure_current_schema,
+)
 from fieldhouse.migrations.runner import migrate_database
 from fieldhouse.production import create_production_worker
 
@@ -30,8 +36,27 @@ cli.add_command(import_members)
 @cli.command("migrate")
 def run_migrations() -> None:
     """Bring the database schema up to date."""
-    migrate_database(str(load_settings(DatabaseSettings).database_url))
+    database_url = load_settings(DatabaseSettings).database_url
+    if count_pending_migrations(database_url):
+        try:
+            migrate_database(database_url)
+        except DBAPIError as error:
+            raise click.ClickException(f"The migration failed: {error.orig}") from None
     click.echo("The database schema is up to date.")
+
+
+def prepare_service(settings: Settings) -> None:
+    """Exit unless the database and the upload directory are usable. An outage only warns."""
+    try:
+        ensure_current_schema(settings.database_url)
+    except DatabaseOutageError as error:
+        click.echo(f"Warning: {error.message}", err=True)
+    try:
+        settings.upload_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+    except OSError as error:
+        raise click.ClickException(f"Cannot create UPLOAD_DIRECTORY: {error}") from None
+    if not os.access(settings.upload_directory, os.W_OK):
+        raise click.ClickException(f"UPLOAD_DIRECTORY is not writable: {settings.upload_directory}")
 
 
 @cli.command("serve")
@@ -47,7 +72,7 @@ def run_migrations() -> None:
 def serve_api(host: str, port: int, worker_count: int) -> None:
     """Serve the API, the sign-in pages and the back office."""
     # Checked here so that a missing setting is reported once and not by each child process.
-    load_settings(Settings)
+    prepare_service(load_settings(Settings))
     uvicorn.run(
         "fieldhouse.production:create_production_app",
         factory=True,
@@ -68,8 +93,12 @@ def configure_worker_logging(**_signal_arguments: object) -> None:
 
 
 @cli.command("worker")
-@click.option("--concurrency", type=click.IntRange(1), default=4, show_default=True)
+@click.option("--concurrency", type=click.IntRange(1), default=8, show_default=True)
 def run_worker(concurrency: int) -> None:
     """Run the background jobs and their scheduler."""
+    prepare_service(load_settings(WorkerSettings))
     setup_logging.connect(configure_worker_logging)
-    create_production_worker().worker_main(["worker", "--beat", f"--concurrency={concurrency}"])
+    # Without `quiet`, Celery prints the broker's URL, whose options can hold a password.
+    worker = create_production_worker().Worker(beat=True, concurrency=concurrency, quiet=True)
+    worker.start()
+    raise SystemExit(worker.exitcode)

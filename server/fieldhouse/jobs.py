@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from datetime import timedelta
 from functools import partial
 
-from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.announcements.broadcasts import send_broadcast_batch
@@ -23,7 +22,7 @@ from fieldhouse.core.config import Settings
 from fieldhouse.core.database import SessionFactory
 from fieldhouse.core.sweep_batches import BatchFunction, commit_batches, create_run_deadline
 from fieldhouse.idempotency.keys import delete_expired_keys
-from fieldhouse.mail.delivery import deliver_mail
+from fieldhouse.mail.delivery import delete_old_failed_mail, deliver_mail
 from fieldhouse.mail.sender import MailSender
 from fieldhouse.member_import.invitations import send_invitation_batch
 from fieldhouse.member_import.processing import delete_unfinished_imports, process_next_import
@@ -34,6 +33,7 @@ from fieldhouse.registrations.expiry import reconcile_stale_offerings
 from fieldhouse.registrations.plan_reminders import report_opened_plans
 from fieldhouse.registrations.waitlist_overlaps import report_new_overlaps
 from fieldhouse.uploads.cleanup import delete_unattached_uploads
+from fieldhouse.uploads.orphans import delete_orphaned_files
 from fieldhouse.weekly_bookings.absences import pause_after_absences
 from fieldhouse.weekly_bookings.sweep import book_due_dates
 
@@ -102,13 +102,6 @@ async def run_offering_reconciliation(context: JobContext) -> None:
         await report_new_overlaps(session)
 
 
-async def run_autopay_exclusively(context: JobContext) -> None:
-    """Skip the run while another is active, so that a slow gateway occupies one worker process."""
-    async with context.session_factory.begin() as session:
-        if await session.scalar(select(func.pg_try_advisory_xact_lock(func.hashtext("autopay")))):
-            await wrap_with_gateway(run_autopay)(context)
-
-
 async def run_invoice_reminders(context: JobContext) -> None:
     has_gateway = context.payment_gateway is not None
     await wrap_in_batches(partial(send_invoice_reminders, has_gateway=has_gateway))(context)
@@ -127,6 +120,7 @@ async def run_weekly_bookings(context: JobContext) -> None:
 async def run_upload_cleanup(context: JobContext) -> None:
     async with context.session_factory.begin() as session:
         await delete_unattached_uploads(session, context.settings)
+        await delete_orphaned_files(session, context.settings)
 
 
 async def run_broadcasts(context: JobContext) -> None:
@@ -152,7 +146,7 @@ JOBS = [
     Job("resolve_payments", timedelta(seconds=15), wrap_with_gateway(resolve_payments)),
     Job("send_refunds", timedelta(seconds=30), wrap_with_gateway(send_pending_refunds)),
     Job("find_late_charges", timedelta(minutes=10), wrap_with_gateway(find_late_charges)),
-    Job("run_autopay", timedelta(seconds=5), run_autopay_exclusively),
+    Job("run_autopay", timedelta(seconds=5), wrap_with_gateway(run_autopay)),
     Job("send_invoice_reminders", timedelta(seconds=30), run_invoice_reminders),
     Job("warn_of_card_expiry", timedelta(minutes=10), wrap_in_batches(send_card_expiry_warnings)),
     Job("purge_cards", timedelta(minutes=5), wrap_with_gateway(purge_cards)),
@@ -167,6 +161,7 @@ JOBS = [
     Job("clean_up_imports", timedelta(hours=1), wrap_in_transaction(delete_unfinished_imports)),
     Job("clean_up_tokens", timedelta(hours=1), wrap_in_transaction(delete_expired_credentials)),
     Job("clean_up_idempotency_keys", timedelta(hours=1), wrap_in_transaction(delete_expired_keys)),
+    Job("clean_up_mail", timedelta(hours=1), wrap_in_transaction(delete_old_failed_mail)),
     Job("clean_up_uploads", timedelta(hours=1), run_upload_cleanup),
     Job("clean_up_broker", timedelta(minutes=10), wrap_in_transaction(delete_consumed_messages)),
     Job(

@@ -35,19 +35,21 @@ from fieldhouse.checkout.routers.wizard import router as wizard_router
 from fieldhouse.closures.router import router as closures_router
 from fieldhouse.core.config import Settings
 from fieldhouse.core.database import (
-    PLANNER_SETTINGS,
     POOL_TIMEOUT_SECONDS,
+    apply_planner_settings,
     create_engine,
     create_session_factory,
 )
 from fieldhouse.core.error_handlers import register_error_handlers
 from fieldhouse.core.healthz import router as healthz_router
+from fieldhouse.core.middleware.app_version import AppVersionMiddleware
 from fieldhouse.core.middleware.body_limit import BodyLimitMiddleware
 from fieldhouse.core.middleware.compression import CompressionMiddleware
 from fieldhouse.core.middleware.default_headers import DefaultHeadersMiddleware
 from fieldhouse.core.middleware.language import LanguageMiddleware
 from fieldhouse.core.middleware.overload import DatabaseOutageMiddleware, RequestLimitMiddleware
 from fieldhouse.core.middleware.request_log import RequestLogMiddleware
+from fieldhouse.core.middleware.transfer_timeout import TransferTimeoutMiddleware
 from fieldhouse.core.schemas import ErrorResponse
 from fieldhouse.core.write_queue import WriteQueue
 from fieldhouse.documents.router import router as documents_router
@@ -149,8 +151,8 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        connect_args={"server_settings": PLANNER_SETTINGS},
     )
+    apply_planner_settings(engine)
     # A database restart closes the pooled connections too, so on_disconnect disposes of the pool.
     event_listener = EventListener(
         str(settings.database_url), build_messages=build_live_messages, on_disconnect=engine.dispose
@@ -181,8 +183,10 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, render_error_page=render_error)
+    app.add_middleware(TransferTimeoutMiddleware)
     app.add_middleware(DatabaseOutageMiddleware)
     app.add_middleware(RequestLimitMiddleware, max_request_count=settings.max_requests_in_flight)
+    app.add_middleware(AppVersionMiddleware, settings=settings)
     app.add_middleware(LanguageMiddleware)
     app.add_middleware(DefaultHeadersMiddleware)
     app.add_middleware(CompressionMiddleware)

@@ -2,31 +2,46 @@
 
 import asyncio
 import logging
+from functools import partial
 
 from celery import Celery
-from celery.beat import ScheduleEntry, Scheduler
-from kombu import Producer
 
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.core.broker import get_broker_url
 from fieldhouse.core.config import Settings
-from fieldhouse.core.database import open_session_factory
+from fieldhouse.core.database import (
+    create_session_factory,
+    describe_database_outage,
+    is_database_unavailable,
+    open_engine,
+)
 from fieldhouse.core.logging_config import assign_request_id
 from fieldhouse.jobs import JOBS, Job, JobContext
 from fieldhouse.mail.sender import MailSender
+from fieldhouse.monitoring.job_runs import run_exclusively
+from fieldhouse.scheduler import BeatWatchdog
 
 logger = logging.getLogger(__name__)
 
 
-class ReconnectingScheduler(Scheduler):
-    """An in-memory scheduler that publishes each message on a new broker connection.
-
-    Beat's own long-lived producer stays disconnected for good after a PostgreSQL outage.
-    """
-
-    def apply_entry(self, entry: ScheduleEntry, producer: Producer | None = None) -> None:
-        with self.app.connection_for_write() as connection:
-            super().apply_entry(entry, Producer(connection, auto_declare=False))
+async def run_job(
+    job: Job, settings: Settings, mail_sender: MailSender, payment_gateway: PaymentGateway | None
+) -> None:
+    try:
+        async with open_engine(settings.database_url) as engine:
+            context = JobContext(
+                settings=settings,
+                session_factory=create_session_factory(engine),
+                mail_sender=mail_sender,
+                payment_gateway=payment_gateway,
+            )
+            await run_exclusively(engine, job.name, partial(job.run, context))
+    except Exception as error:
+        if is_database_unavailable(error):
+            logger.warning("Database unavailable: %s", describe_database_outage(error))
+        else:
+            # Celery's own log line would include the exception's message.
+            logger.exception("Job %s failed", job.name)
 
 
 def create_worker(
@@ -36,29 +51,18 @@ def create_worker(
     worker.conf.update(
         task_ignore_result=True,
         broker_connection_max_retries=None,
+        # It affects no job. Left unset, it logs a deprecation warning on every reconnection.
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_prefetch_multiplier=1,
-        beat_scheduler="fieldhouse.worker:ReconnectingScheduler",
+        beat_scheduler="fieldhouse.scheduler:ReconnectingScheduler",
     )
-
-    async def run_job(job: Job) -> None:
-        async with open_session_factory(str(settings.database_url)) as session_factory:
-            context = JobContext(
-                settings=settings,
-                session_factory=session_factory,
-                mail_sender=mail_sender,
-                payment_gateway=payment_gateway,
-            )
-            await job.run(context)
+    worker.steps["worker"].add(BeatWatchdog)
 
     def register_job(job: Job) -> None:
         @worker.task(name=job.name, shared=False)
         def run_task() -> None:
             assign_request_id()
-            try:
-                asyncio.run(run_job(job))
-            except Exception:
-                # Celery's own log line would include the exception's message.
-                logger.exception("Job %s failed", job.name)
+            asyncio.run(run_job(job, settings, mail_sender, payment_gateway))
 
         worker.conf.beat_schedule[job.name] = {
             "task": job.name,

@@ -1,5 +1,5 @@
 import asyncio
-from unittest.mock import Mock
+from unittest.mock import AsyncMock, Mock
 
 import pytest
 from celery.beat import Service
@@ -10,9 +10,10 @@ from dev.mail_capture import CapturingMailSender
 from dev.settings import create_development_settings
 from fieldhouse.core.broker import delete_consumed_messages, get_broker_url
 from fieldhouse.core.i18n import Language, _
-from fieldhouse.jobs import JOBS
+from fieldhouse.jobs import JOBS, Job
 from fieldhouse.mail.outbox import enqueue_mail
-from fieldhouse.worker import create_worker
+from fieldhouse.monitoring.models import JobRun
+from fieldhouse.worker import create_worker, run_job
 
 
 @pytest.fixture
@@ -58,7 +59,10 @@ def test_beat_publishes_although_its_first_producer_is_disconnected(worker):
 
 @pytest.mark.parametrize(
     ("broker_url", "expected"),
-    [(None, "sqla+postgresql+psycopg://user:secret@db/center"), ("redis://cache", "redis://cache")],
+    [
+        (None, "sqla+postgresql+psycopg://user:secret@/center?host=db"),
+        ("redis://cache", "redis://cache"),
+    ],
 )
 def test_broker_is_the_database_unless_broker_url_is_set(broker_url, expected):
     settings = create_development_settings(
@@ -83,3 +87,26 @@ async def test_broker_cleanup_deletes_only_consumed_messages(session, database_u
     await delete_consumed_messages(session)
 
     assert (await session.scalars(text("SELECT visible FROM kombu_message"))).all() == [True]
+
+
+async def test_job_is_skipped_while_it_is_running(settings, session):
+    run_names = []
+
+    async def start_further_runs(_context):
+        run_names.append("slow")
+        await run_job(Job("slow", None, start_further_runs), settings, None, None)
+        await run_job(Job("other", None, record_other_run), settings, None, None)
+
+    async def record_other_run(_context):
+        run_names.append("other")
+
+    await run_job(Job("slow", None, start_further_runs), settings, None, None)
+
+    assert run_names == ["slow", "other"]
+
+
+@pytest.mark.parametrize(("error", "has_failed"), [(None, False), (ValueError, True)])
+async def test_outcome_of_a_run_is_recorded(settings, session, error, has_failed):
+    await run_job(Job("sweep", None, AsyncMock(side_effect=error)), settings, None, None)
+
+    assert (await session.get(JobRun, "sweep")).has_failed == has_failed

@@ -18,6 +18,7 @@ from fieldhouse.admin.core.urls import BASE_PATH
 from fieldhouse.admin.registry import VIEWS
 from fieldhouse.core.database import is_database_unavailable
 from fieldhouse.core.errors import ApplicationError, ServerBusyError, UnauthenticatedError
+from fieldhouse.core.file_limits import StorageFullError, is_storage_full
 
 
 async def render_error(request: Request, error: Exception) -> Response:
@@ -25,6 +26,8 @@ async def render_error(request: Request, error: Exception) -> Response:
     message = "Something went wrong on our side. Please try again."
     if is_database_unavailable(error):
         error = ServerBusyError()
+    elif is_storage_full(error) or is_storage_full(error.__cause__):
+        error = StorageFullError()
     if isinstance(error, ApplicationError):
         status_code, message = error.status_code, str(error.message)
     elif isinstance(error, HTTPException):

@@ -39,6 +39,7 @@ from fieldhouse.admin.staff.incidents import IncidentView
 from fieldhouse.admin.staff.pickup_alerts import PickupAlertView
 from fieldhouse.admin.staff.safety_sheet_log import SafetySheetLogView
 from fieldhouse.admin.staff.tasks import TaskView
+from fieldhouse.admin.status.views import SystemStatusView
 from fieldhouse.admin.timetable.calendar import CalendarView
 from fieldhouse.admin.timetable.classes import ClassView
 from fieldhouse.admin.timetable.closures import ClosureView
@@ -102,5 +103,6 @@ VIEWS: list[View] = [
     CenterView(),
     AdminAccountView(),
     AuditLogView(),
+    SystemStatusView(),
     OwnAccountView(),
 ]

@@ -83,3 +83,4 @@ async def redirect_unsent_mail(
             await session.delete(message)
         else:
             message.recipient = new_email
+            message.restart_delivery()

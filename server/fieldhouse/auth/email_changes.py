@@ -45,6 +45,7 @@ async def start_email_change(
         session,
         recipient=email,
         language=user.language,
+        is_urgent=True,
         subject=_("Confirm your new email"),
         body=_(
             "Use this link within 24 hours to start signing in to Fieldhouse with this address."
@@ -103,4 +104,5 @@ async def complete_email_change(session: AsyncSession, *, user: User, token: str
             email=user.email,
         ),
         named_person_ids=[person.id],
+        is_urgent=True,
     )

@@ -19,7 +19,12 @@ INVITATION_LIFETIME = timedelta(days=14)
 
 
 async def invite_person(
-    session: AsyncSession, *, person_id: UUID, public_url: str, language: Language | None = None
+    session: AsyncSession,
+    *,
+    person_id: UUID,
+    public_url: str,
+    language: Language | None = None,
+    is_bulk: bool = False,
 ) -> User:
     """Create the person's user if needed and queue an invitation to Person.email.
 
@@ -47,7 +52,7 @@ async def invite_person(
     session.add(user)
     await session.flush()
     languages = [language] if language else list(Language)
-    _enqueue_invitation(session, user, person, public_url, languages)
+    _enqueue_invitation(session, user, person, public_url, languages, is_bulk=is_bulk)
     return user
 
 
@@ -63,7 +68,13 @@ async def get_available_email(session: AsyncSession, person: Person) -> str:
 
 
 def _enqueue_invitation(
-    session: AsyncSession, user: User, person: Person, public_url: str, languages: list[Language]
+    session: AsyncSession,
+    user: User,
+    person: Person,
+    public_url: str,
+    languages: list[Language],
+    *,
+    is_bulk: bool,
 ) -> None:
     url = create_password_link(
         session,
@@ -87,4 +98,6 @@ def _enqueue_invitation(
         subject=join_translations(_("Your Fieldhouse account is ready"), languages, " / "),
         body=join_translations(body, languages, "\n\n* * *\n\n"),
         action=MailAction(join_translations(_("Choose a password"), languages, " / "), url),
+        is_urgent=not is_bulk,
+        is_bulk=is_bulk,
     )

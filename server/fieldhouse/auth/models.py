@@ -82,6 +82,8 @@ class AuthorizationCode(HashedToken, AuthorizationCodeMixin):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     redirect_uri: Mapped[str]
     code_challenge: Mapped[str]
+    # The RefreshTokenFamily that the code was exchanged for, which may have been deleted since.
+    issued_family_id: Mapped[UUID | None]
 
     def get_redirect_uri(self) -> str:
         return self.redirect_uri

@@ -37,4 +37,5 @@ async def send_password_reset(session: AsyncSession, *, email: str, public_url: 
             " you can ignore this email and your password will stay the same."
         ),
         action=MailAction(_("Choose a new password"), url),
+        is_urgent=True,
     )

@@ -1,6 +1,7 @@
 """Rotating refresh tokens. These functions are synchronous because Authlib calls them."""
 
 from datetime import timedelta
+from uuid import uuid4
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session, contains_eager
@@ -14,10 +15,10 @@ REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 
 def store_refresh_token(
     session: Session, *, token: str, user: User, parent: RefreshToken | None = None
-) -> None:
+) -> RefreshTokenFamily:
     """Store `token` as a successor of `parent`, or as the first token of a new family."""
     if parent is None:
-        family = RefreshTokenFamily(user_id=user.id)
+        family = RefreshTokenFamily(id=uuid4(), user_id=user.id)
     else:
         family = parent.family
         family.last_used_token_hash = parent.token_hash
@@ -29,6 +30,7 @@ def store_refresh_token(
             expires_at=get_current_time() + REFRESH_TOKEN_LIFETIME,
         )
     )
+    return family
 
 
 def lock_refresh_token(session: Session, token: str) -> RefreshToken | None:

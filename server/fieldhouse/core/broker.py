@@ -1,15 +1,16 @@
 """Celery's message broker, which is the application's database unless BROKER_URL is set."""
 
-from sqlalchemy import func, make_url, select, text
+from sqlalchemy import func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.core.config import Settings
+from fieldhouse.core.database_url import build_psycopg_url
 
 
 def get_broker_url(settings: Settings) -> str:
     if settings.broker_url is not None:
         return settings.broker_url
-    url = make_url(str(settings.database_url)).set(drivername="postgresql+psycopg")
+    url = build_psycopg_url(settings.database_url)
     return f"sqla+{url.render_as_string(hide_password=False)}"
 
 

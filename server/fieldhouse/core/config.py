@@ -14,11 +14,17 @@ from pydantic import (
     SecretStr,
     UrlConstraints,
     ValidationError,
+    ValidationInfo,
+    field_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+from fieldhouse.core.app_versions import VERSION_PATTERN
+from fieldhouse.core.database_url import parse_database_url
+
 APP_REDIRECT_URI = "fieldhouse://auth/callback"
 
+HttpsUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["https"])]
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 
@@ -26,6 +32,11 @@ def normalize_public_url(url: str) -> str:
     if not is_secure_transport(url):
         raise ValueError("must start with https://, or with http://localhost:PORT")
     return url.rstrip("/")
+
+
+def validate_database_url(url: str) -> str:
+    parse_database_url(url)
+    return url
 
 
 def split_comma_separated(value: object) -> object:
@@ -37,8 +48,7 @@ class EnvironmentSettings(BaseSettings):
 
 
 class DatabaseSettings(EnvironmentSettings):
-    # Not PostgresDsn, which rejects the empty host of a Unix socket URL.
-    database_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["postgresql", "postgres"])]
+    database_url: Annotated[str, AfterValidator(validate_database_url)]
 
 
 class Settings(DatabaseSettings):
@@ -51,10 +61,20 @@ class Settings(DatabaseSettings):
     broker_url: str | None = None
     # The import path, as `module:name`, of the operator's PaymentGateway class or factory.
     payment_gateway: str | None = None
-    privacy_policy_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["https"])] | None = None
+    privacy_policy_url: HttpsUrl | None = None
+    app_store_url: HttpsUrl | None = None
+    play_store_url: HttpsUrl | None = None
+    minimum_app_version: Annotated[str, Field(pattern=VERSION_PATTERN)] | None = None
     oauth_redirect_uris: Annotated[
         tuple[str, ...], NoDecode, BeforeValidator(split_comma_separated)
     ] = (APP_REDIRECT_URI,)
+
+    @field_validator("minimum_app_version")
+    @classmethod
+    def require_store_urls(cls, version: str | None, info: ValidationInfo) -> str | None:
+        if version and not (info.data.get("app_store_url") and info.data.get("play_store_url")):
+            raise ValueError("needs APP_STORE_URL and PLAY_STORE_URL")
+        return version
 
 
 class MailSecurity(StrEnum):

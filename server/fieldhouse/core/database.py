@@ -11,6 +11,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import (
     ARRAY,
+    AdaptedConnection,
     ColumnElement,
     DateTime,
     Dialect,
@@ -22,7 +23,6 @@ from sqlalchemy import (
     any_,
     bindparam,
     event,
-    make_url,
 )
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -33,6 +33,8 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
+
+from fieldhouse.core.database_url import build_asyncpg_arguments
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -102,12 +104,15 @@ def import_models() -> None:
 
 
 def create_engine(database_url: str, **engine_options: Any) -> AsyncEngine:
-    """Create an asyncpg engine from a plain `postgresql://` URL."""
-    url = make_url(database_url).set(drivername="postgresql+asyncpg")
+    """Create an asyncpg engine from a libpq URL."""
+    connect_arguments = {
+        "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
+        **build_asyncpg_arguments(database_url),
+        **engine_options.pop("connect_args", {}),
+    }
     engine = create_async_engine(
-        url.update_query_dict(
-            {"prepared_statement_cache_size": str(PREPARED_STATEMENT_CACHE_SIZE)}
-        ),
+        "postgresql+asyncpg://",
+        connect_args=connect_arguments,
         # Statement parameters hold personal data and must not appear in logged exceptions.
         hide_parameters=True,
         query_cache_size=COMPILED_STATEMENT_CACHE_SIZE,
@@ -124,7 +129,16 @@ def _open_connection(
     try:
         return dialect.connect(*arguments, **options)
     except OSError as error:
-        raise ConnectionError(f"cannot connect to PostgreSQL: {error}") from error
+        raise ConnectionError(f"cannot connect to PostgreSQL: {str(error) or 'timeout'}") from error
+
+
+def apply_planner_settings(engine: AsyncEngine) -> None:
+    """Run SET on each new connection, because PgBouncer refuses these as startup parameters."""
+    script = "; ".join(f"SET {name} = {value}" for name, value in PLANNER_SETTINGS.items())
+
+    @event.listens_for(engine.sync_engine, "connect")
+    def run_script(connection: AdaptedConnection, _record: object) -> None:
+        connection.run_async(lambda driver_connection: driver_connection.execute(script))
 
 
 def is_database_unavailable(error: Exception) -> bool:
@@ -135,6 +149,11 @@ def is_database_unavailable(error: Exception) -> bool:
     return isinstance(error, ConnectionError | PoolTimeoutError)
 
 
+def describe_database_outage(error: Exception) -> str:
+    """Return a cause to log. Unlike a statement's error, an outage's quotes no personal data."""
+    return str(error.orig if isinstance(error, DBAPIError) else error)
+
+
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     # A flush resolves foreign keys, which can name the table of a domain that is not imported.
     import_models()
@@ -142,10 +161,17 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
 
 
 @asynccontextmanager
-async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactory]:
-    """Yield a session factory with a pool of its own, for one run of a job or command."""
-    engine = create_engine(database_url, connect_args={"server_settings": PLANNER_SETTINGS})
+async def open_engine(database_url: str) -> AsyncIterator[AsyncEngine]:
+    """Yield an engine with its own pool, for a job or command with its own event loop."""
+    engine = create_engine(database_url, max_overflow=-1)
+    apply_planner_settings(engine)
     try:
-        yield create_session_factory(engine)
+        yield engine
     finally:
         await engine.dispose()
+
+
+@asynccontextmanager
+async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactory]:
+    async with open_engine(database_url) as engine:
+        yield create_session_factory(engine)

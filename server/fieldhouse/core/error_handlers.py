@@ -15,8 +15,10 @@ from fieldhouse.core.errors import (
     EditConflictError,
     InvalidInputError,
     NotFoundError,
+    RequestTimeoutError,
     RequestTooLargeError,
 )
+from fieldhouse.core.file_limits import StorageFullError, is_storage_full
 from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.core.logging_config import REQUEST_ID_HEADER, get_request_id
 from fieldhouse.core.schemas import ErrorResponse, InvalidValueError
@@ -87,6 +89,11 @@ async def handle_http_exception(request: Request, error: HTTPException) -> JSONR
         return await handle_application_error(request, NotFoundError())
     if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
         return await handle_application_error(request, RequestTooLargeError())
+    if error.status_code == HTTPStatus.REQUEST_TIMEOUT:
+        return await handle_application_error(request, RequestTimeoutError())
+    # FastAPI reports a failure to buffer an uploaded file as a malformed body.
+    if is_storage_full(error.__cause__):
+        return await handle_application_error(request, StorageFullError())
     return create_error_response(
         error.status_code,
         "invalid_request",

@@ -69,6 +69,17 @@ class RequestTooLargeError(ApplicationError):
         super().__init__("request_too_large", _("That is too much to send at once."))
 
 
+class RequestTimeoutError(ApplicationError):
+    status_code = 408
+
+    def __init__(self) -> None:
+        super().__init__(
+            "request_timeout",
+            _("That took too long to send. Check your connection and try again."),
+            headers={"Connection": "close"},
+        )
+
+
 class InvalidInputError(ApplicationError):
     """`field_errors` is keyed by dotted camelCase path, such as `medications.0.name`."""
 

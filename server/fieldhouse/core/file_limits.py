@@ -1,5 +1,7 @@
 """Size limits of uploaded files, and the errors for a file that exceeds them."""
 
+import errno
+
 from fieldhouse.core.errors import ApplicationError
 from fieldhouse.core.i18n import _
 
@@ -33,3 +35,18 @@ class ImageTooLargeError(ApplicationError):
 
 class UnsupportedFileError(ApplicationError):
     status_code = 415
+
+
+class StorageFullError(ApplicationError):
+    status_code = 507
+
+    def __init__(self) -> None:
+        super().__init__(
+            "storage_full",
+            _("There's no room to store files right now. Try again later, or tell the front desk."),
+        )
+
+
+def is_storage_full(error: BaseException | None) -> bool:
+    """Return whether `error` reports a full disk, an exhausted quota or a limit on file size."""
+    return isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT, errno.EFBIG)

@@ -1,12 +1,23 @@
 """Log output of the API and the worker, with request ids and without personal data."""
 
 import logging
+import time
 import traceback
 from contextvars import ContextVar
 from typing import Any
 from uuid import uuid4
 
 REQUEST_ID_HEADER = "X-Request-ID"
+REPEAT_INTERVAL_SECONDS = 60
+
+# During an outage, these log the same message for every request, job or reconnection.
+_REPETITIVE_LOGGER_NAMES = (
+    "celery.worker.consumer.consumer",
+    "fieldhouse.core.middleware.overload",
+    "fieldhouse.notifications.events",
+    "fieldhouse.scheduler",
+    "fieldhouse.worker",
+)
 
 _request_id = ContextVar("request_id", default="-")
 
@@ -59,8 +70,8 @@ class RedactingFormatter(logging.Formatter):
             # The later lines of `message` are a task's repr, which includes its exception's
             # message.
             message = message.partition("\n")[0]
-        time = self.formatTime(record, "%Y-%m-%dT%H:%M:%S%z")
-        lines = [f"{time} {record.levelname} [{get_request_id()}] {record.name}: {message}"]
+        timestamp = self.formatTime(record, "%Y-%m-%dT%H:%M:%S%z")
+        lines = [f"{timestamp} {record.levelname} [{get_request_id()}] {record.name}: {message}"]
         if record.exc_info and record.exc_info[1]:
             lines += _format_exception(record.exc_info[1], set())
         return "\n".join(lines)
@@ -69,6 +80,24 @@ class RedactingFormatter(logging.Formatter):
 def _exclude_websocket_handshakes(record: logging.LogRecord) -> bool:
     """Drop Uvicorn's handshake records, which have the client address and the URL."""
     return '"WebSocket ' not in str(record.msg)
+
+
+class RepeatFilter(logging.Filter):
+    """Passes each distinct message once in REPEAT_INTERVAL_SECONDS."""
+
+    def __init__(self) -> None:
+        super().__init__()
+        self._messages: set[str] = set()
+        self._interval_ends_at = 0.0
+
+    def filter(self, record: logging.LogRecord) -> bool:
+        if time.monotonic() >= self._interval_ends_at:
+            self._messages.clear()
+            self._interval_ends_at = time.monotonic() + REPEAT_INTERVAL_SECONDS
+        message = record.getMessage()
+        is_new = message not in self._messages
+        self._messages.add(message)
+        return is_new
 
 
 LOGGING_CONFIG: dict[str, Any] = {
@@ -80,5 +109,6 @@ LOGGING_CONFIG: dict[str, Any] = {
     "loggers": {
         "fieldhouse": {"level": "INFO"},
         "uvicorn.error": {"level": "INFO", "filters": [_exclude_websocket_handshakes]},
+        **{name: {"filters": [RepeatFilter()]} for name in _REPETITIVE_LOGGER_NAMES},
     },
 }

@@ -4,6 +4,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.core.i18n import Language, LazyText, use_language
@@ -29,6 +30,7 @@ def enqueue_mail(
     action: MailAction | None = None,
     attachment: PdfAttachment | None = None,
     named_person_ids: Collection[UUID] = (),
+    is_urgent: bool = False,
     is_bulk: bool = False,
     unsubscribe_url: str | None = None,
 ) -> None:
@@ -45,7 +47,15 @@ def enqueue_mail(
                 attachment_name=attachment.file_name if attachment else None,
                 attachment_pdf=attachment.content if attachment else None,
                 named_person_ids=list(named_person_ids),
+                is_urgent=is_urgent,
                 is_bulk=is_bulk,
                 unsubscribe_url=unsubscribe_url,
             )
         )
+
+
+async def has_undeliverable_mail(session: AsyncSession, recipient: str) -> bool:
+    condition = exists().where(
+        OutboxMessage.recipient == recipient, OutboxMessage.failed_at.is_not(None)
+    )
+    return bool(await session.scalar(select(condition)))

@@ -14,6 +14,7 @@ def render_mail(message: OutboxMessage, *, public_url: str) -> RenderedMail:
         headers["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
     with use_language(message.language):
         return RenderedMail(
+            id=message.id,
             recipient=message.recipient,
             subject=message.subject,
             text=render_template("mail/message.txt", message=message),

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 from typing import Protocol
+from uuid import UUID
 
 
 @dataclass(frozen=True)
@@ -12,6 +13,7 @@ class PdfAttachment:
 
 @dataclass(frozen=True)
 class RenderedMail:
+    id: UUID
     recipient: str
     subject: str
     text: str
@@ -21,7 +23,24 @@ class RenderedMail:
 
 
 class MailServerUnavailableError(Exception):
-    """The connection or login failed, so no mail can be sent at present."""
+    """The connection, the login or the sender was refused, so no mail can be sent at present.
+
+    With `is_ambiguous`, some servers give the same reply about a single mail.
+    """
+
+    def __init__(self, reason: str, *, is_ambiguous: bool = False) -> None:
+        super().__init__(reason)
+        self.reason = reason
+        self.is_ambiguous = is_ambiguous
+
+
+class MailRefusedError(Exception):
+    """One mail or its recipient was refused. `reason` does not quote the address."""
+
+    def __init__(self, reason: str, *, is_permanent: bool) -> None:
+        super().__init__(reason)
+        self.reason = reason
+        self.is_permanent = is_permanent
 
 
 class MailSender(Protocol):

@@ -1,57 +1,79 @@
-from io import BytesIO
-from typing import Any
+"""Sending over SMTP. FastMail.send_message is not used, because its messages are invalid MIME."""
 
-from fastapi import UploadFile
-from fastapi_mail import (
-    ConnectionConfig,
-    FastMail,
-    MessageSchema,
-    MessageType,
-    MultipartSubtypeEnum,
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, closing, suppress
+
+from aiosmtplib import (
+    SMTP,
+    SMTPException,
+    SMTPNotSupported,
+    SMTPRecipientsRefused,
+    SMTPResponseException,
 )
-from fastapi_mail.errors import ConnectionErrors
+from email_validator import EmailNotValidError
 
 from fieldhouse.core.config import MailSecurity, MailSettings
-from fieldhouse.mail.sender import MailServerUnavailableError, PdfAttachment, RenderedMail
+from fieldhouse.mail.message import build_message, parse_address
+from fieldhouse.mail.sender import MailRefusedError, MailServerUnavailableError, RenderedMail
+from fieldhouse.mail.smtp_replies import classify_refusal, describe_reply
 
 SMTP_TIMEOUT_SECONDS = 20
 
 
 class SmtpMailSender:
     def __init__(self, settings: MailSettings) -> None:
-        self._client = FastMail(
-            ConnectionConfig(
-                MAIL_SERVER=settings.mail_server,
-                MAIL_PORT=settings.mail_port,
-                MAIL_STARTTLS=settings.mail_security == MailSecurity.STARTTLS,
-                MAIL_SSL_TLS=settings.mail_security == MailSecurity.TLS,
-                USE_CREDENTIALS=bool(settings.mail_username),
-                MAIL_USERNAME=settings.mail_username,
-                MAIL_PASSWORD=settings.mail_password,
-                MAIL_FROM=settings.mail_from,
-                MAIL_FROM_NAME=settings.mail_from_name,
-                TIMEOUT=SMTP_TIMEOUT_SECONDS,
-            )
-        )
+        self._settings = settings
+        self._sender = parse_address(settings.mail_from, settings.mail_from_name)
 
     async def send_mail(self, mail: RenderedMail) -> None:
-        # Mail clients show the last alternative that they support, so the HTML comes second.
-        message = MessageSchema(
-            recipients=[mail.recipient],
-            subject=mail.subject,
-            subtype=MessageType.plain,
-            body=mail.text,
-            multipart_subtype=MultipartSubtypeEnum.alternative,
-            alternative_body=mail.html,
-            headers=mail.headers,
-            attachments=[_convert_attachment(mail.attachment)] if mail.attachment else [],
-        )
         try:
-            await self._client.send_message(message)
-        except ConnectionErrors as error:
-            raise MailServerUnavailableError(str(error)) from error
+            recipient = parse_address(mail.recipient)
+        except EmailNotValidError:
+            raise MailRefusedError("Invalid address", is_permanent=True) from None
+        message = await build_message(mail, sender=self._sender, recipient=recipient)
+        is_ascii = (self._sender.addr_spec + recipient.addr_spec).isascii()
 
+        async with self._open_connection() as client:
+            try:
+                await client.sendmail(
+                    self._sender.addr_spec,
+                    [recipient.addr_spec],
+                    message.as_bytes(),
+                    mail_options=[] if is_ascii else ["SMTPUTF8"],
+                )
+            except SMTPRecipientsRefused as error:
+                raise classify_refusal(error.recipients[0]) from error
+            except SMTPResponseException as error:
+                raise classify_refusal(error) from error
+            except SMTPNotSupported as error:
+                raise MailRefusedError("No SMTPUTF8 support", is_permanent=True) from error
+            except (SMTPException, OSError) as error:
+                raise MailServerUnavailableError(type(error).__name__) from error
 
-def _convert_attachment(attachment: PdfAttachment) -> dict[str, Any]:
-    file = UploadFile(BytesIO(attachment.content), filename=attachment.file_name)
-    return {"file": file, "mime_type": "application", "mime_subtype": "pdf"}
+    @asynccontextmanager
+    async def _open_connection(self) -> AsyncIterator[SMTP]:
+        settings = self._settings
+        client = SMTP(
+            hostname=settings.mail_server,
+            port=settings.mail_port,
+            use_tls=settings.mail_security == MailSecurity.TLS,
+            start_tls=settings.mail_security == MailSecurity.STARTTLS,
+            username=settings.mail_username or None,
+            password=settings.mail_password.get_secret_value(),
+            # The default is this machine's name, and relays refuse "localhost".
+            local_hostname=self._sender.domain,
+            timeout=SMTP_TIMEOUT_SECONDS,
+        )
+        with closing(client):
+            try:
+                await client.connect()
+            except SMTPResponseException as error:
+                raise MailServerUnavailableError(describe_reply(error)) from error
+            except (SMTPException, OSError) as error:
+                raise MailServerUnavailableError(str(error)) from error
+            try:
+                yield client
+            finally:
+                # The mail's outcome is settled, so a failed QUIT must not cause it to be repeated.
+                with suppress(SMTPException, OSError):
+                    await client.quit()

@@ -15,6 +15,7 @@ from fieldhouse.member_import.importing import apply_import, preview_import
 from fieldhouse.member_import.mapping import FileMapping, Layout
 from fieldhouse.member_import.models import MemberImport
 from fieldhouse.member_import.problems import InvalidFileError
+from fieldhouse.migrations.checks import ensure_current_schema
 
 IGNORED_COLUMN = "ignore"
 
@@ -71,7 +72,8 @@ def import_members(
     values: Sequence[tuple[str, str, str]],
 ) -> None:
     """Add or update households and people from a CSV or xlsx FILE. Nobody is invited."""
-    database_url = str(load_settings(DatabaseSettings).database_url)
+    database_url = load_settings(DatabaseSettings).database_url
+    ensure_current_schema(database_url)
     with file.open("rb") as stream:
         # Reading MAX_FILE_BYTES + 1 detects an oversized file without loading all of it.
         content = stream.read(MAX_FILE_BYTES + 1)

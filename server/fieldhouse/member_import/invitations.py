@@ -60,9 +60,11 @@ async def filter_invitee_ids(
 async def send_invitation_batch(session: AsyncSession, *, public_url: str) -> None:
     """Invite the next BATCH_SIZE persons of the oldest import that is INVITING."""
     due_mail_count = await session.scalar(
-        select(func.count()).where(OutboxMessage.next_attempt_at <= get_current_time())
+        select(func.count()).where(
+            OutboxMessage.failed_at.is_(None), OutboxMessage.next_attempt_at <= get_current_time()
+        )
     )
-    # Limits the outbox to about BATCH_SIZE, so that invitations do not delay password reset mail.
+    # Limits the outbox to about BATCH_SIZE, so that no link expires while its mail waits.
     if due_mail_count and due_mail_count >= BATCH_SIZE:
         return
     member_import = await session.scalar(
@@ -80,7 +82,9 @@ async def send_invitation_batch(session: AsyncSession, *, public_url: str) -> No
         # An ApplicationError, such as for an address in use, is expected and is not logged.
         with skip_failed_record(Person, person_id), suppress(ApplicationError):
             async with session.begin_nested():
-                await invite_person(session, person_id=person_id, public_url=public_url)
+                await invite_person(
+                    session, person_id=person_id, public_url=public_url, is_bulk=True
+                )
             member_import.invitation_count += 1
 
     remaining_ids = member_import.pending_invitee_ids[BATCH_SIZE:]

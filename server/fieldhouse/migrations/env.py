@@ -3,9 +3,10 @@
 import os
 
 from alembic import context
-from sqlalchemy import NullPool, create_engine, make_url
+from sqlalchemy import NullPool, create_engine
 
 from fieldhouse.core.database import Base, import_models
+from fieldhouse.core.database_url import build_psycopg_url
 
 
 def is_application_object(name: str | None, *_details: object) -> bool:
@@ -15,8 +16,7 @@ def is_application_object(name: str | None, *_details: object) -> bool:
 
 def run_migrations() -> None:
     database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
-    url = make_url(database_url).set(drivername="postgresql+psycopg")
-    with create_engine(url, poolclass=NullPool).connect() as connection:
+    with create_engine(build_psycopg_url(database_url), poolclass=NullPool).connect() as connection:
         context.configure(
             connection=connection, target_metadata=Base.metadata, include_name=is_application_object
         )

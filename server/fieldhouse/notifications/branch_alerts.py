@@ -51,6 +51,7 @@ async def send_branch_alert(
             subject=notice.title,
             body=notice.mail_body or notice.body,
             named_person_ids=notice.named_person_ids,
+            is_urgent=True,
         )
 
 

@@ -23,6 +23,7 @@ from fieldhouse.notifications.types import (
     MAILED_TYPES,
     PAYMENT_TYPES,
     SAFETY_TYPES,
+    URGENT_TYPES,
 )
 
 CopiesByRecipient = Mapping[Recipient, Sequence[NoticeCopy]]
@@ -117,6 +118,7 @@ def _enqueue_mails(
                 subject=rendered.title,
                 body=_format_mail_body(rendered.mail_body, addressee),
                 named_person_ids=_list_named_person_ids(rendered, actor),
+                is_urgent=rendered.type in URGENT_TYPES,
                 is_bulk=mailing_list is not None or rendered.type in BULK_TYPES,
                 unsubscribe_url=mailing_list.build_unsubscribe_url(email) if mailing_list else None,
             )

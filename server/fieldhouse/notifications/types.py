@@ -118,6 +118,9 @@ SAFETY_TYPES = frozenset(
     }
 )
 
+# Their mail is sent before all other mail. An offer expires.
+URGENT_TYPES = SAFETY_TYPES | {NotificationType.WAITLIST_OFFERED}
+
 # Sent to every household at once, so their mail yields to all other mail.
 BULK_TYPES = frozenset(
     {

@@ -1,9 +1,7 @@
 """Deletion of files that no record holds."""
 
-from contextlib import suppress
 from datetime import timedelta
 
-import aiofiles.os
 from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,7 +10,7 @@ from fieldhouse.core.config import Settings
 from fieldhouse.core.database import Base, import_models
 from fieldhouse.core.sweep_failures import skip_failed_record
 from fieldhouse.uploads.models import Upload
-from fieldhouse.uploads.storage import get_upload_path
+from fieldhouse.uploads.storage import get_upload_path, remove_file
 
 # The time that a member has between uploading a file and saving its form.
 ATTACHMENT_GRACE_PERIOD = timedelta(days=1)
@@ -41,6 +39,5 @@ async def delete_unattached_uploads(session: AsyncSession, settings: Settings) -
     for upload in uploads:
         with skip_failed_record(Upload, upload.id):
             # An earlier run can have removed the file and then failed to commit.
-            with suppress(FileNotFoundError):
-                await aiofiles.os.remove(get_upload_path(settings, upload))
+            await remove_file(get_upload_path(settings, upload))
             await session.delete(upload)

@@ -1,6 +1,8 @@
 """Writing a file to the upload directory and serving it from there."""
 
+import logging
 import os
+from contextlib import suppress
 from pathlib import Path
 from tempfile import TemporaryFile
 from typing import IO
@@ -12,7 +14,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.responses import FileResponse
 
 from fieldhouse.core.config import Settings
-from fieldhouse.core.file_limits import MAX_FILE_BYTES, FileTooLargeError, UnsupportedFileError
+from fieldhouse.core.file_limits import (
+    MAX_FILE_BYTES,
+    FileTooLargeError,
+    StorageFullError,
+    UnsupportedFileError,
+    is_storage_full,
+)
 from fieldhouse.core.i18n import _
 from fieldhouse.uploads.images import strip_metadata
 from fieldhouse.uploads.models import MediaType, Upload
@@ -23,6 +31,8 @@ _SIGNATURES = {
     MediaType.PNG: b"\x89PNG\r\n\x1a\n",
     MediaType.PDF: b"%PDF-",
 }
+
+logger = logging.getLogger(__name__)
 
 
 def get_upload_path(settings: Settings, upload: Upload) -> Path:
@@ -46,6 +56,20 @@ async def _write_file(source: IO[bytes], path: Path) -> None:
             await destination.write(chunk)
 
 
+async def _write_content(source: IO[bytes], path: Path, media_type: MediaType) -> None:
+    if media_type == MediaType.PDF:
+        await _write_file(source, path)
+    else:
+        with TemporaryFile() as stripped_file:
+            await strip_metadata(source, stripped_file, media_type)
+            await _write_file(stripped_file, path)
+
+
+async def remove_file(path: Path) -> None:
+    with suppress(FileNotFoundError):
+        await aiofiles.os.remove(path)
+
+
 async def store_upload(
     session: AsyncSession, settings: Settings, *, file: IO[bytes], uploader_id: UUID | None
 ) -> Upload:
@@ -57,12 +81,14 @@ async def store_upload(
         raise UnsupportedFileError("unsupported_file_type", _("Choose a JPEG, PNG or PDF file."))
     upload = Upload(id=uuid4(), uploader_id=uploader_id, media_type=media_type)
     path = get_upload_path(settings, upload)
-    if upload.media_type == MediaType.PDF:
-        await _write_file(file, path)
-    else:
-        with TemporaryFile() as stripped_file:
-            await strip_metadata(file, stripped_file, upload.media_type)
-            await _write_file(stripped_file, path)
+    try:
+        await _write_content(file, path, media_type)
+    except OSError as error:
+        await remove_file(path)
+        if not is_storage_full(error):
+            raise
+        logger.error("Cannot store an upload: %s", error.strerror)
+        raise StorageFullError from error
     session.add(upload)
     await session.flush()
     return upload

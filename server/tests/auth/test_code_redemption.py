@@ -95,10 +95,43 @@ async def test_five_simultaneous_redemptions_give_one_token(code, redeem_simulta
     assert await redeem_simultaneously(code, 5) == [200, 400, 400, 400, 400]
 
 
-@pytest.mark.filterwarnings("ignore:DELETE statement on table 'authorization_codes'")
 async def test_five_simultaneous_redemptions_give_five_tokens_without_the_lock(
     code, redeem_simultaneously, remove_lock
 ):
     remove_lock("authorization_codes")
 
     assert await redeem_simultaneously(code, 5) == [200, 200, 200, 200, 200]
+
+
+async def test_reused_code_revokes_its_refresh_tokens(oauth, code):
+    first_token = (await oauth.redeem_code(code)).json()["refresh_token"]
+    rotated_token = await oauth.rotate_token(first_token)
+
+    await oauth.redeem_code(code)
+
+    assert (await oauth.refresh_tokens(rotated_token)).status_code == 400
+
+
+async def test_reused_code_revokes_its_access_token(oauth, code):
+    access_token = (await oauth.redeem_code(code)).json()["access_token"]
+
+    await oauth.redeem_code(code)
+
+    assert (await oauth.get_profile(access_token)).status_code == 401
+
+
+async def test_reused_code_leaves_other_devices_signed_in(oauth, code):
+    other_token = (await oauth.request_tokens())["refresh_token"]
+    await oauth.redeem_code(code)
+
+    await oauth.redeem_code(code)
+
+    assert (await oauth.refresh_tokens(other_token)).status_code == 200
+
+
+async def test_reused_code_without_its_verifier_revokes_nothing(oauth, code):
+    access_token = (await oauth.redeem_code(code)).json()["access_token"]
+
+    await oauth.redeem_code(code, code_verifier="a" * 43)
+
+    assert (await oauth.get_profile(access_token)).status_code == 200

@@ -29,6 +29,14 @@ def find_free_port():
         return listener.getsockname()[1]
 
 
+def wait_until(condition):
+    for _ in range(MAX_POLL_COUNT):
+        if condition():
+            return
+        time.sleep(POLL_INTERVAL_SECONDS)
+    raise TimeoutError(f"condition is still false after {MAX_POLL_COUNT} polls")
+
+
 def wait_until_healthy(client, process):
     for _ in range(MAX_POLL_COUNT):
         assert process.poll() is None, f"the server exited with code {process.returncode}"

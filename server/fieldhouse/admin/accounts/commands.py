@@ -13,16 +13,22 @@ from fieldhouse.auth.users import normalize_email
 from fieldhouse.core.config import DatabaseSettings, load_settings
 from fieldhouse.core.database import open_session_factory
 from fieldhouse.core.errors import InvalidInputError
+from fieldhouse.migrations.checks import ensure_current_schema
 
 email_option = click.option("--email", prompt=True)
 password_option = click.password_option(envvar="ADMIN_PASSWORD", show_envvar=True)
 
 
-async def _run_in_transaction(operation: Callable[[AsyncSession], Awaitable[None]]) -> None:
-    database_url = str(load_settings(DatabaseSettings).database_url)
-    try:
+def _run_in_transaction(operation: Callable[[AsyncSession], Awaitable[None]]) -> None:
+    database_url = load_settings(DatabaseSettings).database_url
+    ensure_current_schema(database_url)
+
+    async def run_operation() -> None:
         async with open_session_factory(database_url) as factory, factory.begin() as session:
             await operation(session)
+
+    try:
+        asyncio.run(run_operation())
     except InvalidInputError as error:
         options = [f"--{name}" for name in error.field_errors or ()]
         raise click.BadParameter(str(error.message), param_hint=options) from None
@@ -45,7 +51,7 @@ def create_admin(email: str, password: str, name: str | None) -> None:
             has_all_branches=True,
         )
 
-    asyncio.run(_run_in_transaction(create_account))
+    _run_in_transaction(create_account)
     click.echo("Admin created. Sign in at /admin.")
 
 
@@ -63,5 +69,5 @@ def reset_admin_password(email: str, password: str) -> None:
             raise click.BadParameter("No admin has this address.", param_hint=["--email"])
         await set_admin_password(session, account=account, password=password)
 
-    asyncio.run(_run_in_transaction(reset_password))
+    _run_in_transaction(reset_password)
     click.echo("Password set.")

@@ -14,6 +14,7 @@ from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.rendering import render_page
 from fieldhouse.admin.core.views import View
 from fieldhouse.admin.dashboard.queues import load_queues
+from fieldhouse.admin.status.summary import load_status_summary
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.publication import IS_PUBLISHED
@@ -28,13 +29,18 @@ MAX_OCCURRENCE_COUNT = 30
 async def show_dashboard(context: CurrentContext) -> Response:
     result = await context.session.execute(select(exists(MembershipType.id), exists(Household.id)))
     has_membership_types, has_households = result.one()
+    status = await load_status_summary(context.session)
     if not has_households:
         return render_page(
-            context.request, "dashboard/setup.html", has_membership_types=has_membership_types
+            context.request,
+            "dashboard/setup.html",
+            has_membership_types=has_membership_types,
+            status=status,
         )
     return render_page(
         context.request,
         "dashboard/page.html",
+        status=status,
         queues=await load_queues(context),
         occurrences=await _list_todays_occurrences(context),
         max_occurrence_count=MAX_OCCURRENCE_COUNT,

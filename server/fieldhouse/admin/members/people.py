@@ -18,6 +18,7 @@ from fieldhouse.admin.members.logins import can_manage_login
 from fieldhouse.admin.members.person_input import update_person_from_form
 from fieldhouse.auth.invitations import INVITATION_LIFETIME, invite_person
 from fieldhouse.auth.models import User
+from fieldhouse.auth.users import normalize_email
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.errors import ForbiddenError
 from fieldhouse.core.i18n import Language, _
@@ -26,6 +27,7 @@ from fieldhouse.households.membership import change_household_head
 from fieldhouse.households.models import Household, Person, PersonPhoto, Relationship
 from fieldhouse.households.queries import lock_household
 from fieldhouse.households.search import PERSON_SEARCH_COLUMNS, match_person_search
+from fieldhouse.mail.outbox import has_undeliverable_mail
 from fieldhouse.notifications.account_changes import notify_head_changed
 from fieldhouse.privacy.removal import remove_person
 
@@ -158,4 +160,9 @@ class PersonView(RecordView[Person]):
         user = await context.session.scalar(
             select(User).options(joinedload(User.staff_branch)).where(User.person_id == record.id)
         )
-        return {"user": user, "photo": await context.session.get(PersonPhoto, record.id)}
+        email = user.email if user else normalize_email(record.email or "")
+        return {
+            "user": user,
+            "photo": await context.session.get(PersonPhoto, record.id),
+            "has_undeliverable_mail": await has_undeliverable_mail(context.session, email),
+        }

@@ -1,18 +1,19 @@
 """Storage and policy for Authlib's grants and revocation endpoint."""
 
 from datetime import timedelta
-from uuid import UUID
+from typing import Any
+from uuid import UUID, uuid4
 
 from authlib.oauth2 import rfc6749, rfc7009, rfc7636
 from authlib.oauth2.rfc6749 import InvalidGrantError, InvalidRequestError, OAuth2Request
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from fieldhouse.auth.models import AuthorizationCode, RefreshToken, User
+from fieldhouse.auth.models import AuthorizationCode, RefreshToken, RefreshTokenFamily, User
 from fieldhouse.auth.oauth.client import AppClient
 from fieldhouse.auth.oauth.request import OAuthRequest
 from fieldhouse.auth.opaque_tokens import hash_token
-from fieldhouse.auth.refresh_tokens import is_superseded, lock_refresh_token
+from fieldhouse.auth.refresh_tokens import is_superseded, lock_refresh_token, store_refresh_token
 from fieldhouse.auth.users import USER_IS_ENABLED
 from fieldhouse.core.clock import get_current_time
 
@@ -66,10 +67,27 @@ class AuthorizationCodeGrant(rfc6749.AuthorizationCodeGrant[AppClient, User, Aut
         )
 
     def delete_authorization_code(self, authorization_code: AuthorizationCode) -> None:
-        self.request.session.delete(authorization_code)
+        """Keep the code until it expires, so that `authenticate_user` can detect its reuse."""
+
+    def save_token(self, token: dict[str, Any]) -> None:
+        family = store_refresh_token(
+            self.request.session, token=token["refresh_token"], user=self.request.user
+        )
+        self.request.authorization_code.issued_family_id = family.id
 
     def authenticate_user(self, authorization_code: AuthorizationCode) -> User | None:
-        return find_enabled_user(self.request.session, authorization_code.user_id)
+        """Runs after the PKCE check, so a code without its verifier cannot end a session."""
+        session = self.request.session
+        user = find_enabled_user(session, authorization_code.user_id)
+        if user is not None and authorization_code.issued_family_id is not None:
+            # RFC 6749, 4.1.2. The user's other devices refresh their access tokens and go on.
+            user.auth_subject = str(uuid4())
+            session.delete(authorization_code)
+            session.execute(
+                delete(RefreshTokenFamily).filter_by(id=authorization_code.issued_family_id)
+            )
+            return None
+        return user
 
 
 class RefreshTokenGrant(rfc6749.RefreshTokenGrant[AppClient, User, RefreshToken]):

@@ -7,7 +7,7 @@ from starlette.requests import Request
 from starlette.responses import Response
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from fieldhouse.core.database import is_database_unavailable
+from fieldhouse.core.database import describe_database_outage, is_database_unavailable
 from fieldhouse.core.error_handlers import handle_application_error
 from fieldhouse.core.errors import ServerBusyError
 from fieldhouse.core.hosted_pages import PageRenderer
@@ -81,6 +81,6 @@ class DatabaseOutageMiddleware:
             can_retry = is_database_unavailable(error) and _is_safe_to_retry(request, error)
             if has_response_started or not can_retry:
                 raise
-            logger.warning("Database unavailable: %s", type(error).__name__)
+            logger.warning("Database unavailable: %s", describe_database_outage(error))
             response = await _create_busy_response(request)
             await response(scope, receive, send)

@@ -28,6 +28,7 @@
 {% endblock %}
 
 {% block content %}
+{% include "status/warnings.html" %}
 <nav class="tiles" aria-label="Needs attention">
   {{ tile("Rental request", "Rental requests", queues.rentals, build_view_url("rentals")) }}
   {{ tile("Open incident", "Open incidents", queues.incidents, build_view_url("incidents")) }}

@@ -12,6 +12,7 @@
 {% block subtitle %}Once you have members, this page shows what needs your attention each day.{% endblock %}
 
 {% block content %}
+{% include "status/warnings.html" %}
 {% call ui.section("Set up your center") %}
 <ol class="item-list">
   {{ step("1. Add a branch", build_view_url("branches"), "Its name, address, time zone and currency.", context.branches) }}

@@ -19,6 +19,7 @@
   {% endcall %}
 
   {% call ui.section("App login", [("Manage login", build_record_url("logins", user.id))] if user else []) %}
+    {% if has_undeliverable_mail %}{{ ui.notice("Mail to their address couldn't be delivered. Check its spelling.", "warning") }}{% endif %}
     {% if user %}
       {{ ui.detail_list([("Status", member.login_tag(user)), ("Role", member.role(user))]) }}
       {% if not user.has_email %}{{ ui.notice("Their address changed, so their invitation was withdrawn. Send a new one.", "warning") }}

@@ -1,0 +1,1 @@
+"""The state of the worker and of outgoing mail."""

@@ -1,0 +1,1 @@
+"""What the worker records about its jobs, for the back office's status page."""
