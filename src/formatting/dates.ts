@@ -43,6 +43,11 @@ export function formatMonthName(date: CalendarDate): string {
   return moment.utc(date).format('MMMM')
 }
 
+/** "Tuesday" or "martes", for use inside a sentence. */
+export function formatWeekdayName(instant: Instant, timeZone: string): string {
+  return moment.tz(instant, timeZone).format('dddd')
+}
+
 export function getCalendarDate(instant: Instant, timeZone: string): CalendarDate {
   return moment.tz(instant, timeZone).format(CALENDAR_DATE_FORMAT)
 }
@@ -58,6 +63,22 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
 /** Returns the Monday of the week that contains `date`. */
 export function getWeekStart(date: CalendarDate): CalendarDate {
   return moment.utc(date).startOf('isoWeek').format(CALENDAR_DATE_FORMAT)
+}
+
+/** Returns 0 for Sunday, up to 6 for Saturday. */
+export function getWeekdayIndex(date: CalendarDate): number {
+  return moment.utc(date).day()
+}
+
+/** Like `getWeekStart`, for weeks that begin on the weekday of `firstDate`. */
+export function getRollingWeekStart(date: CalendarDate, firstDate: CalendarDate): CalendarDate {
+  return addDays(date, -((getWeekdayIndex(date) - getWeekdayIndex(firstDate) + 7) % 7))
+}
+
+/** Whether `instant` is today or on one of the next six days, which a weekday identifies. */
+export function isWithinComingWeek(instant: Instant, timeZone: string): boolean {
+  const today = getToday(timeZone)
+  return getRollingWeekStart(getCalendarDate(instant, timeZone), today) === today
 }
 
 /** Returns the first day of the month that is `monthOffset` months from `date`. */
@@ -166,4 +187,10 @@ export function formatTimeAgo(instant: Instant, now: Instant = Date.now()): stri
     return i18n.t('dates.hoursAgo', { count: hours })
   }
   return i18n.t('dates.daysAgo', { count: Math.floor(hours / 24) })
+}
+
+/** Precedes `timeText` with its weekday where a DateBadge shows the month instead. */
+export function prefixDistantWeekday(timeText: string, instant: Instant, timeZone: string): string {
+  if (isWithinComingWeek(instant, timeZone)) return timeText
+  return `${formatDate(instant, timeZone, 'weekday')} ${timeText}`
 }

@@ -46,6 +46,7 @@ import { BranchUpdateScreen } from '../screens/updates/BranchUpdateScreen'
 import { BranchUpdatesScreen } from '../screens/updates/BranchUpdatesScreen'
 import { ClosureScreen } from '../screens/updates/ClosureScreen'
 import { ContactBranchScreen } from '../screens/updates/ContactBranchScreen'
+import { WeeklyBookingsScreen } from '../screens/weeklyBookings/WeeklyBookingsScreen'
 import { CheckoutScreen } from '../checkout/wizard/CheckoutScreen'
 import { CheckoutStartScreen } from '../checkout/wizard/CheckoutStartScreen'
 import { getRecordId } from './getRecordId'
@@ -61,6 +62,7 @@ export function RootStack() {
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ClassDetail" component={ClassDetailScreen} getId={getRecordId} />
+      <Stack.Screen name="WeeklyBookings" component={WeeklyBookingsScreen} />
       <Stack.Screen name="ProgramDetail" component={ProgramDetailScreen} getId={getRecordId} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} getId={getRecordId} />
       <Stack.Screen name="ProgramGroup" component={ProgramGroupScreen} getId={getRecordId} />

@@ -28,6 +28,7 @@ export const linking: AppLinkingOptions = {
             },
           },
           ClassDetail: 'classes/:classId',
+          WeeklyBookings: 'weekly-bookings',
           ProgramDetail: 'programs/:programId',
           ProgramGroup: 'program-groups/:groupId',
           EventDetail: 'events/:eventId',

@@ -6,6 +6,7 @@ export type MenuEntry = FeatureGate & { key: keyof typeof navigationText.menu; t
 
 export const memberEntries: MenuEntry[] = [
   { key: 'registrations', target: 'schedule/registrations' },
+  { key: 'weeklyBookings', feature: 'classes', target: 'weekly-bookings' },
   { key: 'membership', target: 'membership' },
   { key: 'memberCards', target: 'member-cards' },
   { key: 'notifications', target: 'notifications' },

@@ -11,6 +11,7 @@ export type RootStackParams = {
   Checkout: { registrationId: string; isNew?: boolean; rejectedItems?: RejectedItem[] }
   CheckoutStart: { kind: 'program' | 'event'; offeringId: string; groupId?: string }
   ClassDetail: { classId: string }
+  WeeklyBookings: undefined
   EventDetail: { eventId: string }
   ProgramDetail: { programId: string }
   ProgramGroup: { groupId: string }

@@ -1,5 +1,6 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { formatCalendarDate, getWeekStart, type CalendarDate } from '../../formatting'
+import { formatCalendarDate, getRollingWeekStart, type CalendarDate } from '../../formatting'
 import {
   COMPACT_FONT_SCALE_LIMIT,
   MIN_TOUCH_TARGET,
@@ -17,13 +18,16 @@ export const WEEK_CELL_HEIGHT = 66
 type Props = { date: CalendarDate; layout: 'week' | 'month' }
 
 export function DayCell({ date, layout }: Props) {
+  const { t } = useTranslation('common')
   const styles = useStyles(createStyles)
   const selection = useDaySelection()
-  const { selectedDate, onSelectDate, marks } = selection
+  const { selectedDate, onSelectDate, minDate, marks } = selection
   const isSelected = date === selectedDate
   const isDisabled = clampDate(date, selection) !== date
   const isMarked = marks?.dates.includes(date)
-  const isOffscreen = layout === 'week' && getWeekStart(date) !== getWeekStart(selectedDate)
+  const isOffscreen =
+    layout === 'week' &&
+    getRollingWeekStart(date, minDate) !== getRollingWeekStart(selectedDate, minDate)
   const dateLabel = formatCalendarDate(date, 'full')
   const color = isSelected ? 'text' : 'textSecondary'
   return (
@@ -40,8 +44,10 @@ export function DayCell({ date, layout }: Props) {
           variant={isSelected ? 'tag' : 'caption'}
           color={color}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          numberOfLines={1}
+          adjustsFontSizeToFit
           style={styles.weekday}>
-          {formatCalendarDate(date, 'weekdayNarrow')}
+          {date === minDate ? t('dates.today') : formatCalendarDate(date, 'weekdayNarrow')}
         </Text>
       )}
       <Text

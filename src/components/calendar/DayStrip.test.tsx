@@ -24,12 +24,12 @@ test('pressing a day selects it', async () => {
   expect(onSelectDate).toHaveBeenCalledWith('2027-01-14')
 })
 
-test('swiping to the next week selects its Monday', async () => {
+test('swiping to the next week selects its first day', async () => {
   const onSelectDate = await renderDayStrip()
 
   swipeDayStrip(1)
 
-  expect(onSelectDate).toHaveBeenCalledWith('2027-01-18')
+  expect(onSelectDate).toHaveBeenCalledWith('2027-01-19')
 })
 
 test('swiping to a week before minDate selects minDate', async () => {
@@ -40,8 +40,18 @@ test('swiping to a week before minDate selects minDate', async () => {
   expect(onSelectDate).toHaveBeenCalledWith('2027-01-12')
 })
 
-test('a day before minDate is disabled', async () => {
+test('the strip starts today', async () => {
   await renderDayStrip()
+
+  const [firstDay] = screen.getAllByRole('radio')
+
+  expect(firstDay).toHaveTextContent('Today12')
+})
+
+test('the month grid disables a day before minDate', async () => {
+  await renderDayStrip()
+
+  fireEvent.press(screen.getByRole('button', { name: /show month/ }))
 
   expect(screen.getByRole('radio', { name: 'Monday, January 11, 2027' })).toBeDisabled()
 })

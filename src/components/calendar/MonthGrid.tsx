@@ -12,9 +12,11 @@ import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../theme'
 import { IconButton } from '../core/IconButton'
 import { Text } from '../core/Text'
 import { DayCell } from './DayCell'
-import { FIRST_WEEKDAY, useDaySelection } from './daySelection'
+import { useDaySelection } from './daySelection'
 
 type Props = { monthStart: CalendarDate; onChangeMonth: (monthStart: CalendarDate) => void }
+
+const FIRST_WEEKDAY = 1
 
 const calendarTheme = { calendarBackground: 'transparent', weekVerticalMargin: 0 }
 

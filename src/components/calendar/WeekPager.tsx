@@ -1,10 +1,10 @@
 import { useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { CalendarProvider, WeekCalendar, type DateData } from 'react-native-calendars'
-import { getWeekStart, type CalendarDate } from '../../formatting'
+import { getRollingWeekStart, getWeekdayIndex, type CalendarDate } from '../../formatting'
 import { useLatestCallback } from '../core/useLatestCallback'
 import { DayCell, WEEK_CELL_HEIGHT } from './DayCell'
-import { clampDate, FIRST_WEEKDAY, useDaySelection } from './daySelection'
+import { clampDate, useDaySelection } from './daySelection'
 
 const calendarTheme = {
   calendarBackground: 'transparent',
@@ -15,9 +15,11 @@ function WeekDayCell({ date }: { date?: DateData }) {
   return date ? <DayCell date={date.dateString} layout="week" /> : null
 }
 
+/** Pages of seven days, the first of which starts today. */
 export function WeekPager() {
   const { width } = useWindowDimensions()
   const selection = useDaySelection()
+  const { minDate } = selection
   const [resetCount, setResetCount] = useState(0)
 
   function selectSwipedWeek(date: CalendarDate) {
@@ -26,7 +28,7 @@ export function WeekPager() {
       selection.onSelectDate(allowedDate)
     }
     // WeekCalendar has no scroll limits; remounting returns it to the selected week.
-    if (getWeekStart(allowedDate) !== getWeekStart(date)) {
+    if (getRollingWeekStart(allowedDate, minDate) !== getRollingWeekStart(date, minDate)) {
       setResetCount((count) => count + 1)
     }
   }
@@ -35,14 +37,14 @@ export function WeekPager() {
   const onDateChanged = useLatestCallback(selectSwipedWeek)
 
   return (
-    <View key={`${width} ${resetCount}`} style={styles.pager}>
+    <View key={`${width} ${minDate} ${resetCount}`} style={styles.pager}>
       <CalendarProvider date={selection.selectedDate} onDateChanged={onDateChanged}>
         <WeekCalendar
           allowShadow={false}
           calendarHeight={WEEK_CELL_HEIGHT}
           calendarWidth={width}
           dayComponent={WeekDayCell}
-          firstDay={FIRST_WEEKDAY}
+          firstDay={getWeekdayIndex(minDate)}
           hideDayNames
           testID="week-calendar"
           theme={calendarTheme}

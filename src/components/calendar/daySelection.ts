@@ -4,13 +4,12 @@ import type { CalendarDate } from '../../formatting'
 export type DaySelection = {
   selectedDate: CalendarDate
   onSelectDate: (date: CalendarDate) => void
+  /** Today at the branch. */
   minDate: CalendarDate
   maxDate?: CalendarDate
   /** Days that get a dot, and what the dot means for screen readers. */
   marks?: { dates: readonly CalendarDate[]; label: string }
 }
-
-export const FIRST_WEEKDAY = 1
 
 // react-native-calendars memoizes its day cells, so they read the selection from a context.
 export const DaySelectionContext = createContext<DaySelection | null>(null)

@@ -1,12 +1,23 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { formatDate, type Instant } from '../../formatting'
+import {
+  formatDate,
+  getCalendarDate,
+  getToday,
+  isWithinComingWeek,
+  type Instant,
+} from '../../formatting'
 import { COMPACT_FONT_SCALE_LIMIT, radii, spacing, useStyles, type Theme } from '../../theme'
 import { Text } from '../core/Text'
 
 type Props = { instant: Instant; timeZone: string }
 
+/** The day of the month under "Today", its weekday or, beyond the coming week, its month. */
 export function DateBadge({ instant, timeZone }: Props) {
+  const { t } = useTranslation('common')
   const styles = useStyles(createStyles)
+  const isToday = getCalendarDate(instant, timeZone) === getToday(timeZone)
+  const captionStyle = isWithinComingWeek(instant, timeZone) ? 'weekday' : 'monthShort'
   return (
     <View
       accessible
@@ -17,8 +28,8 @@ export function DateBadge({ instant, timeZone }: Props) {
         variant="tag"
         color="textSecondary"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        style={styles.weekday}>
-        {formatDate(instant, timeZone, 'weekday')}
+        style={styles.caption}>
+        {isToday ? t('dates.today') : formatDate(instant, timeZone, captionStyle)}
       </Text>
       <Text variant="subtitle" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
         {formatDate(instant, timeZone, 'day')}
@@ -36,6 +47,6 @@ function createStyles({ colors }: Theme) {
       borderRadius: radii.control,
       backgroundColor: colors.surface,
     },
-    weekday: { fontSize: 11, lineHeight: 14, textTransform: 'uppercase' },
+    caption: { fontSize: 11, lineHeight: 14, textTransform: 'uppercase' },
   })
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 
 import type { ScheduleItem } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
-import { formatTimeRange, joinDetails } from '../../formatting'
+import { formatTimeRange, joinDetails, prefixDistantWeekday } from '../../formatting'
 import { AgendaRow } from './AgendaRow'
 import { listRegistrationTags } from './registrationTags'
 
@@ -20,7 +20,11 @@ export function ScheduleItemRow({ item }: Props) {
     <AgendaRow
       title={item.title}
       subtitle={joinDetails(
-        formatTimeRange(startsAt, endsAt, branch.timezone),
+        prefixDistantWeekday(
+          formatTimeRange(startsAt, endsAt, branch.timezone),
+          startsAt,
+          branch.timezone,
+        ),
         item.room !== item.title && item.room,
         branch.id !== homeBranchId && branch.name,
       )}

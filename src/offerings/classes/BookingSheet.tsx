@@ -12,32 +12,47 @@ import {
   MemberPicker,
   Notice,
   QueryView,
+  SwitchRow,
   WriteNotice,
   useOfflineReason,
   useSnackbar,
 } from '../../components'
-import { formatList } from '../../formatting'
+import { formatList, formatWeekdayName } from '../../formatting'
 import { createMemberOption } from '../memberOptions'
 import { WaitlistWarnings } from '../WaitlistWarnings'
+import { combineWrites } from '../../writes/combineWrites'
 import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { describeBookingResult } from './describeBookingResult'
+import { describeClassDate } from './describeClassDate'
+import { useStartWeeklyBookings } from './useStartWeeklyBookings'
 
-type Props = { classSession: ClassSession; subtitle: string; onClose: () => void }
+type Props = {
+  classSession: Pick<
+    ClassSession,
+    'id' | 'title' | 'startsAt' | 'branch' | 'spotsLeft' | 'isPastCancelDeadline' | 'canBookWeekly'
+  >
+  /** Selected at first, in place of the signed-in member. */
+  initialPersonIds?: string[]
+  onClose: () => void
+}
 
-export function BookingSheet({ classSession, subtitle, onClose }: Props) {
+export function BookingSheet({ classSession, initialPersonIds, onClose }: Props) {
   const { t } = useTranslation(['classes', 'requests'])
   const me = useMe()
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
   const eligibilityQuery = useListEligibilityQuery({ id: classSession.id })
-  const write = useIdempotentWrite('createRegistrations', {
+  const bookingWrite = useIdempotentWrite('createRegistrations', {
     scope: classSession.id,
     onSuccess(registrations) {
       onClose()
       showSnackbar(describeBookingResult(registrations, classSession.title))
     },
   })
-  const [checkedIds, setCheckedIds] = useState<string[] | null>(null)
+  const [startWeeklyBookings, weeklyWrite] = useStartWeeklyBookings(classSession, onClose)
+  const write = combineWrites(bookingWrite, weeklyWrite)
+  const [checkedIds, setCheckedIds] = useState(initialPersonIds)
+  const [isWeekly, setIsWeekly] = useState(false)
 
   const eligiblePeople = eligibilityQuery.currentData?.filter((person) => person.isEligible) ?? []
   const defaultId = eligiblePeople.length === 1 ? eligiblePeople[0].id : me.personId
@@ -47,14 +62,17 @@ export function BookingSheet({ classSession, subtitle, onClose }: Props) {
   )
   const { spotsLeft } = classSession
   const needsWaitlist = selectedPeople.length > spotsLeft
+  const canRepeat = classSession.canBookWeekly && !needsWaitlist && spotsLeft > 0
 
   function submitBooking() {
+    write.clearError()
+    if (canRepeat && isWeekly) return startWeeklyBookings(selectedPeople.map(({ id }) => id))
     const registrationCreate = {
       refId: classSession.id,
       participants: selectedPeople.map(({ id }) => ({ personId: id })),
       joinWaitlist: needsWaitlist,
     }
-    write.send(
+    bookingWrite.send(
       { registrationCreate },
       t('requests:subjects.booking', { title: classSession.title }),
     )
@@ -91,7 +109,7 @@ export function BookingSheet({ classSession, subtitle, onClose }: Props) {
     <BottomSheet
       visible
       title={t('booking.title')}
-      subtitle={subtitle}
+      subtitle={describeClassDate(classSession)}
       onClose={onClose}
       footer={
         <>
@@ -124,6 +142,18 @@ export function BookingSheet({ classSession, subtitle, onClose }: Props) {
               selectedIds={selectedPeople.map(({ id }) => id)}
               onChange={setCheckedIds}
             />
+            {canRepeat && (
+              <SwitchRow
+                icon="repeat"
+                label={t('weekly.book', {
+                  weekday: formatWeekdayName(classSession.startsAt, classSession.branch.timezone),
+                })}
+                description={t(isWeekly ? 'weekly.rules' : 'weekly.summary')}
+                value={isWeekly}
+                disabled={write.isLocked}
+                onChange={setIsWeekly}
+              />
+            )}
           </FormLock>
         )}
       </QueryView>

@@ -15,10 +15,11 @@ import {
 import { formatList } from '../../formatting'
 import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { getBookingTag, isWaitlisted } from './classTags'
+import { describeClassDate } from './describeClassDate'
 
-type Props = { classSession: ClassSession; subtitle: string; onClose: () => void }
+type Props = { classSession: ClassSession; onClose: () => void }
 
-export function CancellationSheet({ classSession, subtitle, onClose }: Props) {
+export function CancellationSheet({ classSession, onClose }: Props) {
   const { t } = useTranslation(['classes', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
@@ -56,7 +57,7 @@ export function CancellationSheet({ classSession, subtitle, onClose }: Props) {
     <BottomSheet
       visible
       title={t('cancellation.title')}
-      subtitle={subtitle}
+      subtitle={describeClassDate(classSession)}
       onClose={onClose}
       footer={
         <>

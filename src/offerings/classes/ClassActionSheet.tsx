@@ -1,17 +1,15 @@
 import type { ClassSession } from '../../api/generated'
-import { formatDate, formatTime, joinDetails } from '../../formatting'
 import { BookingSheet } from './BookingSheet'
 import { CancellationSheet } from './CancellationSheet'
+import { WeeklyBookingSheet } from './WeeklyBookingSheet'
 
-export type ClassAction = 'book' | 'cancel'
+const SHEETS = { book: BookingSheet, bookWeekly: WeeklyBookingSheet, cancel: CancellationSheet }
+
+export type ClassAction = keyof typeof SHEETS
 
 type Props = { action: ClassAction; classSession: ClassSession; onClose: () => void }
 
 export function ClassActionSheet({ action, classSession, onClose }: Props) {
-  const { title, startsAt, branch } = classSession
-  const startText = `${formatDate(startsAt, branch.timezone, 'weekday')} ${formatTime(startsAt, branch.timezone)}`
-  const Sheet = action === 'book' ? BookingSheet : CancellationSheet
-  return (
-    <Sheet classSession={classSession} subtitle={joinDetails(title, startText)} onClose={onClose} />
-  )
+  const Sheet = SHEETS[action]
+  return <Sheet classSession={classSession} onClose={onClose} />
 }

@@ -1,5 +1,6 @@
-import type { ClassBooking, ClassSession } from '../../api/generated'
+import type { ClassBooking, ClassSession, PersonSummary } from '../../api/generated'
 import { getSpotsTag, type TagProps } from '../../components'
+import { formatWeekdayName } from '../../formatting'
 import { i18n } from '../../i18n'
 
 const t = i18n.getFixedT(null, 'classes')
@@ -31,9 +32,28 @@ export function getAvailabilityTag({ availability, spotsLeft }: ClassSession): T
 }
 
 export function listRowTags(classSession: ClassSession): TagProps[] {
-  const tags = listStatusTags(classSession)
+  const tags = [...listWeeklyTags(classSession), ...listStatusTags(classSession)]
   if (classSession.regularInstructor === null) return tags
   return [...tags, { label: t('substitute.label'), tone: 'warning' }]
+}
+
+/** The people whose booking of this date is part of an active weekly booking. */
+function listWeeklyPeople({ bookings, weeklyBookings }: ClassSession): PersonSummary[] {
+  return bookings
+    .filter((booking) => !isWaitlisted(booking))
+    .map(({ person }) => person)
+    .filter(({ id }) =>
+      weeklyBookings.some(({ person, isPaused }) => person.id === id && !isPaused),
+    )
+}
+
+function listWeeklyTags(classSession: ClassSession): TagProps[] {
+  const names = listWeeklyPeople(classSession)
+    .map(({ firstName }) => firstName)
+    .join(', ')
+  if (names === '') return []
+  const weekday = formatWeekdayName(classSession.startsAt, classSession.branch.timezone)
+  return [{ label: t('weekly.tag', { names, weekday }), tone: 'success', icon: 'repeat' }]
 }
 
 /** Returns the household's bookings if it has any, and the class's availability otherwise. */
@@ -44,8 +64,9 @@ function listStatusTags(classSession: ClassSession): TagProps[] {
     return isShownByButton ? [] : [getAvailabilityTag(classSession)]
   }
   const tags = bookings.filter(isWaitlisted).map(getWaitlistRowTag)
+  const weeklyPeople = listWeeklyPeople(classSession)
   const bookedNames = bookings
-    .filter((booking) => !isWaitlisted(booking))
+    .filter((booking) => !isWaitlisted(booking) && !weeklyPeople.includes(booking.person))
     .map(({ person }) => person.firstName)
   if (bookedNames.length > 0) {
     tags.unshift({ label: t('row.booked', { names: bookedNames.join(', ') }), tone: 'success' })

@@ -1,7 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import type { ClassSession } from '../../api/generated'
-import { createClassSession, createEligibility } from '../../testing/factories/classes'
+import {
+  createClassSession,
+  createEligibility,
+  createWeeklyBooking,
+  createWeeklyDate,
+} from '../../testing/factories/classes'
 import { createRegistration } from '../../testing/factories/registrations'
 import { CHECKING_TITLE, mockLostResponse } from '../../testing/lostResponses'
 import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
@@ -109,6 +114,31 @@ test('offers the waitlist when the class fills while the sheet is open', async (
 
   expect(await screen.findByLabelText('Join waitlist for Dana')).toBeEnabled()
   expect(screen.getByText('This class is full.')).toBeOnTheScreen()
+})
+
+test('shows the date and the branch', async () => {
+  await openBookingSheet()
+
+  expect(screen.getByText('Power Cycle Tue, Jan 13 · 12:00 PM · Riverside')).toBeOnTheScreen()
+})
+
+test('the weekly switch books this date and every week in one request', async () => {
+  const requests = mockResponse('POST /weekly-bookings', [
+    createWeeklyBooking({ dates: [createWeeklyDate({ status: 'booked' })] }),
+  ])
+  await openBookingSheet({ canBookWeekly: true })
+
+  fireEvent(screen.getByLabelText('Book every Tuesday'), 'valueChange', true)
+  fireEvent.press(screen.getByText('Book for Dana'))
+
+  await screen.findByText("Dana is booked for Power Cycle. We'll book it every Tuesday.")
+  expect(requests[0].body).toEqual({ classId: 'class-1', personIds: ['person-dana'] })
+})
+
+test('a full class has no weekly switch', async () => {
+  await openBookingSheet({ ...FULL_CLASS, canBookWeekly: true })
+
+  expect(screen.queryByLabelText('Book every Tuesday')).toBeNull()
 })
 
 describe('after a lost response', () => {

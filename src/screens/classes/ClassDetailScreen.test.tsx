@@ -1,10 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { ClassSession } from '../../api/generated'
-import { createClassBooking, createClassSession } from '../../testing/factories/classes'
+import {
+  createClassBooking,
+  createClassSession,
+  createEligibility,
+  createWeeklyBooking,
+} from '../../testing/factories/classes'
 import { createRegistration } from '../../testing/factories/registrations'
 import { createMe, createPerson } from '../../testing/factories/users'
-import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
+import { mockErrorResponse, mockPendingResponse, mockResponse } from '../../testing/mockApi'
 import { renderWithProviders } from '../../testing/renderWithProviders'
 import { ClassDetailScreen } from './ClassDetailScreen'
 
@@ -112,4 +117,54 @@ test.each([
   await renderDetail({ bookings: [entry] })
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen()
+})
+
+test('the star fills before the server answers', async () => {
+  mockPendingResponse('PUT /classes/class-1/favorites/class')
+  await renderDetail({})
+
+  fireEvent.press(screen.getByLabelText('Add Power Cycle to favorites'))
+
+  expect(await screen.findByLabelText('Remove Power Cycle from favorites')).toBeOnTheScreen()
+})
+
+test('a refused favorite is reported and undone', async () => {
+  mockErrorResponse('PUT /classes/class-1/favorites/class', 404, {
+    code: 'not_found',
+    message: 'This class was removed.',
+  })
+  await renderDetail({})
+
+  fireEvent.press(screen.getByLabelText('Add Power Cycle to favorites'))
+
+  await screen.findByText('This class was removed.')
+  expect(screen.getByLabelText('Add Power Cycle to favorites')).toBeOnTheScreen()
+})
+
+test('an instructor can be removed from the favorites', async () => {
+  const requests = mockResponse('DELETE /classes/class-1/favorites/instructor', null)
+  await renderDetail({ isInstructorFavorite: true })
+
+  fireEvent.press(screen.getByLabelText('Remove Jamal King from favorites'))
+
+  await waitFor(() => expect(requests).toHaveLength(1))
+})
+
+test('a person who is booked for this date can be booked every week', async () => {
+  mockResponse('GET /offerings/:id/eligibility', [
+    createEligibility({
+      isEligible: false,
+      reasonCode: 'already_registered',
+      reason: 'Already signed up.',
+    }),
+  ])
+  const requests = mockResponse('POST /weekly-bookings', [createWeeklyBooking()])
+  await renderDetail({ canBookWeekly: true, bookings: [createClassBooking()] })
+  fireEvent.press(screen.getByText('Book every Tuesday'))
+  await screen.findByRole('checkbox', { name: /Dana/, checked: true })
+
+  fireEvent.press(screen.getByLabelText('Book every Tuesday'))
+
+  await screen.findByText("We'll book it every Tuesday.")
+  expect(requests[0].body).toEqual({ classId: 'class-1', personIds: ['person-dana'] })
 })

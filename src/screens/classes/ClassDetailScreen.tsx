@@ -8,6 +8,7 @@ import { useRefetchAtDeadlines } from '../../offerings/useRefetchAtDeadlines'
 import { ClassActionSheet, type ClassAction } from '../../offerings/classes/ClassActionSheet'
 import { ClassDetailFooter } from './ClassDetailFooter'
 import { ClassDetails } from './ClassDetails'
+import { FavoriteButton } from './FavoriteButton'
 
 export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>) {
   const { t } = useTranslation('classes')
@@ -16,12 +17,23 @@ export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>) {
   useRefetchAtDeadlines(query.currentData ? [query.currentData] : [], query.refetch)
 
   return (
-    <Screen header={<Header title={t('detail.title')} />}>
+    <Screen
+      header={
+        <Header
+          title={t('detail.title')}
+          trailing={
+            query.currentData && <FavoriteButton classSession={query.currentData} kind="class" />
+          }
+        />
+      }>
       <QueryView query={query} skeleton={<DetailSkeleton hasArtwork />}>
         {(classSession) => (
           <>
             <ScrollContent onRefresh={query.refetch}>
-              <ClassDetails classSession={classSession} />
+              <ClassDetails
+                classSession={classSession}
+                onStartWeekly={() => setAction('bookWeekly')}
+              />
             </ScrollContent>
             <ClassDetailFooter classSession={classSession} onAction={setAction} />
             {action && (

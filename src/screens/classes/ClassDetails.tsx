@@ -15,10 +15,12 @@ import { PromotionNotice } from '../../offerings/PromotionNotice'
 import { WaitlistWarnings } from '../../offerings/WaitlistWarnings'
 import { spacing } from '../../theme'
 import { getAvailabilityTag, getBookingTag } from '../../offerings/classes/classTags'
+import { FavoriteButton } from './FavoriteButton'
+import { WeeklySection } from './WeeklySection'
 
-type Props = { classSession: ClassSession }
+type Props = { classSession: ClassSession; onStartWeekly: () => void }
 
-export function ClassDetails({ classSession }: Props) {
+export function ClassDetails({ classSession, onStartWeekly }: Props) {
   const { t } = useTranslation(['classes', 'registrations'])
   const {
     availability,
@@ -78,6 +80,7 @@ export function ClassDetails({ classSession }: Props) {
           />
         ))}
       <WaitlistWarnings items={bookings} />
+      <WeeklySection classSession={classSession} onStart={onStartWeekly} />
 
       <SectionHeader title={t('detail.details')} />
       <ListRow
@@ -94,6 +97,7 @@ export function ClassDetails({ classSession }: Props) {
           icon="whistle-outline"
           title={instructor}
           subtitle={t(classSession.regularInstructor === null ? 'instructor' : 'substitute.label')}
+          trailing={<FavoriteButton classSession={classSession} kind="instructor" />}
         />
       ) : null}
       {whatToBring ? (

@@ -9,6 +9,7 @@ import { spacing, useHasLargeText, useIsCompactLayout } from '../../theme'
 import { ClassRowButton } from '../../offerings/classes/ClassRowButton'
 import type { ClassAction } from '../../offerings/classes/ClassActionSheet'
 import { listRowTags } from '../../offerings/classes/classTags'
+import { FavoriteStar } from './FavoriteStar'
 
 type Props = {
   classSession: ClassSession
@@ -40,10 +41,18 @@ export function ClassRow({ classSession, showBranch, onAction }: Props) {
           <Text variant="bodySmallMedium">
             {formatTimeRange(startsAt, endsAt, branch.timezone)}
           </Text>
-          <Text variant="heading">{title}</Text>
-          <Text variant="caption" color="textSecondary">
-            {joinDetails(formatInstructor(classSession), room, showBranch && branch.name)}
-          </Text>
+          <View style={styles.line}>
+            <Text variant="heading" style={styles.shrink}>
+              {title}
+            </Text>
+            {classSession.isFavorite && <FavoriteStar size={16} />}
+          </View>
+          <View style={styles.line}>
+            {classSession.isInstructorFavorite && <FavoriteStar size={13} />}
+            <Text variant="caption" color="textSecondary" style={styles.shrink}>
+              {joinDetails(formatInstructor(classSession), room, showBranch && branch.name)}
+            </Text>
+          </View>
           <TagList tags={listRowTags(classSession)} />
         </View>
       </Touchable>
@@ -58,6 +67,8 @@ const styles = StyleSheet.create({
   row: { flexWrap: 'wrap' },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  shrink: { flexShrink: 1 },
   action: { maxWidth: '45%' },
   wrappedAction: { width: '100%' },
 })

@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { useListClassesQuery, type ClassSession } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
@@ -10,12 +11,12 @@ import {
   ListSkeleton,
   QueryList,
   Screen,
-  useDebouncedValue,
   useNow,
 } from '../../components'
 import { addDays, getCalendarDate } from '../../formatting'
 import { SegmentHeader } from '../../navigation/SegmentHeader'
 import { useRefetchAtDeadlines } from '../../offerings/useRefetchAtDeadlines'
+import { spacing } from '../../theme'
 import { ClassActionSheet, type ClassAction } from '../../offerings/classes/ClassActionSheet'
 import {
   buildFilterParams,
@@ -27,13 +28,14 @@ import {
 import { ClassFilterSheet } from './ClassFilterSheet'
 import { ClassRow } from './ClassRow'
 import { EarlierClassesToggle } from './EarlierClassesToggle'
+import { FavoritesToggle } from './FavoritesToggle'
 
 export function ClassScheduleScreen() {
   const { t } = useTranslation(['classes', 'common'])
   const { homeBranch } = useMe()
   const today = getCalendarDate(useNow(60_000), homeBranch.timezone)
   const [requestedDate, setRequestedDate] = useState(today)
-  const [searchText, setSearchText] = useState('')
+  const [favoritesOnly, setFavoritesOnly] = useState(false)
   const [selection, setSelection] = useState<FilterSelection>({})
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false)
   const [showsStarted, setShowsStarted] = useState(false)
@@ -43,8 +45,7 @@ export function ClassScheduleScreen() {
   const date = requestedDate < today ? today : requestedDate
   const filters = createFilters(selection, homeBranch.id)
   const activeFilterCount = countActiveFilters(filters, homeBranch.id)
-  const search = useDebouncedValue(searchText.trim())
-  const query = useListClassesQuery({ date, search, ...buildFilterParams(filters) })
+  const query = useListClassesQuery({ date, favoritesOnly, ...buildFilterParams(filters) })
   const classSessions = query.currentData ?? []
   useRefetchAtDeadlines(classSessions, query.refetch)
 
@@ -57,7 +58,7 @@ export function ClassScheduleScreen() {
 
   function clearFilters() {
     setSelection({})
-    setSearchText('')
+    setFavoritesOnly(false)
   }
 
   function renderClass(classSession: ClassSession) {
@@ -70,13 +71,13 @@ export function ClassScheduleScreen() {
     )
   }
 
-  const isFiltered = activeFilterCount > 0 || search !== ''
+  const isFiltered = activeFilterCount > 0 || favoritesOnly
   const emptyDayMessage = date === today ? t('empty.today') : t('empty.day')
   const emptyState =
     isFiltered && startedCount === 0 ? (
       <EmptyState
-        icon="magnify"
-        message={t('empty.filtered')}
+        icon={favoritesOnly ? 'star-outline' : 'magnify'}
+        message={t(favoritesOnly && activeFilterCount === 0 ? 'empty.favorites' : 'empty.filtered')}
         action={{ label: t('common:filters.clear'), onPress: clearFilters }}
       />
     ) : (
@@ -88,25 +89,19 @@ export function ClassScheduleScreen() {
     )
 
   return (
-    <Screen
-      header={
-        <SegmentHeader
-          search={{
-            value: searchText,
-            onChangeText: setSearchText,
-            placeholder: t('searchPlaceholder'),
-          }}
-        />
-      }>
+    <Screen header={<SegmentHeader />}>
       <DayStrip
         selectedDate={date}
         minDate={today}
         onSelectDate={setRequestedDate}
         trailing={
-          <FilterButton
-            activeCount={activeFilterCount}
-            onPress={() => setIsFilterSheetOpen(true)}
-          />
+          <View style={styles.controls}>
+            <FavoritesToggle checked={favoritesOnly} onChange={setFavoritesOnly} />
+            <FilterButton
+              activeCount={activeFilterCount}
+              onPress={() => setIsFilterSheetOpen(true)}
+            />
+          </View>
         }
       />
       <QueryList
@@ -146,3 +141,7 @@ export function ClassScheduleScreen() {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+})

@@ -3,11 +3,9 @@ import { StyleSheet } from 'react-native'
 
 import type { ScheduleItem } from '../../api/generated'
 import {
-  getScheduleItemKey,
   ListSkeleton,
   Notice,
   QueryView,
-  ScheduleItemRow,
   SectionHeader,
   useNow,
   type QueryResult,
@@ -15,11 +13,13 @@ import {
 import { useBrowseAction } from '../../navigation/useBrowseAction'
 import { useOpenTab } from '../../navigation/useOpenTab'
 import { spacing } from '../../theme'
+import { groupByOccurrence } from './groupByOccurrence'
 import { SectionFallback } from './SectionFallback'
+import { UpNextRow } from './UpNextRow'
 
 type Props = { schedule: QueryResult<ScheduleItem[]>; emptyTitle?: string }
 
-const ITEM_COUNT = 3
+const ROW_COUNT = 3
 const CLOCK_INTERVAL_MS = 60_000
 
 export function UpNext({ schedule, emptyTitle }: Props) {
@@ -29,8 +29,8 @@ export function UpNext({ schedule, emptyTitle }: Props) {
   const now = useNow(CLOCK_INTERVAL_MS)
 
   // The stored schedule can be days old.
-  const selectNextItems = (items: ScheduleItem[]) =>
-    items.filter((item) => Date.parse(item.endsAt) > now).slice(0, ITEM_COUNT)
+  const selectNextOccurrences = (items: ScheduleItem[]) =>
+    groupByOccurrence(items.filter((item) => Date.parse(item.endsAt) > now)).slice(0, ROW_COUNT)
 
   return (
     <>
@@ -45,13 +45,13 @@ export function UpNext({ schedule, emptyTitle }: Props) {
       {schedule.currentData === undefined ? (
         <SectionFallback
           query={schedule}
-          skeleton={<ListSkeleton leading="badge" rowCount={ITEM_COUNT} />}
+          skeleton={<ListSkeleton leading="badge" rowCount={ROW_COUNT} />}
           errorMessage={t('scheduleFailed')}
         />
       ) : (
         <QueryView
           query={schedule}
-          isEmpty={(items) => selectNextItems(items).length === 0}
+          isEmpty={(items) => selectNextOccurrences(items).length === 0}
           empty={
             <Notice
               icon="calendar-blank-outline"
@@ -62,8 +62,8 @@ export function UpNext({ schedule, emptyTitle }: Props) {
             />
           }>
           {(items) =>
-            selectNextItems(items).map((item) => (
-              <ScheduleItemRow key={getScheduleItemKey(item)} item={item} />
+            selectNextOccurrences(items).map((group) => (
+              <UpNextRow key={group[0].sessionId} items={group} />
             ))
           }
         </QueryView>

@@ -12,7 +12,8 @@ export function SpaceScreen({ route }: ScreenProps<'Space'>) {
   const { t } = useTranslation('rentals')
   const query = useGetSpaceQuery({ id: route.params.spaceId })
   // Starts the request of SpaceDetails in parallel. The space's own time zone is not known yet.
-  useMonthAvailability(route.params.spaceId, getToday(useMe().homeBranch.timezone))
+  const today = getToday(useMe().homeBranch.timezone)
+  useMonthAvailability(route.params.spaceId, today, today)
   return (
     <Screen header={<Header title={query.currentData?.name ?? t('title')} leading="back" />}>
       <QueryView query={query} skeleton={<DetailSkeleton hasArtwork />}>

@@ -7,7 +7,12 @@ import {
   type SpaceDetail,
 } from '../../api/generated'
 import { useNow } from '../../components'
-import { getCalendarDate, getMonthStart, getWeekStart, type CalendarDate } from '../../formatting'
+import {
+  getCalendarDate,
+  getMonthStart,
+  getRollingWeekStart,
+  type CalendarDate,
+} from '../../formatting'
 import {
   convertToRentalTime,
   findSelectedSlots,
@@ -21,10 +26,15 @@ const MONTH_DAY_COUNT = 42
 
 export type SlotSelection = ReturnType<typeof useSlotSelection>
 
-export function useMonthAvailability(spaceId: string, date: CalendarDate, sectionCount?: number) {
+export function useMonthAvailability(
+  spaceId: string,
+  date: CalendarDate,
+  today: CalendarDate,
+  sectionCount?: number,
+) {
   return useListSpaceAvailabilityQuery({
     id: spaceId,
-    dateFrom: getWeekStart(getMonthStart(date)),
+    dateFrom: getRollingWeekStart(getMonthStart(date), today),
     dayCount: MONTH_DAY_COUNT,
     sectionCount,
   })
@@ -48,8 +58,8 @@ export function useSlotSelection(space: SpaceDetail, initialTime: RentalTime | n
 
   // The screen can stay mounted past midnight.
   const date = requestedDate < today ? today : requestedDate
-  const selectedMonthQuery = useMonthAvailability(space.id, date, sectionCount)
-  const visibleMonthQuery = useMonthAvailability(space.id, visibleMonth, sectionCount)
+  const selectedMonthQuery = useMonthAvailability(space.id, date, today, sectionCount)
+  const visibleMonthQuery = useMonthAvailability(space.id, visibleMonth, today, sectionCount)
   const day = selectedMonthQuery.currentData?.find((item) => item.date === date)
   const selectedSlots = findSelectedSlots(day?.slots ?? [], requestedTime)
   const time = convertToRentalTime(selectedSlots)

@@ -1,4 +1,10 @@
-import type { ClassBooking, ClassSession, PersonEligibility } from '../../api/generated'
+import type {
+  ClassBooking,
+  ClassSession,
+  PersonEligibility,
+  WeeklyBookingResponse,
+  WeeklyDate,
+} from '../../api/generated'
 import { createBranch, createPerson } from './users'
 
 export function createClassSession(overrides: Partial<ClassSession> = {}): ClassSession {
@@ -61,6 +67,32 @@ export function createEligibility(overrides: Partial<PersonEligibility> = {}): P
     reasonCode: null,
     reason: null,
     waitlistWarning: null,
+    ...overrides,
+  }
+}
+
+export function createWeeklyDate(overrides: Partial<WeeklyDate> = {}): WeeklyDate {
+  return {
+    classId: 'class-1',
+    startsAt: '2099-01-13T18:00:00Z',
+    status: 'pending',
+    booksAt: '2099-01-06T18:00:00Z',
+    canSkip: true,
+    canRestore: false,
+    ...overrides,
+  }
+}
+
+export function createWeeklyBooking(
+  overrides: Partial<WeeklyBookingResponse> = {},
+): WeeklyBookingResponse {
+  return {
+    id: 'weekly-1',
+    person: createPerson(),
+    isPaused: false,
+    title: 'Power Cycle',
+    branch: createBranch(),
+    dates: [createWeeklyDate()],
     ...overrides,
   }
 }
