@@ -77,6 +77,7 @@ from fieldhouse.rentals.router import router as rentals_router
 from fieldhouse.search.routers.classes import router as classes_router
 from fieldhouse.search.routers.groups import router as program_groups_router
 from fieldhouse.search.routers.offerings import router as offerings_router
+from fieldhouse.search.routers.results import router as search_router
 from fieldhouse.staff_home.router import router as staff_home_router
 from fieldhouse.staff_tasks.router import router as tasks_router
 from fieldhouse.sync.router import router as sync_router
@@ -121,6 +122,7 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     registrations_router,
     calendar_subscription_router,
     program_groups_router,
+    search_router,
     orders_router,
     wizard_router,
     cancellations_router,

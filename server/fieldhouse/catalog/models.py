@@ -37,7 +37,7 @@ class OfferingKind(StrEnum):
 
 
 class Category(StrEnum):
-    """The subject of an offering, which also selects its artwork in the app."""
+    """The subject of an offering, which also selects its default artwork in the app."""
 
     AQUATICS = "aquatics"
     SPORTS = "sports"
@@ -48,6 +48,34 @@ class Category(StrEnum):
     CAMPS = "camps"
     ARTS = "arts"
     COMMUNITY = "community"
+
+
+class Motif(StrEnum):
+    """A drawing that the app shows without a photo. Each category has one of the same name."""
+
+    AQUATICS = "aquatics"
+    SPORTS = "sports"
+    FITNESS = "fitness"
+    MIND_BODY = "mind_body"
+    CYCLING = "cycling"
+    DANCE = "dance"
+    CAMPS = "camps"
+    ARTS = "arts"
+    COMMUNITY = "community"
+    GYMNASTICS = "gymnastics"
+    SOCCER = "soccer"
+    RACKET = "racket"
+    VOLLEYBALL = "volleyball"
+    BASEBALL = "baseball"
+    MARTIAL_ARTS = "martial_arts"
+    STRENGTH = "strength"
+    PODIUM = "podium"
+    MUSIC = "music"
+    THEATER = "theater"
+    GAMES = "games"
+    SCIENCE = "science"
+    COOKING = "cooking"
+    BOOKS = "books"
 
 
 class Listing(Entity):
@@ -170,6 +198,8 @@ class Offering(Listing, Versioned):
         ForeignKey("program_groups.id", ondelete="SET NULL"), index=True
     )
     photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("uploads.id"), index=True)
+    # Null derives it from the title and the category; see get_motif.
+    motif: Mapped[Motif | None]
     # The price of one spot.
     price_cents: Mapped[int] = mapped_column(default=0)
     # Replaces price_cents, by membership type id.

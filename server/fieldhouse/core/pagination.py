@@ -9,7 +9,7 @@ from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Integer, Row, Select, bindparam, tuple_
+from sqlalchemy import ColumnElement, Integer, Row, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -18,7 +18,7 @@ from fieldhouse.core.i18n import _
 from fieldhouse.core.schemas import BoundedDate, BoundedDatetime, RequestModel, ResponseModel, Text
 
 ItemT = TypeVar("ItemT")
-SortKey = Sequence[InstrumentedAttribute[Any]]
+SortKey = Sequence[InstrumentedAttribute[Any] | ColumnElement[Any]]
 
 _CURSOR_ADAPTER = TypeAdapter(list[str | int])
 _KEY_ADAPTERS: dict[type, TypeAdapter[Any]] = {

@@ -25,10 +25,12 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from fieldhouse.core.text import build_text_key
 
-SearchColumns = Sequence[InstrumentedAttribute[Any]]
+SearchColumns = Sequence[InstrumentedAttribute[Any] | ColumnElement[Any]]
 
 MAX_SEARCH_LENGTH = 100
 TRIGRAM_LENGTH = 3
+# The collation under which "stage 4" precedes "Stage 13".
+NATURAL_ORDER = "natural_order"
 
 _SEPARATORS = str.maketrans("\x00,()\u00b4", "     ")
 

@@ -1,50 +1,44 @@
-"""Program groups, each of which is one entry in the program list."""
+"""The programs of a group, which is one entry in the program list."""
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
-from typing import Any
+from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, or_, select
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import case
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import contains_eager
 
-from fieldhouse.catalog.models import Offering
+from fieldhouse.catalog.models import GroupUnit, Offering, ProgramGroup
+from fieldhouse.core.database import match_any_id
+from fieldhouse.core.search import NATURAL_ORDER
 from fieldhouse.search.offerings import (
-    SELECT_OFFERINGS_WITH_RESTRICTIONS,
+    SELECT_PROGRAMS,
+    OfferingRow,
     ProgramFilters,
     build_program_conditions,
 )
 
-OfferingRow = Row[*tuple[Any, ...]]
-
-
-def match_one_program_per_group(conditions: Sequence[ColumnElement[bool]]) -> ColumnElement[bool]:
-    """Match a program without a group, and the first of each group that meets `conditions`."""
-    first_ids = (
-        select(Offering.id)
-        .join(Offering.branch)
-        .where(Offering.group_id.is_not(None), *conditions)
-        .ext(distinct_on(Offering.group_id))
-        .order_by(Offering.group_id, Offering.starts_at, Offering.id)
-        .correlate(None)
+_SELECT_GROUP_PROGRAMS = (
+    SELECT_PROGRAMS.join(Offering.group)
+    .options(contains_eager(Offering.group))
+    .where(
+        match_any_id(Offering.group_id, "group_ids"), *build_program_conditions(ProgramFilters())
     )
-    return or_(Offering.group_id.is_(None), Offering.id.in_(first_ids))
+    .order_by(
+        case((ProgramGroup.unit == GroupUnit.TIME, Offering.title.collate(NATURAL_ORDER))),
+        Offering.starts_at,
+        Offering.id,
+    )
+)
 
 
 async def list_group_programs(
     session: AsyncSession, group_ids: Collection[UUID]
 ) -> dict[UUID, list[OfferingRow]]:
-    """Return the rows of the listed programs in start order, by group id."""
+    """Return the rows of the listed programs by group id: weeks by start, and times by title."""
     if not group_ids:
         return {}
-    rows = await session.execute(
-        SELECT_OFFERINGS_WITH_RESTRICTIONS.options(joinedload(Offering.group))
-        .where(Offering.group_id.in_(group_ids), *build_program_conditions(ProgramFilters()))
-        .order_by(Offering.starts_at, Offering.id)
-    )
     rows_by_group = defaultdict(list)
-    for row in rows:
+    for row in await session.execute(_SELECT_GROUP_PROGRAMS, {"group_ids": list(group_ids)}):
         rows_by_group[row.Offering.group_id].append(row)
     return dict(rows_by_group)

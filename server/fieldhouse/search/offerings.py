@@ -2,10 +2,10 @@
 
 from collections import defaultdict
 from collections.abc import Collection
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 from sqlalchemy import ColumnElement, Row, any_, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
@@ -14,7 +14,8 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.age_limits import MONTHS_PER_YEAR, match_age_in_months
-from fieldhouse.catalog.models import Category, Offering, OfferingForm, OfferingKind
+from fieldhouse.catalog.models import Category, Occurrence, Offering, OfferingForm, OfferingKind
+from fieldhouse.catalog.occurrence_summaries import OCCURRENCE_PATTERNS
 from fieldhouse.catalog.publication import IS_PUBLISHED
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.pagination import PageQuery
@@ -34,7 +35,9 @@ from fieldhouse.registrations.queries import (
 )
 from fieldhouse.registrations.states import ENDED_STATES
 from fieldhouse.search.text_search import match_offering_search
+from fieldhouse.search.time_of_day import TimeOfDay, match_time_of_day
 
+OfferingRow = Row[*tuple[Any, ...]]
 RegistrationRow = Row[Registration, int | None]
 PriceCents = Annotated[int, Field(ge=0, le=MAX_AMOUNT_CENTS)]
 
@@ -42,8 +45,11 @@ PriceCents = Annotated[int, Field(ge=0, le=MAX_AMOUNT_CENTS)]
 class OfferingFilters(PageQuery):
     """An empty list matches everything. Dates are local to each branch and match any overlap."""
 
-    branch_id: list[UUID] = Field(default=[], max_length=50)
-    category: list[Category] = Field(default=[], max_length=50)
+    # Hashable, so that a list's statement can be cached by its filters.
+    model_config = ConfigDict(frozen=True)
+
+    branch_id: tuple[UUID, ...] = Field(default=(), max_length=50)
+    category: tuple[Category, ...] = Field(default=(), max_length=50)
     date_from: BoundedDate | None = None
     date_to: BoundedDate | None = None
     search: SearchText = ""
@@ -53,6 +59,11 @@ class ProgramFilters(OfferingFilters):
     age: Annotated[int, Field(ge=0, le=120)] | None = None
     # Matches by this person's age on each program's start date.
     person_id: UUID | None = None
+    # One occurrence must match both. ISO numbers: Monday is 1.
+    weekday: tuple[Annotated[int, Field(ge=1, le=7)], ...] = Field(default=(), max_length=7)
+    time_of_day: tuple[TimeOfDay, ...] = Field(default=(), max_length=3)
+    # Moves the featured program to the start of the list.
+    is_featured_first: bool = False
 
 
 class EventFilters(OfferingFilters):
@@ -73,8 +84,11 @@ SELECT_OFFERINGS = (
     .where(IS_PUBLISHED)
 )
 
+SELECT_EVENTS = SELECT_OFFERINGS.add_columns(OCCURRENCE_PATTERNS)
+
 # Each added column is null instead of an empty array.
-SELECT_OFFERINGS_WITH_RESTRICTIONS = SELECT_OFFERINGS.add_columns(
+SELECT_PROGRAMS = SELECT_OFFERINGS.add_columns(
+    OCCURRENCE_PATTERNS,
     select(func.array_agg(OfferingForm.form_id))
     .where(OfferingForm.offering_id == Offering.id)
     .label("form_ids"),
@@ -110,6 +124,8 @@ def build_program_conditions(filters: ProgramFilters) -> list[ColumnElement[bool
         age = func.age(_start_date, date_of_birth.scalar_subquery())
         months = func.extract("year", age) * MONTHS_PER_YEAR + func.extract("month", age)
         conditions.append(match_age_in_months(months, months))
+    if filters.weekday or filters.time_of_day:
+        conditions.append(_match_occurrence_times(filters))
     return conditions
 
 
@@ -126,23 +142,30 @@ def build_event_conditions(filters: EventFilters) -> list[ColumnElement[bool]]:
     return conditions
 
 
-async def count_offerings(session: AsyncSession, *conditions: ColumnElement[bool]) -> int:
-    statement = select(func.count()).join_from(Offering, Branch).where(*conditions)
-    return (await session.execute(statement)).scalar_one()
-
-
 async def list_registrations_by_offering(
     session: AsyncSession, principal: Principal, offering_ids: Collection[UUID]
 ) -> defaultdict[UUID, list[RegistrationRow]]:
     """Return the caller's visible registrations that have not ended, by offering id."""
+    registrations: defaultdict[UUID, list[RegistrationRow]] = defaultdict(list)
+    if not offering_ids:
+        return registrations
     rows = await session.execute(
         _SELECT_REGISTRATIONS,
         {"offering_ids": list(offering_ids), **get_visibility_parameters(principal)},
     )
-    registrations = defaultdict(list)
     for row in rows.unique():
         registrations[row.Registration.offering_id].append(row)
     return registrations
+
+
+def _match_occurrence_times(filters: ProgramFilters) -> ColumnElement[bool]:
+    local_start = func.timezone(Branch.timezone, Occurrence.starts_at)
+    condition: ColumnElement[bool] = Occurrence.cancelled_at.is_(None)
+    if filters.weekday:
+        condition &= func.extract("isodow", local_start).in_(filters.weekday)
+    if filters.time_of_day:
+        condition &= match_time_of_day(local_start, filters.time_of_day)
+    return Offering.occurrences.any(condition)
 
 
 def _build_shared_conditions(filters: OfferingFilters) -> list[ColumnElement[bool]]:

@@ -1,4 +1,4 @@
-"""Programs and events built from the rows of the statements in offering_search."""
+"""Programs and events built from the rows of the statements in offerings.py."""
 
 from collections.abc import Mapping, Sequence
 from itertools import chain
@@ -8,10 +8,12 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
+from fieldhouse.branches.schemas import BranchResponse
 from fieldhouse.catalog.age_limits import get_month_limits
 from fieldhouse.catalog.eligibility import is_awaiting_opening
 from fieldhouse.catalog.models import Offering, ProgramGroup
-from fieldhouse.catalog.occurrence_summaries import OccurrenceSummary, summarize_occurrences
+from fieldhouse.catalog.motifs import get_motif
+from fieldhouse.catalog.occurrence_summaries import build_occurrence_summary
 from fieldhouse.core.clock import get_local_date
 from fieldhouse.registrations.cancellation_policy import get_cancel_deadline
 from fieldhouse.registrations.lifecycle import get_effective_status
@@ -19,8 +21,8 @@ from fieldhouse.registrations.responses import build_participants
 from fieldhouse.registrations.resumption import can_accept_offer, can_resume
 from fieldhouse.registrations.wizard_steps import list_wizard_steps
 from fieldhouse.search.availability import Availability, calculate_spots_left, get_availability
-from fieldhouse.search.groups import OfferingRow, list_group_programs
-from fieldhouse.search.offerings import RegistrationRow, list_registrations_by_offering
+from fieldhouse.search.groups import list_group_programs
+from fieldhouse.search.offerings import OfferingRow, RegistrationRow, list_registrations_by_offering
 from fieldhouse.search.schemas.offerings import (
     EventResponse,
     OfferingRegistration,
@@ -46,7 +48,7 @@ async def load_programs(
         group_id: _build_group_summary(principal, items, registrations)
         for group_id, items in group_rows.items()
     }
-    summaries = await _load_summaries(session, principal, rows, registrations)
+    summaries = _build_summaries(principal, rows, registrations)
     return [
         _build_program(row, summary, groups.get(row.Offering.group_id))
         for row, summary in zip(rows, summaries, strict=True)
@@ -58,7 +60,7 @@ async def load_group(
 ) -> tuple[ProgramGroupSummary, list[Program]]:
     """Return the summary of the group of `rows`, and its programs, which do not repeat it."""
     registrations = await _list_registrations(session, principal, rows)
-    summaries = await _load_summaries(session, principal, rows, registrations)
+    summaries = _build_summaries(principal, rows, registrations)
     programs = [_build_program(row, item, None) for row, item in zip(rows, summaries, strict=True)]
     return _build_group_summary(principal, rows, registrations), programs
 
@@ -67,7 +69,7 @@ async def load_events(
     session: AsyncSession, principal: Principal, rows: Sequence[OfferingRow]
 ) -> list[EventResponse]:
     registrations = await _list_registrations(session, principal, rows)
-    summaries = await _load_summaries(session, principal, rows, registrations)
+    summaries = _build_summaries(principal, rows, registrations)
     return [
         EventResponse(
             **summary,
@@ -94,6 +96,7 @@ def _build_group_summary(
     offerings: list[Offering] = [row.Offering for row in rows]
     availabilities = {get_availability(row.Offering, row.taken_spot_count) for row in rows}
     prices = [item.price_cents for item in offerings]
+    patterns = chain(*(build_occurrence_summary(row.patterns).patterns for row in rows))
     youngest = min(offerings, key=lambda item: get_month_limits(item)[0])
     oldest = max(offerings, key=lambda item: get_month_limits(item)[1])
     opening_times = [item.registration_opens_at for item in offerings if is_awaiting_opening(item)]
@@ -103,7 +106,7 @@ def _build_group_summary(
         unit=group.unit,
         description=group.description,
         program_count=len(offerings),
-        starts_at=offerings[0].starts_at,
+        starts_at=min(item.starts_at for item in offerings),
         ends_at=max(item.ends_at for item in offerings),
         min_age=youngest.min_age,
         min_age_months=youngest.min_age_months,
@@ -111,6 +114,7 @@ def _build_group_summary(
         max_age_months=oldest.max_age_months,
         min_price_cents=min(prices),
         max_price_cents=max(prices),
+        weekdays=sorted({weekday for item in patterns for weekday in item.weekdays}),
         availability=min(availabilities, key=list(Availability).index),
         registration_opens_at=min(filter(None, opening_times), default=None),
         registrations=[
@@ -121,17 +125,16 @@ def _build_group_summary(
     )
 
 
-async def _load_summaries(
-    session: AsyncSession,
-    principal: Principal,
-    rows: Sequence[OfferingRow],
-    registrations: RegistrationsByOffering,
+def _build_summaries(
+    principal: Principal, rows: Sequence[OfferingRow], registrations: RegistrationsByOffering
 ) -> list[SummaryFields]:
-    offering_ids = [row.Offering.id for row in rows]
-    occurrence_summaries = await summarize_occurrences(session, offering_ids)
+    branches = {
+        branch: BranchResponse.model_validate(branch)
+        for branch in {row.Offering.branch for row in rows}
+    }
     return [
         _build_summary(
-            principal, row, occurrence_summaries[row.Offering.id], registrations[row.Offering.id]
+            principal, row, branches[row.Offering.branch], registrations[row.Offering.id]
         )
         for row in rows
     ]
@@ -140,14 +143,15 @@ async def _load_summaries(
 def _build_summary(
     principal: Principal,
     row: OfferingRow,
-    occurrence_summary: OccurrenceSummary,
+    branch: BranchResponse,
     registration_rows: Sequence[RegistrationRow],
 ) -> SummaryFields:
     offering: Offering = row.Offering
+    occurrence_summary = build_occurrence_summary(row.patterns)
     return {
         "id": offering.id,
         "branch_id": offering.branch_id,
-        "branch": offering.branch,
+        "branch": branch,
         "category": offering.category,
         "description": offering.description,
         "what_to_bring": offering.what_to_bring,
@@ -199,4 +203,5 @@ def _build_program(
         form_ids=sorted(row.form_ids or []),
         membership_types_allowed=sorted(row.membership_type_names or []),
         photo_url=photo_url,
+        motif=get_motif(offering),
     )

@@ -1,11 +1,13 @@
 """What a member's search text is matched against."""
 
-from sqlalchemy import ColumnElement, or_
+from functools import cache
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, or_
 
 from fieldhouse.catalog.models import Category, Occurrence, Offering, ProgramGroup
-from fieldhouse.catalog.space_models import Space
-from fieldhouse.core.i18n import Language, _, join_translations
-from fieldhouse.core.search import match_every_word, match_word, match_word_in_prose
+from fieldhouse.catalog.space_models import Space, SpaceType
+from fieldhouse.core.i18n import Language, LazyText, _, join_translations
+from fieldhouse.core.search import SearchColumns, match_every_word, match_word, match_word_in_prose
 from fieldhouse.core.text import build_text_key, fold_text
 
 # CATEGORY_NAMES must match the app's category labels.
@@ -20,6 +22,13 @@ CATEGORY_NAMES = {
     Category.ARTS: _("Arts"),
     Category.COMMUNITY: _("Community"),
 }
+SPACE_TYPE_NAMES = {
+    SpaceType.GYM: _("Gyms"),
+    SpaceType.POOL: _("Pools"),
+    SpaceType.COURT: _("Courts"),
+    SpaceType.ROOM: _("Rooms"),
+}
+_NAMES: dict[Category | SpaceType, LazyText] = {**CATEGORY_NAMES, **SPACE_TYPE_NAMES}
 
 
 def match_offering_search(term: str) -> ColumnElement[bool]:
@@ -27,7 +36,7 @@ def match_offering_search(term: str) -> ColumnElement[bool]:
     return match_every_word(
         term,
         lambda word: or_(
-            _match_category(word),
+            _match_name(Offering.category, Category, word),
             match_word([Offering.title], word),
             Offering.group.has(match_word([ProgramGroup.title], word)),
             match_word_in_prose(Offering.description, word),
@@ -35,23 +44,40 @@ def match_offering_search(term: str) -> ColumnElement[bool]:
     )
 
 
-def match_class_search(term: str) -> ColumnElement[bool]:
+def match_class_search(
+    term: str,
+    category: SQLColumnExpression[Category] = Offering.category,
+    columns: SearchColumns = (Offering.title, Occurrence.instructor, Space.name),
+) -> ColumnElement[bool]:
     """Return the condition that each word is in the title, instructor, room or category's name."""
-    columns = (Offering.title, Occurrence.instructor, Space.name)
-    return match_every_word(term, lambda word: _match_category(word) | match_word(columns, word))
+    return match_every_word(
+        term, lambda word: _match_name(category, Category, word) | match_word(columns, word)
+    )
 
 
-def _match_category(word: str) -> ColumnElement[bool]:
+def match_space_search(term: str) -> ColumnElement[bool]:
+    """Return the condition that each word is in the name of the space or of its type."""
+    return match_every_word(
+        term, lambda word: _match_name(Space.type, SpaceType, word) | match_word([Space.name], word)
+    )
+
+
+def _match_name(
+    column: SQLColumnExpression[Category] | SQLColumnExpression[SpaceType],
+    enum_class: type[Category | SpaceType],
+    word: str,
+) -> ColumnElement[bool]:
     key = build_text_key(word)
-    return Offering.category.in_(
+    return column.in_(
         [
-            category
-            for category in Category
-            if any(name.startswith(key) for name in _list_category_words(category))
+            member
+            for member in enum_class
+            if any(name.startswith(key) for name in _list_name_words(member))
         ]
     )
 
 
-def _list_category_words(category: Category) -> list[str]:
-    """Return the folded words of the category's name in every language."""
-    return fold_text(str(join_translations(CATEGORY_NAMES[category], list(Language), " "))).split()
+@cache
+def _list_name_words(member: Category | SpaceType) -> list[str]:
+    """Return the folded words of the name of `member` in every language."""
+    return fold_text(str(join_translations(_NAMES[member], list(Language), " "))).split()

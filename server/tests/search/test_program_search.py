@@ -59,6 +59,13 @@ async def programs(session, branch):
         ({"dateFrom": "2027-02-02"}, []),
         ({"search": " floating  WATER "}, ["Water Safety"]),
         ({"search": "%"}, []),
+        ({"weekday": 6}, ["Basketball"]),
+        ({"weekday": 1}, ["Water Safety"]),
+        ({"weekday": 2}, []),
+        ({"weekday": [1, 6]}, ["Basketball", "Water Safety"]),
+        ({"timeOfDay": "evening"}, ["Water Safety"]),
+        ({"weekday": 6, "timeOfDay": "morning"}, ["Basketball"]),
+        ({"weekday": 6, "timeOfDay": "evening"}, []),
     ],
 )
 async def test_filters_select_programs(client, filters, expected_names):
@@ -121,11 +128,11 @@ async def test_total_count_covers_every_page(client):
 
 
 @pytest.mark.usefixtures("programs")
-async def test_list_executes_five_statements(client, record_statements):
+async def test_list_executes_three_statements(client, record_statements):
     with record_statements() as statements:
         await client.get("/programs")
 
-    assert len(statements) == 5
+    assert len(statements) == 3
 
 
 async def test_occurrence_pattern_keeps_local_time_across_daylight_saving(client, session, branch):

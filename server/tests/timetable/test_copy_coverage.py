@@ -14,7 +14,7 @@ COPIED_COLUMNS = {
     "offerings": (
         f"{LISTING_COLUMNS} kind series_id group_id photo_id price_cents membership_prices extras"
         " sibling_discount_percent deposit_cents balance_due_days is_childcare"
-        " registration_opens_at cancel_deadline starts_at ends_at"
+        " motif registration_opens_at cancel_deadline starts_at ends_at"
     ),
     "class_series": (
         f"{LISTING_COLUMNS} weekdays start_time end_time last_date space_id first_section"

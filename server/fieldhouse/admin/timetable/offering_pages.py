@@ -192,7 +192,7 @@ class RemovePhoto(RecordAction[Offering, Form]):
     is_in_header = False
 
     def get_description(self) -> str:
-        return "The app will show the category's artwork instead."
+        return "The app will show the artwork instead."
 
     async def submit(self, form: Form) -> None:
         self.record.photo_id = None

@@ -21,6 +21,7 @@ from fieldhouse.admin.timetable.copy_actions import (
     RepeatAtOtherTimes,
     RepeatWeekly,
 )
+from fieldhouse.admin.timetable.artwork import ChooseArtwork, describe_motif
 from fieldhouse.admin.timetable.drafts import DeleteDraft, PublishListing
 from fieldhouse.admin.timetable.offering_pages import (
     AddOccurrences,
@@ -86,6 +87,7 @@ class OfferingView(RecordView[Offering]):
                 context.session, Occurrence.offering_id == record.id
             ),
             "membership_types": await list_admitted_membership_types(context.session, record),
+            "motif_label": describe_motif(record),
             **await load_price_rule_values(context.session, record),
         }
 
@@ -112,6 +114,7 @@ class ProgramView(OfferingView):
         RepeatWeekly,
         RepeatAtOtherTimes,
         AddOccurrences,
+        ChooseArtwork,
         UploadPhoto,
         RemovePhoto,
         CancelOffering,

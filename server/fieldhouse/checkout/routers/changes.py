@@ -49,7 +49,8 @@ from fieldhouse.registrations.responses import (
 )
 from fieldhouse.registrations.schemas.registrations import RegistrationResponse
 from fieldhouse.registrations.withdrawals import plan_withdrawal
-from fieldhouse.search.groups import OfferingRow, list_group_programs
+from fieldhouse.search.groups import list_group_programs
+from fieldhouse.search.offerings import OfferingRow
 
 router = APIRouter()
 

@@ -12,19 +12,10 @@ from fieldhouse.catalog.forms import list_required_form_versions
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.core.errors import NotFoundError
-from fieldhouse.core.pagination import fetch_page
 from fieldhouse.pricing.deposits import get_current_deposit_cents, get_due_date
 from fieldhouse.registrations.responses import build_occurrence_responses
-from fieldhouse.search.groups import match_one_program_per_group
-from fieldhouse.search.offerings import (
-    SELECT_OFFERINGS,
-    SELECT_OFFERINGS_WITH_RESTRICTIONS,
-    EventFilters,
-    ProgramFilters,
-    build_event_conditions,
-    build_program_conditions,
-    count_offerings,
-)
+from fieldhouse.search.offerings import SELECT_EVENTS, SELECT_PROGRAMS, EventFilters, ProgramFilters
+from fieldhouse.search.pages import build_event_statement, build_program_statement, get_total_count
 from fieldhouse.search.responses import load_events, load_programs
 from fieldhouse.search.schemas.offerings import EventPage, EventResponse, ProgramDetail, ProgramPage
 from fieldhouse.uploads.models import Upload
@@ -33,7 +24,6 @@ from fieldhouse.uploads.storage import serve_upload
 
 router = APIRouter(tags=["catalog"])
 
-_SORT_KEY = (Offering.starts_at, Offering.id)
 
 
 @router.get("/programs")
@@ -42,17 +32,15 @@ async def list_programs(
     principal: CurrentPrincipal,
     session: DatabaseSession,
 ) -> ProgramPage:
-    """List the programs that have not started, soonest first, with one for each group."""
+    """List the programs that have not started, by name, with one for each group."""
     if filters.person_id is not None:
         ensure_persons_are_managed(principal, [filters.person_id])
-    conditions = build_program_conditions(filters)
-    conditions.append(match_one_program_per_group(conditions))
-    statement = SELECT_OFFERINGS_WITH_RESTRICTIONS.where(*conditions)
-    page = await fetch_page(session, statement, query=filters, sort_key=_SORT_KEY)
+    page = await build_program_statement(filters).fetch_page(session, filters)
     return ProgramPage(
         items=await load_programs(session, principal, page.rows),
         next_cursor=page.next_cursor,
-        total_count=await count_offerings(session, *conditions),
+        total_count=get_total_count(page.rows),
+        featured_id=next((row.Offering.id for row in page.rows if row.rank == 0), None),
     )
 
 
@@ -61,7 +49,7 @@ async def get_program(
     id: UUID, principal: CurrentPrincipal, session: DatabaseSession
 ) -> ProgramDetail:
     result = await session.execute(
-        SELECT_OFFERINGS_WITH_RESTRICTIONS.where(
+        SELECT_PROGRAMS.where(
             Offering.id == id, Offering.kind == OfferingKind.PROGRAM
         ).options(selectinload(Offering.occurrences).joinedload(Occurrence.space))
     )
@@ -103,13 +91,11 @@ async def list_events(
     filters: Annotated[EventFilters, Query()], principal: CurrentPrincipal, session: DatabaseSession
 ) -> EventPage:
     """List the events that have not ended, soonest first."""
-    conditions = build_event_conditions(filters)
-    statement = SELECT_OFFERINGS.where(*conditions)
-    page = await fetch_page(session, statement, query=filters, sort_key=_SORT_KEY)
+    page = await build_event_statement(filters).fetch_page(session, filters)
     return EventPage(
         items=await load_events(session, principal, page.rows),
         next_cursor=page.next_cursor,
-        total_count=await count_offerings(session, *conditions),
+        total_count=get_total_count(page.rows),
     )
 
 
@@ -118,7 +104,7 @@ async def get_event(
     id: UUID, principal: CurrentPrincipal, session: DatabaseSession
 ) -> EventResponse:
     result = await session.execute(
-        SELECT_OFFERINGS.where(Offering.id == id, Offering.kind == OfferingKind.EVENT)
+        SELECT_EVENTS.where(Offering.id == id, Offering.kind == OfferingKind.EVENT)
     )
     row = result.one_or_none()
     if row is None:

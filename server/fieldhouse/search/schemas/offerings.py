@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from fieldhouse.branches.schemas import BranchResponse
-from fieldhouse.catalog.models import Category
+from fieldhouse.catalog.models import Category, Motif
 from fieldhouse.core.pagination import Page
 from fieldhouse.core.schemas import ResponseModel
 from fieldhouse.registrations.schemas.registrations import (
@@ -81,6 +81,7 @@ class ProgramGroupSummary(ProgramGroupReference):
     max_age_months: int | None
     min_price_cents: int
     max_price_cents: int
+    weekdays: Annotated[list[int], Field(description="ISO numbers: Monday is 1.")]
     # The best availability of any program.
     availability: Availability
     # The earliest opening that is still ahead.
@@ -99,6 +100,7 @@ class Program(OfferingSummary):
     # Names. An empty list admits every membership type.
     membership_types_allowed: list[str]
     photo_url: str | None
+    motif: Motif
 
 
 class ProgramExtraSummary(ResponseModel):
@@ -141,6 +143,8 @@ class ProgramGroupDetail(ProgramGroupSummary):
 
 class ProgramPage(Page[Program]):
     total_count: int
+    # With `isFeaturedFirst`, the first item of the first page, unless every program is full.
+    featured_id: UUID | None
 
 
 class EventResponse(OfferingSummary):

@@ -34,6 +34,7 @@ READ_PATHS = [
 ACTION_PATHS = [
     "/admin/programs/{program}/edit",
     "/admin/programs/{program}/add-meetings",
+    "/admin/programs/{program}/artwork",
     "/admin/programs/{program}/upload-photo",
     "/admin/programs/{program}/remove-photo",
     "/admin/programs/{program}/cancel",

@@ -50,8 +50,9 @@
       <img class="cover-photo" src="{{ build_record_url(view.slug, record.id, 'files/photo') }}" alt="{{ record }}">
     {% endcall %}
     {% else %}
-    {% call ui.section("Photo", [("Upload photo", upload_url)]) %}
-      <p class="empty-text">Without a photo, the app shows the category's artwork.</p>
+    {% set artwork_links = [("Choose artwork", build_record_url(view.slug, record.id, "artwork"))] if record.kind == "program" else [] %}
+    {% call ui.section("Photo", artwork_links + [("Upload photo", upload_url)]) %}
+      <p class="empty-text">Without a photo, the app shows the artwork “{{ motif_label }}”.</p>
     {% endcall %}
     {% endif %}
   </div>

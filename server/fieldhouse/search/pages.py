@@ -1,0 +1,109 @@
+"""The order and the pages of the program and event lists.
+
+A subquery orders and counts the matches by a few columns, so that occupancy and patterns are
+computed only for one page. Each row has a `total_count` and a `rank`, which is 0 for the rows
+that precede the usual order.
+"""
+
+from collections.abc import Sequence
+from functools import lru_cache
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Row, Select, case, false, func, select, true
+from sqlalchemy.dialects.postgresql import distinct_on
+
+from fieldhouse.catalog.models import Offering, ProgramGroup
+from fieldhouse.core.pagination import PagedStatement
+from fieldhouse.core.search import NATURAL_ORDER
+from fieldhouse.registrations.occupancy import CURRENT_TIME, OFFERING_OCCUPANCY
+from fieldhouse.search.offerings import (
+    SELECT_EVENTS,
+    SELECT_PROGRAMS,
+    EventFilters,
+    ProgramFilters,
+    build_event_conditions,
+    build_program_conditions,
+)
+
+# Building one of these statements takes longer than running it.
+_STATEMENT_CACHE_SIZE = 128
+
+# The programs of a group are one entry of the list.
+_ENTRY_ID = func.coalesce(Offering.group_id, Offering.id)
+
+
+@lru_cache(maxsize=_STATEMENT_CACHE_SIZE)
+def build_program_statement(
+    filters: ProgramFilters, first_branch_id: UUID | None = None
+) -> PagedStatement:
+    """Order by name, with the first matching program of each group standing for the group."""
+    conditions = build_program_conditions(filters)
+    is_first = (
+        _select_featured_entry_id(conditions) == _ENTRY_ID
+        if filters.is_featured_first
+        else _match_branch(first_branch_id)
+    )
+    name = func.coalesce(ProgramGroup.title, Offering.title).collate(NATURAL_ORDER)
+    matches = (
+        select(_build_rank(is_first), name.label("name"), Offering.starts_at, Offering.id)
+        .join(Offering.branch)
+        .outerjoin(Offering.group)
+        .where(*conditions)
+        .ext(distinct_on(_ENTRY_ID))
+        .order_by(_ENTRY_ID, Offering.starts_at, Offering.id)
+    )
+    return _build_paged_statement(SELECT_PROGRAMS, matches)
+
+
+@lru_cache(maxsize=_STATEMENT_CACHE_SIZE)
+def build_event_statement(
+    filters: EventFilters, first_branch_id: UUID | None = None
+) -> PagedStatement:
+    """Order by start."""
+    matches = (
+        select(_build_rank(_match_branch(first_branch_id)), Offering.starts_at, Offering.id)
+        .join(Offering.branch)
+        .where(*build_event_conditions(filters))
+    )
+    return _build_paged_statement(SELECT_EVENTS, matches)
+
+
+def get_total_count(rows: Sequence[Row[*tuple[Any, ...]]]) -> int:
+    return rows[0].total_count if rows else 0
+
+
+def _match_branch(branch_id: UUID | None) -> ColumnElement[bool]:
+    return false() if branch_id is None else Offering.branch_id == branch_id
+
+
+def _build_rank(is_first: ColumnElement[bool]) -> ColumnElement[int]:
+    return case((is_first, 0), else_=1).label("rank")
+
+
+def _select_featured_entry_id(conditions: Sequence[ColumnElement[bool]]) -> ColumnElement[UUID]:
+    """Select the entry whose registration opens next, or else the next to start with a spot."""
+    entries = select(_ENTRY_ID).join(Offering.branch).where(*conditions).correlate(None).limit(1)
+    next_to_open = entries.where(Offering.registration_opens_at > CURRENT_TIME).order_by(
+        Offering.registration_opens_at, Offering.starts_at, Offering.id
+    )
+    next_to_start = (
+        entries.join(OFFERING_OCCUPANCY, true())
+        .where(OFFERING_OCCUPANCY.c.taken_spot_count < Offering.capacity)
+        .order_by(Offering.starts_at, Offering.id)
+    )
+    return func.coalesce(next_to_open.scalar_subquery(), next_to_start.scalar_subquery())
+
+
+def _build_paged_statement(
+    statement: Select[*tuple[Any, ...]], matches: Select[*tuple[Any, ...]]
+) -> PagedStatement:
+    """Limit `statement` to `matches`, whose columns are the sort key."""
+    keys = matches.subquery("matches").c
+    entries = select(*keys, func.count().over().label("total_count")).order_by(*keys).subquery()
+    return PagedStatement(
+        statement.join(entries, entries.c.id == Offering.id).add_columns(
+            entries.c.rank, entries.c.total_count
+        ),
+        sort_key=[entries.c[key.name] for key in keys],
+    )
