@@ -495,6 +495,9 @@ const injectedRtkApi = api
             search: queryArg.search,
             age: queryArg.age,
             personId: queryArg.personId,
+            weekday: queryArg.weekday,
+            timeOfDay: queryArg.timeOfDay,
+            isFeaturedFirst: queryArg.isFeaturedFirst,
           },
         }),
         providesTags: ['catalog'],
@@ -734,6 +737,15 @@ const injectedRtkApi = api
           url: `/program-groups/${encodeURIComponent(String(queryArg.id))}`,
         }),
         providesTags: ['catalog', 'family'],
+      }),
+      searchCatalog: build.query<SearchCatalogApiResponse, SearchCatalogApiArg>({
+        query: (queryArg) => ({
+          url: `/search`,
+          params: {
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ['catalog'],
       }),
       createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
         query: (queryArg) => ({
@@ -1681,6 +1693,9 @@ export type ListProgramsApiArg = {
   search?: string
   age?: number | null
   personId?: string | null
+  weekday?: number[]
+  timeOfDay?: TimeOfDay[]
+  isFeaturedFirst?: boolean
 }
 export type GetProgramApiResponse = /** status 200 Successful Response */ ProgramDetail
 export type GetProgramApiArg = {
@@ -1813,6 +1828,10 @@ export type RevokeCalendarSubscriptionApiArg = {
 export type GetProgramGroupApiResponse = /** status 200 Successful Response */ ProgramGroupDetail
 export type GetProgramGroupApiArg = {
   id: string
+}
+export type SearchCatalogApiResponse = /** status 200 Successful Response */ SearchResults
+export type SearchCatalogApiArg = {
+  query: string
 }
 export type CreateOrderApiResponse = /** status 201 Successful Response */ OrderResult
 export type CreateOrderApiArg = {
@@ -3005,10 +3024,36 @@ export type ProgramGroupSummary = {
   maxAgeMonths: number | null
   minPriceCents: number
   maxPriceCents: number
+  /** ISO numbers: Monday is 1. */
+  weekdays: number[]
   availability: Availability
   registrationOpensAt: string | null
   registrations: OfferingRegistration[]
 }
+export type Motif =
+  | 'aquatics'
+  | 'sports'
+  | 'fitness'
+  | 'mind_body'
+  | 'cycling'
+  | 'dance'
+  | 'camps'
+  | 'arts'
+  | 'community'
+  | 'gymnastics'
+  | 'soccer'
+  | 'racket'
+  | 'volleyball'
+  | 'baseball'
+  | 'martial_arts'
+  | 'strength'
+  | 'podium'
+  | 'music'
+  | 'theater'
+  | 'games'
+  | 'science'
+  | 'cooking'
+  | 'books'
 export type Program = {
   id: string
   branchId: string
@@ -3042,12 +3087,15 @@ export type Program = {
   formIds: string[]
   membershipTypesAllowed: string[]
   photoUrl: string | null
+  motif: Motif
 }
 export type ProgramPage = {
   items: Program[]
   nextCursor: string | null
   totalCount: number
+  featuredId: string | null
 }
+export type TimeOfDay = 'morning' | 'afternoon' | 'evening'
 export type ProgramExtraSummary = {
   name: string
   priceCents: number
@@ -3085,6 +3133,7 @@ export type ProgramDetail = {
   formIds: string[]
   membershipTypesAllowed: string[]
   photoUrl: string | null
+  motif: Motif
   meetings: Meeting[]
   formTitles: string[]
   siblingDiscountPercent: number
@@ -3173,7 +3222,6 @@ export type ClassSession = {
   canBookWeekly: boolean
   weeklyBookings: WeeklyBookingSummary[]
 }
-export type TimeOfDay = 'morning' | 'afternoon' | 'evening'
 export type ClassFilterOptions = {
   categories: Category[]
   instructors: string[]
@@ -3293,6 +3341,7 @@ export type GroupProgram = {
   formIds: string[]
   membershipTypesAllowed: string[]
   photoUrl: string | null
+  motif: Motif
   label: string
   spotPriceCents: number
   restrictions: PersonRestriction[]
@@ -3312,12 +3361,49 @@ export type ProgramGroupDetail = {
   maxAgeMonths: number | null
   minPriceCents: number
   maxPriceCents: number
+  /** ISO numbers: Monday is 1. */
+  weekdays: number[]
   availability: Availability
   registrationOpensAt: string | null
   registrations: OfferingRegistration[]
   people: PersonEligibility[]
   programs: GroupProgram[]
   formTitles: string[]
+}
+export type ProgramMatches = {
+  items: Program[]
+  totalCount: number
+}
+export type ClassMatch = {
+  nextClass: ClassSession
+  /** Of all upcoming dates. Monday is 1. */
+  weekdays: number[]
+}
+export type ClassMatches = {
+  items: ClassMatch[]
+  totalCount: number
+}
+export type EventMatches = {
+  items: EventResponse[]
+  totalCount: number
+}
+export type SpaceType = 'gym' | 'pool' | 'court' | 'room'
+export type SpaceMatch = {
+  id: string
+  name: string
+  type: SpaceType
+  branch: BranchSummary
+  hourlyCents: number | null
+}
+export type SpaceMatches = {
+  items: SpaceMatch[]
+  totalCount: number
+}
+export type SearchResults = {
+  programs: ProgramMatches
+  classes: ClassMatches
+  events: EventMatches
+  spaces: SpaceMatches
 }
 export type ProgramExtra = {
   id: string
@@ -3636,7 +3722,6 @@ export type TicketReturnQuote = {
   creditCents: number
   refundCents: number
 }
-export type SpaceType = 'gym' | 'pool' | 'court' | 'room'
 export type SpaceExtra = {
   name: string
   priceCents: number
@@ -4333,6 +4418,7 @@ export const {
   useCreateCalendarSubscriptionMutation,
   useRevokeCalendarSubscriptionMutation,
   useGetProgramGroupQuery,
+  useSearchCatalogQuery,
   useCreateOrderMutation,
   useUpdateOrderMutation,
   useUpdateParticipantsMutation,

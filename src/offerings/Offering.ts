@@ -1,9 +1,16 @@
-import type { EventResponse, OfferingKind, Program, ProgramGroupSummary } from '../api/generated'
+import type {
+  EventResponse,
+  Motif,
+  OfferingKind,
+  Program,
+  ProgramGroupSummary,
+} from '../api/generated'
 
 /** A program or an event, in the one shape that their lists, details and checkout share. */
 export type Offering = Omit<EventResponse, 'sold'> &
   Pick<Program, 'photoUrl'> & {
     kind: Extract<OfferingKind, 'program' | 'event'>
+    motif?: Motif
     groupId?: string
     /** Set when the offering stands for its whole group. */
     group?: ProgramGroupSummary

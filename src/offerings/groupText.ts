@@ -1,7 +1,7 @@
 import type { GroupUnit, Program, ProgramGroupSummary } from '../api/generated'
-import { formatClockTime, formatDateRange, formatPrice, joinDetails } from '../formatting'
+import { formatDateRange, formatPrice, joinDetails } from '../formatting'
 import { i18n } from '../i18n'
-import { formatWeekdays } from './scheduleText'
+import { formatWeeklyTimes } from './scheduleText'
 
 const t = i18n.getFixedT(null, 'offerings')
 
@@ -12,11 +12,7 @@ export function formatGroupOption(
   timeZone: string,
 ): string {
   if (unit === 'week') return formatDateRange(startsAt, endsAt, timeZone)
-  return joinDetails(
-    ...meetingPatterns.map(
-      ({ weekdays, startTime }) => `${formatWeekdays(weekdays)} ${formatClockTime(startTime)}`,
-    ),
-  )
+  return formatWeeklyTimes(meetingPatterns)
 }
 
 /** "8 weeks · Jun 14 – Aug 6". */

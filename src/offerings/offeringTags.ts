@@ -43,12 +43,19 @@ export function listActiveRegistrations(
   return registrations.filter(({ status }) => status !== 'draft')
 }
 
-/** Returns a registration's status, or else the availability. `personId` limits the registrations. */
-export function getCardTag(offering: Offering, personId?: string): TagProps {
+/** Returns the registration whose status a list shows. `personId` limits the registrations. */
+export function findShownRegistration(
+  offering: Offering,
+  personId?: string,
+): OfferingRegistration | undefined {
   const registrations = offering.registrations.filter(
     ({ participants }) => personId === undefined || participants.some(({ id }) => id === personId),
   )
-  const registration =
-    findUnfinishedRegistration(registrations) ?? listActiveRegistrations(registrations)[0]
+  return findUnfinishedRegistration(registrations) ?? listActiveRegistrations(registrations)[0]
+}
+
+/** Returns a registration's status, or else the availability. */
+export function getCardTag(offering: Offering, personId?: string): TagProps {
+  const registration = findShownRegistration(offering, personId)
   return registration ? getRegistrationTag(offering, registration) : getAvailabilityTag(offering)
 }

@@ -26,12 +26,18 @@ const WEEKDAY_KEYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const
 
 const t = i18n.getFixedT(null, 'offerings')
 
+/** "Mon" for the ISO number 1. */
+export function formatWeekday(weekday: number): string {
+  return formatCalendarDate(
+    moment.utc().isoWeekday(weekday).format(CALENDAR_DATE_FORMAT),
+    'weekday',
+  )
+}
+
 /** "Saturdays", "Mon, Wed" or "Mon–Fri". `weekdays` holds ascending ISO numbers. */
 export function formatWeekdays(weekdays: number[]): string {
   if (weekdays.length === 1) return t(`weekly.${WEEKDAY_KEYS[weekdays[0] - 1]}`)
-  const names = weekdays.map((weekday) =>
-    formatCalendarDate(moment.utc().isoWeekday(weekday).format(CALENDAR_DATE_FORMAT), 'weekday'),
-  )
+  const names = weekdays.map(formatWeekday)
   const isRange = weekdays.length > 2 && weekdays.every((day, index) => day === weekdays[0] + index)
   return isRange ? `${names[0]}–${names[names.length - 1]}` : names.join(', ')
 }
@@ -56,7 +62,14 @@ export function formatSchedule(offering: Offering): string {
   if (meetingCount === 1) return formatDateTime(startsAt, branch.timezone)
   return joinDetails(
     formatDateRange(startsAt, endsAt, branch.timezone),
-    ...meetingPatterns.map(
+    formatWeeklyTimes(meetingPatterns),
+  )
+}
+
+/** "Mon, Wed 5:30 PM · Saturdays 9:00 AM". */
+export function formatWeeklyTimes(patterns: MeetingPattern[]): string {
+  return joinDetails(
+    ...patterns.map(
       ({ weekdays, startTime }) => `${formatWeekdays(weekdays)} ${formatClockTime(startTime)}`,
     ),
   )

@@ -21,9 +21,7 @@ from fieldhouse.search.offerings import (
 _SELECT_GROUP_PROGRAMS = (
     SELECT_PROGRAMS.join(Offering.group)
     .options(contains_eager(Offering.group))
-    .where(
-        match_any_id(Offering.group_id, "group_ids"), *build_program_conditions(ProgramFilters())
-    )
+    .where(match_any_id(ProgramGroup.id, "group_ids"), *build_program_conditions(ProgramFilters()))
     .order_by(
         case((ProgramGroup.unit == GroupUnit.TIME, Offering.title.collate(NATURAL_ORDER))),
         Offering.starts_at,

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, or_
 
 from fieldhouse.catalog.models import Category, Occurrence, Offering, ProgramGroup
 from fieldhouse.catalog.space_models import Space, SpaceType
-from fieldhouse.core.i18n import Language, LazyText, _, join_translations
+from fieldhouse.core.i18n import Language, _, join_translations
 from fieldhouse.core.search import SearchColumns, match_every_word, match_word, match_word_in_prose
 from fieldhouse.core.text import build_text_key, fold_text
 
@@ -28,7 +28,7 @@ SPACE_TYPE_NAMES = {
     SpaceType.COURT: _("Courts"),
     SpaceType.ROOM: _("Rooms"),
 }
-_NAMES: dict[Category | SpaceType, LazyText] = {**CATEGORY_NAMES, **SPACE_TYPE_NAMES}
+_NAMES = CATEGORY_NAMES | SPACE_TYPE_NAMES
 
 
 def match_offering_search(term: str) -> ColumnElement[bool]:

@@ -13,7 +13,7 @@ async def test_group_is_one_entry_of_the_list(session, client, branch, weeks):
     page = (await client.get("/programs")).json()
 
     assert page["totalCount"] == 2
-    assert [item["group"] and item["group"]["programCount"] for item in page["items"]] == [None, 3]
+    assert [item["group"] and item["group"]["programCount"] for item in page["items"]] == [3, None]
 
 
 async def test_group_is_listed_when_only_a_later_program_matches(client, weeks):

@@ -21,7 +21,12 @@ async def search(client, query):
 
 async def create_dance_class(session, branch, starts_at=MONDAY_EVENING, **overrides):
     return await create_class(
-        session, branch, title="Zumba", category=Category.DANCE, start_times=[starts_at], **overrides
+        session,
+        branch,
+        title="Zumba",
+        category=Category.DANCE,
+        start_times=[starts_at],
+        **overrides,
     )
 
 

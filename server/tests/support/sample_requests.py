@@ -206,7 +206,11 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "downloadImmunizationFile": {
         "path": {"immunization_id": "$immunization", "upload_id": "$immunization_file"}
     },
-    "listPrograms": {"query": _CATALOG | {"age": 9, "personId": "$child", "isFeaturedFirst": True} | {"weekday": [2], "timeOfDay": ["morning"]}},
+    "listPrograms": {
+        "query": _CATALOG
+        | {"age": 9, "personId": "$child", "isFeaturedFirst": True}
+        | {"weekday": [2], "timeOfDay": ["morning"]}
+    },
     "searchCatalog": {"query": {"query": "ball"}},
     "getProgram": {"path": {"id": "$program"}},
     "downloadProgramPhoto": {"path": {"id": "$program", "upload_id": "$program_photo"}},

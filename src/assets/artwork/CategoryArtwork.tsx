@@ -2,23 +2,29 @@ import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { brand } from '../../theme'
 import { CoverPhoto } from './CoverPhoto'
-import { getMotif } from './motifs'
+import { getDrawing } from './motifs'
 
 type Props = {
   category: string
+  /** Replaces the category's drawing. */
+  motif?: string
   /** An API path. The photo covers the motif once it has loaded. */
   photoUrl?: string | null
   height?: number
+  /** Crops the drawing to a square of `height`. */
+  square?: boolean
 }
 
-export function CategoryArtwork({ category, photoUrl, height = 120 }: Props) {
-  const { hue, lines, dots, shading, marker } = getMotif(category)
+export function CategoryArtwork({ category, motif, photoUrl, height = 120, square }: Props) {
+  const { hue, lines, dots, shading, outline, marker } = getDrawing(category, motif)
   return (
-    <View aria-hidden style={{ height, backgroundColor: hue.fill }}>
+    <View
+      aria-hidden
+      style={{ width: square ? height : undefined, height, backgroundColor: hue.fill }}>
       <Svg
         width="100%"
         height={height}
-        viewBox="0 0 350 120"
+        viewBox={square ? '216 0 120 120' : '0 0 350 120'}
         preserveAspectRatio="xMaxYMid slice"
         fill="none">
         {shading && <Path d={shading} stroke={brand.ink} strokeOpacity={0.3} strokeWidth={5} />}
@@ -31,6 +37,15 @@ export function CategoryArtwork({ category, photoUrl, height = 120 }: Props) {
             strokeWidth={4}
             strokeDasharray="2 7"
             strokeLinecap="round"
+          />
+        )}
+        {outline && (
+          <Path
+            d={outline}
+            stroke={brand.white}
+            strokeWidth={3}
+            strokeLinecap="round"
+            strokeLinejoin="round"
           />
         )}
         {marker && <Path d={marker} fill={brand.white} />}

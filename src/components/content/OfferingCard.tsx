@@ -8,6 +8,7 @@ import { Tag, type TagProps } from './Tag'
 
 type Props = {
   category: string
+  motif?: string
   /** Follows the category's name, such as "Ages 6–12". */
   categoryDetail?: string
   photoUrl?: string | null
@@ -15,6 +16,8 @@ type Props = {
   subtitle: string
   price?: string
   tag?: TagProps
+  /** Names what a press leads to. It replaces `price`. */
+  actionLabel?: string
   /** Shortens the artwork and omits the category's name. */
   compact?: boolean
   onPress?: () => void
@@ -22,12 +25,14 @@ type Props = {
 
 export function OfferingCard({
   category,
+  motif,
   categoryDetail,
   photoUrl,
   title,
   subtitle,
   price,
   tag,
+  actionLabel,
   compact,
   onPress,
 }: Props) {
@@ -35,17 +40,27 @@ export function OfferingCard({
     <Card
       onPress={onPress}
       cover={
-        <CategoryArtwork category={category} photoUrl={photoUrl} height={compact ? 76 : 92} />
+        <CategoryArtwork
+          category={category}
+          motif={motif}
+          photoUrl={photoUrl}
+          height={compact ? 76 : 92}
+        />
       }>
-      {!compact && <CategoryLabel category={category} detail={categoryDetail} />}
+      {!compact && <CategoryLabel category={category} motif={motif} detail={categoryDetail} />}
       <Text variant={compact ? 'heading' : 'subtitle'}>{title}</Text>
       <Text variant="caption" color="textSecondary">
         {subtitle}
       </Text>
       {price || tag ? (
         <View style={styles.footer}>
-          <Text variant="heading">{price}</Text>
+          {!actionLabel && <Text variant="heading">{price}</Text>}
           {tag && <Tag {...tag} />}
+          {actionLabel ? (
+            <Text variant="bodySmallMedium" color="link">
+              {actionLabel}
+            </Text>
+          ) : null}
         </View>
       ) : null}
     </Card>

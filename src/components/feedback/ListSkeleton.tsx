@@ -1,20 +1,26 @@
 import { StyleSheet, View } from 'react-native'
+import { THUMBNAIL_SIZE } from '../../assets/artwork/ArtworkThumbnail'
 import { radii, spacing } from '../../theme'
 import { Row } from '../content/Row'
 import { Skeleton } from './Skeleton'
 import { SkeletonBlock } from './SkeletonBlock'
 
-type Props = { rowCount?: number; leading?: 'avatar' | 'badge' | 'none'; hasButton?: boolean }
+type Props = {
+  rowCount?: number
+  leading?: 'avatar' | 'badge' | 'thumbnail' | 'none'
+  hasButton?: boolean
+}
 
 export function ListSkeleton({ rowCount = 6, leading = 'none', hasButton }: Props) {
+  const leadingSize = leading === 'thumbnail' ? THUMBNAIL_SIZE : 44
   return (
     <Skeleton>
       {Array.from({ length: rowCount }, (_, index) => (
         <Row key={index}>
           {leading !== 'none' && (
             <SkeletonBlock
-              width={44}
-              height={44}
+              width={leadingSize}
+              height={leadingSize}
               radius={leading === 'avatar' ? radii.pill : radii.control}
             />
           )}

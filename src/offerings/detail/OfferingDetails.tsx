@@ -24,7 +24,8 @@ type Props = {
 /** The content and footer of the detail screen of a program, a program group or an event. */
 export function OfferingDetails({ offering, onRefresh, children }: Props) {
   const { t } = useTranslation('offerings')
-  const { kind, category, photoUrl, description, priceCents, waitlistCount, group } = offering
+  const { kind, category, motif, photoUrl, description, priceCents, waitlistCount, group } =
+    offering
   const hasWaitlist = offering.availability === 'full' && waitlistCount > 0
   const waitlistTags = hasWaitlist ? [{ label: t('tags.waiting', { count: waitlistCount }) }] : []
   useRefetchAtDeadlines([offering], onRefresh)
@@ -32,9 +33,14 @@ export function OfferingDetails({ offering, onRefresh, children }: Props) {
   return (
     <>
       <ScrollContent onRefresh={onRefresh}>
-        <CategoryArtwork category={category} photoUrl={photoUrl} height={photoUrl ? 200 : 132} />
+        <CategoryArtwork
+          category={category}
+          motif={motif}
+          photoUrl={photoUrl}
+          height={photoUrl ? 200 : 132}
+        />
         <View style={styles.heading}>
-          <CategoryLabel category={category} detail={formatAgeRange(offering)} />
+          <CategoryLabel category={category} motif={motif} detail={formatAgeRange(offering)} />
           <Text role="heading" variant="headline">
             {offering.title}
           </Text>

@@ -1,61 +1,36 @@
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useMe } from '../../api/MeContext'
-import {
-  CardSkeleton,
-  EmptyState,
-  OfferingCard,
-  QueryList,
-  Screen,
-  type QueryResult,
-} from '../../components'
-import { formatAgeRange, joinDetails } from '../../formatting'
+import { EmptyState, QueryList, Screen, type QueryResult } from '../../components'
 import { SegmentHeader } from '../../navigation/SegmentHeader'
 import { useBrowseAction } from '../../navigation/useBrowseAction'
-import { describeListing } from '../describeListing'
 import type { Offering } from '../Offering'
-import { getCardTag } from '../offeringTags'
 import { useRefetchAtDeadlines } from '../useRefetchAtDeadlines'
+import type { Filter } from './Filter'
 import { FilterBar } from './FilterBar'
-import type { OfferingSearch } from './useOfferingSearch'
 
 type Props<Item> = {
   kind: Offering['kind']
-  search: OfferingSearch
-  /** Set while the list is filtered to one person, whose status the cards then show. */
-  personId?: string
+  filters: Filter[]
   query: QueryResult<Item[]> & { totalCount: number | undefined }
   convertItem: (item: Item) => Offering
-  onOpen: (offering: Offering) => void
+  renderOffering: (offering: Offering) => ReactNode
+  skeleton: ReactNode
 }
 
 export function OfferingListScreen<Item>(props: Props<Item>) {
-  const { kind, search, personId, query, convertItem, onOpen } = props
+  const { kind, filters, query, convertItem, renderOffering, skeleton } = props
   const { t } = useTranslation(['offerings', 'common'])
-  const { homeBranchId } = useMe()
   const browseAction = useBrowseAction(t('browseClasses'), 'classes')
   const offerings = query.currentData?.map(convertItem) ?? []
   const count = query.totalCount
   useRefetchAtDeadlines(offerings, query.refetch)
 
-  function renderCard(offering: Offering) {
-    const { branch } = offering
-    const { schedule, price } = describeListing(offering)
-    return (
-      <OfferingCard
-        category={offering.category}
-        categoryDetail={formatAgeRange(offering)}
-        photoUrl={offering.photoUrl}
-        title={offering.title}
-        subtitle={joinDetails(schedule, branch.id !== homeBranchId && branch.name)}
-        price={price}
-        tag={getCardTag(offering, personId)}
-        onPress={() => onOpen(offering)}
-      />
-    )
+  function clearFilters() {
+    filters.forEach((filter) => filter.resetValue())
   }
 
-  const emptyState = search.isDefault ? (
+  const emptyState = filters.every((filter) => filter.isDefault) ? (
     <EmptyState
       icon={kind === 'program' ? 'whistle-outline' : 'ticket-outline'}
       message={t(`${kind}.empty`)}
@@ -65,33 +40,23 @@ export function OfferingListScreen<Item>(props: Props<Item>) {
     <EmptyState
       icon="magnify"
       message={t(`${kind}.noMatch`)}
-      action={{ label: t('common:filters.clear'), onPress: search.resetSearch }}
+      action={{ label: t('common:filters.clear'), onPress: clearFilters }}
     />
   )
 
   return (
-    <Screen
-      header={
-        <SegmentHeader
-          search={{
-            value: search.searchText,
-            onChangeText: search.setSearchText,
-            placeholder: t(`${kind}.search`),
-          }}
-        />
-      }>
+    <Screen header={<SegmentHeader />}>
       <FilterBar
-        filters={search.filters}
+        filters={filters}
         resultLabel={count === undefined ? undefined : t(`${kind}.show`, { count })}
       />
       <QueryList
-        layout="cards"
         query={query}
         getItems={() => offerings}
         getKey={({ id }) => id}
-        renderItem={renderCard}
+        renderItem={renderOffering}
         empty={emptyState}
-        skeleton={<CardSkeleton />}
+        skeleton={skeleton}
       />
     </Screen>
   )

@@ -1,23 +1,29 @@
-import { useNavigation } from '@react-navigation/native'
-
 import { useEventPagesInfiniteQuery } from '../../api/infiniteEndpoints'
 import { useInfiniteList } from '../../api/useInfiniteList'
+import { CardSkeleton } from '../../components'
+import { ListingCard } from '../../offerings/list/ListingCard'
 import { OfferingListScreen } from '../../offerings/list/OfferingListScreen'
-import { useOfferingSearch } from '../../offerings/list/useOfferingSearch'
+import { useBranchFilter } from '../../offerings/list/useBranchFilter'
+import { useCategoryFilter } from '../../offerings/list/useCategoryFilter'
+import { useDateFilter } from '../../offerings/list/useDateFilter'
 import { convertEventToOffering } from '../../offerings/Offering'
 import { usePriceFilter } from './usePriceFilter'
 
 export function EventListScreen() {
-  const navigation = useNavigation()
-  const search = useOfferingSearch(usePriceFilter())
-  const query = useInfiniteList(useEventPagesInfiniteQuery(search.params))
+  const branch = useBranchFilter()
+  const price = usePriceFilter()
+  const category = useCategoryFilter()
+  const dates = useDateFilter()
+  const params = { ...branch.params, ...category.params, ...dates.params, ...price.params }
+  const query = useInfiniteList(useEventPagesInfiniteQuery(params))
   return (
     <OfferingListScreen
       kind="event"
-      search={search}
+      filters={[branch, price, category, dates]}
       query={query}
       convertItem={convertEventToOffering}
-      onOpen={({ id }) => navigation.navigate('EventDetail', { eventId: id })}
+      renderOffering={(event) => <ListingCard offering={event} />}
+      skeleton={<CardSkeleton />}
     />
   )
 }

@@ -46,6 +46,7 @@ export function createProgram(overrides: Partial<ProgramDetail> = {}): ProgramDe
     balanceDueDate: '2027-01-23',
     membershipTypesAllowed: [],
     photoUrl: null,
+    motif: 'sports',
     ...overrides,
   }
 }

@@ -16,12 +16,12 @@ from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.views import RecordView
+from fieldhouse.admin.timetable.artwork import ChooseArtwork, describe_motif
 from fieldhouse.admin.timetable.copy_actions import (
     DuplicateListing,
     RepeatAtOtherTimes,
     RepeatWeekly,
 )
-from fieldhouse.admin.timetable.artwork import ChooseArtwork, describe_motif
 from fieldhouse.admin.timetable.drafts import DeleteDraft, PublishListing
 from fieldhouse.admin.timetable.offering_pages import (
     AddOccurrences,

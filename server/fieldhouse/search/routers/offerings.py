@@ -25,7 +25,6 @@ from fieldhouse.uploads.storage import serve_upload
 router = APIRouter(tags=["catalog"])
 
 
-
 @router.get("/programs")
 async def list_programs(
     filters: Annotated[ProgramFilters, Query()],
@@ -49,9 +48,9 @@ async def get_program(
     id: UUID, principal: CurrentPrincipal, session: DatabaseSession
 ) -> ProgramDetail:
     result = await session.execute(
-        SELECT_PROGRAMS.where(
-            Offering.id == id, Offering.kind == OfferingKind.PROGRAM
-        ).options(selectinload(Offering.occurrences).joinedload(Occurrence.space))
+        SELECT_PROGRAMS.where(Offering.id == id, Offering.kind == OfferingKind.PROGRAM).options(
+            selectinload(Offering.occurrences).joinedload(Occurrence.space)
+        )
     )
     row = result.one_or_none()
     if row is None:
