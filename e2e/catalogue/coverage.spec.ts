@@ -4,7 +4,11 @@ import { expect, test } from '@playwright/test'
 
 import { scenarios } from './scenarios'
 
-const NAVIGATOR_PATHS = ['src/navigation/RootStack.tsx', 'src/navigation/tabs.tsx']
+const NAVIGATOR_PATHS = [
+  'src/navigation/OutdatedAppNavigator.tsx',
+  'src/navigation/RootStack.tsx',
+  'src/navigation/tabs.tsx',
+]
 
 function listNavigatorRoutes(): string[] {
   const source = NAVIGATOR_PATHS.map((path) => readFileSync(path, 'utf8')).join()

@@ -21,6 +21,9 @@ def main() -> None:
     database_url = get_database_url()
     settings = create_development_settings(
         database_url=replace_database_name(database_url, f"{get_database_name(database_url)}_e2e"),
+        minimum_app_version="1.0.0",
+        app_store_url="https://apps.example.org/fieldhouse",
+        play_store_url="https://play.example.org/fieldhouse",
         upload_directory=DATA_DIRECTORY / "e2e" / "uploads",
     )
     prepare_database(settings, reset=True)

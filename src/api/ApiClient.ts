@@ -1,6 +1,7 @@
 import { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios'
 
 import type { PlatformServices, Tokens, TokenStorage } from '../platform/PlatformServices'
+import { trackRequiredUpdate, type RequiredUpdate } from './appVersion'
 import { convertToApiError } from './errors'
 import { createHttp } from './http'
 import {
@@ -26,6 +27,7 @@ const PUBLIC_PATHS = ['/branches']
 
 /** Holds the session's tokens and sends requests with them. */
 export class ApiClient {
+  readonly requiredUpdate: RequiredUpdate
   private readonly callbacks: Callbacks
   private readonly http: AxiosInstance
   private readonly tokenStorage: TokenStorage
@@ -34,6 +36,7 @@ export class ApiClient {
   constructor(services: Pick<PlatformServices, 'apiUrl' | 'tokenStorage'>, callbacks: Callbacks) {
     this.callbacks = callbacks
     this.http = createHttp(services.apiUrl, callbacks.onBusy)
+    this.requiredUpdate = trackRequiredUpdate(this.http)
     this.tokenStorage = services.tokenStorage
   }
 

@@ -1,3 +1,4 @@
+import { useRequiredUpdateUrl } from '../api/useRequiredUpdateUrl'
 import { useAppSelector } from '../redux/hooks'
 import { OfflineSync } from '../redux/OfflineSync'
 import { useTokenRevocation } from '../redux/useTokenRevocation'
@@ -7,6 +8,7 @@ import { WelcomeScreen } from '../screens/welcome/WelcomeScreen'
 import { AppNavigator } from './AppNavigator'
 import { LaunchScreen } from './LaunchScreen'
 import type { AppLinkingOptions } from './linking'
+import { OutdatedAppNavigator } from './OutdatedAppNavigator'
 import { ProfileGate } from './ProfileGate'
 import { UnreadableStorageScreen } from './UnreadableStorageScreen'
 import { useFailedWriteNotice } from './useFailedWriteNotice'
@@ -15,6 +17,7 @@ type Props = { linking: AppLinkingOptions }
 
 export function SessionGate({ linking }: Props) {
   const status = useAppSelector((state) => state.session.status)
+  const updateUrl = useRequiredUpdateUrl()
   const unreadableStore = useAppSelector((state) => state.storageStatus.unreadableStore)
   useFailedWriteNotice()
   // Encrypted state outlives an expired session, so these hooks also run while signed out.
@@ -30,7 +33,11 @@ export function SessionGate({ linking }: Props) {
     <>
       <OfflineSync />
       <ProfileGate>
-        <AppNavigator linking={linking} />
+        {updateUrl ? (
+          <OutdatedAppNavigator storeUrl={updateUrl} />
+        ) : (
+          <AppNavigator linking={linking} />
+        )}
       </ProfileGate>
     </>
   )

@@ -87,7 +87,11 @@ export type TabParams = Record<`${TabName}Tab`, NavigatorScreenParams<TabStackPa
 
 export type DrawerParams = { Main: NavigatorScreenParams<RootStackParams> | undefined }
 
-export type ScreenParams = DrawerParams & RootStackParams & TabStackParams
+export type OutdatedAppParams = Pick<RootStackParams, 'MemberCards' | 'UpcomingTickets'> & {
+  UpdateRequired: undefined
+}
+
+export type ScreenParams = DrawerParams & OutdatedAppParams & RootStackParams & TabStackParams
 
 export type ScreenProps<Name extends keyof ScreenParams> = { route: RouteProp<ScreenParams, Name> }
 

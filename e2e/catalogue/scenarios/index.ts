@@ -1,5 +1,6 @@
 import type { Scenario } from '../Scenario'
 import { accountScenarios } from './account'
+import { appUpdateScenarios } from './appUpdate'
 import { attendanceScenarios } from './attendance'
 import { autopayScenarios } from './autopay'
 import { bookingScenarios } from './booking'
@@ -18,6 +19,7 @@ import { waitlistScenarios } from './waitlists'
 
 export const scenarios: Scenario[] = [
   ...accountScenarios,
+  ...appUpdateScenarios,
   ...scheduleScenarios,
   ...bookingScenarios,
   ...checkoutScenarios,
