@@ -24,7 +24,7 @@ ENROLLMENTS = union_all(
     .join_from(Participant, Registration)
     .where(
         Participant.offering_id == Occurrence.offering_id,
-        # is_active follows from the state; stating it lets PostgreSQL use the partial index.
+        # is_active follows from the state; stating it saves reading the inactive registrations.
         Participant.is_active,
         Registration.state == RegistrationState.CONFIRMED,
     )

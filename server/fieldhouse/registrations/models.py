@@ -168,6 +168,7 @@ class Participant(Base):
     __tablename__ = "participants"
     __table_args__ = (
         CheckConstraint("quantity > 0", name="positive_quantity"),
+        Index(None, "offering_id", "person_id"),
         Index(
             "uq_participants_active_person",
             "offering_id",
