@@ -18,7 +18,7 @@ BATCH_SIZE = 100
 FIRST_RETRY_DELAY = timedelta(minutes=1)
 MAX_ATTEMPT_COUNT = 12
 PAUSE_DURATION = timedelta(minutes=1)
-AMBIGUOUS_REPLY_DELAY = timedelta(minutes=30)
+AMBIGUOUS_REPLY_DELAY = timedelta(minutes=15)
 FAILED_MAIL_RETENTION = timedelta(days=30)
 
 logger = logging.getLogger(__name__)
@@ -36,8 +36,10 @@ async def deliver_mail(
             try:
                 await sender.send_mail(render_mail(message, public_url=public_url))
             except MailServerUnavailableError as error:
-                await _pause_delivery(session, message, error)
-                return
+                if not await _concerns_only_message(session, message, error):
+                    await _pause_delivery(session, message, error)
+                    return
+                _record_failure(message, error.reason, is_permanent=False)
             except MailRefusedError as error:
                 _record_failure(message, error.reason, is_permanent=error.is_permanent)
             except Exception as error:
@@ -69,6 +71,14 @@ async def _lock_next_message(session: AsyncSession) -> OutboxMessage | None:
         .with_for_update(skip_locked=True)
     )
     return messages.first()
+
+
+async def _concerns_only_message(
+    session: AsyncSession, message: OutboxMessage, error: MailServerUnavailableError
+) -> bool:
+    """Return whether an ambiguous reply is repeated although other mail has ended its pause."""
+    is_repeated = error.is_ambiguous and message.failure_reason == error.reason
+    return is_repeated and await session.scalar(select(MailPause.id)) is None
 
 
 async def _pause_delivery(

@@ -252,6 +252,20 @@ async def test_mail_that_always_causes_a_pause_lets_other_mail_pass(
     assert smtp_server.recipients == ["dana@example.org"]
 
 
+@pytest.mark.parametrize(("other_recipients", "expected"), [([], 0), (["dana@example.org"], 1)])
+async def test_ambiguous_reply_counts_as_an_attempt_once_other_mail_has_passed(
+    session, smtp_server, clock, queue_mail, deliver_mail, other_recipients, expected
+):
+    smtp_server.replies_by_recipient["odd@example.org"] = "553 Mailbox name not allowed"
+    await queue_mail("odd@example.org", *other_recipients)
+    await deliver_mail()
+    clock.shift(AMBIGUOUS_REPLY_DELAY)
+
+    await deliver_mail()
+
+    assert await list_attempt_counts(session) == [expected]
+
+
 async def test_outage_does_not_count_as_an_attempt(session, smtp_server, queue_mail, deliver_mail):
     await queue_mail("dana@example.org")
     smtp_server.stop_listening()
