@@ -1,6 +1,8 @@
 import re
+from contextlib import nullcontext
 from dataclasses import dataclass
 from pathlib import Path
+from typing import Self
 
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.mail.sender import RenderedMail
@@ -11,6 +13,9 @@ class CapturingMailSender:
     """Write each mail to `output_directory` and print its subject and links."""
 
     output_directory: Path
+
+    def open_connection(self) -> nullcontext[Self]:
+        return nullcontext(self)
 
     async def send_mail(self, mail: RenderedMail) -> None:
         self.output_directory.mkdir(parents=True, exist_ok=True)

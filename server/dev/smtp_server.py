@@ -1,6 +1,7 @@
 """An SMTP server on loopback that keeps the messages it receives and can refuse them."""
 
 import asyncio
+from collections import Counter
 from email import message_from_bytes, policy
 from email.message import EmailMessage
 from types import SimpleNamespace
@@ -26,6 +27,8 @@ class SmtpServer:
             DEFERRED_RECIPIENT: "452 4.2.2 Mailbox full",
         }
         self.daily_quota: int | None = None
+        self.max_mails_per_connection: int | None = None
+        self.mail_counts_by_session = Counter[Session]()
 
     @property
     def recipients(self) -> list[str]:
@@ -47,8 +50,11 @@ class SmtpServer:
         self._server.close()
 
     async def _handle_sender(
-        self, _server: SMTP, _session: Session, envelope: Envelope, address: str, _options: object
+        self, _server: SMTP, session: Session, envelope: Envelope, address: str, _options: object
     ) -> str:
+        if self.mail_counts_by_session[session] == self.max_mails_per_connection:
+            return "421 4.4.2 Too many messages on this connection"
+        self.mail_counts_by_session[session] += 1
         envelope.mail_from = address
         return self.replies_by_command.get("MAIL", "250 OK")
 

@@ -11,7 +11,12 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import SessionFactory
 from fieldhouse.mail.models import MailPause, OutboxMessage
 from fieldhouse.mail.rendering import render_mail
-from fieldhouse.mail.sender import MailRefusedError, MailSender, MailServerUnavailableError
+from fieldhouse.mail.sender import (
+    MailConnection,
+    MailRefusedError,
+    MailSender,
+    MailServerUnavailableError,
+)
 
 BATCH_SIZE = 100
 # The delay doubles after each failure, so the attempts span about 34 hours.
@@ -28,26 +33,34 @@ async def deliver_mail(
     session_factory: SessionFactory, *, sender: MailSender, public_url: str
 ) -> None:
     """Send up to BATCH_SIZE due messages, each in its own transaction, unless mail is paused."""
-    for _ in range(BATCH_SIZE):
-        async with session_factory.begin() as session:
-            message = await _lock_next_message(session)
-            if message is None:
-                return
-            try:
-                await sender.send_mail(render_mail(message, public_url=public_url))
-            except MailServerUnavailableError as error:
-                if not await _concerns_only_message(session, message, error):
-                    await _pause_delivery(session, message, error)
+    async with sender.open_connection() as connection:
+        for _ in range(BATCH_SIZE):
+            # During a pause no message is due, which ends the run.
+            async with session_factory.begin() as session:
+                message = await _lock_next_message(session)
+                if message is None:
                     return
-                _record_failure(message, error.reason, is_permanent=False)
-            except MailRefusedError as error:
-                _record_failure(message, error.reason, is_permanent=error.is_permanent)
-            except Exception as error:
-                # The exception's text is omitted because it can contain the recipient's address.
-                _record_failure(message, type(error).__name__, is_permanent=False)
-            else:
-                await session.delete(message)
-                await session.execute(delete(MailPause))
+                await _deliver_message(session, connection, message, public_url)
+
+
+async def _deliver_message(
+    session: AsyncSession, connection: MailConnection, message: OutboxMessage, public_url: str
+) -> None:
+    try:
+        await connection.send_mail(render_mail(message, public_url=public_url))
+    except MailServerUnavailableError as error:
+        if await _concerns_only_message(session, message, error):
+            _record_failure(message, error.reason, is_permanent=False)
+        else:
+            await _pause_delivery(session, message, error)
+    except MailRefusedError as error:
+        _record_failure(message, error.reason, is_permanent=error.is_permanent)
+    except Exception as error:
+        # The exception's text is omitted because it can contain the recipient's address.
+        _record_failure(message, type(error).__name__, is_permanent=False)
+    else:
+        await session.delete(message)
+        await session.execute(delete(MailPause))
 
 
 async def delete_old_failed_mail(session: AsyncSession) -> None:

@@ -1,5 +1,6 @@
 """The interface between the outbox and a mail transport."""
 
+from contextlib import AbstractAsyncContextManager
 from dataclasses import dataclass, field
 from typing import Protocol
 from uuid import UUID
@@ -43,6 +44,11 @@ class MailRefusedError(Exception):
         self.is_permanent = is_permanent
 
 
-class MailSender(Protocol):
+class MailConnection(Protocol):
     async def send_mail(self, mail: RenderedMail) -> None:
         """Send `mail`. Any exception but MailServerUnavailableError concerns this mail only."""
+
+
+class MailSender(Protocol):
+    def open_connection(self) -> AbstractAsyncContextManager[MailConnection]:
+        """Return a connection that contacts the server only when it has a mail to send."""

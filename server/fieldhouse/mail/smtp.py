@@ -2,6 +2,9 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, closing, suppress
+from dataclasses import dataclass
+from email.headerregistry import Address
+from functools import partial
 
 from aiosmtplib import (
     SMTP,
@@ -9,6 +12,7 @@ from aiosmtplib import (
     SMTPNotSupported,
     SMTPRecipientsRefused,
     SMTPResponseException,
+    SMTPSenderRefused,
 )
 from email_validator import EmailNotValidError
 
@@ -25,33 +29,8 @@ class SmtpMailSender:
         self._settings = settings
         self._sender = parse_address(settings.mail_from, settings.mail_from_name)
 
-    async def send_mail(self, mail: RenderedMail) -> None:
-        try:
-            recipient = parse_address(mail.recipient)
-        except EmailNotValidError:
-            raise MailRefusedError("Invalid address", is_permanent=True) from None
-        message = await build_message(mail, sender=self._sender, recipient=recipient)
-        is_ascii = (self._sender.addr_spec + recipient.addr_spec).isascii()
-
-        async with self._open_connection() as client:
-            try:
-                await client.sendmail(
-                    self._sender.addr_spec,
-                    [recipient.addr_spec],
-                    message.as_bytes(),
-                    mail_options=[] if is_ascii else ["SMTPUTF8"],
-                )
-            except SMTPRecipientsRefused as error:
-                raise classify_refusal(error.recipients[0]) from error
-            except SMTPResponseException as error:
-                raise classify_refusal(error) from error
-            except SMTPNotSupported as error:
-                raise MailRefusedError("No SMTPUTF8 support", is_permanent=True) from error
-            except (SMTPException, OSError) as error:
-                raise MailServerUnavailableError(type(error).__name__) from error
-
     @asynccontextmanager
-    async def _open_connection(self) -> AsyncIterator[SMTP]:
+    async def open_connection(self) -> AsyncIterator["SmtpConnection"]:
         settings = self._settings
         client = SMTP(
             hostname=settings.mail_server,
@@ -65,15 +44,56 @@ class SmtpMailSender:
             timeout=SMTP_TIMEOUT_SECONDS,
         )
         with closing(client):
-            try:
-                await client.connect()
-            except SMTPResponseException as error:
-                raise MailServerUnavailableError(describe_reply(error)) from error
-            except (SMTPException, OSError) as error:
-                raise MailServerUnavailableError(str(error)) from error
-            try:
-                yield client
-            finally:
-                # The mail's outcome is settled, so a failed QUIT must not cause it to be repeated.
-                with suppress(SMTPException, OSError):
-                    await client.quit()
+            yield SmtpConnection(client, self._sender)
+            # Every mail's outcome is settled, so a failed QUIT is of no consequence.
+            with suppress(SMTPException, OSError):
+                await client.quit()
+
+
+@dataclass(frozen=True)
+class SmtpConnection:
+    client: SMTP
+    sender: Address
+
+    async def send_mail(self, mail: RenderedMail) -> None:
+        try:
+            recipient = parse_address(mail.recipient)
+        except EmailNotValidError:
+            raise MailRefusedError("Invalid address", is_permanent=True) from None
+        message = await build_message(mail, sender=self.sender, recipient=recipient)
+        try:
+            await self._submit_message(recipient, message.as_bytes())
+        except SMTPRecipientsRefused as error:
+            raise classify_refusal(error.recipients[0]) from error
+        except SMTPResponseException as error:
+            raise classify_refusal(error) from error
+        except SMTPNotSupported as error:
+            raise MailRefusedError("No SMTPUTF8 support", is_permanent=True) from error
+        except (SMTPException, OSError) as error:
+            raise MailServerUnavailableError(type(error).__name__) from error
+
+    async def _submit_message(self, recipient: Address, content: bytes) -> None:
+        is_ascii = (self.sender.addr_spec + recipient.addr_spec).isascii()
+        submit = partial(
+            self.client.sendmail,
+            self.sender.addr_spec,
+            [recipient.addr_spec],
+            content,
+            mail_options=[] if is_ascii else ["SMTPUTF8"],
+        )
+        if self.client.is_connected:
+            # A server refuses MAIL on a connection that has reached its limit of messages.
+            with suppress(SMTPSenderRefused):
+                await submit()
+                return
+            self.client.close()
+        await self._connect()
+        await submit()
+
+    async def _connect(self) -> None:
+        try:
+            await self.client.connect()
+        except SMTPResponseException as error:
+            raise MailServerUnavailableError(describe_reply(error)) from error
+        except (SMTPException, OSError) as error:
+            raise MailServerUnavailableError(str(error)) from error

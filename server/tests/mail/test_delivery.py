@@ -77,6 +77,18 @@ async def test_mail_is_sent_with_starttls_and_a_login(
     assert smtp_server.recipients == ["dana@example.org"]
 
 
+@pytest.mark.parametrize(("limit", "expected"), [(None, [5]), (2, [2, 2, 1])])
+async def test_mails_share_a_connection_up_to_the_servers_limit(
+    smtp_server, queue_mail, deliver_mail, login_settings, limit, expected
+):
+    smtp_server.max_mails_per_connection = limit
+    await queue_mail(*["dana@example.org"] * 5)
+
+    await deliver_mail(**login_settings)
+
+    assert list(smtp_server.mail_counts_by_session.values()) == expected
+
+
 async def test_wrong_password_pauses_delivery(session, queue_mail, deliver_mail, login_settings):
     await queue_mail("dana@example.org")
 
