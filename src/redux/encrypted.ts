@@ -7,6 +7,7 @@ import { rostersReducer } from './attendance/rosters'
 import { safetySheetsSlice } from './attendance/safetySheets'
 import { incidentDraftSlice } from './incidentDraft'
 import { profileLoaded } from './offline/offlineSlice'
+import { participantDaysSlice } from './participantDays'
 import { sessionEnded } from './session'
 
 /** Every slice listed here is kept in encrypted storage. */
@@ -17,6 +18,7 @@ const combinedReducer = combineReducers({
   attendanceQueue: attendanceQueueSlice.reducer,
   doseQueue: doseQueueSlice.reducer,
   incidentDraft: incidentDraftSlice.reducer,
+  participantDays: participantDaysSlice.reducer,
   pendingWrites: pendingWritesSlice.reducer,
   rosters: rostersReducer,
   safetySheets: safetySheetsSlice.reducer,

@@ -16,7 +16,7 @@ import { pressButton } from '../testing/interactions'
 import { mockResponse, setApiReachable } from '../testing/mockApi'
 import { mockCurrentTime } from '../testing/mockCurrentTime'
 import { renderApp } from '../testing/renderApp'
-import { startRuntime } from '../testing/runtime'
+import { startRuntime, stopRuntime } from '../testing/runtime'
 import encryptedVersion1 from '../testing/storedState/encryptedVersion1.json'
 import encryptedVersion3 from '../testing/storedState/encryptedVersion3.json'
 import version1 from '../testing/storedState/version1.json'
@@ -84,6 +84,25 @@ describe.each(STORED_STATES)('state of version $version', ({ root, encrypted }) 
     await renderApp({ services: await createServices(), target })
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+  })
+
+  test('keeps its data through the launch that converts it', async () => {
+    setApiReachable(false)
+    const services = await createServices()
+    const { store } = await startRuntime({ services })
+    const { offline, preferences } = store.getState()
+    await stopRuntime()
+
+    const restarted = await startRuntime({ services })
+
+    expect(services.keyValueStorage.items.has('persist:root')).toBe(false)
+    expect(restarted.store.getState()).toMatchObject({ offline, preferences })
+  })
+
+  test('shows only the synced schedule after the first sync', async () => {
+    await renderApp({ services: await createServices() })
+
+    expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen()
   })
 
   test('restores the incident draft', async () => {
@@ -186,4 +205,18 @@ test("version 1's reminder toggle becomes that of the signed-in user", async () 
 
   const userId = version1.api.queries['getMe(undefined)'].data.id
   expect(store.getState().preferences.byUserId[userId]?.areRemindersEnabled).toBe(false)
+})
+
+test.each([
+  ['closures/closure-1', /Heavy snow/],
+  ['updates', 'Lap pool opens early from Monday'],
+  ['registrations/registration-3', 'Aqua Fit'],
+])("version 6's lists open %s offline with %s", async (target, expectedText) => {
+  const services = createFakePlatformServices()
+  await services.keyValueStorage.setItem('persist:root', serializeState(version6))
+  setApiReachable(false)
+
+  await renderApp({ services, target })
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen()
 })

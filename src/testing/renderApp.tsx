@@ -2,7 +2,9 @@ import { render, screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
 import { AppRoot } from '../App'
-import { startRuntime, stopRuntime, type RuntimeOptions, type TestRuntime } from './runtime'
+import type { AppRuntime } from '../redux/store'
+import type { FakePlatformServices } from './fakePlatformServices'
+import { createRuntime, startRuntime, stopRuntime, type RuntimeOptions, type TestRuntime } from './runtime'
 
 type Options = RuntimeOptions & {
   /** The path of the link that launches the app, such as `registrations/<id>`. */
@@ -21,4 +23,12 @@ export async function renderApp({ target, ...options }: Options = {}): Promise<T
 export async function restartApp({ services }: TestRuntime, target?: string): Promise<TestRuntime> {
   await stopRuntime()
   return renderApp({ services, storeTokens: false, target })
+}
+
+/** Launches the whole app without waiting for its stored state. */
+export function renderLaunch(services: FakePlatformServices): AppRuntime {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(null)
+  const runtime = createRuntime(services)
+  render(<AppRoot runtime={runtime} />)
+  return runtime
 }

@@ -24,6 +24,11 @@ let currentRuntime: AppRuntime | null = null
 
 afterEach(stopRuntime)
 
+export function createRuntime(services: FakePlatformServices): AppRuntime {
+  currentRuntime = createAppRuntime(services)
+  return currentRuntime
+}
+
 /** Creates the real store over fake services, and waits until it has restored its state. */
 export async function startRuntime({
   me,
@@ -32,8 +37,7 @@ export async function startRuntime({
 }: RuntimeOptions = {}): Promise<TestRuntime> {
   if (me) mockResponse('GET /me', me)
   if (storeTokens) await services.tokenStorage.setTokens(STORED_TOKENS)
-  const runtime = createAppRuntime(services)
-  currentRuntime = runtime
+  const runtime = createRuntime(services)
   await waitFor(() => expect(runtime.store.getState().session.status).not.toBe('restoring'), {
     interval: 1,
   })

@@ -49,3 +49,8 @@ export function refetchParts(): AppThunk<Promise<unknown>> {
       PART_NAMES.map((name) => dispatch(syncApi.endpoints.syncPart.initiate(name, options))),
     )
 }
+
+/** Resolves when no sync of the profile is in flight. */
+export function waitForProfileSync(): AppThunk<Promise<unknown>> {
+  return async (dispatch) => dispatch(syncApi.util.getRunningQueryThunk('syncPart', 'me'))
+}

@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { DayResponse } from '../../api/generated'
+import { createMe, createPerson } from '../../testing/factories/users'
 import { pressButton } from '../../testing/interactions'
 import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { mockCurrentTime } from '../../testing/mockCurrentTime'
-import { renderApp } from '../../testing/renderApp'
+import { renderApp, restartApp } from '../../testing/renderApp'
 
 function createSessionTimes(dayOfMonth: number) {
   return {
@@ -95,4 +96,54 @@ test('a rejected report keeps the chosen dates', async () => {
 
   await screen.findByText('One of these dates is over.')
   expect(screen.getByRole('checkbox', { name: /Tomorrow/ })).toBeChecked()
+})
+
+describe('the stored day', () => {
+  const target = 'registrations/registration-1/days/person-ava'
+  const route = 'GET /registrations/:id/participants/:personId/day'
+
+  async function storeDay() {
+    mockCurrentTime('2027-01-12T19:00:00Z')
+    mockResponse(route, day)
+    const me = createMe({ householdMembers: [createPerson(), createPerson(day.person)] })
+    const app = await renderApp({ me, target })
+    await screen.findByText('Ava is here')
+    return app
+  }
+
+  test('shows with its age after a restart without a network', async () => {
+    const app = await storeDay()
+    app.setOnline(false)
+
+    await restartApp(app, target)
+
+    expect(await screen.findByText('Cetirizine, 5 mg')).toBeOnTheScreen()
+    expect(screen.getByText(/Last updated/)).toBeOnTheScreen()
+  })
+
+  test('is absent from unencrypted storage', async () => {
+    const { persistor, services } = await storeDay()
+
+    await persistor.flush()
+
+    expect([...services.keyValueStorage.items.values()].join()).not.toContain('Cetirizine')
+  })
+
+  test('is erased when the server denies it', async () => {
+    const app = await storeDay()
+    mockErrorResponse(route, 404, { code: 'not_found', message: 'Not found.' })
+
+    const { store } = await restartApp(app, target)
+
+    await waitFor(() => expect(store.getState().encrypted.participantDays).toEqual([]))
+  })
+
+  test('is erased when the user no longer manages the child', async () => {
+    const app = await storeDay()
+    mockResponse('GET /me', createMe({ householdMembers: [createPerson()] }))
+
+    const { store } = await restartApp(app)
+
+    await waitFor(() => expect(store.getState().encrypted.participantDays).toEqual([]))
+  })
 })

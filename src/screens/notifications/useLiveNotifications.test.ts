@@ -8,11 +8,12 @@ import type { AppStore } from '../../redux/store'
 import { emitAppState } from '../../testing/emitAppState'
 import { createNotification } from '../../testing/factories/notifications'
 import { createPage } from '../../testing/factories/pages'
+import { createMe } from '../../testing/factories/users'
 import { FakeWebSocket } from '../../testing/FakeWebSocket'
 import {
   mockPendingResponse,
   mockErrorResponse,
-  mockResponse,
+  mockResponse, mockRoute,
   mockSync,
 } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
@@ -143,8 +144,26 @@ test('returning to the foreground replaces the socket', async () => {
 
   act(() => emitAppState('active'))
 
-  expect(FakeWebSocket.instances).toHaveLength(2)
+  await waitFor(() => expect(FakeWebSocket.instances).toHaveLength(2))
   expect(FakeWebSocket.instances[0].close).toHaveBeenCalled()
+})
+
+test('the socket opens with the token that the sync in the foreground has renewed', async () => {
+  await renderSessionHook(useLiveNotifications)
+  mockRoute('GET /me', ({ headers }) =>
+    headers.get('Authorization') === 'Bearer access-2'
+      ? Response.json(createMe())
+      : new Response(null, { status: 401 }),
+  )
+  const refreshes = mockResponse('POST /auth/refresh', {
+    access_token: 'access-2',
+    refresh_token: 'refresh-2',
+  })
+
+  act(() => emitAppState('active'))
+
+  await waitFor(() => expect(FakeWebSocket.instances).toHaveLength(2), { interval: 1 })
+  expect(refreshes).toHaveLength(1)
 })
 
 test('the end of an outage opens a new socket', async () => {
@@ -153,7 +172,7 @@ test('the end of an outage opens a new socket', async () => {
 
   app.setOnline(true)
 
-  expect(FakeWebSocket.instances).toHaveLength(2)
+  await waitFor(() => expect(FakeWebSocket.instances).toHaveLength(2))
 })
 
 test('sign-out closes the socket', async () => {

@@ -8,6 +8,7 @@ import { refreshSafetySheets } from '../../redux/attendance/safetySheets'
 import { useForegroundCount, useIsOnline } from '../../redux/connectivity'
 import { useAppDispatch } from '../../redux/hooks'
 import type { CacheTag } from '../../redux/offline/parts'
+import { waitForProfileSync } from '../../redux/offline/sync'
 import type { AppThunk } from '../../redux/store'
 import { selectHasRecentWrite } from '../../writes/writeProgress'
 import { openLiveConnection } from './liveConnection'
@@ -36,6 +37,8 @@ export function useLiveNotifications(): void {
     if (!isOnline) return
     return openLiveConnection({
       apiUrl,
+      // That sync renews an expired access token, which the server would reject here too.
+      opensAfter: dispatch(waitForProfileSync()),
       getAccessToken: () => apiClient.getAccessToken(),
       onMessage: (message) => dispatch(handleMessage(message)),
       onNotificationMissed: () => dispatch(api.util.invalidateTags([...addTagTypes])),
