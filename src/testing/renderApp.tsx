@@ -4,7 +4,13 @@ import { Linking } from 'react-native'
 import { AppRoot } from '../App'
 import type { AppRuntime } from '../redux/store'
 import type { FakePlatformServices } from './fakePlatformServices'
-import { createRuntime, startRuntime, stopRuntime, type RuntimeOptions, type TestRuntime } from './runtime'
+import {
+  createRuntime,
+  startRuntime,
+  stopRuntime,
+  type RuntimeOptions,
+  type TestRuntime,
+} from './runtime'
 
 type Options = RuntimeOptions & {
   /** The path of the link that launches the app, such as `registrations/<id>`. */

@@ -69,14 +69,17 @@ function readStoredState() {
   return mockFile?.getString('persist:encrypted')
 }
 
-test.each(KEYCHAIN_ERROR_CODES)('a queued mark survives one read that fails with %s', async (code) => {
-  const services = await queueMark()
-  failKeychainReads(KEY_SERVICE, 1, code)
+test.each(KEYCHAIN_ERROR_CODES)(
+  'a queued mark survives one read that fails with %s',
+  async (code) => {
+    const services = await queueMark()
+    failKeychainReads(KEY_SERVICE, 1, code)
 
-  const { store } = await renderApp({ services, storeTokens: false })
+    const { store } = await renderApp({ services, storeTokens: false })
 
-  expect(selectUnsyncedCount(store.getState())).toBe(1)
-})
+    expect(selectUnsyncedCount(store.getState())).toBe(1)
+  },
+)
 
 test('the session survives one failed read of the tokens', async () => {
   const services = await queueMark()

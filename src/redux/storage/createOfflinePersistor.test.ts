@@ -2,10 +2,7 @@ import { waitFor } from '@testing-library/react-native'
 
 import type { RegistrationResponse } from '../../api/generated'
 import { createPage } from '../../testing/factories/pages'
-import {
-  createEventRegistration,
-  createRegistration,
-} from '../../testing/factories/registrations'
+import { createEventRegistration, createRegistration } from '../../testing/factories/registrations'
 import { createFakePlatformServices } from '../../testing/fakePlatformServices'
 import { mockPendingResponse, mockResponse } from '../../testing/mockApi'
 import { startRuntime, stopRuntime, type TestRuntime } from '../../testing/runtime'

@@ -2,7 +2,6 @@ import type { LiveMessage } from '../../api/generated'
 
 type Options = {
   apiUrl: string
-  opensAfter: Promise<unknown>
   getAccessToken(): string | null
   onMessage(message: LiveMessage): void
   /** Called after connecting, when a notification may have been created while disconnected. */
@@ -22,8 +21,7 @@ const SYNC_MARGIN_MS = 30_000
 /** Keeps a WebSocket open, reconnecting with backoff. Returns a function that closes it. */
 export function openLiveConnection(options: Options): () => void {
   const url = `${options.apiUrl.replace(/^http/, 'ws')}/notifications/live`
-  let socket: WebSocket | undefined
-  let isClosed = false
+  let socket: WebSocket
   // `syncedAt` starts at the current time, because the caller refetches when it opens a connection.
   let syncedAt = Date.now()
   let retryCount = 0
@@ -38,10 +36,9 @@ export function openLiveConnection(options: Options): () => void {
   }
 
   function openSocket() {
-    if (isClosed) return
     socket = new WebSocket(url)
     // A token in the URL would be written to proxy logs.
-    socket.onopen = () => socket?.send(options.getAccessToken() ?? '')
+    socket.onopen = () => socket.send(options.getAccessToken() ?? '')
     socket.onmessage = ({ data }) => handleMessage(JSON.parse(String(data)))
     socket.onclose = ({ code }) => {
       if (code === CLOSE_CODE_UNAUTHENTICATED) options.onTokenRejected()
@@ -50,11 +47,9 @@ export function openLiveConnection(options: Options): () => void {
     }
   }
 
-  options.opensAfter.then(openSocket)
+  openSocket()
   return () => {
-    isClosed = true
     clearTimeout(retryTimer)
-    if (!socket) return
     socket.onopen = null
     socket.onmessage = null
     socket.onclose = null

@@ -13,7 +13,8 @@ import { FakeWebSocket } from '../../testing/FakeWebSocket'
 import {
   mockPendingResponse,
   mockErrorResponse,
-  mockResponse, mockRoute,
+  mockResponse,
+  mockRoute,
   mockSync,
 } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'

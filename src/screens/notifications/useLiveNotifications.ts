@@ -35,17 +35,25 @@ export function useLiveNotifications(): void {
 
   useEffect(() => {
     if (!isOnline) return
-    return openLiveConnection({
-      apiUrl,
-      // That sync renews an expired access token, which the server would reject here too.
-      opensAfter: dispatch(waitForProfileSync()),
-      getAccessToken: () => apiClient.getAccessToken(),
-      onMessage: (message) => dispatch(handleMessage(message)),
-      onNotificationMissed: () => dispatch(api.util.invalidateTags([...addTagTypes])),
-      onReconnected: () => dispatch(api.util.invalidateTags(['notifications'])),
-      // Refetching the profile renews an expired token, and ends a revoked session.
-      onTokenRejected: () => dispatch(api.util.invalidateTags(['me'])),
+    let isCurrent = true
+    let closeConnection: (() => void) | undefined
+    // That sync renews an expired access token, which the socket would otherwise send.
+    dispatch(waitForProfileSync()).then(() => {
+      if (!isCurrent) return
+      closeConnection = openLiveConnection({
+        apiUrl,
+        getAccessToken: () => apiClient.getAccessToken(),
+        onMessage: (message) => dispatch(handleMessage(message)),
+        onNotificationMissed: () => dispatch(api.util.invalidateTags([...addTagTypes])),
+        onReconnected: () => dispatch(api.util.invalidateTags(['notifications'])),
+        // Refetching the profile renews an expired token, and ends a revoked session.
+        onTokenRejected: () => dispatch(api.util.invalidateTags(['me'])),
+      })
     })
+    return () => {
+      isCurrent = false
+      closeConnection?.()
+    }
   }, [apiClient, apiUrl, dispatch, foregroundCount, isOnline])
 }
 
