@@ -4,6 +4,7 @@ import qs from 'qs'
 
 import { i18n } from '../i18n'
 import { convertToApiError } from './errors'
+import { sendWithDeadline } from './sendWithDeadline'
 
 const TIMEOUT_MS = 20_000
 const MAX_BUSY_RETRIES = 5
@@ -11,12 +12,12 @@ const MAX_BUSY_RETRIES = 5
 /** Creates the transport for every request. It calls `onBusy` before each retry of a 503. */
 export function createHttp(apiUrl: string, onBusy: () => void): AxiosInstance {
   const http = axios.create({
+    adapter: sendWithDeadline,
     baseURL: apiUrl,
     // The access token must never be sent to another origin.
     allowAbsoluteUrls: false,
     paramsSerializer: (params) => qs.stringify(params, { arrayFormat: 'repeat', skipNulls: true }),
     timeout: TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
   })
 
   http.interceptors.request.use((config) => {
