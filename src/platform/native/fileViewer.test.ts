@@ -83,3 +83,11 @@ test('skips the deletion when no file was ever stored', async () => {
 
   expect(FileSystem.unlink).not.toHaveBeenCalled()
 })
+
+test("deletes the image picker's copies on clearFiles", async () => {
+  jest.mocked(FileSystem.ls).mockResolvedValueOnce(['rn_image_picker_lib_temp_1.jpg'])
+
+  await fileViewer.clearFiles()
+
+  expect(FileSystem.unlink).toHaveBeenCalledWith('/cache/rn_image_picker_lib_temp_1.jpg')
+})

@@ -17,6 +17,8 @@ jest.mock('react-native-permissions', () => jest.requireActual('react-native-per
 
 const ASSET = { uri: 'file:///tmp/a.jpg', fileName: 'a.jpg', type: 'image/jpeg', fileSize: 2048 }
 
+beforeEach(() => jest.mocked(FileSystem.unlink).mockClear())
+
 test('returns a camera photo as an uploadable file in the user files directory', async () => {
   jest.mocked(launchCamera).mockResolvedValueOnce({ assets: [ASSET] })
 
@@ -68,3 +70,28 @@ test('returns error when the photo cannot be stored', async () => {
 
   expect(await imagePicker.pickPhoto()).toEqual({ status: 'error' })
 })
+
+test('deletes a photo that cannot be stored', async () => {
+  jest.mocked(launchImageLibrary).mockResolvedValueOnce({ assets: [ASSET] })
+  jest.mocked(FileSystem.mv).mockRejectedValueOnce(new Error('ENOSPC'))
+
+  await imagePicker.pickPhoto()
+
+  expect(FileSystem.unlink).toHaveBeenCalledWith('/tmp/a.jpg')
+})
+
+test.each<ImagePickerResponse>([{ assets: [ASSET] }, { errorCode: 'others' }])(
+  "deletes only the library's full-size copy after the response %j",
+  async (response) => {
+    jest.mocked(launchImageLibrary).mockResolvedValueOnce(response)
+    jest
+      .mocked(FileSystem.ls)
+      .mockResolvedValueOnce(['rn_image_picker_lib_temp_1.jpg', 'http-cache'])
+
+    await imagePicker.pickPhoto()
+
+    expect(jest.mocked(FileSystem.unlink).mock.calls).toEqual([
+      ['/cache/rn_image_picker_lib_temp_1.jpg'],
+    ])
+  },
+)

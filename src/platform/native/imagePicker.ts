@@ -7,7 +7,7 @@ import {
 
 import type { ImagePicker, PickResult } from '../PlatformServices'
 import { requestCameraPermission } from './cameraPermission'
-import { storePickedFile } from './userFiles'
+import { deleteImagePickerCopies, storePickedFile } from './userFiles'
 
 // A quality below 1 makes both platforms re-encode HEIC as JPEG. The size limit keeps a
 // photographed document legible and well under the 10 MB upload limit.
@@ -36,6 +36,9 @@ async function pickImage(launchPicker: () => Promise<ImagePickerResponse>): Prom
     return await toPickResult(await launchPicker())
   } catch {
     return { status: 'error' }
+  } finally {
+    // The next pick and sign-out repeat a failed deletion.
+    await deleteImagePickerCopies().catch(() => undefined)
   }
 }
 

@@ -6,6 +6,8 @@ import type { PickedFile } from '../PlatformServices'
 // Picked and viewed files can hold health data. They share one directory that sign-out deletes.
 const USER_FILES_DIRECTORY = `${Dirs.CacheDir}/user-files`
 
+const IMAGE_PICKER_FILE_PREFIX = 'rn_image_picker_lib_temp_'
+
 const EXTENSIONS: Record<string, string> = {
   'application/pdf': '.pdf',
   'image/jpeg': '.jpg',
@@ -14,9 +16,15 @@ const EXTENSIONS: Record<string, string> = {
 
 /** Moves a picker's temporary file at `file.uri` into the user files directory. */
 export async function storePickedFile(file: PickedFile): Promise<PickedFile> {
-  const path = await createFilePath(file.mimeType)
-  await FileSystem.mv(file.uri, path)
-  return buildPickedFile(file, path)
+  try {
+    const path = await createFilePath(file.mimeType)
+    await FileSystem.mv(file.uri, path)
+    return buildPickedFile(file, path)
+  } catch (error) {
+    // Sign-out would not find the file at its temporary location.
+    await deleteUserFile(file.uri)
+    throw error
+  }
 }
 
 /** Returns `file` with `path` as its location. */
@@ -41,6 +49,20 @@ export async function clearUserFiles(): Promise<void> {
   if (await FileSystem.exists(USER_FILES_DIRECTORY)) {
     await FileSystem.unlink(USER_FILES_DIRECTORY)
   }
+  await deleteImagePickerCopies()
+}
+
+/**
+ * On Android, the image picker makes a full-size copy of a library photo, with its metadata, and
+ * does not report its path. A camera photo also stays there if the app ends while it is taken.
+ */
+export async function deleteImagePickerCopies(): Promise<void> {
+  const names = await FileSystem.ls(Dirs.CacheDir)
+  await Promise.all(
+    names
+      .filter((name) => name.startsWith(IMAGE_PICKER_FILE_PREFIX))
+      .map((name) => FileSystem.unlink(`${Dirs.CacheDir}/${name}`)),
+  )
 }
 
 export async function ensureDirectory(path: string): Promise<void> {
