@@ -23,12 +23,12 @@ class FileTooLargeError(ApplicationError):
 class ImageTooLargeError(ApplicationError):
     status_code = 413
 
-    def __init__(self) -> None:
+    def __init__(self, megapixel_limit: int = MAX_IMAGE_MEGAPIXELS) -> None:
         super().__init__(
             "image_too_large",
             _(
                 "That photo is too large. Choose one up to {limit} megapixels.",
-                limit=MAX_IMAGE_MEGAPIXELS,
+                limit=megapixel_limit,
             ),
         )
 

@@ -36,7 +36,7 @@ from fieldhouse.idempotency.dependencies import OptionalKeyWrite
 from fieldhouse.idempotency.results import load_empty_result, register_result_loader
 from fieldhouse.notifications.account_changes import notify_if_access_changes
 from fieldhouse.uploads.attachments import get_own_uploads
-from fieldhouse.uploads.images import create_square_thumbnail
+from fieldhouse.uploads.images import create_thumbnail
 from fieldhouse.uploads.storage import get_upload_path
 
 router = APIRouter(tags=["family"])
@@ -142,7 +142,8 @@ async def update_person_photo(
     )
     # The commit returns the connection to the pool while the image waits to be processed.
     await session.commit()
-    content = await create_square_thumbnail(get_upload_path(settings, upload), PHOTO_SIDE_PIXELS)
+    path = get_upload_path(settings, upload)
+    content = await create_thumbnail(path, PHOTO_SIDE_PIXELS, PHOTO_SIDE_PIXELS)
     if not await write.claim_key(session):
         return
     await set_photo(session, person_id=person_id, content=content)

@@ -9,6 +9,7 @@ from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.config import Settings
 from fieldhouse.core.database import Base, import_models
 from fieldhouse.core.sweep_failures import skip_failed_record
+from fieldhouse.uploads.covers import get_cover_path
 from fieldhouse.uploads.models import Upload
 from fieldhouse.uploads.storage import get_upload_path, remove_file
 
@@ -40,4 +41,5 @@ async def delete_unattached_uploads(session: AsyncSession, settings: Settings) -
         with skip_failed_record(Upload, upload.id):
             # An earlier run can have removed the file and then failed to commit.
             await remove_file(get_upload_path(settings, upload))
+            await remove_file(get_cover_path(settings, upload))
             await session.delete(upload)

@@ -18,9 +18,9 @@ from fieldhouse.search.offerings import SELECT_EVENTS, SELECT_PROGRAMS, EventFil
 from fieldhouse.search.pages import build_event_statement, build_program_statement, get_total_count
 from fieldhouse.search.responses import load_events, load_programs
 from fieldhouse.search.schemas.offerings import EventPage, EventResponse, ProgramDetail, ProgramPage
+from fieldhouse.uploads.covers import serve_cover
 from fieldhouse.uploads.models import Upload
 from fieldhouse.uploads.schemas import FILE_RESPONSES
-from fieldhouse.uploads.storage import serve_upload
 
 router = APIRouter(tags=["catalog"])
 
@@ -79,7 +79,9 @@ async def download_program_photo(
     )
     if upload is None:
         raise NotFoundError
-    response = serve_upload(settings, upload)
+    # The commit returns the connection to the pool while the image waits to be processed.
+    await session.commit()
+    response = await serve_cover(settings, upload)
     # The response is immutable, because replacing the photo changes its URL.
     response.headers["Cache-Control"] = "private, max-age=31536000, immutable"
     return response

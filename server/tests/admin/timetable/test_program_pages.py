@@ -219,7 +219,7 @@ async def test_uploaded_photo_is_served_to_the_app(admin_client, client, program
     await upload_photo(admin_client, program, create_file_content("PNG"))
 
     photo_url = (await client.get(f"/programs/{program.id}")).json()["photoUrl"]
-    assert (await client.get(photo_url)).headers["content-type"] == "image/png"
+    assert (await client.get(photo_url)).headers["content-type"] == "image/jpeg"
 
 
 @pytest.mark.parametrize("content", [b"", b"text", b"%PDF-1.7"])
