@@ -47,12 +47,18 @@ function buildBundle(platform, bundlePath) {
 function checkSources(sourceMapPath) {
   // Metro writes an index map with one section per module.
   const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8'))
-  const forbiddenSources = sections
+  const sources = sections
     .flatMap((section) => section.map.sources)
     .map((source) => path.relative('.', source).replaceAll(path.sep, '/'))
-    .filter((source) => FORBIDDEN_SOURCE.test(source))
+  const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source))
   if (forbiddenSources.length > 0) {
     throw new Error(`${sourceMapPath} lists development code:\n${forbiddenSources.join('\n')}`)
+  }
+  const fontSource = sources.find((source) => source.endsWith('.ttf'))
+  if (fontSource) {
+    throw new Error(
+      `${sourceMapPath} lists ${fontSource}, but the native projects include the fonts`,
+    )
   }
 }
 
