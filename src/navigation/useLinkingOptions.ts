@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react'
+import { useEffect, useMemo, useRef, useState } from 'react'
 import { Linking } from 'react-native'
 
 import { linking, type AppLinkingOptions } from './linking'
@@ -9,6 +9,8 @@ import { linking, type AppLinkingOptions } from './linking'
  * whenever it mounts: after each sign-in and after a crash.
  */
 export function useLinkingOptions(): AppLinkingOptions {
+  // Read at once: on Android, a later link such as the sign-in redirect replaces it.
+  const [launchUrl] = useState(() => Linking.getInitialURL())
   const isLaunchUrlConsumed = useRef(false)
   const pendingUrl = useRef<string | null>(null)
   const navigatorListener = useRef<((url: string) => void) | null>(null)
@@ -25,8 +27,7 @@ export function useLinkingOptions(): AppLinkingOptions {
     () => ({
       ...linking,
       getInitialURL() {
-        const url =
-          pendingUrl.current ?? (isLaunchUrlConsumed.current ? null : Linking.getInitialURL())
+        const url = pendingUrl.current ?? (isLaunchUrlConsumed.current ? null : launchUrl)
         isLaunchUrlConsumed.current = true
         pendingUrl.current = null
         return url
@@ -38,6 +39,6 @@ export function useLinkingOptions(): AppLinkingOptions {
         }
       },
     }),
-    [],
+    [launchUrl],
   )
 }

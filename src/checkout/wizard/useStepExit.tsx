@@ -3,8 +3,11 @@ import { useState } from 'react'
 
 import { DiscardChangesSheet } from '../../components'
 
+// The header and Android dispatch GO_BACK. The swipe on iOS dispatches POP.
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP']
+
 /**
- * Turns Back, from the header or Android, into `openPreviousStep`; other actions close the wizard.
+ * Turns Back into `openPreviousStep`; other actions close the wizard.
  * With `hasChanges`, either asks first through the returned sheet.
  */
 export function useStepExit(hasChanges: boolean, openPreviousStep?: () => void) {
@@ -13,7 +16,7 @@ export function useStepExit(hasChanges: boolean, openPreviousStep?: () => void) 
 
   function leaveStep(action: NavigationAction) {
     setBlockedAction(null)
-    if (action.type === 'GO_BACK' && openPreviousStep) openPreviousStep()
+    if (BACK_ACTION_TYPES.includes(action.type) && openPreviousStep) openPreviousStep()
     else navigation.dispatch(action)
   }
 
