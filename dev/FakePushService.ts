@@ -25,6 +25,7 @@ export const SAMPLE_MESSAGES: PushMessage[] = [
 /** An in-memory PushService. Tests and the browser console simulate device events through it. */
 export class FakePushService implements PushService {
   permissionStatus: PermissionStatus = 'undetermined'
+  areExactAlarmsPermitted = true
   displayedMessages: PushMessage[] = []
   reminders: Reminder[] = []
 
@@ -54,6 +55,12 @@ export class FakePushService implements PushService {
 
   replaceReminders = async (reminders: Reminder[]) => {
     this.reminders = reminders.filter((reminder) => reminder.triggerAt.getTime() > Date.now())
+  }
+
+  canScheduleExactAlarms = async () => this.areExactAlarmsPermitted
+
+  openAlarmSettings = async () => {
+    this.areExactAlarmsPermitted = true
   }
 
   clearNotifications = async () => {

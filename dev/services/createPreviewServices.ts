@@ -5,6 +5,7 @@ import { createImagePicker, createUploadBody, documentPicker } from './filePicke
 import { createLinks } from './links'
 import { PreviewDateTimePicker } from './PreviewDateTimePicker'
 import { createPreviewDevice } from './previewDevice'
+import { PreviewRemoteImage } from './PreviewRemoteImage'
 import { PreviewScannerView } from './PreviewScannerView'
 import { createLocalStorage, tokenStorage } from './storage'
 
@@ -37,6 +38,7 @@ export function createPreviewServices(): PlatformServices {
       clearFiles: async () => undefined,
     },
     DateTimePicker: PreviewDateTimePicker,
+    RemoteImage: PreviewRemoteImage,
     brightness: {
       async maximizeBrightness() {
         device.isBrightnessMaximized = true

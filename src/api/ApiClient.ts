@@ -68,7 +68,7 @@ export class ApiClient {
     await this.http.get('/healthz')
   }
 
-  /** For the WebSocket. The token may have expired; any `sendRequest` renews it. */
+  /** For the WebSocket and images. The token may have expired; any `sendRequest` renews it. */
   getAccessToken(): string | null {
     return this.session?.tokens.accessToken ?? null
   }

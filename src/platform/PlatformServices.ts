@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react'
-import type { StyleProp, ViewStyle } from 'react-native'
+import type { ImageStyle, StyleProp, ViewStyle } from 'react-native'
 
 /** Everything that needs a device. The entry point passes an implementation to `App`. */
 export type PlatformServices = {
@@ -20,6 +20,7 @@ export type PlatformServices = {
   draftFiles: DraftFiles
   fileViewer: FileViewer
   DateTimePicker: ComponentType<DateTimePickerProps>
+  RemoteImage: ComponentType<RemoteImageProps>
   brightness: Brightness
   codeScanner: CodeScanner
   links: Links
@@ -87,8 +88,11 @@ export type PushService = {
   /** Passes `message` to the `onMessage` listeners. The live connection calls this. */
   emitMessage(message: PushMessage): void
   showNotification(message: PushMessage): Promise<void>
-  /** Makes `reminders` the only scheduled notifications. Those in the past are skipped. */
+  /** Makes `reminders` the only scheduled notifications. Those in the past are not added. */
   replaceReminders(reminders: Reminder[]): Promise<void>
+  /** False when Android may delay a reminder, until the user allows it in `openAlarmSettings`. */
+  canScheduleExactAlarms(): Promise<boolean>
+  openAlarmSettings(): Promise<void>
   /** A tap made before any listener exists, as on a cold start, goes to the first listener. */
   onNotificationPress(listener: (press: NotificationPress) => void): Unsubscribe
   /** Removes every displayed and scheduled notification. */
@@ -157,6 +161,13 @@ export type DateTimePickerProps = {
   cancelLabel: string
   onConfirm(value: Date): void
   onCancel(): void
+}
+
+/** An image that the platform downloads with `source.headers`, and caches. */
+export type RemoteImageProps = {
+  source: { uri: string; headers: Record<string, string> }
+  onError(): void
+  style: StyleProp<ImageStyle>
 }
 
 /** Neither method rejects: a code must be displayed even if the brightness cannot change. */

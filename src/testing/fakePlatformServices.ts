@@ -1,5 +1,5 @@
 import { createElement } from 'react'
-import { TextInput } from 'react-native'
+import { Image, TextInput } from 'react-native'
 
 import { createEventChannel } from '../platform/createEventChannel'
 import type {
@@ -47,6 +47,7 @@ export function createFakePlatformServices() {
       clearFiles: mockAsync(undefined),
     },
     DateTimePicker: FakeDateTimePicker,
+    RemoteImage: Image,
     brightness: {
       maximizeBrightness: mockAsync(undefined),
       restoreBrightness: mockAsync(undefined),
@@ -130,6 +131,8 @@ function createMockPushService() {
     emitMessage: messages.emit,
     showNotification: mockAsync<void, [PushMessage]>(undefined),
     replaceReminders: mockAsync<void, [Reminder[]]>(undefined),
+    canScheduleExactAlarms: mockAsync(true),
+    openAlarmSettings: mockAsync(undefined),
     onNotificationPress: presses.subscribe,
     pressNotification: presses.emit,
     clearNotifications: mockAsync(undefined),

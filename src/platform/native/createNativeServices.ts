@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
-import { Appearance, Platform } from 'react-native'
+import { Appearance, Image, Platform } from 'react-native'
 import { getLocales } from 'react-native-localize'
 
 import type { PlatformServices } from '../PlatformServices'
@@ -41,6 +41,7 @@ export function createNativeServices(): PlatformServices {
     draftFiles,
     fileViewer,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+    RemoteImage: Image,
     brightness: createBrightness(),
     codeScanner: { requestCameraPermission, ScannerView },
     links,

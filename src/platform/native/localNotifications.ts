@@ -2,6 +2,7 @@ import { Platform } from 'react-native'
 import notifee, {
   AlarmType,
   AndroidImportance,
+  AndroidNotificationSetting,
   AndroidStyle,
   type Notification,
   TriggerType,
@@ -22,6 +23,10 @@ const MAX_REMINDER_COUNT = 50
 // Operations run in call order, so a replacement in progress cannot outlive a sign-out.
 const enqueueTask = createTaskQueue()
 
+// What this process has scheduled, by id. Each launch schedules every reminder once, because a
+// force stop on Android removes the alarms while the library still lists them as pending.
+const scheduledContents = new Map<string, string>()
+
 export function showNotification(message: PushMessage): Promise<void> {
   return enqueueTask(async () => {
     await notifee.createChannel(ANDROID_CHANNEL)
@@ -32,12 +37,24 @@ export function showNotification(message: PushMessage): Promise<void> {
 export function replaceReminders(reminders: Reminder[]): Promise<void> {
   return enqueueTask(async () => {
     await notifee.createChannel(ANDROID_CHANNEL)
-    await notifee.cancelTriggerNotifications()
+    const pendingTimestamps = await getPendingTimestamps()
+    const isPending = ({ id, triggerAt }: Reminder) =>
+      pendingTimestamps.get(id) === triggerAt.getTime()
+    // A reminder that is due but still pending has a delayed alarm, which must not be cancelled.
     const nextReminders = reminders
-      .filter((reminder) => reminder.triggerAt.getTime() > Date.now())
+      .filter((reminder) => isInFuture(reminder) || isPending(reminder))
       .sort((first, second) => first.triggerAt.getTime() - second.triggerAt.getTime())
       .slice(0, MAX_REMINDER_COUNT)
-    await Promise.all(nextReminders.map(scheduleReminder))
+
+    const nextIds = new Set(nextReminders.map(({ id }) => id))
+    const obsoleteIds = [...pendingTimestamps.keys()].filter((id) => !nextIds.has(id))
+    if (obsoleteIds.length > 0) await notifee.cancelTriggerNotifications(obsoleteIds)
+
+    const changedReminders = nextReminders.filter(
+      (reminder) =>
+        !isPending(reminder) || scheduledContents.get(reminder.id) !== JSON.stringify(reminder),
+    )
+    await Promise.all(changedReminders.filter(isInFuture).map(scheduleReminder))
   })
 }
 
@@ -45,13 +62,34 @@ export function clearNotifications(): Promise<void> {
   return enqueueTask(() => notifee.cancelAllNotifications())
 }
 
-function scheduleReminder(reminder: Reminder): Promise<string> {
-  return notifee.createTriggerNotification(toNotification(reminder), {
+/** Always true on iOS and before Android 12. */
+export async function canScheduleExactAlarms(): Promise<boolean> {
+  const { android } = await notifee.getNotificationSettings()
+  return android.alarm !== AndroidNotificationSetting.DISABLED
+}
+
+function isInFuture({ triggerAt }: Reminder): boolean {
+  return triggerAt.getTime() > Date.now()
+}
+
+async function getPendingTimestamps(): Promise<Map<string, number>> {
+  const pendingNotifications = await notifee.getTriggerNotifications()
+  return new Map(
+    pendingNotifications.flatMap(({ notification: { id }, trigger }) =>
+      id && trigger.type === TriggerType.TIMESTAMP ? [[id, trigger.timestamp]] : [],
+    ),
+  )
+}
+
+async function scheduleReminder(reminder: Reminder): Promise<void> {
+  await notifee.createTriggerNotification(toNotification(reminder), {
     type: TriggerType.TIMESTAMP,
     timestamp: reminder.triggerAt.getTime(),
-    // An inexact alarm fires in Doze mode without the SCHEDULE_EXACT_ALARM permission.
-    alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    // Without SCHEDULE_EXACT_ALARM the library sets an inexact alarm, and replaces it with an
+    // exact one when the permission is granted.
+    alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
   })
+  scheduledContents.set(reminder.id, JSON.stringify(reminder))
 }
 
 function toNotification(message: PushMessage): Notification {

@@ -8,7 +8,12 @@ import type {
   PushMessage,
   PushService,
 } from '../PlatformServices'
-import { clearNotifications, replaceReminders, showNotification } from './localNotifications'
+import {
+  canScheduleExactAlarms,
+  clearNotifications,
+  replaceReminders,
+  showNotification,
+} from './localNotifications'
 import { memoizeAsync } from './memoizeAsync'
 import { listenForNotificationPresses } from './notificationPresses'
 
@@ -49,6 +54,8 @@ export function createPushService(installationStorage: KeyValueStorage): PushSer
     onNotificationPress: listenForNotificationPresses(),
     showNotification,
     replaceReminders,
+    canScheduleExactAlarms,
+    openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     clearNotifications,
   }
 }

@@ -7,6 +7,7 @@ import { useAppDispatch } from '../../redux/hooks'
 import { accountPreferencesChanged } from '../../redux/preferences'
 import { useAccountPreferences } from '../../redux/useAccountPreferences'
 import { CategorySwitches } from './CategorySwitches'
+import { ExactAlarmNotice } from './ExactAlarmNotice'
 import { PermissionNotice } from './PermissionNotice'
 
 export function NotificationSettingsScreen() {
@@ -22,6 +23,7 @@ export function NotificationSettingsScreen() {
       offlineMessage={t('notifications.offline')}
       onRefresh={query.refetch}>
       <PermissionNotice />
+      {areRemindersEnabled && <ExactAlarmNotice />}
       <SectionHeader title={t('notifications.channels.alert')} />
       <SwitchRow
         label={t('notifications.reminders.label')}
