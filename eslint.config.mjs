@@ -77,6 +77,11 @@ const browserOnlyProps = {
   message: 'A phone ignores this prop here. Use an accessibility* prop, or put it on a View.',
 }
 
+const tabRoles = {
+  selector: 'JSXAttribute[name.name=/^(role|accessibilityRole)$/] Literal[value=/^tab(list)?$/]',
+  message: 'iOS has no trait for this role. Use TAB_ROLE or TAB_LIST_PROPS.',
+}
+
 const restrictedReleaseImports = [
   { regex: '/testing/', message: 'Only tests import src/testing.' },
   { regex: '^(node:|react-dom|react-native-web)', message: 'It does not run on a phone.' },
@@ -120,7 +125,7 @@ export default defineConfig(
     ignores: ['**/*.test.{ts,tsx}', 'src/testing/**'],
     rules: {
       ...hermesRules,
-      'no-restricted-syntax': ['error', browserOnlyProps],
+      'no-restricted-syntax': ['error', browserOnlyProps, tabRoles],
       'no-restricted-imports': ['error', { patterns: restrictedReleaseImports }],
     },
   },

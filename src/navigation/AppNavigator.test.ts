@@ -32,13 +32,13 @@ test('Back from a linked screen leads to Home', async () => {
 
   await userEvent.press(screen.getByRole('button', { name: 'Back' }))
 
-  expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen()
+  expect(await screen.findByRole('button', { name: 'Home', selected: true })).toBeOnTheScreen()
 })
 
 test.each(['unknown/path', 'auth/callback?code=1'])('the link %s opens Home', async (target) => {
   await renderApp({ target })
 
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected()
+  expect(screen.getByRole('button', { name: 'Home' })).toBeSelected()
 })
 
 test('a link opens its screen while the app is running', async () => {
@@ -46,7 +46,7 @@ test('a link opens its screen while the app is running', async () => {
 
   emitLink('fieldhouse://schedule')
 
-  expect(await screen.findByRole('tab', { name: 'Schedule', selected: true })).toBeOnTheScreen()
+  expect(await screen.findByRole('button', { name: 'Schedule', selected: true })).toBeOnTheScreen()
 })
 
 test('the launch link opens after the first sign-in', async () => {
@@ -54,7 +54,16 @@ test('the launch link opens after the first sign-in', async () => {
 
   await startSession(app)
 
-  expect(await screen.findByRole('tab', { name: 'Schedule' })).toBeSelected()
+  expect(await screen.findByRole('button', { name: 'Schedule' })).toBeSelected()
+})
+
+test("the launch link survives the sign-in redirect, which replaces Android's intent", async () => {
+  const app = await renderApp({ storeTokens: false, target: 'schedule' })
+  jest.mocked(Linking.getInitialURL).mockResolvedValue('fieldhouse://auth/callback?code=1')
+
+  await startSession(app)
+
+  expect(await screen.findByRole('button', { name: 'Schedule' })).toBeSelected()
 })
 
 test('the launch link does not reopen after a later sign-in', async () => {
@@ -63,7 +72,7 @@ test('the launch link does not reopen after a later sign-in', async () => {
 
   await startSession(app)
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected()
+  expect(await screen.findByRole('button', { name: 'Home' })).toBeSelected()
 })
 
 test('a link received while signed out opens after the sign-in redirect', async () => {
@@ -73,7 +82,7 @@ test('a link received while signed out opens after the sign-in redirect', async 
 
   await startSession(app)
 
-  expect(await screen.findByRole('tab', { name: 'Schedule' })).toBeSelected()
+  expect(await screen.findByRole('button', { name: 'Schedule' })).toBeSelected()
 })
 
 test('a menu entry opens its screen', async () => {
@@ -82,13 +91,13 @@ test('a menu entry opens its screen', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'My registrations' }))
 
-  expect(await screen.findByRole('tab', { name: 'Schedule', selected: true })).toBeOnTheScreen()
+  expect(await screen.findByRole('button', { name: 'Schedule', selected: true })).toBeOnTheScreen()
 })
 
 test('a membership with nothing to book has no Book tab', async () => {
   await renderApp({ me: createMe({ features: [] }) })
 
-  expect(screen.queryByRole('tab', { name: 'Book' })).not.toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: 'Book' })).not.toBeOnTheScreen()
 })
 
 test('a membership with nothing to book has no Browse button', async () => {
@@ -105,5 +114,5 @@ test('a profile that failed to load can be retried', async () => {
 
   await userEvent.press(screen.getByRole('button', { name: 'Retry' }))
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen()
+  expect(await screen.findByRole('button', { name: 'Home' })).toBeOnTheScreen()
 })

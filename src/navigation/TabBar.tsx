@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import type { Route } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 
+import { TAB_LIST_PROPS } from '../components'
 import { spacing, useStyles, type Theme } from '../theme'
 import type { TabName } from './params'
 import { TabBarButton } from './TabBarButton'
@@ -19,7 +20,7 @@ export function TabBar({ insets, navigation, state, tabNames }: Props) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View {...TAB_LIST_PROPS} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => (
         <TabBarButton
           key={route.key}

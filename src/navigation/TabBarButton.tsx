@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { Icon, Text, Touchable, type IconName } from '../components'
+import { Icon, TAB_ROLE, Text, Touchable, type IconName } from '../components'
 import {
   COMPACT_FONT_SCALE_LIMIT,
   fonts,
@@ -37,7 +37,7 @@ export function TabBarButton({ name, isSelected, onPress }: Props) {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}

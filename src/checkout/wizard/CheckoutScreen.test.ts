@@ -120,7 +120,7 @@ test('Close leaves the wizard from a later step', async () => {
 
   await pressControl('Close and finish later')
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen()
+  expect(await screen.findByRole('button', { name: 'Home' })).toBeOnTheScreen()
 })
 
 test.each([

@@ -9,6 +9,7 @@ import {
   useStyles,
   type Theme,
 } from '../../theme'
+import { TAB_LIST_PROPS, TAB_ROLE } from '../core/tabRoles'
 import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
 
@@ -25,11 +26,11 @@ export function HeaderTabs<Key extends string>({ tabs, selectedKey, onSelect }: 
   return (
     <View style={styles.container}>
       <View style={styles.headerExtension} />
-      <View role="tablist" style={styles.tabList}>
+      <View {...TAB_LIST_PROPS} style={styles.tabList}>
         {tabs.map(({ key, label }) => (
           <Touchable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={key === selectedKey}
             onPress={() => onSelect(key)}
             style={[styles.tab, key === selectedKey && styles.selectedTab]}>

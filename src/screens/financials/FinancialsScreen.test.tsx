@@ -96,7 +96,7 @@ describe('lists', () => {
     mockResponse('GET /payments', createPage([payment]))
     await renderScreen()
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Payments' }))
+    fireEvent.press(screen.getByRole('button', { name: 'Payments' }))
 
     expect(await screen.findByText('-$15.00')).toBeOnTheScreen()
   })
@@ -199,6 +199,6 @@ describe('without card payments', () => {
     await renderScreen([createInvoice()], me)
 
     await screen.findByText('Swim Lessons 3')
-    expect(screen.queryByRole('tab', { name: 'Cards' })).toBeNull()
+    expect(screen.queryByRole('button', { name: 'Cards' })).toBeNull()
   })
 })

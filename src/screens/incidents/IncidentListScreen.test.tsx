@@ -24,7 +24,7 @@ test('a status tab lists only that status', async () => {
   )
   await renderWithProviders(<IncidentListScreen />, { me: createStaffMember() })
 
-  fireEvent.press(screen.getByRole('tab', { name: 'In review' }))
+  fireEvent.press(screen.getByRole('button', { name: 'In review' }))
 
   expect(await screen.findByText('status=in_review')).toBeOnTheScreen()
 })
@@ -43,9 +43,9 @@ test.each([
 test('an empty filtered list offers to clear the filter', async () => {
   mockResponse('GET /incidents', createPage([]))
   await renderWithProviders(<IncidentListScreen />, { me: createStaffMember() })
-  fireEvent.press(screen.getByRole('tab', { name: 'Closed' }))
+  fireEvent.press(screen.getByRole('button', { name: 'Closed' }))
 
   fireEvent.press(await screen.findByText('Show all incidents'))
 
-  expect(await screen.findByRole('tab', { name: 'All' })).toBeSelected()
+  expect(await screen.findByRole('button', { name: 'All' })).toBeSelected()
 })

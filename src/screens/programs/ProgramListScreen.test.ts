@@ -124,7 +124,7 @@ test('an empty list links to the classes', async () => {
 
   fireEvent.press(screen.getByText('Browse classes'))
 
-  expect(await screen.findByRole('tab', { name: 'Classes', selected: true })).toBeOnTheScreen()
+  expect(await screen.findByRole('button', { name: 'Classes', selected: true })).toBeOnTheScreen()
 })
 
 test('keeps the loaded programs when the connection drops', async () => {

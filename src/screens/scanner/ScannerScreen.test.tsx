@@ -146,7 +146,7 @@ describe('the search by name', () => {
   async function openSearch(tickets: ScannerTicket[]) {
     const requests = mockResponse(TICKETS_ROUTE, createPage(tickets))
     const app = await renderScanner()
-    fireEvent.press(screen.getByRole('tab', { name: 'Find by name' }))
+    fireEvent.press(screen.getByRole('button', { name: 'Find by name' }))
     return { app, requests }
   }
 

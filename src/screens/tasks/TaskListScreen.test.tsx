@@ -35,7 +35,7 @@ test('the Completed tab requests done tasks', async () => {
   const requests = mockResponse('GET /tasks', createPage([]))
   await renderWithProviders(<TaskListScreen />)
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Completed' }))
+  fireEvent.press(screen.getByRole('button', { name: 'Completed' }))
 
   await screen.findByText('Tasks you complete show up here.')
   expect(requests.at(-1)?.url.searchParams.get('status')).toBe('done')

@@ -154,5 +154,5 @@ test('an empty roster links to the session list', async () => {
 
   fireEvent.press(screen.getByText('See other sessions'))
 
-  expect(await screen.findByRole('tab', { name: 'Upcoming' })).toBeOnTheScreen()
+  expect(await screen.findByRole('button', { name: 'Upcoming' })).toBeOnTheScreen()
 })
