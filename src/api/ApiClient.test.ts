@@ -73,6 +73,20 @@ describe('token refresh', () => {
     })
   })
 
+  test('a token past its lifetime is renewed before the request', async () => {
+    const { getResult } = await createSignedInClient()
+    mockResponse('POST /auth/refresh', { ...REFRESH_RESPONSE, expires_in: 900 })
+    await getResult()
+    mockResponse('POST /auth/refresh', { access_token: 'access-3', refresh_token: 'refresh-3' })
+    const requests = mockResponse('GET /me', 'profile')
+    installFakeTimers()
+    jest.advanceTimersByTime(900_000)
+
+    await getResult()
+
+    expect(requests.map(({ headers }) => headers.get('Authorization'))).toEqual(['Bearer access-3'])
+  })
+
   test('a timeout keeps the session', async () => {
     const { getResult, onSessionExpired } = await createSignedInClient()
     mockPendingResponse('POST /auth/refresh')

@@ -20,7 +20,8 @@ type Callbacks = {
   onSessionExpired(): void
 }
 
-type Session = { tokens: Tokens; pendingRefresh?: Promise<void> }
+/** `expiresAt` is unknown for restored tokens. */
+type Session = { tokens: Tokens; expiresAt?: number; pendingRefresh?: Promise<void> }
 
 /** The paths that `sendRequest` can also read before sign-in. */
 const PUBLIC_PATHS = ['/branches']
@@ -48,9 +49,9 @@ export class ApiClient {
   }
 
   async startSession(request: AuthorizationRequest, code: string): Promise<void> {
-    const tokens = await exchangeCode(this.http, request, code)
+    const { tokens, expiresAt } = await exchangeCode(this.http, request, code)
     await this.tokenStorage.setTokens(tokens)
-    this.session = { tokens }
+    this.session = { tokens, expiresAt }
   }
 
   async endSession(): Promise<void> {
@@ -98,6 +99,9 @@ export class ApiClient {
       return (await this.http.request<Result>(config)).data
     }
     this.assertCurrent(session)
+    if (session.expiresAt !== undefined && session.expiresAt <= Date.now()) {
+      await this.joinRefresh(session)
+    }
     const sentTokens = session.tokens
     try {
       return await this.sendOnce<Result>(session, config)
@@ -107,10 +111,7 @@ export class ApiClient {
 
     this.assertCurrent(session)
     // A 401 can arrive after another request has already replaced the tokens.
-    if (session.tokens === sentTokens) {
-      session.pendingRefresh ??= this.refreshTokens(session)
-      await session.pendingRefresh
-    }
+    if (session.tokens === sentTokens) await this.joinRefresh(session)
     return this.sendOnce<Result>(session, config)
   }
 
@@ -123,11 +124,21 @@ export class ApiClient {
     return response.data
   }
 
+  /** Starts a refresh unless one is in progress, and waits for it. */
+  private joinRefresh(session: Session): Promise<void> {
+    session.pendingRefresh ??= this.refreshTokens(session)
+    return session.pendingRefresh
+  }
+
   private async refreshTokens(session: Session): Promise<void> {
     try {
-      const tokens = await exchangeRefreshToken(this.http, session.tokens.refreshToken)
+      const { tokens, expiresAt } = await exchangeRefreshToken(
+        this.http,
+        session.tokens.refreshToken,
+      )
       this.assertCurrent(session)
       session.tokens = tokens
+      session.expiresAt = expiresAt
       await this.tokenStorage.setTokens(tokens)
     } catch (error) {
       if (isGrantRejected(error) && session === this.session) this.callbacks.onSessionExpired()

@@ -17,6 +17,9 @@ export type AuthorizationRequest = {
   codeVerifier: string
 }
 
+/** `expiresAt` is the access token's expiry in epoch milliseconds, on the device's clock. */
+type Grant = { tokens: Tokens; expiresAt: number }
+
 export function createAuthorizationRequest(
   apiUrl: string,
   redirectUri: string,
@@ -54,7 +57,7 @@ export function exchangeCode(
   http: AxiosInstance,
   request: AuthorizationRequest,
   code: string,
-): Promise<Tokens> {
+): Promise<Grant> {
   return requestTokens(http, '/auth/token', {
     code,
     code_verifier: request.codeVerifier,
@@ -63,7 +66,7 @@ export function exchangeCode(
   })
 }
 
-export function exchangeRefreshToken(http: AxiosInstance, refreshToken: string): Promise<Tokens> {
+export function exchangeRefreshToken(http: AxiosInstance, refreshToken: string): Promise<Grant> {
   return requestTokens(http, '/auth/refresh', {
     grant_type: 'refresh_token',
     refresh_token: refreshToken,
@@ -81,7 +84,10 @@ export function isGrantRejected(error: unknown): boolean {
 
 async function requestTokens(http: AxiosInstance, url: string, fields: Record<string, string>) {
   const { data } = await postForm<TokenResponse>(http, url, fields)
-  return { accessToken: data.access_token, refreshToken: data.refresh_token }
+  return {
+    tokens: { accessToken: data.access_token, refreshToken: data.refresh_token },
+    expiresAt: Date.now() + data.expires_in * 1000,
+  }
 }
 
 function postForm<Result>(http: AxiosInstance, url: string, fields: Record<string, string>) {
