@@ -3,8 +3,10 @@ import { useState } from 'react'
 
 import { DiscardChangesSheet } from '../../components'
 
-// The header and Android dispatch GO_BACK. The swipe on iOS dispatches POP.
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP']
+/** The header and Android dispatch GO_BACK. The iOS swipe's POP has a target; Close's has none. */
+function isBackAction({ type, target }: NavigationAction): boolean {
+  return type === 'GO_BACK' || (type === 'POP' && target !== undefined)
+}
 
 /**
  * Turns Back into `openPreviousStep`; other actions close the wizard.
@@ -16,7 +18,7 @@ export function useStepExit(hasChanges: boolean, openPreviousStep?: () => void) 
 
   function leaveStep(action: NavigationAction) {
     setBlockedAction(null)
-    if (BACK_ACTION_TYPES.includes(action.type) && openPreviousStep) openPreviousStep()
+    if (isBackAction(action) && openPreviousStep) openPreviousStep()
     else navigation.dispatch(action)
   }
 
