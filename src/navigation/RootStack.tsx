@@ -35,6 +35,7 @@ import { CardScannerScreen } from '../screens/scanner/CardScannerScreen'
 import { ScannerEventListScreen } from '../screens/scanner/ScannerEventListScreen'
 import { ScannerScreen } from '../screens/scanner/ScannerScreen'
 import { CalendarSubscriptionScreen } from '../screens/schedule/CalendarSubscriptionScreen'
+import { SearchScreen } from '../screens/search/SearchScreen'
 import { DataDeletionScreen } from '../screens/settings/DataDeletionScreen'
 import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen'
 import { SettingsScreen } from '../screens/settings/SettingsScreen'
@@ -66,6 +67,7 @@ export function RootStack() {
       <Stack.Screen name="ProgramDetail" component={ProgramDetailScreen} getId={getRecordId} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} getId={getRecordId} />
       <Stack.Screen name="ProgramGroup" component={ProgramGroupScreen} getId={getRecordId} />
+      <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="SignedForms" component={SignedFormsScreen} />
       <Stack.Screen name="Transfer" component={TransferScreen} />
       <Stack.Screen name="CheckoutStart" component={CheckoutStartScreen} />

@@ -1,10 +1,10 @@
-import { createContext, useContext, type ComponentProps } from 'react'
+import { createContext, useContext, type ComponentProps, type ReactNode } from 'react'
 
 import { Header, HeaderTabs } from '../components'
 
-type Props = Pick<ComponentProps<typeof Header>, 'search' | 'trailing'>
+type Props = Pick<ComponentProps<typeof Header>, 'trailing'>
 
-type SegmentSelection = { title: string } & ComponentProps<typeof HeaderTabs<string>>
+type SegmentSelection = { title: string; trailing?: ReactNode } & ComponentProps<typeof HeaderTabs<string>>
 
 export const SegmentContext = createContext<SegmentSelection>({
   title: '',
@@ -15,10 +15,10 @@ export const SegmentContext = createContext<SegmentSelection>({
 
 /** The header of a segment of the Book or Schedule tab, with the segment's own actions. */
 export function SegmentHeader(props: Props) {
-  const { title, ...selection } = useContext(SegmentContext)
+  const { title, trailing, ...selection } = useContext(SegmentContext)
   return (
     <>
-      <Header title={title} leading="menu" {...props} />
+      <Header title={title} leading="menu" trailing={trailing} {...props} />
       {selection.tabs.length > 1 && <HeaderTabs {...selection} />}
     </>
   )

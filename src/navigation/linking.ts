@@ -31,6 +31,7 @@ export const linking: AppLinkingOptions = {
           WeeklyBookings: 'weekly-bookings',
           ProgramDetail: 'programs/:programId',
           ProgramGroup: 'program-groups/:groupId',
+          Search: 'search',
           EventDetail: 'events/:eventId',
           Checkout: 'registrations/:registrationId/checkout',
           Space: 'spaces/:spaceId',

@@ -15,6 +15,7 @@ export type RootStackParams = {
   EventDetail: { eventId: string }
   ProgramDetail: { programId: string }
   ProgramGroup: { groupId: string }
+  Search: undefined
   ContactForm: { personId: string; role: ContactRole; contactId?: string }
   Restrictions: { personId: string }
   RestrictionForm: { personId: string }

@@ -13,6 +13,7 @@ import { membershipScenarios } from './membership'
 import { orderScenarios } from './orders'
 import { safetyScenarios } from './safety'
 import { scheduleScenarios } from './schedule'
+import { searchScenarios } from './search'
 import { staffScenarios } from './staff'
 import { timetableScenarios } from './timetable'
 import { waitlistScenarios } from './waitlists'
@@ -22,6 +23,7 @@ export const scenarios: Scenario[] = [
   ...appUpdateScenarios,
   ...scheduleScenarios,
   ...bookingScenarios,
+  ...searchScenarios,
   ...checkoutScenarios,
   ...orderScenarios,
   ...waitlistScenarios,

@@ -18,7 +18,10 @@ export type SearchProps = {
   placeholder: string
 }
 
-type Props = SearchProps & { onClose: () => void }
+type Props = SearchProps & {
+  /** Without it, the button only clears the text. */
+  onClose?: () => void
+}
 
 export function HeaderSearchBar({ value, onChangeText, placeholder, onClose }: Props) {
   const { t } = useTranslation('common')
@@ -27,7 +30,7 @@ export function HeaderSearchBar({ value, onChangeText, placeholder, onClose }: P
 
   function closeSearch() {
     onChangeText('')
-    onClose()
+    onClose?.()
   }
 
   return (
@@ -48,7 +51,8 @@ export function HeaderSearchBar({ value, onChangeText, placeholder, onClose }: P
         onChangeText={onChangeText}
         style={styles.input}
       />
-      <IconButton icon="close" label={t('closeSearch')} onPress={closeSearch} />
+      {onClose && <IconButton icon="close" label={t('closeSearch')} onPress={closeSearch} />}
+      {!onClose && value !== '' && <IconButton icon="close-circle" label={t('clearSearch')} onPress={closeSearch} />}
     </View>
   )
 }

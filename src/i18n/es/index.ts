@@ -25,6 +25,7 @@ import requests from './requests.json'
 import safety from './safety.json'
 import scanner from './scanner.json'
 import schedule from './schedule.json'
+import search from './search.json'
 import settings from './settings.json'
 import tasks from './tasks.json'
 import tickets from './tickets.json'
@@ -60,6 +61,7 @@ export const es = {
   safety,
   scanner,
   schedule,
+  search,
   settings,
   tasks,
   tickets,
