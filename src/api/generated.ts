@@ -2427,6 +2427,30 @@ export type Category =
   | 'camps'
   | 'arts'
   | 'community'
+export type Motif =
+  | 'aquatics'
+  | 'sports'
+  | 'fitness'
+  | 'mind_body'
+  | 'cycling'
+  | 'dance'
+  | 'camps'
+  | 'arts'
+  | 'community'
+  | 'gymnastics'
+  | 'soccer'
+  | 'racket'
+  | 'volleyball'
+  | 'baseball'
+  | 'martial_arts'
+  | 'strength'
+  | 'podium'
+  | 'music'
+  | 'theater'
+  | 'games'
+  | 'science'
+  | 'cooking'
+  | 'books'
 export type Meeting = {
   id: string
   startsAt: string
@@ -2479,6 +2503,7 @@ export type RegistrationResponse = {
   status: RegistrationStatus
   title: string
   category: Category
+  motif: Motif
   branch: BranchResponse
   startsAt: string
   endsAt: string
@@ -3030,30 +3055,6 @@ export type ProgramGroupSummary = {
   registrationOpensAt: string | null
   registrations: OfferingRegistration[]
 }
-export type Motif =
-  | 'aquatics'
-  | 'sports'
-  | 'fitness'
-  | 'mind_body'
-  | 'cycling'
-  | 'dance'
-  | 'camps'
-  | 'arts'
-  | 'community'
-  | 'gymnastics'
-  | 'soccer'
-  | 'racket'
-  | 'volleyball'
-  | 'baseball'
-  | 'martial_arts'
-  | 'strength'
-  | 'podium'
-  | 'music'
-  | 'theater'
-  | 'games'
-  | 'science'
-  | 'cooking'
-  | 'books'
 export type Program = {
   id: string
   branchId: string
@@ -3564,6 +3565,7 @@ export type RegistrationWithCheckout = {
   status: RegistrationStatus
   title: string
   category: Category
+  motif: Motif
   branch: BranchResponse
   startsAt: string
   endsAt: string
@@ -3958,6 +3960,7 @@ export type RemainingSession = {
 export type DayResponse = {
   title: string
   category: Category
+  motif: Motif
   timezone: string
   branchPhone: string
   person: PersonSummary

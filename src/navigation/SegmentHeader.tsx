@@ -4,7 +4,9 @@ import { Header, HeaderTabs } from '../components'
 
 type Props = Pick<ComponentProps<typeof Header>, 'trailing'>
 
-type SegmentSelection = { title: string; trailing?: ReactNode } & ComponentProps<typeof HeaderTabs<string>>
+type SegmentSelection = { title: string; trailing?: ReactNode } & ComponentProps<
+  typeof HeaderTabs<string>
+>
 
 export const SegmentContext = createContext<SegmentSelection>({
   title: '',

@@ -21,7 +21,11 @@ export function SegmentedScreen({ route }: ScreenProps<'Book' | 'Schedule'>) {
       value={{
         title: t(`tabs.${route.name}`),
         trailing: route.name === 'Book' && (
-          <IconButton icon="magnify" label={t('common:search')} onPress={() => navigation.navigate('Search')} />
+          <IconButton
+            icon="magnify"
+            label={t('common:search')}
+            onPress={() => navigation.navigate('Search')}
+          />
         ),
         tabs: segments.map(({ key }) => ({ key, label: t(`segments.${key}`) })),
         selectedKey: selectedSegment.key,

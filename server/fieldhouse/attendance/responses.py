@@ -31,6 +31,7 @@ from fieldhouse.auth.models import User
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.eligibility import find_front_desk_window_violation
 from fieldhouse.catalog.models import Occurrence
+from fieldhouse.catalog.motifs import get_motif
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.households.ages import is_minor
@@ -105,6 +106,7 @@ async def load_day_response(
     return DayResponse(
         title=offering.title,
         category=offering.category,
+        motif=get_motif(offering),
         timezone=offering.branch.timezone,
         branch_phone=offering.branch.phone,
         person=person,

@@ -12,6 +12,7 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.catalog.eligibility import RuleViolation, is_awaiting_opening
 from fieldhouse.catalog.models import Occurrence, Offering
+from fieldhouse.catalog.motifs import get_motif
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.ages import calculate_age
 from fieldhouse.households.models import Person
@@ -155,6 +156,7 @@ def _build_registration_response(
         status=STATUS_BY_STATE[state],
         title=offering.title,
         category=offering.category,
+        motif=get_motif(offering),
         branch=offering.branch,
         starts_at=offering.starts_at,
         ends_at=offering.ends_at,

@@ -1,8 +1,8 @@
 """The order and the pages of the program and event lists.
 
 A subquery orders and counts the matches by a few columns, so that occupancy and patterns are
-computed only for one page. Each row has a `total_count` and a `rank`, which is 0 for the rows
-that precede the usual order.
+computed only for one page. Each row has a `total_count` and a `rank`, which is the first
+sort key and 0 for the featured program.
 """
 
 from collections.abc import Sequence
@@ -15,7 +15,7 @@ from sqlalchemy.dialects.postgresql import distinct_on
 
 from fieldhouse.catalog.models import Offering, ProgramGroup
 from fieldhouse.core.pagination import PagedStatement
-from fieldhouse.core.search import NATURAL_ORDER
+from fieldhouse.core.search import NATURAL_ORDER, match_search
 from fieldhouse.registrations.occupancy import CURRENT_TIME, OFFERING_OCCUPANCY
 from fieldhouse.search.offerings import (
     SELECT_EVENTS,
@@ -39,14 +39,14 @@ def build_program_statement(
 ) -> PagedStatement:
     """Order by name, with the first matching program of each group standing for the group."""
     conditions = build_program_conditions(filters)
-    is_first = (
-        _select_featured_entry_id(conditions) == _ENTRY_ID
+    rank = (
+        _rank_first(_select_featured_entry_id(conditions) == _ENTRY_ID)
         if filters.is_featured_first
-        else _match_branch(first_branch_id)
+        else _rank_by_relevance(filters.search, first_branch_id)
     )
     name = func.coalesce(ProgramGroup.title, Offering.title).collate(NATURAL_ORDER)
     matches = (
-        select(_build_rank(is_first), name.label("name"), Offering.starts_at, Offering.id)
+        select(rank.label("rank"), name.label("name"), Offering.starts_at, Offering.id)
         .join(Offering.branch)
         .outerjoin(Offering.group)
         .where(*conditions)
@@ -61,8 +61,9 @@ def build_event_statement(
     filters: EventFilters, first_branch_id: UUID | None = None
 ) -> PagedStatement:
     """Order by start."""
+    rank = _rank_by_relevance(filters.search, first_branch_id)
     matches = (
-        select(_build_rank(_match_branch(first_branch_id)), Offering.starts_at, Offering.id)
+        select(rank.label("rank"), Offering.starts_at, Offering.id)
         .join(Offering.branch)
         .where(*build_event_conditions(filters))
     )
@@ -73,12 +74,16 @@ def get_total_count(rows: Sequence[Row[*tuple[Any, ...]]]) -> int:
     return rows[0].total_count if rows else 0
 
 
-def _match_branch(branch_id: UUID | None) -> ColumnElement[bool]:
-    return false() if branch_id is None else Offering.branch_id == branch_id
+def _rank_first(condition: ColumnElement[bool]) -> ColumnElement[int]:
+    return case((condition, 0), else_=1)
 
 
-def _build_rank(is_first: ColumnElement[bool]) -> ColumnElement[int]:
-    return case((is_first, 0), else_=1).label("rank")
+def _rank_by_relevance(term: str, first_branch_id: UUID | None) -> ColumnElement[int]:
+    """Rank by branch and then by a match in the title. Without a branch, all rows rank equally."""
+    if first_branch_id is None:
+        return _rank_first(false())
+    branch_rank = _rank_first(Offering.branch_id == first_branch_id)
+    return 2 * branch_rank + _rank_first(match_search([Offering.title], term))
 
 
 def _select_featured_entry_id(conditions: Sequence[ColumnElement[bool]]) -> ColumnElement[UUID]:

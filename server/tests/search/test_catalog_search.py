@@ -113,6 +113,15 @@ async def test_the_home_branch_comes_first(client, session, branch):
     assert {item["branch"]["id"] for item in first_matches} == {str(branch.id)}
 
 
+async def test_a_match_in_the_title_precedes_one_in_the_description(client, session, branch):
+    await create_program(session, branch, title="Adventure Camp", description="A daily swim.")
+    await create_program(session, branch, title="Swim Lessons")
+
+    programs = (await search(client, "swim"))["programs"]["items"]
+
+    assert [item["name"] for item in programs] == ["Swim Lessons", "Adventure Camp"]
+
+
 @pytest.mark.parametrize("query", ["pool", "piscina"])
 async def test_a_space_is_found_by_its_type(client, session, branch, query):
     await create_space(session, branch, name="Natatorium", type=SpaceType.POOL)

@@ -199,3 +199,12 @@ async def test_photo_route_serves_no_other_upload(client, session, settings, bra
     response = await client.get(f"/programs/{program.id}/photos/{other_upload.id}")
 
     assert response.status_code == 404
+
+
+async def test_a_registration_has_its_programs_motif(client, session, branch, head):
+    program = await create_program(session, branch, title="Junior Gymnastics")
+    registration = await create_registration(session, program, [head.person])
+
+    response = await client.get(f"/registrations/{registration.id}")
+
+    assert response.json()["motif"] == "gymnastics"

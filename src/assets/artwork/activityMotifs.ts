@@ -27,7 +27,6 @@ export const activityMotifs = {
   soccer: {
     hue: palette.green,
     lines: `M150 0V120${drawCircle(150, 60, 34)}M0 18H52V102H0M0 42H20V78H0M52 42a22 22 0 0 1 0 36`,
-    shading: repeatPath(4, (index) => `M${25 + 58 * index} 0V120`),
     outline: `${drawCircle(276, 60, 32)}M276 47V28M288 56l18 -6M284 70l11 16M268 70l-11 16M264 56l-18 -6`,
     marker: 'M276 46l13 10l-5 15h-16l-5 -15z',
   },

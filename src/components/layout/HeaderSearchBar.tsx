@@ -52,7 +52,9 @@ export function HeaderSearchBar({ value, onChangeText, placeholder, onClose }: P
         style={styles.input}
       />
       {onClose && <IconButton icon="close" label={t('closeSearch')} onPress={closeSearch} />}
-      {!onClose && value !== '' && <IconButton icon="close-circle" label={t('clearSearch')} onPress={closeSearch} />}
+      {!onClose && value !== '' && (
+        <IconButton icon="close-circle" label={t('clearSearch')} onPress={closeSearch} />
+      )}
     </View>
   )
 }

@@ -18,6 +18,7 @@ function createSessionTimes(dayOfMonth: number) {
 const day: DayResponse = {
   title: 'Day Camp',
   category: 'camps',
+  motif: 'camps',
   timezone: 'America/Chicago',
   branchPhone: '(312) 555-0100',
   person: { id: 'person-ava', firstName: 'Ava', lastName: 'Whitfield', colorIndex: 2 },

@@ -33,7 +33,7 @@ export function DayScreen({ route }: ScreenProps<'ParticipantDay'>) {
       <QueryView query={result} skeleton={<DetailSkeleton hasArtwork />}>
         {(day) => (
           <ScrollContent onRefresh={query.refetch}>
-            <CategoryArtwork category={day.category} height={96} />
+            <CategoryArtwork category={day.category} motif={day.motif} height={96} />
             <DayHeading day={day} />
             <DayTimeline
               day={day}

@@ -10,12 +10,12 @@ type Props = { registration: RegistrationResponse }
 
 export function RegistrationHeading({ registration }: Props) {
   const { t } = useTranslation('registrations')
-  const { category, kind, title } = registration
+  const { category, motif, kind, title } = registration
   return (
     <>
-      <CategoryArtwork category={category} height={96} />
+      <CategoryArtwork category={category} motif={motif} height={96} />
       <View style={styles.heading}>
-        <CategoryLabel category={category} detail={t(`kinds.${kind}`)} />
+        <CategoryLabel category={category} motif={motif} detail={t(`kinds.${kind}`)} />
         <Text role="heading" variant="headline">
           {title}
         </Text>

@@ -38,7 +38,9 @@ export function ClassResultRow({ match, onAction }: Props) {
 
   return (
     <Row style={styles.row}>
-      <Touchable onPress={() => navigation.navigate('ClassDetail', { classId: id })} style={styles.summary}>
+      <Touchable
+        onPress={() => navigation.navigate('ClassDetail', { classId: id })}
+        style={styles.summary}>
         <DateBadge instant={startsAt} timeZone={branch.timezone} />
         <View style={styles.details}>
           <Text variant="heading">{title}</Text>

@@ -17,7 +17,12 @@ export function EventResultRow({ event }: Props) {
       chevron
       title={title}
       titleVariant="heading"
-      subtitle={joinDetails(formatTime(startsAt, branch.timezone), room, formatPrice(priceCents, branch.currency), branchName)}
+      subtitle={joinDetails(
+        formatTime(startsAt, branch.timezone),
+        room,
+        formatPrice(priceCents, branch.currency),
+        branchName,
+      )}
       tags={hasStatus ? [getCardTag(event)] : []}
       leading={<DateBadge instant={startsAt} timeZone={branch.timezone} />}
       onPress={() => openOffering(event)}

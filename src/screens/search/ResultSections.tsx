@@ -21,6 +21,8 @@ type Props = {
   onRefresh: () => unknown
 }
 
+const SECTION_ORDER: ResultKind[] = ['programs', 'classes', 'events', 'spaces']
+
 /** The rows of each kind while several kinds are shown. */
 const PREVIEW_ROW_COUNT = 3
 
@@ -30,13 +32,17 @@ export function ResultSections({ results, kinds, onSelectKind, onRefresh }: Prop
   const { programs, classes, events, spaces } = results
   const classSessions = classes.items.map(({ nextClass }) => nextClass)
   const sheetClass = classSessions.find(({ id }) => id === openSheet?.classId)
-  const matchedKinds = kinds.filter((kind) => results[kind].totalCount > 0)
+  const matchedKinds = SECTION_ORDER.filter(
+    (kind) => kinds.includes(kind) && results[kind].totalCount > 0,
+  )
   const isPreview = matchedKinds.length > 1
   useRefetchAtDeadlines([...programs.items, ...classSessions, ...events.items], onRefresh)
   useAnnouncement(t('resultCount', { count: countResults(results, kinds) }))
 
   const rowsByKind: Record<ResultKind, ReactNode[]> = {
-    programs: programs.items.map((item) => <ProgramRow key={item.id} program={convertListedProgram(item)} />),
+    programs: programs.items.map((item) => (
+      <ProgramRow key={item.id} program={convertListedProgram(item)} />
+    )),
     classes: classes.items.map((item) => (
       <ClassResultRow
         key={item.nextClass.id}
@@ -44,7 +50,9 @@ export function ResultSections({ results, kinds, onSelectKind, onRefresh }: Prop
         onAction={(action) => setOpenSheet({ action, classId: item.nextClass.id })}
       />
     )),
-    events: events.items.map((item) => <EventResultRow key={item.id} event={convertEventToOffering(item)} />),
+    events: events.items.map((item) => (
+      <EventResultRow key={item.id} event={convertEventToOffering(item)} />
+    )),
     spaces: spaces.items.map((item) => <SpaceResultRow key={item.id} space={item} />),
   }
 
@@ -52,10 +60,16 @@ export function ResultSections({ results, kinds, onSelectKind, onRefresh }: Prop
     const { totalCount } = results[kind]
     const rows = isPreview ? rowsByKind[kind].slice(0, PREVIEW_ROW_COUNT) : rowsByKind[kind]
     const hasMore = rows.length < totalCount
-    const viewAll = { label: t('viewAll', { count: totalCount }), onPress: () => onSelectKind(kind) }
+    const viewAll = {
+      label: t('viewAll', { count: totalCount }),
+      onPress: () => onSelectKind(kind),
+    }
     return (
       <Fragment key={kind}>
-        <SectionHeader title={t(`kinds.${kind}`)} action={hasMore && isPreview ? viewAll : undefined} />
+        <SectionHeader
+          title={t(`kinds.${kind}`)}
+          action={hasMore && isPreview ? viewAll : undefined}
+        />
         {rows}
         {hasMore && !isPreview && (
           <Text variant="caption" color="textSecondary" style={styles.note}>
@@ -70,7 +84,11 @@ export function ResultSections({ results, kinds, onSelectKind, onRefresh }: Prop
     <>
       <ScrollContent onRefresh={onRefresh}>{matchedKinds.map(renderSection)}</ScrollContent>
       {openSheet && sheetClass && (
-        <ClassActionSheet action={openSheet.action} classSession={sheetClass} onClose={() => setOpenSheet(undefined)} />
+        <ClassActionSheet
+          action={openSheet.action}
+          classSession={sheetClass}
+          onClose={() => setOpenSheet(undefined)}
+        />
       )}
     </>
   )

@@ -60,7 +60,9 @@ export function SearchResultList({ searchText, onClear }: Props) {
           />
         ))}
       </ChipRow>
-      <QueryView query={{ ...query, currentData: results }} skeleton={<ListSkeleton leading="badge" />}>
+      <QueryView
+        query={{ ...query, currentData: results }}
+        skeleton={<ListSkeleton leading="badge" />}>
         {renderResults}
       </QueryView>
     </>

@@ -10,7 +10,8 @@ export function SearchScreen() {
   const [text, setText] = useState('')
   const searchText = useDebouncedValue(text.trim())
   return (
-    <Screen header={<SearchHeader value={text} onChangeText={setText} placeholder={t('placeholder')} />}>
+    <Screen
+      header={<SearchHeader value={text} onChangeText={setText} placeholder={t('placeholder')} />}>
       {text === '' || searchText === '' ? (
         <CategorySuggestions onSelect={setText} />
       ) : (

@@ -19,7 +19,10 @@ export function SpaceResultRow({ space }: Props) {
   const { t } = useTranslation('search')
   const navigation = useNavigation()
   const { id, name, type, branch, hourlyCents } = space
-  const detail = hourlyCents === null ? t('availability') : t('hourlyPrice', { price: formatCurrency(hourlyCents, branch.currency) })
+  const detail =
+    hourlyCents === null
+      ? t('availability')
+      : t('hourlyPrice', { price: formatCurrency(hourlyCents, branch.currency) })
   return (
     <ListRow
       chevron

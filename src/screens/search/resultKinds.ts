@@ -4,8 +4,8 @@ import { filterByFeature, type FeatureGate } from '../../navigation/features'
 export type ResultKind = keyof SearchResults
 
 const RESULT_KINDS: (FeatureGate & { kind: ResultKind })[] = [
-  { kind: 'programs', feature: 'programs' },
   { kind: 'classes', feature: 'classes' },
+  { kind: 'programs', feature: 'programs' },
   { kind: 'events', feature: 'events' },
   { kind: 'spaces' },
 ]

@@ -28,6 +28,7 @@ export function createRegistration(
   return {
     ...BOOKING,
     id: 'registration-1',
+    motif: 'cycling',
     householdId: 'household-whitfield',
     meetings: [{ ...MEETING_TIMES, id: 'session-1', room: 'Studio B', instructor: 'Jamal King' }],
     whatToBring: '',

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from fieldhouse.attendance.days import DayStatus, TimelineEntryType
-from fieldhouse.catalog.models import Category
+from fieldhouse.catalog.models import Category, Motif
 from fieldhouse.core.schemas import RequestModel, ResponseModel, Text
 from fieldhouse.households.schemas import PersonSummary
 
@@ -52,6 +52,7 @@ class TimelineEntryResponse(ResponseModel):
 class DayResponse(ResponseModel):
     title: str
     category: Category
+    motif: Motif
     timezone: str
     branch_phone: str
     person: PersonSummary

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from fieldhouse.branches.schemas import BranchResponse, BranchSummary
-from fieldhouse.catalog.models import Category, GroupUnit, OfferingKind
+from fieldhouse.catalog.models import Category, GroupUnit, Motif, OfferingKind
 from fieldhouse.core.pagination import PageQuery
 from fieldhouse.core.schemas import RequestModel, ResponseModel
 from fieldhouse.households.models import Relationship
@@ -91,6 +91,7 @@ class RegistrationResponse(ResponseModel):
     status: RegistrationStatus
     title: str
     category: Category
+    motif: Motif
     branch: BranchResponse
     starts_at: datetime
     ends_at: datetime
