@@ -12,8 +12,8 @@ from weakref import WeakValueDictionary
 
 from fieldhouse.core.errors import ServerBusyError
 
-# Short enough for a second attempt within the app's 20-second request timeout.
-QUEUE_TIMEOUT_SECONDS = 7
+# Below the app's 20-second request timeout, but long: a retry starts at the end of the queue.
+QUEUE_TIMEOUT_SECONDS = 12
 # One request holds the row lock while the next already waits for it in PostgreSQL.
 _CONCURRENCY_PER_OFFERING = 2
 

@@ -17,6 +17,7 @@ from fieldhouse.core.database import SessionFactory, is_database_unavailable
 from fieldhouse.core.errors import ServerBusyError
 from fieldhouse.idempotency.keys import IdempotentWrite
 from fieldhouse.registrations.lifecycle import RegistrationRequest
+from fieldhouse.registrations.locking import lock_in_arrival_order
 from fieldhouse.registrations.ordering import OrderRequest, allocate_orders
 from fieldhouse.registrations.refusals import RefusedOrdersError, map_households
 
@@ -111,6 +112,8 @@ async def _place_orders(session: AsyncSession, batch: _Batch) -> None:
     requests = {key: OrderRequest(order.requests) for key, order in batch.items() if is_new[key]}
     if not requests:
         return
+    offering_ids = {item.offering_id for order in requests.values() for item in order.requests}
+    await lock_in_arrival_order(session, offering_ids)
     allocations = await allocate_orders(session, requests)
     for household_id, allocation in allocations.items():
         batch[household_id].write.record_result(*allocation.result_ids)

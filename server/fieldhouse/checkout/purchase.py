@@ -34,16 +34,15 @@ from fieldhouse.checkout.steps import select_checkout_items
 from fieldhouse.checkout.transfer_completion import complete_transfer, lock_transfer_source
 from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.core.i18n import _
-from fieldhouse.households.queries import lock_persons
 from fieldhouse.idempotency.keys import IdempotentWrite
 from fieldhouse.notifications.sending import send_notices
 from fieldhouse.pricing.quotes import Installment, Quote
 from fieldhouse.registrations.invoicing import discard_agreed_terms, invoice_registrations
-from fieldhouse.registrations.lifecycle import attach_persons, get_effective_state, set_state
+from fieldhouse.registrations.lifecycle import get_effective_state, set_state
 from fieldhouse.registrations.locking import lock_offerings
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.notifications import build_registered_notices, notify_registered
-from fieldhouse.registrations.orders import OrderScope, lock_registrations
+from fieldhouse.registrations.orders import OrderScope, lock_for_checkout
 from fieldhouse.registrations.participation import raise_person_violation
 from fieldhouse.registrations.pricing import (
     ensure_expected_total,
@@ -64,9 +63,6 @@ _IS_CHARGING = and_(
         select(_invoiced.order_id).where(_invoiced.invoice_id.in_(bindparam("invoice_ids")))
     ),
     Registration.state == RegistrationState.CHARGING,
-)
-_SELECT_CHARGING_OFFERING_IDS = (
-    select(Registration.offering_id).where(_IS_CHARGING).order_by(Registration.offering_id)
 )
 _LOCK_CHARGING_REGISTRATIONS = (
     select(Registration)
@@ -112,7 +108,7 @@ async def purchase_order(
 
     async with wait_in_offering_queue(*(item.offering_id for item in scope.managed_registrations)):
         is_new = await request.write.claim_key(session)
-        registrations = await lock_registrations(session, scope.managed_registrations)
+        registrations = await lock_for_checkout(session, scope.managed_registrations)
 
     if not is_new:
         return await _refresh_earlier_payment(session, gateway, request.write)
@@ -122,7 +118,7 @@ async def purchase_order(
         request.write.record_result(result_id)
         return None
 
-    await _ensure_purchasable(session, holds, requirements)
+    _ensure_purchasable(holds, requirements)
     quote = await quote_registrations(session, holds)
     currency = named.offering.branch.currency
     ensure_expected_total(quote.total_cents, request.expected_total_cents, currency)
@@ -207,16 +203,8 @@ async def _refresh_earlier_payment(
     )
 
 
-async def _ensure_purchasable(
-    session: AsyncSession, holds: Sequence[Registration], requirements: Requirements
-) -> None:
-    # Lock the persons before reading the clock. Otherwise an overlapping booking could see this
-    # hold as expired while this transaction suspends it.
-    persons = await lock_persons(
-        session, {person_id for hold in holds for person_id in hold.person_ids}
-    )
+def _ensure_purchasable(holds: Sequence[Registration], requirements: Requirements) -> None:
     for hold in holds:
-        attach_persons(hold, persons)
         raise_violation(find_resumption_violation(hold) or _find_hold_violation(hold))
     raise_violation(
         requirements.find_forms_violation(holds) or requirements.find_health_violation(holds)
@@ -313,9 +301,8 @@ async def _complete_paid_transfer(
 async def _record_failure(
     session: AsyncSession, payment: Payment, result: FailedCharge, actor: Actor
 ) -> None:
-    offering_ids = list(
-        await session.scalars(_SELECT_CHARGING_OFFERING_IDS, {"invoice_ids": payment.invoice_ids})
-    )
+    statement = select(Registration.offering_id).where(_IS_CHARGING)
+    offering_ids = list(await session.scalars(statement, {"invoice_ids": payment.invoice_ids}))
     await session.commit()
     async with wait_in_offering_queue(*offering_ids, has_deadline=False):
         offerings = await lock_offerings(session, offering_ids)

@@ -8,7 +8,6 @@ from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.core.config import Settings
-from fieldhouse.core.database import SessionFactory
 
 _WRITE_METHODS = frozenset({"POST", "PUT", "PATCH", "DELETE"})
 
@@ -16,11 +15,6 @@ _WRITE_METHODS = frozenset({"POST", "PUT", "PATCH", "DELETE"})
 async def get_settings(connection: HTTPConnection) -> Settings:
     settings: Settings = connection.app.state.settings
     return settings
-
-
-async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
-    session_factory: SessionFactory = connection.app.state.session_factory
-    return session_factory
 
 
 async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
@@ -33,7 +27,6 @@ async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession
 
 
 CurrentSettings = Annotated[Settings, Depends(get_settings)]
-CurrentSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
 
 # scope="function" commits before the response is sent, so a failed commit is never reported as 2xx.
 DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]

@@ -12,18 +12,16 @@ from fieldhouse.core.errors import NotFoundError
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Household, Person
 
-_SELECT_PERSONS = (
-    select(Person)
-    .options(
-        joinedload(Person.household, innerjoin=True).joinedload(
-            Household.membership_type, innerjoin=True
-        )
+_SELECT_PERSONS = select(Person).options(
+    joinedload(Person.household, innerjoin=True).joinedload(
+        Household.membership_type, innerjoin=True
     )
-    .where(Person.id.in_(bindparam("person_ids")))
 )
-_LIST_PERSONS = _SELECT_PERSONS.order_by(Person.color_index)
+_HAS_PERSON_ID = match_any_id(Person.id, "person_ids")
+_LIST_PERSONS = _SELECT_PERSONS.where(_HAS_PERSON_ID).order_by(Person.color_index)
 _LOCK_PERSONS = (
-    _SELECT_PERSONS.order_by(Person.id)
+    _SELECT_PERSONS.where(_HAS_PERSON_ID | (Person.household_id == bindparam("household_id")))
+    .order_by(Person.id)
     .with_for_update(of=Person, key_share=True)
     .execution_options(populate_existing=True)
 )
@@ -51,12 +49,17 @@ async def list_persons(session: AsyncSession, person_ids: Collection[UUID]) -> l
     return list(await session.scalars(_LIST_PERSONS, {"person_ids": list(person_ids)}))
 
 
-async def lock_persons(session: AsyncSession, person_ids: Collection[UUID]) -> dict[UUID, Person]:
+async def lock_persons(
+    session: AsyncSession, person_ids: Collection[UUID], *, household_id: UUID | None = None
+) -> dict[UUID, Person]:
     """Lock the persons and return them by id, with household and membership type loaded.
 
+    With `household_id`, it also locks and returns everyone in that household.
     A transaction locks all its persons in one call: the id order prevents deadlocks.
     """
-    persons = await session.scalars(_LOCK_PERSONS, {"person_ids": list(person_ids)})
+    persons = await session.scalars(
+        _LOCK_PERSONS, {"person_ids": list(person_ids), "household_id": household_id}
+    )
     return {person.id: person for person in persons}
 
 

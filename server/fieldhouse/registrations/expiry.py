@@ -15,27 +15,23 @@ from fieldhouse.registrations.occupancy import (
 )
 from fieldhouse.registrations.reconciliation import reconcile_offering
 
-_SELECT_WAITLISTED_OFFERING_IDS = select(Registration.offering_id).where(
-    Registration.waitlist_sequence.is_not(None)
-)
-
-_SELECT_STALE_OFFERING_IDS = union(
-    select(Registration.offering_id).where(HAS_EXPIRED_HOLD),
-    _SELECT_WAITLISTED_OFFERING_IDS.where(IS_EXPIRED),
-    # A skipped entry can become eligible without any write to its offering, for example when its
-    # conflicting booking is cancelled.
-    select(Offering.id)
-    .join(OFFERING_OCCUPANCY, true())
-    .where(
-        Offering.id.in_(_SELECT_WAITLISTED_OFFERING_IDS),
-        Offering.registration_closes_at > CURRENT_TIME,
-        OFFERING_OCCUPANCY.c.taken_spot_count < Offering.capacity,
-    ),
-)
-
 
 async def reconcile_stale_offerings(session: AsyncSession) -> None:
     """Reconcile each offering in its own transaction, so that no lock outlasts one offering."""
-    for offering_id in (await session.scalars(_SELECT_STALE_OFFERING_IDS)).all():
+    waitlisted = select(Registration.offering_id).where(Registration.waitlist_sequence.is_not(None))
+    stale = union(
+        select(Registration.offering_id).where(HAS_EXPIRED_HOLD),
+        waitlisted.where(IS_EXPIRED),
+        # A skipped entry can become eligible without any write to its offering, for example when
+        # its conflicting booking is cancelled.
+        select(Offering.id)
+        .join(OFFERING_OCCUPANCY, true())
+        .where(
+            Offering.id.in_(waitlisted),
+            Offering.registration_closes_at > CURRENT_TIME,
+            OFFERING_OCCUPANCY.c.taken_spot_count < Offering.capacity,
+        ),
+    )
+    for offering_id in (await session.scalars(stale)).all():
         async with commit_or_skip_record(session, Offering, offering_id):
             await reconcile_offering(session, await lock_offering(session, offering_id))

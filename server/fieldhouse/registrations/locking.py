@@ -6,7 +6,7 @@ The lock order is orders, spaces, class series, offerings, persons, invoices, ea
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ARRAY, BigInteger, ColumnElement, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.attributes import set_committed_value
@@ -17,35 +17,46 @@ from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.participation import SELECT_REGISTRATIONS
 
-_LOCK_OFFERINGS = (
+_SELECT_OFFERINGS = (
     select(Offering)
     .options(joinedload(Offering.branch, innerjoin=True))
-    .with_for_update(of=Offering, key_share=True)
     .execution_options(populate_existing=True)
 )
-_LOCK_OFFERING = _LOCK_OFFERINGS.where(Offering.id == bindparam("offering_id"))
-_LOCK_OFFERINGS_BY_ID = _LOCK_OFFERINGS.where(match_any_id(Offering.id, "offering_ids")).order_by(
-    Offering.id
-)
+_SELECT_OFFERINGS_BY_ID = _SELECT_OFFERINGS.where(
+    match_any_id(Offering.id, "offering_ids")
+).order_by(Offering.id)
+_LOCK_OFFERINGS = _SELECT_OFFERINGS_BY_ID.with_for_update(of=Offering, key_share=True)
+_SHARE_OFFERINGS = _SELECT_OFFERINGS_BY_ID.with_for_update(of=Offering, read=True)
 
-_HAS_REGISTRATION_ID = Registration.id == bindparam("registration_id")
-_LOCK_OFFERING_OF_REGISTRATION = _LOCK_OFFERINGS.join(Registration).where(_HAS_REGISTRATION_ID)
-_SELECT_REGISTRATION = SELECT_REGISTRATIONS.where(_HAS_REGISTRATION_ID)
+
+async def lock_in_arrival_order(
+    session: AsyncSession, offering_ids: Collection[UUID], *, is_shared: bool = False
+) -> None:
+    """Take an advisory lock for each offering, before any row lock but the idempotency key's.
+
+    PostgreSQL grants a shared row lock ahead of a waiting exclusive one, so a stream of checkouts
+    would starve new orders. It grants advisory locks in order of arrival. They protect no data.
+    """
+    lock = func.pg_advisory_xact_lock_shared if is_shared else func.pg_advisory_xact_lock
+    keys = sorted(offering_id.int % 2**63 for offering_id in offering_ids)
+    await session.execute(select(lock(func.unnest(literal(keys, ARRAY(BigInteger))))))
 
 
 async def lock_offering(session: AsyncSession, offering_id: UUID) -> Offering:
     """Lock the offering and return it with its branch loaded."""
-    offering = await session.scalar(_LOCK_OFFERING, {"offering_id": offering_id})
-    if offering is None:
-        raise NotFoundError
-    return offering
+    return (await lock_offerings(session, [offering_id]))[offering_id]
 
 
 async def lock_offerings(
-    session: AsyncSession, offering_ids: Collection[UUID]
+    session: AsyncSession, offering_ids: Collection[UUID], *, is_shared: bool = False
 ) -> dict[UUID, Offering]:
-    """Lock the offerings in id order and return them by id, each with its branch loaded."""
-    offerings = await session.scalars(_LOCK_OFFERINGS_BY_ID, {"offering_ids": list(offering_ids)})
+    """Lock the offerings in id order and return them by id, each with its branch loaded.
+
+    A shared lock only keeps others from taking or freeing spots. Its holder may do neither.
+    """
+    offerings = await session.scalars(
+        _SHARE_OFFERINGS if is_shared else _LOCK_OFFERINGS, {"offering_ids": list(offering_ids)}
+    )
     offerings_by_id = {offering.id: offering for offering in offerings}
     if offerings_by_id.keys() != set(offering_ids):
         raise NotFoundError
@@ -54,12 +65,15 @@ async def lock_offerings(
 
 async def lock_registration(session: AsyncSession, registration_id: UUID) -> Registration:
     """Lock the registration's offering and return the current registration with participants."""
-    parameters = {"registration_id": registration_id}
-    offering = await session.scalar(_LOCK_OFFERING_OF_REGISTRATION, parameters)
+    has_id = Registration.id == registration_id
+    offering = await session.scalar(
+        _SELECT_OFFERINGS.join(Registration)
+        .where(has_id)
+        .with_for_update(of=Offering, key_share=True)
+    )
     if offering is None:
         raise NotFoundError
-    registration = (await session.scalars(_SELECT_REGISTRATION, parameters)).unique().one()
-    set_committed_value(registration, "offering", offering)
+    [registration] = await list_offering_registrations(session, offering, has_id)
     return registration
 
 

@@ -1,6 +1,6 @@
 """Reads and locks of the registrations of an order."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -13,7 +13,9 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import EditConflictError, NotFoundError
-from fieldhouse.registrations.locking import lock_offerings
+from fieldhouse.households.queries import lock_persons
+from fieldhouse.registrations.lifecycle import attach_persons
+from fieldhouse.registrations.locking import lock_in_arrival_order, lock_offerings
 from fieldhouse.registrations.models import Order, Registration
 from fieldhouse.registrations.participation import SELECT_REGISTRATIONS
 from fieldhouse.registrations.queries import (
@@ -158,8 +160,37 @@ async def lock_registrations(
     session: AsyncSession, registrations: Sequence[Registration]
 ) -> list[Registration]:
     """Lock the offerings of `registrations`, and return those that are still in the same order."""
-    order_ids = {item.id: item.order_id for item in registrations}
     offerings = await lock_offerings(session, {item.offering_id for item in registrations})
+    return await _reload_registrations(session, registrations, offerings)
+
+
+async def lock_for_checkout(
+    session: AsyncSession, registrations: Sequence[Registration]
+) -> list[Registration]:
+    """Like lock_registrations, with persons loaded, but other households can check out meanwhile.
+
+    A checkout takes and frees no spot, so it shares the offerings' locks. Locking the household's
+    persons orders it with another checkout of the same holds or of a sibling's. It also keeps an
+    overlapping booking from seeing a hold as expired while the checkout suspends its expiry.
+    """
+    offering_ids = {item.offering_id for item in registrations}
+    await lock_in_arrival_order(session, offering_ids, is_shared=True)
+    offerings = await lock_offerings(session, offering_ids, is_shared=True)
+    persons = await lock_persons(
+        session,
+        {person_id for item in registrations for person_id in item.person_ids},
+        household_id=registrations[0].household_id,
+    )
+    current = await _reload_registrations(session, registrations, offerings)
+    for registration in current:
+        attach_persons(registration, persons)
+    return current
+
+
+async def _reload_registrations(
+    session: AsyncSession, registrations: Sequence[Registration], offerings: Mapping[UUID, Offering]
+) -> list[Registration]:
+    order_ids = {item.id: item.order_id for item in registrations}
     result = await session.scalars(
         _SELECT_REGISTRATIONS_BY_ID, {"registration_ids": list(order_ids)}
     )

@@ -42,15 +42,6 @@ IS_VISIBLE = and_(
 
 WITH_PARTICIPANTS = joinedload(Registration.participants).joinedload(Participant.person)
 
-_SELECT_VISIBLE_REGISTRATION = (
-    select(Registration)
-    .options(
-        joinedload(Registration.offering).joinedload(Offering.branch),
-        joinedload(Registration.participants),
-    )
-    .where(Registration.id == bindparam("registration_id"), IS_VISIBLE)
-)
-
 _with_offering = contains_eager(Registration.offering)
 _SELECT_DETAILS = (
     select(Registration, WAITLIST_POSITION)
@@ -132,8 +123,13 @@ async def get_managed_registration(
 ) -> Registration:
     """Return a registration that `principal` may change, with offering and participants."""
     registrations = await session.scalars(
-        _SELECT_VISIBLE_REGISTRATION,
-        {"registration_id": registration_id, **get_visibility_parameters(principal)},
+        select(Registration)
+        .options(
+            joinedload(Registration.offering).joinedload(Offering.branch),
+            joinedload(Registration.participants),
+        )
+        .where(Registration.id == registration_id, IS_VISIBLE),
+        get_visibility_parameters(principal),
     )
     registration = registrations.unique().one_or_none()
     if registration is None:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, and_, bindparam, exists, or_, select
+from sqlalchemy import ColumnElement, Select, and_, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, joinedload
@@ -32,34 +32,6 @@ from fieldhouse.registrations.models import (
 )
 
 ANNUAL_SIGNATURE_VALIDITY = timedelta(days=365)
-
-_IS_VALID_ANNUAL_SIGNATURE = and_(
-    FormSignature.form_version_id.in_(bindparam("annual_version_ids")),
-    FormSignature.signed_at > bindparam("signed_after"),
-)
-_SELECT_REGISTRATION_SIGNATURES = (
-    select(FormSignature)
-    .where(
-        FormSignature.person_id.in_(bindparam("person_ids")),
-        or_(
-            FormSignature.registration_id == bindparam("registration_id"),
-            _IS_VALID_ANNUAL_SIGNATURE,
-        ),
-    )
-    .order_by(FormSignature.sequence)
-)
-_SELECT_ROSTER_SIGNATURES = (
-    select(FormSignature)
-    .join(Participant, Participant.person_id == FormSignature.person_id)
-    .where(
-        Participant.offering_id == bindparam("offering_id"),
-        Participant.is_active,
-        or_(
-            FormSignature.registration_id == Participant.registration_id, _IS_VALID_ANNUAL_SIGNATURE
-        ),
-    )
-    .order_by(FormSignature.sequence)
-)
 
 _version = aliased(FormVersion)
 _VERSION_IDS_OF_FORM = (
@@ -94,7 +66,6 @@ _SELECT_HEALTH = (
     .outerjoin(HealthRecord, HealthRecord.person_id == Participant.person_id)
     .where(match_any_id(Participant.registration_id, "registration_ids"))
 )
-_INSERT_CONFIRMATION = insert(HealthConfirmation).on_conflict_do_nothing()
 
 
 @dataclass(frozen=True)
@@ -190,32 +161,40 @@ class Requirements:
 async def load_required_forms(session: AsyncSession, registration: Registration) -> RequiredForms:
     return await _load_forms(
         session,
-        _SELECT_REGISTRATION_SIGNATURES,
         registration.offering_id,
-        person_ids=list(registration.person_ids),
-        registration_id=registration.id,
+        select(FormSignature).where(FormSignature.person_id.in_(registration.person_ids)),
+        is_own_signature=FormSignature.registration_id == registration.id,
     )
 
 
 async def load_roster_forms(session: AsyncSession, offering_id: UUID) -> RequiredForms:
     """Like load_required_forms, for every active participant of the offering."""
-    return await _load_forms(session, _SELECT_ROSTER_SIGNATURES, offering_id)
+    return await _load_forms(
+        session,
+        offering_id,
+        select(FormSignature)
+        .join(Participant, Participant.person_id == FormSignature.person_id)
+        .where(Participant.offering_id == offering_id, Participant.is_active),
+        is_own_signature=FormSignature.registration_id == Participant.registration_id,
+    )
 
 
 async def _load_forms(
-    session: AsyncSession, statement: Select[FormSignature], offering_id: UUID, **parameters: object
+    session: AsyncSession,
+    offering_id: UUID,
+    statement: Select[FormSignature],
+    *,
+    is_own_signature: ColumnElement[bool],
 ) -> RequiredForms:
     versions = await list_required_form_versions(session, offering_id)
     if not versions:
         return RequiredForms([], {})
+    is_valid_annual = and_(
+        FormSignature.form_version_id.in_([item.id for item in versions if item.form.is_annual]),
+        FormSignature.signed_at > get_current_time() - ANNUAL_SIGNATURE_VALIDITY,
+    )
     signatures = await session.scalars(
-        statement,
-        {
-            **parameters,
-            "offering_id": offering_id,
-            "annual_version_ids": [version.id for version in versions if version.form.is_annual],
-            "signed_after": get_current_time() - ANNUAL_SIGNATURE_VALIDITY,
-        },
+        statement.where(is_own_signature | is_valid_annual).order_by(FormSignature.sequence)
     )
     return RequiredForms(
         versions, {(item.person_id, item.form_version_id): item for item in signatures}
@@ -267,7 +246,7 @@ async def record_health_confirmations(
     if {person_id for _registration_id, person_id in pairs} != set(person_ids):
         raise NotFoundError
     await session.execute(
-        _INSERT_CONFIRMATION,
+        insert(HealthConfirmation).on_conflict_do_nothing(),
         [
             {"registration_id": registration_id, "person_id": person_id}
             for registration_id, person_id in pairs

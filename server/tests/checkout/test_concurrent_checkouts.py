@@ -4,10 +4,17 @@ from types import SimpleNamespace
 
 from dev.factories.billing import create_card
 from dev.factories.catalog import create_program
+from dev.factories.checkout import create_hold
 from dev.factories.forms import create_required_form
 from dev.factories.users import create_household_head
+from fieldhouse.registrations.lifecycle import set_state
+from fieldhouse.registrations.locking import lock_in_arrival_order
+from fieldhouse.registrations.orders import lock_for_checkout
+from fieldhouse.registrations.siblings import list_household_purchases
+from fieldhouse.registrations.states import RegistrationState
 from tests.support.checkout import post_checkout, post_signature, put_health
 from tests.support.gateway import list_charged_amounts
+from tests.support.races import run_interleaved, wait_for_lock_waiters
 from tests.support.registrations import post_registration
 
 
@@ -40,3 +47,73 @@ async def test_100_households_racing_for_10_spots_buy_exactly_10(
 
     assert Counter(outcomes) == {"confirmed": 10, "full": 90}
     assert list_charged_amounts(gateway) == [4000] * 10
+
+
+async def test_two_checkouts_of_one_hold_charge_once(client, gateway, hold, card):
+    await asyncio.gather(*(post_checkout(client, hold, card, total_cents=8000) for _ in range(4)))
+
+    assert list_charged_amounts(gateway) == [8000]
+
+
+async def test_a_checkout_waits_for_that_of_a_sibling(
+    session, session_factory, program, head, ava, theo
+):
+    holds = [await create_hold(session, program, head, [child]) for child in (ava, theo)]
+    await session.commit()
+
+    async def start_charge(first_session):
+        [hold] = await lock_for_checkout(first_session, holds[:1])
+        set_state(hold, RegistrationState.CHARGING)
+        await first_session.flush()
+
+    async def list_purchases(second_session):
+        await lock_for_checkout(second_session, holds[1:])
+        return await list_household_purchases(second_session, ava.household_id, [program.id])
+
+    _, purchases = await run_interleaved(session_factory, start_charge, list_purchases)
+
+    assert [purchase.id for purchase in purchases] == [holds[0].id]
+
+
+async def test_a_checkout_does_not_wait_for_another_household(
+    session, session_factory, client, program, head, ava, card, other_head
+):
+    hold = await create_hold(session, program, head, [ava])
+    other_hold = await create_hold(session, program, other_head, [other_head.person])
+    await session.commit()
+    async with session_factory() as other_session, asyncio.timeout(10):
+        await lock_for_checkout(other_session, [other_hold])
+
+        response = await post_checkout(client, hold, card, total_cents=4000)
+
+    assert response.json()["registration"]["status"] == "confirmed"
+
+
+async def test_a_checkout_does_not_overtake_a_waiting_order(
+    session, session_factory, program, head, ava, other_head
+):
+    holds = [
+        await create_hold(session, program, head, [ava]),
+        await create_hold(session, program, other_head, [other_head.person]),
+    ]
+    await session.commit()
+    arrivals = []
+
+    async def check_out():
+        async with session_factory() as late_session:
+            await lock_for_checkout(late_session, holds[1:])
+            arrivals.append("checkout")
+
+    async def place_order():
+        async with session_factory() as order_session:
+            await lock_in_arrival_order(order_session, [program.id])
+            arrivals.append("order")
+
+    async with asyncio.timeout(10), asyncio.TaskGroup() as group:
+        await lock_for_checkout(session, holds[:1])
+        for waiter_count, operation in enumerate((place_order, check_out), start=1):
+            group.create_task(operation())
+            await wait_for_lock_waiters(session, waiter_count)
+        await session.commit()
+
+    assert arrivals == ["order", "checkout"]

@@ -1,7 +1,7 @@
 import asyncio
 from contextlib import asynccontextmanager
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 
 from fieldhouse.checkout.offering_queue import wait_in_offering_queue
 
@@ -26,3 +26,14 @@ async def run_interleaved(session_factory, first_operation, second_operation):
         second_result = await second_task
         await second_session.commit()
     return first_result, second_result
+
+
+async def wait_for_lock_waiters(session, expected_count):
+    """Return when `expected_count` transactions in this database wait for an advisory lock."""
+    statement = text(
+        "SELECT count(*) FROM pg_locks JOIN pg_database ON oid = database"
+        " WHERE datname = current_database() AND NOT granted"
+    )
+    waiter_count = 0
+    while waiter_count < expected_count:
+        waiter_count = await session.scalar(statement)

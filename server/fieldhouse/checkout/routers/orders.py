@@ -3,7 +3,7 @@
 from collections.abc import Awaitable, Callable, Sequence
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
@@ -34,7 +34,7 @@ from fieldhouse.checkout.schemas.requests import (
     RegistrationCreate,
 )
 from fieldhouse.checkout.schemas.state import CheckoutState, OrderResult, RegistrationWithCheckout
-from fieldhouse.core.dependencies import CurrentSessionFactory, DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.idempotency.dependencies import CurrentWrite, OptionalKeyWrite
 from fieldhouse.idempotency.keys import IdempotentWrite
 from fieldhouse.idempotency.results import register_result_loader
@@ -58,7 +58,7 @@ async def create_order(
     write: CurrentWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
-    session_factory: CurrentSessionFactory,
+    http_request: Request,
     gateway: OptionalGateway,
 ) -> OrderResult:
     """Hold the items that are available and list the others. If none is, refuse the order."""
@@ -66,9 +66,7 @@ async def create_order(
         _build_request(principal, item, plan_if_not_open=body.plan_if_not_open)
         for item in body.items
     ]
-    await refuse_sold_out_order(session, requests, write)
-    await session.commit()
-    await submit_order(session_factory, write, requests)
+    await _place_new_order(http_request, session, write, requests)
     return await load_order_result(
         session, principal, *write.result_ids, has_gateway=gateway is not None
     )
@@ -111,13 +109,11 @@ async def create_registrations(
     write: CurrentWrite,
     principal: CurrentPrincipal,
     session: DatabaseSession,
-    session_factory: CurrentSessionFactory,
+    http_request: Request,
 ) -> list[RegistrationResponse]:
     """Place an order of one item. A class gets one registration per person."""
     request = _build_request(principal, body, plan_if_not_open=False)
-    await refuse_sold_out_order(session, [request], write)
-    await session.commit()
-    await submit_order(session_factory, write, [request])
+    await _place_new_order(http_request, session, write, [request])
     return await load_registration_list(session, principal, *write.result_ids)
 
 
@@ -199,6 +195,19 @@ async def update_promo_code(
     return await load_checkout_state(
         session, principal, *write.result_ids, has_gateway=gateway is not None
     )
+
+
+async def _place_new_order(
+    http_request: Request,
+    session: AsyncSession,
+    write: IdempotentWrite,
+    requests: Sequence[RegistrationRequest],
+) -> None:
+    await refuse_sold_out_order(session, requests, write)
+    await session.commit()
+    await submit_order(http_request.app.state.session_factory, write, requests)
+    # A batch's requests all continue at once, and reads would wait behind them for the pool.
+    await http_request.app.state.write_queue.acquire_connection(session)
 
 
 async def _change_order(
