@@ -20,6 +20,7 @@ from fieldhouse.auth.routers.profile import router as profile_router
 from fieldhouse.auth.routers.sign_in import router as sign_in_router
 from fieldhouse.auth.routers.tokens import router as tokens_router
 from fieldhouse.autopay.router import router as autopay_router
+from fieldhouse.availability.router import router as availability_router
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.routers.cards import router as cards_router
 from fieldhouse.billing.routers.invoices import router as invoices_router
@@ -129,6 +130,7 @@ AUTHENTICATED_ROUTERS: list[APIRouter] = [
     changes_router,
     rentals_router,
     closures_router,
+    availability_router,
     invoices_router,
     payments_router,
     cards_router,

@@ -1,10 +1,11 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import TypedDict
 from uuid import UUID, uuid4
 
 from authlib.oauth2.rfc6749 import AuthorizationCodeMixin, TokenMixin
 from sqlalchemy import CheckConstraint, ForeignKey
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.auth.opaque_tokens import generate_token
@@ -150,6 +151,11 @@ class EmailChange(HashedToken):
     user: Mapped[User] = relationship(lazy="raise")
 
 
+class EventRevision(TypedDict):
+    digest: str
+    sequence: int
+
+
 class CalendarSubscription(Base):
     """Grants read access to a user's schedule to whoever knows `token`."""
 
@@ -160,6 +166,10 @@ class CalendarSubscription(Base):
     )
     # Not hashed, because the app shows the address again for each calendar that the user adds.
     token: Mapped[str] = mapped_column(unique=True, default=generate_token)
+    # By UID, for the events that the feed last served.
+    event_revisions: Mapped[dict[str, EventRevision]] = mapped_column(
+        JSONB, default=dict, server_default="{}"
+    )
 
 
 class ThrottleCounter(Base):

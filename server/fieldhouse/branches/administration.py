@@ -38,7 +38,8 @@ async def update_branch(session: AsyncSession, *, branch: Branch, details: Branc
     branch.name = details.name
     branch.address = details.address
     branch.timezone = details.timezone
-    branch.hours = details.hours
+    if not branch.weekly_hours:
+        branch.hours = details.hours
     branch.features = details.features
 
 

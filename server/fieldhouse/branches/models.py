@@ -1,14 +1,23 @@
 from datetime import datetime
+from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.branches.features import BOOKING_FEATURES, Feature
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import Entity, create_enum_type
 from fieldhouse.core.versioning import Versioned
+
+
+class WeeklyPeriod(TypedDict):
+    # The ISO weekday on which it opens: Monday is 1.
+    weekday: int
+    # Local times as HH:MM. A closing time that is not after the opening is on the next day.
+    opens_at: str
+    closes_at: str
 
 
 class Branch(Entity, Versioned):
@@ -21,8 +30,12 @@ class Branch(Entity, Versioned):
     currency: Mapped[str] = mapped_column(default="USD")
     address: Mapped[str]
     phone: Mapped[str]
-    # Free text with one line for each range of days.
+    # One line for each range of days: free text, or `weekly_hours` in English once there are any.
     hours: Mapped[str] = mapped_column(default="")
+    # In order of time. Change them with set_weekly_hours.
+    weekly_hours: Mapped[list[WeeklyPeriod]] = mapped_column(
+        JSONB, default=list, server_default="[]"
+    )
     features: Mapped[list[Feature]] = mapped_column(
         ARRAY(create_enum_type(Feature)), default=lambda: list(BOOKING_FEATURES)
     )

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.branches.models import Branch
 from fieldhouse.branches.responses import load_update_page
-from fieldhouse.branches.schemas import BranchResponse, BranchUpdateResponse
+from fieldhouse.branches.schemas import BranchDetail, BranchUpdateResponse
 from fieldhouse.branches.updates import get_posted_update
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.pagination import Page, PageQuery
@@ -17,9 +17,9 @@ router = APIRouter()
 
 
 @public_router.get("/branches", tags=["branches"])
-async def list_branches(session: DatabaseSession) -> list[BranchResponse]:
+async def list_branches(session: DatabaseSession) -> list[BranchDetail]:
     branches = await session.scalars(select(Branch).order_by(Branch.name))
-    return [BranchResponse.model_validate(branch) for branch in branches]
+    return [BranchDetail.model_validate(branch) for branch in branches]
 
 
 @router.get("/updates", tags=["updates"])

@@ -17,6 +17,19 @@ class BranchResponse(BranchSummary):
     hours: str
 
 
+class WeeklyPeriodResponse(ResponseModel):
+    # The ISO weekday on which it opens: Monday is 1.
+    weekday: int
+    # Local times as HH:MM. A closing time that is not after the opening is on the next day.
+    opens_at: str
+    closes_at: str
+
+
+class BranchDetail(BranchResponse):
+    # Empty while the branch has only the free text in `hours`.
+    weekly_hours: list[WeeklyPeriodResponse]
+
+
 class BranchUpdateResponse(ResponseModel):
     id: UUID
     branch_id: UUID

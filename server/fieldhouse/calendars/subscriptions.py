@@ -28,6 +28,15 @@ async def revoke_subscription(session: AsyncSession, *, user_id: UUID) -> None:
     )
 
 
+async def lock_subscription(session: AsyncSession, *, user_id: UUID) -> CalendarSubscription:
+    subscription = await session.get(
+        CalendarSubscription, user_id, with_for_update=True, populate_existing=True
+    )
+    if subscription is None:
+        raise NotFoundError
+    return subscription
+
+
 async def get_subscriber(session: AsyncSession, *, token: str) -> User:
     """Return the active user who owns `token`, or raise NotFoundError."""
     user = await session.scalar(

@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, or_, select, update
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.branches.models import Branch
@@ -36,7 +36,7 @@ def match_scheduled_between(starts_at: datetime, ends_at: datetime) -> ColumnEle
 
 
 def build_space_use_condition(
-    space_id: UUID, starts_at: datetime, ends_at: datetime
+    space_id: UUID | SQLColumnExpression[UUID], starts_at: datetime, ends_at: datetime
 ) -> ColumnElement[bool]:
     """Match occurrences that use the space in the range, in the exclusion index's terms."""
     occurrence_range = func.tstzrange(Occurrence.starts_at, Occurrence.ends_at)

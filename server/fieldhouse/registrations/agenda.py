@@ -1,17 +1,17 @@
 """A household's agenda: each occurrence of everything that it is signed up or waiting for."""
 
-from collections.abc import Sequence
+from collections.abc import AsyncIterator
 from datetime import datetime
 
 from sqlalchemy import Row, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager, joinedload
+from sqlalchemy.orm import contains_eager, joinedload, selectinload
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.pagination import PagedStatement, PageQuery, RowPage
-from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import (
     CURRENT_TIME,
     HAS_OPEN_OFFER,
@@ -24,6 +24,8 @@ from fieldhouse.registrations.queries import (
     get_visibility_parameters,
 )
 from fieldhouse.registrations.states import RegistrationState
+
+STREAM_BATCH_SIZE = 100
 
 _SCHEDULED_STATES = (
     RegistrationState.CONFIRMED,
@@ -38,7 +40,6 @@ _SELECT_AGENDA = (
     .join(Offering.occurrences)
     .options(
         contains_eager(Registration.offering).contains_eager(Offering.branch),
-        WITH_PARTICIPANTS,
         joinedload(Occurrence.space),
     )
     .where(
@@ -54,17 +55,24 @@ _SELECT_AGENDA = (
     )
 )
 _SORT_KEY = (Occurrence.starts_at, Occurrence.id, Registration.id)
-_SORTED_AGENDA = _SELECT_AGENDA.order_by(*_SORT_KEY)
-_PAGED_AGENDA = PagedStatement(_SELECT_AGENDA, sort_key=_SORT_KEY)
+_STREAMED_AGENDA = (
+    _SELECT_AGENDA.options(selectinload(Registration.participants).joinedload(Participant.person))
+    .order_by(*_SORT_KEY)
+    .execution_options(yield_per=STREAM_BATCH_SIZE)
+)
+_PAGED_AGENDA = PagedStatement(_SELECT_AGENDA.options(WITH_PARTICIPANTS), sort_key=_SORT_KEY)
 
 
-async def list_agenda(
+async def stream_agenda(
     session: AsyncSession, principal: Principal, *, ends_after: datetime
-) -> Sequence[Row[Registration, Occurrence, int | None]]:
-    result = await session.execute(
-        _SORTED_AGENDA, {"ends_after": ends_after, **get_visibility_parameters(principal)}
+) -> AsyncIterator[Row[Registration, Occurrence, int | None]]:
+    """Yield the rows in order of time. Other requests run between its batches."""
+    result = await session.stream(
+        _STREAMED_AGENDA, {"ends_after": ends_after, **get_visibility_parameters(principal)}
     )
-    return result.unique().all()
+    async for rows in result.partitions():
+        for row in rows:
+            yield row
 
 
 async def fetch_agenda_page(

@@ -138,6 +138,8 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "syncParts": {"query": {"part": ["me", "balance"], "digest": ["0123"]}},
     "listBranchUpdates": {"query": _PAGE},
     "getBranchUpdate": {"path": {"id": "$update"}},
+    "getBranchHours": {"path": {"id": "$branch"}},
+    "getBranchDay": {"path": {"id": "$branch"}, "query": {"date": "2027-01-16"}},
     "listClosures": {},
     "getClosure": {"path": {"id": "$closure"}},
     "createPerson": {"header": _KEY, "json": _PERSON},

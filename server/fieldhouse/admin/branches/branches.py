@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement, exists, select
 from wtforms import Form, SelectField
 
 from fieldhouse.admin.branches.features import create_features_field
+from fieldhouse.admin.branches.hours import EditWeeklyHours
 from fieldhouse.admin.branches.weekly_booking_limit import EditWeeklyBookingLimit
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import MultilineField, TextField, create_validators
@@ -35,7 +36,7 @@ class BranchForm(Form):
         "Opening hours",
         max_length=500,
         is_required=False,
-        description="Shown in the app. Use one line for each range of days.",
+        description="Shown in the app until you enter weekly hours with Edit opening hours.",
     )
     features = create_features_field("Members can book")
 
@@ -45,7 +46,7 @@ class BranchForm(Form):
             address=self.address.data,
             phone=self.phone.data,
             timezone=self.timezone.data,
-            hours=self.hours.data,
+            hours=self.data.get("hours", ""),
             features=self.features.data,
         )
 
@@ -75,6 +76,10 @@ class EditBranch(RecordAction[Branch, BranchForm]):
     success_message = "Changes saved."
     is_edit = True
 
+    async def prepare_form(self, form: BranchForm) -> None:
+        if self.record.weekly_hours:
+            del form["hours"]
+
     async def submit(self, form: BranchForm) -> None:
         branch = self.record
         has_offerings = select(exists().where(Offering.branch_id == branch.id))
@@ -97,7 +102,7 @@ class BranchView(RecordView[Branch]):
     details_template = "branches/details.html"
     ordering = (Branch.name,)
     pages = (AddBranch,)
-    actions = (EditBranch, EditDuesRules, EditWeeklyBookingLimit)
+    actions = (EditBranch, EditWeeklyHours, EditDuesRules, EditWeeklyBookingLimit)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(Branch.id)

@@ -1,6 +1,8 @@
 """The actions that set a space's rental terms, hours and extras."""
 
 from collections import defaultdict
+from collections.abc import Iterable
+from datetime import time
 from typing import Any
 from uuid import UUID
 
@@ -28,15 +30,19 @@ from fieldhouse.timetable.spaces import (
 
 
 async def list_opening_rows(session: AsyncSession, space_id: UUID) -> list[dict[str, Any]]:
-    """Return the space's hours as values of OpeningRow, with equal hours in one row."""
     periods = await session.scalars(
         select(OpeningHours)
         .filter_by(space_id=space_id)
         .order_by(OpeningHours.weekday, OpeningHours.opens_at)
     )
+    return group_opening_rows((item.weekday, item.opens_at, item.closes_at) for item in periods)
+
+
+def group_opening_rows(periods: Iterable[tuple[int, time, time]]) -> list[dict[str, Any]]:
+    """Convert (weekday, opens_at, closes_at) to values of OpeningRow, one for equal hours."""
     weekdays_by_times = defaultdict(list)
-    for period in periods:
-        weekdays_by_times[period.opens_at, period.closes_at].append(period.weekday)
+    for weekday, opens_at, closes_at in periods:
+        weekdays_by_times[opens_at, closes_at].append(weekday)
     return [
         {"weekdays": weekdays, "opens_at": opens_at, "closes_at": closes_at}
         for (opens_at, closes_at), weekdays in weekdays_by_times.items()
