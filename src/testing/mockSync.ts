@@ -12,6 +12,7 @@ const SOURCES: Record<SyncPart, { path: string; field?: string }> = {
   unreadCount: { path: '/notifications/unread-count', field: 'unreadCount' },
   latestUpdates: { path: '/updates?limit=3', field: 'items' },
   closures: { path: '/closures' },
+  openingHours: { path: '/branches/branch-riverside/hours' },
   safetyAlerts: { path: '/household/safety-alerts' },
   staffCounts: { path: '/staff-counts' },
 }

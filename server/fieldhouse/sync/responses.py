@@ -5,6 +5,8 @@ from pydantic_core import to_json
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
+from fieldhouse.availability.responses import load_branch_hours
+from fieldhouse.availability.schemas import BranchHours
 from fieldhouse.billing.responses import load_balance_response
 from fieldhouse.branches.responses import load_update_page
 from fieldhouse.branches.schemas import BranchUpdateResponse
@@ -52,6 +54,10 @@ async def _load_latest_updates(
     return (await load_update_page(session, principal, PageQuery(limit=LATEST_UPDATE_COUNT))).items
 
 
+async def _load_opening_hours(session: AsyncSession, principal: Principal) -> BranchHours:
+    return await load_branch_hours(session, principal.home_branch_id)
+
+
 # The router adds SyncPart.ME, whose loader needs the settings.
 PART_LOADERS: Mapping[SyncPart, PartLoader] = {
     SyncPart.UPCOMING_REGISTRATIONS: _load_upcoming_registrations,
@@ -59,6 +65,7 @@ PART_LOADERS: Mapping[SyncPart, PartLoader] = {
     SyncPart.UNREAD_COUNT: _load_unread_count,
     SyncPart.LATEST_UPDATES: _load_latest_updates,
     SyncPart.CLOSURES: load_upcoming_closures,
+    SyncPart.OPENING_HOURS: _load_opening_hours,
     SyncPart.SAFETY_ALERTS: load_safety_alerts,
     SyncPart.STAFF_COUNTS: load_staff_counts,
 }

@@ -4,6 +4,7 @@ from typing import Annotated
 from pydantic import Field, StringConstraints
 
 from fieldhouse.auth.schemas import UserResponse
+from fieldhouse.availability.schemas import BranchHours
 from fieldhouse.billing.schemas.invoices import BalanceResponse
 from fieldhouse.branches.schemas import BranchUpdateResponse
 from fieldhouse.closures.schemas import ClosureResponse
@@ -26,6 +27,7 @@ class SyncPart(StrEnum):
     UNREAD_COUNT = "unreadCount"
     LATEST_UPDATES = "latestUpdates"
     CLOSURES = "closures"
+    OPENING_HOURS = "openingHours"
     SAFETY_ALERTS = "safetyAlerts"
     STAFF_COUNTS = "staffCounts"
 
@@ -48,5 +50,6 @@ class SyncResponse(ResponseModel):
     unread_count: int | None = None
     latest_updates: list[BranchUpdateResponse] | None = None
     closures: list[ClosureResponse] | None = None
+    opening_hours: BranchHours | None = None
     safety_alerts: SafetyAlerts | None = None
     staff_counts: StaffCountsResponse | None = None

@@ -19,6 +19,7 @@ export const PARTS: Record<SyncPart, PartOptions> = {
   unreadCount: { tags: ['notifications'], isStored: true },
   latestUpdates: { tags: ['updates'], isStored: true },
   closures: { tags: ['updates'], isStored: true },
+  openingHours: { tags: ['me', 'updates'], isStored: true },
   safetyAlerts: { tags: ['family', 'registrations', 'notifications'], isStored: false },
   staffCounts: { tags: ['incidents', 'tasks'], isStored: true },
 }
