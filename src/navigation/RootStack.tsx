@@ -5,6 +5,7 @@ import { AccountScreen } from '../screens/account/AccountScreen'
 import { RosterScreen } from '../screens/attendance/roster/RosterScreen'
 import { SafetySheetScreen } from '../screens/attendance/safety/SafetySheetScreen'
 import { SessionListScreen } from '../screens/attendance/SessionListScreen'
+import { BranchScreen } from '../screens/branch/BranchScreen'
 import { ClassDetailScreen } from '../screens/classes/ClassDetailScreen'
 import { DayScreen } from '../screens/day/DayScreen'
 import { EventDetailScreen } from '../screens/events/EventDetailScreen'
@@ -99,6 +100,7 @@ export function RootStack() {
       <Stack.Screen name="BranchUpdates" component={BranchUpdatesScreen} />
       <Stack.Screen name="BranchUpdate" component={BranchUpdateScreen} getId={getRecordId} />
       <Stack.Screen name="Closure" component={ClosureScreen} getId={getRecordId} />
+      <Stack.Screen name="Branch" component={BranchScreen} getId={getRecordId} />
       <Stack.Screen name="ContactBranch" component={ContactBranchScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />

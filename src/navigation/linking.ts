@@ -42,6 +42,7 @@ export const linking: AppLinkingOptions = {
           BranchUpdates: 'updates',
           BranchUpdate: 'updates/:updateId',
           Closure: 'closures/:closureId',
+          Branch: 'branches/:branchId?',
           ContactBranch: 'contact',
           Settings: 'settings',
           Account: 'settings/account',

@@ -10,6 +10,7 @@ export const memberEntries: MenuEntry[] = [
   { key: 'membership', target: 'membership' },
   { key: 'memberCards', target: 'member-cards' },
   { key: 'notifications', target: 'notifications' },
+  { key: 'branch', target: 'branches' },
   { key: 'updates', target: 'updates' },
 ]
 

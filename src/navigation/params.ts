@@ -8,7 +8,7 @@ export type RejectedItem = UnavailableItem & { waitlistItem?: RegistrationCreate
 /** Screens that cover the tab bar. Any screen can open them. */
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined
-  Checkout: { registrationId: string; isNew?: boolean; rejectedItems?: RejectedItem[] }
+  Checkout: { registrationId: string; isNew?: boolean; acceptsOffer?: boolean; rejectedItems?: RejectedItem[] }
   CheckoutStart: { kind: 'program' | 'event'; offeringId: string; groupId?: string }
   ClassDetail: { classId: string }
   WeeklyBookings: undefined
@@ -29,6 +29,8 @@ export type RootStackParams = {
   BranchUpdates: undefined
   BranchUpdate: { updateId: string }
   Closure: { closureId: string }
+  /** Without `branchId`, the home branch. The space with `spaceId` is listed first. */
+  Branch: { branchId?: string; spaceId?: string } | undefined
   ContactBranch: undefined
   Settings: undefined
   Account: undefined
@@ -39,7 +41,7 @@ export type RootStackParams = {
   SignedForms: { registrationId: string }
   Transfer: { registrationId: string; personId: string }
   ParticipantDay: { registrationId: string; personId: string; sessionId?: string }
-  Space: { spaceId: string }
+  Space: { spaceId: string; date?: string }
   RentalRequest: {
     spaceId: string
     startsAt: string

@@ -3,6 +3,7 @@ import { setupServer } from 'msw/native'
 
 import type { ErrorResponse } from '../api/generated'
 import { createBalance } from './factories/billing'
+import { createBranchHours } from './factories/branches'
 import { createPage } from './factories/pages'
 import { createMe } from './factories/users'
 import { respondToSync } from './mockSync'
@@ -61,6 +62,7 @@ beforeEach(() => {
   })
   mockResponse('GET /updates', createPage([]))
   mockResponse('GET /closures', [])
+  mockResponse('GET /branches/:id/hours', createBranchHours())
 })
 
 /** Answers `route` through `respond`. Returns a list that grows with the requests received. */

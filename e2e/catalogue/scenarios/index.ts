@@ -4,6 +4,7 @@ import { appUpdateScenarios } from './appUpdate'
 import { attendanceScenarios } from './attendance'
 import { autopayScenarios } from './autopay'
 import { bookingScenarios } from './booking'
+import { branchScenarios } from './branch'
 import { checkoutScenarios } from './checkout'
 import { emptyScenarios } from './empty'
 import { householdScenarios } from './household'
@@ -24,6 +25,7 @@ export const scenarios: Scenario[] = [
   ...scheduleScenarios,
   ...bookingScenarios,
   ...searchScenarios,
+  ...branchScenarios,
   ...checkoutScenarios,
   ...orderScenarios,
   ...waitlistScenarios,

@@ -20,7 +20,7 @@ export const waitlistScenarios: Scenario[] = [
       { name: 'decline', steps: [openSheet('Keep waiting')] },
       {
         name: 'choose',
-        steps: [closeSheet, pressButton('Accept offer'), pressControl('checkbox', /Theo/)],
+        steps: [closeSheet, pressButton('Choose who takes it'), pressControl('checkbox', /Theo/)],
       },
     ],
   },

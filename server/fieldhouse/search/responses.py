@@ -184,6 +184,7 @@ def _build_registration(principal: Principal, row: RegistrationRow) -> OfferingR
         waitlist_position=waitlist_position,
         can_resume=can_resume(principal, registration),
         can_accept_offer=can_accept_offer(principal, registration),
+        offered_spot_count=registration.offered_spot_count,
     )
 
 

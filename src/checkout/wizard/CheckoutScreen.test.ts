@@ -70,7 +70,7 @@ test('accepting an offer in a full program starts a hold', async () => {
 
   await pressControl('Accept offer')
 
-  expect(await screen.findByText('Spot held for')).toBeOnTheScreen()
+  expect(await screen.findByText('Spot held')).toBeOnTheScreen()
   expect(requests[0].body).toMatchObject({ joinWaitlist: false })
 })
 

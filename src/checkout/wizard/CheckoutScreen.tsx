@@ -15,7 +15,7 @@ import { WizardFallback } from './WizardFallback'
 
 /** Continues the order of a draft, a hold or a waitlist offer, up to its result. */
 export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {
-  const { registrationId, isNew = false, rejectedItems = [] } = route.params
+  const { registrationId, isNew = false, acceptsOffer, rejectedItems = [] } = route.params
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
   const { query, hold } = useCheckoutQuery(registrationId)
@@ -48,6 +48,8 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {
       checkout={checkout}
       hold={hold}
       isNew={isNew}
+      // A link's parameter is a string, so a link cannot accept an offer.
+      acceptsOffer={acceptsOffer === true}
       initialRejectedItems={rejectedItems}
     />
   )

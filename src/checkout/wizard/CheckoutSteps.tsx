@@ -13,6 +13,7 @@ import { PlanConfirmation } from './PlanConfirmation'
 import { RejectedItemsSheet } from './RejectedItemsSheet'
 import { ReviewStep } from './review/ReviewStep'
 import { getResumeStep, resolveStep } from './steps'
+import { useOfferAcceptance } from './useOfferAcceptance'
 import { useOrderUpdate } from './useOrderUpdate'
 import type { SavedWizard } from './Wizard'
 
@@ -21,10 +22,12 @@ type Props = {
   hold: Hold | null
   /** True when the member has just completed the first step. */
   isNew: boolean
+  /** True when the member has just pressed Accept offer. */
+  acceptsOffer: boolean
   initialRejectedItems: RejectedItem[]
 }
 
-export function CheckoutSteps({ checkout, hold, isNew, initialRejectedItems }: Props) {
+export function CheckoutSteps({ checkout, hold, isNew, acceptsOffer, initialRejectedItems }: Props) {
   const { steps, opensAt } = checkout
   const [requestedStep, setRequestedStep] = useState(isNew ? steps[1] : getResumeStep(checkout))
   const [rejectedItems, setRejectedItems] = useState(initialRejectedItems)
@@ -43,6 +46,7 @@ export function CheckoutSteps({ checkout, hold, isNew, initialRejectedItems }: P
     setRequestedStep(getResumeStep(savedCheckout))
     setIsPlanComplete(savedCheckout.step === 'planned')
   })
+  useOfferAcceptance(checkout, itemsWrite, acceptsOffer)
 
   function openPreviousStep() {
     if (editedActivity) setEditedActivity(undefined)

@@ -6,7 +6,10 @@ import {
   createCheckoutParticipant,
   createDraftCheckout,
 } from '../../testing/factories/checkout'
-import { mockCheckout, renderCheckout } from '../../testing/wizardScreens'
+import { createProgram } from '../../testing/factories/offerings'
+import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
+import { renderApp } from '../../testing/renderApp'
+import { ELIGIBLE_CHILDREN, mockCheckout, pressControl, renderCheckout } from '../../testing/wizardScreens'
 
 const OFFER = {
   status: 'waitlisted',
@@ -25,6 +28,46 @@ async function renderPartialOffer() {
   await renderCheckout(checkout, "Who's taking part?")
   await screen.findByText('Theo')
 }
+
+async function renderOfferDetail(offeredSpotCount: number | null = null) {
+  const checkout = createDraftCheckout({ registration: { ...OFFER, offeredSpotCount } })
+  mockCheckout(checkout)
+  mockResponse('GET /registrations/:id', checkout.registration)
+  mockResponse('GET /programs/:id', createProgram())
+  mockResponse('GET /offerings/:id/eligibility', ELIGIBLE_CHILDREN)
+  mockResponse('GET /offerings/:id/quote', { totalCents: checkout.totalCents })
+  await renderApp({ target: 'registrations/registration-1' })
+}
+
+test('one press of Accept offer holds the spot', async () => {
+  const route = 'PUT /registrations/:id/participants'
+  const requests = mockResponse(route, { checkout: createCheckout() })
+  await renderOfferDetail()
+
+  await pressControl('Accept offer')
+
+  expect(await screen.findByText('Spot held')).toBeOnTheScreen()
+  expect(requests).toHaveLength(1)
+})
+
+test('a refused acceptance shows its reason and is not repeated', async () => {
+  const error = { code: 'overlap', message: 'Ava has another booking then.' }
+  const requests = mockErrorResponse('PUT /registrations/:id/participants', 409, error)
+  await renderOfferDetail()
+
+  await pressControl('Accept offer')
+
+  expect(await screen.findByText(error.message)).toBeOnTheScreen()
+  expect(requests).toHaveLength(1)
+})
+
+test('a partial offer asks who takes it before it is accepted', async () => {
+  await renderOfferDetail(1)
+
+  await pressControl('Choose who takes it')
+
+  expect(await screen.findByText('Theo')).toBeOnTheScreen()
+})
 
 test('a partial offer lets the member choose who takes the spot', async () => {
   await renderPartialOffer()

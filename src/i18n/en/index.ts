@@ -2,6 +2,7 @@ import account from './account.json'
 import attachments from './attachments.json'
 import attendance from './attendance.json'
 import autopay from './autopay.json'
+import branch from './branch.json'
 import classes from './classes.json'
 import common from './common.json'
 import day from './day.json'
@@ -38,6 +39,7 @@ export const en = {
   attachments,
   attendance,
   autopay,
+  branch,
   classes,
   common,
   day,

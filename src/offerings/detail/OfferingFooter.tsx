@@ -6,6 +6,7 @@ import { Button, Notice, ScreenFooter, useOfflineReason } from '../../components
 import { canPlan, type Offering } from '../Offering'
 import { findUnfinishedRegistration, listActiveRegistrations } from '../offeringTags'
 import { getClosedReason } from '../scheduleText'
+import { AcceptOfferButton } from './AcceptOfferButton'
 import { RegisterButton } from './RegisterButton'
 
 type Props = { offering: Offering }
@@ -18,15 +19,20 @@ export function OfferingFooter({ offering }: Props) {
   const { kind, registrations } = offering
 
   const unfinishedRegistration = findUnfinishedRegistration(registrations)
+  if (unfinishedRegistration?.canAcceptOffer) {
+    return (
+      <ScreenFooter>
+        <AcceptOfferButton registration={unfinishedRegistration} />
+      </ScreenFooter>
+    )
+  }
   if (unfinishedRegistration) {
-    const { id, canAcceptOffer } = unfinishedRegistration
+    const { id } = unfinishedRegistration
     return (
       <ScreenFooter>
         <Button
           label={
-            canAcceptOffer
-              ? t('actions.acceptOffer')
-              : t(canPlan(offering) ? 'actions.editPlan' : `${kind}.resume`)
+            t(canPlan(offering) ? 'actions.editPlan' : `${kind}.resume`)
           }
           disabledReason={offlineReason}
           onPress={() => navigation.navigate('Checkout', { registrationId: id })}

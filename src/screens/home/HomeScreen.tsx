@@ -6,6 +6,7 @@ import { api } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { useRegistrations, useSchedule } from '../../api/storedQueries'
 import { Logo } from '../../assets/artwork/Logo'
+import { OpeningStatusLink } from '../../branches/OpeningStatusLink'
 import { Header, IconButton, OfflineBanner, Screen, Text } from '../../components'
 import { useIsOnline } from '../../redux/connectivity'
 import { useAppDispatch } from '../../redux/hooks'
@@ -66,6 +67,7 @@ export function HomeScreen() {
       <Text role="heading" variant="headline" color="onHeader" style={styles.greeting}>
         {t(hasStaffTools ? 'staffGreeting' : 'greeting', { name: firstName })}
       </Text>
+      <OpeningStatusLink />
       <FloatingCards balance={balance.data} registrations={registrations.data ?? []} />
       <View style={styles.body}>
         <View style={styles.shortcuts}>
@@ -90,7 +92,7 @@ export function HomeScreen() {
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    greeting: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+    greeting: { paddingHorizontal: spacing.gutter },
     // The overlap closes the seam through which HeroBackground would show at a fractional offset.
     body: {
       flexGrow: 1,

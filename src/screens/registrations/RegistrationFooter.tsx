@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { RegistrationResponse } from '../../api/generated'
 import { Button, ScreenFooter, useOfflineReason } from '../../components'
+import { AcceptOfferButton } from '../../offerings/detail/AcceptOfferButton'
 
 type Props = { registration: RegistrationResponse }
 
@@ -12,11 +13,18 @@ export function RegistrationFooter({ registration }: Props) {
   const offlineReason = useOfflineReason()
   const { id, refId, endsAt, tickets, canResume, canAcceptOffer } = registration
 
-  if (canResume || canAcceptOffer) {
+  if (canAcceptOffer) {
+    return (
+      <ScreenFooter>
+        <AcceptOfferButton registration={registration} />
+      </ScreenFooter>
+    )
+  }
+  if (canResume) {
     return (
       <ScreenFooter>
         <Button
-          label={t(canAcceptOffer ? 'detail.acceptOffer' : 'detail.resume')}
+          label={t('detail.resume')}
           disabledReason={offlineReason}
           onPress={() => navigation.navigate('Checkout', { registrationId: id })}
         />

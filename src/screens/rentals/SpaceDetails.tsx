@@ -7,21 +7,21 @@ import { useGetRentalQuoteQuery, type SpaceDetail } from '../../api/generated'
 import { CategoryArtwork } from '../../assets/artwork/CategoryArtwork'
 import { ArrearsNotice } from '../../checkout/dues/ArrearsNotice'
 import { Button, ScreenFooter, ScrollContent, Text, useOfflineReason } from '../../components'
-import { formatPrice } from '../../formatting'
+import { formatPrice, type CalendarDate } from '../../formatting'
 import { spacing, useIsCompactLayout } from '../../theme'
 import { ChargeNote } from './ChargeNote'
 import { SlotPicker } from './SlotPicker'
 import { SpaceSummary } from './SpaceSummary'
 import { useSlotSelection } from './useSlotSelection'
 
-type Props = { space: SpaceDetail; onRefresh: () => unknown }
+type Props = { space: SpaceDetail; initialDate?: CalendarDate; onRefresh: () => unknown }
 
-export function SpaceDetails({ space, onRefresh }: Props) {
+export function SpaceDetails({ space, initialDate, onRefresh }: Props) {
   const { t } = useTranslation(['rentals', 'common'])
   const navigation = useNavigation()
   const offlineReason = useOfflineReason()
   const isCompact = useIsCompactLayout()
-  const selection = useSlotSelection(space)
+  const selection = useSlotSelection(space, null, initialDate)
   const { time, timeLabel } = selection
   const { currentData: quote } = useGetRentalQuoteQuery(
     time ? { id: space.id, ...time } : skipToken,

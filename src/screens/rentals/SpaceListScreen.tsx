@@ -6,7 +6,7 @@ import { type SpaceResponse, type SpaceType } from '../../api/generated'
 import { useSpacePagesInfiniteQuery } from '../../api/infiniteEndpoints'
 import { useInfiniteList } from '../../api/useInfiniteList'
 import { CategoryArtwork } from '../../assets/artwork/CategoryArtwork'
-import { Card, CardSkeleton, Chip, EmptyState, QueryList, Screen } from '../../components'
+import { Card, CardSkeleton, Chip, EmptyState, ListRow, QueryList, Screen } from '../../components'
 import { SegmentHeader } from '../../navigation/SegmentHeader'
 import { FilterBar } from '../../offerings/list/FilterBar'
 import { useBranchFilter } from '../../offerings/list/useBranchFilter'
@@ -56,6 +56,12 @@ export function SpaceListScreen() {
           />
         ))}
       </FilterBar>
+      <ListRow
+        chevron
+        icon="clock-outline"
+        title={t('availabilityLink')}
+        onPress={() => navigation.navigate('Branch', { branchId })}
+      />
       <QueryList
         query={query}
         layout="cards"

@@ -75,7 +75,9 @@ test('the month grid marks only days with a free slot', async () => {
 
 test('the next month loads its own marks', async () => {
   mockRoute('GET /spaces/:id/availability', ({ url }) =>
-    HttpResponse.json([createRentalDay(url.searchParams.get('dateFrom') ?? '')]),
+    HttpResponse.json([
+      createRentalDay(url.searchParams.get('dateFrom') === '2027-01-26' ? '2027-02-01' : TODAY),
+    ]),
   )
   await renderSpace()
   fireEvent.press(await screen.findByLabelText(/show month$/))

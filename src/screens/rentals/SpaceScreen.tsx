@@ -10,14 +10,15 @@ import { useMonthAvailability } from './useSlotSelection'
 
 export function SpaceScreen({ route }: ScreenProps<'Space'>) {
   const { t } = useTranslation('rentals')
-  const query = useGetSpaceQuery({ id: route.params.spaceId })
+  const { spaceId, date } = route.params
+  const query = useGetSpaceQuery({ id: spaceId })
   // Starts the request of SpaceDetails in parallel. The space's own time zone is not known yet.
   const today = getToday(useMe().homeBranch.timezone)
-  useMonthAvailability(route.params.spaceId, today, today)
+  useMonthAvailability(spaceId, date ?? today, today)
   return (
     <Screen header={<Header title={query.currentData?.name ?? t('title')} leading="back" />}>
       <QueryView query={query} skeleton={<DetailSkeleton hasArtwork />}>
-        {(space) => <SpaceDetails key={space.id} space={space} onRefresh={query.refetch} />}
+        {(space) => <SpaceDetails key={space.id} space={space} initialDate={date} onRefresh={query.refetch} />}
       </QueryView>
     </Screen>
   )

@@ -15,16 +15,17 @@ export function findSelectedSlots(slots: RentalSlot[], time: RentalTime | null):
 }
 
 /**
- * Returns the run after a press on `slot`. An adjacent slot extends it, a selected slot shortens
- * it, and any other slot starts a new one.
+ * Returns the run after a press on `slot`. A selected slot shortens it. Any other slot extends it
+ * if every hour in between is free, and otherwise starts a new run.
  */
-export function toggleSlot(selectedSlots: RentalSlot[], slot: RentalSlot): RentalSlot[] {
+export function toggleSlot(slots: RentalSlot[], selectedSlots: RentalSlot[], slot: RentalSlot): RentalSlot[] {
   const selectedIndex = selectedSlots.indexOf(slot)
   if (selectedIndex === 0) return selectedSlots.slice(1)
   if (selectedIndex > 0) return selectedSlots.slice(0, selectedIndex)
-  if (slot.endsAt === selectedSlots.at(0)?.startsAt) return [slot, ...selectedSlots]
-  if (slot.startsAt === selectedSlots.at(-1)?.endsAt) return [...selectedSlots, slot]
-  return [slot]
+  const indexes = [...selectedSlots, slot].map((item) => slots.indexOf(item))
+  const run = slots.slice(Math.min(...indexes), Math.max(...indexes) + 1)
+  const isContinuous = run.slice(1).every(({ startsAt }, index) => startsAt === run[index].endsAt)
+  return isContinuous && run.every(({ isFree }) => isFree) ? run : [slot]
 }
 
 export function convertToRentalTime(slots: RentalSlot[]): RentalTime | null {

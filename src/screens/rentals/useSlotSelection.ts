@@ -45,12 +45,12 @@ function listFreeDates(days: RentalDay[] = []): CalendarDate[] {
 }
 
 /** The state behind SlotPicker. `time` becomes null when one of its slots is no longer free. */
-export function useSlotSelection(space: SpaceDetail, initialTime: RentalTime | null = null) {
+export function useSlotSelection(space: SpaceDetail, initialTime: RentalTime | null = null, initialDate?: CalendarDate) {
   const { timezone } = space.branch
   const now = useNow(60_000)
   const today = getCalendarDate(now, timezone)
   const [requestedDate, setRequestedDate] = useState(
-    getCalendarDate(initialTime?.startsAt ?? now, timezone),
+    initialDate ?? getCalendarDate(initialTime?.startsAt ?? now, timezone),
   )
   const [visibleMonth, setVisibleMonth] = useState(requestedDate)
   const [requestedTime, setRequestedTime] = useState(initialTime)
@@ -70,7 +70,7 @@ export function useSlotSelection(space: SpaceDetail, initialTime: RentalTime | n
   }
 
   function pressSlot(slot: RentalSlot) {
-    setRequestedTime(convertToRentalTime(toggleSlot(selectedSlots, slot)))
+    setRequestedTime(convertToRentalTime(toggleSlot(day?.slots ?? [], selectedSlots, slot)))
   }
 
   return {

@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native'
 
 import { useMe } from '../../api/MeContext'
 import { TrackArtwork } from '../../assets/artwork/TrackArtwork'
+import { useHomeBranchHours } from '../../branches/useHomeBranchHours'
+import { WeeklyHoursRow } from '../../branches/WeeklyHoursRow'
 import {
   Button,
   Header,
@@ -14,10 +16,11 @@ import {
 } from '../../components'
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../theme'
 
-/** Reads only the stored profile, so it needs no network. */
+/** Reads only stored data, so it needs no network. */
 export function ContactBranchScreen() {
   const { t } = useTranslation('updates')
   const { address, hours, name, phone } = useMe().homeBranch
+  const weeklyHours = useHomeBranchHours()?.branch.weeklyHours ?? []
   const { callPhone, openMap } = useExternalApps()
   return (
     <Screen
@@ -48,7 +51,7 @@ export function ContactBranchScreen() {
         onPress={() => openMap(address)}
       />
       <SectionHeader title={t('contact.hours')} />
-      <ListRow icon="clock-outline" titleVariant="body" title={hours || t('contact.noHours')} />
+      <WeeklyHoursRow branch={{ hours, weeklyHours }} />
     </Screen>
   )
 }

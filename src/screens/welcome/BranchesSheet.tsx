@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { useListBranchesQuery } from '../../api/generated'
+import { WeeklyHoursRow } from '../../branches/WeeklyHoursRow'
 import {
   BottomSheet,
   EmptyState,
@@ -14,7 +15,7 @@ import {
 type Props = { onClose: () => void }
 
 export function BranchesSheet({ onClose }: Props) {
-  const { t } = useTranslation(['welcome', 'updates'])
+  const { t } = useTranslation('welcome')
   const { callPhone, openMap } = useExternalApps()
   const query = useListBranchesQuery()
   return (
@@ -28,7 +29,7 @@ export function BranchesSheet({ onClose }: Props) {
         isEmpty={(branches) => branches.length === 0}
         empty={<EmptyState icon="map-marker-outline" message={t('branches.empty')} />}>
         {(branches) =>
-          branches.map(({ id, name, phone, address, hours }) => (
+          branches.map(({ id, name, phone, address, ...branch }) => (
             <View key={id}>
               <SectionHeader large title={name} />
               <ListRow
@@ -43,11 +44,7 @@ export function BranchesSheet({ onClose }: Props) {
                 title={address}
                 onPress={() => openMap(address)}
               />
-              <ListRow
-                icon="clock-outline"
-                titleVariant="body"
-                title={hours || t('updates:contact.noHours')}
-              />
+              <WeeklyHoursRow branch={branch} />
             </View>
           ))
         }

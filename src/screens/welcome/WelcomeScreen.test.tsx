@@ -5,6 +5,7 @@ import { HttpResponse } from 'msw'
 import qs from 'qs'
 
 import { preferencesChanged } from '../../redux/preferences'
+import { createBranchDetail, WEEKEND_HOURS } from '../../testing/factories/branches'
 import { createBranch } from '../../testing/factories/users'
 import { createFakePlatformServices } from '../../testing/fakePlatformServices'
 import { pressButton } from '../../testing/interactions'
@@ -90,7 +91,7 @@ test.each([
 
 test('lists the branches before sign-in', async () => {
   const { address, hours, phone } = createBranch()
-  mockResponse('GET /branches', [createBranch()])
+  mockResponse('GET /branches', [createBranchDetail()])
   await renderApp({ storeTokens: false })
 
   await pressButton('Find a branch')
@@ -100,8 +101,18 @@ test('lists the branches before sign-in', async () => {
   expect(screen.getByText(hours)).toBeOnTheScreen()
 })
 
+test("lists a branch's structured hours instead of its text", async () => {
+  mockResponse('GET /branches', [createBranchDetail({ weeklyHours: WEEKEND_HOURS })])
+  await renderApp({ storeTokens: false })
+
+  await pressButton('Find a branch')
+
+  expect(await screen.findByText('7:00 AM – 8:00 PM')).toBeOnTheScreen()
+  expect(screen.queryByText(createBranch().hours)).toBeNull()
+})
+
 test('loads the branches once the phone reconnects', async () => {
-  mockResponse('GET /branches', [createBranch()])
+  mockResponse('GET /branches', [createBranchDetail()])
   const app = await renderApp({ storeTokens: false })
   app.setOnline(false)
   await pressButton('Find a branch')

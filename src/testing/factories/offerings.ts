@@ -84,6 +84,7 @@ export function createOfferingRegistration(
     waitlistPosition: null,
     canResume: false,
     canAcceptOffer: false,
+    offeredSpotCount: null,
     ...overrides,
   }
 }

@@ -35,6 +35,8 @@ class OfferingRegistration(ResponseModel):
     waitlist_position: int | None
     can_resume: bool
     can_accept_offer: bool
+    # The size of a partial offer.
+    offered_spot_count: int | None
 
 
 class OfferingSummary(ResponseModel):

@@ -8,12 +8,12 @@ type Props = { hold: Hold }
 
 export function HoldNotice({ hold }: Props) {
   const { t } = useTranslation('wizard')
-  const countdown = useCountdown(hold)
+  const timeLeft = useCountdown(hold)
   return (
     <Notice
       tone="warning"
       icon="timer-outline"
-      message={t('hold.notice', { count: hold.spotCount, countdown })}
+      message={t('hold.notice', { count: hold.spotCount, timeLeft })}
     />
   )
 }

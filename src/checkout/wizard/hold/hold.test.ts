@@ -28,7 +28,18 @@ test("the countdown follows the server's clock, not the device's", async () => {
 
   await renderCheckout(checkout, 'Review')
 
-  expect(screen.getByText(/^12:\d\d$/)).toBeOnTheScreen()
+  expect(screen.getByText('12 min left')).toBeOnTheScreen()
+})
+
+test('the countdown shows seconds in the last minute', async () => {
+  const checkout = createCheckout({
+    serverTime: '2020-01-01T00:00:00Z',
+    holdExpiresAt: '2020-01-01T00:00:55Z',
+  })
+
+  await renderCheckout(checkout, 'Review')
+
+  expect(screen.getByText(/^\d\d sec left$/)).toBeOnTheScreen()
 })
 
 test('reports the expiry when the countdown ends', async () => {
@@ -53,7 +64,7 @@ test('renewing an expired hold keeps what was typed', async () => {
 
   await pressControl('Hold again and continue')
 
-  await screen.findByText('Spot held for')
+  await screen.findByText('Spot held')
   expect(screen.getByLabelText('Allergy 1')).toHaveDisplayValue('Bee stings')
 })
 

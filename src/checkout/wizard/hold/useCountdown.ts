@@ -1,9 +1,14 @@
+import { useTranslation } from 'react-i18next'
+
 import { useNow } from '../../../components'
 import type { Hold } from '../../useCheckoutQuery'
-import { formatCountdown } from '../../../offerings/scheduleText'
 
-/** Returns the time left on `hold`, such as "12:41", and renders again every second. */
+/** Returns "12 min left", rounded down, or the seconds in the last minute. Renders every second. */
 export function useCountdown(hold: Hold | null): string {
+  const { t } = useTranslation('wizard')
   const now = useNow(1000)
-  return formatCountdown(hold ? hold.expiresAt - now : 0)
+  const seconds = hold ? Math.max(0, Math.floor((hold.expiresAt - now) / 1000)) : 0
+  return seconds < 60
+    ? t('hold.secondsLeft', { seconds })
+    : t('hold.minutesLeft', { minutes: Math.floor(seconds / 60) })
 }
