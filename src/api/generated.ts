@@ -999,6 +999,21 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/closures/${encodeURIComponent(String(queryArg.id))}` }),
         providesTags: ['updates'],
       }),
+      getBranchHours: build.query<GetBranchHoursApiResponse, GetBranchHoursApiArg>({
+        query: (queryArg) => ({
+          url: `/branches/${encodeURIComponent(String(queryArg.id))}/hours`,
+        }),
+        providesTags: ['updates'],
+      }),
+      getBranchDay: build.query<GetBranchDayApiResponse, GetBranchDayApiArg>({
+        query: (queryArg) => ({
+          url: `/branches/${encodeURIComponent(String(queryArg.id))}/availability`,
+          params: {
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ['catalog'],
+      }),
       getBalance: build.query<GetBalanceApiResponse, GetBalanceApiArg>({
         query: () => ({ url: `/balance` }),
         providesTags: ['billing'],
@@ -1464,7 +1479,7 @@ export type RevokeTokenApiResponse = /** status 200 Successful Response */ unkno
 export type RevokeTokenApiArg = {
   revocationRequest: RevocationRequest
 }
-export type ListBranchesApiResponse = /** status 200 Successful Response */ BranchResponse[]
+export type ListBranchesApiResponse = /** status 200 Successful Response */ BranchDetail[]
 export type ListBranchesApiArg = void
 export type OpenLiveConnectionApiResponse = unknown
 export type OpenLiveConnectionApiArg = void
@@ -1977,6 +1992,15 @@ export type GetClosureApiResponse = /** status 200 Successful Response */ Closur
 export type GetClosureApiArg = {
   id: string
 }
+export type GetBranchHoursApiResponse = /** status 200 Successful Response */ BranchHours
+export type GetBranchHoursApiArg = {
+  id: string
+}
+export type GetBranchDayApiResponse = /** status 200 Successful Response */ BranchDay
+export type GetBranchDayApiArg = {
+  id: string
+  date: string
+}
 export type GetBalanceApiResponse = /** status 200 Successful Response */ BalanceResponse
 export type GetBalanceApiArg = void
 export type ListInvoicesApiResponse = /** status 200 Successful Response */ PageInvoiceSummary
@@ -2273,7 +2297,12 @@ export type RevocationRequest = {
   token: string
   token_type_hint?: string | null
 }
-export type BranchResponse = {
+export type WeeklyPeriodResponse = {
+  weekday: number
+  opensAt: string
+  closesAt: string
+}
+export type BranchDetail = {
   id: string
   name: string
   timezone: string
@@ -2281,6 +2310,7 @@ export type BranchResponse = {
   address: string
   phone: string
   hours: string
+  weeklyHours: WeeklyPeriodResponse[]
 }
 export type NotificationType =
   | 'booking_confirmed'
@@ -2365,6 +2395,15 @@ export type Feature =
   | 'tasks'
   | 'ticket_scanning'
 export type MembershipStatus = 'active' | 'on_hold' | 'expired'
+export type BranchResponse = {
+  id: string
+  name: string
+  timezone: string
+  currency: string
+  address: string
+  phone: string
+  hours: string
+}
 export type Relationship = 'self' | 'spouse' | 'child' | 'other'
 export type HouseholdMember = {
   id: string
@@ -2591,6 +2630,23 @@ export type ClosureResponse = {
   reason: string
   affectedSessions: AffectedSession[]
 }
+export type PeriodResponse = {
+  startsAt: string
+  endsAt: string
+}
+export type BranchClosure = {
+  startsAt: string
+  endsAt: string
+  id: string
+  spaceId: string | null
+  reason: string
+}
+export type BranchHours = {
+  branch: BranchDetail
+  openPeriods: PeriodResponse[]
+  knownUntil: string
+  closures: BranchClosure[]
+}
 export type PersonSummary = {
   id: string
   firstName: string
@@ -2625,6 +2681,7 @@ export type SyncResponse = {
   unreadCount: number | null
   latestUpdates: BranchUpdateResponse[] | null
   closures: ClosureResponse[] | null
+  openingHours: BranchHours | null
   safetyAlerts: SafetyAlerts | null
   staffCounts: StaffCountsResponse | null
 }
@@ -2635,6 +2692,7 @@ export type SyncPart =
   | 'unreadCount'
   | 'latestUpdates'
   | 'closures'
+  | 'openingHours'
   | 'safetyAlerts'
   | 'staffCounts'
 export type UserUpdate = {
@@ -3034,6 +3092,7 @@ export type OfferingRegistration = {
   waitlistPosition: number | null
   canResume: boolean
   canAcceptOffer: boolean
+  offeredSpotCount: number | null
 }
 export type ProgramGroupSummary = {
   id: string
@@ -3806,6 +3865,28 @@ export type RentalCreate = {
   expectedDueOnApprovalCents: number
   cardId?: string | null
 }
+export type TimelineSegment = {
+  startsAt: string
+  endsAt: string
+  isClosed: boolean
+  freeSectionCount: number
+  titles: string[]
+}
+export type SpaceTimeline = {
+  id: string
+  name: string
+  sectionCount: number
+  sectionUnit: SectionUnit
+  hourlyCents: number | null
+  segments: TimelineSegment[]
+}
+export type BranchDay = {
+  window: PeriodResponse | null
+  holidayName: string | null
+  closures: BranchClosure[]
+  spaces: SpaceTimeline[]
+  busyness: number[]
+}
 export type PageInvoiceSummary = {
   items: InvoiceSummary[]
   nextCursor: string | null
@@ -4447,6 +4528,8 @@ export const {
   useCreateRentalMutation,
   useListClosuresQuery,
   useGetClosureQuery,
+  useGetBranchHoursQuery,
+  useGetBranchDayQuery,
   useGetBalanceQuery,
   useListInvoicesQuery,
   useGetInvoiceQuery,

@@ -8,7 +8,12 @@ export type RejectedItem = UnavailableItem & { waitlistItem?: RegistrationCreate
 /** Screens that cover the tab bar. Any screen can open them. */
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined
-  Checkout: { registrationId: string; isNew?: boolean; acceptsOffer?: boolean; rejectedItems?: RejectedItem[] }
+  Checkout: {
+    registrationId: string
+    isNew?: boolean
+    acceptsOffer?: boolean
+    rejectedItems?: RejectedItem[]
+  }
   CheckoutStart: { kind: 'program' | 'event'; offeringId: string; groupId?: string }
   ClassDetail: { classId: string }
   WeeklyBookings: undefined

@@ -27,7 +27,7 @@ def is_overnight(period: WeeklyPeriod) -> bool:
 
 
 def set_weekly_hours(branch: Branch, periods: Collection[WeeklyPeriod]) -> None:
-    """Replace the branch's hours, including its free text. Raise InvalidInputError on a conflict."""
+    """Replace the hours of `branch`, including its free text, or raise InvalidInputError."""
     sorted_periods = sorted(periods, key=_get_minute_range)
     _validate_periods(sorted_periods)
     if sorted_periods or branch.weekly_hours:

@@ -27,7 +27,13 @@ type Props = {
   initialRejectedItems: RejectedItem[]
 }
 
-export function CheckoutSteps({ checkout, hold, isNew, acceptsOffer, initialRejectedItems }: Props) {
+export function CheckoutSteps({
+  checkout,
+  hold,
+  isNew,
+  acceptsOffer,
+  initialRejectedItems,
+}: Props) {
   const { steps, opensAt } = checkout
   const [requestedStep, setRequestedStep] = useState(isNew ? steps[1] : getResumeStep(checkout))
   const [rejectedItems, setRejectedItems] = useState(initialRejectedItems)

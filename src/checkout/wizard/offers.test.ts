@@ -9,7 +9,12 @@ import {
 import { createProgram } from '../../testing/factories/offerings'
 import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
-import { ELIGIBLE_CHILDREN, mockCheckout, pressControl, renderCheckout } from '../../testing/wizardScreens'
+import {
+  ELIGIBLE_CHILDREN,
+  mockCheckout,
+  pressControl,
+  renderCheckout,
+} from '../../testing/wizardScreens'
 
 const OFFER = {
   status: 'waitlisted',

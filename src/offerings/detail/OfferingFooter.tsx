@@ -31,9 +31,7 @@ export function OfferingFooter({ offering }: Props) {
     return (
       <ScreenFooter>
         <Button
-          label={
-            t(canPlan(offering) ? 'actions.editPlan' : `${kind}.resume`)
-          }
+          label={t(canPlan(offering) ? 'actions.editPlan' : `${kind}.resume`)}
           disabledReason={offlineReason}
           onPress={() => navigation.navigate('Checkout', { registrationId: id })}
         />

@@ -14,17 +14,24 @@ export function listBusyHours(
   window: PeriodResponse,
   timeZone: string,
 ): BusyHour[] {
-  return busyness
-    .map((percent, hour) => {
-      const clockTime = `${String(hour).padStart(2, '0')}:00`
-      return { hour, percent, startTime: Date.parse(combineDateAndTime(date, clockTime, timeZone)) }
-    })
-    // The hour that daylight saving skips has the start time of the next one.
-    .filter(({ startTime }, index, hours) => startTime !== hours.at(index + 1)?.startTime)
-    .filter(
-      ({ startTime }) =>
-        startTime + HOUR_MS > Date.parse(window.startsAt) && startTime < Date.parse(window.endsAt),
-    )
+  return (
+    busyness
+      .map((percent, hour) => {
+        const clockTime = `${String(hour).padStart(2, '0')}:00`
+        return {
+          hour,
+          percent,
+          startTime: Date.parse(combineDateAndTime(date, clockTime, timeZone)),
+        }
+      })
+      // The hour that daylight saving skips has the start time of the next one.
+      .filter(({ startTime }, index, hours) => startTime !== hours.at(index + 1)?.startTime)
+      .filter(
+        ({ startTime }) =>
+          startTime + HOUR_MS > Date.parse(window.startsAt) &&
+          startTime < Date.parse(window.endsAt),
+      )
+  )
 }
 
 export function getBusynessLevel(percent: number): 'quiet' | 'moderate' | 'busy' {

@@ -18,7 +18,9 @@ export function SpaceScreen({ route }: ScreenProps<'Space'>) {
   return (
     <Screen header={<Header title={query.currentData?.name ?? t('title')} leading="back" />}>
       <QueryView query={query} skeleton={<DetailSkeleton hasArtwork />}>
-        {(space) => <SpaceDetails key={space.id} space={space} initialDate={date} onRefresh={query.refetch} />}
+        {(space) => (
+          <SpaceDetails key={space.id} space={space} initialDate={date} onRefresh={query.refetch} />
+        )}
       </QueryView>
     </Screen>
   )

@@ -18,7 +18,11 @@ export function findSelectedSlots(slots: RentalSlot[], time: RentalTime | null):
  * Returns the run after a press on `slot`. A selected slot shortens it. Any other slot extends it
  * if every hour in between is free, and otherwise starts a new run.
  */
-export function toggleSlot(slots: RentalSlot[], selectedSlots: RentalSlot[], slot: RentalSlot): RentalSlot[] {
+export function toggleSlot(
+  slots: RentalSlot[],
+  selectedSlots: RentalSlot[],
+  slot: RentalSlot,
+): RentalSlot[] {
   const selectedIndex = selectedSlots.indexOf(slot)
   if (selectedIndex === 0) return selectedSlots.slice(1)
   if (selectedIndex > 0) return selectedSlots.slice(0, selectedIndex)

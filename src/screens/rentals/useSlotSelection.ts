@@ -45,7 +45,11 @@ function listFreeDates(days: RentalDay[] = []): CalendarDate[] {
 }
 
 /** The state behind SlotPicker. `time` becomes null when one of its slots is no longer free. */
-export function useSlotSelection(space: SpaceDetail, initialTime: RentalTime | null = null, initialDate?: CalendarDate) {
+export function useSlotSelection(
+  space: SpaceDetail,
+  initialTime: RentalTime | null = null,
+  initialDate?: CalendarDate,
+) {
   const { timezone } = space.branch
   const now = useNow(60_000)
   const today = getCalendarDate(now, timezone)

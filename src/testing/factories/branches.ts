@@ -57,7 +57,13 @@ export function createSegment(
   freeSectionCount: number,
   overrides: Partial<TimelineSegment> = {},
 ): TimelineSegment {
-  return { ...createPeriod(start, end), freeSectionCount, isClosed: false, titles: [], ...overrides }
+  return {
+    ...createPeriod(start, end),
+    freeSectionCount,
+    isClosed: false,
+    titles: [],
+    ...overrides,
+  }
 }
 
 /** A pool in which a class takes two lanes from 10:30 to 11:15 AM. */
