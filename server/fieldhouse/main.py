@@ -170,7 +170,7 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
 
     app = FastAPI(
         title="Fieldhouse",
-        version="1.1.0",
+        version="1.2.0",
         lifespan=manage_lifespan,
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
