@@ -9,7 +9,7 @@ test("signing in on the hosted page opens Home with the member's name", async ({
 }) => {
   await signIn(page, { email: family.head.email, password: family.password })
 
-  await expect(page.getByRole('heading', { name: 'Welcome back, Dana' })).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'Hi, Dana' })).toBeVisible()
 })
 
 test('the password field is in the browser and not in the app', async ({ page }) => {

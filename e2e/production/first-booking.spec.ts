@@ -99,7 +99,7 @@ test('the member signs in to the app', async () => {
   await app.goto('/')
   await signIn(app, MEMBER)
 
-  await expect(app.getByRole('heading', { name: 'Welcome back, Noor' })).toBeVisible()
+  await expect(app.getByRole('heading', { name: 'Hi, Noor' })).toBeVisible()
 })
 
 test('the member books the class', async () => {

@@ -258,6 +258,11 @@ export type NotificationOptions = {
   body?: string | null
   target?: string | null
 }
+export type WeeklyClassOptions = {
+  branch: BranchRecord
+  pastParticipant?: PersonRecord | null
+  pausedPerson?: PersonRecord | null
+}
 /**
  * Create Card
  */
@@ -1251,6 +1256,33 @@ export function createNotification(
         ...opts,
         method: 'POST',
         body: notificationOptions,
+      }),
+    ),
+  )
+}
+/**
+ * Create Weekly Class
+ */
+export function createWeeklyClass(
+  weeklyClassOptions: WeeklyClassOptions,
+  opts?: Oazapfts.RequestOpts,
+) {
+  return oazapfts.ok(
+    oazapfts.fetchJson<
+      | {
+          status: 200
+          data: OfferingRecord
+        }
+      | {
+          status: 422
+          data: HttpValidationError
+        }
+    >(
+      '/dev/weekly-classes',
+      oazapfts.json({
+        ...opts,
+        method: 'POST',
+        body: weeklyClassOptions,
       }),
     ),
   )

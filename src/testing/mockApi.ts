@@ -60,6 +60,8 @@ beforeEach(() => {
     overdueTaskCount: 0,
     unresolvedIncidentCount: 0,
   })
+  mockResponse('GET /sync/urgentUpdates', [])
+  mockResponse('GET /sync/usualClasses', [])
   mockResponse('GET /updates', createPage([]))
   mockResponse('GET /closures', [])
   mockResponse('GET /branches/:id/hours', createBranchHours())

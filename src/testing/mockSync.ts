@@ -11,6 +11,9 @@ const SOURCES: Record<SyncPart, { path: string; field?: string }> = {
   balance: { path: '/balance' },
   unreadCount: { path: '/notifications/unread-count', field: 'unreadCount' },
   latestUpdates: { path: '/updates?limit=3', field: 'items' },
+  // These two have no route of their own, so their paths exist only as mocks.
+  urgentUpdates: { path: '/sync/urgentUpdates' },
+  usualClasses: { path: '/sync/usualClasses' },
   closures: { path: '/closures' },
   openingHours: { path: '/branches/branch-riverside/hours' },
   safetyAlerts: { path: '/household/safety-alerts' },

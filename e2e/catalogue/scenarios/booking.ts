@@ -13,11 +13,6 @@ export const bookingScenarios: Scenario[] = [
     ],
   },
   {
-    name: 'weekly-bookings',
-    setUp: signInAsSample('householdHead', 'weekly-bookings'),
-    views: [{ name: 'list', route: 'WeeklyBookings', requestPath: /^\/weekly-bookings$/ }],
-  },
-  {
     name: 'class',
     async setUp(data) {
       const { branch, head } = await data.createFamily()

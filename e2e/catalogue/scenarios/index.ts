@@ -18,6 +18,7 @@ import { searchScenarios } from './search'
 import { staffScenarios } from './staff'
 import { timetableScenarios } from './timetable'
 import { waitlistScenarios } from './waitlists'
+import { weeklyBookingScenarios } from './weeklyBookings'
 
 export const scenarios: Scenario[] = [
   ...accountScenarios,
@@ -29,6 +30,7 @@ export const scenarios: Scenario[] = [
   ...checkoutScenarios,
   ...orderScenarios,
   ...waitlistScenarios,
+  ...weeklyBookingScenarios,
   ...timetableScenarios,
   ...lostResponseScenarios,
   ...householdScenarios,

@@ -15,6 +15,7 @@ from dev.e2e_routes import (
     staff,
     tokens,
     users,
+    weekly_classes,
 )
 
 router = APIRouter(prefix="/dev", generate_unique_id_function=lambda route: to_camel(route.name))
@@ -31,3 +32,4 @@ router.include_router(rentals.router)
 router.include_router(staff.router)
 router.include_router(tokens.router)
 router.include_router(users.router)
+router.include_router(weekly_classes.router)

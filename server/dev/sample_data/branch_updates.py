@@ -66,3 +66,11 @@ async def load_branch_updates(session: AsyncSession, center: SampleCenter) -> No
     for branch in center.branches:
         for age, title, body in UPDATES[branch.name]:
             await create_branch_update(session, branch, title=title, body=body, posted_at=now - age)
+    await create_branch_update(
+        session,
+        center.riverside,
+        title="Hot tub closed for repairs",
+        body="It reopens within two days.\n\nA pump is being replaced. The pools and sauna are open.",
+        posted_at=now - timedelta(days=1),
+        urgent_until=now + timedelta(days=2),
+    )

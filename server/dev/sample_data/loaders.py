@@ -19,6 +19,7 @@ from dev.sample_data.pricing import load_discounts
 from dev.sample_data.program_groups import load_program_groups
 from dev.sample_data.programs import load_programs
 from dev.sample_data.rentals import load_rentals
+from dev.sample_data.routines import load_routines
 from dev.sample_data.season import load_season_programs
 from dev.sample_data.spaces import load_spaces
 from dev.sample_data.staff_tasks import load_tasks
@@ -34,6 +35,7 @@ LOADERS: list[Callable[[AsyncSession, SampleCenter], Awaitable[None]]] = [
     load_memberships,
     load_spaces,
     load_classes,
+    load_routines,
     load_programs,
     load_program_groups,
     load_season_programs,

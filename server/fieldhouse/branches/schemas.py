@@ -30,6 +30,13 @@ class BranchDetail(BranchResponse):
     weekly_hours: list[WeeklyPeriodResponse]
 
 
+class UrgentUpdate(ResponseModel):
+    id: UUID
+    title: str
+    summary: str
+    urgent_until: datetime
+
+
 class BranchUpdateResponse(ResponseModel):
     id: UUID
     branch_id: UUID

@@ -8,7 +8,7 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.availability.responses import load_branch_hours
 from fieldhouse.availability.schemas import BranchHours
 from fieldhouse.billing.responses import load_balance_response
-from fieldhouse.branches.responses import load_update_page
+from fieldhouse.branches.responses import load_update_page, load_urgent_updates
 from fieldhouse.branches.schemas import BranchUpdateResponse
 from fieldhouse.closures.responses import load_upcoming_closures
 from fieldhouse.core.pagination import PageQuery
@@ -17,6 +17,7 @@ from fieldhouse.notifications.read_state import count_unread
 from fieldhouse.registrations.queries import Period, fetch_registration_page
 from fieldhouse.registrations.responses import build_registration_responses
 from fieldhouse.registrations.schemas.registrations import RegistrationResponse
+from fieldhouse.search.usual_classes import load_usual_classes
 from fieldhouse.staff_home.responses import load_staff_counts
 from fieldhouse.sync.schemas import SyncPart, SyncQuery, SyncResponse
 
@@ -64,6 +65,8 @@ PART_LOADERS: Mapping[SyncPart, PartLoader] = {
     SyncPart.BALANCE: load_balance_response,
     SyncPart.UNREAD_COUNT: _load_unread_count,
     SyncPart.LATEST_UPDATES: _load_latest_updates,
+    SyncPart.URGENT_UPDATES: load_urgent_updates,
+    SyncPart.USUAL_CLASSES: load_usual_classes,
     SyncPart.CLOSURES: load_upcoming_closures,
     SyncPart.OPENING_HOURS: _load_opening_hours,
     SyncPart.SAFETY_ALERTS: load_safety_alerts,

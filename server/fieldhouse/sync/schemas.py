@@ -6,11 +6,12 @@ from pydantic import Field, StringConstraints
 from fieldhouse.auth.schemas import UserResponse
 from fieldhouse.availability.schemas import BranchHours
 from fieldhouse.billing.schemas.invoices import BalanceResponse
-from fieldhouse.branches.schemas import BranchUpdateResponse
+from fieldhouse.branches.schemas import BranchUpdateResponse, UrgentUpdate
 from fieldhouse.closures.schemas import ClosureResponse
 from fieldhouse.core.schemas import RequestModel, ResponseModel, Text
 from fieldhouse.incidents.schemas import SafetyAlerts
 from fieldhouse.registrations.schemas.registrations import RegistrationResponse
+from fieldhouse.search.schemas.classes import UsualClass
 from fieldhouse.staff_home.schemas import StaffCountsResponse
 
 MAX_PART_COUNT = 50
@@ -26,6 +27,8 @@ class SyncPart(StrEnum):
     BALANCE = "balance"
     UNREAD_COUNT = "unreadCount"
     LATEST_UPDATES = "latestUpdates"
+    URGENT_UPDATES = "urgentUpdates"
+    USUAL_CLASSES = "usualClasses"
     CLOSURES = "closures"
     OPENING_HOURS = "openingHours"
     SAFETY_ALERTS = "safetyAlerts"
@@ -49,6 +52,8 @@ class SyncResponse(ResponseModel):
     balance: BalanceResponse | None = None
     unread_count: int | None = None
     latest_updates: list[BranchUpdateResponse] | None = None
+    urgent_updates: list[UrgentUpdate] | None = None
+    usual_classes: list[UsualClass] | None = None
     closures: list[ClosureResponse] | None = None
     opening_hours: BranchHours | None = None
     safety_alerts: SafetyAlerts | None = None

@@ -18,6 +18,8 @@ export const PARTS: Record<SyncPart, PartOptions> = {
   balance: { tags: ['billing'], isStored: false },
   unreadCount: { tags: ['notifications'], isStored: true },
   latestUpdates: { tags: ['updates'], isStored: true },
+  urgentUpdates: { tags: ['updates'], isStored: true },
+  usualClasses: { tags: ['registrations'], isStored: false },
   closures: { tags: ['updates'], isStored: true },
   openingHours: { tags: ['me', 'updates'], isStored: true },
   safetyAlerts: { tags: ['family', 'registrations', 'notifications'], isStored: false },

@@ -8,8 +8,9 @@ import {
   createScheduleItem,
 } from '../../testing/factories/registrations'
 import { createBranchUpdate } from '../../testing/factories/updates'
-import { createMe } from '../../testing/factories/users'
+import { createMe, createPerson } from '../../testing/factories/users'
 import { mockPendingResponse, mockResponse, mockRoute } from '../../testing/mockApi'
+import { mockCurrentTime } from '../../testing/mockCurrentTime'
 import { mockSchedule } from '../../testing/mockSchedule'
 import { renderApp } from '../../testing/renderApp'
 import { renderWithProviders } from '../../testing/renderWithProviders'
@@ -23,6 +24,43 @@ test('shows the next three schedule items', async () => {
   await renderWithProviders(<HomeScreen />)
 
   expect(await screen.findAllByText(/^Yoga/)).toHaveLength(3)
+})
+
+describe('a class with a booking for each of two people', () => {
+  const dana = { ...createPerson(), quantity: 1 }
+  const ava = {
+    ...createPerson({ id: 'person-ava', firstName: 'Ava', colorIndex: 2 }),
+    quantity: 1,
+  }
+
+  beforeEach(async () => {
+    mockSchedule([
+      createScheduleItem({ participants: [ava], status: 'waitlisted', waitlistPosition: 2 }),
+      createScheduleItem({ participants: [dana], registrationId: 'registration-2' }),
+    ])
+    await renderWithProviders(<HomeScreen />, { me: createMe({ householdMembers: [dana, ava] }) })
+  })
+
+  test('is one row that names them in household order', async () => {
+    expect(await screen.findByText(/Studio B/)).toHaveTextContent(/Dana, Ava$/)
+  })
+
+  test('names the one who is waiting', async () => {
+    expect(await screen.findByText('Ava: Waitlisted #2')).toBeOnTheScreen()
+  })
+})
+
+test.each([
+  ['2027-01-09T22:00:00Z', 'Today9'],
+  ['2027-01-15T22:00:00Z', 'Fri15'],
+  ['2027-01-16T22:00:00Z', 'Jan16'],
+])('on Saturday, January 9, the badge of %s reads %s', async (startsAt, expected) => {
+  mockCurrentTime('2027-01-09T15:00:00Z')
+  mockSchedule([createScheduleItem({ startsAt, endsAt: startsAt })])
+
+  await renderWithProviders(<HomeScreen />)
+
+  expect(await screen.findByRole('img', { name: /day, Jan/ })).toHaveTextContent(expected)
 })
 
 test('leaves out an item that has ended', async () => {

@@ -13,6 +13,7 @@ import { useAppDispatch } from '../../redux/hooks'
 import { useSyncedPart } from '../../redux/offline/useSyncedPart'
 import { radii, spacing, useStyles, type Theme } from '../../theme'
 import { ActionNotices } from './ActionNotices'
+import { BookAgain } from './BookAgain'
 import { ClosureNotice } from './ClosureNotice'
 import { FloatingCards } from './FloatingCards'
 import { HeroBackground } from './HeroBackground'
@@ -21,6 +22,7 @@ import { StaffSection } from './StaffSection'
 import { TileRow } from './TileRow'
 import { memberTiles } from './tiles'
 import { UpNext } from './UpNext'
+import { UrgentUpdateNotices } from './UrgentUpdateNotices'
 
 export function HomeScreen() {
   const { t } = useTranslation('home')
@@ -65,7 +67,7 @@ export function HomeScreen() {
         />
       }>
       <Text role="heading" variant="headline" color="onHeader" style={styles.greeting}>
-        {t(hasStaffTools ? 'staffGreeting' : 'greeting', { name: firstName })}
+        {t('greeting', { name: firstName })}
       </Text>
       <OpeningStatusLink />
       <FloatingCards balance={balance.data} registrations={registrations.data ?? []} />
@@ -79,11 +81,13 @@ export function HomeScreen() {
           {closures.data?.map((closure) => (
             <ClosureNotice key={closure.id} closure={closure} />
           ))}
+          <UrgentUpdateNotices />
           <ActionNotices registrations={registrations.data ?? []} />
           {hasStaffTools && <StaffSection style={styles.staffSection} />}
           <TileRow tiles={memberTiles} title={hasStaffTools ? t('forYou') : undefined} />
         </View>
         <UpNext schedule={schedule} emptyTitle={hasStaffTools ? t('noOwnBookings') : undefined} />
+        <BookAgain />
         <LatestUpdates query={updates} />
       </View>
     </Screen>

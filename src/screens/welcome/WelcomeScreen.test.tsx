@@ -34,14 +34,14 @@ test('signing in opens Home with the name of the member', async () => {
 
   await signInWithRedirect({ code: 'code-1' })
 
-  expect(await screen.findByText(/Welcome back,\sDana/)).toBeOnTheScreen()
+  expect(await screen.findByText('Hi, Dana')).toBeOnTheScreen()
 })
 
 test('the code is exchanged with the verifier of the S256 challenge', async () => {
   const tokenRequests = mockResponse('POST /auth/token', TOKEN_RESPONSE)
 
   const openAuthSession = await signInWithRedirect({ code: 'code-1' })
-  await screen.findByText(/Welcome back/)
+  await screen.findByText('Hi, Dana')
 
   const verifier = String(qs.parse(String(tokenRequests[0].body)).code_verifier)
   expect(parseQuery(openAuthSession.mock.calls[0][0])).toMatchObject({

@@ -60,6 +60,20 @@ class ClassSession(ResponseModel):
     weekly_bookings: list[WeeklyBookingSummary]
 
 
+class UsualClass(ResponseModel):
+    """The fields of ClassSession that a booking needs."""
+
+    id: UUID
+    title: str
+    branch: BranchSummary
+    starts_at: datetime
+    spots_left: int
+    is_past_cancel_deadline: bool
+    can_book_weekly: bool
+    # The people who were booked for its earlier dates.
+    person_ids: list[UUID]
+
+
 class ClassFilterOptions(ResponseModel):
     categories: list[Category]
     instructors: list[str]
