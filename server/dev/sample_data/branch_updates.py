@@ -70,7 +70,7 @@ async def load_branch_updates(session: AsyncSession, center: SampleCenter) -> No
         session,
         center.riverside,
         title="Hot tub closed for repairs",
-        body="It reopens within two days.\n\nA pump is being replaced. The pools and sauna are open.",
+        body="It reopens within two days.\n\nA pump is being replaced. The pools stay open.",
         posted_at=now - timedelta(days=1),
         urgent_until=now + timedelta(days=2),
     )
