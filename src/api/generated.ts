@@ -2613,6 +2613,22 @@ export type BranchUpdateResponse = {
   body: string
   postedAt: string
 }
+export type UrgentUpdate = {
+  id: string
+  title: string
+  summary: string
+  urgentUntil: string
+}
+export type UsualClass = {
+  id: string
+  title: string
+  branch: BranchSummary
+  startsAt: string
+  spotsLeft: number
+  isPastCancelDeadline: boolean
+  canBookWeekly: boolean
+  personIds: string[]
+}
 export type AffectedSession = {
   registrationId: string
   title: string
@@ -2680,6 +2696,8 @@ export type SyncResponse = {
   balance: BalanceResponse | null
   unreadCount: number | null
   latestUpdates: BranchUpdateResponse[] | null
+  urgentUpdates: UrgentUpdate[] | null
+  usualClasses: UsualClass[] | null
   closures: ClosureResponse[] | null
   openingHours: BranchHours | null
   safetyAlerts: SafetyAlerts | null
@@ -2691,6 +2709,8 @@ export type SyncPart =
   | 'balance'
   | 'unreadCount'
   | 'latestUpdates'
+  | 'urgentUpdates'
+  | 'usualClasses'
   | 'closures'
   | 'openingHours'
   | 'safetyAlerts'

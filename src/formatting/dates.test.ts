@@ -10,6 +10,8 @@ import {
   formatTimeAgo,
   formatPeriod,
   formatTimeRange,
+  formatUnambiguousMonth,
+  getRollingWeekStart,
   getWeekStart,
 } from './dates'
 
@@ -85,4 +87,23 @@ test.each([
   ['2027-01-12T00:00:00Z', '2027-01-12T14:00:00Z', 'Mon, Jan 11, 6:00 PM – Jan 12, 8:00 AM'],
 ])('the period from %s to %s reads "%s"', (start, end, expected) => {
   expect(formatPeriod(start, end, CHICAGO)).toBe(expected)
+})
+
+test.each([
+  ['2027-01-09', '2027-01-09'],
+  ['2027-01-15', '2027-01-09'],
+  ['2027-01-16', '2027-01-16'],
+  ['2027-01-01', '2026-12-26'],
+])('in weeks that start on a Saturday, %s belongs to that of %s', (date, expected) => {
+  expect(getRollingWeekStart(date, '2027-01-09')).toBe(expected)
+})
+
+test.each([
+  ['en', '2027-03-13T18:00:00Z', 'Mar'],
+  ['es', '2027-03-13T18:00:00Z', 'marzo'],
+  ['es', '2027-04-13T18:00:00Z', 'Abr'],
+])('in %s, the month of %s cannot be read as a weekday', async (language, instant, expected) => {
+  await i18n.changeLanguage(language)
+
+  expect(formatUnambiguousMonth(instant, 'UTC')).toBe(expected)
 })

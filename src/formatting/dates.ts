@@ -189,6 +189,13 @@ export function formatTimeAgo(instant: Instant, now: Instant = Date.now()): stri
   return i18n.t('dates.daysAgo', { count: Math.floor(hours / 24) })
 }
 
+/** The month's abbreviation, or its name where that also abbreviates a weekday: "mar" in Spanish. */
+export function formatUnambiguousMonth(instant: Instant, timeZone: string): string {
+  const localTime = moment.tz(instant, timeZone)
+  const isAmbiguous = moment.weekdaysShort().includes(localTime.format('MMM'))
+  return isAmbiguous ? localTime.format('MMMM') : formatDate(instant, timeZone, 'monthShort')
+}
+
 /** Precedes `timeText` with its weekday where a DateBadge shows the month instead. */
 export function prefixDistantWeekday(timeText: string, instant: Instant, timeZone: string): string {
   if (isWithinComingWeek(instant, timeZone)) return timeText

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import {
   formatDate,
+  formatUnambiguousMonth,
   getCalendarDate,
   getToday,
   isWithinComingWeek,
@@ -16,8 +17,13 @@ type Props = { instant: Instant; timeZone: string }
 export function DateBadge({ instant, timeZone }: Props) {
   const { t } = useTranslation('common')
   const styles = useStyles(createStyles)
-  const isToday = getCalendarDate(instant, timeZone) === getToday(timeZone)
-  const captionStyle = isWithinComingWeek(instant, timeZone) ? 'weekday' : 'monthShort'
+
+  function getCaption(): string {
+    if (!isWithinComingWeek(instant, timeZone)) return formatUnambiguousMonth(instant, timeZone)
+    const isToday = getCalendarDate(instant, timeZone) === getToday(timeZone)
+    return isToday ? t('dates.today') : formatDate(instant, timeZone, 'weekday')
+  }
+
   return (
     <View
       accessible
@@ -29,7 +35,7 @@ export function DateBadge({ instant, timeZone }: Props) {
         color="textSecondary"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
         style={styles.caption}>
-        {isToday ? t('dates.today') : formatDate(instant, timeZone, captionStyle)}
+        {getCaption()}
       </Text>
       <Text variant="subtitle" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
         {formatDate(instant, timeZone, 'day')}

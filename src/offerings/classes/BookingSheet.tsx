@@ -25,6 +25,7 @@ import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { describeBookingResult } from './describeBookingResult'
 import { describeClassDate } from './describeClassDate'
 import { useStartWeeklyBookings } from './useStartWeeklyBookings'
+import { WeeklyRules } from './WeeklyRules'
 
 type Props = {
   classSession: Pick<
@@ -148,12 +149,13 @@ export function BookingSheet({ classSession, initialPersonIds, onClose }: Props)
                 label={t('weekly.book', {
                   weekday: formatWeekdayName(classSession.startsAt, classSession.branch.timezone),
                 })}
-                description={t(isWeekly ? 'weekly.rules' : 'weekly.summary')}
+                description={t('weekly.summary')}
                 value={isWeekly}
                 disabled={write.isLocked}
                 onChange={setIsWeekly}
               />
             )}
+            {canRepeat && isWeekly && <WeeklyRules />}
           </FormLock>
         )}
       </QueryView>

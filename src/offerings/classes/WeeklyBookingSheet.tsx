@@ -1,6 +1,5 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
 import {
   useListEligibilityQuery,
@@ -15,15 +14,14 @@ import {
   ListSkeleton,
   MemberPicker,
   QueryView,
-  Text,
   WriteNotice,
   useOfflineReason,
 } from '../../components'
 import { formatWeekdayName } from '../../formatting'
-import { spacing } from '../../theme'
 import { createMemberOption } from '../memberOptions'
 import { describeClassDate } from './describeClassDate'
 import { useStartWeeklyBookings } from './useStartWeeklyBookings'
+import { WeeklyRules } from './WeeklyRules'
 
 type Props = { classSession: ClassSession; onClose: () => void }
 
@@ -89,13 +87,7 @@ export function WeeklyBookingSheet({ classSession, onClose }: Props) {
           </FormLock>
         )}
       </QueryView>
-      <Text variant="bodySmall" color="textSecondary" style={styles.rules}>
-        {t('weekly.rules')}
-      </Text>
+      <WeeklyRules />
     </BottomSheet>
   )
 }
-
-const styles = StyleSheet.create({
-  rules: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
-})

@@ -46,7 +46,7 @@ describe('a class with a booking for each of two people', () => {
   })
 
   test('names the one who is waiting', async () => {
-    expect(await screen.findByText('Ava: Waitlisted #2')).toBeOnTheScreen()
+    expect(await screen.findByText('Ava: waitlisted #2')).toBeOnTheScreen()
   })
 })
 

@@ -59,7 +59,7 @@ test('an item outside the home branch names its branch', async () => {
 
   await renderSchedule(createScheduleItem({ branch }))
 
-  expect(await screen.findByText('12:00 – 12:45 PM · Studio B · Northgate')).toBeOnTheScreen()
+  expect(await screen.findByText('Tue 12:00 – 12:45 PM · Studio B · Northgate')).toBeOnTheScreen()
 })
 
 test('a schedule whose items have all ended links to browsing', async () => {

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
 import { useListWeeklyBookingsQuery } from '../../api/generated'
-import { EmptyState, Header, ListSkeleton, QueryList, Screen, Text } from '../../components'
+import { EmptyState, Header, ListSkeleton, QueryList, Screen } from '../../components'
 import { useOpenTab } from '../../navigation/useOpenTab'
-import { spacing } from '../../theme'
+import { WeeklyRules } from '../../offerings/classes/WeeklyRules'
 import { WeeklyBookingSection } from './WeeklyBookingSection'
 
 export function WeeklyBookingsScreen() {
@@ -29,18 +28,8 @@ export function WeeklyBookingsScreen() {
             }}
           />
         }
-        footer={
-          Boolean(query.currentData?.length) && (
-            <Text variant="bodySmall" color="textSecondary" style={styles.rules}>
-              {t('weekly.rules')}
-            </Text>
-          )
-        }
+        footer={Boolean(query.currentData?.length) && <WeeklyRules />}
       />
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  rules: { padding: spacing.gutter },
-})
