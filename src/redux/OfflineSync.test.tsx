@@ -4,6 +4,7 @@ import { Provider } from 'react-redux'
 import { api } from '../api/generated'
 import { useRegistration } from '../api/storedQueries'
 import { emitAppState } from '../testing/emitAppState'
+import { createBalance, createInvoice } from '../testing/factories/billing'
 import { createConfirmedCheckout } from '../testing/factories/checkout'
 import { createPage } from '../testing/factories/pages'
 import {
@@ -16,6 +17,7 @@ import { mockPendingResponse, mockResponse, mockRoute, setApiReachable } from '.
 import { mockSchedule } from '../testing/mockSchedule'
 import { renderApp, restartApp } from '../testing/renderApp'
 import { startRuntime, stopRuntime, type TestRuntime } from '../testing/runtime'
+import { sendWrite } from '../writes/sendWrite'
 
 async function renderAppWithBooking() {
   mockSchedule([createScheduleItem({ title: 'Power Cycle' })])
@@ -168,4 +170,17 @@ test('an outage that the device did not report ends when the server answers agai
   setApiReachable(true)
 
   await waitFor(() => expect(screen.queryByText(/offline/i)).not.toBeOnTheScreen())
+})
+
+test('a checkout that ends after its wizard has closed refreshes the balance', async () => {
+  mockResponse('POST /registrations/:id/checkout', { checkout: createConfirmedCheckout() })
+  const { store } = await renderAppWithBooking()
+  mockResponse('GET /balance', createBalance([createInvoice()]))
+  const write = { key: 'key-1', formId: 'form-1', subject: 'Camp' }
+
+  await act(() =>
+    store.dispatch(sendWrite({ ...write, endpointName: 'completeCheckout' }, { id: 'order-1' })),
+  )
+
+  await waitFor(() => expect(store.getState().offline.entries.balance?.value.balanceCents).toBe(4500))
 })

@@ -4,7 +4,7 @@ import { HttpResponse } from 'msw'
 import type { CheckoutState, ProgramDetail } from '../api/generated'
 import { createCard } from './factories/billing'
 import { createEligibility } from './factories/classes'
-import { createPersonDetail } from './factories/family'
+import { createCaregivers } from './factories/family'
 import { createProgram } from './factories/offerings'
 import { mockResponse, mockRoute } from './mockApi'
 import { renderApp } from './renderApp'
@@ -44,7 +44,7 @@ export async function renderCheckout(
   mockResponse('GET /offerings/:id/eligibility', ELIGIBLE_CHILDREN)
   mockResponse('GET /offerings/:id/quote', { totalCents: checkout.totalCents })
   mockResponse('GET /cards', [createCard()])
-  mockResponse('GET /persons/:id', createPersonDetail())
+  mockResponse('GET /persons/:id/caregivers', createCaregivers())
   const app = await renderApp({ target: 'registrations/registration-1/checkout' })
   await screen.findByText(expectedHeading)
   return app

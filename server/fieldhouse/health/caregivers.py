@@ -40,6 +40,8 @@ class Caregivers:
     is_minor: bool
     guardians: list[Guardian]
     contacts: list[ContactLink]
+    # The links that the do-not-release list excludes from `contacts`.
+    restricted_contacts: list[ContactLink]
     # Those of `contacts` that are not `guardians`.
     other_contacts: list[ContactLink]
     # Guardians come first.
@@ -106,6 +108,7 @@ def _build_caregivers(
         is_minor=is_minor,
         guardians=guardians,
         contacts=contacts,
+        restricted_contacts=[link for link in links if link not in contacts],
         other_contacts=other_contacts,
         pickup_adults=pickup_adults + _list_pickup_adults(other_contacts),
         restrictions=restrictions,

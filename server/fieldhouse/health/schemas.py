@@ -128,6 +128,15 @@ class PickupAdultResponse(ResponseModel):
     relationship: str | None
 
 
+class CaregiversResponse(ResponseModel):
+    is_minor: bool
+    is_phone_missing: bool
+    contacts: list[ContactSummary]
+    # Those whom the do-not-release list names.
+    restricted_contacts: list[ContactSummary]
+    pickup_adults: list[PickupAdultResponse]
+
+
 class PickupRestrictionInput(RequestModel):
     # An adult of the household. Without it, `name` is required.
     adult_person_id: UUID | None = None

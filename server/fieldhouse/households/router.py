@@ -1,6 +1,8 @@
 from fastapi import APIRouter, Depends
 from sqlalchemy import select
 
+from fieldhouse.health.caregivers import get_caregivers
+from fieldhouse.health.schemas import CaregiversResponse
 from fieldhouse.attendance.sheet_updates import publish_own_sheet_changes
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import (
@@ -75,6 +77,15 @@ async def get_person(
     person_id: ManagedPersonId, principal: CurrentPrincipal, session: DatabaseSession
 ) -> PersonDetailResponse:
     return await build_person_detail_response(session, principal, person_id)
+
+
+@router.get("/persons/{person_id}/caregivers")
+async def get_person_caregivers(
+    person_id: ManagedPersonId, session: DatabaseSession
+) -> CaregiversResponse:
+    """The part of a person's details that the wizard's health step shows."""
+    caregivers = await get_caregivers(session, [await session.get_one(Person, person_id)])
+    return CaregiversResponse.model_validate(caregivers[person_id])
 
 
 @router.put(

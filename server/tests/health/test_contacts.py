@@ -1,5 +1,6 @@
 import pytest
 
+from dev.factories.health import create_pickup_restriction
 from dev.factories.health import create_contact
 from dev.factories.households import create_child
 from tests.support.errors import get_error
@@ -216,3 +217,14 @@ async def test_household_adults_and_siblings_contacts_can_be_chosen(client, sess
     person = (await client.get(f"/persons/{ava.id}")).json()
 
     assert [adult["name"] for adult in person["knownAdults"]] == ["Dana Whitfield", "June Okafor"]
+
+
+async def test_caregivers_list_a_restricted_contact_separately(client, session, ava):
+    await create_contact(session, ava, name="June Okafor")
+    await create_contact(session, ava, name="Victor Castillo")
+    await create_pickup_restriction(session, ava, name="Victor Castillo")
+
+    body = (await client.get(f"/persons/{ava.id}/caregivers")).json()
+
+    assert [contact["name"] for contact in body["contacts"]] == ["June Okafor"]
+    assert [contact["name"] for contact in body["restrictedContacts"]] == ["Victor Castillo"]

@@ -1,4 +1,5 @@
 import type {
+  CaregiversResponse,
   ContactResponse,
   ContactSummary,
   HealthRecordResponse,
@@ -108,6 +109,17 @@ export function createImmunization(
     date: '2022-05-09',
     fileUrl: null,
     fileMediaType: null,
+    ...overrides,
+  }
+}
+
+export function createCaregivers(overrides: Partial<CaregiversResponse> = {}): CaregiversResponse {
+  return {
+    isMinor: true,
+    isPhoneMissing: false,
+    contacts: [],
+    restrictedContacts: [],
+    pickupAdults: [],
     ...overrides,
   }
 }

@@ -18,7 +18,7 @@ export function ParticipantHealth({ participant, isEditing, onEdit }: Props) {
         <AllergyFields name={id} />
         <MedicationFields name={id} />
         <ConditionsField name={id} />
-        <ParticipantContacts personId={id} />
+        <ParticipantContacts personId={id} firstName={firstName} />
       </ParticipantSection>
     )
   }
@@ -35,7 +35,7 @@ export function ParticipantHealth({ participant, isEditing, onEdit }: Props) {
         />
       }>
       {health && <HealthSummary record={health} />}
-      <ParticipantContacts personId={id} />
+      <ParticipantContacts personId={id} firstName={firstName} />
     </ParticipantSection>
   )
 }
