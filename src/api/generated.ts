@@ -185,6 +185,12 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['family', 'me', 'catalog'],
       }),
+      getPersonCaregivers: build.query<GetPersonCaregiversApiResponse, GetPersonCaregiversApiArg>({
+        query: (queryArg) => ({
+          url: `/persons/${encodeURIComponent(String(queryArg.personId))}/caregivers`,
+        }),
+        providesTags: ['family'],
+      }),
       updatePersonPermissions: build.mutation<
         UpdatePersonPermissionsApiResponse,
         UpdatePersonPermissionsApiArg
@@ -1548,6 +1554,11 @@ export type RemovePersonApiArg = {
   personId: string
   'Idempotency-Key'?: string | null
 }
+export type GetPersonCaregiversApiResponse =
+  /** status 200 Successful Response */ CaregiversResponse
+export type GetPersonCaregiversApiArg = {
+  personId: string
+}
 export type UpdatePersonPermissionsApiResponse = unknown
 export type UpdatePersonPermissionsApiArg = {
   personId: string
@@ -2873,6 +2884,22 @@ export type PersonUpdate = {
   relationship: Relationship
   gender?: string | null
 }
+export type ContactSummary = {
+  id: string
+  personId: string
+  name: string
+  phone: string
+  relationship: string
+  isEmergency: boolean
+  isPickup: boolean
+}
+export type CaregiversResponse = {
+  isMinor: boolean
+  isPhoneMissing: boolean
+  contacts: ContactSummary[]
+  restrictedContacts: ContactSummary[]
+  pickupAdults: PickupAdultResponse[]
+}
 export type PermissionsInput = {
   version?: number | null
   canBookForDependents: boolean
@@ -3012,15 +3039,6 @@ export type HealthRecordUpdate = {
   allergies?: string[] | null
   medications?: MedicationInput[] | null
   conditions?: string | null
-}
-export type ContactSummary = {
-  id: string
-  personId: string
-  name: string
-  phone: string
-  relationship: string
-  isEmergency: boolean
-  isPickup: boolean
 }
 export type ContactRightsInput = {
   personId: string
@@ -4467,6 +4485,7 @@ export const {
   useGetPersonQuery,
   useUpdatePersonMutation,
   useRemovePersonMutation,
+  useGetPersonCaregiversQuery,
   useUpdatePersonPermissionsMutation,
   useUpdatePersonPhotoMutation,
   useDeletePersonPhotoMutation,

@@ -182,5 +182,7 @@ test('a checkout that ends after its wizard has closed refreshes the balance', a
     store.dispatch(sendWrite({ ...write, endpointName: 'completeCheckout' }, { id: 'order-1' })),
   )
 
-  await waitFor(() => expect(store.getState().offline.entries.balance?.value.balanceCents).toBe(4500))
+  await waitFor(() =>
+    expect(store.getState().offline.entries.balance?.value.balanceCents).toBe(4500),
+  )
 })

@@ -20,7 +20,11 @@ appliedLookupListener.startListening({
   effect: ({ payload: { key, progress } }, { dispatch, getState }) => {
     const { encrypted, writeProgress } = getState()
     const write = encrypted.pendingWrites.find((item) => item.key === key)
-    if (progress.status === 'applied' && write && !writeProgress.openFormIds.includes(write.formId)) {
+    if (
+      progress.status === 'applied' &&
+      write &&
+      !writeProgress.openFormIds.includes(write.formId)
+    ) {
       dispatch(api.util.invalidateTags([...addTagTypes]))
     }
   },

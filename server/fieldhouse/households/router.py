@@ -1,8 +1,6 @@
 from fastapi import APIRouter, Depends
 from sqlalchemy import select
 
-from fieldhouse.health.caregivers import get_caregivers
-from fieldhouse.health.schemas import CaregiversResponse
 from fieldhouse.attendance.sheet_updates import publish_own_sheet_changes
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import (
@@ -16,6 +14,8 @@ from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _
 from fieldhouse.core.versioning import lock_for_edit
+from fieldhouse.health.caregivers import get_caregivers
+from fieldhouse.health.schemas import CaregiversResponse
 from fieldhouse.households import members
 from fieldhouse.households.members import PersonDetails
 from fieldhouse.households.models import Person

@@ -1,7 +1,6 @@
 import pytest
 
-from dev.factories.health import create_pickup_restriction
-from dev.factories.health import create_contact
+from dev.factories.health import create_contact, create_pickup_restriction
 from dev.factories.households import create_child
 from tests.support.errors import get_error
 

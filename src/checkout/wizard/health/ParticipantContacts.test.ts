@@ -2,7 +2,11 @@ import { act, screen } from '@testing-library/react-native'
 
 import { api } from '../../../api/generated'
 import { createCheckout } from '../../../testing/factories/checkout'
-import { createCaregivers, createContact, createPersonDetail } from '../../../testing/factories/family'
+import {
+  createCaregivers,
+  createContact,
+  createPersonDetail,
+} from '../../../testing/factories/family'
 import { fillField, pressButton } from '../../../testing/interactions'
 import { mockResponse } from '../../../testing/mockApi'
 import { renderCheckout } from '../../../testing/wizardScreens'

@@ -40,7 +40,11 @@ export function ParticipantContacts({ personId, firstName }: Props) {
             flush
             chevron
             title={contact.name}
-            subtitle={caregivers.restrictedContacts.includes(contact) ? t('restrictions.title') : describeContact(contact)}
+            subtitle={
+              caregivers.restrictedContacts.includes(contact)
+                ? t('restrictions.title')
+                : describeContact(contact)
+            }
             onPress={() => openForm(contact.id)}
           />
         ))}
