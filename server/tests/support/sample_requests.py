@@ -178,6 +178,7 @@ SAMPLE_REQUESTS = {operation_id: {} for operation_id in OPERATIONS} | {
     "registerDevice": {"json": {"token": "device-token"}},
     "uploadFile": {"multipart": {"file": "photo.jpg"}},
     "getHealthRecord": {"path": _CHILD},
+    "getPersonCaregivers": {"path": _CHILD},
     "requestDeletion": {"header": _KEY},
     "withdrawDeletionRequest": {"header": _KEY},
     "updateHealthRecord": {"header": _KEY, "path": _CHILD, "json": _HEALTH},
