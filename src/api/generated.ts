@@ -2367,6 +2367,7 @@ export type NotificationType =
   | 'account_changed'
   | 'calendar_link_ended'
   | 'assignment_changed'
+  | 'weekly_booking_ending'
   | 'weekly_booking_missed'
   | 'weekly_booking_paused'
 export type NotificationResponse = {

@@ -55,6 +55,7 @@ class NotificationType(StrEnum):
     ACCOUNT_CHANGED = "account_changed"
     CALENDAR_LINK_ENDED = "calendar_link_ended"
     ASSIGNMENT_CHANGED = "assignment_changed"
+    WEEKLY_BOOKING_ENDING = "weekly_booking_ending"
     WEEKLY_BOOKING_MISSED = "weekly_booking_missed"
     WEEKLY_BOOKING_PAUSED = "weekly_booking_paused"
 
@@ -103,6 +104,7 @@ CATEGORY_BY_TYPE = {
     NotificationType.ACCOUNT_CHANGED: NotificationCategory.ACCOUNT,
     NotificationType.CALENDAR_LINK_ENDED: NotificationCategory.ACCOUNT,
     NotificationType.ASSIGNMENT_CHANGED: NotificationCategory.BOOKINGS,
+    NotificationType.WEEKLY_BOOKING_ENDING: NotificationCategory.BOOKINGS,
     NotificationType.WEEKLY_BOOKING_MISSED: NotificationCategory.BOOKINGS,
     NotificationType.WEEKLY_BOOKING_PAUSED: NotificationCategory.BOOKINGS,
 }
@@ -164,6 +166,7 @@ MAILED_TYPES = PAYMENT_TYPES | {
     NotificationType.DUES_ANNOUNCED,
     NotificationType.CALENDAR_LINK_ENDED,
     NotificationType.ASSIGNMENT_CHANGED,
+    NotificationType.WEEKLY_BOOKING_ENDING,
     NotificationType.WEEKLY_BOOKING_MISSED,
     NotificationType.WEEKLY_BOOKING_PAUSED,
 }

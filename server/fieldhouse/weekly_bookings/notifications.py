@@ -34,6 +34,26 @@ async def notify_not_booked(
     await send_notices(session, notices)
 
 
+async def notify_last_date(
+    session: AsyncSession, offering: Offering, persons: Sequence[Person]
+) -> None:
+    notices = [
+        Notice(
+            type=NotificationType.WEEKLY_BOOKING_ENDING,
+            audience=_build_audience(person),
+            title=_("Weekly booking ends soon: {title}", title=offering.title),
+            body=_(
+                "The last scheduled date is {time}. If the class returns in a new season, book it"
+                " every week again.",
+                time=format_date_time(offering.starts_at, offering.branch.timezone),
+            ),
+            target="weekly-bookings",
+        )
+        for person in persons
+    ]
+    await send_notices(session, notices)
+
+
 async def notify_paused(
     session: AsyncSession, weekly_bookings: Sequence[WeeklyBooking], *, absence_count: int
 ) -> None:

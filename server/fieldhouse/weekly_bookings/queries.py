@@ -16,6 +16,7 @@ from fieldhouse.registrations.occupancy import CURRENT_TIME
 from fieldhouse.weekly_bookings.dates import (
     IS_COVERED_DATE,
     IS_UNDECIDED,
+    LOCAL_START,
     MAX_LEAD_TIME,
 )
 from fieldhouse.weekly_bookings.models import Outcome, WeeklyBooking, WeeklyBookingDecision
@@ -80,6 +81,21 @@ COUNT_WEEKLY_SPOTS = (
         Participant.is_active,
     )
 )
+
+
+async def has_later_date(session: AsyncSession, offering: Offering) -> bool:
+    """Whether the offering's series meets again on the same weekday."""
+    later_dates = (
+        select(Offering.id)
+        .join(Offering.branch)
+        .where(
+            Offering.series_id == offering.series_id,
+            Offering.starts_at > offering.starts_at,
+            Offering.cancelled_at.is_(None),
+            func.extract("isodow", LOCAL_START) == offering.start_date.isoweekday(),
+        )
+    )
+    return bool(await session.scalar(select(later_dates.exists())))
 
 
 async def list_series_weekly_bookings(

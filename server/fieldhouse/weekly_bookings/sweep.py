@@ -33,11 +33,12 @@ from fieldhouse.weekly_bookings.dates import (
     calculate_weekly_spot_limit,
 )
 from fieldhouse.weekly_bookings.models import Outcome, WeeklyBookingDecision
-from fieldhouse.weekly_bookings.notifications import notify_not_booked
+from fieldhouse.weekly_bookings.notifications import notify_last_date, notify_not_booked
 from fieldhouse.weekly_bookings.queries import (
     COUNT_WEEKLY_SPOTS,
     SELECT_PENDING_OFFERINGS,
     SELECT_PERSON_IDS_BY_PRIORITY,
+    has_later_date,
 )
 
 _LIMIT_REACHED = RuleViolation(
@@ -83,6 +84,8 @@ async def decide_date(session: AsyncSession, offering_id: UUID) -> None:
     await notify_not_booked(
         session, offering, {item: violations[item.id] for item in persons if item.id in violations}
     )
+    if offering.cancelled_at is None and not await has_later_date(session, offering):
+        await notify_last_date(session, offering, persons)
 
 
 def _is_due(offering: Offering) -> bool:

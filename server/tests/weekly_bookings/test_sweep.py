@@ -47,6 +47,18 @@ async def test_announces_the_booking(session, head, weekly_booking, run_job):
     assert await list_unread_titles(session, head) == ["You're booked: Power Cycle"]
 
 
+async def test_announces_the_last_date_of_the_series(
+    session, dates, head, weekly_booking, clock, run_job
+):
+    clock.move_to(dates[-1].starts_at - WEEK)
+
+    await run_job(JOB)
+
+    assert await list_mail_subjects(session, head.email) == [
+        "Weekly booking ends soon: Power Cycle"
+    ]
+
+
 async def test_ignores_another_weekday_of_the_series(session, branch, weekly_booking, run_job):
     thursday = await create_class(
         session, branch, series_id=weekly_booking.series_id, starts_in=timedelta(days=2)

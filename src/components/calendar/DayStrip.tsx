@@ -6,6 +6,7 @@ import {
   COMPACT_FONT_SCALE_LIMIT,
   MIN_TOUCH_TARGET,
   spacing,
+  useIsCompactLayout,
   useStyles,
   type Theme,
 } from '../../theme'
@@ -30,7 +31,8 @@ export function DayStrip({ onChangeMonth, trailing, ...selection }: Props) {
   const [expandedMonth, setExpandedMonth] = useState<CalendarDate | null>(null)
   const { selectedDate } = selection
   const isExpanded = expandedMonth !== null
-  const title = formatCalendarDate(selectedDate, 'weekdayLong')
+  const isCompact = useIsCompactLayout()
+  const title = formatCalendarDate(selectedDate, isCompact ? 'weekdayShort' : 'weekdayLong')
 
   function showMonth(date: CalendarDate) {
     setExpandedMonth(getMonthStart(date))

@@ -29,7 +29,8 @@ export function UsualClassRow({ usualClass, onBook }: Props) {
           {joinDetails(
             startText,
             branch.id !== homeBranchId && branch.name,
-            getSpotsTag(spotsLeft).label,
+            // No-break spaces keep the count on one line with its noun.
+            getSpotsTag(spotsLeft).label.replace(/ /g, '\u00a0'),
           )}
         </Text>
       </Touchable>

@@ -48,6 +48,7 @@ const ICONS: Partial<Record<NotificationType, IconName>> = {
   dues_announced: 'card-account-details-outline',
   account_changed: 'account-cog-outline',
   calendar_link_ended: 'calendar-sync-outline',
+  weekly_booking_ending: 'calendar-end',
   weekly_booking_missed: 'calendar-alert',
   weekly_booking_paused: 'pause-circle-outline',
   assignment_changed: 'calendar-account-outline',

@@ -55,9 +55,7 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
-    op.execute(
-        "DELETE FROM notifications WHERE type IN ('weekly_booking_missed', 'weekly_booking_paused')"
-    )
+    op.execute("DELETE FROM notifications WHERE type LIKE 'weekly_booking_%'")
     for table_name in ("weekly_booking_decisions", "weekly_bookings", "favorites"):
         op.drop_table(table_name)
     op.drop_column("branch_updates", "urgent_until")
