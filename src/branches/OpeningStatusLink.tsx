@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 
 import { useMe } from '../api/MeContext'
 import { Icon, Text, Touchable, useNow } from '../components'
-import { MIN_TOUCH_TARGET, spacing } from '../theme'
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_TARGET, spacing } from '../theme'
 import { formatStatusSentence, getOpeningStatus } from './openingStatus'
 import { useHomeBranchHours } from './useHomeBranchHours'
 
@@ -18,7 +18,11 @@ export function OpeningStatusLink() {
   const status = hours && getOpeningStatus(hours, now)
   return (
     <Touchable onPress={() => navigation.navigate('Branch', { branchId: id })} style={styles.link}>
-      <Text variant="bodySmall" color="onHeaderSecondary" style={styles.label}>
+      <Text
+        variant="bodySmall"
+        color="onHeaderSecondary"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={styles.label}>
         {status ? formatStatusSentence(status, name) : t('sentence.unknown', { branch: name })}
       </Text>
       <Icon name="chevron-right" size={16} color="onHeaderSecondary" />

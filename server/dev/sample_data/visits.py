@@ -39,7 +39,7 @@ WEEKDAY_HOURS = (
     18,
     19,
 )
-WEEKEND_HOURS = (8, 9, 9, 9, 10, 10, 10, 10, 11, 11, 11, 12, 12, 13, 14, 14, 15, 16)
+WEEKEND_HOURS = (7, 8, 9, 9, 9, 10, 10, 10, 10, 11, 11, 11, 12, 12, 13, 14, 14, 15, 16, 17, 18)
 
 
 async def load_visits(session: AsyncSession, center: SampleCenter) -> None:

@@ -67,6 +67,9 @@ export function DayAvailability({ branch, date, day, now, firstSpaceId }: Props)
           style={styles.notice}
         />
       )}
+      {spaces.length > 0 && branch.weeklyHours.length === 0 && (
+        <Notice message={t('day.bookingsOnly')} style={styles.notice} />
+      )}
       {spaces.length === 0 ? (
         <Notice message={t('day.noSpaces')} style={styles.notice} />
       ) : (

@@ -9,7 +9,7 @@ import { Button, Icon, Tag, Text, Touchable } from '../../components'
 import { formatPrice, joinDetails, type CalendarDate } from '../../formatting'
 import { spacing, useStyles, type Theme } from '../../theme'
 import { SegmentList } from './SegmentList'
-import { getSpaceStatus } from './spaceStatus'
+import { getBookingStatus, getSpaceStatus } from './spaceStatus'
 import { TimelineBar } from './TimelineBar'
 
 type Props = {
@@ -28,7 +28,8 @@ export function SpaceRow({ branch, date, space, window, closureReason, now }: Pr
   const canRent = useMe().features.includes('rentals')
   const [isExpanded, setIsExpanded] = useState(false)
   const { id, name, hourlyCents } = space
-  const { tag, summary } = getSpaceStatus(space, now, branch.timezone)
+  const getStatus = branch.weeklyHours.length > 0 ? getSpaceStatus : getBookingStatus
+  const { tag, summary } = getStatus(space, now, branch.timezone)
   const details = joinDetails(closureReason, summary)
   return (
     <View style={styles.row}>

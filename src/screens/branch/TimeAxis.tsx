@@ -7,33 +7,35 @@ import { Text } from '../../components'
 import { COMPACT_FONT_SCALE_LIMIT, spacing, typography } from '../../theme'
 import { formatShortTime, getDuration, getFraction, HOUR_MS } from './timeline'
 
-/** A label that is closer to "Now" than this fraction of the axis is hidden. */
-const MIN_LABEL_DISTANCE = 0.22
+/** A label that is closer to "Now" than this, in points at the default text size, is hidden. */
+const LABEL_WIDTH = 66
 const MIN_DURATION_FOR_INNER_LABELS = 6 * HOUR_MS
 
 type Props = { window: PeriodResponse; now: number; timeZone: string }
 
 export function TimeAxis({ window, now, timeZone }: Props) {
   const { t } = useTranslation('branch')
-  const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE_LIMIT)
+  const dimensions = useWindowDimensions()
+  const fontScale = Math.min(dimensions.fontScale, COMPACT_FONT_SCALE_LIMIT)
+  const minDistance = (LABEL_WIDTH * fontScale) / (dimensions.width - 2 * spacing.gutter)
   const hasNow = containsTime(window, now)
   const nowFraction = getFraction(window, now)
   const labels = listLabelTimes(window)
     .map((time) => ({ fraction: getFraction(window, time), text: formatShortTime(time, timeZone) }))
-    .filter(({ fraction }) => !hasNow || Math.abs(fraction - nowFraction) > MIN_LABEL_DISTANCE)
+    .filter(({ fraction }) => !hasNow || Math.abs(fraction - nowFraction) > minDistance)
 
   function renderLabel(fraction: number, text: string, isNow = false) {
+    const isAtEnd = !isNow && (fraction === 0 || fraction === 1)
+    const endStyle = fraction === 0 ? styles.firstLabel : styles.lastLabel
     return (
-      <View key={fraction} style={[StyleSheet.absoluteFill, styles.label]}>
-        <View style={{ flex: fraction }} />
-        <Text
-          variant={isNow ? 'tag' : 'caption'}
-          color={isNow ? 'text' : 'textSecondary'}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
-          {text}
-        </Text>
-        <View style={{ flex: 1 - fraction }} />
-      </View>
+      <Text
+        key={fraction}
+        variant={isNow ? 'tag' : 'caption'}
+        color={isNow ? 'text' : 'textSecondary'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={isAtEnd ? endStyle : [styles.centeredLabel, { left: `${100 * fraction}%` }]}>
+        {text}
+      </Text>
     )
   }
 
@@ -57,5 +59,13 @@ function listLabelTimes(window: PeriodResponse): number[] {
 
 const styles = StyleSheet.create({
   axis: { marginHorizontal: spacing.gutter, marginTop: spacing.md },
-  label: { flexDirection: 'row', alignItems: 'center' },
+  firstLabel: { position: 'absolute', left: 0, bottom: 0 },
+  lastLabel: { position: 'absolute', right: 0, bottom: 0 },
+  centeredLabel: {
+    position: 'absolute',
+    bottom: 0,
+    width: LABEL_WIDTH,
+    marginLeft: -LABEL_WIDTH / 2,
+    textAlign: 'center',
+  },
 })

@@ -1,6 +1,6 @@
 import type { SpaceTimeline } from '../../api/generated'
 import { createSegment, createSpaceTimeline, getLocalTime } from '../../testing/factories/branches'
-import { getSpaceStatus } from './spaceStatus'
+import { getBookingStatus, getSpaceStatus } from './spaceStatus'
 
 const pool = createSpaceTimeline()
 const gym = createSpaceTimeline({
@@ -43,4 +43,14 @@ test.each([
   ['Closed all day', [createSegment('07:00', '20:00', 0, { isClosed: true })]],
 ])('before opening, the summary is "%s"', (expected, segments) => {
   expect(describeAt({ ...gym, segments }, '05:00')).toEqual([undefined, expected])
+})
+
+test.each([
+  ['09:00', { summary: 'Aqua Fit · 10:30 AM – 11:15 AM' }],
+  ['11:00', { tag: { label: '4 of 6 lanes free' }, summary: 'Aqua Fit · Until 11:15 AM' }],
+  ['19:00', { summary: 'Nothing more booked today' }],
+])('without weekly hours, the status at %s describes only bookings', (clockTime, expected) => {
+  const now = Date.parse(getLocalTime(clockTime))
+
+  expect(getBookingStatus(pool, now, 'America/Chicago')).toEqual(expected)
 })

@@ -51,6 +51,21 @@ export function getSpaceStatus(space: SpaceTimeline, now: number, timeZone: stri
   return { tag: { label, tone: 'success' }, summary: joinDetails(titles, summary) }
 }
 
+/** For a branch whose hours are free text. It may be closed, so this never calls a space free. */
+export function getBookingStatus(space: SpaceTimeline, now: number, timeZone: string): SpaceStatus {
+  const usedSegments = space.segments.filter((segment) => !isAllFree(space, segment))
+  const segment = usedSegments.find(({ endsAt }) => Date.parse(endsAt) > now)
+  if (!segment) {
+    return { summary: t(usedSegments.length > 0 ? 'space.nothingMore' : 'space.nothingBooked') }
+  }
+  const { start, end } = formatEnds(segment, timeZone)
+  const state = formatSegmentState(space, segment)
+  const titles = segment.titles.join(', ')
+  return containsTime(segment, now)
+    ? { tag: { label: state }, summary: joinDetails(titles, t('space.until', { time: end })) }
+    : { summary: joinDetails(titles || state, `${start} – ${end}`) }
+}
+
 function summarizeDay(space: SpaceTimeline, timeZone: string): string {
   const { segments } = space
   const freeSegments = segments.filter((segment) => isAllFree(space, segment))
