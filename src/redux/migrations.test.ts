@@ -19,14 +19,24 @@ import { renderApp } from '../testing/renderApp'
 import { startRuntime, stopRuntime } from '../testing/runtime'
 import encryptedVersion1 from '../testing/storedState/encryptedVersion1.json'
 import encryptedVersion3 from '../testing/storedState/encryptedVersion3.json'
+import entriesVersion1 from '../testing/storedState/entriesVersion1.json'
 import version1 from '../testing/storedState/version1.json'
 import version6 from '../testing/storedState/version6.json'
 
 // Each file is what a release stored. Add a pair per version, and never edit a released one.
 const STORED_STATES = [
-  { version: 1, root: version1, encrypted: encryptedVersion1 },
-  { version: 6, root: version6, encrypted: encryptedVersion3 },
+  { name: 'row version 1', items: createRootRow(version1), encrypted: encryptedVersion1 },
+  { name: 'row version 6', items: createRootRow(version6), encrypted: encryptedVersion3 },
+  { name: 'entry version 1', items: createEntries(entriesVersion1), encrypted: encryptedVersion3 },
 ]
+
+function createRootRow(state: object) {
+  return [['persist:root', serializeState(state)]]
+}
+
+function createEntries(values: object) {
+  return Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)])
+}
 
 function serializeState(state: object): string {
   const slices = Object.entries(state).map(([name, slice]) => [name, JSON.stringify(slice)])
@@ -63,10 +73,10 @@ beforeEach(() => {
   mockResponse('PUT /sessions/:id/submission', createSession())
 })
 
-describe.each(STORED_STATES)('state of version $version', ({ root, encrypted }) => {
+describe.each(STORED_STATES)('state of $name', ({ items, encrypted }) => {
   async function createServices() {
     const services = createFakePlatformServices()
-    await services.keyValueStorage.setItem('persist:root', serializeState(root))
+    items.forEach(([key, text]) => services.keyValueStorage.items.set(key, text))
     await services.encryptedStorage.setItem('persist:encrypted', serializeState(encrypted))
     return services
   }

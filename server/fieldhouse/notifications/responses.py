@@ -11,8 +11,8 @@ from fieldhouse.notifications.models import Notification, NotificationPreference
 from fieldhouse.notifications.schemas import LiveMessage
 from fieldhouse.notifications.types import CATEGORY_BY_TYPE, SAFETY_TYPES, NotificationCategory
 
-# The phones of one API process then send about 10 requests a second.
-REFETCH_SECONDS_PER_USER = 0.1
+# The phones of one API process then send about 4 requests a second.
+REFETCH_SECONDS_PER_USER = 0.25
 MAX_REFETCH_WINDOW_SECONDS = 300
 
 
