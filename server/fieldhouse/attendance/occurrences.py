@@ -3,9 +3,10 @@
 from collections.abc import Collection
 from dataclasses import KW_ONLY, dataclass
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, desc, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
@@ -16,8 +17,10 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind, StaffAssignment
 from fieldhouse.catalog.scheduling import match_overlapping
-from fieldhouse.core.clock import get_current_time
+from fieldhouse.catalog.space_models import Space
+from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import NotFoundError
+from fieldhouse.registrations.occupancy import CURRENT_TIME
 
 # The occurrence list's range before and after the current time.
 ASSIGNED_LIST_RANGE = timedelta(days=8)
@@ -39,6 +42,48 @@ _MARKED_COUNT = (
 _NEEDS_ROSTER = or_(
     Occurrence.cancelled_at.is_(None),
     Occurrence.cancelled_at >= func.date_trunc("day", Occurrence.starts_at, Branch.timezone),
+)
+_IS_ASSIGNED = exists().where(
+    StaffAssignment.occurrence_id == Occurrence.id,
+    StaffAssignment.user_id == bindparam("scope_user_id"),
+)
+_IS_IN_SCOPE = and_(
+    or_(_IS_ASSIGNED, Offering.branch_id == bindparam("scope_branch_id")), ~Offering.is_draft
+)
+
+_SELECT_OCCURRENCES = (
+    select(
+        Occurrence,
+        _IS_ASSIGNED.label("is_assigned"),
+        _PARTICIPANT_COUNT.scalar_subquery(),
+        _MARKED_COUNT.scalar_subquery(),
+        RosterSubmission.submitted_at,
+    )
+    .join(Occurrence.offering)
+    .join(Offering.branch)
+    .outerjoin(RosterSubmission, RosterSubmission.occurrence_id == Occurrence.id)
+    .where(_NEEDS_ROSTER, _IS_IN_SCOPE)
+    .order_by(desc("is_assigned"), Occurrence.starts_at, Offering.title, Occurrence.id)
+)
+_SELECT_BY_ID = _SELECT_OCCURRENCES.where(
+    Offering.kind.in_(ROSTER_KINDS), match_any_id(Occurrence.id, "occurrence_ids")
+).options(
+    contains_eager(Occurrence.offering).contains_eager(Offering.branch),
+    joinedload(Occurrence.space),
+)
+_SELECT_CURRENT = _SELECT_OCCURRENCES.where(
+    Offering.kind.in_(LISTED_KINDS),
+    match_overlapping(CURRENT_TIME - ASSIGNED_LIST_RANGE, CURRENT_TIME + ASSIGNED_LIST_RANGE),
+    or_(
+        _IS_ASSIGNED,
+        match_overlapping(CURRENT_TIME - BRANCH_LIST_RANGE, CURRENT_TIME + BRANCH_LIST_RANGE),
+    ),
+).options(
+    contains_eager(Occurrence.offering)
+    .load_only(Offering.title, Offering.kind)
+    .contains_eager(Offering.branch)
+    .load_only(Branch.timezone),
+    joinedload(Occurrence.space).load_only(Space.name, Space.section_unit),
 )
 
 
@@ -68,31 +113,19 @@ class StaffOccurrence:
         return self.can_send_message and self.occurrence.offering.kind is OfferingKind.CLASS
 
 
-def build_assignment_condition(principal: Principal) -> ColumnElement[bool]:
-    return exists().where(
-        StaffAssignment.occurrence_id == Occurrence.id, StaffAssignment.user_id == principal.user_id
-    )
-
-
 def build_scope_condition(principal: Principal) -> ColumnElement[bool]:
     """Match the occurrences, of any kind, that `principal` may see. Join Occurrence.offering."""
-    is_in_scope = build_assignment_condition(principal)
-    if Role.STAFF in principal.roles:
-        is_in_scope |= Offering.branch_id == principal.staff_branch_id
-    return is_in_scope & ~Offering.is_draft
+    return _IS_IN_SCOPE.params(_get_scope_parameters(principal))
 
 
 async def list_current_occurrences(
     session: AsyncSession, principal: Principal
 ) -> list[StaffOccurrence]:
-    """Return the occurrences around the current time, the assigned ones first."""
-    return await _load_staff_occurrences(
-        session,
-        principal,
-        Offering.kind.in_(LISTED_KINDS),
-        _build_range_condition(ASSIGNED_LIST_RANGE),
-        or_(build_assignment_condition(principal), _build_range_condition(BRANCH_LIST_RANGE)),
-    )
+    """Return the occurrences around the current time, the assigned ones first.
+
+    Their offerings, branches and spaces have only the columns that a list shows.
+    """
+    return await _load_staff_occurrences(session, principal, _SELECT_CURRENT)
 
 
 async def find_staff_occurrences(
@@ -100,7 +133,7 @@ async def find_staff_occurrences(
 ) -> dict[UUID, StaffOccurrence]:
     """Return those of `occurrence_ids` that have a roster and that `principal` may see."""
     staff_occurrences = await _load_staff_occurrences(
-        session, principal, Offering.kind.in_(ROSTER_KINDS), Occurrence.id.in_(occurrence_ids)
+        session, principal, _SELECT_BY_ID, occurrence_ids=list(occurrence_ids)
     )
     return {
         staff_occurrence.occurrence.id: staff_occurrence for staff_occurrence in staff_occurrences
@@ -132,36 +165,19 @@ async def find_formerly_assigned_occurrences(
     return {occurrence.id: occurrence for occurrence in occurrences}
 
 
-def _build_range_condition(distance: timedelta) -> ColumnElement[bool]:
-    now = get_current_time()
-    return match_overlapping(now - distance, now + distance)
+def _get_scope_parameters(principal: Principal) -> dict[str, UUID | None]:
+    return {
+        "scope_user_id": principal.user_id,
+        "scope_branch_id": principal.staff_branch_id if Role.STAFF in principal.roles else None,
+    }
 
 
 async def _load_staff_occurrences(
-    session: AsyncSession, principal: Principal, *conditions: ColumnElement[bool]
+    session: AsyncSession,
+    principal: Principal,
+    statement: Select[*tuple[Any, ...]],
+    **parameters: object,
 ) -> list[StaffOccurrence]:
-    is_assigned = build_assignment_condition(principal).label("is_assigned")
-    rows = await session.execute(
-        select(
-            Occurrence,
-            is_assigned,
-            _PARTICIPANT_COUNT.scalar_subquery(),
-            _MARKED_COUNT.scalar_subquery(),
-            RosterSubmission.submitted_at,
-        )
-        .join(Occurrence.offering)
-        .join(Offering.branch)
-        .outerjoin(RosterSubmission, RosterSubmission.occurrence_id == Occurrence.id)
-        .where(
-            _NEEDS_ROSTER,
-            ~Offering.is_draft,
-            build_scope_condition(principal),
-            *conditions,
-        )
-        .options(
-            contains_eager(Occurrence.offering).contains_eager(Offering.branch),
-            joinedload(Occurrence.space),
-        )
-        .order_by(is_assigned.desc(), Occurrence.starts_at, Offering.title, Occurrence.id)
-    )
-    return [StaffOccurrence(*row, is_staff=Role.STAFF in principal.roles) for row in rows]
+    rows = await session.execute(statement, {**_get_scope_parameters(principal), **parameters})
+    is_staff = Role.STAFF in principal.roles
+    return [StaffOccurrence(*row, is_staff=is_staff) for row in rows]

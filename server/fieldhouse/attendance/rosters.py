@@ -4,11 +4,12 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import DateTime, and_, cast, exists, func, null, or_, select, true, union_all
+from sqlalchemy import Boolean, DateTime, and_, bindparam, cast, exists, func, null, or_, select, true, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.models import AttendanceRecord
 from fieldhouse.catalog.models import Occurrence
+from fieldhouse.core.database import match_any_id
 from fieldhouse.households.models import Person
 from fieldhouse.registrations.models import Participant, PastEnrollment, Registration
 from fieldhouse.registrations.states import RegistrationState
@@ -58,6 +59,34 @@ _HAS_MARK = (
 )
 IS_ON_ROSTER = or_(_COVERS_OCCURRENCE, _HAS_MARK)
 
+_SELECT_ENTRIES = (
+    select(
+        Occurrence.id,
+        Person,
+        ENROLLMENTS.c.registration_id,
+        ENROLLMENTS.c.ended_at.is_(None),
+        Participant,
+    )
+    .join_from(Occurrence, ENROLLMENTS, true())
+    .join(Person, Person.id == ENROLLMENTS.c.person_id)
+    .outerjoin(
+        Participant,
+        and_(
+            Participant.registration_id == ENROLLMENTS.c.registration_id,
+            Participant.person_id == Person.id,
+        ),
+    )
+    .where(match_any_id(Occurrence.id, "occurrence_ids"), or_(bindparam("include_unlisted", type_=Boolean), IS_ON_ROSTER))
+    .order_by(
+        func.fold_text(Person.first_name),
+        func.fold_text(Person.last_name),
+        Person.id,
+        # Of a person's several enrollments, the latest comes last and is kept.
+        ENROLLMENTS.c.ended_at,
+    )
+)
+_SELECT_ENTRIES_OF_PERSONS = _SELECT_ENTRIES.where(match_any_id(Person.id, "person_ids"))
+
 
 @dataclass(frozen=True)
 class RosterEntry:
@@ -85,35 +114,13 @@ async def list_roster_entries(
 
     `include_unlisted` adds the people who were enrolled only for the offering's other occurrences.
     """
-    statement = (
-        select(
-            Occurrence.id,
-            Person,
-            ENROLLMENTS.c.registration_id,
-            ENROLLMENTS.c.ended_at.is_(None),
-            Participant,
-        )
-        .join_from(Occurrence, ENROLLMENTS, true())
-        .join(Person, Person.id == ENROLLMENTS.c.person_id)
-        .outerjoin(
-            Participant,
-            and_(
-                Participant.registration_id == ENROLLMENTS.c.registration_id,
-                Participant.person_id == Person.id,
-            ),
-        )
-        .where(Occurrence.id.in_(occurrence_ids), true() if include_unlisted else IS_ON_ROSTER)
-        .order_by(
-            func.fold_text(Person.first_name),
-            func.fold_text(Person.last_name),
-            Person.id,
-            # Of a person's several enrollments, the latest comes last and is kept.
-            ENROLLMENTS.c.ended_at,
-        )
-    )
-    if person_ids is not None:
-        statement = statement.where(Person.id.in_(person_ids))
-    entries = [RosterEntry(*row) for row in await session.execute(statement)]
+    statement = _SELECT_ENTRIES if person_ids is None else _SELECT_ENTRIES_OF_PERSONS
+    parameters = {
+        "occurrence_ids": list(occurrence_ids),
+        "person_ids": list(person_ids or ()),
+        "include_unlisted": include_unlisted,
+    }
+    entries = [RosterEntry(*row) for row in await session.execute(statement, parameters)]
     return list({(entry.occurrence_id, entry.person.id): entry for entry in entries}.values())
 
 

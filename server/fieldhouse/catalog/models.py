@@ -25,6 +25,7 @@ from fieldhouse.catalog.section_labels import format_room
 from fieldhouse.catalog.space_models import Space
 from fieldhouse.core.clock import get_local_date
 from fieldhouse.core.database import Base, Entity
+from fieldhouse.core.search import create_search_index
 from fieldhouse.core.versioning import Versioned
 from fieldhouse.uploads.models import Upload
 
@@ -188,6 +189,7 @@ class Offering(Listing, Versioned):
         Index(None, "kind", "starts_at", "ends_at"),
         Index(None, "kind", "ends_at"),
         Index(None, "series_id", "ends_at"),
+        Index("ix_offerings_cancelled", "ends_at", postgresql_where=text("cancelled_at IS NOT NULL")),
     )
 
     kind: Mapped[OfferingKind]
@@ -267,6 +269,8 @@ class Occurrence(Entity, Versioned):
             name="valid_sections",
         ),
         Index(None, "space_id", "starts_at"),
+        # With ends_at, a scan in start order skips ended occurrences without reading their rows.
+        Index(None, "starts_at", "ends_at"),
         ExcludeConstraint(
             ("space_id", "="),
             (text("tstzrange(starts_at, ends_at)"), "&&"),
@@ -278,7 +282,7 @@ class Occurrence(Entity, Versioned):
     )
 
     offering_id: Mapped[UUID] = mapped_column(ForeignKey("offerings.id"), index=True)
-    starts_at: Mapped[datetime] = mapped_column(index=True)
+    starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]
     space_id: Mapped[UUID | None] = mapped_column(ForeignKey("spaces.id"))
     # An inclusive range of the space's sections. Both are null for the whole space.
@@ -329,3 +333,6 @@ class OfferingForm(Base):
         ForeignKey("offerings.id", ondelete="CASCADE"), primary_key=True
     )
     form_id: Mapped[UUID] = mapped_column(ForeignKey("forms.id"), primary_key=True, index=True)
+
+
+create_search_index("ix_occurrences_search", (Occurrence.instructor,))

@@ -8,10 +8,20 @@ from sqlalchemy.orm import joinedload, selectinload
 
 from fieldhouse.auth.models import Role, User
 from fieldhouse.auth.principal import Principal
+from fieldhouse.branches.models import Branch
+from fieldhouse.households.models import Person
 from fieldhouse.catalog.models import Occurrence
 from fieldhouse.core.errors import ForbiddenError, NotFoundError
 from fieldhouse.core.pagination import PageQuery, RowPage, fetch_page
 from fieldhouse.incidents.models import Incident, IncidentPhoto, IncidentStatus
+
+_SUMMARY_OPTIONS = (
+    joinedload(Incident.branch).load_only(Branch.timezone),
+    joinedload(Incident.reporter)
+    .load_only(User.person_id)
+    .joinedload(User.person)
+    .load_only(Person.first_name, Person.last_name),
+)
 
 
 def can_follow_up(principal: Principal, incident: Incident) -> bool:
@@ -22,7 +32,8 @@ def can_follow_up(principal: Principal, incident: Incident) -> bool:
 async def fetch_incident_page(
     session: AsyncSession, principal: Principal, *, status: IncidentStatus | None, query: PageQuery
 ) -> RowPage:
-    statement = _select_visible_incidents(principal)
+    """Return incidents whose branch and reporter have only the columns that a list shows."""
+    statement = _select_visible_incidents(principal).options(*_SUMMARY_OPTIONS)
     if status is not None:
         statement = statement.where(Incident.status == status)
     sort_key = (Incident.occurred_at, Incident.id)
@@ -40,6 +51,8 @@ async def get_incident(session: AsyncSession, principal: Principal, incident_id:
         _select_visible_incidents(principal)
         .where(Incident.id == incident_id)
         .options(
+            joinedload(Incident.branch),
+            joinedload(Incident.reporter).joinedload(User.person),
             joinedload(Incident.occurrence).joinedload(Occurrence.offering),
             selectinload(Incident.photos).joinedload(IncidentPhoto.upload),
             selectinload(Incident.notes),
@@ -65,8 +78,4 @@ def _select_visible_incidents(principal: Principal) -> Select[Incident]:
     is_visible = Incident.reporter_id == principal.user_id
     if Role.STAFF in principal.roles:
         is_visible = or_(is_visible, Incident.branch_id == principal.staff_branch_id)
-    return (
-        select(Incident)
-        .where(is_visible)
-        .options(joinedload(Incident.branch), joinedload(Incident.reporter).joinedload(User.person))
-    )
+    return select(Incident).where(is_visible)

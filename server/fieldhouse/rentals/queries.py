@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import and_, bindparam, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
@@ -34,7 +34,8 @@ _SELECT_RENTALS = select(Rental).where(Rental.registration_id.in_(bindparam("reg
 # The statement must join Rental, Registration and Invoice.
 IS_APPROVAL_UNPAID = and_(
     Registration.state == RegistrationState.APPROVED,
-    Invoice.status == InvoiceStatus.OPEN,
+    # As a parameter, PostgreSQL's generic plan would not know that few invoices are open.
+    Invoice.status == literal(InvoiceStatus.OPEN, Invoice.status.type, literal_execute=True),
     ~Invoice.has_pending_payment,
     Invoice.paid_cents + Invoice.refunded_cents < Rental.due_on_approval_cents,
 )

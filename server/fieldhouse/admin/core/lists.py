@@ -22,14 +22,28 @@ class ListPage:
     row_count: int
     # Whether the count stopped at COUNT_LOOKAHEAD, so that `row_count` is a lower bound.
     is_count_limited: bool
+    size: int = PAGE_SIZE
 
     @property
     def offset(self) -> int:
-        return (self.number - 1) * PAGE_SIZE
+        return (self.number - 1) * self.size
 
     @property
     def has_next(self) -> bool:
-        return self.number * PAGE_SIZE < self.row_count
+        return self.number * self.size < self.row_count
+
+
+def slice_page(records: Sequence[Any], page_parameter: str, size: int) -> ListPage:
+    """Return the page of `records` whose number is `page_parameter`, or else the first."""
+    numbers = {str(number): number for number in range(1, ceil(len(records) / size) + 1)}
+    number = numbers.get(page_parameter, 1)
+    return ListPage(
+        records=records[(number - 1) * size : number * size],
+        number=number,
+        row_count=len(records),
+        is_count_limited=False,
+        size=size,
+    )
 
 
 async def count_rows(session: AsyncSession, statement: Select[Any], *, limit: int) -> int:
@@ -44,7 +58,9 @@ async def load_list_page(
     page_number = min(max(page_number, 1), MAX_PAGE_NUMBER)
     count_limit = (page_number - 1) * PAGE_SIZE + COUNT_LOOKAHEAD
     row_count = await count_rows(session, statement, limit=count_limit)
-    page_number = min(page_number, max(ceil(row_count / PAGE_SIZE), 1))
+    if row_count == 0:
+        return ListPage(records=[], number=1, row_count=0, is_count_limited=False)
+    page_number = min(page_number, ceil(row_count / PAGE_SIZE))
     records = await session.scalars(
         statement.limit(PAGE_SIZE).offset((page_number - 1) * PAGE_SIZE)
     )

@@ -18,7 +18,6 @@ from fieldhouse.admin.members.logins import can_manage_login
 from fieldhouse.admin.members.person_input import update_person_from_form
 from fieldhouse.auth.invitations import INVITATION_LIFETIME, invite_person
 from fieldhouse.auth.models import User
-from fieldhouse.auth.users import normalize_email
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.errors import ForbiddenError
 from fieldhouse.core.i18n import Language, _
@@ -160,7 +159,7 @@ class PersonView(RecordView[Person]):
         user = await context.session.scalar(
             select(User).options(joinedload(User.staff_branch)).where(User.person_id == record.id)
         )
-        email = user.email if user else normalize_email(record.email or "")
+        email = user.email if user else (record.email or "").lower()
         return {
             "user": user,
             "photo": await context.session.get(PersonPhoto, record.id),

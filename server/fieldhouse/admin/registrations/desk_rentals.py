@@ -4,6 +4,8 @@ from collections.abc import Sequence
 from functools import cached_property
 from typing import Any
 
+from sqlalchemy import Select
+from fieldhouse.admin.core.filters import match_id
 from wtforms import Form
 
 from fieldhouse.admin.core.choice_fields import CheckboxesField, EnumField, coerce_id
@@ -62,14 +64,14 @@ class AddRental(ListAction[Registration, DeskRentalForm]):
         return Preview(self.create_plan, self.summarize_plan, self.lock_plan)
 
     async def load_template_values(self) -> dict[str, Any]:
-        all_terms = await self._list_terms()
-        return {"all_terms": all_terms, "terms": await self._get_terms() if all_terms else None}
+        all_terms = (await self.session.scalars(self._select_terms())).unique().all()
+        return {"all_terms": all_terms, "terms": await self._find_terms()}
 
     async def prepare_form(self, form: DeskRentalForm) -> None:
         form.extra_ids.set_choices([])
-        if not await self._list_terms():
+        terms = await self._find_terms()
+        if terms is None:
             return
-        terms = await self._get_terms()
         format_money = self.context.format_money
         form.extra_ids.set_choices(
             [(item.id, f"{item}, {format_money(item.price_cents)}") for item in terms.extras]
@@ -120,18 +122,24 @@ class AddRental(ListAction[Registration, DeskRentalForm]):
         registration = await rent_at_front_desk(self.session, request)
         await self.add_record(registration)
 
-    async def _list_terms(self) -> Sequence[RentalTerms]:
+    def _select_terms(self) -> Select[RentalTerms]:
         statement = SELECT_TERMS.where(self.context.match_branch(Space.branch_id))
-        return (
-            (await self.session.scalars(statement.order_by(Branch.name, Space.name))).unique().all()
-        )
+        return statement.order_by(Branch.name, Space.name)
+
+    async def _find_terms(self) -> RentalTerms | None:
+        """Return the terms of the `space` parameter, by default the first space's, if any."""
+        requested_id = self.context.request.query_params.get("space", "")
+        statement = self._select_terms().where(match_id(Space.id, requested_id)).limit(1)
+        terms = (await self.session.scalars(statement)).unique().one_or_none()
+        if requested_id and terms is None:
+            raise NotFoundError
+        return terms
 
     async def _get_terms(self) -> RentalTerms:
-        requested_id = self.context.request.query_params.get("space")
-        for terms in await self._list_terms():
-            if requested_id in (None, str(terms.space_id)):
-                return terms
-        raise NotFoundError
+        terms = await self._find_terms()
+        if terms is None:
+            raise NotFoundError
+        return terms
 
     async def _get_renter(self, form: DeskRentalForm, terms: RentalTerms) -> Person:
         """Return the household's head, or raise InvalidInputError if they cannot rent."""

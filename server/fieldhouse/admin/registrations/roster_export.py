@@ -4,8 +4,7 @@ from starlette.responses import Response
 
 from fieldhouse.admin.core.exports import ExportFormat, create_export_response
 from fieldhouse.admin.core.rendering import format_label, format_local_datetime
-from fieldhouse.admin.registrations.roster_loading import Roster, RosterRow
-from fieldhouse.attendance.models import AttendanceRecord
+from fieldhouse.admin.registrations.roster_loading import Attendance, Roster, RosterRow
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.core.formatting import format_time
 
@@ -69,14 +68,13 @@ async def create_roster_export(
 
 
 def _format_mark(row: RosterRow, occurrence: Occurrence) -> str:
-    return (
-        str(row.attendance.get(occurrence.id, ""))
-        if row.was_enrolled_for(occurrence)
-        else "Not enrolled"
-    )
+    if not row.was_enrolled_for(occurrence):
+        return "Not enrolled"
+    attendance = row.attendance.get(occurrence.id)
+    return attendance.label if attendance else ""
 
 
-def _format_pickup(record: AttendanceRecord | None, timezone: str) -> str:
+def _format_pickup(record: Attendance | None, timezone: str) -> str:
     if record is None or record.picked_up_at is None:
         return ""
     warning = " (not on the pickup list)" if record.is_pickup_flagged else ""

@@ -4,6 +4,7 @@ from collections import Counter, defaultdict
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import exists, func, select, true
@@ -11,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.admin.registrations.views import IS_ACTIVE
-from fieldhouse.attendance.models import AttendanceRecord
+from fieldhouse.attendance.models import AttendanceRecord, Mark
 from fieldhouse.attendance.rosters import ENROLLMENTS, IS_ON_ROSTER
 from fieldhouse.billing.models import InvoiceStatus
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
@@ -25,11 +26,26 @@ from fieldhouse.registrations.states import WAITLIST_STATES, RegistrationState, 
 from fieldhouse.tickets.models import Ticket
 from fieldhouse.tickets.validity import IS_TICKET_VALID
 
+ATTENDANCE_PARTITION_SIZE = 3000
+
 _WAS_ACTIVE_AT_CANCELLATION = Registration.state_at_offering_cancellation != RegistrationState.DRAFT
 _REGISTRATION_LOAD_OPTIONS = (
     joinedload(Registration.household).joinedload(Household.head),
     joinedload(Registration.invoice),
 )
+
+
+class Attendance(NamedTuple):
+    """The displayed columns of an AttendanceRecord. A year's export has tens of thousands."""
+
+    mark: Mark | None
+    picked_up_at: datetime | None
+    pickup_adult_name: str | None
+    is_pickup_flagged: bool
+
+    @property
+    def label(self) -> str:
+        return self.mark.capitalize() if self.mark else ""
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -44,7 +60,7 @@ class RosterRow:
     has_signed_forms: bool
     scanned_ticket_count: int
     # By occurrence id.
-    attendance: Mapping[UUID, AttendanceRecord]
+    attendance: Mapping[UUID, Attendance]
     # The first and last start among the attendance occurrences with the person on their roster.
     enrolled_span: tuple[datetime, datetime] | None
     has_withdrawn: bool
@@ -80,7 +96,6 @@ class Roster:
     # The participants by last name, the waitlist in its order, then those who withdrew after
     # an occurrence.
     rows: Sequence[RosterRow]
-    # The occurrences that have started or have a mark. An event has tickets instead.
     attendance_occurrences: Sequence[Occurrence]
 
     @property
@@ -98,8 +113,8 @@ class Roster:
         )
 
 
-async def load_roster(session: AsyncSession, offering: Offering) -> Roster:
-    """`offering.branch` must be loaded."""
+async def load_roster(session: AsyncSession, offering: Offering, occurrences: Sequence[Occurrence]) -> Roster:
+    """Return the roster with its attendance at `occurrences`. `offering.branch` must be loaded."""
     is_listed = IS_ACTIVE if offering.cancelled_at is None else _WAS_ACTIVE_AT_CANCELLATION
     result = await session.execute(
         select(Person, Registration, Participant, WAITLIST_POSITION)
@@ -115,7 +130,6 @@ async def load_roster(session: AsyncSession, offering: Offering) -> Roster:
         )
     )
     participants = result.all()
-    occurrences = await _list_attendance_occurrences(session, offering)
     spans = await _load_enrolled_spans(session, occurrences)
     withdrawn_ids = spans.keys() - {row.Person.id for row in participants}
     withdrawals = await _list_withdrawals(session, offering, withdrawn_ids)
@@ -125,7 +139,7 @@ async def load_roster(session: AsyncSession, offering: Offering) -> Roster:
     ]
     forms = await load_roster_forms(session, offering.id)
     scanned_ticket_counts = await _count_scanned_tickets(session, offering)
-    attendance = await _load_attendance(session, offering)
+    attendance = await _load_attendance(session, occurrences)
     rows = [
         RosterRow(
             person=person,
@@ -186,23 +200,31 @@ async def _count_scanned_tickets(session: AsyncSession, offering: Offering) -> C
 
 
 async def _load_attendance(
-    session: AsyncSession, offering: Offering
-) -> defaultdict[UUID, dict[UUID, AttendanceRecord]]:
-    """Return the records by person id and occurrence id."""
-    records = await session.scalars(
-        select(AttendanceRecord)
-        .join(AttendanceRecord.occurrence)
-        .where(Occurrence.offering_id == offering.id)
+    session: AsyncSession, occurrences: Sequence[Occurrence]
+) -> defaultdict[UUID, dict[UUID, Attendance]]:
+    """Return the attendance by person id and occurrence id."""
+    rows = await session.stream(
+        select(
+            AttendanceRecord.person_id,
+            AttendanceRecord.occurrence_id,
+            AttendanceRecord.mark,
+            AttendanceRecord.picked_up_at,
+            AttendanceRecord.pickup_adult_name,
+            AttendanceRecord.is_pickup_flagged,
+        ).where(AttendanceRecord.occurrence_id.in_([item.id for item in occurrences]))
     )
-    attendance: defaultdict[UUID, dict[UUID, AttendanceRecord]] = defaultdict(dict)
-    for record in records:
-        attendance[record.person_id][record.occurrence_id] = record
+    attendance: defaultdict[UUID, dict[UUID, Attendance]] = defaultdict(dict)
+    # The process serves other requests while it waits for the next partition.
+    async for partition in rows.partitions(ATTENDANCE_PARTITION_SIZE):
+        for person_id, occurrence_id, *values in partition:
+            attendance[person_id][occurrence_id] = Attendance(*values)
     return attendance
 
 
-async def _list_attendance_occurrences(
+async def list_attendance_occurrences(
     session: AsyncSession, offering: Offering
 ) -> Sequence[Occurrence]:
+    """Return the occurrences that have started or have a mark. An event has tickets instead."""
     if offering.kind is OfferingKind.EVENT:
         return []
     has_started = Occurrence.cancelled_at.is_(None) & (Occurrence.starts_at <= get_current_time())

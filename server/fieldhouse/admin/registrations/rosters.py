@@ -12,6 +12,7 @@ from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.dependencies import CurrentContext, require_permission
 from fieldhouse.admin.core.exports import get_export_format
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter
+from fieldhouse.admin.core.lists import slice_page
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import identify_record
@@ -20,11 +21,14 @@ from fieldhouse.admin.core.urls import build_record_url
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.registrations.registering import HouseholdChoiceForm, RegisterMember
 from fieldhouse.admin.registrations.roster_export import create_roster_export
-from fieldhouse.admin.registrations.roster_loading import load_roster
+from fieldhouse.admin.registrations.roster_loading import list_attendance_occurrences, load_roster
 from fieldhouse.admin.timetable.queries import load_occupancies
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.publication import IS_PUBLISHED
 from fieldhouse.registrations.occupancy import CURRENT_TIME
+
+# The columns of the attendance table. The exports have every occurrence.
+OCCURRENCES_PER_PAGE = 10
 
 
 async def _build_offering_url(context: AdminContext, offering: Offering) -> str:
@@ -80,8 +84,13 @@ class RosterView(RecordView[Offering]):
         return (Offering.ends_at.desc(), Offering.id) if is_latest_first else self.ordering
 
     async def load_details(self, context: AdminContext, record: Offering) -> dict[str, Any]:
+        occurrences = await list_attendance_occurrences(context.session, record)
+        page = slice_page(
+            occurrences[::-1], context.request.query_params.get("page", ""), OCCURRENCES_PER_PAGE
+        )
         return {
-            "roster": await load_roster(context.session, record),
+            "roster": await load_roster(context.session, record, page.records),
+            "occurrence_page": page,
             "offering_url": await _build_offering_url(context, record),
         }
 
@@ -106,7 +115,8 @@ class RosterView(RecordView[Offering]):
     async def export_roster(self, context: CurrentContext, record_id: UUID) -> Response:
         export_format = get_export_format(context.request)
         offering = await self.get_record(context, record_id)
-        roster = await load_roster(context.session, offering)
+        occurrences = await list_attendance_occurrences(context.session, offering)
+        roster = await load_roster(context.session, offering, occurrences)
         context.add_audit_entry("Export roster", **identify_record(self, offering))
         await context.session.commit()
         return await create_roster_export(offering, roster, export_format)

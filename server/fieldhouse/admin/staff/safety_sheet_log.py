@@ -1,6 +1,6 @@
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select
+from sqlalchemy import ColumnElement, Select, select, union_all
 from sqlalchemy.orm import contains_eager
 
 from fieldhouse.admin.core.context import AdminContext
@@ -11,7 +11,21 @@ from fieldhouse.admin.core.views import RecordView
 from fieldhouse.attendance.models import SafetySheetDownload
 from fieldhouse.auth.models import User
 from fieldhouse.catalog.models import Occurrence, Offering
+from fieldhouse.core.search import match_every_word, match_word
 from fieldhouse.households.models import Person
+
+
+def _match_download_word(word: str) -> ColumnElement[bool]:
+    """An OR across the two tables could use the search index of neither."""
+    ids = select(SafetySheetDownload.id).correlate(None)
+    by_user = ids.join(SafetySheetDownload.user).join(User.person)
+    by_offering = ids.join(SafetySheetDownload.occurrence).join(Occurrence.offering)
+    return SafetySheetDownload.id.in_(
+        union_all(
+            by_user.where(match_word((Person.first_name, Person.last_name), word)),
+            by_offering.where(match_word((Offering.title,), word)),
+        )
+    )
 
 
 class SafetySheetLogView(RecordView[SafetySheetDownload]):
@@ -33,6 +47,9 @@ class SafetySheetLogView(RecordView[SafetySheetDownload]):
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(Offering.branch_id)
+
+    def match_search(self, term: str) -> ColumnElement[bool]:
+        return match_every_word(term, _match_download_word)
 
     def select_records(self, context: AdminContext) -> Select[Any]:
         statement = super().select_records(context).join(SafetySheetDownload.user).join(User.person)

@@ -62,8 +62,8 @@
 {% endmacro %}
 
 {# `links` is a list of (label, url). #}
-{% macro section(title, links=()) %}
-<section class="section">
+{% macro section(title, links=(), id=none) %}
+<section class="section"{% if id %} id="{{ id }}"{% endif %}>
   <header>
     <h2>{{ title }}</h2>
     {% for label, url in links %}<a href="{{ url }}">{{ label }}</a>{% endfor %}

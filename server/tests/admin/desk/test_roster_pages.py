@@ -67,6 +67,35 @@ async def test_page_shows_attendance_by_date(admin_client, marked_occurrence):
     assert "Name Jan 12, 2027 Ava Whitfield Late Theo Whitfield —" in read_text(response)
 
 
+@pytest.fixture
+async def long_program(session, branch, ava):
+    """Twelve daily sessions, from December 31 to January 11."""
+    start_times = [get_current_time() - timedelta(days=day) for day in range(12, 0, -1)]
+    program = await create_program(session, branch, start_times=start_times)
+    await create_registration(session, program, [ava])
+    return program
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_text"),
+    [
+        ("", "Sessions 1–10 of 12, newest first Older Name Jan 11, 2027"),
+        ("?page=2", "Sessions 11–12 of 12, newest first Newer Name Jan 1, 2027 Dec 31, 2026 Ava"),
+        ("?page=last", "Sessions 1–10 of 12"),
+    ],
+)
+async def test_page_shows_ten_occurrences(admin_client, long_program, query, expected_text):
+    response = await admin_client.get(f"/admin/rosters/details/{long_program.id}{query}")
+
+    assert expected_text in read_text(response)
+
+
+async def test_export_has_the_occurrences_of_every_page(admin_client, long_program):
+    [row] = await export_roster(admin_client, long_program.id)
+
+    assert {"Dec 31, 2026, 9:00 AM", "Jan 11, 2027, 9:00 AM"} <= row.keys()
+
+
 async def test_export_has_a_column_for_each_occurrence(admin_client, marked_occurrence):
     rows = await export_roster(admin_client, marked_occurrence.offering_id)
 

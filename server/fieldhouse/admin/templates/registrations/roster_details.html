@@ -55,15 +55,23 @@
     {% endcall %}
   {% endif %}
 
-  {% if attendance_rows %}
-    {% set occurrences = roster.attendance_occurrences | reverse | list %}
-    {% call ui.section("Attendance") %}
-      {% call(row) ui.table(["Name"] + occurrences | map(attribute="starts_at") | map("local_date", timezone) | list, attendance_rows) %}
+  {% set has_several_pages = occurrence_page.row_count > occurrence_page.size %}
+  {% if attendance_rows or has_several_pages %}
+    {% set occurrences = occurrence_page.records %}
+    {% call ui.section("Attendance", id="attendance") %}
+      {% if has_several_pages %}
+        <nav class="pagination" aria-label="Sessions">
+          <p>Sessions {{ occurrence_page.offset + 1 }}–{{ occurrence_page.offset + occurrences | length }} of {{ occurrence_page.row_count }}, newest first</p>
+          {% if occurrence_page.number > 1 %}{{ ui.button_link("Newer", "?page=" ~ (occurrence_page.number - 1) ~ "#attendance") }}{% endif %}
+          {% if occurrence_page.has_next %}{{ ui.button_link("Older", "?page=" ~ (occurrence_page.number + 1) ~ "#attendance") }}{% endif %}
+        </nav>
+      {% endif %}
+      {% call(row) ui.table(["Name"] + occurrences | map(attribute="starts_at") | map("local_date", timezone) | list, attendance_rows, "Nobody was enrolled for these sessions.") %}
         <td class="nowrap">{{ row.person }}{% if row.has_withdrawn %}<small>Withdrawn</small>{% endif %}</td>
         {% for occurrence in occurrences %}
           {% set attendance = row.attendance.get(occurrence.id) %}
           <td>
-            {% if attendance and attendance.mark %}{{ ui.tag(attendance, tone_by_mark[attendance.mark]) }}
+            {% if attendance and attendance.mark %}{{ ui.tag(attendance.label, tone_by_mark[attendance.mark]) }}
             {% elif row.was_enrolled_for(occurrence) %}—
             {% else %}<small>Not enrolled</small>{% endif %}
             {% if attendance and attendance.is_pickup_flagged %}{{ ui.tag("Pickup alert", "danger") }}{% endif %}
