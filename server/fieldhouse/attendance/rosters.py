@@ -4,7 +4,20 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Boolean, DateTime, and_, bindparam, cast, exists, func, null, or_, select, true, union_all
+from sqlalchemy import (
+    Boolean,
+    DateTime,
+    and_,
+    bindparam,
+    cast,
+    exists,
+    func,
+    null,
+    or_,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.models import AttendanceRecord
@@ -76,7 +89,10 @@ _SELECT_ENTRIES = (
             Participant.person_id == Person.id,
         ),
     )
-    .where(match_any_id(Occurrence.id, "occurrence_ids"), or_(bindparam("include_unlisted", type_=Boolean), IS_ON_ROSTER))
+    .where(
+        match_any_id(Occurrence.id, "occurrence_ids"),
+        or_(bindparam("include_unlisted", type_=Boolean), IS_ON_ROSTER),
+    )
     .order_by(
         func.fold_text(Person.first_name),
         func.fold_text(Person.last_name),

@@ -9,7 +9,6 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from fieldhouse.branches.features import BOOKING_FEATURES, Feature
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import Entity, create_enum_type
-from fieldhouse.core.search import create_search_index
 from fieldhouse.core.versioning import Versioned
 
 
@@ -72,6 +71,3 @@ class BranchUpdate(Entity, Versioned):
 
     def __str__(self) -> str:
         return self.title
-
-
-create_search_index("ix_branch_updates_search", (BranchUpdate.title,))

@@ -25,7 +25,6 @@ from fieldhouse.catalog.section_labels import format_room
 from fieldhouse.catalog.space_models import Space
 from fieldhouse.core.clock import get_local_date
 from fieldhouse.core.database import Base, Entity
-from fieldhouse.core.search import create_search_index
 from fieldhouse.core.versioning import Versioned
 from fieldhouse.uploads.models import Upload
 
@@ -189,7 +188,6 @@ class Offering(Listing, Versioned):
         Index(None, "kind", "starts_at", "ends_at"),
         Index(None, "kind", "ends_at"),
         Index(None, "series_id", "ends_at"),
-        Index("ix_offerings_cancelled", "ends_at", postgresql_where=text("cancelled_at IS NOT NULL")),
     )
 
     kind: Mapped[OfferingKind]
@@ -333,6 +331,3 @@ class OfferingForm(Base):
         ForeignKey("offerings.id", ondelete="CASCADE"), primary_key=True
     )
     form_id: Mapped[UUID] = mapped_column(ForeignKey("forms.id"), primary_key=True, index=True)
-
-
-create_search_index("ix_occurrences_search", (Occurrence.instructor,))

@@ -21,7 +21,9 @@ MAX_END_DAY_OFFSET = 14
 MAX_OCCURRENCE_DURATION = timedelta(days=MAX_END_DAY_OFFSET + 2)
 
 
-def match_overlapping(starts_at: datetime | ColumnElement[datetime], ends_at: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
+def match_overlapping(
+    starts_at: datetime | ColumnElement[datetime], ends_at: datetime | ColumnElement[datetime]
+) -> ColumnElement[bool]:
     """Match the occurrences that overlap the range, including cancelled ones."""
     return and_(
         Occurrence.starts_at > starts_at - MAX_OCCURRENCE_DURATION,

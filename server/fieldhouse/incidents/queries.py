@@ -9,10 +9,10 @@ from sqlalchemy.orm import joinedload, selectinload
 from fieldhouse.auth.models import Role, User
 from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
-from fieldhouse.households.models import Person
 from fieldhouse.catalog.models import Occurrence
 from fieldhouse.core.errors import ForbiddenError, NotFoundError
 from fieldhouse.core.pagination import PageQuery, RowPage, fetch_page
+from fieldhouse.households.models import Person
 from fieldhouse.incidents.models import Incident, IncidentPhoto, IncidentStatus
 
 _SUMMARY_OPTIONS = (

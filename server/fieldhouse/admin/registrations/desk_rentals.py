@@ -1,15 +1,14 @@
 """A rental that the front desk makes for a household. The `space` parameter selects the space."""
 
-from collections.abc import Sequence
 from functools import cached_property
 from typing import Any
 
 from sqlalchemy import Select
-from fieldhouse.admin.core.filters import match_id
 from wtforms import Form
 
 from fieldhouse.admin.core.choice_fields import CheckboxesField, EnumField, coerce_id
 from fieldhouse.admin.core.fields import DateField, IntegerField, TextField, TimeField
+from fieldhouse.admin.core.filters import match_id
 from fieldhouse.admin.core.previews import Preview
 from fieldhouse.admin.core.record_pages import ListAction
 from fieldhouse.admin.core.rendering import format_local_time

@@ -113,7 +113,9 @@ class Roster:
         )
 
 
-async def load_roster(session: AsyncSession, offering: Offering, occurrences: Sequence[Occurrence]) -> Roster:
+async def load_roster(
+    session: AsyncSession, offering: Offering, occurrences: Sequence[Occurrence]
+) -> Roster:
     """Return the roster with its attendance at `occurrences`. `offering.branch` must be loaded."""
     is_listed = IS_ACTIVE if offering.cancelled_at is None else _WAS_ACTIVE_AT_CANCELLATION
     result = await session.execute(
@@ -217,7 +219,7 @@ async def _load_attendance(
     # The process serves other requests while it waits for the next partition.
     async for partition in rows.partitions(ATTENDANCE_PARTITION_SIZE):
         for person_id, occurrence_id, *values in partition:
-            attendance[person_id][occurrence_id] = Attendance(*values)
+            attendance[person_id][occurrence_id] = Attendance._make(values)
     return attendance
 
 

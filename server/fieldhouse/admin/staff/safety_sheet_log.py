@@ -1,6 +1,6 @@
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, select, union_all
+from sqlalchemy import ColumnElement, Select, or_, select
 from sqlalchemy.orm import contains_eager
 
 from fieldhouse.admin.core.context import AdminContext
@@ -14,17 +14,18 @@ from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.core.search import match_every_word, match_word
 from fieldhouse.households.models import Person
 
+_NAME_COLUMNS = (Person.first_name, Person.last_name)
+
 
 def _match_download_word(word: str) -> ColumnElement[bool]:
-    """An OR across the two tables could use the search index of neither."""
-    ids = select(SafetySheetDownload.id).correlate(None)
-    by_user = ids.join(SafetySheetDownload.user).join(User.person)
-    by_offering = ids.join(SafetySheetDownload.occurrence).join(Occurrence.offering)
-    return SafetySheetDownload.id.in_(
-        union_all(
-            by_user.where(match_word((Person.first_name, Person.last_name), word)),
-            by_offering.where(match_word((Offering.title,), word)),
-        )
+    """Match by ids, because an OR of the joined tables' columns could use no search index."""
+    user_ids = select(User.id).join(User.person).where(match_word(_NAME_COLUMNS, word))
+    occurrence_ids = (
+        select(Occurrence.id).join(Occurrence.offering).where(match_word((Offering.title,), word))
+    )
+    return or_(
+        SafetySheetDownload.user_id.in_(user_ids.correlate(None)),
+        SafetySheetDownload.occurrence_id.in_(occurrence_ids.correlate(None)),
     )
 
 
@@ -42,7 +43,7 @@ class SafetySheetLogView(RecordView[SafetySheetDownload]):
         .joinedload(Offering.branch),
     )
     ordering = (SafetySheetDownload.downloaded_at.desc(), SafetySheetDownload.id.desc())
-    search_columns = (Person.first_name, Person.last_name, Offering.title)
+    search_columns = (*_NAME_COLUMNS, Offering.title)
     filters = (BranchFilter(Offering.branch_id),)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:

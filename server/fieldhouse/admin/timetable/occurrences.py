@@ -3,7 +3,7 @@ from datetime import UTC, date, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, Select, and_, false, func, select, true, union_all
+from sqlalchemy import ColumnElement, Date, Select, and_, false, func, select, true
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter, ListFilter
@@ -25,7 +25,6 @@ from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.scheduling import MAX_OCCURRENCE_DURATION
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.core.search import match_every_word, match_word
 from fieldhouse.registrations.models import Registration
 
 # Exceeds any UTC offset. Gives the starts_at index a lower bound.
@@ -38,14 +37,6 @@ _TYPE_CONDITIONS = {
     "Events": Offering.kind == OfferingKind.EVENT,
     "Rentals": Offering.kind == OfferingKind.RENTAL,
 }
-
-
-def _match_occurrence_word(word: str) -> ColumnElement[bool]:
-    """An OR across the two tables could use the search index of neither."""
-    ids = select(Occurrence.id).correlate(None)
-    by_title = ids.join(Occurrence.offering).where(match_word((Offering.title,), word))
-    by_instructor = ids.where(match_word((Occurrence.instructor,), word))
-    return Occurrence.id.in_(union_all(by_title, by_instructor))
 
 
 class StartDateFilter(ListFilter):
@@ -98,9 +89,6 @@ class OccurrenceView(RecordView[Occurrence]):
 
     def get_branch_id(self, record: Occurrence) -> UUID:
         return record.offering.branch_id
-
-    def match_search(self, term: str) -> ColumnElement[bool]:
-        return match_every_word(term, _match_occurrence_word)
 
     def select_records(self, context: AdminContext) -> Select[Any]:
         return SELECT_OCCURRENCES.where(self.get_scope(context))
