@@ -6,7 +6,18 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, desc, exists, func, or_, select
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Select,
+    and_,
+    bindparam,
+    desc,
+    exists,
+    func,
+    or_,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
@@ -43,13 +54,24 @@ _NEEDS_ROSTER = or_(
     Occurrence.cancelled_at.is_(None),
     Occurrence.cancelled_at >= func.date_trunc("day", Occurrence.starts_at, Branch.timezone),
 )
-_IS_ASSIGNED = exists().where(
-    StaffAssignment.occurrence_id == Occurrence.id,
-    StaffAssignment.user_id == bindparam("scope_user_id"),
-)
-_IS_IN_SCOPE = and_(
-    or_(_IS_ASSIGNED, Offering.branch_id == bindparam("scope_branch_id")), ~Offering.is_draft
-)
+
+
+def _match_assignment(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
+    return exists().where(
+        StaffAssignment.occurrence_id == Occurrence.id, StaffAssignment.user_id == user_id
+    )
+
+
+def _match_scope(
+    user_id: UUID | BindParameter[UUID], branch_id: UUID | BindParameter[UUID] | None
+) -> ColumnElement[bool]:
+    return and_(
+        or_(_match_assignment(user_id), Offering.branch_id == branch_id), ~Offering.is_draft
+    )
+
+
+_IS_ASSIGNED = _match_assignment(bindparam("user_id"))
+_IS_IN_SCOPE = _match_scope(bindparam("user_id"), bindparam("branch_id"))
 
 _SELECT_OCCURRENCES = (
     select(
@@ -115,7 +137,7 @@ class StaffOccurrence:
 
 def build_scope_condition(principal: Principal) -> ColumnElement[bool]:
     """Match the occurrences, of any kind, that `principal` may see. Join Occurrence.offering."""
-    return _IS_IN_SCOPE.params(_get_scope_parameters(principal))
+    return _match_scope(principal.user_id, _get_scope_branch_id(principal))
 
 
 async def list_current_occurrences(
@@ -165,11 +187,8 @@ async def find_formerly_assigned_occurrences(
     return {occurrence.id: occurrence for occurrence in occurrences}
 
 
-def _get_scope_parameters(principal: Principal) -> dict[str, UUID | None]:
-    return {
-        "scope_user_id": principal.user_id,
-        "scope_branch_id": principal.staff_branch_id if Role.STAFF in principal.roles else None,
-    }
+def _get_scope_branch_id(principal: Principal) -> UUID | None:
+    return principal.staff_branch_id if Role.STAFF in principal.roles else None
 
 
 async def _load_staff_occurrences(
@@ -178,6 +197,7 @@ async def _load_staff_occurrences(
     statement: Select[*tuple[Any, ...]],
     **parameters: object,
 ) -> list[StaffOccurrence]:
-    rows = await session.execute(statement, {**_get_scope_parameters(principal), **parameters})
+    scope = {"user_id": principal.user_id, "branch_id": _get_scope_branch_id(principal)}
+    rows = await session.execute(statement, {**scope, **parameters})
     is_staff = Role.STAFF in principal.roles
     return [StaffOccurrence(*row, is_staff=is_staff) for row in rows]
