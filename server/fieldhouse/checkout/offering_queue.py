@@ -14,8 +14,8 @@ from fieldhouse.core.errors import ServerBusyError
 
 # Below the app's 20-second request timeout, but long: a retry starts at the end of the queue.
 QUEUE_TIMEOUT_SECONDS = 12
-# One request holds the row lock while the next already waits for it in PostgreSQL.
-_CONCURRENCY_PER_OFFERING = 2
+# The requests that may wait for the lock in PostgreSQL. Checkouts among them get it together.
+CONCURRENCY_PER_OFFERING = 4
 
 _semaphores: WeakValueDictionary[UUID, asyncio.Semaphore] = WeakValueDictionary()
 
@@ -33,7 +33,7 @@ async def wait_in_offering_queue(
         try:
             async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS if has_deadline else None):
                 for offering_id in sorted(set(offering_ids)):
-                    semaphore = asyncio.Semaphore(_CONCURRENCY_PER_OFFERING)
+                    semaphore = asyncio.Semaphore(CONCURRENCY_PER_OFFERING)
                     await stack.enter_async_context(_semaphores.setdefault(offering_id, semaphore))
         except TimeoutError:
             raise ServerBusyError from None

@@ -14,6 +14,7 @@ class WriteQueue:
     def __init__(self, *, timeout_seconds: float) -> None:
         self._timeout_seconds = timeout_seconds
         self._lock = asyncio.Lock()
+        self._response_lock = asyncio.Lock()
 
     async def acquire_connection(self, session: AsyncSession) -> None:
         """Give `session` a connection. Only one caller at a time waits in the pool's queue."""
@@ -22,3 +23,8 @@ class WriteQueue:
                 await session.connection()
         except TimeoutError:
             raise ServerBusyError from None
+
+    async def reacquire_connection(self, session: AsyncSession) -> None:
+        """Like acquire_connection for a committed write, which does not wait behind new ones."""
+        async with self._response_lock:
+            await session.connection()

@@ -15,7 +15,9 @@ async def enter_queues(*offering_ids):
 
 async def test_requests_that_name_offerings_in_opposite_orders_do_not_deadlock():
     first_id, second_id = uuid4(), uuid4()
-    id_orders = [(first_id,), (second_id,)] * 2 + [(first_id, second_id), (second_id, first_id)] * 2
+    slot_count = offering_queue.CONCURRENCY_PER_OFFERING
+    id_orders = [(first_id,), (second_id,)] * slot_count
+    id_orders += [(first_id, second_id), (second_id, first_id)] * slot_count
     requests = [asyncio.create_task(enter_queues(*ids)) for ids in id_orders]
 
     _finished, pending = await asyncio.wait(requests, timeout=5)

@@ -1,15 +1,17 @@
 import asyncio
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 
 from sqlalchemy import func, select, text
 
-from fieldhouse.checkout.offering_queue import wait_in_offering_queue
+from fieldhouse.checkout.offering_queue import CONCURRENCY_PER_OFFERING, wait_in_offering_queue
 
 
 @asynccontextmanager
 async def block_offering_queue(offering_id):
-    """Take both slots of the offering's queue."""
-    async with wait_in_offering_queue(offering_id), wait_in_offering_queue(offering_id):
+    """Take every slot of the offering's queue."""
+    async with AsyncExitStack() as stack:
+        for _ in range(CONCURRENCY_PER_OFFERING):
+            await stack.enter_async_context(wait_in_offering_queue(offering_id))
         yield
 
 
