@@ -30,11 +30,7 @@ export function SpaceResultRow({ space }: Props) {
       titleVariant="heading"
       subtitle={joinDetails(branch.name, detail)}
       leading={<ArtworkThumbnail category={CATEGORY_BY_TYPE[type]} height={46} />}
-      onPress={() =>
-        hourlyCents === null
-          ? navigation.navigate('ContactBranch')
-          : navigation.navigate('Space', { spaceId: id })
-      }
+      onPress={() => navigation.navigate('Branch', { branchId: branch.id, spaceId: id })}
     />
   )
 }
