@@ -15,6 +15,7 @@ const CATEGORY_BY_TYPE: Record<SpaceType, Category> = {
   room: 'community',
 }
 
+/** Opens the branch screen with this space first. */
 export function SpaceResultRow({ space }: Props) {
   const { t } = useTranslation('search')
   const navigation = useNavigation()
