@@ -1,4 +1,4 @@
-"""The coming season's programs, read from season_programs.csv and inserted in batches."""
+"""The programs of this season and the next, read from CSV files and inserted in batches."""
 
 import csv
 from datetime import time, timedelta
@@ -20,9 +20,9 @@ from fieldhouse.catalog.models import Category, GroupUnit, Offering, OfferingKin
 from fieldhouse.catalog.space_models import Space
 from fieldhouse.households.models import Person
 
-PROGRAMS_PATH = Path(__file__).with_name("season_programs.csv")
-WEEKS_UNTIL_SEASON = 3
-WEEK_COUNT = 8
+# The weeks in which each file's programs meet, counted from this one. They share no week, so
+# both files can use a room at the same time of day.
+WEEKS_BY_FILE_NAME = {"running_programs.csv": range(-2, 3), "season_programs.csv": range(3, 11)}
 
 GROUP_DESCRIPTIONS = {
     "Gymnastics": "Eight weeks on floor, beam and bars. Choose the level and time that suit you.",
@@ -37,7 +37,7 @@ WHAT_TO_BRING = {
 
 
 class SeasonProgram(BaseModel):
-    """A row of the file. `weekdays` holds ISO numbers, and a program without a room is outdoors."""
+    """A row of a file. `weekdays` holds ISO numbers, and a program without a room is outdoors."""
 
     title: str
     group: str = ""
@@ -66,12 +66,14 @@ async def load_season_programs(session: AsyncSession, center: SampleCenter) -> N
         )
         for title, description in GROUP_DESCRIPTIONS.items()
     }
-    specs = _read_programs()
-    programs = []
-    for spec in specs:
-        branch = branches[spec.branch]
-        space = spaces[branch.id, spec.room] if spec.room else None
-        programs.append(_build_program(center, spec, branch, space, groups.get(spec.group)))
+    specs, programs = [], []
+    for file_name, weeks in WEEKS_BY_FILE_NAME.items():
+        for spec in _read_programs(file_name):
+            branch = branches[spec.branch]
+            space = spaces[branch.id, spec.room] if spec.room else None
+            group = groups.get(spec.group)
+            specs.append(spec)
+            programs.append(_build_program(center, spec, weeks, branch, space, group))
     session.add_all(programs)
     await session.flush()
     for spec, program in zip(specs, programs, strict=True):
@@ -79,8 +81,8 @@ async def load_season_programs(session: AsyncSession, center: SampleCenter) -> N
     await session.flush()
 
 
-def _read_programs() -> list[SeasonProgram]:
-    with PROGRAMS_PATH.open(encoding="utf-8", newline="") as file:
+def _read_programs(file_name: str) -> list[SeasonProgram]:
+    with Path(__file__).with_name(file_name).open(encoding="utf-8", newline="") as file:
         return [
             SeasonProgram.model_validate({name: value for name, value in row.items() if value})
             for row in csv.DictReader(file)
@@ -90,17 +92,18 @@ def _read_programs() -> list[SeasonProgram]:
 def _build_program(
     center: SampleCenter,
     spec: SeasonProgram,
+    weeks: range,
     branch: Branch,
     space: Space | None,
     group: ProgramGroup | None,
 ) -> Offering:
     start_times = [
         center.get_local_time(
-            7 * (WEEKS_UNTIL_SEASON + week) + weekday - center.today.isoweekday(),
+            7 * week + weekday - center.today.isoweekday(),
             spec.start_time.hour,
             spec.start_time.minute,
         )
-        for week in range(WEEK_COUNT)
+        for week in weeks
         for weekday in spec.weekdays
     ]
     return build_offering(
