@@ -164,8 +164,8 @@ button:active {
 }
 
 form[aria-busy='true'] .button::before {
-  width: 16px;
-  height: 16px;
+  width: 1rem;
+  height: 1rem;
   border: 2px solid;
   border-right-color: transparent;
   border-radius: 50%;
@@ -203,13 +203,13 @@ form[aria-busy='true'] .button::before {
   }
 }
 
-@media (min-width: 600px) {
+@media (min-width: 37.5em) {
   html {
     background: var(--surface);
   }
 
   body {
-    width: 440px;
+    width: 27.5rem;
     min-height: 0;
     margin: 10vh auto;
     border-radius: 6px;

@@ -143,6 +143,8 @@ class VoidInvoice(RecordAction[Invoice, VoidForm]):
         return self.record.status is not InvoiceStatus.VOID
 
     def get_description(self) -> str:
+        if not self.record.paid_cents:
+            return "Nothing more is owed. This can't be undone."
         amount = self.context.format_money(self.record.paid_cents)
         return f"Nothing more is owed, and {amount} is refunded. This can't be undone."
 

@@ -13,10 +13,18 @@ from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.households.models import MembershipType, Relationship
 from fieldhouse.member_import.cells import find_relationship
-from fieldhouse.member_import.columns import Column, list_missing_columns, normalize_label
+from fieldhouse.member_import.columns import (
+    CHOICE_COLUMNS,
+    Column,
+    list_missing_columns,
+    normalize_label,
+)
 from fieldhouse.member_import.mapping import FileColumn, FileMapping, Layout
 from fieldhouse.member_import.models import MemberImport
 from fieldhouse.member_import.processing import MAPPABLE_STATUSES, request_preview
+
+# With this query parameter, the details page redirects to this form if values are left to map.
+VALUE_STEP_PARAMETER = "match_values"
 
 _DEFAULT_FIELD_NAMES = {
     Column.HOME_BRANCH: "default_branch",
@@ -61,6 +69,15 @@ class MapFile(RecordAction[MemberImport, Form]):
     def is_available(self) -> bool:
         return self.record.status in MAPPABLE_STATUSES and bool(self.record.layout)
 
+    async def has_unknown_values(self) -> bool:
+        """Return whether the file has a value that is neither known nor mapped."""
+        self._read_layout(await self._load_names())
+        mapped_values = FileMapping.model_validate(self.record.mapping).values
+        return any(
+            value not in mapped_values.get(column, {})
+            for column, value in self.unknown_values.values()
+        )
+
     async def create_form(self, form_data: FormData | None) -> Form:
         mapping = FileMapping.model_validate(self.record.mapping)
         names_by_column = await self._load_names()
@@ -85,7 +102,10 @@ class MapFile(RecordAction[MemberImport, Form]):
         return MappingForm(form_data)
 
     async def load_template_values(self) -> dict[str, Any]:
-        return {"default_field_names": _DEFAULT_FIELD_NAMES.values()}
+        return {
+            "default_field_names": _DEFAULT_FIELD_NAMES.values(),
+            "is_value_step": VALUE_STEP_PARAMETER in self.context.request.query_params,
+        }
 
     async def submit(self, form: Form) -> None:
         self._validate_columns(form)
@@ -99,6 +119,12 @@ class MapFile(RecordAction[MemberImport, Form]):
             if form[name].data:
                 mapping.defaults[column] = form[name].data
         await request_preview(self.session, import_id=self.record.id, mapping=mapping)
+        # The layout lists a column's values only after the worker has read it under its new name.
+        if any(
+            mapping.columns[item.heading] in set(CHOICE_COLUMNS) - {item.column}
+            for item in self.file_columns.values()
+        ):
+            self.return_url = f"{self.return_url}?{VALUE_STEP_PARAMETER}=1"
 
     async def _load_names(self) -> dict[Column, Sequence[str]]:
         type_names = await self.session.scalars(select(MembershipType.name))

@@ -7,11 +7,14 @@ from sqlalchemy import ColumnElement, true
 from starlette.responses import Response
 
 from fieldhouse.admin.core.context import AdminContext
+from fieldhouse.admin.core.dependencies import CurrentContext
 from fieldhouse.admin.core.exports import ExportFormat, create_export_response
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
+from fieldhouse.admin.core.rendering import redirect_to
+from fieldhouse.admin.core.urls import build_record_url
 from fieldhouse.admin.core.views import RecordView
-from fieldhouse.admin.member_import.mapping_page import MapFile
+from fieldhouse.admin.member_import.mapping_page import VALUE_STEP_PARAMETER, MapFile
 from fieldhouse.admin.member_import.pages import (
     ConfirmImport,
     DiscardImport,
@@ -46,6 +49,14 @@ class MemberImportView(RecordView[MemberImport]):
 
     async def load_details(self, context: AdminContext, record: MemberImport) -> dict[str, Any]:
         return {"parse_date": date.fromisoformat}
+
+    async def show_details(self, context: CurrentContext, record_id: UUID) -> Response:
+        if VALUE_STEP_PARAMETER in context.request.query_params:
+            page = MapFile(context, self, await self.get_record(context, record_id))
+            if page.is_available() and await page.has_unknown_values():
+                url = build_record_url(self.slug, record_id, page.slug)
+                return redirect_to(f"{url}?{VALUE_STEP_PARAMETER}=1")
+        return await super().show_details(context, record_id)
 
     def add_routes(self, router: APIRouter) -> None:
         router.add_api_route("/exports/template", self.download_template)

@@ -30,7 +30,7 @@ from fieldhouse.memberships.planning import (
 _ACTION_LABELS = {
     MembershipAction.CHANGE_TYPE: "Change type",
     MembershipAction.HOLD: "Put on hold",
-    MembershipAction.CANCEL: "Cancel",
+    MembershipAction.CANCEL: "Cancel the membership",
     MembershipAction.RENEW: "Renew",
     MembershipAction.UNDO_TYPE_CHANGE: "Undo the type change",
     MembershipAction.UNDO_HOLD: "Undo or shorten the hold",

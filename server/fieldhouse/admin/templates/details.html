@@ -4,8 +4,12 @@
 {% block back_link %}{{ ui.back_link(view.title, view.url) }}{% endblock %}
 
 {% block actions %}
-  {% for action in view.list_available_actions(context, record) if action.is_in_header %}
-    {% set variant = "destructive" if action.is_destructive else "primary" if loop.first else "secondary" %}
-    {{ ui.button_link(action.label, build_record_url(view.slug, record.id, action.slug), variant) }}
+  {% set header_actions = view.list_available_actions(context, record) | selectattr("is_in_header") | list %}
+  {% for action in header_actions if not action.is_destructive %}
+    {{ ui.button_link(action.label, build_record_url(view.slug, record.id, action.slug), "primary" if loop.first else "secondary") }}
+  {% endfor %}
+  {% block extra_actions %}{% endblock %}
+  {% for action in header_actions if action.is_destructive %}
+    {{ ui.button_link(action.label, build_record_url(view.slug, record.id, action.slug), "destructive") }}
   {% endfor %}
 {% endblock %}

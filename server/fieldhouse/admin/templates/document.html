@@ -16,6 +16,7 @@
   <link rel="stylesheet" href="/static/admin/timetable.css">
   <script type="module" src="/static/admin/forms.js"></script>
   <script type="module" src="/static/admin/tables.js"></script>
+  <script type="module" src="/static/admin/tabs.js"></script>
   <script type="module" src="/static/admin/lookup.js"></script>
   {% block head %}{% endblock %}
 </head>

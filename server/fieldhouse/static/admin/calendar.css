@@ -3,7 +3,7 @@
 }
 
 .add-menu summary {
-  min-width: 80px;
+  min-width: 5rem;
   cursor: pointer;
 }
 
@@ -11,7 +11,7 @@
   position: absolute;
   right: 0;
   z-index: 2;
-  width: 160px;
+  width: 10rem;
   margin-top: 4px;
   border: 1px solid var(--outline);
   border-radius: 4px;
@@ -106,8 +106,8 @@
 }
 
 .day-calendar {
-  --minute: 1.35px;
-  --heading-height: 56px;
+  --minute: 0.085rem;
+  --heading-height: 3.5rem;
   display: flex;
   overflow-x: auto;
 }
@@ -116,7 +116,7 @@
   position: sticky;
   left: 0;
   z-index: 1;
-  flex: 0 0 56px;
+  flex: 0 0 3.5rem;
   padding-top: calc(var(--heading-height) - 9px);
   background: var(--background);
   color: var(--text-secondary);
@@ -131,9 +131,14 @@
 
 .calendar-column {
   display: flex;
-  flex: 1 0 max(84px, 50px + 85px * var(--tracks, 1));
+  flex: 1 0 max(5.25rem, 3.125rem + 5.3125rem * var(--tracks, 1));
   flex-direction: column;
   min-width: 0;
+}
+
+/* The columns can overflow, so the spaces in use come first. */
+.calendar-column[data-tracks='0'] {
+  order: 1;
 }
 
 .calendar-column h2 {
@@ -180,7 +185,7 @@
 }
 
 .week-calendar {
-  min-width: 900px;
+  min-width: 56.25rem;
   table-layout: fixed;
 }
 
@@ -203,12 +208,7 @@
   margin-bottom: 3px;
 }
 
-@media (width < 600px) {
-  /* Few columns fit, so the spaces in use come first. */
-  .calendar-column[data-tracks='0'] {
-    order: 1;
-  }
-
+@media (width < 37.5em) {
   /* components.css stacks the cells, so each space lists only the days that have an entry. */
   .table .week-calendar {
     min-width: 0;

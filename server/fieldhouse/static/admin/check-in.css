@@ -5,15 +5,16 @@
 
 .scan-form .icon {
   position: absolute;
-  top: 17px;
-  left: 18px;
+  top: 1.0625rem;
+  left: 1.125rem;
   color: var(--text-secondary);
   font-size: 1.5rem;
 }
 
 .scan-form input {
-  height: 64px;
-  padding-left: 62px;
+  height: 4rem;
+  padding-left: 3.875rem;
+  text-overflow: ellipsis;
   border: 2px solid var(--text);
   font-size: inherit;
 }
@@ -46,7 +47,7 @@
 }
 
 .result-card > div {
-  flex: 1 1 200px;
+  flex: 1 1 12.5rem;
 }
 
 .result-card.admitted {
@@ -98,7 +99,7 @@
 }
 
 .door-alert p {
-  flex: 1 1 180px;
+  flex: 1 1 11.25rem;
 }
 
 .door-alert :is(strong, a) {
@@ -147,12 +148,12 @@
 .hour-chart li {
   flex: 1;
   min-width: 0;
-  max-width: 72px;
+  max-width: 4.5rem;
 }
 
 .hour-chart svg {
   width: 100%;
-  height: 132px;
+  height: 8.25rem;
   border-bottom: 1px solid var(--separator);
   fill: var(--primary);
 }
@@ -161,7 +162,7 @@
   fill: var(--accent);
 }
 
-@media (width >= 1100px) {
+@media (width >= 68.75em) {
   .check-in {
     grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
   }

@@ -102,7 +102,7 @@ td .button {
 .chips a {
   padding: 7px 14px;
   border: 1px solid var(--outline);
-  border-radius: 20px;
+  border-radius: 1.25rem;
   color: var(--text);
   font-size: 0.875rem;
   font-weight: 500;
@@ -207,12 +207,12 @@ dt,
 }
 
 .detail-list {
-  max-width: 760px;
+  max-width: 47.5rem;
 }
 
 .detail-list div {
   display: grid;
-  grid-template-columns: min(38%, 200px) minmax(0, 1fr);
+  grid-template-columns: min(38%, 12.5rem) minmax(0, 1fr);
   gap: 12px;
   padding: 11px 0;
   border-bottom: 1px solid var(--separator);
@@ -261,7 +261,7 @@ progress {
 }
 
 .occupancy progress {
-  width: 72px;
+  width: 4.5rem;
 }
 
 progress.full {
@@ -280,9 +280,37 @@ progress::-moz-progress-bar {
   background: currentcolor;
 }
 
-@media (width < 600px) {
+@media (width < 37.5em) {
   .occupancy progress {
     display: none;
+  }
+
+  /* Wrapped tabs and filters would fill the first screen, so each group scrolls sideways. */
+  main :is(.tabs, .chips) {
+    flex-wrap: nowrap;
+    max-width: calc(100% + 20px);
+    margin-right: -20px;
+    padding-right: 20px;
+    overflow-x: auto;
+    white-space: nowrap;
+    scrollbar-width: none;
+
+    a {
+      outline-offset: -2px;
+    }
+  }
+
+  .page-header .buttons {
+    max-width: 100%;
+  }
+
+  th,
+  td {
+    padding-inline: 6px;
+  }
+
+  .table .nowrap {
+    white-space: normal;
   }
 
   /* A row with four columns or a checkbox doesn't fit, so it becomes a block of labelled cells. */
@@ -294,6 +322,7 @@ progress::-moz-progress-bar {
 
     tr {
       display: grid;
+      grid-auto-flow: dense;
       grid-template-columns: repeat(2, minmax(0, 1fr));
       gap: 8px 16px;
       padding: 14px 0;
@@ -307,7 +336,7 @@ progress::-moz-progress-bar {
       white-space: normal;
     }
 
-    td:first-child {
+    td:is(:first-child, .email) {
       grid-column: 1 / -1;
     }
 
@@ -324,8 +353,8 @@ progress::-moz-progress-bar {
   display: grid;
   flex: none;
   place-items: center;
-  width: 120px;
-  height: 120px;
+  width: 7.5rem;
+  height: 7.5rem;
   border-radius: 50%;
   background: #ffffff;
   color: #111315;

@@ -2,7 +2,7 @@
   display: flex;
   flex-direction: column;
   gap: 24px;
-  max-width: 640px;
+  max-width: 40rem;
 }
 
 .fields {
@@ -62,6 +62,22 @@ textarea {
   font: inherit;
 }
 
+input[type='file'] {
+  padding: 4px;
+}
+
+::file-selector-button {
+  margin-right: 12px;
+  padding: 7px 14px;
+  border: 0;
+  border-radius: 3px;
+  background: var(--surface);
+  color: inherit;
+  font: inherit;
+  font-weight: 500;
+  cursor: pointer;
+}
+
 ::placeholder {
   color: var(--text-secondary);
 }
@@ -88,6 +104,16 @@ textarea {
   gap: 0 24px;
 }
 
+/* A list longer than the weekdays, such as a season's programs. */
+.options:has(> .option:nth-child(8)) {
+  flex-flow: column nowrap;
+  max-height: 21rem;
+  padding: 6px 12px;
+  overflow-y: auto;
+  border: 1px solid var(--outline);
+  border-radius: 4px;
+}
+
 .options.nested {
   padding-left: 32px;
 }
@@ -96,15 +122,18 @@ textarea {
   display: flex;
   gap: 10px;
   align-items: center;
+  flex-shrink: 0;
+  max-width: 100%;
   min-height: 32px;
+  padding-block: 4px;
   font-size: inherit;
   font-weight: 400;
 }
 
 .field .option input {
   flex: none;
-  width: 18px;
-  min-height: 18px;
+  width: 1.125rem;
+  min-height: 1.125rem;
   accent-color: var(--primary);
   outline-offset: 2px;
 }
@@ -172,23 +201,33 @@ textarea {
 
 .search {
   position: relative;
-  width: min(100%, 290px);
+  width: min(100%, 18.125rem);
 }
 
 .search input {
-  padding-right: 44px;
+  padding-right: 2.75rem;
 }
 
 .search button {
   position: absolute;
   inset: 0 0 0 auto;
-  width: 44px;
+  width: 2.75rem;
   font-size: 1.125rem;
 }
 
-@media (width >= 600px) {
+@media (width >= 37.5em) {
   /* Short values share a line. */
   .fields > .field:has(> :is([type='number'], [type^='date'], [type='time'], [inputmode='decimal'])) {
     grid-column: auto;
+  }
+}
+
+@media (width < 37.5em) {
+  .row {
+    grid-template-columns: minmax(0, 1fr);
+  }
+
+  .row > .button {
+    justify-self: end;
   }
 }

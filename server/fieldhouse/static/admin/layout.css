@@ -71,7 +71,7 @@ main {
   flex-direction: column;
   gap: 24px;
   min-width: 0;
-  max-width: 1320px;
+  max-width: 82.5rem;
   padding: 32px 40px 64px;
 }
 
@@ -237,7 +237,7 @@ body:has(.card-page) {
 .card-page {
   gap: 0;
   align-self: start;
-  max-width: 440px;
+  max-width: 27.5rem;
   margin: 10vh auto;
   padding: 0;
   overflow: hidden;
@@ -261,21 +261,25 @@ body:has(.card-page) {
   font-size: 1.5rem;
 }
 
-@media (width >= 1200px) {
+@media (width >= 75em) {
   .columns {
-    grid-template-columns: minmax(0, 1fr) 320px;
+    grid-template-columns: minmax(0, 1fr) 21rem;
+  }
+
+  .columns > :nth-child(2) .detail-list div {
+    grid-template-columns: 6.5rem minmax(0, 1fr);
   }
 }
 
-@media screen and (width >= 800px) {
+@media screen and (width >= 50em) {
   body:has(.sidebar) {
-    background: linear-gradient(to right, var(--header) 232px, var(--background) 0);
+    background: linear-gradient(to right, var(--header) 14.5rem, var(--background) 0);
   }
 
   .sidebar {
     position: sticky;
     top: 0;
-    flex: 0 0 232px;
+    flex: 0 0 14.5rem;
     flex-direction: column;
     min-width: 0;
     height: 100dvh;
@@ -290,7 +294,7 @@ body:has(.card-page) {
   }
 }
 
-@media (width < 800px) {
+@media (width < 50em) {
   body:has(.sidebar) {
     flex-direction: column;
   }
@@ -308,7 +312,7 @@ body:has(.card-page) {
   }
 
   #menu {
-    width: 260px;
+    width: 16.25rem;
     height: 100dvh;
   }
 }

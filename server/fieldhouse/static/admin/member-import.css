@@ -1,7 +1,7 @@
 .import-progress {
   display: grid;
   gap: 14px;
-  max-width: 640px;
+  max-width: 40rem;
 }
 
 .import-progress progress {
@@ -33,7 +33,7 @@
 
 .import-mapping {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(220px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(13.75rem, 1fr));
   gap: 20px;
   align-items: start;
   padding: 16px 0;

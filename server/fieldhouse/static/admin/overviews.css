@@ -2,7 +2,7 @@
 
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(130px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(8.125rem, 1fr));
   gap: 12px;
   margin-bottom: 12px;
 }
@@ -61,8 +61,8 @@
   display: grid;
   flex: none;
   place-items: center;
-  width: 36px;
-  height: 36px;
+  width: 2.25rem;
+  height: 2.25rem;
   border-radius: 50%;
   color: #ffffff;
   font: 700 0.875rem Montserrat, sans-serif;
@@ -87,8 +87,8 @@
 
 .photos img {
   display: block;
-  width: 200px;
-  height: 150px;
+  width: 12.5rem;
+  height: 9.375rem;
   border-radius: 6px;
   object-fit: cover;
 }

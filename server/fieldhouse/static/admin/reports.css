@@ -7,7 +7,7 @@
 .tabs a {
   padding: 10px 16px;
   border: 1px solid var(--outline);
-  border-radius: 22px;
+  border-radius: 1.375rem;
   color: var(--text);
 }
 
@@ -26,8 +26,8 @@
 }
 
 .report-filters .field {
-  flex: 1 1 132px;
-  max-width: 200px;
+  flex: 1 1 8.25rem;
+  max-width: 12.5rem;
 }
 
 /* The margin is the height of a field's label. */
@@ -136,7 +136,7 @@
 
 .report-chart .narrow {
   display: none;
-  max-width: 400px;
+  max-width: 25rem;
 }
 
 .report-table tfoot {
@@ -215,7 +215,7 @@
   --series: light-dark(#8c6f5a, #c4a88f);
 }
 
-@container (width < 680px) {
+@container (width < 42.5em) {
   .report-chart h2 {
     flex-basis: 100%;
   }
@@ -229,7 +229,7 @@
   }
 }
 
-@media (width < 600px) {
+@media (width < 37.5em) {
   .report-filters .field {
     max-width: none;
   }
@@ -245,7 +245,7 @@
   }
 }
 
-@media (width >= 1000px) {
+@media (width >= 62.5em) {
   .report-metrics {
     grid-template-columns: repeat(4, minmax(0, 1fr));
   }

@@ -29,11 +29,11 @@
 }
 
 .form:has(.preview, .wide-field) {
-  max-width: 960px;
+  max-width: 60rem;
 }
 
 .form:has(.preview) > :not(.preview) {
-  max-width: 640px;
+  max-width: 40rem;
 }
 
 .preview {
@@ -52,7 +52,7 @@
 
 .preview-totals {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(120px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(7.5rem, 1fr));
   gap: 16px;
   padding: 20px 24px;
   border-radius: 6px;
@@ -104,7 +104,7 @@
   display: none;
 }
 
-@media (width >= 600px) {
+@media (width >= 37.5em) {
   /* The start begins a line, so that the end is beside it. */
   .form .fields > .field:has(> [name='start_time']) {
     grid-column: 1;

@@ -177,3 +177,39 @@ async def test_mapping_suggests_the_name_that_a_value_abbreviates(
     page = await admin_client.get(f"{BASE_PATH}/{import_id}/mapping")
 
     assert read_form_values(page)["value_2_0"] == ["Riverside"]
+
+
+@pytest.fixture
+def map_type_column(session, session_factory, admin_client):
+    """Return a function that maps a type column holding `value`, and requests the next page."""
+
+    async def map_type_column(value):
+        await create_membership_type(session, name="Family")
+        content = f"Name,Born on,Tier code\nZoe Amico,1985-06-23,{value}\n".encode()
+        await admin_client.submit_form(f"{BASE_PATH}/new", files={"file": ("old.csv", content)})
+        await process_next_import(session_factory)
+        import_id = await session.scalar(select(MemberImport.id))
+        page = await admin_client.get(f"{BASE_PATH}/{import_id}/mapping")
+        columns = {"column_1": "Date of Birth", "column_2": "Membership Type"}
+        response = await admin_client.submit_page(page, columns)
+        await process_next_import(session_factory)
+        return await admin_client.get(response.headers["location"], follow_redirects=True)
+
+    return map_type_column
+
+
+async def test_unknown_value_of_a_newly_mapped_column_reopens_the_form(map_type_column):
+    page = await map_type_column("FAM")
+
+    assert read_form_values(page)["value_2_0"] == ["Family"]
+
+
+async def test_reopened_form_leads_to_the_preview(admin_client, session_factory, map_type_column):
+    response = await admin_client.submit_page(await map_type_column("FAM"))
+    await process_next_import(session_factory)
+
+    assert "Import members" in read_text(await admin_client.get(response.headers["location"]))
+
+
+async def test_newly_mapped_column_with_known_values_leads_to_the_preview(map_type_column):
+    assert "Import members" in read_text(await map_type_column("Family"))

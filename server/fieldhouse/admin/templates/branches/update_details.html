@@ -6,9 +6,8 @@
 {% if record.urgent_until %}· Urgent until {{ record.urgent_until | local_datetime(record.branch.timezone) }}{% endif %}
 {% endblock %}
 
-{% block actions %}
+{% block extra_actions %}
   {% if not message %}{{ ui.button_link("Notify members", build_record_url("updates", record.id, "notify")) }}{% endif %}
-  {{ super() }}
 {% endblock %}
 
 {% block content %}

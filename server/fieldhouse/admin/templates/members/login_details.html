@@ -4,8 +4,7 @@
 {% block title %}{{ record.person }}{% endblock %}
 {% block subtitle %}{{ member.login_tag(record) }} App login{% endblock %}
 
-{% block actions %}
-  {{ super() }}
+{% block extra_actions %}
   {% if can_manage and record.is_active and not record.password_hash %}
     {{ ui.button_link("Resend invitation", build_record_url("people", record.person_id, "invite")) }}
   {% endif %}

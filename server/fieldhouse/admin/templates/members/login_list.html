@@ -8,7 +8,7 @@
 {% block table %}
 {% call(user) ui.table(["Name", "Sign-in email", "Role", "Status"], records) %}
   <td>{{ ui.record_link("logins", user, user.person) }}</td>
-  <td>{{ user }}</td>
+  <td class="email">{{ user }}</td>
   <td>{{ member.role(user) }}</td>
   <td>{{ member.login_tag(user) }}</td>
 {% endcall %}

@@ -9,7 +9,7 @@
 {% call(person) ui.table(["Name", "Born", "Contact", "Household"], records) %}
   <td>{% call member.person_link(person) %}{{ person.member_number }}{% endcall %}</td>
   <td class="nowrap">{{ person.date_of_birth | date }}</td>
-  <td>{{ person.email or "—" }}<small>{{ person.phone or "" }}</small></td>
+  <td class="email">{{ person.email or "—" }}<small>{{ person.phone or "" }}</small></td>
   <td>{{ ui.household_link(context, person.household) }}<small>{{ person.household.branch }}</small></td>
 {% endcall %}
 {% endblock %}

@@ -3,8 +3,7 @@
 
 {% block subtitle %}{{ record.branch }} · Members choose between {{ record.unit }}s{% endblock %}
 
-{% block actions %}
-  {{ super() }}
+{% block extra_actions %}
   {{ ui.button_link("Message group", build_view_url("messages", "new", audience="program_group:" ~ record.id)) }}
 {% endblock %}
 
