@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -10,17 +10,15 @@ from fieldhouse.branches.models import BranchUpdate
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import NotFoundError
 
-
-def select_posted_updates() -> Select[BranchUpdate]:
-    return (
-        select(BranchUpdate)
-        .options(joinedload(BranchUpdate.branch))
-        .where(BranchUpdate.posted_at <= get_current_time())
-    )
+SELECT_POSTED_UPDATES = (
+    select(BranchUpdate)
+    .options(joinedload(BranchUpdate.branch))
+    .where(BranchUpdate.posted_at <= bindparam("posted_by", callable_=get_current_time))
+)
 
 
 async def get_posted_update(session: AsyncSession, update_id: UUID) -> BranchUpdate:
-    update = await session.scalar(select_posted_updates().where(BranchUpdate.id == update_id))
+    update = await session.scalar(SELECT_POSTED_UPDATES.where(BranchUpdate.id == update_id))
     if update is None:
         raise NotFoundError
     return update

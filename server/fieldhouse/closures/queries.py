@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -23,15 +23,28 @@ CLOSURE_COVERS_OCCURRENCE = and_(
     Closure.ends_at > Occurrence.starts_at,
 )
 
+_SELECT_OVERLAPPING = SELECT_CLOSURES.where(
+    Closure.branch_id == bindparam("branch_id"),
+    Closure.starts_at < bindparam("ends_at"),
+    Closure.ends_at > bindparam("starts_at"),
+)
+_SELECT_HOLIDAYS = (
+    select(Holiday)
+    .where(
+        Holiday.branch_id == bindparam("branch_id"),
+        Holiday.first_date <= bindparam("last_date"),
+        Holiday.last_date >= bindparam("first_date"),
+    )
+    .order_by(Holiday.first_date)
+)
+
 
 async def list_closures(
     session: AsyncSession, branch_id: UUID, starts_at: datetime, ends_at: datetime
 ) -> Sequence[Closure]:
     """Return the closures of the branch and of its spaces that overlap the range."""
     closures = await session.scalars(
-        SELECT_CLOSURES.where(
-            Closure.branch_id == branch_id, Closure.starts_at < ends_at, Closure.ends_at > starts_at
-        )
+        _SELECT_OVERLAPPING, {"branch_id": branch_id, "starts_at": starts_at, "ends_at": ends_at}
     )
     return closures.all()
 
@@ -52,10 +65,7 @@ async def load_holiday_names(
 ) -> dict[date, str]:
     """Return the name for each date of the branch's holidays that overlap the inclusive range."""
     holidays = await session.scalars(
-        select(Holiday)
-        .filter_by(branch_id=branch_id)
-        .where(Holiday.first_date <= last_date, Holiday.last_date >= first_date)
-        .order_by(Holiday.first_date)
+        _SELECT_HOLIDAYS, {"branch_id": branch_id, "first_date": first_date, "last_date": last_date}
     )
     return {
         holiday.first_date + timedelta(days=offset): holiday.name

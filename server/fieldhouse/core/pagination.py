@@ -71,10 +71,16 @@ class PagedStatement:
         )
 
     async def fetch_page(
-        self, session: AsyncSession, query: PageQuery, **parameters: object
+        self,
+        session: AsyncSession,
+        query: PageQuery,
+        *conditions: ColumnElement[bool],
+        **parameters: object,
     ) -> RowPage:
         """Return one page, with the columns of the sort key appended to each row."""
         statement = self._select_first_page
+        if conditions:
+            statement = statement.where(*conditions)
         if query.cursor:
             key, last_key = tuple_(*self._sort_key), _decode_cursor(query.cursor, self._sort_key)
             statement = statement.where(key < last_key if self._descending else key > last_key)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, func, or_, select
+from sqlalchemy import bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
@@ -11,16 +11,26 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence
 from fieldhouse.core.errors import ForbiddenError, NotFoundError
-from fieldhouse.core.pagination import PageQuery, RowPage, fetch_page
+from fieldhouse.core.pagination import PagedStatement, PageQuery, RowPage
 from fieldhouse.households.models import Person
 from fieldhouse.incidents.models import Incident, IncidentPhoto, IncidentStatus
 
-_SUMMARY_OPTIONS = (
-    joinedload(Incident.branch).load_only(Branch.timezone),
-    joinedload(Incident.reporter)
-    .load_only(User.person_id)
-    .joinedload(User.person)
-    .load_only(Person.first_name, Person.last_name),
+# The caller's own reports and, for staff, all those of their branch.
+_IS_VISIBLE = or_(
+    Incident.reporter_id == bindparam("user_id"), Incident.branch_id == bindparam("staff_branch_id")
+)
+_PAGED_INCIDENTS = PagedStatement(
+    select(Incident)
+    .where(_IS_VISIBLE)
+    .options(
+        joinedload(Incident.branch).load_only(Branch.timezone),
+        joinedload(Incident.reporter)
+        .load_only(User.person_id)
+        .joinedload(User.person)
+        .load_only(Person.first_name, Person.last_name),
+    ),
+    sort_key=(Incident.occurred_at, Incident.id),
+    descending=True,
 )
 
 
@@ -33,23 +43,22 @@ async def fetch_incident_page(
     session: AsyncSession, principal: Principal, *, status: IncidentStatus | None, query: PageQuery
 ) -> RowPage:
     """Return incidents whose branch and reporter have only the columns that a list shows."""
-    statement = _select_visible_incidents(principal).options(*_SUMMARY_OPTIONS)
-    if status is not None:
-        statement = statement.where(Incident.status == status)
-    sort_key = (Incident.occurred_at, Incident.id)
-    return await fetch_page(session, statement, query=query, sort_key=sort_key, descending=True)
+    conditions = [] if status is None else [Incident.status == status]
+    return await _PAGED_INCIDENTS.fetch_page(
+        session, query, *conditions, **_get_visibility_parameters(principal)
+    )
 
 
 async def count_unresolved_incidents(session: AsyncSession, principal: Principal) -> int:
-    incidents = _select_visible_incidents(principal).where(Incident.status != IncidentStatus.CLOSED)
-    return (await session.scalars(select(func.count()).select_from(incidents.subquery()))).one()
+    statement = select(func.count()).where(_IS_VISIBLE, Incident.status != IncidentStatus.CLOSED)
+    return (await session.scalars(statement, _get_visibility_parameters(principal))).one()
 
 
 async def get_incident(session: AsyncSession, principal: Principal, incident_id: UUID) -> Incident:
     """Return the incident with all its relationships loaded."""
     incident = await session.scalar(
-        _select_visible_incidents(principal)
-        .where(Incident.id == incident_id)
+        select(Incident)
+        .where(_IS_VISIBLE, Incident.id == incident_id)
         .options(
             joinedload(Incident.branch),
             joinedload(Incident.reporter).joinedload(User.person),
@@ -57,7 +66,8 @@ async def get_incident(session: AsyncSession, principal: Principal, incident_id:
             selectinload(Incident.photos).joinedload(IncidentPhoto.upload),
             selectinload(Incident.notes),
         )
-        .execution_options(populate_existing=True)
+        .execution_options(populate_existing=True),
+        _get_visibility_parameters(principal),
     )
     if incident is None:
         raise NotFoundError
@@ -73,9 +83,8 @@ async def get_incident_for_follow_up(
     return incident
 
 
-def _select_visible_incidents(principal: Principal) -> Select[Incident]:
-    """Select the caller's own reports and, for staff, all those of their branch."""
-    is_visible = Incident.reporter_id == principal.user_id
-    if Role.STAFF in principal.roles:
-        is_visible = or_(is_visible, Incident.branch_id == principal.staff_branch_id)
-    return select(Incident).where(is_visible)
+def _get_visibility_parameters(principal: Principal) -> dict[str, UUID | None]:
+    return {
+        "user_id": principal.user_id,
+        "staff_branch_id": principal.staff_branch_id if Role.STAFF in principal.roles else None,
+    }

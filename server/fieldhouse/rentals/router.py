@@ -8,7 +8,7 @@ from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.catalog.space_models import Space
 from fieldhouse.checkout.rental_decisions import approve_if_instant
 from fieldhouse.core.dependencies import DatabaseSession
-from fieldhouse.core.pagination import Page, fetch_page
+from fieldhouse.core.pagination import Page, PagedStatement
 from fieldhouse.households.queries import list_persons
 from fieldhouse.idempotency.dependencies import CurrentWrite
 from fieldhouse.idempotency.results import register_result_loader
@@ -30,6 +30,8 @@ from fieldhouse.rentals.schemas import (
 )
 from fieldhouse.rentals.slots import list_availability
 
+_PAGED_TERMS = PagedStatement(SELECT_LISTED_TERMS, sort_key=(Space.name, Space.id))
+
 router = APIRouter(tags=["catalog"])
 
 
@@ -38,13 +40,13 @@ async def list_spaces(
     filters: Annotated[SpaceFilters, Query()], session: DatabaseSession
 ) -> Page[SpaceResponse]:
     """List the spaces that are for rent, by name."""
-    statement = SELECT_LISTED_TERMS
+    conditions = []
     if filters.branch_id is not None:
-        statement = statement.where(Space.branch_id == filters.branch_id)
+        conditions.append(Space.branch_id == filters.branch_id)
     if filters.type is not None:
-        statement = statement.where(Space.type == filters.type)
-    page = await fetch_page(session, statement, query=filters, sort_key=(Space.name, Space.id))
-    return Page(
+        conditions.append(Space.type == filters.type)
+    page = await _PAGED_TERMS.fetch_page(session, filters, *conditions)
+    return Page[SpaceResponse](
         items=[build_space_response(terms) for terms in page.entities], next_cursor=page.next_cursor
     )
 

@@ -4,18 +4,19 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
-from fieldhouse.core.clock import get_current_date, get_current_time, get_local_date
+from fieldhouse.core.clock import get_current_date, get_local_date
 from fieldhouse.core.errors import NotFoundError
-from fieldhouse.core.pagination import PageQuery, RowPage, fetch_page
+from fieldhouse.core.pagination import PagedStatement, PageQuery, RowPage
 from fieldhouse.core.search import match_search
 from fieldhouse.households.models import Person
 from fieldhouse.households.search import PERSON_NAME_COLUMNS
 from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.occupancy import CURRENT_TIME
 from fieldhouse.tickets.models import Ticket
 from fieldhouse.tickets.validity import IS_TICKET_VALID
 
@@ -29,6 +30,30 @@ _TICKET_COUNT = (
     .correlate(Occurrence)
 )
 _ADMITTED_COUNT = _TICKET_COUNT.where(Ticket.scanned_at.is_not(None))
+
+_SELECT_EVENTS = (
+    select(Occurrence, _TICKET_COUNT.scalar_subquery(), _ADMITTED_COUNT.scalar_subquery())
+    .join(Occurrence.offering)
+    .where(
+        Offering.kind == OfferingKind.EVENT,
+        Occurrence.cancelled_at.is_(None),
+        Offering.starts_at < CURRENT_TIME + MAX_DAY_LENGTH,
+        Offering.ends_at > CURRENT_TIME - MAX_DAY_LENGTH,
+    )
+    .options(
+        contains_eager(Occurrence.offering).joinedload(Offering.branch),
+        joinedload(Occurrence.space),
+    )
+    .order_by(Occurrence.starts_at, Offering.title)
+)
+_PAGED_TICKETS = PagedStatement(
+    select(Ticket)
+    .join(Ticket.registration)
+    .join(Ticket.person)
+    .where(Registration.offering_id == bindparam("event_id"), IS_TICKET_VALID)
+    .options(contains_eager(Ticket.person)),
+    sort_key=(Person.last_name, Person.first_name, Ticket.id),
+)
 
 
 @dataclass(frozen=True)
@@ -44,23 +69,7 @@ async def list_todays_events(
     session: AsyncSession, *, scope: ColumnElement[bool]
 ) -> list[ScannerEvent]:
     """Return the events that take place on the current date of their branch."""
-    now = get_current_time()
-    rows = await session.execute(
-        select(Occurrence, _TICKET_COUNT.scalar_subquery(), _ADMITTED_COUNT.scalar_subquery())
-        .join(Occurrence.offering)
-        .where(
-            scope,
-            Offering.kind == OfferingKind.EVENT,
-            Occurrence.cancelled_at.is_(None),
-            Offering.starts_at < now + MAX_DAY_LENGTH,
-            Offering.ends_at > now - MAX_DAY_LENGTH,
-        )
-        .options(
-            contains_eager(Occurrence.offering).joinedload(Offering.branch),
-            joinedload(Occurrence.space),
-        )
-        .order_by(Occurrence.starts_at, Offering.title)
-    )
+    rows = await session.execute(_SELECT_EVENTS.where(scope))
     events = [ScannerEvent(*row) for row in rows]
     return [event for event in events if _is_today(event.occurrence)]
 
@@ -78,19 +87,8 @@ async def fetch_ticket_page(
     session: AsyncSession, *, event_id: UUID, search: str, query: PageQuery
 ) -> RowPage:
     """Return the event's valid tickets whose holder's name contains every word of `search`."""
-    statement = (
-        select(Ticket)
-        .join(Ticket.registration)
-        .join(Ticket.person)
-        .where(
-            Registration.offering_id == event_id,
-            IS_TICKET_VALID,
-            match_search(PERSON_NAME_COLUMNS, search),
-        )
-        .options(contains_eager(Ticket.person))
-    )
-    sort_key = (Person.last_name, Person.first_name, Ticket.id)
-    return await fetch_page(session, statement, query=query, sort_key=sort_key)
+    conditions = [match_search(PERSON_NAME_COLUMNS, search)] if search else []
+    return await _PAGED_TICKETS.fetch_page(session, query, *conditions, event_id=event_id)
 
 
 def _is_today(occurrence: Occurrence) -> bool:
