@@ -45,7 +45,7 @@ async def test_payment_sweep_continues_after_a_database_error(
 ):
     await create_charged_invoice(session, gateway, head, CardNumber.TIMEOUT)
     await create_charged_invoice(session, gateway, staff, CardNumber.TIMEOUT)
-    fail_first_call(monkeypatch, purchase, "record_charge_result")
+    fail_first_call(monkeypatch, purchase, "store_charge_result")
 
     await run_job("resolve_payments")
 
