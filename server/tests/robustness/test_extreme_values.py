@@ -37,6 +37,7 @@ VARIANT_FIELDS = {
         ("json", "marks", 0, "undonePickupId"): UNKNOWN_ID,
     },
     "updateAbsences": {("json", "attendingSessionIds"): [UNKNOWN_ID]},
+    "updateExtras": {("json", "selections", 0, "expectedExtraIds"): [UNKNOWN_ID]},
 }
 MALFORMED_BODIES = {
     "truncated": b'{"language": ',
