@@ -8,6 +8,10 @@
   align-items: center;
 }
 
+.section > .pagination {
+  margin-block: 12px;
+}
+
 .icon {
   flex: none;
   width: 1.25em;
