@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test'
+import { expect, type Page } from '@playwright/test'
 
 import accounts from '../../dev/accounts.json'
 import type { Visit } from './Scenario'
@@ -31,6 +31,7 @@ export async function* visitBackOfficePages(page: Page): AsyncGenerator<Visit> {
 
 async function isDownload(page: Page, url: string): Promise<boolean> {
   const response = await page.request.get(url)
+  await expect(response).toBeOK()
   return !response.headers()['content-type'].startsWith('text/html')
 }
 

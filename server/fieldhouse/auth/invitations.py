@@ -7,9 +7,10 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from fieldhouse.auth.models import PasswordLinkPurpose, User
+from fieldhouse.auth.models import PasswordLink, PasswordLinkPurpose, User
 from fieldhouse.auth.password_links import create_password_link
 from fieldhouse.auth.users import normalize_email
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError, NotFoundError
 from fieldhouse.core.i18n import Language, _, join_translations
 from fieldhouse.households.models import Household, Person
@@ -54,6 +55,16 @@ async def invite_person(
     languages = [language] if language else list(Language)
     _enqueue_invitation(session, user, person, public_url, languages, is_bulk=is_bulk)
     return user
+
+
+async def has_open_invitation(session: AsyncSession, user: User) -> bool:
+    """Return whether an unexpired password link was mailed to the user's current address."""
+    is_open = exists().where(
+        PasswordLink.user_id == user.id,
+        PasswordLink.recipient == user.email,
+        PasswordLink.expires_at > get_current_time(),
+    )
+    return bool(await session.scalar(select(is_open)))
 
 
 async def get_available_email(session: AsyncSession, person: Person) -> str:

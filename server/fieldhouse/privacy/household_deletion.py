@@ -34,33 +34,40 @@ _HISTORY_REFERENCES: References = (
     Dose.person_id,
     FormSignature.person_id,
 )
+HISTORY_MESSAGE = _(
+    "This household can't be deleted, because it has history such as registrations, invoices,"
+    " visits or saved cards."
+)
+
+
+async def has_history(session: AsyncSession, *, household_id: UUID) -> bool:
+    """Return whether delete_household would refuse the household."""
+    return await _has_history(session, await _list_record_ids(session, household_id))
 
 
 async def delete_household(session: AsyncSession, *, household_id: UUID) -> None:
     """Delete the household with its people and logins, or raise ConflictError."""
     await lock_household(session, household_id)
-    is_member = Person.household_id == household_id
-    person_ids = (await session.scalars(select(Person.id).where(is_member))).all()
-    user_ids = await session.scalars(select(User.id).where(User.person_id.in_(person_ids)))
-    record_ids = [household_id, *person_ids, *user_ids]
-    await _ensure_no_history(session, record_ids)
+    record_ids = await _list_record_ids(session, household_id)
+    if await _has_history(session, record_ids):
+        raise ConflictError("household_has_history", HISTORY_MESSAGE)
 
     for column in (*DELETED_REFERENCES, MembershipTerm.household_id, User.person_id):
         await session.execute(delete(column.class_).where(column.in_(record_ids)))
     await session.execute(
         update(Household).filter_by(id=household_id).values(primary_person_id=None)
     )
-    await session.execute(delete(Person).where(is_member))
+    await session.execute(delete(Person).filter_by(household_id=household_id))
     await session.execute(delete(Household).filter_by(id=household_id))
 
 
-async def _ensure_no_history(session: AsyncSession, record_ids: Sequence[UUID]) -> None:
-    has_history = or_(*(exists().where(column.in_(record_ids)) for column in _HISTORY_REFERENCES))
-    if await session.scalar(select(has_history)):
-        raise ConflictError(
-            "household_has_history",
-            _(
-                "This household can't be deleted, because it has history such as registrations,"
-                " invoices, visits or saved cards."
-            ),
-        )
+async def _list_record_ids(session: AsyncSession, household_id: UUID) -> list[UUID]:
+    """Return the ids of the household, its people and their logins."""
+    person_ids = list(await session.scalars(select(Person.id).filter_by(household_id=household_id)))
+    user_ids = await session.scalars(select(User.id).where(User.person_id.in_(person_ids)))
+    return [household_id, *person_ids, *user_ids]
+
+
+async def _has_history(session: AsyncSession, record_ids: Sequence[UUID]) -> bool:
+    is_referenced = or_(*(exists().where(column.in_(record_ids)) for column in _HISTORY_REFERENCES))
+    return bool(await session.scalar(select(is_referenced)))

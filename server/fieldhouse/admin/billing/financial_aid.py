@@ -10,7 +10,7 @@ from fieldhouse.admin.core.fields import DateField, IntegerField
 from fieldhouse.admin.core.filters import BranchFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
-from fieldhouse.admin.core.record_pages import DeleteRecord, ListAction, RecordAction
+from fieldhouse.admin.core.record_pages import ListAction, RecordAction
 from fieldhouse.admin.core.scoped_fields import HouseholdField
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.households.models import Household
@@ -70,11 +70,27 @@ class EditAid(RecordAction[AidGrant, AidForm]):
         update_aid(self.record, percent=form.percent.data, ends_on=form.ends_on.data)
 
 
+class DeleteAid(RecordAction[AidGrant, Form]):
+    slug = "delete"
+    label = "Delete aid"
+    form_class = Form
+    success_message = "Deleted."
+    is_destructive = True
+
+    def get_description(self) -> str:
+        return (
+            f"{self.record.household} will no longer get {self.record.percent}% off."
+            " Existing invoices don't change."
+        )
+
+    async def submit(self, form: Form) -> None:
+        await self.delete_record()
+
+
 class FinancialAidView(RecordView[AidGrant]):
     model = AidGrant
     slug = "financial-aid"
     title = "Financial aid"
-    record_name = "aid"
     group = Group.BILLING
     permission = Permission.MANAGE_FINANCIAL_AID
     list_template = "billing/aid_list.html"
@@ -84,7 +100,7 @@ class FinancialAidView(RecordView[AidGrant]):
     search_columns = (Household.name, Household.number)
     filters = (BranchFilter(Household.branch_id),)
     pages = (GrantAid,)
-    actions = (EditAid, DeleteRecord)
+    actions = (EditAid, DeleteAid)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         return context.match_branch(Household.branch_id)

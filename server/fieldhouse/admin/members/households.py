@@ -28,7 +28,7 @@ from fieldhouse.households.models import Household, MembershipStatus, Membership
 from fieldhouse.households.search import match_household_search
 from fieldhouse.notifications.account_changes import notify_if_memberships_change
 from fieldhouse.privacy.deletion_requests import transfer_pending_requests
-from fieldhouse.privacy.household_deletion import delete_household
+from fieldhouse.privacy.household_deletion import HISTORY_MESSAGE, delete_household, has_history
 
 
 async def _load_membership_types(session: AsyncSession, form: HouseholdForm) -> None:
@@ -112,15 +112,13 @@ class DeleteHousehold(RecordAction[Household, Form]):
     form_class = Form
     success_message = "Household deleted."
     permission = Permission.MANAGE_BRANCH
+    template = "members/household_deletion_form.html"
     is_destructive = True
     is_in_header = False
 
-    def get_description(self) -> str:
-        return (
-            f"{self.record} will be deleted with its people, their logins and their health"
-            " records. This is for a household without history, such as a duplicate, and can't be"
-            " undone."
-        )
+    async def load_template_values(self) -> dict[str, Any]:
+        is_refused = await has_history(self.session, household_id=self.record.id)
+        return {"refusal": str(HISTORY_MESSAGE) if is_refused else None}
 
     async def submit(self, form: Form) -> None:
         await delete_household(self.session, household_id=self.record.id)

@@ -16,7 +16,7 @@ from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.members.forms import PersonForm
 from fieldhouse.admin.members.logins import can_manage_login
 from fieldhouse.admin.members.person_input import update_person_from_form
-from fieldhouse.auth.invitations import INVITATION_LIFETIME, invite_person
+from fieldhouse.auth.invitations import INVITATION_LIFETIME, has_open_invitation, invite_person
 from fieldhouse.auth.models import User
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.errors import ForbiddenError
@@ -160,8 +160,15 @@ class PersonView(RecordView[Person]):
             select(User).options(joinedload(User.staff_branch)).where(User.person_id == record.id)
         )
         email = user.email if user else (record.email or "").lower()
+        needs_invitation = (
+            user is not None
+            and user.is_active
+            and user.password_hash is None
+            and not await has_open_invitation(context.session, user)
+        )
         return {
             "user": user,
+            "needs_invitation": needs_invitation,
             "photo": await context.session.get(PersonPhoto, record.id),
             "has_undeliverable_mail": await has_undeliverable_mail(context.session, email),
         }

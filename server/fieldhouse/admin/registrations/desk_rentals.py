@@ -11,7 +11,7 @@ from fieldhouse.admin.core.fields import DateField, IntegerField, TextField, Tim
 from fieldhouse.admin.core.filters import match_id
 from fieldhouse.admin.core.previews import Preview
 from fieldhouse.admin.core.record_pages import ListAction
-from fieldhouse.admin.core.rendering import format_local_time
+from fieldhouse.admin.core.rendering import format_local_datetime, format_local_time
 from fieldhouse.admin.core.scoped_fields import HouseholdField
 from fieldhouse.admin.timetable.field_groups import MAX_CAPACITY
 from fieldhouse.branches.models import Branch
@@ -19,6 +19,7 @@ from fieldhouse.catalog.scheduling import lock_spaces
 from fieldhouse.catalog.sections import MAX_SECTION_COUNT
 from fieldhouse.catalog.space_models import Space
 from fieldhouse.checkout.rental_decisions import rent_at_front_desk
+from fieldhouse.closures.queries import find_closure, list_closures, load_holiday_names
 from fieldhouse.core.clock import convert_local_time
 from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
 from fieldhouse.core.i18n import _
@@ -149,7 +150,22 @@ class AddRental(ListAction[Registration, DeskRentalForm]):
             raise InvalidInputError({"household": message})
         return heads[0]
 
+    async def _validate_open(self, form: DeskRentalForm, space: Space, quote: Quote) -> None:
+        """Raise InvalidInputError that names the holiday or closure covering the rental."""
+        day = form.day.data
+        if holiday_names := await load_holiday_names(self.session, space.branch_id, day, day):
+            message = _("That date is a holiday ({name}).", name=holiday_names[day])
+            raise InvalidInputError({"day": message})
+        closures = await list_closures(
+            self.session, space.branch_id, quote.starts_at, quote.ends_at
+        )
+        if closure := find_closure(closures, space.id, quote.starts_at, quote.ends_at):
+            reopens_at = format_local_datetime(closure.ends_at, space.branch.timezone)
+            message = _("{space} is closed until {time}.", space=space.name, time=reopens_at)
+            raise InvalidInputError({"day": message})
+
     async def _validate_time(self, form: DeskRentalForm, space: Space, quote: Quote) -> None:
+        await self._validate_open(form, space, quote)
         section_count = form.data.get("section_count")
         try:
             await choose_free_sections(

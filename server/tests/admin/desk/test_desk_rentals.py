@@ -52,6 +52,23 @@ async def test_taken_time_names_the_free_hours(admin_client, rental_form):
     assert "1:00 PM, 4:00 PM" in error
 
 
+async def test_time_in_a_closure_names_its_end(session, admin_client, court, rental_form):
+    await create_closure(session, court, get_local_time(12), get_local_time(18))
+
+    [error] = read_errors(await admin_client.preview_form("/admin/rentals/new", rental_form))
+
+    assert error.startswith(f"{court.name} is closed until")
+    assert error.endswith("6:00 PM.")
+
+
+async def test_date_on_a_holiday_names_it(session, admin_client, branch, rental_form):
+    await create_holiday(session, branch, RENTAL_DATE)
+
+    response = await admin_client.preview_form("/admin/rentals/new", rental_form)
+
+    assert read_errors(response) == ["That date is a holiday (Founders Day)."]
+
+
 async def test_expired_household_cannot_rent_at_the_desk(admin_client, household, rental_form):
     household.membership_status = MembershipStatus.EXPIRED
 

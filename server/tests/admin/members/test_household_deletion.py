@@ -4,7 +4,7 @@ from dev.factories.catalog import create_class
 from dev.factories.registrations import create_registration
 from fieldhouse.households.models import Household
 from fieldhouse.registrations.states import RegistrationStatus
-from tests.support.admin import read_errors
+from tests.support.admin import read_errors, read_text
 
 
 async def test_household_without_history_is_deleted(
@@ -36,3 +36,10 @@ async def test_cancelled_registration_prevents_the_deletion(session, admin_clien
     response = await admin_client.submit_form(f"/admin/households/{ava.household_id}/delete")
 
     assert "it has history" in read_errors(response)[0]
+
+
+async def test_page_states_the_refusal_before_it_is_submitted(admin_client, household, invoice):
+    text = read_text(await admin_client.get(f"/admin/households/{household.id}/delete"))
+
+    assert "it has history" in text
+    assert "will be deleted" not in text

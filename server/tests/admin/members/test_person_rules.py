@@ -4,7 +4,7 @@ from sqlalchemy import select
 from dev.factories.households import create_person
 from fieldhouse.auth.models import PasswordLink
 from fieldhouse.households.models import Person
-from tests.support.admin import read_errors
+from tests.support.admin import read_errors, read_text
 
 
 @pytest.fixture
@@ -46,3 +46,25 @@ async def test_corrected_address_withdraws_the_invitation(session, admin_client,
     )
 
     assert await session.scalar(select(PasswordLink.recipient)) is None
+
+
+@pytest.mark.parametrize(
+    ("email", "is_warned"), [("stranger@example.org", False), ("marcus@example.org", True)]
+)
+async def test_person_page_warns_of_a_withdrawn_invitation(
+    session, admin_client, household, email, is_warned
+):
+    person = await create_person(session, household, email="stranger@example.org")
+    await admin_client.submit_form(f"/admin/people/{person.id}/invite", {"language": "en"})
+    data = {"first_name": "Marcus", "date_of_birth": "1985-03-04", "relationship": "spouse"}
+
+    await admin_client.submit_form(f"/admin/people/{person.id}/edit", data | {"email": email})
+
+    text = read_text(await admin_client.get(f"/admin/people/details/{person.id}"))
+    assert ("Send a new one" in text) == is_warned
+
+
+async def test_page_of_a_person_without_an_address_opens(admin_client, ava):
+    response = await admin_client.get(f"/admin/people/details/{ava.id}")
+
+    assert "Children don't need a login" in read_text(response)

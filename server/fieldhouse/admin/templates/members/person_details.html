@@ -22,8 +22,8 @@
     {% if has_undeliverable_mail %}{{ ui.notice("Mail to their address couldn't be delivered. Check its spelling.", "warning") }}{% endif %}
     {% if user %}
       {{ ui.detail_list([("Status", member.login_tag(user)), ("Role", member.role(user))]) }}
-      {% if not user.has_email %}{{ ui.notice("Their address changed, so their invitation was withdrawn. Send a new one.", "warning") }}
-      {% elif user.email != record.email %}{{ ui.notice("Their login and mail still use " ~ user.email ~ ". If that address is wrong, change it on their login.", "warning") }}{% endif %}
+      {% if needs_invitation %}{{ ui.notice("Their invitation has expired, or was withdrawn when their address changed. Send a new one.", "warning") }}
+      {% elif user.has_email and user.email != record.email %}{{ ui.notice("Their login and mail still use " ~ user.email ~ ". If that address is wrong, change it on their login.", "warning") }}{% endif %}
       {% if user.is_active and not user.password_hash %}
       <div class="buttons">{{ ui.button_link("Resend invitation", invitation_url) }}</div>
       {% endif %}
@@ -31,7 +31,7 @@
       <p class="empty-text">Not invited yet.</p>
       {{ ui.button_link("Send invitation", invitation_url) }}
     {% else %}
-      <p class="empty-text">An invitation needs an email address. Children don't need a login.</p>
+      <p class="empty-text">An invitation needs an email address.{{ " Children don't need a login." if record.relationship == "child" }}</p>
     {% endif %}
   {% endcall %}
 </div>
