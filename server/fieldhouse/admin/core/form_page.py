@@ -15,6 +15,7 @@ from starlette.datastructures import FormData
 from starlette.responses import Response
 from wtforms import Form
 
+from fieldhouse.admin.core.branch_selection import restore_selected_branch
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.delivery_reports import report_delivery
 from fieldhouse.admin.core.flash_messages import Tone, add_flash_message
@@ -62,6 +63,8 @@ class FormPage(ABC, Generic[FormT]):
     submit_label = ""
     success_message = "Saved."
     is_destructive: ClassVar[bool] = False
+    # True if the page reads context.get_selected_branch(), so that it opens at the last one chosen.
+    uses_selected_branch: ClassVar[bool] = False
     template: ClassVar[str] = "form.html"
     # Required in addition to the permission of the page's view.
     permission: ClassVar[Permission | None] = None
@@ -146,6 +149,9 @@ class FormPage(ABC, Generic[FormT]):
             raise ForbiddenError(_("That isn't available for this record or for your account."))
         if not self.is_available():
             return self.respond_unavailable()
+        restores_branch = form_data is None and self.uses_selected_branch
+        if restores_branch and (redirect := restore_selected_branch(self.context)):
+            return redirect
         form = await self.load_form(form_data)
         if form_data is None:
             return await self.render_form(form, HTTPStatus.OK)

@@ -78,6 +78,8 @@ class ChangeMembership(RecordAction[Household, ChangeForm]):
         membership = await load_membership(self.session, self.record.id)
         actions = list_available_actions(membership)
         form.action.choices = [(action, _ACTION_LABELS[action]) for action in actions]
+        if len(actions) == 1 and form.action.data is None:
+            [form.action.data] = actions
         form.membership_type_id.set_choices(create_record_choices(membership.prices.types.values()))
         start_dates = [hold.starts_on for hold in list_longest_holds(membership)]
         form.starts_on.choices = [

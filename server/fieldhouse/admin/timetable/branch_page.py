@@ -2,7 +2,6 @@ from typing import Any
 
 from starlette.responses import Response
 
-from fieldhouse.admin.core.branch_selection import restore_selected_branch
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.form_page import FormPage, FormT
 from fieldhouse.admin.core.rendering import redirect_to
@@ -13,6 +12,8 @@ from fieldhouse.branches.models import Branch
 class BranchPage(FormPage[FormT]):
     """A form about the whole catalog of the branch in the `branch` query parameter."""
 
+    uses_selected_branch = True
+
     def __init__(self, context: AdminContext) -> None:
         super().__init__(context)
         if context.branches:
@@ -22,11 +23,6 @@ class BranchPage(FormPage[FormT]):
     @property
     def branch(self) -> Branch:
         return self.context.get_selected_branch()
-
-    async def handle_request(self) -> Response:
-        is_opened = self.context.request.method == "GET" and self.is_available()
-        redirect = restore_selected_branch(self.context) if is_opened else None
-        return redirect or await super().handle_request()
 
     def is_available(self) -> bool:
         return bool(self.context.branches)

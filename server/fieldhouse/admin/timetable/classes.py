@@ -65,6 +65,7 @@ class AddClass(ListAction[ClassSeries, NewClassForm]):
     label = "Add class"
     form_class = NewClassForm
     template = "timetable/new_offering_form.html"
+    uses_selected_branch = True
 
     def is_available(self) -> bool:
         return bool(self.context.branches)

@@ -77,6 +77,7 @@ class AddClosure(ListAction[Closure, ClosureForm]):
     refund_permission = Permission.MANAGE_CATALOG
     success_message = "Closed. Members see it on Home from a week before."
     template = "timetable/closure_form.html"
+    uses_selected_branch = True
 
     @cached_property
     def preview(self) -> Preview[ClosureForm, ClosurePreview]:

@@ -41,6 +41,7 @@ if TYPE_CHECKING:
 class AddOffering(ListAction[Offering, NewProgramForm | NewEventForm]):
     slug = "new"
     template = "timetable/new_offering_form.html"
+    uses_selected_branch = True
 
     def __init__(self, context: AdminContext, view: "OfferingView") -> None:
         super().__init__(context, view)

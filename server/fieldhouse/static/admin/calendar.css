@@ -109,13 +109,17 @@
   --minute: 0.085rem;
   --heading-height: 3.5rem;
   display: flex;
-  overflow-x: auto;
+  align-items: start;
+  /* Keeps the headings and the horizontal scrollbar in view. */
+  max-height: max(28rem, 100dvh - 19rem);
+  overflow: auto;
+  isolation: isolate;
 }
 
 .calendar-hours {
   position: sticky;
   left: 0;
-  z-index: 1;
+  z-index: 2;
   flex: 0 0 3.5rem;
   padding-top: calc(var(--heading-height) - 9px);
   background: var(--background);
@@ -142,6 +146,10 @@
 }
 
 .calendar-column h2 {
+  position: sticky;
+  top: 0;
+  z-index: 1;
+  background: var(--background);
   align-content: center;
   height: var(--heading-height);
   padding: 0 4px;
@@ -159,7 +167,7 @@
 
 .calendar-slots {
   position: relative;
-  flex: 1;
+  height: calc(var(--hours) * 60 * var(--minute));
   overflow: hidden;
   border-left: 1px solid var(--separator);
   background: linear-gradient(var(--separator) 1px, transparent 0) 0 0 / 100% calc(60 * var(--minute));
@@ -224,5 +232,11 @@
     tbody tr:not(:has(td > *)) {
       display: none;
     }
+  }
+}
+
+@media print {
+  .day-calendar {
+    max-height: none;
   }
 }

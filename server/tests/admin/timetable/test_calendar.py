@@ -60,7 +60,9 @@ async def test_new_holiday_is_for_the_branch_of_the_calendar(session, global_adm
     assert read_form_values(page)["branch_id"] == [str(branch.id)]
 
 
-@pytest.mark.parametrize("slug", ["calendar", "check-in", "seasons"])
+@pytest.mark.parametrize(
+    "slug", ["calendar", "check-in", "seasons", "closures/new", "programs/new", "classes/new"]
+)
 async def test_page_opens_at_the_last_selected_branch(session, global_admin_client, branch, slug):
     last_branch = await create_branch(session, name="Westside")
     await global_admin_client.get(f"/admin/calendar?branch={last_branch.id}")

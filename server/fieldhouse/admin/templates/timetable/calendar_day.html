@@ -10,7 +10,7 @@
   </div>
   {% for space, columns in columns_by_space.items() %}
   {% set column = columns[0] %}
-  <section class="calendar-column" data-tracks="{{ column.blocks | map(attribute='track_count') | max | default(0) }}">
+  <section class="calendar-column" data-hours="{{ hours | length }}" data-tracks="{{ column.blocks | map(attribute='track_count') | max | default(0) }}">
     <h2>{{ space or "No room" }}{% if space and space.section_count > 1 %} <small>{{ space.section_count | section_count(space.section_unit) }}</small>{% endif %}</h2>
     <div class="calendar-slots">
       {% for block in column.closures %}
