@@ -6,9 +6,9 @@ import { scenarios } from '../catalogue/scenarios'
 /** Maps a scenario's name to the name of its view in the strip. */
 const STRIP_VIEWS: Record<string, string> = {
   home: 'member',
-  classes: 'list',
+  classes: 'tomorrow',
   programs: 'list',
-  tickets: 'upcoming',
+  branch: 'timelines',
   roster: 'marked',
 }
 

@@ -92,6 +92,11 @@ export type RequiredFormOptions = {
 }
 export type ClosureOptions = {
   offering: OfferingRecord
+  isWholeDay?: boolean
+}
+export type HolidayOptions = {
+  branch: BranchRecord
+  isClosed?: boolean
 }
 export type PersonRecord = {
   id: string
@@ -546,6 +551,30 @@ export function createClosure(closureOptions: ClosureOptions, opts?: Oazapfts.Re
         ...opts,
         method: 'POST',
         body: closureOptions,
+      }),
+    ),
+  )
+}
+/**
+ * Create Holiday Today
+ */
+export function createHoliday(holidayOptions: HolidayOptions, opts?: Oazapfts.RequestOpts) {
+  return oazapfts.ok(
+    oazapfts.fetchJson<
+      | {
+          status: 200
+          data: BaseRecord
+        }
+      | {
+          status: 422
+          data: HttpValidationError
+        }
+    >(
+      '/dev/holidays',
+      oazapfts.json({
+        ...opts,
+        method: 'POST',
+        body: holidayOptions,
       }),
     ),
   )

@@ -2669,11 +2669,17 @@ export type BranchClosure = {
   spaceId: string | null
   reason: string
 }
+export type ClosedHoliday = {
+  startsAt: string
+  endsAt: string
+  name: string
+}
 export type BranchHours = {
   branch: BranchDetail
   openPeriods: PeriodResponse[]
   knownUntil: string
   closures: BranchClosure[]
+  holidays: ClosedHoliday[]
 }
 export type PersonSummary = {
   id: string
@@ -3287,6 +3293,7 @@ export type ClassBooking = {
 export type WeeklyBookingSummary = {
   id: string
   person: PersonSummary
+  weekday: number
   isPaused: boolean
 }
 export type ClassSession = {
@@ -3339,6 +3346,7 @@ export type WeeklyDate = {
 export type WeeklyBookingResponse = {
   id: string
   person: PersonSummary
+  weekday: number
   isPaused: boolean
   title: string
   branch: BranchSummary

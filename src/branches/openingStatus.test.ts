@@ -42,6 +42,12 @@ test('a closure closes a branch with free-text hours', () => {
   )
 })
 
+test('a holiday closes a branch with free-text hours', () => {
+  const holidays = [{ ...createPeriod('00:00', '23:59'), name: 'Founders Day' }]
+
+  expect(describeAt(createBranchHours({ holidays }), '12:00')).toBe('Riverside is closed now')
+})
+
 test('outdated stored hours have no status', () => {
   const hours = createWeekendHours({ knownUntil: getLocalTime('00:00', '2027-01-18') })
 

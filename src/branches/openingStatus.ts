@@ -10,6 +10,8 @@ export type OpeningStatus = {
   date?: string
 }
 
+export type ClosedPeriod = PeriodResponse & { reason: string }
+
 export function containsTime({ startsAt, endsAt }: PeriodResponse, time: number): boolean {
   return Date.parse(startsAt) <= time && time < Date.parse(endsAt)
 }
@@ -19,12 +21,23 @@ export function findOpenPeriod(hours: BranchHours, now: number): PeriodResponse 
   return hours.openPeriods.find(({ endsAt }) => Date.parse(endsAt) > now)
 }
 
+/** Returns the branch's closures and closed holidays that have not ended, in order of start. */
+export function listClosedPeriods(
+  { closures, holidays }: BranchHours,
+  now: number,
+): ClosedPeriod[] {
+  return [...closures, ...holidays.map(({ name, ...period }) => ({ ...period, reason: name }))]
+    .filter(({ endsAt }) => Date.parse(endsAt) > now)
+    .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt))
+}
+
 /** Returns null when `hours` cannot tell: they are free text, or were stored too long ago. */
 export function getOpeningStatus(hours: BranchHours, now: number): OpeningStatus | null {
   const { timezone, weeklyHours } = hours.branch
   if (now >= Date.parse(hours.knownUntil)) return null
   if (weeklyHours.length === 0) {
-    return hours.closures.some((closure) => containsTime(closure, now)) ? { key: 'closed' } : null
+    const isClosed = listClosedPeriods(hours, now).some((period) => containsTime(period, now))
+    return isClosed ? { key: 'closed' } : null
   }
   const period = findOpenPeriod(hours, now)
   if (!period) return { key: 'closed' }

@@ -48,6 +48,11 @@ export function formatWeekdayName(instant: Instant, timeZone: string): string {
   return moment.tz(instant, timeZone).format('dddd')
 }
 
+/** As formatWeekdayName, for an ISO weekday number: Monday is 1. */
+export function formatIsoWeekdayName(isoWeekday: number): string {
+  return moment().isoWeekday(isoWeekday).format('dddd')
+}
+
 export function getCalendarDate(instant: Instant, timeZone: string): CalendarDate {
   return moment.tz(instant, timeZone).format(CALENDAR_DATE_FORMAT)
 }

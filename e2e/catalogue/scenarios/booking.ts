@@ -1,6 +1,9 @@
-import type { Scenario } from '../Scenario'
+import type { Scenario, Step } from '../Scenario'
 import { signInAsSample } from '../setUps'
 import { closeSheet, openSheet, pressButton, waitForText } from '../steps'
+
+// Late in the day, today has no classes left.
+const selectTomorrow: Step = (page) => page.getByRole('radio').nth(1).click()
 
 export const bookingScenarios: Scenario[] = [
   {
@@ -8,6 +11,7 @@ export const bookingScenarios: Scenario[] = [
     setUp: signInAsSample('householdHead', 'book/classes'),
     views: [
       { name: 'list', route: 'Book', requestPath: /^\/classes$/ },
+      { name: 'tomorrow', steps: [selectTomorrow] },
       { name: 'filters', steps: [openSheet(/^Filters/)] },
       { name: 'month', steps: [closeSheet, pressButton(/show month$/)] },
     ],
@@ -46,7 +50,7 @@ export const bookingScenarios: Scenario[] = [
       {
         name: 'detail',
         route: 'ProgramDetail',
-        steps: [closeSheet, pressButton(/Winter Basketball/)],
+        steps: [closeSheet, pressButton(/^Adult Volleyball League/)],
         requestPath: /^\/programs\//,
       },
     ],

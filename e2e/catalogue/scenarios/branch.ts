@@ -1,3 +1,4 @@
+import { createFamilyAtNoon } from '../../support/classes'
 import type { Scenario, Step } from '../Scenario'
 import { closeSheet, openSheet, pressButton, waitForText } from '../steps'
 
@@ -31,5 +32,25 @@ export const branchScenarios: Scenario[] = [
       return { user: head, target: 'branches' }
     },
     views: [{ name: 'closed', steps: [waitForText('Closed on this day')] }],
+  },
+  {
+    name: 'closed-holiday',
+    async setUp(data) {
+      const { branch, head } = await data.createFamily()
+      await data.createHoliday({ branch, isClosed: true })
+      return { user: head, target: 'branches' }
+    },
+    views: [{ name: 'closed', steps: [waitForText('Founders Day')] }],
+  },
+  {
+    name: 'branch-notices',
+    async setUp(data) {
+      const { branch, head } = await createFamilyAtNoon(data)
+      const offering = await data.createClass({ branch, startsIn: 'PT0S' })
+      await data.createClosure({ offering, isWholeDay: false })
+      await data.createHoliday({ branch })
+      return { user: head, target: 'branches' }
+    },
+    views: [{ name: 'notices', steps: [waitForText(/hasn't listed its spaces/)] }],
   },
 ]

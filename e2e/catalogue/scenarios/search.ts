@@ -1,6 +1,6 @@
 import type { Scenario, Step } from '../Scenario'
 import { signInAsSample } from '../setUps'
-import { pressButton, pressControl, waitForText } from '../steps'
+import { goBack, pressButton, pressControl, waitForText } from '../steps'
 
 function searchFor(text: string): Step {
   return async (page) => {
@@ -20,7 +20,8 @@ export const searchScenarios: Scenario[] = [
       { name: 'classes', steps: [searchFor('yoga'), pressControl('radio', 'Classes')] },
       { name: 'no-events', steps: [pressControl('radio', 'Events')] },
       { name: 'spaces', steps: [searchFor('pool'), pressControl('radio', 'Spaces')] },
-      { name: 'no-results', steps: [searchFor('curling'), waitForText(/Nothing matches/)] },
+      { name: 'space', steps: [pressButton(/^Warm Water Pool/), waitForText('All hours')] },
+      { name: 'no-results', steps: [goBack, searchFor('curling'), waitForText(/Nothing matches/)] },
     ],
   },
 ]

@@ -7,13 +7,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.e2e_routes.loading import load_record
 from dev.e2e_routes.schemas import BaseRecord, BranchRecord, OfferingRecord, Options, SpaceRecord
 from dev.factories import catalog, forms
-from dev.factories.closures import build_day_closure
+from dev.factories.closures import build_day_closure, create_holiday
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.form_models import Form
 from fieldhouse.catalog.models import Offering
 from fieldhouse.catalog.section_labels import SectionUnit
 from fieldhouse.catalog.space_models import Space, SpaceType
-from fieldhouse.closures.models import Closure
+from fieldhouse.closures.models import Closure, Holiday
+from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.timetable.closing.closures import apply_closure
 
@@ -86,13 +87,28 @@ async def create_required_form(options: RequiredFormOptions, session: DatabaseSe
 
 class ClosureOptions(Options):
     offering: OfferingRecord
+    is_whole_day: bool = True
 
 
 @router.post("/closures", response_model=BaseRecord)
 async def create_closure(options: ClosureOptions, session: DatabaseSession) -> Closure:
-    """Close the offering's branch on its first date."""
+    """Close the offering's branch on its first date, or only while it meets."""
     offering = await load_record(session, Offering, options.offering)
     await session.refresh(offering, ["branch"])
     closure = build_day_closure(offering.branch, offering.start_date)
+    if not options.is_whole_day:
+        closure.starts_at, closure.ends_at = offering.starts_at, offering.ends_at
     await apply_closure(session, closure)
     return closure
+
+
+class HolidayOptions(Options):
+    branch: BranchRecord
+    is_closed: bool = False
+
+
+@router.post("/holidays", response_model=BaseRecord, operation_id="createHoliday")
+async def create_holiday_today(options: HolidayOptions, session: DatabaseSession) -> Holiday:
+    branch = await load_record(session, Branch, options.branch)
+    today = get_current_date(branch.timezone)
+    return await create_holiday(session, branch, today, is_closed=options.is_closed)

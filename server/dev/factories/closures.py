@@ -31,7 +31,7 @@ async def create_branch_closure(
 
 
 async def create_holiday(
-    session: AsyncSession, branch: Branch, day: date, name: str = "Founders Day"
+    session: AsyncSession, branch: Branch, day: date, name: str = "Founders Day", **overrides: Any
 ) -> Holiday:
     values = {"branch": branch, "name": name, "first_date": day, "last_date": day}
-    return await insert_record(session, Holiday, values)
+    return await insert_record(session, Holiday, values | overrides)

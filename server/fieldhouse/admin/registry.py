@@ -28,6 +28,7 @@ from fieldhouse.admin.messages.views import MessageView
 from fieldhouse.admin.registrations.rosters import RosterView
 from fieldhouse.admin.registrations.signed_forms import SignedFormView
 from fieldhouse.admin.registrations.views import RegistrationView, RentalView
+from fieldhouse.admin.registrations.weekly_bookings import WeeklyBookingView
 from fieldhouse.admin.reports.attendance import AttendanceReportView
 from fieldhouse.admin.reports.cash_up import CashUpReportView
 from fieldhouse.admin.reports.enrollment import EnrollmentReportView
@@ -77,6 +78,7 @@ VIEWS: list[View] = [
     FormView(),
     RegistrationView(),
     RosterView(),
+    WeeklyBookingView(),
     RentalView(),
     SignedFormView(),
     InvoiceView(),

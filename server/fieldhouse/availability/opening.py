@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 from fieldhouse.branches.models import Branch
 from fieldhouse.branches.weekly_hours import is_overnight
-from fieldhouse.closures.models import Closure
+from fieldhouse.closures.models import Closure, Holiday
 from fieldhouse.core.clock import convert_local_time
 
 ONE_DAY = timedelta(days=1)
@@ -33,7 +33,9 @@ def list_regular_periods(branch: Branch, first_date: date, last_date: date) -> l
     return periods
 
 
-def subtract_closures(periods: Iterable[Period], closures: Iterable[Closure]) -> list[Period]:
+def subtract_closures(
+    periods: Iterable[Period], closures: Iterable[Closure | Holiday]
+) -> list[Period]:
     remaining_periods = list(periods)
     for closure in closures:
         remaining_periods = [

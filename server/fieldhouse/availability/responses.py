@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager
 
 from fieldhouse.availability.busyness import calculate_busyness
 from fieldhouse.availability.opening import Period, list_regular_periods, subtract_closures
@@ -12,8 +13,8 @@ from fieldhouse.availability.schemas import BranchDay, BranchHours, SpaceTimelin
 from fieldhouse.availability.timelines import build_timeline
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence
-from fieldhouse.closures.models import Closure
-from fieldhouse.closures.queries import list_closures, load_holiday_names
+from fieldhouse.closures.models import Closure, Holiday
+from fieldhouse.closures.queries import list_closures, list_holidays
 from fieldhouse.core.clock import convert_local_time, get_current_date, get_current_time
 from fieldhouse.core.errors import NotFoundError
 
@@ -31,11 +32,22 @@ async def load_branch_hours(session: AsyncSession, branch_id: UUID) -> BranchHou
         Closure.space_id.is_(None),
         Closure.ends_at > get_current_time(),
     )
+    # The UTC date is within a day of the branch's, which is not known before the statement.
+    utc_date = get_current_time().date()
+    is_nearby_holiday = and_(
+        Holiday.branch_id == Branch.id,
+        Holiday.is_closed,
+        Holiday.last_date >= utc_date - timedelta(days=1),
+        Holiday.first_date <= utc_date + timedelta(days=KNOWN_DAY_COUNT),
+    )
     result = await session.execute(
-        select(Branch, Closure)
+        select(Branch, Closure, Holiday)
+        .select_from(Branch)
         .outerjoin(Closure, is_upcoming_closure)
+        .outerjoin(Holiday, is_nearby_holiday)
+        .options(contains_eager(Holiday.branch))
         .where(Branch.id == branch_id)
-        .order_by(Closure.starts_at, Closure.id)
+        .order_by(Closure.starts_at, Closure.id, Holiday.first_date, Holiday.id)
     )
     rows = result.all()
     if not rows:
@@ -44,13 +56,23 @@ async def load_branch_hours(session: AsyncSession, branch_id: UUID) -> BranchHou
     today = get_current_date(branch.timezone)
     end_date = today + timedelta(days=KNOWN_DAY_COUNT)
     known_until = convert_local_time(end_date, time.min, branch.timezone)
-    closures = [row.Closure for row in rows if row.Closure and row.Closure.starts_at < known_until]
+    closures = [
+        closure
+        for closure in dict.fromkeys(row.Closure for row in rows)
+        if closure and closure.starts_at < known_until
+    ]
+    holidays = [
+        holiday
+        for holiday in dict.fromkeys(row.Holiday for row in rows)
+        if holiday and today <= holiday.last_date and holiday.first_date < end_date
+    ]
     regular_periods = list_regular_periods(branch, today, end_date - timedelta(days=1))
     return BranchHours(
         branch=branch,
-        open_periods=subtract_closures(regular_periods, closures),
+        open_periods=subtract_closures(regular_periods, [*closures, *holidays]),
         known_until=known_until,
         closures=closures,
+        holidays=holidays,
     )
 
 
@@ -63,8 +85,9 @@ async def load_branch_day(session: AsyncSession, branch: Branch, day: date) -> B
     if not branch.weekly_hours:
         starts_at, ends_at = _get_default_period(branch, day, occurrences)
         regular_periods = [Period(max(starts_at, day_start), min(ends_at, day_end))]
-    holiday_name = (await load_holiday_names(session, branch.id, day, day)).get(day)
-    if not regular_periods:
+    holidays = await list_holidays(session, branch.id, day, day)
+    holiday_name = holidays[-1].name if holidays else None
+    if not regular_periods or any(holiday.is_closed for holiday in holidays):
         return BranchDay(
             window=None, holiday_name=holiday_name, closures=[], spaces=[], busyness=[]
         )

@@ -22,13 +22,18 @@ class BranchClosure(PeriodResponse):
     reason: str
 
 
+class ClosedHoliday(PeriodResponse):
+    name: str
+
+
 class BranchHours(ResponseModel):
     branch: BranchDetail
-    # The weekly hours minus `closures`, from the start of today until `known_until`.
+    # The weekly hours minus `closures` and `holidays`, from the start of today until `known_until`.
     open_periods: list[PeriodResponse]
     known_until: datetime
     # Those of the whole branch.
     closures: list[BranchClosure]
+    holidays: list[ClosedHoliday]
 
 
 class TimelineSegment(PeriodResponse):
@@ -50,7 +55,7 @@ class SpaceTimeline(ResponseModel):
 
 
 class BranchDay(ResponseModel):
-    # From the first opening to the last closing. Null on a weekday without hours.
+    # From the first opening to the last closing. Null without hours or on a closed holiday.
     window: PeriodResponse | None
     holiday_name: str | None
     closures: list[BranchClosure]

@@ -124,6 +124,10 @@ class ClassSeries(Listing, Versioned):
     staff_user_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     # Booking opens this many days before each date. Null opens it at once.
     booking_window_days: Mapped[int | None]
+    # The series that this copy continues in a new season. It inherits that one's weekly bookings.
+    previous_series_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("class_series.id", ondelete="SET NULL"), index=True
+    )
 
     branch: Mapped[Branch] = relationship(lazy="raise")
     space: Mapped[Space | None] = relationship(lazy="raise")
@@ -193,6 +197,8 @@ class Offering(Listing, Versioned):
     kind: Mapped[OfferingKind]
     branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
     series_id: Mapped[UUID | None] = mapped_column(ForeignKey("class_series.id"))
+    # The series' local date that a class was moved from. Null while it is on that date.
+    regular_date: Mapped[date | None]
     # Only a program has a group, which belongs to the same branch.
     group_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("program_groups.id", ondelete="SET NULL"), index=True

@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index
@@ -6,6 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.space_models import Space
+from fieldhouse.core.clock import convert_local_time
 from fieldhouse.core.database import Entity
 from fieldhouse.core.versioning import Versioned
 
@@ -48,8 +49,20 @@ class Holiday(Entity, Versioned):
     name: Mapped[str]
     first_date: Mapped[date]
     last_date: Mapped[date]
+    # Whether the branch's opening hours are suspended. Unlike a Closure, it cancels nothing.
+    is_closed: Mapped[bool] = mapped_column(default=False, server_default="false")
 
     branch: Mapped[Branch] = relationship(lazy="raise")
+
+    @property
+    def starts_at(self) -> datetime:
+        """`branch` must be loaded, as for `ends_at`."""
+        return convert_local_time(self.first_date, time.min, self.branch.timezone)
+
+    @property
+    def ends_at(self) -> datetime:
+        next_date = self.last_date + timedelta(days=1)
+        return convert_local_time(next_date, time.min, self.branch.timezone)
 
     def __str__(self) -> str:
         return self.name

@@ -60,13 +60,21 @@ def find_closure(
     return None
 
 
-async def load_holiday_names(
+async def list_holidays(
     session: AsyncSession, branch_id: UUID, first_date: date, last_date: date
-) -> dict[date, str]:
-    """Return the name for each date of the branch's holidays that overlap the inclusive range."""
+) -> Sequence[Holiday]:
+    """Return the branch's holidays that overlap the inclusive range."""
     holidays = await session.scalars(
         _SELECT_HOLIDAYS, {"branch_id": branch_id, "first_date": first_date, "last_date": last_date}
     )
+    return holidays.all()
+
+
+async def load_holiday_names(
+    session: AsyncSession, branch_id: UUID, first_date: date, last_date: date
+) -> dict[date, str]:
+    """Return the name for each date of the holidays that `list_holidays` returns."""
+    holidays = await list_holidays(session, branch_id, first_date, last_date)
     return {
         holiday.first_date + timedelta(days=offset): holiday.name
         for holiday in holidays

@@ -93,7 +93,11 @@ _SELECT_CANDIDATES = (
             Participant.offering_id == Offering.id,
             Participant.person_id == any_(_history.c.person_ids),
         ),
-        ~exists().where(IS_COVERED_DATE, WeeklyBooking.person_id == any_(_history.c.person_ids)),
+        ~exists().where(
+            IS_COVERED_DATE,
+            WeeklyBooking.paused_at.is_(None),
+            WeeklyBooking.person_id == any_(_history.c.person_ids),
+        ),
     )
     .order_by(
         IS_FAVORITE_CLASS.desc(), _history.c.booking_count.desc(), Offering.starts_at, Offering.id

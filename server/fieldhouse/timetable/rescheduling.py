@@ -29,7 +29,10 @@ async def move_offering(session: AsyncSession, offering: Offering) -> None:
     if offering.cancel_deadline is not None and new_start > previous_start:
         deadline = offering.cancel_deadline.astimezone(zone) + (new_start - previous_start)
         offering.cancel_deadline = min(deadline.astimezone(UTC), offering.ends_at)
-    if offering.kind is not OfferingKind.CLASS and new_start.date() != previous_start.date():
+    if offering.kind is OfferingKind.CLASS:
+        regular_date = offering.regular_date or previous_start.date()
+        offering.regular_date = None if regular_date == new_start.date() else regular_date
+    elif new_start.date() != previous_start.date():
         await _move_invoice_dates(session, offering, previous_start.date())
 
 

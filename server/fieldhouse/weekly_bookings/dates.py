@@ -15,11 +15,14 @@ MAX_LEAD_TIME = timedelta(days=7)
 # The expressions below need Offering joined to its Branch.
 LOCAL_START = func.timezone(Branch.timezone, Offering.starts_at)
 
+# A class that was moved to another day still belongs to the weekday that it was scheduled on.
+REGULAR_DATE = func.coalesce(Offering.regular_date, func.date(LOCAL_START))
+REGULAR_WEEKDAY = func.extract("isodow", REGULAR_DATE)
+
 IS_SAME_SLOT = and_(
-    Offering.series_id == WeeklyBooking.series_id,
-    func.extract("isodow", LOCAL_START) == WeeklyBooking.weekday,
+    Offering.series_id == WeeklyBooking.series_id, WeeklyBooking.weekday == REGULAR_WEEKDAY
 )
-IS_COVERED_DATE = and_(IS_SAME_SLOT, func.date(LOCAL_START) >= WeeklyBooking.first_date)
+IS_COVERED_DATE = and_(IS_SAME_SLOT, WeeklyBooking.first_date <= REGULAR_DATE)
 
 # A registration in any state counts, so a date that the member has cancelled stays cancelled.
 IS_UNDECIDED = and_(
@@ -48,4 +51,6 @@ def calculate_weekly_spot_limit(offering: Offering) -> int:
 
 
 def accepts_weekly_bookings(offering: Offering) -> bool:
-    return offering.series_id is not None and calculate_weekly_spot_limit(offering) > 0
+    """Whether a weekly booking can start on this date. A moved date is not on a series weekday."""
+    is_regular_date = offering.series_id is not None and offering.regular_date is None
+    return is_regular_date and calculate_weekly_spot_limit(offering) > 0

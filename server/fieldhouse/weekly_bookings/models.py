@@ -36,6 +36,10 @@ class WeeklyBooking(Entity):
     def is_paused(self) -> bool:
         return self.paused_at is not None
 
+    def __str__(self) -> str:
+        """`series` must be loaded."""
+        return self.series.title
+
 
 class Outcome(StrEnum):
     BOOKED = "booked"

@@ -43,8 +43,8 @@ async def notify_last_date(
             audience=_build_audience(person),
             title=_("Weekly booking ends soon: {title}", title=offering.title),
             body=_(
-                "The last scheduled date is {time}. If the class returns in a new season, book it"
-                " every week again.",
+                "The last scheduled date is {time}. If the class goes on soon after, so does your"
+                " weekly booking.",
                 time=format_date_time(offering.starts_at, offering.branch.timezone),
             ),
             target="weekly-bookings",
@@ -74,6 +74,21 @@ async def notify_paused(
         for weekly_booking in weekly_bookings
     ]
     await send_notices(session, notices)
+
+
+async def notify_stopped(session: AsyncSession, weekly_booking: WeeklyBooking) -> None:
+    """Report a stop by the front desk. `series` and `person` must be loaded."""
+    notice = Notice(
+        type=NotificationType.WEEKLY_BOOKING_ENDING,
+        audience=_build_audience(weekly_booking.person),
+        title=_("Weekly booking stopped: {title}", title=weekly_booking.series.title),
+        body=_(
+            "The front desk stopped it for {names}. Dates that are already booked stay booked.",
+            names=PERSON_NAMES,
+        ),
+        target="weekly-bookings",
+    )
+    await send_notices(session, [notice])
 
 
 def _build_audience(person: Person) -> Audience:

@@ -1,23 +1,23 @@
-"""Queries across households: what the sweep has yet to decide, and who asks for a series."""
+"""Queries across households for what the sweep has yet to decide."""
 
 from datetime import timedelta
-from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, func, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased, contains_eager
+from sqlalchemy.orm import contains_eager
 
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import Offering
+from fieldhouse.catalog.models import ClassSeries, Offering
 from fieldhouse.catalog.publication import IS_PUBLISHED
 from fieldhouse.households.models import Household, MembershipStatus, Person
 from fieldhouse.registrations.models import Participant
 from fieldhouse.registrations.occupancy import CURRENT_TIME
 from fieldhouse.weekly_bookings.dates import (
     IS_COVERED_DATE,
+    IS_SAME_SLOT,
     IS_UNDECIDED,
-    LOCAL_START,
     MAX_LEAD_TIME,
+    REGULAR_WEEKDAY,
 )
 from fieldhouse.weekly_bookings.models import Outcome, WeeklyBooking, WeeklyBookingDecision
 
@@ -50,17 +50,16 @@ SELECT_PENDING_OFFERINGS = (
     .order_by(Offering.starts_at, Offering.id)
 )
 
-_booked_date = aliased(Offering)
 _LAST_BOOKED_SEQUENCE = (
     select(func.max(WeeklyBookingDecision.sequence))
-    .join(_booked_date)
+    .join(Offering)
+    .join(Offering.branch)
     .where(
         WeeklyBookingDecision.person_id == WeeklyBooking.person_id,
         WeeklyBookingDecision.outcome == Outcome.BOOKED,
-        _booked_date.series_id == WeeklyBooking.series_id,
-        func.extract("isodow", func.timezone(Branch.timezone, _booked_date.starts_at))
-        == WeeklyBooking.weekday,
+        IS_SAME_SLOT,
     )
+    .correlate(WeeklyBooking)
     .scalar_subquery()
 )
 SELECT_PERSON_IDS_BY_PRIORITY = _SELECT_PENDING.where(
@@ -84,29 +83,23 @@ COUNT_WEEKLY_SPOTS = (
 
 
 async def has_later_date(session: AsyncSession, offering: Offering) -> bool:
-    """Whether the offering's series meets again on the same weekday."""
+    """Whether the offering's series, or its published next season, meets again on that weekday."""
+    weekday = (offering.regular_date or offering.start_date).isoweekday()
+    series_ids = select(ClassSeries.id).where(
+        or_(
+            ClassSeries.id == offering.series_id,
+            ClassSeries.previous_series_id == offering.series_id,
+        )
+    )
     later_dates = (
         select(Offering.id)
         .join(Offering.branch)
         .where(
-            Offering.series_id == offering.series_id,
+            Offering.series_id.in_(series_ids),
+            IS_PUBLISHED,
             Offering.starts_at > offering.starts_at,
             Offering.cancelled_at.is_(None),
-            func.extract("isodow", LOCAL_START) == offering.start_date.isoweekday(),
+            literal(weekday) == REGULAR_WEEKDAY,
         )
     )
     return bool(await session.scalar(select(later_dates.exists())))
-
-
-async def list_series_weekly_bookings(
-    session: AsyncSession, series_id: UUID
-) -> list[WeeklyBooking]:
-    """Return those of current household members, with `person` loaded."""
-    weekly_bookings = await session.scalars(
-        select(WeeklyBooking)
-        .join(WeeklyBooking.person)
-        .options(contains_eager(WeeklyBooking.person))
-        .where(WeeklyBooking.series_id == series_id, Person.removed_at.is_(None))
-        .order_by(WeeklyBooking.weekday, WeeklyBooking.sequence)
-    )
-    return list(weekly_bookings)

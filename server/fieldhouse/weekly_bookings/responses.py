@@ -91,6 +91,7 @@ async def load_weekly_bookings(
             responses[weekly_booking.id] = WeeklyBookingResponse(
                 id=weekly_booking.id,
                 person=weekly_booking.person,
+                weekday=weekly_booking.weekday,
                 is_paused=weekly_booking.is_paused,
                 title=offering.title,
                 branch=offering.branch,

@@ -41,6 +41,8 @@ class WeeklyDate(ResponseModel):
 class WeeklyBookingSummary(ResponseModel):
     id: UUID
     person: PersonSummary
+    # The ISO number: Monday is 1. A single date can be moved to another weekday.
+    weekday: int
     is_paused: bool
 
 

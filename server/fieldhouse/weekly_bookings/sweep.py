@@ -40,6 +40,7 @@ from fieldhouse.weekly_bookings.queries import (
     SELECT_PERSON_IDS_BY_PRIORITY,
     has_later_date,
 )
+from fieldhouse.weekly_bookings.seasons import transfer_to_next_season
 
 _LIMIT_REACHED = RuleViolation(
     "weekly_limit_reached",
@@ -53,6 +54,8 @@ _TOO_LATE = RuleViolation(
 
 async def book_due_dates(session: AsyncSession) -> None:
     """Decide each due date in its own transaction, so that no lock outlasts one offering."""
+    await transfer_to_next_season(session)
+    await session.commit()
     offerings = await session.scalars(SELECT_PENDING_OFFERINGS)
     offering_ids = [offering.id for offering in offerings if _is_due(offering)]
     if not offering_ids:

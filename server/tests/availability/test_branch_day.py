@@ -139,6 +139,14 @@ async def test_holiday_is_named(session, branch, pool, fetch_day):
     assert (await fetch_day())["holidayName"] == "Founders Day"
 
 
+async def test_closed_holiday_has_no_timelines(session, branch, pool, fetch_day):
+    await create_holiday(session, branch, RENTAL_DATE, is_closed=True)
+
+    day = await fetch_day()
+
+    assert (day["holidayName"], day["window"], day["spaces"]) == ("Founders Day", None, [])
+
+
 @pytest.mark.parametrize(
     ("is_listed", "features", "expected"),
     [(True, [Feature.RENTALS], 3500), (False, [Feature.RENTALS], None), (True, [], None)],

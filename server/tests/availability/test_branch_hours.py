@@ -1,10 +1,10 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 from uuid import uuid4
 
 import pytest
 
 from dev.factories.catalog import create_space
-from dev.factories.closures import build_day_closure, create_branch_closure
+from dev.factories.closures import build_day_closure, create_branch_closure, create_holiday
 from dev.factories.rentals import create_closure
 from tests.support.opening_hours import format_period, set_hours
 from tests.support.rentals import RENTAL_DATE, get_local_time
@@ -103,3 +103,24 @@ async def test_public_branch_list_has_the_weekly_hours(create_client, branch):
     [listed_branch] = (await create_client().get("/branches")).json()
 
     assert listed_branch["weeklyHours"] == [{"weekday": 6, "opensAt": "07:00", "closesAt": "20:00"}]
+
+
+@pytest.mark.parametrize(("is_closed", "expected_count"), [(True, 1), (False, 2)])
+async def test_only_a_closed_holiday_removes_its_hours(
+    session, branch, fetch_hours, is_closed, expected_count
+):
+    set_hours(branch, "07:00", "20:00", weekdays=[6])
+    await create_holiday(session, branch, RENTAL_DATE, is_closed=is_closed)
+
+    assert len((await fetch_hours())["openPeriods"]) == expected_count
+
+
+async def test_holidays_and_closures_are_each_listed_once(session, branch, fetch_hours):
+    for day_count in (1, 2):
+        offset = timedelta(days=day_count)
+        await create_branch_closure(session, branch, starts_in=offset)
+        await create_holiday(session, branch, RENTAL_DATE + offset, is_closed=True)
+
+    hours = await fetch_hours()
+
+    assert (len(hours["closures"]), len(hours["holidays"])) == (2, 2)

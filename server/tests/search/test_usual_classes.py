@@ -93,6 +93,13 @@ async def test_omits_a_full_date(client, head, create_routine):
     assert await list_usual_classes(client) == []
 
 
+async def test_suggests_a_date_of_a_paused_weekly_booking(session, client, head, create_routine):
+    next_class = await create_routine([head.person])
+    await create_weekly_booking(session, next_class, head.person, paused_at=get_current_time())
+
+    assert [item["id"] for item in await list_usual_classes(client)] == [str(next_class.id)]
+
+
 async def test_omits_a_date_of_a_weekly_booking(session, client, head, create_routine):
     await create_weekly_booking(session, await create_routine([head.person]), head.person)
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
-import { brand } from '../../theme'
 import { CoverPhoto } from './CoverPhoto'
+import { listPaths } from './drawing'
 import { getDrawing } from './motifs'
 
 type Props = {
@@ -16,39 +16,20 @@ type Props = {
 }
 
 export function CategoryArtwork({ category, motif, photoUrl, height = 120, square }: Props) {
-  const { hue, lines, dots, shading, outline, marker } = getDrawing(category, motif)
+  const drawing = getDrawing(category, motif)
   return (
     <View
       aria-hidden
-      style={{ width: square ? height : undefined, height, backgroundColor: hue.fill }}>
+      style={{ width: square ? height : undefined, height, backgroundColor: drawing.hue.fill }}>
       <Svg
         width="100%"
         height={height}
         viewBox={square ? '216 0 120 120' : '0 0 350 120'}
         preserveAspectRatio="xMaxYMid slice"
         fill="none">
-        {shading && <Path d={shading} stroke={brand.ink} strokeOpacity={0.3} strokeWidth={5} />}
-        {lines && <Path d={lines} stroke={brand.white} strokeOpacity={0.45} strokeWidth={2} />}
-        {dots && (
-          <Path
-            d={dots}
-            stroke={brand.white}
-            strokeOpacity={0.6}
-            strokeWidth={4}
-            strokeDasharray="2 7"
-            strokeLinecap="round"
-          />
-        )}
-        {outline && (
-          <Path
-            d={outline}
-            stroke={brand.white}
-            strokeWidth={3}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        )}
-        {marker && <Path d={marker} fill={brand.white} />}
+        {listPaths(drawing).map((attributes) => (
+          <Path key={attributes.d} {...attributes} />
+        ))}
       </Svg>
       {photoUrl ? <CoverPhoto url={photoUrl} /> : null}
     </View>

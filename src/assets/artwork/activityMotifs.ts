@@ -1,5 +1,5 @@
 import type { Category, Motif } from '../../api/generated'
-import { palette } from '../../theme'
+import { palette } from '../../theme/colors'
 import { drawCircle, drawEllipse, repeatPath, type Drawing } from './drawing'
 
 function drawNote(x: number, y: number): string {

@@ -1,5 +1,5 @@
 import type { Category } from '../../api/generated'
-import { palette } from '../../theme'
+import { palette } from '../../theme/colors'
 import { drawCircle, drawEllipse, repeatPath, type Drawing } from './drawing'
 
 function drawWheel(x: number, y: number, radius: number): string {

@@ -3,7 +3,7 @@ import { activityMotifs } from './activityMotifs'
 import { categoryMotifs } from './categoryMotifs'
 import type { Drawing } from './drawing'
 
-const motifs: Record<Motif, Drawing> = { ...categoryMotifs, ...activityMotifs }
+export const motifs: Record<Motif, Drawing> = { ...categoryMotifs, ...activityMotifs }
 
 /** Falls back to `community`, because a newer server may send a category that is not listed here. */
 export function resolveCategory(category: string): Category {

@@ -1,6 +1,6 @@
 import type { ClassBooking, ClassSession, PersonSummary } from '../../api/generated'
 import { getSpotsTag, type TagProps } from '../../components'
-import { formatWeekdayName } from '../../formatting'
+import { formatIsoWeekdayName } from '../../formatting'
 import { i18n } from '../../i18n'
 
 const t = i18n.getFixedT(null, 'classes')
@@ -52,7 +52,7 @@ function listWeeklyTags(classSession: ClassSession): TagProps[] {
     .map(({ firstName }) => firstName)
     .join(', ')
   if (names === '') return []
-  const weekday = formatWeekdayName(classSession.startsAt, classSession.branch.timezone)
+  const weekday = formatIsoWeekdayName(classSession.weeklyBookings[0].weekday)
   return [{ label: t('weekly.tag', { names, weekday }), tone: 'success', icon: 'repeat' }]
 }
 

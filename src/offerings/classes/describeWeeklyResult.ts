@@ -1,5 +1,5 @@
 import type { WeeklyBookingResponse } from '../../api/generated'
-import { formatList, formatWeekdayName } from '../../formatting'
+import { formatIsoWeekdayName, formatList } from '../../formatting'
 import { i18n } from '../../i18n'
 
 const t = i18n.getFixedT(null, 'classes')
@@ -11,10 +11,8 @@ export function describeWeeklyResult(
 ): string {
   // The response omits a weekly booking whose last date has started.
   if (weeklyBookings.length === 0) return t('weekly.noDatesLeft')
-  const [{ title, dates, branch }] = weeklyBookings
-  const started = t('weekly.started', {
-    weekday: formatWeekdayName(dates[0].startsAt, branch.timezone),
-  })
+  const [{ title, weekday }] = weeklyBookings
+  const started = t('weekly.started', { weekday: formatIsoWeekdayName(weekday) })
   const bookedNames = weeklyBookings
     .filter((item) =>
       item.dates.some((date) => date.classId === classId && date.status === 'booked'),

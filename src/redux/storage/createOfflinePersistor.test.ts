@@ -196,3 +196,9 @@ test("a value passes through its entry's later migrations only", () => {
 
   expect(migrateValue('me', { version: 2, value: [] }, migrations)).toEqual(['to 4'])
 })
+
+test('opening hours of version 2 gain an empty list of holidays', () => {
+  const value = { closures: [] }
+
+  expect(migrateValue('openingHours', { version: 2, value })).toEqual({ ...value, holidays: [] })
+})

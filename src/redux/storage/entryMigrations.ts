@@ -11,7 +11,10 @@ function addMotif(registration: { category: string }): object {
  * Entries start at version 1, and the first item here makes version 2. When a stored value changes
  * shape, append a migration by entry name, such as `{ me: (me: object) => ({ ...me, age: null }) }`.
  */
-const MIGRATIONS: Migration[] = [{ upcomingRegistrations: addMotif, pastRegistrations: addMotif }]
+const MIGRATIONS: Migration[] = [
+  { upcomingRegistrations: addMotif, pastRegistrations: addMotif },
+  { openingHours: (hours: object) => ({ holidays: [], ...hours }) },
+]
 
 export const ENTRY_VERSION = MIGRATIONS.length + 1
 

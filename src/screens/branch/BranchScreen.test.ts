@@ -134,3 +134,12 @@ test('keeps the hours when the timelines fail to load', async () => {
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen()
   expect(screen.getByText('Open until 8:00 PM')).toBeOnTheScreen()
 })
+
+test('a closed holiday is named in place of the timelines', async () => {
+  mockDay({ window: null, spaces: [], holidayName: 'Founders Day' })
+
+  await renderBranch()
+
+  expect(await screen.findByText('Founders Day')).toBeOnTheScreen()
+  expect(screen.getByText('Closed on this day')).toBeOnTheScreen()
+})

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import type { BranchHours } from '../../api/generated'
-import { formatStatusHeading, getOpeningStatus } from '../../branches/openingStatus'
+import {
+  formatStatusHeading,
+  getOpeningStatus,
+  listClosedPeriods,
+} from '../../branches/openingStatus'
 import { Button, Row, Text } from '../../components'
 import { formatPeriod, joinDetails } from '../../formatting'
 import { spacing, useIsCompactLayout } from '../../theme'
@@ -17,7 +21,7 @@ export function BranchSummary({ hours, now }: Props) {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { branch } = hours
   const status = getOpeningStatus(hours, now)
-  const closures = hours.closures.filter(({ endsAt }) => Date.parse(endsAt) > now)
+  const closures = listClosedPeriods(hours, now)
   const nextClosure = closures.at(0)
   const [street] = branch.address.split(',')
   const closureText =

@@ -43,7 +43,7 @@ export function DayAvailability({ branch, date, day, now, firstSpaceId }: Props)
       <EmptyState
         icon="calendar-remove-outline"
         title={t('day.closed')}
-        message={fullClosure?.reason || t('day.chooseAnother')}
+        message={fullClosure?.reason || holidayName || t('day.chooseAnother')}
         action={action}
       />
     )

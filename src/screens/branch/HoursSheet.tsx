@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next'
 
-import type { BranchClosure, BranchDetail } from '../../api/generated'
+import type { BranchDetail } from '../../api/generated'
+import type { ClosedPeriod } from '../../branches/openingStatus'
 import { WeeklyHoursRow } from '../../branches/WeeklyHoursRow'
 import { BottomSheet, ListRow, useExternalApps } from '../../components'
 import { formatPeriod } from '../../formatting'
 
-type Props = { branch: BranchDetail; closures: BranchClosure[]; onClose: () => void }
+type Props = { branch: BranchDetail; closures: ClosedPeriod[]; onClose: () => void }
 
 export function HoursSheet({ branch, closures, onClose }: Props) {
   const { t } = useTranslation(['branch', 'updates'])
@@ -17,9 +18,9 @@ export function HoursSheet({ branch, closures, onClose }: Props) {
       subtitle={branch.name}
       onClose={onClose}>
       <WeeklyHoursRow branch={branch} />
-      {closures.map(({ id, startsAt, endsAt, reason }) => (
+      {closures.map(({ startsAt, endsAt, reason }) => (
         <ListRow
-          key={id}
+          key={`${startsAt} ${endsAt} ${reason}`}
           icon="calendar-remove-outline"
           title={t('closedOn', { period: formatPeriod(startsAt, endsAt, branch.timezone) })}
           subtitle={reason}

@@ -37,7 +37,9 @@ test.each<[string, Partial<ClassSession>]>([
     'Dana, every Tuesday',
     {
       bookings: [createClassBooking()],
-      weeklyBookings: [{ id: 'weekly-1', person: createClassBooking().person, isPaused: false }],
+      weeklyBookings: [
+        { id: 'weekly-1', person: createClassBooking().person, weekday: 2, isPaused: false },
+      ],
     },
   ],
   ['Cancelled by the branch', { availability: 'offering_cancelled' }],

@@ -83,6 +83,7 @@ export function ClassScheduleScreen() {
     ) : (
       <EmptyState
         icon="dumbbell"
+        title={startedCount > 0 ? t('empty.dayOver') : undefined}
         message={isFiltered ? t('empty.filteredStarted') : emptyDayMessage}
         action={{ label: t('empty.nextDay'), onPress: () => setRequestedDate(addDays(date, 1)) }}
       />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { ClassSession } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
 import { ListRow, SectionHeader } from '../../components'
-import { formatWeekdayName } from '../../formatting'
+import { formatIsoWeekdayName, formatWeekdayName } from '../../formatting'
 
 type Props = { classSession: ClassSession; onStart: () => void }
 
@@ -23,11 +23,14 @@ export function WeeklySection({ classSession, onStart }: Props) {
   return (
     <>
       <SectionHeader title={t('weekly.section')} />
-      {weeklyBookings.map(({ id, person, isPaused }) => (
+      {weeklyBookings.map(({ id, person, weekday: isoWeekday, isPaused }) => (
         <ListRow
           key={id}
           icon={isPaused ? 'pause-circle-outline' : 'repeat'}
-          title={t('weekly.tag', { names: person.firstName, weekday })}
+          title={t('weekly.tag', {
+            names: person.firstName,
+            weekday: formatIsoWeekdayName(isoWeekday),
+          })}
           subtitle={t(isPaused ? 'weekly.pausedTitle' : 'weekly.manage')}
           chevron
           onPress={() => navigation.navigate('WeeklyBookings')}

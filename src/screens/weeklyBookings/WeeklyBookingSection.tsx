@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { WeeklyBookingResponse } from '../../api/generated'
 import { Avatar, Button, Row, Text } from '../../components'
-import { formatDate, formatTime, formatWeekdayName, joinDetails } from '../../formatting'
+import { formatDate, formatIsoWeekdayName, joinDetails } from '../../formatting'
 import { useIsOnline } from '../../redux/connectivity'
 import { spacing } from '../../theme'
 import { PauseNotice } from './PauseNotice'
@@ -20,9 +20,9 @@ export function WeeklyBookingSection({ weeklyBooking }: Props) {
   const isOnline = useIsOnline()
   const [isExpanded, setIsExpanded] = useState(false)
   const [isStopSheetOpen, setIsStopSheetOpen] = useState(false)
-  const { title, person, branch, dates, isPaused } = weeklyBooking
+  const { title, person, branch, dates, weekday, isPaused } = weeklyBooking
   const { timezone } = branch
-  const [{ startsAt }] = dates
+  const lastStart = dates[dates.length - 1].startsAt
   const listedDates = isPaused ? dates.filter(({ status }) => status !== 'pending') : dates
   const visibleDates = isExpanded ? listedDates : listedDates.slice(0, COLLAPSED_DATE_COUNT)
 
@@ -35,20 +35,12 @@ export function WeeklyBookingSection({ weeklyBooking }: Props) {
             {title}
           </Text>
           <Text variant="bodySmallMedium">
-            {joinDetails(
-              t('weekly.tag', {
-                names: person.firstName,
-                weekday: formatWeekdayName(startsAt, timezone),
-              }),
-              formatTime(startsAt, timezone),
-            )}
+            {t('weekly.tag', { names: person.firstName, weekday: formatIsoWeekdayName(weekday) })}
           </Text>
           <Text variant="caption" color="textSecondary">
             {joinDetails(
               branch.name,
-              t('weekly.lastDate', {
-                date: formatDate(dates[dates.length - 1].startsAt, timezone),
-              }),
+              t('weekly.lastDate', { date: formatDate(lastStart, timezone) }),
             )}
           </Text>
         </View>

@@ -38,6 +38,7 @@ export function createBranchHours(overrides: Partial<BranchHours> = {}): BranchH
     openPeriods: [],
     knownUntil: '2099-01-01T06:00:00Z',
     closures: [],
+    holidays: [],
     ...overrides,
   }
 }

@@ -89,6 +89,7 @@ export function createWeeklyBooking(
   return {
     id: 'weekly-1',
     person: createPerson(),
+    weekday: 2,
     isPaused: false,
     title: 'Power Cycle',
     branch: createBranch(),

@@ -9,6 +9,7 @@ from sqlalchemy.orm import contains_eager, joinedload, selectinload
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.memberships.overview import load_dues_overview
 from fieldhouse.admin.registrations.views import IS_ACTIVE
+from fieldhouse.admin.registrations.weekly_bookings import select_weekly_bookings
 from fieldhouse.auth.models import User
 from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.billing.queries import calculate_balance
@@ -16,6 +17,7 @@ from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Household, Person
 from fieldhouse.registrations.models import Participant, Registration
+from fieldhouse.weekly_bookings.models import WeeklyBooking
 
 MAX_REGISTRATION_COUNT = 25
 MAX_INVOICE_COUNT = 10
@@ -42,10 +44,16 @@ async def load_household_overview(context: AdminContext, household: Household) -
         .limit(MAX_INVOICE_COUNT)
     )
     balance = await calculate_balance(context.session, is_visible_invoice)
+    weekly_bookings = await context.session.scalars(
+        select_weekly_bookings(context)
+        .where(Person.household_id == household.id)
+        .order_by(Person.color_index, WeeklyBooking.weekday, WeeklyBooking.id)
+    )
     return {
         "members": members.all(),
         "dues": await load_dues_overview(context, household),
         "registrations": await _list_upcoming_registrations(context, household),
+        "weekly_bookings": weekly_bookings.all(),
         "invoices": invoices.all(),
         "balance_cents": balance.balance_cents,
     }

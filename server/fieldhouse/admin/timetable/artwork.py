@@ -1,6 +1,6 @@
 """The choice of a program's motif."""
 
-from wtforms import Form, SelectField
+from wtforms import Form, RadioField
 
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.catalog.models import Motif, Offering
@@ -38,7 +38,7 @@ def describe_motif(offering: Offering) -> str:
 
 
 class ArtworkForm(Form):
-    motif = SelectField(
+    motif = RadioField(
         "Artwork",
         coerce=lambda value: Motif(value) if value else None,
         description="The app shows this drawing when the program has no photo.",
@@ -49,13 +49,18 @@ class ChooseArtwork(RecordAction[Offering, ArtworkForm]):
     slug = "artwork"
     label = "Choose artwork"
     form_class = ArtworkForm
+    template = "timetable/artwork_form.html"
     submit_label = "Save artwork"
     success_message = "Artwork saved."
     is_in_header = False
     is_edit = True
 
+    @property
+    def default_motif(self) -> Motif:
+        return get_default_motif(self.record)
+
     async def prepare_form(self, form: ArtworkForm) -> None:
-        automatic_label = f"Automatic: {MOTIF_LABELS[get_default_motif(self.record)]}"
+        automatic_label = f"Automatic: {MOTIF_LABELS[self.default_motif]}"
         form.motif.choices = [("", automatic_label), *MOTIF_LABELS.items()]
 
     async def submit(self, form: ArtworkForm) -> None:

@@ -14,6 +14,7 @@ from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import ListAction, RecordAction
 from fieldhouse.admin.core.rendering import format_date
 from fieldhouse.admin.core.views import RecordView
+from fieldhouse.admin.registrations.weekly_bookings import select_weekly_bookings
 from fieldhouse.admin.timetable.copy_actions import DuplicateListing
 from fieldhouse.admin.timetable.drafts import DeleteDraft, PublishListing
 from fieldhouse.admin.timetable.field_groups import (
@@ -32,7 +33,7 @@ from fieldhouse.timetable.class_series import (
     update_class_series,
 )
 from fieldhouse.timetable.locking import list_remaining_class_date_ids
-from fieldhouse.weekly_bookings.queries import list_series_weekly_bookings
+from fieldhouse.weekly_bookings.models import WeeklyBooking
 
 _HAS_UPCOMING_DATE = exists().where(
     Offering.series_id == ClassSeries.id,
@@ -163,10 +164,15 @@ class ClassView(RecordView[ClassSeries]):
         return context.match_branch(ClassSeries.branch_id)
 
     async def load_details(self, context: AdminContext, record: ClassSeries) -> dict[str, Any]:
+        weekly_bookings = await context.session.scalars(
+            select_weekly_bookings(context)
+            .where(WeeklyBooking.series_id == record.id)
+            .order_by(WeeklyBooking.weekday, WeeklyBooking.sequence)
+        )
         return {
             "rows": await list_occurrence_rows(
                 context.session, Offering.series_id == record.id, Offering.ends_at > CURRENT_TIME
             ),
             "membership_types": await list_admitted_membership_types(context.session, record),
-            "weekly_bookings": await list_series_weekly_bookings(context.session, record.id),
+            "weekly_bookings": weekly_bookings.all(),
         }

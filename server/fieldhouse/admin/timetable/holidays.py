@@ -1,9 +1,8 @@
-from datetime import time
 from typing import Any
 
 from sqlalchemy import ColumnElement
 from sqlalchemy.orm import joinedload
-from wtforms import Form
+from wtforms import BooleanField, Form
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import DateField, TextField
@@ -17,15 +16,19 @@ from fieldhouse.admin.timetable.queries import list_occurrence_rows
 from fieldhouse.catalog.models import Offering
 from fieldhouse.catalog.scheduling import match_scheduled_between
 from fieldhouse.closures.models import Holiday
-from fieldhouse.core.clock import convert_local_time
 from fieldhouse.timetable.holidays import validate_holiday_dates
 
 
 class HolidayForm(Form):
     branch_id = BranchField()
-    name = TextField("Name", description="Members see it when they look for a rental.")
+    name = TextField("Name", description="Members see it with the branch's hours.")
     first_date = DateField("Date")
     last_date = DateField("Through", is_required=False, description="For a break of several days.")
+    is_closed = BooleanField(
+        "The branch is closed",
+        default=True,
+        description="Uncheck it if the branch keeps its usual hours.",
+    )
 
     def apply_values(self, holiday: Holiday) -> None:
         last_date = self.last_date.data or self.first_date.data
@@ -80,9 +83,6 @@ class HolidayView(RecordView[Holiday]):
         return context.match_branch(Holiday.branch_id)
 
     async def load_details(self, context: AdminContext, record: Holiday) -> dict[str, Any]:
-        is_on_holiday = match_scheduled_between(
-            convert_local_time(record.first_date, time.min, record.branch.timezone),
-            convert_local_time(record.last_date, time.max, record.branch.timezone),
-        )
+        is_on_holiday = match_scheduled_between(record.starts_at, record.ends_at)
         is_at_branch = Offering.branch_id == record.branch_id
         return {"rows": await list_occurrence_rows(context.session, is_at_branch, is_on_holiday)}

@@ -114,3 +114,25 @@
     grid-column: auto;
   }
 }
+
+.artwork-options {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(11rem, 1fr));
+  gap: 12px 16px;
+  margin-top: 12px;
+}
+
+.artwork-options label {
+  cursor: pointer;
+}
+
+.artwork-options svg {
+  display: block;
+  width: 100%;
+  border-radius: 6px;
+}
+
+.artwork-options label:has(:checked) svg {
+  outline: 3px solid var(--text);
+  outline-offset: 2px;
+}

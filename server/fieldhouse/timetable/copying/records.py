@@ -16,7 +16,16 @@ RecordT = TypeVar("RecordT", bound=Entity)
 
 # The columns that belong to one row's history. `copy_record` copies all others.
 UNCOPIED_COLUMNS = frozenset(
-    {"id", "version", "cancelled_at", "closure_id", "publishes_at", "regular_instructor"}
+    {
+        "id",
+        "version",
+        "cancelled_at",
+        "closure_id",
+        "publishes_at",
+        "regular_instructor",
+        "regular_date",
+        "previous_series_id",
+    }
 )
 
 

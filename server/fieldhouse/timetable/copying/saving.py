@@ -1,6 +1,7 @@
 """Insertion of planned copies, in a few statements for each table."""
 
 from collections.abc import Sequence
+from datetime import timedelta
 from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -16,6 +17,9 @@ from fieldhouse.timetable.copying.plans import PlannedCopy
 from fieldhouse.timetable.copying.records import copy_record, shift_local_time
 from fieldhouse.timetable.patterns import get_occurrence_details
 from fieldhouse.timetable.staffing import list_assignable_users
+
+# After a longer break, members would no longer expect their weekly bookings to resume.
+MAX_SEASON_GAP = timedelta(weeks=6)
 
 
 async def save_copies(
@@ -68,7 +72,18 @@ def _build_series(source: ClassSeries, copy: PlannedCopy, timezone: str) -> Clas
     series.weekdays = sorted((weekday - 1 + day_offset) % 7 + 1 for weekday in source.weekdays)
     series.last_date = get_local_date(occurrences[-1].starts_at, timezone)
     set_series_details(series, get_occurrence_details(occurrences[0], timezone))
+    gap = get_local_date(occurrences[0].starts_at, timezone) - source.last_date
+    if _is_same_class(source, series) and timedelta() < gap <= MAX_SEASON_GAP:
+        series.previous_series_id = source.id
     return series
+
+
+def _is_same_class(source: ClassSeries, series: ClassSeries) -> bool:
+    return (
+        series.title == source.title
+        and series.weekdays == source.weekdays
+        and series.start_time == source.start_time
+    )
 
 
 def _build_offering(source: Offering, copy: PlannedCopy, timezone: str) -> Offering:

@@ -63,6 +63,7 @@ ROLES_BY_VIEW = {
     "unpaid-report": FINANCE,
     "updates": MANAGERS,
     "visit-report": EVERYONE,
+    "weekly-bookings": EVERYONE,
 }
 # The routes that fewer roles may use than their view.
 ROLES_BY_PATTERN = {

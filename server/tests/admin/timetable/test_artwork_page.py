@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from dev.factories.catalog import create_program
@@ -21,3 +23,13 @@ async def test_the_form_names_the_automatic_artwork(session, admin_client, branc
     response = await admin_client.get(f"/admin/programs/{program.id}/artwork")
 
     assert "Automatic: Balance beam and rings" in response.text
+
+
+async def test_every_choice_has_a_preview(session, admin_client, branch):
+    program = await create_program(session, branch)
+    page = await admin_client.get(f"/admin/programs/{program.id}/artwork")
+
+    sprite = await admin_client.get("/static/admin/motifs.svg")
+
+    previewed_motifs = set(re.findall(r"motifs\.svg[^#]*#(\w+)", page.text))
+    assert previewed_motifs == set(re.findall(r'id="(\w+)"', sprite.text)) == set(Motif)

@@ -50,6 +50,10 @@
       {% endcall %}
     {% endcall %}
 
+    {% if weekly_bookings %}
+      {% call ui.section("Weekly bookings") %}{% include "registrations/weekly_booking_table.html" %}{% endcall %}
+    {% endif %}
+
     {% call ui.section("Recent invoices", [("Statements", build_record_url("statements", record.id)), ("Payments", build_view_url("payments", household_id=record.id)), ("All invoices", build_view_url("invoices", household_id=record.id, status="all"))]) %}
       {{ billing.invoice_table(invoices) }}
     {% endcall %}

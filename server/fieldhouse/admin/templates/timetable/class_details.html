@@ -20,11 +20,7 @@
       {{ parts.occurrence_table(rows, has_spots=true, empty_text="No dates are left. Extend the class to add more.") }}
     {% endcall %}
     {% call ui.section("Booked every week") %}
-      {% call(weekly_booking) ui.table(["Member", "Day", "Status"], weekly_bookings, empty_text="Nobody books this class every week.") %}
-        <td>{{ weekly_booking.person }}</td>
-        <td>{{ [weekly_booking.weekday] | weekdays }}</td>
-        <td>{{ ui.tag("Paused", "warning") if weekly_booking.is_paused else ui.tag("Active", "success") }}</td>
-      {% endcall %}
+      {% include "registrations/weekly_booking_table.html" %}
     {% endcall %}
   </div>
   <div class="stack">

@@ -1,7 +1,7 @@
 {% extends "details.html" %}
 {% import "timetable/parts.html" as parts %}
 
-{% block subtitle %}{{ parts.holiday_dates(record) }} · {{ record.branch }}{% endblock %}
+{% block subtitle %}{{ parts.holiday_dates(record) }} · {{ record.branch }} · {{ "Closed" if record.is_closed else "Open as usual" }}{% endblock %}
 
 {% block content %}
 {% set closure_url = build_view_url("closures", "new", branch=record.branch_id, date=record.first_date, last_date=record.last_date) %}
