@@ -23,7 +23,9 @@ export const accountScenarios: Scenario[] = [
     name: 'home',
     setUp: signInAsSample('householdHead', ''),
     views: [
-      { name: 'member', route: 'Home', requestPath: /^\/sync$/ },
+      // The first launch mounts the navigator only when it has the account.
+      { name: 'launch', requestPath: /^\/sync$/ },
+      { name: 'member', route: 'Home' },
       { name: 'member-cards', route: 'MemberCards', steps: [pressButton(/^Check in/)] },
       {
         name: 'notifications',

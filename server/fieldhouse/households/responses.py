@@ -117,7 +117,8 @@ async def build_person_detail_response(
     can_book_for_dependents = await session.scalar(
         select(User.can_book_for_dependents).where(User.person_id == person_id)
     )
-    can_edit = principal.is_household_head and person_id not in principal.protected_person_ids
+    is_protected = person_id in principal.protected_person_ids
+    can_edit = principal.is_household_head and not is_protected
     can_edit_other = can_edit and person_id != principal.person_id
     return PersonDetailResponse(
         **dict(_build_person_response(person, contacts, principal.timezone)),
@@ -125,6 +126,7 @@ async def build_person_detail_response(
         version=person.version,
         can_edit=can_edit,
         can_remove=can_edit_other,
+        can_change_photo=not is_protected,
         login_status=await get_login_status(session, principal, person),
         photo_uri=(await get_photo_uris(session, [person_id])).get(person_id),
         siblings=siblings,

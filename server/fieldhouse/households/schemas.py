@@ -52,6 +52,7 @@ class PersonDetailResponse(PersonResponse):
     # Null unless the caller can set it: for another adult with a login, as the head.
     can_book_for_dependents: bool | None
     can_edit: bool
+    can_change_photo: bool
     can_remove: bool
     # Null unless the head is viewing another adult.
     login_status: LoginStatus | None

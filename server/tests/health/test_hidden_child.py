@@ -168,6 +168,10 @@ async def test_other_adult_is_shown_as_read_only(client, spouse):
     )
 
 
+async def test_photo_of_other_adult_is_not_offered(client, spouse):
+    assert not (await client.get(f"/persons/{spouse.person_id}")).json()["canChangePhoto"]
+
+
 async def test_sibling_stays_editable(client, theo):
     assert (await client.get(f"/persons/{theo.id}")).json()["canEdit"]
 

@@ -38,6 +38,13 @@ describe('the household list', () => {
   })
 })
 
+test('offers no photo row for a person whose photo cannot be changed', async () => {
+  await openPerson({ canChangePhoto: false })
+
+  await screen.findByRole('button', { name: /^Allergies/ })
+  expect(screen.queryByRole('button', { name: /^Add a photo/ })).toBeNull()
+})
+
 describe('adding a person', () => {
   beforeEach(async () => {
     await openFamily()

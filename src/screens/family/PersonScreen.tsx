@@ -37,7 +37,7 @@ export function PersonScreen({ route }: ScreenProps<'Person'>) {
         {(person) => (
           <ScrollContent onRefresh={query.refetch}>
             <PersonHeading person={person} />
-            <PersonPhotoRow person={person} />
+            {person.canChangePhoto && <PersonPhotoRow person={person} />}
             <InvitationRow person={person} />
             <HealthSection person={person} />
             <ContactsSection person={person} />

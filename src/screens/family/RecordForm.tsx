@@ -75,9 +75,9 @@ export function RecordForm<Stored, Values extends FieldValues>(props: Props<Stor
         <RemoteChangesNotice changes={remoteChanges} />
         <FormLock isLocked={isSaving || isLocked}>{children}</FormLock>
         <View>
-          {removals.map((item) => (
+          {removals.map((item, index) => (
             <RemoveButton
-              key={item.label}
+              key={index}
               {...item}
               onRemoved={() => closeScreen(t('removed'), navigateAfterRemoval)}
             />

@@ -6,7 +6,7 @@ import { useMe } from '../../api/MeContext'
 import { Button, Tag, Text, useOfflineReason } from '../../components'
 import { formatCurrency } from '../../formatting'
 import { useCanPayByCard } from '../../checkout/payments'
-import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../theme'
+import { COMPACT_FONT_SCALE_LIMIT, spacing, useIsCompactLayout } from '../../theme'
 import { useHasPendingWrite } from '../../writes/pendingWrites'
 
 type Props = { onPay: (invoiceIds: string[]) => void }
@@ -15,6 +15,7 @@ export function BalanceSummary({ onPay }: Props) {
   const { t } = useTranslation(['financials', 'payment', 'common'])
   const { homeBranch, isHouseholdHead } = useMe()
   const canPayByCard = useCanPayByCard()
+  const isCompact = useIsCompactLayout()
   const offlineReason = useOfflineReason()
   const { currentData: balance, isError, refetch } = useGetBalanceQuery()
   const hasPendingPayment = useHasPendingWrite('createPayment')
@@ -58,7 +59,7 @@ export function BalanceSummary({ onPay }: Props) {
             label={t('payment:pay')}
             disabled={Boolean(offlineReason)}
             onPress={() => onPay(payableInvoices.map(({ id }) => id))}
-            style={styles.payButton}
+            style={!isCompact && styles.payButton}
           />
         )}
       </View>

@@ -31,6 +31,18 @@ test('opens a receipt in the system viewer', async () => {
   )
 })
 
+test('names the first invoice of a receipt and counts the others', async () => {
+  const [allocation] = createPayment().allocations
+  const allocations = ['Week 1', 'Week 2', 'Week 3'].map((description) => ({
+    ...allocation,
+    description,
+  }))
+
+  await renderScreen({ payments: [createPayment({ allocations })] })
+
+  expect(await screen.findByText('Week 1 and 2 other invoices')).toBeOnTheScreen()
+})
+
 test('passes a statement to the share sheet', async () => {
   mockResponse('GET /statements/2025', '%PDF')
   const { services } = await renderScreen()

@@ -12,9 +12,10 @@ import {
   type PdfDocument,
 } from '../../checkout/documents'
 import { Header, ListSkeleton, QueryList, QueryView, Screen, SectionHeader } from '../../components'
-import { formatDate, formatList } from '../../formatting'
+import { formatDate } from '../../formatting'
 import { AmountRow } from './AmountRow'
 import { BrowseEmptyState } from './BrowseEmptyState'
+import { formatPaymentTitle } from './formatPaymentTitle'
 import { StatementList } from './StatementList'
 import { getPaymentTag } from './statusTags'
 
@@ -31,7 +32,7 @@ export function DocumentsScreen() {
     return (
       <AmountRow
         icon="receipt-text-outline"
-        title={formatList(payment.allocations.map(({ description }) => description))}
+        title={formatPaymentTitle(payment)}
         subtitle={pdf.subtitle}
         tag={payment.status === 'refunded' ? getPaymentTag(payment) : undefined}
         amountCents={payment.amountCents}

@@ -7,8 +7,9 @@ import { usePaymentPagesInfiniteQuery } from '../../api/infiniteEndpoints'
 import { useInfiniteList } from '../../api/useInfiniteList'
 import { DocumentsRow } from '../../checkout/documents'
 import { QueryList } from '../../components'
-import { formatDate, formatList } from '../../formatting'
+import { formatDate } from '../../formatting'
 import { BrowseEmptyState } from './BrowseEmptyState'
+import { formatPaymentTitle } from './formatPaymentTitle'
 import { PaymentRows } from './PaymentRows'
 import { useRefetchWithBalance } from './useRefetchWithBalance'
 
@@ -20,11 +21,11 @@ export function PaymentList() {
   const refetch = useRefetchWithBalance(query.refetch)
 
   function renderPayment(payment: PaymentResponse) {
-    const { invoiceId, allocations } = payment
+    const { invoiceId } = payment
     return (
       <PaymentRows
         payment={payment}
-        title={formatList(allocations.map((allocation) => allocation.description))}
+        title={formatPaymentTitle(payment)}
         timeZone={timezone}
         onPress={invoiceId ? () => navigation.navigate('InvoiceDetail', { invoiceId }) : undefined}
       />

@@ -69,6 +69,7 @@ export function HomeBranchSheet({ onClose }: Props) {
           <Button
             label={t('common:save')}
             loading={form.formState.isSubmitting || write.isLocked}
+            disabled={!query.currentData}
             disabledReason={offlineReason}
             onPress={form.handleSubmit(saveHomeBranch)}
           />

@@ -42,6 +42,7 @@ export function createPersonDetail(
     hasEmergencyContact: true,
     canBookForDependents: null,
     canEdit: true,
+    canChangePhoto: true,
     canRemove: true,
     loginStatus: null,
     photoUri: null,

@@ -168,7 +168,11 @@ export function ContactForm({ person, defaultRole, contact }: Props) {
             label={t('contacts.emergency.label')}
           />
           <CheckboxField control={control} name="isPickup" label={t('contacts.pickup.label')} />
-          {person.siblings.length > 0 && <SectionHeader flush title={t('contacts.alsoFor')} />}
+        </View>
+      )}
+      {canHavePickups(person) && person.siblings.length > 0 && (
+        <View>
+          <SectionHeader flush title={t('contacts.alsoFor')} />
           {person.siblings.map((sibling) => (
             <SiblingRightsField key={sibling.id} control={control} sibling={sibling} />
           ))}
