@@ -2864,6 +2864,7 @@ export type PersonDetailResponse = {
   version: number
   canBookForDependents: boolean | null
   canEdit: boolean
+  canChangePhoto: boolean
   canRemove: boolean
   loginStatus: LoginStatus | null
   photoUri: string | null

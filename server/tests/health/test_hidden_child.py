@@ -185,7 +185,9 @@ async def test_shared_registration_lists_only_the_sibling(client, path):
 
 
 @pytest.mark.usefixtures("shared_registration")
-async def test_calendar_feed_names_only_the_sibling(session, head):
+async def test_calendar_feed_names_only_the_sibling(client, session, head):
+    await client.put("/calendar-subscription")
+
     feed = await render_feed(session, await load_principal(session, head.auth_subject))
 
     assert b"SUMMARY:Day Camp (Theo)" in feed

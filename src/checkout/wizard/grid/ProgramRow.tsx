@@ -47,7 +47,7 @@ export function ProgramRow({ row, unit, isStacked, onChange }: Props) {
   }
 
   return (
-    <Row style={[styles.row, isStacked && styles.stackedRow]}>
+    <Row style={[styles.row, isStacked ? styles.stackedRow : styles.wrappedRow]}>
       <Touchable
         accessibilityHint={t('grid.rowHint')}
         disabled={selectableIds.length === 0}
@@ -55,7 +55,7 @@ export function ProgramRow({ row, unit, isStacked, onChange }: Props) {
         style={[styles.title, !isStacked && styles.flexibleTitle]}>
         <Text variant="bodyMedium">{title}</Text>
         <Text variant="caption" color="textSecondary">
-          {[joinDetails(program.label, describeAvailability()), ...reasons].join('\n')}
+          {joinDetails(program.label, describeAvailability())}
         </Text>
       </Touchable>
       <View style={[styles.cells, isStacked && styles.wrappedCells]}>
@@ -70,6 +70,11 @@ export function ProgramRow({ row, unit, isStacked, onChange }: Props) {
           />
         ))}
       </View>
+      {reasons.length > 0 && (
+        <Text variant="caption" color="textSecondary" style={styles.reasons}>
+          {reasons.join('\n')}
+        </Text>
+      )}
     </Row>
   )
 }
@@ -77,6 +82,8 @@ export function ProgramRow({ row, unit, isStacked, onChange }: Props) {
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingVertical: spacing.sm },
   stackedRow: { flexDirection: 'column', alignItems: 'stretch', paddingBottom: spacing.md },
+  wrappedRow: { flexWrap: 'wrap', rowGap: spacing.xs },
+  reasons: { width: '100%' },
   title: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
   flexibleTitle: { flex: 1 },
   cells: { flexDirection: 'row', gap: spacing.sm },
