@@ -35,6 +35,7 @@ from fieldhouse.checkout.routers.orders import router as orders_router
 from fieldhouse.checkout.routers.wizard import router as wizard_router
 from fieldhouse.closures.router import router as closures_router
 from fieldhouse.core.config import Settings
+from fieldhouse.core.connection_queues import ConnectionQueues
 from fieldhouse.core.database import (
     POOL_TIMEOUT_SECONDS,
     apply_planner_settings,
@@ -52,7 +53,6 @@ from fieldhouse.core.middleware.overload import DatabaseOutageMiddleware, Reques
 from fieldhouse.core.middleware.request_log import RequestLogMiddleware
 from fieldhouse.core.middleware.transfer_timeout import TransferTimeoutMiddleware
 from fieldhouse.core.schemas import ErrorResponse
-from fieldhouse.core.write_queue import WriteQueue
 from fieldhouse.documents.router import router as documents_router
 from fieldhouse.favorites.router import router as favorites_router
 from fieldhouse.health.routers.contacts import router as contacts_router
@@ -183,7 +183,7 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
     app.state.engine = engine
     app.state.event_listener = event_listener
     app.state.session_factory = create_session_factory(engine)
-    app.state.write_queue = WriteQueue(timeout_seconds=POOL_TIMEOUT_SECONDS)
+    app.state.connection_queues = ConnectionQueues(timeout_seconds=POOL_TIMEOUT_SECONDS)
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, render_error_page=render_error)

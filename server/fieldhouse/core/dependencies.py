@@ -20,8 +20,9 @@ async def get_settings(connection: HTTPConnection) -> Settings:
 async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     """Yield the request's session; commit on success and roll back on an exception."""
     async with connection.app.state.session_factory() as session:
-        if connection.scope.get("method") in _WRITE_METHODS:
-            await connection.app.state.write_queue.acquire_connection(session)
+        if method := connection.scope.get("method"):
+            queues = connection.app.state.connection_queues
+            await queues.acquire_connection(session, is_write=method in _WRITE_METHODS)
         yield session
         await session.commit()
 

@@ -207,7 +207,7 @@ async def _place_new_order(
     await session.commit()
     await submit_order(http_request.app.state.session_factory, write, requests)
     # A batch's requests all continue at once, and reads would wait behind them for the pool.
-    await http_request.app.state.write_queue.reacquire_connection(session)
+    await http_request.app.state.connection_queues.reacquire_connection(session)
 
 
 async def _change_order(

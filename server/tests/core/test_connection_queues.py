@@ -1,0 +1,43 @@
+"""The order in which a burst of requests gets the pool's connections."""
+
+import asyncio
+
+import pytest
+
+from fieldhouse.core.connection_queues import ConnectionQueues
+from fieldhouse.core.database import create_engine, create_session_factory
+from fieldhouse.core.errors import ServerBusyError
+
+
+@pytest.fixture
+async def single_connection_factory(settings):
+    engine = create_engine(str(settings.database_url), pool_size=1, max_overflow=0)
+    yield create_session_factory(engine)
+    await engine.dispose()
+
+
+@pytest.mark.parametrize("is_burst_of_writes", [True, False])
+async def test_a_request_does_not_wait_behind_a_burst_of_the_other_kind(
+    single_connection_factory, is_burst_of_writes
+):
+    queues = ConnectionQueues(timeout_seconds=60)
+    served_names = []
+
+    async def run_request(name, *, is_write):
+        async with single_connection_factory() as session:
+            await queues.acquire_connection(session, is_write=is_write)
+            served_names.append(name)
+
+    burst = [run_request("burst", is_write=is_burst_of_writes) for _ in range(10)]
+    await asyncio.gather(*burst, run_request("other", is_write=not is_burst_of_writes))
+
+    assert served_names.index("other") <= 2
+
+
+async def test_a_read_that_gets_no_connection_in_time_is_refused(single_connection_factory):
+    queues = ConnectionQueues(timeout_seconds=0.01)
+
+    async with single_connection_factory() as holder, single_connection_factory() as session:
+        await holder.connection()
+        with pytest.raises(ServerBusyError):
+            await queues.acquire_connection(session, is_write=False)
