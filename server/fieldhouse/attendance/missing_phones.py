@@ -1,7 +1,8 @@
 """Children who are expected at an offering while staff have no adult to call."""
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from fieldhouse.attendance.occurrences import ROSTER_KINDS
 from fieldhouse.auth.principal import Principal
@@ -16,8 +17,8 @@ from fieldhouse.registrations.states import RegistrationState
 async def list_enrolled_children_without_phone(
     session: AsyncSession, principal: Principal
 ) -> list[Person]:
-    if await session.scalar(select(Person.phone).filter_by(id=principal.person_id)):
-        return []
+    caller = aliased(Person)
+    has_own_phone = exists().where(caller.id == principal.person_id, caller.phone != "")
     enrolled_ids = (
         select(Participant.person_id)
         .join_from(Participant, Registration)
@@ -31,8 +32,12 @@ async def list_enrolled_children_without_phone(
     )
     persons = list(
         await session.scalars(
-            select(Person).where(Person.id.in_(enrolled_ids)).order_by(Person.color_index)
+            select(Person)
+            .where(Person.id.in_(enrolled_ids), ~has_own_phone)
+            .order_by(Person.color_index)
         )
     )
+    if not persons:
+        return []
     caregivers = await get_caregivers(session, persons)
     return [person for person in persons if caregivers[person.id].is_phone_missing]

@@ -1,11 +1,10 @@
 """Forms and their versions. A version never changes, because signatures refer to it."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable, Mapping, Sequence
-from typing import Any
+from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import Row, and_, exists, func, select
+from sqlalchemy import and_, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -14,10 +13,11 @@ from fieldhouse.catalog.models import OfferingForm
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.i18n import LazyText, _
 
+IS_CURRENT_VERSION = and_(Form.id == FormVersion.form_id, Form.version == FormVersion.version)
+FORM_ORDER = (Form.is_annual.desc(), Form.title, Form.id)
+
 _SELECT_CURRENT_VERSIONS = (
-    select(FormVersion)
-    .join(Form, and_(Form.id == FormVersion.form_id, Form.version == FormVersion.version))
-    .options(contains_eager(FormVersion.form))
+    select(FormVersion).join(Form, IS_CURRENT_VERSION).options(contains_eager(FormVersion.form))
 )
 
 # The current versions of the forms that the offerings in the parameter `offering_ids` require, each
@@ -25,12 +25,12 @@ _SELECT_CURRENT_VERSIONS = (
 _IS_REQUIRED = and_(
     OfferingForm.form_id == Form.id, match_any_id(OfferingForm.offering_id, "offering_ids")
 )
-SELECT_REQUIRED_VERSIONS = (
+_SELECT_REQUIRED_VERSIONS = (
     _SELECT_CURRENT_VERSIONS.add_columns(
         select(func.array_agg(OfferingForm.offering_id)).where(_IS_REQUIRED).label("offering_ids")
     )
     .where(exists().where(_IS_REQUIRED))
-    .order_by(Form.is_annual.desc(), Form.title, Form.id)
+    .order_by(*FORM_ORDER)
 )
 
 
@@ -38,23 +38,16 @@ async def list_required_form_versions(
     session: AsyncSession, offering_id: UUID
 ) -> list[FormVersion]:
     """Return the current version of each form that the offering requires, with its form."""
-    return list(await session.scalars(SELECT_REQUIRED_VERSIONS, {"offering_ids": [offering_id]}))
+    return list(await session.scalars(_SELECT_REQUIRED_VERSIONS, {"offering_ids": [offering_id]}))
 
 
 async def list_form_versions_by_offering(
     session: AsyncSession, offering_ids: Collection[UUID]
 ) -> defaultdict[UUID, list[FormVersion]]:
-    rows = await session.execute(SELECT_REQUIRED_VERSIONS, {"offering_ids": list(offering_ids)})
-    return group_versions_by_offering(rows)
-
-
-def group_versions_by_offering(
-    rows: Iterable[Row[*tuple[Any, ...]]],
-) -> defaultdict[UUID, list[FormVersion]]:
-    """Group the rows of SELECT_REQUIRED_VERSIONS, in which a join may have repeated a version."""
+    rows = await session.execute(_SELECT_REQUIRED_VERSIONS, {"offering_ids": list(offering_ids)})
     versions: defaultdict[UUID, list[FormVersion]] = defaultdict(list)
-    for version, offering_ids in {row.FormVersion: row.offering_ids for row in rows}.items():
-        for offering_id in offering_ids:
+    for version, requiring_ids in rows:
+        for offering_id in requiring_ids:
             versions[offering_id].append(version)
     return versions
 

@@ -15,18 +15,20 @@ MAX_DEVICES_PER_USER = 10
 async def store_device_token(session: AsyncSession, *, user_id: UUID, token: str) -> None:
     """Assign `token` to the user, and delete their oldest tokens past MAX_DEVICES_PER_USER."""
     values = {"user_id": user_id, "registered_at": get_current_time()}
-    await session.execute(
+    upsert = (
         insert(Device)
         .values(token=token, **values)
         .on_conflict_do_update(index_elements=[Device.token], set_=values)
     )
     excess_tokens = (
         select(Device.token)
-        .where(Device.user_id == user_id)
+        .where(Device.user_id == user_id, Device.token != token)
         .order_by(Device.registered_at.desc())
-        .offset(MAX_DEVICES_PER_USER)
+        .offset(MAX_DEVICES_PER_USER - 1)
     )
-    await session.execute(delete(Device).where(Device.token.in_(excess_tokens)))
+    await session.execute(
+        upsert.add_cte(delete(Device).where(Device.token.in_(excess_tokens)).cte())
+    )
 
 
 async def delete_other_device_tokens(

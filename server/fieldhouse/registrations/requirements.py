@@ -1,5 +1,6 @@
 """The requirements for checkout: each participant's signed forms and health confirmation."""
 
+from collections import defaultdict
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import timedelta
@@ -8,16 +9,12 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, and_, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased, joinedload
+from sqlalchemy.orm import aliased, contains_eager, joinedload
 
 from fieldhouse.catalog.eligibility import RuleViolation
-from fieldhouse.catalog.form_models import FormVersion
-from fieldhouse.catalog.forms import (
-    SELECT_REQUIRED_VERSIONS,
-    group_versions_by_offering,
-    list_required_form_versions,
-)
-from fieldhouse.catalog.models import OfferingKind
+from fieldhouse.catalog.form_models import Form, FormVersion
+from fieldhouse.catalog.forms import FORM_ORDER, IS_CURRENT_VERSION, list_required_form_versions
+from fieldhouse.catalog.models import OfferingForm, OfferingKind
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import NotFoundError
@@ -37,34 +34,37 @@ _version = aliased(FormVersion)
 _VERSION_IDS_OF_FORM = (
     select(_version.id).where(_version.form_id == FormVersion.form_id).correlate(FormVersion)
 )
-# Each required version with the people's signatures of any version of its form, newest first.
-_SELECT_VERSIONS_WITH_SIGNATURES = (
-    SELECT_REQUIRED_VERSIONS.add_columns(FormSignature)
-    .outerjoin_from(
-        FormVersion,
-        FormSignature,
-        and_(
-            match_any_id(FormSignature.person_id, "person_ids"),
-            FormSignature.form_version_id.in_(_VERSION_IDS_OF_FORM),
-        ),
-    )
-    .options(joinedload(FormSignature.form_version))
-    .order_by(FormSignature.signed_at.desc(), FormSignature.sequence.desc())
-)
-
 _IS_HEALTH_CONFIRMED = exists().where(
     HealthConfirmation.registration_id == Participant.registration_id,
     HealthConfirmation.person_id == Participant.person_id,
 )
-_SELECT_HEALTH = (
+# For each participant: the health record, and each required form version with the person's
+# signatures of any version of that form, newest first.
+_SELECT_REQUIREMENTS = (
     select(
         Participant.registration_id,
+        Participant.offering_id,
         Participant.person_id,
         _IS_HEALTH_CONFIRMED.label("is_confirmed"),
         HealthRecord,
+        FormVersion,
+        FormSignature,
     )
+    .select_from(Participant)
     .outerjoin(HealthRecord, HealthRecord.person_id == Participant.person_id)
+    .outerjoin(OfferingForm, OfferingForm.offering_id == Participant.offering_id)
+    .outerjoin(Form, Form.id == OfferingForm.form_id)
+    .outerjoin(FormVersion, IS_CURRENT_VERSION)
+    .outerjoin(
+        FormSignature,
+        and_(
+            FormSignature.person_id == Participant.person_id,
+            FormSignature.form_version_id.in_(_VERSION_IDS_OF_FORM),
+        ),
+    )
+    .options(contains_eager(FormVersion.form), joinedload(FormSignature.form_version))
     .where(match_any_id(Participant.registration_id, "registration_ids"))
+    .order_by(*FORM_ORDER, FormSignature.signed_at.desc(), FormSignature.sequence.desc())
 )
 
 
@@ -209,26 +209,23 @@ async def load_requirements(
     if not programs:
         return Requirements({}, [], [], {})
     result = await session.execute(
-        _SELECT_HEALTH, {"registration_ids": [item.id for item in programs]}
+        _SELECT_REQUIREMENTS, {"registration_ids": [item.id for item in programs]}
     )
-    health_rows = result.all()
-    result = await session.execute(
-        _SELECT_VERSIONS_WITH_SIGNATURES,
-        {
-            "offering_ids": [item.offering_id for item in programs],
-            "person_ids": [person_id for item in programs for person_id in item.person_ids],
-        },
-    )
-    form_rows = result.all()
+    rows = result.all()
+    form_versions: defaultdict[UUID, list[FormVersion]] = defaultdict(list)
+    for row in rows:
+        if row.FormVersion and row.FormVersion not in form_versions[row.offering_id]:
+            form_versions[row.offering_id].append(row.FormVersion)
+    records = {row.person_id: row.HealthRecord for row in rows}
     return Requirements(
-        form_versions=group_versions_by_offering(form_rows),
-        signatures=[row.FormSignature for row in form_rows if row.FormSignature],
+        form_versions=form_versions,
+        signatures=list(dict.fromkeys(row.FormSignature for row in rows if row.FormSignature)),
         health_confirmations={
-            (row.registration_id, row.person_id) for row in health_rows if row.is_confirmed
+            (row.registration_id, row.person_id) for row in rows if row.is_confirmed
         },
         health_records={
-            row.person_id: row.HealthRecord or build_empty_record(row.person_id)
-            for row in health_rows
+            person_id: record or build_empty_record(person_id)
+            for person_id, record in records.items()
         },
     )
 

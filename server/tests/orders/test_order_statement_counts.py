@@ -10,7 +10,7 @@ from tests.support.checkout import post_checkout, post_signature, put_health
 from tests.support.orders import build_item, post_order
 
 # Each count includes authentication and one read for the sibling discount.
-EXPECTED_STATEMENT_COUNTS = {"order": 20, "forms": 9, "health": 12, "checkout": 32}
+EXPECTED_STATEMENT_COUNTS = {"order": 19, "forms": 8, "health": 11, "checkout": 31}
 
 
 @pytest.fixture
