@@ -11,22 +11,21 @@ EDIT_WINDOW = timedelta(hours=24)
 MAX_SYNC_DELAY = timedelta(days=7)
 
 
-def get_opening_time(occurrence: Occurrence) -> datetime:
-    """Return the start of the occurrence's first day at its branch, which must be loaded."""
-    timezone = occurrence.offering.branch.timezone
-    return convert_local_time(get_local_date(occurrence.starts_at, timezone), time.min, timezone)
+def get_opening_time(starts_at: datetime, timezone: str) -> datetime:
+    """Return the start of the day in `timezone` on which an occurrence starts."""
+    return convert_local_time(get_local_date(starts_at, timezone), time.min, timezone)
 
 
-def get_edit_deadline(occurrence: Occurrence) -> datetime:
-    return occurrence.ends_at + EDIT_WINDOW
+def get_edit_deadline(ends_at: datetime) -> datetime:
+    return ends_at + EDIT_WINDOW
 
 
 def validate_change_time(occurrence: Occurrence, device_time: datetime) -> datetime:
     """Return `device_time` clamped to the server's clock, or raise ConflictError."""
     changed_at = min(device_time, get_current_time())
-    if changed_at < get_opening_time(occurrence):
+    if changed_at < get_opening_time(occurrence.starts_at, occurrence.offering.branch.timezone):
         raise ConflictError("attendance_not_open", _("Attendance opens on the day of the session."))
-    if changed_at > get_edit_deadline(occurrence):
+    if changed_at > get_edit_deadline(occurrence.ends_at):
         raise ConflictError(
             "attendance_closed", _("Attendance closed 24 hours after this session ended.")
         )

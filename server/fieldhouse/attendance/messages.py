@@ -21,7 +21,7 @@ async def send_roster_message(
     occurrence = staff_occurrence.occurrence
     if not staff_occurrence.can_send_message:
         raise ForbiddenError(_("Only staff assigned to this session can message its families."))
-    if get_current_time() > get_edit_deadline(occurrence):
+    if get_current_time() > get_edit_deadline(occurrence.ends_at):
         raise ConflictError(
             "attendance_closed", _("Messages can be sent until 24 hours after the session.")
         )

@@ -28,6 +28,7 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind, StaffAssignment
 from fieldhouse.catalog.scheduling import match_overlapping
+from fieldhouse.catalog.section_labels import SectionUnit, format_room
 from fieldhouse.catalog.space_models import Space
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import NotFoundError
@@ -73,25 +74,40 @@ def _match_scope(
 _IS_ASSIGNED = _match_assignment(bindparam("user_id"))
 _IS_IN_SCOPE = _match_scope(bindparam("user_id"), bindparam("branch_id"))
 
-_SELECT_OCCURRENCES = (
+# The columns are the fields of ListedOccurrence, in order.
+_SELECT_OCCURRENCES: Select[*tuple[Any, ...]] = (
     select(
-        Occurrence,
+        Occurrence.id,
+        Offering.title,
+        Offering.kind,
+        Occurrence.starts_at,
+        Occurrence.ends_at,
+        Occurrence.cancelled_at,
+        Branch.timezone,
+        Space.name,
+        Space.section_unit,
+        Occurrence.first_section,
+        Occurrence.last_section,
         _IS_ASSIGNED.label("is_assigned"),
         _PARTICIPANT_COUNT.scalar_subquery(),
         _MARKED_COUNT.scalar_subquery(),
         RosterSubmission.submitted_at,
     )
+    .select_from(Occurrence)
     .join(Occurrence.offering)
     .join(Offering.branch)
+    .outerjoin(Occurrence.space)
     .outerjoin(RosterSubmission, RosterSubmission.occurrence_id == Occurrence.id)
     .where(_NEEDS_ROSTER, _IS_IN_SCOPE)
     .order_by(desc("is_assigned"), Occurrence.starts_at, Offering.title, Occurrence.id)
 )
-_SELECT_BY_ID = _SELECT_OCCURRENCES.where(
-    Offering.kind.in_(ROSTER_KINDS), match_any_id(Occurrence.id, "occurrence_ids")
-).options(
-    contains_eager(Occurrence.offering).contains_eager(Offering.branch),
-    joinedload(Occurrence.space),
+_SELECT_BY_ID = (
+    _SELECT_OCCURRENCES.add_columns(Occurrence)
+    .where(Offering.kind.in_(ROSTER_KINDS), match_any_id(Occurrence.id, "occurrence_ids"))
+    .options(
+        contains_eager(Occurrence.offering).contains_eager(Offering.branch),
+        contains_eager(Occurrence.space),
+    )
 )
 _SELECT_CURRENT = _SELECT_OCCURRENCES.where(
     Offering.kind.in_(LISTED_KINDS),
@@ -100,20 +116,24 @@ _SELECT_CURRENT = _SELECT_OCCURRENCES.where(
         _IS_ASSIGNED,
         match_overlapping(CURRENT_TIME - BRANCH_LIST_RANGE, CURRENT_TIME + BRANCH_LIST_RANGE),
     ),
-).options(
-    contains_eager(Occurrence.offering)
-    .load_only(Offering.title, Offering.kind)
-    .contains_eager(Offering.branch)
-    .load_only(Branch.timezone),
-    joinedload(Occurrence.space).load_only(Space.name, Space.section_unit),
 )
 
 
-@dataclass(frozen=True)
-class StaffOccurrence:
-    """A class, program occurrence or event, with its space, offering and branch loaded."""
+@dataclass
+class ListedOccurrence:
+    """A class, program occurrence or event, as the caller's list shows it."""
 
-    occurrence: Occurrence
+    id: UUID
+    title: str
+    kind: OfferingKind
+    starts_at: datetime
+    ends_at: datetime
+    cancelled_at: datetime | None
+    timezone: str
+    space_name: str | None
+    section_unit: SectionUnit | None
+    first_section: int | None
+    last_section: int | None
     is_assigned: bool
     participant_count: int
     marked_count: int
@@ -123,8 +143,16 @@ class StaffOccurrence:
     is_staff: bool
 
     @property
+    def room(self) -> str | None:
+        if self.space_name is None or self.section_unit is None:
+            return None
+        return format_room(
+            self.space_name, self.section_unit, self.first_section, self.last_section
+        )
+
+    @property
     def has_roster(self) -> bool:
-        return self.occurrence.offering.kind in ROSTER_KINDS
+        return self.kind in ROSTER_KINDS
 
     @property
     def can_send_message(self) -> bool:
@@ -132,7 +160,13 @@ class StaffOccurrence:
 
     @property
     def can_admit(self) -> bool:
-        return self.can_send_message and self.occurrence.offering.kind is OfferingKind.CLASS
+        return self.can_send_message and self.kind is OfferingKind.CLASS
+
+
+@dataclass
+class StaffOccurrence(ListedOccurrence):
+    # With its space, offering and branch loaded.
+    occurrence: Occurrence
 
 
 def build_scope_condition(principal: Principal) -> ColumnElement[bool]:
@@ -142,24 +176,22 @@ def build_scope_condition(principal: Principal) -> ColumnElement[bool]:
 
 async def list_current_occurrences(
     session: AsyncSession, principal: Principal
-) -> list[StaffOccurrence]:
-    """Return the occurrences around the current time, the assigned ones first.
-
-    Their offerings, branches and spaces have only the columns that a list shows.
-    """
-    return await _load_staff_occurrences(session, principal, _SELECT_CURRENT)
+) -> list[ListedOccurrence]:
+    """Return the occurrences around the current time, the assigned ones first."""
+    rows = await session.execute(_SELECT_CURRENT, _get_scope_parameters(principal))
+    is_staff = Role.STAFF in principal.roles
+    return [ListedOccurrence(*row, is_staff=is_staff) for row in rows]
 
 
 async def find_staff_occurrences(
     session: AsyncSession, principal: Principal, occurrence_ids: Collection[UUID]
 ) -> dict[UUID, StaffOccurrence]:
     """Return those of `occurrence_ids` that have a roster and that `principal` may see."""
-    staff_occurrences = await _load_staff_occurrences(
-        session, principal, _SELECT_BY_ID, occurrence_ids=list(occurrence_ids)
+    rows = await session.execute(
+        _SELECT_BY_ID, {"occurrence_ids": list(occurrence_ids), **_get_scope_parameters(principal)}
     )
-    return {
-        staff_occurrence.occurrence.id: staff_occurrence for staff_occurrence in staff_occurrences
-    }
+    is_staff = Role.STAFF in principal.roles
+    return {row.id: StaffOccurrence(*row, is_staff=is_staff) for row in rows}
 
 
 async def get_staff_occurrence(
@@ -191,13 +223,5 @@ def _get_scope_branch_id(principal: Principal) -> UUID | None:
     return principal.staff_branch_id if Role.STAFF in principal.roles else None
 
 
-async def _load_staff_occurrences(
-    session: AsyncSession,
-    principal: Principal,
-    statement: Select[*tuple[Any, ...]],
-    **parameters: object,
-) -> list[StaffOccurrence]:
-    scope = {"user_id": principal.user_id, "branch_id": _get_scope_branch_id(principal)}
-    rows = await session.execute(statement, {**scope, **parameters})
-    is_staff = Role.STAFF in principal.roles
-    return [StaffOccurrence(*row, is_staff=is_staff) for row in rows]
+def _get_scope_parameters(principal: Principal) -> dict[str, UUID | None]:
+    return {"user_id": principal.user_id, "branch_id": _get_scope_branch_id(principal)}

@@ -13,7 +13,7 @@ from fieldhouse.attendance.deadlines import get_edit_deadline, get_opening_time
 from fieldhouse.attendance.enrollments import Enrollment
 from fieldhouse.attendance.history import load_histories
 from fieldhouse.attendance.models import AbsenceReport, AttendanceEvent, AttendanceRecord
-from fieldhouse.attendance.occurrences import StaffOccurrence, get_staff_occurrence
+from fieldhouse.attendance.occurrences import ListedOccurrence, get_staff_occurrence
 from fieldhouse.attendance.pickup_adults import get_pickup_adults
 from fieldhouse.attendance.rosters import RosterEntry, list_attendance_records, list_roster_entries
 from fieldhouse.attendance.safety_sheets import get_access_window
@@ -38,25 +38,24 @@ from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Person
 
 
-def build_occurrence_response(staff_occurrence: StaffOccurrence) -> SessionResponse:
-    occurrence = staff_occurrence.occurrence
+def build_occurrence_response(occurrence: ListedOccurrence) -> SessionResponse:
     return SessionResponse(
         id=occurrence.id,
-        title=occurrence.offering.title,
+        title=occurrence.title,
         room=occurrence.room,
         starts_at=occurrence.starts_at,
         ends_at=occurrence.ends_at,
-        timezone=occurrence.offering.branch.timezone,
-        is_assigned=staff_occurrence.is_assigned,
-        has_roster=staff_occurrence.has_roster,
-        participant_count=staff_occurrence.participant_count,
-        marked_count=staff_occurrence.marked_count,
-        submitted_at=staff_occurrence.submitted_at,
+        timezone=occurrence.timezone,
+        is_assigned=occurrence.is_assigned,
+        has_roster=occurrence.has_roster,
+        participant_count=occurrence.participant_count,
+        marked_count=occurrence.marked_count,
+        submitted_at=occurrence.submitted_at,
         cancelled_at=occurrence.cancelled_at,
-        can_send_message=staff_occurrence.can_send_message,
-        opens_at=get_opening_time(occurrence),
-        edit_deadline=get_edit_deadline(occurrence),
-        safety_sheet_window=get_access_window(staff_occurrence),
+        can_send_message=occurrence.can_send_message,
+        opens_at=get_opening_time(occurrence.starts_at, occurrence.timezone),
+        edit_deadline=get_edit_deadline(occurrence.ends_at),
+        safety_sheet_window=get_access_window(occurrence),
     )
 
 

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.models import SafetySheetDownload
-from fieldhouse.attendance.occurrences import StaffOccurrence
+from fieldhouse.attendance.occurrences import ListedOccurrence, StaffOccurrence
 from fieldhouse.attendance.rosters import list_roster_entries
 from fieldhouse.attendance.sheet_contents import SafetySheet, load_safety_sheets
 from fieldhouse.auth.principal import Principal
@@ -45,11 +45,10 @@ class SafetySheetSet:
         raise NotFoundError
 
 
-def get_access_window(staff_occurrence: StaffOccurrence) -> AccessWindow | None:
+def get_access_window(occurrence: ListedOccurrence) -> AccessWindow | None:
     """Return when the caller may read the safety sheets, or None if they never may."""
-    if not (staff_occurrence.is_assigned and staff_occurrence.has_roster):
+    if not (occurrence.is_assigned and occurrence.has_roster):
         return None
-    occurrence = staff_occurrence.occurrence
     return AccessWindow(occurrence.starts_at - ACCESS_MARGIN, occurrence.ends_at + ACCESS_MARGIN)
 
 

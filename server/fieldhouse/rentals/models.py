@@ -13,7 +13,7 @@ from fieldhouse.core.database import Base, Entity
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import RegistrationState
 
-_CATEGORY_BY_SPACE_TYPE = {
+CATEGORY_BY_SPACE_TYPE = {
     SpaceType.GYM: Category.FITNESS,
     SpaceType.POOL: Category.AQUATICS,
     SpaceType.COURT: Category.SPORTS,
@@ -63,7 +63,7 @@ class RentalTerms(Base):
 
     @property
     def category(self) -> Category:
-        return _CATEGORY_BY_SPACE_TYPE[self.space.type]
+        return CATEGORY_BY_SPACE_TYPE[self.space.type]
 
 
 class OpeningHours(Entity):

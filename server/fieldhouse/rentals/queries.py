@@ -15,6 +15,8 @@ from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.rentals.models import Rental, RentalTerms
 
+HAS_RENTALS = Branch.features.contains([Feature.RENTALS])
+
 SELECT_TERMS = (
     select(RentalTerms)
     .join(RentalTerms.space)
@@ -23,10 +25,9 @@ SELECT_TERMS = (
         contains_eager(RentalTerms.space).contains_eager(Space.branch),
         joinedload(RentalTerms.extras),
     )
-    .where(Branch.features.contains([Feature.RENTALS]))
+    .where(HAS_RENTALS)
     .execution_options(populate_existing=True)
 )
-SELECT_LISTED_TERMS = SELECT_TERMS.where(RentalTerms.is_listed)
 _SELECT_SPACE_TERMS = SELECT_TERMS.where(RentalTerms.space_id == bindparam("space_id"))
 _SELECT_RENTALS = select(Rental).where(Rental.registration_id.in_(bindparam("registration_ids")))
 

@@ -6,13 +6,16 @@ from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.rentals.models import Rental, RentalTerms
 from fieldhouse.rentals.notifications import describe_decline_reason
 from fieldhouse.rentals.requesting import find_rental_eligibility_violation
-from fieldhouse.rentals.schemas import RentalDetails, SpaceDetail, SpaceResponse
+from fieldhouse.rentals.schemas import RentalDetails, SpaceDetail
 from fieldhouse.rentals.slots import get_last_rental_date
 
 
-def build_space_response(terms: RentalTerms) -> SpaceResponse:
+async def build_space_detail(
+    session: AsyncSession, terms: RentalTerms, renter: Person
+) -> SpaceDetail:
+    violation = await find_rental_eligibility_violation(session, terms, renter)
     space = terms.space
-    return SpaceResponse(
+    return SpaceDetail(
         id=space.id,
         branch_id=space.branch_id,
         branch=space.branch,
@@ -23,20 +26,11 @@ def build_space_response(terms: RentalTerms) -> SpaceResponse:
         hourly_cents=terms.hourly_cents,
         max_headcount=terms.max_headcount,
         extras=terms.extras,
-    )
-
-
-async def build_space_detail(
-    session: AsyncSession, terms: RentalTerms, renter: Person
-) -> SpaceDetail:
-    violation = await find_rental_eligibility_violation(session, terms, renter)
-    return SpaceDetail(
-        **dict(build_space_response(terms)),
-        last_rental_date=get_last_rental_date(terms.space.branch.timezone),
+        last_rental_date=get_last_rental_date(space.branch.timezone),
         is_approved_instantly=terms.is_approved_instantly,
-        section_count=terms.space.section_count,
-        section_unit=terms.space.section_unit,
-        section_hourly_cents=terms.section_hourly_cents if terms.space.section_count > 1 else None,
+        section_count=space.section_count,
+        section_unit=space.section_unit,
+        section_hourly_cents=terms.section_hourly_cents if space.section_count > 1 else None,
         request_disabled_reason=str(violation.message) if violation else None,
         request_disabled_code=violation.code if violation else None,
     )

@@ -5,19 +5,18 @@ from fastapi import APIRouter, Query
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.billing.dependencies import OptionalGateway
-from fieldhouse.catalog.space_models import Space
 from fieldhouse.checkout.rental_decisions import approve_if_instant
 from fieldhouse.core.dependencies import DatabaseSession
-from fieldhouse.core.pagination import Page, PagedStatement
+from fieldhouse.core.pagination import Page
 from fieldhouse.households.queries import list_persons
 from fieldhouse.idempotency.dependencies import CurrentWrite
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.registrations.responses import load_registration_response
 from fieldhouse.registrations.schemas.registrations import RegistrationResponse
-from fieldhouse.rentals.queries import SELECT_LISTED_TERMS, get_listed_terms
+from fieldhouse.rentals.queries import get_listed_terms
 from fieldhouse.rentals.quotes import calculate_quote
 from fieldhouse.rentals.requesting import RentalRequest, request_rental
-from fieldhouse.rentals.responses import build_space_detail, build_space_response
+from fieldhouse.rentals.responses import build_space_detail
 from fieldhouse.rentals.schemas import (
     AvailabilityQuery,
     RentalCreate,
@@ -29,8 +28,7 @@ from fieldhouse.rentals.schemas import (
     SpaceResponse,
 )
 from fieldhouse.rentals.slots import list_availability
-
-_PAGED_TERMS = PagedStatement(SELECT_LISTED_TERMS, sort_key=(Space.name, Space.id))
+from fieldhouse.rentals.space_list import load_space_page
 
 router = APIRouter(tags=["catalog"])
 
@@ -40,15 +38,7 @@ async def list_spaces(
     filters: Annotated[SpaceFilters, Query()], session: DatabaseSession
 ) -> Page[SpaceResponse]:
     """List the spaces that are for rent, by name."""
-    conditions = []
-    if filters.branch_id is not None:
-        conditions.append(Space.branch_id == filters.branch_id)
-    if filters.type is not None:
-        conditions.append(Space.type == filters.type)
-    page = await _PAGED_TERMS.fetch_page(session, filters, *conditions)
-    return Page[SpaceResponse](
-        items=[build_space_response(terms) for terms in page.entities], next_cursor=page.next_cursor
-    )
+    return await load_space_page(session, filters)
 
 
 @router.get("/spaces/{id}")

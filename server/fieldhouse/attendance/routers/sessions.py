@@ -39,8 +39,8 @@ async def list_sessions(
     principal: StaffOrVolunteerPrincipal, session: DatabaseSession
 ) -> list[SessionResponse]:
     """The caller's sessions within 8 days of now, then for staff the branch's within 2 days."""
-    staff_occurrences = await list_current_occurrences(session, principal)
-    return [build_occurrence_response(staff_occurrence) for staff_occurrence in staff_occurrences]
+    occurrences = await list_current_occurrences(session, principal)
+    return [build_occurrence_response(occurrence) for occurrence in occurrences]
 
 
 @router.get("/sessions/{id}/roster", tags=["sessions"])
