@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum
 
-from sqlalchemy import Subquery, case, func, select, true
+from sqlalchemy import Integer, Subquery, case, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.models import AbsenceReport, AttendanceRecord, Mark
@@ -32,6 +32,15 @@ class AttendanceCounts:
     by_interval: dict[date, Counter[Outcome]]
 
 
+# A person who withdrew and registered again has several enrollments.
+_ROSTER = (
+    select(ENROLLMENTS.c.person_id)
+    .distinct()
+    .where(IS_ON_ROSTER)
+    .correlate(Occurrence)
+    .lateral("roster")
+)
+
 _OUTCOME = case(
     (AttendanceRecord.mark.in_([Mark.PRESENT, Mark.LATE]), Outcome.ATTENDED.value),
     (AbsenceReport.person_id.is_not(None), Outcome.EXCUSED.value),
@@ -43,9 +52,22 @@ _OUTCOME = case(
 async def count_attendance(
     session: AsyncSession, scope: ReportScope, *, category: Category | None
 ) -> AttendanceCounts:
-    entries = _select_roster_entries(scope, category)
-    keys = (entries.c.title, entries.c.name, entries.c.interval_start, entries.c.outcome)
-    rows = await session.execute(select(*keys, func.count()).group_by(*keys).order_by(*keys))
+    outcomes = _select_outcome_counts(scope, category)
+    local_start = func.timezone(Branch.timezone, Occurrence.starts_at)
+    keys = (
+        Offering.title,
+        Branch.name,
+        scope.select_interval_start(local_start),
+        outcomes.c.outcome,
+    )
+    rows = await session.execute(
+        select(*keys, func.sum(outcomes.c.person_count).cast(Integer))
+        .join_from(outcomes, Occurrence, Occurrence.id == outcomes.c.id)
+        .join(Occurrence.offering)
+        .join(Offering.branch)
+        .group_by(*keys)
+        .order_by(*keys)
+    )
     counts = AttendanceCounts(
         defaultdict(Counter), {start: Counter() for start in scope.interval_starts}
     )
@@ -55,19 +77,14 @@ async def count_attendance(
     return counts
 
 
-def _select_roster_entries(scope: ReportScope, category: Category | None) -> Subquery:
-    person_id = ENROLLMENTS.c.person_id
+def _select_outcome_counts(scope: ReportScope, category: Category | None) -> Subquery:
+    """Count by occurrence first, so that no row for a person carries a title through a sort."""
+    person_id = _ROSTER.c.person_id
     statement = (
-        select(Occurrence.id, person_id, Offering.title, Branch.name, _OUTCOME.label("outcome"))
-        .add_columns(
-            scope.select_interval_start(func.timezone(Branch.timezone, Occurrence.starts_at))
-        )
-        # A person who withdrew and registered again has several enrollments.
-        .distinct()
+        select(Occurrence.id, _OUTCOME.label("outcome"), func.count().label("person_count"))
         .select_from(Occurrence)
         .join(Occurrence.offering)
-        .join(Offering.branch)
-        .join(ENROLLMENTS, true())
+        .join(_ROSTER, true())
         .outerjoin(
             AttendanceRecord,
             (AttendanceRecord.occurrence_id == Occurrence.id)
@@ -82,8 +99,8 @@ def _select_roster_entries(scope: ReportScope, category: Category | None) -> Sub
             Offering.kind.in_(ROSTER_KINDS),
             Occurrence.starts_at <= get_current_time(),
             Occurrence.cancelled_at.is_(None),
-            IS_ON_ROSTER,
         )
+        .group_by(Occurrence.id, "outcome")
     )
     if category:
         statement = statement.where(Offering.category == category)
