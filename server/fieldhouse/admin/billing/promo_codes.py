@@ -3,6 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 from wtforms import Form
 
@@ -45,24 +46,17 @@ class PromoCodeForm(Form):
 
 
 async def _list_program_choices(
-    context: AdminContext, stored_ids: Sequence[UUID] = ()
+    session: AsyncSession, branch_id: UUID, stored_ids: Sequence[UUID] = ()
 ) -> list[tuple[Any, str]]:
     is_current = Offering.cancelled_at.is_(None) & (Offering.ends_at > get_current_time())
-    programs = await context.session.scalars(
+    programs = await session.scalars(
         select(Offering)
-        .where(Offering.kind == OfferingKind.PROGRAM, context.match_branch(Offering.branch_id))
+        .where(Offering.kind == OfferingKind.PROGRAM, Offering.branch_id == branch_id)
         .where(is_current | Offering.id.in_(stored_ids))
         .options(joinedload(Offering.branch))
-        .order_by(Offering.branch_id, Offering.title, Offering.starts_at)
+        .order_by(Offering.title, Offering.starts_at)
     )
-    choices = []
-    for program in programs:
-        label = f"{program}, {format_date(program.start_date)}"
-        has_several_branches = len(context.branches) > 1
-        choices.append(
-            (program.id, f"{label} ({program.branch})" if has_several_branches else label)
-        )
-    return choices
+    return [(program.id, f"{program}, {format_date(program.start_date)}") for program in programs]
 
 
 class AddPromoCode(ListAction[PromoCode, PromoCodeForm]):
@@ -70,16 +64,23 @@ class AddPromoCode(ListAction[PromoCode, PromoCodeForm]):
     label = "Add promo code"
     form_class = PromoCodeForm
     success_message = "Promo code added."
+    template = "branch_form.html"
+
+    def is_available(self) -> bool:
+        return bool(self.context.branches)
 
     async def get_initial_data(self) -> dict[str, Any]:
         return {"starts_on": get_current_date(self.context.default_timezone)}
 
     async def prepare_form(self, form: PromoCodeForm) -> None:
-        form.offering_ids.set_choices(await _list_program_choices(self.context))
+        del form.branch_id
+        branch = self.context.get_selected_branch()
+        form.offering_ids.set_choices(await _list_program_choices(self.session, branch.id))
 
     async def submit(self, form: PromoCodeForm) -> None:
         promo_code = PromoCode()
-        await set_promo_code_details(self.session, promo_code, PromoCodeDetails(**form.data))
+        details = PromoCodeDetails(branch_id=self.context.get_selected_branch().id, **form.data)
+        await set_promo_code_details(self.session, promo_code, details)
         await self.add_record(promo_code)
 
 
@@ -98,7 +99,9 @@ class EditPromoCode(RecordAction[PromoCode, PromoCodeForm]):
         return {name: value or None for name, value in (await super().get_initial_data()).items()}
 
     async def prepare_form(self, form: PromoCodeForm) -> None:
-        choices = await _list_program_choices(self.context, self.record.offering_ids)
+        choices = await _list_program_choices(
+            self.session, self.record.branch_id, self.record.offering_ids
+        )
         form.offering_ids.set_choices(choices)
 
     async def submit(self, form: PromoCodeForm) -> None:

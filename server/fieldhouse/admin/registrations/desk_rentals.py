@@ -3,7 +3,7 @@
 from functools import cached_property
 from typing import Any
 
-from sqlalchemy import Select
+from sqlalchemy import exists, select
 from wtforms import Form
 
 from fieldhouse.admin.core.choice_fields import CheckboxesField, EnumField, coerce_id
@@ -27,7 +27,7 @@ from fieldhouse.households.models import Person
 from fieldhouse.households.queries import list_persons
 from fieldhouse.registrations.models import Registration
 from fieldhouse.rentals.models import PaymentOption, RentalTerms
-from fieldhouse.rentals.queries import SELECT_TERMS
+from fieldhouse.rentals.queries import HAS_RENTALS, SELECT_TERMS
 from fieldhouse.rentals.quotes import Quote, calculate_quote
 from fieldhouse.rentals.requesting import RentalRequest, find_rental_eligibility_violation
 from fieldhouse.rentals.schemas import MAX_HOUR_COUNT, MAX_PURPOSE_LENGTH
@@ -64,8 +64,22 @@ class AddRental(ListAction[Registration, DeskRentalForm]):
         return Preview(self.create_plan, self.summarize_plan, self.lock_plan)
 
     async def load_template_values(self) -> dict[str, Any]:
-        all_terms = (await self.session.scalars(self._select_terms())).unique().all()
-        return {"all_terms": all_terms, "terms": await self._find_terms()}
+        terms = await self._find_terms()
+        if terms is None:
+            return {"terms": None}
+        spaces = await self.session.scalars(
+            select(Space)
+            .join_from(RentalTerms, Space)
+            .where(Space.branch_id == terms.space.branch_id)
+            .order_by(Space.name)
+        )
+        has_terms = exists().where(RentalTerms.space_id == Space.id, Space.branch_id == Branch.id)
+        branches = await self.session.scalars(
+            select(Branch)
+            .where(self.context.match_branch(Branch.id), HAS_RENTALS, has_terms)
+            .order_by(Branch.name)
+        )
+        return {"terms": terms, "spaces": spaces.all(), "rental_branches": branches.all()}
 
     async def prepare_form(self, form: DeskRentalForm) -> None:
         form.extra_ids.set_choices([])
@@ -122,14 +136,19 @@ class AddRental(ListAction[Registration, DeskRentalForm]):
         registration = await rent_at_front_desk(self.session, request)
         await self.add_record(registration)
 
-    def _select_terms(self) -> Select[RentalTerms]:
-        statement = SELECT_TERMS.where(self.context.match_branch(Space.branch_id))
-        return statement.order_by(Branch.name, Space.name)
-
     async def _find_terms(self) -> RentalTerms | None:
-        """Return the terms of the `space` parameter, by default the first space's, if any."""
-        requested_id = self.context.request.query_params.get("space", "")
-        statement = self._select_terms().where(match_id(Space.id, requested_id)).limit(1)
+        """Return the terms of the first space that matches the `space` and `branch` parameters."""
+        parameters = self.context.request.query_params
+        requested_id = parameters.get("space", "")
+        statement = (
+            SELECT_TERMS.where(
+                self.context.match_branch(Space.branch_id),
+                match_id(Space.branch_id, parameters.get("branch", "")),
+                match_id(Space.id, requested_id),
+            )
+            .order_by(Branch.name, Space.name)
+            .limit(1)
+        )
         terms = (await self.session.scalars(statement)).unique().one_or_none()
         if requested_id and terms is None:
             raise NotFoundError

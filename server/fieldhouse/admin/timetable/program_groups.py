@@ -19,7 +19,6 @@ from fieldhouse.admin.core.record_pages import (
     ListAction,
     RecordAction,
 )
-from fieldhouse.admin.core.scoped_fields import BranchField
 from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.timetable.queries import load_occupancies
 from fieldhouse.catalog.models import GroupUnit, Offering, OfferingKind, ProgramGroup
@@ -37,7 +36,6 @@ _IS_UNGROUPED_PROGRAM = and_(
 
 
 class ProgramGroupForm(Form):
-    branch_id = BranchField()
     title = TextField(
         "Title",
         description="In the group “Camp”, the program “Camp: Space Week” appears as “Space Week”.",
@@ -65,7 +63,7 @@ def _create_program_choices(programs: Sequence[Offering]) -> list[tuple[Any, str
     return [
         (
             item.id,
-            f"{item} ({format_date_time(item.starts_at, item.branch.timezone)}, {item.branch})",
+            f"{item} ({format_date_time(item.starts_at, item.branch.timezone)})",
         )
         for item in programs
     ]
@@ -76,10 +74,14 @@ class AddProgramGroup(ListAction[ProgramGroup, ProgramGroupForm]):
     label = "Add group"
     form_class = ProgramGroupForm
     success_message = "Group added."
+    template = "branch_form.html"
+
+    def is_available(self) -> bool:
+        return bool(self.context.branches)
 
     async def prepare_form(self, form: ProgramGroupForm) -> None:
-        is_in_scope = self.context.match_branch(Offering.branch_id)
-        programs = await _list_programs(self.session, _IS_UNGROUPED_PROGRAM, is_in_scope)
+        is_at_branch = Offering.branch_id == self.context.get_selected_branch().id
+        programs = await _list_programs(self.session, _IS_UNGROUPED_PROGRAM, is_at_branch)
         form.program_ids.set_choices(_create_program_choices(programs))
 
     async def list_offering_ids(self, form: ProgramGroupForm) -> Sequence[UUID]:
@@ -87,7 +89,7 @@ class AddProgramGroup(ListAction[ProgramGroup, ProgramGroupForm]):
 
     async def submit(self, form: ProgramGroupForm) -> None:
         group = ProgramGroup(
-            branch_id=form.branch_id.data,
+            branch_id=self.context.get_selected_branch().id,
             title=form.title.data,
             description=form.description.data,
             unit=form.unit.data,
@@ -111,7 +113,6 @@ class EditProgramGroup(RecordAction[ProgramGroup, ProgramGroupForm]):
         return await super().get_initial_data() | {"program_ids": program_ids}
 
     async def prepare_form(self, form: ProgramGroupForm) -> None:
-        del form.branch_id
         programs = await _list_programs(
             self.session,
             Offering.branch_id == self.record.branch_id,

@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from dev.factories.catalog import (
@@ -43,6 +45,17 @@ async def test_desk_rental_is_approved_with_an_open_invoice(admin_client, client
 
     registration = (await client.get(f"/registrations/{get_record_id(response)}")).json()
     assert (registration["status"], registration["balanceCents"]) == ("approved", 3500)
+
+
+@pytest.mark.usefixtures("court")
+async def test_form_offers_only_the_spaces_of_the_selected_branch(
+    session, global_admin_client, other_branch
+):
+    other_terms = await create_rental_terms(session, await create_space(session, other_branch))
+
+    page = await global_admin_client.get(f"/admin/rentals/new?branch={other_branch.id}")
+
+    assert re.findall(r'href="\?space=([^"]+)"', page.text) == [str(other_terms.space_id)]
 
 
 @pytest.mark.usefixtures("request_path")

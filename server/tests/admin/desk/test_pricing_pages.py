@@ -80,12 +80,22 @@ async def test_price_rules_can_be_saved_for_a_whole_group(
     assert other_week.sibling_discount_percent == 10
 
 
-async def test_promo_code_is_stored_normalized(session, admin_client, branch):
-    data = PROMO_CODE | {"branch_id": branch.id, "percent": "15"}
+async def test_promo_code_is_stored_normalized(session, admin_client):
+    data = PROMO_CODE | {"percent": "15"}
 
     await admin_client.submit_form("/admin/promo-codes/new", data)
 
     assert await session.scalar(select(PromoCode.code)) == "EARLYBIRD"
+
+
+async def test_promo_code_belongs_to_the_selected_branch(
+    session, global_admin_client, other_branch
+):
+    path = f"/admin/promo-codes/new?branch={other_branch.id}"
+
+    await global_admin_client.submit_form(path, PROMO_CODE | {"percent": "15"})
+
+    assert await session.scalar(select(PromoCode.branch_id)) == other_branch.id
 
 
 @pytest.mark.parametrize(
@@ -100,7 +110,7 @@ async def test_promo_code_is_stored_normalized(session, admin_client, branch):
 )
 async def test_invalid_promo_code_is_refused(session, admin_client, branch, overrides, expected):
     await create_promo_code(session, branch)
-    data = PROMO_CODE | {"branch_id": branch.id, "percent": "15"} | overrides
+    data = PROMO_CODE | {"percent": "15"} | overrides
 
     assert read_errors(await admin_client.submit_form("/admin/promo-codes/new", data)) == [expected]
 

@@ -2,8 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from dev.factories.catalog import create_program, create_program_group
-from fieldhouse.catalog.models import Offering
-from tests.support.admin import read_errors
+from fieldhouse.catalog.models import Offering, ProgramGroup
 
 
 @pytest.fixture
@@ -16,8 +15,8 @@ async def list_grouped_ids(session):
 
 
 async def post_group(client, branch, program):
-    values = {"branch_id": branch.id, "title": "Camp", "unit": "week", "program_ids": program.id}
-    return await client.submit_form("/admin/program-groups/new", values)
+    values = {"title": "Camp", "unit": "week", "program_ids": program.id}
+    return await client.submit_form(f"/admin/program-groups/new?branch={branch.id}", values)
 
 
 async def test_new_group_takes_the_chosen_programs(session, admin_client, branch):
@@ -31,11 +30,15 @@ async def test_new_group_takes_the_chosen_programs(session, admin_client, branch
 async def test_program_of_another_branch_is_refused(
     session, global_admin_client, branch, other_branch
 ):
-    response = await post_group(
-        global_admin_client, branch, await create_program(session, other_branch)
-    )
+    await post_group(global_admin_client, branch, await create_program(session, other_branch))
 
-    assert read_errors(response) == ["Winter Basketball is at another branch."]
+    assert await list_grouped_ids(session) == []
+
+
+async def test_new_group_belongs_to_the_selected_branch(session, global_admin_client, other_branch):
+    await post_group(global_admin_client, other_branch, await create_program(session, other_branch))
+
+    assert await session.scalar(select(ProgramGroup.branch_id)) == other_branch.id
 
 
 async def test_edit_exchanges_the_programs(session, admin_client, branch, group):

@@ -7,9 +7,16 @@
 {% endblock %}
 
 {% block summary %}
+{% if rental_branches | length > 1 %}
+<nav class="chips" aria-label="Branch">
+  {% for branch in rental_branches %}
+  <a href="?branch={{ branch.id }}" {% if branch == terms.space.branch %}aria-current="true"{% endif %}>{{ branch }}</a>
+  {% endfor %}
+</nav>
+{% endif %}
 <nav class="chips" aria-label="Space">
-  {% for item in all_terms %}
-  <a href="?space={{ item.space_id }}" {% if item == terms %}aria-current="true"{% endif %}>{{ item.space }}{% if context.branches | length > 1 %} · {{ item.space.branch }}{% endif %}</a>
+  {% for space in spaces %}
+  <a href="?space={{ space.id }}" {% if space == terms.space %}aria-current="true"{% endif %}>{{ space }}</a>
   {% endfor %}
 </nav>
 {% endblock %}
