@@ -12,7 +12,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.catalog.space_models import Space
-from fieldhouse.core.database import match_any_id
 
 
 @dataclass(frozen=True)
@@ -65,12 +64,6 @@ _ordered_patterns = aggregate_order_by(
 # A column for a query on Offering joined to Branch. Pass its value to build_occurrence_summary.
 OCCURRENCE_PATTERNS = select(func.json_agg(_ordered_patterns, type_=JSON)).label("patterns")
 
-_SELECT_PATTERNS = (
-    select(Offering.id, OCCURRENCE_PATTERNS)
-    .join(Offering.branch)
-    .where(match_any_id(Offering.id, "offering_ids"))
-)
-
 
 def build_occurrence_summary(patterns: Sequence[dict[str, Any]] | None) -> OccurrenceSummary:
     summary = OccurrenceSummary()
@@ -92,5 +85,9 @@ async def summarize_occurrences(
     session: AsyncSession, offering_ids: Collection[UUID]
 ) -> dict[UUID, OccurrenceSummary]:
     """Return a summary of the occurrences that are not cancelled, by offering id."""
-    rows = await session.execute(_SELECT_PATTERNS, {"offering_ids": list(offering_ids)})
+    rows = await session.execute(
+        select(Offering.id, OCCURRENCE_PATTERNS)
+        .join(Offering.branch)
+        .where(Offering.id.in_(offering_ids))
+    )
     return {offering_id: build_occurrence_summary(patterns) for offering_id, patterns in rows}

@@ -9,12 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.households.models import MembershipType
 from fieldhouse.memberships.models import MembershipPrice
 
-_SELECT_PRICES = (
-    select(MembershipType, MembershipPrice)
-    .outerjoin(MembershipPrice)
-    .order_by(MembershipType.name, MembershipPrice.effective_on.desc())
-)
-
 
 @dataclass(frozen=True)
 class PriceList:
@@ -34,7 +28,12 @@ class PriceList:
 
 
 async def load_price_list(session: AsyncSession) -> PriceList:
-    rows = (await session.execute(_SELECT_PRICES)).all()
+    result = await session.execute(
+        select(MembershipType, MembershipPrice)
+        .outerjoin(MembershipPrice)
+        .order_by(MembershipType.name, MembershipPrice.effective_on.desc())
+    )
+    rows = result.all()
     return PriceList(
         types={membership_type.id: membership_type for membership_type, _price in rows},
         prices=[price for _membership_type, price in rows if price],

@@ -4,12 +4,12 @@ from sqlalchemy import and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
-from fieldhouse.branches.features import Feature
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Offering
 from fieldhouse.catalog.space_models import Space
 from fieldhouse.core.search import NATURAL_ORDER
 from fieldhouse.rentals.models import RentalTerms
+from fieldhouse.rentals.queries import HAS_RENTALS
 from fieldhouse.search.class_matches import select_class_matches
 from fieldhouse.search.class_responses import load_classes
 from fieldhouse.search.offerings import EventFilters, ProgramFilters
@@ -26,25 +26,6 @@ from fieldhouse.search.schemas.results import (
 from fieldhouse.search.text_search import match_space_search
 
 MAX_MATCH_COUNT = 30
-
-_IS_RENTABLE = and_(
-    RentalTerms.space_id == Space.id,
-    RentalTerms.is_listed,
-    Branch.features.contains([Feature.RENTALS]),
-)
-_SELECT_SPACES = (
-    select(
-        Space.id,
-        Space.name,
-        Space.type,
-        Branch,
-        RentalTerms.hourly_cents,
-        func.count().over().label("total_count"),
-    )
-    .join(Space.branch)
-    .outerjoin(RentalTerms, _IS_RENTABLE)
-    .limit(MAX_MATCH_COUNT)
-)
 
 
 async def search_programs(session: AsyncSession, principal: Principal, term: str) -> ProgramMatches:
@@ -86,8 +67,17 @@ async def search_classes(session: AsyncSession, principal: Principal, term: str)
 
 
 async def search_spaces(session: AsyncSession, principal: Principal, term: str) -> SpaceMatches:
-    statement = _SELECT_SPACES.where(match_space_search(term)).order_by(
-        Branch.id != principal.home_branch_id, Branch.name, Space.name.collate(NATURAL_ORDER)
+    is_rentable = and_(RentalTerms.space_id == Space.id, RentalTerms.is_listed, HAS_RENTALS)
+    statement = (
+        select(Space.id, Space.name, Space.type, Branch, RentalTerms.hourly_cents)
+        .add_columns(func.count().over().label("total_count"))
+        .join(Space.branch)
+        .outerjoin(RentalTerms, is_rentable)
+        .where(match_space_search(term))
+        .order_by(
+            Branch.id != principal.home_branch_id, Branch.name, Space.name.collate(NATURAL_ORDER)
+        )
+        .limit(MAX_MATCH_COUNT)
     )
     rows = (await session.execute(statement)).all()
     return SpaceMatches(
