@@ -9,6 +9,7 @@ from pathlib import Path
 from typing import Any
 from uuid import UUID, uuid4
 
+from pydantic_core import from_json
 from sqlalchemy import (
     ARRAY,
     AdaptedConnection,
@@ -115,6 +116,8 @@ def create_engine(database_url: str, **engine_options: Any) -> AsyncEngine:
         connect_args=connect_arguments,
         # Statement parameters hold personal data and must not appear in logged exceptions.
         hide_parameters=True,
+        # Several times faster than the json module on short values, of which a list has hundreds.
+        json_deserializer=from_json,
         query_cache_size=COMPILED_STATEMENT_CACHE_SIZE,
         **engine_options,
     )

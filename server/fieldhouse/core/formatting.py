@@ -9,6 +9,7 @@ from babel import dates, numbers
 from fieldhouse.core.clock import get_local_date
 from fieldhouse.core.i18n import Language, LazyText, _, get_language
 
+_NOON_HOUR = 12
 _LOCALES = {Language.ENGLISH: "en_US", Language.SPANISH: "es_US"}
 _DAY_PATTERNS = {Language.ENGLISH: "MMM d", Language.SPANISH: "d MMM"}
 _FULL_DATE_PATTERNS = {Language.ENGLISH: "MMM d, y", Language.SPANISH: "d MMM y"}
@@ -39,7 +40,10 @@ def format_date_time(instant: datetime, timezone: str) -> LazyText:
 
 def format_time(instant: datetime, timezone: str) -> str:
     """Format `instant` in `timezone` as in "10:30 AM", as the app does in every language."""
-    return dates.format_datetime(instant, "h:mm a", tzinfo=ZoneInfo(timezone), locale="en_US")
+    # Babel takes ten times as long, and a roster export formats tens of thousands of times.
+    local_time = instant.astimezone(ZoneInfo(timezone))
+    period = "AM" if local_time.hour < _NOON_HOUR else "PM"
+    return f"{local_time.hour % _NOON_HOUR or _NOON_HOUR}:{local_time.minute:02} {period}"
 
 
 def format_currency(amount_cents: int, currency: str) -> LazyText:

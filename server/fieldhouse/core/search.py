@@ -12,7 +12,6 @@ from sqlalchemy import (
     ColumnElement,
     Index,
     SelectBase,
-    SQLColumnExpression,
     Text,
     and_,
     any_,
@@ -59,12 +58,13 @@ def match_every_word(
 
 
 def match_word(columns: SearchColumns, word: str) -> ColumnElement[bool]:
-    return or_(*(_contains_word(func.build_search_text(column), word) for column in columns))
+    pattern = _build_pattern(word)
+    return or_(*(func.build_search_text(column).like(pattern) for column in columns))
 
 
 def match_word_in_prose(column: InstrumentedAttribute[str], word: str) -> ColumnElement[bool]:
     """Unlike `match_word`, never match across words: long text would match by accident."""
-    return _contains_word(" " + func.fold_text(column, type_=Text), word)
+    return (" " + func.fold_text(column, type_=Text)).like(_build_pattern(word))
 
 
 def match_ids(column: InstrumentedAttribute[UUID], ids: SelectBase) -> ColumnElement[bool]:
@@ -72,8 +72,8 @@ def match_ids(column: InstrumentedAttribute[UUID], ids: SelectBase) -> ColumnEle
     return column == any_(func.array(ids.scalar_subquery()))
 
 
-def _contains_word(text: SQLColumnExpression[str], word: str) -> ColumnElement[bool]:
+def _build_pattern(word: str) -> ColumnElement[str]:
     # The index can find a word shorter than a trigram only at the start of a word.
     prefix = "%" if len(build_text_key(word)) >= TRIGRAM_LENGTH else "% "
     # fold_text removes the characters that LIKE interprets.
-    return text.like(prefix + func.fold_text(word, type_=Text) + "%")
+    return prefix + func.fold_text(word, type_=Text) + "%"

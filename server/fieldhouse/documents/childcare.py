@@ -34,6 +34,8 @@ async def list_childcare_payments(
 ) -> list[ChildcarePayment]:
     """Return the household's entries by date. `payer_id` keeps only that user's payments."""
     allocations = await _load_allocations(session, household_id)
+    if not allocations:
+        return []
     shares = await load_shares(session, {item.invoice_id for item in allocations})
     unpaid_shares = {invoice_id: Counter(items) for invoice_id, items in shares.items()}
     person_ids = {person_id for items in shares.values() for person_id in items if person_id}
