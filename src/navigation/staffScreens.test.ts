@@ -14,7 +14,7 @@ describe.each([
   { target: 'incidents/1', title: 'Incident', route: 'GET /incidents/1' },
   { target: 'tasks', title: 'Tasks', route: 'GET /tasks' },
   { target: 'tasks/1', title: 'Task', route: 'GET /tasks/1' },
-  { target: 'scanner', title: 'Scan tickets', route: 'GET /scanner/events' },
+  { target: 'scanner', title: 'Scan', route: 'GET /scanner/events' },
   { target: 'scanner/1', title: 'Scan tickets', route: 'GET /scanner/events/1' },
 ] as const)('the screen at $target', ({ target, title, route }) => {
   test('shows a skeleton while it loads', async () => {
@@ -52,5 +52,5 @@ describe.each([
 test('the scanner does not open for a volunteer', async () => {
   await renderApp({ me: createVolunteer(), target: 'scanner' })
 
-  expect(screen.queryByText('Scan tickets')).toBeNull()
+  expect(screen.queryByText('Scan')).toBeNull()
 })

@@ -33,7 +33,7 @@ export const emptyScenarios: Scenario[] = [
       { name: 'attendance', steps: [goBack, ...openMenuEntry('Attendance')] },
       { name: 'incidents', steps: [goBack, ...openMenuEntry('Incidents')] },
       { name: 'tasks', steps: [goBack, ...openMenuEntry('Tasks')] },
-      { name: 'scanner', steps: [goBack, ...openMenuEntry('Scan tickets')] },
+      { name: 'scanner', steps: [goBack, ...openMenuEntry(/^Scan$/)] },
     ],
   },
   {

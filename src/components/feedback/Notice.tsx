@@ -1,9 +1,9 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
-import { MIN_TOUCH_TARGET, radii, spacing, tones, useHasLargeText, useTheme } from '../../theme'
+import { radii, spacing, tones, useHasLargeText, useIsCompactLayout, useTheme } from '../../theme'
 import type { Action } from '../core/Button'
 import { Icon, type IconName } from '../core/Icon'
 import { Text } from '../core/Text'
-import { Touchable } from '../core/Touchable'
+import { NoticeAction } from './NoticeAction'
 import { useAnnouncement } from './useAnnouncement'
 
 const DEFAULT_ICONS = {
@@ -15,6 +15,7 @@ const DEFAULT_ICONS = {
 
 /** A longer message gets the full width, with the action below it. */
 const MAX_INLINE_MESSAGE_LENGTH = 80
+const MAX_COMPACT_INLINE_MESSAGE_LENGTH = 32
 
 type Props = {
   message: string
@@ -27,7 +28,10 @@ type Props = {
 
 export function Notice({ message, title, tone = 'neutral', icon, action, style }: Props) {
   const { colors } = useTheme()
-  const isActionWrapped = useHasLargeText() || message.length > MAX_INLINE_MESSAGE_LENGTH
+  const maxInlineLength = useIsCompactLayout()
+    ? MAX_COMPACT_INLINE_MESSAGE_LENGTH
+    : MAX_INLINE_MESSAGE_LENGTH
+  const isActionWrapped = useHasLargeText() || message.length > maxInlineLength
   const { foreground, background } = tones[tone]
   useAnnouncement(tone === 'error' ? message : undefined)
   return (
@@ -44,13 +48,12 @@ export function Notice({ message, title, tone = 'neutral', icon, action, style }
         </Text>
       </View>
       {action && (
-        <Touchable
-          onPress={() => action.onPress()}
-          style={[styles.action, isActionWrapped && styles.wrappedAction]}>
-          <Text variant="buttonSmall" color={foreground} align="right" style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
+        <NoticeAction
+          label={action.label}
+          color={foreground}
+          isWrapped={isActionWrapped}
+          onPress={action.onPress}
+        />
       )}
     </View>
   )
@@ -66,12 +69,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   content: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
-  action: {
-    maxWidth: '35%',
-    minWidth: MIN_TOUCH_TARGET,
-    minHeight: MIN_TOUCH_TARGET,
-    justifyContent: 'center',
-  },
-  wrappedAction: { width: '100%', maxWidth: '100%', marginBottom: spacing.sm },
-  actionLabel: { textDecorationLine: 'underline' },
 })

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import { spacing, TAB_BAR_HEIGHT } from '../../theme'
 import type { Action } from '../core/Button'
+import { FooterHeightContext, type SetFooterHeight } from '../layout/useFooterLayout'
 
 type ShowSnackbar = (message: string, action?: Action) => void
 type SnackbarContent = { id: number; message: string; action?: Action }
@@ -10,6 +11,8 @@ type SnackbarContent = { id: number; message: string; action?: Action }
 const SnackbarContext = createContext<ShowSnackbar | null>(null)
 
 const DURATION_MS = 5000
+/** Clears the tab bar and its raised Book button. */
+const MIN_BOTTOM_OFFSET = TAB_BAR_HEIGHT + spacing.md
 
 export function useSnackbar(): ShowSnackbar {
   const showSnackbar = useContext(SnackbarContext)
@@ -25,9 +28,16 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
     setContent((previous) => ({ id: (previous?.id ?? 0) + 1, message, action }))
     AccessibilityInfo.announceForAccessibility(message)
   }, [])
+  const [footerHeights, setFooterHeights] = useState<Record<string, number>>({})
+  const setFooterHeight = useCallback<SetFooterHeight>((footerId, height) => {
+    setFooterHeights(({ [footerId]: _previousHeight, ...otherHeights }) =>
+      height === undefined ? otherHeights : { ...otherHeights, [footerId]: height },
+    )
+  }, [])
+  const bottom = Math.max(MIN_BOTTOM_OFFSET, ...Object.values(footerHeights))
   return (
     <SnackbarContext value={showSnackbar}>
-      {children}
+      <FooterHeightContext value={setFooterHeight}>{children}</FooterHeightContext>
       {content && (
         // The key restarts the timeout when one message replaces another.
         <Snackbar
@@ -36,7 +46,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
           action={content.action}
           duration={DURATION_MS}
           onDismiss={() => setContent(null)}
-          wrapperStyle={styles.wrapper}>
+          wrapperStyle={[styles.wrapper, { bottom }]}>
           {content.message}
         </Snackbar>
       )}
@@ -45,6 +55,5 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  // Clears both the tab bar and a ScreenFooter.
-  wrapper: { bottom: TAB_BAR_HEIGHT + spacing.md, paddingHorizontal: spacing.md },
+  wrapper: { paddingHorizontal: spacing.md },
 })

@@ -17,7 +17,7 @@ export function createInputStyles({ colors }: Theme) {
       fontFamily: fonts.regular,
       fontSize: 16,
     },
-    multiline: { minHeight: 104, maxHeight: 220, textAlignVertical: 'top' },
+    multiline: { textAlignVertical: 'top' },
     focused: { borderColor: colors.primary },
     invalid: { borderColor: colors.error },
   })

@@ -7,12 +7,16 @@ import {
   InverseTheme,
   MIN_TOUCH_TARGET,
   spacing,
+  useIsCompactLayout,
   useTheme,
 } from '../../theme'
 import { IconButton } from '../core/IconButton'
 import { Text } from '../core/Text'
 import { HeaderNavigationButton, type NavigationButtonType } from './HeaderNavigationButton'
 import { HeaderSearchBar, type SearchProps } from './HeaderSearchBar'
+
+/** In a compact layout, a longer title uses smaller type so that its words stay whole. */
+const MAX_COMPACT_TITLE_LENGTH = 17
 
 type Props = {
   /** A string is shown as the uppercase screen title; an element replaces it. */
@@ -41,6 +45,7 @@ export function Header({
   const { t } = useTranslation('common')
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
+  const isCompact = useIsCompactLayout()
   const [isSearchOpen, setIsSearchOpen] = useState(false)
   return (
     <InverseTheme>
@@ -61,7 +66,9 @@ export function Header({
               {typeof title === 'string' ? (
                 <Text
                   role="heading"
-                  variant="subtitle"
+                  variant={
+                    isCompact && title.length > MAX_COMPACT_TITLE_LENGTH ? 'heading' : 'subtitle'
+                  }
                   align="center"
                   numberOfLines={2}
                   maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { shadows, spacing, useStyles, type Theme } from '../../theme'
 import { Text } from '../core/Text'
+import { useFooterLayout } from './useFooterLayout'
 
 export type FooterSummary = { label: string; value: string }
 
@@ -13,8 +14,9 @@ const MIN_ACTION_WIDTH = 160
 export function ScreenFooter({ summary, children }: Props) {
   const styles = useStyles(createStyles)
   const { fontScale } = useWindowDimensions()
+  const handleLayout = useFooterLayout()
   return (
-    <View style={styles.footer}>
+    <View onLayout={handleLayout} style={styles.footer}>
       {summary && (
         <View accessible style={styles.summary}>
           <Text variant="caption" color="textSecondary">

@@ -93,7 +93,7 @@ function createStyles({ colors }: Theme) {
       borderRadius: radii.card,
       backgroundColor: colors.headerSurface,
     },
-    viewfinder: { width: '70%', height: '75%', pointerEvents: 'none' },
+    viewfinder: { width: '60%', height: '75%', pointerEvents: 'none' },
     torchButton: {
       position: 'absolute',
       top: spacing.sm,

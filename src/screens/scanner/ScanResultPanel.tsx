@@ -52,6 +52,19 @@ export function ScanResultPanel({ scan, onRetry, onClose }: Props) {
     scan.status === 'pending' ? undefined : joinDetails(title, holderName, description),
   )
 
+  const details = (
+    <View>
+      {holderName ? (
+        <Text variant="bodyMedium" color={foreground}>
+          {holderName}
+        </Text>
+      ) : null}
+      <Text variant="bodySmall" color={foreground}>
+        {description}
+      </Text>
+    </View>
+  )
+
   return (
     <View style={[styles.panel, { backgroundColor: colors[background] }]}>
       <ScrollView contentContainerStyle={styles.content}>
@@ -59,7 +72,7 @@ export function ScanResultPanel({ scan, onRetry, onClose }: Props) {
           {checkIn?.photoUri ? (
             <Avatar name={checkIn.holderName} photoUri={checkIn.photoUri} size={64} />
           ) : (
-            <Icon name={icon} size={isCompact ? 32 : 44} color={foreground} />
+            <Icon name={icon} size={isCompact ? 28 : 44} color={foreground} />
           )}
           <View style={styles.texts}>
             <Text
@@ -69,16 +82,10 @@ export function ScanResultPanel({ scan, onRetry, onClose }: Props) {
               style={styles.title}>
               {title}
             </Text>
-            {holderName ? (
-              <Text variant="bodyMedium" color={foreground}>
-                {holderName}
-              </Text>
-            ) : null}
-            <Text variant="bodySmall" color={foreground}>
-              {description}
-            </Text>
+            {!isCompact && details}
           </View>
         </View>
+        {isCompact && details}
         {scan.status === 'failed' && onRetry && (
           <Button
             label={t('checkAgain')}
@@ -108,10 +115,15 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
     borderRadius: radii.card,
   },
-  content: { minHeight: RESULT_MIN_HEIGHT, justifyContent: 'center', padding: spacing.md },
+  content: {
+    minHeight: RESULT_MIN_HEIGHT,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.md,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, marginRight: spacing.xl + spacing.sm },
-  title: { textTransform: 'uppercase' },
+  texts: { flex: 1 },
+  title: { marginRight: spacing.xl + spacing.sm, textTransform: 'uppercase' },
   retryButton: { alignSelf: 'stretch', marginTop: spacing.sm },
   closeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 })

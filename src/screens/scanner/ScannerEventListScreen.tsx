@@ -20,7 +20,7 @@ export function ScannerEventListScreen() {
   const browseAction = useBrowseAction(t('events.browse'), 'events')
   const query = useListScannerEventsQuery()
   return (
-    <Screen header={<Header title={t('title')} />}>
+    <Screen header={<Header title={t('events.title')} />}>
       <ListRow
         chevron
         icon="barcode-scan"

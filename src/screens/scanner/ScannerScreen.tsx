@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { useGetScannerEventQuery } from '../../api/generated'
-import { DetailSkeleton, Header, HeaderTabs, Notice, QueryView, Screen } from '../../components'
+import { Header, HeaderTabs, Notice, QueryView, Screen } from '../../components'
 import type { ScreenProps } from '../../navigation/params'
 import { spacing } from '../../theme'
 import { AdmissionCount } from './AdmissionCount'
 import { CameraScanner } from './CameraScanner'
+import { CameraSkeleton } from './CameraSkeleton'
 import { ScanResultPanel } from './ScanResultPanel'
 import { TicketSearch } from './TicketSearch'
 import { useCameraPermission } from './useCameraPermission'
@@ -57,7 +58,7 @@ export function ScannerScreen({ route }: ScreenProps<'Scanner'>) {
           )}
         </>
       }>
-      <QueryView query={query} skeleton={<DetailSkeleton hasArtwork />}>
+      <QueryView query={query} skeleton={<CameraSkeleton />}>
         {(event) =>
           mode === 'search' || isCameraDenied ? (
             <TicketSearch

@@ -38,6 +38,7 @@ export function CalendarSubscriptionScreen() {
               <Text role="heading" variant="headline">
                 {t('subscription.headline')}
               </Text>
+              {url ? <CalendarLinkStatus /> : null}
               {DESCRIPTIONS.map(({ key, icon }) => (
                 <ListRow
                   key={key}
@@ -47,7 +48,6 @@ export function CalendarSubscriptionScreen() {
                   subtitle={t(`subscription.${key}.description`)}
                 />
               ))}
-              {url ? <CalendarLinkStatus /> : null}
             </ScrollContent>
             <ScreenFooter>
               {url ? (

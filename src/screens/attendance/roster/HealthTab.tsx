@@ -2,15 +2,17 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import type { RosterPerson, SafetySheetResponse } from '../../../api/generated'
-import { EmptyState, ListRow, type TagProps } from '../../../components'
+import { Avatar, EmptyState, ListRow, type TagProps } from '../../../components'
 import { formatFullName, joinDetails } from '../../../formatting'
 import { selectSheetSet } from '../../../redux/attendance/selectors'
 import { useAppSelector } from '../../../redux/hooks'
+import { useIsCompactLayout } from '../../../theme'
 import { RosterList, type RosterTabProps } from './RosterList'
 
 export function HealthTab(props: RosterTabProps) {
   const { t } = useTranslation('attendance')
   const navigation = useNavigation()
+  const isCompact = useIsCompactLayout()
   const { session, persons } = props.roster
   const sheetSet = useAppSelector((state) => selectSheetSet(state, session.id))
   const sheets = new Map(sheetSet?.sheets.map((sheet) => [sheet.personId, sheet]))
@@ -21,6 +23,7 @@ export function HealthTab(props: RosterTabProps) {
     return (
       <ListRow
         chevron
+        leading={!isCompact && <Avatar name={formatFullName(person)} size={40} />}
         title={formatFullName(person)}
         titleVariant="heading"
         subtitle={sheet?.conditions}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { Mark } from '../../../api/generated'
 import { Icon, Text, Touchable } from '../../../components'
-import { MIN_TOUCH_TARGET, radii, spacing, tones, useTheme } from '../../../theme'
+import { MIN_TOUCH_TARGET, radii, spacing, tones, useHasLargeText, useTheme } from '../../../theme'
 
 const OPTIONS = [
   { mark: 'present', icon: 'check', tone: tones.success },
@@ -22,6 +22,7 @@ type Props = {
 export function MarkSelector({ personName, value, disabled, onChange, onSelectedPress }: Props) {
   const { t } = useTranslation('attendance')
   const { colors } = useTheme()
+  const hasLargeText = useHasLargeText()
   const unselectedColor = disabled ? 'textSecondary' : 'text'
   return (
     <View role="radiogroup" aria-label={personName} style={styles.group}>
@@ -39,6 +40,7 @@ export function MarkSelector({ personName, value, disabled, onChange, onSelected
             onPress={() => (isSelected ? onSelectedPress() : onChange(mark))}
             style={[
               styles.option,
+              hasLargeText && styles.largeTextOption,
               { borderColor: disabled ? colors.separator : colors.outline },
               isSelected && {
                 borderColor: colors[tone.foreground],
@@ -68,4 +70,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.control,
   },
+  largeTextOption: { flexDirection: 'row', gap: spacing.xs },
 })

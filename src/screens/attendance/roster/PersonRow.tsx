@@ -14,7 +14,10 @@ import {
   useStyles,
   type Theme,
 } from '../../../theme'
-import { usePersonAlerts } from './usePersonAlerts'
+import { createUrgentAlert, usePersonAlerts } from './usePersonAlerts'
+
+/** In a compact layout, a longer word does not fit beside the controls. */
+const MAX_COMPACT_WORD_LENGTH = 10
 
 type Props = {
   sessionId: string
@@ -44,17 +47,24 @@ export function PersonRow({
   const hasLargeText = useHasLargeText()
   const isCompact = useIsCompactLayout()
   const personAlerts = usePersonAlerts(sessionId, person.id)
-  const alerts = alert ? [alert, ...personAlerts] : personAlerts
+  const alerts = alert ? [createUrgentAlert(alert), ...personAlerts] : personAlerts
   const name = formatFullName(person)
+  const hasLongWord = name.split(' ').some((word) => word.length > MAX_COMPACT_WORD_LENGTH)
+  const isStacked = hasLargeText || (isCompact && hasLongWord)
   const details = joinDetails(status, ...person.extras)
 
   return (
-    <View style={[styles.row, hasLargeText && styles.stackedRow]}>
+    <View style={[styles.row, isStacked && styles.stackedRow]}>
       <Touchable
-        aria-label={joinDetails(name, details, ...alerts, isQueued && t('sync.waiting'))}
+        aria-label={joinDetails(
+          name,
+          details,
+          ...alerts.map(({ label }) => label),
+          isQueued && t('sync.waiting'),
+        )}
         accessibilityHint={t('roster.openSheetHint')}
         onPress={() => navigation.navigate('SafetySheet', { sessionId, personId: person.id })}
-        style={[styles.person, !hasLargeText && styles.fill]}>
+        style={[styles.person, !isStacked && styles.fill]}>
         {hasAvatar && !isCompact && <Avatar name={name} size={40} />}
         <View style={styles.fill}>
           <Text variant="heading" style={styles.name}>
@@ -67,10 +77,10 @@ export function PersonRow({
                 {details}
               </Text>
             ) : null}
-            {alerts.map((label) => (
+            {alerts.map(({ label, icon, color }) => (
               <View key={label} style={styles.alert}>
-                <Icon name="alert-circle-outline" color="error" size={14} />
-                <Text variant="tag" color="error" style={styles.text}>
+                <Icon name={icon} color={color} size={14} />
+                <Text variant="tag" color={color} style={styles.text}>
                   {label}
                 </Text>
               </View>

@@ -6,7 +6,7 @@ import { formatRelativeDay, formatTime, joinDetails } from '../../../formatting'
 import { markRemainingPersons } from '../../../redux/attendance/actions'
 import type { StoredRoster } from '../../../redux/attendance/rosters'
 import { useAppDispatch } from '../../../redux/hooks'
-import { MIN_TOUCH_TARGET, spacing } from '../../../theme'
+import { MIN_TOUCH_TARGET, spacing, useIsCompactLayout } from '../../../theme'
 import { usePersonsByPresence } from './usePersonsByPresence'
 
 type Props = { roster: StoredRoster; canMarkRest: boolean }
@@ -15,10 +15,13 @@ export function RosterSummary({ roster: { session, persons }, canMarkRest }: Pro
   const { t } = useTranslation('attendance')
   const dispatch = useAppDispatch()
   const showSnackbar = useSnackbar()
+  const isCompact = useIsCompactLayout()
   const { id, startsAt, timezone } = session
   const unmarkedPersons = usePersonsByPresence(id, 'notArrived')
   const totalCount = persons.length
   const markedCount = totalCount - unmarkedPersons.length
+  const time = joinDetails(formatRelativeDay(startsAt, timezone), formatTime(startsAt, timezone))
+  const progress = totalCount > 0 && t('roster.progress', { markedCount, totalCount })
 
   function markRestPresent() {
     dispatch(markRemainingPersons(session, unmarkedPersons, 'present'))
@@ -28,11 +31,7 @@ export function RosterSummary({ roster: { session, persons }, canMarkRest }: Pro
   return (
     <Row style={styles.summary}>
       <Text variant="caption" color="textSecondary" style={styles.details}>
-        {joinDetails(
-          formatRelativeDay(startsAt, timezone),
-          formatTime(startsAt, timezone),
-          totalCount > 0 && t('roster.progress', { markedCount, totalCount }),
-        )}
+        {isCompact && progress ? `${time}\n${progress}` : joinDetails(time, progress)}
       </Text>
       {unmarkedPersons.length > 0 && canMarkRest && (
         <Button variant="link" label={t('roster.markRest')} onPress={markRestPresent} />
@@ -49,5 +48,5 @@ const styles = StyleSheet.create({
     rowGap: 0,
     paddingVertical: 0,
   },
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: spacing.xs },
+  details: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
 })

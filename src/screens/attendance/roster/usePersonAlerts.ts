@@ -1,13 +1,20 @@
 import { useTranslation } from 'react-i18next'
 
+import type { IconName } from '../../../components'
 import { selectSafetySheet } from '../../../redux/attendance/selectors'
 import { useAppSelector } from '../../../redux/hooks'
 
 /** An allergy text above this length is shown in full only on the Health tab. */
 const MAX_ALLERGY_LABEL_LENGTH = 20
 
-/** Returns the labels of a person's health and safety alerts. */
-export function usePersonAlerts(sessionId: string, personId: string): string[] {
+export type PersonAlert = { label: string; icon: IconName; color: 'error' | 'warning' }
+
+export function createUrgentAlert(label: string): PersonAlert {
+  return { label, icon: 'alert-circle-outline', color: 'error' }
+}
+
+/** Returns a person's health and safety alerts, the most urgent first. */
+export function usePersonAlerts(sessionId: string, personId: string): PersonAlert[] {
   const { t } = useTranslation('attendance')
   const sheet = useAppSelector((state) => selectSafetySheet(state, sessionId, personId))
   if (!sheet) return []
@@ -17,9 +24,14 @@ export function usePersonAlerts(sessionId: string, personId: string): string[] {
     return otherAllergies.length > 0 ? `${allergy} +${otherAllergies.length}` : allergy
   }
 
+  const phoneAlert: PersonAlert = {
+    label: t('alerts.noPhone'),
+    icon: 'phone-off-outline',
+    color: 'warning',
+  }
   return [
-    sheet.hasPickupAlert && t('alerts.pickup'),
-    sheet.hasHealthAlert && getHealthLabel(sheet.allergies),
-    sheet.isPhoneMissing && t('alerts.noPhone'),
-  ].filter((label) => label !== false)
+    sheet.hasPickupAlert && createUrgentAlert(t('alerts.pickup')),
+    sheet.hasHealthAlert && createUrgentAlert(getHealthLabel(sheet.allergies)),
+    sheet.isPhoneMissing && phoneAlert,
+  ].filter((alert) => alert !== false)
 }

@@ -1,7 +1,6 @@
-import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Icon, Text, type IconName } from '../../../components'
+import { Icon, NoticeAction, Text, type Action, type IconName } from '../../../components'
 import { radii, spacing, useIsCompactLayout, useTheme, type ColorName } from '../../../theme'
 
 type Props = {
@@ -9,16 +8,15 @@ type Props = {
   tone: { foreground: ColorName; background: ColorName }
   title: string
   caption: string
-  button?: ReactNode
+  action?: Action & { 'aria-label': string }
 }
 
-export function AlertCard({ icon, tone, title, caption, button }: Props) {
+export function AlertCard({ icon, tone, title, caption, action }: Props) {
   const { colors } = useTheme()
   const isCompact = useIsCompactLayout()
   return (
-    <View
-      style={[styles.card, !isCompact && styles.row, { backgroundColor: colors[tone.background] }]}>
-      <View accessible style={[styles.row, !isCompact && styles.fill]}>
+    <View style={[styles.card, { backgroundColor: colors[tone.background] }]}>
+      <View accessible style={styles.content}>
         <Icon name={icon} color={tone.foreground} />
         <View style={styles.fill}>
           <Text variant="bodyMedium" color={tone.foreground}>
@@ -29,13 +27,26 @@ export function AlertCard({ icon, tone, title, caption, button }: Props) {
           </Text>
         </View>
       </View>
-      {button}
+      {action && <NoticeAction {...action} color={tone.foreground} isWrapped={isCompact} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md, borderRadius: radii.card },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
   fill: { flex: 1 },
 })

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import type { MedicationResponse, SafetySheetResponse } from '../../../api/generated'
-import { Button, Notice } from '../../../components'
+import { Notice } from '../../../components'
 import { tones } from '../../../theme'
 import { describeLastDose, formatMedication } from '../doses/doseText'
 import { findLastDose, type LoggedDose } from '../doses/useDoses'
@@ -36,15 +36,12 @@ export function HealthDetails({ sheet, doses, timeZone, onLogDose }: Props) {
           tone={tones.warning}
           title={formatMedication(medication.name, medication.dose)}
           caption={describeLastDose(findLastDose(doses, medication.name), timeZone)}
-          button={
-            onLogDose && (
-              <Button
-                variant="link"
-                label={t('doses.log')}
-                aria-label={t('doses.logNamed', { name: medication.name })}
-                onPress={() => onLogDose(medication)}
-              />
-            )
+          action={
+            onLogDose && {
+              label: t('doses.log'),
+              'aria-label': t('doses.logNamed', { name: medication.name }),
+              onPress: () => onLogDose(medication),
+            }
           }
         />
       ))}

@@ -19,6 +19,10 @@ export function InvolvedPersons({ incident }: Props) {
   const [recipientChild, setRecipientChild] = useState<InvolvedPerson>()
   if (incident.persons.length === 0) return null
 
+  function hasSummary({ id }: InvolvedPerson) {
+    return incident.guardianSummaries.some(({ person }) => person.id === id)
+  }
+
   function describeStatus(summary: GuardianSummaryResponse) {
     const time = formatDateTime(summary.acknowledgedAt ?? summary.sentAt, incident.timezone)
     if (summary.acknowledgedAt)
@@ -36,8 +40,10 @@ export function InvolvedPersons({ incident }: Props) {
               <Button
                 small
                 variant="outline"
-                label={t('summary.open')}
-                aria-label={t('summary.openFor', { name: person.name })}
+                label={t(hasSummary(person) ? 'summary.openAnother' : 'summary.open')}
+                aria-label={t(hasSummary(person) ? 'summary.openAnotherFor' : 'summary.openFor', {
+                  name: person.name,
+                })}
                 onPress={() => setRecipientChild(person)}
                 style={styles.button}
               />
