@@ -15,7 +15,8 @@ const DEFAULT_ICONS = {
 
 /** A longer message gets the full width, with the action below it. */
 const MAX_INLINE_MESSAGE_LENGTH = 80
-const MAX_COMPACT_INLINE_MESSAGE_LENGTH = 32
+/** The same limit in a compact layout, where the title counts too. */
+const MAX_COMPACT_INLINE_TEXT_LENGTH = 48
 
 type Props = {
   message: string
@@ -28,10 +29,11 @@ type Props = {
 
 export function Notice({ message, title, tone = 'neutral', icon, action, style }: Props) {
   const { colors } = useTheme()
-  const maxInlineLength = useIsCompactLayout()
-    ? MAX_COMPACT_INLINE_MESSAGE_LENGTH
-    : MAX_INLINE_MESSAGE_LENGTH
-  const isActionWrapped = useHasLargeText() || message.length > maxInlineLength
+  const isCompact = useIsCompactLayout()
+  const isLong = isCompact
+    ? `${title ?? ''}${message}`.length > MAX_COMPACT_INLINE_TEXT_LENGTH
+    : message.length > MAX_INLINE_MESSAGE_LENGTH
+  const isActionWrapped = useHasLargeText() || isLong
   const { foreground, background } = tones[tone]
   useAnnouncement(tone === 'error' ? message : undefined)
   return (

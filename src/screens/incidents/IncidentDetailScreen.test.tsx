@@ -110,3 +110,23 @@ describe('the follow-up sheet', () => {
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen()
   })
 })
+
+test('a child whose guardians have a summary is offered another one', async () => {
+  const person = { id: 'person-ben', firstName: 'Ben', lastName: 'Castillo', colorIndex: 0 }
+  const summary = {
+    id: 'summary-1',
+    person,
+    text: 'A scraped knee.',
+    hasReader: true,
+    sentAt: '2027-01-12T15:00:00Z',
+    acknowledgedAt: null,
+    acknowledgedByName: null,
+  }
+
+  await renderIncident({
+    persons: [{ id: person.id, name: 'Ben Castillo', summaryDraft: '' }],
+    guardianSummaries: [summary],
+  })
+
+  expect(screen.getByText('Send another summary')).toBeOnTheScreen()
+})

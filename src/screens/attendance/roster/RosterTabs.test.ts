@@ -12,11 +12,15 @@ import {
   createAttendance,
   createRoster,
   createRosterPerson,
+  createSafetySheet,
   createSession,
+  createVolunteer,
 } from '../../../testing/factories/attendance'
 import { FakeWebSocket } from '../../../testing/FakeWebSocket'
 import { pressButton } from '../../../testing/interactions'
 import { mockResponse } from '../../../testing/mockApi'
+import { renderApp } from '../../../testing/renderApp'
+import { lightColors } from '../../../theme/colors'
 
 const ava = createRosterPerson('Ava', 'Whitfield', { extras: ['Aftercare'] })
 const reportedBen = createRosterPerson('Ben', 'Castillo', { absenceNote: 'Dentist' })
@@ -111,4 +115,23 @@ test('the Health tab lists only the people with a health alert', async () => {
 
   expect(screen.getByText('Ava Whitfield')).toBeOnTheScreen()
   expect(screen.queryByText('Ben Castillo')).toBeNull()
+})
+
+test('a missing phone number is a warning, unlike an allergy', async () => {
+  mockRoster()
+  const sheet = createSafetySheet({
+    personId: ava.id,
+    allergies: ['Peanuts'],
+    hasHealthAlert: true,
+    isPhoneMissing: true,
+  })
+  mockResponse('GET /sessions/:id/safety-sheets', {
+    sheets: [sheet],
+    expiresAt: createSession().safetySheetWindow?.closesAt,
+  })
+
+  await renderApp({ me: createVolunteer(), target: 'attendance/session-1' })
+
+  expect(await screen.findByText('No phone on file')).toHaveStyle({ color: lightColors.warning })
+  expect(screen.getByText('Peanuts')).toHaveStyle({ color: lightColors.error })
 })

@@ -26,7 +26,7 @@ export function usePersonAlerts(sessionId: string, personId: string): PersonAler
 
   const phoneAlert: PersonAlert = {
     label: t('alerts.noPhone'),
-    icon: 'phone-off-outline',
+    icon: 'phone-alert-outline',
     color: 'warning',
   }
   return [
