@@ -19,7 +19,7 @@ async function failRefetchOfPerson(status: number) {
   await openPerson({ health: createHealthRecord({ allergies: ['Peanuts'] }) })
   await screen.findByText('Peanuts')
   mockErrorResponse('GET /persons/:id', status, ERROR)
-  act(() => emitAppState('active'))
+  await act(async () => emitAppState('active'))
 }
 
 async function readStorage({ persistor, services }: TestRuntime): Promise<string> {

@@ -9,6 +9,7 @@ import { useAppDispatch, useAppSelector } from '../redux/hooks'
 import type { WriteArgs, WriteName, WriteResult } from './endpoints'
 import { getFormId, selectPendingWrite, writeReported } from './pendingWrites'
 import { sendWrite } from './sendWrite'
+import { useIsRouteRemoved } from './useIsRouteRemoved'
 import { useWriteProgress } from './useWriteProgress'
 import { formClosed, formOpened, isOutcome, type Outcome } from './writeProgress'
 
@@ -40,7 +41,8 @@ export function useIdempotentWrite<Name extends WriteName>(
   { scope, isOpen = true, requiresFocus = true, onSuccess, onError }: Options<Name> = {},
 ): IdempotentWrite<Name> {
   const dispatch = useAppDispatch()
-  const isOnScreen = (useIsFocused() || !requiresFocus) && isOpen
+  const isRouteRemoved = useIsRouteRemoved()
+  const isOnScreen = (useIsFocused() || !requiresFocus) && isOpen && !isRouteRemoved
   const formId = getFormId(endpointName, scope)
   const pendingWrite = useAppSelector((state) => selectPendingWrite(state, formId))
   const progress = useWriteProgress(pendingWrite)
