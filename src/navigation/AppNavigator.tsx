@@ -2,6 +2,8 @@ import { createDrawerNavigator } from '@react-navigation/drawer'
 import { NavigationContainer } from '@react-navigation/native'
 import { useState } from 'react'
 
+import { invalidateDeferredTags } from '../redux/deferredTags'
+import { useAppDispatch } from '../redux/hooks'
 import { createNavigationTheme, useTheme } from '../theme'
 import { WriteOutcomeSheets } from '../writes/WriteOutcomeSheets'
 import type { AppLinkingOptions } from './linking'
@@ -15,13 +17,15 @@ const Drawer = createDrawerNavigator<DrawerParams>()
 type Props = { linking: AppLinkingOptions }
 
 export function AppNavigator({ linking }: Props) {
+  const dispatch = useAppDispatch()
   const theme = useTheme()
   const [isReady, setIsReady] = useState(false)
   return (
     <NavigationContainer
       linking={linking}
       theme={createNavigationTheme(theme)}
-      onReady={() => setIsReady(true)}>
+      onReady={() => setIsReady(true)}
+      onStateChange={() => dispatch(invalidateDeferredTags())}>
       <Drawer.Navigator
         drawerContent={(props) => <Menu {...props} />}
         screenOptions={{

@@ -25,7 +25,10 @@ export const participantDaysSlice = createSlice({
       })
       .addMatcher(getParticipantDay.matchFulfilled, (days, { meta, payload: day }) => {
         const args = meta.arg.originalArgs
-        const otherDays = days.filter((stored) => !isRequestedDay(stored, args))
+        const otherDays = days.filter(
+          (stored) =>
+            !isSameEnrollment(stored.args, args) || stored.day.session.id !== day.session.id,
+        )
         const receivedAt = meta.fulfilledTimeStamp
         return [{ args, day, receivedAt }, ...otherDays].slice(0, MAX_DAY_COUNT)
       })
@@ -36,16 +39,18 @@ export const participantDaysSlice = createSlice({
       ),
 })
 
+/** Without `args.sessionId`, returns the stored session that is nearest to the current time. */
 export function useStoredDay(args: GetParticipantDayApiArg): StoredDay | undefined {
-  return useAppSelector((state) =>
-    state.encrypted.participantDays.find((stored) => isRequestedDay(stored, args)),
+  const days = useAppSelector((state) => state.encrypted.participantDays).filter((stored) =>
+    isSameEnrollment(stored.args, args),
   )
+  if (args.sessionId) return days.find(({ day }) => day.session.id === args.sessionId)
+  return days.sort((first, second) => getDistanceMs(first) - getDistanceMs(second)).at(0)
 }
 
-/** A request without `sessionId` gets the nearest session, which a later request can name. */
-function isRequestedDay(stored: StoredDay, args: GetParticipantDayApiArg): boolean {
-  const sessionIds = [stored.args.sessionId, stored.day.session.id]
-  return isSameEnrollment(stored.args, args) && sessionIds.includes(args.sessionId ?? undefined)
+function getDistanceMs({ day: { session } }: StoredDay): number {
+  const now = Date.now()
+  return Math.max(Date.parse(session.startsAt) - now, now - Date.parse(session.endsAt), 0)
 }
 
 function isSameEnrollment(first: GetParticipantDayApiArg, second: GetParticipantDayApiArg) {

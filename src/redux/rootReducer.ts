@@ -5,6 +5,7 @@ import { apiReducer } from '../api/deniedRecords'
 import type { KeyValueStorage } from '../platform/PlatformServices'
 import { writeProgressSlice } from '../writes/writeProgress'
 import { connectivitySlice } from './connectivity'
+import { deferredTagsSlice } from './deferredTags'
 import { encryptedReducer } from './encrypted'
 import { encryptedMigrations, getLatestVersion, revocationMigrations } from './migrations'
 import { offlineSlice } from './offline/offlineSlice'
@@ -19,6 +20,7 @@ export function createRootReducer(encryptedStorage: KeyValueStorage) {
   return combineReducers({
     api: apiReducer,
     connectivity: connectivitySlice.reducer,
+    deferredTags: deferredTagsSlice.reducer,
     encrypted: persistReducer(
       createPersistConfig('encrypted', encryptedStorage, encryptedMigrations),
       encryptedReducer,

@@ -68,7 +68,7 @@ async def _build_notification_messages(
             type="notification_created",
             notification=notification,
             should_alert=_should_alert(notification, categories or []),
-            refetch_window_seconds=window_seconds,
+            refetch_window_seconds=0 if notification.type in SAFETY_TYPES else window_seconds,
         )
         for notification, categories in rows
     }

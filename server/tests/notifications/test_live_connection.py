@@ -23,6 +23,7 @@ from fieldhouse.main import create_app
 from fieldhouse.notifications.events import APPLICATION_NAME
 from fieldhouse.notifications.responses import REFETCH_SECONDS_PER_USER
 from fieldhouse.notifications.routers import live
+from fieldhouse.notifications.types import NotificationType
 from tests.support.attendance import build_mark, sync_marks
 from tests.support.checkout import put_health
 
@@ -196,6 +197,18 @@ async def test_refetch_window_grows_with_the_users_notified_together(
     await commit_notification(session, head)
 
     assert (await receive_message(websocket))["refetchWindowSeconds"] == REFETCH_SECONDS_PER_USER
+
+
+async def test_safety_notification_has_no_refetch_window(
+    websocket, connect_user, session, head, spouse
+):
+    await connect_user(spouse)
+    await create_notification(session, spouse)
+
+    await create_notification(session, head, type=NotificationType.CHILD_ABSENT)
+    await session.commit()
+
+    assert (await receive_message(websocket))["refetchWindowSeconds"] == 0
 
 
 async def test_notification_deleted_before_forwarding_is_skipped(websocket, session, head):

@@ -1,7 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { DayResponse } from '../../api/generated'
+import { createNotification } from '../../testing/factories/notifications'
 import { createMe, createPerson } from '../../testing/factories/users'
+import { FakeWebSocket } from '../../testing/FakeWebSocket'
 import { pressButton } from '../../testing/interactions'
 import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { mockCurrentTime } from '../../testing/mockCurrentTime'
@@ -147,4 +149,36 @@ describe('the stored day', () => {
 
     await waitFor(() => expect(store.getState().encrypted.participantDays).toEqual([]))
   })
+})
+
+test('offline, a link without a session opens the stored session nearest to now', async () => {
+  const path = 'registrations/registration-1/days/person-ava'
+  const route = 'GET /registrations/:id/participants/:personId/day'
+  mockCurrentTime('2027-01-12T19:00:00Z')
+  mockResponse(route, day)
+  const me = createMe({ householdMembers: [createPerson(), createPerson(day.person)] })
+  let app = await renderApp({ me, target: `${path}/session-12` })
+  await screen.findByText('Ava is here')
+  const session = { ...day.session, ...createSessionTimes(11) }
+  mockResponse(route, { ...day, title: 'Earlier day', session, status: 'absent' })
+  app = await restartApp(app, `${path}/session-11`)
+  await screen.findByText('Earlier day')
+  app.setOnline(false)
+
+  await restartApp(app, path)
+
+  expect(await screen.findByText('Ava is here')).toBeOnTheScreen()
+})
+
+test('a notification about the day refetches it', async () => {
+  await openDay()
+  await screen.findByText('Ava is here')
+  const requests = mockResponse('GET /registrations/:id/participants/:personId/day', day)
+  const notification = createNotification({
+    target: 'registrations/registration-1/days/person-ava',
+  })
+
+  act(() => FakeWebSocket.getLatest().emitMessage({ type: 'notification_created', notification }))
+
+  await waitFor(() => expect(requests).toHaveLength(1))
 })

@@ -48,7 +48,7 @@ async function renderLiveQueries() {
 }
 
 function emitMessage(message: Parameters<FakeWebSocket['emitMessage']>[0]) {
-  FakeWebSocket.getLatest().emitMessage(message)
+  act(() => FakeWebSocket.getLatest().emitMessage(message))
 }
 
 test.each([
@@ -125,7 +125,7 @@ test.each([
   const listener = jest.fn()
   services.pushService.onMessage(listener)
 
-  FakeWebSocket.getLatest().emitMessage({ type: 'notification_created', notification, shouldAlert })
+  emitMessage({ type: 'notification_created', notification, shouldAlert })
 
   expect(listener).toHaveBeenCalledTimes(expectedCount)
 })

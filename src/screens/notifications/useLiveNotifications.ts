@@ -6,6 +6,7 @@ import { usePlatformServices } from '../../platform/PlatformServicesContext'
 import { refreshStoredRoster } from '../../redux/attendance/actions'
 import { refreshSafetySheets } from '../../redux/attendance/safetySheets'
 import { useForegroundCount, useIsOnline } from '../../redux/connectivity'
+import { tagsDeferred, useDeferredInvalidation } from '../../redux/deferredTags'
 import { useAppDispatch } from '../../redux/hooks'
 import type { CacheTag } from '../../redux/offline/parts'
 import { waitForProfileSync } from '../../redux/offline/sync'
@@ -13,11 +14,11 @@ import type { AppThunk } from '../../redux/store'
 import { selectHasRecentWrite } from '../../writes/writeProgress'
 import { openLiveConnection } from './liveConnection'
 
-const BOOKING_TAGS: CacheTag[] = ['notifications', 'registrations', 'catalog', 'billing']
+const BOOKING_TAGS: CacheTag[] = ['notifications', 'registrations', 'catalog', 'billing', 'days']
 
 /** By the first segment of a notification's target. Any other target invalidates every tag. */
 const TAGS_BY_TARGET: Partial<Record<string, CacheTag[]>> = {
-  closures: ['notifications', 'updates', 'registrations', 'catalog', 'billing', 'sessions'],
+  closures: [...BOOKING_TAGS, 'updates', 'sessions'],
   invoices: BOOKING_TAGS,
   notifications: ['notifications'],
   registrations: BOOKING_TAGS,
@@ -32,6 +33,7 @@ export function useLiveNotifications(): void {
   const isOnline = useIsOnline()
   // The system can drop a suspended app's socket without a close event, so each return reconnects.
   const foregroundCount = useForegroundCount()
+  useDeferredInvalidation()
 
   useEffect(() => {
     if (!isOnline) return
@@ -77,7 +79,7 @@ function handleMessage(message: LiveMessage): AppThunk {
     const isOwnWrite = notification.readAt !== null && selectHasRecentWrite(getState())
     if (isOwnWrite && tags === BOOKING_TAGS) return
     // Jitter prevents the phones that are notified together from refetching at once.
-    const delayMs = Math.random() * refetchWindowSeconds * 1_000
-    setTimeout(() => dispatch(api.util.invalidateTags(tags)), delayMs)
+    const dueAt = Date.now() + Math.random() * refetchWindowSeconds * 1_000
+    dispatch(tagsDeferred({ tags, dueAt }))
   }
 }
