@@ -14,6 +14,7 @@ import { appliedLookupListener } from '../writes/appliedLookups'
 import { busyRetryScheduled, connectivityChanged } from './connectivity'
 import { checkoutStatesListener } from './checkoutStates'
 import { createBatcher } from './offline/createBatcher'
+import { pastRegistrationsListener } from './offline/pastRegistrations'
 import { syncParts } from './offline/sync'
 import { offlineRegistrationsListener } from './offlineRegistrations'
 import { lostAccessListener } from './lostAccess'
@@ -80,6 +81,7 @@ export function createAppRuntime(services: PlatformServices): AppRuntime {
         lostAccessListener.middleware,
         checkoutStatesListener.middleware,
         offlineRegistrationsListener.middleware,
+        pastRegistrationsListener.middleware,
         appliedLookupListener.middleware,
       ),
     reducer: createRootReducer(encryptedStorage),

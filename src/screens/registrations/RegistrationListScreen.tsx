@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Period, RegistrationResponse } from '../../api/generated'
@@ -15,6 +15,9 @@ import {
 import { formatDate } from '../../formatting'
 import { SegmentHeader } from '../../navigation/SegmentHeader'
 import { useBrowseAction } from '../../navigation/useBrowseAction'
+import { useAppDispatch } from '../../redux/hooks'
+import { prefetchPastRegistrations } from '../../redux/offline/pastRegistrations'
+import { useOfflineEntry } from '../../redux/offline/useSyncedPart'
 import { RegistrationRow } from './RegistrationRow'
 
 const PERIODS: Period[] = ['upcoming', 'past']
@@ -25,6 +28,12 @@ export function RegistrationListScreen() {
   const now = useNow(60_000)
   const [period, setPeriod] = useState<Period>('upcoming')
   const registrations = useRegistrations(period)
+  const dispatch = useAppDispatch()
+  const isPastStored = useOfflineEntry('pastRegistrations').data !== undefined
+
+  useEffect(() => {
+    if (!isPastStored) dispatch(prefetchPastRegistrations())
+  }, [dispatch, isPastStored])
 
   const needsAction = (registration: RegistrationResponse) =>
     period === 'upcoming' && isUnfinished(registration)
