@@ -1,6 +1,19 @@
-import type { Scenario } from '../Scenario'
+import type { Scenario, Step } from '../Scenario'
 import { signInAsNewFamily, signInAsSample } from '../setUps'
 import { closeSheet, goBack, openSheet, pressButton, pressControl } from '../steps'
+
+const STORAGE_KEY = 'asyncStorage:offline:upcomingRegistrations'
+const SYNC_PATH = /^\/sync$/
+
+/** The profile stays stored, so the screen at `target` shows while `GET /sync` is in flight. */
+function restartWithoutRegistrations(target: string): Step {
+  return async (page) => {
+    await page.waitForFunction((key) => key in localStorage, STORAGE_KEY)
+    await page.evaluate((key) => localStorage.removeItem(key), STORAGE_KEY)
+    await page.goto(`/${target}`)
+    await page.getByRole('button').first().waitFor()
+  }
+}
 
 export const scheduleScenarios: Scenario[] = [
   {
@@ -26,6 +39,23 @@ export const scheduleScenarios: Scenario[] = [
     name: 'tickets',
     setUp: signInAsSample('householdHead', 'tickets'),
     views: [{ name: 'upcoming', route: 'UpcomingTickets' }],
+  },
+  {
+    name: 'unstored-registrations',
+    setUp: signInAsSample('householdHead', ''),
+    views: [
+      { name: 'launch' },
+      ...Object.entries({
+        home: '',
+        schedule: 'schedule/schedule',
+        registrations: 'schedule/registrations',
+        tickets: 'tickets',
+      }).map(([name, target]) => ({
+        name,
+        steps: [restartWithoutRegistrations(target)],
+        requestPath: SYNC_PATH,
+      })),
+    ],
   },
   {
     name: 'calendar-sync',
