@@ -4,9 +4,11 @@ import gc
 
 from celery import Celery
 from fastapi import FastAPI
+from sqlalchemy.orm import configure_mappers
 
 from fieldhouse.billing.gateway_loading import load_payment_gateway
 from fieldhouse.core.config import Settings, WorkerSettings, load_settings
+from fieldhouse.core.database import import_models
 from fieldhouse.mail.smtp import SmtpMailSender
 from fieldhouse.main import create_app
 from fieldhouse.worker import create_worker
@@ -23,8 +25,15 @@ def create_production_app() -> FastAPI:
 
 def create_production_worker() -> Celery:
     settings = load_settings(WorkerSettings)
-    return create_worker(
+    worker = create_worker(
         settings,
         mail_sender=SmtpMailSender(settings),
         payment_gateway=load_payment_gateway(settings.payment_gateway),
     )
+    # The forked processes share the parent's memory until they write to it, which configuring the
+    # mappers and collecting garbage would do in each of them.
+    import_models()
+    configure_mappers()
+    gc.collect()
+    gc.freeze()
+    return worker

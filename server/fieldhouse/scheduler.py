@@ -1,6 +1,8 @@
 """Celery beat as a child process of the worker: publishing during outages, and its supervision."""
 
 import logging
+import os
+import threading
 from typing import Any, cast
 
 from celery import bootsteps
@@ -10,6 +12,7 @@ from celery.worker import state
 from kombu import Producer
 
 WATCHDOG_INTERVAL_SECONDS = 1
+SHUTDOWN_TIMEOUT_SECONDS = 20
 
 logger = logging.getLogger(__name__)
 
@@ -42,3 +45,8 @@ class BeatWatchdog(bootsteps.StartStopStep):
             logger.critical("Beat exited with code %s; stopping the worker", beat.exitcode)
             # As Celery's own signal handlers do. Its type stubs omit the exit code.
             cast(Any, state).should_stop = EX_FAILURE
+            # A warm shutdown waits for running jobs without a limit, while no other job is
+            # scheduled. A job that is interrupted continues after the restart.
+            exit_timer = threading.Timer(SHUTDOWN_TIMEOUT_SECONDS, os._exit, (EX_FAILURE,))
+            exit_timer.daemon = True
+            exit_timer.start()

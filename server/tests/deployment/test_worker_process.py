@@ -66,13 +66,26 @@ def test_mail_backlog_does_not_hold_up_other_jobs(execute, worker):
     assert execute("SELECT FROM mail_pauses") == 0, "expected the first mail to be still in flight"
 
 
-def test_worker_fails_when_beat_dies(worker):
-    # The worker starts beat after its pool.
-    beat = max(psutil.Process(worker.pid).children(), key=lambda child: child.pid)
+def find_beat(worker):
+    # The worker starts beat after its pool. Process ids alone can wrap around.
+    children = psutil.Process(worker.pid).children()
+    return max(children, key=lambda child: (child.create_time(), child.pid))
 
-    beat.kill()
+
+def test_worker_fails_when_beat_dies(worker):
+    find_beat(worker).kill()
 
     assert worker.wait(timeout=60) == 1
+
+
+def test_worker_fails_when_beat_dies_while_a_job_hangs(cluster, execute, worker):
+    with psycopg.connect(cluster.database_url) as connection:
+        connection.execute("LOCK TABLE job_runs")
+        wait_until(lambda: execute("SELECT FROM pg_locks WHERE NOT granted"))
+
+        find_beat(worker).kill()
+
+        assert worker.wait(timeout=60) == 1
 
 
 def test_database_outage_is_logged_briefly_and_survived(cluster, execute, worker, log_path):
