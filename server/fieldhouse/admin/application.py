@@ -6,7 +6,7 @@ from fastapi import FastAPI
 from fastapi.exceptions import RequestValidationError
 from starlette.exceptions import HTTPException
 from starlette.middleware.sessions import SessionMiddleware
-from starlette.requests import Request
+from starlette.requests import ClientDisconnect, Request
 from starlette.responses import Response
 
 from fieldhouse.admin.accounts.sign_in import redirect_to_sign_in
@@ -17,8 +17,8 @@ from fieldhouse.admin.core.rendering import render_page
 from fieldhouse.admin.core.urls import BASE_PATH
 from fieldhouse.admin.registry import VIEWS
 from fieldhouse.core.database import is_database_unavailable
+from fieldhouse.core.error_handlers import handle_client_disconnect
 from fieldhouse.core.errors import ApplicationError, ServerBusyError, UnauthenticatedError
-from fieldhouse.core.file_limits import StorageFullError, is_storage_full
 
 
 async def render_error(request: Request, error: Exception) -> Response:
@@ -26,15 +26,16 @@ async def render_error(request: Request, error: Exception) -> Response:
     message = "Something went wrong on our side. Please try again."
     if is_database_unavailable(error):
         error = ServerBusyError()
-    elif is_storage_full(error) or is_storage_full(error.__cause__):
-        error = StorageFullError()
     if isinstance(error, ApplicationError):
         status_code, message = error.status_code, str(error.message)
     elif isinstance(error, HTTPException):
         status_code, message = error.status_code, error.detail
     elif isinstance(error, RequestValidationError):
         status_code, message = HTTPStatus.BAD_REQUEST, "That address isn't valid."
-    return render_page(request, "error.html", status_code, status_code=status_code, message=message)
+    page = render_page(request, "error.html", status_code, status_code=status_code, message=message)
+    if isinstance(error, ApplicationError | HTTPException):
+        page.headers.update(error.headers or {})
+    return page
 
 
 def mount_back_office(app: FastAPI) -> None:
@@ -55,6 +56,7 @@ def mount_back_office(app: FastAPI) -> None:
     for error_class in (ApplicationError, HTTPException, RequestValidationError, Exception):
         back_office.add_exception_handler(error_class, render_error)
     back_office.add_exception_handler(UnauthenticatedError, redirect_to_sign_in)
+    back_office.add_exception_handler(ClientDisconnect, handle_client_disconnect)
 
     back_office.include_router(sign_in_router)
     for view in VIEWS:

@@ -6,9 +6,10 @@ from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
+from fastapi.responses import JSONResponse, Response
 from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from fieldhouse.core.errors import (
     ApplicationError,
@@ -102,6 +103,11 @@ async def handle_http_exception(request: Request, error: HTTPException) -> JSONR
     )
 
 
+async def handle_client_disconnect(_request: Request, _error: Exception) -> Response:
+    """The client left while sending its body. Only the request log shows this status."""
+    return Response(status_code=HTTPStatus.BAD_REQUEST)
+
+
 async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
     return create_error_response(
         500,
@@ -117,4 +123,5 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(StaleDataError)(handle_stale_data)
     app.exception_handler(HTTPException)(handle_http_exception)
+    app.exception_handler(ClientDisconnect)(handle_client_disconnect)
     app.exception_handler(Exception)(handle_unexpected_error)

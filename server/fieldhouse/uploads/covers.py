@@ -3,10 +3,11 @@
 from pathlib import Path
 
 import aiofiles.os
-from starlette.responses import FileResponse
+from starlette.responses import FileResponse, Response
 
 from fieldhouse.core.config import Settings
-from fieldhouse.uploads.images import store_thumbnail
+from fieldhouse.core.file_limits import StorageFullError, convert_full_storage_error
+from fieldhouse.uploads.images import create_thumbnail, store_thumbnail
 from fieldhouse.uploads.models import MediaType, Upload
 from fieldhouse.uploads.storage import get_upload_path
 
@@ -19,9 +20,15 @@ def get_cover_path(settings: Settings, upload: Upload) -> Path:
     return settings.upload_directory / f"{upload.id}.cover.jpeg"
 
 
-async def serve_cover(settings: Settings, upload: Upload) -> FileResponse:
+async def serve_cover(settings: Settings, upload: Upload) -> Response:
     """Return the resized copy of the image `upload`, which the first request creates."""
     path = get_cover_path(settings, upload)
     if not await aiofiles.os.path.exists(path):
-        await store_thumbnail(get_upload_path(settings, upload), path, COVER_WIDTH, COVER_HEIGHT)
+        upload_path = get_upload_path(settings, upload)
+        try:
+            with convert_full_storage_error():
+                await store_thumbnail(upload_path, path, COVER_WIDTH, COVER_HEIGHT)
+        except StorageFullError:
+            content = await create_thumbnail(upload_path, COVER_WIDTH, COVER_HEIGHT)
+            return Response(content, media_type=MediaType.JPEG)
     return FileResponse(path, media_type=MediaType.JPEG)

@@ -1,6 +1,5 @@
 """Writing a file to the upload directory and serving it from there."""
 
-import logging
 import os
 from contextlib import suppress
 from pathlib import Path
@@ -17,9 +16,8 @@ from fieldhouse.core.config import Settings
 from fieldhouse.core.file_limits import (
     MAX_FILE_BYTES,
     FileTooLargeError,
-    StorageFullError,
     UnsupportedFileError,
-    is_storage_full,
+    convert_full_storage_error,
 )
 from fieldhouse.core.i18n import _
 from fieldhouse.uploads.images import strip_metadata
@@ -31,8 +29,6 @@ _SIGNATURES = {
     MediaType.PNG: b"\x89PNG\r\n\x1a\n",
     MediaType.PDF: b"%PDF-",
 }
-
-logger = logging.getLogger(__name__)
 
 
 def get_upload_path(settings: Settings, upload: Upload) -> Path:
@@ -81,14 +77,12 @@ async def store_upload(
         raise UnsupportedFileError("unsupported_file_type", _("Choose a JPEG, PNG or PDF file."))
     upload = Upload(id=uuid4(), uploader_id=uploader_id, media_type=media_type)
     path = get_upload_path(settings, upload)
-    try:
-        await _write_content(file, path, media_type)
-    except OSError as error:
-        await remove_file(path)
-        if not is_storage_full(error):
+    with convert_full_storage_error():
+        try:
+            await _write_content(file, path, media_type)
+        except OSError:
+            await remove_file(path)
             raise
-        logger.error("Cannot store an upload: %s", error.strerror)
-        raise StorageFullError from error
     session.add(upload)
     await session.flush()
     return upload

@@ -85,6 +85,13 @@ async def test_person_page_warns_of_undeliverable_mail(admin_client, head, undel
     assert "Mail to their address couldn't be delivered" in read_text(response)
 
 
+async def test_person_page_opens_without_an_address(admin_client, ava, undeliverable_mail):
+    response = await admin_client.get(f"/admin/people/details/{ava.id}")
+
+    assert response.status_code == 200
+    assert "couldn't be delivered" not in read_text(response)
+
+
 @pytest.mark.parametrize(("action", "expected"), [("resend", [None]), ("discard", [])])
 async def test_undeliverable_mail_is_resent_or_discarded(
     session, global_admin_client, undeliverable_mail, action, expected

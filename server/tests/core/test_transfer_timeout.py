@@ -1,6 +1,7 @@
 """Clients that stall, against Uvicorn with room for one request."""
 
 import asyncio
+import logging
 import socket
 from contextlib import closing
 
@@ -17,6 +18,7 @@ UPLOAD_HEAD = (
     b"Content-Type: multipart/form-data; boundary=b\r\n\r\n--b\r\n"
     b'Content-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n%PDF-'
 )
+SIGN_IN_HEAD = UPLOAD_HEAD.replace(b"/uploads", b"/admin/login")
 
 
 @pytest.fixture(scope="module")
@@ -72,3 +74,27 @@ async def test_stalled_transfer_frees_its_slot(address, connection, monkeypatch,
     response = await wait_until_served(address)
 
     assert response.status_code == 401
+
+
+async def test_unfinished_back_office_form_gets_a_408_page(connection, monkeypatch):
+    monkeypatch.setattr(transfer_timeout, "STALL_TIMEOUT_SECONDS", 0.2)
+    reader, writer = connection
+
+    writer.write(SIGN_IN_HEAD)
+
+    response = await asyncio.wait_for(reader.read(), 20)
+    assert response.startswith(b"HTTP/1.1 408")
+    assert b"connection: close" in response
+    assert b'<p class="prose">That took too long to send.' in response
+
+
+async def test_cancelled_back_office_upload_is_not_a_server_error(address, connection, caplog):
+    caplog.set_level(logging.INFO, "fieldhouse.requests")
+    reader, writer = connection
+    writer.write(SIGN_IN_HEAD.replace(b"Host:", b"Expect: 100-continue\r\nHost:"))
+    await reader.readline()
+
+    writer.close()
+
+    await wait_until_served(address)
+    assert "POST /admin/login 400" in caplog.text

@@ -1,23 +1,12 @@
-"""Writes that the kernel refuses. A limit on file size stands in for a full disk."""
-
-import resource
-from contextlib import contextmanager
+from io import BytesIO
 
 import pytest
+from PIL import Image
 
+from dev.factories.catalog import create_program
+from dev.factories.uploads import create_upload
 from tests.support.errors import get_error
-
-MAX_WRITABLE_BYTES = 300_000
-
-
-@contextmanager
-def limit_file_size():
-    limits = resource.getrlimit(resource.RLIMIT_FSIZE)
-    resource.setrlimit(resource.RLIMIT_FSIZE, (MAX_WRITABLE_BYTES, limits[1]))
-    try:
-        yield
-    finally:
-        resource.setrlimit(resource.RLIMIT_FSIZE, limits)
+from tests.support.full_disk import create_noise_image, limit_file_size
 
 
 async def upload_pdf(client, size):
@@ -37,3 +26,14 @@ async def test_full_disk_leaves_no_partial_file(client, settings):
     await upload_pdf(client, 500_000)
 
     assert set(settings.upload_directory.iterdir()) == expected_paths
+
+
+async def test_cover_is_served_when_it_cannot_be_stored(session, settings, client, branch, head):
+    upload = await create_upload(session, settings, head, content=create_noise_image((1200, 640)))
+    program = await create_program(session, branch, photo_id=upload.id)
+
+    with limit_file_size():
+        response = await client.get(f"/programs/{program.id}/photos/{upload.id}")
+
+    assert Image.open(BytesIO(response.content)).size == (1200, 640)
+    assert list(settings.upload_directory.glob(f"{upload.id}.cover*")) == []

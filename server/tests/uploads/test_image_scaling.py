@@ -28,4 +28,6 @@ async def test_progressive_jpeg_without_subsampling_has_a_lower_limit(client):
     response = await client.post("/uploads", files={"file": content})
 
     assert get_error(response) == (413, "image_too_large")
-    assert "30 megapixels" in response.json()["message"]
+    assert response.json()["message"] == (
+        "That photo has more than 30 megapixels. Upload a screenshot of it or a smaller copy."
+    )

@@ -12,6 +12,7 @@ from fieldhouse.admin.core.csrf import verify_csrf_token
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.sessions import find_signed_in_account
 from fieldhouse.core.errors import ForbiddenError, UnauthenticatedError
+from fieldhouse.core.file_limits import convert_full_storage_error
 
 # A closure's preview and the list of drafts have a checkbox in each row.
 MAX_FORM_FIELD_COUNT = 25_000
@@ -42,7 +43,8 @@ async def authenticate_admin(request: Request, session: UncommittedSession) -> A
     # Releases the connection before reading a body that may arrive slowly.
     await session.commit()
     # Later calls of request.form return this result.
-    await request.form(max_fields=MAX_FORM_FIELD_COUNT)
+    with convert_full_storage_error():
+        await request.form(max_fields=MAX_FORM_FIELD_COUNT)
     await verify_csrf_token(request)
     return context
 

@@ -1,6 +1,5 @@
 import asyncio
 import logging
-from http import HTTPStatus
 
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -42,8 +41,8 @@ class TransferTimeoutMiddleware:
                     message = await receive()
             except TimeoutError:
                 # FastAPI turns any other exception from reading a body into a 400.
-                detail = str(RequestTimeoutError().message)
-                raise HTTPException(HTTPStatus.REQUEST_TIMEOUT, detail) from None
+                error = RequestTimeoutError()
+                raise HTTPException(error.status_code, str(error.message), error.headers) from None
             is_body_complete = not message.get("more_body", False)
             return message
 

@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from fastapi.responses import FileResponse
+from fastapi.responses import FileResponse, Response
 from sqlalchemy import select
 from sqlalchemy.orm import selectinload
 
@@ -73,7 +73,7 @@ async def get_program(
 )
 async def download_program_photo(
     id: UUID, upload_id: UUID, session: DatabaseSession, settings: CurrentSettings
-) -> FileResponse:
+) -> Response:
     upload = await session.scalar(
         select(Upload).join(Offering).where(Offering.id == id, Upload.id == upload_id)
     )
