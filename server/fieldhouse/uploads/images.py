@@ -17,6 +17,7 @@ from fieldhouse.core.file_limits import (
     MAX_IMAGE_MEGAPIXELS,
     ImageTooLargeError,
     UnsupportedFileError,
+    is_storage_full,
 )
 from fieldhouse.core.i18n import _
 from fieldhouse.uploads.models import MediaType
@@ -55,7 +56,10 @@ def _decode_image(source: IO[bytes], media_type: MediaType) -> Image.Image:
         image.load()
     except Image.DecompressionBombError:
         raise ImageTooLargeError from None
-    except (OSError, SyntaxError, ValueError):
+    except (OSError, SyntaxError, ValueError) as error:
+        # Pillow asks for the descriptor of `source`, which writes a spooled file to disk.
+        if is_storage_full(error):
+            raise
         raise UnsupportedFileError(
             "damaged_image", _("That photo is damaged and can't be opened. Try another one.")
         ) from None
