@@ -2,6 +2,7 @@
 
 from datetime import date
 
+from fieldhouse.billing.masking import get_masked_description
 from fieldhouse.billing.models import Card, Invoice, Payment
 from fieldhouse.billing.notifications import (
     describe_card,
@@ -11,7 +12,7 @@ from fieldhouse.billing.notifications import (
     get_payer_audience,
 )
 from fieldhouse.core.formatting import format_currency, format_day
-from fieldhouse.core.i18n import _
+from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.notifications.notices import Audience, Notice, format_contact_line
 from fieldhouse.notifications.types import NotificationType
 
@@ -19,22 +20,35 @@ _AUTOPAY_TARGET = "autopay"
 
 
 def build_upcoming_charge_notice(invoice: Invoice, card: Card, charge_date: date) -> Notice:
+    def format_body(description: LazyText | str) -> LazyText:
+        return _(
+            "We'll charge {amount} for {description} to {card}.",
+            amount=format_currency(invoice.balance_cents, invoice.currency),
+            description=_append_invoice_number(description, invoice),
+            card=describe_card(card.brand, card.last4),
+        )
+
     return Notice(
         type=NotificationType.AUTOPAY_SCHEDULED,
         audience=_get_owner_audience(card),
         title=_("Automatic payment on {day}", day=format_day(charge_date)),
-        body=_(
-            "We'll charge {amount} for {description} to {card}.",
-            amount=format_currency(invoice.balance_cents, invoice.currency),
-            description=_describe_invoice(invoice),
-            card=describe_card(card.brand, card.last4),
-        ),
+        body=format_body(invoice.description),
+        masked_body=format_body(get_masked_description(invoice)),
         postscript=_("You can pay early, change the card or turn autopay off in the app."),
         target=_AUTOPAY_TARGET,
     )
 
 
 def build_decline_notice(invoice: Invoice, payment: Payment, retry_date: date | None) -> Notice:
+    def format_body(description: LazyText | str) -> LazyText:
+        return _(
+            "{amount} for {description} was not charged to {card}. {reason}",
+            amount=format_currency(invoice.balance_cents, invoice.currency),
+            description=_append_invoice_number(description, invoice),
+            card=describe_payment_method(payment),
+            reason=describe_failure(payment.failure_reason),
+        )
+
     if retry_date is None:
         title = _("Automatic payment failed: please pay now")
         postscript = _("We won't try again. Please pay in the app or at the front desk.")
@@ -48,35 +62,32 @@ def build_decline_notice(invoice: Invoice, payment: Payment, retry_date: date | 
         type=NotificationType.PAYMENT_FAILED,
         audience=get_payer_audience(payment),
         title=title,
-        body=_(
-            "{amount} for {description} was not charged to {card}. {reason}",
-            amount=format_currency(invoice.balance_cents, invoice.currency),
-            description=_describe_invoice(invoice),
-            card=describe_payment_method(payment),
-            reason=describe_failure(payment.failure_reason),
-        ),
+        body=format_body(invoice.description),
+        masked_body=format_body(get_masked_description(invoice)),
         postscript=postscript,
         target=get_invoice_target(invoice),
     )
 
 
 def build_reminder_notice(invoice: Invoice) -> Notice:
-    values = {
-        "amount": format_currency(invoice.balance_cents, invoice.currency),
-        "description": _describe_invoice(invoice),
-        "day": format_day(invoice.due_date),
-    }
-    if invoice.is_overdue:
-        title = _("Payment overdue")
-        body = _("{amount} for {description} was due on {day}.", **values)
-    else:
-        title = _("Payment due on {day}", **values)
-        body = _("{amount} is due for {description}.", **values)
+    day = format_day(invoice.due_date)
+    is_overdue = invoice.is_overdue
+
+    def format_body(description: LazyText | str) -> LazyText:
+        values = {
+            "amount": format_currency(invoice.balance_cents, invoice.currency),
+            "description": _append_invoice_number(description, invoice),
+        }
+        if is_overdue:
+            return _("{amount} for {description} was due on {day}.", day=day, **values)
+        return _("{amount} is due for {description}.", **values)
+
     return Notice(
         type=NotificationType.PAYMENT_REMINDER,
         audience=get_payer_audience(invoice),
-        title=title,
-        body=body,
+        title=_("Payment overdue") if is_overdue else _("Payment due on {day}", day=day),
+        body=format_body(invoice.description),
+        masked_body=format_body(get_masked_description(invoice)),
         postscript=format_contact_line(invoice.branch),
         target=get_invoice_target(invoice),
     )
@@ -96,9 +107,10 @@ def build_card_expiry_notice(card: Card) -> Notice:
     )
 
 
-def _describe_invoice(invoice: Invoice) -> str:
+def _append_invoice_number(description: LazyText | str, invoice: Invoice) -> LazyText:
     # Merging drops repeated sentences, so the number keeps equal invoices apart.
-    return f"{invoice.description} ({invoice.number})"
+    suffix = f" ({invoice.number})"
+    return LazyText(lambda: f"{description}{suffix}")
 
 
 def _get_owner_audience(card: Card) -> Audience:

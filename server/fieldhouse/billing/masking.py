@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.models import Invoice, RevenueCategory
 from fieldhouse.billing.queries import match_hidden_person_invoices
-from fieldhouse.core.i18n import _
+from fieldhouse.core.i18n import LazyText, _
 
 # The desk types the description of such a charge, so it can name any member's program.
 _IS_DESK_CHARGE = and_(Invoice.user_id.is_(None), Invoice.revenue_category == RevenueCategory.OTHER)
@@ -29,6 +29,12 @@ class InvoiceMask:
 
 
 EMPTY_MASK = InvoiceMask()
+
+
+def get_masked_description(invoice: Invoice) -> LazyText | str:
+    """Return the description for a masked notice. Dues name no program and keep theirs."""
+    is_dues = invoice.revenue_category is RevenueCategory.MEMBERSHIPS
+    return invoice.description if is_dues else MASKED_DESCRIPTION
 
 
 async def load_invoice_mask(session: AsyncSession, principal: Principal) -> InvoiceMask:

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.actor import Actor
 from fieldhouse.billing.gateway import CardBrand, FailureReason
-from fieldhouse.billing.masking import MASKED_DESCRIPTION
+from fieldhouse.billing.masking import MASKED_DESCRIPTION, get_masked_description
 from fieldhouse.billing.models import (
     Invoice,
     InvoiceStatus,
@@ -69,6 +69,7 @@ async def notify_invoice_issued(session: AsyncSession, *, invoice: Invoice) -> N
         type=NotificationType.INVOICE_ISSUED,
         audience=get_payer_audience(invoice),
         title=_("New charge: {description}", description=invoice.description),
+        masked_title=_("New charge: {description}", description=get_masked_description(invoice)),
         body=_(
             "{balance} is due by {day}.",
             balance=format_currency(invoice.balance_cents, invoice.currency),
@@ -89,6 +90,9 @@ async def notify_invoice_reduced(
         type=NotificationType.INVOICE_ADJUSTED,
         audience=get_payer_audience(invoice),
         title=_("Charge reduced: {description}", description=invoice.description),
+        masked_title=_(
+            "Charge reduced: {description}", description=get_masked_description(invoice)
+        ),
         body=_(
             "{balance} is now due (was {previous}).",
             balance=format_currency(invoice.balance_cents, invoice.currency),
