@@ -103,6 +103,7 @@ export function BookingSheet({ classSession, initialPersonIds, onClose }: Props)
     })
   }
 
+  const isSelectionEmpty = selectedPeople.length === 0 && !write.isLocked
   const hasNobodyEligible = eligibilityQuery.isSuccess && eligiblePeople.length === 0
   const emptySelectionReason = hasNobodyEligible ? t('booking.nobodyEligible') : t('choosePerson')
 
@@ -124,15 +125,17 @@ export function BookingSheet({ classSession, initialPersonIds, onClose }: Props)
           <Button
             label={getSubmitLabel()}
             loading={write.isLocked}
+            disabled={isSelectionEmpty}
             disabledReason={
               offlineReason ??
-              (selectedPeople.length === 0 && !write.isLocked ? emptySelectionReason : undefined)
+              (isSelectionEmpty && eligibilityQuery.currentData ? emptySelectionReason : undefined)
             }
             onPress={submitBooking}
           />
         </>
       }>
       <ArrearsNotice reasons={eligibilityQuery.currentData} />
+      <WaitlistWarnings items={selectedPeople} />
       <QueryView
         query={eligibilityQuery}
         skeleton={<ListSkeleton leading="avatar" rowCount={me.householdMembers.length} />}>
@@ -159,7 +162,6 @@ export function BookingSheet({ classSession, initialPersonIds, onClose }: Props)
           </FormLock>
         )}
       </QueryView>
-      <WaitlistWarnings items={selectedPeople} />
     </BottomSheet>
   )
 }
