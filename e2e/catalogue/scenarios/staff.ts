@@ -60,12 +60,12 @@ export const staffScenarios: Scenario[] = [
       const { branch, household, ava } = await createFamilyAtNoon(data)
       const user = await data.createStaffUser({ branch })
       await data.createHealthRecord({ person: ava, allergies: ['Peanuts'] })
-      await data.createContact({ person: ava })
       const persons = [ava]
       for (const name of ['Ben Castillo', 'Chloe Lin', 'Dev Patel', 'Eli Novak', 'Finn Doyle']) {
         const [firstName, lastName] = name.split(' ')
         persons.push(await data.createChild({ household, firstName, lastName }))
       }
+      for (const person of persons) await data.createContact({ person })
       const { id } = await data.createStaffedOccurrence({
         branch,
         assignees: [user],
