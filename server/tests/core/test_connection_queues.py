@@ -4,7 +4,7 @@ import asyncio
 
 import pytest
 
-from fieldhouse.core.connection_queues import ConnectionQueues
+from fieldhouse.core.connection_queues import MAX_READS_WAITING_IN_POOL, ConnectionQueues
 from fieldhouse.core.database import create_engine, create_session_factory
 from fieldhouse.core.errors import ServerBusyError
 
@@ -31,7 +31,7 @@ async def test_a_request_does_not_wait_behind_a_burst_of_the_other_kind(
     burst = [run_request("burst", is_write=is_burst_of_writes) for _ in range(10)]
     await asyncio.gather(*burst, run_request("other", is_write=not is_burst_of_writes))
 
-    assert served_names.index("other") <= 2
+    assert served_names.index("other") <= MAX_READS_WAITING_IN_POOL + 1
 
 
 async def test_a_read_that_gets_no_connection_in_time_is_refused(single_connection_factory):
