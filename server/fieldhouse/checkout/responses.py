@@ -43,7 +43,7 @@ from fieldhouse.registrations.allocation import build_full_violation
 from fieldhouse.registrations.invoicing import list_line_amounts
 from fieldhouse.registrations.models import FormSignature, Registration
 from fieldhouse.registrations.orders import OrderDetails, load_order_details
-from fieldhouse.registrations.pricing import quote_registrations
+from fieldhouse.registrations.pricing import HouseholdRates, quote_registrations
 from fieldhouse.registrations.requirements import Requirements, load_requirements
 from fieldhouse.registrations.responses import (
     build_registration_responses,
@@ -73,7 +73,8 @@ async def build_checkout_state(
     named = order.named_registration
     items = select_checkout_items(named, order.registrations)
     requirements = requirements or await load_requirements(session, items)
-    quote = await quote_registrations(session, items)
+    rates = HouseholdRates(principal.membership_type_id, order.get_aid_percent(items[0]))
+    quote = await quote_registrations(session, items, rates=rates)
     totals = {item.id: price.total_cents for item, price in zip(items, quote.items, strict=True)}
     response_list = await build_registration_responses(
         session, principal, order.rows, quoted_totals=totals

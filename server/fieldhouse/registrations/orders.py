@@ -2,21 +2,25 @@
 
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, and_, bindparam, or_, select
+from sqlalchemy import Date, Row, and_, bindparam, cast, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
 from fieldhouse.auth.principal import Principal
+from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import EditConflictError, NotFoundError
 from fieldhouse.households.queries import lock_persons
+from fieldhouse.pricing.aid import select_aid_percent
 from fieldhouse.registrations.lifecycle import attach_persons
 from fieldhouse.registrations.locking import lock_in_arrival_order, lock_offerings
 from fieldhouse.registrations.models import Order, Registration
+from fieldhouse.registrations.occupancy import CURRENT_TIME
 from fieldhouse.registrations.participation import SELECT_REGISTRATIONS
 from fieldhouse.registrations.queries import (
     SELECT_CURRENT_DETAILS,
@@ -37,7 +41,10 @@ _IS_NAMED_OR_IN_SAME_ORDER = or_(
         Registration.state.not_in(ENDED_STATES),
     ),
 )
-_SELECT_ORDER_DETAILS = SELECT_CURRENT_DETAILS.where(_IS_NAMED_OR_IN_SAME_ORDER)
+_BRANCH_DATE = cast(func.timezone(Branch.timezone, CURRENT_TIME), Date)
+_SELECT_ORDER_DETAILS = SELECT_CURRENT_DETAILS.add_columns(
+    select_aid_percent(Registration.household_id, _BRANCH_DATE).label("aid_percent")
+).where(_IS_NAMED_OR_IN_SAME_ORDER)
 
 _SELECT_HOUSEHOLD_REGISTRATIONS = SELECT_REGISTRATIONS.options(
     joinedload(Registration.offering).joinedload(Offering.branch)
@@ -64,12 +71,16 @@ class OrderDetails:
     """The managed registrations of an OrderScope, loaded for a response, by start time."""
 
     named_registration: Registration
-    # As list_registration_details returns them.
-    rows: list[Row[Registration, int | None]]
+    # As list_registration_details returns them, followed by the household's aid percentage.
+    rows: list[Row[*tuple[Any, ...]]]
 
     @property
     def registrations(self) -> list[Registration]:
         return [row.Registration for row in self.rows]
+
+    def get_aid_percent(self, registration: Registration) -> int:
+        """Return the household's aid on today's date at the branch of `registration`."""
+        return next(int(row.aid_percent) for row in self.rows if row.Registration is registration)
 
 
 async def get_order_scope(

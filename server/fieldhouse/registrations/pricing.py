@@ -22,7 +22,7 @@ from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.siblings import has_first_minor, list_household_purchases
 from fieldhouse.registrations.states import PURCHASED_STATES
 
-_SELECT_HOUSEHOLD_TERMS = select(
+_SELECT_HOUSEHOLD_RATES = select(
     Household.membership_type_id, select_aid_percent(Household.id, bindparam("today", type_=Date))
 ).where(Household.id == bindparam("household_id"))
 
@@ -40,6 +40,13 @@ class QuoteItem:
     selections: Sequence[Selection]
     # Ignored unless it covers the offering.
     promo_code: PromoCode | None = None
+
+
+@dataclass(frozen=True)
+class HouseholdRates:
+    membership_type_id: UUID
+    # On today's date at the branch of the first quoted offering.
+    aid_percent: int
 
 
 @dataclass(frozen=True)
@@ -61,11 +68,15 @@ async def quote_items(
 
 
 async def quote_registrations(
-    session: AsyncSession, registrations: Sequence[Registration]
+    session: AsyncSession,
+    registrations: Sequence[Registration],
+    *,
+    rates: HouseholdRates | None = None,
 ) -> Quote:
     """Price one household's `registrations`, whose persons are loaded, in the same order.
 
-    Today's terms apply until checkout, and after it those agreed there.
+    Today's terms apply until checkout, and after it those agreed there. Pass the household's
+    `rates` if the request has already loaded them.
     """
     if not registrations:
         return Quote([])
@@ -73,6 +84,7 @@ async def quote_registrations(
         session,
         registrations[0].household_id,
         [item.offering for item in registrations if item.state not in PURCHASED_STATES],
+        rates,
     )
     promo_code_ids = {item.promo_code_id for item in registrations if item.promo_code_id}
     promo_codes = {id: await session.get_one(PromoCode, id) for id in promo_code_ids}
@@ -118,19 +130,23 @@ def ensure_expected_total(total_cents: int, expected_total_cents: int, currency:
 
 
 async def _load_household_terms(
-    session: AsyncSession, household_id: UUID, offerings: Sequence[Offering]
+    session: AsyncSession,
+    household_id: UUID,
+    offerings: Sequence[Offering],
+    rates: HouseholdRates | None = None,
 ) -> _HouseholdTerms:
     if all(offering.is_free for offering in offerings):
         return _HouseholdTerms()
-    today = get_current_date(offerings[0].branch.timezone)
-    result = await session.execute(
-        _SELECT_HOUSEHOLD_TERMS, {"household_id": household_id, "today": today}
-    )
-    membership_type_id, aid_percent = result.one()
+    if rates is None:
+        today = get_current_date(offerings[0].branch.timezone)
+        result = await session.execute(
+            _SELECT_HOUSEHOLD_RATES, {"household_id": household_id, "today": today}
+        )
+        rates = HouseholdRates(*result.one())
     purchases = await list_household_purchases(
         session, household_id, [item.id for item in offerings if item.sibling_discount_percent]
     )
-    return _HouseholdTerms(membership_type_id, aid_percent, purchases)
+    return _HouseholdTerms(rates.membership_type_id, rates.aid_percent, purchases)
 
 
 def _price_item(item: QuoteItem, household: _HouseholdTerms) -> ItemPrice:

@@ -10,7 +10,7 @@ from tests.support.checkout import post_checkout, post_signature, put_health
 from tests.support.orders import build_item, post_order
 
 # Each count includes authentication and one read for the sibling discount.
-EXPECTED_STATEMENT_COUNTS = {"order": 19, "forms": 8, "health": 11, "checkout": 31}
+EXPECTED_STATEMENT_COUNTS = {"order": 18, "forms": 7, "health": 10, "checkout": 31}
 
 
 @pytest.fixture
