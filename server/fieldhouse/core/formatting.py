@@ -2,6 +2,7 @@
 
 from datetime import date, datetime
 from decimal import Decimal
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 from babel import dates, numbers
@@ -15,10 +16,13 @@ _DAY_PATTERNS = {Language.ENGLISH: "MMM d", Language.SPANISH: "d MMM"}
 _FULL_DATE_PATTERNS = {Language.ENGLISH: "MMM d, y", Language.SPANISH: "d MMM y"}
 _WEEKDAY_PATTERNS = {Language.ENGLISH: "EEE, MMM d", Language.SPANISH: "EEE d MMM"}
 
+# A cancellation formats the same few dates for each of hundreds of recipients.
+_format_cached_date = lru_cache(maxsize=1024)(dates.format_date)
+
 
 def _format_date(day: date, patterns: dict[Language, str]) -> LazyText:
     return LazyText(
-        lambda: dates.format_date(day, patterns[get_language()], _LOCALES[get_language()])
+        lambda: _format_cached_date(day, patterns[get_language()], _LOCALES[get_language()])
     )
 
 

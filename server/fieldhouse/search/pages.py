@@ -104,7 +104,9 @@ def _build_paged_statement(
     statement: Select[*tuple[Any, ...]], matches: Select[*tuple[Any, ...]]
 ) -> PagedStatement:
     """Limit `statement` to `matches`, whose columns are the sort key."""
-    keys = matches.subquery("matches").c
+    # Inlined, a constant rank hides the order of `entries` from the planner, which then computes
+    # the occupancy of every match and sorts again.
+    keys = matches.cte("matches").prefix_with("MATERIALIZED").c
     entries = select(*keys, func.count().over().label("total_count")).order_by(*keys).subquery()
     return PagedStatement(
         statement.join(entries, entries.c.id == Offering.id).add_columns(
