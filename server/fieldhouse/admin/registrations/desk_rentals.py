@@ -23,6 +23,7 @@ from fieldhouse.closures.queries import find_closure, list_closures, load_holida
 from fieldhouse.core.clock import convert_local_time
 from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
 from fieldhouse.core.i18n import _
+from fieldhouse.core.search import NATURAL_ORDER
 from fieldhouse.households.models import Person
 from fieldhouse.households.queries import list_persons
 from fieldhouse.registrations.models import Registration
@@ -71,7 +72,7 @@ class AddRental(ListAction[Registration, DeskRentalForm]):
             select(Space)
             .join_from(RentalTerms, Space)
             .where(Space.branch_id == terms.space.branch_id)
-            .order_by(Space.name)
+            .order_by(Space.name.collate(NATURAL_ORDER))
         )
         has_terms = exists().where(RentalTerms.space_id == Space.id, Space.branch_id == Branch.id)
         branches = await self.session.scalars(
@@ -146,7 +147,7 @@ class AddRental(ListAction[Registration, DeskRentalForm]):
                 match_id(Space.branch_id, parameters.get("branch", "")),
                 match_id(Space.id, requested_id),
             )
-            .order_by(Branch.name, Space.name)
+            .order_by(Branch.name, Space.name.collate(NATURAL_ORDER))
             .limit(1)
         )
         terms = (await self.session.scalars(statement)).unique().one_or_none()
