@@ -39,6 +39,8 @@ _variants = (
     .where(
         Offering.kind == OfferingKind.CLASS,
         Offering.starts_at > CURRENT_TIME,
+        # Follows from the line above; stating it saves reading the past occurrences.
+        Occurrence.starts_at > CURRENT_TIME,
         Offering.cancelled_at.is_(None),
         IS_PUBLISHED,
     )
