@@ -47,6 +47,8 @@ async def _send_branch_message(session: AsyncSession, center: SampleCenter) -> N
             is_pending=True,
         )
     )
+    # The flush sets `sent_at`, which must not be later than the time that the batch reads.
+    await session.flush()
     await send_broadcast_batch(session, center.settings)
     await session.flush()
 

@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from dev.accounts import load_account
 from dev.sample_data.loaders import load_sample_data
+from fieldhouse.announcements.models import Announcement
 from fieldhouse.auth.models import User
 
 # One case for each weekday, in the branches' time zone.
@@ -31,3 +32,10 @@ async def test_sample_household_has_an_upcoming_booking_of_each_kind(
 
     kinds = {item["kind"] for item in response.json()["items"]}
     assert kinds == {"class", "program", "event", "rental"}
+
+
+async def test_sample_data_leaves_no_message_for_the_worker(session, settings):
+    await load_sample_data(session, settings)
+
+    pending = await session.scalars(select(Announcement.subject).filter_by(is_pending=True))
+    assert pending.all() == []
