@@ -10,8 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.core.errors import ServerBusyError
 
-# More than the one write, so that a burst of writes does not make reads wait for each other.
-MAX_READS_WAITING_IN_POOL = 3
+# Against one write: about the ratio of reads to writes that the app sends.
+MAX_READS_WAITING_IN_POOL = 2
 
 
 class ConnectionQueues:
