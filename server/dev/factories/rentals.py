@@ -6,12 +6,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.factories.records import insert_record
 from fieldhouse.auth.models import User
-from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
 from fieldhouse.billing.models import Card
 from fieldhouse.catalog.space_models import Space
 from fieldhouse.closures.models import Closure
 from fieldhouse.registrations.models import Registration
 from fieldhouse.rentals.models import Extra, OpeningHours, PaymentOption, RentalTerms
+from fieldhouse.rentals.queries import get_terms
+from fieldhouse.rentals.quotes import calculate_quote
 from fieldhouse.rentals.requesting import RentalRequest, request_rental
 
 ALL_WEEKDAYS = (1, 2, 3, 4, 5, 6, 7)
@@ -66,18 +67,26 @@ async def create_rental_request(
     payment_option: PaymentOption = PaymentOption.DEPOSIT,
 ) -> Registration:
     """Request a rental as `user`, through the product's rules."""
+    starts_at = starts_at.astimezone(UTC)
+    extra_ids = [extra.id for extra in extras]
+    quote = calculate_quote(
+        await get_terms(session, space.id),
+        starts_at=starts_at,
+        hour_count=hour_count,
+        extra_ids=extra_ids,
+    )
     request = RentalRequest(
         user_id=user.id,
         person_id=user.person_id,
         space_id=space.id,
-        starts_at=starts_at.astimezone(UTC),
+        starts_at=starts_at,
         hour_count=hour_count,
         purpose=purpose,
         headcount=headcount,
-        extra_ids=[extra.id for extra in extras],
+        extra_ids=extra_ids,
         payment_option=payment_option,
-        expected_total_cents=MAX_AMOUNT_CENTS,
-        expected_due_on_approval_cents=MAX_AMOUNT_CENTS,
+        expected_total_cents=quote.total_cents,
+        expected_due_on_approval_cents=quote.due_on_approval_cents[payment_option],
         card_id=card.id if card else None,
     )
     rental = await request_rental(session, request, has_gateway=card is not None)

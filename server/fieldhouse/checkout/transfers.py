@@ -140,7 +140,7 @@ async def start_transfer(session: AsyncSession, request: TransferRequest) -> Tra
     )
     [target] = (await allocate_order(session, OrderRequest([registration_request]))).registrations
     [price] = await quote_transfers(session, source, request.person_id, [offering])
-    if price.difference_cents > request.expected_difference_cents:
+    if price.difference_cents != request.expected_difference_cents:
         raise ConflictError("price_changed", _("The price has changed. Please review it again."))
     [participant] = price.item.participants
     select_extras(target, request.person_id, [extra.id for extra in participant.terms.extras])

@@ -118,8 +118,8 @@ def select_extras(registration: Registration, person_id: UUID, extra_ids: Collec
 
 
 def ensure_expected_total(total_cents: int, expected_total_cents: int, currency: str) -> None:
-    """Raise ConflictError if the total is higher than the one that the member saw."""
-    if total_cents > expected_total_cents:
+    """Raise ConflictError if the total differs from the one that the member saw."""
+    if total_cents != expected_total_cents:
         raise ConflictError(
             "price_changed",
             _(

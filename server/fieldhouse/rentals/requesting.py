@@ -116,7 +116,7 @@ def _validate_request(request: RentalRequest, terms: RentalTerms, quote: Quote) 
     currency = terms.space.branch.currency
     ensure_expected_total(quote.total_cents, request.expected_total_cents, currency)
     due_cents = quote.due_on_approval_cents[request.payment_option]
-    if due_cents > request.expected_due_on_approval_cents:
+    if due_cents != request.expected_due_on_approval_cents:
         raise ConflictError(
             "price_changed",
             _(

@@ -122,12 +122,13 @@ async def test_raised_price_is_refused_without_a_charge(client, gateway, program
     assert list_charged_amounts(gateway) == []
 
 
-async def test_lowered_price_is_charged(client, gateway, program, hold, card):
+async def test_lowered_price_is_refused_without_a_charge(client, gateway, program, hold, card):
     program.price_cents = 3000
 
-    await post_checkout(client, hold, card, total_cents=8000)
+    response = await post_checkout(client, hold, card, total_cents=8000)
 
-    assert list_charged_amounts(gateway) == [6000]
+    assert get_error(response) == (409, "price_changed")
+    assert list_charged_amounts(gateway) == []
 
 
 async def test_expired_hold_is_refused_before_the_sweep_runs(client, clock, hold, card):

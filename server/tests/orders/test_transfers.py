@@ -169,6 +169,7 @@ async def test_second_transfer_waits_for_a_pending_charge(
     [
         ("capacity", 0, "full"),
         ("price_cents", 24000, "price_changed"),
+        ("price_cents", 19000, "price_changed"),
         ("min_age", 16, "age_ineligible"),
     ],
 )
@@ -200,7 +201,9 @@ async def test_new_time_may_overlap_the_old_one(
     session, client, branch, group, weeks, purchase, ava
 ):
     start_time = weeks[0].starts_at + timedelta(minutes=30)
-    lesson = await create_program(session, branch, group_id=group.id, start_times=[start_time])
+    lesson = await create_program(
+        session, branch, group_id=group.id, start_times=[start_time], price_cents=21500
+    )
 
     result = (await post_transfer(client, purchase, ava, lesson)).json()
 
@@ -220,8 +223,10 @@ async def test_signatures_carry_over(session, client, gateway, weeks, card, ava)
 async def test_used_up_promo_code_carries_over(session, client, branch, weeks, card, ava):
     await create_promo_code(session, branch, amount_cents=1500, use_limit=1)
     order = await prepare_order(client, build_item(weeks[0], ava))
-    await client.put(f"/orders/{order['orderId']}/promo-code", json={"promoCode": "SUMMER15"})
-    await pay_order(client, order, card)
+    response = await client.put(
+        f"/orders/{order['orderId']}/promo-code", json={"promoCode": "SUMMER15"}
+    )
+    await pay_order(client, response.json(), card)
 
     await post_transfer(client, get_reference(order), ava, weeks[1])
 

@@ -13,6 +13,19 @@ def divided_court(court, terms):
     return court
 
 
+async def post_section_rental(client, court, card, section_count):
+    """Request `section_count` sections of `divided_court`, or the whole court for None."""
+    total_cents = 3000 * section_count if section_count else 7000
+    return await post_rental(
+        client,
+        court,
+        card,
+        sectionCount=section_count,
+        expectedTotalCents=total_cents,
+        expectedDueOnApprovalCents=total_cents // 4,
+    )
+
+
 async def test_instant_rental_is_approved_and_charged(client, gateway, court, terms, card):
     terms.is_approved_instantly = True
 
@@ -31,7 +44,7 @@ async def test_duplicate_instant_rental_is_charged_once(client, gateway, court, 
 
 
 async def test_sections_are_priced_singly(client, divided_court, card):
-    response = await post_rental(client, divided_court, card, sectionCount=2)
+    response = await post_section_rental(client, divided_court, card, 2)
 
     assert response.json()["totalCents"] == 6000
 
@@ -40,15 +53,15 @@ async def test_sections_are_priced_singly(client, divided_court, card):
 async def test_second_rental_can_take_only_the_free_sections(
     client, divided_court, card, section_count, expected_status
 ):
-    await post_rental(client, divided_court, card, sectionCount=2)
+    await post_section_rental(client, divided_court, card, 2)
 
-    response = await post_rental(client, divided_court, card, sectionCount=section_count)
+    response = await post_section_rental(client, divided_court, card, section_count)
 
     assert response.status_code == expected_status
 
 
 async def test_partly_used_slot_is_free_for_one_section(client, divided_court, card):
-    await post_rental(client, divided_court, card, sectionCount=2)
+    await post_section_rental(client, divided_court, card, 2)
 
     response = await client.get(
         f"/spaces/{divided_court.id}/availability?dateFrom={RENTAL_DATE}&sectionCount=1"

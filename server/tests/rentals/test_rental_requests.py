@@ -65,14 +65,16 @@ async def test_request_keeps_its_price_after_a_price_change(client, terms, regis
     assert (await get_registration(client, registration))["totalCents"] == 7000
 
 
-async def test_total_above_the_one_shown_is_refused(client, terms, court, card):
-    terms.hourly_cents = 4000
+@pytest.mark.parametrize("hourly_cents", [3000, 4000])
+async def test_total_other_than_the_one_shown_is_refused(client, terms, court, card, hourly_cents):
+    terms.hourly_cents = hourly_cents
 
     assert get_error(await post_rental(client, court, card)) == (409, "price_changed")
 
 
-async def test_deposit_above_the_one_shown_is_refused(client, terms, court, card):
-    terms.deposit_percent = 50
+@pytest.mark.parametrize("percent", [10, 50])
+async def test_deposit_other_than_the_one_shown_is_refused(client, terms, court, card, percent):
+    terms.deposit_percent = percent
 
     assert get_error(await post_rental(client, court, card)) == (409, "price_changed")
 
@@ -150,7 +152,9 @@ async def test_no_card_is_required_without_a_gateway(client_without_gateway, cou
 async def test_no_card_is_required_for_a_free_space(client, terms, court):
     terms.hourly_cents = 0
 
-    assert (await post_rental(client, court, expectedTotalCents=0)).status_code == 201
+    response = await post_rental(client, court, expectedTotalCents=0, expectedDueOnApprovalCents=0)
+
+    assert response.status_code == 201
 
 
 async def test_another_household_cannot_read_the_request(registration, other_client):
