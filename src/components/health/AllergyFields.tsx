@@ -25,7 +25,7 @@ export function AllergyFields({ name }: HealthFieldsProps) {
           control={control}
           name={`${name}.allergies.${index}.text`}
           label={t('allergies.label', { number: index + 1 })}
-          placeholder={t('allergies.placeholder')}
+          hint={t('allergies.hint')}
           maxLength={LIMITS.maxLength}
         />
       )}

@@ -14,7 +14,7 @@ export function ConditionsField({ name }: HealthFieldsProps) {
       control={control}
       name={`${name}.conditions`}
       label={t('conditions.label')}
-      placeholder={t('conditions.placeholder')}
+      hint={t('conditions.hint')}
       maxLength={requestLimits.HealthRecordUpdate.conditions.maxLength}
     />
   )

@@ -23,7 +23,7 @@ export function RentalFields({ control, space }: Props) {
           control={control}
           name="purpose"
           label={t('form.purpose')}
-          placeholder={t('form.purposePlaceholder')}
+          hint={t('form.purposeHint')}
           required={t('form.purposeRequired')}
           maxLength={requestLimits.RentalCreate.purpose.maxLength}
           returnKeyType="done"

@@ -71,6 +71,13 @@ test('a request carries the form, the saved card and the amounts shown', async (
   })
 })
 
+// A placeholder is clipped at large text sizes.
+test('the example purposes are text that wraps', async () => {
+  await renderRequest()
+
+  expect(await screen.findByText(/Birthday party/)).toBeOnTheScreen()
+})
+
 test('choosing an extra shows the total that the server quotes for it', async () => {
   await renderRequest()
   const checkbox = await screen.findByText('Scoreboard')

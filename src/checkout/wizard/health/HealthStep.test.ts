@@ -28,6 +28,16 @@ test("shows the details from the participant's profile", async () => {
   expect(screen.getByText('Peanuts')).toBeOnTheScreen()
 })
 
+// A placeholder is clipped at large text sizes.
+test.each([/how they react/, /Asthma, diabetes/])(
+  'the guidance %s is text that wraps',
+  async (hint) => {
+    await editAllergy('')
+
+    expect(screen.getByText(hint)).toBeOnTheScreen()
+  },
+)
+
 test('saves an edited record and only confirms the others', async () => {
   const requests = mockCheckoutWrite('PUT /registrations/:id/health')
   await editAllergy('Bee stings')
