@@ -1,5 +1,7 @@
+from uuid import uuid4
+
 import pytest
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from dev.factories.billing import create_card, create_card_payment
 from dev.factories.branches import create_center
@@ -91,6 +93,18 @@ async def test_receipt_is_mailed_to_the_caller_as_a_pdf(session, client, head, p
     )
     assert mail.recipient == head.email
     assert "Total paid $145.00" in read_pdf_text(mail.attachment_pdf)
+
+
+async def test_repeated_idempotency_key_queues_one_mail(session, client, payment):
+    url, headers = f"/payments/{payment.id}/receipt/mail", {"Idempotency-Key": str(uuid4())}
+    await client.post(url, headers=headers)
+
+    response = await client.post(url, headers=headers)
+
+    mail_count = await session.scalar(
+        select(func.count()).where(OutboxMessage.attachment_pdf.is_not(None))
+    )
+    assert (response.status_code, mail_count) == (202, 1)
 
 
 async def test_payment_mail_names_year_payer_child_and_address(session, branch, head, zoe, payment):

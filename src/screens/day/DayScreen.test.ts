@@ -5,6 +5,7 @@ import { createNotification } from '../../testing/factories/notifications'
 import { createMe, createPerson } from '../../testing/factories/users'
 import { FakeWebSocket } from '../../testing/FakeWebSocket'
 import { pressButton } from '../../testing/interactions'
+import { CHECKING_TITLE, mockLostResponse, NOT_APPLIED_MESSAGE } from '../../testing/lostResponses'
 import { mockErrorResponse, mockResponse } from '../../testing/mockApi'
 import { mockCurrentTime } from '../../testing/mockCurrentTime'
 import { renderApp, restartApp } from '../../testing/renderApp'
@@ -99,6 +100,36 @@ test('a rejected report keeps the chosen dates', async () => {
 
   await screen.findByText('One of these dates is over.')
   expect(screen.getByRole('checkbox', { name: /Tomorrow/ })).toBeChecked()
+})
+
+describe('an absence report whose response is lost', () => {
+  async function loseAbsenceResponse() {
+    const server = mockLostResponse('PATCH /registrations/:id/participants/:personId/absences')
+    await openDay()
+    await pressButton(/Report an absence/)
+    fireEvent.press(await screen.findByText('Tomorrow'))
+    await pressButton('Tell staff')
+    await screen.findByText(CHECKING_TITLE)
+    return server
+  }
+
+  test('is confirmed by the look-up without a second request', async () => {
+    const server = await loseAbsenceResponse()
+
+    server.reportApplied('updateAbsences', null)
+
+    await screen.findByText('The roster is updated.')
+    expect(server.requests).toHaveLength(1)
+  })
+
+  test('keeps the chosen dates if it was not applied', async () => {
+    const server = await loseAbsenceResponse()
+
+    server.reportNotApplied()
+
+    await screen.findByText(NOT_APPLIED_MESSAGE)
+    expect(screen.getByRole('checkbox', { name: /Tomorrow/ })).toBeChecked()
+  })
 })
 
 describe('the stored day', () => {
