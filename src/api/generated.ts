@@ -2385,6 +2385,8 @@ export type LiveMessage = {
     | 'ready'
     | 'notification_created'
     | 'notifications_read'
+    | 'order_changed'
+    | 'dues_settled'
     | 'roster_changed'
     | 'safety_sheets_changed'
   sessionId: string | null

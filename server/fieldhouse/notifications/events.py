@@ -1,7 +1,7 @@
 """Delivery of events to every API process through PostgreSQL's LISTEN/NOTIFY.
 
-Triggers on the notifications and users tables publish the events with `publish_user_event`. An
-event is thus sent on commit by whichever process made the change, and costs no extra statement.
+Triggers publish the events with `publish_user_event` and `publish_household_event`. An event is
+thus sent on commit by whichever process made the change, and costs no extra statement.
 """
 
 import asyncio
@@ -36,6 +36,8 @@ class EventType(StrEnum):
     NOTIFICATION_CREATED = "notification_created"
     NOTIFICATIONS_READ = "notifications_read"
     ACCESS_REVOKED = "access_revoked"
+    ORDER_CHANGED = "order_changed"
+    DUES_SETTLED = "dues_settled"
     # Published by attendance.live_updates, not by a trigger.
     ROSTER_CHANGED = "roster_changed"
     SAFETY_SHEETS_CHANGED = "safety_sheets_changed"

@@ -46,6 +46,8 @@ class LiveMessage(ResponseModel):
         "ready",
         "notification_created",
         "notifications_read",
+        "order_changed",
+        "dues_settled",
         "roster_changed",
         "safety_sheets_changed",
     ]

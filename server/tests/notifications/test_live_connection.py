@@ -12,12 +12,16 @@ from sqlalchemy import event, text
 from websockets.asyncio.client import connect
 
 from dev.factories.attendance import create_staffed_occurrence
+from dev.factories.billing import create_open_invoice
 from dev.factories.catalog import create_program
 from dev.factories.checkout import create_hold
 from dev.factories.notifications import create_notification
+from dev.factories.pricing import build_extra, create_promo_code
 from dev.factories.users import create_household_head
 from fieldhouse.auth.access_tokens import ACCESS_TOKEN_LIFETIME, create_access_token
 from fieldhouse.auth.revocation import revoke_credentials
+from fieldhouse.billing.card_payments import charge_invoices
+from fieldhouse.billing.models import RevenueCategory
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.main import create_app
 from fieldhouse.notifications.events import APPLICATION_NAME
@@ -333,3 +337,42 @@ async def test_health_edit_in_the_wizard_announces_the_changed_sheets(
     await put_health(client, hold, ava, allergies=["Peanuts"])
 
     assert (await receive_message(websocket))["type"] == "safety_sheets_changed"
+
+
+async def test_new_extra_announces_the_changed_order(
+    session, branch, connect_user, spouse, client, head, ava
+):
+    extra = build_extra()
+    program = await create_program(session, branch, extras=[extra])
+    hold = await create_hold(session, program, head, [ava])
+    websocket = await connect_user(spouse)
+    selection = {"registrationId": str(hold.id), "personId": str(ava.id), "extraIds": [extra["id"]]}
+
+    await client.put(f"/orders/{hold.order_id}/extras", json={"selections": [selection]})
+
+    assert (await receive_message(websocket))["type"] == "order_changed"
+
+
+async def test_new_promo_code_announces_the_changed_order(
+    session, branch, connect_user, spouse, client, head, ava
+):
+    promo_code = await create_promo_code(session, branch)
+    hold = await create_hold(session, await create_program(session, branch), head, [ava])
+    websocket = await connect_user(spouse)
+
+    await client.put(f"/orders/{hold.order_id}/promo-code", json={"promoCode": promo_code.code})
+
+    assert (await receive_message(websocket))["type"] == "order_changed"
+
+
+async def test_dues_payment_is_announced_to_the_spouse(
+    session, gateway, connect_user, spouse, head, card
+):
+    dues = await create_open_invoice(session, head, revenue_category=RevenueCategory.MEMBERSHIPS)
+    websocket = await connect_user(spouse)
+
+    await charge_invoices(
+        session, gateway, invoices=[dues], card=card, amount_cents=dues.balance_cents
+    )
+
+    assert (await receive_message(websocket))["type"] == "dues_settled"

@@ -2,6 +2,7 @@ import { useEffect } from 'react'
 
 import { useApiClient } from '../../api/ApiClientContext'
 import { addTagTypes, api, type LiveMessage } from '../../api/generated'
+import { checkoutApi } from '../../checkout/checkoutApi'
 import { usePlatformServices } from '../../platform/PlatformServicesContext'
 import { refreshStoredRoster } from '../../redux/attendance/actions'
 import { refreshSafetySheets } from '../../redux/attendance/safetySheets'
@@ -70,6 +71,8 @@ function handleMessage(message: LiveMessage): AppThunk {
       return
     }
     if (message.type === 'notifications_read') dispatch(api.util.invalidateTags(['notifications']))
+    if (message.type === 'order_changed') dispatch(checkoutApi.util.invalidateTags(['checkout']))
+    if (message.type === 'dues_settled') dispatch(api.util.invalidateTags(['billing', 'catalog']))
 
     const { notification, refetchWindowSeconds, shouldAlert } = message
     if (!notification) return

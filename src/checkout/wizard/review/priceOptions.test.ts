@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { createCheckout, createCheckoutItem } from '../../../testing/factories/checkout'
+import { FakeWebSocket } from '../../../testing/FakeWebSocket'
 import { CHECKING_TITLE, mockLostResponse } from '../../../testing/lostResponses'
 import { mockErrorResponse } from '../../../testing/mockApi'
 import {
@@ -34,6 +35,15 @@ async function typePromoCode(code: string) {
   await pressControl('Add a promo code')
   fireEvent.changeText(await screen.findByLabelText('Code'), code)
 }
+
+test('the total follows a change on another phone', async () => {
+  await renderCheckout(createCheckoutWithExtras([]), 'Review')
+  mockCheckout({ ...createCheckoutWithExtras(['lunch']), totalCents: 7000 })
+
+  act(() => FakeWebSocket.getLatest().emitMessage({ type: 'order_changed' }))
+
+  expect(await screen.findByLabelText('Total $70.00')).toBeOnTheScreen()
+})
 
 test('extras whose response is lost are looked up', async () => {
   const { reportApplied } = mockLostResponse('PUT /orders/:id/extras')
