@@ -77,6 +77,12 @@ const browserOnlyProps = {
   message: 'A phone ignores this prop here. Use an accessibility* prop, or put it on a View.',
 }
 
+const unlabelledSwitches = {
+  selector:
+    "JSXOpeningElement[name.name='Switch']:not(:has(> JSXAttribute[name.name='accessibilityLabel']))",
+  message: 'A Switch needs accessibilityLabel. Use SwitchRow, which sets it.',
+}
+
 const tabRoles = {
   selector: 'JSXAttribute[name.name=/^(role|accessibilityRole)$/] Literal[value=/^tab(list)?$/]',
   message: 'iOS has no trait for this role. Use TAB_ROLE or TAB_LIST_PROPS.',
@@ -125,7 +131,7 @@ export default defineConfig(
     ignores: ['**/*.test.{ts,tsx}', 'src/testing/**'],
     rules: {
       ...hermesRules,
-      'no-restricted-syntax': ['error', browserOnlyProps, tabRoles],
+      'no-restricted-syntax': ['error', browserOnlyProps, unlabelledSwitches, tabRoles],
       'no-restricted-imports': ['error', { patterns: restrictedReleaseImports }],
     },
   },
