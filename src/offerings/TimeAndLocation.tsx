@@ -7,13 +7,13 @@ import type { Offering } from './Offering'
 import { formatMeetingPattern } from './scheduleText'
 
 type Props = Pick<Offering, 'startsAt' | 'endsAt' | 'meetingCount' | 'room' | 'branch'> & {
-  meetingPatterns?: MeetingPattern[]
+  meetingPatterns: MeetingPattern[]
 }
 
 export function TimeAndLocation(props: Props) {
   const { t } = useTranslation('registrations')
   const { openMap } = useExternalApps()
-  const { startsAt, endsAt, meetingCount, meetingPatterns = [], room, branch } = props
+  const { startsAt, endsAt, meetingCount, meetingPatterns, room, branch } = props
 
   return (
     <>

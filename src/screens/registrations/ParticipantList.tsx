@@ -61,7 +61,7 @@ export function ParticipantList({ registration }: Props) {
 
   return (
     <>
-      <SectionHeader title={t(kind === 'rental' ? 'detail.renter' : 'detail.participants')} />
+      <SectionHeader title={t(`detail.${getHeadingKey(registration)}`)} />
       {participants.map((participant) => (
         <ListRow
           key={participant.id}
@@ -89,6 +89,13 @@ export function ParticipantList({ registration }: Props) {
       )}
     </>
   )
+}
+
+function getHeadingKey({ kind, status, waitlistOutcome }: RegistrationResponse) {
+  if (kind === 'rental') return 'renter'
+  if (status === 'confirmed') return 'confirmedParticipants'
+  if (status === 'waitlisted' && !waitlistOutcome) return 'waitlistedParticipants'
+  return 'participants'
 }
 
 const styles = StyleSheet.create({

@@ -62,6 +62,31 @@ describe('content', () => {
     expect(screen.getByText(expectedText, { exact: false })).toBeOnTheScreen()
   })
 
+  test.each<[string, Overrides]>([
+    ["Who's going", { status: 'confirmed' }],
+    ['On the waitlist', { status: 'waitlisted' }],
+    ['Participants', { status: 'waitlisted', waitlistOutcome: 'closed' }],
+    ['Participants', { status: 'draft' }],
+    ['Participants', { status: 'cancelled' }],
+  ])('lists the people under "%s" for %j', async (expectedHeading, overrides) => {
+    await renderDetail(overrides)
+
+    expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen()
+  })
+
+  test("a program's summary shows its weekday and time", async () => {
+    const meetings = [10, 17].map((day) => ({
+      ...createRegistration().meetings[0],
+      id: `session-${day}`,
+      startsAt: `2099-01-${day}T15:00:00Z`,
+      endsAt: `2099-01-${day}T16:00:00Z`,
+    }))
+
+    await renderDetail({ kind: 'program', meetings })
+
+    expect(screen.getByText('Saturdays · 9:00 – 10:00 AM 2 sessions')).toBeOnTheScreen()
+  })
+
   test("View all lists the rest of a program's meetings", async () => {
     const meetings = [10, 11, 12, 13].map((day) => ({
       ...createRegistration().meetings[0],

@@ -17,6 +17,7 @@ import { MeetingList } from '../../offerings/MeetingList'
 import { TimeAndLocation } from '../../offerings/TimeAndLocation'
 import { CancellationSection } from './CancellationSection'
 import { DayLinks } from './DayLinks'
+import { getMeetingPatterns } from './getMeetingPatterns'
 import { InvoiceSection } from './InvoiceSection'
 import { ParticipantList } from './ParticipantList'
 import { RegistrationFooter } from './RegistrationFooter'
@@ -81,10 +82,16 @@ export function RegistrationDetailScreen({ route }: ScreenProps<'RegistrationDet
 
 function RegistrationSchedule({ registration }: { registration: RegistrationResponse }) {
   const { t } = useTranslation('registrations')
-  const { room, instructor } = registration.meetings[0]
+  const { meetings, branch } = registration
+  const { room, instructor } = meetings[0]
   return (
     <>
-      <TimeAndLocation {...registration} meetingCount={registration.meetings.length} room={room} />
+      <TimeAndLocation
+        {...registration}
+        meetingCount={meetings.length}
+        meetingPatterns={getMeetingPatterns(meetings, branch.timezone)}
+        room={room}
+      />
       {instructor ? (
         <ListRow icon="whistle-outline" title={instructor} subtitle={t('detail.instructor')} />
       ) : null}
