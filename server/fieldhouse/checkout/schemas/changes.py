@@ -15,7 +15,7 @@ from fieldhouse.search.schemas.offerings import MeetingPattern
 class TransferCreate(PersonReference):
     # The id of the program to move to.
     ref_id: UUID
-    # The option's `differenceCents`. A higher difference is refused with `price_changed`.
+    # The option's `differenceCents`. Any other difference is refused with `price_changed`.
     expected_difference_cents: Annotated[int, Field(ge=-MAX_AMOUNT_CENTS, le=MAX_AMOUNT_CENTS)]
     card_id: UUID | None = None
 

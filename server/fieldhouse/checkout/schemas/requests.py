@@ -159,7 +159,7 @@ class InstallmentInput(RequestModel):
 
 
 class CheckoutRequest(RequestModel):
-    # The total that the member saw. A higher total is refused with `price_changed`.
+    # The total that the member saw. Any other total is refused with `price_changed`.
     expected_total_cents: Annotated[int, Field(ge=0, le=MAX_AMOUNT_CENTS)]
     card_id: UUID | None = None
     # To pay the deposit only: the installments of the state's `deposit`, which the member has
