@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import { useListEligibilityQuery, type ClassSession } from '../../api/generated'
 import { useMe } from '../../api/MeContext'
@@ -18,6 +19,7 @@ import {
   useSnackbar,
 } from '../../components'
 import { formatList, formatWeekdayName } from '../../formatting'
+import { spacing } from '../../theme'
 import { createMemberOption } from '../memberOptions'
 import { WaitlistWarnings } from '../WaitlistWarnings'
 import { combineWrites } from '../../writes/combineWrites'
@@ -135,7 +137,7 @@ export function BookingSheet({ classSession, initialPersonIds, onClose }: Props)
         </>
       }>
       <ArrearsNotice reasons={eligibilityQuery.currentData} />
-      <WaitlistWarnings items={selectedPeople} />
+      <WaitlistWarnings items={selectedPeople} style={styles.warning} />
       <QueryView
         query={eligibilityQuery}
         skeleton={<ListSkeleton leading="avatar" rowCount={me.householdMembers.length} />}>
@@ -165,3 +167,7 @@ export function BookingSheet({ classSession, initialPersonIds, onClose }: Props)
     </BottomSheet>
   )
 }
+
+const styles = StyleSheet.create({
+  warning: { marginTop: spacing.md },
+})
