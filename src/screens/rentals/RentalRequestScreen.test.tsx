@@ -75,7 +75,7 @@ test('a request carries the form, the saved card and the amounts shown', async (
 test('the example purposes are text that wraps', async () => {
   await renderRequest()
 
-  expect(await screen.findByText(/Birthday party/)).toBeOnTheScreen()
+  expect(await screen.findByText(/a birthday party/)).toBeOnTheScreen()
 })
 
 test('choosing an extra shows the total that the server quotes for it', async () => {
