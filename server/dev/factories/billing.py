@@ -9,7 +9,7 @@ from dev.fake_payment_gateway import CardNumber, tokenize_number
 from fieldhouse.auth.models import User
 from fieldhouse.autopay.consents import create_invoice_consent
 from fieldhouse.autopay.models import AutopayConsent, ConsentScope
-from fieldhouse.billing.card_payments import create_payment_intent, record_charge_result
+from fieldhouse.billing.card_payments import add_payment_intent, record_charge_result
 from fieldhouse.billing.gateway import PaymentGateway
 from fieldhouse.billing.gateway_calls import request_charge
 from fieldhouse.billing.invoices import LineItem, create_invoice
@@ -71,9 +71,10 @@ async def create_card_payment(
     amount_cents: int | None = None,
 ) -> Payment:
     """Charge `card` for `invoice`, by default for its whole balance."""
-    payment = await create_payment_intent(
+    payment = add_payment_intent(
         session, invoices=[invoice], card=card, amount_cents=amount_cents or invoice.balance_cents
     )
+    await session.flush()
     if result := await request_charge(gateway, payment=payment, card=card):
         await record_charge_result(session, payment=payment, result=result)
     await session.flush()

@@ -75,27 +75,6 @@ def add_payment_intent(
     return payment
 
 
-async def create_payment_intent(
-    session: AsyncSession,
-    *,
-    invoices: Sequence[Invoice],
-    card: Card,
-    amount_cents: int,
-    limits: Mapping[UUID, int] | None = None,
-    origin: ChargeOrigin = ChargeOrigin.MEMBER,
-) -> Payment:
-    payment = add_payment_intent(
-        session,
-        invoices=invoices,
-        card=card,
-        amount_cents=amount_cents,
-        limits=limits,
-        origin=origin,
-    )
-    await session.flush()
-    return payment
-
-
 async def record_charge_result(
     session: AsyncSession,
     *,

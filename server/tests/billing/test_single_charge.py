@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 
 from dev.factories.billing import create_card, create_open_invoice
 from dev.fake_payment_gateway import CardNumber, Outage
-from fieldhouse.billing.card_payments import create_payment_intent, record_charge_result
+from fieldhouse.billing.card_payments import add_payment_intent, record_charge_result
 from fieldhouse.billing.gateway_calls import (
     CHARGE_START_WINDOW,
     MISSING_CHARGE_GRACE_PERIOD,
@@ -24,7 +24,8 @@ from tests.support.gateway import list_charged_amounts
 @pytest.fixture
 async def intent(session, invoice, card):
     """A committed payment intent, as left by a crash before the gateway call."""
-    payment = await create_payment_intent(session, invoices=[invoice], card=card, amount_cents=4500)
+    payment = add_payment_intent(session, invoices=[invoice], card=card, amount_cents=4500)
+    await session.flush()
     await session.commit()
     return payment
 

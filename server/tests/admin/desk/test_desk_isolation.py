@@ -11,7 +11,7 @@ from dev.factories.registrations import create_registration
 from dev.factories.users import create_household_head
 from fieldhouse.admin.registry import VIEWS
 from fieldhouse.billing.adjustments import refund_invoice
-from fieldhouse.billing.card_payments import create_payment_intent, record_charge_result
+from fieldhouse.billing.card_payments import add_payment_intent, record_charge_result
 from fieldhouse.billing.gateway_calls import request_charge
 from fieldhouse.billing.invoices import lock_invoice
 from fieldhouse.registrations.models import FormSignature, Registration
@@ -60,9 +60,10 @@ async def shared_payment(session, gateway, head, card, invoice, other_branch):
     foreign_invoice = await create_open_invoice(
         session, head, branch=other_branch, description="Pottery", amount_cents=3000
     )
-    payment = await create_payment_intent(
+    payment = add_payment_intent(
         session, invoices=[invoice, foreign_invoice], card=card, amount_cents=7500
     )
+    await session.flush()
     result = await request_charge(gateway, payment=payment, card=card)
     await record_charge_result(session, payment=payment, result=result)
     return payment
