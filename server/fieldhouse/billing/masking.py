@@ -6,16 +6,13 @@ A masked invoice stays visible and payable, but does not name the child's progra
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.models import Invoice, RevenueCategory
-from fieldhouse.billing.queries import match_hidden_person_invoices
+from fieldhouse.billing.queries import IS_DESK_CHARGE, match_hidden_person_invoices
 from fieldhouse.core.i18n import LazyText, _
-
-# The desk types the description of such a charge, so it can name any member's program.
-_IS_DESK_CHARGE = and_(Invoice.user_id.is_(None), Invoice.revenue_category == RevenueCategory.OTHER)
 
 MASKED_DESCRIPTION = _("Household charge")
 
@@ -40,10 +37,11 @@ def get_masked_description(invoice: Invoice) -> LazyText | str:
 async def load_invoice_mask(session: AsyncSession, principal: Principal) -> InvoiceMask:
     if not principal.hidden_person_ids:
         return EMPTY_MASK
+    # The desk types the description of its charge, so it can name any member's program.
     invoice_ids = await session.scalars(
         select(Invoice.id).where(
             Invoice.household_id == principal.household_id,
-            or_(match_hidden_person_invoices(principal), _IS_DESK_CHARGE),
+            or_(match_hidden_person_invoices(principal), IS_DESK_CHARGE),
         )
     )
     return InvoiceMask(frozenset(invoice_ids))

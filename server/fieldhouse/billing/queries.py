@@ -18,10 +18,14 @@ from fieldhouse.billing.models import (
     InvoiceStatus,
     Payment,
     PaymentAllocation,
+    RevenueCategory,
 )
 from fieldhouse.core.errors import NotFoundError
 
 MAX_INVOICES_PER_PAYMENT = 100
+
+# Matches the invoices of issue_desk_charge.
+IS_DESK_CHARGE = and_(Invoice.user_id.is_(None), Invoice.revenue_category == RevenueCategory.OTHER)
 
 _SELECT_INVOICES = select(Invoice).options(joinedload(Invoice.branch, innerjoin=True))
 _SELECT_PAYMENTS = select(Payment).options(

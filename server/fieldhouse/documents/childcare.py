@@ -9,7 +9,14 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
-from fieldhouse.billing.models import Invoice, Payment, PaymentAllocation, PaymentStatus
+from fieldhouse.billing.models import (
+    Invoice,
+    InvoiceLine,
+    Payment,
+    PaymentAllocation,
+    PaymentStatus,
+)
+from fieldhouse.billing.queries import IS_DESK_CHARGE
 from fieldhouse.billing.shares import load_shares, split_over_shares
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_local_date
@@ -59,16 +66,21 @@ async def list_childcare_payments(
 
 
 async def _load_allocations(session: AsyncSession, household_id: UUID) -> list[PaymentAllocation]:
-    childcare_invoice_ids = (
+    program_invoice_ids = (
         select(Registration.invoice_id)
         .join(Registration.offering)
         .where(Registration.household_id == household_id, Offering.is_childcare)
+    )
+    charge_invoice_ids = select(Invoice.id).where(
+        Invoice.household_id == household_id,
+        IS_DESK_CHARGE,
+        Invoice.lines.any(InvoiceLine.person_id.is_not(None)),
     )
     allocations = await session.scalars(
         select(PaymentAllocation)
         .join(PaymentAllocation.payment)
         .where(
-            PaymentAllocation.invoice_id.in_(childcare_invoice_ids),
+            PaymentAllocation.invoice_id.in_(program_invoice_ids.union(charge_invoice_ids)),
             Payment.status == PaymentStatus.SUCCEEDED,
         )
         .options(

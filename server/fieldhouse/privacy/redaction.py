@@ -34,6 +34,8 @@ _STAFF_NOTIFICATION_TYPES = (
     NotificationType.INCIDENT_REPORTED,
 )
 
+_TYPED_LINE_TYPES = (LineType.CHARGE, LineType.CREDIT)
+
 # The name in the description of a line with a person_id, as in "Summer Day Camp: Summer × 2".
 _LINE_NAME_PATTERN = r": [^:×]*( × \d+)?$"
 
@@ -129,7 +131,7 @@ def _list_household_targets(household: Household) -> list[RedactionTarget]:
     user_ids = select(User.id).where(User.person_id.in_(person_ids))
     emails = select(User.email).where(User.person_id.in_(person_ids))
     invoice_ids = select(Invoice.id).where(Invoice.household_id == household.id)
-    is_typed_line = InvoiceLine.person_id.is_(None) | (InvoiceLine.type == LineType.CREDIT)
+    is_typed_line = InvoiceLine.person_id.is_(None) | InvoiceLine.type.in_(_TYPED_LINE_TYPES)
     return [
         (Invoice.household_id == household.id, [Invoice.description]),
         (InvoiceLine.invoice_id.in_(invoice_ids) & is_typed_line, [InvoiceLine.description]),
@@ -153,7 +155,9 @@ def _list_typed_household_targets(household: Household) -> list[RedactionTarget]
     is_desk_charge = and_(
         Invoice.household_id == household.id,
         Invoice.id.not_in(registration_invoice_ids),
-        ~Invoice.lines.any(InvoiceLine.person_id.is_not(None)),
+        ~Invoice.lines.any(
+            InvoiceLine.person_id.is_not(None) & InvoiceLine.type.not_in(_TYPED_LINE_TYPES)
+        ),
     )
     charge_ids = select(Invoice.id).where(is_desk_charge)
     return [

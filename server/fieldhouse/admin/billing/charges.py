@@ -1,5 +1,10 @@
 from typing import Any
 
+from fieldhouse.admin.billing.childcare_field import (
+    find_selected_child,
+    list_household_children,
+    prepare_child_field,
+)
 from fieldhouse.admin.billing.forms import ChargeForm
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.admin.core.urls import build_record_url
@@ -25,6 +30,9 @@ class ChargeHousehold(RecordAction[Household, ChargeForm]):
         branch = self.record.branch
         return {"branch_id": branch.id, "due_date": get_current_date(branch.timezone)}
 
+    async def prepare_form(self, form: ChargeForm) -> None:
+        prepare_child_field(form, await list_household_children(self.session, self.record))
+
     def describe_change(self, form: ChargeForm) -> str:
         return self.context.format_money(form.amount.data)
 
@@ -37,6 +45,7 @@ class ChargeHousehold(RecordAction[Household, ChargeForm]):
             description=form.description.data,
             amount_cents=form.amount.data,
             due_date=form.due_date.data,
+            child=await find_selected_child(self.session, form),
         )
         self.audit_entry.branch_id = branch.id
         self.return_url = build_record_url("invoices", invoice.id)

@@ -1,12 +1,30 @@
+from typing import Any
+
 from wtforms import BooleanField, Form, HiddenField, RadioField
 from wtforms.validators import DataRequired, Optional
 
-from fieldhouse.admin.core.choice_fields import CheckboxesField, coerce_id, create_enum_choices
+from fieldhouse.admin.core.choice_fields import (
+    CheckboxesField,
+    RecordField,
+    coerce_id,
+    create_enum_choices,
+)
 from fieldhouse.admin.core.fields import DateField, MoneyField, TextField
 from fieldhouse.admin.core.scoped_fields import BranchField
 from fieldhouse.billing.models import DESK_PAYMENT_METHODS, PaymentMethod
 
 SHOWN_ON_INVOICE = "The member sees this on the invoice."
+
+
+class ChildcareField(RecordField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(
+            "Childcare for",
+            is_required=False,
+            blank_label="Not childcare",
+            description="Once paid, the charge is on the family's childcare statement.",
+            **kwargs,
+        )
 
 
 class InvoiceForm(Form):
@@ -39,6 +57,7 @@ class HouseholdPaymentForm(PaymentForm):
 class LineForm(InvoiceForm):
     description = TextField("What it's for", description=SHOWN_ON_INVOICE)
     amount = MoneyField("Amount", minimum_cents=1)
+    child_id = ChildcareField()
 
 
 class CreditForm(InvoiceForm):
@@ -65,5 +84,6 @@ class VoidForm(InvoiceForm):
 class ChargeForm(Form):
     description = TextField("What it's for", description=SHOWN_ON_INVOICE)
     amount = MoneyField("Amount", minimum_cents=1)
+    child_id = ChildcareField()
     due_date = DateField("Due date")
     branch_id = BranchField()

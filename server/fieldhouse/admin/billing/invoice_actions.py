@@ -1,13 +1,18 @@
 from typing import Any
 
+from fieldhouse.admin.billing.childcare_field import (
+    find_selected_child,
+    list_invoice_children,
+    prepare_child_field,
+)
 from fieldhouse.admin.billing.forms import LineForm, PaymentForm
 from fieldhouse.admin.billing.revisions import (
     lock_unchanged_invoices,
 )
 from fieldhouse.admin.core.record_pages import RecordAction
 from fieldhouse.billing.adjustments import add_charge
+from fieldhouse.billing.desk_charges import build_charge_line
 from fieldhouse.billing.desk_payments import record_desk_payment
-from fieldhouse.billing.invoices import LineItem
 from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.billing.notifications import notify_invoice_issued
 
@@ -58,11 +63,15 @@ class AddLine(RecordAction[Invoice, LineForm]):
     def get_description(self) -> str:
         return "The charge is added to this invoice, and the member is told."
 
+    async def prepare_form(self, form: LineForm) -> None:
+        prepare_child_field(form, await list_invoice_children(self.session, self.record))
+
     def describe_change(self, form: LineForm) -> str:
         return self.context.format_money(form.amount.data)
 
     async def submit(self, form: LineForm) -> None:
         await lock_unchanged_invoices(self.session, [self.record], revision=form.revision.data)
-        line_item = LineItem(form.description.data, form.amount.data)
+        child = await find_selected_child(self.session, form)
+        line_item = build_charge_line(form.description.data, form.amount.data, child)
         add_charge(self.session, invoice=self.record, line_item=line_item)
         await notify_invoice_issued(self.session, invoice=self.record)
