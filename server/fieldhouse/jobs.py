@@ -129,7 +129,7 @@ async def run_broadcasts(context: JobContext) -> None:
 
 
 async def run_member_import(context: JobContext) -> None:
-    await process_next_import(context.session_factory)
+    await process_next_import(context.session_factory, context.settings.secret_key)
 
 
 async def run_import_invitations(context: JobContext) -> None:

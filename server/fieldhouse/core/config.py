@@ -51,11 +51,14 @@ class DatabaseSettings(EnvironmentSettings):
     database_url: Annotated[str, AfterValidator(validate_database_url)]
 
 
-class Settings(DatabaseSettings):
+class SecretKeySettings(DatabaseSettings):
+    secret_key: Annotated[SecretStr, Field(min_length=32)]
+
+
+class Settings(SecretKeySettings):
     database_pool_size: Annotated[int, Field(ge=1)] = 10
     # For each API process, like the pool.
     max_requests_in_flight: Annotated[int, Field(ge=1)] = 1200
-    secret_key: Annotated[SecretStr, Field(min_length=32)]
     public_url: Annotated[str, AfterValidator(normalize_public_url)]
     upload_directory: Path
     broker_url: str | None = None

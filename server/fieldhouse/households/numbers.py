@@ -18,6 +18,11 @@ def is_valid_number(number: str) -> bool:
     return len(number) <= MAX_NUMBER_LENGTH and bool(re.fullmatch(r"\w[\w ./-]*", number, re.ASCII))
 
 
+def normalize_number(number: str) -> str:
+    """Return the key of a member or household number. Spreadsheets drop leading zeros."""
+    return number.upper().lstrip("0")
+
+
 async def _generate_unused_number(
     session: AsyncSession, column: InstrumentedAttribute[str], *, prefix: str, digit_count: int
 ) -> str:

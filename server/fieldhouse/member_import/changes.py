@@ -13,7 +13,7 @@ class Outcome(StrEnum):
     NEW = "new"
     UPDATED = "updated"
     UNCHANGED = "unchanged"
-    # The person was removed from the household and stays removed.
+    # The person was removed from the household or erased, and stays so.
     SKIPPED = "skipped"
 
 
@@ -38,10 +38,12 @@ class PersonChange:
     changed_attributes: tuple[str, ...] = ()
     # The stored address, if the import overwrites it.
     replaced_email: str | None = None
+    # If True, the row is SKIPPED and `id` refers to no record.
+    is_erased: bool = False
 
     def describe_outcome(self) -> str:
         if self.outcome == Outcome.SKIPPED:
-            return "removed earlier"
+            return "erased by a deletion request" if self.is_erased else "removed earlier"
         names = (name.removesuffix("_id").replace("_", " ") for name in self.changed_attributes)
         return ", ".join("household number" if name == "number" else name for name in names)
 

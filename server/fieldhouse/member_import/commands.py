@@ -6,7 +6,7 @@ from pathlib import Path
 
 import click
 
-from fieldhouse.core.config import DatabaseSettings, load_settings
+from fieldhouse.core.config import SecretKeySettings, load_settings
 from fieldhouse.core.database import open_session_factory
 from fieldhouse.core.file_limits import MAX_FILE_BYTES
 from fieldhouse.member_import.changes import ImportPlan, PersonChange
@@ -21,15 +21,15 @@ IGNORED_COLUMN = "ignore"
 
 
 async def _run_import(
-    database_url: str, member_import: MemberImport, *, dry_run: bool
+    settings: SecretKeySettings, member_import: MemberImport, *, dry_run: bool
 ) -> ImportPlan:
     async with (
-        open_session_factory(database_url) as session_factory,
+        open_session_factory(settings.database_url) as session_factory,
         session_factory.begin() as session,
     ):
         if dry_run:
-            return await preview_import(session, member_import)
-        plan = await apply_import(session, member_import)
+            return await preview_import(session, member_import, settings.secret_key)
+        plan = await apply_import(session, member_import, settings.secret_key)
         # Store member_import so that the back office can send its invitations.
         session.add(member_import)
         return plan
@@ -72,8 +72,8 @@ def import_members(
     values: Sequence[tuple[str, str, str]],
 ) -> None:
     """Add or update households and people from a CSV or xlsx FILE. Nobody is invited."""
-    database_url = load_settings(DatabaseSettings).database_url
-    ensure_current_schema(database_url)
+    settings = load_settings(SecretKeySettings)
+    ensure_current_schema(settings.database_url)
     with file.open("rb") as stream:
         # Reading MAX_FILE_BYTES + 1 detects an oversized file without loading all of it.
         content = stream.read(MAX_FILE_BYTES + 1)
@@ -90,7 +90,7 @@ def import_members(
         mapping=mapping.model_dump(mode="json"),
     )
     try:
-        plan = asyncio.run(_run_import(database_url, member_import, dry_run=dry_run))
+        plan = asyncio.run(_run_import(settings, member_import, dry_run=dry_run))
     except InvalidFileError as error:
         click.echo("\n".join(map(str, error.problems)), err=True)
         raise click.ClickException("Nothing was imported.") from None

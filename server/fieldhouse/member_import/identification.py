@@ -5,12 +5,12 @@ from dataclasses import dataclass, field, replace
 from fieldhouse.core.text import build_text_key
 from fieldhouse.households.members import is_same_person
 from fieldhouse.households.models import Household, Person
+from fieldhouse.households.numbers import normalize_number
 from fieldhouse.member_import.columns import Column
 from fieldhouse.member_import.numbers import (
     GENERATED_PREFIX,
     can_replace_number,
     is_generated,
-    normalize_number,
 )
 from fieldhouse.member_import.problems import (
     InvalidCellError,
@@ -60,6 +60,14 @@ def group_rows(rows: list[MemberRow], stored: StoredRecords) -> list[HouseholdRo
         key = household or (number if row.household_number else row)
         groups.setdefault(key, HouseholdRows(household)).persons_by_row[row] = person
     return list(groups.values())
+
+
+def has_stored_person(row: MemberRow, stored: StoredRecords) -> bool:
+    """Return False also if the row is ambiguous or has an unknown generated number."""
+    try:
+        return _find_person(_adopt_stored_split(row, stored), stored) is not None
+    except InvalidFileError:
+        return False
 
 
 def _adopt_stored_split(row: MemberRow, stored: StoredRecords) -> MemberRow:

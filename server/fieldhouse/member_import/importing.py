@@ -1,5 +1,6 @@
 """The two steps of an import, shared by the command line and the worker."""
 
+from pydantic import SecretStr
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -24,9 +25,11 @@ IMPORT_LOCK_KEY = func.hashtext("member_import")
 _PREVIEW_ORDER = [Outcome.UPDATED, Outcome.SKIPPED, Outcome.NEW, Outcome.UNCHANGED]
 
 
-async def preview_import(session: AsyncSession, member_import: MemberImport) -> ImportPlan:
+async def preview_import(
+    session: AsyncSession, member_import: MemberImport, secret_key: SecretStr
+) -> ImportPlan:
     """Record what the file would change and make it READY, or raise InvalidFileError."""
-    plan = await plan_import(session, member_import, lock=False)
+    plan = await plan_import(session, member_import, secret_key, lock=False)
     branch_ids = member_import.branch_ids
     users = await list_outdated_logins(session, plan, lock=False)
     member_import.reset_login_count = sum(can_reset_login(user, branch_ids) for user in users)
@@ -59,6 +62,7 @@ async def preview_import(session: AsyncSession, member_import: MemberImport) -> 
 async def apply_import(
     session: AsyncSession,
     member_import: MemberImport,
+    secret_key: SecretStr,
     *,
     report_progress: ProgressCallback | None = None,
 ) -> ImportPlan:
@@ -67,7 +71,7 @@ async def apply_import(
     The file is validated again, because the stored records may have changed since its preview.
     """
     await session.execute(select(func.pg_advisory_xact_lock(IMPORT_LOCK_KEY)))
-    plan = await plan_import(session, member_import, lock=True)
+    plan = await plan_import(session, member_import, secret_key, lock=True)
     changed_ids = [change.id for change in plan.households if change.values and not change.is_new]
     # The notices are sent at the end of the block, so they go to the corrected addresses.
     async with notify_if_memberships_change(session, changed_ids):

@@ -8,11 +8,6 @@ _GENERATED_DIGIT_COUNT = 8
 _GENERATED_NUMBER = re.compile(rf"{GENERATED_PREFIX}\d{{{_GENERATED_DIGIT_COUNT}}}", re.IGNORECASE)
 
 
-def normalize_number(number: str) -> str:
-    """Return the key of a member or household number. Spreadsheets drop leading zeros."""
-    return number.upper().lstrip("0")
-
-
 def is_generated(number: str) -> bool:
     return _GENERATED_NUMBER.fullmatch(number) is not None
 

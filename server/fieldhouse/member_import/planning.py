@@ -1,8 +1,12 @@
 """Calculation of the changes that a member file makes. Nothing is written."""
 
+from uuid import uuid4
+
+from pydantic import SecretStr
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.member_import.changes import ImportPlan, Outcome, PersonChange
+from fieldhouse.member_import.erased_rows import find_erased_rows
 from fieldhouse.member_import.files import read_table
 from fieldhouse.member_import.household_matching import HouseholdMatch, match_household
 from fieldhouse.member_import.household_planning import plan_household
@@ -18,7 +22,7 @@ from fieldhouse.member_import.stored_records import (
 
 
 async def plan_import(
-    session: AsyncSession, member_import: MemberImport, *, lock: bool
+    session: AsyncSession, member_import: MemberImport, secret_key: SecretStr, *, lock: bool
 ) -> ImportPlan:
     """Return the changes, or raise InvalidFileError.
 
@@ -33,10 +37,15 @@ async def plan_import(
     stored = await load_stored_records(
         session, rows, branch_ids=member_import.branch_ids, lock=lock
     )
+    erased_rows = await find_erased_rows(session, rows, stored, secret_key)
 
     plan = ImportPlan(households=[], persons=[])
+    plan.persons.extend(
+        PersonChange(id=uuid4(), row=row, outcome=Outcome.SKIPPED, is_erased=True)
+        for row in erased_rows
+    )
     problems = []
-    for group in group_rows(rows, stored):
+    for group in group_rows([row for row in rows if row not in erased_rows], stored):
         try:
             _add_household(plan, match_household(group, stored, mapping.defaults), stored)
         except InvalidFileError as error:

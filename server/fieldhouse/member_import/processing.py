@@ -5,6 +5,7 @@ from dataclasses import asdict
 from datetime import timedelta
 from uuid import UUID
 
+from pydantic import SecretStr
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import undefer
@@ -66,7 +67,7 @@ async def request_invitations(session: AsyncSession, *, import_id: UUID) -> None
     )
 
 
-async def process_next_import(session_factory: SessionFactory) -> None:
+async def process_next_import(session_factory: SessionFactory, secret_key: SecretStr) -> None:
     """Preview or apply the oldest waiting file.
 
     The new status commits with the people, so the next run retries a run that was killed.
@@ -83,11 +84,14 @@ async def process_next_import(session_factory: SessionFactory) -> None:
             .limit(1)
         )
         if member_import is not None:
-            await _run_step(session, member_import, session_factory)
+            await _run_step(session, member_import, session_factory, secret_key)
 
 
 async def _run_step(
-    session: AsyncSession, member_import: MemberImport, session_factory: SessionFactory
+    session: AsyncSession,
+    member_import: MemberImport,
+    session_factory: SessionFactory,
+    secret_key: SecretStr,
 ) -> None:
     import_id = member_import.id
 
@@ -101,9 +105,11 @@ async def _run_step(
         async with session.begin_nested():
             try:
                 if member_import.status == ImportStatus.CHECKING:
-                    await preview_import(session, member_import)
+                    await preview_import(session, member_import, secret_key)
                 else:
-                    await apply_import(session, member_import, report_progress=report_progress)
+                    await apply_import(
+                        session, member_import, secret_key, report_progress=report_progress
+                    )
             except InvalidFileError as error:
                 # Nothing was written, and a rollback would discard member_import.layout.
                 _record_problems(member_import, error.problems)

@@ -16,8 +16,9 @@ from fieldhouse.core.database import match_any_id
 from fieldhouse.core.text import build_text_key
 from fieldhouse.households.members import PersonDetails
 from fieldhouse.households.models import Household, MembershipType, Person
+from fieldhouse.households.numbers import normalize_number
 from fieldhouse.member_import.columns import normalize_label
-from fieldhouse.member_import.numbers import GENERATED_PREFIX, normalize_number
+from fieldhouse.member_import.numbers import GENERATED_PREFIX
 from fieldhouse.member_import.problems import InvalidCellError, quote_value
 from fieldhouse.member_import.rows import MemberRow
 

@@ -3,6 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from pydantic import SecretStr
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.eligibility import raise_violation
@@ -14,11 +15,16 @@ from fieldhouse.privacy.confirmations import ConfirmationMailer
 from fieldhouse.privacy.coverage import list_covered_persons
 from fieldhouse.privacy.deletion_requests import LOCK_PENDING_REQUESTS
 from fieldhouse.privacy.erasure import erase_household, erase_persons
+from fieldhouse.privacy.erasure_digests import store_digests
 from fieldhouse.privacy.models import DeletionRequest
 
 
 async def complete_deletion_request(
-    session: AsyncSession, *, request_id: UUID, visible_branch_ids: Collection[UUID] | None = None
+    session: AsyncSession,
+    *,
+    request_id: UUID,
+    secret_key: SecretStr,
+    visible_branch_ids: Collection[UUID] | None = None,
 ) -> set[UUID]:
     """Erase the covered persons. Return the ids of the anonymized persons, users and household."""
     request = await session.scalar(LOCK_PENDING_REQUESTS.where(DeletionRequest.id == request_id))
@@ -37,6 +43,7 @@ async def complete_deletion_request(
     mailer = ConfirmationMailer(session, request)
     full_names = [person.full_name for person in persons]
     request.completed_at = get_current_time()
+    await store_digests(session, persons, secret_key)
     erase = erase_household if requester.id == household.primary_person_id else erase_persons
     erased_ids = await erase(session, household=household, persons=persons)
     mailer.confirm_completion(full_names)

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from fieldhouse.auth.models import User
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.core.database import Entity
+from fieldhouse.core.database import Base, Entity
 
 
 class DeletionRequest(Entity):
@@ -32,3 +32,11 @@ class DeletionRequest(Entity):
 
     def __str__(self) -> str:
         return f"Deletion request of {self.requested_at:%Y-%m-%d}"
+
+
+class ErasureDigest(Base):
+    """An HMAC of an erased person's identifiers. It refers to no other record."""
+
+    __tablename__ = "erasure_digests"
+
+    digest: Mapped[bytes] = mapped_column(primary_key=True)

@@ -3,7 +3,14 @@ import pytest
 from fieldhouse.member_import.changes import Outcome
 from fieldhouse.member_import.importing import preview_import
 from fieldhouse.member_import.models import MemberImport
-from tests.support.member_import import HEAD, format_csv, import_persons, read_problems, read_rows
+from tests.support.member_import import (
+    HEAD,
+    SECRET_KEY,
+    format_csv,
+    import_persons,
+    read_problems,
+    read_rows,
+)
 
 
 def create_name_csv(name):
@@ -57,6 +64,8 @@ async def test_full_name_matches_a_person_whose_name_is_split_differently(sessio
     await import_persons(session, HEAD | {"first_name": "Inés", "last_name": "Muñoz García"})
     content = create_name_csv("Inés Muñoz García")
 
-    plan = await preview_import(session, MemberImport(file_name="members.csv", content=content))
+    plan = await preview_import(
+        session, MemberImport(file_name="members.csv", content=content), SECRET_KEY
+    )
 
     assert [change.outcome for change in plan.persons] == [Outcome.UNCHANGED]

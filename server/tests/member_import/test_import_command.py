@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 
 from fieldhouse.cli import cli
 from fieldhouse.households.models import Person
-from tests.support.member_import import CHILD, HEAD, create_csv
+from tests.support.member_import import CHILD, HEAD, SECRET_KEY, create_csv
 
 
 @pytest.fixture
@@ -15,9 +15,8 @@ def run_command(center, database_url, tmp_path):
         path = tmp_path / "members.csv"
         path.write_bytes(create_csv(*persons))
         arguments = ["import-members", str(path), *options]
-        return await asyncio.to_thread(
-            CliRunner().invoke, cli, arguments, env={"DATABASE_URL": database_url}
-        )
+        environment = {"DATABASE_URL": database_url, "SECRET_KEY": SECRET_KEY.get_secret_value()}
+        return await asyncio.to_thread(CliRunner().invoke, cli, arguments, env=environment)
 
     return run_command
 

@@ -9,7 +9,7 @@ from fieldhouse.households.models import Person
 from fieldhouse.mail.models import OutboxMessage
 from fieldhouse.member_import.importing import preview_import
 from fieldhouse.member_import.models import MemberImport
-from tests.support.member_import import HEAD, create_csv, import_persons
+from tests.support.member_import import HEAD, SECRET_KEY, create_csv, import_persons
 
 WRONG_EMAIL = "stranger@example.org"
 
@@ -55,7 +55,7 @@ async def test_reset_login_is_counted_and_can_be_invited(session):
 async def test_preview_names_the_address_that_is_signed_out(session):
     member_import = MemberImport(file_name="members.csv", content=create_csv(HEAD))
 
-    await preview_import(session, member_import)
+    await preview_import(session, member_import, SECRET_KEY)
 
     assert member_import.preview_rows[0]["login_note"].startswith(f"Signs out {WRONG_EMAIL}.")
 

@@ -19,7 +19,7 @@ from fieldhouse.member_import.processing import (
     request_invitations,
 )
 from tests.support.failures import fail_first_call
-from tests.support.member_import import CHILD, HEAD, SPOUSE, create_csv, import_persons
+from tests.support.member_import import CHILD, HEAD, SECRET_KEY, SPOUSE, create_csv, import_persons
 
 pytestmark = pytest.mark.usefixtures("center")
 
@@ -48,8 +48,8 @@ async def send_invitations(session, member_import):
 async def test_uploaded_file_is_previewed_and_not_applied(session, session_factory):
     await upload_file(session, ImportStatus.CHECKING)
 
-    await process_next_import(session_factory)
-    await process_next_import(session_factory)
+    await process_next_import(session_factory, SECRET_KEY)
+    await process_next_import(session_factory, SECRET_KEY)
 
     assert await get_state(session) == (ImportStatus.READY, 0)
 
@@ -57,7 +57,10 @@ async def test_uploaded_file_is_previewed_and_not_applied(session, session_facto
 async def test_simultaneous_workers_apply_a_file_once(session, session_factory):
     await upload_file(session, ImportStatus.IMPORTING)
 
-    await asyncio.gather(process_next_import(session_factory), process_next_import(session_factory))
+    await asyncio.gather(
+        process_next_import(session_factory, SECRET_KEY),
+        process_next_import(session_factory, SECRET_KEY),
+    )
 
     assert (await session.scalar(select(MemberImport))).describe_outcomes() == "2 new"
 
@@ -65,7 +68,7 @@ async def test_simultaneous_workers_apply_a_file_once(session, session_factory):
 async def test_applied_file_is_erased(session, session_factory):
     await upload_file(session, ImportStatus.IMPORTING)
 
-    await process_next_import(session_factory)
+    await process_next_import(session_factory, SECRET_KEY)
 
     assert await session.scalar(select(MemberImport.content)) == b""
 
@@ -81,7 +84,7 @@ async def test_progress_is_visible_before_the_persons_are(session, session_facto
 
     monkeypatch.setattr(importing, "filter_invitee_ids", observe_import)
 
-    await process_next_import(session_factory)
+    await process_next_import(session_factory, SECRET_KEY)
 
     assert observations == [(100, ImportStatus.IMPORTING, 0)]
 
@@ -90,7 +93,7 @@ async def test_error_after_writing_rolls_the_import_back(session, session_factor
     await upload_file(session, ImportStatus.IMPORTING)
     monkeypatch.setattr(importing, "filter_invitee_ids", AsyncMock(side_effect=RuntimeError))
 
-    await process_next_import(session_factory)
+    await process_next_import(session_factory, SECRET_KEY)
 
     assert await get_state(session) == (ImportStatus.FAILED, 0)
 
@@ -100,9 +103,9 @@ async def test_interrupted_import_is_retried_by_the_next_run(session, session_fa
     interrupt_once = AsyncMock(side_effect=[asyncio.CancelledError, []])
     monkeypatch.setattr(importing, "filter_invitee_ids", interrupt_once)
     with pytest.raises(asyncio.CancelledError):
-        await process_next_import(session_factory)
+        await process_next_import(session_factory, SECRET_KEY)
 
-    await process_next_import(session_factory)
+    await process_next_import(session_factory, SECRET_KEY)
 
     assert await get_state(session) == (ImportStatus.IMPORTED, 2)
 

@@ -11,7 +11,9 @@ from dev.factories.households import create_child
 from dev.factories.notifications import create_notification
 from fieldhouse.announcements.models import Announcement
 from fieldhouse.attendance.models import AbsenceReport, AttendanceEvent
-from fieldhouse.billing.models import Invoice, InvoiceLine, InvoiceStatus
+from fieldhouse.billing.desk_charges import issue_desk_charge
+from fieldhouse.billing.models import Invoice, InvoiceLine, InvoiceStatus, LineType
+from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.households.membership import change_household_head
 from fieldhouse.mail.models import OutboxMessage
@@ -19,6 +21,7 @@ from fieldhouse.notifications.models import Notification
 from fieldhouse.privacy.completion import complete_deletion_request
 from fieldhouse.privacy.deletion_requests import find_pending_request, request_deletion
 from tests.support.attendance import build_mark, report_absence, sync_marks
+from tests.support.member_import import SECRET_KEY
 from tests.support.migrations import import_migration
 
 migration = import_migration("store_references_to_named_people")
@@ -27,7 +30,7 @@ migration = import_migration("store_references_to_named_people")
 async def erase_user(session, user):
     await request_deletion(session, user_id=user.id)
     request = await find_pending_request(session, user_id=user.id)
-    await complete_deletion_request(session, request_id=request.id)
+    await complete_deletion_request(session, request_id=request.id, secret_key=SECRET_KEY)
 
 
 async def list_line_values(session, column):
@@ -86,7 +89,7 @@ async def test_first_name_is_removed_from_a_desk_charge(session, head, column):
 async def test_line_of_a_namesake_is_kept(session, head, spouse, summer):
     spouse.person.first_name = "Summer"
     await create_open_invoice(session, head, description="Judo: Summer")
-    await session.execute(update(InvoiceLine).values(person_id=summer.id))
+    await session.execute(update(InvoiceLine).values(person_id=summer.id, type=LineType.SPOT))
 
     await erase_user(session, spouse)
 
@@ -175,3 +178,23 @@ async def test_erasure_covers_a_childs_attendance(
     await erase_user(session, head)
 
     assert (await session.scalars(select(column))).all() == expected_values
+
+
+async def test_childcare_charge_loses_the_typed_name(session, branch, household, head, ava):
+    invoice = await issue_desk_charge(
+        session,
+        household_id=household.id,
+        branch=branch,
+        description="Ava after care",
+        amount_cents=1500,
+        due_date=get_current_date(branch.timezone),
+        child=ava,
+    )
+    invoice.status = InvoiceStatus.VOID
+
+    await erase_user(session, head)
+
+    descriptions = await session.execute(
+        select(Invoice.description, InvoiceLine.description).join(Invoice.lines)
+    )
+    assert "Ava" not in " ".join(descriptions.one())

@@ -5,6 +5,7 @@ from io import BytesIO, StringIO
 
 import pytest
 from openpyxl import Workbook
+from pydantic import SecretStr
 
 from fieldhouse.member_import.columns import TEMPLATE_COLUMNS
 from fieldhouse.member_import.files import read_table
@@ -14,6 +15,7 @@ from fieldhouse.member_import.models import MemberImport
 from fieldhouse.member_import.problems import InvalidFileError
 from fieldhouse.member_import.rows import parse_rows
 
+SECRET_KEY = SecretStr("import-secret-key-of-at-least-32-characters")
 HEADINGS = [column.value for column in TEMPLATE_COLUMNS]
 HEAD = {
     "household_id": "H-77",
@@ -91,7 +93,7 @@ async def import_persons(session, *persons, branch_ids=None, **mapping):
         branch_ids=branch_ids,
         mapping=mapping,
     )
-    await apply_import(session, member_import)
+    await apply_import(session, member_import, SECRET_KEY)
     session.add(member_import)
     await session.commit()
     return member_import

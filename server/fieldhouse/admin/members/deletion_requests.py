@@ -47,7 +47,10 @@ class CompleteRequest(RecordAction[DeletionRequest, CompletionForm]):
         household = self.record.user.person.household
         household_details = f"Household {household.number}"
         erased_ids = await complete_deletion_request(
-            self.session, request_id=self.record.id, visible_branch_ids=self.context.branch_ids
+            self.session,
+            request_id=self.record.id,
+            secret_key=self.context.settings.secret_key,
+            visible_branch_ids=self.context.branch_ids,
         )
         if household.id in erased_ids:
             await self.session.execute(

@@ -8,7 +8,7 @@ from fieldhouse.member_import.models import ImportStatus, MemberImport
 from fieldhouse.member_import.processing import process_next_import
 from tests.support.admin import read_errors, read_text
 from tests.support.form_values import read_form_values
-from tests.support.member_import import CHILD, HEAD, HEADINGS, create_csv
+from tests.support.member_import import CHILD, HEAD, HEADINGS, SECRET_KEY, create_csv
 
 BASE_PATH = "/admin/member-import"
 
@@ -21,7 +21,7 @@ async def upload_file(session, session_factory, branch):
     async def upload_file(client, *persons):
         files = {"file": ("members.csv", create_csv(*persons))}
         await client.submit_form(f"{BASE_PATH}/new", files=files)
-        await process_next_import(session_factory)
+        await process_next_import(session_factory, SECRET_KEY)
         return await session.scalar(select(MemberImport.id))
 
     return upload_file
@@ -53,7 +53,7 @@ async def test_confirmed_file_is_imported_by_the_worker(admin_client, upload_fil
     import_id = await upload_file(admin_client, HEAD, CHILD)
 
     await admin_client.submit_form(f"{BASE_PATH}/{import_id}/confirm")
-    await process_next_import(session_factory)
+    await process_next_import(session_factory, SECRET_KEY)
 
     assert "2 new Imported" in read_text(await admin_client.get(f"{BASE_PATH}/list"))
 
@@ -71,7 +71,7 @@ async def test_running_import_shows_its_progress(session, admin_client, upload_f
 async def test_invitations_start_on_request(session, session_factory, admin_client, upload_file):
     import_id = await upload_file(admin_client, HEAD)
     await admin_client.submit_form(f"{BASE_PATH}/{import_id}/confirm")
-    await process_next_import(session_factory)
+    await process_next_import(session_factory, SECRET_KEY)
 
     await admin_client.submit_form(f"{BASE_PATH}/{import_id}/invite")
 
@@ -137,7 +137,7 @@ async def mapping_page(session, session_factory, admin_client):
     await create_membership_type(session, name="Family")
     content = b"First,Last,Born on,Membership\nZoe,Amico,1985-06-23,Family Plus\n"
     await admin_client.submit_form(f"{BASE_PATH}/new", files={"file": ("old.csv", content)})
-    await process_next_import(session_factory)
+    await process_next_import(session_factory, SECRET_KEY)
     import_id = await session.scalar(select(MemberImport.id))
     return await admin_client.get(f"{BASE_PATH}/{import_id}/mapping")
 
@@ -146,7 +146,7 @@ async def test_prefilled_mapping_leads_to_a_preview_of_each_choice(
     admin_client, session_factory, mapping_page
 ):
     response = await admin_client.submit_page(mapping_page, {"column_2": "Date of Birth"})
-    await process_next_import(session_factory)
+    await process_next_import(session_factory, SECRET_KEY)
 
     assert (
         "New Head of the household, as its first adult Member number generated"
@@ -171,7 +171,7 @@ async def test_mapping_suggests_the_name_that_a_value_abbreviates(
 ):
     content = b"Name,DOB,Branch\nZoe Amico,1985-06-23,RIV\n"
     await admin_client.submit_form(f"{BASE_PATH}/new", files={"file": ("old.csv", content)})
-    await process_next_import(session_factory)
+    await process_next_import(session_factory, SECRET_KEY)
     import_id = await session.scalar(select(MemberImport.id))
 
     page = await admin_client.get(f"{BASE_PATH}/{import_id}/mapping")
@@ -187,12 +187,12 @@ def map_type_column(session, session_factory, admin_client):
         await create_membership_type(session, name="Family")
         content = f"Name,Born on,Tier code\nZoe Amico,1985-06-23,{value}\n".encode()
         await admin_client.submit_form(f"{BASE_PATH}/new", files={"file": ("old.csv", content)})
-        await process_next_import(session_factory)
+        await process_next_import(session_factory, SECRET_KEY)
         import_id = await session.scalar(select(MemberImport.id))
         page = await admin_client.get(f"{BASE_PATH}/{import_id}/mapping")
         columns = {"column_1": "Date of Birth", "column_2": "Membership Type"}
         response = await admin_client.submit_page(page, columns)
-        await process_next_import(session_factory)
+        await process_next_import(session_factory, SECRET_KEY)
         return await admin_client.get(response.headers["location"], follow_redirects=True)
 
     return map_type_column
@@ -206,7 +206,7 @@ async def test_unknown_value_of_a_newly_mapped_column_reopens_the_form(map_type_
 
 async def test_reopened_form_leads_to_the_preview(admin_client, session_factory, map_type_column):
     response = await admin_client.submit_page(await map_type_column("FAM"))
-    await process_next_import(session_factory)
+    await process_next_import(session_factory, SECRET_KEY)
 
     assert "Import members" in read_text(await admin_client.get(response.headers["location"]))
 
