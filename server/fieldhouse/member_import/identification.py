@@ -2,8 +2,6 @@
 
 from dataclasses import dataclass, field, replace
 
-from fieldhouse.core.text import build_text_key
-from fieldhouse.households.members import is_same_person
 from fieldhouse.households.models import Household, Person
 from fieldhouse.households.numbers import normalize_number
 from fieldhouse.member_import.columns import Column
@@ -12,6 +10,7 @@ from fieldhouse.member_import.numbers import (
     can_replace_number,
     is_generated,
 )
+from fieldhouse.member_import.person_index import build_name_key
 from fieldhouse.member_import.problems import (
     InvalidCellError,
     InvalidFileError,
@@ -19,7 +18,7 @@ from fieldhouse.member_import.problems import (
     locate_errors,
 )
 from fieldhouse.member_import.rows import MemberRow
-from fieldhouse.member_import.stored_records import StoredRecords, build_person_key
+from fieldhouse.member_import.stored_records import StoredRecords
 
 _RESERVED_MESSAGE = (
     f"Only the import can give out a new number that starts with {GENERATED_PREFIX}."
@@ -74,8 +73,7 @@ def _adopt_stored_split(row: MemberRow, stored: StoredRecords) -> MemberRow:
     """Split a full name as it is stored for the person with that name and date of birth."""
     if row.is_name_split:
         for details in row.list_name_variants():
-            candidates = stored.persons_by_key.get(build_person_key(details), [])
-            if any(is_same_person(details, candidate) for candidate in candidates):
+            if stored.person_index.list_namesakes(details):
                 return replace(row, details=details)
     return row
 
@@ -94,8 +92,10 @@ def _find_person(row: MemberRow, stored: StoredRecords) -> Person | None:
             return person
         if is_generated(row.member_number):
             raise InvalidCellError(_RESERVED_MESSAGE)
-        candidates = stored.persons_by_key.get(build_person_key(row.details), [])
-        matches = [candidate for candidate in candidates if _is_match(row, candidate)]
+        if row.member_number:
+            matches = stored.person_index.list_renumberable(row.details, row.member_number)
+        else:
+            matches = stored.person_index.list_namesakes(row.details)
         if len(matches) > 1:
             household = _find_household(row, stored) if row.household_number else None
             matches = [
@@ -111,20 +111,12 @@ def _find_person(row: MemberRow, stored: StoredRecords) -> Person | None:
     return matches[0] if matches else None
 
 
-def _is_match(row: MemberRow, person: Person) -> bool:
-    """`person` has the first name and date of birth of `row`, but not its member number."""
-    if not row.member_number or is_generated(person.member_number):
-        return is_same_person(row.details, person)
-    return can_replace_number(person.member_number, row.member_number)
-
-
 def _list_duplicate_persons(persons: dict[MemberRow, Person | None]) -> list[Problem]:
     """A row without a number must differ by name or birth date, which identify it next time."""
     rows_by_identity: dict[object, MemberRow] = {}
     problems = []
     for row in sorted(persons, key=lambda row: not row.member_number):
-        name_key = (build_person_key(row.details), build_text_key(row.details.last_name))
-        namesake_row = rows_by_identity.setdefault(name_key, row)
+        namesake_row = rows_by_identity.setdefault(build_name_key(row.details), row)
         if persons[row] or row.member_number:
             identity = persons[row] or normalize_number(row.member_number)
             first_row = rows_by_identity.setdefault(identity, row)

@@ -13,21 +13,15 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.database import match_any_id
-from fieldhouse.core.text import build_text_key
-from fieldhouse.households.members import PersonDetails
 from fieldhouse.households.models import Household, MembershipType, Person
 from fieldhouse.households.numbers import normalize_number
 from fieldhouse.member_import.columns import normalize_label
 from fieldhouse.member_import.numbers import GENERATED_PREFIX
+from fieldhouse.member_import.person_index import PersonIndex, build_person_key
 from fieldhouse.member_import.problems import InvalidCellError, quote_value
 from fieldhouse.member_import.rows import MemberRow
 
 RecordT = TypeVar("RecordT")
-
-
-def build_person_key(person: Person | PersonDetails) -> str:
-    return f"{person.date_of_birth}{build_text_key(person.first_name)}"
-
 
 # The SQL equivalent of build_person_key.
 _PERSON_KEY = func.concat(
@@ -80,7 +74,7 @@ class StoredRecords:
     # These three include removed persons.
     persons: RecordIndex[Person]
     persons_by_household_id: dict[UUID, list[Person]]
-    persons_by_key: dict[str, list[Person]]
+    person_index: PersonIndex
     # Every stored number with GENERATED_PREFIX. Planning adds the numbers that it generates.
     generated_numbers: set[str]
 
@@ -129,11 +123,9 @@ async def load_stored_records(
             select(Household.number).where(Household.number.startswith(GENERATED_PREFIX)),
         )
     )
-    persons_by_key = defaultdict(list)
     persons_by_household_id = defaultdict(list)
     for person in persons:
         persons_by_household_id[person.household_id].append(person)
-        persons_by_key[build_person_key(person)].append(person)
 
     return StoredRecords(
         branches=RecordIndex({branch.name: branch for branch in branches}, normalize_label),
@@ -145,7 +137,7 @@ async def load_stored_records(
         ),
         persons=RecordIndex({person.member_number: person for person in persons}, normalize_number),
         persons_by_household_id=persons_by_household_id,
-        persons_by_key=persons_by_key,
+        person_index=PersonIndex(persons),
         households_by_id={household.id: household for household in households},
         generated_numbers=set(generated_numbers),
     )
