@@ -18,8 +18,8 @@ from fieldhouse.core.months import add_months
 from fieldhouse.households.models import Household
 from fieldhouse.memberships.access import IS_UNPAID_DUES
 from fieldhouse.memberships.dues import bill_due_memberships
-from fieldhouse.memberships.models import BillingInterval, MembershipTerm, TermOrigin
-from fieldhouse.memberships.terms import synchronize_terms
+from fieldhouse.memberships.models import BillingInterval, TermOrigin
+from fieldhouse.memberships.terms import open_term, synchronize_terms
 
 # The interval, the price and the joining fee of each type.
 PRICES = {
@@ -59,10 +59,8 @@ async def _load_terms(session: AsyncSession, center: SampleCenter) -> None:
         sample.household: add_months(center.today, -1 - index // 2, day=1 + index)
         for index, sample in enumerate(center.households)
     }
-    session.add_all(
-        MembershipTerm(household_id=household.id, origin=TermOrigin.SALE, starts_on=starts_on)
-        for household, starts_on in start_dates.items()
-    )
+    for household, starts_on in start_dates.items():
+        await open_term(session, household, origin=TermOrigin.SALE, starts_on=starts_on)
     await synchronize_terms(session)
 
 

@@ -15,6 +15,7 @@ from fieldhouse.member_import.login_resets import (
 from fieldhouse.member_import.models import ImportStatus, MemberImport
 from fieldhouse.member_import.planning import plan_import
 from fieldhouse.member_import.writing import ProgressCallback, write_plan
+from fieldhouse.memberships.terms import record_transfers
 from fieldhouse.notifications.account_changes import notify_if_memberships_change
 from fieldhouse.privacy.deletion_requests import transfer_pending_requests
 
@@ -76,6 +77,7 @@ async def apply_import(
     # The notices are sent at the end of the block, so they go to the corrected addresses.
     async with notify_if_memberships_change(session, changed_ids):
         await write_plan(session, plan, report_progress=report_progress)
+        await record_transfers(session)
         await transfer_pending_requests(session)
         member_import.reset_login_count = await apply_address_changes(
             session, plan, branch_ids=member_import.branch_ids

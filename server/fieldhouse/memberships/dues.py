@@ -15,7 +15,7 @@ from fieldhouse.memberships.charges import build_dues_period, calculate_charge
 from fieldhouse.memberships.membership import Membership, lock_household_batch, reload_memberships
 from fieldhouse.memberships.models import Subscription
 from fieldhouse.memberships.schedule import ONE_DAY
-from fieldhouse.memberships.terms import close_term
+from fieldhouse.memberships.terms import close_term, record_transfers
 from fieldhouse.notifications.sending import send_notices
 
 
@@ -37,7 +37,7 @@ async def _advance_households(session: AsyncSession, household_ids: Sequence[UUI
 
 async def advance_memberships(session: AsyncSession, memberships: Sequence[Membership]) -> None:
     """Bring the locked `memberships` up to today. Their invoices are inserted together."""
-    dues_periods, notices, end_dates = [], [], {}
+    dues_periods, notices, end_dates, transfer_dates = [], [], {}, {}
     for membership in memberships:
         previous = membership.stored_schedule
         if type_id := membership.rejected_type_id:
@@ -50,11 +50,15 @@ async def advance_memberships(session: AsyncSession, memberships: Sequence[Membe
         if (schedule.status, schedule.type_id) != (previous.status, previous.type_id):
             subscription.needs_booking_review = True
             notices.append(notifications.build_transition_notice(membership, schedule))
+        if schedule.type_id != previous.type_id:
+            transfer_dates[membership.household.id] = previous.renews_on
         if previous.next_period_on and schedule.next_period_on is None:
             end_dates[membership.household.id] = previous.ends_on or membership.today
 
     session.add_all(dues_periods)
     await session.flush()
+    for household_id, effective_on in transfer_dates.items():
+        await record_transfers(session, Household.id == household_id, effective_on=effective_on)
     for household_id, ends_on in end_dates.items():
         await close_term(session, household_id, ends_on=ends_on)
         await end_dues_consent(session, household_id)

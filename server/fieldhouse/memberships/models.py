@@ -20,6 +20,8 @@ class TermOrigin(StrEnum):
     RENEWAL = "renewal"
     # A household that was imported, added or reactivated without a sale.
     EXISTING = "existing"
+    # The continuation of a term after a change of branch or membership type.
+    TRANSFER = "transfer"
 
 
 class MembershipPrice(Entity):
@@ -90,7 +92,7 @@ class DuesPeriod(Base):
 
 
 class MembershipTerm(Entity):
-    """An unbroken span in which a household was a member, holds included. Reports count these."""
+    """An unbroken span of membership at one branch and of one type, holds included."""
 
     __tablename__ = "membership_terms"
     __table_args__ = (
@@ -105,8 +107,14 @@ class MembershipTerm(Entity):
     household_id: Mapped[UUID] = mapped_column(
         ForeignKey("households.id", ondelete="CASCADE"), index=True
     )
+    branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
+    membership_type_id: Mapped[UUID] = mapped_column(ForeignKey("membership_types.id"))
     origin: Mapped[TermOrigin]
+    # The start date of the sale or renewal, carried across transfers. Null without either.
+    joined_on: Mapped[date | None]
     # For TermOrigin.EXISTING, the date on which the household was first recorded as a member.
     starts_on: Mapped[date]
     # The last day, or null while the term is open.
     ends_on: Mapped[date | None]
+    # Whether a TermOrigin.TRANSFER term starts on `ends_on`, so the end is not a cancellation.
+    is_transferred: Mapped[bool] = mapped_column(server_default="false")

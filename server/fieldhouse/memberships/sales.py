@@ -58,5 +58,7 @@ async def sell_membership(session: AsyncSession, household_id: UUID, plan: SaleP
     dues_period = build_dues_period(membership, charge)
     session.add(dues_period)
     await session.flush()
-    await open_term(session, household_id, origin=TermOrigin.SALE, starts_on=period.starts_on)
+    await open_term(
+        session, membership.household, origin=TermOrigin.SALE, starts_on=period.starts_on
+    )
     return dues_period.invoice

@@ -1,4 +1,4 @@
-"""The households that joined, left and were members, by their current branch and type."""
+"""The households that joined, left and were members, by their branch and type at the time."""
 
 from dataclasses import dataclass
 from datetime import date
@@ -8,7 +8,6 @@ from uuid import UUID
 from sqlalchemy import Select, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.households.models import Household
 from fieldhouse.memberships.models import MembershipTerm, TermOrigin
 from fieldhouse.reports.scope import ReportScope
 
@@ -19,6 +18,8 @@ class MembershipCounts:
     # Imported, added or reactivated without a sale.
     added_count: int
     cancelled_count: int
+    # Transfers into the selected branches and type, less those out of them.
+    moved_count: int
     # After the interval's last day, holds included.
     active_count: int
 
@@ -27,18 +28,19 @@ async def list_membership_counts(
     session: AsyncSession, scope: ReportScope, *, membership_type_id: UUID | None = None
 ) -> list[MembershipCounts]:
     """Return one element for each of `scope.interval_starts`."""
-    terms = (
-        select(func.count())
-        .join_from(MembershipTerm, Household)
-        .where(Household.branch_id.in_(scope.branch_ids))
-    )
+    terms = select(func.count()).where(MembershipTerm.branch_id.in_(scope.branch_ids))
     if membership_type_id:
-        terms = terms.where(Household.membership_type_id == membership_type_id)
+        terms = terms.where(MembershipTerm.membership_type_id == membership_type_id)
     starts_on, ends_on = MembershipTerm.starts_on, MembershipTerm.ends_on
     is_added = MembershipTerm.origin == TermOrigin.EXISTING
-    joined = await _count_by_interval(session, scope, terms.where(~is_added), starts_on)
+    is_joined = MembershipTerm.origin.in_([TermOrigin.SALE, TermOrigin.RENEWAL])
+    is_moved_in = MembershipTerm.origin == TermOrigin.TRANSFER
+    is_moved_out = MembershipTerm.is_transferred.is_(True)
+    joined = await _count_by_interval(session, scope, terms.where(is_joined), starts_on)
     added = await _count_by_interval(session, scope, terms.where(is_added), starts_on)
-    cancelled = await _count_by_interval(session, scope, terms, ends_on)
+    cancelled = await _count_by_interval(session, scope, terms.where(~is_moved_out), ends_on)
+    moved_in = await _count_by_interval(session, scope, terms.where(is_moved_in), starts_on)
+    moved_out = await _count_by_interval(session, scope, terms.where(is_moved_out), ends_on)
     initial_terms = terms.where(
         starts_on < scope.first_date, ends_on.is_(None) | (ends_on >= scope.first_date)
     )
@@ -46,8 +48,13 @@ async def list_membership_counts(
 
     counts = []
     for start in scope.interval_starts:
-        active_count += joined[start] + added[start] - cancelled[start]
-        counts.append(MembershipCounts(joined[start], added[start], cancelled[start], active_count))
+        moved_count = moved_in[start] - moved_out[start]
+        active_count += joined[start] + added[start] - cancelled[start] + moved_count
+        counts.append(
+            MembershipCounts(
+                joined[start], added[start], cancelled[start], moved_count, active_count
+            )
+        )
     return counts
 
 

@@ -7,7 +7,9 @@ from dev.factories.households import create_membership_type
 from dev.factories.users import create_user
 from fieldhouse.auth.transfers import transfer_household
 from fieldhouse.households.models import Household, Person
+from fieldhouse.memberships.terms import synchronize_terms
 from tests.support.member_import import HEAD, import_persons
+from tests.support.memberships import list_terms
 from tests.support.notifications import list_notification_bodies
 
 
@@ -72,3 +74,16 @@ async def test_type_change_by_import_notifies_the_household(session, user):
 
     [body] = await list_notification_bodies(session, user)
     assert body.startswith("Your membership is now Senior (was Family).")
+
+
+@pytest.mark.usefixtures("user", "hillcrest")
+async def test_transfer_by_import_starts_a_term(session, clock):
+    await synchronize_terms(session)
+    clock.move_to("2027-01-20T18:00:00+00:00")
+
+    await import_persons(session, HEAD | {"home_branch": "Hillcrest"})
+
+    assert await list_terms(session) == [
+        ("existing", "2027-01-12", "2027-01-20"),
+        ("transfer", "2027-01-20", None),
+    ]

@@ -5,7 +5,8 @@ import pytest
 
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.households.models import MembershipStatus
-from fieldhouse.memberships.models import MembershipTerm, TermOrigin
+from fieldhouse.memberships.models import TermOrigin
+from fieldhouse.memberships.terms import open_term
 from fieldhouse.visits.check_in import check_in_person
 from fieldhouse.visits.models import Visit
 from fieldhouse.visits.queries import count_visits_by_hour
@@ -41,9 +42,7 @@ async def test_inactive_membership_is_denied(session, household, check_in_head, 
 
 async def test_future_membership_is_denied(session, branch, household, check_in_head):
     tomorrow = get_current_date(branch.timezone) + timedelta(days=1)
-    session.add(
-        MembershipTerm(household_id=household.id, origin=TermOrigin.SALE, starts_on=tomorrow)
-    )
+    await open_term(session, household, origin=TermOrigin.SALE, starts_on=tomorrow)
 
     assert (await check_in_head(session)).denial == "not_started"
 

@@ -26,6 +26,7 @@ from fieldhouse.households.members import create_household
 from fieldhouse.households.membership import update_household
 from fieldhouse.households.models import Household, MembershipStatus, MembershipType
 from fieldhouse.households.search import match_household_search
+from fieldhouse.memberships.terms import record_transfers
 from fieldhouse.notifications.account_changes import notify_if_memberships_change
 from fieldhouse.privacy.deletion_requests import transfer_pending_requests
 from fieldhouse.privacy.household_deletion import HISTORY_MESSAGE, delete_household, has_history
@@ -82,6 +83,7 @@ class EditHousehold(RecordAction[Household, HouseholdForm]):
         async with notify_if_memberships_change(self.session, [self.record.id]):
             await transfer_household(self.session, self.record, branch_id=form.branch_id.data)
             await update_household(self.session, household=self.record, **form.data)
+        await record_transfers(self.session, Household.id == self.record.id)
         await transfer_pending_requests(self.session)
 
 

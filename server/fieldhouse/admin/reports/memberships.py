@@ -24,7 +24,8 @@ class MembershipReportView(ReportView[MembershipForm]):
     empty_text = "No household was a member on these dates."
     footnote = (
         "Joined counts sales and renewals. Added counts households that were imported or entered"
-        " without a sale. A membership counts as cancelled on its last day. Active includes holds."
+        " without a sale. A membership counts as cancelled on its last day. Moved counts changes of"
+        " branch or type into this selection, less those out of it. Active includes holds."
     )
 
     async def prepare_form(self, context: AdminContext, form: MembershipForm) -> None:
@@ -41,6 +42,7 @@ class MembershipReportView(ReportView[MembershipForm]):
         joined_count = sum(item.joined_count for item in counts)
         added_count = sum(item.added_count for item in counts)
         cancelled_count = sum(item.cancelled_count for item in counts)
+        moved_count = sum(item.moved_count for item in counts)
         active_count = counts[-1].active_count
         existing_counts = [max(item.active_count - item.joined_count, 0) for item in counts]
         series = [
@@ -57,13 +59,13 @@ class MembershipReportView(ReportView[MembershipForm]):
                 "Active": active_count,
                 "Joined": joined_count,
                 "Cancelled": cancelled_count,
-                "Net change": f"{joined_count + added_count - cancelled_count:+,}",
+                "Net change": f"{joined_count + added_count - cancelled_count + moved_count:+,}",
             },
             chart=Chart("Member households", format_interval_labels(scope), series),
             table=Table(
                 text_headings=["Date" if scope.is_daily else "Month"],
-                numeric_headings=["Joined", "Added", "Cancelled", "Active"],
-                rows=rows if active_count or cancelled_count else [],
-                totals=[joined_count, added_count, cancelled_count, active_count],
+                numeric_headings=["Joined", "Added", "Cancelled", "Moved", "Active"],
+                rows=rows if any(any(astuple(item)) for item in counts) else [],
+                totals=[joined_count, added_count, cancelled_count, moved_count, active_count],
             ),
         )

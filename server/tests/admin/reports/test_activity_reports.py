@@ -18,7 +18,12 @@ async def create_term(session, branch, origin, starts_on, ends_on=None):
     household = await create_household(session, branch)
     session.add(
         MembershipTerm(
-            household_id=household.id, origin=origin, starts_on=starts_on, ends_on=ends_on
+            household_id=household.id,
+            branch_id=branch.id,
+            membership_type_id=household.membership_type_id,
+            origin=origin,
+            starts_on=starts_on,
+            ends_on=ends_on,
         )
     )
     return household

@@ -25,7 +25,7 @@ REPORT_URLS = [view.url for view in VIEWS if isinstance(view, report_view.Report
 async def report_data(session, gateway, branch, household, ava, invoice, card):
     """One row for every report, at `branch`."""
     await create_card_payment(session, gateway, invoice, card, amount_cents=1050)
-    await open_term(session, household.id, origin=TermOrigin.SALE, starts_on=date(2027, 1, 1))
+    await open_term(session, household, origin=TermOrigin.SALE, starts_on=date(2027, 1, 1))
     await create_staffed_occurrence(session, branch, persons=[ava])
     session.add(Visit(branch_id=branch.id))
 
