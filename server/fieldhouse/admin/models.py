@@ -7,9 +7,9 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.auth.models import HashedToken, User
-from fieldhouse.billing.models import Invoice, Refund
+from fieldhouse.billing.models import Invoice, InvoiceLine, Refund
 from fieldhouse.branches.models import Branch, BranchUpdate
-from fieldhouse.catalog.models import Offering
+from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import Base, Entity
 from fieldhouse.core.search import create_search_index
@@ -119,16 +119,19 @@ Index(None, BranchUpdate.posted_at)
 Index(None, Incident.status, Incident.occurred_at)
 Index(None, Task.status, Task.completed_at)
 Index(None, Offering.ends_at)
+Index(None, Offering.branch_id, Offering.ends_at, postgresql_include=["id"])
 Index(
     "ix_offerings_cancelled", Offering.ends_at, postgresql_where=Offering.cancelled_at.is_not(None)
 )
 create_search_index("ix_branch_updates_search", [BranchUpdate.title])
 create_search_index("ix_offerings_search", [Offering.title])
+create_search_index("ix_occurrences_search", [Occurrence.instructor])
 Index(None, Registration.created_at, Registration.id)
 Index(None, Registration.state, Registration.created_at)
 Index(None, FormSignature.sequence)
 Index(None, Invoice.serial_number)
 Index(None, Invoice.status, Invoice.serial_number)
+Index(None, InvoiceLine.type)
 Index(None, Refund.created_at, Refund.id)
 Index(None, Refund.completed_at)
 INVOICE_SEARCH_COLUMNS = (Invoice.number, Invoice.description)

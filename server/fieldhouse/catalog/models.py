@@ -272,6 +272,7 @@ class Occurrence(Entity, Versioned):
             " AND first_section BETWEEN 1 AND last_section",
             name="valid_sections",
         ),
+        Index(None, "offering_id", "starts_at", "ends_at", postgresql_include=["id"]),
         Index(None, "space_id", "starts_at"),
         # With ends_at, a scan in start order skips ended occurrences without reading their rows.
         Index(None, "starts_at", "ends_at"),
@@ -285,7 +286,7 @@ class Occurrence(Entity, Versioned):
         ),
     )
 
-    offering_id: Mapped[UUID] = mapped_column(ForeignKey("offerings.id"), index=True)
+    offering_id: Mapped[UUID] = mapped_column(ForeignKey("offerings.id"))
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]
     space_id: Mapped[UUID | None] = mapped_column(ForeignKey("spaces.id"))

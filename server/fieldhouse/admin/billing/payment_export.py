@@ -23,6 +23,7 @@ from fieldhouse.admin.core.period_form import PeriodForm
 from fieldhouse.admin.core.rendering import format_date, format_label, render_page
 from fieldhouse.admin.core.scoped_fields import load_scoped_fields
 from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.database import disable_generic_plans
 from fieldhouse.reports.ledger import select_ledger
 
 PAID_OUT_LABEL = "Paid out at desk"
@@ -56,6 +57,7 @@ async def serve_payment_export(context: CurrentContext) -> Response:
 
     export_format = get_export_format(context.request)
     scope = form.build_scope(context)
+    await disable_generic_plans(context.session)
     ledger = select_ledger(scope)
     ordering = (ledger.c.occurred_at, ledger.c.invoice_number, ledger.c.amount_cents.desc())
     entries = (await context.session.execute(select(ledger).order_by(*ordering))).all()

@@ -8,6 +8,8 @@ from typing import Any
 from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.core.database import disable_generic_plans
+
 PAGE_SIZE = 50
 # A list counts this many rows past the start of its page, so its cost does not grow with the table.
 COUNT_LOOKAHEAD = 500
@@ -55,6 +57,7 @@ async def load_list_page(
     session: AsyncSession, statement: Select[Any], page_number: int
 ) -> ListPage:
     """Return the page of the ordered `statement` that is nearest to `page_number`."""
+    await disable_generic_plans(session)
     page_number = min(max(page_number, 1), MAX_PAGE_NUMBER)
     count_limit = (page_number - 1) * PAGE_SIZE + COUNT_LOOKAHEAD
     row_count = await count_rows(session, statement, limit=count_limit)

@@ -89,6 +89,10 @@ class RecordView(View, Generic[RecordT]):
     def match_search(self, term: str) -> ColumnElement[bool]:
         return match_search(self.search_columns, term)
 
+    def apply_search(self, statement: Select[Any], term: str) -> Select[Any]:
+        """Narrow `statement`, which already has the list's filters, to the matches of `term`."""
+        return statement.where(self.match_search(term))
+
     def select_records(self, context: AdminContext) -> Select[Any]:
         return select(self.model).where(self.get_scope(context)).options(*self.load_options)
 
@@ -127,7 +131,7 @@ class RecordView(View, Generic[RecordT]):
         for list_filter in self.filters:
             statement = statement.where(list_filter.match_value(list_filter.get_value(parameters)))
         if search and self.search_columns:
-            statement = statement.where(self.match_search(search))
+            statement = self.apply_search(statement, search)
         list_page = await load_list_page(context.session, statement, page)
         return render_page(
             context.request,

@@ -25,6 +25,7 @@ from fieldhouse.admin.reports.content import Report
 from fieldhouse.admin.reports.periods import Period, format_period
 from fieldhouse.admin.reports.values import convert_to_cell, format_headline, format_value
 from fieldhouse.core.clock import get_current_date
+from fieldhouse.core.database import disable_generic_plans
 from fieldhouse.reports.scope import ReportScope
 
 ScopeFormT = TypeVar("ScopeFormT", bound=ScopeForm)
@@ -74,6 +75,7 @@ class ReportView(View, ABC, Generic[ScopeFormT]):
         if not form.validate():
             return self._render_page(context, form)
         scope = form.build_scope(context)
+        await disable_generic_plans(context.session)
         report = await self.load_report(context, scope, form)
         rows = report.table.rows
         page_count = ceil(len(rows) / PAGE_SIZE)
@@ -97,6 +99,7 @@ class ReportView(View, ABC, Generic[ScopeFormT]):
         if not form.validate():
             return self._render_page(context, form)
         scope = form.build_scope(context)
+        await disable_generic_plans(context.session)
         table = (await self.load_report(context, scope, form)).table
         details = f"{self.title}, {format_period(scope)}"
         for branch in scope.branches:

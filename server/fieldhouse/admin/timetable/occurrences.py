@@ -3,7 +3,7 @@ from datetime import UTC, date, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, Select, and_, false, func, select, true
+from sqlalchemy import ColumnElement, Date, Select, and_, false, func, select, true, union_all
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter, ListFilter
@@ -25,6 +25,7 @@ from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.scheduling import MAX_OCCURRENCE_DURATION
 from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.search import match_every_word, match_word
 from fieldhouse.registrations.models import Registration
 
 # Exceeds any UTC offset. Gives the starts_at index a lower bound.
@@ -92,6 +93,19 @@ class OccurrenceView(RecordView[Occurrence]):
 
     def select_records(self, context: AdminContext) -> Select[Any]:
         return SELECT_OCCURRENCES.where(self.get_scope(context))
+
+    def apply_search(self, statement: Select[Any], term: str) -> Select[Any]:
+        """Match each column in its own subquery: an OR across two tables can use no index.
+
+        The subqueries repeat the list's filters, so that a frequent word skips past occurrences.
+        """
+        ids = statement.with_only_columns(Occurrence.id).order_by(None).correlate(None)
+
+        def match_any_column(word: str) -> ColumnElement[bool]:
+            matches = (ids.where(match_word([column], word)) for column in self.search_columns)
+            return Occurrence.id.in_(union_all(*matches))
+
+        return statement.where(match_every_word(term, match_any_column))
 
     async def load_list_values(
         self, context: AdminContext, records: Sequence[Occurrence]
