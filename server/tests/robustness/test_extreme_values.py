@@ -38,6 +38,7 @@ VARIANT_FIELDS = {
     },
     "updateAbsences": {("json", "attendingSessionIds"): [UNKNOWN_ID]},
     "updateExtras": {("json", "selections", 0, "expectedExtraIds"): [UNKNOWN_ID]},
+    "updatePromoCode": {("json", "expectedPromoCode"): "SPRING10"},
 }
 MALFORMED_BODIES = {
     "truncated": b'{"language": ',
