@@ -41,10 +41,21 @@ _ROSTER = (
     .lateral("roster")
 )
 
+# As a join, the planner compares each person with every record of the occurrence.
+_MARK = (
+    select(AttendanceRecord.mark)
+    .where(
+        AttendanceRecord.occurrence_id == Occurrence.id,
+        AttendanceRecord.person_id == _ROSTER.c.person_id,
+    )
+    .correlate_except(AttendanceRecord)
+    .scalar_subquery()
+)
+
 _OUTCOME = case(
-    (AttendanceRecord.mark.in_([Mark.PRESENT, Mark.LATE]), Outcome.ATTENDED.value),
+    (_MARK.in_([Mark.PRESENT, Mark.LATE]), Outcome.ATTENDED.value),
     (AbsenceReport.person_id.is_not(None), Outcome.EXCUSED.value),
-    (AttendanceRecord.mark == Mark.ABSENT, Outcome.NO_SHOW.value),
+    (_MARK == Mark.ABSENT, Outcome.NO_SHOW.value),
     else_=Outcome.UNMARKED.value,
 )
 
@@ -85,11 +96,6 @@ def _select_outcome_counts(scope: ReportScope, category: Category | None) -> Sub
         .select_from(Occurrence)
         .join(Occurrence.offering)
         .join(_ROSTER, true())
-        .outerjoin(
-            AttendanceRecord,
-            (AttendanceRecord.occurrence_id == Occurrence.id)
-            & (AttendanceRecord.person_id == person_id),
-        )
         .outerjoin(
             AbsenceReport,
             (AbsenceReport.occurrence_id == Occurrence.id) & (AbsenceReport.person_id == person_id),
