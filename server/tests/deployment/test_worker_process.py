@@ -6,6 +6,7 @@ import socket
 import subprocess
 import sys
 from contextlib import suppress
+from pathlib import Path
 
 import psutil
 import psycopg
@@ -66,10 +67,16 @@ def test_mail_backlog_does_not_hold_up_other_jobs(execute, worker):
     assert execute("SELECT FROM mail_pauses") == 0, "expected the first mail to be still in flight"
 
 
+def has_inherited_pipe(process):
+    descriptors = Path(f"/proc/{process.pid}/fd").iterdir()
+    return any(int(path.name) > 2 and path.is_fifo() for path in descriptors)
+
+
 def find_beat(worker):
-    # The worker starts beat after its pool. Process ids alone can wrap around.
+    """Celery starts beat and the pool in either order, but only beat closes the worker's pipes."""
     children = psutil.Process(worker.pid).children()
-    return max(children, key=lambda child: (child.create_time(), child.pid))
+    [beat] = [child for child in children if not has_inherited_pipe(child)]
+    return beat
 
 
 def test_worker_fails_when_beat_dies(worker):
