@@ -1,83 +1,21 @@
-"""Sockets connect to a second app instance, which shares only the database with `client`."""
+"""Delivery of notifications over the WebSocket, and its authentication."""
 
 import asyncio
-import json
-import socket
-from contextlib import AsyncExitStack
 from datetime import timedelta
 
 import pytest
-import uvicorn
 from sqlalchemy import event, text
-from websockets.asyncio.client import connect
 
-from dev.factories.attendance import create_staffed_occurrence
-from dev.factories.billing import create_open_invoice
-from dev.factories.catalog import create_program
-from dev.factories.checkout import create_hold
 from dev.factories.notifications import create_notification
-from dev.factories.pricing import build_extra, create_promo_code
 from dev.factories.users import create_household_head
 from fieldhouse.auth.access_tokens import ACCESS_TOKEN_LIFETIME, create_access_token
 from fieldhouse.auth.revocation import revoke_credentials
-from fieldhouse.billing.card_payments import charge_invoices
-from fieldhouse.billing.models import RevenueCategory
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.main import create_app
 from fieldhouse.notifications.events import APPLICATION_NAME
 from fieldhouse.notifications.responses import REFETCH_SECONDS_PER_USER
 from fieldhouse.notifications.routers import live
 from fieldhouse.notifications.types import NotificationType
-from tests.support.attendance import build_mark, sync_marks
-from tests.support.checkout import put_health
-
-TIMEOUT_SECONDS = 30
-
-
-@pytest.fixture(scope="module")
-def second_app(settings):
-    return create_app(settings)
-
-
-@pytest.fixture(scope="module")
-async def socket_url(second_app):
-    server = uvicorn.Server(uvicorn.Config(second_app, log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as server_socket:
-        serve_task = asyncio.create_task(server.serve([server_socket]))
-        yield f"ws://127.0.0.1:{server_socket.getsockname()[1]}/notifications/live"
-        server.should_exit = True
-        await serve_task
-
-
-@pytest.fixture
-async def open_socket(socket_url, session):
-    async with AsyncExitStack() as exit_stack:
-
-        async def open_socket():
-            await session.commit()
-            return await exit_stack.enter_async_context(connect(socket_url, proxy=None))
-
-        yield open_socket
-
-
-@pytest.fixture
-def connect_user(open_socket, settings):
-    async def connect_user(user):
-        websocket = await open_socket()
-        await websocket.send(create_access_token(settings, user.auth_subject))
-        assert (await receive_message(websocket))["type"] == "ready"
-        return websocket
-
-    return connect_user
-
-
-@pytest.fixture
-async def websocket(connect_user, head):
-    return await connect_user(head)
-
-
-async def receive_message(websocket):
-    return json.loads(await asyncio.wait_for(websocket.recv(), TIMEOUT_SECONDS))
+from tests.support.live_connection import TIMEOUT_SECONDS, receive_message
 
 
 async def receive_title(websocket):
@@ -289,90 +227,3 @@ async def test_lost_listening_connection_discards_pooled_connections(
     await asyncio.wait_for(is_disposed.wait(), TIMEOUT_SECONDS)
 
     assert second_app.state.engine.pool.checkedin() == 0
-
-
-async def test_colleagues_mark_announces_the_changed_roster(
-    session, branch, connect_user, volunteer, staff_client, ava
-):
-    occurrence = await create_staffed_occurrence(
-        session, branch, assignees=[volunteer], persons=[ava]
-    )
-    websocket = await connect_user(volunteer)
-
-    await sync_marks(staff_client, build_mark(occurrence, ava))
-
-    message = await receive_message(websocket)
-    assert (message["type"], message["sessionId"]) == ("roster_changed", str(occurrence.id))
-
-
-async def test_parents_new_phone_announces_the_changed_sheets(
-    session, branch, connect_user, volunteer, client, ava
-):
-    await create_staffed_occurrence(session, branch, assignees=[volunteer], persons=[ava])
-    websocket = await connect_user(volunteer)
-
-    await client.put("/me/phone", json={"phone": "312 555 0111"})
-
-    assert (await receive_message(websocket))["type"] == "safety_sheets_changed"
-
-
-async def test_do_not_release_entry_announces_the_changed_sheets(
-    session, branch, connect_user, volunteer, client, ava
-):
-    await create_staffed_occurrence(session, branch, assignees=[volunteer], persons=[ava])
-    websocket = await connect_user(volunteer)
-
-    await client.post(f"/persons/{ava.id}/pickup-restrictions", json={"name": "Victor Castillo"})
-
-    assert (await receive_message(websocket))["type"] == "safety_sheets_changed"
-
-
-async def test_health_edit_in_the_wizard_announces_the_changed_sheets(
-    session, branch, connect_user, volunteer, client, head, ava
-):
-    await create_staffed_occurrence(session, branch, assignees=[volunteer], persons=[ava])
-    hold = await create_hold(session, await create_program(session, branch), head, [ava])
-    websocket = await connect_user(volunteer)
-
-    await put_health(client, hold, ava, allergies=["Peanuts"])
-
-    assert (await receive_message(websocket))["type"] == "safety_sheets_changed"
-
-
-async def test_new_extra_announces_the_changed_order(
-    session, branch, connect_user, spouse, client, head, ava
-):
-    extra = build_extra()
-    program = await create_program(session, branch, extras=[extra])
-    hold = await create_hold(session, program, head, [ava])
-    websocket = await connect_user(spouse)
-    selection = {"registrationId": str(hold.id), "personId": str(ava.id), "extraIds": [extra["id"]]}
-
-    await client.put(f"/orders/{hold.order_id}/extras", json={"selections": [selection]})
-
-    assert (await receive_message(websocket))["type"] == "order_changed"
-
-
-async def test_new_promo_code_announces_the_changed_order(
-    session, branch, connect_user, spouse, client, head, ava
-):
-    promo_code = await create_promo_code(session, branch)
-    hold = await create_hold(session, await create_program(session, branch), head, [ava])
-    websocket = await connect_user(spouse)
-
-    await client.put(f"/orders/{hold.order_id}/promo-code", json={"promoCode": promo_code.code})
-
-    assert (await receive_message(websocket))["type"] == "order_changed"
-
-
-async def test_dues_payment_is_announced_to_the_spouse(
-    session, gateway, connect_user, spouse, head, card
-):
-    dues = await create_open_invoice(session, head, revenue_category=RevenueCategory.MEMBERSHIPS)
-    websocket = await connect_user(spouse)
-
-    await charge_invoices(
-        session, gateway, invoices=[dues], card=card, amount_cents=dues.balance_cents
-    )
-
-    assert (await receive_message(websocket))["type"] == "dues_settled"
