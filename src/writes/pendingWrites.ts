@@ -39,7 +39,12 @@ export function selectPendingWrite(state: RootState, formId: string): PendingWri
 }
 
 /** For a screen that shows data which a form's unreported write may have changed. */
-export function useHasPendingWrite(endpointName: WriteName, scope?: string): boolean {
-  const formId = getFormId(endpointName, scope)
-  return useAppSelector((state) => selectPendingWrite(state, formId) !== undefined)
+export function useHasPendingWrite(endpointName: WriteName, scope = ''): boolean {
+  return useHasAnyPendingWrite(endpointName, [scope])
+}
+
+export function useHasAnyPendingWrite(endpointName: WriteName, scopes: string[]): boolean {
+  return useAppSelector((state) =>
+    scopes.some((scope) => selectPendingWrite(state, getFormId(endpointName, scope))),
+  )
 }

@@ -86,6 +86,32 @@ test('completing with an unchecked item asks first', async () => {
   expect(await screen.findByText("1 item on the checklist isn't checked yet.")).toBeOnTheScreen()
 })
 
+test('completing while the last item is being saved waits for it and does not ask', async () => {
+  const items = createTask().items.map((item) => ({ ...item, done: true }))
+  const { respond } = mockPendingResponse('PATCH /tasks/:id/items/:itemId')
+  mockResponse('PATCH /tasks/:id', createTask(COMPLETION))
+  await renderTask()
+  fireEvent.press(getSecondItem())
+  await pressButton('Mark complete')
+
+  respond(createTask({ items }))
+
+  expect(await screen.findByText('Task completed')).toBeOnTheScreen()
+})
+
+test('completing while an item is being saved asks once that save has failed', async () => {
+  const { reportNotApplied } = mockLostResponse('PATCH /tasks/:id/items/:itemId')
+  await renderTask()
+  fireEvent.press(getSecondItem())
+  await screen.findByText(CHECKING_TITLE)
+  await pressButton('Mark complete')
+  expect(screen.getByRole('button', { name: 'Mark complete' })).toBeBusy()
+
+  reportNotApplied()
+
+  expect(await screen.findByText("1 item on the checklist isn't checked yet.")).toBeOnTheScreen()
+})
+
 test('a completion whose response is lost is looked up', async () => {
   const { reportApplied } = mockLostResponse('PATCH /tasks/:id')
   await renderTask({ items: [] })

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { TaskResponse, TaskStatus } from '../../api/generated'
@@ -10,12 +10,13 @@ import {
   useSnackbar,
   WriteNotice,
 } from '../../components'
+import { useLatestCallback } from '../../components/core/useLatestCallback'
 import { useIdempotentWrite } from '../../writes/useIdempotentWrite'
 import { countDoneItems } from './taskLabels'
 
-type Props = { task: TaskResponse }
+type Props = { task: TaskResponse; isSavingItem: boolean }
 
-export function TaskFooter({ task }: Props) {
+export function TaskFooter({ task, isSavingItem }: Props) {
   const { t } = useTranslation(['tasks', 'requests'])
   const showSnackbar = useSnackbar()
   const offlineReason = useOfflineReason()
@@ -24,6 +25,7 @@ export function TaskFooter({ task }: Props) {
     onSuccess: ({ status }) => showSnackbar(t(`detail.statusChanged.${status}`)),
   })
   const [isConfirming, setIsConfirming] = useState(false)
+  const [isWaitingForItems, setIsWaitingForItems] = useState(false)
   const openItemCount = task.items.length - countDoneItems(task)
 
   function setStatus(status: TaskStatus) {
@@ -33,6 +35,18 @@ export function TaskFooter({ task }: Props) {
       t('requests:subjects.task', { title: task.title }),
     )
   }
+
+  // The server refuses an item's write once the task is done, and its outcome decides whether to ask.
+  const requestCompletion = useLatestCallback(() => {
+    setIsWaitingForItems(isSavingItem)
+    if (isSavingItem) return
+    if (openItemCount > 0) setIsConfirming(true)
+    else setStatus('done')
+  })
+
+  useEffect(() => {
+    if (isWaitingForItems && !isSavingItem) requestCompletion()
+  }, [isWaitingForItems, isSavingItem, requestCompletion])
 
   return (
     <ScreenFooter>
@@ -48,9 +62,9 @@ export function TaskFooter({ task }: Props) {
       ) : (
         <Button
           label={t('detail.complete')}
-          loading={write.isLocked}
+          loading={write.isLocked || isWaitingForItems}
           disabledReason={offlineReason}
-          onPress={() => (openItemCount > 0 ? setIsConfirming(true) : setStatus('done'))}
+          onPress={requestCompletion}
         />
       )}
       <ConfirmSheet
