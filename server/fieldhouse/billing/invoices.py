@@ -16,7 +16,7 @@ from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import ConflictError, NotFoundError
 from fieldhouse.core.formatting import format_currency
 from fieldhouse.core.i18n import LazyText, _
-from fieldhouse.households.models import Person
+from fieldhouse.households.views import AnyPerson
 
 MAX_AMOUNT_CENTS = 100_000_000
 
@@ -41,7 +41,7 @@ class LineItem:
     type: LineType = LineType.CHARGE
 
 
-def describe_participant_line(label: LazyText | str, person: Person, quantity: int = 1) -> str:
+def describe_participant_line(label: LazyText | str, person: AnyPerson, quantity: int = 1) -> str:
     description = f"{label}: {person.first_name}"
     return description if quantity == 1 else f"{description} × {quantity}"
 

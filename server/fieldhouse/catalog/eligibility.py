@@ -11,6 +11,7 @@ from fieldhouse.catalog.age_limits import (
 )
 from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.catalog.publication import is_published
+from fieldhouse.catalog.views import AnyOffering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.formatting import format_date_time, format_day
@@ -49,7 +50,7 @@ def raise_violation(violation: RuleViolation | None) -> None:
         raise ConflictError(violation.code, violation.message)
 
 
-def find_registration_window_violation(offering: Offering) -> RuleViolation | None:
+def find_registration_window_violation(offering: AnyOffering) -> RuleViolation | None:
     """`offering.branch` must be loaded, here and in the other checks of this module."""
     now = get_current_time()
     if offering.cancelled_at is not None:
@@ -66,7 +67,7 @@ def find_registration_window_violation(offering: Offering) -> RuleViolation | No
     return None
 
 
-def is_awaiting_opening(offering: Offering) -> bool:
+def is_awaiting_opening(offering: AnyOffering) -> bool:
     """Whether `offering` is a program that can be planned, because its registration opens later."""
     violation = find_registration_window_violation(offering)
     is_not_open = violation is not None and violation.code == "registration_not_open"

@@ -167,6 +167,13 @@ class ProgramExtra(TypedDict):
     pickup_time: NotRequired[str]
 
 
+def has_only_zero_prices(
+    price_cents: int, membership_prices: dict[str, int], extras: list[ProgramExtra]
+) -> bool:
+    extra_prices = [extra["price_cents"] for extra in extras]
+    return not any([price_cents, *membership_prices.values(), *extra_prices])
+
+
 # The columns of Offering that a copy needs in order to cost the same.
 PRICING_COLUMNS = (
     "price_cents",
@@ -244,8 +251,7 @@ class Offering(Listing, Versioned):
     @property
     def is_free(self) -> bool:
         """Whether no household can owe anything for it."""
-        extra_prices = [extra["price_cents"] for extra in self.extras]
-        return not any([self.price_cents, *self.membership_prices.values(), *extra_prices])
+        return has_only_zero_prices(self.price_cents, self.membership_prices, self.extras)
 
     def get_price_cents(self, membership_type_id: UUID | None) -> int:
         return self.membership_prices.get(str(membership_type_id), self.price_cents)

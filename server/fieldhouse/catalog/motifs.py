@@ -3,7 +3,8 @@
 import re
 from functools import lru_cache
 
-from fieldhouse.catalog.models import Category, Motif, Offering, OfferingKind
+from fieldhouse.catalog.models import Category, Motif, OfferingKind
+from fieldhouse.catalog.views import AnyOffering
 from fieldhouse.core.text import fold_text
 
 # Patterns for the start of a word of a folded title, in English and Spanish. The first match wins.
@@ -25,11 +26,11 @@ _TITLE_PATTERNS = {
 }
 
 
-def get_motif(offering: Offering) -> Motif:
+def get_motif(offering: AnyOffering) -> Motif:
     return offering.motif or get_default_motif(offering)
 
 
-def get_default_motif(offering: Offering) -> Motif:
+def get_default_motif(offering: AnyOffering) -> Motif:
     """Return the motif that a program's title suggests, or else the category's."""
     if offering.kind is OfferingKind.PROGRAM and offering.category is not Category.AQUATICS:
         return _derive_program_motif(offering.title, offering.category)

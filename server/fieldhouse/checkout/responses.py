@@ -36,8 +36,8 @@ from fieldhouse.checkout.steps import (
     select_checkout_items,
 )
 from fieldhouse.core.clock import get_current_time
-from fieldhouse.households.models import Person
 from fieldhouse.households.schemas import PersonSummary
+from fieldhouse.households.views import AnyPerson
 from fieldhouse.pricing.quotes import ParticipantPrice, Quote
 from fieldhouse.registrations.allocation import build_full_violation
 from fieldhouse.registrations.invoicing import list_line_amounts
@@ -113,7 +113,7 @@ def _build_item(registration: Registration) -> CheckoutItem:
 def _build_participants(
     items: Sequence[Registration], requirements: Requirements, quote: Quote
 ) -> list[CheckoutParticipant]:
-    prices_by_person: defaultdict[Person, list[ParticipantPrice]] = defaultdict(list)
+    prices_by_person: defaultdict[AnyPerson, list[ParticipantPrice]] = defaultdict(list)
     for item in quote.items:
         for participant in item.participants:
             prices_by_person[participant.person].append(participant)

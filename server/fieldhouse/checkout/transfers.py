@@ -22,6 +22,7 @@ from fieldhouse.checkout.transfer_completion import lock_transfer_source
 from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
 from fieldhouse.core.i18n import _, use_language
 from fieldhouse.households.models import Person
+from fieldhouse.households.views import AnyPerson
 from fieldhouse.idempotency.keys import IdempotentWrite
 from fieldhouse.pricing.models import PromoCode
 from fieldhouse.pricing.quotes import ItemPrice, Quote
@@ -190,7 +191,7 @@ def is_transfer_destination(offering: Offering, source_offering: Offering, actor
 
 
 async def _carry_over_adjustments(
-    session: AsyncSession, invoice: Invoice, price: TransferPrice, person: Person
+    session: AsyncSession, invoice: Invoice, price: TransferPrice, person: AnyPerson
 ) -> None:
     if price.carried_credit_cents:
         credit_line = LineItem(

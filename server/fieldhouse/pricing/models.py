@@ -9,7 +9,8 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.catalog.models import OfferingKind
+from fieldhouse.catalog.views import AnyOffering
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.database import Entity
 from fieldhouse.core.versioning import Versioned
@@ -78,7 +79,7 @@ class PromoCode(Entity, Versioned):
         is_used_up = self.use_limit is not None and use_count >= self.use_limit
         return PromoStatus.USED_UP if is_used_up else PromoStatus.ACTIVE
 
-    def covers_offering(self, offering: Offering) -> bool:
+    def covers_offering(self, offering: AnyOffering) -> bool:
         if offering.kind is not OfferingKind.PROGRAM or offering.branch_id != self.branch_id:
             return False
         return not self.offering_ids or offering.id in self.offering_ids

@@ -6,15 +6,15 @@ from dataclasses import dataclass
 from datetime import date
 from typing import NamedTuple
 
-from fieldhouse.catalog.models import Offering
-from fieldhouse.households.models import Person
+from fieldhouse.catalog.views import AnyOffering
+from fieldhouse.households.views import AnyPerson
 from fieldhouse.pricing.calculation import Price, PriceTerms, calculate_price
 from fieldhouse.pricing.deposits import calculate_due_at_checkout_cents, get_due_date
 
 
 @dataclass(frozen=True)
 class ParticipantPrice:
-    person: Person
+    person: AnyPerson
     quantity: int
     terms: PriceTerms
 
@@ -23,9 +23,16 @@ class ParticipantPrice:
         return calculate_price(self.terms, self.quantity)
 
 
+def build_agreed_price(
+    person: AnyPerson, quantity: int, terms: PriceTerms | None
+) -> ParticipantPrice:
+    """`terms` are None for a booking that needed no checkout, which is free."""
+    return ParticipantPrice(person, quantity, terms or PriceTerms(unit_price_cents=0))
+
+
 @dataclass(frozen=True)
 class ItemPrice:
-    offering: Offering
+    offering: AnyOffering
     # In household order.
     participants: Sequence[ParticipantPrice]
 

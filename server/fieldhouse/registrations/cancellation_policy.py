@@ -3,33 +3,34 @@
 from datetime import datetime, timedelta
 
 from fieldhouse.catalog.eligibility import RuleViolation
-from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.catalog.models import OfferingKind
+from fieldhouse.catalog.views import AnyOffering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.i18n import _
 from fieldhouse.registrations.lifecycle import get_effective_state
-from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import BOOKED_STATES, RegistrationState
+from fieldhouse.registrations.views import AnyRegistration
 
 CLASS_CANCEL_CUTOFF = timedelta(hours=2)
 
 
-def get_cancel_deadline(offering: Offering) -> datetime:
+def get_cancel_deadline(offering: AnyOffering) -> datetime:
     if offering.kind is OfferingKind.CLASS:
         return offering.starts_at - CLASS_CANCEL_CUTOFF
     return offering.cancel_deadline or offering.starts_at
 
 
-def is_past_cancel_deadline(offering: Offering) -> bool:
+def is_past_cancel_deadline(offering: AnyOffering) -> bool:
     return get_current_time() > get_cancel_deadline(offering)
 
 
-def is_late_promotion(registration: Registration) -> bool:
+def is_late_promotion(registration: AnyRegistration) -> bool:
     """Whether the waitlist confirmed the registration when it could no longer be cancelled."""
     promoted_at = registration.promoted_at
     return promoted_at is not None and promoted_at > get_cancel_deadline(registration.offering)
 
 
-def is_declinable(registration: Registration) -> bool:
+def is_declinable(registration: AnyRegistration) -> bool:
     """Whether it is an open partial offer, or a late promotion that has not started."""
     match get_effective_state(registration):
         case RegistrationState.OFFERED:
@@ -41,7 +42,7 @@ def is_declinable(registration: Registration) -> bool:
             return False
 
 
-def find_charge_in_flight_violation(registration: Registration) -> RuleViolation | None:
+def find_charge_in_flight_violation(registration: AnyRegistration) -> RuleViolation | None:
     if registration.state is RegistrationState.CHARGING:
         return RuleViolation(
             "payment_pending", _("We're still confirming your payment. Please check back shortly.")
@@ -49,7 +50,7 @@ def find_charge_in_flight_violation(registration: Registration) -> RuleViolation
     return None
 
 
-def find_cancel_deadline_violation(registration: Registration) -> RuleViolation | None:
+def find_cancel_deadline_violation(registration: AnyRegistration) -> RuleViolation | None:
     """A draft, a hold, a waitlist entry and a rental request have no deadline."""
     offering = registration.offering
     is_booked = registration.state in BOOKED_STATES
@@ -66,7 +67,7 @@ def find_cancel_deadline_violation(registration: Registration) -> RuleViolation 
     return RuleViolation("cancel_deadline_passed", message)
 
 
-def find_member_cancellation_violation(registration: Registration) -> RuleViolation | None:
+def find_member_cancellation_violation(registration: AnyRegistration) -> RuleViolation | None:
     return find_charge_in_flight_violation(registration) or find_cancel_deadline_violation(
         registration
     )

@@ -11,6 +11,7 @@ from fieldhouse.auth.models import User
 from fieldhouse.billing.invoices import LineItem, build_invoice, describe_participant_line
 from fieldhouse.billing.models import Invoice, LineType, RevenueCategory
 from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.catalog.views import AnyOffering
 from fieldhouse.core.i18n import Language, LazyText, _, get_language, use_language
 from fieldhouse.households.models import Household
 from fieldhouse.pricing.quotes import ParticipantPrice, Quote
@@ -69,7 +70,7 @@ def discard_agreed_terms(registration: Registration) -> None:
 
 
 def list_line_amounts(
-    offering: Offering, participant: ParticipantPrice
+    offering: AnyOffering, participant: ParticipantPrice
 ) -> list[tuple[LineType, LazyText | str, int]]:
     """Return the type, label and amount of each of the participant's non-zero lines."""
     price, terms = participant.price, participant.terms

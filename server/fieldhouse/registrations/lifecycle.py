@@ -21,6 +21,7 @@ from fieldhouse.registrations.states import (
     RegistrationState,
     RegistrationStatus,
 )
+from fieldhouse.registrations.views import RegistrationStateView
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -120,7 +121,7 @@ def set_state(registration: Registration, state: RegistrationState) -> None:
             participant.enrolled_at = get_current_time()
 
 
-def get_effective_state(registration: Registration) -> RegistrationState:
+def get_effective_state(registration: Registration | RegistrationStateView) -> RegistrationState:
     """Return the state with expiry applied, which reconcile_offering may not have stored yet."""
     match registration.state:
         case RegistrationState.HELD if _has_passed(registration.hold_expires_at):
@@ -133,7 +134,7 @@ def get_effective_state(registration: Registration) -> RegistrationState:
             return registration.state
 
 
-def get_effective_status(registration: Registration) -> RegistrationStatus:
+def get_effective_status(registration: Registration | RegistrationStateView) -> RegistrationStatus:
     return STATUS_BY_STATE[get_effective_state(registration)]
 
 
@@ -149,7 +150,7 @@ def _end_enrollments(registration: Registration, participants: Iterable[Particip
     )
 
 
-def _get_offer_state(registration: Registration) -> RegistrationState:
+def _get_offer_state(registration: Registration | RegistrationStateView) -> RegistrationState:
     if not _has_passed(registration.waitlist_offer_expires_at):
         return RegistrationState.OFFERED
     is_partial = registration.offered_spot_count is not None

@@ -29,7 +29,7 @@ from fieldhouse.core.database import Base, Entity, create_enum_type
 from fieldhouse.households.models import Household, Person
 from fieldhouse.pricing.calculation import PriceTerms
 from fieldhouse.pricing.models import PriceTermsType
-from fieldhouse.pricing.quotes import ParticipantPrice
+from fieldhouse.pricing.quotes import ParticipantPrice, build_agreed_price
 from fieldhouse.registrations.states import STATUS_BY_STATE, RegistrationState, RegistrationStatus
 
 
@@ -201,8 +201,7 @@ class Participant(Base):
     @property
     def agreed_price(self) -> ParticipantPrice:
         """`person` must be loaded."""
-        terms = self.agreed_terms or PriceTerms(unit_price_cents=0)
-        return ParticipantPrice(self.person, self.quantity, terms)
+        return build_agreed_price(self.person, self.quantity, self.agreed_terms)
 
     @property
     def extra_names(self) -> list[str]:

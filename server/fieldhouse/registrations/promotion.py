@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.catalog.eligibility import RuleViolation
 from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.catalog.views import AnyOffering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.models import Person
 from fieldhouse.households.queries import list_persons
@@ -28,7 +29,7 @@ SPARE_CANDIDATE_COUNT = 25
 CANDIDATE_GROWTH_FACTOR = 4
 
 
-def requires_checkout(offering: Offering) -> bool:
+def requires_checkout(offering: AnyOffering) -> bool:
     """Whether a spot needs forms or payment before it is confirmed."""
     return offering.kind is OfferingKind.PROGRAM or offering.price_cents > 0
 

@@ -23,6 +23,7 @@ from fieldhouse.registrations.occupancy import (
     WAITLIST_POSITION,
 )
 from fieldhouse.registrations.states import ENDED_STATES, RegistrationState
+from fieldhouse.registrations.views import AnyParticipant, AnyRegistration
 
 
 class Period(StrEnum):
@@ -92,8 +93,8 @@ def get_visibility_parameters(principal: Principal) -> dict[str, object]:
 
 
 def list_visible_participants(
-    principal: Principal, registration: Registration
-) -> list[Participant]:
+    principal: Principal, registration: AnyRegistration
+) -> list[AnyParticipant]:
     return [
         participant
         for participant in registration.sorted_participants
@@ -101,7 +102,7 @@ def list_visible_participants(
     ]
 
 
-def can_manage_registration(principal: Principal, registration: Registration) -> bool:
+def can_manage_registration(principal: Principal, registration: AnyRegistration) -> bool:
     return (
         principal.manages_whole_household or registration.person_ids <= principal.managed_person_ids
     )
@@ -113,7 +114,7 @@ def get_not_managed_message(principal: Principal) -> LazyText:
     return _("Only the head of your household can change this registration.")
 
 
-def ensure_registration_is_managed(principal: Principal, registration: Registration) -> None:
+def ensure_registration_is_managed(principal: Principal, registration: AnyRegistration) -> None:
     if not can_manage_registration(principal, registration):
         raise ForbiddenError(get_not_managed_message(principal))
 

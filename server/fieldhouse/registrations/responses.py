@@ -13,6 +13,7 @@ from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.catalog.eligibility import RuleViolation, is_awaiting_opening
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.catalog.motifs import get_motif
+from fieldhouse.catalog.views import AnyOffering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.ages import calculate_age
 from fieldhouse.households.models import Person
@@ -22,7 +23,7 @@ from fieldhouse.registrations.cancellation_policy import (
     is_declinable,
 )
 from fieldhouse.registrations.lifecycle import get_effective_state, get_effective_status
-from fieldhouse.registrations.models import Participant, Registration
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.pricing import (
     quote_registrations,
 )
@@ -44,6 +45,7 @@ from fieldhouse.registrations.schemas.registrations import (
     WaitlistOutcome,
 )
 from fieldhouse.registrations.states import ENDED_STATES, STATUS_BY_STATE, RegistrationState
+from fieldhouse.registrations.views import AnyParticipant, AnyRegistration
 from fieldhouse.registrations.waitlist_overlaps import load_overlap_warnings
 from fieldhouse.registrations.withdrawal_credits import (
     CreditBasis,
@@ -200,13 +202,13 @@ def _build_registration_response(
     )
 
 
-def _build_plan(offering: Offering) -> PlanResponse:
+def _build_plan(offering: AnyOffering) -> PlanResponse:
     return PlanResponse(
         opens_at=offering.registration_opens_at if is_awaiting_opening(offering) else None
     )
 
 
-def get_waitlist_outcome(registration: Registration) -> WaitlistOutcome | None:
+def get_waitlist_outcome(registration: AnyRegistration) -> WaitlistOutcome | None:
     match get_effective_state(registration):
         case RegistrationState.OFFER_EXPIRED:
             return WaitlistOutcome.OFFER_EXPIRED
@@ -259,7 +261,7 @@ def build_occurrence_responses(offering: Offering) -> list[Meeting]:
     ]
 
 
-def build_participant(participant: Participant) -> ParticipantResponse:
+def build_participant(participant: AnyParticipant) -> ParticipantResponse:
     return ParticipantResponse(
         id=participant.person_id,
         first_name=participant.person.first_name,
@@ -270,13 +272,13 @@ def build_participant(participant: Participant) -> ParticipantResponse:
 
 
 def build_participants(
-    principal: Principal, registration: Registration
+    principal: Principal, registration: AnyRegistration
 ) -> list[ParticipantResponse]:
     return [build_participant(item) for item in list_visible_participants(principal, registration)]
 
 
 def _build_registration_participant(
-    participant: Participant, credit_basis: CreditBasis | None
+    participant: AnyParticipant, credit_basis: CreditBasis | None
 ) -> RegistrationParticipant:
     withdrawal = calculate_withdrawal(credit_basis, {participant.person_id: participant.quantity})
     return RegistrationParticipant(

@@ -19,13 +19,14 @@ from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.participation import ALREADY_REGISTERED, ALREADY_WAITLISTED
 from fieldhouse.registrations.queries import can_manage_registration
 from fieldhouse.registrations.states import ENDED_STATES, RegistrationState
+from fieldhouse.registrations.views import AnyRegistration, RegistrationStateView
 
 
-def has_open_offer(registration: Registration) -> bool:
+def has_open_offer(registration: Registration | RegistrationStateView) -> bool:
     return get_effective_state(registration) is RegistrationState.OFFERED
 
 
-def is_unfinished(registration: Registration) -> bool:
+def is_unfinished(registration: AnyRegistration) -> bool:
     return get_effective_state(registration) in (
         RegistrationState.DRAFT,
         RegistrationState.HELD,
@@ -42,11 +43,11 @@ def list_continuable_ids(principal: Principal, registrations: Sequence[Registrat
     }
 
 
-def can_accept_offer(principal: Principal, registration: Registration) -> bool:
+def can_accept_offer(principal: Principal, registration: AnyRegistration) -> bool:
     return has_open_offer(registration) and can_manage_registration(principal, registration)
 
 
-def can_resume(principal: Principal, registration: Registration) -> bool:
+def can_resume(principal: Principal, registration: AnyRegistration) -> bool:
     """A running hold can always be finished, and a draft until registration closes."""
     if not can_manage_registration(principal, registration):
         return False
@@ -101,5 +102,5 @@ def _is_continued_by(registration: Registration, request: RegistrationRequest) -
     return is_creator and (_is_draft(registration) or has_common_person)
 
 
-def _is_draft(registration: Registration) -> bool:
+def _is_draft(registration: AnyRegistration) -> bool:
     return get_effective_state(registration) is RegistrationState.DRAFT

@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from fieldhouse.catalog.models import Offering
+from fieldhouse.catalog.views import AnyOffering
 from fieldhouse.core.database import match_any_id
 from fieldhouse.households.ages import is_minor
 from fieldhouse.pricing.quotes import ParticipantPrice
@@ -39,7 +39,7 @@ async def list_household_purchases(
     return list(registrations.unique())
 
 
-def has_first_minor(offering: Offering, participants: Iterable[ParticipantPrice]) -> bool:
+def has_first_minor(offering: AnyOffering, participants: Iterable[ParticipantPrice]) -> bool:
     """Whether a minor among the offering's `participants` has no sibling discount."""
     return any(
         is_minor(participant.person.date_of_birth, offering.start_date)

@@ -22,6 +22,7 @@ from fieldhouse.registrations.locking import lock_registration
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import CURRENT_TIME, IS_WAITING
 from fieldhouse.registrations.states import RegistrationState
+from fieldhouse.registrations.views import AnyRegistration
 from fieldhouse.registrations.waitlist_notifications import notify_overlap
 
 # The unaliased entities are the booking's.
@@ -76,7 +77,7 @@ class _Overlap:
 
 
 async def load_overlap_warnings(
-    session: AsyncSession, principal: Principal, registrations: Iterable[Registration]
+    session: AsyncSession, principal: Principal, registrations: Iterable[AnyRegistration]
 ) -> dict[UUID, str]:
     """Return the warnings about the people whom `principal` manages, by registration id."""
     entry_ids = [

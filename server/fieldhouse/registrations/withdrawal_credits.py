@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.billing.shares import Shares, load_shares
 from fieldhouse.catalog.models import OfferingKind
-from fieldhouse.households.models import Person
+from fieldhouse.households.views import AnyPerson
 from fieldhouse.pricing.quotes import ParticipantPrice
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.siblings import has_first_minor, list_household_purchases
@@ -51,7 +51,7 @@ class Withdrawal:
     spot_counts: Mapping[UUID, int]
     # Whether nobody remains, which voids the invoice.
     is_cancellation: bool = False
-    credits: Sequence[tuple[Person, int]] = ()
+    credits: Sequence[tuple[AnyPerson, int]] = ()
     repricing: Repricing | None = None
     # By how much the household's total falls, after `repricing`.
     credit_cents: int = 0
@@ -142,7 +142,7 @@ def _get_creditable_invoice(registration: Registration) -> Invoice | None:
 
 def _calculate_credits(
     basis: CreditBasis, spot_counts: Mapping[UUID, int]
-) -> list[tuple[Person, int]]:
+) -> list[tuple[AnyPerson, int]]:
     person_ids = {participant.person.id for participant in basis.participants}
     # A stored credit that names no participant counts against whoever is withdrawn first.
     other_cents = sum(cents for key, cents in basis.shares.items() if key not in person_ids)

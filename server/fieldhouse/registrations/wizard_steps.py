@@ -2,7 +2,8 @@
 
 from enum import StrEnum
 
-from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.catalog.models import OfferingKind
+from fieldhouse.catalog.views import AnyOffering
 from fieldhouse.registrations.promotion import requires_checkout
 
 
@@ -14,7 +15,7 @@ class WizardStep(StrEnum):
     PAYMENT = "payment"
 
 
-def list_wizard_steps(offering: Offering, *, has_forms: bool) -> list[WizardStep]:
+def list_wizard_steps(offering: AnyOffering, *, has_forms: bool) -> list[WizardStep]:
     """Return the steps in order. A free event has only the first."""
     is_required = {
         WizardStep.PARTICIPANTS: True,

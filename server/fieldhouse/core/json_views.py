@@ -1,0 +1,74 @@
+"""Views: read-only dataclasses that PostgreSQL builds as JSON and Pydantic parses.
+
+One statement returns a record with its child rows, at a fraction of the CPU time of ORM objects.
+"""
+
+from dataclasses import fields
+from typing import Any, TypeVar
+
+from pydantic import TypeAdapter
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Dialect,
+    Select,
+    SQLColumnExpression,
+    Text,
+    TypeDecorator,
+    cast,
+    func,
+    literal_column,
+    select,
+    type_coerce,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+
+ViewT = TypeVar("ViewT")
+
+_UTC: ColumnElement[str] = literal_column("'UTC'")
+_ISO_UTC_FORMAT: ColumnElement[str] = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'""")
+_EMPTY_ARRAY: ColumnElement[str] = literal_column("'[]'")
+
+
+class _ViewType(TypeDecorator[Any]):
+    impl = Text
+    cache_ok = True
+
+    def __init__(self, view_type: type[Any]) -> None:
+        super().__init__()
+        self.view_type = view_type
+        self._adapter = TypeAdapter(view_type)
+
+    def process_result_value(self, value: str | None, dialect: Dialect) -> Any:
+        return None if value is None else self._adapter.validate_json(value)
+
+
+def build_json_object(
+    view_type: type[Any], entity: object, /, **columns: SQLColumnExpression[Any]
+) -> ColumnElement[Any]:
+    """Return a JSON object with each field of the dataclass `view_type`.
+
+    A field that is not in `columns` is the attribute of the same name of `entity`, a mapped class.
+    """
+    arguments: list[ColumnElement[Any]] = []
+    for field in fields(view_type):
+        column: Any = columns[field.name] if field.name in columns else getattr(entity, field.name)
+        if isinstance(column.type, DateTime):
+            # Without this, the offset would be that of the connection's time zone.
+            column = func.to_char(func.timezone(_UTC, column), _ISO_UTC_FORMAT)
+        arguments += [literal_column(f"'{field.name}'"), column]
+    return func.json_build_object(*arguments)
+
+
+def select_json_array(
+    element: SQLColumnExpression[Any], *order_by: SQLColumnExpression[Any]
+) -> Select[Any]:
+    """Select one JSON array of `element`, which is empty if no row matches."""
+    return select(
+        func.coalesce(func.json_agg(aggregate_order_by(element, *order_by)), _EMPTY_ARRAY)
+    )
+
+
+def parse_json_as(view_type: type[ViewT], value: SQLColumnExpression[Any]) -> ColumnElement[ViewT]:
+    """Return a result column whose values are the JSON `value` parsed as `view_type`."""
+    return type_coerce(cast(value, Text), _ViewType(view_type))
