@@ -12,6 +12,7 @@ from sqlalchemy import (
     ColumnElement,
     Index,
     SelectBase,
+    SQLColumnExpression,
     Text,
     and_,
     any_,
@@ -64,10 +65,15 @@ def match_word(columns: SearchColumns, word: str) -> ColumnElement[bool]:
 
 def match_word_in_prose(column: InstrumentedAttribute[str], word: str) -> ColumnElement[bool]:
     """Unlike `match_word`, never match across words: long text would match by accident."""
-    return (" " + func.fold_text(column, type_=Text)).like(_build_pattern(word))
+    return build_prose_search_text(column).like(_build_pattern(word))
 
 
-def match_ids(column: InstrumentedAttribute[UUID], ids: SelectBase) -> ColumnElement[bool]:
+def build_prose_search_text(column: InstrumentedAttribute[str]) -> ColumnElement[str]:
+    """Return the expression that an index for `match_word_in_prose` must hold."""
+    return " " + func.fold_text(column, type_=Text)
+
+
+def match_ids(column: SQLColumnExpression[UUID | None], ids: SelectBase) -> ColumnElement[bool]:
     """Like IN, but evaluated first, so the planner cannot skip the search index to avoid a sort."""
     return column == any_(func.array(ids.scalar_subquery()))
 

@@ -6,63 +6,39 @@ from uuid import UUID
 from sqlalchemy import Integer, Select, Time, Uuid, func, select
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 
-from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.publication import IS_PUBLISHED
-from fieldhouse.catalog.space_models import Space
 from fieldhouse.registrations.occupancy import CURRENT_TIME
-from fieldhouse.search.text_search import match_class_search
+from fieldhouse.search.text_search import match_class_search_by_index
+from fieldhouse.weekly_bookings.dates import LOCAL_START
 
-_local_start = func.timezone(Branch.timezone, Offering.starts_at)
-_variant_key = (
-    Offering.branch_id,
-    Offering.title,
-    Offering.category,
-    Occurrence.instructor,
-    Space.name.label("room"),
-    _local_start.cast(Time).label("start_time"),
-    func.extract("isodow", _local_start).cast(Integer).label("weekday"),
-)
+_IS_UPCOMING_CLASS = (Offering.kind == OfferingKind.CLASS) & (Offering.starts_at > CURRENT_TIME)
 
-# The weeks of a class repeat its text, so materializing this folds the text once for all of them.
-_variants = (
-    select(
-        *_variant_key,
-        func.min(Offering.starts_at).label("starts_at"),
-        func.array_agg(aggregate_order_by(Offering.id, Offering.starts_at), type_=ARRAY(Uuid))[
-            1
-        ].label("next_id"),
-    )
-    .join(Offering.branch)
+_SELECT_UPCOMING_IDS = (
+    select(Offering.id)
     .join(Offering.occurrences)
-    .outerjoin(Occurrence.space)
-    .where(
-        Offering.kind == OfferingKind.CLASS,
-        Offering.starts_at > CURRENT_TIME,
-        # Follows from the line above; stating it saves reading the past occurrences.
-        Occurrence.starts_at > CURRENT_TIME,
-        Offering.cancelled_at.is_(None),
-        IS_PUBLISHED,
-    )
-    .group_by(*_variant_key)
-    .cte("variants")
-    .prefix_with("MATERIALIZED")
-    .c
+    # The second condition follows from the first; stating it saves reading past occurrences.
+    .where(_IS_UPCOMING_CLASS, Occurrence.starts_at > CURRENT_TIME)
 )
-_ordered_ids = aggregate_order_by(_variants.next_id, _variants.starts_at)
 
-_SELECT_WEEKLY_CLASSES = select(
-    func.array_agg(_ordered_ids, type_=ARRAY(Uuid))[1].label("next_id"),
-    func.array_agg(_variants.weekday.distinct()).label("weekdays"),
-    func.count().over().label("total_count"),
-).group_by(_variants.branch_id, _variants.title, _variants.start_time)
+_ordered_ids = aggregate_order_by(Offering.id, Offering.starts_at)
+_weekday = func.extract("isodow", LOCAL_START).cast(Integer)
+
+_SELECT_WEEKLY_CLASSES = (
+    select(
+        func.array_agg(_ordered_ids, type_=ARRAY(Uuid))[1].label("next_id"),
+        func.array_agg(_weekday.distinct()).label("weekdays"),
+        func.count().over().label("total_count"),
+    )
+    .select_from(Offering)
+    .join(Offering.branch)
+    .where(_IS_UPCOMING_CLASS, Offering.cancelled_at.is_(None), IS_PUBLISHED)
+    .group_by(Offering.branch_id, Offering.title, LOCAL_START.cast(Time))
+)
 
 
 def select_class_matches(term: str, first_branch_id: UUID) -> Select[*tuple[Any, ...]]:
     """Dates that share a branch, title and start time are one row, ordered by the next of them."""
-    columns = (_variants.title, _variants.instructor, _variants.room)
     return _SELECT_WEEKLY_CLASSES.where(
-        match_class_search(term, _variants.category, columns)
-    ).order_by(
-        _variants.branch_id != first_branch_id, func.min(_variants.starts_at), _variants.title
-    )
+        match_class_search_by_index(term, _SELECT_UPCOMING_IDS)
+    ).order_by(Offering.branch_id != first_branch_id, func.min(Offering.starts_at), Offering.title)

@@ -1,13 +1,14 @@
 """What a member's search text is matched against."""
 
 from functools import cache
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, or_
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, or_, select, union_all
 
 from fieldhouse.catalog.models import Category, Occurrence, Offering, ProgramGroup
 from fieldhouse.catalog.space_models import Space, SpaceType
 from fieldhouse.core.i18n import Language, _, join_translations
-from fieldhouse.core.search import SearchColumns, match_every_word, match_word, match_word_in_prose
+from fieldhouse.core.search import match_every_word, match_ids, match_word, match_word_in_prose
 from fieldhouse.core.text import build_text_key, fold_text
 
 # CATEGORY_NAMES must match the app's category labels.
@@ -38,20 +39,32 @@ def match_offering_search(term: str) -> ColumnElement[bool]:
         lambda word: or_(
             _match_name(Offering.category, Category, word),
             match_word([Offering.title], word),
-            Offering.group.has(match_word([ProgramGroup.title], word)),
+            match_ids(
+                Offering.group_id,
+                select(ProgramGroup.id)
+                .where(match_word([ProgramGroup.title], word))
+                .correlate(None),
+            ),
             match_word_in_prose(Offering.description, word),
         ),
     )
 
 
-def match_class_search(
-    term: str,
-    category: SQLColumnExpression[Category] = Offering.category,
-    columns: SearchColumns = (Offering.title, Occurrence.instructor, Space.name),
-) -> ColumnElement[bool]:
+def match_class_search(term: str) -> ColumnElement[bool]:
     """Return the condition that each word is in the title, instructor, room or category's name."""
+    return match_every_word(term, lambda word: or_(*_list_class_conditions(word)))
+
+
+def match_class_search_by_index(term: str, class_ids: Select[UUID]) -> ColumnElement[bool]:
+    """Like `match_class_search` among `class_ids`, a query on Offering joined to Occurrence.
+
+    No index serves an OR across tables, so each alternative is a query of its own.
+    """
     return match_every_word(
-        term, lambda word: _match_name(category, Category, word) | match_word(columns, word)
+        term,
+        lambda word: Offering.id.in_(
+            union_all(*map(class_ids.correlate(None).where, _list_class_conditions(word)))
+        ),
     )
 
 
@@ -60,6 +73,15 @@ def match_space_search(term: str) -> ColumnElement[bool]:
     return match_every_word(
         term, lambda word: _match_name(Space.type, SpaceType, word) | match_word([Space.name], word)
     )
+
+
+def _list_class_conditions(word: str) -> list[ColumnElement[bool]]:
+    room_ids = select(Space.id).where(match_word([Space.name], word)).correlate(None)
+    return [
+        _match_name(Offering.category, Category, word) | match_word([Offering.title], word),
+        match_word([Occurrence.instructor], word),
+        match_ids(Occurrence.space_id, room_ids),
+    ]
 
 
 def _match_name(
