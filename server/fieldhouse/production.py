@@ -14,12 +14,19 @@ from fieldhouse.main import create_app
 from fieldhouse.worker import create_worker
 
 
+def tune_garbage_collector() -> None:
+    # A full collection pauses every request. Exclude the objects that live until exit.
+    gc.collect()
+    gc.freeze()
+    # At the default of 700, a list's rows are scanned several times before its request ends.
+    gc.set_threshold(10_000)
+
+
 def create_production_app() -> FastAPI:
     settings = load_settings(Settings)
     app = create_app(settings, payment_gateway=load_payment_gateway(settings.payment_gateway))
-    # A full garbage collection pauses every request. Exclude the objects that live until exit.
-    gc.collect()
-    gc.freeze()
+    configure_mappers()
+    tune_garbage_collector()
     return app
 
 

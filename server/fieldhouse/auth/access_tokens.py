@@ -1,8 +1,8 @@
 """Access tokens: short-lived JWTs that identify the user and carry no permissions."""
 
+from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from functools import cache
-from typing import Any
+from functools import cache, lru_cache
 
 import jwt
 from pydantic import SecretStr
@@ -16,32 +16,40 @@ _ALGORITHM = "HS256"
 _AUDIENCE = "fieldhouse-api"
 
 
+@dataclass(frozen=True)
+class AccessToken:
+    auth_subject: str
+    expires_at: datetime
+
+
 def create_access_token(settings: Settings, auth_subject: str) -> str:
     expires_at = get_current_time() + ACCESS_TOKEN_LIFETIME
     claims = {"sub": auth_subject, "aud": _AUDIENCE, "exp": expires_at}
     return jwt.encode(claims, _load_signing_key(settings.secret_key), _ALGORITHM)
 
 
-def verify_access_token(settings: Settings, access_token: str) -> str:
-    """Return the token's subject, or raise UnauthenticatedError."""
-    return str(_decode_claims(settings, access_token)["sub"])
+def verify_access_token(settings: Settings, access_token: str) -> AccessToken:
+    """Return the claims of a valid, unexpired token, or raise UnauthenticatedError."""
+    token = _decode_access_token(settings.secret_key, access_token)
+    if token.expires_at <= get_current_time():
+        raise UnauthenticatedError
+    return token
 
 
-def get_access_token_expiry(settings: Settings, access_token: str) -> datetime:
-    return datetime.fromtimestamp(_decode_claims(settings, access_token)["exp"], UTC)
-
-
-def _decode_claims(settings: Settings, access_token: str) -> dict[str, Any]:
+# A phone sends one token with every request for 15 minutes. A failure is not cached.
+@lru_cache(maxsize=4096)
+def _decode_access_token(secret_key: SecretStr, access_token: str) -> AccessToken:
     try:
-        return jwt.decode(
+        claims = jwt.decode(
             access_token,
-            _load_signing_key(settings.secret_key),
+            _load_signing_key(secret_key),
             algorithms=[_ALGORITHM],
             audience=_AUDIENCE,
             options={"require": ["exp", "sub"]},
         )
     except jwt.InvalidTokenError:
         raise UnauthenticatedError from None
+    return AccessToken(claims["sub"], datetime.fromtimestamp(claims["exp"], UTC))
 
 
 @cache

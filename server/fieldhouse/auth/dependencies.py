@@ -8,7 +8,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from fieldhouse.auth.access_tokens import verify_access_token
 from fieldhouse.auth.models import Role
 from fieldhouse.auth.principal import Principal, load_principal
-from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.errors import ForbiddenError, UnauthenticatedError
 
 BearerCredentials = Annotated[
@@ -17,14 +17,22 @@ BearerCredentials = Annotated[
 
 
 async def authenticate_request(
-    credentials: BearerCredentials, settings: CurrentSettings, session: DatabaseSession
-) -> Principal:
+    request: Request, credentials: BearerCredentials, session: DatabaseSession
+) -> None:
+    """The dependency of every router that is not public. It provides `CurrentPrincipal`."""
     if credentials is None:
         raise UnauthenticatedError
-    return await load_principal(session, verify_access_token(settings, credentials.credentials))
+    token = verify_access_token(request.app.state.settings, credentials.credentials)
+    request.state.principal = await load_principal(session, token.auth_subject)
 
 
-CurrentPrincipal = Annotated[Principal, Depends(authenticate_request)]
+# Not `Depends(authenticate_request)`, whose dependencies FastAPI would resolve for each use.
+async def get_principal(request: Request) -> Principal:
+    principal: Principal = request.state.principal
+    return principal
+
+
+CurrentPrincipal = Annotated[Principal, Depends(get_principal)]
 
 
 async def require_staff(principal: CurrentPrincipal) -> Principal:

@@ -21,6 +21,15 @@ async def test_refresh_gives_a_working_access_token(oauth, refresh_token, clock)
     assert (await oauth.get_profile(tokens["access_token"])).status_code == 200
 
 
+async def test_used_access_token_expires_after_15_minutes(oauth, clock):
+    access_token = (await oauth.request_tokens())["access_token"]
+    (await oauth.get_profile(access_token)).raise_for_status()
+
+    clock.shift(timedelta(minutes=15))
+
+    assert (await oauth.get_profile(access_token)).status_code == 401
+
+
 async def test_refresh_rotates_the_token(oauth, refresh_token):
     assert await oauth.rotate_token(refresh_token) != refresh_token
 

@@ -3,10 +3,10 @@
 import asyncio
 from contextlib import suppress
 
-from fastapi import APIRouter, HTTPException, WebSocket, WebSocketDisconnect, status
+from fastapi import APIRouter, Depends, HTTPException, WebSocket, WebSocketDisconnect, status
 
-from fieldhouse.auth.access_tokens import get_access_token_expiry, verify_access_token
-from fieldhouse.auth.dependencies import CurrentPrincipal
+from fieldhouse.auth.access_tokens import verify_access_token
+from fieldhouse.auth.dependencies import authenticate_request
 from fieldhouse.auth.principal import load_principal
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import SessionFactory, is_database_unavailable
@@ -25,11 +25,12 @@ router = APIRouter(tags=["notifications"])
 # OpenAPI omits WebSocket routes, so this route documents the protocol and its message type.
 @router.get(
     "/notifications/live",
+    dependencies=[Depends(authenticate_request)],
     status_code=426,
     response_model=ErrorResponse,
     responses={"1XX": {"model": LiveMessage}},
 )
-async def open_live_connection(_principal: CurrentPrincipal) -> None:
+async def open_live_connection() -> None:
     """Upgrade to a WebSocket, then send an access token as the first and only text message.
 
     The server closes with code 4401 when the token is invalid, expires or is revoked, and with
@@ -62,16 +63,14 @@ async def _receive_access_token(websocket: WebSocket) -> str:
 
 async def _stream_until_closed(websocket: WebSocket, access_token: str) -> None:
     """Return when the client disconnects; raise UnauthenticatedError when the token expires."""
-    settings = websocket.app.state.settings
-    expires_at = get_access_token_expiry(settings, access_token)
-    auth_subject = verify_access_token(settings, access_token)
+    token = verify_access_token(websocket.app.state.settings, access_token)
 
     receive_task = asyncio.create_task(websocket.receive())
-    forward_task = asyncio.create_task(_forward_events(websocket, auth_subject))
+    forward_task = asyncio.create_task(_forward_events(websocket, token.auth_subject))
     try:
         finished_tasks, _ = await asyncio.wait(
             [receive_task, forward_task],
-            timeout=(expires_at - get_current_time()).total_seconds(),
+            timeout=(token.expires_at - get_current_time()).total_seconds(),
             return_when=asyncio.FIRST_COMPLETED,
         )
     finally:
