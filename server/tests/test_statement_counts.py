@@ -18,7 +18,7 @@ EXPECTED_STATEMENT_COUNTS = {
     "/invoices": 2,
     "/notification-preferences": 2,
     "/notifications": 2,
-    "/offerings/{id}/eligibility": 7,
+    "/offerings/{id}/eligibility": 3,
     "/payments": 2,
     "/programs": 4,
     "/registrations": 9,

@@ -1808,7 +1808,7 @@ export type RestoreWeeklyDateApiArg = {
   classId: string
   'Idempotency-Key': string
 }
-export type ListEligibilityApiResponse = /** status 200 Successful Response */ PersonEligibility[]
+export type ListEligibilityApiResponse = /** status 200 Successful Response */ OfferingEligibility[]
 export type ListEligibilityApiArg = {
   id: string
   isAdditional?: boolean
@@ -3359,7 +3359,7 @@ export type WeeklyBookingCreate = {
   classId: string
   personIds: string[]
 }
-export type PersonEligibility = {
+export type OfferingEligibility = {
   id: string
   firstName: string
   lastName: string
@@ -3370,6 +3370,7 @@ export type PersonEligibility = {
   reasonCode: string | null
   reason: string | null
   waitlistWarning: string | null
+  spotPriceCents: number
 }
 export type OfferingQuote = {
   totalCents: number
@@ -3412,6 +3413,18 @@ export type PageScheduleItem = {
 }
 export type CalendarSubscriptionResponse = {
   url: string | null
+}
+export type PersonEligibility = {
+  id: string
+  firstName: string
+  lastName: string
+  colorIndex: number
+  relationship: Relationship
+  age: number
+  isEligible: boolean
+  reasonCode: string | null
+  reason: string | null
+  waitlistWarning: string | null
 }
 export type PersonRestriction = {
   personId: string

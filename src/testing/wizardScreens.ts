@@ -42,7 +42,6 @@ export async function renderCheckout(
   mockCheckout(checkout)
   mockResponse('GET /programs/:id', program)
   mockResponse('GET /offerings/:id/eligibility', ELIGIBLE_CHILDREN)
-  mockResponse('GET /offerings/:id/quote', { totalCents: checkout.totalCents })
   mockResponse('GET /cards', [createCard()])
   mockResponse('GET /persons/:id/caregivers', createCaregivers())
   const app = await renderApp({ target: 'registrations/registration-1/checkout' })

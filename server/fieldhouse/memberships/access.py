@@ -2,9 +2,10 @@
 
 from collections.abc import Collection
 from datetime import date
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, DateTime, bindparam, cast, exists, func, select
+from sqlalchemy import Date, DateTime, Row, bindparam, cast, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.billing.models import Invoice, InvoiceStatus, RevenueCategory
@@ -29,19 +30,22 @@ IS_UNPAID_DUES = (Invoice.revenue_category == RevenueCategory.MEMBERSHIPS) & (
     Invoice.status == InvoiceStatus.OPEN
 )
 
-_BRANCH_DATE = cast(
-    func.timezone(Branch.timezone, bindparam("now", type_=DateTime(timezone=True))), Date
-)
+_CURRENT_TIME = bindparam("now", callable_=get_current_time, type_=DateTime(timezone=True))
+_BRANCH_DATE = cast(func.timezone(Branch.timezone, _CURRENT_TIME), Date)
 _IS_IN_ARREARS = exists().where(
     Invoice.household_id == Household.id,
     IS_UNPAID_DUES,
     Invoice.due_date + Branch.dues_grace_days < _BRANCH_DATE,
 )
-_SELECT_ACCESS = (
-    select(Household.id, _IS_IN_ARREARS, MEMBER_SINCE, Subscription)
+# The columns that `find_dues_violation` reads. Add others and a condition on Household.
+SELECT_DUES_STATUS = (
+    select(_IS_IN_ARREARS.label("is_in_arrears"), MEMBER_SINCE.label("member_since"), Subscription)
+    .select_from(Household)
     .join(Household.branch)
     .outerjoin(Subscription, Subscription.household_id == Household.id)
-    .where(match_any_id(Household.id, "household_ids"))
+)
+_SELECT_ACCESS = SELECT_DUES_STATUS.add_columns(Household.id).where(
+    match_any_id(Household.id, "household_ids")
 )
 
 
@@ -50,17 +54,23 @@ async def find_dues_violations(
 ) -> dict[UUID, RuleViolation]:
     """Return a violation, by id, for each household in arrears or not covered on `covered_on`."""
     households_by_id = {household.id: household for household in households}
-    rows = await session.execute(
-        _SELECT_ACCESS, {"household_ids": list(households_by_id), "now": get_current_time()}
-    )
-    violations = {}
-    for household_id, is_in_arrears, starts_on, subscription in rows:
-        schedule = read_schedule(households_by_id[household_id], subscription)
-        if covered_on and (violation := _find_coverage_violation(schedule, starts_on, covered_on)):
-            violations[household_id] = violation
-        elif is_in_arrears:
-            violations[household_id] = DUES_OVERDUE
-    return violations
+    rows = await session.execute(_SELECT_ACCESS, {"household_ids": list(households_by_id)})
+    return {
+        row.id: violation
+        for row in rows
+        if (violation := find_dues_violation(households_by_id[row.id], row, covered_on=covered_on))
+    }
+
+
+def find_dues_violation(
+    household: Household, status: Row[*tuple[Any, ...]], *, covered_on: date | None
+) -> RuleViolation | None:
+    """`status` is the household's row of SELECT_DUES_STATUS."""
+    if covered_on:
+        schedule = read_schedule(household, status.Subscription)
+        if violation := _find_coverage_violation(schedule, status.member_since, covered_on):
+            return violation
+    return DUES_OVERDUE if status.is_in_arrears else None
 
 
 def _find_coverage_violation(

@@ -1,9 +1,11 @@
 """Whether a person can take part: eligibility, an existing registration and overlapping times."""
 
 from collections.abc import Collection, Sequence
+from datetime import date
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, func, or_, select
+from sqlalchemy import Row, and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, joinedload
 
@@ -28,6 +30,9 @@ from fieldhouse.registrations.states import INACTIVE_STATES, WAITLIST_STATES
 
 ALREADY_WAITLISTED = RuleViolation("already_waitlisted", _("Already on the waitlist."))
 ALREADY_REGISTERED = RuleViolation("already_registered", _("Already signed up."))
+_OVERLAP_AT_OTHER_BRANCH = RuleViolation(
+    "schedule_conflict", _("This overlaps with a booking at another branch.")
+)
 
 _requested = aliased(Occurrence)
 _FIRST_REQUESTED_START = (
@@ -84,9 +89,12 @@ _SELECT_OVERLAPS = (
 )
 # Rentals never match: they are requested or approved.
 _SELECT_BOOKING_OVERLAPS = _SELECT_OVERLAPS.where(IS_CONFIRMED_OR_HELD)
-_SELECT_WAITLIST_OVERLAPS = _SELECT_OVERLAPS.where(
+_IS_OPEN_WAITLIST_ENTRY = and_(
     or_(IS_WAITING, HAS_OPEN_OFFER), Offering.registration_closes_at > CURRENT_TIME
 )
+_SELECT_BOOKING_AND_WAITLIST_OVERLAPS = _SELECT_OVERLAPS.add_columns(
+    IS_CONFIRMED_OR_HELD.label("is_booked"), _IS_OPEN_WAITLIST_ENTRY.label("is_waitlisted")
+).where(or_(IS_CONFIRMED_OR_HELD, _IS_OPEN_WAITLIST_ENTRY))
 
 SELECT_REGISTRATIONS = (
     select(Registration)
@@ -159,8 +167,7 @@ async def find_violations_by_offering(
     )
     violations: dict[UUID, dict[UUID, RuleViolation]] = {item.id: {} for item in offerings}
     households = [person.household for person in persons]
-    # A paid registration stays through a hold or a cancellation, so its date does not matter.
-    covered_dates = {item.id: item.start_date if item.is_free else None for item in offerings}
+    covered_dates = {item.id: get_covered_date(item) for item in offerings}
     dues_violations = {
         day: await find_dues_violations(session, households, covered_on=day)
         for day in set(covered_dates.values())
@@ -172,15 +179,39 @@ async def find_violations_by_offering(
             if item.offering_id == offering.id and item.id not in replaced_registration_ids
         ]
         for person in persons:
-            violation = (
-                _find_duplicate_violation(person, registrations)
-                or find_eligibility_violation(offering, person)
-                or dues_violations[covered_dates[offering.id]].get(person.household_id)
-                or overlaps[offering.id].get(person.id)
+            violation = find_person_violation(
+                offering,
+                person,
+                registrations=registrations,
+                dues_violation=dues_violations[covered_dates[offering.id]].get(person.household_id),
+                overlap_violation=overlaps[offering.id].get(person.id),
             )
             if violation is not None:
                 violations[offering.id][person.id] = violation
     return violations
+
+
+def get_covered_date(offering: Offering) -> date | None:
+    """Return the date that a participant's membership must cover, if any."""
+    # A paid registration stays through a hold or a cancellation, so its date does not matter.
+    return offering.start_date if offering.is_free else None
+
+
+def find_person_violation(
+    offering: Offering,
+    person: Person,
+    *,
+    registrations: Sequence[Registration],
+    dues_violation: RuleViolation | None,
+    overlap_violation: RuleViolation | None,
+) -> RuleViolation | None:
+    """Return the violation that takes precedence. `registrations` are those for `offering`."""
+    return (
+        _find_duplicate_violation(person, registrations)
+        or find_eligibility_violation(offering, person)
+        or dues_violation
+        or overlap_violation
+    )
 
 
 async def ensure_participation(
@@ -242,13 +273,16 @@ async def find_overlap_violations(
     for row in rows:
         if row.registration_id in replaced_registration_ids:
             continue
-        start_time = format_date_time(row.starts_at, row.timezone)
-        message = _("This overlaps with {title} ({time}).", title=row.title, time=start_time)
-        if is_for_front_desk and row.branch_id != branch_ids[row.offering_id]:
-            message = _("This overlaps with a booking at another branch.")
-        violation = RuleViolation("schedule_conflict", message)
+        is_hidden = is_for_front_desk and row.branch_id != branch_ids[row.offering_id]
+        violation = _OVERLAP_AT_OTHER_BRANCH if is_hidden else _build_overlap_violation(row)
         violations[row.offering_id].setdefault(row.person_id, violation)
     return violations
+
+
+def _build_overlap_violation(overlap: Row[*tuple[Any, ...]]) -> RuleViolation:
+    start_time = format_date_time(overlap.starts_at, overlap.timezone)
+    message = _("This overlaps with {title} ({time}).", title=overlap.title, time=start_time)
+    return RuleViolation("schedule_conflict", message)
 
 
 async def list_overlapping_pairs(
@@ -277,22 +311,27 @@ async def list_overlapping_pairs(
     return [(first_id, second_id) for first_id, second_id in rows]
 
 
-async def find_waitlist_warnings(
+async def find_overlaps(
     session: AsyncSession, offering: Offering, persons: Collection[Person]
-) -> dict[UUID, str]:
-    """Return a warning for each person with a waitlist entry that `offering` overlaps, by id."""
+) -> tuple[dict[UUID, RuleViolation], dict[UUID, str]]:
+    """Return, by person id, the violations for bookings and the warnings for waitlist entries."""
     first_names = {person.id: person.first_name for person in persons}
     rows = await session.execute(
-        _SELECT_WAITLIST_OVERLAPS, {"offering_ids": [offering.id], "person_ids": list(first_names)}
+        _SELECT_BOOKING_AND_WAITLIST_OVERLAPS,
+        {"offering_ids": [offering.id], "person_ids": list(first_names)},
     )
+    violations: dict[UUID, RuleViolation] = {}
     warnings: dict[UUID, str] = {}
     for row in rows:
-        warning = _(
-            "{name} is on the waitlist for {title} ({time}), which overlaps. "
-            "With this booking, {name} can't get a spot there.",
-            name=first_names[row.person_id],
-            title=row.title,
-            time=format_date_time(row.starts_at, row.timezone),
-        )
-        warnings.setdefault(row.person_id, str(warning))
-    return warnings
+        if row.is_booked and row.person_id not in violations:
+            violations[row.person_id] = _build_overlap_violation(row)
+        if row.is_waitlisted and row.person_id not in warnings:
+            warning = _(
+                "{name} is on the waitlist for {title} ({time}), which overlaps. "
+                "With this booking, {name} can't get a spot there.",
+                name=first_names[row.person_id],
+                title=row.title,
+                time=format_date_time(row.starts_at, row.timezone),
+            )
+            warnings[row.person_id] = str(warning)
+    return violations, warnings

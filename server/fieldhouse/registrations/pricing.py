@@ -67,6 +67,12 @@ async def quote_items(
     return Quote([_price_item(item, household) for item in items])
 
 
+def calculate_spot_price(offering: Offering, person: Person, rates: HouseholdRates) -> int:
+    """Return the cents for one spot, before a sibling discount, a promo code and extras."""
+    household = _HouseholdTerms(rates.membership_type_id, rates.aid_percent)
+    return _price_item(QuoteItem(offering, [Selection(person)]), household).total_cents
+
+
 async def quote_registrations(
     session: AsyncSession,
     registrations: Sequence[Registration],

@@ -15,13 +15,13 @@ import {
   mockCheckoutWrite,
   pressControl,
 } from '../../testing/wizardScreens'
+import { calculateTotalCents } from './participants/selection'
 
 const [ava, theo] = ELIGIBLE_CHILDREN
 const ineligibleTheo = { ...theo, isEligible: false, reason: 'This is for ages 6–12.' }
 
 async function startProgram(program = createProgram(), people = ELIGIBLE_CHILDREN) {
   mockResponse('GET /programs/:id', program)
-  mockResponse('GET /offerings/:id/quote', { totalCents: program.priceCents })
   mockResponse('GET /offerings/:id/eligibility', people)
   const app = await renderApp({ target: 'programs/program-1' })
   await pressControl('Register')
@@ -29,10 +29,12 @@ async function startProgram(program = createProgram(), people = ELIGIBLE_CHILDRE
   return app
 }
 
-async function startEvent(priceCents: number) {
+async function startEvent(priceCents: number, spotPriceCents = priceCents) {
   mockResponse('GET /events/:id', createEvent({ priceCents }))
-  mockResponse('GET /offerings/:id/eligibility', ELIGIBLE_CHILDREN)
-  mockResponse('GET /offerings/:id/quote', { totalCents: priceCents })
+  mockResponse(
+    'GET /offerings/:id/eligibility',
+    ELIGIBLE_CHILDREN.map((child) => ({ ...child, spotPriceCents })),
+  )
   await renderApp({ target: 'events/event-1' })
   await pressControl(/RSVP|Buy tickets/)
 }
@@ -152,14 +154,18 @@ test('a free RSVP with a quantity is confirmed in one step', async () => {
   })
 })
 
-test("a paid event shows the server's total for the chosen tickets", async () => {
-  await startEvent(750)
-  await pressControl('Increase Ava')
-  await screen.findByText('$7.50')
-  const requests = mockResponse('GET /offerings/:id/quote', { totalCents: 1400 })
+test("a paid event totals the chosen tickets at the household's price", async () => {
+  await startEvent(750, 450)
 
+  await pressControl('Increase Ava')
+  await pressControl('Increase Ava')
   await pressControl('Increase Theo')
 
-  expect(await screen.findByText('$14.00')).toBeOnTheScreen()
-  expect(requests[0].url.searchParams.get('spotCount')).toBe('2')
+  expect(screen.getByText('$13.50')).toBeOnTheScreen()
+})
+
+test('the total omits a person of the draft who is no longer eligible', () => {
+  const quantities = { [ava.id]: 1, [theo.id]: 1 }
+
+  expect(calculateTotalCents([ava, ineligibleTheo], quantities)).toBe(ava.spotPriceCents)
 })

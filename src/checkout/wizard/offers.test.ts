@@ -40,7 +40,6 @@ async function renderOfferDetail(offeredSpotCount: number | null = null) {
   mockResponse('GET /registrations/:id', checkout.registration)
   mockResponse('GET /programs/:id', createProgram())
   mockResponse('GET /offerings/:id/eligibility', ELIGIBLE_CHILDREN)
-  mockResponse('GET /offerings/:id/quote', { totalCents: checkout.totalCents })
   await renderApp({ target: 'registrations/registration-1' })
 }
 

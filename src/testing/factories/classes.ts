@@ -1,7 +1,7 @@
 import type {
   ClassBooking,
   ClassSession,
-  PersonEligibility,
+  OfferingEligibility,
   WeeklyBookingResponse,
   WeeklyDate,
 } from '../../api/generated'
@@ -59,7 +59,9 @@ export function createClassBooking(overrides: Partial<ClassBooking> = {}): Class
   }
 }
 
-export function createEligibility(overrides: Partial<PersonEligibility> = {}): PersonEligibility {
+export function createEligibility(
+  overrides: Partial<OfferingEligibility> = {},
+): OfferingEligibility {
   return {
     ...createPerson(),
     age: 38,
@@ -67,6 +69,7 @@ export function createEligibility(overrides: Partial<PersonEligibility> = {}): P
     reasonCode: null,
     reason: null,
     waitlistWarning: null,
+    spotPriceCents: 4000,
     ...overrides,
   }
 }

@@ -2,30 +2,21 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.catalog.models import Offering, OfferingKind
-from fieldhouse.catalog.publication import is_published
+from fieldhouse.catalog.models import Offering
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.households.models import Person
-from fieldhouse.households.queries import list_persons
-from fieldhouse.registrations.order_rules import list_ticket_purchases
-from fieldhouse.registrations.participation import (
-    find_participation_violations,
-    find_waitlist_warnings,
-    list_household_registrations,
-)
+from fieldhouse.registrations.eligibility import IS_REQUESTED_OFFERING, load_eligibility
 from fieldhouse.registrations.pricing import QuoteItem, Selection, quote_items
-from fieldhouse.registrations.responses import build_eligibility
-from fieldhouse.registrations.resumption import list_continuable_ids
+from fieldhouse.registrations.schemas.eligibility import OfferingEligibility
 from fieldhouse.registrations.schemas.registrations import (
     EligibilityQuery,
     OfferingQuote,
     OfferingQuoteQuery,
-    PersonEligibility,
 )
 
 router = APIRouter(tags=["catalog", "family"])
@@ -37,25 +28,9 @@ async def list_eligibility(
     query: Annotated[EligibilityQuery, Query()],
     principal: CurrentPrincipal,
     session: DatabaseSession,
-) -> list[PersonEligibility]:
-    """Tell for each person whom the caller manages whether they can take part, or why not."""
-    offering = await _get_offering(session, id)
-    persons = await list_persons(session, principal.managed_person_ids)
-    registrations = await list_household_registrations(
-        session, offering_ids=[offering.id], household_id=principal.household_id
-    )
-    ignored_ids = list_continuable_ids(principal, registrations)
-    if query.is_additional:
-        ignored_ids |= {item.id for item in list_ticket_purchases(offering, registrations)}
-    blocking_registrations = [item for item in registrations if item.id not in ignored_ids]
-    violations = await find_participation_violations(
-        session, offering, persons, existing_registrations=blocking_registrations
-    )
-    warnings = await find_waitlist_warnings(session, offering, persons)
-    return [
-        build_eligibility(offering, person, violations.get(person.id), warnings.get(person.id))
-        for person in persons
-    ]
+) -> list[OfferingEligibility]:
+    """Tell for each person whom the caller manages whether they can take part, and the price."""
+    return await load_eligibility(session, principal, id, is_additional=query.is_additional)
 
 
 @router.get("/offerings/{id}/quote")
@@ -66,16 +41,14 @@ async def get_offering_quote(
     session: DatabaseSession,
 ) -> OfferingQuote:
     """Return the price of `spotCount` spots for the caller, whether or not they are free."""
-    offering = await _get_offering(session, id)
+    offering = await session.scalar(
+        select(Offering).options(joinedload(Offering.branch)).where(IS_REQUESTED_OFFERING),
+        {"offering_id": id},
+    )
+    if offering is None:
+        raise NotFoundError
     selection = Selection(await session.get_one(Person, principal.person_id), query.spot_count)
     quote = await quote_items(
         session, household_id=principal.household_id, items=[QuoteItem(offering, [selection])]
     )
     return OfferingQuote(total_cents=quote.total_cents)
-
-
-async def _get_offering(session: AsyncSession, offering_id: UUID) -> Offering:
-    offering = await session.get(Offering, offering_id, options=[joinedload(Offering.branch)])
-    if offering is None or offering.kind is OfferingKind.RENTAL or not is_published(offering):
-        raise NotFoundError
-    return offering

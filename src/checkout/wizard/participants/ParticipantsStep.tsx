@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { isResponseError } from '../../../api/errors'
-import { useGetOfferingQuoteQuery, useListEligibilityQuery } from '../../../api/generated'
+import { useListEligibilityQuery } from '../../../api/generated'
 import { useMe } from '../../../api/MeContext'
 import {
   Button,
@@ -25,6 +25,7 @@ import type { Wizard } from '../Wizard'
 import { AvailabilityNotice } from './AvailabilityNotice'
 import { ParticipantPicker } from './ParticipantPicker'
 import {
+  calculateTotalCents,
   diffQuantities,
   getDefaultQuantities,
   listParticipants,
@@ -54,11 +55,6 @@ export function ParticipantsStep({ wizard, offering }: Props) {
   const quantities = { ...getDefaultQuantities(people, saved), ...editedQuantities }
   const participants = listParticipants(people, quantities)
   const spotCount = participants.reduce((sum, { quantity }) => sum + quantity, 0)
-  const quoteQuery = useGetOfferingQuoteQuery(
-    { id: offering.id, spotCount },
-    { skip: spotCount === 0 },
-  )
-  const quote = quoteQuery.currentData
   const offeredSpotCount = saved?.offeredSpotCount
   const isOffer = saved?.canAcceptOffer ?? false
   const exceedsCapacity = spotCount > offering.spotsLeft || offering.availability === 'full'
@@ -108,7 +104,7 @@ export function ParticipantsStep({ wizard, offering }: Props) {
 
   const summary = {
     label: t(`${kind}.spotCount`, { count: spotCount }),
-    value: quote ? formatPrice(quote.totalCents, branch.currency) : '…',
+    value: formatPrice(calculateTotalCents(people, quantities), branch.currency),
   }
   const footer = (
     <>

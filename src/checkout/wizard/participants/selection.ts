@@ -1,4 +1,5 @@
 import type {
+  OfferingEligibility,
   ParticipantRequest,
   PersonEligibility,
   RegistrationResponse,
@@ -39,4 +40,11 @@ export function listParticipants(
     .filter(({ isEligible }) => isEligible)
     .map(({ id }) => ({ personId: id, quantity: quantities[id] ?? 0 }))
     .filter(({ quantity }) => quantity > 0)
+}
+
+/** The price of the spots of `listParticipants`, before a sibling discount and extras. */
+export function calculateTotalCents(people: OfferingEligibility[], quantities: Quantities): number {
+  return people
+    .filter(({ isEligible }) => isEligible)
+    .reduce((sum, { id, spotPriceCents }) => sum + spotPriceCents * (quantities[id] ?? 0), 0)
 }
