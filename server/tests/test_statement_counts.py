@@ -28,7 +28,7 @@ EXPECTED_STATEMENT_COUNTS = {
     "/sessions": 2,
     "/sessions/{id}/candidates": 6,
     "/sessions/{id}/pickup-adults": 6,
-    "/sessions/{id}/roster/{person_id}/history": 4,
+    "/sessions/{id}/roster/{person_id}/history": 3,
     "/spaces": 2,
     "/spaces/{id}/availability": 6,
     "/statements": 4,

@@ -1,12 +1,13 @@
 """A person's attendance events for one occurrence, and the state that follows from them."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -17,9 +18,31 @@ from fieldhouse.attendance.models import (
     Mark,
 )
 from fieldhouse.auth.models import User
+from fieldhouse.households.models import Person
 
 # An occurrence id and a person id.
 AttendanceKey = tuple[UUID, UUID]
+
+_SELECT_EVENT_LOG = (
+    select(
+        AttendanceEvent.id,
+        AttendanceEvent.type,
+        AttendanceEvent.mark,
+        AttendanceEvent.occurred_at,
+        Person.first_name,
+        Person.last_name,
+        AttendanceEvent.adult_name,
+        AttendanceEvent.is_flagged,
+        AttendanceEvent.reason,
+    )
+    .join_from(AttendanceEvent, AttendanceEvent.user)
+    .join(User.person)
+    .where(
+        AttendanceEvent.occurrence_id == bindparam("occurrence_id"),
+        AttendanceEvent.person_id == bindparam("person_id"),
+    )
+    .order_by(AttendanceEvent.occurred_at.desc(), AttendanceEvent.revision.desc())
+)
 
 
 @dataclass(frozen=True)
@@ -89,6 +112,16 @@ async def load_histories(
         key = (event.occurrence_id, event.person_id)
         histories[key] = History((*histories[key].events, event))
     return histories
+
+
+async def list_event_log(
+    session: AsyncSession, *, occurrence_id: UUID, person_id: UUID
+) -> Sequence[Row[*tuple[Any, ...]]]:
+    """Return the person's events with the name of the user who recorded each, newest first."""
+    rows = await session.execute(
+        _SELECT_EVENT_LOG, {"occurrence_id": occurrence_id, "person_id": person_id}
+    )
+    return rows.all()
 
 
 def update_record(record: AttendanceRecord, history: History) -> None:

@@ -1,7 +1,8 @@
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.announcements.models import Announcement
@@ -12,8 +13,9 @@ from fieldhouse.attendance.days import get_day_status, load_timeline
 from fieldhouse.attendance.deadlines import get_edit_deadline, get_opening_time
 from fieldhouse.attendance.enrollments import Enrollment
 from fieldhouse.attendance.history import load_histories
-from fieldhouse.attendance.models import AbsenceReport, AttendanceEvent, AttendanceRecord
-from fieldhouse.attendance.occurrences import ListedOccurrence, get_staff_occurrence
+from fieldhouse.attendance.models import AbsenceReport, AttendanceRecord
+from fieldhouse.attendance.occurrence_list import ListedOccurrence, get_listed_occurrence
+from fieldhouse.attendance.occurrences import get_staff_occurrence
 from fieldhouse.attendance.pickup_adults import get_pickup_adults
 from fieldhouse.attendance.rosters import RosterEntry, list_attendance_records, list_roster_entries
 from fieldhouse.attendance.safety_sheets import get_access_window
@@ -36,6 +38,7 @@ from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Person
+from fieldhouse.households.names import format_full_name
 
 
 def build_occurrence_response(occurrence: ListedOccurrence) -> SessionResponse:
@@ -72,9 +75,10 @@ async def load_roster_response(
     reports = await load_absence_reports(
         session, occurrence_ids=[occurrence_id], person_ids=person_ids
     )
+    listed_occurrence = await get_listed_occurrence(session, principal, occurrence_id)
     can_admit = staff_occurrence.can_admit and not find_front_desk_window_violation(offering)
     return RosterResponse(
-        session=build_occurrence_response(staff_occurrence),
+        session=build_occurrence_response(listed_occurrence),
         persons=[
             _build_roster_person(
                 staff_occurrence.occurrence, entry, reports.get((occurrence_id, entry.person.id))
@@ -154,13 +158,14 @@ async def load_message_response(
     )
 
 
-def build_event_response(event: AttendanceEvent) -> AttendanceEventResponse:
+def build_event_response(event: Row[*tuple[Any, ...]]) -> AttendanceEventResponse:
+    """`event` is a row of `list_event_log`."""
     return AttendanceEventResponse(
         id=event.id,
         type=event.type,
         mark=event.mark,
         occurred_at=event.occurred_at,
-        user_name=event.user.person.full_name,
+        user_name=format_full_name(event.first_name, event.last_name),
         adult_name=event.adult_name,
         is_flagged=event.is_flagged,
         reason=event.reason,
@@ -170,11 +175,9 @@ def build_event_response(event: AttendanceEvent) -> AttendanceEventResponse:
 async def build_attendance_responses(
     session: AsyncSession, records: Sequence[AttendanceRecord]
 ) -> list[AttendanceResponse]:
-    user_ids = {record.released_by_user_id for record in records if record.released_by_user_id}
-    rows = await session.execute(
-        select(User.id, Person).join(User.person).where(User.id.in_(user_ids))
+    user_names = await _load_user_names(
+        session, {record.released_by_user_id for record in records if record.released_by_user_id}
     )
-    user_names = {user_id: person.full_name for user_id, person in rows}
     return [
         AttendanceResponse(
             session_id=record.occurrence_id,
@@ -187,6 +190,15 @@ async def build_attendance_responses(
         )
         for record in records
     ]
+
+
+async def _load_user_names(session: AsyncSession, user_ids: set[UUID]) -> dict[UUID, str]:
+    if not user_ids:
+        return {}
+    rows = await session.execute(
+        select(User.id, Person).join(User.person).where(User.id.in_(user_ids))
+    )
+    return {user_id: person.full_name for user_id, person in rows}
 
 
 def _build_roster_person(

@@ -27,6 +27,16 @@ from fieldhouse.households.models import Person
 from fieldhouse.registrations.models import Participant, PastEnrollment, Registration
 from fieldhouse.registrations.states import RegistrationState
 
+# One index scan for each offering is faster than a join, which looks up each participant's state.
+_UNCONFIRMED_IDS = (
+    select(Registration.id)
+    .where(
+        Registration.offering_id == Occurrence.offering_id,
+        Registration.state != RegistrationState.CONFIRMED,
+    )
+    .correlate(Occurrence)
+)
+
 # The current and past enrollments in an occurrence's offering. Join with `.join(..., true())`.
 ENROLLMENTS = union_all(
     select(
@@ -35,12 +45,10 @@ ENROLLMENTS = union_all(
         Participant.enrolled_at,
         cast(null(), DateTime(timezone=True)).label("ended_at"),
     )
-    .join_from(Participant, Registration)
     .where(
         Participant.offering_id == Occurrence.offering_id,
-        # is_active follows from the state; stating it saves reading the inactive registrations.
         Participant.is_active,
-        Registration.state == RegistrationState.CONFIRMED,
+        Participant.registration_id.not_in(_UNCONFIRMED_IDS),
     )
     .correlate(Occurrence),
     select(
@@ -72,6 +80,8 @@ _HAS_MARK = (
 )
 IS_ON_ROSTER = or_(_COVERS_OCCURRENCE, _HAS_MARK)
 
+ROSTER_ORDER = (func.fold_text(Person.first_name), func.fold_text(Person.last_name), Person.id)
+
 _SELECT_ENTRIES = (
     select(
         Occurrence.id,
@@ -94,9 +104,7 @@ _SELECT_ENTRIES = (
         or_(bindparam("include_unlisted", type_=Boolean), IS_ON_ROSTER),
     )
     .order_by(
-        func.fold_text(Person.first_name),
-        func.fold_text(Person.last_name),
-        Person.id,
+        *ROSTER_ORDER,
         # Of a person's several enrollments, the latest comes last and is kept.
         ENROLLMENTS.c.ended_at,
     )

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.models import SafetySheetDownload
-from fieldhouse.attendance.occurrences import ListedOccurrence, StaffOccurrence
+from fieldhouse.attendance.occurrences import OccurrenceAccess, StaffOccurrence
 from fieldhouse.attendance.rosters import list_roster_entries
 from fieldhouse.attendance.sheet_contents import SafetySheet, load_safety_sheets
 from fieldhouse.auth.principal import Principal
@@ -45,7 +45,7 @@ class SafetySheetSet:
         raise NotFoundError
 
 
-def get_access_window(occurrence: ListedOccurrence) -> AccessWindow | None:
+def get_access_window(occurrence: OccurrenceAccess) -> AccessWindow | None:
     """Return when the caller may read the safety sheets, or None if they never may."""
     if not (occurrence.is_assigned and occurrence.has_roster):
         return None

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import (
     CheckConstraint,
     ColumnElement,
+    FetchedValue,
     ForeignKey,
     Index,
     Integer,
@@ -282,6 +283,11 @@ class Occurrence(Entity, Versioned):
         Index(None, "space_id", "starts_at"),
         # With ends_at, a scan in start order skips ended occurrences without reading their rows.
         Index(None, "starts_at", "ends_at"),
+        Index(
+            "ix_occurrences_cancelled",
+            "starts_at",
+            postgresql_where=text("cancelled_at IS NOT NULL"),
+        ),
         ExcludeConstraint(
             ("space_id", "="),
             (text("tstzrange(starts_at, ends_at)"), "&&"),
@@ -328,13 +334,16 @@ class StaffAssignment(Base):
     """The assignment of a staff member or volunteer to an occurrence."""
 
     __tablename__ = "staff_assignments"
+    __table_args__ = (Index(None, "user_id", "starts_at", postgresql_include=["occurrence_id"]),)
 
     occurrence_id: Mapped[UUID] = mapped_column(
         ForeignKey("occurrences.id", ondelete="CASCADE"), primary_key=True
     )
     user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
     )
+    # A copy of the occurrence's, for the index. Triggers on both tables keep it current.
+    starts_at: Mapped[datetime] = mapped_column(server_default=FetchedValue())
 
 
 class OfferingForm(Base):

@@ -20,15 +20,23 @@ _IS_VISIBLE = or_(
     Incident.reporter_id == bindparam("user_id"), Incident.branch_id == bindparam("staff_branch_id")
 )
 _PAGED_INCIDENTS = PagedStatement(
-    select(Incident)
-    .where(_IS_VISIBLE)
-    .options(
-        joinedload(Incident.branch).load_only(Branch.timezone),
-        joinedload(Incident.reporter)
-        .load_only(User.person_id)
-        .joinedload(User.person)
-        .load_only(Person.first_name, Person.last_name),
-    ),
+    select(
+        Incident.id,
+        Incident.branch_id,
+        Branch.timezone,
+        Incident.reporter_id,
+        Person.first_name,
+        Person.last_name,
+        Incident.type,
+        Incident.occurred_at,
+        Incident.location,
+        Incident.description,
+        Incident.status,
+    )
+    .join_from(Incident, Incident.branch)
+    .join(Incident.reporter)
+    .join(User.person)
+    .where(_IS_VISIBLE),
     sort_key=(Incident.occurred_at, Incident.id),
     descending=True,
 )
@@ -42,7 +50,6 @@ def can_follow_up(principal: Principal, incident: Incident) -> bool:
 async def fetch_incident_page(
     session: AsyncSession, principal: Principal, *, status: IncidentStatus | None, query: PageQuery
 ) -> RowPage:
-    """Return incidents whose branch and reporter have only the columns that a list shows."""
     conditions = [] if status is None else [Incident.status == status]
     return await _PAGED_INCIDENTS.fetch_page(
         session, query, *conditions, **_get_visibility_parameters(principal)

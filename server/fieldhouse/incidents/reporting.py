@@ -8,11 +8,11 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.attendance.occurrences import build_scope_condition
 from fieldhouse.auth.models import Role
 from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering
+from fieldhouse.catalog.staff_scope import IS_IN_SCOPE, get_scope_parameters
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.formatting import format_date_time
@@ -110,7 +110,8 @@ async def _resolve_branch_id(
         branch_id = await session.scalar(
             select(Offering.branch_id)
             .join_from(Occurrence, Occurrence.offering)
-            .where(Occurrence.id == occurrence_id, build_scope_condition(principal))
+            .where(Occurrence.id == occurrence_id, IS_IN_SCOPE),
+            get_scope_parameters(principal),
         )
     if branch_id is None:
         raise InvalidInputError({"sessionId": _("Choose one of your sessions.")})

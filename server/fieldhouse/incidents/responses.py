@@ -4,9 +4,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.missing_phones import list_enrolled_children_without_phone
 from fieldhouse.auth.principal import Principal
+from fieldhouse.core.pagination import Page, RowPage
+from fieldhouse.households.names import format_full_name
 from fieldhouse.incidents.guardian_summaries import list_summaries, list_unacknowledged_summaries
 from fieldhouse.incidents.involvement import load_involvement
-from fieldhouse.incidents.models import Incident
 from fieldhouse.incidents.queries import can_follow_up, get_incident
 from fieldhouse.incidents.schemas import (
     IncidentResponse,
@@ -16,8 +17,21 @@ from fieldhouse.incidents.schemas import (
 )
 
 
-def build_incident_summary(incident: Incident) -> IncidentSummary:
-    return IncidentSummary(
+def build_incident_page(page: RowPage) -> Page[IncidentSummary]:
+    items = [
+        {**row._asdict(), "reporter_name": format_full_name(row.first_name, row.last_name)}
+        for row in page.rows
+    ]
+    return Page[IncidentSummary](items=items, next_cursor=page.next_cursor)
+
+
+async def load_incident_response(
+    session: AsyncSession, principal: Principal, incident_id: UUID
+) -> IncidentResponse:
+    incident = await get_incident(session, principal, incident_id)
+    has_follow_up_access = can_follow_up(principal, incident)
+    involvement = await load_involvement(session, incident)
+    return IncidentResponse(
         id=incident.id,
         branch_id=incident.branch_id,
         timezone=incident.branch.timezone,
@@ -28,17 +42,6 @@ def build_incident_summary(incident: Incident) -> IncidentSummary:
         location=incident.location,
         description=incident.description,
         status=incident.status,
-    )
-
-
-async def load_incident_response(
-    session: AsyncSession, principal: Principal, incident_id: UUID
-) -> IncidentResponse:
-    incident = await get_incident(session, principal, incident_id)
-    has_follow_up_access = can_follow_up(principal, incident)
-    involvement = await load_involvement(session, incident)
-    return IncidentResponse(
-        **dict(build_incident_summary(incident)),
         version=incident.version,
         session_id=incident.occurrence_id,
         session_title=incident.occurrence.offering.title if incident.occurrence else None,

@@ -2,27 +2,36 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import NotFoundError
-from fieldhouse.core.pagination import PageQuery, RowPage, fetch_page
+from fieldhouse.core.pagination import PagedStatement, PageQuery, RowPage
 from fieldhouse.staff_tasks.models import Task, TaskStatus
+
+_SELECT_OWN_TASKS = (
+    select(Task)
+    .where(Task.assignee_id == bindparam("user_id"))
+    .options(joinedload(Task.branch), joinedload(Task.items))
+)
+_PAGED_TASKS_BY_STATUS = {
+    status: PagedStatement(
+        _SELECT_OWN_TASKS.where(Task.status == status),
+        sort_key=(Task.due_at, Task.id),
+        descending=status is TaskStatus.DONE,
+    )
+    for status in TaskStatus
+}
 
 
 async def fetch_task_page(
     session: AsyncSession, principal: Principal, *, status: TaskStatus, query: PageQuery
 ) -> RowPage:
-    return await fetch_page(
-        session,
-        _select_own_tasks(principal).where(Task.status == status),
-        query=query,
-        sort_key=(Task.due_at, Task.id),
-        descending=status is TaskStatus.DONE,
-    )
+    statement = _PAGED_TASKS_BY_STATUS[status]
+    return await statement.fetch_page(session, query, user_id=principal.user_id)
 
 
 async def count_open_tasks(session: AsyncSession, principal: Principal) -> tuple[int, int]:
@@ -37,16 +46,10 @@ async def count_open_tasks(session: AsyncSession, principal: Principal) -> tuple
 
 
 async def get_own_task(session: AsyncSession, principal: Principal, task_id: UUID) -> Task:
-    tasks = await session.scalars(_select_own_tasks(principal).where(Task.id == task_id))
+    tasks = await session.scalars(
+        _SELECT_OWN_TASKS.where(Task.id == task_id), {"user_id": principal.user_id}
+    )
     task = tasks.unique().one_or_none()
     if task is None:
         raise NotFoundError
     return task
-
-
-def _select_own_tasks(principal: Principal) -> Select[Task]:
-    return (
-        select(Task)
-        .where(Task.assignee_id == principal.user_id)
-        .options(joinedload(Task.branch), joinedload(Task.items))
-    )

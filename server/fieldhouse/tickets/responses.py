@@ -3,30 +3,49 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
-from fieldhouse.tickets.queries import ScannerEvent
+from fieldhouse.catalog.section_labels import format_room
+from fieldhouse.core.pagination import Page, RowPage
+from fieldhouse.households.names import format_full_name
+from fieldhouse.tickets.queries import EventRow
 from fieldhouse.tickets.scanning import ScanOutcome, ScanResult, get_admission
 from fieldhouse.tickets.schemas import (
     PreviousScan,
     ScannedTicket,
     ScannerEventResponse,
+    ScannerTicket,
     ScanResponse,
 )
 from fieldhouse.visits.responses import find_check_in_response
 
 
-def build_event_response(event: ScannerEvent) -> ScannerEventResponse:
-    occurrence, offering = event.occurrence, event.occurrence.offering
-    return ScannerEventResponse(
-        id=offering.id,
-        title=offering.title,
-        category=offering.category,
-        room=occurrence.room,
-        starts_at=occurrence.starts_at,
-        ends_at=occurrence.ends_at,
-        timezone=offering.branch.timezone,
-        ticket_count=event.ticket_count,
-        admitted_count=event.admitted_count,
+def build_event_response(summary: EventRow) -> ScannerEventResponse:
+    room = summary.space_name and format_room(
+        summary.space_name, summary.section_unit, summary.first_section, summary.last_section
     )
+    return ScannerEventResponse(
+        id=summary.id,
+        title=summary.title,
+        category=summary.category,
+        room=room,
+        starts_at=summary.starts_at,
+        ends_at=summary.ends_at,
+        timezone=summary.timezone,
+        ticket_count=summary.ticket_count,
+        admitted_count=summary.admitted_count,
+    )
+
+
+def build_ticket_page(page: RowPage) -> Page[ScannerTicket]:
+    tickets = [
+        ScannerTicket(
+            id=id,
+            code=code,
+            holder_name=format_full_name(first_name, last_name),
+            scanned_at=scanned_at,
+        )
+        for id, code, scanned_at, first_name, last_name, *_sort_key in page.rows
+    ]
+    return Page[ScannerTicket](items=tickets, next_cursor=page.next_cursor)
 
 
 def build_scan_response(result: ScanResult) -> ScanResponse:

@@ -1,10 +1,9 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Query
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.attendance.occurrences import build_scope_condition
 from fieldhouse.auth.dependencies import StaffPrincipal
 from fieldhouse.branches.models import Branch
 from fieldhouse.core.dependencies import DatabaseSession
@@ -13,14 +12,15 @@ from fieldhouse.idempotency.dependencies import CurrentWrite
 from fieldhouse.idempotency.keys import IdempotentWrite
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.tickets.queries import (
-    ScannerEvent,
     fetch_ticket_page,
-    get_todays_event,
-    list_todays_events,
+    get_event,
+    get_event_summary,
+    list_event_summaries,
 )
 from fieldhouse.tickets.responses import (
     build_event_response,
     build_scan_response,
+    build_ticket_page,
     load_admission_response,
 )
 from fieldhouse.tickets.scanning import ScanOutcome, admit_ticket
@@ -37,57 +37,52 @@ from fieldhouse.visits.responses import build_check_in_response
 router = APIRouter(prefix="/scanner", tags=["scanner"])
 
 
-async def load_event(id: UUID, principal: StaffPrincipal, session: DatabaseSession) -> ScannerEvent:
-    return await get_todays_event(session, id, scope=build_scope_condition(principal))
-
-
-CurrentEvent = Annotated[ScannerEvent, Depends(load_event)]
-
-
 @router.get("/events")
 async def list_scanner_events(
     principal: StaffPrincipal, session: DatabaseSession
 ) -> list[ScannerEventResponse]:
     """Today's events at the caller's branch, and those elsewhere to which they are assigned."""
-    events = await list_todays_events(session, scope=build_scope_condition(principal))
-    return [build_event_response(event) for event in events]
+    return [build_event_response(row) for row in await list_event_summaries(session, principal)]
 
 
 @router.get("/events/{id}")
-async def get_scanner_event(event: CurrentEvent) -> ScannerEventResponse:
-    return build_event_response(event)
+async def get_scanner_event(
+    id: UUID, principal: StaffPrincipal, session: DatabaseSession
+) -> ScannerEventResponse:
+    return build_event_response(await get_event_summary(session, principal, id))
 
 
 @router.get("/events/{id}/tickets")
 async def list_scanner_tickets(
-    event: CurrentEvent, query: Annotated[ScannerTicketQuery, Query()], session: DatabaseSession
+    id: UUID,
+    query: Annotated[ScannerTicketQuery, Query()],
+    principal: StaffPrincipal,
+    session: DatabaseSession,
 ) -> Page[ScannerTicket]:
-    page = await fetch_ticket_page(
-        session, event_id=event.occurrence.offering_id, search=query.search, query=query
-    )
-    return Page(
-        items=[ScannerTicket.model_validate(ticket) for ticket in page.entities],
-        next_cursor=page.next_cursor,
-    )
+    event = await get_event(session, principal, id)
+    page = await fetch_ticket_page(session, event_id=event.id, search=query.search, query=query)
+    return build_ticket_page(page)
 
 
 @router.post("/events/{id}/scans")
 @register_result_loader(load_admission_response)
 async def scan_ticket(
-    event: CurrentEvent,
+    id: UUID,
     body: ScanInput,
     write: CurrentWrite,
     principal: StaffPrincipal,
     session: DatabaseSession,
 ) -> ScanResponse:
     """A refused ticket is a 200 response whose outcome gives the reason."""
+    event = await get_event(session, principal, id)
     if not await write.claim_key(session):
         return await load_admission_response(session, principal, *write.result_ids)
     result = await admit_ticket(
-        session, event_id=event.occurrence.offering_id, code=body.code, user_id=principal.user_id
+        session, event_id=event.id, code=body.code, user_id=principal.user_id
     )
     if result.outcome is ScanOutcome.UNKNOWN_CODE:
-        return await _scan_card(session, write, event.occurrence.offering.branch, body.code)
+        branch = await session.get_one(Branch, event.branch_id)
+        return await _scan_card(session, write, branch, body.code)
     if result.ticket and result.outcome is ScanOutcome.ADMITTED:
         write.record_result(result.ticket.id)
     else:

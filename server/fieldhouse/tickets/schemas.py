@@ -37,7 +37,7 @@ class ScannerEventResponse(ResponseModel):
 class ScannerTicket(ResponseModel):
     id: UUID
     code: str
-    holder_name: str = Field(validation_alias=AliasPath("person", "full_name"))
+    holder_name: str
     scanned_at: datetime | None
 
 

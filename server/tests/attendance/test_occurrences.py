@@ -54,6 +54,54 @@ async def test_only_assigned_occurrences_are_listed_a_week_ahead(
     assert await list_titles(staff_client) == ["Swim Lessons 3"]
 
 
+async def test_staff_see_their_assignment_at_another_branch(session, staff, staff_client):
+    await create_staffed_occurrence(session, await create_branch(session), assignees=[staff])
+
+    assert await list_titles(staff_client) == ["Swim Lessons 3"]
+
+
+@pytest.mark.parametrize("day_count", [-9, 9])
+async def test_assigned_occurrence_beyond_eight_days_is_not_listed(
+    session, branch, staff, staff_client, day_count
+):
+    starts_in = timedelta(days=day_count)
+    await create_staffed_occurrence(session, branch, assignees=[staff], starts_in=starts_in)
+
+    assert await list_titles(staff_client) == []
+
+
+async def test_assigned_occurrence_that_began_before_the_range_is_listed(
+    volunteer_client, occurrence
+):
+    occurrence.starts_at -= timedelta(days=12)
+
+    assert await list_titles(volunteer_client) == ["Swim Lessons 3"]
+
+
+async def test_assigned_occurrence_that_moves_into_the_range_is_listed(
+    session, branch, volunteer, volunteer_client
+):
+    delay = timedelta(days=30)
+    occurrence = await create_staffed_occurrence(
+        session, branch, assignees=[volunteer], starts_in=delay
+    )
+
+    occurrence.starts_at -= delay
+    occurrence.ends_at -= delay
+
+    assert await list_titles(volunteer_client) == ["Swim Lessons 3"]
+
+
+async def test_staff_see_an_occurrence_cancelled_today_outside_its_offerings_span(
+    staff_client, occurrence
+):
+    occurrence.cancelled_at = get_current_time()
+    occurrence.offering.starts_at += timedelta(days=7)
+    occurrence.offering.ends_at += timedelta(days=7)
+
+    assert await list_titles(staff_client) == ["Swim Lessons 3"]
+
+
 async def test_event_is_listed_without_a_roster(session, branch, staff_client):
     await create_event(session, branch, starts_in=timedelta(hours=1))
 
@@ -136,4 +184,4 @@ async def test_sync_uses_a_fixed_number_of_statements(
     with record_statements() as statements:
         await sync_marks(volunteer_client, *marks)
 
-    assert len(statements) == 14
+    assert len(statements) == 13

@@ -3,10 +3,11 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from fieldhouse.attendance.history import load_histories
+from fieldhouse.attendance.history import list_event_log
 from fieldhouse.attendance.mark_validation import QueuedMark
 from fieldhouse.attendance.marks import apply_marks
-from fieldhouse.attendance.occurrences import get_staff_occurrence, list_current_occurrences
+from fieldhouse.attendance.occurrence_list import get_listed_occurrence, list_current_occurrences
+from fieldhouse.attendance.occurrences import get_staff_occurrence
 from fieldhouse.attendance.pickups import get_current_pickup_adults
 from fieldhouse.attendance.responses import (
     build_attendance_responses,
@@ -14,7 +15,7 @@ from fieldhouse.attendance.responses import (
     build_occurrence_response,
     load_roster_response,
 )
-from fieldhouse.attendance.rosters import list_roster_entries
+from fieldhouse.attendance.roster_access import get_roster_access
 from fieldhouse.attendance.schemas.sessions import (
     AttendanceEventResponse,
     MarkBatch,
@@ -55,12 +56,11 @@ async def list_attendance_events(
     id: UUID, person_id: UUID, principal: StaffOrVolunteerPrincipal, session: DatabaseSession
 ) -> list[AttendanceEventResponse]:
     """Every mark, pickup and correction of one person, newest first."""
-    await get_staff_occurrence(session, principal, id)
-    if not await list_roster_entries(session, [id], person_ids=[person_id]):
+    _access, listed_person_ids = await get_roster_access(session, principal, id, [person_id])
+    if not listed_person_ids:
         raise NotFoundError
-    histories = await load_histories(session, occurrence_ids=[id], person_ids=[person_id])
-    events = sorted(histories[id, person_id].events, key=lambda event: event.occurred_at)
-    return [build_event_response(event) for event in reversed(events)]
+    events = await list_event_log(session, occurrence_id=id, person_id=person_id)
+    return [build_event_response(event) for event in events]
 
 
 @router.get("/sessions/{id}/pickup-adults")
@@ -89,7 +89,7 @@ async def submit_roster(
         user_id=principal.user_id,
         submitted_at=body.submitted_at,
     )
-    return build_occurrence_response(await get_staff_occurrence(session, principal, id))
+    return build_occurrence_response(await get_listed_occurrence(session, principal, id))
 
 
 # No cache tag: the response carries the changed records, so a mark causes no roster refetch.

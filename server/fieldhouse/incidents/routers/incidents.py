@@ -17,7 +17,7 @@ from fieldhouse.incidents.follow_up import record_follow_up
 from fieldhouse.incidents.guardian_summaries import send_summary
 from fieldhouse.incidents.involvement import link_persons
 from fieldhouse.incidents.reporting import IncidentReport, report_incident
-from fieldhouse.incidents.responses import build_incident_summary, load_incident_response
+from fieldhouse.incidents.responses import build_incident_page, load_incident_response
 from fieldhouse.incidents.schemas import (
     FollowUpInput,
     GuardianSummaryInput,
@@ -40,10 +40,7 @@ async def list_incidents(
 ) -> Page[IncidentSummary]:
     """The caller's own reports and, for staff, those of their branch, newest first."""
     page = await queries.fetch_incident_page(session, principal, status=query.status, query=query)
-    return Page(
-        items=[build_incident_summary(incident) for incident in page.entities],
-        next_cursor=page.next_cursor,
-    )
+    return build_incident_page(page)
 
 
 @router.post("", status_code=201)
