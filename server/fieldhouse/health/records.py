@@ -3,15 +3,33 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import Integer, bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.versioning import UNSAVED_VERSION, ensure_current_version
 from fieldhouse.health.models import HealthRecord, Medication
+from fieldhouse.households.models import Person
 from fieldhouse.households.queries import lock_current_persons
 
 _SELECT_RECORDS = select(HealthRecord).where(HealthRecord.person_id.in_(bindparam("person_ids")))
+# Locks the person before the record, as update_health_record does.
+_LOCK_CURRENT_PERSON = (
+    select(Person.id)
+    .where(Person.id == bindparam("renewed_person_id"), Person.removed_at.is_(None))
+    .with_for_update(key_share=True)
+)
+_RENEW_RECORD = (
+    update(HealthRecord)
+    .where(
+        HealthRecord.person_id == _LOCK_CURRENT_PERSON.scalar_subquery(),
+        HealthRecord.version
+        == func.coalesce(bindparam("expected_version", type_=Integer), HealthRecord.version),
+    )
+    .values(updated_at=bindparam("renewed_at"), version=HealthRecord.version)
+    .returning(HealthRecord)
+    .execution_options(synchronize_session=False, populate_existing=True)
+)
 
 
 def build_empty_record(person_id: UUID) -> HealthRecord:
@@ -54,14 +72,22 @@ async def update_health_record(
         session.add(record)
         await session.flush()
     else:
-        await _confirm_unchanged_record(session, record)
+        await renew_health_record(session, person_id=person_id, version=record.version)
     return record
 
 
-async def _confirm_unchanged_record(session: AsyncSession, record: HealthRecord) -> None:
-    """Renew `updated_at` and keep the version, so that another adult's open form stays current."""
-    await session.execute(
-        update(HealthRecord)
-        .filter_by(person_id=record.person_id)
-        .values(updated_at=get_current_time(), version=record.version)
-    )
+async def renew_health_record(
+    session: AsyncSession, *, person_id: UUID, version: int | None
+) -> bool:
+    """Renew `updated_at` and keep the version, so that another adult's open form stays current.
+
+    Return False if the person is removed, has no stored record, or `version` is stale.
+    """
+    if version == UNSAVED_VERSION:
+        return False
+    parameters = {
+        "renewed_person_id": person_id,
+        "expected_version": version,
+        "renewed_at": get_current_time(),
+    }
+    return await session.scalar(_RENEW_RECORD, parameters) is not None

@@ -1,7 +1,10 @@
+from datetime import datetime, timedelta
+
 import pytest
 
 from dev.factories.registrations import create_registration
-from fieldhouse.health.records import update_health_record
+from fieldhouse.core.clock import get_current_time
+from fieldhouse.health.records import renew_health_record, update_health_record
 from fieldhouse.registrations.states import RegistrationStatus
 from tests.support.checkout import get_checkout, post_checkout, put_health, put_participants
 from tests.support.errors import get_error
@@ -65,6 +68,24 @@ async def test_confirming_unchanged_details_keeps_their_version(client, new_hold
     await put_health(client, new_hold, ava, allergies=["Peanuts"], version=1)
 
     assert (await client.get(f"/persons/{ava.id}/health")).json()["version"] == 1
+
+
+async def test_confirming_unedited_details_renews_only_their_time(client, clock, new_hold, ava):
+    clock.shift(timedelta(minutes=5))
+
+    await put_health(client, new_hold, ava, version=1)
+
+    record = (await client.get(f"/persons/{ava.id}/health")).json()
+    assert (record["version"], datetime.fromisoformat(record["updatedAt"])) == (
+        1,
+        get_current_time(),
+    )
+
+
+async def test_details_of_a_removed_person_are_not_renewed(session, new_hold, ava):
+    ava.removed_at = get_current_time()
+
+    assert not await renew_health_record(session, person_id=ava.id, version=1)
 
 
 async def test_details_changed_by_another_adult_are_not_confirmed_unseen(client, new_hold, ava):

@@ -4,11 +4,13 @@ from dev.factories.attendance import create_staffed_occurrence
 from dev.factories.billing import create_open_invoice
 from dev.factories.catalog import create_program
 from dev.factories.checkout import create_hold
+from dev.factories.forms import create_required_form
 from dev.factories.pricing import build_extra, create_promo_code
+from dev.factories.registrations import create_registration
 from fieldhouse.billing.card_payments import charge_invoices
 from fieldhouse.billing.models import RevenueCategory
 from tests.support.attendance import build_mark, sync_marks
-from tests.support.checkout import put_health
+from tests.support.checkout import post_signature, put_health
 from tests.support.live_connection import receive_message
 
 
@@ -56,6 +58,34 @@ async def test_health_edit_in_the_wizard_announces_the_changed_sheets(
     websocket = await connect_user(volunteer)
 
     await put_health(client, hold, ava, allergies=["Peanuts"])
+
+    assert (await receive_message(websocket))["type"] == "safety_sheets_changed"
+
+
+async def test_annual_form_of_a_hold_announces_the_changed_sheets(
+    session, branch, connect_user, volunteer, client, head, ava
+):
+    await create_staffed_occurrence(session, branch, assignees=[volunteer], persons=[ava])
+    program = await create_program(session, branch)
+    form = await create_required_form(session, program, is_annual=True)
+    hold = await create_hold(session, program, head, [ava])
+    websocket = await connect_user(volunteer)
+
+    await post_signature(client, hold, ava, form, signedName="Marcus Whitfield")
+
+    assert (await receive_message(websocket))["type"] == "safety_sheets_changed"
+
+
+async def test_form_of_a_confirmed_registration_announces_the_changed_sheets(
+    session, branch, connect_user, volunteer, client, ava
+):
+    await create_staffed_occurrence(session, branch, assignees=[volunteer], persons=[ava])
+    program = await create_program(session, branch)
+    form = await create_required_form(session, program)
+    registration = await create_registration(session, program, [ava])
+    websocket = await connect_user(volunteer)
+
+    await post_signature(client, registration, ava, form)
 
     assert (await receive_message(websocket))["type"] == "safety_sheets_changed"
 

@@ -1,11 +1,13 @@
 """The wizard's steps after the first. Each acts on the whole order of the named registration."""
 
+from collections.abc import Sequence
 from typing import Annotated, Any
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Header, Response
+from fastapi import APIRouter, Header, Response
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.attendance.sheet_updates import publish_own_sheet_changes
+from fieldhouse.attendance.sheet_updates import publish_sheet_changes
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.billing.dependencies import OptionalGateway
 from fieldhouse.checkout.purchase import PurchaseRequest, purchase_order
@@ -19,22 +21,28 @@ from fieldhouse.checkout.schemas.requests import (
     CheckoutRequest,
     FormResponsesCreate,
     HealthConfirmationInput,
+    ParticipantHealthInput,
 )
 from fieldhouse.checkout.schemas.state import CheckoutResult, CheckoutState, SignedForms
 from fieldhouse.core.dependencies import DatabaseSession
-from fieldhouse.health.records import update_health_record
+from fieldhouse.health.records import renew_health_record, update_health_record
 from fieldhouse.idempotency.dependencies import CurrentWrite, OptionalKeyWrite
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.pricing.quotes import Installment
+from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.orders import get_order_scope, load_order_details
 from fieldhouse.registrations.queries import (
     ensure_registration_is_managed,
     list_registration_details,
 )
-from fieldhouse.registrations.requirements import load_requirements, record_health_confirmations
+from fieldhouse.registrations.requirements import (
+    Requirements,
+    load_requirements,
+    record_health_confirmations,
+)
 from fieldhouse.registrations.signed_forms import list_latest_signatures
 from fieldhouse.registrations.signing import FormSubmission, record_signatures
-from fieldhouse.registrations.states import HOLD_STATES
+from fieldhouse.registrations.states import HOLD_STATES, RegistrationState
 
 router = APIRouter()
 
@@ -70,10 +78,7 @@ async def get_signed_forms(
 
 
 @router.post(
-    "/registrations/{id}/form-responses",
-    response_model=CheckoutState,
-    responses=_NO_CONTENT,
-    dependencies=[Depends(publish_own_sheet_changes)],
+    "/registrations/{id}/form-responses", response_model=CheckoutState, responses=_NO_CONTENT
 )
 @register_result_loader(load_checkout_state, depends_on_gateway=True)
 async def sign_forms(
@@ -96,6 +101,8 @@ async def sign_forms(
             user_id=principal.user_id,
             submissions=[FormSubmission(**dict(response)) for response in body.responses],
         )
+        if _can_appear_on_safety_sheets(order.registrations, requirements):
+            await publish_sheet_changes(session, principal.household_id)
     if prefer != _RETURN_STATE:
         return Response(status_code=204)
     return await build_checkout_state(
@@ -103,12 +110,7 @@ async def sign_forms(
     )
 
 
-@router.put(
-    "/registrations/{id}/health",
-    response_model=CheckoutState,
-    responses=_NO_CONTENT,
-    dependencies=[Depends(publish_own_sheet_changes)],
-)
+@router.put("/registrations/{id}/health", response_model=CheckoutState, responses=_NO_CONTENT)
 @register_result_loader(load_checkout_state, depends_on_gateway=True)
 async def confirm_health(
     id: UUID,
@@ -128,9 +130,8 @@ async def confirm_health(
             registrations=order.registrations,
             person_ids=[participant.person_id for participant in body.participants],
         )
-        # Sorted by person_id, the lock order, because update_health_record locks each person.
-        for participant in sorted(body.participants, key=lambda item: item.person_id):
-            await update_health_record(session, **participant.model_dump())
+        if await _save_health_records(session, body.participants):
+            await publish_sheet_changes(session, principal.household_id)
     if prefer != _RETURN_STATE:
         return Response(status_code=204)
     return await build_checkout_state(session, principal, order, has_gateway=gateway is not None)
@@ -174,3 +175,28 @@ async def complete_checkout(
         has_gateway=gateway is not None,
         requirements=requirements,
     )
+
+
+def _can_appear_on_safety_sheets(
+    registrations: Sequence[Registration], requirements: Requirements
+) -> bool:
+    """Only a confirmed registration is on a roster, but an annual form also covers other ones."""
+    return any(item.state is RegistrationState.CONFIRMED for item in registrations) or any(
+        item.version.form.is_annual for item in requirements.list_required_signatures(registrations)
+    )
+
+
+async def _save_health_records(
+    session: AsyncSession, participants: Sequence[ParticipantHealthInput]
+) -> bool:
+    """Return False if every record was confirmed as it is stored."""
+    has_edits = False
+    # Sorted by person_id, the lock order, because both functions lock the person.
+    for item in sorted(participants, key=lambda item: item.person_id):
+        is_renewed = not item.has_edits and await renew_health_record(
+            session, person_id=item.person_id, version=item.version
+        )
+        if not is_renewed:
+            await update_health_record(session, **item.model_dump())
+            has_edits = True
+    return has_edits

@@ -144,6 +144,10 @@ class FormResponsesCreate(RequestModel):
 class ParticipantHealthInput(PersonReference, HealthRecordUpdate):
     """An omitted part is confirmed as it is stored."""
 
+    @property
+    def has_edits(self) -> bool:
+        return bool(self.model_dump(exclude={"person_id", "version"}, exclude_none=True))
+
 
 class HealthConfirmationInput(RequestModel):
     participants: Annotated[
