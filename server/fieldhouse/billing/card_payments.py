@@ -50,10 +50,11 @@ def add_payment_intent(
     amount_cents: int,
     limits: Mapping[UUID, int] | None = None,
     origin: ChargeOrigin = ChargeOrigin.MEMBER,
+    payment_id: UUID | None = None,
 ) -> Payment:
     """Add, without a flush, a pending payment for the locked `invoices` of one household."""
     payment = Payment(
-        id=uuid4(),
+        id=payment_id or uuid4(),
         household_id=invoices[0].household_id,
         user_id=card.user_id,
         method=PaymentMethod.CARD,
@@ -144,6 +145,7 @@ async def charge_invoices(
     amount_cents: int,
     limits: Mapping[UUID, int] | None = None,
     origin: ChargeOrigin = ChargeOrigin.MEMBER,
+    payment_id: UUID | None = None,
     write: IdempotentWrite | None = None,
     record_result: ChargeRecorder = record_charge_result,
 ) -> Payment:
@@ -159,6 +161,7 @@ async def charge_invoices(
         amount_cents=amount_cents,
         limits=limits,
         origin=origin,
+        payment_id=payment_id,
     )
     if write is not None:
         write.record_result(payment.id)

@@ -107,14 +107,17 @@ async def _serve_batch(session_factory: SessionFactory, batch: _Batch) -> None:
 
 
 async def _place_orders(session: AsyncSession, batch: _Batch) -> None:
-    await IdempotentWrite.insert_keys(session, [order.write for order in batch.values()])
+    await IdempotentWrite.insert_keys(
+        session,
+        {order.write: [item.draft_id for item in order.requests] for order in batch.values()},
+    )
     is_new = map_households(lambda order: order.write.validate_claim(), batch)
     requests = {key: OrderRequest(order.requests) for key, order in batch.items() if is_new[key]}
     if not requests:
         return
-    offering_ids = {item.offering_id for order in requests.values() for item in order.requests}
-    await lock_in_arrival_order(session, offering_ids)
-    allocations = await allocate_orders(session, requests)
+    offering_ids = {id for request in requests.values() for id in request.offering_ids}
+    offerings = await lock_in_arrival_order(session, offering_ids)
+    allocations = await allocate_orders(session, requests, offerings)
     for household_id, allocation in allocations.items():
         batch[household_id].write.record_result(*allocation.result_ids)
     await complete_allocations(

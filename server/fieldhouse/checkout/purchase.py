@@ -1,9 +1,9 @@
 """The purchase of an order: check its holds, invoice them, charge the card and apply the result."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from functools import partial
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -85,6 +85,8 @@ class PurchaseRequest:
     card_id: UUID | None
     # The later charges that the member agreed to. When empty, the total is charged at once.
     autopay_installments: Sequence[Installment] = ()
+    # The id of the payment, if there is one. The key of `write` stores it in advance.
+    payment_id: UUID = field(default_factory=uuid4)
 
 
 async def purchase_order(
@@ -106,8 +108,9 @@ async def purchase_order(
         card = await get_chargeable_card(session, user_id=request.user_id, card_id=request.card_id)
     await session.commit()
 
+    expected_ids = [named.id, request.payment_id] if card else [named.id]
     async with wait_in_offering_queue(*(item.offering_id for item in scope.managed_registrations)):
-        is_new = await request.write.claim_key(session)
+        is_new = await request.write.claim_key(session, *expected_ids)
         registrations = await lock_for_checkout(session, scope.managed_registrations)
 
     if not is_new:
@@ -122,7 +125,7 @@ async def purchase_order(
     quote = await quote_registrations(session, holds)
     currency = named.offering.branch.currency
     ensure_expected_total(quote.total_cents, request.expected_total_cents, currency)
-    # Recorded after the last read, so that one flush writes it together with the payment's id.
+    # Recorded after the last read, so that no flush stores it without the payment's id.
     request.write.record_result(result_id)
     if gateway is None or quote.total_cents == 0:
         await invoice_registrations(session, holds, quote, actor=actor, is_draft=False)
@@ -177,6 +180,7 @@ async def _charge_holds(
         card=card,
         amount_cents=sum(shares.values()),
         limits=shares,
+        payment_id=request.payment_id,
         write=request.write,
         record_result=partial(record_checkout_result, actor=actor),
     )

@@ -1,6 +1,6 @@
 """Claiming and closing a key. Both insert its row, so the primary key lets only one succeed."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import timedelta
 from uuid import UUID
@@ -31,7 +31,7 @@ class KeyReusedError(ApplicationError):
         )
 
 
-@dataclass(kw_only=True)
+@dataclass(kw_only=True, eq=False)
 class IdempotentWrite:
     """One request's use of a key."""
 
@@ -41,30 +41,33 @@ class IdempotentWrite:
     fingerprint: str
     _stored_key: IdempotencyKey = field(init=False, repr=False)
     _is_new: bool = field(init=False, repr=False)
+    _recorded_ids: list[UUID] = field(init=False, repr=False)
 
-    async def claim_key(self, session: AsyncSession, *result_ids: UUID) -> bool:
+    async def claim_key(self, session: AsyncSession, *expected_ids: UUID) -> bool:
         """Return True to apply the write, or False when an identical request has applied it.
 
         Call it in the write's transaction, before taking any lock. A rollback frees the key.
-        `result_ids` that are already known spare a call of record_result and its statement.
+        `expected_ids` are the result ids until record_result is called. If it records the same
+        ids, the key needs no UPDATE.
         """
-        await self.insert_keys(session, [self], result_ids)
+        await self.insert_keys(session, {self: expected_ids})
         return self.validate_claim()
 
     @staticmethod
     async def insert_keys(
-        session: AsyncSession, writes: Sequence["IdempotentWrite"], result_ids: Sequence[UUID] = ()
+        session: AsyncSession, expected_ids: Mapping["IdempotentWrite", Sequence[UUID]]
     ) -> None:
         """Claim the keys of different users in one statement. Then call each validate_claim."""
         # Sorted, so that two concurrent calls cannot deadlock.
-        writes = sorted(writes, key=lambda write: write.user_id)
+        writes = sorted(expected_ids, key=lambda write: write.user_id)
         rows = [
-            _build_row(write.user_id, write.key, write.operation, write.fingerprint, result_ids)
-            for write in writes
+            _build_row(item.user_id, item.key, item.operation, item.fingerprint, expected_ids[item])
+            for item in writes
         ]
         inserted_keys = {item.user_id: item for item in await session.scalars(_INSERT_KEY, rows)}
         for write in writes:
             write._is_new = write.user_id in inserted_keys
+            write._recorded_ids = []
             write._stored_key = inserted_keys.get(write.user_id) or await session.get_one(
                 IdempotencyKey, (write.user_id, write.key)
             )
@@ -83,7 +86,8 @@ class IdempotentWrite:
 
     def record_result(self, *result_ids: UUID) -> None:
         """Append ids for the result loader. Call it before the claim's transaction commits."""
-        self._stored_key.result_ids = [*self.result_ids, *result_ids]
+        self._recorded_ids = [*self._recorded_ids, *result_ids]
+        self._stored_key.result_ids = self._recorded_ids
 
     async def release_key(self, session: AsyncSession) -> None:
         """Undo the claim of a request that succeeds without changing anything."""

@@ -1,7 +1,7 @@
 """Creation of a registration and changes to its state and participants."""
 
 from collections.abc import Iterable, Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID, uuid4
 
@@ -43,6 +43,8 @@ class RegistrationRequest:
     is_additional: bool = False
     # The registration that the person leaves for this one. Its times do not count as an overlap.
     transferred_from_id: UUID | None = None
+    # The id of a new registration for the first person, which an idempotency key stores in advance.
+    draft_id: UUID = field(default_factory=uuid4)
 
     @property
     def spot_count(self) -> int:
@@ -52,8 +54,9 @@ class RegistrationRequest:
 def build_draft(
     offering: Offering, request: RegistrationRequest, quantities: Mapping[UUID, int]
 ) -> Registration:
+    first_person_id = next(iter(request.quantities), None)
     registration = Registration(
-        id=uuid4(),
+        id=request.draft_id if first_person_id in quantities else uuid4(),
         offering_id=offering.id,
         offering=offering,
         household_id=request.household_id,

@@ -44,6 +44,12 @@ class OrderRequest:
     # Those that are still unfinished are cancelled.
     dropped_registrations: Collection[Registration] = ()
 
+    @property
+    def offering_ids(self) -> set[UUID]:
+        """The offerings whose spots the request takes or frees."""
+        requested_ids = {request.offering_id for request in self.requests}
+        return requested_ids | {item.offering_id for item in self.dropped_registrations}
+
 
 @dataclass(frozen=True)
 class Allocation:
@@ -69,29 +75,28 @@ class _PreparedOrder:
 
 
 async def allocate_order(session: AsyncSession, request: OrderRequest) -> Allocation:
-    """Like allocate_orders for one household, whose refusal it raises."""
+    """Like allocate_orders for one household. It locks the offerings and raises the refusal."""
     household_id = request.requests[0].household_id
+    offerings = await lock_offerings(session, request.offering_ids)
     try:
-        return (await allocate_orders(session, {household_id: request}))[household_id]
+        return (await allocate_orders(session, {household_id: request}, offerings))[household_id]
     except RefusedOrdersError as refusal:
         raise refusal.errors[household_id] from None
 
 
 async def allocate_orders(
-    session: AsyncSession, orders: Mapping[UUID, OrderRequest]
+    session: AsyncSession, orders: Mapping[UUID, OrderRequest], offerings: Mapping[UUID, Offering]
 ) -> dict[UUID, Allocation]:
     """Allocate the available items of `orders`, which are by household id and in order of arrival.
 
-    An order is refused, with RefusedOrdersError, if none of its items is available or a person
-    cannot take part. The number of statements does not grow with `orders`.
+    `offerings` are the locked ones of every order's `offering_ids`. An order is refused, with
+    RefusedOrdersError, if none of its items is available or a person cannot take part. The number
+    of statements does not grow with `orders`.
     """
     requests = [request for order in orders.values() for request in order.requests]
     dropped_offering_ids = {
         item.offering_id for order in orders.values() for item in order.dropped_registrations
     }
-    offerings = await lock_offerings(
-        session, {*(request.offering_id for request in requests), *dropped_offering_ids}
-    )
     existing = await list_registrations_of_households(
         session, offering_ids=offerings.keys(), household_ids=orders.keys()
     )

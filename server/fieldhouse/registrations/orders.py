@@ -185,8 +185,7 @@ async def lock_for_checkout(
     overlapping booking from seeing a hold as expired while the checkout suspends its expiry.
     """
     offering_ids = {item.offering_id for item in registrations}
-    await lock_in_arrival_order(session, offering_ids, is_shared=True)
-    offerings = await lock_offerings(session, offering_ids, is_shared=True)
+    offerings = await lock_in_arrival_order(session, offering_ids, is_shared=True)
     persons = await lock_persons(
         session,
         {person_id for item in registrations for person_id in item.person_ids},

@@ -99,6 +99,16 @@ async def test_stored_key_holds_no_part_of_the_body(session, client, head):
     assert [value for value in CONTACT.values() if value in stored_row] == []
 
 
+async def test_recorded_ids_replace_the_expected_ones(session):
+    write, result_ids = build_write(), [uuid4(), uuid4()]
+    await write.claim_key(session, uuid4())
+
+    write.record_result(result_ids[0])
+    write.record_result(result_ids[1])
+
+    assert await session.scalar(select(IdempotencyKey.result_ids)) == result_ids
+
+
 async def test_lookup_waits_for_a_write_in_progress(session_factory):
     _, stored_key = await run_interleaved(session_factory, build_write().claim_key, look_up_key)
 

@@ -149,10 +149,10 @@ async def test_an_unexpected_error_fails_only_its_order(
 ):
     allocate_orders = order_batches.allocate_orders
 
-    async def fail_for_first_user(session, requests):
+    async def fail_for_first_user(session, requests, offerings):
         if users[0].person.household_id in requests:
             raise RuntimeError("simulated failure")
-        return await allocate_orders(session, requests)
+        return await allocate_orders(session, requests, offerings)
 
     monkeypatch.setattr(order_batches, "allocate_orders", fail_for_first_user)
 

@@ -6,11 +6,12 @@ import pytest
 
 from dev.factories.forms import create_form
 from fieldhouse.catalog.models import OfferingForm
+from fieldhouse.health.records import update_health_record
 from tests.support.checkout import post_checkout, post_signature, put_health
 from tests.support.orders import build_item, post_order
 
 # Each count includes authentication and one read for the sibling discount.
-EXPECTED_STATEMENT_COUNTS = {"order": 18, "forms": 7, "health": 10, "checkout": 31}
+EXPECTED_STATEMENT_COUNTS = {"order": 16, "forms": 6, "health": 7, "checkout": 29}
 
 
 @pytest.fixture
@@ -18,6 +19,11 @@ async def form(session, branch, weeks):
     form = await create_form(session, branch)
     session.add_all(OfferingForm(offering_id=week.id, form_id=form.id) for week in weeks)
     return form
+
+
+@pytest.fixture(autouse=True)
+async def health_record(session, ava):
+    await update_health_record(session, person_id=ava.id, allergies=["Peanuts"])
 
 
 @pytest.mark.parametrize("week_count", [2, 3])
