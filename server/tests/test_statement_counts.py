@@ -21,7 +21,7 @@ EXPECTED_STATEMENT_COUNTS = {
     "/offerings/{id}/eligibility": 3,
     "/payments": 2,
     "/programs": 4,
-    "/registrations": 9,
+    "/registrations": 3,
     "/scanner/events": 2,
     "/scanner/events/{id}/tickets": 3,
     "/schedule": 2,

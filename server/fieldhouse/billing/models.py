@@ -111,6 +111,10 @@ class CardState(StrEnum):
     REMOVED = "removed"
 
 
+def calculate_balance_cents(status: InvoiceStatus, total_cents: int, paid_cents: int) -> int:
+    return 0 if status is InvoiceStatus.VOID else total_cents - paid_cents
+
+
 class Invoice(Entity):
     __tablename__ = "invoices"
     __table_args__ = (
@@ -148,7 +152,7 @@ class Invoice(Entity):
 
     @property
     def balance_cents(self) -> int:
-        return 0 if self.status is InvoiceStatus.VOID else self.total_cents - self.paid_cents
+        return calculate_balance_cents(self.status, self.total_cents, self.paid_cents)
 
     @property
     def currency(self) -> str:

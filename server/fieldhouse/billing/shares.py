@@ -1,34 +1,46 @@
 """Each participant's share of an invoice: the sum of their lines, credits included."""
 
-from collections import defaultdict
 from collections.abc import Collection, Mapping
 from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.billing.models import InvoiceLine
+from fieldhouse.billing.models import Invoice, InvoiceLine
 from fieldhouse.core.database import match_any_id
+from fieldhouse.core.json_views import parse_json_as, select_json_array
 
 # Cents by person id, in line order. The key None holds the lines without a participant.
 Shares = Mapping[UUID | None, int]
+SharePairs = list[tuple[UUID | None, int]]
 
-_SELECT_SHARES = (
-    select(InvoiceLine.invoice_id, InvoiceLine.person_id, func.sum(InvoiceLine.amount_cents))
-    .where(match_any_id(InvoiceLine.invoice_id, "invoice_ids"))
-    .group_by(InvoiceLine.invoice_id, InvoiceLine.person_id)
-    .order_by(func.min(InvoiceLine.id))
+_shares = (
+    select(
+        InvoiceLine.person_id,
+        func.sum(InvoiceLine.amount_cents).label("amount_cents"),
+        func.min(InvoiceLine.id).label("first_line_id"),
+    )
+    .where(InvoiceLine.invoice_id == Invoice.id)
+    .group_by(InvoiceLine.person_id)
+    .correlate(Invoice)
+    .subquery("shares")
+)
+# A column for a query on Invoice: the items of its Shares.
+SHARE_PAIRS_JSON = select_json_array(
+    func.json_build_array(_shares.c.person_id, _shares.c.amount_cents), _shares.c.first_line_id
+).scalar_subquery()
+
+_SELECT_SHARES = select(Invoice.id, parse_json_as(SharePairs, SHARE_PAIRS_JSON)).where(
+    match_any_id(Invoice.id, "invoice_ids")
 )
 
 
 async def load_shares(session: AsyncSession, invoice_ids: Collection[UUID]) -> dict[UUID, Shares]:
     """Return the shares by invoice id."""
-    shares: dict[UUID, dict[UUID | None, int]] = defaultdict(dict)
-    if invoice_ids:
-        rows = await session.execute(_SELECT_SHARES, {"invoice_ids": list(invoice_ids)})
-        for invoice_id, person_id, amount_cents in rows:
-            shares[invoice_id][person_id] = amount_cents
-    return {invoice_id: shares[invoice_id] for invoice_id in invoice_ids}
+    if not invoice_ids:
+        return {}
+    rows = await session.execute(_SELECT_SHARES, {"invoice_ids": list(invoice_ids)})
+    return {invoice_id: dict(pairs) for invoice_id, pairs in rows}
 
 
 async def get_shares(session: AsyncSession, invoice_id: UUID) -> Shares:

@@ -97,7 +97,8 @@ async def reprice_sibling(session: AsyncSession, withdrawal: Withdrawal) -> None
     with use_language(await get_invoice_language(session, household_id, FRONT_DESK_ACTOR)):
         await end_sibling_discount(session, withdrawal.repricing)
     if withdrawal.lost_discount_cents:
-        await notify_invoice_issued(session, invoice=withdrawal.repricing.invoice)
+        invoice = await session.get_one(Invoice, withdrawal.repricing.invoice_id)
+        await notify_invoice_issued(session, invoice=invoice)
 
 
 async def _lock_repriced_invoices(
@@ -105,4 +106,4 @@ async def _lock_repriced_invoices(
 ) -> None:
     # One statement locks both in id order, which prevents a deadlock with a payment of both.
     if withdrawal.repricing is not None:
-        await lock_invoices(session, {invoice.id, withdrawal.repricing.invoice.id})
+        await lock_invoices(session, {invoice.id, withdrawal.repricing.invoice_id})

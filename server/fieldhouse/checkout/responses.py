@@ -40,14 +40,15 @@ from fieldhouse.households.schemas import PersonSummary
 from fieldhouse.households.views import AnyPerson
 from fieldhouse.pricing.quotes import ParticipantPrice, Quote
 from fieldhouse.registrations.allocation import build_full_violation
+from fieldhouse.registrations.details import RegistrationDetails
 from fieldhouse.registrations.invoicing import list_line_amounts
-from fieldhouse.registrations.models import FormSignature, Registration
+from fieldhouse.registrations.models import FormSignature
 from fieldhouse.registrations.orders import OrderDetails, load_order_details
-from fieldhouse.registrations.pricing import HouseholdRates, quote_registrations
 from fieldhouse.registrations.requirements import Requirements, load_requirements
 from fieldhouse.registrations.responses import (
     build_registration_responses,
     load_registration_responses,
+    quote_details,
 )
 from fieldhouse.registrations.schemas.registrations import RegistrationResponse
 from fieldhouse.search.offerings import SELECT_OFFERINGS
@@ -73,11 +74,10 @@ async def build_checkout_state(
     named = order.named_registration
     items = select_checkout_items(named, order.registrations)
     requirements = requirements or await load_requirements(session, items)
-    rates = HouseholdRates(principal.membership_type_id, order.get_aid_percent(items[0]))
-    quote = await quote_registrations(session, items, rates=rates)
+    quote = await quote_details(session, principal, items)
     totals = {item.id: price.total_cents for item, price in zip(items, quote.items, strict=True)}
     response_list = await build_registration_responses(
-        session, principal, order.rows, quoted_totals=totals
+        session, principal, order.registrations, quoted_totals=totals
     )
     responses = {item.id: item for item in response_list}
     terms = [participant.terms for item in quote.items for participant in item.participants]
@@ -101,7 +101,7 @@ async def build_checkout_state(
     )
 
 
-def _build_item(registration: Registration) -> CheckoutItem:
+def _build_item(registration: RegistrationDetails) -> CheckoutItem:
     return CheckoutItem(
         registration_id=registration.id,
         is_additional=registration.is_additional,
@@ -111,7 +111,7 @@ def _build_item(registration: Registration) -> CheckoutItem:
 
 
 def _build_participants(
-    items: Sequence[Registration], requirements: Requirements, quote: Quote
+    items: Sequence[RegistrationDetails], requirements: Requirements, quote: Quote
 ) -> list[CheckoutParticipant]:
     prices_by_person: defaultdict[AnyPerson, list[ParticipantPrice]] = defaultdict(list)
     for item in quote.items:
@@ -136,7 +136,7 @@ def _build_participants(
 
 
 def _build_forms(
-    requirements: Requirements, items: Sequence[Registration], person_id: UUID
+    requirements: Requirements, items: Sequence[RegistrationDetails], person_id: UUID
 ) -> list[ParticipantForm]:
     """List each form once. It is signed when every item that needs it has a signature."""
     signatures_by_version: defaultdict[FormVersion, list[FormSignature | None]] = defaultdict(list)

@@ -3,13 +3,16 @@
 from collections.abc import Sequence
 from datetime import datetime
 from enum import StrEnum
+from typing import TypeVar
 
 from fieldhouse.catalog.eligibility import is_awaiting_opening
 from fieldhouse.registrations.lifecycle import get_effective_state
-from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.requirements import Requirements
 from fieldhouse.registrations.states import ENDED_STATES, RegistrationState
+from fieldhouse.registrations.views import AnyRegistration
 from fieldhouse.registrations.wizard_steps import WizardStep, list_wizard_steps
+
+RegistrationT = TypeVar("RegistrationT", bound=AnyRegistration)
 
 
 class CheckoutStep(StrEnum):
@@ -35,8 +38,8 @@ _STEP_BY_STATE = {
 
 
 def select_checkout_items(
-    named: Registration, registrations: Sequence[Registration]
-) -> list[Registration]:
+    named: RegistrationT, registrations: Sequence[RegistrationT]
+) -> list[RegistrationT]:
     """Return those being charged, or else those held, or else those in the state of `named`."""
     states = {item: get_effective_state(item) for item in registrations}
     candidates = (RegistrationState.CHARGING, RegistrationState.HELD, states[named])
@@ -44,7 +47,7 @@ def select_checkout_items(
     return [item for item in registrations if states[item] is selected_state]
 
 
-def find_opening_time(items: Sequence[Registration]) -> datetime | None:
+def find_opening_time(items: Sequence[AnyRegistration]) -> datetime | None:
     """Return the first opening if `items` are drafts of which none can be held yet."""
     if all(
         item.state is RegistrationState.DRAFT and is_awaiting_opening(item.offering)
@@ -54,7 +57,7 @@ def find_opening_time(items: Sequence[Registration]) -> datetime | None:
     return None
 
 
-def get_checkout_step(items: Sequence[Registration], requirements: Requirements) -> CheckoutStep:
+def get_checkout_step(items: Sequence[AnyRegistration], requirements: Requirements) -> CheckoutStep:
     state = get_effective_state(items[0])
     is_plan = find_opening_time(items) is not None
     if state is not RegistrationState.HELD and not is_plan:
@@ -67,7 +70,7 @@ def get_checkout_step(items: Sequence[Registration], requirements: Requirements)
 
 
 def list_order_steps(
-    items: Sequence[Registration], requirements: Requirements, *, total_cents: int
+    items: Sequence[AnyRegistration], requirements: Requirements, *, total_cents: int
 ) -> list[WizardStep]:
     has_forms = bool(requirements.list_required_signatures(items))
     steps = {

@@ -2,34 +2,30 @@
 
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, Row, and_, bindparam, cast, func, or_, select
+from sqlalchemy import and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
 from fieldhouse.auth.principal import Principal
-from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import EditConflictError, NotFoundError
 from fieldhouse.households.queries import lock_persons
-from fieldhouse.pricing.aid import select_aid_percent
+from fieldhouse.registrations.details import SELECT_DETAILS, RegistrationDetails
 from fieldhouse.registrations.lifecycle import attach_persons
 from fieldhouse.registrations.locking import lock_in_arrival_order, lock_offerings
 from fieldhouse.registrations.models import Order, Registration
-from fieldhouse.registrations.occupancy import CURRENT_TIME
 from fieldhouse.registrations.participation import SELECT_REGISTRATIONS
 from fieldhouse.registrations.queries import (
-    SELECT_CURRENT_DETAILS,
     can_manage_registration,
     ensure_registration_is_managed,
-    get_visibility_parameters,
 )
 from fieldhouse.registrations.resumption import can_accept_offer, can_resume, is_unfinished
 from fieldhouse.registrations.states import ENDED_STATES, RegistrationState
+from fieldhouse.registrations.views import AnyRegistration
 
 _named = aliased(Registration)
 _IS_NAMED_OR_IN_SAME_ORDER = or_(
@@ -41,10 +37,9 @@ _IS_NAMED_OR_IN_SAME_ORDER = or_(
         Registration.state.not_in(ENDED_STATES),
     ),
 )
-_BRANCH_DATE = cast(func.timezone(Branch.timezone, CURRENT_TIME), Date)
-_SELECT_ORDER_DETAILS = SELECT_CURRENT_DETAILS.add_columns(
-    select_aid_percent(Registration.household_id, _BRANCH_DATE).label("aid_percent")
-).where(_IS_NAMED_OR_IN_SAME_ORDER)
+_SELECT_ORDER_DETAILS = SELECT_DETAILS.where(
+    Registration.household_id == bindparam("household_id"), _IS_NAMED_OR_IN_SAME_ORDER
+).order_by(Offering.starts_at, Registration.id)
 
 _SELECT_HOUSEHOLD_REGISTRATIONS = SELECT_REGISTRATIONS.options(
     joinedload(Registration.offering).joinedload(Offering.branch)
@@ -68,19 +63,12 @@ class OrderScope:
 
 @dataclass(frozen=True)
 class OrderDetails:
-    """The managed registrations of an OrderScope, loaded for a response, by start time."""
+    """An OrderScope that is loaded for a response. Its lists are ordered by start time."""
 
-    named_registration: Registration
-    # As list_registration_details returns them, followed by the household's aid percentage.
-    rows: list[Row[*tuple[Any, ...]]]
-
-    @property
-    def registrations(self) -> list[Registration]:
-        return [row.Registration for row in self.rows]
-
-    def get_aid_percent(self, registration: Registration) -> int:
-        """Return the household's aid on today's date at the branch of `registration`."""
-        return next(int(row.aid_percent) for row in self.rows if row.Registration is registration)
+    named_registration: RegistrationDetails
+    # The registrations that the caller manages.
+    registrations: list[RegistrationDetails]
+    other_registrations: list[RegistrationDetails]
 
 
 async def get_order_scope(
@@ -93,9 +81,7 @@ async def get_order_scope(
     )
     registrations = result.unique().all()
     named = next((item for item in registrations if item.id == registration_id), None)
-    if named is None or not (
-        principal.manages_whole_household or named.person_ids & principal.managed_person_ids
-    ):
+    if named is None or not _is_visible(principal, named):
         raise NotFoundError
     ensure_registration_is_managed(principal, named)
     managed = [item for item in registrations if can_manage_registration(principal, item)]
@@ -117,20 +103,28 @@ async def load_order_details(
     session: AsyncSession, principal: Principal, *registration_ids: UUID
 ) -> OrderDetails:
     """Raise unless `principal` may change the first unfinished one of `registration_ids`."""
-    result = await session.execute(
+    result = await session.scalars(
         _SELECT_ORDER_DETAILS,
-        {"registration_ids": list(registration_ids), **get_visibility_parameters(principal)},
+        {"registration_ids": list(registration_ids), "household_id": principal.household_id},
     )
-    rows = sorted(
-        result.unique(), key=lambda row: (row.Registration.offering.starts_at, row.Registration.id)
-    )
-    candidates = [row.Registration for row in rows if row.Registration.id in registration_ids]
+    registrations = result.all()
+    candidates = [
+        item
+        for item in registrations
+        if item.id in registration_ids and _is_visible(principal, item)
+    ]
     if not candidates:
         raise NotFoundError
     named = next(filter(is_unfinished, candidates), candidates[0])
     ensure_registration_is_managed(principal, named)
-    return OrderDetails(
-        named, [row for row in rows if can_manage_registration(principal, row.Registration)]
+    managed = [item for item in registrations if can_manage_registration(principal, item)]
+    return OrderDetails(named, managed, [item for item in registrations if item not in managed])
+
+
+def _is_visible(principal: Principal, registration: AnyRegistration) -> bool:
+    """IS_VISIBLE for a loaded registration of the caller's household."""
+    return principal.manages_whole_household or not registration.person_ids.isdisjoint(
+        principal.managed_person_ids
     )
 
 

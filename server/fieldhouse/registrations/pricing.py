@@ -7,13 +7,15 @@ from uuid import UUID
 from sqlalchemy import Date, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.catalog.models import Offering, OfferingKind
+from fieldhouse.catalog.models import OfferingKind
+from fieldhouse.catalog.views import AnyOffering
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.errors import ConflictError, NotFoundError
 from fieldhouse.core.formatting import format_currency
 from fieldhouse.core.i18n import _
 from fieldhouse.households.ages import is_minor
-from fieldhouse.households.models import Household, Person
+from fieldhouse.households.models import Household
+from fieldhouse.households.views import AnyPerson
 from fieldhouse.pricing.aid import select_aid_percent
 from fieldhouse.pricing.calculation import ExtraTerms, PriceTerms
 from fieldhouse.pricing.models import PromoCode
@@ -21,6 +23,7 @@ from fieldhouse.pricing.quotes import ItemPrice, ParticipantPrice, Quote
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.siblings import has_first_minor, list_household_purchases
 from fieldhouse.registrations.states import PURCHASED_STATES
+from fieldhouse.registrations.views import AnyRegistration
 
 _SELECT_HOUSEHOLD_RATES = select(
     Household.membership_type_id, select_aid_percent(Household.id, bindparam("today", type_=Date))
@@ -29,14 +32,14 @@ _SELECT_HOUSEHOLD_RATES = select(
 
 @dataclass(frozen=True)
 class Selection:
-    person: Person
+    person: AnyPerson
     quantity: int = 1
     extra_ids: Collection[UUID] = ()
 
 
 @dataclass(frozen=True)
 class QuoteItem:
-    offering: Offering
+    offering: AnyOffering
     selections: Sequence[Selection]
     # Ignored unless it covers the offering.
     promo_code: PromoCode | None = None
@@ -47,6 +50,8 @@ class HouseholdRates:
     membership_type_id: UUID
     # On today's date at the branch of the first quoted offering.
     aid_percent: int
+    # False if the household has no other purchase of any quoted offering.
+    has_other_purchases: bool = True
 
 
 @dataclass(frozen=True)
@@ -67,7 +72,7 @@ async def quote_items(
     return Quote([_price_item(item, household) for item in items])
 
 
-def calculate_spot_price(offering: Offering, person: Person, rates: HouseholdRates) -> int:
+def calculate_spot_price(offering: AnyOffering, person: AnyPerson, rates: HouseholdRates) -> int:
     """Return the cents for one spot, before a sibling discount, a promo code and extras."""
     household = _HouseholdTerms(rates.membership_type_id, rates.aid_percent)
     return _price_item(QuoteItem(offering, [Selection(person)]), household).total_cents
@@ -75,7 +80,7 @@ def calculate_spot_price(offering: Offering, person: Person, rates: HouseholdRat
 
 async def quote_registrations(
     session: AsyncSession,
-    registrations: Sequence[Registration],
+    registrations: Sequence[AnyRegistration],
     *,
     rates: HouseholdRates | None = None,
 ) -> Quote:
@@ -138,7 +143,7 @@ def ensure_expected_total(total_cents: int, expected_total_cents: int, currency:
 async def _load_household_terms(
     session: AsyncSession,
     household_id: UUID,
-    offerings: Sequence[Offering],
+    offerings: Sequence[AnyOffering],
     rates: HouseholdRates | None = None,
 ) -> _HouseholdTerms:
     if all(offering.is_free for offering in offerings):
@@ -149,8 +154,9 @@ async def _load_household_terms(
             _SELECT_HOUSEHOLD_RATES, {"household_id": household_id, "today": today}
         )
         rates = HouseholdRates(*result.one())
+    discounted_ids = [item.id for item in offerings if item.sibling_discount_percent]
     purchases = await list_household_purchases(
-        session, household_id, [item.id for item in offerings if item.sibling_discount_percent]
+        session, household_id, discounted_ids if rates.has_other_purchases else []
     )
     return _HouseholdTerms(rates.membership_type_id, rates.aid_percent, purchases)
 
@@ -186,12 +192,12 @@ def _price_item(item: QuoteItem, household: _HouseholdTerms) -> ItemPrice:
     return ItemPrice(offering, participants)
 
 
-def _get_agreed_price(registration: Registration) -> ItemPrice:
+def _get_agreed_price(registration: AnyRegistration) -> ItemPrice:
     participants = [item.agreed_price for item in registration.sorted_participants]
     return ItemPrice(registration.offering, participants)
 
 
-def _list_extras(offering: Offering, extra_ids: Collection[UUID]) -> tuple[ExtraTerms, ...]:
+def _list_extras(offering: AnyOffering, extra_ids: Collection[UUID]) -> tuple[ExtraTerms, ...]:
     return tuple(
         ExtraTerms(UUID(extra["id"]), extra["name"], extra["price_cents"])
         for extra in offering.extras

@@ -27,6 +27,7 @@ from fieldhouse.registrations.models import (
     Participant,
     Registration,
 )
+from fieldhouse.registrations.views import AnyRegistration
 
 ANNUAL_SIGNATURE_VALIDITY = timedelta(days=365)
 
@@ -101,7 +102,7 @@ class Requirements:
     health_records: Mapping[UUID, HealthRecord]
 
     def list_required_signatures(
-        self, registrations: Sequence[Registration]
+        self, registrations: Sequence[AnyRegistration]
     ) -> list[RequiredSignature]:
         return [
             RequiredSignature(registration.id, person_id, version)
@@ -136,7 +137,7 @@ class Requirements:
                 }
         return {}
 
-    def list_unconfirmed_person_ids(self, registrations: Sequence[Registration]) -> set[UUID]:
+    def list_unconfirmed_person_ids(self, registrations: Sequence[AnyRegistration]) -> set[UUID]:
         """Return the people whose health details a program among `registrations` still needs."""
         return {
             person_id
@@ -145,12 +146,16 @@ class Requirements:
             if (registration.id, person_id) not in self.health_confirmations
         }
 
-    def find_forms_violation(self, registrations: Sequence[Registration]) -> RuleViolation | None:
+    def find_forms_violation(
+        self, registrations: Sequence[AnyRegistration]
+    ) -> RuleViolation | None:
         if all(map(self.find_signature, self.list_required_signatures(registrations))):
             return None
         return RuleViolation("forms_unsigned", _("Please sign every required form first."))
 
-    def find_health_violation(self, registrations: Sequence[Registration]) -> RuleViolation | None:
+    def find_health_violation(
+        self, registrations: Sequence[AnyRegistration]
+    ) -> RuleViolation | None:
         if not self.list_unconfirmed_person_ids(registrations):
             return None
         return RuleViolation(
@@ -202,7 +207,7 @@ async def _load_forms(
 
 
 async def load_requirements(
-    session: AsyncSession, registrations: Sequence[Registration]
+    session: AsyncSession, registrations: Sequence[AnyRegistration]
 ) -> Requirements:
     """Only a program has requirements. The offerings and the participants must be loaded."""
     programs = _filter_programs(registrations)
@@ -231,7 +236,7 @@ async def load_requirements(
 
 
 async def record_health_confirmations(
-    session: AsyncSession, *, registrations: Sequence[Registration], person_ids: Collection[UUID]
+    session: AsyncSession, *, registrations: Sequence[AnyRegistration], person_ids: Collection[UUID]
 ) -> None:
     """Confirm the details of each of `person_ids` for all of their `registrations`."""
     # Sorted, so that two concurrent requests insert in one order and cannot deadlock.
@@ -251,5 +256,5 @@ async def record_health_confirmations(
     )
 
 
-def _filter_programs(registrations: Sequence[Registration]) -> list[Registration]:
+def _filter_programs(registrations: Sequence[AnyRegistration]) -> list[AnyRegistration]:
     return [item for item in registrations if item.offering.kind is OfferingKind.PROGRAM]

@@ -1,36 +1,37 @@
-"""Responses built from the rows of list_registration_details and of the agenda."""
+"""Responses built from RegistrationDetails and from the agenda."""
 
 from collections.abc import Collection, Mapping, Sequence
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
-from fieldhouse.billing.models import Invoice, InvoiceStatus
+from fieldhouse.billing.models import InvoiceStatus
+from fieldhouse.billing.views import InvoiceView
 from fieldhouse.catalog.eligibility import RuleViolation, is_awaiting_opening
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.catalog.motifs import get_motif
-from fieldhouse.catalog.views import AnyOffering
+from fieldhouse.catalog.views import AnyOccurrence, AnyOffering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.ages import calculate_age
 from fieldhouse.households.models import Person
+from fieldhouse.pricing.quotes import Quote
 from fieldhouse.registrations.cancellation_policy import (
     find_member_cancellation_violation,
     get_cancel_deadline,
     is_declinable,
 )
+from fieldhouse.registrations.details import RegistrationDetails, list_registration_details
 from fieldhouse.registrations.lifecycle import get_effective_state, get_effective_status
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.pricing import (
+    HouseholdRates,
     quote_registrations,
 )
 from fieldhouse.registrations.queries import (
     can_manage_registration,
     get_not_managed_message,
-    list_registration_details,
     list_visible_participants,
 )
 from fieldhouse.registrations.resumption import can_accept_offer, can_resume, has_open_offer
@@ -44,27 +45,29 @@ from fieldhouse.registrations.schemas.registrations import (
     ScheduleItem,
     WaitlistOutcome,
 )
-from fieldhouse.registrations.states import ENDED_STATES, STATUS_BY_STATE, RegistrationState
+from fieldhouse.registrations.states import (
+    ENDED_STATES,
+    PURCHASED_STATES,
+    STATUS_BY_STATE,
+    RegistrationState,
+)
 from fieldhouse.registrations.views import AnyParticipant, AnyRegistration
 from fieldhouse.registrations.waitlist_overlaps import load_overlap_warnings
 from fieldhouse.registrations.withdrawal_credits import (
     CreditBasis,
     calculate_withdrawal,
-    load_credit_bases,
+    load_detail_credit_bases,
 )
-from fieldhouse.rentals.models import Rental
-from fieldhouse.rentals.queries import list_rentals
 from fieldhouse.rentals.responses import build_rental_details
-from fieldhouse.tickets.models import Ticket
-from fieldhouse.tickets.validity import find_scanned_ticket_violation, list_valid_tickets
+from fieldhouse.tickets.validity import find_scanned_ticket_violation
 
 
 async def load_registration_responses(
     session: AsyncSession, principal: Principal, registration_ids: Collection[UUID]
 ) -> list[RegistrationResponse]:
     """Return the responses in household order, or raise NotFoundError if none is visible."""
-    rows = await list_registration_details(session, principal, registration_ids)
-    responses = await build_registration_responses(session, principal, rows)
+    registrations = await list_registration_details(session, principal, registration_ids)
+    responses = await build_registration_responses(session, principal, registrations)
     return sorted(responses, key=lambda response: response.participants[0].color_index)
 
 
@@ -78,34 +81,40 @@ async def load_registration_response(
 async def build_registration_responses(
     session: AsyncSession,
     principal: Principal,
-    rows: Sequence[Row[*tuple[Any, ...]]],
+    registrations: Sequence[RegistrationDetails],
     *,
     quoted_totals: Mapping[UUID, int] | None = None,
 ) -> list[RegistrationResponse]:
     """`quoted_totals` are the totals, by registration id, that the caller has already quoted."""
-    registrations = [row.Registration for row in rows]
-    tickets = await list_valid_tickets(session, registrations)
-    rentals = await list_rentals(session, registrations)
     warnings = await load_overlap_warnings(session, principal, registrations)
-    credit_bases = await load_credit_bases(session, registrations)
-    totals = await _load_totals(session, registrations, quoted_totals or {})
+    credit_bases = await load_detail_credit_bases(session, registrations)
+    totals = await _load_totals(session, principal, registrations, quoted_totals or {})
     return [
         _build_registration_response(
-            principal,
-            row.Registration,
-            row.waitlist_position,
-            tickets[row.Registration.id],
-            rentals.get(row.Registration.id),
-            warnings.get(row.Registration.id),
-            totals[row.Registration.id],
-            credit_bases.get(row.Registration.id),
+            principal, item, warnings.get(item.id), totals[item.id], credit_bases.get(item.id)
         )
-        for row in rows
+        for item in registrations
     ]
 
 
+async def quote_details(
+    session: AsyncSession, principal: Principal, registrations: Sequence[RegistrationDetails]
+) -> Quote:
+    """quote_registrations on the rates that `registrations` were loaded with."""
+    unpurchased = [item for item in registrations if item.state not in PURCHASED_STATES]
+    rates = HouseholdRates(
+        principal.membership_type_id,
+        aid_percent=unpurchased[0].aid_percent if unpurchased else 0,
+        has_other_purchases=any(item.has_other_purchase for item in unpurchased),
+    )
+    return await quote_registrations(session, registrations, rates=rates)
+
+
 async def _load_totals(
-    session: AsyncSession, registrations: Sequence[Registration], quoted_totals: Mapping[UUID, int]
+    session: AsyncSession,
+    principal: Principal,
+    registrations: Sequence[RegistrationDetails],
+    quoted_totals: Mapping[UUID, int],
 ) -> dict[UUID, int]:
     """Return the total of each registration's issued invoice, or else its quote."""
     totals = dict(quoted_totals) | {
@@ -114,22 +123,19 @@ async def _load_totals(
         if (invoice := _get_issued_invoice(item))
     }
     uninvoiced = [item for item in registrations if item.id not in totals]
-    quote = await quote_registrations(session, uninvoiced)
+    quote = await quote_details(session, principal, uninvoiced)
     prices = zip(uninvoiced, quote.items, strict=True)
     return totals | {registration.id: price.total_cents for registration, price in prices}
 
 
 def _build_registration_response(
     principal: Principal,
-    registration: Registration,
-    waitlist_position: int | None,
-    tickets: Sequence[Ticket],
-    rental: Rental | None,
+    registration: RegistrationDetails,
     waitlist_warning: str | None,
     total_cents: int,
     credit_basis: CreditBasis | None,
 ) -> RegistrationResponse:
-    offering = registration.offering
+    offering, tickets, rental = registration.offering, registration.tickets, registration.rental
     state = get_effective_state(registration)
     waitlist_outcome = get_waitlist_outcome(registration)
     has_ended = (
@@ -137,7 +143,7 @@ def _build_registration_response(
         or waitlist_outcome is not None
         or offering.ends_at <= get_current_time()
     )
-    cancel_disabled_reason = _get_cancel_disabled_reason(principal, registration, tickets)
+    cancel_disabled_reason = _get_cancel_disabled_reason(principal, registration)
     can_cancel = not has_ended and cancel_disabled_reason is None
     invoice = _get_issued_invoice(registration)
     participants = [
@@ -153,7 +159,7 @@ def _build_registration_response(
         kind=offering.kind,
         ref_id=offering.id,
         order_id=registration.order_id,
-        group=offering.group,
+        group=registration.group,
         plan=_build_plan(offering) if registration.is_planned else None,
         status=STATUS_BY_STATE[state],
         title=offering.title,
@@ -162,7 +168,7 @@ def _build_registration_response(
         branch=offering.branch,
         starts_at=offering.starts_at,
         ends_at=offering.ends_at,
-        meetings=build_occurrence_responses(offering),
+        meetings=build_occurrence_responses(registration.occurrences),
         what_to_bring=offering.what_to_bring,
         participant_ids=[participant.id for participant in participants],
         participants=participants,
@@ -175,7 +181,7 @@ def _build_registration_response(
         paid_cents=invoice.paid_cents if invoice else 0,
         refunded_cents=invoice.refunded_cents if invoice else 0,
         balance_cents=invoice.balance_cents if invoice else 0,
-        waitlist_position=waitlist_position,
+        waitlist_position=registration.waitlist_position,
         waitlist_offer_expires_at=_get_open_offer_expiry(registration),
         offered_spot_count=registration.offered_spot_count
         if state is RegistrationState.OFFERED
@@ -246,9 +252,9 @@ def build_schedule_item(
     )
 
 
-def build_occurrence_responses(offering: Offering) -> list[Meeting]:
+def build_occurrence_responses(occurrences: Sequence[AnyOccurrence]) -> list[Meeting]:
     """List the scheduled occurrences, or all of them when every one is cancelled."""
-    scheduled = [item for item in offering.occurrences if item.cancelled_at is None]
+    scheduled = [item for item in occurrences if item.cancelled_at is None]
     return [
         Meeting(
             id=occurrence.id,
@@ -257,7 +263,7 @@ def build_occurrence_responses(offering: Offering) -> list[Meeting]:
             room=occurrence.room,
             instructor=occurrence.instructor,
         )
-        for occurrence in scheduled or offering.occurrences
+        for occurrence in scheduled or occurrences
     ]
 
 
@@ -289,28 +295,30 @@ def _build_registration_participant(
     )
 
 
-def _get_open_offer_expiry(registration: Registration) -> datetime | None:
+def _get_open_offer_expiry(registration: AnyRegistration) -> datetime | None:
     return registration.waitlist_offer_expires_at if has_open_offer(registration) else None
 
 
-def _get_issued_invoice(registration: Registration) -> Invoice | None:
+def _get_issued_invoice(registration: RegistrationDetails) -> InvoiceView | None:
     invoice = registration.invoice
     return invoice if invoice and invoice.status is not InvoiceStatus.DRAFT else None
 
 
-def _can_open_invoice(principal: Principal, registration: Registration, invoice: Invoice) -> bool:
+def _can_open_invoice(
+    principal: Principal, registration: RegistrationDetails, invoice: InvoiceView
+) -> bool:
     return invoice.user_id == principal.user_id or (
         principal.is_household_head and can_manage_registration(principal, registration)
     )
 
 
 def _get_cancel_disabled_reason(
-    principal: Principal, registration: Registration, tickets: Sequence[Ticket]
+    principal: Principal, registration: RegistrationDetails
 ) -> str | None:
     if not can_manage_registration(principal, registration):
         return str(get_not_managed_message(principal))
     violation = find_member_cancellation_violation(registration) or find_scanned_ticket_violation(
-        tickets
+        registration.tickets
     )
     return str(violation.message) if violation else None
 

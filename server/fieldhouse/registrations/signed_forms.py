@@ -9,12 +9,13 @@ from sqlalchemy.orm import contains_eager, joinedload
 
 from fieldhouse.catalog.form_models import Form, FormVersion
 from fieldhouse.catalog.models import OfferingForm
-from fieldhouse.registrations.models import FormSignature, Registration
+from fieldhouse.registrations.details import RegistrationDetails
+from fieldhouse.registrations.models import FormSignature
 from fieldhouse.registrations.requirements import ANNUAL_SIGNATURE_VALIDITY
 
 
 async def list_latest_signatures(
-    session: AsyncSession, registration: Registration, person_ids: Collection[UUID]
+    session: AsyncSession, registration: RegistrationDetails, person_ids: Collection[UUID]
 ) -> list[FormSignature]:
     """Return each person's last signature of each form version that covered `registration`."""
     covers_by_annual_signature = and_(

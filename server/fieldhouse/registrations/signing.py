@@ -18,6 +18,7 @@ from fieldhouse.registrations.requirements import (
     load_requirements,
     record_health_confirmations,
 )
+from fieldhouse.registrations.views import AnyRegistration
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -33,7 +34,7 @@ class FormSubmission:
 async def record_signatures(
     session: AsyncSession,
     *,
-    registrations: Sequence[Registration],
+    registrations: Sequence[AnyRegistration],
     user_id: UUID | None,
     submissions: Sequence[FormSubmission],
     clerk_id: UUID | None = None,

@@ -2,25 +2,31 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, replace
+from typing import TypeGuard, TypeVar
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.billing.models import Invoice, InvoiceStatus
+from fieldhouse.billing.models import InvoiceStatus
 from fieldhouse.billing.shares import Shares, load_shares
+from fieldhouse.billing.views import AnyInvoice
 from fieldhouse.catalog.models import OfferingKind
 from fieldhouse.households.views import AnyPerson
 from fieldhouse.pricing.quotes import ParticipantPrice
+from fieldhouse.registrations.details import RegistrationDetails
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.siblings import has_first_minor, list_household_purchases
+from fieldhouse.registrations.views import AnyRegistration
+
+InvoiceT = TypeVar("InvoiceT", bound=AnyInvoice)
 
 
 @dataclass(frozen=True)
 class CreditBasis:
     """A registration's participants before a withdrawal, with its invoice."""
 
-    registration: Registration
-    invoice: Invoice
+    registration: AnyRegistration
+    invoice: AnyInvoice
     shares: Shares
     participants: Sequence[ParticipantPrice]
     # The participants of the household's other purchases of the offering.
@@ -37,7 +43,7 @@ class Repricing:
     """The end of the sibling discount of the participant who becomes the first minor."""
 
     registration_id: UUID
-    invoice: Invoice
+    invoice_id: UUID
     # With the new terms.
     participant: ParticipantPrice
     amount_cents: int
@@ -82,9 +88,7 @@ async def load_credit_bases(
 
     Their invoices, persons and offerings' branches must be loaded.
     """
-    invoices = {
-        item: invoice for item in registrations if (invoice := _get_creditable_invoice(item))
-    }
+    invoices = {item: item.invoice for item in registrations if _is_creditable(item.invoice)}
     if not invoices:
         return {}
     shares = await load_shares(session, [invoice.id for invoice in invoices.values()])
@@ -94,20 +98,47 @@ async def load_credit_bases(
         [item.offering_id for item in invoices if item.offering.kind is OfferingKind.PROGRAM],
     )
     return {
-        registration.id: CreditBasis(
-            registration,
-            invoice,
-            shares[invoice.id],
-            participants=[item.agreed_price for item in registration.sorted_participants],
-            siblings=[
-                (purchase, participant.agreed_price)
-                for purchase in purchases
-                if purchase.offering_id == registration.offering_id and purchase is not registration
-                for participant in purchase.sorted_participants
-            ],
-        )
+        registration.id: _build_credit_basis(registration, invoice, shares[invoice.id], purchases)
         for registration, invoice in invoices.items()
     }
+
+
+async def load_detail_credit_bases(
+    session: AsyncSession, registrations: Sequence[RegistrationDetails]
+) -> dict[UUID, CreditBasis]:
+    """Like load_credit_bases, without a statement unless a registration has another purchase."""
+    invoices = {item: item.invoice for item in registrations if _is_creditable(item.invoice)}
+    if not invoices:
+        return {}
+    purchases = await list_household_purchases(
+        session,
+        registrations[0].household_id,
+        [item.offering_id for item in invoices if item.has_other_purchase],
+    )
+    return {
+        registration.id: _build_credit_basis(registration, invoice, invoice.shares, purchases)
+        for registration, invoice in invoices.items()
+    }
+
+
+def _build_credit_basis(
+    registration: AnyRegistration,
+    invoice: AnyInvoice,
+    shares: Shares,
+    purchases: Sequence[Registration],
+) -> CreditBasis:
+    return CreditBasis(
+        registration,
+        invoice,
+        shares,
+        participants=[item.agreed_price for item in registration.sorted_participants],
+        siblings=[
+            (purchase, participant.agreed_price)
+            for purchase in purchases
+            if purchase.offering_id == registration.offering_id and purchase.id != registration.id
+            for participant in purchase.sorted_participants
+        ],
+    )
 
 
 def calculate_withdrawal(basis: CreditBasis | None, spot_counts: Mapping[UUID, int]) -> Withdrawal:
@@ -134,10 +165,8 @@ def calculate_withdrawal(basis: CreditBasis | None, spot_counts: Mapping[UUID, i
     )
 
 
-def _get_creditable_invoice(registration: Registration) -> Invoice | None:
-    invoice = registration.invoice
-    is_issued = invoice and invoice.status in (InvoiceStatus.OPEN, InvoiceStatus.PAID)
-    return invoice if is_issued else None
+def _is_creditable(invoice: InvoiceT | None) -> TypeGuard[InvoiceT]:
+    return invoice is not None and invoice.status in (InvoiceStatus.OPEN, InvoiceStatus.PAID)
 
 
 def _calculate_credits(
@@ -165,16 +194,20 @@ def _find_repricing(
     basis: CreditBasis, remaining_participants: Sequence[ParticipantPrice], *, limit_cents: int
 ) -> Repricing | None:
     """`limit_cents` prevents a withdrawal from raising the household's total."""
-    candidates = [*((basis.registration, item) for item in remaining_participants), *basis.siblings]
+    candidates: list[tuple[UUID, AnyInvoice | None, ParticipantPrice]] = [
+        *((basis.registration.id, basis.invoice, item) for item in remaining_participants),
+        *((purchase.id, purchase.invoice, item) for purchase, item in basis.siblings),
+    ]
     offering = basis.registration.offering
-    keeps_first_minor = has_first_minor(offering, (item for _, item in candidates))
+    keeps_first_minor = has_first_minor(offering, (item for _, _, item in candidates))
     if keeps_first_minor or not has_first_minor(offering, basis.participants):
         return None
-    for registration, participant in candidates:
-        invoice = _get_creditable_invoice(registration)
-        if participant.terms.sibling_discount_percent and invoice is not None:
+    for registration_id, invoice, participant in candidates:
+        if participant.terms.sibling_discount_percent and _is_creditable(invoice):
             terms = replace(participant.terms, sibling_discount_percent=0)
             repriced = replace(participant, terms=terms)
             increase_cents = repriced.price.total_cents - participant.price.total_cents
-            return Repricing(registration.id, invoice, repriced, min(increase_cents, limit_cents))
+            return Repricing(
+                registration_id, invoice.id, repriced, min(increase_cents, limit_cents)
+            )
     return None

@@ -49,11 +49,11 @@ async def apply_withdrawal(
     """
     if plan.basis is None:
         return []
-    invoice = plan.basis.invoice
-    await lock_invoices(session, plan.basis.invoice_ids)
+    invoices = {item.id: item for item in await lock_invoices(session, plan.basis.invoice_ids)}
+    invoice = invoices[plan.basis.invoice.id]
     if invoice.status is InvoiceStatus.VOID:
         return []
-    basis = replace(plan.basis, shares=await get_shares(session, invoice.id))
+    basis = replace(plan.basis, invoice=invoice, shares=await get_shares(session, invoice.id))
     withdrawal = calculate_withdrawal(basis, plan.spot_counts)
     if withdrawal.repricing is not None:
         await _apply_repricing(session, withdrawal.repricing, invoice, withdrawal.credit_cents)
@@ -79,7 +79,7 @@ async def apply_withdrawal(
 
 
 async def end_sibling_discount(session: AsyncSession, repricing: Repricing) -> None:
-    """Store the new terms, and charge the difference to the locked `repricing.invoice`."""
+    """Store the new terms, and charge the difference to the locked invoice of `repricing`."""
     person = repricing.participant.person
     participant = await session.get_one(Participant, (repricing.registration_id, person.id))
     participant.agreed_terms = repricing.participant.terms
@@ -91,18 +91,19 @@ async def end_sibling_discount(session: AsyncSession, repricing: Repricing) -> N
         person_id=person.id,
         type=LineType.SIBLING_DISCOUNT,
     )
-    add_charge(session, invoice=repricing.invoice, line_item=line_item)
+    invoice = await session.get_one(Invoice, repricing.invoice_id)
+    add_charge(session, invoice=invoice, line_item=line_item)
 
 
 async def _apply_repricing(
     session: AsyncSession, repricing: Repricing, credited_invoice: Invoice, credit_cents: int
 ) -> None:
     await end_sibling_discount(session, repricing)
-    if repricing.invoice is not credited_invoice:
+    if repricing.invoice_id != credited_invoice.id:
         overpaid_cents = credit_cents + repricing.amount_cents - credited_invoice.balance_cents
         await move_paid_amount(
             session,
             source=credited_invoice,
-            target=repricing.invoice,
+            target=await session.get_one(Invoice, repricing.invoice_id),
             amount_cents=min(max(overpaid_cents, 0), repricing.amount_cents),
         )

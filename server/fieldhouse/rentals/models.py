@@ -1,11 +1,11 @@
 from datetime import time
 from enum import StrEnum
-from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
+from typing_extensions import TypedDict
 
 from fieldhouse.catalog.models import Category
 from fieldhouse.catalog.space_models import Space, SpaceType

@@ -10,9 +10,10 @@ from fieldhouse.notifications.types import NotificationType
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.notifications import notify_registrants
 from fieldhouse.rentals.models import Rental
+from fieldhouse.rentals.views import RentalView
 
 
-def describe_decline_reason(rental: Rental) -> str | LazyText:
+def describe_decline_reason(rental: Rental | RentalView) -> str | LazyText:
     return rental.decline_reason or _("The branch wasn't able to answer before the start time.")
 
 

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import and_, bindparam, literal, select
@@ -8,7 +7,6 @@ from sqlalchemy.orm import contains_eager, joinedload
 from fieldhouse.billing.models import Invoice, InvoiceStatus
 from fieldhouse.branches.features import Feature
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import OfferingKind
 from fieldhouse.catalog.space_models import Space
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.models import Registration
@@ -29,7 +27,6 @@ SELECT_TERMS = (
     .execution_options(populate_existing=True)
 )
 _SELECT_SPACE_TERMS = SELECT_TERMS.where(RentalTerms.space_id == bindparam("space_id"))
-_SELECT_RENTALS = select(Rental).where(Rental.registration_id.in_(bindparam("registration_ids")))
 
 # An approved rental whose amount due on approval was not collected, for the branch to follow up.
 # The statement must join Rental, Registration and Invoice.
@@ -57,14 +54,3 @@ async def get_listed_terms(session: AsyncSession, space_id: UUID) -> RentalTerms
     if not terms.is_listed:
         raise NotFoundError
     return terms
-
-
-async def list_rentals(
-    session: AsyncSession, registrations: Sequence[Registration]
-) -> dict[UUID, Rental]:
-    """Return the rentals among `registrations`, by registration id, in at most one statement."""
-    rental_ids = [item.id for item in registrations if item.offering.kind is OfferingKind.RENTAL]
-    if not rental_ids:
-        return {}
-    rentals = await session.scalars(_SELECT_RENTALS, {"registration_ids": rental_ids})
-    return {rental.registration_id: rental for rental in rentals}

@@ -1,13 +1,14 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.households.models import Person
-from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import RegistrationState
-from fieldhouse.rentals.models import Rental, RentalTerms
+from fieldhouse.registrations.views import RegistrationView
+from fieldhouse.rentals.models import RentalTerms
 from fieldhouse.rentals.notifications import describe_decline_reason
 from fieldhouse.rentals.requesting import find_rental_eligibility_violation
 from fieldhouse.rentals.schemas import RentalDetails, SpaceDetail
 from fieldhouse.rentals.slots import get_last_rental_date
+from fieldhouse.rentals.views import RentalView
 
 
 async def build_space_detail(
@@ -36,7 +37,7 @@ async def build_space_detail(
     )
 
 
-def build_rental_details(registration: Registration, rental: Rental) -> RentalDetails:
+def build_rental_details(registration: RegistrationView, rental: RentalView) -> RentalDetails:
     is_declined = registration.state is RegistrationState.DECLINED
     return RentalDetails(
         purpose=rental.purpose,

@@ -14,7 +14,8 @@ from fieldhouse.closures.responses import load_upcoming_closures
 from fieldhouse.core.pagination import PageQuery
 from fieldhouse.incidents.responses import load_safety_alerts
 from fieldhouse.notifications.read_state import count_unread
-from fieldhouse.registrations.queries import Period, fetch_registration_page
+from fieldhouse.registrations.details import fetch_registration_page
+from fieldhouse.registrations.queries import Period
 from fieldhouse.registrations.responses import build_registration_responses
 from fieldhouse.registrations.schemas.registrations import RegistrationResponse
 from fieldhouse.search.usual_classes import load_usual_classes
@@ -39,7 +40,7 @@ async def _load_upcoming_registrations(
         page = await fetch_registration_page(
             session, principal, period=Period.UPCOMING, query=query
         )
-        registrations += await build_registration_responses(session, principal, page.rows)
+        registrations += await build_registration_responses(session, principal, page.entities)
         if page.next_cursor is None:
             return registrations
         query.cursor = page.next_cursor

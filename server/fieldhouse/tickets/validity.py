@@ -14,6 +14,7 @@ from fieldhouse.households.models import Person
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.states import RegistrationState
 from fieldhouse.tickets.models import Ticket
+from fieldhouse.tickets.views import TicketView
 
 # For a query that joins Ticket.registration.
 IS_TICKET_VALID = and_(
@@ -45,7 +46,7 @@ async def list_valid_tickets(
     return tickets_by_registration
 
 
-def find_scanned_ticket_violation(tickets: Iterable[Ticket]) -> RuleViolation | None:
+def find_scanned_ticket_violation(tickets: Iterable[Ticket | TicketView]) -> RuleViolation | None:
     """Return a violation if a ticket was scanned, which can precede the cancellation deadline."""
     if any(ticket.scanned_at for ticket in tickets):
         return RuleViolation("ticket_used", _("One of these tickets has already been used."))

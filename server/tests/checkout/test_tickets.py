@@ -131,7 +131,7 @@ async def test_other_adult_sees_only_their_own_ticket_and_no_invoice(
     assert registration["invoiceId"] is None
 
 
-async def test_list_with_tickets_and_invoices_executes_six_statements(
+async def test_list_with_tickets_and_invoices_executes_two_statements(
     client,
     session,
     gateway,
@@ -148,4 +148,4 @@ async def test_list_with_tickets_and_invoices_executes_six_statements(
     with record_statements() as statements:
         page = (await client.get("/registrations")).json()
 
-    assert (len(page["items"]), len(statements)) == (3, 6)
+    assert (len(page["items"]), len(statements)) == (3, 2)

@@ -10,8 +10,8 @@ from fieldhouse.health.records import update_health_record
 from tests.support.checkout import post_checkout, post_signature, put_health
 from tests.support.orders import build_item, post_order
 
-# Each count includes authentication and one read for the sibling discount.
-EXPECTED_STATEMENT_COUNTS = {"order": 16, "forms": 6, "health": 7, "checkout": 29}
+# Each count includes authentication.
+EXPECTED_STATEMENT_COUNTS = {"order": 15, "forms": 5, "health": 6, "checkout": 27}
 
 
 @pytest.fixture

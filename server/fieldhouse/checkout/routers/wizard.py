@@ -29,11 +29,10 @@ from fieldhouse.health.records import renew_health_record, update_health_record
 from fieldhouse.idempotency.dependencies import CurrentWrite, OptionalKeyWrite
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.pricing.quotes import Installment
-from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.details import RegistrationDetails, list_registration_details
 from fieldhouse.registrations.orders import get_order_scope, load_order_details
 from fieldhouse.registrations.queries import (
     ensure_registration_is_managed,
-    list_registration_details,
 )
 from fieldhouse.registrations.requirements import (
     Requirements,
@@ -71,7 +70,7 @@ async def get_signed_forms(
     id: UUID, principal: CurrentPrincipal, session: DatabaseSession
 ) -> SignedForms:
     """Return the forms as they were signed, for the participants whom the caller manages."""
-    [(registration, _position)] = await list_registration_details(session, principal, [id])
+    [registration] = await list_registration_details(session, principal, [id])
     person_ids = registration.person_ids & principal.managed_person_ids
     signatures = await list_latest_signatures(session, registration, person_ids)
     return SignedForms(forms=[build_signed_form(signature) for signature in signatures])
@@ -178,7 +177,7 @@ async def complete_checkout(
 
 
 def _can_appear_on_safety_sheets(
-    registrations: Sequence[Registration], requirements: Requirements
+    registrations: Sequence[RegistrationDetails], requirements: Requirements
 ) -> bool:
     """Only a confirmed registration is on a roster, but an annual form also covers other ones."""
     return any(item.state is RegistrationState.CONFIRMED for item in registrations) or any(

@@ -7,7 +7,7 @@ from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.pagination import Page, PageQuery
 from fieldhouse.registrations.agenda import fetch_agenda_page
-from fieldhouse.registrations.queries import fetch_registration_page
+from fieldhouse.registrations.details import fetch_registration_page
 from fieldhouse.registrations.responses import (
     build_registration_responses,
     build_schedule_item,
@@ -29,7 +29,7 @@ async def list_registrations(
     session: DatabaseSession,
 ) -> Page[RegistrationResponse]:
     page = await fetch_registration_page(session, principal, period=query.period, query=query)
-    items = await build_registration_responses(session, principal, page.rows)
+    items = await build_registration_responses(session, principal, page.entities)
     return Page[RegistrationResponse](items=items, next_cursor=page.next_cursor)
 
 

@@ -59,7 +59,7 @@ async def get_program(
     form_versions = await list_required_form_versions(session, id)
     return ProgramDetail(
         **dict(program),
-        meetings=build_occurrence_responses(row.Offering),
+        meetings=build_occurrence_responses(row.Offering.occurrences),
         form_titles=[version.form.title for version in form_versions],
         sibling_discount_percent=row.Offering.sibling_discount_percent,
         extras=row.Offering.extras,
