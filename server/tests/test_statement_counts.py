@@ -27,7 +27,7 @@ EXPECTED_STATEMENT_COUNTS = {
     "/schedule": 2,
     "/sessions": 2,
     "/sessions/{id}/candidates": 6,
-    "/sessions/{id}/pickup-adults": 6,
+    "/sessions/{id}/pickup-adults": 5,
     "/sessions/{id}/roster/{person_id}/history": 3,
     "/spaces": 2,
     "/spaces/{id}/availability": 6,

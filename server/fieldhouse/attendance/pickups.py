@@ -35,7 +35,7 @@ async def get_current_pickup_adults(
     occurrence = staff_occurrence.occurrence
     validate_change_time(occurrence, get_current_time())
     entries = await list_roster_entries(session, [occurrence.id], person_ids=person_ids)
-    return await get_pickup_adults(session, [entry.person for entry in entries])
+    return await get_pickup_adults(session, [entry.person.id for entry in entries])
 
 
 async def identify_adults(
@@ -44,7 +44,7 @@ async def identify_adults(
     """Return the adult of each pickup by client id, whether or not they were authorized."""
     if not pickups:
         return {}
-    authorized_adults = await get_pickup_adults(session, {item.entry.person for item in pickups})
+    authorized_adults = await get_pickup_adults(session, {item.entry.person.id for item in pickups})
     recorded_adults = {}
     for pickup in pickups:
         queued = pickup.queued

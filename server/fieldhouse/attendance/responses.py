@@ -103,7 +103,7 @@ async def load_day_response(
     reports = await load_absence_reports(
         session, occurrence_ids=occurrence_ids, person_ids=[person.id]
     )
-    pickup_adults = await get_pickup_adults(session, [person])
+    pickup_adults = await get_pickup_adults(session, [person.id])
     [entry] = await list_roster_entries(session, [occurrence.id], person_ids=[person.id])
     aftercare_ends_at = find_aftercare_end(offering, occurrence, entry.participant)
     return DayResponse(

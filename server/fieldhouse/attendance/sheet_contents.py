@@ -53,7 +53,7 @@ async def load_safety_sheets(
     person_ids = [person.id for person in persons]
     photo_uris = await get_photo_uris(session, person_ids)
     health_records = await get_health_records(session, person_ids)
-    caregivers = await get_caregivers(session, persons)
+    caregivers = await get_caregivers(session, person_ids)
     form_answers = await _get_form_answers(session, person_ids, signature_condition)
     immunizations: defaultdict[UUID, list[Immunization]] = defaultdict(list)
     for immunization in await list_immunizations(session, person_ids):

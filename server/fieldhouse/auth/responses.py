@@ -1,3 +1,4 @@
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -6,20 +7,44 @@ from fieldhouse.auth.models import User
 from fieldhouse.auth.principal import Principal
 from fieldhouse.auth.schemas import UserResponse
 from fieldhouse.core.config import Settings
+from fieldhouse.core.database import match_any_id
 from fieldhouse.core.phones import get_phone_region
-from fieldhouse.households.queries import list_persons
+from fieldhouse.households.models import Household, Person
+
+# One row for each person whom the user manages.
+_SELECT_PROFILE = (
+    select(
+        User,
+        Person.id,
+        Person.first_name,
+        Person.last_name,
+        Person.color_index,
+        Person.member_number,
+        Person.relationship,
+    )
+    .join_from(User, Person, match_any_id(Person.id, "person_ids"))
+    .options(
+        joinedload(User.home_branch, innerjoin=True),
+        joinedload(User.staff_branch),
+        joinedload(User.person, innerjoin=True)
+        .joinedload(Person.household, innerjoin=True)
+        .joinedload(Household.membership_type, innerjoin=True),
+    )
+    .where(User.id == bindparam("user_id"))
+    .order_by(Person.color_index)
+)
 
 
 async def load_user_response(
     session: AsyncSession, principal: Principal, *, settings: Settings, has_payment_gateway: bool
 ) -> UserResponse:
-    user = await session.get_one(
-        User,
-        principal.user_id,
-        options=[joinedload(User.home_branch), joinedload(User.staff_branch)],
+    result = await session.execute(
+        _SELECT_PROFILE,
+        {"user_id": principal.user_id, "person_ids": list(principal.managed_person_ids)},
     )
-    members = await list_persons(session, principal.managed_person_ids)
-    person = next(member for member in members if member.id == user.person_id)
+    members = result.all()
+    user = members[0].User
+    person = user.person
     household = person.household
     return UserResponse(
         id=user.id,

@@ -50,6 +50,10 @@ class Branch(Entity, Versioned):
         return self.name
 
 
+def get_first_line(text: str) -> str:
+    return text.strip().partition("\n")[0].strip()
+
+
 class BranchUpdate(Entity, Versioned):
     __tablename__ = "branch_updates"
     __table_args__ = (Index(None, "branch_id", "posted_at", "id"),)
@@ -66,8 +70,7 @@ class BranchUpdate(Entity, Versioned):
 
     @property
     def summary(self) -> str:
-        """The first line of `body`."""
-        return self.body.strip().partition("\n")[0].strip()
+        return get_first_line(self.body)
 
     def __str__(self) -> str:
         return self.title

@@ -5,14 +5,29 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
+from fieldhouse.core.database import match_any_id
 from fieldhouse.core.text import has_same_words
 from fieldhouse.health.contacts import list_contacts
 from fieldhouse.health.models import ContactLink
-from fieldhouse.health.restrictions import is_named_by, list_restrictions
+from fieldhouse.health.restrictions import is_named_by
 from fieldhouse.households.models import Person, PickupRestriction, Relationship
-from fieldhouse.households.queries import list_adults
+from fieldhouse.households.queries import SELECT_MEMBERS, is_current_adult
+
+_requested = aliased(Person)
+_SELECT_HOUSEHOLD_IDS = select(_requested.household_id).where(
+    match_any_id(_requested.id, "person_ids")
+)
+# Everyone in the requested people's households, with a row for each entry of their lists.
+_SELECT_HOUSEHOLDS = (
+    SELECT_MEMBERS.add_columns(PickupRestriction)
+    .outerjoin(PickupRestriction, PickupRestriction.person_id == Person.id)
+    .where(Person.household_id.in_(_SELECT_HOUSEHOLD_IDS))
+    .order_by(PickupRestriction.created_at, PickupRestriction.name, PickupRestriction.id)
+)
 
 
 @dataclass(frozen=True)
@@ -55,24 +70,27 @@ class Caregivers:
 
 
 async def get_caregivers(
-    session: AsyncSession, persons: Collection[Person]
+    session: AsyncSession, person_ids: Collection[UUID]
 ) -> dict[UUID, Caregivers]:
-    """Return the caregivers of each of `persons` by person id, in three statements."""
-    person_ids = [person.id for person in persons]
+    """Return the caregivers of each of `person_ids` by person id, in two statements."""
+    rows = await session.execute(_SELECT_HOUSEHOLDS, {"person_ids": list(person_ids)})
+    members: dict[UUID, Person] = {}
     adults: defaultdict[UUID, list[Person]] = defaultdict(list)
-    for adult in await list_adults(session, {person.household_id for person in persons}):
-        adults[adult.household_id].append(adult)
+    restrictions: defaultdict[UUID, list[PickupRestriction]] = defaultdict(list)
+    for member, timezone, restriction in rows:
+        if member.id not in members and is_current_adult(member, timezone):
+            adults[member.household_id].append(member)
+        members[member.id] = member
+        if restriction is not None:
+            restrictions[member.id].append(restriction)
     links: defaultdict[UUID, list[ContactLink]] = defaultdict(list)
     for link in await list_contacts(session, person_ids):
         links[link.person_id].append(link)
-    restrictions: defaultdict[UUID, list[PickupRestriction]] = defaultdict(list)
-    for restriction in await list_restrictions(session, person_ids):
-        restrictions[restriction.person_id].append(restriction)
     return {
         person.id: _build_caregivers(
             person, adults[person.household_id], links[person.id], restrictions[person.id]
         )
-        for person in persons
+        for person in (members[person_id] for person_id in person_ids)
     }
 
 

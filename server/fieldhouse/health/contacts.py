@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
 from fieldhouse.auth.principal import Principal
+from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
 from fieldhouse.core.i18n import _
 from fieldhouse.core.text import fold_text, has_same_words
@@ -23,6 +24,7 @@ MAX_CONTACTS_PER_PERSON = 20
 _SELECT_LINKS = select(ContactLink).options(
     joinedload(ContactLink.contact, innerjoin=True).joinedload(Contact.adult)
 )
+_SELECT_PERSON_LINKS = _SELECT_LINKS.where(match_any_id(ContactLink.person_id, "person_ids"))
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -53,7 +55,7 @@ def has_same_terms(first: ContactLink, second: ContactLink) -> bool:
 
 async def list_contacts(session: AsyncSession, person_ids: Collection[UUID]) -> list[ContactLink]:
     """Return the links of `person_ids` by name, with their contacts loaded."""
-    links = await session.scalars(_SELECT_LINKS.where(ContactLink.person_id.in_(person_ids)))
+    links = await session.scalars(_SELECT_PERSON_LINKS, {"person_ids": list(person_ids)})
     return sorted(links, key=lambda link: (fold_text(link.name), link.id))
 
 

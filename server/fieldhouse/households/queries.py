@@ -25,23 +25,26 @@ _LOCK_PERSONS = (
     .with_for_update(of=Person, key_share=True)
     .execution_options(populate_existing=True)
 )
-_LIST_MEMBERS = (
+# Current and former members, heads first.
+SELECT_MEMBERS = (
     select(Person, Branch.timezone)
     .join(Person.household)
     .join(Household.branch)
-    .where(match_any_id(Person.household_id, "household_ids"), Person.removed_at.is_(None))
     .order_by(Person.id != Household.primary_person_id, Person.color_index)
 )
+_LIST_MEMBERS = SELECT_MEMBERS.where(match_any_id(Person.household_id, "household_ids"))
+
+
+def is_current_adult(person: Person, timezone: str) -> bool:
+    """`timezone` is that of the household's branch."""
+    today = get_current_date(timezone)
+    return person.removed_at is None and not is_minor(person.date_of_birth, today)
 
 
 async def list_adults(session: AsyncSession, household_ids: Collection[UUID]) -> list[Person]:
     """Return the households' current adults, heads first."""
     rows = await session.execute(_LIST_MEMBERS, {"household_ids": list(household_ids)})
-    return [
-        person
-        for person, timezone in rows
-        if not is_minor(person.date_of_birth, get_current_date(timezone))
-    ]
+    return [person for person, timezone in rows if is_current_adult(person, timezone)]
 
 
 async def list_persons(session: AsyncSession, person_ids: Collection[UUID]) -> list[Person]:

@@ -112,7 +112,7 @@ async def build_person_detail_response(
     person = await session.get_one(Person, person_id)
     siblings = await _list_siblings(session, principal, person)
     contacts = await list_contacts(session, principal.managed_person_ids)
-    caregivers = (await get_caregivers(session, [person]))[person_id]
+    caregivers = (await get_caregivers(session, [person_id]))[person_id]
     health_records = await get_health_records(session, [person_id])
     can_book_for_dependents = await session.scalar(
         select(User.can_book_for_dependents).where(User.person_id == person_id)

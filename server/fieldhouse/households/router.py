@@ -84,7 +84,7 @@ async def get_person_caregivers(
     person_id: ManagedPersonId, session: DatabaseSession
 ) -> CaregiversResponse:
     """The part of a person's details that the wizard's health step shows."""
-    caregivers = await get_caregivers(session, [await session.get_one(Person, person_id)])
+    caregivers = await get_caregivers(session, [person_id])
     return CaregiversResponse.model_validate(caregivers[person_id])
 
 

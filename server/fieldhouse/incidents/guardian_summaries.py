@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, select, update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -62,18 +62,12 @@ async def list_summaries(session: AsyncSession, incident_id: UUID) -> list[Guard
     return list(await session.scalars(_SELECT_SUMMARIES.filter_by(incident_id=incident_id)))
 
 
-async def list_unacknowledged_summaries(
-    session: AsyncSession, principal: Principal
-) -> list[GuardianSummary]:
-    return list(await session.scalars(_select_readable(principal).filter_by(acknowledged_at=None)))
-
-
 async def get_summary(
     session: AsyncSession, principal: Principal, summary_id: UUID
 ) -> GuardianSummary:
     summary = await session.scalar(
-        _select_readable(principal)
-        .filter_by(id=summary_id)
+        _SELECT_SUMMARIES.filter_by(id=summary_id)
+        .where(GuardianSummary.person_id.in_(get_dependent_ids(principal)))
         .options(
             joinedload(GuardianSummary.incident).options(
                 joinedload(Incident.branch),
@@ -93,14 +87,11 @@ async def acknowledge_summary(
     await session.execute(
         update(GuardianSummary)
         .filter_by(id=summary_id, acknowledged_at=None)
-        .where(GuardianSummary.person_id.in_(_get_dependent_ids(principal)))
+        .where(GuardianSummary.person_id.in_(get_dependent_ids(principal)))
         .values(acknowledged_at=get_current_time(), acknowledged_by_user_id=principal.user_id)
     )
 
 
-def _get_dependent_ids(principal: Principal) -> frozenset[UUID]:
+def get_dependent_ids(principal: Principal) -> frozenset[UUID]:
+    """Return the people whose summaries `principal` can read."""
     return principal.managed_person_ids - {principal.person_id}
-
-
-def _select_readable(principal: Principal) -> Select[GuardianSummary]:
-    return _SELECT_SUMMARIES.where(GuardianSummary.person_id.in_(_get_dependent_ids(principal)))

@@ -2,19 +2,13 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.attendance.missing_phones import list_enrolled_children_without_phone
 from fieldhouse.auth.principal import Principal
 from fieldhouse.core.pagination import Page, RowPage
 from fieldhouse.households.names import format_full_name
-from fieldhouse.incidents.guardian_summaries import list_summaries, list_unacknowledged_summaries
+from fieldhouse.incidents.guardian_summaries import list_summaries
 from fieldhouse.incidents.involvement import load_involvement
 from fieldhouse.incidents.queries import can_follow_up, get_incident
-from fieldhouse.incidents.schemas import (
-    IncidentResponse,
-    IncidentSummary,
-    InvolvedPerson,
-    SafetyAlerts,
-)
+from fieldhouse.incidents.schemas import IncidentResponse, IncidentSummary, InvolvedPerson
 
 
 def build_incident_page(page: RowPage) -> Page[IncidentSummary]:
@@ -63,11 +57,4 @@ async def load_incident_response(
         guardian_summaries=await list_summaries(session, incident_id)
         if has_follow_up_access
         else [],
-    )
-
-
-async def load_safety_alerts(session: AsyncSession, principal: Principal) -> SafetyAlerts:
-    return SafetyAlerts(
-        children_without_phone=await list_enrolled_children_without_phone(session, principal),
-        unacknowledged_summaries=await list_unacknowledged_summaries(session, principal),
     )

@@ -8,11 +8,10 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.availability.responses import load_branch_hours
 from fieldhouse.availability.schemas import BranchHours
 from fieldhouse.billing.responses import load_balance_response
-from fieldhouse.branches.responses import load_update_page, load_urgent_updates
-from fieldhouse.branches.schemas import BranchUpdateResponse
+from fieldhouse.branches.responses import load_home_updates
 from fieldhouse.closures.responses import load_upcoming_closures
 from fieldhouse.core.pagination import PageQuery
-from fieldhouse.incidents.responses import load_safety_alerts
+from fieldhouse.incidents.safety_alerts import load_safety_alerts
 from fieldhouse.notifications.read_state import count_unread
 from fieldhouse.registrations.details import fetch_registration_page
 from fieldhouse.registrations.queries import Period
@@ -22,7 +21,6 @@ from fieldhouse.search.usual_classes import load_usual_classes
 from fieldhouse.staff_home.responses import load_staff_counts
 from fieldhouse.sync.schemas import SyncPart, SyncQuery, SyncResponse
 
-LATEST_UPDATE_COUNT = 3
 REGISTRATION_PAGE_SIZE = 200
 DIGEST_BYTE_COUNT = 12
 
@@ -50,12 +48,6 @@ async def _load_unread_count(session: AsyncSession, principal: Principal) -> int
     return await count_unread(session, user_id=principal.user_id)
 
 
-async def _load_latest_updates(
-    session: AsyncSession, principal: Principal
-) -> list[BranchUpdateResponse]:
-    return (await load_update_page(session, principal, PageQuery(limit=LATEST_UPDATE_COUNT))).items
-
-
 async def _load_opening_hours(session: AsyncSession, principal: Principal) -> BranchHours:
     return await load_branch_hours(session, principal.home_branch_id)
 
@@ -65,14 +57,14 @@ PART_LOADERS: Mapping[SyncPart, PartLoader] = {
     SyncPart.UPCOMING_REGISTRATIONS: _load_upcoming_registrations,
     SyncPart.BALANCE: load_balance_response,
     SyncPart.UNREAD_COUNT: _load_unread_count,
-    SyncPart.LATEST_UPDATES: _load_latest_updates,
-    SyncPart.URGENT_UPDATES: load_urgent_updates,
     SyncPart.USUAL_CLASSES: load_usual_classes,
     SyncPart.CLOSURES: load_upcoming_closures,
     SyncPart.OPENING_HOURS: _load_opening_hours,
     SyncPart.SAFETY_ALERTS: load_safety_alerts,
     SyncPart.STAFF_COUNTS: load_staff_counts,
 }
+# One call of load_home_updates returns both, in this order.
+_UPDATE_PARTS = (SyncPart.LATEST_UPDATES, SyncPart.URGENT_UPDATES)
 
 
 async def load_sync_response(
@@ -81,9 +73,13 @@ async def load_sync_response(
     query: SyncQuery,
     loaders: Mapping[SyncPart, PartLoader],
 ) -> SyncResponse:
+    parts = dict.fromkeys(query.part or SyncPart)
+    updates: dict[SyncPart, object] = {}
+    if any(part in parts for part in _UPDATE_PARTS):
+        updates = dict(zip(_UPDATE_PARTS, await load_home_updates(session, principal), strict=True))
     values, digests = {}, {}
-    for part in dict.fromkeys(query.part or SyncPart):
-        value = await loaders[part](session, principal)
+    for part in parts:
+        value = updates[part] if part in updates else await loaders[part](session, principal)
         digest = blake2b(to_json([part, value]), digest_size=DIGEST_BYTE_COUNT).hexdigest()
         if digest not in query.digest:
             values[part.value] = value

@@ -3,10 +3,12 @@ from datetime import timedelta
 import pytest
 
 from benchmarks.routes.registry import Context
+from dev.factories.branches import create_branch_update
 from dev.factories.catalog import create_class
 from dev.factories.notifications import create_notification
 from dev.factories.registrations import create_registration
 from dev.sample_data.loaders import load_sample_data
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.sync import responses
 from fieldhouse.sync.schemas import SyncPart
 
@@ -23,6 +25,13 @@ async def sync(client, **params):
 
 async def list_digests(client):
     return list((await sync(client))["digests"].values())
+
+
+async def post_update(session, branch, title, *, age_days, urgent_until=None):
+    posted_at = get_current_time() - timedelta(days=age_days)
+    await create_branch_update(
+        session, branch, title=title, posted_at=posted_at, urgent_until=urgent_until
+    )
 
 
 async def test_every_part_is_returned_without_a_digest(client):
@@ -94,3 +103,25 @@ async def test_upcoming_registrations_include_every_page(client, session, branch
 
 async def test_unknown_part_is_refused(client):
     assert (await client.get("/sync", params={"part": "passwords"})).status_code == 422
+
+
+async def test_an_old_urgent_update_is_not_among_the_latest(client, session, branch):
+    now = get_current_time()
+    urgent_until = now + timedelta(hours=1)
+    await post_update(session, branch, "Old", age_days=9, urgent_until=urgent_until)
+    await post_update(session, branch, "Fourth", age_days=4)
+    await post_update(session, branch, "Third", age_days=3)
+    await post_update(session, branch, "Second", age_days=2, urgent_until=now)
+    await post_update(session, branch, "First", age_days=1, urgent_until=urgent_until)
+    await post_update(session, branch, "Scheduled", age_days=-1)
+
+    body = await sync(client)
+
+    assert [update["title"] for update in body["latestUpdates"]] == ["First", "Second", "Third"]
+    assert [update["title"] for update in body["urgentUpdates"]] == ["First", "Old"]
+
+
+async def test_latest_updates_equal_the_first_page_of_the_feed(sample_client):
+    body = await sync(sample_client, part="latestUpdates")
+
+    assert body["latestUpdates"] == (await sample_client.get("/updates?limit=3")).json()["items"]

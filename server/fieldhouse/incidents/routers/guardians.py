@@ -11,7 +11,7 @@ from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.idempotency.dependencies import OptionalKeyWrite
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.incidents import guardian_summaries
-from fieldhouse.incidents.responses import load_safety_alerts
+from fieldhouse.incidents.safety_alerts import load_safety_alerts
 from fieldhouse.incidents.schemas import (
     GuardianSummaryDetail,
     GuardianSummaryResponse,
