@@ -36,6 +36,7 @@ export function RentalForm(props: RentalRequestOptions) {
   const { discardSheet } = useDiscardGuard(request.hasChanges && !write.isLocked)
   const offlineReason = useOfflineReason()
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false)
+  const isTimeTaken = isResponseError(write.error, 'slot_unavailable')
   const changeTimeAction = { label: t('form.changeTime'), onPress: () => setIsTimeSheetOpen(true) }
   const amountDue = formatCurrency(request.dueOnApprovalCents ?? 0, currency)
 
@@ -81,9 +82,7 @@ export function RentalForm(props: RentalRequestOptions) {
             </ScrollContent>
             <WriteNotice
               write={write}
-              errorAction={
-                isResponseError(write.error, 'slot_unavailable') ? changeTimeAction : undefined
-              }
+              errorAction={isTimeTaken ? changeTimeAction : undefined}
               style={styles.notice}
             />
             <ScreenFooter
@@ -105,7 +104,8 @@ export function RentalForm(props: RentalRequestOptions) {
       {isTimeSheetOpen && (
         <ChangeTimeSheet
           space={space}
-          initialTime={request.time}
+          // The cached slots can still show a taken time as free, so it must not start selected.
+          initialTime={isTimeTaken ? { ...request.time, hourCount: 0 } : request.time}
           onSelect={selectTime}
           onClose={() => setIsTimeSheetOpen(false)}
         />

@@ -148,6 +148,20 @@ test('no card is asked for without a gateway', async () => {
   expect(requests[0].body).toMatchObject({ cardId: null })
 })
 
+test('a taken time is not selected while the slots still show it as free', async () => {
+  mockErrorResponse('POST /rentals', 409, { code: 'slot_unavailable', message: 'Taken.' })
+  const slots = [14, 15, 16].map((hour) => createSlot('2027-01-16', hour))
+  mockResponse('GET /spaces/:id/availability', [createRentalDay('2027-01-16', { slots })])
+  await renderRequest()
+  await fillForm()
+  await submitForm()
+
+  fireEvent.press(await screen.findByText('Change time'))
+  fireEvent.press(await screen.findByLabelText('4 PM'))
+
+  expect(await screen.findByText('Use 4:00 – 5:00 PM')).toBeOnTheScreen()
+})
+
 test('a taken time can be changed without losing the form', async () => {
   mockErrorResponse('POST /rentals', 409, {
     code: 'slot_unavailable',
