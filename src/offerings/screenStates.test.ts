@@ -6,7 +6,6 @@ import { mockPendingResponse, mockResponse, mockServerError } from '../testing/m
 import { renderApp } from '../testing/renderApp'
 
 beforeEach(() => {
-  mockPendingResponse('GET /branches')
   mockResponse('GET /programs/program-1', createProgram())
 })
 

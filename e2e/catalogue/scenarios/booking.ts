@@ -42,7 +42,7 @@ export const bookingScenarios: Scenario[] = [
     setUp: signInAsSample('householdHead', 'book/programs'),
     views: [
       { name: 'list', route: 'Book', requestPath: /^\/programs$/ },
-      { name: 'branch-filter', steps: [openSheet(/^Branch/)] },
+      { name: 'branch-filter', steps: [openSheet(/^Branch/)], requestPath: /^\/branches$/ },
       { name: 'age-filter', steps: [closeSheet, openSheet('Age')] },
       { name: 'days-filter', steps: [closeSheet, openSheet('Days')] },
       { name: 'category-filter', steps: [closeSheet, openSheet('Category')] },

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { createEvent, createOfferingPage } from '../../testing/factories/offerings'
-import { mockPendingResponse, mockResponse } from '../../testing/mockApi'
+import { mockResponse } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 
 async function renderList(events = [createEvent()]) {
@@ -11,9 +11,7 @@ async function renderList(events = [createEvent()]) {
   return requests
 }
 
-beforeEach(() => {
-  mockPendingResponse('GET /branches')
-})
+beforeEach(() => {})
 
 test('a card shows the time and that the event is free', async () => {
   await renderList()

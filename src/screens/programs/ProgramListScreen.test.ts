@@ -6,7 +6,7 @@ import {
   createProgram,
 } from '../../testing/factories/offerings'
 import { createBranch, createMe, createPerson } from '../../testing/factories/users'
-import { mockResponse } from '../../testing/mockApi'
+import { mockPendingResponse, mockResponse, mockServerError } from '../../testing/mockApi'
 import { renderApp } from '../../testing/renderApp'
 
 const northside = createBranch({ id: 'branch-northside', name: 'Northside' })
@@ -68,6 +68,25 @@ test.each([
   fireEvent.press(await screen.findByLabelText(option))
 
   await waitFor(() => expect(getLastParam(name)).toBe(expected))
+})
+
+test('the branch sheet shows a skeleton until the branches have loaded', async () => {
+  await renderList()
+  mockPendingResponse('GET /branches')
+
+  fireEvent.press(screen.getByLabelText('Branch: Riverside'))
+
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen()
+})
+
+test('all branches can be chosen when the branches fail to load', async () => {
+  const { getLastParam } = await renderList()
+  mockServerError('GET /branches')
+  fireEvent.press(screen.getByLabelText('Branch: Riverside'))
+
+  fireEvent.press(await screen.findByLabelText('All branches'))
+
+  await waitFor(() => expect(getLastParam('branchId')).toBeNull())
 })
 
 test('filters by a typed age', async () => {

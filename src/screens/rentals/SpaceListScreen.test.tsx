@@ -24,9 +24,7 @@ function mockSpacesBy(name: string, spacesByValue: Record<string, SpaceResponse[
   )
 }
 
-beforeEach(() => {
-  mockPendingResponse('GET /branches')
-})
+beforeEach(() => {})
 
 test('a card shows the branch, the headcount limit and the hourly price', async () => {
   mockResponse('GET /spaces', createPage([court]))
