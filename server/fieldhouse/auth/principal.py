@@ -49,6 +49,11 @@ class Principal:
         return Actor(ActorKind.USER, user_id=self.user_id, person_id=self.person_id)
 
 
+# Matches the User, joined to its Person, whom a token with the bound `auth_subject` signs in.
+IS_TOKEN_USER = (
+    (User.auth_subject == bindparam("auth_subject")) & User.is_active & Person.removed_at.is_(None)
+)
+
 _member = aliased(Person)
 
 # One row for each current member of the user's household.
@@ -74,12 +79,7 @@ _SELECT_PRINCIPAL = (
     .join(Person.household)
     .join(Household.branch)
     .join(_member, _member.household_id == Household.id)
-    .where(
-        User.auth_subject == bindparam("auth_subject"),
-        User.is_active,
-        Person.removed_at.is_(None),
-        _member.removed_at.is_(None),
-    )
+    .where(IS_TOKEN_USER, _member.removed_at.is_(None))
 )
 
 

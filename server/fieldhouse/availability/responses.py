@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import date, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -24,30 +24,38 @@ KNOWN_DAY_COUNT = 14
 DEFAULT_START_TIME = time(6)
 DEFAULT_END_TIME = time(22)
 
+_IS_UPCOMING_CLOSURE = and_(
+    Closure.branch_id == Branch.id, Closure.space_id.is_(None), Closure.ends_at > bindparam("now")
+)
+_IS_NEARBY_HOLIDAY = and_(
+    Holiday.branch_id == Branch.id,
+    Holiday.is_closed,
+    Holiday.last_date >= bindparam("first_date"),
+    Holiday.first_date <= bindparam("last_date"),
+)
+_SELECT_HOURS = (
+    select(Branch, Closure, Holiday)
+    .select_from(Branch)
+    .outerjoin(Closure, _IS_UPCOMING_CLOSURE)
+    .outerjoin(Holiday, _IS_NEARBY_HOLIDAY)
+    .options(contains_eager(Holiday.branch))
+    .where(Branch.id == bindparam("branch_id"))
+    .order_by(Closure.starts_at, Closure.id, Holiday.first_date, Holiday.id)
+)
+
 
 async def load_branch_hours(session: AsyncSession, branch_id: UUID) -> BranchHours:
     """Run one statement. The result changes only at midnight, on an edit or as a closure ends."""
-    is_upcoming_closure = and_(
-        Closure.branch_id == Branch.id,
-        Closure.space_id.is_(None),
-        Closure.ends_at > get_current_time(),
-    )
-    # The UTC date is within a day of the branch's, which is not known before the statement.
-    utc_date = get_current_time().date()
-    is_nearby_holiday = and_(
-        Holiday.branch_id == Branch.id,
-        Holiday.is_closed,
-        Holiday.last_date >= utc_date - timedelta(days=1),
-        Holiday.first_date <= utc_date + timedelta(days=KNOWN_DAY_COUNT),
-    )
+    now = get_current_time()
     result = await session.execute(
-        select(Branch, Closure, Holiday)
-        .select_from(Branch)
-        .outerjoin(Closure, is_upcoming_closure)
-        .outerjoin(Holiday, is_nearby_holiday)
-        .options(contains_eager(Holiday.branch))
-        .where(Branch.id == branch_id)
-        .order_by(Closure.starts_at, Closure.id, Holiday.first_date, Holiday.id)
+        _SELECT_HOURS,
+        {
+            "branch_id": branch_id,
+            "now": now,
+            # The UTC date is within a day of the branch's, which is not known before the statement.
+            "first_date": now.date() - timedelta(days=1),
+            "last_date": now.date() + timedelta(days=KNOWN_DAY_COUNT),
+        },
     )
     rows = result.all()
     if not rows:

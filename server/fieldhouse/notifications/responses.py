@@ -4,8 +4,12 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.auth.models import User
+from fieldhouse.auth.principal import IS_TOKEN_USER
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import match_any_id
+from fieldhouse.core.errors import UnauthenticatedError
+from fieldhouse.households.models import Person
 from fieldhouse.notifications.events import UserEvent
 from fieldhouse.notifications.models import Notification, NotificationPreference
 from fieldhouse.notifications.schemas import LiveMessage
@@ -15,11 +19,23 @@ from fieldhouse.notifications.types import CATEGORY_BY_TYPE, SAFETY_TYPES, Notif
 REFETCH_SECONDS_PER_USER = 0.25
 MAX_REFETCH_WINDOW_SECONDS = 300
 
+_LAST_NOTIFICATION_TIME = (
+    select(func.max(Notification.created_at))
+    .where(Notification.user_id == User.id)
+    .scalar_subquery()
+)
+_SELECT_LAST_NOTIFICATION_TIME = (
+    select(_LAST_NOTIFICATION_TIME).join_from(User, Person, User.person).where(IS_TOKEN_USER)
+)
 
-async def build_ready_message(session: AsyncSession, *, user_id: UUID) -> LiveMessage:
-    created_at = await session.scalar(
-        select(func.max(Notification.created_at)).where(Notification.user_id == user_id)
-    )
+
+async def build_ready_message(session: AsyncSession, *, auth_subject: str) -> LiveMessage:
+    """Raise UnauthenticatedError unless `auth_subject` still signs in a user."""
+    result = await session.execute(_SELECT_LAST_NOTIFICATION_TIME, {"auth_subject": auth_subject})
+    row = result.one_or_none()
+    if row is None:
+        raise UnauthenticatedError
+    [created_at] = row
     age_seconds = (get_current_time() - created_at).total_seconds() if created_at else None
     return LiveMessage(type="ready", last_notification_age_seconds=age_seconds)
 

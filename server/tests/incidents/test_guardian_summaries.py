@@ -158,6 +158,30 @@ async def test_unacknowledged_summary_is_a_safety_alert(client, summary_url):
     assert [item["person"]["firstName"] for item in alerts["unacknowledgedSummaries"]] == ["Ava"]
 
 
+async def test_child_with_two_summaries_is_flagged_once_for_a_missing_phone(client, post_summary):
+    await post_summary("Ava was pushed.")
+    await post_summary("Ava is fine.")
+
+    alerts = (await client.get("/household/safety-alerts")).json()
+
+    assert len(alerts["unacknowledgedSummaries"]) == 2
+    assert [child["firstName"] for child in alerts["childrenWithoutPhone"]] == ["Ava"]
+
+
+async def test_acknowledged_summary_is_no_safety_alert(client, summary_url):
+    await client.put(f"{summary_url}/acknowledgement")
+
+    assert (await client.get("/household/safety-alerts")).json()["unacknowledgedSummaries"] == []
+
+
+async def test_summary_is_no_safety_alert_for_a_restricted_adult(
+    session, client, head, ava, summary_url
+):
+    await create_pickup_restriction(session, ava, adult_person_id=head.person_id)
+
+    assert (await client.get("/household/safety-alerts")).json()["unacknowledgedSummaries"] == []
+
+
 async def test_restricted_adult_cannot_read_the_summary(session, client, head, ava, summary_url):
     await create_pickup_restriction(session, ava, adult_person_id=head.person_id)
 

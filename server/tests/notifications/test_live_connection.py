@@ -5,10 +5,12 @@ from datetime import timedelta
 
 import pytest
 from sqlalchemy import event, text
+from websockets import ConnectionClosedError
 
 from dev.factories.notifications import create_notification
 from dev.factories.users import create_household_head
 from fieldhouse.auth.access_tokens import ACCESS_TOKEN_LIFETIME, create_access_token
+from fieldhouse.auth.principal import load_principal
 from fieldhouse.auth.revocation import revoke_credentials
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.notifications.events import APPLICATION_NAME
@@ -54,6 +56,16 @@ async def test_ready_message_has_the_age_of_the_users_last_notification(
     await websocket.send(create_access_token(settings, head.auth_subject))
 
     assert (await receive_message(websocket))["lastNotificationAgeSeconds"] == 90
+
+
+async def test_connecting_runs_two_statements(websocket, connect_user, second_app, head):
+    statements = []
+    engine = second_app.state.engine.sync_engine
+    event.listen(engine, "before_cursor_execute", lambda *args: statements.append(1))
+
+    await connect_user(head)
+
+    assert len(statements) == 2
 
 
 async def test_notification_reaches_every_socket_of_its_user(
@@ -197,6 +209,24 @@ async def test_socket_closes_when_the_credentials_are_revoked(websocket, session
     await session.commit()
 
     assert await wait_for_close_code(websocket) == 4401
+
+
+async def test_revocation_just_before_the_subscription_closes_the_socket(
+    open_socket, settings, session, head, monkeypatch
+):
+    async def load_and_revoke(*arguments):
+        principal = await load_principal(*arguments)
+        await revoke_credentials(session, user_id=head.id)
+        await session.commit()
+        return principal
+
+    monkeypatch.setattr(live, "load_principal", load_and_revoke)
+    websocket = await open_socket()
+
+    await websocket.send(create_access_token(settings, head.auth_subject))
+
+    with pytest.raises(ConnectionClosedError, match="4401"):
+        await receive_message(websocket)
 
 
 async def test_socket_closes_when_the_listening_connection_is_lost(websocket, session):

@@ -92,9 +92,9 @@ async def _forward_events(websocket: WebSocket, auth_subject: str) -> None:
         user_id = (await load_principal(session, auth_subject)).user_id
     async with event_listener.subscribe(user_id) as queue:
         async with session_factory() as session:
-            # A revocation between the first check and the subscription is not in `queue`.
-            await load_principal(session, auth_subject)
-            message = await build_ready_message(session, user_id=user_id)
+            # This checks the token again, because a revocation between the first check and the
+            # subscription is not in `queue`.
+            message = await build_ready_message(session, auth_subject=auth_subject)
         await _send_message(websocket, message)
         while isinstance(item := await queue.get(), LiveMessage):
             await _send_message(websocket, item)
