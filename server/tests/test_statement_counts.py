@@ -11,7 +11,7 @@ from dev.sample_data.loaders import load_sample_data
 EXPECTED_STATEMENT_COUNTS = {
     "/branches": 1,
     "/cards": 2,
-    "/classes": 4,
+    "/classes": 3,
     "/closures": 3,
     "/events": 3,
     "/incidents": 2,
@@ -20,7 +20,7 @@ EXPECTED_STATEMENT_COUNTS = {
     "/notifications": 2,
     "/offerings/{id}/eligibility": 3,
     "/payments": 2,
-    "/programs": 4,
+    "/programs": 3,
     "/registrations": 3,
     "/scanner/events": 2,
     "/scanner/events/{id}/tickets": 3,

@@ -2,6 +2,7 @@
 
 from sqlalchemy import ColumnElement, and_, func
 
+from fieldhouse.catalog.listed_views import ListedOfferingView
 from fieldhouse.catalog.models import Listing, Offering
 from fieldhouse.core.i18n import LazyText, _
 
@@ -9,7 +10,7 @@ MONTHS_PER_YEAR = 12
 _UNLIMITED_AGE_YEARS = 999
 
 
-def get_month_limits(listing: Listing) -> tuple[int, int]:
+def get_month_limits(listing: Listing | ListedOfferingView) -> tuple[int, int]:
     """Return the lowest and highest admitted age in months."""
     max_age = _UNLIMITED_AGE_YEARS if listing.max_age is None else listing.max_age
     min_months = listing.min_age_months or (listing.min_age or 0) * MONTHS_PER_YEAR

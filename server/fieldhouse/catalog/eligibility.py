@@ -9,6 +9,7 @@ from fieldhouse.catalog.age_limits import (
     get_month_limits,
     has_month_limit,
 )
+from fieldhouse.catalog.listed_views import AnyListedOffering
 from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.catalog.publication import is_published
 from fieldhouse.catalog.views import AnyOffering
@@ -85,7 +86,7 @@ def find_front_desk_window_violation(offering: Offering) -> RuleViolation | None
     return None
 
 
-def find_branch_feature_violation(offering: Offering) -> RuleViolation | None:
+def find_branch_feature_violation(offering: AnyListedOffering) -> RuleViolation | None:
     if _FEATURE_BY_KIND[offering.kind] not in offering.branch.features:
         return RuleViolation("feature_unavailable", _("This branch doesn't take these bookings."))
     return None

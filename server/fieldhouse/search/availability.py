@@ -4,7 +4,7 @@ from fieldhouse.catalog.eligibility import (
     find_branch_feature_violation,
     find_registration_window_violation,
 )
-from fieldhouse.catalog.models import Offering
+from fieldhouse.catalog.listed_views import AnyListedOffering
 
 
 class Availability(StrEnum):
@@ -19,11 +19,11 @@ class Availability(StrEnum):
     UNAVAILABLE = "feature_unavailable"
 
 
-def calculate_spots_left(offering: Offering, taken_spot_count: int) -> int:
+def calculate_spots_left(offering: AnyListedOffering, taken_spot_count: int) -> int:
     return max(offering.capacity - taken_spot_count, 0)
 
 
-def get_availability(offering: Offering, taken_spot_count: int) -> Availability:
+def get_availability(offering: AnyListedOffering, taken_spot_count: int) -> Availability:
     if violation := find_registration_window_violation(offering):
         return Availability(violation.code)
     if find_branch_feature_violation(offering):

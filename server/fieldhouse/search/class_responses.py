@@ -2,11 +2,11 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row
+from sqlalchemy import Row, Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
-from fieldhouse.catalog.models import Offering
+from fieldhouse.catalog.listed_views import ListedOfferingView
 from fieldhouse.registrations.cancellation_policy import (
     find_member_cancellation_violation,
     get_cancel_deadline,
@@ -14,43 +14,54 @@ from fieldhouse.registrations.cancellation_policy import (
     is_past_cancel_deadline,
 )
 from fieldhouse.registrations.responses import get_waitlist_outcome
+from fieldhouse.registrations.states import STATUS_BY_STATE
 from fieldhouse.registrations.waitlist_overlaps import load_overlap_warnings
 from fieldhouse.search.availability import calculate_spots_left, get_availability
 from fieldhouse.search.classes import (
-    SELECT_CLASSES,
-    BookingRow,
-    list_bookings_by_offering,
+    SELECT_CLASSES_BY_ID,
+    BookingView,
+    ClassFilters,
+    build_class_statement,
 )
 from fieldhouse.search.schemas.classes import ClassBooking, ClassSession
+from fieldhouse.search.snapshots import load_snapshots
 from fieldhouse.weekly_bookings.dates import accepts_weekly_bookings
-from fieldhouse.weekly_bookings.responses import load_summaries_by_offering
-from fieldhouse.weekly_bookings.schemas import WeeklyBookingSummary
 
 
 async def load_classes(
-    session: AsyncSession, principal: Principal, *conditions: ColumnElement[bool]
+    session: AsyncSession, principal: Principal, filters: ClassFilters
 ) -> list[ClassSession]:
-    statement = SELECT_CLASSES.where(*conditions)
-    rows = (await session.execute(statement, {"user_id": principal.user_id})).all()
-    offering_ids = [row.Offering.id for row in rows]
-    bookings = await list_bookings_by_offering(session, principal, offering_ids)
+    return await _load_classes(session, principal, build_class_statement(filters))
+
+
+async def load_classes_by_id(
+    session: AsyncSession, principal: Principal, class_ids: list[UUID]
+) -> list[ClassSession]:
+    return await _load_classes(session, principal, SELECT_CLASSES_BY_ID, class_ids=class_ids)
+
+
+async def _load_classes(
+    session: AsyncSession,
+    principal: Principal,
+    statement: Select[*tuple[Any, ...]],
+    **parameters: object,
+) -> list[ClassSession]:
+    parameters |= {"user_id": principal.user_id, "person_ids": list(principal.managed_person_ids)}
+    rows = (await session.execute(statement, parameters)).all()
+    snapshots = await load_snapshots(session, rows)
     warnings = await load_overlap_warnings(
-        session, principal, (item.Registration for items in bookings.values() for item in items)
+        session, principal, (item.registration for row in rows for item in row.bookings or ())
     )
-    weekly_bookings = await load_summaries_by_offering(session, principal, offering_ids)
     return [
-        _build_class(row, bookings[row.Offering.id], weekly_bookings[row.Offering.id], warnings)
+        _build_class(snapshots[row.revision].offering, row, warnings)
         for row in rows
+        if row.revision in snapshots
     ]
 
 
 def _build_class(
-    row: Row[*tuple[Any, ...]],
-    bookings: list[BookingRow],
-    weekly_bookings: list[WeeklyBookingSummary],
-    warnings: dict[UUID, str],
+    offering: ListedOfferingView, row: Row[*tuple[Any, ...]], warnings: dict[UUID, str]
 ) -> ClassSession:
-    offering: Offering = row.Offering
     return ClassSession(
         id=offering.id,
         branch_id=offering.branch_id,
@@ -77,22 +88,22 @@ def _build_class(
         registration_opens_at=offering.registration_opens_at,
         cancel_deadline=get_cancel_deadline(offering),
         is_past_cancel_deadline=is_past_cancel_deadline(offering),
-        bookings=[_build_class_booking(booking, warnings) for booking in bookings],
+        bookings=[_build_class_booking(booking, warnings) for booking in row.bookings or ()],
         is_favorite=row.is_favorite,
         is_instructor_favorite=row.is_instructor_favorite,
         can_book_weekly=accepts_weekly_bookings(offering),
-        weekly_bookings=weekly_bookings,
+        weekly_bookings=row.weekly_bookings or [],
     )
 
 
-def _build_class_booking(row: BookingRow, warnings: dict[UUID, str]) -> ClassBooking:
-    registration, person, waitlist_position = row
+def _build_class_booking(booking: BookingView, warnings: dict[UUID, str]) -> ClassBooking:
+    registration = booking.registration
     violation = find_member_cancellation_violation(registration)
     return ClassBooking(
         registration_id=registration.id,
-        person=person,
-        status=registration.status,
-        waitlist_position=waitlist_position,
+        person=booking.person,
+        status=STATUS_BY_STATE[registration.state],
+        waitlist_position=registration.waitlist_position,
         waitlist_outcome=get_waitlist_outcome(registration),
         waitlist_warning=warnings.get(registration.id),
         can_decline=is_declinable(registration),

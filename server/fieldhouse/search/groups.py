@@ -1,31 +1,60 @@
 """The programs of a group, which is one entry in the program list."""
 
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import case
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import aliased, contains_eager
 
+from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import GroupUnit, Offering, ProgramGroup
 from fieldhouse.core.database import match_any_id
+from fieldhouse.core.json_views import parse_json_as, select_json_array
 from fieldhouse.core.search import NATURAL_ORDER
+from fieldhouse.registrations.queries import get_visibility_parameters
 from fieldhouse.search.offerings import (
-    SELECT_PROGRAMS,
+    SELECT_OFFERINGS,
+    SELECT_STATES,
     OfferingRow,
     ProgramFilters,
     build_program_conditions,
 )
+from fieldhouse.search.states import STATE, STATE_JSON, OfferingState
+
+_IS_LISTED = build_program_conditions(ProgramFilters())
+# Weeks by start, and times by title.
+_ORDER = (
+    case((ProgramGroup.unit == GroupUnit.TIME, Offering.title.collate(NATURAL_ORDER))),
+    Offering.starts_at,
+    Offering.id,
+)
 
 _SELECT_GROUP_PROGRAMS = (
-    SELECT_PROGRAMS.join(Offering.group)
+    SELECT_OFFERINGS.join(Offering.group)
     .options(contains_eager(Offering.group))
-    .where(match_any_id(ProgramGroup.id, "group_ids"), *build_program_conditions(ProgramFilters()))
-    .order_by(
-        case((ProgramGroup.unit == GroupUnit.TIME, Offering.title.collate(NATURAL_ORDER))),
-        Offering.starts_at,
-        Offering.id,
+    .where(match_any_id(ProgramGroup.id, "group_ids"), *_IS_LISTED)
+    .order_by(*_ORDER)
+)
+_SELECT_GROUP_PROGRAMS_WITH_STATES = _SELECT_GROUP_PROGRAMS.add_columns(STATE)
+
+# The subquery has its own Offering, so it refers to the outer program's group through an alias.
+_group = aliased(ProgramGroup)
+_group_states = (
+    select_json_array(STATE_JSON, *_ORDER)
+    .select_from(Offering)
+    .join(Offering.branch)
+    .join(Offering.group)
+    .where(Offering.group_id == _group.id, *_IS_LISTED)
+    .correlate(_group)
+    .scalar_subquery()
+)
+
+# `group_states` has the states of the listed programs of the row's group, and is null without one.
+SELECT_PROGRAM_STATES = SELECT_STATES.outerjoin(_group, Offering.group_id == _group.id).add_columns(
+    parse_json_as(list[OfferingState], case((_group.id.is_not(None), _group_states))).label(
+        "group_states"
     )
 )
 
@@ -33,10 +62,15 @@ _SELECT_GROUP_PROGRAMS = (
 async def list_group_programs(
     session: AsyncSession, group_ids: Collection[UUID]
 ) -> dict[UUID, list[OfferingRow]]:
-    """Return the rows of the listed programs by group id: weeks by start, and times by title."""
-    if not group_ids:
-        return {}
+    """Return the rows of the listed programs by group id."""
     rows_by_group = defaultdict(list)
     for row in await session.execute(_SELECT_GROUP_PROGRAMS, {"group_ids": list(group_ids)}):
         rows_by_group[row.Offering.group_id].append(row)
     return dict(rows_by_group)
+
+
+async def list_group_programs_with_states(
+    session: AsyncSession, principal: Principal, group_id: UUID
+) -> Sequence[OfferingRow]:
+    parameters = {"group_ids": [group_id], **get_visibility_parameters(principal)}
+    return (await session.execute(_SELECT_GROUP_PROGRAMS_WITH_STATES, parameters)).all()

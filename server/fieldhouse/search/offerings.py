@@ -1,44 +1,29 @@
-"""The program and event lists: filters, occupancy and the caller's registrations."""
+"""The program and event lists: their filters and statements."""
 
-from collections import defaultdict
-from collections.abc import Collection
 from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import ConfigDict, Field
-from sqlalchemy import ColumnElement, Row, any_, func, select, true
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import ColumnElement, Row, bindparam, func, select, true
 from sqlalchemy.orm import contains_eager
 
-from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.age_limits import MONTHS_PER_YEAR, match_age_in_months
-from fieldhouse.catalog.models import Category, Occurrence, Offering, OfferingForm, OfferingKind
-from fieldhouse.catalog.occurrence_summaries import OCCURRENCE_PATTERNS
+from fieldhouse.catalog.models import Category, Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.publication import IS_PUBLISHED
-from fieldhouse.core.database import match_any_id
 from fieldhouse.core.pagination import PageQuery
 from fieldhouse.core.schemas import BoundedDate, SearchText
-from fieldhouse.households.models import MembershipType, Person
-from fieldhouse.registrations.models import Registration
+from fieldhouse.households.models import Person
 from fieldhouse.registrations.occupancy import (
     CURRENT_TIME,
-    HAS_EXPIRED_OFFER,
     OFFERING_OCCUPANCY,
-    WAITLIST_POSITION,
 )
-from fieldhouse.registrations.queries import (
-    IS_VISIBLE,
-    WITH_PARTICIPANTS,
-    get_visibility_parameters,
-)
-from fieldhouse.registrations.states import ENDED_STATES
+from fieldhouse.search.states import STATE
 from fieldhouse.search.text_search import match_offering_search
 from fieldhouse.search.time_of_day import TimeOfDay, match_time_of_day
 
 OfferingRow = Row[*tuple[Any, ...]]
-RegistrationRow = Row[Registration, int | None]
 PriceCents = Annotated[int, Field(ge=0, le=MAX_AMOUNT_CENTS)]
 
 
@@ -84,29 +69,10 @@ SELECT_OFFERINGS = (
     .where(IS_PUBLISHED)
 )
 
-SELECT_EVENTS = SELECT_OFFERINGS.add_columns(OCCURRENCE_PATTERNS)
-
-# Each added column is null instead of an empty array.
-SELECT_PROGRAMS = SELECT_OFFERINGS.add_columns(
-    OCCURRENCE_PATTERNS,
-    select(func.array_agg(OfferingForm.form_id))
-    .where(OfferingForm.offering_id == Offering.id)
-    .label("form_ids"),
-    select(func.array_agg(MembershipType.name))
-    .where(MembershipType.id == any_(Offering.membership_type_ids))
-    .label("membership_type_names"),
-)
-
-_SELECT_REGISTRATIONS = (
-    select(Registration, WAITLIST_POSITION)
-    .options(WITH_PARTICIPANTS)
-    .where(
-        IS_VISIBLE,
-        match_any_id(Registration.offering_id, "offering_ids"),
-        Registration.state.not_in(ENDED_STATES),
-        HAS_EXPIRED_OFFER.is_not(True),
-    )
-    .order_by(Registration.created_at, Registration.id)
+# Executed with get_visibility_parameters.
+SELECT_STATES = select(STATE).join_from(Offering, Branch).where(IS_PUBLISHED)
+SELECT_EVENT = SELECT_STATES.where(
+    Offering.id == bindparam("event_id"), Offering.kind == OfferingKind.EVENT
 )
 
 
@@ -140,22 +106,6 @@ def build_event_conditions(filters: EventFilters) -> list[ColumnElement[bool]]:
     if filters.max_price_cents is not None:
         conditions.append(Offering.price_cents <= filters.max_price_cents)
     return conditions
-
-
-async def list_registrations_by_offering(
-    session: AsyncSession, principal: Principal, offering_ids: Collection[UUID]
-) -> defaultdict[UUID, list[RegistrationRow]]:
-    """Return the caller's visible registrations that have not ended, by offering id."""
-    registrations: defaultdict[UUID, list[RegistrationRow]] = defaultdict(list)
-    if not offering_ids:
-        return registrations
-    rows = await session.execute(
-        _SELECT_REGISTRATIONS,
-        {"offering_ids": list(offering_ids), **get_visibility_parameters(principal)},
-    )
-    for row in rows.unique():
-        registrations[row.Registration.offering_id].append(row)
-    return registrations
 
 
 def _match_occurrence_times(filters: ProgramFilters) -> ColumnElement[bool]:

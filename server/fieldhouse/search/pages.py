@@ -1,7 +1,7 @@
 """The order and the pages of the program and event lists.
 
-A subquery orders and counts the matches by a few columns, so that occupancy and patterns are
-computed only for one page. Each row has a `total_count` and a `rank`, which is the first
+A subquery orders and counts the matches by a few columns, so that states are
+read only for one page. Each row has a `total_count` and a `rank`, which is the first
 sort key and 0 for the featured program.
 """
 
@@ -17,9 +17,9 @@ from fieldhouse.catalog.models import Offering, ProgramGroup
 from fieldhouse.core.pagination import PagedStatement
 from fieldhouse.core.search import NATURAL_ORDER, match_search
 from fieldhouse.registrations.occupancy import CURRENT_TIME, OFFERING_OCCUPANCY
+from fieldhouse.search.groups import SELECT_PROGRAM_STATES
 from fieldhouse.search.offerings import (
-    SELECT_EVENTS,
-    SELECT_PROGRAMS,
+    SELECT_STATES,
     EventFilters,
     ProgramFilters,
     build_event_conditions,
@@ -27,13 +27,13 @@ from fieldhouse.search.offerings import (
 )
 
 # Building one of these statements takes longer than running it.
-_STATEMENT_CACHE_SIZE = 128
+STATEMENT_CACHE_SIZE = 128
 
 # The programs of a group are one entry of the list.
 _ENTRY_ID = func.coalesce(Offering.group_id, Offering.id)
 
 
-@lru_cache(maxsize=_STATEMENT_CACHE_SIZE)
+@lru_cache(maxsize=STATEMENT_CACHE_SIZE)
 def build_program_statement(
     filters: ProgramFilters, first_branch_id: UUID | None = None
 ) -> PagedStatement:
@@ -53,10 +53,10 @@ def build_program_statement(
         .ext(distinct_on(_ENTRY_ID))
         .order_by(_ENTRY_ID, Offering.starts_at, Offering.id)
     )
-    return _build_paged_statement(SELECT_PROGRAMS, matches)
+    return _build_paged_statement(SELECT_PROGRAM_STATES, matches)
 
 
-@lru_cache(maxsize=_STATEMENT_CACHE_SIZE)
+@lru_cache(maxsize=STATEMENT_CACHE_SIZE)
 def build_event_statement(
     filters: EventFilters, first_branch_id: UUID | None = None
 ) -> PagedStatement:
@@ -67,7 +67,7 @@ def build_event_statement(
         .join(Offering.branch)
         .where(*build_event_conditions(filters))
     )
-    return _build_paged_statement(SELECT_EVENTS, matches)
+    return _build_paged_statement(SELECT_STATES, matches)
 
 
 def get_total_count(rows: Sequence[Row[*tuple[Any, ...]]]) -> int:

@@ -5,13 +5,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import Offering
 from fieldhouse.catalog.space_models import Space
 from fieldhouse.core.search import NATURAL_ORDER
+from fieldhouse.registrations.queries import get_visibility_parameters
 from fieldhouse.rentals.models import RentalTerms
 from fieldhouse.rentals.queries import HAS_RENTALS
 from fieldhouse.search.class_matches import select_class_matches
-from fieldhouse.search.class_responses import load_classes
+from fieldhouse.search.class_responses import load_classes_by_id
 from fieldhouse.search.offerings import EventFilters, ProgramFilters
 from fieldhouse.search.pages import build_event_statement, build_program_statement, get_total_count
 from fieldhouse.search.responses import load_events, load_programs
@@ -31,9 +31,9 @@ MAX_MATCH_COUNT = 30
 async def search_programs(session: AsyncSession, principal: Principal, term: str) -> ProgramMatches:
     filters = ProgramFilters(search=term, limit=MAX_MATCH_COUNT)
     statement = build_program_statement(filters, principal.home_branch_id)
-    page = await statement.fetch_page(session, filters)
+    page = await statement.fetch_page(session, filters, **get_visibility_parameters(principal))
     return ProgramMatches(
-        items=await load_programs(session, principal, page.rows),
+        items=[item.model for item in await load_programs(session, principal, page.rows)],
         total_count=get_total_count(page.rows),
     )
 
@@ -41,9 +41,9 @@ async def search_programs(session: AsyncSession, principal: Principal, term: str
 async def search_events(session: AsyncSession, principal: Principal, term: str) -> EventMatches:
     filters = EventFilters(search=term, limit=MAX_MATCH_COUNT)
     statement = build_event_statement(filters, principal.home_branch_id)
-    page = await statement.fetch_page(session, filters)
+    page = await statement.fetch_page(session, filters, **get_visibility_parameters(principal))
     return EventMatches(
-        items=await load_events(session, principal, page.rows),
+        items=[item.model for item in await load_events(session, principal, page.rows)],
         total_count=get_total_count(page.rows),
     )
 
@@ -53,7 +53,7 @@ async def search_classes(session: AsyncSession, principal: Principal, term: str)
     rows = (await session.execute(statement)).all()
     if not rows:
         return ClassMatches(items=[], total_count=0)
-    classes = await load_classes(session, principal, Offering.id.in_([row.next_id for row in rows]))
+    classes = await load_classes_by_id(session, principal, [row.next_id for row in rows])
     classes_by_id = {item.id: item for item in classes}
     return ClassMatches(
         items=[

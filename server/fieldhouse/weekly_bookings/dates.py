@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import and_, exists, func
 
 from fieldhouse.branches.models import Branch
+from fieldhouse.catalog.listed_views import AnyListedOffering
 from fieldhouse.catalog.models import Offering
 from fieldhouse.registrations.models import Participant
 from fieldhouse.weekly_bookings.models import WeeklyBooking, WeeklyBookingDecision
@@ -46,11 +47,11 @@ def calculate_booking_time(offering: Offering) -> datetime:
     return max(earliest_time, offering.registration_opens_at or earliest_time)
 
 
-def calculate_weekly_spot_limit(offering: Offering) -> int:
+def calculate_weekly_spot_limit(offering: AnyListedOffering) -> int:
     return offering.capacity * offering.branch.weekly_booking_percent // 100
 
 
-def accepts_weekly_bookings(offering: Offering) -> bool:
+def accepts_weekly_bookings(offering: AnyListedOffering) -> bool:
     """Whether a weekly booking can start on this date. A moved date is not on a series weekday."""
     is_regular_date = offering.series_id is not None and offering.regular_date is None
     return is_regular_date and calculate_weekly_spot_limit(offering) > 0

@@ -1,5 +1,3 @@
-from collections import defaultdict
-from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import and_, select
@@ -19,7 +17,6 @@ from fieldhouse.weekly_bookings.dates import IS_COVERED_DATE, calculate_booking_
 from fieldhouse.weekly_bookings.models import Outcome, WeeklyBooking, WeeklyBookingDecision
 from fieldhouse.weekly_bookings.schemas import (
     WeeklyBookingResponse,
-    WeeklyBookingSummary,
     WeeklyDate,
     WeeklyDateStatus,
 )
@@ -43,11 +40,6 @@ _SELECT_COVERED_DATES = (
     .where(match_any_id(WeeklyBooking.person_id, "person_ids"))
     .execution_options(populate_existing=True)
 )
-_SELECT_SUMMARIES = (
-    _SELECT_COVERED_DATES.add_columns(Offering.id)
-    .where(match_any_id(Offering.id, "offering_ids"))
-    .order_by(Person.color_index)
-)
 _SELECT_UPCOMING_DATES = (
     _SELECT_COVERED_DATES.add_columns(
         Offering, WeeklyBookingDecision.outcome, _REGISTRATION_STATE.label("state")
@@ -63,19 +55,6 @@ _SELECT_UPCOMING_DATES = (
     .where(Offering.starts_at > CURRENT_TIME, IS_PUBLISHED)
     .order_by(Offering.starts_at, Person.color_index, Offering.id)
 )
-
-
-async def load_summaries_by_offering(
-    session: AsyncSession, principal: Principal, offering_ids: Collection[UUID]
-) -> dict[UUID, list[WeeklyBookingSummary]]:
-    rows = await session.execute(
-        _SELECT_SUMMARIES,
-        {"offering_ids": list(offering_ids), "person_ids": list(principal.managed_person_ids)},
-    )
-    summaries = defaultdict(list)
-    for weekly_booking, offering_id in rows:
-        summaries[offering_id].append(WeeklyBookingSummary.model_validate(weekly_booking))
-    return summaries
 
 
 async def load_weekly_bookings(

@@ -4,15 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.catalog.models import Offering
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.core.errors import NotFoundError
-from fieldhouse.search.class_responses import load_classes
-from fieldhouse.search.classes import (
-    ClassFilters,
-    build_class_conditions,
-    list_filter_values,
-)
+from fieldhouse.search.class_responses import load_classes, load_classes_by_id
+from fieldhouse.search.classes import ClassFilters, list_filter_values
 from fieldhouse.search.schemas.classes import ClassFilterOptions, ClassSession
 
 router = APIRouter(tags=["catalog"])
@@ -22,14 +17,14 @@ router = APIRouter(tags=["catalog"])
 async def list_classes(
     filters: Annotated[ClassFilters, Query()], principal: CurrentPrincipal, session: DatabaseSession
 ) -> list[ClassSession]:
-    return await load_classes(session, principal, *build_class_conditions(filters))
+    return await load_classes(session, principal, filters)
 
 
 @router.get("/classes/{id}")
 async def get_class(
     id: UUID, principal: CurrentPrincipal, session: DatabaseSession
 ) -> ClassSession:
-    classes = await load_classes(session, principal, Offering.id == id)
+    classes = await load_classes_by_id(session, principal, [id])
     if not classes:
         raise NotFoundError
     return classes[0]

@@ -9,7 +9,6 @@ from fieldhouse.catalog.forms import list_form_versions_by_offering
 from fieldhouse.catalog.groups import get_program_label
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.dependencies import DatabaseSession
-from fieldhouse.core.errors import NotFoundError
 from fieldhouse.households.models import Person
 from fieldhouse.households.queries import list_persons
 from fieldhouse.registrations.participation import (
@@ -20,7 +19,7 @@ from fieldhouse.registrations.participation import (
 from fieldhouse.registrations.responses import build_eligibility
 from fieldhouse.registrations.resumption import list_continuable_ids
 from fieldhouse.registrations.schemas.registrations import PersonEligibility
-from fieldhouse.search.groups import list_group_programs
+from fieldhouse.search.groups import list_group_programs_with_states
 from fieldhouse.search.responses import load_group
 from fieldhouse.search.schemas.offerings import GroupProgram, PersonRestriction, ProgramGroupDetail
 
@@ -35,9 +34,7 @@ async def get_program_group(
     id: UUID, principal: CurrentPrincipal, session: DatabaseSession
 ) -> ProgramGroupDetail:
     """Return the group's programs that have not started, and who can take part in each."""
-    rows = (await list_group_programs(session, [id])).get(id)
-    if rows is None:
-        raise NotFoundError
+    rows = await list_group_programs_with_states(session, principal, id)
     offerings: dict[UUID, Offering] = {row.Offering.id: row.Offering for row in rows}
     summary, programs = await load_group(session, principal, rows)
     persons = await list_persons(session, principal.managed_person_ids)
