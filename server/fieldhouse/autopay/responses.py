@@ -16,7 +16,7 @@ from fieldhouse.autopay.schemas import (
 )
 from fieldhouse.billing.masking import InvoiceMask, load_invoice_mask
 from fieldhouse.billing.models import Card, Invoice, RevenueCategory
-from fieldhouse.billing.queries import match_visible_invoices
+from fieldhouse.billing.queries import IS_INVOICE_VISIBLE, get_visibility_parameters
 from fieldhouse.billing.responses import build_invoice_summary
 from fieldhouse.core.clock import get_current_date
 from fieldhouse.core.i18n import _
@@ -79,13 +79,14 @@ async def _load_installments(
         select_open_invoices()
         .add_columns(InvoiceCollection, IS_CONSENT_ACTIVE, IS_ANNOUNCED)
         .where(
-            match_visible_invoices(principal),
+            IS_INVOICE_VISIBLE,
             or_(
                 InvoiceCollection.consent_id.is_not(None),
                 Invoice.revenue_category == RevenueCategory.MEMBERSHIPS,
             ),
         )
-        .order_by(Invoice.due_date, Invoice.serial_number)
+        .order_by(Invoice.due_date, Invoice.serial_number),
+        get_visibility_parameters(principal),
     )
     installments: dict[UUID | None, list[AutopayInstallment]] = defaultdict(list)
     for invoice, collection, is_active, is_announced in rows:

@@ -41,7 +41,7 @@ def build_timeline(
             starts_at=starts_at,
             ends_at=ends_at,
             is_closed=not is_open,
-            free_section_count=len(list_free_sections(space, uses)) if is_open else 0,
+            free_section_count=len(list_free_sections(space.section_count, uses)) if is_open else 0,
             titles=_list_public_titles(uses) if is_open else [],
         )
         if segments and replace(segments[-1], starts_at=starts_at, ends_at=ends_at) == segment:

@@ -11,7 +11,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.models import Invoice, RevenueCategory
-from fieldhouse.billing.queries import IS_DESK_CHARGE, match_hidden_person_invoices
+from fieldhouse.billing.queries import (
+    IS_DESK_CHARGE,
+    IS_FOR_HIDDEN_PERSON,
+    get_visibility_parameters,
+)
 from fieldhouse.core.i18n import LazyText, _
 
 MASKED_DESCRIPTION = _("Household charge")
@@ -41,7 +45,8 @@ async def load_invoice_mask(session: AsyncSession, principal: Principal) -> Invo
     invoice_ids = await session.scalars(
         select(Invoice.id).where(
             Invoice.household_id == principal.household_id,
-            or_(match_hidden_person_invoices(principal), IS_DESK_CHARGE),
-        )
+            or_(IS_FOR_HIDDEN_PERSON, IS_DESK_CHARGE),
+        ),
+        get_visibility_parameters(principal),
     )
     return InvoiceMask(frozenset(invoice_ids))

@@ -18,7 +18,7 @@ from fieldhouse.billing.models import (
     RefundStatus,
 )
 from fieldhouse.billing.notifications import describe_failure
-from fieldhouse.billing.queries import calculate_balance, get_payment, match_visible_invoices
+from fieldhouse.billing.queries import calculate_visible_balance, get_payment
 from fieldhouse.billing.schemas.invoices import (
     BalanceResponse,
     InvoiceLineResponse,
@@ -54,7 +54,7 @@ def build_payment_summary(
 
 
 def build_payment_response(payment: Payment, mask: InvoiceMask) -> PaymentResponse:
-    """Describe a payment that was loaded by `select_payments`."""
+    """Describe a payment that was loaded with its allocations' invoices and its refunds."""
     allocations = [
         PaymentAllocationResponse(
             invoice_id=None if item.invoice.status is InvoiceStatus.DRAFT else item.invoice_id,
@@ -64,15 +64,29 @@ def build_payment_response(payment: Payment, mask: InvoiceMask) -> PaymentRespon
         for item in sorted(payment.allocations, key=lambda item: item.invoice.serial_number)
     ]
     return PaymentResponse(
-        **dict(build_payment_summary(payment, refunds=payment.refunds)),
+        **vars(build_payment_summary(payment, refunds=payment.refunds)),
         invoice_id=allocations[0].invoice_id,
         allocations=allocations,
     )
 
 
 def build_invoice_summary(invoice: Invoice, mask: InvoiceMask) -> InvoiceSummary:
-    summary = InvoiceSummary.model_validate(invoice)
-    return summary.model_copy(update={"description": mask.get_description(invoice)})
+    return InvoiceSummary(
+        id=invoice.id,
+        household_id=invoice.household_id,
+        number=invoice.number,
+        description=mask.get_description(invoice),
+        status=invoice.status,
+        issued_at=invoice.issued_at,
+        due_date=invoice.due_date,
+        is_overdue=invoice.is_overdue,
+        currency=invoice.currency,
+        total_cents=invoice.total_cents,
+        paid_cents=invoice.paid_cents,
+        refunded_cents=invoice.refunded_cents,
+        balance_cents=invoice.balance_cents,
+        has_pending_payment=invoice.has_pending_payment,
+    )
 
 
 def _build_line_responses(invoice: Invoice, mask: InvoiceMask) -> list[InvoiceLineResponse]:
@@ -100,7 +114,7 @@ async def build_invoice_response(
         .order_by(Payment.created_at, Payment.id)
     )
     return InvoiceResponse(
-        **dict(build_invoice_summary(invoice, mask)),
+        **vars(build_invoice_summary(invoice, mask)),
         branch=invoice.branch,
         lines=_build_line_responses(invoice, mask),
         payments=[
@@ -118,7 +132,7 @@ async def load_payment_response(
 
 
 async def load_balance_response(session: AsyncSession, principal: Principal) -> BalanceResponse:
-    balance = await calculate_balance(session, match_visible_invoices(principal))
+    balance = await calculate_visible_balance(session, principal)
     mask = await load_invoice_mask(session, principal)
     return BalanceResponse(
         balance_cents=balance.balance_cents,

@@ -7,12 +7,11 @@ from hashlib import blake2b
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
-from fieldhouse.catalog.models import Occurrence
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.i18n import _
-from fieldhouse.registrations.agenda import stream_agenda
-from fieldhouse.registrations.models import Registration
-from fieldhouse.registrations.queries import list_visible_participants
+from fieldhouse.registrations.agenda import AgendaEntry, stream_agenda
+from fieldhouse.registrations.lifecycle import get_effective_status
+from fieldhouse.registrations.queries import filter_visible_participants
 from fieldhouse.registrations.states import RegistrationStatus
 
 # A calendar deletes every event that leaves the feed, so recent occurrences stay in it.
@@ -44,32 +43,29 @@ class FeedEvent:
 async def list_feed_events(session: AsyncSession, principal: Principal) -> list[FeedEvent]:
     ends_after = get_current_time() - HISTORY_DURATION
     return [
-        _build_event(principal, row.Registration, row.Occurrence)
-        async for row in stream_agenda(session, principal, ends_after=ends_after)
+        _build_event(principal, entry)
+        async for entry in stream_agenda(session, principal, ends_after=ends_after)
     ]
 
 
-def _build_event(
-    principal: Principal, registration: Registration, occurrence: Occurrence
-) -> FeedEvent:
-    offering = registration.offering
-    location_parts = [occurrence.room, offering.branch.name, offering.branch.address]
-    items = offering.what_to_bring
+def _build_event(principal: Principal, entry: AgendaEntry) -> FeedEvent:
+    occurrence, items = entry.occurrence, entry.what_to_bring
+    location_parts = [occurrence.room, entry.branch.name, entry.branch.address]
     return FeedEvent(
-        uid=f"{registration.id}-{occurrence.id}",
+        uid=f"{entry.registration_id}-{occurrence.id}",
         starts_at=occurrence.starts_at,
         ends_at=occurrence.ends_at,
-        summary=_build_summary(principal, registration),
-        status="TENTATIVE" if registration.status in _TENTATIVE_LABELS else "CONFIRMED",
+        summary=_build_summary(principal, entry),
+        status="TENTATIVE" if get_effective_status(entry) in _TENTATIVE_LABELS else "CONFIRMED",
         location=", ".join(filter(None, location_parts)),
         description=str(_("What to bring: {items}", items=items)) if items else "",
     )
 
 
-def _build_summary(principal: Principal, registration: Registration) -> str:
-    participants = list_visible_participants(principal, registration)
+def _build_summary(principal: Principal, entry: AgendaEntry) -> str:
+    participants = filter_visible_participants(principal, entry.participants)
     names = sorted(participant.person.first_name for participant in participants)
-    summary = f"{registration.offering.title} ({', '.join(names)})"
+    summary = f"{entry.title} ({', '.join(names)})"
     # Several calendar apps do not display STATUS.
-    label = _TENTATIVE_LABELS.get(registration.status)
+    label = _TENTATIVE_LABELS.get(get_effective_status(entry))
     return f"{label}: {summary}" if label else summary

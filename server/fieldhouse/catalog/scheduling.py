@@ -38,7 +38,9 @@ def match_scheduled_between(starts_at: datetime, ends_at: datetime) -> ColumnEle
 
 
 def build_space_use_condition(
-    space_id: UUID | SQLColumnExpression[UUID], starts_at: datetime, ends_at: datetime
+    space_id: UUID | SQLColumnExpression[UUID],
+    starts_at: datetime | SQLColumnExpression[datetime],
+    ends_at: datetime | SQLColumnExpression[datetime],
 ) -> ColumnElement[bool]:
     """Match occurrences that use the space in the range, in the exclusion index's terms."""
     occurrence_range = func.tstzrange(Occurrence.starts_at, Occurrence.ends_at)

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 
 from fieldhouse.catalog.models import Occurrence
-from fieldhouse.catalog.space_models import Space
+from fieldhouse.catalog.views import AnyOccurrence
 
 MAX_SECTION_COUNT = 24
 
@@ -20,15 +20,15 @@ def has_space_conflict(first: Occurrence, second: Occurrence) -> bool:
     )
 
 
-def list_used_sections(occurrence: Occurrence, space: Space) -> range:
-    last_section = occurrence.last_section or space.section_count
+def list_used_sections(occurrence: AnyOccurrence, section_count: int) -> range:
+    last_section = occurrence.last_section or section_count
     return range(occurrence.first_section or 1, last_section + 1)
 
 
-def list_free_sections(space: Space, occurrences: Iterable[Occurrence]) -> set[int]:
-    """Return the numbers of the sections that none of `occurrences` uses."""
-    used_sections = (list_used_sections(occurrence, space) for occurrence in occurrences)
-    return set(range(1, space.section_count + 1)).difference(*used_sections)
+def list_free_sections(section_count: int, occurrences: Iterable[AnyOccurrence]) -> set[int]:
+    """Return the numbers from 1 to `section_count` that none of `occurrences` uses."""
+    used_sections = (list_used_sections(occurrence, section_count) for occurrence in occurrences)
+    return set(range(1, section_count + 1)).difference(*used_sections)
 
 
 def find_adjacent_sections(free_sections: set[int], section_count: int) -> range | None:

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import and_, bindparam, or_, select
@@ -8,6 +9,9 @@ from sqlalchemy.orm import joinedload
 
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.closures.models import Closure, Holiday
+from fieldhouse.closures.views import ClosureView, HolidayView
+
+ClosureT = TypeVar("ClosureT", bound=Closure | ClosureView)
 
 SELECT_CLOSURES = (
     select(Closure)
@@ -23,18 +27,20 @@ CLOSURE_COVERS_OCCURRENCE = and_(
     Closure.ends_at > Occurrence.starts_at,
 )
 
+# Statements with these conditions take the parameters that they name.
+CLOSURE_OVERLAPS_RANGE = and_(
+    Closure.starts_at < bindparam("ends_at"), Closure.ends_at > bindparam("starts_at")
+)
+HOLIDAY_OVERLAPS_RANGE = and_(
+    Holiday.first_date <= bindparam("last_date"), Holiday.last_date >= bindparam("first_date")
+)
+
 _SELECT_OVERLAPPING = SELECT_CLOSURES.where(
-    Closure.branch_id == bindparam("branch_id"),
-    Closure.starts_at < bindparam("ends_at"),
-    Closure.ends_at > bindparam("starts_at"),
+    Closure.branch_id == bindparam("branch_id"), CLOSURE_OVERLAPS_RANGE
 )
 _SELECT_HOLIDAYS = (
     select(Holiday)
-    .where(
-        Holiday.branch_id == bindparam("branch_id"),
-        Holiday.first_date <= bindparam("last_date"),
-        Holiday.last_date >= bindparam("first_date"),
-    )
+    .where(Holiday.branch_id == bindparam("branch_id"), HOLIDAY_OVERLAPS_RANGE)
     .order_by(Holiday.first_date)
 )
 
@@ -50,8 +56,8 @@ async def list_closures(
 
 
 def find_closure(
-    closures: Sequence[Closure], space_id: UUID | None, starts_at: datetime, ends_at: datetime
-) -> Closure | None:
+    closures: Sequence[ClosureT], space_id: UUID | None, starts_at: datetime, ends_at: datetime
+) -> ClosureT | None:
     """Return the first of one branch's `closures` that covers the space in part of the range."""
     for closure in closures:
         is_overlapping = closure.starts_at < ends_at and starts_at < closure.ends_at
@@ -74,7 +80,10 @@ async def load_holiday_names(
     session: AsyncSession, branch_id: UUID, first_date: date, last_date: date
 ) -> dict[date, str]:
     """Return the name for each date of the holidays that `list_holidays` returns."""
-    holidays = await list_holidays(session, branch_id, first_date, last_date)
+    return map_holiday_names(await list_holidays(session, branch_id, first_date, last_date))
+
+
+def map_holiday_names(holidays: Sequence[Holiday | HolidayView]) -> dict[date, str]:
     return {
         holiday.first_date + timedelta(days=offset): holiday.name
         for holiday in holidays

@@ -94,7 +94,9 @@ class Entity(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
 
 
-def match_any_id(column: SQLColumnExpression[UUID], parameter_name: str) -> ColumnElement[bool]:
+def match_any_id(
+    column: SQLColumnExpression[UUID | None], parameter_name: str
+) -> ColumnElement[bool]:
     """Like `in_`, but with one array parameter, so that lists of all lengths share a statement."""
     return column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
 

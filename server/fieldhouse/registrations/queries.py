@@ -1,5 +1,6 @@
 """Reads of registrations, scoped to the caller."""
 
+from collections.abc import Iterable
 from enum import StrEnum
 from uuid import UUID
 
@@ -42,14 +43,10 @@ def get_visibility_parameters(principal: Principal) -> dict[str, object]:
     }
 
 
-def list_visible_participants(
-    principal: Principal, registration: AnyRegistration
+def filter_visible_participants(
+    principal: Principal, participants: Iterable[AnyParticipant]
 ) -> list[AnyParticipant]:
-    return [
-        participant
-        for participant in registration.sorted_participants
-        if participant.person_id not in principal.hidden_person_ids
-    ]
+    return [item for item in participants if item.person_id not in principal.hidden_person_ids]
 
 
 def can_manage_registration(principal: Principal, registration: AnyRegistration) -> bool:

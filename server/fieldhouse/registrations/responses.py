@@ -10,13 +10,14 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.models import InvoiceStatus
 from fieldhouse.billing.views import InvoiceView
 from fieldhouse.catalog.eligibility import RuleViolation, is_awaiting_opening
-from fieldhouse.catalog.models import Occurrence, Offering
+from fieldhouse.catalog.models import Offering
 from fieldhouse.catalog.motifs import get_motif
 from fieldhouse.catalog.views import AnyOccurrence, AnyOffering
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.households.ages import calculate_age
 from fieldhouse.households.models import Person
 from fieldhouse.pricing.quotes import Quote
+from fieldhouse.registrations.agenda import AgendaEntry
 from fieldhouse.registrations.cancellation_policy import (
     find_member_cancellation_violation,
     get_cancel_deadline,
@@ -24,15 +25,14 @@ from fieldhouse.registrations.cancellation_policy import (
 )
 from fieldhouse.registrations.details import RegistrationDetails, list_registration_details
 from fieldhouse.registrations.lifecycle import get_effective_state, get_effective_status
-from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.pricing import (
     HouseholdRates,
     quote_registrations,
 )
 from fieldhouse.registrations.queries import (
     can_manage_registration,
+    filter_visible_participants,
     get_not_managed_message,
-    list_visible_participants,
 )
 from fieldhouse.registrations.resumption import can_accept_offer, can_resume, has_open_offer
 from fieldhouse.registrations.schemas.registrations import (
@@ -51,7 +51,7 @@ from fieldhouse.registrations.states import (
     STATUS_BY_STATE,
     RegistrationState,
 )
-from fieldhouse.registrations.views import AnyParticipant, AnyRegistration
+from fieldhouse.registrations.views import AnyParticipant, AnyRegistration, RegistrationStateView
 from fieldhouse.registrations.waitlist_overlaps import load_overlap_warnings
 from fieldhouse.registrations.withdrawal_credits import (
     CreditBasis,
@@ -148,7 +148,7 @@ def _build_registration_response(
     invoice = _get_issued_invoice(registration)
     participants = [
         _build_registration_participant(item, credit_basis)
-        for item in list_visible_participants(principal, registration)
+        for item in filter_visible_participants(principal, registration.participants)
     ]
     cancellation = calculate_withdrawal(
         credit_basis if can_cancel else None, registration.quantities
@@ -226,29 +226,24 @@ def get_waitlist_outcome(registration: AnyRegistration) -> WaitlistOutcome | Non
             return None
 
 
-def build_schedule_item(
-    principal: Principal,
-    registration: Registration,
-    occurrence: Occurrence,
-    waitlist_position: int | None,
-) -> ScheduleItem:
-    offering = registration.offering
+def build_schedule_item(principal: Principal, entry: AgendaEntry) -> ScheduleItem:
+    participants = filter_visible_participants(principal, entry.participants)
     return ScheduleItem(
-        registration_id=registration.id,
-        session_id=occurrence.id,
-        kind=offering.kind,
-        ref_id=offering.id,
-        status=get_effective_status(registration),
-        title=offering.title,
-        category=offering.category,
-        branch=offering.branch,
-        starts_at=occurrence.starts_at,
-        ends_at=occurrence.ends_at,
-        room=occurrence.room,
-        participants=build_participants(principal, registration),
-        spot_count=registration.spot_count,
-        waitlist_position=waitlist_position,
-        waitlist_offer_expires_at=_get_open_offer_expiry(registration),
+        registration_id=entry.registration_id,
+        session_id=entry.occurrence.id,
+        kind=entry.kind,
+        ref_id=entry.offering_id,
+        status=get_effective_status(entry),
+        title=entry.title,
+        category=entry.category,
+        branch=entry.branch,
+        starts_at=entry.occurrence.starts_at,
+        ends_at=entry.occurrence.ends_at,
+        room=entry.occurrence.room,
+        participants=[build_participant(item) for item in participants],
+        spot_count=entry.spot_count,
+        waitlist_position=entry.waitlist_position,
+        waitlist_offer_expires_at=_get_open_offer_expiry(entry),
     )
 
 
@@ -280,7 +275,8 @@ def build_participant(participant: AnyParticipant) -> ParticipantResponse:
 def build_participants(
     principal: Principal, registration: AnyRegistration
 ) -> list[ParticipantResponse]:
-    return [build_participant(item) for item in list_visible_participants(principal, registration)]
+    participants = filter_visible_participants(principal, registration.sorted_participants)
+    return [build_participant(item) for item in participants]
 
 
 def _build_registration_participant(
@@ -288,14 +284,14 @@ def _build_registration_participant(
 ) -> RegistrationParticipant:
     withdrawal = calculate_withdrawal(credit_basis, {participant.person_id: participant.quantity})
     return RegistrationParticipant(
-        **dict(build_participant(participant)),
+        **vars(build_participant(participant)),
         withdrawal_credit_cents=withdrawal.credit_cents,
         withdrawal_refund_cents=withdrawal.refund_cents,
         withdrawal_lost_discount_cents=withdrawal.lost_discount_cents,
     )
 
 
-def _get_open_offer_expiry(registration: AnyRegistration) -> datetime | None:
+def _get_open_offer_expiry(registration: RegistrationStateView) -> datetime | None:
     return registration.waitlist_offer_expires_at if has_open_offer(registration) else None
 
 

@@ -3,9 +3,10 @@
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -13,6 +14,7 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.core.clock import get_current_time
+from fieldhouse.core.database import match_any_id
 from fieldhouse.core.formatting import format_date_time
 from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.core.sweep_failures import commit_or_skip_record
@@ -69,6 +71,11 @@ _SELECT_PROMOTABLE_IDS = (
     .correlate(None)
 )
 
+_SELECT_MEMBER_OVERLAPS = _SELECT_OVERLAPS.where(
+    match_any_id(_entry_participant.registration_id, "entry_ids"),
+    match_any_id(_entry_participant.person_id, "person_ids"),
+)
+
 
 @dataclass(frozen=True)
 class _Overlap:
@@ -88,22 +95,22 @@ async def load_overlap_warnings(
     ]
     if not entry_ids:
         return {}
-    overlaps = await _load_overlaps(
-        session,
-        _entry_participant.registration_id.in_(entry_ids),
-        _entry_participant.person_id.in_(principal.managed_person_ids),
+    rows = await session.execute(
+        _SELECT_MEMBER_OVERLAPS,
+        {"entry_ids": entry_ids, "person_ids": list(principal.managed_person_ids)},
     )
     return {
         entry_id: " ".join(str(overlap.warning) for overlap in overlaps_by_person.values())
-        for entry_id, overlaps_by_person in overlaps.items()
+        for entry_id, overlaps_by_person in _group_overlaps(rows).items()
     }
 
 
 async def report_new_overlaps(session: AsyncSession) -> None:
     """Notify once of each overlap, whether a booking, a promotion or a changed time caused it."""
-    overlaps = await _load_overlaps(
-        session, _entry_participant.registration_id.in_(_SELECT_PROMOTABLE_IDS)
+    rows = await session.execute(
+        _SELECT_OVERLAPS.where(_entry_participant.registration_id.in_(_SELECT_PROMOTABLE_IDS))
     )
+    overlaps = _group_overlaps(rows)
     reported_ids = await session.execute(
         select(Registration.id, Registration.reported_overlap_id).where(
             Registration.id.in_(list(overlaps))
@@ -126,12 +133,10 @@ async def report_new_overlaps(session: AsyncSession) -> None:
                 await notify_overlap(session, entry, warnings)
 
 
-async def _load_overlaps(
-    session: AsyncSession, *conditions: ColumnElement[bool]
-) -> dict[UUID, dict[UUID, _Overlap]]:
+def _group_overlaps(rows: Iterable[Row[*tuple[Any, ...]]]) -> dict[UUID, dict[UUID, _Overlap]]:
     """Return each person's earliest overlap, by entry id and person id."""
     overlaps: dict[UUID, dict[UUID, _Overlap]] = defaultdict(dict)
-    for row in await session.execute(_SELECT_OVERLAPS.where(*conditions)):
+    for row in rows:
         warning = _(
             "{name} is booked for {title} ({time}), which overlaps. "
             "This waitlist will skip {name} unless you cancel that booking.",

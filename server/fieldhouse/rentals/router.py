@@ -53,13 +53,13 @@ async def list_space_availability(
     id: UUID, query: Annotated[AvailabilityQuery, Query()], session: DatabaseSession
 ) -> list[RentalDay]:
     """List the hourly slots of consecutive days in the branch's time zone."""
-    terms = await get_listed_terms(session, id)
     days = await list_availability(
         session,
-        terms.space,
+        id,
         first_date=query.date_from,
         day_count=query.day_count,
         section_count=query.section_count,
+        requires_listing=True,
     )
     return [RentalDay.model_validate(day) for day in days]
 

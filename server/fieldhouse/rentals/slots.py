@@ -3,25 +3,26 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
+from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.catalog.models import Occurrence
-from fieldhouse.catalog.scheduling import build_space_use_condition
 from fieldhouse.catalog.sections import find_adjacent_sections, list_free_sections
 from fieldhouse.catalog.space_models import Space
-from fieldhouse.closures.models import Closure
-from fieldhouse.closures.queries import find_closure, list_closures, load_holiday_names
+from fieldhouse.catalog.views import OccurrenceView
+from fieldhouse.closures.queries import (
+    find_closure,
+    map_holiday_names,
+)
 from fieldhouse.core.clock import (
     convert_local_time,
     get_current_date,
     get_current_time,
     get_local_date,
 )
-from fieldhouse.core.errors import ConflictError
+from fieldhouse.core.errors import ConflictError, NotFoundError
 from fieldhouse.core.i18n import _
-from fieldhouse.rentals.models import OpeningHours
+from fieldhouse.rentals.space_calendar import OpeningHoursView, SpaceCalendar, load_space_calendar
 
 SLOT_DURATION = timedelta(hours=1)
 MAX_ADVANCE_PERIOD = timedelta(days=180)
@@ -43,55 +44,34 @@ class DayAvailability:
     closure_reasons: list[str]
 
 
-@dataclass(frozen=True, kw_only=True)
-class _SpaceCalendar:
-    space: Space
-    section_count: int
-    timezone: str
-    # Ordered by opening time.
-    opening_hours: Sequence[OpeningHours]
-    closures: Sequence[Closure]
-    holiday_names: dict[date, str]
-    # Classes, programs, events, and requested or approved rentals.
-    occurrences: Sequence[Occurrence]
-
-
 def get_last_rental_date(timezone: str) -> date:
     return get_current_date(timezone) + MAX_ADVANCE_PERIOD
 
 
 async def list_availability(
     session: AsyncSession,
-    space: Space,
+    space_id: UUID,
     *,
     first_date: date,
     day_count: int,
     section_count: int | None = None,
+    requires_listing: bool = False,
 ) -> list[DayAvailability]:
-    """Return the slots of `day_count` local days. `space.branch` must be loaded.
+    """Return the slots of `day_count` local days. A `section_count` of None is the whole space.
 
-    A `section_count` of None requests the whole space.
+    With `requires_listing`, raise NotFoundError unless members can request the space.
     """
-    timezone = space.branch.timezone
     days = [first_date + timedelta(days=offset) for offset in range(day_count)]
-    starts_at = convert_local_time(first_date, time.min, timezone)
-    ends_at = _get_day_end(days[-1], timezone)
-    opening_hours = await session.scalars(
-        select(OpeningHours).filter_by(space_id=space.id).order_by(OpeningHours.opens_at)
-    )
-    occurrences = await session.scalars(
-        select(Occurrence).where(build_space_use_condition(space.id, starts_at, ends_at))
-    )
-    calendar = _SpaceCalendar(
-        space=space,
-        section_count=section_count or space.section_count,
-        timezone=timezone,
-        opening_hours=opening_hours.all(),
-        closures=await list_closures(session, space.branch_id, starts_at, ends_at),
-        holiday_names=await load_holiday_names(session, space.branch_id, first_date, days[-1]),
-        occurrences=occurrences.all(),
-    )
-    return [_build_day_availability(calendar, day) for day in days]
+    calendar = await load_space_calendar(session, space_id, first_date, days[-1])
+    if requires_listing and not calendar.is_listed:
+        raise NotFoundError
+    holiday_names = map_holiday_names(calendar.holidays)
+    return [
+        _build_day_availability(
+            calendar, day, holiday_names.get(day), section_count or calendar.section_count
+        )
+        for day in days
+    ]
 
 
 async def choose_free_sections(
@@ -107,7 +87,7 @@ async def choose_free_sections(
     Lock `space` first.
     """
     local_date = get_local_date(starts_at, space.branch.timezone)
-    [day] = await list_availability(session, space, first_date=local_date, day_count=1)
+    [day] = await list_availability(session, space.id, first_date=local_date, day_count=1)
     sections_by_start_time = {slot.starts_at: slot.free_sections for slot in day.slots}
     start_times = [starts_at + index * SLOT_DURATION for index in range(hour_count)]
     free_sections = set.intersection(
@@ -121,27 +101,32 @@ async def choose_free_sections(
     return sections
 
 
-def _build_day_availability(calendar: _SpaceCalendar, day: date) -> DayAvailability:
+def _build_day_availability(
+    calendar: SpaceCalendar, day: date, holiday_name: str | None, section_count: int
+) -> DayAvailability:
     now = get_current_time()
-    holiday_name = calendar.holiday_names.get(day)
+    day_start = convert_local_time(day, time.min, calendar.timezone)
+    uses = _filter_overlapping(
+        calendar.occurrences, day_start, _get_day_end(day, calendar.timezone)
+    )
     is_requestable = holiday_name is None and day <= get_last_rental_date(calendar.timezone)
     slots = []
     closure_reasons = {holiday_name} if holiday_name else set()
     for starts_at in _generate_start_times(calendar, day):
         ends_at = starts_at + SLOT_DURATION
-        closure = find_closure(calendar.closures, calendar.space.id, starts_at, ends_at)
+        closure = find_closure(calendar.closures, calendar.id, starts_at, ends_at)
         free_sections: set[int] = set()
         if is_requestable and starts_at > now and closure is None:
-            occurrences = [item for item in calendar.occurrences if _overlaps_slot(item, starts_at)]
-            free_sections = list_free_sections(calendar.space, occurrences)
-        is_free = find_adjacent_sections(free_sections, calendar.section_count) is not None
+            slot_uses = _filter_overlapping(uses, starts_at, ends_at)
+            free_sections = list_free_sections(calendar.section_count, slot_uses)
+        is_free = find_adjacent_sections(free_sections, section_count) is not None
         slots.append(Slot(starts_at, ends_at, free_sections, is_free))
         if closure is not None and closure.reason:
             closure_reasons.add(closure.reason)
     return DayAvailability(day, slots, sorted(closure_reasons))
 
 
-def _generate_start_times(calendar: _SpaceCalendar, day: date) -> Iterator[datetime]:
+def _generate_start_times(calendar: SpaceCalendar, day: date) -> Iterator[datetime]:
     """Step in UTC, so that a slot lasts one elapsed hour on a daylight saving day too."""
     timezone = calendar.timezone
     starts_at = convert_local_time(day, time.min, timezone)
@@ -156,7 +141,7 @@ def _generate_start_times(calendar: _SpaceCalendar, day: date) -> Iterator[datet
             starts_at += SLOT_DURATION
 
 
-def _get_closing_time(hours: OpeningHours, day: date, timezone: str) -> datetime:
+def _get_closing_time(hours: OpeningHoursView, day: date, timezone: str) -> datetime:
     if hours.closes_at == time.min:
         return _get_day_end(day, timezone)
     return convert_local_time(day, hours.closes_at, timezone)
@@ -166,5 +151,7 @@ def _get_day_end(day: date, timezone: str) -> datetime:
     return convert_local_time(day + timedelta(days=1), time.min, timezone)
 
 
-def _overlaps_slot(period: Occurrence, slot_starts_at: datetime) -> bool:
-    return period.starts_at < slot_starts_at + SLOT_DURATION and slot_starts_at < period.ends_at
+def _filter_overlapping(
+    occurrences: Sequence[OccurrenceView], starts_at: datetime, ends_at: datetime
+) -> list[OccurrenceView]:
+    return [item for item in occurrences if item.starts_at < ends_at and starts_at < item.ends_at]

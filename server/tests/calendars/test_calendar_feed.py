@@ -64,6 +64,19 @@ async def test_waitlist_entry_is_tentative(session, branch, ava, fetch_events):
     assert (event["status"], event.summary) == ("TENTATIVE", "Waitlisted: Power Cycle (Ava)")
 
 
+async def test_open_offer_whose_hold_has_expired_is_tentative(session, branch, ava, fetch_events):
+    await create_registration(
+        session,
+        await create_program(session, branch),
+        [ava],
+        status=RegistrationStatus.PENDING_PAYMENT,
+        hold_expires_at=get_current_time(),
+        waitlist_offer_expires_at=get_current_time() + timedelta(hours=1),
+    )
+
+    assert {str(event["status"]) for event in await fetch_events()} == {"TENTATIVE"}
+
+
 async def test_feed_uses_the_subscribers_language(session, branch, head, ava, fetch_events):
     head.language = Language.SPANISH
     offering = await create_class(session, branch, what_to_bring="Agua")
@@ -110,7 +123,7 @@ async def test_icalendar_syntax_in_a_title_stays_text(session, branch, ava, fetc
 
 
 @pytest.mark.parametrize("occurrence_count", [1, 30])
-async def test_feed_runs_six_statements(
+async def test_feed_runs_five_statements(
     session, branch, ava, fetch_events, record_statements, occurrence_count
 ):
     program = await create_program(session, branch, start_times=list_weekly_times(occurrence_count))
@@ -119,4 +132,4 @@ async def test_feed_runs_six_statements(
     with record_statements() as statements:
         await fetch_events()
 
-    assert len(statements) == 6
+    assert len(statements) == 5

@@ -4,9 +4,11 @@ import pytest
 
 from dev.factories.catalog import create_class, create_space
 from dev.factories.rentals import create_closure, create_opening_hours, create_rental_terms
+from fieldhouse.branches.features import Feature
 from fieldhouse.checkout.offering_changes import cancel_offering
 from fieldhouse.checkout.rental_decisions import approve_rental
-from tests.support.rentals import get_day, get_local_time, list_slot_hours, post_rental
+from fieldhouse.core.clock import convert_local_time
+from tests.support.rentals import RENTAL_DATE, get_day, get_local_time, list_slot_hours, post_rental
 
 TODAY = date(2027, 1, 12)
 DAYLIGHT_SAVING_START = date(2027, 3, 14)
@@ -136,11 +138,43 @@ async def test_rental_across_a_clock_change_lasts_the_hours_paid_for(
     assert (response.json()["endsAt"], response.json()["totalCents"]) == (expected_end, 7000)
 
 
+@pytest.mark.parametrize(
+    ("timezone", "hour"), [("Pacific/Kiritimati", 0), ("Pacific/Pago_Pago", 23)]
+)
+async def test_class_at_the_edge_of_a_day_takes_its_slot_in_any_time_zone(
+    client, session, branch, space, timezone, hour
+):
+    branch.timezone = timezone
+    await create_rental_terms(session, space, opens_at=time(0), closes_at=time(0))
+    starts_at = convert_local_time(RENTAL_DATE, time(hour), timezone)
+    await create_class(session, branch, space=space, start_times=[starts_at])
+
+    slots = (await get_day(client, space))["slots"]
+
+    assert [index for index, slot in enumerate(slots) if not slot["isFree"]] == [hour]
+
+
+async def test_unlisted_space_has_no_availability(client, session, space):
+    await create_rental_terms(session, space, is_listed=False)
+
+    response = await client.get(f"/spaces/{space.id}/availability", params={"dateFrom": str(TODAY)})
+
+    assert response.status_code == 404
+
+
+async def test_branch_without_rentals_has_no_availability(client, branch, court):
+    branch.features = [Feature.CLASSES]
+
+    response = await client.get(f"/spaces/{court.id}/availability", params={"dateFrom": str(TODAY)})
+
+    assert response.status_code == 404
+
+
 @pytest.mark.parametrize("day_count", [1, 42])
-async def test_availability_runs_six_statements(client, court, record_statements, day_count):
+async def test_availability_runs_two_statements(client, court, record_statements, day_count):
     params = {"dateFrom": str(TODAY), "dayCount": day_count}
 
     with record_statements() as statements:
         await client.get(f"/spaces/{court.id}/availability", params=params)
 
-    assert len(statements) == 6
+    assert len(statements) == 2

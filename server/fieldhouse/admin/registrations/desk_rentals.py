@@ -198,7 +198,7 @@ class AddRental(ListAction[Registration, DeskRentalForm]):
         except ConflictError as error:
             [day] = await list_availability(
                 self.session,
-                space,
+                space.id,
                 first_date=form.day.data,
                 day_count=1,
                 section_count=section_count,

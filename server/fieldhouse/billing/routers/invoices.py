@@ -6,7 +6,6 @@ from fastapi import APIRouter, Query
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.billing import queries
 from fieldhouse.billing.masking import load_invoice_mask
-from fieldhouse.billing.models import Invoice
 from fieldhouse.billing.responses import (
     build_invoice_response,
     build_invoice_summary,
@@ -14,7 +13,7 @@ from fieldhouse.billing.responses import (
 )
 from fieldhouse.billing.schemas.invoices import BalanceResponse, InvoiceResponse, InvoiceSummary
 from fieldhouse.core.dependencies import DatabaseSession
-from fieldhouse.core.pagination import Page, PageQuery, fetch_page
+from fieldhouse.core.pagination import Page, PageQuery
 
 router = APIRouter(tags=["billing"])
 
@@ -28,13 +27,7 @@ async def get_balance(principal: CurrentPrincipal, session: DatabaseSession) -> 
 async def list_invoices(
     query: Annotated[PageQuery, Query()], principal: CurrentPrincipal, session: DatabaseSession
 ) -> Page[InvoiceSummary]:
-    page = await fetch_page(
-        session,
-        queries.select_invoices(principal),
-        query=query,
-        sort_key=(Invoice.issued_at, Invoice.serial_number),
-        descending=True,
-    )
+    page = await queries.fetch_invoice_page(session, principal, query)
     mask = await load_invoice_mask(session, principal)
     items = [build_invoice_summary(invoice, mask) for invoice in page.entities]
     return Page[InvoiceSummary](items=items, next_cursor=page.next_cursor)

@@ -8,11 +8,10 @@ from fieldhouse.billing import queries
 from fieldhouse.billing.card_payments import pay_invoices
 from fieldhouse.billing.dependencies import RequiredGateway
 from fieldhouse.billing.masking import load_invoice_mask
-from fieldhouse.billing.models import Payment
 from fieldhouse.billing.responses import build_payment_response, load_payment_response
 from fieldhouse.billing.schemas.payments import PaymentCreate, PaymentResponse
 from fieldhouse.core.dependencies import DatabaseSession
-from fieldhouse.core.pagination import Page, PageQuery, fetch_page
+from fieldhouse.core.pagination import Page, PageQuery
 from fieldhouse.idempotency.dependencies import CurrentWrite
 from fieldhouse.idempotency.results import register_result_loader
 
@@ -23,13 +22,7 @@ router = APIRouter(tags=["billing"])
 async def list_payments(
     query: Annotated[PageQuery, Query()], principal: CurrentPrincipal, session: DatabaseSession
 ) -> Page[PaymentResponse]:
-    page = await fetch_page(
-        session,
-        queries.select_payments(principal),
-        query=query,
-        sort_key=(Payment.created_at, Payment.id),
-        descending=True,
-    )
+    page = await queries.fetch_payment_page(session, principal, query)
     mask = await load_invoice_mask(session, principal)
     items = [build_payment_response(payment, mask) for payment in page.entities]
     return Page[PaymentResponse](items=items, next_cursor=page.next_cursor)

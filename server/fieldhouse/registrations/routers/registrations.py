@@ -45,8 +45,5 @@ async def list_schedule(
     query: Annotated[PageQuery, Query()], principal: CurrentPrincipal, session: DatabaseSession
 ) -> Page[ScheduleItem]:
     page = await fetch_agenda_page(session, principal, query)
-    items = [
-        build_schedule_item(principal, row.Registration, row.Occurrence, row.waitlist_position)
-        for row in page.rows
-    ]
+    items = [build_schedule_item(principal, entry) for entry in page.entities]
     return Page[ScheduleItem](items=items, next_cursor=page.next_cursor)
