@@ -8,6 +8,7 @@ from fieldhouse.attendance.deadlines import validate_change_time
 from fieldhouse.attendance.mark_validation import QueuedMark
 from fieldhouse.attendance.marks import apply_marks
 from fieldhouse.attendance.models import Mark
+from fieldhouse.attendance.occurrences import StaffOccurrence
 from fieldhouse.attendance.rosters import list_attendance_records
 from fieldhouse.auth.actor import FRONT_DESK_ACTOR
 from fieldhouse.auth.principal import Principal
@@ -31,15 +32,16 @@ from fieldhouse.registrations.states import RegistrationState
 async def admit_person(
     session: AsyncSession,
     principal: Principal,
-    occurrence: Occurrence,
+    staff_occurrence: StaffOccurrence,
     *,
     person_id: UUID,
     no_show_id: UUID | None,
 ) -> None:
     """Confirm `person_id` and mark them present, in a free spot or in that of `no_show_id`."""
+    occurrence = staff_occurrence.occurrence
     offering = await lock_offering(session, occurrence.offering_id)
     raise_violation(find_front_desk_window_violation(offering))
-    now = validate_change_time(occurrence, get_current_time())
+    now = validate_change_time(staff_occurrence, get_current_time())
     marks = {person_id: Mark.PRESENT} | ({no_show_id: Mark.ABSENT} if no_show_id else {})
     state = await reconcile_offering(session, offering, person_ids=marks.keys())
     if person_id not in state.locked_persons:

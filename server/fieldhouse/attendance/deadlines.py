@@ -1,31 +1,50 @@
-"""When attendance can be taken. The limits apply to a change's device time, not its arrival."""
+"""When attendance can be taken and safety sheets read.
 
-from datetime import datetime, time, timedelta
+The limits apply to a change's device time, not its arrival.
+"""
 
+from datetime import datetime, timedelta
+from typing import Protocol
+
+from sqlalchemy import ColumnElement, DateTime, Interval, func, literal_column
+
+from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence
-from fieldhouse.core.clock import convert_local_time, get_current_time, get_local_date
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError
 from fieldhouse.core.i18n import _
 
 EDIT_WINDOW = timedelta(hours=24)
 MAX_SYNC_DELAY = timedelta(days=7)
+# How long before and after an occurrence its safety sheets can be read.
+ACCESS_MARGIN = timedelta(days=1)
 
 
-def get_opening_time(starts_at: datetime, timezone: str) -> datetime:
-    """Return the start of the day in `timezone` on which an occurrence starts."""
-    return convert_local_time(get_local_date(starts_at, timezone), time.min, timezone)
+def _build_interval(duration: timedelta) -> ColumnElement[timedelta]:
+    """A bound timedelta has days, which PostgreSQL lengthens at a daylight saving change."""
+    return literal_column(f"INTERVAL '{duration.total_seconds():.0f} seconds'", Interval)
 
 
-def get_edit_deadline(ends_at: datetime) -> datetime:
-    return ends_at + EDIT_WINDOW
+# The start of the occurrence's first day. For a query that joins the offering's branch.
+OPENS_AT = func.date_trunc(
+    "day", Occurrence.starts_at, Branch.timezone, type_=DateTime(timezone=True)
+)
+EDIT_DEADLINE = Occurrence.ends_at + _build_interval(EDIT_WINDOW)
+SHEETS_OPEN_AT = Occurrence.starts_at - _build_interval(ACCESS_MARGIN)
+SHEETS_CLOSE_AT = Occurrence.ends_at + _build_interval(ACCESS_MARGIN)
 
 
-def validate_change_time(occurrence: Occurrence, device_time: datetime) -> datetime:
+class EditPeriod(Protocol):
+    opens_at: datetime
+    edit_deadline: datetime
+
+
+def validate_change_time(period: EditPeriod, device_time: datetime) -> datetime:
     """Return `device_time` clamped to the server's clock, or raise ConflictError."""
     changed_at = min(device_time, get_current_time())
-    if changed_at < get_opening_time(occurrence.starts_at, occurrence.offering.branch.timezone):
+    if changed_at < period.opens_at:
         raise ConflictError("attendance_not_open", _("Attendance opens on the day of the session."))
-    if changed_at > get_edit_deadline(occurrence.ends_at):
+    if changed_at > period.edit_deadline:
         raise ConflictError(
             "attendance_closed", _("Attendance closed 24 hours after this session ended.")
         )

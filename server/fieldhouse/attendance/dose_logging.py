@@ -9,13 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldhouse.attendance.deadlines import validate_change_time
 from fieldhouse.attendance.notifications import get_day_target
 from fieldhouse.attendance.occurrences import (
+    StaffOccurrence,
     find_formerly_assigned_occurrences,
     get_staff_occurrence,
 )
 from fieldhouse.attendance.rosters import list_roster_entries
 from fieldhouse.attendance.sheet_updates import publish_sheet_changes
 from fieldhouse.auth.principal import Principal
-from fieldhouse.catalog.models import Occurrence
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ForbiddenError, NotFoundError
 from fieldhouse.core.formatting import format_date_time
@@ -44,7 +44,8 @@ async def log_dose(
     session: AsyncSession, principal: Principal, *, occurrence_id: UUID, entry: DoseEntry
 ) -> Dose:
     """Store `entry` once, retract it if it has a reason, and tell the household of either."""
-    occurrence = await _get_assigned_occurrence(session, principal, occurrence_id)
+    staff_occurrence = await _get_assigned_occurrence(session, principal, occurrence_id)
+    occurrence = staff_occurrence.occurrence
     roster_entries = await list_roster_entries(
         session, [occurrence_id], person_ids=[entry.person_id], include_unlisted=True
     )
@@ -61,7 +62,7 @@ async def log_dose(
                 occurrence_id=occurrence_id,
                 medication=entry.medication,
                 dose=entry.dose,
-                given_at=validate_change_time(occurrence, entry.given_at),
+                given_at=validate_change_time(staff_occurrence, entry.given_at),
                 given_by_user_id=principal.user_id,
             )
         )
@@ -100,11 +101,11 @@ async def log_dose(
 
 async def _get_assigned_occurrence(
     session: AsyncSession, principal: Principal, occurrence_id: UUID
-) -> Occurrence:
+) -> StaffOccurrence:
     """Include former assignments, because a device can sync a dose after its assignment ends."""
     if occurrences := await find_formerly_assigned_occurrences(session, principal, [occurrence_id]):
         return occurrences[occurrence_id]
     staff_occurrence = await get_staff_occurrence(session, principal, occurrence_id)
     if not staff_occurrence.is_assigned:
         raise ForbiddenError(_("Only people assigned to this session can log a dose."))
-    return staff_occurrence.occurrence
+    return staff_occurrence

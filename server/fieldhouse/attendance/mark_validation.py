@@ -67,22 +67,22 @@ class MarkValidator:
     roster_entries: dict[AttendanceKey, RosterEntry]
     # A pickup has happened even if the assignment or the enrollment ended while the device was
     # offline, so it is checked against these wider sets.
-    pickup_occurrences: dict[UUID, Occurrence]
+    pickup_occurrences: dict[UUID, StaffOccurrence]
     pickup_entries: dict[AttendanceKey, RosterEntry]
 
     def validate_mark(self, mark: QueuedMark) -> ValidMark:
         """Raise ConflictError with the reason when `mark` must be rejected."""
         is_pickup = mark.type is AttendanceEventType.PICKUP
-        occurrence = self._get_occurrence(mark)
+        staff_occurrence = self._get_occurrence(mark)
         entry = (self.pickup_entries if is_pickup else self.roster_entries).get(mark.key)
         if entry is None:
             raise ConflictError("not_on_roster", _("This person is no longer on the roster."))
-        taken_at = validate_change_time(occurrence, mark.taken_at)
+        taken_at = validate_change_time(staff_occurrence, mark.taken_at)
         if not is_pickup:
             ensure_within_sync_deadline(taken_at)
-        return ValidMark(mark, occurrence, entry, taken_at)
+        return ValidMark(mark, staff_occurrence.occurrence, entry, taken_at)
 
-    def _get_occurrence(self, mark: QueuedMark) -> Occurrence:
+    def _get_occurrence(self, mark: QueuedMark) -> StaffOccurrence:
         if mark.type is AttendanceEventType.PICKUP and mark.session_id in self.pickup_occurrences:
             return self.pickup_occurrences[mark.session_id]
         staff_occurrence = self.staff_occurrences.get(mark.session_id)
@@ -97,7 +97,7 @@ class MarkValidator:
         )
         if needs_assignment and not staff_occurrence.is_assigned:
             raise ConflictError("not_assigned", NOT_ASSIGNED_MESSAGE)
-        return staff_occurrence.occurrence
+        return staff_occurrence
 
 
 async def load_mark_validator(
@@ -116,7 +116,7 @@ async def load_mark_validator(
         return MarkValidator(staff_occurrences, _index_entries(entries), {}, {})
 
     pickup_occurrences = {
-        id: item.occurrence for id, item in staff_occurrences.items() if item.is_assigned
+        id: item for id, item in staff_occurrences.items() if item.is_assigned
     } | await find_formerly_assigned_occurrences(session, principal, pickup_occurrence_ids)
     pickup_entries = await list_roster_entries(
         session, pickup_occurrences.keys(), person_ids=person_ids, include_unlisted=True

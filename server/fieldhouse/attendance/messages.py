@@ -4,7 +4,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.announcements.models import Announcement
 from fieldhouse.announcements.sending import Delivery, send_announcement
-from fieldhouse.attendance.deadlines import get_edit_deadline
 from fieldhouse.attendance.notifications import get_day_target, get_household_audience
 from fieldhouse.attendance.occurrences import StaffOccurrence
 from fieldhouse.attendance.rosters import list_roster_entries
@@ -21,7 +20,7 @@ async def send_roster_message(
     occurrence = staff_occurrence.occurrence
     if not staff_occurrence.can_send_message:
         raise ForbiddenError(_("Only staff assigned to this session can message its families."))
-    if get_current_time() > get_edit_deadline(occurrence.ends_at):
+    if get_current_time() > staff_occurrence.edit_deadline:
         raise ConflictError(
             "attendance_closed", _("Messages can be sent until 24 hours after the session.")
         )

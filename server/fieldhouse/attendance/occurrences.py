@@ -6,82 +6,85 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, bindparam, exists, func, or_, select
+from sqlalchemy import Boolean, Row, Select, and_, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager, joinedload
+from sqlalchemy.orm import aliased, contains_eager
 
+from fieldhouse.attendance.deadlines import EDIT_DEADLINE, OPENS_AT, SHEETS_CLOSE_AT, SHEETS_OPEN_AT
 from fieldhouse.attendance.models import SafetySheetDownload
-from fieldhouse.auth.models import Role
 from fieldhouse.auth.principal import Principal
-from fieldhouse.branches.models import Branch
-from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
-from fieldhouse.catalog.staff_scope import IS_ASSIGNED, IS_IN_SCOPE, get_scope_parameters
+from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind, StaffAssignment
+from fieldhouse.catalog.staff_scope import IS_IN_SCOPE, get_scope_parameters
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import NotFoundError
 
 ROSTER_KINDS = (OfferingKind.CLASS, OfferingKind.PROGRAM)
+# Unlike `in_`, which SQLAlchemy expands on every execution, this is compiled once.
+HAS_ROSTER = or_(*(Offering.kind == kind for kind in ROSTER_KINDS))
 
-# An occurrence that is cancelled on its own day stays accessible, for recording pickups.
-_NEEDS_ROSTER = or_(
-    Occurrence.cancelled_at.is_(None),
-    Occurrence.cancelled_at >= func.date_trunc("day", Occurrence.starts_at, Branch.timezone),
-)
+_assignment = aliased(StaffAssignment)
 
-# The columns are the fields of OccurrenceAccess that follow `is_staff`, in order.
-SELECT_ACCESS: Select[*tuple[Any, ...]] = (
+# For a statement that builds on SELECT_ACCESS. A join reads the assignment once for all three.
+IS_ASSIGNED = _assignment.user_id.is_not(None)
+CAN_READ_SHEETS = and_(IS_ASSIGNED, HAS_ROSTER)
+CAN_SEND_MESSAGE = and_(bindparam("is_staff", type_=Boolean), IS_ASSIGNED, HAS_ROSTER)
+
+# The columns are the fields of OccurrenceAccess, in order.
+_SELECT_UNSCOPED_ACCESS: Select[*tuple[Any, ...]] = (
     select(
         Occurrence.id,
-        Offering.kind,
-        Occurrence.starts_at,
-        Occurrence.ends_at,
-        Branch.timezone,
-        IS_ASSIGNED.label("is_assigned"),
+        IS_ASSIGNED,
+        CAN_READ_SHEETS,
+        CAN_SEND_MESSAGE,
+        OPENS_AT,
+        EDIT_DEADLINE,
+        SHEETS_OPEN_AT,
+        SHEETS_CLOSE_AT,
     )
     .select_from(Occurrence)
     .join(Occurrence.offering)
     .join(Offering.branch)
-    .where(_NEEDS_ROSTER, IS_IN_SCOPE)
+    .outerjoin(
+        _assignment,
+        and_(
+            _assignment.occurrence_id == Occurrence.id, _assignment.user_id == bindparam("user_id")
+        ),
+    )
 )
-_SELECT_OCCURRENCES = (
-    SELECT_ACCESS.add_columns(Occurrence)
-    .where(Offering.kind.in_(ROSTER_KINDS))
-    .options(contains_eager(Occurrence.offering).contains_eager(Offering.branch))
+# An occurrence that is cancelled on its own day stays accessible, for recording pickups.
+SELECT_ACCESS = _SELECT_UNSCOPED_ACCESS.where(
+    IS_IN_SCOPE, or_(Occurrence.cancelled_at.is_(None), Occurrence.cancelled_at >= OPENS_AT)
 )
+
+_LOAD_BRANCH = contains_eager(Occurrence.offering).contains_eager(Offering.branch)
+_SELECT_OCCURRENCES = SELECT_ACCESS.add_columns(Occurrence).where(HAS_ROSTER).options(_LOAD_BRANCH)
 _SELECT_BY_IDS = _SELECT_OCCURRENCES.where(match_any_id(Occurrence.id, "occurrence_ids"))
 # Without an array parameter, PostgreSQL reuses the plan, which takes longer to make than to run.
 _SELECT_BY_ID = _SELECT_OCCURRENCES.where(Occurrence.id == bindparam("occurrence_id"))
 
 
-@dataclass(slots=True)
+@dataclass
 class OccurrenceAccess:
-    """The values that determine what the caller may do with an occurrence, and when."""
+    """What the caller may do with an occurrence, and when."""
 
-    # False for a volunteer.
-    is_staff: bool
     id: UUID
-    kind: OfferingKind
-    starts_at: datetime
-    ends_at: datetime
-    timezone: str
     is_assigned: bool
-
-    @property
-    def has_roster(self) -> bool:
-        return self.kind in ROSTER_KINDS
-
-    @property
-    def can_send_message(self) -> bool:
-        return self.is_staff and self.is_assigned and self.has_roster
-
-    @property
-    def can_admit(self) -> bool:
-        return self.can_send_message and self.kind is OfferingKind.CLASS
+    can_read_sheets: bool
+    can_send_message: bool
+    opens_at: datetime
+    edit_deadline: datetime
+    sheets_open_at: datetime
+    sheets_close_at: datetime
 
 
-@dataclass(slots=True)
+@dataclass
 class StaffOccurrence(OccurrenceAccess):
     # With its offering and branch loaded.
     occurrence: Occurrence
+
+    @property
+    def can_admit(self) -> bool:
+        return self.can_send_message and self.occurrence.offering.kind is OfferingKind.CLASS
 
 
 async def fetch_occurrence_row(
@@ -105,27 +108,28 @@ async def find_staff_occurrences(
     rows = await session.execute(
         _SELECT_BY_IDS, {"occurrence_ids": list(occurrence_ids), **get_scope_parameters(principal)}
     )
-    return {row.id: StaffOccurrence(Role.STAFF in principal.roles, *row) for row in rows}
+    return {row.id: StaffOccurrence(*row) for row in rows}
 
 
 async def get_staff_occurrence(
     session: AsyncSession, principal: Principal, occurrence_id: UUID
 ) -> StaffOccurrence:
     row = await fetch_occurrence_row(session, principal, _SELECT_BY_ID, occurrence_id=occurrence_id)
-    return StaffOccurrence(Role.STAFF in principal.roles, *row)
+    return StaffOccurrence(*row)
 
 
 async def find_formerly_assigned_occurrences(
     session: AsyncSession, principal: Principal, occurrence_ids: Collection[UUID]
-) -> dict[UUID, Occurrence]:
+) -> dict[UUID, StaffOccurrence]:
     """Return those of `occurrence_ids` whose pickup lists `principal` has downloaded."""
     has_download = exists().where(
         SafetySheetDownload.occurrence_id == Occurrence.id,
         SafetySheetDownload.user_id == principal.user_id,
     )
-    occurrences = await session.scalars(
-        select(Occurrence)
+    rows = await session.execute(
+        _SELECT_UNSCOPED_ACCESS.add_columns(Occurrence)
         .where(Occurrence.id.in_(occurrence_ids), has_download)
-        .options(joinedload(Occurrence.offering).joinedload(Offering.branch))
+        .options(_LOAD_BRANCH),
+        get_scope_parameters(principal),
     )
-    return {occurrence.id: occurrence for occurrence in occurrences}
+    return {row.id: StaffOccurrence(*row) for row in rows}

@@ -9,9 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.deadlines import validate_change_time
 from fieldhouse.attendance.mark_validation import NOT_ASSIGNED_MESSAGE, ValidMark
-from fieldhouse.attendance.occurrences import StaffOccurrence
 from fieldhouse.attendance.pickup_adults import get_pickup_adults
-from fieldhouse.attendance.rosters import list_roster_entries
+from fieldhouse.attendance.roster_access import get_roster_access
+from fieldhouse.auth.principal import Principal
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ForbiddenError
 from fieldhouse.core.i18n import _
@@ -27,15 +27,14 @@ class RecordedAdult:
 
 
 async def get_current_pickup_adults(
-    session: AsyncSession, staff_occurrence: StaffOccurrence, person_ids: Collection[UUID]
+    session: AsyncSession, principal: Principal, occurrence_id: UUID, person_ids: Collection[UUID]
 ) -> dict[UUID, list[PickupAdult]]:
     """Return who may pick up each of those `person_ids` who are on the roster."""
-    if not staff_occurrence.is_assigned:
+    access, listed_ids = await get_roster_access(session, principal, occurrence_id, person_ids)
+    if not access.is_assigned:
         raise ForbiddenError(NOT_ASSIGNED_MESSAGE)
-    occurrence = staff_occurrence.occurrence
-    validate_change_time(occurrence, get_current_time())
-    entries = await list_roster_entries(session, [occurrence.id], person_ids=person_ids)
-    return await get_pickup_adults(session, [entry.person.id for entry in entries])
+    validate_change_time(access, get_current_time())
+    return await get_pickup_adults(session, listed_ids)
 
 
 async def identify_adults(

@@ -10,15 +10,12 @@ from fieldhouse.attendance.absences import load_absence_reports
 from fieldhouse.attendance.aftercare import find_aftercare_end
 from fieldhouse.attendance.class_spots import load_class_spots
 from fieldhouse.attendance.days import get_day_status, load_timeline
-from fieldhouse.attendance.deadlines import get_edit_deadline, get_opening_time
 from fieldhouse.attendance.enrollments import Enrollment
 from fieldhouse.attendance.history import load_histories
 from fieldhouse.attendance.models import AbsenceReport, AttendanceRecord
-from fieldhouse.attendance.occurrence_list import ListedOccurrence, get_listed_occurrence
 from fieldhouse.attendance.occurrences import get_staff_occurrence
 from fieldhouse.attendance.pickup_adults import get_pickup_adults
 from fieldhouse.attendance.rosters import RosterEntry, list_attendance_records, list_roster_entries
-from fieldhouse.attendance.safety_sheets import get_access_window
 from fieldhouse.attendance.schemas.days import DayResponse, RemainingSession
 from fieldhouse.attendance.schemas.instructors import SessionMessageResponse
 from fieldhouse.attendance.schemas.sessions import (
@@ -27,8 +24,8 @@ from fieldhouse.attendance.schemas.sessions import (
     PickupResponse,
     RosterPerson,
     RosterResponse,
-    SessionResponse,
 )
+from fieldhouse.attendance.session_responses import load_session_response
 from fieldhouse.auth.models import User
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.eligibility import find_front_desk_window_violation
@@ -39,27 +36,6 @@ from fieldhouse.core.errors import NotFoundError
 from fieldhouse.households.ages import is_minor
 from fieldhouse.households.models import Person
 from fieldhouse.households.names import format_full_name
-
-
-def build_occurrence_response(occurrence: ListedOccurrence) -> SessionResponse:
-    return SessionResponse(
-        id=occurrence.id,
-        title=occurrence.title,
-        room=occurrence.room,
-        starts_at=occurrence.starts_at,
-        ends_at=occurrence.ends_at,
-        timezone=occurrence.timezone,
-        is_assigned=occurrence.is_assigned,
-        has_roster=occurrence.has_roster,
-        participant_count=occurrence.participant_count,
-        marked_count=occurrence.marked_count,
-        submitted_at=occurrence.submitted_at,
-        cancelled_at=occurrence.cancelled_at,
-        can_send_message=occurrence.can_send_message,
-        opens_at=get_opening_time(occurrence.starts_at, occurrence.timezone),
-        edit_deadline=get_edit_deadline(occurrence.ends_at),
-        safety_sheet_window=get_access_window(occurrence),
-    )
 
 
 async def load_roster_response(
@@ -75,10 +51,9 @@ async def load_roster_response(
     reports = await load_absence_reports(
         session, occurrence_ids=[occurrence_id], person_ids=person_ids
     )
-    listed_occurrence = await get_listed_occurrence(session, principal, occurrence_id)
     can_admit = staff_occurrence.can_admit and not find_front_desk_window_violation(offering)
     return RosterResponse(
-        session=build_occurrence_response(listed_occurrence),
+        session=await load_session_response(session, principal, occurrence_id),
         persons=[
             _build_roster_person(
                 staff_occurrence.occurrence, entry, reports.get((occurrence_id, entry.person.id))

@@ -7,15 +7,14 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.occurrences import (
-    ROSTER_KINDS,
+    HAS_ROSTER,
     SELECT_ACCESS,
     OccurrenceAccess,
     fetch_occurrence_row,
 )
 from fieldhouse.attendance.rosters import ENROLLMENTS, IS_ON_ROSTER, ROSTER_ORDER
-from fieldhouse.auth.models import Role
 from fieldhouse.auth.principal import Principal
-from fieldhouse.catalog.models import Occurrence, Offering
+from fieldhouse.catalog.models import Occurrence
 from fieldhouse.core.database import match_any_id
 from fieldhouse.households.models import Person
 
@@ -32,7 +31,7 @@ _LISTED_PERSON_IDS = (
 )
 _SELECT_ROSTER_ACCESS = SELECT_ACCESS.add_columns(
     func.array(_LISTED_PERSON_IDS.scalar_subquery())
-).where(Offering.kind.in_(ROSTER_KINDS), Occurrence.id == bindparam("occurrence_id"))
+).where(HAS_ROSTER, Occurrence.id == bindparam("occurrence_id"))
 
 
 async def get_roster_access(
@@ -46,4 +45,4 @@ async def get_roster_access(
         occurrence_id=occurrence_id,
         person_ids=list(person_ids),
     )
-    return OccurrenceAccess(Role.STAFF in principal.roles, *values), listed_person_ids
+    return OccurrenceAccess(*values), listed_person_ids

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.models import SafetySheetDownload
-from fieldhouse.attendance.occurrences import OccurrenceAccess, StaffOccurrence
+from fieldhouse.attendance.occurrences import StaffOccurrence
 from fieldhouse.attendance.rosters import list_roster_entries
 from fieldhouse.attendance.sheet_contents import SafetySheet, load_safety_sheets
 from fieldhouse.auth.principal import Principal
@@ -22,14 +22,7 @@ from fieldhouse.households.models import Person
 from fieldhouse.registrations.models import Registration
 from fieldhouse.uploads.models import Upload
 
-ACCESS_MARGIN = timedelta(days=1)
 DOSE_PERIOD = timedelta(days=7)
-
-
-@dataclass(frozen=True)
-class AccessWindow:
-    opens_at: datetime
-    closes_at: datetime
 
 
 @dataclass(frozen=True)
@@ -45,13 +38,6 @@ class SafetySheetSet:
         raise NotFoundError
 
 
-def get_access_window(occurrence: OccurrenceAccess) -> AccessWindow | None:
-    """Return when the caller may read the safety sheets, or None if they never may."""
-    if not (occurrence.is_assigned and occurrence.has_roster):
-        return None
-    return AccessWindow(occurrence.starts_at - ACCESS_MARGIN, occurrence.ends_at + ACCESS_MARGIN)
-
-
 async def download_safety_sheets(
     session: AsyncSession, principal: Principal, staff_occurrence: StaffOccurrence
 ) -> SafetySheetSet:
@@ -59,10 +45,9 @@ async def download_safety_sheets(
 
     A sheet whose do-not-release list names the caller is left out.
     """
-    window = get_access_window(staff_occurrence)
-    if window is None:
+    if not staff_occurrence.can_read_sheets:
         raise ForbiddenError(_("Only people assigned to this session can open its safety sheets."))
-    if not window.opens_at <= get_current_time() < window.closes_at:
+    if not staff_occurrence.sheets_open_at <= get_current_time() < staff_occurrence.sheets_close_at:
         raise ForbiddenError(
             _("Safety sheets are available from a day before the session until a day after it.")
         )
@@ -77,7 +62,7 @@ async def download_safety_sheets(
             for entry in sheet.caregivers.restrictions
         )
     ]
-    return SafetySheetSet(sheets, window.closes_at)
+    return SafetySheetSet(sheets, staff_occurrence.sheets_close_at)
 
 
 async def _load_sheets(

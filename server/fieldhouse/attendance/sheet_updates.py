@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fieldhouse.attendance.deadlines import ACCESS_MARGIN
 from fieldhouse.attendance.live_updates import select_occurrence_events
-from fieldhouse.attendance.safety_sheets import ACCESS_MARGIN
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.catalog.models import Occurrence, StaffAssignment
 from fieldhouse.core.clock import get_current_time

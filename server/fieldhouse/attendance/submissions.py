@@ -6,11 +6,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.deadlines import ensure_within_sync_deadline, validate_change_time
 from fieldhouse.attendance.models import RosterSubmission
-from fieldhouse.catalog.models import Occurrence
+from fieldhouse.attendance.occurrences import OccurrenceAccess
 
 
 async def record_submission(
-    session: AsyncSession, *, occurrence: Occurrence, user_id: UUID, submitted_at: datetime
+    session: AsyncSession, *, occurrence: OccurrenceAccess, user_id: UUID, submitted_at: datetime
 ) -> None:
     """Keep the first submission of `occurrence`. Its marks stay editable until the deadline."""
     submitted_at = validate_change_time(occurrence, submitted_at)

@@ -43,6 +43,11 @@ class _ViewType(TypeDecorator[Any]):
         return None if value is None else self._adapter.validate_json(value)
 
 
+def format_instant(instant: SQLColumnExpression[Any]) -> ColumnElement[str]:
+    """Return ISO 8601 in UTC. PostgreSQL's JSON has the offset of the connection's time zone."""
+    return func.to_char(func.timezone(_UTC, instant), _ISO_UTC_FORMAT)
+
+
 def build_json_object(
     view_type: type[Any], entity: object, /, **columns: SQLColumnExpression[Any]
 ) -> ColumnElement[Any]:
@@ -54,8 +59,7 @@ def build_json_object(
     for field in fields(view_type):
         column: Any = columns[field.name] if field.name in columns else getattr(entity, field.name)
         if isinstance(column.type, DateTime):
-            # Without this, the offset would be that of the connection's time zone.
-            column = func.to_char(func.timezone(_UTC, column), _ISO_UTC_FORMAT)
+            column = format_instant(column)
         arguments += [literal_column(f"'{field.name}'"), column]
     return func.json_build_object(*arguments)
 

@@ -16,6 +16,7 @@ from sqlalchemy import (
     Text,
     and_,
     any_,
+    bindparam,
     false,
     func,
     or_,
@@ -53,19 +54,33 @@ def match_every_word(
     term: str, build_condition: Callable[[str], ColumnElement[bool]]
 ) -> ColumnElement[bool]:
     """A blank `term` matches everything, and one of only punctuation matches nothing."""
-    words = term[:MAX_SEARCH_LENGTH].translate(_SEPARATORS).split()
-    conditions = [build_condition(word) for word in words if build_text_key(word)]
-    return false() if words and not conditions else and_(true(), *conditions)
+    conditions = [build_condition(word) for word in list_search_words(term)]
+    return false() if _split_term(term) and not conditions else and_(true(), *conditions)
+
+
+def list_search_words(term: str) -> list[str]:
+    """Return the words of `term` that are more than punctuation."""
+    return [word for word in _split_term(term) if build_text_key(word)]
 
 
 def match_word(columns: SearchColumns, word: str) -> ColumnElement[bool]:
-    pattern = _build_pattern(word)
-    return or_(*(func.build_search_text(column).like(pattern) for column in columns))
+    return _match_pattern(columns, _build_pattern(_get_prefix(word), word))
+
+
+def match_bound_word(columns: SearchColumns, name: str) -> ColumnElement[bool]:
+    """Like `match_word`, for a statement that is built once. `bind_word` gives its parameters."""
+    prefix, word = bindparam(f"{name}_prefix", type_=Text), bindparam(name, type_=Text)
+    return _match_pattern(columns, _build_pattern(prefix, word))
+
+
+def bind_word(name: str, word: str | None) -> dict[str, str | None]:
+    """None matches nothing."""
+    return {name: word, f"{name}_prefix": None if word is None else _get_prefix(word)}
 
 
 def match_word_in_prose(column: InstrumentedAttribute[str], word: str) -> ColumnElement[bool]:
     """Unlike `match_word`, never match across words: long text would match by accident."""
-    return build_prose_search_text(column).like(_build_pattern(word))
+    return build_prose_search_text(column).like(_build_pattern(_get_prefix(word), word))
 
 
 def build_prose_search_text(column: InstrumentedAttribute[str]) -> ColumnElement[str]:
@@ -78,8 +93,21 @@ def match_ids(column: SQLColumnExpression[UUID | None], ids: SelectBase) -> Colu
     return column == any_(func.array(ids.scalar_subquery()))
 
 
-def _build_pattern(word: str) -> ColumnElement[str]:
+def _split_term(term: str) -> list[str]:
+    return term[:MAX_SEARCH_LENGTH].translate(_SEPARATORS).split()
+
+
+def _match_pattern(columns: SearchColumns, pattern: ColumnElement[str]) -> ColumnElement[bool]:
+    return or_(*(func.build_search_text(column).like(pattern) for column in columns))
+
+
+def _get_prefix(word: str) -> str:
     # The index can find a word shorter than a trigram only at the start of a word.
-    prefix = "%" if len(build_text_key(word)) >= TRIGRAM_LENGTH else "% "
+    return "%" if len(build_text_key(word)) >= TRIGRAM_LENGTH else "% "
+
+
+def _build_pattern(
+    prefix: str | ColumnElement[str], word: str | ColumnElement[str]
+) -> ColumnElement[str]:
     # fold_text removes the characters that LIKE interprets.
     return prefix + func.fold_text(word, type_=Text) + "%"

@@ -1,9 +1,16 @@
 """Search for people and households by name, number, email address or phone number."""
 
-from sqlalchemy import ColumnElement, select, union_all
+from sqlalchemy import ColumnElement, and_, select, union_all
 
 from fieldhouse.core.phones import find_national_digits
-from fieldhouse.core.search import match_ids, match_search, match_word
+from fieldhouse.core.search import (
+    bind_word,
+    list_search_words,
+    match_bound_word,
+    match_ids,
+    match_search,
+    match_word,
+)
 from fieldhouse.households.models import Household, Person
 
 HOUSEHOLD_SEARCH_COLUMNS = (Household.name, Household.number)
@@ -13,6 +20,23 @@ PERSON_SEARCH_COLUMNS = (*PERSON_NAME_COLUMNS, Person.member_number, Person.emai
 
 def match_person_search(term: str) -> ColumnElement[bool]:
     return match_ids(Person.id, select(Person.id).where(_match_person(term)).correlate(None))
+
+
+def match_bound_person_search(word_count: int) -> ColumnElement[bool]:
+    """Like `match_person_search`, for the parameters of a term with `word_count` search words."""
+    has_words = and_(
+        *(match_bound_word(PERSON_SEARCH_COLUMNS, f"word_{index}") for index in range(word_count))
+    )
+    condition = has_words | match_bound_word([Person.phone], "digits")
+    return match_ids(Person.id, select(Person.id).where(condition).correlate(None))
+
+
+def bind_person_search(term: str) -> dict[str, str | None]:
+    """Return the parameters of `match_bound_person_search`."""
+    parameters = bind_word("digits", find_national_digits(term))
+    for index, word in enumerate(list_search_words(term)):
+        parameters |= bind_word(f"word_{index}", word)
+    return parameters
 
 
 def match_household_search(term: str) -> ColumnElement[bool]:

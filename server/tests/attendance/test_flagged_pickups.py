@@ -27,6 +27,16 @@ async def test_check_before_release_lists_only_authorized_adults(volunteer_clien
     assert [adult["name"] for adult in pickup_list["adults"]] == ["Dana Whitfield", "June Okafor"]
 
 
+async def test_check_before_release_omits_a_child_who_is_not_on_the_roster(
+    volunteer_client, occurrence, ava, theo
+):
+    response = await volunteer_client.get(
+        f"/sessions/{occurrence.id}/pickup-adults", params={"personId": [str(theo.id), str(ava.id)]}
+    )
+
+    assert [item["personId"] for item in response.json()] == [str(ava.id)]
+
+
 async def test_pickup_without_a_right_is_stored_and_flagged(
     volunteer_client, occurrence, revoked_pickup
 ):

@@ -227,6 +227,14 @@ async def test_null_clears_the_mark(volunteer_client, occurrence, ava):
     assert await list_stored_marks(volunteer_client, occurrence) == [None]
 
 
+async def test_history_returns_404_for_a_person_who_is_not_on_the_roster(
+    volunteer_client, occurrence, theo
+):
+    response = await volunteer_client.get(f"/sessions/{occurrence.id}/roster/{theo.id}/history")
+
+    assert response.status_code == 404
+
+
 async def test_history_keeps_a_cleared_mark(volunteer_client, occurrence, ava):
     await sync_marks(
         volunteer_client,

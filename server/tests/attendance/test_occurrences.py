@@ -165,7 +165,7 @@ async def test_submission_returns_409_after_the_edit_deadline(clock, volunteer_c
 @pytest.mark.usefixtures("additional_persons")
 @pytest.mark.parametrize(
     ("path", "expected_count"),
-    [("/sessions", 2), ("/sessions/{id}/roster", 6), ("/sessions/{id}/safety-sheets", 13)],
+    [("/sessions", 2), ("/sessions/{id}/roster", 6), ("/sessions/{id}/safety-sheets", 12)],
 )
 async def test_read_uses_a_fixed_number_of_statements(
     volunteer_client, occurrence, record_statements, path, expected_count

@@ -16,7 +16,7 @@ from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import RecordAction, identify_record
 from fieldhouse.admin.core.views import RecordView
-from fieldhouse.attendance.safety_sheets import ACCESS_MARGIN
+from fieldhouse.attendance.deadlines import ACCESS_MARGIN
 from fieldhouse.attendance.sheet_contents import load_safety_sheets
 from fieldhouse.attendance.sheet_updates import publish_sheet_changes
 from fieldhouse.auth.actor import FRONT_DESK_ACTOR

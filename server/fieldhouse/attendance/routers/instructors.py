@@ -4,7 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from fieldhouse.attendance.admissions import admit_person
-from fieldhouse.attendance.class_spots import get_instructed_occurrence, search_walk_in_candidates
+from fieldhouse.attendance.candidates import search_walk_in_candidates
+from fieldhouse.attendance.class_spots import get_instructed_occurrence
 from fieldhouse.attendance.messages import send_roster_message
 from fieldhouse.attendance.occurrences import get_staff_occurrence
 from fieldhouse.attendance.responses import load_message_response, load_roster_response
@@ -35,7 +36,7 @@ async def list_walk_in_candidates(
     session: DatabaseSession,
 ) -> list[CandidateResponse]:
     """The first ten members who match `search`."""
-    offering = (await get_instructed_occurrence(session, principal, id)).offering
+    offering = (await get_instructed_occurrence(session, principal, id)).occurrence.offering
     raise_violation(find_front_desk_window_violation(offering))
     return [
         CandidateResponse(
@@ -60,11 +61,11 @@ async def create_admission(
 ) -> RosterResponse:
     """Book a walk-in or a waitlisted member into today's class, and mark them present."""
     if await write.claim_key(session):
-        occurrence = await get_instructed_occurrence(session, principal, id)
+        staff_occurrence = await get_instructed_occurrence(session, principal, id)
         await admit_person(
             session,
             principal,
-            occurrence,
+            staff_occurrence,
             person_id=body.person_id,
             no_show_id=body.no_show_person_id,
         )

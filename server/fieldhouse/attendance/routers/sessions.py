@@ -1,18 +1,16 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from fieldhouse.attendance.history import list_event_log
 from fieldhouse.attendance.mark_validation import QueuedMark
 from fieldhouse.attendance.marks import apply_marks
-from fieldhouse.attendance.occurrence_list import get_listed_occurrence, list_current_occurrences
 from fieldhouse.attendance.occurrences import get_staff_occurrence
 from fieldhouse.attendance.pickups import get_current_pickup_adults
 from fieldhouse.attendance.responses import (
     build_attendance_responses,
     build_event_response,
-    build_occurrence_response,
     load_roster_response,
 )
 from fieldhouse.attendance.roster_access import get_roster_access
@@ -27,6 +25,7 @@ from fieldhouse.attendance.schemas.sessions import (
     SessionResponse,
     SubmissionInput,
 )
+from fieldhouse.attendance.session_responses import load_session_list_json, load_session_response
 from fieldhouse.attendance.submissions import record_submission
 from fieldhouse.auth.dependencies import StaffOrVolunteerPrincipal
 from fieldhouse.core.dependencies import DatabaseSession
@@ -35,13 +34,10 @@ from fieldhouse.core.errors import NotFoundError
 router = APIRouter()
 
 
-@router.get("/sessions", tags=["sessions"])
-async def list_sessions(
-    principal: StaffOrVolunteerPrincipal, session: DatabaseSession
-) -> list[SessionResponse]:
+@router.get("/sessions", tags=["sessions"], response_model=list[SessionResponse])
+async def list_sessions(principal: StaffOrVolunteerPrincipal, session: DatabaseSession) -> Response:
     """The caller's sessions within 8 days of now, then for staff the branch's within 2 days."""
-    occurrences = await list_current_occurrences(session, principal)
-    return [build_occurrence_response(occurrence) for occurrence in occurrences]
+    return Response(await load_session_list_json(session, principal), media_type="application/json")
 
 
 @router.get("/sessions/{id}/roster", tags=["sessions"])
@@ -71,8 +67,7 @@ async def list_pickup_adults(
     session: DatabaseSession,
 ) -> list[PickupListResponse]:
     """Who may pick up these people now. Call it just before releasing them."""
-    staff_occurrence = await get_staff_occurrence(session, principal, id)
-    adults = await get_current_pickup_adults(session, staff_occurrence, query.person_id)
+    adults = await get_current_pickup_adults(session, principal, id, query.person_id)
     if not adults:
         raise NotFoundError
     return [PickupListResponse(person_id=key, adults=value) for key, value in adults.items()]
@@ -85,11 +80,11 @@ async def submit_roster(
     staff_occurrence = await get_staff_occurrence(session, principal, id)
     await record_submission(
         session,
-        occurrence=staff_occurrence.occurrence,
+        occurrence=staff_occurrence,
         user_id=principal.user_id,
         submitted_at=body.submitted_at,
     )
-    return build_occurrence_response(await get_listed_occurrence(session, principal, id))
+    return await load_session_response(session, principal, id)
 
 
 # No cache tag: the response carries the changed records, so a mark causes no roster refetch.
