@@ -26,6 +26,11 @@ def read_input_value(response, name):
     return Markup(value).unescape()
 
 
+def read_option_values(response):
+    """Return the values that the page's selects offer, without the blank ones."""
+    return re.findall(r'<option [^>]*value="([^"]+)"', response.text)
+
+
 class AdminClient(AsyncClient):
     csrf_token = ""
 

@@ -68,9 +68,11 @@ class AdminContext:
                 return branch
         raise NotFoundError
 
-    def get_selected_branch(self) -> Branch:
-        """Return the branch of the `branch` query parameter, by default the admin's first."""
+    def get_selected_branch(self, default_id: UUID | None = None) -> Branch:
+        """Return the branch of the `branch` query parameter, else `default_id`, else the first."""
         requested_id = self.request.query_params.get("branch")
+        if requested_id is None and default_id is not None:
+            return self.get_branch(default_id)
         for branch in self.branches:
             if requested_id in (None, str(branch.id)):
                 return branch

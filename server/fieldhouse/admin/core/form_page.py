@@ -64,7 +64,7 @@ class FormPage(ABC, Generic[FormT]):
     success_message = "Saved."
     is_destructive: ClassVar[bool] = False
     # True if the page reads context.get_selected_branch(), so that it opens at the last one chosen.
-    uses_selected_branch: ClassVar[bool] = False
+    uses_selected_branch = False
     template: ClassVar[str] = "form.html"
     # Required in addition to the permission of the page's view.
     permission: ClassVar[Permission | None] = None

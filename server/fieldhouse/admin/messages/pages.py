@@ -14,17 +14,18 @@ from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.fields import MultilineField, TextField, create_validators
 from fieldhouse.admin.core.previews import Preview
 from fieldhouse.admin.core.record_pages import ListAction, RecordAction
+from fieldhouse.admin.core.views import RecordView
 from fieldhouse.admin.members.call_lists import list_unreached_persons
 from fieldhouse.admin.messages.audience_choices import (
     AudienceChoice,
-    format_choice,
+    find_audience_branch_id,
     list_audience_choices,
 )
 from fieldhouse.announcements.audiences import Reach, calculate_reach, list_deliveries
 from fieldhouse.announcements.broadcasts import calculate_branch_reach
 from fieldhouse.announcements.models import MAX_BODY_LENGTH, Announcement, AudienceKind
 from fieldhouse.announcements.sending import Delivery, send_announcement
-from fieldhouse.branches.models import BranchUpdate
+from fieldhouse.branches.models import Branch, BranchUpdate
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError, InvalidInputError
 from fieldhouse.core.i18n import _
@@ -108,20 +109,31 @@ class WriteMessage(ListAction[Announcement, MessageForm]):
     label = "New message"
     submit_label = "Send message"
     form_class = MessageForm
-    template = "messages/form.html"
+    template = "messages/new_form.html"
     # Assigned by create_form.
+    branch: Branch
     choices_by_key: dict[str, AudienceChoice]
+
+    def __init__(self, context: AdminContext, view: RecordView[Announcement]) -> None:
+        super().__init__(context, view)
+        self.requested_key = context.request.query_params.get("audience", "")
+        # A link that names an audience opens at the audience's branch.
+        self.uses_selected_branch = not self.requested_key
 
     @cached_property
     def preview(self) -> Preview[MessageForm, MessagePlan]:
         return Preview(self.create_plan, _summarize_message)
 
+    def is_available(self) -> bool:
+        return bool(self.context.branches)
+
     async def create_form(self, form_data: FormData | None) -> MessageForm:
-        requested_key = self.context.request.query_params.get("audience", "")
-        choices = await list_audience_choices(self.context, requested_key)
+        audience_branch_id = await find_audience_branch_id(self.context, self.requested_key)
+        self.branch = self.context.get_selected_branch(default_id=audience_branch_id)
+        choices = await list_audience_choices(self.session, self.branch, self.requested_key)
         self.choices_by_key = {choice.key: choice for choice in choices}
-        options = [(choice.key, format_choice(self.context, choice)) for choice in choices]
-        form = MessageForm(form_data, audience=requested_key)
+        options = [(choice.key, choice.label) for choice in choices]
+        form = MessageForm(form_data, audience=self.requested_key)
         form.audience.choices = [("", "Choose…"), *options]
         return form
 
@@ -129,7 +141,7 @@ class WriteMessage(ListAction[Announcement, MessageForm]):
         values: dict[str, Any] = form.data
         choice = self.choices_by_key[values.pop("audience")]
         announcement = Announcement(
-            branch_id=choice.branch_id,
+            branch_id=self.branch.id,
             audience_kind=choice.kind,
             audience_name=choice.name,
             **values,

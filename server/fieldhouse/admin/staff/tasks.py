@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import contains_eager, joinedload, selectinload
@@ -37,18 +38,29 @@ class TaskForm(Form):
     )
 
 
-async def _load_assignees(context: AdminContext, form: TaskForm) -> None:
+async def _list_assignee_choices(
+    context: AdminContext, branch: Branch, current_id: UUID | None = None
+) -> list[tuple[UUID, str]]:
+    """Return the staff of `branch`, and the user `current_id` if they work at another."""
     users = await context.session.scalars(
         select(User)
         .join(User.person)
         .join(User.staff_branch)
         .options(contains_eager(User.person), contains_eager(User.staff_branch))
-        .where(User.is_active, User.staff_branch_id.in_(branch.id for branch in context.branches))
+        .where(
+            User.is_active,
+            context.match_branch(User.staff_branch_id),
+            (User.staff_branch_id == branch.id) | (User.id == current_id),
+        )
         .order_by(Person.first_name, Person.last_name)
     )
-    form.assignee_id.set_choices(
-        [(user.id, f"{user.person} ({user.staff_branch})") for user in users]
-    )
+    return [(user.id, _format_assignee(user, branch)) for user in users]
+
+
+def _format_assignee(user: User, selected_branch: Branch) -> str:
+    if user.staff_branch_id == selected_branch.id:
+        return str(user.person)
+    return f"{user.person} ({user.staff_branch})"
 
 
 async def _read_details(context: AdminContext, form: TaskForm) -> TaskDetails:
@@ -71,9 +83,15 @@ class AssignTask(ListAction[Task, TaskForm]):
     label = "Assign task"
     form_class = TaskForm
     success_message = "Task assigned."
+    template = "branch_form.html"
+    uses_selected_branch = True
+
+    def is_available(self) -> bool:
+        return bool(self.context.branches)
 
     async def prepare_form(self, form: TaskForm) -> None:
-        await _load_assignees(self.context, form)
+        branch = self.context.get_selected_branch()
+        form.assignee_id.set_choices(await _list_assignee_choices(self.context, branch))
 
     async def submit(self, form: TaskForm) -> None:
         task = await assign_task(self.session, details=await _read_details(self.context, form))
@@ -86,7 +104,13 @@ class EditTask(RecordAction[Task, TaskForm]):
     form_class = TaskForm
     submit_label = "Save changes"
     success_message = "Changes saved."
+    template = "branch_form.html"
     is_edit = True
+
+    @property
+    def branch(self) -> Branch:
+        """The branch whose staff are offered."""
+        return self.context.get_selected_branch(default_id=self.record.branch_id)
 
     async def get_initial_data(self) -> dict[str, Any]:
         return await super().get_initial_data() | {
@@ -95,7 +119,8 @@ class EditTask(RecordAction[Task, TaskForm]):
         }
 
     async def prepare_form(self, form: TaskForm) -> None:
-        await _load_assignees(self.context, form)
+        choices = await _list_assignee_choices(self.context, self.branch, self.record.assignee_id)
+        form.assignee_id.set_choices(choices)
 
     async def submit(self, form: TaskForm) -> None:
         details = await _read_details(self.context, form)

@@ -1,4 +1,4 @@
 {% extends "form.html" %}
 {% import "timetable/parts.html" as parts %}
 
-{% block summary %}{{ parts.branch_chips(context) }}{% endblock %}
+{% block summary %}{{ parts.branch_chips(context, page.branch | default(none)) }}{% endblock %}

@@ -16,7 +16,7 @@ from fieldhouse.core.i18n import Language
 from fieldhouse.households.models import MembershipStatus
 from fieldhouse.notifications.models import Notification
 from fieldhouse.registrations.states import RegistrationStatus
-from tests.support.admin import read_errors, read_text
+from tests.support.admin import read_errors, read_option_values, read_text
 from tests.support.notifications import list_mail_subjects, list_unread_titles
 
 TEXT = {"subject": "Bring water", "body": "The fountain is broken."}
@@ -196,3 +196,32 @@ async def test_group_without_registrations_is_not_offered(session, admin_client,
     await create_program(session, branch, group=group)
 
     assert "Program group: Camp" not in read_text(await admin_client.get("/admin/messages/new"))
+
+
+async def test_form_offers_only_the_audiences_of_the_selected_branch(
+    session, global_admin_client, branch, other_branch
+):
+    await create_registration(session, await create_program(session, branch))
+    program = await create_program(session, other_branch)
+    await create_registration(session, program)
+
+    page = await global_admin_client.get(f"/admin/messages/new?branch={other_branch.id}")
+
+    assert read_option_values(page) == [f"branch:{other_branch.id}", f"roster:{program.id}"]
+
+
+@pytest.mark.parametrize("kind", ["branch", "program_group", "roster"])
+async def test_link_with_an_audience_overrides_the_last_selected_branch(
+    session, global_admin_client, branch, other_branch, ava, kind
+):
+    group = await insert_record(
+        session, ProgramGroup, {"branch": branch, "title": "Camp", "unit": GroupUnit.WEEK}
+    )
+    program = await create_program(session, branch, group=group)
+    await create_registration(session, program, [ava])
+    records = {"branch": branch, "program_group": group, "roster": program}
+    await global_admin_client.get(f"/admin/messages/new?branch={other_branch.id}")
+
+    await send_message(global_admin_client, kind, records[kind])
+
+    assert await session.scalar(select(Announcement.branch_id)) == branch.id

@@ -3,10 +3,11 @@ from datetime import UTC, datetime
 import pytest
 from sqlalchemy import select, update
 
+from dev.factories.staff_tasks import create_task
 from dev.factories.users import create_staff_user
 from fieldhouse.notifications.models import Notification
 from fieldhouse.staff_tasks.models import Task, TaskItem
-from tests.support.admin import read_errors, read_text
+from tests.support.admin import read_errors, read_form_values, read_option_values, read_text
 
 
 @pytest.fixture
@@ -70,3 +71,47 @@ async def test_task_cannot_be_assigned_to_other_branch_staff(
     )
 
     assert read_errors(response) == ["Not a valid choice."]
+
+
+async def test_form_offers_only_the_staff_of_the_selected_branch(
+    session, global_admin_client, other_branch, assignee
+):
+    other_staff = await create_staff_user(session, other_branch)
+
+    page = await global_admin_client.get(f"/admin/tasks/new?branch={other_branch.id}")
+
+    assert read_option_values(page) == [str(other_staff.id)]
+
+
+async def test_edit_opens_at_the_branch_of_the_task(
+    session, global_admin_client, other_branch, assignee
+):
+    await create_staff_user(session, other_branch)
+    task = await create_task(session, assignee)
+
+    page = await global_admin_client.get(f"/admin/tasks/{task.id}/edit")
+
+    assert read_option_values(page) == [str(assignee.id)]
+
+
+async def test_edit_at_another_branch_keeps_the_assignee_selected(
+    session, global_admin_client, other_branch, assignee
+):
+    await create_staff_user(session, other_branch)
+    task = await create_task(session, assignee)
+
+    page = await global_admin_client.get(f"/admin/tasks/{task.id}/edit?branch={other_branch.id}")
+
+    assert read_form_values(page)["assignee_id"] == [str(assignee.id)]
+
+
+async def test_task_can_be_reassigned_to_staff_of_another_branch(
+    session, global_admin_client, other_branch, assignee
+):
+    other_staff = await create_staff_user(session, other_branch)
+    task = await create_task(session, assignee)
+    page = await global_admin_client.get(f"/admin/tasks/{task.id}/edit?branch={other_branch.id}")
+
+    await global_admin_client.submit_page(page, {"assignee_id": str(other_staff.id)})
+
+    assert await session.scalar(select(Task.branch_id)) == other_branch.id

@@ -115,11 +115,12 @@
 {% endcall %}
 {% endmacro %}
 
-{% macro branch_chips(context) %}
+{% macro branch_chips(context, selected_branch=none) %}
 {% if context.branches | length > 1 %}
+{% set selected_branch = selected_branch or context.get_selected_branch() %}
 <nav class="chips" aria-label="Branch">
   {% for branch in context.branches %}
-  <a href="?{{ context.request.url.include_query_params(branch=branch.id).query }}" {% if branch == context.get_selected_branch() %}aria-current="true"{% endif %}>{{ branch }}</a>
+  <a href="?{{ context.request.url.include_query_params(branch=branch.id).query }}" {% if branch == selected_branch %}aria-current="true"{% endif %}>{{ branch }}</a>
   {% endfor %}
 </nav>
 {% endif %}
