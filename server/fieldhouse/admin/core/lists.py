@@ -1,6 +1,6 @@
 """Pagination of a list."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from math import ceil
 from typing import Any
@@ -54,19 +54,26 @@ async def count_rows(session: AsyncSession, statement: Select[Any], *, limit: in
 
 
 async def load_list_page(
-    session: AsyncSession, statement: Select[Any], page_number: int
+    session: AsyncSession,
+    ids: Select[Any],
+    page_number: int,
+    *,
+    select_records: Callable[[Select[Any]], Select[Any]],
 ) -> ListPage:
-    """Return the page of the ordered `statement` that is nearest to `page_number`."""
+    """Return the page of the ordered `ids` that is nearest to `page_number`.
+
+    Only ids are counted and sorted. `select_records` receives the page's, so the joins that load a
+    record run for those rows alone.
+    """
     await disable_generic_plans(session)
     page_number = min(max(page_number, 1), MAX_PAGE_NUMBER)
     count_limit = (page_number - 1) * PAGE_SIZE + COUNT_LOOKAHEAD
-    row_count = await count_rows(session, statement, limit=count_limit)
+    row_count = await count_rows(session, ids, limit=count_limit)
     if row_count == 0:
         return ListPage(records=[], number=1, row_count=0, is_count_limited=False)
     page_number = min(page_number, ceil(row_count / PAGE_SIZE))
-    records = await session.scalars(
-        statement.limit(PAGE_SIZE).offset((page_number - 1) * PAGE_SIZE)
-    )
+    page_ids = ids.limit(PAGE_SIZE).offset((page_number - 1) * PAGE_SIZE).correlate(None)
+    records = await session.scalars(select_records(page_ids))
     return ListPage(
         records=records.unique().all(),
         number=page_number,

@@ -21,7 +21,7 @@ from fieldhouse.admin.core.record_pages import ListAction, RecordAction, RecordT
 from fieldhouse.admin.core.rendering import render_page
 from fieldhouse.admin.core.urls import BASE_PATH, build_view_url
 from fieldhouse.core.errors import NotFoundError
-from fieldhouse.core.search import SearchColumns, match_search
+from fieldhouse.core.search import SearchColumns, match_ids, match_search
 
 
 class View:
@@ -127,12 +127,18 @@ class RecordView(View, Generic[RecordT]):
 
     async def show_list(self, context: CurrentContext, search: str = "", page: int = 1) -> Response:
         parameters = context.request.query_params
-        statement = self.select_records(context).order_by(*self.get_ordering(parameters))
+        records = self.select_records(context).order_by(*self.get_ordering(parameters))
+        ids = records.with_only_columns(self.model.id)
         for list_filter in self.filters:
-            statement = statement.where(list_filter.match_value(list_filter.get_value(parameters)))
+            ids = ids.where(list_filter.match_value(list_filter.get_value(parameters)))
         if search and self.search_columns:
-            statement = self.apply_search(statement, search)
-        list_page = await load_list_page(context.session, statement, page)
+            ids = self.apply_search(ids, search)
+        list_page = await load_list_page(
+            context.session,
+            ids,
+            page,
+            select_records=lambda page_ids: records.where(match_ids(self.model.id, page_ids)),
+        )
         return render_page(
             context.request,
             self.list_template,
