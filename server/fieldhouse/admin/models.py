@@ -111,7 +111,14 @@ create_search_index("ix_households_search", HOUSEHOLD_SEARCH_COLUMNS)
 create_search_index("ix_persons_search", PERSON_SEARCH_COLUMNS)
 Index(None, Household.name, Household.id)
 Index(None, Household.branch_id, Household.name, Household.id)
-Index(None, Person.last_name, Person.first_name, Person.id)
+# A branch's list skips the other branches' people without reading their rows.
+Index(
+    None,
+    Person.last_name,
+    Person.first_name,
+    Person.id,
+    postgresql_include=["household_id", "removed_at"],
+)
 Index(None, Household.membership_status, Household.name, Household.id)
 Index("ix_users_disabled", User.person_id, postgresql_where=~User.is_active)
 Index("ix_users_invited", User.person_id, postgresql_where=User.password_hash.is_(None))

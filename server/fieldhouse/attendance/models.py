@@ -136,7 +136,10 @@ class SafetySheetDownload(Entity):
     """An audit log entry: a user downloaded the safety sheets of an occurrence's roster."""
 
     __tablename__ = "safety_sheet_downloads"
+    __table_args__ = (Index(None, "branch_id", "downloaded_at"),)
 
+    # The branch of the occurrence's offering.
+    branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
     occurrence_id: Mapped[UUID] = mapped_column(ForeignKey("occurrences.id"), index=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     downloaded_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)

@@ -51,8 +51,14 @@ async def download_safety_sheets(
         raise ForbiddenError(
             _("Safety sheets are available from a day before the session until a day after it.")
         )
-    occurrence_id = staff_occurrence.occurrence.id
-    session.add(SafetySheetDownload(occurrence_id=occurrence_id, user_id=principal.user_id))
+    occurrence = staff_occurrence.occurrence
+    session.add(
+        SafetySheetDownload(
+            branch_id=occurrence.offering.branch_id,
+            occurrence_id=occurrence.id,
+            user_id=principal.user_id,
+        )
+    )
     viewer = await session.get_one(Person, principal.person_id)
     sheets = [
         sheet

@@ -78,6 +78,11 @@ def bind_word(name: str, word: str | None) -> dict[str, str | None]:
     return {name: word, f"{name}_prefix": None if word is None else _get_prefix(word)}
 
 
+def match_stored_text(search_text: ColumnElement[str], term: str) -> ColumnElement[bool]:
+    """Like `match_search`, for a column that stores the results of `build_search_text`."""
+    return match_every_word(term, lambda word: search_text.like(_build_pattern(word)))
+
+
 def match_word_in_prose(column: InstrumentedAttribute[str], word: str) -> ColumnElement[bool]:
     """Unlike `match_word`, never match across words: long text would match by accident."""
     return build_prose_search_text(column).like(_build_pattern(_get_prefix(word), word))

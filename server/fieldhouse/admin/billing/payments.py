@@ -5,7 +5,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select, true
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import aliased, joinedload, selectinload
 from starlette.responses import Response
 
 from fieldhouse.admin.billing.payment_export import serve_payment_export
@@ -14,7 +14,7 @@ from fieldhouse.admin.billing.reversals import ReversePayment
 from fieldhouse.admin.billing.search import match_invoice_search
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.dependencies import CurrentContext, require_permission
-from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter, HouseholdFilter
+from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter, HouseholdFilter, match_id
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.views import RecordView
@@ -23,16 +23,12 @@ from fieldhouse.billing.models import Invoice, Payment, PaymentAllocation, Payme
 from fieldhouse.documents.delivery import create_pdf_response
 from fieldhouse.documents.receipts import build_receipt
 
+_BRANCH_FILTER = BranchFilter(Invoice.branch_id)
 _SELECT_PAYMENT_IDS = select(PaymentAllocation.payment_id).join(PaymentAllocation.invoice)
 
 
 def _match_any_invoice(condition: SQLColumnExpression[bool]) -> ColumnElement[bool]:
-    return Payment.id.in_(_SELECT_PAYMENT_IDS.where(condition))
-
-
-class PaymentBranchFilter(BranchFilter):
-    def match_value(self, value: str) -> SQLColumnExpression[bool]:
-        return _match_any_invoice(super().match_value(value)) if value else true()
+    return Payment.id.in_(_SELECT_PAYMENT_IDS.where(condition).correlate(None))
 
 
 class PaymentView(RecordView[Payment]):
@@ -56,7 +52,7 @@ class PaymentView(RecordView[Payment]):
                 "Reversed": Payment.status == PaymentStatus.REVERSED,
             },
         ),
-        PaymentBranchFilter(Invoice.branch_id),
+        _BRANCH_FILTER,
         HouseholdFilter(Payment.household_id),
     )
     actions = (MarkPaymentCharged, MarkPaymentNotCharged, ReversePayment)
@@ -72,6 +68,30 @@ class PaymentView(RecordView[Payment]):
             .joinedload(Invoice.branch)
         )
         return super().select_records(context).options(load_allocations)
+
+    def select_listed_ids(self, context: AdminContext) -> Select[Any]:
+        """Join each payment to the first of its invoices at the listed branches.
+
+        With IN, the count would collect all of a branch's payments before its limit applies.
+        """
+        branch_value = _BRANCH_FILTER.get_value(context.request.query_params)
+        allocation, invoice = aliased(PaymentAllocation), aliased(Invoice)
+        earlier_allocations = (
+            select(allocation.invoice_id)
+            .join(invoice, invoice.id == allocation.invoice_id)
+            .where(
+                allocation.payment_id == PaymentAllocation.payment_id,
+                allocation.invoice_id < PaymentAllocation.invoice_id,
+                context.match_branch(invoice.branch_id),
+                match_id(invoice.branch_id, branch_value),
+            )
+        )
+        return (
+            select(Payment.id)
+            .join(Payment.allocations)
+            .join(PaymentAllocation.invoice)
+            .where(context.match_branch(Invoice.branch_id), ~earlier_allocations.exists())
+        )
 
     async def load_details(self, context: AdminContext, record: Payment) -> dict[str, Any]:
         clerks = await context.session.scalars(

@@ -25,7 +25,7 @@ class ListFilter(ABC):
         return {}
 
     @abstractmethod
-    def match_value(self, value: str) -> SQLColumnExpression[bool]:
+    def match_value(self, context: AdminContext, value: str) -> SQLColumnExpression[bool]:
         """Return the condition for `value`, which is unvalidated input."""
 
 
@@ -57,7 +57,7 @@ class ConditionFilter(ListFilter):
     async def load_options(self, context: AdminContext) -> dict[str, str]:
         return self.labels
 
-    def match_value(self, value: str) -> SQLColumnExpression[bool]:
+    def match_value(self, context: AdminContext, value: str) -> SQLColumnExpression[bool]:
         return self.conditions[self.labels[value]] if value in self.labels else false()
 
 
@@ -74,7 +74,7 @@ class BranchFilter(ListFilter):
         options = {str(branch.id): branch.name for branch in context.branches}
         return {"": "All branches", **options} if len(options) > 1 else {}
 
-    def match_value(self, value: str) -> SQLColumnExpression[bool]:
+    def match_value(self, context: AdminContext, value: str) -> SQLColumnExpression[bool]:
         return match_id(self.column, value)
 
 
@@ -95,5 +95,5 @@ class HouseholdFilter(ListFilter):
         household = await context.session.scalar(statement)
         return {"": "All households", value: str(household or "One household")}
 
-    def match_value(self, value: str) -> SQLColumnExpression[bool]:
+    def match_value(self, context: AdminContext, value: str) -> SQLColumnExpression[bool]:
         return match_id(self.column, value)

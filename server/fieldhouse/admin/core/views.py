@@ -89,12 +89,12 @@ class RecordView(View, Generic[RecordT]):
     def match_search(self, term: str) -> ColumnElement[bool]:
         return match_search(self.search_columns, term)
 
-    def apply_search(self, statement: Select[Any], term: str) -> Select[Any]:
-        """Narrow `statement`, which already has the list's filters, to the matches of `term`."""
-        return statement.where(self.match_search(term))
-
     def select_records(self, context: AdminContext) -> Select[Any]:
         return select(self.model).where(self.get_scope(context)).options(*self.load_options)
+
+    def select_listed_ids(self, context: AdminContext) -> Select[Any]:
+        """Return the statement that the list filters, counts and sorts. Each id occurs once."""
+        return self.select_records(context).with_only_columns(self.model.id)
 
     async def load_list_values(
         self, context: AdminContext, records: Sequence[RecordT]
@@ -127,12 +127,13 @@ class RecordView(View, Generic[RecordT]):
 
     async def show_list(self, context: CurrentContext, search: str = "", page: int = 1) -> Response:
         parameters = context.request.query_params
-        records = self.select_records(context).order_by(*self.get_ordering(parameters))
-        ids = records.with_only_columns(self.model.id)
+        ordering = self.get_ordering(parameters)
+        records = self.select_records(context).order_by(*ordering)
+        ids = self.select_listed_ids(context).order_by(*ordering)
         for list_filter in self.filters:
-            ids = ids.where(list_filter.match_value(list_filter.get_value(parameters)))
+            ids = ids.where(list_filter.match_value(context, list_filter.get_value(parameters)))
         if search and self.search_columns:
-            ids = self.apply_search(ids, search)
+            ids = ids.where(self.match_search(search))
         list_page = await load_list_page(
             context.session,
             ids,

@@ -3,8 +3,8 @@ from typing import Any
 from uuid import UUID
 
 from fastapi import APIRouter
-from sqlalchemy import ColumnElement, Select, select
-from sqlalchemy.orm import contains_eager
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import joinedload
 from starlette.responses import Response
 from wtforms import Form
 
@@ -12,6 +12,7 @@ from fieldhouse.admin.core.choice_fields import RecordField, create_record_choic
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.dependencies import CurrentContext
 from fieldhouse.admin.core.fields import MultilineField, TextField
+from fieldhouse.admin.core.lookups import select_households
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.record_pages import RecordAction, identify_record
@@ -116,13 +117,16 @@ class SafetySheetView(RecordView[Person]):
     permission = Permission.READ_SAFETY_SHEETS
     list_template = "members/safety_sheet_list.html"
     details_template = "members/safety_sheet.html"
-    load_options = (contains_eager(Person.household).joinedload(Household.branch),)
+    load_options = (joinedload(Person.household).joinedload(Household.branch),)
     ordering = (Person.last_name, Person.first_name, Person.id)
     search_columns = PERSON_SEARCH_COLUMNS
     actions = (AddRestriction, RemoveRestriction)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
         """Match the branches' own members, and other members while they attend an offering."""
+        is_current = Person.removed_at.is_(None)
+        if context.account.has_all_branches:
+            return is_current
         visitor_ids = (
             select(Participant.person_id)
             .join_from(Participant, Registration)
@@ -133,11 +137,9 @@ class SafetySheetView(RecordView[Person]):
                 Offering.ends_at > get_current_time() - ACCESS_MARGIN,
             )
         )
-        is_member = context.match_branch(Household.branch_id)
-        return Person.removed_at.is_(None) & (is_member | Person.id.in_(visitor_ids))
-
-    def select_records(self, context: AdminContext) -> Select[Any]:
-        return super().select_records(context).join(Person.household)
+        # Both sides are conditions on persons, so the list can be read in the order of its index.
+        household_ids = select_households(context).with_only_columns(Household.id)
+        return is_current & (Person.household_id.in_(household_ids) | Person.id.in_(visitor_ids))
 
     def match_search(self, term: str) -> ColumnElement[bool]:
         return match_person_search(term)

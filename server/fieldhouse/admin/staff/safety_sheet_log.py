@@ -1,7 +1,5 @@
-from typing import Any
-
-from sqlalchemy import ColumnElement, Select, or_, select
-from sqlalchemy.orm import contains_eager
+from sqlalchemy import ColumnElement, select, union_all
+from sqlalchemy.orm import joinedload
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter
@@ -18,14 +16,15 @@ _NAME_COLUMNS = (Person.first_name, Person.last_name)
 
 
 def _match_download_word(word: str) -> ColumnElement[bool]:
-    """Match by ids, because an OR of the joined tables' columns could use no search index."""
-    user_ids = select(User.id).join(User.person).where(match_word(_NAME_COLUMNS, word))
-    occurrence_ids = (
-        select(Occurrence.id).join(Occurrence.offering).where(match_word((Offering.title,), word))
-    )
-    return or_(
-        SafetySheetDownload.user_id.in_(user_ids.correlate(None)),
-        SafetySheetDownload.occurrence_id.in_(occurrence_ids.correlate(None)),
+    """Match each table in its own subquery: an OR across two tables can use no index."""
+    ids = select(SafetySheetDownload.id).correlate(None)
+    by_user = ids.join(SafetySheetDownload.user).join(User.person)
+    by_offering = ids.join(SafetySheetDownload.occurrence).join(Occurrence.offering)
+    return SafetySheetDownload.id.in_(
+        union_all(
+            by_user.where(match_word(_NAME_COLUMNS, word)),
+            by_offering.where(match_word([Offering.title], word)),
+        )
     )
 
 
@@ -37,21 +36,17 @@ class SafetySheetLogView(RecordView[SafetySheetDownload]):
     permission = Permission.MANAGE_BRANCH
     list_template = "staff/safety_sheet_log.html"
     load_options = (
-        contains_eager(SafetySheetDownload.user).contains_eager(User.person),
-        contains_eager(SafetySheetDownload.occurrence)
-        .contains_eager(Occurrence.offering)
+        joinedload(SafetySheetDownload.user).joinedload(User.person),
+        joinedload(SafetySheetDownload.occurrence)
+        .joinedload(Occurrence.offering)
         .joinedload(Offering.branch),
     )
     ordering = (SafetySheetDownload.downloaded_at.desc(), SafetySheetDownload.id.desc())
     search_columns = (*_NAME_COLUMNS, Offering.title)
-    filters = (BranchFilter(Offering.branch_id),)
+    filters = (BranchFilter(SafetySheetDownload.branch_id),)
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
-        return context.match_branch(Offering.branch_id)
+        return context.match_branch(SafetySheetDownload.branch_id)
 
     def match_search(self, term: str) -> ColumnElement[bool]:
         return match_every_word(term, _match_download_word)
-
-    def select_records(self, context: AdminContext) -> Select[Any]:
-        statement = super().select_records(context).join(SafetySheetDownload.user).join(User.person)
-        return statement.join(SafetySheetDownload.occurrence).join(Occurrence.offering)

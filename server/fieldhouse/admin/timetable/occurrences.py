@@ -1,15 +1,21 @@
+from collections import defaultdict
 from collections.abc import Sequence
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, time
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, Select, and_, false, func, select, true, union_all
+from sqlalchemy import ColumnElement, Select, and_, false, select, true
 
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.filters import BranchFilter, ConditionFilter, ListFilter
 from fieldhouse.admin.core.navigation import Group
 from fieldhouse.admin.core.permissions import Permission
 from fieldhouse.admin.core.views import RecordView
+from fieldhouse.admin.occurrence_models import (
+    OCCURRENCE_BRANCH_ID,
+    OCCURRENCE_KIND,
+    OCCURRENCE_SEARCH_TEXT,
+)
 from fieldhouse.admin.timetable.occurrence_actions import (
     AssignStaff,
     CancelClass,
@@ -24,19 +30,16 @@ from fieldhouse.admin.timetable.substitutes import AssignSubstitute
 from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.scheduling import MAX_OCCURRENCE_DURATION
-from fieldhouse.core.clock import get_current_time
-from fieldhouse.core.search import match_every_word, match_word
+from fieldhouse.core.clock import convert_local_time, get_current_time
+from fieldhouse.core.search import match_stored_text
 from fieldhouse.registrations.models import Registration
-
-# Exceeds any UTC offset. Gives the starts_at index a lower bound.
-_START_TIME_MARGIN = timedelta(hours=26)
 
 _TYPE_CONDITIONS = {
     "All": true(),
-    "Classes": Offering.kind == OfferingKind.CLASS,
-    "Programs": Offering.kind == OfferingKind.PROGRAM,
-    "Events": Offering.kind == OfferingKind.EVENT,
-    "Rentals": Offering.kind == OfferingKind.RENTAL,
+    "Classes": OCCURRENCE_KIND == OfferingKind.CLASS,
+    "Programs": OCCURRENCE_KIND == OfferingKind.PROGRAM,
+    "Events": OCCURRENCE_KIND == OfferingKind.EVENT,
+    "Rentals": OCCURRENCE_KIND == OfferingKind.RENTAL,
 }
 
 
@@ -47,19 +50,35 @@ class StartDateFilter(ListFilter):
     title = "From"
     parameter_name = "from"
 
-    def match_value(self, value: str) -> ColumnElement[bool]:
+    def match_value(self, context: AdminContext, value: str) -> ColumnElement[bool]:
         if not value:
             now = get_current_time()
             return and_(
                 Occurrence.starts_at > now - MAX_OCCURRENCE_DURATION, Occurrence.ends_at > now
             )
         try:
-            first_date = date.fromisoformat(value)
-            lower_bound = datetime.combine(first_date, time.min, UTC) - _START_TIME_MARGIN
+            return _match_from_local_date(context.branches, date.fromisoformat(value))
         except (ValueError, OverflowError):
             return false()
-        local_date = func.timezone(Branch.timezone, Occurrence.starts_at).cast(Date)
-        return and_(Occurrence.starts_at > lower_bound, local_date >= first_date)
+
+
+def _match_from_local_date(branches: Sequence[Branch], first_date: date) -> ColumnElement[bool]:
+    """Compare with constant times, so that the index on starts_at applies."""
+    branch_ids_by_midnight = defaultdict(list)
+    for branch in branches:
+        midnight = convert_local_time(first_date, time.min, branch.timezone)
+        branch_ids_by_midnight[midnight].append(branch.id)
+    if not branch_ids_by_midnight:
+        return false()
+    earliest_midnight, *later_midnights = sorted(branch_ids_by_midnight)
+    return and_(
+        Occurrence.starts_at >= earliest_midnight,
+        *(
+            (Occurrence.starts_at >= midnight)
+            | OCCURRENCE_BRANCH_ID.not_in(branch_ids_by_midnight[midnight])
+            for midnight in later_midnights
+        ),
+    )
 
 
 class OccurrenceView(RecordView[Occurrence]):
@@ -75,7 +94,7 @@ class OccurrenceView(RecordView[Occurrence]):
     filters = (
         StartDateFilter(),
         ConditionFilter("Type", _TYPE_CONDITIONS),
-        BranchFilter(Offering.branch_id),
+        BranchFilter(OCCURRENCE_BRANCH_ID),
     )
     actions = (
         ChangeOccurrence,
@@ -86,7 +105,7 @@ class OccurrenceView(RecordView[Occurrence]):
     )
 
     def get_scope(self, context: AdminContext) -> ColumnElement[bool]:
-        return context.match_branch(Offering.branch_id)
+        return context.match_branch(OCCURRENCE_BRANCH_ID)
 
     def get_branch_id(self, record: Occurrence) -> UUID:
         return record.offering.branch_id
@@ -94,18 +113,11 @@ class OccurrenceView(RecordView[Occurrence]):
     def select_records(self, context: AdminContext) -> Select[Any]:
         return SELECT_OCCURRENCES.where(self.get_scope(context))
 
-    def apply_search(self, statement: Select[Any], term: str) -> Select[Any]:
-        """Match each column in its own subquery: an OR across two tables can use no index.
+    def select_listed_ids(self, context: AdminContext) -> Select[Any]:
+        return select(Occurrence.id).where(self.get_scope(context))
 
-        The subqueries repeat the list's filters, so that a frequent word skips past occurrences.
-        """
-        ids = statement.with_only_columns(Occurrence.id).order_by(None).correlate(None)
-
-        def match_any_column(word: str) -> ColumnElement[bool]:
-            matches = (ids.where(match_word([column], word)) for column in self.search_columns)
-            return Occurrence.id.in_(union_all(*matches))
-
-        return statement.where(match_every_word(term, match_any_column))
+    def match_search(self, term: str) -> ColumnElement[bool]:
+        return match_stored_text(OCCURRENCE_SEARCH_TEXT, term)
 
     async def load_list_values(
         self, context: AdminContext, records: Sequence[Occurrence]

@@ -25,6 +25,10 @@ UNCOPIED_COLUMNS = frozenset(
         "regular_instructor",
         "regular_date",
         "previous_series_id",
+        # A trigger derives these three.
+        "offering_kind",
+        "offering_branch_id",
+        "search_text",
     }
 )
 

@@ -177,3 +177,18 @@ async def test_member_of_another_branch_is_shown_in_own_branch_offering(
 
     assert "Noor" in response.text
     assert f"/admin/households/details/{visitor.household_id}" not in response.text
+
+
+async def test_payment_of_several_branches_is_listed_once(global_admin_client, shared_payment):
+    assert "1–1 of 1" in read_text(await global_admin_client.get("/admin/payments/list"))
+
+
+@pytest.mark.parametrize("branch_index", [0, 1])
+async def test_payment_of_several_branches_is_listed_under_each(
+    global_admin_client, shared_payment, branch, other_branch, branch_index
+):
+    branch_id = [branch, other_branch][branch_index].id
+
+    response = await global_admin_client.get(f"/admin/payments/list?branch={branch_id}")
+
+    assert "1–1 of 1" in read_text(response)

@@ -118,9 +118,10 @@
 {% macro branch_chips(context, selected_branch=none) %}
 {% if context.branches | length > 1 %}
 {% set selected_branch = selected_branch or context.get_selected_branch() %}
+{% set other_parameters = context.request.url.remove_query_params("branch").query %}
 <nav class="chips" aria-label="Branch">
   {% for branch in context.branches %}
-  <a href="?{{ context.request.url.include_query_params(branch=branch.id).query }}" {% if branch == selected_branch %}aria-current="true"{% endif %}>{{ branch }}</a>
+  <a href="?{{ other_parameters ~ "&" if other_parameters else "" }}branch={{ branch.id }}" {% if branch == selected_branch %}aria-current="true"{% endif %}>{{ branch }}</a>
   {% endfor %}
 </nav>
 {% endif %}
