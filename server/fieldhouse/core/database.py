@@ -23,7 +23,9 @@ from sqlalchemy import (
     Uuid,
     any_,
     bindparam,
+    cast,
     event,
+    select,
     text,
 )
 from sqlalchemy.exc import DBAPIError
@@ -97,8 +99,13 @@ class Entity(Base):
 def match_any_id(
     column: SQLColumnExpression[UUID | None], parameter_name: str
 ) -> ColumnElement[bool]:
-    """Like `in_`, but with one array parameter, so that lists of all lengths share a statement."""
-    return column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
+    """Like `in_`, but with one array parameter, so that lists of all lengths share a plan.
+
+    The subquery hides the array's length. A plan for a short array always looks cheaper than the
+    generic one, which assumes 10 ids, so PostgreSQL would plan each execution again.
+    """
+    ids = select(bindparam(parameter_name, type_=ARRAY(Uuid))).scalar_subquery()
+    return column == any_(cast(ids, ARRAY(Uuid)))
 
 
 def import_models() -> None:
