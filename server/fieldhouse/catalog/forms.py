@@ -74,12 +74,12 @@ async def publish_form_version(
 
 
 def find_answer_errors(
-    version: FormVersion, answers: Mapping[str, str | bool]
+    questions: Sequence[Question], answers: Mapping[str, str | bool]
 ) -> dict[str, LazyText]:
     """Return an error for each missing or invalid answer, by question id."""
     return {
         question["id"]: error
-        for question in version.questions
+        for question in questions
         if (error := _find_answer_error(question, answers.get(question["id"], "")))
     }
 

@@ -42,7 +42,7 @@ from fieldhouse.registrations.lifecycle import get_effective_state, set_state
 from fieldhouse.registrations.locking import lock_offerings
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.notifications import build_registered_notices, notify_registered
-from fieldhouse.registrations.orders import OrderScope, lock_for_checkout
+from fieldhouse.registrations.orders import OrderDetails, lock_for_checkout
 from fieldhouse.registrations.participation import raise_person_violation
 from fieldhouse.registrations.pricing import (
     ensure_expected_total,
@@ -55,6 +55,9 @@ from fieldhouse.registrations.resumption import find_resumption_violation
 from fieldhouse.registrations.states import RegistrationState
 
 CARD_REQUIRED_MESSAGE = _("Choose a card to pay with.")
+_NOT_HELD = RuleViolation(
+    "hold_expired", _("Your spots aren't on hold right now. Continue to hold them again.")
+)
 
 _invoiced = aliased(Registration)
 # Matched by order, because a registration with nothing due today has no share of the payment.
@@ -93,37 +96,40 @@ async def purchase_order(
     session: AsyncSession,
     gateway: PaymentGateway | None,
     *,
-    scope: OrderScope,
-    requirements: Requirements,
+    order: OrderDetails,
     request: PurchaseRequest,
     actor: Actor,
 ) -> Payment | None:
-    """Check out the holds in `scope`, and return the card payment if there is one.
+    """Check out the holds of `order`, and return the card payment if there is one.
 
     A failed payment leaves them HELD, and a pending one CHARGING until the result is recorded.
     """
-    named = scope.named_registration
+    named = order.named_registration
     card = None
     if gateway is not None and request.card_id is not None:
         card = await get_chargeable_card(session, user_id=request.user_id, card_id=request.card_id)
     await session.commit()
 
     expected_ids = [named.id, request.payment_id] if card else [named.id]
-    async with wait_in_offering_queue(*(item.offering_id for item in scope.managed_registrations)):
+    async with wait_in_offering_queue(*(item.offering_id for item in order.registrations)):
         is_new = await request.write.claim_key(session, *expected_ids)
-        registrations = await lock_for_checkout(session, scope.managed_registrations)
+        rates = await lock_for_checkout(session, order.registrations)
 
     if not is_new:
         return await _refresh_earlier_payment(session, gateway, request.write)
-    holds = select_checkout_items(named, registrations if named in registrations else [named])
-    result_id = named.id if named in holds else holds[0].id
+    current = next((item for item in rates if item.id == named.id), None)
+    if current is None:
+        # It has joined another order since `order` was loaded.
+        raise ConflictError(_NOT_HELD.code, _NOT_HELD.message)
+    holds = select_checkout_items(current, list(rates))
+    result_id = current.id if current in holds else holds[0].id
     if holds[0].state is RegistrationState.CONFIRMED:
         request.write.record_result(result_id)
         return None
 
-    _ensure_purchasable(holds, requirements)
-    quote = await quote_registrations(session, holds)
-    currency = named.offering.branch.currency
+    _ensure_purchasable(holds, order.requirements)
+    quote = await quote_registrations(session, holds, rates=rates[holds[0]])
+    currency = current.offering.branch.currency
     ensure_expected_total(quote.total_cents, request.expected_total_cents, currency)
     # Recorded after the last read, so that no flush stores it without the payment's id.
     request.write.record_result(result_id)
@@ -220,11 +226,7 @@ def _ensure_purchasable(holds: Sequence[Registration], requirements: Requirement
 
 
 def _find_hold_violation(registration: Registration) -> RuleViolation | None:
-    if get_effective_state(registration) is RegistrationState.HELD:
-        return None
-    return RuleViolation(
-        "hold_expired", _("Your spots aren't on hold right now. Continue to hold them again.")
-    )
+    return None if get_effective_state(registration) is RegistrationState.HELD else _NOT_HELD
 
 
 async def confirm_without_payment(

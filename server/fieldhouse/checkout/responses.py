@@ -44,7 +44,8 @@ from fieldhouse.registrations.details import RegistrationDetails
 from fieldhouse.registrations.invoicing import list_line_amounts
 from fieldhouse.registrations.models import FormSignature
 from fieldhouse.registrations.orders import OrderDetails, load_order_details
-from fieldhouse.registrations.requirements import Requirements, load_requirements
+from fieldhouse.registrations.requirement_views import FormVersionView, SignatureView
+from fieldhouse.registrations.requirements import Requirements
 from fieldhouse.registrations.responses import (
     build_registration_responses,
     load_registration_responses,
@@ -63,17 +64,10 @@ async def load_checkout_state(
 
 
 async def build_checkout_state(
-    session: AsyncSession,
-    principal: Principal,
-    order: OrderDetails,
-    *,
-    requirements: Requirements | None = None,
-    has_gateway: bool,
+    session: AsyncSession, principal: Principal, order: OrderDetails, *, has_gateway: bool
 ) -> CheckoutState:
-    """Pass the order's `requirements` if the request has already loaded them."""
-    named = order.named_registration
+    named, requirements = order.named_registration, order.requirements
     items = select_checkout_items(named, order.registrations)
-    requirements = requirements or await load_requirements(session, items)
     quote = await quote_details(session, principal, items)
     totals = {item.id: price.total_cents for item, price in zip(items, quote.items, strict=True)}
     response_list = await build_registration_responses(
@@ -139,7 +133,9 @@ def _build_forms(
     requirements: Requirements, items: Sequence[RegistrationDetails], person_id: UUID
 ) -> list[ParticipantForm]:
     """List each form once. It is signed when every item that needs it has a signature."""
-    signatures_by_version: defaultdict[FormVersion, list[FormSignature | None]] = defaultdict(list)
+    signatures_by_version: defaultdict[FormVersionView, list[SignatureView | None]] = defaultdict(
+        list
+    )
     for required in requirements.list_required_signatures(items):
         if required.person_id == person_id:
             signatures_by_version[required.version].append(requirements.find_signature(required))
@@ -153,7 +149,7 @@ def _build_forms(
     ]
 
 
-def _build_form_content(version: FormVersion) -> FormContent:
+def _build_form_content(version: FormVersion | FormVersionView) -> FormContent:
     return FormContent(
         form_id=version.form_id,
         version=version.version,
@@ -164,7 +160,7 @@ def _build_form_content(version: FormVersion) -> FormContent:
     )
 
 
-def _build_signature(signature: FormSignature) -> SignatureResponse:
+def _build_signature(signature: FormSignature | SignatureView) -> SignatureResponse:
     return SignatureResponse(
         id=signature.id,
         registration_id=signature.registration_id,
@@ -258,12 +254,8 @@ async def load_checkout_result(
     payment_id: UUID | None = None,
     *,
     has_gateway: bool,
-    requirements: Requirements | None = None,
 ) -> CheckoutResult:
-    order = await load_order_details(session, principal, registration_id)
-    state = await build_checkout_state(
-        session, principal, order, requirements=requirements, has_gateway=has_gateway
-    )
+    state = await load_checkout_state(session, principal, registration_id, has_gateway=has_gateway)
     payment = await load_payment_summary(session, payment_id)
     return CheckoutResult(registration=state.registration, checkout=state, payment=payment)
 

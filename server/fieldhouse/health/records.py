@@ -78,16 +78,16 @@ async def update_health_record(
 
 async def renew_health_record(
     session: AsyncSession, *, person_id: UUID, version: int | None
-) -> bool:
+) -> HealthRecord | None:
     """Renew `updated_at` and keep the version, so that another adult's open form stays current.
 
-    Return False if the person is removed, has no stored record, or `version` is stale.
+    Return None if the person is removed, has no stored record, or `version` is stale.
     """
     if version == UNSAVED_VERSION:
-        return False
+        return None
     parameters = {
         "renewed_person_id": person_id,
         "expected_version": version,
         "renewed_at": get_current_time(),
     }
-    return await session.scalar(_RENEW_RECORD, parameters) is not None
+    return (await session.scalars(_RENEW_RECORD, parameters)).one_or_none()

@@ -69,8 +69,12 @@ _VALID_TICKETS_JSON = (
     .correlate(Registration)
     .scalar_subquery()
 )
+_BRANCH_DATE = cast(func.timezone(Branch.timezone, CURRENT_TIME), Date)
 _purchase = aliased(Registration)
-_HAS_OTHER_PURCHASE = and_(
+
+# Columns for a query on Registration that joins its offering and the offering's branch.
+AID_PERCENT = select_aid_percent(Registration.household_id, _BRANCH_DATE)
+HAS_OTHER_PURCHASE = and_(
     Offering.kind == OfferingKind.PROGRAM,
     exists().where(
         _purchase.household_id == Registration.household_id,
@@ -79,7 +83,6 @@ _HAS_OTHER_PURCHASE = and_(
         _purchase.state.in_(PURCHASED_STATES),
     ),
 )
-_BRANCH_DATE = cast(func.timezone(Branch.timezone, CURRENT_TIME), Date)
 
 # Subqueries, unlike joins, run only for the rows that a page's limit keeps.
 _DETAILS_JSON = build_json_object(
@@ -93,8 +96,8 @@ _DETAILS_JSON = build_json_object(
     tickets=_VALID_TICKETS_JSON,
     rental=select(RENTAL_JSON).where(Rental.registration_id == Registration.id).scalar_subquery(),
     invoice=select(INVOICE_JSON).where(Invoice.id == Registration.invoice_id).scalar_subquery(),
-    aid_percent=select_aid_percent(Registration.household_id, _BRANCH_DATE),
-    has_other_purchase=_HAS_OTHER_PURCHASE,
+    aid_percent=AID_PERCENT,
+    has_other_purchase=HAS_OTHER_PURCHASE,
 )
 SELECT_DETAILS = (
     select(parse_json_as(RegistrationDetails, _DETAILS_JSON))

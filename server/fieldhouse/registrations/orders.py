@@ -1,6 +1,6 @@
 """Reads and locks of the registrations of an order."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -13,16 +13,25 @@ from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import EditConflictError, NotFoundError
+from fieldhouse.households.models import Household
 from fieldhouse.households.queries import lock_persons
-from fieldhouse.registrations.details import SELECT_DETAILS, RegistrationDetails
+from fieldhouse.registrations.details import (
+    AID_PERCENT,
+    HAS_OTHER_PURCHASE,
+    SELECT_DETAILS,
+    RegistrationDetails,
+)
 from fieldhouse.registrations.lifecycle import attach_persons
 from fieldhouse.registrations.locking import lock_in_arrival_order, lock_offerings
 from fieldhouse.registrations.models import Order, Registration
 from fieldhouse.registrations.participation import SELECT_REGISTRATIONS
+from fieldhouse.registrations.pricing import HouseholdRates
 from fieldhouse.registrations.queries import (
     can_manage_registration,
     ensure_registration_is_managed,
 )
+from fieldhouse.registrations.requirement_views import REQUIREMENTS, RequirementsView
+from fieldhouse.registrations.requirements import Requirements, build_requirements
 from fieldhouse.registrations.resumption import can_accept_offer, can_resume, is_unfinished
 from fieldhouse.registrations.states import ENDED_STATES, RegistrationState
 from fieldhouse.registrations.views import AnyRegistration
@@ -37,55 +46,41 @@ _IS_NAMED_OR_IN_SAME_ORDER = or_(
         Registration.state.not_in(ENDED_STATES),
     ),
 )
-_SELECT_ORDER_DETAILS = SELECT_DETAILS.where(
-    Registration.household_id == bindparam("household_id"), _IS_NAMED_OR_IN_SAME_ORDER
-).order_by(Offering.starts_at, Registration.id)
+_SELECT_ORDER_DETAILS = (
+    SELECT_DETAILS.add_columns(REQUIREMENTS)
+    .where(Registration.household_id == bindparam("household_id"), _IS_NAMED_OR_IN_SAME_ORDER)
+    .order_by(Offering.starts_at, Registration.id)
+)
 
 _SELECT_HOUSEHOLD_REGISTRATIONS = SELECT_REGISTRATIONS.options(
     joinedload(Registration.offering).joinedload(Offering.branch)
 ).where(Registration.household_id == bindparam("household_id"))
-_SELECT_ORDER_OF_REGISTRATION = _SELECT_HOUSEHOLD_REGISTRATIONS.where(_IS_NAMED_OR_IN_SAME_ORDER)
 _SELECT_REGISTRATIONS_BY_ID = SELECT_REGISTRATIONS.where(
     match_any_id(Registration.id, "registration_ids")
+)
+_SELECT_REGISTRATIONS_WITH_RATES = (
+    _SELECT_REGISTRATIONS_BY_ID.add_columns(
+        Household.membership_type_id, AID_PERCENT, HAS_OTHER_PURCHASE.label("has_other_purchase")
+    )
+    .join(Registration.household)
+    .join(Registration.offering)
+    .join(Offering.branch)
+    .order_by(Offering.starts_at, Registration.id)
 )
 
 
 @dataclass(frozen=True)
-class OrderScope:
+class OrderDetails:
     """The order that a route reaches through one of its registrations. Nothing is locked."""
 
-    named_registration: Registration
-    # The order's registrations that have not ended, and `named_registration`.
-    managed_registrations: list[Registration]
-    # The registrations for people whom the caller does not manage.
-    other_registrations: list[Registration]
-
-
-@dataclass(frozen=True)
-class OrderDetails:
-    """An OrderScope that is loaded for a response. Its lists are ordered by start time."""
-
     named_registration: RegistrationDetails
-    # The registrations that the caller manages.
+    # `named_registration` and the others that have not ended and that the caller manages, by
+    # start time.
     registrations: list[RegistrationDetails]
+    # The registrations for people whom the caller does not manage.
     other_registrations: list[RegistrationDetails]
-
-
-async def get_order_scope(
-    session: AsyncSession, principal: Principal, registration_id: UUID
-) -> OrderScope:
-    """Raise unless `principal` may change the registration. Load offerings and participants."""
-    result = await session.scalars(
-        _SELECT_ORDER_OF_REGISTRATION,
-        {"registration_ids": [registration_id], "household_id": principal.household_id},
-    )
-    registrations = result.unique().all()
-    named = next((item for item in registrations if item.id == registration_id), None)
-    if named is None or not _is_visible(principal, named):
-        raise NotFoundError
-    ensure_registration_is_managed(principal, named)
-    managed = [item for item in registrations if can_manage_registration(principal, item)]
-    return OrderScope(named, managed, [item for item in registrations if item not in managed])
+    # Those of `registrations`.
+    requirements: Requirements
 
 
 async def list_unfinished_registrations(
@@ -103,11 +98,12 @@ async def load_order_details(
     session: AsyncSession, principal: Principal, *registration_ids: UUID
 ) -> OrderDetails:
     """Raise unless `principal` may change the first unfinished one of `registration_ids`."""
-    result = await session.scalars(
+    result = await session.execute(
         _SELECT_ORDER_DETAILS,
         {"registration_ids": list(registration_ids), "household_id": principal.household_id},
     )
-    registrations = result.all()
+    requirement_views: dict[RegistrationDetails, RequirementsView | None] = dict(result.all())
+    registrations = list(requirement_views)
     candidates = [
         item
         for item in registrations
@@ -118,7 +114,12 @@ async def load_order_details(
     named = next(filter(is_unfinished, candidates), candidates[0])
     ensure_registration_is_managed(principal, named)
     managed = [item for item in registrations if can_manage_registration(principal, item)]
-    return OrderDetails(named, managed, [item for item in registrations if item not in managed])
+    return OrderDetails(
+        named,
+        managed,
+        [item for item in registrations if item not in managed],
+        build_requirements([view for item in managed if (view := requirement_views[item])]),
+    )
 
 
 def _is_visible(principal: Principal, registration: AnyRegistration) -> bool:
@@ -166,13 +167,20 @@ async def lock_registrations(
 ) -> list[Registration]:
     """Lock the offerings of `registrations`, and return those that are still in the same order."""
     offerings = await lock_offerings(session, {item.offering_id for item in registrations})
-    return await _reload_registrations(session, registrations, offerings)
+    order_ids = {item.id: item.order_id for item in registrations}
+    result = await session.scalars(
+        _SELECT_REGISTRATIONS_BY_ID, {"registration_ids": list(order_ids)}
+    )
+    current = [item for item in result.unique() if item.order_id == order_ids[item.id]]
+    for registration in current:
+        set_committed_value(registration, "offering", offerings[registration.offering_id])
+    return sorted(current, key=lambda item: (item.offering.starts_at, item.id))
 
 
 async def lock_for_checkout(
-    session: AsyncSession, registrations: Sequence[Registration]
-) -> list[Registration]:
-    """Like lock_registrations, with persons loaded, but other households can check out meanwhile.
+    session: AsyncSession, registrations: Sequence[Registration | RegistrationDetails]
+) -> dict[Registration, HouseholdRates]:
+    """Like lock_registrations, with persons loaded and the household's rates for each.
 
     A checkout takes and frees no spot, so it shares the offerings' locks. Locking the household's
     persons orders it with another checkout of the same holds or of a sibling's. It also keeps an
@@ -185,23 +193,21 @@ async def lock_for_checkout(
         {person_id for item in registrations for person_id in item.person_ids},
         household_id=registrations[0].household_id,
     )
-    current = await _reload_registrations(session, registrations, offerings)
-    for registration in current:
-        attach_persons(registration, persons)
-    return current
-
-
-async def _reload_registrations(
-    session: AsyncSession, registrations: Sequence[Registration], offerings: Mapping[UUID, Offering]
-) -> list[Registration]:
     order_ids = {item.id: item.order_id for item in registrations}
-    result = await session.scalars(
-        _SELECT_REGISTRATIONS_BY_ID, {"registration_ids": list(order_ids)}
+    result = await session.execute(
+        _SELECT_REGISTRATIONS_WITH_RATES, {"registration_ids": list(order_ids)}
     )
-    current = [item for item in result.unique() if item.order_id == order_ids[item.id]]
-    for registration in current:
-        set_committed_value(registration, "offering", offerings[registration.offering_id])
-    return sorted(current, key=lambda item: (item.offering.starts_at, item.id))
+    rows = result.unique().all()
+    has_other_purchases = any(row.has_other_purchase for row in rows)
+    rates = {}
+    for registration, membership_type_id, aid_percent, _has_other_purchase in rows:
+        if registration.order_id == order_ids[registration.id]:
+            set_committed_value(registration, "offering", offerings[registration.offering_id])
+            attach_persons(registration, persons)
+            rates[registration] = HouseholdRates(
+                membership_type_id, aid_percent, has_other_purchases
+            )
+    return rates
 
 
 async def _list_order_registrations(

@@ -1,20 +1,18 @@
 """The requirements for checkout: each participant's signed forms and health confirmation."""
 
-from collections import defaultdict
 from collections.abc import Collection, Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, select
+from sqlalchemy import ColumnElement, Select, and_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased, contains_eager, joinedload
 
 from fieldhouse.catalog.eligibility import RuleViolation
-from fieldhouse.catalog.form_models import Form, FormVersion
-from fieldhouse.catalog.forms import FORM_ORDER, IS_CURRENT_VERSION, list_required_form_versions
-from fieldhouse.catalog.models import OfferingForm, OfferingKind
+from fieldhouse.catalog.form_models import FormVersion
+from fieldhouse.catalog.forms import list_required_form_versions
+from fieldhouse.catalog.models import Offering, OfferingKind
 from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import NotFoundError
@@ -27,46 +25,23 @@ from fieldhouse.registrations.models import (
     Participant,
     Registration,
 )
+from fieldhouse.registrations.requirement_views import (
+    REQUIREMENTS,
+    FormVersionView,
+    HealthRecordView,
+    RequirementsView,
+    SignatureView,
+)
 from fieldhouse.registrations.views import AnyRegistration
 
 ANNUAL_SIGNATURE_VALIDITY = timedelta(days=365)
 
-_version = aliased(FormVersion)
-_VERSION_IDS_OF_FORM = (
-    select(_version.id).where(_version.form_id == FormVersion.form_id).correlate(FormVersion)
-)
-_IS_HEALTH_CONFIRMED = exists().where(
-    HealthConfirmation.registration_id == Participant.registration_id,
-    HealthConfirmation.person_id == Participant.person_id,
-)
-# For each participant: the health record, and each required form version with the person's
-# signatures of any version of that form, newest first.
 _SELECT_REQUIREMENTS = (
-    select(
-        Participant.registration_id,
-        Participant.offering_id,
-        Participant.person_id,
-        _IS_HEALTH_CONFIRMED.label("is_confirmed"),
-        HealthRecord,
-        FormVersion,
-        FormSignature,
-    )
-    .select_from(Participant)
-    .outerjoin(HealthRecord, HealthRecord.person_id == Participant.person_id)
-    .outerjoin(OfferingForm, OfferingForm.offering_id == Participant.offering_id)
-    .outerjoin(Form, Form.id == OfferingForm.form_id)
-    .outerjoin(FormVersion, IS_CURRENT_VERSION)
-    .outerjoin(
-        FormSignature,
-        and_(
-            FormSignature.person_id == Participant.person_id,
-            FormSignature.form_version_id.in_(_VERSION_IDS_OF_FORM),
-        ),
-    )
-    .options(contains_eager(FormVersion.form), joinedload(FormSignature.form_version))
-    .where(match_any_id(Participant.registration_id, "registration_ids"))
-    .order_by(*FORM_ORDER, FormSignature.signed_at.desc(), FormSignature.sequence.desc())
+    select(REQUIREMENTS)
+    .join_from(Registration, Offering)
+    .where(match_any_id(Registration.id, "registration_ids"))
 )
+_INSERT_CONFIRMATION = insert(HealthConfirmation).on_conflict_do_nothing()
 
 
 @dataclass(frozen=True)
@@ -85,7 +60,7 @@ class RequiredSignature:
 
     registration_id: UUID
     person_id: UUID
-    version: FormVersion
+    version: FormVersionView
 
 
 @dataclass(frozen=True)
@@ -93,13 +68,13 @@ class Requirements:
     """Loaded without a lock. A participant who was added later meets no requirement."""
 
     # By offering id, for the programs only.
-    form_versions: Mapping[UUID, Sequence[FormVersion]]
+    form_versions: Mapping[UUID, Sequence[FormVersionView]]
     # Every signature of these forms by the participants, each form's newest first.
-    signatures: Sequence[FormSignature]
+    signatures: Sequence[SignatureView]
     # Pairs of a registration id and a person id.
     health_confirmations: Collection[tuple[UUID, UUID]]
     # By person id, for the participants of the programs.
-    health_records: Mapping[UUID, HealthRecord]
+    health_records: Mapping[UUID, HealthRecord | HealthRecordView]
 
     def list_required_signatures(
         self, registrations: Sequence[AnyRegistration]
@@ -111,12 +86,12 @@ class Requirements:
             for person_id in sorted(registration.person_ids)
         ]
 
-    def find_signature(self, required: RequiredSignature) -> FormSignature | None:
+    def find_signature(self, required: RequiredSignature) -> SignatureView | None:
         """Return the newest signature that is for the registration or is valid for a year."""
         signed_after = get_current_time() - ANNUAL_SIGNATURE_VALIDITY
         for item in self.signatures:
             is_valid_annual = required.version.form.is_annual and item.signed_at > signed_after
-            is_same_form = (item.person_id, item.form_version_id) == (
+            is_same_form = (item.person_id, item.form_version.id) == (
                 required.person_id,
                 required.version.id,
             )
@@ -126,7 +101,7 @@ class Requirements:
                 return item
         return None
 
-    def get_last_answers(self, person_id: UUID, version: FormVersion) -> dict[str, str | bool]:
+    def get_last_answers(self, person_id: UUID, version: FormVersionView) -> dict[str, str | bool]:
         """Return the person's latest answers to the questions that are unchanged in `version`."""
         for item in self.signatures:
             if (item.person_id, item.form_version.form_id) == (person_id, version.form_id):
@@ -145,6 +120,17 @@ class Requirements:
             for person_id in registration.person_ids
             if (registration.id, person_id) not in self.health_confirmations
         }
+
+    def apply_health_confirmations(
+        self, registrations: Sequence[AnyRegistration], records: Sequence[HealthRecord]
+    ) -> "Requirements":
+        """Return the requirements after `records` were saved and confirmed for `registrations`."""
+        pairs = {(item.id, record.person_id) for item in registrations for record in records}
+        return replace(
+            self,
+            health_confirmations=pairs.union(self.health_confirmations),
+            health_records={**self.health_records, **{item.person_id: item for item in records}},
+        )
 
     def find_forms_violation(
         self, registrations: Sequence[AnyRegistration]
@@ -210,27 +196,27 @@ async def load_requirements(
     session: AsyncSession, registrations: Sequence[AnyRegistration]
 ) -> Requirements:
     """Only a program has requirements. The offerings and the participants must be loaded."""
-    programs = _filter_programs(registrations)
-    if not programs:
-        return Requirements({}, [], [], {})
-    result = await session.execute(
-        _SELECT_REQUIREMENTS, {"registration_ids": [item.id for item in programs]}
-    )
-    rows = result.all()
-    form_versions: defaultdict[UUID, list[FormVersion]] = defaultdict(list)
-    for row in rows:
-        if row.FormVersion and row.FormVersion not in form_versions[row.offering_id]:
-            form_versions[row.offering_id].append(row.FormVersion)
-    records = {row.person_id: row.HealthRecord for row in rows}
+    program_ids = [item.id for item in _filter_programs(registrations)]
+    if not program_ids:
+        return build_requirements([])
+    views = await session.scalars(_SELECT_REQUIREMENTS, {"registration_ids": program_ids})
+    return build_requirements(views.all())
+
+
+def build_requirements(views: Sequence[RequirementsView]) -> Requirements:
     return Requirements(
-        form_versions=form_versions,
-        signatures=list(dict.fromkeys(row.FormSignature for row in rows if row.FormSignature)),
+        form_versions={view.offering_id: view.form_versions for view in views},
+        signatures=list({item.id: item for view in views for item in view.signatures}.values()),
         health_confirmations={
-            (row.registration_id, row.person_id) for row in rows if row.is_confirmed
+            (view.id, item.person_id)
+            for view in views
+            for item in view.participants
+            if item.is_confirmed
         },
         health_records={
-            person_id: record or build_empty_record(person_id)
-            for person_id, record in records.items()
+            item.person_id: item.record or build_empty_record(item.person_id)
+            for view in views
+            for item in view.participants
         },
     )
 
@@ -248,7 +234,7 @@ async def record_health_confirmations(
     if {person_id for _registration_id, person_id in pairs} != set(person_ids):
         raise NotFoundError
     await session.execute(
-        insert(HealthConfirmation).on_conflict_do_nothing(),
+        _INSERT_CONFIRMATION,
         [
             {"registration_id": registration_id, "person_id": person_id}
             for registration_id, person_id in pairs

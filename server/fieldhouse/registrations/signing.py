@@ -2,16 +2,17 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, replace
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import inspect
+from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fieldhouse.catalog.form_models import FormVersion
 from fieldhouse.catalog.forms import find_answer_errors
+from fieldhouse.core.clock import get_current_time
 from fieldhouse.core.errors import ConflictError, InvalidInputError, NotFoundError
 from fieldhouse.core.i18n import _
 from fieldhouse.registrations.models import FormSignature, Registration
+from fieldhouse.registrations.requirement_views import FormVersionView, SignatureView
 from fieldhouse.registrations.requirements import (
     RequiredSignature,
     Requirements,
@@ -19,6 +20,9 @@ from fieldhouse.registrations.requirements import (
     record_health_confirmations,
 )
 from fieldhouse.registrations.views import AnyRegistration
+
+# Without render_nulls, rows whose null columns differ would need separate statements.
+_INSERT_SIGNATURE = insert(FormSignature).execution_options(render_nulls=True)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -38,23 +42,24 @@ async def record_signatures(
     user_id: UUID | None,
     submissions: Sequence[FormSubmission],
     clerk_id: UUID | None = None,
+    requirements: Requirements | None = None,
 ) -> Requirements:
     """Store all of `submissions` or none. A duplicate is skipped; a correction adds a row.
 
-    A signature on paper has a `clerk_id` instead of a `user_id`. Return the requirements of
-    `registrations` with the new signatures.
+    A signature on paper has a `clerk_id` instead of a `user_id`. Pass the `requirements` of
+    `registrations` if they are already loaded. Return them with the new signatures.
     """
     person_ids = {person_id for item in registrations for person_id in item.person_ids}
     if not person_ids.issuperset(item.person_id for item in submissions):
         raise NotFoundError
-    requirements = await load_requirements(session, registrations)
+    requirements = requirements or await load_requirements(session, registrations)
     required_signatures = requirements.list_required_signatures(registrations)
     matches = [_match_submission(required_signatures, item) for item in submissions]
     field_errors = {
         f"responses.{index}.answers.{question_id}": error
         for index, item in enumerate(submissions)
         for question_id, error in find_answer_errors(
-            matches[index][0].version, item.answers
+            matches[index][0].version.questions, item.answers
         ).items()
     }
     if field_errors:
@@ -63,19 +68,20 @@ async def record_signatures(
     signatures = []
     for submission, matched_signatures in zip(submissions, matches, strict=True):
         for required in matched_signatures:
-            signature = FormSignature(
+            signature = SignatureView(
+                id=uuid4(),
                 registration_id=required.registration_id,
                 person_id=submission.person_id,
                 form_version=required.version,
                 answers=_filter_answers(required.version, submission.answers),
                 signed_name=submission.signed_name,
                 signed_by_user_id=user_id,
+                signed_at=get_current_time(),
                 clerk_id=clerk_id,
             )
             if not _is_duplicate(signature, requirements.find_signature(required)):
                 signatures.append(signature)
-    session.add_all(signatures)
-    await session.flush()
+    await _insert_signatures(session, signatures)
     return replace(requirements, signatures=[*reversed(signatures), *requirements.signatures])
 
 
@@ -84,6 +90,7 @@ async def carry_over_requirements(
 ) -> None:
     """Copy the signatures and health confirmations that `targets` lack and `sources` have."""
     requirements = await load_requirements(session, [*sources, *targets])
+    copies = []
     for required in requirements.list_required_signatures(targets):
         candidates = (
             requirements.find_signature(replace(required, registration_id=item.id))
@@ -91,7 +98,8 @@ async def carry_over_requirements(
         )
         signature = next(filter(None, candidates), None)
         if signature is not None and requirements.find_signature(required) is None:
-            session.add(_copy_signature(signature, required.registration_id))
+            copies.append(replace(signature, id=uuid4(), registration_id=required.registration_id))
+    await _insert_signatures(session, copies)
     confirmed_person_ids = {
         person_id for _registration_id, person_id in requirements.health_confirmations
     }
@@ -99,11 +107,23 @@ async def carry_over_requirements(
         await record_health_confirmations(session, registrations=targets, person_ids=person_ids)
 
 
-def _copy_signature(signature: FormSignature, registration_id: UUID) -> FormSignature:
-    names = set(inspect(FormSignature).columns.keys()) - {"id", "sequence", "registration_id"}
-    return FormSignature(
-        registration_id=registration_id, **{name: getattr(signature, name) for name in names}
-    )
+async def _insert_signatures(session: AsyncSession, signatures: Sequence[SignatureView]) -> None:
+    rows = [
+        {
+            "id": item.id,
+            "registration_id": item.registration_id,
+            "person_id": item.person_id,
+            "form_version_id": item.form_version.id,
+            "answers": item.answers,
+            "signed_name": item.signed_name,
+            "signed_by_user_id": item.signed_by_user_id,
+            "signed_at": item.signed_at,
+            "clerk_id": item.clerk_id,
+        }
+        for item in signatures
+    ]
+    if rows:
+        await session.execute(_INSERT_SIGNATURE, rows)
 
 
 def _match_submission(
@@ -123,14 +143,14 @@ def _match_submission(
 
 
 def _filter_answers(
-    version: FormVersion, answers: Mapping[str, str | bool]
+    version: FormVersionView, answers: Mapping[str, str | bool]
 ) -> dict[str, str | bool]:
     """Drop empty answers and answers to questions that `version` does not have."""
     question_ids = {question["id"] for question in version.questions}
     return {key: answer for key, answer in answers.items() if key in question_ids and answer != ""}
 
 
-def _is_duplicate(signature: FormSignature, previous: FormSignature | None) -> bool:
+def _is_duplicate(signature: SignatureView, previous: SignatureView | None) -> bool:
     return (
         previous is not None
         and previous.answers == signature.answers

@@ -9,10 +9,12 @@ from dev.factories.forms import create_required_form
 from dev.factories.users import create_household_head
 from fieldhouse.registrations.lifecycle import set_state
 from fieldhouse.registrations.locking import lock_in_arrival_order
+from fieldhouse.registrations.models import Order, Registration
 from fieldhouse.registrations.orders import lock_for_checkout
-from fieldhouse.registrations.siblings import list_household_purchases
+from fieldhouse.registrations.pricing import quote_registrations
 from fieldhouse.registrations.states import RegistrationState
 from tests.support.checkout import post_checkout, post_signature, put_health
+from tests.support.errors import get_error
 from tests.support.gateway import list_charged_amounts
 from tests.support.races import run_interleaved, wait_for_lock_waiters
 from tests.support.registrations import post_registration
@@ -58,6 +60,7 @@ async def test_two_checkouts_of_one_hold_charge_once(client, gateway, hold, card
 async def test_a_checkout_waits_for_that_of_a_sibling(
     session, session_factory, program, head, ava, theo
 ):
+    program.sibling_discount_percent = 25
     holds = [await create_hold(session, program, head, [child]) for child in (ava, theo)]
     await session.commit()
 
@@ -66,13 +69,29 @@ async def test_a_checkout_waits_for_that_of_a_sibling(
         set_state(hold, RegistrationState.CHARGING)
         await first_session.flush()
 
-    async def list_purchases(second_session):
-        await lock_for_checkout(second_session, holds[1:])
-        return await list_household_purchases(second_session, ava.household_id, [program.id])
+    async def quote_second_hold(second_session):
+        [(hold, rates)] = (await lock_for_checkout(second_session, holds[1:])).items()
+        return await quote_registrations(second_session, [hold], rates=rates)
 
-    _, purchases = await run_interleaved(session_factory, start_charge, list_purchases)
+    _, quote = await run_interleaved(session_factory, start_charge, quote_second_hold)
 
-    assert [purchase.id for purchase in purchases] == [holds[0].id]
+    assert quote.total_cents == 3000
+
+
+async def test_a_hold_that_joins_another_order_during_checkout_is_not_charged(
+    session, session_factory, client, gateway, hold, card
+):
+    await session.commit()
+    async with session_factory() as other_session, asyncio.timeout(10):
+        await lock_in_arrival_order(other_session, [hold.offering_id])
+        checkout = asyncio.create_task(post_checkout(client, hold, card, total_cents=8000))
+        await wait_for_lock_waiters(other_session, 1)
+        moved_hold = await other_session.get_one(Registration, hold.id)
+        moved_hold.order = Order(household_id=hold.household_id)
+        await other_session.commit()
+        response = await checkout
+
+    assert (get_error(response), list_charged_amounts(gateway)) == ((409, "hold_expired"), [])
 
 
 async def test_a_checkout_does_not_wait_for_another_household(

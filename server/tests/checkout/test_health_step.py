@@ -38,6 +38,15 @@ async def test_confirmation_completes_the_step(client, new_hold, ava):
     assert (await get_checkout(client, new_hold))["step"] == "review"
 
 
+@pytest.mark.parametrize("edits", [{}, {"conditions": "Asthma"}])
+async def test_confirmation_returns_the_state_that_a_read_gives(client, new_hold, ava, edits):
+    client.headers["Prefer"] = "return=representation"
+
+    response = await put_health(client, new_hold, ava, **edits)
+
+    assert response.json() == await get_checkout(client, new_hold)
+
+
 async def test_added_participant_reopens_the_step(client, new_hold, ava, theo):
     await put_health(client, new_hold, ava)
 
@@ -85,7 +94,7 @@ async def test_confirming_unedited_details_renews_only_their_time(client, clock,
 async def test_details_of_a_removed_person_are_not_renewed(session, new_hold, ava):
     ava.removed_at = get_current_time()
 
-    assert not await renew_health_record(session, person_id=ava.id, version=1)
+    assert await renew_health_record(session, person_id=ava.id, version=1) is None
 
 
 async def test_details_changed_by_another_adult_are_not_confirmed_unseen(client, new_hold, ava):

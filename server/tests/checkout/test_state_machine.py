@@ -24,6 +24,7 @@ from dev.factories.households import create_child
 from dev.factories.users import create_household_head
 from dev.fake_payment_gateway import CardNumber
 from fieldhouse.auth.actor import Actor
+from fieldhouse.auth.principal import load_principal
 from fieldhouse.billing.refunds import send_refunds
 from fieldhouse.checkout.cancellation import cancel_registration
 from fieldhouse.checkout.offering_changes import change_capacity
@@ -40,8 +41,7 @@ from fieldhouse.registrations.expiry import reconcile_stale_offerings
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.locking import lock_registration
 from fieldhouse.registrations.models import Registration
-from fieldhouse.registrations.orders import OrderScope
-from fieldhouse.registrations.requirements import load_requirements
+from fieldhouse.registrations.orders import load_order_details
 from fieldhouse.registrations.states import RegistrationState
 
 PRICE_CENTS = 4000
@@ -154,13 +154,13 @@ class RegistrationMachine(RuleBasedStateMachine):
             expected_total_cents=PRICE_CENTS * len(registration.participants),
             card_id=card.id,
         )
+        principal = await load_principal(session, self.heads[household_index].auth_subject)
         await purchase_order(
             session,
             self.gateway,
-            scope=OrderScope(registration, [registration], []),
-            requirements=await load_requirements(session, [registration]),
+            order=await load_order_details(session, principal, registration.id),
             request=request,
-            actor=Actor.from_user(self.heads[household_index]),
+            actor=principal.actor,
         )
 
     async def cancel_and_refund(self, session, registration, person_id=None):

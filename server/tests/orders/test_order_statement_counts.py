@@ -10,8 +10,9 @@ from fieldhouse.health.records import update_health_record
 from tests.support.checkout import post_checkout, post_signature, put_health
 from tests.support.orders import build_item, post_order
 
-# Each count includes authentication.
-EXPECTED_STATEMENT_COUNTS = {"order": 15, "forms": 5, "health": 6, "checkout": 27}
+# Each count includes authentication. An order of one offering runs one statement less, because it
+# needs no read of the overlaps between its items.
+EXPECTED_STATEMENT_COUNTS = {"order": 14, "forms": 4, "health": 5, "checkout": 24}
 
 
 @pytest.fixture

@@ -1,6 +1,7 @@
 """The wizard's steps after the first. Each acts on the whole order of the named registration."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from typing import Annotated, Any
 from uuid import UUID
 
@@ -25,18 +26,17 @@ from fieldhouse.checkout.schemas.requests import (
 )
 from fieldhouse.checkout.schemas.state import CheckoutResult, CheckoutState, SignedForms
 from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.health.models import HealthRecord
 from fieldhouse.health.records import renew_health_record, update_health_record
 from fieldhouse.idempotency.dependencies import CurrentWrite, OptionalKeyWrite
 from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.pricing.quotes import Installment
-from fieldhouse.registrations.details import RegistrationDetails, list_registration_details
-from fieldhouse.registrations.orders import get_order_scope, load_order_details
+from fieldhouse.registrations.details import list_registration_details
+from fieldhouse.registrations.orders import OrderDetails, load_order_details
 from fieldhouse.registrations.queries import (
     ensure_registration_is_managed,
 )
 from fieldhouse.registrations.requirements import (
-    Requirements,
-    load_requirements,
     record_health_confirmations,
 )
 from fieldhouse.registrations.signed_forms import list_latest_signatures
@@ -92,21 +92,20 @@ async def sign_forms(
     """Sign some or all of the forms. It also works after the hold has expired."""
     is_new = await write.claim_key(session, id)
     order = await load_order_details(session, principal, id)
-    requirements = None
     if is_new:
         requirements = await record_signatures(
             session,
             registrations=order.registrations,
             user_id=principal.user_id,
             submissions=[FormSubmission(**dict(response)) for response in body.responses],
+            requirements=order.requirements,
         )
-        if _can_appear_on_safety_sheets(order.registrations, requirements):
+        order = replace(order, requirements=requirements)
+        if _can_appear_on_safety_sheets(order):
             await publish_sheet_changes(session, principal.household_id)
     if prefer != _RETURN_STATE:
         return Response(status_code=204)
-    return await build_checkout_state(
-        session, principal, order, requirements=requirements, has_gateway=gateway is not None
-    )
+    return await build_checkout_state(session, principal, order, has_gateway=gateway is not None)
 
 
 @router.put("/registrations/{id}/health", response_model=CheckoutState, responses=_NO_CONTENT)
@@ -129,8 +128,9 @@ async def confirm_health(
             registrations=order.registrations,
             person_ids=[participant.person_id for participant in body.participants],
         )
-        if await _save_health_records(session, body.participants):
-            await publish_sheet_changes(session, principal.household_id)
+        records = await _save_health_records(session, principal.household_id, body.participants)
+        requirements = order.requirements.apply_health_confirmations(order.registrations, records)
+        order = replace(order, requirements=requirements)
     if prefer != _RETURN_STATE:
         return Response(status_code=204)
     return await build_checkout_state(session, principal, order, has_gateway=gateway is not None)
@@ -154,48 +154,41 @@ async def complete_checkout(
         card_id=body.card_id,
         autopay_installments=[Installment(**dict(item)) for item in body.autopay_installments],
     )
-    scope = await get_order_scope(session, principal, id)
-    for registration in scope.other_registrations:
+    order = await load_order_details(session, principal, id)
+    for registration in order.other_registrations:
         if registration.state in HOLD_STATES:
             ensure_registration_is_managed(principal, registration)
-    requirements = await load_requirements(session, scope.managed_registrations)
-    await purchase_order(
-        session,
-        gateway,
-        scope=scope,
-        requirements=requirements,
-        request=request,
-        actor=principal.actor,
-    )
+    await purchase_order(session, gateway, order=order, request=request, actor=principal.actor)
     return await load_checkout_result(
-        session,
-        principal,
-        *write.result_ids,
-        has_gateway=gateway is not None,
-        requirements=requirements,
+        session, principal, *write.result_ids, has_gateway=gateway is not None
     )
 
 
-def _can_appear_on_safety_sheets(
-    registrations: Sequence[RegistrationDetails], requirements: Requirements
-) -> bool:
+def _can_appear_on_safety_sheets(order: OrderDetails) -> bool:
     """Only a confirmed registration is on a roster, but an annual form also covers other ones."""
-    return any(item.state is RegistrationState.CONFIRMED for item in registrations) or any(
-        item.version.form.is_annual for item in requirements.list_required_signatures(registrations)
-    )
+    signatures = order.requirements.list_required_signatures(order.registrations)
+    has_annual_form = any(item.version.form.is_annual for item in signatures)
+    states = {item.state for item in order.registrations}
+    return has_annual_form or RegistrationState.CONFIRMED in states
 
 
 async def _save_health_records(
-    session: AsyncSession, participants: Sequence[ParticipantHealthInput]
-) -> bool:
-    """Return False if every record was confirmed as it is stored."""
+    session: AsyncSession, household_id: UUID, participants: Sequence[ParticipantHealthInput]
+) -> list[HealthRecord]:
+    """Announce changed safety sheets unless every record is confirmed as it is stored."""
+    records = []
     has_edits = False
     # Sorted by person_id, the lock order, because both functions lock the person.
     for item in sorted(participants, key=lambda item: item.person_id):
-        is_renewed = not item.has_edits and await renew_health_record(
-            session, person_id=item.person_id, version=item.version
-        )
-        if not is_renewed:
-            await update_health_record(session, **item.model_dump())
+        record = None
+        if not item.has_edits:
+            record = await renew_health_record(
+                session, person_id=item.person_id, version=item.version
+            )
+        if record is None:
+            record = await update_health_record(session, **item.model_dump())
             has_edits = True
-    return has_edits
+        records.append(record)
+    if has_edits:
+        await publish_sheet_changes(session, household_id)
+    return records
