@@ -21,7 +21,7 @@ from fieldhouse.search.offerings import (
     ProgramFilters,
     build_program_conditions,
 )
-from fieldhouse.search.states import STATE, STATE_JSON, OfferingState
+from fieldhouse.search.states import STATE, OfferingState, ProgramState, build_state_json
 
 _IS_LISTED = build_program_conditions(ProgramFilters())
 # Weeks by start, and times by title.
@@ -42,7 +42,7 @@ _SELECT_GROUP_PROGRAMS_WITH_STATES = _SELECT_GROUP_PROGRAMS.add_columns(STATE)
 # The subquery has its own Offering, so it refers to the outer program's group through an alias.
 _group = aliased(ProgramGroup)
 _group_states = (
-    select_json_array(STATE_JSON, *_ORDER)
+    select_json_array(build_state_json(OfferingState), *_ORDER)
     .select_from(Offering)
     .join(Offering.branch)
     .join(Offering.group)
@@ -51,12 +51,13 @@ _group_states = (
     .scalar_subquery()
 )
 
-# `group_states` has the states of the listed programs of the row's group, and is null without one.
-SELECT_PROGRAM_STATES = SELECT_STATES.outerjoin(_group, Offering.group_id == _group.id).add_columns(
-    parse_json_as(list[OfferingState], case((_group.id.is_not(None), _group_states))).label(
-        "group_states"
-    )
+_program_state = build_state_json(
+    ProgramState, group_states=case((_group.id.is_not(None), _group_states))
 )
+
+SELECT_PROGRAM_STATES = SELECT_STATES.with_only_columns(
+    parse_json_as(ProgramState, _program_state).label("state")
+).outerjoin(_group, Offering.group_id == _group.id)
 
 
 async def list_group_programs(

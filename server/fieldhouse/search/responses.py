@@ -31,21 +31,20 @@ from fieldhouse.search.shared_responses import (
     build_shared_program,
 )
 from fieldhouse.search.snapshots import OfferingSnapshot, load_snapshots
-from fieldhouse.search.states import OfferingState
+from fieldhouse.search.states import OfferingState, ProgramState
 
 SummaryT = TypeVar("SummaryT", bound=OfferingSummary)
 SnapshotsByRevision = Mapping[str, OfferingSnapshot]
 
 
 async def load_programs(
-    session: AsyncSession, principal: Principal, rows: Sequence[OfferingRow]
+    session: AsyncSession, principal: Principal, states: Sequence[ProgramState]
 ) -> list[Serializable[Program]]:
-    """Return the programs of rows of SELECT_PROGRAM_STATES."""
-    snapshots = await _load_program_snapshots(session, rows)
+    snapshots = await _load_program_snapshots(session, states)
     return [
-        _build_program(principal, snapshots, row.state, row.group_states)
-        for row in rows
-        if row.state.revision in snapshots
+        _build_program(principal, snapshots, state, state.group_states)
+        for state in states
+        if state.revision in snapshots
     ]
 
 
@@ -53,12 +52,12 @@ async def load_program_detail(
     session: AsyncSession, principal: Principal, row: OfferingRow
 ) -> ProgramDetail:
     """Return the program of a row of SELECT_PROGRAM_DETAIL."""
-    snapshots = await _load_program_snapshots(session, [row])
+    snapshots = await _load_program_snapshots(session, [row.state])
     if row.state.revision not in snapshots:
         raise NotFoundError
     offering = snapshots[row.state.revision].offering
     return ProgramDetail(
-        **dict(_build_program(principal, snapshots, row.state, row.group_states).model),
+        **dict(_build_program(principal, snapshots, row.state, row.state.group_states).model),
         meetings=build_occurrence_responses(row.occurrences),
         form_titles=row.form_titles,
         sibling_discount_percent=offering.sibling_discount_percent,
@@ -81,10 +80,8 @@ async def load_group(
 
 
 async def load_events(
-    session: AsyncSession, principal: Principal, rows: Sequence[OfferingRow]
+    session: AsyncSession, principal: Principal, states: Sequence[OfferingState]
 ) -> list[Serializable[EventResponse]]:
-    """Return the events of rows of SELECT_STATES."""
-    states: list[OfferingState] = [row.state for row in rows]
     snapshots = await load_snapshots(session, states)
     return [
         _build_event(principal, snapshots[state.revision], state)
@@ -94,11 +91,10 @@ async def load_events(
 
 
 async def _load_program_snapshots(
-    session: AsyncSession, rows: Sequence[OfferingRow]
+    session: AsyncSession, states: Sequence[ProgramState]
 ) -> SnapshotsByRevision:
-    states = [row.state for row in rows]
-    group_states = [state for row in rows for state in row.group_states or ()]
-    return await load_snapshots(session, states + group_states)
+    group_states = [item for state in states if state.group_states for item in state.group_states]
+    return await load_snapshots(session, [*states, *group_states])
 
 
 def _build_program(

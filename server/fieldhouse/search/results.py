@@ -33,7 +33,7 @@ async def search_programs(session: AsyncSession, principal: Principal, term: str
     statement = build_program_statement(filters, principal.home_branch_id)
     page = await statement.fetch_page(session, filters, **get_visibility_parameters(principal))
     return ProgramMatches(
-        items=[item.model for item in await load_programs(session, principal, page.rows)],
+        items=[item.model for item in await load_programs(session, principal, page.entities)],
         total_count=get_total_count(page.rows),
     )
 
@@ -43,7 +43,7 @@ async def search_events(session: AsyncSession, principal: Principal, term: str) 
     statement = build_event_statement(filters, principal.home_branch_id)
     page = await statement.fetch_page(session, filters, **get_visibility_parameters(principal))
     return EventMatches(
-        items=[item.model for item in await load_events(session, principal, page.rows)],
+        items=[item.model for item in await load_events(session, principal, page.entities)],
         total_count=get_total_count(page.rows),
     )
 

@@ -1,9 +1,10 @@
 """What each request reads of a program or an event: its revision, occupancy and registrations."""
 
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from fieldhouse.catalog.models import Offering
@@ -32,6 +33,12 @@ class OfferingState:
     registrations: list[RegistrationView] | None
 
 
+@dataclass
+class ProgramState(OfferingState):
+    # The listed programs of its group. Null without a group.
+    group_states: list[OfferingState] | None
+
+
 # For a query on Registration inside one that joins Offering.branch.
 REGISTRATION_JSON = build_json_object(
     RegistrationView,
@@ -51,20 +58,26 @@ _ordered_registrations = aggregate_order_by(
     REGISTRATION_JSON, Registration.created_at, Registration.id
 )
 
-# For a query that joins Offering.branch and is executed with get_visibility_parameters.
-STATE_JSON = (
-    select(
-        build_json_object(
-            OfferingState,
-            Offering,
-            revision=REVISION,
-            taken_spot_count=TAKEN_SPOT_SUM,
-            waitlist_count=WAITING_COUNT,
-            registrations=func.json_agg(_ordered_registrations).filter(_IS_LISTED),
-        )
+
+def build_state_json(
+    state_type: type[OfferingState], **columns: ColumnElement[Any]
+) -> ColumnElement[Any]:
+    """For a query that joins Offering.branch and is executed with get_visibility_parameters."""
+    state = build_json_object(
+        state_type,
+        Offering,
+        revision=REVISION,
+        taken_spot_count=TAKEN_SPOT_SUM,
+        waitlist_count=WAITING_COUNT,
+        registrations=func.json_agg(_ordered_registrations).filter(_IS_LISTED),
+        **columns,
     )
-    .where(Registration.offering_id == Offering.id)
-    .correlate_except(Registration)
-    .scalar_subquery()
-)
-STATE = parse_json_as(OfferingState, STATE_JSON).label("state")
+    return (
+        select(state)
+        .where(Registration.offering_id == Offering.id)
+        .correlate_except(Registration)
+        .scalar_subquery()
+    )
+
+
+STATE = parse_json_as(OfferingState, build_state_json(OfferingState)).label("state")

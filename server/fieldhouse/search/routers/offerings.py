@@ -41,7 +41,7 @@ async def list_programs(
         total_count=get_total_count(page.rows),
         featured_id=next((row.state.id for row in page.rows if row.rank == 0), None),
     )
-    return render_page(envelope, await load_programs(session, principal, page.rows))
+    return render_page(envelope, await load_programs(session, principal, page.entities))
 
 
 @router.get("/programs/{id}")
@@ -84,7 +84,7 @@ async def list_events(
     envelope = EventPage(
         items=[], next_cursor=page.next_cursor, total_count=get_total_count(page.rows)
     )
-    return render_page(envelope, await load_events(session, principal, page.rows))
+    return render_page(envelope, await load_events(session, principal, page.entities))
 
 
 @router.get("/events/{id}")
@@ -92,8 +92,8 @@ async def get_event(
     id: UUID, principal: CurrentPrincipal, session: DatabaseSession
 ) -> EventResponse:
     parameters = {"event_id": id, **get_visibility_parameters(principal)}
-    rows = (await session.execute(SELECT_EVENT, parameters)).all()
-    events = await load_events(session, principal, rows)
+    states = (await session.scalars(SELECT_EVENT, parameters)).all()
+    events = await load_events(session, principal, states)
     if not events:
         raise NotFoundError
     return events[0].model
