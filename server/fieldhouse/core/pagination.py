@@ -64,6 +64,9 @@ class PagedStatement:
     ) -> None:
         self._sort_key = sort_key
         self._descending = descending
+        self._has_orm_entity = any(
+            isinstance(column["type"], type) for column in statement.column_descriptions
+        )
         self._select_first_page = (
             statement.add_columns(*(column.label(None) for column in sort_key))
             .order_by(*(column.desc() if descending else column for column in sort_key))
@@ -84,9 +87,14 @@ class PagedStatement:
         if query.cursor:
             key, last_key = tuple_(*self._sort_key), _decode_cursor(query.cursor, self._sort_key)
             statement = statement.where(key < last_key if self._descending else key > last_key)
-        result = await session.execute(statement, {**parameters, "row_limit": query.limit + 1})
-        # A joined collection repeats its parent's row.
-        rows = result.unique(self._get_key_values).all()
+        parameters["row_limit"] = query.limit + 1
+        if self._has_orm_entity:
+            # A joined collection repeats its parent's row.
+            rows = (await session.execute(statement, parameters)).unique(self._get_key_values).all()
+        else:
+            # The session would process each row a second time.
+            connection = await session.connection()
+            rows = (await connection.execute(statement, parameters)).all()
         if len(rows) <= query.limit:
             return RowPage(rows, None)
         cursor = urlsafe_b64encode(to_json(self._get_key_values(rows[query.limit - 1]))).decode()
