@@ -80,7 +80,9 @@ def bind_word(name: str, word: str | None) -> dict[str, str | None]:
 
 def match_stored_text(search_text: ColumnElement[str], term: str) -> ColumnElement[bool]:
     """Like `match_search`, for a column that stores the results of `build_search_text`."""
-    return match_every_word(term, lambda word: search_text.like(_build_pattern(word)))
+    return match_every_word(
+        term, lambda word: search_text.like(_build_pattern(_get_prefix(word), word))
+    )
 
 
 def match_word_in_prose(column: InstrumentedAttribute[str], word: str) -> ColumnElement[bool]:
