@@ -21,7 +21,7 @@ EXPECTED_STATEMENT_COUNTS = {
     "/offerings/{id}/eligibility": 3,
     "/payments": 2,
     "/programs": 3,
-    "/registrations": 3,
+    "/registrations": 2,
     "/scanner/events": 2,
     "/scanner/events/{id}/tickets": 3,
     "/schedule": 2,

@@ -6,7 +6,7 @@ One statement returns a record with its child rows, at a fraction of the CPU tim
 from dataclasses import fields
 from typing import Any, TypeVar
 
-from pydantic import TypeAdapter
+from pydantic import BaseModel, TypeAdapter
 from sqlalchemy import (
     ColumnElement,
     DateTime,
@@ -51,17 +51,23 @@ def format_instant(instant: SQLColumnExpression[Any]) -> ColumnElement[str]:
 def build_json_object(
     view_type: type[Any], entity: object, /, **columns: SQLColumnExpression[Any]
 ) -> ColumnElement[Any]:
-    """Return a JSON object with each field of the dataclass `view_type`.
+    """Return a JSON object with each field of `view_type`, a dataclass or a Pydantic model.
 
     A field that is not in `columns` is the attribute of the same name of `entity`, a mapped class.
     """
     arguments: list[ColumnElement[Any]] = []
-    for field in fields(view_type):
-        column: Any = columns[field.name] if field.name in columns else getattr(entity, field.name)
+    for name in _list_field_names(view_type):
+        column: Any = columns[name] if name in columns else getattr(entity, name)
         if isinstance(column.type, DateTime):
             column = format_instant(column)
-        arguments += [literal_column(f"'{field.name}'"), column]
+        arguments += [literal_column(f"'{name}'"), column]
     return func.json_build_object(*arguments)
+
+
+def _list_field_names(view_type: type[Any]) -> list[str]:
+    if issubclass(view_type, BaseModel):
+        return list(view_type.model_fields)
+    return [field.name for field in fields(view_type)]
 
 
 def select_json_array(

@@ -21,6 +21,7 @@ from fieldhouse.registrations.occupancy import (
     HAS_OPEN_OFFER,
     IS_WAITING,
     WAITLIST_POSITION,
+    match_states,
 )
 from fieldhouse.registrations.queries import IS_VISIBLE, get_visibility_parameters
 from fieldhouse.registrations.states import RegistrationState
@@ -81,7 +82,7 @@ _SELECT_AGENDA = (
         Occurrence.ends_at > bindparam("ends_after"),
         Occurrence.cancelled_at.is_(None),
         or_(
-            Registration.state.in_(_SCHEDULED_STATES),
+            match_states(Registration.state, _SCHEDULED_STATES),
             HAS_OPEN_OFFER,
             # A waitlist entry cannot be promoted after Offering.starts_at.
             and_(IS_WAITING, Offering.starts_at > CURRENT_TIME),

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Date, and_, cast, exists, func, or_, select
+from sqlalchemy import ColumnElement, Date, Select, and_, cast, exists, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -34,10 +34,12 @@ from fieldhouse.registrations.occupancy import (
     HAS_EXPIRED_OFFER,
     IS_WAITING,
     WAITLIST_POSITION,
+    match_states,
 )
 from fieldhouse.registrations.queries import IS_VISIBLE, Period, get_visibility_parameters
 from fieldhouse.registrations.states import ENDED_STATES, PURCHASED_STATES, RegistrationState
 from fieldhouse.registrations.views import PARTICIPANTS_JSON, RegistrationView
+from fieldhouse.registrations.waitlist_overlaps import HAS_OVERLAP
 from fieldhouse.rentals.models import Rental
 from fieldhouse.rentals.views import RENTAL_JSON, RentalView
 from fieldhouse.tickets.models import Ticket
@@ -60,6 +62,8 @@ class RegistrationDetails(RegistrationView):
     aid_percent: int
     # Whether the household has another purchase of this program, on which sibling discounts depend.
     has_other_purchase: bool
+    # False if this is not a waitlist entry that a confirmed booking overlaps.
+    may_overlap: bool
 
 
 _VALID_TICKETS_JSON = (
@@ -80,34 +84,43 @@ HAS_OTHER_PURCHASE = and_(
         _purchase.household_id == Registration.household_id,
         _purchase.offering_id == Registration.offering_id,
         _purchase.id != Registration.id,
-        _purchase.state.in_(PURCHASED_STATES),
+        match_states(_purchase.state, PURCHASED_STATES),
     ),
 )
 
-# Subqueries, unlike joins, run only for the rows that a page's limit keeps.
-_DETAILS_JSON = build_json_object(
-    RegistrationDetails,
-    Registration,
-    offering=OFFERING_JSON,
-    participants=PARTICIPANTS_JSON,
-    waitlist_position=WAITLIST_POSITION,
-    group=GROUP_JSON,
-    occurrences=OCCURRENCES_JSON,
-    tickets=_VALID_TICKETS_JSON,
-    rental=select(RENTAL_JSON).where(Rental.registration_id == Registration.id).scalar_subquery(),
-    invoice=select(INVOICE_JSON).where(Invoice.id == Registration.invoice_id).scalar_subquery(),
-    aid_percent=AID_PERCENT,
-    has_other_purchase=HAS_OTHER_PURCHASE,
-)
-SELECT_DETAILS = (
-    select(parse_json_as(RegistrationDetails, _DETAILS_JSON))
-    .select_from(Registration)
-    .join(Registration.offering)
-    .join(Offering.branch)
-)
-_SELECT_VISIBLE_DETAILS = SELECT_DETAILS.where(IS_VISIBLE)
-_SELECT_DETAILS_BY_ID = _SELECT_VISIBLE_DETAILS.where(
-    match_any_id(Registration.id, "registration_ids")
+
+def _select_details(*, may_overlap: ColumnElement[bool]) -> Select[RegistrationDetails]:
+    # Subqueries, unlike joins, run only for the rows that a page's limit keeps.
+    rental = select(RENTAL_JSON).where(Rental.registration_id == Registration.id)
+    invoice = select(INVOICE_JSON).where(Invoice.id == Registration.invoice_id)
+    details = build_json_object(
+        RegistrationDetails,
+        Registration,
+        offering=OFFERING_JSON,
+        participants=PARTICIPANTS_JSON,
+        waitlist_position=WAITLIST_POSITION,
+        group=GROUP_JSON,
+        occurrences=OCCURRENCES_JSON,
+        tickets=_VALID_TICKETS_JSON,
+        rental=rental.scalar_subquery(),
+        invoice=invoice.scalar_subquery(),
+        aid_percent=AID_PERCENT,
+        has_other_purchase=HAS_OTHER_PURCHASE,
+        may_overlap=may_overlap,
+    )
+    return (
+        select(parse_json_as(RegistrationDetails, details))
+        .select_from(Registration)
+        .join(Registration.offering)
+        .join(Offering.branch)
+    )
+
+
+# HAS_OVERLAP saves a statement but doubles the planning time, so only the list uses it.
+SELECT_DETAILS = _select_details(may_overlap=true())
+_SELECT_LISTED_DETAILS = _select_details(may_overlap=HAS_OVERLAP).where(IS_VISIBLE)
+_SELECT_DETAILS_BY_ID = SELECT_DETAILS.where(
+    match_any_id(Registration.id, "registration_ids"), IS_VISIBLE
 )
 
 _HAS_NO_SPOT = or_(Registration.state == RegistrationState.DRAFT, HAS_EXPIRED_HOLD, IS_WAITING)
@@ -115,14 +128,14 @@ _IS_PAST = or_(
     # After registration closes, a draft cannot be resumed or a waitlist entry promoted.
     and_(Offering.registration_closes_at <= CURRENT_TIME, _HAS_NO_SPOT),
     Offering.ends_at <= CURRENT_TIME,
-    Registration.state.in_(ENDED_STATES),
+    match_states(Registration.state, ENDED_STATES),
     HAS_EXPIRED_OFFER,
 )
 _SORT_KEY = (Offering.starts_at, Registration.id)
 _STATEMENTS_BY_PERIOD = {
-    Period.UPCOMING: PagedStatement(_SELECT_VISIBLE_DETAILS.where(~_IS_PAST), sort_key=_SORT_KEY),
+    Period.UPCOMING: PagedStatement(_SELECT_LISTED_DETAILS.where(~_IS_PAST), sort_key=_SORT_KEY),
     Period.PAST: PagedStatement(
-        _SELECT_VISIBLE_DETAILS.where(_IS_PAST), sort_key=_SORT_KEY, descending=True
+        _SELECT_LISTED_DETAILS.where(_IS_PAST), sort_key=_SORT_KEY, descending=True
     ),
 }
 

@@ -1,7 +1,9 @@
 """SQL expressions that define which registrations take spots and which are waiting."""
 
-from sqlalchemy import DateTime, and_, bindparam, case, func, or_, select
-from sqlalchemy.orm import aliased
+from collections.abc import Iterable
+
+from sqlalchemy import ColumnElement, DateTime, and_, bindparam, case, func, literal, or_, select
+from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from fieldhouse.catalog.models import Offering
 from fieldhouse.core.clock import get_current_time
@@ -10,6 +12,14 @@ from fieldhouse.registrations.states import RegistrationState
 
 # Bound at each execution, so the expressions below are built once.
 CURRENT_TIME = bindparam("current_time", callable_=get_current_time, type_=DateTime(timezone=True))
+
+
+def match_states(
+    column: InstrumentedAttribute[RegistrationState], states: Iterable[RegistrationState]
+) -> ColumnElement[bool]:
+    """Like `in_`, which on plain values rewrites the statement's text at each execution."""
+    return column.in_([literal(state, column.type) for state in sorted(states)])
+
 
 _IS_HELD = Registration.state == RegistrationState.HELD
 _IS_OFFERED = Registration.state == RegistrationState.OFFERED

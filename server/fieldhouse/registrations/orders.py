@@ -24,6 +24,7 @@ from fieldhouse.registrations.details import (
 from fieldhouse.registrations.lifecycle import attach_persons
 from fieldhouse.registrations.locking import lock_in_arrival_order, lock_offerings
 from fieldhouse.registrations.models import Order, Registration
+from fieldhouse.registrations.occupancy import match_states
 from fieldhouse.registrations.participation import SELECT_REGISTRATIONS
 from fieldhouse.registrations.pricing import HouseholdRates
 from fieldhouse.registrations.queries import (
@@ -43,7 +44,7 @@ _IS_NAMED_OR_IN_SAME_ORDER = or_(
         Registration.order_id.in_(
             select(_named.order_id).where(match_any_id(_named.id, "registration_ids"))
         ),
-        Registration.state.not_in(ENDED_STATES),
+        ~match_states(Registration.state, ENDED_STATES),
     ),
 )
 _SELECT_ORDER_DETAILS = (

@@ -86,7 +86,8 @@ async def build_registration_responses(
     quoted_totals: Mapping[UUID, int] | None = None,
 ) -> list[RegistrationResponse]:
     """`quoted_totals` are the totals, by registration id, that the caller has already quoted."""
-    warnings = await load_overlap_warnings(session, principal, registrations)
+    entries = [item for item in registrations if item.may_overlap]
+    warnings = await load_overlap_warnings(session, principal, entries)
     credit_bases = await load_detail_credit_bases(session, registrations)
     totals = await _load_totals(session, principal, registrations, quoted_totals or {})
     return [

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import Row, and_, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -31,9 +31,23 @@ from fieldhouse.registrations.waitlist_notifications import notify_overlap
 _entry_participant = aliased(Participant)
 _entry_occurrence = aliased(Occurrence)
 
+_SELECT_OVERLAPPED_ENTRY_IDS = (
+    select(_entry_participant.registration_id.label("entry_id"))
+    .select_from(_entry_participant)
+    .join(Participant, Participant.person_id == _entry_participant.person_id)
+    .join(Registration, Registration.id == Participant.registration_id)
+    .join(Occurrence, Occurrence.offering_id == Registration.offering_id)
+    .join(_entry_occurrence, _entry_occurrence.offering_id == _entry_participant.offering_id)
+    .where(
+        Registration.state == RegistrationState.CONFIRMED,
+        Occurrence.cancelled_at.is_(None),
+        _entry_occurrence.cancelled_at.is_(None),
+        Occurrence.starts_at < _entry_occurrence.ends_at,
+        _entry_occurrence.starts_at < Occurrence.ends_at,
+    )
+)
 _SELECT_OVERLAPS = (
-    select(
-        _entry_participant.registration_id.label("entry_id"),
+    _SELECT_OVERLAPPED_ENTRY_IDS.add_columns(
         Participant.registration_id.label("booking_id"),
         Participant.person_id,
         Person.first_name,
@@ -41,23 +55,18 @@ _SELECT_OVERLAPS = (
         Occurrence.starts_at,
         Branch.timezone,
     )
-    .select_from(_entry_participant)
-    .join(Participant, Participant.person_id == _entry_participant.person_id)
     .join(Participant.person)
-    .join(Registration, Registration.id == Participant.registration_id)
     .join(Registration.offering)
     .join(Offering.branch)
-    .join(Offering.occurrences)
-    .join(_entry_occurrence, _entry_occurrence.offering_id == _entry_participant.offering_id)
-    .where(
-        Registration.state == RegistrationState.CONFIRMED,
-        Offering.ends_at > CURRENT_TIME,
-        Occurrence.cancelled_at.is_(None),
-        _entry_occurrence.cancelled_at.is_(None),
-        Occurrence.starts_at < _entry_occurrence.ends_at,
-        _entry_occurrence.starts_at < Occurrence.ends_at,
-    )
+    .where(Offering.ends_at > CURRENT_TIME)
     .order_by(Person.color_index, Occurrence.starts_at)
+)
+
+_overlapped = _SELECT_OVERLAPPED_ENTRY_IDS.subquery("overlapped")
+# A column for a query on Registration. Where it is false, load_overlap_warnings finds nothing.
+HAS_OVERLAP = and_(
+    Registration.waitlist_sequence.is_not(None),
+    exists().where(_overlapped.c.entry_id == Registration.id),
 )
 
 _SELECT_PROMOTABLE_IDS = (

@@ -1,39 +1,32 @@
 """The list of the spaces that members can rent."""
 
-from sqlalchemy import JSON, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.branches.models import Branch
 from fieldhouse.branches.schemas import BranchSummary
 from fieldhouse.catalog.space_models import Space
+from fieldhouse.core.json_views import build_json_object, parse_json_as, select_json_array
 from fieldhouse.core.pagination import Page, PagedStatement
 from fieldhouse.rentals.models import CATEGORY_BY_SPACE_TYPE, Extra, RentalTerms
 from fieldhouse.rentals.queries import HAS_RENTALS
-from fieldhouse.rentals.schemas import SpaceFilters, SpaceResponse
+from fieldhouse.rentals.schemas import SpaceExtra, SpaceFilters, SpaceResponse
 
-_EXTRA = func.json_build_object(
-    "id", Extra.id, "name", Extra.name, "price_cents", Extra.price_cents
-)
-# Null instead of an empty array.
-_EXTRAS = select(func.json_agg(aggregate_order_by(_EXTRA, Extra.name), type_=JSON)).where(
+_EXTRAS = select_json_array(build_json_object(SpaceExtra, Extra), Extra.name).where(
     Extra.space_id == Space.id
 )
-
+_SPACE_JSON = build_json_object(
+    SpaceResponse,
+    Space,
+    branch=build_json_object(BranchSummary, Branch),
+    category=case(CATEGORY_BY_SPACE_TYPE, value=Space.type),
+    description=RentalTerms.description,
+    hourly_cents=RentalTerms.hourly_cents,
+    max_headcount=RentalTerms.max_headcount,
+    extras=_EXTRAS.scalar_subquery(),
+)
 _PAGED_SPACES = PagedStatement(
-    select(
-        Space.id,
-        Space.type,
-        Space.name,
-        Space.branch_id,
-        Branch.name.label("branch_name"),
-        Branch.timezone,
-        Branch.currency,
-        RentalTerms.description,
-        RentalTerms.hourly_cents,
-        RentalTerms.max_headcount,
-        _EXTRAS.label("extras"),
-    )
+    select(parse_json_as(SpaceResponse, _SPACE_JSON))
     .join_from(RentalTerms, Space)
     .join(Space.branch)
     .where(HAS_RENTALS, RentalTerms.is_listed),
@@ -48,21 +41,4 @@ async def load_space_page(session: AsyncSession, filters: SpaceFilters) -> Page[
     if filters.type is not None:
         conditions.append(Space.type == filters.type)
     page = await _PAGED_SPACES.fetch_page(session, filters, *conditions)
-    items = [
-        SpaceResponse(
-            id=row.id,
-            branch_id=row.branch_id,
-            branch=BranchSummary(
-                id=row.branch_id, name=row.branch_name, timezone=row.timezone, currency=row.currency
-            ),
-            type=row.type,
-            category=CATEGORY_BY_SPACE_TYPE[row.type],
-            name=row.name,
-            description=row.description,
-            hourly_cents=row.hourly_cents,
-            max_headcount=row.max_headcount,
-            extras=row.extras or [],
-        )
-        for row in page.rows
-    ]
-    return Page[SpaceResponse](items=items, next_cursor=page.next_cursor)
+    return Page[SpaceResponse](items=page.entities, next_cursor=page.next_cursor)

@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import false, literal, select, text
 
 from fieldhouse.branches.models import Branch
+from fieldhouse.branches.schemas import BranchSummary
 from fieldhouse.core.json_views import build_json_object, parse_json_as, select_json_array
 
 
@@ -29,6 +30,14 @@ async def test_fields_come_from_the_attributes_of_the_same_name(session, branch)
     view = await session.scalar(select(parse_json_as(NamedView, NAMED_JSON)))
 
     assert view == NamedView(branch.id, 'O\'Hare "North" \\ ñ')
+
+
+async def test_a_response_model_can_be_the_view(session, branch):
+    json_object = build_json_object(BranchSummary, Branch)
+
+    summary = await session.scalar(select(parse_json_as(BranchSummary, json_object)))
+
+    assert summary == BranchSummary.model_validate(branch)
 
 
 @pytest.mark.parametrize("timezone", ["UTC", "America/Chicago", "Asia/Kolkata"])

@@ -46,6 +46,14 @@ async def test_entry_names_the_backup(client, entry):
 
 
 @pytest.mark.usefixtures("backup")
+async def test_listed_entry_names_the_backup(client, entry):
+    items = (await client.get("/registrations")).json()["items"]
+
+    [item] = [item for item in items if item["id"] == str(entry.id)]
+    assert item["waitlistWarning"].startswith("Dana is booked for Yoga")
+
+
+@pytest.mark.usefixtures("backup")
 async def test_class_names_the_backup(client, full_class):
     [booking] = (await client.get(f"/classes/{full_class.id}")).json()["bookings"]
 
