@@ -23,7 +23,7 @@ async def test_sync_of_every_part(count_statements, ava, theo):
 async def test_eligibility_with_prices(count_statements, session, branch, ava, theo):
     program = await create_program(session, branch, sibling_discount_percent=10)
 
-    assert await count_statements("GET", f"/offerings/{program.id}/eligibility") == 3
+    assert await count_statements("GET", f"/offerings/{program.id}/eligibility") == 2
 
 
 async def test_caregivers(count_statements, session, spouse, ava):

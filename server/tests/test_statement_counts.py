@@ -18,7 +18,7 @@ EXPECTED_STATEMENT_COUNTS = {
     "/invoices": 2,
     "/notification-preferences": 2,
     "/notifications": 2,
-    "/offerings/{id}/eligibility": 3,
+    "/offerings/{id}/eligibility": 2,
     "/payments": 2,
     "/programs": 3,
     "/registrations": 2,

@@ -16,8 +16,8 @@ from fieldhouse.memberships.access import SELECT_DUES_STATUS, find_dues_violatio
 from fieldhouse.registrations.locking import list_offering_registrations
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import TAKES_SPOTS
+from fieldhouse.registrations.overlaps import find_overlap_violations
 from fieldhouse.registrations.participation import (
-    find_overlap_violations,
     find_person_violation,
     get_covered_date,
 )

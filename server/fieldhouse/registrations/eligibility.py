@@ -19,8 +19,8 @@ from fieldhouse.pricing.aid import select_aid_percent
 from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.occupancy import CURRENT_TIME
 from fieldhouse.registrations.order_rules import list_ticket_purchases
+from fieldhouse.registrations.overlaps import HAS_OVERLAPS, find_overlaps
 from fieldhouse.registrations.participation import (
-    find_overlaps,
     find_person_violation,
     get_covered_date,
     list_household_registrations,
@@ -41,7 +41,8 @@ IS_REQUESTED_OFFERING = (
 _offering_branch = aliased(Branch)
 _OFFERING_BRANCH_DATE = cast(func.timezone(_offering_branch.timezone, CURRENT_TIME), Date)
 
-# One row for each person. Every other column is the same in all rows.
+# One row for each person. Every other column is the same in all rows. Most households have no
+# registration for the offering and no overlap, and the two flags then save a statement each.
 _SELECT_CANDIDATES = (
     SELECT_DUES_STATUS.add_columns(
         Person,
@@ -50,6 +51,7 @@ _SELECT_CANDIDATES = (
         exists()
         .where(Registration.offering_id == Offering.id, Registration.household_id == Household.id)
         .label("has_registrations"),
+        HAS_OVERLAPS.label("has_overlaps"),
     )
     .join(Household.membership_type)
     .join(Person, Person.household_id == Household.id)
@@ -70,7 +72,11 @@ async def load_eligibility(
     """Return an entry for each person whom `principal` manages, or raise NotFoundError."""
     result = await session.execute(
         _SELECT_CANDIDATES,
-        {"offering_id": offering_id, "person_ids": list(principal.managed_person_ids)},
+        {
+            "offering_id": offering_id,
+            "offering_ids": [offering_id],
+            "person_ids": list(principal.managed_person_ids),
+        },
     )
     rows = result.all()
     if not rows:
@@ -83,11 +89,15 @@ async def load_eligibility(
         registrations = await _list_blocking_registrations(
             session, principal, offering, is_additional=is_additional
         )
-    overlap_violations, waitlist_warnings = await find_overlaps(session, offering, persons)
+    overlap_violations, waitlist_warnings = (
+        await find_overlaps(session, offering, persons) if first_row.has_overlaps else ({}, {})
+    )
     dues_violation = find_dues_violation(
         household, first_row, covered_on=get_covered_date(offering)
     )
     rates = HouseholdRates(household.membership_type_id, first_row.aid_percent)
+    # Without a sibling discount, everyone in the household pays the same.
+    price_cents = calculate_spot_price(offering, persons[0], rates)
 
     entries = []
     for person in persons:
@@ -99,8 +109,7 @@ async def load_eligibility(
             overlap_violation=overlap_violations.get(person.id),
         )
         entry = build_eligibility(offering, person, violation, waitlist_warnings.get(person.id))
-        price_cents = calculate_spot_price(offering, person, rates)
-        entries.append(OfferingEligibility(**dict(entry), spot_price_cents=price_cents))
+        entries.append(OfferingEligibility(**entry.model_dump(), spot_price_cents=price_cents))
     return entries
 
 

@@ -22,9 +22,9 @@ from fieldhouse.households.models import Person
 from fieldhouse.registrations.allocation import OrderItem
 from fieldhouse.registrations.lifecycle import RegistrationRequest
 from fieldhouse.registrations.models import Registration
+from fieldhouse.registrations.overlaps import list_overlapping_pairs
 from fieldhouse.registrations.participation import (
     find_violations_by_offering,
-    list_overlapping_pairs,
     raise_person_violation,
 )
 from fieldhouse.registrations.states import RegistrationState

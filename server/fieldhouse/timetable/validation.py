@@ -18,7 +18,7 @@ from fieldhouse.core.i18n import _
 from fieldhouse.households.queries import list_persons
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import IS_CONFIRMED_OR_HELD
-from fieldhouse.registrations.participation import find_overlap_violations
+from fieldhouse.registrations.overlaps import find_overlap_violations
 
 
 def validate_registration_period(offering: Offering) -> None:

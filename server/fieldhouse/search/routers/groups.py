@@ -11,10 +11,10 @@ from fieldhouse.catalog.models import Offering
 from fieldhouse.core.dependencies import DatabaseSession
 from fieldhouse.households.models import Person
 from fieldhouse.households.queries import list_persons
+from fieldhouse.registrations.overlaps import list_overlapping_pairs
 from fieldhouse.registrations.participation import (
     find_violations_by_offering,
     list_household_registrations,
-    list_overlapping_pairs,
 )
 from fieldhouse.registrations.responses import build_eligibility
 from fieldhouse.registrations.resumption import list_continuable_ids
