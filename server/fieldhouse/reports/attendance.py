@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum
 
-from sqlalchemy import Integer, Subquery, case, func, select, true
+from sqlalchemy import ColumnElement, Integer, case, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.attendance.models import AbsenceReport, AttendanceRecord, Mark
@@ -32,6 +32,13 @@ class AttendanceCounts:
     by_interval: dict[date, Counter[Outcome]]
 
 
+def _match_marks(*marks: Mark) -> ColumnElement[bool]:
+    person_ids = select(AttendanceRecord.person_id).where(
+        AttendanceRecord.occurrence_id == Occurrence.id, AttendanceRecord.mark.in_(marks)
+    )
+    return _ROSTER.c.person_id.in_(person_ids.correlate(Occurrence))
+
+
 # A person who withdrew and registered again has several enrollments.
 _ROSTER = (
     select(ENROLLMENTS.c.person_id)
@@ -41,41 +48,53 @@ _ROSTER = (
     .lateral("roster")
 )
 
-# As a join, the planner compares each person with every record of the occurrence.
-_MARK = (
-    select(AttendanceRecord.mark)
-    .where(
-        AttendanceRecord.occurrence_id == Occurrence.id,
-        AttendanceRecord.person_id == _ROSTER.c.person_id,
-    )
-    .correlate_except(AttendanceRecord)
-    .scalar_subquery()
+_REPORTED_PERSON_IDS = (
+    select(AbsenceReport.person_id)
+    .where(AbsenceReport.occurrence_id == Occurrence.id)
+    .correlate(Occurrence)
 )
 
+# Each subquery runs once for an occurrence and is hashed, so no person costs an index lookup.
 _OUTCOME = case(
-    (_MARK.in_([Mark.PRESENT, Mark.LATE]), Outcome.ATTENDED.value),
-    (AbsenceReport.person_id.is_not(None), Outcome.EXCUSED.value),
-    (_MARK == Mark.ABSENT, Outcome.NO_SHOW.value),
+    (_match_marks(Mark.PRESENT, Mark.LATE), Outcome.ATTENDED.value),
+    (_ROSTER.c.person_id.in_(_REPORTED_PERSON_IDS), Outcome.EXCUSED.value),
+    (_match_marks(Mark.ABSENT), Outcome.NO_SHOW.value),
     else_=Outcome.UNMARKED.value,
+)
+
+# Counted for each occurrence, so that no row for a person carries a title through a sort.
+_OUTCOME_COUNTS = (
+    select(_OUTCOME.label("outcome"), func.count().label("person_count"))
+    .select_from(_ROSTER)
+    .group_by("outcome")
+    .correlate(Occurrence)
+    .lateral("outcome_counts")
 )
 
 
 async def count_attendance(
     session: AsyncSession, scope: ReportScope, *, category: Category | None
 ) -> AttendanceCounts:
-    outcomes = _select_outcome_counts(scope, category)
     local_start = func.timezone(Branch.timezone, Occurrence.starts_at)
     keys = (
         Offering.title,
         Branch.name,
         scope.select_interval_start(local_start),
-        outcomes.c.outcome,
+        _OUTCOME_COUNTS.c.outcome,
     )
     rows = await session.execute(
-        select(*keys, func.sum(outcomes.c.person_count).cast(Integer))
-        .join_from(outcomes, Occurrence, Occurrence.id == outcomes.c.id)
+        select(*keys, func.sum(_OUTCOME_COUNTS.c.person_count).cast(Integer))
+        .select_from(Occurrence)
         .join(Occurrence.offering)
         .join(Offering.branch)
+        .join(_OUTCOME_COUNTS, true())
+        .where(
+            scope.match_instant(Offering.branch_id, Occurrence.starts_at),
+            Offering.kind.in_(ROSTER_KINDS),
+            Offering.category == category if category else true(),
+            Occurrence.starts_at <= get_current_time(),
+            Occurrence.cancelled_at.is_(None),
+        )
         .group_by(*keys)
         .order_by(*keys)
     )
@@ -86,28 +105,3 @@ async def count_attendance(
         counts.by_offering[title, branch_name][Outcome(outcome)] += person_count
         counts.by_interval[interval_start][Outcome(outcome)] += person_count
     return counts
-
-
-def _select_outcome_counts(scope: ReportScope, category: Category | None) -> Subquery:
-    """Count by occurrence first, so that no row for a person carries a title through a sort."""
-    person_id = _ROSTER.c.person_id
-    statement = (
-        select(Occurrence.id, _OUTCOME.label("outcome"), func.count().label("person_count"))
-        .select_from(Occurrence)
-        .join(Occurrence.offering)
-        .join(_ROSTER, true())
-        .outerjoin(
-            AbsenceReport,
-            (AbsenceReport.occurrence_id == Occurrence.id) & (AbsenceReport.person_id == person_id),
-        )
-        .where(
-            scope.match_instant(Offering.branch_id, Occurrence.starts_at),
-            Offering.kind.in_(ROSTER_KINDS),
-            Occurrence.starts_at <= get_current_time(),
-            Occurrence.cancelled_at.is_(None),
-        )
-        .group_by(Occurrence.id, "outcome")
-    )
-    if category:
-        statement = statement.where(Offering.category == category)
-    return statement.subquery()
