@@ -104,6 +104,7 @@ async def send_refunds(
     if gateway is None:
         for refund in pending_refunds:
             await record_refund_result(session, refund=refund, result=RefundResult.REJECTED)
+        await session.commit()
         return
 
     batch = pending_refunds[:MAX_CONCURRENT_CALLS]

@@ -50,6 +50,16 @@ async def test_refund_during_an_outage_is_reported_as_unconfirmed(
     assert "hasn't confirmed the refund of $10.00 yet" in text
 
 
+async def test_card_refund_without_a_gateway_is_stored_as_due(
+    session, create_admin_client, admin_account, app_without_gateway, card_payment, refund_path
+):
+    client = await create_admin_client(admin_account, app=app_without_gateway)
+
+    await submit_and_read(client, refund_path, REFUND)
+
+    assert await session.scalar(select(Refund.status)) is RefundStatus.DUE
+
+
 async def test_refund_cannot_exceed_what_was_paid(admin_client, card_payment, refund_path):
     response = await admin_client.submit_form(refund_path, REFUND | {"amount": "45.01"})
 
