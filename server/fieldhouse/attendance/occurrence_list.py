@@ -4,9 +4,7 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, and_, bindparam, select, union_all
 
-from fieldhouse.attendance.occurrences import (
-    HAS_ROSTER,
-)
+from fieldhouse.attendance.occurrences import HAS_ROSTER
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind, StaffAssignment
 from fieldhouse.catalog.scheduling import MAX_OCCURRENCE_DURATION, match_overlapping
 from fieldhouse.core.search import match_ids
@@ -38,7 +36,7 @@ _BRANCH_OFFERING_IDS = select(Offering.id).where(
     Offering.starts_at < _BRANCH_END,
     Offering.ends_at > _BRANCH_START,
 )
-# Each part has its own index, so that the time does not grow with other branches or with history.
+# Each part has its own index, so that the time does not grow with the number of branches.
 _CURRENT_IDS = union_all(
     select(StaffAssignment.occurrence_id).where(
         StaffAssignment.user_id == bindparam("user_id"),

@@ -57,10 +57,11 @@ SELECT_ACCESS = _SELECT_UNSCOPED_ACCESS.where(
 )
 
 _LOAD_BRANCH = contains_eager(Occurrence.offering).contains_eager(Offering.branch)
-_SELECT_OCCURRENCES = SELECT_ACCESS.add_columns(Occurrence).where(HAS_ROSTER).options(_LOAD_BRANCH)
-_SELECT_BY_IDS = _SELECT_OCCURRENCES.where(match_any_id(Occurrence.id, "occurrence_ids"))
-# Without an array parameter, PostgreSQL reuses the plan, which takes longer to make than to run.
-_SELECT_BY_ID = _SELECT_OCCURRENCES.where(Occurrence.id == bindparam("occurrence_id"))
+_SELECT_BY_IDS = (
+    SELECT_ACCESS.add_columns(Occurrence)
+    .where(HAS_ROSTER, match_any_id(Occurrence.id, "occurrence_ids"))
+    .options(_LOAD_BRANCH)
+)
 
 
 @dataclass
@@ -114,7 +115,9 @@ async def find_staff_occurrences(
 async def get_staff_occurrence(
     session: AsyncSession, principal: Principal, occurrence_id: UUID
 ) -> StaffOccurrence:
-    row = await fetch_occurrence_row(session, principal, _SELECT_BY_ID, occurrence_id=occurrence_id)
+    row = await fetch_occurrence_row(
+        session, principal, _SELECT_BY_IDS, occurrence_ids=[occurrence_id]
+    )
     return StaffOccurrence(*row)
 
 
