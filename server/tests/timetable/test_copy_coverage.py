@@ -23,7 +23,8 @@ COPIED_COLUMNS = {
     "occurrences": "offering_id starts_at ends_at space_id first_section last_section instructor",
     "program_groups": "branch_id title description unit",
     "offering_forms": "offering_id form_id",
-    "staff_assignments": "occurrence_id user_id",
+    # A trigger sets starts_at.
+    "staff_assignments": "occurrence_id user_id starts_at",
 }
 # What members and staff did, which a copy starts without.
 UNCOPIED_CHILD_TABLES = {
