@@ -56,7 +56,7 @@ async def submit_order(
         task.add_done_callback(_tasks.discard)
     queue, order = _queues[offering_ids], _QueuedOrder(write, requests)
     queue.append(order)
-    await asyncio.wait([order.outcome], timeout=offering_queue.QUEUE_TIMEOUT_SECONDS)
+    await asyncio.wait([order.outcome], timeout=offering_queue.get_remaining_wait_seconds())
     if order in queue:
         queue.remove(order)
         raise ServerBusyError

@@ -51,8 +51,9 @@ PREPARED_STATEMENT_CACHE_SIZE = 300
 # than the index scan.
 PLANNER_SETTINGS = {"random_page_cost": "1.1", "max_parallel_workers_per_gather": "0", "jit": "off"}
 
-# Shorter than the app's 20-second request timeout, so that the app receives the 503.
-POOL_TIMEOUT_SECONDS = 15
+# A response is due within 10 seconds, and a request needs up to 2 more after its last queue. The
+# app's 20-second timeout then also covers a second attempt after a 503.
+POOL_TIMEOUT_SECONDS = 8
 
 # A connection exception, too many connections, and a server that is stopping or starting.
 _OUTAGE_SQLSTATE_PREFIXES = ("08", "53300", "57P")

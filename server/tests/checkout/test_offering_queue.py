@@ -3,6 +3,7 @@ from uuid import uuid4
 
 from fieldhouse.checkout import offering_queue
 from fieldhouse.checkout.offering_queue import wait_in_offering_queue
+from fieldhouse.core.connection_queues import ConnectionQueues
 from tests.support.errors import get_error
 from tests.support.races import block_offering_queue
 from tests.support.registrations import post_cancellation
@@ -23,6 +24,15 @@ async def test_requests_that_name_offerings_in_opposite_orders_do_not_deadlock()
     _finished, pending = await asyncio.wait(requests, timeout=5)
 
     assert pending == set()
+
+
+async def test_the_wait_for_a_connection_shortens_the_wait_for_an_offering(session_factory):
+    queues = ConnectionQueues(timeout_seconds=60, pool_size=1)
+
+    async with session_factory() as session:
+        await queues.acquire_connection(session, is_write=True)
+
+    assert 0 < offering_queue.get_remaining_wait_seconds() < offering_queue.QUEUE_TIMEOUT_SECONDS
 
 
 async def test_a_request_that_waits_too_long_gets_503(client, paid_registration, monkeypatch):

@@ -20,7 +20,7 @@ async def single_connection_factory(settings):
 async def test_a_request_does_not_wait_behind_a_burst_of_the_other_kind(
     single_connection_factory, is_burst_of_writes
 ):
-    queues = ConnectionQueues(timeout_seconds=60)
+    queues = ConnectionQueues(timeout_seconds=60, pool_size=1)
     served_names = []
 
     async def run_request(name, *, is_write):
@@ -35,9 +35,42 @@ async def test_a_request_does_not_wait_behind_a_burst_of_the_other_kind(
 
 
 async def test_a_read_that_gets_no_connection_in_time_is_refused(single_connection_factory):
-    queues = ConnectionQueues(timeout_seconds=0.01)
+    queues = ConnectionQueues(timeout_seconds=0.01, pool_size=1)
 
     async with single_connection_factory() as holder, single_connection_factory() as session:
         await holder.connection()
         with pytest.raises(ServerBusyError):
             await queues.acquire_connection(session, is_write=False)
+
+
+async def test_a_new_write_waits_while_writes_hold_their_share(session_factory):
+    queues = ConnectionQueues(timeout_seconds=1, pool_size=2)
+
+    async with session_factory() as first_session, session_factory() as second_session:
+        await queues.acquire_connection(first_session, is_write=True)
+        with pytest.raises(ServerBusyError):
+            await queues.acquire_connection(second_session, is_write=True)
+
+
+async def test_a_read_does_not_wait_for_the_share_of_writes(session_factory):
+    queues = ConnectionQueues(timeout_seconds=10, pool_size=2)
+
+    async with session_factory() as write_session, session_factory() as read_session:
+        await queues.acquire_connection(write_session, is_write=True)
+        await queues.acquire_connection(read_session, is_write=False)
+
+        assert read_session.in_transaction()
+
+
+@pytest.mark.parametrize("method_name", ["commit", "rollback", "close", "invalidate"])
+async def test_the_end_of_a_transaction_admits_the_next_write(session_factory, method_name):
+    queues = ConnectionQueues(timeout_seconds=10, pool_size=2)
+
+    async with session_factory() as first_session, session_factory() as second_session:
+        await queues.acquire_connection(first_session, is_write=True)
+        await asyncio.gather(
+            queues.acquire_connection(second_session, is_write=True),
+            getattr(first_session, method_name)(),
+        )
+
+        assert second_session.in_transaction()

@@ -10,6 +10,7 @@ from sqlalchemy import func, select
 
 from fieldhouse import main
 from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.middleware import overload
 from tests.support.admin import AdminClient
 from tests.support.server_process import find_free_port
 
@@ -119,6 +120,21 @@ async def test_back_office_without_a_database_shows_the_busy_message(app_without
 
     assert response.status_code == 503
     assert BUSY_MESSAGE in response.text
+
+
+async def test_process_with_a_backlog_closes_the_connection(client, monkeypatch):
+    monkeypatch.setattr(overload, "MAX_KEEP_ALIVE_REQUEST_COUNT", 1)
+
+    async with keep_request_in_flight(client):
+        response = await client.post("/notifications/read")
+
+    assert response.headers["Connection"] == "close"
+
+
+async def test_process_without_a_backlog_keeps_the_connection(client):
+    response = await client.post("/notifications/read")
+
+    assert "Connection" not in response.headers
 
 
 async def test_exhausted_pool_returns_503(create_client, create_test_app, head, monkeypatch):

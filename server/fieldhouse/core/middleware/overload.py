@@ -1,8 +1,10 @@
 """The two causes of a 503: too many requests in flight, and an unavailable database."""
 
 import logging
+from functools import partial
 
 from sqlalchemy.exc import DBAPIError
+from starlette.datastructures import MutableHeaders
 from starlette.requests import Request
 from starlette.responses import Response
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -14,6 +16,8 @@ from fieldhouse.core.hosted_pages import PageRenderer
 
 # A 503 from /healthz would put the app offline, and the 503 page loads its CSS from /static/.
 UNLIMITED_PATH_PREFIXES = ("/healthz", "/static/")
+# Several times the requests that a process works on at once, so it indicates a backlog.
+MAX_KEEP_ALIVE_REQUEST_COUNT = 50
 
 logger = logging.getLogger(__name__)
 
@@ -35,7 +39,11 @@ def _is_safe_to_retry(request: Request, error: Exception) -> bool:
 
 
 class RequestLimitMiddleware:
-    """Answer 503 at once while `max_request_count` requests are in flight in this process."""
+    """Answer 503 at once while `max_request_count` requests are in flight in this process.
+
+    A process with a backlog also closes each connection after its response. One process can accept
+    most connections of a burst, and only a new connection can reach an idle one.
+    """
 
     def __init__(self, app: ASGIApp, max_request_count: int) -> None:
         self.app = app
@@ -51,9 +59,15 @@ class RequestLimitMiddleware:
         else:
             self.request_count += 1
             try:
-                await self.app(scope, receive, send)
+                await self.app(scope, receive, partial(self._send_message, send))
             finally:
                 self.request_count -= 1
+
+    async def _send_message(self, send: Send, message: Message) -> None:
+        has_backlog = self.request_count > MAX_KEEP_ALIVE_REQUEST_COUNT
+        if has_backlog and message["type"] == "http.response.start":
+            MutableHeaders(scope=message)["Connection"] = "close"
+        await send(message)
 
 
 class DatabaseOutageMiddleware:
