@@ -3,12 +3,18 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, or_, select, union_all
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, intersect, or_, select, union_all
 
 from fieldhouse.catalog.models import Category, Occurrence, Offering, ProgramGroup
 from fieldhouse.catalog.space_models import Space, SpaceType
 from fieldhouse.core.i18n import Language, _, join_translations
-from fieldhouse.core.search import match_every_word, match_ids, match_word, match_word_in_prose
+from fieldhouse.core.search import (
+    list_search_words,
+    match_every_word,
+    match_ids,
+    match_word,
+    match_word_in_prose,
+)
 from fieldhouse.core.text import build_text_key, fold_text
 
 # CATEGORY_NAMES must match the app's category labels.
@@ -58,14 +64,17 @@ def match_class_search(term: str) -> ColumnElement[bool]:
 def match_class_search_by_index(term: str, class_ids: Select[UUID]) -> ColumnElement[bool]:
     """Like `match_class_search` among `class_ids`, a query on Offering joined to Occurrence.
 
-    No index serves an OR across tables, so each alternative is a query of its own.
+    No index serves an OR across tables, so each alternative is a query of its own. As joins, the
+    words' matches can get a nested loop, because the planner underestimates a common word.
     """
-    return match_every_word(
-        term,
-        lambda word: Offering.id.in_(
-            union_all(*map(class_ids.correlate(None).where, _list_class_conditions(word)))
-        ),
-    )
+    words = list_search_words(term)
+    if not words:
+        return match_class_search(term)
+    ids_by_word = [
+        union_all(*map(class_ids.correlate(None).where, _list_class_conditions(word)))
+        for word in words
+    ]
+    return match_ids(Offering.id, intersect(*ids_by_word))
 
 
 def match_space_search(term: str) -> ColumnElement[bool]:

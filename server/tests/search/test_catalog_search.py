@@ -154,3 +154,17 @@ async def test_matches_beyond_the_limit_are_counted(client, session, branch):
 
 async def test_a_query_over_100_characters_is_refused(client):
     assert (await client.get("/search", params={"query": "a" * 101})).status_code == 422
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_count"), [("power jamal annex", 1), ("cycling king", 1), ("power lee", 0)]
+)
+async def test_each_word_must_match_some_part_of_the_same_class(
+    client, session, branch, query, expected_count
+):
+    await create_class(session, branch, space=await create_space(session, branch, name="Annex"))
+    await create_class(session, branch, title="Sunrise Spin", instructor="Dana Lee")
+
+    response = await client.get("/search", params={"query": query})
+
+    assert response.json()["classes"]["totalCount"] == expected_count
