@@ -59,7 +59,7 @@ class ConnectionQueues:
             await session.connection()
 
     async def _admit_write(self, session: Session) -> None:
-        """Wait for the share, and count each transaction of `session`. Its later ones never wait."""
+        """Wait for the share, then count each transaction of `session`. Only the first waits."""
         while len(self._write_sessions) >= self._max_write_count:
             self._has_write_ended.clear()
             await self._has_write_ended.wait()
