@@ -95,6 +95,7 @@ export const checkoutScenarios: Scenario[] = [
         name: 'quantities',
         steps: [pressButton(/Family Movie Night/), pressButton('Buy tickets')],
       },
+      { name: 'total', steps: [pressButton('Increase Ava'), pressButton('Increase Theo')] },
     ],
   },
   {

@@ -49,5 +49,10 @@ export function BranchOptions({ value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.xs },
+  skeleton: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 })
