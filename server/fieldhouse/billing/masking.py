@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.billing.models import Invoice, RevenueCategory
+from fieldhouse.billing.payment_views import PaidInvoiceView
 from fieldhouse.billing.queries import (
     IS_DESK_CHARGE,
     IS_FOR_HIDDEN_PERSON,
@@ -25,7 +26,7 @@ MASKED_DESCRIPTION = _("Household charge")
 class InvoiceMask:
     invoice_ids: frozenset[UUID] = frozenset()
 
-    def get_description(self, invoice: Invoice) -> str:
+    def get_description(self, invoice: Invoice | PaidInvoiceView) -> str:
         return str(MASKED_DESCRIPTION) if invoice.id in self.invoice_ids else invoice.description
 
 

@@ -21,8 +21,10 @@ from fieldhouse.billing.models import (
     PaymentAllocation,
     RevenueCategory,
 )
+from fieldhouse.billing.payment_views import PAYMENT_JSON, PaymentView
 from fieldhouse.core.database import match_any_id
 from fieldhouse.core.errors import NotFoundError
+from fieldhouse.core.json_views import parse_json_as
 from fieldhouse.core.pagination import PagedStatement, PageQuery, RowPage
 
 MAX_INVOICES_PER_PAYMENT = 100
@@ -69,19 +71,15 @@ _SELECT_OPEN_INVOICES = (
     .limit(MAX_INVOICES_PER_PAYMENT)
 )
 _SELECT_VISIBLE_OPEN_INVOICES = _SELECT_OPEN_INVOICES.where(IS_INVOICE_VISIBLE)
-_SELECT_VISIBLE_PAYMENTS = (
-    select(Payment)
-    .options(
-        joinedload(Payment.allocations).joinedload(PaymentAllocation.invoice),
-        joinedload(Payment.refunds),
-    )
-    .where(_IS_PAYMENT_VISIBLE)
+_SELECT_PAYMENT_VIEWS = (
+    select(parse_json_as(PaymentView, PAYMENT_JSON)).select_from(Payment).where(_IS_PAYMENT_VISIBLE)
 )
+_SELECT_PAYMENT_VIEW = _SELECT_PAYMENT_VIEWS.where(Payment.id == bindparam("payment_id"))
 _PAGED_INVOICES = PagedStatement(
     _SELECT_VISIBLE_INVOICES, sort_key=(Invoice.issued_at, Invoice.serial_number), descending=True
 )
 _PAGED_PAYMENTS = PagedStatement(
-    _SELECT_VISIBLE_PAYMENTS, sort_key=(Payment.created_at, Payment.id), descending=True
+    _SELECT_PAYMENT_VIEWS, sort_key=(Payment.created_at, Payment.id), descending=True
 )
 
 
@@ -126,11 +124,26 @@ async def get_invoice(session: AsyncSession, principal: Principal, invoice_id: U
     return invoice
 
 
+async def get_payment_view(
+    session: AsyncSession, principal: Principal, payment_id: UUID
+) -> PaymentView:
+    payment = await session.scalar(
+        _SELECT_PAYMENT_VIEW, {"payment_id": payment_id, **get_visibility_parameters(principal)}
+    )
+    if payment is None:
+        raise NotFoundError
+    return payment
+
+
 async def get_payment(session: AsyncSession, principal: Principal, payment_id: UUID) -> Payment:
     payments = await session.scalars(
-        _SELECT_VISIBLE_PAYMENTS.where(Payment.id == payment_id).execution_options(
-            populate_existing=True
-        ),
+        select(Payment)
+        .options(
+            joinedload(Payment.allocations).joinedload(PaymentAllocation.invoice),
+            joinedload(Payment.refunds),
+        )
+        .where(Payment.id == payment_id, _IS_PAYMENT_VISIBLE)
+        .execution_options(populate_existing=True),
         get_visibility_parameters(principal),
     )
     payment = payments.unique().one_or_none()

@@ -18,7 +18,8 @@ from fieldhouse.billing.models import (
     RefundStatus,
 )
 from fieldhouse.billing.notifications import describe_failure
-from fieldhouse.billing.queries import calculate_visible_balance, get_payment
+from fieldhouse.billing.payment_views import PaymentView, RefundView
+from fieldhouse.billing.queries import calculate_visible_balance, get_payment_view
 from fieldhouse.billing.schemas.invoices import (
     BalanceResponse,
     InvoiceLineResponse,
@@ -33,7 +34,10 @@ from fieldhouse.billing.schemas.payments import (
 
 
 def build_payment_summary(
-    payment: Payment, *, refunds: Sequence[Refund] = (), share_cents: int | None = None
+    payment: Payment | PaymentView,
+    *,
+    refunds: Sequence[Refund | RefundView] = (),
+    share_cents: int | None = None,
 ) -> PaymentSummary:
     """Describe `payment`, or its `share_cents` for one invoice, without a query."""
     amount_cents = share_cents or payment.amount_cents
@@ -53,15 +57,14 @@ def build_payment_summary(
     )
 
 
-def build_payment_response(payment: Payment, mask: InvoiceMask) -> PaymentResponse:
-    """Describe a payment that was loaded with its allocations' invoices and its refunds."""
+def build_payment_response(payment: PaymentView, mask: InvoiceMask) -> PaymentResponse:
     allocations = [
         PaymentAllocationResponse(
-            invoice_id=None if item.invoice.status is InvoiceStatus.DRAFT else item.invoice_id,
+            invoice_id=None if item.invoice.status is InvoiceStatus.DRAFT else item.invoice.id,
             description=mask.get_description(item.invoice),
             amount_cents=item.amount_cents,
         )
-        for item in sorted(payment.allocations, key=lambda item: item.invoice.serial_number)
+        for item in payment.allocations
     ]
     return PaymentResponse(
         **vars(build_payment_summary(payment, refunds=payment.refunds)),
@@ -127,7 +130,7 @@ async def build_invoice_response(
 async def load_payment_response(
     session: AsyncSession, principal: Principal, payment_id: UUID
 ) -> PaymentResponse:
-    payment = await get_payment(session, principal, payment_id)
+    payment = await get_payment_view(session, principal, payment_id)
     return build_payment_response(payment, await load_invoice_mask(session, principal))
 
 
