@@ -123,12 +123,29 @@ async def test_back_office_without_a_database_shows_the_busy_message(app_without
 
 
 async def test_process_with_a_backlog_closes_the_connection(client, monkeypatch):
-    monkeypatch.setattr(overload, "MAX_KEEP_ALIVE_REQUEST_COUNT", 1)
+    monkeypatch.setattr(overload, "BACKLOG_REQUEST_COUNT", 1)
 
     async with keep_request_in_flight(client):
         response = await client.post("/notifications/read")
 
     assert response.headers["Connection"] == "close"
+
+
+async def test_read_starts_before_the_writes_of_a_backlog():
+    started_methods = []
+
+    async def record_start(scope, _receive, _send):
+        started_methods.append(scope["method"])
+        await asyncio.sleep(0)
+
+    middleware = overload.RequestLimitMiddleware(record_start, max_request_count=1000)
+    methods = ["POST"] * 2 * overload.BACKLOG_REQUEST_COUNT + ["GET"]
+
+    await asyncio.gather(
+        *(middleware({"type": "http", "path": "/", "method": item}, None, None) for item in methods)
+    )
+
+    assert started_methods.index("GET") == overload.BACKLOG_REQUEST_COUNT
 
 
 async def test_process_without_a_backlog_keeps_the_connection(client):

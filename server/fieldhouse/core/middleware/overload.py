@@ -1,5 +1,6 @@
-"""The two causes of a 503: too many requests in flight, and an unavailable database."""
+"""The handling of too many requests in flight and of an unavailable database."""
 
+import asyncio
 import logging
 from functools import partial
 
@@ -17,7 +18,8 @@ from fieldhouse.core.hosted_pages import PageRenderer
 # A 503 from /healthz would put the app offline, and the 503 page loads its CSS from /static/.
 UNLIMITED_PATH_PREFIXES = ("/healthz", "/static/")
 # Several times the requests that a process works on at once, so it indicates a backlog.
-MAX_KEEP_ALIVE_REQUEST_COUNT = 50
+BACKLOG_REQUEST_COUNT = 50
+MAX_WRITE_STARTS_PER_ITERATION = 5
 
 logger = logging.getLogger(__name__)
 
@@ -41,14 +43,20 @@ def _is_safe_to_retry(request: Request, error: Exception) -> bool:
 class RequestLimitMiddleware:
     """Answer 503 at once while `max_request_count` requests are in flight in this process.
 
-    A process with a backlog also closes each connection after its response. One process can accept
-    most connections of a burst, and only a new connection can reach an idle one.
+    With a backlog, it starts few writes in each iteration of the event loop, so that a read does
+    not wait for the routing and parsing of a whole burst. It also closes each connection after its
+    response: one process can accept most of a burst, and only a new connection reaches another.
     """
 
     def __init__(self, app: ASGIApp, max_request_count: int) -> None:
         self.app = app
         self.max_request_count = max_request_count
         self.request_count = 0
+        self._write_start_semaphore = asyncio.Semaphore(MAX_WRITE_STARTS_PER_ITERATION)
+
+    @property
+    def _has_backlog(self) -> bool:
+        return self.request_count > BACKLOG_REQUEST_COUNT
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http" or scope["path"].startswith(UNLIMITED_PATH_PREFIXES):
@@ -59,13 +67,15 @@ class RequestLimitMiddleware:
         else:
             self.request_count += 1
             try:
+                if self._has_backlog and scope["method"] != "GET":
+                    async with self._write_start_semaphore:
+                        await asyncio.sleep(0)
                 await self.app(scope, receive, partial(self._send_message, send))
             finally:
                 self.request_count -= 1
 
     async def _send_message(self, send: Send, message: Message) -> None:
-        has_backlog = self.request_count > MAX_KEEP_ALIVE_REQUEST_COUNT
-        if has_backlog and message["type"] == "http.response.start":
+        if self._has_backlog and message["type"] == "http.response.start":
             MutableHeaders(scope=message)["Connection"] = "close"
         await send(message)
 
