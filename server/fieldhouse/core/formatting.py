@@ -1,6 +1,6 @@
 """Dates and amounts for member-facing text, in the language in which the text is rendered."""
 
-from datetime import date, datetime
+from datetime import date, datetime, time
 from decimal import Decimal
 from functools import lru_cache
 from zoneinfo import ZoneInfo
@@ -44,16 +44,20 @@ def format_date_time(instant: datetime, timezone: str) -> LazyText:
 
 def format_time(instant: datetime, timezone: str) -> str:
     """Format `instant` in `timezone` as in "10:30 AM", as the app does in every language."""
+    return format_wall_clock_time(instant.astimezone(ZoneInfo(timezone)))
+
+
+def format_wall_clock_time(local_time: time | datetime) -> str:
     # Babel takes ten times as long, and a roster export formats tens of thousands of times.
-    local_time = instant.astimezone(ZoneInfo(timezone))
     period = "AM" if local_time.hour < _NOON_HOUR else "PM"
     return f"{local_time.hour % _NOON_HOUR or _NOON_HOUR}:{local_time.minute:02} {period}"
 
 
 def format_currency(amount_cents: int, currency: str) -> LazyText:
     """Format `amount_cents` as in "$45.00"."""
-    return LazyText(
-        lambda: numbers.format_currency(
-            Decimal(amount_cents) / 100, currency, locale=_LOCALES[get_language()]
-        )
-    )
+    return LazyText(lambda: _render_currency(amount_cents, currency, get_language()))
+
+
+@lru_cache(maxsize=1024)
+def _render_currency(amount_cents: int, currency: str, language: Language) -> str:
+    return numbers.format_currency(Decimal(amount_cents) / 100, currency, locale=_LOCALES[language])

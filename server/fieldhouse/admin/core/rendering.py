@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import date, datetime, time
+from functools import lru_cache
 from http import HTTPStatus
 from zoneinfo import ZoneInfo
 
@@ -22,6 +23,7 @@ from fieldhouse.billing.notifications import describe_payment_method
 from fieldhouse.catalog.publication import is_published
 from fieldhouse.catalog.section_labels import format_section_count
 from fieldhouse.core.clock import get_current_time, get_local_date
+from fieldhouse.core.formatting import format_wall_clock_time
 from fieldhouse.registrations.lifecycle import get_effective_status
 
 LOCALE = "en_US"
@@ -42,13 +44,14 @@ def redirect_to(url: str) -> Response:
     return RedirectResponse(url, HTTPStatus.SEE_OTHER)
 
 
+@lru_cache(maxsize=1024)
 def format_date(day: date, pattern: str = "MMM d, y") -> str:
     return dates.format_date(day, pattern, LOCALE)
 
 
 def format_time(local_time: time | str) -> str:
     """Format a wall-clock time, or its ISO text, as in "5:30 PM"."""
-    return dates.format_time(time.fromisoformat(str(local_time)), "h:mm a", locale=LOCALE)
+    return format_wall_clock_time(time.fromisoformat(str(local_time)))
 
 
 def format_weekdays(weekdays: Sequence[int]) -> str:
@@ -65,7 +68,7 @@ def format_local_date(instant: datetime, timezone: str) -> str:
 
 
 def format_local_time(instant: datetime, timezone: str) -> str:
-    return dates.format_datetime(instant, "h:mm a", ZoneInfo(timezone), LOCALE)
+    return format_wall_clock_time(instant.astimezone(ZoneInfo(timezone)))
 
 
 def format_local_datetime(instant: datetime, timezone: str) -> str:
