@@ -1,5 +1,6 @@
 """The branches and dates that a report covers."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, time, timedelta
@@ -55,12 +56,19 @@ class ReportScope:
         starts_at: SQLColumnExpression[Any],
         ends_at: SQLColumnExpression[Any],
     ) -> ColumnElement[bool]:
-        """Compare with constant bounds for each branch, so that an index on the time applies."""
+        """Compare with constant bounds for each time zone, so that an index on the time applies."""
         end_date = self.last_date + timedelta(days=1)
-        branch_periods = (
-            (branch_id == branch.id)
-            & (ends_at >= convert_local_time(self.first_date, time.min, branch.timezone))
-            & (starts_at < convert_local_time(end_date, time.min, branch.timezone))
-            for branch in self.branches
+        periods = (
+            branch_id.in_(branch_ids)
+            & (ends_at >= convert_local_time(self.first_date, time.min, timezone))
+            & (starts_at < convert_local_time(end_date, time.min, timezone))
+            for timezone, branch_ids in _group_ids_by_timezone(self.branches).items()
         )
-        return or_(false(), *branch_periods)
+        return or_(false(), *periods)
+
+
+def _group_ids_by_timezone(branches: Sequence[Branch]) -> dict[str, list[UUID]]:
+    branch_ids_by_timezone = defaultdict(list)
+    for branch in branches:
+        branch_ids_by_timezone[branch.timezone].append(branch.id)
+    return branch_ids_by_timezone
