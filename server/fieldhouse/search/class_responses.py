@@ -47,7 +47,9 @@ async def _load_classes(
     **parameters: object,
 ) -> list[ClassSession]:
     parameters |= {"user_id": principal.user_id, "person_ids": list(principal.managed_person_ids)}
-    rows = (await session.execute(statement, parameters)).all()
+    # The session would process each row a second time.
+    connection = await session.connection()
+    rows = (await connection.execute(statement, parameters)).all()
     snapshots = await load_snapshots(session, rows)
     warnings = await load_overlap_warnings(
         session, principal, (item.registration for row in rows for item in row.bookings or ())

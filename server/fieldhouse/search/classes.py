@@ -25,6 +25,7 @@ from fieldhouse.households.views import PERSON_JSON, PersonView
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import CURRENT_TIME, OFFERING_OCCUPANCY
 from fieldhouse.registrations.views import RegistrationView
+from fieldhouse.search.offerings import match_branches
 from fieldhouse.search.pages import STATEMENT_CACHE_SIZE
 from fieldhouse.search.snapshots import REVISION
 from fieldhouse.search.states import REGISTRATION_JSON
@@ -141,7 +142,7 @@ def build_class_statement(filters: ClassFilters) -> Select[*tuple[Any, ...]]:
         ),
     ]
     if filters.branch_id:
-        conditions.append(Offering.branch_id.in_(filters.branch_id))
+        conditions.append(match_branches(filters.branch_id))
     if filters.category:
         conditions.append(Offering.category.in_(filters.category))
     if filters.instructor:

@@ -1,10 +1,12 @@
 """The program and event lists: their filters and statements."""
 
+from collections.abc import Sequence
 from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import ConfigDict, Field
-from sqlalchemy import ColumnElement, Row, bindparam, func, select, true
+from sqlalchemy import ColumnElement, Row, any_, bindparam, func, select, true
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import contains_eager
 
 from fieldhouse.billing.invoices import MAX_AMOUNT_CENTS
@@ -108,6 +110,11 @@ def build_event_conditions(filters: EventFilters) -> list[ColumnElement[bool]]:
     return conditions
 
 
+def match_branches(branch_ids: Sequence[UUID]) -> ColumnElement[bool]:
+    # With IN, SQLAlchemy would render the statement again at each execution.
+    return Offering.branch_id == any_(array(branch_ids))
+
+
 def _match_occurrence_times(filters: ProgramFilters) -> ColumnElement[bool]:
     local_start = func.timezone(Branch.timezone, Occurrence.starts_at)
     condition: ColumnElement[bool] = Occurrence.cancelled_at.is_(None)
@@ -121,7 +128,7 @@ def _match_occurrence_times(filters: ProgramFilters) -> ColumnElement[bool]:
 def _build_shared_conditions(filters: OfferingFilters) -> list[ColumnElement[bool]]:
     conditions = [Offering.cancelled_at.is_(None), IS_PUBLISHED]
     if filters.branch_id:
-        conditions.append(Offering.branch_id.in_(filters.branch_id))
+        conditions.append(match_branches(filters.branch_id))
     if filters.category:
         conditions.append(Offering.category.in_(filters.category))
     if filters.date_from:
