@@ -25,7 +25,8 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 ViewT = TypeVar("ViewT")
 
-_UTC: ColumnElement[str] = literal_column("'UTC'")
+# PostgreSQL looks a zone's name up on every call, but not an offset.
+_UTC: ColumnElement[str] = literal_column("INTERVAL '0'")
 _ISO_UTC_FORMAT: ColumnElement[str] = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'""")
 _EMPTY_ARRAY: ColumnElement[str] = literal_column("'[]'")
 
