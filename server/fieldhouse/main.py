@@ -183,6 +183,9 @@ def create_app(settings: Settings, *, payment_gateway: PaymentGateway | None = N
     app.state.engine = engine
     app.state.event_listener = event_listener
     app.state.session_factory = create_session_factory(engine)
+    app.state.autocommit_session_factory = create_session_factory(
+        engine.execution_options(isolation_level="AUTOCOMMIT")
+    )
     app.state.connection_queues = ConnectionQueues(
         timeout_seconds=POOL_TIMEOUT_SECONDS, pool_size=settings.database_pool_size
     )

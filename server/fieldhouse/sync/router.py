@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.responses import load_user_response
 from fieldhouse.billing.dependencies import OptionalGateway
-from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession, use_autocommit
 from fieldhouse.sync.responses import PART_LOADERS, load_sync_response
 from fieldhouse.sync.schemas import SyncPart, SyncQuery, SyncResponse
 
@@ -14,6 +14,7 @@ router = APIRouter()
 
 
 @router.get("/sync")
+@use_autocommit
 async def sync_parts(
     query: Annotated[SyncQuery, Query()],
     principal: CurrentPrincipal,

@@ -19,7 +19,7 @@ from fieldhouse.attendance.schemas.instructors import (
 from fieldhouse.attendance.schemas.sessions import RosterResponse
 from fieldhouse.auth.dependencies import StaffPrincipal
 from fieldhouse.catalog.eligibility import find_front_desk_window_violation, raise_violation
-from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession, use_autocommit
 from fieldhouse.idempotency.dependencies import CurrentWrite
 from fieldhouse.idempotency.results import register_result_loader
 
@@ -29,6 +29,7 @@ router = APIRouter(prefix="/sessions/{id}")
 
 
 @router.get("/candidates")
+@use_autocommit
 async def list_walk_in_candidates(
     id: UUID,
     query: Annotated[CandidateQuery, Query()],

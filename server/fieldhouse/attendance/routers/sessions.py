@@ -28,13 +28,14 @@ from fieldhouse.attendance.schemas.sessions import (
 from fieldhouse.attendance.session_responses import load_session_list_json, load_session_response
 from fieldhouse.attendance.submissions import record_submission
 from fieldhouse.auth.dependencies import StaffOrVolunteerPrincipal
-from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession, use_autocommit
 from fieldhouse.core.errors import NotFoundError
 
 router = APIRouter()
 
 
 @router.get("/sessions", tags=["sessions"], response_model=list[SessionResponse])
+@use_autocommit
 async def list_sessions(principal: StaffOrVolunteerPrincipal, session: DatabaseSession) -> Response:
     """The caller's sessions within 8 days of now, then for staff the branch's within 2 days."""
     return Response(await load_session_list_json(session, principal), media_type="application/json")

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession, use_autocommit
 from fieldhouse.core.pagination import Page, PageQuery
 from fieldhouse.registrations.agenda import fetch_agenda_page
 from fieldhouse.registrations.details import fetch_registration_page
@@ -23,6 +23,7 @@ router = APIRouter(tags=["registrations"])
 
 
 @router.get("/registrations")
+@use_autocommit
 async def list_registrations(
     query: Annotated[RegistrationListQuery, Query()],
     principal: CurrentPrincipal,

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from fieldhouse.auth.dependencies import CurrentPrincipal
-from fieldhouse.core.dependencies import DatabaseSession
+from fieldhouse.core.dependencies import DatabaseSession, use_autocommit
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.search.class_responses import load_classes, load_classes_by_id
 from fieldhouse.search.classes import ClassFilters, list_filter_values
@@ -14,6 +14,7 @@ router = APIRouter(tags=["catalog"])
 
 
 @router.get("/classes")
+@use_autocommit
 async def list_classes(
     filters: Annotated[ClassFilters, Query()], principal: CurrentPrincipal, session: DatabaseSession
 ) -> list[ClassSession]:

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from fieldhouse.auth.dependencies import CurrentPrincipal
 from fieldhouse.auth.household_access import ensure_persons_are_managed
 from fieldhouse.catalog.models import Offering
-from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession
+from fieldhouse.core.dependencies import CurrentSettings, DatabaseSession, use_autocommit
 from fieldhouse.core.errors import NotFoundError
 from fieldhouse.registrations.queries import get_visibility_parameters
 from fieldhouse.search.offerings import SELECT_EVENT, EventFilters, ProgramFilters
@@ -25,6 +25,7 @@ router = APIRouter(tags=["catalog"])
 
 
 @router.get("/programs", response_model=ProgramPage)
+@use_autocommit
 async def list_programs(
     filters: Annotated[ProgramFilters, Query()],
     principal: CurrentPrincipal,
@@ -75,6 +76,7 @@ async def download_program_photo(
 
 
 @router.get("/events", response_model=EventPage)
+@use_autocommit
 async def list_events(
     filters: Annotated[EventFilters, Query()], principal: CurrentPrincipal, session: DatabaseSession
 ) -> Response:
