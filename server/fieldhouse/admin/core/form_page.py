@@ -15,7 +15,11 @@ from starlette.datastructures import FormData
 from starlette.responses import Response
 from wtforms import Form
 
-from fieldhouse.admin.core.branch_selection import restore_selected_branch
+from fieldhouse.admin.core.branch_selection import (
+    is_branch_switch,
+    restore_selected_branch,
+    store_selected_branch,
+)
 from fieldhouse.admin.core.context import AdminContext
 from fieldhouse.admin.core.delivery_reports import report_delivery
 from fieldhouse.admin.core.flash_messages import Tone, add_flash_message
@@ -139,6 +143,8 @@ class FormPage(ABC, Generic[FormT]):
     async def handle_request(self) -> Response:
         request = self.context.request
         form_data = await request.form() if request.method == "POST" else None
+        if form_data and is_branch_switch(form_data) and self.can_open():
+            return await self._handle_branch_switch(form_data)
         if form_data and is_preview_request(form_data) and self.can_open() and self.preview:
             return await self._handle_preview_request(self.preview, form_data)
         # Before the is_available check, which the first submission can make fail.
@@ -186,6 +192,12 @@ class FormPage(ABC, Generic[FormT]):
 
     def _is_permitted(self) -> bool:
         return self.permission is None or self.context.has_permission(self.permission)
+
+    async def _handle_branch_switch(self, form_data: FormData) -> Response:
+        if self.uses_selected_branch:
+            store_selected_branch(self.context)
+        form = await self.load_form(form_data)
+        return await self.render_form(form, HTTPStatus.OK, has_unsaved_input=True)
 
     async def _handle_preview_request(
         self, preview: Preview[FormT, Any], form_data: FormData

@@ -37,13 +37,12 @@ def describe_changed_fields(form: Form) -> str:
     return f"Changed: {', '.join(labels)}" if labels else ""
 
 
-async def get_form_baseline(
-    page: "RecordAction[Any, FormT]", form: FormT, status: HTTPStatus
-) -> Baseline | None:
-    """Return a new form's baseline, or after a validation error the one that the request sent."""
-    if status is HTTPStatus.OK:
+async def get_form_baseline(page: "RecordAction[Any, FormT]", form: FormT) -> Baseline | None:
+    """Return a new form's baseline, or for a form with unsaved input the one that it sent."""
+    request = page.context.request
+    if request.method == "GET":
         return _create_record_baseline(page.record, form)
-    return read_baseline(await page.context.request.form())
+    return read_baseline(await request.form())
 
 
 async def ensure_record_unchanged(page: "RecordAction[Any, FormT]", form: FormT) -> None:

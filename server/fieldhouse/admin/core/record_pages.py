@@ -114,7 +114,7 @@ class RecordAction(FormPage[FormT], Generic[RecordT, FormT]):
 
     async def render_form(self, form: FormT, status: HTTPStatus, **values: object) -> Response:
         if self.is_edit and "baseline" not in values:
-            values["baseline"] = await get_form_baseline(self, form, status)
+            values["baseline"] = await get_form_baseline(self, form)
         return await super().render_form(form, status, **values)
 
     async def render_conflict(self, form: FormT) -> Response:

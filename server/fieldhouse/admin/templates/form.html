@@ -5,7 +5,7 @@
 {% block back_link %}{{ ui.back_link(page.return_label, page.return_url) }}{% endblock %}
 
 {% block content %}
-<form class="form" method="post" enctype="multipart/form-data" novalidate>
+<form class="form" method="post" enctype="multipart/form-data" novalidate {{ "data-unsaved" if has_unsaved_input is defined else "" }}>
   {{ ui.csrf_input(request) }}
   <input type="hidden" name="submission_key" value="{{ submission_key }}">
   {% if baseline is defined and baseline %}

@@ -26,10 +26,30 @@ document.addEventListener('click', ({ target }) => {
 
 document.querySelector('[aria-invalid="true"]')?.focus()
 
-let hasUnsavedInput = document.querySelector('#main .form [role="alert"]') !== null
+let hasUnsavedInput =
+  document.querySelector('#main .form [role="alert"], #main .form[data-unsaved]') !== null
 
 document.querySelector('#main form.form[method="post"]')?.addEventListener('input', () => {
   hasUnsavedInput = true
+})
+
+// The server shows the posted input again, with the choices of the branch in `url`.
+function switchBranch(form, url) {
+  const button = Object.assign(document.createElement('button'), {
+    name: 'switch_branch',
+    formAction: url,
+    hidden: true,
+  })
+  form.append(button)
+  form.requestSubmit(button)
+  button.remove()
+}
+
+document.querySelector('.form [data-branch-chips]')?.addEventListener('click', (event) => {
+  const link = event.target.closest('a')
+  if (!link || !(hasUnsavedInput || document.querySelector('#preview'))) return
+  event.preventDefault()
+  switchBranch(link.closest('form'), link.href)
 })
 
 document.addEventListener('submit', () => {

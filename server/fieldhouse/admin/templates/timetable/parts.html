@@ -119,7 +119,7 @@
 {% if context.branches | length > 1 %}
 {% set selected_branch = selected_branch or context.get_selected_branch() %}
 {% set other_parameters = context.request.url.remove_query_params("branch").query %}
-<nav class="chips" aria-label="Branch">
+<nav class="chips" aria-label="Branch" data-branch-chips>
   {% for branch in context.branches %}
   <a href="?{{ other_parameters ~ "&" if other_parameters else "" }}branch={{ branch.id }}" {% if branch == selected_branch %}aria-current="true"{% endif %}>{{ branch }}</a>
   {% endfor %}
