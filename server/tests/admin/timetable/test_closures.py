@@ -3,6 +3,7 @@ from datetime import date, timedelta
 import pytest
 from sqlalchemy import select
 
+from dev.factories.billing import create_card
 from dev.factories.catalog import (
     create_class,
     create_program,
@@ -13,6 +14,8 @@ from dev.factories.closures import build_day_closure, create_branch_closure
 from dev.factories.households import create_child
 from dev.factories.registrations import create_registration
 from dev.factories.rentals import create_rental_request, create_rental_terms
+from dev.factories.users import create_household_head
+from fieldhouse.billing.gateway_calls import MAX_CONCURRENT_CALLS
 from fieldhouse.billing.models import InvoiceLine, LineType, Refund
 from fieldhouse.catalog.models import (
     Offering,
@@ -278,3 +281,22 @@ async def test_closure_list_omits_past_distant_and_foreign_closures(
     await create_branch_closure(session, other_branch)
 
     assert (await client.get("/closures")).json() == []
+
+
+async def test_worker_sends_every_refund_of_a_large_closure_in_one_run(
+    session, gateway, branch, close_branch, run_job
+):
+    household_count = 2 * MAX_CONCURRENT_CALLS + 1
+    offering = await create_class(
+        session, branch, start_times=[get_local_time(9)], price_cents=500, capacity=household_count
+    )
+    for _ in range(household_count):
+        user = await create_household_head(session, branch)
+        card = await create_card(session, user)
+        await create_paid_registration(session, gateway, offering, card, [user.person])
+    await close_branch()
+
+    await run_job("send_refunds")
+
+    assert await list_refund_amounts(session) == [500] * household_count
+    assert gateway.ledger.calculate_net_cents() == 0
