@@ -3,10 +3,11 @@
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Select, bindparam, exists, func, select
+from sqlalchemy import Select, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
+from fieldhouse.attendance.rosters import ROSTER_ORDER
 from fieldhouse.catalog.eligibility import RuleViolation
 from fieldhouse.catalog.models import Occurrence, Offering
 from fieldhouse.core.search import list_search_words, match_ids
@@ -17,14 +18,9 @@ from fieldhouse.registrations.locking import list_offering_registrations
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.occupancy import TAKES_SPOTS
 from fieldhouse.registrations.overlaps import find_overlap_violations
-from fieldhouse.registrations.participation import (
-    find_person_violation,
-    get_covered_date,
-)
+from fieldhouse.registrations.participation import find_person_violation, get_covered_date
 
 MAX_CANDIDATE_COUNT = 10
-
-_NAME_ORDER = (func.fold_text(Person.first_name), func.fold_text(Person.last_name), Person.id)
 
 # Holds for everyone whose registrations can be a duplicate or an overlap.
 _HAS_CONCURRENT_REGISTRATION = exists().where(
@@ -78,7 +74,7 @@ def _build_statement(word_count: int) -> Select[*tuple[Any, ...]]:
     first_person_ids = (
         select(Person.id)
         .where(match_bound_person_search(word_count), Person.removed_at.is_(None))
-        .order_by(*_NAME_ORDER)
+        .order_by(*ROSTER_ORDER)
         .limit(MAX_CANDIDATE_COUNT)
         .correlate(None)
     )
@@ -90,5 +86,5 @@ def _build_statement(word_count: int) -> Select[*tuple[Any, ...]]:
         .join(Person, Person.household_id == Household.id)
         .where(match_ids(Person.id, first_person_ids))
         .options(contains_eager(Person.household).contains_eager(Household.membership_type))
-        .order_by(*_NAME_ORDER)
+        .order_by(*ROSTER_ORDER)
     )

@@ -10,13 +10,13 @@ from fieldhouse.attendance.occurrences import OccurrenceAccess
 
 
 async def record_submission(
-    session: AsyncSession, *, occurrence: OccurrenceAccess, user_id: UUID, submitted_at: datetime
+    session: AsyncSession, *, access: OccurrenceAccess, user_id: UUID, submitted_at: datetime
 ) -> None:
-    """Keep the first submission of `occurrence`. Its marks stay editable until the deadline."""
-    submitted_at = validate_change_time(occurrence, submitted_at)
+    """Keep the first submission of an occurrence. Its marks stay editable until the deadline."""
+    submitted_at = validate_change_time(access, submitted_at)
     ensure_within_sync_deadline(submitted_at)
     await session.execute(
         insert(RosterSubmission)
-        .values(occurrence_id=occurrence.id, user_id=user_id, submitted_at=submitted_at)
+        .values(occurrence_id=access.id, user_id=user_id, submitted_at=submitted_at)
         .on_conflict_do_nothing()
     )

@@ -73,6 +73,7 @@ class PaymentView(RecordView[Payment]):
         """Join each payment to the first of its invoices at the listed branches.
 
         With IN, the count would collect all of a branch's payments before its limit applies.
+        `_BRANCH_FILTER` narrows the joined invoice, so the subquery must repeat it.
         """
         branch_value = _BRANCH_FILTER.get_value(context.request.query_params)
         allocation, invoice = aliased(PaymentAllocation), aliased(Invoice)

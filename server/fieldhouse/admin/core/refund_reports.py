@@ -22,7 +22,7 @@ _QUEUED_REPORT = (Tone.SUCCESS, "{amount} will be refunded to members' cards in 
 async def send_and_report_refunds(context: AdminContext, refunds: Sequence[Refund]) -> None:
     """Send the card refunds among the committed `refunds` and flash the total of each outcome.
 
-    The worker sends more than one batch anyway, so the admin then waits for none of them.
+    More than MAX_CONCURRENT_CALLS of them are all left to the worker's `send_pending_refunds`.
     """
     pending_count = sum(refund.status is RefundStatus.PENDING for refund in refunds)
     if context.payment_gateway is not None and pending_count > MAX_CONCURRENT_CALLS:

@@ -90,6 +90,7 @@ class OccurrenceView(RecordView[Occurrence]):
     list_template = "timetable/occurrence_list.html"
     details_template = "timetable/occurrence_details.html"
     ordering = (Occurrence.starts_at, Occurrence.id)
+    # `match_search` reads their copy in OCCURRENCE_SEARCH_TEXT.
     search_columns = (Offering.title, Occurrence.instructor)
     filters = (
         StartDateFilter(),

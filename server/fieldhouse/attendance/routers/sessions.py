@@ -81,7 +81,7 @@ async def submit_roster(
     staff_occurrence = await get_staff_occurrence(session, principal, id)
     await record_submission(
         session,
-        occurrence=staff_occurrence,
+        access=staff_occurrence,
         user_id=principal.user_id,
         submitted_at=body.submitted_at,
     )
