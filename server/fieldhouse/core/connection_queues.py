@@ -20,6 +20,9 @@ from fieldhouse.core.errors import ServerBusyError
 # Against one write: about the ratio of reads to writes that the app sends.
 MAX_READS_WAITING_IN_POOL = 2
 WRITE_SHARE_OF_POOL = 0.4
+# A longer transaction is waiting, usually for a lock. If it still counted against the share, a few
+# requests for one locked row would block every other write.
+MAX_COUNTED_WRITE_SECONDS = 1
 
 _connection_wait_seconds = ContextVar("connection_wait_seconds", default=0.0)
 
@@ -36,9 +39,9 @@ class ConnectionQueues:
         self._write_lock = asyncio.Lock()
         self._response_lock = asyncio.Lock()
         self._max_write_count = math.ceil(WRITE_SHARE_OF_POOL * pool_size)
-        # The sessions of the writes that hold a connection.
-        self._write_sessions: set[Session] = set()
-        self._has_write_ended = asyncio.Event()
+        # The sessions that count against the share, each with the timer that removes it.
+        self._counted_writes: dict[Session, asyncio.TimerHandle] = {}
+        self._write_removed_event = asyncio.Event()
 
     async def acquire_connection(self, session: AsyncSession, *, is_write: bool) -> None:
         """Give a new request's `session` a connection, or raise ServerBusyError on timeout."""
@@ -60,16 +63,23 @@ class ConnectionQueues:
 
     async def _admit_write(self, session: Session) -> None:
         """Wait for the share, then count each transaction of `session`. Only the first waits."""
-        while len(self._write_sessions) >= self._max_write_count:
-            self._has_write_ended.clear()
-            await self._has_write_ended.wait()
+        while len(self._counted_writes) >= self._max_write_count:
+            self._write_removed_event.clear()
+            await self._write_removed_event.wait()
         event.listen(session, "after_begin", self._add_write)
-        event.listen(session, "after_transaction_end", self._remove_write)
+        event.listen(session, "after_transaction_end", self._handle_transaction_end)
 
     def _add_write(self, session: Session, _transaction: object, _connection: object) -> None:
-        self._write_sessions.add(session)
+        if session not in self._counted_writes:
+            self._counted_writes[session] = asyncio.get_running_loop().call_later(
+                MAX_COUNTED_WRITE_SECONDS, self._remove_write, session
+            )
 
-    def _remove_write(self, session: Session, transaction: SessionTransaction) -> None:
+    def _handle_transaction_end(self, session: Session, transaction: SessionTransaction) -> None:
         if transaction.parent is None:
-            self._write_sessions.discard(session)
-            self._has_write_ended.set()
+            self._remove_write(session)
+
+    def _remove_write(self, session: Session) -> None:
+        if timer := self._counted_writes.pop(session, None):
+            timer.cancel()
+            self._write_removed_event.set()

@@ -1,11 +1,15 @@
 import asyncio
 from uuid import uuid4
 
+from dev.factories.checkout import create_hold
+from dev.factories.users import create_household_head
 from fieldhouse.checkout import offering_queue
 from fieldhouse.checkout.offering_queue import wait_in_offering_queue
 from fieldhouse.core.connection_queues import ConnectionQueues
+from fieldhouse.registrations.locking import lock_in_arrival_order
+from tests.support.checkout import post_checkout
 from tests.support.errors import get_error
-from tests.support.races import block_offering_queue
+from tests.support.races import block_offering_queue, wait_for_lock_waiters
 from tests.support.registrations import post_cancellation
 
 
@@ -42,3 +46,22 @@ async def test_a_request_that_waits_too_long_gets_503(client, paid_registration,
         response = await post_cancellation(client, paid_registration)
 
     assert get_error(response) == (503, "server_busy")
+
+
+async def test_checkouts_that_wait_for_a_locked_offering_do_not_block_other_writes(
+    session, session_factory, create_client, client, branch, program
+):
+    slot_count = offering_queue.CONCURRENCY_PER_OFFERING
+    program.capacity, program.price_cents = slot_count, 0
+    users = [await create_household_head(session, branch) for _ in range(slot_count)]
+    holds = [await create_hold(session, program, user, [user.person]) for user in users]
+    await session.commit()
+
+    async with asyncio.TaskGroup() as group, session_factory() as lock_session:
+        await lock_in_arrival_order(lock_session, [program.id])
+        for user, hold in zip(users, holds, strict=True):
+            group.create_task(post_checkout(create_client(user), hold, total_cents=0))
+        await wait_for_lock_waiters(lock_session, slot_count)
+        response = await client.post("/notifications/read")
+
+    assert response.is_success

@@ -3,10 +3,17 @@
 import asyncio
 
 import pytest
+from sqlalchemy import func, select
 
+from fieldhouse.core import connection_queues
 from fieldhouse.core.connection_queues import MAX_READS_WAITING_IN_POOL, ConnectionQueues
 from fieldhouse.core.database import create_engine, create_session_factory
 from fieldhouse.core.errors import ServerBusyError
+
+
+@pytest.fixture(autouse=True)
+def count_long_writes(monkeypatch):
+    monkeypatch.setattr(connection_queues, "MAX_COUNTED_WRITE_SECONDS", 60)
 
 
 @pytest.fixture
@@ -50,6 +57,37 @@ async def test_a_new_write_waits_while_writes_hold_their_share(session_factory):
         await queues.acquire_connection(first_session, is_write=True)
         with pytest.raises(ServerBusyError):
             await queues.acquire_connection(second_session, is_write=True)
+
+
+async def test_a_long_transaction_stops_counting_against_the_share(session_factory, monkeypatch):
+    monkeypatch.setattr(connection_queues, "MAX_COUNTED_WRITE_SECONDS", 0.01)
+    queues = ConnectionQueues(timeout_seconds=10, pool_size=2)
+
+    async with session_factory() as first_session, session_factory() as second_session:
+        await queues.acquire_connection(first_session, is_write=True)
+        await queues.acquire_connection(second_session, is_write=True)
+
+        assert second_session.in_transaction()
+
+
+async def test_a_cancelled_write_admits_the_next(session_factory):
+    queues = ConnectionQueues(timeout_seconds=10, pool_size=2)
+    connected_event = asyncio.Event()
+
+    async def run_slow_write():
+        async with session_factory() as slow_session:
+            await queues.acquire_connection(slow_session, is_write=True)
+            connected_event.set()
+            await slow_session.execute(select(func.pg_sleep(60)))
+
+    task = asyncio.create_task(run_slow_write())
+    await connected_event.wait()
+    task.cancel()
+
+    async with session_factory() as session:
+        await queues.acquire_connection(session, is_write=True)
+
+        assert session.in_transaction()
 
 
 async def test_a_read_does_not_wait_for_the_share_of_writes(session_factory):
