@@ -115,7 +115,9 @@ async def _place_orders(session: AsyncSession, batch: _Batch) -> None:
     requests = {key: OrderRequest(order.requests) for key, order in batch.items() if is_new[key]}
     if not requests:
         return
-    offering_ids = {id for request in requests.values() for id in request.offering_ids}
+    offering_ids = {
+        offering_id for request in requests.values() for offering_id in request.offering_ids
+    }
     offerings = await lock_in_arrival_order(session, offering_ids)
     allocations = await allocate_orders(session, requests, offerings)
     for household_id, allocation in allocations.items():

@@ -44,10 +44,7 @@ from fieldhouse.registrations.models import Registration
 from fieldhouse.registrations.notifications import build_registered_notices, notify_registered
 from fieldhouse.registrations.orders import OrderDetails, lock_for_checkout
 from fieldhouse.registrations.participation import raise_person_violation
-from fieldhouse.registrations.pricing import (
-    ensure_expected_total,
-    quote_registrations,
-)
+from fieldhouse.registrations.pricing import ensure_expected_total, quote_registrations
 from fieldhouse.registrations.queries import WITH_PARTICIPANTS
 from fieldhouse.registrations.reconciliation import reconcile_offerings
 from fieldhouse.registrations.requirements import Requirements
@@ -82,7 +79,7 @@ class PurchaseRequest:
     user_id: UUID
     # Records the registration's id, followed by the payment's if there is one.
     write: IdempotentWrite
-    # The total that the member saw. A higher total is refused.
+    # The total that the member saw. Any other total is refused.
     expected_total_cents: int
     # None when the total is zero or no gateway is configured.
     card_id: UUID | None
@@ -113,25 +110,26 @@ async def purchase_order(
     expected_ids = [named.id, request.payment_id] if card else [named.id]
     async with wait_in_offering_queue(*(item.offering_id for item in order.registrations)):
         is_new = await request.write.claim_key(session, *expected_ids)
-        rates = await lock_for_checkout(session, order.registrations)
+        rates_by_registration = await lock_for_checkout(session, order.registrations)
 
     if not is_new:
         return await _refresh_earlier_payment(session, gateway, request.write)
-    current = next((item for item in rates if item.id == named.id), None)
-    if current is None:
+    registrations = list(rates_by_registration)
+    locked_named = next((item for item in registrations if item.id == named.id), None)
+    if locked_named is None:
         # It has joined another order since `order` was loaded.
         raise ConflictError(_NOT_HELD.code, _NOT_HELD.message)
-    holds = select_checkout_items(current, list(rates))
-    result_id = current.id if current in holds else holds[0].id
+    holds = select_checkout_items(locked_named, registrations)
+    result_id = named.id if locked_named in holds else holds[0].id
     if holds[0].state is RegistrationState.CONFIRMED:
         request.write.record_result(result_id)
         return None
 
     _ensure_purchasable(holds, order.requirements)
-    quote = await quote_registrations(session, holds, rates=rates[holds[0]])
-    currency = current.offering.branch.currency
+    quote = await quote_registrations(session, holds, rates=rates_by_registration[holds[0]])
+    currency = locked_named.offering.branch.currency
     ensure_expected_total(quote.total_cents, request.expected_total_cents, currency)
-    # Recorded after the last read, so that no flush stores it without the payment's id.
+    # After the last read, whose autoflush would UPDATE the key before the payment's id is added.
     request.write.record_result(result_id)
     if gateway is None or quote.total_cents == 0:
         await invoice_registrations(session, holds, quote, actor=actor, is_draft=False)

@@ -43,7 +43,7 @@ class TransferRequest:
     person_id: UUID
     offering_id: UUID
     actor: Actor
-    # The difference that was shown, which is negative for a credit. A higher one is refused.
+    # The difference that was shown, which is negative for a credit. Any other is refused.
     expected_difference_cents: int
 
 

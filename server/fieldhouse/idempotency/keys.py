@@ -85,7 +85,10 @@ class IdempotentWrite:
         return self._is_new
 
     def record_result(self, *result_ids: UUID) -> None:
-        """Append ids for the result loader. Call it before the claim's transaction commits."""
+        """Store ids for the result loader. Call it before the claim's transaction commits.
+
+        The first call replaces the `expected_ids` of claim_key, and each later call appends.
+        """
         self._recorded_ids = [*self._recorded_ids, *result_ids]
         self._stored_key.result_ids = self._recorded_ids
 

@@ -44,6 +44,7 @@ class RegistrationRequest:
     # The registration that the person leaves for this one. Its times do not count as an overlap.
     transferred_from_id: UUID | None = None
     # The id of a new registration for the first person, which an idempotency key stores in advance.
+    # A request can therefore be allocated only once.
     draft_id: UUID = field(default_factory=uuid4)
 
     @property

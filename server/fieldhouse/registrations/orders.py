@@ -29,13 +29,13 @@ from fieldhouse.registrations.participation import SELECT_REGISTRATIONS
 from fieldhouse.registrations.pricing import HouseholdRates
 from fieldhouse.registrations.queries import (
     can_manage_registration,
+    can_view_registration,
     ensure_registration_is_managed,
 )
 from fieldhouse.registrations.requirement_views import REQUIREMENTS, RequirementsView
 from fieldhouse.registrations.requirements import Requirements, build_requirements
 from fieldhouse.registrations.resumption import can_accept_offer, can_resume, is_unfinished
 from fieldhouse.registrations.states import ENDED_STATES, RegistrationState
-from fieldhouse.registrations.views import AnyRegistration
 
 _named = aliased(Registration)
 _IS_NAMED_OR_IN_SAME_ORDER = or_(
@@ -108,7 +108,7 @@ async def load_order_details(
     candidates = [
         item
         for item in registrations
-        if item.id in registration_ids and _is_visible(principal, item)
+        if item.id in registration_ids and can_view_registration(principal, item)
     ]
     if not candidates:
         raise NotFoundError
@@ -120,13 +120,6 @@ async def load_order_details(
         managed,
         [item for item in registrations if item not in managed],
         build_requirements([view for item in managed if (view := requirement_views[item])]),
-    )
-
-
-def _is_visible(principal: Principal, registration: AnyRegistration) -> bool:
-    """IS_VISIBLE for a loaded registration of the caller's household."""
-    return principal.manages_whole_household or not registration.person_ids.isdisjoint(
-        principal.managed_person_ids
     )
 
 
@@ -181,7 +174,7 @@ async def lock_registrations(
 async def lock_for_checkout(
     session: AsyncSession, registrations: Sequence[Registration | RegistrationDetails]
 ) -> dict[Registration, HouseholdRates]:
-    """Like lock_registrations, with persons loaded and the household's rates for each.
+    """Like lock_registrations, with persons loaded. Map each result to the household's rates.
 
     A checkout takes and frees no spot, so it shares the offerings' locks. Locking the household's
     persons orders it with another checkout of the same holds or of a sibling's. It also keeps an
@@ -200,15 +193,15 @@ async def lock_for_checkout(
     )
     rows = result.unique().all()
     has_other_purchases = any(row.has_other_purchase for row in rows)
-    rates = {}
+    rates_by_registration = {}
     for registration, membership_type_id, aid_percent, _has_other_purchase in rows:
         if registration.order_id == order_ids[registration.id]:
             set_committed_value(registration, "offering", offerings[registration.offering_id])
             attach_persons(registration, persons)
-            rates[registration] = HouseholdRates(
+            rates_by_registration[registration] = HouseholdRates(
                 membership_type_id, aid_percent, has_other_purchases
             )
-    return rates
+    return rates_by_registration
 
 
 async def _list_order_registrations(

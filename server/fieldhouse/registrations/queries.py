@@ -49,6 +49,13 @@ def filter_visible_participants(
     return [item for item in participants if item.person_id not in principal.hidden_person_ids]
 
 
+def can_view_registration(principal: Principal, registration: AnyRegistration) -> bool:
+    """IS_VISIBLE for a loaded registration of the caller's household."""
+    return principal.manages_whole_household or not registration.person_ids.isdisjoint(
+        principal.managed_person_ids
+    )
+
+
 def can_manage_registration(principal: Principal, registration: AnyRegistration) -> bool:
     return (
         principal.manages_whole_household or registration.person_ids <= principal.managed_person_ids

@@ -33,12 +33,8 @@ from fieldhouse.idempotency.results import register_result_loader
 from fieldhouse.pricing.quotes import Installment
 from fieldhouse.registrations.details import list_registration_details
 from fieldhouse.registrations.orders import OrderDetails, load_order_details
-from fieldhouse.registrations.queries import (
-    ensure_registration_is_managed,
-)
-from fieldhouse.registrations.requirements import (
-    record_health_confirmations,
-)
+from fieldhouse.registrations.queries import ensure_registration_is_managed
+from fieldhouse.registrations.requirements import record_health_confirmations
 from fieldhouse.registrations.signed_forms import list_latest_signatures
 from fieldhouse.registrations.signing import FormSubmission, record_signatures
 from fieldhouse.registrations.states import HOLD_STATES, RegistrationState
@@ -175,9 +171,9 @@ def _can_appear_on_safety_sheets(order: OrderDetails) -> bool:
 async def _save_health_records(
     session: AsyncSession, household_id: UUID, participants: Sequence[ParticipantHealthInput]
 ) -> list[HealthRecord]:
-    """Announce changed safety sheets unless every record is confirmed as it is stored."""
+    """Save or renew each record. Publish a safety sheet change unless all were only renewed."""
     records = []
-    has_edits = False
+    is_any_record_updated = False
     # Sorted by person_id, the lock order, because both functions lock the person.
     for item in sorted(participants, key=lambda item: item.person_id):
         record = None
@@ -185,10 +181,11 @@ async def _save_health_records(
             record = await renew_health_record(
                 session, person_id=item.person_id, version=item.version
             )
+        # Also after a failed renewal: this creates a missing record, or raises the reason.
         if record is None:
             record = await update_health_record(session, **item.model_dump())
-            has_edits = True
+            is_any_record_updated = True
         records.append(record)
-    if has_edits:
+    if is_any_record_updated:
         await publish_sheet_changes(session, household_id)
     return records
