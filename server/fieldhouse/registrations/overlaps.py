@@ -78,7 +78,7 @@ _SELECT_OVERLAPS = (
         Occurrence.offering_id != _booked.c.offering_id,
         Occurrence.cancelled_at.is_(None),
     )
-    .order_by(_booked.c.starts_at)
+    .order_by(_booked.c.starts_at, Offering.title, _booked.c.registration_id)
 )
 # Rentals never match: they are requested or approved.
 _SELECT_BOOKING_OVERLAPS = _SELECT_OVERLAPS.where(IS_CONFIRMED_OR_HELD)
@@ -146,6 +146,7 @@ async def list_overlapping_pairs(
             Occurrence.cancelled_at.is_(None),
             other.cancelled_at.is_(None),
         )
+        .order_by(Occurrence.offering_id, other.offering_id)
     )
     return [(first_id, second_id) for first_id, second_id in rows]
 

@@ -59,7 +59,7 @@ _SELECT_OVERLAPS = (
     .join(Registration.offering)
     .join(Offering.branch)
     .where(Offering.ends_at > CURRENT_TIME)
-    .order_by(Person.color_index, Occurrence.starts_at)
+    .order_by(Person.color_index, Occurrence.starts_at, Offering.title, Registration.id)
 )
 
 _overlapped = _SELECT_OVERLAPPED_ENTRY_IDS.subquery("overlapped")

@@ -83,3 +83,16 @@ async def test_waitlist_entries_and_rentals_do_not_conflict(
     response = await post_registration(client, offering, [head.person])
 
     assert response.status_code == 201
+
+
+@pytest.mark.parametrize("titles", [("Aqua Fit", "Yoga"), ("Yoga", "Aqua Fit")])
+async def test_simultaneous_bookings_are_named_in_title_order(
+    client, session, branch, head, offering, titles
+):
+    for title in titles:
+        other_class = await create_class(session, branch, title=title)
+        await create_registration(session, other_class, [head.person])
+
+    response = await post_registration(client, offering, [head.person])
+
+    assert "overlaps with Aqua Fit" in response.json()["message"]

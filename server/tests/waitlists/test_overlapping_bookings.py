@@ -60,6 +60,19 @@ async def test_class_names_the_backup(client, full_class):
     assert booking["waitlistWarning"].startswith("Dana is booked for Yoga")
 
 
+@pytest.mark.parametrize("titles", [("Aqua Fit", "Yoga"), ("Yoga", "Aqua Fit")])
+async def test_simultaneous_backups_are_named_in_title_order(
+    client, session, branch, head, entry, titles
+):
+    for title in titles:
+        backup_class = await create_class(session, branch, title=title)
+        await create_registration(session, backup_class, [head.person])
+
+    body = await get_registration(client, entry)
+
+    assert body["waitlistWarning"].startswith("Dana is booked for Aqua Fit")
+
+
 async def test_warning_ends_with_the_backup(client, entry, backup):
     await post_cancellation(client, backup)
 
