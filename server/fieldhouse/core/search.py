@@ -59,8 +59,8 @@ def match_every_word(
 
 
 def list_search_words(term: str) -> list[str]:
-    """Return the words of `term` that are more than punctuation."""
-    return [word for word in _split_term(term) if build_text_key(word)]
+    """Return the distinct words of `term` that are more than punctuation."""
+    return [word for word in dict.fromkeys(_split_term(term)) if build_text_key(word)]
 
 
 def match_word(columns: SearchColumns, word: str) -> ColumnElement[bool]:
