@@ -14,11 +14,12 @@ type Props = {
   onChange: (branch: BranchSummary | null) => void
 }
 
-/** Loads the branches when its sheet opens. After a failure, it offers the home branch and all. */
+/** Loads the branches when its sheet opens. After a failure, it offers those that it knows. */
 export function BranchOptions({ value, onChange }: Props) {
   const { t } = useTranslation('offerings')
   const { homeBranch } = useMe()
-  const { data: branches = [homeBranch], error, isLoading } = useListBranchesQuery()
+  const knownBranches = value && value.id !== homeBranch.id ? [homeBranch, value] : [homeBranch]
+  const { data: branches = knownBranches, error, isLoading } = useListBranchesQuery()
 
   if (isLoading) {
     return (

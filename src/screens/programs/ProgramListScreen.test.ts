@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
+import { api } from '../../api/generated'
 import {
   createOfferingPage,
   createOfferingRegistration,
@@ -87,6 +88,19 @@ test('all branches can be chosen when the branches fail to load', async () => {
   fireEvent.press(await screen.findByLabelText('All branches'))
 
   await waitFor(() => expect(getLastParam('branchId')).toBeNull())
+})
+
+test('the chosen branch stays selected when the branches fail to load again', async () => {
+  const { app } = await renderList()
+  fireEvent.press(screen.getByLabelText('Branch: Riverside'))
+  fireEvent.press(await screen.findByLabelText('Northside'))
+  fireEvent.press(await screen.findByRole('button', { name: /^Show/ }))
+  mockServerError('GET /branches')
+  act(() => void app.store.dispatch(api.util.resetApiState()))
+
+  fireEvent.press(await screen.findByLabelText('Branch: Northside'))
+
+  expect(await screen.findByRole('radio', { name: 'Northside' })).toBeChecked()
 })
 
 test('filters by a typed age', async () => {
