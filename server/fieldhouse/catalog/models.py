@@ -2,7 +2,7 @@
 
 from datetime import date, datetime, time
 from enum import StrEnum
-from typing import NotRequired
+from typing import NotRequired, Protocol
 from uuid import UUID
 
 from sqlalchemy import (
@@ -22,6 +22,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from typing_extensions import TypedDict
 
 from fieldhouse.branches.models import Branch
+from fieldhouse.branches.views import BranchView
 from fieldhouse.catalog.form_models import Form
 from fieldhouse.catalog.section_labels import format_room
 from fieldhouse.catalog.space_models import Space
@@ -169,11 +170,39 @@ class ProgramExtra(TypedDict):
     pickup_time: NotRequired[str]
 
 
-def has_only_zero_prices(
-    price_cents: int, membership_prices: dict[str, int], extras: list[ProgramExtra]
-) -> bool:
-    extra_prices = [extra["price_cents"] for extra in extras]
-    return not any([price_cents, *membership_prices.values(), *extra_prices])
+class _OfferingFields(Protocol):
+    @property
+    def branch(self) -> Branch | BranchView: ...
+
+    @property
+    def starts_at(self) -> datetime: ...
+
+    @property
+    def price_cents(self) -> int: ...
+
+    @property
+    def membership_prices(self) -> dict[str, int]: ...
+
+    @property
+    def extras(self) -> list[ProgramExtra]: ...
+
+
+class OfferingMixin:
+    """The derived values of both Offering and OfferingView."""
+
+    @property
+    def start_date(self: _OfferingFields) -> date:
+        """The date at the branch, which must be loaded."""
+        return get_local_date(self.starts_at, self.branch.timezone)
+
+    @property
+    def is_free(self: _OfferingFields) -> bool:
+        """Whether no household can owe anything for it."""
+        extra_prices = [extra["price_cents"] for extra in self.extras]
+        return not any([self.price_cents, *self.membership_prices.values(), *extra_prices])
+
+    def get_price_cents(self: _OfferingFields, membership_type_id: UUID | None) -> int:
+        return self.membership_prices.get(str(membership_type_id), self.price_cents)
 
 
 # The columns of Offering that a copy needs in order to cost the same.
@@ -188,7 +217,7 @@ PRICING_COLUMNS = (
 )
 
 
-class Offering(Listing, Versioned):
+class Offering(OfferingMixin, Listing, Versioned):
     """Something to register for: a program, one date of a class, an event or a rental."""
 
     __tablename__ = "offerings"
@@ -244,19 +273,6 @@ class Offering(Listing, Versioned):
     occurrences: Mapped[list["Occurrence"]] = relationship(
         back_populates="offering", order_by="Occurrence.starts_at", lazy="raise"
     )
-
-    @property
-    def start_date(self) -> date:
-        """The date at the branch, which must be loaded."""
-        return get_local_date(self.starts_at, self.branch.timezone)
-
-    @property
-    def is_free(self) -> bool:
-        """Whether no household can owe anything for it."""
-        return has_only_zero_prices(self.price_cents, self.membership_prices, self.extras)
-
-    def get_price_cents(self, membership_type_id: UUID | None) -> int:
-        return self.membership_prices.get(str(membership_type_id), self.price_cents)
 
     @hybrid_property
     def registration_closes_at(self) -> datetime:

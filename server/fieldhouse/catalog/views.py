@@ -1,7 +1,7 @@
 """The parts of an offering and of an occurrence that rules and responses read."""
 
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -14,18 +14,17 @@ from fieldhouse.catalog.models import (
     Occurrence,
     Offering,
     OfferingKind,
+    OfferingMixin,
     ProgramExtra,
     ProgramGroup,
-    has_only_zero_prices,
 )
 from fieldhouse.catalog.section_labels import SectionUnit, format_room
 from fieldhouse.catalog.space_models import Space
-from fieldhouse.core.clock import get_local_date
 from fieldhouse.core.json_views import build_json_object, select_json_array
 
 
 @dataclass(frozen=True)
-class OfferingView:
+class OfferingView(OfferingMixin):
     id: UUID
     kind: OfferingKind
     branch_id: UUID
@@ -49,17 +48,6 @@ class OfferingView:
     starts_at: datetime
     ends_at: datetime
     cancelled_at: datetime | None
-
-    @property
-    def start_date(self) -> date:
-        return get_local_date(self.starts_at, self.branch.timezone)
-
-    @property
-    def is_free(self) -> bool:
-        return has_only_zero_prices(self.price_cents, self.membership_prices, self.extras)
-
-    def get_price_cents(self, membership_type_id: UUID | None) -> int:
-        return self.membership_prices.get(str(membership_type_id), self.price_cents)
 
 
 @dataclass(frozen=True)

@@ -30,6 +30,7 @@ from fieldhouse.households.models import Household, Person
 from fieldhouse.pricing.calculation import PriceTerms
 from fieldhouse.pricing.models import PriceTermsType
 from fieldhouse.pricing.quotes import ParticipantPrice, build_agreed_price
+from fieldhouse.registrations.mixins import RegistrationMixin
 from fieldhouse.registrations.states import STATUS_BY_STATE, RegistrationState, RegistrationStatus
 
 
@@ -49,7 +50,7 @@ class Order(Entity):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
-class Registration(Entity):
+class Registration(RegistrationMixin, Entity):
     """Take and free spots only under the offering's lock. Change the state with set_state."""
 
     __tablename__ = "registrations"
@@ -142,18 +143,6 @@ class Registration(Entity):
     def reserved_spot_count(self) -> int:
         """The spots that the registration takes while it is confirmed, held or offered."""
         return self.offered_spot_count or self.spot_count
-
-    @property
-    def is_additional(self) -> bool:
-        return any(participant.is_additional for participant in self.participants)
-
-    @property
-    def person_ids(self) -> set[UUID]:
-        return {participant.person_id for participant in self.participants}
-
-    @property
-    def quantities(self) -> dict[UUID, int]:
-        return {participant.person_id: participant.quantity for participant in self.participants}
 
     @property
     def sorted_participants(self) -> list["Participant"]:

@@ -10,6 +10,7 @@ from fieldhouse.households.models import Person
 from fieldhouse.households.views import PERSON_JSON, PersonView
 from fieldhouse.pricing.calculation import PriceTerms
 from fieldhouse.pricing.quotes import ParticipantPrice, build_agreed_price
+from fieldhouse.registrations.mixins import RegistrationMixin
 from fieldhouse.registrations.models import Participant, Registration
 from fieldhouse.registrations.states import RegistrationState
 
@@ -42,7 +43,7 @@ class RegistrationStateView:
 
 
 @dataclass(frozen=True, eq=False)
-class RegistrationView(RegistrationStateView):
+class RegistrationView(RegistrationMixin, RegistrationStateView):
     id: UUID
     household_id: UUID
     offering: OfferingView
@@ -55,18 +56,6 @@ class RegistrationView(RegistrationStateView):
     @property
     def offering_id(self) -> UUID:
         return self.offering.id
-
-    @property
-    def is_additional(self) -> bool:
-        return any(participant.is_additional for participant in self.participants)
-
-    @property
-    def person_ids(self) -> set[UUID]:
-        return {participant.person_id for participant in self.participants}
-
-    @property
-    def quantities(self) -> dict[UUID, int]:
-        return {participant.person_id: participant.quantity for participant in self.participants}
 
     @property
     def sorted_participants(self) -> list[ParticipantView]:
