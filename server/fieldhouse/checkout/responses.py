@@ -225,7 +225,7 @@ async def load_order_result(
         statement = SELECT_OFFERINGS.where(Offering.id.in_(offering_ids)).order_by(
             Offering.starts_at
         )
-        for offering, taken_spot_count, _waitlist_count in await session.execute(statement):
+        for offering, taken_spot_count in await session.execute(statement):
             violation = find_registration_window_violation(offering) or build_full_violation(
                 offering, offering.capacity - taken_spot_count
             )

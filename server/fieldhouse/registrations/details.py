@@ -62,7 +62,7 @@ class RegistrationDetails(RegistrationView):
     aid_percent: int
     # Whether the household has another purchase of this program, on which sibling discounts depend.
     has_other_purchase: bool
-    # False if this is not a waitlist entry that a confirmed booking overlaps.
+    # When false, no confirmed booking overlaps a waitlist entry, so no warning has to be loaded.
     may_overlap: bool
 
 

@@ -25,10 +25,7 @@ from fieldhouse.registrations.cancellation_policy import (
 )
 from fieldhouse.registrations.details import RegistrationDetails, list_registration_details
 from fieldhouse.registrations.lifecycle import get_effective_state, get_effective_status
-from fieldhouse.registrations.pricing import (
-    HouseholdRates,
-    quote_registrations,
-)
+from fieldhouse.registrations.pricing import HouseholdRates, quote_registrations
 from fieldhouse.registrations.queries import (
     can_manage_registration,
     filter_visible_participants,

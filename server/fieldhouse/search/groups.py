@@ -1,16 +1,14 @@
 """The programs of a group, which is one entry in the program list."""
 
-from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import case
+from sqlalchemy import bindparam, case
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, contains_eager
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import GroupUnit, Offering, ProgramGroup
-from fieldhouse.core.database import match_any_id
 from fieldhouse.core.json_views import parse_json_as, select_json_array
 from fieldhouse.core.search import NATURAL_ORDER
 from fieldhouse.registrations.queries import get_visibility_parameters
@@ -34,7 +32,7 @@ _ORDER = (
 _SELECT_GROUP_PROGRAMS = (
     SELECT_OFFERINGS.join(Offering.group)
     .options(contains_eager(Offering.group))
-    .where(match_any_id(ProgramGroup.id, "group_ids"), *_IS_LISTED)
+    .where(ProgramGroup.id == bindparam("group_id"), *_IS_LISTED)
     .order_by(*_ORDER)
 )
 _SELECT_GROUP_PROGRAMS_WITH_STATES = _SELECT_GROUP_PROGRAMS.add_columns(STATE)
@@ -60,18 +58,13 @@ SELECT_PROGRAM_STATES = SELECT_STATES.with_only_columns(
 ).outerjoin(_group, Offering.group_id == _group.id)
 
 
-async def list_group_programs(
-    session: AsyncSession, group_ids: Collection[UUID]
-) -> dict[UUID, list[OfferingRow]]:
-    """Return the rows of the listed programs by group id."""
-    rows_by_group = defaultdict(list)
-    for row in await session.execute(_SELECT_GROUP_PROGRAMS, {"group_ids": list(group_ids)}):
-        rows_by_group[row.Offering.group_id].append(row)
-    return dict(rows_by_group)
+async def list_group_programs(session: AsyncSession, group_id: UUID) -> Sequence[OfferingRow]:
+    """Return a row of SELECT_OFFERINGS for each listed program."""
+    return (await session.execute(_SELECT_GROUP_PROGRAMS, {"group_id": group_id})).all()
 
 
 async def list_group_programs_with_states(
     session: AsyncSession, principal: Principal, group_id: UUID
 ) -> Sequence[OfferingRow]:
-    parameters = {"group_ids": [group_id], **get_visibility_parameters(principal)}
+    parameters = {"group_id": group_id, **get_visibility_parameters(principal)}
     return (await session.execute(_SELECT_GROUP_PROGRAMS_WITH_STATES, parameters)).all()

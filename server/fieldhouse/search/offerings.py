@@ -17,10 +17,7 @@ from fieldhouse.catalog.publication import IS_PUBLISHED
 from fieldhouse.core.pagination import PageQuery
 from fieldhouse.core.schemas import BoundedDate, SearchText
 from fieldhouse.households.models import Person
-from fieldhouse.registrations.occupancy import (
-    CURRENT_TIME,
-    OFFERING_OCCUPANCY,
-)
+from fieldhouse.registrations.occupancy import CURRENT_TIME, OFFERING_OCCUPANCY
 from fieldhouse.search.states import STATE
 from fieldhouse.search.text_search import match_offering_search
 from fieldhouse.search.time_of_day import TimeOfDay, match_time_of_day
@@ -64,7 +61,7 @@ _start_date = func.date(func.timezone(Branch.timezone, Offering.starts_at))
 _end_date = func.date(func.timezone(Branch.timezone, Offering.ends_at))
 
 SELECT_OFFERINGS = (
-    select(Offering, OFFERING_OCCUPANCY.c.taken_spot_count, OFFERING_OCCUPANCY.c.waitlist_count)
+    select(Offering, OFFERING_OCCUPANCY.c.taken_spot_count)
     .join(Offering.branch)
     .join(OFFERING_OCCUPANCY, true())
     .options(contains_eager(Offering.branch))

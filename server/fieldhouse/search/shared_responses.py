@@ -11,10 +11,7 @@ from fieldhouse.core.clock import get_local_date
 from fieldhouse.registrations.cancellation_policy import get_cancel_deadline
 from fieldhouse.registrations.wizard_steps import list_wizard_steps
 from fieldhouse.search.availability import Availability, calculate_spots_left
-from fieldhouse.search.schemas.offerings import (
-    EventResponse,
-    Program,
-)
+from fieldhouse.search.schemas.offerings import EventResponse, Program
 from fieldhouse.search.serialization import Serializable
 from fieldhouse.search.snapshots import OfferingSnapshot
 

@@ -16,6 +16,7 @@ from fieldhouse.registrations.occupancy import (
     TAKEN_SPOT_SUM,
     WAITING_COUNT,
     WAITLIST_POSITION,
+    match_states,
 )
 from fieldhouse.registrations.queries import IS_VISIBLE
 from fieldhouse.registrations.states import ENDED_STATES
@@ -48,11 +49,8 @@ REGISTRATION_JSON = build_json_object(
     waitlist_position=WAITLIST_POSITION,
 )
 
-_IS_LISTED = and_(
-    IS_VISIBLE,
-    HAS_EXPIRED_OFFER.is_not(True),
-    # With NOT IN, SQLAlchemy would render the statement again at each execution.
-    *(Registration.state != state for state in sorted(ENDED_STATES)),
+_IS_CURRENT_REGISTRATION = and_(
+    IS_VISIBLE, HAS_EXPIRED_OFFER.is_not(True), ~match_states(Registration.state, ENDED_STATES)
 )
 _ordered_registrations = aggregate_order_by(
     REGISTRATION_JSON, Registration.created_at, Registration.id
@@ -69,7 +67,7 @@ def build_state_json(
         revision=REVISION,
         taken_spot_count=TAKEN_SPOT_SUM,
         waitlist_count=WAITING_COUNT,
-        registrations=func.json_agg(_ordered_registrations).filter(_IS_LISTED),
+        registrations=func.json_agg(_ordered_registrations).filter(_IS_CURRENT_REGISTRATION),
         **columns,
     )
     return (

@@ -71,7 +71,7 @@ async def get_transfer_options(
     group_id = source.offering.group_id
     if group_id is None:
         return TransferOptions(options=[])
-    group_rows = (await list_group_programs(session, [group_id])).get(group_id, [])
+    group_rows = await list_group_programs(session, group_id)
     rows = {row.Offering.id: row for row in group_rows if row.Offering.id != source.offering_id}
     offerings = [row.Offering for row in rows.values()]
     prices = await quote_transfers(session, source, query.person_id, offerings)
