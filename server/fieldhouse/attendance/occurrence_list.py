@@ -1,12 +1,13 @@
 """Which occurrences the list of a staff member or volunteer shows."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 
-from sqlalchemy import ColumnElement, and_, bindparam, select, union_all
+from sqlalchemy import and_, bindparam, select, union_all
 
 from fieldhouse.attendance.occurrences import HAS_ROSTER
 from fieldhouse.catalog.models import Occurrence, Offering, OfferingKind, StaffAssignment
 from fieldhouse.catalog.scheduling import MAX_OCCURRENCE_DURATION, match_overlapping
+from fieldhouse.core.database import hide_from_planner
 from fieldhouse.core.search import match_ids
 from fieldhouse.registrations.occupancy import CURRENT_TIME
 
@@ -17,16 +18,10 @@ BRANCH_LIST_RANGE = timedelta(days=2)
 # An event has tickets instead of a roster. It is listed so that an incident can refer to it.
 _HAS_LISTED_KIND = HAS_ROSTER | (Offering.kind == OfferingKind.EVENT)
 
-
-def _build_range_limit(offset: timedelta) -> ColumnElement[datetime]:
-    """PostgreSQL evaluates a subquery once, and reuses its plan for every current time."""
-    return select(CURRENT_TIME + offset).scalar_subquery()
-
-
-_ASSIGNED_START = _build_range_limit(-ASSIGNED_LIST_RANGE)
-_ASSIGNED_END = _build_range_limit(ASSIGNED_LIST_RANGE)
-_BRANCH_START = _build_range_limit(-BRANCH_LIST_RANGE)
-_BRANCH_END = _build_range_limit(BRANCH_LIST_RANGE)
+_ASSIGNED_START = hide_from_planner(CURRENT_TIME - ASSIGNED_LIST_RANGE)
+_ASSIGNED_END = hide_from_planner(CURRENT_TIME + ASSIGNED_LIST_RANGE)
+_BRANCH_START = hide_from_planner(CURRENT_TIME - BRANCH_LIST_RANGE)
+_BRANCH_END = hide_from_planner(CURRENT_TIME + BRANCH_LIST_RANGE)
 
 _IS_AT_BRANCH = Offering.branch_id == bindparam("branch_id")
 _IS_IN_BRANCH_RANGE = match_overlapping(_BRANCH_START, _BRANCH_END)

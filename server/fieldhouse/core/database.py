@@ -6,7 +6,7 @@ from datetime import datetime
 from enum import StrEnum
 from importlib import import_module
 from pathlib import Path
-from typing import Any
+from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
 from pydantic_core import from_json
@@ -40,6 +40,7 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 from fieldhouse.core.database_url import build_asyncpg_arguments
 
+ValueT = TypeVar("ValueT")
 SessionFactory = async_sessionmaker[AsyncSession]
 
 # The API and the back office use more distinct statements than the defaults of 500 and 100 hold.
@@ -97,15 +98,20 @@ class Entity(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
 
 
+def hide_from_planner(value: ColumnElement[ValueT]) -> ColumnElement[ValueT]:
+    """Wrap `value` in a subquery, so that PostgreSQL reuses one plan for all of its values.
+
+    If a plan for the actual value looks cheaper than the generic one, PostgreSQL plans each
+    execution again, which can take longer than running it.
+    """
+    return select(value).scalar_subquery()
+
+
 def match_any_id(
     column: SQLColumnExpression[UUID | None], parameter_name: str
 ) -> ColumnElement[bool]:
-    """Like `in_`, but with one array parameter, so that lists of all lengths share a plan.
-
-    The subquery hides the array's length. A plan for a short array always looks cheaper than the
-    generic one, which assumes 10 ids, so PostgreSQL would plan each execution again.
-    """
-    ids = select(bindparam(parameter_name, type_=ARRAY(Uuid))).scalar_subquery()
+    """Like `in_`, but with one array parameter, so that lists of all lengths share a plan."""
+    ids = hide_from_planner(bindparam(parameter_name, type_=ARRAY(Uuid)))
     return column == any_(cast(ids, ARRAY(Uuid)))
 
 

@@ -13,6 +13,7 @@ from sqlalchemy import ColumnElement, Integer, Row, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from fieldhouse.core.database import hide_from_planner
 from fieldhouse.core.errors import InvalidInputError
 from fieldhouse.core.i18n import _
 from fieldhouse.core.schemas import BoundedDate, BoundedDatetime, RequestModel, ResponseModel, Text
@@ -56,12 +57,19 @@ class RowPage:
 class PagedStatement:
     """A statement in keyset order. A module constant saves building it for each request.
 
-    `sort_key` must be unique and not null, so it usually ends with the id.
+    `sort_key` must be unique and not null, so it usually ends with the id. `hides_limit` suits a
+    statement that is slow to plan and whose plan should not depend on the page size.
     """
 
     def __init__(
-        self, statement: Select[*tuple[Any, ...]], *, sort_key: SortKey, descending: bool = False
+        self,
+        statement: Select[*tuple[Any, ...]],
+        *,
+        sort_key: SortKey,
+        descending: bool = False,
+        hides_limit: bool = False,
     ) -> None:
+        row_limit = bindparam("row_limit", type_=Integer)
         self._sort_key = sort_key
         self._descending = descending
         self._has_orm_entity = any(
@@ -70,7 +78,7 @@ class PagedStatement:
         self._select_first_page = (
             statement.add_columns(*(column.label(None) for column in sort_key))
             .order_by(*(column.desc() if descending else column for column in sort_key))
-            .limit(bindparam("row_limit", type_=Integer))
+            .limit(hide_from_planner(row_limit) if hides_limit else row_limit)
         )
 
     async def fetch_page(

@@ -24,6 +24,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import InstrumentedAttribute
 
+from fieldhouse.core.database import hide_from_planner
 from fieldhouse.core.text import build_text_key
 
 SearchColumns = Sequence[InstrumentedAttribute[Any] | ColumnElement[Any]]
@@ -70,7 +71,7 @@ def match_word(columns: SearchColumns, word: str) -> ColumnElement[bool]:
 def match_bound_word(columns: SearchColumns, name: str) -> ColumnElement[bool]:
     """Like `match_word`, for a statement that is built once. `bind_word` gives its parameters."""
     prefix, word = bindparam(f"{name}_prefix", type_=Text), bindparam(name, type_=Text)
-    return _match_pattern(columns, _build_pattern(prefix, word))
+    return _match_pattern(columns, hide_from_planner(_build_pattern(prefix, word)))
 
 
 def bind_word(name: str, word: str | None) -> dict[str, str | None]:

@@ -10,7 +10,7 @@ from sqlalchemy.orm import joinedload
 
 from fieldhouse.auth.principal import Principal
 from fieldhouse.catalog.models import Offering
-from fieldhouse.core.database import match_any_id
+from fieldhouse.core.database import hide_from_planner, match_any_id
 from fieldhouse.core.errors import ForbiddenError, NotFoundError
 from fieldhouse.core.i18n import LazyText, _
 from fieldhouse.registrations.models import Participant, Registration
@@ -27,7 +27,7 @@ class Period(StrEnum):
 IS_VISIBLE = and_(
     Registration.household_id == bindparam("household_id"),
     or_(
-        bindparam("manages_whole_household", type_=Boolean),
+        hide_from_planner(bindparam("manages_whole_household", type_=Boolean)),
         Registration.participants.any(match_any_id(Participant.person_id, "managed_person_ids")),
     ),
 )

@@ -5,7 +5,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import ConfigDict, Field
-from sqlalchemy import ColumnElement, Row, any_, bindparam, func, select, true
+from sqlalchemy import ColumnElement, Row, any_, bindparam, func, literal, select, true
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import contains_eager
 
@@ -14,6 +14,7 @@ from fieldhouse.branches.models import Branch
 from fieldhouse.catalog.age_limits import MONTHS_PER_YEAR, match_age_in_months
 from fieldhouse.catalog.models import Category, Occurrence, Offering, OfferingKind
 from fieldhouse.catalog.publication import IS_PUBLISHED
+from fieldhouse.core.database import hide_from_planner
 from fieldhouse.core.pagination import PageQuery
 from fieldhouse.core.schemas import BoundedDate, SearchText
 from fieldhouse.households.models import Person
@@ -77,8 +78,8 @@ SELECT_EVENT = SELECT_STATES.where(
 
 def build_program_conditions(filters: ProgramFilters) -> list[ColumnElement[bool]]:
     conditions = [
-        Offering.kind == OfferingKind.PROGRAM,
-        Offering.starts_at > CURRENT_TIME,
+        Offering.kind == hide_from_planner(literal(OfferingKind.PROGRAM, Offering.kind.type)),
+        Offering.starts_at > hide_from_planner(CURRENT_TIME),
         *_build_shared_conditions(filters),
     ]
     if filters.age is not None:

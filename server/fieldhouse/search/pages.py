@@ -113,4 +113,5 @@ def _build_paged_statement(
             entries.c.rank, entries.c.total_count
         ),
         sort_key=[entries.c[key.name] for key in keys],
+        hides_limit=True,
     )
