@@ -12,6 +12,7 @@ from sqlalchemy import (
     cast,
     exists,
     func,
+    literal_column,
     null,
     or_,
     select,
@@ -32,7 +33,8 @@ _UNCONFIRMED_IDS = (
     select(Registration.id)
     .where(
         Registration.offering_id == Occurrence.offering_id,
-        Registration.state != RegistrationState.CONFIRMED,
+        # A literal, so that a generic plan can use ix_registrations_unconfirmed.
+        Registration.state != literal_column(f"'{RegistrationState.CONFIRMED}'"),
     )
     .correlate(Occurrence)
 )

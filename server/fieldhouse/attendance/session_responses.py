@@ -4,13 +4,11 @@ A list has about 200 sessions with up to eight timestamps each. Decoding and enc
 takes as long as the rest of the request.
 """
 
-from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 from sqlalchemy import (
-    ColumnElement,
     SQLColumnExpression,
     Text,
     bindparam,
@@ -51,32 +49,25 @@ _MARKED_COUNT = (
     .where(AttendanceRecord.occurrence_id == Occurrence.id)
     .correlate(Occurrence)
 )
-
-
-def _format_time(instant: SQLColumnExpression[datetime | None]) -> ColumnElement[str]:
-    """Omit a fraction of zero, as Pydantic does."""
-    return func.replace(format_instant(instant), ".000000", "")
-
-
 _SAFETY_SHEET_WINDOW = func.json_build_object(
-    "opensAt", _format_time(SHEETS_OPEN_AT), "closesAt", _format_time(SHEETS_CLOSE_AT)
+    "opensAt", format_instant(SHEETS_OPEN_AT), "closesAt", format_instant(SHEETS_CLOSE_AT)
 )
 _FIELDS: dict[str, SQLColumnExpression[Any]] = {
     "id": Occurrence.id,
     "title": Offering.title,
     # _add_sections appends the sections, in the request's language.
     "room": Space.name,
-    "starts_at": _format_time(Occurrence.starts_at),
-    "ends_at": _format_time(Occurrence.ends_at),
+    "starts_at": format_instant(Occurrence.starts_at),
+    "ends_at": format_instant(Occurrence.ends_at),
     "timezone": Branch.timezone,
     "is_assigned": IS_ASSIGNED,
     "has_roster": HAS_ROSTER,
     "participant_count": _PARTICIPANT_COUNT.scalar_subquery(),
     "marked_count": _MARKED_COUNT.scalar_subquery(),
-    "submitted_at": _format_time(RosterSubmission.submitted_at),
-    "cancelled_at": _format_time(Occurrence.cancelled_at),
-    "opens_at": _format_time(OPENS_AT),
-    "edit_deadline": _format_time(EDIT_DEADLINE),
+    "submitted_at": format_instant(RosterSubmission.submitted_at),
+    "cancelled_at": format_instant(Occurrence.cancelled_at),
+    "opens_at": format_instant(OPENS_AT),
+    "edit_deadline": format_instant(EDIT_DEADLINE),
     "can_send_message": CAN_SEND_MESSAGE,
     "safety_sheet_window": case((CAN_READ_SHEETS, _SAFETY_SHEET_WINDOW)),
 }

@@ -27,7 +27,6 @@ ViewT = TypeVar("ViewT")
 
 # PostgreSQL looks a zone's name up on every call, but not an offset.
 _UTC: ColumnElement[str] = literal_column("INTERVAL '0'")
-_ISO_UTC_FORMAT: ColumnElement[str] = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'""")
 _EMPTY_ARRAY: ColumnElement[str] = literal_column("'[]'")
 
 
@@ -46,7 +45,9 @@ class _ViewType(TypeDecorator[Any]):
 
 def format_instant(instant: SQLColumnExpression[Any]) -> ColumnElement[str]:
     """Return ISO 8601 in UTC. PostgreSQL's JSON has the offset of the connection's time zone."""
-    return func.to_char(func.timezone(_UTC, instant), _ISO_UTC_FORMAT)
+    # Twice as fast as to_char, and independent of DateStyle, unlike a cast to text.
+    quoted_time = cast(func.to_json(func.timezone(_UTC, instant)), Text)
+    return func.btrim(quoted_time, literal_column("'\"'"), type_=Text) + literal_column("'Z'", Text)
 
 
 def build_json_object(

@@ -75,6 +75,12 @@ class Registration(RegistrationMixin, Entity):
             "offering_id",
             postgresql_where=text("waitlist_sequence IS NOT NULL"),
         ),
+        Index(
+            "ix_registrations_unconfirmed",
+            "offering_id",
+            postgresql_where=text("state <> 'confirmed'"),
+            postgresql_include=["id"],
+        ),
     )
 
     offering_id: Mapped[UUID] = mapped_column(ForeignKey("offerings.id"))
