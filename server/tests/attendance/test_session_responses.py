@@ -64,9 +64,7 @@ async def test_json_with_null_values_equals_the_models(staff_client):
     assert item == serialize_with_model(item)
 
 
-async def test_json_keeps_fractional_seconds(
-    session, volunteer, volunteer_client, occurrence
-):
+async def test_json_keeps_fractional_seconds(session, volunteer, volunteer_client, occurrence):
     instant = get_current_time() + timedelta(milliseconds=120)
     occurrence.cancelled_at = instant
     session.add(
